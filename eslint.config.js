@@ -1,0 +1,91 @@
+const expoConfig = require("eslint-config-expo/flat");
+const { defineConfig } = require("eslint/config");
+
+const SOURCE_DIRECTORY = "./apps/mobile/src";
+
+/** Each layer, with the layers that it must not import. */
+const FORBIDDEN_LAYERS = {
+  screens: ["app"],
+  features: ["app", "screens"],
+  components: ["app", "screens", "features", "data"],
+  data: ["app", "screens", "features", "components"],
+  services: ["app", "screens", "features", "components", "data"],
+  domain: ["app", "screens", "features", "components", "data", "services", "theme", "i18n"],
+  lib: ["app", "screens", "features", "components", "data", "services", "domain"],
+};
+
+const layerZones = Object.entries(FORBIDDEN_LAYERS).flatMap(([layer, forbiddenLayers]) =>
+  forbiddenLayers.map((forbiddenLayer) => ({
+    target: `${SOURCE_DIRECTORY}/${layer}`,
+    from: `${SOURCE_DIRECTORY}/${forbiddenLayer}`,
+  })),
+);
+
+const MISSING_ON_HERMES = "Hermes does not implement this function.";
+
+module.exports = defineConfig([
+  { ignores: ["**/dist/", "**/.expo/", "**/.venv/", "**/*.generated.ts", "test-results/"] },
+  expoConfig,
+  {
+    settings: { "import/resolver": { typescript: { project: "apps/mobile/tsconfig.json" } } },
+    rules: {
+      // The type check covers these four, which parse every imported package.
+      "import/namespace": "off",
+      "import/default": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          "newlines-between": "always",
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
+      "no-nested-ternary": "error",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: ["**/*.test.*", "apps/mobile/test/**", "e2e/**"],
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+    },
+  },
+  {
+    files: ["apps/mobile/src/**", "apps/mobile/index.tsx"],
+    ignores: ["**/*.test.*"],
+    rules: {
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            ...layerZones,
+            { target: "./apps/mobile", from: ["./apps/mobile/dev", "./apps/mobile/test"] },
+          ],
+        },
+      ],
+      "no-restricted-properties": [
+        "error",
+        { property: "toSorted", message: MISSING_ON_HERMES },
+        { object: "Object", property: "groupBy", message: MISSING_ON_HERMES },
+        { object: "Map", property: "groupBy", message: MISSING_ON_HERMES },
+        { object: "crypto", property: "randomUUID", message: MISSING_ON_HERMES },
+        {
+          object: "Intl",
+          allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"],
+          message: MISSING_ON_HERMES,
+        },
+      ],
+    },
+  },
+  {
+    files: ["apps/mobile/src/domain/**"],
+    rules: {
+      "no-restricted-imports": ["error", { patterns: ["react", "react-*", "expo", "expo-*"] }],
+    },
+  },
+]);
