@@ -1,0 +1,48 @@
+import dayjs from "dayjs";
+import utc from "dayjs/plugin/utc";
+
+import { DAYS_PER_WEEK, MS_PER_DAY } from "./units";
+
+dayjs.extend(utc);
+
+/** A `YYYY-MM-DD` date without a time zone. Such strings compare in chronological order. */
+export type CalendarDate = string;
+
+export function getUtcDate(instantMs: number): CalendarDate {
+  return new Date(instantMs).toISOString().slice(0, 10);
+}
+
+export function getUtcMidnightMs(date: CalendarDate): number {
+  return Date.parse(`${date}T00:00:00.000Z`);
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return getUtcDate(getUtcMidnightMs(date) + dayCount * MS_PER_DAY);
+}
+
+/** Adds `monthCount` months, clamping the day to the length of the resulting month. */
+export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return getUtcDate(dayjs.utc(date).add(monthCount, "month").valueOf());
+}
+
+/** Returns the number of days from `startDate` to `endDate`; negative if `endDate` is earlier. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return (getUtcMidnightMs(endDate) - getUtcMidnightMs(startDate)) / MS_PER_DAY;
+}
+
+/** Returns 0 for Sunday through 6 for Saturday. */
+export function getWeekday(date: CalendarDate): number {
+  return new Date(getUtcMidnightMs(date)).getUTCDay();
+}
+
+export function getWeekStart(date: CalendarDate, firstDayOfWeek: number): CalendarDate {
+  return addDays(date, -((getWeekday(date) - firstDayOfWeek + DAYS_PER_WEEK) % DAYS_PER_WEEK));
+}
+
+export function getMonthStart(date: CalendarDate): CalendarDate {
+  return `${date.slice(0, 7)}-01`;
+}
+
+export function listDates(startDate: CalendarDate, dayCount: number): CalendarDate[] {
+  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+}

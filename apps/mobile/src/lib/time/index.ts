@@ -1,0 +1,5 @@
+export * from "./calendar-date";
+export * from "./instant";
+export * from "./time-zone";
+export * from "./units";
+export * from "./utc-offset";
