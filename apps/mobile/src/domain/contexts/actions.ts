@@ -1,0 +1,62 @@
+import { partition } from "es-toolkit";
+
+import { type ActionContext, createRow, deleteRow, type RowChange, updateRow } from "../changes";
+import type { Context } from "../rows";
+import { type Placement, placeRows, planMove, type TreePosition } from "../sort-order";
+import { findTreeRow } from "../tree";
+import { getContextTree } from "./context-tree";
+
+export type ContextColor = Context["color"];
+
+export const CONTEXT_COLORS = ["green", "blue", "amber", "violet", "rose", "teal"] as const;
+export const MAX_CONTEXT_NAME_LENGTH = 80;
+
+type ContextDraft = { name: string; parentId?: string | null; color?: ContextColor };
+
+/**
+ * Creates a context as the last child of its parent; the first change is the new row. Without a
+ * `color` it takes its parent's, and top-level contexts take the theme's colours in turn.
+ */
+export function createContext(context: ActionContext, draft: ContextDraft): RowChange[] {
+  const name = draft.name.trim();
+  if (name === "") return [];
+
+  const tree = getContextTree(context.tables.contexts);
+  const parent = findTreeRow(tree, draft.parentId);
+  const color =
+    draft.color ?? parent?.color ?? CONTEXT_COLORS[tree.roots.length % CONTEXT_COLORS.length];
+  const contextId = context.createId();
+  const [ownPlacements, siblingPlacements] = partition(
+    placeRows(tree, [contextId], { parentId: parent?.id ?? null }),
+    ({ rowId }) => rowId === contextId,
+  );
+  return ownPlacements
+    .map(({ rowId, ...position }) => createRow("contexts", rowId, { name, color, ...position }))
+    .concat(siblingPlacements.map(updatePlacement));
+}
+
+export function renameContext(contextId: string, name: string): RowChange[] {
+  return name.trim() === "" ? [] : [updateRow("contexts", contextId, { name: name.trim() })];
+}
+
+export function setContextColor(contextId: string, color: ContextColor): RowChange[] {
+  return [updateRow("contexts", contextId, { color })];
+}
+
+export function moveContext(
+  context: ActionContext,
+  contextId: string,
+  position: TreePosition,
+): RowChange[] {
+  const tree = getContextTree(context.tables.contexts);
+  return planMove(tree, [contextId], position).map(updatePlacement);
+}
+
+/** The server moves the children up a level and clears the context on tasks and events. */
+export function deleteContext(contextId: string): RowChange[] {
+  return [deleteRow("contexts", contextId)];
+}
+
+function updatePlacement({ rowId, ...position }: Placement): RowChange {
+  return updateRow("contexts", rowId, position);
+}

@@ -1,0 +1,99 @@
+import { isUndefined, omitBy } from "es-toolkit";
+
+import { type ActionContext, createRow, type Fields, type RowChange } from "../changes";
+import { findActiveRow, type Task } from "../rows";
+import { placeRows, SORT_ORDER_GAP } from "../sort-order";
+import { updatePlacements } from "./move";
+import { isTaskOwner } from "./permissions";
+import { findActiveTask, getTaskTree } from "./task-tree";
+
+type TaskFields = Fields<"tasks">;
+
+export type TaskDraft = Omit<TaskFields, "parentId" | "sortOrder" | "status"> & {
+  title: string;
+  /** Nests the draft under the nearest earlier draft with a smaller depth. The default is 0. */
+  depth?: number;
+};
+
+type NewTask = { id: string; depth: number; fields: TaskFields & { title: string } };
+
+/**
+ * Creates a task for each draft with a title. Subtasks of `parentId` go last, as steps do;
+ * top-level tasks go first, where the list shows them above the keyboard.
+ *
+ * A draft takes its parent's context, contact and assignee where it leaves them `undefined`.
+ */
+export function createTasks(
+  context: ActionContext,
+  drafts: readonly TaskDraft[],
+  parentId: string | null = null,
+): RowChange[] {
+  const tree = getTaskTree(context.tables.tasks);
+  const parent = findOwnParent(context, parentId);
+  const newTasks = nestDrafts(context, drafts, parent);
+
+  const outermostIds = newTasks.filter(({ fields }) => !fields.parentId).map(({ id }) => id);
+  const position = parent
+    ? { parentId: parent.id }
+    : { parentId: null, beforeId: tree.rows[0]?.id };
+  const placements = placeRows(tree, outermostIds, position);
+  const placementsById = new Map(placements.map(({ rowId, ...fields }) => [rowId, fields]));
+
+  return newTasks
+    .map(({ id, fields }) => createRow("tasks", id, { ...fields, ...placementsById.get(id) }))
+    .concat(updatePlacements(context, placements));
+}
+
+function findOwnParent(context: ActionContext, parentId: string | null): Task | undefined {
+  const parent = findActiveTask(context.tables.tasks, parentId);
+  return parent && isTaskOwner(parent, context.user.id) ? parent : undefined;
+}
+
+/** Resolves the depths of `drafts`. Only the tasks nested under another draft get a position. */
+function nestDrafts(
+  context: ActionContext,
+  drafts: readonly TaskDraft[],
+  existingParent: Task | undefined,
+): NewTask[] {
+  const newTasks: NewTask[] = [];
+  let ancestors: NewTask[] = [];
+  for (const { depth = 0, ...draft } of drafts.filter(({ title }) => title.trim() !== "")) {
+    ancestors = ancestors.filter((ancestor) => ancestor.depth < depth);
+    const newParent = ancestors.at(-1);
+    const fields: NewTask["fields"] = {
+      ...getInheritedFields(context, newParent?.fields ?? existingParent ?? {}, draft),
+      ...omitBy(draft, isUndefined),
+      title: draft.title.trim(),
+    };
+    if (fields.assigneeId) fields.status = "assigned";
+    if (newParent) {
+      fields.parentId = newParent.id;
+      fields.sortOrder = newTasks.length * SORT_ORDER_GAP;
+    }
+    const newTask = { id: context.createId(), depth, fields };
+    newTasks.push(newTask);
+    ancestors.push(newTask);
+  }
+  return newTasks;
+}
+
+function getInheritedFields(
+  { tables }: ActionContext,
+  parent: TaskFields,
+  draft: TaskFields,
+): TaskFields {
+  const fields: TaskFields = {};
+  if (findActiveRow(tables.contexts, parent.contextId)) fields.contextId = parent.contextId;
+  if (draft.contactId === undefined && findActiveRow(tables.contacts, parent.contactId)) {
+    fields.contactId = parent.contactId;
+    fields.contactRole = parent.contactRole;
+  }
+  // The server rejects an assignee on a repeating task, and one who is no longer a teammate.
+  if (parent.assigneeId && parent.status !== "declined" && !draft.recurrenceRule) {
+    const isTeammate = Array.from(tables.teamMembers.values()).some(
+      (member) => member.userId === parent.assigneeId && member.status === "active",
+    );
+    if (isTeammate) fields.assigneeId = parent.assigneeId;
+  }
+  return fields;
+}

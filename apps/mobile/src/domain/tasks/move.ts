@@ -1,0 +1,21 @@
+import { type ActionContext, type RowChange, updateRow } from "../changes";
+import { type Placement, planMove, type TreePosition } from "../sort-order";
+import { isOwnTaskId } from "./permissions";
+import { getTaskTree } from "./task-tree";
+
+/** Moves the user's own tasks among `taskIds`, each with its subtree, to `position`. */
+export function moveTasks(
+  context: ActionContext,
+  taskIds: readonly string[],
+  position: TreePosition,
+): RowChange[] {
+  const ownIds = taskIds.filter((taskId) => isOwnTaskId(context, taskId));
+  return updatePlacements(context, planMove(getTaskTree(context.tables.tasks), ownIds, position));
+}
+
+/** Writes `placements`, except for the siblings that others own and the user cannot reorder. */
+export function updatePlacements(context: ActionContext, placements: Placement[]): RowChange[] {
+  return placements
+    .filter(({ rowId }) => isOwnTaskId(context, rowId))
+    .map(({ rowId, ...fields }) => updateRow("tasks", rowId, fields));
+}

@@ -1,0 +1,86 @@
+import { groupBy, orderBy } from "es-toolkit";
+import { weakMapMemoize } from "reselect";
+
+import { MS_PER_DAY } from "@/lib/time";
+
+import { type ActionContext, deleteRow, type RowChange, updateRow } from "../changes";
+import type { RowMap, Task } from "../rows";
+import { listTopmostRows } from "../tree";
+import { isOwnTaskId, isTaskOwner } from "./permissions";
+import { findActiveTask, getTaskTree } from "./task-tree";
+
+export const TRASH_RETENTION_DAYS = 30;
+
+/** One deletion: the deleted task, and how many subtasks went to Trash with it. */
+export type TrashEntry = { task: Task; deletedAt: string; subtaskCount: number };
+
+/** Deletes the user's own tasks among `taskIds`. The server cascades to their descendants. */
+export function deleteTasks(context: ActionContext, taskIds: readonly string[]): RowChange[] {
+  const ownIds = taskIds.filter((taskId) => isOwnTaskId(context, taskId));
+  return listTopmostRows(getTaskTree(context.tables.tasks), ownIds).map((task) =>
+    deleteRow("tasks", task.id),
+  );
+}
+
+/**
+ * Restores `taskId` and then the descendants deleted with it. The task moves to the top level if
+ * its parent is no longer active.
+ */
+export function restoreTask(context: ActionContext, taskId: string): RowChange[] {
+  const { tasks } = context.tables;
+  const task = tasks.get(taskId);
+  if (!task || !isTaskOwner(task, context.user.id) || findActiveTask(tasks, taskId)) return [];
+
+  const isOrphan = task.parentId !== null && !findActiveTask(tasks, task.parentId);
+  const position = isOrphan ? { parentId: null, sortOrder: task.sortOrder } : {};
+  return [updateRow("tasks", taskId, { deletedAt: null, ...position })].concat(
+    listCascadedDescendants(tasks, task).map(({ id }) =>
+      updateRow("tasks", id, { deletedAt: null }),
+    ),
+  );
+}
+
+const groupTrashedTasksByParent = weakMapMemoize((tasks: RowMap<Task>): Record<string, Task[]> => {
+  const { nodesById } = getTaskTree(tasks);
+  const trashedTasks = Array.from(tasks.values()).filter((task) => !nodesById.has(task.id));
+  return groupBy(trashedTasks, (task) => task.parentId ?? "");
+});
+
+/**
+ * Returns the descendants that the deletion of `root` covers, parents first. Their `deletedAt` is
+ * null until the server's cascade has been pulled, and equals that of `root` afterwards.
+ */
+function listCascadedDescendants(tasks: RowMap<Task>, root: Task): Task[] {
+  const childrenByParentId = groupTrashedTasksByParent(tasks);
+  const descendants: Task[] = [];
+  const stack = [root];
+  for (let parent = stack.pop(); parent; parent = stack.pop()) {
+    for (const child of childrenByParentId[parent.id] ?? []) {
+      const isCovered = child.deletedAt === null || child.deletedAt === root.deletedAt;
+      if (!isCovered || child === root) continue;
+      descendants.push(child);
+      stack.push(child);
+    }
+  }
+  return descendants;
+}
+
+/** Returns the deletions that `userId` can restore, newest first. */
+export const listTrashEntries = weakMapMemoize(
+  (tasks: RowMap<Task>, userId: string): TrashEntry[] => {
+    const entries: TrashEntry[] = [];
+    tasks.forEach((task) => {
+      const { deletedAt, parentId } = task;
+      if (deletedAt === null || !isTaskOwner(task, userId)) return;
+      if (parentId !== null && tasks.get(parentId)?.deletedAt === deletedAt) return;
+      entries.push({ task, deletedAt, subtaskCount: listCascadedDescendants(tasks, task).length });
+    });
+    return orderBy(entries, ["deletedAt"], ["desc"]);
+  },
+);
+
+/** Returns the started days left before the server purges a task; at least 1 while it exists. */
+export function countDaysUntilPurge(deletedAt: string, nowMs: number): number {
+  const elapsedDays = Math.floor(Math.max(0, nowMs - Date.parse(deletedAt)) / MS_PER_DAY);
+  return Math.max(1, TRASH_RETENTION_DAYS - elapsedDays);
+}

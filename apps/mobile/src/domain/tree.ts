@@ -1,0 +1,161 @@
+import type { RowMap } from "./rows";
+
+export type TreeRow = {
+  id: string;
+  parentId: string | null;
+  sortOrder: number;
+  deletedAt: string | null;
+};
+
+export type TreeNode<Value> = {
+  row: Value;
+  /** The displayed parent, which differs from `row.parentId` if that is missing or in a cycle. */
+  parent: TreeNode<Value> | null;
+  children: TreeNode<Value>[];
+  depth: number;
+  /** The node's index in `Tree.nodes`. Its descendants follow it there without a gap. */
+  index: number;
+  descendantCount: number;
+};
+
+/** The active rows of a table. `rows` and `nodes` are in depth-first order. */
+export type Tree<Value> = {
+  rows: readonly Value[];
+  nodes: readonly TreeNode<Value>[];
+  roots: readonly TreeNode<Value>[];
+  nodesById: ReadonlyMap<string, TreeNode<Value>>;
+};
+
+/** Whether the descendants of a deleted row are omitted or move to the nearest active ancestor. */
+type OrphanPolicy = "omit" | "promote";
+
+/** Builds the tree of the active `rows`. A row with a missing parent or in a cycle is a root. */
+export function buildTree<Value extends TreeRow>(
+  rows: RowMap<Value>,
+  orphanPolicy: OrphanPolicy,
+): Tree<Value> {
+  const nodesById = createLinkedNodes(rows);
+  const allNodes = Array.from(nodesById.values());
+  breakCycles(allNodes);
+
+  const roots: TreeNode<Value>[] = [];
+  allNodes.forEach((node) => {
+    if (node.row.deletedAt !== null) return;
+    while (orphanPolicy === "promote" && node.parent?.row.deletedAt) {
+      node.parent = node.parent.parent;
+    }
+    (node.parent?.children ?? roots).push(node);
+  });
+
+  const nodes = indexDepthFirst(roots);
+  allNodes.forEach((node) => {
+    if (nodes[node.index] !== node) nodesById.delete(node.row.id);
+  });
+  return { rows: nodes.map((node) => node.row), nodes, roots, nodesById };
+}
+
+function createLinkedNodes<Value extends TreeRow>(
+  rows: RowMap<Value>,
+): Map<string, TreeNode<Value>> {
+  const nodesById = new Map<string, TreeNode<Value>>();
+  rows.forEach((row, id) => {
+    nodesById.set(id, { row, parent: null, children: [], depth: 0, index: 0, descendantCount: 0 });
+  });
+  nodesById.forEach((node) => {
+    if (node.row.parentId !== null) node.parent = nodesById.get(node.row.parentId) ?? null;
+  });
+  return nodesById;
+}
+
+/** Clears the parent of each node that is its own ancestor, visiting every node once. */
+function breakCycles<Value>(nodes: TreeNode<Value>[]): void {
+  const startNodeByVisitedNode = new Map<TreeNode<Value>, TreeNode<Value>>();
+  nodes.forEach((startNode) => {
+    let node = startNode.parent;
+    while (node?.parent && !startNodeByVisitedNode.has(node)) {
+      startNodeByVisitedNode.set(node, startNode);
+      node = node.parent;
+    }
+    const hasFoundCycle = node !== null && startNodeByVisitedNode.get(node) === startNode;
+    while (hasFoundCycle && node?.parent) {
+      const parent: TreeNode<Value> = node.parent;
+      node.parent = null;
+      node = parent;
+    }
+  });
+}
+
+/** Sorts all siblings, fills in each node's position fields and returns the nodes in order. */
+function indexDepthFirst<Value extends TreeRow>(roots: TreeNode<Value>[]): TreeNode<Value>[] {
+  const nodes: TreeNode<Value>[] = [];
+  const stack = roots.sort(compareSiblings).slice().reverse();
+  for (let node = stack.pop(); node; node = stack.pop()) {
+    node.index = nodes.length;
+    node.depth = node.parent ? node.parent.depth + 1 : 0;
+    nodes.push(node);
+    if (node.children.length === 0) continue;
+    for (const child of node.children.sort(compareSiblings).slice().reverse()) stack.push(child);
+  }
+  for (const node of nodes.slice().reverse()) {
+    if (node.parent) node.parent.descendantCount += node.descendantCount + 1;
+  }
+  return nodes;
+}
+
+function compareSiblings(first: TreeNode<TreeRow>, second: TreeNode<TreeRow>): number {
+  return first.row.sortOrder - second.row.sortOrder || (first.row.id < second.row.id ? -1 : 1);
+}
+
+/** Resolves a reference to a row of `tree`. */
+export function findTreeRow<Value>(
+  tree: Tree<Value>,
+  rowId: string | null | undefined,
+): Value | undefined {
+  return rowId ? tree.nodesById.get(rowId)?.row : undefined;
+}
+
+/** Returns the children of `parentId` in order; the top-level rows if it is null. */
+export function listChildren<Value>(tree: Tree<Value>, parentId: string | null): Value[] {
+  const children = parentId === null ? tree.roots : tree.nodesById.get(parentId)?.children;
+  return children?.map((node) => node.row) ?? [];
+}
+
+/** Returns the ancestors of `rowId`, from the top level down to its parent. */
+export function listAncestors<Value>(tree: Tree<Value>, rowId: string): Value[] {
+  const ancestors: Value[] = [];
+  for (let node = tree.nodesById.get(rowId)?.parent; node; node = node.parent) {
+    ancestors.push(node.row);
+  }
+  return ancestors.reverse();
+}
+
+/** Returns the row `rowId` followed by its descendants, in depth-first order. */
+export function listSubtree<Value>(tree: Tree<Value>, rowId: string): Value[] {
+  const node = tree.nodesById.get(rowId);
+  return node ? tree.rows.slice(node.index, node.index + node.descendantCount + 1) : [];
+}
+
+export function listDescendants<Value>(tree: Tree<Value>, rowId: string): Value[] {
+  return listSubtree(tree, rowId).slice(1);
+}
+
+/** Returns whether `rowId` is `rootId` or one of its descendants. */
+export function isInSubtree<Value>(tree: Tree<Value>, rowId: string, rootId: string): boolean {
+  const node = tree.nodesById.get(rowId);
+  const root = tree.nodesById.get(rootId);
+  if (!node || !root) return false;
+  return node.index >= root.index && node.index <= root.index + root.descendantCount;
+}
+
+/** Returns the rows of `rowIds` that have no ancestor in `rowIds`, in depth-first order. */
+export function listTopmostRows<Value>(tree: Tree<Value>, rowIds: readonly string[]): Value[] {
+  const nodes = rowIds.flatMap((rowId) => tree.nodesById.get(rowId) ?? []);
+  const topmostRows: Value[] = [];
+  let coveredUntilIndex = -1;
+  for (const node of nodes.sort((first, second) => first.index - second.index)) {
+    if (node.index <= coveredUntilIndex) continue;
+    topmostRows.push(node.row);
+    coveredUntilIndex = node.index + node.descendantCount;
+  }
+  return topmostRows;
+}
