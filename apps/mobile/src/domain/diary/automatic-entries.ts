@@ -1,0 +1,67 @@
+import { maxBy } from "es-toolkit";
+
+import { formatInstant, getDateInZone, getDayRange, MS_PER_HOUR } from "@/lib/time";
+
+import { type ActionContext, createRow, type RowChange } from "../changes";
+import type { Task } from "../rows";
+import { getEntryMinutes, listEntriesInRange } from "./entries";
+import { stopTimer } from "./timer";
+
+export type LoggedEntry = { entryId: string; minutes: number };
+
+/** Returns the latest end, up to now, among today's entries; one hour ago if there is none. */
+export function getUnloggedStartMs({ tables, user, nowMs }: ActionContext): number {
+  const today = getDayRange(getDateInZone(nowMs, user.timeZone), user.timeZone);
+  const pastEndsMs = listEntriesInRange(tables.diaryEntries, today)
+    .map((entry) => Date.parse(entry.end))
+    .filter((endMs) => endMs <= nowMs);
+  return maxBy(pastEndsMs, (endMs) => endMs) ?? nowMs - MS_PER_HOUR;
+}
+
+/**
+ * Writes one completion entry per task. Only the first has a duration. A timer that runs for one of
+ * `tasks` is stopped first, and its entry then holds the duration.
+ */
+export function logCompletion(context: ActionContext, tasks: readonly Task[]): RowChange[] {
+  const isTimed = tasks.some((task) => task.id === context.user.timerTaskId);
+  const timerChanges = isTimed ? stopTimer(context) : [];
+  const end = formatInstant(context.nowMs);
+  const firstStart = timerChanges.length > 0 ? end : formatInstant(getUnloggedStartMs(context));
+
+  const entryChanges = tasks.map((task, index) =>
+    createRow("diaryEntries", context.createId(), {
+      taskId: task.id,
+      start: index === 0 ? firstStart : end,
+      end,
+      source: "auto_complete",
+    }),
+  );
+  return [...timerChanges, ...entryChanges];
+}
+
+/** Writes a progress entry without a duration; nothing if `percentDone` is unchanged. */
+export function logProgress(context: ActionContext, task: Task, percentDone: number): RowChange[] {
+  if (percentDone === task.percentDone) return [];
+  const now = formatInstant(context.nowMs);
+  return [
+    createRow("diaryEntries", context.createId(), {
+      taskId: task.id,
+      start: now,
+      end: now,
+      source: "auto_progress",
+      progressFrom: task.percentDone,
+      progressTo: percentDone,
+    }),
+  ];
+}
+
+/** Returns the longest entry that `changes` create, which a confirmation shows and opens. */
+export function findLoggedEntry(changes: readonly RowChange[]): LoggedEntry | undefined {
+  const loggedEntries = changes
+    .filter((change) => change.table === "diaryEntries" && change.kind === "create")
+    .map(({ rowId, fields }) => ({
+      entryId: rowId,
+      minutes: getEntryMinutes({ start: String(fields.start), end: String(fields.end) }),
+    }));
+  return maxBy(loggedEntries, (entry) => entry.minutes);
+}

@@ -1,0 +1,24 @@
+import { formatInstant, MS_PER_MINUTE, type TimeRange } from "@/lib/time";
+
+import type { DiaryEntry, RowMap } from "../rows";
+
+export type EntryTimes = Pick<DiaryEntry, "start" | "end">;
+
+export function getEntryMinutes({ start, end }: EntryTimes): number {
+  return (Date.parse(end) - Date.parse(start)) / MS_PER_MINUTE;
+}
+
+/**
+ * Returns the active entries that intersect `range`, unsorted. An entry without a duration belongs
+ * to the range that contains its start.
+ */
+export function listEntriesInRange(entries: RowMap<DiaryEntry>, range: TimeRange): DiaryEntry[] {
+  const start = formatInstant(range.startMs);
+  const end = formatInstant(range.endMs);
+  const matchingEntries: DiaryEntry[] = [];
+  for (const entry of entries.values()) {
+    const isInRange = (entry.end > start || entry.start === start) && entry.start < end;
+    if (isInRange && entry.deletedAt === null) matchingEntries.push(entry);
+  }
+  return matchingEntries;
+}

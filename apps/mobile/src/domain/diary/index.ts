@@ -1,0 +1,3 @@
+export * from "./automatic-entries";
+export * from "./entries";
+export * from "./timer";

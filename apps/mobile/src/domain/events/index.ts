@@ -1,0 +1,2 @@
+export * from "./actions";
+export { type EventEdit, getOccurrenceTimes } from "./series-edits";

@@ -1,0 +1,62 @@
+import {
+  convertFromWallClockMs,
+  convertToWallClockMs,
+  MS_PER_HOUR,
+  parseTimeRange,
+  type TimeRange,
+} from "@/lib/time";
+
+import type { CalendarEvent } from "../rows";
+import { listOccurrenceStarts, resolveTimeZone, type Series } from "./series";
+
+/** Near a clock change, wall-clock order differs from instant order by at most this much. */
+const MAX_CLOCK_CHANGE_MS = 2 * MS_PER_HOUR;
+
+/** Returns the zone in which `event` keeps its time of day. All-day events are stored in UTC. */
+export function getEventTimeZone(event: Pick<CalendarEvent, "allDay" | "timeZone">): string {
+  return event.allDay ? "UTC" : resolveTimeZone(event.timeZone, "UTC");
+}
+
+export function getEventSeries(event: CalendarEvent): Series | null {
+  if (!event.recurrenceRule) return null;
+  const timeZone = getEventTimeZone(event);
+  const wallClockStartMs = convertToWallClockMs(Date.parse(event.start), timeZone);
+  return { rule: event.recurrenceRule, wallClockStartMs, timeZone };
+}
+
+/** An occurrence without a duration belongs to the range that contains its start. */
+function intersectsRange({ startMs, endMs }: TimeRange, range: TimeRange): boolean {
+  return startMs < range.endMs && (endMs > range.startMs || startMs >= range.startMs);
+}
+
+/**
+ * Returns the occurrences of `event`, repeating or not, that intersect `range`, in order. All-day
+ * occurrences run between UTC midnights, so `range` must be in UTC days for an all-day event.
+ */
+export function expandEventOccurrences(event: CalendarEvent, range: TimeRange): TimeRange[] {
+  const firstOccurrence = parseTimeRange(event.start, event.end);
+  const series = getEventSeries(event);
+  if (!series) return intersectsRange(firstOccurrence, range) ? [firstOccurrence] : [];
+
+  const { timeZone, wallClockStartMs } = series;
+  const durationMs = firstOccurrence.endMs - firstOccurrence.startMs;
+  const excludedStartsMs = new Set(event.excludedOccurrenceStarts.map(Date.parse));
+  const wallClockRange = {
+    startMs: convertToWallClockMs(range.startMs - durationMs, timeZone) - MAX_CLOCK_CHANGE_MS,
+    endMs: convertToWallClockMs(range.endMs, timeZone) + MAX_CLOCK_CHANGE_MS,
+  };
+
+  const occurrences: TimeRange[] = [];
+  for (const wallClockMs of listOccurrenceStarts(series, wallClockRange)) {
+    // The first start is not converted back: it may be the second pass of a repeated hour.
+    const startMs =
+      wallClockMs === wallClockStartMs
+        ? firstOccurrence.startMs
+        : convertFromWallClockMs(wallClockMs, timeZone);
+    const occurrence = { startMs, endMs: startMs + durationMs };
+    if (intersectsRange(occurrence, range) && !excludedStartsMs.has(startMs)) {
+      occurrences.push(occurrence);
+    }
+  }
+  return occurrences;
+}

@@ -1,0 +1,6 @@
+export * from "./advance-task";
+export * from "./event-occurrences";
+export * from "./repeat-options";
+export * from "./rule";
+export * from "./series";
+export * from "./shift-rule";
