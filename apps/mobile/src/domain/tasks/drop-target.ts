@@ -12,7 +12,9 @@ export type MoveStep = (typeof MOVE_STEPS)[number];
 export function collapseRow(rows: TaskListRow[], index: number): TaskListRow[] {
   const row = rows[index];
   if (row?.childState !== "expanded") return rows;
-  const endIndex = rows.findIndex(({ depth }, laterIndex) => laterIndex > index && depth <= row.depth);
+  const endIndex = rows.findIndex(
+    ({ depth }, laterIndex) => laterIndex > index && depth <= row.depth,
+  );
   return rows
     .slice(0, index)
     .concat({ ...row, childState: "collapsed" }, endIndex === -1 ? [] : rows.slice(endIndex));

@@ -1,0 +1,93 @@
+import { uniq } from "es-toolkit";
+
+import { formatInstant } from "@/lib/time";
+
+import { type ActionContext, type RowChange, updateRow } from "../changes";
+import { logCompletion, logProgress } from "../diary";
+import { advanceRepeatingTask } from "../recurrence";
+import type { Task } from "../rows";
+import { listDescendants } from "../tree";
+import { canReportProgress } from "./permissions";
+import { findActiveTask, getTaskTree } from "./task-tree";
+
+/**
+ * Completes the open tasks among `taskIds` and writes their diary entries. A repeating task moves
+ * to its next occurrence instead, and its subtasks start again.
+ *
+ * With `includeSubtasks`, the open subtasks are done too, whether or not they repeat.
+ */
+export function completeTasks(
+  context: ActionContext,
+  taskIds: readonly string[],
+  { includeSubtasks = false } = {},
+): RowChange[] {
+  const tree = getTaskTree(context.tables.tasks);
+  const tasks = listOpenTasks(context, taskIds);
+  const subtasks = includeSubtasks ? listRemainingSubtasks(context, taskIds) : [];
+  if (tasks.length === 0) return [];
+
+  const completedAt = formatInstant(context.nowMs);
+  const completedTasks = tasks.concat(subtasks);
+  const changesByTaskId = new Map<string, RowChange>();
+  for (const { id } of completedTasks) {
+    changesByTaskId.set(
+      id,
+      updateRow("tasks", id, { status: "done", percentDone: 100, completedAt }),
+    );
+  }
+  for (const task of tasks) {
+    const nextOccurrence = advanceRepeatingTask(task, context);
+    if (!nextOccurrence) continue;
+    changesByTaskId.set(task.id, updateRow("tasks", task.id, nextOccurrence));
+    for (const subtask of listDescendants(tree, task.id)) {
+      const hasProgress = subtask.status === "done" || subtask.percentDone > 0;
+      if (hasProgress) changesByTaskId.set(subtask.id, resetProgress(subtask));
+      else changesByTaskId.delete(subtask.id);
+    }
+  }
+  return Array.from(changesByTaskId.values()).concat(logCompletion(context, completedTasks));
+}
+
+/** Returns the subtasks that would stay open under a done task if `taskIds` were completed. */
+export function listRemainingSubtasks(context: ActionContext, taskIds: readonly string[]): Task[] {
+  const tree = getTaskTree(context.tables.tasks);
+  const selectedIds = new Set(taskIds);
+  const subtaskIds = listOpenTasks(context, taskIds)
+    .filter((task) => advanceRepeatingTask(task, context) === null)
+    .flatMap((task) => listDescendants(tree, task.id).map((subtask) => subtask.id));
+  return listOpenTasks(context, subtaskIds).filter((subtask) => !selectedIds.has(subtask.id));
+}
+
+/** Reopens the done tasks among `taskIds` at 0%. Their diary entries stay. */
+export function reopenTasks(context: ActionContext, taskIds: readonly string[]): RowChange[] {
+  return listEditableTasks(context, taskIds)
+    .filter((task) => task.status === "done")
+    .map(resetProgress);
+}
+
+/** Sets the progress of an open task and logs it. A `percentDone` of 100 does not complete it. */
+export function setPercentDone(
+  context: ActionContext,
+  taskId: string,
+  percentDone: number,
+): RowChange[] {
+  const [task] = listOpenTasks(context, [taskId]);
+  if (!task || task.percentDone === percentDone) return [];
+  return [updateRow("tasks", taskId, { percentDone }), ...logProgress(context, task, percentDone)];
+}
+
+function resetProgress(task: Task): RowChange {
+  if (task.status !== "done") return updateRow("tasks", task.id, { percentDone: 0 });
+  const status = task.assigneeId === null ? "open" : "accepted";
+  return updateRow("tasks", task.id, { status, percentDone: 0, completedAt: null });
+}
+
+function listEditableTasks({ tables, user }: ActionContext, taskIds: readonly string[]): Task[] {
+  return uniq(taskIds)
+    .flatMap((taskId) => findActiveTask(tables.tasks, taskId) ?? [])
+    .filter((task) => canReportProgress(task, user.id));
+}
+
+function listOpenTasks(context: ActionContext, taskIds: readonly string[]): Task[] {
+  return listEditableTasks(context, taskIds).filter((task) => task.status !== "done");
+}
