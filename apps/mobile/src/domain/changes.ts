@@ -14,7 +14,7 @@ type Payloads = {
 };
 
 /** The fields of each table that have no default. */
-type RequiredFields = {
+export type RequiredFields = {
   tasks: { title: string };
   contexts: { name: string };
   events: { title: string; start: string; end: string };

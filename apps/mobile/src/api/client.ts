@@ -1,0 +1,59 @@
+import createClient, { type Client } from "openapi-fetch";
+
+import { ConnectionError, createResponseError } from "./errors";
+import type { paths } from "./schema.generated";
+
+export { ApiError, ConnectionError } from "./errors";
+
+export const REQUEST_TIMEOUT_MS = 20_000;
+
+export type ApiClient = Client<paths>;
+
+/** The API's address and the transports that reach it. */
+export type ServerConnection = {
+  url: string;
+  fetch: (request: Request, options: RequestInit) => Promise<Response>;
+  createSocket: (url: string) => WebSocket;
+};
+
+type Authentication = { token: string; onUnauthorized: () => void };
+
+export function createApiClient(server: ServerConnection, auth?: Authentication): ApiClient {
+  return createClient<paths>({
+    baseUrl: server.url,
+    headers: auth && { Authorization: `Bearer ${auth.token}` },
+    fetch: async (request) => {
+      const response = await fetchWithTimeout(server, request);
+      if (response.status === 401) {
+        auth?.onUnauthorized();
+      }
+      return response;
+    },
+  });
+}
+
+/** Reads the whole body before it resolves, so that the timeout also covers a stalled download. */
+async function fetchWithTimeout(server: ServerConnection, request: Request): Promise<Response> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    const response = await server.fetch(request, { signal: controller.signal });
+    const body = await response.text();
+    return new Response(body || null, { status: response.status });
+  } catch (cause) {
+    throw new ConnectionError(`${request.method} ${request.url} got no response`, { cause });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+type ApiResult<Data> = { data?: Data; error?: unknown; response: Response };
+
+/** Returns the body of a 2xx response. Throws `ApiError` or `ConnectionError` otherwise. */
+export async function unwrapResponse<Data>(request: Promise<ApiResult<Data>>): Promise<Data> {
+  const { data, error, response } = await request;
+  if (!response.ok) {
+    throw createResponseError(response.status, error);
+  }
+  return data as Data;
+}

@@ -1,0 +1,82 @@
+import { createStore } from "zustand/vanilla";
+
+import { type ApiClient, createApiClient, type ServerConnection } from "@/api/client";
+import type { Schemas } from "@/domain/rows";
+
+import { type Account, type Device, openAccount } from "../account";
+import {
+  type AuthSession,
+  readAuthSession,
+  removeAuthSession,
+  writeAuthSession,
+} from "./auth-session";
+
+export type AuthState = {
+  account: Account | null;
+  /** The address whose session the server ended. Its queue is still on the device. */
+  expiredEmail: string | null;
+};
+
+/** Opens and closes the account of whoever is signed in. */
+export class AuthStore {
+  readonly state = createStore<AuthState>(() => ({ account: null, expiredEmail: null }));
+  readonly anonymousApi: ApiClient;
+
+  private constructor(
+    private readonly server: ServerConnection,
+    private readonly device: Device,
+  ) {
+    this.anonymousApi = createApiClient(server);
+  }
+
+  /** Restores the stored session, if there is one. */
+  static async open(server: ServerConnection, device: Device): Promise<AuthStore> {
+    const store = new AuthStore(server, device);
+    const session = await readAuthSession(device.keyValueStorage);
+    if (session) {
+      await store.openSession(session);
+    }
+    return store;
+  }
+
+  async startSession({ token, user }: Schemas["AuthResponse"]): Promise<void> {
+    const session = { token, userId: user.id };
+    await writeAuthSession(this.device.keyValueStorage, session);
+    await this.openSession(session);
+  }
+
+  /** Removes the user's data from the device, unsynced changes included. It also works offline. */
+  async signOut(): Promise<void> {
+    const { account } = this.state.getState();
+    if (account) {
+      await this.closeAccount(account, null);
+      await account.removeStoredData();
+      await Promise.allSettled([account.api.POST("/auth/signout")]);
+    }
+  }
+
+  private async openSession(session: AuthSession): Promise<void> {
+    this.state.getState().account?.close();
+    const account = await openAccount({
+      session,
+      server: this.server,
+      device: this.device,
+      onUnauthorized: () => void this.expireSession(session),
+    });
+    this.state.setState({ account, expiredEmail: null });
+  }
+
+  private async expireSession(session: AuthSession): Promise<void> {
+    const { account } = this.state.getState();
+    if (account?.session === session) {
+      const user = account.store.state.getState().tables.users.get(session.userId);
+      await this.closeAccount(account, user?.email ?? null);
+    }
+  }
+
+  private async closeAccount(account: Account, expiredEmail: string | null): Promise<void> {
+    account.close();
+    this.state.setState({ account: null, expiredEmail });
+    await removeAuthSession(this.device.keyValueStorage, account.session.token);
+  }
+}

@@ -1,0 +1,37 @@
+import { createContext } from "react";
+import { useStore } from "zustand";
+
+import type { ApiClient } from "@/api/client";
+import { useRequiredContext } from "@/lib/required-context";
+
+import type { AuthSession } from "./auth-session";
+import type { AuthState, AuthStore } from "./auth-store";
+
+export const AuthStoreContext = createContext<AuthStore | null>(null);
+
+function useAuthStore(): AuthStore {
+  return useRequiredContext(AuthStoreContext, "AuthStoreContext");
+}
+
+export function useAuthState(): AuthState {
+  return useStore(useAuthStore().state);
+}
+
+/** Returns null while nobody is signed in. */
+export function useAuthSession(): AuthSession | null {
+  return useAuthState().account?.session ?? null;
+}
+
+export function useAuthControls(): Pick<AuthStore, "startSession" | "signOut"> {
+  const authStore = useAuthStore();
+  return {
+    startSession: (response) => authStore.startSession(response),
+    signOut: () => authStore.signOut(),
+  };
+}
+
+/** Returns a client that sends the session's token, if there is a session. */
+export function useApiClient(): ApiClient {
+  const { anonymousApi } = useAuthStore();
+  return useAuthState().account?.api ?? anonymousApi;
+}

@@ -1,0 +1,11 @@
+import type { KeyValueStorage } from "@/lib/storage/types";
+
+/** Every key that holds a user's data starts with this prefix, so that sign-out can remove it. */
+export function getUserKeyPrefix(userId: string): string {
+  return `daybranch:${userId}:`;
+}
+
+export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
+  const keys = await storage.getAllKeys();
+  return keys.filter((key) => key.startsWith(prefix));
+}

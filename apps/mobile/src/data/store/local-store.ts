@@ -1,0 +1,253 @@
+import { Mutex } from "async-mutex";
+import { isUndefined, omitBy, partition } from "es-toolkit";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { Action, RowChange } from "@/domain/changes";
+import type { Schemas, Tables, User } from "@/domain/rows";
+import { formatInstant } from "@/lib/time";
+
+import { refreshRows } from "./overlay";
+import {
+  isRejected,
+  type PendingChange,
+  type Rejection,
+  type RowReference,
+  selectChangesToDiscard,
+  selectChangesToRetry,
+} from "./pending-change";
+import type { QueueStorage } from "./queue-storage";
+import type { CacheSnapshot, PullPosition, RowCache } from "./row-cache";
+import { EMPTY_ROWS, ServerRows } from "./server-rows";
+
+export type LocalState = {
+  /** The server rows with the queue laid over them. */
+  tables: Tables;
+  queue: readonly PendingChange[];
+  unreadableChangeCount: number;
+  /** Null until the first pull has ended. */
+  lastSyncedAtMs: number | null;
+};
+
+type LocalStoreOptions = {
+  userId: string;
+  queueStorage: QueueStorage;
+  rowCache: RowCache;
+  createId: () => string;
+  getDeviceTimeMs: () => number;
+};
+
+const EMPTY_SNAPSHOT: CacheSnapshot = {
+  rows: EMPTY_ROWS,
+  cursor: null,
+  databaseEpoch: null,
+  clockOffsetMs: 0,
+  lastSyncedAtMs: null,
+};
+
+/** Leaves room in `sequence` for the changes of one action within one millisecond. */
+const SEQUENCE_STEPS_PER_MS = 1000;
+
+/** One user's data on this device: the cached server rows and the queue of pending changes. */
+export class LocalStore {
+  readonly state: StoreApi<LocalState>;
+  position: PullPosition;
+  private serverRows: ServerRows;
+  private unpublishedRows: RowReference[] = [];
+  /** Changes that a pull has confirmed, kept in storage until the cache is saved. */
+  private readonly confirmedIds = new Set<string>();
+  private readonly queueMutex = new Mutex();
+  private readonly saveMutex = new Mutex();
+
+  private constructor(
+    private readonly options: LocalStoreOptions,
+    { rows, lastSyncedAtMs, cursor, databaseEpoch, clockOffsetMs }: CacheSnapshot,
+  ) {
+    this.serverRows = new ServerRows(rows);
+    this.position = { cursor, databaseEpoch, clockOffsetMs };
+    this.state = createStore<LocalState>(() => ({
+      tables: this.serverRows.copyTables(),
+      queue: [],
+      unreadableChangeCount: 0,
+      lastSyncedAtMs,
+    }));
+  }
+
+  static async open(options: LocalStoreOptions): Promise<LocalStore> {
+    const snapshot = await options.rowCache.loadSnapshot();
+    const store = new LocalStore(options, snapshot ?? EMPTY_SNAPSHOT);
+    await store.reloadQueue();
+    return store;
+  }
+
+  get queue(): readonly PendingChange[] {
+    return this.state.getState().queue;
+  }
+
+  getNowMs(): number {
+    return this.options.getDeviceTimeMs() + this.position.clockOffsetMs;
+  }
+
+  /** Stores the changes of `action`, then shows them. Each action sees the previous one's result. */
+  commitAction(action: Action): Promise<RowChange[]> {
+    return this.queueMutex.runExclusive(async () => {
+      const { userId, createId, queueStorage } = this.options;
+      const { tables } = this.state.getState();
+      const user = getUserRow(tables, userId);
+      const changes = action({ tables, user, nowMs: this.getNowMs(), createId });
+      const pendingChanges = this.stampChanges(changes);
+      await queueStorage.addChanges(pendingChanges);
+      this.publishQueue([...this.queue, ...pendingChanges], pendingChanges);
+      return changes;
+    });
+  }
+
+  /** Adopts the changes that another browser tab stored, and drops rejections that it resolved. */
+  reloadQueue(): Promise<void> {
+    return this.queueMutex.runExclusive(async () => {
+      const storedIds = new Set(await this.options.queueStorage.listIds());
+      const knownIds = new Set([...this.confirmedIds, ...this.queue.map((change) => change.id)]);
+      const unknownIds = [...storedIds].filter((id) => !knownIds.has(id));
+      const addedChanges = await this.options.queueStorage.readChanges(unknownIds);
+      const [resolvedChanges, keptChanges] = partition(
+        this.queue,
+        (change): boolean => isRejected(change) && !storedIds.has(change.id),
+      );
+      this.state.setState({ unreadableChangeCount: unknownIds.length - addedChanges.length });
+      if (addedChanges.length > 0 || resolvedChanges.length > 0) {
+        const queue = [...keptChanges, ...addedChanges].sort((a, b) => a.sequence - b.sequence);
+        this.publishQueue(queue, [...addedChanges, ...resolvedChanges]);
+      }
+    });
+  }
+
+  markRejected(rejectionsById: ReadonlyMap<string, Rejection>): Promise<void> {
+    return this.replaceChanges(() =>
+      this.queue.flatMap((change) => {
+        const rejection = rejectionsById.get(change.id);
+        return rejection ? { ...change, rejection, attempts: change.attempts + 1 } : [];
+      }),
+    );
+  }
+
+  clearRejection(changeId: string): Promise<void> {
+    return this.replaceChanges(() => {
+      const target = this.queue.find((change) => change.id === changeId);
+      const changes = target ? selectChangesToRetry(this.queue, target) : [];
+      return changes.map((change) => ({ ...change, rejection: null }));
+    });
+  }
+
+  discardChange(changeId: string): Promise<void> {
+    return this.queueMutex.runExclusive(async () => {
+      const target = this.queue.find((change) => change.id === changeId);
+      const changes = target ? selectChangesToDiscard(this.queue, target) : [];
+      await this.options.queueStorage.removeChanges(changes.map((change) => change.id));
+      const queue = this.queue.filter((change) => !changes.includes(change));
+      this.publishQueue(queue, changes);
+    });
+  }
+
+  /** Takes one page of a pull. Screens see it after `completePull`. */
+  applyPage(page: Schemas["PullResponse"]): void {
+    this.unpublishedRows = this.unpublishedRows.concat(this.serverRows.applyPage(page));
+    this.position = { ...this.position, cursor: page.cursor, databaseEpoch: page.databaseEpoch };
+  }
+
+  /** Shows the pulled rows in place of `acceptedIds`, the changes accepted before the pull. */
+  completePull(acceptedIds: ReadonlySet<string>): void {
+    const [confirmedChanges, queue] = partition(this.queue, ({ id }) => acceptedIds.has(id));
+    for (const change of confirmedChanges) {
+      this.confirmedIds.add(change.id);
+    }
+    if (this.state.getState().lastSyncedAtMs === null) {
+      this.publishQueue(queue, queue, this.serverRows.copyTables());
+    } else {
+      this.publishQueue(queue, this.unpublishedRows.concat(confirmedChanges));
+    }
+    this.unpublishedRows = [];
+    this.state.setState({ lastSyncedAtMs: this.getNowMs() });
+  }
+
+  /** Makes the next pull a first pull, and queues again every change that is still in storage. */
+  resetServerRows(): void {
+    this.serverRows = new ServerRows(EMPTY_ROWS);
+    this.position = { ...this.position, cursor: null, databaseEpoch: null };
+    this.confirmedIds.clear();
+    this.state.setState({ lastSyncedAtMs: null });
+  }
+
+  /** Saves the server rows, then removes the changes they include. Returns whether it succeeded. */
+  saveCache(): Promise<boolean> {
+    return this.saveMutex.runExclusive(async () => {
+      const includedIds = [...this.confirmedIds];
+      const isSaved = await this.options.rowCache.saveSnapshot({
+        ...this.position,
+        rows: this.serverRows.listRows(),
+        lastSyncedAtMs: this.state.getState().lastSyncedAtMs,
+      });
+      if (isSaved) {
+        await this.queueMutex.runExclusive(async () => {
+          await this.options.queueStorage.removeChanges(includedIds);
+          includedIds.forEach((id) => this.confirmedIds.delete(id));
+        });
+      }
+      return isSaved;
+    });
+  }
+
+  /** Stamps `changes` later than every row they edit, so that a slow clock cannot make them lose. */
+  private stampChanges(changes: RowChange[]): PendingChange[] {
+    const { tables } = this.state.getState();
+    const nowMs = this.getNowMs();
+    let updatedAtMs = nowMs;
+    for (const { table, rowId } of changes) {
+      const row = tables[table].get(rowId);
+      updatedAtMs = Math.max(updatedAtMs, row ? Date.parse(row.updatedAt) + 1 : 0);
+    }
+    const lastSequence = Math.max(this.queue.at(-1)?.sequence ?? 0, nowMs * SEQUENCE_STEPS_PER_MS);
+    return changes.map((change, index) => ({
+      ...change,
+      fields: omitBy(change.fields, isUndefined),
+      id: this.options.createId(),
+      sequence: lastSequence + index + 1,
+      updatedAt: formatInstant(updatedAtMs),
+      attempts: 0,
+      rejection: null,
+    }));
+  }
+
+  private replaceChanges(buildReplacements: () => PendingChange[]): Promise<void> {
+    return this.queueMutex.runExclusive(async () => {
+      const replacements = buildReplacements();
+      const replacementsById = new Map(replacements.map((change) => [change.id, change]));
+      const queue = this.queue.map((change) => replacementsById.get(change.id) ?? change);
+      this.state.setState({ queue });
+      // If this write fails, the stored change keeps its earlier rejection state and loses no data.
+      await Promise.allSettled([this.options.queueStorage.writeChanges(replacements)]);
+    });
+  }
+
+  private publishQueue(
+    queue: PendingChange[],
+    staleRows: RowReference[],
+    baseTables = this.state.getState().tables,
+  ): void {
+    const { userId } = this.options;
+    const author = baseTables.users.get(userId) ?? { id: userId, displayName: "" };
+    const tables = refreshRows(baseTables, staleRows, {
+      serverRows: this.serverRows,
+      queue,
+      author,
+    });
+    this.state.setState({ queue, tables });
+  }
+}
+
+/** Returns the signed-in user's row, which exists once the first pull has ended. */
+export function getUserRow(tables: Tables, userId: string): User {
+  const user = tables.users.get(userId);
+  if (!user) {
+    throw new Error(`The row of userId ${userId} has not been pulled yet`);
+  }
+  return user;
+}

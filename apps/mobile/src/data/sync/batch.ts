@@ -1,0 +1,41 @@
+import type { Schemas } from "@/domain/rows";
+
+import { getRowKey, isRejected, type PendingChange } from "../store/pending-change";
+
+const MAX_BATCH_CHANGES = 500;
+/** Far below the server's 10 MB, so that a batch fits the request timeout on a slow connection. */
+const MAX_BATCH_CHARACTERS = 250_000;
+
+/** Returns the next changes to push, in order. Changes behind a rejected one to their row wait. */
+export function selectBatch(
+  queue: readonly PendingChange[],
+  acceptedIds: ReadonlySet<string>,
+): PendingChange[] {
+  const batch: PendingChange[] = [];
+  const blockedRowKeys = new Set<string>();
+  let characterCount = 0;
+  for (const change of queue) {
+    if (batch.length === MAX_BATCH_CHANGES || characterCount >= MAX_BATCH_CHARACTERS) {
+      break;
+    }
+    if (isRejected(change)) {
+      blockedRowKeys.add(getRowKey(change));
+    } else if (!acceptedIds.has(change.id) && !blockedRowKeys.has(getRowKey(change))) {
+      batch.push(change);
+      characterCount += JSON.stringify(change.fields).length;
+    }
+  }
+  return batch;
+}
+
+export function buildPushRequest(batch: PendingChange[]): Schemas["PushRequest"] {
+  return {
+    changes: batch.map(({ id, table, rowId, kind, fields, updatedAt }) => ({
+      id,
+      table,
+      rowId,
+      op: kind === "delete" ? "delete" : "upsert",
+      payload: { ...fields, updatedAt },
+    })),
+  };
+}

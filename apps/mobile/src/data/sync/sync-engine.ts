@@ -1,0 +1,197 @@
+import { clamp, debounce } from "es-toolkit";
+import { createStore } from "zustand/vanilla";
+
+import { type ApiClient, unwrapResponse } from "@/api/client";
+import type { Schemas } from "@/domain/rows";
+import { MS_PER_MINUTE, MS_PER_SECOND } from "@/lib/time";
+
+import { buildPushRequest, selectBatch } from "./batch";
+import type { LocalStore } from "../store/local-store";
+import type { Rejection } from "../store/pending-change";
+
+const INITIAL_RETRY_DELAYS_MS = [5 * MS_PER_SECOND, 30 * MS_PER_SECOND, 2 * MS_PER_MINUTE];
+const FINAL_RETRY_DELAY_MS = 10 * MS_PER_MINUTE;
+export const CACHE_SAVE_DELAY_MS = 3 * MS_PER_SECOND;
+
+export type EngineState = {
+  /** False after a failed cycle or a lost connection, until a cycle succeeds. */
+  isOnline: boolean;
+  isSyncing: boolean;
+  /** The fraction of the running pull that has arrived, from 0 to 1. */
+  pullProgress: number;
+  /** The server's database was replaced by a backup. The UI resets this once it has said so. */
+  wasServerRestored: boolean;
+  hasCacheSaveFailed: boolean;
+};
+
+/** Pushes the queue and then pulls, one cycle at a time, and retries a failed cycle. */
+export class SyncEngine {
+  readonly state = createStore<EngineState>(() => ({
+    isOnline: true,
+    isSyncing: false,
+    pullProgress: 0,
+    wasServerRestored: false,
+    hasCacheSaveFailed: false,
+  }));
+  /** Changes that the server accepted and that no finished pull has covered yet. */
+  private readonly acceptedIds = new Set<string>();
+  private activeRun: Promise<void> | null = null;
+  private isCycleRequested = false;
+  private isStopped = false;
+  private retryCount = 0;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly scheduleCacheSave = debounce(() => void this.saveCache(), CACHE_SAVE_DELAY_MS);
+
+  constructor(
+    private readonly store: LocalStore,
+    private readonly api: ApiClient,
+  ) {}
+
+  /** Resolves once a cycle that started after this call has ended. It never rejects. */
+  requestSync(): Promise<void> {
+    this.isCycleRequested = true;
+    this.activeRun ??= this.runRequestedCycles();
+    return this.activeRun;
+  }
+
+  markOffline(): void {
+    this.state.setState({ isOnline: false });
+  }
+
+  /** Starts a scheduled cache save now, as before the app is suspended. */
+  flushCacheSave(): void {
+    this.scheduleCacheSave.flush();
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.cancelRetry();
+    this.scheduleCacheSave.cancel();
+  }
+
+  private async runRequestedCycles(): Promise<void> {
+    this.state.setState({ isSyncing: true });
+    while (this.isCycleRequested && !this.isStopped) {
+      this.isCycleRequested = false;
+      try {
+        await this.store.reloadQueue();
+        await this.pushChanges();
+        await this.pullRows();
+        this.cancelRetry();
+        this.state.setState({ isOnline: true });
+      } catch {
+        this.markOffline();
+        this.scheduleRetry();
+      }
+    }
+    this.activeRun = null;
+    this.state.setState({ isSyncing: false });
+  }
+
+  private async pushChanges(): Promise<void> {
+    let batch = selectBatch(this.store.queue, this.acceptedIds);
+    while (batch.length > 0) {
+      const body = buildPushRequest(batch);
+      const { rejectedChanges } = await unwrapResponse(this.api.POST("/sync", { body }));
+      this.throwIfStopped();
+
+      const rejectionsById = new Map<string, Rejection>();
+      batch.forEach((change) => this.acceptedIds.add(change.id));
+      for (const { id, reason, field } of rejectedChanges) {
+        this.acceptedIds.delete(id);
+        // A blocked change has no fault of its own. It waits behind the rejected one.
+        if (reason !== "blocked") {
+          rejectionsById.set(id, { reason, field });
+        }
+      }
+      if (rejectionsById.size > 0) {
+        await this.store.markRejected(rejectionsById);
+      }
+      batch = selectBatch(this.store.queue, this.acceptedIds);
+    }
+  }
+
+  private async pullRows(): Promise<void> {
+    const { cursor, databaseEpoch } = this.store.position;
+    const isFirstPull = this.store.state.getState().lastSyncedAtMs === null;
+    let pulledCount = 0;
+    let hasMore = true;
+    while (hasMore) {
+      const page = await this.fetchPage();
+      if (databaseEpoch !== null && page.databaseEpoch !== databaseEpoch) {
+        this.restartAfterRestore();
+        return;
+      }
+      this.store.applyPage(page);
+      pulledCount += Object.values(page.rows).flat().length + page.removedRows.length;
+      hasMore = page.hasMore;
+      const pullProgress = hasMore ? pulledCount / (pulledCount + page.remainingCount) : 1;
+      this.state.setState({ pullProgress });
+    }
+
+    const hasUnsavedRows = cursor !== this.store.position.cursor || this.acceptedIds.size > 0;
+    this.store.completePull(this.acceptedIds);
+    this.acceptedIds.clear();
+    if (isFirstPull) {
+      await this.saveCache();
+    } else if (hasUnsavedRows) {
+      this.scheduleCacheSave();
+    }
+  }
+
+  private async fetchPage(): Promise<Schemas["PullResponse"]> {
+    const query = { since: this.store.position.cursor ?? undefined };
+    const sentAtMs = this.store.getNowMs();
+    const page = await unwrapResponse(this.api.GET("/sync", { params: { query } }));
+    this.throwIfStopped();
+    this.correctClock(Date.parse(page.serverTime), sentAtMs);
+    return page;
+  }
+
+  /** Shifts the clock by the least amount that puts `serverTimeMs` inside the request's duration. */
+  private correctClock(serverTimeMs: number, sentAtMs: number): void {
+    const errorMs = serverTimeMs - clamp(serverTimeMs, sentAtMs, this.store.getNowMs());
+    this.store.position.clockOffsetMs += errorMs;
+    if (Math.abs(errorMs) > MS_PER_SECOND) {
+      this.scheduleCacheSave();
+    }
+  }
+
+  private restartAfterRestore(): void {
+    this.store.resetServerRows();
+    this.acceptedIds.clear();
+    this.isCycleRequested = true;
+    this.state.setState({ wasServerRestored: true, pullProgress: 0 });
+  }
+
+  private async saveCache(): Promise<void> {
+    const isSaved = await this.store.saveCache().catch(() => false);
+    this.state.setState({ hasCacheSaveFailed: !isSaved });
+  }
+
+  /** Cycles that other triggers start while a retry is pending do not lengthen the delay. */
+  private scheduleRetry(): void {
+    if (this.retryTimer !== undefined || this.isStopped) {
+      return;
+    }
+    const delayMs = INITIAL_RETRY_DELAYS_MS[this.retryCount] ?? FINAL_RETRY_DELAY_MS;
+    this.retryCount += 1;
+    this.retryTimer = setTimeout(() => {
+      this.retryTimer = undefined;
+      void this.requestSync();
+    }, delayMs);
+  }
+
+  private cancelRetry(): void {
+    clearTimeout(this.retryTimer);
+    this.retryTimer = undefined;
+    this.retryCount = 0;
+  }
+
+  /** A response that arrives after sign-out must not write the user's data back to storage. */
+  private throwIfStopped(): void {
+    if (this.isStopped) {
+      throw new Error("The sync engine was stopped during a request");
+    }
+  }
+}

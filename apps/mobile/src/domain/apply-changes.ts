@@ -1,0 +1,44 @@
+import { groupBy } from "es-toolkit";
+
+import { formatInstant } from "@/lib/time";
+
+import type { ActionContext, CreatableTableName, RowChange } from "./changes";
+import { type ChangeAuthor, getRowDefaults } from "./row-defaults";
+import type { Row, TableName, Tables } from "./rows";
+
+/** Returns `row` after `change`. Only a create can give a missing row a value. */
+export function applyChangeToRow(
+  row: Row | undefined,
+  change: RowChange & { updatedAt: string },
+  author: ChangeAuthor,
+): Row | undefined {
+  const { kind, table, rowId, fields, updatedAt } = change;
+  if (row === undefined) {
+    if (kind !== "create") {
+      return undefined;
+    }
+    const defaults = getRowDefaults(author, updatedAt)[table as CreatableTableName];
+    return { ...defaults, id: rowId, deletedAt: null, ...fields, updatedAt } as Row;
+  }
+  if (kind === "delete" && "deletedAt" in row) {
+    return { ...row, deletedAt: row.deletedAt ?? updatedAt, updatedAt };
+  }
+  return { ...row, ...fields, updatedAt };
+}
+
+/** Returns the tables as they would be after `changes`. */
+export function applyChanges(context: ActionContext, changes: RowChange[]): Tables {
+  const updatedAt = formatInstant(context.nowMs);
+  let tables = context.tables;
+  for (const [table, tableChanges] of Object.entries(groupBy(changes, (change) => change.table))) {
+    const rows = new Map<string, Row>(tables[table as TableName]);
+    for (const change of tableChanges) {
+      const row = applyChangeToRow(rows.get(change.rowId), { ...change, updatedAt }, context.user);
+      if (row) {
+        rows.set(row.id, row);
+      }
+    }
+    tables = { ...tables, [table]: rows };
+  }
+  return tables;
+}

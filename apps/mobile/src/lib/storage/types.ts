@@ -1,0 +1,14 @@
+/** Storage for a few large values. */
+export type CacheStorage = {
+  getItem: (key: string) => Promise<string | null | undefined>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+};
+
+/** Storage for many small values: the part of AsyncStorage's interface that the app uses. */
+export type KeyValueStorage = CacheStorage & {
+  getAllKeys: () => Promise<readonly string[]>;
+  multiGet: (keys: string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  multiSet: (entries: [string, string][]) => Promise<void>;
+  multiRemove: (keys: string[]) => Promise<void>;
+};
