@@ -1,0 +1,55 @@
+import { defineMessages } from "../define-messages";
+
+export const formats = defineMessages({
+  en: {
+    patterns: {
+      day: "D",
+      short: "D MMM",
+      shortWithYear: "D MMM YYYY",
+      medium: "ddd D MMM",
+      mediumWithYear: "ddd D MMM YYYY",
+      long: "dddd, D MMMM",
+      longWithYear: "dddd, D MMMM YYYY",
+      month: "MMMM",
+      monthWithYear: "MMMM YYYY",
+      weekday: "dddd",
+      shortWeekday: "ddd",
+    },
+    justNow: "just now",
+    minutesAgo: "%{minutes} min ago",
+  },
+  de: {
+    patterns: {
+      day: "D.",
+      short: "D. MMM",
+      shortWithYear: "D. MMM YYYY",
+      medium: "dd, D. MMM",
+      mediumWithYear: "dd, D. MMM YYYY",
+      long: "dddd, D. MMMM",
+      longWithYear: "dddd, D. MMMM YYYY",
+      month: "MMMM",
+      monthWithYear: "MMMM YYYY",
+      weekday: "dddd",
+      shortWeekday: "dd",
+    },
+    justNow: "gerade eben",
+    minutesAgo: "vor %{minutes} min",
+  },
+  es: {
+    patterns: {
+      day: "D",
+      short: "D MMM",
+      shortWithYear: "D MMM YYYY",
+      medium: "ddd D MMM",
+      mediumWithYear: "ddd D MMM YYYY",
+      long: "dddd, D [de] MMMM",
+      longWithYear: "dddd, D [de] MMMM [de] YYYY",
+      month: "MMMM",
+      monthWithYear: "MMMM [de] YYYY",
+      weekday: "dddd",
+      shortWeekday: "ddd",
+    },
+    justNow: "ahora mismo",
+    minutesAgo: "hace %{minutes} min",
+  },
+});

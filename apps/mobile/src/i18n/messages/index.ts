@@ -1,0 +1,69 @@
+import { auth } from "./auth";
+import { calendar } from "./calendar";
+import { common } from "./common";
+import { contacts } from "./contacts";
+import { contexts } from "./contexts";
+import { diary } from "./diary";
+import { errors } from "./errors";
+import { events } from "./events";
+import { files } from "./files";
+import { filters } from "./filters";
+import { formats } from "./formats";
+import { messages } from "./messages";
+import { more } from "./more";
+import { notifications } from "./notifications";
+import { pickers } from "./pickers";
+import { plan } from "./plan";
+import { planDay } from "./plan-day";
+import { quickAdd } from "./quick-add";
+import { recurrence } from "./recurrence";
+import { reminders } from "./reminders";
+import { reports } from "./reports";
+import { review } from "./review";
+import { schedule } from "./schedule";
+import { search } from "./search";
+import { settings } from "./settings";
+import { sync } from "./sync";
+import { taskDetail } from "./task-detail";
+import { tasks } from "./tasks";
+import { team } from "./team";
+import { transfer } from "./transfer";
+import { trash } from "./trash";
+import { web } from "./web";
+import { workingDay } from "./working-day";
+
+export const messagesByArea = {
+  auth,
+  calendar,
+  common,
+  contacts,
+  contexts,
+  diary,
+  errors,
+  events,
+  files,
+  filters,
+  formats,
+  messages,
+  more,
+  notifications,
+  pickers,
+  plan,
+  planDay,
+  quickAdd,
+  recurrence,
+  reminders,
+  reports,
+  review,
+  schedule,
+  search,
+  settings,
+  sync,
+  taskDetail,
+  tasks,
+  team,
+  transfer,
+  trash,
+  web,
+  workingDay,
+};

@@ -1,0 +1,7 @@
+import { defineMessages } from "../define-messages";
+
+export const messages = defineMessages({
+  en: {},
+  de: {},
+  es: {},
+});

@@ -1,0 +1,7 @@
+import { defineMessages } from "../define-messages";
+
+export const tasks = defineMessages({
+  en: {},
+  de: {},
+  es: {},
+});

@@ -1,0 +1,7 @@
+import { defineMessages } from "../define-messages";
+
+export const team = defineMessages({
+  en: {},
+  de: {},
+  es: {},
+});

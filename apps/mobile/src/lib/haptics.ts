@@ -1,0 +1,18 @@
+import * as Haptics from "expo-haptics";
+
+const PLAYERS = {
+  complete: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  pickUp: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  selection: () => Haptics.selectionAsync(),
+  drop: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+} satisfies Record<string, () => Promise<void>>;
+
+export type HapticEffect = keyof typeof PLAYERS;
+
+export async function playHaptic(effect: HapticEffect): Promise<void> {
+  try {
+    await PLAYERS[effect]();
+  } catch {
+    // A device without a haptic engine rejects the call; the action itself is unaffected.
+  }
+}

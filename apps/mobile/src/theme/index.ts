@@ -1,0 +1,4 @@
+export * from "./colors";
+export * from "./themed-styles";
+export * from "./ThemeProvider";
+export * from "./tokens";
