@@ -4,7 +4,7 @@ import { SORT_ORDER_GAP } from "@/domain/sort-order";
 import { DEFAULT_LIST_OPTIONS, type TaskListQuery } from "@/domain/tasks/list-rows";
 import { getTaskTree } from "@/domain/tasks/task-tree";
 
-import { buildTask, buildUser } from "./builders";
+import { buildTask, TODAY, USER_ID } from "./builders";
 
 const INDENT = "  ";
 
@@ -46,8 +46,8 @@ export function indentTitle(title: string, depth: number): string {
 export function buildListQuery(overrides: Partial<TaskListQuery> = {}): TaskListQuery {
   return {
     ...DEFAULT_LIST_OPTIONS,
-    userId: buildUser().id,
-    today: "2027-01-12",
+    userId: USER_ID,
+    today: TODAY,
     filter: EMPTY_FILTER,
     collapsedIds: [],
     recentlyCompletedIds: new Set(),

@@ -1,10 +1,8 @@
-import { buildActionContext, buildContact, buildContext, buildUser } from "@/test/builders";
+import { buildActionContext, buildContact, buildContext, TODAY, USER_ID } from "@/test/builders";
 import { buildOutline } from "@/test/task-outline";
 
 import type { Task } from "../rows";
 import { GTD_LISTS, type GtdList, listGtdTasks } from "./gtd-lists";
-
-const TODAY = "2027-01-12";
 
 function listTitles(list: GtdList, tasks: Task[]): string[] {
   const { tables, user } = buildActionContext({
@@ -26,7 +24,7 @@ test.each<[string, Partial<Task>, GtdList[]]>([
   ["is deferred until tomorrow", { deferUntilDate: "2027-01-13" }, []],
   ["is for someday", { isSomeday: true }, ["someday"]],
   ["is assigned to a teammate", { assigneeId: "teammate" }, ["waiting"]],
-  ["is assigned to the user", { ownerId: "teammate", assigneeId: buildUser().id }, ["nextActions"]],
+  ["is assigned to the user", { ownerId: "teammate", assigneeId: USER_ID }, ["nextActions"]],
   ["is done by a contact", { contactId: "marta", contactRole: "by_them" }, ["inbox", "waiting"]],
   ["is done", { status: "done", isSomeday: true }, []],
 ])("a task that %s is in the right lists", (_condition, fields, expectedLists) => {

@@ -1,5 +1,5 @@
 import { formatInstant } from "@/lib/time";
-import { applyAction, buildActionContext, buildUser } from "@/test/builders";
+import { applyAction, buildActionContext, USER_ID } from "@/test/builders";
 import { buildOutline } from "@/test/task-outline";
 
 import type { Action } from "../changes";
@@ -8,7 +8,7 @@ import { completeTasks, listRemainingSubtasks, reopenTasks, setPercentDone } fro
 
 const DONE = { status: "done", percentDone: 100, completedAt: "2027-01-11T09:00:00.000Z" } as const;
 const DAILY = { recurrenceRule: "FREQ=DAILY", timeZone: "UTC", dueDate: "2030-01-15" };
-const ASSIGNED_TO_USER = { ownerId: "teammate", assigneeId: buildUser().id };
+const ASSIGNED_TO_USER = { ownerId: "teammate", assigneeId: USER_ID };
 
 function getTablesAfter(tasks: Task[], action: Action) {
   return applyAction(buildActionContext({ tasks }), action).tables;

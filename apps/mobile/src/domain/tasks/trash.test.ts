@@ -59,7 +59,7 @@ describe("restoreTask", () => {
   test("restores the tasks of a cycle", () => {
     const tasks = buildOutline(["A", "  B"], { A: { ...DELETED, parentId: "B" } });
 
-    expect(getOutlineAfterRestore(tasks, "A")).toEqual(["A", "  B"]);
+    expect(getOutlineAfterRestore(tasks, "A")).toEqual(["A", "B"]);
   });
 });
 

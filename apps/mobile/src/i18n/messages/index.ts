@@ -25,6 +25,7 @@ import { search } from "./search";
 import { settings } from "./settings";
 import { sync } from "./sync";
 import { taskDetail } from "./task-detail";
+import { taskList } from "./task-list";
 import { tasks } from "./tasks";
 import { team } from "./team";
 import { transfer } from "./transfer";
@@ -60,6 +61,7 @@ export const messagesByArea = {
   settings,
   sync,
   taskDetail,
+  taskList,
   tasks,
   team,
   transfer,
