@@ -1,6 +1,6 @@
 import { formatInstant, MS_PER_MINUTE, type TimeRange } from "@/lib/time";
 
-import type { DiaryEntry, RowMap } from "../rows";
+import type { DiaryEntry, RowMap, Task } from "../rows";
 
 export type EntryTimes = Pick<DiaryEntry, "start" | "end">;
 
@@ -21,4 +21,10 @@ export function listEntriesInRange(entries: RowMap<DiaryEntry>, range: TimeRange
     if (isInRange && entry.deletedAt === null) matchingEntries.push(entry);
   }
   return matchingEntries;
+}
+
+/** Returns the title of the entry's task, also after that task was deleted; null if it had none. */
+export function getEntryTaskTitle(entry: DiaryEntry, tasks: RowMap<Task>): string | null {
+  const task = entry.taskId === null ? undefined : tasks.get(entry.taskId);
+  return task?.title ?? entry.taskTitle;
 }

@@ -1,0 +1,56 @@
+import { sortBy } from "es-toolkit";
+import { weakMapMemoize } from "reselect";
+
+import {
+  type CalendarDate,
+  getDayRange,
+  getOverlapMinutes,
+  parseTimeRange,
+  type TimeRange,
+} from "@/lib/time";
+
+import type { DiaryEntry, RowMap } from "../rows";
+import { listEntriesInRange } from "./entries";
+
+/** Times are shown in whole minutes, so a shorter overlap would be invisible. */
+const MIN_OVERLAP_MINUTES = 1;
+
+export type DiaryDay = {
+  /** In chronological order. */
+  entries: DiaryEntry[];
+  /** The entries that start before an earlier one has ended. */
+  overlappingEntryIds: ReadonlySet<string>;
+};
+
+export function overlapsRange(entry: DiaryEntry, range: TimeRange): boolean {
+  return getOverlapMinutes(parseTimeRange(entry.start, entry.end), range) >= MIN_OVERLAP_MINUTES;
+}
+
+function findOverlappingEntryIds(sortedEntries: DiaryEntry[]): Set<string> {
+  const entryIds = new Set<string>();
+  let latestEndMs = -Infinity;
+  for (const entry of sortedEntries) {
+    if (overlapsRange(entry, { startMs: -Infinity, endMs: latestEndMs })) entryIds.add(entry.id);
+    latestEndMs = Math.max(latestEndMs, Date.parse(entry.end));
+  }
+  return entryIds;
+}
+
+export const getDiaryDay = weakMapMemoize(
+  (allEntries: RowMap<DiaryEntry>, date: CalendarDate, timeZone: string): DiaryDay => {
+    const dayEntries = listEntriesInRange(allEntries, getDayRange(date, timeZone));
+    const entries = sortBy(dayEntries, ["start", "end", "id"]);
+    return { entries, overlappingEntryIds: findOverlappingEntryIds(entries) };
+  },
+);
+
+/** Returns an entry other than `ignoredEntryId` that overlaps `range`. */
+export function findOverlappingEntry(
+  entries: RowMap<DiaryEntry>,
+  range: TimeRange,
+  ignoredEntryId?: string,
+): DiaryEntry | undefined {
+  return listEntriesInRange(entries, range).find(
+    (entry) => entry.id !== ignoredEntryId && overlapsRange(entry, range),
+  );
+}
