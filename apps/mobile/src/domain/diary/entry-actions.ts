@@ -5,7 +5,10 @@ import type { EntryTimes } from "./entries";
 export type EntryFields = Pick<DiaryEntry, "start" | "end" | "note" | "taskId" | "rating">;
 
 /** A manual entry must have a duration. An automatic one may have none. */
-export function areEntryTimesValid({ start, end }: EntryTimes, source: DiaryEntry["source"]): boolean {
+export function areEntryTimesValid(
+  { start, end }: EntryTimes,
+  source: DiaryEntry["source"],
+): boolean {
   return source === "manual" ? end > start : end >= start;
 }
 

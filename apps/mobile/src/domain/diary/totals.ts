@@ -40,7 +40,9 @@ function rollUpMinutes(minutesByNode: Map<TreeNode<Task>, number>): TaskTotal[] 
   });
 
   const rootTotals: TaskTotal[] = [];
-  const deepestFirst = Array.from(totalsByNode).sort((first, second) => second[0].depth - first[0].depth);
+  const deepestFirst = Array.from(totalsByNode).sort(
+    (first, second) => second[0].depth - first[0].depth,
+  );
   for (const [{ parent }, total] of deepestFirst) {
     sortByMinutes(total.subtotals);
     const parentTotal = parent && totalsByNode.get(parent);

@@ -1,0 +1,38 @@
+import { applyAction, buildActionContext } from "@/test/builders";
+
+import { startTimer, stopTimer } from "./timer";
+
+const NOW = "2027-01-12T11:20:00.000Z";
+const RUNNING_TIMER = { timerTaskId: "task-1", timerStartedAt: "2027-01-12T11:00:00.000Z" };
+
+test("starting stores the task and the time on the user", () => {
+  const { user } = applyAction(buildActionContext(), (context) => startTimer(context, "task-1"));
+
+  expect(user).toMatchObject({ timerTaskId: "task-1", timerStartedAt: NOW });
+});
+
+test("stopping writes a manual entry and clears the timer", () => {
+  expect(stopTimer(buildActionContext({ user: RUNNING_TIMER }))).toMatchObject([
+    {
+      fields: { taskId: "task-1", start: RUNNING_TIMER.timerStartedAt, end: NOW, source: "manual" },
+    },
+    { fields: { timerTaskId: null, timerStartedAt: null } },
+  ]);
+});
+
+test("starting a second timer logs the first", () => {
+  expect(startTimer(buildActionContext({ user: RUNNING_TIMER }), "task-2")).toMatchObject([
+    { table: "diaryEntries", fields: { taskId: "task-1" } },
+    { table: "users", fields: { timerTaskId: "task-2" } },
+  ]);
+});
+
+test("a timer that starts in the future stops without an entry", () => {
+  const context = buildActionContext({ user: { timerStartedAt: "2027-01-12T11:21:00.000Z" } });
+
+  expect(stopTimer(context)).toMatchObject([{ table: "users" }]);
+});
+
+test("stopping does nothing when no timer runs", () => {
+  expect(stopTimer(buildActionContext())).toEqual([]);
+});

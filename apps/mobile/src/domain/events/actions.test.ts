@@ -1,0 +1,157 @@
+import { formatInstant, getDayRange, MS_PER_HOUR } from "@/lib/time";
+import { applyAction, buildActionContext, buildEvent } from "@/test/builders";
+
+import type { Action } from "../changes";
+import { expandEventOccurrences } from "../recurrence";
+import { type CalendarEvent, listActiveRows } from "../rows";
+import { createEvent, deleteEvent, editEvent, type EventScope, moveEvent } from "./actions";
+
+/** At 09:00 UTC on the Tuesdays 12, 19 and 26 January. */
+const SERIES = buildEvent({ title: "Old", recurrenceRule: "FREQ=WEEKLY;BYDAY=TU;COUNT=3" });
+
+function buildTarget(scope: EventScope, occurrenceStart = "2027-01-19T09:00Z") {
+  return { eventId: SERIES.id, occurrenceStartMs: Date.parse(occurrenceStart), scope };
+}
+
+function buildHour(start: string) {
+  return { startMs: Date.parse(start), endMs: Date.parse(start) + MS_PER_HOUR };
+}
+
+/** Returns the occurrences of 2027 after `action`, as "MM-DDTHH:mm title" in UTC. */
+function listOccurrencesAfter(action: Action, overrides: Partial<CalendarEvent> = {}) {
+  const { tables } = applyAction(
+    buildActionContext({ events: [{ ...SERIES, ...overrides }] }),
+    action,
+  );
+  return listActiveRows(tables.events)
+    .flatMap((event) =>
+      expandEventOccurrences(event, getDayRange("2027-01-01", "UTC", 365)).map(
+        ({ startMs }) => `${formatInstant(startMs).slice(5, 16)} ${event.title}`,
+      ),
+    )
+    .sort();
+}
+
+test("a new event takes the user's zone", () => {
+  const context = buildActionContext({ user: { timeZone: "Europe/Berlin" } });
+
+  const [change] = createEvent(context, { title: "Lunch", start: SERIES.start, end: SERIES.end });
+
+  expect(change?.fields.timeZone).toBe("Europe/Berlin");
+});
+
+describe("editEvent", () => {
+  test.each<[EventScope, string[]]>([
+    ["this", ["01-12T09:00 Old", "01-19T09:00 New", "01-26T09:00 Old"]],
+    ["following", ["01-12T09:00 Old", "01-19T09:00 New", "01-26T09:00 New"]],
+    ["all", ["01-12T09:00 New", "01-19T09:00 New", "01-26T09:00 New"]],
+  ])("renames with scope %s", (scope, expected) => {
+    const action: Action = (context) => editEvent(context, buildTarget(scope), { title: "New" });
+
+    expect(listOccurrencesAfter(action)).toEqual(expected);
+  });
+
+  test("following from the first occurrence writes only the changed field of the same row", () => {
+    const context = buildActionContext({ events: [SERIES] });
+
+    expect(editEvent(context, buildTarget("following", SERIES.start), { title: "New" })).toEqual([
+      { kind: "update", table: "events", rowId: SERIES.id, fields: { title: "New" } },
+    ]);
+  });
+
+  test("following keeps a later occurrence deleted", () => {
+    const action: Action = (context) =>
+      editEvent(context, buildTarget("following"), { title: "New" });
+
+    expect(
+      listOccurrencesAfter(action, { excludedOccurrenceStarts: ["2027-01-26T09:00:00.000Z"] }),
+    ).toEqual(["01-12T09:00 Old", "01-19T09:00 New"]);
+  });
+
+  test("removing the rule keeps the opened occurrence", () => {
+    const action: Action = (context) =>
+      editEvent(context, buildTarget("all"), { recurrenceRule: null });
+
+    expect(listOccurrencesAfter(action)).toEqual(["01-19T09:00 Old"]);
+  });
+
+  test("making a series all-day keeps its local dates", () => {
+    const edit = {
+      allDay: true,
+      start: "2027-01-18T00:00:00.000Z",
+      end: "2027-01-19T00:00:00.000Z",
+    };
+    const action: Action = (context) => editEvent(context, buildTarget("all"), edit);
+    const mondayEvenings = { timeZone: "Pacific/Honolulu", recurrenceRule: "FREQ=WEEKLY;COUNT=2" };
+
+    expect(listOccurrencesAfter(action, mondayEvenings)).toEqual([
+      "01-11T00:00 Old",
+      "01-18T00:00 Old",
+    ]);
+  });
+});
+
+describe("moveEvent", () => {
+  function moveToWednesday(scope: EventScope): Action {
+    return (context) => moveEvent(context, buildTarget(scope), buildHour("2027-01-20T14:00Z"));
+  }
+
+  test.each<[EventScope, string[]]>([
+    ["this", ["01-12T09:00 Old", "01-20T14:00 Old", "01-26T09:00 Old"]],
+    ["following", ["01-12T09:00 Old", "01-20T14:00 Old", "01-27T14:00 Old"]],
+    ["all", ["01-13T14:00 Old", "01-20T14:00 Old", "01-27T14:00 Old"]],
+  ])("moves with scope %s", (scope, expected) => {
+    expect(listOccurrencesAfter(moveToWednesday(scope))).toEqual(expected);
+  });
+
+  test("a deleted occurrence stays deleted when the series moves", () => {
+    const overrides = { excludedOccurrenceStarts: ["2027-01-26T09:00:00.000Z"] };
+
+    expect(listOccurrencesAfter(moveToWednesday("all"), overrides)).toHaveLength(2);
+  });
+
+  test("the end date moves along, so the last occurrence is kept", () => {
+    const overrides = { recurrenceRule: "FREQ=WEEKLY;BYDAY=TU;UNTIL=20270126" };
+
+    expect(listOccurrencesAfter(moveToWednesday("all"), overrides)).toHaveLength(3);
+  });
+
+  test("a monthly series moved into the next month falls on its new day every month", () => {
+    const action: Action = (context) =>
+      moveEvent(context, buildTarget("all", "2027-02-12T09:00Z"), buildHour("2027-03-02T09:00Z"));
+
+    expect(listOccurrencesAfter(action, { recurrenceRule: "FREQ=MONTHLY;COUNT=3" })).toEqual([
+      "02-02T09:00 Old",
+      "03-02T09:00 Old",
+      "04-02T09:00 Old",
+    ]);
+  });
+
+  test("a series moved in summer has the same wall-clock time in winter", () => {
+    const overrides = { recurrenceRule: "FREQ=MONTHLY;INTERVAL=6", timeZone: "Europe/Berlin" };
+    const action: Action = (context) =>
+      moveEvent(context, buildTarget("all", "2027-07-12T08:00Z"), buildHour("2027-07-12T13:00Z"));
+
+    expect(listOccurrencesAfter(action, overrides)).toEqual(["01-12T14:00 Old", "07-12T13:00 Old"]);
+  });
+});
+
+describe("deleteEvent", () => {
+  test.each<[EventScope, string[]]>([
+    ["this", ["01-12T09:00 Old", "01-26T09:00 Old"]],
+    ["following", ["01-12T09:00 Old"]],
+    ["all", []],
+  ])("deletes with scope %s", (scope, expected) => {
+    expect(listOccurrencesAfter((context) => deleteEvent(context, buildTarget(scope)))).toEqual(
+      expected,
+    );
+  });
+
+  test("following deletes the row when every earlier occurrence is already deleted", () => {
+    const context = buildActionContext({
+      events: [{ ...SERIES, excludedOccurrenceStarts: [SERIES.start] }],
+    });
+
+    expect(deleteEvent(context, buildTarget("following"))).toMatchObject([{ kind: "delete" }]);
+  });
+});

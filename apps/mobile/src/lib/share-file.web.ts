@@ -1,0 +1,16 @@
+/** Safari reads an object URL after the click has returned, so it cannot be revoked at once. */
+const OBJECT_URL_LIFETIME_MS = 60_000;
+
+/** Downloads the object URL `uri` as `fileName`, and then revokes it. */
+export async function shareFile(uri: string, fileName: string, mimeType: string): Promise<void> {
+  const link = document.createElement("a");
+  link.href = uri;
+  link.download = fileName;
+  link.type = mimeType;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(uri), OBJECT_URL_LIFETIME_MS);
+}
+
+export async function shareText(text: string, fileName: string, mimeType: string): Promise<void> {
+  await shareFile(URL.createObjectURL(new Blob([text], { type: mimeType })), fileName, mimeType);
+}
