@@ -1,0 +1,96 @@
+import { type ActionContext, type RowChange, updateRow } from "../changes";
+import { addComment } from "../comments";
+import type { RowMap, Task } from "../rows";
+import { isTaskOwner } from "../tasks/permissions";
+import { findActiveTask, getTaskTree } from "../tasks/task-tree";
+import { listDescendants, listSubtree } from "../tree";
+import { listTeammates } from "./teammates";
+
+type SubtaskOptions = { includeSubtasks: boolean };
+
+/** An assignee may not move a task's dates, which completing a repeating task does. */
+export function isAssignable(task: Task): boolean {
+  return task.status !== "done" && task.recurrenceRule === null;
+}
+
+export function canAccept(task: Task, userId: string): boolean {
+  return task.assigneeId === userId && task.status === "assigned";
+}
+
+/** An assignee who has accepted a task can still hand it back. */
+export function canDecline(task: Task, userId: string): boolean {
+  return task.assigneeId === userId && (task.status === "assigned" || task.status === "accepted");
+}
+
+function needsAssignment(task: Task, assigneeId: string): boolean {
+  return isAssignable(task) && (task.assigneeId !== assigneeId || task.status === "declined");
+}
+
+/**
+ * Returns the open subtasks that can follow `task` to `assigneeId`. If that is null, they are the
+ * ones with the same assignee as `task`.
+ */
+export function listSubtasksToAssign(
+  tasks: RowMap<Task>,
+  task: Task,
+  assigneeId: string | null,
+): Task[] {
+  return listDescendants(getTaskTree(tasks), task.id).filter((subtask) =>
+    assigneeId === null
+      ? subtask.status !== "done" && subtask.assigneeId === task.assigneeId
+      : needsAssignment(subtask, assigneeId),
+  );
+}
+
+/** Assigns or reassigns the user's own task. Choosing the teammate who declined it asks again. */
+export function assignTask(
+  { tables, user }: ActionContext,
+  taskId: string,
+  assigneeId: string,
+  { includeSubtasks }: SubtaskOptions,
+): RowChange[] {
+  const task = findActiveTask(tables.tasks, taskId);
+  if (!task || !isTaskOwner(task, user.id) || !needsAssignment(task, assigneeId)) return [];
+  const teammates = listTeammates(tables.teamMembers, user.id);
+  if (!teammates.some((teammate) => teammate.userId === assigneeId)) return [];
+
+  const subtasks = includeSubtasks ? listSubtasksToAssign(tables.tasks, task, assigneeId) : [];
+  return [task, ...subtasks].map(({ id }) =>
+    updateRow("tasks", id, { assigneeId, status: "assigned" }),
+  );
+}
+
+export function takeBackTask(
+  { tables, user }: ActionContext,
+  taskId: string,
+  { includeSubtasks }: SubtaskOptions,
+): RowChange[] {
+  const task = findActiveTask(tables.tasks, taskId);
+  if (!task || !isTaskOwner(task, user.id) || task.assigneeId === null) return [];
+
+  const subtasks = includeSubtasks ? listSubtasksToAssign(tables.tasks, task, null) : [];
+  return [task, ...subtasks].map(({ id, status }) =>
+    updateRow(
+      "tasks",
+      id,
+      status === "done" ? { assigneeId: null } : { assigneeId: null, status: "open" },
+    ),
+  );
+}
+
+/** Accepts a task with its subtasks. The parent goes first, so that the owner gets one message. */
+export function acceptTask({ tables, user }: ActionContext, taskId: string): RowChange[] {
+  return listSubtree(getTaskTree(tables.tasks), taskId)
+    .filter((task) => canAccept(task, user.id))
+    .map(({ id }) => updateRow("tasks", id, { status: "accepted" }));
+}
+
+/** Declines a task with its subtasks. The comment goes first, while the user still has access. */
+export function declineTask(context: ActionContext, taskId: string, comment = ""): RowChange[] {
+  const statusChanges = listSubtree(getTaskTree(context.tables.tasks), taskId)
+    .filter((task) => canDecline(task, context.user.id))
+    .map(({ id }) => updateRow("tasks", id, { status: "declined" }));
+  return statusChanges.length > 0
+    ? [...addComment(context, taskId, comment), ...statusChanges]
+    : [];
+}

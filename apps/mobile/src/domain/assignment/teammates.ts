@@ -1,0 +1,28 @@
+import { uniqBy } from "es-toolkit";
+import { weakMapMemoize } from "reselect";
+
+import type { RowMap, TeamMember } from "../rows";
+
+export type Teammate = { userId: string; name: string; email: string };
+
+/** Returns, by name, the active members of the teams in which `userId` is active too. */
+export const listTeammates = weakMapMemoize(
+  (teamMembers: RowMap<TeamMember>, userId: string): Teammate[] => {
+    const members = Array.from(teamMembers.values()).filter(({ status }) => status === "active");
+    const ownTeamIds = members
+      .filter((member) => member.userId === userId)
+      .map(({ teamId }) => teamId);
+    const teammates = members.flatMap((member) =>
+      member.userId && member.userId !== userId && ownTeamIds.includes(member.teamId)
+        ? {
+            userId: member.userId,
+            name: member.displayName || member.invitedEmail,
+            email: member.invitedEmail,
+          }
+        : [],
+    );
+    return uniqBy(teammates, (teammate) => teammate.userId).sort((first, second) =>
+      first.name.localeCompare(second.name),
+    );
+  },
+);

@@ -1,0 +1,81 @@
+import { isNil, omitBy } from "es-toolkit";
+
+import type { ActionContext, RowChange } from "@/domain/changes";
+import { createTasks, type TaskDraft } from "@/domain/tasks/create";
+import { MAX_TASK_TITLE_LENGTH } from "@/domain/tasks/limits";
+
+import type { ParsedTask } from "./parse";
+import { resolveFields } from "./resolve-fields";
+import { getSpanText } from "./text-span";
+import type { MatchKind, QuickAddFields, QuickAddMatch } from "./types";
+
+/** Everything that the user has entered in quick add and not yet submitted. */
+export type QuickAddDraft = {
+  text: string;
+  dismissedPhrases: string[];
+  /** Values from the pickers. They replace the screen's defaults, and null removes a default. */
+  pickedFields: QuickAddFields;
+};
+
+export type DraftError = { kind: "titleMissing" | "titleTooLong"; task: ParsedTask };
+
+export const EMPTY_DRAFT: QuickAddDraft = { text: "", dismissedPhrases: [], pickedFields: {} };
+
+/** Sets the text. A dismissed phrase matches again once it has been deleted and retyped. */
+export function setDraftText(draft: QuickAddDraft, text: string): QuickAddDraft {
+  const dismissedPhrases = draft.dismissedPhrases.filter((phrase) => text.includes(phrase));
+  return { ...draft, text, dismissedPhrases };
+}
+
+export function dismissMatch(draft: QuickAddDraft, match: QuickAddMatch): QuickAddDraft {
+  return {
+    ...draft,
+    dismissedPhrases: [...draft.dismissedPhrases, getSpanText(draft.text, match)],
+  };
+}
+
+/** Returns the typed match of `kind`, provided that the draft is a single task. */
+export function findSingleMatch(
+  tasks: readonly ParsedTask[],
+  kind: MatchKind,
+): QuickAddMatch | undefined {
+  return tasks.length === 1 ? tasks[0]?.matches.find((match) => match.kind === kind) : undefined;
+}
+
+/** Stores a picker's `fields`, and deletes the words of the typed match that they replace. */
+export function pickDraftFields(
+  draft: QuickAddDraft,
+  fields: QuickAddFields,
+  replacedMatch?: QuickAddMatch,
+): QuickAddDraft {
+  const text = replacedMatch
+    ? draft.text.slice(0, replacedMatch.start) + draft.text.slice(replacedMatch.end).trimStart()
+    : draft.text;
+  return { ...draft, text, pickedFields: { ...draft.pickedFields, ...fields } };
+}
+
+export function findDraftError(tasks: readonly ParsedTask[]): DraftError | undefined {
+  const longTask = tasks.find(({ title }) => title.length > MAX_TASK_TITLE_LENGTH);
+  if (longTask) return { kind: "titleTooLong", task: longTask };
+  const untitledTask = tasks.find(({ title }) => title === "");
+  return untitledTask && { kind: "titleMissing", task: untitledTask };
+}
+
+/** Creates `tasks`. Only the outermost ones take `baseFields`; the others inherit from them. */
+export function createParsedTasks(
+  context: ActionContext,
+  tasks: readonly ParsedTask[],
+  { parentId, ...baseFields }: QuickAddFields,
+): RowChange[] {
+  const { nowMs, user } = context;
+  let outermostIndentation = Infinity;
+
+  const drafts = tasks.map(({ title, indentation, fields: typedFields }): TaskDraft => {
+    outermostIndentation = Math.min(outermostIndentation, indentation);
+    const lineBaseFields = indentation === outermostIndentation ? baseFields : {};
+    const fields = resolveFields(lineBaseFields, typedFields, { nowMs, timeZone: user.timeZone });
+    const reminderMinutesBefore = fields.scheduledStart ? user.defaultReminderMinutes : null;
+    return { ...omitBy({ ...fields, reminderMinutesBefore }, isNil), title, depth: indentation };
+  });
+  return createTasks(context, drafts, parentId);
+}

@@ -1,0 +1,62 @@
+import { buildContact, buildContext, buildTables } from "@/test/builders";
+
+import { findNameMatches, listNameSuggestions } from "./name-matches";
+import { getSpanText } from "./text-span";
+
+const tables = buildTables({
+  contexts: [
+    buildContext({ id: "side", name: "Side" }),
+    buildContext({ id: "projects", name: "Side projects" }),
+    buildContext({ name: "Old", deletedAt: "2027-01-01T00:00:00.000Z" }),
+  ],
+  contacts: [
+    buildContact({ id: "jose", name: "José Núñez" }),
+    buildContact({ id: "klein", name: "Marta Klein" }),
+    buildContact({ id: "ruiz", name: "Marta Ruiz" }),
+  ],
+});
+
+test.each([
+  [
+    "the longest context name",
+    "Plan #side projects now",
+    "#side projects",
+    { contextId: "projects" },
+  ],
+  [
+    "a name typed without its spaces",
+    "Plan #SideProjects",
+    "#SideProjects",
+    { contextId: "projects" },
+  ],
+  ["a name before punctuation", "Plan #Side, soon", "#Side", { contextId: "side" }],
+  ["a name with accents", "Ask @José Núñez about it", "@José Núñez", { contactId: "jose" }],
+  ["a name typed without its accents", "Ask @jose nunez", "@jose nunez", { contactId: "jose" }],
+  ["a first name that only one contact has", "Ask @José about it", "@José", { contactId: "jose" }],
+])("matches %s", (_, text, phrase, fields) => {
+  const matches = findNameMatches(text, tables);
+
+  expect(matches.map((match) => [getSpanText(text, match), match.fields])).toEqual([
+    [phrase, fields],
+  ]);
+});
+
+test.each([
+  ["a first name that two contacts share", "Ask @Marta"],
+  ["an unknown tag", "Fix #412"],
+  ["a deleted context", "Plan #Old"],
+  ["a longer word that starts with a name", "Plan #Sidewalk"],
+  ["an e-mail address", "Write to hello@jose.example"],
+])("does not match %s", (_, text) => {
+  expect(findNameMatches(text, tables)).toEqual([]);
+});
+
+test("suggests the names with a word that starts with the typed text", () => {
+  const suggestions = listNameSuggestions("Ask @ru", tables);
+
+  expect(suggestions.map(({ completedText }) => completedText)).toEqual(["Ask @Marta Ruiz "]);
+});
+
+test("suggests nothing once the name is followed by a space", () => {
+  expect(listNameSuggestions("Ask @Marta ", tables)).toEqual([]);
+});

@@ -1,0 +1,49 @@
+import { buildRule, parseRepeatOptions } from "@/domain/recurrence";
+import { getFirstOccurrenceDate } from "@/domain/tasks/first-occurrence";
+import {
+  type CalendarDate,
+  formatInstant,
+  getDateInZone,
+  getInstantMs,
+  getMinuteOfDay,
+  parseTimeRange,
+} from "@/lib/time";
+
+import type { ParseOptions, QuickAddFields } from "./types";
+
+type Clock = Pick<ParseOptions, "nowMs" | "timeZone">;
+
+function moveBlockToDate(
+  fields: QuickAddFields,
+  date: CalendarDate,
+  timeZone: string,
+): QuickAddFields {
+  if (!fields.scheduledStart || !fields.scheduledEnd) return {};
+  const block = parseTimeRange(fields.scheduledStart, fields.scheduledEnd);
+  const startMs = getInstantMs(date, getMinuteOfDay(block.startMs, timeZone), timeZone);
+  return {
+    scheduledStart: formatInstant(startMs),
+    scheduledEnd: formatInstant(startMs + block.endMs - block.startMs),
+  };
+}
+
+/** Dates a repeating task on its first occurrence, with the rule in the repeat editor's form. */
+function getRepeatFields(fields: QuickAddFields, { nowMs, timeZone }: Clock): QuickAddFields {
+  if (!fields.recurrenceRule) return {};
+  const fromDate = fields.dueDate ?? getDateInZone(nowMs, timeZone);
+  const options = parseRepeatOptions(fields.recurrenceRule, fromDate, timeZone);
+  const recurrenceRule = options ? buildRule(options) : fields.recurrenceRule;
+  const dueDate = getFirstOccurrenceDate(recurrenceRule, fromDate);
+  return { recurrenceRule, timeZone, dueDate, ...moveBlockToDate(fields, dueDate, timeZone) };
+}
+
+/** Lays the `typedFields` of a line over `baseFields` and adds the fields that depend on them. */
+export function resolveFields(
+  baseFields: QuickAddFields,
+  typedFields: QuickAddFields,
+  clock: Clock,
+): QuickAddFields {
+  const fields = { ...baseFields, ...typedFields };
+  if (fields.contactId) fields.contactRole ??= "for_them";
+  return { ...fields, ...getRepeatFields(fields, clock) };
+}

@@ -1,0 +1,40 @@
+/** A half-open range of UTF-16 offsets. */
+export type TextSpan = { start: number; end: number };
+
+// Not a space, because a parser would join the words on both sides of a run of spaces.
+const MASK_CHARACTER = "|";
+
+export function getSpanText(text: string, span: TextSpan): string {
+  return text.slice(span.start, span.end);
+}
+
+export function getMatchSpan(match: RegExpExecArray): TextSpan {
+  return { start: match.index, end: match.index + match[0].length };
+}
+
+/** Returns the span of every match of `pattern`, which must have the global flag. */
+export function findSpans(text: string, pattern: RegExp): TextSpan[] {
+  return Array.from(text.matchAll(pattern), getMatchSpan);
+}
+
+function fillSpans(text: string, spans: readonly TextSpan[], character: string): string {
+  return spans.reduce(
+    (result, { start, end }) =>
+      result.slice(0, start) + character.repeat(end - start) + result.slice(end),
+    text,
+  );
+}
+
+/** Hides `spans` from the next parser while keeping every offset valid. */
+export function maskSpans(text: string, spans: readonly TextSpan[]): string {
+  return fillSpans(text, spans, MASK_CHARACTER);
+}
+
+/** Removes `spans`, together with the spaces and separators that they leave behind. */
+export function removeSpans(text: string, spans: readonly TextSpan[]): string {
+  if (spans.length === 0) return text;
+  return fillSpans(text, spans, " ")
+    .replace(/ {2,}([,.;:!?])/g, "$1")
+    .replace(/\s+/g, " ")
+    .replace(/^[ ,;:]+|[ ,;:]+$/g, "");
+}

@@ -1,0 +1,29 @@
+import { buildActionContext, buildTask } from "@/test/builders";
+
+import { editTask, type TaskEdit } from "./edit";
+import type { Task } from "../rows";
+
+function listSentFields(task: Task, edit: TaskEdit) {
+  return editTask(buildActionContext({ tasks: [task] }), task.id, edit).map(({ fields }) => fields);
+}
+
+test("sends only the values that changed", () => {
+  expect(listSentFields(buildTask({ title: "Draft" }), { title: "Draft", priority: 1 })).toEqual([
+    { priority: 1 },
+  ]);
+});
+
+test("sends nothing when no value changed", () => {
+  expect(listSentFields(buildTask({ title: "Draft" }), { title: "Draft" })).toEqual([]);
+});
+
+test("sends an unchanged contact together with its changed role", () => {
+  const task = buildTask({ contactId: "marta", contactRole: "for_them" });
+  const edit = { contactId: "marta", contactRole: "by_them" } as const;
+
+  expect(listSentFields(task, edit)).toEqual([edit]);
+});
+
+test("does not edit a task that another user owns", () => {
+  expect(listSentFields(buildTask({ ownerId: "user-2" }), { priority: 1 })).toEqual([]);
+});

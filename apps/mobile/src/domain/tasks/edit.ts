@@ -1,0 +1,57 @@
+import { pickBy } from "es-toolkit";
+
+import { type ActionContext, type RowChange, updateRow } from "../changes";
+import type { Task } from "../rows";
+import { isTaskOwner } from "./permissions";
+
+export const MAX_NOTES_LENGTH = 20_000;
+
+/** The fields that change without a side effect on the diary, the tree or an assignment. */
+export type TaskEdit = Partial<
+  Pick<
+    Task,
+    | "title"
+    | "notes"
+    | "priority"
+    | "dueDate"
+    | "scheduledStart"
+    | "scheduledEnd"
+    | "contextId"
+    | "contactId"
+    | "contactRole"
+    | "recurrenceRule"
+    | "repeatFrom"
+    | "timeZone"
+    | "deferUntilDate"
+    | "isSomeday"
+    | "estimatedMinutes"
+    | "reminderAt"
+    | "reminderMinutesBefore"
+  >
+>;
+
+/** Fields that are sent together, so that a merge never mixes the values of two devices. */
+const DEPENDENT_FIELDS: (keyof TaskEdit)[][] = [
+  ["scheduledStart", "scheduledEnd"],
+  ["contactId", "contactRole"],
+  ["reminderAt", "reminderMinutesBefore"],
+];
+
+/**
+ * Writes the values of `edit` that differ from the task's. Sending an unchanged value would
+ * overwrite an edit from another device that has not arrived yet.
+ */
+export function editTask(
+  { tables, user }: ActionContext,
+  taskId: string,
+  edit: TaskEdit,
+): RowChange[] {
+  const task = tables.tasks.get(taskId);
+  if (!task || !isTaskOwner(task, user.id)) return [];
+
+  const changedFields = pickBy(edit, (_, name) => {
+    const group = DEPENDENT_FIELDS.find((names) => names.includes(name)) ?? [name];
+    return group.some((member) => member in edit && edit[member] !== task[member]);
+  });
+  return Object.keys(changedFields).length > 0 ? [updateRow("tasks", taskId, changedFields)] : [];
+}
