@@ -1,7 +1,11 @@
-const ALIASES = {
+const MODULES_DIRECTORY = "<rootDir>/../../node_modules";
+
+const MODULE_NAME_MAPPER = {
   "^@/assets/(.*)$": "<rootDir>/assets/$1",
   "^@/test/(.*)$": "<rootDir>/test/$1",
   "^@/(.*)$": "<rootDir>/src/$1",
+  // Jest matches these subpaths against the wrong pattern of the package's exports map.
+  "^chrono-node/(en|de|es)$": `${MODULES_DIRECTORY}/chrono-node/dist/cjs/locales/$1`,
 };
 
 function createNodeProject(displayName, testMatch) {
@@ -10,10 +14,32 @@ function createNodeProject(displayName, testMatch) {
     testMatch,
     testEnvironment: "node",
     transform: { "\\.tsx?$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
-    moduleNameMapper: ALIASES,
+    moduleNameMapper: MODULE_NAME_MAPPER,
+  };
+}
+
+function createPhoneProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    testMatch,
+    preset: `jest-expo/${platform}`,
+    resolver: "react-native-worklets/jest/resolver.js",
+    setupFilesAfterEnv: ["<rootDir>/test/phone-setup.ts"],
+    moduleNameMapper: {
+      ...MODULE_NAME_MAPPER,
+      "^react-native-gesture-handler/ReanimatedSwipeable$": `${MODULES_DIRECTORY}/react-native-gesture-handler/src/components/ReanimatedSwipeable`,
+    },
   };
 }
 
 module.exports = {
-  projects: [createNodeProject("unit", ["<rootDir>/src/**/*.test.ts"])],
+  // The first screen test of a run also compiles the whole app.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: "2GB",
+  projects: [
+    createNodeProject("unit", ["<rootDir>/{src,dev}/**/*.test.ts"]),
+    createNodeProject("integration", ["<rootDir>/test/integration/**/*.test.ts"]),
+    createPhoneProject("ios", ["<rootDir>/{src,dev}/**/*.test.tsx"]),
+    createPhoneProject("android", ["<rootDir>/src/**/*.acceptance.test.tsx"]),
+  ],
 };
