@@ -1,2 +1,3 @@
 export * from "./actions";
-export { type EventEdit, getOccurrenceTimes } from "./series-edits";
+export * from "./draft";
+export type { EventEdit } from "./series-edits";

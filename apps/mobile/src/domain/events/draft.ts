@@ -1,0 +1,136 @@
+import { pick } from "es-toolkit";
+
+import {
+  type CalendarDate,
+  formatInstant,
+  getDateInZone,
+  getInstantMs,
+  getUtcDate,
+  getUtcMidnightMs,
+  MINUTES_PER_HOUR,
+  MS_PER_DAY,
+  parseTimeRange,
+  type TimeRange,
+} from "@/lib/time";
+
+import { getChangedFields } from "../changed-fields";
+import { expandEventOccurrences, shiftRule } from "../recurrence";
+import type { CalendarEvent, User } from "../rows";
+import { type EventEdit, getOccurrenceTimes } from "./series-edits";
+
+type Details = Pick<
+  CalendarEvent,
+  "title" | "allDay" | "contextId" | "contactId" | "location" | "notes"
+>;
+type Reminder = Pick<CalendarEvent, "reminderAt" | "reminderMinutesBefore">;
+type DraftFields = Details & Reminder & Pick<CalendarEvent, "start" | "end" | "recurrenceRule">;
+
+/** The values of the event form. */
+export type EventDraft = Details & {
+  /** For an all-day event, an instant on its first and one on its last day in the user's zone. */
+  range: TimeRange;
+  /** The rule, and the start date for which it was chosen. */
+  repeat: { rule: string; date: CalendarDate } | null;
+  reminder: Reminder;
+};
+
+/** The time that an all-day event takes if it is switched to a timed one. */
+const DEFAULT_START_MINUTE = 9 * MINUTES_PER_HOUR;
+const OCCURRENCE_SEARCH_SPAN_MS = 366 * MS_PER_DAY;
+
+function getDraftRange(range: TimeRange, allDay: boolean, timeZone: string): TimeRange {
+  if (!allDay) return range;
+  const lastDate = getUtcDate(Math.max(range.startMs, range.endMs - 1));
+  return {
+    startMs: getInstantMs(getUtcDate(range.startMs), DEFAULT_START_MINUTE, timeZone),
+    endMs: getInstantMs(lastDate, DEFAULT_START_MINUTE + MINUTES_PER_HOUR, timeZone),
+  };
+}
+
+/** Returns the start of the first occurrence from `fromMs` on, or else the event's own start. */
+export function resolveOccurrenceStartMs(event: CalendarEvent, fromMs: number): number {
+  const range = { startMs: fromMs, endMs: fromMs + OCCURRENCE_SEARCH_SPAN_MS };
+  const occurrence = expandEventOccurrences(event, range).find(({ startMs }) => startMs >= fromMs);
+  return occurrence?.startMs ?? Date.parse(event.start);
+}
+
+export function createEmptyDraft(range: TimeRange, allDay: boolean, user: User): EventDraft {
+  return {
+    title: "",
+    allDay,
+    contextId: null,
+    contactId: null,
+    location: "",
+    notes: "",
+    range: getDraftRange(range, allDay, user.timeZone),
+    repeat: null,
+    reminder: { reminderAt: null, reminderMinutesBefore: user.defaultReminderMinutes },
+  };
+}
+
+export function createOccurrenceDraft(
+  event: CalendarEvent,
+  occurrenceStartMs: number,
+  timeZone: string,
+): EventDraft {
+  const { start, end } = getOccurrenceTimes(event, occurrenceStartMs);
+  const range = getDraftRange(parseTimeRange(start, end), event.allDay, timeZone);
+  const date = getDateInZone(range.startMs, timeZone);
+  return {
+    ...pick(event, ["title", "allDay", "contextId", "contactId", "location", "notes"]),
+    range,
+    repeat: event.recurrenceRule ? { rule: event.recurrenceRule, date } : null,
+    reminder: pick(event, ["reminderAt", "reminderMinutesBefore"]),
+  };
+}
+
+/** Returns the range that the row stores: for an all-day event, UTC midnights, the end exclusive. */
+function getStoredRange(range: TimeRange, allDay: boolean, timeZone: string): TimeRange {
+  if (!allDay) return range;
+  return {
+    startMs: getUtcMidnightMs(getDateInZone(range.startMs, timeZone)),
+    endMs: getUtcMidnightMs(getDateInZone(range.endMs, timeZone)) + MS_PER_DAY,
+  };
+}
+
+export function isDraftRangeValid({ range, allDay }: EventDraft, timeZone: string): boolean {
+  const { startMs, endMs } = getStoredRange(range, allDay, timeZone);
+  return allDay ? endMs > startMs : endMs >= startMs;
+}
+
+/** Returns the rule with its days following `startDate`, as "on Tuesday" becomes "on Friday". */
+export function getDraftRule(
+  repeat: EventDraft["repeat"],
+  startDate: CalendarDate,
+  timeZone: string,
+): string | null {
+  return repeat && shiftRule(repeat.rule, { fromDate: repeat.date, toDate: startDate }, timeZone);
+}
+
+export function getDraftFields(draft: EventDraft, timeZone: string): DraftFields {
+  const { range, repeat, reminder, ...details } = draft;
+  const { startMs, endMs } = getStoredRange(range, draft.allDay, timeZone);
+  return {
+    ...details,
+    ...reminder,
+    title: draft.title.trim(),
+    location: draft.location.trim(),
+    start: formatInstant(startMs),
+    end: formatInstant(endMs),
+    recurrenceRule: getDraftRule(repeat, getDateInZone(range.startMs, timeZone), timeZone),
+  };
+}
+
+/** Returns what the user changed. A rule that only followed a new start date is not a change. */
+export function getDraftEdit(
+  initialDraft: EventDraft,
+  draft: EventDraft,
+  timeZone: string,
+): EventEdit {
+  const startDate = getDateInZone(draft.range.startMs, timeZone);
+  const initialFields = {
+    ...getDraftFields(initialDraft, timeZone),
+    recurrenceRule: getDraftRule(initialDraft.repeat, startDate, timeZone),
+  };
+  return getChangedFields(initialFields, getDraftFields(draft, timeZone));
+}
