@@ -1,0 +1,62 @@
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
+
+import {
+  DragContext,
+  type DragController,
+  type DragListener,
+  IsDraggingContext,
+} from "./drag-context";
+import { FloatingCard } from "./FloatingCard";
+import type { Frame, Point } from "./grid-geometry";
+import { measureFrame } from "./measure-frame";
+import { installDragGuards } from "./pointer-input";
+
+/** Connects the draggable views and drop grids inside it, and draws the floating card over them. */
+export function DragProvider({ children }: { children: ReactNode }): ReactElement {
+  const containerRef = useRef<View>(null);
+  const listenersRef = useRef(new Set<DragListener>());
+  const pointer = useSharedValue<Point | null>(null);
+  const containerFrame = useSharedValue<Frame | null>(null);
+  const [activeDrag, setActiveDrag] = useState<{ card: ReactNode } | null>(null);
+
+  const [controller] = useState<DragController>(() => ({
+    pointer,
+    startDrag(item, origin, card) {
+      measureFrame(containerRef.current, (frame) => containerFrame.set(frame));
+      setActiveDrag({ card });
+      listenersRef.current.forEach((listener) => listener.onDragStart(item, origin));
+    },
+    endDrag(dropPoint) {
+      pointer.set(null);
+      setActiveDrag(null);
+      listenersRef.current.forEach((listener) => listener.onDragEnd(dropPoint));
+    },
+    addListener(listener) {
+      listenersRef.current.add(listener);
+      return () => listenersRef.current.delete(listener);
+    },
+  }));
+
+  useEffect(() => installDragGuards(() => pointer.get() !== null), [pointer]);
+
+  return (
+    <DragContext value={controller}>
+      <IsDraggingContext value={activeDrag !== null}>
+        <View ref={containerRef} collapsable={false} style={styles.container}>
+          {children}
+          {activeDrag?.card ? (
+            <FloatingCard pointer={pointer} containerFrame={containerFrame}>
+              {activeDrag.card}
+            </FloatingCard>
+          ) : null}
+        </View>
+      </IsDraggingContext>
+    </DragContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

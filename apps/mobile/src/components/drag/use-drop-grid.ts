@@ -1,0 +1,103 @@
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
+import type { View } from "react-native";
+import { type SharedValue, useAnimatedReaction, useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import { playHaptic } from "@/lib/haptics";
+
+import { type DragItem, useDragController } from "./drag-context";
+import { findGridCell, type GridCell, type GridMeasurement, type Point } from "./grid-geometry";
+import { measureFrame } from "./measure-frame";
+
+export type GridDrop = { item: DragItem; cell: GridCell };
+
+type DropGridOptions = {
+  columnCount: number;
+  rowCount: number;
+  /** By default the rows share the height of the view. */
+  rowHeight?: number;
+  gutterWidth?: number;
+  topInset?: number;
+  scrollY?: SharedValue<number>;
+  /** If it returns a promise, `hover` stays set until that settles. */
+  onDrop: (drop: GridDrop) => unknown;
+};
+
+type DropGrid = {
+  /** For the view that bounds the grid. It needs `collapsable={false}`. */
+  gridRef: RefObject<View | null>;
+  /** Where the dragged item would drop. It changes only when the cell does. */
+  hover: GridDrop | null;
+  /** Null while nothing is dragged. */
+  measurement: SharedValue<GridMeasurement | null>;
+};
+
+/** Makes a view a drop target that is divided into equal cells. */
+export function useDropGrid(options: DropGridOptions): DropGrid {
+  const { columnCount, rowCount, rowHeight, gutterWidth = 0, topInset = 0, scrollY } = options;
+  const { pointer, addListener } = useDragController();
+  const gridRef = useRef<View>(null);
+  const activeDragRef = useRef<{ item: DragItem; grid: GridMeasurement } | null>(null);
+  const measurement = useSharedValue<GridMeasurement | null>(null);
+  const [hover, setHover] = useState<GridDrop | null>(null);
+
+  const handleDragStart = useEffectEvent((item: DragItem, origin: Point) => {
+    measureFrame(gridRef.current, (frame) => {
+      const grid = {
+        frame,
+        gutterWidth,
+        topInset,
+        columnCount,
+        rowCount,
+        rowHeight: rowHeight ?? frame.height / rowCount,
+        origin,
+        originScrollY: scrollY?.get() ?? 0,
+      };
+      activeDragRef.current = { item, grid };
+      measurement.set(grid);
+    });
+  });
+
+  const handleDragEnd = useEffectEvent(async (dropPoint: Point | null) => {
+    const drag = activeDragRef.current;
+    activeDragRef.current = null;
+    measurement.set(null);
+    const cell = drag && dropPoint && findGridCell(drag.grid, dropPoint, scrollY?.get() ?? 0);
+    if (cell) {
+      void playHaptic("drop");
+      await options.onDrop({ item: drag.item, cell });
+    }
+    if (!activeDragRef.current) setHover(null);
+  });
+
+  useEffect(
+    () =>
+      addListener({
+        onDragStart: (item, origin) => handleDragStart(item, origin),
+        onDragEnd: (dropPoint) => handleDragEnd(dropPoint),
+      }),
+    [addListener],
+  );
+
+  const handleCellChange = (cell: GridCell | null): void => {
+    const drag = activeDragRef.current;
+    if (!drag) return;
+    if (cell) void playHaptic("selection");
+    setHover(cell && { item: drag.item, cell });
+  };
+
+  useAnimatedReaction(
+    () => {
+      const grid = measurement.get();
+      const point = pointer.get();
+      return grid && point ? findGridCell(grid, point, scrollY?.get() ?? 0) : null;
+    },
+    (cell, previous) => {
+      if (cell?.rowIndex !== previous?.rowIndex || cell?.columnIndex !== previous?.columnIndex) {
+        scheduleOnRN(handleCellChange, cell);
+      }
+    },
+  );
+
+  return { gridRef, hover, measurement };
+}

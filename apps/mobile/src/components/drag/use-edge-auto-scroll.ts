@@ -1,0 +1,52 @@
+import { useEffect } from "react";
+import Animated, {
+  type AnimatedRef,
+  clamp,
+  scrollTo,
+  type SharedValue,
+  useFrameCallback,
+} from "react-native-reanimated";
+
+import { useDragController } from "./drag-context";
+import { getAutoScrollVelocity, type GridMeasurement } from "./grid-geometry";
+
+type EdgeAutoScrollOptions = {
+  /** Whether a dragged item is over the grid. */
+  isActive: boolean;
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  scrollY: SharedValue<number>;
+  contentHeight: number;
+  measurement: SharedValue<GridMeasurement | null>;
+};
+
+/** An item picked up near an edge must travel this far before it scrolls. */
+const MIN_TRAVEL_DISTANCE = 12;
+/** Limits the jump after a dropped frame. */
+const MAX_FRAME_MS = 50;
+
+/** Scrolls a drop grid, on the UI thread, while the pointer is near its top or bottom edge. */
+export function useEdgeAutoScroll({
+  isActive,
+  scrollRef,
+  scrollY,
+  contentHeight,
+  measurement,
+}: EdgeAutoScrollOptions): void {
+  const { pointer } = useDragController();
+
+  const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
+    "worklet";
+    const grid = measurement.get();
+    const point = pointer.get();
+    if (!grid || !point) return;
+    if (Math.hypot(point.x - grid.origin.x, point.y - grid.origin.y) < MIN_TRAVEL_DISTANCE) return;
+
+    const frameMs = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_MS);
+    const distance = Math.round(getAutoScrollVelocity(grid.frame, point.y) * frameMs);
+    if (distance === 0) return;
+    const maxScrollY = Math.max(0, contentHeight - grid.frame.height);
+    scrollTo(scrollRef, 0, clamp(scrollY.get() + distance, 0, maxScrollY), false);
+  }, false);
+
+  useEffect(() => frameCallback.setActive(isActive), [frameCallback, isActive]);
+}

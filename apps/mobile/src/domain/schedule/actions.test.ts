@@ -1,0 +1,131 @@
+import { parseTimeRange } from "@/lib/time";
+import {
+  applyAction,
+  buildActionContext,
+  buildEvent,
+  buildTask,
+  type TestData,
+  TODAY,
+  USER_ID,
+} from "@/test/builders";
+
+import type { Action } from "../changes";
+import { listActiveRows, type Task } from "../rows";
+import { scheduleTask, scheduleTaskOnDate, unscheduleTask } from "./actions";
+
+const TASK_ID = "task-1";
+const START = `${TODAY}T10:00:00.000Z`;
+const END = `${TODAY}T11:00:00.000Z`;
+const ASSIGNED_TO_USER = { ownerId: "user-2", assigneeId: USER_ID, status: "accepted" } as const;
+
+const scheduleAtTen: Action = (context) =>
+  scheduleTask(context, TASK_ID, parseTimeRange(START, END));
+const unschedule: Action = (context) => unscheduleTask(context, TASK_ID);
+
+function runOnTask(action: Action, fields: Partial<Task> = {}, data: TestData = {}) {
+  const context = buildActionContext({ ...data, tasks: [buildTask({ id: TASK_ID, ...fields })] });
+  const { tables } = applyAction(context, action);
+  return { task: tables.tasks.get(TASK_ID), events: listActiveRows(tables.events) };
+}
+
+function scheduleOnDate(date: string, fields?: Partial<Task>, data?: TestData) {
+  return runOnTask((context) => scheduleTaskOnDate(context, TASK_ID, date), fields, data).task;
+}
+
+describe("an owned task", () => {
+  test("stores its block", () => {
+    const { task } = runOnTask(scheduleAtTen);
+
+    expect(task).toMatchObject({ scheduledStart: START, scheduledEnd: END });
+  });
+
+  test("refuses a block that does not end after it starts", () => {
+    const emptyRange = parseTimeRange(START, START);
+
+    const { task } = runOnTask((context) => scheduleTask(context, TASK_ID, emptyRange));
+
+    expect(task?.scheduledStart).toBeNull();
+  });
+
+  test("loses a deferral that would hide it on the day of its block", () => {
+    const { task } = runOnTask(scheduleAtTen, { isSomeday: true, deferUntilDate: "2027-02-01" });
+
+    expect(task).toMatchObject({ isSomeday: false, deferUntilDate: null });
+  });
+
+  test("keeps its due date when unscheduled", () => {
+    const fields = { scheduledStart: START, scheduledEnd: END, dueDate: TODAY };
+
+    const { task } = runOnTask(unschedule, fields);
+
+    expect(task).toMatchObject({ scheduledStart: null, scheduledEnd: null, dueDate: TODAY });
+  });
+});
+
+describe("a task assigned to the user", () => {
+  const personalBlock = buildEvent({ taskId: TASK_ID });
+
+  test("gets a personal block and is not edited", () => {
+    const { task, events } = runOnTask(scheduleAtTen, ASSIGNED_TO_USER);
+
+    expect(task?.scheduledStart).toBeNull();
+    expect(events).toMatchObject([{ taskId: TASK_ID, start: START, end: END }]);
+  });
+
+  test("moves its personal block when scheduled again", () => {
+    const { events } = runOnTask(scheduleAtTen, ASSIGNED_TO_USER, { events: [personalBlock] });
+
+    expect(events).toMatchObject([{ id: personalBlock.id, start: START }]);
+  });
+
+  test("loses its personal block when unscheduled", () => {
+    const { events } = runOnTask(unschedule, ASSIGNED_TO_USER, { events: [personalBlock] });
+
+    expect(events).toEqual([]);
+  });
+});
+
+describe("scheduleTaskOnDate", () => {
+  test("uses 09:00 in the user's zone on a free day", () => {
+    const task = scheduleOnDate("2027-01-14", {}, { user: { timeZone: "Asia/Kolkata" } });
+
+    expect(task).toMatchObject({
+      scheduledStart: "2027-01-14T03:30:00.000Z",
+      scheduledEnd: "2027-01-14T04:30:00.000Z",
+    });
+  });
+
+  test("uses the first free hour after an event", () => {
+    const event = buildEvent({
+      start: "2027-01-14T09:30:00.000Z",
+      end: "2027-01-14T10:30:00.000Z",
+    });
+
+    const task = scheduleOnDate("2027-01-14", {}, { events: [event] });
+
+    expect(task?.scheduledStart).toBe("2027-01-14T10:30:00.000Z");
+  });
+
+  test("skips the hours of today that have passed", () => {
+    expect(scheduleOnDate(TODAY)?.scheduledStart).toBe(`${TODAY}T11:30:00.000Z`);
+  });
+
+  test("uses 09:00 when no hour is free", () => {
+    const event = buildEvent({ start: START, end: "2027-01-20T00:00:00.000Z" });
+
+    const task = scheduleOnDate("2027-01-14", {}, { events: [event] });
+
+    expect(task?.scheduledStart).toBe("2027-01-14T09:00:00.000Z");
+  });
+
+  test("keeps an existing time of day and duration across a clock change", () => {
+    const fields = { scheduledStart: START, scheduledEnd: `${TODAY}T11:30:00.000Z` };
+
+    const task = scheduleOnDate("2027-04-01", fields, { user: { timeZone: "Europe/Berlin" } });
+
+    expect(task).toMatchObject({
+      scheduledStart: "2027-04-01T09:00:00.000Z",
+      scheduledEnd: "2027-04-01T10:30:00.000Z",
+    });
+  });
+});

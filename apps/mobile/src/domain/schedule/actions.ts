@@ -1,0 +1,91 @@
+import {
+  type CalendarDate,
+  formatInstant,
+  getDateInZone,
+  getDayRange,
+  getInstantMs,
+  getMinuteOfDay,
+  type TimeRange,
+} from "@/lib/time";
+
+import { type ActionContext, deleteRow, type RowChange, updateRow } from "../changes";
+import { createEvent } from "../events";
+import type { Task } from "../rows";
+import { findFreeRange } from "./free-time";
+import { getLatestPersonalBlocks, getTaskBlockRange, listTimedItems } from "./items";
+import { DEFAULT_BLOCK_MS, getDefaultBlockRange } from "./slots";
+import { isTaskOwner } from "../tasks/permissions";
+import { findActiveTask } from "../tasks/task-tree";
+
+/** An assignee may not edit the task, so their block is an event that refers to it. */
+function schedulePersonalBlock(context: ActionContext, task: Task, range: TimeRange): RowChange[] {
+  const times = { start: formatInstant(range.startMs), end: formatInstant(range.endMs) };
+  const event = getLatestPersonalBlocks(context.tables.events).get(task.id);
+  return event && !event.recurrenceRule
+    ? [updateRow("events", event.id, times)]
+    : createEvent(context, { ...times, title: task.title, taskId: task.id });
+}
+
+/**
+ * Creates, moves or resizes the user's block for a task. A deferral that would hide the task on
+ * the day of `range` is lifted.
+ */
+export function scheduleTask(
+  context: ActionContext,
+  taskId: string,
+  range: TimeRange,
+): RowChange[] {
+  const task = findActiveTask(context.tables.tasks, taskId);
+  if (!task || range.endMs <= range.startMs) return [];
+  if (!isTaskOwner(task, context.user.id)) return schedulePersonalBlock(context, task, range);
+
+  const date = getDateInZone(range.startMs, context.user.timeZone);
+  return [
+    updateRow("tasks", taskId, {
+      scheduledStart: formatInstant(range.startMs),
+      scheduledEnd: formatInstant(range.endMs),
+      ...(task.isSomeday && { isSomeday: false }),
+      ...(task.deferUntilDate !== null && task.deferUntilDate > date && { deferUntilDate: null }),
+    }),
+  ];
+}
+
+/** Removes the block that `scheduleTask` writes. */
+export function unscheduleTask({ tables, user }: ActionContext, taskId: string): RowChange[] {
+  const task = findActiveTask(tables.tasks, taskId);
+  if (!task) return [];
+  if (isTaskOwner(task, user.id)) {
+    return [updateRow("tasks", taskId, { scheduledStart: null, scheduledEnd: null })];
+  }
+  const event = getLatestPersonalBlocks(tables.events).get(taskId);
+  return event ? [deleteRow("events", event.id)] : [];
+}
+
+/** Skips the hours of today that have passed. A full day gives the first hour of the workday. */
+function findFirstFreeHour({ tables, user, nowMs }: ActionContext, date: CalendarDate): TimeRange {
+  const firstHour = getDefaultBlockRange(date, user.workdayStartMinute, user.timeZone);
+  const isToday = date === getDateInZone(nowMs, user.timeZone);
+  const range = {
+    startMs: isToday ? Math.max(firstHour.startMs, nowMs) : firstHour.startMs,
+    endMs: getDayRange(date, user.timeZone).endMs,
+  };
+  const busyRanges = listTimedItems(tables.tasks, tables.events, user.id, range);
+  return findFreeRange(busyRanges, range, DEFAULT_BLOCK_MS) ?? firstHour;
+}
+
+/** Schedules a task on `date`: at its existing time of day, or else in the first free hour. */
+export function scheduleTaskOnDate(
+  context: ActionContext,
+  taskId: string,
+  date: CalendarDate,
+): RowChange[] {
+  const { tables, user } = context;
+  const task = findActiveTask(tables.tasks, taskId);
+  const currentRange = task && getTaskBlockRange(task, tables.events, user.id);
+  if (!currentRange) return scheduleTask(context, taskId, findFirstFreeHour(context, date));
+
+  const minuteOfDay = getMinuteOfDay(currentRange.startMs, user.timeZone);
+  const startMs = getInstantMs(date, minuteOfDay, user.timeZone);
+  const endMs = startMs + currentRange.endMs - currentRange.startMs;
+  return scheduleTask(context, taskId, { startMs, endMs });
+}

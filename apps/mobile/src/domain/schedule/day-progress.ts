@@ -1,0 +1,46 @@
+import { weakMapMemoize } from "reselect";
+
+import { type CalendarDate, formatInstant, getDayRange } from "@/lib/time";
+
+import { listEntriesInRange } from "../diary";
+import type { DiaryEntry, RowMap, Task } from "../rows";
+import type { WorkingDaySections } from "./working-day";
+import { isAssignedToOther } from "../tasks/permissions";
+import { listActiveTasks } from "../tasks/task-tree";
+
+export type DayProgress = { doneCount: number; totalCount: number };
+
+/**
+ * Counts the tasks completed on `date`, out of those and the open ones planned for it. Anytime
+ * tasks count only once they are done.
+ */
+export const getDayProgress = weakMapMemoize(
+  (
+    sections: WorkingDaySections,
+    tasks: RowMap<Task>,
+    diaryEntries: RowMap<DiaryEntry>,
+    userId: string,
+    timeZone: string,
+    date: CalendarDate,
+  ): DayProgress => {
+    const dayRange = getDayRange(date, timeZone);
+    const start = formatInstant(dayRange.startMs);
+    const end = formatInstant(dayRange.endMs);
+
+    // A repeating task is never done, so only the diary records its completion.
+    const loggedTaskIds = new Set(
+      listEntriesInRange(diaryEntries, dayRange)
+        .filter((entry) => entry.source === "auto_complete" && entry.end < end)
+        .map((entry) => entry.taskId),
+    );
+    const doneCount = listActiveTasks(tasks, userId).filter((task) =>
+      task.completedAt === null
+        ? task.recurrenceRule !== null && loggedTaskIds.has(task.id)
+        : task.completedAt >= start && task.completedAt < end && !isAssignedToOther(task, userId),
+    ).length;
+
+    const plannedTasks = [...sections.overdue, ...sections.due, ...sections.scheduled];
+    const openCount = plannedTasks.filter((task) => task.status !== "done").length;
+    return { doneCount, totalCount: doneCount + openCount };
+  },
+);

@@ -1,0 +1,139 @@
+import { weakMapMemoize } from "reselect";
+
+import {
+  type CalendarDate,
+  formatInstant,
+  getUtcDate,
+  getUtcMidnightMs,
+  MS_PER_DAY,
+  parseTimeRange,
+  type TimeRange,
+} from "@/lib/time";
+
+import type { FilterMatcher } from "../filters";
+import { expandEventOccurrences } from "../recurrence";
+import type { CalendarEvent, RowMap, Task } from "../rows";
+import { isDeclinedByUser, isTaskOwner } from "../tasks/permissions";
+import { findActiveTask, listActiveTasks } from "../tasks/task-tree";
+
+/** With both a task and an event, the item is a personal block for the task (`Event.taskId`). */
+type ItemRows = { task: Task; event: null } | { task: Task | null; event: CalendarEvent };
+
+/** A task or one occurrence of an event. The range of an all-day item is in UTC days. */
+export type ScheduleItem = ItemRows & TimeRange & { key: string; title: string; isAllDay: boolean };
+
+function compareItems(first: ScheduleItem, second: ScheduleItem): number {
+  return (
+    first.startMs - second.startMs ||
+    second.endMs - first.endMs ||
+    (first.key < second.key ? -1 : 1)
+  );
+}
+
+function listEventItems(
+  tasks: RowMap<Task>,
+  events: RowMap<CalendarEvent>,
+  userId: string,
+  { isAllDay, ...range }: TimeRange & { isAllDay: boolean },
+): ScheduleItem[] {
+  const start = formatInstant(range.startMs);
+  const end = formatInstant(range.endMs);
+  const items: ScheduleItem[] = [];
+  for (const event of events.values()) {
+    const mayIntersect = event.start < end && (event.end >= start || event.recurrenceRule !== null);
+    if (!mayIntersect || event.allDay !== isAllDay || event.deletedAt !== null) continue;
+
+    const linkedTask = findActiveTask(tasks, event.taskId);
+    const task = linkedTask && !isDeclinedByUser(linkedTask, userId) ? linkedTask : null;
+    const title = task?.title ?? event.title;
+    for (const { startMs, endMs } of expandEventOccurrences(event, range)) {
+      const key = event.recurrenceRule ? `${event.id}@${startMs}` : event.id;
+      items.push({ key, title, task, event, isAllDay, startMs, endMs });
+    }
+  }
+  return items;
+}
+
+/** Returns the block stored on `task`. It is the owner's plan, so an assignee gets null. */
+export function getOwnTaskRange(task: Task, userId: string): TimeRange | null {
+  return task.scheduledStart && task.scheduledEnd && isTaskOwner(task, userId)
+    ? parseTimeRange(task.scheduledStart, task.scheduledEnd)
+    : null;
+}
+
+/** Returns the task blocks and timed event occurrences that intersect `range`, in start order. */
+export function listTimedItems(
+  tasks: RowMap<Task>,
+  events: RowMap<CalendarEvent>,
+  userId: string,
+  range: TimeRange,
+): ScheduleItem[] {
+  const start = formatInstant(range.startMs);
+  const end = formatInstant(range.endMs);
+  const items = listEventItems(tasks, events, userId, { ...range, isAllDay: false });
+  for (const task of listActiveTasks(tasks, userId)) {
+    const isInRange = (task.scheduledEnd ?? start) > start && (task.scheduledStart ?? end) < end;
+    const taskRange = isInRange ? getOwnTaskRange(task, userId) : null;
+    if (taskRange) {
+      const { id: key, title } = task;
+      items.push({ key, title, task, event: null, isAllDay: false, ...taskRange });
+    }
+  }
+  return items.sort(compareItems);
+}
+
+/** Returns each task's latest personal block, by task id. */
+export const getLatestPersonalBlocks = weakMapMemoize(
+  (events: RowMap<CalendarEvent>): ReadonlyMap<string, CalendarEvent> => {
+    const latestBlocks = new Map<string, CalendarEvent>();
+    for (const event of events.values()) {
+      if (event.taskId === null || event.allDay || event.deletedAt !== null) continue;
+      const latestBlock = latestBlocks.get(event.taskId);
+      if (!latestBlock || latestBlock.end < event.end) latestBlocks.set(event.taskId, event);
+    }
+    return latestBlocks;
+  },
+);
+
+/** Returns the block that scheduling `task` would move for `userId`, or null if it has none. */
+export function getTaskBlockRange(
+  task: Task,
+  events: RowMap<CalendarEvent>,
+  userId: string,
+): TimeRange | null {
+  if (isTaskOwner(task, userId)) return getOwnTaskRange(task, userId);
+  const event = getLatestPersonalBlocks(events).get(task.id);
+  return event ? parseTimeRange(event.start, event.end) : null;
+}
+
+/** Returns the all-day events, then the tasks that are due, in `dayCount` days from `startDate`. */
+export function listAllDayItems(
+  tasks: RowMap<Task>,
+  events: RowMap<CalendarEvent>,
+  userId: string,
+  startDate: CalendarDate,
+  dayCount: number,
+): ScheduleItem[] {
+  const rangeStartMs = getUtcMidnightMs(startDate);
+  const range = { startMs: rangeStartMs, endMs: rangeStartMs + dayCount * MS_PER_DAY };
+  const endDate = getUtcDate(range.endMs);
+  const items = listEventItems(tasks, events, userId, { ...range, isAllDay: true });
+  items.sort(compareItems);
+  for (const task of listActiveTasks(tasks, userId)) {
+    if (task.dueDate === null || task.dueDate < startDate || task.dueDate >= endDate) continue;
+    const { id: key, title } = task;
+    const startMs = getUtcMidnightMs(task.dueDate);
+    const endMs = startMs + MS_PER_DAY;
+    items.push({ key, title, task, event: null, isAllDay: true, startMs, endMs });
+  }
+  return items;
+}
+
+export function isItemDone(item: ScheduleItem): boolean {
+  return item.task?.status === "done";
+}
+
+/** A personal block matches through its event or through its task. */
+export function matchesItem(matcher: FilterMatcher, { task, event }: ScheduleItem): boolean {
+  return Boolean((task && matcher.matchesTask(task)) || (event && matcher.matchesEvent(event)));
+}

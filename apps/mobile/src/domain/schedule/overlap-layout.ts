@@ -1,0 +1,55 @@
+type Interval = { start: number; end: number };
+
+export type LanePlacement<Value> = {
+  value: Value;
+  laneIndex: number;
+  /** The number of adjacent lanes, from `laneIndex`, that the value may fill. */
+  laneSpan: number;
+  /** The number of lanes in the value's group of transitively overlapping values. */
+  laneCount: number;
+};
+
+type Entry<Value> = Interval & { value: Value };
+
+function groupOverlappingEntries<Value>(sortedEntries: Entry<Value>[]): Entry<Value>[][] {
+  const groups: Entry<Value>[][] = [];
+  let groupEnd = -Infinity;
+  for (const entry of sortedEntries) {
+    if (entry.start >= groupEnd) {
+      groups.push([]);
+    }
+    groups.at(-1)?.push(entry);
+    groupEnd = Math.max(groupEnd, entry.end);
+  }
+  return groups;
+}
+
+function assignGroupLanes<Value>(group: Entry<Value>[]): LanePlacement<Value>[] {
+  const laneEnds: number[] = [];
+  const placedEntries = group.map((entry) => {
+    const freeLaneIndex = laneEnds.findIndex((laneEnd) => laneEnd <= entry.start);
+    const laneIndex = freeLaneIndex === -1 ? laneEnds.length : freeLaneIndex;
+    laneEnds[laneIndex] = entry.end;
+    return { ...entry, laneIndex };
+  });
+
+  const laneCount = laneEnds.length;
+  return placedEntries.map(({ value, start, end, laneIndex }) => {
+    const blockingLaneIndexes = placedEntries
+      .filter((other) => other.laneIndex > laneIndex && other.start < end && other.end > start)
+      .map((other) => other.laneIndex);
+    const laneSpan = Math.min(laneCount, ...blockingLaneIndexes) - laneIndex;
+    return { value, laneIndex, laneSpan, laneCount };
+  });
+}
+
+/** Puts values whose half-open intervals overlap in separate lanes. The result is in start order. */
+export function assignLanes<Value>(
+  values: readonly Value[],
+  getInterval: (value: Value) => Interval,
+): LanePlacement<Value>[] {
+  const sortedEntries = values
+    .map((value) => ({ value, ...getInterval(value) }))
+    .sort((first, second) => first.start - second.start || second.end - first.end);
+  return groupOverlappingEntries(sortedEntries).flatMap(assignGroupLanes);
+}

@@ -1,0 +1,73 @@
+import { weakMapMemoize } from "reselect";
+
+import { type CalendarDate, getDayRange, listDates } from "@/lib/time";
+
+import type { FilterMatcher } from "../filters";
+import type { CalendarEvent, RowMap, Task } from "../rows";
+import { type ScheduleBlock, splitRangeByDay } from "./blocks";
+import {
+  isItemDone,
+  listAllDayItems,
+  listTimedItems,
+  matchesItem,
+  type ScheduleItem,
+} from "./items";
+
+export type DaySchedule = {
+  date: CalendarDate;
+  /** All-day events, then the open and the done tasks that are due without a block on this day. */
+  allDayItems: ScheduleItem[];
+  /** In start order. */
+  blocks: ScheduleBlock[];
+};
+
+/** Returns what `userId` has planned on each of `dayCount` days from `startDate`. */
+export const getSchedule = weakMapMemoize(
+  (
+    tasks: RowMap<Task>,
+    events: RowMap<CalendarEvent>,
+    userId: string,
+    timeZone: string,
+    startDate: CalendarDate,
+    dayCount: number,
+  ): readonly DaySchedule[] => {
+    const days = listDates(startDate, dayCount).map((date): DaySchedule => ({
+      date,
+      allDayItems: [],
+      blocks: [],
+    }));
+
+    const range = getDayRange(startDate, timeZone, dayCount);
+    for (const item of listTimedItems(tasks, events, userId, range)) {
+      for (const segment of splitRangeByDay(item, timeZone, startDate, dayCount)) {
+        const day = days[segment.dayIndex];
+        day?.blocks.push({ ...segment, item, key: `${item.key}/${day.date}` });
+      }
+    }
+
+    const allDayItems = listAllDayItems(tasks, events, userId, startDate, dayCount);
+    allDayItems.sort((first, second) => Number(isItemDone(first)) - Number(isItemDone(second)));
+    for (const item of allDayItems) {
+      for (const { dayIndex } of splitRangeByDay(item, "UTC", startDate, dayCount)) {
+        const day = days[dayIndex];
+        const hasBlock = !item.event && day?.blocks.some((block) => block.item.task === item.task);
+        if (!hasBlock) day?.allDayItems.push(item);
+      }
+    }
+    return days;
+  },
+);
+
+export const filterSchedule = weakMapMemoize(
+  (days: readonly DaySchedule[], matcher: FilterMatcher): readonly DaySchedule[] =>
+    days.map(({ date, allDayItems, blocks }) => ({
+      date,
+      allDayItems: allDayItems.filter((item) => matchesItem(matcher, item)),
+      blocks: blocks.filter((block) => matchesItem(matcher, block.item)),
+    })),
+);
+
+/** Returns the all-day items of `day`, then its timed ones. */
+export function listDayItems(day: DaySchedule): ScheduleItem[] {
+  return [...day.allDayItems, ...day.blocks.map((block) => block.item)];
+}

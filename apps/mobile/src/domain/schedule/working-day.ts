@@ -1,0 +1,107 @@
+import { uniq } from "es-toolkit";
+import { weakMapMemoize } from "reselect";
+
+import { type CalendarDate, formatInstant, getDayRange } from "@/lib/time";
+
+import type { CalendarEvent, RowMap, Task } from "../rows";
+import { getLatestPersonalBlocks, listTimedItems } from "./items";
+import { isDeferred, listAvailableTasks } from "../tasks/gtd-lists";
+import { isAssignedToOther, isTaskOwner } from "../tasks/permissions";
+import { listActiveTasks } from "../tasks/task-tree";
+
+export const WORKING_DAY_SECTIONS = ["overdue", "due", "anytime", "scheduled"] as const;
+export type WorkingDaySection = (typeof WORKING_DAY_SECTIONS)[number];
+export type WorkingDaySections = Record<WorkingDaySection, Task[]>;
+
+/** Returns a function that gives the end of the last block of a task, or null if it has none. */
+function createBlockEndLookup(
+  events: RowMap<CalendarEvent>,
+  userId: string,
+): (task: Task) => string | null {
+  const personalBlocks = getLatestPersonalBlocks(events);
+  return (task) => {
+    const ownEnd = isTaskOwner(task, userId) ? task.scheduledEnd : null;
+    const personalEnd = personalBlocks.get(task.id)?.end;
+    return personalEnd && (ownEnd === null || personalEnd > ownEnd) ? personalEnd : ownEnd;
+  };
+}
+
+/** Returns the available tasks, with the done ones of `retainedTaskIds` in their manual order. */
+function listCandidateTasks(
+  tasks: RowMap<Task>,
+  userId: string,
+  date: CalendarDate,
+  retainedTaskIds: ReadonlySet<string>,
+): readonly Task[] {
+  const availableTasks = listAvailableTasks(tasks, userId, date);
+  if (retainedTaskIds.size === 0) return availableTasks;
+  const availableTaskSet = new Set(availableTasks);
+  const isRetained = (task: Task): boolean =>
+    retainedTaskIds.has(task.id) && !isAssignedToOther(task, userId) && !isDeferred(task, date);
+  return listActiveTasks(tasks, userId).filter((task) =>
+    task.status === "done" ? isRetained(task) : availableTaskSet.has(task),
+  );
+}
+
+/**
+ * Sorts the tasks of `date` into sections. Scheduled is in start order and the others are in manual
+ * order. The done tasks in `retainedTaskIds` stay where they were while open.
+ */
+export const getWorkingDaySections = weakMapMemoize(
+  (
+    tasks: RowMap<Task>,
+    events: RowMap<CalendarEvent>,
+    retainedTaskIds: ReadonlySet<string>,
+    userId: string,
+    timeZone: string,
+    date: CalendarDate,
+    today: CalendarDate,
+  ): WorkingDaySections => {
+    const dayRange = getDayRange(date, timeZone);
+    const dayStart = formatInstant(dayRange.startMs);
+    const getLastBlockEnd = createBlockEndLookup(events, userId);
+    const remainingTasks = new Set(listCandidateTasks(tasks, userId, date, retainedTaskIds));
+
+    const scheduled = uniq(
+      listTimedItems(tasks, events, userId, dayRange).flatMap((item) => item.task ?? []),
+    ).filter((task) => remainingTasks.has(task));
+    scheduled.forEach((task) => remainingTasks.delete(task));
+
+    const sections: WorkingDaySections = { overdue: [], due: [], anytime: [], scheduled };
+    for (const task of remainingTasks) {
+      const lastBlockEnd = getLastBlockEnd(task);
+      const wasDueEarlier = task.dueDate !== null && task.dueDate < date;
+      const wasScheduledEarlier = lastBlockEnd !== null && lastBlockEnd <= dayStart;
+      if (date === today && (wasDueEarlier || wasScheduledEarlier)) {
+        sections.overdue.push(task);
+      } else if (task.dueDate === date) {
+        sections.due.push(task);
+      } else if (task.dueDate === null && lastBlockEnd === null) {
+        sections.anytime.push(task);
+      }
+    }
+    return sections;
+  },
+);
+
+/** Returns the available tasks with no block from `today` on: by due date, then the undated ones. */
+export const listUnscheduledTasks = weakMapMemoize(
+  (
+    tasks: RowMap<Task>,
+    events: RowMap<CalendarEvent>,
+    userId: string,
+    timeZone: string,
+    today: CalendarDate,
+  ): readonly Task[] => {
+    const todayStart = formatInstant(getDayRange(today, timeZone).startMs);
+    const getLastBlockEnd = createBlockEndLookup(events, userId);
+    return listAvailableTasks(tasks, userId, today)
+      .filter((task) => (getLastBlockEnd(task) ?? todayStart) <= todayStart)
+      .sort(compareDueDates);
+  },
+);
+
+function compareDueDates({ dueDate: first }: Task, { dueDate: second }: Task): number {
+  if (first === second) return 0;
+  return second === null || (first !== null && first < second) ? -1 : 1;
+}
