@@ -1,0 +1,16 @@
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped
+
+from daybranch.database import build_reference_column
+from daybranch.sync.models import SoftDeletableModel
+
+
+class Comment(SoftDeletableModel):
+    __tablename__ = "comments"
+
+    task_id: Mapped[UUID] = build_reference_column("tasks", on_delete="CASCADE")
+    author_id: Mapped[UUID | None] = build_reference_column("users", on_delete="SET NULL")
+    author_name: Mapped[str]
+    """Stored, because a reader may no longer share a team with the author."""
+    body: Mapped[str]

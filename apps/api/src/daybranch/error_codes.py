@@ -1,0 +1,36 @@
+from enum import StrEnum, auto
+
+
+class ErrorCode(StrEnum):
+    """Identifies the cause of an error response. The app translates it."""
+
+    INVALID_REQUEST = auto()
+    UNAUTHORIZED = auto()
+    FORBIDDEN = auto()
+    NOT_FOUND = auto()
+    REQUEST_TOO_LARGE = auto()
+    RATE_LIMITED = auto()
+    INTERNAL_ERROR = auto()
+    SERVICE_UNAVAILABLE = auto()
+
+    INVALID_CREDENTIALS = auto()
+    INVALID_TOKEN = auto()
+    WRONG_PASSWORD = auto()
+    EMAIL_TAKEN = auto()
+    EMAIL_NOT_CONFIRMED = auto()
+
+    TRIAL_ALREADY_USED = auto()
+    UPGRADE_UNAVAILABLE = auto()
+    OPEN_TASK_LIMIT = auto()
+
+    FILE_TOO_LARGE = auto()
+    STORAGE_QUOTA_EXCEEDED = auto()
+
+    ALREADY_TEAM_MEMBER = auto()
+    TEAM_MEMBER_LIMIT = auto()
+    OWNER_CANNOT_LEAVE = auto()
+
+    IMPORT_UNSUPPORTED_FORMAT = auto()
+    IMPORT_MALFORMED = auto()
+    IMPORT_TOO_LARGE = auto()
+    IMPORT_TOO_MANY_ITEMS = auto()

@@ -1,0 +1,3 @@
+from daybranch.scheduler import ScheduledJob
+
+SCHEDULED_JOBS: list[ScheduledJob] = []

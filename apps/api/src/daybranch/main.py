@@ -1,0 +1,67 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+from urllib.parse import urlsplit
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from pydantic.alias_generators import to_camel
+
+from daybranch.body_limit import BodyLimitMiddleware
+from daybranch.database import create_database_engine, create_session_factory
+from daybranch.error_handlers import ErrorBody, add_error_handlers
+from daybranch.jobs import SCHEDULED_JOBS
+from daybranch.routers import ROUTERS
+from daybranch.scheduler import JobContext, run_scheduler
+from daybranch.settings import Settings
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    """Creates the server. Without `settings`, it reads them from the environment."""
+    settings = settings or Settings()
+    app = create_base_app()
+    app.state.settings = settings
+    app.add_middleware(BodyLimitMiddleware)
+    _add_cors_middleware(app, settings)
+    return app
+
+
+def create_base_app() -> FastAPI:
+    """Creates the part of the server that needs no settings: its routes and error handlers."""
+    app = FastAPI(
+        title="Daybranch API",
+        version=version("daybranch"),
+        lifespan=_manage_resources,
+        responses={"default": {"model": ErrorBody, "description": "Error"}},
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        separate_input_output_schemas=False,
+    )
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def _add_cors_middleware(app: FastAPI, settings: Settings) -> None:
+    public_url = urlsplit(settings.public_url)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=[f"{public_url.scheme}://{public_url.netloc}"],
+        allow_origin_regex=settings.cors_origin_regex,
+        allow_methods=["*"],
+        allow_headers=["Authorization", "Content-Type"],
+        expose_headers=["Content-Disposition", "Retry-After"],
+    )
+
+
+@asynccontextmanager
+async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    settings: Settings = app.state.settings
+    engine = create_database_engine(settings.database_url)
+    app.state.session_factory = create_session_factory(engine)
+    app.state.job_context = JobContext(settings, app.state.session_factory)
+    try:
+        with run_scheduler(SCHEDULED_JOBS, app.state.job_context):
+            yield
+    finally:
+        await engine.dispose()

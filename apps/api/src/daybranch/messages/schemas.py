@@ -1,0 +1,29 @@
+from uuid import UUID
+
+from pydantic import StrictBool
+
+from daybranch.messages.models import MessageKind, MessageTopic
+from daybranch.schemas import (
+    Instant,
+)
+from daybranch.sync.base_schemas import (
+    Payload,
+    WritableRow,
+)
+
+
+class MessageRow(WritableRow):
+    recipient_id: UUID
+    kind: MessageKind
+    topic: MessageTopic | None
+    ref_id: UUID | None
+    actor_id: UUID | None
+    actor_name: str
+    subject: str
+    text: str
+    read: bool
+    created_at: Instant
+
+
+class MessagePayload(Payload, total=False):
+    read: StrictBool

@@ -1,0 +1,84 @@
+"""The base model and the field types that all API schemas share."""
+
+from datetime import UTC, date, datetime
+from functools import cache
+from typing import Annotated
+from zoneinfo import available_timezones
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    PlainSerializer,
+    StringConstraints,
+    WithJsonSchema,
+)
+from pydantic.alias_generators import to_camel
+
+MAX_TITLE_LENGTH = 200
+MAX_NOTES_LENGTH = 20_000
+# Four-digit years sort as strings, and the margin keeps time zone conversions from overflowing.
+MIN_YEAR = 1000
+MAX_YEAR = 9998
+
+
+class ApiModel(BaseModel):
+    """A model that is snake_case in Python and camelCase in JSON."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+    )
+
+
+def format_instant(instant: datetime) -> str:
+    """Formats `instant` as JavaScript's `toISOString` does, so the app can compare strings."""
+    return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+def _validate_year(value: date) -> date:
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise ValueError(f"year must be between {MIN_YEAR} and {MAX_YEAR}, got {value.year}")
+    return value
+
+
+def _reject_nul(text: str) -> str:
+    if "\x00" in text:
+        raise ValueError("text must not contain NUL")
+    return text
+
+
+@cache
+def _get_time_zone_names() -> set[str]:
+    return available_timezones() - {"localtime", "Factory"}
+
+
+def _validate_time_zone(name: str) -> str:
+    if name not in _get_time_zone_names():
+        raise ValueError("time zone must be an IANA name")
+    return name
+
+
+STORABLE_TEXT = AfterValidator(_reject_nul)
+"""PostgreSQL refuses NUL and lone surrogates. `StringConstraints` already rejects the latter."""
+
+Instant = Annotated[
+    AwareDatetime,
+    AfterValidator(_validate_year),
+    PlainSerializer(format_instant, when_used="json"),
+    WithJsonSchema({"type": "string", "format": "date-time"}),
+]
+CalendarDate = Annotated[date, AfterValidator(_validate_year)]
+TimeZoneName = Annotated[str, AfterValidator(_validate_time_zone)]
+Title = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_TITLE_LENGTH),
+    STORABLE_TEXT,
+]
+ShortName = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=80), STORABLE_TEXT
+]
+Notes = Annotated[str, StringConstraints(max_length=MAX_NOTES_LENGTH), STORABLE_TEXT]

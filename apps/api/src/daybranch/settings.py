@@ -1,0 +1,34 @@
+from typing import Annotated, Literal
+
+from pydantic import Field, HttpUrl, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_KEY_BYTES = 32
+
+
+class Settings(BaseSettings):
+    """The server's configuration, read from environment variables of the same names."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+    secret_key: Annotated[SecretStr, Field(min_length=MIN_SECRET_KEY_BYTES)]
+    public_url: str
+    cors_origin_regex: str | None = None
+    """Matches the origins that may call the API in addition to that of `public_url`."""
+
+    smtp_host: str
+    smtp_port: Annotated[int, Field(ge=1, le=65535)] = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_from: str
+
+    file_storage_url: str
+    self_service_upgrade: bool
+    signup_rate_limit: Annotated[str, Field(pattern=r"^\d+/(second|minute|hour|day)$")] = "20/hour"
+
+    @field_validator("public_url")
+    @classmethod
+    def normalize_public_url(cls, value: str) -> str:
+        return str(HttpUrl(value)).rstrip("/")

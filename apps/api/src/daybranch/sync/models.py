@@ -1,0 +1,66 @@
+from datetime import datetime
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from daybranch.clock import get_current_time
+from daybranch.database import Base, build_reference_column
+
+Fields = dict[str, Any]
+"""Column values by attribute name."""
+
+
+class SyncedModel(Base):
+    """A row that devices pull."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+
+
+class WritableModel(SyncedModel):
+    """A row that devices also push changes to."""
+
+    __abstract__ = True
+
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    field_timestamps: Mapped[dict[str, int]] = mapped_column(JSONB, default=dict)
+    """When each field was last written, in Unix ms. A missing field dates from `created_at`."""
+
+
+class SoftDeletableModel(WritableModel):
+    __abstract__ = True
+
+    deleted_at: Mapped[datetime | None]
+
+
+class OwnedModel(SoftDeletableModel):
+    __abstract__ = True
+
+    owner_id: Mapped[UUID] = build_reference_column("users", on_delete="CASCADE")
+
+
+class SyncIndexEntry(Base):
+    """Records when a row last changed for a user who can see it, or once could."""
+
+    __tablename__ = "sync_index"
+    __table_args__ = (UniqueConstraint("user_id", "changed_at"),)
+
+    row_id: Mapped[UUID] = mapped_column(primary_key=True)
+    table_name: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    changed_at: Mapped[datetime]
+
+
+class DatabaseEpoch(Base):
+    """Holds one row. Replacing its id, as after a restore, makes devices discard their cursors."""
+
+    __tablename__ = "database_epoch"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)

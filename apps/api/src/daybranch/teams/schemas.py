@@ -1,0 +1,25 @@
+from uuid import UUID
+
+from daybranch.schemas import (
+    Instant,
+)
+from daybranch.sync.base_schemas import (
+    SyncedRow,
+)
+from daybranch.teams.models import MemberStatus, TeamRole
+
+
+class TeamRow(SyncedRow):
+    name: str
+    owner_id: UUID
+
+
+class TeamMemberRow(SyncedRow):
+    team_id: UUID
+    user_id: UUID | None
+    role: TeamRole
+    status: MemberStatus
+    invited_email: str
+    display_name: str
+    invited_at: Instant
+    joined_at: Instant | None
