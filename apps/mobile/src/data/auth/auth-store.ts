@@ -55,8 +55,12 @@ export class AuthStore {
     }
   }
 
-  private async openSession(session: AuthSession): Promise<void> {
+  close(): void {
     this.state.getState().account?.close();
+  }
+
+  private async openSession(session: AuthSession): Promise<void> {
+    this.close();
     const account = await openAccount({
       session,
       server: this.server,

@@ -1,7 +1,9 @@
-import { createContext } from "react";
+import { noop } from "es-toolkit";
+import { createContext, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 
 import type { ApiClient } from "@/api/client";
+import type { User } from "@/domain/rows";
 import { useRequiredContext } from "@/lib/required-context";
 
 import type { AuthSession } from "./auth-session";
@@ -34,4 +36,13 @@ export function useAuthControls(): Pick<AuthStore, "startSession" | "signOut"> {
 export function useApiClient(): ApiClient {
   const { anonymousApi } = useAuthStore();
   return useAuthState().account?.api ?? anonymousApi;
+}
+
+/** Returns `undefined` while nobody is signed in and until the first pull has ended. */
+export function useOptionalUser(): User | undefined {
+  const { account } = useAuthState();
+  return useSyncExternalStore(
+    (listener) => account?.store.state.subscribe(listener) ?? noop,
+    () => account?.store.state.getState().tables.users.get(account.session.userId),
+  );
 }

@@ -19,8 +19,8 @@ export type EngineState = {
   isSyncing: boolean;
   /** The fraction of the running pull that has arrived, from 0 to 1. */
   pullProgress: number;
-  /** The server's database was replaced by a backup. The UI resets this once it has said so. */
-  wasServerRestored: boolean;
+  /** How often this engine has found the server's database replaced by a backup. */
+  serverRestoreCount: number;
   hasCacheSaveFailed: boolean;
 };
 
@@ -30,7 +30,7 @@ export class SyncEngine {
     isOnline: true,
     isSyncing: false,
     pullProgress: 0,
-    wasServerRestored: false,
+    serverRestoreCount: 0,
     hasCacheSaveFailed: false,
   }));
   /** Changes that the server accepted and that no finished pull has covered yet. */
@@ -161,7 +161,10 @@ export class SyncEngine {
     this.store.resetServerRows();
     this.acceptedIds.clear();
     this.isCycleRequested = true;
-    this.state.setState({ wasServerRestored: true, pullProgress: 0 });
+    this.state.setState((state) => ({
+      serverRestoreCount: state.serverRestoreCount + 1,
+      pullProgress: 0,
+    }));
   }
 
   private async saveCache(): Promise<void> {

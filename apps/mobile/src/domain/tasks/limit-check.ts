@@ -1,0 +1,29 @@
+import { applyChanges } from "../apply-changes";
+import type { ActionContext, RowChange } from "../changes";
+import { countOpenTasks } from "./limits";
+
+export class OpenTaskLimitError extends Error {
+  constructor(
+    readonly openTaskCount: number,
+    readonly limit: number,
+    /** True if the refused changes create a task, false if they reopen or restore one. */
+    readonly isCreate: boolean,
+  ) {
+    super(`The changes would raise openTaskCount ${openTaskCount} past limit ${limit}`);
+  }
+}
+
+/** Throws if `changes` raise the open-task count past the limit. Lowering it is always allowed. */
+export function checkOpenTaskLimit(context: ActionContext, changes: RowChange[]): void {
+  const { id: userId, openTaskLimit } = context.user;
+  const taskChanges = changes.filter((change) => change.table === "tasks");
+  if (openTaskLimit === null || taskChanges.length === 0) {
+    return;
+  }
+  const countBefore = countOpenTasks(context.tables.tasks, userId);
+  const countAfter = countOpenTasks(applyChanges(context, taskChanges).tasks, userId);
+  if (countAfter > Math.max(countBefore, openTaskLimit)) {
+    const isCreate = taskChanges.some((change) => change.kind === "create");
+    throw new OpenTaskLimitError(countBefore, openTaskLimit, isCreate);
+  }
+}

@@ -1,0 +1,26 @@
+import "react-native-gesture-handler/jestSetup";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import SQLiteStorage from "expo-sqlite/kv-store";
+import { setUpTests } from "react-native-reanimated";
+
+function mockStorageModule() {
+  const { MemoryStorage } = jest.requireActual("./memory-storage");
+  return { __esModule: true, default: new MemoryStorage() };
+}
+
+jest.mock("@react-native-async-storage/async-storage", () => mockStorageModule());
+jest.mock("expo-sqlite/kv-store", () => mockStorageModule());
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock.js"),
+);
+// The router's testing library installs this mock, under which lists crash and sheets never open.
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+
+setUpTests();
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  await SQLiteStorage.clear();
+});
