@@ -1,5 +1,6 @@
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+const globals = require("globals");
 
 const SOURCE_DIRECTORY = "./apps/mobile/src";
 
@@ -81,6 +82,12 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  { files: ["**/*.{js,cjs,mjs}"], languageOptions: { globals: globals.node } },
+  {
+    // Playwright requires a destructuring pattern as a fixture's first parameter, even an empty one.
+    files: ["e2e/**"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
   },
   {
     files: ["apps/mobile/src/domain/**"],

@@ -1,0 +1,75 @@
+import { execFileSync, spawn } from "node:child_process";
+import { randomBytes } from "node:crypto";
+import { once } from "node:events";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import { retry } from "es-toolkit";
+import getPort from "get-port";
+
+import { startMailServer } from "./mail-server";
+import { API_DIRECTORY, requirePythonPath } from "../../scripts/python.cjs";
+
+type Settings = Record<string, string>;
+
+/** Runs the server's Python with `settings` in its environment, and returns its output. */
+export function runPython(args: string[], settings: Settings = {}) {
+  const env = { ...process.env, ...settings };
+  return execFileSync(requirePythonPath(), args, { cwd: API_DIRECTORY, env, stdio: "pipe" })
+    .toString()
+    .trim();
+}
+
+/** Creates what an API process needs: a migrated database, a file directory and an SMTP server. */
+export async function createApiEnvironment(publicUrl = "http://127.0.0.1") {
+  const databaseUrl = runPython(["-m", "dev.temporary_database", "create"]);
+  const directory = mkdtempSync(path.join(tmpdir(), "daybranch-"));
+  const mailboxPath = path.join(directory, "mailbox.jsonl");
+  const mailServer = await startMailServer(mailboxPath);
+  const settings = {
+    DATABASE_URL: databaseUrl,
+    SECRET_KEY: randomBytes(32).toString("hex"),
+    PUBLIC_URL: publicUrl,
+    SMTP_HOST: "127.0.0.1",
+    SMTP_PORT: String(mailServer.port),
+    SMTP_SECURITY: "none",
+    MAIL_FROM: "daybranch@example.com",
+    FILE_STORAGE_URL: path.join(directory, "files"),
+    SELF_SERVICE_UPGRADE: "true",
+    SIGNUP_RATE_LIMIT: "100000/hour",
+  };
+
+  function removeEnvironment() {
+    mailServer.stop();
+    runPython(["-m", "dev.temporary_database", "drop", databaseUrl]);
+    rmSync(directory, { recursive: true });
+  }
+  return { settings, mailboxPath, remove: removeEnvironment };
+}
+
+/** Starts the production server, and resolves once its database answers. */
+export async function startApiServer(settings: Settings, requestedPort?: number) {
+  const port = requestedPort ?? (await getPort({ host: "127.0.0.1" }));
+  const url = `http://127.0.0.1:${port}`;
+  const uvicornArgs = ["daybranch.main:create_app", "--factory", "--log-level", "warning"];
+  const child = spawn(requirePythonPath(), ["-m", "uvicorn", ...uvicornArgs, "--port", `${port}`], {
+    cwd: API_DIRECTORY,
+    env: { ...process.env, ...settings },
+    stdio: ["ignore", "ignore", "inherit"],
+  });
+  const exited = once(child, "exit");
+
+  async function stopServer(signal: NodeJS.Signals = "SIGTERM") {
+    child.kill(signal);
+    await exited;
+  }
+
+  try {
+    await retry(() => fetch(`${url}/health`), { retries: 600, delay: 100 });
+  } catch (error) {
+    await stopServer();
+    throw error;
+  }
+  return { url, port, stop: stopServer };
+}

@@ -1,0 +1,25 @@
+import getPort from "get-port";
+
+import { createApiEnvironment, startApiServer } from "./api-server";
+import { startWebServer } from "./web-server";
+
+/** Starts the production server and the production web build on loopback. */
+export async function startDeployment() {
+  const port = await getPort({ host: "127.0.0.1" });
+  const url = `http://127.0.0.1:${port}`;
+  const environment = await createApiEnvironment(url);
+  const apiServer = await startApiServer(environment.settings);
+  const webServer = await startWebServer(port, apiServer.url);
+
+  async function stopDeployment() {
+    await webServer.stop();
+    await apiServer.stop();
+    environment.remove();
+  }
+  return {
+    url,
+    settings: environment.settings,
+    mailboxPath: environment.mailboxPath,
+    stop: stopDeployment,
+  };
+}

@@ -1,0 +1,30 @@
+import { once } from "node:events";
+import { appendFileSync, readFileSync, writeFileSync } from "node:fs";
+
+import { simpleParser } from "mailparser";
+import { SMTPServer } from "smtp-server";
+
+type Mail = { recipient: string; subject: string; text: string };
+
+/** Starts an SMTP server that appends each mail to `mailboxPath`, where test workers read it. */
+export async function startMailServer(mailboxPath: string) {
+  writeFileSync(mailboxPath, "");
+  const smtpServer = new SMTPServer({
+    disabledCommands: ["AUTH", "STARTTLS"],
+    disableReverseLookup: true,
+    onData: async (stream, { envelope }, acknowledge) => {
+      const { subject, text } = await simpleParser(stream);
+      const mail = { recipient: envelope.rcptTo[0].address, subject, text };
+      appendFileSync(mailboxPath, `${JSON.stringify(mail)}\n`);
+      acknowledge();
+    },
+  });
+  const listener = smtpServer.listen(0, "127.0.0.1");
+  await once(listener, "listening");
+  return { port: listener.address().port, stop: () => listener.close() };
+}
+
+export function listMails(mailboxPath: string, recipient: string): Mail[] {
+  const lines = readFileSync(mailboxPath, "utf8").split("\n").filter(Boolean);
+  return lines.map((line) => JSON.parse(line)).filter((mail) => mail.recipient === recipient);
+}

@@ -1,0 +1,34 @@
+import type { Locator, Page } from "@playwright/test";
+
+export type Point = { x: number; y: number };
+
+const MOVE_STEP_COUNT = 12;
+
+export async function getCenter(locator: Locator): Promise<Point> {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Starts a real touch at `start`. For a long press, wait for its visible effect before moving. */
+export async function startTouch(page: Page, start: Point) {
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints: Point[]) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  let position = start;
+  await dispatchTouch("touchStart", [start]);
+
+  return {
+    moveTo: async (target: Point) => {
+      for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
+        const x = position.x + ((target.x - position.x) * step) / MOVE_STEP_COUNT;
+        const y = position.y + ((target.y - position.y) * step) / MOVE_STEP_COUNT;
+        await dispatchTouch("touchMove", [{ x, y }]);
+      }
+      position = target;
+    },
+    release: async () => {
+      await dispatchTouch("touchEnd", []);
+      await session.detach();
+    },
+  };
+}

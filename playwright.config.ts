@@ -1,0 +1,15 @@
+import { defineConfig } from "@playwright/test";
+
+import { getLaunchOptions, PHONE_OPTIONS } from "./e2e/support/browser";
+
+export default defineConfig({
+  testDir: "e2e",
+  globalSetup: "./e2e/support/global-setup.ts",
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: true,
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  reporter: "list",
+  use: { ...PHONE_OPTIONS, launchOptions: getLaunchOptions(), screenshot: "only-on-failure" },
+});
