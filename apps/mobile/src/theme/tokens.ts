@@ -24,8 +24,11 @@ export const sizes = {
   dot: 8,
   iconTiny: 13,
   iconSmall: 16,
+  iconMedium: 18,
   icon: 22,
   iconLarge: 24,
+  avatar: 36,
+  tabBar: 54,
   floatingButton: 56,
   /** The bottom padding that lets a list's last row scroll clear of the floating button. */
   floatingButtonClearance: 88,

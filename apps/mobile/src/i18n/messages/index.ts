@@ -23,6 +23,7 @@ import { review } from "./review";
 import { schedule } from "./schedule";
 import { search } from "./search";
 import { settings } from "./settings";
+import { shell } from "./shell";
 import { sync } from "./sync";
 import { taskDetail } from "./task-detail";
 import { taskList } from "./task-list";
@@ -59,6 +60,7 @@ export const messagesByArea = {
   schedule,
   search,
   settings,
+  shell,
   sync,
   taskDetail,
   taskList,

@@ -1,0 +1,74 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import type { ReactElement } from "react";
+import { Platform } from "react-native";
+
+import { useFormatters, useLocaleSettings } from "@/i18n";
+import { getDateInZone, MS_PER_MINUTE } from "@/lib/time";
+import { createThemedStyles, radius, sizes, spacing, useTheme } from "@/theme";
+
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export type DateTimeInputProps = {
+  mode: "date" | "time";
+  /** The accessible name. */
+  label: string;
+  valueMs: number;
+  onChange: (valueMs: number) => void;
+};
+
+export function DateTimeInput({
+  mode,
+  label,
+  valueMs,
+  onChange,
+}: DateTimeInputProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const styles = useStyles();
+  const { locale, timeZone, timeFormat } = useLocaleSettings();
+  const { formatDate, formatTime } = useFormatters();
+
+  const pickerProps = {
+    mode,
+    value: new Date(valueMs),
+    timeZoneName: timeZone,
+    onValueChange: (_: unknown, date: Date) =>
+      onChange(Math.floor(date.getTime() / MS_PER_MINUTE) * MS_PER_MINUTE),
+  };
+
+  if (Platform.OS === "ios") {
+    return (
+      <DateTimePicker
+        {...pickerProps}
+        accessibilityLabel={label}
+        display="compact"
+        locale={locale}
+        accentColor={colors.primary}
+        themeVariant={isDark ? "dark" : "light"}
+      />
+    );
+  }
+
+  const valueText =
+    mode === "date" ? formatDate(getDateInZone(valueMs, timeZone)) : formatTime(valueMs);
+  return (
+    <Touchable
+      aria-label={label}
+      aria-valuetext={valueText}
+      onPress={() => DateTimePickerAndroid.open({ ...pickerProps, is24Hour: timeFormat === "24h" })}
+      style={styles.button}
+    >
+      <Text variant="row">{valueText}</Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.controlBackground,
+  },
+}));

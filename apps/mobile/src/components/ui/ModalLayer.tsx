@@ -1,0 +1,65 @@
+import { type ReactElement, type ReactNode, useEffect, useId, useRef } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+
+import { useTranslate } from "@/i18n";
+import { createThemedStyles, motion } from "@/theme";
+
+import { registerModal, useOverlayLayout } from "./overlay-layout";
+import { useModalKeys } from "./use-modal-keys";
+
+type ModalLayerProps = {
+  /** False while the layer animates out, when it no longer takes input. */
+  isOpen: boolean;
+  label?: string;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+/** Dims the screen and confines touch, keys and screen readers to `children`. */
+export function ModalLayer({ isOpen, label, onClose, children }: ModalLayerProps): ReactElement {
+  const translate = useTranslate();
+  const styles = useStyles();
+  const modalId = useId();
+  const layerRef = useRef<View>(null);
+  const isTopmost = useOverlayLayout(({ modalIds }) => modalIds.at(-1) === modalId);
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useModalKeys({ layerRef, isTopmost, onClose });
+  useEffect(() => (isOpen ? registerModal(modalId) : undefined), [isOpen, modalId]);
+  useEffect(() => {
+    opacity.set(withTiming(isOpen ? 1 : 0, { duration: isOpen ? motion.enterMs : motion.exitMs }));
+  }, [isOpen, opacity]);
+
+  return (
+    <View
+      ref={layerRef}
+      role="dialog"
+      aria-label={label}
+      aria-modal={isTopmost}
+      aria-hidden={!isOpen}
+      importantForAccessibility={isTopmost ? "auto" : "no-hide-descendants"}
+      tabIndex={-1}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, styles.layer, !isOpen && styles.closing]}
+    >
+      <Pressable
+        role="button"
+        aria-label={translate("common.close")}
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      >
+        <Animated.View style={[styles.backdrop, fadeStyle]} />
+      </Pressable>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  layer: { alignItems: "center", justifyContent: "center", outlineStyle: "solid", outlineWidth: 0 },
+  closing: { pointerEvents: "none" },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+}));

@@ -1,0 +1,33 @@
+import { PortalHost, PortalProvider } from "@gorhom/portal";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { DialogProvider } from "./DialogProvider";
+import { useOverlayLayout } from "./overlay-layout";
+import { ToastProvider } from "./ToastProvider";
+
+/** Hosts sheets, dialogs and the toast. Their content sees only the providers above this one. */
+export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
+  const hasModal = useOverlayLayout(({ modalIds }) => modalIds.length > 0);
+  return (
+    <PortalProvider shouldAddRootHost={false}>
+      <ToastProvider>
+        <DialogProvider>
+          {/* On iOS a modal hides its native siblings from VoiceOver; the toast must not be one. */}
+          <View collapsable={false} style={styles.fill}>
+            <View
+              collapsable={false}
+              importantForAccessibility={hasModal ? "no-hide-descendants" : "auto"}
+              style={styles.fill}
+            >
+              {children}
+            </View>
+            <PortalHost name="root" />
+          </View>
+        </DialogProvider>
+      </ToastProvider>
+    </PortalProvider>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

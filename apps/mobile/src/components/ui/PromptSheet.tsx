@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/theme";
+
+import { Button } from "./Button";
+import { Sheet } from "./Sheet";
+import { TextField } from "./TextField";
+import type { PromptOptions } from "./use-dialog";
+
+export type PromptRequest = PromptOptions & { onClose: (text: string | null) => void };
+
+/** Asks for one line of text. It is a sheet because Android has no system prompt. */
+export function PromptSheet({ request }: { request: PromptRequest | null }): ReactElement {
+  return (
+    <Sheet isOpen={request !== null} title={request?.title} onClose={() => request?.onClose(null)}>
+      {request && <PromptForm {...request} />}
+    </Sheet>
+  );
+}
+
+function PromptForm({
+  label,
+  confirmLabel,
+  initialValue = "",
+  placeholder,
+  maxLength,
+  isOptional,
+  onClose,
+}: PromptRequest): ReactElement {
+  const [text, setText] = useState(initialValue);
+  const canSubmit = isOptional || text.trim() !== "";
+
+  function submitText(): void {
+    if (canSubmit) onClose(text.trim());
+  }
+
+  return (
+    <View style={styles.form}>
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        label={label}
+        placeholder={placeholder}
+        maxLength={maxLength}
+        enterKeyHint="done"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submitText}
+      />
+      <Button label={confirmLabel} disabled={!canSubmit} onPress={submitText} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+});

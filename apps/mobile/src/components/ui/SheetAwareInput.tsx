@@ -1,0 +1,12 @@
+import { BottomSheetTextInput, useBottomSheetInternal } from "@gorhom/bottom-sheet";
+import type { ComponentPropsWithRef, ComponentType, ReactElement } from "react";
+import { TextInput } from "react-native";
+
+type InputProps = ComponentPropsWithRef<typeof TextInput>;
+
+/** A sheet moves above the keyboard only for the library's own input. */
+export function SheetAwareInput(props: InputProps): ReactElement {
+  const isInSheet = useBottomSheetInternal(true) !== null;
+  const Input = isInSheet ? (BottomSheetTextInput as ComponentType<InputProps>) : TextInput;
+  return <Input {...props} />;
+}

@@ -1,0 +1,83 @@
+import { type ReactElement, useEffect } from "react";
+import { View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+
+import { createThemedStyles, motion, radius, sizes, spacing } from "@/theme";
+
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+import { useAnnouncement } from "./use-announcement";
+import type { ToastOptions } from "./use-toast";
+
+type ToastProps = ToastOptions & { onHide: () => void };
+
+export function Toast({ message, actions = [], onPress, onHide }: ToastProps): ReactElement {
+  const styles = useStyles();
+  const offset = useSharedValue<number>(spacing.md);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useAnnouncement(message);
+  useEffect(() => offset.set(withTiming(0, { duration: motion.enterMs })), [offset]);
+
+  function hideAndRun(action: () => void): void {
+    onHide();
+    action();
+  }
+
+  const text = (
+    <Text color="background" numberOfLines={3}>
+      {message}
+    </Text>
+  );
+
+  return (
+    <Animated.View style={[styles.toast, slideStyle]}>
+      {onPress ? (
+        <Touchable onPress={() => hideAndRun(onPress)} style={[styles.segment, styles.message]}>
+          {text}
+        </Touchable>
+      ) : (
+        <View style={[styles.segment, styles.message]}>{text}</View>
+      )}
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <Touchable
+            key={action.label}
+            onPress={() => hideAndRun(action.onPress)}
+            style={styles.segment}
+          >
+            <Text color="background" weight="semibold">
+              {action.label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </Animated.View>
+  );
+}
+
+// Actions that would leave the message less width than this move to a second line.
+const MIN_MESSAGE_WIDTH = 130;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  toast: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    width: "100%",
+    maxWidth: sizes.maxFormWidth,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radius.control,
+    backgroundColor: colors.textPrimary,
+  },
+  segment: {
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+    padding: spacing.sm,
+  },
+  message: { flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH },
+  actions: { flexDirection: "row", maxWidth: "100%" },
+}));

@@ -1,0 +1,44 @@
+import { useEffect, useState } from "react";
+
+import type { ModalKeyOptions } from "./use-modal-keys";
+
+const TABBABLE_SELECTOR = 'input, textarea, a[href], [tabindex="0"]';
+
+/** Closes the topmost modal on Escape, keeps Tab inside it, and returns the focus afterwards. */
+export function useModalKeys({ layerRef, isTopmost, onClose }: ModalKeyOptions): void {
+  const [opener] = useState(() => document.activeElement);
+
+  useEffect(
+    () => () => {
+      const isFocusLost = document.activeElement === document.body;
+      if (isFocusLost && opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+    },
+    [opener],
+  );
+
+  useEffect(() => {
+    const layer: unknown = layerRef.current;
+    if (!isTopmost || !(layer instanceof HTMLElement)) return;
+    if (!layer.contains(document.activeElement)) layer.focus({ preventScroll: true });
+
+    const handleKeyDown = (event: KeyboardEvent): void => {
+      if (event.key === "Tab") wrapFocus(layer, event);
+      if (event.key === "Escape") {
+        event.stopPropagation();
+        onClose();
+      }
+    };
+    // Text inputs stop the propagation of key events, so the listener uses the capture phase.
+    document.addEventListener("keydown", handleKeyDown, { capture: true });
+    return () => document.removeEventListener("keydown", handleKeyDown, { capture: true });
+  }, [layerRef, isTopmost, onClose]);
+}
+
+function wrapFocus(layer: HTMLElement, event: KeyboardEvent): void {
+  const elements = Array.from(layer.querySelectorAll<HTMLElement>(TABBABLE_SELECTOR));
+  if (event.shiftKey) elements.reverse();
+  if (document.activeElement === elements.at(-1) || document.activeElement === layer) {
+    event.preventDefault();
+    elements[0]?.focus();
+  }
+}
