@@ -20,17 +20,26 @@ class ErrorCode(StrEnum):
     EMAIL_NOT_CONFIRMED = auto()
 
     TRIAL_ALREADY_USED = auto()
+    ALREADY_PREMIUM = auto()
     UPGRADE_UNAVAILABLE = auto()
     OPEN_TASK_LIMIT = auto()
 
     FILE_TOO_LARGE = auto()
     STORAGE_QUOTA_EXCEEDED = auto()
+    SERVER_STORAGE_FULL = auto()
+    VERSION_IS_CURRENT = auto()
 
     ALREADY_TEAM_MEMBER = auto()
     TEAM_MEMBER_LIMIT = auto()
     OWNER_CANNOT_LEAVE = auto()
 
-    IMPORT_UNSUPPORTED_FORMAT = auto()
-    IMPORT_MALFORMED = auto()
+    IMPORT_EMPTY = auto()
+    IMPORT_NOT_TEXT = auto()
+    IMPORT_SPREADSHEET = auto()
+    IMPORT_UNRECOGNIZED = auto()
+    IMPORT_TITLE_COLUMN_MISSING = auto()
+    IMPORT_INVALID_QUOTE = auto()
+    IMPORT_DAMAGED = auto()
     IMPORT_TOO_LARGE = auto()
     IMPORT_TOO_MANY_ITEMS = auto()
+    IMPORT_TIMEOUT = auto()

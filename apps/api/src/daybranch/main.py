@@ -10,17 +10,22 @@ from pydantic.alias_generators import to_camel
 from daybranch.body_limit import BodyLimitMiddleware
 from daybranch.database import create_database_engine, create_session_factory
 from daybranch.error_handlers import ErrorBody, add_error_handlers
+from daybranch.files.storage import FileStorage
 from daybranch.jobs import SCHEDULED_JOBS
+from daybranch.mail.mailer import Mailer
+from daybranch.mail.smtp import SmtpMailer
 from daybranch.routers import ROUTERS
 from daybranch.scheduler import JobContext, run_scheduler
 from daybranch.settings import Settings
 
 
-def create_app(settings: Settings | None = None) -> FastAPI:
-    """Creates the server. Without `settings`, it reads them from the environment."""
+def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -> FastAPI:
+    """Creates the server. By default, it reads the environment and sends mail over SMTP."""
     settings = settings or Settings()
     app = create_base_app()
     app.state.settings = settings
+    app.state.mailer = mailer or SmtpMailer(settings)
+    app.state.file_storage = FileStorage(settings.file_storage_url)
     app.add_middleware(BodyLimitMiddleware)
     _add_cors_middleware(app, settings)
     return app
@@ -59,7 +64,9 @@ async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     engine = create_database_engine(settings.database_url)
     app.state.session_factory = create_session_factory(engine)
-    app.state.job_context = JobContext(settings, app.state.session_factory)
+    app.state.job_context = JobContext(
+        settings, app.state.session_factory, app.state.mailer, app.state.file_storage
+    )
     try:
         with run_scheduler(SCHEDULED_JOBS, app.state.job_context):
             yield

@@ -8,6 +8,8 @@ from sqlalchemy import func, select
 
 from daybranch.clock import get_current_time
 from daybranch.database import SessionFactory
+from daybranch.files.storage import FileStorage
+from daybranch.mail.mailer import Mailer
 from daybranch.settings import Settings
 
 # Shorter than any deployment cycle, so that frequent restarts cannot starve a daily job.
@@ -18,6 +20,8 @@ FIRST_RUN_DELAY = timedelta(minutes=1)
 class JobContext:
     settings: Settings
     session_factory: SessionFactory
+    mailer: Mailer
+    file_storage: FileStorage
 
 
 @dataclass(frozen=True)

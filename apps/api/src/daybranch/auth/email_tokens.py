@@ -1,0 +1,59 @@
+import hashlib
+import secrets
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from daybranch.auth.errors import InvalidTokenError
+from daybranch.auth.models import EmailToken, TokenPurpose
+
+TOKEN_ENTROPY_BYTES = 32
+# The footers in `mail.translations` state these lifetimes.
+LIFETIMES_BY_PURPOSE = {
+    TokenPurpose.CONFIRM_EMAIL: timedelta(days=7),
+    TokenPurpose.RESET_PASSWORD: timedelta(hours=1),
+}
+
+
+def create_email_token(
+    session: AsyncSession, user_id: UUID, purpose: TokenPurpose, *, now: datetime
+) -> str:
+    """Returns a new token. Earlier ones stay valid, because e-mails can arrive out of order."""
+    token = secrets.token_urlsafe(TOKEN_ENTROPY_BYTES)
+    session.add(
+        EmailToken(
+            token_hash=hash_token(token),
+            user_id=user_id,
+            purpose=purpose,
+            expires_at=now + LIFETIMES_BY_PURPOSE[purpose],
+        )
+    )
+    return token
+
+
+async def get_token_user_id(
+    session: AsyncSession, token: str, purpose: TokenPurpose, *, now: datetime
+) -> UUID:
+    user_id = await session.scalar(
+        select(EmailToken.user_id).where(
+            EmailToken.token_hash == hash_token(token),
+            EmailToken.purpose == purpose,
+            EmailToken.expires_at > now,
+        )
+    )
+    if user_id is None:
+        raise InvalidTokenError
+    return user_id
+
+
+async def revoke_email_tokens(session: AsyncSession, user_id: UUID, purpose: TokenPurpose) -> None:
+    await session.execute(
+        delete(EmailToken).where(EmailToken.user_id == user_id, EmailToken.purpose == purpose)
+    )
+
+
+def hash_token(token: str) -> str:
+    """A fast, unsalted hash suffices, because a token is random."""
+    return hashlib.sha256(token.encode()).hexdigest()

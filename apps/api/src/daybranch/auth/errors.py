@@ -1,0 +1,27 @@
+from http import HTTPStatus
+
+from daybranch.error_codes import ErrorCode
+from daybranch.errors import ApiError, UnauthorizedError
+
+
+class InvalidCredentialsError(UnauthorizedError):
+    code = ErrorCode.INVALID_CREDENTIALS
+
+    def __init__(self) -> None:
+        super().__init__("email and password do not match an account")
+
+
+class EmailTakenError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = ErrorCode.EMAIL_TAKEN
+
+    def __init__(self) -> None:
+        super().__init__("email belongs to another account")
+
+
+class InvalidTokenError(ApiError):
+    status = HTTPStatus.BAD_REQUEST
+    code = ErrorCode.INVALID_TOKEN
+
+    def __init__(self) -> None:
+        super().__init__("token is unknown, expired or already used")

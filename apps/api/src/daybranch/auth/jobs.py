@@ -1,0 +1,14 @@
+from datetime import datetime
+
+from sqlalchemy import delete
+
+from daybranch.auth.models import AuthSession, EmailToken
+from daybranch.rate_limits.models import RateLimitCounter
+from daybranch.scheduler import JobContext
+
+
+async def delete_expired_auth_rows(context: JobContext, now: datetime) -> None:
+    """Only reclaims space: every reader of these tables checks `expires_at` itself."""
+    for model in (AuthSession, EmailToken, RateLimitCounter):
+        async with context.session_factory.begin() as session:
+            await session.execute(delete(model).where(model.expires_at <= now))

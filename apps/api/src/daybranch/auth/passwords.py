@@ -1,0 +1,61 @@
+import asyncio
+import unicodedata
+from concurrent.futures import ThreadPoolExecutor
+from datetime import datetime, timedelta
+
+from pwdlib import PasswordHash
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from daybranch.rate_limits.service import RateLimit, check_attempts_remain, record_attempt
+
+# Each argon2 hash takes 64 MiB.
+MAX_CONCURRENT_HASHES = 4
+FAILED_PASSWORD_LIMIT = RateLimit("wrong passwords", max_attempts=10, window=timedelta(minutes=15))
+
+_hasher = PasswordHash.recommended()
+_executor = ThreadPoolExecutor(MAX_CONCURRENT_HASHES, thread_name_prefix="password-hash")
+
+
+async def hash_password(password: str) -> str:
+    return await asyncio.wrap_future(_executor.submit(_hasher.hash, _normalize_password(password)))
+
+
+async def verify_password(password: str, password_hash: str | None) -> bool:
+    """Takes as long without `password_hash`, so timing does not reveal an unknown account."""
+    if password_hash is None:
+        await hash_password(password)
+        return False
+    return await asyncio.wrap_future(
+        _executor.submit(_hasher.verify, _normalize_password(password), password_hash)
+    )
+
+
+async def verify_password_attempt(
+    session: AsyncSession,
+    password: str,
+    password_hash: str | None,
+    *,
+    rate_limit_key: str,
+    now: datetime,
+) -> bool:
+    """Verifies `password` and counts a failure against `rate_limit_key`.
+
+    Commits `session`, so that no connection is held during the hash and a failure stays counted
+    when the request is rolled back.
+    """
+    await check_attempts_remain(session, FAILED_PASSWORD_LIMIT, rate_limit_key, now=now)
+    await session.commit()
+
+    if await verify_password(password, password_hash):
+        # Parallel guesses all pass the first check. This one hides a match that is past the limit.
+        await check_attempts_remain(session, FAILED_PASSWORD_LIMIT, rate_limit_key, now=now)
+        return True
+
+    await record_attempt(session, FAILED_PASSWORD_LIMIT, rate_limit_key, now=now)
+    await session.commit()
+    return False
+
+
+def _normalize_password(password: str) -> str:
+    """Keyboards differ in whether an accented letter is one code point or two."""
+    return unicodedata.normalize("NFKC", password)

@@ -1,0 +1,50 @@
+from typing import Annotated
+
+from pydantic import Field, StrictInt, StringConstraints
+
+from daybranch.schemas import ApiModel, ShortName, TimeZoneName
+from daybranch.users.models import TimeFormat
+from daybranch.users.schemas import EmailAddress, Locale, UserRow
+
+MIN_PASSWORD_LENGTH = 8
+MAX_PASSWORD_LENGTH = 256
+
+NewPassword = Annotated[
+    str, StringConstraints(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)
+]
+PasswordAttempt = Annotated[str, StringConstraints(max_length=MAX_PASSWORD_LENGTH)]
+"""Has no minimum length: a password that is too short is wrong, not malformed."""
+LinkToken = Annotated[str, StringConstraints(max_length=256)]
+
+
+class SignUpRequest(ApiModel):
+    email: EmailAddress
+    password: NewPassword
+    display_name: ShortName | None = None
+    time_zone: TimeZoneName | None = None
+    locale: Locale | None = None
+    time_format: TimeFormat | None = None
+    first_day_of_week: Annotated[StrictInt, Field(ge=0, le=6)] | None = None
+
+
+class SignInRequest(ApiModel):
+    email: EmailAddress
+    password: PasswordAttempt
+
+
+class ConfirmEmailRequest(ApiModel):
+    token: LinkToken
+
+
+class ForgotPasswordRequest(ApiModel):
+    email: EmailAddress
+
+
+class ResetPasswordRequest(ApiModel):
+    token: LinkToken
+    password: NewPassword
+
+
+class AuthResponse(ApiModel):
+    token: str
+    user: UserRow
