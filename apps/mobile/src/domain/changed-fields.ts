@@ -1,4 +1,4 @@
-import { pickBy } from "es-toolkit";
+import { pick } from "es-toolkit";
 
 /**
  * Returns the fields of a form that differ from `initialFields`, so that a save does not overwrite
@@ -8,8 +8,10 @@ export function getChangedFields<Values extends { start: string; end: string }>(
   initialFields: Values,
   fields: Values,
 ): Partial<Values> {
-  const haveTimesChanged = fields.start !== initialFields.start || fields.end !== initialFields.end;
-  return pickBy(fields, (value, name) =>
-    name === "start" || name === "end" ? haveTimesChanged : value !== initialFields[name],
-  );
+  const changedFields: Partial<Values> = {};
+  for (const name in fields) {
+    if (fields[name] !== initialFields[name]) changedFields[name] = fields[name];
+  }
+  const haveTimesChanged = "start" in changedFields || "end" in changedFields;
+  return haveTimesChanged ? { ...pick(fields, ["start", "end"]), ...changedFields } : changedFields;
 }

@@ -4,18 +4,15 @@ import { formatInstant, getDateInZone, getDayRange, MS_PER_HOUR } from "@/lib/ti
 
 import { type ActionContext, createRow, type RowChange } from "../changes";
 import type { Task } from "../rows";
-import { getEntryMinutes, listEntriesInRange } from "./entries";
+import { findLatestEndMs, getEntryMinutes } from "./entries";
 import { stopTimer } from "./timer";
 
 export type LoggedEntry = { entryId: string; minutes: number };
 
 /** Returns the latest end, up to now, among today's entries; one hour ago if there is none. */
-export function getUnloggedStartMs({ tables, user, nowMs }: ActionContext): number {
+function getCompletionStartMs({ tables, user, nowMs }: ActionContext): number {
   const today = getDayRange(getDateInZone(nowMs, user.timeZone), user.timeZone);
-  const pastEndsMs = listEntriesInRange(tables.diaryEntries, today)
-    .map((entry) => Date.parse(entry.end))
-    .filter((endMs) => endMs <= nowMs);
-  return maxBy(pastEndsMs, (endMs) => endMs) ?? nowMs - MS_PER_HOUR;
+  return findLatestEndMs(tables.diaryEntries, today, nowMs) ?? nowMs - MS_PER_HOUR;
 }
 
 /**
@@ -26,7 +23,7 @@ export function logCompletion(context: ActionContext, tasks: readonly Task[]): R
   const isTimed = tasks.some((task) => task.id === context.user.timerTaskId);
   const timerChanges = isTimed ? stopTimer(context) : [];
   const end = formatInstant(context.nowMs);
-  const firstStart = timerChanges.length > 0 ? end : formatInstant(getUnloggedStartMs(context));
+  const firstStart = timerChanges.length > 0 ? end : formatInstant(getCompletionStartMs(context));
 
   const entryChanges = tasks.map((task, index) =>
     createRow("diaryEntries", context.createId(), {

@@ -1,3 +1,5 @@
+import { maxBy } from "es-toolkit";
+
 import { formatInstant, MS_PER_MINUTE, type TimeRange } from "@/lib/time";
 
 import type { DiaryEntry, RowMap, Task } from "../rows";
@@ -27,4 +29,16 @@ export function listEntriesInRange(entries: RowMap<DiaryEntry>, range: TimeRange
 export function getEntryTaskTitle(entry: DiaryEntry, tasks: RowMap<Task>): string | null {
   const task = entry.taskId === null ? undefined : tasks.get(entry.taskId);
   return task?.title ?? entry.taskTitle;
+}
+
+/** Returns the latest end among the entries of `day`, ignoring those after `maxEndMs`. */
+export function findLatestEndMs(
+  entries: RowMap<DiaryEntry>,
+  day: TimeRange,
+  maxEndMs: number,
+): number | undefined {
+  const endsMs = listEntriesInRange(entries, day)
+    .map((entry) => Date.parse(entry.end))
+    .filter((endMs) => endMs <= maxEndMs);
+  return maxBy(endsMs, (endMs) => endMs);
 }

@@ -1,6 +1,15 @@
+import {
+  type CalendarDate,
+  getDayRange,
+  getInstantMs,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  type TimeRange,
+} from "@/lib/time";
+
 import { type ActionContext, createRow, deleteRow, type RowChange, updateRow } from "../changes";
-import type { DiaryEntry } from "../rows";
-import type { EntryTimes } from "./entries";
+import type { DiaryEntry, RowMap, User } from "../rows";
+import { type EntryTimes, findLatestEndMs } from "./entries";
 
 export type EntryFields = Pick<DiaryEntry, "start" | "end" | "note" | "taskId" | "rating">;
 
@@ -10,6 +19,31 @@ export function areEntryTimesValid(
   source: DiaryEntry["source"],
 ): boolean {
   return source === "manual" ? end > start : end >= start;
+}
+
+function floorToMinute(instantMs: number): number {
+  return Math.floor(instantMs / MS_PER_MINUTE) * MS_PER_MINUTE;
+}
+
+/**
+ * Returns the times that a new entry on `date` starts with. It follows the day's last entry, and
+ * lasts until now on today and an hour on any other day.
+ */
+export function getNewEntryRange(
+  entries: RowMap<DiaryEntry>,
+  user: User,
+  date: CalendarDate,
+  nowMs: number,
+): TimeRange {
+  const day = getDayRange(date, user.timeZone);
+  if (nowMs < day.startMs || nowMs >= day.endMs) {
+    const workdayStartMs = getInstantMs(date, user.workdayStartMinute, user.timeZone);
+    const startMs = floorToMinute(findLatestEndMs(entries, day, day.endMs - 1) ?? workdayStartMs);
+    return { startMs, endMs: startMs + MS_PER_HOUR };
+  }
+  const endMs = floorToMinute(nowMs);
+  const startMs = floorToMinute(findLatestEndMs(entries, day, endMs - 1) ?? endMs - MS_PER_HOUR);
+  return { startMs, endMs };
 }
 
 export function createEntry(context: ActionContext, fields: EntryFields): RowChange[] {

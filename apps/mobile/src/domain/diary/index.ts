@@ -4,5 +4,7 @@ export * from "./entries";
 export * from "./entry-actions";
 export * from "./logged-time";
 export * from "./period";
+export * from "./planned-time";
+export * from "./report-period";
 export * from "./timer";
 export * from "./totals";

@@ -1,0 +1,101 @@
+import { weakMapMemoize } from "reselect";
+
+import {
+  type CalendarDate,
+  formatInstant,
+  getDayRange,
+  getInstantMs,
+  getMinuteOfDay,
+  MS_PER_MINUTE,
+  parseTimeRange,
+  type TimeRange,
+} from "@/lib/time";
+
+import type { ActionContext, RowChange } from "../changes";
+import type { CalendarEvent, DiaryEntry, RowMap, Task, User } from "../rows";
+import { overlapsRange } from "./day";
+import { createEntry } from "./entry-actions";
+import { sumMinutesByDay } from "./period";
+import { getPlannedMinutes, listFreeRanges } from "../schedule/free-time";
+import { getOwnTaskRange, listTimedItems, type ScheduleItem } from "../schedule/items";
+
+export type PlannedPeriod = { items: readonly ScheduleItem[]; minutesByDay: readonly number[] };
+
+/** Returns the blocks and timed events of `dayCount` days. Overlapping time counts once. */
+export const getPlannedPeriod = weakMapMemoize(
+  (
+    tasks: RowMap<Task>,
+    events: RowMap<CalendarEvent>,
+    userId: string,
+    startDate: CalendarDate,
+    dayCount: number,
+    timeZone: string,
+  ): PlannedPeriod => {
+    const range = getDayRange(startDate, timeZone, dayCount);
+    const items = listTimedItems(tasks, events, userId, range);
+    // The gaps between the free ranges are the planned ranges, merged.
+    const mergedRanges = listFreeRanges(listFreeRanges(items, range), range);
+    return { items, minutesByDay: sumMinutesByDay(mergedRanges, startDate, dayCount, timeZone) };
+  },
+);
+
+/** An item is logged if an entry for it overlaps it, or manual entries cover most of its time. */
+function isItemLogged(item: ScheduleItem, entries: readonly DiaryEntry[]): boolean {
+  const overlappingEntries = entries.filter((entry) => overlapsRange(entry, item));
+  const hasOwnEntry = overlappingEntries.some((entry) =>
+    item.task ? entry.taskId === item.task.id : entry.note === item.title,
+  );
+  const manualRanges = overlappingEntries
+    .filter((entry) => entry.source === "manual")
+    .map((entry) => parseTimeRange(entry.start, entry.end));
+  const coveredMs = getPlannedMinutes(manualRanges, item) * MS_PER_MINUTE;
+  return hasOwnEntry || coveredMs > (item.endMs - item.startMs) / 2;
+}
+
+/** Returns the `items` that have ended and have no entry among `entries`. */
+export function listUnloggedItems(
+  items: readonly ScheduleItem[],
+  entries: readonly DiaryEntry[],
+  nowMs: number,
+): ScheduleItem[] {
+  return items.filter(
+    (item) => item.endMs <= nowMs && item.endMs > item.startMs && !isItemLogged(item, entries),
+  );
+}
+
+/** Writes a manual entry with the times of each of `items`. */
+export function logPlannedItems(
+  context: ActionContext,
+  items: readonly ScheduleItem[],
+): RowChange[] {
+  return items.flatMap(({ task, title, startMs, endMs }) =>
+    createEntry(context, {
+      start: formatInstant(startMs),
+      end: formatInstant(endMs),
+      taskId: task?.id ?? null,
+      note: task ? "" : title,
+      rating: null,
+    }),
+  );
+}
+
+/** Returns the block that `task` had on `date`, among that day's `items`. */
+export function findTaskBlock(
+  task: Task,
+  items: readonly ScheduleItem[],
+  date: CalendarDate,
+  user: User,
+): TimeRange | null {
+  const item = items.find((candidate) => candidate.task?.id === task.id);
+  if (item) return { startMs: item.startMs, endMs: item.endMs };
+
+  // Completing a repeating task has already moved its block, which keeps its time of day.
+  const nextBlock = task.recurrenceRule ? getOwnTaskRange(task, user.id) : null;
+  if (!nextBlock) return null;
+  const startMs = getInstantMs(
+    date,
+    getMinuteOfDay(nextBlock.startMs, user.timeZone),
+    user.timeZone,
+  );
+  return { startMs, endMs: startMs + nextBlock.endMs - nextBlock.startMs };
+}

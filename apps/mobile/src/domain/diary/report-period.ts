@@ -1,0 +1,58 @@
+import { clamp } from "es-toolkit";
+
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getMonthStart,
+  getWeekStart,
+} from "@/lib/time";
+
+export const MAX_REPORT_DAYS = 366;
+
+export type ReportPeriod = {
+  kind: "week" | "month" | "range";
+  startDate: CalendarDate;
+  dayCount: number;
+};
+
+export function getWeekPeriod(date: CalendarDate, firstDayOfWeek: number): ReportPeriod {
+  return { kind: "week", startDate: getWeekStart(date, firstDayOfWeek), dayCount: DAYS_PER_WEEK };
+}
+
+export function getMonthPeriod(date: CalendarDate): ReportPeriod {
+  const startDate = getMonthStart(date);
+  return {
+    kind: "month",
+    startDate,
+    dayCount: countDaysBetween(startDate, addMonths(startDate, 1)),
+  };
+}
+
+export function getPeriodLastDate({ startDate, dayCount }: ReportPeriod): CalendarDate {
+  return addDays(startDate, dayCount - 1);
+}
+
+/** Returns the period that lies `offset` periods after `period`. */
+export function shiftPeriod(period: ReportPeriod, offset: number): ReportPeriod {
+  if (period.kind === "month") return getMonthPeriod(addMonths(period.startDate, offset));
+  return { ...period, startDate: addDays(period.startDate, offset * period.dayCount) };
+}
+
+/** Moves one edge of `period` to `date`. The other follows if the range would become invalid. */
+export function movePeriodEdge(
+  period: ReportPeriod,
+  edge: "start" | "end",
+  date: CalendarDate,
+): ReportPeriod {
+  const firstDate = edge === "start" ? date : period.startDate;
+  const lastDate = edge === "end" ? date : getPeriodLastDate(period);
+  const dayCount = clamp(countDaysBetween(firstDate, lastDate) + 1, 1, MAX_REPORT_DAYS);
+  return {
+    kind: "range",
+    startDate: edge === "start" ? date : addDays(date, 1 - dayCount),
+    dayCount,
+  };
+}
