@@ -1,0 +1,60 @@
+import { countBy } from "es-toolkit";
+import { weakMapMemoize } from "reselect";
+
+import {
+  type Context,
+  type FileLink,
+  findActiveRow,
+  listActiveRows,
+  type RowMap,
+  type StoredFile,
+  type Tables,
+  type Task,
+  type TaskComment,
+  type TeamMember,
+} from "../rows";
+import { getSubtaskCounts, getTaskTree, type SubtaskCounts } from "./task-tree";
+
+/** What a task's row shows of other rows. It is flat, so that it can be compared shallowly. */
+export type TaskRelations = SubtaskCounts & {
+  parentTitle: string | undefined;
+  context: Context | undefined;
+  hasParentContext: boolean;
+  contactName: string | undefined;
+  /** The assignee of the user's own task, or the owner of a task assigned to the user. */
+  teammateName: string | undefined;
+  fileCount: number;
+  commentCount: number;
+};
+
+export function getTaskRelations(tables: Tables, task: Task, userId: string): TaskRelations {
+  const tree = getTaskTree(tables.tasks);
+  const parent = tree.nodesById.get(task.id)?.parent?.row;
+  const teammateId = task.ownerId === userId ? task.assigneeId : task.ownerId;
+  return {
+    ...getSubtaskCounts(tree, task.id),
+    parentTitle: parent?.title,
+    context: findActiveRow(tables.contexts, task.contextId),
+    hasParentContext: parent?.contextId === task.contextId,
+    contactName: findActiveRow(tables.contacts, task.contactId)?.name,
+    teammateName: teammateId ? getTeammateNames(tables.teamMembers).get(teammateId) : undefined,
+    fileCount: countFilesByTask(tables.fileLinks, tables.files)[task.id] ?? 0,
+    commentCount: countCommentsByTask(tables.comments)[task.id] ?? 0,
+  };
+}
+
+const getTeammateNames = weakMapMemoize(
+  (members: RowMap<TeamMember>) =>
+    new Map(Array.from(members.values(), (member) => [member.userId, member.displayName || member.invitedEmail])),
+);
+
+const countFilesByTask = weakMapMemoize((links: RowMap<FileLink>, files: RowMap<StoredFile>) =>
+  countBy(
+    listActiveRows(links).filter((link) => findActiveRow(files, link.fileId)),
+    (link) => link.taskId,
+  ),
+);
+
+const countCommentsByTask = weakMapMemoize((comments: RowMap<TaskComment>) =>
+  countBy(listActiveRows(comments), (comment) => comment.taskId),
+);
