@@ -1,0 +1,37 @@
+import { range } from "es-toolkit";
+import type { ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import { createThemedStyles, sizes, spacing } from "@/theme";
+
+const MAX_INDENT_LEVELS = 5;
+const NARROW_WINDOW_WIDTH = 360;
+
+/** Returns the width of one level of indentation. */
+export function useIndentWidth(): number {
+  return useWindowDimensions().width < NARROW_WINDOW_WIDTH ? spacing.lg : spacing.xl;
+}
+
+/** Indents a tree row, with a vertical line under the checkbox of each ancestor. */
+export function IndentGuides({ depth }: { depth: number }): ReactElement {
+  const styles = useStyles();
+  const indentWidth = useIndentWidth();
+  const levelCount = Math.min(depth, MAX_INDENT_LEVELS);
+  return (
+    <View style={{ width: levelCount * indentWidth }}>
+      {range(levelCount).map((level) => (
+        <View key={level} style={[styles.guide, { left: level * indentWidth + sizes.checkbox / 2 }]} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  guide: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    width: sizes.hairline,
+    backgroundColor: colors.separator,
+  },
+}));

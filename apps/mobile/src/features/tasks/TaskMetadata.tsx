@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+
+import { MetadataLine } from "@/components/tasks/MetadataLine";
+import { useToday } from "@/data/clock";
+import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
+import type { Task } from "@/domain/rows";
+import { getTaskRelations } from "@/domain/tasks/relations";
+import { useDescribeRecurrence } from "@/features/recurrence/use-describe-recurrence";
+import { useFormatters, useTranslate } from "@/i18n";
+
+import { buildMetadataItems, type MetadataOptions } from "./metadata-items";
+
+type TaskMetadataProps = MetadataOptions & { task: Task };
+
+/** The line under a task's title. It renders nothing for a task without attributes. */
+export function TaskMetadata({ task, ...options }: TaskMetadataProps): ReactElement {
+  const translate = useTranslate();
+  const formatters = useFormatters();
+  const describeRecurrence = useDescribeRecurrence();
+  const user = useCurrentUser();
+  const today = useToday();
+  const relations = useTableSelector((tables) => getTaskRelations(tables, task, user.id));
+
+  const rule = task.recurrenceRule;
+  const recurrenceText = rule && describeRecurrence(rule, { isShort: true });
+  const input = { task, relations, recurrenceText, user, today, translate, formatters };
+  return <MetadataLine items={buildMetadataItems({ ...input, ...options })} />;
+}

@@ -1,0 +1,147 @@
+import { compact } from "es-toolkit";
+
+import type { MetadataItem } from "@/components/tasks/MetadataLine";
+import type { Task, User } from "@/domain/rows";
+import { isTaskOwner } from "@/domain/tasks/permissions";
+import type { TaskRelations } from "@/domain/tasks/relations";
+import type { Formatters, Translate } from "@/i18n";
+import { type CalendarDate, getDateInZone } from "@/lib/time";
+import type { ColorName } from "@/theme";
+
+export type MetadataOptions = {
+  /** Names the parent, for a list that does not show it otherwise. */
+  showParent?: boolean;
+  /** Omits a context that the parent's row above already shows. */
+  isNested?: boolean;
+  /** A due date that the list's heading already states. */
+  hiddenDueDate?: CalendarDate;
+};
+
+type MetadataInput = MetadataOptions & {
+  task: Task;
+  relations: TaskRelations;
+  recurrenceText: string | null;
+  user: User;
+  today: CalendarDate;
+  translate: Translate;
+  formatters: Formatters;
+};
+
+type ItemBuilder = (input: MetadataInput) => MetadataItem | null;
+
+/** In display order. */
+const ITEM_BUILDERS: ItemBuilder[] = [
+  describeSubtasks,
+  describeSchedule,
+  describeDueDate,
+  describeDeferral,
+  describeProgress,
+  describeContext,
+  describeContact,
+  describeAssignment,
+  describeRecurrence,
+  describeFiles,
+  describeComments,
+  describeParent,
+];
+
+export function buildMetadataItems(input: MetadataInput): MetadataItem[] {
+  return compact(ITEM_BUILDERS.map((buildItem) => buildItem(input)));
+}
+
+function getDateColor(date: CalendarDate, { task, today }: MetadataInput): ColorName {
+  if (task.status === "done" || date > today) return "textSecondary";
+  return date === today ? "primary" : "error";
+}
+
+function getScheduledDate({ task, user }: MetadataInput): CalendarDate | null {
+  return task.scheduledStart && getDateInZone(Date.parse(task.scheduledStart), user.timeZone);
+}
+
+function describeSubtasks({ relations, translate }: MetadataInput): MetadataItem | null {
+  const { doneCount, totalCount } = relations;
+  if (totalCount === 0) return null;
+  const label = translate("tasks.metadata.subtasks", { doneCount, totalCount });
+  return { icon: "git-branch-outline", text: `${doneCount}/${totalCount}`, label };
+}
+
+function describeSchedule(input: MetadataInput): MetadataItem | null {
+  const { task, today, translate, formatters } = input;
+  const date = getScheduledDate(input);
+  if (!task.scheduledStart || !date) return null;
+  const text = formatters.formatRelativeDateTime(Date.parse(task.scheduledStart), today);
+  const label = translate("tasks.metadata.scheduled", { time: text });
+  return { icon: "time-outline", text, label, color: getDateColor(date, input) };
+}
+
+function describeDueDate(input: MetadataInput): MetadataItem | null {
+  const { task, today, hiddenDueDate, translate, formatters } = input;
+  const { dueDate } = task;
+  if (!dueDate || dueDate === hiddenDueDate || dueDate === getScheduledDate(input)) return null;
+  const text = formatters.formatRelativeDate(dueDate, today);
+  const color = getDateColor(dueDate, input);
+  const labelKey = color === "error" ? "tasks.metadata.overdue" : "tasks.metadata.due";
+  return { icon: "calendar-clear-outline", text, label: translate(labelKey, { date: text }), color };
+}
+
+function describeDeferral({ task, today, translate, formatters }: MetadataInput): MetadataItem | null {
+  if (task.status === "done") return null;
+  if (task.isSomeday) return { icon: "archive-outline", text: translate("tasks.metadata.someday") };
+  if (!task.deferUntilDate || task.deferUntilDate <= today) return null;
+  const date = formatters.formatShortDate(task.deferUntilDate, today);
+  return { icon: "hourglass-outline", text: translate("tasks.metadata.deferred", { date }) };
+}
+
+function describeProgress({ task, translate }: MetadataInput): MetadataItem | null {
+  if (task.percentDone === 0 || task.status === "done") return null;
+  const label = translate("tasks.metadata.percentDone", { percent: task.percentDone });
+  return { icon: "pie-chart-outline", text: `${task.percentDone}%`, label };
+}
+
+function describeContext({ relations, isNested }: MetadataInput): MetadataItem | null {
+  const { context, hasParentContext } = relations;
+  if (!context || (isNested && hasParentContext)) return null;
+  return { dotColor: context.color, text: context.name };
+}
+
+function describeContact({ task, relations, translate }: MetadataInput): MetadataItem | null {
+  const name = relations.contactName;
+  if (!name) return null;
+  const text = task.contactRole ? translate(`tasks.metadata.${task.contactRole}`, { name }) : name;
+  return { icon: "person-outline", text };
+}
+
+function describeAssignment({ task, relations, user, translate }: MetadataInput): MetadataItem | null {
+  if (task.assigneeId === null) return null;
+  const name = relations.teammateName ?? translate("tasks.metadata.formerTeammate");
+  if (!isTaskOwner(task, user.id)) {
+    const text = translate("tasks.metadata.assigner", { name });
+    return { icon: "people-outline", text, color: task.status === "assigned" ? "info" : undefined };
+  }
+  const text = `${name} · ${translate(`tasks.status.${task.status}`)}`;
+  return { icon: "people-outline", text, color: task.status === "declined" ? "error" : undefined };
+}
+
+function describeRecurrence({ recurrenceText }: MetadataInput): MetadataItem | null {
+  return recurrenceText ? { icon: "repeat-outline", text: recurrenceText } : null;
+}
+
+function describeFiles({ relations, translate }: MetadataInput): MetadataItem | null {
+  const count = relations.fileCount;
+  if (count === 0) return null;
+  const label = translate("tasks.metadata.files", { count });
+  return { icon: "attach-outline", text: String(count), label };
+}
+
+function describeComments({ relations, translate }: MetadataInput): MetadataItem | null {
+  const count = relations.commentCount;
+  if (count === 0) return null;
+  const label = translate("tasks.metadata.comments", { count });
+  return { icon: "chatbubble-outline", text: String(count), label };
+}
+
+function describeParent({ relations, showParent, translate }: MetadataInput): MetadataItem | null {
+  const title = relations.parentTitle;
+  if (!showParent || !title) return null;
+  return { text: title, label: translate("tasks.metadata.parent", { title }) };
+}
