@@ -20,7 +20,10 @@ export function IndentGuides({ depth }: { depth: number }): ReactElement {
   return (
     <View style={{ width: levelCount * indentWidth }}>
       {range(levelCount).map((level) => (
-        <View key={level} style={[styles.guide, { left: level * indentWidth + sizes.checkbox / 2 }]} />
+        <View
+          key={level}
+          style={[styles.guide, { left: level * indentWidth + sizes.checkbox / 2 }]}
+        />
       ))}
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Dot } from "@/components/ui/Dot";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { type ColorName, sizes, spacing } from "@/theme";
@@ -21,8 +22,14 @@ export function MetadataLine({ items }: { items: MetadataItem[] }): ReactElement
       {items.map(({ text, label, icon, dotColor, color = "textSecondary" }, index) => (
         <View key={index} style={styles.item}>
           {icon && <Icon name={icon} size={sizes.iconTiny} color={color} />}
-          {dotColor && <Icon name="ellipse" size={sizes.dot} color={dotColor} />}
-          <Text variant="caption" color={color} aria-label={label} numberOfLines={1} style={styles.text}>
+          {dotColor && <Dot color={dotColor} />}
+          <Text
+            variant="caption"
+            color={color}
+            aria-label={label}
+            numberOfLines={1}
+            style={styles.text}
+          >
             {text}
           </Text>
         </View>

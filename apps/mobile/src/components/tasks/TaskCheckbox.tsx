@@ -33,7 +33,9 @@ export function TaskCheckbox({ task, onPress }: TaskCheckboxProps): ReactElement
     <Touchable
       role="checkbox"
       aria-checked={isDone}
-      aria-label={translate(isDone ? "tasks.reopenTask" : "tasks.completeTask", { title: task.title })}
+      aria-label={translate(isDone ? "tasks.reopenTask" : "tasks.completeTask", {
+        title: task.title,
+      })}
       onPress={onPress}
       style={styles.touchTarget}
     >

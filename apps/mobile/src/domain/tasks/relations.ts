@@ -45,7 +45,12 @@ export function getTaskRelations(tables: Tables, task: Task, userId: string): Ta
 
 const getTeammateNames = weakMapMemoize(
   (members: RowMap<TeamMember>) =>
-    new Map(Array.from(members.values(), (member) => [member.userId, member.displayName || member.invitedEmail])),
+    new Map(
+      Array.from(members.values(), (member) => [
+        member.userId,
+        member.displayName || member.invitedEmail,
+      ]),
+    ),
 );
 
 const countFilesByTask = weakMapMemoize((links: RowMap<FileLink>, files: RowMap<StoredFile>) =>

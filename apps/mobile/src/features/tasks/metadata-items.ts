@@ -81,10 +81,20 @@ function describeDueDate(input: MetadataInput): MetadataItem | null {
   const text = formatters.formatRelativeDate(dueDate, today);
   const color = getDateColor(dueDate, input);
   const labelKey = color === "error" ? "tasks.metadata.overdue" : "tasks.metadata.due";
-  return { icon: "calendar-clear-outline", text, label: translate(labelKey, { date: text }), color };
+  return {
+    icon: "calendar-clear-outline",
+    text,
+    label: translate(labelKey, { date: text }),
+    color,
+  };
 }
 
-function describeDeferral({ task, today, translate, formatters }: MetadataInput): MetadataItem | null {
+function describeDeferral({
+  task,
+  today,
+  translate,
+  formatters,
+}: MetadataInput): MetadataItem | null {
   if (task.status === "done") return null;
   if (task.isSomeday) return { icon: "archive-outline", text: translate("tasks.metadata.someday") };
   if (!task.deferUntilDate || task.deferUntilDate <= today) return null;
@@ -111,7 +121,12 @@ function describeContact({ task, relations, translate }: MetadataInput): Metadat
   return { icon: "person-outline", text };
 }
 
-function describeAssignment({ task, relations, user, translate }: MetadataInput): MetadataItem | null {
+function describeAssignment({
+  task,
+  relations,
+  user,
+  translate,
+}: MetadataInput): MetadataItem | null {
   if (task.assigneeId === null) return null;
   const name = relations.teammateName ?? translate("tasks.metadata.formerTeammate");
   if (!isTaskOwner(task, user.id)) {
