@@ -1,0 +1,67 @@
+import { useToast } from "@/components/ui/use-toast";
+import { useAccount } from "@/data/account-context";
+import { StorageWriteError } from "@/data/store/queue-storage";
+import type { Action, RowChange } from "@/domain/changes";
+import { checkOpenTaskLimit, OpenTaskLimitError } from "@/domain/tasks/limit-check";
+import { invertChanges } from "@/domain/undo";
+import { useTranslate } from "@/i18n";
+
+import { showTaskLimitPrompt } from "./task-limit-prompt";
+
+export type RunActionOptions = {
+  /** Shows a toast with this text and an Undo button. */
+  undoMessage?: string | ((changes: RowChange[]) => string);
+  /** Replaces the automatic inverse of the changes. */
+  undoAction?: Action;
+  /** Returns what a press on the toast's text does, if anything. */
+  getToastPressHandler?: (changes: RowChange[]) => (() => void) | undefined;
+};
+
+/** Resolves to the queued changes, or to null if nothing was saved and the user was told why. */
+export type RunAction = (action: Action, options?: RunActionOptions) => Promise<RowChange[] | null>;
+
+/** Returns the one function through which screens change data. */
+export function useRunAction(): RunAction {
+  const { commitAction } = useAccount();
+  const { showToast } = useToast();
+  const translate = useTranslate();
+
+  function reportFailure(error: unknown): null {
+    if (error instanceof OpenTaskLimitError) {
+      showTaskLimitPrompt(error);
+    } else if (error instanceof StorageWriteError) {
+      showToast({ message: translate("errors.storage") });
+    } else {
+      showToast({ message: translate("errors.unknown") });
+      throw error;
+    }
+    return null;
+  }
+
+  function commitWithinLimit(action: Action): Promise<RowChange[] | null> {
+    return commitAction((context) => {
+      const changes = action(context);
+      checkOpenTaskLimit(context, changes);
+      return changes;
+    }).catch(reportFailure);
+  }
+
+  return async (action, { undoMessage, undoAction, getToastPressHandler } = {}) => {
+    let inverseChanges: RowChange[] = [];
+    const changes = await commitWithinLimit((context) => {
+      const actionChanges = action(context);
+      inverseChanges = invertChanges(context.tables, actionChanges);
+      return actionChanges;
+    });
+
+    if (changes?.length && undoMessage) {
+      const undoChanges = (): void => void commitWithinLimit(undoAction ?? (() => inverseChanges));
+      showToast({
+        message: typeof undoMessage === "string" ? undoMessage : undoMessage(changes),
+        onPress: getToastPressHandler?.(changes),
+        actions: [{ label: translate("common.undo"), onPress: undoChanges }],
+      });
+    }
+    return changes;
+  };
+}

@@ -1,0 +1,49 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import { OverlayProvider } from "@/components/ui/OverlayProvider";
+import { AccountContext, useAccount } from "@/data/account-context";
+import { useAuthState } from "@/data/auth/hooks";
+import { useSyncTriggers } from "@/data/sync/use-sync-triggers";
+import { TaskLimitSheet } from "@/features/actions/TaskLimitSheet";
+
+import { FirstSyncScreen } from "./FirstSyncScreen";
+import { useSyncNotices } from "./use-sync-notices";
+
+export function AccountLayout(): ReactElement | null {
+  const { account } = useAuthState();
+  if (!account) {
+    return null;
+  }
+  // Sheets render under OverlayProvider, so it must be inside the account's providers.
+  return (
+    <AccountContext key={account.session.token} value={account}>
+      <QueryClientProvider client={account.queryClient}>
+        <OverlayProvider>
+          <AccountStack />
+        </OverlayProvider>
+      </QueryClientProvider>
+    </AccountContext>
+  );
+}
+
+function AccountStack(): ReactElement {
+  const account = useAccount();
+  const hasSynced = useStore(account.store.state, (state) => state.lastSyncedAtMs !== null);
+  useSyncTriggers(account);
+  useSyncNotices();
+
+  if (!hasSynced) {
+    return <FirstSyncScreen />;
+  }
+  return (
+    <>
+      <Stack>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+      </Stack>
+      <TaskLimitSheet />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ErrorBoundaryProps } from "expo-router";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { ErrorView } from "@/components/ui/ErrorView";
+import { getDeviceLocaleSettings, I18nProvider, useTranslate } from "@/i18n";
+import { createThemedStyles, ThemeProvider } from "@/theme";
+
+/** Replaces the root layout after a render error, so it brings its own providers. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <ThemeProvider preference="system">
+      <I18nProvider settings={getDeviceLocaleSettings()}>
+        <CrashMessage onRetry={retry} />
+      </I18nProvider>
+    </ThemeProvider>
+  );
+}
+
+function CrashMessage({ onRetry }: { onRetry: () => void }): ReactElement {
+  const translate = useTranslate();
+  const styles = useStyles();
+  return (
+    <View style={styles.screen}>
+      <ErrorView message={translate("shell.crashMessage")} onRetry={onRetry} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));

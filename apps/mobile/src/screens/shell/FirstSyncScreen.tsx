@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { ErrorView } from "@/components/ui/ErrorView";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { Text } from "@/components/ui/Text";
+import { useSyncControls, useSyncStatus } from "@/data/sync/hooks";
+import { useTranslate } from "@/i18n";
+import { createThemedStyles, sizes, spacing } from "@/theme";
+
+/** Stands in for every signed-in screen until the first pull ends, so that no list is partial. */
+export function FirstSyncScreen(): ReactElement {
+  const translate = useTranslate();
+  const styles = useStyles();
+  const { isOnline, isSyncing, pullProgress } = useSyncStatus();
+  const { syncNow } = useSyncControls();
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      {isOnline || isSyncing ? (
+        <View style={styles.column}>
+          <View style={styles.header}>
+            <Text role="heading" variant="title">
+              {translate("shell.firstSync")}
+            </Text>
+            <ProgressBar progress={pullProgress} label={translate("shell.firstSync")} />
+          </View>
+          <Skeleton />
+        </View>
+      ) : (
+        <ErrorView
+          title={translate("shell.cannotConnect")}
+          message={translate("shell.firstSyncFailed")}
+          onRetry={syncNow}
+        />
+      )}
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: { alignSelf: "center", width: "100%", maxWidth: sizes.maxContentWidth },
+  header: { gap: spacing.lg, padding: spacing.screen, paddingTop: spacing.xxl },
+}));

@@ -1,0 +1,21 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { StackScreen } from "@/components/ui/StackScreen";
+import { useAuthSession } from "@/data/auth/hooks";
+import { useTranslate } from "@/i18n";
+
+export function NotFoundScreen(): ReactElement {
+  const translate = useTranslate();
+  const homePath = useAuthSession() ? "/" : "/sign-in";
+  return (
+    <StackScreen hasHeader={false}>
+      <EmptyState
+        icon="compass-outline"
+        title={translate("shell.notFoundTitle")}
+        action={{ label: translate("shell.openApp"), onPress: () => router.replace(homePath) }}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import { Stack } from "expo-router";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { type ReactElement, useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+import { OverlayProvider } from "@/components/ui/OverlayProvider";
+import { AuthProvider } from "@/data/auth/AuthProvider";
+import { useAuthSession } from "@/data/auth/hooks";
+import { createQueryClient } from "@/data/store/row-cache";
+
+import { AppearanceProvider } from "./AppearanceProvider";
+
+export function RootLayout(): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  // The icon font loads while the stored session opens.
+  useFonts(Ionicons.font);
+
+  return (
+    <GestureHandlerRootView>
+      <QueryClientProvider client={queryClient}>
+        <AuthProvider>
+          <AppearanceProvider>
+            <OverlayProvider>
+              <RootStack />
+            </OverlayProvider>
+          </AppearanceProvider>
+        </AuthProvider>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function RootStack(): ReactElement {
+  const isSignedIn = useAuthSession() !== null;
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="(app)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="(auth)/sign-in" />
+        <Stack.Screen name="(auth)/sign-up" />
+        <Stack.Screen name="(auth)/forgot-password" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,36 @@
+import { screen } from "@testing-library/react-native";
+
+import { MemoryServer } from "@/test/memory-server";
+import { renderApp } from "@/test/render-app";
+
+test("a signed-out user lands on Sign in", async () => {
+  const { getPathname } = await renderApp({ route: "/more", isSignedIn: false });
+
+  expect(getPathname()).toBe("/sign-in");
+});
+
+test("a stale session leads to Sign in", async () => {
+  const server = new MemoryServer();
+  server.failureStatus = 401;
+
+  const { getPathname } = await renderApp({ route: "/more", server });
+
+  expect(getPathname()).toBe("/sign-in");
+});
+
+test("a failed first sync continues after Retry", async () => {
+  const server = new MemoryServer();
+  server.isReachable = false;
+  const { user } = await renderApp({ route: "/more", server });
+
+  server.isReachable = true;
+  await user.press(screen.getByRole("button", { name: "Retry" }));
+
+  expect(await screen.findByText("Ana Novak")).toBeOnTheScreen();
+});
+
+test("an unknown address says so", async () => {
+  await renderApp({ route: "/no-such-screen" });
+
+  expect(screen.getByText("There's nothing at this address")).toBeOnTheScreen();
+});
