@@ -145,6 +145,22 @@ function readDayOptions(rule: ParsedRule): Partial<RepeatOptions> | null {
   return monthDay && months.length === maxMonthCount ? { ...monthOptions, monthDay } : null;
 }
 
+/** Returns the frequency, interval and end of `rule`, with the days of `startDate`. */
+export function approximateRepeatOptions(
+  rule: string,
+  startDate: CalendarDate,
+  timeZone: string,
+): RepeatOptions {
+  const parsedRule = parseRule(rule);
+  if (!parsedRule) return getDefaultRepeatOptions("weekly", startDate);
+  return {
+    ...getDefaultRepeatOptions(parsedRule.frequency, startDate),
+    interval: parsedRule.interval,
+    firstDayOfWeek: parsedRule.firstDayOfWeek,
+    end: readRuleEnd(parsedRule, timeZone),
+  };
+}
+
 /** Inverts `buildRule`. Returns null for a rule that the editor cannot express. */
 export function parseRepeatOptions(
   rule: string,
@@ -153,12 +169,5 @@ export function parseRepeatOptions(
 ): RepeatOptions | null {
   const parsedRule = parseRule(rule);
   const dayOptions = parsedRule && readDayOptions(parsedRule);
-  if (!parsedRule || !dayOptions) return null;
-  return {
-    ...getDefaultRepeatOptions(parsedRule.frequency, startDate),
-    ...dayOptions,
-    interval: parsedRule.interval,
-    firstDayOfWeek: parsedRule.firstDayOfWeek,
-    end: readRuleEnd(parsedRule, timeZone),
-  };
+  return dayOptions && { ...approximateRepeatOptions(rule, startDate, timeZone), ...dayOptions };
 }

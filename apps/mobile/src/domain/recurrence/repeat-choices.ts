@@ -1,0 +1,82 @@
+import { isEqual, uniqWith } from "es-toolkit";
+
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getMonthStart,
+  getUtcMidnightMs,
+  getWeekday,
+} from "@/lib/time";
+
+import {
+  buildRule,
+  getDefaultRepeatOptions,
+  getMonthDay,
+  LAST_POSITION,
+  LONGEST_MONTH_DAYS,
+  type MonthDay,
+  type RepeatEnd,
+  type RepeatOptions,
+  WORKING_WEEKDAYS,
+} from "./repeat-options";
+import type { RepeatFrequency } from "./rule";
+import { findNextOccurrenceStart } from "./series";
+
+const DEFAULT_COUNT = 10;
+const DEFAULT_MONTHS_PER_INTERVAL: Record<RepeatFrequency, number> = {
+  daily: 1,
+  weekly: 3,
+  monthly: 12,
+  yearly: 60,
+};
+
+/** Returns the common rules for an item on `startDate`. */
+export function listPresetRules(startDate: CalendarDate): string[] {
+  const weekly = getDefaultRepeatOptions("weekly", startDate);
+  const monthly = getDefaultRepeatOptions("monthly", startDate);
+  return [
+    getDefaultRepeatOptions("daily", startDate),
+    { ...weekly, weekdays: WORKING_WEEKDAYS },
+    weekly,
+    monthly,
+    { ...monthly, monthDay: getMonthDay(startDate, "weekday") },
+    getDefaultRepeatOptions("yearly", startDate),
+  ].map(buildRule);
+}
+
+/** Returns every way to name `startDate` within its month, and the day that `options` has now. */
+export function listMonthDayChoices(options: RepeatOptions, startDate: CalendarDate): MonthDay[] {
+  const remainingDays = countDaysBetween(startDate, addMonths(getMonthStart(startDate), 1));
+  const choices = [getMonthDay(startDate, "date"), getMonthDay(startDate, "weekday")];
+  if (remainingDays <= DAYS_PER_WEEK) {
+    choices.push({ kind: "weekday", weekday: getWeekday(startDate), position: LAST_POSITION });
+  }
+  if (remainingDays === 1) choices.push({ kind: "date", dayOfMonth: LONGEST_MONTH_DAYS });
+  return uniqWith([...choices, options.monthDay], isEqual);
+}
+
+export function getDefaultRepeatEnd(
+  kind: RepeatEnd["kind"],
+  { frequency, interval }: RepeatOptions,
+  startDate: CalendarDate,
+): RepeatEnd {
+  switch (kind) {
+    case "never":
+      return { kind };
+    case "count":
+      return { kind, count: DEFAULT_COUNT };
+    case "date":
+      return {
+        kind,
+        date: addMonths(startDate, DEFAULT_MONTHS_PER_INTERVAL[frequency] * interval),
+      };
+  }
+}
+
+export function occursAfterStart(rule: string, startDate: CalendarDate, timeZone: string): boolean {
+  const series = { rule, wallClockStartMs: getUtcMidnightMs(startDate), timeZone };
+  return findNextOccurrenceStart(series, getUtcMidnightMs(addDays(startDate, 1))) !== undefined;
+}

@@ -1,0 +1,134 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { Text } from "@/components/ui/Text";
+import {
+  approximateRepeatOptions,
+  buildRule,
+  getDefaultRepeatOptions,
+  occursAfterStart,
+  parseRepeatOptions,
+  type RepeatFrequency,
+  type RepeatOptions,
+  replaceRuleEnd,
+} from "@/domain/recurrence";
+import type { Task } from "@/domain/rows";
+import { useLocaleSettings, useTranslate } from "@/i18n";
+import type { CalendarDate } from "@/lib/time";
+import { spacing } from "@/theme";
+
+import { NumberStepper } from "./NumberStepper";
+import { RepeatDayFields } from "./RepeatDayFields";
+import { RepeatEndFields } from "./RepeatEndFields";
+import { useDescribeRecurrence } from "./use-describe-recurrence";
+
+export type RepeatSelection = Pick<Task, "recurrenceRule" | "repeatFrom">;
+
+type CustomRepeatEditorProps = {
+  initialRule: string;
+  initialRepeatFrom?: Task["repeatFrom"];
+  startDate: CalendarDate;
+  onDone: (selection: RepeatSelection) => void;
+};
+
+const FREQUENCIES: RepeatFrequency[] = ["daily", "weekly", "monthly", "yearly"];
+const MAX_INTERVAL = 99;
+
+export function CustomRepeatEditor({
+  initialRule,
+  initialRepeatFrom,
+  startDate,
+  onDone,
+}: CustomRepeatEditorProps): ReactElement {
+  const translate = useTranslate();
+  const describeRecurrence = useDescribeRecurrence();
+  const { timeZone, firstDayOfWeek } = useLocaleSettings();
+  // The state is the rule itself, so an imported rule stays intact until its days are changed.
+  const [rule, setRule] = useState(initialRule);
+  const [repeatFrom, setRepeatFrom] = useState(initialRepeatFrom ?? "date");
+
+  const exactOptions = parseRepeatOptions(rule, startDate, timeZone);
+  const options = exactOptions ?? approximateRepeatOptions(rule, startDate, timeZone);
+  const endsTooEarly = options.end.kind === "date" && !occursAfterStart(rule, startDate, timeZone);
+
+  function changeOptions(changes: Partial<RepeatOptions>): void {
+    setRule(buildRule({ ...options, ...changes, firstDayOfWeek }));
+  }
+
+  function resetDays(frequency: RepeatFrequency): void {
+    const { interval, end } = options;
+    changeOptions({ ...getDefaultRepeatOptions(frequency, startDate), interval, end });
+  }
+
+  function changeRepeatFrom(isFromCompletion: boolean): void {
+    setRepeatFrom(isFromCompletion ? "completion" : "date");
+    resetDays(options.frequency);
+  }
+
+  return (
+    <>
+      <View style={styles.inset}>
+        <Card isTinted style={styles.summary}>
+          <Icon name="repeat" color="primary" />
+          <Text aria-live="polite" weight="semibold" color="primary" style={styles.summaryText}>
+            {describeRecurrence(rule, { repeatFrom })}
+          </Text>
+        </Card>
+        <SegmentedSwitch
+          options={FREQUENCIES.map((value) => ({
+            value,
+            label: translate(`recurrence.unit.${value}`),
+          }))}
+          value={options.frequency}
+          onChange={resetDays}
+        />
+        <NumberStepper
+          label={translate(`recurrence.interval.${options.frequency}`)}
+          value={options.interval}
+          maxValue={MAX_INTERVAL}
+          onChange={(interval) => changeOptions({ interval })}
+        />
+        {!exactOptions && (
+          <Text variant="label" color="textSecondary">
+            {translate("recurrence.importedDays")}
+          </Text>
+        )}
+      </View>
+      {exactOptions && repeatFrom === "date" && (
+        <RepeatDayFields options={exactOptions} startDate={startDate} onChange={changeOptions} />
+      )}
+      {initialRepeatFrom && (
+        <SwitchRow
+          title={translate("recurrence.fromCompletion")}
+          value={repeatFrom === "completion"}
+          hasSeparator={false}
+          onValueChange={changeRepeatFrom}
+        />
+      )}
+      <RepeatEndFields
+        options={options}
+        startDate={startDate}
+        error={endsTooEarly ? translate("recurrence.end.tooEarly") : undefined}
+        onChange={(end) => setRule(replaceRuleEnd(rule, end))}
+      />
+      <Button
+        label={translate("common.done")}
+        disabled={endsTooEarly}
+        onPress={() => onDone({ recurrenceRule: rule, repeatFrom })}
+        style={styles.doneButton}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { gap: spacing.xs, paddingHorizontal: spacing.screen },
+  summary: { flexDirection: "row", alignItems: "center", marginBottom: spacing.xs },
+  summaryText: { flex: 1 },
+  doneButton: { marginTop: spacing.md, marginHorizontal: spacing.screen },
+});
