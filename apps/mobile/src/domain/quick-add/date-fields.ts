@@ -1,6 +1,7 @@
 import type { ParsedResult } from "chrono-node/en";
 
 import type { Task } from "@/domain/rows";
+import { DEFAULT_BLOCK_MS } from "@/domain/schedule/slots";
 import {
   addDays,
   type CalendarDate,
@@ -9,7 +10,6 @@ import {
   getInstantMs,
   getUtcDate,
   MINUTES_PER_HOUR,
-  MS_PER_HOUR,
   MS_PER_MINUTE,
 } from "@/lib/time";
 
@@ -87,6 +87,8 @@ export function getDateFields(result: ParsedResult, options: ParseOptions): Date
   return {
     dueDate: getDateInZone(startMs, options.timeZone),
     scheduledStart: formatInstant(startMs),
-    scheduledEnd: formatInstant(startMs + (statedDurationMs > 0 ? statedDurationMs : MS_PER_HOUR)),
+    scheduledEnd: formatInstant(
+      startMs + (statedDurationMs > 0 ? statedDurationMs : DEFAULT_BLOCK_MS),
+    ),
   };
 }

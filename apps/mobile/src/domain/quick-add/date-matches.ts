@@ -1,10 +1,10 @@
 import type { ParsedResult } from "chrono-node/en";
 
+import { findSpans, getSpanText, type TextSpan } from "@/lib/text-span";
 import { getDateInZone, getInstantMs, getUtcOffsetMs, MS_PER_MINUTE } from "@/lib/time";
 
 import { getDateFields } from "./date-fields";
 import { type DateVocabulary, getDateVocabulary } from "./date-vocabulary";
-import { findSpans, getSpanText, type TextSpan } from "./text-span";
 import type { ParseOptions, QuickAddMatch } from "./types";
 
 type RewrittenText = { text: string; replacedSpans: TextSpan[] };

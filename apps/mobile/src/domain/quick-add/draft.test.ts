@@ -1,3 +1,4 @@
+import { getSpanText } from "@/lib/text-span";
 import {
   applyAction,
   buildActionContext,
@@ -16,7 +17,6 @@ import {
   setDraftText,
 } from "./draft";
 import { parseQuickAdd } from "./parse";
-import { getSpanText } from "./text-span";
 import type { QuickAddFields } from "./types";
 import { getTaskTree } from "../tasks/task-tree";
 

@@ -3,10 +3,10 @@ import { isNil, omitBy } from "es-toolkit";
 import type { ActionContext, RowChange } from "@/domain/changes";
 import { createTasks, type TaskDraft } from "@/domain/tasks/create";
 import { MAX_TASK_TITLE_LENGTH } from "@/domain/tasks/limits";
+import { getSpanText } from "@/lib/text-span";
 
 import type { ParsedTask } from "./parse";
 import { resolveFields } from "./resolve-fields";
-import { getSpanText } from "./text-span";
 import type { MatchKind, QuickAddFields, QuickAddMatch } from "./types";
 
 /** Everything that the user has entered in quick add and not yet submitted. */

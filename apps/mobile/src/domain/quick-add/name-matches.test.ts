@@ -1,7 +1,7 @@
+import { getSpanText } from "@/lib/text-span";
 import { buildContact, buildContext, buildTables } from "@/test/builders";
 
 import { findNameMatches, listNameSuggestions } from "./name-matches";
-import { getSpanText } from "./text-span";
 
 const tables = buildTables({
   contexts: [

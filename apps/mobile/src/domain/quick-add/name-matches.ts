@@ -2,8 +2,8 @@ import { weakMapMemoize } from "reselect";
 
 import { listActiveRows, type RowMap } from "@/domain/rows";
 import { foldText } from "@/lib/text";
+import { findSpans, getSpanText, type TextSpan } from "@/lib/text-span";
 
-import { findSpans, getSpanText, type TextSpan } from "./text-span";
 import type { ParseOptions, QuickAddMatch } from "./types";
 
 type NamedRow = { id: string; name: string; deletedAt: string | null };

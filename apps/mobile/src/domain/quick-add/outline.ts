@@ -1,4 +1,4 @@
-import { findSpans, getSpanText } from "./text-span";
+import { findSpans, getSpanText } from "@/lib/text-span";
 
 export type OutlineLine = {
   /** The line without its indentation and bullet. */

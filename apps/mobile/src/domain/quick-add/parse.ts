@@ -1,10 +1,11 @@
 import { sortBy, uniqBy } from "es-toolkit";
 
+import { findSpans, getMatchSpan, getSpanText, maskSpans, removeSpans } from "@/lib/text-span";
+
 import { findDateMatches } from "./date-matches";
 import { findNameMatches } from "./name-matches";
 import { type OutlineLine, parseOutline } from "./outline";
 import { findRecurrenceMatches } from "./recurrence-matches";
-import { findSpans, getMatchSpan, getSpanText, maskSpans, removeSpans } from "./text-span";
 import type { ParseOptions, QuickAddFields, QuickAddMatch } from "./types";
 
 export type ParsedTask = {

@@ -1,5 +1,6 @@
+import { getSpanText } from "@/lib/text-span";
+
 import { findRecurrenceMatches } from "./recurrence-matches";
-import { getSpanText } from "./text-span";
 
 test.each([
   ["en", "Stretch every day", "every day", "FREQ=DAILY"],

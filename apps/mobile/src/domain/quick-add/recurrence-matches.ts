@@ -2,10 +2,10 @@ import { memoize } from "es-toolkit";
 import { RRule } from "rrule";
 
 import { LONGEST_MONTH_DAYS, parseRule } from "@/domain/recurrence";
+import { getMatchSpan, type TextSpan } from "@/lib/text-span";
 
 import { getParserLanguage, type ParserLanguage } from "./language";
 import { RECURRENCE_GLOSSARIES } from "./recurrence-glossary";
-import { getMatchSpan, type TextSpan } from "./text-span";
 import type { QuickAddMatch } from "./types";
 
 /** A word of the input with the English term that it stands for. */

@@ -1,7 +1,7 @@
 import type { Contact, Context, RowMap, Task } from "@/domain/rows";
+import type { TextSpan } from "@/lib/text-span";
 import type { CalendarDate } from "@/lib/time";
 
-import type { TextSpan } from "./text-span";
 
 /** The task fields that quick add can set, from the text or from a picker. */
 export type QuickAddFields = Partial<

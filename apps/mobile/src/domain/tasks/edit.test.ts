@@ -1,6 +1,6 @@
 import { buildActionContext, buildTask } from "@/test/builders";
 
-import { editTask, type TaskEdit } from "./edit";
+import { editTask, setTaskRecurrence, type TaskEdit } from "./edit";
 import type { Task } from "../rows";
 
 function listSentFields(task: Task, edit: TaskEdit) {
@@ -26,4 +26,22 @@ test("sends an unchanged contact together with its changed role", () => {
 
 test("does not edit a task that another user owns", () => {
   expect(listSentFields(buildTask({ ownerId: "user-2" }), { priority: 1 })).toEqual([]);
+});
+
+const EVERY_FRIDAY = { recurrenceRule: "FREQ=WEEKLY;BYDAY=FR", repeatFrom: "date" } as const;
+
+test("makes a task without a date due on the first occurrence of its repeat", () => {
+  const task = buildTask();
+
+  const [change] = setTaskRecurrence(buildActionContext({ tasks: [task] }), task.id, EVERY_FRIDAY);
+
+  expect(change?.fields.dueDate).toBe("2027-01-15");
+});
+
+test("does not make an assigned task repeat", () => {
+  const task = buildTask({ assigneeId: "user-2", status: "assigned" });
+
+  expect(setTaskRecurrence(buildActionContext({ tasks: [task] }), task.id, EVERY_FRIDAY)).toEqual(
+    [],
+  );
 });

@@ -1,5 +1,9 @@
 import { pickBy } from "es-toolkit";
 
+import { getDateInZone } from "@/lib/time";
+
+import { getTaskOccurrenceDate } from "../recurrence";
+import { getFirstOccurrenceDate } from "./first-occurrence";
 import { type ActionContext, type RowChange, updateRow } from "../changes";
 import type { Task } from "../rows";
 import { isTaskOwner } from "./permissions";
@@ -54,4 +58,21 @@ export function editTask(
     return group.some((member) => member in edit && edit[member] !== task[member]);
   });
   return Object.keys(changedFields).length > 0 ? [updateRow("tasks", taskId, changedFields)] : [];
+}
+
+/** Sets or removes the repeat of an unassigned task. One without a date gets its first occurrence. */
+export function setTaskRecurrence(
+  context: ActionContext,
+  taskId: string,
+  { recurrenceRule, repeatFrom }: Pick<Task, "recurrenceRule" | "repeatFrom">,
+): RowChange[] {
+  if (recurrenceRule === null) return editTask(context, taskId, { recurrenceRule });
+  const task = context.tables.tasks.get(taskId);
+  if (!task || task.assigneeId !== null) return [];
+
+  const { timeZone } = context.user;
+  const dueDate = getTaskOccurrenceDate(task, timeZone)
+    ? task.dueDate
+    : getFirstOccurrenceDate(recurrenceRule, getDateInZone(context.nowMs, timeZone));
+  return editTask(context, taskId, { recurrenceRule, repeatFrom, timeZone, dueDate });
 }

@@ -1,3 +1,4 @@
+import { assignment } from "./assignment";
 import { auth } from "./auth";
 import { calendar } from "./calendar";
 import { common } from "./common";
@@ -35,6 +36,7 @@ import { web } from "./web";
 import { workingDay } from "./working-day";
 
 export const messagesByArea = {
+  assignment,
   auth,
   calendar,
   common,

@@ -38,3 +38,19 @@ export function removeSpans(text: string, spans: readonly TextSpan[]): string {
     .replace(/\s+/g, " ")
     .replace(/^[ ,;:]+|[ ,;:]+$/g, "");
 }
+
+export type TextSegment<Span> = { text: string; span?: Span };
+
+/** Cuts `text` at the edges of `spans`, which must be in order and must not overlap. */
+export function splitAtSpans<Span extends TextSpan>(
+  text: string,
+  spans: readonly Span[],
+): TextSegment<Span>[] {
+  const segments = spans.flatMap((span, index): TextSegment<Span>[] => [
+    { text: text.slice(spans[index - 1]?.end ?? 0, span.start) },
+    { text: getSpanText(text, span), span },
+  ]);
+  return [...segments, { text: text.slice(spans.at(-1)?.end ?? 0) }].filter(
+    (segment) => segment.text !== "",
+  );
+}

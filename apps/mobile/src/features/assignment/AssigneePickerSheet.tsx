@@ -1,0 +1,64 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { Avatar } from "@/components/ui/Avatar";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { IconCircle } from "@/components/ui/IconCircle";
+import { ListRow } from "@/components/ui/ListRow";
+import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
+import type { Task } from "@/domain/rows";
+import { useTranslate } from "@/i18n";
+import { sizes } from "@/theme";
+
+import { useAssignmentActions } from "./use-assignment-actions";
+import { useTeammates } from "./use-teammates";
+
+type AssigneePickerSheetProps = SheetVisibilityProps & { task: Task };
+
+/** Assigns, reassigns or takes back `task`. */
+export function AssigneePickerSheet({
+  isOpen,
+  onClose,
+  task,
+}: AssigneePickerSheetProps): ReactElement {
+  const translate = useTranslate();
+  const teammates = useTeammates();
+  const { assignTask, takeBackTask } = useAssignmentActions();
+
+  function closeAndRun(action: () => unknown): void {
+    onClose();
+    action();
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={translate("assignment.pickerTitle")}>
+      {teammates.map((teammate) => (
+        <ListRow
+          key={teammate.userId}
+          title={teammate.name}
+          subtitle={teammate.email}
+          leading={<Avatar name={teammate.name} size={sizes.chip} />}
+          isSelected={teammate.userId === task.assigneeId && task.status !== "declined"}
+          onPress={() => closeAndRun(() => assignTask(task.id, teammate))}
+        />
+      ))}
+      {task.assigneeId !== null && (
+        <ListRow
+          title={translate("assignment.takeBack")}
+          leading={<IconCircle icon="arrow-undo-outline" size={sizes.chip} />}
+          onPress={() => closeAndRun(() => takeBackTask(task.id))}
+        />
+      )}
+      {teammates.length === 0 && (
+        <EmptyState
+          icon="people-outline"
+          title={translate("assignment.noTeammates")}
+          action={{
+            label: translate("assignment.openTeam"),
+            onPress: () => closeAndRun(() => router.push("/team")),
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}

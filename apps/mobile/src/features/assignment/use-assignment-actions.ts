@@ -1,0 +1,93 @@
+import { useDialog } from "@/components/ui/use-dialog";
+import { useToast } from "@/components/ui/use-toast";
+import { useGetTables } from "@/data/store/hooks";
+import {
+  acceptTask,
+  assignTask,
+  declineTask,
+  listSubtasksToAssign,
+  takeBackTask,
+} from "@/domain/assignment/actions";
+import type { Teammate } from "@/domain/assignment/teammates";
+import type { Action } from "@/domain/changes";
+import { MAX_COMMENT_LENGTH } from "@/domain/comments";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { useTranslate } from "@/i18n";
+
+/** Each function resolves to whether anything was saved. */
+type AssignmentActions = {
+  assignTask: (taskId: string, teammate: Teammate) => Promise<boolean>;
+  takeBackTask: (taskId: string) => Promise<boolean>;
+  acceptTask: (taskId: string) => Promise<boolean>;
+  declineTask: (taskId: string) => Promise<boolean>;
+};
+
+/** These actions offer no Undo, because each one messages a teammate. */
+export function useAssignmentActions(): AssignmentActions {
+  const translate = useTranslate();
+  const dialog = useDialog();
+  const { showToast } = useToast();
+  const getTables = useGetTables();
+  const runAction = useRunAction();
+
+  async function runAndConfirm(action: Action, message?: string): Promise<boolean> {
+    const isSaved = Boolean((await runAction(action))?.length);
+    if (isSaved && message) showToast({ message });
+    return isSaved;
+  }
+
+  /** Resolves to null if the user cancels. */
+  async function askAboutSubtasks(
+    taskId: string,
+    assigneeId: string | null,
+  ): Promise<{ includeSubtasks: boolean } | null> {
+    const { tasks } = getTables();
+    const task = tasks.get(taskId);
+    const count = task ? listSubtasksToAssign(tasks, task, assigneeId).length : 0;
+    if (count === 0) return { includeSubtasks: false };
+
+    const choice = await dialog.choose({
+      title: translate(assigneeId ? "assignment.assignSubtasks" : "assignment.takeBackSubtasks"),
+      message: translate("assignment.openSubtasks", { count }),
+      options: [
+        { value: "withSubtasks", label: translate("assignment.withSubtasks") },
+        { value: "withoutSubtasks", label: translate("assignment.withoutSubtasks") },
+      ],
+    });
+    return choice ? { includeSubtasks: choice === "withSubtasks" } : null;
+  }
+
+  return {
+    assignTask: async (taskId, { userId, name }) => {
+      const options = await askAboutSubtasks(taskId, userId);
+      if (!options) return false;
+      return runAndConfirm(
+        (context) => assignTask(context, taskId, userId, options),
+        translate("assignment.toast.assigned", { name }),
+      );
+    },
+    takeBackTask: async (taskId) => {
+      const options = await askAboutSubtasks(taskId, null);
+      if (!options) return false;
+      return runAndConfirm(
+        (context) => takeBackTask(context, taskId, options),
+        translate("assignment.toast.takenBack"),
+      );
+    },
+    acceptTask: (taskId) => runAndConfirm((context) => acceptTask(context, taskId)),
+    declineTask: async (taskId) => {
+      const reason = await dialog.prompt({
+        title: translate("assignment.declineTitle"),
+        label: translate("assignment.declineReason"),
+        confirmLabel: translate("assignment.decline"),
+        maxLength: MAX_COMMENT_LENGTH,
+        isOptional: true,
+      });
+      if (reason === null) return false;
+      return runAndConfirm(
+        (context) => declineTask(context, taskId, reason),
+        translate("assignment.toast.declined"),
+      );
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import { type ReactElement, useState } from "react";
+
+import { Avatar } from "@/components/ui/Avatar";
+import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
+import { Sheet } from "@/components/ui/Sheet";
+import { useTable } from "@/data/store/hooks";
+import { createRow } from "@/domain/changes";
+import { listSortedContacts, MAX_CONTACT_NAME_LENGTH } from "@/domain/contacts/contact-list";
+import type { Task } from "@/domain/rows";
+import { createNameMatcher } from "@/domain/tree-search";
+import { useTranslate } from "@/i18n";
+import { createThemedStyles, sizes, spacing } from "@/theme";
+
+import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
+import { PickerList } from "./PickerList";
+
+export type ContactSelection = Pick<Task, "contactId" | "contactRole">;
+type ContactRole = NonNullable<Task["contactRole"]>;
+
+type ContactPickerSheetProps = PickerSheetProps<ContactSelection> & {
+  selectedId: string | null;
+  /** Passing a role, even null, shows the switch between "for" and "by". */
+  role?: ContactRole | null;
+};
+
+const CONTACT_ROLES: ContactRole[] = ["for_them", "by_them"];
+
+export function ContactPickerSheet(props: ContactPickerSheetProps): ReactElement {
+  const translate = useTranslate();
+  return (
+    <Sheet
+      isOpen={props.isOpen}
+      onClose={props.onClose}
+      title={translate("pickers.contact.title")}
+      layout="list"
+    >
+      <ContactOptions {...props} />
+    </Sheet>
+  );
+}
+
+function ContactOptions(props: ContactPickerSheetProps): ReactElement {
+  const { selectedId, onSelect } = props;
+  const styles = useStyles();
+  const translate = useTranslate();
+  const contacts = listSortedContacts(useTable("contacts"));
+  const [role, setRole] = useState(props.role ?? "for_them");
+  const hasRole = props.role !== undefined;
+  const selectAndClose = createSelectHandler(props);
+
+  function changeRole(contactRole: ContactRole): void {
+    setRole(contactRole);
+    if (selectedId) onSelect({ contactId: selectedId, contactRole });
+  }
+
+  return (
+    <>
+      {hasRole && (
+        <SegmentedSwitch
+          options={CONTACT_ROLES.map((value) => ({
+            value,
+            label: translate(`pickers.contact.roles.${value}`),
+          }))}
+          value={role}
+          onChange={changeRole}
+          style={styles.roleSwitch}
+        />
+      )}
+      <PickerList
+        listItems={(query) => {
+          const matchesName = createNameMatcher(query);
+          return contacts.filter(({ name, organization }) =>
+            matchesName(`${name} ${organization ?? ""}`),
+          );
+        }}
+        getName={(contact) => contact.name}
+        getOption={({ id, name, organization }) => ({
+          id,
+          subtitle: organization ?? undefined,
+          leading: <Avatar name={name} size={sizes.chip} />,
+        })}
+        selectedId={selectedId}
+        noneLabel={translate("pickers.contact.none")}
+        emptyMessage={translate("pickers.contact.empty")}
+        maxNameLength={MAX_CONTACT_NAME_LENGTH}
+        createItem={({ createId }, name) => [createRow("contacts", createId(), { name })]}
+        onSelect={(contactId) =>
+          selectAndClose({ contactId, contactRole: contactId && hasRole ? role : null })
+        }
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(() => ({
+  roleSwitch: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+}));

@@ -1,0 +1,117 @@
+import { type ReactElement, useState } from "react";
+
+import { ListRow } from "@/components/ui/ListRow";
+import { SearchField } from "@/components/ui/SearchField";
+import { SheetFlatList } from "@/components/ui/SheetFlatList";
+import { Text } from "@/components/ui/Text";
+import type { ActionContext, RowChange } from "@/domain/changes";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { useTranslate } from "@/i18n";
+import { foldText } from "@/lib/text";
+import { createThemedStyles, spacing } from "@/theme";
+
+import { type PickerOption, PickerOptionRow } from "./PickerOptionRow";
+
+type PickerListProps<Item> = {
+  listItems: (query: string) => readonly Item[];
+  getName: (item: Item) => string;
+  /** Runs only for the visible rows. */
+  getOption: (item: Item) => PickerOption;
+  selectedId: string | null | undefined;
+  noneLabel: string;
+  emptyMessage: string;
+  maxNameLength: number;
+  /** The action behind the Create row. Its first change must be the new row. */
+  createItem: (context: ActionContext, name: string) => RowChange[];
+  onSelect: (rowId: string | null) => void;
+};
+
+/** The content of a picker sheet: a search field over a list that can also create a row. */
+export function PickerList<Item>({
+  listItems,
+  getName,
+  getOption,
+  selectedId,
+  noneLabel,
+  emptyMessage,
+  maxNameLength,
+  createItem,
+  onSelect,
+}: PickerListProps<Item>): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const runAction = useRunAction();
+  const [query, setQuery] = useState("");
+
+  const name = query.trim();
+  const foldedName = foldText(name);
+  const isSearching = name !== "";
+  const items = listItems(name);
+  const canCreate = isSearching && !items.some((item) => foldText(getName(item)) === foldedName);
+
+  async function createAndSelect(): Promise<void> {
+    // Clearing the query removes the Create row, so a second tap cannot create a duplicate.
+    setQuery("");
+    const changes = await runAction((context) => createItem(context, name));
+    if (changes?.[0]) onSelect(changes[0].rowId);
+    else setQuery(query);
+  }
+
+  return (
+    <>
+      <SearchField
+        value={query}
+        onChangeText={setQuery}
+        placeholder={translate("pickers.search")}
+        maxLength={maxNameLength}
+      />
+      <SheetFlatList
+        data={items}
+        keyExtractor={(item: Item) => getOption(item).id}
+        renderItem={({ item }: { item: Item }) => {
+          const option = getOption(item);
+          return (
+            <PickerOptionRow
+              name={getName(item)}
+              option={option}
+              isFlat={isSearching}
+              isSelected={option.id === selectedId}
+              onPress={() => onSelect(option.id)}
+            />
+          );
+        }}
+        ListHeaderComponent={
+          <>
+            {!isSearching && (
+              <ListRow
+                title={noneLabel}
+                icon="remove-circle-outline"
+                isSelected={selectedId === null}
+                onPress={() => onSelect(null)}
+              />
+            )}
+            {canCreate && (
+              <ListRow
+                title={translate("pickers.create", { name })}
+                icon="add-circle"
+                iconColor="primary"
+                onPress={createAndSelect}
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          isSearching ? null : (
+            <Text color="textSecondary" align="center" style={styles.emptyMessage}>
+              {emptyMessage}
+            </Text>
+          )
+        }
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(() => ({
+  emptyMessage: { padding: spacing.xxl },
+}));

@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+
+import { ListRow } from "@/components/ui/ListRow";
+import { spacing } from "@/theme";
+
+export type PickerOption = {
+  id: string;
+  leading: ReactElement;
+  subtitle?: string;
+  depth?: number;
+  parentName?: string;
+};
+
+type PickerOptionRowProps = {
+  name: string;
+  option: PickerOption;
+  /** Search results lack their ancestors, so they name their parent instead of being indented. */
+  isFlat: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+};
+
+const MAX_INDENTED_DEPTH = 5;
+
+export function PickerOptionRow({
+  name,
+  option,
+  isFlat,
+  isSelected,
+  onPress,
+}: PickerOptionRowProps): ReactElement {
+  const { leading, subtitle, depth = 0, parentName } = option;
+  const indentation = isFlat ? 0 : Math.min(depth, MAX_INDENTED_DEPTH) * spacing.xl;
+  return (
+    <ListRow
+      title={name}
+      subtitle={isFlat ? (parentName ?? subtitle) : subtitle}
+      leading={leading}
+      isSelected={isSelected}
+      onPress={onPress}
+      style={{ paddingLeft: spacing.screen + indentation }}
+    />
+  );
+}

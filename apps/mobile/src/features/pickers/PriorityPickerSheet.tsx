@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+
+import { MenuSheet } from "@/components/ui/MenuSheet";
+import { useTranslate } from "@/i18n";
+import { getPriorityColor, useTheme } from "@/theme";
+
+import type { PickerSheetProps } from "./picker-sheet";
+import { DEFAULT_PRIORITY, PRIORITIES, useDescribePriority } from "./use-describe-priority";
+
+type PriorityPickerSheetProps = PickerSheetProps<number> & { priority?: number };
+
+export function PriorityPickerSheet({
+  isOpen,
+  onClose,
+  priority,
+  onSelect,
+}: PriorityPickerSheetProps): ReactElement {
+  const translate = useTranslate();
+  const { colors } = useTheme();
+  const describePriority = useDescribePriority();
+
+  return (
+    <MenuSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={translate("pickers.priority.title")}
+      items={PRIORITIES.map((level) => ({
+        label: describePriority(level),
+        icon: level === DEFAULT_PRIORITY ? "flag-outline" : "flag",
+        iconColor: getPriorityColor(colors, level),
+        isSelected: level === priority,
+        onPress: () => onSelect(level),
+      }))}
+    />
+  );
+}

@@ -1,0 +1,120 @@
+import { uniq } from "es-toolkit";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { DateTimeField } from "@/components/ui/DateTimeField";
+import { ListRow } from "@/components/ui/ListRow";
+import { Sheet } from "@/components/ui/Sheet";
+import { useNowMs } from "@/data/clock";
+import { useCurrentUser } from "@/data/store/hooks";
+import { useTranslate } from "@/i18n";
+import {
+  addDays,
+  type CalendarDate,
+  formatInstant,
+  getDateInZone,
+  MINUTES_PER_DAY,
+} from "@/lib/time";
+import { createThemedStyles, spacing } from "@/theme";
+
+import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
+import { getSuggestedTimeMs } from "./suggested-time";
+import { NO_REMINDER, type Reminder, useDescribeReminder } from "./use-describe-reminder";
+
+type ReminderPickerSheetProps = PickerSheetProps<Reminder> & {
+  reminder: Reminder;
+  /** Whether the item has a start time for a reminder to precede. */
+  hasStart: boolean;
+  /** The day that is proposed for a reminder at a set time. */
+  defaultDate?: CalendarDate | null;
+};
+
+export const REMINDER_OFFSETS_MINUTES = [0, 10, 30, 60, MINUTES_PER_DAY];
+
+export function ReminderPickerSheet(props: ReminderPickerSheetProps): ReactElement {
+  const translate = useTranslate();
+  return (
+    <Sheet
+      isOpen={props.isOpen}
+      onClose={props.onClose}
+      title={translate("pickers.reminder.title")}
+    >
+      <ReminderOptions {...props} />
+    </Sheet>
+  );
+}
+
+function ReminderOptions(props: ReminderPickerSheetProps): ReactElement {
+  const { reminder, hasStart, defaultDate } = props;
+  const styles = useStyles();
+  const translate = useTranslate();
+  const describeReminder = useDescribeReminder();
+  const user = useCurrentUser();
+  const nowMs = useNowMs();
+  const selectAndClose = createSelectHandler(props);
+  const [customTimeMs, setCustomTimeMs] = useState<number | null>(null);
+
+  if (customTimeMs !== null) {
+    const isPast = customTimeMs <= nowMs;
+    return (
+      <View style={styles.form}>
+        <DateTimeField
+          label={translate("pickers.reminder.time")}
+          valueMs={customTimeMs}
+          onChange={setCustomTimeMs}
+          error={isPast ? translate("pickers.reminder.inPast") : undefined}
+        />
+        <Button
+          label={translate("pickers.reminder.save")}
+          disabled={isPast}
+          onPress={() => selectAndClose(createTimedReminder(customTimeMs))}
+        />
+      </View>
+    );
+  }
+
+  const tomorrow = addDays(getDateInZone(nowMs, user.timeZone), 1);
+  const suggestedTimesMs = [null, tomorrow, defaultDate].map((date) =>
+    getSuggestedTimeMs(user, nowMs, date),
+  );
+  const presets = hasStart
+    ? REMINDER_OFFSETS_MINUTES.map((minutes) => ({
+        ...NO_REMINDER,
+        reminderMinutesBefore: minutes,
+      }))
+    : uniq(suggestedTimesMs).map(createTimedReminder);
+  const initialTimeMs = reminder.reminderAt
+    ? Date.parse(reminder.reminderAt)
+    : getSuggestedTimeMs(user, nowMs, defaultDate);
+
+  return (
+    <>
+      {[NO_REMINDER, ...presets].map((preset) => {
+        const description = describeReminder(preset);
+        return (
+          <ListRow
+            key={description}
+            title={description ?? translate("pickers.reminder.none")}
+            isSelected={description === describeReminder(reminder)}
+            onPress={() => selectAndClose(preset)}
+          />
+        );
+      })}
+      <ListRow
+        title={translate("pickers.reminder.atTime")}
+        value={describeReminder({ ...reminder, reminderMinutesBefore: null }) ?? undefined}
+        hasChevron
+        onPress={() => setCustomTimeMs(initialTimeMs)}
+      />
+    </>
+  );
+}
+
+function createTimedReminder(timeMs: number): Reminder {
+  return { ...NO_REMINDER, reminderAt: formatInstant(timeMs) };
+}
+
+const useStyles = createThemedStyles(() => ({
+  form: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm, gap: spacing.lg },
+}));

@@ -1,0 +1,121 @@
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Chip } from "@/components/ui/Chip";
+import { ChipRow } from "@/components/ui/ChipRow";
+import { DateTimeField } from "@/components/ui/DateTimeField";
+import { DaySelector } from "@/components/ui/DaySelector";
+import { Sheet } from "@/components/ui/Sheet";
+import { useNowMs } from "@/data/clock";
+import { useCurrentUser } from "@/data/store/hooks";
+import { DEFAULT_BLOCK_MS } from "@/domain/schedule/slots";
+import { useFormatters, useTranslate } from "@/i18n";
+import {
+  type CalendarDate,
+  getDateInZone,
+  getInstantMs,
+  getMinuteOfDay,
+  MS_PER_MINUTE,
+  type TimeRange,
+} from "@/lib/time";
+import { createThemedStyles, spacing } from "@/theme";
+
+import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
+import { getSuggestedTimeMs } from "./suggested-time";
+
+type SchedulePickerSheetProps = PickerSheetProps<TimeRange | null> & {
+  range: TimeRange | null;
+  /** The day that is proposed when `range` is null. */
+  defaultDate?: CalendarDate | null;
+};
+
+const DURATION_OPTIONS_MINUTES = [15, 30, 60, 90, 120];
+
+export function SchedulePickerSheet(props: SchedulePickerSheetProps): ReactElement {
+  const translate = useTranslate();
+  return (
+    <Sheet
+      isOpen={props.isOpen}
+      onClose={props.onClose}
+      title={translate("pickers.schedule.title")}
+    >
+      <ScheduleForm {...props} />
+    </Sheet>
+  );
+}
+
+function ScheduleForm(props: SchedulePickerSheetProps): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const { formatDuration } = useFormatters();
+  const user = useCurrentUser();
+  const nowMs = useNowMs();
+  const selectAndClose = createSelectHandler(props);
+  const suggestedMs = getSuggestedTimeMs(user, nowMs, props.defaultDate);
+  const [range, setRange] = useState(
+    props.range ?? { startMs: suggestedMs, endMs: suggestedMs + DEFAULT_BLOCK_MS },
+  );
+
+  const { timeZone } = user;
+  const durationMs = range.endMs - range.startMs;
+  const isValid = durationMs > 0;
+
+  function moveStart(startMs: number): void {
+    setRange({ startMs, endMs: startMs + (isValid ? durationMs : DEFAULT_BLOCK_MS) });
+  }
+
+  return (
+    <>
+      <DaySelector
+        selectedDate={getDateInZone(range.startMs, timeZone)}
+        today={getDateInZone(nowMs, timeZone)}
+        onSelect={(date) =>
+          moveStart(getInstantMs(date, getMinuteOfDay(range.startMs, timeZone), timeZone))
+        }
+      />
+      <DateTimeField
+        style={styles.field}
+        label={translate("pickers.schedule.start")}
+        valueMs={range.startMs}
+        onChange={moveStart}
+      />
+      <DateTimeField
+        style={styles.field}
+        label={translate("pickers.schedule.end")}
+        valueMs={range.endMs}
+        onChange={(endMs) => setRange({ ...range, endMs })}
+        error={isValid ? undefined : translate("pickers.schedule.endBeforeStart")}
+      />
+      <ChipRow>
+        {DURATION_OPTIONS_MINUTES.map((minutes) => (
+          <Chip
+            key={minutes}
+            label={formatDuration(minutes)}
+            isSelected={durationMs === minutes * MS_PER_MINUTE}
+            onPress={() => setRange({ ...range, endMs: range.startMs + minutes * MS_PER_MINUTE })}
+          />
+        ))}
+      </ChipRow>
+      <View style={styles.buttons}>
+        <Button
+          label={translate("common.save")}
+          disabled={!isValid}
+          onPress={() => selectAndClose(range)}
+        />
+        {props.range && (
+          <Button
+            variant="plain"
+            label={translate("pickers.schedule.remove")}
+            onPress={() => selectAndClose(null)}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(() => ({
+  field: { paddingHorizontal: spacing.screen },
+  buttons: { paddingHorizontal: spacing.screen, paddingTop: spacing.md, gap: spacing.xs },
+}));

@@ -1,0 +1,87 @@
+import type { ReactElement } from "react";
+
+import { Icon } from "@/components/ui/Icon";
+import { Sheet } from "@/components/ui/Sheet";
+import { useCurrentUser, useTable } from "@/data/store/hooks";
+import type { Task } from "@/domain/rows";
+import { createTasks } from "@/domain/tasks/create";
+import { MAX_TASK_TITLE_LENGTH } from "@/domain/tasks/limits";
+import { isDeclinedByUser, isTaskOwner } from "@/domain/tasks/permissions";
+import { getSubtaskCounts, getTaskTree } from "@/domain/tasks/task-tree";
+import type { TreeNode } from "@/domain/tree";
+import { searchTree } from "@/domain/tree-search";
+import { useTranslate } from "@/i18n";
+import { getPriorityColor, useTheme } from "@/theme";
+
+import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
+import { PickerList } from "./PickerList";
+
+type TaskPickerSheetProps = PickerSheetProps<string | null> & {
+  title: string;
+  /** null marks the "none" row; undefined marks nothing. */
+  selectedId?: string | null;
+  noneLabel?: string;
+  /** These tasks and their descendants are not offered. */
+  excludedRootIds?: readonly string[];
+  /** Offers only the user's own tasks, since no other task can be a parent. */
+  isParentPicker?: boolean;
+};
+
+export function TaskPickerSheet(props: TaskPickerSheetProps): ReactElement {
+  return (
+    <Sheet isOpen={props.isOpen} onClose={props.onClose} title={props.title} layout="list">
+      <TaskOptions {...props} />
+    </Sheet>
+  );
+}
+
+function TaskOptions(props: TaskPickerSheetProps): ReactElement {
+  const { selectedId, noneLabel, excludedRootIds, isParentPicker } = props;
+  const translate = useTranslate();
+  const { colors } = useTheme();
+  const userId = useCurrentUser().id;
+  const tree = getTaskTree(useTable("tasks"));
+
+  function isOffered(task: Task): boolean {
+    return isParentPicker ? isTaskOwner(task, userId) : !isDeclinedByUser(task, userId);
+  }
+
+  function isFinished(task: Task): boolean {
+    if (task.status !== "done" || task.id === selectedId) return false;
+    const { doneCount, totalCount } = getSubtaskCounts(tree, task.id);
+    return doneCount === totalCount;
+  }
+
+  /** Finished tasks would bury the open ones, so only a search finds them. */
+  function listNodes(query: string): TreeNode<Task>[] {
+    return searchTree(tree, { query, excludedRootIds, getName: (task) => task.title }).filter(
+      ({ row }) => isOffered(row) && (query !== "" || !isFinished(row)),
+    );
+  }
+
+  return (
+    <PickerList
+      listItems={listNodes}
+      getName={({ row }) => row.title}
+      getOption={({ row, depth, parent }) => ({
+        id: row.id,
+        depth,
+        parentName: parent?.row.title,
+        leading:
+          row.status === "done" ? (
+            <Icon name="checkmark-circle" color="primary" />
+          ) : (
+            <Icon name="ellipse-outline" color={getPriorityColor(colors, row.priority)} />
+          ),
+      })}
+      selectedId={selectedId}
+      noneLabel={
+        noneLabel ?? translate(isParentPicker ? "pickers.parent.none" : "pickers.task.none")
+      }
+      emptyMessage={translate("pickers.task.empty")}
+      maxNameLength={MAX_TASK_TITLE_LENGTH}
+      createItem={(context, title) => createTasks(context, [{ title }])}
+      onSelect={createSelectHandler(props)}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { ComponentProps } from "react";
+
+import type { Chip } from "@/components/ui/Chip";
+import { useTable } from "@/data/store/hooks";
+import { findActiveRow, type Task } from "@/domain/rows";
+import { useDescribeRecurrence } from "@/features/recurrence/use-describe-recurrence";
+import { useTranslate } from "@/i18n";
+import { getContextColor, getPriorityColor, useTheme } from "@/theme";
+
+import { DEFAULT_PRIORITY, useDescribePriority } from "./use-describe-priority";
+
+export type ChipAppearance = Pick<
+  ComponentProps<typeof Chip>,
+  "label" | "icon" | "iconColor" | "dotColor" | "isSelected"
+>;
+
+type AttributeChips = Record<
+  "priority" | "context" | "contact" | "recurrence",
+  ChipAppearance | undefined
+>;
+
+/** Returns a function that gives the chip of each attribute that is set, for a task or a draft. */
+export function useAttributeChips(): (fields: Partial<Task>) => AttributeChips {
+  const translate = useTranslate();
+  const { colors } = useTheme();
+  const describePriority = useDescribePriority();
+  const describeRecurrence = useDescribeRecurrence();
+  const contexts = useTable("contexts");
+  const contacts = useTable("contacts");
+
+  return ({
+    priority = DEFAULT_PRIORITY,
+    contextId,
+    contactId,
+    contactRole,
+    recurrenceRule,
+    repeatFrom,
+  }) => {
+    const context = findActiveRow(contexts, contextId);
+    const contact = findActiveRow(contacts, contactId);
+    return {
+      priority:
+        priority === DEFAULT_PRIORITY
+          ? undefined
+          : {
+              label: describePriority(priority),
+              icon: "flag",
+              iconColor: getPriorityColor(colors, priority),
+            },
+      context: context && { label: context.name, dotColor: getContextColor(colors, context.color) },
+      contact: contact && {
+        label: contactRole
+          ? translate(`tasks.metadata.${contactRole}`, { name: contact.name })
+          : contact.name,
+        icon: "person-outline",
+      },
+      recurrence: recurrenceRule
+        ? { label: describeRecurrence(recurrenceRule, { repeatFrom }), icon: "repeat-outline" }
+        : undefined,
+    };
+  };
+}

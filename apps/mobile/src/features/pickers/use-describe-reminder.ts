@@ -1,0 +1,25 @@
+import { useToday } from "@/data/clock";
+import type { Task } from "@/domain/rows";
+import { useFormatters, useTranslate } from "@/i18n";
+import { MINUTES_PER_DAY } from "@/lib/time";
+
+/** The reminder of a task or an event. At most one of the two fields is set. */
+export type Reminder = Pick<Task, "reminderAt" | "reminderMinutesBefore">;
+
+export const NO_REMINDER: Reminder = { reminderAt: null, reminderMinutesBefore: null };
+
+/** Returns a function that puts a reminder into words, or gives null if there is none. */
+export function useDescribeReminder(): (reminder: Reminder) => string | null {
+  const translate = useTranslate();
+  const { formatDuration, formatRelativeDateTime } = useFormatters();
+  const today = useToday();
+
+  return ({ reminderAt, reminderMinutesBefore: minutes }) => {
+    if (reminderAt !== null) return formatRelativeDateTime(Date.parse(reminderAt), today);
+    if (minutes === null) return null;
+    if (minutes === 0) return translate("pickers.reminder.atStart");
+    return minutes % MINUTES_PER_DAY === 0
+      ? translate("pickers.reminder.daysBefore", { count: minutes / MINUTES_PER_DAY })
+      : translate("pickers.reminder.before", { duration: formatDuration(minutes) });
+  };
+}

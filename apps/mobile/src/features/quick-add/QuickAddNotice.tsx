@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import type { DraftError } from "@/domain/quick-add/draft";
+import type { ParsedTask } from "@/domain/quick-add/parse";
+import { MAX_TASK_TITLE_LENGTH } from "@/domain/tasks/limits";
+import { type Translate, useTranslate } from "@/i18n";
+import { type ColorName, createThemedStyles, sizes, spacing } from "@/theme";
+
+type QuickAddNoticeProps = {
+  taskCount: number;
+  error: DraftError | undefined;
+  addedTasks: ParsedTask[];
+};
+
+type Notice = { icon: IconName; color: ColorName; text: string };
+
+function getNotice(
+  { taskCount, error, addedTasks }: QuickAddNoticeProps,
+  translate: Translate,
+): Notice | null {
+  if (error?.kind === "titleTooLong") {
+    const lengths = { max: MAX_TASK_TITLE_LENGTH, length: error.task.title.length };
+    return {
+      icon: "alert-circle",
+      color: "error",
+      text: translate("quickAdd.titleTooLong", lengths),
+    };
+  }
+  if (error) {
+    return {
+      icon: "information-circle-outline",
+      color: "textSecondary",
+      text: translate("quickAdd.titleMissing"),
+    };
+  }
+  if (taskCount > 1) {
+    return {
+      icon: "list-outline",
+      color: "textSecondary",
+      text: translate("quickAdd.taskCount", { count: taskCount }),
+    };
+  }
+  if (!addedTasks[0]) return null;
+  const text = translate("quickAdd.added", {
+    count: addedTasks.length,
+    title: addedTasks[0].title,
+  });
+  return { icon: "checkmark-circle", color: "primary", text };
+}
+
+/** Says why the draft cannot be saved, or confirms a task that the list behind may not show. */
+export function QuickAddNotice(props: QuickAddNoticeProps): ReactElement | null {
+  const styles = useStyles();
+  const notice = getNotice(props, useTranslate());
+  if (!notice) return null;
+
+  return (
+    <View aria-live="polite" style={styles.notice}>
+      <Icon name={notice.icon} size={sizes.iconSmall} color={notice.color} />
+      <Text variant="label" color={notice.color} numberOfLines={3} style={styles.text}>
+        {notice.text}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(() => ({
+  notice: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.xs,
+  },
+  text: { flex: 1 },
+}));

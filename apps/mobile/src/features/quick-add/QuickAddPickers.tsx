@@ -1,0 +1,72 @@
+import type { ReactElement } from "react";
+
+import { DatePickerSheet } from "@/components/ui/DatePickerSheet";
+import { useToday } from "@/data/clock";
+import type { MatchKind, QuickAddFields } from "@/domain/quick-add/types";
+import { ContactPickerSheet } from "@/features/pickers/ContactPickerSheet";
+import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
+import { PriorityPickerSheet } from "@/features/pickers/PriorityPickerSheet";
+import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
+import { DEFAULT_PRIORITY } from "@/features/pickers/use-describe-priority";
+import { useTranslate } from "@/i18n";
+
+export type QuickAddPicker = "parent" | Exclude<MatchKind, "recurrence">;
+
+type QuickAddPickersProps = {
+  openPicker: QuickAddPicker | null;
+  fields: QuickAddFields;
+  onClose: () => void;
+  /** `replacedKind` is the kind of typed match that sets the same fields. */
+  onPick: (fields: QuickAddFields, replacedKind?: MatchKind) => void;
+};
+
+export function QuickAddPickers({
+  openPicker,
+  fields,
+  onClose,
+  onPick,
+}: QuickAddPickersProps): ReactElement {
+  const translate = useTranslate();
+  const today = useToday();
+
+  return (
+    <>
+      <TaskPickerSheet
+        isOpen={openPicker === "parent"}
+        onClose={onClose}
+        isParentPicker
+        title={translate("pickers.parent.title")}
+        selectedId={fields.parentId ?? null}
+        onSelect={(parentId) => onPick({ parentId })}
+      />
+      <DatePickerSheet
+        isOpen={openPicker === "date"}
+        onClose={onClose}
+        title={translate("pickers.dueDate.title")}
+        selectedDate={fields.dueDate ?? null}
+        today={today}
+        onSelect={(dueDate) => onPick({ dueDate }, "date")}
+        onClear={() => onPick({ dueDate: null }, "date")}
+      />
+      <PriorityPickerSheet
+        isOpen={openPicker === "priority"}
+        onClose={onClose}
+        priority={fields.priority ?? DEFAULT_PRIORITY}
+        onSelect={(priority) => onPick({ priority }, "priority")}
+      />
+      <ContextPickerSheet
+        isOpen={openPicker === "context"}
+        onClose={onClose}
+        selectedId={fields.contextId ?? null}
+        onSelect={(contextId) => onPick({ contextId }, "context")}
+      />
+      <ContactPickerSheet
+        isOpen={openPicker === "contact"}
+        onClose={onClose}
+        selectedId={fields.contactId ?? null}
+        role={fields.contactRole ?? null}
+        onSelect={(contact) => onPick(contact, "contact")}
+      />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Chip } from "@/components/ui/Chip";
+import { IconButton } from "@/components/ui/IconButton";
+import { useTableSelector } from "@/data/store/hooks";
+import type { QuickAddFields } from "@/domain/quick-add/types";
+import { findActiveTask } from "@/domain/tasks/task-tree";
+import { useTranslate } from "@/i18n";
+import { createThemedStyles, sizes, spacing } from "@/theme";
+
+import type { QuickAddPicker } from "./QuickAddPickers";
+
+type QuickAddToolbarProps = {
+  fields: QuickAddFields;
+  taskCount: number;
+  canSubmit: boolean;
+  onOpenPicker: (picker: QuickAddPicker) => void;
+  onSubmit: () => void;
+};
+
+export function QuickAddToolbar({
+  fields,
+  taskCount,
+  canSubmit,
+  onOpenPicker,
+  onSubmit,
+}: QuickAddToolbarProps): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const parentTitle = useTableSelector(
+    ({ tasks }) => findActiveTask(tasks, fields.parentId)?.title,
+  );
+
+  return (
+    <View style={styles.toolbar}>
+      <View style={styles.parent}>
+        <Chip
+          icon="git-branch-outline"
+          label={parentTitle ?? translate("pickers.parent.none")}
+          hasMenu
+          onPress={() => onOpenPicker("parent")}
+        />
+      </View>
+      <IconButton
+        icon="calendar-clear-outline"
+        color="textSecondary"
+        label={translate("pickers.dueDate.title")}
+        onPress={() => onOpenPicker("date")}
+      />
+      <IconButton
+        icon="flag-outline"
+        color="textSecondary"
+        label={translate("pickers.priority.title")}
+        onPress={() => onOpenPicker("priority")}
+      />
+      <IconButton
+        icon="person-outline"
+        color="textSecondary"
+        label={translate("pickers.contact.title")}
+        onPress={() => onOpenPicker("contact")}
+      />
+      <View style={styles.submit}>
+        <IconButton
+          icon="arrow-up"
+          variant="filled"
+          label={translate("quickAdd.submit", { count: Math.max(taskCount, 1) })}
+          disabled={!canSubmit}
+          onPress={onSubmit}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  toolbar: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginHorizontal: spacing.screen,
+    marginTop: spacing.xs,
+    paddingTop: spacing.sm,
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.separator,
+  },
+  parent: { flexShrink: 1, marginRight: spacing.xs },
+  submit: { marginLeft: "auto" },
+}));
