@@ -4,11 +4,11 @@ import { useWindowDimensions, View } from "react-native";
 
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
-const MAX_INDENT_LEVELS = 5;
+export const MAX_INDENT_LEVELS = 5;
 const NARROW_WINDOW_WIDTH = 360;
 
 /** Returns the width of one level of indentation. */
-export function useIndentWidth(): number {
+function useIndentWidth(): number {
   return useWindowDimensions().width < NARROW_WINDOW_WIDTH ? spacing.lg : spacing.xl;
 }
 

@@ -22,7 +22,7 @@ export const taskList = defineMessages({
       hide: "Hide calendar",
       hint: "Hold a task and drag it onto a day, or tap a day.",
       scheduleOn: "Schedule on %{date}",
-      scheduled: { one: "Scheduled for %{date}", other: "%{count} scheduled for %{date}" },
+      scheduled: "Scheduled for %{date}",
     },
     move: {
       handle: "Move %{title}",
@@ -88,7 +88,7 @@ export const taskList = defineMessages({
       hide: "Kalender ausblenden",
       hint: "Zieh eine Aufgabe auf einen Tag oder tippe ihn an.",
       scheduleOn: "Für %{date} einplanen",
-      scheduled: { one: "Geplant für %{date}", other: "%{count} geplant für %{date}" },
+      scheduled: "Geplant für %{date}",
     },
     move: {
       handle: "%{title} verschieben",
@@ -160,7 +160,7 @@ export const taskList = defineMessages({
       hide: "Ocultar el calendario",
       hint: "Arrastra una tarea hasta un día o toca un día.",
       scheduleOn: "Programar para el %{date}",
-      scheduled: { one: "Programada: %{date}", other: "%{count} programadas: %{date}" },
+      scheduled: "Programada: %{date}",
     },
     move: {
       handle: "Mover %{title}",

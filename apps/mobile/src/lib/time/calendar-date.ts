@@ -46,3 +46,14 @@ export function getMonthStart(date: CalendarDate): CalendarDate {
 export function listDates(startDate: CalendarDate, dayCount: number): CalendarDate[] {
   return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
 }
+
+/** Returns the whole weeks that cover the month of `date`. */
+export function getMonthWeeks(
+  date: CalendarDate,
+  firstDayOfWeek: number,
+): { startDate: CalendarDate; weekCount: number } {
+  const monthStart = getMonthStart(date);
+  const startDate = getWeekStart(monthStart, firstDayOfWeek);
+  const dayCount = countDaysBetween(startDate, addMonths(monthStart, 1));
+  return { startDate, weekCount: Math.ceil(dayCount / DAYS_PER_WEEK) };
+}

@@ -1,0 +1,77 @@
+import { xor } from "es-toolkit";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { MAX_INDENT_LEVELS } from "@/components/tasks/IndentGuides";
+import { Dot } from "@/components/ui/Dot";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ListRow } from "@/components/ui/ListRow";
+import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
+import { SheetFlatList } from "@/components/ui/SheetFlatList";
+import { useTable } from "@/data/store/hooks";
+import { getContextTree } from "@/domain/contexts/context-tree";
+import type { Context } from "@/domain/rows";
+import { listAncestors, type TreeNode } from "@/domain/tree";
+import { useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+type ContextFilterSheetProps = SheetVisibilityProps & {
+  selectedIds: readonly string[];
+  onChange: (contextIds: string[]) => void;
+};
+
+/** Selects any number of contexts. Each tap applies at once, and the sheet stays open. */
+export function ContextFilterSheet({
+  isOpen,
+  onClose,
+  selectedIds,
+  onChange,
+}: ContextFilterSheetProps): ReactElement {
+  const translate = useTranslate();
+  const tree = getContextTree(useTable("contexts"));
+
+  function openContexts(): void {
+    onClose();
+    router.push("/contexts");
+  }
+
+  function renderContext({ row, depth }: TreeNode<Context>): ReactElement {
+    const ancestor = listAncestors(tree, row.id).find(({ id }) => selectedIds.includes(id));
+    return (
+      <ListRow
+        title={row.name}
+        leading={<Dot color={row.color} />}
+        value={ancestor && translate("filters.includedIn", { name: ancestor.name })}
+        isSelected={selectedIds.includes(row.id)}
+        onPress={() => onChange(xor(selectedIds, [row.id]))}
+        style={{ paddingLeft: spacing.screen + Math.min(depth, MAX_INDENT_LEVELS) * spacing.xl }}
+      />
+    );
+  }
+
+  const hasContexts = tree.nodes.length > 0;
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      layout={hasContexts ? "list" : "content"}
+      title={translate("filters.byContext")}
+      action={{ label: translate("common.done"), onPress: onClose }}
+    >
+      {hasContexts ? (
+        <SheetFlatList<TreeNode<Context>>
+          data={tree.nodes}
+          keyExtractor={(node) => node.row.id}
+          renderItem={({ item }) => renderContext(item)}
+        />
+      ) : (
+        <EmptyState
+          icon="folder-outline"
+          title={translate("filters.noContexts")}
+          message={translate("filters.noContextsMessage")}
+          action={{ label: translate("filters.createContexts"), onPress: openContexts }}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from "react";
+
+import { Chip, type ChipProps } from "@/components/ui/Chip";
+import type { IconName } from "@/components/ui/Icon";
+import { MenuSheet } from "@/components/ui/MenuSheet";
+
+type OptionChipProps<Value> = Pick<ChipProps, "icon" | "isSelected" | "onRemove"> & {
+  /** Names the menu, and the chip while no option has `value`. */
+  title: string;
+  options: readonly { value: Value; label: string; icon?: IconName; detail?: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+/** A chip that shows one of several options and opens a menu of them. */
+export function OptionChip<Value>({
+  title,
+  options,
+  value,
+  onChange,
+  ...chipProps
+}: OptionChipProps<Value>): ReactElement {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const selectedOption = options.find((option) => option.value === value);
+  return (
+    <>
+      <Chip
+        label={selectedOption?.label ?? title}
+        aria-label={selectedOption && `${title}: ${selectedOption.label}`}
+        icon={selectedOption?.icon}
+        hasMenu={!chipProps.icon}
+        onPress={() => setIsMenuOpen(true)}
+        {...chipProps}
+      />
+      <MenuSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={title}
+        items={options.map((option) => ({
+          label: option.label,
+          icon: option.icon,
+          subtitle: option.detail,
+          isSelected: option === selectedOption,
+          onPress: () => onChange(option.value),
+        }))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import { memo, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { IndentGuides } from "@/components/tasks/IndentGuides";
+import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { useRejection, useRow } from "@/data/store/hooks";
+import { createThemedStyles, sizes, spacing } from "@/theme";
+
+import type { MetadataOptions } from "./metadata-items";
+import { TaskMetadata } from "./TaskMetadata";
+import { RejectionReason, RetryButton } from "./TaskRejection";
+import { useOpenTask } from "./use-open-task";
+import { useTaskActions } from "./use-task-actions";
+
+type TaskListItemProps = MetadataOptions & {
+  taskId: string;
+  depth?: number;
+  /** For a narrow column. */
+  isCompact?: boolean;
+  isDimmed?: boolean;
+  isEmphasized?: boolean;
+  /** Replaces opening Task detail. */
+  onPress?: () => void;
+  onLongPress?: () => void;
+  /** Replaces the checkbox. */
+  leading?: ReactNode;
+  /** Replaces the metadata line. */
+  caption?: ReactNode;
+  trailing?: ReactNode;
+  /** The screen reader's alternatives to the row's gestures. */
+  accessibilityActions?: { label: string; onPress: () => void }[];
+};
+
+/** The space between the checkbox's circle and the edge of its touch target. */
+const CHECKBOX_INSET = (sizes.touchTarget - sizes.checkbox) / 2;
+
+/** A task in any list. It subscribes to its own row, so other tasks' edits do not re-render it. */
+export const TaskListItem = memo(function TaskListItem({
+  taskId,
+  depth = 0,
+  isCompact = false,
+  isDimmed = false,
+  isEmphasized = false,
+  onPress,
+  onLongPress,
+  leading,
+  caption,
+  trailing,
+  accessibilityActions = [],
+  ...metadataOptions
+}: TaskListItemProps): ReactElement | null {
+  const styles = useStyles();
+  const task = useRow("tasks", taskId);
+  const rejectedChange = useRejection("tasks", taskId);
+  const openTask = useOpenTask();
+  const { toggleTask } = useTaskActions();
+  if (!task) return null;
+
+  const isDone = task.status === "done";
+  const details = rejectedChange ? (
+    <RejectionReason change={rejectedChange} />
+  ) : (
+    <TaskMetadata task={task} isNested={depth > 0} {...metadataOptions} />
+  );
+
+  return (
+    <View style={styles.row}>
+      {depth > 0 && <IndentGuides depth={depth} />}
+      <View style={styles.content}>
+        <View style={styles.line}>
+          <View style={[styles.leading, isCompact && styles.compactLeading]}>
+            {leading ?? <TaskCheckbox task={task} onPress={() => toggleTask(task)} />}
+          </View>
+          <Touchable
+            onPress={onPress ?? (() => openTask(taskId))}
+            onLongPress={onLongPress}
+            accessibilityActions={accessibilityActions.map(({ label }) => ({ name: label, label }))}
+            onAccessibilityAction={({ nativeEvent }) =>
+              accessibilityActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+            }
+            style={[styles.body, isCompact && styles.compactBody]}
+          >
+            <Text
+              testID="task-title"
+              variant={isCompact ? "body" : "row"}
+              weight={isEmphasized && !isDimmed ? "semibold" : "regular"}
+              color={isDone || isDimmed ? "textSecondary" : "textPrimary"}
+              isStruck={isDone}
+              numberOfLines={isCompact ? 3 : 2}
+            >
+              {task.title}
+            </Text>
+            {caption ?? details}
+          </Touchable>
+          {rejectedChange && !isCompact && <RetryButton change={rejectedChange} />}
+          {trailing}
+        </View>
+        {rejectedChange && isCompact && <RetryButton change={rejectedChange} />}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: "row", paddingLeft: spacing.screen },
+  content: { flex: 1, borderBottomWidth: sizes.hairline, borderBottomColor: colors.separator },
+  line: { flexDirection: "row", marginLeft: -CHECKBOX_INSET },
+  leading: { justifyContent: "center" },
+  compactLeading: { justifyContent: "flex-start", marginRight: -spacing.xxs },
+  body: {
+    flex: 1,
+    minHeight: sizes.row,
+    justifyContent: "center",
+    gap: spacing.xxs,
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.xs,
+  },
+  compactBody: { minHeight: sizes.touchTarget, paddingVertical: spacing.md },
+}));

@@ -1,0 +1,135 @@
+import { compact } from "es-toolkit";
+import { router } from "expo-router";
+
+import { useDialog } from "@/components/ui/use-dialog";
+import { useAccount } from "@/data/account-context";
+import { getUserRow } from "@/data/store/local-store";
+import type { ActionContext, RowChange } from "@/domain/changes";
+import { findLoggedEntry } from "@/domain/diary";
+import { getTaskOccurrenceDate } from "@/domain/recurrence";
+import type { Task } from "@/domain/rows";
+import * as progress from "@/domain/tasks/progress";
+import * as trash from "@/domain/tasks/trash";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { useFormatters, useTranslate } from "@/i18n";
+import { playHaptic } from "@/lib/haptics";
+import { createId } from "@/lib/ids";
+import { getDateInZone } from "@/lib/time";
+
+import { markRecentlyCompleted } from "./recently-completed";
+
+/** Each action resolves to whether it was saved. */
+type TaskActions = {
+  /** Asks about open subtasks first. */
+  completeTasks: (taskIds: readonly string[]) => Promise<boolean>;
+  reopenTasks: (taskIds: readonly string[]) => Promise<boolean>;
+  toggleTask: (task: Task) => Promise<boolean>;
+  deleteTasks: (taskIds: readonly string[]) => Promise<boolean>;
+  setPercentDone: (taskId: string, percentDone: number) => Promise<boolean>;
+};
+
+/** Returns the task actions with their dialogs, haptics and Undo. It subscribes to no rows. */
+export function useTaskActions(): TaskActions {
+  const { store, session } = useAccount();
+  const runAction = useRunAction();
+  const dialog = useDialog();
+  const translate = useTranslate();
+  const { formatDuration, formatRelativeDate } = useFormatters();
+
+  function getContext(): ActionContext {
+    const { tables } = store.state.getState();
+    return { tables, user: getUserRow(tables, session.userId), nowMs: store.getNowMs(), createId };
+  }
+
+  /** Resolves to null if the user cancels. */
+  async function askAboutSubtasks(taskIds: readonly string[]): Promise<boolean | null> {
+    const count = progress.listRemainingSubtasks(getContext(), taskIds).length;
+    if (count === 0) return false;
+    return dialog.choose({
+      title: translate("tasks.subtaskPrompt.title"),
+      message: translate("tasks.subtaskPrompt.message", { count }),
+      options: [
+        { value: true, label: translate("tasks.subtaskPrompt.completeAll") },
+        { value: false, label: translate("tasks.subtaskPrompt.keepOpen") },
+      ],
+    });
+  }
+
+  function describeNextOccurrence(taskId: string): string | null {
+    const { tables, user, nowMs } = getContext();
+    const task = tables.tasks.get(taskId);
+    const nextDate = task && task.status !== "done" && getTaskOccurrenceDate(task, user.timeZone);
+    if (!nextDate) return null;
+    const date = formatRelativeDate(nextDate, getDateInZone(nowMs, user.timeZone));
+    return translate("tasks.toast.nextOccurrence", { date });
+  }
+
+  function describeCompletion(changes: RowChange[]): string {
+    const completedIds = changes
+      .filter(({ fields }) => fields.source === "auto_complete")
+      .map(({ fields }) => String(fields.taskId));
+    const minutes = Math.round(findLoggedEntry(changes)?.minutes ?? 0);
+    return compact([
+      translate("tasks.toast.completed", { count: completedIds.length }),
+      minutes > 0 && translate("tasks.toast.logged", { duration: formatDuration(minutes) }),
+      ...(completedIds.length === 1 ? completedIds.map(describeNextOccurrence) : []),
+    ]).join(" · ");
+  }
+
+  async function completeTasks(taskIds: readonly string[]): Promise<boolean> {
+    const includeSubtasks = await askAboutSubtasks(taskIds);
+    if (includeSubtasks === null) return false;
+
+    void playHaptic("complete");
+    const savedChanges = await runAction(
+      (context) => {
+        const changes = progress.completeTasks(context, taskIds, { includeSubtasks });
+        // Marking the rows before they are saved keeps them from leaving their list for a frame.
+        markRecentlyCompleted(listDoneTaskIds(changes));
+        return changes;
+      },
+      { undoMessage: describeCompletion, getToastPressHandler: getDiaryEntryOpener },
+    );
+    return savedChanges !== null;
+  }
+
+  async function reopenTasks(taskIds: readonly string[]): Promise<boolean> {
+    const savedChanges = await runAction((context) => progress.reopenTasks(context, taskIds), {
+      undoMessage: (changes) => translate("tasks.toast.reopened", { count: changes.length }),
+    });
+    return savedChanges !== null;
+  }
+
+  async function deleteTasks(taskIds: readonly string[]): Promise<boolean> {
+    const deletedIds = trash.deleteTasks(getContext(), taskIds).map(({ rowId }) => rowId);
+    const savedChanges = await runAction((context) => trash.deleteTasks(context, deletedIds), {
+      undoMessage: translate("tasks.toast.deleted", { count: taskIds.length }),
+      undoAction: (context) => deletedIds.flatMap((taskId) => trash.restoreTask(context, taskId)),
+    });
+    return savedChanges !== null;
+  }
+
+  async function setPercentDone(taskId: string, percentDone: number): Promise<boolean> {
+    const savedChanges = await runAction((context) =>
+      progress.setPercentDone(context, taskId, percentDone),
+    );
+    return savedChanges !== null;
+  }
+
+  function toggleTask(task: Task): Promise<boolean> {
+    return task.status === "done" ? reopenTasks([task.id]) : completeTasks([task.id]);
+  }
+
+  return { completeTasks, reopenTasks, toggleTask, deleteTasks, setPercentDone };
+}
+
+function listDoneTaskIds(changes: RowChange[]): string[] {
+  return changes.filter(({ fields }) => fields.status === "done").map(({ rowId }) => rowId);
+}
+
+function getDiaryEntryOpener(changes: RowChange[]): (() => void) | undefined {
+  const entry = findLoggedEntry(changes);
+  return (
+    entry && (() => router.push({ pathname: "/diary-entry/[id]", params: { id: entry.entryId } }))
+  );
+}
