@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from "react";
+
+import { Chip } from "@/components/ui/Chip";
+import { useRow } from "@/data/store/hooks";
+import type { ItemFilter } from "@/domain/filters";
+import { ContactPickerSheet } from "@/features/pickers/ContactPickerSheet";
+import { useTranslate } from "@/i18n";
+
+import { ContextFilterSheet } from "./ContextFilterSheet";
+import { OptionChip } from "./OptionChip";
+
+type FilterChipsProps = { filter: ItemFilter; onChange: (filter: ItemFilter) => void };
+
+const CONTACT_ROLES = [null, "for_them", "by_them"] as const;
+
+/** The context and contact chips of Tasks and Calendar, for use inside a `ChipRow`. */
+export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElement {
+  const translate = useTranslate();
+  const [openSheet, setOpenSheet] = useState<"context" | "contact" | null>(null);
+  const [firstContextId, ...otherContextIds] = filter.contextIds;
+  const context = useRow("contexts", firstContextId);
+  const contact = useRow("contacts", filter.contactId);
+  const contextSuffix = otherContextIds.length > 0 ? ` +${otherContextIds.length}` : "";
+
+  const setContextIds = (contextIds: string[]): void => onChange({ ...filter, contextIds });
+  const setContactId = (contactId: string | null): void =>
+    onChange({ ...filter, contactId, contactRole: null });
+
+  return (
+    <>
+      <Chip
+        hasMenu
+        label={context ? context.name + contextSuffix : translate("filters.context")}
+        isSelected={context !== undefined}
+        onPress={() => setOpenSheet("context")}
+        onRemove={context && (() => setContextIds([]))}
+      />
+      <Chip
+        hasMenu
+        label={contact?.name ?? translate("filters.contact")}
+        isSelected={contact !== undefined}
+        onPress={() => setOpenSheet("contact")}
+        onRemove={contact && (() => setContactId(null))}
+      />
+      {contact && (
+        <OptionChip
+          title={translate("filters.role")}
+          options={CONTACT_ROLES.map((value) => ({
+            value,
+            label: translate(`filters.roles.${value ?? "any"}`),
+          }))}
+          value={filter.contactRole}
+          isSelected={filter.contactRole !== null}
+          onChange={(contactRole) => onChange({ ...filter, contactRole })}
+        />
+      )}
+      <ContextFilterSheet
+        isOpen={openSheet === "context"}
+        onClose={() => setOpenSheet(null)}
+        selectedIds={filter.contextIds}
+        onChange={setContextIds}
+      />
+      <ContactPickerSheet
+        isOpen={openSheet === "contact"}
+        onClose={() => setOpenSheet(null)}
+        selectedId={filter.contactId}
+        onSelect={({ contactId }) => setContactId(contactId)}
+      />
+    </>
+  );
+}
