@@ -43,6 +43,7 @@ export function FloatingCard({
   return (
     <Animated.View
       aria-hidden
+      testID="floating-card"
       onLayout={(event) => cardWidth.set(event.nativeEvent.layout.width)}
       style={[styles.card, positionStyle]}
     >
