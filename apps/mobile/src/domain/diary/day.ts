@@ -3,8 +3,10 @@ import { weakMapMemoize } from "reselect";
 
 import {
   type CalendarDate,
+  DAYS_PER_WEEK,
   getDayRange,
   getOverlapMinutes,
+  listDates,
   parseTimeRange,
   type TimeRange,
 } from "@/lib/time";
@@ -41,6 +43,23 @@ export const getDiaryDay = weakMapMemoize(
     const dayEntries = listEntriesInRange(allEntries, getDayRange(date, timeZone));
     const entries = sortBy(dayEntries, ["start", "end", "id"]);
     return { entries, overlappingEntryIds: findOverlappingEntryIds(entries) };
+  },
+);
+
+/** Returns the dates of the week from `weekStart` that have an entry. */
+export const getDatesWithEntries = weakMapMemoize(
+  (
+    entries: RowMap<DiaryEntry>,
+    weekStart: CalendarDate,
+    timeZone: string,
+  ): ReadonlySet<CalendarDate> => {
+    const weekEntries = listEntriesInRange(
+      entries,
+      getDayRange(weekStart, timeZone, DAYS_PER_WEEK),
+    );
+    const hasEntry = (date: CalendarDate): boolean =>
+      listEntriesInRange(weekEntries, getDayRange(date, timeZone)).length > 0;
+    return new Set(listDates(weekStart, DAYS_PER_WEEK).filter(hasEntry));
   },
 );
 

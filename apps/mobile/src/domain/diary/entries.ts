@@ -14,14 +14,17 @@ export function getEntryMinutes({ start, end }: EntryTimes): number {
  * Returns the active entries that intersect `range`, unsorted. An entry without a duration belongs
  * to the range that contains its start.
  */
-export function listEntriesInRange(entries: RowMap<DiaryEntry>, range: TimeRange): DiaryEntry[] {
+export function listEntriesInRange(
+  entries: RowMap<DiaryEntry> | readonly DiaryEntry[],
+  range: TimeRange,
+): DiaryEntry[] {
   const start = formatInstant(range.startMs);
   const end = formatInstant(range.endMs);
   const matchingEntries: DiaryEntry[] = [];
-  for (const entry of entries.values()) {
+  entries.forEach((entry) => {
     const isInRange = (entry.end > start || entry.start === start) && entry.start < end;
     if (isInRange && entry.deletedAt === null) matchingEntries.push(entry);
-  }
+  });
   return matchingEntries;
 }
 

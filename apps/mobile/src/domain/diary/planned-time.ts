@@ -14,6 +14,7 @@ import {
 import type { ActionContext, RowChange } from "../changes";
 import type { CalendarEvent, DiaryEntry, RowMap, Task, User } from "../rows";
 import { overlapsRange } from "./day";
+import { listEntriesInRange } from "./entries";
 import { createEntry } from "./entry-actions";
 import { sumMinutesByDay } from "./period";
 import { getPlannedMinutes, listFreeRanges } from "../schedule/free-time";
@@ -63,12 +64,16 @@ export function listUnloggedItems(
   );
 }
 
-/** Writes a manual entry with the times of each of `items`. */
+/** Writes a manual entry with the times of each of `items` that has none yet. */
 export function logPlannedItems(
   context: ActionContext,
   items: readonly ScheduleItem[],
 ): RowChange[] {
-  return items.flatMap(({ task, title, startMs, endMs }) =>
+  const { diaryEntries } = context.tables;
+  const unloggedItems = items.filter(
+    (item) => !isItemLogged(item, listEntriesInRange(diaryEntries, item)),
+  );
+  return unloggedItems.flatMap(({ task, title, startMs, endMs }) =>
     createEntry(context, {
       start: formatInstant(startMs),
       end: formatInstant(endMs),

@@ -4,6 +4,7 @@ export const diary = defineMessages({
   en: {
     title: "Diary",
     entries: "Entries",
+    logTime: "Log time",
     addEntry: "Add entry",
     emptyTitle: "No time logged",
     emptyMessage: "Completed tasks and timers appear here by themselves.",
@@ -29,7 +30,6 @@ export const diary = defineMessages({
     },
     fill: {
       title: "Fill the day",
-      log: "Log",
       logItem: "Log %{title}",
       logAll: "Log all",
     },
@@ -37,6 +37,7 @@ export const diary = defineMessages({
       title: "Timer",
       start: "Start timer",
       stop: "Stop timer",
+      stopAfter: "Stop · %{elapsed}",
       running: "Timer running: %{title}",
       chooseTask: "What are you working on?",
     },
@@ -63,6 +64,7 @@ export const diary = defineMessages({
   de: {
     title: "Tagebuch",
     entries: "Einträge",
+    logTime: "Zeit erfassen",
     addEntry: "Eintrag hinzufügen",
     emptyTitle: "Keine Zeit erfasst",
     emptyMessage: "Erledigte Aufgaben und Timer erscheinen hier von selbst.",
@@ -88,7 +90,6 @@ export const diary = defineMessages({
     },
     fill: {
       title: "Tag auffüllen",
-      log: "Erfassen",
       logItem: "%{title} erfassen",
       logAll: "Alle erfassen",
     },
@@ -96,6 +97,7 @@ export const diary = defineMessages({
       title: "Timer",
       start: "Timer starten",
       stop: "Timer stoppen",
+      stopAfter: "Stopp · %{elapsed}",
       running: "Timer läuft: %{title}",
       chooseTask: "Woran arbeitest du?",
     },
@@ -122,6 +124,7 @@ export const diary = defineMessages({
   es: {
     title: "Diario",
     entries: "Entradas",
+    logTime: "Registrar tiempo",
     addEntry: "Añadir entrada",
     emptyTitle: "No hay tiempo registrado",
     emptyMessage: "Las tareas completadas y los cronómetros aparecen aquí solos.",
@@ -147,7 +150,6 @@ export const diary = defineMessages({
     },
     fill: {
       title: "Completar el día",
-      log: "Registrar",
       logItem: "Registrar %{title}",
       logAll: "Registrar todo",
     },
@@ -155,6 +157,7 @@ export const diary = defineMessages({
       title: "Cronómetro",
       start: "Iniciar cronómetro",
       stop: "Parar cronómetro",
+      stopAfter: "Parar · %{elapsed}",
       running: "Cronómetro en marcha: %{title}",
       chooseTask: "¿En qué estás trabajando?",
     },

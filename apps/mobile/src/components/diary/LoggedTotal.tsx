@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useFormatters, useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+import { Text } from "../ui/Text";
+
+type LoggedTotalProps = { loggedMinutes: number; plannedMinutes: number };
+
+export function LoggedTotal({ loggedMinutes, plannedMinutes }: LoggedTotalProps): ReactElement {
+  const translate = useTranslate();
+  const { formatDuration } = useFormatters();
+  return (
+    <View accessible style={styles.row}>
+      <Text variant="largeTitle">{formatDuration(loggedMinutes)}</Text>
+      {plannedMinutes > 0 && (
+        <Text variant="label" color="textSecondary">
+          {translate("diary.ofPlanned", { duration: formatDuration(plannedMinutes) })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.screen,
+  },
+});

@@ -1,0 +1,83 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useFormatters } from "@/i18n";
+import { sizes, spacing, type ThemeColor } from "@/theme";
+
+import { Icon } from "../ui/Icon";
+import { ProgressBar } from "../ui/ProgressBar";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+
+export type TotalBarItem = {
+  key: string;
+  label: string;
+  minutes: number;
+  color: ThemeColor;
+  depth?: number;
+  /** Defined only for a total that has subtotals. */
+  isExpanded?: boolean;
+  onPress?: () => void;
+};
+
+const MAX_INDENT_DEPTH = 5;
+
+/** A named duration over a bar that shows its share of `totalMinutes`. */
+export function TotalBar({
+  item,
+  totalMinutes,
+}: {
+  item: TotalBarItem;
+  totalMinutes: number;
+}): ReactElement {
+  const { formatDuration } = useFormatters();
+  const { label, minutes, color, depth = 0, isExpanded, onPress } = item;
+  const duration = formatDuration(minutes);
+  const style = [
+    styles.bar,
+    { paddingLeft: spacing.screen + Math.min(depth, MAX_INDENT_DEPTH) * spacing.md },
+  ];
+
+  const content = (
+    <>
+      <View style={styles.texts}>
+        <Text numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {isExpanded !== undefined && (
+          <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={sizes.iconTiny} />
+        )}
+        <Text variant="label" color="textSecondary" style={styles.duration}>
+          {duration}
+        </Text>
+      </View>
+      <ProgressBar progress={minutes / totalMinutes} label={label} color={color} />
+    </>
+  );
+
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={`${label}, ${duration}`}
+      aria-expanded={isExpanded}
+      feedback="highlight"
+      onPress={onPress}
+      style={style}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    justifyContent: "center",
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+    paddingRight: spacing.screen,
+  },
+  texts: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  label: { flexShrink: 1 },
+  duration: { flexShrink: 0, marginLeft: "auto", paddingLeft: spacing.sm },
+});

@@ -1,0 +1,23 @@
+import { useCurrentUser, useTable } from "@/data/store/hooks";
+import {
+  getLoggedPeriod,
+  getPlannedPeriod,
+  type LoggedPeriod,
+  type PlannedPeriod,
+} from "@/domain/diary";
+import type { CalendarDate } from "@/lib/time";
+
+/** Returns the logged and the planned time of the `dayCount` days from `startDate`. */
+export function usePeriodTime(
+  startDate: CalendarDate,
+  dayCount: number,
+): { logged: LoggedPeriod; planned: PlannedPeriod } {
+  const { id: userId, timeZone } = useCurrentUser();
+  const entries = useTable("diaryEntries");
+  const tasks = useTable("tasks");
+  const events = useTable("events");
+  return {
+    logged: getLoggedPeriod(entries, startDate, dayCount, timeZone),
+    planned: getPlannedPeriod(tasks, events, userId, startDate, dayCount, timeZone),
+  };
+}

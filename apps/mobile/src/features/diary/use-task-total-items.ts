@@ -1,0 +1,34 @@
+import { xor } from "es-toolkit";
+import { useState } from "react";
+
+import type { TotalBarItem } from "@/components/diary/TotalBar";
+import { useTable } from "@/data/store/hooks";
+import { flattenTaskTotals, getTaskTotals, type LoggedPeriod } from "@/domain/diary";
+import { findActiveRow } from "@/domain/rows";
+import { useTranslate } from "@/i18n";
+
+import { useOpenTask } from "../tasks/use-open-task";
+
+/** Returns the time per task. A press expands a task whose subtasks have time, or else opens it. */
+export function useTaskTotalItems(period: LoggedPeriod): TotalBarItem[] {
+  const translate = useTranslate();
+  const openTask = useOpenTask();
+  const contexts = useTable("contexts");
+  const totals = getTaskTotals(period, useTable("tasks"));
+  const [expandedTaskIds, setExpandedTaskIds] = useState<string[]>([]);
+
+  return flattenTaskTotals(totals, expandedTaskIds).map((total): TotalBarItem => {
+    const { task, title, minutes, depth } = total;
+    const label = title ?? translate("diary.noTask");
+    if (!task) return { key: `unlinked:${title ?? ""}`, label, minutes, color: "outline" };
+
+    const color = findActiveRow(contexts, task.contextId)?.color ?? "primary";
+    const item = { key: task.id, label, minutes, color, depth };
+    if (total.subtotals.length === 0) return { ...item, onPress: () => openTask(task.id) };
+    return {
+      ...item,
+      isExpanded: expandedTaskIds.includes(task.id),
+      onPress: () => setExpandedTaskIds(xor(expandedTaskIds, [task.id])),
+    };
+  });
+}

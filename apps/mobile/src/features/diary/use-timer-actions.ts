@@ -1,0 +1,41 @@
+import { useCurrentUser } from "@/data/store/hooks";
+import type { RowChange } from "@/domain/changes";
+import { findLoggedEntry, startTimer, stopTimer } from "@/domain/diary";
+import { useFormatters, useTranslate } from "@/i18n";
+import { playHaptic } from "@/lib/haptics";
+
+import { openEntry } from "./open-entry";
+import { type RunActionOptions, useRunAction } from "../actions/use-run-action";
+
+type TimerActions = { startTimer: (taskId: string | null) => void; stopTimer: () => void };
+
+function getEntryOpener(changes: RowChange[]): (() => void) | undefined {
+  const loggedEntry = findLoggedEntry(changes);
+  return loggedEntry && ((): void => openEntry(loggedEntry.entryId));
+}
+
+export function useTimerActions(): TimerActions {
+  const translate = useTranslate();
+  const { formatDuration } = useFormatters();
+  const runAction = useRunAction();
+  const isRunning = useCurrentUser().timerStartedAt !== null;
+
+  const confirmation: RunActionOptions = {
+    undoMessage: (changes) =>
+      translate("diary.logged", {
+        duration: formatDuration(findLoggedEntry(changes)?.minutes ?? 0),
+      }),
+    getToastPressHandler: getEntryOpener,
+  };
+
+  return {
+    startTimer: (taskId) => {
+      playHaptic("selection");
+      void runAction((context) => startTimer(context, taskId), isRunning ? confirmation : {});
+    },
+    stopTimer: () => {
+      playHaptic("complete");
+      void runAction(stopTimer, confirmation);
+    },
+  };
+}
