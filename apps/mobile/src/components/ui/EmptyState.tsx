@@ -14,6 +14,7 @@ type EmptyStateProps = {
   title: string;
   message?: string;
   action?: LabeledAction;
+  secondaryAction?: LabeledAction;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -26,6 +27,7 @@ export function EmptyState({
   title,
   message,
   action,
+  secondaryAction,
   style,
 }: EmptyStateProps): ReactElement {
   return (
@@ -42,6 +44,9 @@ export function EmptyState({
         ) : null}
       </View>
       {action && <Button variant="tinted" size="small" {...action} />}
+      {secondaryAction && (
+        <Button variant="plain" size="small" style={styles.secondaryButton} {...secondaryAction} />
+      )}
     </View>
   );
 }
@@ -55,5 +60,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.xxl,
   },
+  secondaryButton: { marginTop: -spacing.sm },
   texts: { width: "100%", maxWidth: MAX_TEXT_WIDTH, gap: spacing.xs },
 });

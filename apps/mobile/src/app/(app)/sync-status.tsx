@@ -1,0 +1,1 @@
+export { SyncStatusScreen as default } from "@/screens/sync-status/SyncStatusScreen";

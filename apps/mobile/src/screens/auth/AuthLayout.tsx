@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { FormScreen } from "@/components/ui/FormScreen";
+import type { IconName } from "@/components/ui/Icon";
+import { IconCircle } from "@/components/ui/IconCircle";
+import { Logo } from "@/components/ui/Logo";
+import { Text } from "@/components/ui/Text";
+import { sizes, spacing, type ThemeColor } from "@/theme";
+
+type AuthLayoutProps = {
+  /** Replaces the logo. */
+  icon?: IconName;
+  iconColor?: ThemeColor;
+  title: string;
+  message: string;
+  footer: ReactNode;
+  children?: ReactNode;
+};
+
+const EMBLEM_SIZE = 60;
+const TOP_PADDING_RATIO = 0.08;
+
+export function AuthLayout({
+  icon,
+  iconColor,
+  title,
+  message,
+  footer,
+  children,
+}: AuthLayoutProps): ReactElement {
+  const { height } = useWindowDimensions();
+  return (
+    <FormScreen
+      title={title}
+      hasHeader={false}
+      footer={footer}
+      style={styles.form}
+      contentStyle={{ paddingTop: height * TOP_PADDING_RATIO }}
+    >
+      {icon ? (
+        <IconCircle icon={icon} color={iconColor} size={EMBLEM_SIZE} />
+      ) : (
+        <Logo size={EMBLEM_SIZE} />
+      )}
+      <View style={styles.texts}>
+        <Text role="heading" variant="largeTitle">
+          {title}
+        </Text>
+        <Text variant="row" color="textSecondary">
+          {message}
+        </Text>
+      </View>
+      {children}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: sizes.maxFormWidth,
+    paddingHorizontal: spacing.sm,
+  },
+  texts: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+});

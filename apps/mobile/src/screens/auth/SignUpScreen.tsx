@@ -1,0 +1,91 @@
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+
+import { unwrapResponse } from "@/api/client";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { useApiClient, useAuthControls } from "@/data/auth/hooks";
+import type { Schemas } from "@/domain/rows";
+import { EmailField } from "@/features/account/EmailField";
+import { PasswordField } from "@/features/account/PasswordField";
+import { hasErrorCode } from "@/features/errors/error-code";
+import { getDeviceLocaleSettings, useTranslate } from "@/i18n";
+
+import { AuthLayout } from "./AuthLayout";
+import { AuthSwitchLink } from "./AuthSwitchLink";
+import { SubmitButton } from "./SubmitButton";
+
+const MAX_DISPLAY_NAME_LENGTH = 80;
+
+export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactElement {
+  const translate = useTranslate();
+  const api = useApiClient();
+  const { startSession } = useAuthControls();
+  const { control, handleSubmit, setFocus } = useForm({
+    defaultValues: { displayName: "", email: initialEmail, password: "" },
+  });
+
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: async (body: Schemas["SignUpRequest"]) =>
+      startSession(await unwrapResponse(api.POST("/auth/signup", { body }))),
+  });
+  const submitForm = handleSubmit(({ displayName, ...credentials }) =>
+    mutate({
+      ...credentials,
+      ...getDeviceLocaleSettings(),
+      displayName: displayName.trim() || null,
+    }),
+  );
+  const isEmailTaken = hasErrorCode(error, "email_taken");
+
+  return (
+    <AuthLayout
+      title={translate("auth.signUp.title")}
+      message={translate("auth.signUp.message")}
+      footer={
+        <>
+          <SubmitButton
+            label={translate("auth.signUp.submit")}
+            isPending={isPending}
+            error={isEmailTaken ? null : error}
+            onPress={submitForm}
+          />
+          <AuthSwitchLink
+            question={translate("auth.signUp.haveAccount")}
+            label={translate("auth.signIn.submit")}
+            onPress={() => router.dismissTo("/sign-in")}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={translate("auth.name")}
+        placeholder={translate("auth.namePlaceholder")}
+        maxLength={MAX_DISPLAY_NAME_LENGTH}
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus("email")}
+      />
+      <EmailField
+        control={control}
+        name="email"
+        error={isEmailTaken ? translate("errors.codes.email_taken") : undefined}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus("password")}
+      />
+      <PasswordField
+        isNew
+        control={control}
+        name="password"
+        label={translate("auth.password")}
+        onSubmitEditing={submitForm}
+      />
+    </AuthLayout>
+  );
+}

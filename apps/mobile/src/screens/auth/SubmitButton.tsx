@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+
+import { ConnectionError } from "@/api/client";
+import { Button, type LabeledAction } from "@/components/ui/Button";
+import { ErrorMessage } from "@/components/ui/ErrorMessage";
+import { useDescribeError } from "@/features/errors/use-describe-error";
+import { useTranslate } from "@/i18n";
+
+type SubmitButtonProps = LabeledAction & {
+  isPending: boolean;
+  /** A failure that does not belong to one field. */
+  error: Error | null;
+};
+
+export function SubmitButton({
+  label,
+  isPending,
+  error,
+  onPress,
+}: SubmitButtonProps): ReactElement {
+  const translate = useTranslate();
+  const describeError = useDescribeError();
+  return (
+    <>
+      {error && <ErrorMessage message={describeError(error)} />}
+      <Button
+        label={error instanceof ConnectionError ? translate("auth.tryAgain") : label}
+        isLoading={isPending}
+        onPress={onPress}
+      />
+    </>
+  );
+}

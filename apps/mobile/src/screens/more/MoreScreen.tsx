@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+
+import { TabScreen } from "@/components/ui/TabScreen";
+import { useNowMs } from "@/data/clock";
+import { usePullToRefresh, useSyncStatus } from "@/data/sync/hooks";
+import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
+import { useFormatters, useTranslate } from "@/i18n";
+import { sizes, spacing } from "@/theme";
+
+import { AccountSection } from "./AccountSection";
+import { OrganizeSection } from "./OrganizeSection";
+import { ProfileCard } from "./ProfileCard";
+
+export function MoreScreen(): ReactElement {
+  const translate = useTranslate();
+  const syncSummary = useSyncSummary();
+  const refreshProps = usePullToRefresh();
+  return (
+    <TabScreen title={translate("more.tabs.more")} subtitle={syncSummary}>
+      <ScrollView
+        refreshControl={<RefreshControl {...refreshProps} />}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.cards}>
+          <ProfileCard />
+          <ConfirmEmailCard />
+        </View>
+        <OrganizeSection />
+        <AccountSection />
+      </ScrollView>
+    </TabScreen>
+  );
+}
+
+function useSyncSummary(): string {
+  const translate = useTranslate();
+  const { formatTimeAgo } = useFormatters();
+  const nowMs = useNowMs();
+  const { pendingCount, lastSyncedAtMs } = useSyncStatus();
+  if (pendingCount > 0) return translate("sync.pendingCount", { count: pendingCount });
+  return translate("sync.syncedAgo", { time: formatTimeAgo(lastSyncedAtMs ?? nowMs, nowMs) });
+}
+
+const styles = StyleSheet.create({
+  content: { maxWidth: sizes.maxContentWidth, paddingBottom: spacing.xl },
+  cards: { gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Avatar } from "@/components/ui/Avatar";
+import { Badge } from "@/components/ui/Badge";
+import { Card } from "@/components/ui/Card";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Text } from "@/components/ui/Text";
+import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
+import { countOpenTasks } from "@/domain/tasks/limits";
+import { useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+const AVATAR_SIZE = 48;
+
+export function ProfileCard(): ReactElement {
+  const translate = useTranslate();
+  const user = useCurrentUser();
+  return (
+    <Card>
+      <View style={styles.row}>
+        <Avatar name={user.displayName} size={AVATAR_SIZE} color="primary" />
+        <View style={styles.fill}>
+          <Text variant="headline" numberOfLines={1}>
+            {user.displayName}
+          </Text>
+          <Text variant="label" color="textSecondary" numberOfLines={1}>
+            {user.email}
+          </Text>
+        </View>
+        <Badge label={translate(`more.tiers.${user.tier}`)} />
+      </View>
+      {user.openTaskLimit !== null && <OpenTaskMeter userId={user.id} limit={user.openTaskLimit} />}
+    </Card>
+  );
+}
+
+function OpenTaskMeter({ userId, limit }: { userId: string; limit: number }): ReactElement {
+  const translate = useTranslate();
+  const openCount = useTableSelector(({ tasks }) => countOpenTasks(tasks, userId));
+  const label = translate("more.openTasksOfLimit", { openCount, limit });
+  return (
+    <View style={styles.row}>
+      <ProgressBar
+        progress={openCount / limit}
+        label={label}
+        color={openCount >= limit ? "warning" : "primary"}
+        style={styles.fill}
+      />
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  fill: { flex: 1 },
+});

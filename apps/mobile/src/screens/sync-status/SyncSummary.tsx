@@ -1,0 +1,91 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ErrorMessage } from "@/components/ui/ErrorMessage";
+import { ListRow } from "@/components/ui/ListRow";
+import { useNowMs } from "@/data/clock";
+import { useSyncControls, useSyncStatus } from "@/data/sync/hooks";
+import { useFormatters, useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+export function SyncSummary(): ReactElement {
+  const translate = useTranslate();
+  const { formatNumber, formatTimeAgo } = useFormatters();
+  const nowMs = useNowMs();
+  const { syncNow } = useSyncControls();
+  const { isSyncing, pendingCount, lastSyncedAtMs, unreadableChangeCount } = useSyncStatus();
+  return (
+    <>
+      <SyncHeadline />
+      <ListRow
+        icon="time-outline"
+        title={translate("sync.lastSync")}
+        value={formatTimeAgo(lastSyncedAtMs ?? nowMs, nowMs)}
+      />
+      <ListRow
+        icon="cloud-upload-outline"
+        title={translate("sync.waiting")}
+        value={formatNumber(pendingCount)}
+      />
+      <View style={styles.footer}>
+        {unreadableChangeCount > 0 && (
+          <ErrorMessage
+            message={translate("sync.unreadableCount", { count: unreadableChangeCount })}
+          />
+        )}
+        <Button
+          variant="tinted"
+          icon="sync-outline"
+          label={translate("sync.syncNow")}
+          isLoading={isSyncing}
+          onPress={syncNow}
+        />
+      </View>
+    </>
+  );
+}
+
+function SyncHeadline(): ReactElement {
+  const translate = useTranslate();
+  const { isOnline, pendingCount, rejectedCount } = useSyncStatus();
+  if (rejectedCount > 0) {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        iconColor="error"
+        title={translate("sync.rejectedCount", { count: rejectedCount })}
+        message={translate("sync.rejectedDetail")}
+      />
+    );
+  }
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        iconColor="textSecondary"
+        title={translate("sync.offlineTitle")}
+        message={translate("sync.pendingDetail")}
+      />
+    );
+  }
+  if (pendingCount > 0) {
+    return (
+      <EmptyState
+        icon="cloud-upload-outline"
+        title={translate("sync.pendingCount", { count: pendingCount })}
+        message={translate("sync.pendingDetail")}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="cloud-done-outline"
+      title={translate("sync.upToDate")}
+      message={translate("sync.upToDateDetail")}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { gap: spacing.md, padding: spacing.screen } });

@@ -1,0 +1,58 @@
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { setBottomBarHeight } from "@/components/ui/overlay-layout";
+import { createThemedStyles, sizes } from "@/theme";
+
+import { TabButton } from "./TabButton";
+import { TABS } from "./tabs";
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+
+  function selectRoute({ key, name }: { key: string; name: string }): void {
+    // Lists listen for this event to scroll to their top.
+    navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <View
+      style={styles.dock}
+      onLayout={({ nativeEvent }) => setBottomBarHeight(nativeEvent.layout.height)}
+    >
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        {TABS.map((tab) => {
+          const route = state.routes.find(({ name }) => name === tab.routeName);
+          return (
+            route && (
+              <TabButton
+                key={route.key}
+                tab={tab}
+                isActive={route === state.routes[state.index]}
+                onPress={() => selectRoute(route)}
+              />
+            )
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  dock: { backgroundColor: colors.background },
+  bar: {
+    flexDirection: "row",
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.separator,
+    backgroundColor: colors.surface,
+  },
+}));
