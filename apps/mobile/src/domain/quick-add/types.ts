@@ -2,7 +2,6 @@ import type { Contact, Context, RowMap, Task } from "@/domain/rows";
 import type { TextSpan } from "@/lib/text-span";
 import type { CalendarDate } from "@/lib/time";
 
-
 /** The task fields that quick add can set, from the text or from a picker. */
 export type QuickAddFields = Partial<
   Pick<

@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+
+import { Avatar } from "@/components/ui/Avatar";
+import type { Task } from "@/domain/rows";
+import { useAssignmentActions } from "@/features/assignment/use-assignment-actions";
+import { useTeammateName } from "@/features/assignment/use-teammates";
+import { useTranslate } from "@/i18n";
+import { sizes } from "@/theme";
+
+import { NoticeCard } from "./NoticeCard";
+
+/** Tells the assignee who assigned the task, and asks for an answer until there is one. */
+export function AssignedNotice({
+  task,
+  onDeclined,
+}: {
+  task: Task;
+  onDeclined: () => void;
+}): ReactElement {
+  const translate = useTranslate();
+  const ownerName = useTeammateName(task.ownerId);
+  const { acceptTask, declineTask } = useAssignmentActions();
+
+  async function declineAndLeave(): Promise<void> {
+    if (await declineTask(task.id)) onDeclined();
+  }
+
+  const answers = {
+    primary: {
+      label: translate("assignment.accept"),
+      onPress: (): void => void acceptTask(task.id),
+    },
+    secondary: { label: translate("assignment.decline"), onPress: declineAndLeave },
+  };
+
+  return (
+    <NoticeCard
+      leading={<Avatar name={ownerName} size={sizes.chip} />}
+      title={translate("assignment.assignedBy", { name: ownerName })}
+      message={translate("assignment.readOnly")}
+      actions={task.status === "assigned" ? answers : undefined}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { type ReactElement, useState } from "react";
+
+import { Avatar } from "@/components/ui/Avatar";
+import type { Task } from "@/domain/rows";
+import { AssigneePickerSheet } from "@/features/assignment/AssigneePickerSheet";
+import { useAssignmentActions } from "@/features/assignment/use-assignment-actions";
+import { useTeammateName } from "@/features/assignment/use-teammates";
+import { useTranslate } from "@/i18n";
+import { sizes } from "@/theme";
+
+import { NoticeCard } from "./NoticeCard";
+
+export function DeclinedNotice({ task }: { task: Task }): ReactElement {
+  const translate = useTranslate();
+  const assigneeName = useTeammateName(task.assigneeId);
+  const { takeBackTask } = useAssignmentActions();
+  const [isReassigning, setIsReassigning] = useState(false);
+
+  return (
+    <>
+      <NoticeCard
+        leading={<Avatar name={assigneeName} size={sizes.chip} />}
+        title={translate("assignment.declinedBy", { name: assigneeName })}
+        message={translate("assignment.declinedHint")}
+        actions={{
+          primary: {
+            label: translate("assignment.reassign"),
+            onPress: () => setIsReassigning(true),
+          },
+          secondary: {
+            label: translate("assignment.takeBack"),
+            onPress: () => takeBackTask(task.id),
+          },
+        }}
+      />
+      <AssigneePickerSheet
+        isOpen={isReassigning}
+        onClose={() => setIsReassigning(false)}
+        task={task}
+      />
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from "react";
+
+import { Text } from "@/components/ui/Text";
+import { useFormatters, useTranslate } from "@/i18n";
+
+/** Explains why an input takes no more text. */
+export function LengthLimitNotice({ maxLength }: { maxLength: number }): ReactElement {
+  const translate = useTranslate();
+  const { formatNumber } = useFormatters();
+  return (
+    <Text role="alert" variant="label" color="warning">
+      {translate("taskDetail.lengthLimit", { max: formatNumber(maxLength) })}
+    </Text>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Button, type LabeledAction } from "@/components/ui/Button";
+import { Text } from "@/components/ui/Text";
+import { createThemedStyles, radius, spacing } from "@/theme";
+
+type NoticeCardProps = {
+  leading: ReactElement;
+  title: string;
+  message: string;
+  actions?: { primary: LabeledAction; secondary: LabeledAction };
+};
+
+/** A state of the task that the user should know of, with the decision that it asks for. */
+export function NoticeCard({ leading, title, message, actions }: NoticeCardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      {leading}
+      <View style={styles.content}>
+        <Text weight="semibold">{title}</Text>
+        <Text variant="label" color="textSecondary">
+          {message}
+        </Text>
+        {actions && (
+          <View style={styles.actions}>
+            <Button size="small" {...actions.primary} />
+            <Button size="small" variant="surface" {...actions.secondary} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    flexDirection: "row",
+    gap: spacing.md,
+    marginHorizontal: spacing.screen,
+    marginBottom: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.controlBackground,
+  },
+  content: { flex: 1, gap: spacing.xxs },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: spacing.sm },
+}));

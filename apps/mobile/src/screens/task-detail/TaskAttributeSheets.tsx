@@ -1,0 +1,159 @@
+import type { ReactElement } from "react";
+
+import { DatePickerSheet } from "@/components/ui/DatePickerSheet";
+import { MenuSheet } from "@/components/ui/MenuSheet";
+import type { SheetVisibilityProps } from "@/components/ui/Sheet";
+import { useToday } from "@/data/clock";
+import { useCurrentUser } from "@/data/store/hooks";
+import { getTaskOccurrenceDate } from "@/domain/recurrence";
+import type { Task } from "@/domain/rows";
+import { scheduleTask, unscheduleTask } from "@/domain/schedule/actions";
+import { setTaskRecurrence } from "@/domain/tasks/edit";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { AssigneePickerSheet } from "@/features/assignment/AssigneePickerSheet";
+import { ContactPickerSheet } from "@/features/pickers/ContactPickerSheet";
+import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
+import { PriorityPickerSheet } from "@/features/pickers/PriorityPickerSheet";
+import { ReminderPickerSheet } from "@/features/pickers/ReminderPickerSheet";
+import { SchedulePickerSheet } from "@/features/pickers/SchedulePickerSheet";
+import { RepeatPickerSheet } from "@/features/recurrence/RepeatPickerSheet";
+import { useFormatters, useTranslate } from "@/i18n";
+import type { TimeRange } from "@/lib/time";
+
+import { ParentPickerSheet } from "./ParentPickerSheet";
+import { useEditTask } from "./use-edit-task";
+import type { TaskAttribute } from "./use-task-chips";
+
+export type AttributeSheet = Exclude<TaskAttribute, "someday"> | "parent" | "more";
+
+type TaskAttributeSheetsProps = {
+  task: Task;
+  block: TimeRange | null;
+  openSheet: AttributeSheet | null;
+  setOpenSheet: (sheet: AttributeSheet | null) => void;
+};
+
+const ESTIMATE_OPTIONS_MINUTES = [15, 30, 45, 60, 90, 120, 180, 240];
+
+export function TaskAttributeSheets({
+  task,
+  block,
+  openSheet,
+  setOpenSheet,
+}: TaskAttributeSheetsProps): ReactElement {
+  const translate = useTranslate();
+  const { formatDuration } = useFormatters();
+  const runAction = useRunAction();
+  const editTask = useEditTask(task.id);
+  const today = useToday();
+  const occurrenceDate = getTaskOccurrenceDate(task, useCurrentUser().timeZone);
+
+  function getSheetProps(sheet: AttributeSheet): SheetVisibilityProps {
+    return { isOpen: openSheet === sheet, onClose: () => setOpenSheet(null) };
+  }
+
+  function saveBlock(range: TimeRange | null): void {
+    void runAction(
+      (context) =>
+        range ? scheduleTask(context, task.id, range) : unscheduleTask(context, task.id),
+      {
+        undoMessage: translate(range ? "taskDetail.scheduled" : "taskDetail.unscheduled"),
+      },
+    );
+  }
+
+  return (
+    <>
+      <SchedulePickerSheet
+        {...getSheetProps("schedule")}
+        range={block}
+        defaultDate={task.dueDate}
+        onSelect={saveBlock}
+      />
+      <DatePickerSheet
+        {...getSheetProps("dueDate")}
+        title={translate("pickers.dueDate.title")}
+        selectedDate={task.dueDate}
+        today={today}
+        onSelect={(dueDate) => editTask({ dueDate })}
+        onClear={() => editTask({ dueDate: null })}
+      />
+      <PriorityPickerSheet
+        {...getSheetProps("priority")}
+        priority={task.priority}
+        onSelect={(priority) => editTask({ priority })}
+      />
+      <ContextPickerSheet
+        {...getSheetProps("context")}
+        selectedId={task.contextId}
+        onSelect={(contextId) => editTask({ contextId })}
+      />
+      <ContactPickerSheet
+        {...getSheetProps("contact")}
+        selectedId={task.contactId}
+        role={task.contactRole}
+        onSelect={editTask}
+      />
+      <AssigneePickerSheet {...getSheetProps("assignee")} task={task} />
+      <RepeatPickerSheet
+        {...getSheetProps("recurrence")}
+        rule={task.recurrenceRule}
+        startDate={occurrenceDate ?? today}
+        repeatFrom={task.repeatFrom}
+        onSelect={(repeat) => runAction((context) => setTaskRecurrence(context, task.id, repeat))}
+      />
+      <ReminderPickerSheet
+        {...getSheetProps("reminder")}
+        reminder={task}
+        hasStart={task.scheduledStart !== null}
+        defaultDate={occurrenceDate}
+        onSelect={editTask}
+      />
+      <MenuSheet
+        {...getSheetProps("more")}
+        title={translate("taskDetail.add.more")}
+        items={[
+          {
+            label: translate("taskDetail.add.parent"),
+            icon: "git-branch-outline",
+            onPress: () => setOpenSheet("parent"),
+          },
+          {
+            label: translate("taskDetail.add.estimate"),
+            icon: "hourglass-outline",
+            onPress: () => setOpenSheet("estimate"),
+          },
+          {
+            label: translate("taskDetail.add.deferDate"),
+            icon: "moon-outline",
+            onPress: () => setOpenSheet("deferDate"),
+          },
+          {
+            label: translate("taskDetail.add.someday"),
+            icon: "archive-outline",
+            isSelected: task.isSomeday,
+            onPress: () => editTask({ isSomeday: !task.isSomeday }),
+          },
+        ]}
+      />
+      <ParentPickerSheet {...getSheetProps("parent")} task={task} />
+      <DatePickerSheet
+        {...getSheetProps("deferDate")}
+        title={translate("taskDetail.add.deferDate")}
+        selectedDate={task.deferUntilDate}
+        today={today}
+        onSelect={(deferUntilDate) => editTask({ deferUntilDate })}
+        onClear={() => editTask({ deferUntilDate: null })}
+      />
+      <MenuSheet
+        {...getSheetProps("estimate")}
+        title={translate("taskDetail.add.estimate")}
+        items={ESTIMATE_OPTIONS_MINUTES.map((estimatedMinutes) => ({
+          label: formatDuration(estimatedMinutes),
+          isSelected: estimatedMinutes === task.estimatedMinutes,
+          onPress: () => editTask({ estimatedMinutes }),
+        }))}
+      />
+    </>
+  );
+}

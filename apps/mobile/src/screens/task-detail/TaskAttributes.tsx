@@ -1,0 +1,95 @@
+import { type ReactElement, useState } from "react";
+
+import { Chip } from "@/components/ui/Chip";
+import { ChipRow } from "@/components/ui/ChipRow";
+import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
+import type { Task } from "@/domain/rows";
+import { getTaskBlockRange } from "@/domain/schedule/items";
+import { useTranslate } from "@/i18n";
+import { parseTimeRange } from "@/lib/time";
+
+import { type AttributeSheet, TaskAttributeSheets } from "./TaskAttributeSheets";
+import { useAttributeActions } from "./use-attribute-actions";
+import {
+  MAIN_ATTRIBUTES,
+  PLANNING_ATTRIBUTES,
+  type TaskAttribute,
+  useTaskChips,
+} from "./use-task-chips";
+
+const OWNER_ATTRIBUTES = [...MAIN_ATTRIBUTES, ...PLANNING_ATTRIBUTES];
+/** The other attributes are the owner's private planning. */
+const ASSIGNEE_ATTRIBUTES: TaskAttribute[] = ["schedule", "dueDate", "priority", "estimate"];
+
+/** A chip for each attribute that is set, followed by one for each that can be added. */
+export function TaskAttributes({ task, isOwner }: { task: Task; isOwner: boolean }): ReactElement {
+  const translate = useTranslate();
+  const userId = useCurrentUser().id;
+  const block = useTableSelector(({ events }) =>
+    isOwner && task.scheduledStart && task.scheduledEnd
+      ? parseTimeRange(task.scheduledStart, task.scheduledEnd)
+      : getTaskBlockRange(task, events, userId),
+  );
+  const chips = useTaskChips(task, block);
+  const { removeAttribute, resolveConflict } = useAttributeActions(task);
+  const [openSheet, setOpenSheet] = useState<AttributeSheet | null>(null);
+
+  /** An assignee's schedule is a personal block, which leaves the task as it is. */
+  function isEditable(attribute: TaskAttribute): boolean {
+    return isOwner || attribute === "schedule";
+  }
+
+  async function editAttribute(attribute: TaskAttribute): Promise<void> {
+    if (await resolveConflict(attribute))
+      setOpenSheet(attribute === "someday" ? "more" : attribute);
+  }
+
+  const canAdd = task.status !== "done";
+  const unsetAttributes = MAIN_ATTRIBUTES.filter(
+    (attribute) => canAdd && isEditable(attribute) && !chips[attribute],
+  );
+
+  return (
+    <>
+      <ChipRow isWrapping>
+        {(isOwner ? OWNER_ATTRIBUTES : ASSIGNEE_ATTRIBUTES).map((attribute) => {
+          const chip = chips[attribute];
+          if (!chip) return null;
+          return isEditable(attribute) ? (
+            <Chip
+              key={attribute}
+              {...chip}
+              onPress={() => editAttribute(attribute)}
+              onRemove={() => removeAttribute(attribute, chip.label)}
+            />
+          ) : (
+            <Chip key={attribute} {...chip} />
+          );
+        })}
+        {unsetAttributes.map((attribute) => (
+          <Chip
+            key={attribute}
+            icon="add"
+            isPlaceholder
+            label={translate(`taskDetail.add.${attribute}`)}
+            onPress={() => editAttribute(attribute)}
+          />
+        ))}
+        {canAdd && isOwner && (
+          <Chip
+            icon="add"
+            isPlaceholder
+            label={translate("taskDetail.add.more")}
+            onPress={() => setOpenSheet("more")}
+          />
+        )}
+      </ChipRow>
+      <TaskAttributeSheets
+        task={task}
+        block={block}
+        openSheet={openSheet}
+        setOpenSheet={setOpenSheet}
+      />
+    </>
+  );
+}

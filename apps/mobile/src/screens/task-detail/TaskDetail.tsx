@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { MissingItem } from "@/components/ui/MissingItem";
+import { useCurrentUser, useRow, useTableSelector } from "@/data/store/hooks";
+import { isDeclinedByUser, isTaskOwner } from "@/domain/tasks/permissions";
+import { findActiveTask } from "@/domain/tasks/task-tree";
+import { restoreTask, TRASH_RETENTION_DAYS } from "@/domain/tasks/trash";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { useTranslate } from "@/i18n";
+
+import { RejectionNotice } from "./RejectionNotice";
+import { TaskDetailList } from "./TaskDetailList";
+
+type TaskDetailProps = {
+  taskId: string;
+  /** Leaves the detail, by going back or by closing the pane that shows it. */
+  onClose: () => void;
+};
+
+/** The detail of a task in any state, without a header. */
+export function TaskDetail({ taskId, onClose }: TaskDetailProps): ReactElement {
+  return (
+    <>
+      <RejectionNotice table="tasks" rowId={taskId} />
+      <TaskContent key={taskId} taskId={taskId} onClose={onClose} />
+    </>
+  );
+}
+
+function TaskContent({ taskId, onClose }: TaskDetailProps): ReactElement {
+  const translate = useTranslate();
+  const runAction = useRunAction();
+  const userId = useCurrentUser().id;
+  const task = useRow("tasks", taskId);
+  const isActive = useTableSelector(({ tasks }) => findActiveTask(tasks, taskId) !== undefined);
+  const closeAction = { label: translate("common.goBack"), onPress: onClose };
+
+  if (!task || (!isActive && !isTaskOwner(task, userId))) {
+    return <MissingItem action={closeAction} />;
+  }
+  if (!isActive) {
+    return (
+      <EmptyState
+        icon="trash-outline"
+        title={translate("taskDetail.inTrash")}
+        message={translate("trash.retention", { days: TRASH_RETENTION_DAYS })}
+        action={{
+          label: translate("trash.restore"),
+          onPress: () => runAction((context) => restoreTask(context, taskId)),
+        }}
+      />
+    );
+  }
+  if (isDeclinedByUser(task, userId)) {
+    return (
+      <EmptyState
+        icon="arrow-undo-outline"
+        title={translate("assignment.declinedByYou")}
+        action={closeAction}
+      />
+    );
+  }
+  return <TaskDetailList task={task} onClose={onClose} />;
+}

@@ -1,0 +1,103 @@
+import { type ReactElement, useRef, useState } from "react";
+import { FlatList, StyleSheet } from "react-native";
+
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useCurrentUser, useTable, useTableSelector } from "@/data/store/hooks";
+import { usePullToRefresh } from "@/data/sync/hooks";
+import { listTaskComments } from "@/domain/comments";
+import type { Task, TaskComment } from "@/domain/rows";
+import { isDeclinedByUser, isTaskOwner } from "@/domain/tasks/permissions";
+import { getTaskTree } from "@/domain/tasks/task-tree";
+import { listChildren } from "@/domain/tree";
+import { TaskTimeSection } from "@/features/diary/TaskTimeSection";
+import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
+import { TaskListItem } from "@/features/tasks/TaskListItem";
+import { useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+import { CommentInput } from "./CommentInput";
+import { CommentListItem } from "./CommentListItem";
+import { SubtasksHeader } from "./SubtasksHeader";
+import { TaskSummary } from "./TaskSummary";
+
+type DetailItem =
+  | { kind: "subtask"; id: string }
+  | { kind: "sections"; id: "sections" }
+  | { kind: "comment"; id: string; comment: TaskComment };
+
+type TaskDetailListProps = { task: Task; onClose: () => void };
+
+/** One virtualized list, because neither the subtasks nor the comments are limited in number. */
+export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactElement {
+  const translate = useTranslate();
+  const userId = useCurrentUser().id;
+  const pullToRefresh = usePullToRefresh();
+  const comments = listTaskComments(useTable("comments"), task.id);
+  const subtasks = useTableSelector(({ tasks }) =>
+    listChildren(getTaskTree(tasks), task.id).filter((child) => !isDeclinedByUser(child, userId)),
+  );
+  const [isAddingSubtask, setIsAddingSubtask] = useState(false);
+  const listRef = useRef<FlatList<DetailItem>>(null);
+  const shouldRevealEndRef = useRef(false);
+
+  const items: DetailItem[] = [
+    ...subtasks.map(({ id }): DetailItem => ({ kind: "subtask", id })),
+    { kind: "sections", id: "sections" },
+    ...comments.map((comment): DetailItem => ({ kind: "comment", id: comment.id, comment })),
+  ];
+
+  function renderItem({ item }: { item: DetailItem }): ReactElement {
+    if (item.kind === "subtask") return <TaskListItem taskId={item.id} isNested />;
+    if (item.kind === "comment") return <CommentListItem comment={item.comment} />;
+    return (
+      <>
+        <TaskTimeSection taskId={task.id} />
+        {comments.length > 0 && <SectionHeader title={translate("taskDetail.comments.title")} />}
+      </>
+    );
+  }
+
+  function revealSentComment(_: number, contentHeight: number): void {
+    if (shouldRevealEndRef.current) listRef.current?.scrollToOffset({ offset: contentHeight });
+    shouldRevealEndRef.current = false;
+  }
+
+  return (
+    <>
+      <FlatList
+        {...pullToRefresh}
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          <>
+            <TaskSummary task={task} onClose={onClose} />
+            <SubtasksHeader
+              subtasks={subtasks}
+              onAdd={isTaskOwner(task, userId) ? () => setIsAddingSubtask(true) : undefined}
+            />
+          </>
+        }
+        onContentSizeChange={revealSentComment}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        // On Android, clipping takes the focus from an input in the header.
+        removeClippedSubviews={false}
+        contentContainerStyle={styles.content}
+      />
+      <CommentInput
+        taskId={task.id}
+        onSend={() => {
+          shouldRevealEndRef.current = true;
+        }}
+      />
+      <QuickAddSheet
+        isOpen={isAddingSubtask}
+        onClose={() => setIsAddingSubtask(false)}
+        defaults={{ parentId: task.id }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: spacing.xl } });

@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from "react";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
+import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
+import { canDecline } from "@/domain/assignment/actions";
+import { canReportProgress, isTaskOwner } from "@/domain/tasks/permissions";
+import { findActiveTask } from "@/domain/tasks/task-tree";
+import { useAssignmentActions } from "@/features/assignment/use-assignment-actions";
+import { useTaskActions } from "@/features/tasks/use-task-actions";
+import { useTranslate } from "@/i18n";
+
+import { ParentPickerSheet } from "./ParentPickerSheet";
+
+type TaskMenuProps = {
+  taskId: string;
+  /** Called when an action has removed the task from the user's lists. */
+  onClose: () => void;
+};
+
+export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | null {
+  const translate = useTranslate();
+  const userId = useCurrentUser().id;
+  const task = useTableSelector(({ tasks }) => findActiveTask(tasks, taskId));
+  const { completeTasks, reopenTasks, deleteTasks } = useTaskActions();
+  const { declineTask } = useAssignmentActions();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isMoving, setIsMoving] = useState(false);
+  if (!task || !canReportProgress(task, userId)) return null;
+
+  async function closeAfter(removal: Promise<boolean>): Promise<void> {
+    if (await removal) onClose();
+  }
+
+  const items: MenuItem[] = [
+    task.status === "done"
+      ? {
+          label: translate("tasks.reopen"),
+          icon: "refresh-outline",
+          onPress: () => reopenTasks([taskId]),
+        }
+      : {
+          label: translate("tasks.complete"),
+          icon: "checkmark-circle-outline",
+          onPress: () => completeTasks([taskId]),
+        },
+  ];
+  if (isTaskOwner(task, userId)) {
+    items.push(
+      {
+        label: translate("taskDetail.move"),
+        icon: "git-branch-outline",
+        onPress: () => setIsMoving(true),
+      },
+      {
+        label: translate("taskDetail.delete"),
+        icon: "trash-outline",
+        isDestructive: true,
+        onPress: () => closeAfter(deleteTasks([taskId])),
+      },
+    );
+  }
+  if (canDecline(task, userId)) {
+    items.push({
+      label: translate("assignment.decline"),
+      icon: "close-circle-outline",
+      isDestructive: true,
+      onPress: () => closeAfter(declineTask(taskId)),
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={translate("common.moreActions")}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <MenuSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={task.title}
+        items={items}
+      />
+      <ParentPickerSheet isOpen={isMoving} onClose={() => setIsMoving(false)} task={task} />
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { GrowingTextInput } from "@/components/ui/GrowingTextInput";
+import { IconButton } from "@/components/ui/IconButton";
+import { findLinks, LinkedText } from "@/components/ui/LinkedText";
+import type { Task } from "@/domain/rows";
+import { MAX_NOTES_LENGTH } from "@/domain/tasks/edit";
+import { useTranslate } from "@/i18n";
+import { createThemedStyles, spacing, typography } from "@/theme";
+
+import { LengthLimitNotice } from "./LengthLimitNotice";
+import { useAutosavedText } from "./use-autosaved-text";
+import { useEditTask } from "./use-edit-task";
+
+/** A link inside an input cannot be tapped, so notes with links are text until they are edited. */
+export function TaskNotes({
+  task,
+  isEditable,
+}: {
+  task: Task;
+  isEditable: boolean;
+}): ReactElement | null {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const editTask = useEditTask(task.id);
+  const [isEditing, setIsEditing] = useState(false);
+  const input = useAutosavedText(task.notes, (notes) => editTask({ notes }));
+
+  if (!isEditable) {
+    return task.notes === "" ? null : (
+      <LinkedText text={task.notes} selectable style={styles.notes} />
+    );
+  }
+
+  if (!isEditing && findLinks(input.value).length > 0) {
+    return (
+      <View style={styles.row}>
+        <LinkedText
+          text={input.value}
+          onPress={() => setIsEditing(true)}
+          style={[styles.notes, styles.linkedNotes]}
+        />
+        <IconButton
+          icon="create-outline"
+          color="textSecondary"
+          label={translate("taskDetail.editNotes")}
+          onPress={() => setIsEditing(true)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <GrowingTextInput
+        {...input}
+        label={translate("taskDetail.notes")}
+        placeholder={translate("taskDetail.notes")}
+        maxLength={MAX_NOTES_LENGTH}
+        autoFocus={isEditing}
+        onFocus={() => setIsEditing(true)}
+        onBlur={() => {
+          setIsEditing(false);
+          void input.onBlur();
+        }}
+        style={styles.notes}
+      />
+      {isEditing && input.value.length >= MAX_NOTES_LENGTH && (
+        <LengthLimitNotice maxLength={MAX_NOTES_LENGTH} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: "row", alignItems: "flex-start", marginRight: -spacing.md },
+  notes: { ...typography.body, color: colors.textSecondary, paddingVertical: spacing.xs },
+  linkedNotes: { flex: 1 },
+}));

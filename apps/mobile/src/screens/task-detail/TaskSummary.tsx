@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useCurrentUser } from "@/data/store/hooks";
+import type { Task } from "@/domain/rows";
+import { isTaskOwner } from "@/domain/tasks/permissions";
+import { spacing } from "@/theme";
+
+import { AssignedNotice } from "./AssignedNotice";
+import { DeclinedNotice } from "./DeclinedNotice";
+import { TaskAncestors } from "./TaskAncestors";
+import { TaskAttributes } from "./TaskAttributes";
+import { TaskNotes } from "./TaskNotes";
+import { TaskProgress } from "./TaskProgress";
+import { TaskTitle } from "./TaskTitle";
+
+type TaskSummaryProps = { task: Task; onClose: () => void };
+
+/** The task's own fields. For an assignee, all but its progress are read-only. */
+export function TaskSummary({ task, onClose }: TaskSummaryProps): ReactElement {
+  const isOwner = isTaskOwner(task, useCurrentUser().id);
+  return (
+    <>
+      {!isOwner && <AssignedNotice task={task} onDeclined={onClose} />}
+      {isOwner && task.status === "declined" && <DeclinedNotice task={task} />}
+      <View style={styles.fields}>
+        <TaskAncestors taskId={task.id} />
+        <TaskTitle task={task} isEditable={isOwner} />
+        <TaskNotes task={task} isEditable={isOwner} />
+        <TaskProgress task={task} />
+      </View>
+      <TaskAttributes task={task} isOwner={isOwner} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { paddingHorizontal: spacing.screen } });

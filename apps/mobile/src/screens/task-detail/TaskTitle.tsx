@@ -1,0 +1,88 @@
+import { upperFirst } from "es-toolkit";
+import { type ReactElement, useState } from "react";
+import { Keyboard, View } from "react-native";
+
+import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
+import { Badge } from "@/components/ui/Badge";
+import { GrowingTextInput } from "@/components/ui/GrowingTextInput";
+import { Text } from "@/components/ui/Text";
+import type { Task } from "@/domain/rows";
+import { MAX_TASK_TITLE_LENGTH } from "@/domain/tasks/limits";
+import { useTaskActions } from "@/features/tasks/use-task-actions";
+import { useTranslate } from "@/i18n";
+import { type ColorName, createThemedStyles, sizes, spacing, typography } from "@/theme";
+
+import { LengthLimitNotice } from "./LengthLimitNotice";
+import { useAutosavedText } from "./use-autosaved-text";
+import { useEditTask } from "./use-edit-task";
+
+const STATUS_COLORS: Record<Task["status"], ColorName> = {
+  open: "primary",
+  assigned: "warning",
+  accepted: "info",
+  declined: "error",
+  done: "primary",
+};
+
+export function TaskTitle({ task, isEditable }: { task: Task; isEditable: boolean }): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const editTask = useEditTask(task.id);
+  const { toggleTask } = useTaskActions();
+  const [isFocused, setIsFocused] = useState(false);
+  const input = useAutosavedText(task.title, async (text) => {
+    const title = text.replace(/\s*\n\s*/g, " ").trim();
+    // A blank title is not saved, so the last one returns on blur.
+    return title === "" || editTask({ title });
+  });
+  const isDone = task.status === "done";
+
+  return (
+    <View style={styles.row}>
+      <TaskCheckbox task={task} onPress={() => toggleTask(task)} />
+      <View style={styles.field}>
+        {isEditable ? (
+          <GrowingTextInput
+            {...input}
+            label={translate("taskDetail.title")}
+            placeholder={translate("taskDetail.title")}
+            maxLength={MAX_TASK_TITLE_LENGTH}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => {
+              setIsFocused(false);
+              void input.onBlur();
+            }}
+            onSubmit={() => Keyboard.dismiss()}
+            style={[styles.title, isDone && styles.doneTitle]}
+          />
+        ) : (
+          <Text role="heading" selectable style={[styles.title, isDone && styles.doneTitle]}>
+            {task.title}
+          </Text>
+        )}
+        {isFocused && input.value.length >= MAX_TASK_TITLE_LENGTH && (
+          <LengthLimitNotice maxLength={MAX_TASK_TITLE_LENGTH} />
+        )}
+      </View>
+      <View style={styles.status}>
+        <Badge
+          label={upperFirst(translate(`tasks.status.${task.status}`))}
+          color={STATUS_COLORS[task.status]}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The checkbox's touch target extends into the screen margin, so its circle aligns with the text.
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    marginLeft: (sizes.checkbox - sizes.touchTarget) / 2,
+  },
+  field: { flex: 1 },
+  title: { ...typography.title, paddingVertical: spacing.sm },
+  doneTitle: { color: colors.textSecondary },
+  status: { minHeight: sizes.touchTarget, justifyContent: "center", marginLeft: spacing.sm },
+}));

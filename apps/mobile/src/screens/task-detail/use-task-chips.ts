@@ -1,0 +1,78 @@
+import { useToday } from "@/data/clock";
+import { useCurrentUser } from "@/data/store/hooks";
+import type { Task } from "@/domain/rows";
+import { useTeammateName } from "@/features/assignment/use-teammates";
+import { type ChipAppearance, useAttributeChips } from "@/features/pickers/use-attribute-chips";
+import { useDescribeReminder } from "@/features/pickers/use-describe-reminder";
+import { useFormatters, useTranslate } from "@/i18n";
+import { getDateInZone, type TimeRange } from "@/lib/time";
+
+/** Each is offered by a chip of its own while it is unset. */
+export const MAIN_ATTRIBUTES = [
+  "schedule",
+  "dueDate",
+  "priority",
+  "context",
+  "contact",
+  "assignee",
+  "recurrence",
+  "reminder",
+] as const;
+/** These stay behind "More" until they are set. */
+export const PLANNING_ATTRIBUTES = ["deferDate", "someday", "estimate"] as const;
+
+export type TaskAttribute = (typeof MAIN_ATTRIBUTES | typeof PLANNING_ATTRIBUTES)[number];
+
+/** Returns the chip of each attribute of `task`; undefined for one that is unset. */
+export function useTaskChips(
+  task: Task,
+  block: TimeRange | null,
+): Record<TaskAttribute, ChipAppearance | undefined> {
+  const translate = useTranslate();
+  const { formatDate, formatDuration, formatRelativeDate, formatTimeRange } = useFormatters();
+  const { timeZone } = useCurrentUser();
+  const today = useToday();
+  const getAttributeChips = useAttributeChips();
+  const describeReminder = useDescribeReminder();
+  const assigneeName = useTeammateName(task.assigneeId);
+
+  function getScheduleChip(range: TimeRange): ChipAppearance {
+    const day = formatRelativeDate(getDateInZone(range.startMs, timeZone), today);
+    return { label: `${day} ${formatTimeRange(range)}`, icon: "time-outline", isSelected: true };
+  }
+
+  function getDueDateChip(dueDate: string): ChipAppearance {
+    const date = formatDate(dueDate, today);
+    return dueDate < today && task.status !== "done"
+      ? {
+          label: translate("tasks.metadata.overdue", { date }),
+          icon: "alert-circle",
+          iconColor: "error",
+        }
+      : { label: translate("tasks.metadata.due", { date }), icon: "calendar-clear-outline" };
+  }
+
+  // A reminder before the start has no effect while the task has no block.
+  const reminder = task.reminderAt || task.scheduledStart ? describeReminder(task) : null;
+  const { dueDate, deferUntilDate, estimatedMinutes } = task;
+
+  return {
+    ...getAttributeChips(task),
+    schedule: block ? getScheduleChip(block) : undefined,
+    dueDate: dueDate ? getDueDateChip(dueDate) : undefined,
+    assignee: task.assigneeId ? { label: assigneeName, icon: "people-outline" } : undefined,
+    reminder: reminder ? { label: reminder, icon: "notifications-outline" } : undefined,
+    deferDate: deferUntilDate
+      ? {
+          label: translate("tasks.metadata.deferred", { date: formatDate(deferUntilDate, today) }),
+          icon: "moon-outline",
+        }
+      : undefined,
+    someday: task.isSomeday
+      ? { label: translate("tasks.metadata.someday"), icon: "archive-outline" }
+      : undefined,
+    estimate: estimatedMinutes
+      ? { label: formatDuration(estimatedMinutes), icon: "hourglass-outline" }
+      : undefined,
+  };
+}
