@@ -1,8 +1,24 @@
 import enum
+from collections.abc import Iterable
 from datetime import datetime
 from typing import Any, ClassVar, Literal
+from uuid import UUID
 
-from sqlalchemy import ARRAY, DateTime, Enum, ForeignKey, MetaData, Text, make_url
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    Enum,
+    ForeignKey,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    exists,
+    literal,
+    make_url,
+)
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -51,6 +67,18 @@ def build_reference_column(
         use_alter=use_alter,
     )
     return mapped_column(foreign_key, index=True)
+
+
+def build_id_filter(
+    column: SQLColumnExpression[UUID | None], ids: Iterable[UUID]
+) -> ColumnElement[bool]:
+    """Like `column.in_(ids)`, but with one array parameter, so `ids` can be of any length."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+def build_exists_filter(model: type[Base], *conditions: ColumnElement[bool]) -> ColumnElement[bool]:
+    """Returns EXISTS over `model`. Other tables refer to the enclosing queries, at any depth."""
+    return exists().where(*conditions).correlate_except(model)
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:

@@ -1,6 +1,111 @@
+"""Validates RFC 5545 recurrence rules. The app expands them, and an impossible one would hang it."""
+
+import re
+from datetime import MAXYEAR, date, datetime, time, timedelta
 from typing import Annotated
 
-from pydantic import StringConstraints
+from dateutil.rrule import rrulestr
+from pydantic import AfterValidator, StringConstraints
 
-RecurrenceRule = Annotated[str, StringConstraints(max_length=500, pattern=r"^[A-Z0-9=;,+-]+$")]
-"""The value of an RFC 5545 RRULE property."""
+CALENDAR_CYCLE_YEARS = 28
+# The last whole cycle that is followed by another one before the calendar ends.
+PROBE_YEARS = range(MAXYEAR - 2 * CALENDAR_CYCLE_YEARS, MAXYEAR - CALENDAR_CYCLE_YEARS)
+# UNTIL is in UTC while occurrences are local dates.
+UNTIL_TOLERANCE = timedelta(days=1)
+
+WEEKDAY = "(MO|TU|WE|TH|FR|SA|SU)"
+SINGLE_VALUE_PATTERNS = {
+    "FREQ": "DAILY|WEEKLY|MONTHLY|YEARLY",
+    "INTERVAL": r"[1-9]\d{0,3}",
+    "COUNT": r"[1-9]\d{0,5}",
+    "UNTIL": r"\d{8}(T\d{6}Z?)?",
+    "WKST": WEEKDAY,
+    # A list of times would repeat more often than daily.
+    "BYHOUR": r"[01]?\d|2[0-3]",
+    "BYMINUTE": r"[0-5]?\d",
+    "BYSECOND": r"[0-5]?\d",
+}
+YEAR_DAY = r"[+-]?([1-9]\d?|[12]\d\d|3[0-5]\d|36[0-6])"
+WEEK_NUMBER = r"[+-]?(0?[1-9]|[1-4]\d|5[0-3])"
+LIST_ITEM_PATTERNS = {
+    "BYDAY": f"({WEEK_NUMBER})?{WEEKDAY}",
+    "BYMONTH": "0?[1-9]|1[0-2]",
+    "BYMONTHDAY": r"[+-]?(0?[1-9]|[12]\d|3[01])",
+    "BYWEEKNO": WEEK_NUMBER,
+    "BYYEARDAY": YEAR_DAY,
+    "BYSETPOS": YEAR_DAY,
+}
+
+
+def parse_rule(rule: str) -> dict[str, str]:
+    """Returns the parts of `rule`. Raises `ValueError` if it is malformed or more than daily."""
+    parts: dict[str, str] = {}
+    for part in rule.split(";"):
+        name, _, value = part.partition("=")
+        if name in parts or not _is_valid_part(name, value):
+            raise ValueError(f"recurrence rule part {part!r} is repeated, malformed or unsupported")
+        parts[name] = value
+    if "FREQ" not in parts:
+        raise ValueError("recurrence rule must have FREQ")
+    if "UNTIL" in parts:
+        if "COUNT" in parts:
+            raise ValueError("recurrence rule must not have both COUNT and UNTIL")
+        datetime.fromisoformat(parts["UNTIL"])
+    return parts
+
+
+def has_occurrence(rule: str, start_date: date) -> bool:
+    """Returns whether a well-formed `rule` occurs between `start_date` and its UNTIL."""
+    first_date = find_first_occurrence(rule, start_date)
+    until = parse_rule(rule).get("UNTIL")
+    if first_date is None or until is None:
+        return first_date is not None
+    return first_date - UNTIL_TOLERANCE <= datetime.fromisoformat(until).date()
+
+
+def find_first_occurrence(rule: str, start_date: date) -> date | None:
+    """Returns the first date of a well-formed `rule`, ignoring UNTIL, or `None` if there is none.
+
+    dateutil searches up to the year 9999, which takes seconds for an impossible rule. So the
+    search starts in a year just before that with the same calendar, and covers 28 to 56 years.
+    """
+    pattern = ";".join(
+        f"{name}={value}" for name, value in parse_rule(rule).items() if name != "UNTIL"
+    )
+    probe_date = start_date.replace(year=_find_probe_year(start_date.year))
+    try:
+        occurrences = rrulestr(pattern, dtstart=datetime.combine(probe_date, time.min))
+        first = next(iter(occurrences), None)
+        return None if first is None else start_date + (first.date() - probe_date)
+    except (ValueError, IndexError, OverflowError):
+        # Raised at the end of the calendar and for ordinals such as the 20th Monday of a month.
+        return None
+
+
+def _find_probe_year(year: int) -> int:
+    """Returns a year that starts on the same weekday and is as far from a leap year as `year`."""
+    weekday = date(year, 1, 1).weekday()
+    return next(
+        probe_year
+        for probe_year in PROBE_YEARS
+        if probe_year % 4 == year % 4 and date(probe_year, 1, 1).weekday() == weekday
+    )
+
+
+def _is_valid_part(name: str, value: str) -> bool:
+    if name in LIST_ITEM_PATTERNS:
+        return all(re.fullmatch(LIST_ITEM_PATTERNS[name], item) for item in value.split(","))
+    return name in SINGLE_VALUE_PATTERNS and bool(re.fullmatch(SINGLE_VALUE_PATTERNS[name], value))
+
+
+def _validate_rule(rule: str) -> str:
+    parse_rule(rule)
+    return rule
+
+
+RecurrenceRule = Annotated[
+    str,
+    StringConstraints(max_length=500, pattern=r"^[A-Z0-9=;,+-]+$"),
+    AfterValidator(_validate_rule),
+]
+"""The value of an RRULE property that repeats at most daily. See also `has_occurrence`."""

@@ -9,6 +9,7 @@ from pydantic import (
     AfterValidator,
     AwareDatetime,
     BaseModel,
+    BeforeValidator,
     ConfigDict,
     PlainSerializer,
     StringConstraints,
@@ -39,6 +40,12 @@ def format_instant(instant: datetime) -> str:
     return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
+def _reject_number(value: object) -> object:
+    if isinstance(value, int | float):
+        raise ValueError(f"expected an ISO 8601 string, got {value}")
+    return value
+
+
 def _validate_year(value: date) -> date:
     if not MIN_YEAR <= value.year <= MAX_YEAR:
         raise ValueError(f"year must be between {MIN_YEAR} and {MAX_YEAR}, got {value.year}")
@@ -67,11 +74,12 @@ STORABLE_TEXT = AfterValidator(_reject_nul)
 
 Instant = Annotated[
     AwareDatetime,
+    BeforeValidator(_reject_number),
     AfterValidator(_validate_year),
     PlainSerializer(format_instant, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
-CalendarDate = Annotated[date, AfterValidator(_validate_year)]
+CalendarDate = Annotated[date, BeforeValidator(_reject_number), AfterValidator(_validate_year)]
 TimeZoneName = Annotated[str, AfterValidator(_validate_time_zone)]
 Title = Annotated[
     str,

@@ -1,9 +1,11 @@
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Mapped
 
-from daybranch.database import build_reference_column
-from daybranch.sync.models import SoftDeletableModel
+from daybranch.database import build_exists_filter, build_reference_column
+from daybranch.sync.models import SoftDeletableModel, ViewerId
+from daybranch.tasks.models import Task
 
 
 class Comment(SoftDeletableModel):
@@ -14,3 +16,9 @@ class Comment(SoftDeletableModel):
     author_name: Mapped[str]
     """Stored, because a reader may no longer share a team with the author."""
     body: Mapped[str]
+
+    @classmethod
+    def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        return build_exists_filter(
+            Task, Task.id == cls.task_id, Task.build_visibility_filter(user_id)
+        )

@@ -1,11 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, UniqueConstraint
+from sqlalchemy import BigInteger, ColumnElement, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from daybranch.database import build_reference_column
-from daybranch.sync.models import OwnedModel, SoftDeletableModel, SyncedModel
+from daybranch.database import build_exists_filter, build_reference_column
+from daybranch.sync.models import OwnedModel, SoftDeletableModel, SyncedModel, ViewerId
+from daybranch.tasks.models import Task
 
 
 class File(OwnedModel):
@@ -13,6 +14,15 @@ class File(OwnedModel):
 
     name: Mapped[str]
     current_version: Mapped[int]
+
+    @classmethod
+    def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        return (cls.owner_id == user_id) | build_exists_filter(
+            FileLink,
+            FileLink.file_id == cls.id,
+            FileLink.deleted_at.is_(None),
+            FileLink.build_visibility_filter(user_id),
+        )
 
 
 class FileVersion(SyncedModel):
@@ -31,6 +41,12 @@ class FileVersion(SyncedModel):
     mime_type: Mapped[str]
     uploaded_at: Mapped[datetime]
 
+    @classmethod
+    def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        return build_exists_filter(
+            File, File.id == cls.file_id, File.build_visibility_filter(user_id)
+        )
+
 
 class FileLink(SoftDeletableModel):
     __tablename__ = "file_links"
@@ -39,3 +55,9 @@ class FileLink(SoftDeletableModel):
     task_id: Mapped[UUID] = build_reference_column("tasks", on_delete="CASCADE")
     is_deleted_with_task: Mapped[bool] = mapped_column(default=False)
     """Whether restoring the task restores this link."""
+
+    @classmethod
+    def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        return build_exists_filter(
+            Task, Task.id == cls.task_id, Task.build_visibility_filter(user_id)
+        )

@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.database import build_reference_column
-from daybranch.sync.models import WritableModel
+from daybranch.sync.models import ViewerId, WritableModel
 
 
 class MessageKind(StrEnum):
@@ -47,3 +48,7 @@ class Message(WritableModel):
     read: Mapped[bool] = mapped_column(default=False)
     email_due_at: Mapped[datetime | None] = mapped_column(index=True)
     """When to e-mail the message if it is still unread. Cleared once that is decided."""
+
+    @classmethod
+    def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        return cls.recipient_id == user_id

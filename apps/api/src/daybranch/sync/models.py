@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ColumnElement, ForeignKey, SQLColumnExpression, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -11,6 +11,7 @@ from daybranch.database import Base, build_reference_column
 
 Fields = dict[str, Any]
 """Column values by attribute name."""
+ViewerId = SQLColumnExpression[UUID]
 
 
 class SyncedModel(Base):
@@ -19,6 +20,19 @@ class SyncedModel(Base):
     __abstract__ = True
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+
+    @classmethod
+    def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        """Returns the condition under which `user_id` may see a row. Every table defines it."""
+        raise NotImplementedError
+
+    @classmethod
+    def build_visibility_check(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        """Returns the same condition for a query that finds its rows by id.
+
+        `IS TRUE` hides it from the planner, which could otherwise scan all rows of the user.
+        """
+        return cls.build_visibility_filter(user_id).is_(True)
 
 
 class WritableModel(SyncedModel):
@@ -43,6 +57,10 @@ class OwnedModel(SoftDeletableModel):
 
     owner_id: Mapped[UUID] = build_reference_column("users", on_delete="CASCADE")
 
+    @classmethod
+    def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        return cls.owner_id == user_id
+
 
 class SyncIndexEntry(Base):
     """Records when a row last changed for a user who can see it, or once could."""
@@ -56,6 +74,19 @@ class SyncIndexEntry(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
     )
     changed_at: Mapped[datetime]
+    is_visible: Mapped[bool]
+    """Whether the user could see the row then, and so must be told if that access ends."""
+
+
+class AppliedChange(Base):
+    """Records a pushed change, so that a repeated one does nothing."""
+
+    __tablename__ = "applied_changes"
+
+    change_id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+    """Not a foreign key: records expire by age, which saves a check for each pushed change."""
+    applied_at: Mapped[datetime]
 
 
 class DatabaseEpoch(Base):

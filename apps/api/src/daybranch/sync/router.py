@@ -1,16 +1,34 @@
-from fastapi import APIRouter
+from typing import Annotated
 
+from fastapi import APIRouter, Query, Response
+
+from daybranch.auth.dependencies import CurrentUser
+from daybranch.dependencies import DatabaseSession, RequestTime
 from daybranch.schemas import Instant
+from daybranch.sync.pull import render_pull_page
+from daybranch.sync.push import apply_changes
 from daybranch.sync.schemas import PullResponse, PushRequest, PushResponse
 
 router = APIRouter(tags=["sync"])
 
 
-@router.get("/sync")
-async def pull_rows(since: Instant | None = None) -> PullResponse:
-    raise NotImplementedError
+@router.get("/sync", response_model=PullResponse)
+async def pull_rows(
+    user: CurrentUser,
+    session: DatabaseSession,
+    now: RequestTime,
+    since: Annotated[Instant | None, Query(description="The cursor of the previous pull.")] = None,
+) -> Response:
+    """Returns one page of the rows that changed for the caller after `since`."""
+    content = await render_pull_page(session, user.id, since=since, now=now)
+    return Response(content, media_type="application/json")
 
 
-@router.post("/sync")
-async def push_changes(body: PushRequest) -> PushResponse:
-    raise NotImplementedError
+@router.post("/sync", response_model_exclude_none=True)
+async def push_changes(
+    body: PushRequest, user: CurrentUser, session: DatabaseSession, now: RequestTime
+) -> PushResponse:
+    """Applies the changes in order. Every change that is not listed as rejected is stored."""
+    return PushResponse(
+        rejected_changes=await apply_changes(session, user.id, body.changes, now=now)
+    )

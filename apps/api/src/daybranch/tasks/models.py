@@ -2,11 +2,11 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index
+from sqlalchemy import BigInteger, ColumnElement, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.database import build_reference_column
-from daybranch.sync.models import OwnedModel
+from daybranch.sync.models import OwnedModel, ViewerId
 
 LOWEST_PRIORITY = 4
 
@@ -63,3 +63,13 @@ class Task(OwnedModel):
     estimated_minutes: Mapped[int | None]
     reminder_at: Mapped[datetime | None]
     reminder_minutes_before: Mapped[int | None]
+
+    @property
+    def active_assignee_id(self) -> UUID | None:
+        """The assignee, unless they have declined the task, which ends their access to it."""
+        return None if self.status == TaskStatus.DECLINED else self.assignee_id
+
+    @classmethod
+    def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        is_active_assignee = (cls.assignee_id == user_id) & (cls.status != TaskStatus.DECLINED)
+        return (cls.owner_id == user_id) | is_active_assignee

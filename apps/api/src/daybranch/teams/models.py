@@ -2,11 +2,11 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import ColumnElement, UniqueConstraint, or_
+from sqlalchemy.orm import Mapped, aliased, mapped_column
 
-from daybranch.database import build_reference_column
-from daybranch.sync.models import SyncedModel
+from daybranch.database import build_exists_filter, build_reference_column
+from daybranch.sync.models import SyncedModel, ViewerId
 
 
 class TeamRole(StrEnum):
@@ -25,6 +25,12 @@ class Team(SyncedModel):
     name: Mapped[str]
     owner_id: Mapped[UUID] = build_reference_column("users", on_delete="CASCADE")
 
+    @classmethod
+    def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        return build_exists_filter(
+            TeamMember, TeamMember.team_id == cls.id, TeamMember.user_id == user_id
+        )
+
 
 class TeamMember(SyncedModel):
     __tablename__ = "team_members"
@@ -40,3 +46,18 @@ class TeamMember(SyncedModel):
     """A copy of the user's name, because users pull only their own row. Empty until they join."""
     invited_at: Mapped[datetime]
     joined_at: Mapped[datetime | None]
+
+    @classmethod
+    def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        """A member sees the whole team. An invitee sees only the invitation and the owner."""
+        viewer = aliased(TeamMember)
+        return build_exists_filter(
+            viewer,
+            viewer.team_id == cls.team_id,
+            viewer.user_id == user_id,
+            or_(
+                viewer.status == MemberStatus.ACTIVE,
+                viewer.id == cls.id,
+                cls.role == TeamRole.OWNER,
+            ),
+        )

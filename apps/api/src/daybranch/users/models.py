@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.database import build_reference_column
-from daybranch.sync.models import WritableModel
+from daybranch.sync.models import ViewerId, WritableModel
 
 
 class Tier(StrEnum):
@@ -58,3 +59,7 @@ class User(WritableModel):
         "tasks", on_delete="SET NULL", use_alter=True
     )
     timer_started_at: Mapped[datetime | None]
+
+    @classmethod
+    def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        return cls.id == user_id

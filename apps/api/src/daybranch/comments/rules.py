@@ -1,0 +1,41 @@
+from pydantic import TypeAdapter
+
+from daybranch.comments.models import Comment
+from daybranch.comments.schemas import CommentPayload
+from daybranch.messages.models import MessageKind
+from daybranch.messages.service import send_message
+from daybranch.sync.models import Fields
+from daybranch.sync.rules import Edit, TableRules
+from daybranch.tasks.models import Task
+
+
+class CommentRules(TableRules[Comment]):
+    model = Comment
+    payload_adapter = TypeAdapter(CommentPayload)
+    required_fields = ("task_id", "body")
+
+    def get_initial_fields(self) -> Fields:
+        return {"author_id": self.user.id, "author_name": self.user.display_name}
+
+    def is_permitted(self, edit: Edit[Comment]) -> bool:
+        return edit.row.author_id == self.user.id
+
+    async def validate_edit(self, edit: Edit[Comment]) -> None:
+        await self.get_fixed_reference(edit, "task_id", Task)
+
+    async def apply_edit(self, edit: Edit[Comment]) -> None:
+        await super().apply_edit(edit)
+        if not edit.is_new:
+            return
+        task = await self.get_fixed_reference(edit, "task_id", Task)
+        for recipient_id in (task.owner_id, task.active_assignee_id):
+            if recipient_id is not None:
+                send_message(
+                    self.write,
+                    recipient_id,
+                    MessageKind.COMMENT,
+                    actor=self.user,
+                    ref_id=task.id,
+                    subject=task.title,
+                    text=edit.row.body,
+                )

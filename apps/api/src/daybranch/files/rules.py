@@ -1,0 +1,65 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from pydantic import TypeAdapter
+
+from daybranch.database import build_id_filter
+from daybranch.files.models import File, FileLink, FileVersion
+from daybranch.files.schemas import FileLinkPayload, FilePayload
+from daybranch.sync.cascades import mark_matching_rows, purge_matching_rows, update_matching_rows
+from daybranch.sync.rejections import ChangeRejectedError, InvalidFieldError
+from daybranch.sync.rules import Edit, OwnedTableRules, TableRules
+from daybranch.sync.schemas import RejectionReason
+from daybranch.sync.write import Write
+from daybranch.tasks.models import Task
+
+
+async def mark_files_changed(write: Write, file_ids: Collection[UUID]) -> None:
+    """Publishes files and their versions after a change to who can see them."""
+    if file_ids:
+        write.mark_changed(File, file_ids)
+        await mark_matching_rows(write, FileVersion, build_id_filter(FileVersion.file_id, file_ids))
+
+
+class FileRules(OwnedTableRules[File]):
+    """Devices rename and delete files. Only an upload creates one."""
+
+    model = File
+    payload_adapter = TypeAdapter(FilePayload)
+
+    async def validate_edit(self, edit: Edit[File]) -> None:
+        if edit.is_restoring:
+            # Deleting the file removed its versions to free their space.
+            raise InvalidFieldError("deleted_at")
+
+    async def apply_edit(self, edit: Edit[File]) -> None:
+        if edit.is_deleting:
+            await purge_matching_rows(self.write, FileVersion, FileVersion.file_id == edit.row.id)
+            link_fields = {"deleted_at": edit.updated_at, "is_deleted_with_task": False}
+            await update_matching_rows(
+                self.write, FileLink, FileLink.file_id == edit.row.id, link_fields, edit.updated_at
+            )
+        await super().apply_edit(edit)
+
+
+class FileLinkRules(TableRules[FileLink]):
+    model = FileLink
+    payload_adapter = TypeAdapter(FileLinkPayload)
+    required_fields = ("file_id", "task_id")
+
+    async def validate_edit(self, edit: Edit[FileLink]) -> None:
+        file = await self.get_fixed_reference(edit, "file_id", File)
+        task = await self.get_fixed_reference(edit, "task_id", Task)
+        if file.owner_id != self.user.id or task.owner_id != self.user.id:
+            raise ChangeRejectedError(RejectionReason.FORBIDDEN)
+
+        if "deleted_at" in edit.fields:
+            edit.ensure_value("is_deleted_with_task", False)
+        if edit.get_value("deleted_at") is None:
+            # A link that arrives after a delete ends up as if it had arrived before it.
+            edit.ensure_value("deleted_at", file.deleted_at or task.deleted_at)
+            edit.ensure_value("is_deleted_with_task", bool(task.deleted_at and not file.deleted_at))
+
+    async def apply_edit(self, edit: Edit[FileLink]) -> None:
+        await super().apply_edit(edit)
+        await mark_files_changed(self.write, [edit.row.file_id])

@@ -1,0 +1,45 @@
+from datetime import timedelta
+from uuid import UUID
+
+from daybranch.messages.models import Message, MessageKind, MessageTopic
+from daybranch.sync.write import Write
+from daybranch.users.models import User
+
+EMAILED_KINDS = (MessageKind.TASK_ASSIGNED, MessageKind.COMMENT)
+EMAIL_DELAY = timedelta(minutes=10)
+MAX_EXCERPT_LENGTH = 200
+
+
+def send_message(
+    write: Write,
+    recipient_id: UUID,
+    kind_or_topic: MessageKind | MessageTopic,
+    *,
+    actor: User | None = None,
+    ref_id: UUID | None = None,
+    subject: str = "",
+    text: str = "",
+) -> None:
+    """Adds a message to the feed of `recipient_id`, unless that user is the `actor`."""
+    if actor is not None and actor.id == recipient_id:
+        return
+    is_topic = isinstance(kind_or_topic, MessageTopic)
+    write.session.add(
+        Message(
+            recipient_id=recipient_id,
+            kind=MessageKind.OTHER if is_topic else kind_or_topic,
+            topic=kind_or_topic if is_topic else None,
+            ref_id=ref_id,
+            actor_id=actor.id if actor else None,
+            actor_name=actor.display_name if actor else "",
+            subject=subject,
+            text=_build_excerpt(text),
+            email_due_at=write.now + EMAIL_DELAY if kind_or_topic in EMAILED_KINDS else None,
+            created_at=write.now,
+            updated_at=write.now,
+        )
+    )
+
+
+def _build_excerpt(text: str) -> str:
+    return text if len(text) <= MAX_EXCERPT_LENGTH else text[: MAX_EXCERPT_LENGTH - 1] + "…"

@@ -1,0 +1,43 @@
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import ValidationError
+
+from daybranch.sync.models import Fields, SoftDeletableModel
+from daybranch.sync.rejections import ChangeRejectedError, InvalidFieldError
+from daybranch.sync.schemas import Change, Operation, RejectionReason, TableName, UnvalidatedChange
+from daybranch.sync.writable_tables import RULES_BY_TABLE
+
+
+@dataclass
+class ParsedChange:
+    id: UUID
+    table: TableName
+    row_id: UUID
+    updated_at: datetime
+    fields: Fields
+    """A delete is a write of `deleted_at`."""
+
+
+def parse_change(unvalidated: UnvalidatedChange, *, now: datetime) -> ParsedChange:
+    """Validates everything that does not depend on stored rows, or raises a rejection."""
+    try:
+        change = Change.model_validate(dict(unvalidated))
+        rules = RULES_BY_TABLE.get(change.table)
+        if rules is None:
+            raise ChangeRejectedError(RejectionReason.FORBIDDEN)
+        fields: Fields = rules.payload_adapter.validate_python(change.payload)
+    except ValidationError as error:
+        location = error.errors()[0]["loc"]
+        raise InvalidFieldError(str(location[0]) if location else "payload") from error
+
+    # A fast device clock must not let a change win against later ones.
+    updated_at = min(fields.pop("updated_at"), now)
+    if change.op == Operation.DELETE:
+        if not issubclass(rules.model, SoftDeletableModel):
+            raise ChangeRejectedError(RejectionReason.FORBIDDEN)
+        fields = {"deleted_at": updated_at}
+    elif fields.get("deleted_at") is not None:
+        fields["deleted_at"] = updated_at
+    return ParsedChange(change.id, change.table, change.row_id, updated_at, fields)

@@ -1,0 +1,138 @@
+"""Applies a batch of changes: loads its rows once, merges in memory and flushes together."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from daybranch.sync.applied_changes import find_applied_change_ids, record_applied_changes
+from daybranch.sync.fields import add_default_fields, select_winning_fields
+from daybranch.sync.models import SoftDeletableModel, WritableModel
+from daybranch.sync.parsing import ParsedChange, parse_change
+from daybranch.sync.rejections import ChangeRejectedError, InvalidFieldError
+from daybranch.sync.row_cache import RowCache
+from daybranch.sync.rules import Edit, TableRules
+from daybranch.sync.schemas import RejectedChange, RejectionReason, TableName, UnvalidatedChange
+from daybranch.sync.writable_tables import RULES_BY_TABLE
+from daybranch.sync.write import Write, begin_write
+
+ParseResult = ParsedChange | ChangeRejectedError
+
+
+async def apply_changes(
+    session: AsyncSession, user_id: UUID, changes: Sequence[UnvalidatedChange], *, now: datetime
+) -> list[RejectedChange]:
+    """Applies `changes` in order and returns those that were rejected."""
+    results = [_try_parse_change(change, now) for change in changes]
+    async with begin_write(session, user_id, now=now) as write:
+        batch = Batch(write)
+        await batch.load_state([result for result in results if isinstance(result, ParsedChange)])
+        for change, result in zip(changes, results, strict=True):
+            await batch.process_change(change, result)
+        await batch.finish()
+    return batch.rejected_changes
+
+
+def _try_parse_change(change: UnvalidatedChange, now: datetime) -> ParseResult:
+    try:
+        return parse_change(change, now=now)
+    except ChangeRejectedError as error:
+        return error
+
+
+class Batch:
+    def __init__(self, write: Write) -> None:
+        self.rejected_changes: list[RejectedChange] = []
+        self._write = write
+        self._rows = RowCache(write)
+        self._rules = {table: rules(write, self._rows) for table, rules in RULES_BY_TABLE.items()}
+        self._previously_applied_ids: set[UUID] = set()
+        self._applied_ids: set[UUID] = set()
+        self._blocked_row_ids: set[str] = set()
+
+    async def load_state(self, changes: Sequence[ParsedChange]) -> None:
+        change_ids = [change.id for change in changes]
+        self._previously_applied_ids = await find_applied_change_ids(self._write, change_ids)
+        self._applied_ids = set(self._previously_applied_ids)
+        row_ids_by_table: defaultdict[TableName, list[UUID]] = defaultdict(list)
+        for change in changes:
+            row_ids_by_table[change.table].append(change.row_id)
+        for table, row_ids in row_ids_by_table.items():
+            await self._rows.load_rows(self._rules[table].model, row_ids)
+
+    async def process_change(self, change: UnvalidatedChange, result: ParseResult) -> None:
+        if isinstance(result, ParsedChange) and result.id in self._applied_ids:
+            return
+        if change.row_id in self._blocked_row_ids:
+            self._reject_change(change, ChangeRejectedError(RejectionReason.BLOCKED))
+        elif isinstance(result, ChangeRejectedError):
+            self._reject_change(change, result)
+        else:
+            try:
+                await self._apply_change(result)
+            except ChangeRejectedError as error:
+                self._reject_change(change, error)
+
+    async def finish(self) -> None:
+        for rules in self._rules.values():
+            await rules.finish_batch()
+        await record_applied_changes(self._write, self._applied_ids - self._previously_applied_ids)
+
+    def _reject_change(self, change: UnvalidatedChange, error: ChangeRejectedError) -> None:
+        self._blocked_row_ids.add(change.row_id)
+        self.rejected_changes.append(
+            RejectedChange(
+                id=change.id, row_id=change.row_id, reason=error.reason, field=error.field
+            )
+        )
+
+    async def _apply_change(self, change: ParsedChange) -> None:
+        rules = self._rules[change.table]
+        lookup = await self._rows.look_up(rules.model, change.row_id)
+        if lookup.visible_row is not None:
+            edit = _build_update(lookup.visible_row, change)
+        elif lookup.exists or lookup.was_seen:
+            raise ChangeRejectedError(RejectionReason.NOT_FOUND)
+        else:
+            edit = _build_create(rules, change)
+        if not rules.is_permitted(edit):
+            raise ChangeRejectedError(RejectionReason.FORBIDDEN)
+        await rules.validate_edit(edit)
+        await rules.apply_edit(edit)
+        self._applied_ids.add(change.id)
+
+
+def _build_update(row: WritableModel, change: ParsedChange) -> Edit[Any]:
+    fields = select_winning_fields(row, change.fields, change.updated_at)
+    if isinstance(row, SoftDeletableModel) and row.deleted_at and fields.get("deleted_at"):
+        # The first value identifies the subtasks that were deleted with the row.
+        fields["deleted_at"] = row.deleted_at
+    return Edit(
+        row, is_new=False, updated_at=change.updated_at, payload=change.fields, fields=fields
+    )
+
+
+def _build_create(rules: TableRules[Any], change: ParsedChange) -> Edit[Any]:
+    if rules.required_fields is None or change.fields.get("deleted_at"):
+        raise ChangeRejectedError(RejectionReason.NOT_FOUND)
+    for field_name in rules.required_fields:
+        if field_name not in change.fields:
+            raise InvalidFieldError(field_name)
+    initial_fields = {
+        "id": change.row_id,
+        "created_at": change.updated_at,
+        "updated_at": change.updated_at,
+        **rules.get_initial_fields(),
+        **change.fields,
+    }
+    row = rules.model(**add_default_fields(rules.model, initial_fields))
+    return Edit(
+        row,
+        is_new=True,
+        updated_at=change.updated_at,
+        payload=change.fields,
+        fields=dict(change.fields),
+    )

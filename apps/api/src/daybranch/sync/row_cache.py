@@ -1,0 +1,67 @@
+from collections.abc import Iterable
+from dataclasses import dataclass
+from typing import Any, Generic, TypeVar
+from uuid import UUID
+
+from sqlalchemy import Uuid, literal, select
+
+from daybranch.database import build_id_filter
+from daybranch.sync.models import SyncedModel, SyncIndexEntry
+from daybranch.sync.tables import TABLES_BY_MODEL
+from daybranch.sync.write import Write
+
+ModelT = TypeVar("ModelT", bound=SyncedModel)
+
+
+@dataclass
+class RowLookup(Generic[ModelT]):
+    visible_row: ModelT | None = None
+    exists: bool = False
+    was_seen: bool = False
+    """Whether the caller could ever see the row. Remains true after the row is purged."""
+
+
+class RowCache:
+    """The rows that a batch edits or refers to, each loaded once."""
+
+    def __init__(self, write: Write) -> None:
+        self._session = write.session
+        self._user_id = write.user.id
+        self._lookups: dict[tuple[type[SyncedModel], UUID], RowLookup[Any]] = {}
+
+    async def look_up(self, model: type[ModelT], row_id: UUID) -> RowLookup[ModelT]:
+        if (model, row_id) not in self._lookups:
+            await self.load_rows(model, [row_id])
+        return self._lookups[model, row_id]
+
+    def add_row(self, row: SyncedModel) -> None:
+        self._session.add(row)
+        self._lookups[type(row), row.id] = RowLookup(row, exists=True, was_seen=True)
+
+    async def load_rows(self, model: type[SyncedModel], row_ids: Iterable[UUID]) -> None:
+        lookups: dict[UUID, RowLookup[SyncedModel]] = {row_id: RowLookup() for row_id in row_ids}
+        rows = await self._session.execute(
+            select(model, model.build_visibility_check(literal(self._user_id, Uuid)))
+            .where(build_id_filter(model.id, lookups))
+            .execution_options(autoflush=False)
+        )
+        for row, is_visible in rows:
+            lookups[row.id] = RowLookup(
+                row if is_visible else None, exists=True, was_seen=is_visible
+            )
+        if unseen_ids := [row_id for row_id, lookup in lookups.items() if not lookup.was_seen]:
+            for row_id in await self._find_indexed_ids(model, unseen_ids):
+                lookups[row_id].was_seen = True
+        self._lookups.update({(model, row_id): lookup for row_id, lookup in lookups.items()})
+
+    async def _find_indexed_ids(self, model: type[SyncedModel], row_ids: list[UUID]) -> list[UUID]:
+        # Filtering by user in SQL would let the planner scan all entries of that user.
+        entries = await self._session.execute(
+            select(SyncIndexEntry.row_id, SyncIndexEntry.user_id)
+            .where(
+                build_id_filter(SyncIndexEntry.row_id, row_ids),
+                SyncIndexEntry.table_name == TABLES_BY_MODEL[model].name.value,
+            )
+            .execution_options(autoflush=False)
+        )
+        return [row_id for row_id, user_id in entries if user_id == self._user_id]

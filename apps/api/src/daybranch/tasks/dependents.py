@@ -1,0 +1,87 @@
+"""Updates the rows that depend on a task when it is deleted, restored or changes hands."""
+
+from collections.abc import Mapping
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from daybranch.comments.models import Comment
+from daybranch.database import build_id_filter
+from daybranch.diary.models import DiaryEntry
+from daybranch.events.models import Event
+from daybranch.files.models import FileLink
+from daybranch.files.rules import mark_files_changed
+from daybranch.sync.cascades import mark_matching_rows
+from daybranch.sync.fields import write_fields
+from daybranch.sync.models import Fields
+from daybranch.sync.write import Write
+from daybranch.tasks.models import Task
+
+
+class AccessChange(NamedTuple):
+    task: Task
+    updated_at: datetime
+
+
+AccessChanges = Mapping[UUID, AccessChange]
+"""By task id."""
+
+
+async def update_dependents(write: Write, changes: AccessChanges) -> None:
+    if not changes:
+        return
+    await _update_diary_entries(write, changes)
+    await _update_file_links(write, changes)
+    await _unlink_time_blocks(write, changes)
+    await mark_matching_rows(write, Comment, build_id_filter(Comment.task_id, changes))
+
+
+async def _update_diary_entries(write: Write, changes: AccessChanges) -> None:
+    statement = select(
+        DiaryEntry, func.coalesce(DiaryEntry.task_id, DiaryEntry.unlinked_task_id)
+    ).where(
+        build_id_filter(DiaryEntry.task_id, changes)
+        | build_id_filter(DiaryEntry.unlinked_task_id, changes)
+    )
+    for entry, task_id in await write.session.execute(statement):
+        task, updated_at = changes[task_id]
+        is_available = task.deleted_at is None and _is_visible_to(task, entry.owner_id)
+        if is_available and entry.task_id is None:
+            fields: Fields = {"task_id": task.id, "task_title": None, "unlinked_task_id": None}
+            write_fields(entry, fields, updated_at)
+        elif not is_available and entry.task_id is not None:
+            fields = {"task_id": None, "task_title": task.title, "unlinked_task_id": task.id}
+            write_fields(entry, fields, updated_at)
+
+
+async def _update_file_links(write: Write, changes: AccessChanges) -> None:
+    statement = select(FileLink).where(build_id_filter(FileLink.task_id, changes))
+    links = (await write.session.scalars(statement)).all()
+    for link in links:
+        task, updated_at = changes[link.task_id]
+        if task.deleted_at is not None and link.deleted_at is None:
+            write_fields(
+                link, {"deleted_at": task.deleted_at, "is_deleted_with_task": True}, updated_at
+            )
+        elif task.deleted_at is None and link.is_deleted_with_task:
+            write_fields(link, {"deleted_at": None, "is_deleted_with_task": False}, updated_at)
+    write.mark_changed(FileLink, (link.id for link in links))
+    await mark_files_changed(write, {link.file_id for link in links})
+
+
+async def _unlink_time_blocks(write: Write, changes: AccessChanges) -> None:
+    """Turns the time blocks of a former assignee into plain events."""
+    statement = (
+        select(Event, Task)
+        .join(Task, Task.id == Event.task_id)
+        .where(build_id_filter(Event.task_id, changes))
+    )
+    for event, task in await write.session.execute(statement):
+        if not _is_visible_to(task, event.owner_id):
+            write_fields(event, {"task_id": None}, changes[task.id].updated_at)
+
+
+def _is_visible_to(task: Task, user_id: UUID) -> bool:
+    return user_id in (task.owner_id, task.active_assignee_id)

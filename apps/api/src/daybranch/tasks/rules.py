@@ -1,0 +1,132 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import TypeAdapter
+
+from daybranch.contacts.models import Contact
+from daybranch.contexts.models import Context
+from daybranch.sync.fields import write_fields
+from daybranch.sync.recurrence_rules import validate_recurrence
+from daybranch.sync.rejections import ChangeRejectedError, InvalidFieldError
+from daybranch.sync.row_cache import RowCache
+from daybranch.sync.rules import Edit
+from daybranch.sync.schemas import RejectionReason
+from daybranch.sync.tree_rules import TreeRules
+from daybranch.sync.write import Write
+from daybranch.tasks.dependents import AccessChange, update_dependents
+from daybranch.tasks.messages import TaskMessageQueue, TaskSnapshot, take_snapshot
+from daybranch.tasks.models import Task
+from daybranch.tasks.schemas import TaskPayload
+from daybranch.tasks.service import count_open_tasks, list_live_descendants
+from daybranch.tasks.status import normalize_status
+from daybranch.teams.teammates import list_teammate_ids
+from daybranch.users.limits import get_limits
+from daybranch.users.models import User
+
+ASSIGNEE_FIELDS = {"status", "percent_done", "completed_at"}
+
+
+class TaskRules(TreeRules[Task]):
+    model = Task
+    payload_adapter = TypeAdapter(TaskPayload)
+    required_fields = ("title",)
+
+    def __init__(self, write: Write, rows: RowCache) -> None:
+        super().__init__(write, rows)
+        self._open_task_counts: dict[UUID, int] = {}
+        self._teammate_ids: set[UUID | None] | None = None
+        self._access_changes: dict[UUID, AccessChange] = {}
+        self._messages = TaskMessageQueue()
+
+    def is_permitted(self, edit: Edit[Task]) -> bool:
+        return super().is_permitted(edit) or edit.payload.keys() <= ASSIGNEE_FIELDS
+
+    async def validate_edit(self, edit: Edit[Task]) -> None:
+        _validate_schedule(edit)
+        await self.validate_parent(edit)
+        await self.resolve_reference(edit, "context_id", Context)
+        await self.resolve_reference(edit, "contact_id", Contact)
+        if edit.get_value("contact_id") is None:
+            edit.ensure_value("contact_role", None)
+        await self._validate_assignee(edit)
+        await self._validate_recurrence(edit)
+        normalize_status(edit)
+        if _get_open_count_delta(edit) > 0:
+            await self._check_open_task_limit(edit.row.owner_id)
+
+    async def apply_edit(self, edit: Edit[Task]) -> None:
+        task = edit.row
+        before = TaskSnapshot() if edit.is_new else take_snapshot(task)
+        is_deleting = edit.is_deleting
+        if task.owner_id in self._open_task_counts:
+            self._open_task_counts[task.owner_id] += _get_open_count_delta(edit)
+        await super().apply_edit(edit)
+        self._record_change(task, before, edit.updated_at)
+        if is_deleting:
+            await self._delete_descendants(task, edit.updated_at)
+
+    async def finish_batch(self) -> None:
+        await update_dependents(self.write, self._access_changes)
+        self._messages.send_messages(self.write)
+
+    async def _validate_assignee(self, edit: Edit[Task]) -> None:
+        if not edit.is_changing("assignee_id") or edit.fields["assignee_id"] is None:
+            return
+        if self._teammate_ids is None:
+            self._teammate_ids = await list_teammate_ids(self.session, self.user.id)
+        if edit.fields["assignee_id"] not in self._teammate_ids:
+            raise ChangeRejectedError(RejectionReason.ASSIGNEE_NOT_TEAMMATE)
+
+    async def _validate_recurrence(self, edit: Edit[Task]) -> None:
+        if edit.get_value("recurrence_rule") is None:
+            return
+        if edit.get_value("assignee_id") is not None:
+            # Completing a repeating task moves its dates, which an assignee may not do.
+            raise InvalidFieldError(
+                "recurrence_rule" if edit.is_changing("recurrence_rule") else "assignee_id"
+            )
+        start = edit.get_value("due_date") or edit.get_value("scheduled_start") or edit.updated_at
+        await validate_recurrence(edit, start, default_time_zone=self.user.time_zone)
+
+    async def _check_open_task_limit(self, owner_id: UUID) -> None:
+        owner = (
+            self.user if owner_id == self.user.id else await self.session.get_one(User, owner_id)
+        )
+        limit = get_limits(owner, now=self.write.now).open_task_limit
+        if limit is None:
+            return
+        if owner_id not in self._open_task_counts:
+            self._open_task_counts[owner_id] = await count_open_tasks(self.session, owner_id)
+        if self._open_task_counts[owner_id] >= limit:
+            raise ChangeRejectedError(RejectionReason.OPEN_TASK_LIMIT)
+
+    async def _delete_descendants(self, task: Task, updated_at: datetime) -> None:
+        for descendant in await list_live_descendants(self.session, task.id):
+            before = take_snapshot(descendant)
+            write_fields(descendant, {"deleted_at": task.deleted_at}, updated_at)
+            self._record_change(descendant, before, updated_at)
+        self._open_task_counts.pop(task.owner_id, None)
+
+    def _record_change(self, task: Task, before: TaskSnapshot, updated_at: datetime) -> None:
+        after = take_snapshot(task)
+        if after != before:
+            self._messages.add_change(task, before)
+        if (
+            after.is_deleted != before.is_deleted
+            or after.active_assignee_id != before.active_assignee_id
+        ):
+            self._access_changes[task.id] = AccessChange(task, updated_at)
+
+
+def _validate_schedule(edit: Edit[Task]) -> None:
+    start, end = edit.get_value("scheduled_start"), edit.get_value("scheduled_end")
+    if start is None and end is not None:
+        raise InvalidFieldError("scheduled_start")
+    if start is not None and (end is None or end <= start):
+        raise InvalidFieldError("scheduled_end")
+
+
+def _get_open_count_delta(edit: Edit[Task]) -> int:
+    was_open = not edit.is_new and edit.row.completed_at is None and edit.row.deleted_at is None
+    is_open = edit.get_value("completed_at") is None and edit.get_value("deleted_at") is None
+    return int(is_open) - int(was_open)

@@ -1,0 +1,31 @@
+from daybranch.sync.rejections import InvalidFieldError
+from daybranch.sync.rules import Edit
+from daybranch.tasks.models import Task, TaskStatus
+
+ASSIGNED_STATUS_REPLACEMENTS = {
+    TaskStatus.OPEN: TaskStatus.ASSIGNED,
+    TaskStatus.DONE: TaskStatus.ACCEPTED,
+}
+
+
+def normalize_status(edit: Edit[Task]) -> None:
+    """Makes `status` and `percent_done` agree with `completed_at` and `assignee_id`.
+
+    The four merge separately, so that a stale progress edit cannot reopen a completed task.
+    """
+    if edit.payload.get("status") == TaskStatus.DONE and edit.payload.get("completed_at") is None:
+        raise InvalidFieldError("completed_at")
+
+    if edit.get_value("completed_at") is not None:
+        if edit.row.status == TaskStatus.DECLINED and not edit.is_changing("assignee_id"):
+            # Without the declined status, the assignee would regain access.
+            edit.ensure_value("assignee_id", None)
+        edit.ensure_value("status", TaskStatus.DONE)
+        edit.ensure_value("percent_done", 100)
+    elif edit.get_value("assignee_id") is None:
+        edit.ensure_value("status", TaskStatus.OPEN)
+    elif edit.is_changing("assignee_id"):
+        edit.ensure_value("status", TaskStatus.ASSIGNED)
+    else:
+        status = edit.get_value("status")
+        edit.ensure_value("status", ASSIGNED_STATUS_REPLACEMENTS.get(status, status))
