@@ -1,4 +1,4 @@
-"""Validates RFC 5545 recurrence rules. The app expands them, and an impossible one would hang it."""
+"""Validates RFC 5545 recurrence rules. An impossible one would hang the app that expands it."""
 
 import re
 from datetime import MAXYEAR, date, datetime, time, timedelta
@@ -55,16 +55,15 @@ def parse_rule(rule: str) -> dict[str, str]:
 
 
 def has_occurrence(rule: str, start_date: date) -> bool:
-    """Returns whether a well-formed `rule` occurs between `start_date` and its UNTIL."""
-    first_date = find_first_occurrence(rule, start_date)
+    """Returns whether a well-formed `rule` matches any date and has not ended by `start_date`."""
     until = parse_rule(rule).get("UNTIL")
-    if first_date is None or until is None:
-        return first_date is not None
-    return first_date - UNTIL_TOLERANCE <= datetime.fromisoformat(until).date()
+    if until is not None and datetime.fromisoformat(until).date() < start_date - UNTIL_TOLERANCE:
+        return False
+    return has_matching_date(rule, start_date)
 
 
-def find_first_occurrence(rule: str, start_date: date) -> date | None:
-    """Returns the first date of a well-formed `rule`, ignoring UNTIL, or `None` if there is none.
+def has_matching_date(rule: str, start_date: date) -> bool:
+    """Returns whether a well-formed `rule` matches a date from `start_date` on, ignoring UNTIL.
 
     dateutil searches up to the year 9999, which takes seconds for an impossible rule. So the
     search starts in a year just before that with the same calendar, and covers 28 to 56 years.
@@ -75,11 +74,10 @@ def find_first_occurrence(rule: str, start_date: date) -> date | None:
     probe_date = start_date.replace(year=_find_probe_year(start_date.year))
     try:
         occurrences = rrulestr(pattern, dtstart=datetime.combine(probe_date, time.min))
-        first = next(iter(occurrences), None)
-        return None if first is None else start_date + (first.date() - probe_date)
+        return next(iter(occurrences), None) is not None
     except (ValueError, IndexError, OverflowError):
         # Raised at the end of the calendar and for ordinals such as the 20th Monday of a month.
-        return None
+        return False
 
 
 def _find_probe_year(year: int) -> int:

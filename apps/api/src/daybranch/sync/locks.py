@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, func, select, union
+from sqlalchemy import CompoundSelect, Uuid, any_, bindparam, func, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.teams.models import TeamMember
@@ -11,7 +11,7 @@ _INVITED_EMAIL = bindparam("invited_email", type_=User.email.type)
 _RELATED_TEAM_IDS = select(TeamMember.team_id).where(
     (TeamMember.user_id == _USER_ID) | (TeamMember.invited_email == _INVITED_EMAIL)
 )
-_RELATED_USER_IDS = union(
+_RELATED_USER_IDS: CompoundSelect[UUID | None] = union(
     select(User.id).where((User.id == _USER_ID) | (User.email == _INVITED_EMAIL)),
     select(TeamMember.user_id).where(
         TeamMember.team_id.in_(_RELATED_TEAM_IDS), TeamMember.user_id.is_not(None)

@@ -3,7 +3,7 @@ from datetime import date, datetime
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from daybranch.recurrence import find_first_occurrence, has_occurrence
+from daybranch.recurrence import has_matching_date, has_occurrence
 from daybranch.sync.rejections import InvalidFieldError
 from daybranch.sync.rules import Edit
 
@@ -25,7 +25,7 @@ async def validate_recurrence(
         is_valid = await asyncio.to_thread(has_occurrence, rule, start)
     elif any(map(edit.is_changing, SERIES_START_FIELDS)):
         # UNTIL is ignored here: the last occurrence of a task may be postponed past it.
-        is_valid = await asyncio.to_thread(find_first_occurrence, rule, start) is not None
+        is_valid = await asyncio.to_thread(has_matching_date, rule, start)
     else:
         return
     if not is_valid:

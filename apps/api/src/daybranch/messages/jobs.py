@@ -1,0 +1,50 @@
+from collections import defaultdict
+from datetime import datetime, timedelta
+
+from sqlalchemy import ColumnElement, select, update
+
+from daybranch.database import build_id_filter
+from daybranch.mail.mailer import try_send_mail
+from daybranch.mail.templates import build_unread_messages_mail
+from daybranch.messages.models import Message
+from daybranch.scheduler import JobContext
+from daybranch.users.models import User
+
+RETRY_DELAY = timedelta(minutes=30)
+RETRY_PERIOD = timedelta(days=1)
+
+
+async def email_unread_messages(context: JobContext, now: datetime) -> None:
+    """Sends each user one e-mail with the assignments and comments that they have left unread."""
+    for user, messages in (await _load_due_messages(context, now)).items():
+        next_due_at = None
+        unread_messages = [message for message in messages if not message.read]
+        if unread_messages and user.email_confirmed and user.notify_by_email:
+            mail = build_unread_messages_mail(
+                recipient=user.email, locale=user.locale, messages=unread_messages, public_url=context.settings.public_url
+            )
+            is_sent = await try_send_mail(context.mailer, mail)
+            if not is_sent and now - unread_messages[-1].created_at < RETRY_PERIOD:
+                next_due_at = now + RETRY_DELAY
+        await _set_email_due_at(context, messages, next_due_at)
+
+
+async def _load_due_messages(context: JobContext, now: datetime) -> dict[User, list[Message]]:
+    statement = (
+        select(User, Message)
+        .join(Message, Message.recipient_id == User.id)
+        .where(Message.email_due_at <= now)
+        .order_by(Message.created_at)
+    )
+    messages_by_user = defaultdict(list)
+    async with context.session_factory() as session:
+        for user, message in await session.execute(statement):
+            messages_by_user[user].append(message)
+    return messages_by_user
+
+
+async def _set_email_due_at(context: JobContext, messages: list[Message], due_at: datetime | None) -> None:
+    """Needs no `begin_write`, because devices do not pull this column."""
+    is_listed = build_id_filter(Message.id, (message.id for message in messages))
+    async with context.session_factory.begin() as session:
+        await session.execute(update(Message).where(is_listed).values(email_due_at=due_at))

@@ -1,0 +1,54 @@
+"""Removes soft-deleted rows for good once their time in Trash has passed."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import CompoundSelect, ColumnElement, select, union
+
+from daybranch.comments.models import Comment
+from daybranch.events.models import Event
+from daybranch.files.models import File, FileLink
+from daybranch.scheduler import JobContext
+from daybranch.sync.cascades import mark_matching_rows, purge_matching_rows
+from daybranch.sync.models import OwnedModel
+from daybranch.sync.tables import SYNCED_TABLES
+from daybranch.sync.write import Write, begin_write
+from daybranch.tasks.models import Task
+from daybranch.users.models import User
+
+TRASH_RETENTION = timedelta(days=30)
+OWNED_MODELS = [table.model for table in SYNCED_TABLES if issubclass(table.model, OwnedModel)]
+TASK_CHILD_MODELS = (Comment, FileLink)
+
+
+async def purge_deleted_rows(context: JobContext, now: datetime) -> None:
+    cutoff = now - TRASH_RETENTION
+    async with context.session_factory() as session:
+        owner_ids = (await session.scalars(_select_affected_owner_ids(cutoff))).all()
+    for owner_id in owner_ids:
+        async with context.session_factory.begin() as session, begin_write(session, owner_id, now=now) as write:
+            await _purge_rows_of_user(write, cutoff)
+
+
+def _select_affected_owner_ids(cutoff: datetime) -> CompoundSelect[UUID]:
+    return union(
+        *(select(model.owner_id).where(model.deleted_at < cutoff) for model in OWNED_MODELS),
+        *(select(Task.owner_id).join(model).where(model.deleted_at < cutoff) for model in TASK_CHILD_MODELS),
+    )
+
+
+async def _purge_rows_of_user(write: Write, cutoff: datetime) -> None:
+    task_ids = select(Task.id).where(Task.owner_id == write.user.id).correlate(None)
+    expired_task_ids = task_ids.where(Task.deleted_at < cutoff)
+
+    # The foreign keys clear these references; the rows only need to be published.
+    await mark_matching_rows(write, Task, Task.parent_id.in_(expired_task_ids))
+    await mark_matching_rows(write, Event, Event.task_id.in_(expired_task_ids))
+    await mark_matching_rows(write, User, User.timer_task_id.in_(expired_task_ids))
+
+    for child in TASK_CHILD_MODELS:
+        is_expired = child.task_id.in_(expired_task_ids) | (child.deleted_at < cutoff)
+        await purge_matching_rows(write, child, child.task_id.in_(task_ids) & is_expired)
+    for model in OWNED_MODELS:
+        is_expired = model.deleted_at < cutoff
+        await purge_matching_rows(write, model, (model.owner_id == write.user.id) & is_expired)

@@ -1,0 +1,30 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+
+from daybranch.database import build_id_filter
+from daybranch.sync.models import Fields
+from daybranch.sync.write import Write
+from daybranch.tasks.dependents import AccessChange, update_dependents
+from daybranch.tasks.models import Task, TaskStatus
+from daybranch.teams.teammates import select_teammate_ids
+
+
+async def return_assignments(write: Write, user_ids: Collection[UUID]) -> None:
+    """Ends each assignment to or from `user_ids` whose two sides no longer share a team.
+
+    A done task stays done. It loses its assignee too, who could otherwise read later edits.
+    """
+    statement = select(Task).where(
+        build_id_filter(Task.owner_id, user_ids) | build_id_filter(Task.assignee_id, user_ids),
+        Task.assignee_id.is_not(None),
+        Task.assignee_id.not_in(select_teammate_ids(Task.owner_id)),
+    )
+    changes = {}
+    for task in await write.session.scalars(statement):
+        write.update(task, {"assignee_id": None})
+        if task.status != TaskStatus.DONE:
+            write.update(task, {"status": TaskStatus.OPEN})
+        changes[task.id] = AccessChange(task, write.now)
+    await update_dependents(write, changes)
