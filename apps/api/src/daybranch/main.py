@@ -14,6 +14,7 @@ from daybranch.files.storage import FileStorage
 from daybranch.jobs import SCHEDULED_JOBS
 from daybranch.mail.mailer import Mailer
 from daybranch.mail.smtp import SmtpMailer
+from daybranch.realtime.listener import run_listener
 from daybranch.routers import ROUTERS
 from daybranch.scheduler import JobContext, run_scheduler
 from daybranch.settings import Settings
@@ -68,7 +69,8 @@ async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
         settings, app.state.session_factory, app.state.mailer, app.state.file_storage
     )
     try:
-        with run_scheduler(SCHEDULED_JOBS, app.state.job_context):
-            yield
+        async with run_listener(settings.database_url) as app.state.event_hub:
+            with run_scheduler(SCHEDULED_JOBS, app.state.job_context):
+                yield
     finally:
         await engine.dispose()

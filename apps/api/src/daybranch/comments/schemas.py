@@ -3,14 +3,8 @@ from uuid import UUID
 
 from pydantic import StringConstraints
 
-from daybranch.schemas import (
-    STORABLE_TEXT,
-    Instant,
-)
-from daybranch.sync.base_schemas import (
-    SoftDeletablePayload,
-    SoftDeletableRow,
-)
+from daybranch.schemas import STORABLE_TEXT, Instant
+from daybranch.sync.base_schemas import SoftDeletablePayload, SoftDeletableRow
 
 CommentBody = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=4000), STORABLE_TEXT

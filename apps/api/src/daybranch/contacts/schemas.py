@@ -2,14 +2,8 @@ from typing import Annotated
 
 from pydantic import Field, StringConstraints
 
-from daybranch.schemas import (
-    STORABLE_TEXT,
-    Notes,
-)
-from daybranch.sync.base_schemas import (
-    OwnedRow,
-    SoftDeletablePayload,
-)
+from daybranch.schemas import STORABLE_TEXT, Notes
+from daybranch.sync.base_schemas import OwnedRow, SoftDeletablePayload
 
 MAX_CONTACT_NAME_LENGTH = 120
 MAX_CONTACT_DETAIL_LENGTH = 320

@@ -1,14 +1,8 @@
 from uuid import UUID
 
 from daybranch.contexts.models import ContextColor
-from daybranch.schemas import (
-    ShortName,
-)
-from daybranch.sync.base_schemas import (
-    OwnedRow,
-    SoftDeletablePayload,
-    SortOrder,
-)
+from daybranch.schemas import ShortName
+from daybranch.sync.base_schemas import OwnedRow, SoftDeletablePayload, SortOrder
 
 
 class ContextRow(OwnedRow):

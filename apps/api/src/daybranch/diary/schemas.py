@@ -4,15 +4,8 @@ from uuid import UUID
 from pydantic import Field, StrictInt
 
 from daybranch.diary.models import DiarySource
-from daybranch.schemas import (
-    Instant,
-    Notes,
-)
-from daybranch.sync.base_schemas import (
-    OwnedRow,
-    Percent,
-    SoftDeletablePayload,
-)
+from daybranch.schemas import Instant, Notes
+from daybranch.sync.base_schemas import OwnedRow, Percent, SoftDeletablePayload
 
 
 class DiaryEntryRow(OwnedRow):

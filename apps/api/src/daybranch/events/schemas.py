@@ -4,18 +4,8 @@ from uuid import UUID
 from pydantic import Field, StrictBool, StringConstraints
 
 from daybranch.recurrence import RecurrenceRule
-from daybranch.schemas import (
-    STORABLE_TEXT,
-    Instant,
-    Notes,
-    TimeZoneName,
-    Title,
-)
-from daybranch.sync.base_schemas import (
-    DurationMinutes,
-    OwnedRow,
-    SoftDeletablePayload,
-)
+from daybranch.schemas import STORABLE_TEXT, Instant, Notes, TimeZoneName, Title
+from daybranch.sync.base_schemas import DurationMinutes, OwnedRow, SoftDeletablePayload
 
 MAX_LOCATION_LENGTH = 500
 MAX_EXCLUDED_OCCURRENCES = 5000

@@ -3,16 +3,8 @@ from uuid import UUID
 
 from pydantic import StringConstraints
 
-from daybranch.schemas import (
-    STORABLE_TEXT,
-    Instant,
-)
-from daybranch.sync.base_schemas import (
-    OwnedRow,
-    SoftDeletablePayload,
-    SoftDeletableRow,
-    SyncedRow,
-)
+from daybranch.schemas import STORABLE_TEXT, Instant
+from daybranch.sync.base_schemas import OwnedRow, SoftDeletablePayload, SoftDeletableRow, SyncedRow
 
 MAX_FILE_NAME_LENGTH = 255
 

@@ -3,13 +3,8 @@ from uuid import UUID
 from pydantic import StrictBool
 
 from daybranch.messages.models import MessageKind, MessageTopic
-from daybranch.schemas import (
-    Instant,
-)
-from daybranch.sync.base_schemas import (
-    Payload,
-    WritableRow,
-)
+from daybranch.schemas import Instant
+from daybranch.sync.base_schemas import Payload, WritableRow
 
 
 class MessageRow(WritableRow):

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, ColumnElement, select, union
+from sqlalchemy import ColumnElement, CompoundSelect, select, union
 
 from daybranch.comments.models import Comment
 from daybranch.events.models import Event

@@ -5,13 +5,7 @@ from uuid import UUID
 from pydantic import Field, StrictBool, StrictInt
 
 from daybranch.recurrence import RecurrenceRule
-from daybranch.schemas import (
-    CalendarDate,
-    Instant,
-    Notes,
-    TimeZoneName,
-    Title,
-)
+from daybranch.schemas import CalendarDate, Instant, Notes, TimeZoneName, Title
 from daybranch.sync.base_schemas import (
     DurationMinutes,
     OwnedRow,

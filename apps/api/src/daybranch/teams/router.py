@@ -12,7 +12,13 @@ from daybranch.mail.templates import build_invitation_mail
 from daybranch.rate_limits.service import consume_mail_quota
 from daybranch.sync.write import Write, begin_write
 from daybranch.teams import service
-from daybranch.teams.schemas import InvitationRequest, OwnershipTransferRequest, TeamMemberRow, TeamNameRequest, TeamRow
+from daybranch.teams.schemas import (
+    InvitationRequest,
+    OwnershipTransferRequest,
+    TeamMemberRow,
+    TeamNameRequest,
+    TeamRow,
+)
 
 router = APIRouter(prefix="/teams", tags=["teams"])
 

@@ -1,12 +1,9 @@
 from uuid import UUID
 
-from daybranch.schemas import (
-    Instant,
-)
-from daybranch.sync.base_schemas import (
-    SyncedRow,
-)
+from daybranch.schemas import ApiModel, Instant, ShortName
+from daybranch.sync.base_schemas import SyncedRow
 from daybranch.teams.models import MemberStatus, TeamRole
+from daybranch.users.schemas import EmailAddress
 
 
 class TeamRow(SyncedRow):
@@ -23,3 +20,15 @@ class TeamMemberRow(SyncedRow):
     display_name: str
     invited_at: Instant
     joined_at: Instant | None
+
+
+class TeamNameRequest(ApiModel):
+    name: ShortName
+
+
+class InvitationRequest(ApiModel):
+    email: EmailAddress
+
+
+class OwnershipTransferRequest(ApiModel):
+    member_id: UUID

@@ -9,8 +9,19 @@ from daybranch.errors import ForbiddenError, NotFoundError
 from daybranch.messages.models import MessageKind, MessageTopic
 from daybranch.messages.service import send_message
 from daybranch.sync.write import Write
-from daybranch.teams.errors import AlreadyTeamMemberError, OwnerCannotLeaveError, TeamMemberLimitError
-from daybranch.teams.membership import dissolve_team, end_memberships, list_members, mark_team_changed, reveal_invitation, set_team_owner
+from daybranch.teams.errors import (
+    AlreadyTeamMemberError,
+    OwnerCannotLeaveError,
+    TeamMemberLimitError,
+)
+from daybranch.teams.membership import (
+    dissolve_team,
+    end_memberships,
+    list_members,
+    mark_team_changed,
+    reveal_invitation,
+    set_team_owner,
+)
 from daybranch.teams.models import MemberStatus, Team, TeamMember, TeamRole
 from daybranch.users.models import User
 

@@ -1,0 +1,102 @@
+from unittest.mock import patch
+from uuid import uuid4
+
+import pytest
+from daybranch.auth.sessions import create_auth_session
+from httpx import ASGITransport, AsyncClient
+
+from daybranch.clock import get_current_time
+from daybranch.database import Base
+from daybranch.main import create_app
+from daybranch.settings import Settings
+from daybranch.sync.models import DatabaseEpoch
+from daybranch.sync.write import begin_write
+from daybranch.users.models import User
+from dev.databases import create_temporary_database
+from tests.support.account import Account
+
+
+@pytest.fixture(scope="session")
+async def database_url():
+    async with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, tmp_path_factory):
+    return Settings(
+        database_url=database_url,
+        secret_key=uuid4().hex,
+        public_url="https://daybranch.example.com",
+        smtp_host="127.0.0.1",
+        mail_from="daybranch@example.com",
+        file_storage_url=str(tmp_path_factory.mktemp("files")),
+        self_service_upgrade=True,
+    )
+
+
+@pytest.fixture(scope="session")
+async def running_app(settings):
+    app = create_app(settings)
+    # Tests call the jobs themselves, with the time that they need.
+    with patch("daybranch.main.SCHEDULED_JOBS", []):
+        async with app.router.lifespan_context(app):
+            yield app
+
+
+@pytest.fixture
+async def app(running_app):
+    """The server, with an empty database."""
+    async with running_app.state.session_factory.begin() as session:
+        for table in Base.metadata.tables.values():
+            if table is not DatabaseEpoch.__table__:
+                await session.execute(table.delete())
+    yield running_app
+    running_app.dependency_overrides.clear()
+
+
+@pytest.fixture
+def session_factory(app):
+    return app.state.session_factory
+
+
+@pytest.fixture
+def job_context(app):
+    return app.state.job_context
+
+
+@pytest.fixture
+def client(app):
+    """A client that is not signed in."""
+    return AsyncClient(transport=ASGITransport(app), base_url="http://api")
+
+
+@pytest.fixture
+def create_account(app, session_factory, settings):
+    async def create(**user_columns):
+        """Signs a confirmed user in, without the cost of a password hash."""
+        now = get_current_time()
+        defaults = {
+            "id": uuid4(),
+            "email": f"{uuid4().hex}@example.com",
+            "email_confirmed": True,
+            "display_name": "Anna",
+            "password_hash": "",
+        }
+        user = User(**defaults | user_columns)
+        async with session_factory.begin() as session:
+            session.add(user)
+            async with begin_write(session, user.id, now=now) as write:
+                write.mark_changed(User, [user.id])
+            secret_key = settings.secret_key.get_secret_value()
+            token = create_auth_session(session, user.id, secret_key=secret_key, now=now)
+        headers = {"Authorization": f"Bearer {token}"}
+        client = AsyncClient(transport=ASGITransport(app), base_url="http://api", headers=headers)
+        return Account(str(user.id), user.email, token, client)
+
+    return create
+
+
+@pytest.fixture
+async def account(create_account):
+    return await create_account()

@@ -1,0 +1,44 @@
+from datetime import timedelta
+from uuid import uuid4
+
+from daybranch.clock import get_current_time
+from daybranch.schemas import format_instant
+
+START = "2027-01-12T09:00:00.000Z"
+END = "2027-01-12T10:00:00.000Z"
+
+REQUIRED_FIELDS = {
+    "tasks": {"title": "Call Marta"},
+    "contexts": {"name": "Work"},
+    "events": {"title": "Standup", "start": START, "end": END},
+    "contacts": {"name": "Marta"},
+    "diaryEntries": {"start": START, "end": END},
+    "comments": {"body": "On it"},
+    "fileLinks": {},
+}
+
+
+def create_id():
+    return str(uuid4())
+
+
+def build_instant(**offset):
+    """Returns the current time plus `offset`, which takes the arguments of `timedelta`."""
+    return format_instant(get_current_time() + timedelta(**offset))
+
+
+def build_update(table, row_id, **fields):
+    payload = {"updatedAt": build_instant(), **fields}
+    return {"id": create_id(), "table": table, "rowId": row_id, "op": "upsert", "payload": payload}
+
+
+def build_create(table, row_id=None, **fields):
+    return build_update(table, row_id or create_id(), **REQUIRED_FIELDS[table] | fields)
+
+
+def build_delete(table, row_id, **fields):
+    return build_update(table, row_id, **fields) | {"op": "delete"}
+
+
+def list_reasons(rejections):
+    return [rejection["reason"] for rejection in rejections]
