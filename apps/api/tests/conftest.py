@@ -2,9 +2,9 @@ from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
-from daybranch.auth.sessions import create_auth_session
 from httpx import ASGITransport, AsyncClient
 
+from daybranch.auth.sessions import create_auth_session
 from daybranch.clock import get_current_time
 from daybranch.database import Base
 from daybranch.main import create_app
@@ -14,6 +14,7 @@ from daybranch.sync.write import begin_write
 from daybranch.users.models import User
 from dev.databases import create_temporary_database
 from tests.support.account import Account
+from tests.support.mailer import RecordingMailer
 
 
 @pytest.fixture(scope="session")
@@ -37,7 +38,7 @@ def settings(database_url, tmp_path_factory):
 
 @pytest.fixture(scope="session")
 async def running_app(settings):
-    app = create_app(settings)
+    app = create_app(settings, RecordingMailer())
     # Tests call the jobs themselves, with the time that they need.
     with patch("daybranch.main.SCHEDULED_JOBS", []):
         async with app.router.lifespan_context(app):
@@ -51,6 +52,7 @@ async def app(running_app):
         for table in Base.metadata.tables.values():
             if table is not DatabaseEpoch.__table__:
                 await session.execute(table.delete())
+    running_app.state.mailer.sent.clear()
     yield running_app
     running_app.dependency_overrides.clear()
 
@@ -58,6 +60,11 @@ async def app(running_app):
 @pytest.fixture
 def session_factory(app):
     return app.state.session_factory
+
+
+@pytest.fixture
+def mailer(app):
+    return app.state.mailer
 
 
 @pytest.fixture
