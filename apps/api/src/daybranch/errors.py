@@ -39,3 +39,11 @@ class NotFoundError(ApiError):
 
     def __init__(self, resource_name: str, resource_id: UUID | int) -> None:
         super().__init__(f"{resource_name} {resource_id} does not exist")
+
+
+class EmailNotConfirmedError(ApiError):
+    status = HTTPStatus.FORBIDDEN
+    code = ErrorCode.EMAIL_NOT_CONFIRMED
+
+    def __init__(self, user_id: UUID) -> None:
+        super().__init__(f"user {user_id} has not confirmed their e-mail address")

@@ -36,7 +36,7 @@ async def stream_events(websocket: WebSocket) -> None:
 async def _serve_socket(websocket: WebSocket) -> None:
     first_frame = await asyncio.wait_for(_receive_frame(websocket), TOKEN_TIMEOUT_SECONDS)
     token = first_frame.get("token")
-    if not isinstance(token, str) or not token.isascii():
+    if not isinstance(token, str):
         raise UnauthorizedError("the first frame must hold a token")
     auth_session = await _authenticate_socket(websocket, token)
 
@@ -81,7 +81,7 @@ async def _authenticate_socket(websocket: WebSocket, token: str) -> AuthSession:
     """Uses a session of its own, so that an idle socket holds no database connection."""
     secret_key = (await get_settings(websocket)).secret_key.get_secret_value()
     session_factory = await get_session_factory(websocket)
-    async with session_factory.begin() as session:
+    async with session_factory() as session:
         return await authenticate_token(
             session, token, secret_key=secret_key, now=get_current_time()
         )

@@ -3,11 +3,11 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, select, union
+from sqlalchemy import CompoundSelect, select, union
 
 from daybranch.comments.models import Comment
 from daybranch.events.models import Event
-from daybranch.files.models import File, FileLink
+from daybranch.files.models import FileLink
 from daybranch.scheduler import JobContext
 from daybranch.sync.cascades import mark_matching_rows, purge_matching_rows
 from daybranch.sync.models import OwnedModel
@@ -26,14 +26,20 @@ async def purge_deleted_rows(context: JobContext, now: datetime) -> None:
     async with context.session_factory() as session:
         owner_ids = (await session.scalars(_select_affected_owner_ids(cutoff))).all()
     for owner_id in owner_ids:
-        async with context.session_factory.begin() as session, begin_write(session, owner_id, now=now) as write:
+        async with (
+            context.session_factory.begin() as session,
+            begin_write(session, owner_id, now=now) as write,
+        ):
             await _purge_rows_of_user(write, cutoff)
 
 
 def _select_affected_owner_ids(cutoff: datetime) -> CompoundSelect[UUID]:
     return union(
         *(select(model.owner_id).where(model.deleted_at < cutoff) for model in OWNED_MODELS),
-        *(select(Task.owner_id).join(model).where(model.deleted_at < cutoff) for model in TASK_CHILD_MODELS),
+        *(
+            select(Task.owner_id).join(model).where(model.deleted_at < cutoff)
+            for model in TASK_CHILD_MODELS
+        ),
     )
 
 
@@ -50,5 +56,5 @@ async def _purge_rows_of_user(write: Write, cutoff: datetime) -> None:
         is_expired = child.task_id.in_(expired_task_ids) | (child.deleted_at < cutoff)
         await purge_matching_rows(write, child, child.task_id.in_(task_ids) & is_expired)
     for model in OWNED_MODELS:
-        is_expired = model.deleted_at < cutoff
-        await purge_matching_rows(write, model, (model.owner_id == write.user.id) & is_expired)
+        is_owned = model.owner_id == write.user.id
+        await purge_matching_rows(write, model, is_owned & (model.deleted_at < cutoff))

@@ -4,8 +4,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from daybranch.auth.errors import EmailNotConfirmedError
-from daybranch.errors import ForbiddenError, NotFoundError
+from daybranch.errors import EmailNotConfirmedError, ForbiddenError, NotFoundError
 from daybranch.messages.models import MessageKind, MessageTopic
 from daybranch.messages.service import send_message
 from daybranch.sync.write import Write
@@ -58,7 +57,13 @@ async def get_team_access(write: Write, team_id: UUID) -> TeamAccess:
 def create_team(write: Write, name: str) -> Team:
     user = write.user
     team = Team(id=uuid4(), name=name, owner_id=user.id)
-    owner = TeamMember(team_id=team.id, user_id=user.id, role=TeamRole.OWNER, invited_email=user.email, invited_at=write.now)
+    owner = TeamMember(
+        team_id=team.id,
+        user_id=user.id,
+        role=TeamRole.OWNER,
+        invited_email=user.email,
+        invited_at=write.now,
+    )
     _activate_member(write, owner)
     write.session.add_all([team, owner])
     return team
@@ -86,9 +91,13 @@ async def invite_member(write: Write, access: TeamAccess, email: str) -> TeamMem
         raise AlreadyTeamMemberError(access.team.id)
     invitation.invited_at = write.now
 
-    invitee_id = await write.session.scalar(select(User.id).filter_by(email=email, email_confirmed=True))
+    invitee_id = await write.session.scalar(
+        select(User.id).filter_by(email=email, email_confirmed=True)
+    )
     if invitee_id is not None and invitation.user_id is None:
-        await reveal_invitation(write, access.team, invitation, invitee_id=invitee_id, inviter=write.user)
+        await reveal_invitation(
+            write, access.team, invitation, invitee_id=invitee_id, inviter=write.user
+        )
     return invitation
 
 
@@ -148,8 +157,18 @@ async def _remove_non_owner(write: Write, team: Team, member: TeamMember) -> Non
 
 
 def _message_active_members(
-    write: Write, team: Team, members: Sequence[TeamMember], kind_or_topic: MessageKind | MessageTopic
+    write: Write,
+    team: Team,
+    members: Sequence[TeamMember],
+    kind_or_topic: MessageKind | MessageTopic,
 ) -> None:
     for member in members:
         if member.user_id is not None and member.status == MemberStatus.ACTIVE:
-            send_message(write, member.user_id, kind_or_topic, actor=write.user, ref_id=team.id, subject=team.name)
+            send_message(
+                write,
+                member.user_id,
+                kind_or_topic,
+                actor=write.user,
+                ref_id=team.id,
+                subject=team.name,
+            )
