@@ -30,10 +30,18 @@ export const errors = defineMessages({
       already_team_member: "This person is already in the team.",
       team_member_limit: "A team can have up to 100 members.",
       owner_cannot_leave: "Make someone else the owner before you leave.",
-      import_unsupported_format: "Daybranch can't import this kind of file.",
-      import_malformed: "This file is damaged and can't be read.",
-      import_too_large: "An import can be up to 20 MB.",
-      import_too_many_items: "An import can hold up to 50,000 items.",
+      import_empty: "There are no tasks, events or contacts in it.",
+      import_not_text: "It isn't readable text. Choose a CSV, .ics or .vcf file saved as UTF-8.",
+      import_spreadsheet: "It's a workbook. Save it as CSV and choose that file.",
+      import_unrecognized:
+        "It isn't a calendar (.ics), contact cards (.vcf) or a CSV with a Title column.",
+      import_title_column_missing: "It has no Title column. Put that heading above the task names.",
+      import_invalid_quote:
+        "A row has a stray quotation mark. Fix it in a spreadsheet and save it as CSV again.",
+      import_damaged: "It's incomplete or damaged. Export it from the other app again.",
+      import_too_large: "An import can be up to 20 MB. Split it into smaller files.",
+      import_too_many_items: "An import can hold up to 50,000 items. Split it into smaller files.",
+      import_timeout: "Reading the file took too long. Split it into smaller files.",
     },
   },
   de: {
@@ -67,10 +75,24 @@ export const errors = defineMessages({
       already_team_member: "Diese Person ist schon im Team.",
       team_member_limit: "Ein Team kann bis zu 100 Mitglieder haben.",
       owner_cannot_leave: "Übertrage das Team, bevor du es verlässt.",
-      import_unsupported_format: "Daybranch kann diese Art von Datei nicht importieren.",
-      import_malformed: "Diese Datei ist beschädigt und nicht lesbar.",
-      import_too_large: "Ein Import darf bis zu 20 MB groß sein.",
-      import_too_many_items: "Ein Import darf bis zu 50.000 Einträge enthalten.",
+      import_empty: "Sie enthält keine Aufgaben, Termine oder Kontakte.",
+      import_not_text:
+        "Sie enthält keinen lesbaren Text. Wähle eine CSV-, .ics- oder .vcf-Datei in UTF-8.",
+      import_spreadsheet:
+        "Das ist eine Arbeitsmappe. Speichere sie als CSV und wähle diese Datei aus.",
+      import_unrecognized:
+        "Sie ist weder ein Kalender (.ics) noch eine Kontaktdatei (.vcf) oder eine CSV mit der Spalte Titel.",
+      import_title_column_missing:
+        "Die Spalte Titel fehlt. Setze diese Überschrift über die Aufgabennamen.",
+      import_invalid_quote:
+        "In einer Zeile steht ein Anführungszeichen falsch. Korrigiere es und speichere die Datei erneut als CSV.",
+      import_damaged:
+        "Sie ist unvollständig oder beschädigt. Exportiere sie erneut aus der anderen App.",
+      import_too_large:
+        "Ein Import darf bis zu 20 MB groß sein. Teile ihn in kleinere Dateien auf.",
+      import_too_many_items:
+        "Ein Import darf bis zu 50.000 Einträge enthalten. Teile ihn in kleinere Dateien auf.",
+      import_timeout: "Das Einlesen hat zu lange gedauert. Teile die Datei in kleinere auf.",
     },
   },
   es: {
@@ -102,10 +124,22 @@ export const errors = defineMessages({
       already_team_member: "Esta persona ya está en el equipo.",
       team_member_limit: "Un equipo puede tener hasta 100 miembros.",
       owner_cannot_leave: "Transfiere el equipo antes de salir.",
-      import_unsupported_format: "Daybranch no puede importar este tipo de archivo.",
-      import_malformed: "Este archivo está dañado y no se puede leer.",
-      import_too_large: "Una importación puede ocupar hasta 20 MB.",
-      import_too_many_items: "Una importación puede tener hasta 50.000 elementos.",
+      import_empty: "No contiene tareas, eventos ni contactos.",
+      import_not_text:
+        "No es texto legible. Elige un archivo CSV, .ics o .vcf guardado como UTF-8.",
+      import_spreadsheet: "Es un libro de hojas de cálculo. Guárdalo como CSV y elige ese archivo.",
+      import_unrecognized:
+        "No es un calendario (.ics), contactos (.vcf) ni un CSV con una columna Título.",
+      import_title_column_missing:
+        "No tiene columna Título. Pon ese encabezado sobre los nombres de las tareas.",
+      import_invalid_quote:
+        "Una fila tiene comillas sueltas. Corrígelas y vuelve a guardarlo como CSV.",
+      import_damaged: "Está incompleto o dañado. Vuelve a exportarlo desde la otra app.",
+      import_too_large:
+        "Una importación puede ocupar hasta 20 MB. Divídela en archivos más pequeños.",
+      import_too_many_items:
+        "Una importación puede tener hasta 50.000 elementos. Divídela en archivos más pequeños.",
+      import_timeout: "La lectura tardó demasiado. Divide el archivo en otros más pequeños.",
     },
   },
 });

@@ -10,6 +10,9 @@ import { events } from "./events";
 import { files } from "./files";
 import { filters } from "./filters";
 import { formats } from "./formats";
+import { importSources } from "./import-sources";
+import { importWarnings } from "./import-warnings";
+import { imports } from "./imports";
 import { messages } from "./messages";
 import { more } from "./more";
 import { notifications } from "./notifications";
@@ -48,6 +51,9 @@ export const messagesByArea = {
   files,
   filters,
   formats,
+  imports,
+  importSources,
+  importWarnings,
   messages,
   more,
   notifications,

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/theme";
+
+import { Card } from "./Card";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+type NoticeCardProps = { icon: IconName; title: string; message: string };
+
+/** Explains a condition that stands in the way of a screen's main action. */
+export function NoticeCard({ icon, title, message }: NoticeCardProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <Icon name={icon} color="warning" />
+      <View style={styles.texts}>
+        <Text variant="row" weight="semibold">
+          {title}
+        </Text>
+        <Text variant="label" color="textSecondary">
+          {message}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row" },
+  texts: { flex: 1, gap: spacing.xxs },
+});

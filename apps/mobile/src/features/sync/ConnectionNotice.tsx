@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+
+import { NoticeCard } from "@/components/ui/NoticeCard";
+import { useSyncStatus } from "@/data/sync/hooks";
+import { useTranslate } from "@/i18n";
+
+/** While the device is offline, says that this screen needs a connection. */
+export function ConnectionNotice({ message }: { message: string }): ReactElement | null {
+  const translate = useTranslate();
+  const { isOnline } = useSyncStatus();
+  if (isOnline) {
+    return null;
+  }
+  return (
+    <NoticeCard
+      icon="cloud-offline-outline"
+      title={translate("transfer.connectionNeeded")}
+      message={message}
+    />
+  );
+}

@@ -1,0 +1,277 @@
+import { defineMessages } from "../define-messages";
+
+export const importWarnings = defineMessages({
+  en: {
+    file_skipped: {
+      title: "Files left out",
+      explanation: "These files in the archive can't be read as tasks, events or contacts.",
+    },
+    item_unreadable: {
+      title: "Events without a date left out",
+      explanation: "These events have no start that can be read.",
+    },
+    item_unsupported: {
+      title: "Other entries left out",
+      explanation: "These entries aren't tasks, events or contacts.",
+    },
+    title_missing: {
+      title: "Rows without a title left out",
+      explanation: "Give these rows a title and import the file again to add them.",
+    },
+    cancelled_event: {
+      title: "Cancelled events left out",
+      explanation: "The file marks these events as cancelled.",
+    },
+    past_occurrences_skipped: {
+      title: "Old repeats left out",
+      explanation: "These series are very long, so they start on the date shown.",
+    },
+    line_unreadable: {
+      title: "Damaged details left out",
+      explanation: "One detail of each can't be read. The rest is imported.",
+    },
+    attachment_skipped: {
+      title: "Photos and attachments left out",
+      explanation: "These are imported without their photo or attachment.",
+    },
+    notes_truncated: {
+      title: "Long notes cut short",
+      explanation: "Notes hold up to 20,000 characters. The rest is left out.",
+    },
+    text_truncated: {
+      title: "Long text moved to notes",
+      explanation: "A title or another field is shortened. The full text is in the notes.",
+    },
+    invalid_value: {
+      title: "Unclear values moved to notes",
+      explanation: "These values don't fit their field, so they're kept in the notes.",
+    },
+    reference_not_found: {
+      title: "Linked items not found",
+      explanation: "These are imported without their link to a parent task, task or contact.",
+    },
+    recurrence_unsupported: {
+      title: "Imported without repeating",
+      explanation: "Daybranch can't follow these repeat rules. Each rule is kept in the notes.",
+    },
+    series_expanded: {
+      title: "Series added as single events",
+      explanation:
+        "These series can't be kept as one repeating event. Each repeat is added separately, up to the date shown.",
+    },
+    reminders_skipped: {
+      title: "Extra reminders left out",
+      explanation: "A task or event has one reminder. The first one that applies is kept.",
+    },
+    cancelled_task: {
+      title: "Cancelled tasks marked done",
+      explanation: "Their notes say that they were cancelled.",
+    },
+    encoding_assumed: {
+      title: "Read as Western European text",
+      explanation: "If this example looks wrong, save the file as UTF-8 and choose it again.",
+    },
+    time_zone_assumed: {
+      title: "Unknown time zones",
+      explanation: "These times are read as local time.",
+    },
+    date_day_first: {
+      title: "Dates read as day, then month",
+      explanation:
+        "If that's wrong, write the dates with the month's name and choose the file again.",
+    },
+    date_month_first: {
+      title: "Dates read as month, then day",
+      explanation:
+        "If that's wrong, write the dates with the month's name and choose the file again.",
+    },
+    date_inferred: {
+      title: "Dates worked out",
+      explanation:
+        "The file doesn't give these dates in full. Words such as “tomorrow” count from today.",
+    },
+  },
+  de: {
+    file_skipped: {
+      title: "Ausgelassene Dateien",
+      explanation:
+        "Diese Dateien im Archiv lassen sich nicht als Aufgaben, Termine oder Kontakte lesen.",
+    },
+    item_unreadable: {
+      title: "Termine ohne Datum ausgelassen",
+      explanation: "Diese Termine haben keinen lesbaren Beginn.",
+    },
+    item_unsupported: {
+      title: "Andere Einträge ausgelassen",
+      explanation: "Diese Einträge sind keine Aufgaben, Termine oder Kontakte.",
+    },
+    title_missing: {
+      title: "Zeilen ohne Titel ausgelassen",
+      explanation: "Gib diesen Zeilen einen Titel und importiere die Datei erneut.",
+    },
+    cancelled_event: {
+      title: "Abgesagte Termine ausgelassen",
+      explanation: "Diese Termine sind in der Datei als abgesagt markiert.",
+    },
+    past_occurrences_skipped: {
+      title: "Alte Wiederholungen ausgelassen",
+      explanation: "Diese Serien sind sehr lang und beginnen deshalb am genannten Datum.",
+    },
+    line_unreadable: {
+      title: "Beschädigte Angaben ausgelassen",
+      explanation: "Jeweils eine Angabe ist nicht lesbar. Der Rest wird importiert.",
+    },
+    attachment_skipped: {
+      title: "Fotos und Anhänge ausgelassen",
+      explanation: "Diese Einträge werden ohne Foto oder Anhang importiert.",
+    },
+    notes_truncated: {
+      title: "Lange Notizen gekürzt",
+      explanation: "Notizen fassen bis zu 20.000 Zeichen. Der Rest entfällt.",
+    },
+    text_truncated: {
+      title: "Langer Text in Notizen verschoben",
+      explanation: "Ein Titel oder anderes Feld wird gekürzt. Der ganze Text steht in den Notizen.",
+    },
+    invalid_value: {
+      title: "Unklare Werte in Notizen verschoben",
+      explanation: "Diese Werte passen nicht in ihr Feld und stehen deshalb in den Notizen.",
+    },
+    reference_not_found: {
+      title: "Verknüpfungen nicht gefunden",
+      explanation:
+        "Diese Einträge werden ohne ihre Verknüpfung zu einer Aufgabe oder einem Kontakt importiert.",
+    },
+    recurrence_unsupported: {
+      title: "Ohne Wiederholung importiert",
+      explanation:
+        "Daybranch kennt diese Wiederholungen nicht. Die Regel steht jeweils in den Notizen.",
+    },
+    series_expanded: {
+      title: "Serien als Einzeltermine übernommen",
+      explanation:
+        "Diese Serien lassen sich nicht als Serientermin speichern. Jede Wiederholung wird einzeln angelegt, bis zum genannten Datum.",
+    },
+    reminders_skipped: {
+      title: "Weitere Erinnerungen ausgelassen",
+      explanation:
+        "Aufgaben und Termine haben eine Erinnerung. Die erste passende bleibt erhalten.",
+    },
+    cancelled_task: {
+      title: "Abgebrochene Aufgaben als erledigt markiert",
+      explanation: "In ihren Notizen steht, dass sie abgebrochen wurden.",
+    },
+    encoding_assumed: {
+      title: "Als westeuropäischer Text gelesen",
+      explanation:
+        "Sieht dieses Beispiel falsch aus, speichere die Datei als UTF-8 und wähle sie erneut aus.",
+    },
+    time_zone_assumed: {
+      title: "Unbekannte Zeitzonen",
+      explanation: "Diese Uhrzeiten werden als Ortszeit gelesen.",
+    },
+    date_day_first: {
+      title: "Daten als Tag, dann Monat gelesen",
+      explanation: "Stimmt das nicht, schreibe die Monatsnamen aus und wähle die Datei erneut aus.",
+    },
+    date_month_first: {
+      title: "Daten als Monat, dann Tag gelesen",
+      explanation: "Stimmt das nicht, schreibe die Monatsnamen aus und wähle die Datei erneut aus.",
+    },
+    date_inferred: {
+      title: "Berechnete Daten",
+      explanation:
+        "Die Datei nennt diese Daten nicht vollständig. Wörter wie „morgen“ zählen ab heute.",
+    },
+  },
+  es: {
+    file_skipped: {
+      title: "Archivos omitidos",
+      explanation: "Estos archivos del ZIP no se pueden leer como tareas, eventos o contactos.",
+    },
+    item_unreadable: {
+      title: "Eventos sin fecha omitidos",
+      explanation: "Estos eventos no tienen un inicio legible.",
+    },
+    item_unsupported: {
+      title: "Otras entradas omitidas",
+      explanation: "Estas entradas no son tareas, eventos ni contactos.",
+    },
+    title_missing: {
+      title: "Filas sin título omitidas",
+      explanation: "Ponles un título y vuelve a importar el archivo para añadirlas.",
+    },
+    cancelled_event: {
+      title: "Eventos cancelados omitidos",
+      explanation: "El archivo marca estos eventos como cancelados.",
+    },
+    past_occurrences_skipped: {
+      title: "Repeticiones antiguas omitidas",
+      explanation: "Estas series son muy largas, así que empiezan en la fecha indicada.",
+    },
+    line_unreadable: {
+      title: "Datos dañados omitidos",
+      explanation: "Hay un dato ilegible en cada uno. El resto se importa.",
+    },
+    attachment_skipped: {
+      title: "Fotos y adjuntos omitidos",
+      explanation: "Se importan sin su foto o adjunto.",
+    },
+    notes_truncated: {
+      title: "Notas largas recortadas",
+      explanation: "Las notas admiten hasta 20.000 caracteres. El resto se omite.",
+    },
+    text_truncated: {
+      title: "Texto largo movido a las notas",
+      explanation: "Se acorta un título u otro campo. El texto completo está en las notas.",
+    },
+    invalid_value: {
+      title: "Valores dudosos movidos a las notas",
+      explanation: "Estos valores no encajan en su campo y se guardan en las notas.",
+    },
+    reference_not_found: {
+      title: "Vínculos no encontrados",
+      explanation: "Se importan sin su vínculo con una tarea o un contacto.",
+    },
+    recurrence_unsupported: {
+      title: "Importados sin repetición",
+      explanation: "Daybranch no admite estas repeticiones. Cada regla se guarda en las notas.",
+    },
+    series_expanded: {
+      title: "Series añadidas como eventos sueltos",
+      explanation:
+        "Estas series no se pueden guardar como un evento periódico. Cada repetición se añade por separado hasta la fecha indicada.",
+    },
+    reminders_skipped: {
+      title: "Recordatorios extra omitidos",
+      explanation: "Cada tarea o evento tiene un recordatorio. Se conserva el primero aplicable.",
+    },
+    cancelled_task: {
+      title: "Tareas canceladas marcadas como hechas",
+      explanation: "Sus notas indican que se cancelaron.",
+    },
+    encoding_assumed: {
+      title: "Leído como texto de Europa occidental",
+      explanation: "Si este ejemplo se ve mal, guarda el archivo como UTF-8 y vuelve a elegirlo.",
+    },
+    time_zone_assumed: {
+      title: "Zonas horarias desconocidas",
+      explanation: "Estas horas se leen como hora local.",
+    },
+    date_day_first: {
+      title: "Fechas leídas como día y mes",
+      explanation:
+        "Si no es así, escribe las fechas con el nombre del mes y vuelve a elegir el archivo.",
+    },
+    date_month_first: {
+      title: "Fechas leídas como mes y día",
+      explanation:
+        "Si no es así, escribe las fechas con el nombre del mes y vuelve a elegir el archivo.",
+    },
+    date_inferred: {
+      title: "Fechas deducidas",
+      explanation:
+        "El archivo no da estas fechas completas. Palabras como «mañana» cuentan desde hoy.",
+    },
+  },
+});
