@@ -6,23 +6,11 @@ import { sizes, spacing, typography } from "@/theme";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 
-export function WarningNote({
-  message,
-  isError,
-}: {
-  message: string;
-  isError?: boolean;
-}): ReactElement {
-  const color = isError ? "error" : "warning";
+export function WarningNote({ message }: { message: string }): ReactElement {
   return (
     <View style={styles.note}>
-      <Icon
-        name={isError ? "alert-circle" : "warning-outline"}
-        size={sizes.iconTiny}
-        color={color}
-        style={styles.icon}
-      />
-      <Text variant="caption" color={color} style={styles.message}>
+      <Icon name="warning-outline" size={sizes.iconTiny} color="warning" style={styles.icon} />
+      <Text variant="caption" color="warning" numberOfLines={3} style={styles.message}>
         {message}
       </Text>
     </View>

@@ -29,3 +29,11 @@ export function describeAutomaticEntry(entry: DiaryEntry, translate: Translate):
     ? translate("diary.progressChange", { from: entry.progressFrom, to: entry.progressTo })
     : translate(`diary.source.${entry.source}`);
 }
+
+export function getEntryTitle(
+  entry: DiaryEntry,
+  taskTitle: string | null,
+  translate: Translate,
+): string {
+  return entry.note || taskTitle || translate("diary.untitledEntry");
+}

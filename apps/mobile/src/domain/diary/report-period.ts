@@ -35,6 +35,14 @@ export function getPeriodLastDate({ startDate, dayCount }: ReportPeriod): Calend
   return addDays(startDate, dayCount - 1);
 }
 
+/** Returns the day of `period` that is closest to `date`. */
+export function getNearestPeriodDate(
+  { startDate, dayCount }: ReportPeriod,
+  date: CalendarDate,
+): CalendarDate {
+  return addDays(startDate, clamp(countDaysBetween(startDate, date), 0, dayCount - 1));
+}
+
 /** Returns the period that lies `offset` periods after `period`. */
 export function shiftPeriod(period: ReportPeriod, offset: number): ReportPeriod {
   if (period.kind === "month") return getMonthPeriod(addMonths(period.startDate, offset));

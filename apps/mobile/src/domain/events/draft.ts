@@ -2,6 +2,8 @@ import { pick } from "es-toolkit";
 
 import {
   type CalendarDate,
+  convertFromWallClockMs,
+  convertToWallClockMs,
   formatInstant,
   getDateInZone,
   getInstantMs,
@@ -33,6 +35,9 @@ export type EventDraft = Details & {
   repeat: { rule: string; date: CalendarDate } | null;
   reminder: Reminder;
 };
+
+export const MAX_EVENT_TITLE_LENGTH = 200;
+export const MAX_LOCATION_LENGTH = 500;
 
 /** The time that an all-day event takes if it is switched to a timed one. */
 const DEFAULT_START_MINUTE = 9 * MINUTES_PER_HOUR;
@@ -91,6 +96,15 @@ function getStoredRange(range: TimeRange, allDay: boolean, timeZone: string): Ti
     startMs: getUtcMidnightMs(getDateInZone(range.startMs, timeZone)),
     endMs: getUtcMidnightMs(getDateInZone(range.endMs, timeZone)) + MS_PER_DAY,
   };
+}
+
+/** Moves `range` to `startMs` by wall-clock time, so that it keeps its number of days. */
+export function moveDraftRange(range: TimeRange, startMs: number, timeZone: string): TimeRange {
+  const getWallClockMs = (instantMs: number): number => convertToWallClockMs(instantMs, timeZone);
+  const durationMs = getWallClockMs(range.endMs) - getWallClockMs(range.startMs);
+  // An end before the start stays in place, so that moving the start can correct the error.
+  if (durationMs < 0) return { ...range, startMs };
+  return { startMs, endMs: convertFromWallClockMs(getWallClockMs(startMs) + durationMs, timeZone) };
 }
 
 export function isDraftRangeValid({ range, allDay }: EventDraft, timeZone: string): boolean {

@@ -48,6 +48,7 @@ export const diary = defineMessages({
     form: {
       newTitle: "New entry",
       editTitle: "Entry",
+      automatic: "Logged automatically",
       note: "Note",
       notePlaceholder: "What did the time go to?",
       task: "Task",
@@ -108,6 +109,7 @@ export const diary = defineMessages({
     form: {
       newTitle: "Neuer Eintrag",
       editTitle: "Eintrag",
+      automatic: "Automatisch erfasst",
       note: "Notiz",
       notePlaceholder: "Wofür hast du die Zeit genutzt?",
       task: "Aufgabe",
@@ -168,6 +170,7 @@ export const diary = defineMessages({
     form: {
       newTitle: "Nueva entrada",
       editTitle: "Entrada",
+      automatic: "Registrado automáticamente",
       note: "Nota",
       notePlaceholder: "¿A qué dedicaste el tiempo?",
       task: "Tarea",

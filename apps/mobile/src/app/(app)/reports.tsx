@@ -1,0 +1,10 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { parseDateParam } from "@/lib/route-params";
+import { ReportsScreen } from "@/screens/reports/ReportsScreen";
+
+export default function ReportsRoute(): ReactElement {
+  const { date } = useLocalSearchParams<{ date?: string }>();
+  return <ReportsScreen initialDate={parseDateParam(date)} />;
+}

@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from "react";
+
+import { MissingItem } from "@/components/ui/MissingItem";
+import { StackScreen } from "@/components/ui/StackScreen";
+import { useRow } from "@/data/store/hooks";
+import { getChangedFields } from "@/domain/changed-fields";
+import { deleteEntry, editEntry } from "@/domain/diary";
+import type { DiaryEntry } from "@/domain/rows";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { useTranslate } from "@/i18n";
+
+import { type EntryValues, getEntryFields, getEntryValues } from "./entry-values";
+import { EntryForm } from "./EntryForm";
+
+export function DiaryEntryScreen({ entryId }: { entryId: string }): ReactElement {
+  const translate = useTranslate();
+  const entry = useRow("diaryEntries", entryId);
+  if (entry?.deletedAt === null) return <ExistingEntryForm entry={entry} />;
+  return (
+    <StackScreen title={translate("diary.form.editTitle")}>
+      <MissingItem />
+    </StackScreen>
+  );
+}
+
+function ExistingEntryForm({ entry }: { entry: DiaryEntry }): ReactElement {
+  const translate = useTranslate();
+  const runAction = useRunAction();
+  const [initialValues] = useState(() => getEntryValues(entry));
+
+  async function saveEntry(values: EntryValues): Promise<boolean> {
+    const fields = getChangedFields(getEntryFields(initialValues), getEntryFields(values));
+    return (await runAction(() => editEntry(entry.id, fields))) !== null;
+  }
+
+  async function removeEntry(): Promise<boolean> {
+    const undoMessage = translate("diary.form.deleted");
+    return (await runAction(() => deleteEntry(entry.id), { undoMessage })) !== null;
+  }
+
+  return (
+    <EntryForm
+      entry={entry}
+      initialValues={initialValues}
+      onSave={saveEntry}
+      onDelete={removeEntry}
+    />
+  );
+}

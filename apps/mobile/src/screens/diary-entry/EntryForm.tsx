@@ -1,0 +1,85 @@
+import type { ReactElement } from "react";
+import { Controller, useForm } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { describeAutomaticEntry, RATINGS, SOURCE_ICONS } from "@/components/diary/entry-appearance";
+import { Chip } from "@/components/ui/Chip";
+import { ChipRow } from "@/components/ui/ChipRow";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { IconCircle } from "@/components/ui/IconCircle";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import type { DiaryEntry } from "@/domain/rows";
+import { MAX_NOTES_LENGTH } from "@/domain/tasks/edit";
+import { RejectionNotice } from "@/features/errors/RejectionNotice";
+import { type RowFormHandlers, RowFormScreen } from "@/components/forms/RowFormScreen";
+import { useTranslate } from "@/i18n";
+import { sizes, spacing } from "@/theme";
+
+import type { EntryValues } from "./entry-values";
+import { EntryTaskField } from "./EntryTaskField";
+import { EntryTimeFields } from "./EntryTimeFields";
+
+type EntryFormProps = RowFormHandlers<EntryValues> & {
+  entry?: DiaryEntry;
+  initialValues: EntryValues;
+};
+
+export function EntryForm({ entry, initialValues, ...handlers }: EntryFormProps): ReactElement {
+  const translate = useTranslate();
+  const form = useForm({ defaultValues: initialValues, mode: "onChange" });
+  const { control } = form;
+
+  return (
+    <RowFormScreen
+      {...handlers}
+      form={form}
+      title={translate(entry ? "diary.form.editTitle" : "diary.form.newTitle")}
+      deleteLabel={translate("diary.form.delete")}
+    >
+      {entry && <RejectionNotice table="diaryEntries" rowId={entry.id} />}
+      {entry && entry.source !== "manual" && (
+        <ListRow
+          title={describeAutomaticEntry(entry, translate)}
+          subtitle={translate("diary.form.automatic")}
+          leading={<IconCircle icon={SOURCE_ICONS[entry.source]} size={sizes.chip} />}
+        />
+      )}
+      <EntryTimeFields control={control} entry={entry} />
+      <EntryTaskField control={control} entry={entry} />
+      <View style={styles.note}>
+        <FormTextField
+          control={control}
+          name="note"
+          label={translate("diary.form.note")}
+          placeholder={translate("diary.form.notePlaceholder")}
+          maxLength={MAX_NOTES_LENGTH}
+          multiline
+        />
+      </View>
+      <SectionHeader title={translate("diary.rating.title")} />
+      <Controller
+        control={control}
+        name="rating"
+        render={({ field }) => (
+          <ChipRow isWrapping>
+            {RATINGS.map(({ rating, labelKey, color }) => (
+              <Chip
+                key={rating}
+                label={translate(labelKey)}
+                icon={field.value === rating ? "checkmark-circle" : "ellipse-outline"}
+                iconColor={color}
+                isSelected={field.value === rating}
+                onPress={() => field.onChange(field.value === rating ? null : rating)}
+              />
+            ))}
+          </ChipRow>
+        )}
+      />
+    </RowFormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingTop: spacing.lg, paddingHorizontal: spacing.screen },
+});

@@ -1,0 +1,36 @@
+import { type ReactElement, useState } from "react";
+import { type Control, useController } from "react-hook-form";
+
+import { ListRow } from "@/components/ui/ListRow";
+import { useRow } from "@/data/store/hooks";
+import type { DiaryEntry } from "@/domain/rows";
+import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
+import { useTranslate } from "@/i18n";
+
+import type { EntryValues } from "./entry-values";
+
+type EntryTaskFieldProps = { control: Control<EntryValues>; entry?: DiaryEntry };
+
+export function EntryTaskField({ control, entry }: EntryTaskFieldProps): ReactElement {
+  const translate = useTranslate();
+  const { value: taskId, onChange } = useController({ control, name: "taskId" }).field;
+  const task = useRow("tasks", taskId);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        title={translate("diary.form.task")}
+        value={task?.title ?? entry?.taskTitle ?? translate("diary.noTask")}
+        hasChevron
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <TaskPickerSheet
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        title={translate("diary.form.task")}
+        selectedId={taskId}
+        onSelect={onChange}
+      />
+    </>
+  );
+}

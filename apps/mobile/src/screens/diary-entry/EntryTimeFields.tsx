@@ -1,0 +1,111 @@
+import type { ReactElement } from "react";
+import { type Control, useController, useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { getEntryTitle } from "@/components/diary/entry-appearance";
+import { WarningNote } from "@/components/diary/WarningNote";
+import { Button } from "@/components/ui/Button";
+import { DateTimeField } from "@/components/ui/DateTimeField";
+import { ListRow } from "@/components/ui/ListRow";
+import { useCurrentUser, useRow, useTable } from "@/data/store/hooks";
+import {
+  areEntryTimesValid,
+  findOverlappingEntry,
+  findTaskBlock,
+  getEntryTaskTitle,
+} from "@/domain/diary";
+import type { DiaryEntry, Task } from "@/domain/rows";
+import { isSameRange } from "@/domain/schedule/slots";
+import { usePeriodTime } from "@/features/diary/use-period-time";
+import { useFormatters, useTranslate } from "@/i18n";
+import { getDateInZone, MS_PER_MINUTE, parseTimeRange, type TimeRange } from "@/lib/time";
+import { spacing } from "@/theme";
+
+import { type EntryValues, getEntryFields } from "./entry-values";
+
+type EntryTimeFieldsProps = { control: Control<EntryValues>; entry?: DiaryEntry };
+
+export function EntryTimeFields({ control, entry }: EntryTimeFieldsProps): ReactElement {
+  const translate = useTranslate();
+  const { formatDuration } = useFormatters();
+  const task = useRow("tasks", useWatch({ control, name: "taskId" }));
+  const {
+    field: { value: range, onChange },
+    fieldState: { error },
+  } = useController({
+    control,
+    name: "range",
+    rules: {
+      validate: (_, values) =>
+        areEntryTimesValid(getEntryFields(values), entry?.source ?? "manual") ||
+        translate("diary.form.endNotAfterStart"),
+    },
+  });
+
+  return (
+    <>
+      <View style={styles.fields}>
+        <DateTimeField
+          label={translate("diary.form.start")}
+          valueMs={range.startMs}
+          onChange={(startMs) => onChange({ ...range, startMs })}
+        />
+        <DateTimeField
+          label={translate("diary.form.end")}
+          valueMs={range.endMs}
+          error={error?.message}
+          onChange={(endMs) => onChange({ ...range, endMs })}
+        />
+        <OverlapWarning range={range} entryId={entry?.id} />
+        {task && <BlockTimesButton task={task} range={range} onPress={onChange} />}
+      </View>
+      <ListRow
+        title={translate("diary.form.duration")}
+        value={formatDuration(Math.max(0, range.endMs - range.startMs) / MS_PER_MINUTE)}
+      />
+    </>
+  );
+}
+
+function OverlapWarning({
+  range,
+  entryId,
+}: {
+  range: TimeRange;
+  entryId?: string;
+}): ReactElement | null {
+  const translate = useTranslate();
+  const { formatTimeRange } = useFormatters();
+  const tasks = useTable("tasks");
+  const otherEntry = findOverlappingEntry(useTable("diaryEntries"), range, entryId);
+  if (!otherEntry) return null;
+  const title = getEntryTitle(otherEntry, getEntryTaskTitle(otherEntry, tasks), translate);
+  const times = formatTimeRange(parseTimeRange(otherEntry.start, otherEntry.end));
+  return <WarningNote message={translate("diary.form.overlap", { title, times })} />;
+}
+
+type BlockTimesButtonProps = { task: Task; range: TimeRange; onPress: (block: TimeRange) => void };
+
+function BlockTimesButton({ task, range, onPress }: BlockTimesButtonProps): ReactElement | null {
+  const translate = useTranslate();
+  const { formatTimeRange } = useFormatters();
+  const user = useCurrentUser();
+  const date = getDateInZone(range.endMs - 1, user.timeZone);
+  const block = findTaskBlock(task, usePeriodTime(date, 1).planned.items, date, user);
+  if (!block || isSameRange(block, range)) return null;
+  return (
+    <Button
+      variant="tinted"
+      size="small"
+      icon="time-outline"
+      label={translate("diary.form.useBlock", { times: formatTimeRange(block) })}
+      onPress={() => onPress(block)}
+      style={styles.blockButton}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { paddingTop: spacing.xs, paddingHorizontal: spacing.screen },
+  blockButton: { marginTop: spacing.sm },
+});

@@ -1,0 +1,27 @@
+import { type ReactElement, useState } from "react";
+
+import { useNowMs, useToday } from "@/data/clock";
+import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { createEntry, getNewEntryRange } from "@/domain/diary";
+import { useRunAction } from "@/features/actions/use-run-action";
+
+import { type EntryValues, getEntryFields } from "./entry-values";
+import { EntryForm } from "./EntryForm";
+import type { CalendarDate } from "@/lib/time";
+
+export function NewDiaryEntryScreen({ date }: { date?: CalendarDate }): ReactElement {
+  const runAction = useRunAction();
+  const user = useCurrentUser();
+  const entries = useTable("diaryEntries");
+  const nowMs = useNowMs();
+  const today = useToday();
+  const [range] = useState(() => getNewEntryRange(entries, user, date ?? today, nowMs));
+
+  async function saveEntry(values: EntryValues): Promise<boolean> {
+    return (await runAction((context) => createEntry(context, getEntryFields(values)))) !== null;
+  }
+
+  return (
+    <EntryForm initialValues={{ range, note: "", taskId: null, rating: null }} onSave={saveEntry} />
+  );
+}

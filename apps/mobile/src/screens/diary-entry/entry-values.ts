@@ -1,0 +1,19 @@
+import type { EntryFields } from "@/domain/diary";
+import { formatInstant, parseTimeRange, type TimeRange } from "@/lib/time";
+
+/** The start and the end are one form field, because they are validated together. */
+export type EntryValues = Omit<EntryFields, "start" | "end"> & { range: TimeRange };
+
+export function getEntryValues({ start, end, note, taskId, rating }: EntryFields): EntryValues {
+  return { range: parseTimeRange(start, end), note, taskId, rating };
+}
+
+export function getEntryFields({ range, note, taskId, rating }: EntryValues): EntryFields {
+  return {
+    start: formatInstant(range.startMs),
+    end: formatInstant(range.endMs),
+    note: note.trim(),
+    taskId,
+    rating,
+  };
+}

@@ -1,0 +1,68 @@
+import { sum } from "es-toolkit";
+import type { ReactElement } from "react";
+import { FlatList, StyleSheet } from "react-native";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useNowMs } from "@/data/clock";
+import { useTable } from "@/data/store/hooks";
+import { usePullToRefresh } from "@/data/sync/hooks";
+import { getDiaryDay, listUnloggedItems } from "@/domain/diary";
+import { openNewEntry } from "@/features/diary/open-entry";
+import { usePeriodTime } from "@/features/diary/use-period-time";
+import { useLocaleSettings, useTranslate } from "@/i18n";
+import type { CalendarDate } from "@/lib/time";
+import { sizes } from "@/theme";
+
+import { DaySummary } from "./DaySummary";
+import { DiaryEntryRow } from "./DiaryEntryRow";
+import { FillTheDay } from "./FillTheDay";
+
+export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {
+  const translate = useTranslate();
+  const { timeZone } = useLocaleSettings();
+  const pullToRefresh = usePullToRefresh();
+  const { entries, overlappingEntryIds } = getDiaryDay(useTable("diaryEntries"), date, timeZone);
+  const { logged, planned } = usePeriodTime(date, 1);
+  const unloggedItems = listUnloggedItems(planned.items, entries, useNowMs());
+
+  const header = (
+    <>
+      <DaySummary logged={logged} plannedMinutes={sum(planned.minutesByDay)} />
+      <SectionHeader title={translate("diary.entries")} />
+    </>
+  );
+
+  return (
+    <FlatList
+      {...pullToRefresh}
+      data={entries}
+      renderItem={({ item }) => (
+        <DiaryEntryRow entry={item} date={date} isOverlapping={overlappingEntryIds.has(item.id)} />
+      )}
+      ListHeaderComponent={entries.length > 0 ? header : null}
+      ListEmptyComponent={
+        <EmptyState
+          icon="time-outline"
+          title={translate("diary.emptyTitle")}
+          message={translate("diary.emptyMessage")}
+          action={{ label: translate("diary.logTime"), onPress: () => openNewEntry(date) }}
+          style={unloggedItems.length > 0 && styles.emptyAboveSuggestions}
+        />
+      }
+      ListFooterComponent={unloggedItems.length > 0 ? <FillTheDay items={unloggedItems} /> : null}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: sizes.maxContentWidth,
+    paddingBottom: sizes.floatingButtonClearance,
+  },
+  emptyAboveSuggestions: { flexGrow: 0 },
+});

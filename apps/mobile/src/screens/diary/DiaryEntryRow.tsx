@@ -1,0 +1,77 @@
+import { compact } from "es-toolkit";
+import { memo, type ReactElement } from "react";
+
+import {
+  describeAutomaticEntry,
+  findRatingAppearance,
+  getEntryTitle,
+  SOURCE_ICONS,
+} from "@/components/diary/entry-appearance";
+import { WarningNote } from "@/components/diary/WarningNote";
+import { Badge } from "@/components/ui/Badge";
+import { IconCircle } from "@/components/ui/IconCircle";
+import { ListRow } from "@/components/ui/ListRow";
+import { Text } from "@/components/ui/Text";
+import { useRejection, useTableSelector } from "@/data/store/hooks";
+import { getEntryMinutes, getEntryTaskTitle } from "@/domain/diary";
+import type { DiaryEntry } from "@/domain/rows";
+import { openEntry } from "@/features/diary/open-entry";
+import { RejectionReason, RetryButton } from "@/features/tasks/TaskRejection";
+import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
+import { type CalendarDate, getDayRange, getOverlapMinutes, parseTimeRange } from "@/lib/time";
+import { sizes } from "@/theme";
+
+import { TimeColumn } from "./TimeColumn";
+
+type DiaryEntryRowProps = { entry: DiaryEntry; date: CalendarDate; isOverlapping: boolean };
+
+export const DiaryEntryRow = memo(function DiaryEntryRow({
+  entry,
+  date,
+  isOverlapping,
+}: DiaryEntryRowProps): ReactElement {
+  const translate = useTranslate();
+  const { formatDuration } = useFormatters();
+  const { timeZone } = useLocaleSettings();
+  const rejectedChange = useRejection("diaryEntries", entry.id);
+  const taskTitle = useTableSelector((tables) => getEntryTaskTitle(entry, tables.tasks));
+
+  const range = parseTimeRange(entry.start, entry.end);
+  const rating = findRatingAppearance(entry.rating);
+  const minutesOnDay = getOverlapMinutes(range, getDayRange(date, timeZone));
+  const details = compact([
+    entry.note && taskTitle,
+    describeAutomaticEntry(entry, translate),
+    minutesOnDay < getEntryMinutes(entry) &&
+      translate("diary.minutesOnDay", { duration: formatDuration(minutesOnDay) }),
+  ]);
+
+  return (
+    <ListRow
+      title={getEntryTitle(entry, taskTitle, translate)}
+      leading={
+        <>
+          <TimeColumn range={range} />
+          <IconCircle icon={SOURCE_ICONS[entry.source]} size={sizes.chip} />
+        </>
+      }
+      subtitle={
+        <>
+          {details.length > 0 && (
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+              {details.join(" · ")}
+            </Text>
+          )}
+          {isOverlapping && <WarningNote message={translate("diary.overlap")} />}
+          {rejectedChange && <RejectionReason change={rejectedChange} />}
+        </>
+      }
+      accessory={
+        rating &&
+        !rejectedChange && <Badge label={translate(rating.labelKey)} color={rating.color} />
+      }
+      trailing={rejectedChange && <RetryButton change={rejectedChange} />}
+      onPress={() => openEntry(entry.id)}
+    />
+  );
+});

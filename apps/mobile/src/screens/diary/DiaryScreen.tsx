@@ -1,0 +1,95 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { DatePickerSheet } from "@/components/ui/DatePickerSheet";
+import { DaySelector } from "@/components/ui/DaySelector";
+import { IconButton } from "@/components/ui/IconButton";
+import { TabScreen } from "@/components/ui/TabScreen";
+import { useToday } from "@/data/clock";
+import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { getDatesWithEntries } from "@/domain/diary";
+import { openNewEntry } from "@/features/diary/open-entry";
+import { useTimerActions } from "@/features/diary/use-timer-actions";
+import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
+import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
+import { type CalendarDate, getWeekStart } from "@/lib/time";
+import { createThemedStyles, sizes } from "@/theme";
+
+import { DiaryDayList } from "./DiaryDayList";
+
+export function DiaryScreen(): ReactElement {
+  const translate = useTranslate();
+  const styles = useStyles();
+  const { formatLongDate } = useFormatters();
+  const { timeZone, firstDayOfWeek } = useLocaleSettings();
+  const { timerTaskId } = useCurrentUser();
+  const { startTimer } = useTimerActions();
+  const entries = useTable("diaryEntries");
+  const today = useToday();
+  // Null follows today, so a screen that stays open moves on at midnight.
+  const [otherDate, setOtherDate] = useState<CalendarDate | null>(null);
+  const [openSheet, setOpenSheet] = useState<"date" | "timer" | null>(null);
+  const date = otherDate ?? today;
+
+  function selectDate(selectedDate: CalendarDate): void {
+    setOtherDate(selectedDate === today ? null : selectedDate);
+  }
+
+  return (
+    <TabScreen
+      title={translate("diary.title")}
+      subtitle={formatLongDate(date, today)}
+      onSubtitlePress={() => setOpenSheet("date")}
+      actions={
+        <>
+          <IconButton
+            icon="stopwatch-outline"
+            label={translate("diary.timer.start")}
+            onPress={() => setOpenSheet("timer")}
+          />
+          <IconButton
+            icon="stats-chart-outline"
+            label={translate("reports.title")}
+            onPress={() => router.push({ pathname: "/reports", params: { date } })}
+          />
+          <IconButton
+            icon="add"
+            label={translate("diary.addEntry")}
+            onPress={() => openNewEntry(date)}
+          />
+        </>
+      }
+    >
+      <View style={styles.week}>
+        <DaySelector
+          selectedDate={date}
+          today={today}
+          markedDates={getDatesWithEntries(entries, getWeekStart(date, firstDayOfWeek), timeZone)}
+          onSelect={selectDate}
+        />
+      </View>
+      <DiaryDayList key={date} date={date} />
+      <DatePickerSheet
+        isOpen={openSheet === "date"}
+        onClose={() => setOpenSheet(null)}
+        title={translate("common.chooseDate")}
+        selectedDate={date}
+        today={today}
+        onSelect={selectDate}
+      />
+      <TaskPickerSheet
+        isOpen={openSheet === "timer"}
+        onClose={() => setOpenSheet(null)}
+        title={translate("diary.timer.chooseTask")}
+        noneLabel={translate("diary.noTask")}
+        selectedId={timerTaskId}
+        onSelect={startTimer}
+      />
+    </TabScreen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  week: { borderBottomWidth: sizes.hairline, borderBottomColor: colors.separator },
+}));

@@ -1,0 +1,65 @@
+import { sumBy } from "es-toolkit";
+import type { ReactElement } from "react";
+
+import { Icon } from "@/components/ui/Icon";
+import { IconCircle } from "@/components/ui/IconCircle";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { logPlannedItems } from "@/domain/diary";
+import type { ScheduleItem } from "@/domain/schedule/items";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { useFormatters, useTranslate } from "@/i18n";
+import { MS_PER_MINUTE } from "@/lib/time";
+import { sizes } from "@/theme";
+
+import { TimeColumn } from "./TimeColumn";
+
+/** These rows are not virtualized. Further items move up as the first are logged. */
+const MAX_VISIBLE_ITEMS = 20;
+
+/** Offers past blocks and events as entries. */
+export function FillTheDay({ items }: { items: readonly ScheduleItem[] }): ReactElement {
+  const translate = useTranslate();
+  const { formatDuration } = useFormatters();
+  const runAction = useRunAction();
+  const visibleItems = items.slice(0, MAX_VISIBLE_ITEMS);
+
+  function logItems(selectedItems: ScheduleItem[]): void {
+    const minutes = sumBy(selectedItems, (item) => item.endMs - item.startMs) / MS_PER_MINUTE;
+    void runAction((context) => logPlannedItems(context, selectedItems), {
+      undoMessage: translate("diary.logged", { duration: formatDuration(minutes) }),
+    });
+  }
+
+  const logAllAction = {
+    label: translate("diary.fill.logAll"),
+    onPress: (): void => logItems(visibleItems),
+  };
+  return (
+    <>
+      <SectionHeader
+        title={translate("diary.fill.title")}
+        action={items.length > 1 ? logAllAction : undefined}
+      />
+      {visibleItems.map((item) => (
+        <ListRow
+          key={item.key}
+          title={item.title}
+          aria-label={translate("diary.fill.logItem", { title: item.title })}
+          leading={
+            <>
+              <TimeColumn range={item} />
+              <IconCircle
+                icon={item.task ? "time-outline" : "calendar-outline"}
+                color="textSecondary"
+                size={sizes.chip}
+              />
+            </>
+          }
+          accessory={<Icon name="add-circle-outline" size={sizes.iconLarge} color="primary" />}
+          onPress={() => logItems([item])}
+        />
+      ))}
+    </>
+  );
+}

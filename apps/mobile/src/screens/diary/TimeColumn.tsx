@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import { Text } from "@/components/ui/Text";
+import { useFormatters, useLocaleSettings } from "@/i18n";
+import type { TimeRange } from "@/lib/time";
+
+/** Wide enough for the longest time, so that the icons beside the column line up. */
+const COLUMN_WIDTHS = { "24h": 36, "12h": 58 };
+
+/** The start above the end; only the start if `range` has no duration. */
+export function TimeColumn({ range }: { range: TimeRange }): ReactElement {
+  const { formatTime } = useFormatters();
+  const { timeFormat } = useLocaleSettings();
+  const { fontScale } = useWindowDimensions();
+  const timesMs = range.endMs > range.startMs ? [range.startMs, range.endMs] : [range.startMs];
+  return (
+    <View style={{ minWidth: COLUMN_WIDTHS[timeFormat] * fontScale }}>
+      {timesMs.map((timeMs) => (
+        <Text key={timeMs} variant="caption" color="textSecondary" isTabular>
+          {formatTime(timeMs)}
+        </Text>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import { type ReactElement, useState } from "react";
+import { type Control, useController, useWatch } from "react-hook-form";
+
+import { Chip } from "@/components/ui/Chip";
+import { ChipRow } from "@/components/ui/ChipRow";
+import type { SheetVisibilityProps } from "@/components/ui/Sheet";
+import { useCurrentUser } from "@/data/store/hooks";
+import { type EventDraft, getDraftRule } from "@/domain/events";
+import { ContactPickerSheet } from "@/features/pickers/ContactPickerSheet";
+import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
+import { ReminderPickerSheet } from "@/features/pickers/ReminderPickerSheet";
+import { type ChipAppearance, useAttributeChips } from "@/features/pickers/use-attribute-chips";
+import { useDescribeReminder } from "@/features/pickers/use-describe-reminder";
+import { RepeatPickerSheet } from "@/features/recurrence/RepeatPickerSheet";
+import { useTranslate } from "@/i18n";
+import { getDateInZone } from "@/lib/time";
+
+const ATTRIBUTES = ["recurrence", "reminder", "context", "contact"] as const;
+type Attribute = (typeof ATTRIBUTES)[number];
+
+export function EventAttributeChips({ control }: { control: Control<EventDraft> }): ReactElement {
+  const translate = useTranslate();
+  const getAttributeChips = useAttributeChips();
+  const describeReminder = useDescribeReminder();
+  const { timeZone } = useCurrentUser();
+  const [openPicker, setOpenPicker] = useState<Attribute | null>(null);
+  const { value: contextId, onChange: setContextId } = useController({
+    control,
+    name: "contextId",
+  }).field;
+  const { value: contactId, onChange: setContactId } = useController({
+    control,
+    name: "contactId",
+  }).field;
+  const { value: repeat, onChange: setRepeat } = useController({ control, name: "repeat" }).field;
+  const { value: reminder, onChange: setReminder } = useController({
+    control,
+    name: "reminder",
+  }).field;
+
+  const date = getDateInZone(useWatch({ control, name: "range" }).startMs, timeZone);
+  const recurrenceRule = getDraftRule(repeat, date, timeZone);
+  const reminderLabel = describeReminder(reminder);
+  const chips: Record<Attribute, ChipAppearance | undefined> = {
+    ...getAttributeChips({ contextId, contactId, recurrenceRule }),
+    reminder: reminderLabel ? { label: reminderLabel, icon: "notifications-outline" } : undefined,
+  };
+
+  function getVisibility(attribute: Attribute): SheetVisibilityProps {
+    return { isOpen: openPicker === attribute, onClose: () => setOpenPicker(null) };
+  }
+
+  return (
+    <>
+      <ChipRow isWrapping>
+        {ATTRIBUTES.map((attribute) => {
+          const chip = chips[attribute];
+          const name = translate(`events.${attribute}`);
+          const onPress = (): void => setOpenPicker(attribute);
+          return chip ? (
+            <Chip
+              key={attribute}
+              {...chip}
+              aria-label={`${name}: ${chip.label}`}
+              onPress={onPress}
+            />
+          ) : (
+            <Chip key={attribute} label={name} icon="add" isPlaceholder onPress={onPress} />
+          );
+        })}
+      </ChipRow>
+      <RepeatPickerSheet
+        {...getVisibility("recurrence")}
+        rule={recurrenceRule}
+        startDate={date}
+        onSelect={({ recurrenceRule: rule }) => setRepeat(rule ? { rule, date } : null)}
+      />
+      <ReminderPickerSheet
+        {...getVisibility("reminder")}
+        reminder={reminder}
+        hasStart
+        defaultDate={date}
+        onSelect={setReminder}
+      />
+      <ContextPickerSheet
+        {...getVisibility("context")}
+        selectedId={contextId}
+        onSelect={setContextId}
+      />
+      <ContactPickerSheet
+        {...getVisibility("contact")}
+        selectedId={contactId}
+        onSelect={(selection) => setContactId(selection.contactId)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { type RowFormHandlers, RowFormScreen } from "@/components/forms/RowFormScreen";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useTableSelector } from "@/data/store/hooks";
+import { type EventDraft, MAX_EVENT_TITLE_LENGTH, MAX_LOCATION_LENGTH } from "@/domain/events";
+import { type CalendarEvent, findActiveRow } from "@/domain/rows";
+import { MAX_NOTES_LENGTH } from "@/domain/tasks/edit";
+import { findActiveTask } from "@/domain/tasks/task-tree";
+import { RejectionNotice } from "@/features/errors/RejectionNotice";
+import { TaskListItem } from "@/features/tasks/TaskListItem";
+import { useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+import { EventAttributeChips } from "./EventAttributeChips";
+import { EventLinks } from "./EventLinks";
+import { EventTimeFields } from "./EventTimeFields";
+import { MeetingBrief } from "./MeetingBrief";
+
+type EventFormProps = RowFormHandlers<EventDraft> & {
+  event?: CalendarEvent;
+  initialDraft: EventDraft;
+};
+
+export function EventForm({ event, initialDraft, ...handlers }: EventFormProps): ReactElement {
+  const translate = useTranslate();
+  const form = useForm({ defaultValues: initialDraft, mode: "onChange" });
+  const { control } = form;
+  const contactId = useWatch({ control, name: "contactId" });
+  const contact = useTableSelector((tables) => findActiveRow(tables.contacts, contactId));
+  const task = useTableSelector((tables) => findActiveTask(tables.tasks, event?.taskId));
+
+  return (
+    <RowFormScreen
+      {...handlers}
+      form={form}
+      title={translate(event ? "events.editTitle" : "events.newTitle")}
+      deleteLabel={translate("events.delete")}
+    >
+      {event && <RejectionNotice table="events" rowId={event.id} />}
+      <View style={styles.textFields}>
+        <FormTextField
+          control={control}
+          name="title"
+          rules={{ validate: (title) => title.trim() !== "" || translate("events.titleRequired") }}
+          label={translate("events.title")}
+          maxLength={MAX_EVENT_TITLE_LENGTH}
+          autoFocus={!event}
+          enterKeyHint="done"
+        />
+      </View>
+      <EventTimeFields control={control} />
+      <EventAttributeChips control={control} />
+      <View style={styles.textFields}>
+        <FormTextField
+          control={control}
+          name="location"
+          label={translate("events.location")}
+          maxLength={MAX_LOCATION_LENGTH}
+          textContentType="location"
+          enterKeyHint="done"
+        />
+        <FormTextField
+          control={control}
+          name="notes"
+          label={translate("events.notes")}
+          maxLength={MAX_NOTES_LENGTH}
+          multiline
+        />
+      </View>
+      <EventLinks control={control} />
+      {task && (
+        <>
+          <SectionHeader title={translate("events.timeBlockFor")} />
+          <TaskListItem taskId={task.id} showParent />
+        </>
+      )}
+      {contact && <MeetingBrief contact={contact} />}
+    </RowFormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  textFields: { gap: spacing.md, paddingVertical: spacing.sm, paddingHorizontal: spacing.screen },
+});

@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from "react";
+
+import { MissingItem } from "@/components/ui/MissingItem";
+import { StackScreen } from "@/components/ui/StackScreen";
+import { useNowMs } from "@/data/clock";
+import { useCurrentUser, useRow } from "@/data/store/hooks";
+import {
+  createOccurrenceDraft,
+  type EventDraft,
+  getDraftEdit,
+  resolveOccurrenceStartMs,
+} from "@/domain/events";
+import type { CalendarEvent } from "@/domain/rows";
+import { useEventActions } from "@/features/events/use-event-actions";
+import { useTranslate } from "@/i18n";
+
+import { EventForm } from "./EventForm";
+
+/** Without `requestedStartMs`, a repeating event opens at its next occurrence. */
+type OccurrenceProps = { requestedStartMs?: number };
+
+export function EventScreen({
+  eventId,
+  requestedStartMs,
+}: OccurrenceProps & { eventId: string }): ReactElement {
+  const translate = useTranslate();
+  const event = useRow("events", eventId);
+  if (event?.deletedAt === null)
+    return <OccurrenceForm event={event} requestedStartMs={requestedStartMs} />;
+  return (
+    <StackScreen title={translate("events.editTitle")}>
+      <MissingItem />
+    </StackScreen>
+  );
+}
+
+function OccurrenceForm({
+  event,
+  requestedStartMs,
+}: OccurrenceProps & { event: CalendarEvent }): ReactElement {
+  const { editEvent, deleteEvent } = useEventActions();
+  const { timeZone } = useCurrentUser();
+  const nowMs = useNowMs();
+  const [startMs] = useState(() => resolveOccurrenceStartMs(event, requestedStartMs ?? nowMs));
+  const [initialDraft] = useState(() => createOccurrenceDraft(event, startMs, timeZone));
+
+  async function saveEvent(draft: EventDraft): Promise<boolean> {
+    const edit = getDraftEdit(initialDraft, draft, timeZone);
+    if (Object.keys(edit).length === 0) return true;
+    return editEvent(event, startMs, edit);
+  }
+
+  return (
+    <EventForm
+      event={event}
+      initialDraft={initialDraft}
+      onSave={saveEvent}
+      onDelete={() => deleteEvent(event, startMs)}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { type ReactElement, useState } from "react";
+
+import { useNowMs } from "@/data/clock";
+import { useCurrentUser } from "@/data/store/hooks";
+import { createEmptyDraft, createEvent, type EventDraft, getDraftFields } from "@/domain/events";
+import { DEFAULT_BLOCK_MS } from "@/domain/schedule/slots";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { getSuggestedTimeMs } from "@/features/pickers/suggested-time";
+
+import { EventForm } from "./EventForm";
+
+/** With `isAllDay`, the times are UTC midnights, as in a row. */
+type NewEventScreenProps = { startMs?: number; endMs?: number; isAllDay: boolean };
+
+export function NewEventScreen(props: NewEventScreenProps): ReactElement {
+  const runAction = useRunAction();
+  const user = useCurrentUser();
+  const nowMs = useNowMs();
+  const [initialDraft] = useState(() => {
+    const startMs = props.startMs ?? getSuggestedTimeMs(user, nowMs);
+    const endMs = props.endMs ?? startMs + DEFAULT_BLOCK_MS;
+    return createEmptyDraft({ startMs, endMs }, props.isAllDay, user);
+  });
+
+  async function saveEvent(draft: EventDraft): Promise<boolean> {
+    const fields = getDraftFields(draft, user.timeZone);
+    return (await runAction((context) => createEvent(context, fields))) !== null;
+  }
+
+  return <EventForm initialDraft={initialDraft} onSave={saveEvent} />;
+}

@@ -1,0 +1,53 @@
+import { findRatingAppearance } from "@/components/diary/entry-appearance";
+import type { TotalBarItem } from "@/components/diary/TotalBar";
+import { useTable } from "@/data/store/hooks";
+import {
+  getContactTotals,
+  getContextTotals,
+  getRatingTotals,
+  type LoggedPeriod,
+} from "@/domain/diary";
+import { useTaskTotalItems } from "@/features/diary/use-task-total-items";
+import { useTranslate } from "@/i18n";
+
+export const GROUPINGS = ["task", "context", "contact", "rating"] as const;
+export type Grouping = (typeof GROUPINGS)[number];
+
+const UNGROUPED_KEY = "ungrouped";
+
+export function useGroupedTotalItems(period: LoggedPeriod, grouping: Grouping): TotalBarItem[] {
+  const translate = useTranslate();
+  const taskItems = useTaskTotalItems(period);
+  const tasks = useTable("tasks");
+  const contexts = useTable("contexts");
+  const contacts = useTable("contacts");
+
+  switch (grouping) {
+    case "task":
+      return taskItems;
+    case "context":
+      return getContextTotals(period, tasks, contexts).map(({ group: context, minutes }) => ({
+        key: context?.id ?? UNGROUPED_KEY,
+        label: context?.name ?? translate("reports.noContext"),
+        color: context?.color ?? "outline",
+        minutes,
+      }));
+    case "contact":
+      return getContactTotals(period, tasks, contacts).map(({ group: contact, minutes }) => ({
+        key: contact?.id ?? UNGROUPED_KEY,
+        label: contact?.name ?? translate("reports.noContact"),
+        color: contact ? "primary" : "outline",
+        minutes,
+      }));
+    case "rating":
+      return getRatingTotals(period).map(({ group: rating, minutes }) => {
+        const appearance = findRatingAppearance(rating);
+        return {
+          key: String(rating ?? UNGROUPED_KEY),
+          label: translate(appearance?.labelKey ?? "diary.rating.none"),
+          color: appearance?.color ?? "outline",
+          minutes,
+        };
+      });
+  }
+}

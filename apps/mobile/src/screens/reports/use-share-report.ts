@@ -1,0 +1,21 @@
+import { useToast } from "@/components/ui/use-toast";
+import { useGetTables } from "@/data/store/hooks";
+import { getPeriodLastDate, type LoggedPeriod, type ReportPeriod } from "@/domain/diary";
+import { useLocaleSettings, useTranslate } from "@/i18n";
+import { shareText } from "@/lib/share-file";
+
+import { buildReportCsv } from "./report-csv";
+
+export function useShareReport(): (period: ReportPeriod, logged: LoggedPeriod) => void {
+  const translate = useTranslate();
+  const { timeZone } = useLocaleSettings();
+  const { showToast } = useToast();
+  const getTables = useGetTables();
+  return (period, logged) => {
+    const csv = buildReportCsv(logged, getTables(), timeZone, translate);
+    const fileName = `daybranch_${period.startDate}_${getPeriodLastDate(period)}.csv`;
+    shareText(csv, fileName, "text/csv").catch(() =>
+      showToast({ message: translate("reports.shareFailed") }),
+    );
+  };
+}
