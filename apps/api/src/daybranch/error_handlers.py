@@ -9,6 +9,7 @@ from starlette.exceptions import HTTPException
 from daybranch.body_limit import BodyTooLargeError
 from daybranch.error_codes import ErrorCode
 from daybranch.errors import ApiError
+from daybranch.files.errors import ServerStorageFullError, is_disk_full_error
 from daybranch.schemas import ApiModel
 
 MAX_REPORTED_VALIDATION_ERRORS = 5
@@ -40,6 +41,9 @@ def build_error_response(error: Exception) -> JSONResponse:
             )
         case BodyTooLargeError():
             return _build_response(error.status_code, error.code, error.detail)
+        case HTTPException() if is_disk_full_error(error.__cause__):
+            # FastAPI reports a failure to spool an upload as a malformed body.
+            return build_error_response(ServerStorageFullError())
         case HTTPException():
             code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
             return _build_response(error.status_code, code, error.detail, error.headers)

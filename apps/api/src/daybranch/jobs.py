@@ -1,11 +1,18 @@
 from datetime import timedelta
 
+from daybranch.auth.jobs import delete_expired_auth_rows
+from daybranch.billing.jobs import expire_tiers, warn_of_expiring_tiers
+from daybranch.files.cleanup import delete_due_objects
 from daybranch.messages.jobs import email_unread_messages
 from daybranch.scheduler import ScheduledJob
 from daybranch.sync.applied_changes import purge_applied_changes
 from daybranch.sync.purge import purge_deleted_rows
 
 SCHEDULED_JOBS = [
+    ScheduledJob(delete_due_objects, timedelta(minutes=1)),
+    ScheduledJob(delete_expired_auth_rows, timedelta(hours=1)),
+    ScheduledJob(expire_tiers, timedelta(minutes=1)),
+    ScheduledJob(warn_of_expiring_tiers, timedelta(minutes=15)),
     ScheduledJob(email_unread_messages, timedelta(minutes=1)),
     ScheduledJob(purge_applied_changes, timedelta(days=1)),
     ScheduledJob(purge_deleted_rows, timedelta(hours=6)),

@@ -1,3 +1,7 @@
+from daybranch.account.router import router as account_router
+from daybranch.auth.router import router as auth_router
+from daybranch.billing.router import router as billing_router
+from daybranch.files.router import router as files_router
 from daybranch.health.router import router as health_router
 from daybranch.realtime.router import router as realtime_router
 from daybranch.sync.router import router as sync_router
@@ -5,6 +9,10 @@ from daybranch.teams.router import router as teams_router
 
 ROUTERS = [
     health_router,
+    auth_router,
+    account_router,
+    billing_router,
+    files_router,
     sync_router,
     realtime_router,
     teams_router,

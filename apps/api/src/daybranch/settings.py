@@ -6,12 +6,15 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 MIN_SECRET_KEY_BYTES = 32
 
 
-class Settings(BaseSettings):
-    """The server's configuration, read from environment variables of the same names."""
-
+class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+
+
+class Settings(DatabaseSettings):
+    """The server's configuration, read from environment variables of the same names."""
+
     secret_key: Annotated[SecretStr, Field(min_length=MIN_SECRET_KEY_BYTES)]
     public_url: str
     cors_origin_regex: str | None = None

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.auth.errors import InvalidTokenError
 from daybranch.auth.models import EmailToken, TokenPurpose
+from daybranch.users.models import User
 
 TOKEN_ENTROPY_BYTES = 32
 # The footers in `mail.translations` state these lifetimes.
@@ -33,19 +34,21 @@ def create_email_token(
     return token
 
 
-async def get_token_user_id(
+async def get_token_user(
     session: AsyncSession, token: str, purpose: TokenPurpose, *, now: datetime
-) -> UUID:
-    user_id = await session.scalar(
-        select(EmailToken.user_id).where(
+) -> User:
+    user = await session.scalar(
+        select(User)
+        .join(EmailToken)
+        .where(
             EmailToken.token_hash == hash_token(token),
             EmailToken.purpose == purpose,
             EmailToken.expires_at > now,
         )
     )
-    if user_id is None:
+    if user is None:
         raise InvalidTokenError
-    return user_id
+    return user
 
 
 async def revoke_email_tokens(session: AsyncSession, user_id: UUID, purpose: TokenPurpose) -> None:

@@ -46,14 +46,14 @@ async def verify_password_attempt(
     await check_attempts_remain(session, FAILED_PASSWORD_LIMIT, rate_limit_key, now=now)
     await session.commit()
 
-    if await verify_password(password, password_hash):
+    is_match = await verify_password(password, password_hash)
+    if is_match:
         # Parallel guesses all pass the first check. This one hides a match that is past the limit.
         await check_attempts_remain(session, FAILED_PASSWORD_LIMIT, rate_limit_key, now=now)
-        return True
-
-    await record_attempt(session, FAILED_PASSWORD_LIMIT, rate_limit_key, now=now)
+    else:
+        await record_attempt(session, FAILED_PASSWORD_LIMIT, rate_limit_key, now=now)
     await session.commit()
-    return False
+    return is_match
 
 
 def _normalize_password(password: str) -> str:

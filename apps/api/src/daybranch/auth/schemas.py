@@ -1,6 +1,13 @@
 from typing import Annotated
 
-from pydantic import Field, StrictInt, StringConstraints
+from pydantic import (
+    Field,
+    StrictInt,
+    StringConstraints,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    field_validator,
+)
 
 from daybranch.schemas import ApiModel, ShortName, TimeZoneName
 from daybranch.users.models import TimeFormat
@@ -25,6 +32,15 @@ class SignUpRequest(ApiModel):
     locale: Locale | None = None
     time_format: TimeFormat | None = None
     first_day_of_week: Annotated[StrictInt, Field(ge=0, le=6)] | None = None
+
+    @field_validator("time_zone", "locale", mode="wrap")
+    @classmethod
+    def drop_unknown_value(cls, value: object, validate: ValidatorFunctionWrapHandler) -> object:
+        """The device reports these, so the user could not correct a value that was refused."""
+        try:
+            return validate(value)
+        except ValidationError:
+            return None
 
 
 class SignInRequest(ApiModel):

@@ -23,7 +23,7 @@ def create_auth_session(
         id=uuid4(), user_id=user_id, created_at=now, expires_at=now + IDLE_TIMEOUT
     )
     session.add(auth_session)
-    return jwt.encode({"sid": str(auth_session.id)}, secret_key, JWT_ALGORITHM)
+    return jwt.encode({"sid": str(auth_session.id)}, _load_key(secret_key), JWT_ALGORITHM)
 
 
 async def authenticate_token(
@@ -48,9 +48,13 @@ async def authenticate_token(
     return auth_session
 
 
+def _load_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.from_secret(secret_key, JWT_ALGORITHM)
+
+
 def _decode_session_id(token: str, secret_key: str) -> UUID:
     try:
-        claims = jwt.decode(token, secret_key, [JWT_ALGORITHM], {"require": ["sid"]})
+        claims = jwt.decode(token, _load_key(secret_key), [JWT_ALGORITHM], {"require": ["sid"]})
     except (jwt.InvalidTokenError, UnicodeEncodeError) as error:
         raise UnauthorizedError("the bearer token is malformed or has a bad signature") from error
     return UUID(claims["sid"])

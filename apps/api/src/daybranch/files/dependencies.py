@@ -1,7 +1,9 @@
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import BackgroundTasks, Depends, Request
 
+from daybranch.dependencies import RequestTime
+from daybranch.files.cleanup import delete_due_objects
 from daybranch.files.storage import FileStorage
 
 
@@ -11,3 +13,10 @@ async def get_file_storage(request: Request) -> FileStorage:
 
 
 AppFileStorage = Annotated[FileStorage, Depends(get_file_storage)]
+
+
+async def schedule_storage_cleanup(
+    request: Request, background_tasks: BackgroundTasks, now: RequestTime
+) -> None:
+    """Frees the bytes of deleted versions after the response, ahead of the scheduled job."""
+    background_tasks.add_task(delete_due_objects, request.app.state.job_context, now)

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, ColumnElement, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from daybranch.database import build_exists_filter, build_reference_column
+from daybranch.database import Base, build_exists_filter, build_reference_column
 from daybranch.sync.models import OwnedModel, SoftDeletableModel, SyncedModel, ViewerId
 from daybranch.tasks.models import Task
 
@@ -61,3 +61,12 @@ class FileLink(SoftDeletableModel):
         return build_exists_filter(
             Task, Task.id == cls.task_id, Task.build_visibility_filter(user_id)
         )
+
+
+class StorageDeletion(Base):
+    """An object to remove from the file storage. A trigger adds one for each deleted version."""
+
+    __tablename__ = "storage_deletions"
+
+    storage_path: Mapped[str] = mapped_column(primary_key=True)
+    due_at: Mapped[datetime]

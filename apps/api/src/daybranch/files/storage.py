@@ -8,6 +8,7 @@ from typing import BinaryIO
 import fsspec
 from fsspec.implementations.local import LocalFileSystem
 
+from daybranch.files.errors import ServerStorageFullError, is_disk_full_error
 from daybranch.users.limits import MEGABYTE
 
 CHUNK_BYTES = MEGABYTE
@@ -26,7 +27,12 @@ class FileStorage:
             self._filesystem.makedirs(self._root, exist_ok=True)
 
     async def write(self, storage_path: str, source: BinaryIO) -> None:
-        await asyncio.to_thread(self._write_blocking, storage_path, source)
+        try:
+            await asyncio.to_thread(self._write_blocking, storage_path, source)
+        except OSError as error:
+            if is_disk_full_error(error):
+                raise ServerStorageFullError from error
+            raise
 
     async def read_chunks(self, storage_path: str) -> Iterator[bytes]:
         """Opens the object now, so that a failure precedes a response. Iterating blocks."""

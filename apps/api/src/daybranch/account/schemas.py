@@ -1,0 +1,17 @@
+from daybranch.auth.schemas import NewPassword, PasswordAttempt
+from daybranch.schemas import ApiModel
+from daybranch.users.schemas import EmailAddress
+
+
+class ChangePasswordRequest(ApiModel):
+    current_password: PasswordAttempt
+    new_password: NewPassword
+
+
+class ChangeEmailRequest(ApiModel):
+    current_password: PasswordAttempt
+    new_email: EmailAddress
+
+
+class DeleteAccountRequest(ApiModel):
+    current_password: PasswordAttempt

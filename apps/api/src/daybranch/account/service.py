@@ -1,0 +1,101 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from daybranch.auth.email_tokens import revoke_email_tokens
+from daybranch.auth.models import AuthSession, TokenPurpose
+from daybranch.auth.passwords import hash_password, verify_password_attempt
+from daybranch.auth.revocation import revoke_auth_sessions, revoke_other_auth_sessions
+from daybranch.auth.service import create_confirmation_mail, flush_new_email
+from daybranch.comments.models import Comment
+from daybranch.error_codes import ErrorCode
+from daybranch.errors import ForbiddenError
+from daybranch.mail.mailer import OutgoingMail
+from daybranch.mail.templates import build_email_changed_mail, build_password_changed_mail
+from daybranch.messages.models import Message
+from daybranch.rate_limits.service import RateLimitedError, consume_mail_quota
+from daybranch.sync.cascades import mark_matching_rows
+from daybranch.sync.write import begin_write
+from daybranch.teams.membership import attach_invitations, leave_all_teams
+from daybranch.users.models import User
+
+
+class WrongPasswordError(ForbiddenError):
+    """Not a 401, which would tell the app that its session has ended."""
+
+    code = ErrorCode.WRONG_PASSWORD
+
+    def __init__(self) -> None:
+        super().__init__("currentPassword is not the account's password")
+
+
+async def check_current_password(
+    session: AsyncSession, user: User, password: str, *, now: datetime
+) -> None:
+    if not await verify_password_attempt(
+        session, password, user.password_hash, rate_limit_key=str(user.id), now=now
+    ):
+        raise WrongPasswordError
+
+
+async def change_password(
+    session: AsyncSession,
+    auth_session: AuthSession,
+    new_password: str,
+    *,
+    public_url: str,
+    now: datetime,
+) -> OutgoingMail | None:
+    """Sets the password and signs out the other devices. Returns the notice to send, if any."""
+    previous_hash = auth_session.user.password_hash
+    new_hash = await hash_password(new_password)
+    async with begin_write(session, auth_session.user_id, now=now) as write:
+        user = write.user
+        if user.password_hash != previous_hash:
+            raise WrongPasswordError
+        user.password_hash = new_hash
+        await revoke_other_auth_sessions(session, auth_session)
+        await revoke_email_tokens(session, user.id, TokenPurpose.RESET_PASSWORD)
+
+    try:
+        await consume_mail_quota(session, user.id, now=now)
+    except RateLimitedError:
+        # Otherwise a stolen session could block the change by using up the quota.
+        return None
+    return build_password_changed_mail(user, public_url=public_url)
+
+
+async def change_email(
+    session: AsyncSession, user_id: UUID, new_email: str, *, public_url: str, now: datetime
+) -> list[OutgoingMail]:
+    """Replaces the address with the unconfirmed `new_email`. Returns the e-mails to send."""
+    mails: list[OutgoingMail] = []
+    async with begin_write(session, user_id, now=now) as write:
+        user = write.user
+        if user.email == new_email:
+            return mails
+        # An unconfirmed address may be a stranger's, who should not learn the new one.
+        if user.email_confirmed:
+            mails.append(build_email_changed_mail(user, new_email=new_email, public_url=public_url))
+        user.email = new_email
+        user.email_confirmed = False
+        await flush_new_email(session)
+        for purpose in TokenPurpose:
+            await revoke_email_tokens(session, user.id, purpose)
+        await attach_invitations(write)
+
+    if mail := await create_confirmation_mail(session, new_email, public_url=public_url, now=now):
+        mails.append(mail)
+    return mails
+
+
+async def delete_account(session: AsyncSession, user_id: UUID, *, now: datetime) -> None:
+    """Deletes the user and all that they own. Their comments on others' tasks remain."""
+    async with begin_write(session, user_id, now=now) as write:
+        # Ends every assignment in both directions, which removes shared rows from other devices.
+        await leave_all_teams(write)
+        await mark_matching_rows(write, Comment, Comment.author_id == user_id)
+        await mark_matching_rows(write, Message, Message.actor_id == user_id)
+        await revoke_auth_sessions(session, AuthSession.user_id == user_id)
+        await session.delete(write.user)

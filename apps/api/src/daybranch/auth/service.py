@@ -1,0 +1,138 @@
+from datetime import datetime
+
+from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from daybranch.auth.email_tokens import create_email_token, get_token_user, revoke_email_tokens
+from daybranch.auth.errors import EmailTakenError, InvalidCredentialsError
+from daybranch.auth.models import AuthSession, TokenPurpose
+from daybranch.auth.passwords import hash_password, verify_password_attempt
+from daybranch.auth.revocation import revoke_auth_sessions
+from daybranch.auth.schemas import SignUpRequest
+from daybranch.mail.mailer import OutgoingMail
+from daybranch.mail.templates import build_confirmation_mail, build_password_reset_mail
+from daybranch.rate_limits.service import (
+    MAIL_LIMIT,
+    consume_mail_quota,
+    parse_rate_limit,
+    record_attempt,
+)
+from daybranch.sync.write import begin_write
+from daybranch.teams.membership import attach_invitations
+from daybranch.users.models import User
+
+
+async def sign_up(
+    session: AsyncSession,
+    request: SignUpRequest,
+    *,
+    client_address: str,
+    rate_limit: str,
+    now: datetime,
+) -> User:
+    await record_attempt(session, parse_rate_limit("sign-ups", rate_limit), client_address, now=now)
+    # Keeps a refused attempt counted, and frees the connection during the hash.
+    await session.commit()
+
+    default_fields = {"display_name": request.email.partition("@")[0]}
+    fields = request.model_dump(by_alias=False, exclude={"password"}, exclude_none=True)
+    password_hash = await hash_password(request.password)
+    user = User(
+        **default_fields | fields, password_hash=password_hash, created_at=now, updated_at=now
+    )
+    session.add(user)
+    await flush_new_email(session)
+    async with begin_write(session, user.id, now=now) as write:
+        write.mark_changed(User, [user.id])
+    return user
+
+
+async def sign_in(
+    session: AsyncSession, email: str, password: str, *, client_address: str, now: datetime
+) -> User:
+    password_hash = await session.scalar(select(User.password_hash).filter_by(email=email))
+    is_match = await verify_password_attempt(
+        session, password, password_hash, rate_limit_key=f"{email} {client_address}", now=now
+    )
+    # Matching the hash again keeps a sign-in from outlasting a concurrent password change.
+    user = await _lock_user(session, email=email, password_hash=password_hash) if is_match else None
+    if user is None:
+        raise InvalidCredentialsError
+    return user
+
+
+async def sign_out(session: AsyncSession, auth_session: AuthSession) -> None:
+    await revoke_auth_sessions(session, AuthSession.id == auth_session.id)
+
+
+async def create_confirmation_mail(
+    session: AsyncSession, email: str, *, public_url: str, now: datetime
+) -> OutgoingMail | None:
+    """Returns an e-mail with a new link, or None unless an account has yet to confirm `email`."""
+    user = await _lock_user(session, email=email, email_confirmed=False)
+    if user is None:
+        return None
+    await consume_mail_quota(session, user.id, now=now)
+    token = create_email_token(session, user.id, TokenPurpose.CONFIRM_EMAIL, now=now)
+    return build_confirmation_mail(user, token=token, public_url=public_url)
+
+
+async def create_password_reset_mail(
+    session: AsyncSession, email: str, *, client_address: str, public_url: str, now: datetime
+) -> OutgoingMail | None:
+    """Returns an e-mail with a new link, or None if `email` has no account."""
+    # Anyone can ask, so these requests are not charged to the account's own quota.
+    await record_attempt(session, MAIL_LIMIT, client_address, now=now)
+    await record_attempt(session, MAIL_LIMIT, email, now=now)
+    user = await _lock_user(session, email=email)
+    if user is None:
+        return None
+    token = create_email_token(session, user.id, TokenPurpose.RESET_PASSWORD, now=now)
+    return build_password_reset_mail(user, token=token, public_url=public_url)
+
+
+async def confirm_email(session: AsyncSession, token: str, *, now: datetime) -> None:
+    await _redeem_token(session, token, TokenPurpose.CONFIRM_EMAIL, now=now)
+
+
+async def reset_password(
+    session: AsyncSession, token: str, password: str, *, now: datetime
+) -> User:
+    # Refuses a bad token before the expensive hash, and frees the connection during it.
+    await get_token_user(session, token, TokenPurpose.RESET_PASSWORD, now=now)
+    await session.commit()
+    password_hash = await hash_password(password)
+
+    user = await _redeem_token(session, token, TokenPurpose.RESET_PASSWORD, now=now)
+    user.password_hash = password_hash
+    await revoke_auth_sessions(session, AuthSession.user_id == user.id)
+    return user
+
+
+async def flush_new_email(session: AsyncSession) -> None:
+    """Flushes a user's new address. Only the unique constraint can check it without a race."""
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        raise EmailTakenError from error
+
+
+async def _redeem_token(
+    session: AsyncSession, token: str, purpose: TokenPurpose, *, now: datetime
+) -> User:
+    """Spends `token` and returns its user, locked. Any e-mailed token confirms the address."""
+    user = await get_token_user(session, token, purpose, now=now)
+    async with begin_write(session, user.id, now=now, invited_email=user.email) as write:
+        # A concurrent request may have spent or revoked the token while this one waited.
+        await get_token_user(session, token, purpose, now=now)
+        await revoke_email_tokens(session, user.id, purpose)
+        write.user.email_confirmed = True
+        await attach_invitations(write)
+    return write.user
+
+
+async def _lock_user(session: AsyncSession, **column_values: object) -> User | None:
+    """Locks the matching user, so that their address and password stay the same until commit."""
+    statement = select(User).filter_by(**column_values).with_for_update(key_share=True)
+    return (await session.scalars(statement)).one_or_none()

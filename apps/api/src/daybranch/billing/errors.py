@@ -1,0 +1,18 @@
+from http import HTTPStatus
+
+from daybranch.error_codes import ErrorCode
+from daybranch.errors import ApiError, ForbiddenError
+
+
+class TrialAlreadyUsedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = ErrorCode.TRIAL_ALREADY_USED
+
+
+class AlreadyPremiumError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = ErrorCode.ALREADY_PREMIUM
+
+
+class UpgradeUnavailableError(ForbiddenError):
+    code = ErrorCode.UPGRADE_UNAVAILABLE

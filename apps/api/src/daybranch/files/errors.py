@@ -1,0 +1,32 @@
+import errno
+from http import HTTPStatus
+
+from daybranch.error_codes import ErrorCode
+from daybranch.errors import ApiError
+
+
+class FileTooLargeError(ApiError):
+    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = ErrorCode.FILE_TOO_LARGE
+
+
+class StorageQuotaExceededError(ApiError):
+    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = ErrorCode.STORAGE_QUOTA_EXCEEDED
+
+
+class VersionIsCurrentError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = ErrorCode.VERSION_IS_CURRENT
+
+
+class ServerStorageFullError(ApiError):
+    status = HTTPStatus.INSUFFICIENT_STORAGE
+    code = ErrorCode.SERVER_STORAGE_FULL
+
+    def __init__(self) -> None:
+        super().__init__("the server has no disk space left for the upload")
+
+
+def is_disk_full_error(error: BaseException | None) -> bool:
+    return isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT)

@@ -1,0 +1,16 @@
+import re
+from urllib.parse import quote
+
+
+def build_attachment_headers(file_name: str) -> dict[str, str]:
+    """Returns headers that make a browser save the response and never run or cache it."""
+    ascii_name = re.sub(r"[^A-Za-z0-9 ._()-]", "_", file_name)
+    encoded_name = quote(file_name, safe="")
+    return {
+        "Content-Disposition": (
+            f"attachment; filename=\"{ascii_name}\"; filename*=UTF-8''{encoded_name}"
+        ),
+        "X-Content-Type-Options": "nosniff",
+        "Content-Security-Policy": "sandbox",
+        "Cache-Control": "no-store",
+    }

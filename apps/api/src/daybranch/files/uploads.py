@@ -1,0 +1,131 @@
+from dataclasses import dataclass
+from datetime import datetime
+from typing import BinaryIO
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from daybranch.errors import ForbiddenError, NotFoundError
+from daybranch.files.cleanup import (
+    claim_storage_path,
+    delete_unclaimed_object,
+    reserve_storage_path,
+)
+from daybranch.files.models import File, FileLink, FileVersion
+from daybranch.files.quota import check_upload_limits
+from daybranch.files.rules import mark_files_changed
+from daybranch.files.service import get_owned_file
+from daybranch.files.storage import FileStorage
+from daybranch.sync.row_cache import RowCache
+from daybranch.sync.write import Write, begin_write
+from daybranch.tasks.models import Task
+
+
+@dataclass(frozen=True)
+class Upload:
+    file_id: UUID
+    name: str
+    """Names a new file. A later version leaves the name as it is."""
+    mime_type: str
+    content: BinaryIO
+    size_bytes: int
+    upload_id: UUID | None = None
+    task_id: UUID | None = None
+
+
+async def upload_version(
+    session: AsyncSession, storage: FileStorage, user_id: UUID, upload: Upload, *, now: datetime
+) -> FileVersion:
+    """Stores `upload` as the next version of its file, and commits.
+
+    The bytes are written first, so the user's lock covers only the quota check and the numbering.
+    """
+    storage_path = await reserve_storage_path(session, now=now)
+    try:
+        await storage.write(storage_path, upload.content)
+        async with begin_write(session, user_id, now=now) as write:
+            version = await _add_version(write, upload, storage_path)
+        await session.commit()
+    finally:
+        await session.rollback()
+        await delete_unclaimed_object(session, storage, storage_path)
+    return version
+
+
+async def _add_version(write: Write, upload: Upload, storage_path: str) -> FileVersion:
+    file = await _get_or_create_file(write, upload)
+    if repeated_version := await _find_repeated_version(write, upload):
+        return repeated_version
+    await check_upload_limits(write.session, write.user, upload.size_bytes, now=write.now)
+
+    write.update(file, {"current_version": file.current_version + 1})
+    version = FileVersion(
+        file_id=file.id,
+        version=file.current_version,
+        upload_id=upload.upload_id,
+        storage_path=storage_path,
+        size_bytes=upload.size_bytes,
+        mime_type=upload.mime_type,
+        uploaded_at=write.now,
+    )
+    write.session.add(version)
+    await claim_storage_path(write.session, storage_path)
+    if upload.task_id is not None:
+        await _link_task(write, file, upload.task_id)
+    return version
+
+
+async def _find_repeated_version(write: Write, upload: Upload) -> FileVersion | None:
+    if upload.upload_id is None:
+        return None
+    statement = select(FileVersion).filter_by(file_id=upload.file_id, upload_id=upload.upload_id)
+    return (await write.session.scalars(statement)).one_or_none()
+
+
+async def _get_or_create_file(write: Write, upload: Upload) -> File:
+    lookup = await RowCache(write).look_up(File, upload.file_id)
+    if lookup.exists or lookup.was_seen:
+        return await get_owned_file(write.session, write.user.id, upload.file_id)
+
+    file = File(
+        id=upload.file_id,
+        owner_id=write.user.id,
+        name=upload.name,
+        current_version=0,
+        created_at=write.now,
+        updated_at=write.now,
+        field_timestamps={},
+    )
+    write.session.add(file)
+    return file
+
+
+async def _link_task(write: Write, file: File, task_id: UUID) -> None:
+    lookup = await RowCache(write).look_up(Task, task_id)
+    if not lookup.was_seen:
+        raise NotFoundError("task", task_id)
+    task = lookup.visible_row
+    if task is None:
+        # The task was purged while the upload waited on a device. The file is still kept.
+        return
+    if task.owner_id != write.user.id:
+        raise ForbiddenError(f"only the owner of task {task_id} can attach a file to it")
+
+    existing_link = select(FileLink.id).where(
+        FileLink.file_id == file.id,
+        FileLink.task_id == task_id,
+        FileLink.deleted_at.is_(None) | FileLink.is_deleted_with_task,
+    )
+    if await write.session.scalar(existing_link) is None:
+        write.session.add(
+            FileLink(
+                file_id=file.id,
+                task_id=task_id,
+                deleted_at=task.deleted_at,
+                is_deleted_with_task=task.deleted_at is not None,
+                created_at=write.now,
+                updated_at=write.now,
+            )
+        )
+        await mark_files_changed(write, [file.id])
