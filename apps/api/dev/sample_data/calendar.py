@@ -1,0 +1,25 @@
+from dataclasses import dataclass
+from datetime import UTC, date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
+
+
+@dataclass(frozen=True)
+class SampleCalendar:
+    """Resolves `day_offset`, a number of days from today, and wall-clock times such as `09:30`."""
+
+    now: datetime
+    time_zone: str
+
+    def get_date(self, day_offset: int) -> date:
+        return self.now.astimezone(ZoneInfo(self.time_zone)).date() + timedelta(days=day_offset)
+
+    def get_instant(self, day_offset: int, wall_time: str) -> datetime:
+        zone = ZoneInfo(self.time_zone)
+        return datetime.combine(self.get_date(day_offset), time.fromisoformat(wall_time), zone)
+
+    def get_past_instant(self, day_offset: int, wall_time: str) -> datetime:
+        """Never later than `now`, because a row dated in the future would win over real edits."""
+        return min(self.get_instant(day_offset, wall_time), self.now)
+
+    def get_utc_midnight(self, day_offset: int) -> datetime:
+        return datetime.combine(self.get_date(day_offset), time.min, UTC)

@@ -1,0 +1,29 @@
+from uuid import uuid4
+
+from daybranch.contexts.models import Context, ContextColor
+from daybranch.users.models import User
+
+SORT_ORDER_STEP = 2**20
+CONTEXTS = [
+    ("Work", None, ContextColor.GREEN),
+    ("Clients", "Work", ContextColor.BLUE),
+    ("Team", "Work", ContextColor.VIOLET),
+    ("Home", None, ContextColor.TEAL),
+    ("Errands", "Home", ContextColor.AMBER),
+    ("Friends", None, ContextColor.ROSE),
+]
+
+
+def build_contexts(owner: User) -> dict[str, Context]:
+    """Returns the contexts by name."""
+    contexts: dict[str, Context] = {}
+    for index, (name, parent_name, color) in enumerate(CONTEXTS):
+        contexts[name] = Context(
+            id=uuid4(),
+            owner_id=owner.id,
+            parent_id=contexts[parent_name].id if parent_name else None,
+            name=name,
+            color=color,
+            sort_order=index * SORT_ORDER_STEP,
+        )
+    return contexts
