@@ -1,8 +1,14 @@
-import { deburr } from "es-toolkit";
+import { deburr, memoize } from "es-toolkit";
+
+// `deburr` is slow without a JIT, so it runs once for each distinct character outside ASCII.
+const foldCharacter = memoize((character: string) => deburr(character));
 
 /** Returns the form in which texts are compared when case and accents are to be ignored. */
 export function foldText(text: string): string {
-  const lowerCaseText = text.toLowerCase();
-  // `deburr` visits every character, which is slow without a JIT and needless for ASCII.
-  return /[^\s -~]/.test(lowerCaseText) ? deburr(lowerCaseText) : lowerCaseText;
+  return text.toLowerCase().replace(/[\u00c0-\uffff]/g, foldCharacter);
+}
+
+/** Returns the folded words of a search query. */
+export function splitQuery(query: string): string[] {
+  return foldText(query).split(/\s+/).filter(Boolean);
 }

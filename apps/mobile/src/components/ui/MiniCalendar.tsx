@@ -6,10 +6,9 @@ import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import {
   addMonths,
   type CalendarDate,
-  countDaysBetween,
   DAYS_PER_WEEK,
   getMonthStart,
-  getWeekStart,
+  getMonthWeeks,
   listDates,
 } from "@/lib/time";
 import { sizes, spacing } from "@/theme";
@@ -52,10 +51,9 @@ export function MiniCalendar({
   const [ownMonth, setOwnMonth] = useState(selectedDate ?? today);
 
   const monthStart = getMonthStart(month ?? ownMonth);
-  const gridStart = getWeekStart(monthStart, firstDayOfWeek);
-  const dayCount = countDaysBetween(gridStart, addMonths(monthStart, 1));
-  const weekCount = hasFixedHeight ? MAX_WEEK_COUNT : Math.ceil(dayCount / DAYS_PER_WEEK);
-  const weeks = chunk(listDates(gridStart, weekCount * DAYS_PER_WEEK), DAYS_PER_WEEK);
+  const { startDate: gridStart, weekCount } = getMonthWeeks(monthStart, firstDayOfWeek);
+  const dayCount = (hasFixedHeight ? MAX_WEEK_COUNT : weekCount) * DAYS_PER_WEEK;
+  const weeks = chunk(listDates(gridStart, dayCount), DAYS_PER_WEEK);
 
   function shiftMonth(monthCount: number): void {
     const nextMonth = addMonths(monthStart, monthCount);

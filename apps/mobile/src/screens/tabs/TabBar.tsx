@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { setBottomBarHeight } from "@/components/ui/overlay-layout";
+import { TimerBar } from "@/features/diary/TimerBar";
 import { createThemedStyles, sizes } from "@/theme";
 
 import { TabButton } from "./TabButton";
@@ -22,6 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       style={styles.dock}
       onLayout={({ nativeEvent }) => setBottomBarHeight(nativeEvent.layout.height)}
     >
+      <TimerBar />
       <View
         role="tablist"
         style={[

@@ -1,0 +1,1 @@
+export { ContextsScreen as default } from "@/screens/contexts/ContextsScreen";

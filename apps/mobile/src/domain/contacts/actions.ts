@@ -1,0 +1,38 @@
+import { isEqual, pickBy, uniq } from "es-toolkit";
+
+import { type ActionContext, createRow, deleteRow, type RowChange, updateRow } from "../changes";
+import type { Contact } from "../rows";
+
+export const MAX_CONTACT_DETAIL_LENGTH = 320;
+export const MAX_CONTACT_DETAIL_COUNT = 50;
+
+export type ContactDraft = Pick<Contact, "name" | "organization" | "phones" | "emails" | "notes">;
+
+export function createContact(context: ActionContext, draft: ContactDraft): RowChange[] {
+  return [createRow("contacts", context.createId(), normalizeDraft(draft))];
+}
+
+/** Writes only the fields that differ from `original`, so that edits on other devices survive. */
+export function editContact(original: Contact, draft: ContactDraft): RowChange[] {
+  const fields = pickBy(normalizeDraft(draft), (value, name) => !isEqual(value, original[name]));
+  return Object.keys(fields).length === 0 ? [] : [updateRow("contacts", original.id, fields)];
+}
+
+/** The server clears the contact on tasks and events. */
+export function deleteContact(contactId: string): RowChange[] {
+  return [deleteRow("contacts", contactId)];
+}
+
+function normalizeDraft(draft: ContactDraft): ContactDraft {
+  return {
+    name: draft.name.trim(),
+    organization: draft.organization?.trim() || null,
+    phones: normalizeDetails(draft.phones),
+    emails: normalizeDetails(draft.emails),
+    notes: draft.notes,
+  };
+}
+
+function normalizeDetails(values: string[]): string[] {
+  return uniq(values.map((value) => value.trim()).filter(Boolean));
+}

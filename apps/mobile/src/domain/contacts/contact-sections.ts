@@ -1,0 +1,22 @@
+import { groupBy } from "es-toolkit";
+
+import { foldText } from "@/lib/text";
+
+import type { Contact, RowMap } from "../rows";
+import { listSortedContacts } from "./contact-list";
+import { filterContacts } from "../search/row-filters";
+
+export type ContactSection = { key: string; data: Contact[] };
+
+const OTHER_SECTION_KEY = "#";
+
+/** Groups the contacts that match `query` by initial. Digits and punctuation share one section. */
+export function getContactSections(contacts: RowMap<Contact>, query: string): ContactSection[] {
+  const matches = filterContacts(listSortedContacts(contacts), query);
+  return Object.entries(groupBy(matches, getSectionKey)).map(([key, data]) => ({ key, data }));
+}
+
+function getSectionKey({ name: [firstCharacter = ""] }: Contact): string {
+  const [initial = ""] = foldText(firstCharacter).toUpperCase();
+  return /[A-Z]|[^ -~]/.test(initial) ? initial : OTHER_SECTION_KEY;
+}

@@ -1,0 +1,45 @@
+import { foldText, splitQuery } from "@/lib/text";
+
+import type { CalendarEvent, Contact, DiaryEntry, Task } from "../rows";
+
+type RowFilter<Value> = (rows: readonly Value[], query: string) => Value[];
+
+/** Returns a filter for the active rows whose text holds every word of a query. */
+function createRowFilter<Value extends { deletedAt: string | null }>(
+  getText: (row: Value) => string,
+): RowFilter<Value> {
+  // A row keeps its identity until it changes, so its text is folded once and not per keystroke.
+  const foldedTexts = new WeakMap<Value, string>();
+
+  function foldRow(row: Value): string {
+    const text = row.deletedAt === null ? foldText(getText(row)) : "";
+    foldedTexts.set(row, text);
+    return text;
+  }
+
+  return (rows, query) => {
+    let matches = rows.slice();
+    for (const word of splitQuery(query)) {
+      matches = matches.filter((row) => (foldedTexts.get(row) ?? foldRow(row)).includes(word));
+    }
+    return matches;
+  };
+}
+
+export const filterTasks = createRowFilter<Task>((task) => `${task.title}\n${task.notes}`);
+
+export const filterEvents = createRowFilter<CalendarEvent>(
+  (event) => `${event.title}\n${event.location}\n${event.notes}`,
+);
+
+export const filterDiaryEntries = createRowFilter<DiaryEntry>((entry) =>
+  entry.taskTitle === null ? entry.note : `${entry.note}\n${entry.taskTitle}`,
+);
+
+/** A phone number also matches without its spaces and punctuation. */
+export const filterContacts = createRowFilter<Contact>(
+  ({ name, organization, emails, phones, notes }) => {
+    const phoneDigits = phones.map((phone) => phone.replace(/[^\d+]/g, ""));
+    return [name, organization, ...emails, ...phones, ...phoneDigits, notes].join("\n");
+  },
+);

@@ -1,0 +1,59 @@
+import { partition } from "es-toolkit";
+
+import { listSortedContacts } from "../contacts/contact-list";
+import type { Row, Tables } from "../rows";
+import { filterContacts, filterDiaryEntries, filterEvents, filterTasks } from "./row-filters";
+import { listActiveTasks } from "../tasks/task-tree";
+
+export type SearchedTableName = "tasks" | "contacts" | "events" | "diaryEntries";
+
+type Matches<Value> = { rows: Value[]; totalCount: number };
+export type SearchResults = { [Name in SearchedTableName]: Matches<Row<Name>> };
+
+type SearchRequest = {
+  userId: string;
+  query: string;
+  /** The largest number of rows returned for each table. */
+  limit: number;
+};
+
+/**
+ * Returns the rows that hold every word of `query`, ignoring case and accents: open tasks before
+ * done ones, contacts by name, and events and diary entries latest first.
+ */
+export function searchTables(
+  tables: Pick<Tables, SearchedTableName>,
+  { userId, query, limit }: SearchRequest,
+): SearchResults {
+  const tasks = filterTasks(listActiveTasks(tables.tasks, userId), query);
+  const [doneTasks, openTasks] = partition(tasks, (task) => task.status === "done");
+  return {
+    tasks: selectFirst(openTasks.concat(doneTasks), limit),
+    contacts: selectFirst(filterContacts(listSortedContacts(tables.contacts), query), limit),
+    events: selectLatest(filterEvents(Array.from(tables.events.values()), query), limit),
+    diaryEntries: selectLatest(
+      filterDiaryEntries(Array.from(tables.diaryEntries.values()), query),
+      limit,
+    ),
+  };
+}
+
+function selectFirst<Value>(rows: Value[], limit: number): Matches<Value> {
+  return { rows: rows.slice(0, limit), totalCount: rows.length };
+}
+
+function selectLatest<Value extends { start: string }>(
+  rows: Value[],
+  limit: number,
+): Matches<Value> {
+  // A sort without a comparator runs natively, so only the selected rows pay for an interpreted one.
+  const earliestStart =
+    rows
+      .map((row) => row.start)
+      .sort()
+      .at(-limit) ?? "";
+  const latestRows = rows
+    .filter((row) => row.start >= earliestStart)
+    .sort((first, second) => (first.start < second.start ? 1 : -1));
+  return { rows: latestRows.slice(0, limit), totalCount: rows.length };
+}

@@ -1,0 +1,99 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { FlatList, StyleSheet } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
+import { StackScreen } from "@/components/ui/StackScreen";
+import { Text } from "@/components/ui/Text";
+import { useTable, useTableSelector } from "@/data/store/hooks";
+import { usePullToRefresh } from "@/data/sync/hooks";
+import { getContactTasks } from "@/domain/contacts/contact-tasks";
+import type { ContactRole } from "@/domain/filters";
+import { findActiveRow, type Task } from "@/domain/rows";
+import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
+import { useRecentlyCompletedIds } from "@/features/tasks/recently-completed";
+import { TaskListItem } from "@/features/tasks/TaskListItem";
+import { useTranslate } from "@/i18n";
+import { sizes, spacing } from "@/theme";
+
+import { ContactDetails } from "./ContactDetails";
+import { ContactHeader } from "./ContactHeader";
+import { MissingContactScreen } from "./MissingContactScreen";
+
+const ROLES: ContactRole[] = ["for_them", "by_them"];
+
+export function ContactDetailScreen({ contactId }: { contactId: string }): ReactElement {
+  const translate = useTranslate();
+  const refreshProps = usePullToRefresh();
+  const contact = useTableSelector(({ contacts }) => findActiveRow(contacts, contactId));
+  const tasksByRole = getContactTasks(useTable("tasks"), contactId);
+  const recentlyCompletedIds = useRecentlyCompletedIds();
+  const [role, setRole] = useState<ContactRole>("for_them");
+  const [isAddingTask, setIsAddingTask] = useState(false);
+
+  if (!contact) return <MissingContactScreen />;
+
+  const tabs = ROLES.map((value) => ({
+    value,
+    label: `${translate(`contacts.${value}.tab`)} · ${tasksByRole[value].filter(isOpen).length}`,
+  }));
+
+  return (
+    <StackScreen
+      actions={
+        <Button
+          variant="plain"
+          size="small"
+          label={translate("common.edit")}
+          onPress={() => router.push(`/contact/${contactId}/edit`)}
+        />
+      }
+    >
+      <FlatList
+        {...refreshProps}
+        data={tasksByRole[role].filter((task) => isOpen(task) || recentlyCompletedIds.has(task.id))}
+        renderItem={({ item }) => <TaskListItem showParent taskId={item.id} />}
+        ListHeaderComponent={
+          <>
+            <ContactHeader contact={contact} onAddTask={() => setIsAddingTask(true)} />
+            <ContactDetails contact={contact} />
+            <SegmentedSwitch options={tabs} value={role} onChange={setRole} style={styles.tabs} />
+          </>
+        }
+        ListEmptyComponent={
+          <Text color="textSecondary" align="center" style={styles.emptyText}>
+            {translate(`contacts.${role}.empty`, { name: contact.name })}
+          </Text>
+        }
+        ListFooterComponent={
+          <Button
+            variant="plain"
+            size="small"
+            icon="add"
+            label={translate(`contacts.${role}.add`)}
+            onPress={() => setIsAddingTask(true)}
+            style={styles.addButton}
+          />
+        }
+        contentContainerStyle={styles.list}
+      />
+      <QuickAddSheet
+        isOpen={isAddingTask}
+        onClose={() => setIsAddingTask(false)}
+        defaults={{ contactId, contactRole: role }}
+      />
+    </StackScreen>
+  );
+}
+
+function isOpen(task: Task): boolean {
+  return task.status !== "done";
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: sizes.floatingButtonClearance },
+  tabs: { marginTop: spacing.md, marginHorizontal: spacing.screen },
+  emptyText: { paddingTop: spacing.xl, paddingHorizontal: spacing.xl },
+  addButton: { alignSelf: "center", margin: spacing.sm },
+});

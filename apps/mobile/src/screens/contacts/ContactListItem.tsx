@@ -1,0 +1,32 @@
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+
+import { Avatar } from "@/components/ui/Avatar";
+import { ListRow } from "@/components/ui/ListRow";
+import { useRejection } from "@/data/store/hooks";
+import type { Contact } from "@/domain/rows";
+import { RejectionReason, RetryButton } from "@/features/tasks/TaskRejection";
+
+export const ContactListItem = memo(function ContactListItem({
+  contact,
+}: {
+  contact: Contact;
+}): ReactElement {
+  const { id, name, organization, phones, emails } = contact;
+  const rejectedChange = useRejection("contacts", id);
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={
+        rejectedChange ? (
+          <RejectionReason change={rejectedChange} />
+        ) : (
+          (organization ?? phones[0] ?? emails[0])
+        )
+      }
+      trailing={rejectedChange && <RetryButton change={rejectedChange} />}
+      onPress={() => router.push(`/contact/${id}`)}
+    />
+  );
+});

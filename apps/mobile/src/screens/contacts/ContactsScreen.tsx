@@ -1,0 +1,84 @@
+import { router } from "expo-router";
+import { type ReactElement, useDeferredValue, useState } from "react";
+import { SectionList } from "react-native";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { FloatingButton } from "@/components/ui/FloatingButton";
+import { SearchField } from "@/components/ui/SearchField";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { StackScreen } from "@/components/ui/StackScreen";
+import { useTable } from "@/data/store/hooks";
+import { usePullToRefresh } from "@/data/sync/hooks";
+import { listSortedContacts } from "@/domain/contacts/contact-list";
+import { getContactSections } from "@/domain/contacts/contact-sections";
+import { useTranslate } from "@/i18n";
+import { createThemedStyles, sizes } from "@/theme";
+
+import { ContactListItem } from "./ContactListItem";
+
+export function ContactsScreen(): ReactElement {
+  const translate = useTranslate();
+  const hasContacts = listSortedContacts(useTable("contacts")).length > 0;
+  return (
+    <StackScreen title={translate("contacts.title")}>
+      {hasContacts ? (
+        <ContactList />
+      ) : (
+        <EmptyState
+          icon="people-outline"
+          title={translate("contacts.emptyTitle")}
+          message={translate("contacts.emptyMessage")}
+          action={{ label: translate("contacts.add"), onPress: openNewContact }}
+          secondaryAction={{
+            label: translate("transfer.importAction"),
+            onPress: () => router.push("/import"),
+          }}
+        />
+      )}
+      <FloatingButton label={translate("contacts.newTitle")} onPress={openNewContact} />
+    </StackScreen>
+  );
+}
+
+function ContactList(): ReactElement {
+  const translate = useTranslate();
+  const styles = useStyles();
+  const refreshProps = usePullToRefresh();
+  const contacts = useTable("contacts");
+  const [text, setText] = useState("");
+  const query = useDeferredValue(text.trim());
+  return (
+    <>
+      <SearchField placeholder={translate("contacts.search")} value={text} onChangeText={setText} />
+      <SectionList
+        {...refreshProps}
+        stickySectionHeadersEnabled
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        sections={getContactSections(contacts, query)}
+        renderSectionHeader={({ section }) => (
+          <SectionHeader title={section.key} style={styles.header} />
+        )}
+        renderItem={({ item }) => <ContactListItem contact={item} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            iconColor="textSecondary"
+            title={translate("contacts.noResults", { query })}
+            action={{ label: translate("contacts.add"), onPress: openNewContact }}
+          />
+        }
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+function openNewContact(): void {
+  router.push("/contact/new");
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: { backgroundColor: colors.background },
+  list: { flexGrow: 1, paddingBottom: sizes.floatingButtonClearance },
+}));

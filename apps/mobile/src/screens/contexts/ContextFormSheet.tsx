@@ -1,0 +1,103 @@
+import type { ReactElement } from "react";
+import { Controller, useForm } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Sheet } from "@/components/ui/Sheet";
+import type { ActionContext, RowChange } from "@/domain/changes";
+import {
+  createContext,
+  MAX_CONTEXT_NAME_LENGTH,
+  renameContext,
+  setContextColor,
+} from "@/domain/contexts/actions";
+import type { Context } from "@/domain/rows";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { type Translate, useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+import { ColorSwatches } from "./ColorSwatches";
+
+export type ContextFormTarget =
+  { kind: "create"; parent: Context | null } | { kind: "edit"; context: Context };
+
+type ContextFormValues = Pick<Context, "name" | "color">;
+type ContextFormSheetProps = { target: ContextFormTarget | null; onClose: () => void };
+type ContextFormProps = { target: ContextFormTarget; onSaved: () => void };
+
+export function ContextFormSheet({ target, onClose }: ContextFormSheetProps): ReactElement {
+  const translate = useTranslate();
+  return (
+    <Sheet isOpen={target !== null} onClose={onClose} title={getFormTitle(target, translate)}>
+      {target && <ContextForm target={target} onSaved={onClose} />}
+    </Sheet>
+  );
+}
+
+function ContextForm({ target, onSaved }: ContextFormProps): ReactElement {
+  const translate = useTranslate();
+  const runAction = useRunAction();
+  const { control, handleSubmit, formState } = useForm({ defaultValues: getInitialValues(target) });
+
+  const submitForm = handleSubmit(async (values) => {
+    if (await runAction((context) => saveContext(context, target, values))) onSaved();
+  });
+
+  return (
+    <View style={styles.form}>
+      <FormTextField
+        autoFocus
+        control={control}
+        name="name"
+        label={translate("contexts.name")}
+        rules={{ validate: (name) => name.trim() !== "" || translate("contexts.nameRequired") }}
+        maxLength={MAX_CONTEXT_NAME_LENGTH}
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      <Controller
+        control={control}
+        name="color"
+        render={({ field }) => <ColorSwatches value={field.value} onChange={field.onChange} />}
+      />
+      <Button
+        label={translate(target.kind === "edit" ? "common.save" : "common.create")}
+        disabled={formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </View>
+  );
+}
+
+function getFormTitle(target: ContextFormTarget | null, translate: Translate): string {
+  if (target?.kind === "edit") return translate("contexts.editTitle");
+  return target?.parent
+    ? translate("contexts.newChildTitle", { name: target.parent.name })
+    : translate("contexts.newTitle");
+}
+
+function getInitialValues(target: ContextFormTarget): ContextFormValues {
+  return target.kind === "edit"
+    ? { name: target.context.name, color: target.context.color }
+    : { name: "", color: target.parent?.color ?? "green" };
+}
+
+function saveContext(
+  context: ActionContext,
+  target: ContextFormTarget,
+  values: ContextFormValues,
+): RowChange[] {
+  if (target.kind === "create") {
+    return createContext(context, { ...values, parentId: target.parent?.id });
+  }
+  const { id, name, color } = target.context;
+  return [
+    ...(values.name === name ? [] : renameContext(id, values.name)),
+    ...(values.color === color ? [] : setContextColor(id, values.color)),
+  ];
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+});

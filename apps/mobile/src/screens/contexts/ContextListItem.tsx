@@ -1,0 +1,56 @@
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { ListRow } from "@/components/ui/ListRow";
+import { useRejection } from "@/data/store/hooks";
+import type { Context } from "@/domain/rows";
+import { RejectionReason, RetryButton } from "@/features/tasks/TaskRejection";
+import { useFormatters, useTranslate } from "@/i18n";
+import { sizes, spacing } from "@/theme";
+
+type ContextListItemProps = {
+  context: Context;
+  depth: number;
+  openTaskCount: number;
+  onOpenMenu: (contextId: string) => void;
+};
+
+const MAX_INDENTED_DEPTH = 5;
+const INDENT_WIDTH = 20;
+
+export const ContextListItem = memo(function ContextListItem({
+  context: { id, name, color },
+  depth,
+  openTaskCount,
+  onOpenMenu,
+}: ContextListItemProps): ReactElement {
+  const translate = useTranslate();
+  const { formatNumber } = useFormatters();
+  const rejectedChange = useRejection("contexts", id);
+  return (
+    <ListRow
+      icon={depth === 0 ? "folder" : "folder-outline"}
+      iconColor={color}
+      title={name}
+      subtitle={rejectedChange && <RejectionReason change={rejectedChange} />}
+      aria-label={translate("contexts.rowLabel", { name, count: openTaskCount })}
+      value={openTaskCount > 0 ? formatNumber(openTaskCount) : undefined}
+      trailing={
+        <>
+          {rejectedChange && <RetryButton change={rejectedChange} />}
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={translate("contexts.actionsFor", { name })}
+            color="textSecondary"
+            size={sizes.iconMedium}
+            onPress={() => onOpenMenu(id)}
+          />
+        </>
+      }
+      onPress={() => router.dismissTo({ pathname: "/tasks", params: { contextId: id } })}
+      onLongPress={() => onOpenMenu(id)}
+      style={{ paddingLeft: spacing.screen + Math.min(depth, MAX_INDENTED_DEPTH) * INDENT_WIDTH }}
+    />
+  );
+});

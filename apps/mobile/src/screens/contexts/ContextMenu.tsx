@@ -1,0 +1,109 @@
+import { compact } from "es-toolkit";
+import { type ReactElement, useState } from "react";
+
+import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
+import { useDialog } from "@/components/ui/use-dialog";
+import { useTable } from "@/data/store/hooks";
+import { deleteContext, moveContext } from "@/domain/contexts/actions";
+import { getContextTree } from "@/domain/contexts/context-tree";
+import type { Context } from "@/domain/rows";
+import type { TreePosition } from "@/domain/sort-order";
+import type { TreeNode } from "@/domain/tree";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
+import { useTranslate } from "@/i18n";
+
+import type { ContextFormTarget } from "./ContextFormSheet";
+
+type ContextMenuProps = {
+  /** Null while the menu is closed. */
+  contextId: string | null;
+  onClose: () => void;
+  onOpenForm: (target: ContextFormTarget) => void;
+};
+
+export function ContextMenu({ contextId, onClose, onOpenForm }: ContextMenuProps): ReactElement {
+  const translate = useTranslate();
+  const dialog = useDialog();
+  const runAction = useRunAction();
+  const tree = getContextTree(useTable("contexts"));
+  const [movingNode, setMovingNode] = useState<TreeNode<Context> | null>(null);
+  const menuNode = contextId === null ? undefined : tree.nodesById.get(contextId);
+
+  function moveNode({ row }: TreeNode<Context>, position: TreePosition): void {
+    void runAction((context) => moveContext(context, row.id, position), {
+      undoMessage: translate("contexts.moved"),
+    });
+  }
+
+  async function confirmDelete({ row, children }: TreeNode<Context>): Promise<void> {
+    const isConfirmed = await dialog.confirm({
+      title: translate("contexts.deleteTitle", { name: row.name }),
+      message: translate(
+        children.length > 0 ? "contexts.deleteParentMessage" : "contexts.deleteMessage",
+      ),
+      confirmLabel: translate("common.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await runAction(() => deleteContext(row.id));
+  }
+
+  function listMenuItems(node: TreeNode<Context>): MenuItem[] {
+    const parentId = node.parent?.row.id ?? null;
+    const siblings = node.parent?.children ?? tree.roots;
+    const index = siblings.indexOf(node);
+    return compact<MenuItem | false>([
+      {
+        icon: "create-outline",
+        label: translate("contexts.edit"),
+        onPress: () => onOpenForm({ kind: "edit", context: node.row }),
+      },
+      {
+        icon: "add",
+        label: translate("contexts.addChild"),
+        onPress: () => onOpenForm({ kind: "create", parent: node.row }),
+      },
+      {
+        icon: "folder-open-outline",
+        label: translate("contexts.moveTo"),
+        onPress: () => setMovingNode(node),
+      },
+      index > 0 && {
+        icon: "arrow-up",
+        label: translate("contexts.moveUp"),
+        onPress: () => moveNode(node, { parentId, beforeId: siblings[index - 1]?.row.id }),
+      },
+      index < siblings.length - 1 && {
+        icon: "arrow-down",
+        label: translate("contexts.moveDown"),
+        onPress: () => moveNode(node, { parentId, beforeId: siblings[index + 2]?.row.id }),
+      },
+      {
+        icon: "trash-outline",
+        label: translate("common.delete"),
+        isDestructive: true,
+        onPress: () => confirmDelete(node),
+      },
+    ]);
+  }
+
+  return (
+    <>
+      <MenuSheet
+        isOpen={menuNode !== undefined}
+        onClose={onClose}
+        title={menuNode?.row.name ?? ""}
+        items={menuNode ? listMenuItems(menuNode) : []}
+      />
+      <ContextPickerSheet
+        isOpen={movingNode !== null}
+        onClose={() => setMovingNode(null)}
+        title={translate("contexts.moveTitle", { name: movingNode?.row.name ?? "" })}
+        noneLabel={translate("contexts.topLevel")}
+        selectedId={movingNode?.parent?.row.id ?? null}
+        excludedRootIds={movingNode ? [movingNode.row.id] : []}
+        onSelect={(parentId) => movingNode && moveNode(movingNode, { parentId })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { type ReactElement, useState } from "react";
+import { SectionList } from "react-native";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
+import { type SearchedTableName, searchTables } from "@/domain/search/search";
+import { useFormatters, useTranslate } from "@/i18n";
+import { createThemedStyles } from "@/theme";
+
+import { RESULT_COMPONENTS } from "./SearchResults";
+
+const SECTION_ORDER: SearchedTableName[] = ["tasks", "contacts", "events", "diaryEntries"];
+const COLLAPSED_ROW_COUNT = 8;
+
+export function SearchResultList({ query }: { query: string }): ReactElement {
+  const translate = useTranslate();
+  const { formatNumber } = useFormatters();
+  const styles = useStyles();
+  const user = useCurrentUser();
+  const tables = useTableSelector((allTables) => allTables);
+  const [expandedTable, setExpandedTable] = useState<SearchedTableName | null>(null);
+
+  const limit = expandedTable === null ? COLLAPSED_ROW_COUNT : Infinity;
+  const results = searchTables(tables, { userId: user.id, query, limit });
+  const sections = SECTION_ORDER.filter((table) => results[table].totalCount > 0).map((table) => {
+    const rows: { id: string }[] = results[table].rows;
+    const { totalCount } = results[table];
+    const isCollapsible = totalCount > COLLAPSED_ROW_COUNT;
+    const isCollapsed = isCollapsible && table !== expandedTable;
+    const toggle = {
+      label: translate(isCollapsed ? "search.showAll" : "search.showFewer"),
+      onPress: () => setExpandedTable(isCollapsed ? table : null),
+    };
+    return {
+      key: table,
+      title: `${translate(`search.tables.${table}`)} · ${formatNumber(totalCount)}`,
+      action: isCollapsible ? toggle : undefined,
+      data: isCollapsed ? rows.slice(0, COLLAPSED_ROW_COUNT) : rows,
+      Result: RESULT_COMPONENTS[table],
+    };
+  });
+
+  if (sections.length === 0) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        iconColor="textSecondary"
+        title={translate("search.noResults", { query })}
+        message={translate("search.noResultsMessage")}
+      />
+    );
+  }
+  return (
+    <SectionList
+      stickySectionHeadersEnabled
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      sections={sections}
+      renderSectionHeader={({ section }) => (
+        <SectionHeader title={section.title} action={section.action} style={styles.header} />
+      )}
+      renderItem={({ item, section }) => <section.Result rowId={item.id} query={query} />}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: { backgroundColor: colors.background },
+}));

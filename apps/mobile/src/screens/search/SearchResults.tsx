@@ -1,0 +1,96 @@
+import { router } from "expo-router";
+import { type ComponentType, memo, type ReactElement } from "react";
+
+import { Avatar } from "@/components/ui/Avatar";
+import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
+import { useToday } from "@/data/clock";
+import { useRow } from "@/data/store/hooks";
+import { findExcerpt } from "@/domain/search/highlight";
+import type { SearchedTableName } from "@/domain/search/search";
+import { TaskMetadata } from "@/features/tasks/TaskMetadata";
+import { useOpenTask } from "@/features/tasks/use-open-task";
+import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
+import { getDateInZone } from "@/lib/time";
+
+import { SearchResultRow } from "./SearchResultRow";
+
+type ResultProps = { rowId: string; query: string };
+
+export const RESULT_COMPONENTS: Record<SearchedTableName, ComponentType<ResultProps>> = {
+  tasks: memo(TaskResult),
+  contacts: memo(ContactResult),
+  events: memo(EventResult),
+  diaryEntries: memo(DiaryEntryResult),
+};
+
+function TaskResult({ rowId, query }: ResultProps): ReactElement | null {
+  const translate = useTranslate();
+  const openTask = useOpenTask();
+  const task = useRow("tasks", rowId);
+  if (!task) return null;
+  return (
+    <SearchResultRow
+      query={query}
+      leading={<TaskCheckbox task={task} />}
+      title={task.title}
+      details={[task.notes]}
+      metadata={<TaskMetadata showParent task={task} />}
+      value={task.status === "done" ? translate("search.done") : undefined}
+      onPress={() => openTask(rowId)}
+    />
+  );
+}
+
+function ContactResult({ rowId, query }: ResultProps): ReactElement | null {
+  const contact = useRow("contacts", rowId);
+  if (!contact) return null;
+  return (
+    <SearchResultRow
+      query={query}
+      leading={<Avatar name={contact.name} />}
+      title={contact.name}
+      details={[contact.organization, ...contact.emails, ...contact.phones, contact.notes]}
+      onPress={() => router.push(`/contact/${rowId}`)}
+    />
+  );
+}
+
+function EventResult({ rowId, query }: ResultProps): ReactElement | null {
+  const formatStartDate = useFormatStartDate();
+  const event = useRow("events", rowId);
+  if (!event) return null;
+  return (
+    <SearchResultRow
+      query={query}
+      icon={event.recurrenceRule ? "repeat-outline" : "calendar-outline"}
+      title={event.title}
+      details={[event.location, event.notes]}
+      value={formatStartDate(event)}
+      onPress={() => router.push(`/event/${rowId}`)}
+    />
+  );
+}
+
+function DiaryEntryResult({ rowId, query }: ResultProps): ReactElement | null {
+  const formatStartDate = useFormatStartDate();
+  const entry = useRow("diaryEntries", rowId);
+  if (!entry) return null;
+  return (
+    <SearchResultRow
+      query={query}
+      icon="time-outline"
+      title={findExcerpt(entry.note, query) ?? entry.taskTitle ?? ""}
+      details={[]}
+      value={formatStartDate(entry)}
+      onPress={() => router.push(`/diary-entry/${rowId}`)}
+    />
+  );
+}
+
+function useFormatStartDate(): (row: { start: string; allDay?: boolean }) => string {
+  const { formatRelativeDate } = useFormatters();
+  const { timeZone } = useLocaleSettings();
+  const today = useToday();
+  return ({ start, allDay }) =>
+    formatRelativeDate(getDateInZone(Date.parse(start), allDay ? "UTC" : timeZone), today);
+}

@@ -1,0 +1,33 @@
+import { type ReactElement, useDeferredValue, useState } from "react";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { SearchField } from "@/components/ui/SearchField";
+import { StackScreen } from "@/components/ui/StackScreen";
+import { useTranslate } from "@/i18n";
+
+import { SearchResultList } from "./SearchResultList";
+
+export function SearchScreen(): ReactElement {
+  const translate = useTranslate();
+  const [text, setText] = useState("");
+  const query = useDeferredValue(text.trim());
+  return (
+    <StackScreen title={translate("common.search")}>
+      <SearchField
+        autoFocus
+        placeholder={translate("search.placeholder")}
+        value={text}
+        onChangeText={setText}
+      />
+      {query === "" ? (
+        <EmptyState
+          icon="search-outline"
+          title={translate("search.promptTitle")}
+          message={translate("search.promptMessage")}
+        />
+      ) : (
+        <SearchResultList query={query} />
+      )}
+    </StackScreen>
+  );
+}
