@@ -1,0 +1,1 @@
+export { WorkingDayScreen as default } from "@/screens/working-day/WorkingDayScreen";

@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { Text, type TextProps } from "@/components/ui/Text";
+import { MAX_COMPACT_FONT_SCALE, sizes, typography, useTheme } from "@/theme";
+
+export type ItemAppearance = {
+  fillColor: string;
+  textColor: string;
+  isDone: boolean;
+  isRejected: boolean;
+};
+
+type ItemSurfaceProps = {
+  appearance: ItemAppearance;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+/** The filled shape of a block or bar. It is opaque, so grid lines do not show through a tint. */
+export function ItemSurface({ appearance, style, children }: ItemSurfaceProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.surface,
+        { backgroundColor: colors.background },
+        appearance.isRejected && { borderWidth: sizes.hairline, borderColor: colors.error },
+        style,
+      ]}
+    >
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: appearance.fillColor }]} />
+      {children}
+    </View>
+  );
+}
+
+type ItemTitleProps = TextProps & { appearance: ItemAppearance };
+
+export function ItemTitle({ appearance, children, ...textProps }: ItemTitleProps): ReactElement {
+  const { textColor, isDone, isRejected } = appearance;
+  return (
+    <Text
+      weight="semibold"
+      color={textColor}
+      isStruck={isDone}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      {...textProps}
+    >
+      {isRejected && (
+        <>
+          <Icon name="alert-circle" size={typography.micro.fontSize} color={textColor} />{" "}
+        </>
+      )}
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { flex: 1, overflow: "hidden" },
+});

@@ -1,0 +1,86 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
+import { Dot } from "@/components/ui/Dot";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import type { ScheduleItem } from "@/domain/schedule/items";
+import { useDescribeRejection } from "@/features/errors/use-describe-rejection";
+import { useTaskActions } from "@/features/tasks/use-task-actions";
+import type { CalendarDate } from "@/lib/time";
+import { createThemedStyles, sizes, spacing } from "@/theme";
+
+import { useItemAppearance, useItemRejection } from "./use-item-appearance";
+import { useItemText } from "./use-item-text";
+
+type AgendaItemProps = {
+  item: ScheduleItem;
+  date: CalendarDate;
+  onOpen: (item: ScheduleItem) => void;
+};
+
+export function AgendaItem({ item, date, onOpen }: AgendaItemProps): ReactElement {
+  const styles = useStyles();
+  const describeRejection = useDescribeRejection();
+  const { completeTasks, reopenTasks } = useTaskActions();
+  const { fillColor, isDone } = useItemAppearance(item);
+  const { timeText, accessibleName } = useItemText(item, date);
+  const rejectedChange = useItemRejection(item);
+  const { task, event } = item;
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.leading}>
+        {task ? (
+          <TaskCheckbox
+            task={task}
+            onPress={() => (isDone ? reopenTasks([task.id]) : completeTasks([task.id]))}
+          />
+        ) : (
+          <Dot color={fillColor} size={spacing.md} />
+        )}
+      </View>
+      <Touchable aria-label={accessibleName} onPress={() => onOpen(item)} style={styles.body}>
+        <Text
+          variant="row"
+          color={isDone ? "textSecondary" : "textPrimary"}
+          isStruck={isDone}
+          numberOfLines={2}
+        >
+          {item.title}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {event?.location ? `${timeText} · ${event.location}` : timeText}
+        </Text>
+        {rejectedChange && (
+          <Text variant="caption" color="error">
+            {describeRejection(rejectedChange.rejection)}
+          </Text>
+        )}
+      </Touchable>
+      <View style={styles.separator} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: "row", alignItems: "center", paddingLeft: spacing.xs + sizes.hairline },
+  leading: { width: sizes.touchTarget, alignItems: "center" },
+  body: {
+    flex: 1,
+    justifyContent: "center",
+    gap: spacing.xxs,
+    minHeight: sizes.row,
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.screen,
+  },
+  separator: {
+    position: "absolute",
+    left: spacing.screen,
+    right: 0,
+    bottom: 0,
+    height: sizes.hairline,
+    backgroundColor: colors.separator,
+  },
+}));

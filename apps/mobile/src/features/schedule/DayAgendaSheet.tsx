@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
+import { SheetFlatList } from "@/components/ui/SheetFlatList";
+import type { ScheduleItem } from "@/domain/schedule/items";
+import { type DaySchedule, listDayItems } from "@/domain/schedule/schedule";
+import { useFormatters, useTranslate } from "@/i18n";
+
+import { AgendaItem } from "./AgendaItem";
+import { useOpenItem, useOpenNewEventOnDate } from "./navigation";
+
+type DayAgendaSheetProps = SheetVisibilityProps & { day: DaySchedule };
+
+/** Lists every item of a day in full-size rows, including those that the grid has no room for. */
+export function DayAgendaSheet({ day, isOpen, onClose }: DayAgendaSheetProps): ReactElement {
+  const translate = useTranslate();
+  const { formatLongDate } = useFormatters();
+  const openItem = useOpenItem();
+  const openNewEventOnDate = useOpenNewEventOnDate();
+
+  function handleOpen(item: ScheduleItem): void {
+    onClose();
+    openItem(item);
+  }
+
+  function handleNewEvent(): void {
+    onClose();
+    openNewEventOnDate(day.date);
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      layout="list"
+      title={formatLongDate(day.date)}
+      action={{ label: translate("schedule.newEvent"), onPress: handleNewEvent }}
+    >
+      <SheetFlatList
+        data={listDayItems(day)}
+        renderItem={({ item }) => <AgendaItem item={item} date={day.date} onOpen={handleOpen} />}
+        ListEmptyComponent={
+          <EmptyState icon="calendar-clear-outline" title={translate("calendar.emptyDay")} />
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+
+import { ItemSurface, ItemTitle } from "@/components/schedule/ItemSurface";
+import { getHorizontalBounds } from "@/components/schedule/timeline-metrics";
+import { Text } from "@/components/ui/Text";
+import type { Bar } from "@/domain/schedule/bar-layout";
+import type { ScheduleItem } from "@/domain/schedule/items";
+import { MAX_COMPACT_FONT_SCALE, radius, sizes, spacing, useTheme } from "@/theme";
+
+import { useItemAppearance } from "./use-item-appearance";
+
+/** Returns the position of `bar` in a row of `rowDayCount` days. */
+export function getBarBounds(
+  bar: Omit<Bar<unknown>, "value">,
+  rowDayCount: number,
+  laneHeight: number,
+): ViewStyle {
+  return {
+    ...getHorizontalBounds(bar.dayIndex, rowDayCount, bar.dayCount),
+    position: "absolute",
+    top: bar.laneIndex * laneHeight,
+    height: laneHeight,
+    padding: sizes.hairline,
+  };
+}
+
+/** An item as one line, in the all-day row or the month grid. */
+export function ItemBar({ item }: { item: ScheduleItem }): ReactElement {
+  const appearance = useItemAppearance(item);
+  return (
+    <ItemSurface appearance={appearance} style={styles.bar}>
+      <ItemTitle appearance={appearance} variant="micro" numberOfLines={1} style={styles.title}>
+        {item.title}
+      </ItemTitle>
+    </ItemSurface>
+  );
+}
+
+export function HiddenCountBar({ hiddenCount }: { hiddenCount: number }): ReactElement {
+  const backgroundColor = useTheme().colors.controlBackground;
+  return (
+    <View style={[styles.bar, { backgroundColor }]}>
+      <Text
+        variant="micro"
+        weight="semibold"
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        +{hiddenCount}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flex: 1,
+    justifyContent: "center",
+    paddingLeft: spacing.xs,
+    borderRadius: radius.block - spacing.xxs,
+  },
+  // Pushes the ellipsis out of the bar, where it would replace two of about seven letters.
+  title: { minWidth: "150%" },
+});

@@ -1,0 +1,69 @@
+import { compact } from "es-toolkit";
+import { type ReactElement, useState } from "react";
+
+import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
+import type { SheetVisibilityProps } from "@/components/ui/Sheet";
+import { useSyncControls } from "@/data/sync/hooks";
+import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
+import { useDescribeRejection } from "@/features/errors/use-describe-rejection";
+import { SchedulePickerSheet } from "@/features/pickers/SchedulePickerSheet";
+import { useTaskActions } from "@/features/tasks/use-task-actions";
+import { useTranslate } from "@/i18n";
+
+import { useOpenItem } from "./navigation";
+import { useItemRejection } from "./use-item-appearance";
+import { useScheduleActions } from "./use-schedule-actions";
+
+type ItemMenuProps = SheetVisibilityProps & { item: ScheduleItem };
+
+export function ItemMenu({ item, ...sheetProps }: ItemMenuProps): ReactElement {
+  const translate = useTranslate();
+  const describeRejection = useDescribeRejection();
+  const openItem = useOpenItem();
+  const { setItemRange, removeItem } = useScheduleActions();
+  const { completeTasks, reopenTasks } = useTaskActions();
+  const { retryChange } = useSyncControls();
+  const rejectedChange = useItemRejection(item);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const { task, startMs, endMs } = item;
+  const isDone = isItemDone(item);
+  const menuItems: (MenuItem | null | undefined)[] = [
+    rejectedChange && {
+      label: translate("common.retry"),
+      subtitle: describeRejection(rejectedChange.rejection),
+      icon: "alert-circle",
+      iconColor: "error",
+      onPress: () => retryChange(rejectedChange.id),
+    },
+    { label: translate("schedule.open"), icon: "open-outline", onPress: () => openItem(item) },
+    task && {
+      label: translate(isDone ? "schedule.reopen" : "schedule.complete"),
+      icon: isDone ? "arrow-undo-outline" : "checkmark-circle-outline",
+      onPress: () => (isDone ? reopenTasks([task.id]) : completeTasks([task.id])),
+    },
+    {
+      label: translate("schedule.changeTime"),
+      icon: "time-outline",
+      onPress: () => setIsPickerOpen(true),
+    },
+    {
+      label: translate(task ? "schedule.unschedule" : "common.delete"),
+      icon: task ? "remove-circle-outline" : "trash-outline",
+      isDestructive: !task,
+      onPress: () => removeItem(item),
+    },
+  ];
+
+  return (
+    <>
+      <MenuSheet {...sheetProps} title={item.title} items={compact(menuItems)} />
+      <SchedulePickerSheet
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        range={{ startMs, endMs }}
+        onSelect={(range) => (range ? setItemRange(item, range) : removeItem(item))}
+      />
+    </>
+  );
+}

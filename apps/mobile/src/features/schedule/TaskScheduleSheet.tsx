@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+
+import type { SheetVisibilityProps } from "@/components/ui/Sheet";
+import { useCurrentUser, useTable } from "@/data/store/hooks";
+import type { Task } from "@/domain/rows";
+import { getTaskBlockRange } from "@/domain/schedule/items";
+import { SchedulePickerSheet } from "@/features/pickers/SchedulePickerSheet";
+import type { CalendarDate } from "@/lib/time";
+
+import { useScheduleActions } from "./use-schedule-actions";
+
+type TaskScheduleSheetProps = SheetVisibilityProps & { task: Task; defaultDate: CalendarDate };
+
+/** Schedules a task without dragging it. */
+export function TaskScheduleSheet({ task, ...pickerProps }: TaskScheduleSheetProps): ReactElement {
+  const events = useTable("events");
+  const user = useCurrentUser();
+  const { setTaskRange } = useScheduleActions();
+  return (
+    <SchedulePickerSheet
+      {...pickerProps}
+      range={getTaskBlockRange(task, events, user.id)}
+      onSelect={(range) => setTaskRange(task.id, range)}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { memo, type ReactElement } from "react";
+
+import { DayColumn } from "@/components/schedule/DayColumn";
+import { getDrawnInterval } from "@/components/schedule/timeline-metrics";
+import type { ScheduleItem } from "@/domain/schedule/items";
+import { assignLanes } from "@/domain/schedule/overlap-layout";
+import type { DaySchedule } from "@/domain/schedule/schedule";
+
+import { ItemMenu } from "./ItemMenu";
+import { useOpenItem } from "./navigation";
+import { TimelineBlock } from "./TimelineBlock";
+import { useScheduleActions } from "./use-schedule-actions";
+import { useSheetValue } from "./use-sheet-value";
+
+type TimelineBlocksProps = { days: readonly DaySchedule[]; columnWidth: number };
+
+/** Memoized, so that the drop preview and the current-time line move without rendering a block. */
+export const TimelineBlocks = memo(function TimelineBlocks({
+  days,
+  columnWidth,
+}: TimelineBlocksProps): ReactElement {
+  const openItem = useOpenItem();
+  const { setItemRange } = useScheduleActions();
+  const menu = useSheetValue<ScheduleItem>();
+
+  return (
+    <>
+      {days.map(({ date, blocks }, dayIndex) => (
+        <DayColumn key={date} dayIndex={dayIndex} dayCount={days.length}>
+          {assignLanes(blocks, getDrawnInterval).map((placement) => (
+            <TimelineBlock
+              key={placement.value.key}
+              placement={placement}
+              date={date}
+              columnWidth={columnWidth}
+              onOpen={openItem}
+              onOpenMenu={menu.openSheet}
+              onChangeRange={setItemRange}
+            />
+          ))}
+        </DayColumn>
+      ))}
+      {menu.value && <ItemMenu {...menu.sheetProps} item={menu.value} />}
+    </>
+  );
+});

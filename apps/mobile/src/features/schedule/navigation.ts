@@ -1,0 +1,38 @@
+import { router } from "expo-router";
+
+import { useNowMs } from "@/data/clock";
+import { useCurrentUser } from "@/data/store/hooks";
+import type { ScheduleItem } from "@/domain/schedule/items";
+import { getDefaultBlockRange } from "@/domain/schedule/slots";
+import { useOpenTask } from "@/features/tasks/use-open-task";
+import { type CalendarDate, formatInstant, getDateInZone, getMinuteOfDay, MINUTES_PER_HOUR, type TimeRange } from "@/lib/time";
+
+export function openNewEvent({ startMs, endMs }: TimeRange): void {
+  const params = { start: formatInstant(startMs), end: formatInstant(endMs) };
+  router.push({ pathname: "/event/new", params });
+}
+
+/** The new event starts at the next full hour today, and with the workday on any other date. */
+export function useOpenNewEventOnDate(): (date: CalendarDate) => void {
+  const { timeZone, workdayStartMinute } = useCurrentUser();
+  const nowMs = useNowMs();
+  return (date) => {
+    const nextHour = Math.floor(getMinuteOfDay(nowMs, timeZone) / MINUTES_PER_HOUR) + 1;
+    const isToday = date === getDateInZone(nowMs, timeZone);
+    const minuteOfDay = isToday ? nextHour * MINUTES_PER_HOUR : workdayStartMinute;
+    openNewEvent(getDefaultBlockRange(date, minuteOfDay, timeZone));
+  };
+}
+
+/** A personal block opens its task, as any other task block does. */
+export function useOpenItem(): (item: ScheduleItem) => void {
+  const openTask = useOpenTask();
+  return ({ task, event, startMs }) => {
+    if (task) {
+      openTask(task.id);
+    } else if (event) {
+      const params = { id: event.id, occurrenceStart: formatInstant(startMs) };
+      router.push({ pathname: "/event/[id]", params });
+    }
+  };
+}

@@ -1,0 +1,35 @@
+import type { GridDrop } from "@/components/drag/use-drop-grid";
+import type { ScheduleItem } from "@/domain/schedule/items";
+import type { DaySchedule } from "@/domain/schedule/schedule";
+import {
+  getDefaultBlockRange,
+  getMovedRange,
+  getResizedRange,
+  SLOT_MINUTES,
+} from "@/domain/schedule/slots";
+import type { TimeRange } from "@/lib/time";
+
+/** `item` is null for a task that is dragged in from a list. */
+type ResolvedDrop = { item: ScheduleItem | null; range: TimeRange };
+
+/** Returns the time that a drop on the timeline means, or null if its block no longer exists. */
+export function resolveDrop(
+  { item: dragItem, cell }: GridDrop,
+  days: readonly DaySchedule[],
+  timeZone: string,
+): ResolvedDrop | null {
+  if (dragItem.kind === "task") {
+    const date = days[cell.columnIndex]?.date;
+    const minuteOfDay = cell.rowIndex * SLOT_MINUTES;
+    return date ? { item: null, range: getDefaultBlockRange(date, minuteOfDay, timeZone) } : null;
+  }
+
+  const block = days.flatMap((day) => day.blocks).find(({ key }) => key === dragItem.id);
+  if (!block) return null;
+  const movement = { dayDelta: cell.columnIndex - block.dayIndex, slotDelta: cell.rowDelta };
+  const range =
+    dragItem.kind === "block"
+      ? getMovedRange(block, movement, timeZone)
+      : getResizedRange(block, movement.slotDelta, timeZone);
+  return { item: block.item, range };
+}

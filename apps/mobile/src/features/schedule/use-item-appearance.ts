@@ -1,0 +1,24 @@
+import type { ItemAppearance } from "@/components/schedule/ItemSurface";
+import { useRejection, useTable } from "@/data/store/hooks";
+import type { RejectedChange } from "@/data/store/pending-change";
+import { findActiveRow } from "@/domain/rows";
+import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
+import { applyOpacity, getContextColor, TINT_OPACITY, useTheme } from "@/theme";
+
+/** Returns the rejected change of the row that stores the time of `item`. */
+export function useItemRejection(item: ScheduleItem): RejectedChange | undefined {
+  return useRejection(item.event ? "events" : "tasks", item.event ? item.event.id : item.task.id);
+}
+
+/** An event is solid and a task is tinted, both in the color of their context. */
+export function useItemAppearance(item: ScheduleItem): ItemAppearance {
+  const { colors } = useTheme();
+  const contexts = useTable("contexts");
+  const state = { isDone: isItemDone(item), isRejected: useItemRejection(item) !== undefined };
+
+  const context = findActiveRow(contexts, item.event?.contextId ?? item.task?.contextId);
+  const color = state.isDone ? colors.textSecondary : getContextColor(colors, context?.color);
+  return item.task
+    ? { ...state, fillColor: applyOpacity(color, TINT_OPACITY), textColor: color }
+    : { ...state, fillColor: color, textColor: colors.onPrimary };
+}

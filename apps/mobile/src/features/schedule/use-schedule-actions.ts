@@ -1,0 +1,56 @@
+import { useCurrentUser } from "@/data/store/hooks";
+import { scheduleTask, unscheduleTask } from "@/domain/schedule/actions";
+import type { ScheduleItem } from "@/domain/schedule/items";
+import { isSameRange } from "@/domain/schedule/slots";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { useEventActions } from "@/features/events/use-event-actions";
+import { useFormatters, useTranslate } from "@/i18n";
+import { getDateInZone, getWeekday, type TimeRange } from "@/lib/time";
+
+/** Each action offers Undo. One on a repeating event first asks which occurrences it covers. */
+export type ScheduleActions = {
+  /** A `range` of null unschedules the task. */
+  setTaskRange: (taskId: string, range: TimeRange | null) => Promise<unknown>;
+  setItemRange: (item: ScheduleItem, range: TimeRange) => Promise<unknown>;
+  /** Unschedules a task block, or deletes an event. */
+  removeItem: (item: ScheduleItem) => Promise<unknown>;
+};
+
+export function useScheduleActions(): ScheduleActions {
+  const translate = useTranslate();
+  const { formatShortWeekday, formatTime } = useFormatters();
+  const { timeZone } = useCurrentUser();
+  const runAction = useRunAction();
+  const { moveEvent, deleteEvent } = useEventActions();
+
+  function formatStart({ startMs }: TimeRange): string {
+    const weekday = getWeekday(getDateInZone(startMs, timeZone));
+    return `${formatShortWeekday(weekday)} ${formatTime(startMs)}`;
+  }
+
+  function setTaskRange(taskId: string, range: TimeRange | null): Promise<unknown> {
+    if (!range) {
+      const undoMessage = translate("schedule.unscheduled");
+      return runAction((context) => unscheduleTask(context, taskId), { undoMessage });
+    }
+    const undoMessage = translate("schedule.scheduled", { time: formatStart(range) });
+    return runAction((context) => scheduleTask(context, taskId, range), { undoMessage });
+  }
+
+  async function setItemRange(item: ScheduleItem, range: TimeRange): Promise<unknown> {
+    if (isSameRange(item, range)) return;
+    if (item.event) return moveEvent(item.event, item.startMs, range);
+    const taskId = item.task.id;
+    const undoMessage =
+      range.startMs === item.startMs
+        ? translate("schedule.resized", { time: formatTime(range.endMs) })
+        : translate("schedule.moved", { time: formatStart(range) });
+    return runAction((context) => scheduleTask(context, taskId, range), { undoMessage });
+  }
+
+  function removeItem(item: ScheduleItem): Promise<unknown> {
+    return item.event ? deleteEvent(item.event, item.startMs) : setTaskRange(item.task.id, null);
+  }
+
+  return { setTaskRange, setItemRange, removeItem };
+}

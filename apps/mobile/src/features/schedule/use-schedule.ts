@@ -1,0 +1,10 @@
+import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { type DaySchedule, getSchedule } from "@/domain/schedule/schedule";
+import type { CalendarDate } from "@/lib/time";
+
+export function useSchedule(startDate: CalendarDate, dayCount: number): readonly DaySchedule[] {
+  const { id: userId, timeZone } = useCurrentUser();
+  const tasks = useTable("tasks");
+  const events = useTable("events");
+  return getSchedule(tasks, events, userId, timeZone, startDate, dayCount);
+}

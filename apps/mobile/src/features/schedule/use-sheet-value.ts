@@ -1,0 +1,23 @@
+import { useState } from "react";
+
+import type { SheetVisibilityProps } from "@/components/ui/Sheet";
+
+type SheetValue<Value> = {
+  /** The last value that the sheet opened with. It stays set so that the sheet can animate out. */
+  value: Value | null;
+  openSheet: (value: Value) => void;
+  sheetProps: SheetVisibilityProps;
+};
+
+/** The state of a sheet that is about one value. */
+export function useSheetValue<Value>(): SheetValue<Value> {
+  const [value, setValue] = useState<Value | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function openSheet(nextValue: Value): void {
+    setValue(nextValue);
+    setIsOpen(true);
+  }
+
+  return { value, openSheet, sheetProps: { isOpen, onClose: () => setIsOpen(false) } };
+}

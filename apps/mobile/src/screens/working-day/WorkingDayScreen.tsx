@@ -1,0 +1,113 @@
+import { upperFirst } from "es-toolkit";
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { DragProvider } from "@/components/drag/DragProvider";
+import { HiddenDuringDrag } from "@/components/drag/HiddenDuringDrag";
+import { DatePickerSheet } from "@/components/ui/DatePickerSheet";
+import { DaySelector } from "@/components/ui/DaySelector";
+import { FloatingButton } from "@/components/ui/FloatingButton";
+import { IconButton } from "@/components/ui/IconButton";
+import { TabScreen } from "@/components/ui/TabScreen";
+import { useToday } from "@/data/clock";
+import { useDevicePreference } from "@/data/device-preference";
+import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
+import { useSelectedDate } from "@/features/schedule/use-selected-date";
+import { useFormatters, useTranslate } from "@/i18n";
+import { countDaysBetween, getWeekday } from "@/lib/time";
+import { createThemedStyles, sizes } from "@/theme";
+
+import { DayProgressLine } from "./DayProgressLine";
+import { DayTaskList } from "./DayTaskList";
+import { DayTimeline } from "./DayTimeline";
+import { DragHint } from "./DragHint";
+import { useWorkingDay } from "./use-working-day";
+
+export function WorkingDayScreen(): ReactElement {
+  const translate = useTranslate();
+  const { formatLongDate, formatRelativeDate, formatWeekday } = useFormatters();
+  const styles = useStyles();
+  const today = useToday();
+  const [date, selectDate] = useSelectedDate(today);
+  const { day, sections, unscheduledTasks, progress, plannedMinutes, markedDates } = useWorkingDay(date, today);
+  const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
+  const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
+  const [isHintDismissed, setIsHintDismissed] = useDevicePreference("workingDay.isHintDismissed", false);
+
+  const hasRelativeName = Math.abs(countDaysBetween(today, date)) <= 1;
+  const title = hasRelativeName
+    ? formatRelativeDate(date, today)
+    : upperFirst(formatWeekday(getWeekday(date)));
+
+  return (
+    <DragProvider>
+      <TabScreen
+        title={title}
+        subtitle={formatLongDate(date, today)}
+        onSubtitlePress={() => setIsDatePickerOpen(true)}
+        actions={
+          <IconButton
+            icon="search-outline"
+            label={translate("common.search")}
+            onPress={() => router.push("/search")}
+          />
+        }
+      >
+        <DaySelector selectedDate={date} today={today} markedDates={markedDates} onSelect={selectDate} />
+        <DayProgressLine progress={progress} plannedMinutes={plannedMinutes} />
+        <View style={styles.columns}>
+          <View style={styles.listColumn}>
+            <DayTaskList
+              key={date}
+              date={date}
+              dateTitle={title}
+              sections={sections}
+              hasCompletedTasks={progress.doneCount > 0}
+              onAddTask={() => setIsQuickAddOpen(true)}
+            />
+            {!isHintDismissed && unscheduledTasks.length > 0 && (
+              <DragHint onDismiss={() => setIsHintDismissed(true)} />
+            )}
+          </View>
+          <DayTimeline
+            day={day}
+            unscheduledTasks={unscheduledTasks}
+            onTaskDrop={() => setIsHintDismissed(true)}
+          />
+        </View>
+        <HiddenDuringDrag>
+          <FloatingButton label={translate("workingDay.addTask")} onPress={() => setIsQuickAddOpen(true)} />
+        </HiddenDuringDrag>
+      </TabScreen>
+      <DatePickerSheet
+        isOpen={isDatePickerOpen}
+        onClose={() => setIsDatePickerOpen(false)}
+        selectedDate={date}
+        today={today}
+        onSelect={selectDate}
+      />
+      <QuickAddSheet
+        isOpen={isQuickAddOpen}
+        onClose={() => setIsQuickAddOpen(false)}
+        defaults={{ dueDate: date }}
+      />
+    </DragProvider>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  columns: {
+    flex: 1,
+    flexDirection: "row",
+    borderTopWidth: sizes.hairline,
+    borderColor: colors.separator,
+  },
+  listColumn: {
+    width: "44%",
+    minWidth: 156,
+    borderRightWidth: sizes.hairline,
+    borderColor: colors.separator,
+    backgroundColor: colors.surface,
+  },
+}));
