@@ -79,8 +79,16 @@ export function BlockContent({
 }
 
 const styles = StyleSheet.create({
-  block: { paddingHorizontal: spacing.sm, paddingTop: VERTICAL_PADDING, borderRadius: radius.block },
-  narrow: { paddingLeft: spacing.xs - 1, paddingRight: 1, borderRadius: radius.block - spacing.xxs },
+  block: {
+    paddingHorizontal: spacing.sm,
+    paddingTop: VERTICAL_PADDING,
+    borderRadius: radius.block,
+  },
+  narrow: {
+    paddingLeft: spacing.xs - 1,
+    paddingRight: 1,
+    borderRadius: radius.block - spacing.xxs,
+  },
   short: { justifyContent: "center", paddingTop: 0, borderRadius: radius.block / 2 },
   titleRow: { flexDirection: "row", gap: spacing.xxs },
   wrappedTitle: { flex: 1 },

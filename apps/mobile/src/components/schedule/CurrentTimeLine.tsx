@@ -29,7 +29,12 @@ export function CurrentTimeLine({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  marker: { position: "absolute", flexDirection: "row", alignItems: "center", pointerEvents: "none" },
+  marker: {
+    position: "absolute",
+    flexDirection: "row",
+    alignItems: "center",
+    pointerEvents: "none",
+  },
   dot: { marginHorizontal: -sizes.dot / 2 },
   line: { flex: 1, height: spacing.xxs, backgroundColor: colors.error },
 }));

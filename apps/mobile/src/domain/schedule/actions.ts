@@ -12,14 +12,23 @@ import { type ActionContext, deleteRow, type RowChange, updateRow } from "../cha
 import { createEvent } from "../events";
 import type { Task } from "../rows";
 import { findFreeRange } from "./free-time";
-import { getLatestPersonalBlocks, getTaskBlockRange, listTimedItems } from "./items";
+import {
+  getLatestPersonalBlocks,
+  getTaskBlockRange,
+  listTimedItems,
+  type ScheduleItem,
+} from "./items";
 import { DEFAULT_BLOCK_MS, getDefaultBlockRange } from "./slots";
 import { isTaskOwner } from "../tasks/permissions";
 import { findActiveTask } from "../tasks/task-tree";
 
+function formatEventTimes({ startMs, endMs }: TimeRange): { start: string; end: string } {
+  return { start: formatInstant(startMs), end: formatInstant(endMs) };
+}
+
 /** An assignee may not edit the task, so their block is an event that refers to it. */
 function schedulePersonalBlock(context: ActionContext, task: Task, range: TimeRange): RowChange[] {
-  const times = { start: formatInstant(range.startMs), end: formatInstant(range.endMs) };
+  const times = formatEventTimes(range);
   const event = getLatestPersonalBlocks(context.tables.events).get(task.id);
   return event && !event.recurrenceRule
     ? [updateRow("events", event.id, times)]
@@ -59,6 +68,22 @@ export function unscheduleTask({ tables, user }: ActionContext, taskId: string):
   }
   const event = getLatestPersonalBlocks(tables.events).get(taskId);
   return event ? [deleteRow("events", event.id)] : [];
+}
+
+/** Moves or resizes a timed item that is not an occurrence of a repeating event. */
+export function moveItem(
+  context: ActionContext,
+  item: ScheduleItem,
+  range: TimeRange,
+): RowChange[] {
+  return item.event
+    ? [updateRow("events", item.event.id, formatEventTimes(range))]
+    : scheduleTask(context, item.task.id, range);
+}
+
+/** Removes a task block, which may be one of several, and keeps its task. */
+export function unscheduleItem(context: ActionContext, item: ScheduleItem): RowChange[] {
+  return item.event ? [deleteRow("events", item.event.id)] : unscheduleTask(context, item.task.id);
 }
 
 /** Skips the hours of today that have passed. A full day gives the first hour of the workday. */

@@ -7,13 +7,29 @@ test("joins a value on consecutive days into one bar", () => {
 });
 
 test("keeps a bar in its lane and fills the free lane above it", () => {
-  const { bars } = layOutBars([["call", "trip"], ["trip", "swim"]], 2);
+  const { bars } = layOutBars(
+    [
+      ["call", "trip"],
+      ["trip", "swim"],
+    ],
+    2,
+  );
 
-  expect(bars.map((bar) => [bar.value, bar.laneIndex])).toEqual([["call", 0], ["trip", 1], ["swim", 0]]);
+  expect(bars.map((bar) => [bar.value, bar.laneIndex])).toEqual([
+    ["call", 0],
+    ["trip", 1],
+    ["swim", 0],
+  ]);
 });
 
 test("frees the last lane for a count only on a day that overflows", () => {
-  const { hiddenCounts } = layOutBars([["a", "b", "c"], ["d", "e"]], 2);
+  const { hiddenCounts } = layOutBars(
+    [
+      ["a", "b", "c"],
+      ["d", "e"],
+    ],
+    2,
+  );
 
   expect(hiddenCounts).toEqual([2, 0]);
 });

@@ -6,7 +6,7 @@ import { Dot } from "@/components/ui/Dot";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { ScheduleItem } from "@/domain/schedule/items";
-import { useDescribeRejection } from "@/features/errors/use-describe-rejection";
+import { RejectionReason, RetryButton } from "@/features/tasks/TaskRejection";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import type { CalendarDate } from "@/lib/time";
 import { createThemedStyles, sizes, spacing } from "@/theme";
@@ -22,8 +22,7 @@ type AgendaItemProps = {
 
 export function AgendaItem({ item, date, onOpen }: AgendaItemProps): ReactElement {
   const styles = useStyles();
-  const describeRejection = useDescribeRejection();
-  const { completeTasks, reopenTasks } = useTaskActions();
+  const { toggleTask } = useTaskActions();
   const { fillColor, isDone } = useItemAppearance(item);
   const { timeText, accessibleName } = useItemText(item, date);
   const rejectedChange = useItemRejection(item);
@@ -33,10 +32,7 @@ export function AgendaItem({ item, date, onOpen }: AgendaItemProps): ReactElemen
     <View style={styles.row}>
       <View style={styles.leading}>
         {task ? (
-          <TaskCheckbox
-            task={task}
-            onPress={() => (isDone ? reopenTasks([task.id]) : completeTasks([task.id]))}
-          />
+          <TaskCheckbox task={task} onPress={() => toggleTask(task)} />
         ) : (
           <Dot color={fillColor} size={spacing.md} />
         )}
@@ -53,12 +49,9 @@ export function AgendaItem({ item, date, onOpen }: AgendaItemProps): ReactElemen
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {event?.location ? `${timeText} · ${event.location}` : timeText}
         </Text>
-        {rejectedChange && (
-          <Text variant="caption" color="error">
-            {describeRejection(rejectedChange.rejection)}
-          </Text>
-        )}
+        {rejectedChange && <RejectionReason change={rejectedChange} />}
       </Touchable>
+      {rejectedChange && <RetryButton change={rejectedChange} />}
       <View style={styles.separator} />
     </View>
   );

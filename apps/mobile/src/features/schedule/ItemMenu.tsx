@@ -21,7 +21,7 @@ export function ItemMenu({ item, ...sheetProps }: ItemMenuProps): ReactElement {
   const describeRejection = useDescribeRejection();
   const openItem = useOpenItem();
   const { setItemRange, removeItem } = useScheduleActions();
-  const { completeTasks, reopenTasks } = useTaskActions();
+  const { toggleTask } = useTaskActions();
   const { retryChange } = useSyncControls();
   const rejectedChange = useItemRejection(item);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -40,9 +40,9 @@ export function ItemMenu({ item, ...sheetProps }: ItemMenuProps): ReactElement {
     task && {
       label: translate(isDone ? "schedule.reopen" : "schedule.complete"),
       icon: isDone ? "arrow-undo-outline" : "checkmark-circle-outline",
-      onPress: () => (isDone ? reopenTasks([task.id]) : completeTasks([task.id])),
+      onPress: () => toggleTask(task),
     },
-    {
+    task && {
       label: translate("schedule.changeTime"),
       icon: "time-outline",
       onPress: () => setIsPickerOpen(true),

@@ -134,12 +134,18 @@ export function Timeline({
             <EmptySlots
               dayCount={dayCount}
               onPress={(dayIndex, minuteOfDay) =>
-                onPressSlot(getDefaultBlockRange(addDays(startDate, dayIndex), minuteOfDay, timeZone))
+                onPressSlot(
+                  getDefaultBlockRange(addDays(startDate, dayIndex), minuteOfDay, timeZone),
+                )
               }
             />
             <TimelineBlocks days={days} columnWidth={columnWidth} />
             {todayIndex !== -1 && (
-              <CurrentTimeLine minuteOfDay={currentMinute} dayIndex={todayIndex} dayCount={dayCount} />
+              <CurrentTimeLine
+                minuteOfDay={currentMinute}
+                dayIndex={todayIndex}
+                dayCount={dayCount}
+              />
             )}
             {previewRange &&
               splitRangeByDay(previewRange, timeZone, startDate, dayCount).map((segment) => (

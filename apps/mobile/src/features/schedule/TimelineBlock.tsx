@@ -137,5 +137,10 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     paddingBottom: spacing.xs,
   },
-  grip: { width: "36%", height: spacing.xxs, borderRadius: radius.full, opacity: opacities.disabled },
+  grip: {
+    width: "36%",
+    height: spacing.xxs,
+    borderRadius: radius.full,
+    opacity: opacities.disabled,
+  },
 });

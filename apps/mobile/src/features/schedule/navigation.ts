@@ -5,7 +5,14 @@ import { useCurrentUser } from "@/data/store/hooks";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import { getDefaultBlockRange } from "@/domain/schedule/slots";
 import { useOpenTask } from "@/features/tasks/use-open-task";
-import { type CalendarDate, formatInstant, getDateInZone, getMinuteOfDay, MINUTES_PER_HOUR, type TimeRange } from "@/lib/time";
+import {
+  type CalendarDate,
+  formatInstant,
+  getDateInZone,
+  getMinuteOfDay,
+  MINUTES_PER_HOUR,
+  type TimeRange,
+} from "@/lib/time";
 
 export function openNewEvent({ startMs, endMs }: TimeRange): void {
   const params = { start: formatInstant(startMs), end: formatInstant(endMs) };

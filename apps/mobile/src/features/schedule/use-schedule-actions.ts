@@ -1,5 +1,5 @@
 import { useCurrentUser } from "@/data/store/hooks";
-import { scheduleTask, unscheduleTask } from "@/domain/schedule/actions";
+import { moveItem, scheduleTask, unscheduleItem, unscheduleTask } from "@/domain/schedule/actions";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import { isSameRange } from "@/domain/schedule/slots";
 import { useRunAction } from "@/features/actions/use-run-action";
@@ -39,17 +39,19 @@ export function useScheduleActions(): ScheduleActions {
 
   async function setItemRange(item: ScheduleItem, range: TimeRange): Promise<unknown> {
     if (isSameRange(item, range)) return;
-    if (item.event) return moveEvent(item.event, item.startMs, range);
-    const taskId = item.task.id;
+    if (item.event?.recurrenceRule) return moveEvent(item.event, item.startMs, range);
     const undoMessage =
       range.startMs === item.startMs
         ? translate("schedule.resized", { time: formatTime(range.endMs) })
         : translate("schedule.moved", { time: formatStart(range) });
-    return runAction((context) => scheduleTask(context, taskId, range), { undoMessage });
+    return runAction((context) => moveItem(context, item, range), { undoMessage });
   }
 
   function removeItem(item: ScheduleItem): Promise<unknown> {
-    return item.event ? deleteEvent(item.event, item.startMs) : setTaskRange(item.task.id, null);
+    const { task, event, startMs } = item;
+    if (event && (!task || event.recurrenceRule)) return deleteEvent(event, startMs);
+    const undoMessage = translate("schedule.unscheduled");
+    return runAction((context) => unscheduleItem(context, item), { undoMessage });
   }
 
   return { setTaskRange, setItemRange, removeItem };

@@ -60,7 +60,7 @@ export const schedule = defineMessages({
     shorten: "Acortar %{minutes} minutos",
     extend: "Alargar %{minutes} minutos",
     scheduled: "Programada · %{time}",
-    moved: "Movida · %{time}",
+    moved: "Nueva hora · %{time}",
     resized: "Nuevo fin: %{time}",
     unscheduled: "Quitada del horario",
     done: "hecha",

@@ -71,7 +71,9 @@ export function DayTaskList({
         ListEmptyComponent={
           <EmptyState
             icon={hasCompletedTasks ? "checkmark-done-outline" : "sunny-outline"}
-            title={translate(hasCompletedTasks ? "workingDay.allDoneTitle" : "workingDay.emptyTitle")}
+            title={translate(
+              hasCompletedTasks ? "workingDay.allDoneTitle" : "workingDay.emptyTitle",
+            )}
             action={{ label: translate("workingDay.emptyAction"), onPress: onAddTask }}
             style={styles.emptyState}
           />
@@ -97,7 +99,9 @@ const DayTaskItem = memo(function DayTaskItem({
         taskId={task.id}
         isCompact
         hiddenDueDate={date}
-        accessibilityActions={[{ label: translate("schedule.scheduleTask"), onPress: handleSchedule }]}
+        accessibilityActions={[
+          { label: translate("schedule.scheduleTask"), onPress: handleSchedule },
+        ]}
       />
     </DraggableTask>
   );

@@ -30,10 +30,16 @@ export function WorkingDayScreen(): ReactElement {
   const styles = useStyles();
   const today = useToday();
   const [date, selectDate] = useSelectedDate(today);
-  const { day, sections, unscheduledTasks, progress, plannedMinutes, markedDates } = useWorkingDay(date, today);
+  const { day, sections, unscheduledTasks, progress, plannedMinutes, markedDates } = useWorkingDay(
+    date,
+    today,
+  );
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
-  const [isHintDismissed, setIsHintDismissed] = useDevicePreference("workingDay.isHintDismissed", false);
+  const [isHintDismissed, setIsHintDismissed] = useDevicePreference(
+    "workingDay.isHintDismissed",
+    false,
+  );
 
   const hasRelativeName = Math.abs(countDaysBetween(today, date)) <= 1;
   const title = hasRelativeName
@@ -54,7 +60,12 @@ export function WorkingDayScreen(): ReactElement {
           />
         }
       >
-        <DaySelector selectedDate={date} today={today} markedDates={markedDates} onSelect={selectDate} />
+        <DaySelector
+          selectedDate={date}
+          today={today}
+          markedDates={markedDates}
+          onSelect={selectDate}
+        />
         <DayProgressLine progress={progress} plannedMinutes={plannedMinutes} />
         <View style={styles.columns}>
           <View style={styles.listColumn}>
@@ -77,7 +88,10 @@ export function WorkingDayScreen(): ReactElement {
           />
         </View>
         <HiddenDuringDrag>
-          <FloatingButton label={translate("workingDay.addTask")} onPress={() => setIsQuickAddOpen(true)} />
+          <FloatingButton
+            label={translate("workingDay.addTask")}
+            onPress={() => setIsQuickAddOpen(true)}
+          />
         </HiddenDuringDrag>
       </TabScreen>
       <DatePickerSheet

@@ -1,0 +1,136 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { DragProvider } from "@/components/drag/DragProvider";
+import { HiddenDuringDrag } from "@/components/drag/HiddenDuringDrag";
+import { Chip } from "@/components/ui/Chip";
+import { ChipRow } from "@/components/ui/ChipRow";
+import { DatePickerSheet } from "@/components/ui/DatePickerSheet";
+import { FloatingButton } from "@/components/ui/FloatingButton";
+import { IconButton } from "@/components/ui/IconButton";
+import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
+import { TabScreen } from "@/components/ui/TabScreen";
+import { useToday } from "@/data/clock";
+import { useDevicePreference } from "@/data/device-preference";
+import { useTable } from "@/data/store/hooks";
+import { EMPTY_FILTER, getFilterMatcher, isFilterActive } from "@/domain/filters";
+import { filterSchedule } from "@/domain/schedule/schedule";
+import { FilterChips } from "@/features/filters/FilterChips";
+import { useItemFilter } from "@/features/filters/use-item-filter";
+import { useOpenNewEventOnDate } from "@/features/schedule/navigation";
+import { useSchedule } from "@/features/schedule/use-schedule";
+import { useSelectedDate } from "@/features/schedule/use-selected-date";
+import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
+import { addDays } from "@/lib/time";
+import { spacing } from "@/theme";
+
+import { addPeriods, CALENDAR_VIEWS, type CalendarView, getPeriod } from "./calendar-period";
+import { MonthView } from "./MonthView";
+import { PeriodSwipe } from "./PeriodSwipe";
+import { UnscheduledTray } from "./UnscheduledTray";
+import { WeekView } from "./WeekView";
+
+export function CalendarScreen(): ReactElement {
+  const translate = useTranslate();
+  const { formatDateRange, formatMonth } = useFormatters();
+  const { firstDayOfWeek } = useLocaleSettings();
+  const openNewEventOnDate = useOpenNewEventOnDate();
+  const today = useToday();
+  const [date, selectDate] = useSelectedDate(today);
+  const [view, setView] = useDevicePreference<CalendarView>("calendar.view", "week");
+  const [isTrayOpen, setIsTrayOpen] = useDevicePreference("calendar.isTrayOpen", false);
+  const [filter, setFilter] = useItemFilter("calendar");
+  const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
+  const [todayJumpCount, setTodayJumpCount] = useState(0);
+
+  const isWeek = view === "week";
+  const { startDate, dayCount } = getPeriod(view, date, firstDayOfWeek);
+  const matcher = getFilterMatcher(filter, useTable("contexts"));
+  const days = filterSchedule(useSchedule(startDate, dayCount), matcher);
+
+  function jumpToToday(): void {
+    selectDate(today);
+    setTodayJumpCount(todayJumpCount + 1);
+  }
+
+  return (
+    <DragProvider>
+      <TabScreen
+        title={formatMonth(date)}
+        subtitle={
+          isWeek ? formatDateRange(startDate, addDays(startDate, dayCount - 1)) : date.slice(0, 4)
+        }
+        onSubtitlePress={() => setIsDatePickerOpen(true)}
+        actions={
+          <>
+            <SegmentedSwitch
+              options={CALENDAR_VIEWS.map((value) => ({
+                value,
+                label: translate(`calendar.${value}`),
+              }))}
+              value={view}
+              onChange={setView}
+              style={styles.viewSwitch}
+            />
+            <IconButton
+              icon="today-outline"
+              label={translate("calendar.goToToday")}
+              onPress={jumpToToday}
+            />
+          </>
+        }
+      >
+        <ChipRow>
+          <FilterChips filter={filter} onChange={setFilter} />
+          {isWeek && (
+            <Chip
+              icon="file-tray-outline"
+              label={translate("calendar.unscheduled")}
+              isSelected={isTrayOpen}
+              onPress={() => setIsTrayOpen(!isTrayOpen)}
+            />
+          )}
+        </ChipRow>
+        {isWeek && isTrayOpen && (
+          <UnscheduledTray selectedDate={date} today={today} matchesTask={matcher.matchesTask} />
+        )}
+        <PeriodSwipe onSwipe={(periodCount) => selectDate(addPeriods(view, date, periodCount))}>
+          {isWeek ? (
+            <WeekView
+              startDate={startDate}
+              days={days}
+              today={today}
+              scrollResetKey={todayJumpCount}
+            />
+          ) : (
+            <MonthView
+              days={days}
+              selectedDate={date}
+              today={today}
+              onSelect={selectDate}
+              onNewEvent={() => openNewEventOnDate(date)}
+              onClearFilter={isFilterActive(filter) ? () => setFilter(EMPTY_FILTER) : undefined}
+            />
+          )}
+        </PeriodSwipe>
+        <HiddenDuringDrag>
+          <FloatingButton
+            label={translate("schedule.newEvent")}
+            onPress={() => openNewEventOnDate(date)}
+          />
+        </HiddenDuringDrag>
+      </TabScreen>
+      <DatePickerSheet
+        isOpen={isDatePickerOpen}
+        onClose={() => setIsDatePickerOpen(false)}
+        selectedDate={date}
+        today={today}
+        onSelect={selectDate}
+      />
+    </DragProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewSwitch: { marginHorizontal: spacing.xs },
+});

@@ -1,0 +1,109 @@
+import { chunk } from "es-toolkit";
+import type { ReactElement } from "react";
+import { FlatList, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { WeekdayLabel } from "@/components/ui/DayCell";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { Text } from "@/components/ui/Text";
+import { usePullToRefresh } from "@/data/sync/hooks";
+import { type DaySchedule, listDayItems } from "@/domain/schedule/schedule";
+import { AgendaItem } from "@/features/schedule/AgendaItem";
+import { useOpenItem } from "@/features/schedule/navigation";
+import { useFormatters, useTranslate } from "@/i18n";
+import { type CalendarDate, DAYS_PER_WEEK } from "@/lib/time";
+import { createThemedStyles, sizes, spacing } from "@/theme";
+
+import { MonthWeekRow } from "./MonthWeekRow";
+
+type MonthViewProps = {
+  days: readonly DaySchedule[];
+  selectedDate: CalendarDate;
+  today: CalendarDate;
+  onSelect: (date: CalendarDate) => void;
+  onNewEvent: () => void;
+  /** Given only while a filter is active. */
+  onClearFilter?: () => void;
+};
+
+/** The month grid and the agenda of the selected day. They scroll together, for small screens. */
+export function MonthView({
+  days,
+  selectedDate,
+  today,
+  onSelect,
+  onNewEvent,
+  onClearFilter,
+}: MonthViewProps): ReactElement {
+  const translate = useTranslate();
+  const { formatLongDate } = useFormatters();
+  const styles = useStyles();
+  const openItem = useOpenItem();
+  const pullToRefresh = usePullToRefresh();
+  const items = days.filter((day) => day.date === selectedDate).flatMap(listDayItems);
+
+  function handlePressDate(date: CalendarDate): void {
+    if (date === selectedDate && items.length === 0) {
+      onNewEvent();
+    } else {
+      onSelect(date);
+    }
+  }
+
+  return (
+    <FlatList
+      {...pullToRefresh}
+      data={items}
+      renderItem={({ item }) => <AgendaItem item={item} date={selectedDate} onOpen={openItem} />}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <>
+          <View aria-hidden style={styles.weekdays}>
+            {days.slice(0, DAYS_PER_WEEK).map(({ date }) => (
+              <View key={date} style={styles.weekday}>
+                <WeekdayLabel date={date} />
+              </View>
+            ))}
+          </View>
+          {chunk(days, DAYS_PER_WEEK).map((week, weekIndex) => (
+            <MonthWeekRow
+              key={weekIndex}
+              days={week}
+              selectedDate={selectedDate}
+              today={today}
+              onPressDate={handlePressDate}
+            />
+          ))}
+          <SectionHeader title={formatLongDate(selectedDate, today)} />
+        </>
+      }
+      ListEmptyComponent={
+        <View style={styles.emptyAgenda}>
+          <Text color="textSecondary">
+            {translate(onClearFilter ? "calendar.emptyFilteredDay" : "calendar.emptyDay")}
+          </Text>
+          <Button
+            variant="tinted"
+            size="small"
+            icon={onClearFilter ? "close" : "calendar-clear-outline"}
+            label={translate(onClearFilter ? "calendar.clearFilters" : "calendar.addEvent")}
+            onPress={onClearFilter ?? onNewEvent}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // `touchAction` leaves horizontal touches in a browser to the swipe between periods.
+  content: { flexGrow: 1, paddingBottom: sizes.floatingButtonClearance, touchAction: "pan-y" },
+  weekdays: {
+    flexDirection: "row",
+    paddingVertical: spacing.xs,
+    borderBottomWidth: sizes.hairline,
+    borderColor: colors.separator,
+  },
+  weekday: { flex: 1 },
+  emptyAgenda: { alignItems: "flex-start", gap: spacing.sm, paddingHorizontal: spacing.screen },
+}));

@@ -1,0 +1,64 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { GUTTER_WIDTH } from "@/components/schedule/timeline-metrics";
+import { DayCell, WeekdayLabel } from "@/components/ui/DayCell";
+import type { DaySchedule } from "@/domain/schedule/schedule";
+import { AllDayRow } from "@/features/schedule/AllDayRow";
+import { DayAgendaSheet } from "@/features/schedule/DayAgendaSheet";
+import { openNewEvent } from "@/features/schedule/navigation";
+import { Timeline } from "@/features/schedule/Timeline";
+import { useSheetValue } from "@/features/schedule/use-sheet-value";
+import type { CalendarDate } from "@/lib/time";
+import { createThemedStyles, sizes, spacing } from "@/theme";
+
+type WeekViewProps = {
+  startDate: CalendarDate;
+  days: readonly DaySchedule[];
+  today: CalendarDate;
+  scrollResetKey: number;
+};
+
+export function WeekView({ startDate, days, today, scrollResetKey }: WeekViewProps): ReactElement {
+  const styles = useStyles();
+  const agenda = useSheetValue<CalendarDate>();
+  const agendaDay = days.find((day) => day.date === agenda.value);
+
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={styles.dates}>
+          {days.map(({ date }) => (
+            <DayCell
+              key={date}
+              date={date}
+              header={<WeekdayLabel date={date} />}
+              isSelected={date === today}
+              isToday={date === today}
+              onSelect={agenda.openSheet}
+            />
+          ))}
+        </View>
+        <AllDayRow days={days} onShowDay={agenda.openSheet} style={styles.allDayRow} />
+      </View>
+      <Timeline
+        startDate={startDate}
+        days={days}
+        scrollResetKey={scrollResetKey}
+        onPressSlot={openNewEvent}
+      />
+      {agendaDay && <DayAgendaSheet {...agenda.sheetProps} day={agendaDay} />}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: {
+    paddingTop: spacing.xs,
+    paddingLeft: GUTTER_WIDTH,
+    borderBottomWidth: sizes.hairline,
+    borderColor: colors.separator,
+  },
+  dates: { flexDirection: "row" },
+  allDayRow: { paddingBottom: spacing.xs },
+}));
