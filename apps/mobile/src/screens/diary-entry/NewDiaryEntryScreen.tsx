@@ -4,10 +4,10 @@ import { useNowMs, useToday } from "@/data/clock";
 import { useCurrentUser, useTable } from "@/data/store/hooks";
 import { createEntry, getNewEntryRange } from "@/domain/diary";
 import { useRunAction } from "@/features/actions/use-run-action";
+import type { CalendarDate } from "@/lib/time";
 
 import { type EntryValues, getEntryFields } from "./entry-values";
 import { EntryForm } from "./EntryForm";
-import type { CalendarDate } from "@/lib/time";
 
 export function NewDiaryEntryScreen({ date }: { date?: CalendarDate }): ReactElement {
   const runAction = useRunAction();

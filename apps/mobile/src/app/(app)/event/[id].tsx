@@ -6,5 +6,11 @@ import { EventScreen } from "@/screens/event/EventScreen";
 
 export default function EventRoute(): ReactElement {
   const { id, occurrenceStart } = useLocalSearchParams<{ id: string; occurrenceStart?: string }>();
-  return <EventScreen key={`${id}@${occurrenceStart}`} eventId={id} requestedStartMs={parseInstantParam(occurrenceStart)} />;
+  return (
+    <EventScreen
+      key={`${id}@${occurrenceStart}`}
+      eventId={id}
+      requestedStartMs={parseInstantParam(occurrenceStart)}
+    />
+  );
 }

@@ -8,5 +8,11 @@ type NewEventParams = { start?: string; end?: string; allDay?: string };
 
 export default function NewEventRoute(): ReactElement {
   const { start, end, allDay } = useLocalSearchParams<NewEventParams>();
-  return <NewEventScreen startMs={parseInstantParam(start)} endMs={parseInstantParam(end)} isAllDay={allDay === "true"} />;
+  return (
+    <NewEventScreen
+      startMs={parseInstantParam(start)}
+      endMs={parseInstantParam(end)}
+      isAllDay={allDay === "true"}
+    />
+  );
 }
