@@ -1,3 +1,5 @@
+import { forEachRight } from "es-toolkit";
+
 import type { RowMap } from "./rows";
 
 export type TreeRow = {
@@ -29,24 +31,32 @@ export type Tree<Value> = {
 /** Whether the descendants of a deleted row are omitted or move to the nearest active ancestor. */
 type OrphanPolicy = "omit" | "promote";
 
+/** Most nodes are leaves, so they share one array. */
+const NO_CHILDREN: never[] = [];
+
 /** Builds the tree of the active `rows`. A row with a missing parent or in a cycle is a root. */
 export function buildTree<Value extends TreeRow>(
   rows: RowMap<Value>,
   orphanPolicy: OrphanPolicy,
 ): Tree<Value> {
-  const nodesById = createLinkedNodes(rows);
+  const nodesById = new Map<string, TreeNode<Value>>();
+  rows.forEach((row, id) => {
+    nodesById.set(id, {
+      row,
+      parent: null,
+      children: NO_CHILDREN,
+      depth: 0,
+      index: -1,
+      descendantCount: 0,
+    });
+  });
   const allNodes = Array.from(nodesById.values());
+  allNodes.forEach((node) => {
+    if (node.row.parentId !== null) node.parent = nodesById.get(node.row.parentId) ?? null;
+  });
   breakCycles(allNodes);
 
-  const roots: TreeNode<Value>[] = [];
-  allNodes.forEach((node) => {
-    if (node.row.deletedAt !== null) return;
-    while (orphanPolicy === "promote" && node.parent?.row.deletedAt) {
-      node.parent = node.parent.parent;
-    }
-    (node.parent?.children ?? roots).push(node);
-  });
-
+  const roots = attachChildren(allNodes, orphanPolicy);
   const nodes = indexDepthFirst(roots);
   allNodes.forEach((node) => {
     if (nodes[node.index] !== node) nodesById.delete(node.row.id);
@@ -54,30 +64,18 @@ export function buildTree<Value extends TreeRow>(
   return { rows: nodes.map((node) => node.row), nodes, roots, nodesById };
 }
 
-function createLinkedNodes<Value extends TreeRow>(
-  rows: RowMap<Value>,
-): Map<string, TreeNode<Value>> {
-  const nodesById = new Map<string, TreeNode<Value>>();
-  rows.forEach((row, id) => {
-    nodesById.set(id, { row, parent: null, children: [], depth: 0, index: 0, descendantCount: 0 });
-  });
-  nodesById.forEach((node) => {
-    if (node.row.parentId !== null) node.parent = nodesById.get(node.row.parentId) ?? null;
-  });
-  return nodesById;
-}
-
-/** Clears the parent of each node that is its own ancestor, visiting every node once. */
+/**
+ * Clears the parent of each node that is its own ancestor. Each walk toward the top level stores
+ * its number in the `index` of the nodes it visits first, so meeting that number again is a cycle.
+ */
 function breakCycles<Value>(nodes: TreeNode<Value>[]): void {
-  const startNodeByVisitedNode = new Map<TreeNode<Value>, TreeNode<Value>>();
-  nodes.forEach((startNode) => {
-    let node = startNode.parent;
-    while (node?.parent && !startNodeByVisitedNode.has(node)) {
-      startNodeByVisitedNode.set(node, startNode);
+  nodes.forEach((startNode, walkNumber) => {
+    let node: TreeNode<Value> | null = startNode;
+    while (node?.index === -1) {
+      node.index = walkNumber;
       node = node.parent;
     }
-    const hasFoundCycle = node !== null && startNodeByVisitedNode.get(node) === startNode;
-    while (hasFoundCycle && node?.parent) {
+    while (node?.index === walkNumber && node.parent) {
       const parent: TreeNode<Value> = node.parent;
       node.parent = null;
       node = parent;
@@ -85,20 +83,40 @@ function breakCycles<Value>(nodes: TreeNode<Value>[]): void {
   });
 }
 
+/** Adds each active node to the children of its parent, and returns the nodes without a parent. */
+function attachChildren<Value extends TreeRow>(
+  nodes: TreeNode<Value>[],
+  orphanPolicy: OrphanPolicy,
+): TreeNode<Value>[] {
+  const roots: TreeNode<Value>[] = [];
+  nodes.forEach((node) => {
+    if (node.row.deletedAt !== null) return;
+    while (orphanPolicy === "promote" && node.parent?.row.deletedAt) {
+      node.parent = node.parent.parent;
+    }
+    const { parent } = node;
+    if (!parent) roots.push(node);
+    else if (parent.children === NO_CHILDREN) parent.children = [node];
+    else parent.children.push(node);
+  });
+  return roots;
+}
+
 /** Sorts all siblings, fills in each node's position fields and returns the nodes in order. */
 function indexDepthFirst<Value extends TreeRow>(roots: TreeNode<Value>[]): TreeNode<Value>[] {
   const nodes: TreeNode<Value>[] = [];
   const stack = roots.sort(compareSiblings).slice().reverse();
   for (let node = stack.pop(); node; node = stack.pop()) {
+    const { parent, children } = node;
     node.index = nodes.length;
-    node.depth = node.parent ? node.parent.depth + 1 : 0;
+    node.depth = parent ? parent.depth + 1 : 0;
     nodes.push(node);
-    if (node.children.length === 0) continue;
-    for (const child of node.children.sort(compareSiblings).slice().reverse()) stack.push(child);
+    if (children.length > 1) children.sort(compareSiblings);
+    if (children.length > 0) forEachRight(children, (child) => stack.push(child));
   }
-  for (const node of nodes.slice().reverse()) {
-    if (node.parent) node.parent.descendantCount += node.descendantCount + 1;
-  }
+  forEachRight(nodes, ({ parent, descendantCount }) => {
+    if (parent) parent.descendantCount += descendantCount + 1;
+  });
   return nodes;
 }
 

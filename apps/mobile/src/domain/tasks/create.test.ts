@@ -4,6 +4,7 @@ import {
   buildContact,
   buildContext,
   buildTeamMember,
+  USER_ID,
 } from "@/test/builders";
 import { buildOutline, formatOutline } from "@/test/task-outline";
 
@@ -22,7 +23,7 @@ function getSubtaskFields(parentFields: Partial<Task>, draft: Partial<TaskDraft>
     tasks: buildOutline(["Parent"], { Parent: parentFields }),
     contexts: [buildContext({ id: "work" })],
     contacts: [buildContact({ id: "marta" })],
-    teamMembers: [buildTeamMember({ userId: "jonas", status: "active" })],
+    teamMembers: [buildTeamMember({ userId: USER_ID }), buildTeamMember({ userId: "jonas" })],
   });
   return createTasks(context, [{ title: "Subtask", ...draft }], "Parent")[0]?.fields;
 }

@@ -1,5 +1,6 @@
 import { isUndefined, omitBy } from "es-toolkit";
 
+import { listTeammates } from "../assignment/teammates";
 import { type ActionContext, createRow, type Fields, type RowChange } from "../changes";
 import { findActiveRow, type Task } from "../rows";
 import { placeRows, SORT_ORDER_GAP } from "../sort-order";
@@ -78,7 +79,7 @@ function nestDrafts(
 }
 
 function getInheritedFields(
-  { tables }: ActionContext,
+  { tables, user }: ActionContext,
   parent: TaskFields,
   draft: TaskFields,
 ): TaskFields {
@@ -90,8 +91,8 @@ function getInheritedFields(
   }
   // The server rejects an assignee on a repeating task, and one who is no longer a teammate.
   if (parent.assigneeId && parent.status !== "declined" && !draft.recurrenceRule) {
-    const isTeammate = Array.from(tables.teamMembers.values()).some(
-      (member) => member.userId === parent.assigneeId && member.status === "active",
+    const isTeammate = listTeammates(tables.teamMembers, user.id).some(
+      ({ userId }) => userId === parent.assigneeId,
     );
     if (isTeammate) fields.assigneeId = parent.assigneeId;
   }

@@ -1,8 +1,10 @@
+import { groupBy } from "es-toolkit";
+
 import type { CalendarDate } from "@/lib/time";
 
 import { getFilterMatcher, type ItemFilter, matchesStatus, type StatusFilter } from "../filters";
 import type { RowMap, Tables, Task } from "../rows";
-import type { Tree, TreeNode } from "../tree";
+import type { Tree } from "../tree";
 import { type GtdList, listGtdTasks } from "./gtd-lists";
 import { isTaskOwner } from "./permissions";
 import { getTaskTree, listActiveTasks } from "./task-tree";
@@ -55,9 +57,7 @@ export function listTaskRows(tables: ListTables, query: TaskListQuery): TaskList
   const matches = listCandidates(tables, query).filter(matchesTask);
   if (query.view === "tree") return buildTreeRows(getTaskTree(tables.tasks), matches, query);
 
-  // The sort is stable, so ties stay in manual order.
-  if (query.sort !== "order") matches.sort(COMPARATORS[query.sort]);
-  return matches.map((task) => ({
+  return sortTasks(matches, query.sort).map((task) => ({
     taskId: task.id,
     depth: 0,
     isMatch: true,
@@ -90,24 +90,34 @@ function markAsOpen(tasks: RowMap<Task>, taskIds: ReadonlySet<string>): RowMap<T
   return markedTasks;
 }
 
-/** Orders undated tasks last. */
-function compareDueDates(first: Task, second: Task): number {
-  if (first.dueDate === second.dueDate) return 0;
-  if (first.dueDate === null) return 1;
-  return second.dueDate === null || first.dueDate < second.dueDate ? -1 : 1;
-}
+/** Sorts after every date, so that undated tasks come last. */
+const NO_DUE_DATE = "none";
 
-const COMPARATORS: Record<Exclude<TaskSort, "order">, (first: Task, second: Task) => number> = {
-  dueDate: (first, second) => compareDueDates(first, second) || first.priority - second.priority,
-  priority: (first, second) => first.priority - second.priority || compareDueDates(first, second),
+const SORT_KEYS: Record<Exclude<TaskSort, "order">, (task: Task) => string> = {
+  dueDate: (task) => `${task.dueDate ?? NO_DUE_DATE} ${task.priority}`,
+  priority: (task) => `${task.priority} ${task.dueDate ?? NO_DUE_DATE}`,
 };
 
+/** Many tasks share a key, so only the distinct keys are compared. Ties stay in manual order. */
+function sortTasks(tasks: Task[], sort: TaskSort): Task[] {
+  if (sort === "order") return tasks;
+  const tasksByKey = groupBy(tasks, SORT_KEYS[sort]);
+  return Object.keys(tasksByKey)
+    .sort()
+    .flatMap((key) => tasksByKey[key] ?? []);
+}
+
+/** `matches` must be in the order of `tree`, so that one pass pairs them with their nodes. */
 function buildTreeRows(tree: Tree<Task>, matches: Task[], query: TaskListQuery): TaskListRow[] {
-  const matchedNodes = new Set(matches.map((task) => tree.nodesById.get(task.id)));
-  const ancestorNodes = new Set<TreeNode<Task>>();
-  matchedNodes.forEach((matchedNode) => {
-    for (let node = matchedNode?.parent; node && !ancestorNodes.has(node); node = node.parent) {
-      ancestorNodes.add(node);
+  const isMatchByIndex = new Array<boolean>(tree.nodes.length).fill(false);
+  const isAncestorByIndex = isMatchByIndex.slice();
+  let matchIndex = 0;
+  tree.nodes.forEach(({ row, parent, index }) => {
+    if (row.id !== matches[matchIndex]?.id) return;
+    matchIndex += 1;
+    isMatchByIndex[index] = true;
+    for (let node = parent; node && !isAncestorByIndex[node.index]; node = node.parent) {
+      isAncestorByIndex[node.index] = true;
     }
   });
 
@@ -116,9 +126,9 @@ function buildTreeRows(tree: Tree<Task>, matches: Task[], query: TaskListQuery):
   let index = 0;
   for (let node = tree.nodes[index]; node; node = tree.nodes[index]) {
     const { row: task, depth } = node;
-    const isMatch = matchedNodes.has(node);
+    const isMatch = isMatchByIndex[index] === true;
     let childState: TaskListRow["childState"] = "none";
-    if (ancestorNodes.has(node)) childState = collapsedIds.has(task.id) ? "collapsed" : "expanded";
+    if (isAncestorByIndex[index]) childState = collapsedIds.has(task.id) ? "collapsed" : "expanded";
     if (isMatch || childState !== "none") {
       const isOwn = isTaskOwner(task, query.userId);
       rows.push({ taskId: task.id, depth, isMatch, isOwn, childState });

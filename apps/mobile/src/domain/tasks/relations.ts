@@ -1,6 +1,7 @@
 import { countBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
+import { listTeammates } from "../assignment/teammates";
 import {
   type Context,
   type FileLink,
@@ -11,7 +12,6 @@ import {
   type Tables,
   type Task,
   type TaskComment,
-  type TeamMember,
 } from "../rows";
 import { getSubtaskCounts, getTaskTree, type SubtaskCounts } from "./task-tree";
 
@@ -30,6 +30,7 @@ export type TaskRelations = SubtaskCounts & {
 export function getTaskRelations(tables: Tables, task: Task, userId: string): TaskRelations {
   const tree = getTaskTree(tables.tasks);
   const parent = tree.nodesById.get(task.id)?.parent?.row;
+  const teammates = listTeammates(tables.teamMembers, userId);
   const teammateId = task.ownerId === userId ? task.assigneeId : task.ownerId;
   return {
     ...getSubtaskCounts(tree, task.id),
@@ -37,21 +38,11 @@ export function getTaskRelations(tables: Tables, task: Task, userId: string): Ta
     context: findActiveRow(tables.contexts, task.contextId),
     hasParentContext: parent?.contextId === task.contextId,
     contactName: findActiveRow(tables.contacts, task.contactId)?.name,
-    teammateName: teammateId ? getTeammateNames(tables.teamMembers).get(teammateId) : undefined,
+    teammateName: teammates.find((teammate) => teammate.userId === teammateId)?.name,
     fileCount: countFilesByTask(tables.fileLinks, tables.files)[task.id] ?? 0,
     commentCount: countCommentsByTask(tables.comments)[task.id] ?? 0,
   };
 }
-
-const getTeammateNames = weakMapMemoize(
-  (members: RowMap<TeamMember>) =>
-    new Map(
-      Array.from(members.values(), (member) => [
-        member.userId,
-        member.displayName || member.invitedEmail,
-      ]),
-    ),
-);
 
 const countFilesByTask = weakMapMemoize((links: RowMap<FileLink>, files: RowMap<StoredFile>) =>
   countBy(

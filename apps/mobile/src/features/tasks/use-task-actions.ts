@@ -1,5 +1,4 @@
 import { compact } from "es-toolkit";
-import { router } from "expo-router";
 
 import { useDialog } from "@/components/ui/use-dialog";
 import { useAccount } from "@/data/account-context";
@@ -11,6 +10,7 @@ import type { Task } from "@/domain/rows";
 import * as progress from "@/domain/tasks/progress";
 import * as trash from "@/domain/tasks/trash";
 import { useRunAction } from "@/features/actions/use-run-action";
+import { openEntry } from "@/features/diary/open-entry";
 import { useFormatters, useTranslate } from "@/i18n";
 import { playHaptic } from "@/lib/haptics";
 import { createId } from "@/lib/ids";
@@ -129,7 +129,5 @@ function listDoneTaskIds(changes: RowChange[]): string[] {
 
 function getDiaryEntryOpener(changes: RowChange[]): (() => void) | undefined {
   const entry = findLoggedEntry(changes);
-  return (
-    entry && (() => router.push({ pathname: "/diary-entry/[id]", params: { id: entry.entryId } }))
-  );
+  return entry && (() => openEntry(entry.entryId));
 }

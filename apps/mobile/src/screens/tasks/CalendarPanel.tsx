@@ -1,0 +1,92 @@
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import type { GridCell } from "@/components/drag/grid-geometry";
+import { useDropGrid } from "@/components/drag/use-drop-grid";
+import { MiniCalendar } from "@/components/ui/MiniCalendar";
+import { Text } from "@/components/ui/Text";
+import { useToday } from "@/data/clock";
+import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { scheduleTaskOnDate } from "@/domain/schedule/actions";
+import { getSchedule } from "@/domain/schedule/schedule";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
+import { useFormatters, useTranslate } from "@/i18n";
+import { addDays, type CalendarDate, DAYS_PER_WEEK, getMonthWeeks } from "@/lib/time";
+import { createThemedStyles, sizes, spacing } from "@/theme";
+
+/** The lower half of the split layout. A task dropped on a day is scheduled there. */
+export function CalendarPanel(): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const { formatDate } = useFormatters();
+  const runAction = useRunAction();
+  const user = useCurrentUser();
+  const today = useToday();
+  const tasks = useTable("tasks");
+  const events = useTable("events");
+  const [month, setMonth] = useState(today);
+  const [tappedDate, setTappedDate] = useState<CalendarDate | null>(null);
+
+  const { startDate, weekCount } = getMonthWeeks(month, user.firstDayOfWeek);
+  const days = getSchedule(
+    tasks,
+    events,
+    user.id,
+    user.timeZone,
+    startDate,
+    weekCount * DAYS_PER_WEEK,
+  );
+  const busyDates = new Set(days.filter((day) => day.blocks.length > 0).map((day) => day.date));
+
+  function getCellDate({ rowIndex, columnIndex }: GridCell): CalendarDate {
+    return addDays(startDate, rowIndex * DAYS_PER_WEEK + columnIndex);
+  }
+
+  async function scheduleTask(taskId: string, date: CalendarDate): Promise<void> {
+    await runAction((context) => scheduleTaskOnDate(context, taskId, date), {
+      undoMessage: translate("taskList.calendar.scheduled", { date: formatDate(date, today) }),
+    });
+  }
+
+  const { gridRef, hover } = useDropGrid({
+    columnCount: DAYS_PER_WEEK,
+    rowCount: weekCount,
+    onDrop: ({ item, cell }) => scheduleTask(item.id, getCellDate(cell)),
+  });
+
+  return (
+    <View style={styles.panel}>
+      <MiniCalendar
+        gridRef={gridRef}
+        today={today}
+        selectedDate={today}
+        month={month}
+        onMonthChange={setMonth}
+        markedDates={busyDates}
+        highlightedDate={hover ? getCellDate(hover.cell) : tappedDate}
+        onSelect={setTappedDate}
+      />
+      <Text variant="caption" color="textSecondary" align="center" style={styles.hint}>
+        {translate("taskList.calendar.hint")}
+      </Text>
+      <TaskPickerSheet
+        isOpen={tappedDate !== null}
+        onClose={() => setTappedDate(null)}
+        title={translate("taskList.calendar.scheduleOn", {
+          date: formatDate(tappedDate ?? today, today),
+        })}
+        onSelect={(taskId) => taskId && tappedDate && scheduleTask(taskId, tappedDate)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panel: {
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.separator,
+    backgroundColor: colors.surface,
+  },
+  hint: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
+}));

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
+import { useReorderableDrag } from "react-native-reorderable-list";
+
+import { Icon } from "@/components/ui/Icon";
+import { Touchable } from "@/components/ui/Touchable";
+import type { Task } from "@/domain/rows";
+import { useTranslate } from "@/i18n";
+import { sizes } from "@/theme";
+
+type DragHandleProps = {
+  task: Task;
+  /** The list's gesture, which moves the row once the handle has started the drag. */
+  listGesture: PanGesture;
+  onPress?: () => void;
+};
+
+/** Below the distance at which a scroll or a swipe starts, and above the jitter of a tap. */
+const ACTIVATION_DISTANCE = 4;
+
+export function DragHandle({ task, listGesture, onPress }: DragHandleProps): ReactElement {
+  const translate = useTranslate();
+  const startDrag = useReorderableDrag();
+  const gesture = Gesture.Pan()
+    .withTestId(`drag-handle-${task.id}`)
+    .minDistance(ACTIVATION_DISTANCE)
+    .simultaneousWithExternalGesture(listGesture)
+    .runOnJS(true)
+    .onStart(startDrag);
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="none">
+      <View collapsable={false}>
+        <Touchable
+          aria-label={translate("taskList.move.handle", { title: task.title })}
+          onPress={onPress}
+          style={styles.handle}
+        >
+          <Icon name="reorder-two-outline" color="outline" />
+        </Touchable>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: { flex: 1, width: sizes.touchTarget, alignItems: "center", justifyContent: "center" },
+});

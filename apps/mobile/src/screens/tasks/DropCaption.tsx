@@ -1,0 +1,16 @@
+import type { ReactElement } from "react";
+
+import { MetadataLine } from "@/components/tasks/MetadataLine";
+import { useRow } from "@/data/store/hooks";
+import { useTranslate } from "@/i18n";
+
+/** Names the parent that a dragged task would get, also where the indentation has stopped. */
+export function DropCaption({ parentId }: { parentId: string | null }): ReactElement {
+  const translate = useTranslate();
+  const parent = useRow("tasks", parentId);
+  const text = parent
+    ? translate("taskList.move.under", { title: parent.title })
+    : translate("taskList.move.topLevel");
+  const icon = parent ? "return-down-forward-outline" : "list-outline";
+  return <MetadataLine items={[{ icon, text, color: "primary" }]} />;
+}

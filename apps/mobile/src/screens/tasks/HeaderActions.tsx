@@ -1,0 +1,46 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
+import { TASK_VIEWS, type TaskView } from "@/domain/tasks/list-rows";
+import { useTranslate } from "@/i18n";
+
+type HeaderActionsProps = {
+  view: TaskView;
+  onViewChange: (view: TaskView) => void;
+  isCalendarOpen: boolean;
+  onToggleCalendar: () => void;
+};
+
+export function HeaderActions({
+  view,
+  onViewChange,
+  isCalendarOpen,
+  onToggleCalendar,
+}: HeaderActionsProps): ReactElement {
+  const translate = useTranslate();
+  return (
+    <>
+      <SegmentedSwitch
+        options={TASK_VIEWS.map((value) => ({
+          value,
+          label: translate(`taskList.views.${value}`),
+        }))}
+        value={view}
+        onChange={onViewChange}
+      />
+      <IconButton
+        icon={isCalendarOpen ? "calendar-clear" : "calendar-clear-outline"}
+        color={isCalendarOpen ? "primary" : "textPrimary"}
+        label={translate(isCalendarOpen ? "taskList.calendar.hide" : "taskList.calendar.show")}
+        onPress={onToggleCalendar}
+      />
+      <IconButton
+        icon="search-outline"
+        label={translate("common.search")}
+        onPress={() => router.push("/search")}
+      />
+    </>
+  );
+}

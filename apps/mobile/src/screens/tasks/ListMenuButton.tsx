@@ -1,0 +1,66 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
+import { useGetTables } from "@/data/store/hooks";
+import { getTaskTree } from "@/domain/tasks/task-tree";
+import { useTranslate } from "@/i18n";
+
+import type { TaskListSettings } from "./use-task-list";
+
+type ListMenuButtonProps = { settings: TaskListSettings; onStartSelection: () => void };
+
+export function ListMenuButton({ settings, onStartSelection }: ListMenuButtonProps): ReactElement {
+  const translate = useTranslate();
+  const getTables = useGetTables();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  function collapseAll(): void {
+    const parents = getTaskTree(getTables().tasks).nodes.filter((node) => node.descendantCount > 0);
+    settings.setCollapsedIds(parents.map((node) => node.row.id));
+  }
+
+  const treeItems: MenuItem[] = [
+    {
+      label: translate("taskList.expandAll"),
+      icon: "chevron-expand-outline",
+      onPress: () => settings.setCollapsedIds([]),
+    },
+    {
+      label: translate("taskList.collapseAll"),
+      icon: "chevron-collapse-outline",
+      onPress: collapseAll,
+    },
+  ];
+  const items: MenuItem[] = [
+    {
+      label: translate("taskList.selection.start"),
+      icon: "checkbox-outline",
+      onPress: onStartSelection,
+    },
+    ...(settings.options.view === "tree" ? treeItems : []),
+    {
+      label: translate("trash.title"),
+      icon: "trash-outline",
+      onPress: () => router.push("/trash"),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={translate("common.moreActions")}
+        color="textSecondary"
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <MenuSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={translate("taskList.title")}
+        items={items}
+      />
+    </>
+  );
+}

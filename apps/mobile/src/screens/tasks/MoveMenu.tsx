@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from "react";
+
+import type { IconName } from "@/components/ui/Icon";
+import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
+import { useRow } from "@/data/store/hooks";
+import { MOVE_STEPS, type MoveStep, resolveMoveStep } from "@/domain/tasks/drop-target";
+import type { TaskListRow } from "@/domain/tasks/list-rows";
+import { useTranslate } from "@/i18n";
+
+import { ParentPickerSheet } from "./ParentPickerSheet";
+import type { MoveHandler } from "./use-move-tasks";
+
+type MoveMenuProps = {
+  /** Null while the menu is closed. */
+  taskId: string | null;
+  rows: TaskListRow[];
+  onMove: MoveHandler;
+  onClose: () => void;
+};
+
+const STEP_ICONS: Record<MoveStep, IconName> = {
+  up: "arrow-up",
+  down: "arrow-down",
+  indent: "arrow-forward",
+  outdent: "arrow-back",
+};
+
+/** The tap alternative to dragging a task by its handle. */
+export function MoveMenu({ taskId, rows, onMove, onClose }: MoveMenuProps): ReactElement {
+  const translate = useTranslate();
+  const task = useRow("tasks", taskId);
+  const [pickerTaskIds, setPickerTaskIds] = useState<string[]>([]);
+
+  function buildItems(id: string): MenuItem[] {
+    const stepItems = MOVE_STEPS.flatMap((step) => {
+      const position = resolveMoveStep(rows, id, step);
+      if (!position) return [];
+      const label = translate(`taskList.move.steps.${step}`);
+      return { label, icon: STEP_ICONS[step], onPress: () => onMove([id], position) };
+    });
+    return [
+      ...stepItems,
+      {
+        label: translate("taskList.move.chooseParent"),
+        icon: "git-branch-outline",
+        onPress: () => setPickerTaskIds([id]),
+      },
+    ];
+  }
+
+  return (
+    <>
+      <MenuSheet
+        isOpen={task !== undefined}
+        onClose={onClose}
+        title={task?.title ?? ""}
+        items={task ? buildItems(task.id) : []}
+      />
+      <ParentPickerSheet
+        isOpen={pickerTaskIds.length > 0}
+        onClose={() => setPickerTaskIds([])}
+        taskIds={pickerTaskIds}
+        onSelect={(parentId) => onMove(pickerTaskIds, { parentId })}
+      />
+    </>
+  );
+}

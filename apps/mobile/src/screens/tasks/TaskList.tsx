@@ -1,0 +1,67 @@
+import type { ReactElement, Ref } from "react";
+import { type FlatList, StyleSheet } from "react-native";
+import ReorderableList from "react-native-reorderable-list";
+
+import { usePullToRefresh } from "@/data/sync/hooks";
+import type { TreePosition } from "@/domain/sort-order";
+import type { TaskListRow, TaskView } from "@/domain/tasks/list-rows";
+import { motion, sizes } from "@/theme";
+
+import { type CellHandlers, TaskListCell } from "./TaskListCell";
+import { useRemeasureStyle } from "./use-remeasure-style";
+import { useTreeDrag } from "./use-tree-drag";
+
+type TaskListProps = CellHandlers & {
+  ref: Ref<FlatList<TaskListRow>>;
+  rows: TaskListRow[];
+  view: TaskView;
+  /** Null outside selection mode. */
+  selectedIds: ReadonlySet<string> | null;
+  isCalendarOpen: boolean;
+  emptyState: ReactElement;
+  onMove: (taskIds: string[], position: TreePosition) => Promise<unknown>;
+};
+
+/** Turns off the list's fade and zoom of a dragged cell, which has its own style. */
+const CELL_ANIMATIONS = { opacity: 1, transform: [] };
+
+export function TaskList(props: TaskListProps): ReactElement {
+  const { ref, rows, view, selectedIds, isCalendarOpen, emptyState, onMove, ...handlers } = props;
+  const pullToRefresh = usePullToRefresh();
+  const { displayedRows, preview, panGesture, listHandlers } = useTreeDrag(rows, onMove);
+  const remeasureStyle = useRemeasureStyle(displayedRows);
+
+  return (
+    <ReorderableList
+      ref={ref}
+      testID="task-list"
+      data={displayedRows}
+      keyExtractor={(row) => row.taskId}
+      renderItem={({ item }) => (
+        <TaskListCell
+          {...item}
+          {...handlers}
+          view={view}
+          isSelecting={selectedIds !== null}
+          isSelected={selectedIds?.has(item.taskId) ?? false}
+          isCalendarOpen={isCalendarOpen}
+          dropTarget={preview?.taskId === item.taskId ? preview.target : undefined}
+          listGesture={panGesture}
+        />
+      )}
+      ListEmptyComponent={emptyState}
+      initialNumToRender={12}
+      windowSize={5}
+      panGesture={panGesture}
+      cellAnimations={CELL_ANIMATIONS}
+      animationDuration={motion.exitMs}
+      contentContainerStyle={[styles.content, remeasureStyle]}
+      {...listHandlers}
+      {...pullToRefresh}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: sizes.floatingButtonClearance },
+});

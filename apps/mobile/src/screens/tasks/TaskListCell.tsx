@@ -1,0 +1,137 @@
+import { compact } from "es-toolkit";
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+import type { PanGesture } from "react-native-gesture-handler";
+
+import { DraggableTask } from "@/components/drag/DraggableTask";
+import { IconButton } from "@/components/ui/IconButton";
+import { useRow } from "@/data/store/hooks";
+import type { DropTarget } from "@/domain/tasks/drop-target";
+import type { TaskListRow, TaskView } from "@/domain/tasks/list-rows";
+import { TaskListItem } from "@/features/tasks/TaskListItem";
+import { useTaskActions } from "@/features/tasks/use-task-actions";
+import { useTranslate } from "@/i18n";
+import { createThemedStyles, shadows, spacing } from "@/theme";
+
+import { DragHandle } from "./DragHandle";
+import { DropCaption } from "./DropCaption";
+import { SelectionCheckbox } from "./SelectionCheckbox";
+import { type SwipeAction, SwipeActions } from "./SwipeActions";
+
+export type CellHandlers = {
+  onToggleCollapsed: (taskId: string) => void;
+  onToggleSelected: (taskId: string) => void;
+  onOpenMoveMenu: (taskId: string) => void;
+};
+
+type TaskListCellProps = TaskListRow &
+  CellHandlers & {
+    view: TaskView;
+    isSelecting: boolean;
+    isSelected: boolean;
+    /** While the calendar is open, a long press drags the task instead of selecting it. */
+    isCalendarOpen: boolean;
+    /** Set while this row is dragged by its handle. */
+    dropTarget: DropTarget | undefined;
+    listGesture: PanGesture;
+  };
+
+/** A row of the Tasks screen: a `TaskListItem` with that screen's gestures and controls. */
+export const TaskListCell = memo(function TaskListCell(
+  props: TaskListCellProps,
+): ReactElement | null {
+  const { taskId, depth, isMatch, isOwn, childState, view, dropTarget, listGesture } = props;
+  const { isSelecting, isSelected, isCalendarOpen } = props;
+  const { onToggleCollapsed, onToggleSelected, onOpenMoveMenu } = props;
+  const styles = useStyles();
+  const translate = useTranslate();
+  const task = useRow("tasks", taskId);
+  const { toggleTask, deleteTasks } = useTaskActions();
+  if (!task) return null;
+
+  const isDone = task.status === "done";
+  const isCollapsed = childState === "collapsed";
+  const toggleSelected = (): void => onToggleSelected(taskId);
+  const toggleAction: SwipeAction = {
+    label: translate(isDone ? "tasks.reopen" : "tasks.complete"),
+    icon: isDone ? "arrow-undo-outline" : "checkmark",
+    color: "primary",
+    onPress: () => toggleTask(task),
+  };
+  const deleteAction: SwipeAction = {
+    label: translate("common.delete"),
+    icon: "trash-outline",
+    color: "error",
+    onPress: () => deleteTasks([taskId]),
+  };
+
+  const controls = (
+    <>
+      {childState !== "none" && (
+        <View style={styles.collapseButton}>
+          <IconButton
+            icon={isCollapsed ? "chevron-forward" : "chevron-down"}
+            label={translate(isCollapsed ? "taskList.expand" : "taskList.collapse", {
+              title: task.title,
+            })}
+            color="textSecondary"
+            onPress={() => onToggleCollapsed(taskId)}
+          />
+        </View>
+      )}
+      {view === "tree" && isOwn && !isSelecting && (
+        <DragHandle
+          task={task}
+          listGesture={listGesture}
+          onPress={dropTarget ? undefined : () => onOpenMoveMenu(taskId)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <View style={dropTarget && styles.lifted}>
+      <SwipeActions
+        leadingAction={toggleAction}
+        trailingAction={isOwn ? deleteAction : undefined}
+        isEnabled={!isSelecting}
+      >
+        <DraggableTask task={task} isEnabled={isCalendarOpen && !isSelecting && !isDone}>
+          <View style={(isSelected || dropTarget) && styles.highlighted}>
+            <TaskListItem
+              taskId={taskId}
+              depth={dropTarget?.depth ?? depth}
+              isDimmed={!isMatch}
+              isEmphasized={childState !== "none"}
+              showParent={view === "flat"}
+              onPress={isSelecting ? toggleSelected : undefined}
+              onLongPress={isCalendarOpen ? undefined : toggleSelected}
+              leading={
+                isSelecting ? (
+                  <SelectionCheckbox
+                    label={task.title}
+                    isSelected={isSelected}
+                    onPress={toggleSelected}
+                  />
+                ) : undefined
+              }
+              caption={dropTarget && <DropCaption parentId={dropTarget.position.parentId} />}
+              trailing={controls}
+              accessibilityActions={compact([
+                toggleAction,
+                isOwn && deleteAction,
+                { label: translate("taskList.selection.start"), onPress: toggleSelected },
+              ])}
+            />
+          </View>
+        </DraggableTask>
+      </SwipeActions>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  lifted: { boxShadow: shadows.floating },
+  highlighted: { backgroundColor: colors.primaryTint },
+  collapseButton: { justifyContent: "center", marginRight: -spacing.xs },
+}));

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import type { IconName } from "@/components/ui/Icon";
+import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
+import { EMPTY_FILTER, isFilterActive } from "@/domain/filters";
+import { listActiveTasks } from "@/domain/tasks/task-tree";
+import { useTranslate } from "@/i18n";
+
+import { GTD_LIST_ICONS } from "./gtd-list-icons";
+import type { TaskListSettings } from "./use-task-list";
+
+const ICONS = {
+  ...GTD_LIST_ICONS,
+  all: "list-outline",
+  open: "checkmark-done-outline",
+  done: "checkmark-circle-outline",
+  filtered: "funnel-outline",
+} satisfies Record<string, IconName>;
+
+type EmptyReason = keyof typeof ICONS;
+
+function getEmptyReason({ filter, options }: TaskListSettings, hasTasks: boolean): EmptyReason {
+  if (isFilterActive(filter)) return "filtered";
+  if (options.gtdList) return options.gtdList;
+  return options.status === "open" && !hasTasks ? "all" : options.status;
+}
+
+type TasksEmptyStateProps = { settings: TaskListSettings; onAddTask: () => void };
+
+export function TasksEmptyState({ settings, onAddTask }: TasksEmptyStateProps): ReactElement {
+  const translate = useTranslate();
+  const userId = useCurrentUser().id;
+  const hasTasks = useTableSelector(({ tasks }) => listActiveTasks(tasks, userId).length > 0);
+  const reason = getEmptyReason(settings, hasTasks);
+
+  let action = { label: translate("taskList.empty.add"), onPress: onAddTask };
+  if (reason === "filtered") {
+    action = {
+      label: translate("taskList.empty.clearFilters"),
+      onPress: () => settings.setFilter(EMPTY_FILTER),
+    };
+  } else if (reason === "done") {
+    action = {
+      label: translate("taskList.empty.showOpen"),
+      onPress: () => settings.updateOptions({ status: "open" }),
+    };
+  }
+
+  return (
+    <EmptyState
+      icon={ICONS[reason]}
+      title={translate(`taskList.empty.${reason}.title`)}
+      message={translate(`taskList.empty.${reason}.message`)}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,140 @@
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { type FlatList, StyleSheet, View } from "react-native";
+
+import { DragProvider } from "@/components/drag/DragProvider";
+import { Button } from "@/components/ui/Button";
+import { FloatingButton } from "@/components/ui/FloatingButton";
+import { IconButton } from "@/components/ui/IconButton";
+import { TabScreen } from "@/components/ui/TabScreen";
+import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
+import { getFilterDefaults } from "@/domain/filters";
+import { countOpenTasks } from "@/domain/tasks/limits";
+import type { TaskListRow } from "@/domain/tasks/list-rows";
+import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
+import { useTranslate } from "@/i18n";
+
+import { CalendarPanel } from "./CalendarPanel";
+import { HeaderActions } from "./HeaderActions";
+import { ListMenuButton } from "./ListMenuButton";
+import { MoveMenu } from "./MoveMenu";
+import { SelectionBar } from "./SelectionBar";
+import { TaskFilterBar } from "./TaskFilterBar";
+import { TaskList } from "./TaskList";
+import { TasksEmptyState } from "./TasksEmptyState";
+import { useMoveTasks } from "./use-move-tasks";
+import { useSelection } from "./use-selection";
+import { useContextParameter, useTaskListRows, useTaskListSettings } from "./use-task-list";
+
+export function TasksScreen(): ReactElement {
+  const translate = useTranslate();
+  const settings = useTaskListSettings();
+  const rows = useTaskListRows(settings);
+  const moveTasks = useMoveTasks(settings);
+  const openCountText = useOpenCountText();
+  const { selectedIds, setSelectedIds, toggleSelected } = useSelection(rows);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
+  const [moveMenuTaskId, setMoveMenuTaskId] = useState<string | null>(null);
+  const listRef = useRef<FlatList<TaskListRow>>(null);
+  useContextParameter(settings);
+
+  const { options, updateOptions, filter } = settings;
+  const filterKey = JSON.stringify(filter);
+  const endSelection = (): void => setSelectedIds(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [options, filterKey]);
+
+  /** New tasks are open and appear at the top, so the list gets ready to show them. */
+  function openQuickAdd(): void {
+    if (options.status === "done") updateOptions({ status: "open" });
+    listRef.current?.scrollToOffset({ offset: 0 });
+    setIsQuickAddOpen(true);
+  }
+
+  const actions = selectedIds ? (
+    <>
+      <Button
+        variant="plain"
+        size="small"
+        label={translate("taskList.selection.selectAll")}
+        onPress={() => setSelectedIds(rows.filter((row) => row.isMatch).map((row) => row.taskId))}
+      />
+      <IconButton icon="close" label={translate("taskList.selection.end")} onPress={endSelection} />
+    </>
+  ) : (
+    <HeaderActions
+      view={options.view}
+      onViewChange={(view) => updateOptions({ view })}
+      isCalendarOpen={isCalendarOpen}
+      onToggleCalendar={() => setIsCalendarOpen(!isCalendarOpen)}
+    />
+  );
+
+  return (
+    <DragProvider>
+      <TabScreen
+        title={translate("taskList.title")}
+        subtitle={
+          selectedIds
+            ? translate("taskList.selection.count", { count: selectedIds.size })
+            : openCountText
+        }
+        actions={actions}
+      >
+        <TaskFilterBar
+          settings={settings}
+          trailing={
+            <ListMenuButton settings={settings} onStartSelection={() => setSelectedIds([])} />
+          }
+        />
+        <View style={styles.list}>
+          <TaskList
+            ref={listRef}
+            rows={rows}
+            view={options.view}
+            selectedIds={selectedIds}
+            isCalendarOpen={isCalendarOpen}
+            emptyState={<TasksEmptyState settings={settings} onAddTask={openQuickAdd} />}
+            onMove={moveTasks}
+            onToggleCollapsed={settings.toggleCollapsed}
+            onToggleSelected={toggleSelected}
+            onOpenMoveMenu={setMoveMenuTaskId}
+          />
+        </View>
+        {selectedIds && (
+          <SelectionBar selectedIds={selectedIds} onMove={moveTasks} onEnd={endSelection} />
+        )}
+        {!selectedIds && isCalendarOpen && <CalendarPanel />}
+        {!selectedIds && !isCalendarOpen && (
+          <FloatingButton label={translate("taskList.addTask")} onPress={openQuickAdd} />
+        )}
+        <MoveMenu
+          taskId={moveMenuTaskId}
+          rows={rows}
+          onMove={moveTasks}
+          onClose={() => setMoveMenuTaskId(null)}
+        />
+        <QuickAddSheet
+          isOpen={isQuickAddOpen}
+          onClose={() => setIsQuickAddOpen(false)}
+          defaults={{ ...getFilterDefaults(filter), isSomeday: options.gtdList === "someday" }}
+        />
+      </TabScreen>
+    </DragProvider>
+  );
+}
+
+function useOpenCountText(): string {
+  const translate = useTranslate();
+  const { id: userId, openTaskLimit: limit } = useCurrentUser();
+  const openCount = useTableSelector(({ tasks }) => countOpenTasks(tasks, userId));
+  return limit === null
+    ? translate("taskList.openCount", { count: openCount })
+    : translate("taskList.openCountWithLimit", { openCount, limit });
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import { intersection, xor } from "es-toolkit";
+import { useState } from "react";
+
+import type { TaskListRow } from "@/domain/tasks/list-rows";
+
+type Selection = {
+  /** The selected tasks that are among the rows; null outside selection mode. */
+  selectedIds: ReadonlySet<string> | null;
+  /** Starts selection mode, or ends it with null. */
+  setSelectedIds: (taskIds: string[] | null) => void;
+  toggleSelected: (taskId: string) => void;
+};
+
+export function useSelection(rows: TaskListRow[]): Selection {
+  const [storedIds, setSelectedIds] = useState<string[] | null>(null);
+  return {
+    selectedIds:
+      storedIds &&
+      new Set(
+        intersection(
+          rows.map((row) => row.taskId),
+          storedIds,
+        ),
+      ),
+    setSelectedIds,
+    toggleSelected: (taskId) => setSelectedIds((taskIds) => xor(taskIds ?? [], [taskId])),
+  };
+}

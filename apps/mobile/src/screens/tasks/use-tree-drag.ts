@@ -1,0 +1,121 @@
+import { useEffect, useRef, useState } from "react";
+import { Gesture, type PanGesture, State } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
+import type { ReorderableListProps } from "react-native-reorderable-list";
+import { scheduleOnRN } from "react-native-worklets";
+
+import type { TreePosition } from "@/domain/sort-order";
+import { collapseRow, type DropTarget, resolveDropTarget } from "@/domain/tasks/drop-target";
+import type { TaskListRow } from "@/domain/tasks/list-rows";
+import { playHaptic } from "@/lib/haptics";
+
+/** The horizontal distance that changes the target depth by one level. */
+const DEPTH_STEP_WIDTH = 32;
+
+type Drag = {
+  row: TaskListRow;
+  /** A snapshot with `row` collapsed, so that a sync cannot shift the indexes during the drag. */
+  rows: TaskListRow[];
+  fromIndex: number;
+  toIndex: number;
+  depthOffset: number;
+};
+
+type ListHandlers = Pick<
+  ReorderableListProps<TaskListRow>,
+  "onDragStart" | "onIndexChange" | "onDragEnd" | "onReorder"
+>;
+
+type TreeDrag = {
+  displayedRows: TaskListRow[];
+  /** The dragged task and where it would land. */
+  preview: { taskId: string; target: DropTarget } | null;
+  panGesture: PanGesture;
+  listHandlers: ListHandlers;
+};
+
+function getDropTarget({ row, rows, toIndex, depthOffset }: Drag): DropTarget {
+  const otherRows = rows.filter(({ taskId }) => taskId !== row.taskId);
+  return resolveDropTarget(otherRows, toIndex, row.depth + depthOffset);
+}
+
+/** Adds re-parenting to a reorderable list: the vertical axis picks the slot, the other the depth. */
+export function useTreeDrag(
+  rows: TaskListRow[],
+  onMove: (taskIds: string[], position: TreePosition) => Promise<unknown>,
+): TreeDrag {
+  const [drag, setDrag] = useState<Drag | null>(null);
+  const isDragging = useSharedValue(false);
+  const depthOffset = useSharedValue(0);
+
+  // Every drag handle depends on `onDragStart`, so it must not change with `rows`.
+  const latestRows = useRef(rows);
+  useEffect(() => {
+    latestRows.current = rows;
+  }, [rows]);
+
+  function startDrag(index: number): void {
+    const row = latestRows.current[index];
+    if (!row) return;
+    void playHaptic("pickUp");
+    const snapshot = collapseRow(latestRows.current, index);
+    setDrag({ row, rows: snapshot, fromIndex: index, toIndex: index, depthOffset: 0 });
+  }
+
+  function updateDrag(changes: Partial<Drag>): void {
+    void playHaptic("selection");
+    setDrag((current) => current && { ...current, ...changes });
+  }
+
+  async function finishDrag(toIndex: number): Promise<void> {
+    if (drag) {
+      void playHaptic("drop");
+      const target = getDropTarget({ ...drag, toIndex, depthOffset: depthOffset.get() });
+      const hasMoved = toIndex !== drag.fromIndex || target.depth !== drag.row.depth;
+      if (hasMoved) await onMove([drag.row.taskId], target.position);
+    }
+    setDrag(null);
+  }
+
+  // The pan stays inactive until a handle starts a drag, so it never competes with a swipe, a
+  // scroll or the pull to refresh. The list replaces its begin, update and end handlers.
+  const panGesture = Gesture.Pan()
+    .withTestId("task-list-pan")
+    .manualActivation(true)
+    .onTouchesMove((event, stateManager) => {
+      if (isDragging.get() && event.state !== State.ACTIVE) stateManager.activate();
+    })
+    .onChange(({ translationX }) => {
+      const nextOffset = Math.trunc(translationX / DEPTH_STEP_WIDTH);
+      if (nextOffset === depthOffset.get()) return;
+      depthOffset.set(nextOffset);
+      scheduleOnRN(updateDrag, { depthOffset: nextOffset });
+    });
+
+  const listHandlers: ListHandlers = {
+    onDragStart: ({ index }) => {
+      "worklet";
+      isDragging.set(true);
+      depthOffset.set(0);
+      scheduleOnRN(startDrag, index);
+    },
+    onIndexChange: ({ index }) => {
+      "worklet";
+      scheduleOnRN(updateDrag, { toIndex: index });
+    },
+    onDragEnd: ({ from, to }) => {
+      "worklet";
+      isDragging.set(false);
+      // `onReorder` follows the drop animation, but only if the index has changed.
+      if (from === to) scheduleOnRN(finishDrag, to);
+    },
+    onReorder: ({ to }) => finishDrag(to),
+  };
+
+  return {
+    displayedRows: drag?.rows ?? rows,
+    preview: drag && { taskId: drag.row.taskId, target: getDropTarget(drag) },
+    panGesture,
+    listHandlers,
+  };
+}

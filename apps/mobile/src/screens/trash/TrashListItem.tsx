@@ -1,0 +1,62 @@
+import { memo, type ReactElement } from "react";
+
+import { type MetadataItem, MetadataLine } from "@/components/tasks/MetadataLine";
+import { Button } from "@/components/ui/Button";
+import { ListRow } from "@/components/ui/ListRow";
+import { useRejection } from "@/data/store/hooks";
+import type { Task } from "@/domain/rows";
+import { deleteTasks, restoreTask } from "@/domain/tasks/trash";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { RejectionReason, RetryButton } from "@/features/tasks/TaskRejection";
+import { useTranslate } from "@/i18n";
+
+type TrashListItemProps = { task: Task; subtaskCount: number; remainingDayCount: number };
+
+export const TrashListItem = memo(function TrashListItem({
+  task,
+  subtaskCount,
+  remainingDayCount,
+}: TrashListItemProps): ReactElement {
+  const translate = useTranslate();
+  const runAction = useRunAction();
+  const rejectedChange = useRejection("tasks", task.id);
+
+  const items: MetadataItem[] = [
+    { icon: "hourglass-outline", text: translate("trash.daysLeft", { count: remainingDayCount }) },
+  ];
+  if (subtaskCount > 0) {
+    items.push({
+      icon: "git-branch-outline",
+      text: translate("trash.subtasks", { count: subtaskCount }),
+    });
+  }
+
+  const restoreButton = (
+    <Button
+      variant="plain"
+      size="small"
+      label={translate("trash.restore")}
+      aria-label={translate("trash.restoreTask", { title: task.title })}
+      onPress={() =>
+        runAction((context) => restoreTask(context, task.id), {
+          undoMessage: translate("trash.restored"),
+          undoAction: (context) => deleteTasks(context, [task.id]),
+        })
+      }
+    />
+  );
+
+  return (
+    <ListRow
+      title={task.title}
+      subtitle={
+        rejectedChange ? (
+          <RejectionReason change={rejectedChange} />
+        ) : (
+          <MetadataLine items={items} />
+        )
+      }
+      trailing={rejectedChange ? <RetryButton change={rejectedChange} /> : restoreButton}
+    />
+  );
+});
