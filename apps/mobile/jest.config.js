@@ -23,6 +23,12 @@ function createPhoneProject(platform, testMatch) {
     displayName: platform,
     testMatch,
     preset: `jest-expo/${platform}`,
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
+      ],
+    },
     resolver: "react-native-worklets/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/test/phone-setup.ts"],
     moduleNameMapper: {

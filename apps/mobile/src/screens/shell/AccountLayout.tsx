@@ -4,10 +4,12 @@ import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
 import { OverlayProvider } from "@/components/ui/OverlayProvider";
+import { ScreenBannerContext } from "@/components/ui/ScreenBanner";
 import { AccountContext, useAccount } from "@/data/account-context";
 import { useAuthState } from "@/data/auth/hooks";
 import { useSyncTriggers } from "@/data/sync/use-sync-triggers";
 import { TaskLimitSheet } from "@/features/actions/TaskLimitSheet";
+import { SyncStatusBanner } from "@/features/sync/SyncStatusBanner";
 
 import { FirstSyncScreen } from "./FirstSyncScreen";
 import { useSyncNotices } from "./use-sync-notices";
@@ -39,11 +41,11 @@ function AccountStack(): ReactElement {
     return <FirstSyncScreen />;
   }
   return (
-    <>
+    <ScreenBannerContext value={<SyncStatusBanner />}>
       <Stack>
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
       </Stack>
       <TaskLimitSheet />
-    </>
+    </ScreenBannerContext>
   );
 }
