@@ -12,8 +12,9 @@ import { getDatesWithEntries } from "@/domain/diary";
 import { openNewEntry } from "@/features/diary/open-entry";
 import { useTimerActions } from "@/features/diary/use-timer-actions";
 import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
+import { useSelectedDate } from "@/features/schedule/use-selected-date";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
-import { type CalendarDate, getWeekStart } from "@/lib/time";
+import { getWeekStart } from "@/lib/time";
 import { createThemedStyles, sizes } from "@/theme";
 
 import { DiaryDayList } from "./DiaryDayList";
@@ -27,14 +28,8 @@ export function DiaryScreen(): ReactElement {
   const { startTimer } = useTimerActions();
   const entries = useTable("diaryEntries");
   const today = useToday();
-  // Null follows today, so a screen that stays open moves on at midnight.
-  const [otherDate, setOtherDate] = useState<CalendarDate | null>(null);
+  const [date, selectDate] = useSelectedDate(today);
   const [openSheet, setOpenSheet] = useState<"date" | "timer" | null>(null);
-  const date = otherDate ?? today;
-
-  function selectDate(selectedDate: CalendarDate): void {
-    setOtherDate(selectedDate === today ? null : selectedDate);
-  }
 
   return (
     <TabScreen
@@ -83,7 +78,7 @@ export function DiaryScreen(): ReactElement {
         onClose={() => setOpenSheet(null)}
         title={translate("diary.timer.chooseTask")}
         noneLabel={translate("diary.noTask")}
-        selectedId={timerTaskId}
+        selectedId={timerTaskId ?? undefined}
         onSelect={startTimer}
       />
     </TabScreen>

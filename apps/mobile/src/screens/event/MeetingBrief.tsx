@@ -1,11 +1,10 @@
-import { partition } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { useTable } from "@/data/store/hooks";
+import { getContactTasks } from "@/domain/contacts/contact-tasks";
 import type { Contact, Task } from "@/domain/rows";
-import { listActiveTasks } from "@/domain/tasks/task-tree";
 import { useRecentlyCompletedIds } from "@/features/tasks/recently-completed";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useTranslate } from "@/i18n";
@@ -17,16 +16,16 @@ const MAX_VISIBLE_TASKS = 10;
 export function MeetingBrief({ contact }: { contact: Contact }): ReactElement {
   const translate = useTranslate();
   const recentlyCompletedIds = useRecentlyCompletedIds();
-  const tasks = listActiveTasks(useTable("tasks"), useCurrentUser().id).filter(
-    (task) =>
-      task.contactId === contact.id &&
-      (task.status !== "done" || recentlyCompletedIds.has(task.id)),
-  );
-  const [tasksByThem, tasksForThem] = partition(tasks, (task) => task.contactRole === "by_them");
+  const isListed = (task: Task): boolean =>
+    task.status !== "done" || recentlyCompletedIds.has(task.id);
+  const tasksByRole = getContactTasks(useTable("tasks"), contact.id);
+  const tasksForThem = tasksByRole.for_them.filter(isListed);
+  const tasksByThem = tasksByRole.by_them.filter(isListed);
   const { id: contactId, name } = contact;
 
-  if (tasks.length === 0)
+  if (tasksForThem.length + tasksByThem.length === 0) {
     return <SectionHeader title={translate("events.brief.empty", { name })} />;
+  }
   return (
     <>
       <BriefSection
