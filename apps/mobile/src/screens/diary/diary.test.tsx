@@ -1,0 +1,69 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildDiaryEntry, buildEvent, buildTask, TODAY } from "@/test/builders";
+import { pickDateTime } from "@/test/date-time-field";
+import { advanceTime, renderApp } from "@/test/render-app";
+
+test("an overlapping entry is saved and shown with a warning", async () => {
+  const diaryEntries = [buildDiaryEntry({ note: "Planning" })];
+  const { user } = await renderApp({ route: "/diary", diaryEntries });
+
+  await user.press(screen.getByLabelText("Add entry"));
+  await pickDateTime("Start time", `${TODAY}T09:30Z`);
+  expect(screen.getByText("Overlaps “Planning” (09:00 – 10:00)")).toBeOnTheScreen();
+  await user.press(screen.getByRole("button", { name: "Save" }));
+
+  expect(await screen.findByText("Overlaps another entry")).toBeOnTheScreen();
+});
+
+test("one tap gives a completion entry the times of its task's block", async () => {
+  const block = { start: `${TODAY}T09:15:00.000Z`, end: `${TODAY}T09:45:00.000Z` };
+  const task = buildTask({ scheduledStart: block.start, scheduledEnd: block.end });
+  const entry = buildDiaryEntry({ taskId: task.id, source: "auto_complete" });
+  const { user, server } = await renderApp({
+    route: "/diary",
+    tasks: [task],
+    diaryEntries: [entry],
+  });
+
+  await user.press(screen.getByText("Completed"));
+  await user.press(screen.getByText("Use planned time 09:15 – 09:45"));
+  await user.press(screen.getByRole("button", { name: "Save" }));
+  await advanceTime(1000);
+
+  expect(server.getRow("diaryEntries", entry.id)).toMatchObject(block);
+});
+
+test("Undo restores a deleted entry", async () => {
+  const { user } = await renderApp({
+    route: "/diary",
+    diaryEntries: [buildDiaryEntry({ note: "Planning" })],
+  });
+  await user.press(screen.getByText("Planning"));
+  await user.press(screen.getByLabelText("Delete entry"));
+  await screen.findByText("No time logged");
+
+  await user.press(screen.getByText("Undo"));
+
+  expect(await screen.findByText("Planning")).toBeOnTheScreen();
+});
+
+test("Fill the day turns a past event into an entry with one tap", async () => {
+  const { user } = await renderApp({
+    route: "/diary",
+    events: [buildEvent({ title: "Stand-up" })],
+  });
+
+  await user.press(screen.getByLabelText("Log Stand-up"));
+
+  expect(await screen.findByText("of 1 h planned")).toBeOnTheScreen();
+  expect(screen.queryByText("Fill the day")).not.toBeOnTheScreen();
+});
+
+test("a timer started on another device counts the seconds", async () => {
+  await renderApp({ route: "/diary", user: { timerStartedAt: `${TODAY}T10:56:00.000Z` } });
+
+  await advanceTime(1000);
+
+  expect(screen.getByRole("timer")).toHaveTextContent("24:01");
+});

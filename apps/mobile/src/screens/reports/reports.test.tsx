@@ -1,0 +1,47 @@
+import { screen } from "@testing-library/react-native";
+import { shareAsync } from "expo-sharing";
+
+import { buildDiaryEntry, buildEvent, buildTask } from "@/test/builders";
+import { renderApp } from "@/test/render-app";
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+const project = buildTask({ title: "Project" });
+const draft = buildTask({ title: "Draft", parentId: project.id });
+const diaryEntries = [buildDiaryEntry({ taskId: draft.id })];
+
+test("the chart names each day's logged and planned time", async () => {
+  const events = [buildEvent({ end: "2027-01-12T11:00:00.000Z" })];
+
+  await renderApp({ route: "/reports", diaryEntries, events });
+
+  expect(screen.getByLabelText("Tue 12 Jan: 1 h logged, 2 h planned")).toBeOnTheScreen();
+});
+
+test("a task's total expands into those of its subtasks", async () => {
+  const { user } = await renderApp({ route: "/reports", tasks: [project, draft], diaryEntries });
+
+  await user.press(screen.getByLabelText("Project, 1 h"));
+
+  expect(screen.getByLabelText("Draft, 1 h")).toBeOnTheScreen();
+});
+
+test("shares the period as a CSV file", async () => {
+  const { user } = await renderApp({ route: "/reports", diaryEntries });
+
+  await user.press(screen.getByLabelText("Share as CSV"));
+
+  expect(shareAsync).toHaveBeenCalledWith(
+    expect.stringContaining("daybranch_2027-01-11_2027-01-17.csv"),
+    expect.objectContaining({ mimeType: "text/csv" }),
+  );
+});
+
+test("says so when the report cannot be shared", async () => {
+  jest.mocked(shareAsync).mockRejectedValueOnce(new Error("Sharing is unavailable"));
+  const { user } = await renderApp({ route: "/reports", diaryEntries });
+
+  await user.press(screen.getByLabelText("Share as CSV"));
+
+  expect(await screen.findByText("The report couldn't be shared")).toBeOnTheScreen();
+});
