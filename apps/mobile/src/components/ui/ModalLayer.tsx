@@ -6,7 +6,7 @@ import { useTranslate } from "@/i18n";
 import { createThemedStyles, motion } from "@/theme";
 
 import { registerModal, useOverlayLayout } from "./overlay-layout";
-import { useModalKeys } from "./use-modal-keys";
+import { useModalBehavior } from "./use-modal-behavior";
 
 type ModalLayerProps = {
   /** False while the layer animates out, when it no longer takes input. */
@@ -26,7 +26,7 @@ export function ModalLayer({ isOpen, label, onClose, children }: ModalLayerProps
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
-  useModalKeys({ layerRef, isTopmost, onClose });
+  useModalBehavior({ layerRef, isTopmost, onClose });
   useEffect(() => (isOpen ? registerModal(modalId) : undefined), [isOpen, modalId]);
   useEffect(() => {
     opacity.set(withTiming(isOpen ? 1 : 0, { duration: isOpen ? motion.enterMs : motion.exitMs }));

@@ -1,5 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from "react";
+import { Keyboard, StyleSheet, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { sizes, spacing } from "@/theme";
@@ -29,15 +35,28 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-/** Above the tab bar and beside the floating button, or at the top while a sheet is open. */
+/** Above the bottom bar and beside the floating button, or at the top if the bottom is covered. */
 function useToastPosition(): ViewStyle {
   const insets = useSafeAreaInsets();
   const { modalIds, floatingButtonCount, bottomBarHeight } = useOverlayLayout();
-  if (modalIds.length > 0) return { top: insets.top, right: 0 };
-  return {
-    bottom: Math.max(bottomBarHeight, insets.bottom + sizes.tabBar) + spacing.xs,
-    right: floatingButtonCount > 0 ? sizes.floatingButton + spacing.md : 0,
-  };
+  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  if (modalIds.length > 0 || isKeyboardVisible) return { top: insets.top, right: 0 };
+  if (floatingButtonCount > 0) {
+    return {
+      bottom: Math.max(bottomBarHeight, insets.bottom) + spacing.xs,
+      right: sizes.floatingButton + spacing.md,
+    };
+  }
+  // A stack screen may end in a bar of its own, such as the comment field.
+  return { bottom: Math.max(bottomBarHeight, insets.bottom + sizes.tabBar), right: 0 };
+}
+
+function subscribeToKeyboard(listener: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener("keyboardDidShow", listener),
+    Keyboard.addListener("keyboardDidHide", listener),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
 const styles = StyleSheet.create({

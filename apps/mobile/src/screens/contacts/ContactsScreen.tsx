@@ -79,6 +79,6 @@ function openNewContact(): void {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  header: { backgroundColor: colors.background },
+  header: { minHeight: sizes.chip, backgroundColor: colors.background },
   list: { flexGrow: 1, paddingBottom: sizes.floatingButtonClearance },
 }));

@@ -30,7 +30,7 @@ export const ContextListItem = memo(function ContextListItem({
   const rejectedChange = useRejection("contexts", id);
   return (
     <ListRow
-      icon={depth === 0 ? "folder" : "folder-outline"}
+      icon="folder"
       iconColor={color}
       title={name}
       subtitle={rejectedChange && <RejectionReason change={rejectedChange} />}

@@ -1,16 +1,21 @@
+import { useIsFocused } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { setBottomBarHeight } from "@/components/ui/overlay-layout";
 import { TimerBar } from "@/features/diary/TimerBar";
-import { createThemedStyles, sizes } from "@/theme";
+import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { TabButton } from "./TabButton";
 import { TABS } from "./tabs";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => setBottomBarHeight(isFocused ? height : 0), [isFocused, height]);
 
   function selectRoute({ key, name }: { key: string; name: string }): void {
     // Lists listen for this event to scroll to their top.
@@ -19,16 +24,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View
-      style={styles.dock}
-      onLayout={({ nativeEvent }) => setBottomBarHeight(nativeEvent.layout.height)}
-    >
+    <View style={styles.dock} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <TimerBar />
       <View
         role="tablist"
         style={[
           styles.bar,
-          { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+          {
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left + spacing.xs,
+            paddingRight: insets.right + spacing.xs,
+          },
         ]}
       >
         {TABS.map((tab) => {

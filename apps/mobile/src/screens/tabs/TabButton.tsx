@@ -33,6 +33,7 @@ export function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactElem
         color={color}
         numberOfLines={1}
         allowFontScaling={false}
+        style={styles.label}
       >
         {label}
       </Text>
@@ -40,14 +41,13 @@ export function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactElem
   );
 }
 
-// Five of these fit a 320-point screen and leave room for one longer label.
-const MIN_BUTTON_WIDTH = 62;
+// On a narrow screen, the longest label is wider than its button.
+const MIN_LABEL_WIDTH = 76;
 
 const styles = StyleSheet.create({
+  label: { minWidth: MIN_LABEL_WIDTH, textAlign: "center" },
   button: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: MIN_BUTTON_WIDTH,
+    flex: 1,
     height: sizes.tabBar,
     alignItems: "center",
     justifyContent: "center",

@@ -1,11 +1,11 @@
-import { useEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useState } from "react";
 
-import type { ModalKeyOptions } from "./use-modal-keys";
+import type { ModalBehaviorOptions } from "./use-modal-behavior";
 
 const TABBABLE_SELECTOR = 'input, textarea, a[href], [tabindex="0"]';
 
 /** Closes the topmost modal on Escape, keeps Tab inside it, and returns the focus afterwards. */
-export function useModalKeys({ layerRef, isTopmost, onClose }: ModalKeyOptions): void {
+export function useModalBehavior({ layerRef, isTopmost, onClose }: ModalBehaviorOptions): void {
   const [opener] = useState(() => document.activeElement);
 
   useEffect(
@@ -15,6 +15,13 @@ export function useModalKeys({ layerRef, isTopmost, onClose }: ModalKeyOptions):
     },
     [opener],
   );
+
+  useLayoutEffect(() => {
+    const layer: unknown = layerRef.current;
+    if (!(layer instanceof HTMLElement)) return;
+    layer.addEventListener("scroll", resetClippedScroll, { capture: true });
+    return () => layer.removeEventListener("scroll", resetClippedScroll, { capture: true });
+  }, [layerRef]);
 
   useEffect(() => {
     const layer: unknown = layerRef.current;
@@ -32,6 +39,13 @@ export function useModalKeys({ layerRef, isTopmost, onClose }: ModalKeyOptions):
     document.addEventListener("keydown", handleKeyDown, { capture: true });
     return () => document.removeEventListener("keydown", handleKeyDown, { capture: true });
   }, [layerRef, isTopmost, onClose]);
+}
+
+/** A browser scrolls a sheet's clipping container to reveal an input that is still sliding in. */
+function resetClippedScroll({ target }: Event): void {
+  if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === "hidden") {
+    target.scrollTop = 0;
+  }
 }
 
 function wrapFocus(layer: HTMLElement, event: KeyboardEvent): void {
