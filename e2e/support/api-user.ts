@@ -1,6 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import { chunk } from "es-toolkit";
+import { chunk, mapValues } from "es-toolkit";
+
+import { waitForLink } from "./mail-server";
+
+type ServerAddress = { apiUrl: string; mailboxPath: string };
 
 /** A new user, driven through the HTTP API, for arranging data and checking what was stored. */
 export class ApiUser {
@@ -9,10 +13,10 @@ export class ApiUser {
   id = "";
   token = "";
 
-  private constructor(private readonly apiUrl: string) {}
+  private constructor(private readonly address: ServerAddress) {}
 
-  static async signUp(apiUrl: string, profile: object = {}) {
-    const apiUser = new ApiUser(apiUrl);
+  static async signUp(address: ServerAddress, profile: object = {}) {
+    const apiUser = new ApiUser(address);
     const { token, user } = await apiUser.sendRequest("POST", "/auth/signup", {
       email: apiUser.email,
       password: apiUser.password,
@@ -25,7 +29,7 @@ export class ApiUser {
   }
 
   async sendRequest(method: string, path: string, body?: object) {
-    const response = await fetch(this.apiUrl + path, {
+    const response = await fetch(this.address.apiUrl + path, {
       method,
       headers: { Authorization: `Bearer ${this.token}`, "Content-Type": "application/json" },
       body: JSON.stringify(body),
@@ -55,13 +59,24 @@ export class ApiUser {
     return changes.map((change) => change.rowId);
   }
 
-  async pullRows(table: string) {
-    let page = await this.sendRequest("GET", "/sync");
-    const rows = page.rows[table];
-    while (page.hasMore) {
-      page = await this.sendRequest("GET", `/sync?since=${encodeURIComponent(page.cursor)}`);
-      rows.push(...page.rows[table]);
+  /** Returns every row that the user can see, by table. */
+  async pullTables() {
+    const pages = [await this.sendRequest("GET", "/sync")];
+    while (pages.at(-1).hasMore) {
+      const query = new URLSearchParams({ since: pages.at(-1).cursor });
+      pages.push(await this.sendRequest("GET", `/sync?${query}`));
     }
-    return rows;
+    return mapValues(pages[0].rows, (_, table) => pages.flatMap((page) => page.rows[table]));
+  }
+
+  async pullRows(table: string) {
+    return (await this.pullTables())[table];
+  }
+
+  /** Confirms the address with the token from the mail that sign-up sent. */
+  async confirmEmail() {
+    const link = await waitForLink(this.address.mailboxPath, this.email, "/confirm");
+    const token = new URL(link).searchParams.get("token");
+    await this.sendRequest("POST", "/auth/confirm", { token });
   }
 }

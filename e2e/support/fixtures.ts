@@ -1,7 +1,7 @@
 import { test as base, type BrowserContext, expect, type Page } from "@playwright/test";
 
 import { ApiUser } from "./api-user";
-import { listMails } from "./mail-server";
+import { waitForLink } from "./mail-server";
 import { buildSignedInState } from "./sign-in";
 
 type Fixtures = {
@@ -40,20 +40,10 @@ export const test = base.extend<Fixtures>({
 export { expect };
 
 export function createUser(profile: object = {}) {
-  return ApiUser.signUp(`${process.env.E2E_BASE_URL}/api`, profile);
+  const { E2E_BASE_URL, E2E_MAILBOX_PATH } = process.env;
+  return ApiUser.signUp({ apiUrl: `${E2E_BASE_URL}/api`, mailboxPath: E2E_MAILBOX_PATH }, profile);
 }
 
-/** Waits for a mail to `recipient` with a link to `path`, and returns the latest such link. */
-export async function waitForMailLink(recipient: string, path: string) {
-  const findLink = () =>
-    listMails(process.env.E2E_MAILBOX_PATH, recipient)
-      .flatMap((mail) => mail.text.match(/https?:\S+/g) ?? [])
-      .findLast((link) => new URL(link).pathname === path);
-  await expect.poll(findLink).toBeDefined();
-  return findLink();
-}
-
-export async function confirmEmail(user: ApiUser) {
-  const link = new URL(await waitForMailLink(user.email, "/confirm"));
-  await user.sendRequest("POST", "/auth/confirm", { token: link.searchParams.get("token") });
+export function waitForMailLink(recipient: string, path: string) {
+  return waitForLink(process.env.E2E_MAILBOX_PATH, recipient, path);
 }

@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { appendFileSync, readFileSync, writeFileSync } from "node:fs";
 
+import { retry } from "es-toolkit";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
@@ -24,7 +25,21 @@ export async function startMailServer(mailboxPath: string) {
   return { port: listener.address().port, stop: () => listener.close() };
 }
 
-export function listMails(mailboxPath: string, recipient: string): Mail[] {
+function listMails(mailboxPath: string, recipient: string): Mail[] {
   const lines = readFileSync(mailboxPath, "utf8").split("\n").filter(Boolean);
   return lines.map((line) => JSON.parse(line)).filter((mail) => mail.recipient === recipient);
+}
+
+/** Waits for a mail to `recipient` with a link to `path`, and returns the latest such link. */
+export function waitForLink(mailboxPath: string, recipient: string, path: string) {
+  async function findLink() {
+    const link = listMails(mailboxPath, recipient)
+      .flatMap((mail) => mail.text.match(/https?:\S+/g) ?? [])
+      .findLast((url) => new URL(url).pathname === path);
+    if (!link) {
+      throw new Error(`No mail to ${recipient} links to ${path}`);
+    }
+    return link;
+  }
+  return retry(findLink, { retries: 400, delay: 50 });
 }
