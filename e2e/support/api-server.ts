@@ -21,14 +21,32 @@ export function runPython(args: string[], settings: Settings = {}) {
     .trim();
 }
 
+async function createDatabase() {
+  const child = spawn(requirePythonPath(), ["-m", "dev.temporary_database"], {
+    cwd: API_DIRECTORY,
+    stdio: ["pipe", "pipe", "inherit"],
+  });
+  const exited = once(child, "exit");
+  const [output] = await Promise.race([once(child.stdout, "data"), exited]);
+  if (child.exitCode !== null) {
+    throw new Error(`dev.temporary_database exited with code ${child.exitCode}`);
+  }
+
+  async function dropDatabase() {
+    child.stdin.end();
+    await exited;
+  }
+  return { url: output.toString().trim(), drop: dropDatabase };
+}
+
 /** Creates what an API process needs: a migrated database, a file directory and an SMTP server. */
 export async function createApiEnvironment(publicUrl = "http://127.0.0.1") {
-  const databaseUrl = runPython(["-m", "dev.temporary_database", "create"]);
+  const database = await createDatabase();
   const directory = mkdtempSync(path.join(tmpdir(), "daybranch-"));
   const mailboxPath = path.join(directory, "mailbox.jsonl");
   const mailServer = await startMailServer(mailboxPath);
   const settings = {
-    DATABASE_URL: databaseUrl,
+    DATABASE_URL: database.url,
     SECRET_KEY: randomBytes(32).toString("hex"),
     PUBLIC_URL: publicUrl,
     SMTP_HOST: "127.0.0.1",
@@ -40,9 +58,9 @@ export async function createApiEnvironment(publicUrl = "http://127.0.0.1") {
     SIGNUP_RATE_LIMIT: "100000/hour",
   };
 
-  function removeEnvironment() {
+  async function removeEnvironment() {
     mailServer.stop();
-    runPython(["-m", "dev.temporary_database", "drop", databaseUrl]);
+    await database.drop();
     rmSync(directory, { recursive: true });
   }
   return { settings, mailboxPath, remove: removeEnvironment };

@@ -14,7 +14,7 @@ export async function startDeployment() {
   async function stopDeployment() {
     await webServer.stop();
     await apiServer.stop();
-    environment.remove();
+    await environment.remove();
   }
   return {
     url,
