@@ -90,7 +90,7 @@ export const TaskListCell = memo(function TaskListCell(
   );
 
   return (
-    <View style={dropTarget && styles.lifted}>
+    <View testID="task-cell" style={dropTarget && styles.lifted}>
       <SwipeActions
         leadingAction={toggleAction}
         trailingAction={isOwn ? deleteAction : undefined}

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -46,6 +47,10 @@ export function TasksEmptyState({ settings, onAddTask }: TasksEmptyStateProps): 
       onPress: () => settings.updateOptions({ status: "open" }),
     };
   }
+  const importAction = {
+    label: translate("transfer.importAction"),
+    onPress: () => router.push("/import"),
+  };
 
   return (
     <EmptyState
@@ -53,6 +58,7 @@ export function TasksEmptyState({ settings, onAddTask }: TasksEmptyStateProps): 
       title={translate(`taskList.empty.${reason}.title`)}
       message={translate(`taskList.empty.${reason}.message`)}
       action={action}
+      secondaryAction={reason === "all" ? importAction : undefined}
     />
   );
 }

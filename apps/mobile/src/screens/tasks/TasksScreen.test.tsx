@@ -1,0 +1,171 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Alert } from "react-native";
+
+import { TOAST_DURATION_MS } from "@/components/ui/use-toast";
+import { buildContext, buildTask, USER_ID } from "@/test/builders";
+import { closeSheet, submitQuickAdd } from "@/test/quick-add";
+import { advanceTime, renderApp } from "@/test/render-app";
+import { listTaskTitles } from "@/test/task-list";
+import { buildChain, buildOutline } from "@/test/task-outline";
+
+function renderTasks(...outline: Parameters<typeof buildOutline>) {
+  return renderApp({ route: "/tasks", tasks: buildOutline(...outline) });
+}
+
+async function runAccessibilityAction(title: string, actionName: string) {
+  fireEvent(screen.getByText(title), "accessibilityAction", { nativeEvent: { actionName } });
+  await advanceTime(0);
+}
+
+describe("completing a task", () => {
+  test("keeps its row until Undo expires", async () => {
+    const { user } = await renderTasks(["A", "B"]);
+
+    await user.press(screen.getByLabelText("Complete A"));
+    expect(screen.getByLabelText("Reopen A")).toBeChecked();
+
+    await advanceTime(TOAST_DURATION_MS);
+    expect(listTaskTitles()).toEqual(["B"]);
+  });
+
+  test("is undone with its progress and its diary entry", async () => {
+    const { user, server } = await renderTasks(["A"], { A: { percentDone: 40 } });
+
+    await user.press(screen.getByLabelText("Complete A"));
+    await user.press(await screen.findByText("Undo"));
+
+    expect(server.getRow("tasks", "A")).toMatchObject({ status: "open", percentDone: 40 });
+    expect(server.listRows("diaryEntries")).toMatchObject([{ deletedAt: expect.any(String) }]);
+  });
+
+  test("shows the logged time, which opens the diary entry", async () => {
+    const { user, server, getPathname } = await renderTasks(["A"]);
+
+    await user.press(screen.getByLabelText("Complete A"));
+    await user.press(await screen.findByText("Done · 1 h logged"));
+
+    expect(getPathname()).toBe(`/diary-entry/${server.listRows("diaryEntries")[0]?.id}`);
+  });
+
+  test("offers to complete its open subtasks", async () => {
+    const alert = jest.spyOn(Alert, "alert");
+    const { user, server } = await renderTasks(["A", "  A1"]);
+
+    await user.press(screen.getByLabelText("Complete A"));
+    act(() => alert.mock.lastCall?.[2]?.find(({ text }) => text === "Complete all")?.onPress?.());
+    await advanceTime(0);
+
+    expect(server.getRow("tasks", "A1")?.status).toBe("done");
+  });
+});
+
+test("a chain 1,500 deep is shown, deleted and restored from Trash", async () => {
+  const { user } = await renderApp({
+    route: "/tasks",
+    user: { openTaskLimit: null },
+    tasks: buildChain(1500),
+  });
+  expect(listTaskTitles().length).toBeLessThan(100);
+
+  await runAccessibilityAction("Level 0", "Delete");
+  expect(screen.getByText("0 open")).toBeOnTheScreen();
+
+  await user.press(screen.getByLabelText("More actions"));
+  await user.press(await screen.findByText("Trash"));
+  await user.press(await screen.findByLabelText("Restore Level 0"));
+  await user.press(await screen.findByText("Go to Tasks"));
+  expect(await screen.findByText("1500 open")).toBeOnTheScreen();
+});
+
+test("a due date does not shift for a user west of UTC", async () => {
+  await renderApp({
+    route: "/tasks",
+    nowMs: Date.parse("2027-01-02T12:00:00.000Z"),
+    user: { timeZone: "America/Los_Angeles" },
+    tasks: [buildTask({ dueDate: "2027-01-15" })],
+  });
+
+  expect(screen.getByText("15 Jan")).toBeOnTheScreen();
+});
+
+test("a rejected task shows the reason, and Retry saves it", async () => {
+  const { user, server } = await renderTasks([]);
+  server.getRejectionReason = () => "open_task_limit";
+  await user.press(screen.getByLabelText("Add task"));
+  await submitQuickAdd(user, "Order a monitor");
+  await closeSheet(user);
+  expect(await screen.findByText("Not saved: 30 open tasks already")).toBeOnTheScreen();
+
+  server.getRejectionReason = () => undefined;
+  await user.press(screen.getByText("Retry"));
+
+  expect(server.listRows("tasks")).toMatchObject([{ title: "Order a monitor" }]);
+});
+
+describe("a context filter", () => {
+  const data = {
+    contexts: [buildContext({ id: "work" })],
+    tasks: buildOutline(["At work", "Elsewhere"], { "At work": { contextId: "work" } }),
+  };
+
+  test("survives a restart", async () => {
+    const { server, unmount } = await renderApp({ route: "/tasks?contextId=work", ...data });
+
+    unmount();
+    await renderApp({ route: "/tasks", server });
+
+    expect(listTaskTitles()).toEqual(["At work"]);
+  });
+
+  test("keeps a task added under it visible", async () => {
+    const { user } = await renderApp({ route: "/tasks?contextId=work", ...data });
+
+    await user.press(screen.getByLabelText("Add task"));
+    await submitQuickAdd(user, "New");
+    await closeSheet(user);
+
+    expect(listTaskTitles()).toEqual(["New", "At work"]);
+  });
+});
+
+test("the List chip shows a GTD list", async () => {
+  const { user } = await renderTasks(["Now", "Later"], { Later: { isSomeday: true } });
+
+  await user.press(screen.getByLabelText("List"));
+  await user.press(await screen.findByText("Someday"));
+
+  expect(listTaskTitles()).toEqual(["Later"]);
+});
+
+test("a tap on the handle moves a task without dragging", async () => {
+  const { user } = await renderTasks(["A", "B"]);
+
+  await user.press(screen.getByLabelText("Move B"));
+  await user.press(await screen.findByText("Move up"));
+
+  expect(listTaskTitles()).toEqual(["B", "A"]);
+});
+
+test("selected tasks get a due date together", async () => {
+  const { user, server } = await renderTasks(["A", "B", "C"]);
+
+  await user.longPress(screen.getByText("A"));
+  await user.press(screen.getByText("C"));
+  await user.press(screen.getByLabelText("Due date"));
+  await user.press(await screen.findByText("Tomorrow"));
+
+  expect(server.listRows("tasks").map((task) => task.dueDate)).toEqual([
+    "2027-01-13",
+    null,
+    "2027-01-13",
+  ]);
+});
+
+test("an assignee can neither move nor delete the task", async () => {
+  await renderTasks(["A"], { A: { ownerId: "user-2", assigneeId: USER_ID, status: "accepted" } });
+
+  await runAccessibilityAction("A", "Delete");
+
+  expect(listTaskTitles()).toEqual(["A"]);
+  expect(screen.queryByLabelText("Move A")).not.toBeOnTheScreen();
+});

@@ -1,0 +1,44 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import { advanceTime } from "./render-app";
+
+const ROW_HEIGHT = 52;
+const FRAME_MS = 20;
+const DROP_ANIMATION_MS = 500;
+
+export function listTaskTitles() {
+  return screen.queryAllByTestId("task-title").map((title) => title.props.children);
+}
+
+/** Reports the position of each row, which only a device would measure. */
+function layOutRows() {
+  screen.getAllByTestId("task-cell").forEach((cell, index) => {
+    const layout = { x: 0, y: index * ROW_HEIGHT, width: 390, height: ROW_HEIGHT };
+    fireEvent(cell, "layout", { nativeEvent: { layout } });
+  });
+}
+
+/** Drags the handle of `taskId` by `rowOffset` rows and `translationX` points, a row per frame. */
+export async function dragTaskHandle(taskId: string, { rowOffset = 0, translationX = 0 }) {
+  const { handlerTag } = getByGestureTestId("task-list-pan");
+  async function emitPanEvent(event: object) {
+    const eventName = "oldState" in event ? "onGestureHandlerStateChange" : "onGestureHandlerEvent";
+    const defaults = { handlerTag, x: 0, y: 0, translationX: 0, translationY: 0 };
+    act(() => DeviceEventEmitter.emit(eventName, { ...defaults, ...event }));
+    await advanceTime(FRAME_MS);
+  }
+
+  layOutRows();
+  await emitPanEvent({ oldState: State.UNDETERMINED, state: State.BEGAN });
+  fireGestureHandler(getByGestureTestId(`drag-handle-${taskId}`));
+  await emitPanEvent({ oldState: State.BEGAN, state: State.ACTIVE });
+  for (let step = 0; step <= Math.abs(rowOffset); step += 1) {
+    const translationY = step * Math.sign(rowOffset) * ROW_HEIGHT;
+    await emitPanEvent({ state: State.ACTIVE, translationX, translationY });
+  }
+  await emitPanEvent({ oldState: State.ACTIVE, state: State.END });
+  await advanceTime(DROP_ANIMATION_MS);
+}
