@@ -6,6 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { advanceTime } from "./render-app";
 
 const ROW_HEIGHT = 52;
+const MOVE_STEP_COUNT = 4;
 const FRAME_MS = 20;
 const DROP_ANIMATION_MS = 500;
 
@@ -21,7 +22,7 @@ function layOutRows() {
   });
 }
 
-/** Drags the handle of `taskId` by `rowOffset` rows and `translationX` points, a row per frame. */
+/** Drags the handle of `taskId` by `rowOffset` rows and `translationX` points. */
 export async function dragTaskHandle(taskId: string, { rowOffset = 0, translationX = 0 }) {
   const { handlerTag } = getByGestureTestId("task-list-pan");
   async function emitPanEvent(event: object) {
@@ -35,8 +36,8 @@ export async function dragTaskHandle(taskId: string, { rowOffset = 0, translatio
   await emitPanEvent({ oldState: State.UNDETERMINED, state: State.BEGAN });
   fireGestureHandler(getByGestureTestId(`drag-handle-${taskId}`));
   await emitPanEvent({ oldState: State.BEGAN, state: State.ACTIVE });
-  for (let step = 0; step <= Math.abs(rowOffset); step += 1) {
-    const translationY = step * Math.sign(rowOffset) * ROW_HEIGHT;
+  for (let step = 0; step <= MOVE_STEP_COUNT; step += 1) {
+    const translationY = (rowOffset * ROW_HEIGHT * step) / MOVE_STEP_COUNT;
     await emitPanEvent({ state: State.ACTIVE, translationX, translationY });
   }
   await emitPanEvent({ oldState: State.ACTIVE, state: State.END });

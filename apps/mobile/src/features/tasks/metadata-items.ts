@@ -11,10 +11,12 @@ import type { ColorName } from "@/theme";
 export type MetadataOptions = {
   /** Names the parent, for a list that does not show it otherwise. */
   showParent?: boolean;
-  /** Omits a context that the parent's row above already shows. */
+  /** Whether the parent is shown above the task. */
   isNested?: boolean;
   /** A due date that the list's heading already states. */
   hiddenDueDate?: CalendarDate;
+  /** For a list of one contact's tasks. */
+  isContactHidden?: boolean;
 };
 
 type MetadataInput = MetadataOptions & {
@@ -77,7 +79,10 @@ function describeSchedule(input: MetadataInput): MetadataItem | null {
 function describeDueDate(input: MetadataInput): MetadataItem | null {
   const { task, today, hiddenDueDate, translate, formatters } = input;
   const { dueDate } = task;
-  if (!dueDate || dueDate === hiddenDueDate || dueDate === getScheduledDate(input)) return null;
+  if (!dueDate || dueDate === hiddenDueDate) return null;
+  // A block still to come that meets the due date is the only date worth the space.
+  const scheduledDate = getScheduledDate(input);
+  if (scheduledDate && scheduledDate >= today && scheduledDate <= dueDate) return null;
   const text = formatters.formatRelativeDate(dueDate, today);
   const color = getDateColor(dueDate, input);
   const labelKey = color === "error" ? "tasks.metadata.overdue" : "tasks.metadata.due";
@@ -108,15 +113,21 @@ function describeProgress({ task, translate }: MetadataInput): MetadataItem | nu
   return { icon: "pie-chart-outline", text: `${task.percentDone}%`, label };
 }
 
-function describeContext({ relations, isNested }: MetadataInput): MetadataItem | null {
+/** Omits the context that the task shares with a visible parent. */
+function describeContext({ relations, isNested, showParent }: MetadataInput): MetadataItem | null {
   const { context, hasParentContext } = relations;
-  if (!context || (isNested && hasParentContext)) return null;
+  if (!context || (hasParentContext && (isNested || showParent))) return null;
   return { dotColor: context.color, text: context.name };
 }
 
-function describeContact({ task, relations, translate }: MetadataInput): MetadataItem | null {
+function describeContact({
+  task,
+  relations,
+  isContactHidden,
+  translate,
+}: MetadataInput): MetadataItem | null {
   const name = relations.contactName;
-  if (!name) return null;
+  if (!name || isContactHidden) return null;
   const text = task.contactRole ? translate(`tasks.metadata.${task.contactRole}`, { name }) : name;
   return { icon: "person-outline", text };
 }
@@ -128,7 +139,7 @@ function describeAssignment({
   translate,
 }: MetadataInput): MetadataItem | null {
   if (task.assigneeId === null) return null;
-  const name = relations.teammateName ?? translate("tasks.metadata.formerTeammate");
+  const name = relations.teammateName?.split(" ")[0] ?? translate("tasks.metadata.formerTeammate");
   if (!isTaskOwner(task, user.id)) {
     const text = translate("tasks.metadata.assigner", { name });
     return { icon: "people-outline", text, color: task.status === "assigned" ? "info" : undefined };

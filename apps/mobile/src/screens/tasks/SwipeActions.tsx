@@ -5,6 +5,7 @@ import Swipeable, {
   SwipeDirection,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
 
+import { hasTouchInput } from "@/components/drag/pointer-input";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { type ColorName, createThemedStyles, MAX_COMPACT_FONT_SCALE, useTheme } from "@/theme";
@@ -41,7 +42,8 @@ export function SwipeActions({
   return (
     <Swipeable
       ref={swipeable}
-      enabled={isEnabled}
+      // A mouse drag would end in a click that opens the task.
+      enabled={isEnabled && hasTouchInput()}
       leftThreshold={TRIGGER_DISTANCE}
       rightThreshold={TRIGGER_DISTANCE}
       overshootLeft={false}

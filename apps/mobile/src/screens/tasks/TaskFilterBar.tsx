@@ -30,7 +30,6 @@ export function TaskFilterBar({ settings, trailing }: TaskFilterBarProps): React
       onChange={(sort) => updateOptions({ sort })}
     />
   );
-  const filterChips = <FilterChips filter={filter} onChange={setFilter} />;
   const statusChip = (
     <OptionChip
       title={translate("taskList.status")}
@@ -62,13 +61,16 @@ export function TaskFilterBar({ settings, trailing }: TaskFilterBarProps): React
   return (
     <View style={styles.bar}>
       <View style={styles.chips}>
-        <ChipRow>
+        <ChipRow key={options.gtdList}>
+          {/* A chosen list comes first, where it cannot be scrolled out of view and forgotten. */}
+          {options.gtdList !== null && gtdChip}
           {sortChip}
-          {filterChips}
+          <FilterChips filter={filter} onChange={setFilter} />
           {options.gtdList === null && statusChip}
-          {gtdChip}
+          {options.gtdList === null && gtdChip}
         </ChipRow>
       </View>
+      <View style={styles.divider} />
       {trailing}
     </View>
   );
@@ -83,4 +85,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomColor: colors.separator,
   },
   chips: { flex: 1 },
+  divider: {
+    alignSelf: "center",
+    width: sizes.hairline,
+    height: sizes.chip,
+    backgroundColor: colors.separator,
+  },
 }));

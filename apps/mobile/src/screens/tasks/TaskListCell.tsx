@@ -11,7 +11,7 @@ import type { TaskListRow, TaskView } from "@/domain/tasks/list-rows";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
-import { createThemedStyles, shadows, spacing } from "@/theme";
+import { createThemedStyles, shadows, sizes, spacing } from "@/theme";
 
 import { DragHandle } from "./DragHandle";
 import { DropCaption } from "./DropCaption";
@@ -75,6 +75,7 @@ export const TaskListCell = memo(function TaskListCell(
               title: task.title,
             })}
             color="textSecondary"
+            size={sizes.iconMedium}
             onPress={() => onToggleCollapsed(taskId)}
           />
         </View>

@@ -63,7 +63,7 @@ test("a task dragged from the end to the start stays there after a sync and a re
     tasks: buildOutline(["A", "B", "C"]),
   });
 
-  await dragTaskHandle("C", { rowOffset: -2 });
+  await dragTaskHandle("C", { rowOffset: -2.2 });
   unmount();
   await renderApp({ route: "/tasks", server });
 
@@ -73,9 +73,17 @@ test("a task dragged from the end to the start stays there after a sync and a re
 test("dragging a parent moves its whole subtree", async () => {
   await renderApp({ route: "/tasks", tasks: buildOutline(["A", "  A1", "  A2", "B"]) });
 
-  await dragTaskHandle("A", { rowOffset: 1 });
+  await dragTaskHandle("A", { rowOffset: 0.8 });
 
   expect(listTaskTitles()).toEqual(["B", "A", "A1", "A2"]);
+});
+
+test("a task released exactly on its new slot is moved", async () => {
+  await renderApp({ route: "/tasks", tasks: buildOutline(["A", "B"]) });
+
+  await dragTaskHandle("A", { rowOffset: 1 });
+
+  expect(listTaskTitles()).toEqual(["B", "A"]);
 });
 
 test("dragging a task to the right makes it a subtask of the row above", async () => {

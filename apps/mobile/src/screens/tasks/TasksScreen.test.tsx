@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Alert } from "react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { TOAST_DURATION_MS } from "@/components/ui/use-toast";
 import { buildContext, buildTask, USER_ID } from "@/test/builders";
+import { spyOnDialogs } from "@/test/dialog";
 import { closeSheet, submitQuickAdd } from "@/test/quick-add";
 import { advanceTime, renderApp } from "@/test/render-app";
 import { listTaskTitles } from "@/test/task-list";
@@ -48,12 +48,11 @@ describe("completing a task", () => {
   });
 
   test("offers to complete its open subtasks", async () => {
-    const alert = jest.spyOn(Alert, "alert");
+    const { pressDialogButton } = spyOnDialogs();
     const { user, server } = await renderTasks(["A", "  A1"]);
 
     await user.press(screen.getByLabelText("Complete A"));
-    act(() => alert.mock.lastCall?.[2]?.find(({ text }) => text === "Complete all")?.onPress?.());
-    await advanceTime(0);
+    await pressDialogButton("Complete all");
 
     expect(server.getRow("tasks", "A1")?.status).toBe("done");
   });

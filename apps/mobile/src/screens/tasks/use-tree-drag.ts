@@ -11,6 +11,8 @@ import { playHaptic } from "@/lib/haptics";
 
 /** The horizontal distance that changes the target depth by one level. */
 const DEPTH_STEP_WIDTH = 32;
+/** Well above the duration of the drop animation. */
+const REORDER_TIMEOUT_MS = 400;
 
 type Drag = {
   row: TaskListRow;
@@ -23,7 +25,7 @@ type Drag = {
 
 type ListHandlers = Pick<
   ReorderableListProps<TaskListRow>,
-  "onDragStart" | "onIndexChange" | "onDragEnd" | "onReorder"
+  "keyExtractor" | "onDragStart" | "onIndexChange" | "onDragEnd" | "onReorder"
 >;
 
 type TreeDrag = {
@@ -45,6 +47,8 @@ export function useTreeDrag(
   onMove: (taskIds: string[], position: TreePosition) => Promise<unknown>,
 ): TreeDrag {
   const [drag, setDrag] = useState<Drag | null>(null);
+  const [remountCount, setRemountCount] = useState(0);
+  const reorderListener = useRef<() => void>(null);
   const isDragging = useSharedValue(false);
   const depthOffset = useSharedValue(0);
 
@@ -67,12 +71,26 @@ export function useTreeDrag(
     setDrag((current) => current && { ...current, ...changes });
   }
 
+  /**
+   * Resolves to whether the list reported the reorder, which it does after the drop animation. It
+   * skips both if the row is released exactly on its slot, and then leaves its cells displaced.
+   */
+  function waitForReorder(): Promise<boolean> {
+    return new Promise((resolve) => {
+      reorderListener.current = (): void => resolve(true);
+      setTimeout(() => resolve(false), REORDER_TIMEOUT_MS);
+    });
+  }
+
   async function finishDrag(toIndex: number): Promise<void> {
     if (drag) {
       void playHaptic("drop");
       const target = getDropTarget({ ...drag, toIndex, depthOffset: depthOffset.get() });
-      const hasMoved = toIndex !== drag.fromIndex || target.depth !== drag.row.depth;
-      if (hasMoved) await onMove([drag.row.taskId], target.position);
+      const hasNewIndex = toIndex !== drag.fromIndex;
+      const needsRemount = hasNewIndex && !(await waitForReorder());
+      if (hasNewIndex || target.depth !== drag.row.depth)
+        await onMove([drag.row.taskId], target.position);
+      if (needsRemount) setRemountCount((count) => count + 1);
     }
     setDrag(null);
   }
@@ -93,6 +111,7 @@ export function useTreeDrag(
     });
 
   const listHandlers: ListHandlers = {
+    keyExtractor: (row) => `${row.taskId}:${remountCount}`,
     onDragStart: ({ index }) => {
       "worklet";
       isDragging.set(true);
@@ -103,13 +122,12 @@ export function useTreeDrag(
       "worklet";
       scheduleOnRN(updateDrag, { toIndex: index });
     },
-    onDragEnd: ({ from, to }) => {
+    onDragEnd: ({ to }) => {
       "worklet";
       isDragging.set(false);
-      // `onReorder` follows the drop animation, but only if the index has changed.
-      if (from === to) scheduleOnRN(finishDrag, to);
+      scheduleOnRN(finishDrag, to);
     },
-    onReorder: ({ to }) => finishDrag(to),
+    onReorder: () => reorderListener.current?.(),
   };
 
   return {
