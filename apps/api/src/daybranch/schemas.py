@@ -18,6 +18,7 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 
 MAX_TITLE_LENGTH = 200
+MAX_SHORT_NAME_LENGTH = 80
 MAX_NOTES_LENGTH = 20_000
 # Four-digit years sort as strings, and the margin keeps time zone conversions from overflowing.
 MIN_YEAR = 1000
@@ -87,6 +88,8 @@ Title = Annotated[
     STORABLE_TEXT,
 ]
 ShortName = Annotated[
-    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=80), STORABLE_TEXT
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_SHORT_NAME_LENGTH),
+    STORABLE_TEXT,
 ]
 Notes = Annotated[str, StringConstraints(max_length=MAX_NOTES_LENGTH), STORABLE_TEXT]

@@ -1,0 +1,50 @@
+from fastapi import APIRouter, Response
+
+from daybranch.auth.dependencies import CurrentUser
+from daybranch.calendar_feed import service
+from daybranch.calendar_feed.schemas import CalendarFeedStatus
+from daybranch.dependencies import AppSettings, DatabaseSession
+
+FEED_PATH = "/calendar-feed.ics"
+
+router = APIRouter(tags=["calendar feed"])
+
+
+class CalendarResponse(Response):
+    media_type = "text/calendar"
+
+
+@router.get("/calendar-feed")
+async def get_calendar_feed(
+    user: CurrentUser, session: DatabaseSession, settings: AppSettings
+) -> CalendarFeedStatus:
+    secret_key = settings.secret_key.get_secret_value()
+    token = await service.find_token(session, user.id, secret_key=secret_key)
+    # The token is in the query string because the request log omits that part.
+    return CalendarFeedStatus(path=f"{FEED_PATH}?token={token}" if token else None)
+
+
+@router.post("/calendar-feed")
+async def create_calendar_feed(
+    user: CurrentUser, session: DatabaseSession, settings: AppSettings
+) -> CalendarFeedStatus:
+    """Turns the feed on. If it is on already, its address stays the same."""
+    await service.create_feed(session, user.id)
+    return await get_calendar_feed(user, session, settings)
+
+
+@router.delete("/calendar-feed")
+async def revoke_calendar_feed(user: CurrentUser, session: DatabaseSession) -> CalendarFeedStatus:
+    """Turns the feed off. Its address never works again."""
+    await service.revoke_feed(session, user.id)
+    return CalendarFeedStatus(path=None)
+
+
+@router.get(FEED_PATH, response_class=CalendarResponse)
+async def read_calendar_feed(
+    token: str, session: DatabaseSession, settings: AppSettings
+) -> CalendarResponse:
+    """Returns the events and scheduled tasks of the user to whom `token` belongs."""
+    secret_key = settings.secret_key.get_secret_value()
+    content = await service.render_feed(session, token, secret_key=secret_key)
+    return CalendarResponse(content, headers={"Cache-Control": "no-store"})

@@ -1,0 +1,60 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, literal, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from daybranch.calendar_feed.errors import FeedNotFoundError
+from daybranch.calendar_feed.models import CalendarFeed
+from daybranch.calendar_feed.tokens import decode_token, encode_token
+from daybranch.events.models import Event
+from daybranch.events.schemas import EventRow
+from daybranch.exports.ical_writer import render_feed_calendar
+from daybranch.sync.models import Fields, OwnedModel
+from daybranch.tasks.models import Task
+from daybranch.tasks.schemas import TaskRow
+from daybranch.worker_process import run_in_worker_process
+
+
+async def find_token(session: AsyncSession, user_id: UUID, *, secret_key: str) -> str | None:
+    feed_id = await session.scalar(select(CalendarFeed.id).filter_by(user_id=user_id))
+    return encode_token(feed_id, secret_key) if feed_id else None
+
+
+async def create_feed(session: AsyncSession, user_id: UUID) -> None:
+    """Keeps an existing feed, so that a repeated request does not break its subscribers."""
+    await session.execute(insert(CalendarFeed).values(user_id=user_id).on_conflict_do_nothing())
+
+
+async def revoke_feed(session: AsyncSession, user_id: UUID) -> None:
+    await session.execute(delete(CalendarFeed).filter_by(user_id=user_id))
+
+
+async def render_feed(session: AsyncSession, token: str, *, secret_key: str) -> bytes:
+    feed_id = decode_token(token, secret_key)
+    feed = await session.get(CalendarFeed, feed_id) if feed_id else None
+    if feed is None:
+        raise FeedNotFoundError
+    events = await _load_live_rows(session, Event, feed.user_id)
+    tasks = await _load_live_rows(session, Task, feed.user_id, Task.scheduled_start.is_not(None))
+    # Returns the connection to the pool for the time that rendering takes.
+    await session.commit()
+    return await run_in_worker_process(_render_rows, events, tasks)
+
+
+async def _load_live_rows(
+    session: AsyncSession, model: type[OwnedModel], user_id: UUID, *filters: ColumnElement[bool]
+) -> list[Fields]:
+    rows = await session.execute(
+        select(model.__table__).where(
+            model.build_visibility_filter(literal(user_id)), model.deleted_at.is_(None), *filters
+        )
+    )
+    return [dict(row) for row in rows.mappings()]
+
+
+def _render_rows(events: list[Fields], tasks: list[Fields]) -> bytes:
+    return render_feed_calendar(
+        [EventRow.model_validate(event) for event in events],
+        [TaskRow.model_validate(task) for task in tasks],
+    )

@@ -1,0 +1,21 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from daybranch.contexts.schemas import ContextRow
+from daybranch.exports.conventions import format_context_path
+
+ContextPaths = dict[UUID | None, str]
+
+
+def build_context_paths(contexts: Iterable[ContextRow]) -> ContextPaths:
+    """Returns the path of each context, such as `Work / Main`, by id."""
+    contexts_by_id: dict[UUID | None, ContextRow] = {context.id: context for context in contexts}
+    paths: ContextPaths = {}
+    for context_id in contexts_by_id:
+        names = []
+        context = contexts_by_id.get(context_id)
+        while context:
+            names.append(context.name)
+            context = contexts_by_id.get(context.parent_id)
+        paths[context_id] = format_context_path(names[::-1])
+    return paths

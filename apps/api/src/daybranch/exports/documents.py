@@ -1,0 +1,44 @@
+"""Renders the text files of an export. This is CPU-bound, so it runs in a worker process."""
+
+from collections.abc import Iterable, Sequence
+from typing import TypeVar
+from zoneinfo import ZoneInfo
+
+from daybranch.exports import conventions
+from daybranch.exports.context_paths import build_context_paths
+from daybranch.exports.csv_writer import render_diary_csv, render_tasks_csv
+from daybranch.exports.ical_writer import render_export_calendar
+from daybranch.exports.vcard_writer import render_vcards
+from daybranch.sync.base_schemas import SoftDeletableRow
+from daybranch.sync.schemas import PulledRows, PullResponse
+
+Row = TypeVar("Row", bound=SoftDeletableRow)
+
+
+def render_documents(pull_pages: Sequence[str]) -> dict[str, bytes]:
+    """Returns each file's content by name. `pull_pages` is the JSON of a complete pull."""
+    rows = _merge_pages([PullResponse.model_validate_json(page).rows for page in pull_pages])
+    zone = ZoneInfo(rows.users[0].time_zone)
+    paths = build_context_paths(_omit_deleted(rows.contexts))
+    tasks = _omit_deleted(rows.tasks)
+    diary_entries = _omit_deleted(rows.diary_entries)
+    return {
+        conventions.DATA_FILE_NAME: rows.model_dump_json(indent=2).encode(),
+        conventions.TASKS_FILE_NAME: render_tasks_csv(tasks, paths, zone),
+        conventions.DIARY_FILE_NAME: render_diary_csv(diary_entries, tasks, zone),
+        conventions.CALENDAR_FILE_NAME: render_export_calendar(_omit_deleted(rows.events), paths),
+        conventions.CONTACTS_FILE_NAME: render_vcards(_omit_deleted(rows.contacts)),
+    }
+
+
+def _merge_pages(pages: Sequence[PulledRows]) -> PulledRows:
+    """A row that changed between two pages is in both, and the later one wins."""
+    rows_by_table = {
+        table: list({row.id: row for page in pages for row in getattr(page, table)}.values())
+        for table in PulledRows.model_fields
+    }
+    return PulledRows(**rows_by_table)
+
+
+def _omit_deleted(rows: Iterable[Row]) -> list[Row]:
+    return [row for row in rows if row.deleted_at is None]

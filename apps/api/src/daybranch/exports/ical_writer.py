@@ -1,0 +1,99 @@
+from collections.abc import Sequence
+from datetime import UTC, timedelta
+from zoneinfo import ZoneInfo
+
+from icalendar import Alarm, Calendar, Event, vRecur, vText
+
+from daybranch.events.schemas import EventRow
+from daybranch.exports.context_paths import ContextPaths
+from daybranch.exports.conventions import (
+    CONTACT_PROPERTY,
+    CONTEXT_PROPERTY,
+    TASK_PROPERTY,
+    convert_until_to_instant,
+)
+from daybranch.tasks.schemas import TaskRow
+
+FEED_REFRESH_INTERVAL = timedelta(hours=1)
+
+
+def render_export_calendar(events: Sequence[EventRow], paths: ContextPaths) -> bytes:
+    """Renders `events` with the references that only an import into Daybranch reads."""
+    components = []
+    for event in events:
+        component = _build_event(event)
+        references = {
+            CONTEXT_PROPERTY: paths.get(event.context_id),
+            CONTACT_PROPERTY: event.contact_id,
+            TASK_PROPERTY: event.task_id,
+        }
+        for name, value in references.items():
+            if value:
+                component.add(name, vText(str(value)), parameters={"VALUE": "TEXT"})
+        components.append(component)
+    return bytes(_build_calendar(components).to_ical())
+
+
+def render_feed_calendar(events: Sequence[EventRow], scheduled_tasks: Sequence[TaskRow]) -> bytes:
+    # Tasks are events here because Google Calendar and Apple Calendar ignore to-dos in a feed.
+    calendar = _build_calendar([*map(_build_event, events), *map(_build_block, scheduled_tasks)])
+    calendar.refresh_interval = FEED_REFRESH_INTERVAL
+    return bytes(calendar.to_ical())
+
+
+def _build_calendar(components: Sequence[Event]) -> Calendar:
+    calendar = Calendar()
+    calendar.add("VERSION", "2.0")
+    calendar.add("PRODID", "-//Daybranch//Daybranch//EN")
+    calendar.add("X-WR-CALNAME", "Daybranch")
+    calendar.subcomponents += components
+    calendar.add_missing_timezones()
+    # Some readers resolve a TZID only if its definition comes first.
+    calendar.subcomponents.sort(key=lambda component: component.name != "VTIMEZONE")
+    return calendar
+
+
+def _build_component(row: EventRow | TaskRow) -> Event:
+    component = Event()
+    component.add("UID", str(row.id))
+    component.add("DTSTAMP", row.updated_at)
+    component.add("SUMMARY", row.title)
+    if row.notes:
+        component.add("DESCRIPTION", row.notes)
+    return component
+
+
+def _build_block(task: TaskRow) -> Event:
+    component = _build_component(task)
+    component.add("DTSTART", task.scheduled_start)
+    component.add("DTEND", task.scheduled_end)
+    return component
+
+
+def _build_event(event: EventRow) -> Event:
+    component = _build_component(event)
+    # Only a rule needs a zone: it repeats at the same wall-clock time across clock changes.
+    zone = ZoneInfo(event.time_zone) if event.recurrence_rule and event.time_zone else UTC
+    times = [("DTSTART", event.start), ("DTEND", event.end)]
+    if rule := event.recurrence_rule:
+        rule = rule if event.all_day else convert_until_to_instant(rule, zone)
+        component.add("RRULE", vRecur.from_ical(rule))
+        times += [("EXDATE", start) for start in event.excluded_occurrence_starts]
+    for name, instant in times:
+        component.add(name, instant.date() if event.all_day else instant.astimezone(zone))
+    if event.location:
+        component.add("LOCATION", event.location)
+    if event.reminder_at or event.reminder_minutes_before is not None:
+        component.add_component(_build_alarm(event))
+    return component
+
+
+def _build_alarm(event: EventRow) -> Alarm:
+    alarm = Alarm()
+    alarm.add("ACTION", "DISPLAY")
+    alarm.add("DESCRIPTION", event.title)
+    if event.reminder_at:
+        alarm.add("TRIGGER", event.reminder_at.astimezone(UTC), parameters={"VALUE": "DATE-TIME"})
+    else:
+        alarm.add("TRIGGER", -timedelta(minutes=event.reminder_minutes_before or 0))
+    return alarm

@@ -1,0 +1,86 @@
+"""Streams the export as a ZIP archive."""
+
+import re
+from collections.abc import Iterable, Iterator, Mapping
+from datetime import datetime
+from pathlib import PurePosixPath
+from stat import S_IFREG
+from uuid import UUID
+
+from anyio import from_thread
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from stream_zip import ZIP_AUTO, MemberFile, stream_zip
+
+from daybranch.exports.documents import render_documents
+from daybranch.files.models import File, FileVersion
+from daybranch.files.storage import FileStorage
+from daybranch.sync.pull import render_pull_page
+from daybranch.sync.schemas import PullMetadata
+from daybranch.worker_process import run_in_worker_process
+
+_FILE_MODE = S_IFREG | 0o600
+_TEXT_COMPRESSION_LEVEL = 6
+# Most uploads are compressed already.
+_UPLOAD_COMPRESSION_LEVEL = 0
+_UNSAFE_NAME_PART = re.compile(r"[^\w .()-]|\.{2,}")
+# At four bytes a character, a name stays under the 255 bytes that file systems allow.
+_MAX_STEM_LENGTH = 50
+_MAX_EXTENSION_LENGTH = 10
+
+
+async def export_account(
+    session: AsyncSession, storage: FileStorage, user_id: UUID, *, now: datetime
+) -> Iterable[bytes]:
+    """Returns the chunks of the archive. Iterating blocks, and needs no database session."""
+    pull_pages = await _pull_all_pages(session, user_id, now=now)
+    versions_by_path = await _load_file_versions(session, user_id)
+    # Returns the connection to the pool for the seconds that rendering takes.
+    await session.commit()
+    documents = await run_in_worker_process(render_documents, pull_pages)
+    return stream_zip(_iterate_members(documents, versions_by_path, storage, now=now))
+
+
+async def _pull_all_pages(session: AsyncSession, user_id: UUID, *, now: datetime) -> list[str]:
+    """Pulls as a new device does, so that the export holds exactly what the user can see."""
+    pages: list[str] = []
+    since = None
+    while True:
+        pages.append(await render_pull_page(session, user_id, since=since, now=now))
+        metadata = PullMetadata.model_validate_json(pages[-1])
+        if not metadata.has_more:
+            return pages
+        since = datetime.fromisoformat(metadata.cursor)
+
+
+async def _load_file_versions(session: AsyncSession, user_id: UUID) -> dict[str, FileVersion]:
+    versions = await session.execute(
+        select(File.name, FileVersion)
+        .join_from(File, FileVersion)
+        .where(File.owner_id == user_id, File.deleted_at.is_(None))
+        .order_by(File.id, FileVersion.version)
+    )
+    return {_build_version_path(name, version): version for name, version in versions}
+
+
+def _build_version_path(file_name: str, version: FileVersion) -> str:
+    """Keeps the words of `file_name`. The prefix rules out `..` and names that Windows reserves."""
+    safe_name = _UNSAFE_NAME_PART.sub("_", file_name)
+    stem, extension = PurePosixPath(safe_name).stem, PurePosixPath(safe_name).suffix
+    short_name = f"{stem[:_MAX_STEM_LENGTH]}{extension[:_MAX_EXTENSION_LENGTH]}".rstrip(". ")
+    return f"files/{version.file_id}/v{version.version}-{short_name}"
+
+
+def _iterate_members(
+    documents: Mapping[str, bytes],
+    versions_by_path: Mapping[str, FileVersion],
+    storage: FileStorage,
+    *,
+    now: datetime,
+) -> Iterator[MemberFile]:
+    for name, content in documents.items():
+        yield name, now, _FILE_MODE, ZIP_AUTO(len(content), _TEXT_COMPRESSION_LEVEL), [content]
+    for path, version in versions_by_path.items():
+        method = ZIP_AUTO(version.size_bytes, _UPLOAD_COMPRESSION_LEVEL)
+        chunks = from_thread.run(storage.read_chunks, version.storage_path)
+        yield path, version.uploaded_at, _FILE_MODE, method, chunks

@@ -1,0 +1,48 @@
+from dataclasses import dataclass
+from uuid import UUID, uuid5
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from daybranch.contacts.models import Contact
+from daybranch.contexts.models import Context
+from daybranch.events.models import Event
+from daybranch.imports.row_ids import RowIds
+from daybranch.sync.models import OwnedModel, SyncIndexEntry
+from daybranch.sync.schemas import TableName
+from daybranch.tasks.models import Task
+
+
+@dataclass(frozen=True)
+class AccountState:
+    """What an import must know about the rows that the user already has."""
+
+    task_ids: RowIds
+    event_ids: RowIds
+    contact_ids: RowIds
+    contexts: list[Context]
+    max_task_sort_order: int
+
+
+async def load_account_state(session: AsyncSession, user_id: UUID) -> AccountState:
+    contexts = await session.scalars(select(Context).filter_by(owner_id=user_id, deleted_at=None))
+    max_task_sort_order = await session.scalar(
+        select(func.max(Task.sort_order)).where(Task.owner_id == user_id)
+    )
+    return AccountState(
+        task_ids=await _load_row_ids(session, user_id, Task, TableName.TASKS),
+        event_ids=await _load_row_ids(session, user_id, Event, TableName.EVENTS),
+        contact_ids=await _load_row_ids(session, user_id, Contact, TableName.CONTACTS),
+        contexts=list(contexts),
+        max_task_sort_order=max_task_sort_order or 0,
+    )
+
+
+async def _load_row_ids(
+    session: AsyncSession, user_id: UUID, model: type[OwnedModel], table_name: TableName
+) -> RowIds:
+    live_ids = await session.scalars(select(model.id).filter_by(owner_id=user_id, deleted_at=None))
+    used_ids = await session.scalars(
+        select(SyncIndexEntry.row_id).filter_by(user_id=user_id, table_name=table_name)
+    )
+    return RowIds(uuid5(user_id, table_name), set(live_ids), set(used_ids))

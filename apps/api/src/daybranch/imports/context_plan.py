@@ -1,0 +1,60 @@
+import unicodedata
+from collections.abc import Sequence
+from itertools import cycle
+from typing import NamedTuple
+from uuid import UUID, uuid4
+
+from daybranch.contexts.models import Context, ContextColor
+from daybranch.imports.items import ContextPath
+from daybranch.imports.limits import check_item_count
+from daybranch.imports.sort_orders import iterate_sort_orders
+from daybranch.sync.models import Fields
+
+
+class _KnownContext(NamedTuple):
+    id: UUID
+    color: ContextColor
+
+
+class ContextPlan:
+    """Matches context paths to the user's contexts by name, and builds rows for the others."""
+
+    def __init__(self, contexts: Sequence[Context]) -> None:
+        self.rows: list[Fields] = []
+        self._contexts = {
+            (context.parent_id, _normalize_name(context.name)): _KnownContext(
+                context.id, context.color
+            )
+            for context in contexts
+        }
+        self._colors = cycle(ContextColor)
+        self._sort_orders = iterate_sort_orders(
+            after=max((context.sort_order for context in contexts), default=0)
+        )
+
+    def resolve_path(self, path: ContextPath) -> UUID | None:
+        context: _KnownContext | None = None
+        for name in path:
+            key = (context.id if context else None, _normalize_name(name))
+            if key not in self._contexts:
+                self._contexts[key] = self._add_row(name, parent=context)
+            context = self._contexts[key]
+        return context.id if context else None
+
+    def _add_row(self, name: str, parent: _KnownContext | None) -> _KnownContext:
+        context = _KnownContext(uuid4(), parent.color if parent else next(self._colors))
+        self.rows.append(
+            {
+                "id": context.id,
+                "parent_id": parent.id if parent else None,
+                "name": name,
+                "color": context.color,
+                "sort_order": next(self._sort_orders),
+            }
+        )
+        check_item_count(len(self.rows))
+        return context
+
+
+def _normalize_name(name: str) -> str:
+    return unicodedata.normalize("NFKC", name).casefold().removesuffix(".")

@@ -1,0 +1,57 @@
+from http import HTTPStatus
+
+from daybranch.error_codes import ErrorCode
+from daybranch.errors import ApiError
+
+
+class ImportFileError(ApiError):
+    """The file as a whole cannot be read. A fault in one item is a warning instead."""
+
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+
+
+class EmptyFileError(ImportFileError):
+    code = ErrorCode.IMPORT_EMPTY
+
+
+class UndecodableFileError(ImportFileError):
+    code = ErrorCode.IMPORT_NOT_TEXT
+
+
+class UnsupportedFormatError(ImportFileError):
+    code = ErrorCode.IMPORT_UNRECOGNIZED
+
+
+class SpreadsheetFormatError(ImportFileError):
+    code = ErrorCode.IMPORT_SPREADSHEET
+
+
+class TitleColumnMissingError(ImportFileError):
+    code = ErrorCode.IMPORT_TITLE_COLUMN_MISSING
+
+
+class InvalidQuoteError(ImportFileError):
+    code = ErrorCode.IMPORT_INVALID_QUOTE
+
+
+class MalformedFileError(ImportFileError):
+    code = ErrorCode.IMPORT_DAMAGED
+
+
+class ImportTimeoutError(ImportFileError):
+    code = ErrorCode.IMPORT_TIMEOUT
+
+
+class ImportTooLargeError(ApiError):
+    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = ErrorCode.IMPORT_TOO_LARGE
+
+
+class TooManyItemsError(ApiError):
+    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = ErrorCode.IMPORT_TOO_MANY_ITEMS
+
+
+class OpenTaskLimitError(ApiError):
+    status = HTTPStatus.FORBIDDEN
+    code = ErrorCode.OPEN_TASK_LIMIT

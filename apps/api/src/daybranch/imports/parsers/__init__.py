@@ -1,0 +1,1 @@
+"""Pure functions from the bytes of a file to parsed items and warnings."""

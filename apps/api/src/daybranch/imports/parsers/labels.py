@@ -1,0 +1,49 @@
+"""The words that an import writes into notes, in the user's language."""
+
+_LANGUAGES = ("de", "es")
+_TRANSLATIONS = {
+    "Address": ("Adresse", "Dirección"),
+    "Anniversary": ("Jahrestag", "Aniversario"),
+    "Assignee": ("Zuständig", "Responsable"),
+    "Attachment": ("Anhang", "Adjunto"),
+    "Attendees": ("Teilnehmende", "Asistentes"),
+    "Birthday": ("Geburtstag", "Cumpleaños"),
+    "Cancelled": ("Abgebrochen", "Cancelada"),
+    "Comment": ("Kommentar", "Comentario"),
+    "Completed": ("Erledigt", "Completada"),
+    "Context": ("Kontext", "Contexto"),
+    "Date": ("Datum", "Fecha"),
+    "Duration": ("Dauer", "Duración"),
+    "E-mail": ("E-Mail", "Correo"),
+    "End": ("Ende", "Fin"),
+    "Link": ("Link", "Enlace"),
+    "Location": ("Ort", "Lugar"),
+    "Messaging": ("Messenger", "Mensajería"),
+    "Nickname": ("Spitzname", "Apodo"),
+    "Organization": ("Organisation", "Organización"),
+    "Organizer": ("Organisiert von", "Organiza"),
+    "Other": ("Sonstiges", "Otros"),
+    "Phone": ("Telefon", "Teléfono"),
+    "Position": ("Position", "Cargo"),
+    "Priority": ("Priorität", "Prioridad"),
+    "Progress": ("Fortschritt", "Progreso"),
+    "Related": ("Beziehung", "Relación"),
+    "Reminder": ("Erinnerung", "Recordatorio"),
+    "Repeat": ("Wiederholung", "Repetición"),
+    "Status": ("Status", "Estado"),
+    "Tags": ("Schlagwörter", "Etiquetas"),
+    "Tentative": ("Unter Vorbehalt", "Provisional"),
+    "Title": ("Titel", "Título"),
+    "Untitled": ("Ohne Titel", "Sin título"),
+    "cell": ("mobil", "móvil"),
+    "home": ("privat", "casa"),
+    "work": ("Arbeit", "trabajo"),
+}
+
+
+def translate_label(label: str, locale: str) -> str:
+    """Returns `label` itself in English, and for a label that comes from the file."""
+    language = locale.partition("-")[0].lower()
+    if language not in _LANGUAGES or label not in _TRANSLATIONS:
+        return label
+    return _TRANSLATIONS[label][_LANGUAGES.index(language)]

@@ -1,0 +1,134 @@
+"""Reads a task list from a spreadsheet, another app or a Daybranch export."""
+
+from collections.abc import Sequence
+from datetime import date, datetime, time
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from daybranch.exports.conventions import parse_context_path, unescape_formula
+from daybranch.imports.items import ParsedTask
+from daybranch.imports.parsers import task_csv_vocabulary as vocabulary
+from daybranch.imports.parsers.batch import ImportBatch, build_key
+from daybranch.imports.parsers.csv_table import CsvLayout, CsvRow
+from daybranch.imports.parsers.dates import DateReader
+from daybranch.imports.parsers.keywords import normalize_keyword
+from daybranch.imports.parsers.task_fields import (
+    add_unknown_cells,
+    cancel_task,
+    get_local_date,
+    read_choice,
+    read_integer,
+    read_time_zone,
+    schedule_task,
+    set_task_dates,
+    set_task_rule,
+)
+from daybranch.imports.parsers.task_tree import TaskReference, link_parents
+from daybranch.imports.parsers.values import to_instant
+from daybranch.imports.schemas import ImportWarningCode
+from daybranch.sync.base_schemas import MAX_DURATION_MINUTES
+
+LAYOUT = CsvLayout(vocabulary.ALIASES_BY_COLUMN, required_columns=frozenset({"title"}))
+
+_DATE_COLUMNS = (
+    "due date",
+    "start date",
+    "defer until",
+    "scheduled start",
+    "scheduled end",
+    "completed at",
+    "reminder at",
+)
+
+
+def parse_task_rows(rows: Sequence[CsvRow], batch: ImportBatch) -> None:
+    dates = DateReader((row[column] for row in rows for column in _DATE_COLUMNS), batch)
+    references = []
+    for row in rows:
+        if not row["title"]:
+            batch.warnings.add(ImportWarningCode.TITLE_MISSING, row.format_values())
+            continue
+        task = ParsedTask(
+            key="",
+            title=unescape_formula(row["title"]),
+            notes=unescape_formula(row["notes"]),
+            context_path=parse_context_path(unescape_formula(row["context"])),
+            contact_key=row["contact id"] or None,
+        )
+        zone = read_time_zone(row["time zone"], task, batch)
+        _read_dates(row, task, zone, dates)
+        _read_block(row, task, zone, dates, batch)
+        _read_completion(row, task, zone, dates, batch)
+        _read_options(row, task, batch)
+        set_task_rule(task, row["repeat"], zone, batch)
+        add_unknown_cells(row, task, batch)
+        task.key = _build_task_key(row, task)
+        batch.add_item(task)
+        references.append(TaskReference(task, row["id"], row["parent id"]))
+    link_parents(references, batch.warnings)
+
+
+def _build_task_key(row: CsvRow, task: ParsedTask) -> str:
+    try:
+        return str(UUID(row["id"]))
+    except ValueError:
+        # Any other id may be a row number, which an unrelated file also has.
+        return build_key("csv", *task.context_path, task.title, str(task.due_date), task.notes)
+
+
+def _drop_midnight(value: date | None) -> date | None:
+    """Spreadsheets and databases write a plain date with the time 00:00."""
+    return value.date() if isinstance(value, datetime) and value.time() == time.min else value
+
+
+def _read_dates(row: CsvRow, task: ParsedTask, zone: ZoneInfo, dates: DateReader) -> None:
+    start = _drop_midnight(dates.read(row["start date"], task))
+    due = _drop_midnight(dates.read(row["due date"], task))
+    set_task_dates(task, start, due, zone)
+    if defer_until := dates.read(row["defer until"], task):
+        task.defer_until_date = get_local_date(defer_until, zone)
+    if reminder := dates.read(row["reminder at"], task):
+        task.reminder_at = to_instant(reminder, zone)
+
+
+def _read_block(
+    row: CsvRow, task: ParsedTask, zone: ZoneInfo, dates: DateReader, batch: ImportBatch
+) -> None:
+    start = dates.read(row["scheduled start"], task)
+    end = dates.read(row["scheduled end"], task)
+    if start:
+        schedule_task(task, to_instant(start, zone))
+    if start and end and to_instant(end, zone) > to_instant(start, zone):
+        task.scheduled_end = to_instant(end, zone)
+    elif end:
+        batch.report_invalid_value(task, "End", row["scheduled end"])
+
+
+def _read_completion(
+    row: CsvRow, task: ParsedTask, zone: ZoneInfo, dates: DateReader, batch: ImportBatch
+) -> None:
+    percent_text = row["percent done"].removesuffix("%").strip()
+    task.percent_done = read_integer(percent_text, 100, "Progress", task, batch) or 0
+    completed = dates.read(row["completed at"], task)
+    task.completed_at = to_instant(completed, zone) if completed else None
+    if normalize_keyword(row["status"]) in vocabulary.CANCELLED_STATUSES:
+        cancel_task(task, batch)
+        return
+    is_done = read_choice(row["status"], vocabulary.IS_DONE_BY_STATUS, "Status", task, batch)
+    if is_done is not None:
+        task.completed_at = (task.completed_at or batch.options.now) if is_done else None
+
+
+def _read_options(row: CsvRow, task: ParsedTask, batch: ImportBatch) -> None:
+    if priority := read_choice(row["priority"], vocabulary.PRIORITIES, "Priority", task, batch):
+        task.priority = priority
+    if origin := read_choice(row["repeat from"], vocabulary.REPEAT_ORIGINS, "Repeat", task, batch):
+        task.repeat_from = origin
+    task.contact_role = read_choice(row["contact role"], vocabulary.ROLES, "Other", task, batch)
+    task.is_someday = bool(read_choice(row["someday"], vocabulary.BOOLEANS, "Other", task, batch))
+    task.estimated_minutes = read_integer(
+        row["estimated minutes"], MAX_DURATION_MINUTES, "Duration", task, batch
+    )
+    task.reminder_minutes_before = read_integer(
+        row["reminder minutes before"], MAX_DURATION_MINUTES, "Reminder", task, batch
+    )

@@ -1,0 +1,79 @@
+from datetime import date
+from enum import StrEnum, auto
+
+from daybranch.schemas import ApiModel
+
+
+class ImportFormat(StrEnum):
+    ICALENDAR = auto()
+    VCARD = auto()
+    TODOIST = auto()
+    TICKTICK = auto()
+    TASK_CSV = auto()
+    ARCHIVE = auto()
+
+
+class ImportWarningCode(StrEnum):
+    """Ordered by importance: what is left out, then what is changed, then what is assumed."""
+
+    FILE_SKIPPED = auto()
+    ITEM_UNREADABLE = auto()
+    ITEM_UNSUPPORTED = auto()
+    TITLE_MISSING = auto()
+    CANCELLED_EVENT = auto()
+    PAST_OCCURRENCES_SKIPPED = auto()
+    LINE_UNREADABLE = auto()
+    ATTACHMENT_SKIPPED = auto()
+    NOTES_TRUNCATED = auto()
+    TEXT_TRUNCATED = auto()
+    INVALID_VALUE = auto()
+    REFERENCE_NOT_FOUND = auto()
+    RECURRENCE_UNSUPPORTED = auto()
+    SERIES_EXPANDED = auto()
+    REMINDERS_SKIPPED = auto()
+    CANCELLED_TASK = auto()
+    ENCODING_ASSUMED = auto()
+    TIME_ZONE_ASSUMED = auto()
+    DATE_DAY_FIRST = auto()
+    DATE_MONTH_FIRST = auto()
+    DATE_INFERRED = auto()
+
+
+class ImportWarningItem(ApiModel):
+    name: str
+    """The title of the affected item, or the name of the affected file."""
+    value: str | None
+    """The text in the file that caused the warning."""
+    resolved_date: date | None
+    """How `value` was read, or the last occurrence of an expanded series."""
+
+
+class ImportWarningGroup(ApiModel):
+    code: ImportWarningCode
+    count: int
+    items: list[ImportWarningItem]
+    """The first of the `count` occurrences."""
+
+
+class ImportCounts(ApiModel):
+    tasks: int
+    events: int
+    contacts: int
+    contexts: int
+
+
+class OpenTaskLimitNotice(ApiModel):
+    limit: int
+    current_count: int
+    imported_count: int
+
+
+class ImportResult(ApiModel):
+    format: ImportFormat
+    counts: ImportCounts
+    """The rows that the import adds."""
+    duplicate_count: int
+    """The items that are left out because the account already has them."""
+    warnings: list[ImportWarningGroup]
+    exceeded_open_task_limit: OpenTaskLimitNotice | None
+    """Set in a dry run whose real run would be refused."""

@@ -1,0 +1,116 @@
+import asyncio
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from daybranch.contacts.models import Contact
+from daybranch.contexts.models import Context
+from daybranch.events.models import Event
+from daybranch.imports.account_state import load_account_state
+from daybranch.imports.errors import ImportTimeoutError, OpenTaskLimitError
+from daybranch.imports.limits import check_byte_count
+from daybranch.imports.parsers.batch import ImportBatch, ParseOptions
+from daybranch.imports.parsers.upload import parse_upload
+from daybranch.imports.plan import ImportPlan
+from daybranch.imports.schemas import ImportCounts, ImportFormat, ImportResult, OpenTaskLimitNotice
+from daybranch.sync.write import Write, begin_write
+from daybranch.tasks.models import Task
+from daybranch.tasks.service import count_open_tasks
+from daybranch.users.limits import get_limits
+from daybranch.users.models import User
+from daybranch.worker_process import TIMEOUT_SECONDS, run_in_worker_process
+
+# Other requests get the event loop between two chunks.
+INSERT_CHUNK_SIZE = 500
+
+
+async def import_file(
+    session: AsyncSession,
+    user: User,
+    content: bytes,
+    file_name: str,
+    *,
+    is_dry_run: bool,
+    now: datetime,
+) -> ImportResult:
+    """Adds all new items of the file or none. A dry run gives the same result without writing."""
+    check_byte_count(len(content))
+    # Returns the connection to the pool for the seconds that parsing takes.
+    await session.commit()
+    import_format, batch = await _parse_file(content, file_name, user, now=now)
+    if is_dry_run:
+        _, result = await _plan_import(session, user, import_format, batch, now=now)
+        return result
+
+    async with begin_write(session, user.id, now=now) as write:
+        plan, result = await _plan_import(session, write.user, import_format, batch, now=now)
+        if notice := result.exceeded_open_task_limit:
+            raise OpenTaskLimitError(
+                f"{notice.imported_count} imported and {notice.current_count} existing open tasks "
+                f"exceed the limit of {notice.limit}"
+            )
+        await _insert_rows(write, plan)
+    return result
+
+
+async def _parse_file(
+    content: bytes, file_name: str, user: User, *, now: datetime
+) -> tuple[ImportFormat, ImportBatch]:
+    options = ParseOptions(now=now, time_zone=ZoneInfo(user.time_zone), locale=user.locale)
+    try:
+        return await run_in_worker_process(parse_upload, content, file_name, options)
+    except TimeoutError as error:
+        raise ImportTimeoutError(f"the file was not parsed within {TIMEOUT_SECONDS} s") from error
+
+
+async def _plan_import(
+    session: AsyncSession,
+    user: User,
+    import_format: ImportFormat,
+    batch: ImportBatch,
+    *,
+    now: datetime,
+) -> tuple[ImportPlan, ImportResult]:
+    account = await load_account_state(session, user.id)
+    plan = await asyncio.to_thread(ImportPlan, batch, account)
+    result = ImportResult(
+        format=import_format,
+        counts=ImportCounts(
+            tasks=len(plan.task_rows),
+            events=len(plan.event_rows),
+            contacts=len(plan.contact_rows),
+            contexts=len(plan.context_rows),
+        ),
+        duplicate_count=plan.duplicate_count,
+        warnings=batch.warnings.to_list(),
+        exceeded_open_task_limit=await _find_exceeded_limit(session, user, plan, now=now),
+    )
+    return plan, result
+
+
+async def _find_exceeded_limit(
+    session: AsyncSession, user: User, plan: ImportPlan, *, now: datetime
+) -> OpenTaskLimitNotice | None:
+    limit = get_limits(user, now=now).open_task_limit
+    imported_count = plan.open_task_count
+    if limit is None or imported_count == 0:
+        return None
+    current_count = await count_open_tasks(session, user.id)
+    if current_count + imported_count <= limit:
+        return None
+    return OpenTaskLimitNotice(
+        limit=limit, current_count=current_count, imported_count=imported_count
+    )
+
+
+async def _insert_rows(write: Write, plan: ImportPlan) -> None:
+    for model, rows in (
+        (Context, plan.context_rows),
+        (Contact, plan.contact_rows),
+        (Task, plan.task_rows),
+        (Event, plan.event_rows),
+    ):
+        for start in range(0, len(rows), INSERT_CHUNK_SIZE):
+            chunk = rows[start : start + INSERT_CHUNK_SIZE]
+            await write.insert_many(model, (row | {"owner_id": write.user.id} for row in chunk))

@@ -1,0 +1,38 @@
+from datetime import date
+
+from daybranch.imports.schemas import ImportWarningCode, ImportWarningGroup, ImportWarningItem
+
+MAX_ITEMS_PER_WARNING = 100
+MAX_EXCERPT_LENGTH = 80
+
+
+def truncate_text(text: str, max_length: int) -> str:
+    return text if len(text) <= max_length else text[: max_length - 1].rstrip() + "…"
+
+
+class WarningLog:
+    """Groups warnings by code, so that the response stays small whatever the file holds."""
+
+    def __init__(self) -> None:
+        self._warnings: dict[ImportWarningCode, ImportWarningGroup] = {}
+
+    def add(
+        self,
+        code: ImportWarningCode,
+        name: str,
+        value: str | None = None,
+        resolved_date: date | None = None,
+    ) -> None:
+        warning = self._warnings.setdefault(code, ImportWarningGroup(code=code, count=0, items=[]))
+        warning.count += 1
+        if len(warning.items) < MAX_ITEMS_PER_WARNING:
+            warning.items.append(
+                ImportWarningItem(
+                    name=truncate_text(name, MAX_EXCERPT_LENGTH),
+                    value=truncate_text(value, MAX_EXCERPT_LENGTH) if value else None,
+                    resolved_date=resolved_date,
+                )
+            )
+
+    def to_list(self) -> list[ImportWarningGroup]:
+        return [self._warnings[code] for code in ImportWarningCode if code in self._warnings]

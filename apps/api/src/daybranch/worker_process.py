@@ -1,0 +1,23 @@
+"""Runs CPU-bound work in another process. A thread would hold the GIL and slow every request."""
+
+from collections.abc import Callable
+from typing import TypeVar, TypeVarTuple
+
+from anyio import CapacityLimiter, fail_after, to_process
+
+# Below the 60 s after which a phone gives up on a silent connection.
+TIMEOUT_SECONDS = 55
+MAX_PROCESS_COUNT = 2
+
+Arguments = TypeVarTuple("Arguments")
+Result = TypeVar("Result")
+
+_limiter = CapacityLimiter(MAX_PROCESS_COUNT)
+
+
+async def run_in_worker_process(
+    function: Callable[[*Arguments], Result], *arguments: *Arguments
+) -> Result:
+    """Kills the process and raises `TimeoutError` after `TIMEOUT_SECONDS`."""
+    with fail_after(TIMEOUT_SECONDS):
+        return await to_process.run_sync(function, *arguments, cancellable=True, limiter=_limiter)

@@ -1,0 +1,86 @@
+from datetime import date
+
+import pytest
+
+from tests.imports.files import list_warnings, parse_file
+
+
+def parse_due_dates(*texts: str, **options):
+    return parse_file("\n".join(["title;due", *(f"Sand;{text}" for text in texts)]), **options)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "2027/03/14",
+        "20270314",
+        "14.03.2027",
+        "14.3.27",
+        "14/03/2027",
+        "3/14/2027",
+        "3/14/2027 12:00:00 AM",
+        "2027-03-14T00:00:00Z",
+        "14 Mar 2027",
+        "14-Mar-27",
+        "March 14th, 2027",
+        "14. März 2027",
+        "14 de marzo de 2027",
+        "14 March",
+        "14.3.",
+        "46460",
+    ],
+)
+def test_reads_each_spelling_of_a_date(text):
+    [task] = parse_due_dates(text, time_zone="America/Denver").tasks
+
+    assert (task.due_date, task.scheduled_start) == (date(2027, 3, 14), None)
+
+
+@pytest.mark.parametrize(
+    ("locale", "expected_date", "expected_code"),
+    [
+        ("en-US", date(2027, 3, 4), "date_month_first"),
+        ("en-GB", date(2027, 4, 3), "date_day_first"),
+        ("de-DE", date(2027, 4, 3), "date_day_first"),
+    ],
+)
+def test_an_ambiguous_date_follows_the_locale_and_says_so(locale, expected_date, expected_code):
+    batch = parse_due_dates("03/04/2027", locale=locale)
+
+    [warning] = batch.warnings.to_list()
+    assert batch.tasks[0].due_date == warning.items[0].resolved_date == expected_date
+    assert warning.code == expected_code
+
+
+def test_an_unambiguous_date_decides_the_order_for_the_whole_file():
+    batch = parse_due_dates("03/04/2027", "25/04/2027", locale="en-US")
+
+    assert batch.tasks[0].due_date == date(2027, 4, 3)
+
+
+def test_a_relative_date_is_resolved_and_reported():
+    batch = parse_due_dates("in 5 days")
+
+    assert batch.tasks[0].due_date == date(2027, 1, 13)
+    assert list_warnings(batch) == [("date_inferred", "Sand")]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "soon",
+        "n/a",
+        "3",
+        "March",
+        "March 2027",
+        "2027-02-30",
+        "2027-14-03",
+        "31/31/27",
+        "0001-01-01",
+    ],
+)
+def test_text_that_names_no_day_is_reported_instead_of_guessed(text):
+    batch = parse_due_dates(text)
+
+    assert batch.tasks[0].due_date is None
+    assert list_warnings(batch) == [("invalid_value", "Sand")]

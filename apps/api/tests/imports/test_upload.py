@@ -1,0 +1,80 @@
+from io import BytesIO
+from zipfile import ZIP_DEFLATED, ZipFile
+
+import pytest
+
+from daybranch.errors import ApiError
+from tests.imports.files import build_calendar, build_card, build_event, list_warnings, parse_file
+
+
+def build_archive(contents_by_name: dict[str, str]) -> bytes:
+    output = BytesIO()
+    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
+        for name, content in contents_by_name.items():
+            archive.writestr(name, content)
+    return output.getvalue()
+
+
+REFUSED_FILES = {
+    "no bytes": (b"", "import_empty"),
+    "only a header": ("title,notes\n", "import_empty"),
+    "empty calendar": (build_calendar(), "import_empty"),
+    "image": (b"\x89PNG\r\n\x1a\n" + bytes(range(256)), "import_not_text"),
+    "prose": ("Dear Ida,\nsee you soon.", "import_unrecognized"),
+    "JSON": ('[\n{\n"title": "Sand",\n"notes": ""\n}\n]', "import_unrecognized"),
+    "workbook": (build_archive({"xl/workbook.xml": ""}), "import_spreadsheet"),
+    "truncated archive": (build_archive({"a.csv": "title\nSand"})[:40], "import_damaged"),
+    "archive that expands": (build_archive({"a.csv": "x" * 21 * 1024**2}), "import_too_large"),
+    "too many rows": ("title\n" + "Sand\n" * 50_001, "import_too_many_items"),
+    "too many cards": (build_card() * 50_001, "import_too_many_items"),
+    "too many events": (build_calendar(*[build_event()] * 50_001), "import_too_many_items"),
+}
+
+
+@pytest.mark.parametrize("case", REFUSED_FILES)
+def test_a_wrong_file_is_refused_with_its_cause(case):
+    content, expected_code = REFUSED_FILES[case]
+
+    with pytest.raises(ApiError) as error:
+        parse_file(content)
+
+    assert error.value.code == expected_code
+
+
+def test_the_format_comes_from_the_content_and_not_from_the_name():
+    assert len(parse_file(build_card("FN:Ida"), file_name="tasks.csv").contacts) == 1
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        build_card("FN;QUOTED-PRINTABLE:J=C3=", "=B6rg"),
+        build_calendar(build_event("DTSTART:20270503T100000Z")),
+    ],
+)
+def test_spaces_at_the_ends_of_lines_change_nothing(text):
+    clean, padded = parse_file(text), parse_file(text.replace("\r\n", " \r\n"))
+
+    assert (padded.events, padded.contacts) == (clean.events, clean.contacts)
+
+
+def test_a_card_inside_a_csv_cell_is_text():
+    assert len(parse_file(f'title,notes\nCall,"Card:\n{build_card("FN:Ida")}"').tasks) == 1
+
+
+def test_reads_every_importable_member_of_an_archive():
+    batch = parse_file(build_archive({"a.csv": "title\nSand", "more/b.vcf": build_card("FN:Ida")}))
+
+    assert (len(batch.tasks), len(batch.contacts)) == (1, 1)
+
+
+def test_names_the_members_of_an_archive_that_it_skips():
+    batch = parse_file(build_archive({"photo.jpg": "", "other.csv": "x,y\n1,2"}))
+
+    assert list_warnings(batch) == [("file_skipped", "photo.jpg"), ("file_skipped", "other.csv")]
+
+
+def test_a_warning_counts_every_item_but_lists_a_bounded_number():
+    [warning] = parse_file("title,priority\n" + "Sand,9\n" * 500).warnings.to_list()
+
+    assert (warning.count, len(warning.items)) == (500, 100)

@@ -1,0 +1,81 @@
+import pytest
+from icalendar import Calendar
+
+BLOCK = {"scheduledStart": "2027-03-01T09:00:00Z", "scheduledEnd": "2027-03-01T10:00:00Z"}
+
+
+async def create_feed(account):
+    return (await account.client.post("/calendar-feed")).json()["path"]
+
+
+async def read_feed(client, account):
+    response = await client.get(await create_feed(account))
+    return Calendar.from_ical(response.raise_for_status().content)
+
+
+async def read_titles(client, account):
+    return {event["SUMMARY"] for event in (await read_feed(client, account)).events}
+
+
+async def test_the_feed_is_off_until_it_is_created(account):
+    assert (await account.client.get("/calendar-feed")).json() == {"path": None}
+
+
+async def test_creating_the_feed_again_keeps_its_address(account):
+    assert await create_feed(account) == await create_feed(account)
+
+
+async def test_the_feed_shows_events_and_scheduled_tasks_without_a_session(account, client):
+    await account.create("events", title="Concert")
+    await account.create("tasks", title="Scheduled", **BLOCK)
+    await account.create("tasks", title="Unscheduled")
+
+    assert await read_titles(client, account) == {"Concert", "Scheduled"}
+
+
+async def test_the_feed_omits_deleted_rows(account, client):
+    await account.delete("events", await account.create("events"))
+    await account.delete("tasks", await account.create("tasks", **BLOCK))
+
+    assert await read_titles(client, account) == set()
+
+
+async def test_the_feed_omits_the_rows_of_other_users(account, create_account, client):
+    await (await create_account()).create("events")
+
+    assert await read_titles(client, account) == set()
+
+
+async def test_a_timed_series_ends_at_a_utc_time_and_defines_its_zone(account, client):
+    await account.create(
+        "events", recurrenceRule="FREQ=DAILY;UNTIL=20400301", timeZone="Europe/Berlin"
+    )
+
+    calendar = await read_feed(client, account)
+
+    assert calendar.events[0]["RRULE"].to_ical() == b"FREQ=DAILY;UNTIL=20400301T225959Z"
+    assert [zone.tz_name for zone in calendar.timezones] == ["Europe/Berlin"]
+
+
+async def test_a_revoked_address_stays_invalid_after_a_new_one_is_created(account, client):
+    revoked_path = await create_feed(account)
+
+    await account.client.delete("/calendar-feed")
+    await create_feed(account)
+
+    assert (await client.get(revoked_path)).status_code == 404
+
+
+@pytest.mark.parametrize("signature", ["", "0" * 32, "é"])
+async def test_a_token_with_a_wrong_signature_is_not_found(account, client, signature):
+    path = await create_feed(account)
+
+    assert (await client.get(path[:-32] + signature)).status_code == 404
+
+
+async def test_the_feed_token_is_not_a_session_token(account, client):
+    _, _, token = (await create_feed(account)).partition("token=")
+
+    response = await client.get("/sync", headers={"Authorization": f"Bearer {token}"})
+
+    assert response.status_code == 401
