@@ -1,0 +1,87 @@
+import { keyBy, mapValues, uniq } from "es-toolkit";
+
+import { getRowKey, isRejected } from "@/data/store/pending-change";
+import type { Schemas, Task } from "@/domain/rows";
+
+import type { AppliedChange, SimulatedDevice } from "./simulated-device";
+
+type Rows = Schemas["PulledRows"];
+
+/** Each committed change was applied, or is shown as rejected, or waits behind a rejected one. */
+export function expectNoVanishedChange(device: SimulatedDevice) {
+  const { queue } = device.account.store;
+  const rejectedRowKeys = new Set(queue.filter(isRejected).map(getRowKey));
+  const heldIds = queue
+    .filter((change) => rejectedRowKeys.has(getRowKey(change)))
+    .map(({ id }) => id);
+  const vanishedIds = [...device.committedChangeIds].filter(
+    (id) => !device.options.appliedChanges.has(id) && !heldIds.includes(id),
+  );
+  expect(vanishedIds).toEqual([]);
+}
+
+/** A conflict may reject a change, but the app's own actions must never produce a malformed one. */
+export function expectNoInvalidChange(device: SimulatedDevice) {
+  const { queue } = device.account.store;
+  expect(queue.filter((change) => change.rejection?.reason === "invalid")).toEqual([]);
+}
+
+export function expectSameRows(device: SimulatedDevice, serverRows: Rows) {
+  expect(mapValues(device.tables, (rows) => Object.fromEntries(rows))).toEqual(
+    mapValues(serverRows, (rows) => keyBy(rows, (row) => row.id)),
+  );
+}
+
+/** Returns the changes among `writes` that no other one certainly follows. */
+function listPossibleWinners(writes: AppliedChange[]) {
+  return writes.filter((write) => writes.every((other) => write.latestMs >= other.earliestMs));
+}
+
+export function expectLastWriteWins(tasks: Task[], changes: AppliedChange[], field: keyof Task) {
+  const writes = changes.filter(({ table, payload }) => table === "tasks" && field in payload);
+  for (const taskId of uniq(writes.map((write) => write.rowId))) {
+    const winners = listPossibleWinners(writes.filter((write) => write.rowId === taskId));
+    const task = tasks.find(({ id }) => id === taskId);
+    expect(winners.map((write) => write.payload[field])).toContain(task?.[field]);
+  }
+}
+
+export function expectNoResurrectedTask(tasks: Task[], changes: AppliedChange[]) {
+  const writes = changes.filter(({ op, payload }) => op === "delete" || "deletedAt" in payload);
+  const resurrectedTasks = tasks.filter((task) => {
+    const winners = listPossibleWinners(writes.filter((write) => write.rowId === task.id));
+    const mustBeDeleted = winners.length > 0 && winners.every(({ op }) => op === "delete");
+    return mustBeDeleted && task.deletedAt === null;
+  });
+  expect(resurrectedTasks).toEqual([]);
+}
+
+export function expectNoCycle(tasks: Task[]) {
+  const tasksById = keyBy(tasks, (task) => task.id);
+  const cyclicTasks = tasks.filter((task) => {
+    let ancestor = task;
+    for (let depth = 0; ancestor && depth < tasks.length; depth += 1) {
+      ancestor = tasksById[ancestor.parentId];
+    }
+    return ancestor !== undefined;
+  });
+  expect(cyclicTasks).toEqual([]);
+}
+
+export function expectEachCommentOnce(comments: Rows["comments"], changes: AppliedChange[]) {
+  const sentBodies = changes.flatMap(({ table, payload }) =>
+    table === "comments" ? payload.body : [],
+  );
+  expect(comments.map(({ body }) => body).sort()).toEqual(sentBodies.sort());
+}
+
+/** No kind of message occurs more often than the changes that cause it. */
+export function expectNoDuplicateMessage(messages: Rows["messages"], changes: AppliedChange[]) {
+  const commentTexts = messages.filter(({ kind }) => kind === "comment").map(({ text }) => text);
+  expect(commentTexts).toEqual(uniq(commentTexts));
+  for (const status of ["assigned", "accepted", "declined", "done"]) {
+    const messageCount = messages.filter(({ kind }) => kind === `task_${status}`).length;
+    const changeCount = changes.filter(({ payload }) => payload.status === status).length;
+    expect(messageCount).toBeLessThanOrEqual(changeCount);
+  }
+}
