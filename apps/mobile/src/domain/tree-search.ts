@@ -25,9 +25,8 @@ export function searchTree<Value extends TreeRow>(
   { query, getName, excludedRootIds = [] }: TreeSearch<Value>,
 ): TreeNode<Value>[] {
   const matchesName = createNameMatcher(query);
-  return tree.nodes.filter(
-    ({ row }) =>
-      matchesName(getName(row)) &&
-      !excludedRootIds.some((rootId) => isInSubtree(tree, row.id, rootId)),
+  return excludedRootIds.reduce(
+    (nodes, rootId) => nodes.filter(({ row }) => !isInSubtree(tree, row.id, rootId)),
+    tree.nodes.filter(({ row }) => matchesName(getName(row))),
   );
 }

@@ -4,6 +4,8 @@ import {
   buildActionContext,
   buildContact,
   buildContext,
+  buildTables,
+  buildTask,
   type TestData,
 } from "@/test/builders";
 
@@ -13,6 +15,7 @@ import {
   EMPTY_DRAFT,
   findDraftError,
   findSingleMatch,
+  getBaseFields,
   pickDraftFields,
   setDraftText,
 } from "./draft";
@@ -60,6 +63,17 @@ test.each(["Convert the mp3", "Book room p5", "Read p12"])("finds no priority in
 
 test("prefers a typed date to the default date", () => {
   expect(addTasks("Call tomorrow", { dueDate: "2027-01-20" }).rows[0]?.dueDate).toBe("2027-01-13");
+});
+
+test("starts a subtask with its parent's context unless the user removes it", () => {
+  const { tasks } = buildTables({ tasks: [buildTask({ id: "parent", contextId: "work" })] });
+  const drafts = [EMPTY_DRAFT, pickDraftFields(EMPTY_DRAFT, { contextId: null })];
+
+  const contextIds = drafts.map(
+    (draft) => getBaseFields(tasks, { parentId: "parent" }, draft).contextId,
+  );
+
+  expect(contextIds).toEqual(["work", null]);
 });
 
 test("gives the default reminder to timed tasks only", () => {

@@ -1,8 +1,10 @@
-import { isNil, omitBy } from "es-toolkit";
+import { isNil, omitBy, pick } from "es-toolkit";
 
 import type { ActionContext, RowChange } from "@/domain/changes";
+import type { RowMap, Task } from "@/domain/rows";
 import { createTasks, type TaskDraft } from "@/domain/tasks/create";
 import { MAX_TASK_TITLE_LENGTH } from "@/domain/tasks/limits";
+import { findActiveTask } from "@/domain/tasks/task-tree";
 import { getSpanText } from "@/lib/text-span";
 
 import type { ParsedTask } from "./parse";
@@ -19,6 +21,7 @@ export type QuickAddDraft = {
 
 export type DraftError = { kind: "titleMissing" | "titleTooLong"; task: ParsedTask };
 
+export const NO_DATE: QuickAddFields = { dueDate: null, scheduledStart: null, scheduledEnd: null };
 export const EMPTY_DRAFT: QuickAddDraft = { text: "", dismissedPhrases: [], pickedFields: {} };
 
 /** Sets the text. A dismissed phrase matches again once it has been deleted and retyped. */
@@ -61,6 +64,17 @@ export function findDraftError(tasks: readonly ParsedTask[]): DraftError | undef
   return untitledTask && { kind: "titleMissing", task: untitledTask };
 }
 
+/** Returns the fields that apply before any is typed: picked, else default, else the parent's. */
+export function getBaseFields(
+  tasks: RowMap<Task>,
+  defaults: QuickAddFields,
+  { pickedFields }: QuickAddDraft,
+): QuickAddFields {
+  const fields: QuickAddFields = { ...omitBy(defaults, isNil), ...pickedFields };
+  const parent = findActiveTask(tasks, fields.parentId);
+  return { ...(parent && pick(parent, ["contextId", "contactId", "contactRole"])), ...fields };
+}
+
 /** Creates `tasks`. Only the outermost ones take `baseFields`; the others inherit from them. */
 export function createParsedTasks(
   context: ActionContext,
@@ -74,8 +88,8 @@ export function createParsedTasks(
     outermostIndentation = Math.min(outermostIndentation, indentation);
     const lineBaseFields = indentation === outermostIndentation ? baseFields : {};
     const fields = resolveFields(lineBaseFields, typedFields, { nowMs, timeZone: user.timeZone });
-    const reminderMinutesBefore = fields.scheduledStart ? user.defaultReminderMinutes : null;
-    return { ...omitBy({ ...fields, reminderMinutesBefore }, isNil), title, depth: indentation };
+    const reminderMinutesBefore = fields.scheduledStart ? user.defaultReminderMinutes : undefined;
+    return { ...fields, reminderMinutesBefore, title, depth: indentation };
   });
   return createTasks(context, drafts, parentId);
 }

@@ -13,7 +13,8 @@ import type { ParseOptions, QuickAddFields } from "./types";
 
 type Clock = Pick<ParseOptions, "nowMs" | "timeZone">;
 
-function moveBlockToDate(
+/** Returns the block of `fields` at the same wall-clock time on `date`; nothing if there is none. */
+export function moveBlockToDate(
   fields: QuickAddFields,
   date: CalendarDate,
   timeZone: string,

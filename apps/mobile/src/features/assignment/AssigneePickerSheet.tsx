@@ -35,6 +35,7 @@ export function AssigneePickerSheet({
       {teammates.map((teammate) => (
         <ListRow
           key={teammate.userId}
+          hasSeparator={false}
           title={teammate.name}
           subtitle={teammate.email}
           leading={<Avatar name={teammate.name} size={sizes.chip} />}
@@ -44,6 +45,7 @@ export function AssigneePickerSheet({
       ))}
       {task.assigneeId !== null && (
         <ListRow
+          hasSeparator={false}
           title={translate("assignment.takeBack")}
           leading={<IconCircle icon="arrow-undo-outline" size={sizes.chip} />}
           onPress={() => closeAndRun(() => takeBackTask(task.id))}

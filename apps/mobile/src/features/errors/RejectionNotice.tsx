@@ -1,33 +1,32 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
+import { DecisionCard } from "@/components/ui/DecisionCard";
+import { IconCircle } from "@/components/ui/IconCircle";
 import { useRejection } from "@/data/store/hooks";
 import type { TableName } from "@/domain/rows";
-import { spacing } from "@/theme";
+import { useTranslate } from "@/i18n";
+import { sizes } from "@/theme";
 
-import { RejectionReason, RetryButton } from "../tasks/TaskRejection";
+import { useDescribeRejection } from "./use-describe-rejection";
+import { useRejectionActions } from "./use-rejection-actions";
 
-/** Shows why the server rejected a change to the row, with Retry; nothing if it rejected none. */
-export function RejectionNotice({
-  table,
-  rowId,
-}: {
-  table: TableName;
-  rowId: string;
-}): ReactElement | null {
-  const rejectedChange = useRejection(table, rowId);
-  if (!rejectedChange) return null;
+type RejectionNoticeProps = { table: TableName; rowId: string };
+
+/** Shows why the server rejected a change to the row; nothing if it rejected none. */
+export function RejectionNotice({ table, rowId }: RejectionNoticeProps): ReactElement | null {
+  const translate = useTranslate();
+  const describeRejection = useDescribeRejection();
+  const getRejectionActions = useRejectionActions();
+  const change = useRejection(table, rowId);
+  if (!change) return null;
+
+  const { retry, discard } = getRejectionActions(change.id);
   return (
-    <View style={styles.notice}>
-      <View style={styles.reason}>
-        <RejectionReason change={rejectedChange} />
-      </View>
-      <RetryButton change={rejectedChange} />
-    </View>
+    <DecisionCard
+      leading={<IconCircle icon="alert" color="error" size={sizes.chip} />}
+      title={describeRejection(change.rejection)}
+      message={translate("sync.rejectedDetail")}
+      actions={{ primary: retry, secondary: discard }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { flexDirection: "row", alignItems: "center", paddingLeft: spacing.screen },
-  reason: { flex: 1 },
-});

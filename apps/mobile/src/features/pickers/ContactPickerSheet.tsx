@@ -77,7 +77,7 @@ function ContactOptions(props: ContactPickerSheetProps): ReactElement {
         getOption={({ id, name, organization }) => ({
           id,
           subtitle: organization ?? undefined,
-          leading: <Avatar name={name} size={sizes.chip} />,
+          leading: <Avatar name={name} size={sizes.iconLarge} />,
         })}
         selectedId={selectedId}
         noneLabel={translate("pickers.contact.none")}

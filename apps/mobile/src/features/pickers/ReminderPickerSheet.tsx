@@ -105,6 +105,7 @@ function ReminderOptions(props: ReminderPickerSheetProps): ReactElement {
         title={translate("pickers.reminder.atTime")}
         value={describeReminder({ ...reminder, reminderMinutesBefore: null }) ?? undefined}
         hasChevron
+        hasSeparator={false}
         onPress={() => setCustomTimeMs(initialTimeMs)}
       />
     </>

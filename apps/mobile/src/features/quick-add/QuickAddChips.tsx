@@ -5,7 +5,7 @@ import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
 import { useNowMs } from "@/data/clock";
 import { useCurrentUser, useTable } from "@/data/store/hooks";
-import { findSingleMatch } from "@/domain/quick-add/draft";
+import { findSingleMatch, NO_DATE } from "@/domain/quick-add/draft";
 import { listNameSuggestions } from "@/domain/quick-add/name-matches";
 import type { ParsedTask } from "@/domain/quick-add/parse";
 import { resolveFields } from "@/domain/quick-add/resolve-fields";
@@ -30,7 +30,7 @@ type QuickAddChipsProps = {
 
 /** The attributes that a default or a picker can set, each with the values that remove it. */
 const PICKED_ATTRIBUTES = [
-  { kind: "date", emptyFields: { dueDate: null } },
+  { kind: "date", emptyFields: NO_DATE },
   { kind: "context", emptyFields: { contextId: null } },
   { kind: "contact", emptyFields: { contactId: null, contactRole: null } },
   { kind: "priority", emptyFields: { priority: DEFAULT_PRIORITY } },

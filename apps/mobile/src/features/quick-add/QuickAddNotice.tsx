@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(() => ({
     alignItems: "center",
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
-    paddingBottom: spacing.xs,
+    paddingVertical: spacing.xs,
   },
   text: { flex: 1 },
 }));

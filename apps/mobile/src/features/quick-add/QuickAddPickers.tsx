@@ -2,6 +2,9 @@ import type { ReactElement } from "react";
 
 import { DatePickerSheet } from "@/components/ui/DatePickerSheet";
 import { useToday } from "@/data/clock";
+import { useCurrentUser } from "@/data/store/hooks";
+import { NO_DATE } from "@/domain/quick-add/draft";
+import { moveBlockToDate } from "@/domain/quick-add/resolve-fields";
 import type { MatchKind, QuickAddFields } from "@/domain/quick-add/types";
 import { ContactPickerSheet } from "@/features/pickers/ContactPickerSheet";
 import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
@@ -28,6 +31,7 @@ export function QuickAddPickers({
 }: QuickAddPickersProps): ReactElement {
   const translate = useTranslate();
   const today = useToday();
+  const { timeZone } = useCurrentUser();
 
   return (
     <>
@@ -45,8 +49,10 @@ export function QuickAddPickers({
         title={translate("pickers.dueDate.title")}
         selectedDate={fields.dueDate ?? null}
         today={today}
-        onSelect={(dueDate) => onPick({ dueDate }, "date")}
-        onClear={() => onPick({ dueDate: null }, "date")}
+        onSelect={(dueDate) =>
+          onPick({ dueDate, ...moveBlockToDate(fields, dueDate, timeZone) }, "date")
+        }
+        onClear={() => onPick(NO_DATE, "date")}
       />
       <PriorityPickerSheet
         isOpen={openPicker === "priority"}

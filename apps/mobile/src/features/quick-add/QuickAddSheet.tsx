@@ -29,7 +29,7 @@ export type QuickAddDefaults = Pick<
 
 type QuickAddSheetProps = { isOpen: boolean; onClose: () => void; defaults?: QuickAddDefaults };
 
-const MAX_INPUT_HEIGHT = 6 * typography.headline.lineHeight;
+const MAX_INPUT_HEIGHT = spacing.md + 6 * typography.headline.lineHeight;
 
 export function QuickAddSheet({
   isOpen,

@@ -2,12 +2,13 @@ import { useRef, useState } from "react";
 
 import { useNowMs } from "@/data/clock";
 import { useDevicePreference } from "@/data/device-preference";
-import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { useCurrentUser, useTable, useTableSelector } from "@/data/store/hooks";
 import {
   createParsedTasks,
   type DraftError,
   EMPTY_DRAFT,
   findDraftError,
+  getBaseFields,
   type QuickAddDraft,
 } from "@/domain/quick-add/draft";
 import { type ParsedTask, parseQuickAdd } from "@/domain/quick-add/parse";
@@ -18,7 +19,6 @@ type QuickAdd = {
   draft: QuickAddDraft;
   setDraft: (draft: QuickAddDraft) => void;
   tasks: ParsedTask[];
-  /** The defaults with the picked values laid over them. */
   baseFields: QuickAddFields;
   error: DraftError | undefined;
   /** Resolves to whether the tasks were saved. If they were not, the draft stays. */
@@ -48,7 +48,7 @@ export function useQuickAdd(defaults: QuickAddFields): QuickAdd {
   const [draft, setDraftState] = useState(() => restoreDraft(storedDraft, serializedDefaults));
   const isSubmittingRef = useRef(false);
 
-  const baseFields = { ...defaults, ...draft.pickedFields };
+  const baseFields = useTableSelector((tables) => getBaseFields(tables.tasks, defaults, draft));
   const tasks = parseQuickAdd(draft.text, {
     locale,
     timeZone,

@@ -4,7 +4,7 @@ export const quickAdd = defineMessages({
   en: {
     title: "New task",
     input: "Task title",
-    placeholder: "Call Marta tomorrow 3pm",
+    placeholder: "e.g. Dentist Friday 3pm",
     submit: { one: "Save task", other: "Save %{count} tasks" },
     taskCount: { one: "1 task", other: "%{count} tasks, one for each line" },
     added: { one: "Added “%{title}”", other: "Added %{count} tasks" },
@@ -14,7 +14,7 @@ export const quickAdd = defineMessages({
   de: {
     title: "Neue Aufgabe",
     input: "Titel der Aufgabe",
-    placeholder: "Marta morgen 15 Uhr anrufen",
+    placeholder: "z. B. Zahnarzt Freitag 15 Uhr",
     submit: { one: "Aufgabe speichern", other: "%{count} Aufgaben speichern" },
     taskCount: { one: "1 Aufgabe", other: "%{count} Aufgaben, eine pro Zeile" },
     added: { one: "Hinzugefügt: „%{title}“", other: "%{count} Aufgaben hinzugefügt" },
@@ -25,7 +25,7 @@ export const quickAdd = defineMessages({
   es: {
     title: "Nueva tarea",
     input: "Título de la tarea",
-    placeholder: "Llamar a Marta mañana 15:00",
+    placeholder: "p. ej. Dentista el viernes 15:00",
     submit: { one: "Guardar tarea", other: "Guardar %{count} tareas" },
     taskCount: { one: "1 tarea", other: "%{count} tareas, una por línea" },
     added: { one: "Añadida: «%{title}»", other: "%{count} tareas añadidas" },

@@ -13,10 +13,7 @@ export const taskDetail = defineMessages({
     moved: "Task moved",
     delete: "Delete task",
     removed: "Removed: %{label}",
-    scheduled: "Scheduled",
-    unscheduled: "Unscheduled",
     inTrash: "This task is in Trash",
-    onlyOnDevice: "This change exists only on this device.",
     add: {
       schedule: "Schedule",
       dueDate: "Due date",
@@ -58,10 +55,7 @@ export const taskDetail = defineMessages({
     moved: "Aufgabe verschoben",
     delete: "Aufgabe löschen",
     removed: "Entfernt: %{label}",
-    scheduled: "Eingeplant",
-    unscheduled: "Aus dem Zeitplan genommen",
     inTrash: "Diese Aufgabe liegt im Papierkorb",
-    onlyOnDevice: "Diese Änderung gibt es nur auf diesem Gerät.",
     add: {
       schedule: "Einplanen",
       dueDate: "Fälligkeit",
@@ -103,10 +97,7 @@ export const taskDetail = defineMessages({
     moved: "Tarea movida",
     delete: "Eliminar tarea",
     removed: "Se quitó: %{label}",
-    scheduled: "Programada",
-    unscheduled: "Quitada de la agenda",
     inTrash: "Esta tarea está en la papelera",
-    onlyOnDevice: "Este cambio solo existe en este dispositivo.",
     add: {
       schedule: "Programar",
       dueDate: "Fecha límite",

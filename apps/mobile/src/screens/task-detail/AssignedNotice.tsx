@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 
 import { Avatar } from "@/components/ui/Avatar";
+import { DecisionCard } from "@/components/ui/DecisionCard";
 import type { Task } from "@/domain/rows";
 import { useAssignmentActions } from "@/features/assignment/use-assignment-actions";
 import { useTeammateName } from "@/features/assignment/use-teammates";
 import { useTranslate } from "@/i18n";
 import { sizes } from "@/theme";
-
-import { NoticeCard } from "./NoticeCard";
 
 /** Tells the assignee who assigned the task, and asks for an answer until there is one. */
 export function AssignedNotice({
@@ -34,7 +33,7 @@ export function AssignedNotice({
   };
 
   return (
-    <NoticeCard
+    <DecisionCard
       leading={<Avatar name={ownerName} size={sizes.chip} />}
       title={translate("assignment.assignedBy", { name: ownerName })}
       message={translate("assignment.readOnly")}

@@ -8,10 +8,9 @@ import { Text } from "@/components/ui/Text";
 import { useNowMs } from "@/data/clock";
 import { useCurrentUser, useHasPendingChange, useRejection } from "@/data/store/hooks";
 import type { TaskComment } from "@/domain/rows";
+import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { useFormatters, useTranslate } from "@/i18n";
 import { sizes, spacing } from "@/theme";
-
-import { RejectionNotice } from "./RejectionNotice";
 
 export const CommentListItem = memo(function CommentListItem({
   comment,

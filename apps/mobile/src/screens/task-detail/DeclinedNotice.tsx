@@ -1,14 +1,13 @@
 import { type ReactElement, useState } from "react";
 
 import { Avatar } from "@/components/ui/Avatar";
+import { DecisionCard } from "@/components/ui/DecisionCard";
 import type { Task } from "@/domain/rows";
 import { AssigneePickerSheet } from "@/features/assignment/AssigneePickerSheet";
 import { useAssignmentActions } from "@/features/assignment/use-assignment-actions";
 import { useTeammateName } from "@/features/assignment/use-teammates";
 import { useTranslate } from "@/i18n";
 import { sizes } from "@/theme";
-
-import { NoticeCard } from "./NoticeCard";
 
 export function DeclinedNotice({ task }: { task: Task }): ReactElement {
   const translate = useTranslate();
@@ -18,7 +17,7 @@ export function DeclinedNotice({ task }: { task: Task }): ReactElement {
 
   return (
     <>
-      <NoticeCard
+      <DecisionCard
         leading={<Avatar name={assigneeName} size={sizes.chip} />}
         title={translate("assignment.declinedBy", { name: assigneeName })}
         message={translate("assignment.declinedHint")}

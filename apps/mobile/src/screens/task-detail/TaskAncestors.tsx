@@ -14,16 +14,18 @@ import { sizes, spacing } from "@/theme";
 const MAX_LINK_COUNT = 3;
 
 /** The path to a task. In a long path, one link to the top-level task stands for the far end. */
-export function TaskAncestors({ taskId }: { taskId: string }): ReactElement {
+export function TaskAncestors({ taskId }: { taskId: string }): ReactElement | null {
   const translate = useTranslate();
   const openTask = useOpenTask();
   const ancestors = useTableSelector(({ tasks }) => listAncestors(getTaskTree(tasks), taskId));
 
   const [root] = ancestors;
+  if (!root) return null;
+
   const nearestAncestors = ancestors.slice(1 - MAX_LINK_COUNT);
   const count = ancestors.length - nearestAncestors.length;
   const links =
-    root && ancestors.length > MAX_LINK_COUNT
+    ancestors.length > MAX_LINK_COUNT
       ? [
           { id: root.id, title: translate("taskDetail.moreAncestors", { count }) },
           ...nearestAncestors,
@@ -45,14 +47,15 @@ export function TaskAncestors({ taskId }: { taskId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  path: { flexDirection: "row", gap: spacing.xxs },
+  // The touch targets reach over the padding above the title.
+  path: { flexDirection: "row", gap: spacing.xxs, marginBottom: -spacing.md, zIndex: 1 },
   link: {
     flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xxs,
     minWidth: sizes.touchTarget,
-    minHeight: sizes.chip,
+    minHeight: sizes.touchTarget,
   },
   title: { flexShrink: 1 },
 });

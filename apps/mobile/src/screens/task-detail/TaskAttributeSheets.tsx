@@ -7,7 +7,6 @@ import { useToday } from "@/data/clock";
 import { useCurrentUser } from "@/data/store/hooks";
 import { getTaskOccurrenceDate } from "@/domain/recurrence";
 import type { Task } from "@/domain/rows";
-import { scheduleTask, unscheduleTask } from "@/domain/schedule/actions";
 import { setTaskRecurrence } from "@/domain/tasks/edit";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { AssigneePickerSheet } from "@/features/assignment/AssigneePickerSheet";
@@ -17,6 +16,7 @@ import { PriorityPickerSheet } from "@/features/pickers/PriorityPickerSheet";
 import { ReminderPickerSheet } from "@/features/pickers/ReminderPickerSheet";
 import { SchedulePickerSheet } from "@/features/pickers/SchedulePickerSheet";
 import { RepeatPickerSheet } from "@/features/recurrence/RepeatPickerSheet";
+import { useScheduleActions } from "@/features/schedule/use-schedule-actions";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { TimeRange } from "@/lib/time";
 
@@ -45,21 +45,12 @@ export function TaskAttributeSheets({
   const { formatDuration } = useFormatters();
   const runAction = useRunAction();
   const editTask = useEditTask(task.id);
+  const { setTaskRange } = useScheduleActions();
   const today = useToday();
   const occurrenceDate = getTaskOccurrenceDate(task, useCurrentUser().timeZone);
 
   function getSheetProps(sheet: AttributeSheet): SheetVisibilityProps {
     return { isOpen: openSheet === sheet, onClose: () => setOpenSheet(null) };
-  }
-
-  function saveBlock(range: TimeRange | null): void {
-    void runAction(
-      (context) =>
-        range ? scheduleTask(context, task.id, range) : unscheduleTask(context, task.id),
-      {
-        undoMessage: translate(range ? "taskDetail.scheduled" : "taskDetail.unscheduled"),
-      },
-    );
   }
 
   return (
@@ -68,7 +59,7 @@ export function TaskAttributeSheets({
         {...getSheetProps("schedule")}
         range={block}
         defaultDate={task.dueDate}
-        onSelect={saveBlock}
+        onSelect={(range) => setTaskRange(task.id, range)}
       />
       <DatePickerSheet
         {...getSheetProps("dueDate")}

@@ -7,9 +7,9 @@ import { isDeclinedByUser, isTaskOwner } from "@/domain/tasks/permissions";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { restoreTask, TRASH_RETENTION_DAYS } from "@/domain/tasks/trash";
 import { useRunAction } from "@/features/actions/use-run-action";
+import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { useTranslate } from "@/i18n";
 
-import { RejectionNotice } from "./RejectionNotice";
 import { TaskDetailList } from "./TaskDetailList";
 
 type TaskDetailProps = {

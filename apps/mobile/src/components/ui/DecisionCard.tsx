@@ -1,19 +1,25 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Button, type LabeledAction } from "@/components/ui/Button";
-import { Text } from "@/components/ui/Text";
 import { createThemedStyles, radius, spacing } from "@/theme";
 
-type NoticeCardProps = {
+import { Button, type LabeledAction } from "./Button";
+import { Text } from "./Text";
+
+type DecisionCardProps = {
   leading: ReactElement;
   title: string;
   message: string;
   actions?: { primary: LabeledAction; secondary: LabeledAction };
 };
 
-/** A state of the task that the user should know of, with the decision that it asks for. */
-export function NoticeCard({ leading, title, message, actions }: NoticeCardProps): ReactElement {
+/** A state of an item that the user should know of, with the decision that it asks for. */
+export function DecisionCard({
+  leading,
+  title,
+  message,
+  actions,
+}: DecisionCardProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.card}>
@@ -39,7 +45,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: "row",
     gap: spacing.md,
     marginHorizontal: spacing.screen,
-    marginBottom: spacing.sm,
+    marginVertical: spacing.sm,
     padding: spacing.md,
     borderRadius: radius.card,
     backgroundColor: colors.controlBackground,

@@ -1,0 +1,28 @@
+import type { LabeledAction } from "@/components/ui/Button";
+import { useDialog } from "@/components/ui/use-dialog";
+import { useSyncControls } from "@/data/sync/hooks";
+import { useTranslate } from "@/i18n";
+
+type RejectionActions = { retry: LabeledAction; discard: LabeledAction };
+
+/** Returns a function that gives the buttons of a rejected change. Discard asks first. */
+export function useRejectionActions(): (changeId: string) => RejectionActions {
+  const translate = useTranslate();
+  const dialog = useDialog();
+  const { retryChange, discardChange } = useSyncControls();
+
+  async function confirmDiscard(changeId: string): Promise<void> {
+    const isConfirmed = await dialog.confirm({
+      title: translate("sync.discardTitle"),
+      message: translate("sync.discardMessage"),
+      confirmLabel: translate("common.discard"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await discardChange(changeId);
+  }
+
+  return (changeId) => ({
+    retry: { label: translate("common.retry"), onPress: () => retryChange(changeId) },
+    discard: { label: translate("common.discard"), onPress: () => confirmDiscard(changeId) },
+  });
+}
