@@ -30,7 +30,7 @@ async def migrate_database(database_url: str) -> None:
 
 async def execute_maintenance_statement(statement: str) -> None:
     """Runs `statement` in the `postgres` database, so that of `DATABASE_URL` need not exist."""
-    connection = await asyncpg.connect(_build_sibling_url("postgres"))
+    connection = await asyncpg.connect(build_sibling_url("postgres"))
     try:
         await connection.execute(statement)
     finally:
@@ -43,13 +43,13 @@ async def create_temporary_database() -> AsyncIterator[str]:
     name = f"daybranch_temporary_{uuid4().hex}"
     await execute_maintenance_statement(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING UTF8")
     try:
-        database_url = _build_sibling_url(name)
+        database_url = build_sibling_url(name)
         await migrate_database(database_url)
         yield database_url
     finally:
         await execute_maintenance_statement(f"DROP DATABASE {name} WITH (FORCE)")
 
 
-def _build_sibling_url(database_name: str) -> str:
+def build_sibling_url(database_name: str) -> str:
     url = make_url(get_database_url()).set(database=database_name)
     return url.render_as_string(hide_password=False)

@@ -15,6 +15,7 @@ from daybranch.users.models import User
 from dev.databases import create_temporary_database
 from tests.support.account import Account
 from tests.support.mailer import RecordingMailer
+from tests.support.teams import create_team
 
 
 @pytest.fixture(scope="session")
@@ -107,3 +108,17 @@ def create_account(app, session_factory, settings):
 @pytest.fixture
 async def account(create_account):
     return await create_account()
+
+
+@pytest.fixture
+async def teammate(account, create_account):
+    """A member of a team that `account` owns."""
+    teammate = await create_account(display_name="Ben")
+    await create_team(account, teammate)
+    return teammate
+
+
+@pytest.fixture
+async def team_id(teammate):
+    [team_id] = await teammate.pull_rows("teams")
+    return team_id

@@ -1,3 +1,4 @@
+import json
 from dataclasses import dataclass
 
 from httpx import AsyncClient
@@ -16,7 +17,12 @@ class Account:
 
     async def push(self, *changes):
         """Returns the rejected changes."""
-        response = await self.client.post("/sync", json={"changes": changes})
+        # Unlike httpx, `json.dumps` escapes a lone surrogate, as `JSON.stringify` does.
+        response = await self.client.post(
+            "/sync",
+            content=json.dumps({"changes": changes}),
+            headers={"Content-Type": "application/json"},
+        )
         return response.raise_for_status().json()["rejectedChanges"]
 
     async def apply(self, *changes):
@@ -52,10 +58,14 @@ class Account:
 
     async def pull_rows(self, table, since=None):
         """Returns the visible rows of `table` by id."""
-        return {row["id"]: row for page in await self.pull_pages(since) for row in page["rows"][table]}
+        return {
+            row["id"]: row for page in await self.pull_pages(since) for row in page["rows"][table]
+        }
 
     async def pull_row(self, table, row_id):
         return (await self.pull_rows(table))[row_id]
 
     async def pull_removed_ids(self, since):
-        return {row["rowId"] for page in await self.pull_pages(since) for row in page["removedRows"]}
+        return {
+            row["rowId"] for page in await self.pull_pages(since) for row in page["removedRows"]
+        }

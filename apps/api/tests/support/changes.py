@@ -42,3 +42,17 @@ def build_delete(table, row_id, **fields):
 
 def list_reasons(rejections):
     return [rejection["reason"] for rejection in rejections]
+
+
+def build_completion(task_id, **fields):
+    completion = {"status": "done", "percentDone": 100, "completedAt": build_instant()}
+    return build_update("tasks", task_id, **completion | fields)
+
+
+def build_reopening(task_id):
+    return build_update("tasks", task_id, status="open", percentDone=0, completedAt=None)
+
+
+def list_invalid_fields(rejections):
+    """Returns the field of each `invalid` rejection, and the reason of any other."""
+    return [item["field"] if item["reason"] == "invalid" else item["reason"] for item in rejections]

@@ -1,0 +1,99 @@
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import func, select
+
+from daybranch.clock import get_current_time
+from daybranch.sync.applied_changes import purge_applied_changes
+from daybranch.sync.models import AppliedChange
+from daybranch.sync.purge import purge_deleted_rows
+from tests.support.changes import build_create, list_reasons
+from tests.support.files import create_file
+
+
+@pytest.fixture
+def run_purge(job_context):
+    return lambda *, days: purge_deleted_rows(
+        job_context, get_current_time() + timedelta(days=days)
+    )
+
+
+@pytest.fixture
+async def purged_task_id(account, run_purge):
+    task_id = await account.create("tasks")
+    await account.delete("tasks", task_id)
+    await run_purge(days=31)
+    return task_id
+
+
+@pytest.mark.parametrize("table", ["tasks", "contexts", "contacts", "events", "diaryEntries"])
+async def test_only_deleted_rows_are_removed_after_30_days(account, run_purge, table):
+    await account.create(table)
+    deleted_id = await account.create(table)
+    await account.delete(table, deleted_id)
+    cursor = await account.pull_cursor()
+
+    await run_purge(days=31)
+
+    assert await account.pull_removed_ids(cursor) == {deleted_id}
+
+
+async def test_task_stays_in_trash_for_29_days(account, run_purge):
+    task_id = await account.create("tasks")
+    await account.delete("tasks", task_id)
+
+    await run_purge(days=29)
+
+    assert task_id in await account.pull_rows("tasks")
+
+
+async def test_comments_and_links_leave_the_assignee_with_their_task(account, teammate, run_purge):
+    task_id = await account.create("tasks", assigneeId=teammate.id)
+    comment_id = await teammate.create("comments", taskId=task_id)
+    link_id = await account.create("fileLinks", taskId=task_id, fileId=await create_file(account))
+    await account.delete("tasks", task_id)
+    cursor = await teammate.pull_cursor()
+
+    await run_purge(days=31)
+
+    assert await teammate.pull_removed_ids(cursor) == {task_id, comment_id, link_id}
+
+
+async def test_deleted_comment_of_a_live_task_is_removed(account, run_purge):
+    comment_id = await account.create("comments", taskId=await account.create("tasks"))
+    await account.delete("comments", comment_id)
+
+    await run_purge(days=31)
+
+    assert await account.pull_rows("comments") == {}
+
+
+async def test_time_block_outlives_its_purged_task(account, run_purge):
+    task_id = await account.create("tasks")
+    event_id = await account.create("events", taskId=task_id)
+    await account.delete("tasks", task_id)
+    cursor = await account.pull_cursor()
+
+    await run_purge(days=31)
+
+    assert (await account.pull_rows("events", cursor))[event_id]["taskId"] is None
+
+
+async def test_change_to_a_purged_row_does_not_create_it_again(account, purged_task_id):
+    assert list_reasons(await account.push(build_create("tasks", purged_task_id))) == ["not_found"]
+
+
+async def test_diary_entry_for_a_purged_task_is_kept_without_it(account, purged_task_id):
+    entry_id = await account.create("diaryEntries", taskId=purged_task_id)
+
+    assert (await account.pull_row("diaryEntries", entry_id))["taskId"] is None
+
+
+@pytest.mark.parametrize(("days", "expected_count"), [(179, 1), (181, 0)])
+async def test_applied_change_ids_are_kept_for_180_days(account, job_context, days, expected_count):
+    await account.create("tasks")
+
+    await purge_applied_changes(job_context, get_current_time() + timedelta(days=days))
+
+    async with job_context.session_factory() as session:
+        assert await session.scalar(select(func.count(AppliedChange.change_id))) == expected_count

@@ -1,0 +1,96 @@
+import asyncio
+from datetime import timedelta
+
+import pytest
+from alembic import command
+from httpx import ASGITransport, AsyncClient
+
+from daybranch.main import create_app
+from daybranch.scheduler import ScheduledJob, run_job
+from daybranch.users.limits import MEGABYTE
+from dev.databases import (
+    build_alembic_config,
+    build_sibling_url,
+    create_temporary_database,
+    migrate_database,
+)
+from tests.support.changes import create_id
+
+
+async def test_health_is_ok_when_the_database_answers(client):
+    assert (await client.get("/health")).status_code == 200
+
+
+async def test_health_is_unavailable_without_the_database(settings):
+    app = create_app(settings.model_copy(update={"database_url": build_sibling_url(create_id())}))
+
+    async with app.router.lifespan_context(app):
+        response = await AsyncClient(transport=ASGITransport(app)).get("http://api/health")
+
+    assert response.status_code == 503
+
+
+async def test_unknown_path_has_an_error_body(client):
+    assert (await client.get("/invoices")).json() == {"code": "not_found", "detail": "Not Found"}
+
+
+async def test_malformed_json_is_an_invalid_request(account):
+    response = await account.client.post(
+        "/sync", content="{", headers={"Content-Type": "application/json"}
+    )
+
+    assert response.json()["code"] == "invalid_request"
+
+
+async def test_sync_request_over_10_mb_is_refused_before_authentication(client):
+    response = await client.post("/sync", content=bytes(10 * MEGABYTE + 1))
+
+    assert response.status_code == 413
+    assert response.json() == {
+        "code": "request_too_large",
+        "detail": "the request exceeds the limit of 10 MB",
+    }
+
+
+async def test_endless_chunked_request_is_refused(client):
+    async def generate_chunks():
+        while True:
+            yield bytes(MEGABYTE)
+
+    assert (await client.post("/sync", content=generate_chunks())).status_code == 413
+
+
+@pytest.mark.parametrize(
+    ("origin", "is_allowed"),
+    [("https://daybranch.example.com", True), ("https://other.example.com", False)],
+)
+async def test_cors_allows_only_the_origin_of_the_web_version(client, origin, is_allowed):
+    response = await client.get("/health", headers={"Origin": origin})
+
+    assert ("access-control-allow-origin" in response.headers) == is_allowed
+
+
+async def test_job_is_skipped_while_another_worker_runs_it(job_context):
+    run_times = []
+
+    async def start_second_run(context, now):
+        run_times.append(now)
+        if len(run_times) == 1:
+            await run_job(job, context)
+
+    job = ScheduledJob(start_second_run, timedelta(hours=1))
+
+    await run_job(job, job_context)
+
+    assert len(run_times) == 1
+
+
+async def test_migrations_match_the_models(database_url):
+    await asyncio.to_thread(command.check, build_alembic_config(database_url))
+
+
+async def test_migrations_can_be_reverted_and_applied_again():
+    async with create_temporary_database() as database_url:
+        await asyncio.to_thread(command.downgrade, build_alembic_config(database_url), "base")
+
+        await migrate_database(database_url)

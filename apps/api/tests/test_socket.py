@@ -1,0 +1,159 @@
+import asyncio
+import json
+import socket
+from contextlib import AsyncExitStack
+
+import pytest
+import uvicorn
+from sqlalchemy import delete, text
+from websockets.asyncio.client import connect
+
+from daybranch.auth.models import AuthSession
+from daybranch.realtime.listener import APPLICATION_NAME
+from tests.support.changes import build_create
+from tests.support.teams import create_team, send_invitation
+
+TIMEOUT_SECONDS = 20
+
+
+@pytest.fixture(scope="module")
+async def socket_url(running_app):
+    server = uvicorn.Server(uvicorn.Config(running_app, lifespan="off", log_config=None))
+    with socket.create_server(("127.0.0.1", 0)) as listening_socket:
+        server_task = asyncio.create_task(server.serve([listening_socket]))
+        yield f"ws://127.0.0.1:{listening_socket.getsockname()[1]}/ws"
+        server.should_exit = True
+        await server_task
+
+
+@pytest.fixture
+async def open_socket(socket_url):
+    async def open_authenticated_socket(account):
+        websocket = await stack.enter_async_context(connect(socket_url, proxy=None))
+        await websocket.send(json.dumps({"token": account.token}))
+        assert await receive_frame(websocket) == {"type": "ready"}
+        # Notifications arrive in order, so this drains those of the test's setup.
+        await receive_pending_events(websocket, account)
+        return websocket
+
+    async with AsyncExitStack() as stack:
+        yield open_authenticated_socket
+
+
+async def receive_frame(websocket):
+    return json.loads(await asyncio.wait_for(websocket.recv(), TIMEOUT_SECONDS))
+
+
+async def receive_pending_events(websocket, account):
+    """Returns the events that precede that of a sentinel change."""
+    sentinel_id = await account.create("contacts")
+    events = []
+    while (frame := await receive_frame(websocket)).get("id") != sentinel_id:
+        events.append(frame)
+    return events
+
+
+async def wait_for_close_code(websocket):
+    await asyncio.wait_for(websocket.wait_closed(), TIMEOUT_SECONDS)
+    return websocket.close_code
+
+
+async def disconnect_listener(session):
+    statement = text(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND application_name = :name"
+    )
+    await session.execute(statement, {"name": APPLICATION_NAME})
+
+
+async def test_author_receives_the_id_of_a_changed_task(account, open_socket):
+    websocket = await open_socket(account)
+
+    task_id = await account.create("tasks")
+
+    assert await receive_frame(websocket) == {"type": "task_changed", "id": task_id}
+
+
+async def test_batch_sends_an_assignee_one_event_of_each_type(account, teammate, open_socket):
+    websocket = await open_socket(teammate)
+
+    await account.apply(*(build_create("tasks", assigneeId=teammate.id) for _ in range(5)))
+
+    events = await receive_pending_events(websocket, teammate)
+    assert sorted(event["type"] for event in events) == ["message", "task_changed"]
+
+
+async def test_teammate_receives_nothing_about_a_private_task(account, teammate, open_socket):
+    websocket = await open_socket(teammate)
+
+    await account.create("tasks")
+
+    assert await receive_pending_events(websocket, teammate) == []
+
+
+async def test_owner_receives_member_joined(account, create_account, open_socket):
+    invitee, team_id = await create_account(), await create_team(account)
+    await send_invitation(account, team_id, invitee.email)
+    websocket = await open_socket(account)
+
+    await invitee.client.post(f"/teams/{team_id}/join")
+
+    assert "member_joined" in [
+        event["type"] for event in await receive_pending_events(websocket, account)
+    ]
+
+
+async def test_ping_is_answered_after_an_unknown_frame(account, open_socket):
+    websocket = await open_socket(account)
+
+    await websocket.send("not JSON")
+    await websocket.send(json.dumps({"type": "ping"}))
+
+    assert await receive_frame(websocket) == {"type": "pong"}
+
+
+@pytest.mark.parametrize("frame", ['{"token": "forged"}', '{"token": 1}', "[]", "{", b"\x00"])
+async def test_first_frame_without_a_valid_token_closes_the_socket(socket_url, frame):
+    async with connect(socket_url, proxy=None) as websocket:
+        await websocket.send(frame)
+
+        assert await wait_for_close_code(websocket) == 4401
+
+
+async def test_socket_that_sends_no_token_times_out(socket_url, monkeypatch):
+    monkeypatch.setattr("daybranch.realtime.router.TOKEN_TIMEOUT_SECONDS", 0)
+
+    async with connect(socket_url, proxy=None) as websocket:
+        assert await wait_for_close_code(websocket) == 4408
+
+
+async def test_sign_out_closes_the_socket(account, open_socket):
+    websocket = await open_socket(account)
+
+    (await account.client.post("/auth/signout")).raise_for_status()
+
+    assert await wait_for_close_code(websocket) == 4401
+
+
+async def test_socket_is_told_to_pull_after_the_listener_reconnects(
+    account, open_socket, session_factory
+):
+    websocket = await open_socket(account)
+
+    async with session_factory() as session:
+        await disconnect_listener(session)
+
+    assert await receive_frame(websocket) == {"type": "ready"}
+
+
+async def test_revocation_missed_by_the_listener_closes_the_socket(
+    account, open_socket, session_factory
+):
+    websocket = await open_socket(account)
+
+    async with session_factory() as session:
+        await session.execute(delete(AuthSession))
+        await session.commit()
+        await disconnect_listener(session)
+
+    assert await wait_for_close_code(websocket) == 4401
