@@ -68,9 +68,9 @@ def test_malformed_or_more_than_daily_rule_is_refused(rule):
 @given(strategies.dates(date(1000, 1, 1), date(9998, 12, 31)))
 def test_rule_that_describes_its_start_date_has_an_occurrence(start_date):
     weekday = ["MO", "TU", "WE", "TH", "FR", "SA", "SU"][start_date.weekday()]
-    rule = f"FREQ=YEARLY;INTERVAL=99;BYMONTH={start_date.month};BYMONTHDAY={start_date.day};BYDAY={weekday}"
+    day_filter = f"BYMONTH={start_date.month};BYMONTHDAY={start_date.day};BYDAY={weekday}"
 
-    assert has_occurrence(rule, start_date)
+    assert has_occurrence(f"FREQ=YEARLY;INTERVAL=99;{day_filter}", start_date)
 
 
 @pytest.mark.parametrize("table", ["tasks", "events"])
