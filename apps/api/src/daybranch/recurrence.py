@@ -71,7 +71,7 @@ def has_matching_date(rule: str, start_date: date) -> bool:
     pattern = ";".join(
         f"{name}={value}" for name, value in parse_rule(rule).items() if name != "UNTIL"
     )
-    probe_date = start_date.replace(year=_find_probe_year(start_date.year))
+    probe_date = _find_probe_date(start_date)
     try:
         occurrences = rrulestr(pattern, dtstart=datetime.combine(probe_date, time.min))
         return next(iter(occurrences), None) is not None
@@ -80,14 +80,12 @@ def has_matching_date(rule: str, start_date: date) -> bool:
         return False
 
 
-def _find_probe_year(year: int) -> int:
-    """Returns a year that starts on the same weekday and is as far from a leap year as `year`."""
-    weekday = date(year, 1, 1).weekday()
-    return next(
-        probe_year
-        for probe_year in PROBE_YEARS
-        if probe_year % 4 == year % 4 and date(probe_year, 1, 1).weekday() == weekday
+def _find_probe_date(start_date: date) -> date:
+    """Returns the same day and weekday in a probe year that is as far from a leap year."""
+    candidates = (
+        start_date.replace(year=year) for year in PROBE_YEARS if year % 4 == start_date.year % 4
     )
+    return next(day for day in candidates if day.weekday() == start_date.weekday())
 
 
 def _is_valid_part(name: str, value: str) -> bool:

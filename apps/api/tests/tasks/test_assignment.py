@@ -172,7 +172,7 @@ async def test_completing_a_declined_task_does_not_share_it_again(account, teamm
 async def test_declined_task_can_be_assigned_to_the_same_person_again(account, teammate, task_id):
     await teammate.update("tasks", task_id, status="declined")
 
-    await account.update("tasks", task_id, assigneeId=teammate.id, status="assigned")
+    await account.update("tasks", task_id, assigneeId=teammate.id)
 
     assert (await teammate.pull_row("tasks", task_id))["status"] == "assigned"
 

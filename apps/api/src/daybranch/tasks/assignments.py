@@ -4,7 +4,6 @@ from uuid import UUID
 from sqlalchemy import select
 
 from daybranch.database import build_id_filter
-from daybranch.sync.models import Fields
 from daybranch.sync.write import Write
 from daybranch.tasks.dependents import AccessChange, update_dependents
 from daybranch.tasks.models import Task, TaskStatus
@@ -26,5 +25,5 @@ async def return_assignments(write: Write, user_ids: Collection[UUID]) -> None:
         write.update(task, {"assignee_id": None})
         if task.status != TaskStatus.DONE:
             write.update(task, {"status": TaskStatus.OPEN})
-        changes[task.id] = AccessChange(task, write.now)
+        changes[task.id] = AccessChange(task, task.title, write.now)
     await update_dependents(write, changes)

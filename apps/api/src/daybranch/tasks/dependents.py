@@ -22,6 +22,8 @@ from daybranch.tasks.models import Task
 
 class AccessChange(NamedTuple):
     task: Task
+    title: str
+    """The title when access changed. A former assignee must not learn a later one."""
     updated_at: datetime
 
 
@@ -46,13 +48,13 @@ async def _update_diary_entries(write: Write, changes: AccessChanges) -> None:
         | build_id_filter(DiaryEntry.unlinked_task_id, changes)
     )
     for entry, task_id in await write.session.execute(statement):
-        task, updated_at = changes[task_id]
+        task, title, updated_at = changes[task_id]
         is_available = task.deleted_at is None and _is_visible_to(task, entry.owner_id)
         if is_available and entry.task_id is None:
             fields: Fields = {"task_id": task.id, "task_title": None, "unlinked_task_id": None}
             write_fields(entry, fields, updated_at)
         elif not is_available and entry.task_id is not None:
-            fields = {"task_id": None, "task_title": task.title, "unlinked_task_id": task.id}
+            fields = {"task_id": None, "task_title": title, "unlinked_task_id": task.id}
             write_fields(entry, fields, updated_at)
 
 
@@ -60,7 +62,7 @@ async def _update_file_links(write: Write, changes: AccessChanges) -> None:
     statement = select(FileLink).where(build_id_filter(FileLink.task_id, changes))
     links = (await write.session.scalars(statement)).all()
     for link in links:
-        task, updated_at = changes[link.task_id]
+        task, _, updated_at = changes[link.task_id]
         if task.deleted_at is not None and link.deleted_at is None:
             write_fields(
                 link, {"deleted_at": task.deleted_at, "is_deleted_with_task": True}, updated_at

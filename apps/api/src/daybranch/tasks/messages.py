@@ -41,16 +41,16 @@ class TaskMessageQueue:
     """Collects the messages of one write, so that a subtree that changes together sends one."""
 
     def __init__(self) -> None:
-        self._tasks: dict[tuple[UUID | None, Notice], Task] = {}
+        self._pending: dict[tuple[UUID | None, Notice], tuple[Task, str]] = {}
 
     def add_change(self, task: Task, before: TaskSnapshot) -> None:
         for notice in _list_notices(task, before):
-            self._tasks[task.id, notice] = task
+            self._pending[task.id, notice] = task, task.title
 
     def send_messages(self, write: Write) -> None:
-        for (_, notice), task in self._tasks.items():
-            if (task.parent_id, notice) not in self._tasks:
-                send_message(write, *notice, actor=write.user, ref_id=task.id, subject=task.title)
+        for (_, notice), (task, title) in self._pending.items():
+            if (task.parent_id, notice) not in self._pending:
+                send_message(write, *notice, actor=write.user, ref_id=task.id, subject=title)
 
 
 def _list_notices(task: Task, before: TaskSnapshot) -> Iterator[Notice]:

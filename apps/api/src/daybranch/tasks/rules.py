@@ -115,7 +115,7 @@ class TaskRules(TreeRules[Task]):
             after.is_deleted != before.is_deleted
             or after.active_assignee_id != before.active_assignee_id
         ):
-            self._access_changes[task.id] = AccessChange(task, updated_at)
+            self._access_changes[task.id] = AccessChange(task, task.title, updated_at)
 
 
 def _validate_schedule(edit: Edit[Task]) -> None:

@@ -16,15 +16,19 @@ def normalize_status(edit: Edit[Task]) -> None:
     if edit.payload.get("status") == TaskStatus.DONE and edit.payload.get("completed_at") is None:
         raise InvalidFieldError("completed_at")
 
+    was_declined = edit.row.status == TaskStatus.DECLINED
+    is_new_assignment = "assignee_id" in edit.fields and (
+        was_declined or edit.is_changing("assignee_id")
+    )
     if edit.get_value("completed_at") is not None:
-        if edit.row.status == TaskStatus.DECLINED and not edit.is_changing("assignee_id"):
+        if was_declined and not is_new_assignment:
             # Without the declined status, the assignee would regain access.
             edit.ensure_value("assignee_id", None)
         edit.ensure_value("status", TaskStatus.DONE)
         edit.ensure_value("percent_done", 100)
     elif edit.get_value("assignee_id") is None:
         edit.ensure_value("status", TaskStatus.OPEN)
-    elif edit.is_changing("assignee_id"):
+    elif is_new_assignment:
         edit.ensure_value("status", TaskStatus.ASSIGNED)
     else:
         status = edit.get_value("status")
