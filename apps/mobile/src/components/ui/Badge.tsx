@@ -16,10 +16,12 @@ import { Text } from "./Text";
 type BadgeProps = { label: string; color?: ThemeColor };
 
 export function Badge({ label, color = "primary" }: BadgeProps): ReactElement {
-  const backgroundColor = applyOpacity(resolveColor(useTheme().colors, color), TINT_OPACITY);
+  // `warning` has a contrast below 4.5:1 on its own tint.
+  const textColor = color === "warning" ? "amber" : color;
+  const backgroundColor = applyOpacity(resolveColor(useTheme().colors, textColor), TINT_OPACITY);
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      <Text variant="caption" weight="semibold" color={color} numberOfLines={1}>
+      <Text variant="caption" weight="semibold" color={textColor} numberOfLines={1}>
         {label}
       </Text>
     </View>

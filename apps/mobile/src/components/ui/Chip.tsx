@@ -131,8 +131,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",
+    marginLeft: -PILL_INSET,
     marginRight: -spacing.sm,
-    paddingRight: spacing.md,
+    paddingRight: PILL_INSET,
     borderRadius: radius.full,
   },
 }));

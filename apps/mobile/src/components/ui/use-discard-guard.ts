@@ -8,20 +8,9 @@ import { useDialog } from "./use-dialog";
 
 /** Asks before the screen closes while `isDirty`. Call `allowLeaving` once the input is saved. */
 export function useDiscardGuard(isDirty: boolean): { allowLeaving: () => void } {
-  const translate = useTranslate();
-  const dialog = useDialog();
+  const confirmDiscard = useConfirmDiscard();
   const navigation = useNavigation();
   const isLeavingAllowedRef = useRef(false);
-
-  function confirmDiscard(): Promise<boolean> {
-    return dialog.confirm({
-      title: translate("common.discardTitle"),
-      message: translate("common.discardMessage"),
-      confirmLabel: translate("common.discard"),
-      cancelLabel: translate("common.keepEditing"),
-      isDestructive: true,
-    });
-  }
 
   function allowLeaving(): void {
     isLeavingAllowedRef.current = true;
@@ -32,4 +21,20 @@ export function useDiscardGuard(isDirty: boolean): { allowLeaving: () => void } 
   });
 
   return { allowLeaving };
+}
+
+/** Returns a function that asks whether unsaved input may be discarded. */
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const translate = useTranslate();
+  const dialog = useDialog();
+
+  return function confirmDiscard(): Promise<boolean> {
+    return dialog.confirm({
+      title: translate("common.discardTitle"),
+      message: translate("common.discardMessage"),
+      confirmLabel: translate("common.discard"),
+      cancelLabel: translate("common.keepEditing"),
+      isDestructive: true,
+    });
+  };
 }

@@ -1,10 +1,11 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Sheet } from "@/components/ui/Sheet";
+import { useConfirmDiscard } from "@/components/ui/use-discard-guard";
 import type { ActionContext, RowChange } from "@/domain/changes";
 import {
   createContext,
@@ -24,21 +25,38 @@ export type ContextFormTarget =
 
 type ContextFormValues = Pick<Context, "name" | "color">;
 type ContextFormSheetProps = { target: ContextFormTarget | null; onClose: () => void };
-type ContextFormProps = { target: ContextFormTarget; onSaved: () => void };
+type ContextFormProps = {
+  target: ContextFormTarget;
+  onDirtyChange: (isDirty: boolean) => void;
+  onSaved: () => void;
+};
 
 export function ContextFormSheet({ target, onClose }: ContextFormSheetProps): ReactElement {
   const translate = useTranslate();
+  const confirmDiscard = useConfirmDiscard();
+  const [isDirty, setIsDirty] = useState(false);
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
   return (
-    <Sheet isOpen={target !== null} onClose={onClose} title={getFormTitle(target, translate)}>
-      {target && <ContextForm target={target} onSaved={onClose} />}
+    <Sheet isOpen={target !== null} onClose={requestClose} title={getFormTitle(target, translate)}>
+      {target && <ContextForm target={target} onDirtyChange={setIsDirty} onSaved={onClose} />}
     </Sheet>
   );
 }
 
-function ContextForm({ target, onSaved }: ContextFormProps): ReactElement {
+function ContextForm({ target, onDirtyChange, onSaved }: ContextFormProps): ReactElement {
   const translate = useTranslate();
   const runAction = useRunAction();
-  const { control, handleSubmit, formState } = useForm({ defaultValues: getInitialValues(target) });
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty, isSubmitting },
+  } = useForm({ defaultValues: getInitialValues(target) });
+
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   const submitForm = handleSubmit(async (values) => {
     if (await runAction((context) => saveContext(context, target, values))) onSaved();
@@ -63,7 +81,7 @@ function ContextForm({ target, onSaved }: ContextFormProps): ReactElement {
       />
       <Button
         label={translate(target.kind === "edit" ? "common.save" : "common.create")}
-        disabled={formState.isSubmitting}
+        disabled={isSubmitting}
         onPress={submitForm}
       />
     </View>

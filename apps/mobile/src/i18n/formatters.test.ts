@@ -1,0 +1,80 @@
+import { createFormatters } from "./formatters";
+import type { LocaleSettings } from "./locale-settings";
+
+const TODAY = "2027-01-12";
+
+function buildFormatters(overrides: Partial<LocaleSettings> = {}) {
+  return createFormatters({
+    locale: "en",
+    timeZone: "UTC",
+    timeFormat: "24h",
+    firstDayOfWeek: 1,
+    ...overrides,
+  });
+}
+
+test.each([
+  ["en-US", "Tuesday, 12 January"],
+  ["de", "Dienstag, 12. Januar"],
+  ["es", "martes, 12 de enero"],
+])("formats a long date in %s", (locale, expected) => {
+  expect(buildFormatters({ locale }).formatLongDate(TODAY)).toBe(expected);
+});
+
+test.each(["America/Los_Angeles", "Pacific/Kiritimati"])(
+  "does not shift a calendar date in %s",
+  (timeZone) => {
+    expect(buildFormatters({ timeZone }).formatDate("2027-01-15")).toBe("Fri 15 Jan");
+  },
+);
+
+test.each([
+  ["2026-12-31", "31 Dec 2026"],
+  ["2027-01-10", "10 Jan"],
+  ["2027-01-11", "Yesterday"],
+  ["2027-01-12", "Today"],
+  ["2027-01-13", "Tomorrow"],
+  ["2027-01-18", "Mon"],
+  ["2027-01-19", "19 Jan"],
+])("formats %s relative to today as %s", (date, expected) => {
+  expect(buildFormatters().formatRelativeDate(date, TODAY)).toBe(expected);
+});
+
+test("formats an instant in the user's time zone", () => {
+  const { formatRelativeDateTime } = buildFormatters({ timeZone: "Asia/Tokyo" });
+
+  expect(formatRelativeDateTime(Date.parse("2027-01-12T20:30:00Z"), TODAY)).toBe("Tomorrow 05:30");
+});
+
+test.each([
+  [0, "12:00 AM"],
+  [725, "12:05 PM"],
+  [1439, "11:59 PM"],
+  [1440, "12:00 AM"],
+])("formats minute %i on the 12-hour clock as %s", (minuteOfDay, expected) => {
+  expect(buildFormatters({ timeFormat: "12h" }).formatMinuteOfDay(minuteOfDay)).toBe(expected);
+});
+
+test.each([
+  ["2027-01-11", "2027-01-17", "11 – 17 Jan 2027"],
+  ["2027-03-29", "2027-04-04", "29 Mar – 4 Apr 2027"],
+  ["2026-12-28", "2027-01-03", "28 Dec 2026 – 3 Jan 2027"],
+])("formats the range from %s to %s", (startDate, endDate, expected) => {
+  expect(buildFormatters().formatDateRange(startDate, endDate)).toBe(expected);
+});
+
+test.each([
+  [0, "0 min"],
+  [59.6, "1 h"],
+  [255, "4 h 15 min"],
+])("formats %d minutes as %s", (minutes, expected) => {
+  expect(buildFormatters().formatDuration(minutes)).toBe(expected);
+});
+
+test.each([
+  [0, "0 B"],
+  [1_258_291, "1,2 MB"],
+  [10 * 1024 ** 3, "10 GB"],
+])("formats %i bytes in German as %s", (byteCount, expected) => {
+  expect(buildFormatters({ locale: "de" }).formatBytes(byteCount)).toBe(expected);
+});

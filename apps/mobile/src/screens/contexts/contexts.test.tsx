@@ -1,0 +1,68 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { buildContext, buildTask } from "@/test/builders";
+import { spyOnDialogs } from "@/test/dialog";
+import { closeSheet } from "@/test/quick-add";
+import { renderApp } from "@/test/render-app";
+
+const work = buildContext({ name: "Work", color: "violet", sortOrder: 1000 });
+const home = buildContext({ name: "Home", sortOrder: 2000 });
+const clients = buildContext({ name: "Clients", parentId: work.id });
+
+async function chooseWorkAction(label: string) {
+  const app = await renderApp({ route: "/contexts", contexts: [work, home, clients] });
+  await app.user.press(await screen.findByLabelText("Actions for Work"));
+  await app.user.press(screen.getByText(label));
+  return app;
+}
+
+function listShownNames() {
+  return screen.getAllByText(/^(Work|Home|Clients)$/).map((element) => element.props.children);
+}
+
+test("counts the open tasks of a context's descendants", async () => {
+  const tasks = [buildTask({ contextId: clients.id }), buildTask({ contextId: work.id })];
+
+  await renderApp({ route: "/contexts", contexts: [work, clients], tasks });
+
+  expect(await screen.findByLabelText("Work, 2 open tasks")).toBeOnTheScreen();
+});
+
+test("gives a new child context its parent's color", async () => {
+  const { user, server } = await chooseWorkAction("Add a context inside");
+
+  await user.paste(screen.getByLabelText("Name"), "Team");
+  await user.press(screen.getByText("Create"));
+
+  await waitFor(() =>
+    expect(server.listRows("contexts")).toContainEqual(
+      expect.objectContaining({ name: "Team", parentId: work.id, color: "violet" }),
+    ),
+  );
+});
+
+test("keeps an edited name when the user declines to discard it", async () => {
+  const { pressDialogButton } = spyOnDialogs();
+  const { user } = await chooseWorkAction("Rename or change colour");
+  await user.paste(screen.getByLabelText("Name"), "Studio");
+
+  await closeSheet(user);
+  await pressDialogButton("Keep editing");
+
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Studio");
+});
+
+test("moves a context down with its children", async () => {
+  await chooseWorkAction("Move down");
+
+  await waitFor(() => expect(listShownNames()).toEqual(["Home", "Work", "Clients"]));
+});
+
+test("keeps the children of a deleted context", async () => {
+  const { pressDialogButton } = spyOnDialogs();
+  await chooseWorkAction("Delete");
+
+  await pressDialogButton("Delete");
+
+  await waitFor(() => expect(listShownNames().sort()).toEqual(["Clients", "Home"]));
+});

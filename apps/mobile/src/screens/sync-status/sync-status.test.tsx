@@ -1,0 +1,53 @@
+import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import { spyOnDialogs } from "@/test/dialog";
+import { renderApp } from "@/test/render-app";
+
+async function openRejectedChange() {
+  const app = await renderApp({ route: "/contexts" });
+  app.server.getRejectionReason = () => "invalid";
+  await app.user.press(await screen.findByText("Add a context"));
+  await app.user.paste(screen.getByLabelText("Name"), "Garden");
+  await app.user.press(screen.getByText("Create"));
+  await app.user.press(await screen.findByText("1 change wasn't saved"));
+  return app;
+}
+
+test("lists a rejected change with its text and reason", async () => {
+  const { getPathname } = await openRejectedChange();
+
+  expect(getPathname()).toBe("/sync-status");
+  expect(screen.getByText("Garden")).toBeOnTheScreen();
+  expect(screen.getByText("Not saved: a value isn't valid")).toBeOnTheScreen();
+});
+
+test("Retry sends the rejected change again", async () => {
+  const { user, server } = await openRejectedChange();
+  server.getRejectionReason = () => undefined;
+
+  await user.press(screen.getByText("Retry"));
+
+  expect(await screen.findByText("Everything is synced")).toBeOnTheScreen();
+  expect(server.listRows("contexts")).toMatchObject([{ name: "Garden" }]);
+});
+
+test("Discard removes the rejected change after a confirmation", async () => {
+  const { pressDialogButton } = spyOnDialogs();
+  const { user } = await openRejectedChange();
+
+  await user.press(screen.getByText("Discard"));
+  await pressDialogButton("Discard");
+
+  expect(await screen.findByText("Everything is synced")).toBeOnTheScreen();
+});
+
+test("Sign out warns that an unsynced change will be lost", async () => {
+  const { getDialog } = spyOnDialogs();
+  const { user } = await openRejectedChange();
+
+  act(() => router.dismissTo("/more"));
+  await user.press(await screen.findByText("Sign out"));
+
+  expect(getDialog().message).toBe("1 change hasn't synced yet and will be lost.");
+});
