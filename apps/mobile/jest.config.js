@@ -1,3 +1,5 @@
+const expoPreset = require("jest-expo/jest-preset");
+
 const MODULES_DIRECTORY = "<rootDir>/../../node_modules";
 
 const MODULE_NAME_MAPPER = {
@@ -29,6 +31,10 @@ function createPhoneProject(platform, testMatch) {
         { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
       ],
     },
+    // The bottom sheet ships worklets that Babel still has to compile.
+    transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace("|@expo|", "|@expo|@gorhom|"),
+    ),
     resolver: "react-native-worklets/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/test/phone-setup.ts"],
     moduleNameMapper: {

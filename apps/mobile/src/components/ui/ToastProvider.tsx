@@ -38,17 +38,17 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 /** Above the bottom bar and beside the floating button, or at the top if the bottom is covered. */
 function useToastPosition(): ViewStyle {
   const insets = useSafeAreaInsets();
-  const { modalIds, floatingButtonCount, bottomBarHeight } = useOverlayLayout();
+  const { modalIds, floatingButtonCount, dockedHeight } = useOverlayLayout();
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
   if (modalIds.length > 0 || isKeyboardVisible) return { top: insets.top, right: 0 };
   if (floatingButtonCount > 0) {
     return {
-      bottom: Math.max(bottomBarHeight, insets.bottom) + spacing.xs,
+      bottom: Math.max(dockedHeight, insets.bottom) + spacing.xs,
       right: sizes.floatingButton + spacing.md,
     };
   }
   // A stack screen may end in a bar of its own, such as the comment field.
-  return { bottom: Math.max(bottomBarHeight, insets.bottom + sizes.tabBar), right: 0 };
+  return { bottom: Math.max(dockedHeight, insets.bottom + sizes.tabBar), right: 0 };
 }
 
 function subscribeToKeyboard(listener: () => void): () => void {

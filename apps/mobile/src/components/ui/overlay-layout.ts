@@ -5,14 +5,14 @@ type OverlayLayout = {
   modalIds: string[];
   floatingButtonCount: number;
   /** The height of the tab bar and whatever is docked above it. */
-  bottomBarHeight: number;
+  dockedHeight: number;
 };
 
 /** What currently covers the screen, so that overlays can stay clear of each other. */
 export const useOverlayLayout = create<OverlayLayout>(() => ({
   modalIds: [],
   floatingButtonCount: 0,
-  bottomBarHeight: 0,
+  dockedHeight: 0,
 }));
 
 /** Returns the function that unregisters the modal. */
@@ -33,6 +33,9 @@ export function registerFloatingButton(): () => void {
     }));
 }
 
-export function setBottomBarHeight(bottomBarHeight: number): void {
-  useOverlayLayout.setState({ bottomBarHeight });
+/** Returns the function that unregisters the panel. */
+export function registerDockedPanel(height: number): () => void {
+  useOverlayLayout.setState((layout) => ({ dockedHeight: layout.dockedHeight + height }));
+  return () =>
+    useOverlayLayout.setState((layout) => ({ dockedHeight: layout.dockedHeight - height }));
 }

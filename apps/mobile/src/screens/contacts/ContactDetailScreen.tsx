@@ -53,7 +53,7 @@ export function ContactDetailScreen({ contactId }: { contactId: string }): React
       <FlatList
         {...refreshProps}
         data={tasksByRole[role].filter((task) => isOpen(task) || recentlyCompletedIds.has(task.id))}
-        renderItem={({ item }) => <TaskListItem showParent taskId={item.id} />}
+        renderItem={({ item }) => <TaskListItem isContactHidden taskId={item.id} />}
         ListHeaderComponent={
           <>
             <ContactHeader contact={contact} onAddTask={() => setIsAddingTask(true)} />

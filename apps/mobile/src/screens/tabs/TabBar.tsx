@@ -1,9 +1,8 @@
-import { useIsFocused } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { setBottomBarHeight } from "@/components/ui/overlay-layout";
+import { DockedPanel } from "@/components/ui/DockedPanel";
 import { TimerBar } from "@/features/diary/TimerBar";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
@@ -12,10 +11,6 @@ import { TABS } from "./tabs";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const isFocused = useIsFocused();
-  const [height, setHeight] = useState(0);
-
-  useEffect(() => setBottomBarHeight(isFocused ? height : 0), [isFocused, height]);
 
   function selectRoute({ key, name }: { key: string; name: string }): void {
     // Lists listen for this event to scroll to their top.
@@ -24,7 +19,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View style={styles.dock} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <DockedPanel style={styles.dock}>
       <TimerBar />
       <View
         role="tablist"
@@ -51,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           );
         })}
       </View>
-    </View>
+    </DockedPanel>
   );
 }
 
