@@ -7,6 +7,8 @@ import { Root } from "@/root";
 import { createServerConnection } from "@/services/server-connection";
 import type { Services } from "@/services/types";
 
+import { FakeBilling } from "./fake-billing";
+
 const API_PORT = 8000;
 
 /** The API runs on the machine that serves the bundle. `hostUri` is unset in a browser. */
@@ -15,8 +17,13 @@ function getApiUrl(): string {
   return `http://${new URL(`http://${bundlerHost}`).hostname}:${API_PORT}`;
 }
 
+const fakes = { billing: new FakeBilling() };
+// For the JavaScript console, as in `fakes.billing.shouldFail = true`.
+Object.assign(globalThis, { fakes });
+
 const services: Services = {
   server: createServerConnection(getApiUrl()),
+  createBillingService: (api) => fakes.billing.createService(api),
 };
 
 registerRootComponent(() => <Root services={services} />);

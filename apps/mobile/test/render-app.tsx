@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 
 import { writeAuthSession } from "@/data/auth/auth-session";
 import { device } from "@/data/device";
+import { createBillingService } from "@/services/billing";
 import { ServicesContext } from "@/services/provider";
 import type { Services } from "@/services/types";
 
@@ -24,7 +25,7 @@ type RenderAppOptions = TestData & {
 export async function renderApp(options: RenderAppOptions = {}) {
   const { route = "/", isSignedIn = true, nowMs = NOW_MS, server: _, services, ...data } = options;
   const server = options.server ?? new MemoryServer(data);
-  const allServices = { server: server.connection, ...services };
+  const allServices = { server: server.connection, createBillingService, ...services };
 
   jest.useFakeTimers({ now: nowMs });
   if (isSignedIn) {

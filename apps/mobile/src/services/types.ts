@@ -1,6 +1,10 @@
-import type { ServerConnection } from "@/api/client";
+import type { ApiClient, ServerConnection } from "@/api/client";
+
+import type { BillingService } from "./billing";
 
 /** What an entry point hands to the app. Development and tests pass stand-ins here. */
 export type Services = {
   server: ServerConnection;
+  /** `api` carries the signed-in user's token. */
+  createBillingService: (api: ApiClient) => BillingService;
 };

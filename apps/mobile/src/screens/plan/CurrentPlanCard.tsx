@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Badge } from "@/components/ui/Badge";
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { UsageMeter } from "@/components/ui/UsageMeter";
+import { useToday } from "@/data/clock";
+import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
+import { countOpenTasks } from "@/domain/tasks/limits";
+import { useFormatters, useTranslate } from "@/i18n";
+import { countDaysBetween, getDateInZone } from "@/lib/time";
+import type { Plan } from "@/services/billing";
+import { spacing } from "@/theme";
+
+export function CurrentPlanCard({ plan }: { plan: Plan }): ReactElement {
+  const translate = useTranslate();
+  const { formatBytes } = useFormatters();
+  const user = useCurrentUser();
+  const validity = useValidityText(plan);
+  // Counted on the device, so that tasks added offline are included.
+  const openCount = useTableSelector(({ tasks }) => countOpenTasks(tasks, user.id));
+  const { openTaskLimit, storageUsedBytes, storageLimitBytes } = plan;
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="title">
+            {translate(`more.tiers.${plan.tier}`)}
+          </Text>
+          <Text variant="label" color="textSecondary">
+            {validity}
+          </Text>
+        </View>
+        <Badge label={translate("plan.yourPlan")} />
+      </View>
+      <UsageMeter
+        label={translate("plan.openTasks")}
+        value={
+          openTaskLimit === null
+            ? translate("plan.countWithoutLimit", { openCount })
+            : `${openCount}/${openTaskLimit}`
+        }
+        usedFraction={openTaskLimit === null ? undefined : openCount / openTaskLimit}
+      />
+      <UsageMeter
+        label={translate("plan.fileStorage")}
+        value={translate("plan.usedOfLimit", {
+          used: formatBytes(storageUsedBytes),
+          limit: formatBytes(storageLimitBytes),
+        })}
+        usedFraction={storageUsedBytes / storageLimitBytes}
+      />
+    </Card>
+  );
+}
+
+function useValidityText({ tier, trialEndsAt, premiumUntil }: Plan): string {
+  const translate = useTranslate();
+  const { formatShortDate } = useFormatters();
+  const { timeZone } = useCurrentUser();
+  const today = useToday();
+
+  const endsAt = { free: null, trial: trialEndsAt, premium: premiumUntil }[tier];
+  if (endsAt === null) {
+    return translate("plan.noTimeLimit");
+  }
+  const endDate = getDateInZone(Date.parse(endsAt), timeZone);
+  const count = countDaysBetween(today, endDate);
+  return count > 0
+    ? translate("plan.daysLeft", { count, date: formatShortDate(endDate, today) })
+    : translate("plan.endsToday");
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { ErrorView } from "@/components/ui/ErrorView";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { StackScreen } from "@/components/ui/StackScreen";
+import { usePlan } from "@/data/use-plan";
+import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
+import { useDescribeError } from "@/features/errors/use-describe-error";
+import { useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+import { CurrentPlanCard } from "./CurrentPlanCard";
+import { DowngradeCard } from "./DowngradeCard";
+import { PremiumCard } from "./PremiumCard";
+
+export function PlanScreen(): ReactElement {
+  const translate = useTranslate();
+  return (
+    <StackScreen title={translate("more.rows.plan")}>
+      <PlanCards />
+    </StackScreen>
+  );
+}
+
+function PlanCards(): ReactElement {
+  const describeError = useDescribeError();
+  const { data: plan, error, refetch } = usePlan();
+
+  if (!plan) {
+    return error ? (
+      <ErrorView message={describeError(error)} onRetry={() => refetch()} />
+    ) : (
+      <Skeleton />
+    );
+  }
+  return (
+    <ScrollView contentContainerStyle={styles.cards}>
+      <CurrentPlanCard plan={plan} />
+      {(plan.tier !== "premium" || plan.premiumUntil !== null) && <PremiumCard plan={plan} />}
+      {plan.trialEligibility === "email_not_confirmed" && <ConfirmEmailCard />}
+      {plan.tier !== "free" && <DowngradeCard plan={plan} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md, padding: spacing.screen, paddingTop: spacing.xs },
+});

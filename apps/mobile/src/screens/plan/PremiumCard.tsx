@@ -1,0 +1,72 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { ErrorMessage } from "@/components/ui/ErrorMessage";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { useTierMutation } from "@/data/use-plan";
+import { useDescribeError } from "@/features/errors/use-describe-error";
+import { useFormatters, useTranslate } from "@/i18n";
+import type { Plan } from "@/services/billing";
+import { sizes, spacing } from "@/theme";
+
+export function PremiumCard({ plan }: { plan: Plan }): ReactElement {
+  const translate = useTranslate();
+  const describeError = useDescribeError();
+  const { formatBytes } = useFormatters();
+  const { mutate: changeTier, isPending, variables: requestedTier, error } = useTierMutation();
+
+  const isTrialOffered = ["eligible", "email_not_confirmed"].includes(plan.trialEligibility);
+  const benefits = [
+    translate("plan.unlimitedTasks"),
+    translate("plan.storageBenefit", { size: formatBytes(plan.premiumLimits.storageLimitBytes) }),
+    translate("plan.keepEverything"),
+  ];
+
+  return (
+    <Card isTinted>
+      <View style={styles.row}>
+        <Text role="heading" variant="title" style={styles.fill}>
+          {translate("more.tiers.premium")}
+        </Text>
+        <Icon name="sparkles" color="primary" />
+      </View>
+      {benefits.map((benefit) => (
+        <View key={benefit} style={styles.row}>
+          <Icon name="checkmark-circle" size={sizes.iconMedium} color="primary" />
+          <Text style={styles.fill}>{benefit}</Text>
+        </View>
+      ))}
+      <View style={styles.buttons}>
+        {isTrialOffered && (
+          <Button
+            label={translate("plan.startTrial")}
+            disabled={isPending || plan.trialEligibility !== "eligible"}
+            isLoading={isPending && requestedTier === "trial"}
+            onPress={() => changeTier("trial")}
+          />
+        )}
+        {plan.isSelfServiceUpgradeEnabled ? (
+          <Button
+            variant={isTrialOffered ? "surface" : "primary"}
+            label={translate(plan.tier === "premium" ? "plan.renew" : "plan.upgrade")}
+            disabled={isPending}
+            isLoading={isPending && requestedTier === "premium"}
+            onPress={() => changeTier("premium")}
+          />
+        ) : (
+          <Text weight="medium">{translate("errors.codes.upgrade_unavailable")}</Text>
+        )}
+      </View>
+      {error && <ErrorMessage message={describeError(error)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  fill: { flex: 1 },
+  buttons: { gap: spacing.sm, marginTop: spacing.xs },
+});

@@ -1,0 +1,73 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { buildTasks, buildUser, type TestData } from "@/test/builders";
+import { spyOnDialogs } from "@/test/dialog";
+import { MemoryServer } from "@/test/memory-server";
+import { buildPlan } from "@/test/plans";
+import { renderApp } from "@/test/render-app";
+
+const TRIAL_BUTTON = { name: "Start your free month" };
+
+async function renderPlan(plan = buildPlan(), data: TestData = {}) {
+  const server = new MemoryServer(data);
+  server.setRoute("GET /billing/plan", () => plan);
+  const app = await renderApp({ route: "/plan", server });
+  await screen.findByText("Your plan");
+  return app;
+}
+
+test("check 11: the trial button is enabled once the address is confirmed", async () => {
+  const { server } = await renderPlan(buildPlan({ trialEligibility: "email_not_confirmed" }), {
+    user: { emailConfirmed: false },
+  });
+  expect(screen.getByRole("button", TRIAL_BUTTON)).toBeDisabled();
+
+  server.setRoute("GET /billing/plan", () => buildPlan());
+  act(() => server.putRow("users", buildUser({ emailConfirmed: true })));
+
+  expect(await screen.findByRole("button", { ...TRIAL_BUTTON, disabled: false })).toBeOnTheScreen();
+});
+
+test("shows the open tasks out of the limit", async () => {
+  await renderPlan(buildPlan(), { tasks: buildTasks(18) });
+
+  expect(screen.getByText("18/30")).toBeOnTheScreen();
+});
+
+test("starting the trial shows the days left", async () => {
+  const { user, server } = await renderPlan();
+  server.setRoute("POST /billing/trial", () =>
+    buildPlan({ tier: "trial", trialEndsAt: "2027-02-11T11:20:00.000Z" }),
+  );
+
+  await user.press(screen.getByRole("button", TRIAL_BUTTON));
+
+  expect(await screen.findByText("30 days left, until 11 Feb")).toBeOnTheScreen();
+});
+
+test("a failed upgrade shows an error and keeps the tier", async () => {
+  const { user, server } = await renderPlan();
+  server.isReachable = false;
+
+  await user.press(screen.getByRole("button", { name: "Upgrade" }));
+
+  expect(await screen.findByText(/Can't connect/)).toBeOnTheScreen();
+  expect(screen.getByText("0/30")).toBeOnTheScreen();
+});
+
+test("a confirmed downgrade brings the limit back", async () => {
+  const { pressDialogButton } = spyOnDialogs();
+  const { user, server } = await renderPlan(buildPlan({ tier: "premium" }));
+  server.setRoute("POST /billing/cancel", () => buildPlan());
+
+  await user.press(screen.getByRole("button", { name: "Downgrade to Free" }));
+  await pressDialogButton("Downgrade to Free");
+
+  expect(await screen.findByText("0/30")).toBeOnTheScreen();
+});
+
+test("names the administrator when self-service upgrade is off", async () => {
+  await renderPlan(buildPlan({ isSelfServiceUpgradeEnabled: false }));
+
+  expect(screen.getByText(/Ask your administrator/)).toBeOnTheScreen();
+});
