@@ -6,6 +6,7 @@ import { useTranslate } from "@/i18n";
 import { navigateBack } from "@/lib/navigation";
 import { spacing } from "@/theme";
 
+import { MissingRowScreen } from "./MissingRowScreen";
 import { Button } from "../ui/Button";
 import { FormScreen } from "../ui/FormScreen";
 import { IconButton } from "../ui/IconButton";
@@ -21,6 +22,7 @@ type RowFormScreenProps<Values extends FieldValues> = RowFormHandlers<Values> & 
   form: UseFormReturn<Values>;
   title: string;
   deleteLabel: string;
+  isRowDeleted?: boolean;
   /** The fields, which bring their own side margins. */
   children: ReactNode;
 };
@@ -30,23 +32,28 @@ export function RowFormScreen<Values extends FieldValues>({
   form,
   title,
   deleteLabel,
+  isRowDeleted,
   onSave,
   onDelete,
   children,
 }: RowFormScreenProps<Values>): ReactElement {
   const translate = useTranslate();
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const { allowLeaving } = useDiscardGuard(isDirty);
-  // The screen stays visible while it closes, where a second press would save a duplicate.
-  const [isClosing, setIsClosing] = useState(false);
+  const { isDirty } = useFormState({ control: form.control });
+  const { allowLeaving } = useDiscardGuard(isDirty && !isRowDeleted);
+  // This stays true after a success: the closing screen is still visible and can be pressed again.
+  const [isBusy, setIsBusy] = useState(false);
 
-  async function closeOnSuccess(result: Promise<boolean>): Promise<void> {
-    if (!(await result)) return;
-    setIsClosing(true);
-    allowLeaving();
-    navigateBack();
+  async function runAndClose(operation: () => Promise<boolean>): Promise<void> {
+    setIsBusy(true);
+    if (await operation()) {
+      allowLeaving();
+      navigateBack();
+    } else {
+      setIsBusy(false);
+    }
   }
 
+  if (isRowDeleted && !isBusy) return <MissingRowScreen />;
   return (
     <FormScreen
       title={title}
@@ -55,15 +62,16 @@ export function RowFormScreen<Values extends FieldValues>({
           <IconButton
             icon="trash-outline"
             label={deleteLabel}
-            onPress={() => closeOnSuccess(onDelete())}
+            disabled={isBusy}
+            onPress={() => runAndClose(onDelete)}
           />
         )
       }
       footer={
         <Button
           label={translate("common.save")}
-          disabled={isSubmitting || isClosing}
-          onPress={() => form.handleSubmit((values) => closeOnSuccess(onSave(values)))()}
+          disabled={isBusy}
+          onPress={() => form.handleSubmit((values) => runAndClose(() => onSave(values)))()}
         />
       }
       contentStyle={styles.fields}

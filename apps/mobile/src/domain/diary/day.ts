@@ -12,7 +12,7 @@ import {
 } from "@/lib/time";
 
 import type { DiaryEntry, RowMap } from "../rows";
-import { listEntriesInRange } from "./entries";
+import { listEntriesInRange, listPeriodEntries } from "./entries";
 
 /** Times are shown in whole minutes, so a shorter overlap would be invisible. */
 const MIN_OVERLAP_MINUTES = 1;
@@ -40,7 +40,7 @@ function findOverlappingEntryIds(sortedEntries: DiaryEntry[]): Set<string> {
 
 export const getDiaryDay = weakMapMemoize(
   (allEntries: RowMap<DiaryEntry>, date: CalendarDate, timeZone: string): DiaryDay => {
-    const dayEntries = listEntriesInRange(allEntries, getDayRange(date, timeZone));
+    const dayEntries = listPeriodEntries(allEntries, date, 1, timeZone);
     const entries = sortBy(dayEntries, ["start", "end", "id"]);
     return { entries, overlappingEntryIds: findOverlappingEntryIds(entries) };
   },
@@ -53,10 +53,7 @@ export const getDatesWithEntries = weakMapMemoize(
     weekStart: CalendarDate,
     timeZone: string,
   ): ReadonlySet<CalendarDate> => {
-    const weekEntries = listEntriesInRange(
-      entries,
-      getDayRange(weekStart, timeZone, DAYS_PER_WEEK),
-    );
+    const weekEntries = listPeriodEntries(entries, weekStart, DAYS_PER_WEEK, timeZone);
     const hasEntry = (date: CalendarDate): boolean =>
       listEntriesInRange(weekEntries, getDayRange(date, timeZone)).length > 0;
     return new Set(listDates(weekStart, DAYS_PER_WEEK).filter(hasEntry));

@@ -1,6 +1,13 @@
 import { maxBy } from "es-toolkit";
+import { weakMapMemoize } from "reselect";
 
-import { formatInstant, MS_PER_MINUTE, type TimeRange } from "@/lib/time";
+import {
+  type CalendarDate,
+  formatInstant,
+  getDayRange,
+  MS_PER_MINUTE,
+  type TimeRange,
+} from "@/lib/time";
 
 import type { DiaryEntry, RowMap, Task } from "../rows";
 
@@ -27,6 +34,17 @@ export function listEntriesInRange(
   });
   return matchingEntries;
 }
+
+/** Returns the entries of the `dayCount` days from `startDate`, scanning the table once. */
+export const listPeriodEntries = weakMapMemoize(
+  (
+    entries: RowMap<DiaryEntry>,
+    startDate: CalendarDate,
+    dayCount: number,
+    timeZone: string,
+  ): readonly DiaryEntry[] =>
+    listEntriesInRange(entries, getDayRange(startDate, timeZone, dayCount)),
+);
 
 /** Returns the title of the entry's task, also after that task was deleted; null if it had none. */
 export function getEntryTaskTitle(entry: DiaryEntry, tasks: RowMap<Task>): string | null {

@@ -1,14 +1,9 @@
-import { sumBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
 import type { DiaryEntry, RowMap, Task } from "../rows";
 import { getTaskTree } from "../tasks/task-tree";
 import { listSubtree } from "../tree";
 import { getEntryMinutes } from "./entries";
-
-export function addMinutes<Key>(minutesByKey: Map<Key, number>, key: Key, minutes: number): void {
-  minutesByKey.set(key, (minutesByKey.get(key) ?? 0) + minutes);
-}
 
 /** Returns, by task id, the task's `field` or else that of its nearest ancestor that has one. */
 export const getInheritedIds = weakMapMemoize(
@@ -22,38 +17,31 @@ export const getInheritedIds = weakMapMemoize(
   },
 );
 
-const getMinutesByTaskId = weakMapMemoize(
-  (entries: RowMap<DiaryEntry>): ReadonlyMap<string, number> => {
-    const minutesByTaskId = new Map<string, number>();
-    entries.forEach((entry) => {
-      if (entry.taskId === null || entry.deletedAt !== null) return;
-      addMinutes(minutesByTaskId, entry.taskId, getEntryMinutes(entry));
-    });
-    return minutesByTaskId;
-  },
-);
-
-/** Returns all the time logged for `taskId` and its subtasks. */
-export function getTaskLoggedMinutes(
+function sumEntryMinutes(
   entries: RowMap<DiaryEntry>,
-  tasks: RowMap<Task>,
-  taskId: string,
+  matchesTaskId: (taskId: string) => boolean,
 ): number {
-  const minutesByTaskId = getMinutesByTaskId(entries);
-  const subtree = listSubtree(getTaskTree(tasks), taskId);
-  return sumBy(subtree, (task) => minutesByTaskId.get(task.id) ?? 0);
-}
-
-/** Returns all the time logged for the tasks of `contactId`, subtasks without a contact included. */
-export function getContactLoggedMinutes(
-  entries: RowMap<DiaryEntry>,
-  tasks: RowMap<Task>,
-  contactId: string,
-): number {
-  const contactIds = getInheritedIds(tasks, "contactId");
   let totalMinutes = 0;
-  getMinutesByTaskId(entries).forEach((minutes, taskId) => {
-    if (contactIds.get(taskId) === contactId) totalMinutes += minutes;
+  entries.forEach((entry) => {
+    if (entry.taskId !== null && matchesTaskId(entry.taskId) && entry.deletedAt === null) {
+      totalMinutes += getEntryMinutes(entry);
+    }
   });
   return totalMinutes;
 }
+
+/** Returns all the time logged for `taskId` and its subtasks. */
+export const getTaskLoggedMinutes = weakMapMemoize(
+  (entries: RowMap<DiaryEntry>, tasks: RowMap<Task>, taskId: string): number => {
+    const subtreeIds = new Set(listSubtree(getTaskTree(tasks), taskId).map((task) => task.id));
+    return sumEntryMinutes(entries, (entryTaskId) => subtreeIds.has(entryTaskId));
+  },
+);
+
+/** Returns all the time logged for the tasks of `contactId` and the subtasks that inherit it. */
+export const getContactLoggedMinutes = weakMapMemoize(
+  (entries: RowMap<DiaryEntry>, tasks: RowMap<Task>, contactId: string): number => {
+    const contactIds = getInheritedIds(tasks, "contactId");
+    return sumEntryMinutes(entries, (taskId) => contactIds.get(taskId) === contactId);
+  },
+);

@@ -12,7 +12,7 @@ import {
 } from "@/lib/time";
 
 import type { DiaryEntry, RowMap } from "../rows";
-import { listEntriesInRange } from "./entries";
+import { listPeriodEntries } from "./entries";
 
 /** The part of an entry that lies inside a period. */
 export type LoggedInterval = TimeRange & { entry: DiaryEntry; minutes: number };
@@ -28,7 +28,7 @@ export const getLoggedPeriod = weakMapMemoize(
     timeZone: string,
   ): LoggedPeriod => {
     const range = getDayRange(startDate, timeZone, dayCount);
-    const intervals = listEntriesInRange(entries, range)
+    const intervals = listPeriodEntries(entries, startDate, dayCount, timeZone)
       .filter((entry) => entry.end > entry.start)
       .map((entry) => {
         const startMs = Math.max(Date.parse(entry.start), range.startMs);

@@ -4,7 +4,7 @@ import { type Contact, type Context, findActiveRow, type RowMap, type Task } fro
 import { getTaskTree } from "../tasks/task-tree";
 import type { TreeNode } from "../tree";
 import { getEntryTaskTitle } from "./entries";
-import { addMinutes, getInheritedIds } from "./logged-time";
+import { getInheritedIds } from "./logged-time";
 import type { LoggedPeriod } from "./period";
 
 /** The minutes of one group. `group` is null for the time that belongs to none. */
@@ -20,6 +20,10 @@ export type TaskTotal = {
   depth: number;
   subtotals: TaskTotal[];
 };
+
+function addMinutes<Key>(minutesByKey: Map<Key, number>, key: Key, minutes: number): void {
+  minutesByKey.set(key, (minutesByKey.get(key) ?? 0) + minutes);
+}
 
 function sortByMinutes<Total extends { minutes: number }>(totals: Total[]): Total[] {
   return totals.sort((first, second) => second.minutes - first.minutes);

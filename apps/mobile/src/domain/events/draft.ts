@@ -2,8 +2,6 @@ import { pick } from "es-toolkit";
 
 import {
   type CalendarDate,
-  convertFromWallClockMs,
-  convertToWallClockMs,
   formatInstant,
   getDateInZone,
   getInstantMs,
@@ -96,15 +94,6 @@ function getStoredRange(range: TimeRange, allDay: boolean, timeZone: string): Ti
     startMs: getUtcMidnightMs(getDateInZone(range.startMs, timeZone)),
     endMs: getUtcMidnightMs(getDateInZone(range.endMs, timeZone)) + MS_PER_DAY,
   };
-}
-
-/** Moves `range` to `startMs` by wall-clock time, so that it keeps its number of days. */
-export function moveDraftRange(range: TimeRange, startMs: number, timeZone: string): TimeRange {
-  const getWallClockMs = (instantMs: number): number => convertToWallClockMs(instantMs, timeZone);
-  const durationMs = getWallClockMs(range.endMs) - getWallClockMs(range.startMs);
-  // An end before the start stays in place, so that moving the start can correct the error.
-  if (durationMs < 0) return { ...range, startMs };
-  return { startMs, endMs: convertFromWallClockMs(getWallClockMs(startMs) + durationMs, timeZone) };
 }
 
 export function isDraftRangeValid({ range, allDay }: EventDraft, timeZone: string): boolean {

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 
-import { MissingItem } from "@/components/ui/MissingItem";
-import { StackScreen } from "@/components/ui/StackScreen";
+import { MissingRowScreen } from "@/components/forms/MissingRowScreen";
 import { useRow } from "@/data/store/hooks";
 import { getChangedFields } from "@/domain/changed-fields";
 import { deleteEntry, editEntry } from "@/domain/diary";
@@ -13,14 +12,8 @@ import { type EntryValues, getEntryFields, getEntryValues } from "./entry-values
 import { EntryForm } from "./EntryForm";
 
 export function DiaryEntryScreen({ entryId }: { entryId: string }): ReactElement {
-  const translate = useTranslate();
   const entry = useRow("diaryEntries", entryId);
-  if (entry?.deletedAt === null) return <ExistingEntryForm entry={entry} />;
-  return (
-    <StackScreen title={translate("diary.form.editTitle")}>
-      <MissingItem />
-    </StackScreen>
-  );
+  return entry ? <ExistingEntryForm entry={entry} /> : <MissingRowScreen />;
 }
 
 function ExistingEntryForm({ entry }: { entry: DiaryEntry }): ReactElement {

@@ -36,6 +36,7 @@ export function EntryForm({ entry, initialValues, ...handlers }: EntryFormProps)
       form={form}
       title={translate(entry ? "diary.form.editTitle" : "diary.form.newTitle")}
       deleteLabel={translate("diary.form.delete")}
+      isRowDeleted={Boolean(entry?.deletedAt)}
     >
       {entry && <RejectionNotice table="diaryEntries" rowId={entry.id} />}
       {entry && entry.source !== "manual" && (

@@ -14,6 +14,7 @@ import {
   findTaskBlock,
   getEntryTaskTitle,
 } from "@/domain/diary";
+import { moveRange } from "@/domain/move-range";
 import type { DiaryEntry, Task } from "@/domain/rows";
 import { isSameRange } from "@/domain/schedule/slots";
 import { usePeriodTime } from "@/features/diary/use-period-time";
@@ -28,6 +29,7 @@ type EntryTimeFieldsProps = { control: Control<EntryValues>; entry?: DiaryEntry 
 export function EntryTimeFields({ control, entry }: EntryTimeFieldsProps): ReactElement {
   const translate = useTranslate();
   const { formatDuration } = useFormatters();
+  const { timeZone } = useCurrentUser();
   const task = useRow("tasks", useWatch({ control, name: "taskId" }));
   const {
     field: { value: range, onChange },
@@ -42,13 +44,19 @@ export function EntryTimeFields({ control, entry }: EntryTimeFieldsProps): React
     },
   });
 
+  /** A new day moves the whole entry. A new time of day leaves the end in place. */
+  function changeStart(startMs: number): void {
+    const isSameDate = getDateInZone(startMs, timeZone) === getDateInZone(range.startMs, timeZone);
+    onChange(isSameDate ? { ...range, startMs } : moveRange(range, startMs, timeZone));
+  }
+
   return (
     <>
       <View style={styles.fields}>
         <DateTimeField
           label={translate("diary.form.start")}
           valueMs={range.startMs}
-          onChange={(startMs) => onChange({ ...range, startMs })}
+          onChange={changeStart}
         />
         <DateTimeField
           label={translate("diary.form.end")}

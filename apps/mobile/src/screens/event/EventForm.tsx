@@ -39,6 +39,7 @@ export function EventForm({ event, initialDraft, ...handlers }: EventFormProps):
       form={form}
       title={translate(event ? "events.editTitle" : "events.newTitle")}
       deleteLabel={translate("events.delete")}
+      isRowDeleted={Boolean(event?.deletedAt)}
     >
       {event && <RejectionNotice table="events" rowId={event.id} />}
       <View style={styles.textFields}>

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 
-import { MissingItem } from "@/components/ui/MissingItem";
-import { StackScreen } from "@/components/ui/StackScreen";
+import { MissingRowScreen } from "@/components/forms/MissingRowScreen";
 import { useNowMs } from "@/data/clock";
 import { useCurrentUser, useRow } from "@/data/store/hooks";
 import {
@@ -12,7 +11,6 @@ import {
 } from "@/domain/events";
 import type { CalendarEvent } from "@/domain/rows";
 import { useEventActions } from "@/features/events/use-event-actions";
-import { useTranslate } from "@/i18n";
 
 import { EventForm } from "./EventForm";
 
@@ -23,15 +21,9 @@ export function EventScreen({
   eventId,
   requestedStartMs,
 }: OccurrenceProps & { eventId: string }): ReactElement {
-  const translate = useTranslate();
   const event = useRow("events", eventId);
-  if (event?.deletedAt === null)
-    return <OccurrenceForm event={event} requestedStartMs={requestedStartMs} />;
-  return (
-    <StackScreen title={translate("events.editTitle")}>
-      <MissingItem />
-    </StackScreen>
-  );
+  if (!event) return <MissingRowScreen />;
+  return <OccurrenceForm event={event} requestedStartMs={requestedStartMs} />;
 }
 
 function OccurrenceForm({

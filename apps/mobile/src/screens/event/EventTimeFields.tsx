@@ -5,7 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { DateTimeField } from "@/components/ui/DateTimeField";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useCurrentUser } from "@/data/store/hooks";
-import { type EventDraft, isDraftRangeValid, moveDraftRange } from "@/domain/events";
+import { type EventDraft, isDraftRangeValid } from "@/domain/events";
+import { moveRange } from "@/domain/move-range";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
@@ -41,7 +42,7 @@ export function EventTimeFields({ control }: { control: Control<EventDraft> }): 
           mode={mode}
           label={translate("events.start")}
           valueMs={range.startMs}
-          onChange={(startMs) => setRange(moveDraftRange(range, startMs, timeZone))}
+          onChange={(startMs) => setRange(moveRange(range, startMs, timeZone))}
         />
         <DateTimeField
           mode={mode}

@@ -11,8 +11,9 @@ import { createThemedStyles, sizes, spacing, typography, useTheme } from "@/them
 
 import { type ChartDay, DayColumn, getPlannedColor, PLOT_HEIGHT } from "./DayColumn";
 
-/** A month fits the width. A longer range scrolls. */
-const MAX_VISIBLE_DAYS = 31;
+/** A quarter of a year fits the width. A longer range scrolls. */
+const MAX_VISIBLE_DAYS = 92;
+const MAX_VISIBLE_DATE_LABELS = 5;
 const GRID_FRACTIONS = [1, 0.5, 0];
 
 /** Returns the top of the axis: an even number of hours, so that the middle line is a whole hour. */
@@ -22,6 +23,11 @@ function getAxisHours(days: ChartDay[]): number {
     ...days.map((day) => Math.max(day.loggedMinutes, day.plannedMinutes)),
   );
   return 2 * Math.ceil(maxMinutes / MINUTES_PER_HOUR / 2);
+}
+
+function getDaysPerLabel(visibleDayCount: number): number {
+  if (visibleDayCount <= DAYS_PER_WEEK) return 1;
+  return DAYS_PER_WEEK * Math.ceil(visibleDayCount / DAYS_PER_WEEK / MAX_VISIBLE_DATE_LABELS);
 }
 
 /** Logged time against planned time, by day. A press on a day shows its figures. */
@@ -34,7 +40,9 @@ export function DayChart({ days }: { days: ChartDay[] }): ReactElement {
   const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
 
   const axisHours = getAxisHours(days);
-  const columnWidth = plotWidth / Math.min(days.length, MAX_VISIBLE_DAYS);
+  const visibleDayCount = Math.min(days.length, MAX_VISIBLE_DAYS);
+  const columnWidth = plotWidth / visibleDayCount;
+  const daysPerLabel = getDaysPerLabel(visibleDayCount);
   const selectedDay = days.find((day) => day.date === selectedDate);
 
   function describeDay({ date, loggedMinutes, plannedMinutes }: ChartDay): string {
@@ -53,9 +61,9 @@ export function DayChart({ days }: { days: ChartDay[] }): ReactElement {
   }
 
   function getAxisLabel(date: CalendarDate, index: number): string | null {
-    if (days.length <= DAYS_PER_WEEK) return formatShortWeekday(getWeekday(date));
+    if (daysPerLabel === 1) return formatShortWeekday(getWeekday(date));
     const hasRoom = (days.length - index) * columnWidth >= sizes.touchTarget;
-    return index % DAYS_PER_WEEK === 0 && hasRoom ? formatShortDate(date) : null;
+    return index % daysPerLabel === 0 && hasRoom ? formatShortDate(date) : null;
   }
 
   return (
@@ -77,6 +85,7 @@ export function DayChart({ days }: { days: ChartDay[] }): ReactElement {
             keyExtractor={(day) => day.date}
             scrollEnabled={days.length > MAX_VISIBLE_DAYS}
             initialNumToRender={MAX_VISIBLE_DAYS}
+            persistentScrollbar
             windowSize={3}
             renderItem={({ item: day, index }) => (
               <DayColumn
@@ -84,7 +93,7 @@ export function DayChart({ days }: { days: ChartDay[] }): ReactElement {
                 description={describeDay(day)}
                 axisMinutes={axisHours * MINUTES_PER_HOUR}
                 axisLabel={getAxisLabel(day.date, index)}
-                labelColumnCount={days.length <= DAYS_PER_WEEK ? 1 : DAYS_PER_WEEK}
+                labelColumnCount={daysPerLabel}
                 width={columnWidth}
                 isSelected={day === selectedDay}
                 onPress={() => setSelectedDate(day === selectedDay ? null : day.date)}

@@ -1,0 +1,17 @@
+import { parseTimeRange } from "@/lib/time";
+
+import { moveRange } from "./move-range";
+
+test("a night from 22:00 to 06:00 keeps its times when it moves onto a clock change", () => {
+  const night = parseTimeRange("2027-03-20T21:00Z", "2027-03-21T05:00Z");
+
+  expect(moveRange(night, Date.parse("2027-03-27T21:00Z"), "Europe/Berlin")).toEqual(
+    parseTimeRange("2027-03-27T21:00Z", "2027-03-28T04:00Z"),
+  );
+});
+
+test("an end before the start stays in place", () => {
+  const range = parseTimeRange("2027-01-12T10:00Z", "2027-01-12T09:00Z");
+
+  expect(moveRange(range, Date.parse("2027-01-12T08:00Z"), "UTC").endMs).toBe(range.endMs);
+});
