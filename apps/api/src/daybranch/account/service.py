@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.auth.email_tokens import revoke_email_tokens
@@ -16,6 +17,7 @@ from daybranch.mail.templates import build_email_changed_mail, build_password_ch
 from daybranch.messages.models import Message
 from daybranch.rate_limits.service import RateLimitedError, consume_mail_quota
 from daybranch.sync.cascades import mark_matching_rows
+from daybranch.sync.models import AppliedChange
 from daybranch.sync.write import begin_write
 from daybranch.teams.membership import attach_invitations, leave_all_teams
 from daybranch.users.models import User
@@ -92,6 +94,8 @@ async def change_email(
 
 async def delete_account(session: AsyncSession, user_id: UUID, *, now: datetime) -> None:
     """Deletes the user and all that they own. Their comments on others' tasks remain."""
+    # No foreign key or index covers this column, so the scan runs before the users are locked.
+    await session.execute(delete(AppliedChange).filter_by(user_id=user_id))
     async with begin_write(session, user_id, now=now) as write:
         # Ends every assignment in both directions, which removes shared rows from other devices.
         await leave_all_teams(write)

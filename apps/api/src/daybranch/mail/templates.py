@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
+from urllib.parse import urlencode
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
@@ -50,14 +51,21 @@ def build_email_changed_mail(user: User, *, new_email: str, public_url: str) -> 
 
 
 def build_invitation_mail(
-    *, recipient: str, locale: str, inviter_name: str, team_name: str, public_url: str
+    *,
+    recipient: str,
+    has_account: bool,
+    locale: str,
+    inviter_name: str,
+    team_name: str,
+    public_url: str,
 ) -> OutgoingMail:
     translation = get_translation(locale)
+    path = "/team" if has_account else f"/sign-up?{urlencode({'email': recipient})}"
     return _render_mail(
         recipient,
         translation,
         translation.invitation,
-        f"{public_url}/team",
+        public_url + path,
         inviter_name=inviter_name,
         team_name=team_name,
     )

@@ -3,7 +3,7 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path
+from fastapi import APIRouter, Depends
 
 from daybranch.auth.dependencies import CurrentUser
 from daybranch.dependencies import AppSettings, DatabaseSession, RequestTime
@@ -23,7 +23,9 @@ from daybranch.teams.schemas import (
 router = APIRouter(prefix="/teams", tags=["teams"])
 
 
-async def open_write(user: CurrentUser, session: DatabaseSession, now: RequestTime) -> AsyncIterator[Write]:
+async def open_write(
+    user: CurrentUser, session: DatabaseSession, now: RequestTime
+) -> AsyncIterator[Write]:
     async with begin_write(session, user.id, now=now) as write:
         yield write
 
@@ -66,7 +68,12 @@ async def invite_member(
         locale = await service.get_invitation_locale(write, invitation)
     mail_queue.add(
         build_invitation_mail(
-            recipient=body.email, locale=locale, inviter_name=user.display_name, team_name=access.team.name, public_url=settings.public_url
+            recipient=body.email,
+            has_account=invitation.user_id is not None,
+            locale=locale,
+            inviter_name=user.display_name,
+            team_name=access.team.name,
+            public_url=settings.public_url,
         )
     )
     return TeamMemberRow.model_validate(invitation)
@@ -96,7 +103,9 @@ async def remove_member(team_id: UUID, member_id: UUID, write: CallerWrite) -> N
 
 
 @router.post("/{team_id}/transfer")
-async def transfer_ownership(team_id: UUID, body: OwnershipTransferRequest, write: CallerWrite) -> TeamRow:
+async def transfer_ownership(
+    team_id: UUID, body: OwnershipTransferRequest, write: CallerWrite
+) -> TeamRow:
     access = await service.get_team_access(write, team_id)
     await service.transfer_ownership(write, access, body.member_id)
     return TeamRow.model_validate(access.team)

@@ -1,0 +1,39 @@
+import re
+
+from pwdlib.hashers.argon2 import Argon2Hasher
+
+EMAIL = "ana@example.com"
+PASSWORD = "correct horse battery"
+NEW_PASSWORD = "a different password"
+# A hash carries its own cost, so this one verifies in microseconds.
+PASSWORD_HASH = Argon2Hasher(time_cost=1, memory_cost=8, parallelism=1).hash(PASSWORD)
+
+
+async def sign_up(client, **fields):
+    return await client.post("/auth/signup", json={"email": EMAIL, "password": PASSWORD} | fields)
+
+
+async def sign_in(client, email=EMAIL, password=PASSWORD):
+    return await client.post("/auth/signin", json={"email": email, "password": password})
+
+
+async def confirm_email(client, token):
+    return await client.post("/auth/confirm", json={"token": token})
+
+
+async def request_password_reset(client, email=EMAIL):
+    return await client.post("/auth/forgot-password", json={"email": email})
+
+
+async def reset_password(client, token, password=NEW_PASSWORD):
+    return await client.post("/auth/reset-password", json={"token": token, "password": password})
+
+
+async def is_token_accepted(client, token):
+    response = await client.get("/sync", headers={"Authorization": f"Bearer {token}"})
+    assert response.status_code in (200, 401)
+    return response.status_code == 200
+
+
+def get_link_token(mail):
+    return re.search(r"\?token=(\S+)", mail.text).group(1)

@@ -1,0 +1,14 @@
+from datetime import timedelta
+
+from daybranch.clock import get_current_time
+from daybranch.dependencies import get_request_time
+
+
+def get_time_after(**offset):
+    """Returns the current time plus `offset`, which takes the arguments of `timedelta`."""
+    return get_current_time() + timedelta(**offset)
+
+
+def set_clock_offset(app, **offset):
+    """Makes the following requests happen at the real time plus `offset`."""
+    app.dependency_overrides[get_request_time] = lambda: get_time_after(**offset)
