@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { TransferProgressCard } from "@/components/files/TransferProgressCard";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { ErrorMessage } from "@/components/ui/ErrorMessage";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { useDescribeError } from "@/features/errors/use-describe-error";
+import { useTranslate } from "@/i18n";
+import { sizes, spacing } from "@/theme";
+
+import { useExport } from "./use-export";
+
+const CONTENTS = [
+  { key: "tables", icon: "grid-outline" },
+  { key: "calendar", icon: "calendar-outline" },
+  { key: "files", icon: "attach-outline" },
+  { key: "json", icon: "code-slash-outline" },
+] as const;
+
+export function ExportCard(): ReactElement {
+  const translate = useTranslate();
+  const describeError = useDescribeError();
+  const { isRunning, progress, error, startExport, cancelExport } = useExport();
+
+  return (
+    <Card isTinted>
+      <View style={styles.heading}>
+        <Text role="heading" aria-level={2} variant="title">
+          {translate("transfer.export.heading")}
+        </Text>
+        <Text variant="label" color="textSecondary">
+          {translate("transfer.export.subheading")}
+        </Text>
+      </View>
+      {CONTENTS.map(({ key, icon }) => (
+        <View key={key} style={styles.row}>
+          <Icon name={icon} size={sizes.iconMedium} color="primary" />
+          <Text style={styles.rowText}>{translate(`transfer.export.contents.${key}`)}</Text>
+        </View>
+      ))}
+      {error && <ErrorMessage message={describeError(error)} />}
+      {isRunning ? (
+        <TransferProgressCard
+          title={translate("transfer.export.running")}
+          progress={progress}
+          onCancel={cancelExport}
+        />
+      ) : (
+        <Button
+          icon="download-outline"
+          label={translate("transfer.export.start")}
+          onPress={startExport}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xxs },
+  row: { flexDirection: "row", gap: spacing.md },
+  rowText: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { StackScreen } from "@/components/ui/StackScreen";
+import { ConnectionNotice } from "@/features/sync/ConnectionNotice";
+import { useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+import { CalendarFeedCard } from "./CalendarFeedCard";
+import { ExportCard } from "./ExportCard";
+
+export function ExportScreen(): ReactElement {
+  const translate = useTranslate();
+  return (
+    <StackScreen title={translate("transfer.export.title")}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <ConnectionNotice message={translate("transfer.export.offline")} />
+        <ExportCard />
+        <CalendarFeedCard />
+      </ScrollView>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.screen, paddingTop: spacing.sm },
+});

@@ -1,0 +1,78 @@
+import { setStringAsync } from "expo-clipboard";
+import type { ReactElement } from "react";
+import { Linking, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
+import { useToast } from "@/components/ui/use-toast";
+import { useTranslate } from "@/i18n";
+import { canShareLink, shareLink } from "@/lib/share-link";
+import { createThemedStyles, radius, spacing } from "@/theme";
+
+/** The feed's address, with the ways to get it into a calendar app. */
+export function FeedLink({ url }: { url: string }): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const { showToast } = useToast();
+
+  async function copyUrl(): Promise<void> {
+    const isCopied = await setStringAsync(url);
+    showToast({ message: translate(isCopied ? "transfer.feed.copied" : "errors.unknown") });
+  }
+
+  function shareUrl(): void {
+    shareLink(url).catch(() => showToast({ message: translate("errors.unknown") }));
+  }
+
+  function openCalendarApp(): void {
+    Linking.openURL(url.replace(/^https?:/, "webcal:")).catch(() =>
+      showToast({ message: translate("transfer.feed.noCalendarApp") }),
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.field}>
+        <Text variant="label" numberOfLines={1} selectable style={styles.url}>
+          {url}
+        </Text>
+        <IconButton
+          icon="copy-outline"
+          color="primary"
+          label={translate("transfer.feed.copy")}
+          onPress={() => void copyUrl()}
+        />
+        {canShareLink() && (
+          <IconButton
+            icon="share-outline"
+            color="primary"
+            label={translate("transfer.feed.share")}
+            onPress={shareUrl}
+          />
+        )}
+      </View>
+      <Text variant="label" color="textSecondary">
+        {translate("transfer.feed.hint")}
+      </Text>
+      <Button
+        variant="tinted"
+        size="small"
+        icon="calendar-outline"
+        label={translate("transfer.feed.subscribe")}
+        onPress={openCalendarApp}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.controlBackground,
+  },
+  url: { flex: 1 },
+}));

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+
+import { IconCircle } from "@/components/ui/IconCircle";
+import { Text } from "@/components/ui/Text";
+import { useFormatters, useTranslate } from "@/i18n";
+import type { LocalFile } from "@/lib/files/types";
+import { createThemedStyles, sizes, spacing } from "@/theme";
+
+import type { ImportResult } from "./use-file-import";
+
+type FileImportLayoutProps = {
+  file: LocalFile;
+  format?: ImportResult["format"];
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+export function FileImportLayout({
+  file,
+  format,
+  footer,
+  children,
+}: FileImportLayoutProps): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const size = useFormatters().formatBytes(file.sizeBytes);
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.header}>
+          <IconCircle icon="document-text-outline" size={sizes.row} />
+          <View style={styles.headerTexts}>
+            <Text variant="headline" numberOfLines={2}>
+              {file.name}
+            </Text>
+            <Text variant="label" color="textSecondary">
+              {format ? `${translate(`imports.formats.${format}`)} · ${size}` : size}
+            </Text>
+          </View>
+        </View>
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.screen, paddingTop: spacing.sm },
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  headerTexts: { flex: 1, gap: spacing.xxs },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.md,
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.separator,
+  },
+}));

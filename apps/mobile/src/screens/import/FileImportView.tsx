@@ -1,0 +1,81 @@
+import { sum } from "es-toolkit";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { TransferProgressCard } from "@/components/files/TransferProgressCard";
+import { Button } from "@/components/ui/Button";
+import { ErrorMessage } from "@/components/ui/ErrorMessage";
+import { useCurrentUser } from "@/data/store/hooks";
+import { useDescribeError } from "@/features/errors/use-describe-error";
+import { useTranslate } from "@/i18n";
+import type { LocalFile } from "@/lib/files/types";
+
+import { FileImportLayout } from "./FileImportLayout";
+import { ImportPreview } from "./ImportPreview";
+import { ImportSuccess } from "./ImportSuccess";
+import { PreviewError } from "./PreviewError";
+import { useFileImport } from "./use-file-import";
+
+type FileImportViewProps = { file: LocalFile; onChooseFile: () => void; onClose: () => void };
+
+/** Takes one file from its preview to its result. */
+export function FileImportView({ file, onChooseFile, onClose }: FileImportViewProps): ReactElement {
+  const translate = useTranslate();
+  const describeError = useDescribeError();
+  const { openTaskLimit } = useCurrentUser();
+  const { preview, commit, uploadProgress } = useFileImport(file);
+
+  if (commit.isSuccess) {
+    return <ImportSuccess counts={commit.data.counts} onImportAnother={onClose} />;
+  }
+  if (!preview.isSuccess) {
+    return (
+      <FileImportLayout file={file}>
+        {preview.isError ? (
+          <PreviewError
+            error={preview.error}
+            onRetry={() => void preview.refetch()}
+            onChooseFile={onChooseFile}
+          />
+        ) : (
+          <TransferProgressCard
+            title={translate("imports.checking")}
+            progress={uploadProgress}
+            onCancel={onClose}
+          />
+        )}
+      </FileImportLayout>
+    );
+  }
+
+  // An upgrade on the Plan screen lifts the limit without another upload.
+  const exceededLimit = openTaskLimit === null ? null : preview.data.exceededOpenTaskLimit;
+  const hasNewItems = sum(Object.values(preview.data.counts)) > 0;
+  const footer = commit.isPending ? (
+    <TransferProgressCard title={translate("imports.importing")} progress={uploadProgress} />
+  ) : (
+    <>
+      {commit.isError && <ErrorMessage message={describeError(commit.error)} />}
+      {exceededLimit && (
+        <Button label={translate("imports.limit.action")} onPress={() => router.push("/plan")} />
+      )}
+      {hasNewItems && !exceededLimit && (
+        <Button label={translate("imports.confirm")} onPress={() => commit.mutate()} />
+      )}
+      <Button
+        variant={hasNewItems ? "plain" : "tinted"}
+        label={translate("imports.chooseAnotherFile")}
+        onPress={onChooseFile}
+      />
+    </>
+  );
+
+  return (
+    <FileImportLayout file={file} format={preview.data.format} footer={footer}>
+      <ImportPreview
+        result={{ ...preview.data, exceededOpenTaskLimit: exceededLimit }}
+        hasNewItems={hasNewItems}
+      />
+    </FileImportLayout>
+  );
+}

@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { IconCircle } from "@/components/ui/IconCircle";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { Text } from "@/components/ui/Text";
+import { ConnectionNotice } from "@/features/sync/ConnectionNotice";
+import { useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+import { IMPORT_SOURCES, type ImportSourceKey } from "./import-sources";
+import { SourceStepsSheet } from "./SourceStepsSheet";
+
+export function ImportIntro({ onChooseFile }: { onChooseFile: () => void }): ReactElement {
+  const translate = useTranslate();
+  const [openSourceKey, setOpenSourceKey] = useState<ImportSourceKey | null>(null);
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <View style={styles.header}>
+        <ConnectionNotice message={translate("imports.offline")} />
+        <Card isTinted>
+          <Text role="heading" aria-level={2} variant="title">
+            {translate("imports.heading")}
+          </Text>
+          <Text>{translate("imports.introduction")}</Text>
+          <Button
+            icon="document-outline"
+            label={translate("imports.chooseFile")}
+            onPress={onChooseFile}
+          />
+        </Card>
+      </View>
+      <SectionHeader title={translate("imports.sourcesHeading")} />
+      {IMPORT_SOURCES.map(({ key, icon, color }) => (
+        <ListRow
+          key={key}
+          title={translate(`importSources.${key}.name`)}
+          subtitle={translate(`importSources.${key}.summary`)}
+          leading={<IconCircle icon={icon} color={color} />}
+          hasChevron
+          onPress={() => setOpenSourceKey(key)}
+        />
+      ))}
+      <SourceStepsSheet
+        sourceKey={openSourceKey}
+        onClose={() => setOpenSourceKey(null)}
+        onChooseFile={() => {
+          setOpenSourceKey(null);
+          onChooseFile();
+        }}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xl },
+  header: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+});

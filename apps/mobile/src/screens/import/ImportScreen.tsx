@@ -1,0 +1,38 @@
+import { type ReactElement, useState } from "react";
+
+import { StackScreen } from "@/components/ui/StackScreen";
+import { useToast } from "@/components/ui/use-toast";
+import { useTranslate } from "@/i18n";
+import { pickDocument } from "@/lib/files/pick-document";
+import type { LocalFile } from "@/lib/files/types";
+
+import { FileImportView } from "./FileImportView";
+import { ImportIntro } from "./ImportIntro";
+
+export function ImportScreen(): ReactElement {
+  const translate = useTranslate();
+  const { showToast } = useToast();
+  const [file, setFile] = useState<LocalFile | null>(null);
+
+  function chooseFile(): void {
+    pickDocument().then(
+      (pickedFile) => setFile((currentFile) => pickedFile ?? currentFile),
+      () => showToast({ message: translate("imports.pickerFailed") }),
+    );
+  }
+
+  return (
+    <StackScreen title={translate("imports.title")}>
+      {file ? (
+        <FileImportView
+          key={file.uri}
+          file={file}
+          onChooseFile={chooseFile}
+          onClose={() => setFile(null)}
+        />
+      ) : (
+        <ImportIntro onChooseFile={chooseFile} />
+      )}
+    </StackScreen>
+  );
+}

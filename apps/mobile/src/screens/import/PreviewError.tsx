@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+
+import { ApiError } from "@/api/errors";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ErrorView } from "@/components/ui/ErrorView";
+import { useAnnouncement } from "@/components/ui/use-announcement";
+import { useDescribeError } from "@/features/errors/use-describe-error";
+import { useTranslate } from "@/i18n";
+
+type PreviewErrorProps = { error: Error; onRetry: () => void; onChooseFile: () => void };
+
+/** Offers another file if the file is at fault, and a retry otherwise. */
+export function PreviewError({ error, onRetry, onChooseFile }: PreviewErrorProps): ReactElement {
+  const translate = useTranslate();
+  const message = useDescribeError()(error);
+  useAnnouncement(message);
+
+  const isFileError = error instanceof ApiError && error.code.startsWith("import_");
+  if (!isFileError) {
+    return <ErrorView message={message} onRetry={onRetry} />;
+  }
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      iconColor="error"
+      title={translate("imports.fileRefused")}
+      message={message}
+      action={{ label: translate("imports.chooseAnotherFile"), onPress: onChooseFile }}
+    />
+  );
+}
