@@ -18,11 +18,14 @@ export type RowFormHandlers<Values> = {
   onDelete?: () => Promise<boolean>;
 };
 
+type Outcome = "saved" | "deleted";
+
 type RowFormScreenProps<Values extends FieldValues> = RowFormHandlers<Values> & {
   form: UseFormReturn<Values>;
   title: string;
   deleteLabel: string;
   isRowDeleted?: boolean;
+  onClose?: (outcome: Outcome) => void;
   /** The fields, which bring their own side margins. */
   children: ReactNode;
 };
@@ -35,6 +38,7 @@ export function RowFormScreen<Values extends FieldValues>({
   isRowDeleted,
   onSave,
   onDelete,
+  onClose = navigateBack,
   children,
 }: RowFormScreenProps<Values>): ReactElement {
   const translate = useTranslate();
@@ -43,11 +47,11 @@ export function RowFormScreen<Values extends FieldValues>({
   // This stays true after a success: the closing screen is still visible and can be pressed again.
   const [isBusy, setIsBusy] = useState(false);
 
-  async function runAndClose(operation: () => Promise<boolean>): Promise<void> {
+  async function runAndClose(outcome: Outcome, operation: () => Promise<boolean>): Promise<void> {
     setIsBusy(true);
     if (await operation()) {
       allowLeaving();
-      navigateBack();
+      onClose(outcome);
     } else {
       setIsBusy(false);
     }
@@ -63,7 +67,7 @@ export function RowFormScreen<Values extends FieldValues>({
             icon="trash-outline"
             label={deleteLabel}
             disabled={isBusy}
-            onPress={() => runAndClose(onDelete)}
+            onPress={() => runAndClose("deleted", onDelete)}
           />
         )
       }
@@ -71,7 +75,9 @@ export function RowFormScreen<Values extends FieldValues>({
         <Button
           label={translate("common.save")}
           disabled={isBusy}
-          onPress={() => form.handleSubmit((values) => runAndClose(() => onSave(values)))()}
+          onPress={() =>
+            form.handleSubmit((values) => runAndClose("saved", () => onSave(values)))()
+          }
         />
       }
       contentStyle={styles.fields}
