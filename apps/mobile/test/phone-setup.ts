@@ -17,6 +17,10 @@ jest.mock("@react-native-community/netinfo", () =>
 );
 // The router's testing library installs this mock, under which lists crash and sheets never open.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+// Metro bundles the sheet's source. The worklets of its CommonJS build capture whole modules.
+jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/src"));
+// The test renderer has no native view handles.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
 
 setUpTests();
 
