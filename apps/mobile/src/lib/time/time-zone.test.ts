@@ -28,3 +28,9 @@ test("an early UTC instant falls on the previous date west of UTC", () => {
 test("midnight is minute 0", () => {
   expect(getMinuteOfDay(Date.parse("2027-01-15T00:00Z"), "UTC")).toBe(0);
 });
+
+test("a zone name that the engine rejects is read as the device's zone", () => {
+  const deviceNoonMs = new Date(2027, 0, 15, 12).getTime();
+
+  expect(getMinuteOfDay(deviceNoonMs, "Unknown/Zone")).toBe(720);
+});

@@ -3,18 +3,22 @@ import { memoize } from "es-toolkit";
 import { MS_PER_DAY, MS_PER_SECOND } from "./units";
 
 // The dayjs time zone plugin depends on `formatToParts`, which Hermes mislabels on iOS.
-const getNumericFormatter = memoize(
-  (timeZone: string) =>
-    new Intl.DateTimeFormat("en-US", {
-      timeZone,
-      hour12: false,
-      year: "numeric",
-      month: "numeric",
-      day: "numeric",
-      hour: "numeric",
-      minute: "numeric",
-      second: "numeric",
-    }),
+function createNumericFormatter(timeZone: string | undefined): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat("en-US", {
+    timeZone,
+    hour12: false,
+    year: "numeric",
+    month: "numeric",
+    day: "numeric",
+    hour: "numeric",
+    minute: "numeric",
+    second: "numeric",
+  });
+}
+
+/** A name that another device stored and this engine rejects is read as this device's own zone. */
+const getNumericFormatter = memoize((timeZone: string) =>
+  createNumericFormatter(isSupportedTimeZone(timeZone) ? timeZone : undefined),
 );
 
 function computeUtcOffsetMs(instantMs: number, timeZone: string): number {
@@ -38,10 +42,10 @@ export function getUtcOffsetMs(instantMs: number, timeZone: string): number {
   return hasTransition ? computeUtcOffsetMs(instantMs, timeZone) : offsetMs;
 }
 
-/** iOS rejects some valid IANA names, so a name from another device must be checked before use. */
+/** iOS rejects some valid IANA names. */
 export function isSupportedTimeZone(timeZone: string): boolean {
   try {
-    getNumericFormatter(timeZone);
+    createNumericFormatter(timeZone);
     return true;
   } catch {
     return false;

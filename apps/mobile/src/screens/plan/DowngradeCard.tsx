@@ -16,7 +16,7 @@ export function DowngradeCard({ plan }: { plan: Plan }): ReactElement {
   const { formatBytes } = useFormatters();
   const dialog = useDialog();
   const { mutate: changeTier, isPending, error } = useTierMutation();
-  const limit = plan.freeLimits.openTaskLimit;
+  const limit = String(plan.freeLimits.openTaskLimit);
 
   async function confirmDowngrade(): Promise<void> {
     const isConfirmed = await dialog.confirm({
