@@ -22,12 +22,12 @@ function layOutRows() {
   });
 }
 
-/** Drags the handle of `taskId` by `rowOffset` rows and `translationX` points. */
-export async function dragTaskHandle(taskId: string, { rowOffset = 0, translationX = 0 }) {
+/** Drags the handle of `taskId` by `rowOffset` rows and `offsetX` points. */
+export async function dragTaskHandle(taskId: string, { rowOffset = 0, offsetX = 0 }) {
   const { handlerTag } = getByGestureTestId("task-list-pan");
   async function emitPanEvent(event: object) {
     const eventName = "oldState" in event ? "onGestureHandlerStateChange" : "onGestureHandlerEvent";
-    const defaults = { handlerTag, x: 0, y: 0, translationX: 0, translationY: 0 };
+    const defaults = { handlerTag, y: 0, absoluteX: 0, translationX: 0, translationY: 0 };
     act(() => DeviceEventEmitter.emit(eventName, { ...defaults, ...event }));
     await advanceTime(FRAME_MS);
   }
@@ -38,7 +38,7 @@ export async function dragTaskHandle(taskId: string, { rowOffset = 0, translatio
   await emitPanEvent({ oldState: State.BEGAN, state: State.ACTIVE });
   for (let step = 0; step <= MOVE_STEP_COUNT; step += 1) {
     const translationY = (rowOffset * ROW_HEIGHT * step) / MOVE_STEP_COUNT;
-    await emitPanEvent({ state: State.ACTIVE, translationX, translationY });
+    await emitPanEvent({ state: State.ACTIVE, absoluteX: offsetX, translationY });
   }
   await emitPanEvent({ oldState: State.ACTIVE, state: State.END });
   await advanceTime(DROP_ANIMATION_MS);

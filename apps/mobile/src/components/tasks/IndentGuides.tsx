@@ -1,21 +1,16 @@
 import { range } from "es-toolkit";
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
+import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 export const MAX_INDENT_LEVELS = 5;
-const NARROW_WINDOW_WIDTH = 360;
-
-/** Returns the width of one level of indentation. */
-function useIndentWidth(): number {
-  return useWindowDimensions().width < NARROW_WINDOW_WIDTH ? spacing.lg : spacing.xl;
-}
 
 /** Indents a tree row, with a vertical line under the checkbox of each ancestor. */
 export function IndentGuides({ depth }: { depth: number }): ReactElement {
   const styles = useStyles();
-  const indentWidth = useIndentWidth();
+  const indentWidth = useIsNarrowWindow() ? spacing.lg : spacing.xl;
   const levelCount = Math.min(depth, MAX_INDENT_LEVELS);
   return (
     <View style={{ width: levelCount * indentWidth }}>

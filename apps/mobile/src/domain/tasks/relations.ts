@@ -13,10 +13,13 @@ import {
   type Task,
   type TaskComment,
 } from "../rows";
+import { getTaskBlockRange } from "../schedule/items";
 import { getSubtaskCounts, getTaskTree, type SubtaskCounts } from "./task-tree";
 
 /** What a task's row shows of other rows. It is flat, so that it can be compared shallowly. */
 export type TaskRelations = SubtaskCounts & {
+  /** An assignee's block is an event, not the task's own `scheduledStart`. */
+  blockStartMs: number | undefined;
   parentTitle: string | undefined;
   context: Context | undefined;
   hasParentContext: boolean;
@@ -34,6 +37,7 @@ export function getTaskRelations(tables: Tables, task: Task, userId: string): Ta
   const teammateId = task.ownerId === userId ? task.assigneeId : task.ownerId;
   return {
     ...getSubtaskCounts(tree, task.id),
+    blockStartMs: getTaskBlockRange(task, tables.events, userId)?.startMs,
     parentTitle: parent?.title,
     context: findActiveRow(tables.contexts, task.contextId),
     hasParentContext: parent?.contextId === task.contextId,

@@ -17,8 +17,6 @@ import { useTaskActions } from "./use-task-actions";
 type TaskListItemProps = MetadataOptions & {
   taskId: string;
   depth?: number;
-  /** For a narrow column. */
-  isCompact?: boolean;
   isDimmed?: boolean;
   isEmphasized?: boolean;
   /** Replaces opening Task detail. */
@@ -62,11 +60,11 @@ export const TaskListItem = memo(function TaskListItem({
   const details = rejectedChange ? (
     <RejectionReason change={rejectedChange} />
   ) : (
-    <TaskMetadata task={task} isNested={depth > 0} {...metadataOptions} />
+    <TaskMetadata task={task} isNested={depth > 0} isCompact={isCompact} {...metadataOptions} />
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCompact && styles.compactRow]}>
       {depth > 0 && <IndentGuides depth={depth} />}
       <View style={styles.content}>
         <View style={styles.line}>
@@ -105,6 +103,7 @@ export const TaskListItem = memo(function TaskListItem({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: "row", paddingLeft: spacing.screen },
+  compactRow: { paddingLeft: spacing.md },
   content: { flex: 1, borderBottomWidth: sizes.hairline, borderBottomColor: colors.separator },
   line: { flexDirection: "row", marginLeft: -CHECKBOX_INSET },
   leading: { justifyContent: "center" },

@@ -17,6 +17,8 @@ export type MetadataOptions = {
   hiddenDueDate?: CalendarDate;
   /** For a list of one contact's tasks. */
   isContactHidden?: boolean;
+  /** For a narrow column: only a warning, or else the first item. */
+  isCompact?: boolean;
 };
 
 type MetadataInput = MetadataOptions & {
@@ -48,7 +50,9 @@ const ITEM_BUILDERS: ItemBuilder[] = [
 ];
 
 export function buildMetadataItems(input: MetadataInput): MetadataItem[] {
-  return compact(ITEM_BUILDERS.map((buildItem) => buildItem(input)));
+  const items = compact(ITEM_BUILDERS.map((buildItem) => buildItem(input)));
+  if (!input.isCompact) return items;
+  return compact([items.find((item) => item.color === "error") ?? items[0]]);
 }
 
 function getDateColor(date: CalendarDate, { task, today }: MetadataInput): ColorName {
@@ -56,8 +60,9 @@ function getDateColor(date: CalendarDate, { task, today }: MetadataInput): Color
   return date === today ? "primary" : "error";
 }
 
-function getScheduledDate({ task, user }: MetadataInput): CalendarDate | null {
-  return task.scheduledStart && getDateInZone(Date.parse(task.scheduledStart), user.timeZone);
+function getScheduledDate({ relations, user }: MetadataInput): CalendarDate | null {
+  const startMs = relations.blockStartMs;
+  return startMs === undefined ? null : getDateInZone(startMs, user.timeZone);
 }
 
 function describeSubtasks({ relations, translate }: MetadataInput): MetadataItem | null {
@@ -68,10 +73,10 @@ function describeSubtasks({ relations, translate }: MetadataInput): MetadataItem
 }
 
 function describeSchedule(input: MetadataInput): MetadataItem | null {
-  const { task, today, translate, formatters } = input;
+  const { relations, today, translate, formatters } = input;
   const date = getScheduledDate(input);
-  if (!task.scheduledStart || !date) return null;
-  const text = formatters.formatRelativeDateTime(Date.parse(task.scheduledStart), today);
+  if (relations.blockStartMs === undefined || !date) return null;
+  const text = formatters.formatRelativeDateTime(relations.blockStartMs, today);
   const label = translate("tasks.metadata.scheduled", { time: text });
   return { icon: "time-outline", text, label, color: getDateColor(date, input) };
 }

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import type { GridCell } from "@/components/drag/grid-geometry";
 import { useDropGrid } from "@/components/drag/use-drop-grid";
+import { DockedPanel } from "@/components/ui/DockedPanel";
 import { MiniCalendar } from "@/components/ui/MiniCalendar";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/data/clock";
@@ -56,7 +56,7 @@ export function CalendarPanel(): ReactElement {
   });
 
   return (
-    <View style={styles.panel}>
+    <DockedPanel style={styles.panel}>
       <MiniCalendar
         gridRef={gridRef}
         today={today}
@@ -78,7 +78,7 @@ export function CalendarPanel(): ReactElement {
         })}
         onSelect={(taskId) => taskId && tappedDate && scheduleTask(taskId, tappedDate)}
       />
-    </View>
+    </DockedPanel>
   );
 }
 
@@ -88,5 +88,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.separator,
     backgroundColor: colors.surface,
   },
-  hint: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
+  hint: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
 }));

@@ -5,6 +5,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
 import { TASK_VIEWS, type TaskView } from "@/domain/tasks/list-rows";
 import { useTranslate } from "@/i18n";
+import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
 
 type HeaderActionsProps = {
   view: TaskView;
@@ -20,6 +21,8 @@ export function HeaderActions({
   onToggleCalendar,
 }: HeaderActionsProps): ReactElement {
   const translate = useTranslate();
+  // The title needs the space in a narrow window, where the list menu offers Search instead.
+  const hasSearchButton = !useIsNarrowWindow();
   return (
     <>
       <SegmentedSwitch
@@ -36,11 +39,13 @@ export function HeaderActions({
         label={translate(isCalendarOpen ? "taskList.calendar.hide" : "taskList.calendar.show")}
         onPress={onToggleCalendar}
       />
-      <IconButton
-        icon="search-outline"
-        label={translate("common.search")}
-        onPress={() => router.push("/search")}
-      />
+      {hasSearchButton && (
+        <IconButton
+          icon="search-outline"
+          label={translate("common.search")}
+          onPress={() => router.push("/search")}
+        />
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
@@ -6,6 +7,7 @@ import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
 import { useGetTables } from "@/data/store/hooks";
 import { getTaskTree } from "@/domain/tasks/task-tree";
 import { useTranslate } from "@/i18n";
+import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
 
 import type { TaskListSettings } from "./use-task-list";
 
@@ -14,6 +16,7 @@ type ListMenuButtonProps = { settings: TaskListSettings; onStartSelection: () =>
 export function ListMenuButton({ settings, onStartSelection }: ListMenuButtonProps): ReactElement {
   const translate = useTranslate();
   const getTables = useGetTables();
+  const isNarrowWindow = useIsNarrowWindow();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   function collapseAll(): void {
@@ -21,31 +24,34 @@ export function ListMenuButton({ settings, onStartSelection }: ListMenuButtonPro
     settings.setCollapsedIds(parents.map((node) => node.row.id));
   }
 
-  const treeItems: MenuItem[] = [
-    {
-      label: translate("taskList.expandAll"),
-      icon: "chevron-expand-outline",
-      onPress: () => settings.setCollapsedIds([]),
+  const isTree = settings.options.view === "tree";
+  const items = compact<MenuItem | false>([
+    isNarrowWindow && {
+      label: translate("common.search"),
+      icon: "search-outline",
+      onPress: () => router.push("/search"),
     },
-    {
-      label: translate("taskList.collapseAll"),
-      icon: "chevron-collapse-outline",
-      onPress: collapseAll,
-    },
-  ];
-  const items: MenuItem[] = [
     {
       label: translate("taskList.selection.start"),
       icon: "checkbox-outline",
       onPress: onStartSelection,
     },
-    ...(settings.options.view === "tree" ? treeItems : []),
+    isTree && {
+      label: translate("taskList.expandAll"),
+      icon: "chevron-expand-outline",
+      onPress: () => settings.setCollapsedIds([]),
+    },
+    isTree && {
+      label: translate("taskList.collapseAll"),
+      icon: "chevron-collapse-outline",
+      onPress: collapseAll,
+    },
     {
       label: translate("trash.title"),
       icon: "trash-outline",
       onPress: () => router.push("/trash"),
     },
-  ];
+  ]);
 
   return (
     <>

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import type { LabeledAction } from "@/components/ui/Button";
 import { DatePickerSheet } from "@/components/ui/DatePickerSheet";
+import { DockedPanel } from "@/components/ui/DockedPanel";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -66,7 +66,7 @@ export function SelectionBar({ selectedIds, onMove, onEnd }: SelectionBarProps):
   }
 
   return (
-    <View role="toolbar" style={styles.bar}>
+    <DockedPanel role="toolbar" style={styles.bar}>
       <BarButton
         label={translate(isAllDone ? "tasks.reopen" : "tasks.complete")}
         icon={isAllDone ? "arrow-undo-outline" : "checkmark-circle-outline"}
@@ -107,7 +107,7 @@ export function SelectionBar({ selectedIds, onMove, onEnd }: SelectionBarProps):
         onSelect={setDueDate}
         onClear={() => setDueDate(null)}
       />
-    </View>
+    </DockedPanel>
   );
 }
 

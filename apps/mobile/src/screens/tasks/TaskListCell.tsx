@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { PanGesture } from "react-native-gesture-handler";
 
 import { DraggableTask } from "@/components/drag/DraggableTask";
+import { MAX_INDENT_LEVELS } from "@/components/tasks/IndentGuides";
 import { IconButton } from "@/components/ui/IconButton";
 import { useRow } from "@/data/store/hooks";
 import type { DropTarget } from "@/domain/tasks/drop-target";
@@ -104,7 +105,7 @@ export const TaskListCell = memo(function TaskListCell(
               depth={dropTarget?.depth ?? depth}
               isDimmed={!isMatch}
               isEmphasized={childState !== "none"}
-              showParent={view === "flat"}
+              showParent={view === "flat" || depth > MAX_INDENT_LEVELS}
               onPress={isSelecting ? toggleSelected : undefined}
               onLongPress={isCalendarOpen ? undefined : toggleSelected}
               leading={

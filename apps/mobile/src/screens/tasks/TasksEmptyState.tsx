@@ -41,10 +41,10 @@ export function TasksEmptyState({ settings, onAddTask }: TasksEmptyStateProps): 
       label: translate("taskList.empty.clearFilters"),
       onPress: () => settings.setFilter(EMPTY_FILTER),
     };
-  } else if (reason === "done") {
+  } else if (reason === "done" || reason === "waiting") {
     action = {
       label: translate("taskList.empty.showOpen"),
-      onPress: () => settings.updateOptions({ status: "open" }),
+      onPress: settings.showOpenTasks,
     };
   }
   const importAction = {

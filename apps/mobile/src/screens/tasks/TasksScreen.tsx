@@ -46,9 +46,10 @@ export function TasksScreen(): ReactElement {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [options, filterKey]);
 
-  /** New tasks are open and appear at the top, so the list gets ready to show them. */
+  /** A new task goes to the top, and is neither done nor waiting, so the list changes to show it. */
   function openQuickAdd(): void {
-    if (options.status === "done") updateOptions({ status: "open" });
+    const listName = options.gtdList ?? options.status;
+    if (listName === "done" || listName === "waiting") settings.showOpenTasks();
     listRef.current?.scrollToOffset({ offset: 0 });
     setIsQuickAddOpen(true);
   }

@@ -18,6 +18,7 @@ import { useRecentlyCompletedIds } from "@/features/tasks/recently-completed";
 export type TaskListSettings = {
   options: TaskListOptions;
   updateOptions: (changes: Partial<TaskListOptions>) => void;
+  showOpenTasks: () => void;
   filter: ItemFilter;
   setFilter: (filter: ItemFilter) => void;
   collapsedIds: string[];
@@ -35,6 +36,7 @@ export function useTaskListSettings(): TaskListSettings {
   return {
     options,
     updateOptions: (changes) => setOptions({ ...options, ...changes }),
+    showOpenTasks: () => setOptions({ ...options, status: "open", gtdList: null }),
     filter,
     setFilter,
     collapsedIds,
@@ -44,11 +46,11 @@ export function useTaskListSettings(): TaskListSettings {
 }
 
 /** Shows the open tasks of the route's `contextId`, then clears it so that the filter can change. */
-export function useContextParameter({ setFilter, updateOptions }: TaskListSettings): void {
+export function useContextParameter({ setFilter, showOpenTasks }: TaskListSettings): void {
   const { contextId } = useLocalSearchParams<{ contextId?: string }>();
   const showContext = useEffectEvent((id: string) => {
     setFilter({ ...EMPTY_FILTER, contextIds: [id] });
-    updateOptions({ status: "open", gtdList: null });
+    showOpenTasks();
     router.setParams({ contextId: undefined });
   });
 

@@ -9,8 +9,12 @@ import { collapseRow, type DropTarget, resolveDropTarget } from "@/domain/tasks/
 import type { TaskListRow } from "@/domain/tasks/list-rows";
 import { playHaptic } from "@/lib/haptics";
 
-/** The horizontal distance that changes the target depth by one level. */
-const DEPTH_STEP_WIDTH = 32;
+/**
+ * The horizontal distances that change the target depth by one level. Indenting takes less,
+ * because the handle is close to the right edge of the screen.
+ */
+const OUTDENT_STEP_WIDTH = 32;
+const INDENT_STEP_WIDTH = 14;
 /** Well above the duration of the drop animation. */
 const REORDER_TIMEOUT_MS = 400;
 
@@ -50,6 +54,7 @@ export function useTreeDrag(
   const [remountCount, setRemountCount] = useState(0);
   const reorderListener = useRef<() => void>(null);
   const isDragging = useSharedValue(false);
+  const startX = useSharedValue(0);
   const depthOffset = useSharedValue(0);
 
   // Every drag handle depends on `onDragStart`, so it must not change with `rows`.
@@ -100,11 +105,16 @@ export function useTreeDrag(
   const panGesture = Gesture.Pan()
     .withTestId("task-list-pan")
     .manualActivation(true)
+    .onTouchesDown(({ allTouches }) => startX.set(allTouches[0]?.absoluteX ?? 0))
     .onTouchesMove((event, stateManager) => {
       if (isDragging.get() && event.state !== State.ACTIVE) stateManager.activate();
     })
-    .onChange(({ translationX }) => {
-      const nextOffset = Math.trunc(translationX / DEPTH_STEP_WIDTH);
+    .onChange(({ absoluteX }) => {
+      // `translationX` would omit the distance moved before the activation.
+      const offsetX = absoluteX - startX.get();
+      const nextOffset = Math.trunc(
+        offsetX / (offsetX > 0 ? INDENT_STEP_WIDTH : OUTDENT_STEP_WIDTH),
+      );
       if (nextOffset === depthOffset.get()) return;
       depthOffset.set(nextOffset);
       scheduleOnRN(updateDrag, { depthOffset: nextOffset });
