@@ -7,6 +7,7 @@ from datetime import timedelta
 import click
 from pydantic import ValidationError
 from sqlalchemy import select
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.billing.service import downgrade_to_free, grant_premium
@@ -65,5 +66,7 @@ async def _run_in_transaction(operation: Callable[[AsyncSession], Awaitable[None
             await operation(session)
     except OSError as error:
         raise click.ClickException(f"Cannot reach PostgreSQL at DATABASE_URL: {error}") from error
+    except DBAPIError as error:
+        raise click.ClickException(f"PostgreSQL refused the command: {error.orig}") from error
     finally:
         await engine.dispose()
