@@ -1,6 +1,9 @@
 import pytest
+from hypothesis import HealthCheck, given, settings, strategies
 
+from daybranch.sync.writable_tables import RULES_BY_TABLE
 from tests.support.changes import (
+    REQUIRED_FIELDS,
     build_create,
     build_delete,
     build_update,
@@ -8,6 +11,33 @@ from tests.support.changes import (
     list_invalid_fields,
     list_reasons,
 )
+
+TABLE_FIELD_PAIRS = [
+    (table, field)
+    for table in REQUIRED_FIELDS
+    for field in RULES_BY_TABLE[table].payload_adapter.json_schema()["properties"]
+]
+JSON_SCALARS = strategies.one_of(
+    strategies.none(),
+    strategies.booleans(),
+    strategies.integers(),
+    strategies.floats(),
+    strategies.text(strategies.characters()),
+    strategies.dates().map(str),
+    strategies.datetimes().map(lambda instant: f"{instant.isoformat()}-12:00"),
+)
+
+
+@settings(derandomize=True, deadline=None, max_examples=40, suppress_health_check=list(HealthCheck))
+@given(value=JSON_SCALARS | strategies.lists(JSON_SCALARS, max_size=2))
+async def test_no_value_in_any_field_fails_the_batch(create_account, value):
+    account = await create_account(tier="premium")
+    changes = [build_create(table, **{field: value}) for table, field in TABLE_FIELD_PAIRS]
+    valid_change = build_create("tasks")
+
+    await account.push(*changes, valid_change)
+
+    assert valid_change["rowId"] in await account.pull_rows("tasks")
 
 
 @pytest.mark.parametrize(

@@ -9,6 +9,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
+from pydantic_core import to_json
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
@@ -29,7 +30,7 @@ from daybranch.sync.models import DatabaseEpoch, SyncIndexEntry
 from daybranch.sync.schemas import PullMetadata, RemovedRow
 from daybranch.sync.tables import SYNCED_TABLES, SyncedTable
 
-PAGE_SIZE = 2000
+PAGE_SIZE = 4000
 SQL_INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 """The `to_char` equivalent of `format_instant`, given that connections are set to UTC."""
 
@@ -65,10 +66,10 @@ async def render_pull_page(
 
     json_members = []
     for table in SYNCED_TABLES:
-        json_objects = ""
+        json_array = "[]"
         if table.name in changed_table_names:
-            json_objects = await _render_rows(session, table, parameters | {"cursor": cursor}, now)
-        json_members.append(f'"{table.name}":[{json_objects}]')
+            json_array = await _render_rows(session, table, parameters | {"cursor": cursor}, now)
+        json_members.append(f'"{table.name}":{json_array}')
 
     # Counted last, to include the entries that a concurrent write has moved out of this page.
     result = await session.execute(_EPOCH_AND_ENTRY_COUNT, parameters | {"since": cursor})
@@ -91,9 +92,9 @@ async def render_pull_page(
 async def _render_rows(
     session: AsyncSession, table: SyncedTable, parameters: dict[str, Any], now: datetime
 ) -> str:
-    """Returns the page's rows of `table` as JSON objects, separated by commas."""
+    """Returns the page's rows of `table` as a JSON array."""
     if table.build_row is None:
-        return await session.scalar(_select_json_objects(table), parameters) or ""
+        return await session.scalar(_select_json_array(table), parameters) or "[]"
     # The session may hold a row from before the index was read, as it does the caller's.
     statement = (
         select(table.model)
@@ -101,7 +102,7 @@ async def _render_rows(
         .execution_options(populate_existing=True)
     )
     rows = await session.scalars(statement, parameters)
-    return ",".join(table.build_row(row, now=now).model_dump_json() for row in rows)
+    return to_json([table.build_row(row, now=now) for row in rows]).decode()
 
 
 def _build_row_filter(table: SyncedTable) -> ColumnElement[bool]:
@@ -116,13 +117,13 @@ def _build_row_filter(table: SyncedTable) -> ColumnElement[bool]:
 
 
 @cache
-def _select_json_objects(table: SyncedTable) -> Executable:
+def _select_json_array(table: SyncedTable) -> Executable:
     columns = table.model.__table__.columns
     fields = [
         _format_column(columns[name]).label(to_camel(name)) for name in table.row_type.model_fields
     ]
     rows = select(*fields).where(_build_row_filter(table)).subquery()
-    return select(func.string_agg(cast(func.row_to_json(rows.table_valued()), Text), ","))
+    return select(cast(func.json_agg(rows.table_valued()), Text))
 
 
 def _format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:

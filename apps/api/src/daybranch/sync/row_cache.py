@@ -22,7 +22,10 @@ class RowLookup(Generic[ModelT]):
 
 
 class RowCache:
-    """The rows that a batch edits or refers to, each loaded once."""
+    """The rows that a batch edits or refers to, each loaded once.
+
+    A row stays visible for the whole batch, even if the caller declines its task midway.
+    """
 
     def __init__(self, write: Write) -> None:
         self._session = write.session
