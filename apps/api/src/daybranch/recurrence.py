@@ -7,6 +7,7 @@ from typing import Annotated
 from dateutil.rrule import rrulestr
 from pydantic import AfterValidator, StringConstraints
 
+MAX_SET_POSITIONS = 10
 CALENDAR_CYCLE_YEARS = 28
 # The last whole cycle that is followed by another one before the calendar ends.
 PROBE_YEARS = range(MAXYEAR - 2 * CALENDAR_CYCLE_YEARS, MAXYEAR - CALENDAR_CYCLE_YEARS)
@@ -47,6 +48,10 @@ def parse_rule(rule: str) -> dict[str, str]:
         parts[name] = value
     if "FREQ" not in parts:
         raise ValueError("recurrence rule must have FREQ")
+    # The time to refute a rule grows with its periods multiplied by its positions.
+    max_position_count = 0 if parts["FREQ"] == "DAILY" else MAX_SET_POSITIONS
+    if "BYSETPOS" in parts and len(parts["BYSETPOS"].split(",")) > max_position_count:
+        raise ValueError(f"recurrence rule must have at most {max_position_count} BYSETPOS values")
     if "UNTIL" in parts:
         if "COUNT" in parts:
             raise ValueError("recurrence rule must not have both COUNT and UNTIL")

@@ -1,7 +1,7 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import Uuid, exists, literal, select
 
 from daybranch.contexts.models import Context
 from daybranch.sync.rejections import ChangeRejectedError
@@ -30,11 +30,8 @@ class TreeRules(OwnedTableRules[TreeModelT]):
                 edit.fields["parent_id"] = None
 
     async def _is_descendant(self, row_id: UUID, ancestor_id: UUID) -> bool:
-        model = self.model
-        ancestors = (
-            select(model.parent_id.label("id")).where(model.id == row_id).cte(recursive=True)
-        )
-        ancestors = ancestors.union(select(model.parent_id).where(model.id == ancestors.c.id))
-        return bool(
-            await self.session.scalar(select(exists().where(ancestors.c.id == ancestor_id)))
-        )
+        path = select(literal(row_id, Uuid).label("id")).cte(recursive=True)
+        parent_id = select(self.model.parent_id).where(self.model.id == path.c.id).correlate(path)
+        # A subquery forces an index lookup at each level, which a join does not.
+        path = path.union(select(parent_id.scalar_subquery()).select_from(path))
+        return bool(await self.session.scalar(select(exists().where(path.c.id == ancestor_id))))
