@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/theme";
@@ -7,10 +7,10 @@ import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
-type NoticeCardProps = { icon: IconName; title: string; message: string };
+type NoticeCardProps = { icon: IconName; title: string; message: string; children?: ReactNode };
 
 /** Explains a condition that stands in the way of a screen's main action. */
-export function NoticeCard({ icon, title, message }: NoticeCardProps): ReactElement {
+export function NoticeCard({ icon, title, message, children }: NoticeCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <Icon name={icon} color="warning" />
@@ -21,6 +21,7 @@ export function NoticeCard({ icon, title, message }: NoticeCardProps): ReactElem
         <Text variant="label" color="textSecondary">
           {message}
         </Text>
+        {children}
       </View>
     </Card>
   );

@@ -1,12 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { unwrapResponse } from "@/api/client";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
+import { NoticeCard } from "@/components/ui/NoticeCard";
 import { useToast } from "@/components/ui/use-toast";
 import { useApiClient } from "@/data/auth/hooks";
 import { useCurrentUser } from "@/data/store/hooks";
@@ -30,28 +28,23 @@ export function ConfirmEmailCard(): ReactElement | null {
 
   if (emailConfirmed) return null;
   return (
-    <Card style={styles.card}>
-      <Icon name="mail-unread-outline" color="warning" />
-      <View style={styles.body}>
-        <Text weight="semibold">{translate("auth.confirm.title")}</Text>
-        <Text variant="label" color="textSecondary">
-          {translate("auth.confirm.cardMessage", { email })}
-        </Text>
-        <Button
-          variant="plain"
-          size="small"
-          label={translate("auth.confirm.resend")}
-          isLoading={resend.isPending}
-          onPress={() => resend.mutate()}
-          style={styles.button}
-        />
-      </View>
-    </Card>
+    <NoticeCard
+      icon="mail-unread-outline"
+      title={translate("auth.confirm.title")}
+      message={translate("auth.confirm.cardMessage", { email })}
+    >
+      <Button
+        variant="plain"
+        size="small"
+        label={translate("auth.confirm.resend")}
+        isLoading={resend.isPending}
+        onPress={() => resend.mutate()}
+        style={styles.button}
+      />
+    </NoticeCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", paddingBottom: spacing.xxs },
-  body: { flex: 1 },
-  button: { alignSelf: "flex-start", marginLeft: -spacing.sm },
+  button: { marginBottom: -spacing.md, alignSelf: "flex-start", marginLeft: -spacing.sm },
 });

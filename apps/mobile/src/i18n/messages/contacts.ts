@@ -42,8 +42,6 @@ export const contacts = defineMessages({
     delete: "Delete contact",
     deleteTitle: "Delete “%{name}”?",
     deleteMessage: "Their tasks and events stay, without a contact.",
-    missingTitle: "This contact no longer exists",
-    missingMessage: "It was deleted, here or on another device.",
   },
   de: {
     title: "Kontakte",
@@ -86,8 +84,6 @@ export const contacts = defineMessages({
     delete: "Kontakt löschen",
     deleteTitle: "„%{name}“ löschen?",
     deleteMessage: "Die Aufgaben und Termine bleiben ohne Kontakt erhalten.",
-    missingTitle: "Diesen Kontakt gibt es nicht mehr",
-    missingMessage: "Er wurde hier oder auf einem anderen Gerät gelöscht.",
   },
   es: {
     title: "Contactos",
@@ -130,7 +126,5 @@ export const contacts = defineMessages({
     delete: "Eliminar contacto",
     deleteTitle: "¿Eliminar a «%{name}»?",
     deleteMessage: "Sus tareas y eventos se conservan, sin contacto.",
-    missingTitle: "Este contacto ya no existe",
-    missingMessage: "Se eliminó aquí o en otro dispositivo.",
   },
 });

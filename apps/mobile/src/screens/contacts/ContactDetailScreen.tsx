@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
+import { MissingRowScreen } from "@/components/forms/MissingRowScreen";
 import { Button } from "@/components/ui/Button";
 import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
 import { StackScreen } from "@/components/ui/StackScreen";
@@ -11,6 +12,7 @@ import { usePullToRefresh } from "@/data/sync/hooks";
 import { getContactTasks } from "@/domain/contacts/contact-tasks";
 import type { ContactRole } from "@/domain/filters";
 import { findActiveRow, type Task } from "@/domain/rows";
+import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
 import { useRecentlyCompletedIds } from "@/features/tasks/recently-completed";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
@@ -19,7 +21,6 @@ import { sizes, spacing } from "@/theme";
 
 import { ContactDetails } from "./ContactDetails";
 import { ContactHeader } from "./ContactHeader";
-import { MissingContactScreen } from "./MissingContactScreen";
 
 const ROLES: ContactRole[] = ["for_them", "by_them"];
 
@@ -32,7 +33,7 @@ export function ContactDetailScreen({ contactId }: { contactId: string }): React
   const [role, setRole] = useState<ContactRole>("for_them");
   const [isAddingTask, setIsAddingTask] = useState(false);
 
-  if (!contact) return <MissingContactScreen />;
+  if (!contact) return <MissingRowScreen />;
 
   const tabs = ROLES.map((value) => ({
     value,
@@ -57,6 +58,7 @@ export function ContactDetailScreen({ contactId }: { contactId: string }): React
         ListHeaderComponent={
           <>
             <ContactHeader contact={contact} onAddTask={() => setIsAddingTask(true)} />
+            <RejectionNotice table="contacts" rowId={contactId} />
             <ContactDetails contact={contact} />
             <SegmentedSwitch options={tabs} value={role} onChange={setRole} style={styles.tabs} />
           </>

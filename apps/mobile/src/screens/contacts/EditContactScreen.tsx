@@ -1,12 +1,45 @@
-import type { ReactElement } from "react";
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
 
-import { useTableSelector } from "@/data/store/hooks";
-import { findActiveRow } from "@/domain/rows";
+import { MissingRowScreen } from "@/components/forms/MissingRowScreen";
+import { useDialog } from "@/components/ui/use-dialog";
+import { useRow } from "@/data/store/hooks";
+import { deleteContact, editContact } from "@/domain/contacts/actions";
+import type { Contact } from "@/domain/rows";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { useTranslate } from "@/i18n";
+import { navigateBack } from "@/lib/navigation";
 
 import { ContactForm } from "./ContactForm";
-import { MissingContactScreen } from "./MissingContactScreen";
 
 export function EditContactScreen({ contactId }: { contactId: string }): ReactElement {
-  const contact = useTableSelector(({ contacts }) => findActiveRow(contacts, contactId));
-  return contact ? <ContactForm contact={contact} /> : <MissingContactScreen />;
+  const translate = useTranslate();
+  const dialog = useDialog();
+  const runAction = useRunAction();
+  const contact = useRow("contacts", contactId);
+  const [original] = useState(contact);
+
+  async function confirmDelete({ id, name }: Contact): Promise<boolean> {
+    const isConfirmed = await dialog.confirm({
+      title: translate("contacts.deleteTitle", { name }),
+      message: translate("contacts.deleteMessage"),
+      confirmLabel: translate("common.delete"),
+      isDestructive: true,
+    });
+    return isConfirmed && (await runAction(() => deleteContact(id))) !== null;
+  }
+
+  if (!original) return <MissingRowScreen />;
+  return (
+    <ContactForm
+      title={translate("contacts.editTitle")}
+      initialDraft={original}
+      isRowDeleted={contact?.deletedAt !== null}
+      onSave={async (draft) => (await runAction(() => editContact(original, draft))) !== null}
+      onDelete={() => confirmDelete(original)}
+      onClose={(outcome) =>
+        outcome === "deleted" ? router.dismissTo("/contacts") : navigateBack()
+      }
+    />
+  );
 }

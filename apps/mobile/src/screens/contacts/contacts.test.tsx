@@ -58,5 +58,5 @@ test("gives a new task the contact and the role of the open tab", async () => {
 test("says when a contact no longer exists", async () => {
   await renderApp({ route: "/contact/unknown" });
 
-  expect(await screen.findByText("This contact no longer exists")).toBeOnTheScreen();
+  expect(await screen.findByText("This no longer exists")).toBeOnTheScreen();
 });

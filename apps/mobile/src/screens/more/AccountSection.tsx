@@ -16,6 +16,7 @@ export function AccountSection(): ReactElement {
   return (
     <>
       <SectionHeader title={translate("more.sections.account")} />
+      <LinkRow href="/plan" icon="sparkles-outline" title={translate("more.rows.plan")} />
       <LinkRow href="/trash" icon="trash-outline" title={translate("more.rows.trash")} />
       <LinkRow
         href="/sync-status"

@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
-import { useDialog } from "@/components/ui/use-dialog";
 import { useRow } from "@/data/store/hooks";
 import type { RejectedChange } from "@/data/store/pending-change";
-import { useSyncControls } from "@/data/sync/hooks";
+import { useDescribeRejection } from "@/features/errors/use-describe-rejection";
+import { useRejectionActions } from "@/features/errors/use-rejection-actions";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
@@ -19,20 +19,10 @@ export const RejectedChangeItem = memo(function RejectedChangeItem({
   change: RejectedChange;
 }): ReactElement {
   const translate = useTranslate();
-  const dialog = useDialog();
-  const { retryChange, discardChange } = useSyncControls();
+  const describeRejection = useDescribeRejection();
+  const getRejectionActions = useRejectionActions();
+  const { retry, discard } = getRejectionActions(change.id);
   const [name, ...details] = listChangeTexts(change, useRow(change.table, change.rowId));
-  const reason = translate(`sync.reasons.${change.rejection.reason}`);
-
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await dialog.confirm({
-      title: translate("sync.discardTitle"),
-      message: translate("sync.discardMessage"),
-      confirmLabel: translate("common.discard"),
-      isDestructive: true,
-    });
-    if (isConfirmed) await discardChange(change.id);
-  }
 
   return (
     <Card style={styles.card}>
@@ -47,24 +37,12 @@ export const RejectedChangeItem = memo(function RejectedChangeItem({
         )}
         {details.length > 0 && <Text selectable>{details.join("\n")}</Text>}
         <Text variant="label" color="error">
-          {translate("sync.notSaved", { reason })}
+          {describeRejection(change.rejection)}
         </Text>
       </View>
       <View style={styles.buttons}>
-        <Button
-          variant="tinted"
-          size="small"
-          label={translate("common.retry")}
-          onPress={() => retryChange(change.id)}
-          style={styles.button}
-        />
-        <Button
-          variant="destructive"
-          size="small"
-          label={translate("common.discard")}
-          onPress={confirmDiscard}
-          style={styles.button}
-        />
+        <Button variant="tinted" size="small" {...retry} style={styles.button} />
+        <Button variant="destructive" size="small" {...discard} style={styles.button} />
       </View>
     </Card>
   );

@@ -1,1 +1,1 @@
-export { ContactForm as default } from "@/screens/contacts/ContactForm";
+export { NewContactScreen as default } from "@/screens/contacts/NewContactScreen";
