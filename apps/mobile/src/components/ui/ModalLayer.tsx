@@ -1,11 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect, useId, useRef } from "react";
+import { type ReactElement, type ReactNode, use, useEffect, useId, useRef } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, motion } from "@/theme";
 
-import { registerModal, useOverlayLayout } from "./overlay-layout";
+import { ModalHostContext, registerModal, useOverlayLayout } from "./overlay-layout";
 import { useModalBehavior } from "./use-modal-behavior";
 
 type ModalLayerProps = {
@@ -21,13 +21,17 @@ export function ModalLayer({ isOpen, label, onClose, children }: ModalLayerProps
   const translate = useTranslate();
   const styles = useStyles();
   const modalId = useId();
+  const hostId = use(ModalHostContext);
   const layerRef = useRef<View>(null);
-  const isTopmost = useOverlayLayout(({ modalIds }) => modalIds.at(-1) === modalId);
+  const isTopmost = useOverlayLayout(({ modals }) => modals.at(-1)?.modalId === modalId);
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useModalBehavior({ layerRef, isTopmost, onClose });
-  useEffect(() => (isOpen ? registerModal(modalId) : undefined), [isOpen, modalId]);
+  useEffect(
+    () => (isOpen ? registerModal({ modalId, hostId }) : undefined),
+    [isOpen, modalId, hostId],
+  );
   useEffect(() => {
     opacity.set(withTiming(isOpen ? 1 : 0, { duration: isOpen ? motion.enterMs : motion.exitMs }));
   }, [isOpen, opacity]);

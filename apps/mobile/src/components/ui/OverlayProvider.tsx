@@ -1,14 +1,17 @@
 import { PortalHost, PortalProvider } from "@gorhom/portal";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useId } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DialogProvider } from "./DialogProvider";
-import { useOverlayLayout } from "./overlay-layout";
+import { ModalHostContext, useOverlayLayout } from "./overlay-layout";
 import { ToastProvider } from "./ToastProvider";
 
 /** Hosts sheets, dialogs and the toast. Their content sees only the providers above this one. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
-  const hasModal = useOverlayLayout(({ modalIds }) => modalIds.length > 0);
+  const hostId = useId();
+  const hasModal = useOverlayLayout(({ modals }) =>
+    modals.some((modal) => modal.hostId === hostId),
+  );
   return (
     <PortalProvider shouldAddRootHost={false}>
       <ToastProvider>
@@ -22,7 +25,9 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
             >
               {children}
             </View>
-            <PortalHost name="root" />
+            <ModalHostContext value={hostId}>
+              <PortalHost name="root" />
+            </ModalHostContext>
           </View>
         </DialogProvider>
       </ToastProvider>

@@ -38,9 +38,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 /** Above the bottom bar and beside the floating button, or at the top if the bottom is covered. */
 function useToastPosition(): ViewStyle {
   const insets = useSafeAreaInsets();
-  const { modalIds, floatingButtonCount, dockedHeight } = useOverlayLayout();
+  const { modals, floatingButtonCount, dockedHeight } = useOverlayLayout();
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
-  if (modalIds.length > 0 || isKeyboardVisible) return { top: insets.top, right: 0 };
+  if (modals.length > 0 || isKeyboardVisible) return { top: insets.top, right: 0 };
   if (floatingButtonCount > 0) {
     return {
       bottom: Math.max(dockedHeight, insets.bottom) + spacing.xs,

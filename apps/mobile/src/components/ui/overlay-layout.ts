@@ -1,8 +1,14 @@
+import { createContext } from "react";
 import { create } from "zustand";
+
+type Modal = { modalId: string; hostId: string };
+
+/** The id of the OverlayProvider that hosts a modal. Providers can be nested. */
+export const ModalHostContext = createContext("");
 
 type OverlayLayout = {
   /** The open sheets and dialogs, topmost last. */
-  modalIds: string[];
+  modals: Modal[];
   floatingButtonCount: number;
   /** The height of the tab bar and whatever is docked above it. */
   dockedHeight: number;
@@ -10,17 +16,17 @@ type OverlayLayout = {
 
 /** What currently covers the screen, so that overlays can stay clear of each other. */
 export const useOverlayLayout = create<OverlayLayout>(() => ({
-  modalIds: [],
+  modals: [],
   floatingButtonCount: 0,
   dockedHeight: 0,
 }));
 
 /** Returns the function that unregisters the modal. */
-export function registerModal(modalId: string): () => void {
-  useOverlayLayout.setState(({ modalIds }) => ({ modalIds: [...modalIds, modalId] }));
+export function registerModal(modal: Modal): () => void {
+  useOverlayLayout.setState(({ modals }) => ({ modals: [...modals, modal] }));
   return () =>
-    useOverlayLayout.setState(({ modalIds }) => ({
-      modalIds: modalIds.filter((id) => id !== modalId),
+    useOverlayLayout.setState(({ modals }) => ({
+      modals: modals.filter((other) => other !== modal),
     }));
 }
 
