@@ -1,3 +1,4 @@
+from pathlib import Path
 from unittest.mock import patch
 from uuid import uuid4
 
@@ -14,6 +15,7 @@ from daybranch.sync.write import begin_write
 from daybranch.users.models import User
 from dev.databases import create_temporary_database
 from tests.support.account import Account
+from tests.support.auth import EMAIL, PASSWORD_HASH
 from tests.support.mailer import RecordingMailer
 from tests.support.teams import create_team
 
@@ -74,6 +76,15 @@ def job_context(app):
 
 
 @pytest.fixture
+def storage_directory(settings):
+    """The directory of the file storage, emptied of what earlier tests stored."""
+    directory = Path(settings.file_storage_url)
+    for path in directory.iterdir():
+        path.unlink()
+    return directory
+
+
+@pytest.fixture
 def client(app):
     """A client that is not signed in."""
     return AsyncClient(transport=ASGITransport(app), base_url="http://api")
@@ -89,7 +100,7 @@ def create_account(app, session_factory, settings):
             "email": f"{uuid4().hex}@example.com",
             "email_confirmed": True,
             "display_name": "Anna",
-            "password_hash": "",
+            "password_hash": PASSWORD_HASH,
         }
         user = User(**defaults | user_columns)
         async with session_factory.begin() as session:
@@ -107,7 +118,7 @@ def create_account(app, session_factory, settings):
 
 @pytest.fixture
 async def account(create_account):
-    return await create_account()
+    return await create_account(email=EMAIL)
 
 
 @pytest.fixture

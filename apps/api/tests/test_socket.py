@@ -10,6 +10,7 @@ from websockets.asyncio.client import connect
 
 from daybranch.auth.models import AuthSession
 from daybranch.realtime.listener import APPLICATION_NAME
+from tests.support.auth import NEW_PASSWORD, PASSWORD, sign_in
 from tests.support.changes import build_create
 from tests.support.teams import create_team, send_invitation
 
@@ -131,6 +132,24 @@ async def test_sign_out_closes_the_socket(account, open_socket):
     websocket = await open_socket(account)
 
     (await account.client.post("/auth/signout")).raise_for_status()
+
+    assert await wait_for_close_code(websocket) == 4401
+
+
+async def test_password_change_closes_the_socket_of_another_device(client, account, open_socket):
+    websocket = await open_socket(account)
+    headers = {"Authorization": f"Bearer {(await sign_in(client)).json()['token']}"}
+
+    body = {"currentPassword": PASSWORD, "newPassword": NEW_PASSWORD}
+    await client.post("/account/password", json=body, headers=headers)
+
+    assert await wait_for_close_code(websocket) == 4401
+
+
+async def test_account_deletion_closes_the_socket(account, open_socket):
+    websocket = await open_socket(account)
+
+    await account.client.post("/account/delete", json={"currentPassword": PASSWORD})
 
     assert await wait_for_close_code(websocket) == 4401
 
