@@ -15,6 +15,16 @@ jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").
 jest.mock("@react-native-community/netinfo", () =>
   jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock.js"),
 );
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => ({}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker",
+  () => ({}),
+);
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker",
+  () => ({}),
+);
 // The router's testing library installs this mock, under which lists crash and sheets never open.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
 // Metro bundles the sheet's source. The worklets of its CommonJS build capture whole modules.

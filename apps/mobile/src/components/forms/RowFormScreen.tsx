@@ -49,12 +49,14 @@ export function RowFormScreen<Values extends FieldValues>({
 
   async function runAndClose(outcome: Outcome, operation: () => Promise<boolean>): Promise<void> {
     setIsBusy(true);
-    if (await operation()) {
-      allowLeaving();
-      onClose(outcome);
-    } else {
+    const hasSucceeded = await operation().catch((error: unknown) => {
       setIsBusy(false);
-    }
+      throw error;
+    });
+    setIsBusy(hasSucceeded);
+    if (!hasSucceeded) return;
+    allowLeaving();
+    onClose(outcome);
   }
 
   if (isRowDeleted && !isBusy) return <MissingRowScreen />;

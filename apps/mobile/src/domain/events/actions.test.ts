@@ -75,6 +75,17 @@ describe("editEvent", () => {
     expect(listOccurrencesAfter(action)).toEqual(["01-19T09:00 Old"]);
   });
 
+  test("the days of a new rule are read in the user's zone", () => {
+    const edit = { recurrenceRule: "FREQ=WEEKLY;BYDAY=TU,TH;COUNT=2" };
+    const action: Action = (context) => editEvent(context, buildTarget("all"), edit);
+    const mondayEvenings = { timeZone: "Pacific/Honolulu", recurrenceRule: "FREQ=WEEKLY" };
+
+    expect(listOccurrencesAfter(action, mondayEvenings)).toEqual([
+      "01-12T09:00 Old",
+      "01-14T09:00 Old",
+    ]);
+  });
+
   test("making a series all-day keeps its local dates", () => {
     const edit = {
       allDay: true,

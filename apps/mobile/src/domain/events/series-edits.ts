@@ -88,10 +88,18 @@ export function getSeriesFields(
       excludedOccurrenceStarts: [],
     };
   }
-  const { start, end, allDay = event.allDay } = edit;
-  if (!start || !end || !event.recurrenceRule) return edit;
+  const { start, end, allDay } = {
+    ...event,
+    ...getOccurrenceTimes(event, occurrenceStartMs),
+    ...edit,
+  };
+  // The user chose the new days, or the new time of a former all-day event, in their own zone.
+  const takesUserZone =
+    event.timeZone !== userTimeZone &&
+    (edit.recurrenceRule !== undefined || allDay !== event.allDay);
+  if (!event.recurrenceRule || !(edit.start || takesUserZone)) return edit;
 
-  const zoneFields = allDay === event.allDay ? {} : { timeZone: userTimeZone };
+  const zoneFields = takesUserZone ? { timeZone: userTimeZone } : {};
   const fromZone = getEventTimeZone(event);
   const toZone = getEventTimeZone({ ...event, allDay, ...zoneFields });
   const toWallClockMs = convertToWallClockMs(Date.parse(start), toZone);

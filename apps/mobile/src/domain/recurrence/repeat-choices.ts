@@ -6,11 +6,14 @@ import {
   type CalendarDate,
   countDaysBetween,
   DAYS_PER_WEEK,
+  getDayRange,
   getMonthStart,
+  getUtcDate,
   getUtcMidnightMs,
   getWeekday,
 } from "@/lib/time";
 
+import { listPatternTimes } from "./pattern";
 import {
   buildRule,
   getDefaultRepeatOptions,
@@ -22,7 +25,7 @@ import {
   type RepeatOptions,
   WORKING_WEEKDAYS,
 } from "./repeat-options";
-import type { RepeatFrequency } from "./rule";
+import { parseRule, type RepeatFrequency } from "./rule";
 import { findNextOccurrenceStart } from "./series";
 
 const DEFAULT_COUNT = 10;
@@ -76,7 +79,25 @@ export function getDefaultRepeatEnd(
   }
 }
 
-export function occursAfterStart(rule: string, startDate: CalendarDate, timeZone: string): boolean {
+/** Returns the date of the second occurrence; undefined if `rule` ends before it. */
+export function findRepeatDate(
+  rule: string,
+  startDate: CalendarDate,
+  timeZone: string,
+): CalendarDate | undefined {
   const series = { rule, wallClockStartMs: getUtcMidnightMs(startDate), timeZone };
-  return findNextOccurrenceStart(series, getUtcMidnightMs(addDays(startDate, 1))) !== undefined;
+  const nextMs = findNextOccurrenceStart(series, getUtcMidnightMs(addDays(startDate, 1)));
+  return nextMs === undefined ? undefined : getUtcDate(nextMs);
+}
+
+/** Returns `date` if `rule` selects it, and otherwise the next date that it selects. */
+export function getFirstMatchingDate(
+  rule: string,
+  date: CalendarDate,
+  timeZone: string,
+): CalendarDate {
+  const parsedRule = parseRule(rule);
+  const day = getDayRange(date, "UTC");
+  const isMatch = parsedRule !== null && listPatternTimes(parsedRule, day.startMs, day).length > 0;
+  return isMatch ? date : (findRepeatDate(rule, date, timeZone) ?? date);
 }

@@ -10,8 +10,8 @@ import { Text } from "@/components/ui/Text";
 import {
   approximateRepeatOptions,
   buildRule,
+  findRepeatDate,
   getDefaultRepeatOptions,
-  occursAfterStart,
   parseRepeatOptions,
   type RepeatFrequency,
   type RepeatOptions,
@@ -54,7 +54,7 @@ export function CustomRepeatEditor({
 
   const exactOptions = parseRepeatOptions(rule, startDate, timeZone);
   const options = exactOptions ?? approximateRepeatOptions(rule, startDate, timeZone);
-  const endsTooEarly = options.end.kind === "date" && !occursAfterStart(rule, startDate, timeZone);
+  const endsTooEarly = options.end.kind === "date" && !findRepeatDate(rule, startDate, timeZone);
 
   function changeOptions(changes: Partial<RepeatOptions>): void {
     setRule(buildRule({ ...options, ...changes, firstDayOfWeek }));

@@ -68,8 +68,7 @@ export function EntryForm({ entry, initialValues, ...handlers }: EntryFormProps)
               <Chip
                 key={rating}
                 label={translate(labelKey)}
-                icon={field.value === rating ? "checkmark-circle" : "ellipse-outline"}
-                iconColor={color}
+                dotColor={color}
                 isSelected={field.value === rating}
                 onPress={() => field.onChange(field.value === rating ? null : rating)}
               />

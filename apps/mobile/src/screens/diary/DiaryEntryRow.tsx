@@ -1,5 +1,6 @@
 import { compact } from "es-toolkit";
 import { memo, type ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import {
   describeAutomaticEntry,
@@ -25,6 +26,8 @@ import { TimeColumn } from "./TimeColumn";
 
 type DiaryEntryRowProps = { entry: DiaryEntry; date: CalendarDate; isOverlapping: boolean };
 
+const MIN_WIDTH_FOR_SIDE_BADGE = 360;
+
 export const DiaryEntryRow = memo(function DiaryEntryRow({
   entry,
   date,
@@ -33,6 +36,7 @@ export const DiaryEntryRow = memo(function DiaryEntryRow({
   const translate = useTranslate();
   const { formatDuration } = useFormatters();
   const { timeZone } = useLocaleSettings();
+  const { width, fontScale } = useWindowDimensions();
   const rejectedChange = useRejection("diaryEntries", entry.id);
   const taskTitle = useTableSelector((tables) => getEntryTaskTitle(entry, tables.tasks));
 
@@ -45,6 +49,8 @@ export const DiaryEntryRow = memo(function DiaryEntryRow({
     minutesOnDay < getEntryMinutes(entry) &&
       translate("diary.minutesOnDay", { duration: formatDuration(minutesOnDay) }),
   ]);
+  const ratingBadge = rating && <Badge label={translate(rating.labelKey)} color={rating.color} />;
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_SIDE_BADGE || rejectedChange !== undefined;
 
   return (
     <ListRow
@@ -62,16 +68,16 @@ export const DiaryEntryRow = memo(function DiaryEntryRow({
               {details.join(" · ")}
             </Text>
           )}
+          {isNarrow && ratingBadge && <View style={styles.badgeBelowTitle}>{ratingBadge}</View>}
           {isOverlapping && <WarningNote message={translate("diary.overlap")} />}
           {rejectedChange && <RejectionReason change={rejectedChange} />}
         </>
       }
-      accessory={
-        rating &&
-        !rejectedChange && <Badge label={translate(rating.labelKey)} color={rating.color} />
-      }
+      accessory={!isNarrow && ratingBadge}
       trailing={rejectedChange && <RetryButton change={rejectedChange} />}
       onPress={() => openEntry(entry.id)}
     />
   );
 });
+
+const styles = StyleSheet.create({ badgeBelowTitle: { alignSelf: "flex-start" } });

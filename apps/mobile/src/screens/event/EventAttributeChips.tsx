@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from "react";
-import { type Control, useController, useWatch } from "react-hook-form";
+import { useController, type UseFormReturn, useWatch } from "react-hook-form";
 
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
 import type { SheetVisibilityProps } from "@/components/ui/Sheet";
 import { useCurrentUser } from "@/data/store/hooks";
 import { type EventDraft, getDraftRule } from "@/domain/events";
+import { moveRange } from "@/domain/move-range";
+import { getFirstMatchingDate } from "@/domain/recurrence";
 import { ContactPickerSheet } from "@/features/pickers/ContactPickerSheet";
 import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
 import { ReminderPickerSheet } from "@/features/pickers/ReminderPickerSheet";
@@ -13,12 +15,13 @@ import { type ChipAppearance, useAttributeChips } from "@/features/pickers/use-a
 import { useDescribeReminder } from "@/features/pickers/use-describe-reminder";
 import { RepeatPickerSheet } from "@/features/recurrence/RepeatPickerSheet";
 import { useTranslate } from "@/i18n";
-import { getDateInZone } from "@/lib/time";
+import { getDateInZone, getInstantMs, getMinuteOfDay } from "@/lib/time";
 
 const ATTRIBUTES = ["recurrence", "reminder", "context", "contact"] as const;
 type Attribute = (typeof ATTRIBUTES)[number];
 
-export function EventAttributeChips({ control }: { control: Control<EventDraft> }): ReactElement {
+export function EventAttributeChips({ form }: { form: UseFormReturn<EventDraft> }): ReactElement {
+  const { control, setValue } = form;
   const translate = useTranslate();
   const getAttributeChips = useAttributeChips();
   const describeReminder = useDescribeReminder();
@@ -37,14 +40,25 @@ export function EventAttributeChips({ control }: { control: Control<EventDraft> 
     control,
     name: "reminder",
   }).field;
+  const range = useWatch({ control, name: "range" });
 
-  const date = getDateInZone(useWatch({ control, name: "range" }).startMs, timeZone);
+  const date = getDateInZone(range.startMs, timeZone);
   const recurrenceRule = getDraftRule(repeat, date, timeZone);
   const reminderLabel = describeReminder(reminder);
   const chips: Record<Attribute, ChipAppearance | undefined> = {
     ...getAttributeChips({ contextId, contactId, recurrenceRule }),
     reminder: reminderLabel ? { label: reminderLabel, icon: "notifications-outline" } : undefined,
   };
+
+  /** The start is always an occurrence, so it moves to the first day that `rule` selects. */
+  function selectRule(rule: string | null): void {
+    if (rule === recurrenceRule) return;
+    const firstDate = rule ? getFirstMatchingDate(rule, date, timeZone) : date;
+    setRepeat(rule ? { rule, date: firstDate } : null);
+    if (firstDate === date) return;
+    const startMs = getInstantMs(firstDate, getMinuteOfDay(range.startMs, timeZone), timeZone);
+    setValue("range", moveRange(range, startMs, timeZone), { shouldDirty: true });
+  }
 
   function getVisibility(attribute: Attribute): SheetVisibilityProps {
     return { isOpen: openPicker === attribute, onClose: () => setOpenPicker(null) };
@@ -73,7 +87,7 @@ export function EventAttributeChips({ control }: { control: Control<EventDraft> 
         {...getVisibility("recurrence")}
         rule={recurrenceRule}
         startDate={date}
-        onSelect={({ recurrenceRule: rule }) => setRepeat(rule ? { rule, date } : null)}
+        onSelect={(selection) => selectRule(selection.recurrenceRule)}
       />
       <ReminderPickerSheet
         {...getVisibility("reminder")}

@@ -48,18 +48,20 @@ export function EventForm({ event, initialDraft, ...handlers }: EventFormProps):
           name="title"
           rules={{ validate: (title) => title.trim() !== "" || translate("events.titleRequired") }}
           label={translate("events.title")}
+          placeholder={translate("events.titlePlaceholder")}
           maxLength={MAX_EVENT_TITLE_LENGTH}
           autoFocus={!event}
           enterKeyHint="done"
         />
       </View>
       <EventTimeFields control={control} />
-      <EventAttributeChips control={control} />
+      <EventAttributeChips form={form} />
       <View style={styles.textFields}>
         <FormTextField
           control={control}
           name="location"
           label={translate("events.location")}
+          placeholder={translate("events.locationPlaceholder")}
           maxLength={MAX_LOCATION_LENGTH}
           textContentType="location"
           enterKeyHint="done"
@@ -68,6 +70,7 @@ export function EventForm({ event, initialDraft, ...handlers }: EventFormProps):
           control={control}
           name="notes"
           label={translate("events.notes")}
+          placeholder={translate("events.notesPlaceholder")}
           maxLength={MAX_NOTES_LENGTH}
           multiline
         />

@@ -1,15 +1,16 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { Alert } from "react-native";
 
 import { buildContact, buildEvent, buildTask, type TestData, TODAY } from "@/test/builders";
 import { pickDateTime } from "@/test/date-time-field";
+import { spyOnDialogs } from "@/test/dialog";
 import { advanceTime, renderApp } from "@/test/render-app";
+import { listTaskTitles } from "@/test/task-list";
 
 const NEW_EVENT_PATH = `/event/new?start=${TODAY}T14:00:00.000Z&end=${TODAY}T15:00:00.000Z`;
-const showAlert = jest.spyOn(Alert, "alert");
 
 async function openForm(path: string, data: TestData = {}) {
+  const { pressDialogButton } = spyOnDialogs();
   const app = await renderApp({ route: "/more", ...data });
   act(() => router.push(path));
   await advanceTime(0);
@@ -18,12 +19,12 @@ async function openForm(path: string, data: TestData = {}) {
     await app.user.press(await screen.findByRole("button", { name: "Save" }));
     await advanceTime(1000);
   }
-  return { ...app, saveForm };
-}
 
-async function pressAlertButton(text: string) {
-  act(() => showAlert.mock.lastCall?.[2]?.find((button) => button.text === text)?.onPress?.());
-  await advanceTime(1000);
+  async function answerDialog(label: string) {
+    await pressDialogButton(label);
+    await advanceTime(1000);
+  }
+  return { ...app, saveForm, answerDialog };
 }
 
 test("creates an event with the user's default reminder", async () => {
@@ -51,12 +52,12 @@ test("shows each error beside its field and saves nothing", async () => {
 });
 
 test("asks before typed input is discarded", async () => {
-  const { user } = await openForm(NEW_EVENT_PATH);
+  const { user, answerDialog } = await openForm(NEW_EVENT_PATH);
   await user.paste(screen.getByLabelText("Title"), "Dentist");
 
   act(() => router.back());
   await advanceTime(0);
-  await pressAlertButton("Keep editing");
+  await answerDialog("Keep editing");
 
   expect(screen.getByDisplayValue("Dentist")).toBeOnTheScreen();
 });
@@ -76,12 +77,15 @@ test("saving keeps another device's edit of a different field", async () => {
 test("deleting one occurrence excludes it from its series", async () => {
   const event = buildEvent({ recurrenceRule: "FREQ=DAILY" });
   const occurrenceStart = "2027-01-20T09:00:00.000Z";
-  const { user, server } = await openForm(`/event/${event.id}?occurrenceStart=${occurrenceStart}`, {
-    events: [event],
-  });
+  const { user, answerDialog, server } = await openForm(
+    `/event/${event.id}?occurrenceStart=${occurrenceStart}`,
+    {
+      events: [event],
+    },
+  );
 
   await user.press(screen.getByLabelText("Delete event"));
-  await pressAlertButton("This event");
+  await answerDialog("This event");
 
   expect(server.getRow("events", event.id)).toMatchObject({
     excludedOccurrenceStarts: [occurrenceStart],
@@ -91,14 +95,16 @@ test("deleting one occurrence excludes it from its series", async () => {
 
 test("changing the end of an imported rule keeps its days", async () => {
   const event = buildEvent({ recurrenceRule: "FREQ=MONTHLY;BYMONTHDAY=1,15;COUNT=6" });
-  const { user, server, saveForm } = await openForm(`/event/${event.id}`, { events: [event] });
+  const { user, answerDialog, server, saveForm } = await openForm(`/event/${event.id}`, {
+    events: [event],
+  });
 
   await user.press(screen.getByText("Monthly on the 1st and 15th, 6 times"));
   await user.press(await screen.findByText("Custom"));
   fireEvent.changeText(screen.getByLabelText("Number of times"), "12");
   await user.press(screen.getByText("Done"));
   await saveForm();
-  await pressAlertButton("All events");
+  await answerDialog("All events");
 
   expect(server.getRow("events", event.id)?.recurrenceRule).toBe(
     "FREQ=MONTHLY;BYMONTHDAY=1,15;COUNT=12",
@@ -116,10 +122,7 @@ test("lists the open tasks for and from the event's contact", async () => {
 
   await openForm(`/event/${event.id}`, { contacts: [contact], events: [event], tasks });
 
-  expect(screen.getAllByTestId("task-title").map((title) => title.children.join(""))).toEqual([
-    "Send the offer",
-    "Sign the contract",
-  ]);
+  expect(listTaskTitles()).toEqual(["Send the offer", "Sign the contract"]);
 });
 
 test("says so when the event no longer exists", async () => {
