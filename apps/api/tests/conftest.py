@@ -1,8 +1,11 @@
+import asyncio
+import socket
 from pathlib import Path
 from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
+import uvicorn
 from httpx import ASGITransport, AsyncClient
 
 from daybranch.auth.sessions import create_auth_session
@@ -46,6 +49,17 @@ async def running_app(settings):
     with patch("daybranch.main.SCHEDULED_JOBS", []):
         async with app.router.lifespan_context(app):
             yield app
+
+
+@pytest.fixture(scope="module")
+async def server_address(running_app):
+    """Serves the app through Uvicorn, and returns its host and port."""
+    server = uvicorn.Server(uvicorn.Config(running_app, lifespan="off", log_config=None))
+    with socket.create_server(("127.0.0.1", 0)) as listening_socket:
+        server_task = asyncio.create_task(server.serve([listening_socket]))
+        yield f"127.0.0.1:{listening_socket.getsockname()[1]}"
+        server.should_exit = True
+        await server_task
 
 
 @pytest.fixture

@@ -1,10 +1,8 @@
 import asyncio
 import json
-import socket
 from contextlib import AsyncExitStack
 
 import pytest
-import uvicorn
 from sqlalchemy import delete, text
 from websockets.asyncio.client import connect
 
@@ -17,14 +15,9 @@ from tests.support.teams import create_team, send_invitation
 TIMEOUT_SECONDS = 20
 
 
-@pytest.fixture(scope="module")
-async def socket_url(running_app):
-    server = uvicorn.Server(uvicorn.Config(running_app, lifespan="off", log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as listening_socket:
-        server_task = asyncio.create_task(server.serve([listening_socket]))
-        yield f"ws://127.0.0.1:{listening_socket.getsockname()[1]}/ws"
-        server.should_exit = True
-        await server_task
+@pytest.fixture
+def socket_url(server_address):
+    return f"ws://{server_address}/ws"
 
 
 @pytest.fixture

@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic.alias_generators import to_camel
 
+from daybranch.access_log import hide_query_strings_in_access_log
 from daybranch.body_limit import BodyLimitMiddleware
 from daybranch.database import create_database_engine, create_session_factory
 from daybranch.error_handlers import ErrorBody, add_error_handlers
@@ -23,6 +24,7 @@ from daybranch.settings import Settings
 def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -> FastAPI:
     """Creates the server. By default, it reads the environment and sends mail over SMTP."""
     settings = settings or Settings()
+    hide_query_strings_in_access_log()
     app = create_base_app()
     app.state.settings = settings
     app.state.mailer = mailer or SmtpMailer(settings)

@@ -11,10 +11,15 @@ NOW = datetime.fromisoformat("2027-01-08T10:00Z")
 
 
 def parse_file(
-    content: str | bytes, *, file_name="upload.txt", locale="en-GB", time_zone="Europe/Berlin"
+    content: str | bytes,
+    *,
+    file_name="upload.txt",
+    locale="en-GB",
+    time_zone="Europe/Berlin",
+    now=NOW,
 ) -> ImportBatch:
     content_bytes = content.encode() if isinstance(content, str) else content
-    options = ParseOptions(now=NOW, time_zone=ZoneInfo(time_zone), locale=locale)
+    options = ParseOptions(now=now, time_zone=ZoneInfo(time_zone), locale=locale)
     return parse_upload(content_bytes, file_name, options)[1]
 
 

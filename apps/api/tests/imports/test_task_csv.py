@@ -77,9 +77,19 @@ def test_labels_in_notes_are_in_the_language_of_the_user():
 
 
 def test_a_row_without_a_title_is_named_in_a_warning():
-    batch = parse_file("title,notes\n,Grit 120\nSand,")
+    [warning] = parse_file("title,notes\nSand,\n\n,Grit 120").warnings.to_list()
 
-    assert list_warnings(batch) == [("title_missing", "Grit 120")]
+    assert warning.code == "title_missing"
+    assert (warning.items[0].name, warning.items[0].line_number) == ("Grit 120", 4)
+
+
+def test_a_task_with_a_relative_date_has_the_same_key_on_another_day():
+    content = "title,due\nSand,tomorrow"
+
+    assert (
+        parse_file(content).tasks[0].key
+        == parse_file(content, now=NOW.replace(day=20)).tasks[0].key
+    )
 
 
 def test_a_long_title_is_shortened_and_kept_in_the_notes():

@@ -20,7 +20,7 @@ async def get_calendar_feed(
 ) -> CalendarFeedStatus:
     secret_key = settings.secret_key.get_secret_value()
     token = await service.find_token(session, user.id, secret_key=secret_key)
-    # The token is in the query string because the request log omits that part.
+    # The token is in the query string because the access log omits that part.
     return CalendarFeedStatus(path=f"{FEED_PATH}?token={token}" if token else None)
 
 

@@ -43,13 +43,13 @@ class ImportPlan:
 
     def _build_contact_rows(self) -> Iterator[Fields]:
         contact_ids = self._account.contact_ids
-        for contact, row in _iterate_new_rows(self._batch.contacts, contact_ids, Contact):
+        for contact, row in self._iterate_new_rows(self._batch.contacts, contact_ids, Contact):
             yield row | {"name": contact.title}
 
     def _build_task_rows(self) -> Iterator[Fields]:
         task_ids = self._account.task_ids
         sort_orders = iterate_sort_orders(after=self._account.max_task_sort_order)
-        for task, row in _iterate_new_rows(self._batch.tasks, task_ids, Task):
+        for task, row in self._iterate_new_rows(self._batch.tasks, task_ids, Task):
             row.update(self._resolve_context_and_contact(task))
             row["parent_id"] = self._resolve_reference(task, task.parent_key, task_ids)
             row["sort_order"] = next(sort_orders)
@@ -60,7 +60,9 @@ class ImportPlan:
             yield row
 
     def _build_event_rows(self) -> Iterator[Fields]:
-        for event, row in _iterate_new_rows(self._batch.events, self._account.event_ids, Event):
+        for event, row in self._iterate_new_rows(
+            self._batch.events, self._account.event_ids, Event
+        ):
             row.update(self._resolve_context_and_contact(event))
             row["task_id"] = self._resolve_reference(event, event.task_key, self._account.task_ids)
             yield row
@@ -76,13 +78,14 @@ class ImportPlan:
             self._batch.warnings.add(ImportWarningCode.REFERENCE_NOT_FOUND, item.title)
         return row_id
 
-
-def _iterate_new_rows(
-    items: Sequence[Item], ids: RowIds, model: type[OwnedModel]
-) -> Iterator[tuple[Item, Fields]]:
-    """Yields each item that is no duplicate, with its id and the fields that are columns."""
-    column_names = set(model.__table__.columns.keys())
-    for item in items:
-        if ids.find_id(item.key) is None:
+    def _iterate_new_rows(
+        self, items: Sequence[Item], ids: RowIds, model: type[OwnedModel]
+    ) -> Iterator[tuple[Item, Fields]]:
+        """Yields each item that is no duplicate, with its id and the fields that are columns."""
+        column_names = set(model.__table__.columns.keys())
+        for item in items:
+            if ids.find_id(item.key):
+                self._batch.warnings.add(ImportWarningCode.DUPLICATE, item.title)
+                continue
             fields = {name: value for name, value in vars(item).items() if name in column_names}
             yield item, fields | {"id": ids.allocate_id(item.key)}

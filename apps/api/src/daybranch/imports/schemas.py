@@ -14,7 +14,7 @@ class ImportFormat(StrEnum):
 
 
 class ImportWarningCode(StrEnum):
-    """Ordered by importance: what is left out, then what is changed, then what is assumed."""
+    """In the order of the preview: what is lost, changed, assumed or already there."""
 
     FILE_SKIPPED = auto()
     ITEM_UNREADABLE = auto()
@@ -37,6 +37,7 @@ class ImportWarningCode(StrEnum):
     DATE_DAY_FIRST = auto()
     DATE_MONTH_FIRST = auto()
     DATE_INFERRED = auto()
+    DUPLICATE = auto()
 
 
 class ImportWarningItem(ApiModel):
@@ -46,6 +47,8 @@ class ImportWarningItem(ApiModel):
     """The text in the file that caused the warning."""
     resolved_date: date | None
     """How `value` was read, or the last occurrence of an expanded series."""
+    line_number: int | None
+    """Locates a CSV row that has no title."""
 
 
 class ImportWarningGroup(ApiModel):

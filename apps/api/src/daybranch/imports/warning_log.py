@@ -22,6 +22,7 @@ class WarningLog:
         name: str,
         value: str | None = None,
         resolved_date: date | None = None,
+        line_number: int | None = None,
     ) -> None:
         warning = self._warnings.setdefault(code, ImportWarningGroup(code=code, count=0, items=[]))
         warning.count += 1
@@ -31,6 +32,7 @@ class WarningLog:
                     name=truncate_text(name, MAX_EXCERPT_LENGTH),
                     value=truncate_text(value, MAX_EXCERPT_LENGTH) if value else None,
                     resolved_date=resolved_date,
+                    line_number=line_number,
                 )
             )
 

@@ -85,6 +85,10 @@ export const importWarnings = defineMessages({
       explanation:
         "If that's wrong, write the dates with the month's name and choose the file again.",
     },
+    duplicate: {
+      title: "Already in Daybranch",
+      explanation: "You already have these, so they aren't added again.",
+    },
     date_inferred: {
       title: "Dates worked out",
       explanation:
@@ -171,17 +175,21 @@ export const importWarnings = defineMessages({
       explanation: "Diese Uhrzeiten werden als Ortszeit gelesen.",
     },
     date_day_first: {
-      title: "Daten als Tag, dann Monat gelesen",
+      title: "Datum als Tag, dann Monat gelesen",
       explanation: "Stimmt das nicht, schreibe die Monatsnamen aus und wähle die Datei erneut aus.",
     },
     date_month_first: {
-      title: "Daten als Monat, dann Tag gelesen",
+      title: "Datum als Monat, dann Tag gelesen",
       explanation: "Stimmt das nicht, schreibe die Monatsnamen aus und wähle die Datei erneut aus.",
     },
+    duplicate: {
+      title: "Schon in Daybranch",
+      explanation: "Diese Einträge hast du schon, sie werden nicht noch einmal angelegt.",
+    },
     date_inferred: {
-      title: "Berechnete Daten",
+      title: "Datum berechnet",
       explanation:
-        "Die Datei nennt diese Daten nicht vollständig. Wörter wie „morgen“ zählen ab heute.",
+        "Die Datei nennt das Datum nicht vollständig. Wörter wie „morgen“ zählen ab heute.",
     },
   },
   es: {
@@ -267,6 +275,10 @@ export const importWarnings = defineMessages({
       title: "Fechas leídas como mes y día",
       explanation:
         "Si no es así, escribe las fechas con el nombre del mes y vuelve a elegir el archivo.",
+    },
+    duplicate: {
+      title: "Ya están en Daybranch",
+      explanation: "Ya los tienes, así que no se añaden de nuevo.",
     },
     date_inferred: {
       title: "Fechas deducidas",

@@ -7,7 +7,7 @@ export const transfer = defineMessages({
     connectionNeeded: "This needs a connection",
     export: {
       title: "Export",
-      offline: "Exports and the calendar feed work again when you're back online.",
+      offline: "You can export and change the calendar feed when you're back online.",
       heading: "All your data",
       subheading: "One ZIP file, on every plan",
       contents: {
@@ -46,7 +46,7 @@ export const transfer = defineMessages({
     connectionNeeded: "Dafür brauchst du eine Verbindung",
     export: {
       title: "Exportieren",
-      offline: "Export und Kalender-Abo sind wieder möglich, sobald du online bist.",
+      offline: "Sobald du online bist, kannst du exportieren und das Kalender-Abo ändern.",
       heading: "Alle deine Daten",
       subheading: "Eine ZIP-Datei, in jedem Tarif",
       contents: {

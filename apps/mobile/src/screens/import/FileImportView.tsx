@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { TransferProgressCard } from "@/components/files/TransferProgressCard";
 import { Button } from "@/components/ui/Button";
 import { ErrorMessage } from "@/components/ui/ErrorMessage";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { useCurrentUser } from "@/data/store/hooks";
 import { useDescribeError } from "@/features/errors/use-describe-error";
 import { useTranslate } from "@/i18n";
@@ -38,11 +39,15 @@ export function FileImportView({ file, onChooseFile, onClose }: FileImportViewPr
             onChooseFile={onChooseFile}
           />
         ) : (
-          <TransferProgressCard
-            title={translate("imports.checking")}
-            progress={uploadProgress}
-            onCancel={onClose}
-          />
+          <>
+            {" "}
+            <TransferProgressCard
+              title={translate("imports.checking")}
+              progress={uploadProgress}
+              onCancel={onClose}
+            />
+            <Skeleton rowCount={3} />
+          </>
         )}
       </FileImportLayout>
     );

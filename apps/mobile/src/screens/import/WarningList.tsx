@@ -21,7 +21,14 @@ export function WarningList({ warnings }: { warnings: ImportWarning[] }): ReactE
   const today = useToday();
   const [openWarning, setOpenWarning] = useState<ImportWarning | null>(null);
 
-  function describeCause({ value, resolvedDate }: Schemas["ImportWarningItem"]): string {
+  function describeCause({
+    value,
+    resolvedDate,
+    lineNumber,
+  }: Schemas["ImportWarningItem"]): string {
+    if (lineNumber) {
+      return translate("imports.line", { lineNumber });
+    }
     const date = resolvedDate && formatShortDate(resolvedDate, today);
     return value && date ? translate("imports.readAs", { value, date }) : (value ?? date ?? "");
   }

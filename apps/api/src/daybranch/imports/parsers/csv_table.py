@@ -44,6 +44,7 @@ class CsvLayout:
 
 @dataclass(frozen=True)
 class CsvRow:
+    line_number: int
     cells: dict[str, str]
     unknown_cells: list[tuple[str, str]]
     """The heading and value of each non-empty cell outside the layout's columns."""
@@ -79,17 +80,17 @@ def read_table(text: str, layouts: Sequence[CsvLayout]) -> tuple[CsvLayout, list
     # Without `strict`, one unclosed quote would silently swallow the rows below it.
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
     rows: list[CsvRow] = []
-    last_line_number = header.line_number
+    line_number = header.line_number + 1
     try:
         for record in reader:
-            last_line_number = header.line_number + reader.line_num
             values = [value.strip() for value in record]
             if any(values) and values != header.headings:
-                rows.append(_build_row(values, header))
+                rows.append(_build_row(values, header, line_number))
                 check_item_count(len(rows))
+            line_number = header.line_number + reader.line_num + 1
     except csv.Error as error:
         raise InvalidQuoteError(
-            f"the row on line {last_line_number + 1} has an unbalanced quotation mark"
+            f"the row on line {line_number} has an unbalanced quotation mark"
         ) from error
     return header.layout, rows
 
@@ -113,8 +114,8 @@ def _iterate_header_candidates(text: str, layouts: Sequence[CsvLayout]) -> Itera
                 yield _Header(layout, delimiter, reader.line_num, headings, columns_by_index)
 
 
-def _build_row(values: list[str], header: _Header) -> CsvRow:
-    row = CsvRow(cells={}, unknown_cells=[])
+def _build_row(values: list[str], header: _Header, line_number: int) -> CsvRow:
+    row = CsvRow(line_number, cells={}, unknown_cells=[])
     for index, (heading, value) in enumerate(zip_longest(header.headings, values, fillvalue="")):
         if index in header.columns_by_index:
             row.cells[header.columns_by_index[index]] = value

@@ -5,14 +5,12 @@ import unicodedata
 from collections.abc import Iterable
 from contextlib import suppress
 from datetime import date, datetime, time, timedelta
-from functools import lru_cache
-from typing import Literal
 
-import dateparser
 from dateutil import parser as dateutil_parser
 
 from daybranch.imports.items import ParsedItem
 from daybranch.imports.parsers.batch import ImportBatch
+from daybranch.imports.parsers.date_words import parse_date_words
 from daybranch.imports.parsers.values import get_date, is_storable_date
 from daybranch.imports.schemas import ImportWarningCode
 
@@ -83,7 +81,7 @@ class DateReader:
             return self._parse_day_and_month(match)
 
         date_text, time_of_day = split_time_of_day(text)
-        value = _parse_words(date_text or "today", language, self._batch.options.today)
+        value = parse_date_words(date_text or "today", language, self._batch.options.today)
         if value and time_of_day is not None:
             value = datetime.combine(value, time_of_day)
         return value, None if _FULL_YEAR.search(text) else ImportWarningCode.DATE_INFERRED
@@ -120,28 +118,3 @@ def _parse_serial_number(text: str) -> date:
     offset = timedelta(days=float(text.replace(",", ".")))
     value = _SPREADSHEET_EPOCH + timedelta(minutes=round(offset / timedelta(minutes=1)))
     return value.date() if text.isdigit() else value
-
-
-# dateparser takes milliseconds per call, and a file repeats few distinct dates.
-@lru_cache(maxsize=4096)
-def _parse_words(text: str, language: str, today: date) -> date | None:
-    if not re.search(r"[^\W\d]{3}", text):
-        return None
-    has_digit = any(map(str.isdigit, text))
-
-    def parse_with_default_day(default_day: Literal["first", "last"]) -> datetime | None:
-        return dateparser.parse(
-            text,
-            languages=list(dict.fromkeys(filter(None, (language[:2].lower(), *_APP_LANGUAGES)))),
-            settings={
-                "RELATIVE_BASE": datetime.combine(today, time.min),
-                # `4 Jan` is in this year even if it has passed, and `Friday` is the next one.
-                "PREFER_DATES_FROM": "current_period" if has_digit else "future",
-                "PREFER_DAY_OF_MONTH": default_day,
-                "PREFER_MONTH_OF_YEAR": default_day,
-            },
-        )
-
-    # If the result depends on the default, as for `March`, then the text names no day.
-    value = parse_with_default_day("first")
-    return value.date() if value and value == parse_with_default_day("last") else None

@@ -27,7 +27,10 @@ class CalendarSource:
 
 def get_properties(component: Component, name: str) -> list[Any]:
     """The library returns a list only for a property that occurs more than once."""
-    value = component.get(name, [])
+    # Faster than `Component.get`, which raises and catches an error for a missing property.
+    if name not in component:
+        return []
+    value = component[name]
     return value if isinstance(value, list) else [value]
 
 

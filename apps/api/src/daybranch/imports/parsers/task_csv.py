@@ -19,13 +19,13 @@ from daybranch.imports.parsers.task_fields import (
     read_choice,
     read_integer,
     read_time_zone,
+    report_missing_title,
     schedule_task,
     set_task_dates,
     set_task_rule,
 )
 from daybranch.imports.parsers.task_tree import TaskReference, link_parents
 from daybranch.imports.parsers.values import to_instant
-from daybranch.imports.schemas import ImportWarningCode
 from daybranch.sync.base_schemas import MAX_DURATION_MINUTES
 
 LAYOUT = CsvLayout(vocabulary.ALIASES_BY_COLUMN, required_columns=frozenset({"title"}))
@@ -46,7 +46,7 @@ def parse_task_rows(rows: Sequence[CsvRow], batch: ImportBatch) -> None:
     references = []
     for row in rows:
         if not row["title"]:
-            batch.warnings.add(ImportWarningCode.TITLE_MISSING, row.format_values())
+            report_missing_title(row, batch)
             continue
         task = ParsedTask(
             key="",
@@ -73,7 +73,7 @@ def _build_task_key(row: CsvRow, task: ParsedTask) -> str:
         return str(UUID(row["id"]))
     except ValueError:
         # Any other id may be a row number, which an unrelated file also has.
-        return build_key("csv", *task.context_path, task.title, str(task.due_date), task.notes)
+        return build_key("csv", *task.context_path, task.title, row["due date"], task.notes)
 
 
 def _drop_midnight(value: date | None) -> date | None:

@@ -104,3 +104,9 @@ def read_time_zone(name: str, task: ParsedTask, batch: ImportBatch) -> ZoneInfo:
 def add_unknown_cells(row: CsvRow, task: ParsedTask, batch: ImportBatch) -> None:
     for heading, value in row.unknown_cells:
         batch.add_detail(task, heading or "Other", value)
+
+
+def report_missing_title(row: CsvRow, batch: ImportBatch) -> None:
+    batch.warnings.add(
+        ImportWarningCode.TITLE_MISSING, row.format_values(), line_number=row.line_number
+    )

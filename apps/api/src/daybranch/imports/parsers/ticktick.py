@@ -18,12 +18,12 @@ from daybranch.imports.parsers.task_fields import (
     get_local_date,
     read_choice,
     read_time_zone,
+    report_missing_title,
     set_task_dates,
     set_task_rule,
 )
 from daybranch.imports.parsers.task_tree import TaskReference, link_parents
 from daybranch.imports.parsers.values import parse_integer, to_instant
-from daybranch.imports.schemas import ImportWarningCode
 
 _COLUMNS = (
     "folder_name list_name title kind tags content is_check_list start_date due_date reminder "
@@ -48,7 +48,7 @@ def parse_ticktick_rows(rows: Sequence[CsvRow], batch: ImportBatch) -> None:
     references = []
     for row in sorted(rows, key=lambda row: parse_integer(row["order"]) or 0):
         if not row["title"] and not row["content"]:
-            batch.warnings.add(ImportWarningCode.TITLE_MISSING, row.format_values())
+            report_missing_title(row, batch)
             continue
         task = _read_task(row, dates, batch)
         batch.add_item(task)

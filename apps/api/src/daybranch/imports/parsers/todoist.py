@@ -18,6 +18,7 @@ from daybranch.imports.parsers.task_fields import (
     read_choice,
     read_integer,
     read_time_zone,
+    report_missing_title,
     schedule_task,
     set_task_dates,
     set_task_rule,
@@ -65,7 +66,7 @@ def parse_todoist_rows(rows: Sequence[CsvRow], file_name: str, batch: ImportBatc
             batch.add_item(task)
             ancestors.append((indent, task))
         elif row_type == "task":
-            batch.warnings.add(ImportWarningCode.TITLE_MISSING, row.format_values())
+            report_missing_title(row, batch)
         elif row_type != "meta":
             name = row["content"] or row.format_values()
             batch.warnings.add(ImportWarningCode.ITEM_UNSUPPORTED, name)

@@ -22,22 +22,20 @@ _ESCAPED_CHARACTERS = '\\;,:"Nn'
 @dataclass(frozen=True)
 class CardLine:
     name: str
-    escaped_value: str
+    components: list[str]
+    """The unescaped value, split at its unescaped semicolons."""
     group: str | None
     types: list[str]
     is_binary: bool
 
     @property
     def text(self) -> str:
-        return ";".join(self._split_value()).strip()
+        return ";".join(self.components).strip()
 
     @property
     def parts(self) -> list[str]:
         """The components of a structured value, such as a name or an address."""
-        return [part.strip() for part in self._split_value()]
-
-    def _split_value(self) -> list[str]:
-        return stringToTextValues(self.escaped_value, ";", _ESCAPED_CHARACTERS)
+        return [part.strip() for part in self.components]
 
 
 @dataclass
@@ -79,7 +77,7 @@ def _parse_line(text: str) -> CardLine:
     encodings = {*line.params.get("ENCODING", []), *line.singletonparams}
     return CardLine(
         name=line.name,
-        escaped_value=normalize_text(line.value),
+        components=stringToTextValues(normalize_text(line.value), ";", _ESCAPED_CHARACTERS),
         group=group,
         types=types,
         is_binary=bool(encodings & {"B", "BASE64"}),

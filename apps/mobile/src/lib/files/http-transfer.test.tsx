@@ -1,0 +1,50 @@
+import { File } from "expo-file-system";
+
+import { mockPickedDocument, mockUploadResponse } from "@/test/file-transfers";
+
+import { downloadFile, uploadFile } from "./http-transfer";
+import { pickDocument } from "./pick-document";
+
+jest.mock("expo-document-picker");
+
+const TARGET = { url: "http://localhost/api/file", headers: {} };
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  ["Garden.csv", "Garden.csv"],
+  ['a/"b".csv', "a__b_.csv"],
+])("uploads %s under the name %s", async (pickedName, expectedName) => {
+  mockPickedDocument(pickedName);
+  const upload = mockUploadResponse({});
+
+  await uploadFile({ ...TARGET, file: (await pickDocument())! });
+
+  expect(upload.mock.contexts[0].name).toBe(expectedName);
+});
+
+test("gives a finished download its name", async () => {
+  const result = await downloadFile({ ...TARGET, fileName: "export.zip" });
+
+  expect(result).toEqual({ uri: expect.stringMatching(/\/export\.zip$/) });
+});
+
+test("removes the partial file of a failed download", async () => {
+  const download = jest.spyOn(File, "downloadFileAsync").mockImplementation(async (_, file) => {
+    file.create();
+    throw new Error("The network connection was lost");
+  });
+
+  await expect(downloadFile({ ...TARGET, fileName: "export.zip" })).rejects.toThrow("was lost");
+
+  expect(download.mock.lastCall![1].exists).toBe(false);
+});
+
+test.each([
+  ["iOS", "response has status 404"],
+  ["Android", "response has status: 404"],
+])("reads the status of a refused download on %s", async (_, message) => {
+  jest.spyOn(File, "downloadFileAsync").mockRejectedValue(new Error(message));
+
+  expect(await downloadFile({ ...TARGET, fileName: "export.zip" })).toMatchObject({ status: 404 });
+});

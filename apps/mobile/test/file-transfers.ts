@@ -1,0 +1,16 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
+
+/** Makes the document picker return a file, as a cache copy under another name. */
+export function mockPickedDocument(name: string, size = 1024) {
+  const cacheCopy = new File(Paths.cache, "picker-copy");
+  cacheCopy.create({ overwrite: true });
+  const asset = { uri: cacheCopy.uri, name, size, lastModified: 0 };
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+}
+
+/** Answers every native upload with `body` as JSON. */
+export function mockUploadResponse(body: unknown, status = 200) {
+  const response = { status, body: JSON.stringify(body), headers: {} };
+  return jest.spyOn(File.prototype, "upload").mockClear().mockResolvedValue(response);
+}
