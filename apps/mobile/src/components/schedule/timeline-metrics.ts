@@ -9,6 +9,8 @@ export function getMinuteOffset(minuteOfDay: number): number {
 }
 
 export const GUTTER_WIDTH = 44;
+/** The space above the 00:00 line. */
+export const TOP_PADDING = 20;
 export const SLOT_HEIGHT = getMinuteOffset(SLOT_MINUTES);
 export const DAY_HEIGHT = getMinuteOffset(MINUTES_PER_DAY);
 

@@ -14,7 +14,7 @@ import { DayColumn } from "@/components/schedule/DayColumn";
 import { DropPreview } from "@/components/schedule/DropPreview";
 import { EmptySlots } from "@/components/schedule/EmptySlots";
 import { HourGrid } from "@/components/schedule/HourGrid";
-import { DAY_HEIGHT, GUTTER_WIDTH, SLOT_HEIGHT } from "@/components/schedule/timeline-metrics";
+import { DAY_HEIGHT, GUTTER_WIDTH, SLOT_HEIGHT, TOP_PADDING } from "@/components/schedule/timeline-metrics";
 import { useNowMs } from "@/data/clock";
 import { useCurrentUser } from "@/data/store/hooks";
 import { splitRangeByDay } from "@/domain/schedule/blocks";
@@ -29,7 +29,7 @@ import {
   MINUTES_PER_HOUR,
   type TimeRange,
 } from "@/lib/time";
-import { sizes, spacing } from "@/theme";
+import { sizes } from "@/theme";
 
 import { resolveDrop } from "./resolve-drop";
 import { TimelineBlocks } from "./TimelineBlocks";
@@ -44,7 +44,6 @@ type TimelineProps = {
   onTaskDrop?: () => void;
 };
 
-export const TIMELINE_TOP_PADDING = spacing.lg + spacing.xs;
 /** A pointer slightly above a line is aimed at that line, not at the slot before it. */
 const DROP_TOLERANCE = SLOT_HEIGHT / 4;
 const HOURS_ABOVE_CURRENT_TIME = 3;
@@ -103,7 +102,7 @@ export function Timeline({
     rowCount: SLOTS_PER_DAY,
     rowHeight: SLOT_HEIGHT,
     gutterWidth: GUTTER_WIDTH,
-    topInset: TIMELINE_TOP_PADDING - DROP_TOLERANCE,
+    topInset: TOP_PADDING - DROP_TOLERANCE,
     scrollY,
     onDrop: handleDrop,
   });
@@ -111,7 +110,7 @@ export function Timeline({
     isActive: hover !== null,
     scrollRef,
     scrollY,
-    contentHeight: TIMELINE_TOP_PADDING + DAY_HEIGHT + sizes.floatingButtonClearance,
+    contentHeight: TOP_PADDING + DAY_HEIGHT + sizes.floatingButtonClearance,
     measurement,
   });
   const previewRange = hover && resolveDrop(hover, days, timeZone)?.range;
@@ -167,7 +166,7 @@ export function Timeline({
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
   content: {
-    paddingTop: TIMELINE_TOP_PADDING,
+    paddingTop: TOP_PADDING,
     paddingBottom: sizes.floatingButtonClearance,
     // Leaves horizontal touches in a browser to the swipe between periods.
     touchAction: "pan-y",

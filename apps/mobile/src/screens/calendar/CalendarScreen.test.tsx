@@ -1,0 +1,132 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Alert } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import { buildContact, buildEvent, buildTask, buildTasks, TODAY } from "@/test/builders";
+import { advanceTime, renderApp } from "@/test/render-app";
+import { dragItem, getTimelinePoint, mockTimelineLayout, OUTSIDE_TIMELINE, pressEmptySlot } from "@/test/timeline";
+
+const route = "/calendar";
+const TUESDAY_INDEX = 1;
+const THURSDAY_INDEX = 3;
+const event = buildEvent({ title: "Stand-up" });
+
+function dragEvent(time: string, dayIndex: number) {
+  const block = { kind: "block", id: `${event.id}/${TODAY}` } as const;
+  return dragItem(block, getTimelinePoint("09:00", TUESDAY_INDEX), getTimelinePoint(time, dayIndex));
+}
+
+async function swipeToNextPeriod() {
+  act(() => fireGestureHandler(getByGestureTestId("period-swipe"), [{ translationX: -120 }]));
+  await advanceTime(0);
+}
+
+async function showMonth() {
+  const viewSwitch = screen.UNSAFE_getAllByProps({ selectedIndex: 0 }).at(-1)!;
+  fireEvent(viewSwitch, "change", { nativeEvent: { selectedSegmentIndex: 1 } });
+  await advanceTime(0);
+}
+
+beforeEach(mockTimelineLayout);
+
+describe("week", () => {
+  test("a tap on an event opens it", async () => {
+    const { user, getPathname } = await renderApp({ route, events: [event] });
+
+    await user.press(screen.getByLabelText(/^Stand-up, /));
+
+    expect(getPathname()).toBe(`/event/${event.id}`);
+  });
+
+  test("a tap on an empty slot creates an event there", async () => {
+    const { user } = await renderApp({ route });
+
+    pressEmptySlot(getTimelinePoint("14:10", THURSDAY_INDEX));
+    await user.paste(await screen.findByLabelText("Title"), "Dentist");
+    await user.press(screen.getByText("Save"));
+
+    expect(await screen.findByLabelText(/^Dentist, 14:00 – 15:00, Thursday/)).toBeOnTheScreen();
+  });
+
+  test("an event can be dragged to another day", async () => {
+    await renderApp({ route, events: [event] });
+
+    await dragEvent("11:00", THURSDAY_INDEX);
+
+    expect(screen.getByLabelText(/^Stand-up, 11:00 – 12:00, Thursday/)).toBeOnTheScreen();
+  });
+
+  test("dragging a repeating event can move that occurrence alone", async () => {
+    jest.spyOn(Alert, "alert").mockImplementationOnce((_title, _message, buttons) => {
+      buttons?.find((button) => button.text === "This event")?.onPress?.();
+    });
+    await renderApp({ route, events: [{ ...event, recurrenceRule: "FREQ=DAILY;COUNT=2" }] });
+    const block = { kind: "block", id: `${event.id}@${Date.parse(event.start)}/${TODAY}` } as const;
+
+    await dragItem(block, getTimelinePoint("09:00", TUESDAY_INDEX), getTimelinePoint("11:00", TUESDAY_INDEX));
+
+    expect(await screen.findByLabelText(/^Stand-up, 11:00 – 12:00, Tuesday/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Stand-up, 09:00 – 10:00, Wednesday/)).toBeOnTheScreen();
+  });
+
+  test("a task can be dragged from the tray onto a day", async () => {
+    const task = buildTask({ title: "Report" });
+    const { user } = await renderApp({ route, tasks: [task] });
+    await user.press(screen.getByLabelText("Unscheduled"));
+
+    await dragItem({ kind: "task", id: task.id }, OUTSIDE_TIMELINE, getTimelinePoint("15:00", THURSDAY_INDEX));
+
+    expect(screen.getByLabelText(/^Report, 15:00 – 16:00, Thursday/)).toBeOnTheScreen();
+  });
+
+  test("the count in a full all-day row opens the day's agenda", async () => {
+    const { user } = await renderApp({ route, tasks: buildTasks(4, { dueDate: TODAY }) });
+
+    await user.press(screen.getByText("+2"));
+
+    expect(await screen.findByText("Task 4")).toBeOnTheScreen();
+  });
+
+  test("Go to today returns from the week that a swipe shows", async () => {
+    const { user } = await renderApp({ route });
+    await swipeToNextPeriod();
+    expect(screen.getByText("18 – 24 Jan 2027")).toBeOnTheScreen();
+
+    await user.press(screen.getByLabelText("Go to today"));
+
+    expect(screen.getByText("11 – 17 Jan 2027")).toBeOnTheScreen();
+  });
+
+  test("a contact filter hides the events without that contact", async () => {
+    const marta = buildContact();
+    const events = [event, buildEvent({ title: "Lunch", contactId: marta.id })];
+    const { user } = await renderApp({ route, events, contacts: [marta] });
+
+    await user.press(screen.getByText("Contact"));
+    await user.press(await screen.findByText(marta.name));
+
+    expect(await screen.findByText("Lunch")).toBeOnTheScreen();
+    expect(screen.queryByText("Stand-up")).not.toBeOnTheScreen();
+  });
+});
+
+describe("month", () => {
+  test("lists the items of the selected day", async () => {
+    const tasks = [buildTask({ title: "Tax return", dueDate: "2027-01-20" })];
+    const { user } = await renderApp({ route, tasks });
+    await showMonth();
+
+    await user.press(screen.getByLabelText("Wednesday, 20 January, 1 item"));
+
+    expect(screen.getByLabelText(/^Tax return, All day/)).toBeOnTheScreen();
+  });
+
+  test("a swipe shows the next month", async () => {
+    await renderApp({ route });
+    await showMonth();
+
+    await swipeToNextPeriod();
+
+    expect(screen.getByText("February")).toBeOnTheScreen();
+  });
+});

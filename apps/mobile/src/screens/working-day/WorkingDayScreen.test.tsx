@@ -1,0 +1,99 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { MS_PER_MINUTE } from "@/lib/time";
+import { buildTask, buildTasks, TODAY, USER_ID } from "@/test/builders";
+import { submitQuickAdd } from "@/test/quick-add";
+import { advanceTime, renderApp } from "@/test/render-app";
+import { dragItem, getTimelinePoint, mockTimelineLayout, OUTSIDE_TIMELINE, pressEmptySlot } from "@/test/timeline";
+
+const task = buildTask({ title: "Report" });
+
+function dragTaskToTen() {
+  return dragItem({ kind: "task", id: task.id }, OUTSIDE_TIMELINE, getTimelinePoint("10:00"));
+}
+
+beforeEach(mockTimelineLayout);
+
+test("a task added from the empty state is due on the selected day", async () => {
+  const { user, server } = await renderApp();
+
+  await user.press(screen.getByLabelText("Thursday, 14 January"));
+  await user.press(screen.getByText("Add a task"));
+  await submitQuickAdd(user, "Buy stamps");
+
+  expect(server.listRows("tasks")).toMatchObject([{ dueDate: "2027-01-14" }]);
+});
+
+test("completing a task advances the progress line", async () => {
+  const tasks = buildTasks(2, { dueDate: TODAY });
+  const { user } = await renderApp({ tasks });
+
+  await user.press(screen.getByLabelText("Complete Task 1"));
+
+  expect(screen.getByText("1 of 2 done")).toBeOnTheScreen();
+});
+
+test("Undo removes the block of a drop", async () => {
+  const { user } = await renderApp({ tasks: [task] });
+  await dragTaskToTen();
+
+  await user.press(screen.getByText("Undo"));
+
+  expect(screen.queryByLabelText(/^Report, /)).not.toBeOnTheScreen();
+});
+
+test("a drop of a task assigned to the user makes a personal block", async () => {
+  const assignedTask = { ...task, ownerId: "user-2", assigneeId: USER_ID };
+  const { server } = await renderApp({ tasks: [{ ...assignedTask, status: "accepted" }] });
+
+  await dragTaskToTen();
+
+  expect(screen.getByLabelText(/^Report, 10:00 – 11:00/)).toBeOnTheScreen();
+  expect(server.listRows("events")).toMatchObject([{ taskId: task.id }]);
+});
+
+test("a tap on an empty slot schedules a task without dragging", async () => {
+  const { user } = await renderApp({ tasks: [task] });
+
+  pressEmptySlot(getTimelinePoint("14:40"));
+  await user.press(await screen.findByText("Report"));
+
+  expect(await screen.findByLabelText(/^Report, 14:30 – 15:30/)).toBeOnTheScreen();
+});
+
+test("a screen reader action moves a block by one slot", async () => {
+  await renderApp({ tasks: [task] });
+  await dragTaskToTen();
+
+  fireEvent(screen.getByLabelText(/^Report, /), "accessibilityAction", {
+    nativeEvent: { actionName: "moveLater" },
+  });
+
+  expect(await screen.findByLabelText(/^Report, 10:15 – 11:15/)).toBeOnTheScreen();
+});
+
+test("a block that the server rejects is marked as not saved", async () => {
+  const { server } = await renderApp({ tasks: [task] });
+  server.getRejectionReason = () => "invalid";
+
+  await dragTaskToTen();
+
+  expect(await screen.findByLabelText(/^Report, 10:00.*not saved$/)).toBeOnTheScreen();
+});
+
+test("the drag hint ends with the first drop", async () => {
+  await renderApp({ tasks: [task, buildTask()] });
+  expect(screen.getByText(/^Hold a task/)).toBeOnTheScreen();
+
+  await dragTaskToTen();
+
+  expect(screen.queryByText(/^Hold a task/)).not.toBeOnTheScreen();
+});
+
+test("the selected day follows midnight while it is today", async () => {
+  await renderApp({ nowMs: Date.parse(`${TODAY}T23:59:30Z`) });
+
+  await advanceTime(MS_PER_MINUTE);
+
+  expect(screen.getByText("Wednesday, 13 January")).toBeOnTheScreen();
+});
