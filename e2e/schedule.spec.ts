@@ -11,7 +11,11 @@ import {
 } from "./pages/schedule";
 import { expect, test } from "./support/fixtures";
 
-test("check 4: a task dragged onto 10:00 is a block until 11:00 everywhere", async ({ page, user, openDevice }) => {
+test("check 4: a task dragged onto 10:00 is a block until 11:00 everywhere", async ({
+  page,
+  user,
+  openDevice,
+}) => {
   await user.pushRows("tasks", [{ title: "Report" }]);
   const otherPage = await openDevice(user);
   await page.goto("/");
@@ -27,7 +31,11 @@ test("check 4: a task dragged onto 10:00 is a block until 11:00 everywhere", asy
   await expect(getBlock(page, "Report, 10:00 – 11:00")).toBeVisible();
 });
 
-test("check 10: a task added offline reaches the web version after reconnecting", async ({ page, user, openDevice }) => {
+test("check 10: a task added offline reaches the web version after reconnecting", async ({
+  page,
+  user,
+  openDevice,
+}) => {
   const otherPage = await openDevice(user);
   await page.goto("/");
   await expect(page.getByText("Nothing planned — add a task")).toBeVisible();

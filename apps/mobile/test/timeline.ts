@@ -42,7 +42,12 @@ export function getTimelinePoint(time: string, dayIndex = 0): Point {
   };
 }
 
-export async function dragItem(item: DragItem, from: Point, to: Point, endState: State = State.END) {
+export async function dragItem(
+  item: DragItem,
+  from: Point,
+  to: Point,
+  endState: State = State.END,
+) {
   const start = { absoluteX: from.x, absoluteY: from.y };
   const end = { absoluteX: to.x, absoluteY: to.y };
   act(() =>

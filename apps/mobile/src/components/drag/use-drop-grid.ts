@@ -42,6 +42,7 @@ export function useDropGrid(options: DropGridOptions): DropGrid {
   const [hover, setHover] = useState<GridDrop | null>(null);
 
   const handleDragStart = useEffectEvent((item: DragItem, origin: Point) => {
+    setHover(null);
     measureFrame(gridRef.current, (frame) => {
       const grid = {
         frame,
@@ -58,16 +59,18 @@ export function useDropGrid(options: DropGridOptions): DropGrid {
     });
   });
 
-  const handleDragEnd = useEffectEvent(async (dropPoint: Point | null) => {
+  const handleDragEnd = useEffectEvent((dropPoint: Point | null) => {
     const drag = activeDragRef.current;
     activeDragRef.current = null;
     measurement.set(null);
     const cell = drag && dropPoint && findGridCell(drag.grid, dropPoint, scrollY?.get() ?? 0);
-    if (cell) {
-      void playHaptic("drop");
-      await options.onDrop({ item: drag.item, cell });
-    }
-    if (!activeDragRef.current) setHover(null);
+    if (!cell) return setHover(null);
+
+    void playHaptic("drop");
+    void Promise.resolve(options.onDrop({ item: drag.item, cell })).finally(() => {
+      const hasNextDragStarted = activeDragRef.current !== null;
+      if (!hasNextDragStarted) setHover(null);
+    });
   });
 
   useEffect(

@@ -17,49 +17,57 @@ type BlockContentProps = {
 
 /** Below this width a time range does not fit on one line. */
 export const NARROW_BLOCK_WIDTH = 92;
-/** Below this width a wrapped title would have one or two letters per line. */
-const MIN_WRAPPING_WIDTH = 32;
+/** Below this width an ellipsis would leave one letter of a word. */
+const MIN_ELLIPSIS_WIDTH = 44;
 const MIN_PADDED_HEIGHT = 28;
-const VERTICAL_PADDING = spacing.xs;
+const TOP_PADDING = spacing.xs;
+const BOTTOM_PADDING = spacing.xs;
 
 /** Shows as much of the title and the detail line as fits in `width` by `height`. */
-export function BlockContent({
-  title,
-  detail,
-  appearance,
-  width,
-  height,
-}: BlockContentProps): ReactElement {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
-  const isNarrow = width < NARROW_BLOCK_WIDTH;
-  const isShort = height < MIN_PADDED_HEIGHT;
-  const titleVariant = isNarrow || isShort ? "micro" : "label";
-
-  const textHeight = (height - 2 * VERTICAL_PADDING) / fontScale;
-  const titleLineHeight = typography[titleVariant].lineHeight;
-  const hasDetail = !isNarrow && textHeight >= titleLineHeight + typography.micro.lineHeight;
-  const titleHeight = hasDetail ? textHeight - typography.micro.lineHeight : textHeight;
-  const canWrap = width >= MIN_WRAPPING_WIDTH;
-
+export function BlockContent(props: BlockContentProps): ReactElement {
+  const isNarrow = props.width < NARROW_BLOCK_WIDTH;
+  const isShort = props.height < MIN_PADDED_HEIGHT;
   return (
     <ItemSurface
-      appearance={appearance}
+      appearance={props.appearance}
       style={[styles.block, isNarrow && styles.narrow, isShort && styles.short]}
     >
+      {isNarrow ? <NarrowTitle {...props} /> : <TitleAndDetail {...props} />}
+    </ItemSurface>
+  );
+}
+
+function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
+}
+
+function countLines(blockHeight: number, lineHeight: number): number {
+  return Math.floor((blockHeight - TOP_PADDING - BOTTOM_PADDING) / lineHeight);
+}
+
+function TitleAndDetail({ title, detail, appearance, height }: BlockContentProps): ReactElement {
+  const fontScale = useFontScale();
+  const variant = height < MIN_PADDED_HEIGHT ? "micro" : "label";
+  const lineHeight = typography[variant].lineHeight * fontScale;
+  const lineCount = countLines(height - typography.micro.lineHeight * fontScale, lineHeight);
+  const hasDetail = lineCount >= 1;
+
+  return (
+    <>
       <View style={styles.titleRow}>
-        {appearance.isDone && !isNarrow && (
+        {appearance.isDone && (
           <Icon
             name="checkmark"
             size={sizes.iconTiny}
             color={appearance.textColor}
-            style={{ lineHeight: titleLineHeight }}
+            style={{ lineHeight }}
           />
         )}
         <ItemTitle
           appearance={appearance}
-          variant={titleVariant}
-          numberOfLines={canWrap ? Math.max(1, Math.floor(titleHeight / titleLineHeight)) : 1}
-          style={canWrap ? styles.wrappedTitle : styles.clippedTitle}
+          variant={variant}
+          numberOfLines={Math.max(1, lineCount)}
+          style={styles.title}
         >
           {title}
         </ItemTitle>
@@ -74,24 +82,55 @@ export function BlockContent({
           {detail}
         </Text>
       )}
-    </ItemSurface>
+    </>
+  );
+}
+
+/** Sets each word on its own, so that a long word is truncated instead of broken across lines. */
+function NarrowTitle({ title, appearance, width, height }: BlockContentProps): ReactElement {
+  const lineHeight = typography.micro.lineHeight * useFontScale();
+  const maxHeight = Math.max(1, countLines(height, lineHeight)) * lineHeight;
+  const words = title.match(/[^\s-]*-\s*|[^\s-]+\s*/g) ?? [];
+
+  return (
+    <View style={[styles.words, { maxHeight }]}>
+      {words.map((word, index) => (
+        <ItemTitle
+          key={index}
+          appearance={appearance}
+          variant="micro"
+          numberOfLines={1}
+          style={width < MIN_ELLIPSIS_WIDTH ? styles.clippedWord : styles.word}
+        >
+          {word}
+        </ItemTitle>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   block: {
-    paddingHorizontal: spacing.sm,
-    paddingTop: VERTICAL_PADDING,
+    paddingTop: TOP_PADDING,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
     borderRadius: radius.block,
   },
   narrow: {
-    paddingLeft: spacing.xs - 1,
-    paddingRight: 1,
+    paddingLeft: spacing.xs - sizes.hairline,
+    paddingRight: 0,
     borderRadius: radius.block - spacing.xxs,
   },
   short: { justifyContent: "center", paddingTop: 0, borderRadius: radius.block / 2 },
   titleRow: { flexDirection: "row", gap: spacing.xxs },
-  wrappedTitle: { flex: 1 },
-  // Wider than the block, which cuts it off without spending its few letters on an ellipsis.
-  clippedTitle: { minWidth: NARROW_BLOCK_WIDTH },
+  title: { flex: 1 },
+  words: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.xs - sizes.hairline,
+    overflow: "hidden",
+  },
+  word: { maxWidth: "100%" },
+  // Wider than the block, which cuts the word off without an ellipsis.
+  clippedWord: { minWidth: NARROW_BLOCK_WIDTH },
 });

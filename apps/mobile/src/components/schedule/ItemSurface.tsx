@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text, type TextProps } from "@/components/ui/Text";
-import { MAX_COMPACT_FONT_SCALE, sizes, typography, useTheme } from "@/theme";
+import { MAX_COMPACT_FONT_SCALE, radius, sizes, useTheme } from "@/theme";
 
 export type ItemAppearance = {
   fillColor: string;
@@ -32,14 +32,19 @@ export function ItemSurface({ appearance, style, children }: ItemSurfaceProps): 
     >
       <View style={[StyleSheet.absoluteFill, { backgroundColor: appearance.fillColor }]} />
       {children}
+      {appearance.isRejected && (
+        <View style={[styles.errorMark, { backgroundColor: colors.background }]}>
+          <Icon name="alert-circle" size={sizes.iconTiny} color="error" />
+        </View>
+      )}
     </View>
   );
 }
 
 type ItemTitleProps = TextProps & { appearance: ItemAppearance };
 
-export function ItemTitle({ appearance, children, ...textProps }: ItemTitleProps): ReactElement {
-  const { textColor, isDone, isRejected } = appearance;
+export function ItemTitle({ appearance, ...textProps }: ItemTitleProps): ReactElement {
+  const { textColor, isDone } = appearance;
   return (
     <Text
       weight="semibold"
@@ -47,17 +52,17 @@ export function ItemTitle({ appearance, children, ...textProps }: ItemTitleProps
       isStruck={isDone}
       maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       {...textProps}
-    >
-      {isRejected && (
-        <>
-          <Icon name="alert-circle" size={typography.micro.fontSize} color={textColor} />{" "}
-        </>
-      )}
-      {children}
-    </Text>
+    />
   );
 }
 
 const styles = StyleSheet.create({
   surface: { flex: 1, overflow: "hidden" },
+  errorMark: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    padding: sizes.hairline,
+    borderBottomLeftRadius: radius.block,
+  },
 });

@@ -2,13 +2,23 @@ import { weakMapMemoize } from "reselect";
 
 import { type CalendarDate, formatInstant, getDayRange } from "@/lib/time";
 
-import { listEntriesInRange } from "../diary";
 import type { DiaryEntry, RowMap, Task } from "../rows";
 import type { WorkingDaySections } from "./working-day";
 import { isAssignedToOther } from "../tasks/permissions";
 import { listActiveTasks } from "../tasks/task-tree";
 
 export type DayProgress = { doneCount: number; totalCount: number };
+
+const getCompletedTaskIds = weakMapMemoize(
+  (diaryEntries: RowMap<DiaryEntry>, start: string, end: string): ReadonlySet<string | null> => {
+    const taskIds = new Set<string | null>();
+    diaryEntries.forEach((entry) => {
+      const isCompletion = entry.source === "auto_complete" && entry.deletedAt === null;
+      if (isCompletion && entry.end >= start && entry.end < end) taskIds.add(entry.taskId);
+    });
+    return taskIds;
+  },
+);
 
 /**
  * Counts the tasks completed on `date`, out of those and the open ones planned for it. Anytime
@@ -28,11 +38,7 @@ export const getDayProgress = weakMapMemoize(
     const end = formatInstant(dayRange.endMs);
 
     // A repeating task is never done, so only the diary records its completion.
-    const loggedTaskIds = new Set(
-      listEntriesInRange(diaryEntries, dayRange)
-        .filter((entry) => entry.source === "auto_complete" && entry.end < end)
-        .map((entry) => entry.taskId),
-    );
+    const loggedTaskIds = getCompletedTaskIds(diaryEntries, start, end);
     const doneCount = listActiveTasks(tasks, userId).filter((task) =>
       task.completedAt === null
         ? task.recurrenceRule !== null && loggedTaskIds.has(task.id)

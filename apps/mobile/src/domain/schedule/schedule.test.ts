@@ -10,7 +10,7 @@ import {
 } from "@/test/builders";
 
 import { EMPTY_FILTER, getFilterMatcher } from "../filters";
-import { filterSchedule, getSchedule, listDayItems } from "./schedule";
+import { filterSchedule, getSchedule, listDayItems, listDayItemsByImportance } from "./schedule";
 
 const MORNING_BLOCK = {
   scheduledStart: `${TODAY}T10:00:00.000Z`,
@@ -186,4 +186,15 @@ test("a context filter keeps the tasks and events of that context", () => {
   const items = filterSchedule(buildSchedule(data), matcher).flatMap(listDayItems);
 
   expect(items.map((item) => item.title)).toEqual(["Report", "Stand-up"]);
+});
+
+test("a month cell prefers events to open tasks, and those to done tasks", () => {
+  const tasks = [
+    buildTask({ title: "Done", dueDate: TODAY, status: "done" }),
+    buildTask({ title: "Open", ...MORNING_BLOCK }),
+  ];
+
+  const items = buildSchedule({ tasks, events: [buildEvent()] }).flatMap(listDayItemsByImportance);
+
+  expect(items.map((item) => item.title)).toEqual(["Event", "Open", "Done"]);
 });

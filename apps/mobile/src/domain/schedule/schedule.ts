@@ -71,3 +71,10 @@ export const filterSchedule = weakMapMemoize(
 export function listDayItems(day: DaySchedule): ScheduleItem[] {
   return [...day.allDayItems, ...day.blocks.map((block) => block.item)];
 }
+
+/** Returns the items of `day` for a cell that fits only a few: events, open tasks, done tasks. */
+export function listDayItemsByImportance(day: DaySchedule): ScheduleItem[] {
+  const getRank = (item: ScheduleItem): number =>
+    Number(item.task !== null) + Number(isItemDone(item));
+  return listDayItems(day).sort((first, second) => getRank(first) - getRank(second));
+}

@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { isEqual } from "es-toolkit";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { ItemSurface, ItemTitle } from "@/components/schedule/ItemSurface";
@@ -26,16 +27,18 @@ export function getBarBounds(
 }
 
 /** An item as one line, in the all-day row or the month grid. */
-export function ItemBar({ item }: { item: ScheduleItem }): ReactElement {
+export const ItemBar = memo(function ItemBar({ item }: { item: ScheduleItem }): ReactElement {
   const appearance = useItemAppearance(item);
   return (
     <ItemSurface appearance={appearance} style={styles.bar}>
-      <ItemTitle appearance={appearance} variant="micro" numberOfLines={1} style={styles.title}>
-        {item.title}
-      </ItemTitle>
+      <View style={styles.titleClip}>
+        <ItemTitle appearance={appearance} variant="micro" numberOfLines={1} style={styles.title}>
+          {item.title}
+        </ItemTitle>
+      </View>
     </ItemSurface>
   );
-}
+}, isEqual);
 
 export function HiddenCountBar({ hiddenCount }: { hiddenCount: number }): ReactElement {
   const backgroundColor = useTheme().colors.controlBackground;
@@ -61,6 +64,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     borderRadius: radius.block - spacing.xxs,
   },
+  titleClip: { marginRight: spacing.xxs, overflow: "hidden" },
   // Pushes the ellipsis out of the bar, where it would replace two of about seven letters.
   title: { minWidth: "150%" },
 });

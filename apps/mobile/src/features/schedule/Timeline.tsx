@@ -14,7 +14,12 @@ import { DayColumn } from "@/components/schedule/DayColumn";
 import { DropPreview } from "@/components/schedule/DropPreview";
 import { EmptySlots } from "@/components/schedule/EmptySlots";
 import { HourGrid } from "@/components/schedule/HourGrid";
-import { DAY_HEIGHT, GUTTER_WIDTH, SLOT_HEIGHT, TOP_PADDING } from "@/components/schedule/timeline-metrics";
+import {
+  DAY_HEIGHT,
+  GUTTER_WIDTH,
+  SLOT_HEIGHT,
+  TOP_PADDING,
+} from "@/components/schedule/timeline-metrics";
 import { useNowMs } from "@/data/clock";
 import { useCurrentUser } from "@/data/store/hooks";
 import { splitRangeByDay } from "@/domain/schedule/blocks";
@@ -79,7 +84,7 @@ export function Timeline({
       todayIndex === -1
         ? workdayStartMinute / MINUTES_PER_HOUR - HOURS_ABOVE_WORKDAY
         : currentMinute / MINUTES_PER_HOUR - HOURS_ABOVE_CURRENT_TIME;
-    const y = Math.max(0, Math.round(topHour)) * sizes.hour;
+    const y = Math.max(0, Math.floor(topHour)) * sizes.hour;
     scrollRef.current?.scrollTo({ y, animated: false });
   });
   const hasLayout = contentWidth > 0;

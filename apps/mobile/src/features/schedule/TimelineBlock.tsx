@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { isEqual } from "es-toolkit";
+import { memo, type ReactElement } from "react";
 import { type AccessibilityActionEvent, Pressable, StyleSheet, View } from "react-native";
 
 import { Draggable } from "@/components/drag/Draggable";
@@ -15,7 +16,7 @@ import type { LanePlacement } from "@/domain/schedule/overlap-layout";
 import { getMovedRange, getResizedRange, SLOT_MINUTES } from "@/domain/schedule/slots";
 import { useLocaleSettings, useTranslate } from "@/i18n";
 import type { CalendarDate, TimeRange } from "@/lib/time";
-import { opacities, radius, sizes, spacing } from "@/theme";
+import { radius, sizes, spacing } from "@/theme";
 
 import { useItemAppearance } from "./use-item-appearance";
 import { useItemText } from "./use-item-text";
@@ -33,9 +34,11 @@ type TimelineBlockProps = BlockHandlers & {
 };
 
 const ADJUSTMENT_NAMES = ["moveEarlier", "moveLater", "shorten", "extend"] as const;
-const MAX_HANDLE_HEIGHT = 22;
+const MAX_HANDLE_HEIGHT = 28;
+const GRIP_OPACITY = 0.35;
 
-export function TimelineBlock({
+/** Compared by value, because an edit to any task or event rebuilds every placement. */
+export const TimelineBlock = memo(function TimelineBlock({
   placement: { value: block, laneIndex, laneSpan, laneCount },
   date,
   columnWidth,
@@ -52,7 +55,8 @@ export function TimelineBlock({
   const { top, height } = getVerticalBounds(block);
   const width = (columnWidth * laneSpan) / laneCount;
   const isNarrow = width < NARROW_BLOCK_WIDTH;
-  const isResizable = !block.continuesOnNextDay && (!isNarrow || height >= 2 * SLOT_HEIGHT);
+  const hasRoomForHandle = !isNarrow || height >= 2 * SLOT_HEIGHT;
+  const isResizable = hasRoomForHandle && !block.continuesOnNextDay && !appearance.isDone;
   const handleHeight = Math.min(MAX_HANDLE_HEIGHT, isNarrow ? height / 3 : height);
   const percentDone = appearance.isDone ? 0 : item.task?.percentDone;
 
@@ -125,7 +129,7 @@ export function TimelineBlock({
       )}
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   bounds: { position: "absolute", padding: sizes.hairline },
@@ -141,6 +145,6 @@ const styles = StyleSheet.create({
     width: "36%",
     height: spacing.xxs,
     borderRadius: radius.full,
-    opacity: opacities.disabled,
+    opacity: GRIP_OPACITY,
   },
 });

@@ -5,7 +5,7 @@ import { type CalendarDate, getDateInZone, MS_PER_DAY } from "@/lib/time";
 import { useItemRejection } from "./use-item-appearance";
 
 type ItemText = {
-  /** "All day", "10:00 – 11:00", or with dates for an item of a day or longer. */
+  /** "All day", "Due", "10:00 – 11:00", or with dates for an item of a day or longer. */
   timeText: string;
   accessibleName: string;
 };
@@ -18,7 +18,7 @@ export function useItemText(item: ScheduleItem, date: CalendarDate): ItemText {
   const rejectedChange = useItemRejection(item);
 
   function formatItemTime(): string {
-    if (item.isAllDay) return translate("schedule.allDay");
+    if (item.isAllDay) return translate(item.event ? "schedule.allDay" : "schedule.due");
     if (item.endMs - item.startMs < MS_PER_DAY) return formatTimeRange(item);
     return [item.startMs, item.endMs]
       .map((timeMs) => `${formatShortDate(getDateInZone(timeMs, timeZone))} ${formatTime(timeMs)}`)

@@ -4,6 +4,7 @@ export const schedule = defineMessages({
   en: {
     timeline: "Schedule",
     allDay: "All day",
+    due: "Due",
     newEvent: "New event",
     scheduleTask: "Schedule",
     changeTime: "Change time",
@@ -26,6 +27,7 @@ export const schedule = defineMessages({
   de: {
     timeline: "Zeitplan",
     allDay: "Ganztägig",
+    due: "Fällig",
     newEvent: "Neuer Termin",
     scheduleTask: "Einplanen",
     changeTime: "Zeit ändern",
@@ -48,6 +50,7 @@ export const schedule = defineMessages({
   es: {
     timeline: "Horario",
     allDay: "Todo el día",
+    due: "Fecha límite",
     newEvent: "Nuevo evento",
     scheduleTask: "Programar",
     changeTime: "Cambiar la hora",

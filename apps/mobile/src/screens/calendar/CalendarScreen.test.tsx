@@ -4,7 +4,13 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { buildContact, buildEvent, buildTask, buildTasks, TODAY } from "@/test/builders";
 import { advanceTime, renderApp } from "@/test/render-app";
-import { dragItem, getTimelinePoint, mockTimelineLayout, OUTSIDE_TIMELINE, pressEmptySlot } from "@/test/timeline";
+import {
+  dragItem,
+  getTimelinePoint,
+  mockTimelineLayout,
+  OUTSIDE_TIMELINE,
+  pressEmptySlot,
+} from "@/test/timeline";
 
 const route = "/calendar";
 const TUESDAY_INDEX = 1;
@@ -13,7 +19,11 @@ const event = buildEvent({ title: "Stand-up" });
 
 function dragEvent(time: string, dayIndex: number) {
   const block = { kind: "block", id: `${event.id}/${TODAY}` } as const;
-  return dragItem(block, getTimelinePoint("09:00", TUESDAY_INDEX), getTimelinePoint(time, dayIndex));
+  return dragItem(
+    block,
+    getTimelinePoint("09:00", TUESDAY_INDEX),
+    getTimelinePoint(time, dayIndex),
+  );
 }
 
 async function swipeToNextPeriod() {
@@ -63,7 +73,11 @@ describe("week", () => {
     await renderApp({ route, events: [{ ...event, recurrenceRule: "FREQ=DAILY;COUNT=2" }] });
     const block = { kind: "block", id: `${event.id}@${Date.parse(event.start)}/${TODAY}` } as const;
 
-    await dragItem(block, getTimelinePoint("09:00", TUESDAY_INDEX), getTimelinePoint("11:00", TUESDAY_INDEX));
+    await dragItem(
+      block,
+      getTimelinePoint("09:00", TUESDAY_INDEX),
+      getTimelinePoint("11:00", TUESDAY_INDEX),
+    );
 
     expect(await screen.findByLabelText(/^Stand-up, 11:00 – 12:00, Tuesday/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Stand-up, 09:00 – 10:00, Wednesday/)).toBeOnTheScreen();
@@ -74,7 +88,11 @@ describe("week", () => {
     const { user } = await renderApp({ route, tasks: [task] });
     await user.press(screen.getByLabelText("Unscheduled"));
 
-    await dragItem({ kind: "task", id: task.id }, OUTSIDE_TIMELINE, getTimelinePoint("15:00", THURSDAY_INDEX));
+    await dragItem(
+      { kind: "task", id: task.id },
+      OUTSIDE_TIMELINE,
+      getTimelinePoint("15:00", THURSDAY_INDEX),
+    );
 
     expect(screen.getByLabelText(/^Report, 15:00 – 16:00, Thursday/)).toBeOnTheScreen();
   });
@@ -118,7 +136,7 @@ describe("month", () => {
 
     await user.press(screen.getByLabelText("Wednesday, 20 January, 1 item"));
 
-    expect(screen.getByLabelText(/^Tax return, All day/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Tax return, Due/)).toBeOnTheScreen();
   });
 
   test("a swipe shows the next month", async () => {

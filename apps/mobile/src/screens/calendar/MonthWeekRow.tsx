@@ -4,7 +4,11 @@ import { useWindowDimensions, View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { layOutBars } from "@/domain/schedule/bar-layout";
-import { type DaySchedule, listDayItems } from "@/domain/schedule/schedule";
+import {
+  type DaySchedule,
+  listDayItems,
+  listDayItemsByImportance,
+} from "@/domain/schedule/schedule";
 import { getBarBounds, HiddenCountBar, ItemBar } from "@/features/schedule/ItemBar";
 import { useFormatters, useTranslate } from "@/i18n";
 import { type CalendarDate, getMonthStart } from "@/lib/time";
@@ -35,7 +39,7 @@ export function MonthWeekRow({
 }: SelectionProps & { days: readonly DaySchedule[] }): ReactElement {
   const styles = useStyles();
   const laneCount = useWindowDimensions().height >= TALL_WINDOW_HEIGHT ? 3 : 2;
-  const { bars, hiddenCounts } = layOutBars(days.map(listDayItems), laneCount);
+  const { bars, hiddenCounts } = layOutBars(days.map(listDayItemsByImportance), laneCount);
 
   return (
     <View style={[styles.week, { height: BARS_TOP + laneCount * LANE_HEIGHT + spacing.xs }]}>

@@ -86,5 +86,8 @@ test("a block released in place can be unscheduled from its menu", async () => {
   await dragItem(block, getTimelinePoint("10:30"), getTimelinePoint("10:32"));
   await user.press(await screen.findByText("Unschedule"));
 
-  expect(server.getRow("tasks", task.id)).toMatchObject({ scheduledStart: null, scheduledEnd: null });
+  expect(server.getRow("tasks", task.id)).toMatchObject({
+    scheduledStart: null,
+    scheduledEnd: null,
+  });
 });

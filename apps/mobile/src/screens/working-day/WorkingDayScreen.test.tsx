@@ -4,7 +4,13 @@ import { MS_PER_MINUTE } from "@/lib/time";
 import { buildTask, buildTasks, TODAY, USER_ID } from "@/test/builders";
 import { submitQuickAdd } from "@/test/quick-add";
 import { advanceTime, renderApp } from "@/test/render-app";
-import { dragItem, getTimelinePoint, mockTimelineLayout, OUTSIDE_TIMELINE, pressEmptySlot } from "@/test/timeline";
+import {
+  dragItem,
+  getTimelinePoint,
+  mockTimelineLayout,
+  OUTSIDE_TIMELINE,
+  pressEmptySlot,
+} from "@/test/timeline";
 
 const task = buildTask({ title: "Report" });
 
