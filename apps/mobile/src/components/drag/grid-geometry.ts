@@ -69,6 +69,11 @@ export function findGridCell(
   return { columnIndex, rowIndex, rowDelta: rowIndex - originRowIndex };
 }
 
+export function isSameCell(first: GridCell | null, second: GridCell | null): boolean {
+  "worklet";
+  return first?.rowIndex === second?.rowIndex && first?.columnIndex === second?.columnIndex;
+}
+
 /** Returns points per millisecond: negative near the top of `frame`, positive near its bottom. */
 export function getAutoScrollVelocity(frame: Frame, pointerY: number): number {
   "worklet";

@@ -6,7 +6,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { playHaptic } from "@/lib/haptics";
 
 import { type DragItem, useDragController } from "./drag-context";
-import { findGridCell, type GridCell, type GridMeasurement, type Point } from "./grid-geometry";
+import { findGridCell, type GridCell, type GridMeasurement, isSameCell, type Point } from "./grid-geometry";
 import { measureFrame } from "./measure-frame";
 
 export type GridDrop = { item: DragItem; cell: GridCell };
@@ -34,7 +34,9 @@ type DropGrid = {
 
 /** Makes a view a drop target that is divided into equal cells. */
 export function useDropGrid(options: DropGridOptions): DropGrid {
-  const { columnCount, rowCount, rowHeight, gutterWidth = 0, topInset = 0, scrollY } = options;
+  const { columnCount, rowCount, rowHeight, gutterWidth = 0, topInset = 0 } = options;
+  const fixedScrollY = useSharedValue(0);
+  const scrollY = options.scrollY ?? fixedScrollY;
   const { pointer, addListener } = useDragController();
   const gridRef = useRef<View>(null);
   const activeDragRef = useRef<{ item: DragItem; grid: GridMeasurement } | null>(null);
@@ -52,7 +54,7 @@ export function useDropGrid(options: DropGridOptions): DropGrid {
         rowCount,
         rowHeight: rowHeight ?? frame.height / rowCount,
         origin,
-        originScrollY: scrollY?.get() ?? 0,
+        originScrollY: scrollY.get(),
       };
       activeDragRef.current = { item, grid };
       measurement.set(grid);
@@ -63,7 +65,7 @@ export function useDropGrid(options: DropGridOptions): DropGrid {
     const drag = activeDragRef.current;
     activeDragRef.current = null;
     measurement.set(null);
-    const cell = drag && dropPoint && findGridCell(drag.grid, dropPoint, scrollY?.get() ?? 0);
+    const cell = drag && dropPoint && findGridCell(drag.grid, dropPoint, scrollY.get());
     if (!cell) return setHover(null);
 
     void playHaptic("drop");
@@ -93,12 +95,10 @@ export function useDropGrid(options: DropGridOptions): DropGrid {
     () => {
       const grid = measurement.get();
       const point = pointer.get();
-      return grid && point ? findGridCell(grid, point, scrollY?.get() ?? 0) : null;
+      return grid && point ? findGridCell(grid, point, scrollY.get()) : null;
     },
-    (cell, previous) => {
-      if (cell?.rowIndex !== previous?.rowIndex || cell?.columnIndex !== previous?.columnIndex) {
-        scheduleOnRN(handleCellChange, cell);
-      }
+    (cell, previousCell) => {
+      if (!isSameCell(cell, previousCell)) scheduleOnRN(handleCellChange, cell);
     },
   );
 

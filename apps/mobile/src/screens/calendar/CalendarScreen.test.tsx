@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Alert } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { buildContact, buildEvent, buildTask, buildTasks, TODAY } from "@/test/builders";
+import { spyOnDialogs } from "@/test/dialog";
 import { advanceTime, renderApp } from "@/test/render-app";
 import {
   dragItem,
@@ -67,9 +67,7 @@ describe("week", () => {
   });
 
   test("dragging a repeating event can move that occurrence alone", async () => {
-    jest.spyOn(Alert, "alert").mockImplementationOnce((_title, _message, buttons) => {
-      buttons?.find((button) => button.text === "This event")?.onPress?.();
-    });
+    const { pressDialogButton } = spyOnDialogs();
     await renderApp({ route, events: [{ ...event, recurrenceRule: "FREQ=DAILY;COUNT=2" }] });
     const block = { kind: "block", id: `${event.id}@${Date.parse(event.start)}/${TODAY}` } as const;
 
@@ -78,6 +76,7 @@ describe("week", () => {
       getTimelinePoint("09:00", TUESDAY_INDEX),
       getTimelinePoint("11:00", TUESDAY_INDEX),
     );
+    await pressDialogButton("This event");
 
     expect(await screen.findByLabelText(/^Stand-up, 11:00 – 12:00, Tuesday/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Stand-up, 09:00 – 10:00, Wednesday/)).toBeOnTheScreen();
