@@ -37,6 +37,7 @@ export async function dragTaskToHour(page: Page, title: string, hour: string) {
   const target = await scrollToHour(page, hour);
   const touch = await pickUpTask(page, title);
   await touch.moveTo(target);
+  await expect(page.getByTestId("drop-preview")).toContainText(`${hour} – `);
   await touch.release();
 }
 

@@ -6,7 +6,13 @@ import { scheduleOnRN } from "react-native-worklets";
 import { playHaptic } from "@/lib/haptics";
 
 import { type DragItem, useDragController } from "./drag-context";
-import { findGridCell, type GridCell, type GridMeasurement, isSameCell, type Point } from "./grid-geometry";
+import {
+  findGridCell,
+  type GridCell,
+  type GridMeasurement,
+  isSameCell,
+  type Point,
+} from "./grid-geometry";
 import { measureFrame } from "./measure-frame";
 
 export type GridDrop = { item: DragItem; cell: GridCell };

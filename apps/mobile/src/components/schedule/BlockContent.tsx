@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import type { SharedValue } from "react-native-reanimated";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { MAX_COMPACT_FONT_SCALE, radius, sizes, spacing, typography } from "@/theme";
 
 import { type ItemAppearance, ItemSurface, ItemTitle } from "./ItemSurface";
+import { StickyLabel } from "./StickyLabel";
 
 type BlockContentProps = {
   title: string;
@@ -13,26 +15,38 @@ type BlockContentProps = {
   appearance: ItemAppearance;
   width: number;
   height: number;
+  top: number;
+  scrollY: SharedValue<number>;
 };
 
 /** Below this width a time range does not fit on one line. */
 export const NARROW_BLOCK_WIDTH = 92;
 /** Below this width an ellipsis would leave one letter of a word. */
 const MIN_ELLIPSIS_WIDTH = 44;
+/** Below this width only the start of the first word is legible. */
+const MIN_MULTILINE_WIDTH = 30;
 const MIN_PADDED_HEIGHT = 28;
-const TOP_PADDING = spacing.xs;
-const BOTTOM_PADDING = spacing.xs;
+const MIN_STICKY_HEIGHT = 2 * sizes.hour;
+const VERTICAL_PADDING = spacing.xs;
 
 /** Shows as much of the title and the detail line as fits in `width` by `height`. */
 export function BlockContent(props: BlockContentProps): ReactElement {
-  const isNarrow = props.width < NARROW_BLOCK_WIDTH;
-  const isShort = props.height < MIN_PADDED_HEIGHT;
+  const { appearance, width, height, top, scrollY } = props;
+  const isNarrow = width < NARROW_BLOCK_WIDTH;
+  const isShort = height < MIN_PADDED_HEIGHT;
+  const label = isNarrow ? <NarrowTitle {...props} /> : <TitleAndDetail {...props} />;
   return (
     <ItemSurface
-      appearance={props.appearance}
+      appearance={appearance}
       style={[styles.block, isNarrow && styles.narrow, isShort && styles.short]}
     >
-      {isNarrow ? <NarrowTitle {...props} /> : <TitleAndDetail {...props} />}
+      {height >= MIN_STICKY_HEIGHT ? (
+        <StickyLabel top={top} height={height} scrollY={scrollY}>
+          {label}
+        </StickyLabel>
+      ) : (
+        label
+      )}
     </ItemSurface>
   );
 }
@@ -42,7 +56,7 @@ function useFontScale(): number {
 }
 
 function countLines(blockHeight: number, lineHeight: number): number {
-  return Math.floor((blockHeight - TOP_PADDING - BOTTOM_PADDING) / lineHeight);
+  return Math.floor((blockHeight - 2 * VERTICAL_PADDING) / lineHeight);
 }
 
 function TitleAndDetail({ title, detail, appearance, height }: BlockContentProps): ReactElement {
@@ -89,7 +103,8 @@ function TitleAndDetail({ title, detail, appearance, height }: BlockContentProps
 /** Sets each word on its own, so that a long word is truncated instead of broken across lines. */
 function NarrowTitle({ title, appearance, width, height }: BlockContentProps): ReactElement {
   const lineHeight = typography.micro.lineHeight * useFontScale();
-  const maxHeight = Math.max(1, countLines(height, lineHeight)) * lineHeight;
+  const lineCount = width < MIN_MULTILINE_WIDTH ? 1 : countLines(height, lineHeight);
+  const maxHeight = Math.max(1, lineCount) * lineHeight;
   const words = title.match(/[^\s-]*-\s*|[^\s-]+\s*/g) ?? [];
 
   return (
@@ -111,7 +126,7 @@ function NarrowTitle({ title, appearance, width, height }: BlockContentProps): R
 
 const styles = StyleSheet.create({
   block: {
-    paddingTop: TOP_PADDING,
+    paddingTop: VERTICAL_PADDING,
     paddingLeft: spacing.sm,
     paddingRight: spacing.xs,
     borderRadius: radius.block,

@@ -19,7 +19,8 @@ type AllDayRowProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-const LANE_HEIGHT = 24;
+const WEEK_LANE_HEIGHT = 26;
+const DAY_LANE_HEIGHT = 34;
 const MAX_LANE_COUNT = 3;
 
 export function AllDayRow({ days, onShowDay, style }: AllDayRowProps): ReactElement | null {
@@ -29,9 +30,11 @@ export function AllDayRow({ days, onShowDay, style }: AllDayRowProps): ReactElem
   const { bars, hiddenCounts, laneCount } = layOutBars(itemsByDay, MAX_LANE_COUNT);
   if (laneCount === 0) return null;
 
+  const isSingleDay = days.length === 1;
+  const laneHeight = isSingleDay ? DAY_LANE_HEIGHT : WEEK_LANE_HEIGHT;
   return (
     <View style={style}>
-      <View style={{ height: laneCount * LANE_HEIGHT }}>
+      <View style={{ height: laneCount * laneHeight }}>
         {days.map(({ date }, dayIndex) => {
           const hiddenCount = hiddenCounts[dayIndex] ?? 0;
           const countPosition = { dayIndex, dayCount: 1, laneIndex: laneCount - 1 };
@@ -44,7 +47,8 @@ export function AllDayRow({ days, onShowDay, style }: AllDayRowProps): ReactElem
                     key={bar.value.key}
                     item={bar.value}
                     date={date}
-                    style={getBarBounds(bar, days.length, LANE_HEIGHT)}
+                    isLarge={isSingleDay}
+                    style={getBarBounds(bar, days.length, laneHeight)}
                   />
                 ))}
               {hiddenCount > 0 && (
@@ -54,7 +58,7 @@ export function AllDayRow({ days, onShowDay, style }: AllDayRowProps): ReactElem
                     date: formatLongDate(date),
                   })}
                   onPress={() => onShowDay(date)}
-                  style={getBarBounds(countPosition, days.length, LANE_HEIGHT)}
+                  style={getBarBounds(countPosition, days.length, laneHeight)}
                 >
                   <HiddenCountBar hiddenCount={hiddenCount} />
                 </Touchable>
@@ -67,14 +71,19 @@ export function AllDayRow({ days, onShowDay, style }: AllDayRowProps): ReactElem
   );
 }
 
-type AllDayButtonProps = { item: ScheduleItem; date: CalendarDate; style: ViewStyle };
+type AllDayButtonProps = {
+  item: ScheduleItem;
+  date: CalendarDate;
+  isLarge: boolean;
+  style: ViewStyle;
+};
 
-function AllDayButton({ item, date, style }: AllDayButtonProps): ReactElement {
+function AllDayButton({ item, date, isLarge, style }: AllDayButtonProps): ReactElement {
   const openItem = useOpenItem();
   const { accessibleName } = useItemText(item, date);
   return (
     <Touchable aria-label={accessibleName} onPress={() => openItem(item)} style={style}>
-      <ItemBar item={item} />
+      <ItemBar item={item} isLarge={isLarge} />
     </Touchable>
   );
 }

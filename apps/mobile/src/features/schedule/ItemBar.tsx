@@ -26,13 +26,20 @@ export function getBarBounds(
   };
 }
 
+type ItemBarProps = { item: ScheduleItem; isLarge?: boolean };
+
 /** An item as one line, in the all-day row or the month grid. */
-export const ItemBar = memo(function ItemBar({ item }: { item: ScheduleItem }): ReactElement {
+export const ItemBar = memo(function ItemBar({ item, isLarge }: ItemBarProps): ReactElement {
   const appearance = useItemAppearance(item);
   return (
-    <ItemSurface appearance={appearance} style={styles.bar}>
+    <ItemSurface appearance={appearance} style={[styles.bar, isLarge && styles.largeBar]}>
       <View style={styles.titleClip}>
-        <ItemTitle appearance={appearance} variant="micro" numberOfLines={1} style={styles.title}>
+        <ItemTitle
+          appearance={appearance}
+          variant={isLarge ? "label" : "micro"}
+          numberOfLines={1}
+          style={styles.title}
+        >
           {item.title}
         </ItemTitle>
       </View>
@@ -64,6 +71,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     borderRadius: radius.block - spacing.xxs,
   },
+  largeBar: { paddingLeft: spacing.sm, borderRadius: radius.block },
   titleClip: { marginRight: spacing.xxs, overflow: "hidden" },
   // Pushes the ellipsis out of the bar, where it would replace two of about seven letters.
   title: { minWidth: "150%" },

@@ -13,6 +13,7 @@ import { CurrentTimeLine } from "@/components/schedule/CurrentTimeLine";
 import { DayColumn } from "@/components/schedule/DayColumn";
 import { DropPreview } from "@/components/schedule/DropPreview";
 import { EmptySlots } from "@/components/schedule/EmptySlots";
+import { GutterTime } from "@/components/schedule/GutterTime";
 import { HourGrid } from "@/components/schedule/HourGrid";
 import {
   DAY_HEIGHT,
@@ -119,6 +120,7 @@ export function Timeline({
     measurement,
   });
   const previewRange = hover && resolveDrop(hover, days, timeZone)?.range;
+  const draggedEdge = hover?.item.kind === "blockEnd" ? "endMs" : "startMs";
 
   return (
     <View ref={gridRef} testID="timeline" collapsable={false} style={styles.viewport}>
@@ -143,7 +145,7 @@ export function Timeline({
                 )
               }
             />
-            <TimelineBlocks days={days} columnWidth={columnWidth} />
+            <TimelineBlocks days={days} columnWidth={columnWidth} scrollY={scrollY} />
             {todayIndex !== -1 && (
               <CurrentTimeLine
                 minuteOfDay={currentMinute}
@@ -162,6 +164,9 @@ export function Timeline({
                 </DayColumn>
               ))}
           </View>
+          {previewRange && (
+            <GutterTime minuteOfDay={getMinuteOfDay(previewRange[draggedEdge], timeZone)} />
+          )}
         </View>
       </Animated.ScrollView>
     </View>

@@ -1,6 +1,7 @@
 import { isEqual } from "es-toolkit";
 import { memo, type ReactElement } from "react";
 import { type AccessibilityActionEvent, Pressable, StyleSheet, View } from "react-native";
+import type { SharedValue } from "react-native-reanimated";
 
 import { Draggable } from "@/components/drag/Draggable";
 import { BlockContent, NARROW_BLOCK_WIDTH } from "@/components/schedule/BlockContent";
@@ -31,10 +32,11 @@ type TimelineBlockProps = BlockHandlers & {
   placement: LanePlacement<ScheduleBlock>;
   date: CalendarDate;
   columnWidth: number;
+  scrollY: SharedValue<number>;
 };
 
 const ADJUSTMENT_NAMES = ["moveEarlier", "moveLater", "shorten", "extend"] as const;
-const MAX_HANDLE_HEIGHT = 28;
+const MAX_HANDLE_HEIGHT = 24;
 const GRIP_OPACITY = 0.35;
 
 /** Compared by value, because an edit to any task or event rebuilds every placement. */
@@ -42,6 +44,7 @@ export const TimelineBlock = memo(function TimelineBlock({
   placement: { value: block, laneIndex, laneSpan, laneCount },
   date,
   columnWidth,
+  scrollY,
   onOpen,
   onOpenMenu,
   onChangeRange,
@@ -105,6 +108,8 @@ export const TimelineBlock = memo(function TimelineBlock({
             appearance={appearance}
             width={width}
             height={height}
+            top={top}
+            scrollY={scrollY}
           />
         </Touchable>
       </Draggable>

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from "react";
+import type { SharedValue } from "react-native-reanimated";
 
 import { DayColumn } from "@/components/schedule/DayColumn";
 import { getDrawnInterval } from "@/components/schedule/timeline-metrics";
@@ -12,12 +13,17 @@ import { TimelineBlock } from "./TimelineBlock";
 import { useScheduleActions } from "./use-schedule-actions";
 import { useSheetValue } from "./use-sheet-value";
 
-type TimelineBlocksProps = { days: readonly DaySchedule[]; columnWidth: number };
+type TimelineBlocksProps = {
+  days: readonly DaySchedule[];
+  columnWidth: number;
+  scrollY: SharedValue<number>;
+};
 
 /** Memoized, so that the drop preview and the current-time line move without rendering a block. */
 export const TimelineBlocks = memo(function TimelineBlocks({
   days,
   columnWidth,
+  scrollY,
 }: TimelineBlocksProps): ReactElement {
   const openItem = useOpenItem();
   const { setItemRange } = useScheduleActions();
@@ -33,6 +39,7 @@ export const TimelineBlocks = memo(function TimelineBlocks({
               placement={placement}
               date={date}
               columnWidth={columnWidth}
+              scrollY={scrollY}
               onOpen={openItem}
               onOpenMenu={menu.openSheet}
               onChangeRange={setItemRange}

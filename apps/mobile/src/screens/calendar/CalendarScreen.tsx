@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { DragProvider } from "@/components/drag/DragProvider";
 import { HiddenDuringDrag } from "@/components/drag/HiddenDuringDrag";
@@ -30,6 +30,11 @@ import { PeriodSwipe } from "./PeriodSwipe";
 import { UnscheduledTray } from "./UnscheduledTray";
 import { WeekView } from "./WeekView";
 
+/** In a narrower window, the view switch leaves room for `MAX_NARROW_TITLE_LENGTH` letters. */
+const NARROW_WINDOW_WIDTH = 360;
+const MAX_NARROW_TITLE_LENGTH = 7;
+const SHORT_MONTH_LENGTH = 3;
+
 export function CalendarScreen(): ReactElement {
   const translate = useTranslate();
   const { formatDateRange, formatMonth } = useFormatters();
@@ -42,6 +47,10 @@ export function CalendarScreen(): ReactElement {
   const [filter, setFilter] = useItemFilter("calendar");
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const [todayJumpCount, setTodayJumpCount] = useState(0);
+
+  const isNarrowWindow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const monthName = formatMonth(date);
+  const isMonthNameTooLong = isNarrowWindow && monthName.length > MAX_NARROW_TITLE_LENGTH;
 
   const isWeek = view === "week";
   const { startDate, dayCount } = getPeriod(view, date, firstDayOfWeek);
@@ -56,7 +65,7 @@ export function CalendarScreen(): ReactElement {
   return (
     <DragProvider>
       <TabScreen
-        title={formatMonth(date)}
+        title={isMonthNameTooLong ? monthName.slice(0, SHORT_MONTH_LENGTH) : monthName}
         subtitle={
           isWeek ? formatDateRange(startDate, addDays(startDate, dayCount - 1)) : date.slice(0, 4)
         }
