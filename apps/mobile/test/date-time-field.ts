@@ -13,7 +13,7 @@ export async function pickDateTime(label: string, instant: string) {
   } else {
     const openPicker = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation();
     fireEvent.press(screen.getByLabelText(label));
-    act(() => openPicker.mock.lastCall?.[0].onValueChange?.(event, date));
+    await act(async () => openPicker.mock.lastCall?.[0].onValueChange?.(event, date));
     openPicker.mockRestore();
   }
   await advanceTime(0);
