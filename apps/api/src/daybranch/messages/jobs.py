@@ -1,7 +1,7 @@
 from collections import defaultdict
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import select, update
 
 from daybranch.database import build_id_filter
 from daybranch.mail.mailer import try_send_mail
@@ -21,7 +21,10 @@ async def email_unread_messages(context: JobContext, now: datetime) -> None:
         unread_messages = [message for message in messages if not message.read]
         if unread_messages and user.email_confirmed and user.notify_by_email:
             mail = build_unread_messages_mail(
-                recipient=user.email, locale=user.locale, messages=unread_messages, public_url=context.settings.public_url
+                recipient=user.email,
+                locale=user.locale,
+                messages=unread_messages,
+                public_url=context.settings.public_url,
             )
             is_sent = await try_send_mail(context.mailer, mail)
             if not is_sent and now - unread_messages[-1].created_at < RETRY_PERIOD:
@@ -43,7 +46,9 @@ async def _load_due_messages(context: JobContext, now: datetime) -> dict[User, l
     return messages_by_user
 
 
-async def _set_email_due_at(context: JobContext, messages: list[Message], due_at: datetime | None) -> None:
+async def _set_email_due_at(
+    context: JobContext, messages: list[Message], due_at: datetime | None
+) -> None:
     """Needs no `begin_write`, because devices do not pull this column."""
     is_listed = build_id_filter(Message.id, (message.id for message in messages))
     async with context.session_factory.begin() as session:

@@ -26,9 +26,18 @@ async def mark_team_changed(write: Write, team_id: UUID) -> None:
     await mark_matching_rows(write, TeamMember, TeamMember.team_id == team_id)
 
 
-async def reveal_invitation(write: Write, team: Team, invitation: TeamMember, *, invitee_id: UUID, inviter: User) -> None:
+async def reveal_invitation(
+    write: Write, team: Team, invitation: TeamMember, *, invitee_id: UUID, inviter: User
+) -> None:
     invitation.user_id = invitee_id
-    send_message(write, invitee_id, MessageTopic.TEAM_INVITATION, actor=inviter, ref_id=team.id, subject=team.name)
+    send_message(
+        write,
+        invitee_id,
+        MessageTopic.TEAM_INVITATION,
+        actor=inviter,
+        ref_id=team.id,
+        subject=team.name,
+    )
     await mark_team_changed(write, team.id)
 
 
@@ -100,4 +109,6 @@ async def _reveal_pending_invitations(write: Write) -> None:
         else:
             team = await session.get_one(Team, invitation.team_id)
             owner = await session.get_one(User, team.owner_id)
-            await reveal_invitation(write, team, invitation, invitee_id=write.user.id, inviter=owner)
+            await reveal_invitation(
+                write, team, invitation, invitee_id=write.user.id, inviter=owner
+            )
