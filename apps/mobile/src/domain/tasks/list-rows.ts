@@ -66,6 +66,21 @@ export function listTaskRows(tables: ListTables, query: TaskListQuery): TaskList
   }));
 }
 
+export function areRowsEqual(first: TaskListRow[], second: TaskListRow[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every(({ taskId, depth, isMatch, childState }, index) => {
+      const other = second[index];
+      return (
+        taskId === other?.taskId &&
+        depth === other.depth &&
+        isMatch === other.isMatch &&
+        childState === other.childState
+      );
+    })
+  );
+}
+
 function listCandidates(
   { tasks, contexts, contacts }: ListTables,
   { userId, today, status, gtdList, recentlyCompletedIds }: TaskListQuery,

@@ -29,14 +29,13 @@ export function TaskList(props: TaskListProps): ReactElement {
   const { ref, rows, view, selectedIds, isCalendarOpen, emptyState, onMove, ...handlers } = props;
   const pullToRefresh = usePullToRefresh();
   const { displayedRows, preview, panGesture, listHandlers } = useTreeDrag(rows, onMove);
-  const remeasureStyle = useRemeasureStyle(displayedRows);
+  const remeasureStyle = useRemeasureStyle(displayedRows, preview !== null);
 
   return (
     <ReorderableList
       ref={ref}
       testID="task-list"
       data={displayedRows}
-      keyExtractor={(row) => row.taskId}
       renderItem={({ item }) => (
         <TaskListCell
           {...item}

@@ -89,7 +89,7 @@ test("a task released exactly on its new slot is moved", async () => {
 test("dragging a task to the right makes it a subtask of the row above", async () => {
   const { server } = await renderApp({ route: "/tasks", tasks: buildOutline(["A", "B"]) });
 
-  await dragTaskHandle("B", { translationX: 40 });
+  await dragTaskHandle("B", { offsetX: 20 });
 
   expect(server.getRow("tasks", "B")?.parentId).toBe("A");
 });

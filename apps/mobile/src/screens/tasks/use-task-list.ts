@@ -7,6 +7,7 @@ import { useDevicePreference } from "@/data/device-preference";
 import { useCurrentUser, useTable } from "@/data/store/hooks";
 import { EMPTY_FILTER, type ItemFilter } from "@/domain/filters";
 import {
+  areRowsEqual,
   DEFAULT_LIST_OPTIONS,
   listTaskRows,
   type TaskListOptions,
@@ -64,20 +65,17 @@ export function useTaskListRows({
   filter,
   collapsedIds,
 }: TaskListSettings): TaskListRow[] {
-  const tables = {
-    tasks: useTable("tasks"),
-    contexts: useTable("contexts"),
-    contacts: useTable("contacts"),
-  };
+  const tasks = useTable("tasks");
+  const contexts = useTable("contexts");
+  const contacts = useTable("contacts");
   const userId = useCurrentUser().id;
   const today = useToday();
   const recentlyCompletedIds = useRecentlyCompletedIds();
-  return listTaskRows(tables, {
-    ...options,
-    userId,
-    today,
-    filter,
-    collapsedIds,
-    recentlyCompletedIds,
-  });
+  const query = { ...options, userId, today, filter, collapsedIds, recentlyCompletedIds };
+  const rows = listTaskRows({ tasks, contexts, contacts }, query);
+
+  // Most edits change no row, and the same array then spares the list a render.
+  const [stableRows, setStableRows] = useState(rows);
+  if (!areRowsEqual(rows, stableRows)) setStableRows(rows);
+  return stableRows;
 }

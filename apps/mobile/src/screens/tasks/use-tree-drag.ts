@@ -102,23 +102,26 @@ export function useTreeDrag(
 
   // The pan stays inactive until a handle starts a drag, so it never competes with a swipe, a
   // scroll or the pull to refresh. The list replaces its begin, update and end handlers.
-  const panGesture = Gesture.Pan()
-    .withTestId("task-list-pan")
-    .manualActivation(true)
-    .onTouchesDown(({ allTouches }) => startX.set(allTouches[0]?.absoluteX ?? 0))
-    .onTouchesMove((event, stateManager) => {
-      if (isDragging.get() && event.state !== State.ACTIVE) stateManager.activate();
-    })
-    .onChange(({ absoluteX }) => {
-      // `translationX` would omit the distance moved before the activation.
-      const offsetX = absoluteX - startX.get();
-      const nextOffset = Math.trunc(
-        offsetX / (offsetX > 0 ? INDENT_STEP_WIDTH : OUTDENT_STEP_WIDTH),
-      );
-      if (nextOffset === depthOffset.get()) return;
-      depthOffset.set(nextOffset);
-      scheduleOnRN(updateDrag, { depthOffset: nextOffset });
-    });
+  // It is held in state because every row receives it, and a new one would re-render them all.
+  const [panGesture] = useState(() =>
+    Gesture.Pan()
+      .withTestId("task-list-pan")
+      .manualActivation(true)
+      .onTouchesDown(({ allTouches }) => startX.set(allTouches[0]?.absoluteX ?? 0))
+      .onTouchesMove((event, stateManager) => {
+        if (isDragging.get() && event.state !== State.ACTIVE) stateManager.activate();
+      })
+      .onChange(({ absoluteX }) => {
+        // `translationX` would omit the distance moved before the activation.
+        const offsetX = absoluteX - startX.get();
+        const nextOffset = Math.trunc(
+          offsetX / (offsetX > 0 ? INDENT_STEP_WIDTH : OUTDENT_STEP_WIDTH),
+        );
+        if (nextOffset === depthOffset.get()) return;
+        depthOffset.set(nextOffset);
+        scheduleOnRN(updateDrag, { depthOffset: nextOffset });
+      }),
+  );
 
   const listHandlers: ListHandlers = {
     keyExtractor: (row) => `${row.taskId}:${remountCount}`,
