@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -70,6 +71,8 @@ async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
     app.state.job_context = JobContext(
         settings, app.state.session_factory, app.state.mailer, app.state.file_storage
     )
+    # Otherwise each full collection walks the imported modules and blocks the event loop.
+    gc.freeze()
     try:
         async with run_listener(settings.database_url) as app.state.event_hub:
             with run_scheduler(SCHEDULED_JOBS, app.state.job_context):
