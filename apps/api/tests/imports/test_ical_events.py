@@ -79,8 +79,9 @@ def test_a_cancelled_event_is_skipped_and_named():
     assert (batch.events, list_warnings(batch)) == ([], [("cancelled_event", "Rehearsal")])
 
 
-def test_an_event_with_an_invalid_start_does_not_affect_the_others():
-    broken_event = build_event("DTSTART:20271345", title="Broken", uid="event-2")
+@pytest.mark.parametrize("start", ["20271345", "100000", "PT1H"])
+def test_an_event_with_an_invalid_start_does_not_affect_the_others(start):
+    broken_event = build_event(f"DTSTART:{start}", title="Broken", uid="event-2")
 
     batch = parse_file(build_calendar(broken_event, build_event(START)))
 

@@ -35,9 +35,9 @@ def get_properties(component: Component, name: str) -> list[Any]:
 
 
 def format_property(value: object) -> str:
-    if isinstance(value, vRecur | vDDDTypes | vDDDLists):
+    if isinstance(value, vRecur | vDDDLists):
         return value.to_ical().decode()
-    return str(value).strip()
+    return str(value.dt if isinstance(value, vDDDTypes) else value).strip()
 
 
 def get_text(component: Component, name: str) -> str:

@@ -1,0 +1,95 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+
+import { spyOnDialogs } from "@/test/dialog";
+import { MemoryServer } from "@/test/memory-server";
+import { renderApp } from "@/test/render-app";
+
+jest.mock("expo-clipboard");
+jest.mock("expo-sharing");
+
+const FEED_PATH = "/calendar-feed.ics?token=secret";
+const FEED_URL = `http://localhost/api${FEED_PATH}`;
+
+async function renderExportScreen(feedPath: string | null = null) {
+  const server = new MemoryServer();
+  server.setRoute("GET /calendar-feed", () => ({ path: feedPath }));
+  server.setRoute("POST /calendar-feed", () => ({ path: FEED_PATH }));
+  server.setRoute("DELETE /calendar-feed", () => ({ path: null }));
+  const { user } = await renderApp({ route: "/export", server });
+  return {
+    pressButton: async (name: string) => user.press(await screen.findByRole("button", { name })),
+  };
+}
+
+test("hands the downloaded archive to the share sheet", async () => {
+  const { pressButton } = await renderExportScreen();
+
+  await pressButton("Export everything");
+
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  expect(jest.mocked(shareAsync).mock.lastCall![0]).toMatch(/daybranch-[\d-]+\.zip$/);
+});
+
+test("says so when the download fails", async () => {
+  jest.spyOn(File, "downloadFileAsync").mockRejectedValueOnce(new Error("No connection"));
+  const { pressButton } = await renderExportScreen();
+
+  await pressButton("Export everything");
+
+  expect(await screen.findByText(/Can't connect/)).toBeOnTheScreen();
+});
+
+test("shows no error for an export that the user cancels", async () => {
+  jest
+    .spyOn(File, "downloadFileAsync")
+    .mockImplementationOnce(
+      (_url, _file, options) =>
+        new Promise((_, reject) => options!.signal!.addEventListener("abort", reject)),
+    );
+  const { pressButton } = await renderExportScreen();
+  await pressButton("Export everything");
+
+  await pressButton("Cancel");
+
+  expect(await screen.findByRole("button", { name: "Export everything" })).toBeOnTheScreen();
+  expect(screen.queryByText(/Can't connect/)).toBeNull();
+});
+
+test("creates the feed and shows its address", async () => {
+  const { pressButton } = await renderExportScreen();
+
+  await pressButton("Create a private link");
+
+  expect(await screen.findByText(FEED_URL)).toBeOnTheScreen();
+});
+
+test("copies the feed's address", async () => {
+  const { pressButton } = await renderExportScreen(FEED_PATH);
+
+  await pressButton("Copy link");
+
+  expect(setStringAsync).toHaveBeenCalledWith(FEED_URL);
+});
+
+test("shares the feed's address", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  const { pressButton } = await renderExportScreen(FEED_PATH);
+
+  await pressButton("Share link");
+
+  expect(share).toHaveBeenCalledWith({ message: FEED_URL });
+});
+
+test("revokes the feed after a confirmation", async () => {
+  const { pressDialogButton } = spyOnDialogs();
+  const { pressButton } = await renderExportScreen(FEED_PATH);
+  await pressButton("Turn off the feed");
+
+  await pressDialogButton("Turn off");
+
+  expect(await screen.findByRole("button", { name: "Create a private link" })).toBeOnTheScreen();
+});
