@@ -1,5 +1,7 @@
-import { createContext, type ReactElement, type ReactNode, use } from "react";
+import { createContext, type ReactElement, type ReactNode } from "react";
 import { weakMapMemoize } from "reselect";
+
+import { useRequiredContext } from "@/lib/required-context";
 
 import { createFormatters, type Formatters } from "./formatters";
 import type { LocaleSettings } from "./locale-settings";
@@ -35,9 +37,7 @@ export function I18nProvider({ settings, children }: I18nProviderProps): ReactEl
 }
 
 function useLocalization(): Localization {
-  const localization = use(LocalizationContext);
-  if (!localization) throw new Error("useLocalization requires an I18nProvider ancestor.");
-  return localization;
+  return useRequiredContext(LocalizationContext, "I18nProvider");
 }
 
 export function useTranslate(): Translate {

@@ -98,7 +98,12 @@ function DetailButton({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  header: {
+    gap: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.md,
+  },
   identity: { alignItems: "center", gap: spacing.xxs },
   name: { alignSelf: "stretch", marginTop: spacing.sm },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },

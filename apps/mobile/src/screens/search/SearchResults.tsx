@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { type ComponentType, memo, type ReactElement } from "react";
 
-import { Avatar } from "@/components/ui/Avatar";
 import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
+import { Avatar } from "@/components/ui/Avatar";
 import { useToday } from "@/data/clock";
 import { useRow } from "@/data/store/hooks";
 import { findExcerpt } from "@/domain/search/highlight";
