@@ -68,7 +68,7 @@ export function EntryForm({ entry, initialValues, ...handlers }: EntryFormProps)
               <Chip
                 key={rating}
                 label={translate(labelKey)}
-                dotColor={color}
+                {...(field.value === rating ? { icon: "checkmark" } : { dotColor: color })}
                 isSelected={field.value === rating}
                 onPress={() => field.onChange(field.value === rating ? null : rating)}
               />

@@ -44,10 +44,10 @@ export const DiaryEntryRow = memo(function DiaryEntryRow({
   const rating = findRatingAppearance(entry.rating);
   const minutesOnDay = getOverlapMinutes(range, getDayRange(date, timeZone));
   const details = compact([
-    entry.note && taskTitle,
     describeAutomaticEntry(entry, translate),
     minutesOnDay < getEntryMinutes(entry) &&
       translate("diary.minutesOnDay", { duration: formatDuration(minutesOnDay) }),
+    entry.note && taskTitle,
   ]);
   const ratingBadge = rating && <Badge label={translate(rating.labelKey)} color={rating.color} />;
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_SIDE_BADGE || rejectedChange !== undefined;

@@ -66,7 +66,7 @@ test("saving keeps another device's edit of a different field", async () => {
   const event = buildEvent();
   const { user, server, saveForm } = await openForm(`/event/${event.id}`, { events: [event] });
   await user.paste(screen.getByLabelText("Title"), "Dentist");
-  server.putRow("events", { ...event, location: "Lyon" });
+  act(() => server.putRow("events", { ...event, location: "Lyon" }));
   await advanceTime(1000);
 
   await saveForm();
