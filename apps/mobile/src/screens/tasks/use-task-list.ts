@@ -1,6 +1,6 @@
 import { xor } from "es-toolkit";
 import { router, useLocalSearchParams } from "expo-router";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { useToday } from "@/data/clock";
 import { useDevicePreference } from "@/data/device-preference";
