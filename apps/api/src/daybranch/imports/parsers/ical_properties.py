@@ -35,9 +35,11 @@ def get_properties(component: Component, name: str) -> list[Any]:
 
 
 def format_property(value: object) -> str:
-    if isinstance(value, vRecur | vDDDLists):
-        return value.to_ical().decode()
-    return str(value.dt if isinstance(value, vDDDTypes) else value).strip()
+    if isinstance(value, vRecur | vDDDTypes | vDDDLists):
+        # `to_ical` returns text for a time of day, and bytes for every other value.
+        content = value.to_ical()
+        return content.decode() if isinstance(content, bytes) else content
+    return str(value).strip()
 
 
 def get_text(component: Component, name: str) -> str:
