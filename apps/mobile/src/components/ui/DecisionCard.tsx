@@ -23,26 +23,27 @@ export function DecisionCard({
   const styles = useStyles();
   return (
     <View style={styles.card}>
-      {leading}
-      <View style={styles.content}>
-        <Text weight="semibold">{title}</Text>
-        <Text variant="label" color="textSecondary">
-          {message}
-        </Text>
-        {actions && (
-          <View style={styles.actions}>
-            <Button size="small" {...actions.primary} />
-            <Button size="small" variant="surface" {...actions.secondary} />
-          </View>
-        )}
+      <View style={styles.header}>
+        {leading}
+        <View style={styles.texts}>
+          <Text weight="semibold">{title}</Text>
+          <Text variant="label" color="textSecondary">
+            {message}
+          </Text>
+        </View>
       </View>
+      {actions && (
+        <View style={styles.actions}>
+          <Button size="small" style={styles.button} {...actions.primary} />
+          <Button size="small" variant="surface" style={styles.button} {...actions.secondary} />
+        </View>
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
-    flexDirection: "row",
     gap: spacing.md,
     marginHorizontal: spacing.screen,
     marginVertical: spacing.sm,
@@ -50,6 +51,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.controlBackground,
   },
-  content: { flex: 1, gap: spacing.xxs },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: spacing.sm },
+  header: { flexDirection: "row", gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  button: { flexGrow: 1 },
 }));

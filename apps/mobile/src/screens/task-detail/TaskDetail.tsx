@@ -20,39 +20,27 @@ type TaskDetailProps = {
 
 /** The detail of a task in any state, without a header. */
 export function TaskDetail({ taskId, onClose }: TaskDetailProps): ReactElement {
+  const userId = useCurrentUser().id;
+  const task = useTableSelector(({ tasks }) => findActiveTask(tasks, taskId));
+  if (task && !isDeclinedByUser(task, userId)) {
+    return <TaskDetailList key={taskId} task={task} onClose={onClose} />;
+  }
   return (
     <>
       <RejectionNotice table="tasks" rowId={taskId} />
-      <TaskContent key={taskId} taskId={taskId} onClose={onClose} />
+      <UnavailableTask taskId={taskId} onClose={onClose} />
     </>
   );
 }
 
-function TaskContent({ taskId, onClose }: TaskDetailProps): ReactElement {
+function UnavailableTask({ taskId, onClose }: TaskDetailProps): ReactElement {
   const translate = useTranslate();
   const runAction = useRunAction();
   const userId = useCurrentUser().id;
   const task = useRow("tasks", taskId);
-  const isActive = useTableSelector(({ tasks }) => findActiveTask(tasks, taskId) !== undefined);
   const closeAction = { label: translate("common.goBack"), onPress: onClose };
 
-  if (!task || (!isActive && !isTaskOwner(task, userId))) {
-    return <MissingItem action={closeAction} />;
-  }
-  if (!isActive) {
-    return (
-      <EmptyState
-        icon="trash-outline"
-        title={translate("taskDetail.inTrash")}
-        message={translate("trash.retention", { days: TRASH_RETENTION_DAYS })}
-        action={{
-          label: translate("trash.restore"),
-          onPress: () => runAction((context) => restoreTask(context, taskId)),
-        }}
-      />
-    );
-  }
-  if (isDeclinedByUser(task, userId)) {
+  if (task && isDeclinedByUser(task, userId)) {
     return (
       <EmptyState
         icon="arrow-undo-outline"
@@ -61,5 +49,16 @@ function TaskContent({ taskId, onClose }: TaskDetailProps): ReactElement {
       />
     );
   }
-  return <TaskDetailList task={task} onClose={onClose} />;
+  if (!task || !isTaskOwner(task, userId)) return <MissingItem action={closeAction} />;
+  return (
+    <EmptyState
+      icon="trash-outline"
+      title={translate("taskDetail.inTrash")}
+      message={translate("trash.retention", { days: TRASH_RETENTION_DAYS })}
+      action={{
+        label: translate("trash.restore"),
+        onPress: () => runAction((context) => restoreTask(context, taskId)),
+      }}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useCurrentUser } from "@/data/store/hooks";
 import type { Task } from "@/domain/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
+import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { spacing } from "@/theme";
 
 import { AssignedNotice } from "./AssignedNotice";
@@ -21,6 +22,7 @@ export function TaskSummary({ task, onClose }: TaskSummaryProps): ReactElement {
   const isOwner = isTaskOwner(task, useCurrentUser().id);
   return (
     <>
+      <RejectionNotice table="tasks" rowId={task.id} />
       {!isOwner && <AssignedNotice task={task} onDeclined={onClose} />}
       {isOwner && task.status === "declined" && <DeclinedNotice task={task} />}
       <View style={styles.fields}>

@@ -1,0 +1,127 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { Linking } from "react-native";
+
+import type { Task } from "@/domain/rows";
+import { buildTask } from "@/test/builders";
+import { advanceTime, renderApp } from "@/test/render-app";
+
+const TASK_ID = "task-1";
+const SAVE_AND_SYNC_MS = 2000;
+
+async function renderDetail(fields: Partial<Task> = {}, otherTasks: Task[] = []) {
+  const task = buildTask({ id: TASK_ID, title: "Draft", ...fields });
+  return {
+    task,
+    ...(await renderApp({ route: `/task/${TASK_ID}`, tasks: [task, ...otherTasks] })),
+  };
+}
+
+test("sends only the field that was edited", async () => {
+  const { user, server } = await renderDetail();
+
+  await user.press(screen.getByLabelText("Priority"));
+  await user.press(screen.getByText("Urgent"));
+  await advanceTime(SAVE_AND_SYNC_MS);
+
+  const [change] = server.listRequests("POST /sync")[0]?.body.changes;
+  expect(change.payload).toEqual({ priority: 1, updatedAt: expect.any(String) });
+});
+
+test("keeps what is being typed when another device edits the task", async () => {
+  const { task, server } = await renderDetail();
+  fireEvent.changeText(screen.getByLabelText("Notes"), "Two price opt");
+
+  act(() => server.putRow("tasks", { ...task, title: "Final draft" }));
+  await screen.findByDisplayValue("Final draft");
+
+  expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Two price opt");
+});
+
+test("saves what is being typed when the screen closes", async () => {
+  const { server } = await renderDetail();
+  fireEvent.changeText(screen.getByLabelText("Title"), "Final draft");
+
+  act(() => router.replace("/task/other"));
+  await advanceTime(SAVE_AND_SYNC_MS);
+
+  expect(server.getRow("tasks", TASK_ID)?.title).toBe("Final draft");
+});
+
+test("restores the title when it is left blank", async () => {
+  const { user } = await renderDetail();
+
+  await user.clear(screen.getByLabelText("Title"));
+
+  expect(await screen.findByDisplayValue("Draft")).toBeOnTheScreen();
+});
+
+test("writes one diary entry for one slider gesture", async () => {
+  const { server } = await renderDetail({ percentDone: 40 });
+  const slider = screen.getByTestId("native-slider");
+
+  fireEvent(slider, "valueChange", 50);
+  fireEvent(slider, "valueChange", 60);
+  fireEvent(slider, "slidingComplete", 60);
+  await advanceTime(SAVE_AND_SYNC_MS);
+
+  expect(server.listRows("diaryEntries")).toMatchObject([{ progressFrom: 40, progressTo: 60 }]);
+});
+
+test("undoes the removal of a chip", async () => {
+  const { user } = await renderDetail({ dueDate: "2027-01-15" });
+  await user.press(screen.getByLabelText("Remove Due Fri 15 Jan"));
+
+  await user.press(await screen.findByText("Undo"));
+
+  expect(await screen.findByLabelText("Due Fri 15 Jan")).toBeOnTheScreen();
+});
+
+test("does not offer the task's own subtree as its parent", async () => {
+  const { user } = await renderDetail({}, [
+    buildTask({ title: "Child", parentId: TASK_ID }),
+    buildTask({ title: "Project" }),
+  ]);
+
+  await user.press(screen.getByLabelText("More actions"));
+  await user.press(screen.getByText("Move to…"));
+
+  expect(screen.getByText("Project")).toBeOnTheScreen();
+  expect(screen.queryByText("Child")).not.toBeOnTheScreen();
+});
+
+test("opens a link in the notes", async () => {
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  const { user } = await renderDetail({ notes: "The brief is at example.com/brief." });
+
+  await user.press(screen.getByText("example.com/brief"));
+
+  expect(openUrl).toHaveBeenCalledWith("https://example.com/brief");
+});
+
+test("retries a rejected edit", async () => {
+  const { user, server } = await renderDetail();
+  server.getRejectionReason = jest.fn().mockReturnValueOnce("invalid");
+  await user.paste(screen.getByLabelText("Title"), "Final draft");
+
+  await user.press(await screen.findByText("Retry"));
+  await advanceTime(SAVE_AND_SYNC_MS);
+
+  expect(server.getRow("tasks", TASK_ID)?.title).toBe("Final draft");
+});
+
+test("restores a task that is in Trash", async () => {
+  const { user } = await renderDetail({ deletedAt: "2027-01-11T09:00:00.000Z" });
+
+  await user.press(screen.getByText("Restore"));
+
+  expect(await screen.findByDisplayValue("Draft")).toBeOnTheScreen();
+});
+
+test("says so when the task no longer exists", async () => {
+  const { server } = await renderDetail();
+
+  act(() => server.removeRow("tasks", TASK_ID));
+
+  expect(await screen.findByText("This no longer exists")).toBeOnTheScreen();
+});
