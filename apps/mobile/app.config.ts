@@ -12,11 +12,15 @@ const config: ExpoConfig = {
     package: "app.daybranch",
     // A backup would copy the session token off the device.
     allowBackup: false,
+    // Without it, Android may deliver a reminder several minutes late.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#245C43" },
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
   plugins: [
     ["expo-router", { sitemap: false }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#245C43" }],
+    "expo-background-task",
     [
       "expo-splash-screen",
       {

@@ -2,15 +2,20 @@ import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
 
+import { runBackgroundSync } from "@/features/notifications/background-sync";
 import { getApiUrl } from "@/lib/api-url";
+import { defineBackgroundTask } from "@/lib/notifications/background-task";
 import { Root } from "@/root";
 import { createBillingService } from "@/services/billing";
+import { createPushService } from "@/services/push";
 import { createServerConnection } from "@/services/server-connection";
 import type { Services } from "@/services/types";
 
 const services: Services = {
   server: createServerConnection(getApiUrl()),
   createBillingService,
+  push: createPushService(),
 };
 
+defineBackgroundTask(() => runBackgroundSync(services));
 registerRootComponent(() => <Root services={services} />);

@@ -1,13 +1,16 @@
 import "@expo/metro-runtime";
 
+import { runBackgroundSync } from "@/features/notifications/background-sync";
+import { defineBackgroundTask } from "@/lib/notifications/background-task";
+import { Root } from "@/root";
+import { createPushService } from "@/services/push";
+import { createServerConnection } from "@/services/server-connection";
+import type { Services } from "@/services/types";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 
-import { Root } from "@/root";
-import { createServerConnection } from "@/services/server-connection";
-import type { Services } from "@/services/types";
-
 import { FakeBilling } from "./fake-billing";
+import { FakePush } from "./fake-push";
 
 const API_PORT = 8000;
 
@@ -17,13 +20,15 @@ function getApiUrl(): string {
   return `http://${new URL(`http://${bundlerHost}`).hostname}:${API_PORT}`;
 }
 
-const fakes = { billing: new FakeBilling() };
+const fakes = { billing: new FakeBilling(), push: new FakePush(createPushService()) };
 // For the JavaScript console, as in `fakes.billing.shouldFail = true`.
 Object.assign(globalThis, { fakes });
 
 const services: Services = {
   server: createServerConnection(getApiUrl()),
   createBillingService: (api) => fakes.billing.createService(api),
+  push: fakes.push.service,
 };
 
+defineBackgroundTask(() => runBackgroundSync(services));
 registerRootComponent(() => <Root services={services} />);

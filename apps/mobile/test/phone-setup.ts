@@ -4,6 +4,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import SQLiteStorage from "expo-sqlite/kv-store";
 import { setUpTests } from "react-native-reanimated";
 
+import { notificationCenter } from "./notification-center";
+
 function mockStorageModule() {
   const { MemoryStorage } = jest.requireActual("./memory-storage");
   return { __esModule: true, default: new MemoryStorage() };
@@ -25,6 +27,15 @@ jest.mock(
   "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker",
   () => ({}),
 );
+jest.mock(
+  "expo-notifications",
+  () => jest.requireActual("./notification-center").notificationCenter.module,
+);
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-background-task", () => ({
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}));
 // The router's testing library installs this mock, under which lists crash and sheets never open.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
 // Metro bundles the sheet's source. The worklets of its CommonJS build capture whole modules.
@@ -35,6 +46,7 @@ jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNode
 setUpTests();
 
 beforeEach(async () => {
+  notificationCenter.resetState();
   await AsyncStorage.clear();
   await SQLiteStorage.clear();
 });

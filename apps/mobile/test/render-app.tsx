@@ -7,6 +7,7 @@ import { writeAuthSession } from "@/data/auth/auth-session";
 import { device } from "@/data/device";
 import { createBillingService } from "@/services/billing";
 import { ServicesContext } from "@/services/provider";
+import { createPushService } from "@/services/push";
 import type { Services } from "@/services/types";
 
 import { NOW_MS, type TestData, USER_ID } from "./builders";
@@ -25,7 +26,12 @@ type RenderAppOptions = TestData & {
 export async function renderApp(options: RenderAppOptions = {}) {
   const { route = "/", isSignedIn = true, nowMs = NOW_MS, server: _, services, ...data } = options;
   const server = options.server ?? new MemoryServer(data);
-  const allServices = { server: server.connection, createBillingService, ...services };
+  const allServices = {
+    server: server.connection,
+    createBillingService,
+    push: createPushService(),
+    ...services,
+  };
 
   jest.useFakeTimers({ now: nowMs });
   if (isSignedIn) {

@@ -9,6 +9,7 @@ import { AccountContext, useAccount } from "@/data/account-context";
 import { useAuthState } from "@/data/auth/hooks";
 import { useSyncTriggers } from "@/data/sync/use-sync-triggers";
 import { TaskLimitSheet } from "@/features/actions/TaskLimitSheet";
+import { NotificationManager } from "@/features/notifications/NotificationManager";
 import { SyncStatusBanner } from "@/features/sync/SyncStatusBanner";
 
 import { FirstSyncScreen } from "./FirstSyncScreen";
@@ -46,6 +47,7 @@ function AccountStack(): ReactElement {
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
       </Stack>
       <TaskLimitSheet />
+      <NotificationManager />
     </ScreenBannerContext>
   );
 }

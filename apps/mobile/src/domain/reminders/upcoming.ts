@@ -1,0 +1,117 @@
+import { partition } from "es-toolkit";
+
+import { formatInstant, getInstantMs, getUtcDate, MS_PER_DAY, MS_PER_MINUTE } from "@/lib/time";
+
+import { expandEventOccurrences } from "../recurrence";
+import type { CalendarEvent, Task, User } from "../rows";
+import {
+  findOpenEvent,
+  findPendingRow,
+  getTaskOccurrence,
+  type ReminderContext,
+  type ReminderSubject,
+  type TimedReminder,
+} from "./reminder";
+
+/** iOS keeps only this many scheduled notifications. */
+export const MAX_REMINDER_COUNT = 64;
+export const SNOOZE_MINUTES = 10;
+
+/** Series are expanded over the shortest of these periods that yields enough reminders. */
+const EXPANSION_DAY_COUNTS = [2, 14, 70, 370];
+
+/**
+ * Returns the next reminders, soonest first. A repeating task has one, for its current occurrence,
+ * and a repeating event has one for each occurrence.
+ */
+export function listUpcomingReminders(
+  context: ReminderContext,
+  snoozedReminders: readonly TimedReminder[] = [],
+): TimedReminder[] {
+  const { tables, user, nowMs } = context;
+  if (!user.notifyReminders) return [];
+
+  const tasks = Array.from(tables.tasks.values()).filter(hasReminder);
+  const [series, singleEvents] = partition(
+    Array.from(tables.events.values()).filter(hasReminder),
+    (event): boolean => event.recurrenceRule !== null && event.reminderAt === null,
+  );
+  const candidates = [
+    ...snoozedReminders,
+    ...tasks.flatMap((task) => getTaskReminder(task) ?? []),
+    ...singleEvents.map((event) => getEventReminder(event, "", user)),
+    ...listSeriesReminders(context, series),
+  ]
+    .filter(({ triggerAtMs }) => triggerAtMs > nowMs)
+    .sort((first, second) => first.triggerAtMs - second.triggerAtMs);
+
+  const reminders: TimedReminder[] = [];
+  for (const candidate of candidates) {
+    if (findPendingRow(context, candidate)) reminders.push(candidate);
+    if (reminders.length === MAX_REMINDER_COUNT) break;
+  }
+  return reminders;
+}
+
+/** Returns `snoozedReminders` with a new entry for `subject`, and without those that have fired. */
+export function addSnooze(
+  snoozedReminders: readonly TimedReminder[],
+  { category, rowId, occurrence }: ReminderSubject,
+  nowMs: number,
+): TimedReminder[] {
+  return snoozedReminders
+    .filter((reminder) => reminder.triggerAtMs > nowMs && reminder.rowId !== rowId)
+    .concat({ category, rowId, occurrence, triggerAtMs: nowMs + SNOOZE_MINUTES * MS_PER_MINUTE });
+}
+
+function hasReminder(row: Task | CalendarEvent): boolean {
+  return row.reminderAt !== null || row.reminderMinutesBefore !== null;
+}
+
+function getLeadMs(row: Task | CalendarEvent): number {
+  return (row.reminderMinutesBefore ?? 0) * MS_PER_MINUTE;
+}
+
+/** A reminder before the start has no effect while the task has no block. */
+function getTaskReminder(task: Task): TimedReminder | null {
+  const instant = task.reminderAt ?? task.scheduledStart;
+  if (instant === null) return null;
+  const triggerAtMs = Date.parse(instant) - (task.reminderAt ? 0 : getLeadMs(task));
+  return { category: "task", rowId: task.id, occurrence: getTaskOccurrence(task), triggerAtMs };
+}
+
+function getEventReminder(event: CalendarEvent, occurrence: string, user: User): TimedReminder {
+  const storedStartMs = Date.parse(occurrence || event.start);
+  // An all-day event counts from the start of the working day, so that nobody is woken at midnight.
+  const startMs = event.allDay
+    ? getInstantMs(getUtcDate(storedStartMs), user.workdayStartMinute, user.timeZone)
+    : storedStartMs;
+  const triggerAtMs = event.reminderAt ? Date.parse(event.reminderAt) : startMs - getLeadMs(event);
+  return { category: "event", rowId: event.id, occurrence, triggerAtMs };
+}
+
+function listSeriesReminders(context: ReminderContext, series: CalendarEvent[]): TimedReminder[] {
+  const openSeries = series.filter((event) => findOpenEvent(context, event.id));
+  let reminders: TimedReminder[] = [];
+  for (const dayCount of EXPANSION_DAY_COUNTS) {
+    const endMs = context.nowMs + dayCount * MS_PER_DAY;
+    reminders = openSeries.flatMap((event) => listOccurrenceReminders(context, event, endMs));
+    if (reminders.length >= MAX_REMINDER_COUNT) break;
+  }
+  return reminders;
+}
+
+/** Returns the reminders of the repeating `event` that fall between now and `endMs`. */
+function listOccurrenceReminders(
+  { user, nowMs }: ReminderContext,
+  event: CalendarEvent,
+  endMs: number,
+): TimedReminder[] {
+  // The working day starts within this margin of an all-day event's UTC dates.
+  const marginMs = event.allDay ? MS_PER_DAY : 0;
+  const leadMs = getLeadMs(event);
+  const range = { startMs: nowMs + leadMs - marginMs, endMs: endMs + leadMs + marginMs };
+  return expandEventOccurrences(event, range)
+    .map(({ startMs }) => getEventReminder(event, formatInstant(startMs), user))
+    .filter(({ triggerAtMs }) => triggerAtMs > nowMs && triggerAtMs < endMs);
+}

@@ -1,0 +1,45 @@
+import { noop } from "es-toolkit";
+
+import { type Account, openAccount } from "@/data/account";
+import { readAuthSession } from "@/data/auth/auth-session";
+import { device } from "@/data/device";
+import type { PushService } from "@/services/push";
+import type { Services } from "@/services/types";
+
+import { updateNotifications } from "./update-notifications";
+
+let sharedAccount: Account | null = null;
+
+/** Lets the background task use the account of a suspended app. Returns a function that ends this. */
+export function shareAccountWithBackgroundSync(account: Account): () => void {
+  sharedAccount = account;
+  return () => {
+    sharedAccount = null;
+  };
+}
+
+/** Syncs once, then shows the new messages and schedules the next reminders. */
+export async function runBackgroundSync({
+  server,
+  push,
+}: Pick<Services, "server" | "push">): Promise<void> {
+  if (sharedAccount) return syncAndNotify(sharedAccount, push);
+
+  const session = await readAuthSession(device.keyValueStorage);
+  if (!session) return;
+  // An ended session leads to Sign in when the user next opens the app.
+  const account = await openAccount({ session, server, device, onUnauthorized: noop });
+  try {
+    await syncAndNotify(account, push);
+  } finally {
+    account.close();
+  }
+}
+
+async function syncAndNotify(account: Account, push: PushService): Promise<void> {
+  await account.engine.requestSync();
+  if (account.store.state.getState().lastSyncedAtMs === null) return;
+  await updateNotifications(account, push);
+  // The system suspends the app before the engine's delayed save would run.
+  await account.store.saveCache();
+}

@@ -1,0 +1,67 @@
+import { compact } from "es-toolkit";
+
+import type { ReminderContext, TimedReminder } from "@/domain/reminders/reminder";
+import type { CalendarEvent, Message, Task } from "@/domain/rows";
+import { getHeadline } from "@/features/messages/describe-message";
+import { createFormatters, createTranslator, type Translate } from "@/i18n";
+import type {
+  LocalNotification,
+  NotificationLabels,
+  ScheduledNotification,
+} from "@/lib/notifications/types";
+import { type CalendarDate, getDateInZone, getUtcDate } from "@/lib/time";
+
+export function buildLabels(translate: Translate): NotificationLabels {
+  return {
+    done: translate("reminders.done"),
+    snooze: translate("reminders.snooze"),
+    message: translate("more.rows.messages"),
+    task: translate("reminders.taskChannel"),
+    event: translate("reminders.eventChannel"),
+  };
+}
+
+export function buildMessageNotification(
+  message: Message,
+  translate: Translate,
+): LocalNotification {
+  const headline = getHeadline(message, translate);
+  // A title is cut after one line, so a headline that stands alone goes into the body.
+  const content = message.text
+    ? { title: headline, body: message.text }
+    : { title: message.subject || translate("more.rows.plan"), body: headline };
+  return { ...content, id: message.id, category: "message", rowId: message.id, occurrence: "" };
+}
+
+export function buildReminderNotifications(
+  { tables, user }: ReminderContext,
+  reminders: TimedReminder[],
+): ScheduledNotification[] {
+  const translate = createTranslator(user.locale);
+  const { formatRelativeDate, formatRelativeDateTime } = createFormatters(user);
+
+  function describeTask({ scheduledStart, dueDate }: Task, today: CalendarDate): string {
+    if (scheduledStart) return formatRelativeDateTime(Date.parse(scheduledStart), today);
+    return dueDate
+      ? translate("reminders.due", { date: formatRelativeDate(dueDate, today) })
+      : translate("pickers.reminder.title");
+  }
+
+  function describeEvent(event: CalendarEvent, occurrence: string, today: CalendarDate): string {
+    const startMs = Date.parse(occurrence || event.start);
+    const time = event.allDay
+      ? formatRelativeDate(getUtcDate(startMs), today)
+      : formatRelativeDateTime(startMs, today);
+    return compact([time, event.location]).join(" · ");
+  }
+
+  return reminders.flatMap((reminder) => {
+    const { rowId, occurrence, triggerAtMs } = reminder;
+    const row = tables.tasks.get(rowId) ?? tables.events.get(rowId);
+    if (!row) return [];
+    // "Today" and "Tomorrow" must be true on the day that the notification appears.
+    const today = getDateInZone(triggerAtMs, user.timeZone);
+    const body = "allDay" in row ? describeEvent(row, occurrence, today) : describeTask(row, today);
+    return { ...reminder, id: `${rowId}-${triggerAtMs}`, title: row.title, body };
+  });
+}

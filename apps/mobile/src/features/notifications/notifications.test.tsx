@@ -1,0 +1,110 @@
+import { act, screen } from "@testing-library/react-native";
+import { registerTaskAsync } from "expo-background-task";
+
+import type { Message } from "@/domain/rows";
+import { formatInstant } from "@/lib/time";
+import { createPushService } from "@/services/push";
+import { buildMessage, buildTask, NOW_MS, TODAY } from "@/test/builders";
+import { createErrorResponse, type MemoryServer } from "@/test/memory-server";
+import { notificationCenter } from "@/test/notification-center";
+import { advanceTime, renderApp } from "@/test/render-app";
+
+import { runBackgroundSync } from "./background-sync";
+import { UPDATE_DELAY_MS } from "./use-notification-updates";
+
+const task = buildTask({ title: "Estimate the budget" });
+const comment = buildMessage({
+  refId: task.id,
+  subject: task.title,
+  text: "Numbers by three.",
+  createdAt: formatInstant(NOW_MS),
+});
+
+async function receiveMessage(server: MemoryServer, message: Message) {
+  act(() => server.putRow("messages", message));
+  await advanceTime(2 * UPDATE_DELAY_MS);
+}
+
+test("shows a new comment as a notification", async () => {
+  const { server } = await renderApp({ route: "/more" });
+
+  await receiveMessage(server, comment);
+
+  expect(notificationCenter.listPresented()).toEqual([
+    { title: "Jonas Berg commented on Estimate the budget", body: "Numbers by three." },
+  ]);
+});
+
+test("notifies of nothing after a first sync", async () => {
+  await renderApp({ route: "/more", messages: [comment] });
+
+  await advanceTime(UPDATE_DELAY_MS);
+
+  expect(notificationCenter.deliveredRequests).toEqual([]);
+});
+
+test("does not repeat a notification that the background task showed", async () => {
+  const { server, unmount } = await renderApp({ route: "/more" });
+  unmount();
+  server.putRow("messages", comment);
+  await runBackgroundSync({ server: server.connection, push: createPushService() });
+  expect(notificationCenter.deliveredRequests).toHaveLength(1);
+
+  await renderApp({ route: "/more", server });
+  await advanceTime(UPDATE_DELAY_MS);
+
+  expect(notificationCenter.deliveredRequests).toHaveLength(1);
+});
+
+test("registers the background task once permission is granted", async () => {
+  jest.mocked(registerTaskAsync).mockClear();
+
+  await renderApp({ route: "/more" });
+  await advanceTime(UPDATE_DELAY_MS);
+
+  expect(registerTaskAsync).toHaveBeenCalledTimes(1);
+});
+
+test("shows no notification of a kind that the user turned off", async () => {
+  const { server } = await renderApp({ route: "/more", user: { notifyComments: false } });
+
+  await receiveMessage(server, comment);
+
+  expect(notificationCenter.deliveredRequests).toEqual([]);
+});
+
+test("dismisses the notification of a message that was read on another device", async () => {
+  const { server } = await renderApp({ route: "/more" });
+  await receiveMessage(server, comment);
+
+  await receiveMessage(server, { ...comment, read: true });
+
+  expect(notificationCenter.listPresented()).toEqual([]);
+});
+
+test("opens the target of the notification that launched the app, and marks it read", async () => {
+  const { server, unmount } = await renderApp({ route: "/more", tasks: [task] });
+  await receiveMessage(server, comment);
+  unmount();
+
+  notificationCenter.pressNotification();
+  const { getPathname } = await renderApp({ route: "/more", server });
+  await advanceTime(UPDATE_DELAY_MS);
+
+  expect(getPathname()).toBe(`/task/${task.id}`);
+  expect(server.getRow("messages", comment.id)?.read).toBe(true);
+});
+
+test("removes scheduled and shown notifications when the session ends", async () => {
+  const tasks = [buildTask({ reminderAt: `${TODAY}T15:00:00.000Z` })];
+  const { server } = await renderApp({ route: "/more", tasks });
+  await receiveMessage(server, comment);
+  expect(notificationCenter.listScheduled()).toHaveLength(1);
+
+  server.setRoute("GET /sync", () => createErrorResponse(401, "unauthorized"));
+  act(() => server.socket.emitFrame({ type: "ready" }));
+  await screen.findByRole("button", { name: "Sign in" });
+
+  expect(notificationCenter.listScheduled()).toEqual([]);
+  expect(notificationCenter.listPresented()).toEqual([]);
+});

@@ -1,0 +1,35 @@
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+
+import type { PermissionStatus } from "@/lib/notifications/types";
+import { useServices } from "@/services/provider";
+
+type NotificationPermission = {
+  /** Undefined until the system has answered. */
+  permission: PermissionStatus | undefined;
+  requestPermission: () => Promise<void>;
+};
+
+export function useNotificationPermission(): NotificationPermission {
+  const { push } = useServices();
+  const { data: permission, refetch } = useQuery({
+    queryKey: ["notificationPermission"],
+    queryFn: push.getPermission,
+    // A finite time keeps the answer out of the persisted cache.
+    gcTime: 0,
+  });
+
+  useEffect(() => {
+    // The user may return from the system's settings.
+    const subscription = AppState.addEventListener("change", () => void refetch());
+    return (): void => subscription.remove();
+  }, [refetch]);
+
+  async function requestPermission(): Promise<void> {
+    await push.register();
+    await refetch();
+  }
+
+  return { permission, requestPermission };
+}

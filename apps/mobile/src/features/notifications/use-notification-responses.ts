@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+
+import { useToast } from "@/components/ui/use-toast";
+import { useAccount } from "@/data/account-context";
+import { useGetTables } from "@/data/store/hooks";
+import { markMessageRead } from "@/domain/messages";
+import { findPendingRow, type ReminderSubject } from "@/domain/reminders/reminder";
+import { SNOOZE_MINUTES } from "@/domain/reminders/upcoming";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { getMessageHref } from "@/features/messages/message-href";
+import { useOpenTask } from "@/features/tasks/use-open-task";
+import { useTaskActions } from "@/features/tasks/use-task-actions";
+import { useTranslate } from "@/i18n";
+import type { NotificationResponse } from "@/lib/notifications/types";
+import { useServices } from "@/services/provider";
+
+import { getReminderContext, snoozeReminder } from "./update-notifications";
+
+/** Acts on a press on a notification or on one of its buttons. */
+export function useNotificationResponses(): void {
+  const account = useAccount();
+  const { push } = useServices();
+  const translate = useTranslate();
+  const { showToast } = useToast();
+  const getTables = useGetTables();
+  const runAction = useRunAction();
+  const openTask = useOpenTask();
+  const { completeTasks } = useTaskActions();
+
+  async function openMessage(messageId: string): Promise<void> {
+    // The app may have ended before it saved the pull that brought the message.
+    if (!getTables().messages.has(messageId)) await account.engine.requestSync();
+    const message = getTables().messages.get(messageId);
+    router.navigate((message && getMessageHref(message)) ?? "/messages");
+    await runAction((context) => markMessageRead(context, messageId));
+  }
+
+  function openSubject({ category, rowId, occurrence }: ReminderSubject): void {
+    if (category === "task") {
+      openTask(rowId);
+    } else {
+      const params = { id: rowId, occurrenceStart: occurrence || undefined };
+      router.push({ pathname: "/event/[id]", params });
+    }
+  }
+
+  const handleResponse = useEffectEvent(({ action, notification }: NotificationResponse) => {
+    const { category, rowId, occurrence } = notification;
+    if (category === "message") {
+      void openMessage(rowId);
+      return;
+    }
+    const subject = { category, rowId, occurrence };
+    if (action === "open") {
+      openSubject(subject);
+    } else if (!findPendingRow(getReminderContext(account), subject)) {
+      // Done on an old notification must not complete a repeating task's next occurrence.
+      showToast({ message: translate("reminders.outdated") });
+    } else if (action === "done") {
+      void completeTasks([rowId]);
+    } else {
+      void snoozeReminder(account, subject);
+      showToast({ message: translate("reminders.snoozed", { minutes: SNOOZE_MINUTES }) });
+    }
+  });
+
+  useEffect(() => push.onReceive((response) => handleResponse(response)), [push]);
+}

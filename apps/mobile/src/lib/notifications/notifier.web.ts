@@ -1,0 +1,125 @@
+import { delay, once, partition } from "es-toolkit";
+
+import { MS_PER_MINUTE } from "../time";
+import {
+  BUTTONS_BY_CATEGORY,
+  type LocalNotification,
+  type NotificationLabels,
+  type NotificationResponse,
+  type Notifier,
+  type PermissionStatus,
+  type ResponseHandler,
+  type ScheduledNotification,
+} from "./types";
+
+const IS_SUPPORTED = "Notification" in window && "serviceWorker" in navigator;
+/** A timer stands still while the computer sleeps, so the clock is read again this often. */
+const MAX_TIMER_DELAY_MS = MS_PER_MINUTE;
+/** Longer than a browser delays the timers of a hidden tab. */
+const LOCK_DURATION_MS = 5 * MS_PER_MINUTE;
+
+let labels: NotificationLabels | null = null;
+let schedule: ScheduledNotification[] = [];
+let scheduleTimer: ReturnType<typeof setTimeout> | undefined;
+let responseHandler: ResponseHandler | null = null;
+let launchResponse: NotificationResponse | null = null;
+
+// The worker posts to a tab that it has opened before the app has subscribed.
+if (IS_SUPPORTED) {
+  navigator.serviceWorker.addEventListener("message", ({ data }) => {
+    if (data?.type !== "notificationResponse") return;
+    if (responseHandler) responseHandler(data.response);
+    else launchResponse = data.response;
+  });
+}
+
+/** Only a worker's notifications have buttons, and mobile browsers show no others. */
+const getRegistration = once(async () => {
+  // The scope contains no page, so the worker controls none.
+  const registration = await navigator.serviceWorker.register("/notification-worker.js", {
+    scope: "/notification-worker/",
+  });
+  const pendingWorker = registration.installing ?? registration.waiting;
+  while (!registration.active && pendingWorker && pendingWorker.state !== "redundant") {
+    await new Promise((resolve) =>
+      pendingWorker.addEventListener("statechange", resolve, { once: true }),
+    );
+  }
+  return registration;
+});
+
+function getPermissionStatus(): PermissionStatus {
+  if (!IS_SUPPORTED) return "unsupported";
+  return Notification.permission === "default" ? "undetermined" : Notification.permission;
+}
+
+async function showNotification(notification: LocalNotification): Promise<void> {
+  if (getPermissionStatus() !== "granted") return;
+  const { id, title, body, category } = notification;
+  const actions = BUTTONS_BY_CATEGORY[category].map((action) => ({
+    action,
+    title: labels?.[action],
+  }));
+  const options = { body, actions, tag: id, icon: "/favicon.ico", data: notification };
+  const registration = await getRegistration();
+  // Every open tab gets here. Only the one that takes the lock shows the notification.
+  void navigator.locks.request(`notification:${id}`, { ifAvailable: true }, async (lock) => {
+    if (!lock) return;
+    await registration.showNotification(title, options);
+    await delay(LOCK_DURATION_MS);
+  });
+}
+
+/** A browser cannot schedule a notification, so reminders appear only while a tab is open. */
+function runSchedule(): void {
+  clearTimeout(scheduleTimer);
+  const nowMs = Date.now();
+  const [due, upcoming] = partition(schedule, ({ triggerAtMs }) => triggerAtMs <= nowMs);
+  schedule = upcoming;
+  due.forEach((notification) => void showNotification(notification));
+  if (upcoming.length > 0) {
+    const delaysMs = upcoming.map(({ triggerAtMs }) => triggerAtMs - nowMs);
+    scheduleTimer = setTimeout(runSchedule, Math.min(MAX_TIMER_DELAY_MS, ...delaysMs));
+  }
+}
+
+async function dismissNotifications(
+  predicate: (notification: LocalNotification) => boolean,
+): Promise<void> {
+  if (getPermissionStatus() !== "granted") return;
+  const registration = await getRegistration();
+  for (const notification of await registration.getNotifications()) {
+    if (predicate(notification.data)) notification.close();
+  }
+}
+
+export const notifier: Notifier = {
+  getPermission: async () => getPermissionStatus(),
+  requestPermission: async () => {
+    if (getPermissionStatus() === "undetermined") await Notification.requestPermission();
+    return getPermissionStatus();
+  },
+  openSettings: null,
+  setLabels: async (newLabels) => {
+    labels = newLabels;
+  },
+  showNotification,
+  replaceSchedule: async (notifications) => {
+    const due = schedule.filter(({ triggerAtMs }) => triggerAtMs <= Date.now());
+    schedule = [...due, ...notifications];
+    runSchedule();
+  },
+  dismissNotifications,
+  clearNotifications: () => {
+    schedule = [];
+    return dismissNotifications(() => true);
+  },
+  subscribeToResponses: (handler) => {
+    responseHandler = handler;
+    if (launchResponse) handler(launchResponse);
+    launchResponse = null;
+    return () => {
+      responseHandler = null;
+    };
+  },
+};
