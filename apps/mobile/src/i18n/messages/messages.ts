@@ -4,7 +4,11 @@ export const messages = defineMessages({
   en: {
     markAllRead: "Mark all read",
     unread: "Unread",
-    unreadCount: { one: "1 unread message", other: "%{count} unread messages" },
+    labelWithUnread: {
+      zero: "%{label}",
+      one: "%{label}, 1 unread message",
+      other: "%{label}, %{count} unread messages",
+    },
     emptyTitle: "No messages yet",
     emptyMessage: "Assignments, comments and news from your team arrive here.",
     headlines: {
@@ -27,7 +31,11 @@ export const messages = defineMessages({
   de: {
     markAllRead: "Alle gelesen",
     unread: "Ungelesen",
-    unreadCount: { one: "1 ungelesene Nachricht", other: "%{count} ungelesene Nachrichten" },
+    labelWithUnread: {
+      zero: "%{label}",
+      one: "%{label}, 1 ungelesene Nachricht",
+      other: "%{label}, %{count} ungelesene Nachrichten",
+    },
     emptyTitle: "Noch keine Nachrichten",
     emptyMessage: "Hier kommen Aufgaben, Kommentare und Neues aus deinem Team an.",
     headlines: {
@@ -50,7 +58,11 @@ export const messages = defineMessages({
   es: {
     markAllRead: "Marcar leídos",
     unread: "Sin leer",
-    unreadCount: { one: "1 mensaje sin leer", other: "%{count} mensajes sin leer" },
+    labelWithUnread: {
+      zero: "%{label}",
+      one: "%{label}, 1 mensaje sin leer",
+      other: "%{label}, %{count} mensajes sin leer",
+    },
     emptyTitle: "Aún no hay mensajes",
     emptyMessage: "Aquí llegan las tareas, los comentarios y las novedades de tu equipo.",
     headlines: {

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { TeamScreen } from "@/screens/team/TeamScreen";
+
+export default function TeamRoute(): ReactElement {
+  const { teamId } = useLocalSearchParams<{ teamId?: string }>();
+  return <TeamScreen teamId={teamId} />;
+}

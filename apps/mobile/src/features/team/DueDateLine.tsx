@@ -1,0 +1,17 @@
+import type { ReactElement } from "react";
+
+import { MetadataLine } from "@/components/tasks/MetadataLine";
+import { useFormatters, useTranslate } from "@/i18n";
+import type { CalendarDate } from "@/lib/time";
+
+type DueDateLineProps = { dueDate: CalendarDate | null; today: CalendarDate };
+
+/** The due date of an open assignment. */
+export function DueDateLine({ dueDate, today }: DueDateLineProps): ReactElement | null {
+  const translate = useTranslate();
+  const { formatRelativeDate } = useFormatters();
+  if (dueDate === null) return null;
+  const text = translate("reminders.due", { date: formatRelativeDate(dueDate, today) });
+  const color = dueDate < today ? "error" : "textSecondary";
+  return <MetadataLine items={[{ icon: "calendar-clear-outline", text, color }]} />;
+}

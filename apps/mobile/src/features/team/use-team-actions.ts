@@ -1,0 +1,84 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { useDialog } from "@/components/ui/use-dialog";
+import { useToast } from "@/components/ui/use-toast";
+import { useTeamRequests } from "@/data/use-team-requests";
+import type { Team, TeamMember } from "@/domain/rows";
+import { getMemberName } from "@/domain/team/teams";
+import { useDescribeError } from "@/features/errors/use-describe-error";
+import { useTranslate } from "@/i18n";
+
+type DirectAction = "join" | "decline" | "resend";
+type ConfirmedAction = "leave" | "delete" | "revoke" | "remove" | "transfer";
+type SendRequest = () => Promise<unknown>;
+
+/** Each action reports its result in a toast, and resolves to whether it succeeded. */
+type TeamActions = {
+  isPending: boolean;
+  joinTeam: (team: Team) => Promise<boolean>;
+  declineInvitation: (team: Team) => Promise<boolean>;
+  leaveTeam: (team: Team) => Promise<boolean>;
+  deleteTeam: (team: Team) => Promise<boolean>;
+  resendInvitation: (member: TeamMember) => Promise<boolean>;
+  revokeInvitation: (member: TeamMember) => Promise<boolean>;
+  removeMember: (member: TeamMember) => Promise<boolean>;
+  transferOwnership: (member: TeamMember) => Promise<boolean>;
+};
+
+export function useTeamActions(): TeamActions {
+  const translate = useTranslate();
+  const describeError = useDescribeError();
+  const dialog = useDialog();
+  const { showToast } = useToast();
+  const requests = useTeamRequests();
+  const { mutateAsync, isPending } = useMutation({
+    mutationFn: (sendRequest: SendRequest) => sendRequest(),
+  });
+
+  /** `name` is the team or the person that the texts of `action` mention. */
+  async function sendAndReport(
+    action: DirectAction | ConfirmedAction,
+    name: string,
+    sendRequest: SendRequest,
+  ): Promise<boolean> {
+    try {
+      await mutateAsync(sendRequest);
+    } catch (error) {
+      showToast({ message: describeError(error) });
+      return false;
+    }
+    showToast({ message: translate(`team.${action}.success`, { name }) });
+    return true;
+  }
+
+  async function confirmAndSend(
+    action: ConfirmedAction,
+    name: string,
+    sendRequest: SendRequest,
+  ): Promise<boolean> {
+    const isConfirmed = await dialog.confirm({
+      title: translate(`team.${action}.question`, { name }),
+      message: translate(`team.${action}.effect`, { name }),
+      confirmLabel: translate(`team.${action}.label`),
+      isDestructive: action !== "transfer",
+    });
+    return isConfirmed && sendAndReport(action, name, sendRequest);
+  }
+
+  return {
+    isPending,
+    joinTeam: ({ id, name }) => sendAndReport("join", name, () => requests.joinTeam(id)),
+    declineInvitation: ({ id, name }) =>
+      sendAndReport("decline", name, () => requests.declineInvitation(id)),
+    leaveTeam: ({ id, name }) => confirmAndSend("leave", name, () => requests.leaveTeam(id)),
+    deleteTeam: ({ id, name }) => confirmAndSend("delete", name, () => requests.deleteTeam(id)),
+    resendInvitation: ({ teamId, invitedEmail }) =>
+      sendAndReport("resend", invitedEmail, () => requests.inviteMember(teamId, invitedEmail)),
+    revokeInvitation: (member) =>
+      confirmAndSend("revoke", member.invitedEmail, () => requests.removeMember(member)),
+    removeMember: (member) =>
+      confirmAndSend("remove", getMemberName(member), () => requests.removeMember(member)),
+    transferOwnership: (member) =>
+      confirmAndSend("transfer", getMemberName(member), () => requests.transferOwnership(member)),
+  };
+}

@@ -1,0 +1,115 @@
+import { compact } from "es-toolkit";
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { Avatar } from "@/components/ui/Avatar";
+import { Dot } from "@/components/ui/Dot";
+import { IconCircle } from "@/components/ui/IconCircle";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { useTableSelector } from "@/data/store/hooks";
+import { getMessageDetails } from "@/domain/message-details";
+import { markMessageRead } from "@/domain/messages";
+import type { Message } from "@/domain/rows";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { getHeadline, listHeadlineParts } from "@/features/messages/describe-message";
+import { getMessageHref } from "@/features/messages/message-href";
+import { DueDateLine } from "@/features/team/DueDateLine";
+import { useFormatters, useTranslate } from "@/i18n";
+import type { CalendarDate } from "@/lib/time";
+import { createThemedStyles, sizes, spacing, typography } from "@/theme";
+
+import { InvitationButtons, TaskButtons } from "./DecisionButtons";
+
+type MessageListItemProps = { message: Message; today: CalendarDate };
+
+export const MessageListItem = memo(function MessageListItem({
+  message,
+  today,
+}: MessageListItemProps): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslate();
+  const { formatTime } = useFormatters();
+  const runAction = useRunAction();
+  const { excerpt, dueDate, unansweredTask, unansweredTeam } = useTableSelector((tables) =>
+    getMessageDetails(tables, message),
+  );
+  const time = formatTime(Date.parse(message.createdAt));
+  const unreadLabel = !message.read && translate("messages.unread");
+
+  function markRead(): void {
+    void runAction((context) => markMessageRead(context, message.id));
+  }
+
+  function openMessage(): void {
+    const href = getMessageHref(message);
+    if (href) router.push(href);
+    markRead();
+  }
+
+  return (
+    <View>
+      <Touchable
+        aria-label={compact([unreadLabel, getHeadline(message, translate), excerpt, time]).join(
+          ", ",
+        )}
+        feedback="highlight"
+        onPress={openMessage}
+        style={styles.row}
+      >
+        {message.actorName ? (
+          <Avatar name={message.actorName} />
+        ) : (
+          <IconCircle icon={message.subject ? "person-outline" : "sparkles-outline"} />
+        )}
+        <View style={styles.texts}>
+          <Text numberOfLines={4}>
+            {listHeadlineParts(message, translate).map(({ text, isName }, index) => (
+              <Text key={index} weight={isName && !message.read ? "semibold" : "regular"}>
+                {text}
+              </Text>
+            ))}
+          </Text>
+          {excerpt !== "" && (
+            <Text variant="label" color="textSecondary" numberOfLines={3}>
+              {excerpt}
+            </Text>
+          )}
+          <DueDateLine dueDate={dueDate} today={today} />
+        </View>
+        <View style={styles.status}>
+          <Text variant="caption" color="textSecondary" isTabular>
+            {time}
+          </Text>
+          {!message.read && <Dot color="primary" />}
+        </View>
+      </Touchable>
+      {unansweredTask && <TaskButtons task={unansweredTask} onAnswer={markRead} />}
+      {unansweredTeam && <InvitationButtons team={unansweredTeam} onAnswer={markRead} />}
+      <View style={styles.separator} />
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.screen,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  status: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    minHeight: typography.body.lineHeight,
+  },
+  separator: {
+    height: sizes.hairline,
+    marginLeft: spacing.screen,
+    backgroundColor: colors.separator,
+  },
+}));

@@ -1,0 +1,78 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { SectionList, StyleSheet } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { StackScreen } from "@/components/ui/StackScreen";
+import { useToday } from "@/data/clock";
+import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { usePullToRefresh } from "@/data/sync/hooks";
+import { groupMessagesByDay, markAllMessagesRead } from "@/domain/messages";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { useUnreadCount } from "@/features/messages/use-unread-count";
+import { NotificationOffer } from "@/features/notifications/NotificationOffer";
+import { useFormatters, useTranslate } from "@/i18n";
+import { addDays, type CalendarDate } from "@/lib/time";
+import { spacing } from "@/theme";
+
+import { MessageListItem } from "./MessageListItem";
+
+export function MessagesScreen(): ReactElement {
+  const translate = useTranslate();
+  const { formatLongDate, formatRelativeDate } = useFormatters();
+  const today = useToday();
+  const runAction = useRunAction();
+  const pullToRefresh = usePullToRefresh();
+  const unreadCount = useUnreadCount();
+  const days = groupMessagesByDay(useTable("messages"), useCurrentUser().timeZone);
+
+  function formatDay(date: CalendarDate): string {
+    return date < addDays(today, -1)
+      ? formatLongDate(date, today)
+      : formatRelativeDate(date, today);
+  }
+
+  return (
+    <StackScreen
+      title={translate("more.rows.messages")}
+      actions={
+        unreadCount > 0 && (
+          <Button
+            variant="plain"
+            size="small"
+            label={translate("messages.markAllRead")}
+            onPress={() => runAction(markAllMessagesRead)}
+          />
+        )
+      }
+    >
+      <SectionList
+        sections={days.map(({ date, messages }) => ({ key: date, date, data: messages }))}
+        keyExtractor={(message) => message.id}
+        renderItem={({ item }) => <MessageListItem message={item} today={today} />}
+        renderSectionHeader={({ section }) => <SectionHeader title={formatDay(section.date)} />}
+        stickySectionHeadersEnabled={false}
+        ListHeaderComponent={days.length > 0 ? NotificationOffer : null}
+        ListEmptyComponent={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={translate("messages.emptyTitle")}
+            message={translate("messages.emptyMessage")}
+            action={{
+              label: translate("assignment.openTeam"),
+              onPress: () => router.navigate("/team"),
+            }}
+          />
+        }
+        contentContainerStyle={styles.content}
+        {...pullToRefresh}
+      />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,81 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import { useToast } from "@/components/ui/use-toast";
+import { useCurrentUser } from "@/data/store/hooks";
+import { useTeamRequests } from "@/data/use-team-requests";
+import type { Team } from "@/domain/rows";
+import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
+import { EmailField } from "@/features/account/EmailField";
+import { useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+import { RequestForm } from "./RequestForm";
+
+type InviteSheetProps = SheetVisibilityProps & { team: Team };
+
+export function InviteSheet({ isOpen, onClose, team }: InviteSheetProps): ReactElement {
+  const translate = useTranslate();
+  const { emailConfirmed } = useCurrentUser();
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={translate("team.invite.title", { name: team.name })}
+    >
+      {emailConfirmed ? (
+        <InviteForm team={team} onClose={onClose} />
+      ) : (
+        <View style={styles.notice}>
+          <Text color="textSecondary">{translate("team.unconfirmed")}</Text>
+          <ConfirmEmailCard />
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+function InviteForm({ team, onClose }: Omit<InviteSheetProps, "isOpen">): ReactElement {
+  const translate = useTranslate();
+  const { showToast } = useToast();
+  const { inviteMember } = useTeamRequests();
+  const { control, handleSubmit } = useForm({ defaultValues: { email: "" } });
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (email: string) => inviteMember(team.id, email),
+    onSuccess: ({ invitedEmail }) => {
+      onClose();
+      showToast({ message: translate("team.invite.success", { name: invitedEmail }) });
+    },
+  });
+  const submitForm = handleSubmit(({ email }) => {
+    if (!isPending) mutate(email.trim());
+  });
+
+  return (
+    <RequestForm
+      label={translate("team.invite.send")}
+      isPending={isPending}
+      error={error}
+      onPress={submitForm}
+    >
+      <Text color="textSecondary">{translate("team.invite.hint")}</Text>
+      <EmailField
+        control={control}
+        name="email"
+        autoFocus
+        // Autofill would offer the user's own address.
+        autoComplete="off"
+        enterKeyHint="send"
+        onSubmitEditing={submitForm}
+      />
+    </RequestForm>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+});

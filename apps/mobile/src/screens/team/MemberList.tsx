@@ -1,0 +1,122 @@
+import type { ReactElement } from "react";
+
+import { Avatar } from "@/components/ui/Avatar";
+import { Button } from "@/components/ui/Button";
+import { IconCircle } from "@/components/ui/IconCircle";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useToday } from "@/data/clock";
+import { useCurrentUser } from "@/data/store/hooks";
+import type { Task, Team, TeamMember } from "@/domain/rows";
+import { countOpenAssignments } from "@/domain/team/assigned-tasks";
+import { getMemberName } from "@/domain/team/teams";
+import { useSheetValue } from "@/features/schedule/use-sheet-value";
+import { useTeamActions } from "@/features/team/use-team-actions";
+import { useTranslate } from "@/i18n";
+import { countDaysBetween, getDateInZone } from "@/lib/time";
+
+import { MemberMenu } from "./MemberMenu";
+
+type MemberListProps = {
+  team: Team;
+  members: TeamMember[];
+  assignedTasks: Task[];
+  onShowTasks: (member: TeamMember) => void;
+};
+
+export function MemberList({
+  team,
+  members,
+  assignedTasks,
+  onShowTasks,
+}: MemberListProps): ReactElement {
+  const translate = useTranslate();
+  const menu = useSheetValue<TeamMember>();
+
+  return (
+    <>
+      <SectionHeader title={translate("team.members")} />
+      {members.map((member) =>
+        member.status === "invited" ? (
+          <InvitationRow key={member.id} member={member} onPress={() => menu.openSheet(member)} />
+        ) : (
+          <MemberRow
+            key={member.id}
+            member={member}
+            openTaskCount={countOpenAssignments(assignedTasks, member.userId)}
+            onPress={() => menu.openSheet(member)}
+          />
+        ),
+      )}
+      {menu.value && (
+        <MemberMenu
+          {...menu.sheetProps}
+          team={team}
+          member={menu.value}
+          onShowTasks={onShowTasks}
+        />
+      )}
+    </>
+  );
+}
+
+type RowProps = { member: TeamMember; onPress: () => void };
+
+function MemberRow({
+  member,
+  openTaskCount,
+  onPress,
+}: RowProps & { openTaskCount: number }): ReactElement {
+  const translate = useTranslate();
+  const isCurrentUser = useCurrentUser().id === member.userId;
+  const name = getMemberName(member);
+  const role = translate(`team.roles.${member.role}`);
+
+  if (isCurrentUser) {
+    return (
+      <ListRow
+        title={translate("team.you", { name })}
+        subtitle={role}
+        leading={<Avatar name={name} />}
+      />
+    );
+  }
+  const workload = translate("team.openTasks", { count: openTaskCount });
+  return (
+    <ListRow
+      title={name}
+      subtitle={member.role === "owner" ? `${role} · ${workload}` : workload}
+      leading={<Avatar name={name} />}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}
+
+function InvitationRow({ member, onPress }: RowProps): ReactElement {
+  const translate = useTranslate();
+  const today = useToday();
+  const { resendInvitation, isPending } = useTeamActions();
+  const invitedDate = getDateInZone(Date.parse(member.invitedAt), useCurrentUser().timeZone);
+
+  return (
+    <ListRow
+      title={member.invitedEmail}
+      titleLineCount={1}
+      subtitle={translate("team.invitedDaysAgo", {
+        count: Math.max(0, countDaysBetween(invitedDate, today)),
+      })}
+      leading={<IconCircle icon="mail-outline" color="textSecondary" />}
+      trailing={
+        <Button
+          variant="plain"
+          size="small"
+          label={translate("team.resend.shortLabel")}
+          disabled={isPending}
+          onPress={() => resendInvitation(member)}
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+
+import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
+import type { SheetVisibilityProps } from "@/components/ui/Sheet";
+import { useCurrentUser } from "@/data/store/hooks";
+import type { Team, TeamMember } from "@/domain/rows";
+import { getMemberName } from "@/domain/team/teams";
+import { useTeamActions } from "@/features/team/use-team-actions";
+import { useTranslate } from "@/i18n";
+
+type MemberMenuProps = SheetVisibilityProps & {
+  team: Team;
+  member: TeamMember;
+  onShowTasks: (member: TeamMember) => void;
+};
+
+type MenuItems = { forEveryone: MenuItem[]; forOwner: MenuItem[] };
+
+export function MemberMenu({
+  team,
+  member,
+  onShowTasks,
+  ...sheetProps
+}: MemberMenuProps): ReactElement {
+  const translate = useTranslate();
+  const isOwner = useCurrentUser().id === team.ownerId;
+  const actions = useTeamActions();
+
+  const itemsByStatus: Record<TeamMember["status"], MenuItems> = {
+    invited: {
+      forEveryone: [
+        {
+          label: translate("team.resend.label"),
+          icon: "mail-outline",
+          onPress: () => actions.resendInvitation(member),
+        },
+      ],
+      forOwner: [
+        {
+          label: translate("team.revoke.label"),
+          icon: "close-circle-outline",
+          isDestructive: true,
+          onPress: () => actions.revokeInvitation(member),
+        },
+      ],
+    },
+    active: {
+      forEveryone: [
+        {
+          label: translate("team.tasks.show"),
+          icon: "list-outline",
+          onPress: () => onShowTasks(member),
+        },
+      ],
+      forOwner: [
+        {
+          label: translate("team.transfer.label"),
+          icon: "key-outline",
+          onPress: () => actions.transferOwnership(member),
+        },
+        {
+          label: translate("team.remove.label"),
+          icon: "person-remove-outline",
+          isDestructive: true,
+          onPress: () => actions.removeMember(member),
+        },
+      ],
+    },
+  };
+  const { forEveryone, forOwner } = itemsByStatus[member.status];
+
+  return (
+    <MenuSheet
+      {...sheetProps}
+      title={getMemberName(member)}
+      items={isOwner ? [...forEveryone, ...forOwner] : forEveryone}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Chip } from "@/components/ui/Chip";
+import { ChipRow } from "@/components/ui/ChipRow";
+import { DecisionCard } from "@/components/ui/DecisionCard";
+import { IconCircle } from "@/components/ui/IconCircle";
+import { Text } from "@/components/ui/Text";
+import { useCurrentUser } from "@/data/store/hooks";
+import type { Team } from "@/domain/rows";
+import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
+import { useTeammates } from "@/features/assignment/use-teammates";
+import { NotificationOffer } from "@/features/notifications/NotificationOffer";
+import { ConnectionNotice } from "@/features/sync/ConnectionNotice";
+import { useTeamActions } from "@/features/team/use-team-actions";
+import { useTeams } from "@/features/team/use-teams";
+import { useTranslate } from "@/i18n";
+import { sizes, spacing } from "@/theme";
+
+type SelectProps = { onSelect: (team: Team) => void };
+
+/** What precedes a team's members: notices, open invitations and the choice among several teams. */
+export function TeamHeader({
+  selectedTeam,
+  onSelect,
+}: SelectProps & { selectedTeam?: Team }): ReactElement {
+  const translate = useTranslate();
+  const { emailConfirmed } = useCurrentUser();
+  const teams = useTeams("active");
+  const invitingTeams = useTeams("invited");
+  const hasTeammates = useTeammates().length > 0;
+
+  return (
+    <>
+      <View style={styles.notices}>
+        <ConnectionNotice message={translate("team.offline")} />
+        <ConfirmEmailCard />
+        {!emailConfirmed && (
+          <Text variant="label" color="textSecondary">
+            {translate("team.unconfirmed")}
+          </Text>
+        )}
+      </View>
+      {hasTeammates && <NotificationOffer />}
+      {invitingTeams.map((team) => (
+        <InvitationCard key={team.id} team={team} onSelect={onSelect} />
+      ))}
+      {teams.length > 1 && (
+        <ChipRow isWrapping>
+          {teams.map((team) => (
+            <Chip
+              key={team.id}
+              label={team.name}
+              isSelected={team === selectedTeam}
+              onPress={() => onSelect(team)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </>
+  );
+}
+
+function InvitationCard({ team, onSelect }: SelectProps & { team: Team }): ReactElement {
+  const translate = useTranslate();
+  const { joinTeam, declineInvitation, isPending } = useTeamActions();
+
+  async function acceptInvitation(): Promise<void> {
+    if (await joinTeam(team)) onSelect(team);
+  }
+
+  const primary = {
+    label: translate("assignment.accept"),
+    disabled: isPending,
+    onPress: acceptInvitation,
+  };
+  const secondary = {
+    label: translate("assignment.decline"),
+    disabled: isPending,
+    onPress: (): void => void declineInvitation(team),
+  };
+  return (
+    <DecisionCard
+      leading={<IconCircle icon="mail-outline" size={sizes.chip} />}
+      title={translate("team.invitationTitle", { name: team.name })}
+      message={translate("team.invitationMessage")}
+      actions={{ primary, secondary }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
+});

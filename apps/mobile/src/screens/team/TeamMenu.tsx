@@ -1,0 +1,70 @@
+import { type ReactElement, useState } from "react";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
+import { useCurrentUser } from "@/data/store/hooks";
+import { useTeamRequests } from "@/data/use-team-requests";
+import type { Team } from "@/domain/rows";
+import { useTeamActions } from "@/features/team/use-team-actions";
+import { useTranslate } from "@/i18n";
+
+import { TeamNameSheet } from "./TeamNameSheet";
+
+type TeamMenuProps = { team: Team; onCreate: () => void };
+
+export function TeamMenu({ team, onCreate }: TeamMenuProps): ReactElement {
+  const translate = useTranslate();
+  const isOwner = useCurrentUser().id === team.ownerId;
+  const { renameTeam } = useTeamRequests();
+  const { leaveTeam, deleteTeam } = useTeamActions();
+  const [openSheet, setOpenSheet] = useState<"menu" | "rename" | null>(null);
+
+  const createItem: MenuItem = { label: translate("team.newTeam"), icon: "add", onPress: onCreate };
+  const ownerItems: MenuItem[] = [
+    {
+      label: translate("team.rename"),
+      icon: "pencil-outline",
+      onPress: () => setOpenSheet("rename"),
+    },
+    createItem,
+    {
+      label: translate("team.delete.label"),
+      icon: "trash-outline",
+      isDestructive: true,
+      onPress: () => deleteTeam(team),
+    },
+  ];
+  const memberItems: MenuItem[] = [
+    createItem,
+    {
+      label: translate("team.leave.label"),
+      icon: "exit-outline",
+      isDestructive: true,
+      onPress: () => leaveTeam(team),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={translate("common.moreActions")}
+        onPress={() => setOpenSheet("menu")}
+      />
+      <MenuSheet
+        isOpen={openSheet === "menu"}
+        onClose={() => setOpenSheet(null)}
+        title={team.name}
+        items={isOwner ? ownerItems : memberItems}
+      />
+      <TeamNameSheet
+        isOpen={openSheet === "rename"}
+        onClose={() => setOpenSheet(null)}
+        title={translate("team.rename")}
+        submitLabel={translate("common.save")}
+        initialName={team.name}
+        saveName={(name) => renameTeam(team.id, name)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
+import { MAX_TEAM_NAME_LENGTH } from "@/domain/team/teams";
+import { useTranslate } from "@/i18n";
+
+import { RequestForm } from "./RequestForm";
+
+type TeamNameSheetProps = SheetVisibilityProps & {
+  title: string;
+  submitLabel: string;
+  initialName?: string;
+  /** If it rejects, the sheet stays open with the error and the typed name. */
+  saveName: (name: string) => Promise<unknown>;
+};
+
+export function TeamNameSheet(props: TeamNameSheetProps): ReactElement {
+  return (
+    <Sheet isOpen={props.isOpen} onClose={props.onClose} title={props.title}>
+      <TeamNameForm {...props} />
+    </Sheet>
+  );
+}
+
+function TeamNameForm({
+  submitLabel,
+  initialName = "",
+  saveName,
+  onClose,
+}: TeamNameSheetProps): ReactElement {
+  const translate = useTranslate();
+  const { control, handleSubmit } = useForm({ defaultValues: { name: initialName } });
+  const { mutate, isPending, error } = useMutation({ mutationFn: saveName, onSuccess: onClose });
+  const submitForm = handleSubmit(({ name }) => {
+    if (!isPending) mutate(name.trim());
+  });
+
+  return (
+    <RequestForm label={submitLabel} isPending={isPending} error={error} onPress={submitForm}>
+      <FormTextField
+        control={control}
+        name="name"
+        rules={{ validate: (name) => name.trim() !== "" || translate("team.nameRequired") }}
+        label={translate("team.name")}
+        maxLength={MAX_TEAM_NAME_LENGTH}
+        autoFocus
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+    </RequestForm>
+  );
+}
