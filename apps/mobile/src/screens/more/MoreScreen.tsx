@@ -11,6 +11,7 @@ import { sizes, spacing } from "@/theme";
 import { AccountSection } from "./AccountSection";
 import { OrganizeSection } from "./OrganizeSection";
 import { ProfileCard } from "./ProfileCard";
+import { TogetherSection } from "./TogetherSection";
 
 export function MoreScreen(): ReactElement {
   const translate = useTranslate();
@@ -27,6 +28,7 @@ export function MoreScreen(): ReactElement {
           <ConfirmEmailCard />
         </View>
         <OrganizeSection />
+        <TogetherSection />
         <AccountSection />
       </ScrollView>
     </TabScreen>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { DockedPanel } from "@/components/ui/DockedPanel";
 import { TimerBar } from "@/features/diary/TimerBar";
+import { useUnreadCount } from "@/features/messages/use-unread-count";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { TabButton } from "./TabButton";
@@ -11,6 +12,7 @@ import { TABS } from "./tabs";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const unreadCount = useUnreadCount();
 
   function selectRoute({ key, name }: { key: string; name: string }): void {
     // Lists listen for this event to scroll to their top.
@@ -40,6 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 key={route.key}
                 tab={tab}
                 isActive={route === state.routes[state.index]}
+                unreadCount={tab.routeName === "more" ? unreadCount : 0}
                 onPress={() => selectRoute(route)}
               />
             )

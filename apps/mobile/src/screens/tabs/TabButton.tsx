@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { CountBadge } from "@/components/ui/CountBadge";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -9,16 +10,16 @@ import { sizes, spacing } from "@/theme";
 
 import type { Tab } from "./tabs";
 
-type TabButtonProps = { tab: Tab; isActive: boolean; onPress: () => void };
+type TabButtonProps = { tab: Tab; isActive: boolean; unreadCount: number; onPress: () => void };
 
-export function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactElement {
+export function TabButton({ tab, isActive, unreadCount, onPress }: TabButtonProps): ReactElement {
   const translate = useTranslate();
   const label = translate(tab.labelKey);
   const color = isActive ? "primary" : "textSecondary";
   return (
     <Touchable
       role="tab"
-      aria-label={label}
+      aria-label={translate("messages.labelWithUnread", { label, count: unreadCount })}
       aria-selected={isActive}
       // As in the system's tab bar, the label keeps its size and a long press magnifies it.
       accessibilityShowsLargeContentViewer
@@ -37,6 +38,7 @@ export function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactElem
       >
         {label}
       </Text>
+      <CountBadge count={unreadCount} style={styles.badge} />
     </Touchable>
   );
 }
@@ -46,6 +48,7 @@ const MIN_LABEL_WIDTH = 76;
 
 const styles = StyleSheet.create({
   label: { minWidth: MIN_LABEL_WIDTH, textAlign: "center" },
+  badge: { position: "absolute", top: spacing.xxs, left: "50%", marginLeft: spacing.xs },
   button: {
     flex: 1,
     height: sizes.tabBar,
