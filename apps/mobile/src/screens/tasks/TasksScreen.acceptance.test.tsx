@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { View } from "react-native";
 
 import { buildContext, buildTask, buildTasks } from "@/test/builders";
 import { closeSheet, submitQuickAdd } from "@/test/quick-add";
@@ -6,6 +7,7 @@ import { renderApp } from "@/test/render-app";
 import { selectSegment } from "@/test/segmented-switch";
 import { dragTaskHandle, listTaskTitles } from "@/test/task-list";
 import { buildOutline } from "@/test/task-outline";
+import { dragItem } from "@/test/timeline";
 
 test("check 1: a new account shows the empty state and 0/30", async () => {
   await renderApp({ route: "/tasks" });
@@ -92,4 +94,17 @@ test("dragging a task to the right makes it a subtask of the row above", async (
   await dragTaskHandle("B", { offsetX: 20 });
 
   expect(server.getRow("tasks", "B")?.parentId).toBe("A");
+});
+
+test("a task dropped on a mini-calendar day is scheduled there", async () => {
+  // Five weeks from Monday, 28 December, in cells of 50 points.
+  jest
+    .spyOn(View.prototype, "measure")
+    .mockImplementation((callback) => callback(0, 0, 350, 250, 0, 500));
+  const { user, server } = await renderApp({ route: "/tasks", tasks: buildOutline(["A"]) });
+  await user.press(screen.getByLabelText("Show calendar"));
+
+  await dragItem({ kind: "task", id: "A" }, { x: 100, y: 150 }, { x: 175, y: 625 });
+
+  expect(server.getRow("tasks", "A")?.scheduledStart).toBe("2027-01-14T09:00:00.000Z");
 });
