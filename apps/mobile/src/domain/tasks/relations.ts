@@ -13,8 +13,8 @@ import {
   type Task,
   type TaskComment,
 } from "../rows";
-import { getTaskBlockRange } from "../schedule/items";
 import { getSubtaskCounts, getTaskTree, type SubtaskCounts } from "./task-tree";
+import { getTaskBlockRange } from "../schedule/items";
 
 /** What a task's row shows of other rows. It is flat, so that it can be compared shallowly. */
 export type TaskRelations = SubtaskCounts & {
