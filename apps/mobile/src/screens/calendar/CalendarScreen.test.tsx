@@ -147,3 +147,11 @@ describe("month", () => {
     expect(screen.getByText("February")).toBeOnTheScreen();
   });
 });
+
+test("offers an import while the account has no events", async () => {
+  const { user, getPathname } = await renderApp({ route });
+
+  await user.press(await screen.findByRole("button", { name: "Import" }));
+
+  expect(getPathname()).toBe("/import");
+});

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
@@ -12,7 +13,7 @@ import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { useToday } from "@/data/clock";
 import { useDevicePreference } from "@/data/device-preference";
-import { useTable } from "@/data/store/hooks";
+import { useTable, useTableSelector } from "@/data/store/hooks";
 import { EMPTY_FILTER, getFilterMatcher, isFilterActive } from "@/domain/filters";
 import { filterSchedule } from "@/domain/schedule/schedule";
 import { FilterChips } from "@/features/filters/FilterChips";
@@ -56,6 +57,7 @@ export function CalendarScreen(): ReactElement {
   const { startDate, dayCount } = getPeriod(view, date, firstDayOfWeek);
   const matcher = getFilterMatcher(filter, useTable("contexts"));
   const days = filterSchedule(useSchedule(startDate, dayCount), matcher);
+  const hasEvents = useTableSelector((tables) => tables.events.size > 0);
 
   function jumpToToday(): void {
     selectDate(today);
@@ -90,6 +92,14 @@ export function CalendarScreen(): ReactElement {
         }
       >
         <ChipRow>
+          {!hasEvents && (
+            <Chip
+              icon="download-outline"
+              label={translate("imports.title")}
+              isPlaceholder
+              onPress={() => router.push("/import")}
+            />
+          )}
           <FilterChips filter={filter} onChange={setFilter} />
           {isWeek && (
             <Chip

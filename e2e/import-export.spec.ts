@@ -1,0 +1,49 @@
+import type { FileChooser, Page } from "@playwright/test";
+
+import { getTaskTitles } from "./pages/tasks";
+import { createUser, expect, test } from "./support/fixtures";
+
+async function importFile(page: Page, file: Parameters<FileChooser["setFiles"]>[0]) {
+  const fileChooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: "Choose a file" }).tap();
+  await (await fileChooser).setFiles(file);
+  await page.getByRole("button", { name: "Import", exact: true }).tap();
+}
+
+test("imports a task list and shows it in Tasks", async ({ page }) => {
+  const buffer = Buffer.from("Title;Parent\nCafé opening;\nOrder cups;Café opening\n", "latin1");
+  await page.goto("/import");
+
+  await importFile(page, { name: "list.csv", mimeType: "text/csv", buffer });
+  await page.getByRole("button", { name: "Show tasks" }).tap();
+
+  await expect(getTaskTitles(page)).toHaveText(["Café opening", "Order cups"]);
+});
+
+test("moves to another account through an export", async ({ page, user, openDevice }) => {
+  await user.pushRows("contacts", [{ name: "Ida Berg" }]);
+  await page.goto("/export");
+  const download = page.waitForEvent("download");
+  await page.getByRole("button", { name: "Export everything" }).tap();
+  const otherPage = await openDevice(await createUser(), "/import");
+
+  await importFile(otherPage, await (await download).path());
+  await otherPage.getByRole("button", { name: "Show contacts" }).tap();
+
+  await expect(otherPage.getByText("Ida Berg")).toBeVisible();
+});
+
+test("serves the calendar at the address that the screen shows", async ({
+  page,
+  user,
+  request,
+}) => {
+  const times = { start: "2027-03-01T09:00:00Z", end: "2027-03-01T10:00:00Z" };
+  await user.pushRows("events", [{ title: "Concert", ...times }]);
+  await page.goto("/export");
+
+  await page.getByRole("button", { name: "Create a private link" }).tap();
+
+  const response = await request.get(await page.getByText(/calendar-feed\.ics/).innerText());
+  expect(await response.text()).toContain("SUMMARY:Concert");
+});
