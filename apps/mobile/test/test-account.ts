@@ -1,6 +1,7 @@
 import { type Account, openAccount } from "@/data/account";
 
 import { createTestId, USER_ID } from "./builders";
+import { FakeFileTransport, MemoryFileStorage } from "./memory-files";
 import { type MemoryServer, TEST_TOKEN } from "./memory-server";
 import { MemoryStorage } from "./memory-storage";
 
@@ -8,6 +9,8 @@ export function createTestDevice() {
   return {
     keyValueStorage: new MemoryStorage(),
     cacheStorage: new MemoryStorage(),
+    fileStorage: new MemoryFileStorage(),
+    fileTransport: new FakeFileTransport(),
     createId: createTestId,
     getTimeMs: () => Date.now(),
   };

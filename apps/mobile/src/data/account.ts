@@ -2,9 +2,11 @@ import type { QueryClient } from "@tanstack/react-query";
 
 import { type ApiClient, createApiClient, type ServerConnection } from "@/api/client";
 import type { Action, RowChange } from "@/domain/changes";
-import type { CacheStorage, KeyValueStorage } from "@/lib/storage/types";
+import type { FileTransport } from "@/lib/files/types";
+import type { CacheStorage, FileStorage, KeyValueStorage } from "@/lib/storage/types";
 
 import type { AuthSession } from "./auth/auth-session";
+import { FileClient } from "./file-client";
 import { RealtimeConnection } from "./realtime/realtime-connection";
 import { getUserKeyPrefix, listKeys } from "./storage-keys";
 import { LocalStore } from "./store/local-store";
@@ -12,10 +14,15 @@ import { PreferenceStore } from "./store/preference-store";
 import { QueueStorage } from "./store/queue-storage";
 import { RowCache } from "./store/row-cache";
 import { SyncEngine } from "./sync/sync-engine";
+import { UploadQueue } from "./uploads/upload-queue";
+import { UploadStorage } from "./uploads/upload-storage";
+import { Uploader } from "./uploads/uploader";
 
 export type Device = {
   keyValueStorage: KeyValueStorage;
   cacheStorage: CacheStorage;
+  fileStorage: FileStorage;
+  fileTransport: FileTransport;
   createId: () => string;
   getTimeMs: () => number;
 };
@@ -24,11 +31,14 @@ export type Device = {
 export type Account = {
   session: AuthSession;
   api: ApiClient;
+  fileClient: FileClient;
   queryClient: QueryClient;
   store: LocalStore;
   preferences: PreferenceStore;
   engine: SyncEngine;
   realtime: RealtimeConnection;
+  uploadQueue: UploadQueue;
+  uploader: Uploader;
   /** Queues the changes of `action` and starts a sync. Throws if the device cannot store them. */
   commitAction: (action: Action) => Promise<RowChange[]>;
   /** Stops syncing and keeps the stored data. */
@@ -49,8 +59,15 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   const { keyValueStorage } = device;
 
   const api = createApiClient(server, { token, onUnauthorized });
+  const fileClient = new FileClient({
+    transport: device.fileTransport,
+    serverUrl: server.url,
+    token,
+    onUnauthorized,
+  });
   const rowCache = new RowCache(device.cacheStorage, userId);
-  const [store, preferences] = await Promise.all([
+  const uploadStorage = new UploadStorage(keyValueStorage, device.fileStorage, userId);
+  const [store, preferences, uploadQueue] = await Promise.all([
     LocalStore.open({
       userId,
       rowCache,
@@ -59,8 +76,10 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
       getDeviceTimeMs: device.getTimeMs,
     }),
     PreferenceStore.open(keyValueStorage, userId),
+    UploadQueue.open(uploadStorage, device.createId),
   ]);
   const engine = new SyncEngine(store, api);
+  const uploader = new Uploader({ queue: uploadQueue, store, engine, fileClient });
   const realtime = new RealtimeConnection({
     server,
     token,
@@ -71,11 +90,14 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   return {
     session,
     api,
+    fileClient,
     queryClient: rowCache.queryClient,
     store,
     preferences,
     engine,
     realtime,
+    uploadQueue,
+    uploader,
     commitAction: async (action) => {
       const changes = await store.commitAction(action);
       void engine.requestSync();
@@ -83,12 +105,14 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     },
     close: () => {
       engine.stop();
+      uploader.stop();
       realtime.disconnect();
     },
     removeStoredData: async () => {
       await rowCache.removeSnapshot();
       const keys = await listKeys(keyValueStorage, getUserKeyPrefix(userId));
       await Promise.all(keys.map((key) => keyValueStorage.removeItem(key)));
+      await uploadStorage.removeAllContent();
     },
   };
 }

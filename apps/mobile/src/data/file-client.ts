@@ -1,9 +1,18 @@
 import { ApiError, ConnectionError, createResponseError } from "@/api/errors";
-import { downloadFile, uploadFile } from "@/lib/files/http-transfer";
-import type { LocalFile, TransferControls, TransferResponse } from "@/lib/files/types";
+import type {
+  FileTransport,
+  LocalFile,
+  TransferControls,
+  TransferResponse,
+} from "@/lib/files/types";
 import { parseJson } from "@/lib/json";
 
-type Connection = { serverUrl: string; token: string; onUnauthorized: () => void };
+type Connection = {
+  transport: FileTransport;
+  serverUrl: string;
+  token: string;
+  onUnauthorized: () => void;
+};
 
 /**
  * Calls the API routes that take or return a file, which `ApiClient` would buffer in memory.
@@ -23,9 +32,10 @@ export class FileClient {
     file: LocalFile,
     options: TransferControls & { fields?: Record<string, string> } = {},
   ): Promise<Body> {
-    const response = await uploadFile({ ...this.getTarget(path), ...options, file }).catch(
-      (cause: unknown) => throwConnectionError(path, cause),
-    );
+    const { transport } = this.connection;
+    const response = await transport
+      .uploadFile({ ...this.getTarget(path), ...options, file })
+      .catch((cause: unknown) => throwConnectionError(path, cause));
     const body = parseJson(response.body);
     if (response.status >= 300 || body === undefined) {
       this.throwRefusal(response);
@@ -35,9 +45,10 @@ export class FileClient {
 
   /** Returns the local URI of the downloaded file, which `shareFile` accepts. */
   async download(path: string, fileName: string, controls: TransferControls = {}): Promise<string> {
-    const result = await downloadFile({ ...this.getTarget(path), ...controls, fileName }).catch(
-      (cause: unknown) => throwConnectionError(path, cause),
-    );
+    const { transport } = this.connection;
+    const result = await transport
+      .downloadFile({ ...this.getTarget(path), ...controls, fileName })
+      .catch((cause: unknown) => throwConnectionError(path, cause));
     return "uri" in result ? result.uri : this.throwRefusal(result);
   }
 

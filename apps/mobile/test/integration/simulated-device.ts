@@ -4,6 +4,7 @@ import { type Account, openAccount } from "@/data/account";
 import { isRejected } from "@/data/store/pending-change";
 import type { Action } from "@/domain/changes";
 
+import { FakeFileTransport, MemoryFileStorage } from "../memory-files";
 import { MemoryStorage } from "../memory-storage";
 
 /** What happens to a request. After "crash", the app dies before it reads the response. */
@@ -53,6 +54,8 @@ export class SimulatedDevice {
       device: {
         keyValueStorage: this.keyValueStorage,
         cacheStorage: this.cacheStorage,
+        fileStorage: new MemoryFileStorage(),
+        fileTransport: new FakeFileTransport(),
         createId: randomUUID,
         getTimeMs: () => Date.now() + this.clockSkewMs,
       },

@@ -19,3 +19,8 @@ export type TransferResponse = { status: number; body: string };
 
 /** The downloaded file, or the server's refusal. */
 export type DownloadResult = { uri: string } | TransferResponse;
+
+export type FileTransport = {
+  uploadFile: (request: UploadRequest) => Promise<TransferResponse>;
+  downloadFile: (request: DownloadRequest) => Promise<DownloadResult>;
+};

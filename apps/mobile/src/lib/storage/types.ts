@@ -12,3 +12,13 @@ export type KeyValueStorage = CacheStorage & {
   multiSet: (entries: [string, string][]) => Promise<void>;
   multiRemove: (keys: string[]) => Promise<void>;
 };
+
+/** Storage for files that must outlive the app's process. Paths are relative and use "/". */
+export type FileStorage = {
+  /** Takes over the file at `sourceUri`, which may not exist afterwards. */
+  storeFile: (path: string, sourceUri: string) => Promise<void>;
+  /** Resolves to null if there is no file at `path`. */
+  getFileUri: (path: string) => Promise<string | null>;
+  removeFile: (path: string) => Promise<void>;
+  removeDirectory: (path: string) => Promise<void>;
+};

@@ -1,0 +1,46 @@
+import { useStore } from "zustand";
+
+import type { LocalFile, TransferProgress } from "@/lib/files/types";
+
+import { useAccount } from "../account-context";
+import { hasFailed, type PendingUpload, type UploadTarget } from "./pending-upload";
+
+type UploadControls = {
+  /** Throws `StorageWriteError` if the device cannot store `file`. */
+  addUpload: (file: LocalFile, target: UploadTarget) => Promise<void>;
+  retryUpload: (upload: PendingUpload) => Promise<void>;
+  /** Also aborts the upload's transfer. */
+  removeUpload: (uploadId: string) => Promise<void>;
+};
+
+export function usePendingUploads(): PendingUpload[] {
+  return useStore(useAccount().uploadQueue.state, (state) => state.uploads);
+}
+
+export function useUploadCounts(): { waitingUploadCount: number; failedUploadCount: number } {
+  const uploads = usePendingUploads();
+  const failedUploadCount = uploads.filter(hasFailed).length;
+  return { waitingUploadCount: uploads.length - failedUploadCount, failedUploadCount };
+}
+
+/** Returns null unless the upload is being sent. */
+export function useUploadProgress(uploadId: string): TransferProgress | null {
+  return useStore(useAccount().uploader.state, ({ transfer }) =>
+    transfer?.uploadId === uploadId ? transfer.progress : null,
+  );
+}
+
+export function useUploadControls(): UploadControls {
+  const { uploadQueue, engine } = useAccount();
+  return {
+    addUpload: async (file, target) => {
+      await uploadQueue.addUpload(file, target);
+      void engine.requestSync();
+    },
+    retryUpload: async (upload) => {
+      await uploadQueue.clearFailure(upload);
+      void engine.requestSync();
+    },
+    removeUpload: (uploadId) => uploadQueue.removeUpload(uploadId),
+  };
+}

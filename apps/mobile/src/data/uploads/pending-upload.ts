@@ -1,0 +1,26 @@
+import type { Schemas } from "@/domain/rows";
+
+/** The server's reason for refusing an upload, or the loss of its bytes on this device. */
+export type UploadFailure = Schemas["ErrorCode"] | "content_missing";
+
+export type UploadTarget = {
+  /** An existing file gets a new version. Any other id creates a file. */
+  fileId: string;
+  /** The task that the file is attached to once it has arrived. */
+  taskId: string | null;
+};
+
+/** A file that the server has not stored yet. */
+export type PendingUpload = UploadTarget & {
+  /** Sent as `uploadId`, so that a repeated request adds no second version. */
+  id: string;
+  sequence: number;
+  name: string;
+  mimeType: string;
+  sizeBytes: number;
+  failure: UploadFailure | null;
+};
+
+export function hasFailed(upload: PendingUpload): boolean {
+  return upload.failure !== null;
+}

@@ -1,0 +1,74 @@
+import { Mutex } from "async-mutex";
+import { isEqual } from "es-toolkit";
+import { createStore } from "zustand/vanilla";
+
+import type { LocalFile } from "@/lib/files/types";
+
+import type { PendingUpload, UploadFailure, UploadTarget } from "./pending-upload";
+import type { UploadStorage } from "./upload-storage";
+
+/** The uploads that wait on this device, oldest first. `state` shows only what storage holds. */
+export class UploadQueue {
+  readonly state = createStore<{ uploads: PendingUpload[] }>(() => ({ uploads: [] }));
+  private readonly mutex = new Mutex();
+
+  private constructor(
+    private readonly storage: UploadStorage,
+    private readonly createId: () => string,
+  ) {}
+
+  static async open(storage: UploadStorage, createId: () => string): Promise<UploadQueue> {
+    const queue = new UploadQueue(storage, createId);
+    await queue.reloadUploads();
+    return queue;
+  }
+
+  get uploads(): PendingUpload[] {
+    return this.state.getState().uploads;
+  }
+
+  /** Throws `StorageWriteError` if the device cannot store `file`. */
+  addUpload({ uri, ...metadata }: LocalFile, target: UploadTarget): Promise<void> {
+    return this.writeStorage(() => {
+      const sequence = (this.uploads.at(-1)?.sequence ?? 0) + 1;
+      const upload = { ...metadata, ...target, id: this.createId(), sequence, failure: null };
+      return this.storage.addUpload(upload, uri);
+    });
+  }
+
+  markFailed(uploadId: string, failure: UploadFailure): Promise<void> {
+    return this.writeStorage(() => this.storage.updateUpload(uploadId, { failure }));
+  }
+
+  /** A version of a file that has since been deleted becomes a new file. */
+  clearFailure(upload: PendingUpload): Promise<void> {
+    const fileId = upload.failure === "not_found" ? this.createId() : upload.fileId;
+    return this.writeStorage(() => this.storage.updateUpload(upload.id, { fileId, failure: null }));
+  }
+
+  removeUpload(uploadId: string): Promise<void> {
+    return this.writeStorage(() => this.storage.removeUpload(uploadId));
+  }
+
+  /** Resolves to null if the bytes of `upload` are no longer on this device. */
+  async getContent({ id, name, mimeType, sizeBytes }: PendingUpload): Promise<LocalFile | null> {
+    const uri = await this.storage.getContentUri(id);
+    return uri === null ? null : { uri, name, mimeType, sizeBytes };
+  }
+
+  /** Adopts what another browser tab has added, finished or discarded. */
+  reloadUploads(): Promise<void> {
+    return this.mutex.runExclusive(() => this.publishUploads());
+  }
+
+  private writeStorage(write: () => Promise<void>): Promise<void> {
+    return this.mutex.runExclusive(() => write().finally(() => this.publishUploads()));
+  }
+
+  private async publishUploads(): Promise<void> {
+    const uploads = await this.storage.listUploads();
+    if (!isEqual(uploads, this.uploads)) {
+      this.state.setState({ uploads });
+    }
+  }
+}

@@ -1,0 +1,165 @@
+import { debounce } from "es-toolkit";
+import { createStore } from "zustand/vanilla";
+
+import { ApiError } from "@/api/errors";
+import type { LocalFile, TransferProgress } from "@/lib/files/types";
+import { MS_PER_MINUTE } from "@/lib/time";
+
+import type { FileClient } from "../file-client";
+import { RetryTimer } from "../retry-timer";
+import { hasFailed, type PendingUpload } from "./pending-upload";
+import type { UploadQueue } from "./upload-queue";
+import type { LocalStore } from "../store/local-store";
+import type { SyncEngine } from "../sync/sync-engine";
+
+/** A transfer without progress for this long is aborted and retried. */
+export const STALL_TIMEOUT_MS = MS_PER_MINUTE;
+
+const TRANSIENT_ERROR_CODES: ApiError["code"][] = [
+  "unauthorized",
+  "rate_limited",
+  "internal_error",
+  "service_unavailable",
+];
+
+type ActiveTransfer = { uploadId: string; progress: TransferProgress };
+
+type UploaderOptions = {
+  queue: UploadQueue;
+  store: LocalStore;
+  engine: SyncEngine;
+  fileClient: FileClient;
+};
+
+/**
+ * Sends the queued uploads, one at a time, after each successful sync: by then the server has the
+ * tasks that they attach to and the deletions that free space for them.
+ */
+export class Uploader {
+  readonly state = createStore<{ transfer: ActiveTransfer | null }>(() => ({ transfer: null }));
+  private readonly retryTimer = new RetryTimer(() => void this.options.engine.requestSync());
+  private abortController: AbortController | null = null;
+  private isRunning = false;
+  private isStopped = false;
+
+  constructor(private readonly options: UploaderOptions) {
+    options.engine.state.subscribe(({ isSyncing, isOnline }, previousState) => {
+      if (previousState.isSyncing && !isSyncing && isOnline) void this.sendUploads();
+    });
+    options.queue.state.subscribe(() => {
+      const { transfer } = this.state.getState();
+      if (transfer && !this.isQueued(transfer.uploadId)) this.abortController?.abort();
+    });
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.retryTimer.cancelRetry();
+    this.abortController?.abort();
+  }
+
+  private async sendUploads(): Promise<void> {
+    if (this.isRunning || this.isStopped) {
+      return;
+    }
+    this.isRunning = true;
+    const isComplete = await this.sendReadyUploads().catch(() => false);
+    this.isRunning = false;
+    if (isComplete || this.isStopped) {
+      this.retryTimer.cancelRetry();
+    } else {
+      this.retryTimer.scheduleRetry();
+    }
+  }
+
+  /** Returns whether the server answered every upload. One without an answer blocks no other. */
+  private async sendReadyUploads(): Promise<boolean> {
+    const unansweredFileIds = new Set<string>();
+    let upload = await this.findReadyUpload(unansweredFileIds);
+    while (upload) {
+      try {
+        await this.sendUpload(upload);
+      } catch (error) {
+        if (error instanceof ApiError && !TRANSIENT_ERROR_CODES.includes(error.code)) {
+          await this.options.queue.markFailed(upload.id, error.code);
+        } else if (this.isQueued(upload.id)) {
+          unansweredFileIds.add(upload.fileId);
+        }
+      } finally {
+        this.state.setState({ transfer: null });
+      }
+      upload = await this.findReadyUpload(unansweredFileIds);
+    }
+    return unansweredFileIds.size === 0;
+  }
+
+  /** Whole files are skipped, so that the versions of a file arrive in order. */
+  private async findReadyUpload(skippedFileIds: Set<string>): Promise<PendingUpload | undefined> {
+    const { queue, store, engine } = this.options;
+    await queue.reloadUploads();
+    if (this.isStopped || !engine.state.getState().isOnline) {
+      return undefined;
+    }
+    const waitingUploads = queue.uploads.filter((upload) => !hasFailed(upload));
+    const fileIdsAwaitingTask = waitingUploads
+      .filter(({ taskId }) =>
+        store.queue.some(({ kind, rowId }) => kind === "create" && rowId === taskId),
+      )
+      .map(({ fileId }) => fileId);
+    return waitingUploads.find(
+      ({ fileId }) => !skippedFileIds.has(fileId) && !fileIdsAwaitingTask.includes(fileId),
+    );
+  }
+
+  private async sendUpload(upload: PendingUpload): Promise<void> {
+    const { queue, engine } = this.options;
+    const abortController = new AbortController();
+    this.abortController = abortController;
+    this.publishProgress(upload, 0);
+
+    const file = await queue.getContent(upload);
+    if (!file) {
+      await queue.markFailed(upload.id, "content_missing");
+      return;
+    }
+    await this.postFile(upload, file, abortController);
+    // The pulled rows take the place of the upload on screen.
+    await engine.requestSync();
+    await queue.removeUpload(upload.id);
+  }
+
+  private async postFile(
+    upload: PendingUpload,
+    file: LocalFile,
+    abortController: AbortController,
+  ): Promise<void> {
+    const { fileClient, store } = this.options;
+    const { id, fileId, taskId, name } = upload;
+    // If the task was discarded before it reached the server, the file is kept without a link.
+    const hasTask = taskId !== null && store.state.getState().tables.tasks.has(taskId);
+    const restartStallTimer = debounce(() => abortController.abort(), STALL_TIMEOUT_MS);
+    restartStallTimer();
+    try {
+      await fileClient.upload(`/files/${fileId}/versions`, file, {
+        fields: { uploadId: id, name, ...(hasTask && { taskId }) },
+        signal: abortController.signal,
+        onProgress: ({ transferredBytes }) => {
+          restartStallTimer();
+          this.publishProgress(upload, transferredBytes);
+        },
+      });
+    } finally {
+      restartStallTimer.cancel();
+    }
+  }
+
+  private publishProgress({ id, sizeBytes }: PendingUpload, sentBytes: number): void {
+    // `sentBytes` includes the multipart headers.
+    const progress = { transferredBytes: Math.min(sentBytes, sizeBytes), totalBytes: sizeBytes };
+    this.state.setState({ transfer: { uploadId: id, progress } });
+  }
+
+  private isQueued(uploadId: string): boolean {
+    return this.options.queue.uploads.some(({ id }) => id === uploadId);
+  }
+}

@@ -1,0 +1,39 @@
+import { del, get, keys, set } from "idb-keyval";
+
+import type { FileStorage } from "./types";
+
+/** An object URL keeps its bytes alive until it is revoked. */
+const objectUrlsByPath = new Map<string, string>();
+
+function revokeObjectUrl(path: string): void {
+  const objectUrl = objectUrlsByPath.get(path);
+  if (objectUrl) URL.revokeObjectURL(objectUrl);
+  objectUrlsByPath.delete(path);
+}
+
+async function removeFile(path: string): Promise<void> {
+  revokeObjectUrl(path);
+  await del(path);
+}
+
+/** IndexedDB, because the object URL of a picked file ends with the page. */
+export const fileStorage: FileStorage = {
+  storeFile: async (path, sourceUri) => {
+    const response = await fetch(sourceUri);
+    await set(path, await response.blob());
+    URL.revokeObjectURL(sourceUri);
+  },
+  getFileUri: async (path) => {
+    const blob = await get<Blob>(path);
+    if (!blob) return null;
+    revokeObjectUrl(path);
+    const objectUrl = URL.createObjectURL(blob);
+    objectUrlsByPath.set(path, objectUrl);
+    return objectUrl;
+  },
+  removeFile,
+  removeDirectory: async (directoryPath) => {
+    const paths = (await keys<string>()).filter((path) => path.startsWith(`${directoryPath}/`));
+    await Promise.all(paths.map(removeFile));
+  },
+};

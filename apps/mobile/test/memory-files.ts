@@ -1,0 +1,43 @@
+import type { FileTransport, TransferResponse, UploadRequest } from "@/lib/files/types";
+import type { FileStorage } from "@/lib/storage/types";
+
+/** Remembers each stored file's source URI in place of its bytes. */
+export class MemoryFileStorage implements FileStorage {
+  readonly urisByPath = new Map<string, string>();
+
+  async storeFile(path: string, sourceUri: string) {
+    this.urisByPath.set(path, sourceUri);
+  }
+
+  async getFileUri(path: string) {
+    return this.urisByPath.get(path) ?? null;
+  }
+
+  async removeFile(path: string) {
+    this.urisByPath.delete(path);
+  }
+
+  async removeDirectory(directoryPath: string) {
+    for (const path of this.urisByPath.keys()) {
+      if (path.startsWith(`${directoryPath}/`)) this.urisByPath.delete(path);
+    }
+  }
+}
+
+/** Records uploads and accepts them, unless a test replaces `answerUpload`. */
+export class FakeFileTransport implements FileTransport {
+  readonly uploadRequests: UploadRequest[] = [];
+  answerUpload = async (_request: UploadRequest): Promise<TransferResponse> => ({
+    status: 200,
+    body: "{}",
+  });
+
+  uploadFile(request: UploadRequest) {
+    this.uploadRequests.push(request);
+    return this.answerUpload(request);
+  }
+
+  async downloadFile() {
+    return { status: 404, body: "" };
+  }
+}
