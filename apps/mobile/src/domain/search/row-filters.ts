@@ -1,6 +1,6 @@
 import { foldText, splitQuery } from "@/lib/text";
 
-import type { CalendarEvent, Contact, DiaryEntry, Task } from "../rows";
+import type { CalendarEvent, Contact, DiaryEntry, StoredFile, Task } from "../rows";
 
 type RowFilter<Value> = (rows: readonly Value[], query: string) => Value[];
 
@@ -35,6 +35,8 @@ export const filterEvents = createRowFilter<CalendarEvent>(
 export const filterDiaryEntries = createRowFilter<DiaryEntry>((entry) =>
   entry.taskTitle === null ? entry.note : `${entry.note}\n${entry.taskTitle}`,
 );
+
+export const filterFiles = createRowFilter<StoredFile>((file) => file.name);
 
 /** A phone number also matches without its spaces and punctuation. */
 export const filterContacts = createRowFilter<Contact>(

@@ -2,6 +2,7 @@ import {
   buildContact,
   buildDiaryEntry,
   buildEvent,
+  buildFile,
   buildTables,
   buildTask,
   type TestData,
@@ -33,6 +34,13 @@ test("requires every word, in the title or the notes", () => {
   const results = searchData({ tasks: [match, buildTask({ title: "Call Jonas" })] }, "budget call");
 
   expect(results.tasks.rows).toEqual([match]);
+});
+
+test("finds a file by its name unless it is deleted", () => {
+  const file = buildFile({ name: "Proposal.pdf" });
+  const deletedFile = buildFile({ name: "Old proposal.pdf", deletedAt: DELETED_AT });
+
+  expect(searchData({ files: [file, deletedFile] }, "proposal").files.rows).toEqual([file]);
 });
 
 test("lists open tasks before done ones", () => {

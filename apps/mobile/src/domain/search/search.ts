@@ -1,11 +1,18 @@
 import { partition } from "es-toolkit";
 
 import { listSortedContacts } from "../contacts/contact-list";
+import { listRecentFiles } from "../files/file-list";
 import type { Row, Tables } from "../rows";
-import { filterContacts, filterDiaryEntries, filterEvents, filterTasks } from "./row-filters";
+import {
+  filterContacts,
+  filterDiaryEntries,
+  filterEvents,
+  filterFiles,
+  filterTasks,
+} from "./row-filters";
 import { listActiveTasks } from "../tasks/task-tree";
 
-export type SearchedTableName = "tasks" | "contacts" | "events" | "diaryEntries";
+export type SearchedTableName = "tasks" | "contacts" | "files" | "events" | "diaryEntries";
 
 type Matches<Value> = { rows: Value[]; totalCount: number };
 export type SearchResults = { [Name in SearchedTableName]: Matches<Row<Name>> };
@@ -19,10 +26,10 @@ type SearchRequest = {
 
 /**
  * Returns the rows that hold every word of `query`, ignoring case and accents: open tasks before
- * done ones, contacts by name, and events and diary entries latest first.
+ * done ones, contacts by name, and files, events and diary entries latest first.
  */
 export function searchTables(
-  tables: Pick<Tables, SearchedTableName>,
+  tables: Pick<Tables, SearchedTableName | "fileVersions">,
   { userId, query, limit }: SearchRequest,
 ): SearchResults {
   const tasks = filterTasks(listActiveTasks(tables.tasks, userId), query);
@@ -30,6 +37,10 @@ export function searchTables(
   return {
     tasks: selectFirst(openTasks.concat(doneTasks), limit),
     contacts: selectFirst(filterContacts(listSortedContacts(tables.contacts), query), limit),
+    files: selectFirst(
+      filterFiles(listRecentFiles(tables.files, tables.fileVersions), query),
+      limit,
+    ),
     events: selectLatest(filterEvents(Array.from(tables.events.values()), query), limit),
     diaryEntries: selectLatest(
       filterDiaryEntries(Array.from(tables.diaryEntries.values()), query),

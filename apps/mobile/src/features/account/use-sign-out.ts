@@ -1,23 +1,28 @@
+import { compact } from "es-toolkit";
+
 import { useDialog } from "@/components/ui/use-dialog";
 import { useAuthControls } from "@/data/auth/hooks";
 import { useSyncStatus } from "@/data/sync/hooks";
+import { usePendingUploads } from "@/data/uploads/hooks";
 import { useTranslate } from "@/i18n";
 
-/** Returns a function that signs out after a confirmation, which names any unsynced changes. */
+/** Returns a function that signs out after a confirmation, which names what would be lost. */
 export function useSignOut(): () => Promise<void> {
   const translate = useTranslate();
   const dialog = useDialog();
   const { signOut } = useAuthControls();
   const { pendingCount, rejectedCount } = useSyncStatus();
   const unsyncedCount = pendingCount + rejectedCount;
+  const uploadCount = usePendingUploads().length;
 
   return async function confirmSignOut() {
+    const warnings = compact([
+      unsyncedCount > 0 && translate("auth.signOut.unsynced", { count: unsyncedCount }),
+      uploadCount > 0 && translate("uploads.lostOnSignOut", { count: uploadCount }),
+    ]);
     const isConfirmed = await dialog.confirm({
       title: translate("auth.signOut.title"),
-      message:
-        unsyncedCount > 0
-          ? translate("auth.signOut.unsynced", { count: unsyncedCount })
-          : translate("auth.signOut.message"),
+      message: warnings.length > 0 ? warnings.join(" ") : translate("auth.signOut.message"),
       confirmLabel: translate("auth.signOut.action"),
       isDestructive: true,
     });

@@ -6,6 +6,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useSyncStatus } from "@/data/sync/hooks";
+import { useUploadCounts } from "@/data/uploads/hooks";
 import { useTranslate } from "@/i18n";
 import { applyOpacity, createThemedStyles, sizes, spacing } from "@/theme";
 
@@ -16,6 +17,7 @@ export function SyncStatusBanner(): ReactElement {
   const styles = useStyles();
   const pathname = usePathname();
   const { isOnline, rejectedCount } = useSyncStatus();
+  const { failedUploadCount } = useUploadCounts();
 
   return (
     <View aria-live="polite">
@@ -27,14 +29,16 @@ export function SyncStatusBanner(): ReactElement {
           </Text>
         </View>
       )}
-      {rejectedCount > 0 && pathname !== SYNC_STATUS_PATH && (
+      {rejectedCount + failedUploadCount > 0 && pathname !== SYNC_STATUS_PATH && (
         <Touchable
           onPress={() => router.push(SYNC_STATUS_PATH)}
           style={[styles.notice, styles.rejected]}
         >
           <Icon name="alert-circle" size={sizes.iconSmall} color="error" />
           <Text variant="label" weight="semibold" color="error" style={styles.text}>
-            {translate("sync.rejectedCount", { count: rejectedCount })}
+            {rejectedCount > 0
+              ? translate("sync.rejectedCount", { count: rejectedCount })
+              : translate("uploads.failedCount", { count: failedUploadCount })}
           </Text>
           <Icon name="chevron-forward" size={sizes.iconTiny} color="error" />
         </Touchable>

@@ -1,3 +1,4 @@
+import { account } from "./account";
 import { assignment } from "./assignment";
 import { auth } from "./auth";
 import { calendar } from "./calendar";
@@ -35,10 +36,12 @@ import { tasks } from "./tasks";
 import { team } from "./team";
 import { transfer } from "./transfer";
 import { trash } from "./trash";
+import { uploads } from "./uploads";
 import { web } from "./web";
 import { workingDay } from "./working-day";
 
 export const messagesByArea = {
+  account,
   assignment,
   auth,
   calendar,
@@ -76,6 +79,7 @@ export const messagesByArea = {
   team,
   transfer,
   trash,
+  uploads,
   web,
   workingDay,
 };

@@ -4,7 +4,7 @@ export const search = defineMessages({
   en: {
     placeholder: "Search everything",
     promptTitle: "Find anything",
-    promptMessage: "Search your tasks, notes, contacts, events and diary.",
+    promptMessage: "Search your tasks, notes, contacts, files, events and diary.",
     noResults: "Nothing matches “%{query}”",
     noResultsMessage: "Check the spelling or try fewer words.",
     showAll: "Show all",
@@ -13,6 +13,7 @@ export const search = defineMessages({
     tables: {
       tasks: "Tasks",
       contacts: "Contacts",
+      files: "Files",
       events: "Events",
       diaryEntries: "Diary",
     },
@@ -20,7 +21,7 @@ export const search = defineMessages({
   de: {
     placeholder: "Alles durchsuchen",
     promptTitle: "Finde alles",
-    promptMessage: "Durchsuche Aufgaben, Notizen, Kontakte, Termine und Tagebuch.",
+    promptMessage: "Durchsuche Aufgaben, Notizen, Kontakte, Dateien, Termine und Tagebuch.",
     noResults: "Nichts passt zu „%{query}“",
     noResultsMessage: "Prüfe die Schreibweise oder versuche weniger Wörter.",
     showAll: "Alle anzeigen",
@@ -29,6 +30,7 @@ export const search = defineMessages({
     tables: {
       tasks: "Aufgaben",
       contacts: "Kontakte",
+      files: "Dateien",
       events: "Termine",
       diaryEntries: "Tagebuch",
     },
@@ -36,7 +38,7 @@ export const search = defineMessages({
   es: {
     placeholder: "Buscar en todo",
     promptTitle: "Encuentra lo que sea",
-    promptMessage: "Busca en tus tareas, notas, contactos, eventos y diario.",
+    promptMessage: "Busca en tus tareas, notas, contactos, archivos, eventos y diario.",
     noResults: "Nada coincide con «%{query}»",
     noResultsMessage: "Revisa la ortografía o prueba con menos palabras.",
     showAll: "Ver todo",
@@ -45,6 +47,7 @@ export const search = defineMessages({
     tables: {
       tasks: "Tareas",
       contacts: "Contactos",
+      files: "Archivos",
       events: "Eventos",
       diaryEntries: "Diario",
     },

@@ -7,6 +7,7 @@ import { unwrapResponse } from "@/api/client";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { useApiClient, useAuthControls } from "@/data/auth/hooks";
 import type { Schemas } from "@/domain/rows";
+import { MAX_DISPLAY_NAME_LENGTH } from "@/domain/user";
 import { EmailField } from "@/features/account/EmailField";
 import { PasswordField } from "@/features/account/PasswordField";
 import { hasErrorCode } from "@/features/errors/error-code";
@@ -15,8 +16,6 @@ import { getDeviceLocaleSettings, useTranslate } from "@/i18n";
 import { AuthLayout } from "./AuthLayout";
 import { AuthSwitchLink } from "./AuthSwitchLink";
 import { SubmitButton } from "./SubmitButton";
-
-const MAX_DISPLAY_NAME_LENGTH = 80;
 
 export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactElement {
   const translate = useTranslate();

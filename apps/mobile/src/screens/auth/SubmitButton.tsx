@@ -8,6 +8,7 @@ import { useTranslate } from "@/i18n";
 
 type SubmitButtonProps = LabeledAction & {
   isPending: boolean;
+  isDestructive?: boolean;
   /** A failure that does not belong to one field. */
   error: Error | null;
 };
@@ -15,6 +16,7 @@ type SubmitButtonProps = LabeledAction & {
 export function SubmitButton({
   label,
   isPending,
+  isDestructive,
   error,
   onPress,
 }: SubmitButtonProps): ReactElement {
@@ -24,6 +26,7 @@ export function SubmitButton({
     <>
       {error && <ErrorMessage message={describeError(error)} />}
       <Button
+        variant={isDestructive ? "destructive" : "primary"}
         label={error instanceof ConnectionError ? translate("auth.tryAgain") : label}
         isLoading={isPending}
         onPress={onPress}

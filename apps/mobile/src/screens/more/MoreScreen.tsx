@@ -4,6 +4,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { useNowMs } from "@/data/clock";
 import { usePullToRefresh, useSyncStatus } from "@/data/sync/hooks";
+import { useUploadCounts } from "@/data/uploads/hooks";
 import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
 import { useFormatters, useTranslate } from "@/i18n";
 import { sizes, spacing } from "@/theme";
@@ -40,7 +41,11 @@ function useSyncSummary(): string {
   const { formatTimeAgo } = useFormatters();
   const nowMs = useNowMs();
   const { pendingCount, lastSyncedAtMs } = useSyncStatus();
+  const { waitingUploadCount } = useUploadCounts();
   if (pendingCount > 0) return translate("sync.pendingCount", { count: pendingCount });
+  if (waitingUploadCount > 0) {
+    return translate("uploads.waitingCount", { count: waitingUploadCount });
+  }
   return translate("sync.syncedAgo", { time: formatTimeAgo(lastSyncedAtMs ?? nowMs, nowMs) });
 }
 

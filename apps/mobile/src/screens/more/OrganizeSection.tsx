@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
 
+import { LinkRow } from "@/components/ui/LinkRow";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useTable } from "@/data/store/hooks";
 import { listActiveRows } from "@/domain/rows";
 import { useTranslate } from "@/i18n";
 
-import { LinkRow } from "./LinkRow";
-
 export function OrganizeSection(): ReactElement {
   const translate = useTranslate();
   const contexts = useTable("contexts");
   const contacts = useTable("contacts");
+  const files = useTable("files");
   return (
     <>
       <SectionHeader title={translate("more.sections.organize")} />
@@ -25,6 +25,12 @@ export function OrganizeSection(): ReactElement {
         icon="person-outline"
         title={translate("more.rows.contacts")}
         count={listActiveRows(contacts).length}
+      />
+      <LinkRow
+        href="/files"
+        icon="document-outline"
+        title={translate("more.rows.files")}
+        count={listActiveRows(files).length}
       />
     </>
   );

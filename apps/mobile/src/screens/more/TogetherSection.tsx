@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 
 import { CountBadge } from "@/components/ui/CountBadge";
+import { LinkRow } from "@/components/ui/LinkRow";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useUnreadCount } from "@/features/messages/use-unread-count";
 import { useTeams } from "@/features/team/use-teams";
 import { useTranslate } from "@/i18n";
-
-import { LinkRow } from "./LinkRow";
 
 export function TogetherSection(): ReactElement {
   const translate = useTranslate();

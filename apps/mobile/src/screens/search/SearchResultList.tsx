@@ -10,7 +10,7 @@ import { createThemedStyles } from "@/theme";
 
 import { RESULT_COMPONENTS } from "./SearchResults";
 
-const SECTION_ORDER: SearchedTableName[] = ["tasks", "contacts", "events", "diaryEntries"];
+const SECTION_ORDER: SearchedTableName[] = ["tasks", "contacts", "files", "events", "diaryEntries"];
 const COLLAPSED_ROW_COUNT = 8;
 
 export function SearchResultList({ query }: { query: string }): ReactElement {

@@ -1,12 +1,14 @@
 import { router } from "expo-router";
 import { type ComponentType, memo, type ReactElement } from "react";
 
+import { FileIcon } from "@/components/files/FileIcon";
 import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
 import { Avatar } from "@/components/ui/Avatar";
 import { useToday } from "@/data/clock";
 import { useRow } from "@/data/store/hooks";
 import { findExcerpt } from "@/domain/search/highlight";
 import type { SearchedTableName } from "@/domain/search/search";
+import { useCurrentVersion } from "@/features/files/use-current-version";
 import { TaskMetadata } from "@/features/tasks/TaskMetadata";
 import { useOpenTask } from "@/features/tasks/use-open-task";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
@@ -19,6 +21,7 @@ type ResultProps = { rowId: string; query: string };
 export const RESULT_COMPONENTS: Record<SearchedTableName, ComponentType<ResultProps>> = {
   tasks: memo(TaskResult),
   contacts: memo(ContactResult),
+  files: memo(FileResult),
   events: memo(EventResult),
   diaryEntries: memo(DiaryEntryResult),
 };
@@ -51,6 +54,23 @@ function ContactResult({ rowId, query }: ResultProps): ReactElement | null {
       title={contact.name}
       details={[contact.organization, ...contact.emails, ...contact.phones, contact.notes]}
       onPress={() => router.push(`/contact/${rowId}`)}
+    />
+  );
+}
+
+function FileResult({ rowId, query }: ResultProps): ReactElement | null {
+  const { formatBytes } = useFormatters();
+  const file = useRow("files", rowId);
+  const version = useCurrentVersion(rowId);
+  if (!file) return null;
+  return (
+    <SearchResultRow
+      query={query}
+      leading={<FileIcon mimeType={version?.mimeType} />}
+      title={file.name}
+      details={[]}
+      value={version && formatBytes(version.sizeBytes)}
+      onPress={() => router.push(`/file/${rowId}`)}
     />
   );
 }

@@ -4,6 +4,8 @@ import { FlatList } from "react-native";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { usePullToRefresh, useRejectedChanges } from "@/data/sync/hooks";
+import { usePendingUploads } from "@/data/uploads/hooks";
+import { UploadList } from "@/features/files/UploadList";
 import { useTranslate } from "@/i18n";
 
 import { RejectedChangeItem } from "./RejectedChangeItem";
@@ -12,6 +14,7 @@ import { SyncSummary } from "./SyncSummary";
 export function SyncStatusScreen(): ReactElement {
   const translate = useTranslate();
   const rejectedChanges = useRejectedChanges();
+  const uploads = usePendingUploads();
   const refreshProps = usePullToRefresh();
   return (
     <StackScreen title={translate("sync.title")}>
@@ -22,6 +25,8 @@ export function SyncStatusScreen(): ReactElement {
         ListHeaderComponent={
           <>
             <SyncSummary />
+            {uploads.length > 0 && <SectionHeader title={translate("uploads.title")} />}
+            <UploadList uploads={uploads} />
             {rejectedChanges.length > 0 && (
               <SectionHeader title={translate("sync.rejectedSection")} />
             )}

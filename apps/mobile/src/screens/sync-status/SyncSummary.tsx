@@ -7,6 +7,7 @@ import { ErrorMessage } from "@/components/ui/ErrorMessage";
 import { ListRow } from "@/components/ui/ListRow";
 import { useNowMs } from "@/data/clock";
 import { useSyncControls, useSyncStatus } from "@/data/sync/hooks";
+import { useUploadCounts } from "@/data/uploads/hooks";
 import { useFormatters, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
@@ -16,6 +17,7 @@ export function SyncSummary(): ReactElement {
   const nowMs = useNowMs();
   const { syncNow } = useSyncControls();
   const { isSyncing, pendingCount, lastSyncedAtMs, unreadableChangeCount } = useSyncStatus();
+  const { waitingUploadCount } = useUploadCounts();
   return (
     <>
       <SyncHeadline />
@@ -29,6 +31,13 @@ export function SyncSummary(): ReactElement {
         title={translate("sync.waiting")}
         value={formatNumber(pendingCount)}
       />
+      {waitingUploadCount > 0 && (
+        <ListRow
+          icon="document-outline"
+          title={translate("uploads.waitingLabel")}
+          value={formatNumber(waitingUploadCount)}
+        />
+      )}
       <View style={styles.footer}>
         {unreadableChangeCount > 0 && (
           <ErrorMessage
@@ -50,12 +59,17 @@ export function SyncSummary(): ReactElement {
 function SyncHeadline(): ReactElement {
   const translate = useTranslate();
   const { isOnline, pendingCount, rejectedCount } = useSyncStatus();
-  if (rejectedCount > 0) {
+  const { waitingUploadCount, failedUploadCount } = useUploadCounts();
+  if (rejectedCount + failedUploadCount > 0) {
     return (
       <EmptyState
         icon="alert-circle-outline"
         iconColor="error"
-        title={translate("sync.rejectedCount", { count: rejectedCount })}
+        title={
+          rejectedCount > 0
+            ? translate("sync.rejectedCount", { count: rejectedCount })
+            : translate("uploads.failedCount", { count: failedUploadCount })
+        }
         message={translate("sync.rejectedDetail")}
       />
     );
@@ -70,11 +84,15 @@ function SyncHeadline(): ReactElement {
       />
     );
   }
-  if (pendingCount > 0) {
+  if (pendingCount + waitingUploadCount > 0) {
     return (
       <EmptyState
         icon="cloud-upload-outline"
-        title={translate("sync.pendingCount", { count: pendingCount })}
+        title={
+          pendingCount > 0
+            ? translate("sync.pendingCount", { count: pendingCount })
+            : translate("uploads.waitingCount", { count: waitingUploadCount })
+        }
         message={translate("sync.pendingDetail")}
       />
     );

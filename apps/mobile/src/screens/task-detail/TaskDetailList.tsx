@@ -10,6 +10,7 @@ import { isDeclinedByUser, isTaskOwner } from "@/domain/tasks/permissions";
 import { getTaskTree } from "@/domain/tasks/task-tree";
 import { listChildren } from "@/domain/tree";
 import { TaskTimeSection } from "@/features/diary/TaskTimeSection";
+import { TaskFilesSection } from "@/features/files/TaskFilesSection";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useTranslate } from "@/i18n";
@@ -51,6 +52,7 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
     if (item.kind === "comment") return <CommentListItem comment={item.comment} />;
     return (
       <>
+        <TaskFilesSection task={task} />
         <TaskTimeSection taskId={task.id} />
         {comments.length > 0 && <SectionHeader title={translate("taskDetail.comments.title")} />}
       </>

@@ -7,6 +7,7 @@ import { canDecline } from "@/domain/assignment/actions";
 import { canReportProgress, isTaskOwner } from "@/domain/tasks/permissions";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { useAssignmentActions } from "@/features/assignment/use-assignment-actions";
+import { AttachFileButton } from "@/features/files/AttachFileButton";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
 
@@ -71,6 +72,7 @@ export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | nul
 
   return (
     <>
+      {isTaskOwner(task, userId) && <AttachFileButton taskId={taskId} />}
       <IconButton
         icon="ellipsis-horizontal"
         label={translate("common.moreActions")}

@@ -1,8 +1,9 @@
 import { type Href, router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
 import { useFormatters } from "@/i18n";
+
+import { ListRow, type ListRowProps } from "./ListRow";
 
 type LinkRowProps = ListRowProps & {
   href: Href;

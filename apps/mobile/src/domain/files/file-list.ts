@@ -1,0 +1,43 @@
+import { groupBy, mapValues, orderBy, sumBy } from "es-toolkit";
+import { weakMapMemoize } from "reselect";
+
+import {
+  type FileVersion,
+  findActiveRow,
+  listActiveRows,
+  type RowMap,
+  type StoredFile,
+} from "../rows";
+
+const NO_VERSIONS: FileVersion[] = [];
+
+const groupVersionsByFile = weakMapMemoize((versions: RowMap<FileVersion>) =>
+  mapValues(
+    groupBy(Array.from(versions.values()), (version) => version.fileId),
+    (fileVersions) => orderBy(fileVersions, ["version"], ["desc"]),
+  ),
+);
+
+/** Returns the history of `fileId`, starting with its current version. */
+export function listVersions(versions: RowMap<FileVersion>, fileId: string): FileVersion[] {
+  return groupVersionsByFile(versions)[fileId] ?? NO_VERSIONS;
+}
+
+/** Returns the user's own files and those shared with them, latest upload first. */
+export const listRecentFiles = weakMapMemoize(
+  (files: RowMap<StoredFile>, versions: RowMap<FileVersion>): StoredFile[] => {
+    const entries = listActiveRows(files).map((file) => ({
+      file,
+      uploadedAt: listVersions(versions, file.id)[0]?.uploadedAt ?? "",
+    }));
+    return orderBy(entries, ["uploadedAt"], ["desc"]).map(({ file }) => file);
+  },
+);
+
+/** Every version counts toward the quota of the file's owner. */
+export const getStorageUsedBytes = weakMapMemoize(
+  (files: RowMap<StoredFile>, versions: RowMap<FileVersion>, userId: string): number =>
+    sumBy(Array.from(versions.values()), ({ fileId, sizeBytes }) =>
+      findActiveRow(files, fileId)?.ownerId === userId ? sizeBytes : 0,
+    ),
+);

@@ -1,0 +1,39 @@
+import { uniq } from "es-toolkit";
+
+import { type ActionContext, createRow, deleteRow, type RowChange } from "../changes";
+import {
+  type FileLink,
+  findActiveRow,
+  listActiveRows,
+  type StoredFile,
+  type Tables,
+} from "../rows";
+import { findActiveTask } from "../tasks/task-tree";
+
+type LinkedIds = Pick<FileLink, "fileId" | "taskId">;
+
+// Two devices can link the same pair, so every function here allows for duplicate links.
+
+export function listTaskFiles({ files, fileLinks }: Tables, taskId: string): StoredFile[] {
+  const links = listActiveRows(fileLinks).filter((link) => link.taskId === taskId);
+  return uniq(links.flatMap((link) => findActiveRow(files, link.fileId) ?? []));
+}
+
+export function listLinkedTaskIds({ tasks, fileLinks }: Tables, fileId: string): string[] {
+  const links = listActiveRows(fileLinks).filter((link) => link.fileId === fileId);
+  return uniq(links.flatMap((link) => findActiveTask(tasks, link.taskId)?.id ?? []));
+}
+
+export function linkFile({ tables, createId }: ActionContext, ids: LinkedIds): RowChange[] {
+  return listLinks(tables, ids).length > 0 ? [] : [createRow("fileLinks", createId(), ids)];
+}
+
+export function unlinkFile({ tables }: ActionContext, ids: LinkedIds): RowChange[] {
+  return listLinks(tables, ids).map((link) => deleteRow("fileLinks", link.id));
+}
+
+function listLinks({ fileLinks }: Tables, { fileId, taskId }: LinkedIds): FileLink[] {
+  return listActiveRows(fileLinks).filter(
+    (link) => link.fileId === fileId && link.taskId === taskId,
+  );
+}

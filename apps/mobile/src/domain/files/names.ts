@@ -1,0 +1,35 @@
+export const MAX_FILE_NAME_LENGTH = 255;
+
+/** Up to seven characters with a letter among them, so that "Minutes 12.01" has no extension. */
+const EXTENSION_PATTERN = /^(.+)(\.(?=\d*[a-z])[a-z\d]{1,7})$/i;
+
+/** `extension` includes its dot, and is empty if `name` has none. */
+export function splitFileName(name: string): { stem: string; extension: string } {
+  const [, stem = name, extension = ""] = EXTENSION_PATTERN.exec(name) ?? [];
+  return { stem, extension };
+}
+
+/** Apple's file systems report accented letters decomposed, and most others composed. */
+export function isSameFileName(first: string, second: string): boolean {
+  return first.normalize().toLowerCase() === second.normalize().toLowerCase();
+}
+
+/** Returns `name` with the lowest number, as in "Plan (2).pdf", that `takenNames` lacks. */
+export function createUniqueFileName(name: string, takenNames: readonly string[]): string {
+  const { stem, extension } = splitFileName(name);
+  for (let copyNumber = 2; ; copyNumber += 1) {
+    const candidate = appendSuffix(stem, ` (${copyNumber})${extension}`);
+    if (!takenNames.some((takenName) => isSameFileName(takenName, candidate))) return candidate;
+  }
+}
+
+/** Other apps open a file by its extension, so a `newName` without one keeps the previous one. */
+export function keepExtension(newName: string, previousName: string): string {
+  return splitFileName(newName).extension === ""
+    ? appendSuffix(newName, splitFileName(previousName).extension)
+    : newName;
+}
+
+function appendSuffix(stem: string, suffix: string): string {
+  return [...stem].slice(0, MAX_FILE_NAME_LENGTH - suffix.length).join("") + suffix;
+}

@@ -1,0 +1,1 @@
+export const MAX_DISPLAY_NAME_LENGTH = 80;

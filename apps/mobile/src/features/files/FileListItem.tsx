@@ -1,0 +1,63 @@
+import { compact } from "es-toolkit";
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+
+import { FileIcon } from "@/components/files/FileIcon";
+import { ErrorMessage } from "@/components/ui/ErrorMessage";
+import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
+import { useToday } from "@/data/clock";
+import { useCurrentUser, useRejection } from "@/data/store/hooks";
+import type { StoredFile } from "@/domain/rows";
+import { useDescribeRejection } from "@/features/errors/use-describe-rejection";
+import { useFormatters, useTranslate } from "@/i18n";
+import { getDateInZone } from "@/lib/time";
+
+import { useCurrentVersion } from "./use-current-version";
+
+type FileListItemProps = Pick<ListRowProps, "trailing"> & {
+  file: StoredFile;
+  /** Replaces opening File detail. */
+  onSelect?: (fileId: string) => void;
+};
+
+export const FileListItem = memo(function FileListItem({
+  file,
+  trailing,
+  onSelect,
+}: FileListItemProps): ReactElement {
+  const describeRejection = useDescribeRejection();
+  const version = useCurrentVersion(file.id);
+  const summary = useFileSummary(file);
+  const rejectedChange = useRejection("files", file.id);
+  return (
+    <ListRow
+      leading={<FileIcon mimeType={version?.mimeType} />}
+      title={file.name}
+      subtitle={
+        rejectedChange ? (
+          <ErrorMessage message={describeRejection(rejectedChange.rejection)} />
+        ) : (
+          summary
+        )
+      }
+      trailing={trailing}
+      hasChevron={!onSelect && !trailing}
+      onPress={() => (onSelect ? onSelect(file.id) : router.push(`/file/${file.id}`))}
+    />
+  );
+});
+
+function useFileSummary(file: StoredFile): string {
+  const translate = useTranslate();
+  const { formatBytes, formatRelativeDate } = useFormatters();
+  const today = useToday();
+  const user = useCurrentUser();
+  const version = useCurrentVersion(file.id);
+  if (!version) return "";
+  return compact([
+    file.ownerId !== user.id && translate("files.sharedWithYou"),
+    version.version > 1 && translate("files.version.title", { version: version.version }),
+    formatBytes(version.sizeBytes),
+    formatRelativeDate(getDateInZone(Date.parse(version.uploadedAt), user.timeZone), today),
+  ]).join(" · ");
+}

@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from "react";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { SearchField } from "@/components/ui/SearchField";
+import { Sheet } from "@/components/ui/Sheet";
+import { SheetFlatList } from "@/components/ui/SheetFlatList";
+import type { StoredFile } from "@/domain/rows";
+import { filterFiles } from "@/domain/search/row-filters";
+import { createSelectHandler, type PickerSheetProps } from "@/features/pickers/picker-sheet";
+import { useTranslate } from "@/i18n";
+
+import { FileListItem } from "./FileListItem";
+
+type FilePickerSheetProps = PickerSheetProps<string> & { files: StoredFile[] };
+
+export function FilePickerSheet(props: FilePickerSheetProps): ReactElement {
+  const translate = useTranslate();
+  return (
+    <Sheet
+      isOpen={props.isOpen}
+      onClose={props.onClose}
+      title={translate("files.attachFile")}
+      layout="list"
+    >
+      <FileOptions {...props} />
+    </Sheet>
+  );
+}
+
+function FileOptions(props: FilePickerSheetProps): ReactElement {
+  const translate = useTranslate();
+  const [query, setQuery] = useState("");
+  const selectAndClose = createSelectHandler(props);
+  return (
+    <>
+      <SearchField placeholder={translate("files.search")} value={query} onChangeText={setQuery} />
+      <SheetFlatList
+        data={filterFiles(props.files, query)}
+        renderItem={({ item }: { item: StoredFile }) => (
+          <FileListItem file={item} onSelect={selectAndClose} />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            iconColor="textSecondary"
+            title={translate("search.noResults", { query })}
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { type ReactElement, useState } from "react";
+
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
+import { usePendingUploads } from "@/data/uploads/hooks";
+import { listTaskFiles } from "@/domain/files/links";
+import type { Task } from "@/domain/rows";
+import { isTaskOwner } from "@/domain/tasks/permissions";
+import { useTranslate } from "@/i18n";
+
+import { AttachFileSheet } from "./AttachFileSheet";
+import { FileListItem } from "./FileListItem";
+import { UnlinkButton } from "./UnlinkButton";
+import { UploadList } from "./UploadList";
+
+/** The files attached to `task`. An assignee can only open them. */
+export function TaskFilesSection({ task }: { task: Task }): ReactElement | null {
+  const translate = useTranslate();
+  const isOwner = isTaskOwner(task, useCurrentUser().id);
+  const files = useTableSelector((tables) => listTaskFiles(tables, task.id));
+  const uploads = usePendingUploads().filter((upload) => upload.taskId === task.id);
+  const [isAttaching, setIsAttaching] = useState(false);
+  if (!isOwner && files.length === 0) return null;
+
+  const attachAction = { label: translate("files.attach"), onPress: () => setIsAttaching(true) };
+  return (
+    <>
+      <SectionHeader title={translate("files.title")} action={isOwner ? attachAction : undefined} />
+      {files.map((file) => (
+        <FileListItem
+          key={file.id}
+          file={file}
+          trailing={isOwner && <UnlinkButton fileId={file.id} taskId={task.id} />}
+        />
+      ))}
+      <UploadList uploads={uploads} />
+      <AttachFileSheet
+        taskId={task.id}
+        isOpen={isAttaching}
+        onClose={() => setIsAttaching(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { TransferProgressCard } from "@/components/files/TransferProgressCard";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
+import { useDialog } from "@/components/ui/use-dialog";
+import { useToast } from "@/components/ui/use-toast";
+import { useUploadControls, useUploadProgress } from "@/data/uploads/hooks";
+import type { PendingUpload, UploadFailure } from "@/data/uploads/pending-upload";
+import { useFormatters, useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+import { useDescribeUploadFailure } from "./use-describe-upload-failure";
+
+/** An upload in any of its states: waiting, being sent, or failed. */
+export function UploadCard({ upload }: { upload: PendingUpload }): ReactElement {
+  const translate = useTranslate();
+  const { formatBytes } = useFormatters();
+  const { removeUpload } = useUploadControls();
+  const progress = useUploadProgress(upload.id);
+  const { id, name, sizeBytes, failure } = upload;
+
+  if (failure) return <FailedUploadCard upload={upload} failure={failure} />;
+  if (progress) {
+    return (
+      <TransferProgressCard
+        title={translate("uploads.sending", { name })}
+        progress={progress}
+        onCancel={() => removeUpload(id)}
+      />
+    );
+  }
+  return (
+    <Card style={styles.waitingCard}>
+      <Icon name="time-outline" />
+      <View style={styles.texts}>
+        <Text weight="semibold" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="label" color="textSecondary">
+          {translate("uploads.waiting", { size: formatBytes(sizeBytes) })}
+        </Text>
+      </View>
+      <IconButton
+        icon="close"
+        label={translate("uploads.cancel", { name })}
+        onPress={() => removeUpload(id)}
+        style={styles.cancel}
+      />
+    </Card>
+  );
+}
+
+type FailedUploadCardProps = { upload: PendingUpload; failure: UploadFailure };
+
+function FailedUploadCard({ upload, failure }: FailedUploadCardProps): ReactElement {
+  const translate = useTranslate();
+  const describeFailure = useDescribeUploadFailure();
+  const dialog = useDialog();
+  const { showToast } = useToast();
+  const { retryUpload, removeUpload } = useUploadControls();
+
+  function handleRetry(): void {
+    retryUpload(upload).catch(() => showToast({ message: translate("errors.storage") }));
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await dialog.confirm({
+      title: translate("uploads.discardTitle"),
+      message: translate("uploads.discardMessage", { name: upload.name }),
+      confirmLabel: translate("common.discard"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await removeUpload(upload.id);
+  }
+
+  return (
+    <Card style={styles.failedCard}>
+      <Icon name="alert-circle" color="error" />
+      <View style={styles.texts}>
+        <Text weight="semibold" numberOfLines={2}>
+          {upload.name}
+        </Text>
+        <Text role="alert" variant="label" color="error">
+          {translate("uploads.failed", { reason: describeFailure(failure) })}
+        </Text>
+        <View style={styles.actions}>
+          <Button
+            size="small"
+            variant="tinted"
+            label={translate("common.retry")}
+            onPress={handleRetry}
+          />
+          <Button
+            size="small"
+            variant="plain"
+            label={translate("common.discard")}
+            onPress={confirmDiscard}
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  waitingCard: { flexDirection: "row", alignItems: "center" },
+  failedCard: { flexDirection: "row" },
+  texts: { flex: 1 },
+  cancel: { margin: -spacing.md, marginLeft: 0 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: spacing.sm },
+});

@@ -1,0 +1,26 @@
+import { useCurrentUser } from "@/data/store/hooks";
+import type { UploadFailure } from "@/data/uploads/pending-upload";
+import { useFormatters, useTranslate } from "@/i18n";
+
+/** Returns a function that gives the user-facing reason for a failed upload. It names any limit. */
+export function useDescribeUploadFailure(): (failure: UploadFailure) => string {
+  const translate = useTranslate();
+  const { formatBytes } = useFormatters();
+  const { maxFileBytes, storageLimitBytes } = useCurrentUser();
+
+  return function describeUploadFailure(failure) {
+    switch (failure) {
+      case "file_too_large":
+      case "request_too_large":
+        return translate("uploads.failures.tooLarge", { limit: formatBytes(maxFileBytes) });
+      case "storage_quota_exceeded":
+        return translate("uploads.failures.overQuota", { limit: formatBytes(storageLimitBytes) });
+      case "not_found":
+        return translate("uploads.failures.fileDeleted");
+      case "content_missing":
+        return translate("uploads.failures.contentMissing");
+      default:
+        return translate(`errors.codes.${failure}`, { defaultValue: translate("errors.unknown") });
+    }
+  };
+}

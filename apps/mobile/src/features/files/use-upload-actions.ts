@@ -1,0 +1,111 @@
+import { sumBy } from "es-toolkit";
+import { router } from "expo-router";
+
+import { useDialog } from "@/components/ui/use-dialog";
+import { useToast } from "@/components/ui/use-toast";
+import { useAccount } from "@/data/account-context";
+import { useCurrentUser, useGetTables } from "@/data/store/hooks";
+import { useUploadControls } from "@/data/uploads/hooks";
+import { hasFailed, type PendingUpload, type UploadTarget } from "@/data/uploads/pending-upload";
+import { getStorageUsedBytes } from "@/domain/files/file-list";
+import { findExceededLimit } from "@/domain/files/limits";
+import { createUniqueFileName, isSameFileName } from "@/domain/files/names";
+import { listActiveRows, type StoredFile } from "@/domain/rows";
+import { useTranslate } from "@/i18n";
+import type { LocalFile } from "@/lib/files/types";
+import { createId } from "@/lib/ids";
+
+import { useDescribeUploadFailure } from "./use-describe-upload-failure";
+
+type UploadActions = {
+  /** If the name is taken, it asks whether to add a version or to keep both files. */
+  uploadFile: (pickedFile: LocalFile, taskId?: string) => Promise<void>;
+  /** If the names differ, it asks first. */
+  uploadVersion: (pickedFile: LocalFile, file: StoredFile) => Promise<void>;
+};
+
+/** Each action tells the user why, if it queues nothing. */
+export function useUploadActions(): UploadActions {
+  const translate = useTranslate();
+  const describeFailure = useDescribeUploadFailure();
+  const dialog = useDialog();
+  const { showToast } = useToast();
+  const user = useCurrentUser();
+  const getTables = useGetTables();
+  const { uploadQueue } = useAccount();
+  const { addUpload } = useUploadControls();
+
+  function listWaitingUploads(): PendingUpload[] {
+    return uploadQueue.state.getState().uploads.filter((upload) => !hasFailed(upload));
+  }
+
+  function checkLimits({ sizeBytes }: LocalFile): boolean {
+    const { files, fileVersions } = getTables();
+    const usedBytes =
+      getStorageUsedBytes(files, fileVersions, user.id) +
+      sumBy(listWaitingUploads(), (upload) => upload.sizeBytes);
+    const limit = findExceededLimit(user, { sizeBytes, usedBytes });
+    if (limit === null) return true;
+
+    const canUpgrade = limit === "storage_quota_exceeded" && user.tier === "free";
+    const planAction = { label: translate("more.rows.plan"), onPress: () => router.push("/plan") };
+    showToast({ message: describeFailure(limit), actions: canUpgrade ? [planAction] : [] });
+    return false;
+  }
+
+  function queueUpload(pickedFile: LocalFile, target: UploadTarget): Promise<void> {
+    return addUpload(pickedFile, target).catch(() =>
+      showToast({ message: translate("errors.storage") }),
+    );
+  }
+
+  /** Includes the files that exist only as a waiting upload. */
+  function listOwnFiles(): Pick<StoredFile, "id" | "name">[] {
+    const { files } = getTables();
+    const firstUploads = listWaitingUploads().filter(({ fileId }) => !files.has(fileId));
+    return [
+      ...listActiveRows(files).filter((file) => file.ownerId === user.id),
+      ...firstUploads.map(({ fileId, name }) => ({ id: fileId, name })),
+    ];
+  }
+
+  async function uploadFile(pickedFile: LocalFile, taskId: string | null = null): Promise<void> {
+    if (!checkLimits(pickedFile)) return;
+    const ownFiles = listOwnFiles();
+    const existingFile = ownFiles.find(({ name }) => isSameFileName(name, pickedFile.name));
+    if (!existingFile) return queueUpload(pickedFile, { fileId: createId(), taskId });
+
+    const choice = await dialog.choose({
+      title: translate("uploads.nameTaken.title", { name: existingFile.name }),
+      message: translate("uploads.nameTaken.message"),
+      options: [
+        { value: "copy", label: translate("uploads.nameTaken.keepBoth") },
+        { value: "version", label: translate("files.newVersion") },
+      ],
+    });
+    if (choice === "version") {
+      await queueUpload(pickedFile, { fileId: existingFile.id, taskId });
+    } else if (choice === "copy") {
+      const takenNames = ownFiles.map((file) => file.name);
+      const name = createUniqueFileName(pickedFile.name, takenNames);
+      await queueUpload({ ...pickedFile, name }, { fileId: createId(), taskId });
+    }
+  }
+
+  async function uploadVersion(pickedFile: LocalFile, file: StoredFile): Promise<void> {
+    if (!checkLimits(pickedFile)) return;
+    const isConfirmed =
+      isSameFileName(pickedFile.name, file.name) ||
+      (await dialog.confirm({
+        title: translate("uploads.nameDiffers.title"),
+        message: translate("uploads.nameDiffers.message", {
+          pickedName: pickedFile.name,
+          name: file.name,
+        }),
+        confirmLabel: translate("uploads.nameDiffers.confirm"),
+      }));
+    if (isConfirmed) await queueUpload(pickedFile, { fileId: file.id, taskId: null });
+  }
+
+  return { uploadFile, uploadVersion };
+}

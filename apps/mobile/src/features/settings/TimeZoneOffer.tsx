@@ -1,0 +1,49 @@
+import { useEffect, useEffectEvent } from "react";
+import { AppState } from "react-native";
+
+import { useDialog } from "@/components/ui/use-dialog";
+import { useDevicePreference } from "@/data/device-preference";
+import { useCurrentUser } from "@/data/store/hooks";
+import { getDeviceLocaleSettings, useTranslate } from "@/i18n";
+import { getTimeZoneCity } from "@/lib/time-zone-list";
+
+import { useUpdateUser } from "./use-update-user";
+
+/** Offers, once for each change of the device's time zone, to make it the account's. */
+export function TimeZoneOffer(): null {
+  const translate = useTranslate();
+  const dialog = useDialog();
+  const updateUser = useUpdateUser();
+  const accountZone = useCurrentUser().timeZone;
+  const [previousZone, setPreviousZone] = useDevicePreference<string | null>(
+    "deviceTimeZone",
+    null,
+  );
+
+  const checkDeviceZone = useEffectEvent(async () => {
+    const { timeZone } = getDeviceLocaleSettings();
+    if (timeZone === previousZone) return;
+    setPreviousZone(timeZone);
+    // "UTC" also stands for a device zone that the engine rejects.
+    if (previousZone === null || timeZone === accountZone || timeZone === "UTC") return;
+
+    const cities = { city: getTimeZoneCity(timeZone), accountCity: getTimeZoneCity(accountZone) };
+    const isConfirmed = await dialog.confirm({
+      title: translate("settings.timeZone.offerTitle", cities),
+      message: translate("settings.timeZone.offerMessage", cities),
+      confirmLabel: translate("settings.timeZone.offerConfirm"),
+      cancelLabel: translate("common.notNow"),
+    });
+    if (isConfirmed) await updateUser({ timeZone });
+  });
+
+  useEffect(() => {
+    void checkDeviceZone();
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "active") void checkDeviceZone();
+    });
+    return (): void => subscription.remove();
+  }, []);
+
+  return null;
+}

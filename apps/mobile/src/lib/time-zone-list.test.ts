@@ -1,0 +1,22 @@
+import { findSupportedName, getTimeZoneCity, searchTimeZones } from "./time-zone-list";
+
+test.each([
+  ["munich", "Berlin"],
+  ["new york", "New York"],
+  ["São Paulo", "Sao Paulo"],
+  ["japan", "Tokyo"],
+  ["calcutta", "Kolkata"],
+  ["utc", "UTC"],
+])("%s finds the zone of %s", (query, expectedCity) => {
+  expect(searchTimeZones(query).map(({ city }) => city)).toContain(expectedCity);
+});
+
+test("an alias replaces a name that the engine rejects", () => {
+  const entry = { ...searchTimeZones("kolkata")[0]!, names: ["Asia/Rejected", "Asia/Calcutta"] };
+
+  expect(findSupportedName(entry)).toBe("Asia/Calcutta");
+});
+
+test("a fixed-offset zone is named by its real offset", () => {
+  expect(getTimeZoneCity("Etc/GMT+5")).toBe("UTC-5");
+});

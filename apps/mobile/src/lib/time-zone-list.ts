@@ -1,0 +1,47 @@
+import rawTimeZones from "@vvo/tzdb/raw-time-zones.json";
+import { memoize, once, sortBy } from "es-toolkit";
+
+import { foldText, splitQuery } from "./text";
+import { isSupportedTimeZone } from "./time";
+
+export type TimeZoneEntry = {
+  city: string;
+  countryName: string;
+  /** The canonical IANA name, followed by the other names of the same zone. */
+  names: string[];
+  searchText: string;
+};
+
+const UTC_ENTRY = { city: "UTC", countryName: "", names: ["UTC"], searchText: "utc gmt" };
+
+/** Returns "New York" for "America/New_York". */
+export function getTimeZoneCity(timeZone: string): string {
+  // The sign in a fixed-offset name such as "Etc/GMT+5" is the opposite of its offset's.
+  const [, sign, hours] = /^Etc\/GMT([+-])(\d+)$/.exec(timeZone) ?? [];
+  if (hours) return `UTC${sign === "+" ? "-" : "+"}${hours}`;
+  return timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
+}
+
+const listEntries = once((): TimeZoneEntry[] => {
+  const entries = rawTimeZones.map((zone) => {
+    const { name, group, countryName, mainCities, alternativeName, abbreviation } = zone;
+    const names = [name, ...group];
+    const terms = [...names, ...mainCities, countryName, alternativeName, abbreviation];
+    return { city: getTimeZoneCity(name), countryName, names, searchText: foldText(terms.join()) };
+  });
+  return sortBy([...entries, UTC_ENTRY], ["city"]);
+});
+
+/** Matches `query` against each zone's IANA names, largest cities, country and common name. */
+export function searchTimeZones(query: string): TimeZoneEntry[] {
+  const words = splitQuery(query);
+  return listEntries().filter(({ searchText }) => words.every((word) => searchText.includes(word)));
+}
+
+/**
+ * Returns the first name of `entry` that this engine accepts. Each check builds a formatter, which
+ * is slow on Hermes, so call it only for the entries on screen.
+ */
+export const findSupportedName = memoize((entry: TimeZoneEntry): string | undefined =>
+  entry.names.find(isSupportedTimeZone),
+);

@@ -1,0 +1,87 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { unwrapResponse } from "@/api/client";
+import { LinkRow } from "@/components/ui/LinkRow";
+import { ListRow } from "@/components/ui/ListRow";
+import { StackScreen } from "@/components/ui/StackScreen";
+import { useDialog } from "@/components/ui/use-dialog";
+import { useToast } from "@/components/ui/use-toast";
+import { useApiClient } from "@/data/auth/hooks";
+import { useCurrentUser } from "@/data/store/hooks";
+import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
+import { useDescribeError } from "@/features/errors/use-describe-error";
+import { useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+export function AccountScreen(): ReactElement {
+  const translate = useTranslate();
+  const { email, emailConfirmed } = useCurrentUser();
+  return (
+    <StackScreen title={translate("account.title")}>
+      <ScrollView>
+        {!emailConfirmed && (
+          <View style={styles.card}>
+            <ConfirmEmailCard />
+          </View>
+        )}
+        <LinkRow
+          href="/settings/email"
+          icon="mail-outline"
+          title={translate("account.email.title")}
+          subtitle={email}
+        />
+        <LinkRow
+          href="/settings/password"
+          icon="lock-closed-outline"
+          title={translate("account.password.title")}
+        />
+        <SignOutOthersRow />
+        <LinkRow
+          isDestructive
+          hasSeparator={false}
+          href="/settings/delete-account"
+          icon="trash-outline"
+          title={translate("account.delete.title")}
+        />
+      </ScrollView>
+    </StackScreen>
+  );
+}
+
+function SignOutOthersRow(): ReactElement {
+  const translate = useTranslate();
+  const describeError = useDescribeError();
+  const dialog = useDialog();
+  const { showToast } = useToast();
+  const api = useApiClient();
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => unwrapResponse(api.POST("/account/signout-others")),
+    onSuccess: () => showToast({ message: translate("account.otherDevices.done") }),
+    onError: (error) => showToast({ message: describeError(error) }),
+  });
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await dialog.confirm({
+      title: translate("account.otherDevices.confirmTitle"),
+      message: translate("account.otherDevices.confirmMessage"),
+      confirmLabel: translate("auth.signOut.action"),
+    });
+    if (isConfirmed) mutate();
+  }
+
+  return (
+    <ListRow
+      icon="phone-portrait-outline"
+      title={translate("account.otherDevices.title")}
+      subtitle={translate("account.otherDevices.hint")}
+      disabled={isPending}
+      onPress={confirmSignOut}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+});

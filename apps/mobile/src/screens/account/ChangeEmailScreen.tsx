@@ -1,0 +1,73 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+
+import { unwrapResponse } from "@/api/client";
+import { FormScreen } from "@/components/ui/FormScreen";
+import { Text } from "@/components/ui/Text";
+import { useApiClient } from "@/data/auth/hooks";
+import { useCurrentUser } from "@/data/store/hooks";
+import { useSyncControls } from "@/data/sync/hooks";
+import type { Schemas } from "@/domain/rows";
+import { EmailField } from "@/features/account/EmailField";
+import { PasswordField } from "@/features/account/PasswordField";
+import { useTranslate } from "@/i18n";
+
+import { useCloseForm } from "./use-close-form";
+import { useFieldErrors } from "./use-field-errors";
+import { SubmitButton } from "../auth/SubmitButton";
+
+export function ChangeEmailScreen(): ReactElement {
+  const translate = useTranslate();
+  const api = useApiClient();
+  const { syncNow } = useSyncControls();
+  const user = useCurrentUser();
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    // An unconfirmed address usually needs only a typing mistake corrected.
+    defaultValues: { newEmail: user.emailConfirmed ? "" : user.email, currentPassword: "" },
+  });
+  const closeForm = useCloseForm(formState.isDirty);
+
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (body: Schemas["ChangeEmailRequest"]) =>
+      unwrapResponse(api.POST("/account/email", { body })),
+    onSuccess: syncNow,
+  });
+  const { passwordError, emailError, formError } = useFieldErrors(error);
+  const submitForm = handleSubmit(({ newEmail, currentPassword }) =>
+    mutate(
+      { newEmail: newEmail.trim(), currentPassword },
+      { onSuccess: ({ email }) => closeForm(translate("account.email.done", { email })) },
+    ),
+  );
+
+  return (
+    <FormScreen
+      title={translate("account.email.title")}
+      footer={
+        <SubmitButton
+          label={translate("common.save")}
+          isPending={isPending}
+          error={formError}
+          onPress={submitForm}
+        />
+      }
+    >
+      <Text color="textSecondary">{translate("account.email.message")}</Text>
+      <EmailField
+        control={control}
+        name="newEmail"
+        error={emailError}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus("currentPassword")}
+      />
+      <PasswordField
+        control={control}
+        name="currentPassword"
+        label={translate("account.currentPassword")}
+        error={passwordError}
+        onSubmitEditing={submitForm}
+      />
+    </FormScreen>
+  );
+}

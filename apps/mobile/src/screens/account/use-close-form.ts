@@ -1,0 +1,15 @@
+import { useDiscardGuard } from "@/components/ui/use-discard-guard";
+import { useToast } from "@/components/ui/use-toast";
+import { navigateBack } from "@/lib/navigation";
+
+/** Guards a form's input while `isDirty`, and returns the function that leaves it once saved. */
+export function useCloseForm(isDirty: boolean): (successMessage: string) => void {
+  const { allowLeaving } = useDiscardGuard(isDirty);
+  const { showToast } = useToast();
+
+  return function closeForm(successMessage) {
+    allowLeaving();
+    navigateBack();
+    showToast({ message: successMessage });
+  };
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from "react";
+import { FlatList, StyleSheet } from "react-native";
+
+import { TransferProgressCard } from "@/components/files/TransferProgressCard";
+import { MissingRowScreen } from "@/components/forms/MissingRowScreen";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { StackScreen } from "@/components/ui/StackScreen";
+import { useToast } from "@/components/ui/use-toast";
+import { useCurrentUser, useTable, useTableSelector } from "@/data/store/hooks";
+import { usePullToRefresh } from "@/data/sync/hooks";
+import { usePendingUploads } from "@/data/uploads/hooks";
+import { listVersions } from "@/domain/files/file-list";
+import { type FileVersion, findActiveRow, type StoredFile } from "@/domain/rows";
+import { RejectionNotice } from "@/features/errors/RejectionNotice";
+import { useDescribeError } from "@/features/errors/use-describe-error";
+import { UploadList } from "@/features/files/UploadList";
+import { useDownload } from "@/features/files/use-download";
+import { useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+import { FileHeader } from "./FileHeader";
+import { FileMenu } from "./FileMenu";
+import { LinkedTasks } from "./LinkedTasks";
+import { getVersionPath } from "./version-path";
+import { VersionListItem } from "./VersionListItem";
+
+export function FileDetailScreen({ fileId }: { fileId: string }): ReactElement {
+  const userId = useCurrentUser().id;
+  const file = useTableSelector(({ files }) => findActiveRow(files, fileId));
+  if (!file) return <MissingRowScreen />;
+
+  const isOwner = file.ownerId === userId;
+  return (
+    <StackScreen actions={isOwner && <FileMenu file={file} />}>
+      <RejectionNotice table="files" rowId={fileId} />
+      <FileDetail file={file} isOwner={isOwner} />
+    </StackScreen>
+  );
+}
+
+function FileDetail({ file, isOwner }: { file: StoredFile; isOwner: boolean }): ReactElement {
+  const translate = useTranslate();
+  const describeError = useDescribeError();
+  const { showToast } = useToast();
+  const refreshProps = usePullToRefresh();
+  const versions = listVersions(useTable("fileVersions"), file.id);
+  const uploads = usePendingUploads().filter((upload) => upload.fileId === file.id);
+  const { isRunning, progress, startDownload, cancelDownload } = useDownload((error) =>
+    showToast({ message: describeError(error) }),
+  );
+
+  function downloadVersion(version: FileVersion): void {
+    const { mimeType } = version;
+    startDownload({ path: getVersionPath(version), fileName: file.name, mimeType });
+  }
+
+  return (
+    <FlatList
+      {...refreshProps}
+      data={versions}
+      renderItem={({ item }) => (
+        <VersionListItem
+          version={item}
+          isCurrent={item.version === file.currentVersion}
+          isOwner={isOwner}
+          onDownload={() => downloadVersion(item)}
+        />
+      )}
+      ListHeaderComponent={
+        <>
+          <FileHeader file={file} versions={versions} isOwner={isOwner} onOpen={downloadVersion}>
+            {isRunning && (
+              <TransferProgressCard
+                title={translate("files.downloading")}
+                progress={progress}
+                onCancel={cancelDownload}
+              />
+            )}
+          </FileHeader>
+          <UploadList uploads={uploads} />
+          <SectionHeader title={translate("files.history")} />
+        </>
+      }
+      ListFooterComponent={<LinkedTasks fileId={file.id} isOwner={isOwner} />}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: spacing.xl } });

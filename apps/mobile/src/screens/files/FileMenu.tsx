@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from "react";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { MenuSheet } from "@/components/ui/MenuSheet";
+import { useDialog } from "@/components/ui/use-dialog";
+import { useTable } from "@/data/store/hooks";
+import { usePendingUploads, useUploadControls } from "@/data/uploads/hooks";
+import { deleteRow, updateRow } from "@/domain/changes";
+import { listVersions } from "@/domain/files/file-list";
+import { keepExtension, MAX_FILE_NAME_LENGTH } from "@/domain/files/names";
+import type { StoredFile } from "@/domain/rows";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { useTranslate } from "@/i18n";
+import { navigateBack } from "@/lib/navigation";
+
+export function FileMenu({ file }: { file: StoredFile }): ReactElement {
+  const translate = useTranslate();
+  const dialog = useDialog();
+  const runAction = useRunAction();
+  const { removeUpload } = useUploadControls();
+  const uploads = usePendingUploads().filter((upload) => upload.fileId === file.id);
+  const versionCount = listVersions(useTable("fileVersions"), file.id).length;
+  const [isOpen, setIsOpen] = useState(false);
+
+  async function renameFile(): Promise<void> {
+    const text = await dialog.prompt({
+      title: translate("files.renameTitle"),
+      label: translate("files.name"),
+      initialValue: file.name,
+      maxLength: MAX_FILE_NAME_LENGTH,
+      confirmLabel: translate("common.save"),
+    });
+    if (text === null || text === file.name) return;
+    await runAction(() => [updateRow("files", file.id, { name: keepExtension(text, file.name) })]);
+  }
+
+  async function deleteFile(): Promise<void> {
+    const isConfirmed = await dialog.confirm({
+      title: translate("files.deleteTitle", { name: file.name }),
+      message: translate("files.deleteMessage", { count: versionCount + uploads.length }),
+      confirmLabel: translate("common.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed && (await runAction(() => [deleteRow("files", file.id)]))) {
+      navigateBack();
+      await Promise.all(uploads.map((upload) => removeUpload(upload.id)));
+    }
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={translate("common.moreActions")}
+        onPress={() => setIsOpen(true)}
+      />
+      <MenuSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={file.name}
+        items={[
+          { label: translate("common.rename"), icon: "create-outline", onPress: renameFile },
+          {
+            label: translate("files.delete"),
+            icon: "trash-outline",
+            isDestructive: true,
+            onPress: deleteFile,
+          },
+        ]}
+      />
+    </>
+  );
+}

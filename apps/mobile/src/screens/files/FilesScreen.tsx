@@ -1,0 +1,93 @@
+import { type ReactElement, useDeferredValue, useState } from "react";
+import { FlatList, StyleSheet } from "react-native";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { FloatingButton } from "@/components/ui/FloatingButton";
+import { SearchField } from "@/components/ui/SearchField";
+import { StackScreen } from "@/components/ui/StackScreen";
+import { useTable } from "@/data/store/hooks";
+import { usePullToRefresh } from "@/data/sync/hooks";
+import { usePendingUploads } from "@/data/uploads/hooks";
+import { listRecentFiles } from "@/domain/files/file-list";
+import type { StoredFile } from "@/domain/rows";
+import { filterFiles } from "@/domain/search/row-filters";
+import { FileListItem } from "@/features/files/FileListItem";
+import { FileSourceSheet } from "@/features/files/FileSourceSheet";
+import { UploadList } from "@/features/files/UploadList";
+import { useUploadActions } from "@/features/files/use-upload-actions";
+import { useTranslate } from "@/i18n";
+import { sizes } from "@/theme";
+
+import { StorageMeter } from "./StorageMeter";
+
+export function FilesScreen(): ReactElement {
+  const translate = useTranslate();
+  const { uploadFile } = useUploadActions();
+  const files = listRecentFiles(useTable("files"), useTable("fileVersions"));
+  const hasUploads = usePendingUploads().length > 0;
+  const [isPicking, setIsPicking] = useState(false);
+  const uploadAction = { label: translate("files.upload"), onPress: () => setIsPicking(true) };
+
+  return (
+    <StackScreen title={translate("files.title")}>
+      {files.length > 0 || hasUploads ? (
+        <FileList files={files} />
+      ) : (
+        <EmptyState
+          icon="documents-outline"
+          title={translate("files.emptyTitle")}
+          message={translate("files.emptyMessage")}
+          action={{ ...uploadAction, label: translate("files.uploadFirst") }}
+        />
+      )}
+      <FloatingButton {...uploadAction} />
+      <FileSourceSheet
+        isOpen={isPicking}
+        onClose={() => setIsPicking(false)}
+        title={translate("files.upload")}
+        onSelect={uploadFile}
+      />
+    </StackScreen>
+  );
+}
+
+function FileList({ files }: { files: StoredFile[] }): ReactElement {
+  const translate = useTranslate();
+  const refreshProps = usePullToRefresh();
+  const uploads = usePendingUploads();
+  const [text, setText] = useState("");
+  const query = useDeferredValue(text.trim());
+  return (
+    <>
+      <SearchField placeholder={translate("files.search")} value={text} onChangeText={setText} />
+      <FlatList
+        {...refreshProps}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        data={filterFiles(files, query)}
+        renderItem={({ item }) => <FileListItem file={item} />}
+        ListHeaderComponent={
+          <>
+            {query === "" && <StorageMeter />}
+            <UploadList uploads={uploads} />
+          </>
+        }
+        ListEmptyComponent={
+          query === "" ? null : (
+            <EmptyState
+              icon="search-outline"
+              iconColor="textSecondary"
+              title={translate("search.noResults", { query })}
+              message={translate("search.noResultsMessage")}
+            />
+          )
+        }
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingBottom: sizes.floatingButtonClearance },
+});

@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from "react";
+
+import { Badge } from "@/components/ui/Badge";
+import { IconButton } from "@/components/ui/IconButton";
+import { ListRow } from "@/components/ui/ListRow";
+import { MenuSheet } from "@/components/ui/MenuSheet";
+import { Text } from "@/components/ui/Text";
+import { TintedCircle } from "@/components/ui/TintedCircle";
+import { useToday } from "@/data/clock";
+import type { FileVersion } from "@/domain/rows";
+import { useFormatters, useTranslate } from "@/i18n";
+import { MAX_COMPACT_FONT_SCALE, sizes } from "@/theme";
+
+import { useDeleteVersion } from "./use-delete-version";
+
+type VersionListItemProps = {
+  version: FileVersion;
+  isCurrent: boolean;
+  isOwner: boolean;
+  onDownload: () => void;
+};
+
+export function VersionListItem({
+  version,
+  isCurrent,
+  isOwner,
+  onDownload,
+}: VersionListItemProps): ReactElement {
+  const translate = useTranslate();
+  const { formatBytes, formatRelativeDateTime } = useFormatters();
+  const today = useToday();
+  const deleteVersion = useDeleteVersion();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const parameters = { version: version.version };
+  const title = translate("files.version.title", parameters);
+  const uploadTime = formatRelativeDateTime(Date.parse(version.uploadedAt), today);
+  const color = isCurrent ? "primary" : "textSecondary";
+
+  return (
+    <>
+      <ListRow
+        leading={
+          <TintedCircle color={color} size={sizes.avatar}>
+            <Text
+              variant="label"
+              weight="semibold"
+              color={color}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
+              {translate("files.version.short", parameters)}
+            </Text>
+          </TintedCircle>
+        }
+        title={title}
+        subtitle={`${uploadTime} · ${formatBytes(version.sizeBytes)}`}
+        accessory={isCurrent && <Badge label={translate("files.version.current")} />}
+        trailing={
+          <IconButton
+            icon="download-outline"
+            color="primary"
+            size={sizes.icon}
+            label={translate("files.version.download", parameters)}
+            onPress={onDownload}
+          />
+        }
+        onPress={isOwner && !isCurrent ? () => setIsMenuOpen(true) : undefined}
+      />
+      <MenuSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={title}
+        items={[
+          { label: translate("files.download"), icon: "download-outline", onPress: onDownload },
+          {
+            label: translate("files.version.delete"),
+            icon: "trash-outline",
+            isDestructive: true,
+            onPress: () => deleteVersion(version),
+          },
+        ]}
+      />
+    </>
+  );
+}

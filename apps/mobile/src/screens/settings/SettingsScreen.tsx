@@ -1,0 +1,77 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { LinkRow } from "@/components/ui/LinkRow";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { StackScreen } from "@/components/ui/StackScreen";
+import { useDialog } from "@/components/ui/use-dialog";
+import { useCurrentUser } from "@/data/store/hooks";
+import { MAX_DISPLAY_NAME_LENGTH } from "@/domain/user";
+import { SignOutRow } from "@/features/account/SignOutRow";
+import { RejectionNotice } from "@/features/errors/RejectionNotice";
+import { useUpdateUser } from "@/features/settings/use-update-user";
+import { useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+import { DisplaySection } from "./DisplaySection";
+import { NotificationSection } from "./NotificationSection";
+import { TimeSection } from "./TimeSection";
+
+export function SettingsScreen(): ReactElement {
+  const translate = useTranslate();
+  const user = useCurrentUser();
+  return (
+    <StackScreen title={translate("more.rows.settings")}>
+      <RejectionNotice table="users" rowId={user.id} />
+      <ScrollView contentContainerStyle={styles.content}>
+        <NameRow />
+        <LinkRow
+          href="/settings/account"
+          icon="key-outline"
+          title={translate("account.title")}
+          subtitle={user.email}
+        />
+        <DisplaySection />
+        <TimeSection />
+        <NotificationSection />
+        <SectionHeader title={translate("settings.sections.data")} />
+        <LinkRow href="/import" icon="enter-outline" title={translate("transfer.importAction")} />
+        <LinkRow href="/export" icon="share-outline" title={translate("settings.export")} />
+        <LinkRow href="/sync-status" icon="sync-outline" title={translate("sync.title")} />
+        <SignOutRow />
+      </ScrollView>
+    </StackScreen>
+  );
+}
+
+function NameRow(): ReactElement {
+  const translate = useTranslate();
+  const dialog = useDialog();
+  const updateUser = useUpdateUser();
+  const user = useCurrentUser();
+
+  async function editName(): Promise<void> {
+    const displayName = await dialog.prompt({
+      title: translate("settings.nameTitle"),
+      label: translate("auth.name"),
+      placeholder: translate("auth.namePlaceholder"),
+      initialValue: user.displayName,
+      maxLength: MAX_DISPLAY_NAME_LENGTH,
+      confirmLabel: translate("common.save"),
+    });
+    if (displayName !== null) await updateUser({ displayName });
+  }
+
+  return (
+    <ListRow
+      hasChevron
+      icon="person-outline"
+      title={translate("auth.name")}
+      value={user.displayName}
+      onPress={editName}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: spacing.xl } });

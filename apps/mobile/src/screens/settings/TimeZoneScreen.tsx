@@ -1,0 +1,95 @@
+import { memo, type ReactElement, useDeferredValue, useState } from "react";
+import { FlatList } from "react-native";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ListRow } from "@/components/ui/ListRow";
+import { SearchField } from "@/components/ui/SearchField";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { StackScreen } from "@/components/ui/StackScreen";
+import { useNowMs } from "@/data/clock";
+import { useCurrentUser } from "@/data/store/hooks";
+import { useUpdateUser } from "@/features/settings/use-update-user";
+import { getDeviceLocaleSettings, useFormatters, useTranslate } from "@/i18n";
+import { navigateBack } from "@/lib/navigation";
+import { getMinuteOfDay } from "@/lib/time";
+import {
+  findSupportedName,
+  getTimeZoneCity,
+  searchTimeZones,
+  type TimeZoneEntry,
+} from "@/lib/time-zone-list";
+
+export function TimeZoneScreen(): ReactElement {
+  const translate = useTranslate();
+  const [text, setText] = useState("");
+  const query = useDeferredValue(text.trim());
+  return (
+    <StackScreen title={translate("settings.timeZone.title")}>
+      <SearchField
+        placeholder={translate("settings.timeZone.search")}
+        value={text}
+        onChangeText={setText}
+      />
+      <FlatList
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        data={searchTimeZones(query)}
+        keyExtractor={(entry) => entry.names.join()}
+        renderItem={({ item }) => <EntryRow entry={item} />}
+        ListHeaderComponent={query === "" ? <SuggestedZones /> : null}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            iconColor="textSecondary"
+            title={translate("search.noResults", { query })}
+            message={translate("settings.timeZone.noResultsMessage")}
+          />
+        }
+      />
+    </StackScreen>
+  );
+}
+
+function SuggestedZones(): ReactElement {
+  const translate = useTranslate();
+  const accountZone = useCurrentUser().timeZone;
+  const deviceZone = getDeviceLocaleSettings().timeZone;
+  return (
+    <>
+      {accountZone !== deviceZone && (
+        <ZoneRow timeZone={accountZone} subtitle={translate("settings.timeZone.current")} />
+      )}
+      <ZoneRow timeZone={deviceZone} subtitle={translate("settings.timeZone.device")} />
+      <SectionHeader title={translate("settings.timeZone.all")} />
+    </>
+  );
+}
+
+const EntryRow = memo(function EntryRow({ entry }: { entry: TimeZoneEntry }): ReactElement | null {
+  const timeZone = findSupportedName(entry);
+  if (!timeZone) return null;
+  return <ZoneRow timeZone={timeZone} title={entry.city} subtitle={entry.countryName} />;
+});
+
+type ZoneRowProps = { timeZone: string; title?: string; subtitle: string };
+
+function ZoneRow({ timeZone, title, subtitle }: ZoneRowProps): ReactElement {
+  const { formatMinuteOfDay } = useFormatters();
+  const updateUser = useUpdateUser();
+  const nowMs = useNowMs();
+  const isSelected = useCurrentUser().timeZone === timeZone;
+
+  async function selectZone(): Promise<void> {
+    if (await updateUser({ timeZone })) navigateBack();
+  }
+
+  return (
+    <ListRow
+      title={title ?? getTimeZoneCity(timeZone)}
+      subtitle={subtitle}
+      value={formatMinuteOfDay(getMinuteOfDay(nowMs, timeZone))}
+      isSelected={isSelected}
+      onPress={selectZone}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { DateTimeField } from "@/components/ui/DateTimeField";
+import { ListRow } from "@/components/ui/ListRow";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import { useToday } from "@/data/clock";
+import { useCurrentUser } from "@/data/store/hooks";
+import { useUpdateUser } from "@/features/settings/use-update-user";
+import { useFormatters, useTranslate } from "@/i18n";
+import { getInstantMs, getMinuteOfDay, MINUTES_PER_DAY } from "@/lib/time";
+import { spacing } from "@/theme";
+
+export function WorkingHoursRow(): ReactElement {
+  const translate = useTranslate();
+  const { formatMinuteOfDay } = useFormatters();
+  const { workdayStartMinute, workdayEndMinute } = useCurrentUser();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = translate("settings.workingHours.title");
+  return (
+    <>
+      <ListRow
+        hasChevron
+        icon="briefcase-outline"
+        title={title}
+        value={`${formatMinuteOfDay(workdayStartMinute)} – ${formatMinuteOfDay(workdayEndMinute)}`}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
+        <WorkingHoursForm onSaved={() => setIsOpen(false)} />
+      </Sheet>
+    </>
+  );
+}
+
+function WorkingHoursForm({ onSaved }: { onSaved: () => void }): ReactElement {
+  const translate = useTranslate();
+  const updateUser = useUpdateUser();
+  const today = useToday();
+  const { timeZone, workdayStartMinute, workdayEndMinute } = useCurrentUser();
+  const [startMinute, setStartMinute] = useState(workdayStartMinute);
+  const [endMinute, setEndMinute] = useState(workdayEndMinute);
+  const isValid = endMinute > startMinute;
+
+  async function saveHours(): Promise<void> {
+    const fields = { workdayStartMinute: startMinute, workdayEndMinute: endMinute };
+    if (await updateUser(fields)) onSaved();
+  }
+
+  return (
+    <View style={styles.form}>
+      <Text color="textSecondary">{translate("settings.workingHours.hint")}</Text>
+      <View>
+        <DateTimeField
+          mode="time"
+          label={translate("settings.workingHours.start")}
+          valueMs={getInstantMs(today, startMinute, timeZone)}
+          onChange={(valueMs) => setStartMinute(getMinuteOfDay(valueMs, timeZone))}
+        />
+        <DateTimeField
+          mode="time"
+          label={translate("settings.workingHours.end")}
+          valueMs={getInstantMs(today, endMinute, timeZone)}
+          // As an end, midnight is the end of the day.
+          onChange={(valueMs) => setEndMinute(getMinuteOfDay(valueMs, timeZone) || MINUTES_PER_DAY)}
+          error={isValid ? undefined : translate("settings.workingHours.endBeforeStart")}
+        />
+      </View>
+      <Button label={translate("common.save")} disabled={!isValid} onPress={saveHours} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+});
