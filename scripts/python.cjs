@@ -1,4 +1,4 @@
-const { existsSync } = require("node:fs");
+const { spawnSync } = require("node:child_process");
 const path = require("node:path");
 
 const API_DIRECTORY = path.resolve(__dirname, "../apps/api");
@@ -7,7 +7,8 @@ const API_DIRECTORY = path.resolve(__dirname, "../apps/api");
 function requirePythonPath() {
   const executable = process.platform === "win32" ? "Scripts/python.exe" : "bin/python";
   const pythonPath = path.join(API_DIRECTORY, ".venv", executable);
-  if (!existsSync(pythonPath)) {
+  // Poetry installs the project itself last, so the import also fails after an interrupted install.
+  if (spawnSync(pythonPath, ["-c", "import daybranch"]).status !== 0) {
     console.error("The server's packages are missing. Run: poetry -C apps/api install");
     process.exit(1);
   }

@@ -25,9 +25,12 @@ SOURCE_DIRECTORY = Path(__file__).parents[1] / "src"
 )
 @click.option("--reload", is_flag=True, help="Restart when a source file changes.")
 @click.option("--reseed", is_flag=True, help="Replace the sample accounts with today's data.")
-def main(port: int, host: str, reload: bool, reseed: bool) -> None:
+@click.option("--prepare-only", is_flag=True, help="Exit once the database is ready.")
+def main(port: int, host: str, reload: bool, reseed: bool, prepare_only: bool) -> None:
     """Runs the server with sample accounts, and prints e-mails instead of sending them."""
     asyncio.run(prepare_database(build_dev_settings(), reseed=reseed))
+    if prepare_only:
+        return
     click.echo(f"Sign in as {', '.join(NAMES_BY_EMAIL)} with the password {SAMPLE_PASSWORD}")
     uvicorn.run(
         "dev.server:create_dev_app",

@@ -1,0 +1,1 @@
+../../public/notification-worker.js
