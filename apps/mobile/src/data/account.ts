@@ -109,7 +109,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
       realtime.disconnect();
     },
     removeStoredData: async () => {
-      await rowCache.removeSnapshot();
+      await store.removeCache();
       const keys = await listKeys(keyValueStorage, getUserKeyPrefix(userId));
       await Promise.all(keys.map((key) => keyValueStorage.removeItem(key)));
       await uploadStorage.removeAllContent();

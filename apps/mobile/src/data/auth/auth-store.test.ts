@@ -65,3 +65,21 @@ test("a restart restores the session", async () => {
 
   expect(authStore.state.getState().account?.session.token).toBe("token");
 });
+
+test("a cache save that overlaps a sign-out leaves no rows on the device", async () => {
+  const { device, authStore } = await setUpUnsyncedChange(503);
+  const { store } = authStore.state.getState().account!;
+
+  await Promise.all([store.saveCache(), store.saveCache(), authStore.signOut()]);
+
+  expect(device.cacheStorage.values.size).toBe(0);
+});
+
+test("the queue syncs after a sign-in whose session cannot be stored", async () => {
+  const { device, server, authStore } = await setUpUnsyncedChange(401);
+  device.keyValueStorage.remainingWriteCount = 0;
+
+  await signIn(authStore);
+
+  expect(server.listRows("tasks")).toMatchObject([{ title: "Unsynced" }]);
+});

@@ -41,7 +41,8 @@ export class AuthStore {
 
   async startSession({ token, user }: Schemas["AuthResponse"]): Promise<void> {
     const session = { token, userId: user.id };
-    await writeAuthSession(this.device.keyValueStorage, session);
+    // With the storage full, the session lasts until the app ends, so that the queue can still sync.
+    await Promise.allSettled([writeAuthSession(this.device.keyValueStorage, session)]);
     await this.openSession(session);
   }
 

@@ -8,6 +8,7 @@ import { formatInstant } from "@/lib/time";
 
 import { refreshRows } from "./overlay";
 import {
+  getRowKey,
   isRejected,
   type PendingChange,
   type Rejection,
@@ -55,6 +56,7 @@ export class LocalStore {
   private unpublishedRows: RowReference[] = [];
   /** Changes that a pull has confirmed, kept in storage until the cache is saved. */
   private readonly confirmedIds = new Set<string>();
+  private isCacheRemoved = false;
   private readonly queueMutex = new Mutex();
   private readonly saveMutex = new Mutex();
 
@@ -108,9 +110,11 @@ export class LocalStore {
       const knownIds = new Set([...this.confirmedIds, ...this.queue.map((change) => change.id)]);
       const unknownIds = [...storedIds].filter((id) => !knownIds.has(id));
       const addedChanges = await this.options.queueStorage.readChanges(unknownIds);
+      // An edit that outlived its discarded create would create the row on the server.
+      const rejectedRowKeys = new Set(this.queue.filter(isRejected).map(getRowKey));
       const [resolvedChanges, keptChanges] = partition(
         this.queue,
-        (change): boolean => isRejected(change) && !storedIds.has(change.id),
+        (change) => !storedIds.has(change.id) && rejectedRowKeys.has(getRowKey(change)),
       );
       this.state.setState({ unreadableChangeCount: unknownIds.length - addedChanges.length });
       if (addedChanges.length > 0 || resolvedChanges.length > 0) {
@@ -179,6 +183,9 @@ export class LocalStore {
   /** Saves the server rows, then removes the changes they include. Returns whether it succeeded. */
   saveCache(): Promise<boolean> {
     return this.saveMutex.runExclusive(async () => {
+      if (this.isCacheRemoved) {
+        return false;
+      }
       const includedIds = [...this.confirmedIds];
       const isSaved = await this.options.rowCache.saveSnapshot({
         ...this.position,
@@ -193,6 +200,12 @@ export class LocalStore {
       }
       return isSaved;
     });
+  }
+
+  /** Waits for a running save and refuses later ones, which would write the rows back. */
+  removeCache(): Promise<void> {
+    this.isCacheRemoved = true;
+    return this.saveMutex.runExclusive(() => this.options.rowCache.removeSnapshot());
   }
 
   /** Stamps `changes` later than every row they edit, so that a slow clock cannot make them lose. */

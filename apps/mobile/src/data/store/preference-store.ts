@@ -20,9 +20,13 @@ export class PreferenceStore {
   static async open(storage: KeyValueStorage, userId: string): Promise<PreferenceStore> {
     const store = new PreferenceStore(storage, userId);
     const keys = await listKeys(storage, store.keyPrefix);
-    for (const [key, text] of keys.length > 0 ? await storage.multiGet(keys) : []) {
-      store.state.setState({ [key.slice(store.keyPrefix.length)]: parseJson(text) });
-    }
+    await Promise.all(
+      keys.map(async (key) => {
+        // Android writes an oversized value, such as a huge pasted draft, and then cannot read it.
+        const text = await storage.getItem(key).catch(() => null);
+        store.state.setState({ [key.slice(store.keyPrefix.length)]: parseJson(text) });
+      }),
+    );
     return store;
   }
 

@@ -84,3 +84,13 @@ test("discarding an edit shows the server's value again", async () => {
 
   expect(getVisibleTasks(account).get("a")?.title).toBe("Original");
 });
+
+test("a create that one browser tab discards is not sent as an edit by another", async () => {
+  const { device, server, account, rejectedId } = await setUpRejectedCreate();
+  const otherTab = await openTestAccount(server, device);
+
+  await account.store.discardChange(rejectedId);
+  await otherTab.engine.requestSync();
+
+  expect(server.getRow("tasks", "a")).toBeUndefined();
+});

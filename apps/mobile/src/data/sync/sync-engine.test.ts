@@ -5,6 +5,8 @@ import { buildTask, buildTasks, NOW_MS } from "@/test/builders";
 import { MemoryServer } from "@/test/memory-server";
 import { createTestDevice, getVisibleTasks, openTestAccount } from "@/test/test-account";
 
+import { CACHE_SAVE_DELAY_MS } from "./sync-engine";
+
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS, doNotFake: ["queueMicrotask", "nextTick"] }));
 
 function buildCreates(count: number, notes = "") {
@@ -134,4 +136,39 @@ test("a new database epoch pulls from the start and keeps the queue", async () =
   const restartedAccount = await openTestAccount(restoredServer, device);
 
   expect([...getVisibleTasks(restartedAccount).keys()]).toEqual(["in-backup", "queued"]);
+});
+
+test("a 200 response that is not a push result accepts no change", async () => {
+  const server = new MemoryServer();
+  const account = await openTestAccount(server);
+  server.setRoute("POST /sync", () => ({ status: "maintenance" }));
+
+  await account.commitAction(() => buildCreates(1));
+  await account.engine.requestSync();
+
+  expect(account.store.queue).toHaveLength(1);
+});
+
+test("pushes the queue while the stored keys cannot be listed", async () => {
+  const device = createTestDevice();
+  const server = new MemoryServer();
+  const account = await openTestAccount(server, device);
+  jest.spyOn(device.keyValueStorage, "getAllKeys").mockRejectedValue(new Error("Disk I/O error"));
+
+  await account.commitAction(() => buildCreates(1));
+  await account.engine.requestSync();
+
+  expect(server.listRows("tasks")).toHaveLength(1);
+});
+
+test("a failed cache save is retried after a cycle without new rows", async () => {
+  const device = createTestDevice();
+  device.cacheStorage.remainingWriteCount = 0;
+  const { engine } = await openTestAccount(new MemoryServer(), device);
+
+  device.cacheStorage.remainingWriteCount = Infinity;
+  await engine.requestSync();
+  await jest.advanceTimersByTimeAsync(CACHE_SAVE_DELAY_MS);
+
+  expect(device.cacheStorage.values.size).toBe(1);
 });

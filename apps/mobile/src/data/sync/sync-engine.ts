@@ -1,4 +1,4 @@
-import { clamp, debounce } from "es-toolkit";
+import { clamp, debounce, differenceBy, noop } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import { type ApiClient, unwrapResponse } from "@/api/client";
@@ -74,7 +74,8 @@ export class SyncEngine {
     while (this.isCycleRequested && !this.isStopped) {
       this.isCycleRequested = false;
       try {
-        await this.store.reloadQueue();
+        // The changes in memory must reach the server even while storage cannot be read.
+        await this.store.reloadQueue().catch(noop);
         await this.pushChanges();
         await this.pullRows();
         this.cancelRetry();
@@ -96,13 +97,14 @@ export class SyncEngine {
       this.throwIfStopped();
 
       const rejectionsById = new Map<string, Rejection>();
-      batch.forEach((change) => this.acceptedIds.add(change.id));
       for (const { id, reason, field } of rejectedChanges) {
-        this.acceptedIds.delete(id);
         // A blocked change has no fault of its own. It waits behind the rejected one.
         if (reason !== "blocked") {
           rejectionsById.set(id, { reason, field });
         }
+      }
+      for (const change of differenceBy(batch, rejectedChanges, ({ id }) => id)) {
+        this.acceptedIds.add(change.id);
       }
       if (rejectionsById.size > 0) {
         await this.store.markRejected(rejectionsById);
@@ -112,11 +114,12 @@ export class SyncEngine {
   }
 
   private async pullRows(): Promise<void> {
-    const { cursor, databaseEpoch } = this.store.position;
+    const { cursor } = this.store.position;
     const isFirstPull = this.store.state.getState().lastSyncedAtMs === null;
     let pulledCount = 0;
     let hasMore = true;
     while (hasMore) {
+      const { databaseEpoch } = this.store.position;
       const page = await this.fetchPage();
       if (databaseEpoch !== null && page.databaseEpoch !== databaseEpoch) {
         this.restartAfterRestore();
@@ -134,7 +137,7 @@ export class SyncEngine {
     this.acceptedIds.clear();
     if (isFirstPull) {
       await this.saveCache();
-    } else if (hasUnsavedRows) {
+    } else if (hasUnsavedRows || this.state.getState().hasCacheSaveFailed) {
       this.scheduleCacheSave();
     }
   }
