@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { advanceTime } from "./render-app";
 
+const LIST_PAN_ID = "task-list-pan";
 const ROW_HEIGHT = 52;
 const MOVE_STEP_COUNT = 4;
 const FRAME_MS = 20;
@@ -22,24 +23,32 @@ function layOutRows() {
   });
 }
 
+async function emitPanEvent(testId: string, event: object) {
+  const { handlerTag } = getByGestureTestId(testId);
+  const eventName = "oldState" in event ? "onGestureHandlerStateChange" : "onGestureHandlerEvent";
+  const defaults = { handlerTag, y: 0, absoluteX: 0, translationX: 0, translationY: 0 };
+  act(() => DeviceEventEmitter.emit(eventName, { ...defaults, ...event }));
+  await advanceTime(FRAME_MS);
+}
+
 /** Drags the handle of `taskId` by `rowOffset` rows and `offsetX` points. */
 export async function dragTaskHandle(taskId: string, { rowOffset = 0, offsetX = 0 }) {
-  const { handlerTag } = getByGestureTestId("task-list-pan");
-  async function emitPanEvent(event: object) {
-    const eventName = "oldState" in event ? "onGestureHandlerStateChange" : "onGestureHandlerEvent";
-    const defaults = { handlerTag, y: 0, absoluteX: 0, translationX: 0, translationY: 0 };
-    act(() => DeviceEventEmitter.emit(eventName, { ...defaults, ...event }));
-    await advanceTime(FRAME_MS);
-  }
-
+  const handlePanId = `drag-handle-${taskId}`;
   layOutRows();
-  await emitPanEvent({ oldState: State.UNDETERMINED, state: State.BEGAN });
-  fireGestureHandler(getByGestureTestId(`drag-handle-${taskId}`));
-  await emitPanEvent({ oldState: State.BEGAN, state: State.ACTIVE });
+  await emitPanEvent(LIST_PAN_ID, { oldState: State.UNDETERMINED, state: State.BEGAN });
+  await emitPanEvent(handlePanId, { oldState: State.BEGAN, state: State.ACTIVE });
+  await emitPanEvent(LIST_PAN_ID, { oldState: State.BEGAN, state: State.ACTIVE });
   for (let step = 0; step <= MOVE_STEP_COUNT; step += 1) {
     const translationY = (rowOffset * ROW_HEIGHT * step) / MOVE_STEP_COUNT;
-    await emitPanEvent({ state: State.ACTIVE, absoluteX: offsetX, translationY });
+    await emitPanEvent(LIST_PAN_ID, { state: State.ACTIVE, absoluteX: offsetX, translationY });
   }
-  await emitPanEvent({ oldState: State.ACTIVE, state: State.END });
+  await emitPanEvent(handlePanId, { oldState: State.ACTIVE, state: State.END });
+  await emitPanEvent(LIST_PAN_ID, { oldState: State.ACTIVE, state: State.END });
+  await advanceTime(DROP_ANIMATION_MS);
+}
+
+/** Starts and ends a pan on the handle of `taskId` before any scheduled callback runs. */
+export async function flickTaskHandle(taskId: string) {
+  fireGestureHandler(getByGestureTestId(`drag-handle-${taskId}`));
   await advanceTime(DROP_ANIMATION_MS);
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
 import { useReorderableDrag } from "react-native-reorderable-list";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
@@ -22,12 +24,26 @@ const ACTIVATION_DISTANCE = 4;
 export function DragHandle({ task, listGesture, onPress }: DragHandleProps): ReactElement {
   const translate = useTranslate();
   const startDrag = useReorderableDrag();
+  const isPanActive = useSharedValue(false);
+
+  // A flick can end before the JavaScript thread runs this. The list would never end that drag.
+  function startDragIfActive(): void {
+    if (isPanActive.get()) startDrag();
+  }
+
   const gesture = Gesture.Pan()
     .withTestId(`drag-handle-${task.id}`)
     .minDistance(ACTIVATION_DISTANCE)
     .simultaneousWithExternalGesture(listGesture)
-    .runOnJS(true)
-    .onStart(startDrag);
+    .onStart(() => {
+      "worklet";
+      isPanActive.set(true);
+      scheduleOnRN(startDragIfActive);
+    })
+    .onFinalize(() => {
+      "worklet";
+      isPanActive.set(false);
+    });
 
   return (
     <GestureDetector gesture={gesture} touchAction="none">

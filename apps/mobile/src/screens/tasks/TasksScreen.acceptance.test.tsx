@@ -5,7 +5,7 @@ import { buildContext, buildTask, buildTasks } from "@/test/builders";
 import { closeSheet, submitQuickAdd } from "@/test/quick-add";
 import { renderApp } from "@/test/render-app";
 import { selectSegment } from "@/test/segmented-switch";
-import { dragTaskHandle, listTaskTitles } from "@/test/task-list";
+import { dragTaskHandle, flickTaskHandle, listTaskTitles } from "@/test/task-list";
 import { buildOutline } from "@/test/task-outline";
 import { dragItem } from "@/test/timeline";
 
@@ -107,4 +107,12 @@ test("a task dropped on a mini-calendar day is scheduled there", async () => {
   await dragItem({ kind: "task", id: "A" }, { x: 100, y: 150 }, { x: 175, y: 625 });
 
   expect(server.getRow("tasks", "A")?.scheduledStart).toBe("2027-01-14T09:00:00.000Z");
+});
+
+test("a flick on a parent's handle does not leave it lifted and collapsed", async () => {
+  await renderApp({ route: "/tasks", tasks: buildOutline(["A", "  A1"]) });
+
+  await flickTaskHandle("A");
+
+  expect(listTaskTitles()).toEqual(["A", "A1"]);
 });
