@@ -1,7 +1,5 @@
 import { getCalendars, getLocales } from "expo-localization";
 
-import { isSupportedTimeZone } from "@/lib/time";
-
 import type { LocaleSettings } from "./locale-settings";
 
 const MONDAY = 1;
@@ -11,7 +9,8 @@ export function getDeviceLocaleSettings(): LocaleSettings {
   const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
   return {
     locale: languageTag,
-    timeZone: timeZone && isSupportedTimeZone(timeZone) ? timeZone : "UTC",
+    // A name that this engine rejects is kept: `getUtcOffsetMs` reads it as the device's own zone.
+    timeZone: timeZone ?? "UTC",
     timeFormat: uses24hourClock === false ? "12h" : "24h",
     // expo-localization numbers weekdays from 1 for Sunday.
     firstDayOfWeek: firstWeekday ? firstWeekday - 1 : MONDAY,
