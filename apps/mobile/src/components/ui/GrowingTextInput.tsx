@@ -18,13 +18,15 @@ export function GrowingTextInput({
   ...inputProps
 }: GrowingTextInputProps): ReactElement {
   const styles = useStyles();
+  // When only its children are emptied, an iOS input keeps the height of its previous text.
+  const hasStyledText = highlightedSpans !== undefined && value !== "";
 
   return (
     <TextInput
       {...inputProps}
       aria-label={label}
       // Styled text is passed as children, and Android refuses children together with a value.
-      value={highlightedSpans ? undefined : value}
+      value={hasStyledText ? undefined : value}
       multiline
       scrollEnabled={maxHeight !== undefined}
       submitBehavior={onSubmit ? "submit" : "newline"}
@@ -32,7 +34,7 @@ export function GrowingTextInput({
       onSubmitEditing={onSubmit}
       style={[styles.input, { maxHeight }, style]}
     >
-      {highlightedSpans && (
+      {hasStyledText && (
         <Text>
           {splitAtSpans(value, highlightedSpans).map(({ text, span }, index) => (
             <Text key={index} style={span && styles.highlight}>

@@ -39,9 +39,13 @@ export function ModalLayer({ isOpen, label, onClose, children }: ModalLayerProps
   return (
     <View
       ref={layerRef}
+      // Otherwise the view is flattened only while topmost, and each switch blurs a focused input.
+      collapsable={false}
       role="dialog"
       aria-label={label}
       aria-modal={isTopmost}
+      // A native View ignores `aria-modal`.
+      accessibilityViewIsModal={isTopmost}
       aria-hidden={!isOpen}
       importantForAccessibility={isTopmost ? "auto" : "no-hide-descendants"}
       tabIndex={-1}

@@ -73,3 +73,14 @@ test("the back button closes only the topmost sheet", () => {
   expect(closeUpperSheet).toHaveBeenCalled();
   expect(closeLowerSheet).not.toHaveBeenCalled();
 });
+
+test("confines VoiceOver to the open sheet", () => {
+  render(
+    <Sheet isOpen label="Details" onClose={jest.fn()}>
+      <Text>Content</Text>
+    </Sheet>,
+    { wrapper: Providers },
+  );
+
+  expect(screen.getByLabelText("Details")).toHaveProp("accessibilityViewIsModal", true);
+});

@@ -31,7 +31,8 @@ export function SwitchRow({
       title={title}
       trailing={
         <Switch
-          aria-label={title}
+          // A native Switch ignores `aria-label`.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onValueChange}
           disabled={disabled}
