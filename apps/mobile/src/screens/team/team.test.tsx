@@ -1,0 +1,109 @@
+import { screen } from "@testing-library/react-native";
+
+import { MS_PER_SECOND } from "@/lib/time";
+import { buildTask, buildTeam, buildTeamMember, USER_ID } from "@/test/builders";
+import { spyOnDialogs } from "@/test/dialog";
+import { advanceTime, renderApp } from "@/test/render-app";
+import { OWN_MEMBERSHIP, TEAM, TEAM_ROWS, TEAMMATE_ID, TEAMMATE_MEMBERSHIP } from "@/test/team";
+
+const lina = buildTeamMember({ userId: "user-3", displayName: "Lina Okafor" });
+const ASSIGNED_ROWS = {
+  teams: [TEAM],
+  teamMembers: [...TEAM_ROWS.teamMembers, lina],
+  tasks: [
+    buildTask({ title: "Budget", assigneeId: TEAMMATE_ID, status: "accepted" }),
+    buildTask({ title: "Brochure", assigneeId: lina.userId, status: "assigned" }),
+  ],
+};
+
+test("filters the assigned tasks by status", async () => {
+  const { user } = await renderApp({ route: "/team", ...ASSIGNED_ROWS });
+
+  await user.press(screen.getByLabelText("Accepted"));
+
+  expect(screen.getByText("Budget")).toBeOnTheScreen();
+  expect(screen.queryByText("Brochure")).not.toBeOnTheScreen();
+});
+
+test("filters the assigned tasks by person", async () => {
+  const { user } = await renderApp({ route: "/team", ...ASSIGNED_ROWS });
+
+  await user.press(screen.getByText("Lina Okafor"));
+  await user.press(screen.getByText("Show assigned tasks"));
+  await advanceTime(MS_PER_SECOND);
+
+  expect(screen.getByText("Brochure")).toBeOnTheScreen();
+  expect(screen.queryByText("Budget")).not.toBeOnTheScreen();
+});
+
+test("switches to another of the user's teams", async () => {
+  const otherTeam = buildTeam({ name: "Tennis club" });
+  const { user } = await renderApp({
+    route: "/team",
+    teams: [TEAM, otherTeam],
+    teamMembers: [
+      ...TEAM_ROWS.teamMembers,
+      buildTeamMember({ teamId: otherTeam.id, userId: USER_ID, displayName: "Ana Novak" }),
+    ],
+  });
+
+  await user.press(screen.getByLabelText("Tennis club"));
+
+  expect(screen.getByText("It's just you so far")).toBeOnTheScreen();
+});
+
+test("keeps the typed name when a team cannot be created offline", async () => {
+  const { user, setOnline } = await renderApp({ route: "/team" });
+  await setOnline(false);
+
+  await user.press(screen.getByLabelText("Create a team"));
+  await user.type(screen.getByLabelText("Team name"), "Studio", { submitEditing: true });
+
+  expect(await screen.findByText(/Can't connect/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Team name")).toHaveDisplayValue("Studio");
+});
+
+test("asks for a confirmed address in place of the invitation form", async () => {
+  const { user } = await renderApp({
+    route: "/team",
+    ...TEAM_ROWS,
+    user: { emailConfirmed: false },
+  });
+
+  await user.press(screen.getByLabelText("Invite"));
+
+  expect(screen.getByText("Invite to Studio North")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Send invitation")).not.toBeOnTheScreen();
+});
+
+test.each([
+  ["Remove from team", `DELETE /teams/${TEAM.id}/members/${TEAMMATE_MEMBERSHIP.id}`],
+  ["Make owner", `POST /teams/${TEAM.id}/transfer`],
+])("%s is sent only after a confirmation", async (label, route) => {
+  const { pressDialogButton } = spyOnDialogs();
+  const { user, server } = await renderApp({ route: "/team", ...TEAM_ROWS });
+  await user.press(screen.getByText("Jonas Berg"));
+  await user.press(screen.getByText(label));
+  expect(server.listRequests(route)).toHaveLength(0);
+
+  await pressDialogButton(label);
+  await advanceTime(MS_PER_SECOND);
+
+  expect(server.listRequests(route)).toHaveLength(1);
+});
+
+test("offers a member to leave the team, and not to delete it", async () => {
+  const { user } = await renderApp({
+    route: "/team",
+    teams: [{ ...TEAM, ownerId: TEAMMATE_ID }],
+    teamMembers: [
+      { ...OWN_MEMBERSHIP, role: "member" },
+      { ...TEAMMATE_MEMBERSHIP, role: "owner" },
+    ],
+  });
+
+  await user.press(screen.getByLabelText("More actions"));
+
+  expect(screen.getByText("Leave team")).toBeOnTheScreen();
+  expect(screen.queryByText("Delete team")).not.toBeOnTheScreen();
+});
