@@ -10,6 +10,7 @@ import { useAuthState } from "@/data/auth/hooks";
 import { useSyncTriggers } from "@/data/sync/use-sync-triggers";
 import { TaskLimitSheet } from "@/features/actions/TaskLimitSheet";
 import { NotificationManager } from "@/features/notifications/NotificationManager";
+import { TimeZoneOffer } from "@/features/settings/TimeZoneOffer";
 import { SyncStatusBanner } from "@/features/sync/SyncStatusBanner";
 
 import { FirstSyncScreen } from "./FirstSyncScreen";
@@ -48,6 +49,7 @@ function AccountStack(): ReactElement {
       </Stack>
       <TaskLimitSheet />
       <NotificationManager />
+      <TimeZoneOffer />
     </ScreenBannerContext>
   );
 }
