@@ -88,6 +88,15 @@ async def test_task_and_its_attachments_leave_a_former_assignee(account, teammat
     }
 
 
+async def test_comment_excerpts_leave_a_former_assignee(account, teammate, task_id):
+    await account.create("comments", taskId=task_id, body="Confidential")
+
+    await account.update("tasks", task_id, assigneeId=None)
+
+    messages = await teammate.pull_rows("messages")
+    assert {message["text"] for message in messages.values()} == {""}
+
+
 async def test_former_assignee_is_not_told_of_later_edits(account, teammate, task_id):
     await account.update("tasks", task_id, assigneeId=None)
     cursor = await teammate.pull_cursor()

@@ -13,6 +13,7 @@ from daybranch.diary.models import DiaryEntry
 from daybranch.events.models import Event
 from daybranch.files.models import FileLink
 from daybranch.files.rules import mark_files_changed
+from daybranch.messages.models import Message
 from daybranch.sync.cascades import mark_matching_rows
 from daybranch.sync.fields import write_fields
 from daybranch.sync.models import Fields
@@ -37,6 +38,7 @@ async def update_dependents(write: Write, changes: AccessChanges) -> None:
     await _update_diary_entries(write, changes)
     await _update_file_links(write, changes)
     await _unlink_time_blocks(write, changes)
+    await _clear_comment_excerpts(write, changes)
     await mark_matching_rows(write, Comment, build_id_filter(Comment.task_id, changes))
 
 
@@ -83,6 +85,18 @@ async def _unlink_time_blocks(write: Write, changes: AccessChanges) -> None:
     for event, task in await write.session.execute(statement):
         if not _is_visible_to(task, event.owner_id):
             write_fields(event, {"task_id": None}, changes[task.id].updated_at)
+
+
+async def _clear_comment_excerpts(write: Write, changes: AccessChanges) -> None:
+    """Removes the owner's comments from the messages of a former assignee."""
+    statement = (
+        select(Message, Task)
+        .join(Task, (Task.id == Message.ref_id) & (Task.owner_id == Message.actor_id))
+        .where(build_id_filter(Task.id, changes), Message.text != "")
+    )
+    for message, task in await write.session.execute(statement):
+        if not _is_visible_to(task, message.recipient_id):
+            message.text = ""
 
 
 def _is_visible_to(task: Task, user_id: UUID) -> bool:
