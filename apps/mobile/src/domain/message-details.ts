@@ -3,13 +3,11 @@ import type { CalendarDate } from "@/lib/time";
 import { canAccept } from "./assignment/actions";
 import { getMessageType } from "./messages";
 import { findActiveRow, type Message, type Tables, type Task, type Team } from "./rows";
-import { findDeclineReason } from "./team/assigned-tasks";
 import { listTeams } from "./team/teams";
 
 /** What the current state of a message's target adds to it. */
 type MessageDetails = {
-  excerpt: string;
-  dueDate: CalendarDate | null;
+  dueDate?: CalendarDate | null;
   /** The assignment that still waits for the reader's answer. */
   unansweredTask?: Task;
   /** The team whose invitation still waits for the reader's answer. */
@@ -18,21 +16,17 @@ type MessageDetails = {
 
 export function getMessageDetails(tables: Tables, message: Message): MessageDetails {
   const { refId, recipientId } = message;
-  const details = { excerpt: message.text, dueDate: null };
   const type = getMessageType(message);
   if (type === "team_invitation") {
     const teams = listTeams(tables.teams, tables.teamMembers, recipientId, "invited");
-    return { ...details, unansweredTeam: teams.find((team) => team.id === refId) };
+    return { unansweredTeam: teams.find((team) => team.id === refId) };
   }
 
   const task = findActiveRow(tables.tasks, refId);
-  if (!task || task.status === "done") return details;
+  if (!task || task.status === "done") return {};
   if (type === "task_assigned") {
     const unansweredTask = canAccept(task, recipientId) ? task : undefined;
-    return { ...details, dueDate: task.dueDate, unansweredTask };
+    return { dueDate: task.dueDate, unansweredTask };
   }
-  if (type === "task_declined" && task.assigneeId === message.actorId) {
-    return { ...details, excerpt: findDeclineReason(tables.comments, task) ?? "" };
-  }
-  return type === "task_due_changed" ? { ...details, dueDate: task.dueDate } : details;
+  return type === "task_due_changed" ? { dueDate: task.dueDate } : {};
 }

@@ -38,7 +38,11 @@ export async function runBackgroundSync({
 
 async function syncAndNotify(account: Account, push: PushService): Promise<void> {
   await account.engine.requestSync();
-  if (account.store.state.getState().lastSyncedAtMs === null) return;
+  const isSignedIn =
+    (await readAuthSession(device.keyValueStorage))?.token === account.session.token;
+  const hasSynced = account.store.state.getState().lastSyncedAtMs !== null;
+  if (!isSignedIn || !hasSynced) return;
+
   await updateNotifications(account, push);
   // The system suspends the app before the engine's delayed save would run.
   await account.store.saveCache();

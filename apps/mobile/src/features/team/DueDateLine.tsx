@@ -11,7 +11,7 @@ export function DueDateLine({ dueDate, today }: DueDateLineProps): ReactElement 
   const translate = useTranslate();
   const { formatRelativeDate } = useFormatters();
   if (dueDate === null) return null;
-  const text = translate("reminders.due", { date: formatRelativeDate(dueDate, today) });
+  const text = translate("tasks.metadata.due", { date: formatRelativeDate(dueDate, today) });
   const color = dueDate < today ? "error" : "textSecondary";
   return <MetadataLine items={[{ icon: "calendar-clear-outline", text, color }]} />;
 }

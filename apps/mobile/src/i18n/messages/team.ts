@@ -29,7 +29,7 @@ export const team = defineMessages({
       one: "Invited yesterday",
       other: "Invited %{count} days ago",
     },
-    statuses: { assigned: "Waiting", accepted: "Accepted", declined: "Declined", done: "Done" },
+    statuses: { assigned: "Assigned", accepted: "Accepted", declined: "Declined", done: "Done" },
     tasks: {
       title: "Tasks I assigned",
       show: "Show assigned tasks",
@@ -123,7 +123,7 @@ export const team = defineMessages({
       other: "Vor %{count} Tagen eingeladen",
     },
     statuses: {
-      assigned: "Wartet",
+      assigned: "Zugewiesen",
       accepted: "Angenommen",
       declined: "Abgelehnt",
       done: "Erledigt",
@@ -220,7 +220,7 @@ export const team = defineMessages({
       one: "Invitación de ayer",
       other: "Invitación de hace %{count} días",
     },
-    statuses: { assigned: "En espera", accepted: "Aceptada", declined: "Rechazada", done: "Hecha" },
+    statuses: { assigned: "Asignada", accepted: "Aceptada", declined: "Rechazada", done: "Hecha" },
     tasks: {
       title: "Tareas que asigné",
       show: "Ver las tareas asignadas",

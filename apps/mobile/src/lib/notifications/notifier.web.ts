@@ -1,4 +1,4 @@
-import { delay, once, partition } from "es-toolkit";
+import { delay, partition } from "es-toolkit";
 
 import { MS_PER_MINUTE } from "../time";
 import {
@@ -13,6 +13,8 @@ import {
 } from "./types";
 
 const IS_SUPPORTED = "Notification" in window && "serviceWorker" in navigator;
+/** It contains no page, so the worker controls none. */
+const WORKER_SCOPE = "/notification-worker/";
 /** A timer stands still while the computer sleeps, so the clock is read again this often. */
 const MAX_TIMER_DELAY_MS = MS_PER_MINUTE;
 /** Longer than a browser delays the timers of a hidden tab. */
@@ -34,10 +36,9 @@ if (IS_SUPPORTED) {
 }
 
 /** Only a worker's notifications have buttons, and mobile browsers show no others. */
-const getRegistration = once(async () => {
-  // The scope contains no page, so the worker controls none.
+async function registerWorker(): Promise<ServiceWorkerRegistration> {
   const registration = await navigator.serviceWorker.register("/notification-worker.js", {
-    scope: "/notification-worker/",
+    scope: WORKER_SCOPE,
   });
   const pendingWorker = registration.installing ?? registration.waiting;
   while (!registration.active && pendingWorker && pendingWorker.state !== "redundant") {
@@ -46,7 +47,7 @@ const getRegistration = once(async () => {
     );
   }
   return registration;
-});
+}
 
 function getPermissionStatus(): PermissionStatus {
   if (!IS_SUPPORTED) return "unsupported";
@@ -61,7 +62,7 @@ async function showNotification(notification: LocalNotification): Promise<void> 
     title: labels?.[action],
   }));
   const options = { body, actions, tag: id, icon: "/favicon.ico", data: notification };
-  const registration = await getRegistration();
+  const registration = await registerWorker();
   // Every open tab gets here. Only the one that takes the lock shows the notification.
   void navigator.locks.request(`notification:${id}`, { ifAvailable: true }, async (lock) => {
     if (!lock) return;
@@ -87,8 +88,8 @@ async function dismissNotifications(
   predicate: (notification: LocalNotification) => boolean,
 ): Promise<void> {
   if (getPermissionStatus() !== "granted") return;
-  const registration = await getRegistration();
-  for (const notification of await registration.getNotifications()) {
+  const registration = await navigator.serviceWorker.getRegistration(WORKER_SCOPE);
+  for (const notification of (await registration?.getNotifications()) ?? []) {
     if (predicate(notification.data)) notification.close();
   }
 }
@@ -97,6 +98,8 @@ export const notifier: Notifier = {
   getPermission: async () => getPermissionStatus(),
   requestPermission: async () => {
     if (getPermissionStatus() === "undetermined") await Notification.requestPermission();
+    // Installing needs a connection, which may be gone by the time a reminder is due.
+    if (getPermissionStatus() === "granted") await Promise.allSettled([registerWorker()]);
     return getPermissionStatus();
   },
   openSettings: null,

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     gap: spacing.sm,
-    marginTop: -spacing.xs,
+    paddingTop: spacing.xxs,
     paddingLeft: spacing.screen + sizes.avatar + spacing.md,
     paddingRight: spacing.screen,
     paddingBottom: spacing.md,

@@ -32,9 +32,11 @@ export const MessageListItem = memo(function MessageListItem({
   const translate = useTranslate();
   const { formatTime } = useFormatters();
   const runAction = useRunAction();
-  const { excerpt, dueDate, unansweredTask, unansweredTeam } = useTableSelector((tables) =>
-    getMessageDetails(tables, message),
-  );
+  const {
+    dueDate = null,
+    unansweredTask,
+    unansweredTeam,
+  } = useTableSelector((tables) => getMessageDetails(tables, message));
   const time = formatTime(Date.parse(message.createdAt));
   const unreadLabel = !message.read && translate("messages.unread");
 
@@ -51,12 +53,15 @@ export const MessageListItem = memo(function MessageListItem({
   return (
     <View>
       <Touchable
-        aria-label={compact([unreadLabel, getHeadline(message, translate), excerpt, time]).join(
-          ", ",
-        )}
+        aria-label={compact([
+          unreadLabel,
+          getHeadline(message, translate),
+          message.text,
+          time,
+        ]).join(", ")}
         feedback="highlight"
         onPress={openMessage}
-        style={styles.row}
+        style={[styles.row, (unansweredTask ?? unansweredTeam) && styles.rowAboveButtons]}
       >
         {message.actorName ? (
           <Avatar name={message.actorName} />
@@ -71,9 +76,9 @@ export const MessageListItem = memo(function MessageListItem({
               </Text>
             ))}
           </Text>
-          {excerpt !== "" && (
+          {message.text !== "" && (
             <Text variant="label" color="textSecondary" numberOfLines={3}>
-              {excerpt}
+              {message.text}
             </Text>
           )}
           <DueDateLine dueDate={dueDate} today={today} />
@@ -100,6 +105,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.screen,
   },
+  rowAboveButtons: { paddingBottom: spacing.sm },
   texts: { flex: 1, gap: spacing.xxs },
   status: {
     flexDirection: "row",

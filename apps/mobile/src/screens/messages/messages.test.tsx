@@ -70,6 +70,15 @@ test("sends a task that was declined offline after a reconnect", async () => {
   expect(server.listRows("comments")).toMatchObject([{ body: "Away" }]);
 });
 
+test("asks for the permission when the user turns notifications on", async () => {
+  notificationCenter.permission = "undetermined";
+  const { user } = await renderApp({ route: "/messages", messages: [comment] });
+
+  await user.press(await screen.findByLabelText("Turn on"));
+
+  expect(notificationCenter.permission).toBe("granted");
+});
+
 test("lists a new message while notifications are denied", async () => {
   notificationCenter.permission = "denied";
   const { server } = await renderApp({ route: "/messages" });

@@ -7,7 +7,7 @@ import { Avatar } from "@/components/ui/Avatar";
 import { Badge } from "@/components/ui/Badge";
 import { ListRow } from "@/components/ui/ListRow";
 import { ProgressBar } from "@/components/ui/ProgressBar";
-import { useTableSelector } from "@/data/store/hooks";
+import { useRejection, useTableSelector } from "@/data/store/hooks";
 import type { Task } from "@/domain/rows";
 import {
   type AssignmentStatus,
@@ -15,6 +15,7 @@ import {
   getAssignmentStatus,
 } from "@/domain/team/assigned-tasks";
 import { useTeammateName } from "@/features/assignment/use-teammates";
+import { RejectionReason, RetryButton } from "@/features/tasks/TaskRejection";
 import { useOpenTask } from "@/features/tasks/use-open-task";
 import { DueDateLine } from "@/features/team/DueDateLine";
 import { useFormatters, useTranslate } from "@/i18n";
@@ -40,6 +41,22 @@ export const AssignedTaskItem = memo(function AssignedTaskItem({
   const openTask = useOpenTask();
   const assigneeName = useTeammateName(task.assigneeId);
   const declineReason = useTableSelector((tables) => findDeclineReason(tables.comments, task));
+  const rejectedChange = useRejection("tasks", task.id);
+
+  const rowProps = {
+    title: task.title,
+    leading: <Avatar name={assigneeName} size={sizes.chip} />,
+    onPress: (): void => openTask(task.id),
+  };
+  if (rejectedChange) {
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle={<RejectionReason change={rejectedChange} />}
+        trailing={<RetryButton change={rejectedChange} />}
+      />
+    );
+  }
 
   const status = getAssignmentStatus(task);
   const statusLabel = translate(`team.statuses.${status}`);
@@ -51,7 +68,7 @@ export const AssignedTaskItem = memo(function AssignedTaskItem({
 
   return (
     <ListRow
-      title={task.title}
+      {...rowProps}
       aria-label={compact([task.title, assigneeName, statusLabel, outcome ?? progressLabel]).join(
         ", ",
       )}
@@ -73,9 +90,7 @@ export const AssignedTaskItem = memo(function AssignedTaskItem({
           </View>
         )
       }
-      leading={<Avatar name={assigneeName} size={sizes.chip} />}
       accessory={<Badge label={statusLabel} color={COLORS_BY_STATUS[status]} />}
-      onPress={() => openTask(task.id)}
     />
   );
 });
