@@ -40,7 +40,6 @@ export function FileImportView({ file, onChooseFile, onClose }: FileImportViewPr
           />
         ) : (
           <>
-            {" "}
             <TransferProgressCard
               title={translate("imports.checking")}
               progress={uploadProgress}
