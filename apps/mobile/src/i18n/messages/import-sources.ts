@@ -7,14 +7,14 @@ export const importSources = defineMessages({
       summary: "Projects, subtasks and comments",
       step1: "Open a project on the Todoist website.",
       step2:
-        "In the project's menu, choose Export as CSV. For all projects at once, download a backup from Settings.",
+        "In the project's menu, choose Export as CSV. On a paid plan, Backups in Settings has all projects in one file.",
       step3: "Choose the file here. Projects and sections become contexts.",
     },
     ticktick: {
       name: "TickTick",
       summary: "Lists, checklists and finished tasks",
       step1: "Open Settings on the TickTick website.",
-      step2: "Under Account, choose Generate Backup.",
+      step2: "Find the backup section and generate a backup.",
       step3: "Choose the file here. Lists become contexts, and checklist items become subtasks.",
     },
     googleCalendar: {
@@ -28,12 +28,13 @@ export const importSources = defineMessages({
       name: "Apple Calendar or Outlook",
       summary: "Events and to-dos from any .ics file",
       step1: "Select a calendar in the app on your computer.",
-      step2: "In the File menu, choose Export in Apple Calendar or Save Calendar in Outlook.",
+      step2:
+        "In the File menu, choose Export in Apple Calendar or Save Calendar in Outlook. In Outlook, include the whole calendar with full details.",
       step3: "Choose the .ics file here.",
     },
     contacts: {
       name: "Contacts",
-      summary: "From iPhone, Android, Google or Outlook",
+      summary: "From iPhone, Android or Google",
       step1: "Open your contacts app.",
       step2:
         "On an iPhone, touch and hold a list and choose Export. Elsewhere, look for Export and pick vCard.",
@@ -62,14 +63,14 @@ export const importSources = defineMessages({
       summary: "Projekte, Unteraufgaben und Kommentare",
       step1: "Öffne ein Projekt auf der Todoist-Website.",
       step2:
-        "Wähle im Projektmenü den Export als CSV. Alle Projekte auf einmal bekommst du als Backup in den Einstellungen.",
+        "Wähle im Projektmenü den Export als CSV. Mit einem Bezahltarif bekommst du alle Projekte als Backup in den Einstellungen.",
       step3: "Wähle die Datei hier aus. Projekte und Abschnitte werden zu Kontexten.",
     },
     ticktick: {
       name: "TickTick",
       summary: "Listen, Checklisten und erledigte Aufgaben",
       step1: "Öffne die Einstellungen auf der TickTick-Website.",
-      step2: "Erstelle unter Konto eine Sicherung.",
+      step2: "Erstelle im Bereich für Backups eine Sicherung.",
       step3: "Wähle die Datei hier aus. Listen werden zu Kontexten, Checklisten zu Unteraufgaben.",
     },
     googleCalendar: {
@@ -84,12 +85,12 @@ export const importSources = defineMessages({
       summary: "Termine und Aufgaben aus .ics-Dateien",
       step1: "Wähle in der App auf deinem Computer einen Kalender aus.",
       step2:
-        "Wähle in Apple Kalender unter Ablage Exportieren, in Outlook unter Datei Kalender speichern.",
+        "Wähle in Apple Kalender unter Ablage Exportieren, in Outlook unter Datei Kalender speichern. Nimm in Outlook den gesamten Kalender mit allen Details.",
       step3: "Wähle die .ics-Datei hier aus.",
     },
     contacts: {
       name: "Kontakte",
-      summary: "Von iPhone, Android, Google oder Outlook",
+      summary: "Von iPhone, Android oder Google",
       step1: "Öffne deine Kontakte-App.",
       step2:
         "Halte auf dem iPhone eine Liste gedrückt und wähle Exportieren. Suche sonst nach Exportieren und wähle vCard.",
@@ -118,14 +119,14 @@ export const importSources = defineMessages({
       summary: "Proyectos, subtareas y comentarios",
       step1: "Abre un proyecto en la web de Todoist.",
       step2:
-        "En el menú del proyecto, elige exportar como CSV. Para todos los proyectos, descarga una copia de seguridad desde Configuración.",
+        "En el menú del proyecto, elige exportar como CSV. Con un plan de pago, la copia de seguridad de Configuración incluye todos los proyectos.",
       step3: "Elige el archivo aquí. Los proyectos y las secciones pasan a ser contextos.",
     },
     ticktick: {
       name: "TickTick",
       summary: "Listas, subtareas y tareas completadas",
       step1: "Abre los ajustes en la web de TickTick.",
-      step2: "En Cuenta, genera una copia de seguridad.",
+      step2: "Busca la sección de copias de seguridad y genera una.",
       step3:
         "Elige el archivo aquí. Las listas pasan a ser contextos, y las listas de control, subtareas.",
     },
@@ -140,12 +141,13 @@ export const importSources = defineMessages({
       name: "Calendario de Apple u Outlook",
       summary: "Eventos y tareas de cualquier archivo .ics",
       step1: "Selecciona un calendario en la app de tu ordenador.",
-      step2: "En el menú Archivo, elige Exportar en Calendario o Guardar calendario en Outlook.",
+      step2:
+        "En el menú Archivo, elige Exportar en Calendario o Guardar calendario en Outlook. En Outlook, incluye todo el calendario con todos los detalles.",
       step3: "Elige el archivo .ics aquí.",
     },
     contacts: {
       name: "Contactos",
-      summary: "De iPhone, Android, Google u Outlook",
+      summary: "De iPhone, Android o Google",
       step1: "Abre tu app de contactos.",
       step2:
         "En un iPhone, mantén pulsada una lista y elige Exportar. En otros casos, busca Exportar y elige vCard.",
