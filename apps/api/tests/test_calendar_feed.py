@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 from httpx import AsyncClient
 from icalendar import Calendar
@@ -56,6 +58,15 @@ async def test_a_timed_series_ends_at_a_utc_time_and_defines_its_zone(account, c
 
     assert calendar.events[0]["RRULE"].to_ical() == b"FREQ=DAILY;UNTIL=20400301T225959Z"
     assert [zone.tz_name for zone in calendar.timezones] == ["Europe/Berlin"]
+
+
+async def test_an_all_day_alarm_counts_from_midnight(account, client):
+    times = {"start": "2027-06-10T00:00:00Z", "end": "2027-06-11T00:00:00Z"}
+    await account.create("events", allDay=True, reminderMinutesBefore=60, **times)
+
+    [alarm] = (await read_feed(client, account)).walk("VALARM")
+
+    assert alarm["TRIGGER"].dt == timedelta(hours=8)
 
 
 async def test_a_revoked_address_stays_invalid_after_a_new_one_is_created(account, client):

@@ -38,6 +38,7 @@ class ErrorCode(StrEnum):
     IMPORT_SPREADSHEET = auto()
     IMPORT_UNRECOGNIZED = auto()
     IMPORT_TITLE_COLUMN_MISSING = auto()
+    IMPORT_NON_TASK_TABLE = auto()
     IMPORT_INVALID_QUOTE = auto()
     IMPORT_DAMAGED = auto()
     IMPORT_TOO_LARGE = auto()

@@ -35,9 +35,9 @@ async def test_an_account_of_several_pages_is_exported_completely(account, monke
 
 
 async def test_the_export_holds_nothing_of_another_user(account, create_account):
-    stranger = await create_account()
-    await stranger.create("tasks", title="Private")
-    await upload_version(stranger, uuid4(), b"Private")
+    other_account = await create_account()
+    await other_account.create("tasks", title="Private")
+    await upload_version(other_account, uuid4(), b"Private")
 
     assert b"Private" not in b"".join((await read_export(account)).values())
 

@@ -7,8 +7,8 @@ from tests.imports.requests import import_file
 
 TABLES = ("contexts", "contacts", "tasks", "events")
 UNCOMPARED_FIELDS = {"ownerId", "createdAt", "updatedAt", "sortOrder", "color"}
-AWKWARD_TEXT = '=A1; "Größe", C:\\new\\, <b>x</b> 🌿'
-AWKWARD_NOTES = f'\'- first "line" \n\n{AWKWARD_TEXT * 5}\nEND:VCARD'
+SPECIAL_CHARACTER_TEXT = '=A1; "Größe", C:\\new\\, <b>x</b> 🌿'
+MULTILINE_NOTES = f'\'- first "line" \n\n{SPECIAL_CHARACTER_TEXT * 5}\nEND:VCARD'
 
 
 @pytest.fixture
@@ -22,7 +22,7 @@ async def source(create_account):
         phones=["+46 8 555", "555,,1"],
         emails=["ida@example.com"],
         organization="Nordlys; Sales, North",
-        notes=AWKWARD_NOTES,
+        notes=MULTILINE_NOTES,
     )
     links = {"contextId": context_id, "contactId": contact_id}
     task_id = await create_tasks(account, links)
@@ -33,8 +33,8 @@ async def source(create_account):
 async def create_tasks(account, links):
     root_id = await account.create(
         "tasks",
-        title=AWKWARD_TEXT,
-        notes=AWKWARD_NOTES,
+        title=SPECIAL_CHARACTER_TEXT,
+        notes=MULTILINE_NOTES,
         contactRole="for_them",
         priority=1,
         dueDate="2027-03-04",
@@ -73,7 +73,7 @@ async def create_events(account, links):
         start="2027-03-01T14:00:00Z",
         end="2027-03-01T15:00:00Z",
         location="Room 1, left; upstairs",
-        notes=AWKWARD_NOTES,
+        notes=MULTILINE_NOTES,
         recurrenceRule="FREQ=WEEKLY;UNTIL=20270503",
         timeZone="Europe/Berlin",
         excludedOccurrenceStarts=["2027-03-08T14:00:00Z", "2027-04-05T13:00:00Z"],

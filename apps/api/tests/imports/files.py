@@ -19,7 +19,9 @@ def parse_file(
     now=NOW,
 ) -> ImportBatch:
     content_bytes = content.encode() if isinstance(content, str) else content
-    options = ParseOptions(now=now, time_zone=ZoneInfo(time_zone), locale=locale)
+    options = ParseOptions(
+        now=now, time_zone=ZoneInfo(time_zone), locale=locale, workday_start_minute=9 * 60
+    )
     return parse_upload(content_bytes, file_name, options)[1]
 
 

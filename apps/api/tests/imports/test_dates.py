@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from tests.imports.files import list_warnings, parse_file
+from tests.imports.files import list_warnings, parse_file, parse_instant
 
 
 def parse_due_dates(*texts: str, **options):
@@ -16,6 +16,7 @@ def parse_due_dates(*texts: str, **options):
         "20270314",
         "14.03.2027",
         "14.3.27",
+        "So., 14.03.2027",
         "14/03/2027",
         "3/14/2027",
         "3/14/2027 12:00:00 AM",
@@ -58,6 +59,29 @@ def test_an_unambiguous_date_decides_the_order_for_the_whole_file():
     assert batch.tasks[0].due_date == date(2027, 4, 3)
 
 
+def test_a_leading_weekday_does_not_change_the_order_of_day_and_month():
+    assert parse_due_dates("Thu, 03/04/2027", locale="en-US").tasks[0].due_date == date(2027, 3, 4)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "14.03.2027 14:00",
+        "14.03.2027 14.00 Uhr",
+        "14/03/2027 2:00 p. m.",
+        "14 March at 14",
+        "March 14, 2027 3:00 PM (GMT+2)",
+        "3/14/2027 08:00:00 -0500",
+    ],
+)
+def test_reads_each_spelling_of_a_time(text):
+    assert parse_due_dates(text).tasks[0].scheduled_start == parse_instant("2027-03-14T13:00Z")
+
+
+def test_a_time_zone_abbreviation_is_reported():
+    assert list_warnings(parse_due_dates("3/14/2027 14:00 CST")) == [("time_zone_assumed", "Sand")]
+
+
 def test_a_relative_date_is_resolved_and_reported():
     batch = parse_due_dates("in 5 days")
 
@@ -77,6 +101,7 @@ def test_a_relative_date_is_resolved_and_reported():
         "2027-14-03",
         "31/31/27",
         "0001-01-01",
+        "on 03/04/2027",
     ],
 )
 def test_text_that_names_no_day_is_reported_instead_of_guessed(text):

@@ -102,6 +102,13 @@ def test_an_alarm_relative_to_the_end_becomes_an_absolute_reminder():
     assert batch.events[0].reminder_at == parse_instant("2027-05-03T10:50Z")
 
 
+@pytest.mark.parametrize(("trigger", "expected_minutes"), [("-PT7H", 16 * 60), ("PT9H", 0)])
+def test_an_all_day_alarm_counts_back_from_the_start_of_the_working_day(trigger, expected_minutes):
+    batch = parse_event("DTSTART;VALUE=DATE:20270503", build_alarm(f"TRIGGER:{trigger}"))
+
+    assert batch.events[0].reminder_minutes_before == expected_minutes
+
+
 def test_details_without_a_field_go_into_the_notes():
     [event] = parse_event(
         START,

@@ -46,3 +46,11 @@ def test_the_name_of_the_list_becomes_the_context():
     [task] = parse_file(build_calendar("X-WR-CALNAME:Piano", build_todo())).tasks
 
     assert task.context_path == ("Piano",)
+
+
+def test_the_alarm_of_a_todo_without_a_time_becomes_an_absolute_reminder():
+    alarm = build_component("VALARM", "ACTION:DISPLAY", "TRIGGER:-PT15H")
+
+    [task] = parse_file(build_calendar(build_todo("DUE;VALUE=DATE:20270503", alarm))).tasks
+
+    assert task.reminder_at == parse_instant("2027-05-02T09:00+02:00")

@@ -60,7 +60,7 @@ async def test_imported_tasks_follow_the_existing_ones_in_file_order(account):
     assert [task["title"] for task in tasks] == ["Existing", "Zebra", "Ant"]
 
 
-@pytest.mark.parametrize("name", ["HOME", "Home.", "Ｈｏｍｅ"])
+@pytest.mark.parametrize("name", ["HOME", "Ｈｏｍｅ"])
 async def test_an_existing_context_is_reused_however_it_is_typed(account, name):
     context_id = await account.create("contexts", name="Home")
 
@@ -102,6 +102,35 @@ async def test_a_new_subtask_joins_the_parent_from_an_earlier_import(account):
 
     tasks = await pull_tasks_by_title(account)
     assert tasks["Door"]["parentId"] == tasks["Shed"]["id"]
+
+
+@pytest.mark.parametrize(
+    "template",
+    [
+        "id,parent id,title\n1,,{trip}\n2,1,Travel\n3,2,Book a flight",
+        "TYPE,CONTENT,INDENT\ntask,{trip},1\ntask,Travel,2\ntask,Book a flight,3",
+    ],
+)
+async def test_subtasks_with_the_same_titles_under_another_parent_are_new(account, template):
+    await import_file(account, template.format(trip="Rome"))
+
+    assert (await import_file(account, template.format(trip="Paris")))["counts"]["tasks"] == 3
+
+
+async def test_a_file_that_a_spreadsheet_has_saved_again_adds_nothing(account):
+    await import_file(account, "title,due\nSand,2027-04-30")
+
+    assert (await import_file(account, "title;due\nSand;30.04.2027"))["counts"]["tasks"] == 0
+
+
+async def test_importing_a_file_again_keeps_the_edits_of_the_user(account):
+    await import_file(account, "title\nSand")
+    [task_id] = await account.pull_rows("tasks")
+    await account.update("tasks", task_id, title="Sand twice")
+
+    await import_file(account, "title\nSand")
+
+    assert list(await pull_tasks_by_title(account)) == ["Sand twice"]
 
 
 async def test_a_deleted_task_can_be_imported_again(account):

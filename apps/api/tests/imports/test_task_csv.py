@@ -3,7 +3,7 @@ from datetime import date
 
 import pytest
 
-from daybranch.imports.errors import InvalidQuoteError, TitleColumnMissingError
+from daybranch.imports.errors import InvalidQuoteError, NonTaskTableError, TitleColumnMissingError
 from tests.imports.files import NOW, get_parent_titles, list_warnings, parse_file, parse_instant
 
 CLEAN_FILE = "title,due date,priority\nÖl für señor Núñez,2027-03-14,1\nSweep,,4\n"
@@ -41,17 +41,6 @@ def test_reads_the_fields_of_a_task():
 
     assert (task.title, task.notes, task.priority) == ("Sand", "Grit 120", 2)
     assert (task.due_date, task.context_path) == (date(2027, 3, 14), ("Home", "Shed"))
-
-
-@pytest.mark.parametrize("title", ["Ñ Ñ Ñ", "32 ℃, 94 ㎡", "Купить чай", "▫ ✅"])
-def test_short_utf8_text_is_not_taken_for_a_windows_encoding(title):
-    assert parse_file(f"title\n{title}").tasks[0].title == title
-
-
-def test_warns_that_a_windows_encoding_was_assumed():
-    batch = parse_file("title\nGrüße".encode("cp1252"), file_name="list.csv")
-
-    assert list_warnings(batch) == [("encoding_assumed", "list.csv")]
 
 
 def test_a_comma_in_a_single_column_file_is_text():
@@ -104,6 +93,17 @@ def test_reads_a_done_status(status):
     assert parse_file(f"title,status\nSand,{status}").tasks[0].completed_at == NOW
 
 
+def test_a_date_in_the_status_column_is_the_completion_date():
+    [task] = parse_file("title,completed\nSand,2027-01-05").tasks
+
+    assert task.completed_at == parse_instant("2027-01-05T00:00+01:00")
+
+
+@pytest.mark.parametrize("progress", ["50", "50 %", "0.500", "0,5"])
+def test_reads_progress_as_a_percentage_or_a_fraction(progress):
+    assert parse_file(f"title;progress\nSand;{progress}").tasks[0].percent_done == 50
+
+
 def test_a_due_time_schedules_the_task_in_the_time_zone_of_the_user():
     [task] = parse_file("title,due\nSand,2027-03-14 09:30").tasks
 
@@ -120,6 +120,12 @@ def test_a_parent_may_be_named_by_its_title():
     batch = parse_file("name,parent task\nParent,\nChild,Parent")
 
     assert get_parent_titles(batch)["Child"] == "Parent"
+
+
+def test_a_repeated_id_names_the_nearest_earlier_row():
+    batch = parse_file("id,parent id,title\n1,,Shed\n2,1,Roof\n1,,Pond\n2,1,Pump")
+
+    assert get_parent_titles(batch) == {"Shed": None, "Roof": "Shed", "Pond": None, "Pump": "Pond"}
 
 
 def test_a_missing_parent_is_reported():
@@ -151,3 +157,15 @@ def test_an_unclosed_quote_is_refused_with_its_line():
 def test_a_table_without_a_title_column_is_refused():
     with pytest.raises(TitleColumnMissingError):
         parse_file("notes,due date\nGrit 120,2027-03-14")
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        "Title,First Name,Middle Name,Last Name\nDr.,Ida,,Berg",
+        "Subject,Start Date,Start Time,All day event\nDentist,1/15/2027,9:00:00 AM,False",
+    ],
+)
+def test_a_table_of_contacts_or_events_is_refused(content):
+    with pytest.raises(NonTaskTableError):
+        parse_file(content)

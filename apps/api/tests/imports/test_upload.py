@@ -74,6 +74,12 @@ def test_names_the_members_of_an_archive_that_it_skips():
     assert list_warnings(batch) == [("file_skipped", "photo.jpg"), ("file_skipped", "other.csv")]
 
 
+def test_a_skipped_member_of_an_archive_adds_no_items():
+    truncated_cards = build_card("FN:Ida") + "BEGIN:VCARD"
+
+    assert parse_file(build_archive({"a.vcf": truncated_cards})).contacts == []
+
+
 def test_a_warning_counts_every_item_but_lists_a_bounded_number():
     [warning] = parse_file("title,priority\n" + "Sand,9\n" * 500).warnings.to_list()
 

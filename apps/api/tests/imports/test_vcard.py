@@ -97,3 +97,9 @@ def test_phones_beyond_the_limit_go_into_the_notes():
 def test_a_truncated_card_is_refused():
     with pytest.raises(MalformedFileError):
         parse_file(build_card("FN:Ida").removesuffix("END:VCARD\r\n"))
+
+
+def test_a_group_is_reported_instead_of_becoming_a_contact():
+    batch = parse_file(build_card("FN:Friends", "X-ADDRESSBOOKSERVER-KIND:group"))
+
+    assert (batch.contacts, list_warnings(batch)) == ([], [("item_unsupported", "Friends")])

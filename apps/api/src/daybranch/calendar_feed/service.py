@@ -13,6 +13,7 @@ from daybranch.exports.ical_writer import render_feed_calendar
 from daybranch.sync.models import Fields, OwnedModel
 from daybranch.tasks.models import Task
 from daybranch.tasks.schemas import TaskRow
+from daybranch.users.models import User
 from daybranch.worker_process import run_in_worker_process
 
 
@@ -35,11 +36,12 @@ async def render_feed(session: AsyncSession, token: str, *, secret_key: str) -> 
     feed = await session.get(CalendarFeed, feed_id) if feed_id else None
     if feed is None:
         raise FeedNotFoundError
+    user = await session.get_one(User, feed.user_id)
     events = await _load_live_rows(session, Event, feed.user_id)
     tasks = await _load_live_rows(session, Task, feed.user_id, Task.scheduled_start.is_not(None))
     # Returns the connection to the pool for the time that rendering takes.
     await session.commit()
-    return await run_in_worker_process(_render_rows, events, tasks)
+    return await run_in_worker_process(_render_rows, events, tasks, user.workday_start_minute)
 
 
 async def _load_live_rows(
@@ -53,8 +55,9 @@ async def _load_live_rows(
     return [dict(row) for row in rows.mappings()]
 
 
-def _render_rows(events: list[Fields], tasks: list[Fields]) -> bytes:
+def _render_rows(events: list[Fields], tasks: list[Fields], workday_start_minute: int) -> bytes:
     return render_feed_calendar(
         [EventRow.model_validate(event) for event in events],
         [TaskRow.model_validate(task) for task in tasks],
+        workday_start_minute=workday_start_minute,
     )

@@ -18,7 +18,8 @@ Row = TypeVar("Row", bound=SoftDeletableRow)
 def render_documents(pull_pages: Sequence[str]) -> dict[str, bytes]:
     """Returns each file's content by name. `pull_pages` is the JSON of a complete pull."""
     rows = _merge_pages([PullResponse.model_validate_json(page).rows for page in pull_pages])
-    zone = ZoneInfo(rows.users[0].time_zone)
+    [user] = rows.users
+    zone = ZoneInfo(user.time_zone)
     paths = build_context_paths(_omit_deleted(rows.contexts))
     tasks = _omit_deleted(rows.tasks)
     diary_entries = _omit_deleted(rows.diary_entries)
@@ -26,7 +27,9 @@ def render_documents(pull_pages: Sequence[str]) -> dict[str, bytes]:
         conventions.DATA_FILE_NAME: rows.model_dump_json(indent=2).encode(),
         conventions.TASKS_FILE_NAME: render_tasks_csv(tasks, paths, zone),
         conventions.DIARY_FILE_NAME: render_diary_csv(diary_entries, tasks, zone),
-        conventions.CALENDAR_FILE_NAME: render_export_calendar(_omit_deleted(rows.events), paths),
+        conventions.CALENDAR_FILE_NAME: render_export_calendar(
+            _omit_deleted(rows.events), paths, workday_start_minute=user.workday_start_minute
+        ),
         conventions.CONTACTS_FILE_NAME: render_vcards(_omit_deleted(rows.contacts)),
     }
 

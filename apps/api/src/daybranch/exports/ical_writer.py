@@ -17,11 +17,13 @@ from daybranch.tasks.schemas import TaskRow
 FEED_REFRESH_INTERVAL = timedelta(hours=1)
 
 
-def render_export_calendar(events: Sequence[EventRow], paths: ContextPaths) -> bytes:
+def render_export_calendar(
+    events: Sequence[EventRow], paths: ContextPaths, *, workday_start_minute: int
+) -> bytes:
     """Renders `events` with the references that only an import into Daybranch reads."""
     components = []
     for event in events:
-        component = _build_event(event)
+        component = _build_event(event, workday_start_minute)
         references = {
             CONTEXT_PROPERTY: paths.get(event.context_id),
             CONTACT_PROPERTY: event.contact_id,
@@ -34,9 +36,12 @@ def render_export_calendar(events: Sequence[EventRow], paths: ContextPaths) -> b
     return bytes(_build_calendar(components).to_ical())
 
 
-def render_feed_calendar(events: Sequence[EventRow], scheduled_tasks: Sequence[TaskRow]) -> bytes:
+def render_feed_calendar(
+    events: Sequence[EventRow], scheduled_tasks: Sequence[TaskRow], *, workday_start_minute: int
+) -> bytes:
+    components = [_build_event(event, workday_start_minute) for event in events]
     # Tasks are events here because Google Calendar and Apple Calendar ignore to-dos in a feed.
-    calendar = _build_calendar([*map(_build_event, events), *map(_build_block, scheduled_tasks)])
+    calendar = _build_calendar([*components, *map(_build_block, scheduled_tasks)])
     calendar.refresh_interval = FEED_REFRESH_INTERVAL
     return bytes(calendar.to_ical())
 
@@ -48,8 +53,6 @@ def _build_calendar(components: Sequence[Event]) -> Calendar:
     calendar.add("X-WR-CALNAME", "Daybranch")
     calendar.subcomponents += components
     calendar.add_missing_timezones()
-    # Some readers resolve a TZID only if its definition comes first.
-    calendar.subcomponents.sort(key=lambda component: component.name != "VTIMEZONE")
     return calendar
 
 
@@ -70,7 +73,7 @@ def _build_block(task: TaskRow) -> Event:
     return component
 
 
-def _build_event(event: EventRow) -> Event:
+def _build_event(event: EventRow, workday_start_minute: int) -> Event:
     component = _build_component(event)
     # Only a rule needs a zone: it repeats at the same wall-clock time across clock changes.
     zone = ZoneInfo(event.time_zone) if event.recurrence_rule and event.time_zone else UTC
@@ -84,16 +87,18 @@ def _build_event(event: EventRow) -> Event:
     if event.location:
         component.add("LOCATION", event.location)
     if event.reminder_at or event.reminder_minutes_before is not None:
-        component.add_component(_build_alarm(event))
+        component.add_component(_build_alarm(event, workday_start_minute))
     return component
 
 
-def _build_alarm(event: EventRow) -> Alarm:
+def _build_alarm(event: EventRow, workday_start_minute: int) -> Alarm:
     alarm = Alarm()
     alarm.add("ACTION", "DISPLAY")
     alarm.add("DESCRIPTION", event.title)
     if event.reminder_at:
         alarm.add("TRIGGER", event.reminder_at.astimezone(UTC), parameters={"VALUE": "DATE-TIME"})
     else:
-        alarm.add("TRIGGER", -timedelta(minutes=event.reminder_minutes_before or 0))
+        # For an all-day event, the app counts from the working day and iCalendar from midnight.
+        start_minute = workday_start_minute if event.all_day else 0
+        alarm.add("TRIGGER", timedelta(minutes=start_minute - (event.reminder_minutes_before or 0)))
     return alarm

@@ -57,4 +57,4 @@ class ContextPlan:
 
 
 def _normalize_name(name: str) -> str:
-    return unicodedata.normalize("NFKC", name).casefold().removesuffix(".")
+    return unicodedata.normalize("NFKC", name).casefold()

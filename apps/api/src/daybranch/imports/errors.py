@@ -30,6 +30,10 @@ class TitleColumnMissingError(ImportFileError):
     code = ErrorCode.IMPORT_TITLE_COLUMN_MISSING
 
 
+class NonTaskTableError(ImportFileError):
+    code = ErrorCode.IMPORT_NON_TASK_TABLE
+
+
 class InvalidQuoteError(ImportFileError):
     code = ErrorCode.IMPORT_INVALID_QUOTE
 

@@ -57,7 +57,12 @@ async def import_file(
 async def _parse_file(
     content: bytes, file_name: str, user: User, *, now: datetime
 ) -> tuple[ImportFormat, ImportBatch]:
-    options = ParseOptions(now=now, time_zone=ZoneInfo(user.time_zone), locale=user.locale)
+    options = ParseOptions(
+        now=now,
+        time_zone=ZoneInfo(user.time_zone),
+        locale=user.locale,
+        workday_start_minute=user.workday_start_minute,
+    )
     try:
         return await run_in_worker_process(parse_upload, content, file_name, options)
     except TimeoutError as error:

@@ -36,6 +36,8 @@ export const errors = defineMessages({
       import_unrecognized:
         "It isn't a calendar (.ics), contact cards (.vcf) or a CSV with a Title column.",
       import_title_column_missing: "It has no Title column. Put that heading above the task names.",
+      import_non_task_table:
+        "It's a table of contacts or events. Export contacts as vCard (.vcf) and a calendar as .ics instead.",
       import_invalid_quote:
         "A row has a stray quotation mark. Fix it in a spreadsheet and save it as CSV again.",
       import_damaged: "It's incomplete or damaged. Export it from the other app again.",
@@ -84,6 +86,8 @@ export const errors = defineMessages({
         "Sie ist weder ein Kalender (.ics) noch eine Kontaktdatei (.vcf) oder eine CSV mit der Spalte Titel.",
       import_title_column_missing:
         "Die Spalte Titel fehlt. Setze diese Überschrift über die Aufgabennamen.",
+      import_non_task_table:
+        "Das ist eine Tabelle mit Kontakten oder Terminen. Exportiere Kontakte als vCard (.vcf) und Kalender als .ics.",
       import_invalid_quote:
         "In einer Zeile steht ein Anführungszeichen falsch. Korrigiere es und speichere die Datei erneut als CSV.",
       import_damaged:
@@ -132,6 +136,8 @@ export const errors = defineMessages({
         "No es un calendario (.ics), contactos (.vcf) ni un CSV con una columna Título.",
       import_title_column_missing:
         "No tiene columna Título. Pon ese encabezado sobre los nombres de las tareas.",
+      import_non_task_table:
+        "Es una tabla de contactos o eventos. Exporta los contactos como vCard (.vcf) y el calendario como .ics.",
       import_invalid_quote:
         "Una fila tiene comillas sueltas. Corrígelas y vuelve a guardarlo como CSV.",
       import_damaged: "Está incompleto o dañado. Vuelve a exportarlo desde la otra app.",

@@ -68,7 +68,7 @@ export const importWarnings = defineMessages({
       explanation: "Their notes say that they were cancelled.",
     },
     encoding_assumed: {
-      title: "Read as Western European text",
+      title: "Check the special characters",
       explanation: "If this example looks wrong, save the file as UTF-8 and choose it again.",
     },
     time_zone_assumed: {
@@ -166,7 +166,7 @@ export const importWarnings = defineMessages({
       explanation: "In ihren Notizen steht, dass sie abgebrochen wurden.",
     },
     encoding_assumed: {
-      title: "Als westeuropäischer Text gelesen",
+      title: "Prüfe die Sonderzeichen",
       explanation:
         "Sieht dieses Beispiel falsch aus, speichere die Datei als UTF-8 und wähle sie erneut aus.",
     },
@@ -259,7 +259,7 @@ export const importWarnings = defineMessages({
       explanation: "Sus notas indican que se cancelaron.",
     },
     encoding_assumed: {
-      title: "Leído como texto de Europa occidental",
+      title: "Revisa los caracteres especiales",
       explanation: "Si este ejemplo se ve mal, guarda el archivo como UTF-8 y vuelve a elegirlo.",
     },
     time_zone_assumed: {

@@ -18,6 +18,11 @@ class ParseOptions:
     now: datetime
     time_zone: ZoneInfo
     locale: str
+    workday_start_minute: int
+
+    @property
+    def language(self) -> str:
+        return self.locale.partition("-")[0].lower()
 
     @property
     def today(self) -> date:
@@ -57,7 +62,7 @@ class ImportBatch:
                 self.contacts.append(item)
 
     def translate_label(self, label: str) -> str:
-        return translate_label(label, self.options.locale)
+        return translate_label(label, self.options.language)
 
     def add_detail(self, item: ParsedItem, label: str, value: str) -> None:
         if value:

@@ -9,17 +9,25 @@ from itertools import islice, zip_longest
 
 from daybranch.imports.errors import (
     InvalidQuoteError,
+    NonTaskTableError,
     TitleColumnMissingError,
     UnsupportedFormatError,
 )
 from daybranch.imports.limits import check_item_count
-from daybranch.imports.parsers.keywords import normalize_keyword
+from daybranch.imports.parsers.keywords import index_by_keyword, normalize_keyword
 from daybranch.users.limits import MAX_IMPORT_BYTES
 
 _DELIMITERS = ",;\t|"
 _HEADER_SEARCH_LENGTH = 20_000
 _HEADER_SEARCH_ROW_COUNT = 30
 _SPACES_AFTER_LAST_QUOTE = re.compile(r'((?<!")"(?:"")*|[,;\t|]"") +$', re.MULTILINE)
+# The contact and calendar CSVs of Outlook and Google also have a Title, Name or Subject column.
+_ITEM_KINDS_BY_HEADING = index_by_keyword(
+    {
+        "contacts": "middle name, additional name, weitere vornamen, segundo nombre",
+        "events": "all day event, ganztägiges ereignis, todo el día",
+    }
+)
 
 csv.field_size_limit(MAX_IMPORT_BYTES)
 
@@ -97,11 +105,20 @@ def read_table(text: str, layouts: Sequence[CsvLayout]) -> tuple[CsvLayout, list
 
 def _find_header(text: str, layouts: Sequence[CsvLayout]) -> _Header:
     candidates = list(_iterate_header_candidates(text[:_HEADER_SEARCH_LENGTH], layouts))
+    for candidate in candidates:
+        if candidate.line_number == 1:
+            _check_task_headings(candidate.headings)
     if complete_headers := [header for header in candidates if header.is_complete]:
         return max(complete_headers, key=lambda header: len(header.columns_by_index))
     if any(header.columns_by_index and len(header.headings) > 1 for header in candidates):
         raise TitleColumnMissingError("the CSV header has no column named title, task or name")
     raise UnsupportedFormatError("the file is not iCalendar, vCard or a CSV with a title column")
+
+
+def _check_task_headings(headings: Sequence[str]) -> None:
+    for heading in headings:
+        if item_kind := _ITEM_KINDS_BY_HEADING.get(normalize_keyword(heading)):
+            raise NonTaskTableError(f"the column {heading!r} shows that the CSV holds {item_kind}")
 
 
 def _iterate_header_candidates(text: str, layouts: Sequence[CsvLayout]) -> Iterator[_Header]:

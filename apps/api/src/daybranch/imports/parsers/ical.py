@@ -16,7 +16,7 @@ from daybranch.imports.parsers.values import find_iana_zone
 from daybranch.imports.schemas import ImportWarningCode
 
 # These are half of the lines of a typical export, and parsing time is proportional to lines.
-_BOOKKEEPING_PROPERTY = re.compile(
+_METADATA_PROPERTY = re.compile(
     r"^(DTSTAMP|CREATED|LAST-MODIFIED|SEQUENCE|TRANSP|CLASS|X-MICROSOFT-(?!CDO-ALLDAY)[A-Z-]+)"
     r"[:;].*\n([ \t].*\n)*",
     re.MULTILINE,
@@ -58,7 +58,7 @@ def _read_calendars(text: str) -> list[Calendar]:
     # "Customized Time Zone" would apply to every later file that uses the name.
     tzp.use_zoneinfo()
     try:
-        calendars = Calendar.from_ical(_BOOKKEEPING_PROPERTY.sub("", text), multiple=True)
+        calendars = Calendar.from_ical(_METADATA_PROPERTY.sub("", text), multiple=True)
     except _PARSE_ERRORS as error:
         raise MalformedFileError(f"the iCalendar file cannot be read: {error!s:.200}") from error
     for calendar in calendars:

@@ -17,7 +17,7 @@ from daybranch.imports.parsers.ical_properties import (
     read_shared_properties,
 )
 from daybranch.imports.parsers.reminders import set_reminder
-from daybranch.imports.parsers.values import get_date, localize, to_instant
+from daybranch.imports.parsers.values import MINUTE, get_date, localize, to_instant
 from daybranch.imports.schemas import ImportWarningCode
 
 
@@ -69,10 +69,24 @@ def read_event(
     read_shared_properties(component, event, source, batch)
     if status == "TENTATIVE":
         batch.add_detail(event, "Status", batch.translate_label("Tentative"))
-    triggers = get_triggers(component, event.end - event.start)
-    reminder_start = event.start.date() if event.all_day else event.start
-    set_reminder(event, triggers, reminder_start, source.zone, batch)
+    _read_reminder(component, event, source, batch)
     return event, start
+
+
+def _read_reminder(
+    component: Component, event: ParsedEvent, source: CalendarSource, batch: ImportBatch
+) -> None:
+    triggers = get_triggers(component, event.end - event.start)
+    if event.all_day:
+        # iCalendar counts from midnight. The app counts back from the start of the working day.
+        workday_start = batch.options.workday_start_minute * MINUTE
+        triggers = [
+            min(trigger - workday_start, timedelta(0))
+            if isinstance(trigger, timedelta)
+            else trigger
+            for trigger in triggers
+        ]
+    set_reminder(event, triggers, event.start, source.zone, batch)
 
 
 def _get_start(component: Component, source: CalendarSource) -> EventStart | None:

@@ -105,8 +105,8 @@ def read_shared_properties(
     item.context_path = parse_context_path(get_text(component, CONTEXT_PROPERTY))
     item.contact_key = get_text(component, CONTACT_PROPERTY) or None
 
-    batch.add_detail(item, "Link", get_text(component, "URL"))
-    batch.add_detail(item, "Link", get_text(component, "CONFERENCE"))
+    for name in ("URL", "CONFERENCE", "X-GOOGLE-CONFERENCE"):
+        batch.add_detail(item, "Link", get_text(component, name))
     batch.add_detail(item, "Comment", get_text(component, "COMMENT"))
     batch.add_detail(item, "Organizer", _format_people(component, "ORGANIZER"))
     batch.add_detail(item, "Attendees", _format_people(component, "ATTENDEE"))

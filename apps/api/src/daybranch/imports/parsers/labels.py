@@ -41,9 +41,8 @@ _TRANSLATIONS = {
 }
 
 
-def translate_label(label: str, locale: str) -> str:
+def translate_label(label: str, language: str) -> str:
     """Returns `label` itself in English, and for a label that comes from the file."""
-    language = locale.partition("-")[0].lower()
     if language not in _LANGUAGES or label not in _TRANSLATIONS:
         return label
     return _TRANSLATIONS[label][_LANGUAGES.index(language)]

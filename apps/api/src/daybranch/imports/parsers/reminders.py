@@ -35,7 +35,8 @@ def _apply_trigger(
         item.reminder_at = to_instant(trigger, zone)
     elif trigger is None or start is None or abs(trigger) > MAX_TRIGGER_OFFSET:
         return False
-    elif trigger <= timedelta(0):
+    # The app applies `reminder_minutes_before` only to an item that starts at a time of day.
+    elif trigger <= timedelta(0) and isinstance(start, datetime):
         item.reminder_minutes_before = -trigger // MINUTE
     else:
         item.reminder_at = (localize(start, zone) + trigger).astimezone(UTC)

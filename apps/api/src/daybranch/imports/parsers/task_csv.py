@@ -1,6 +1,7 @@
 """Reads a task list from a spreadsheet, another app or a Daybranch export."""
 
 from collections.abc import Sequence
+from contextlib import suppress
 from datetime import date, datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -10,7 +11,7 @@ from daybranch.imports.items import ParsedTask
 from daybranch.imports.parsers import task_csv_vocabulary as vocabulary
 from daybranch.imports.parsers.batch import ImportBatch, build_key
 from daybranch.imports.parsers.csv_table import CsvLayout, CsvRow
-from daybranch.imports.parsers.dates import DateReader
+from daybranch.imports.parsers.dates import DateReader, has_year
 from daybranch.imports.parsers.keywords import normalize_keyword
 from daybranch.imports.parsers.task_fields import (
     add_unknown_cells,
@@ -24,8 +25,8 @@ from daybranch.imports.parsers.task_fields import (
     set_task_dates,
     set_task_rule,
 )
-from daybranch.imports.parsers.task_tree import TaskReference, link_parents
-from daybranch.imports.parsers.values import to_instant
+from daybranch.imports.parsers.task_tree import TaskReference, link_parents, sort_parents_first
+from daybranch.imports.parsers.values import parse_number, to_instant
 from daybranch.sync.base_schemas import MAX_DURATION_MINUTES
 
 LAYOUT = CsvLayout(vocabulary.ALIASES_BY_COLUMN, required_columns=frozenset({"title"}))
@@ -43,37 +44,51 @@ _DATE_COLUMNS = (
 
 def parse_task_rows(rows: Sequence[CsvRow], batch: ImportBatch) -> None:
     dates = DateReader((row[column] for row in rows for column in _DATE_COLUMNS), batch)
+    rows_by_line: dict[str, CsvRow] = {}
     references = []
     for row in rows:
         if not row["title"]:
             report_missing_title(row, batch)
             continue
-        task = ParsedTask(
-            key="",
-            title=unescape_formula(row["title"]),
-            notes=unescape_formula(row["notes"]),
-            context_path=parse_context_path(unescape_formula(row["context"])),
-            contact_key=row["contact id"] or None,
-        )
-        zone = read_time_zone(row["time zone"], task, batch)
-        _read_dates(row, task, zone, dates)
-        _read_block(row, task, zone, dates, batch)
-        _read_completion(row, task, zone, dates, batch)
-        _read_options(row, task, batch)
-        set_task_rule(task, row["repeat"], zone, batch)
-        add_unknown_cells(row, task, batch)
-        task.key = _build_task_key(row, task)
-        batch.add_item(task)
+        task = _read_task(row, dates, batch)
+        rows_by_line[task.key] = row
         references.append(TaskReference(task, row["id"], row["parent id"]))
     link_parents(references, batch.warnings)
 
+    # A task's key depends on its parent's, so line numbers stand in until the tree is known.
+    tasks_by_line = {task.key: task for task, _, _ in references}
+    for task in sort_parents_first(list(tasks_by_line.values()), batch.warnings):
+        task.parent_key = tasks_by_line[task.parent_key].key if task.parent_key else None
+        task.key = _build_task_key(rows_by_line[task.key], task)
+        batch.add_item(task)
+
+
+def _read_task(row: CsvRow, dates: DateReader, batch: ImportBatch) -> ParsedTask:
+    task = ParsedTask(
+        key=str(row.line_number),
+        title=unescape_formula(row["title"]),
+        notes=unescape_formula(row["notes"]),
+        context_path=parse_context_path(unescape_formula(row["context"])),
+        contact_key=row["contact id"] or None,
+    )
+    zone = read_time_zone(row["time zone"], task, batch)
+    _read_dates(row, task, zone, dates)
+    _read_block(row, task, zone, dates, batch)
+    _read_progress(row["percent done"], task, batch)
+    _read_completion(row, task, zone, dates, batch)
+    _read_options(row, task, batch)
+    set_task_rule(task, row["repeat"], zone, batch)
+    add_unknown_cells(row, task, batch)
+    return task
+
 
 def _build_task_key(row: CsvRow, task: ParsedTask) -> str:
-    try:
+    # Any id but a UUID may be a row number, which an unrelated file also has.
+    with suppress(ValueError):
         return str(UUID(row["id"]))
-    except ValueError:
-        # Any other id may be a row number, which an unrelated file also has.
-        return build_key("csv", *task.context_path, task.title, row["due date"], task.notes)
+    # A spreadsheet respells a full date when it saves, and a relative one resolves anew each day.
+    due_date = str(task.due_date) if has_year(row["due date"]) else row["due date"]
+    return build_key(task.parent_key or "csv", *task.context_path, task.title, due_date, task.notes)
 
 
 def _drop_midnight(value: date | None) -> date | None:
@@ -104,17 +119,28 @@ def _read_block(
         batch.report_invalid_value(task, "End", row["scheduled end"])
 
 
+def _read_progress(text: str, task: ParsedTask, batch: ImportBatch) -> None:
+    # Outlook, and a spreadsheet cell that has lost its format, hold 50% as 0.5.
+    if (fraction := parse_number(text)) and 0 < fraction < 1:
+        task.percent_done = round(100 * fraction)
+    else:
+        percent_text = text.removesuffix("%").strip()
+        task.percent_done = read_integer(percent_text, 100, "Progress", task, batch) or 0
+
+
 def _read_completion(
     row: CsvRow, task: ParsedTask, zone: ZoneInfo, dates: DateReader, batch: ImportBatch
 ) -> None:
-    percent_text = row["percent done"].removesuffix("%").strip()
-    task.percent_done = read_integer(percent_text, 100, "Progress", task, batch) or 0
-    completed = dates.read(row["completed at"], task)
+    status, completed_text = row["status"], row["completed at"]
+    # A column headed "Done" or "Completed" holds either a flag or a date.
+    if has_year(status) and not completed_text:
+        status, completed_text = "", status
+    completed = dates.read(completed_text, task)
     task.completed_at = to_instant(completed, zone) if completed else None
-    if normalize_keyword(row["status"]) in vocabulary.CANCELLED_STATUSES:
+    if normalize_keyword(status) in vocabulary.CANCELLED_STATUSES:
         cancel_task(task, batch)
         return
-    is_done = read_choice(row["status"], vocabulary.IS_DONE_BY_STATUS, "Status", task, batch)
+    is_done = read_choice(status, vocabulary.IS_DONE_BY_STATUS, "Status", task, batch)
     if is_done is not None:
         task.completed_at = (task.completed_at or batch.options.now) if is_done else None
 

@@ -16,16 +16,19 @@ class TaskReference(NamedTuple):
 
 
 def link_parents(references: Sequence[TaskReference], warnings: WarningLog) -> None:
-    """Sets each `parent_key`. A row names its parent by id or, failing that, by title."""
+    """Sets each `parent_key`. A row names its parent by id or, failing that, by title.
+
+    If several rows have that id or title, the nearest earlier one wins, and else the first.
+    """
     tasks_by_title = {task.title: task for task, _, _ in reversed(references)}
     tasks_by_id = {_normalize_id(source_id): task for task, source_id, _ in reversed(references)}
-    for task, _, parent_id in references:
-        if not parent_id:
-            continue
-        if parent := tasks_by_id.get(_normalize_id(parent_id)) or tasks_by_title.get(parent_id):
+    for task, source_id, parent_id in references:
+        parent = tasks_by_id.get(_normalize_id(parent_id)) or tasks_by_title.get(parent_id)
+        if parent_id and parent:
             task.parent_key = parent.key
-        else:
+        elif parent_id:
             warnings.add(ImportWarningCode.REFERENCE_NOT_FOUND, task.title, parent_id)
+        tasks_by_id[_normalize_id(source_id)] = tasks_by_title[task.title] = task
 
 
 def _normalize_id(source_id: str) -> str:

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Sequence
-from datetime import date, datetime
+from datetime import date
 from pathlib import PurePosixPath
 from zoneinfo import ZoneInfo
 
@@ -10,7 +10,7 @@ from daybranch.imports.items import ContextPath, ParsedTask
 from daybranch.imports.limits import MAX_IMPORT_ITEMS
 from daybranch.imports.parsers.batch import ImportBatch, build_key
 from daybranch.imports.parsers.csv_table import CsvLayout, CsvRow
-from daybranch.imports.parsers.dates import DateReader, split_time_of_day
+from daybranch.imports.parsers.dates import DateReader
 from daybranch.imports.parsers.keywords import normalize_keyword
 from daybranch.imports.parsers.task_fields import (
     add_unknown_cells,
@@ -24,7 +24,7 @@ from daybranch.imports.parsers.task_fields import (
     set_task_rule,
 )
 from daybranch.imports.parsers.todoist_recurrence import is_recurring, parse_recurrence
-from daybranch.imports.parsers.values import MINUTE
+from daybranch.imports.parsers.values import MINUTE, get_date
 from daybranch.imports.schemas import ImportWarningCode
 from daybranch.sync.base_schemas import MAX_DURATION_MINUTES, MINUTES_PER_DAY
 
@@ -62,7 +62,9 @@ def parse_todoist_rows(rows: Sequence[CsvRow], file_name: str, batch: ImportBatc
             indent = read_integer(row["indent"], MAX_IMPORT_ITEMS, "Other", task, batch) or 1
             while ancestors and ancestors[-1][0] >= indent:
                 ancestors.pop()
-            task.parent_key = ancestors[-1][1].key if ancestors else None
+            if ancestors:
+                task.parent_key = ancestors[-1][1].key
+                task.key = build_key(task.parent_key, task.title)
             batch.add_item(task)
             ancestors.append((indent, task))
         elif row_type == "task":
@@ -112,17 +114,15 @@ def _read_recurrence(
     text: str, task: ParsedTask, zone: ZoneInfo, batch: ImportBatch
 ) -> date | None:
     """Sets the task's rule and returns its next occurrence, which the export does not hold."""
-    phrase, time_of_day = split_time_of_day(text)
-    recurrence = parse_recurrence(phrase, batch.options.today)
+    recurrence = parse_recurrence(text, batch.options.today)
     if recurrence is None:
         batch.report_unsupported_rule(task, text)
         return None
     set_task_rule(task, recurrence.rule, zone, batch)
     task.repeat_from = recurrence.repeat_from
-    batch.warnings.add(ImportWarningCode.DATE_INFERRED, task.title, text, recurrence.next_date)
-    if time_of_day is None:
-        return recurrence.next_date
-    return datetime.combine(recurrence.next_date, time_of_day)
+    next_date = get_date(recurrence.next_occurrence)
+    batch.warnings.add(ImportWarningCode.DATE_INFERRED, task.title, text, next_date)
+    return recurrence.next_occurrence
 
 
 def _read_duration(row: CsvRow, task: ParsedTask, batch: ImportBatch) -> None:

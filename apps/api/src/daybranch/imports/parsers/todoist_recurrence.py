@@ -9,96 +9,99 @@ from functools import lru_cache
 from dateutil.parser import parserinfo
 from dateutil.rrule import rrulestr, weekdays
 
-from daybranch.imports.parsers.keywords import index_by_keyword, normalize_keyword
+from daybranch.imports.parsers.keywords import normalize_keyword
+from daybranch.imports.parsers.time_of_day import split_time_of_day
+from daybranch.imports.parsers.todoist_vocabulary import CANONICAL_WORDS, TIMES_BY_DAY_PART
 from daybranch.imports.parsers.values import is_storable_rule
 from daybranch.tasks.models import RepeatFrom
 
 _ENGLISH_NAMES = parserinfo()
-_CANONICAL_WORDS = index_by_keyword(
-    {
-        "": "and, on, the, of, und, am, y, el, los, las, de",
-        "every": "ev, each, jeden, jede, jedes, alle, cada, todos, todas",
-        "every day": "daily, everyday, täglich, diariamente",
-        "every week": "weekly, wöchentlich, semanalmente",
-        "every month": "monthly, monatlich, mensualmente",
-        "every 3 month": "quarterly",
-        "every year": "yearly, annually, jährlich, anualmente",
-        "day": "days, tag, tage, día, días",
-        "week": "weeks, woche, wochen, semana, semanas",
-        "month": "months, monat, monate, mes, meses",
-        "3 month": "quarter, quartal, trimestre",
-        "year": "years, jahr, jahre, año, años",
-        "mon tue wed thu fri": "weekday, workday, werktag, arbeitstag, wochentag",
-        "mon": "montag, lunes",
-        "tue": "tues, dienstag, martes",
-        "wed": "mittwoch, miércoles",
-        "thu": "thur, thurs, donnerstag, jueves",
-        "fri": "freitag, viernes",
-        "sat": "samstag, sábado",
-        "sun": "sonntag, domingo",
-        "1": "first",
-        "2": "second",
-        "3": "third",
-        "4": "fourth",
-        "-1": "last, letzten, último",
-    }
-)
 _FREQUENCIES = {"day": "DAILY", "week": "WEEKLY", "month": "MONTHLY", "year": "YEARLY"}
+_WORKDAYS = "MO,TU,WE,TH,FR"
 _ORDINAL_SUFFIX = re.compile(r"(?<=\d)(st|nd|rd|th)$")
+
+RuleParts = dict[str, object]
 
 
 @dataclass(frozen=True)
 class Recurrence:
     rule: str
     repeat_from: RepeatFrom
-    next_date: date
+    next_occurrence: date
+    """A datetime if the phrase names a time of day."""
 
 
-def is_recurring(phrase: str) -> bool:
-    return _split_words(phrase)[:1] == ["every"]
+def is_recurring(text: str) -> bool:
+    return _split_words(text)[:1] == ["every"]
 
 
 @lru_cache(maxsize=1024)
-def parse_recurrence(phrase: str, today: date) -> Recurrence | None:
-    """Returns `None` unless every word of `phrase` is understood."""
-    rule = _build_rule(_split_words(phrase)[1:])
-    if rule is None or not is_storable_rule(rule, today):
+def parse_recurrence(text: str, today: date) -> Recurrence | None:
+    """Returns `None` unless every word of `text` is understood."""
+    phrase, time_of_day = split_time_of_day(text)
+    words = _split_words(phrase)[1:]
+    if default_time := TIMES_BY_DAY_PART.get(" ".join(words)):
+        words, time_of_day = ["day"], time_of_day or default_time
+    rule = ";".join(f"{name}={value}" for name, value in _parse_rule(words).items())
+    if not is_storable_rule(rule, today):
         return None
-    next_start = next(iter(rrulestr(rule, dtstart=datetime.combine(today, time.min))))
+    start = next(iter(rrulestr(rule, dtstart=datetime.combine(today, time_of_day or time.min))))
     repeat_from = RepeatFrom.COMPLETION if "!" in phrase else RepeatFrom.DATE
-    return Recurrence(rule, repeat_from, next_start.date())
+    return Recurrence(rule, repeat_from, start if time_of_day else start.date())
 
 
 def _split_words(phrase: str) -> list[str]:
     keywords = [normalize_keyword(word) for word in re.split(r"[\s,]+", phrase)]
-    words = [_CANONICAL_WORDS.get(word, _ORDINAL_SUFFIX.sub("", word)) for word in keywords]
+    words = [CANONICAL_WORDS.get(word, _ORDINAL_SUFFIX.sub("", word)) for word in keywords]
     return " ".join(words).split()
 
 
-def _build_rule(words: list[str]) -> str | None:
-    match [_parse_word(word) for word in words]:
-        case [str(unit)] if unit in _FREQUENCIES:
-            return f"FREQ={_FREQUENCIES[unit]}"
-        case ["other", str(unit)] if unit in _FREQUENCIES:
-            return f"FREQ={_FREQUENCIES[unit]};INTERVAL=2"
-        case [int(day)] | [-1 as day, "day"]:
-            return f"FREQ=MONTHLY;BYMONTHDAY={day}"
-        case [int(interval), str(unit)] if unit in _FREQUENCIES:
-            return f"FREQ={_FREQUENCIES[unit]};INTERVAL={interval}"
-        case [int(position), str(name)] if days := _format_weekdays([name]):
-            return f"FREQ=MONTHLY;BYDAY={position}{days}"
-        case [int(day), str(name)] | [str(name), int(day)] if _ENGLISH_NAMES.month(name):
-            return f"FREQ=YEARLY;BYMONTH={_ENGLISH_NAMES.month(name)};BYMONTHDAY={day}"
-        case ["other", *_] if days := _format_weekdays(words[1:]):
-            return f"FREQ=WEEKLY;INTERVAL=2;BYDAY={days}"
-        case _ if days := _format_weekdays(words):
-            return f"FREQ=WEEKLY;BYDAY={days}"
-    return None
+def _parse_rule(words: list[str]) -> RuleParts:
+    """Reads a period (`2 week`), days (`mon wed`) or both. Other words give an invalid rule."""
+    match words:
+        case [*days, "of", "month"]:
+            return _parse_period("month", days)
+        case ["first" | "-1", "day"] | ["day", "workday"]:
+            return _parse_days(words)
+        case [interval, unit, *days] if unit in _FREQUENCIES and interval not in _FREQUENCIES:
+            return _parse_period(unit, days) | {"INTERVAL": 2 if interval == "other" else interval}
+        case ["other", *days] if _format_weekdays(days):
+            return _parse_period("week", days) | {"INTERVAL": 2}
+        case [unit, *days] if unit in _FREQUENCIES:
+            return _parse_period(unit, days)
+        case _:
+            return _parse_days(words)
 
 
-def _parse_word(word: str) -> int | str:
+def _parse_period(unit: str, days: list[str]) -> RuleParts:
+    if not days:
+        return {"FREQ": _FREQUENCIES[unit]}
+    parts = _parse_days(days)
+    return parts if parts.get("FREQ") == _FREQUENCIES[unit] else {}
+
+
+def _parse_days(words: list[str]) -> RuleParts:
+    tokens = [_parse_number(word) for word in words if word not in {"of", "day"}]
+    match tokens:
+        case ["workday"]:
+            return {"FREQ": "WEEKLY", "BYDAY": _WORKDAYS}
+        case [1 | -1 as position, "workday"]:
+            return {"FREQ": "MONTHLY", "BYDAY": _WORKDAYS, "BYSETPOS": position}
+        case [int(position), str(name)] if day_codes := _format_weekdays([name]):
+            return {"FREQ": "MONTHLY", "BYDAY": f"{position}{day_codes}"}
+        case [int(day), str(name)] | [str(name), int(day)] if month := _ENGLISH_NAMES.month(name):
+            return {"FREQ": "YEARLY", "BYMONTH": month, "BYMONTHDAY": day}
+        case _ if all(isinstance(token, int) for token in tokens):
+            return {"FREQ": "MONTHLY", "BYMONTHDAY": ",".join(map(str, tokens))}
+        case _ if day_codes := _format_weekdays(words):
+            return {"FREQ": "WEEKLY", "BYDAY": day_codes}
+        case _:
+            return {}
+
+
+def _parse_number(word: str) -> int | str:
     with suppress(ValueError):
-        return int(word)
+        return 1 if word == "first" else int(word)
     return word
 
 

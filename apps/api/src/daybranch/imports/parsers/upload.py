@@ -7,7 +7,7 @@ from daybranch.imports.parsers import task_csv, ticktick, todoist
 from daybranch.imports.parsers.archive import is_archive, read_archive_members
 from daybranch.imports.parsers.batch import ImportBatch, ParseOptions
 from daybranch.imports.parsers.csv_table import read_table
-from daybranch.imports.parsers.decoding import decode_file
+from daybranch.imports.parsers.decoding import decode_file, normalize_text
 from daybranch.imports.parsers.field_limits import apply_field_limits
 from daybranch.imports.parsers.ical import parse_icalendar
 from daybranch.imports.parsers.task_tree import sort_parents_first
@@ -50,7 +50,7 @@ def _parse_archive(content: bytes, batch: ImportBatch) -> None:
 
 
 def _parse_text_file(content: bytes, file_name: str, batch: ImportBatch) -> ImportFormat:
-    text = _CODE_FENCE.sub(r"\1", decode_file(content, file_name, batch.warnings))
+    text = _CODE_FENCE.sub(r"\1", decode_file(content, file_name, batch))
     if not text.strip():
         raise EmptyFileError("the file is empty")
 
@@ -69,7 +69,7 @@ def _parse_text_file(content: bytes, file_name: str, batch: ImportBatch) -> Impo
         ticktick.parse_ticktick_rows(rows, batch)
         return ImportFormat.TICKTICK
     if layout is todoist.LAYOUT:
-        todoist.parse_todoist_rows(rows, file_name, batch)
+        todoist.parse_todoist_rows(rows, normalize_text(file_name), batch)
         return ImportFormat.TODOIST
     task_csv.parse_task_rows(rows, batch)
     return ImportFormat.TASK_CSV

@@ -29,7 +29,7 @@ _LABELS_BY_PROPERTY = {
     "X-MS-IMADDRESS": "Messaging",
 }
 _MEDIA_PROPERTIES = {"PHOTO", "LOGO", "SOUND", "KEY"}
-_TECHNICAL_PROPERTY = re.compile(
+_METADATA_PROPERTY = re.compile(
     r"VERSION|PRODID|REV|UID|KIND|CLASS|PROFILE|SORT-STRING|CLIENTPIDMAP|X-ID|X-ETAG"
     r"|X-AB(LABEL|ADR|UID|SHOWAS)|X-(MS-OL|FC|IMAGE|ADDRESSING|SHARED-PHOTO).*"
 )
@@ -43,6 +43,9 @@ def parse_vcards(text: str, batch: ImportBatch) -> None:
     check_item_count(text.upper().count("BEGIN:VCARD"))
     for card in read_cards(text):
         contact = _read_fields(card, batch)
+        if _is_group(card):
+            batch.warnings.add(ImportWarningCode.ITEM_UNSUPPORTED, contact.title)
+            continue
         _move_invalid_emails_to_notes(contact, batch)
         _read_details(card, contact, batch)
         if any(line.is_binary or line.name in _MEDIA_PROPERTIES for line in card.lines):
@@ -50,6 +53,11 @@ def parse_vcards(text: str, batch: ImportBatch) -> None:
         for line in card.unreadable_lines:
             batch.warnings.add(ImportWarningCode.LINE_UNREADABLE, contact.title, line)
         batch.add_item(contact)
+
+
+def _is_group(card: Card) -> bool:
+    kinds = (*card.get_lines("KIND"), *card.get_lines("X-ADDRESSBOOKSERVER-KIND"))
+    return any(line.text.lower() == "group" for line in kinds)
 
 
 def _read_fields(card: Card, batch: ImportBatch) -> ParsedContact:
@@ -107,7 +115,7 @@ def _is_detail(line: CardLine, card: Card) -> bool:
         return not card.get_lines("ADR")
     is_media = line.is_binary or line.name in _MEDIA_PROPERTIES
     has_own_field = line.name in {"FN", "N", "NOTE"}
-    return not (is_media or has_own_field or _TECHNICAL_PROPERTY.fullmatch(line.name))
+    return not (is_media or has_own_field or _METADATA_PROPERTY.fullmatch(line.name))
 
 
 def _format_property_name(name: str) -> str:

@@ -4,7 +4,6 @@
 this module calls the library's line parser instead.
 """
 
-from collections.abc import Iterator
 from dataclasses import dataclass, field
 from io import StringIO
 from typing import Any
@@ -47,14 +46,15 @@ class Card:
         return [line for line in self.lines if line.name == name and any(line.parts)]
 
 
-def read_cards(text: str) -> Iterator[Card]:
+def read_cards(text: str) -> list[Card]:
+    cards = []
     card: Card | None = None
     for line, line_number in getLogicalLines(StringIO(text), allowQP=True):
         marker = line.strip().upper()
         if marker == "BEGIN:VCARD" and card is None:
             card = Card()
         elif marker == "END:VCARD" and card is not None:
-            yield card
+            cards.append(card)
             card = None
         elif marker in {"BEGIN:VCARD", "END:VCARD"}:
             raise MalformedFileError(f"{marker} on line {line_number} is out of order")
@@ -65,6 +65,7 @@ def read_cards(text: str) -> Iterator[Card]:
                 card.unreadable_lines.append(line)
     if card is not None:
         raise MalformedFileError("the vCard file is incomplete: the last card has no END:VCARD")
+    return cards
 
 
 def _parse_line(text: str) -> CardLine:
