@@ -3,6 +3,7 @@ import { groupBy } from "es-toolkit";
 import { formatInstant } from "@/lib/time";
 
 import type { ActionContext, CreatableTableName, RowChange } from "./changes";
+import { applyExclusions, type OccurrenceExclusions } from "./occurrence-exclusions";
 import { type ChangeAuthor, getRowDefaults } from "./row-defaults";
 import type { Row, TableName, Tables } from "./rows";
 
@@ -23,7 +24,15 @@ export function applyChangeToRow(
   if (kind === "delete" && "deletedAt" in row) {
     return { ...row, deletedAt: row.deletedAt ?? updatedAt, updatedAt };
   }
-  return { ...row, ...fields, updatedAt };
+  const { occurrenceExclusions, ...values } = fields;
+  const nextRow = { ...row, ...values, updatedAt };
+  if (occurrenceExclusions && "excludedOccurrenceStarts" in nextRow) {
+    nextRow.excludedOccurrenceStarts = applyExclusions(
+      nextRow.excludedOccurrenceStarts,
+      occurrenceExclusions as OccurrenceExclusions,
+    );
+  }
+  return nextRow;
 }
 
 /** Returns the tables as they would be after `changes`. */

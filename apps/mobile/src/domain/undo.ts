@@ -1,6 +1,7 @@
 import { mapValues } from "es-toolkit";
 
 import type { RowChange } from "./changes";
+import type { OccurrenceExclusions } from "./occurrence-exclusions";
 import type { Tables } from "./rows";
 
 /** Returns the changes that undo `changes`. `tables` is the data from before they were applied. */
@@ -22,5 +23,13 @@ function invertChange(tables: Tables, change: RowChange): RowChange | undefined 
   if (change.fields.deletedAt === null && row.deletedAt !== null) {
     return { ...change, kind: "delete", fields: {} };
   }
-  return { ...change, fields: mapValues(change.fields, (_, field) => row[field]) };
+  const fields = mapValues(change.fields, (_, field) => row[field]);
+  const exclusions = change.fields.occurrenceExclusions as OccurrenceExclusions | undefined;
+  const event = tables.events.get(change.rowId);
+  if (exclusions && event) {
+    fields.occurrenceExclusions = mapValues(exclusions, (_, start) =>
+      event.excludedOccurrenceStarts.includes(start),
+    );
+  }
+  return { ...change, fields };
 }

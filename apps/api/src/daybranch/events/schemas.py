@@ -9,6 +9,17 @@ from daybranch.sync.base_schemas import DurationMinutes, OwnedRow, SoftDeletable
 
 MAX_LOCATION_LENGTH = 500
 MAX_EXCLUDED_OCCURRENCES = 5000
+# Moving a series restores each excluded start and excludes its replacement.
+MAX_PATCHED_OCCURRENCES = 2 * MAX_EXCLUDED_OCCURRENCES
+
+OccurrenceExclusions = Annotated[
+    dict[Instant, StrictBool],
+    Field(
+        max_length=MAX_PATCHED_OCCURRENCES,
+        description="Adds (true) or removes (false) starts in `excludedOccurrenceStarts`. "
+        "Each start merges separately. Not valid in a create.",
+    ),
+]
 
 
 class EventRow(OwnedRow):
@@ -41,5 +52,6 @@ class EventPayload(SoftDeletablePayload, total=False):
     recurrence_rule: RecurrenceRule | None
     time_zone: TimeZoneName | None
     excluded_occurrence_starts: Annotated[list[Instant], Field(max_length=MAX_EXCLUDED_OCCURRENCES)]
+    occurrence_exclusions: OccurrenceExclusions
     reminder_at: Instant | None
     reminder_minutes_before: DurationMinutes | None

@@ -1,5 +1,6 @@
 """Per-field last-write-wins bookkeeping and column defaults."""
 
+from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
 from functools import cache
 
@@ -23,11 +24,20 @@ def select_winning_fields(row: WritableModel, fields: Fields, updated_at: dateti
     }
 
 
+def was_written_after(row: WritableModel, name: str, updated_at: datetime) -> bool:
+    """Returns whether a write later than `updated_at` has been recorded for `name`."""
+    return row.field_timestamps.get(name, 0) > _convert_to_unix_ms(updated_at)
+
+
 def write_fields(row: WritableModel, fields: Fields, updated_at: datetime) -> None:
     """Sets `fields` unconditionally and records `updated_at` as the time of each."""
     for name, value in fields.items():
         setattr(row, name, value)
-    timestamps = dict.fromkeys(fields, _convert_to_unix_ms(updated_at))
+    record_timestamps(row, fields, updated_at)
+
+
+def record_timestamps(row: WritableModel, names: Iterable[str], updated_at: datetime) -> None:
+    timestamps = dict.fromkeys(names, _convert_to_unix_ms(updated_at))
     row.field_timestamps = row.field_timestamps | timestamps
     row.updated_at = max(row.updated_at, updated_at)
 

@@ -121,6 +121,9 @@ def _build_create(rules: TableRules[Any], change: ParsedChange) -> Edit[Any]:
     for field_name in rules.required_fields:
         if field_name not in change.fields:
             raise InvalidFieldError(field_name)
+    for field_name in rules.update_only_fields:
+        if field_name in change.fields:
+            raise InvalidFieldError(field_name)
     initial_fields = {
         "id": change.row_id,
         "created_at": change.updated_at,

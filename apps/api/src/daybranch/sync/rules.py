@@ -62,6 +62,8 @@ class TableRules(Generic[ModelT]):
     payload_adapter: ClassVar[TypeAdapter[Any]]
     required_fields: ClassVar[tuple[str, ...] | None] = None
     """The fields that a create must hold. `None` if devices cannot create rows."""
+    update_only_fields: ClassVar[tuple[str, ...]] = ()
+    """The payload fields that patch a stored value, which a create must not hold."""
 
     def __init__(self, write: Write, rows: RowCache) -> None:
         self.write = write

@@ -4,6 +4,7 @@ import { applyAction, buildActionContext, buildEvent } from "@/test/builders";
 import type { Action } from "../changes";
 import { expandEventOccurrences } from "../recurrence";
 import { type CalendarEvent, listActiveRows } from "../rows";
+import { invertChanges } from "../undo";
 import { createEvent, deleteEvent, editEvent, type EventScope, moveEvent } from "./actions";
 
 /** At 09:00 UTC on the Tuesdays 12, 19 and 26 January. */
@@ -165,4 +166,35 @@ describe("deleteEvent", () => {
 
     expect(deleteEvent(context, buildTarget("following"))).toMatchObject([{ kind: "delete" }]);
   });
+});
+
+describe("two devices that have not synced", () => {
+  const staleContext = buildActionContext({ events: [SERIES] });
+  const firstDeletion = deleteEvent(staleContext, buildTarget("this", "2027-01-19T09:00Z"));
+  const secondDeletion = deleteEvent(staleContext, buildTarget("this", "2027-01-26T09:00Z"));
+
+  test("each delete a different occurrence", () => {
+    expect(listOccurrencesAfter(() => [...firstDeletion, ...secondDeletion])).toEqual([
+      "01-12T09:00 Old",
+    ]);
+  });
+
+  test("Undo on one keeps the deletion of the other", () => {
+    const undoChanges = invertChanges(staleContext.tables, firstDeletion);
+
+    expect(
+      listOccurrencesAfter(() => [...firstDeletion, ...secondDeletion, ...undoChanges]),
+    ).toEqual(["01-12T09:00 Old", "01-19T09:00 Old"]);
+  });
+});
+
+test("a new rule for all occurrences leaves none on a day that it does not select", () => {
+  const edit = { recurrenceRule: "FREQ=WEEKLY;BYDAY=TH;COUNT=2" };
+  const action: Action = (context) =>
+    editEvent(context, buildTarget("all", "2027-01-14T09:00Z"), edit);
+
+  expect(listOccurrencesAfter(action, { recurrenceRule: "FREQ=DAILY" })).toEqual([
+    "01-14T09:00 Old",
+    "01-21T09:00 Old",
+  ]);
 });

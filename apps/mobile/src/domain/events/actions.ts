@@ -3,8 +3,10 @@ import { omit, pick } from "es-toolkit";
 import { formatInstant, type TimeRange } from "@/lib/time";
 
 import { type ActionContext, createRow, deleteRow, type RowChange, updateRow } from "../changes";
+import { diffExclusions } from "../occurrence-exclusions";
 import { type CalendarEvent, findActiveRow } from "../rows";
 import {
+  alignFirstOccurrence,
   type EventEdit,
   getOccurrenceTimes,
   getSeriesFields,
@@ -40,8 +42,16 @@ export function createEvent(
 
 function excludeOccurrence(event: CalendarEvent, occurrenceStartMs: number): RowChange {
   return updateRow("events", event.id, {
-    excludedOccurrenceStarts: [...event.excludedOccurrenceStarts, formatInstant(occurrenceStartMs)],
+    occurrenceExclusions: { [formatInstant(occurrenceStartMs)]: true },
   });
+}
+
+/** Sends changed exclusions as a patch, since a whole list would overwrite another device's. */
+function updateSeries(event: CalendarEvent, edit: EventEdit): RowChange {
+  const { excludedOccurrenceStarts: nextStarts, ...fields } = edit;
+  if (!nextStarts) return updateRow("events", event.id, fields);
+  const occurrenceExclusions = diffExclusions(event.excludedOccurrenceStarts, nextStarts);
+  return updateRow("events", event.id, { ...fields, occurrenceExclusions });
 }
 
 function resolveScope(event: CalendarEvent, { scope, occurrenceStartMs }: EventTarget): EventScope {
@@ -86,10 +96,13 @@ export function editEvent(
         updateRow("events", event.id, { recurrenceRule: earlierRule }),
       ];
     }
-    case "all":
-      return [
-        updateRow("events", event.id, getSeriesFields(event, occurrenceStartMs, edit, timeZone)),
-      ];
+    case "all": {
+      const fields = getSeriesFields(event, occurrenceStartMs, edit, timeZone);
+      const firstTimes = edit.recurrenceRule
+        ? alignFirstOccurrence({ ...event, ...fields }, edit.recurrenceRule)
+        : null;
+      return [updateSeries(event, { ...fields, ...firstTimes })];
+    }
   }
 }
 

@@ -4,6 +4,8 @@ import {
   convertToWallClockMs,
   formatInstant,
   getDateInZone,
+  getInstantMs,
+  getMinuteOfDay,
   getUtcDate,
   getUtcMidnightMs,
 } from "@/lib/time";
@@ -12,6 +14,7 @@ import {
   countOccurrencesBefore,
   expandEventOccurrences,
   getEventTimeZone,
+  getFirstMatchingDate,
   parseRule,
   replaceRuleEnd,
   shiftOccurrenceDate,
@@ -125,4 +128,18 @@ export function getSeriesFields(
       .map(formatInstant);
   }
   return fields;
+}
+
+/**
+ * The first start is always an occurrence, so under a new `rule` it moves to the first day that the
+ * rule selects. Returns null if it is on such a day.
+ */
+export function alignFirstOccurrence(event: CalendarEvent, rule: string): EventTimes | null {
+  const timeZone = getEventTimeZone(event);
+  const startMs = Date.parse(event.start);
+  const startDate = getDateInZone(startMs, timeZone);
+  const firstDate = getFirstMatchingDate(rule, startDate, timeZone);
+  if (firstDate === startDate) return null;
+  const minuteOfDay = getMinuteOfDay(startMs, timeZone);
+  return getOccurrenceTimes(event, getInstantMs(firstDate, minuteOfDay, timeZone));
 }
