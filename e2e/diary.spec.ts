@@ -57,3 +57,30 @@ test("a report downloads as CSV", async ({ page, user }) => {
     `2026-03-04 09:00,2026-03-04 10:30,90,,,,,,Manual entry,"'=1+1"`,
   );
 });
+
+test("a timer stopped on two offline devices is logged once", async ({
+  page,
+  user,
+  openDevice,
+}) => {
+  const timerStartedAt = new Date(Date.now() - 600_000).toISOString();
+  await user.pushRows("users", [{ id: user.id, timerStartedAt }]);
+  await page.goto("/");
+  const devices = [page, await openDevice(user)];
+
+  for (const device of devices) {
+    const stopButton = device.getByRole("button", { name: "Stop timer" });
+    await expect(stopButton).toBeVisible();
+    await device.context().setOffline(true);
+    await stopButton.click();
+  }
+  for (const device of devices) {
+    const pushResponse = device.waitForResponse(
+      (response) => response.request().method() === "POST",
+    );
+    await device.context().setOffline(false);
+    expect(await (await pushResponse).json()).toMatchObject({ rejectedChanges: [] });
+  }
+
+  expect(await user.pullRows("diaryEntries")).toMatchObject([{ start: timerStartedAt }]);
+});

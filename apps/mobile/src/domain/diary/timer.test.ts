@@ -1,5 +1,7 @@
 import { applyAction, buildActionContext } from "@/test/builders";
 
+import { listActiveRows } from "../rows";
+import { invertChanges } from "../undo";
 import { startTimer, stopTimer } from "./timer";
 
 const NOW = "2027-01-12T11:20:00.000Z";
@@ -35,4 +37,28 @@ test("a timer that starts in the future stops without an entry", () => {
 
 test("stopping does nothing when no timer runs", () => {
   expect(stopTimer(buildActionContext())).toEqual([]);
+});
+
+test("stopping the same timer on two devices logs it once", () => {
+  const context = buildActionContext({ user: RUNNING_TIMER });
+
+  const { tables } = applyAction(context, () => [...stopTimer(context), ...stopTimer(context)]);
+
+  expect(tables.diaryEntries.size).toBe(1);
+});
+
+test("stopping again after Undo logs the whole time", () => {
+  const context = buildActionContext({ user: RUNNING_TIMER });
+  const changes = stopTimer(context);
+  const undoneContext = applyAction(context, () => [
+    ...changes,
+    ...invertChanges(context.tables, changes),
+  ]);
+  const end = "2027-01-12T12:00:00.000Z";
+
+  const { tables } = applyAction({ ...undoneContext, nowMs: Date.parse(end) }, stopTimer);
+
+  expect(listActiveRows(tables.diaryEntries)).toMatchObject([
+    { start: RUNNING_TIMER.timerStartedAt, end },
+  ]);
 });

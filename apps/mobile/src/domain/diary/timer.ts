@@ -2,17 +2,31 @@ import { formatInstant } from "@/lib/time";
 
 import { type ActionContext, createRow, type RowChange, updateRow } from "../changes";
 
-function logTimerEntry({ user, nowMs, createId }: ActionContext): RowChange[] {
+/** The first two groups of a UUID: 48 bits, which hold a time in milliseconds. */
+const UUID_PREFIX_PATTERN = /^\w+-\w+/;
+
+/**
+ * Returns `userId` with its first 48 bits replaced by the time of `timerStartedAt`. Devices that
+ * stop the same timer therefore write the same row.
+ */
+function getTimerEntryId(userId: string, timerStartedAt: string): string {
+  const timeHex = Date.parse(timerStartedAt).toString(16).padStart(12, "0");
+  return userId.replace(UUID_PREFIX_PATTERN, `${timeHex.slice(0, 8)}-${timeHex.slice(8)}`);
+}
+
+function logTimerEntry({ user, nowMs }: ActionContext): RowChange[] {
   const start = user.timerStartedAt;
   const end = formatInstant(nowMs);
   // Another device's clock may have put the start in the future, which leaves nothing to log.
   if (!start || start >= end) return [];
   return [
-    createRow("diaryEntries", createId(), {
+    createRow("diaryEntries", getTimerEntryId(user.id, start), {
       taskId: user.timerTaskId,
       start,
       end,
       source: "manual",
+      // Undo of an earlier stop has left a deleted row with this id.
+      deletedAt: null,
     }),
   ];
 }
