@@ -1,5 +1,5 @@
 import { getDateInZone, MS_PER_DAY, MS_PER_HOUR } from "@/lib/time";
-import { buildEvent, NOW_MS } from "@/test/builders";
+import { buildEvent, buildUser, NOW_MS } from "@/test/builders";
 
 import type { CalendarEvent } from "../rows";
 import {
@@ -7,6 +7,7 @@ import {
   type EventDraft,
   getDraftEdit,
   getDraftFields,
+  getDraftReminder,
   isDraftRangeValid,
   resolveOccurrenceStartMs,
 } from "./draft";
@@ -85,4 +86,13 @@ test("a series opened without an occurrence shows its next one", () => {
   const event = buildEvent({ recurrenceRule: "FREQ=WEEKLY" });
 
   expect(resolveOccurrenceStartMs(event, NOW_MS)).toBe(Date.parse("2027-01-19T09:00Z"));
+});
+
+test.each([
+  ["2027-06-09T18:00:00.000Z", 900],
+  ["2027-06-10T15:00:00.000Z", 0],
+])("in an all-day series, a reminder at %s precedes 09:00 by %i minutes", (reminderAt, minutes) => {
+  const draft = buildDraft({ ...TENTH_OF_JUNE, recurrenceRule: "FREQ=YEARLY", reminderAt });
+
+  expect(getDraftReminder(draft, buildUser()).reminderMinutesBefore).toBe(minutes);
 });

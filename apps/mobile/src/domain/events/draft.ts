@@ -1,4 +1,4 @@
-import { pick } from "es-toolkit";
+import { clamp, pick } from "es-toolkit";
 
 import {
   type CalendarDate,
@@ -9,10 +9,13 @@ import {
   getUtcMidnightMs,
   MINUTES_PER_HOUR,
   MS_PER_DAY,
+  MS_PER_MINUTE,
+  MINUTES_PER_DAY,
   parseTimeRange,
   type TimeRange,
 } from "@/lib/time";
 
+import { getReminderOriginMs } from "./reminder";
 import { getChangedFields } from "../changed-fields";
 import { expandEventOccurrences, shiftRule } from "../recurrence";
 import type { CalendarEvent, User } from "../rows";
@@ -39,6 +42,7 @@ export const MAX_LOCATION_LENGTH = 500;
 
 /** The time that an all-day event takes if it is switched to a timed one. */
 const DEFAULT_START_MINUTE = 9 * MINUTES_PER_HOUR;
+const MAX_REMINDER_MINUTES = 366 * MINUTES_PER_DAY;
 const OCCURRENCE_SEARCH_SPAN_MS = 366 * MS_PER_DAY;
 
 function getDraftRange(range: TimeRange, allDay: boolean, timeZone: string): TimeRange {
@@ -108,6 +112,16 @@ export function getDraftRule(
   timeZone: string,
 ): string | null {
   return repeat && shiftRule(repeat.rule, { fromDate: repeat.date, toDate: startDate }, timeZone);
+}
+
+/** A set time would fire once, so in a series it becomes the same lead before every occurrence. */
+export function getDraftReminder(draft: EventDraft, user: User): Reminder {
+  const { reminder, repeat, range, allDay } = draft;
+  if (!repeat || reminder.reminderAt === null) return reminder;
+  const { startMs } = getStoredRange(range, allDay, user.timeZone);
+  const leadMs = getReminderOriginMs(startMs, allDay, user) - Date.parse(reminder.reminderAt);
+  const reminderMinutesBefore = clamp(Math.round(leadMs / MS_PER_MINUTE), 0, MAX_REMINDER_MINUTES);
+  return { reminderAt: null, reminderMinutesBefore };
 }
 
 export function getDraftFields(draft: EventDraft, timeZone: string): DraftFields {

@@ -1,3 +1,4 @@
 export * from "./actions";
 export * from "./draft";
 export type { EventEdit } from "./series-edits";
+export * from "./reminder";

@@ -5,7 +5,7 @@ import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
 import type { SheetVisibilityProps } from "@/components/ui/Sheet";
 import { useCurrentUser } from "@/data/store/hooks";
-import { type EventDraft, getDraftRule } from "@/domain/events";
+import { type EventDraft, getDraftReminder, getDraftRule } from "@/domain/events";
 import { moveRange } from "@/domain/move-range";
 import { getFirstMatchingDate } from "@/domain/recurrence";
 import { ContactPickerSheet } from "@/features/pickers/ContactPickerSheet";
@@ -21,11 +21,12 @@ const ATTRIBUTES = ["recurrence", "reminder", "context", "contact"] as const;
 type Attribute = (typeof ATTRIBUTES)[number];
 
 export function EventAttributeChips({ form }: { form: UseFormReturn<EventDraft> }): ReactElement {
-  const { control, setValue } = form;
+  const { control, getValues, setValue } = form;
   const translate = useTranslate();
   const getAttributeChips = useAttributeChips();
   const describeReminder = useDescribeReminder();
-  const { timeZone } = useCurrentUser();
+  const user = useCurrentUser();
+  const { timeZone } = user;
   const [openPicker, setOpenPicker] = useState<Attribute | null>(null);
   const { value: contextId, onChange: setContextId } = useController({
     control,
@@ -50,11 +51,16 @@ export function EventAttributeChips({ form }: { form: UseFormReturn<EventDraft> 
     reminder: reminderLabel ? { label: reminderLabel, icon: "notifications-outline" } : undefined,
   };
 
+  function selectReminder(selection: EventDraft["reminder"]): void {
+    setReminder(getDraftReminder({ ...getValues(), reminder: selection }, user));
+  }
+
   /** The start is always an occurrence, so it moves to the first day that `rule` selects. */
   function selectRule(rule: string | null): void {
     if (rule === recurrenceRule) return;
     const firstDate = rule ? getFirstMatchingDate(rule, date, timeZone) : date;
     setRepeat(rule ? { rule, date: firstDate } : null);
+    setReminder(getDraftReminder(getValues(), user));
     if (firstDate === date) return;
     const startMs = getInstantMs(firstDate, getMinuteOfDay(range.startMs, timeZone), timeZone);
     setValue("range", moveRange(range, startMs, timeZone), { shouldDirty: true });
@@ -94,7 +100,7 @@ export function EventAttributeChips({ form }: { form: UseFormReturn<EventDraft> 
         reminder={reminder}
         hasStart
         defaultDate={date}
-        onSelect={setReminder}
+        onSelect={selectReminder}
       />
       <ContextPickerSheet
         {...getVisibility("context")}

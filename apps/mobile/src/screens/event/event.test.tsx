@@ -130,3 +130,16 @@ test("says so when the event no longer exists", async () => {
 
   expect(screen.getByText("This no longer exists")).toBeOnTheScreen();
 });
+
+test("a reminder at a set time precedes every occurrence once the event repeats", async () => {
+  const event = buildEvent({ reminderAt: `${TODAY}T07:30:00.000Z` });
+  const { user, server, saveForm } = await openForm(`/event/${event.id}`, { events: [event] });
+
+  await user.press(screen.getByRole("button", { name: "Repeat" }));
+  await user.press(await screen.findByText("Daily"));
+  await saveForm();
+
+  expect(server.listRows("events")).toMatchObject([
+    { reminderAt: null, reminderMinutesBefore: 90 },
+  ]);
+});
