@@ -138,6 +138,16 @@ describe("month", () => {
     expect(screen.getByLabelText(/^Tax return, Due/)).toBeOnTheScreen();
   });
 
+  test("on a short screen, only the agenda shows titles", async () => {
+    await renderApp({ route, events: [event] });
+    await showMonth();
+
+    const layout = { x: 0, y: 0, width: 320, height: 386 };
+    fireEvent(screen.getByTestId("month-view"), "layout", { nativeEvent: { layout } });
+
+    expect(screen.getAllByText("Stand-up", { includeHiddenElements: true })).toHaveLength(1);
+  });
+
   test("a swipe shows the next month", async () => {
     await renderApp({ route });
     await showMonth();

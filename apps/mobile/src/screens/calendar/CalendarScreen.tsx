@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { DragProvider } from "@/components/drag/DragProvider";
 import { HiddenDuringDrag } from "@/components/drag/HiddenDuringDrag";
@@ -23,6 +23,7 @@ import { useSchedule } from "@/features/schedule/use-schedule";
 import { useSelectedDate } from "@/features/schedule/use-selected-date";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { addDays } from "@/lib/time";
+import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
 import { spacing } from "@/theme";
 
 import { addPeriods, CALENDAR_VIEWS, type CalendarView, getPeriod } from "./calendar-period";
@@ -31,8 +32,7 @@ import { PeriodSwipe } from "./PeriodSwipe";
 import { UnscheduledTray } from "./UnscheduledTray";
 import { WeekView } from "./WeekView";
 
-/** In a narrower window, the view switch leaves room for `MAX_NARROW_TITLE_LENGTH` letters. */
-const NARROW_WINDOW_WIDTH = 360;
+/** In a narrow window, the view switch leaves room for `MAX_NARROW_TITLE_LENGTH` letters. */
 const MAX_NARROW_TITLE_LENGTH = 7;
 const SHORT_MONTH_LENGTH = 3;
 
@@ -49,7 +49,7 @@ export function CalendarScreen(): ReactElement {
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const [todayJumpCount, setTodayJumpCount] = useState(0);
 
-  const isNarrowWindow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrowWindow = useIsNarrowWindow();
   const monthName = formatMonth(date);
   const isMonthNameTooLong = isNarrowWindow && monthName.length > MAX_NARROW_TITLE_LENGTH;
 

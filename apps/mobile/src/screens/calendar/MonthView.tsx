@@ -1,6 +1,6 @@
 import { chunk } from "es-toolkit";
-import type { ReactElement } from "react";
-import { FlatList, View } from "react-native";
+import { type ReactElement, useState } from "react";
+import { FlatList, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { WeekdayLabel } from "@/components/ui/DayCell";
@@ -14,6 +14,7 @@ import { useFormatters, useTranslate } from "@/i18n";
 import { type CalendarDate, DAYS_PER_WEEK } from "@/lib/time";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
+import { getMonthLaneCount } from "./month-layout";
 import { MonthWeekRow } from "./MonthWeekRow";
 
 type MonthViewProps = {
@@ -25,6 +26,9 @@ type MonthViewProps = {
   /** Given only while a filter is active. */
   onClearFilter?: () => void;
 };
+
+/** The header, the filters and the tab bar. It stands in until the list has been measured. */
+const ESTIMATED_CHROME_HEIGHT = 220;
 
 /** The month grid and the agenda of the selected day. They scroll together, for small screens. */
 export function MonthView({
@@ -40,6 +44,10 @@ export function MonthView({
   const styles = useStyles();
   const openItem = useOpenItem();
   const pullToRefresh = usePullToRefresh();
+  const windowHeight = useWindowDimensions().height;
+  const [listHeight, setListHeight] = useState(windowHeight - ESTIMATED_CHROME_HEIGHT);
+  const weeks = chunk(days, DAYS_PER_WEEK);
+  const laneCount = getMonthLaneCount(listHeight, weeks.length);
   const items = days.filter((day) => day.date === selectedDate).flatMap(listDayItems);
 
   function handlePressDate(date: CalendarDate): void {
@@ -53,6 +61,8 @@ export function MonthView({
   return (
     <FlatList
       {...pullToRefresh}
+      testID="month-view"
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
       data={items}
       renderItem={({ item }) => <AgendaItem item={item} date={selectedDate} onOpen={openItem} />}
       contentContainerStyle={styles.content}
@@ -65,10 +75,11 @@ export function MonthView({
               </View>
             ))}
           </View>
-          {chunk(days, DAYS_PER_WEEK).map((week, weekIndex) => (
+          {weeks.map((week, weekIndex) => (
             <MonthWeekRow
               key={weekIndex}
               days={week}
+              laneCount={laneCount}
               selectedDate={selectedDate}
               today={today}
               onPressDate={handlePressDate}

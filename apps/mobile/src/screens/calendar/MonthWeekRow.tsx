@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -10,6 +10,7 @@ import {
   listDayItemsByImportance,
 } from "@/domain/schedule/schedule";
 import { getBarBounds, HiddenCountBar, ItemBar } from "@/features/schedule/ItemBar";
+import { ItemDot } from "@/features/schedule/ItemDot";
 import { useFormatters, useTranslate } from "@/i18n";
 import { type CalendarDate, getMonthStart } from "@/lib/time";
 import {
@@ -21,61 +22,69 @@ import {
   spacing,
 } from "@/theme";
 
+import { BARS_TOP, DAY_NUMBER_SIZE, getWeekRowHeight, LANE_HEIGHT } from "./month-layout";
+
 type SelectionProps = {
   selectedDate: CalendarDate;
   today: CalendarDate;
   onPressDate: (date: CalendarDate) => void;
 };
 
-const NUMBER_SIZE = 24;
-const BARS_TOP = NUMBER_SIZE + spacing.xs;
-const LANE_HEIGHT = 19;
-/** From this window height on, a third lane still leaves room for the agenda. */
-const TALL_WINDOW_HEIGHT = 920;
+type WeekProps = { days: readonly DaySchedule[]; laneCount: number };
+
+const MAX_DOT_COUNT = 4;
+const DOT_SIZE = 6;
 
 export function MonthWeekRow({
   days,
+  laneCount,
   ...selectionProps
-}: SelectionProps & { days: readonly DaySchedule[] }): ReactElement {
+}: SelectionProps & WeekProps): ReactElement {
   const styles = useStyles();
-  const laneCount = useWindowDimensions().height >= TALL_WINDOW_HEIGHT ? 3 : 2;
-  const { bars, hiddenCounts } = layOutBars(days.map(listDayItemsByImportance), laneCount);
-
   return (
-    <View style={[styles.week, { height: BARS_TOP + laneCount * LANE_HEIGHT + spacing.xs }]}>
+    <View style={[styles.week, { height: getWeekRowHeight(laneCount) }]}>
       {days.map((day) => (
-        <MonthDay key={day.date} day={day} {...selectionProps} />
+        <MonthDay key={day.date} day={day} hasDots={laneCount === 0} {...selectionProps} />
       ))}
-      <View aria-hidden style={styles.bars}>
-        {bars.map((bar) => (
-          <View
-            key={`${bar.dayIndex}-${bar.laneIndex}`}
-            style={getBarBounds(bar, days.length, LANE_HEIGHT)}
-          >
-            <ItemBar item={bar.value} />
-          </View>
-        ))}
-        {hiddenCounts.map((hiddenCount, dayIndex) => {
-          const position = { dayIndex, dayCount: 1, laneIndex: laneCount - 1 };
-          return (
-            hiddenCount > 0 && (
-              <View key={dayIndex} style={getBarBounds(position, days.length, LANE_HEIGHT)}>
-                <HiddenCountBar hiddenCount={hiddenCount} />
-              </View>
-            )
-          );
-        })}
-      </View>
+      {laneCount > 0 && <WeekBars days={days} laneCount={laneCount} />}
+    </View>
+  );
+}
+
+function WeekBars({ days, laneCount }: WeekProps): ReactElement {
+  const styles = useStyles();
+  const { bars, hiddenCounts } = layOutBars(days.map(listDayItemsByImportance), laneCount);
+  return (
+    <View aria-hidden style={styles.bars}>
+      {bars.map((bar) => (
+        <View
+          key={`${bar.dayIndex}-${bar.laneIndex}`}
+          style={getBarBounds(bar, days.length, LANE_HEIGHT)}
+        >
+          <ItemBar item={bar.value} />
+        </View>
+      ))}
+      {hiddenCounts.map((hiddenCount, dayIndex) => {
+        const position = { dayIndex, dayCount: 1, laneIndex: laneCount - 1 };
+        return (
+          hiddenCount > 0 && (
+            <View key={dayIndex} style={getBarBounds(position, days.length, LANE_HEIGHT)}>
+              <HiddenCountBar hiddenCount={hiddenCount} />
+            </View>
+          )
+        );
+      })}
     </View>
   );
 }
 
 function MonthDay({
   day,
+  hasDots,
   selectedDate,
   today,
   onPressDate,
-}: SelectionProps & { day: DaySchedule }): ReactElement {
+}: SelectionProps & { day: DaySchedule; hasDots: boolean }): ReactElement {
   const translate = useTranslate();
   const { formatLongDate } = useFormatters();
   const styles = useStyles();
@@ -108,6 +117,15 @@ function MonthDay({
           {Number(date.slice(-2))}
         </Text>
       </View>
+      {hasDots && (
+        <View style={styles.dots}>
+          {listDayItemsByImportance(day)
+            .slice(0, MAX_DOT_COUNT)
+            .map((item) => (
+              <ItemDot key={item.key} item={item} size={DOT_SIZE} />
+            ))}
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -116,8 +134,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   week: { flexDirection: "row", borderBottomWidth: sizes.hairline, borderColor: colors.separator },
   day: { flex: 1, alignItems: "center", paddingTop: spacing.xxs + sizes.hairline },
   number: {
-    minWidth: NUMBER_SIZE,
-    height: NUMBER_SIZE,
+    minWidth: DAY_NUMBER_SIZE,
+    height: DAY_NUMBER_SIZE,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.full,
@@ -125,6 +143,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   today: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primary },
+  dots: { flexDirection: "row", gap: spacing.xxs, paddingTop: spacing.xs },
   bars: {
     position: "absolute",
     top: BARS_TOP,

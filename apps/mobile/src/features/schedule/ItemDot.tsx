@@ -1,0 +1,12 @@
+import type { ReactElement } from "react";
+
+import { Dot } from "@/components/ui/Dot";
+import type { ScheduleItem } from "@/domain/schedule/items";
+
+import { useItemAppearance } from "./use-item-appearance";
+
+export function ItemDot({ item, size }: { item: ScheduleItem; size?: number }): ReactElement {
+  const { fillColor, textColor } = useItemAppearance(item);
+  // The fill of a task is a tint, which is too faint for a dot.
+  return <Dot color={item.task ? textColor : fillColor} size={size} />;
+}
