@@ -117,3 +117,9 @@ describe("findTaskBlock", () => {
     expect(findTaskBlock(task, [], TODAY, buildUser())).toEqual(DRAFT_BLOCK);
   });
 });
+
+test("an event of several days is not offered as an entry", () => {
+  const trip = buildEvent({ start: "2027-01-09T08:00:00.000Z", end: formatTime("10:00") });
+
+  expect(listUnloggedTitles(buildActionContext({ events: [trip] }))).toEqual([]);
+});

@@ -6,6 +6,7 @@ import {
   getDayRange,
   getInstantMs,
   getMinuteOfDay,
+  MS_PER_DAY,
   MS_PER_MINUTE,
   parseTimeRange,
   type TimeRange,
@@ -53,6 +54,11 @@ function isItemLogged(item: ScheduleItem, entries: readonly DiaryEntry[]): boole
   return hasOwnEntry || coveredMs > (item.endMs - item.startMs) / 2;
 }
 
+/** An item of a day or longer, such as a trip, is not one stretch of work. */
+function hasLoggableDuration({ startMs, endMs }: TimeRange): boolean {
+  return endMs > startMs && endMs - startMs < MS_PER_DAY;
+}
+
 /** Returns the `items` that have ended and have no entry among `entries`. */
 export function listUnloggedItems(
   items: readonly ScheduleItem[],
@@ -60,7 +66,7 @@ export function listUnloggedItems(
   nowMs: number,
 ): ScheduleItem[] {
   return items.filter(
-    (item) => item.endMs <= nowMs && item.endMs > item.startMs && !isItemLogged(item, entries),
+    (item) => item.endMs <= nowMs && hasLoggableDuration(item) && !isItemLogged(item, entries),
   );
 }
 
