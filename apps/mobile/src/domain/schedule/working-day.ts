@@ -3,7 +3,7 @@ import { weakMapMemoize } from "reselect";
 
 import { type CalendarDate, formatInstant, getDayRange } from "@/lib/time";
 
-import type { CalendarEvent, RowMap, Task } from "../rows";
+import type { CalendarEvent, RowMap, Tables, Task, User } from "../rows";
 import { getLatestPersonalBlocks, listTimedItems } from "./items";
 import { isDeferred, listAvailableTasks } from "../tasks/gtd-lists";
 import { isAssignedToOther, isTaskOwner } from "../tasks/permissions";
@@ -14,7 +14,7 @@ export type WorkingDaySection = (typeof WORKING_DAY_SECTIONS)[number];
 export type WorkingDaySections = Record<WorkingDaySection, Task[]>;
 
 /** Returns a function that gives the end of the last block of a task, or null if it has none. */
-function createBlockEndLookup(
+export function createBlockEndLookup(
   events: RowMap<CalendarEvent>,
   userId: string,
 ): (task: Task) => string | null {
@@ -83,6 +83,17 @@ export const getWorkingDaySections = weakMapMemoize(
     return sections;
   },
 );
+
+const NO_TASK_IDS: ReadonlySet<string> = new Set();
+
+/** Returns the sections of the open tasks, as they are when `date` is today. */
+export function getOpenSections(
+  { tasks, events }: Pick<Tables, "tasks" | "events">,
+  user: User,
+  date: CalendarDate,
+): WorkingDaySections {
+  return getWorkingDaySections(tasks, events, NO_TASK_IDS, user.id, user.timeZone, date, date);
+}
 
 /** Returns the available tasks with no block from `today` on: by due date, then the undated ones. */
 export const listUnscheduledTasks = weakMapMemoize(

@@ -9,6 +9,7 @@ import {
   SOURCE_ICONS,
 } from "@/components/diary/entry-appearance";
 import { WarningNote } from "@/components/diary/WarningNote";
+import { TimeColumn } from "@/components/schedule/TimeColumn";
 import { Badge } from "@/components/ui/Badge";
 import { IconCircle } from "@/components/ui/IconCircle";
 import { ListRow } from "@/components/ui/ListRow";
@@ -22,7 +23,6 @@ import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { type CalendarDate, getDayRange, getOverlapMinutes, parseTimeRange } from "@/lib/time";
 import { sizes } from "@/theme";
 
-import { TimeColumn } from "./TimeColumn";
 
 type DiaryEntryRowProps = { entry: DiaryEntry; date: CalendarDate; isOverlapping: boolean };
 

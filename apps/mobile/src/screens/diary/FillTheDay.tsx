@@ -1,6 +1,7 @@
 import { sumBy } from "es-toolkit";
 import type { ReactElement } from "react";
 
+import { TimeColumn } from "@/components/schedule/TimeColumn";
 import { Icon } from "@/components/ui/Icon";
 import { IconCircle } from "@/components/ui/IconCircle";
 import { ListRow } from "@/components/ui/ListRow";
@@ -12,7 +13,6 @@ import { useFormatters, useTranslate } from "@/i18n";
 import { MS_PER_MINUTE } from "@/lib/time";
 import { sizes } from "@/theme";
 
-import { TimeColumn } from "./TimeColumn";
 
 /** These rows are not virtualized. Further items move up as the first are logged. */
 const MAX_VISIBLE_ITEMS = 20;

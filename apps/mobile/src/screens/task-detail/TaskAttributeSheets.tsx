@@ -12,12 +12,13 @@ import { useRunAction } from "@/features/actions/use-run-action";
 import { AssigneePickerSheet } from "@/features/assignment/AssigneePickerSheet";
 import { ContactPickerSheet } from "@/features/pickers/ContactPickerSheet";
 import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
+import { EstimatePickerSheet } from "@/features/pickers/EstimatePickerSheet";
 import { PriorityPickerSheet } from "@/features/pickers/PriorityPickerSheet";
 import { ReminderPickerSheet } from "@/features/pickers/ReminderPickerSheet";
 import { SchedulePickerSheet } from "@/features/pickers/SchedulePickerSheet";
 import { RepeatPickerSheet } from "@/features/recurrence/RepeatPickerSheet";
 import { useScheduleActions } from "@/features/schedule/use-schedule-actions";
-import { useFormatters, useTranslate } from "@/i18n";
+import { useTranslate } from "@/i18n";
 import type { TimeRange } from "@/lib/time";
 
 import { ParentPickerSheet } from "./ParentPickerSheet";
@@ -33,8 +34,6 @@ type TaskAttributeSheetsProps = {
   setOpenSheet: (sheet: AttributeSheet | null) => void;
 };
 
-const ESTIMATE_OPTIONS_MINUTES = [15, 30, 45, 60, 90, 120, 180, 240];
-
 export function TaskAttributeSheets({
   task,
   block,
@@ -42,7 +41,6 @@ export function TaskAttributeSheets({
   setOpenSheet,
 }: TaskAttributeSheetsProps): ReactElement {
   const translate = useTranslate();
-  const { formatDuration } = useFormatters();
   const runAction = useRunAction();
   const editTask = useEditTask(task.id);
   const { setTaskRange } = useScheduleActions();
@@ -136,14 +134,10 @@ export function TaskAttributeSheets({
         onSelect={(deferUntilDate) => editTask({ deferUntilDate })}
         onClear={() => editTask({ deferUntilDate: null })}
       />
-      <MenuSheet
+      <EstimatePickerSheet
         {...getSheetProps("estimate")}
-        title={translate("taskDetail.add.estimate")}
-        items={ESTIMATE_OPTIONS_MINUTES.map((estimatedMinutes) => ({
-          label: formatDuration(estimatedMinutes),
-          isSelected: estimatedMinutes === task.estimatedMinutes,
-          onPress: () => editTask({ estimatedMinutes }),
-        }))}
+        estimatedMinutes={task.estimatedMinutes}
+        onSelect={(estimatedMinutes) => editTask({ estimatedMinutes })}
       />
     </>
   );

@@ -22,6 +22,7 @@ import { DayProgressLine } from "./DayProgressLine";
 import { DayTaskList } from "./DayTaskList";
 import { DayTimeline } from "./DayTimeline";
 import { DragHint } from "./DragHint";
+import { PlanDaySheet } from "./plan/PlanDaySheet";
 import { useWorkingDay } from "./use-working-day";
 
 export function WorkingDayScreen(): ReactElement {
@@ -36,6 +37,7 @@ export function WorkingDayScreen(): ReactElement {
   );
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
+  const [isPlanOpen, setIsPlanOpen] = useState(false);
   const [isHintDismissed, setIsHintDismissed] = useDevicePreference(
     "workingDay.isHintDismissed",
     false,
@@ -53,11 +55,19 @@ export function WorkingDayScreen(): ReactElement {
         subtitle={formatLongDate(date, today)}
         onSubtitlePress={() => setIsDatePickerOpen(true)}
         actions={
-          <IconButton
-            icon="search-outline"
-            label={translate("common.search")}
-            onPress={() => router.push("/search")}
-          />
+          <>
+            <IconButton
+              icon="search-outline"
+              label={translate("common.search")}
+              onPress={() => router.push("/search")}
+            />
+            <IconButton
+              icon="color-wand-outline"
+              label={translate("planDay.title")}
+              disabled={date < today}
+              onPress={() => setIsPlanOpen(true)}
+            />
+          </>
         }
       >
         <DaySelector
@@ -100,6 +110,14 @@ export function WorkingDayScreen(): ReactElement {
         selectedDate={date}
         today={today}
         onSelect={selectDate}
+      />
+      <PlanDaySheet
+        isOpen={isPlanOpen}
+        onClose={() => setIsPlanOpen(false)}
+        date={date}
+        today={today}
+        onSelectDate={selectDate}
+        onAddTask={() => setIsQuickAddOpen(true)}
       />
       <QuickAddSheet
         isOpen={isQuickAddOpen}

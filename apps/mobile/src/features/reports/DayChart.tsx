@@ -9,7 +9,7 @@ import { useFormatters, useTranslate } from "@/i18n";
 import { type CalendarDate, DAYS_PER_WEEK, getWeekday, MINUTES_PER_HOUR } from "@/lib/time";
 import { createThemedStyles, sizes, spacing, typography, useTheme } from "@/theme";
 
-import { type ChartDay, DayColumn, getPlannedColor, PLOT_HEIGHT } from "./DayColumn";
+import { type ChartDay, DayChartColumn, getPlannedColor, PLOT_HEIGHT } from "./DayChartColumn";
 
 /** A quarter of a year fits the width. A longer range scrolls. */
 const MAX_VISIBLE_DAYS = 92;
@@ -88,7 +88,7 @@ export function DayChart({ days }: { days: ChartDay[] }): ReactElement {
             persistentScrollbar
             windowSize={3}
             renderItem={({ item: day, index }) => (
-              <DayColumn
+              <DayChartColumn
                 day={day}
                 description={describeDay(day)}
                 axisMinutes={axisHours * MINUTES_PER_HOUR}

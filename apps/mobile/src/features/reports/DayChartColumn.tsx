@@ -14,7 +14,7 @@ import {
 
 export type ChartDay = { date: CalendarDate; loggedMinutes: number; plannedMinutes: number };
 
-type DayColumnProps = {
+type DayChartColumnProps = {
   day: ChartDay;
   description: string;
   /** The minutes at the top of the plot. */
@@ -33,7 +33,7 @@ export function getPlannedColor(colors: Colors): string {
   return applyOpacity(colors.primary, 0.28);
 }
 
-export function DayColumn({
+export function DayChartColumn({
   day,
   description,
   axisMinutes,
@@ -42,7 +42,7 @@ export function DayColumn({
   width,
   isSelected,
   onPress,
-}: DayColumnProps): ReactElement {
+}: DayChartColumnProps): ReactElement {
   const styles = useStyles();
   const getHeight = (minutes: number): number => Math.ceil((minutes / axisMinutes) * PLOT_HEIGHT);
   return (

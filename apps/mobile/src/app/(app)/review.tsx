@@ -1,0 +1,1 @@
+export { WeeklyReviewScreen as default } from "@/screens/review/WeeklyReviewScreen";

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+
+import { MenuSheet } from "@/components/ui/MenuSheet";
+import { useFormatters, useTranslate } from "@/i18n";
+
+import type { PickerSheetProps } from "./picker-sheet";
+
+const ESTIMATE_OPTIONS_MINUTES = [15, 30, 45, 60, 90, 120, 180, 240];
+
+export function EstimatePickerSheet({
+  estimatedMinutes,
+  onSelect,
+  ...visibilityProps
+}: PickerSheetProps<number> & { estimatedMinutes: number | null }): ReactElement {
+  const translate = useTranslate();
+  const { formatDuration } = useFormatters();
+  return (
+    <MenuSheet
+      {...visibilityProps}
+      title={translate("taskDetail.add.estimate")}
+      items={ESTIMATE_OPTIONS_MINUTES.map((minutes) => ({
+        label: formatDuration(minutes),
+        isSelected: minutes === estimatedMinutes,
+        onPress: () => onSelect(minutes),
+      }))}
+    />
+  );
+}

@@ -1,0 +1,148 @@
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
+import { Card } from "@/components/ui/Card";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { useCurrentUser, useRejection } from "@/data/store/hooks";
+import type { Task } from "@/domain/rows";
+import { isTaskOwner } from "@/domain/tasks/permissions";
+import { listDecisions, type ReviewDecision, type ReviewList } from "@/domain/weekly-review";
+import { TaskMetadata } from "@/features/tasks/TaskMetadata";
+import { RejectionReason } from "@/features/tasks/TaskRejection";
+import { useOpenTask } from "@/features/tasks/use-open-task";
+import { useTaskActions } from "@/features/tasks/use-task-actions";
+import { useTranslate } from "@/i18n";
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, sizes, spacing } from "@/theme";
+
+import { DECISION_ICONS } from "./review-steps";
+
+type ReviewTaskCardProps = {
+  list: ReviewList;
+  task: Task;
+  onDecide: (taskIds: string[], decision: ReviewDecision) => void;
+  onChooseContext: (taskId: string) => void;
+};
+
+export const ReviewTaskCard = memo(function ReviewTaskCard({
+  list,
+  task,
+  onDecide,
+  onChooseContext,
+}: ReviewTaskCardProps): ReactElement {
+  const translate = useTranslate();
+  const styles = useStyles();
+  const openTask = useOpenTask();
+  const { completeTasks, deleteTasks } = useTaskActions();
+  const userId = useCurrentUser().id;
+  const rejectedChange = useRejection("tasks", task.id);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.task}>
+        <TaskCheckbox task={task} onPress={() => completeTasks([task.id])} />
+        <Touchable onPress={() => openTask(task.id)} style={styles.texts}>
+          <Text variant="row" numberOfLines={3}>
+            {task.title}
+          </Text>
+          <TaskMetadata task={task} showParent />
+          {rejectedChange && <RejectionReason change={rejectedChange} />}
+        </Touchable>
+        {isTaskOwner(task, userId) && (
+          <IconButton
+            icon="trash-outline"
+            label={`${translate("common.delete")}: ${task.title}`}
+            color="textSecondary"
+            size={sizes.iconMedium}
+            onPress={() => deleteTasks([task.id])}
+          />
+        )}
+      </View>
+      <View style={styles.decisions}>
+        {listDecisions(list, task, userId).map((decision) => (
+          <DecisionButton
+            key={decision}
+            icon={DECISION_ICONS[decision]}
+            label={translate(`review.decisions.${decision}`)}
+            taskTitle={task.title}
+            onPress={() => onDecide([task.id], decision)}
+          />
+        ))}
+        {list === "inbox" && (
+          <DecisionButton
+            icon="folder-outline"
+            label={translate("pickers.context.title")}
+            taskTitle={task.title}
+            onPress={() => onChooseContext(task.id)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+});
+
+type DecisionButtonProps = {
+  icon: IconName;
+  label: string;
+  taskTitle: string;
+  onPress: () => void;
+};
+
+function DecisionButton({ icon, label, taskTitle, onPress }: DecisionButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={`${label}: ${taskTitle}`}
+      feedback="highlight"
+      onPress={onPress}
+      style={styles.decision}
+    >
+      <Icon name={icon} size={sizes.iconMedium} color="primary" />
+      <Text
+        variant="caption"
+        weight="medium"
+        color="primary"
+        align="center"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    gap: 0,
+    padding: 0,
+    marginBottom: spacing.md,
+    marginHorizontal: spacing.screen,
+    overflow: "hidden",
+  },
+  task: { flexDirection: "row", alignItems: "center", padding: spacing.xs },
+  texts: {
+    flex: 1,
+    justifyContent: "center",
+    gap: spacing.xxs,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
+  decisions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    borderTopWidth: sizes.hairline,
+    borderColor: colors.separator,
+  },
+  decision: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xxs,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.row,
+    padding: spacing.xs,
+  },
+}));

@@ -1,0 +1,105 @@
+import { type ReactElement, useState } from "react";
+import { FlatList, StyleSheet } from "react-native";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { MenuSheet } from "@/components/ui/MenuSheet";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { usePullToRefresh } from "@/data/sync/hooks";
+import type { Task } from "@/domain/rows";
+import { editTask } from "@/domain/tasks/edit";
+import { DECISIONS_BY_LIST, type ReviewDecision, type ReviewList } from "@/domain/weekly-review";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
+import { useSheetValue } from "@/features/schedule/use-sheet-value";
+import { useTranslate } from "@/i18n";
+import { sizes } from "@/theme";
+
+import { DECISION_ICONS } from "./review-steps";
+import { ReviewTaskCard } from "./ReviewTaskCard";
+import { StepHeading } from "./StepHeading";
+
+type ReviewTaskListProps = {
+  list: ReviewList;
+  tasks: readonly Task[];
+  onDecide: (taskIds: string[], decision: ReviewDecision) => void;
+};
+
+export function ReviewTaskList({ list, tasks, onDecide }: ReviewTaskListProps): ReactElement {
+  const translate = useTranslate();
+  const runAction = useRunAction();
+  const pullToRefresh = usePullToRefresh();
+  const { value: pickerTaskId, openSheet: openPicker, sheetProps } = useSheetValue<string>();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const decideAllAction = {
+    label: translate("review.decideAll"),
+    onPress: (): void => setIsMenuOpen(true),
+  };
+  const header = (
+    <>
+      <StepHeading step={list} subtitle={translate(`review.hints.${list}`)} />
+      {tasks.length > 0 && (
+        <SectionHeader
+          title={translate("review.remaining", { count: tasks.length })}
+          action={tasks.length > 1 ? decideAllAction : undefined}
+        />
+      )}
+    </>
+  );
+
+  function decideAll(decision: ReviewDecision): void {
+    const taskIds = tasks.map((task) => task.id);
+    onDecide(taskIds, decision);
+  }
+
+  function setContext(taskId: string, contextId: string | null): void {
+    void runAction((context) => editTask(context, taskId, { contextId }), {
+      undoMessage: translate("review.contextSet"),
+    });
+  }
+
+  return (
+    <>
+      <FlatList
+        {...pullToRefresh}
+        data={tasks}
+        renderItem={({ item }) => (
+          <ReviewTaskCard
+            list={list}
+            task={item}
+            onDecide={onDecide}
+            onChooseContext={openPicker}
+          />
+        )}
+        initialNumToRender={6}
+        windowSize={5}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState icon="checkmark-done-outline" title={translate(`review.empty.${list}`)} />
+        }
+        contentContainerStyle={styles.content}
+      />
+      <MenuSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={translate("review.allTasks", { count: tasks.length })}
+        items={DECISIONS_BY_LIST[list].map((decision) => ({
+          label: translate(`review.decisions.${decision}`),
+          icon: DECISION_ICONS[decision],
+          onPress: () => decideAll(decision),
+        }))}
+      />
+      {pickerTaskId !== null && (
+        <ContextPickerSheet
+          {...sheetProps}
+          onSelect={(contextId) => setContext(pickerTaskId, contextId)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The padding lets the last card scroll clear of the Undo toast.
+  content: { flexGrow: 1, paddingBottom: sizes.floatingButtonClearance },
+});

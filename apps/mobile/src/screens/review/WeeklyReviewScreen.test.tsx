@@ -1,0 +1,65 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildDiaryEntry, buildTask, buildTasks, type TestData, TODAY } from "@/test/builders";
+import { advanceTime, renderApp } from "@/test/render-app";
+
+async function openReview(data: TestData) {
+  const { user, server } = await renderApp({ route: "/review", ...data });
+  async function pressControl(role: "button" | "tab", name: string | RegExp) {
+    await user.press(await screen.findByRole(role, { name }));
+    await advanceTime(1000);
+  }
+  return { server, pressControl };
+}
+
+test("one decision moves every overdue task", async () => {
+  const { server, pressControl } = await openReview({
+    tasks: buildTasks(2, { dueDate: "2027-01-05" }),
+  });
+
+  await pressControl("button", "Next: Overdue");
+  await pressControl("button", "Decide for all");
+  await pressControl("button", "Today");
+
+  expect(server.listRows("tasks")).toMatchObject([{ dueDate: TODAY }, { dueDate: TODAY }]);
+});
+
+test("a task moved to Someday is not reviewed a second time", async () => {
+  const { pressControl } = await openReview({ tasks: [buildTask({ title: "Learn Italian" })] });
+
+  await pressControl("button", "Someday: Learn Italian");
+
+  expect(screen.getByRole("tab", { name: "Someday, 0 to review" })).toBeOnTheScreen();
+});
+
+test("Undo of Keep returns the task to the review", async () => {
+  const { pressControl } = await openReview({
+    tasks: [buildTask({ title: "Learn Italian", isSomeday: true })],
+  });
+  await pressControl("tab", /^Someday/);
+  await pressControl("button", "Keep: Learn Italian");
+  expect(screen.queryByText("Learn Italian")).toBeNull();
+
+  await pressControl("button", "Undo");
+
+  expect(screen.getByText("Learn Italian")).toBeOnTheScreen();
+});
+
+test("an inbox of 2,000 tasks mounts only the first cards", async () => {
+  await openReview({ tasks: buildTasks(2000) });
+
+  expect(screen.getAllByText(/^Task \d+$/).length).toBeLessThan(30);
+});
+
+test("the report counts last week's time only", async () => {
+  const lastWeekEntry = buildDiaryEntry({
+    start: "2027-01-06T09:00:00.000Z",
+    end: "2027-01-06T11:30:00.000Z",
+  });
+  const { pressControl } = await openReview({ diaryEntries: [lastWeekEntry, buildDiaryEntry()] });
+
+  await pressControl("tab", "Last week");
+
+  // The total, and the bar of the time without a task.
+  expect(screen.getAllByText("2 h 30 min")).toHaveLength(2);
+});

@@ -1,0 +1,70 @@
+import { type ReactElement, useState } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { DockedPanel } from "@/components/ui/DockedPanel";
+import { StackScreen } from "@/components/ui/StackScreen";
+import { useToday } from "@/data/clock";
+import { getPeriodLastDate, getWeekPeriod, shiftPeriod } from "@/domain/diary";
+import { PeriodReport } from "@/features/reports/PeriodReport";
+import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
+import { navigateBack } from "@/lib/navigation";
+import { createThemedStyles, sizes, spacing } from "@/theme";
+
+import { REVIEW_STEPS, type ReviewStep } from "./review-steps";
+import { ReviewTaskList } from "./ReviewTaskList";
+import { StepHeading } from "./StepHeading";
+import { StepTabs } from "./StepTabs";
+import { useWeeklyReview } from "./use-weekly-review";
+
+export function WeeklyReviewScreen(): ReactElement {
+  const translate = useTranslate();
+  const styles = useStyles();
+  const { tasksByList, decideTasks } = useWeeklyReview();
+  const [step, setStep] = useState<ReviewStep>("inbox");
+  const nextStep = REVIEW_STEPS[REVIEW_STEPS.indexOf(step) + 1];
+
+  return (
+    <StackScreen title={translate("more.rows.review")}>
+      <StepTabs currentStep={step} tasksByList={tasksByList} onSelect={setStep} />
+      {step === "report" ? (
+        <LastWeekReport />
+      ) : (
+        <ReviewTaskList
+          key={step}
+          list={step}
+          tasks={tasksByList[step]}
+          onDecide={(taskIds, decision) => decideTasks(step, taskIds, decision)}
+        />
+      )}
+      <DockedPanel style={styles.footer}>
+        {nextStep ? (
+          <Button
+            label={translate("review.next", { step: translate(`review.steps.${nextStep}`) })}
+            onPress={() => setStep(nextStep)}
+          />
+        ) : (
+          <Button label={translate("review.finish")} onPress={navigateBack} />
+        )}
+      </DockedPanel>
+    </StackScreen>
+  );
+}
+
+function LastWeekReport(): ReactElement {
+  const { formatDateRange } = useFormatters();
+  const { firstDayOfWeek } = useLocaleSettings();
+  const period = shiftPeriod(getWeekPeriod(useToday(), firstDayOfWeek), -1);
+  const dateRange = formatDateRange(period.startDate, getPeriodLastDate(period));
+  return (
+    <PeriodReport period={period} header={<StepHeading step="report" subtitle={dateRange} />} />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  footer: {
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.screen,
+    borderTopWidth: sizes.hairline,
+    borderColor: colors.separator,
+  },
+}));

@@ -1,0 +1,23 @@
+import type { IconName } from "@/components/ui/Icon";
+import { REVIEW_LISTS, type ReviewDecision } from "@/domain/weekly-review";
+
+export const REVIEW_STEPS = [...REVIEW_LISTS, "report"] as const;
+export type ReviewStep = (typeof REVIEW_STEPS)[number];
+
+export const STEP_ICONS: Record<ReviewStep, IconName> = {
+  inbox: "file-tray-outline",
+  overdue: "alert-circle-outline",
+  waiting: "people-outline",
+  someday: "archive-outline",
+  report: "stats-chart-outline",
+};
+
+export const DECISION_ICONS: Record<ReviewDecision, IconName> = {
+  today: "sunny-outline",
+  nextWeek: "calendar-outline",
+  someday: "archive-outline",
+  noDate: "close-circle-outline",
+  activate: "flash-outline",
+  takeBack: "arrow-undo-outline",
+  keep: "bookmark-outline",
+};

@@ -1,0 +1,87 @@
+import { pick } from "es-toolkit";
+import { useState } from "react";
+
+import { useToast } from "@/components/ui/use-toast";
+import { useToday } from "@/data/clock";
+import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
+import type { RowChange } from "@/domain/changes";
+import type { Task } from "@/domain/rows";
+import {
+  applyDecision,
+  listReviewTasks,
+  type ReviewDecision,
+  type ReviewList,
+} from "@/domain/weekly-review";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { useTranslate } from "@/i18n";
+import { playHaptic } from "@/lib/haptics";
+
+type WeeklyReview = {
+  /** The tasks that still need a decision. */
+  tasksByList: Record<ReviewList, readonly Task[]>;
+  decideTasks: (list: ReviewList, taskIds: string[], decision: ReviewDecision) => void;
+};
+
+/** Tasks that stay in `list` but need no further decision during this review. */
+type KeptGroup = { list: ReviewList; taskIds: string[] };
+
+function countChangedRows(changes: RowChange[]): number {
+  return new Set(changes.map((change) => change.rowId)).size;
+}
+
+export function useWeeklyReview(): WeeklyReview {
+  const translate = useTranslate();
+  const runAction = useRunAction();
+  const { showToast } = useToast();
+  const user = useCurrentUser();
+  const today = useToday();
+  const tables = useTableSelector((allTables) =>
+    pick(allTables, ["tasks", "events", "contexts", "contacts"]),
+  );
+  const [keptGroups, setKeptGroups] = useState<KeptGroup[]>([]);
+
+  function listUndecidedTasks(list: ReviewList): Task[] {
+    const keptIds = new Set(
+      keptGroups.flatMap((group) => (group.list === list ? group.taskIds : [])),
+    );
+    return listReviewTasks(tables, user, today, list).filter((task) => !keptIds.has(task.id));
+  }
+
+  function addKeptGroup(group: KeptGroup): void {
+    setKeptGroups((groups) => [...groups, group]);
+  }
+
+  function keepTasks(group: KeptGroup): void {
+    const undoKeep = (): void =>
+      setKeptGroups((groups) => groups.filter((other) => other !== group));
+    addKeptGroup(group);
+    showToast({
+      message: translate("review.results.keep", { count: group.taskIds.length }),
+      actions: [{ label: translate("common.undo"), onPress: undoKeep }],
+    });
+  }
+
+  function decideTasks(list: ReviewList, taskIds: string[], decision: ReviewDecision): void {
+    void playHaptic("selection");
+    if (decision === "keep") {
+      keepTasks({ list, taskIds });
+      return;
+    }
+    // The Someday step would otherwise ask again about the tasks that were just moved there.
+    if (decision === "someday") addKeptGroup({ list: "someday", taskIds });
+    void runAction((context) => applyDecision(context, list, taskIds, decision), {
+      undoMessage: (changes) =>
+        translate(`review.results.${decision}`, { count: countChangedRows(changes) }),
+    });
+  }
+
+  return {
+    tasksByList: {
+      inbox: listUndecidedTasks("inbox"),
+      overdue: listUndecidedTasks("overdue"),
+      waiting: listUndecidedTasks("waiting"),
+      someday: listUndecidedTasks("someday"),
+    },
+    decideTasks,
+  };
+}
