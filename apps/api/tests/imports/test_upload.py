@@ -24,6 +24,7 @@ REFUSED_FILES = {
     "JSON": ('[\n{\n"title": "Sand",\n"notes": ""\n}\n]', "import_unrecognized"),
     "workbook": (build_archive({"xl/workbook.xml": ""}), "import_spreadsheet"),
     "truncated archive": (build_archive({"a.csv": "title\nSand"})[:40], "import_damaged"),
+    "archive of a damaged file": (build_archive({"a.vcf": "BEGIN:VCARD"}), "import_damaged"),
     "archive that expands": (build_archive({"a.csv": "x" * 21 * 1024**2}), "import_too_large"),
     "too many rows": ("title\n" + "Sand\n" * 50_001, "import_too_many_items"),
     "too many cards": (build_card() * 50_001, "import_too_many_items"),
@@ -69,15 +70,26 @@ def test_reads_every_importable_member_of_an_archive():
 
 
 def test_names_the_members_of_an_archive_that_it_skips():
-    batch = parse_file(build_archive({"photo.jpg": "", "other.csv": "x,y\n1,2"}))
+    members = {"a.csv": "title\nSand", "photo.jpg": "", "other.csv": "x,y\n1,2"}
+
+    batch = parse_file(build_archive(members))
 
     assert list_warnings(batch) == [("file_skipped", "photo.jpg"), ("file_skipped", "other.csv")]
 
 
 def test_a_skipped_member_of_an_archive_adds_no_items():
-    truncated_cards = build_card("FN:Ida") + "BEGIN:VCARD"
+    members = {"a.csv": "title\nSand", "truncated.vcf": build_card("FN:Ida") + "BEGIN:VCARD"}
 
-    assert parse_file(build_archive({"a.vcf": truncated_cards})).contacts == []
+    assert parse_file(build_archive(members)).contacts == []
+
+
+def test_a_member_name_without_the_utf8_flag_is_decoded_as_utf8():
+    # `zipfile` sets the flag for a non-ASCII name, so the bytes are replaced afterwards.
+    archive = build_archive({"B__ro.csv": "TYPE,CONTENT\ntask,Sand"})
+
+    batch = parse_file(archive.replace(b"B__ro", "Büro".encode()))
+
+    assert batch.tasks[0].context_path == ("Büro",)
 
 
 def test_a_warning_counts_every_item_but_lists_a_bounded_number():

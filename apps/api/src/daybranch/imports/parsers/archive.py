@@ -12,6 +12,7 @@ from daybranch.imports.schemas import ImportWarningCode
 from daybranch.imports.warning_log import WarningLog
 
 _ZIP_SIGNATURE = b"PK\x03\x04"
+_UTF8_NAME_FLAG = 0x800
 _IMPORTABLE_SUFFIXES = {".csv", ".tsv", ".ics", ".vcf"}
 # Excel, OpenDocument and Numbers files are ZIP archives too.
 _SPREADSHEET_MEMBERS = {"xl/workbook.xml", "content.xml", "Index/Document.iwa"}
@@ -28,10 +29,16 @@ def read_archive_members(content: bytes, warnings: WarningLog) -> list[tuple[str
             members = _select_members(archive, warnings)
             check_item_count(len(members))
             check_byte_count(sum(member.file_size for member in members))
-            return [(member.filename, _read_member(archive, member)) for member in members]
+            return [(_decode_name(member), _read_member(archive, member)) for member in members]
     # `zipfile` raises `RuntimeError` for an encrypted member.
     except (BadZipFile, EOFError, RuntimeError, ValueError, zlib.error) as error:
         raise MalformedFileError(f"the ZIP archive cannot be read: {error}") from error
+
+
+def _decode_name(member: ZipInfo) -> str:
+    # macOS writes UTF-8 names without the flag, and `zipfile` decodes those as CP437.
+    encoding = "utf-8" if member.flag_bits & _UTF8_NAME_FLAG else "cp437"
+    return member.orig_filename.encode(encoding).decode(errors="replace")
 
 
 def _read_member(archive: ZipFile, member: ZipInfo) -> bytes:
@@ -59,5 +66,5 @@ def _select_members(archive: ZipFile, warnings: WarningLog) -> list[ZipInfo]:
         ):
             members.append(member)
         else:
-            warnings.add(ImportWarningCode.FILE_SKIPPED, member.filename)
+            warnings.add(ImportWarningCode.FILE_SKIPPED, _decode_name(member))
     return members

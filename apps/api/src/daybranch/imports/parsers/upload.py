@@ -42,11 +42,15 @@ def parse_upload(
 
 
 def _parse_archive(content: bytes, batch: ImportBatch) -> None:
+    errors = []
     for member_name, member_content in read_archive_members(content, batch.warnings):
         try:
             _parse_text_file(member_content, member_name, batch)
-        except ImportFileError:
+        except ImportFileError as error:
+            errors.append(error)
             batch.warnings.add(ImportWarningCode.FILE_SKIPPED, member_name)
+    if errors and batch.item_count == 0:
+        raise errors[0]
 
 
 def _parse_text_file(content: bytes, file_name: str, batch: ImportBatch) -> ImportFormat:
