@@ -7,6 +7,7 @@ from sqlalchemy import update
 
 from daybranch.clock import get_current_time
 from daybranch.sync.models import SyncIndexEntry
+from daybranch.sync.pull import PAGE_TEXT_BYTES
 from daybranch.sync.schemas import PullResponse, TableName
 from daybranch.sync.write import begin_write
 from daybranch.tasks.models import Task
@@ -89,6 +90,19 @@ async def test_pages_cover_each_row_once_and_count_down(account, monkeypatch):
     pulled_ids = [task["id"] for page in pages for task in page["rows"]["tasks"]]
     assert sorted(pulled_ids) == sorted(change["rowId"] for change in changes)
     assert [page["remainingCount"] for page in pages] == [4, 2, 0]
+
+
+@pytest.mark.parametrize(
+    ("table", "fields"),
+    [("tasks", {"notes": "語" * 20_000}), ("contacts", {"phones": ["語" * 320] * 50})],
+)
+async def test_large_rows_are_spread_over_pages_of_bounded_size(account, table, fields):
+    await account.apply(*(build_create(table, **fields) for _ in range(30)))
+
+    first_page = await account.client.get("/sync")
+
+    assert len(first_page.content) < 1.1 * PAGE_TEXT_BYTES
+    assert len(await account.pull_rows(table)) == 30
 
 
 async def test_pulls_during_concurrent_pushes_miss_no_row(account):

@@ -80,3 +80,17 @@ async def test_every_row_has_a_root_after_random_moves_deletes_and_restores(acco
     for _ in live_rows:
         reachable_ids |= {row["id"] for row in live_rows if row["parentId"] in reachable_ids}
     assert reachable_ids - {None} == {row["id"] for row in live_rows}
+
+
+async def test_cycle_through_a_new_row_and_stored_rows_is_rejected(account, table):
+    root_id = await account.create(table)
+    child_id = await account.create(table, parentId=root_id)
+    grandchild_id = await account.create(table, parentId=child_id)
+    new_id = create_id()
+
+    rejections = await account.push(
+        build_create(table, new_id, parentId=grandchild_id),
+        build_update(table, root_id, parentId=new_id),
+    )
+
+    assert list_reasons(rejections) == ["parent_cycle"]

@@ -2,7 +2,7 @@ from itertools import pairwise
 
 import pytest
 
-from tests.support.changes import build_create, build_instant, build_update, create_id
+from tests.support.changes import build_create, build_delete, build_instant, build_update, create_id
 
 
 async def apply_in_batches(account, changes):
@@ -123,3 +123,27 @@ async def test_restore_skips_an_entry_that_moved_to_another_task(account):
     await account.update("tasks", task_id, deletedAt=None)
 
     assert await pull_entry_task(account, entry_id) == (other_id, None)
+
+
+async def test_delete_covers_a_subtree_that_the_same_batch_moved_under_the_task(account):
+    moved_id, parent_id = await account.create("tasks"), create_id()
+    subtask_id = await account.create("tasks", parentId=moved_id)
+
+    await account.apply(
+        build_create("tasks", parent_id),
+        build_update("tasks", moved_id, parentId=parent_id),
+        build_delete("tasks", parent_id),
+    )
+
+    assert (await account.pull_row("tasks", subtask_id))["deletedAt"] is not None
+
+
+async def test_delete_spares_a_subtask_that_the_same_batch_moved_away(account):
+    parent_id = await account.create("tasks")
+    subtask_id = await account.create("tasks", parentId=parent_id)
+
+    await account.apply(
+        build_update("tasks", subtask_id, parentId=None), build_delete("tasks", parent_id)
+    )
+
+    assert (await account.pull_row("tasks", subtask_id))["deletedAt"] is None

@@ -6,10 +6,13 @@ from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
+    ColumnElement,
     Executable,
+    Text,
     Uuid,
     any_,
     bindparam,
+    cast,
     false,
     func,
     literal,
@@ -72,9 +75,10 @@ def _build_upsert(table: SyncedTable) -> Executable:
         affected.c.user_id,
         clocks.c.start + offset,
         affected.c.is_visible,
+        affected.c.text_bytes,
     ).join_from(affected, clocks, clocks.c.user_id == affected.c.user_id)
     statement = insert(SyncIndexEntry).from_select(
-        ["row_id", "table_name", "user_id", "changed_at", "is_visible"], entries
+        ["row_id", "table_name", "user_id", "changed_at", "is_visible", "text_bytes"], entries
     )
     written = (
         statement.on_conflict_do_update(
@@ -82,6 +86,7 @@ def _build_upsert(table: SyncedTable) -> Executable:
             set_={
                 "changed_at": statement.excluded.changed_at,
                 "is_visible": statement.excluded.is_visible,
+                "text_bytes": statement.excluded.text_bytes,
             },
         )
         .returning(SyncIndexEntry.user_id, SyncIndexEntry.row_id)
@@ -93,15 +98,22 @@ def _build_upsert(table: SyncedTable) -> Executable:
 
 
 def _select_affected_entries(table: SyncedTable) -> Subquery:
-    """Selects (row_id, user_id, is_visible) for the current and previous viewers of the rows."""
+    """Selects (row_id, user_id, is_visible, text_bytes) for each current or previous viewer."""
     model = table.model
     viewer = aliased(User)
     current_viewers = (
-        select(model.id.label("row_id"), viewer.id.label("user_id"), true().label("is_visible"))
+        select(
+            model.id.label("row_id"),
+            viewer.id.label("user_id"),
+            true().label("is_visible"),
+            _sum_text_bytes(table).label("text_bytes"),
+        )
         .join_from(model, viewer, model.build_visibility_check(viewer.id))
         .where(model.id == any_(_ROW_IDS), viewer.id == any_(_USER_IDS))
     )
-    previous_viewers = select(SyncIndexEntry.row_id, SyncIndexEntry.user_id, false()).where(
+    previous_viewers = select(
+        SyncIndexEntry.row_id, SyncIndexEntry.user_id, false(), literal(0)
+    ).where(
         SyncIndexEntry.row_id == any_(_ROW_IDS),
         SyncIndexEntry.table_name == table.name.value,
         SyncIndexEntry.is_visible,
@@ -112,10 +124,19 @@ def _select_affected_entries(table: SyncedTable) -> Subquery:
             viewers.c.row_id,
             viewers.c.user_id,
             func.bool_or(viewers.c.is_visible).label("is_visible"),
+            func.max(viewers.c.text_bytes).label("text_bytes"),
         )
         .group_by(viewers.c.row_id, viewers.c.user_id)
         .subquery("affected")
     )
+
+
+def _sum_text_bytes(table: SyncedTable) -> ColumnElement[int]:
+    total: ColumnElement[int] = literal(0)
+    for column in table.model.__table__.columns:
+        if isinstance(column.type, Text | ARRAY):
+            total += func.coalesce(func.octet_length(cast(column, Text)), 0)
+    return total
 
 
 def _select_user_clocks() -> CTE:

@@ -76,6 +76,8 @@ class SyncIndexEntry(Base):
     changed_at: Mapped[datetime]
     is_visible: Mapped[bool]
     """Whether the user could see the row then, and so must be told if that access ends."""
+    text_bytes: Mapped[int] = mapped_column(server_default="0")
+    """The size of the row's variable-length columns, by which a pull limits its page."""
 
 
 class AppliedChange(Base):

@@ -9,6 +9,9 @@ from daybranch.sync.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.sync.schemas import Change, Operation, RejectionReason, TableName, UnvalidatedChange
 from daybranch.sync.writable_tables import RULES_BY_TABLE
 
+MAX_PAYLOAD_FIELDS = 100
+"""Validation builds an error for each unknown field, of which 10 MB can hold a million."""
+
 
 @dataclass
 class ParsedChange:
@@ -27,6 +30,8 @@ def parse_change(unvalidated: UnvalidatedChange, *, now: datetime) -> ParsedChan
         rules = RULES_BY_TABLE.get(change.table)
         if rules is None:
             raise ChangeRejectedError(RejectionReason.FORBIDDEN)
+        if isinstance(change.payload, dict) and len(change.payload) > MAX_PAYLOAD_FIELDS:
+            raise InvalidFieldError("payload")
         fields: Fields = rules.payload_adapter.validate_python(change.payload)
     except ValidationError as error:
         location = error.errors()[0]["loc"]

@@ -29,8 +29,11 @@ from daybranch.sync.fields import UNIX_EPOCH
 from daybranch.sync.models import DatabaseEpoch, SyncIndexEntry
 from daybranch.sync.schemas import PullMetadata, RemovedRow
 from daybranch.sync.tables import SYNCED_TABLES, SyncedTable
+from daybranch.users.limits import MEGABYTE
 
 PAGE_SIZE = 4000
+PAGE_TEXT_BYTES = MEGABYTE
+"""Ends a page of long notes early, so that it arrives within the app's request timeout."""
 SQL_INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 """The `to_char` equivalent of `format_instant`, given that connections are set to UTC."""
 
@@ -38,18 +41,26 @@ _VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 _IS_NEW_ENTRY = (SyncIndexEntry.user_id == _VIEWER_ID) & (
     SyncIndexEntry.changed_at > bindparam("since")
 )
+_PRECEDING_TEXT_BYTES = (
+    func.sum(SyncIndexEntry.text_bytes).over(order_by=SyncIndexEntry.changed_at)
+    - SyncIndexEntry.text_bytes
+)
 _PAGE = (
-    select(SyncIndexEntry)
+    select(SyncIndexEntry, _PRECEDING_TEXT_BYTES.label("preceding_text_bytes"))
     .where(_IS_NEW_ENTRY)
     .order_by(SyncIndexEntry.changed_at)
     .limit(bindparam("page_size"))
     .subquery()
 )
-_PAGE_SUMMARY_BY_TABLE = select(
-    _PAGE.c.table_name,
-    func.max(_PAGE.c.changed_at).label("last_changed_at"),
-    func.array_agg(_PAGE.c.row_id).filter(~_PAGE.c.is_visible).label("removed_ids"),
-).group_by(_PAGE.c.table_name)
+_PAGE_SUMMARY_BY_TABLE = (
+    select(
+        _PAGE.c.table_name,
+        func.max(_PAGE.c.changed_at).label("last_changed_at"),
+        func.array_agg(_PAGE.c.row_id).filter(~_PAGE.c.is_visible).label("removed_ids"),
+    )
+    .where(_PAGE.c.preceding_text_bytes < PAGE_TEXT_BYTES)
+    .group_by(_PAGE.c.table_name)
+)
 _EPOCH_AND_ENTRY_COUNT = select(
     DatabaseEpoch.id, select(func.count()).where(_IS_NEW_ENTRY).scalar_subquery()
 )

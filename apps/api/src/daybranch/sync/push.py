@@ -14,7 +14,7 @@ from daybranch.sync.models import SoftDeletableModel, WritableModel
 from daybranch.sync.parsing import ParsedChange, parse_change
 from daybranch.sync.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.sync.row_cache import RowCache
-from daybranch.sync.rules import Edit, TableRules
+from daybranch.sync.rules import Edit, RowPayload, TableRules
 from daybranch.sync.schemas import RejectedChange, RejectionReason, TableName, UnvalidatedChange
 from daybranch.sync.writable_tables import RULES_BY_TABLE
 from daybranch.sync.write import Write, begin_write
@@ -57,11 +57,11 @@ class Batch:
         change_ids = [change.id for change in changes]
         self._previously_applied_ids = await find_applied_change_ids(self._write, change_ids)
         self._applied_ids = set(self._previously_applied_ids)
-        row_ids_by_table: defaultdict[TableName, list[UUID]] = defaultdict(list)
+        payloads_by_table: defaultdict[TableName, list[RowPayload]] = defaultdict(list)
         for change in changes:
-            row_ids_by_table[change.table].append(change.row_id)
-        for table, row_ids in row_ids_by_table.items():
-            await self._rows.load_rows(self._rules[table].model, row_ids)
+            payloads_by_table[change.table].append((change.row_id, change.fields))
+        for table, payloads in payloads_by_table.items():
+            await self._rules[table].prepare_batch(payloads)
 
     async def process_change(self, change: UnvalidatedChange, result: ParseResult) -> None:
         if isinstance(result, ParsedChange) and result.id in self._applied_ids:

@@ -33,16 +33,23 @@ class RowCache:
         self._lookups: dict[tuple[type[SyncedModel], UUID], RowLookup[Any]] = {}
 
     async def look_up(self, model: type[ModelT], row_id: UUID) -> RowLookup[ModelT]:
-        if (model, row_id) not in self._lookups:
+        if not self.is_loaded(model, row_id):
             await self.load_rows(model, [row_id])
         return self._lookups[model, row_id]
+
+    def is_loaded(self, model: type[SyncedModel], row_id: UUID) -> bool:
+        return (model, row_id) in self._lookups
 
     def add_row(self, row: SyncedModel) -> None:
         self._session.add(row)
         self._lookups[type(row), row.id] = RowLookup(row, exists=True, was_seen=True)
 
     async def load_rows(self, model: type[SyncedModel], row_ids: Iterable[UUID]) -> None:
-        lookups: dict[UUID, RowLookup[SyncedModel]] = {row_id: RowLookup() for row_id in row_ids}
+        lookups: dict[UUID, RowLookup[SyncedModel]] = {
+            row_id: RowLookup() for row_id in row_ids if not self.is_loaded(model, row_id)
+        }
+        if not lookups:
+            return
         rows = await self._session.execute(
             select(model, model.build_visibility_check(literal(self._user_id, Uuid)))
             .where(build_id_filter(model.id, lookups))

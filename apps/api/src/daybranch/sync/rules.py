@@ -1,8 +1,10 @@
 """The interface between the push engine and the rules of each writable table."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any, ClassVar, Generic, TypeVar
+from uuid import UUID
 
 from pydantic import TypeAdapter
 
@@ -15,6 +17,8 @@ from daybranch.sync.write import Write
 
 ModelT = TypeVar("ModelT", bound=WritableModel)
 OwnedModelT = TypeVar("OwnedModelT", bound=OwnedModel)
+RowPayload = tuple[UUID, Fields]
+"""The row id and the fields of one change."""
 
 
 @dataclass
@@ -70,6 +74,10 @@ class TableRules(Generic[ModelT]):
         self.session = write.session
         self.user = write.user
         self.rows = rows
+
+    async def prepare_batch(self, payloads: Sequence[RowPayload]) -> None:
+        """Loads in bulk the rows that the batch's changes to this table will need."""
+        await self.rows.load_rows(self.model, (row_id for row_id, _ in payloads))
 
     def get_initial_fields(self) -> Fields:
         """Returns the fields that the server sets on a new row."""

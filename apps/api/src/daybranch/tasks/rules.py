@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -9,7 +10,7 @@ from daybranch.sync.fields import write_fields
 from daybranch.sync.recurrence_rules import validate_recurrence
 from daybranch.sync.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.sync.row_cache import RowCache
-from daybranch.sync.rules import Edit
+from daybranch.sync.rules import Edit, RowPayload
 from daybranch.sync.schemas import RejectionReason
 from daybranch.sync.tree_rules import TreeRules
 from daybranch.sync.write import Write
@@ -17,8 +18,9 @@ from daybranch.tasks.dependents import AccessChange, update_dependents
 from daybranch.tasks.messages import TaskMessageQueue, TaskSnapshot, take_snapshot
 from daybranch.tasks.models import Task
 from daybranch.tasks.schemas import TaskPayload
-from daybranch.tasks.service import count_open_tasks, list_live_descendants
+from daybranch.tasks.service import count_open_tasks
 from daybranch.tasks.status import normalize_status
+from daybranch.tasks.subtasks import SubtaskIndex
 from daybranch.teams.teammates import list_teammate_ids
 from daybranch.users.limits import get_limits
 from daybranch.users.models import User
@@ -37,6 +39,18 @@ class TaskRules(TreeRules[Task]):
         self._teammate_ids: set[UUID | None] | None = None
         self._access_changes: dict[UUID, AccessChange] = {}
         self._messages = TaskMessageQueue()
+        self._subtasks = SubtaskIndex()
+
+    async def prepare_batch(self, payloads: Sequence[RowPayload]) -> None:
+        await super().prepare_batch(payloads)
+        if any(fields.get("deleted_at") for _, fields in payloads):
+            # A moved or restored task can bring its subtree under a task that is deleted later.
+            root_ids = [
+                task_id
+                for task_id, fields in payloads
+                if fields.keys() & {"deleted_at", "parent_id"}
+            ]
+            await self._subtasks.load_subtrees(self.session, root_ids)
 
     def is_permitted(self, edit: Edit[Task]) -> bool:
         return super().is_permitted(edit) or edit.payload.keys() <= ASSIGNEE_FIELDS
@@ -61,9 +75,10 @@ class TaskRules(TreeRules[Task]):
         if task.owner_id in self._open_task_counts:
             self._open_task_counts[task.owner_id] += _get_open_count_delta(edit)
         await super().apply_edit(edit)
+        self._subtasks.add_task(task)
         self._record_change(task, before, edit.updated_at)
         if is_deleting:
-            await self._delete_descendants(task, edit.updated_at)
+            self._delete_descendants(task, edit.updated_at)
 
     async def finish_batch(self) -> None:
         await update_dependents(self.write, self._access_changes)
@@ -100,8 +115,8 @@ class TaskRules(TreeRules[Task]):
         if self._open_task_counts[owner_id] >= limit:
             raise ChangeRejectedError(RejectionReason.OPEN_TASK_LIMIT)
 
-    async def _delete_descendants(self, task: Task, updated_at: datetime) -> None:
-        for descendant in await list_live_descendants(self.session, task.id):
+    def _delete_descendants(self, task: Task, updated_at: datetime) -> None:
+        for descendant in self._subtasks.list_live_descendants(task.id):
             before = take_snapshot(descendant)
             write_fields(descendant, {"deleted_at": task.deleted_at}, updated_at)
             self._record_change(descendant, before, updated_at)
