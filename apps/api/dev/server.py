@@ -1,7 +1,9 @@
 import os
+import sys
 from pathlib import Path
 
 from fastapi import FastAPI
+from structlog.dev import ConsoleRenderer, plain_traceback
 
 from daybranch.main import create_app
 from daybranch.settings import Settings
@@ -19,6 +21,8 @@ DEFAULT_SETTINGS = {
     "self_service_upgrade": "true",
     "signup_rate_limit": "1000/hour",
 }
+LOG_RENDERER = ConsoleRenderer(colors=sys.stderr.isatty(), exception_formatter=plain_traceback)
+"""Shows the exception messages that the production log omits."""
 
 
 def build_dev_settings() -> Settings:
@@ -28,4 +32,4 @@ def build_dev_settings() -> Settings:
 
 
 def create_dev_app() -> FastAPI:
-    return create_app(build_dev_settings(), ConsoleMailer())
+    return create_app(build_dev_settings(), ConsoleMailer(), LOG_RENDERER)

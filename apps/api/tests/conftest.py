@@ -7,6 +7,7 @@ from uuid import uuid4
 import pytest
 import uvicorn
 from httpx import ASGITransport, AsyncClient
+from sqlalchemy import text
 
 from daybranch.auth.sessions import create_auth_session
 from daybranch.clock import get_current_time
@@ -17,10 +18,15 @@ from daybranch.sync.models import DatabaseEpoch
 from daybranch.sync.write import begin_write
 from daybranch.users.models import User
 from dev.databases import create_temporary_database
+from dev.server import LOG_RENDERER
 from tests.support.account import Account
 from tests.support.auth import EMAIL, PASSWORD_HASH
 from tests.support.mailer import RecordingMailer
 from tests.support.teams import create_team
+
+DELETE_STATEMENTS = [
+    f"DELETE FROM {name};" for name in Base.metadata.tables if name != DatabaseEpoch.__tablename__
+]
 
 
 @pytest.fixture(scope="session")
@@ -44,7 +50,7 @@ def settings(database_url, tmp_path_factory):
 
 @pytest.fixture(scope="session")
 async def running_app(settings):
-    app = create_app(settings, RecordingMailer())
+    app = create_app(settings, RecordingMailer(), LOG_RENDERER)
     # Tests call the jobs themselves, with the time that they need.
     with patch("daybranch.main.SCHEDULED_JOBS", []):
         async with app.router.lifespan_context(app):
@@ -66,9 +72,7 @@ async def server_address(running_app):
 async def app(running_app):
     """The server, with an empty database."""
     async with running_app.state.session_factory.begin() as session:
-        for table in Base.metadata.tables.values():
-            if table is not DatabaseEpoch.__table__:
-                await session.execute(table.delete())
+        await session.execute(text(f"DO $$ BEGIN {' '.join(DELETE_STATEMENTS)} END $$"))
     running_app.state.mailer.sent.clear()
     yield running_app
     running_app.dependency_overrides.clear()

@@ -10,9 +10,9 @@ from daybranch.auth.models import AuthSession
 from daybranch.realtime.listener import APPLICATION_NAME
 from tests.support.auth import NEW_PASSWORD, PASSWORD, sign_in
 from tests.support.changes import build_create
+from tests.support.polling import TIMEOUT_SECONDS
+from tests.support.sockets import open_authenticated_socket, receive_frame, receive_pending_events
 from tests.support.teams import create_team, send_invitation
-
-TIMEOUT_SECONDS = 20
 
 
 @pytest.fixture
@@ -22,29 +22,10 @@ def socket_url(server_address):
 
 @pytest.fixture
 async def open_socket(socket_url):
-    async def open_authenticated_socket(account):
-        websocket = await stack.enter_async_context(connect(socket_url, proxy=None))
-        await websocket.send(json.dumps({"token": account.token}))
-        assert await receive_frame(websocket) == {"type": "ready"}
-        # Notifications arrive in order, so this drains those of the test's setup.
-        await receive_pending_events(websocket, account)
-        return websocket
-
     async with AsyncExitStack() as stack:
-        yield open_authenticated_socket
-
-
-async def receive_frame(websocket):
-    return json.loads(await asyncio.wait_for(websocket.recv(), TIMEOUT_SECONDS))
-
-
-async def receive_pending_events(websocket, account):
-    """Returns the events that precede that of a sentinel change."""
-    sentinel_id = await account.create("contacts")
-    events = []
-    while (frame := await receive_frame(websocket)).get("id") != sentinel_id:
-        events.append(frame)
-    return events
+        yield lambda account: stack.enter_async_context(
+            open_authenticated_socket(socket_url, account)
+        )
 
 
 async def wait_for_close_code(websocket):

@@ -3,10 +3,11 @@
 import asyncio
 from collections.abc import Awaitable, Callable
 from datetime import timedelta
+from uuid import uuid4
 
 import click
 from pydantic import ValidationError
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,6 +15,7 @@ from daybranch.billing.service import downgrade_to_free, grant_premium
 from daybranch.clock import get_current_time
 from daybranch.database import create_database_engine, create_session_factory
 from daybranch.settings import DatabaseSettings
+from daybranch.sync.models import DatabaseEpoch
 from daybranch.sync.write import begin_write
 from daybranch.users.models import Tier, User
 
@@ -52,6 +54,18 @@ def set_tier(email: str, tier: str, days: int | None) -> None:
 
     asyncio.run(_run_in_transaction(update_user))
     click.echo(f"{email} is on the {tier} tier" + (f" until {until:%Y-%m-%d}." if until else "."))
+
+
+@main.command()
+def renew_epoch() -> None:
+    """Makes every device download its data again. Run it after a restore, before the API starts."""
+    epoch = uuid4()
+
+    async def replace_epoch(session: AsyncSession) -> None:
+        await session.execute(update(DatabaseEpoch).values(id=epoch))
+
+    asyncio.run(_run_in_transaction(replace_epoch))
+    click.echo(f"The database epoch is now {epoch}.")
 
 
 async def _run_in_transaction(operation: Callable[[AsyncSession], Awaitable[None]]) -> None:

@@ -17,7 +17,6 @@ from sqlalchemy import (
     any_,
     exists,
     literal,
-    make_url,
 )
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -37,7 +36,13 @@ CONNECTION_SETTINGS = {
     "jit": "off",
     # A pull formats instants in SQL.
     "timezone": "UTC",
+    # Releases the locks of a machine that lost power after a minute instead of two hours.
+    "tcp_keepalives_idle": "30",
+    "tcp_keepalives_interval": "10",
+    "tcp_keepalives_count": "3",
 }
+# Below the app's request timeout, so that an outage reaches it as a 503.
+CONNECTION_TIMEOUT_SECONDS = 15
 
 
 class Base(DeclarativeBase):
@@ -93,13 +98,18 @@ def build_exists_filter(model: type[Base], *conditions: ColumnElement[bool]) -> 
 
 def create_database_engine(database_url: str) -> AsyncEngine:
     """Creates an asyncpg engine from a plain `postgresql://` address."""
-    url = make_url(database_url).set(drivername="postgresql+asyncpg")
     return create_async_engine(
-        url,
+        "postgresql+asyncpg://",
         pool_size=10,
+        pool_timeout=CONNECTION_TIMEOUT_SECONDS,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"server_settings": CONNECTION_SETTINGS},
+        connect_args={
+            # Only asyncpg's own parser accepts libpq options such as `sslmode`.
+            "dsn": database_url,
+            "timeout": CONNECTION_TIMEOUT_SECONDS,
+            "server_settings": CONNECTION_SETTINGS,
+        },
     )
 
 

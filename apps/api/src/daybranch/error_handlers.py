@@ -10,6 +10,7 @@ from daybranch.body_limit import BodyTooLargeError
 from daybranch.error_codes import ErrorCode
 from daybranch.errors import ApiError
 from daybranch.files.errors import ServerStorageFullError, is_disk_full_error
+from daybranch.outages import is_outage_error
 from daybranch.schemas import ApiModel
 
 MAX_REPORTED_VALIDATION_ERRORS = 5
@@ -26,7 +27,7 @@ class ErrorBody(ApiModel):
 
 
 def add_error_handlers(app: FastAPI) -> None:
-    for error_type in (ApiError, RequestValidationError, HTTPException, Exception):
+    for error_type in (ApiError, RequestValidationError, HTTPException):
         app.add_exception_handler(error_type, _handle_error)
 
 
@@ -47,6 +48,11 @@ def build_error_response(error: Exception) -> JSONResponse:
         case HTTPException():
             code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
             return _build_response(error.status_code, code, error.detail, error.headers)
+        case _ if is_outage_error(error):
+            detail = "the database or the file storage is unavailable"
+            return _build_response(
+                HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.SERVICE_UNAVAILABLE, detail
+            )
         case _:
             status = HTTPStatus.INTERNAL_SERVER_ERROR
             return _build_response(status, ErrorCode.INTERNAL_ERROR, status.phrase)

@@ -7,30 +7,37 @@ from urllib.parse import urlsplit
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic.alias_generators import to_camel
+from structlog.typing import Processor
 
-from daybranch.access_log import hide_query_strings_in_access_log
 from daybranch.body_limit import BodyLimitMiddleware
 from daybranch.database import create_database_engine, create_session_factory
 from daybranch.error_handlers import ErrorBody, add_error_handlers
 from daybranch.files.storage import FileStorage
 from daybranch.jobs import SCHEDULED_JOBS
+from daybranch.logs import configure_logging, render_redacted_json
 from daybranch.mail.mailer import Mailer
 from daybranch.mail.smtp import SmtpMailer
 from daybranch.realtime.listener import run_listener
+from daybranch.request_log import REQUEST_ID_HEADER, RequestLogMiddleware
 from daybranch.routers import ROUTERS
 from daybranch.scheduler import JobContext, run_scheduler
 from daybranch.settings import Settings
 
 
-def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -> FastAPI:
+def create_app(
+    settings: Settings | None = None,
+    mailer: Mailer | None = None,
+    log_renderer: Processor = render_redacted_json,
+) -> FastAPI:
     """Creates the server. By default, it reads the environment and sends mail over SMTP."""
     settings = settings or Settings()
-    hide_query_strings_in_access_log()
+    configure_logging(log_renderer)
     app = create_base_app()
     app.state.settings = settings
     app.state.mailer = mailer or SmtpMailer(settings)
     app.state.file_storage = FileStorage(settings.file_storage_url)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     _add_cors_middleware(app, settings)
     return app
 
@@ -59,7 +66,7 @@ def _add_cors_middleware(app: FastAPI, settings: Settings) -> None:
         allow_origin_regex=settings.cors_origin_regex,
         allow_methods=["*"],
         allow_headers=["Authorization", "Content-Type"],
-        expose_headers=["Content-Disposition", "Retry-After"],
+        expose_headers=["Content-Disposition", "Retry-After", REQUEST_ID_HEADER],
     )
 
 

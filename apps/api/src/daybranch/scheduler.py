@@ -3,6 +3,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
+import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import func, select
 
@@ -14,6 +15,8 @@ from daybranch.settings import Settings
 
 # Shorter than any deployment cycle, so that frequent restarts cannot starve a daily job.
 FIRST_RUN_DELAY = timedelta(minutes=1)
+
+logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
@@ -37,6 +40,8 @@ async def run_job(job: ScheduledJob, context: JobContext) -> None:
     async with context.session_factory.begin() as lock_session:
         if await lock_session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
             await job.function(context, get_current_time())
+        else:
+            logger.info("job_skipped", job=job.function.__name__)
 
 
 @contextmanager

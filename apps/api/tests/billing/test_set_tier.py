@@ -1,20 +1,13 @@
-import asyncio
-
 import pytest
-from click.testing import CliRunner
 from sqlalchemy import make_url
 
-from daybranch.cli import main
 from daybranch.users.models import Tier
 from tests.support.changes import build_instant
+from tests.support.cli import run_command
 
 
 async def set_tier(database_url, *arguments):
-    """Runs in a thread, because the command starts an event loop of its own."""
-    runner = CliRunner(env={"DATABASE_URL": database_url})
-    return await asyncio.to_thread(
-        runner.invoke, main, ["set-tier", *arguments], catch_exceptions=False
-    )
+    return await run_command(database_url, "set-tier", *arguments)
 
 
 async def test_grants_premium_without_an_expiry(account, database_url):

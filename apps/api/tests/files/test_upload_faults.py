@@ -3,6 +3,7 @@ import errno
 from unittest.mock import patch
 
 import pytest
+from botocore.exceptions import EndpointConnectionError
 
 from daybranch.files.cleanup import delete_due_objects
 from daybranch.files.storage import FileStorage
@@ -49,6 +50,15 @@ async def test_a_full_disk_is_reported_and_leaves_nothing(account, storage_direc
     assert list(storage_directory.iterdir()) == []
 
 
+async def test_an_unreachable_bucket_is_answered_with_503(account):
+    error = EndpointConnectionError(endpoint_url="https://s3.example.com")
+
+    with patch.object(FileStorage, "_write_blocking", side_effect=error):
+        response = await upload_version(account)
+
+    assert get_error(response) == (503, "service_unavailable")
+
+
 async def test_the_user_can_push_during_an_upload(account):
     with intercept_upload(lambda: asyncio.wait_for(account.create("tasks"), timeout=10)):
         await upload_version(account)
@@ -68,11 +78,9 @@ async def test_the_cleanup_job_spares_an_upload_in_progress(account, job_context
 async def test_an_upload_stalled_for_an_hour_leaves_no_version_and_no_bytes(
     account, job_context, storage_directory
 ):
-    with (
-        intercept_upload(lambda: delete_due_objects(job_context, get_time_after(hours=1))),
-        pytest.raises(TimeoutError),
-    ):
-        await upload_version(account)
+    with intercept_upload(lambda: delete_due_objects(job_context, get_time_after(hours=1))):
+        response = await upload_version(account)
 
+    assert get_error(response) == (503, "service_unavailable")
     assert await account.pull_rows("fileVersions") == {}
     assert list(storage_directory.iterdir()) == []

@@ -181,9 +181,10 @@ async def test_an_import_within_the_free_limit_succeeds(account, task_count, sta
 
 async def test_a_failure_after_the_inserts_leaves_no_rows(account):
     failure = patch("daybranch.sync.write.publish_changes", side_effect=RuntimeError)
-    with failure, pytest.raises(RuntimeError):
-        await post_import(account, NESTED_TASKS)
+    with failure:
+        response = await post_import(account, NESTED_TASKS)
 
+    assert response.status_code == 500
     result = await import_file(account, NESTED_TASKS, is_dry_run=True)
 
     assert (result["duplicateCount"], result["counts"]["contexts"]) == (0, 2)

@@ -1,33 +1,12 @@
-import asyncio
-from email import message_from_bytes, policy
 from unittest.mock import patch
 
 import pytest
-from aiosmtpd.smtp import SMTP, AuthResult
 from pydantic import SecretStr
 
 from daybranch.mail.smtp import SmtpMailer
 from tests.support.auth import EMAIL, confirm_email, sign_up
+from tests.support.smtp import Inbox, get_port, run_smtp_server
 from tests.support.teams import create_team, send_invitation
-
-
-class Inbox:
-    """The handler of an aiosmtpd server."""
-
-    def __init__(self):
-        self.messages = []
-        self.recipients = []
-        self.logins = []
-        self.reply = "250 OK"
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        self.recipients += envelope.rcpt_tos
-        return self.reply
-
-    def record_login(self, _server, _session, _envelope, _mechanism, credentials):
-        self.logins.append(tuple(credentials))
-        return AuthResult(success=True)
 
 
 @pytest.fixture
@@ -38,19 +17,9 @@ def inbox():
 @pytest.fixture(autouse=True)
 async def smtp_server(app, settings, inbox, monkeypatch):
     """Makes the app send real SMTP to a server on loopback."""
-    server = await asyncio.get_running_loop().create_server(
-        lambda: SMTP(
-            inbox,
-            hostname="localhost",
-            enable_SMTPUTF8=True,
-            authenticator=inbox.record_login,
-            auth_require_tls=False,
-        ),
-        "127.0.0.1",
-    )
-    monkeypatch.setattr(settings, "smtp_port", server.sockets[0].getsockname()[1])
-    monkeypatch.setattr(settings, "smtp_security", "none")
-    async with server:
+    async with run_smtp_server(inbox) as server:
+        monkeypatch.setattr(settings, "smtp_port", get_port(server))
+        monkeypatch.setattr(settings, "smtp_security", "none")
         with patch.object(app.state, "mailer", SmtpMailer(settings)):
             yield server
 

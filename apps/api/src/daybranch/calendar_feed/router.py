@@ -4,14 +4,12 @@ from daybranch.auth.dependencies import CurrentUser
 from daybranch.calendar_feed import service
 from daybranch.calendar_feed.schemas import CalendarFeedStatus
 from daybranch.dependencies import AppSettings, DatabaseSession
+from daybranch.schemas import describe_file_response
 
 FEED_PATH = "/calendar-feed.ics"
+MEDIA_TYPE = "text/calendar"
 
 router = APIRouter(tags=["calendar feed"])
-
-
-class CalendarResponse(Response):
-    media_type = "text/calendar"
 
 
 @router.get("/calendar-feed")
@@ -20,7 +18,7 @@ async def get_calendar_feed(
 ) -> CalendarFeedStatus:
     secret_key = settings.secret_key.get_secret_value()
     token = await service.find_token(session, user.id, secret_key=secret_key)
-    # The token is in the query string because the access log omits that part.
+    # The token is in the query string because logs omit that part.
     return CalendarFeedStatus(path=f"{FEED_PATH}?token={token}" if token else None)
 
 
@@ -40,11 +38,11 @@ async def revoke_calendar_feed(user: CurrentUser, session: DatabaseSession) -> C
     return CalendarFeedStatus(path=None)
 
 
-@router.get(FEED_PATH, response_class=CalendarResponse)
+@router.get(FEED_PATH, response_class=Response, responses=describe_file_response(MEDIA_TYPE))
 async def read_calendar_feed(
     token: str, session: DatabaseSession, settings: AppSettings
-) -> CalendarResponse:
+) -> Response:
     """Returns the events and scheduled tasks of the user to whom `token` belongs."""
     secret_key = settings.secret_key.get_secret_value()
     content = await service.render_feed(session, token, secret_key=secret_key)
-    return CalendarResponse(content, headers={"Cache-Control": "no-store"})
+    return Response(content, media_type=MEDIA_TYPE, headers={"Cache-Control": "no-store"})

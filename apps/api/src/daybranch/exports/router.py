@@ -6,18 +6,20 @@ from daybranch.dependencies import DatabaseSession, RequestTime
 from daybranch.exports import service
 from daybranch.files.dependencies import AppFileStorage
 from daybranch.files.headers import build_attachment_headers
+from daybranch.schemas import describe_file_response
+
+MEDIA_TYPE = "application/zip"
 
 router = APIRouter(tags=["exports"])
 
 
-class ZipResponse(StreamingResponse):
-    media_type = "application/zip"
-
-
-@router.get("/export", response_class=ZipResponse)
+@router.get(
+    "/export", response_class=StreamingResponse, responses=describe_file_response(MEDIA_TYPE)
+)
 async def export_account(
     user: CurrentUser, session: DatabaseSession, storage: AppFileStorage, now: RequestTime
-) -> ZipResponse:
+) -> StreamingResponse:
     """Streams a ZIP archive of all of the caller's data and files."""
     chunks = await service.export_account(session, storage, user.id, now=now)
-    return ZipResponse(chunks, headers=build_attachment_headers(f"daybranch-{now:%Y-%m-%d}.zip"))
+    headers = build_attachment_headers(f"daybranch-{now:%Y-%m-%d}.zip")
+    return StreamingResponse(chunks, media_type=MEDIA_TYPE, headers=headers)

@@ -42,8 +42,8 @@ async def delete_unclaimed_object(
         if await _remove_deletion(session, storage_path):
             await storage.delete(storage_path)
         await session.commit()
-    except Exception:
-        logger.exception("storage_deletion_failed", storage_path=storage_path)
+    except Exception as error:
+        logger.exception("storage_deletion_failed", storage_path=storage_path, exc_info=error)
         await session.rollback()
 
 

@@ -13,6 +13,7 @@ from daybranch.files.headers import build_attachment_headers
 from daybranch.files.schemas import FileVersionRow
 from daybranch.files.upload_form import UploadForm
 from daybranch.files.uploads import upload_version
+from daybranch.schemas import describe_file_response
 
 MAX_VERSION_NUMBER = 2**31 - 1
 
@@ -38,7 +39,7 @@ async def upload_file_version(
 @router.get(
     "/{file_id}/versions/{version_number}",
     response_class=StreamingResponse,
-    responses={200: {"content": {"*/*": {"schema": {"type": "string", "format": "binary"}}}}},
+    responses=describe_file_response("*/*"),
 )
 async def download_file_version(
     file_id: UUID,

@@ -2,7 +2,7 @@ import asyncio
 import os
 import shutil
 from collections.abc import Iterator
-from contextlib import suppress
+from contextlib import contextmanager, suppress
 from typing import BinaryIO
 
 import fsspec
@@ -27,18 +27,15 @@ class FileStorage:
             self._filesystem.makedirs(self._root, exist_ok=True)
 
     async def write(self, storage_path: str, source: BinaryIO) -> None:
-        try:
+        with _translate_storage_errors():
             await asyncio.to_thread(self._write_blocking, storage_path, source)
-        except OSError as error:
-            if is_disk_full_error(error):
-                raise ServerStorageFullError from error
-            raise
 
     async def read_chunks(self, storage_path: str) -> Iterator[bytes]:
         """Opens the object now, so that a failure precedes a response. Iterating blocks."""
-        source = await asyncio.to_thread(
-            self._filesystem.open, self._resolve_path(storage_path), "rb", cache_type="none"
-        )
+        with _translate_storage_errors():
+            source = await asyncio.to_thread(
+                self._filesystem.open, self._resolve_path(storage_path), "rb", cache_type="none"
+            )
         return _iterate_chunks(source)
 
     async def delete(self, storage_path: str) -> None:
@@ -56,6 +53,17 @@ class FileStorage:
 
     def _resolve_path(self, storage_path: str) -> str:
         return f"{self._root}/{storage_path}"
+
+
+@contextmanager
+def _translate_storage_errors() -> Iterator[None]:
+    try:
+        yield
+    except Exception as error:
+        if is_disk_full_error(error):
+            raise ServerStorageFullError from error
+        # The S3 client's network errors are no `OSError`, which is what marks an outage.
+        raise OSError("the file storage is unavailable") from error
 
 
 def _iterate_chunks(source: BinaryIO) -> Iterator[bytes]:

@@ -23,8 +23,7 @@ async def try_send_mail(mailer: Mailer, mail: OutgoingMail) -> bool:
     """Returns whether `mail` was delivered. A failure is logged and never raised."""
     try:
         await mailer.send(mail)
-    except Exception as error:  # noqa: BLE001
-        # The error's text is not logged, because SMTP replies quote the recipient's address.
-        logger.error("mail_delivery_failed", error_type=type(error).__name__, subject=mail.subject)
+    except Exception as error:
+        logger.exception("mail_delivery_failed", subject=mail.subject, exc_info=error)
         return False
     return True

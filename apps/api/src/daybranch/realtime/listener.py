@@ -33,8 +33,8 @@ async def _listen_with_reconnect(database_url: str, hub: EventHub) -> None:
     while True:
         try:
             await _listen_until_disconnected(database_url, hub)
-        except Exception:
-            logger.exception("listener_connection_failed")
+        except Exception as error:
+            logger.exception("listener_connection_failed", exc_info=error)
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 

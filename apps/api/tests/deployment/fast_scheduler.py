@@ -1,0 +1,13 @@
+from datetime import timedelta
+
+from daybranch import main, scheduler
+from daybranch.messages.jobs import email_unread_messages
+
+
+def create_app():
+    """Creates the production server, with its e-mail job due every 50 ms instead of each minute."""
+    scheduler.FIRST_RUN_DELAY = timedelta(0)
+    main.SCHEDULED_JOBS = [
+        scheduler.ScheduledJob(email_unread_messages, timedelta(milliseconds=50))
+    ]
+    return main.create_app()

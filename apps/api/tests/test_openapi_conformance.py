@@ -1,0 +1,39 @@
+import asyncio
+import sys
+
+from dev.sample_data.people import SAMPLE_PASSWORD
+from dev.seed import seed_database
+from dev.server_process import API_DIRECTORY
+from tests.support.auth import sign_in
+
+SCHEMATHESIS_OPTIONS = [
+    "--checks=not_a_server_error,content_type_conformance,response_schema_conformance",
+    "--phases=fuzzing",
+    "--max-examples=5",
+    "--seed=1",
+    "--generation-database=none",
+    "--suppress-health-check=all",
+    "--no-color",
+    # It would revoke the token of the remaining requests.
+    "--exclude-path=/auth/signout",
+]
+
+
+async def test_generated_requests_get_responses_that_match_the_schema(
+    client, settings, server_address, tmp_path
+):
+    # The sample account has rows in every table.
+    await seed_database(settings)
+    token = (await sign_in(client, "ana@example.com", SAMPLE_PASSWORD)).json()["token"]
+
+    process = await asyncio.create_subprocess_exec(
+        *(sys.executable, "-m", "schemathesis.cli", "run", API_DIRECTORY / "openapi.json"),
+        f"--url=http://{server_address}",
+        f"--header=Authorization: Bearer {token}",
+        *SCHEMATHESIS_OPTIONS,
+        cwd=tmp_path,
+        stdout=asyncio.subprocess.PIPE,
+    )
+    report, _ = await process.communicate()
+
+    assert process.returncode == 0, report.decode()
