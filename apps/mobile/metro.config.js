@@ -1,0 +1,20 @@
+const path = require("node:path");
+
+const { escapeRegExp } = require("es-toolkit");
+const { getDefaultConfig } = require("expo/metro-config");
+
+const UNSHIPPED_DIRECTORY_NAMES = ["dev", "test"];
+
+const config = getDefaultConfig(__dirname);
+
+// An import from these directories cannot be resolved, which fails the build.
+for (const name of UNSHIPPED_DIRECTORY_NAMES) {
+  const directory = path.join(__dirname, name, path.sep);
+  config.resolver.blockList.push(new RegExp(`^${escapeRegExp(directory)}`));
+}
+
+// Babel inlines the address, but Metro's cache key covers only a file's source. Without this, a
+// build would ship the address of the previous one.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? "";
+
+module.exports = config;
