@@ -1,6 +1,7 @@
 import getPort from "get-port";
 
 import { createApiEnvironment, startApiServer } from "./api-server";
+import { startCaddy } from "./caddy";
 import { startWebServer } from "./web-server";
 
 /** Starts the production server and the production web build on loopback. */
@@ -9,7 +10,9 @@ export async function startDeployment() {
   const url = `http://127.0.0.1:${port}`;
   const environment = await createApiEnvironment(url);
   const apiServer = await startApiServer(environment.settings);
-  const webServer = await startWebServer(port, apiServer.url);
+  // The default server needs no system package; Caddy adds the production headers.
+  const startServer = process.env.E2E_WEB_SERVER === "caddy" ? startCaddy : startWebServer;
+  const webServer = await startServer(port, apiServer.url);
 
   async function stopDeployment() {
     await webServer.stop();
