@@ -17,6 +17,8 @@ export class MemoryFileStorage implements FileStorage {
     this.urisByPath.delete(path);
   }
 
+  async removeTemporaryFiles() {}
+
   async removeDirectory(directoryPath: string) {
     for (const path of this.urisByPath.keys()) {
       if (path.startsWith(`${directoryPath}/`)) this.urisByPath.delete(path);

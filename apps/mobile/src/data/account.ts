@@ -113,6 +113,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
       const keys = await listKeys(keyValueStorage, getUserKeyPrefix(userId));
       await Promise.all(keys.map((key) => keyValueStorage.removeItem(key)));
       await uploadStorage.removeAllContent();
+      await device.fileStorage.removeTemporaryFiles();
     },
   };
 }

@@ -1,5 +1,7 @@
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+
+import { createCacheDirectory } from "./files/transfer-cache";
 
 /** Opens the share sheet for the local file at `uri`. */
 export async function shareFile(uri: string, fileName: string, mimeType: string): Promise<void> {
@@ -8,8 +10,8 @@ export async function shareFile(uri: string, fileName: string, mimeType: string)
 
 /** Writes `text` to the cache, where the receiving app can read it later, and shares that file. */
 export async function shareText(text: string, fileName: string, mimeType: string): Promise<void> {
-  const file = new File(Paths.cache, fileName);
-  file.create({ overwrite: true });
+  const file = new File(createCacheDirectory(), fileName);
+  file.create();
   file.write(text);
   await shareFile(file.uri, fileName, mimeType);
 }

@@ -1,18 +1,13 @@
-import { Directory, File, Paths, UploadType } from "expo-file-system";
+import { type Directory, File, UploadType } from "expo-file-system";
 
 import { createId } from "../ids";
+import { createCacheDirectory } from "./transfer-cache";
 import type { DownloadRequest, DownloadResult, TransferResponse, UploadRequest } from "./types";
 
 /** iOS copies a file's name into the multipart header without escaping it. */
 const UNSAFE_NAME_CHARACTERS = /^\.+$|[/\\"\r\n]/g;
 /** A refused download rejects with its status in the message, and has no other detail. */
 const STATUS_IN_ERROR_MESSAGE = /response has status:? (\d{3})/;
-
-function createCacheDirectory(): Directory {
-  const directory = new Directory(Paths.cache, "transfers", createId());
-  directory.create({ intermediates: true });
-  return directory;
-}
 
 function getNamedFile(directory: Directory, name: string): File {
   return new File(directory, name.replace(UNSAFE_NAME_CHARACTERS, "_"));

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 
 import type { FileStorage } from "./types";
+import { getTransferCache } from "../files/transfer-cache";
 
 function removeEntry(entry: File | Directory): void {
   if (entry.exists) entry.delete();
@@ -22,4 +23,5 @@ export const fileStorage: FileStorage = {
   },
   removeFile: async (path) => removeEntry(new File(Paths.document, path)),
   removeDirectory: async (path) => removeEntry(new Directory(Paths.document, path)),
+  removeTemporaryFiles: async () => removeEntry(getTransferCache()),
 };

@@ -36,4 +36,5 @@ export const fileStorage: FileStorage = {
     const paths = (await keys<string>()).filter((path) => path.startsWith(`${directoryPath}/`));
     await Promise.all(paths.map(removeFile));
   },
+  removeTemporaryFiles: async () => [...objectUrlsByPath.keys()].forEach(revokeObjectUrl),
 };

@@ -21,4 +21,6 @@ export type FileStorage = {
   getFileUri: (path: string) => Promise<string | null>;
   removeFile: (path: string) => Promise<void>;
   removeDirectory: (path: string) => Promise<void>;
+  /** Removes the copies that transfers have left on the device. */
+  removeTemporaryFiles: () => Promise<void>;
 };

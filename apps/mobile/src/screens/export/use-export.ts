@@ -1,55 +1,22 @@
-import { useMutation } from "@tanstack/react-query";
-import { useEffect, useRef, useState } from "react";
-
 import { useToday } from "@/data/clock";
 import { useSyncControls } from "@/data/sync/hooks";
-import { useFileClient } from "@/data/use-file-client";
-import type { TransferProgress } from "@/lib/files/types";
-import { shareFile } from "@/lib/share-file";
+import { type Download, useDownload } from "@/features/files/use-download";
 
-type AccountExport = {
-  isRunning: boolean;
-  progress: TransferProgress | null;
-  error: Error | null;
+type AccountExport = Pick<Download, "isRunning" | "progress" | "error"> & {
   startExport: () => void;
   cancelExport: () => void;
 };
 
 /** Downloads the account's archive and hands it to the share sheet. */
 export function useExport(): AccountExport {
-  const fileClient = useFileClient();
   const { syncNow } = useSyncControls();
   const fileName = `daybranch-${useToday()}.zip`;
-  const [progress, setProgress] = useState<TransferProgress | null>(null);
-  const abortController = useRef<AbortController | null>(null);
+  const { startDownload, cancelDownload, ...downloadState } = useDownload();
 
-  const download = useMutation({
-    mutationFn: async (signal: AbortSignal) => {
-      // The server builds the archive, so it needs the changes that are still queued.
-      await syncNow();
-      const uri = await fileClient.download("/export", fileName, {
-        signal,
-        onProgress: setProgress,
-      });
-      await shareFile(uri, fileName, "application/zip");
-    },
-  });
+  function startExport(): void {
+    // The server builds the archive, so it needs the changes that are still queued.
+    startDownload({ path: "/export", fileName, mimeType: "application/zip", prepare: syncNow });
+  }
 
-  // Otherwise the share sheet would open over whichever screen the user has moved on to.
-  useEffect(() => (): void => abortController.current?.abort(), []);
-
-  return {
-    isRunning: download.isPending,
-    progress,
-    error: download.error,
-    startExport: () => {
-      abortController.current = new AbortController();
-      setProgress(null);
-      download.mutate(abortController.current.signal);
-    },
-    cancelExport: () => {
-      download.reset();
-      abortController.current?.abort();
-    },
-  };
+  return { ...downloadState, startExport, cancelExport: cancelDownload };
 }
