@@ -1,0 +1,71 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { getCalendars } from "expo-localization";
+
+import { USER_ID } from "@/test/builders";
+import { pickDateTime } from "@/test/date-time-field";
+import { spyOnDialogs } from "@/test/dialog";
+import { advanceTime, renderApp } from "@/test/render-app";
+
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageTag: "en-GB" }],
+  getCalendars: jest.fn(),
+}));
+
+function setDeviceZone(timeZone: string) {
+  jest
+    .mocked(getCalendars)
+    .mockReturnValue([{ timeZone, calendar: null, uses24hourClock: true, firstWeekday: null }]);
+}
+
+beforeEach(() => setDeviceZone("Europe/Berlin"));
+
+test("choosing a language translates the app at once", async () => {
+  const { user } = await renderApp({ route: "/settings" });
+
+  await user.press(await screen.findByText("Language"));
+  await user.press(await screen.findByText("Deutsch"));
+
+  expect(await screen.findByText("Zeitzone")).toBeOnTheScreen();
+});
+
+test("a time zone is found by a city in it", async () => {
+  const { user, server } = await renderApp({ route: "/settings/time-zone" });
+
+  await user.paste(await screen.findByRole("searchbox"), "mumbai");
+  await user.press(await screen.findByText("Kolkata"));
+  await advanceTime(0);
+
+  expect(server.getRow("users", USER_ID)?.timeZone).toBe("Asia/Kolkata");
+});
+
+test("offers to switch when the device's time zone has changed", async () => {
+  const { pressDialogButton } = spyOnDialogs();
+  const { server, unmount } = await renderApp({ route: "/settings" });
+  unmount();
+
+  setDeviceZone("Asia/Tokyo");
+  await renderApp({ route: "/settings", server });
+  await pressDialogButton("Switch");
+  await advanceTime(0);
+
+  expect(server.getRow("users", USER_ID)?.timeZone).toBe("Asia/Tokyo");
+});
+
+test("working hours cannot end before they start", async () => {
+  const { user } = await renderApp({ route: "/settings" });
+  await user.press(await screen.findByText("Working hours"));
+
+  await pickDateTime("End time", "2027-01-12T08:00:00.000Z");
+
+  expect(screen.getByText("The end must be after the start.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+});
+
+test("a notification toggle is saved to the account", async () => {
+  const { server } = await renderApp({ route: "/settings" });
+
+  fireEvent(await screen.findByRole("switch", { name: "Comments" }), "valueChange", false);
+  await advanceTime(0);
+
+  expect(server.getRow("users", USER_ID)?.notifyComments).toBe(false);
+});

@@ -1,0 +1,58 @@
+import { createFile, downloadVersion, getFileRow, pickFile } from "./pages/files";
+import { createUser, expect, test } from "./support/fixtures";
+import { createTeam } from "./support/teams";
+
+test("check 9: a new version joins the history and version 1 still downloads", async ({ page }) => {
+  await createFile(page, "F.pdf", "first draft");
+
+  await pickFile(page, "New version", "F.pdf", "second draft");
+
+  await expect(page.getByText("Version 2", { exact: true })).toBeVisible();
+  await expect(page.getByText("Version 1", { exact: true })).toBeVisible();
+  expect(await downloadVersion(page, 1)).toEqual({ name: "F.pdf", text: "first draft" });
+});
+
+test("a Cyrillic name and the bytes survive an upload and a download", async ({ page }) => {
+  await createFile(page, "отчёт.pdf", "итоги года");
+
+  expect(await downloadVersion(page, 1)).toEqual({ name: "отчёт.pdf", text: "итоги года" });
+});
+
+test("an offline upload waits, survives a restart and resumes", async ({ page, context }) => {
+  await page.goto("/files");
+  await expect(page.getByText("No files yet")).toBeVisible();
+  await context.setOffline(true);
+  await pickFile(page, "Upload a file", "Notes.pdf", "written offline");
+  await expect(page.getByText("Waiting to upload")).toBeVisible();
+
+  await page.goto("about:blank");
+  await context.setOffline(false);
+  await page.goto("/files");
+
+  await getFileRow(page, "Notes.pdf").tap();
+  expect(await downloadVersion(page, 1)).toEqual({ name: "Notes.pdf", text: "written offline" });
+});
+
+test("deleting an old version keeps the current one", async ({ page, user }) => {
+  await createFile(page, "F.pdf", "first draft");
+  await pickFile(page, "New version", "F.pdf", "second draft");
+
+  await page.getByRole("button", { name: /^Version 1/ }).tap();
+  await page.getByRole("button", { name: "Delete this version" }).tap();
+  await page.getByRole("button", { name: "Delete", exact: true }).tap();
+
+  await expect.poll(() => user.pullRows("fileVersions")).toMatchObject([{ version: 2 }]);
+});
+
+test("an assignee downloads a file attached to their task", async ({ page, user, openDevice }) => {
+  const assignee = await createUser({ displayName: "Jonas Berg" });
+  await createTeam(user, assignee);
+  const [taskId] = await user.pushRows("tasks", [{ title: "Review", assigneeId: assignee.id }]);
+  await page.goto(`/task/${taskId}`);
+  await pickFile(page, "Attach a file", "Brief.pdf", "for review");
+
+  const assigneePage = await openDevice(assignee, `/task/${taskId}`);
+  await getFileRow(assigneePage, "Brief.pdf").tap();
+
+  expect(await downloadVersion(assigneePage, 1)).toEqual({ name: "Brief.pdf", text: "for review" });
+});
