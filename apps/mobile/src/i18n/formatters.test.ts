@@ -72,9 +72,9 @@ test.each([
 });
 
 test.each([
-  [0, "0 B"],
-  [1_258_291, "1,2 MB"],
-  [10 * 1024 ** 3, "10 GB"],
+  [0, "0\u00a0B"],
+  [1_258_291, "1,2\u00a0MB"],
+  [10 * 1024 ** 3, "10\u00a0GB"],
 ])("formats %i bytes in German as %s", (byteCount, expected) => {
   expect(buildFormatters({ locale: "de" }).formatBytes(byteCount)).toBe(expected);
 });

@@ -137,7 +137,7 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
     const exponent = Math.floor(Math.log2(Math.max(byteCount, 1)) / 10);
     const unitIndex = Math.min(exponent, BYTE_UNITS.length - 1);
     const amount = round(byteCount / 1024 ** unitIndex, 1);
-    return `${numberFormat.format(amount)} ${BYTE_UNITS[unitIndex]}`;
+    return `${numberFormat.format(amount)}\u00a0${BYTE_UNITS[unitIndex]}`;
   }
 
   return {

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { useFormatters, useTranslate } from "@/i18n";
 import type { TransferProgress } from "@/lib/files/types";
-import { spacing, useTheme } from "@/theme";
+import { sizes, spacing, useTheme } from "@/theme";
 
 import { Card } from "../ui/Card";
 import { IconButton } from "../ui/IconButton";
@@ -38,7 +38,9 @@ export function TransferProgressCard({
       <View style={styles.row}>
         {!progress?.totalBytes && <ActivityIndicator aria-label={title} color={colors.primary} />}
         <View style={styles.texts}>
-          <Text weight="semibold">{title}</Text>
+          <Text weight="semibold" numberOfLines={2}>
+            {title}
+          </Text>
           {progress && (
             <Text variant="label" color="textSecondary" isTabular>
               {describeProgress(progress)}
@@ -47,7 +49,13 @@ export function TransferProgressCard({
         </View>
         {onCancel && (
           <View style={styles.cancel}>
-            <IconButton icon="close" label={translate("common.cancel")} onPress={onCancel} />
+            <IconButton
+              icon="close"
+              size={sizes.iconMedium}
+              color="textSecondary"
+              label={translate("common.cancel")}
+              onPress={onCancel}
+            />
           </View>
         )}
       </View>

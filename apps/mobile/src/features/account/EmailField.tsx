@@ -6,7 +6,7 @@ import { useTranslate } from "@/i18n";
 import { isEmailAddress } from "@/lib/email";
 
 export function EmailField<Values extends FieldValues, Name extends FieldPath<Values>>(
-  props: Omit<FormTextFieldProps<Values, Name>, "label">,
+  props: Omit<FormTextFieldProps<Values, Name>, "label"> & { label?: string },
 ): ReactElement {
   const translate = useTranslate();
   return (

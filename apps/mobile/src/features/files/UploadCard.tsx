@@ -12,7 +12,7 @@ import { useToast } from "@/components/ui/use-toast";
 import { useUploadControls, useUploadProgress } from "@/data/uploads/hooks";
 import type { PendingUpload, UploadFailure } from "@/data/uploads/pending-upload";
 import { useFormatters, useTranslate } from "@/i18n";
-import { spacing } from "@/theme";
+import { sizes, spacing } from "@/theme";
 
 import { useDescribeUploadFailure } from "./use-describe-upload-failure";
 
@@ -47,6 +47,8 @@ export function UploadCard({ upload }: { upload: PendingUpload }): ReactElement 
       </View>
       <IconButton
         icon="close"
+        size={sizes.iconMedium}
+        color="textSecondary"
         label={translate("uploads.cancel", { name })}
         onPress={() => removeUpload(id)}
         style={styles.cancel}

@@ -18,7 +18,8 @@ type PickerListProps<Item> = {
   /** Runs only for the visible rows. */
   getOption: (item: Item) => PickerOption;
   selectedId: string | null | undefined;
-  noneLabel: string;
+  /** null omits the row that clears the selection. */
+  noneLabel: string | null;
   emptyMessage: string;
   maxNameLength: number;
   /** The action behind the Create row. Its first change must be the new row. */
@@ -82,7 +83,7 @@ export function PickerList<Item>({
         }}
         ListHeaderComponent={
           <>
-            {!isSearching && (
+            {!isSearching && noneLabel !== null && (
               <ListRow
                 title={noneLabel}
                 icon="remove-circle-outline"

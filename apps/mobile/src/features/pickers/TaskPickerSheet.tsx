@@ -20,7 +20,8 @@ type TaskPickerSheetProps = PickerSheetProps<string | null> & {
   title: string;
   /** null marks the "none" row; undefined marks nothing. */
   selectedId?: string | null;
-  noneLabel?: string;
+  /** null omits the "none" row. */
+  noneLabel?: string | null;
   /** These tasks and their descendants are not offered. */
   excludedRootIds?: readonly string[];
   /** Offers only the user's own tasks, since no other task can be a parent. */
@@ -41,6 +42,7 @@ function TaskOptions(props: TaskPickerSheetProps): ReactElement {
   const { colors } = useTheme();
   const userId = useCurrentUser().id;
   const tree = getTaskTree(useTable("tasks"));
+  const defaultNoneLabel = translate(isParentPicker ? "pickers.parent.none" : "pickers.task.none");
 
   function isOffered(task: Task): boolean {
     return isParentPicker ? isTaskOwner(task, userId) : !isDeclinedByUser(task, userId);
@@ -75,9 +77,7 @@ function TaskOptions(props: TaskPickerSheetProps): ReactElement {
           ),
       })}
       selectedId={selectedId}
-      noneLabel={
-        noneLabel ?? translate(isParentPicker ? "pickers.parent.none" : "pickers.task.none")
-      }
+      noneLabel={noneLabel === undefined ? defaultNoneLabel : noneLabel}
       emptyMessage={translate("pickers.task.empty")}
       maxNameLength={MAX_TASK_TITLE_LENGTH}
       createItem={(context, title) => createTasks(context, [{ title }])}

@@ -24,8 +24,7 @@ export function TimeZoneOffer(): null {
     const { timeZone } = getDeviceLocaleSettings();
     if (timeZone === previousZone) return;
     setPreviousZone(timeZone);
-    // "UTC" also stands for a device zone that the engine rejects.
-    if (previousZone === null || timeZone === accountZone || timeZone === "UTC") return;
+    if (previousZone === null || timeZone === accountZone) return;
 
     const cities = { city: getTimeZoneCity(timeZone), accountCity: getTimeZoneCity(accountZone) };
     const isConfirmed = await dialog.confirm({

@@ -6,6 +6,7 @@ export const account = defineMessages({
     currentPassword: "Current password",
     email: {
       title: "Change e-mail",
+      label: "New e-mail",
       message: "You sign in with the new address right away. We'll send it a link to confirm it.",
       done: "Your e-mail is now %{email}",
     },
@@ -36,6 +37,7 @@ export const account = defineMessages({
     currentPassword: "Aktuelles Passwort",
     email: {
       title: "E-Mail ändern",
+      label: "Neue E-Mail",
       message:
         "Du meldest dich ab sofort mit der neuen Adresse an. Wir senden einen Link zur Bestätigung dorthin.",
       done: "Deine E-Mail ist jetzt %{email}",
@@ -68,6 +70,7 @@ export const account = defineMessages({
     currentPassword: "Contraseña actual",
     email: {
       title: "Cambiar correo",
+      label: "Nuevo correo",
       message:
         "Iniciarás sesión con la nueva dirección desde ahora. Le enviaremos un enlace para confirmarla.",
       done: "Tu correo ahora es %{email}",

@@ -88,7 +88,7 @@ export const uploads = defineMessages({
     nameDiffers: {
       title: "Diese Datei heißt anders",
       message: "„%{pickedName}“ wird die aktuelle Version von „%{name}“. Der Name bleibt.",
-      confirm: "Als neue Version hinzufügen",
+      confirm: "Version hinzufügen",
     },
   },
   es: {

@@ -57,6 +57,7 @@ export function ChangeEmailScreen(): ReactElement {
       <EmailField
         control={control}
         name="newEmail"
+        label={translate("account.email.label")}
         error={emailError}
         enterKeyHint="next"
         onSubmitEditing={() => setFocus("currentPassword")}

@@ -87,7 +87,7 @@ export function FileHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  header: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },

@@ -8,7 +8,7 @@ import { useFileClient } from "@/data/use-file-client";
 import type { FileVersion } from "@/domain/rows";
 import { useTranslate } from "@/i18n";
 import { MS_PER_HOUR } from "@/lib/time";
-import { createThemedStyles, radius, useTheme } from "@/theme";
+import { createThemedStyles, radius, spacing, useTheme } from "@/theme";
 
 import { getVersionPath } from "./version-path";
 
@@ -16,7 +16,7 @@ import { getVersionPath } from "./version-path";
 const PREVIEW_MIME_TYPE_PATTERN = /^image\/(jpeg|png|gif|webp|avif|heic|heif|bmp)$/;
 /** A preview downloads without being asked for, possibly over a mobile connection. */
 const MAX_PREVIEW_BYTES = 15 * 1024 ** 2;
-const PREVIEW_HEIGHT = 220;
+const PREVIEW_HEIGHT = 240;
 
 export function canPreview({ mimeType, sizeBytes }: FileVersion): boolean {
   return PREVIEW_MIME_TYPE_PATTERN.test(mimeType) && sizeBytes <= MAX_PREVIEW_BYTES;
@@ -77,7 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: PREVIEW_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
-    overflow: "hidden",
+    padding: spacing.md,
     borderRadius: radius.card,
     backgroundColor: colors.controlBackground,
   },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
-import { useTableSelector } from "@/data/store/hooks";
+import { useRow, useTableSelector } from "@/data/store/hooks";
 import { linkFile, listLinkedTaskIds } from "@/domain/files/links";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { UnlinkButton } from "@/features/files/UnlinkButton";
@@ -32,18 +32,7 @@ export function LinkedTasks({ fileId, isOwner }: LinkedTasksProps): ReactElement
         action={isOwner ? linkAction : undefined}
       />
       {taskIds.map((taskId) => (
-        <TaskListItem
-          key={taskId}
-          showParent
-          taskId={taskId}
-          trailing={
-            isOwner && (
-              <View style={styles.unlink}>
-                <UnlinkButton fileId={fileId} taskId={taskId} />
-              </View>
-            )
-          }
-        />
+        <LinkedTask key={taskId} fileId={fileId} taskId={taskId} isOwner={isOwner} />
       ))}
       {taskIds.length === 0 && (
         <Text color="textSecondary" style={styles.hint}>
@@ -56,10 +45,38 @@ export function LinkedTasks({ fileId, isOwner }: LinkedTasksProps): ReactElement
         isOpen={isPicking}
         onClose={() => setIsPicking(false)}
         title={linkAction.label}
-        noneLabel={translate("pickers.task.none")}
+        noneLabel={null}
         onSelect={linkTask}
       />
     </>
+  );
+}
+
+function LinkedTask({
+  fileId,
+  taskId,
+  isOwner,
+}: LinkedTasksProps & { taskId: string }): ReactElement {
+  const task = useRow("tasks", taskId);
+  const parent = useRow("tasks", task?.parentId);
+  return (
+    <TaskListItem
+      taskId={taskId}
+      caption={
+        parent && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {parent.title}
+          </Text>
+        )
+      }
+      trailing={
+        isOwner && (
+          <View style={styles.unlink}>
+            <UnlinkButton fileId={fileId} taskId={taskId} />
+          </View>
+        )
+      }
+    />
   );
 }
 

@@ -29,7 +29,7 @@ export function PremiumCard({ plan }: { plan: Plan }): ReactElement {
     <Card isTinted>
       <View style={styles.row}>
         <Text role="heading" variant="title" style={styles.fill}>
-          {translate("more.tiers.premium")}
+          {translate(plan.tier === "premium" ? "plan.stayOnPremium" : "more.tiers.premium")}
         </Text>
         <Icon name="sparkles" color="primary" />
       </View>
