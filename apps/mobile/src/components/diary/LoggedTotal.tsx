@@ -11,12 +11,14 @@ type LoggedTotalProps = { loggedMinutes: number; plannedMinutes: number };
 export function LoggedTotal({ loggedMinutes, plannedMinutes }: LoggedTotalProps): ReactElement {
   const translate = useTranslate();
   const { formatDuration } = useFormatters();
+  // "9 h of 4 h planned" would read as an error.
+  const plannedKey = loggedMinutes > plannedMinutes ? "workingDay.planned" : "diary.ofPlanned";
   return (
     <View accessible style={styles.row}>
       <Text variant="largeTitle">{formatDuration(loggedMinutes)}</Text>
       {plannedMinutes > 0 && (
         <Text variant="label" color="textSecondary">
-          {translate("diary.ofPlanned", { duration: formatDuration(plannedMinutes) })}
+          {translate(plannedKey, { duration: formatDuration(plannedMinutes) })}
         </Text>
       )}
     </View>

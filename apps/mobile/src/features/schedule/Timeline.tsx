@@ -52,7 +52,9 @@ type TimelineProps = {
 
 /** A pointer slightly above a line is aimed at that line, not at the slot before it. */
 const DROP_TOLERANCE = SLOT_HEIGHT / 4;
-const HOURS_ABOVE_CURRENT_TIME = 3;
+const MAX_HOURS_ABOVE_CURRENT_TIME = 3;
+/** On a short screen, a larger share of past hours would push the current time out of view. */
+const MAX_WINDOW_SHARE_ABOVE_CURRENT_TIME = 0.25;
 const HOURS_ABOVE_WORKDAY = 1;
 
 /** The scrolling 24-hour grid of one or more days. It needs a `DragProvider` ancestor. */
@@ -71,7 +73,7 @@ export function Timeline({
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollY = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
-  const windowWidth = useWindowDimensions().width;
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const [contentWidth, setContentWidth] = useState(0);
 
   const dayCount = days.length;
@@ -81,10 +83,14 @@ export function Timeline({
   const currentMinute = getMinuteOfDay(nowMs, timeZone);
 
   const resetScroll = useEffectEvent(() => {
+    const pastHours = Math.min(
+      MAX_HOURS_ABOVE_CURRENT_TIME,
+      (windowHeight * MAX_WINDOW_SHARE_ABOVE_CURRENT_TIME) / sizes.hour,
+    );
     const topHour =
       todayIndex === -1
         ? workdayStartMinute / MINUTES_PER_HOUR - HOURS_ABOVE_WORKDAY
-        : currentMinute / MINUTES_PER_HOUR - HOURS_ABOVE_CURRENT_TIME;
+        : currentMinute / MINUTES_PER_HOUR - pastHours;
     const y = Math.max(0, Math.floor(topHour)) * sizes.hour;
     scrollRef.current?.scrollTo({ y, animated: false });
   });

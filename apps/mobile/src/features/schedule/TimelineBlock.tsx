@@ -58,7 +58,8 @@ export const TimelineBlock = memo(function TimelineBlock({
   const { top, height } = getVerticalBounds(block);
   const width = (columnWidth * laneSpan) / laneCount;
   const isNarrow = width < NARROW_BLOCK_WIDTH;
-  const hasRoomForHandle = !isNarrow || height >= 2 * SLOT_HEIGHT;
+  const isShort = height < 2 * SLOT_HEIGHT;
+  const hasRoomForHandle = !isNarrow || !isShort;
   const isResizable = hasRoomForHandle && !block.continuesOnNextDay && !appearance.isDone;
   const handleHeight = Math.min(MAX_HANDLE_HEIGHT, isNarrow ? height / 3 : height);
   const percentDone = appearance.isDone ? 0 : item.task?.percentDone;
@@ -126,7 +127,7 @@ export const TimelineBlock = memo(function TimelineBlock({
             tabIndex={-1}
             testID="resize-handle"
             onPress={() => onOpen(item)}
-            style={styles.handleTarget}
+            style={[styles.handleTarget, isShort && styles.shortHandleTarget]}
           >
             <View style={[styles.grip, { backgroundColor: appearance.textColor }]} />
           </Pressable>
@@ -146,6 +147,8 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     paddingBottom: spacing.xs,
   },
+  // Keeps the grip below the single line of the title.
+  shortHandleTarget: { paddingBottom: sizes.hairline },
   grip: {
     width: "36%",
     height: spacing.xxs,

@@ -25,7 +25,7 @@ export const reports = defineMessages({
     noContext: "No context",
     noContact: "No contact",
     emptyTitle: "Nothing logged in this period",
-    emptyMessage: "Choose another period, or log some time.",
+    emptyMessage: "Completed tasks, the timer and diary entries all count here.",
     share: "Share as CSV",
     shareFailed: "The report couldn't be shared",
     csv: {
@@ -58,7 +58,7 @@ export const reports = defineMessages({
     noContext: "Kein Kontext",
     noContact: "Kein Kontakt",
     emptyTitle: "In diesem Zeitraum ist nichts erfasst",
-    emptyMessage: "Wähle einen anderen Zeitraum oder erfasse Zeit.",
+    emptyMessage: "Hier zählen erledigte Aufgaben, der Timer und Tagebucheinträge.",
     share: "Als CSV teilen",
     shareFailed: "Der Bericht konnte nicht geteilt werden",
     csv: {
@@ -91,7 +91,7 @@ export const reports = defineMessages({
     noContext: "Sin contexto",
     noContact: "Sin contacto",
     emptyTitle: "No hay nada registrado en este periodo",
-    emptyMessage: "Elige otro periodo o registra tiempo.",
+    emptyMessage: "Aquí cuentan las tareas completadas, el cronómetro y las entradas del diario.",
     share: "Compartir como CSV",
     shareFailed: "No se pudo compartir el informe",
     csv: {

@@ -1,6 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildDiaryEntry, buildTask, buildTasks, type TestData, TODAY } from "@/test/builders";
+import {
+  buildContext,
+  buildDiaryEntry,
+  buildTask,
+  buildTasks,
+  type TestData,
+  TODAY,
+} from "@/test/builders";
 import { advanceTime, renderApp } from "@/test/render-app";
 
 async function openReview(data: TestData) {
@@ -49,6 +56,18 @@ test("an inbox of 2,000 tasks mounts only the first cards", async () => {
   await openReview({ tasks: buildTasks(2000) });
 
   expect(screen.getAllByText(/^Task \d+$/).length).toBeLessThan(30);
+});
+
+test("choosing a context takes a task out of the inbox", async () => {
+  const { pressControl } = await openReview({
+    tasks: [buildTask({ title: "Call" })],
+    contexts: [buildContext({ name: "Home" })],
+  });
+
+  await pressControl("button", "Context: Call");
+  await pressControl("button", "Home");
+
+  expect(screen.getByText("Your inbox is clear")).toBeOnTheScreen();
 });
 
 test("the report counts last week's time only", async () => {

@@ -1,3 +1,4 @@
+import { GTD_LIST_ICONS } from "@/components/tasks/gtd-list-icons";
 import type { IconName } from "@/components/ui/Icon";
 import { REVIEW_LISTS, type ReviewDecision } from "@/domain/weekly-review";
 
@@ -5,10 +6,8 @@ export const REVIEW_STEPS = [...REVIEW_LISTS, "report"] as const;
 export type ReviewStep = (typeof REVIEW_STEPS)[number];
 
 export const STEP_ICONS: Record<ReviewStep, IconName> = {
-  inbox: "file-tray-outline",
+  ...GTD_LIST_ICONS,
   overdue: "alert-circle-outline",
-  waiting: "people-outline",
-  someday: "archive-outline",
   report: "stats-chart-outline",
 };
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
+import { GTD_LIST_ICONS } from "@/components/tasks/gtd-list-icons";
 import { ChipRow } from "@/components/ui/ChipRow";
 import { STATUS_FILTERS } from "@/domain/filters";
 import { GTD_LISTS } from "@/domain/tasks/gtd-lists";
@@ -10,7 +11,6 @@ import { OptionChip } from "@/features/filters/OptionChip";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
-import { GTD_LIST_ICONS } from "./gtd-list-icons";
 import type { TaskListSettings } from "./use-task-list";
 
 type TaskFilterBarProps = { settings: TaskListSettings; trailing: ReactNode };

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { GTD_LIST_ICONS } from "@/components/tasks/gtd-list-icons";
 import { EmptyState } from "@/components/ui/EmptyState";
 import type { IconName } from "@/components/ui/Icon";
 import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
@@ -8,7 +9,6 @@ import { EMPTY_FILTER, isFilterActive } from "@/domain/filters";
 import { listActiveTasks } from "@/domain/tasks/task-tree";
 import { useTranslate } from "@/i18n";
 
-import { GTD_LIST_ICONS } from "./gtd-list-icons";
 import type { TaskListSettings } from "./use-task-list";
 
 const ICONS = {
