@@ -53,6 +53,8 @@ function ContactList(): ReactElement {
       <SectionList
         {...refreshProps}
         stickySectionHeadersEnabled
+        // Android otherwise switches clipping as the sticky headers come and go, which crashes.
+        removeClippedSubviews={false}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         sections={getContactSections(contacts, query)}

@@ -54,6 +54,8 @@ export function SearchResultList({ query }: { query: string }): ReactElement {
   return (
     <SectionList
       stickySectionHeadersEnabled
+      // Android otherwise switches clipping as the sticky headers come and go, which crashes.
+      removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       sections={sections}
