@@ -11,8 +11,8 @@ export function useSignOut(): () => Promise<void> {
   const translate = useTranslate();
   const dialog = useDialog();
   const { signOut } = useAuthControls();
-  const { pendingCount, rejectedCount } = useSyncStatus();
-  const unsyncedCount = pendingCount + rejectedCount;
+  const { pendingCount, rejectedCount, unreadableChangeCount } = useSyncStatus();
+  const unsyncedCount = pendingCount + rejectedCount + unreadableChangeCount;
   const uploadCount = usePendingUploads().length;
 
   return async function confirmSignOut() {
