@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, Switch } from "react-native";
 
 import { lightColors, spacing, useTheme } from "@/theme";
@@ -11,7 +11,8 @@ type SwitchRowProps = Pick<
 > & {
   title: string;
   value: boolean;
-  onValueChange: (value: boolean) => void;
+  /** If it returns a promise, the switch shows the new value until that settles. */
+  onValueChange: (value: boolean) => unknown;
 };
 
 // react-native-web reads `activeThumbColor` while the switch is on; React Native's types omit it.
@@ -25,6 +26,17 @@ export function SwitchRow({
   ...rowProps
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
+  // A native switch jumps back unless its `value` changes in the same render as its event.
+  const [pendingValue, setPendingValue] = useState<boolean | null>(null);
+
+  function changeValue(nextValue: boolean): void {
+    const result = onValueChange(nextValue);
+    if (result instanceof Promise) {
+      setPendingValue(nextValue);
+      void result.finally(() => setPendingValue(null));
+    }
+  }
+
   return (
     <ListRow
       {...rowProps}
@@ -33,8 +45,8 @@ export function SwitchRow({
         <Switch
           // A native Switch ignores `aria-label`.
           accessibilityLabel={title}
-          value={value}
-          onValueChange={onValueChange}
+          value={pendingValue ?? value}
+          onValueChange={changeValue}
           disabled={disabled}
           trackColor={{ false: colors.outline, true: colors.primary }}
           style={styles.switch}
