@@ -29,6 +29,12 @@ test("gives a finished download its name", async () => {
   expect(result).toEqual({ uri: expect.stringMatching(/\/export\.zip$/) });
 });
 
+test("escapes the characters of a name that Android refuses in a URI", async () => {
+  const result = await downloadFile({ ...TARGET, fileName: "report [1].pdf" });
+
+  expect(result).toEqual({ uri: expect.stringMatching(/[^/]\/report%20%5B1%5D\.pdf$/) });
+});
+
 test("removes the partial file of a failed download", async () => {
   const download = jest.spyOn(File, "downloadFileAsync").mockImplementation(async (_, file) => {
     file.create();

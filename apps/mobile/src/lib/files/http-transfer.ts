@@ -10,7 +10,9 @@ const UNSAFE_NAME_CHARACTERS = /^\.+$|[/\\"\r\n]/g;
 const STATUS_IN_ERROR_MESSAGE = /response has status:? (\d{3})/;
 
 function getNamedFile(directory: Directory, name: string): File {
-  return new File(directory, name.replace(UNSAFE_NAME_CHARACTERS, "_"));
+  // The library leaves brackets in a name unescaped, and Android then refuses the URI.
+  const encodedName = encodeURIComponent(name.replace(UNSAFE_NAME_CHARACTERS, "_"));
+  return new File(`${directory.uri}/${encodedName}`);
 }
 
 /** Posts `file` as the multipart field "file". Resolves for every HTTP status. */
