@@ -44,7 +44,7 @@ export function FileHeader({
       <View style={styles.heading}>
         <FileIcon mimeType={currentVersion?.mimeType} size={ICON_SIZE} />
         <View style={styles.texts}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" numberOfLines={4}>
             {file.name}
           </Text>
           <Text variant="label" color="textSecondary">

@@ -11,21 +11,25 @@ import { useCurrentUser } from "@/data/store/hooks";
 import { useUpdateUser } from "@/features/settings/use-update-user";
 import { useFormatters, useTranslate } from "@/i18n";
 import { getInstantMs, getMinuteOfDay, MINUTES_PER_DAY } from "@/lib/time";
+import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
 import { spacing } from "@/theme";
 
 export function WorkingHoursRow(): ReactElement {
   const translate = useTranslate();
   const { formatMinuteOfDay } = useFormatters();
   const { workdayStartMinute, workdayEndMinute } = useCurrentUser();
+  const isNarrowWindow = useIsNarrowWindow();
   const [isOpen, setIsOpen] = useState(false);
   const title = translate("settings.workingHours.title");
+  const hours = `${formatMinuteOfDay(workdayStartMinute)} – ${formatMinuteOfDay(workdayEndMinute)}`;
   return (
     <>
       <ListRow
         hasChevron
         icon="briefcase-outline"
         title={title}
-        value={`${formatMinuteOfDay(workdayStartMinute)} – ${formatMinuteOfDay(workdayEndMinute)}`}
+        value={isNarrowWindow ? undefined : hours}
+        subtitle={isNarrowWindow && hours}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
