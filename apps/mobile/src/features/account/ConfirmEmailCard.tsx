@@ -9,11 +9,18 @@ import { useToast } from "@/components/ui/use-toast";
 import { useApiClient } from "@/data/auth/hooks";
 import { useCurrentUser } from "@/data/store/hooks";
 import { useDescribeError } from "@/features/errors/use-describe-error";
-import { useTranslate } from "@/i18n";
+import { type MessageKey, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
+type ConfirmEmailCardProps = {
+  /** Says what confirming makes possible. It receives the parameter `email`. */
+  messageKey?: MessageKey;
+};
+
 /** Renders nothing once the address is confirmed. */
-export function ConfirmEmailCard(): ReactElement | null {
+export function ConfirmEmailCard({
+  messageKey = "auth.confirm.cardMessage",
+}: ConfirmEmailCardProps): ReactElement | null {
   const translate = useTranslate();
   const describeError = useDescribeError();
   const { showToast } = useToast();
@@ -31,7 +38,7 @@ export function ConfirmEmailCard(): ReactElement | null {
     <NoticeCard
       icon="mail-unread-outline"
       title={translate("auth.confirm.title")}
-      message={translate("auth.confirm.cardMessage", { email })}
+      message={translate(messageKey, { email })}
     >
       <Button
         variant="plain"

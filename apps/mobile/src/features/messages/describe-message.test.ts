@@ -13,6 +13,12 @@ test.each([
   expect(getHeadline(message, createTranslator(locale))).toBe(expectedHeadline);
 });
 
+test("shortens a long title and keeps the verb that follows it", () => {
+  const message = buildMessage({ kind: "task_done", subject: "x".repeat(200) });
+
+  expect(getHeadline(message, createTranslator("de"))).toMatch(/„x{60}…“ erledigt$/);
+});
+
 test("keeps a title that looks like a placeholder", () => {
   const message = buildMessage({ kind: "task_done", subject: "%{actor}" });
 

@@ -15,7 +15,7 @@ export const team = defineMessages({
     invitationMessage: "Teammates can assign tasks to each other. Your own tasks stay private.",
     offline:
       "Teams and invitations can be changed only online. You can still assign tasks and comment.",
-    unconfirmed: "You can send and receive invitations once your e-mail is confirmed.",
+    unconfirmed: "To send and receive invitations, open the link we sent to %{email}.",
     members: "Members",
     you: "%{name} (you)",
     roles: { owner: "Owner", member: "Member" },
@@ -108,7 +108,8 @@ export const team = defineMessages({
       "Im Team könnt ihr einander Aufgaben zuweisen. Deine eigenen bleiben privat.",
     offline:
       "Teams und Einladungen lassen sich nur online ändern. Zuweisen und kommentieren kannst du weiterhin.",
-    unconfirmed: "Sobald deine E-Mail bestätigt ist, kannst du Einladungen senden und erhalten.",
+    unconfirmed:
+      "Öffne den Link, den wir an %{email} geschickt haben, um Einladungen zu senden und zu erhalten.",
     members: "Mitglieder",
     you: "%{name} (du)",
     roles: { owner: "Teamleitung", member: "Mitglied" },
@@ -206,7 +207,7 @@ export const team = defineMessages({
     invitationMessage: "En un equipo se pueden asignar tareas. Las tuyas siguen siendo privadas.",
     offline:
       "Los equipos y las invitaciones solo se cambian con conexión. Puedes seguir asignando tareas y comentando.",
-    unconfirmed: "Podrás enviar y recibir invitaciones cuando confirmes tu correo.",
+    unconfirmed: "Para enviar y recibir invitaciones, abre el enlace que enviamos a %{email}.",
     members: "Miembros",
     you: "%{name} (tú)",
     roles: { owner: "Responsable", member: "Miembro" },

@@ -69,7 +69,7 @@ export const MessageListItem = memo(function MessageListItem({
           <IconCircle icon={message.subject ? "person-outline" : "sparkles-outline"} />
         )}
         <View style={styles.texts}>
-          <Text numberOfLines={4}>
+          <Text>
             {listHeadlineParts(message, translate).map(({ text, isName }, index) => (
               <Text key={index} weight={isName && !message.read ? "semibold" : "regular"}>
                 {text}

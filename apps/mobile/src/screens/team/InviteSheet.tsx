@@ -31,8 +31,7 @@ export function InviteSheet({ isOpen, onClose, team }: InviteSheetProps): ReactE
         <InviteForm team={team} onClose={onClose} />
       ) : (
         <View style={styles.notice}>
-          <Text color="textSecondary">{translate("team.unconfirmed")}</Text>
-          <ConfirmEmailCard />
+          <ConfirmEmailCard messageKey="team.unconfirmed" />
         </View>
       )}
     </Sheet>
@@ -77,5 +76,5 @@ function InviteForm({ team, onClose }: Omit<InviteSheetProps, "isOpen">): ReactE
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  notice: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
 });

@@ -5,8 +5,6 @@ import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
 import { DecisionCard } from "@/components/ui/DecisionCard";
 import { IconCircle } from "@/components/ui/IconCircle";
-import { Text } from "@/components/ui/Text";
-import { useCurrentUser } from "@/data/store/hooks";
 import type { Team } from "@/domain/rows";
 import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
 import { useTeammates } from "@/features/assignment/use-teammates";
@@ -25,7 +23,6 @@ export function TeamHeader({
   onSelect,
 }: SelectProps & { selectedTeam?: Team }): ReactElement {
   const translate = useTranslate();
-  const { emailConfirmed } = useCurrentUser();
   const teams = useTeams("active");
   const invitingTeams = useTeams("invited");
   const hasTeammates = useTeammates().length > 0;
@@ -34,12 +31,7 @@ export function TeamHeader({
     <>
       <View style={styles.notices}>
         <ConnectionNotice message={translate("team.offline")} />
-        <ConfirmEmailCard />
-        {!emailConfirmed && (
-          <Text variant="label" color="textSecondary">
-            {translate("team.unconfirmed")}
-          </Text>
-        )}
+        <ConfirmEmailCard messageKey="team.unconfirmed" />
       </View>
       {hasTeammates && <NotificationOffer />}
       {invitingTeams.map((team) => (
