@@ -1,7 +1,8 @@
 import { partition } from "es-toolkit";
 
-import { formatInstant, getInstantMs, getUtcDate, MS_PER_DAY, MS_PER_MINUTE } from "@/lib/time";
+import { formatInstant, MS_PER_DAY, MS_PER_MINUTE } from "@/lib/time";
 
+import { getReminderOriginMs } from "../events";
 import { expandEventOccurrences } from "../recurrence";
 import type { CalendarEvent, Task, User } from "../rows";
 import {
@@ -81,11 +82,7 @@ function getTaskReminder(task: Task): TimedReminder | null {
 }
 
 function getEventReminder(event: CalendarEvent, occurrence: string, user: User): TimedReminder {
-  const storedStartMs = Date.parse(occurrence || event.start);
-  // An all-day event counts from the start of the working day, so that nobody is woken at midnight.
-  const startMs = event.allDay
-    ? getInstantMs(getUtcDate(storedStartMs), user.workdayStartMinute, user.timeZone)
-    : storedStartMs;
+  const startMs = getReminderOriginMs(Date.parse(occurrence || event.start), event.allDay, user);
   const triggerAtMs = event.reminderAt ? Date.parse(event.reminderAt) : startMs - getLeadMs(event);
   return { category: "event", rowId: event.id, occurrence, triggerAtMs };
 }
