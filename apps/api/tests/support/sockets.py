@@ -27,4 +27,7 @@ async def receive_pending_events(websocket, account):
     events = []
     while (frame := await receive_frame(websocket)).get("id") != sentinel_id:
         events.append(frame)
+        if frame["type"] == "ready":
+            # The server's listener has just connected, so it may have missed the sentinel.
+            sentinel_id = await account.create("contacts")
     return events

@@ -1,11 +1,13 @@
 """Removes soft-deleted rows for good once their time in Trash has passed."""
 
+from contextlib import suppress
 from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import CompoundSelect, select, union
 
 from daybranch.comments.models import Comment
+from daybranch.errors import UnauthorizedError
 from daybranch.events.models import Event
 from daybranch.files.models import FileLink
 from daybranch.scheduler import JobContext
@@ -26,11 +28,13 @@ async def purge_deleted_rows(context: JobContext, now: datetime) -> None:
     async with context.session_factory() as session:
         owner_ids = (await session.scalars(_select_affected_owner_ids(cutoff))).all()
     for owner_id in owner_ids:
-        async with (
-            context.session_factory.begin() as session,
-            begin_write(session, owner_id, now=now) as write,
-        ):
-            await _purge_rows_of_user(write, cutoff)
+        # `begin_write` raises this for an account that was deleted in the meantime.
+        with suppress(UnauthorizedError):
+            async with (
+                context.session_factory.begin() as session,
+                begin_write(session, owner_id, now=now) as write,
+            ):
+                await _purge_rows_of_user(write, cutoff)
 
 
 def _select_affected_owner_ids(cutoff: datetime) -> CompoundSelect[UUID]:
