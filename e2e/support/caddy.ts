@@ -22,8 +22,7 @@ export async function startCaddy(port: number, apiUrl: string) {
       API_UPSTREAMS: new URL(apiUrl).host,
       WEB_ROOT: WEB_BUILD_DIRECTORY,
       CADDY_GLOBAL_OPTIONS: "auto_https off\ndefault_bind 127.0.0.1",
-      XDG_CONFIG_HOME: stateDirectory,
-      XDG_DATA_HOME: stateDirectory,
+      HOME: stateDirectory,
     },
     stdio: ["ignore", "ignore", "inherit"],
   });

@@ -1,3 +1,4 @@
+import logging
 from time import perf_counter
 from uuid import uuid4
 
@@ -47,11 +48,18 @@ class RequestLogMiddleware:
                     raise
                 await build_error_response(error)(scope, receive, send_with_request_id)
             finally:
-                logger.info(
-                    "request_finished",
-                    method=scope["method"],
-                    # The template, because the requested path can hold any text.
-                    route=getattr(scope.get("route"), "path", None),
-                    status=status,
-                    duration_ms=round((perf_counter() - start_time) * 1000),
-                )
+                _log_request(scope, status, duration_seconds=perf_counter() - start_time)
+
+
+def _log_request(scope: Scope, status: int | None, *, duration_seconds: float) -> None:
+    # The template, because the requested path can hold any text.
+    route = getattr(scope.get("route"), "path", None)
+    logger.log(
+        # The proxy checks the health every few seconds.
+        logging.DEBUG if route == "/health" else logging.INFO,
+        "request_finished",
+        method=scope["method"],
+        route=route,
+        status=status,
+        duration_ms=round(duration_seconds * 1000),
+    )
