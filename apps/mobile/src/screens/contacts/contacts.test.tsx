@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Linking } from "react-native";
 
-import { buildContact } from "@/test/builders";
+import { buildContact, buildDiaryEntry, buildTask } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
 import { submitQuickAdd } from "@/test/quick-add";
 import { renderApp } from "@/test/render-app";
@@ -29,6 +29,19 @@ test("keeps the typed text when the user declines to discard it", async () => {
   await pressDialogButton("Keep editing");
 
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Marta");
+});
+
+test("shows all the time logged for the contact, earlier months included", async () => {
+  const task = buildTask({ contactId: marta.id, contactRole: "for_them" });
+  const entry = buildDiaryEntry({
+    taskId: task.id,
+    start: "2026-03-02T09:00:00.000Z",
+    end: "2026-03-02T11:00:00.000Z",
+  });
+
+  await renderApp({ ...martaOptions, tasks: [task], diaryEntries: [entry] });
+
+  expect(await screen.findByText("2 h logged")).toBeOnTheScreen();
 });
 
 test("asks which of several numbers to dial", async () => {
