@@ -1,4 +1,5 @@
-import { type ApiClient, ConnectionError } from "@/api/client";
+import type { ApiClient } from "@/api/client";
+import { ConnectionError } from "@/api/errors";
 import { type BillingService, createBillingService, type Plan } from "@/services/billing";
 
 /** Delegates to the real service until a developer sets `planOverrides` or `shouldFail`. */

@@ -3,8 +3,6 @@ import createClient, { type Client } from "openapi-fetch";
 import { ConnectionError, createResponseError } from "./errors";
 import type { paths } from "./schema.generated";
 
-export { ApiError, ConnectionError } from "./errors";
-
 export const REQUEST_TIMEOUT_MS = 20_000;
 
 export type ApiClient = Client<paths>;

@@ -11,7 +11,7 @@ import type { AuthState, AuthStore } from "./auth-store";
 
 export const AuthStoreContext = createContext<AuthStore | null>(null);
 
-function useAuthStore(): AuthStore {
+export function useAuthStore(): AuthStore {
   return useRequiredContext(AuthStoreContext, "AuthStoreContext");
 }
 

@@ -1,8 +1,8 @@
 import { Mutex } from "async-mutex";
-import { isUndefined, omitBy, partition } from "es-toolkit";
+import { isUndefined, omitBy, partition, sortBy } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { Action, RowChange } from "@/domain/changes";
+import type { Action, ActionContext, RowChange } from "@/domain/changes";
 import type { Schemas, Tables, User } from "@/domain/rows";
 import { formatInstant } from "@/lib/time";
 
@@ -89,15 +89,18 @@ export class LocalStore {
     return this.options.getDeviceTimeMs() + this.position.clockOffsetMs;
   }
 
+  getActionContext(): ActionContext {
+    const { userId, createId } = this.options;
+    const { tables } = this.state.getState();
+    return { tables, user: getUserRow(tables, userId), nowMs: this.getNowMs(), createId };
+  }
+
   /** Stores the changes of `action`, then shows them. Each action sees the previous one's result. */
   commitAction(action: Action): Promise<RowChange[]> {
     return this.queueMutex.runExclusive(async () => {
-      const { userId, createId, queueStorage } = this.options;
-      const { tables } = this.state.getState();
-      const user = getUserRow(tables, userId);
-      const changes = action({ tables, user, nowMs: this.getNowMs(), createId });
+      const changes = action(this.getActionContext());
       const pendingChanges = this.stampChanges(changes);
-      await queueStorage.addChanges(pendingChanges);
+      await this.options.queueStorage.addChanges(pendingChanges);
       this.publishQueue([...this.queue, ...pendingChanges], pendingChanges);
       return changes;
     });
@@ -118,7 +121,7 @@ export class LocalStore {
       );
       this.state.setState({ unreadableChangeCount: unknownIds.length - addedChanges.length });
       if (addedChanges.length > 0 || resolvedChanges.length > 0) {
-        const queue = [...keptChanges, ...addedChanges].sort((a, b) => a.sequence - b.sequence);
+        const queue = sortBy([...keptChanges, ...addedChanges], ["sequence"]);
         this.publishQueue(queue, [...addedChanges, ...resolvedChanges]);
       }
     });

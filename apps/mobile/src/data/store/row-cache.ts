@@ -1,11 +1,11 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
 import {
   type Persister,
   persistQueryClientRestore,
   persistQueryClientSave,
 } from "@tanstack/react-query-persist-client";
 
+import { createQueryClient } from "@/data/query-client";
 import type { Schemas } from "@/domain/rows";
 import type { CacheStorage } from "@/lib/storage/types";
 
@@ -28,16 +28,6 @@ export type CacheSnapshot = PullPosition & {
 };
 
 type StoredSnapshot = CacheSnapshot & { formatVersion: number };
-
-export function createQueryClient(): QueryClient {
-  return new QueryClient({
-    defaultOptions: {
-      // Requests fail at once when offline, so that screens can say so and offer a retry.
-      queries: { networkMode: "always", retry: false, gcTime: Infinity, structuralSharing: false },
-      mutations: { networkMode: "always", gcTime: 0 },
-    },
-  });
-}
 
 /** The persisted query cache. It holds the server rows and their cursor as one value. */
 export class RowCache {

@@ -2,15 +2,14 @@ import { clamp, debounce, differenceBy, noop } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import { type ApiClient, unwrapResponse } from "@/api/client";
+import { RetryTimer } from "@/data/retry-timer";
 import type { Schemas } from "@/domain/rows";
-import { MS_PER_MINUTE, MS_PER_SECOND } from "@/lib/time";
+import { MS_PER_SECOND } from "@/lib/time";
 
 import { buildPushRequest, selectBatch } from "./batch";
 import type { LocalStore } from "../store/local-store";
 import type { Rejection } from "../store/pending-change";
 
-const INITIAL_RETRY_DELAYS_MS = [5 * MS_PER_SECOND, 30 * MS_PER_SECOND, 2 * MS_PER_MINUTE];
-const FINAL_RETRY_DELAY_MS = 10 * MS_PER_MINUTE;
 export const CACHE_SAVE_DELAY_MS = 3 * MS_PER_SECOND;
 
 export type EngineState = {
@@ -38,8 +37,7 @@ export class SyncEngine {
   private activeRun: Promise<void> | null = null;
   private isCycleRequested = false;
   private isStopped = false;
-  private retryCount = 0;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly retryTimer = new RetryTimer(() => void this.requestSync());
   private readonly scheduleCacheSave = debounce(() => void this.saveCache(), CACHE_SAVE_DELAY_MS);
 
   constructor(
@@ -65,7 +63,7 @@ export class SyncEngine {
 
   stop(): void {
     this.isStopped = true;
-    this.cancelRetry();
+    this.retryTimer.cancelRetry();
     this.scheduleCacheSave.cancel();
   }
 
@@ -78,11 +76,13 @@ export class SyncEngine {
         await this.store.reloadQueue().catch(noop);
         await this.pushChanges();
         await this.pullRows();
-        this.cancelRetry();
+        this.retryTimer.cancelRetry();
         this.state.setState({ isOnline: true });
       } catch {
         this.markOffline();
-        this.scheduleRetry();
+        if (!this.isStopped) {
+          this.retryTimer.scheduleRetry();
+        }
       }
     }
     this.activeRun = null;
@@ -173,25 +173,6 @@ export class SyncEngine {
   private async saveCache(): Promise<void> {
     const isSaved = await this.store.saveCache().catch(() => false);
     this.state.setState({ hasCacheSaveFailed: !isSaved });
-  }
-
-  /** Cycles that other triggers start while a retry is pending do not lengthen the delay. */
-  private scheduleRetry(): void {
-    if (this.retryTimer !== undefined || this.isStopped) {
-      return;
-    }
-    const delayMs = INITIAL_RETRY_DELAYS_MS[this.retryCount] ?? FINAL_RETRY_DELAY_MS;
-    this.retryCount += 1;
-    this.retryTimer = setTimeout(() => {
-      this.retryTimer = undefined;
-      void this.requestSync();
-    }, delayMs);
-  }
-
-  private cancelRetry(): void {
-    clearTimeout(this.retryTimer);
-    this.retryTimer = undefined;
-    this.retryCount = 0;
   }
 
   /** A response that arrives after sign-out must not write the user's data back to storage. */

@@ -1,4 +1,4 @@
-import { ApiError } from "@/api/client";
+import { ApiError } from "@/api/errors";
 
 export function hasErrorCode(error: unknown, code: ApiError["code"]): boolean {
   return error instanceof ApiError && error.code === code;

@@ -36,7 +36,7 @@ export function useUploadActions(): UploadActions {
   const { addUpload } = useUploadControls();
 
   function listWaitingUploads(): PendingUpload[] {
-    return uploadQueue.state.getState().uploads.filter((upload) => !hasFailed(upload));
+    return uploadQueue.uploads.filter((upload) => !hasFailed(upload));
   }
 
   function checkLimits({ sizeBytes }: LocalFile): boolean {

@@ -3,7 +3,6 @@ import { Mutex } from "async-mutex";
 import type { Account } from "@/data/account";
 import { device } from "@/data/device";
 import { claimNewMessages, initializeSeenMessages } from "@/data/seen-messages";
-import { getUserRow } from "@/data/store/local-store";
 import { isNotificationEnabled } from "@/domain/messages";
 import {
   findPendingRow,
@@ -24,9 +23,8 @@ const SNOOZED_REMINDERS_KEY = "snoozedReminders";
 const updateMutex = new Mutex();
 
 /** Uses the device's clock without the server's correction, because that clock fires the alarms. */
-export function getReminderContext({ store, session }: Account): ReminderContext {
-  const { tables } = store.state.getState();
-  return { tables, user: getUserRow(tables, session.userId), nowMs: device.getTimeMs() };
+export function getReminderContext({ store }: Account): ReminderContext {
+  return { ...store.getActionContext(), nowMs: device.getTimeMs() };
 }
 
 /** Any message that arrives after this call is new. */

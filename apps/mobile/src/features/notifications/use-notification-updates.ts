@@ -3,9 +3,8 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 
 import { useAccount } from "@/data/account-context";
-import { AuthStoreContext } from "@/data/auth/hooks";
+import { useAuthStore } from "@/data/auth/hooks";
 import { useTranslate } from "@/i18n";
-import { useRequiredContext } from "@/lib/required-context";
 import { useServices } from "@/services/provider";
 
 import { shareAccountWithBackgroundSync } from "./background-sync";
@@ -19,7 +18,7 @@ export const UPDATE_DELAY_MS = 400;
 /** Keeps the system's notifications consistent with the data, until the user signs out. */
 export function useNotificationUpdates(): void {
   const account = useAccount();
-  const authStore = useRequiredContext(AuthStoreContext, "AuthStoreContext");
+  const authStore = useAuthStore();
   const { push } = useServices();
   const translate = useTranslate();
   const isGranted = useNotificationPermission().permission === "granted";

@@ -2,8 +2,7 @@ import { compact } from "es-toolkit";
 
 import { useDialog } from "@/components/ui/use-dialog";
 import { useAccount } from "@/data/account-context";
-import { getUserRow } from "@/data/store/local-store";
-import type { ActionContext, RowChange } from "@/domain/changes";
+import type { RowChange } from "@/domain/changes";
 import { findLoggedEntry } from "@/domain/diary";
 import { getTaskOccurrenceDate } from "@/domain/recurrence";
 import type { Task } from "@/domain/rows";
@@ -13,7 +12,6 @@ import { useRunAction } from "@/features/actions/use-run-action";
 import { openEntry } from "@/features/diary/open-entry";
 import { useFormatters, useTranslate } from "@/i18n";
 import { playHaptic } from "@/lib/haptics";
-import { createId } from "@/lib/ids";
 import { getDateInZone } from "@/lib/time";
 
 import { markRecentlyCompleted } from "./recently-completed";
@@ -30,20 +28,15 @@ type TaskActions = {
 
 /** Returns the task actions with their dialogs, haptics and Undo. It subscribes to no rows. */
 export function useTaskActions(): TaskActions {
-  const { store, session } = useAccount();
+  const { store } = useAccount();
   const runAction = useRunAction();
   const dialog = useDialog();
   const translate = useTranslate();
   const { formatDuration, formatRelativeDate } = useFormatters();
 
-  function getContext(): ActionContext {
-    const { tables } = store.state.getState();
-    return { tables, user: getUserRow(tables, session.userId), nowMs: store.getNowMs(), createId };
-  }
-
   /** Resolves to null if the user cancels. */
   async function askAboutSubtasks(taskIds: readonly string[]): Promise<boolean | null> {
-    const count = progress.listRemainingSubtasks(getContext(), taskIds).length;
+    const count = progress.listRemainingSubtasks(store.getActionContext(), taskIds).length;
     if (count === 0) return false;
     return dialog.choose({
       title: translate("tasks.subtaskPrompt.title"),
@@ -56,7 +49,7 @@ export function useTaskActions(): TaskActions {
   }
 
   function describeNextOccurrence(taskId: string): string | null {
-    const { tables, user, nowMs } = getContext();
+    const { tables, user, nowMs } = store.getActionContext();
     const task = tables.tasks.get(taskId);
     const nextDate = task && task.status !== "done" && getTaskOccurrenceDate(task, user.timeZone);
     if (!nextDate) return null;
@@ -101,7 +94,9 @@ export function useTaskActions(): TaskActions {
   }
 
   async function deleteTasks(taskIds: readonly string[]): Promise<boolean> {
-    const deletedIds = trash.deleteTasks(getContext(), taskIds).map(({ rowId }) => rowId);
+    const deletedIds = trash
+      .deleteTasks(store.getActionContext(), taskIds)
+      .map(({ rowId }) => rowId);
     const savedChanges = await runAction((context) => trash.deleteTasks(context, deletedIds), {
       undoMessage: translate("tasks.toast.deleted", { count: taskIds.length }),
       undoAction: (context) => deletedIds.flatMap((taskId) => trash.restoreTask(context, taskId)),

@@ -1,4 +1,4 @@
-import type { ApiError } from "@/api/client";
+import type { ApiError } from "@/api/errors";
 import { hasErrorCode } from "@/features/errors/error-code";
 import { useDescribeError } from "@/features/errors/use-describe-error";
 

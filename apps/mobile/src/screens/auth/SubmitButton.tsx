@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ConnectionError } from "@/api/client";
+import { ConnectionError } from "@/api/errors";
 import { Button, type LabeledAction } from "@/components/ui/Button";
 import { ErrorMessage } from "@/components/ui/ErrorMessage";
 import { useDescribeError } from "@/features/errors/use-describe-error";

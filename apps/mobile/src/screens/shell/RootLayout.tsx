@@ -9,7 +9,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { OverlayProvider } from "@/components/ui/OverlayProvider";
 import { AuthProvider } from "@/data/auth/AuthProvider";
 import { useAuthSession } from "@/data/auth/hooks";
-import { createQueryClient } from "@/data/store/row-cache";
+import { createQueryClient } from "@/data/query-client";
 
 import { AppearanceProvider } from "./AppearanceProvider";
 
