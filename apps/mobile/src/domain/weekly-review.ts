@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate, DAYS_PER_WEEK, getDateInZone, getWeekStart } from "@/lib/time";
+import { type CalendarDate, getDateInZone, getNextWeekStart } from "@/lib/time";
 
 import { takeBackTask } from "./assignment/actions";
 import type { ActionContext, RowChange } from "./changes";
@@ -70,7 +70,7 @@ function getDecisionChanges(
     case "today":
       return moveToDate(context, task, today);
     case "nextWeek":
-      return moveToDate(context, task, addDays(getWeekStart(today, firstDayOfWeek), DAYS_PER_WEEK));
+      return moveToDate(context, task, getNextWeekStart(today, firstDayOfWeek));
     case "someday":
       return [
         ...(task.recurrenceRule ? [] : clearDates(context, task)),

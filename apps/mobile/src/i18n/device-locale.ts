@@ -1,8 +1,8 @@
 import { getCalendars, getLocales } from "expo-localization";
 
-import type { LocaleSettings } from "./locale-settings";
+import { MONDAY } from "@/lib/time";
 
-const MONDAY = 1;
+import type { LocaleSettings } from "./locale-settings";
 
 export function getDeviceLocaleSettings(): LocaleSettings {
   const [{ languageTag }] = getLocales();

@@ -1,10 +1,8 @@
-import { DAYS_PER_WEEK, isSupportedTimeZone } from "@/lib/time";
+import { DAYS_PER_WEEK, isSupportedTimeZone, MONDAY } from "@/lib/time";
 
 import type { LocaleSettings } from "./locale-settings";
 
 type LocaleWithWeekInfo = Intl.Locale & { getWeekInfo?: () => { firstDay: number } };
-
-const MONDAY = 1;
 
 /** In a browser, expo-localization reports neither the clock format nor the first weekday. */
 export function getDeviceLocaleSettings(): LocaleSettings {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { useLocaleSettings, useTranslate } from "@/i18n";
-import { addDays, type CalendarDate, DAYS_PER_WEEK, getWeekStart } from "@/lib/time";
+import { addDays, type CalendarDate, getNextWeekStart } from "@/lib/time";
 
 import { Chip } from "./Chip";
 import { ChipRow } from "./ChipRow";
@@ -29,7 +29,7 @@ export function DatePickerSheet({
 }: DatePickerSheetProps): ReactElement {
   const translate = useTranslate();
   const { firstDayOfWeek } = useLocaleSettings();
-  const nextWeekStart = addDays(getWeekStart(today, firstDayOfWeek), DAYS_PER_WEEK);
+  const nextWeekStart = getNextWeekStart(today, firstDayOfWeek);
   const shortcuts = [
     { icon: "sunny-outline", label: translate("common.today"), date: today },
     { icon: "arrow-forward", label: translate("common.tomorrow"), date: addDays(today, 1) },

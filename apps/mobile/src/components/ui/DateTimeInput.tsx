@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Platform } from "react-native";
 
 import { useFormatters, useLocaleSettings } from "@/i18n";
-import { getDateInZone, MS_PER_MINUTE } from "@/lib/time";
+import { floorToMinute, getDateInZone } from "@/lib/time";
 import { createThemedStyles, radius, sizes, spacing, useTheme } from "@/theme";
 
 import { Text } from "./Text";
@@ -32,8 +32,7 @@ export function DateTimeInput({
     mode,
     value: new Date(valueMs),
     timeZoneName: timeZone,
-    onValueChange: (_: unknown, date: Date) =>
-      onChange(Math.floor(date.getTime() / MS_PER_MINUTE) * MS_PER_MINUTE),
+    onValueChange: (_: unknown, date: Date) => onChange(floorToMinute(date.getTime())),
   };
 
   if (Platform.OS === "ios") {

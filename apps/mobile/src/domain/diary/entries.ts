@@ -3,9 +3,9 @@ import { weakMapMemoize } from "reselect";
 
 import {
   type CalendarDate,
-  formatInstant,
   getDayRange,
   MS_PER_MINUTE,
+  serializeTimeRange,
   type TimeRange,
 } from "@/lib/time";
 
@@ -25,8 +25,7 @@ export function listEntriesInRange(
   entries: RowMap<DiaryEntry> | readonly DiaryEntry[],
   range: TimeRange,
 ): DiaryEntry[] {
-  const start = formatInstant(range.startMs);
-  const end = formatInstant(range.endMs);
+  const { start, end } = serializeTimeRange(range);
   const matchingEntries: DiaryEntry[] = [];
   entries.forEach((entry) => {
     const isInRange = (entry.end > start || entry.start === start) && entry.start < end;

@@ -1,9 +1,9 @@
 import {
   type CalendarDate,
+  floorToMinute,
   getDayRange,
   getInstantMs,
   MS_PER_HOUR,
-  MS_PER_MINUTE,
   type TimeRange,
 } from "@/lib/time";
 
@@ -19,10 +19,6 @@ export function areEntryTimesValid(
   source: DiaryEntry["source"],
 ): boolean {
   return source === "manual" ? end > start : end >= start;
-}
-
-function floorToMinute(instantMs: number): number {
-  return Math.floor(instantMs / MS_PER_MINUTE) * MS_PER_MINUTE;
 }
 
 /**

@@ -2,13 +2,12 @@ import { weakMapMemoize } from "reselect";
 
 import {
   type CalendarDate,
-  formatInstant,
   getDayRange,
-  getInstantMs,
-  getMinuteOfDay,
+  moveRangeToDate,
   MS_PER_DAY,
   MS_PER_MINUTE,
   parseTimeRange,
+  serializeTimeRange,
   type TimeRange,
 } from "@/lib/time";
 
@@ -81,8 +80,7 @@ export function logPlannedItems(
   );
   return unloggedItems.flatMap(({ task, title, startMs, endMs }) =>
     createEntry(context, {
-      start: formatInstant(startMs),
-      end: formatInstant(endMs),
+      ...serializeTimeRange({ startMs, endMs }),
       taskId: task?.id ?? null,
       note: task ? "" : title,
       rating: null,
@@ -102,11 +100,5 @@ export function findTaskBlock(
 
   // Completing a repeating task has already moved its block, which keeps its time of day.
   const nextBlock = task.recurrenceRule ? getOwnTaskRange(task, user.id) : null;
-  if (!nextBlock) return null;
-  const startMs = getInstantMs(
-    date,
-    getMinuteOfDay(nextBlock.startMs, user.timeZone),
-    user.timeZone,
-  );
-  return { startMs, endMs: startMs + nextBlock.endMs - nextBlock.startMs };
+  return nextBlock && moveRangeToDate(nextBlock, date, user.timeZone);
 }

@@ -1,6 +1,6 @@
 import { omit, pick } from "es-toolkit";
 
-import { formatInstant, type TimeRange } from "@/lib/time";
+import { formatInstant, serializeTimeRange, type TimeRange } from "@/lib/time";
 
 import { type ActionContext, createRow, deleteRow, type RowChange, updateRow } from "../changes";
 import { diffExclusions } from "../occurrence-exclusions";
@@ -112,8 +112,7 @@ export function moveEvent(
   target: EventTarget,
   range: TimeRange,
 ): RowChange[] {
-  const times = { start: formatInstant(range.startMs), end: formatInstant(range.endMs) };
-  return editEvent(context, target, times);
+  return editEvent(context, target, serializeTimeRange(range));
 }
 
 export function deleteEvent(context: ActionContext, target: EventTarget): RowChange[] {

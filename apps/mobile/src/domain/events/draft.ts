@@ -2,16 +2,16 @@ import { clamp, pick } from "es-toolkit";
 
 import {
   type CalendarDate,
-  formatInstant,
   getDateInZone,
   getInstantMs,
   getUtcDate,
   getUtcMidnightMs,
+  MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
   MS_PER_DAY,
   MS_PER_MINUTE,
-  MINUTES_PER_DAY,
   parseTimeRange,
+  serializeTimeRange,
   type TimeRange,
 } from "@/lib/time";
 
@@ -126,14 +126,13 @@ export function getDraftReminder(draft: EventDraft, user: User): Reminder {
 
 export function getDraftFields(draft: EventDraft, timeZone: string): DraftFields {
   const { range, repeat, reminder, ...details } = draft;
-  const { startMs, endMs } = getStoredRange(range, draft.allDay, timeZone);
+
   return {
     ...details,
     ...reminder,
     title: draft.title.trim(),
     location: draft.location.trim(),
-    start: formatInstant(startMs),
-    end: formatInstant(endMs),
+    ...serializeTimeRange(getStoredRange(range, draft.allDay, timeZone)),
     recurrenceRule: getDraftRule(repeat, getDateInZone(range.startMs, timeZone), timeZone),
   };
 }

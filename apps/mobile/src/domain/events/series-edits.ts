@@ -4,10 +4,9 @@ import {
   convertToWallClockMs,
   formatInstant,
   getDateInZone,
-  getInstantMs,
-  getMinuteOfDay,
   getUtcDate,
   getUtcMidnightMs,
+  moveInstantToDate,
 } from "@/lib/time";
 
 import {
@@ -140,6 +139,5 @@ export function alignFirstOccurrence(event: CalendarEvent, rule: string): EventT
   const startDate = getDateInZone(startMs, timeZone);
   const firstDate = getFirstMatchingDate(rule, startDate, timeZone);
   if (firstDate === startDate) return null;
-  const minuteOfDay = getMinuteOfDay(startMs, timeZone);
-  return getOccurrenceTimes(event, getInstantMs(firstDate, minuteOfDay, timeZone));
+  return getOccurrenceTimes(event, moveInstantToDate(startMs, firstDate, timeZone));
 }

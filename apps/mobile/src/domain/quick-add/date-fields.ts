@@ -5,12 +5,12 @@ import { DEFAULT_BLOCK_MS } from "@/domain/schedule/slots";
 import {
   addDays,
   type CalendarDate,
+  floorToMinute,
   formatInstant,
   getDateInZone,
   getInstantMs,
   getUtcDate,
   MINUTES_PER_HOUR,
-  MS_PER_MINUTE,
 } from "@/lib/time";
 
 import type { ParseOptions } from "./types";
@@ -58,7 +58,7 @@ function getStartMs(
   const { defaultDate, nowMs, timeZone } = options;
   if (start.tags().has("result/relativeDateAndTime")) {
     const delayMs = start.date().getTime() - refDate.getTime();
-    return Math.floor((nowMs + delayMs) / MS_PER_MINUTE) * MS_PER_MINUTE;
+    return floorToMinute(nowMs + delayMs);
   }
   if (start.isCertain("timezoneOffset")) return start.date().getTime();
   if (start.isCertain("day") || start.isCertain("weekday") || start.isCertain("month")) {

@@ -1,12 +1,10 @@
-import { buildRule, parseRepeatOptions } from "@/domain/recurrence";
-import { getFirstOccurrenceDate } from "@/domain/tasks/first-occurrence";
+import { buildRule, getFirstOccurrenceDate, parseRepeatOptions } from "@/domain/recurrence";
 import {
   type CalendarDate,
-  formatInstant,
   getDateInZone,
-  getInstantMs,
-  getMinuteOfDay,
+  moveRangeToDate,
   parseTimeRange,
+  serializeTimeRange,
 } from "@/lib/time";
 
 import type { ParseOptions, QuickAddFields } from "./types";
@@ -21,11 +19,8 @@ export function moveBlockToDate(
 ): QuickAddFields {
   if (!fields.scheduledStart || !fields.scheduledEnd) return {};
   const block = parseTimeRange(fields.scheduledStart, fields.scheduledEnd);
-  const startMs = getInstantMs(date, getMinuteOfDay(block.startMs, timeZone), timeZone);
-  return {
-    scheduledStart: formatInstant(startMs),
-    scheduledEnd: formatInstant(startMs + block.endMs - block.startMs),
-  };
+  const { start, end } = serializeTimeRange(moveRangeToDate(block, date, timeZone));
+  return { scheduledStart: start, scheduledEnd: end };
 }
 
 /** Dates a repeating task on its first occurrence, with the rule in the repeat editor's form. */

@@ -6,10 +6,9 @@ import {
   countDaysBetween,
   formatInstant,
   getDateInZone,
-  getInstantMs,
-  getMinuteOfDay,
   getUtcDate,
   getUtcMidnightMs,
+  moveInstantToDate,
 } from "@/lib/time";
 
 import type { ActionContext, Fields } from "../changes";
@@ -60,7 +59,7 @@ function advanceInstantMs(instant: string, advance: Advance): number {
   const { timeZone } = advance;
   const instantMs = Date.parse(instant);
   const date = advanceDate(getDateInZone(instantMs, timeZone), advance);
-  return getInstantMs(date, getMinuteOfDay(instantMs, timeZone), timeZone);
+  return moveInstantToDate(instantMs, date, timeZone);
 }
 
 function advanceDateFields(task: Task, advance: Advance): Fields<"tasks"> {

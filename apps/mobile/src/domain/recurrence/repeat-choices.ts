@@ -101,3 +101,8 @@ export function getFirstMatchingDate(
   const isMatch = parsedRule !== null && listPatternTimes(parsedRule, day.startMs, day).length > 0;
   return isMatch ? date : (findRepeatDate(rule, date, timeZone) ?? date);
 }
+
+/** Like `getFirstMatchingDate`, for a series whose INTERVAL counts from its first occurrence. */
+export function getFirstOccurrenceDate(rule: string, fromDate: CalendarDate): CalendarDate {
+  return getFirstMatchingDate(rule.replace(/;INTERVAL=\d+|INTERVAL=\d+;/, ""), fromDate, "UTC");
+}

@@ -1,6 +1,6 @@
 import { sortBy } from "es-toolkit";
 
-import { type CalendarDate, DAYS_PER_WEEK, getUtcDate, getWeekday } from "@/lib/time";
+import { type CalendarDate, DAYS_PER_WEEK, getUtcDate, getWeekday, MONDAY } from "@/lib/time";
 
 import { getUntilWallClockMs, type ParsedRule, parseRule, type RepeatFrequency } from "./rule";
 
@@ -30,7 +30,6 @@ export const LAST_POSITION = -1;
 export const LONGEST_MONTH_DAYS = 31;
 
 const SHORTEST_MONTH_DAYS = 28;
-const MONDAY = 1;
 const WEEKDAY_CODES = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
 
 /** Names `date` by its number ("the 12th") or by its weekday ("the second Tuesday"). */

@@ -3,8 +3,8 @@ import {
   formatInstant,
   getDateInZone,
   getDayRange,
-  getInstantMs,
-  getMinuteOfDay,
+  moveRangeToDate,
+  serializeTimeRange,
   type TimeRange,
 } from "@/lib/time";
 
@@ -22,13 +22,9 @@ import { DEFAULT_BLOCK_MS, getDefaultBlockRange } from "./slots";
 import { isTaskOwner } from "../tasks/permissions";
 import { findActiveTask } from "../tasks/task-tree";
 
-function formatEventTimes({ startMs, endMs }: TimeRange): { start: string; end: string } {
-  return { start: formatInstant(startMs), end: formatInstant(endMs) };
-}
-
 /** An assignee may not edit the task, so their block is an event that refers to it. */
 function schedulePersonalBlock(context: ActionContext, task: Task, range: TimeRange): RowChange[] {
-  const times = formatEventTimes(range);
+  const times = serializeTimeRange(range);
   const event = getLatestPersonalBlocks(context.tables.events).get(task.id);
   return event && !event.recurrenceRule
     ? [updateRow("events", event.id, times)]
@@ -77,7 +73,7 @@ export function moveItem(
   range: TimeRange,
 ): RowChange[] {
   return item.event
-    ? [updateRow("events", item.event.id, formatEventTimes(range))]
+    ? [updateRow("events", item.event.id, serializeTimeRange(range))]
     : scheduleTask(context, item.task.id, range);
 }
 
@@ -109,8 +105,5 @@ export function scheduleTaskOnDate(
   const currentRange = task && getTaskBlockRange(task, tables.events, user.id);
   if (!currentRange) return scheduleTask(context, taskId, findFirstFreeHour(context, date));
 
-  const minuteOfDay = getMinuteOfDay(currentRange.startMs, user.timeZone);
-  const startMs = getInstantMs(date, minuteOfDay, user.timeZone);
-  const endMs = startMs + currentRange.endMs - currentRange.startMs;
-  return scheduleTask(context, taskId, { startMs, endMs });
+  return scheduleTask(context, taskId, moveRangeToDate(currentRange, date, user.timeZone));
 }

@@ -1,6 +1,6 @@
 import { weakMapMemoize } from "reselect";
 
-import { type CalendarDate, formatInstant, getDayRange } from "@/lib/time";
+import { type CalendarDate, getDayRange, serializeTimeRange } from "@/lib/time";
 
 import type { DiaryEntry, RowMap, Task } from "../rows";
 import type { WorkingDaySections } from "./working-day";
@@ -33,9 +33,7 @@ export const getDayProgress = weakMapMemoize(
     timeZone: string,
     date: CalendarDate,
   ): DayProgress => {
-    const dayRange = getDayRange(date, timeZone);
-    const start = formatInstant(dayRange.startMs);
-    const end = formatInstant(dayRange.endMs);
+    const { start, end } = serializeTimeRange(getDayRange(date, timeZone));
 
     // A repeating task is never done, so only the diary records its completion.
     const loggedTaskIds = getCompletedTaskIds(diaryEntries, start, end);

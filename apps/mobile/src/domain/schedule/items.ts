@@ -2,11 +2,11 @@ import { weakMapMemoize } from "reselect";
 
 import {
   type CalendarDate,
-  formatInstant,
   getUtcDate,
   getUtcMidnightMs,
   MS_PER_DAY,
   parseTimeRange,
+  serializeTimeRange,
   type TimeRange,
 } from "@/lib/time";
 
@@ -36,8 +36,7 @@ function listEventItems(
   userId: string,
   { isAllDay, ...range }: TimeRange & { isAllDay: boolean },
 ): ScheduleItem[] {
-  const start = formatInstant(range.startMs);
-  const end = formatInstant(range.endMs);
+  const { start, end } = serializeTimeRange(range);
   const items: ScheduleItem[] = [];
   for (const event of events.values()) {
     const mayIntersect = event.start < end && (event.end >= start || event.recurrenceRule !== null);
@@ -68,8 +67,7 @@ export function listTimedItems(
   userId: string,
   range: TimeRange,
 ): ScheduleItem[] {
-  const start = formatInstant(range.startMs);
-  const end = formatInstant(range.endMs);
+  const { start, end } = serializeTimeRange(range);
   const items = listEventItems(tasks, events, userId, { ...range, isAllDay: false });
   for (const task of listActiveTasks(tasks, userId)) {
     const isInRange = (task.scheduledEnd ?? start) > start && (task.scheduledStart ?? end) < end;

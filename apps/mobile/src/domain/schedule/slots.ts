@@ -67,7 +67,3 @@ export function getResizedRange(
   const movedEndMs = addWallClockMinutes(endMs, endMinute - block.endMinute, timeZone);
   return { startMs, endMs: Math.max(movedEndMs, Math.min(endMs, startMs + SLOT_MS)) };
 }
-
-export function isSameRange(first: TimeRange, second: TimeRange): boolean {
-  return first.startMs === second.startMs && first.endMs === second.endMs;
-}

@@ -2,9 +2,8 @@ import { pickBy } from "es-toolkit";
 
 import { getDateInZone } from "@/lib/time";
 
-import { getTaskOccurrenceDate } from "../recurrence";
-import { getFirstOccurrenceDate } from "./first-occurrence";
 import { type ActionContext, type RowChange, updateRow } from "../changes";
+import { getFirstOccurrenceDate, getTaskOccurrenceDate } from "../recurrence";
 import type { Task } from "../rows";
 import { isTaskOwner } from "./permissions";
 

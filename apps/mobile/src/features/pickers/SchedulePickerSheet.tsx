@@ -14,8 +14,7 @@ import { useFormatters, useTranslate } from "@/i18n";
 import {
   type CalendarDate,
   getDateInZone,
-  getInstantMs,
-  getMinuteOfDay,
+  moveInstantToDate,
   MS_PER_MINUTE,
   type TimeRange,
 } from "@/lib/time";
@@ -70,9 +69,7 @@ function ScheduleForm(props: SchedulePickerSheetProps): ReactElement {
       <DaySelector
         selectedDate={getDateInZone(range.startMs, timeZone)}
         today={getDateInZone(nowMs, timeZone)}
-        onSelect={(date) =>
-          moveStart(getInstantMs(date, getMinuteOfDay(range.startMs, timeZone), timeZone))
-        }
+        onSelect={(date) => moveStart(moveInstantToDate(range.startMs, date, timeZone))}
       />
       <DateTimeField
         style={styles.field}

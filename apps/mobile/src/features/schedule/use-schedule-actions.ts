@@ -1,11 +1,10 @@
 import { useCurrentUser } from "@/data/store/hooks";
 import { moveItem, scheduleTask, unscheduleItem, unscheduleTask } from "@/domain/schedule/actions";
 import type { ScheduleItem } from "@/domain/schedule/items";
-import { isSameRange } from "@/domain/schedule/slots";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useEventActions } from "@/features/events/use-event-actions";
 import { useFormatters, useTranslate } from "@/i18n";
-import { getDateInZone, getWeekday, type TimeRange } from "@/lib/time";
+import { getDateInZone, getWeekday, isSameRange, type TimeRange } from "@/lib/time";
 
 /** Each action offers Undo. One on a repeating event first asks which occurrences it covers. */
 export type ScheduleActions = {

@@ -8,6 +8,9 @@ dayjs.extend(utc);
 /** A `YYYY-MM-DD` date without a time zone. Such strings compare in chronological order. */
 export type CalendarDate = string;
 
+/** The result of `getWeekday` for a Monday. */
+export const MONDAY = 1;
+
 export function getUtcDate(instantMs: number): CalendarDate {
   return new Date(instantMs).toISOString().slice(0, 10);
 }
@@ -37,6 +40,10 @@ export function getWeekday(date: CalendarDate): number {
 
 export function getWeekStart(date: CalendarDate, firstDayOfWeek: number): CalendarDate {
   return addDays(date, -((getWeekday(date) - firstDayOfWeek + DAYS_PER_WEEK) % DAYS_PER_WEEK));
+}
+
+export function getNextWeekStart(date: CalendarDate, firstDayOfWeek: number): CalendarDate {
+  return addDays(getWeekStart(date, firstDayOfWeek), DAYS_PER_WEEK);
 }
 
 export function getMonthStart(date: CalendarDate): CalendarDate {

@@ -37,6 +37,17 @@ export function getInstantMs(date: CalendarDate, minuteOfDay: number, timeZone: 
   return convertFromWallClockMs(getUtcMidnightMs(date) + minuteOfDay * MS_PER_MINUTE, timeZone);
 }
 
+/** Returns the instant on `date` that has the wall-clock time of `instantMs`. */
+export function moveInstantToDate(instantMs: number, date: CalendarDate, timeZone: string): number {
+  return getInstantMs(date, getMinuteOfDay(instantMs, timeZone), timeZone);
+}
+
+/** Returns the range on `date` that has the wall-clock start and the duration of `range`. */
+export function moveRangeToDate(range: TimeRange, date: CalendarDate, timeZone: string): TimeRange {
+  const startMs = moveInstantToDate(range.startMs, date, timeZone);
+  return { startMs, endMs: startMs + range.endMs - range.startMs };
+}
+
 /** Returns the range of `dayCount` days from `date`. A day with a transition is not 24 hours. */
 export function getDayRange(date: CalendarDate, timeZone: string, dayCount = 1): TimeRange {
   return {

@@ -16,10 +16,15 @@ import {
 } from "@/domain/diary";
 import { moveRange } from "@/domain/move-range";
 import type { DiaryEntry, Task } from "@/domain/rows";
-import { isSameRange } from "@/domain/schedule/slots";
 import { usePeriodTime } from "@/features/diary/use-period-time";
 import { useFormatters, useTranslate } from "@/i18n";
-import { getDateInZone, MS_PER_MINUTE, parseTimeRange, type TimeRange } from "@/lib/time";
+import {
+  getDateInZone,
+  isSameRange,
+  MS_PER_MINUTE,
+  parseTimeRange,
+  type TimeRange,
+} from "@/lib/time";
 import { spacing } from "@/theme";
 
 import { type EntryValues, getEntryFields } from "./entry-values";

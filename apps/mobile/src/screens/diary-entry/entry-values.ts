@@ -1,5 +1,5 @@
 import type { EntryFields } from "@/domain/diary";
-import { formatInstant, parseTimeRange, type TimeRange } from "@/lib/time";
+import { parseTimeRange, serializeTimeRange, type TimeRange } from "@/lib/time";
 
 /** The start and the end are one form field, because they are validated together. */
 export type EntryValues = Omit<EntryFields, "start" | "end"> & { range: TimeRange };
@@ -9,11 +9,5 @@ export function getEntryValues({ start, end, note, taskId, rating }: EntryFields
 }
 
 export function getEntryFields({ range, note, taskId, rating }: EntryValues): EntryFields {
-  return {
-    start: formatInstant(range.startMs),
-    end: formatInstant(range.endMs),
-    note: note.trim(),
-    taskId,
-    rating,
-  };
+  return { ...serializeTimeRange(range), note: note.trim(), taskId, rating };
 }

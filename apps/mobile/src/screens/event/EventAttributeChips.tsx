@@ -15,7 +15,7 @@ import { type ChipAppearance, useAttributeChips } from "@/features/pickers/use-a
 import { useDescribeReminder } from "@/features/pickers/use-describe-reminder";
 import { RepeatPickerSheet } from "@/features/recurrence/RepeatPickerSheet";
 import { useTranslate } from "@/i18n";
-import { getDateInZone, getInstantMs, getMinuteOfDay } from "@/lib/time";
+import { getDateInZone, moveInstantToDate } from "@/lib/time";
 
 const ATTRIBUTES = ["recurrence", "reminder", "context", "contact"] as const;
 type Attribute = (typeof ATTRIBUTES)[number];
@@ -62,7 +62,7 @@ export function EventAttributeChips({ form }: { form: UseFormReturn<EventDraft> 
     setRepeat(rule ? { rule, date: firstDate } : null);
     setReminder(getDraftReminder(getValues(), user));
     if (firstDate === date) return;
-    const startMs = getInstantMs(firstDate, getMinuteOfDay(range.startMs, timeZone), timeZone);
+    const startMs = moveInstantToDate(range.startMs, firstDate, timeZone);
     setValue("range", moveRange(range, startMs, timeZone), { shouldDirty: true });
   }
 

@@ -6,7 +6,6 @@ import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
 import type { Task } from "@/domain/rows";
 import { getTaskBlockRange } from "@/domain/schedule/items";
 import { useTranslate } from "@/i18n";
-import { parseTimeRange } from "@/lib/time";
 
 import { type AttributeSheet, TaskAttributeSheets } from "./TaskAttributeSheets";
 import { useAttributeActions } from "./use-attribute-actions";
@@ -25,11 +24,7 @@ const ASSIGNEE_ATTRIBUTES: TaskAttribute[] = ["schedule", "dueDate", "priority",
 export function TaskAttributes({ task, isOwner }: { task: Task; isOwner: boolean }): ReactElement {
   const translate = useTranslate();
   const userId = useCurrentUser().id;
-  const block = useTableSelector(({ events }) =>
-    isOwner && task.scheduledStart && task.scheduledEnd
-      ? parseTimeRange(task.scheduledStart, task.scheduledEnd)
-      : getTaskBlockRange(task, events, userId),
-  );
+  const block = useTableSelector(({ events }) => getTaskBlockRange(task, events, userId));
   const chips = useTaskChips(task, block);
   const { removeAttribute, resolveConflict } = useAttributeActions(task);
   const [openSheet, setOpenSheet] = useState<AttributeSheet | null>(null);
