@@ -35,6 +35,13 @@ test("escapes the characters of a name that Android refuses in a URI", async () 
   expect(result).toEqual({ uri: expect.stringMatching(/[^/]\/report%20%5B1%5D\.pdf$/) });
 });
 
+test("shortens a name of more than 255 bytes and keeps its extension", async () => {
+  const result = await downloadFile({ ...TARGET, fileName: `${"я".repeat(200)}.pdf` });
+
+  const expectedName = `${"я".repeat(30)}…${"я".repeat(26)}.pdf`;
+  expect(result).toEqual({ uri: expect.stringContaining(`/${encodeURIComponent(expectedName)}`) });
+});
+
 test("removes the partial file of a failed download", async () => {
   const download = jest.spyOn(File, "downloadFileAsync").mockImplementation(async (_, file) => {
     file.create();
