@@ -2,11 +2,22 @@ import type { ReactElement } from "react";
 
 import { useTranslate } from "@/i18n";
 
+import type { LabeledAction } from "./Button";
 import { EmptyState } from "./EmptyState";
 
-type ErrorViewProps = { title?: string; message?: string; onRetry: () => void };
+type ErrorViewProps = {
+  title?: string;
+  message?: string;
+  secondaryAction?: LabeledAction;
+  onRetry: () => void;
+};
 
-export function ErrorView({ title, message, onRetry }: ErrorViewProps): ReactElement {
+export function ErrorView({
+  title,
+  message,
+  secondaryAction,
+  onRetry,
+}: ErrorViewProps): ReactElement {
   const translate = useTranslate();
   return (
     <EmptyState
@@ -15,6 +26,7 @@ export function ErrorView({ title, message, onRetry }: ErrorViewProps): ReactEle
       title={title ?? translate("common.errorTitle")}
       message={message}
       action={{ label: translate("common.retry"), onPress: onRetry }}
+      secondaryAction={secondaryAction}
     />
   );
 }

@@ -7,6 +7,7 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { useSyncControls, useSyncStatus } from "@/data/sync/hooks";
+import { useSignOut } from "@/features/account/use-sign-out";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
@@ -16,6 +17,7 @@ export function FirstSyncScreen(): ReactElement {
   const styles = useStyles();
   const { isOnline, isSyncing, pullProgress } = useSyncStatus();
   const { syncNow } = useSyncControls();
+  const signOut = useSignOut();
 
   return (
     <SafeAreaView style={styles.screen}>
@@ -33,6 +35,7 @@ export function FirstSyncScreen(): ReactElement {
         <ErrorView
           title={translate("shell.cannotConnect")}
           message={translate("shell.firstSyncFailed")}
+          secondaryAction={{ label: translate("auth.signOut.action"), onPress: signOut }}
           onRetry={syncNow}
         />
       )}

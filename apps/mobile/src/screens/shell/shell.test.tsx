@@ -29,6 +29,15 @@ test("a failed first sync continues after Retry", async () => {
   expect(await screen.findByText("Ana Novak")).toBeOnTheScreen();
 });
 
+test("a failed first sync offers Sign out", async () => {
+  const server = new MemoryServer();
+  server.isReachable = false;
+
+  await renderApp({ server });
+
+  expect(screen.getByRole("button", { name: "Sign out" })).toBeOnTheScreen();
+});
+
 test("an unknown address says so", async () => {
   await renderApp({ route: "/no-such-screen" });
 
