@@ -5,6 +5,10 @@ export function getUserKeyPrefix(userId: string): string {
   return `daybranch:${userId}:`;
 }
 
+export function getQueueKeyPrefix(userId: string): string {
+  return `${getUserKeyPrefix(userId)}change:`;
+}
+
 export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
   const keys = await storage.getAllKeys();
   return keys.filter((key) => key.startsWith(prefix));

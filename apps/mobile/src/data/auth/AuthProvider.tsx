@@ -1,9 +1,11 @@
 import { noop } from "es-toolkit";
 import { type ReactNode, useEffect, useState } from "react";
 
+import { subscribeToExternalChanges } from "@/lib/storage/external-changes";
 import { useServices } from "@/services/provider";
 
 import { device } from "../device";
+import { SESSION_KEY } from "./auth-session";
 import { AuthStore } from "./auth-store";
 import { AuthStoreContext } from "./hooks";
 
@@ -18,6 +20,15 @@ export function AuthProvider({ children }: { children: ReactNode }): ReactNode {
     pendingStore.then(setAuthStore, setError);
     return (): void => void pendingStore.then((store) => store.close(), noop);
   }, [server]);
+
+  useEffect(
+    () =>
+      subscribeToExternalChanges(
+        SESSION_KEY,
+        () => void authStore?.reloadSession().catch(setError),
+      ),
+    [authStore],
+  );
 
   if (error) {
     throw error;

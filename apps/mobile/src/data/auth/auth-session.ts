@@ -3,7 +3,7 @@ import { isPlainObject } from "es-toolkit";
 import { parseJson } from "@/lib/json";
 import type { KeyValueStorage } from "@/lib/storage/types";
 
-const SESSION_KEY = "daybranch:session";
+export const SESSION_KEY = "daybranch:session";
 
 export type AuthSession = { token: string; userId: string };
 

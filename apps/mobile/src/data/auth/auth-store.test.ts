@@ -83,3 +83,24 @@ test("the queue syncs after a sign-in whose session cannot be stored", async () 
 
   expect(server.listRows("tasks")).toMatchObject([{ title: "Unsynced" }]);
 });
+
+test("a session that another tab ended closes here too", async () => {
+  const { device, server, authStore } = await setUpUnsyncedChange(503);
+  const otherTabStore = await AuthStore.open(server.connection, device);
+  await otherTabStore.signOut();
+
+  await authStore.reloadSession();
+
+  expect(authStore.state.getState().account).toBeNull();
+});
+
+test("a session that another tab started opens here too", async () => {
+  const device = createTestDevice();
+  const { connection } = new MemoryServer();
+  const authStore = await AuthStore.open(connection, device);
+  await signIn(await AuthStore.open(connection, device));
+
+  await authStore.reloadSession();
+
+  expect(authStore.state.getState().account?.session.token).toBe("token");
+});

@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 
 import { type ApiClient, createApiClient, type ServerConnection } from "@/api/client";
@@ -21,6 +22,7 @@ export type AuthState = {
 export class AuthStore {
   readonly state = createStore<AuthState>(() => ({ account: null, expiredEmail: null }));
   readonly anonymousApi: ApiClient;
+  private readonly reloadMutex = new Mutex();
 
   private constructor(
     private readonly server: ServerConnection,
@@ -32,11 +34,21 @@ export class AuthStore {
   /** Restores the stored session, if there is one. */
   static async open(server: ServerConnection, device: Device): Promise<AuthStore> {
     const store = new AuthStore(server, device);
-    const session = await readAuthSession(device.keyValueStorage);
-    if (session) {
-      await store.openSession(session);
-    }
+    await store.reloadSession();
     return store;
+  }
+
+  /** Follows the stored session, which another browser tab may have started or ended. */
+  reloadSession(): Promise<void> {
+    return this.reloadMutex.runExclusive(async () => {
+      const session = await readAuthSession(this.device.keyValueStorage);
+      if (!session) {
+        this.close();
+        this.state.setState({ account: null });
+      } else if (session.token !== this.state.getState().account?.session.token) {
+        await this.openSession(session);
+      }
+    });
   }
 
   async startSession({ token, user }: Schemas["AuthResponse"]): Promise<void> {

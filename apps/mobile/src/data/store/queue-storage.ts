@@ -3,7 +3,7 @@ import { isPlainObject, omit } from "es-toolkit";
 import { parseJson } from "@/lib/json";
 import type { KeyValueStorage } from "@/lib/storage/types";
 
-import { getUserKeyPrefix, listKeys } from "../storage-keys";
+import { getQueueKeyPrefix, listKeys } from "../storage-keys";
 import type { PendingChange } from "./pending-change";
 
 const QUEUE_FORMAT_VERSION = 1;
@@ -21,7 +21,7 @@ export class QueueStorage {
     private readonly storage: KeyValueStorage,
     userId: string,
   ) {
-    this.keyPrefix = `${getUserKeyPrefix(userId)}change:`;
+    this.keyPrefix = getQueueKeyPrefix(userId);
   }
 
   async listIds(): Promise<string[]> {

@@ -2,14 +2,26 @@ import { useEffect } from "react";
 import { AppState, Platform } from "react-native";
 
 import { subscribeToConnectivity } from "@/lib/connectivity";
+import { subscribeToExternalChanges } from "@/lib/storage/external-changes";
 
 import type { Account } from "../account";
+import { getQueueKeyPrefix } from "../storage-keys";
 
 // A suspended phone app leaves its socket half-open. A hidden browser tab keeps running.
 const IS_SUSPENDED_IN_BACKGROUND = Platform.select({ web: false, default: true });
 
-/** Syncs at start, on a socket event, on a reconnect and on a return to the foreground. */
-export function useSyncTriggers({ engine, realtime }: Account): void {
+/**
+ * Syncs at start, on a socket event, on a reconnect, on a return to the foreground and when
+ * another browser tab changes the queue.
+ */
+export function useSyncTriggers({ engine, realtime, session, store }: Account): void {
+  useEffect(() => {
+    // A cycle reloads the queue too, but may first wait for a request that is timing out.
+    const adoptChanges = (): void =>
+      void Promise.allSettled([store.reloadQueue(), engine.requestSync()]);
+    return subscribeToExternalChanges(getQueueKeyPrefix(session.userId), adoptChanges);
+  }, [engine, session, store]);
+
   useEffect(() => {
     function resumeSync(): void {
       void engine.requestSync();
