@@ -11,5 +11,11 @@ export default defineConfig({
   timeout: 60_000,
   expect: { timeout: 10_000 },
   reporter: "list",
-  use: { ...PHONE_OPTIONS, launchOptions: getLaunchOptions(), screenshot: "only-on-failure" },
+  use: {
+    ...PHONE_OPTIONS,
+    launchOptions: getLaunchOptions(),
+    screenshot: "only-on-failure",
+    // Each test has a new profile, in which a worker would download the app a second time.
+    serviceWorkers: "block",
+  },
 });

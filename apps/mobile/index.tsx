@@ -4,6 +4,7 @@ import { registerRootComponent } from "expo";
 
 import { runBackgroundSync } from "@/features/notifications/background-sync";
 import { getApiUrl } from "@/lib/api-url";
+import { installOfflineCache } from "@/lib/app-updates";
 import { defineBackgroundTask } from "@/lib/notifications/background-task";
 import { Root } from "@/root";
 import { createBillingService } from "@/services/billing";
@@ -18,4 +19,5 @@ const services: Services = {
 };
 
 defineBackgroundTask(() => runBackgroundSync(services));
+void installOfflineCache();
 registerRootComponent(() => <Root services={services} />);
