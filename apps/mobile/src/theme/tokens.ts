@@ -56,6 +56,6 @@ export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 export const motion = { enterMs: 260, exitMs: 160 } as const;
 
-export const opacities = { hovered: 0.85, pressed: 0.6, disabled: 0.45 } as const;
+export const opacities = { hoverShade: 0.04, hovered: 0.85, pressed: 0.6, disabled: 0.45 } as const;
 
 export const shadows = { floating: "0 6px 16px rgba(0, 0, 0, 0.22)" } as const;

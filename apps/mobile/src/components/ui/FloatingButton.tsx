@@ -2,6 +2,7 @@ import { useFocusEffect } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { useShortcut } from "@/lib/keyboard/use-shortcut";
 import { radius, shadows, sizes, spacing } from "@/theme";
 
 import type { LabeledAction } from "./Button";
@@ -17,6 +18,7 @@ export function FloatingButton({
   onPress,
 }: FloatingButtonProps): ReactElement {
   useFocusEffect(registerFloatingButton);
+  useShortcut("newItem", onPress);
   return (
     <IconButton
       variant="filled"

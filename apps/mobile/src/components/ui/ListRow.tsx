@@ -25,6 +25,8 @@ export type ListRowProps = {
   hasChevron?: boolean;
   hasSeparator?: boolean;
   isSelected?: boolean;
+  /** Tints the row whose item is open beside the list. */
+  isMarked?: boolean;
   isDestructive?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -46,6 +48,7 @@ export function ListRow({
   hasChevron,
   hasSeparator = true,
   isSelected,
+  isMarked,
   isDestructive,
   disabled,
   style,
@@ -81,12 +84,12 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isMarked && styles.marked]}>
       {onPress ? (
         <Touchable
           aria-label={accessibleName}
           feedback="highlight"
-          isSelected={isSelected}
+          isSelected={isMarked || isSelected}
           disabled={disabled}
           onPress={onPress}
           onLongPress={onLongPress}
@@ -114,6 +117,7 @@ function Subtitle({ text }: { text: string }): ReactElement | null {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: "row" },
+  marked: { backgroundColor: colors.primaryTint },
   body: {
     flex: 1,
     flexDirection: "row",

@@ -5,12 +5,15 @@ import { Platform, type StyleProp, View, type ViewStyle } from "react-native";
 import {
   createThemedStyles,
   fontWeights,
+  opacities,
   radius,
   sizes,
   spacing,
   typography,
   useTheme,
 } from "@/theme";
+
+import { HoverableView } from "./HoverableView";
 
 type SegmentedSwitchProps<Value> = {
   options: readonly { value: Value; label: string }[];
@@ -41,7 +44,10 @@ export function SegmentedSwitch<Value>({
   const accessibilityProps = { testIDS: labels, accessibilityHintSeperator: "/" };
 
   return (
-    <View style={[styles.container, { minWidth: options.length * MIN_SEGMENT_WIDTH }, style]}>
+    <HoverableView
+      hoverStyle={styles.hovered}
+      style={[styles.container, { minWidth: options.length * MIN_SEGMENT_WIDTH }, style]}
+    >
       {!IS_SYSTEM_CONTROL && <View style={styles.track} />}
       <SegmentedControl
         {...accessibilityProps}
@@ -59,12 +65,13 @@ export function SegmentedSwitch<Value>({
         sliderStyle={styles.slider}
         style={styles.control}
       />
-    </View>
+    </HoverableView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { height: sizes.touchTarget, justifyContent: "center" },
+  hovered: { opacity: opacities.hovered },
   track: {
     position: "absolute",
     left: 0,

@@ -2,8 +2,10 @@ import { Portal } from "@gorhom/portal";
 import { type ReactElement, useEffect, useId, useState } from "react";
 import { Keyboard } from "react-native";
 
+import { isWideWindow } from "@/lib/wide-window";
 import { motion } from "@/theme";
 
+import { FloatingPanel } from "./FloatingPanel";
 import { ModalLayer } from "./ModalLayer";
 import { SheetContent, type SheetContentProps } from "./SheetContent";
 import { SheetPanel } from "./SheetPanel";
@@ -17,9 +19,9 @@ type SheetProps = SheetVisibilityProps &
   };
 
 /**
- * A bottom sheet whose children are mounted anew each time it opens. They render in
- * OverlayProvider's portal, one commit after their parent and outside the screen's contexts, so
- * the state of a text input belongs in a child component.
+ * A bottom sheet, or a floating panel in a wide window, whose children are mounted anew each time
+ * it opens. They render in OverlayProvider's portal, one commit after their parent and outside the
+ * screen's contexts, so the state of a text input belongs in a child component.
  */
 export function Sheet({
   isOpen,
@@ -31,11 +33,14 @@ export function Sheet({
   const [phase, setPhase] = useState<"closed" | "open" | "closing">("closed");
   const [openCount, setOpenCount] = useState(0);
   const [swipeCount, setSwipeCount] = useState(0);
+  // Chosen on opening, because another panel would remount the children after a rotation.
+  const [isFloating, setIsFloating] = useState(false);
 
   if (isOpen && phase !== "open") {
     setPhase("open");
     setOpenCount(openCount + 1);
     setSwipeCount(0);
+    setIsFloating(isWideWindow());
   }
   if (!isOpen && phase === "open") setPhase("closing");
 
@@ -57,6 +62,8 @@ export function Sheet({
   }
 
   if (phase === "closed") return null;
+  const panelProps = { isOpen, hasFixedHeight: contentProps.layout === "list" };
+  const content = <SheetContent isOpen={isOpen} {...contentProps} />;
   return (
     <Portal key={openCount}>
       <ModalLayer
@@ -65,14 +72,13 @@ export function Sheet({
         label={label ?? contentProps.title}
         onClose={onClose}
       >
-        <SheetPanel
-          isOpen={isOpen}
-          hasFixedHeight={contentProps.layout === "list"}
-          swipeCount={swipeCount}
-          onSwipeDown={handleSwipeDown}
-        >
-          <SheetContent isOpen={isOpen} {...contentProps} />
-        </SheetPanel>
+        {isFloating ? (
+          <FloatingPanel {...panelProps}>{content}</FloatingPanel>
+        ) : (
+          <SheetPanel {...panelProps} swipeCount={swipeCount} onSwipeDown={handleSwipeDown}>
+            {content}
+          </SheetPanel>
+        )}
       </ModalLayer>
     </Portal>
   );

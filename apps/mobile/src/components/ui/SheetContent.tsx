@@ -1,12 +1,13 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { memo, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { sizes, spacing } from "@/theme";
 
 import { Button, type LabeledAction } from "./Button";
 import { Text } from "./Text";
+import { useIsInBottomSheet } from "./use-is-in-bottom-sheet";
 
 export type SheetContentProps = {
   isOpen: boolean;
@@ -22,6 +23,9 @@ export type SheetContentProps = {
 export const SheetContent = memo(
   function SheetContent({ title, action, layout, children }: SheetContentProps): ReactElement {
     const insets = useSafeAreaInsets();
+    const isInBottomSheet = useIsInBottomSheet();
+    const ScrollContainer = isInBottomSheet ? BottomSheetScrollView : ScrollView;
+    const bottomInset = isInBottomSheet ? insets.bottom : 0;
 
     const header = title !== undefined && (
       <View style={styles.header}>
@@ -47,13 +51,13 @@ export const SheetContent = memo(
       );
     }
     return (
-      <BottomSheetScrollView
+      <ScrollContainer
         keyboardShouldPersistTaps="always"
-        contentContainerStyle={{ paddingBottom: Math.max(insets.bottom, spacing.sm) }}
+        contentContainerStyle={{ paddingBottom: Math.max(bottomInset, spacing.sm) }}
       >
         {header}
         {children}
-      </BottomSheetScrollView>
+      </ScrollContainer>
     );
   },
   (_, nextProps) => !nextProps.isOpen,

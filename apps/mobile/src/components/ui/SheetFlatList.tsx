@@ -1,17 +1,20 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
-import type { ComponentProps, ReactElement } from "react";
+import type { ReactElement } from "react";
+import { FlatList, type FlatListProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsInBottomSheet } from "./use-is-in-bottom-sheet";
+
 /** The virtualized list of a Sheet with `layout="list"`. */
-export function SheetFlatList<Item>(
-  props: ComponentProps<typeof BottomSheetFlatList<Item>>,
-): ReactElement {
+export function SheetFlatList<Item>(props: FlatListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
-  return (
+  return useIsInBottomSheet() ? (
     <BottomSheetFlatList
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: insets.bottom }}
       {...props}
     />
+  ) : (
+    <FlatList keyboardShouldPersistTaps="handled" {...props} />
   );
 }

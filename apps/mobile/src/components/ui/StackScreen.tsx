@@ -6,26 +6,38 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTranslate } from "@/i18n";
 import { navigateBack } from "@/lib/navigation";
+import { useIsWideWindow } from "@/lib/wide-window";
 import { createThemedStyles, sizes, spacing, typography, useTheme } from "@/theme";
 
+import { DocumentTitle } from "./DocumentTitle";
 import { IconButton } from "./IconButton";
 import { ScreenBanner } from "./ScreenBanner";
+import { Text } from "./Text";
 
 export type StackScreenProps = {
   title?: string;
+  /** Names a screen without a `title` in the browser's tab and history. */
+  documentTitle?: string;
   /** The controls at the end of the header. */
   actions?: ReactNode;
   hasHeader?: boolean;
+  /** A screen that the sidebar lists needs no back button beside the sidebar. */
+  isInSidebar?: boolean;
   children: ReactNode;
 };
 
 const HAS_SYSTEM_HEADER = Platform.OS !== "web";
 
-/** A screen under the stack's header. Its content stays clear of the keyboard and the home bar. */
+/**
+ * A screen under the stack's header. Its content stays clear of the keyboard and the home bar.
+ * In a wide window the header is part of the content's column instead, as on a tab screen.
+ */
 export function StackScreen({
   title = "",
+  documentTitle = title,
   actions,
   hasHeader = true,
+  isInSidebar = false,
   children,
 }: StackScreenProps): ReactElement {
   const { colors } = useTheme();
@@ -33,6 +45,8 @@ export function StackScreen({
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext);
   const navigation = useNavigation();
+  const isWide = useIsWideWindow();
+  const hasStackHeader = hasHeader && !isWide;
   const hasSystemBackButton = HAS_SYSTEM_HEADER && navigation.canGoBack();
   const { fontSize, fontWeight } = typography.headline;
 
@@ -41,7 +55,7 @@ export function StackScreen({
       style={[
         styles.screen,
         {
-          paddingTop: hasHeader ? 0 : insets.top,
+          paddingTop: hasStackHeader ? 0 : insets.top,
           paddingBottom: insets.bottom,
           paddingLeft: insets.left,
           paddingRight: insets.right,
@@ -51,7 +65,7 @@ export function StackScreen({
       <Stack.Screen
         options={{
           title,
-          headerShown: hasHeader,
+          headerShown: hasStackHeader,
           headerTitle: title === "" ? renderNoTitle : title,
           headerShadowVisible: false,
           headerBackButtonDisplayMode: "minimal",
@@ -62,13 +76,27 @@ export function StackScreen({
           headerRight: actions ? () => <View style={styles.actions}>{actions}</View> : undefined,
         }}
       />
+      <DocumentTitle title={documentTitle} />
       <ScreenBanner />
       {/* Android needs the padding too: an edge-to-edge window is not resized for the keyboard. */}
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={hasHeader ? headerHeight : 0}
+        keyboardVerticalOffset={hasStackHeader ? headerHeight : 0}
         style={styles.column}
       >
+        {hasHeader && isWide && (
+          <View style={[styles.wideHeader, isInSidebar && styles.withoutBackButton]}>
+            {!isInSidebar && <BackButton />}
+            <View style={styles.content}>
+              {title !== "" && (
+                <Text role="heading" variant="largeTitle" numberOfLines={1}>
+                  {title}
+                </Text>
+              )}
+            </View>
+            {actions}
+          </View>
+        )}
         <View style={styles.content}>{children}</View>
       </KeyboardAvoidingView>
     </View>
@@ -96,6 +124,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { flex: 1, alignSelf: "center", width: "100%", maxWidth: sizes.maxContentWidth },
   content: { flex: 1 },
+  wideHeader: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: sizes.touchTarget,
+    marginTop: spacing.lg,
+    marginBottom: spacing.xs,
+    paddingRight: spacing.xs + spacing.xxs,
+  },
+  withoutBackButton: { paddingLeft: spacing.screen },
   actions: {
     flexDirection: "row",
     alignItems: "center",

@@ -38,17 +38,22 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 /** Above the bottom bar and beside the floating button, or at the top if the bottom is covered. */
 function useToastPosition(): ViewStyle {
   const insets = useSafeAreaInsets();
-  const { modals, floatingButtonCount, dockedHeight } = useOverlayLayout();
+  const { modals, floatingButtonCount, dockedHeight, sidebarWidth, paneWidth } = useOverlayLayout();
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
-  if (modals.length > 0 || isKeyboardVisible) return { top: insets.top, right: 0 };
+  if (modals.length > 0 || isKeyboardVisible) return { top: insets.top, left: 0, right: 0 };
   if (floatingButtonCount > 0) {
     return {
       bottom: Math.max(dockedHeight, insets.bottom) + spacing.xs,
-      right: sizes.floatingButton + spacing.md,
+      left: sidebarWidth,
+      right: paneWidth + sizes.floatingButton + spacing.md,
     };
   }
   // A stack screen may end in a bar of its own, such as the comment field.
-  return { bottom: Math.max(dockedHeight, insets.bottom + sizes.tabBar), right: 0 };
+  return {
+    bottom: Math.max(dockedHeight, insets.bottom + sizes.tabBar),
+    left: sidebarWidth,
+    right: paneWidth,
+  };
 }
 
 function subscribeToKeyboard(listener: () => void): () => void {
@@ -62,7 +67,6 @@ function subscribeToKeyboard(listener: () => void): () => void {
 const styles = StyleSheet.create({
   region: {
     position: "absolute",
-    left: 0,
     alignItems: "center",
     padding: spacing.screen,
     pointerEvents: "box-none",

@@ -46,10 +46,10 @@ export function Touchable({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   // Without a width, the outline shows only when the browser draws it for keyboard focus.
-  focusRing: { outlineColor: colors.primary, outlineOffset: -1 },
+  focusRing: { outlineColor: colors.primary, outlineOffset: -2 },
   opacityHovered: { opacity: opacities.hovered },
   opacityPressed: { opacity: opacities.pressed },
-  highlightHovered: { backgroundColor: applyOpacity(colors.textPrimary, 0.04) },
+  highlightHovered: { backgroundColor: applyOpacity(colors.textPrimary, opacities.hoverShade) },
   highlightPressed: { backgroundColor: applyOpacity(colors.textPrimary, 0.08) },
   disabled: { opacity: opacities.disabled },
 }));

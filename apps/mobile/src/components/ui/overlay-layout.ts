@@ -6,7 +6,12 @@ type Modal = { modalId: string; hostId: string };
 /** The id of the OverlayProvider that hosts a modal. Providers can be nested. */
 export const ModalHostContext = createContext("");
 
-type OverlayLayout = {
+/** The widths of the columns on either side of the screen; 0 for a column that is not shown. */
+type SidePanels = { sidebarWidth: number; paneWidth: number };
+
+const NO_SIDE_PANELS: SidePanels = { sidebarWidth: 0, paneWidth: 0 };
+
+type OverlayLayout = SidePanels & {
   /** The open sheets and dialogs, topmost last. */
   modals: Modal[];
   floatingButtonCount: number;
@@ -16,6 +21,7 @@ type OverlayLayout = {
 
 /** What currently covers the screen, so that overlays can stay clear of each other. */
 export const useOverlayLayout = create<OverlayLayout>(() => ({
+  ...NO_SIDE_PANELS,
   modals: [],
   floatingButtonCount: 0,
   dockedHeight: 0,
@@ -44,4 +50,10 @@ export function registerDockedPanel(height: number): () => void {
   useOverlayLayout.setState((layout) => ({ dockedHeight: layout.dockedHeight + height }));
   return () =>
     useOverlayLayout.setState((layout) => ({ dockedHeight: layout.dockedHeight - height }));
+}
+
+/** Returns the function that unregisters the panels. */
+export function registerSidePanels(panels: SidePanels): () => void {
+  useOverlayLayout.setState(panels);
+  return () => useOverlayLayout.setState(NO_SIDE_PANELS);
 }

@@ -15,6 +15,7 @@ import type { ScheduleBlock } from "@/domain/schedule/blocks";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import type { LanePlacement } from "@/domain/schedule/overlap-layout";
 import { getMovedRange, getResizedRange, SLOT_MINUTES } from "@/domain/schedule/slots";
+import { useIsPaneTask } from "@/features/tasks/task-pane";
 import { useLocaleSettings, useTranslate } from "@/i18n";
 import type { CalendarDate, TimeRange } from "@/lib/time";
 import { radius, sizes, spacing } from "@/theme";
@@ -53,6 +54,7 @@ export const TimelineBlock = memo(function TimelineBlock({
   const translate = useTranslate();
   const { timeZone } = useLocaleSettings();
   const appearance = useItemAppearance(item);
+  const isPaneTask = useIsPaneTask(item.task?.id);
   const { timeText, accessibleName } = useItemText(item, date);
 
   const { top, height } = getVerticalBounds(block);
@@ -98,6 +100,7 @@ export const TimelineBlock = memo(function TimelineBlock({
       >
         <Touchable
           aria-label={accessibleName}
+          isSelected={isPaneTask || undefined}
           accessibilityActions={accessibilityActions}
           onAccessibilityAction={handleAccessibilityAction}
           onPress={() => onOpen(item)}
@@ -112,6 +115,11 @@ export const TimelineBlock = memo(function TimelineBlock({
             top={top}
             scrollY={scrollY}
           />
+          {isPaneTask && (
+            <View
+              style={[StyleSheet.absoluteFill, styles.mark, { borderColor: appearance.textColor }]}
+            />
+          )}
         </Touchable>
       </Draggable>
       {isResizable && (
@@ -140,6 +148,7 @@ export const TimelineBlock = memo(function TimelineBlock({
 const styles = StyleSheet.create({
   bounds: { position: "absolute", padding: sizes.hairline },
   fill: { flex: 1 },
+  mark: { borderWidth: spacing.xxs, borderRadius: radius.block },
   handle: { position: "absolute", right: 0, bottom: 0, width: sizes.touchTarget, maxWidth: "100%" },
   handleTarget: {
     flex: 1,

@@ -3,12 +3,14 @@ import { View } from "react-native";
 
 import { IndentGuides } from "@/components/tasks/IndentGuides";
 import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
+import { HoverableView } from "@/components/ui/HoverableView";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useRejection, useRow } from "@/data/store/hooks";
-import { createThemedStyles, sizes, spacing } from "@/theme";
+import { applyOpacity, createThemedStyles, opacities, sizes, spacing } from "@/theme";
 
 import type { MetadataOptions } from "./metadata-items";
+import { useIsPaneTask } from "./task-pane";
 import { TaskMetadata } from "./TaskMetadata";
 import { RejectionReason, RetryButton } from "./TaskRejection";
 import { useOpenTask } from "./use-open-task";
@@ -53,6 +55,7 @@ export const TaskListItem = memo(function TaskListItem({
   const task = useRow("tasks", taskId);
   const rejectedChange = useRejection("tasks", taskId);
   const openTask = useOpenTask();
+  const isPaneTask = useIsPaneTask(taskId);
   const { toggleTask } = useTaskActions();
   if (!task) return null;
 
@@ -64,7 +67,10 @@ export const TaskListItem = memo(function TaskListItem({
   );
 
   return (
-    <View style={[styles.row, isCompact && styles.compactRow]}>
+    <HoverableView
+      style={[styles.row, isCompact && styles.compactRow, isPaneTask && styles.marked]}
+      hoverStyle={!isPaneTask && styles.hovered}
+    >
       {depth > 0 && <IndentGuides depth={depth} />}
       <View style={styles.content}>
         <View style={styles.line}>
@@ -72,6 +78,7 @@ export const TaskListItem = memo(function TaskListItem({
             {leading ?? <TaskCheckbox task={task} onPress={() => toggleTask(task)} />}
           </View>
           <Touchable
+            isSelected={isPaneTask || undefined}
             onPress={onPress ?? (() => openTask(taskId))}
             onLongPress={onLongPress}
             accessibilityActions={accessibilityActions.map(({ label }) => ({ name: label, label }))}
@@ -97,13 +104,15 @@ export const TaskListItem = memo(function TaskListItem({
         </View>
         {rejectedChange && isCompact && <RetryButton change={rejectedChange} />}
       </View>
-    </View>
+    </HoverableView>
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: "row", paddingLeft: spacing.screen },
   compactRow: { paddingLeft: spacing.md },
+  marked: { backgroundColor: colors.primaryTint },
+  hovered: { backgroundColor: applyOpacity(colors.textPrimary, opacities.hoverShade) },
   content: { flex: 1, borderBottomWidth: sizes.hairline, borderBottomColor: colors.separator },
   line: { flexDirection: "row", marginLeft: -CHECKBOX_INSET },
   leading: { justifyContent: "center" },

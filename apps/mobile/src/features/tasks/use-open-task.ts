@@ -1,7 +1,14 @@
 import { useRouter } from "expo-router";
 
+import { isWideWindow } from "@/lib/wide-window";
+
+import { openTaskPane } from "./task-pane";
+
 /** Returns the one function through which the app opens Task detail. */
 export function useOpenTask(): (taskId: string) => void {
   const router = useRouter();
-  return (taskId) => router.push({ pathname: "/task/[id]", params: { id: taskId } });
+  return (taskId) => {
+    if (isWideWindow()) openTaskPane(taskId);
+    else router.push({ pathname: "/task/[id]", params: { id: taskId } });
+  };
 }

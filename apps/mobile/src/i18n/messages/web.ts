@@ -1,7 +1,25 @@
 import { defineMessages } from "../define-messages";
 
 export const web = defineMessages({
-  en: {},
-  de: {},
-  es: {},
+  en: {
+    sidebar: "Sidebar",
+    taskPane: "Task details",
+    closeTaskPane: "Close task details",
+    updateReady: "A new version of Daybranch is ready",
+    reload: "Reload",
+  },
+  de: {
+    sidebar: "Seitenleiste",
+    taskPane: "Aufgabendetails",
+    closeTaskPane: "Aufgabendetails schließen",
+    updateReady: "Eine neue Version von Daybranch ist bereit",
+    reload: "Neu laden",
+  },
+  es: {
+    sidebar: "Barra lateral",
+    taskPane: "Detalles de la tarea",
+    closeTaskPane: "Cerrar los detalles de la tarea",
+    updateReady: "Hay una nueva versión de Daybranch",
+    reload: "Recargar",
+  },
 });

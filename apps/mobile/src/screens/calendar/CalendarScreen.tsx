@@ -67,6 +67,8 @@ export function CalendarScreen(): ReactElement {
   return (
     <DragProvider>
       <TabScreen
+        isFullWidth
+        documentTitle={translate("more.tabs.calendar")}
         title={isMonthNameTooLong ? monthName.slice(0, SHORT_MONTH_LENGTH) : monthName}
         subtitle={
           isWeek ? formatDateRange(startDate, addDays(startDate, dayCount - 1)) : date.slice(0, 4)

@@ -42,6 +42,7 @@ export function ContactDetailScreen({ contactId }: { contactId: string }): React
 
   return (
     <StackScreen
+      documentTitle={contact.name}
       actions={
         <Button
           variant="plain"

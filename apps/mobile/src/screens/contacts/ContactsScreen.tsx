@@ -20,7 +20,7 @@ export function ContactsScreen(): ReactElement {
   const translate = useTranslate();
   const hasContacts = listSortedContacts(useTable("contacts")).length > 0;
   return (
-    <StackScreen title={translate("contacts.title")}>
+    <StackScreen isInSidebar title={translate("contacts.title")}>
       {hasContacts ? (
         <ContactList />
       ) : (

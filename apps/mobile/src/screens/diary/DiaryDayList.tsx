@@ -57,12 +57,6 @@ export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: sizes.maxContentWidth,
-    paddingBottom: sizes.floatingButtonClearance,
-  },
+  content: { flexGrow: 1, paddingBottom: sizes.floatingButtonClearance },
   emptyAboveSuggestions: { flexGrow: 0 },
 });

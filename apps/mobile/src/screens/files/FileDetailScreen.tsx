@@ -31,7 +31,7 @@ export function FileDetailScreen({ fileId }: { fileId: string }): ReactElement {
 
   const isOwner = file.ownerId === userId;
   return (
-    <StackScreen actions={isOwner && <FileMenu file={file} />}>
+    <StackScreen documentTitle={file.name} actions={isOwner && <FileMenu file={file} />}>
       <RejectionNotice table="files" rowId={fileId} />
       <FileDetail file={file} isOwner={isOwner} />
     </StackScreen>

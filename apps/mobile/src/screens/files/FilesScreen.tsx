@@ -29,7 +29,7 @@ export function FilesScreen(): ReactElement {
   const uploadAction = { label: translate("files.upload"), onPress: () => setIsPicking(true) };
 
   return (
-    <StackScreen title={translate("files.title")}>
+    <StackScreen isInSidebar title={translate("files.title")}>
       {files.length > 0 || hasUploads ? (
         <FileList files={files} />
       ) : (

@@ -10,11 +10,12 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useTableSelector } from "@/data/store/hooks";
 import { getMessageDetails } from "@/domain/message-details";
-import { markMessageRead } from "@/domain/messages";
+import { getMessageTarget, markMessageRead } from "@/domain/messages";
 import type { Message } from "@/domain/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { getHeadline, listHeadlineParts } from "@/features/messages/describe-message";
 import { getMessageHref } from "@/features/messages/message-href";
+import { useOpenTask } from "@/features/tasks/use-open-task";
 import { DueDateLine } from "@/features/team/DueDateLine";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
@@ -32,6 +33,7 @@ export const MessageListItem = memo(function MessageListItem({
   const translate = useTranslate();
   const { formatTime } = useFormatters();
   const runAction = useRunAction();
+  const openTask = useOpenTask();
   const {
     dueDate = null,
     unansweredTask,
@@ -46,7 +48,8 @@ export const MessageListItem = memo(function MessageListItem({
 
   function openMessage(): void {
     const href = getMessageHref(message);
-    if (href) router.push(href);
+    if (getMessageTarget(message) === "task" && message.refId) openTask(message.refId);
+    else if (href) router.push(href);
     markRead();
   }
 

@@ -36,6 +36,7 @@ export function MessagesScreen(): ReactElement {
 
   return (
     <StackScreen
+      isInSidebar
       title={translate("more.rows.messages")}
       actions={
         unreadCount > 0 && (

@@ -7,7 +7,7 @@ import { usePullToRefresh, useSyncStatus } from "@/data/sync/hooks";
 import { useUploadCounts } from "@/data/uploads/hooks";
 import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
 import { useFormatters, useTranslate } from "@/i18n";
-import { sizes, spacing } from "@/theme";
+import { spacing } from "@/theme";
 
 import { AccountSection } from "./AccountSection";
 import { OrganizeSection } from "./OrganizeSection";
@@ -50,6 +50,6 @@ function useSyncSummary(): string {
 }
 
 const styles = StyleSheet.create({
-  content: { maxWidth: sizes.maxContentWidth, paddingBottom: spacing.xl },
+  content: { paddingBottom: spacing.xl },
   cards: { gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
 });

@@ -6,7 +6,10 @@ import { Text, type TextProps } from "@/components/ui/Text";
 import { findExcerpt, splitByMatches } from "@/domain/search/highlight";
 import { createThemedStyles } from "@/theme";
 
-type SearchResultRowProps = Pick<ListRowProps, "icon" | "leading" | "value" | "onPress"> & {
+type SearchResultRowProps = Pick<
+  ListRowProps,
+  "icon" | "leading" | "value" | "isMarked" | "onPress"
+> & {
   query: string;
   title: string;
   metadata?: ReactNode;

@@ -10,6 +10,7 @@ import { findExcerpt } from "@/domain/search/highlight";
 import type { SearchedTableName } from "@/domain/search/search";
 import { useCurrentVersion } from "@/features/files/use-current-version";
 import { TaskMetadata } from "@/features/tasks/TaskMetadata";
+import { useIsPaneTask } from "@/features/tasks/task-pane";
 import { useOpenTask } from "@/features/tasks/use-open-task";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { getDateInZone } from "@/lib/time";
@@ -29,6 +30,7 @@ export const RESULT_COMPONENTS: Record<SearchedTableName, ComponentType<ResultPr
 function TaskResult({ rowId, query }: ResultProps): ReactElement | null {
   const translate = useTranslate();
   const openTask = useOpenTask();
+  const isPaneTask = useIsPaneTask(rowId);
   const task = useRow("tasks", rowId);
   if (!task) return null;
   return (
@@ -39,6 +41,7 @@ function TaskResult({ rowId, query }: ResultProps): ReactElement | null {
       details={[task.notes]}
       metadata={<TaskMetadata showParent task={task} />}
       value={task.status === "done" ? translate("search.done") : undefined}
+      isMarked={isPaneTask}
       onPress={() => openTask(rowId)}
     />
   );

@@ -10,11 +10,15 @@ import { useAuthState } from "@/data/auth/hooks";
 import { useSyncTriggers } from "@/data/sync/use-sync-triggers";
 import { TaskLimitSheet } from "@/features/actions/TaskLimitSheet";
 import { NotificationManager } from "@/features/notifications/NotificationManager";
+import { QuickAddProvider } from "@/features/quick-add/QuickAddProvider";
 import { TimeZoneOffer } from "@/features/settings/TimeZoneOffer";
 import { SyncStatusBanner } from "@/features/sync/SyncStatusBanner";
 
 import { FirstSyncScreen } from "./FirstSyncScreen";
+import { GlobalShortcuts } from "./GlobalShortcuts";
 import { useSyncNotices } from "./use-sync-notices";
+import { useUpdateNotice } from "./use-update-notice";
+import { WideLayout } from "../wide/WideLayout";
 
 export function AccountLayout(): ReactElement | null {
   const { account } = useAuthState();
@@ -38,15 +42,21 @@ function AccountStack(): ReactElement {
   const hasSynced = useStore(account.store.state, (state) => state.lastSyncedAtMs !== null);
   useSyncTriggers(account);
   useSyncNotices();
+  useUpdateNotice();
 
   if (!hasSynced) {
     return <FirstSyncScreen />;
   }
   return (
     <ScreenBannerContext value={<SyncStatusBanner />}>
-      <Stack>
-        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-      </Stack>
+      <QuickAddProvider>
+        <WideLayout>
+          <Stack>
+            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+          </Stack>
+        </WideLayout>
+        <GlobalShortcuts />
+      </QuickAddProvider>
       <TaskLimitSheet />
       <NotificationManager />
       <TimeZoneOffer />

@@ -12,6 +12,8 @@ import { useAuthSession } from "@/data/auth/hooks";
 import { createQueryClient } from "@/data/query-client";
 
 import { AppearanceProvider } from "./AppearanceProvider";
+import { RedirectAfterSignIn } from "./RedirectAfterSignIn";
+import { useDocumentMetadata } from "./use-document-metadata";
 
 export function RootLayout(): ReactElement {
   const [queryClient] = useState(createQueryClient);
@@ -24,6 +26,8 @@ export function RootLayout(): ReactElement {
         <AuthProvider>
           <AppearanceProvider>
             <OverlayProvider>
+              {/* It renders first, to read the address before RootStack replaces it with Sign in. */}
+              <RedirectAfterSignIn />
               <RootStack />
             </OverlayProvider>
           </AppearanceProvider>
@@ -35,6 +39,7 @@ export function RootLayout(): ReactElement {
 
 function RootStack(): ReactElement {
   const isSignedIn = useAuthSession() !== null;
+  useDocumentMetadata();
   useEffect(() => {
     hideSplashScreen();
   }, []);

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { DockedPanel } from "@/components/ui/DockedPanel";
 import { TimerBar } from "@/features/diary/TimerBar";
 import { useUnreadCount } from "@/features/messages/use-unread-count";
+import { useIsWideWindow } from "@/lib/wide-window";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { TabButton } from "./TabButton";
@@ -12,6 +13,7 @@ import { TABS } from "./tabs";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const hasSidebar = useIsWideWindow();
   const unreadCount = useUnreadCount();
 
   function selectRoute({ key, name }: { key: string; name: string }): void {
@@ -20,6 +22,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     navigation.navigate(name);
   }
 
+  if (hasSidebar) {
+    return (
+      <DockedPanel style={[styles.dock, { paddingBottom: insets.bottom }]}>
+        <TimerBar />
+      </DockedPanel>
+    );
+  }
   return (
     <DockedPanel style={styles.dock}>
       <TimerBar />

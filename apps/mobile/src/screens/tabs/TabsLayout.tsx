@@ -1,8 +1,16 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 
+import { TAB_BACK_BEHAVIOR } from "@/lib/tab-navigation";
+
 import { TabBar } from "./TabBar";
 
 export function TabsLayout(): ReactElement {
-  return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
+  return (
+    <Tabs
+      backBehavior={TAB_BACK_BEHAVIOR}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    />
+  );
 }

@@ -13,6 +13,7 @@ import { isTaskOwner } from "@/domain/tasks/permissions";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useFormatters, useTranslate } from "@/i18n";
+import { useDismissKey } from "@/lib/keyboard/use-dismiss-key";
 import type { CalendarDate } from "@/lib/time";
 import {
   type ColorName,
@@ -23,7 +24,6 @@ import {
 } from "@/theme";
 
 import { ParentPickerSheet } from "./ParentPickerSheet";
-import { useDismissKey } from "./use-dismiss-key";
 import type { MoveHandler } from "./use-move-tasks";
 
 type SelectionBarProps = {

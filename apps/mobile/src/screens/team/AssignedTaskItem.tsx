@@ -16,6 +16,7 @@ import {
 } from "@/domain/team/assigned-tasks";
 import { useTeammateName } from "@/features/assignment/use-teammates";
 import { RejectionReason, RetryButton } from "@/features/tasks/TaskRejection";
+import { useIsPaneTask } from "@/features/tasks/task-pane";
 import { useOpenTask } from "@/features/tasks/use-open-task";
 import { DueDateLine } from "@/features/team/DueDateLine";
 import { useFormatters, useTranslate } from "@/i18n";
@@ -39,6 +40,7 @@ export const AssignedTaskItem = memo(function AssignedTaskItem({
   const translate = useTranslate();
   const { formatRelativeDateTime } = useFormatters();
   const openTask = useOpenTask();
+  const isPaneTask = useIsPaneTask(task.id);
   const assigneeName = useTeammateName(task.assigneeId);
   const declineReason = useTableSelector((tables) => findDeclineReason(tables.comments, task));
   const rejectedChange = useRejection("tasks", task.id);
@@ -46,6 +48,7 @@ export const AssignedTaskItem = memo(function AssignedTaskItem({
   const rowProps = {
     title: task.title,
     leading: <Avatar name={assigneeName} size={sizes.chip} />,
+    isMarked: isPaneTask,
     onPress: (): void => openTask(task.id),
   };
   if (rejectedChange) {

@@ -37,6 +37,7 @@ export function TeamScreen({ teamId }: { teamId?: string }): ReactElement {
 
   return (
     <StackScreen
+      isInSidebar
       title={team?.name ?? translate("more.rows.team")}
       actions={
         team && (

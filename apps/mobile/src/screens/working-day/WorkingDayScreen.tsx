@@ -51,6 +51,8 @@ export function WorkingDayScreen(): ReactElement {
   return (
     <DragProvider>
       <TabScreen
+        isFullWidth
+        documentTitle={translate("more.tabs.workingDay")}
         title={title}
         subtitle={formatLongDate(date, today)}
         onSubtitlePress={() => setIsDatePickerOpen(true)}

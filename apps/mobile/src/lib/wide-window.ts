@@ -1,0 +1,19 @@
+import { useSyncExternalStore } from "react";
+import { Dimensions } from "react-native";
+
+import { sizes } from "@/theme";
+
+/** Returns whether the window has room for the sidebar and for Task detail beside a list. */
+export function isWideWindow(): boolean {
+  return Dimensions.get("window").width >= sizes.wideLayoutMinWidth;
+}
+
+/** Unlike `useWindowDimensions`, this re-renders only when the answer changes. */
+export function useIsWideWindow(): boolean {
+  return useSyncExternalStore(subscribeToDimensions, isWideWindow);
+}
+
+function subscribeToDimensions(listener: () => void): () => void {
+  const subscription = Dimensions.addEventListener("change", listener);
+  return () => subscription.remove();
+}

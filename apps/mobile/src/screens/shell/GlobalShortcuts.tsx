@@ -1,0 +1,14 @@
+import { router } from "expo-router";
+
+import { useOpenQuickAdd } from "@/features/quick-add/QuickAddProvider";
+import { useShortcut } from "@/lib/keyboard/use-shortcut";
+
+/** The keyboard shortcuts that work on every signed-in screen. */
+export function GlobalShortcuts(): null {
+  useShortcut("quickAdd", useOpenQuickAdd());
+  useShortcut("search", () => router.navigate("/search"));
+  useShortcut("close", () => {
+    if (router.canDismiss()) router.back();
+  });
+  return null;
+}

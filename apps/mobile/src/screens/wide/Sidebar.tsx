@@ -1,0 +1,112 @@
+import { useSegments } from "expo-router";
+import type { ReactElement } from "react";
+import { FlatList, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { CountBadge } from "@/components/ui/CountBadge";
+import { Dot } from "@/components/ui/Dot";
+import { Logo } from "@/components/ui/Logo";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { Text } from "@/components/ui/Text";
+import { useTable } from "@/data/store/hooks";
+import { getContextTree } from "@/domain/contexts/context-tree";
+import { useItemFilter } from "@/features/filters/use-item-filter";
+import { useUnreadCount } from "@/features/messages/use-unread-count";
+import { useTranslate } from "@/i18n";
+import { createThemedStyles, sizes, spacing } from "@/theme";
+
+import {
+  findActiveDestination,
+  PRIMARY_DESTINATIONS,
+  SECONDARY_DESTINATIONS,
+  type Destination,
+} from "./destinations";
+import { SidebarCommands } from "./SidebarCommands";
+import { SidebarLink } from "./SidebarLink";
+
+const LOGO_SIZE = 28;
+
+export function Sidebar({ width }: { width: number }): ReactElement {
+  const translate = useTranslate();
+  const styles = useStyles();
+  const { top, bottom, left } = useSafeAreaInsets();
+  const segments: string[] = useSegments();
+  const contextNodes = getContextTree(useTable("contexts")).nodes;
+  const unreadCount = useUnreadCount();
+  const [filter, setFilter] = useItemFilter("tasks");
+
+  const activeHref = findActiveDestination(segments)?.href;
+  const filteredContextId = filter.contextIds.length === 1 ? filter.contextIds[0] : undefined;
+  const activeContextId = activeHref === "/tasks" ? filteredContextId : undefined;
+
+  function clearContextFilter(): void {
+    if (filteredContextId) setFilter({ ...filter, contextIds: [] });
+  }
+
+  function renderDestination({ href, isTab, icon, labelKey }: Destination): ReactElement {
+    return (
+      <SidebarLink
+        key={href}
+        href={href}
+        isTab={isTab}
+        icon={icon}
+        label={translate(labelKey)}
+        isActive={href === activeHref && !activeContextId}
+        trailing={href === "/messages" && <CountBadge count={unreadCount} />}
+        onPress={href === "/tasks" ? clearContextFilter : undefined}
+      />
+    );
+  }
+
+  return (
+    <View
+      role="navigation"
+      aria-label={translate("web.sidebar")}
+      style={[styles.sidebar, { width, paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}
+    >
+      <View style={styles.brand}>
+        <Logo size={LOGO_SIZE} />
+        <Text variant="headline">Daybranch</Text>
+      </View>
+      <FlatList
+        data={contextNodes}
+        keyExtractor={({ row }) => row.id}
+        renderItem={({ item: { row, depth } }) => (
+          <SidebarLink
+            href={{ pathname: "/tasks", params: { contextId: row.id } }}
+            isTab
+            leading={<Dot color={row.color} />}
+            label={row.name}
+            depth={depth}
+            isActive={row.id === activeContextId}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            {PRIMARY_DESTINATIONS.map(renderDestination)}
+            <View style={styles.secondary}>{SECONDARY_DESTINATIONS.map(renderDestination)}</View>
+            {contextNodes.length > 0 && <SectionHeader title={translate("more.rows.contexts")} />}
+          </>
+        }
+        contentContainerStyle={styles.list}
+      />
+      <SidebarCommands />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
+  sidebar: {
+    borderRightWidth: sizes.hairline,
+    borderRightColor: colors.separator,
+    backgroundColor: isDark ? colors.surface : colors.controlBackground,
+  },
+  brand: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
+  list: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  secondary: { paddingTop: spacing.lg },
+}));

@@ -1,0 +1,60 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Text } from "@/components/ui/Text";
+import { useOpenQuickAdd } from "@/features/quick-add/QuickAddProvider";
+import { useTranslate } from "@/i18n";
+import type { ShortcutName } from "@/lib/keyboard/shortcut-keys";
+import { getShortcutLabel } from "@/lib/keyboard/shortcuts";
+import { createThemedStyles, sizes, spacing } from "@/theme";
+
+import { SidebarRow } from "./SidebarRow";
+
+export function SidebarCommands(): ReactElement {
+  const translate = useTranslate();
+  const styles = useStyles();
+  const openQuickAdd = useOpenQuickAdd();
+  return (
+    <View style={styles.commands}>
+      <SidebarRow
+        icon="add-circle-outline"
+        label={translate("quickAdd.title")}
+        trailing={<ShortcutHint name="quickAdd" />}
+        onPress={openQuickAdd}
+      />
+      <SidebarRow
+        icon="search-outline"
+        label={translate("common.search")}
+        trailing={<ShortcutHint name="search" />}
+        onPress={() => router.navigate("/search")}
+      />
+    </View>
+  );
+}
+
+function ShortcutHint({ name }: { name: ShortcutName }): ReactElement | null {
+  const styles = useStyles();
+  const label = getShortcutLabel(name);
+  if (!label) return null;
+  return (
+    <Text variant="caption" color="textSecondary" align="center" style={styles.key}>
+      {label}
+    </Text>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  commands: {
+    padding: spacing.sm,
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.separator,
+  },
+  key: {
+    minWidth: sizes.icon,
+    borderWidth: sizes.hairline,
+    borderColor: colors.separator,
+    borderRadius: spacing.xs,
+    backgroundColor: colors.background,
+  },
+}));
