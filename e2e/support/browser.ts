@@ -8,6 +8,12 @@ export const PHONE_OPTIONS = {
   timezoneId: "UTC",
 };
 
+export const DESKTOP_OPTIONS = {
+  viewport: { width: 1280, height: 800 },
+  hasTouch: false,
+  isMobile: false,
+};
+
 export function getLaunchOptions() {
   const executablePath = [process.env.CHROMIUM_PATH, "chromium", "chromium-browser"]
     .map((command) => command && which.sync(command, { nothrow: true }))

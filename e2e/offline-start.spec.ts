@@ -1,0 +1,58 @@
+import type { Page } from "@playwright/test";
+
+import { closeQuickAdd, submitQuickAdd } from "./pages/quick-add";
+import { getTaskButton } from "./pages/wide";
+import { expect, test } from "./support/fixtures";
+
+test.use({ serviceWorkers: "allow" });
+
+async function openWithServiceWorker(page: Page) {
+  await page.goto("/tasks");
+  await expect(page).toHaveTitle("Tasks · Daybranch");
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
+    .toBe("activated");
+}
+
+test("a reload while offline shows synced and unsynced tasks", async ({ page, context, user }) => {
+  await user.pushRows("tasks", [{ title: "Report" }]);
+  await openWithServiceWorker(page);
+  await context.setOffline(true);
+  await page.getByRole("button", { name: "Add task" }).tap();
+  await submitQuickAdd(page, "Buy stamps");
+  await closeQuickAdd(page);
+
+  await page.reload();
+
+  await expect(getTaskButton(page, "Report")).toBeVisible();
+  await expect(getTaskButton(page, "Buy stamps")).toBeVisible();
+});
+
+test("the service worker leaves the API to the server", async ({ page }) => {
+  await openWithServiceWorker(page);
+
+  const response = await page.goto("/api/health");
+
+  expect(response.fromServiceWorker()).toBe(false);
+});
+
+test("a new release takes over and offers a reload", async ({ page }) => {
+  await openWithServiceWorker(page);
+
+  // A browser treats a changed script address as it does changed script content.
+  await page.evaluate(async () => {
+    await navigator.serviceWorker.register("/service-worker.js?release=2");
+  });
+
+  await expect(page.getByText("A new version of Daybranch is ready")).toBeVisible();
+});
+
+test("the browser accepts the manifest", async ({ page, context }) => {
+  await page.goto("/");
+  const session = await context.newCDPSession(page);
+
+  const { errors, data } = await session.send("Page.getAppManifest");
+
+  expect(errors).toEqual([]);
+  expect(JSON.parse(data)).toMatchObject({ name: "Daybranch", display: "standalone" });
+});

@@ -1,0 +1,61 @@
+import { getQuickAddInput, submitQuickAdd } from "./pages/quick-add";
+import { getPaneTitle, getTaskPane } from "./pages/wide";
+import { DESKTOP_OPTIONS } from "./support/browser";
+import { expect, test } from "./support/fixtures";
+
+test.use(DESKTOP_OPTIONS);
+
+test("Q adds a task from any screen", async ({ page, user }) => {
+  await page.goto("/contacts");
+  await expect(page).toHaveTitle("Contacts · Daybranch");
+
+  await page.keyboard.press("q");
+  await expect(getQuickAddInput(page)).toHaveValue("");
+  await submitQuickAdd(page, "Buy stamps");
+
+  await expect.poll(() => user.pullRows("tasks")).toMatchObject([{ title: "Buy stamps" }]);
+});
+
+test("N adds the current screen's kind of item", async ({ page }) => {
+  await page.goto("/contacts");
+  await expect(page).toHaveTitle("Contacts · Daybranch");
+
+  await page.keyboard.press("n");
+
+  await expect(page).toHaveURL("/contact/new");
+});
+
+test("a slash opens Search, and Escape leaves its field and then the screen", async ({ page }) => {
+  await page.goto("/tasks");
+  await expect(page).toHaveTitle("Tasks · Daybranch");
+
+  await page.keyboard.press("/");
+  await expect(page.getByRole("searchbox")).toBeFocused();
+  await page.keyboard.press("Escape");
+  await expect(page.getByRole("searchbox")).not.toBeFocused();
+  await page.keyboard.press("Escape");
+
+  await expect(page).toHaveURL("/tasks");
+});
+
+test("Escape closes the task pane and not the screen beside it", async ({ page, user }) => {
+  const [taskId] = await user.pushRows("tasks", [{ title: "Report" }]);
+  await page.goto(`/contacts?task=${taskId}`);
+  await getTaskPane(page).getByRole("heading", { name: "Subtasks" }).click();
+
+  await page.keyboard.press("Escape");
+
+  await expect(getTaskPane(page)).toBeHidden();
+  await expect(page).toHaveURL("/contacts");
+});
+
+test("shortcut keys are plain text in a field", async ({ page, user }) => {
+  const [taskId] = await user.pushRows("tasks", [{ title: "Report" }]);
+  await page.goto(`/tasks?task=${taskId}`);
+
+  await getPaneTitle(page).press("End");
+  await page.keyboard.type(" q/n");
+
+  await expect(getPaneTitle(page)).toHaveValue("Report q/n");
+  await expect(page.getByRole("dialog")).toBeHidden();
+});
