@@ -21,6 +21,11 @@ export const test = base.extend<Fixtures>({
   page: async ({ page }, provide) => {
     const uncaughtErrors: Error[] = [];
     page.on("pageerror", (error) => uncaughtErrors.push(error));
+    page.on("console", (message) => {
+      if (message.text().includes("Content Security Policy")) {
+        uncaughtErrors.push(new Error(message.text()));
+      }
+    });
     await provide(page);
     expect(uncaughtErrors).toEqual([]);
   },
