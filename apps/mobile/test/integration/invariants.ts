@@ -77,11 +77,20 @@ export function expectEachCommentOnce(comments: Rows["comments"], changes: Appli
 
 /** No kind of message occurs more often than the changes that cause it. */
 export function expectNoDuplicateMessage(messages: Rows["messages"], changes: AppliedChange[]) {
-  const commentTexts = messages.filter(({ kind }) => kind === "comment").map(({ text }) => text);
-  expect(commentTexts).toEqual(uniq(commentTexts));
-  for (const status of ["assigned", "accepted", "declined", "done"]) {
-    const messageCount = messages.filter(({ kind }) => kind === `task_${status}`).length;
-    const changeCount = changes.filter(({ payload }) => payload.status === status).length;
-    expect(messageCount).toBeLessThanOrEqual(changeCount);
+  const causesByKind = {
+    comment: (payload) => "body" in payload,
+    // Restoring an assigned task from Trash announces it again.
+    task_assigned: (payload) => payload.status === "assigned" || payload.deletedAt === null,
+    task_accepted: (payload) => payload.status === "accepted",
+    task_declined: (payload) => payload.status === "declined",
+    task_done: (payload) => payload.status === "done",
+  };
+  for (const [kind, isCause] of Object.entries(causesByKind)) {
+    const messageCount = messages.filter((message) => message.kind === kind).length;
+    const causeCount = changes.filter(({ payload }) => isCause(payload)).length;
+    expect(messageCount).toBeLessThanOrEqual(causeCount);
   }
+  // The server blanks the excerpts of a task that the recipient can no longer see.
+  const excerpts = messages.flatMap(({ kind, text }) => (kind === "comment" && text ? text : []));
+  expect(excerpts).toEqual(uniq(excerpts));
 }
