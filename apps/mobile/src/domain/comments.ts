@@ -4,8 +4,6 @@ import { weakMapMemoize } from "reselect";
 import { type ActionContext, createRow, type RowChange } from "./changes";
 import { listActiveRows, type RowMap, type TaskComment } from "./rows";
 
-export const MAX_COMMENT_LENGTH = 4000;
-
 /** Returns the thread of `taskId`, oldest first. */
 export const listTaskComments = weakMapMemoize(
   (comments: RowMap<TaskComment>, taskId: string): TaskComment[] =>

@@ -1,5 +1,6 @@
 import { weakMapMemoize } from "reselect";
 
+import type { ContactRole } from "./contacts/contact-role";
 import { getContextTree } from "./contexts/context-tree";
 import {
   type CalendarEvent,
@@ -10,8 +11,6 @@ import {
   type Task,
 } from "./rows";
 import { listSubtree } from "./tree";
-
-export type ContactRole = NonNullable<Task["contactRole"]>;
 
 /** The filter that Tasks and Calendar share. An empty value matches everything. */
 export type ItemFilter = {

@@ -1,5 +1,6 @@
 import type { CreatableTableName, RequiredFields } from "./changes";
 import type { Row, User } from "./rows";
+import { DEFAULT_PRIORITY } from "./tasks/priority";
 
 export type ChangeAuthor = Pick<User, "id" | "displayName">;
 
@@ -29,7 +30,7 @@ export function getRowDefaults(author: ChangeAuthor, createdAt: string): RowDefa
       assigneeId: null,
       parentId: null,
       contactRole: null,
-      priority: 4,
+      priority: DEFAULT_PRIORITY,
       dueDate: null,
       scheduledStart: null,
       scheduledEnd: null,

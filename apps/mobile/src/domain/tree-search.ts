@@ -1,4 +1,4 @@
-import { foldText } from "@/lib/text";
+import { createNameMatcher } from "@/lib/text";
 
 import { isInSubtree, type Tree, type TreeNode, type TreeRow } from "./tree";
 
@@ -8,16 +8,6 @@ type TreeSearch<Value> = {
   /** These rows and their descendants are left out. */
   excludedRootIds?: readonly string[];
 };
-
-/** Returns a test for whether a name holds every word of `query`, ignoring case and accents. */
-export function createNameMatcher(query: string): (name: string) => boolean {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return () => true;
-  return (name) => {
-    const foldedName = foldText(name);
-    return words.every((word) => foldedName.includes(word));
-  };
-}
 
 /** Returns the nodes whose name matches `query`, in depth-first order. */
 export function searchTree<Value extends TreeRow>(

@@ -12,3 +12,13 @@ export function foldText(text: string): string {
 export function splitQuery(query: string): string[] {
   return foldText(query).split(/\s+/).filter(Boolean);
 }
+
+/** Returns a test for whether a name holds every word of `query`, ignoring case and accents. */
+export function createNameMatcher(query: string): (name: string) => boolean {
+  const words = splitQuery(query);
+  if (words.length === 0) return () => true;
+  return (name) => {
+    const foldedName = foldText(name);
+    return words.every((word) => foldedName.includes(word));
+  };
+}

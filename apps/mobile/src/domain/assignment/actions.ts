@@ -1,10 +1,11 @@
+import { listTeammates } from "@/domain/team/teammates";
+
 import { type ActionContext, type RowChange, updateRow } from "../changes";
 import { addComment } from "../comments";
 import type { RowMap, Task } from "../rows";
 import { isTaskOwner } from "../tasks/permissions";
 import { findActiveTask, getTaskTree } from "../tasks/task-tree";
 import { listDescendants, listSubtree } from "../tree";
-import { listTeammates } from "./teammates";
 
 type SubtaskOptions = { includeSubtasks: boolean };
 

@@ -3,9 +3,6 @@ import { isEqual, pickBy, uniq } from "es-toolkit";
 import { type ActionContext, createRow, deleteRow, type RowChange, updateRow } from "../changes";
 import type { Contact } from "../rows";
 
-export const MAX_CONTACT_DETAIL_LENGTH = 320;
-export const MAX_CONTACT_DETAIL_COUNT = 50;
-
 export type ContactDraft = Pick<Contact, "name" | "organization" | "phones" | "emails" | "notes">;
 
 export function createContact(context: ActionContext, draft: ContactDraft): RowChange[] {

@@ -5,8 +5,6 @@ import { foldText } from "@/lib/text";
 
 import { type Contact, listActiveRows, type RowMap } from "../rows";
 
-export const MAX_CONTACT_NAME_LENGTH = 120;
-
 /** Sorts by folded name, because each `Intl.Collator` comparison is a native call on Hermes. */
 export const listSortedContacts = weakMapMemoize((contacts: RowMap<Contact>): Contact[] => {
   const entries = listActiveRows(contacts).map((contact) => ({

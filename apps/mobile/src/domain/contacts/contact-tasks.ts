@@ -1,6 +1,6 @@
 import { weakMapMemoize } from "reselect";
 
-import type { ContactRole } from "../filters";
+import type { ContactRole } from "./contact-role";
 import type { RowMap, Task } from "../rows";
 import { getTaskTree } from "../tasks/task-tree";
 

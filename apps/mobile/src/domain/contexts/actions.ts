@@ -9,7 +9,6 @@ import { getContextTree } from "./context-tree";
 export type ContextColor = Context["color"];
 
 export const CONTEXT_COLORS = ["green", "blue", "amber", "violet", "rose", "teal"] as const;
-export const MAX_CONTEXT_NAME_LENGTH = 80;
 
 type ContextDraft = { name: string; parentId?: string | null; color?: ContextColor };
 

@@ -1,5 +1,6 @@
 import { clamp, pick } from "es-toolkit";
 
+import type { ReminderFields } from "@/domain/reminders/reminder-fields";
 import {
   type CalendarDate,
   getDateInZone,
@@ -25,8 +26,9 @@ type Details = Pick<
   CalendarEvent,
   "title" | "allDay" | "contextId" | "contactId" | "location" | "notes"
 >;
-type Reminder = Pick<CalendarEvent, "reminderAt" | "reminderMinutesBefore">;
-type DraftFields = Details & Reminder & Pick<CalendarEvent, "start" | "end" | "recurrenceRule">;
+type DraftFields = Details &
+  ReminderFields &
+  Pick<CalendarEvent, "start" | "end" | "recurrenceRule">;
 
 /** The values of the event form. */
 export type EventDraft = Details & {
@@ -34,11 +36,8 @@ export type EventDraft = Details & {
   range: TimeRange;
   /** The rule, and the start date for which it was chosen. */
   repeat: { rule: string; date: CalendarDate } | null;
-  reminder: Reminder;
+  reminder: ReminderFields;
 };
-
-export const MAX_EVENT_TITLE_LENGTH = 200;
-export const MAX_LOCATION_LENGTH = 500;
 
 /** The time that an all-day event takes if it is switched to a timed one. */
 const DEFAULT_START_MINUTE = 9 * MINUTES_PER_HOUR;
@@ -115,7 +114,7 @@ export function getDraftRule(
 }
 
 /** A set time would fire once, so in a series it becomes the same lead before every occurrence. */
-export function getDraftReminder(draft: EventDraft, user: User): Reminder {
+export function getDraftReminder(draft: EventDraft, user: User): ReminderFields {
   const { reminder, repeat, range, allDay } = draft;
   if (!repeat || reminder.reminderAt === null) return reminder;
   const { startMs } = getStoredRange(range, allDay, user.timeZone);

@@ -1,3 +1,4 @@
+import { MAX_FILE_NAME_LENGTH } from "@/domain/field-limits";
 import {
   applyAction,
   buildActionContext,
@@ -13,7 +14,7 @@ import { getFileKind } from "./file-kind";
 import { getStorageUsedBytes, listRecentFiles } from "./file-list";
 import { findExceededLimit } from "./limits";
 import { linkFile, listLinkedTaskIds, listTaskFiles, unlinkFile } from "./links";
-import { createUniqueFileName, isSameFileName, keepExtension, MAX_FILE_NAME_LENGTH } from "./names";
+import { createUniqueFileName, isSameFileName, keepExtension } from "./names";
 
 const DELETED_AT = "2027-01-11T09:00:00.000Z";
 

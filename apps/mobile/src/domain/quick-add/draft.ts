@@ -1,9 +1,9 @@
 import { isNil, omitBy, pick } from "es-toolkit";
 
 import type { ActionContext, RowChange } from "@/domain/changes";
+import { MAX_TASK_TITLE_LENGTH } from "@/domain/field-limits";
 import type { RowMap, Task } from "@/domain/rows";
 import { createTasks, type TaskDraft } from "@/domain/tasks/create";
-import { MAX_TASK_TITLE_LENGTH } from "@/domain/tasks/limits";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { getSpanText } from "@/lib/text-span";
 

@@ -1,6 +1,7 @@
 import { isUndefined, omitBy } from "es-toolkit";
 
-import { listTeammates } from "../assignment/teammates";
+import { listTeammates } from "@/domain/team/teammates";
+
 import { type ActionContext, createRow, type Fields, type RowChange } from "../changes";
 import { findActiveRow, type Task } from "../rows";
 import { placeRows, SORT_ORDER_GAP } from "../sort-order";

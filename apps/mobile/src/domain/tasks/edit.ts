@@ -7,8 +7,6 @@ import { getFirstOccurrenceDate, getTaskOccurrenceDate } from "../recurrence";
 import type { Task } from "../rows";
 import { isTaskOwner } from "./permissions";
 
-export const MAX_NOTES_LENGTH = 20_000;
-
 /** The fields that change without a side effect on the diary, the tree or an assignment. */
 export type TaskEdit = Partial<
   Pick<

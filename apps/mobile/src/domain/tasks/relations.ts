@@ -1,7 +1,8 @@
 import { countBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
-import { listTeammates } from "../assignment/teammates";
+import { listTeammates } from "@/domain/team/teammates";
+
 import {
   type Context,
   type FileLink,

@@ -2,8 +2,6 @@ import { weakMapMemoize } from "reselect";
 
 import type { RowMap, Team, TeamMember } from "../rows";
 
-export const MAX_TEAM_NAME_LENGTH = 80;
-
 /** Returns, by name, the teams in which `userId` has `status`. */
 export const listTeams = weakMapMemoize(
   (

@@ -2,10 +2,8 @@ import type { ReactElement } from "react";
 import type { FieldPath, FieldValues } from "react-hook-form";
 
 import { FormTextField, type FormTextFieldProps } from "@/components/ui/FormTextField";
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from "@/domain/field-limits";
 import { useTranslate } from "@/i18n";
-
-const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_LENGTH = 256;
 
 /** With `isNew`, it enforces the minimum length and lets the system suggest a password. */
 export function PasswordField<Values extends FieldValues, Name extends FieldPath<Values>>({

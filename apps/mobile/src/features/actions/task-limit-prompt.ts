@@ -1,7 +1,7 @@
 import { Keyboard } from "react-native";
 import { create } from "zustand";
 
-import type { OpenTaskLimitError } from "@/domain/tasks/limit-check";
+import type { OpenTaskLimitError } from "@/domain/tasks/open-task-limit";
 
 /** `error` outlives `isOpen`, so that the sheet keeps its text while it closes. */
 type PromptState = { isOpen: boolean; error: OpenTaskLimitError | null };

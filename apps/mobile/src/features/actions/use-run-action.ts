@@ -2,7 +2,7 @@ import { useToast } from "@/components/ui/use-toast";
 import { useAccount } from "@/data/account-context";
 import { StorageWriteError } from "@/data/store/queue-storage";
 import type { Action, RowChange } from "@/domain/changes";
-import { checkOpenTaskLimit, OpenTaskLimitError } from "@/domain/tasks/limit-check";
+import { checkOpenTaskLimit, OpenTaskLimitError } from "@/domain/tasks/open-task-limit";
 import { invertChanges } from "@/domain/undo";
 import { useTranslate } from "@/i18n";
 

@@ -7,11 +7,11 @@ import { IconCircle } from "@/components/ui/IconCircle";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
 import type { Task } from "@/domain/rows";
+import { useTeammates } from "@/features/team/use-teammates";
 import { useTranslate } from "@/i18n";
 import { sizes } from "@/theme";
 
 import { useAssignmentActions } from "./use-assignment-actions";
-import { useTeammates } from "./use-teammates";
 
 type AssigneePickerSheetProps = SheetVisibilityProps & { task: Task };
 

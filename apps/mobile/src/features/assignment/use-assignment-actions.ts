@@ -8,9 +8,9 @@ import {
   listSubtasksToAssign,
   takeBackTask,
 } from "@/domain/assignment/actions";
-import type { Teammate } from "@/domain/assignment/teammates";
 import type { Action } from "@/domain/changes";
-import { MAX_COMMENT_LENGTH } from "@/domain/comments";
+import { MAX_COMMENT_LENGTH } from "@/domain/field-limits";
+import type { Teammate } from "@/domain/team/teammates";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useTranslate } from "@/i18n";
 

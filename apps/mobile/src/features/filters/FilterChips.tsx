@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { Chip } from "@/components/ui/Chip";
 import { useRow } from "@/data/store/hooks";
+import { CONTACT_ROLES } from "@/domain/contacts/contact-role";
 import type { ItemFilter } from "@/domain/filters";
 import { ContactPickerSheet } from "@/features/pickers/ContactPickerSheet";
 import { useTranslate } from "@/i18n";
@@ -10,8 +11,6 @@ import { ContextFilterSheet } from "./ContextFilterSheet";
 import { OptionChip } from "./OptionChip";
 
 type FilterChipsProps = { filter: ItemFilter; onChange: (filter: ItemFilter) => void };
-
-const CONTACT_ROLES = [null, "for_them", "by_them"] as const;
 
 /** The context and contact chips of Tasks and Calendar, for use inside a `ChipRow`. */
 export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElement {
@@ -45,7 +44,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
       {contact && (
         <OptionChip
           title={translate("filters.role")}
-          options={CONTACT_ROLES.map((value) => ({
+          options={[null, ...CONTACT_ROLES].map((value) => ({
             value,
             label: translate(`filters.roles.${value ?? "any"}`),
           }))}

@@ -5,25 +5,24 @@ import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
 import { Sheet } from "@/components/ui/Sheet";
 import { useTable } from "@/data/store/hooks";
 import { createRow } from "@/domain/changes";
-import { listSortedContacts, MAX_CONTACT_NAME_LENGTH } from "@/domain/contacts/contact-list";
+import { listSortedContacts } from "@/domain/contacts/contact-list";
+import { CONTACT_ROLES, type ContactRole } from "@/domain/contacts/contact-role";
+import { MAX_CONTACT_NAME_LENGTH } from "@/domain/field-limits";
 import type { Task } from "@/domain/rows";
-import { createNameMatcher } from "@/domain/tree-search";
 import { useTranslate } from "@/i18n";
+import { createNameMatcher } from "@/lib/text";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
 import { PickerList } from "./PickerList";
 
 export type ContactSelection = Pick<Task, "contactId" | "contactRole">;
-type ContactRole = NonNullable<Task["contactRole"]>;
 
 type ContactPickerSheetProps = PickerSheetProps<ContactSelection> & {
   selectedId: string | null;
   /** Passing a role, even null, shows the switch between "for" and "by". */
   role?: ContactRole | null;
 };
-
-const CONTACT_ROLES: ContactRole[] = ["for_them", "by_them"];
 
 export function ContactPickerSheet(props: ContactPickerSheetProps): ReactElement {
   const translate = useTranslate();

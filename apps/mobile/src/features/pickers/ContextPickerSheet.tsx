@@ -3,8 +3,9 @@ import type { ReactElement } from "react";
 import { Icon } from "@/components/ui/Icon";
 import { Sheet } from "@/components/ui/Sheet";
 import { useTable } from "@/data/store/hooks";
-import { createContext, MAX_CONTEXT_NAME_LENGTH } from "@/domain/contexts/actions";
+import { createContext } from "@/domain/contexts/actions";
 import { getContextTree } from "@/domain/contexts/context-tree";
+import { MAX_CONTEXT_NAME_LENGTH } from "@/domain/field-limits";
 import { searchTree } from "@/domain/tree-search";
 import { useTranslate } from "@/i18n";
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 
 import { MenuSheet } from "@/components/ui/MenuSheet";
+import { DEFAULT_PRIORITY, PRIORITIES } from "@/domain/tasks/priority";
 import { useTranslate } from "@/i18n";
 import { getPriorityColor, useTheme } from "@/theme";
 
 import type { PickerSheetProps } from "./picker-sheet";
-import { DEFAULT_PRIORITY, PRIORITIES, useDescribePriority } from "./use-describe-priority";
+import { useDescribePriority } from "./use-describe-priority";
 
 type PriorityPickerSheetProps = PickerSheetProps<number> & { priority?: number };
 

@@ -8,6 +8,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { useNowMs } from "@/data/clock";
 import { useCurrentUser } from "@/data/store/hooks";
+import { NO_REMINDER, type ReminderFields } from "@/domain/reminders/reminder-fields";
 import { useTranslate } from "@/i18n";
 import {
   addDays,
@@ -20,10 +21,10 @@ import { createThemedStyles, spacing } from "@/theme";
 
 import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
 import { getSuggestedTimeMs } from "./suggested-time";
-import { NO_REMINDER, type Reminder, useDescribeReminder } from "./use-describe-reminder";
+import { useDescribeReminder } from "./use-describe-reminder";
 
-type ReminderPickerSheetProps = PickerSheetProps<Reminder> & {
-  reminder: Reminder;
+type ReminderPickerSheetProps = PickerSheetProps<ReminderFields> & {
+  reminder: ReminderFields;
   /** Whether the item has a start time for a reminder to precede. */
   hasStart: boolean;
   /** The day that is proposed for a reminder at a set time. */
@@ -112,7 +113,7 @@ function ReminderOptions(props: ReminderPickerSheetProps): ReactElement {
   );
 }
 
-function createTimedReminder(timeMs: number): Reminder {
+function createTimedReminder(timeMs: number): ReminderFields {
   return { ...NO_REMINDER, reminderAt: formatInstant(timeMs) };
 }
 

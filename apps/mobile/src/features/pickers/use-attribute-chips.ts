@@ -3,11 +3,12 @@ import type { ComponentProps } from "react";
 import type { Chip } from "@/components/ui/Chip";
 import { useTable } from "@/data/store/hooks";
 import { findActiveRow, type Task } from "@/domain/rows";
+import { DEFAULT_PRIORITY } from "@/domain/tasks/priority";
 import { useDescribeRecurrence } from "@/features/recurrence/use-describe-recurrence";
 import { useTranslate } from "@/i18n";
 import { getContextColor, getPriorityColor, useTheme } from "@/theme";
 
-import { DEFAULT_PRIORITY, useDescribePriority } from "./use-describe-priority";
+import { useDescribePriority } from "./use-describe-priority";
 
 export type ChipAppearance = Pick<
   ComponentProps<typeof Chip>,

@@ -1,7 +1,5 @@
+import { DEFAULT_PRIORITY, PRIORITIES } from "@/domain/tasks/priority";
 import { useTranslate } from "@/i18n";
-
-export const PRIORITIES = [1, 2, 3, 4] as const;
-export const DEFAULT_PRIORITY = 4;
 
 export function useDescribePriority(): (priority: number) => string {
   const translate = useTranslate();

@@ -1,15 +1,10 @@
 import { useToday } from "@/data/clock";
-import type { Task } from "@/domain/rows";
+import type { ReminderFields } from "@/domain/reminders/reminder-fields";
 import { useFormatters, useTranslate } from "@/i18n";
 import { MINUTES_PER_DAY } from "@/lib/time";
 
-/** The reminder of a task or an event. At most one of the two fields is set. */
-export type Reminder = Pick<Task, "reminderAt" | "reminderMinutesBefore">;
-
-export const NO_REMINDER: Reminder = { reminderAt: null, reminderMinutesBefore: null };
-
 /** Returns a function that puts a reminder into words, or gives null if there is none. */
-export function useDescribeReminder(): (reminder: Reminder) => string | null {
+export function useDescribeReminder(): (reminder: ReminderFields) => string | null {
   const translate = useTranslate();
   const { formatDuration, formatRelativeDateTime } = useFormatters();
   const today = useToday();

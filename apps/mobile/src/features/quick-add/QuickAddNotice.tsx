@@ -3,9 +3,9 @@ import { View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { MAX_TASK_TITLE_LENGTH } from "@/domain/field-limits";
 import type { DraftError } from "@/domain/quick-add/draft";
 import type { ParsedTask } from "@/domain/quick-add/parse";
-import { MAX_TASK_TITLE_LENGTH } from "@/domain/tasks/limits";
 import { type Translate, useTranslate } from "@/i18n";
 import { type ColorName, createThemedStyles, sizes, spacing } from "@/theme";
 

@@ -6,11 +6,11 @@ import { useCurrentUser } from "@/data/store/hooks";
 import { NO_DATE } from "@/domain/quick-add/draft";
 import { moveBlockToDate } from "@/domain/quick-add/resolve-fields";
 import type { MatchKind, QuickAddFields } from "@/domain/quick-add/types";
+import { DEFAULT_PRIORITY } from "@/domain/tasks/priority";
 import { ContactPickerSheet } from "@/features/pickers/ContactPickerSheet";
 import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
 import { PriorityPickerSheet } from "@/features/pickers/PriorityPickerSheet";
 import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
-import { DEFAULT_PRIORITY } from "@/features/pickers/use-describe-priority";
 import { useTranslate } from "@/i18n";
 
 export type QuickAddPicker = "parent" | Exclude<MatchKind, "recurrence">;

@@ -9,8 +9,8 @@ import { StackScreen } from "@/components/ui/StackScreen";
 import { Text } from "@/components/ui/Text";
 import { useTable, useTableSelector } from "@/data/store/hooks";
 import { usePullToRefresh } from "@/data/sync/hooks";
+import { CONTACT_ROLES, type ContactRole } from "@/domain/contacts/contact-role";
 import { getContactTasks } from "@/domain/contacts/contact-tasks";
-import type { ContactRole } from "@/domain/filters";
 import { findActiveRow, type Task } from "@/domain/rows";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
@@ -21,8 +21,6 @@ import { sizes, spacing } from "@/theme";
 
 import { ContactDetails } from "./ContactDetails";
 import { ContactHeader } from "./ContactHeader";
-
-const ROLES: ContactRole[] = ["for_them", "by_them"];
 
 export function ContactDetailScreen({ contactId }: { contactId: string }): ReactElement {
   const translate = useTranslate();
@@ -35,7 +33,7 @@ export function ContactDetailScreen({ contactId }: { contactId: string }): React
 
   if (!contact) return <MissingRowScreen />;
 
-  const tabs = ROLES.map((value) => ({
+  const tabs = CONTACT_ROLES.map((value) => ({
     value,
     label: `${translate(`contacts.${value}.tab`)} · ${tasksByRole[value].filter(isOpen).length}`,
   }));

@@ -4,9 +4,12 @@ import { StyleSheet, View } from "react-native";
 
 import { RowFormScreen } from "@/components/forms/RowFormScreen";
 import { FormTextField } from "@/components/ui/FormTextField";
-import { type ContactDraft, MAX_CONTACT_DETAIL_LENGTH } from "@/domain/contacts/actions";
-import { MAX_CONTACT_NAME_LENGTH } from "@/domain/contacts/contact-list";
-import { MAX_NOTES_LENGTH } from "@/domain/tasks/edit";
+import type { ContactDraft } from "@/domain/contacts/actions";
+import {
+  MAX_CONTACT_DETAIL_LENGTH,
+  MAX_CONTACT_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+} from "@/domain/field-limits";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 

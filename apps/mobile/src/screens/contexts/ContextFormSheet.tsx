@@ -7,12 +7,8 @@ import { FormTextField } from "@/components/ui/FormTextField";
 import { Sheet } from "@/components/ui/Sheet";
 import { useConfirmDiscard } from "@/components/ui/use-discard-guard";
 import type { ActionContext, RowChange } from "@/domain/changes";
-import {
-  createContext,
-  MAX_CONTEXT_NAME_LENGTH,
-  renameContext,
-  setContextColor,
-} from "@/domain/contexts/actions";
+import { createContext, renameContext, setContextColor } from "@/domain/contexts/actions";
+import { MAX_CONTEXT_NAME_LENGTH } from "@/domain/field-limits";
 import type { Context } from "@/domain/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { type Translate, useTranslate } from "@/i18n";

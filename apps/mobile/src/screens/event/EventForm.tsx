@@ -6,9 +6,13 @@ import { type RowFormHandlers, RowFormScreen } from "@/components/forms/RowFormS
 import { FormTextField } from "@/components/ui/FormTextField";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useTableSelector } from "@/data/store/hooks";
-import { type EventDraft, MAX_EVENT_TITLE_LENGTH, MAX_LOCATION_LENGTH } from "@/domain/events";
+import type { EventDraft } from "@/domain/events";
+import {
+  MAX_EVENT_TITLE_LENGTH,
+  MAX_LOCATION_LENGTH,
+  MAX_NOTES_LENGTH,
+} from "@/domain/field-limits";
 import { type CalendarEvent, findActiveRow } from "@/domain/rows";
-import { MAX_NOTES_LENGTH } from "@/domain/tasks/edit";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { TaskListItem } from "@/features/tasks/TaskListItem";

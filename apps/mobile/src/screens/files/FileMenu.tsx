@@ -5,9 +5,9 @@ import { MenuSheet } from "@/components/ui/MenuSheet";
 import { useDialog } from "@/components/ui/use-dialog";
 import { useTable } from "@/data/store/hooks";
 import { usePendingUploads, useUploadControls } from "@/data/uploads/hooks";
-import { deleteRow, updateRow } from "@/domain/changes";
+import { MAX_FILE_NAME_LENGTH } from "@/domain/field-limits";
+import { deleteFile, renameFile } from "@/domain/files/actions";
 import { listVersions } from "@/domain/files/file-list";
-import { keepExtension, MAX_FILE_NAME_LENGTH } from "@/domain/files/names";
 import type { StoredFile } from "@/domain/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useTranslate } from "@/i18n";
@@ -22,7 +22,7 @@ export function FileMenu({ file }: { file: StoredFile }): ReactElement {
   const versionCount = listVersions(useTable("fileVersions"), file.id).length;
   const [isOpen, setIsOpen] = useState(false);
 
-  async function renameFile(): Promise<void> {
+  async function promptForName(): Promise<void> {
     const text = await dialog.prompt({
       title: translate("files.renameTitle"),
       label: translate("files.name"),
@@ -30,18 +30,17 @@ export function FileMenu({ file }: { file: StoredFile }): ReactElement {
       maxLength: MAX_FILE_NAME_LENGTH,
       confirmLabel: translate("common.save"),
     });
-    if (text === null || text === file.name) return;
-    await runAction(() => [updateRow("files", file.id, { name: keepExtension(text, file.name) })]);
+    if (text !== null) await runAction(() => renameFile(file, text));
   }
 
-  async function deleteFile(): Promise<void> {
+  async function confirmDelete(): Promise<void> {
     const isConfirmed = await dialog.confirm({
       title: translate("files.deleteTitle", { name: file.name }),
       message: translate("files.deleteMessage", { count: versionCount + uploads.length }),
       confirmLabel: translate("common.delete"),
       isDestructive: true,
     });
-    if (isConfirmed && (await runAction(() => [deleteRow("files", file.id)]))) {
+    if (isConfirmed && (await runAction(() => deleteFile(file.id)))) {
       navigateBack();
       await Promise.all(uploads.map((upload) => removeUpload(upload.id)));
     }
@@ -59,12 +58,12 @@ export function FileMenu({ file }: { file: StoredFile }): ReactElement {
         onClose={() => setIsOpen(false)}
         title={file.name}
         items={[
-          { label: translate("common.rename"), icon: "create-outline", onPress: renameFile },
+          { label: translate("common.rename"), icon: "create-outline", onPress: promptForName },
           {
             label: translate("files.delete"),
             icon: "trash-outline",
             isDestructive: true,
-            onPress: deleteFile,
+            onPress: confirmDelete,
           },
         ]}
       />

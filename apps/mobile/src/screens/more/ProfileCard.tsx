@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
-import { countOpenTasks } from "@/domain/tasks/limits";
+import { countOpenTasks } from "@/domain/tasks/open-task-limit";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 

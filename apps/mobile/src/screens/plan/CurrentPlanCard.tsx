@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { UsageMeter } from "@/components/ui/UsageMeter";
 import { useToday } from "@/data/clock";
 import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
-import { countOpenTasks } from "@/domain/tasks/limits";
+import { countOpenTasks } from "@/domain/tasks/open-task-limit";
 import { useFormatters, useTranslate } from "@/i18n";
 import { countDaysBetween, getDateInZone } from "@/lib/time";
 import type { Plan } from "@/services/billing";

@@ -7,7 +7,7 @@ import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { useDialog } from "@/components/ui/use-dialog";
 import { useCurrentUser } from "@/data/store/hooks";
-import { MAX_DISPLAY_NAME_LENGTH } from "@/domain/user";
+import { MAX_DISPLAY_NAME_LENGTH } from "@/domain/field-limits";
 import { SignOutRow } from "@/features/account/SignOutRow";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { useUpdateUser } from "@/features/settings/use-update-user";

@@ -4,7 +4,7 @@ import { Avatar } from "@/components/ui/Avatar";
 import { DecisionCard } from "@/components/ui/DecisionCard";
 import type { Task } from "@/domain/rows";
 import { useAssignmentActions } from "@/features/assignment/use-assignment-actions";
-import { useTeammateName } from "@/features/assignment/use-teammates";
+import { useTeammateName } from "@/features/team/use-teammates";
 import { useTranslate } from "@/i18n";
 import { sizes } from "@/theme";
 

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { GrowingTextInput } from "@/components/ui/GrowingTextInput";
 import { IconButton } from "@/components/ui/IconButton";
 import { findLinks, LinkedText } from "@/components/ui/LinkedText";
+import { MAX_NOTES_LENGTH } from "@/domain/field-limits";
 import type { Task } from "@/domain/rows";
-import { MAX_NOTES_LENGTH } from "@/domain/tasks/edit";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, spacing, typography } from "@/theme";
 

@@ -1,11 +1,11 @@
 import { useDialog } from "@/components/ui/use-dialog";
+import { NO_REMINDER } from "@/domain/reminders/reminder-fields";
 import type { Task } from "@/domain/rows";
 import { unscheduleTask } from "@/domain/schedule/actions";
 import { editTask, type TaskEdit } from "@/domain/tasks/edit";
+import { DEFAULT_PRIORITY } from "@/domain/tasks/priority";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useAssignmentActions } from "@/features/assignment/use-assignment-actions";
-import { DEFAULT_PRIORITY } from "@/features/pickers/use-describe-priority";
-import { NO_REMINDER } from "@/features/pickers/use-describe-reminder";
 import { useTranslate } from "@/i18n";
 
 import type { TaskAttribute } from "./use-task-chips";

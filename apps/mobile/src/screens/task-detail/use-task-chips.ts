@@ -1,9 +1,9 @@
 import { useToday } from "@/data/clock";
 import { useCurrentUser } from "@/data/store/hooks";
 import type { Task } from "@/domain/rows";
-import { useTeammateName } from "@/features/assignment/use-teammates";
 import { type ChipAppearance, useAttributeChips } from "@/features/pickers/use-attribute-chips";
 import { useDescribeReminder } from "@/features/pickers/use-describe-reminder";
+import { useTeammateName } from "@/features/team/use-teammates";
 import { useFormatters, useTranslate } from "@/i18n";
 import { getDateInZone, type TimeRange } from "@/lib/time";
 

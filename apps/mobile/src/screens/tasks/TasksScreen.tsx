@@ -8,8 +8,8 @@ import { IconButton } from "@/components/ui/IconButton";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
 import { getFilterDefaults } from "@/domain/filters";
-import { countOpenTasks } from "@/domain/tasks/limits";
 import type { TaskListRow } from "@/domain/tasks/list-rows";
+import { countOpenTasks } from "@/domain/tasks/open-task-limit";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
 import { useTranslate } from "@/i18n";
 

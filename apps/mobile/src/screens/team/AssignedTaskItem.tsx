@@ -14,11 +14,11 @@ import {
   findDeclineReason,
   getAssignmentStatus,
 } from "@/domain/team/assigned-tasks";
-import { useTeammateName } from "@/features/assignment/use-teammates";
 import { RejectionReason, RetryButton } from "@/features/tasks/TaskRejection";
 import { useIsPaneTask } from "@/features/tasks/task-pane";
 import { useOpenTask } from "@/features/tasks/use-open-task";
 import { DueDateLine } from "@/features/team/DueDateLine";
+import { useTeammateName } from "@/features/team/use-teammates";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 import { type ColorName, sizes, spacing } from "@/theme";

@@ -4,7 +4,7 @@ import { useForm } from "react-hook-form";
 
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
-import { MAX_TEAM_NAME_LENGTH } from "@/domain/team/teams";
+import { MAX_TEAM_NAME_LENGTH } from "@/domain/field-limits";
 import { useTranslate } from "@/i18n";
 
 import { RequestForm } from "./RequestForm";

@@ -1,7 +1,9 @@
 import { uniqBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
-import type { RowMap, TeamMember } from "../rows";
+import type { RowMap, TeamMember } from "@/domain/rows";
+
+import { getMemberName } from "./teams";
 
 export type Teammate = { userId: string; name: string; email: string };
 
@@ -16,7 +18,7 @@ export const listTeammates = weakMapMemoize(
       member.userId && member.userId !== userId && ownTeamIds.includes(member.teamId)
         ? {
             userId: member.userId,
-            name: member.displayName || member.invitedEmail,
+            name: getMemberName(member),
             email: member.invitedEmail,
           }
         : [],

@@ -1,6 +1,11 @@
-import { applyChanges } from "../apply-changes";
-import type { ActionContext, RowChange } from "../changes";
-import { countOpenTasks } from "./limits";
+import { weakMapMemoize } from "reselect";
+
+import { applyChanges } from "@/domain/apply-changes";
+import type { ActionContext, RowChange } from "@/domain/changes";
+import type { RowMap, Task } from "@/domain/rows";
+
+import { isTaskOwner } from "./permissions";
+import { getTaskTree } from "./task-tree";
 
 export class OpenTaskLimitError extends Error {
   constructor(
@@ -27,3 +32,10 @@ export function checkOpenTaskLimit(context: ActionContext, changes: RowChange[])
     throw new OpenTaskLimitError(countBefore, openTaskLimit, isCreate);
   }
 }
+
+/** Counts the tasks that use up the open-task limit. Those assigned by others do not. */
+export const countOpenTasks = weakMapMemoize(
+  (tasks: RowMap<Task>, userId: string): number =>
+    getTaskTree(tasks).rows.filter((task) => task.status !== "done" && isTaskOwner(task, userId))
+      .length,
+);

@@ -1,5 +1,5 @@
 import { useCurrentUser, useTable } from "@/data/store/hooks";
-import { listTeammates, type Teammate } from "@/domain/assignment/teammates";
+import { listTeammates, type Teammate } from "@/domain/team/teammates";
 import { useTranslate } from "@/i18n";
 
 export function useTeammates(): Teammate[] {

@@ -1,0 +1,6 @@
+import type { Task } from "@/domain/rows";
+
+/** The reminder of a task or an event. At most one of the two fields is set. */
+export type ReminderFields = Pick<Task, "reminderAt" | "reminderMinutesBefore">;
+
+export const NO_REMINDER: ReminderFields = { reminderAt: null, reminderMinutesBefore: null };

@@ -1,1 +1,0 @@
-export const MAX_DISPLAY_NAME_LENGTH = 80;
