@@ -7,7 +7,11 @@ import { createFormatters, type Formatters } from "./formatters";
 import type { LocaleSettings } from "./locale-settings";
 import { createTranslator, type Translate } from "./translator";
 
-type Localization = { settings: LocaleSettings; translate: Translate; formatters: Formatters };
+export type Localization = {
+  settings: LocaleSettings;
+  translate: Translate;
+  formatters: Formatters;
+};
 
 const LocalizationContext = createContext<Localization | null>(null);
 
@@ -36,7 +40,7 @@ export function I18nProvider({ settings, children }: I18nProviderProps): ReactEl
   return <LocalizationContext value={localization}>{children}</LocalizationContext>;
 }
 
-function useLocalization(): Localization {
+export function useLocalization(): Localization {
   return useRequiredContext(LocalizationContext, "I18nProvider");
 }
 

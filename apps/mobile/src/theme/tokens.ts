@@ -54,6 +54,9 @@ export const typography = {
 /** The largest font scale of text in a container that cannot grow, such as a calendar cell. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 
+/** Rows of a tree that are nested deeper are indented no further. */
+export const MAX_INDENT_LEVELS = 5;
+
 export const motion = { enterMs: 260, exitMs: 160 } as const;
 
 export const opacities = { hoverShade: 0.04, hovered: 0.85, pressed: 0.6, disabled: 0.45 } as const;

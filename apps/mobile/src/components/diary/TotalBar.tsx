@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useFormatters } from "@/i18n";
-import { sizes, spacing, type ThemeColor } from "@/theme";
+import { MAX_INDENT_LEVELS, sizes, spacing, type ThemeColor } from "@/theme";
 
 import { Icon } from "../ui/Icon";
 import { ProgressBar } from "../ui/ProgressBar";
@@ -20,8 +20,6 @@ export type TotalBarItem = {
   onPress?: () => void;
 };
 
-const MAX_INDENT_DEPTH = 5;
-
 /** A named duration over a bar that shows its share of `totalMinutes`. */
 export function TotalBar({
   item,
@@ -35,7 +33,7 @@ export function TotalBar({
   const duration = formatDuration(minutes);
   const style = [
     styles.bar,
-    { paddingLeft: spacing.screen + Math.min(depth, MAX_INDENT_DEPTH) * spacing.md },
+    { paddingLeft: spacing.screen + Math.min(depth, MAX_INDENT_LEVELS) * spacing.md },
   ];
 
   const content = (

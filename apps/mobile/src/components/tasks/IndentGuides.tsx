@@ -3,9 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
-import { createThemedStyles, sizes, spacing } from "@/theme";
-
-export const MAX_INDENT_LEVELS = 5;
+import { createThemedStyles, MAX_INDENT_LEVELS, sizes, spacing } from "@/theme";
 
 /** Indents a tree row, with a vertical line under the checkbox of each ancestor. */
 export function IndentGuides({ depth }: { depth: number }): ReactElement {

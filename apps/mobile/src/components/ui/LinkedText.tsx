@@ -1,32 +1,19 @@
-import { find } from "linkifyjs";
 import type { ReactElement } from "react";
-import { Linking, Text as NativeText } from "react-native";
+import { Text as NativeText } from "react-native";
 
-import { useTranslate } from "@/i18n";
-import { splitAtSpans, type TextSpan } from "@/lib/text-span";
+import { findLinks } from "@/lib/links";
+import { splitAtSpans } from "@/lib/text-span";
 import { createThemedStyles } from "@/theme";
 
 import { Text, type TextProps } from "./Text";
-import { useToast } from "./use-toast";
+import { useOpenUrl } from "./use-open-url";
 
 type LinkedTextProps = Omit<TextProps, "children"> & { text: string };
-
-/** The text may come from a teammate or an import, so a link cannot open a local file. */
-const ALLOWED_SCHEME = /^(https?|mailto):/i;
-
-export function findLinks(text: string): (TextSpan & { href: string })[] {
-  return find(text, { defaultProtocol: "https" }).filter(({ href }) => ALLOWED_SCHEME.test(href));
-}
 
 /** Text whose web and e-mail addresses can be tapped. */
 export function LinkedText({ text, ...textProps }: LinkedTextProps): ReactElement {
   const styles = useStyles();
-  const translate = useTranslate();
-  const { showToast } = useToast();
-
-  function openLink(href: string): void {
-    Linking.openURL(href).catch(() => showToast({ message: translate("taskDetail.linkFailed") }));
-  }
+  const openUrl = useOpenUrl();
 
   return (
     <Text suppressHighlighting {...textProps}>
@@ -35,7 +22,7 @@ export function LinkedText({ text, ...textProps }: LinkedTextProps): ReactElemen
           <NativeText
             key={link.start}
             role="link"
-            onPress={() => openLink(link.href)}
+            onPress={() => openUrl(link.href)}
             style={styles.link}
           >
             {segmentText}

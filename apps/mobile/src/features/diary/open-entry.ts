@@ -1,5 +1,7 @@
 import { router } from "expo-router";
 
+import type { RowChange } from "@/domain/changes";
+import { findLoggedEntry } from "@/domain/diary";
 import type { CalendarDate } from "@/lib/time";
 
 export function openEntry(entryId: string): void {
@@ -8,4 +10,10 @@ export function openEntry(entryId: string): void {
 
 export function openNewEntry(date: CalendarDate): void {
   router.push({ pathname: "/diary-entry/new", params: { date } });
+}
+
+/** Returns a function that opens the entry that `changes` log; undefined if they log none. */
+export function getEntryOpener(changes: RowChange[]): (() => void) | undefined {
+  const loggedEntry = findLoggedEntry(changes);
+  return loggedEntry && ((): void => openEntry(loggedEntry.entryId));
 }

@@ -1,18 +1,12 @@
 import { useCurrentUser } from "@/data/store/hooks";
-import type { RowChange } from "@/domain/changes";
 import { findLoggedEntry, startTimer, stopTimer } from "@/domain/diary";
 import { useFormatters, useTranslate } from "@/i18n";
 import { playHaptic } from "@/lib/haptics";
 
-import { openEntry } from "./open-entry";
+import { getEntryOpener } from "./open-entry";
 import { type RunActionOptions, useRunAction } from "../actions/use-run-action";
 
 type TimerActions = { startTimer: (taskId: string | null) => void; stopTimer: () => void };
-
-function getEntryOpener(changes: RowChange[]): (() => void) | undefined {
-  const loggedEntry = findLoggedEntry(changes);
-  return loggedEntry && ((): void => openEntry(loggedEntry.entryId));
-}
 
 export function useTimerActions(): TimerActions {
   const translate = useTranslate();

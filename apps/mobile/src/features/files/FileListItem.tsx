@@ -3,12 +3,11 @@ import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
 
 import { FileIcon } from "@/components/files/FileIcon";
-import { ErrorMessage } from "@/components/ui/ErrorMessage";
 import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
 import { useToday } from "@/data/clock";
 import { useCurrentUser, useRejection } from "@/data/store/hooks";
 import type { StoredFile } from "@/domain/rows";
-import { useDescribeRejection } from "@/features/errors/use-describe-rejection";
+import { RejectionReason } from "@/features/errors/RejectionReason";
 import { useFormatters, useTranslate } from "@/i18n";
 import { getDateInZone } from "@/lib/time";
 
@@ -25,7 +24,6 @@ export const FileListItem = memo(function FileListItem({
   trailing,
   onSelect,
 }: FileListItemProps): ReactElement {
-  const describeRejection = useDescribeRejection();
   const version = useCurrentVersion(file.id);
   const summary = useFileSummary(file);
   const rejectedChange = useRejection("files", file.id);
@@ -33,13 +31,7 @@ export const FileListItem = memo(function FileListItem({
     <ListRow
       leading={<FileIcon mimeType={version?.mimeType} />}
       title={file.name}
-      subtitle={
-        rejectedChange ? (
-          <ErrorMessage message={describeRejection(rejectedChange.rejection)} />
-        ) : (
-          summary
-        )
-      }
+      subtitle={rejectedChange ? <RejectionReason change={rejectedChange} /> : summary}
       trailing={trailing}
       hasChevron={!onSelect && !trailing}
       onPress={() => (onSelect ? onSelect(file.id) : router.push(`/file/${file.id}`))}

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 
-import { EmptyState } from "@/components/ui/EmptyState";
+import { NoSearchResults } from "@/components/ui/NoSearchResults";
 import { SearchField } from "@/components/ui/SearchField";
 import { Sheet } from "@/components/ui/Sheet";
 import { SheetFlatList } from "@/components/ui/SheetFlatList";
@@ -39,13 +39,7 @@ function FileOptions(props: FilePickerSheetProps): ReactElement {
         renderItem={({ item }: { item: StoredFile }) => (
           <FileListItem file={item} onSelect={selectAndClose} />
         )}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            iconColor="textSecondary"
-            title={translate("search.noResults", { query })}
-          />
-        }
+        ListEmptyComponent={<NoSearchResults query={query} />}
       />
     </>
   );

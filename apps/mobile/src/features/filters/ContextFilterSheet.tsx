@@ -2,7 +2,6 @@ import { xor } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { MAX_INDENT_LEVELS } from "@/components/tasks/IndentGuides";
 import { Dot } from "@/components/ui/Dot";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListRow } from "@/components/ui/ListRow";
@@ -13,7 +12,7 @@ import { getContextTree } from "@/domain/contexts/context-tree";
 import type { Context } from "@/domain/rows";
 import { listAncestors, type TreeNode } from "@/domain/tree";
 import { useTranslate } from "@/i18n";
-import { spacing } from "@/theme";
+import { MAX_INDENT_LEVELS, spacing } from "@/theme";
 
 type ContextFilterSheetProps = SheetVisibilityProps & {
   selectedIds: readonly string[];

@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { Chip } from "@/components/ui/Chip";
+import { useSheetGroup } from "@/components/ui/use-sheet-group";
 import { useRow } from "@/data/store/hooks";
 import { CONTACT_ROLES } from "@/domain/contacts/contact-role";
 import type { ItemFilter } from "@/domain/filters";
@@ -15,7 +16,7 @@ type FilterChipsProps = { filter: ItemFilter; onChange: (filter: ItemFilter) => 
 /** The context and contact chips of Tasks and Calendar, for use inside a `ChipRow`. */
 export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElement {
   const translate = useTranslate();
-  const [openSheet, setOpenSheet] = useState<"context" | "contact" | null>(null);
+  const { openSheet, getSheetProps } = useSheetGroup<"context" | "contact">();
   const [firstContextId, ...otherContextIds] = filter.contextIds;
   const context = useRow("contexts", firstContextId);
   const contact = useRow("contacts", filter.contactId);
@@ -31,14 +32,14 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
         hasMenu
         label={context ? context.name + contextSuffix : translate("filters.context")}
         isSelected={context !== undefined}
-        onPress={() => setOpenSheet("context")}
+        onPress={() => openSheet("context")}
         onRemove={context && (() => setContextIds([]))}
       />
       <Chip
         hasMenu
         label={contact?.name ?? translate("filters.contact")}
         isSelected={contact !== undefined}
-        onPress={() => setOpenSheet("contact")}
+        onPress={() => openSheet("contact")}
         onRemove={contact && (() => setContactId(null))}
       />
       {contact && (
@@ -54,14 +55,12 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
         />
       )}
       <ContextFilterSheet
-        isOpen={openSheet === "context"}
-        onClose={() => setOpenSheet(null)}
+        {...getSheetProps("context")}
         selectedIds={filter.contextIds}
         onChange={setContextIds}
       />
       <ContactPickerSheet
-        isOpen={openSheet === "contact"}
-        onClose={() => setOpenSheet(null)}
+        {...getSheetProps("contact")}
         selectedId={filter.contactId}
         onSelect={({ contactId }) => setContactId(contactId)}
       />

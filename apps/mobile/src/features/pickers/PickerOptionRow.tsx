@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/ui/ListRow";
-import { spacing } from "@/theme";
+import { MAX_INDENT_LEVELS, spacing } from "@/theme";
 
 export type PickerOption = {
   id: string;
@@ -20,8 +20,6 @@ type PickerOptionRowProps = {
   onPress: () => void;
 };
 
-const MAX_INDENTED_DEPTH = 5;
-
 export function PickerOptionRow({
   name,
   option,
@@ -30,7 +28,7 @@ export function PickerOptionRow({
   onPress,
 }: PickerOptionRowProps): ReactElement {
   const { leading, subtitle, depth = 0, parentName } = option;
-  const indentation = isFlat ? 0 : Math.min(depth, MAX_INDENTED_DEPTH) * spacing.xl;
+  const indentation = isFlat ? 0 : Math.min(depth, MAX_INDENT_LEVELS) * spacing.xl;
   return (
     <ListRow
       title={name}

@@ -16,7 +16,7 @@ import { useTranslate } from "@/i18n";
 export type QuickAddPicker = "parent" | Exclude<MatchKind, "recurrence">;
 
 type QuickAddPickersProps = {
-  openPicker: QuickAddPicker | null;
+  activePicker: QuickAddPicker | null;
   fields: QuickAddFields;
   onClose: () => void;
   /** `replacedKind` is the kind of typed match that sets the same fields. */
@@ -24,7 +24,7 @@ type QuickAddPickersProps = {
 };
 
 export function QuickAddPickers({
-  openPicker,
+  activePicker,
   fields,
   onClose,
   onPick,
@@ -36,7 +36,7 @@ export function QuickAddPickers({
   return (
     <>
       <TaskPickerSheet
-        isOpen={openPicker === "parent"}
+        isOpen={activePicker === "parent"}
         onClose={onClose}
         isParentPicker
         title={translate("pickers.parent.title")}
@@ -44,7 +44,7 @@ export function QuickAddPickers({
         onSelect={(parentId) => onPick({ parentId })}
       />
       <DatePickerSheet
-        isOpen={openPicker === "date"}
+        isOpen={activePicker === "date"}
         onClose={onClose}
         title={translate("pickers.dueDate.title")}
         selectedDate={fields.dueDate ?? null}
@@ -55,19 +55,19 @@ export function QuickAddPickers({
         onClear={() => onPick(NO_DATE, "date")}
       />
       <PriorityPickerSheet
-        isOpen={openPicker === "priority"}
+        isOpen={activePicker === "priority"}
         onClose={onClose}
         priority={fields.priority ?? DEFAULT_PRIORITY}
         onSelect={(priority) => onPick({ priority }, "priority")}
       />
       <ContextPickerSheet
-        isOpen={openPicker === "context"}
+        isOpen={activePicker === "context"}
         onClose={onClose}
         selectedId={fields.contextId ?? null}
         onSelect={(contextId) => onPick({ contextId }, "context")}
       />
       <ContactPickerSheet
-        isOpen={openPicker === "contact"}
+        isOpen={activePicker === "contact"}
         onClose={onClose}
         selectedId={fields.contactId ?? null}
         role={fields.contactRole ?? null}

@@ -50,7 +50,7 @@ function QuickAddForm({ defaults }: { defaults: QuickAddDefaults }): ReactElemen
   const styles = useStyles();
   const translate = useTranslate();
   const { draft, setDraft, tasks, baseFields, error, submitDraft } = useQuickAdd(defaults);
-  const [openPicker, setOpenPicker] = useState<QuickAddPicker | null>(null);
+  const [activePicker, setActivePicker] = useState<QuickAddPicker | null>(null);
   const [addedTasks, setAddedTasks] = useState<ParsedTask[]>([]);
   const inputRef = useRef<TextInput>(null);
 
@@ -62,7 +62,7 @@ function QuickAddForm({ defaults }: { defaults: QuickAddDefaults }): ReactElemen
   }
 
   function closePicker(): void {
-    setOpenPicker(null);
+    setActivePicker(null);
     inputRef.current?.focus();
   }
 
@@ -94,7 +94,7 @@ function QuickAddForm({ defaults }: { defaults: QuickAddDefaults }): ReactElemen
         baseFields={baseFields}
         onDismissMatch={(match) => setDraft(dismissMatch(draft, match))}
         onClearFields={(clearedFields) => setDraft(pickDraftFields(draft, clearedFields))}
-        onOpenPicker={setOpenPicker}
+        onOpenPicker={setActivePicker}
         onCompleteText={(text) => {
           changeText(text);
           inputRef.current?.focus();
@@ -104,11 +104,11 @@ function QuickAddForm({ defaults }: { defaults: QuickAddDefaults }): ReactElemen
         fields={fields}
         taskCount={tasks.length}
         canSubmit={tasks.length > 0 && !error}
-        onOpenPicker={setOpenPicker}
+        onOpenPicker={setActivePicker}
         onSubmit={addTasks}
       />
       <QuickAddPickers
-        openPicker={openPicker}
+        activePicker={activePicker}
         fields={fields}
         onClose={closePicker}
         onPick={(pickedFields, kind) =>

@@ -4,6 +4,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
 import { buildRule, getDefaultRepeatOptions, listPresetRules } from "@/domain/recurrence";
 import type { Task } from "@/domain/rows";
+import { createSelectHandler } from "@/features/pickers/picker-sheet";
 import { useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 
@@ -27,10 +28,7 @@ export function RepeatPickerSheet({
 }: SheetVisibilityProps & RepeatPickerProps): ReactElement {
   const translate = useTranslate();
 
-  function selectAndClose(selection: RepeatSelection): void {
-    onSelect(selection);
-    onClose();
-  }
+  const selectAndClose = createSelectHandler({ isOpen, onClose, onSelect });
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={translate("recurrence.title")}>

@@ -10,15 +10,9 @@ import {
   WORKING_WEEKDAYS,
 } from "@/domain/recurrence";
 import type { Task } from "@/domain/rows";
-import type { Formatters, MessageKey, Translate } from "@/i18n";
-import { getLanguage, type LocaleSettings } from "@/i18n/locale-settings";
+import type { Localization, MessageKey, Translate } from "@/i18n";
+import { getLanguage } from "@/i18n/locale-settings";
 import { DAYS_PER_WEEK, getUtcDate } from "@/lib/time";
-
-export type Localization = {
-  translate: Translate;
-  formatters: Formatters;
-  settings: LocaleSettings;
-};
 
 export type DescriptionOptions = {
   repeatFrom?: Task["repeatFrom"];

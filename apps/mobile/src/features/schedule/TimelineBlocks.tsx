@@ -3,6 +3,7 @@ import type { SharedValue } from "react-native-reanimated";
 
 import { DayColumn } from "@/components/schedule/DayColumn";
 import { getDrawnInterval } from "@/components/schedule/timeline-metrics";
+import { useSheetValue } from "@/components/ui/use-sheet-value";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import { assignLanes } from "@/domain/schedule/overlap-layout";
 import type { DaySchedule } from "@/domain/schedule/schedule";
@@ -11,7 +12,6 @@ import { ItemMenu } from "./ItemMenu";
 import { useOpenItem } from "./navigation";
 import { TimelineBlock } from "./TimelineBlock";
 import { useScheduleActions } from "./use-schedule-actions";
-import { useSheetValue } from "./use-sheet-value";
 
 type TimelineBlocksProps = {
   days: readonly DaySchedule[];

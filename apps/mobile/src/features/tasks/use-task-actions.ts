@@ -9,7 +9,7 @@ import type { Task } from "@/domain/rows";
 import * as progress from "@/domain/tasks/progress";
 import * as trash from "@/domain/tasks/trash";
 import { useRunAction } from "@/features/actions/use-run-action";
-import { openEntry } from "@/features/diary/open-entry";
+import { getEntryOpener } from "@/features/diary/open-entry";
 import { useFormatters, useTranslate } from "@/i18n";
 import { playHaptic } from "@/lib/haptics";
 import { getDateInZone } from "@/lib/time";
@@ -81,7 +81,7 @@ export function useTaskActions(): TaskActions {
         markRecentlyCompleted(listDoneTaskIds(changes));
         return changes;
       },
-      { undoMessage: describeCompletion, getToastPressHandler: getDiaryEntryOpener },
+      { undoMessage: describeCompletion, getToastPressHandler: getEntryOpener },
     );
     return savedChanges !== null;
   }
@@ -120,9 +120,4 @@ export function useTaskActions(): TaskActions {
 
 function listDoneTaskIds(changes: RowChange[]): string[] {
   return changes.filter(({ fields }) => fields.status === "done").map(({ rowId }) => rowId);
-}
-
-function getDiaryEntryOpener(changes: RowChange[]): (() => void) | undefined {
-  const entry = findLoggedEntry(changes);
-  return entry && (() => openEntry(entry.entryId));
 }

@@ -11,11 +11,11 @@ import { useSyncControls } from "@/data/sync/hooks";
 import type { Schemas } from "@/domain/rows";
 import { EmailField } from "@/features/account/EmailField";
 import { PasswordField } from "@/features/account/PasswordField";
+import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useTranslate } from "@/i18n";
 
 import { useCloseForm } from "./use-close-form";
 import { useFieldErrors } from "./use-field-errors";
-import { SubmitButton } from "../auth/SubmitButton";
 
 export function ChangeEmailScreen(): ReactElement {
   const translate = useTranslate();

@@ -8,11 +8,11 @@ import { Text } from "@/components/ui/Text";
 import { useApiClient } from "@/data/auth/hooks";
 import type { Schemas } from "@/domain/rows";
 import { PasswordField } from "@/features/account/PasswordField";
+import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useTranslate } from "@/i18n";
 
 import { useCloseForm } from "./use-close-form";
 import { useFieldErrors } from "./use-field-errors";
-import { SubmitButton } from "../auth/SubmitButton";
 
 export function ChangePasswordScreen(): ReactElement {
   const translate = useTranslate();

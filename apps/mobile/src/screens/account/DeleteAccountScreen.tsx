@@ -8,11 +8,11 @@ import { NoticeCard } from "@/components/ui/NoticeCard";
 import { useDialog } from "@/components/ui/use-dialog";
 import { useCurrentUser } from "@/data/store/hooks";
 import { PasswordField } from "@/features/account/PasswordField";
+import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useTranslate } from "@/i18n";
 
 import { useDeleteAccount } from "./use-delete-account";
 import { useFieldErrors } from "./use-field-errors";
-import { SubmitButton } from "../auth/SubmitButton";
 
 export function DeleteAccountScreen(): ReactElement {
   const translate = useTranslate();

@@ -4,11 +4,11 @@ import type { ReactElement } from "react";
 import { unwrapResponse } from "@/api/client";
 import { useApiClient } from "@/data/auth/hooks";
 import { hasErrorCode } from "@/features/errors/error-code";
+import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useTranslate } from "@/i18n";
 
 import { AuthLayout } from "./AuthLayout";
 import { OpenAppButton } from "./OpenAppButton";
-import { SubmitButton } from "./SubmitButton";
 
 /** Mail scanners open links, so the single-use `token` is spent by a button and not on load. */
 export function ConfirmEmailScreen({ token }: { token: string }): ReactElement {

@@ -7,10 +7,10 @@ import { unwrapResponse } from "@/api/client";
 import { Button } from "@/components/ui/Button";
 import { useApiClient } from "@/data/auth/hooks";
 import { EmailField } from "@/features/account/EmailField";
+import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useTranslate } from "@/i18n";
 
 import { AuthLayout } from "./AuthLayout";
-import { SubmitButton } from "./SubmitButton";
 
 export function ForgotPasswordScreen({ initialEmail }: { initialEmail: string }): ReactElement {
   const translate = useTranslate();

@@ -8,11 +8,11 @@ import { Button } from "@/components/ui/Button";
 import { useApiClient, useAuthControls, useAuthSession } from "@/data/auth/hooks";
 import { PasswordField } from "@/features/account/PasswordField";
 import { hasErrorCode } from "@/features/errors/error-code";
+import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useTranslate } from "@/i18n";
 
 import { AuthLayout } from "./AuthLayout";
 import { OpenAppButton } from "./OpenAppButton";
-import { SubmitButton } from "./SubmitButton";
 
 export function ResetPasswordScreen({ token }: { token: string }): ReactElement {
   const translate = useTranslate();

@@ -9,11 +9,11 @@ import type { Schemas } from "@/domain/rows";
 import { EmailField } from "@/features/account/EmailField";
 import { PasswordField } from "@/features/account/PasswordField";
 import { hasErrorCode } from "@/features/errors/error-code";
+import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useTranslate } from "@/i18n";
 
 import { AuthLayout } from "./AuthLayout";
 import { AuthSwitchLink } from "./AuthSwitchLink";
-import { SubmitButton } from "./SubmitButton";
 
 export function SignInScreen(): ReactElement {
   const translate = useTranslate();

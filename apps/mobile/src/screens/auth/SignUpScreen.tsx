@@ -11,11 +11,11 @@ import type { Schemas } from "@/domain/rows";
 import { EmailField } from "@/features/account/EmailField";
 import { PasswordField } from "@/features/account/PasswordField";
 import { hasErrorCode } from "@/features/errors/error-code";
+import { SubmitButton } from "@/features/errors/SubmitButton";
 import { getDeviceLocaleSettings, useTranslate } from "@/i18n";
 
 import { AuthLayout } from "./AuthLayout";
 import { AuthSwitchLink } from "./AuthSwitchLink";
-import { SubmitButton } from "./SubmitButton";
 
 export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactElement {
   const translate = useTranslate();

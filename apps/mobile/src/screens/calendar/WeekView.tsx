@@ -3,12 +3,12 @@ import { View } from "react-native";
 
 import { GUTTER_WIDTH } from "@/components/schedule/timeline-metrics";
 import { DayCell, WeekdayLabel } from "@/components/ui/DayCell";
+import { useSheetValue } from "@/components/ui/use-sheet-value";
 import type { DaySchedule } from "@/domain/schedule/schedule";
 import { AllDayRow } from "@/features/schedule/AllDayRow";
 import { DayAgendaSheet } from "@/features/schedule/DayAgendaSheet";
 import { openNewEvent } from "@/features/schedule/navigation";
 import { Timeline } from "@/features/schedule/Timeline";
-import { useSheetValue } from "@/features/schedule/use-sheet-value";
 import type { CalendarDate } from "@/lib/time";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 

@@ -5,7 +5,8 @@ import { Avatar } from "@/components/ui/Avatar";
 import { ListRow } from "@/components/ui/ListRow";
 import { useRejection } from "@/data/store/hooks";
 import type { Contact } from "@/domain/rows";
-import { RejectionReason, RetryButton } from "@/features/tasks/TaskRejection";
+import { RejectionReason } from "@/features/errors/RejectionReason";
+import { RetryButton } from "@/features/errors/RetryButton";
 
 export const ContactListItem = memo(function ContactListItem({
   contact,

@@ -4,6 +4,7 @@ import { SectionList } from "react-native";
 
 import { EmptyState } from "@/components/ui/EmptyState";
 import { FloatingButton } from "@/components/ui/FloatingButton";
+import { NoSearchResults } from "@/components/ui/NoSearchResults";
 import { SearchField } from "@/components/ui/SearchField";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StackScreen } from "@/components/ui/StackScreen";
@@ -63,9 +64,8 @@ function ContactList(): ReactElement {
         )}
         renderItem={({ item }) => <ContactListItem contact={item} />}
         ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            iconColor="textSecondary"
+          <NoSearchResults
+            query={query}
             title={translate("contacts.noResults", { query })}
             action={{ label: translate("contacts.add"), onPress: openNewContact }}
           />

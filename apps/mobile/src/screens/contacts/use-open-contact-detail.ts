@@ -1,19 +1,12 @@
-import { Linking } from "react-native";
-
-import { useToast } from "@/components/ui/use-toast";
+import { useOpenUrl } from "@/components/ui/use-open-url";
 import { type ContactDetailKind, getContactUrl } from "@/domain/contacts/contact-links";
 import { useTranslate } from "@/i18n";
 
 /** Returns a function that dials a phone number or composes an e-mail. */
 export function useOpenContactDetail(): (kind: ContactDetailKind, value: string) => Promise<void> {
   const translate = useTranslate();
-  const { showToast } = useToast();
+  const openUrl = useOpenUrl();
 
-  return async function openContactDetail(kind, value) {
-    try {
-      await Linking.openURL(getContactUrl(kind, value));
-    } catch {
-      showToast({ message: translate("contacts.cannotOpen", { value }) });
-    }
-  };
+  return (kind, value) =>
+    openUrl(getContactUrl(kind, value), translate("contacts.cannotOpen", { value }));
 }

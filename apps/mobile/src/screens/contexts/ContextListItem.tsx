@@ -5,9 +5,10 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { useRejection } from "@/data/store/hooks";
 import type { Context } from "@/domain/rows";
-import { RejectionReason, RetryButton } from "@/features/tasks/TaskRejection";
+import { RejectionReason } from "@/features/errors/RejectionReason";
+import { RetryButton } from "@/features/errors/RetryButton";
 import { useFormatters, useTranslate } from "@/i18n";
-import { sizes, spacing } from "@/theme";
+import { MAX_INDENT_LEVELS, sizes, spacing } from "@/theme";
 
 type ContextListItemProps = {
   context: Context;
@@ -16,7 +17,6 @@ type ContextListItemProps = {
   onOpenMenu: (contextId: string) => void;
 };
 
-const MAX_INDENTED_DEPTH = 5;
 const INDENT_WIDTH = 20;
 
 export const ContextListItem = memo(function ContextListItem({
@@ -50,7 +50,7 @@ export const ContextListItem = memo(function ContextListItem({
       }
       onPress={() => router.dismissTo({ pathname: "/tasks", params: { contextId: id } })}
       onLongPress={() => onOpenMenu(id)}
-      style={{ paddingLeft: spacing.screen + Math.min(depth, MAX_INDENTED_DEPTH) * INDENT_WIDTH }}
+      style={{ paddingLeft: spacing.screen + Math.min(depth, MAX_INDENT_LEVELS) * INDENT_WIDTH }}
     />
   );
 });

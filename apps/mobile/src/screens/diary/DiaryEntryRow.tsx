@@ -18,11 +18,11 @@ import { useRejection, useTableSelector } from "@/data/store/hooks";
 import { getEntryMinutes, getEntryTaskTitle } from "@/domain/diary";
 import type { DiaryEntry } from "@/domain/rows";
 import { openEntry } from "@/features/diary/open-entry";
-import { RejectionReason, RetryButton } from "@/features/tasks/TaskRejection";
+import { RejectionReason } from "@/features/errors/RejectionReason";
+import { RetryButton } from "@/features/errors/RetryButton";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { type CalendarDate, getDayRange, getOverlapMinutes, parseTimeRange } from "@/lib/time";
 import { sizes } from "@/theme";
-
 
 type DiaryEntryRowProps = { entry: DiaryEntry; date: CalendarDate; isOverlapping: boolean };
 

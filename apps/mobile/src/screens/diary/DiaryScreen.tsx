@@ -1,11 +1,12 @@
 import { router } from "expo-router";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { DatePickerSheet } from "@/components/ui/DatePickerSheet";
 import { DaySelector } from "@/components/ui/DaySelector";
 import { IconButton } from "@/components/ui/IconButton";
 import { TabScreen } from "@/components/ui/TabScreen";
+import { useSheetGroup } from "@/components/ui/use-sheet-group";
 import { useToday } from "@/data/clock";
 import { useCurrentUser, useTable } from "@/data/store/hooks";
 import { getDatesWithEntries } from "@/domain/diary";
@@ -29,19 +30,19 @@ export function DiaryScreen(): ReactElement {
   const entries = useTable("diaryEntries");
   const today = useToday();
   const [date, selectDate] = useSelectedDate(today);
-  const [openSheet, setOpenSheet] = useState<"date" | "timer" | null>(null);
+  const { openSheet, getSheetProps } = useSheetGroup<"date" | "timer">();
 
   return (
     <TabScreen
       title={translate("diary.title")}
       subtitle={formatLongDate(date, today)}
-      onSubtitlePress={() => setOpenSheet("date")}
+      onSubtitlePress={() => openSheet("date")}
       actions={
         <>
           <IconButton
             icon="stopwatch-outline"
             label={translate("diary.timer.start")}
-            onPress={() => setOpenSheet("timer")}
+            onPress={() => openSheet("timer")}
           />
           <IconButton
             icon="stats-chart-outline"
@@ -66,16 +67,14 @@ export function DiaryScreen(): ReactElement {
       </View>
       <DiaryDayList key={date} date={date} />
       <DatePickerSheet
-        isOpen={openSheet === "date"}
-        onClose={() => setOpenSheet(null)}
+        {...getSheetProps("date")}
         title={translate("common.chooseDate")}
         selectedDate={date}
         today={today}
         onSelect={selectDate}
       />
       <TaskPickerSheet
-        isOpen={openSheet === "timer"}
-        onClose={() => setOpenSheet(null)}
+        {...getSheetProps("timer")}
         title={translate("diary.timer.chooseTask")}
         noneLabel={translate("diary.noTask")}
         selectedId={timerTaskId ?? undefined}

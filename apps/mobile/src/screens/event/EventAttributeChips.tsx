@@ -1,9 +1,9 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useController, type UseFormReturn, useWatch } from "react-hook-form";
 
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
-import type { SheetVisibilityProps } from "@/components/ui/Sheet";
+import { useSheetGroup } from "@/components/ui/use-sheet-group";
 import { useCurrentUser } from "@/data/store/hooks";
 import { type EventDraft, getDraftReminder, getDraftRule } from "@/domain/events";
 import { moveRange } from "@/domain/move-range";
@@ -27,7 +27,7 @@ export function EventAttributeChips({ form }: { form: UseFormReturn<EventDraft> 
   const describeReminder = useDescribeReminder();
   const user = useCurrentUser();
   const { timeZone } = user;
-  const [openPicker, setOpenPicker] = useState<Attribute | null>(null);
+  const { openSheet, getSheetProps } = useSheetGroup<Attribute>();
   const { value: contextId, onChange: setContextId } = useController({
     control,
     name: "contextId",
@@ -66,17 +66,13 @@ export function EventAttributeChips({ form }: { form: UseFormReturn<EventDraft> 
     setValue("range", moveRange(range, startMs, timeZone), { shouldDirty: true });
   }
 
-  function getVisibility(attribute: Attribute): SheetVisibilityProps {
-    return { isOpen: openPicker === attribute, onClose: () => setOpenPicker(null) };
-  }
-
   return (
     <>
       <ChipRow isWrapping>
         {ATTRIBUTES.map((attribute) => {
           const chip = chips[attribute];
           const name = translate(`events.${attribute}`);
-          const onPress = (): void => setOpenPicker(attribute);
+          const onPress = (): void => openSheet(attribute);
           return chip ? (
             <Chip
               key={attribute}
@@ -90,25 +86,25 @@ export function EventAttributeChips({ form }: { form: UseFormReturn<EventDraft> 
         })}
       </ChipRow>
       <RepeatPickerSheet
-        {...getVisibility("recurrence")}
+        {...getSheetProps("recurrence")}
         rule={recurrenceRule}
         startDate={date}
         onSelect={(selection) => selectRule(selection.recurrenceRule)}
       />
       <ReminderPickerSheet
-        {...getVisibility("reminder")}
+        {...getSheetProps("reminder")}
         reminder={reminder}
         hasStart
         defaultDate={date}
         onSelect={selectReminder}
       />
       <ContextPickerSheet
-        {...getVisibility("context")}
+        {...getSheetProps("context")}
         selectedId={contextId}
         onSelect={setContextId}
       />
       <ContactPickerSheet
-        {...getVisibility("contact")}
+        {...getSheetProps("contact")}
         selectedId={contactId}
         onSelect={(selection) => setContactId(selection.contactId)}
       />

@@ -1,18 +1,19 @@
 import { uniq } from "es-toolkit";
 import type { ReactElement } from "react";
 import { type Control, useWatch } from "react-hook-form";
-import { Linking } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
-import { findLinks } from "@/components/ui/LinkedText";
+import { useOpenUrl } from "@/components/ui/use-open-url";
 import type { EventDraft } from "@/domain/events";
+import { findLinks } from "@/lib/links";
 
 const WEB_SCHEME_PATTERN = /^https?:\/\//;
 const MAX_LINK_COUNT = 5;
 
 /** The web addresses in the location and the notes, which a text input cannot open. */
 export function EventLinks({ control }: { control: Control<EventDraft> }): ReactElement {
+  const openUrl = useOpenUrl();
   const texts = useWatch({ control, name: ["location", "notes"] });
   const urls = uniq(texts.flatMap(findLinks).map((link) => link.href))
     .filter((url) => WEB_SCHEME_PATTERN.test(url))
@@ -24,7 +25,7 @@ export function EventLinks({ control }: { control: Control<EventDraft> }): React
           key={url}
           icon="open-outline"
           label={url.replace(WEB_SCHEME_PATTERN, "")}
-          onPress={() => Linking.openURL(url)}
+          onPress={() => openUrl(url)}
         />
       ))}
     </ChipRow>

@@ -1,10 +1,11 @@
 import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
-import { Linking, View } from "react-native";
+import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
+import { useOpenUrl } from "@/components/ui/use-open-url";
 import { useToast } from "@/components/ui/use-toast";
 import { useTranslate } from "@/i18n";
 import { canShareLink, shareLink } from "@/lib/share-link";
@@ -15,6 +16,7 @@ export function FeedLink({ url }: { url: string }): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
   const { showToast } = useToast();
+  const openUrl = useOpenUrl();
 
   async function copyUrl(): Promise<void> {
     const isCopied = await setStringAsync(url);
@@ -26,9 +28,7 @@ export function FeedLink({ url }: { url: string }): ReactElement {
   }
 
   function openCalendarApp(): void {
-    Linking.openURL(url.replace(/^https?:/, "webcal:")).catch(() =>
-      showToast({ message: translate("transfer.feed.noCalendarApp") }),
-    );
+    void openUrl(url.replace(/^https?:/, "webcal:"), translate("transfer.feed.noCalendarApp"));
   }
 
   return (

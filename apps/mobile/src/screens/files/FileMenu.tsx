@@ -1,7 +1,6 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
-import { IconButton } from "@/components/ui/IconButton";
-import { MenuSheet } from "@/components/ui/MenuSheet";
+import { MenuButton } from "@/components/ui/MenuButton";
 import { useDialog } from "@/components/ui/use-dialog";
 import { useTable } from "@/data/store/hooks";
 import { usePendingUploads, useUploadControls } from "@/data/uploads/hooks";
@@ -20,7 +19,6 @@ export function FileMenu({ file }: { file: StoredFile }): ReactElement {
   const { removeUpload } = useUploadControls();
   const uploads = usePendingUploads().filter((upload) => upload.fileId === file.id);
   const versionCount = listVersions(useTable("fileVersions"), file.id).length;
-  const [isOpen, setIsOpen] = useState(false);
 
   async function promptForName(): Promise<void> {
     const text = await dialog.prompt({
@@ -47,26 +45,17 @@ export function FileMenu({ file }: { file: StoredFile }): ReactElement {
   }
 
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={translate("common.moreActions")}
-        onPress={() => setIsOpen(true)}
-      />
-      <MenuSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={file.name}
-        items={[
-          { label: translate("common.rename"), icon: "create-outline", onPress: promptForName },
-          {
-            label: translate("files.delete"),
-            icon: "trash-outline",
-            isDestructive: true,
-            onPress: confirmDelete,
-          },
-        ]}
-      />
-    </>
+    <MenuButton
+      title={file.name}
+      items={[
+        { label: translate("common.rename"), icon: "create-outline", onPress: promptForName },
+        {
+          label: translate("files.delete"),
+          icon: "trash-outline",
+          isDestructive: true,
+          onPress: confirmDelete,
+        },
+      ]}
+    />
   );
 }

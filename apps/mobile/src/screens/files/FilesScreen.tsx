@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/ui/EmptyState";
 import { FloatingButton } from "@/components/ui/FloatingButton";
+import { NoSearchResults } from "@/components/ui/NoSearchResults";
 import { SearchField } from "@/components/ui/SearchField";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { useTable } from "@/data/store/hooks";
@@ -18,7 +19,7 @@ import { useUploadActions } from "@/features/files/use-upload-actions";
 import { useTranslate } from "@/i18n";
 import { sizes } from "@/theme";
 
-import { StorageMeter } from "./StorageMeter";
+import { StorageUsage } from "./StorageUsage";
 
 export function FilesScreen(): ReactElement {
   const translate = useTranslate();
@@ -68,18 +69,13 @@ function FileList({ files }: { files: StoredFile[] }): ReactElement {
         renderItem={({ item }) => <FileListItem file={item} />}
         ListHeaderComponent={
           <>
-            {query === "" && <StorageMeter />}
+            {query === "" && <StorageUsage />}
             <UploadList uploads={uploads} />
           </>
         }
         ListEmptyComponent={
           query === "" ? null : (
-            <EmptyState
-              icon="search-outline"
-              iconColor="textSecondary"
-              title={translate("search.noResults", { query })}
-              message={translate("search.noResultsMessage")}
-            />
+            <NoSearchResults query={query} message={translate("search.noResultsMessage")} />
           )
         }
         contentContainerStyle={styles.list}

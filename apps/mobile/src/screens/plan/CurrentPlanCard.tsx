@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { StorageMeter } from "@/components/files/StorageMeter";
 import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
@@ -15,7 +16,6 @@ import { spacing } from "@/theme";
 
 export function CurrentPlanCard({ plan }: { plan: Plan }): ReactElement {
   const translate = useTranslate();
-  const { formatBytes } = useFormatters();
   const user = useCurrentUser();
   const validity = useValidityText(plan);
   // Counted on the device, so that tasks added offline are included.
@@ -44,14 +44,7 @@ export function CurrentPlanCard({ plan }: { plan: Plan }): ReactElement {
         }
         usedFraction={openTaskLimit === null ? undefined : openCount / openTaskLimit}
       />
-      <UsageMeter
-        label={translate("plan.fileStorage")}
-        value={translate("plan.usedOfLimit", {
-          used: formatBytes(storageUsedBytes),
-          limit: formatBytes(storageLimitBytes),
-        })}
-        usedFraction={storageUsedBytes / storageLimitBytes}
-      />
+      <StorageMeter usedBytes={storageUsedBytes} limitBytes={storageLimitBytes} />
     </Card>
   );
 }

@@ -4,13 +4,13 @@ import { FlatList, StyleSheet } from "react-native";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { MenuSheet } from "@/components/ui/MenuSheet";
 import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useSheetValue } from "@/components/ui/use-sheet-value";
 import { usePullToRefresh } from "@/data/sync/hooks";
 import type { Task } from "@/domain/rows";
 import { editTask } from "@/domain/tasks/edit";
 import { DECISIONS_BY_LIST, type ReviewDecision, type ReviewList } from "@/domain/weekly-review";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
-import { useSheetValue } from "@/features/schedule/use-sheet-value";
 import { useTranslate } from "@/i18n";
 import { sizes } from "@/theme";
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { SectionList } from "react-native";
 
-import { EmptyState } from "@/components/ui/EmptyState";
+import { NoSearchResults } from "@/components/ui/NoSearchResults";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
 import { type SearchedTableName, searchTables } from "@/domain/search/search";
@@ -42,14 +42,7 @@ export function SearchResultList({ query }: { query: string }): ReactElement {
   });
 
   if (sections.length === 0) {
-    return (
-      <EmptyState
-        icon="search-outline"
-        iconColor="textSecondary"
-        title={translate("search.noResults", { query })}
-        message={translate("search.noResultsMessage")}
-      />
-    );
+    return <NoSearchResults query={query} message={translate("search.noResultsMessage")} />;
   }
   return (
     <SectionList

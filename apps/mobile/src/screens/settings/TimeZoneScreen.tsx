@@ -1,8 +1,8 @@
 import { memo, type ReactElement, useDeferredValue, useState } from "react";
 import { FlatList } from "react-native";
 
-import { EmptyState } from "@/components/ui/EmptyState";
 import { ListRow } from "@/components/ui/ListRow";
+import { NoSearchResults } from "@/components/ui/NoSearchResults";
 import { SearchField } from "@/components/ui/SearchField";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StackScreen } from "@/components/ui/StackScreen";
@@ -38,10 +38,8 @@ export function TimeZoneScreen(): ReactElement {
         renderItem={({ item }) => <EntryRow entry={item} />}
         ListHeaderComponent={query === "" ? <SuggestedZones /> : null}
         ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            iconColor="textSecondary"
-            title={translate("search.noResults", { query })}
+          <NoSearchResults
+            query={query}
             message={translate("settings.timeZone.noResultsMessage")}
           />
         }

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { DatePickerSheet } from "@/components/ui/DatePickerSheet";
 import { MenuSheet } from "@/components/ui/MenuSheet";
-import type { SheetVisibilityProps } from "@/components/ui/Sheet";
+import type { SheetGroup } from "@/components/ui/use-sheet-group";
 import { useToday } from "@/data/clock";
 import { useCurrentUser } from "@/data/store/hooks";
 import { getTaskOccurrenceDate } from "@/domain/recurrence";
@@ -27,18 +27,16 @@ import type { TaskAttribute } from "./use-task-chips";
 
 export type AttributeSheet = Exclude<TaskAttribute, "someday"> | "parent" | "more";
 
-type TaskAttributeSheetsProps = {
+type TaskAttributeSheetsProps = SheetGroup<AttributeSheet> & {
   task: Task;
   block: TimeRange | null;
-  openSheet: AttributeSheet | null;
-  setOpenSheet: (sheet: AttributeSheet | null) => void;
 };
 
 export function TaskAttributeSheets({
   task,
   block,
   openSheet,
-  setOpenSheet,
+  getSheetProps,
 }: TaskAttributeSheetsProps): ReactElement {
   const translate = useTranslate();
   const runAction = useRunAction();
@@ -46,10 +44,6 @@ export function TaskAttributeSheets({
   const { setTaskRange } = useScheduleActions();
   const today = useToday();
   const occurrenceDate = getTaskOccurrenceDate(task, useCurrentUser().timeZone);
-
-  function getSheetProps(sheet: AttributeSheet): SheetVisibilityProps {
-    return { isOpen: openSheet === sheet, onClose: () => setOpenSheet(null) };
-  }
 
   return (
     <>
@@ -105,17 +99,17 @@ export function TaskAttributeSheets({
           {
             label: translate("taskDetail.add.parent"),
             icon: "git-branch-outline",
-            onPress: () => setOpenSheet("parent"),
+            onPress: () => openSheet("parent"),
           },
           {
             label: translate("taskDetail.add.estimate"),
             icon: "hourglass-outline",
-            onPress: () => setOpenSheet("estimate"),
+            onPress: () => openSheet("estimate"),
           },
           {
             label: translate("taskDetail.add.deferDate"),
             icon: "moon-outline",
-            onPress: () => setOpenSheet("deferDate"),
+            onPress: () => openSheet("deferDate"),
           },
           {
             label: translate("taskDetail.add.someday"),

@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
+import { useSheetGroup } from "@/components/ui/use-sheet-group";
 import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
 import type { Task } from "@/domain/rows";
 import { getTaskBlockRange } from "@/domain/schedule/items";
@@ -27,7 +28,7 @@ export function TaskAttributes({ task, isOwner }: { task: Task; isOwner: boolean
   const block = useTableSelector(({ events }) => getTaskBlockRange(task, events, userId));
   const chips = useTaskChips(task, block);
   const { removeAttribute, resolveConflict } = useAttributeActions(task);
-  const [openSheet, setOpenSheet] = useState<AttributeSheet | null>(null);
+  const sheets = useSheetGroup<AttributeSheet>();
 
   /** An assignee's schedule is a personal block, which leaves the task as it is. */
   function isEditable(attribute: TaskAttribute): boolean {
@@ -36,7 +37,7 @@ export function TaskAttributes({ task, isOwner }: { task: Task; isOwner: boolean
 
   async function editAttribute(attribute: TaskAttribute): Promise<void> {
     if (await resolveConflict(attribute))
-      setOpenSheet(attribute === "someday" ? "more" : attribute);
+      sheets.openSheet(attribute === "someday" ? "more" : attribute);
   }
 
   const canAdd = task.status !== "done";
@@ -75,16 +76,11 @@ export function TaskAttributes({ task, isOwner }: { task: Task; isOwner: boolean
             icon="add"
             isPlaceholder
             label={translate("taskDetail.add.more")}
-            onPress={() => setOpenSheet("more")}
+            onPress={() => sheets.openSheet("more")}
           />
         )}
       </ChipRow>
-      <TaskAttributeSheets
-        task={task}
-        block={block}
-        openSheet={openSheet}
-        setOpenSheet={setOpenSheet}
-      />
+      <TaskAttributeSheets task={task} block={block} {...sheets} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
-import { IconButton } from "@/components/ui/IconButton";
-import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
+import { MenuButton } from "@/components/ui/MenuButton";
+import type { MenuItem } from "@/components/ui/MenuSheet";
 import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
 import { canDecline } from "@/domain/assignment/actions";
 import { canReportProgress, isTaskOwner } from "@/domain/tasks/permissions";
@@ -25,7 +25,6 @@ export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | nul
   const task = useTableSelector(({ tasks }) => findActiveTask(tasks, taskId));
   const { completeTasks, reopenTasks, deleteTasks } = useTaskActions();
   const { declineTask } = useAssignmentActions();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isMoving, setIsMoving] = useState(false);
   if (!task || !canReportProgress(task, userId)) return null;
 
@@ -73,17 +72,7 @@ export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | nul
   return (
     <>
       {isTaskOwner(task, userId) && <AttachFileButton taskId={taskId} />}
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={translate("common.moreActions")}
-        onPress={() => setIsMenuOpen(true)}
-      />
-      <MenuSheet
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        title={task.title}
-        items={items}
-      />
+      <MenuButton title={task.title} items={items} />
       <ParentPickerSheet isOpen={isMoving} onClose={() => setIsMoving(false)} task={task} />
     </>
   );

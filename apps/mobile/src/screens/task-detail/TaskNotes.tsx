@@ -3,10 +3,11 @@ import { View } from "react-native";
 
 import { GrowingTextInput } from "@/components/ui/GrowingTextInput";
 import { IconButton } from "@/components/ui/IconButton";
-import { findLinks, LinkedText } from "@/components/ui/LinkedText";
+import { LinkedText } from "@/components/ui/LinkedText";
 import { MAX_NOTES_LENGTH } from "@/domain/field-limits";
 import type { Task } from "@/domain/rows";
 import { useTranslate } from "@/i18n";
+import { findLinks } from "@/lib/links";
 import { createThemedStyles, spacing, typography } from "@/theme";
 
 import { LengthLimitNotice } from "./LengthLimitNotice";

@@ -6,11 +6,11 @@ import { DockedPanel } from "@/components/ui/DockedPanel";
 import { MiniCalendar } from "@/components/ui/MiniCalendar";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/data/clock";
-import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { useCurrentUser } from "@/data/store/hooks";
 import { scheduleTaskOnDate } from "@/domain/schedule/actions";
-import { getSchedule } from "@/domain/schedule/schedule";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
+import { useSchedule } from "@/features/schedule/use-schedule";
 import { useFormatters, useTranslate } from "@/i18n";
 import { addDays, type CalendarDate, DAYS_PER_WEEK, getMonthWeeks } from "@/lib/time";
 import { createThemedStyles, sizes, spacing } from "@/theme";
@@ -23,20 +23,11 @@ export function CalendarPanel(): ReactElement {
   const runAction = useRunAction();
   const user = useCurrentUser();
   const today = useToday();
-  const tasks = useTable("tasks");
-  const events = useTable("events");
   const [month, setMonth] = useState(today);
   const [tappedDate, setTappedDate] = useState<CalendarDate | null>(null);
 
   const { startDate, weekCount } = getMonthWeeks(month, user.firstDayOfWeek);
-  const days = getSchedule(
-    tasks,
-    events,
-    user.id,
-    user.timeZone,
-    startDate,
-    weekCount * DAYS_PER_WEEK,
-  );
+  const days = useSchedule(startDate, weekCount * DAYS_PER_WEEK);
   const busyDates = new Set(days.filter((day) => day.blocks.length > 0).map((day) => day.date));
 
   function getCellDate({ rowIndex, columnIndex }: GridCell): CalendarDate {

@@ -1,9 +1,9 @@
 import { compact } from "es-toolkit";
 import { router } from "expo-router";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
-import { IconButton } from "@/components/ui/IconButton";
-import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
+import { MenuButton } from "@/components/ui/MenuButton";
+import type { MenuItem } from "@/components/ui/MenuSheet";
 import { useGetTables } from "@/data/store/hooks";
 import { getTaskTree } from "@/domain/tasks/task-tree";
 import { useTranslate } from "@/i18n";
@@ -17,7 +17,6 @@ export function ListMenuButton({ settings, onStartSelection }: ListMenuButtonPro
   const translate = useTranslate();
   const getTables = useGetTables();
   const isNarrowWindow = useIsNarrowWindow();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   function collapseAll(): void {
     const parents = getTaskTree(getTables().tasks).nodes.filter((node) => node.descendantCount > 0);
@@ -53,20 +52,5 @@ export function ListMenuButton({ settings, onStartSelection }: ListMenuButtonPro
     },
   ]);
 
-  return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={translate("common.moreActions")}
-        color="textSecondary"
-        onPress={() => setIsMenuOpen(true)}
-      />
-      <MenuSheet
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        title={translate("taskList.title")}
-        items={items}
-      />
-    </>
-  );
+  return <MenuButton color="textSecondary" title={translate("taskList.title")} items={items} />;
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import type { LabeledAction } from "@/components/ui/Button";
 import { DatePickerSheet } from "@/components/ui/DatePickerSheet";
@@ -6,6 +6,7 @@ import { DockedPanel } from "@/components/ui/DockedPanel";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useSheetGroup } from "@/components/ui/use-sheet-group";
 import { useToday } from "@/data/clock";
 import { useCurrentUser, useTable } from "@/data/store/hooks";
 import { editTask } from "@/domain/tasks/edit";
@@ -42,7 +43,7 @@ export function SelectionBar({ selectedIds, onMove, onEnd }: SelectionBarProps):
   const allTasks = useTable("tasks");
   const runAction = useRunAction();
   const { completeTasks, reopenTasks, deleteTasks } = useTaskActions();
-  const [openSheet, setOpenSheet] = useState<"parent" | "date" | null>(null);
+  const { openSheet, getSheetProps } = useSheetGroup<"parent" | "date">();
   useDismissKey(onEnd);
 
   const taskIds = Array.from(selectedIds);
@@ -77,13 +78,13 @@ export function SelectionBar({ selectedIds, onMove, onEnd }: SelectionBarProps):
         label={translate("taskList.selection.move")}
         icon="git-branch-outline"
         disabled={ownIds.length === 0}
-        onPress={() => setOpenSheet("parent")}
+        onPress={() => openSheet("parent")}
       />
       <BarButton
         label={translate("taskList.selection.date")}
         icon="calendar-clear-outline"
         disabled={ownIds.length === 0}
-        onPress={() => setOpenSheet("date")}
+        onPress={() => openSheet("date")}
       />
       <BarButton
         label={translate("common.delete")}
@@ -93,14 +94,12 @@ export function SelectionBar({ selectedIds, onMove, onEnd }: SelectionBarProps):
         onPress={() => endIfSaved(deleteTasks(ownIds))}
       />
       <ParentPickerSheet
-        isOpen={openSheet === "parent"}
-        onClose={() => setOpenSheet(null)}
+        {...getSheetProps("parent")}
         taskIds={ownIds}
         onSelect={(parentId) => endIfSaved(onMove(ownIds, { parentId }))}
       />
       <DatePickerSheet
-        isOpen={openSheet === "date"}
-        onClose={() => setOpenSheet(null)}
+        {...getSheetProps("date")}
         title={translate("taskList.selection.date")}
         today={today}
         selectedDate={tasks.find((task) => task.dueDate !== null)?.dueDate ?? null}

@@ -4,7 +4,6 @@ import { View } from "react-native";
 import type { PanGesture } from "react-native-gesture-handler";
 
 import { DraggableTask } from "@/components/drag/DraggableTask";
-import { MAX_INDENT_LEVELS } from "@/components/tasks/IndentGuides";
 import { IconButton } from "@/components/ui/IconButton";
 import { useRow } from "@/data/store/hooks";
 import type { DropTarget } from "@/domain/tasks/drop-target";
@@ -12,7 +11,7 @@ import type { TaskListRow, TaskView } from "@/domain/tasks/list-rows";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
-import { createThemedStyles, shadows, sizes, spacing } from "@/theme";
+import { createThemedStyles, MAX_INDENT_LEVELS, shadows, sizes, spacing } from "@/theme";
 
 import { DragHandle } from "./DragHandle";
 import { DropCaption } from "./DropCaption";

@@ -1,7 +1,7 @@
 import type { ComponentProps, PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SubmitButton } from "@/screens/auth/SubmitButton";
+import { SubmitButton } from "@/features/errors/SubmitButton";
 import { spacing } from "@/theme";
 
 type RequestFormProps = PropsWithChildren<ComponentProps<typeof SubmitButton>>;

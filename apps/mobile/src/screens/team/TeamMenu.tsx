@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
-import { IconButton } from "@/components/ui/IconButton";
-import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
+import { MenuButton } from "@/components/ui/MenuButton";
+import type { MenuItem } from "@/components/ui/MenuSheet";
 import { useCurrentUser } from "@/data/store/hooks";
 import { useTeamRequests } from "@/data/use-team-requests";
 import type { Team } from "@/domain/rows";
@@ -17,14 +17,14 @@ export function TeamMenu({ team, onCreate }: TeamMenuProps): ReactElement {
   const isOwner = useCurrentUser().id === team.ownerId;
   const { renameTeam } = useTeamRequests();
   const { leaveTeam, deleteTeam } = useTeamActions();
-  const [openSheet, setOpenSheet] = useState<"menu" | "rename" | null>(null);
+  const [isRenaming, setIsRenaming] = useState(false);
 
   const createItem: MenuItem = { label: translate("team.newTeam"), icon: "add", onPress: onCreate };
   const ownerItems: MenuItem[] = [
     {
       label: translate("team.rename"),
       icon: "pencil-outline",
-      onPress: () => setOpenSheet("rename"),
+      onPress: () => setIsRenaming(true),
     },
     createItem,
     {
@@ -46,20 +46,10 @@ export function TeamMenu({ team, onCreate }: TeamMenuProps): ReactElement {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={translate("common.moreActions")}
-        onPress={() => setOpenSheet("menu")}
-      />
-      <MenuSheet
-        isOpen={openSheet === "menu"}
-        onClose={() => setOpenSheet(null)}
-        title={team.name}
-        items={isOwner ? ownerItems : memberItems}
-      />
+      <MenuButton title={team.name} items={isOwner ? ownerItems : memberItems} />
       <TeamNameSheet
-        isOpen={openSheet === "rename"}
-        onClose={() => setOpenSheet(null)}
+        isOpen={isRenaming}
+        onClose={() => setIsRenaming(false)}
         title={translate("team.rename")}
         submitLabel={translate("common.save")}
         initialName={team.name}

@@ -1,10 +1,11 @@
 import { router } from "expo-router";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { RefreshControl, ScrollView, StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { StackScreen } from "@/components/ui/StackScreen";
+import { useSheetGroup } from "@/components/ui/use-sheet-group";
 import { usePullToRefresh } from "@/data/sync/hooks";
 import { useTeamRequests } from "@/data/use-team-requests";
 import type { Team } from "@/domain/rows";
@@ -27,13 +28,12 @@ export function TeamScreen({ teamId }: { teamId?: string }): ReactElement {
   const pullToRefresh = usePullToRefresh();
   const { createTeam } = useTeamRequests();
   const teams = useTeams("active");
-  const [openSheet, setOpenSheet] = useState<"create" | "invite" | null>(null);
+  const { openSheet, getSheetProps } = useSheetGroup<"create" | "invite">();
 
   const team = teams.find(({ id }) => id === teamId) ?? teams[0];
   const header = <TeamHeader selectedTeam={team} onSelect={selectTeam} />;
-  const startCreating = (): void => setOpenSheet("create");
-  const startInviting = (): void => setOpenSheet("invite");
-  const closeSheet = (): void => setOpenSheet(null);
+  const openCreateSheet = (): void => openSheet("create");
+  const openInviteSheet = (): void => openSheet("invite");
 
   return (
     <StackScreen
@@ -46,15 +46,15 @@ export function TeamScreen({ teamId }: { teamId?: string }): ReactElement {
               variant="plain"
               size="small"
               label={translate("team.invite.label")}
-              onPress={startInviting}
+              onPress={openInviteSheet}
             />
-            <TeamMenu team={team} onCreate={startCreating} />
+            <TeamMenu team={team} onCreate={openCreateSheet} />
           </>
         )
       }
     >
       {team ? (
-        <TeamOverview key={team.id} team={team} header={header} onInvite={startInviting} />
+        <TeamOverview key={team.id} team={team} header={header} onInvite={openInviteSheet} />
       ) : (
         <ScrollView
           refreshControl={<RefreshControl {...pullToRefresh} />}
@@ -65,18 +65,17 @@ export function TeamScreen({ teamId }: { teamId?: string }): ReactElement {
             icon="people-outline"
             title={translate("team.emptyTitle")}
             message={translate("team.emptyMessage")}
-            action={{ label: translate("team.create"), onPress: startCreating }}
+            action={{ label: translate("team.create"), onPress: openCreateSheet }}
           />
         </ScrollView>
       )}
       <TeamNameSheet
-        isOpen={openSheet === "create"}
-        onClose={closeSheet}
+        {...getSheetProps("create")}
         title={translate("team.newTeam")}
         submitLabel={translate("common.create")}
         saveName={async (name) => selectTeam(await createTeam(name))}
       />
-      {team && <InviteSheet isOpen={openSheet === "invite"} onClose={closeSheet} team={team} />}
+      {team && <InviteSheet {...getSheetProps("invite")} team={team} />}
     </StackScreen>
   );
 }

@@ -7,7 +7,8 @@ import { useRejection } from "@/data/store/hooks";
 import type { Task } from "@/domain/rows";
 import { deleteTasks, restoreTask } from "@/domain/tasks/trash";
 import { useRunAction } from "@/features/actions/use-run-action";
-import { RejectionReason, RetryButton } from "@/features/tasks/TaskRejection";
+import { RejectionReason } from "@/features/errors/RejectionReason";
+import { RetryButton } from "@/features/errors/RetryButton";
 import { useTranslate } from "@/i18n";
 
 type TrashListItemProps = { task: Task; subtaskCount: number; remainingDayCount: number };

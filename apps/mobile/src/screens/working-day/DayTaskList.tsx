@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from "react-native";
 import { DraggableTask } from "@/components/drag/DraggableTask";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useSheetValue } from "@/components/ui/use-sheet-value";
 import { usePullToRefresh } from "@/data/sync/hooks";
 import type { Task } from "@/domain/rows";
 import {
@@ -12,7 +13,6 @@ import {
   type WorkingDaySections,
 } from "@/domain/schedule/working-day";
 import { TaskScheduleSheet } from "@/features/schedule/TaskScheduleSheet";
-import { useSheetValue } from "@/features/schedule/use-sheet-value";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";

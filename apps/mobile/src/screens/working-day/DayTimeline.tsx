@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
+import { useSheetValue } from "@/components/ui/use-sheet-value";
 import type { Task } from "@/domain/rows";
 import type { DaySchedule } from "@/domain/schedule/schedule";
 import { AllDayRow } from "@/features/schedule/AllDayRow";
 import { DayAgendaSheet } from "@/features/schedule/DayAgendaSheet";
 import { openNewEvent } from "@/features/schedule/navigation";
 import { Timeline } from "@/features/schedule/Timeline";
-import { useSheetValue } from "@/features/schedule/use-sheet-value";
 import type { TimeRange } from "@/lib/time";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 

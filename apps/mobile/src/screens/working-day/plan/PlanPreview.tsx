@@ -4,13 +4,13 @@ import { StyleSheet } from "react-native";
 
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { SheetFlatList } from "@/components/ui/SheetFlatList";
+import { useSheetValue } from "@/components/ui/use-sheet-value";
 import type { Task } from "@/domain/rows";
 import type { DayPlan, PlanCandidate, ProposedBlock } from "@/domain/schedule/day-plan";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import { editTask } from "@/domain/tasks/edit";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { EstimatePickerSheet } from "@/features/pickers/EstimatePickerSheet";
-import { useSheetValue } from "@/features/schedule/use-sheet-value";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 

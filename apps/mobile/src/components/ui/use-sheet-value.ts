@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import type { SheetVisibilityProps } from "@/components/ui/Sheet";
+import type { SheetVisibilityProps } from "./Sheet";
 
 type SheetValue<Value> = {
   /** The last value that the sheet opened with. It stays set so that the sheet can animate out. */

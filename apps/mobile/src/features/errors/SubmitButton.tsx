@@ -3,8 +3,9 @@ import type { ReactElement } from "react";
 import { ConnectionError } from "@/api/errors";
 import { Button, type LabeledAction } from "@/components/ui/Button";
 import { ErrorMessage } from "@/components/ui/ErrorMessage";
-import { useDescribeError } from "@/features/errors/use-describe-error";
 import { useTranslate } from "@/i18n";
+
+import { useDescribeError } from "./use-describe-error";
 
 type SubmitButtonProps = LabeledAction & {
   isPending: boolean;

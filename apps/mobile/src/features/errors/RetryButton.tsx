@@ -2,21 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { ErrorMessage } from "@/components/ui/ErrorMessage";
 import type { RejectedChange } from "@/data/store/pending-change";
 import { useSyncControls } from "@/data/sync/hooks";
-import { useDescribeRejection } from "@/features/errors/use-describe-rejection";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
-type RejectionProps = { change: RejectedChange };
-
-export function RejectionReason({ change }: RejectionProps): ReactElement {
-  const describeRejection = useDescribeRejection();
-  return <ErrorMessage message={describeRejection(change.rejection)} />;
-}
-
-export function RetryButton({ change }: RejectionProps): ReactElement {
+export function RetryButton({ change }: { change: RejectedChange }): ReactElement {
   const translate = useTranslate();
   const { retryChange } = useSyncControls();
   return (

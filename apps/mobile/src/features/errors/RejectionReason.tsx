@@ -1,0 +1,11 @@
+import type { ReactElement } from "react";
+
+import { ErrorMessage } from "@/components/ui/ErrorMessage";
+import type { RejectedChange } from "@/data/store/pending-change";
+
+import { useDescribeRejection } from "./use-describe-rejection";
+
+export function RejectionReason({ change }: { change: RejectedChange }): ReactElement {
+  const describeRejection = useDescribeRejection();
+  return <ErrorMessage message={describeRejection(change.rejection)} />;
+}

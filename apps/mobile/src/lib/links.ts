@@ -1,0 +1,10 @@
+import { find } from "linkifyjs";
+
+import type { TextSpan } from "./text-span";
+
+/** The text may come from a teammate or an import, so a link cannot open a local file. */
+const ALLOWED_SCHEME = /^(https?|mailto):/i;
+
+export function findLinks(text: string): (TextSpan & { href: string })[] {
+  return find(text, { defaultProtocol: "https" }).filter(({ href }) => ALLOWED_SCHEME.test(href));
+}
