@@ -1,7 +1,7 @@
 import { createContext, type ReactElement, type ReactNode } from "react";
 import { weakMapMemoize } from "reselect";
 
-import { useRequiredContext } from "@/lib/required-context";
+import { useRequiredContext } from "@/lib/use-required-context";
 
 import { createFormatters, type Formatters } from "./formatters";
 import type { LocaleSettings } from "./locale-settings";

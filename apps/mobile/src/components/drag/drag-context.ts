@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, use } from "react";
 import type { SharedValue } from "react-native-reanimated";
 
-import { useRequiredContext } from "@/lib/required-context";
+import { useRequiredContext } from "@/lib/use-required-context";
 
 import type { Point } from "./grid-geometry";
 

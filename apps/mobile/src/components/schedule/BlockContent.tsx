@@ -6,7 +6,8 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { MAX_COMPACT_FONT_SCALE, radius, sizes, spacing, typography } from "@/theme";
 
-import { type ItemAppearance, ItemSurface, ItemTitle } from "./ItemSurface";
+import { type ItemAppearance, ItemSurface } from "./ItemSurface";
+import { ItemTitle } from "./ItemTitle";
 import { StickyLabel } from "./StickyLabel";
 
 type BlockContentProps = {

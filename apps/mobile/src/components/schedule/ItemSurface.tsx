@@ -2,8 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
-import { Text, type TextProps } from "@/components/ui/Text";
-import { MAX_COMPACT_FONT_SCALE, radius, sizes, useTheme } from "@/theme";
+import { radius, sizes, useTheme } from "@/theme";
 
 export type ItemAppearance = {
   fillColor: string;
@@ -38,21 +37,6 @@ export function ItemSurface({ appearance, style, children }: ItemSurfaceProps): 
         </View>
       )}
     </View>
-  );
-}
-
-type ItemTitleProps = TextProps & { appearance: ItemAppearance };
-
-export function ItemTitle({ appearance, ...textProps }: ItemTitleProps): ReactElement {
-  const { textColor, isDone } = appearance;
-  return (
-    <Text
-      weight="semibold"
-      color={textColor}
-      isStruck={isDone}
-      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      {...textProps}
-    />
   );
 }
 

@@ -1,3 +1,6 @@
+import type { ViewStyle } from "react-native";
+
+import type { Bar } from "@/domain/schedule/bar-layout";
 import type { DaySegment } from "@/domain/schedule/blocks";
 import { SLOT_MINUTES } from "@/domain/schedule/slots";
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from "@/lib/time";
@@ -30,4 +33,19 @@ type HorizontalBounds = { left: `${number}%`; width: `${number}%` };
 /** Returns the bounds of `span` columns from `index`, out of `count` equal ones. */
 export function getHorizontalBounds(index: number, count: number, span = 1): HorizontalBounds {
   return { left: `${(index / count) * 100}%`, width: `${(span / count) * 100}%` };
+}
+
+/** Returns the position of `bar` in a row of `rowDayCount` days. */
+export function getBarBounds(
+  bar: Omit<Bar<unknown>, "value">,
+  rowDayCount: number,
+  laneHeight: number,
+): ViewStyle {
+  return {
+    ...getHorizontalBounds(bar.dayIndex, rowDayCount, bar.dayCount),
+    position: "absolute",
+    top: bar.laneIndex * laneHeight,
+    height: laneHeight,
+    padding: sizes.hairline,
+  };
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { useFormatters } from "@/i18n";
-import { type CalendarDate, getWeekday } from "@/lib/time";
+import type { CalendarDate } from "@/lib/time";
 import {
   type ColorName,
   createThemedStyles,
@@ -68,20 +68,6 @@ export function DayCell({
         {isMarked && <View style={styles.mark} />}
       </View>
     </Touchable>
-  );
-}
-
-export function WeekdayLabel({ date }: { date: CalendarDate }): ReactElement {
-  const { formatShortWeekday } = useFormatters();
-  return (
-    <Text
-      variant="micro"
-      color="textSecondary"
-      align="center"
-      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-    >
-      {formatShortWeekday(getWeekday(date))}
-    </Text>
   );
 }
 

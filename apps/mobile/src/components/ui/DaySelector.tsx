@@ -6,7 +6,8 @@ import { useLocaleSettings } from "@/i18n";
 import { addDays, type CalendarDate, DAYS_PER_WEEK, getWeekStart, listDates } from "@/lib/time";
 import { spacing } from "@/theme";
 
-import { DayCell, WeekdayLabel } from "./DayCell";
+import { DayCell } from "./DayCell";
+import { WeekdayLabel } from "./WeekdayLabel";
 
 type DaySelectorProps = {
   selectedDate: CalendarDate;

@@ -13,9 +13,10 @@ import {
 } from "@/lib/time";
 import { sizes, spacing } from "@/theme";
 
-import { DayCell, WeekdayLabel } from "./DayCell";
+import { DayCell } from "./DayCell";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+import { WeekdayLabel } from "./WeekdayLabel";
 
 type MiniCalendarProps = {
   selectedDate: CalendarDate | null;

@@ -1,6 +1,6 @@
 import { createContext } from "react";
 
-import { useRequiredContext } from "@/lib/required-context";
+import { useRequiredContext } from "@/lib/use-required-context";
 
 import type { LabeledAction } from "./Button";
 

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 
 import type { ApiClient } from "@/api/client";
 import type { User } from "@/domain/rows";
-import { useRequiredContext } from "@/lib/required-context";
+import { useRequiredContext } from "@/lib/use-required-context";
 
 import type { AuthSession } from "./auth-session";
 import type { AuthState, AuthStore } from "./auth-store";

@@ -1,5 +1,5 @@
-import { useDevicePreference } from "@/data/device-preference";
 import { useTable } from "@/data/store/hooks";
+import { useDevicePreference } from "@/data/use-device-preference";
 import { EMPTY_FILTER, type ItemFilter, pruneFilter } from "@/domain/filters";
 
 /** Returns the persisted context and contact filter of `screenName`, with its setter. */

@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 
 import { useDialog } from "@/components/ui/use-dialog";
 import { useAccount } from "@/data/account-context";
-import { useDevicePreference } from "@/data/device-preference";
+import { useDevicePreference } from "@/data/use-device-preference";
 import type { RowChange } from "@/domain/changes";
 import { listUpcomingReminders } from "@/domain/reminders/upcoming";
 import { useTranslate } from "@/i18n";

@@ -1,7 +1,7 @@
 import { usePathname } from "expo-router";
 import { createContext, type ReactElement, type ReactNode, useState } from "react";
 
-import { useRequiredContext } from "@/lib/required-context";
+import { useRequiredContext } from "@/lib/use-required-context";
 
 import { QuickAddSheet } from "./QuickAddSheet";
 

@@ -1,8 +1,8 @@
 import { useRef, useState } from "react";
 
 import { useNowMs } from "@/data/clock";
-import { useDevicePreference } from "@/data/device-preference";
 import { useCurrentUser, useTable, useTableSelector } from "@/data/store/hooks";
+import { useDevicePreference } from "@/data/use-device-preference";
 import {
   createParsedTasks,
   type DraftError,

@@ -12,7 +12,8 @@ import { useTaskActions } from "@/features/tasks/use-task-actions";
 import type { CalendarDate } from "@/lib/time";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
-import { useItemAppearance, useItemRejection } from "./use-item-appearance";
+import { useItemAppearance } from "./use-item-appearance";
+import { useItemRejection } from "./use-item-rejection";
 import { useItemText } from "./use-item-text";
 
 type AgendaItemProps = {

@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
+import { getBarBounds } from "@/components/schedule/timeline-metrics";
 import { Touchable } from "@/components/ui/Touchable";
 import { layOutBars } from "@/domain/schedule/bar-layout";
 import type { ScheduleItem } from "@/domain/schedule/items";
@@ -8,7 +9,7 @@ import type { DaySchedule } from "@/domain/schedule/schedule";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 
-import { getBarBounds, HiddenCountBar, ItemBar } from "./ItemBar";
+import { HiddenCountBar, ItemBar } from "./ItemBar";
 import { useOpenItem } from "./navigation";
 import { useItemText } from "./use-item-text";
 

@@ -1,30 +1,14 @@
 import { isEqual } from "es-toolkit";
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { ItemSurface, ItemTitle } from "@/components/schedule/ItemSurface";
-import { getHorizontalBounds } from "@/components/schedule/timeline-metrics";
+import { ItemSurface } from "@/components/schedule/ItemSurface";
+import { ItemTitle } from "@/components/schedule/ItemTitle";
 import { Text } from "@/components/ui/Text";
-import type { Bar } from "@/domain/schedule/bar-layout";
 import type { ScheduleItem } from "@/domain/schedule/items";
-import { MAX_COMPACT_FONT_SCALE, radius, sizes, spacing, useTheme } from "@/theme";
+import { MAX_COMPACT_FONT_SCALE, radius, spacing, useTheme } from "@/theme";
 
 import { useItemAppearance } from "./use-item-appearance";
-
-/** Returns the position of `bar` in a row of `rowDayCount` days. */
-export function getBarBounds(
-  bar: Omit<Bar<unknown>, "value">,
-  rowDayCount: number,
-  laneHeight: number,
-): ViewStyle {
-  return {
-    ...getHorizontalBounds(bar.dayIndex, rowDayCount, bar.dayCount),
-    position: "absolute",
-    top: bar.laneIndex * laneHeight,
-    height: laneHeight,
-    padding: sizes.hairline,
-  };
-}
 
 type ItemBarProps = { item: ScheduleItem; isLarge?: boolean };
 

@@ -11,7 +11,7 @@ import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
 
 import { useOpenItem } from "./navigation";
-import { useItemRejection } from "./use-item-appearance";
+import { useItemRejection } from "./use-item-rejection";
 import { useScheduleActions } from "./use-schedule-actions";
 
 type ItemMenuProps = SheetVisibilityProps & { item: ScheduleItem };

@@ -1,14 +1,10 @@
 import type { ItemAppearance } from "@/components/schedule/ItemSurface";
-import { useRejection, useTable } from "@/data/store/hooks";
-import type { RejectedChange } from "@/data/store/pending-change";
+import { useTable } from "@/data/store/hooks";
 import { findActiveRow } from "@/domain/rows";
 import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
 import { applyOpacity, getContextColor, TINT_OPACITY, useTheme } from "@/theme";
 
-/** Returns the rejected change of the row that stores the time of `item`. */
-export function useItemRejection(item: ScheduleItem): RejectedChange | undefined {
-  return useRejection(item.event ? "events" : "tasks", item.event ? item.event.id : item.task.id);
-}
+import { useItemRejection } from "./use-item-rejection";
 
 /** An event is solid and a task is tinted, both in the color of their context. */
 export function useItemAppearance(item: ScheduleItem): ItemAppearance {

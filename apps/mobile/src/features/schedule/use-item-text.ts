@@ -2,7 +2,7 @@ import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { type CalendarDate, getDateInZone, MS_PER_DAY } from "@/lib/time";
 
-import { useItemRejection } from "./use-item-appearance";
+import { useItemRejection } from "./use-item-rejection";
 
 type ItemText = {
   /** "All day", "Due", "10:00 – 11:00", or with dates for an item of a day or longer. */

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
 
 import { useDialog } from "@/components/ui/use-dialog";
-import { useDevicePreference } from "@/data/device-preference";
 import { useCurrentUser } from "@/data/store/hooks";
+import { useDevicePreference } from "@/data/use-device-preference";
 import { getDeviceLocaleSettings, useTranslate } from "@/i18n";
 import { getTimeZoneCity } from "@/lib/time-zone-list";
 

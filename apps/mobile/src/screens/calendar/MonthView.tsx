@@ -3,9 +3,9 @@ import { type ReactElement, useState } from "react";
 import { FlatList, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { WeekdayLabel } from "@/components/ui/DayCell";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
+import { WeekdayLabel } from "@/components/ui/WeekdayLabel";
 import { usePullToRefresh } from "@/data/sync/hooks";
 import { type DaySchedule, listDayItems } from "@/domain/schedule/schedule";
 import { AgendaItem } from "@/features/schedule/AgendaItem";

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { getBarBounds } from "@/components/schedule/timeline-metrics";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { layOutBars } from "@/domain/schedule/bar-layout";
@@ -9,7 +10,7 @@ import {
   listDayItems,
   listDayItemsByImportance,
 } from "@/domain/schedule/schedule";
-import { getBarBounds, HiddenCountBar, ItemBar } from "@/features/schedule/ItemBar";
+import { HiddenCountBar, ItemBar } from "@/features/schedule/ItemBar";
 import { ItemDot } from "@/features/schedule/ItemDot";
 import { useFormatters, useTranslate } from "@/i18n";
 import { type CalendarDate, getMonthStart } from "@/lib/time";

@@ -2,8 +2,9 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { GUTTER_WIDTH } from "@/components/schedule/timeline-metrics";
-import { DayCell, WeekdayLabel } from "@/components/ui/DayCell";
+import { DayCell } from "@/components/ui/DayCell";
 import { useSheetValue } from "@/components/ui/use-sheet-value";
+import { WeekdayLabel } from "@/components/ui/WeekdayLabel";
 import type { DaySchedule } from "@/domain/schedule/schedule";
 import { AllDayRow } from "@/features/schedule/AllDayRow";
 import { DayAgendaSheet } from "@/features/schedule/DayAgendaSheet";

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Sheet } from "@/components/ui/Sheet";
-import { useConfirmDiscard } from "@/components/ui/use-discard-guard";
+import { useConfirmDiscard } from "@/components/ui/use-confirm-discard";
 import type { ActionContext, RowChange } from "@/domain/changes";
 import { createContext, renameContext, setContextColor } from "@/domain/contexts/actions";
 import { MAX_CONTEXT_NAME_LENGTH } from "@/domain/field-limits";

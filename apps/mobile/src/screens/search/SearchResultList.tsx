@@ -8,7 +8,7 @@ import { type SearchedTableName, searchTables } from "@/domain/search/search";
 import { useFormatters, useTranslate } from "@/i18n";
 import { createThemedStyles } from "@/theme";
 
-import { RESULT_COMPONENTS } from "./SearchResults";
+import { RESULT_COMPONENTS } from "./result-components";
 
 const SECTION_ORDER: SearchedTableName[] = ["tasks", "contacts", "files", "events", "diaryEntries"];
 const COLLAPSED_ROW_COUNT = 8;

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { ErrorMessage } from "@/components/ui/ErrorMessage";
 import { GrowingTextInput } from "@/components/ui/GrowingTextInput";
 import { IconButton } from "@/components/ui/IconButton";
-import { useDevicePreference } from "@/data/device-preference";
+import { useDevicePreference } from "@/data/use-device-preference";
 import { addComment } from "@/domain/comments";
 import { MAX_COMMENT_LENGTH } from "@/domain/field-limits";
 import { useRunAction } from "@/features/actions/use-run-action";

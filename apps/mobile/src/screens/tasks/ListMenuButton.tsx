@@ -9,7 +9,7 @@ import { getTaskTree } from "@/domain/tasks/task-tree";
 import { useTranslate } from "@/i18n";
 import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
 
-import type { TaskListSettings } from "./use-task-list";
+import type { TaskListSettings } from "./use-task-list-settings";
 
 type ListMenuButtonProps = { settings: TaskListSettings; onStartSelection: () => void };
 

@@ -11,7 +11,7 @@ import { OptionChip } from "@/features/filters/OptionChip";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
-import type { TaskListSettings } from "./use-task-list";
+import type { TaskListSettings } from "./use-task-list-settings";
 
 type TaskFilterBarProps = { settings: TaskListSettings; trailing: ReactNode };
 

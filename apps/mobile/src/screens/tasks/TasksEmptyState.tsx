@@ -9,7 +9,7 @@ import { EMPTY_FILTER, isFilterActive } from "@/domain/filters";
 import { listActiveTasks } from "@/domain/tasks/task-tree";
 import { useTranslate } from "@/i18n";
 
-import type { TaskListSettings } from "./use-task-list";
+import type { TaskListSettings } from "./use-task-list-settings";
 
 const ICONS = {
   ...GTD_LIST_ICONS,

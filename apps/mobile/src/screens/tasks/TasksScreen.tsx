@@ -21,9 +21,11 @@ import { SelectionBar } from "./SelectionBar";
 import { TaskFilterBar } from "./TaskFilterBar";
 import { TaskList } from "./TaskList";
 import { TasksEmptyState } from "./TasksEmptyState";
+import { useContextParameter } from "./use-context-parameter";
 import { useMoveTasks } from "./use-move-tasks";
 import { useSelection } from "./use-selection";
-import { useContextParameter, useTaskListRows, useTaskListSettings } from "./use-task-list";
+import { useTaskListRows } from "./use-task-list-rows";
+import { useTaskListSettings } from "./use-task-list-settings";
 
 export function TasksScreen(): ReactElement {
   const translate = useTranslate();

@@ -5,7 +5,7 @@ import { moveTasks } from "@/domain/tasks/move";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useTranslate } from "@/i18n";
 
-import type { TaskListSettings } from "./use-task-list";
+import type { TaskListSettings } from "./use-task-list-settings";
 
 /** Resolves to whether the move was saved. */
 export type MoveHandler = (taskIds: string[], position: TreePosition) => Promise<boolean>;

@@ -11,7 +11,7 @@ import { FloatingButton } from "@/components/ui/FloatingButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { useToday } from "@/data/clock";
-import { useDevicePreference } from "@/data/device-preference";
+import { useDevicePreference } from "@/data/use-device-preference";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
 import { useSelectedDate } from "@/features/schedule/use-selected-date";
 import { useFormatters, useTranslate } from "@/i18n";
