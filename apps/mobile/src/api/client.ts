@@ -21,7 +21,7 @@ export function createApiClient(server: ServerConnection, auth?: Authentication)
     baseUrl: server.url,
     headers: auth && { Authorization: `Bearer ${auth.token}` },
     fetch: async (request) => {
-      const response = await fetchWithTimeout(server, request);
+      const response = await fetchCompleteResponse(server, request);
       if (response.status === 401) {
         auth?.onUnauthorized();
       }
@@ -31,7 +31,10 @@ export function createApiClient(server: ServerConnection, auth?: Authentication)
 }
 
 /** Reads the whole body before it resolves, so that the timeout also covers a stalled download. */
-async function fetchWithTimeout(server: ServerConnection, request: Request): Promise<Response> {
+async function fetchCompleteResponse(
+  server: ServerConnection,
+  request: Request,
+): Promise<Response> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {

@@ -24,36 +24,38 @@ function buildParams(teamId: string): { path: { team_id: string } } {
 export function useTeamRequests(): TeamRequests {
   const { api, engine } = useAccount();
 
-  const sendAndSync: typeof unwrapResponse = async (request) => {
+  const sendRequestAndSync: typeof unwrapResponse = async (request) => {
     const data = await unwrapResponse(request);
     await engine.requestSync();
     return data;
   };
 
   return {
-    createTeam: (name) => sendAndSync(api.POST("/teams", { body: { name } })),
+    createTeam: (name) => sendRequestAndSync(api.POST("/teams", { body: { name } })),
     renameTeam: (teamId, name) =>
-      sendAndSync(api.PATCH("/teams/{team_id}", { params: buildParams(teamId), body: { name } })),
+      sendRequestAndSync(
+        api.PATCH("/teams/{team_id}", { params: buildParams(teamId), body: { name } }),
+      ),
     deleteTeam: (teamId) =>
-      sendAndSync(api.DELETE("/teams/{team_id}", { params: buildParams(teamId) })),
+      sendRequestAndSync(api.DELETE("/teams/{team_id}", { params: buildParams(teamId) })),
     inviteMember: (teamId, email) =>
-      sendAndSync(
+      sendRequestAndSync(
         api.POST("/teams/{team_id}/invitations", { params: buildParams(teamId), body: { email } }),
       ),
     joinTeam: (teamId) =>
-      sendAndSync(api.POST("/teams/{team_id}/join", { params: buildParams(teamId) })),
+      sendRequestAndSync(api.POST("/teams/{team_id}/join", { params: buildParams(teamId) })),
     declineInvitation: (teamId) =>
-      sendAndSync(api.POST("/teams/{team_id}/decline", { params: buildParams(teamId) })),
+      sendRequestAndSync(api.POST("/teams/{team_id}/decline", { params: buildParams(teamId) })),
     leaveTeam: (teamId) =>
-      sendAndSync(api.POST("/teams/{team_id}/leave", { params: buildParams(teamId) })),
+      sendRequestAndSync(api.POST("/teams/{team_id}/leave", { params: buildParams(teamId) })),
     removeMember: ({ id, teamId }) =>
-      sendAndSync(
+      sendRequestAndSync(
         api.DELETE("/teams/{team_id}/members/{member_id}", {
           params: { path: { team_id: teamId, member_id: id } },
         }),
       ),
     transferOwnership: ({ id, teamId }) =>
-      sendAndSync(
+      sendRequestAndSync(
         api.POST("/teams/{team_id}/transfer", {
           params: buildParams(teamId),
           body: { memberId: id },

@@ -65,17 +65,17 @@ export function buildTree<Value extends TreeRow>(
 }
 
 /**
- * Clears the parent of each node that is its own ancestor. Each walk toward the top level stores
- * its number in the `index` of the nodes it visits first, so meeting that number again is a cycle.
+ * Clears the parent of each node that is its own ancestor. Each upward traversal stores its id in
+ * the `index` of the nodes that it visits first, so reaching that id again means a cycle.
  */
 function breakCycles<Value>(nodes: TreeNode<Value>[]): void {
-  nodes.forEach((startNode, walkNumber) => {
+  nodes.forEach((startNode, traversalId) => {
     let node: TreeNode<Value> | null = startNode;
     while (node?.index === -1) {
-      node.index = walkNumber;
+      node.index = traversalId;
       node = node.parent;
     }
-    while (node?.index === walkNumber && node.parent) {
+    while (node?.index === traversalId && node.parent) {
       const parent: TreeNode<Value> = node.parent;
       node.parent = null;
       node = parent;

@@ -1,6 +1,6 @@
 import { type CalendarDate, getDateInZone, getNextWeekStart } from "@/lib/time";
 
-import { takeBackTask } from "./assignment/actions";
+import { unassignTask } from "./assignment/actions";
 import type { ActionContext, RowChange } from "./changes";
 import type { Tables, Task, User } from "./rows";
 import { scheduleTaskOnDate, unscheduleTask } from "./schedule/actions";
@@ -82,7 +82,7 @@ function getDecisionChanges(
       return editTask(context, task.id, { isSomeday: false });
     case "takeBack":
       return [
-        ...takeBackTask(context, task.id, { includeSubtasks: false }),
+        ...unassignTask(context, task.id, { includeSubtasks: false }),
         ...(task.contactRole === "by_them"
           ? editTask(context, task.id, { contactId: task.contactId, contactRole: "for_them" })
           : []),

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import fc from "fast-check";
 
-import { acceptTask, assignTask, declineTask, takeBackTask } from "@/domain/assignment/actions";
+import { acceptTask, assignTask, declineTask, unassignTask } from "@/domain/assignment/actions";
 import type { ActionContext } from "@/domain/changes";
 import { addComment } from "@/domain/comments";
 import { createTasks } from "@/domain/tasks/create";
@@ -35,7 +35,7 @@ const ACTIONS: Record<string, (context: ActionContext, targets: Targets) => any>
   restore: (context, { taskId }) => restoreTask(context, taskId),
   assign: (context, { taskId, teammateId }) =>
     assignTask(context, taskId, teammateId, WITH_SUBTASKS),
-  takeBack: (context, { taskId }) => takeBackTask(context, taskId, WITH_SUBTASKS),
+  takeBack: (context, { taskId }) => unassignTask(context, taskId, WITH_SUBTASKS),
   accept: (context, { taskId }) => acceptTask(context, taskId),
   decline: (context, { taskId }) => declineTask(context, taskId, randomUUID()),
   comment: (context, { taskId }) =>

@@ -47,7 +47,10 @@ export function RowFormScreen<Values extends FieldValues>({
   // This stays true after a success: the closing screen is still visible and can be pressed again.
   const [isBusy, setIsBusy] = useState(false);
 
-  async function runAndClose(outcome: Outcome, operation: () => Promise<boolean>): Promise<void> {
+  async function runOperationAndClose(
+    outcome: Outcome,
+    operation: () => Promise<boolean>,
+  ): Promise<void> {
     setIsBusy(true);
     const hasSucceeded = await operation().catch((error: unknown) => {
       setIsBusy(false);
@@ -69,7 +72,7 @@ export function RowFormScreen<Values extends FieldValues>({
             icon="trash-outline"
             label={deleteLabel}
             disabled={isBusy}
-            onPress={() => runAndClose("deleted", onDelete)}
+            onPress={() => runOperationAndClose("deleted", onDelete)}
           />
         )
       }
@@ -78,7 +81,7 @@ export function RowFormScreen<Values extends FieldValues>({
           label={translate("common.save")}
           disabled={isBusy}
           onPress={() =>
-            form.handleSubmit((values) => runAndClose("saved", () => onSave(values)))()
+            form.handleSubmit((values) => runOperationAndClose("saved", () => onSave(values)))()
           }
         />
       }

@@ -19,7 +19,7 @@ export function Toast({ message, actions = [], onPress, onHide }: ToastProps): R
   useAnnouncement(message);
   useEffect(() => offset.set(withTiming(0, { duration: motion.enterMs })), [offset]);
 
-  function hideAndRun(action: () => void): void {
+  function hideAndRunAction(action: () => void): void {
     onHide();
     action();
   }
@@ -33,7 +33,10 @@ export function Toast({ message, actions = [], onPress, onHide }: ToastProps): R
   return (
     <Animated.View style={[styles.toast, slideStyle]}>
       {onPress ? (
-        <Touchable onPress={() => hideAndRun(onPress)} style={[styles.segment, styles.message]}>
+        <Touchable
+          onPress={() => hideAndRunAction(onPress)}
+          style={[styles.segment, styles.message]}
+        >
           {text}
         </Touchable>
       ) : (
@@ -43,7 +46,7 @@ export function Toast({ message, actions = [], onPress, onHide }: ToastProps): R
         {actions.map((action) => (
           <Touchable
             key={action.label}
-            onPress={() => hideAndRun(action.onPress)}
+            onPress={() => hideAndRunAction(action.onPress)}
             style={styles.segment}
           >
             <Text color="background" weight="semibold">

@@ -1,6 +1,6 @@
 import { buildActionContext, buildTask, buildTeamMember, USER_ID } from "@/test/builders";
 
-import { acceptTask, assignTask, declineTask, takeBackTask } from "./actions";
+import { acceptTask, assignTask, declineTask, unassignTask } from "./actions";
 import type { RowChange } from "../changes";
 import type { Task } from "../rows";
 
@@ -73,7 +73,7 @@ test("takes back only the subtasks with the same assignee", () => {
   const accepted = { assigneeId: TEAMMATE_ID, status: "accepted" } as const;
   const context = buildTeamContext(accepted, accepted, { ...accepted, assigneeId: "user-3" });
 
-  expect(listRowIds(takeBackTask(context, "parent", WITH_SUBTASKS))).toEqual(["parent", "child-0"]);
+  expect(listRowIds(unassignTask(context, "parent", WITH_SUBTASKS))).toEqual(["parent", "child-0"]);
 });
 
 test("accepts a parent and then its open subtasks", () => {

@@ -61,7 +61,7 @@ export function assignTask(
   );
 }
 
-export function takeBackTask(
+export function unassignTask(
   { tables, user }: ActionContext,
   taskId: string,
   { includeSubtasks }: SubtaskOptions,

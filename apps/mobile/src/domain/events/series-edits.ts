@@ -96,12 +96,12 @@ export function getSeriesFields(
     ...edit,
   };
   // The user chose the new days, or the new time of a former all-day event, in their own zone.
-  const takesUserZone =
+  const usesUserZone =
     event.timeZone !== userTimeZone &&
     (edit.recurrenceRule !== undefined || allDay !== event.allDay);
-  if (!event.recurrenceRule || !(edit.start || takesUserZone)) return edit;
+  if (!event.recurrenceRule || !(edit.start || usesUserZone)) return edit;
 
-  const zoneFields = takesUserZone ? { timeZone: userTimeZone } : {};
+  const zoneFields = usesUserZone ? { timeZone: userTimeZone } : {};
   const fromZone = getEventTimeZone(event);
   const toZone = getEventTimeZone({ ...event, allDay, ...zoneFields });
   const toWallClockMs = convertToWallClockMs(Date.parse(start), toZone);

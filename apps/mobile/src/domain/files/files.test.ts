@@ -14,7 +14,7 @@ import { getFileKind } from "./file-kind";
 import { getStorageUsedBytes, listRecentFiles } from "./file-list";
 import { findExceededLimit } from "./limits";
 import { linkFile, listLinkedTaskIds, listTaskFiles, unlinkFile } from "./links";
-import { createUniqueFileName, isSameFileName, keepExtension } from "./names";
+import { createUniqueFileName, isSameFileName, preserveExtension } from "./names";
 
 const DELETED_AT = "2027-01-11T09:00:00.000Z";
 
@@ -96,8 +96,8 @@ describe("names", () => {
     ["Plan.pdf", ["Plan.pdf"], "Plan (2).pdf"],
     ["Plan.pdf", ["Plan.pdf", "plan (2).pdf"], "Plan (3).pdf"],
     [".env", [".env"], ".env (2)"],
-  ])("a copy of %s beside %j is named %s", (name, takenNames, expectedName) => {
-    expect(createUniqueFileName(name, takenNames)).toBe(expectedName);
+  ])("a copy of %s beside %j is named %s", (name, existingNames, expectedName) => {
+    expect(createUniqueFileName(name, existingNames)).toBe(expectedName);
   });
 
   test("the name of a copy stays within the length limit", () => {
@@ -111,7 +111,7 @@ describe("names", () => {
     ["Minutes 12.01", "Minutes 12.01.pdf"],
     ["Offer.txt", "Offer.txt"],
   ])("renaming Plan.pdf to %s gives %s", (newName, expectedName) => {
-    expect(keepExtension(newName, "Plan.pdf")).toBe(expectedName);
+    expect(preserveExtension(newName, "Plan.pdf")).toBe(expectedName);
   });
 });
 

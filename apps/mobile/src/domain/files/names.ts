@@ -14,17 +14,18 @@ export function isSameFileName(first: string, second: string): boolean {
   return first.normalize().toLowerCase() === second.normalize().toLowerCase();
 }
 
-/** Returns `name` with the lowest number, as in "Plan (2).pdf", that `takenNames` lacks. */
-export function createUniqueFileName(name: string, takenNames: readonly string[]): string {
+/** Returns `name` with the lowest number, as in "Plan (2).pdf", that `existingNames` lacks. */
+export function createUniqueFileName(name: string, existingNames: readonly string[]): string {
   const { stem, extension } = splitFileName(name);
   for (let copyNumber = 2; ; copyNumber += 1) {
     const candidate = appendSuffix(stem, ` (${copyNumber})${extension}`);
-    if (!takenNames.some((takenName) => isSameFileName(takenName, candidate))) return candidate;
+    if (!existingNames.some((existingName) => isSameFileName(existingName, candidate)))
+      return candidate;
   }
 }
 
 /** Other apps open a file by its extension, so a `newName` without one keeps the previous one. */
-export function keepExtension(newName: string, previousName: string): string {
+export function preserveExtension(newName: string, previousName: string): string {
   return splitFileName(newName).extension === ""
     ? appendSuffix(newName, splitFileName(previousName).extension)
     : newName;

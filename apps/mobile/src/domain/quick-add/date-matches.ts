@@ -65,7 +65,7 @@ function isMonthName({ start }: ParsedResult): boolean {
   );
 }
 
-function isMeantAsDate(text: string, span: TextSpan, vocabulary: DateVocabulary): boolean {
+function isDatePhrase(text: string, span: TextSpan, vocabulary: DateVocabulary): boolean {
   const phrase = getSpanText(text, span);
   const textAfter = text.slice(span.end);
   const isPartOfWord = /^['’-]\p{L}/u.test(textAfter);
@@ -95,7 +95,7 @@ export function findDateMatches(text: string, options: ParseOptions): QuickAddMa
 
   return parseDates(rewritten.text, vocabulary, options).flatMap((result): QuickAddMatch[] => {
     const span = getResultSpan(result);
-    if (isMonthName(result) || !isMeantAsDate(rewritten.text, span, vocabulary)) return [];
+    if (isMonthName(result) || !isDatePhrase(rewritten.text, span, vocabulary)) return [];
     const fields = getDateFields(result, options);
     if (!fields || fields.dueDate < today) return [];
     return [{ kind: "date", fields, ...widenSpan(span, rewritten, vocabulary) }];

@@ -3,7 +3,7 @@ import { isNil, omitBy, pick } from "es-toolkit";
 import type { ActionContext, RowChange } from "@/domain/changes";
 import { MAX_TASK_TITLE_LENGTH } from "@/domain/field-limits";
 import type { RowMap, Task } from "@/domain/rows";
-import { createTasks, type TaskDraft } from "@/domain/tasks/create";
+import { createTasks, type NewTaskInput } from "@/domain/tasks/create";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { getSpanText } from "@/lib/text-span";
 
@@ -84,7 +84,7 @@ export function createParsedTasks(
   const { nowMs, user } = context;
   let outermostIndentation = Infinity;
 
-  const drafts = tasks.map(({ title, indentation, fields: typedFields }): TaskDraft => {
+  const drafts = tasks.map(({ title, indentation, fields: typedFields }): NewTaskInput => {
     outermostIndentation = Math.min(outermostIndentation, indentation);
     const lineBaseFields = indentation === outermostIndentation ? baseFields : {};
     const fields = resolveFields(lineBaseFields, typedFields, { nowMs, timeZone: user.timeZone });

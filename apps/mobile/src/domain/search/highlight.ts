@@ -1,16 +1,16 @@
 import { foldText, splitQuery } from "@/lib/text";
 
-export type TextSpan = { text: string; isMatch: boolean };
+export type HighlightSegment = { text: string; isMatch: boolean };
 
 const EXCERPT_LEADING_WORD_COUNT = 4;
 const MAX_EXCERPT_LENGTH = 160;
 
 /** Splits `text` into alternating spans that do and do not match a word of `query`. */
-export function splitByMatches(text: string, query: string): TextSpan[] {
+export function splitByMatches(text: string, query: string): HighlightSegment[] {
   // Folding can change a character's length ("ß" becomes "ss"), so offsets are tracked for each.
   const characters = Array.from(text, (original) => ({ original, folded: foldText(original) }));
   const matchFlags = getMatchFlags(characters.map(({ folded }) => folded).join(""), query);
-  const spans: TextSpan[] = [];
+  const spans: HighlightSegment[] = [];
   let offset = 0;
   for (const { original, folded } of characters) {
     const isMatch = matchFlags.slice(offset, offset + folded.length).includes(true);

@@ -9,16 +9,20 @@ import {
 import { buildOutline, formatOutline } from "@/test/task-outline";
 
 import type { Task } from "../rows";
-import { createTasks, type TaskDraft } from "./create";
+import { createTasks, type NewTaskInput } from "./create";
 
-function getOutlineAfterCreate(lines: string[], drafts: TaskDraft[], parentId?: string): string[] {
+function getOutlineAfterCreate(
+  lines: string[],
+  drafts: NewTaskInput[],
+  parentId?: string,
+): string[] {
   const { tables } = applyAction(buildActionContext({ tasks: buildOutline(lines) }), (context) =>
     createTasks(context, drafts, parentId),
   );
   return formatOutline(tables.tasks);
 }
 
-function getSubtaskFields(parentFields: Partial<Task>, draft: Partial<TaskDraft> = {}) {
+function getSubtaskFields(parentFields: Partial<Task>, draft: Partial<NewTaskInput> = {}) {
   const context = buildActionContext({
     tasks: buildOutline(["Parent"], { Parent: parentFields }),
     contexts: [buildContext({ id: "work" })],
@@ -76,7 +80,7 @@ test("a null in the draft overrides the parent's value", () => {
   });
 });
 
-test.each<[string, Partial<Task>, Partial<TaskDraft>]>([
+test.each<[string, Partial<Task>, Partial<NewTaskInput>]>([
   ["it repeats", { assigneeId: "jonas" }, { recurrenceRule: "FREQ=DAILY" }],
   ["the assignee declined the parent", { assigneeId: "jonas", status: "declined" }, {}],
   ["the assignee has left the team", { assigneeId: "former-teammate" }, {}],

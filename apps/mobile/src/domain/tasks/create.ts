@@ -11,7 +11,7 @@ import { findActiveTask, getTaskTree } from "./task-tree";
 
 type TaskFields = Fields<"tasks">;
 
-export type TaskDraft = Omit<TaskFields, "parentId" | "sortOrder" | "status"> & {
+export type NewTaskInput = Omit<TaskFields, "parentId" | "sortOrder" | "status"> & {
   title: string;
   /** Nests the draft under the nearest earlier draft with a smaller depth. The default is 0. */
   depth?: number;
@@ -27,7 +27,7 @@ type NewTask = { id: string; depth: number; fields: TaskFields & { title: string
  */
 export function createTasks(
   context: ActionContext,
-  drafts: readonly TaskDraft[],
+  drafts: readonly NewTaskInput[],
   parentId: string | null = null,
 ): RowChange[] {
   const tree = getTaskTree(context.tables.tasks);
@@ -54,7 +54,7 @@ function findOwnParent(context: ActionContext, parentId: string | null): Task | 
 /** Resolves the depths of `drafts`. Only the tasks nested under another draft get a position. */
 function nestDrafts(
   context: ActionContext,
-  drafts: readonly TaskDraft[],
+  drafts: readonly NewTaskInput[],
   existingParent: Task | undefined,
 ): NewTask[] {
   const newTasks: NewTask[] = [];

@@ -23,9 +23,9 @@ export function AssigneePickerSheet({
 }: AssigneePickerSheetProps): ReactElement {
   const translate = useTranslate();
   const teammates = useTeammates();
-  const { assignTask, takeBackTask } = useAssignmentActions();
+  const { assignTask, unassignTask } = useAssignmentActions();
 
-  function closeAndRun(action: () => unknown): void {
+  function closeAndRunAction(action: () => unknown): void {
     onClose();
     action();
   }
@@ -40,7 +40,7 @@ export function AssigneePickerSheet({
           subtitle={teammate.email}
           leading={<Avatar name={teammate.name} size={sizes.chip} />}
           isSelected={teammate.userId === task.assigneeId && task.status !== "declined"}
-          onPress={() => closeAndRun(() => assignTask(task.id, teammate))}
+          onPress={() => closeAndRunAction(() => assignTask(task.id, teammate))}
         />
       ))}
       {task.assigneeId !== null && (
@@ -48,7 +48,7 @@ export function AssigneePickerSheet({
           hasSeparator={false}
           title={translate("assignment.takeBack")}
           leading={<IconCircle icon="arrow-undo-outline" size={sizes.chip} />}
-          onPress={() => closeAndRun(() => takeBackTask(task.id))}
+          onPress={() => closeAndRunAction(() => unassignTask(task.id))}
         />
       )}
       {teammates.length === 0 && (
@@ -57,7 +57,7 @@ export function AssigneePickerSheet({
           title={translate("assignment.noTeammates")}
           action={{
             label: translate("assignment.openTeam"),
-            onPress: () => closeAndRun(() => router.push("/team")),
+            onPress: () => closeAndRunAction(() => router.push("/team")),
           }}
         />
       )}

@@ -6,7 +6,7 @@ import {
   assignTask,
   declineTask,
   listSubtasksToAssign,
-  takeBackTask,
+  unassignTask,
 } from "@/domain/assignment/actions";
 import type { Action } from "@/domain/changes";
 import { MAX_COMMENT_LENGTH } from "@/domain/field-limits";
@@ -17,7 +17,7 @@ import { useTranslate } from "@/i18n";
 /** Each function resolves to whether anything was saved. */
 type AssignmentActions = {
   assignTask: (taskId: string, teammate: Teammate) => Promise<boolean>;
-  takeBackTask: (taskId: string) => Promise<boolean>;
+  unassignTask: (taskId: string) => Promise<boolean>;
   acceptTask: (taskId: string) => Promise<boolean>;
   declineTask: (taskId: string) => Promise<boolean>;
 };
@@ -30,14 +30,14 @@ export function useAssignmentActions(): AssignmentActions {
   const getTables = useGetTables();
   const runAction = useRunAction();
 
-  async function runAndConfirm(action: Action, message?: string): Promise<boolean> {
+  async function runActionWithToast(action: Action, message?: string): Promise<boolean> {
     const isSaved = Boolean((await runAction(action))?.length);
     if (isSaved && message) showToast({ message });
     return isSaved;
   }
 
   /** Resolves to null if the user cancels. */
-  async function askAboutSubtasks(
+  async function promptForSubtasks(
     taskId: string,
     assigneeId: string | null,
   ): Promise<{ includeSubtasks: boolean } | null> {
@@ -59,22 +59,22 @@ export function useAssignmentActions(): AssignmentActions {
 
   return {
     assignTask: async (taskId, { userId, name }) => {
-      const options = await askAboutSubtasks(taskId, userId);
+      const options = await promptForSubtasks(taskId, userId);
       if (!options) return false;
-      return runAndConfirm(
+      return runActionWithToast(
         (context) => assignTask(context, taskId, userId, options),
         translate("assignment.toast.assigned", { name }),
       );
     },
-    takeBackTask: async (taskId) => {
-      const options = await askAboutSubtasks(taskId, null);
+    unassignTask: async (taskId) => {
+      const options = await promptForSubtasks(taskId, null);
       if (!options) return false;
-      return runAndConfirm(
-        (context) => takeBackTask(context, taskId, options),
+      return runActionWithToast(
+        (context) => unassignTask(context, taskId, options),
         translate("assignment.toast.takenBack"),
       );
     },
-    acceptTask: (taskId) => runAndConfirm((context) => acceptTask(context, taskId)),
+    acceptTask: (taskId) => runActionWithToast((context) => acceptTask(context, taskId)),
     declineTask: async (taskId) => {
       const reason = await dialog.prompt({
         title: translate("assignment.declineTitle"),
@@ -84,7 +84,7 @@ export function useAssignmentActions(): AssignmentActions {
         isOptional: true,
       });
       if (reason === null) return false;
-      return runAndConfirm(
+      return runActionWithToast(
         (context) => declineTask(context, taskId, reason),
         translate("assignment.toast.declined"),
       );

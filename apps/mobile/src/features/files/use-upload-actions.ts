@@ -86,8 +86,8 @@ export function useUploadActions(): UploadActions {
     if (choice === "version") {
       await queueUpload(pickedFile, { fileId: existingFile.id, taskId });
     } else if (choice === "copy") {
-      const takenNames = ownFiles.map((file) => file.name);
-      const name = createUniqueFileName(pickedFile.name, takenNames);
+      const existingNames = ownFiles.map((file) => file.name);
+      const name = createUniqueFileName(pickedFile.name, existingNames);
       await queueUpload({ ...pickedFile, name }, { fileId: createId(), taskId });
     }
   }

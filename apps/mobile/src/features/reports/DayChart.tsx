@@ -62,8 +62,8 @@ export function DayChart({ days }: { days: ChartDay[] }): ReactElement {
 
   function getAxisLabel(date: CalendarDate, index: number): string | null {
     if (daysPerLabel === 1) return formatShortWeekday(getWeekday(date));
-    const hasRoom = (days.length - index) * columnWidth >= sizes.touchTarget;
-    return index % daysPerLabel === 0 && hasRoom ? formatShortDate(date) : null;
+    const hasSpace = (days.length - index) * columnWidth >= sizes.touchTarget;
+    return index % daysPerLabel === 0 && hasSpace ? formatShortDate(date) : null;
   }
 
   return (

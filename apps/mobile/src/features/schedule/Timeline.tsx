@@ -10,7 +10,6 @@ import { type GridDrop, useDropGrid } from "@/components/drag/use-drop-grid";
 import { useEdgeAutoScroll } from "@/components/drag/use-edge-auto-scroll";
 import { NARROW_BLOCK_WIDTH } from "@/components/schedule/BlockContent";
 import { CurrentTimeLine } from "@/components/schedule/CurrentTimeLine";
-import { DayColumn } from "@/components/schedule/DayColumn";
 import { DropPreview } from "@/components/schedule/DropPreview";
 import { EmptySlots } from "@/components/schedule/EmptySlots";
 import { GutterTime } from "@/components/schedule/GutterTime";
@@ -21,6 +20,7 @@ import {
   SLOT_HEIGHT,
   TOP_PADDING,
 } from "@/components/schedule/timeline-metrics";
+import { TimelineColumn } from "@/components/schedule/TimelineColumn";
 import { useNowMs } from "@/data/clock";
 import { useCurrentUser } from "@/data/store/hooks";
 import { splitRangeByDay } from "@/domain/schedule/blocks";
@@ -161,13 +161,17 @@ export function Timeline({
             )}
             {previewRange &&
               splitRangeByDay(previewRange, timeZone, startDate, dayCount).map((segment) => (
-                <DayColumn key={segment.dayIndex} dayIndex={segment.dayIndex} dayCount={dayCount}>
+                <TimelineColumn
+                  key={segment.dayIndex}
+                  dayIndex={segment.dayIndex}
+                  dayCount={dayCount}
+                >
                   <DropPreview
                     segment={segment}
                     timeText={formatTimeRange(previewRange)}
                     isNarrow={columnWidth < NARROW_BLOCK_WIDTH}
                   />
-                </DayColumn>
+                </TimelineColumn>
               ))}
           </View>
           {previewRange && (

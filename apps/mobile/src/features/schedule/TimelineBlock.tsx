@@ -61,8 +61,8 @@ export const TimelineBlock = memo(function TimelineBlock({
   const width = (columnWidth * laneSpan) / laneCount;
   const isNarrow = width < NARROW_BLOCK_WIDTH;
   const isShort = height < 2 * SLOT_HEIGHT;
-  const hasRoomForHandle = !isNarrow || !isShort;
-  const isResizable = hasRoomForHandle && !block.continuesOnNextDay && !appearance.isDone;
+  const hasSpaceForHandle = !isNarrow || !isShort;
+  const isResizable = hasSpaceForHandle && !block.continuesOnNextDay && !appearance.isDone;
   const handleHeight = Math.min(MAX_HANDLE_HEIGHT, isNarrow ? height / 3 : height);
   const percentDone = appearance.isDone ? 0 : item.task?.percentDone;
 

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from "react";
 import type { SharedValue } from "react-native-reanimated";
 
-import { DayColumn } from "@/components/schedule/DayColumn";
 import { getDrawnInterval } from "@/components/schedule/timeline-metrics";
+import { TimelineColumn } from "@/components/schedule/TimelineColumn";
 import { useSheetValue } from "@/components/ui/use-sheet-value";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import { assignLanes } from "@/domain/schedule/overlap-layout";
@@ -32,7 +32,7 @@ export const TimelineBlocks = memo(function TimelineBlocks({
   return (
     <>
       {days.map(({ date, blocks }, dayIndex) => (
-        <DayColumn key={date} dayIndex={dayIndex} dayCount={days.length}>
+        <TimelineColumn key={date} dayIndex={dayIndex} dayCount={days.length}>
           {assignLanes(blocks, getDrawnInterval).map((placement) => (
             <TimelineBlock
               key={placement.value.key}
@@ -45,7 +45,7 @@ export const TimelineBlocks = memo(function TimelineBlocks({
               onChangeRange={setItemRange}
             />
           ))}
-        </DayColumn>
+        </TimelineColumn>
       ))}
       {menu.value && <ItemMenu {...menu.sheetProps} item={menu.value} />}
     </>

@@ -35,7 +35,7 @@ export function useTaskActions(): TaskActions {
   const { formatDuration, formatRelativeDate } = useFormatters();
 
   /** Resolves to null if the user cancels. */
-  async function askAboutSubtasks(taskIds: readonly string[]): Promise<boolean | null> {
+  async function promptForSubtasks(taskIds: readonly string[]): Promise<boolean | null> {
     const count = progress.listRemainingSubtasks(store.getActionContext(), taskIds).length;
     if (count === 0) return false;
     return dialog.choose({
@@ -70,7 +70,7 @@ export function useTaskActions(): TaskActions {
   }
 
   async function completeTasks(taskIds: readonly string[]): Promise<boolean> {
-    const includeSubtasks = await askAboutSubtasks(taskIds);
+    const includeSubtasks = await promptForSubtasks(taskIds);
     if (includeSubtasks === null) return false;
 
     void playHaptic("complete");

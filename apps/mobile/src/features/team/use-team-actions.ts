@@ -36,7 +36,7 @@ export function useTeamActions(): TeamActions {
   });
 
   /** `name` is the team or the person that the texts of `action` mention. */
-  async function sendAndReport(
+  async function sendRequestWithToast(
     action: DirectAction | ConfirmedAction,
     name: string,
     sendRequest: SendRequest,
@@ -51,7 +51,7 @@ export function useTeamActions(): TeamActions {
     return true;
   }
 
-  async function confirmAndSend(
+  async function confirmAndSendRequest(
     action: ConfirmedAction,
     name: string,
     sendRequest: SendRequest,
@@ -62,23 +62,28 @@ export function useTeamActions(): TeamActions {
       confirmLabel: translate(`team.${action}.label`),
       isDestructive: action !== "transfer",
     });
-    return isConfirmed && sendAndReport(action, name, sendRequest);
+    return isConfirmed && sendRequestWithToast(action, name, sendRequest);
   }
 
   return {
     isPending,
-    joinTeam: ({ id, name }) => sendAndReport("join", name, () => requests.joinTeam(id)),
+    joinTeam: ({ id, name }) => sendRequestWithToast("join", name, () => requests.joinTeam(id)),
     declineInvitation: ({ id, name }) =>
-      sendAndReport("decline", name, () => requests.declineInvitation(id)),
-    leaveTeam: ({ id, name }) => confirmAndSend("leave", name, () => requests.leaveTeam(id)),
-    deleteTeam: ({ id, name }) => confirmAndSend("delete", name, () => requests.deleteTeam(id)),
+      sendRequestWithToast("decline", name, () => requests.declineInvitation(id)),
+    leaveTeam: ({ id, name }) => confirmAndSendRequest("leave", name, () => requests.leaveTeam(id)),
+    deleteTeam: ({ id, name }) =>
+      confirmAndSendRequest("delete", name, () => requests.deleteTeam(id)),
     resendInvitation: ({ teamId, invitedEmail }) =>
-      sendAndReport("resend", invitedEmail, () => requests.inviteMember(teamId, invitedEmail)),
+      sendRequestWithToast("resend", invitedEmail, () =>
+        requests.inviteMember(teamId, invitedEmail),
+      ),
     revokeInvitation: (member) =>
-      confirmAndSend("revoke", member.invitedEmail, () => requests.removeMember(member)),
+      confirmAndSendRequest("revoke", member.invitedEmail, () => requests.removeMember(member)),
     removeMember: (member) =>
-      confirmAndSend("remove", getMemberName(member), () => requests.removeMember(member)),
+      confirmAndSendRequest("remove", getMemberName(member), () => requests.removeMember(member)),
     transferOwnership: (member) =>
-      confirmAndSend("transfer", getMemberName(member), () => requests.transferOwnership(member)),
+      confirmAndSendRequest("transfer", getMemberName(member), () =>
+        requests.transferOwnership(member),
+      ),
   };
 }

@@ -18,7 +18,7 @@ type AuthLayoutProps = {
   children?: ReactNode;
 };
 
-const EMBLEM_SIZE = 60;
+const ICON_SIZE = 60;
 const TOP_PADDING_RATIO = 0.08;
 
 export function AuthLayout({
@@ -39,9 +39,9 @@ export function AuthLayout({
       contentStyle={{ paddingTop: height * TOP_PADDING_RATIO }}
     >
       {icon ? (
-        <IconCircle icon={icon} color={iconColor} size={EMBLEM_SIZE} />
+        <IconCircle icon={icon} color={iconColor} size={ICON_SIZE} />
       ) : (
-        <Logo size={EMBLEM_SIZE} />
+        <Logo size={ICON_SIZE} />
       )}
       <View style={styles.texts}>
         <Text role="heading" variant="largeTitle">

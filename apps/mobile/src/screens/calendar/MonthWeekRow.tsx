@@ -45,7 +45,7 @@ export function MonthWeekRow({
   return (
     <View style={[styles.week, { height: getWeekRowHeight(laneCount) }]}>
       {days.map((day) => (
-        <MonthDay key={day.date} day={day} hasDots={laneCount === 0} {...selectionProps} />
+        <MonthDayCell key={day.date} day={day} hasDots={laneCount === 0} {...selectionProps} />
       ))}
       {laneCount > 0 && <WeekBars days={days} laneCount={laneCount} />}
     </View>
@@ -79,7 +79,7 @@ function WeekBars({ days, laneCount }: WeekProps): ReactElement {
   );
 }
 
-function MonthDay({
+function MonthDayCell({
   day,
   hasDots,
   selectedDate,

@@ -24,7 +24,7 @@ import { ContactHeader } from "./ContactHeader";
 
 export function ContactDetailScreen({ contactId }: { contactId: string }): ReactElement {
   const translate = useTranslate();
-  const refreshProps = usePullToRefresh();
+  const pullToRefresh = usePullToRefresh();
   const contact = useTableSelector(({ contacts }) => findActiveRow(contacts, contactId));
   const tasksByRole = getContactTasks(useTable("tasks"), contactId);
   const recentlyCompletedIds = useRecentlyCompletedIds();
@@ -51,7 +51,7 @@ export function ContactDetailScreen({ contactId }: { contactId: string }): React
       }
     >
       <FlatList
-        {...refreshProps}
+        {...pullToRefresh}
         data={tasksByRole[role].filter((task) => isOpen(task) || recentlyCompletedIds.has(task.id))}
         renderItem={({ item }) => <TaskListItem isContactHidden taskId={item.id} />}
         ListHeaderComponent={

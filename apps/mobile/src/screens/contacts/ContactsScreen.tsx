@@ -44,7 +44,7 @@ export function ContactsScreen(): ReactElement {
 function ContactList(): ReactElement {
   const translate = useTranslate();
   const styles = useStyles();
-  const refreshProps = usePullToRefresh();
+  const pullToRefresh = usePullToRefresh();
   const contacts = useTable("contacts");
   const [text, setText] = useState("");
   const query = useDeferredValue(text.trim());
@@ -52,7 +52,7 @@ function ContactList(): ReactElement {
     <>
       <SearchField placeholder={translate("contacts.search")} value={text} onChangeText={setText} />
       <SectionList
-        {...refreshProps}
+        {...pullToRefresh}
         stickySectionHeadersEnabled
         // Android otherwise switches clipping as the sticky headers come and go, which crashes.
         removeClippedSubviews={false}

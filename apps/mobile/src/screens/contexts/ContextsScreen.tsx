@@ -16,7 +16,7 @@ import { ContextMenu } from "./ContextMenu";
 
 export function ContextsScreen(): ReactElement {
   const translate = useTranslate();
-  const refreshProps = usePullToRefresh();
+  const pullToRefresh = usePullToRefresh();
   const contexts = useTable("contexts");
   const openTaskCounts = countOpenTasksByContext(useTable("tasks"), contexts);
   const [formTarget, setFormTarget] = useState<ContextFormTarget | null>(null);
@@ -29,7 +29,7 @@ export function ContextsScreen(): ReactElement {
   return (
     <StackScreen title={translate("contexts.title")}>
       <FlatList
-        {...refreshProps}
+        {...pullToRefresh}
         data={getContextTree(contexts).nodes}
         keyExtractor={({ row }) => row.id}
         renderItem={({ item: { row, depth } }) => (

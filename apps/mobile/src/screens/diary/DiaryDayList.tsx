@@ -16,7 +16,7 @@ import { sizes } from "@/theme";
 
 import { DaySummary } from "./DaySummary";
 import { DiaryEntryRow } from "./DiaryEntryRow";
-import { FillTheDay } from "./FillTheDay";
+import { UnloggedItemList } from "./UnloggedItemList";
 
 export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {
   const translate = useTranslate();
@@ -50,7 +50,9 @@ export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {
           style={unloggedItems.length > 0 && styles.emptyAboveSuggestions}
         />
       }
-      ListFooterComponent={unloggedItems.length > 0 ? <FillTheDay items={unloggedItems} /> : null}
+      ListFooterComponent={
+        unloggedItems.length > 0 ? <UnloggedItemList items={unloggedItems} /> : null
+      }
       contentContainerStyle={styles.content}
     />
   );

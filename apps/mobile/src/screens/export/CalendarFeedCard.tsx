@@ -19,8 +19,8 @@ export function CalendarFeedCard(): ReactElement {
   const translate = useTranslate();
   const describeError = useDescribeError();
   const dialog = useDialog();
-  const { url, toggle } = useCalendarFeed();
-  const error = toggle.error ?? url.error;
+  const { urlQuery, toggleMutation } = useCalendarFeed();
+  const error = toggleMutation.error ?? urlQuery.error;
 
   async function confirmRevocation(): Promise<void> {
     const isConfirmed = await dialog.confirm({
@@ -30,7 +30,7 @@ export function CalendarFeedCard(): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed) {
-      toggle.mutate(false);
+      toggleMutation.mutate(false);
     }
   }
 
@@ -40,39 +40,39 @@ export function CalendarFeedCard(): ReactElement {
         <Text role="heading" aria-level={2} variant="title" style={styles.title}>
           {translate("transfer.feed.heading")}
         </Text>
-        {url.isSuccess && (
+        {urlQuery.isSuccess && (
           <Badge
-            label={translate(url.data ? "transfer.feed.on" : "transfer.feed.off")}
-            color={url.data ? "primary" : "textSecondary"}
+            label={translate(urlQuery.data ? "transfer.feed.on" : "transfer.feed.off")}
+            color={urlQuery.data ? "primary" : "textSecondary"}
           />
         )}
       </View>
       <Text color="textSecondary">{translate("transfer.feed.description")}</Text>
-      {url.isPending && <Skeleton rowCount={1} />}
-      {url.data && <FeedLink url={url.data} />}
+      {urlQuery.isPending && <Skeleton rowCount={1} />}
+      {urlQuery.data && <FeedLink url={urlQuery.data} />}
       {error && <ErrorMessage message={describeError(error)} />}
-      {url.isLoadingError && (
+      {urlQuery.isLoadingError && (
         <Button
           variant="tinted"
           label={translate("common.retry")}
-          onPress={() => void url.refetch()}
+          onPress={() => void urlQuery.refetch()}
         />
       )}
-      {url.data === null && (
+      {urlQuery.data === null && (
         <Button
           variant="tinted"
           icon="link-outline"
           label={translate("transfer.feed.create")}
-          isLoading={toggle.isPending}
-          onPress={() => toggle.mutate(true)}
+          isLoading={toggleMutation.isPending}
+          onPress={() => toggleMutation.mutate(true)}
         />
       )}
-      {url.data && (
+      {urlQuery.data && (
         <Button
           variant="destructive"
           size="small"
           label={translate("transfer.feed.revoke")}
-          isLoading={toggle.isPending}
+          isLoading={toggleMutation.isPending}
           onPress={() => void confirmRevocation()}
         />
       )}

@@ -14,9 +14,9 @@ const QUERY_KEY = ["calendarFeed"];
 
 type CalendarFeed = {
   /** The feed's address, or null while it is off. */
-  url: UseQueryResult<string | null>;
+  urlQuery: UseQueryResult<string | null>;
   /** Creates the feed for `true` and revokes it for `false`. */
-  toggle: UseMutationResult<unknown, Error, boolean>;
+  toggleMutation: UseMutationResult<unknown, Error, boolean>;
 };
 
 export function useCalendarFeed(): CalendarFeed {
@@ -24,17 +24,17 @@ export function useCalendarFeed(): CalendarFeed {
   const { server } = useServices();
   const queryClient = useQueryClient();
 
-  const url = useQuery({
+  const urlQuery = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => unwrapResponse(api.GET("/calendar-feed")),
     select: ({ path }) => path && server.url + path,
     // Another device may revoke the address, so it is not kept beyond this screen.
     gcTime: 0,
   });
-  const toggle = useMutation({
+  const toggleMutation = useMutation({
     mutationFn: (isOn: boolean) =>
       unwrapResponse(isOn ? api.POST("/calendar-feed") : api.DELETE("/calendar-feed")),
     onSuccess: (status) => queryClient.setQueryData(QUERY_KEY, status),
   });
-  return { url, toggle };
+  return { urlQuery, toggleMutation };
 }

@@ -42,7 +42,7 @@ function FileDetail({ file, isOwner }: { file: StoredFile; isOwner: boolean }): 
   const translate = useTranslate();
   const describeError = useDescribeError();
   const { showToast } = useToast();
-  const refreshProps = usePullToRefresh();
+  const pullToRefresh = usePullToRefresh();
   const versions = listVersions(useTable("fileVersions"), file.id);
   const uploads = usePendingUploads().filter((upload) => upload.fileId === file.id);
   const { isRunning, progress, startDownload, cancelDownload } = useDownload((error) =>
@@ -56,7 +56,7 @@ function FileDetail({ file, isOwner }: { file: StoredFile; isOwner: boolean }): 
 
   return (
     <FlatList
-      {...refreshProps}
+      {...pullToRefresh}
       data={versions}
       renderItem={({ item }) => (
         <VersionListItem

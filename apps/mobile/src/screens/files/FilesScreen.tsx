@@ -54,7 +54,7 @@ export function FilesScreen(): ReactElement {
 
 function FileList({ files }: { files: StoredFile[] }): ReactElement {
   const translate = useTranslate();
-  const refreshProps = usePullToRefresh();
+  const pullToRefresh = usePullToRefresh();
   const uploads = usePendingUploads();
   const [text, setText] = useState("");
   const query = useDeferredValue(text.trim());
@@ -62,7 +62,7 @@ function FileList({ files }: { files: StoredFile[] }): ReactElement {
     <>
       <SearchField placeholder={translate("files.search")} value={text} onChangeText={setText} />
       <FlatList
-        {...refreshProps}
+        {...pullToRefresh}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         data={filterFiles(files, query)}

@@ -10,18 +10,18 @@ import { useFormatters, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
 import { AccountSection } from "./AccountSection";
+import { CollaborationSection } from "./CollaborationSection";
 import { OrganizeSection } from "./OrganizeSection";
 import { ProfileCard } from "./ProfileCard";
-import { TogetherSection } from "./TogetherSection";
 
 export function MoreScreen(): ReactElement {
   const translate = useTranslate();
   const syncSummary = useSyncSummary();
-  const refreshProps = usePullToRefresh();
+  const pullToRefresh = usePullToRefresh();
   return (
     <TabScreen title={translate("more.tabs.more")} subtitle={syncSummary}>
       <ScrollView
-        refreshControl={<RefreshControl {...refreshProps} />}
+        refreshControl={<RefreshControl {...pullToRefresh} />}
         contentContainerStyle={styles.content}
       >
         <View style={styles.cards}>
@@ -29,7 +29,7 @@ export function MoreScreen(): ReactElement {
           <ConfirmEmailCard />
         </View>
         <OrganizeSection />
-        <TogetherSection />
+        <CollaborationSection />
         <AccountSection />
       </ScrollView>
     </TabScreen>

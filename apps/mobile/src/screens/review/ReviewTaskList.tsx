@@ -32,7 +32,7 @@ export function ReviewTaskList({ list, tasks, onDecide }: ReviewTaskListProps): 
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const decideAllAction = {
-    label: translate("review.decideAll"),
+    label: translate("review.decideAllTasks"),
     onPress: (): void => setIsMenuOpen(true),
   };
   const header = (
@@ -47,7 +47,7 @@ export function ReviewTaskList({ list, tasks, onDecide }: ReviewTaskListProps): 
     </>
   );
 
-  function decideAll(decision: ReviewDecision): void {
+  function decideAllTasks(decision: ReviewDecision): void {
     const taskIds = tasks.map((task) => task.id);
     onDecide(taskIds, decision);
   }
@@ -86,7 +86,7 @@ export function ReviewTaskList({ list, tasks, onDecide }: ReviewTaskListProps): 
         items={DECISIONS_BY_LIST[list].map((decision) => ({
           label: translate(`review.decisions.${decision}`),
           icon: DECISION_ICONS[decision],
-          onPress: () => decideAll(decision),
+          onPress: () => decideAllTasks(decision),
         }))}
       />
       {pickerTaskId !== null && (

@@ -15,11 +15,11 @@ export function SyncStatusScreen(): ReactElement {
   const translate = useTranslate();
   const rejectedChanges = useRejectedChanges();
   const uploads = usePendingUploads();
-  const refreshProps = usePullToRefresh();
+  const pullToRefresh = usePullToRefresh();
   return (
     <StackScreen title={translate("sync.title")}>
       <FlatList
-        {...refreshProps}
+        {...pullToRefresh}
         data={rejectedChanges}
         renderItem={({ item }) => <RejectedChangeItem change={item} />}
         ListHeaderComponent={

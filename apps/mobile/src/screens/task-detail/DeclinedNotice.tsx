@@ -12,7 +12,7 @@ import { sizes } from "@/theme";
 export function DeclinedNotice({ task }: { task: Task }): ReactElement {
   const translate = useTranslate();
   const assigneeName = useTeammateName(task.assigneeId);
-  const { takeBackTask } = useAssignmentActions();
+  const { unassignTask } = useAssignmentActions();
   const [isReassigning, setIsReassigning] = useState(false);
 
   return (
@@ -28,7 +28,7 @@ export function DeclinedNotice({ task }: { task: Task }): ReactElement {
           },
           secondary: {
             label: translate("assignment.takeBack"),
-            onPress: () => takeBackTask(task.id),
+            onPress: () => unassignTask(task.id),
           },
         }}
       />

@@ -21,7 +21,7 @@ import { useScheduleActions } from "@/features/schedule/use-schedule-actions";
 import { useTranslate } from "@/i18n";
 import type { TimeRange } from "@/lib/time";
 
-import { ParentPickerSheet } from "./ParentPickerSheet";
+import { MoveTaskSheet } from "./MoveTaskSheet";
 import { useEditTask } from "./use-edit-task";
 import type { TaskAttribute } from "./use-task-chips";
 
@@ -119,7 +119,7 @@ export function TaskAttributeSheets({
           },
         ]}
       />
-      <ParentPickerSheet {...getSheetProps("parent")} task={task} />
+      <MoveTaskSheet {...getSheetProps("parent")} task={task} />
       <DatePickerSheet
         {...getSheetProps("deferDate")}
         title={translate("taskDetail.add.deferDate")}

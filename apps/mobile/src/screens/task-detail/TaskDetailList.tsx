@@ -19,7 +19,7 @@ import { spacing } from "@/theme";
 import { CommentInput } from "./CommentInput";
 import { CommentListItem } from "./CommentListItem";
 import { SubtasksHeader } from "./SubtasksHeader";
-import { TaskSummary } from "./TaskSummary";
+import { TaskFieldsSection } from "./TaskFieldsSection";
 
 type DetailItem =
   | { kind: "subtask"; id: string }
@@ -73,7 +73,7 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
         renderItem={renderItem}
         ListHeaderComponent={
           <>
-            <TaskSummary task={task} onClose={onClose} />
+            <TaskFieldsSection task={task} onClose={onClose} />
             <SubtasksHeader
               subtasks={subtasks}
               onAdd={isTaskOwner(task, userId) ? () => setIsAddingSubtask(true) : undefined}

@@ -11,7 +11,7 @@ import { AttachFileButton } from "@/features/files/AttachFileButton";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
 
-import { ParentPickerSheet } from "./ParentPickerSheet";
+import { MoveTaskSheet } from "./MoveTaskSheet";
 
 type TaskMenuProps = {
   taskId: string;
@@ -28,7 +28,7 @@ export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | nul
   const [isMoving, setIsMoving] = useState(false);
   if (!task || !canReportProgress(task, userId)) return null;
 
-  async function closeAfter(removal: Promise<boolean>): Promise<void> {
+  async function closeAfterRemoval(removal: Promise<boolean>): Promise<void> {
     if (await removal) onClose();
   }
 
@@ -56,7 +56,7 @@ export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | nul
         label: translate("taskDetail.delete"),
         icon: "trash-outline",
         isDestructive: true,
-        onPress: () => closeAfter(deleteTasks([taskId])),
+        onPress: () => closeAfterRemoval(deleteTasks([taskId])),
       },
     );
   }
@@ -65,7 +65,7 @@ export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | nul
       label: translate("assignment.decline"),
       icon: "close-circle-outline",
       isDestructive: true,
-      onPress: () => closeAfter(declineTask(taskId)),
+      onPress: () => closeAfterRemoval(declineTask(taskId)),
     });
   }
 
@@ -73,7 +73,7 @@ export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | nul
     <>
       {isTaskOwner(task, userId) && <AttachFileButton taskId={taskId} />}
       <MenuButton title={task.title} items={items} />
-      <ParentPickerSheet isOpen={isMoving} onClose={() => setIsMoving(false)} task={task} />
+      <MoveTaskSheet isOpen={isMoving} onClose={() => setIsMoving(false)} task={task} />
     </>
   );
 }

@@ -33,10 +33,10 @@ export function useAttributeActions(task: Task): AttributeActions {
   const translate = useTranslate();
   const dialog = useDialog();
   const runAction = useRunAction();
-  const { takeBackTask } = useAssignmentActions();
+  const { unassignTask } = useAssignmentActions();
 
   async function removeAttribute(attribute: TaskAttribute, label?: string): Promise<boolean> {
-    if (attribute === "assignee") return takeBackTask(task.id);
+    if (attribute === "assignee") return unassignTask(task.id);
     const changes = await runAction(
       (context) =>
         attribute === "schedule"

@@ -51,7 +51,7 @@ export function SelectionBar({ selectedIds, onMove, onEnd }: SelectionBarProps):
   const ownIds = tasks.filter((task) => isTaskOwner(task, userId)).map((task) => task.id);
   const isAllDone = tasks.length > 0 && tasks.every((task) => task.status === "done");
 
-  async function endIfSaved(result: Promise<unknown>): Promise<void> {
+  async function endSelectionIfSaved(result: Promise<unknown>): Promise<void> {
     if (await result) onEnd();
   }
 
@@ -59,7 +59,7 @@ export function SelectionBar({ selectedIds, onMove, onEnd }: SelectionBarProps):
     const undoMessage = dueDate
       ? translate("taskList.selection.dated", { date: formatDate(dueDate, today) })
       : translate("taskList.selection.undated");
-    return endIfSaved(
+    return endSelectionIfSaved(
       runAction((context) => ownIds.flatMap((id) => editTask(context, id, { dueDate })), {
         undoMessage,
       }),
@@ -72,7 +72,9 @@ export function SelectionBar({ selectedIds, onMove, onEnd }: SelectionBarProps):
         label={translate(isAllDone ? "tasks.reopen" : "tasks.complete")}
         icon={isAllDone ? "arrow-undo-outline" : "checkmark-circle-outline"}
         disabled={tasks.length === 0}
-        onPress={() => endIfSaved(isAllDone ? reopenTasks(taskIds) : completeTasks(taskIds))}
+        onPress={() =>
+          endSelectionIfSaved(isAllDone ? reopenTasks(taskIds) : completeTasks(taskIds))
+        }
       />
       <BarButton
         label={translate("taskList.selection.move")}
@@ -91,12 +93,12 @@ export function SelectionBar({ selectedIds, onMove, onEnd }: SelectionBarProps):
         icon="trash-outline"
         color="error"
         disabled={ownIds.length === 0}
-        onPress={() => endIfSaved(deleteTasks(ownIds))}
+        onPress={() => endSelectionIfSaved(deleteTasks(ownIds))}
       />
       <ParentPickerSheet
         {...getSheetProps("parent")}
         taskIds={ownIds}
-        onSelect={(parentId) => endIfSaved(onMove(ownIds, { parentId }))}
+        onSelect={(parentId) => endSelectionIfSaved(onMove(ownIds, { parentId }))}
       />
       <DatePickerSheet
         {...getSheetProps("date")}

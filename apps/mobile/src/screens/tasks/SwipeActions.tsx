@@ -30,18 +30,18 @@ export function SwipeActions({
   children,
 }: SwipeActionsProps): ReactElement {
   const styles = useStyles();
-  const swipeable = useRef<SwipeableMethods>(null);
+  const swipeableRef = useRef<SwipeableMethods>(null);
   const [hasSwiped, setHasSwiped] = useState(false);
 
   function triggerAction(direction: SwipeDirection): void {
-    swipeable.current?.close();
+    swipeableRef.current?.close();
     const action = direction === SwipeDirection.RIGHT ? leadingAction : trailingAction;
     action?.onPress();
   }
 
   return (
     <Swipeable
-      ref={swipeable}
+      ref={swipeableRef}
       // A mouse drag would end in a click that opens the task.
       enabled={isEnabled && hasTouchInput()}
       leftThreshold={TRIGGER_DISTANCE}

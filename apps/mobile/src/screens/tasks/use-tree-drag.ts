@@ -52,22 +52,22 @@ export function useTreeDrag(
 ): TreeDrag {
   const [drag, setDrag] = useState<Drag | null>(null);
   const [remountCount, setRemountCount] = useState(0);
-  const reorderListener = useRef<() => void>(null);
+  const reorderListenerRef = useRef<() => void>(null);
   const isDragging = useSharedValue(false);
   const startX = useSharedValue(0);
   const depthOffset = useSharedValue(0);
 
   // Every drag handle depends on `onDragStart`, so it must not change with `rows`.
-  const latestRows = useRef(rows);
+  const latestRowsRef = useRef(rows);
   useEffect(() => {
-    latestRows.current = rows;
+    latestRowsRef.current = rows;
   }, [rows]);
 
   function startDrag(index: number): void {
-    const row = latestRows.current[index];
+    const row = latestRowsRef.current[index];
     if (!row) return;
     void playHaptic("pickUp");
-    const snapshot = collapseRow(latestRows.current, index);
+    const snapshot = collapseRow(latestRowsRef.current, index);
     setDrag({ row, rows: snapshot, fromIndex: index, toIndex: index, depthOffset: 0 });
   }
 
@@ -82,7 +82,7 @@ export function useTreeDrag(
    */
   function waitForReorder(): Promise<boolean> {
     return new Promise((resolve) => {
-      reorderListener.current = (): void => resolve(true);
+      reorderListenerRef.current = (): void => resolve(true);
       setTimeout(() => resolve(false), REORDER_TIMEOUT_MS);
     });
   }
@@ -140,7 +140,7 @@ export function useTreeDrag(
       isDragging.set(false);
       scheduleOnRN(finishDrag, to);
     },
-    onReorder: () => reorderListener.current?.(),
+    onReorder: () => reorderListenerRef.current?.(),
   };
 
   return {

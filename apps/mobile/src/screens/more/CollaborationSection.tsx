@@ -7,7 +7,7 @@ import { useUnreadCount } from "@/features/messages/use-unread-count";
 import { useTeams } from "@/features/team/use-teams";
 import { useTranslate } from "@/i18n";
 
-export function TogetherSection(): ReactElement {
+export function CollaborationSection(): ReactElement {
   const translate = useTranslate();
   const teamSummary = useTeamSummary();
   const unreadCount = useUnreadCount();

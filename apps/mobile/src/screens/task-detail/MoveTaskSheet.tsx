@@ -7,9 +7,9 @@ import { useRunAction } from "@/features/actions/use-run-action";
 import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
 import { useTranslate } from "@/i18n";
 
-type ParentPickerSheetProps = SheetVisibilityProps & { task: Task };
+type MoveTaskSheetProps = SheetVisibilityProps & { task: Task };
 
-export function ParentPickerSheet({ isOpen, onClose, task }: ParentPickerSheetProps): ReactElement {
+export function MoveTaskSheet({ isOpen, onClose, task }: MoveTaskSheetProps): ReactElement {
   const translate = useTranslate();
   const runAction = useRunAction();
 

@@ -15,10 +15,10 @@ import { TaskNotes } from "./TaskNotes";
 import { TaskProgress } from "./TaskProgress";
 import { TaskTitle } from "./TaskTitle";
 
-type TaskSummaryProps = { task: Task; onClose: () => void };
+type TaskFieldsSectionProps = { task: Task; onClose: () => void };
 
 /** The task's own fields. For an assignee, all but its progress are read-only. */
-export function TaskSummary({ task, onClose }: TaskSummaryProps): ReactElement {
+export function TaskFieldsSection({ task, onClose }: TaskFieldsSectionProps): ReactElement {
   const isOwner = isTaskOwner(task, useCurrentUser().id);
   return (
     <>

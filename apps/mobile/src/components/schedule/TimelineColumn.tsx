@@ -5,10 +5,14 @@ import { spacing } from "@/theme";
 
 import { getHorizontalBounds } from "./timeline-metrics";
 
-type DayColumnProps = { dayIndex: number; dayCount: number; children: ReactNode };
+type TimelineColumnProps = { dayIndex: number; dayCount: number; children: ReactNode };
 
 /** The area of one day on the timeline. Touches outside its children pass through it. */
-export function DayColumn({ dayIndex, dayCount, children }: DayColumnProps): ReactElement {
+export function TimelineColumn({
+  dayIndex,
+  dayCount,
+  children,
+}: TimelineColumnProps): ReactElement {
   const bounds = dayCount === 1 ? styles.onlyColumn : getHorizontalBounds(dayIndex, dayCount);
   return <View style={[styles.column, bounds]}>{children}</View>;
 }

@@ -13,12 +13,11 @@ import { useFormatters, useTranslate } from "@/i18n";
 import { MS_PER_MINUTE } from "@/lib/time";
 import { sizes } from "@/theme";
 
-
 /** These rows are not virtualized. Further items move up as the first are logged. */
 const MAX_VISIBLE_ITEMS = 20;
 
 /** Offers past blocks and events as entries. */
-export function FillTheDay({ items }: { items: readonly ScheduleItem[] }): ReactElement {
+export function UnloggedItemList({ items }: { items: readonly ScheduleItem[] }): ReactElement {
   const translate = useTranslate();
   const { formatDuration } = useFormatters();
   const runAction = useRunAction();
