@@ -1,3 +1,4 @@
+import { noop } from "es-toolkit";
 import * as Haptics from "expo-haptics";
 
 const HAPTIC_CALLS = {
@@ -9,10 +10,7 @@ const HAPTIC_CALLS = {
 
 export type HapticEffect = keyof typeof HAPTIC_CALLS;
 
-export async function playHaptic(effect: HapticEffect): Promise<void> {
-  try {
-    await HAPTIC_CALLS[effect]();
-  } catch {
-    // A device without a haptic engine rejects the call; the action itself is unaffected.
-  }
+export function playHaptic(effect: HapticEffect): void {
+  // A device without a haptic engine rejects the call; the action itself is unaffected.
+  HAPTIC_CALLS[effect]().catch(noop);
 }

@@ -51,7 +51,7 @@ export function Draggable({
   );
 
   const handlePickUp = (point: Point): void => {
-    void playHaptic("pickUp");
+    playHaptic("pickUp");
     setIsDragging(true);
     startDrag(item, point, card);
   };

@@ -74,7 +74,7 @@ export function useDropGrid(options: DropGridOptions): DropGrid {
     const cell = drag && dropPoint && findGridCell(drag.grid, dropPoint, scrollY.get());
     if (!cell) return setHover(null);
 
-    void playHaptic("drop");
+    playHaptic("drop");
     void Promise.resolve(options.onDrop({ item: drag.item, cell })).finally(() => {
       const hasNextDragStarted = activeDragRef.current !== null;
       if (!hasNextDragStarted) setHover(null);
@@ -93,7 +93,7 @@ export function useDropGrid(options: DropGridOptions): DropGrid {
   const handleCellChange = (cell: GridCell | null): void => {
     const drag = activeDragRef.current;
     if (!drag) return;
-    if (cell) void playHaptic("selection");
+    if (cell) playHaptic("selection");
     setHover(cell && { item: drag.item, cell });
   };
 

@@ -73,7 +73,7 @@ export function useTaskActions(): TaskActions {
     const includeSubtasks = await promptForSubtasks(taskIds);
     if (includeSubtasks === null) return false;
 
-    void playHaptic("complete");
+    playHaptic("complete");
     const savedChanges = await runAction(
       (context) => {
         const changes = progress.completeTasks(context, taskIds, { includeSubtasks });

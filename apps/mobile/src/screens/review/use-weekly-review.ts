@@ -62,7 +62,7 @@ export function useWeeklyReview(): WeeklyReview {
   }
 
   function decideTasks(list: ReviewList, taskIds: string[], decision: ReviewDecision): void {
-    void playHaptic("selection");
+    playHaptic("selection");
     if (decision === "keep") {
       keepTasks({ list, taskIds });
       return;

@@ -66,13 +66,13 @@ export function useTreeDrag(
   function startDrag(index: number): void {
     const row = latestRowsRef.current[index];
     if (!row) return;
-    void playHaptic("pickUp");
+    playHaptic("pickUp");
     const snapshot = collapseRow(latestRowsRef.current, index);
     setDrag({ row, rows: snapshot, fromIndex: index, toIndex: index, depthOffset: 0 });
   }
 
   function updateDrag(changes: Partial<Drag>): void {
-    void playHaptic("selection");
+    playHaptic("selection");
     setDrag((current) => current && { ...current, ...changes });
   }
 
@@ -89,7 +89,7 @@ export function useTreeDrag(
 
   async function finishDrag(toIndex: number): Promise<void> {
     if (drag) {
-      void playHaptic("drop");
+      playHaptic("drop");
       const target = getDropTarget({ ...drag, toIndex, depthOffset: depthOffset.get() });
       const hasNewIndex = toIndex !== drag.fromIndex;
       const needsRemount = hasNewIndex && !(await waitForReorder());

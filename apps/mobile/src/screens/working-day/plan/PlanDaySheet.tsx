@@ -68,7 +68,7 @@ function PlanContent({
 
   async function applyPlan(): Promise<void> {
     setAppliedPlan(plan);
-    void playHaptic("complete");
+    playHaptic("complete");
     const changes = await runAction((context) => applyDayPlan(context, plan), {
       undoMessage: translate("planDay.applied", { count: blockCount }),
     });
