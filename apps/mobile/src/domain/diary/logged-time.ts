@@ -17,31 +17,16 @@ export const getInheritedIds = weakMapMemoize(
   },
 );
 
-function sumEntryMinutes(
-  entries: RowMap<DiaryEntry>,
-  matchesTaskId: (taskId: string) => boolean,
-): number {
-  let totalMinutes = 0;
-  entries.forEach((entry) => {
-    if (entry.taskId !== null && matchesTaskId(entry.taskId) && entry.deletedAt === null) {
-      totalMinutes += getEntryMinutes(entry);
-    }
-  });
-  return totalMinutes;
-}
-
 /** Returns all the time logged for `taskId` and its subtasks. */
 export const getTaskLoggedMinutes = weakMapMemoize(
   (entries: RowMap<DiaryEntry>, tasks: RowMap<Task>, taskId: string): number => {
     const subtreeIds = new Set(listSubtree(getTaskTree(tasks), taskId).map((task) => task.id));
-    return sumEntryMinutes(entries, (entryTaskId) => subtreeIds.has(entryTaskId));
-  },
-);
-
-/** Returns all the time logged for the tasks of `contactId` and the subtasks that inherit it. */
-export const getContactLoggedMinutes = weakMapMemoize(
-  (entries: RowMap<DiaryEntry>, tasks: RowMap<Task>, contactId: string): number => {
-    const contactIds = getInheritedIds(tasks, "contactId");
-    return sumEntryMinutes(entries, (taskId) => contactIds.get(taskId) === contactId);
+    let totalMinutes = 0;
+    entries.forEach((entry) => {
+      if (entry.taskId !== null && subtreeIds.has(entry.taskId) && entry.deletedAt === null) {
+        totalMinutes += getEntryMinutes(entry);
+      }
+    });
+    return totalMinutes;
   },
 );

@@ -1,6 +1,12 @@
-import { useTable } from "@/data/store/hooks";
-import { getContactLoggedMinutes } from "@/domain/diary";
+import { useToday } from "@/data/clock";
+import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { getContactTotals, getLoggedPeriod, getMonthPeriod } from "@/domain/diary";
 
+/** Returns the minutes that this month's report shows for `contactId`. */
 export function useContactLoggedMinutes(contactId: string): number {
-  return getContactLoggedMinutes(useTable("diaryEntries"), useTable("tasks"), contactId);
+  const { timeZone } = useCurrentUser();
+  const { startDate, dayCount } = getMonthPeriod(useToday());
+  const period = getLoggedPeriod(useTable("diaryEntries"), startDate, dayCount, timeZone);
+  const totals = getContactTotals(period, useTable("tasks"), useTable("contacts"));
+  return totals.find(({ group }) => group?.id === contactId)?.minutes ?? 0;
 }

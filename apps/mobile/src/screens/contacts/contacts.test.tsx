@@ -73,3 +73,18 @@ test("says when a contact no longer exists", async () => {
 
   expect(await screen.findByText("This no longer exists")).toBeOnTheScreen();
 });
+
+test("counts only this month's time for a contact", async () => {
+  const task = buildTask({ contactId: marta.id });
+  const diaryEntries = ["2026-12-31", "2027-01-04"].map((date) =>
+    buildDiaryEntry({
+      taskId: task.id,
+      start: `${date}T09:00:00.000Z`,
+      end: `${date}T11:00:00.000Z`,
+    }),
+  );
+
+  await renderApp({ ...martaOptions, tasks: [task], diaryEntries });
+
+  expect(await screen.findByText("2 h this month")).toBeOnTheScreen();
+});
