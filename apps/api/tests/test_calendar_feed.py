@@ -90,3 +90,18 @@ async def test_the_feed_token_is_not_a_session_token(account, client):
     response = await client.get("/sync", headers={"Authorization": f"Bearer {token}"})
 
     assert response.status_code == 401
+
+
+async def test_an_exclusion_has_the_current_time_of_its_series(account, client):
+    await account.create(
+        "events",
+        start="2027-03-01T15:00:00Z",
+        end="2027-03-01T16:00:00Z",
+        recurrenceRule="FREQ=DAILY",
+        timeZone="Europe/Berlin",
+        excludedOccurrenceStarts=["2027-03-02T09:00:00Z"],
+    )
+
+    [event] = (await read_feed(client, account)).events
+
+    assert [start.isoformat() for start in event.exdates] == ["2027-03-02T16:00:00+01:00"]

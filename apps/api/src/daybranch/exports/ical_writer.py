@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from datetime import UTC, timedelta
+from datetime import UTC, datetime, timedelta, tzinfo
 from zoneinfo import ZoneInfo
 
 from icalendar import Alarm, Calendar, Event, vRecur, vText
@@ -81,7 +81,8 @@ def _build_event(event: EventRow, workday_start_minute: int) -> Event:
     if rule := event.recurrence_rule:
         rule = rule if event.all_day else convert_until_to_instant(rule, zone)
         component.add("RRULE", vRecur.from_ical(rule))
-        times += [("EXDATE", start) for start in event.excluded_occurrence_starts]
+        excluded_starts = _list_excluded_starts(event, UTC if event.all_day else zone)
+        times += [("EXDATE", start) for start in excluded_starts]
     for name, instant in times:
         component.add(name, instant.date() if event.all_day else instant.astimezone(zone))
     if event.location:
@@ -89,6 +90,13 @@ def _build_event(event: EventRow, workday_start_minute: int) -> Event:
     if event.reminder_at or event.reminder_minutes_before is not None:
         component.add_component(_build_alarm(event, workday_start_minute))
     return component
+
+
+def _list_excluded_starts(event: EventRow, zone: tzinfo) -> list[datetime]:
+    """The app matches an exclusion by its date, while an EXDATE must have the series' time too."""
+    start_time = event.start.astimezone(zone).time()
+    dates = {start.astimezone(zone).date() for start in event.excluded_occurrence_starts}
+    return [datetime.combine(date, start_time, zone) for date in sorted(dates)]
 
 
 def _build_alarm(event: EventRow, workday_start_minute: int) -> Alarm:

@@ -65,6 +65,14 @@ test("omits excluded occurrences", () => {
   expect(listStarts(event, "2027-01-12", 3)).toEqual(["2027-01-13T09:00"]);
 });
 
+test("an exclusion holds after the series has moved to another time of day", () => {
+  const event = buildDailyEvent("2027-01-12T15:00:00.000Z", {
+    excludedOccurrenceStarts: ["2027-01-13T09:00:00.000Z"],
+  });
+
+  expect(listStarts(event, "2027-01-13", 2)).toEqual(["2027-01-14T15:00"]);
+});
+
 test("an event that ends at midnight does not reach the next day", () => {
   const event = buildEvent({ start: "2027-01-11T23:00:00.000Z", end: "2027-01-12T00:00:00.000Z" });
 

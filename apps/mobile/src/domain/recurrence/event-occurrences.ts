@@ -1,6 +1,10 @@
 import {
+  type CalendarDate,
   convertFromWallClockMs,
   convertToWallClockMs,
+  getDateInZone,
+  getUtcDate,
+  MS_PER_DAY,
   MS_PER_HOUR,
   parseTimeRange,
   type TimeRange,
@@ -30,6 +34,18 @@ function intersectsRange({ startMs, endMs }: TimeRange, range: TimeRange): boole
 }
 
 /**
+ * Returns the excluded dates in and around `range`. A series occurs at most once a day, so an
+ * exclusion holds for its date, also after another device has changed the series' time of day.
+ */
+function getExcludedDates(event: CalendarEvent, range: TimeRange): Set<CalendarDate> {
+  const dates = event.excludedOccurrenceStarts
+    .map(Date.parse)
+    .filter((startMs) => startMs > range.startMs - MS_PER_DAY && startMs < range.endMs + MS_PER_DAY)
+    .map((startMs) => getDateInZone(startMs, getEventTimeZone(event)));
+  return new Set(dates);
+}
+
+/**
  * Returns the occurrences of `event`, repeating or not, that intersect `range`, in order. All-day
  * occurrences run between UTC midnights, so `range` must be in UTC days for an all-day event.
  */
@@ -40,7 +56,7 @@ export function expandEventOccurrences(event: CalendarEvent, range: TimeRange): 
 
   const { timeZone, wallClockStartMs } = series;
   const durationMs = firstOccurrence.endMs - firstOccurrence.startMs;
-  const excludedStartsMs = new Set(event.excludedOccurrenceStarts.map(Date.parse));
+  const excludedDates = getExcludedDates(event, { ...range, startMs: range.startMs - durationMs });
   const wallClockRange = {
     startMs: convertToWallClockMs(range.startMs - durationMs, timeZone) - MAX_CLOCK_CHANGE_MS,
     endMs: convertToWallClockMs(range.endMs, timeZone) + MAX_CLOCK_CHANGE_MS,
@@ -54,7 +70,7 @@ export function expandEventOccurrences(event: CalendarEvent, range: TimeRange): 
         ? firstOccurrence.startMs
         : convertFromWallClockMs(wallClockMs, timeZone);
     const occurrence = { startMs, endMs: startMs + durationMs };
-    if (intersectsRange(occurrence, range) && !excludedStartsMs.has(startMs)) {
+    if (intersectsRange(occurrence, range) && !excludedDates.has(getUtcDate(wallClockMs))) {
       occurrences.push(occurrence);
     }
   }
