@@ -32,6 +32,20 @@ function scheduleOnDate(date: string, fields?: Partial<Task>, data?: TestData) {
   return runOnTask((context) => scheduleTaskOnDate(context, TASK_ID, date), fields, data).task;
 }
 
+describe("the default reminder", () => {
+  const data = { user: { defaultReminderMinutes: 10 } };
+
+  test("is set with a task's first block", () => {
+    expect(runOnTask(scheduleAtTen, {}, data).task?.reminderMinutesBefore).toBe(10);
+  });
+
+  test("is not set when a block moves", () => {
+    const { task } = runOnTask(scheduleAtTen, { scheduledStart: START, scheduledEnd: END }, data);
+
+    expect(task?.reminderMinutesBefore).toBeNull();
+  });
+});
+
 describe("an owned task", () => {
   test("stores its block", () => {
     const { task } = runOnTask(scheduleAtTen);

@@ -8,9 +8,9 @@ import {
   type TimeRange,
 } from "@/lib/time";
 
-import { type ActionContext, deleteRow, type RowChange, updateRow } from "../changes";
+import { type ActionContext, deleteRow, type Fields, type RowChange, updateRow } from "../changes";
 import { createEvent } from "../events";
-import type { Task } from "../rows";
+import type { Task, User } from "../rows";
 import { findFreeRange } from "./free-time";
 import {
   getLatestPersonalBlocks,
@@ -31,6 +31,13 @@ function schedulePersonalBlock(context: ActionContext, task: Task, range: TimeRa
     : createEvent(context, { ...times, title: task.title, taskId: task.id });
 }
 
+/** Only a new block gets the default, so that a move does not bring back a removed reminder. */
+function getDefaultReminder(task: Task, { defaultReminderMinutes }: User): Fields<"tasks"> {
+  const hasReminder = task.reminderAt !== null || task.reminderMinutesBefore !== null;
+  if (hasReminder || task.scheduledStart !== null || defaultReminderMinutes === null) return {};
+  return { reminderAt: null, reminderMinutesBefore: defaultReminderMinutes };
+}
+
 /**
  * Creates, moves or resizes the user's block for a task. A deferral that would hide the task on
  * the day of `range` is lifted.
@@ -47,6 +54,7 @@ export function scheduleTask(
   const date = getDateInZone(range.startMs, context.user.timeZone);
   return [
     updateRow("tasks", taskId, {
+      ...getDefaultReminder(task, context.user),
       scheduledStart: formatInstant(range.startMs),
       scheduledEnd: formatInstant(range.endMs),
       ...(task.isSomeday && { isSomeday: false }),
