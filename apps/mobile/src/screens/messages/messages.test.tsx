@@ -32,6 +32,20 @@ test("opens a message's task and marks the message read", async () => {
   expect(server.getRow("messages", comment.id)?.read).toBe(true);
 });
 
+test("marks only a task's own messages read when the task is opened", async () => {
+  const { server } = await renderApp({
+    route: `/task/${task.id}`,
+    tasks: [task],
+    messages: [comment, buildMessage()],
+  });
+
+  await advanceTime(MS_PER_SECOND);
+
+  expect(server.listRows("messages").filter(({ read }) => read)).toMatchObject([
+    { id: comment.id },
+  ]);
+});
+
 test("marks all messages read", async () => {
   const { user, server } = await renderApp({
     route: "/messages",

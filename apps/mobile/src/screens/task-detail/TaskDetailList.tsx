@@ -11,6 +11,7 @@ import { getTaskTree } from "@/domain/tasks/task-tree";
 import { listChildren } from "@/domain/tree";
 import { TaskTimeSection } from "@/features/diary/TaskTimeSection";
 import { TaskFilesSection } from "@/features/files/TaskFilesSection";
+import { useMarkTaskMessagesRead } from "@/features/messages/use-mark-task-messages-read";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useTranslate } from "@/i18n";
@@ -40,6 +41,7 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
   const [isAddingSubtask, setIsAddingSubtask] = useState(false);
   const listRef = useRef<FlatList<DetailItem>>(null);
   const shouldRevealEndRef = useRef(false);
+  useMarkTaskMessagesRead(task.id);
 
   const items: DetailItem[] = [
     ...subtasks.map(({ id }): DetailItem => ({ kind: "subtask", id })),

@@ -1,0 +1,21 @@
+import { useEffect, useEffectEvent } from "react";
+
+import { useGetTables } from "@/data/store/hooks";
+import { listUnreadMessages, markMessageRead } from "@/domain/messages";
+import { useRunAction } from "@/features/actions/use-run-action";
+
+/** Marks the messages about `taskId` read when its detail opens, which shows what they report. */
+export function useMarkTaskMessagesRead(taskId: string): void {
+  const getTables = useGetTables();
+  const runAction = useRunAction();
+
+  const markMessagesRead = useEffectEvent(() => {
+    const messages = listUnreadMessages(getTables().messages).filter(
+      ({ refId }) => refId === taskId,
+    );
+    if (messages.length === 0) return;
+    void runAction((context) => messages.flatMap(({ id }) => markMessageRead(context, id)));
+  });
+
+  useEffect(() => markMessagesRead(), [taskId]);
+}
