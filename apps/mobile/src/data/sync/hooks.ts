@@ -16,7 +16,7 @@ export type SyncStatus = EngineState &
 
 type SyncControls = {
   syncNow: () => Promise<void>;
-  retryChange: (changeId: string) => Promise<void>;
+  retryChanges: (changeIds: string[]) => Promise<void>;
   discardChange: (changeId: string) => Promise<void>;
 };
 
@@ -41,8 +41,8 @@ export function useSyncControls(): SyncControls {
   const { store, engine } = useAccount();
   return {
     syncNow: () => engine.requestSync(),
-    retryChange: async (changeId) => {
-      await store.clearRejection(changeId);
+    retryChanges: async (changeIds) => {
+      await Promise.all(changeIds.map((changeId) => store.clearRejection(changeId)));
       await engine.requestSync();
     },
     discardChange: (changeId) => store.discardChange(changeId),

@@ -18,15 +18,23 @@ export class OpenTaskLimitError extends Error {
   }
 }
 
-/** Throws if `changes` raise the open-task count past the limit. Lowering it is always allowed. */
-export function checkOpenTaskLimit(context: ActionContext, changes: RowChange[]): void {
+/**
+ * Throws if `changes` raise the open-task count past the limit. Lowering it is always allowed.
+ * `rejectedCount` is the number of open tasks in `context` that the server does not count.
+ */
+export function checkOpenTaskLimit(
+  context: ActionContext,
+  changes: RowChange[],
+  rejectedCount: number,
+): void {
   const { id: userId, openTaskLimit } = context.user;
   const taskChanges = changes.filter((change) => change.table === "tasks");
   if (openTaskLimit === null || taskChanges.length === 0) {
     return;
   }
-  const countBefore = countOpenTasks(context.tables.tasks, userId);
-  const countAfter = countOpenTasks(applyChanges(context, taskChanges).tasks, userId);
+  const countBefore = countOpenTasks(context.tables.tasks, userId) - rejectedCount;
+  const countAfter =
+    countOpenTasks(applyChanges(context, taskChanges).tasks, userId) - rejectedCount;
   if (countAfter > Math.max(countBefore, openTaskLimit)) {
     const isCreate = taskChanges.some((change) => change.kind === "create");
     throw new OpenTaskLimitError(countBefore, openTaskLimit, isCreate);

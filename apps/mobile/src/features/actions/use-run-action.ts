@@ -4,6 +4,7 @@ import { StorageWriteError } from "@/data/store/queue-storage";
 import type { Action, RowChange } from "@/domain/changes";
 import { checkOpenTaskLimit, OpenTaskLimitError } from "@/domain/tasks/open-task-limit";
 import { invertChanges } from "@/domain/undo";
+import { countRejectedOpenTasks } from "@/features/tasks/open-task-count";
 import { useTranslate } from "@/i18n";
 
 import { showTaskLimitPrompt } from "./task-limit-prompt";
@@ -22,7 +23,7 @@ export type RunAction = (action: Action, options?: RunActionOptions) => Promise<
 
 /** Returns the one function through which screens change data. */
 export function useRunAction(): RunAction {
-  const { commitAction } = useAccount();
+  const { commitAction, store } = useAccount();
   const { showToast } = useToast();
   const translate = useTranslate();
 
@@ -41,7 +42,7 @@ export function useRunAction(): RunAction {
   function commitWithinLimit(action: Action): Promise<RowChange[] | null> {
     return commitAction((context) => {
       const changes = action(context);
-      checkOpenTaskLimit(context, changes);
+      checkOpenTaskLimit(context, changes, countRejectedOpenTasks(store.state.getState()));
       return changes;
     }).catch(reportFailure);
   }

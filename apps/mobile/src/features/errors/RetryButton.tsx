@@ -3,19 +3,20 @@ import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import type { RejectedChange } from "@/data/store/pending-change";
-import { useSyncControls } from "@/data/sync/hooks";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
+import { useRetryChanges } from "./use-retry-changes";
+
 export function RetryButton({ change }: { change: RejectedChange }): ReactElement {
   const translate = useTranslate();
-  const { retryChange } = useSyncControls();
+  const retryChanges = useRetryChanges();
   return (
     <Button
       variant="plain"
       size="small"
       label={translate("common.retry")}
-      onPress={() => retryChange(change.id)}
+      onPress={() => retryChanges([change.id])}
       style={styles.button}
     />
   );

@@ -3,13 +3,16 @@ import { useDialog } from "@/components/ui/use-dialog";
 import { useSyncControls } from "@/data/sync/hooks";
 import { useTranslate } from "@/i18n";
 
+import { useRetryChanges } from "./use-retry-changes";
+
 type RejectionActions = { retry: LabeledAction; discard: LabeledAction };
 
 /** Returns a function that gives the buttons of a rejected change. Discard asks first. */
 export function useRejectionActions(): (changeId: string) => RejectionActions {
   const translate = useTranslate();
   const dialog = useDialog();
-  const { retryChange, discardChange } = useSyncControls();
+  const retryChanges = useRetryChanges();
+  const { discardChange } = useSyncControls();
 
   async function confirmDiscard(changeId: string): Promise<void> {
     const isConfirmed = await dialog.confirm({
@@ -22,7 +25,7 @@ export function useRejectionActions(): (changeId: string) => RejectionActions {
   }
 
   return (changeId) => ({
-    retry: { label: translate("common.retry"), onPress: () => retryChange(changeId) },
+    retry: { label: translate("common.retry"), onPress: () => retryChanges([changeId]) },
     discard: { label: translate("common.discard"), onPress: () => confirmDiscard(changeId) },
   });
 }

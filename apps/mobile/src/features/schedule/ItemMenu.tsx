@@ -3,9 +3,9 @@ import { type ReactElement, useState } from "react";
 
 import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
 import type { SheetVisibilityProps } from "@/components/ui/Sheet";
-import { useSyncControls } from "@/data/sync/hooks";
 import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
 import { useDescribeRejection } from "@/features/errors/use-describe-rejection";
+import { useRetryChanges } from "@/features/errors/use-retry-changes";
 import { SchedulePickerSheet } from "@/features/pickers/SchedulePickerSheet";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
@@ -22,7 +22,7 @@ export function ItemMenu({ item, ...sheetProps }: ItemMenuProps): ReactElement {
   const openItem = useOpenItem();
   const { setItemRange, removeItem } = useScheduleActions();
   const { toggleTask } = useTaskActions();
-  const { retryChange } = useSyncControls();
+  const retryChanges = useRetryChanges();
   const rejectedChange = useItemRejection(item);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -34,7 +34,7 @@ export function ItemMenu({ item, ...sheetProps }: ItemMenuProps): ReactElement {
       subtitle: describeRejection(rejectedChange.rejection),
       icon: "alert-circle",
       iconColor: "error",
-      onPress: () => retryChange(rejectedChange.id),
+      onPress: () => retryChanges([rejectedChange.id]),
     },
     { label: translate("schedule.open"), icon: "open-outline", onPress: () => openItem(item) },
     task && {

@@ -8,13 +8,14 @@ import { getTaskOccurrenceDate } from "@/domain/recurrence";
 import type { Task } from "@/domain/rows";
 import * as progress from "@/domain/tasks/progress";
 import * as trash from "@/domain/tasks/trash";
+import { invertChanges } from "@/domain/undo";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { getEntryOpener } from "@/features/diary/open-entry";
 import { useFormatters, useTranslate } from "@/i18n";
 import { playHaptic } from "@/lib/haptics";
 import { getDateInZone } from "@/lib/time";
 
-import { markRecentlyCompleted } from "./recently-completed";
+import { findRecentCompletion, recordCompletion } from "./recently-completed";
 
 /** Each action resolves to whether it was saved. */
 type TaskActions = {
@@ -78,7 +79,11 @@ export function useTaskActions(): TaskActions {
       (context) => {
         const changes = progress.completeTasks(context, taskIds, { includeSubtasks });
         // Marking the rows before they are saved keeps them from leaving their list for a frame.
-        markRecentlyCompleted(listDoneTaskIds(changes));
+        recordCompletion({
+          selectedIds: taskIds,
+          doneIds: listDoneTaskIds(changes),
+          inverseChanges: invertChanges(context.tables, changes),
+        });
         return changes;
       },
       { undoMessage: describeCompletion, getToastPressHandler: getEntryOpener },
@@ -111,8 +116,14 @@ export function useTaskActions(): TaskActions {
     return savedChanges !== null;
   }
 
-  function toggleTask(task: Task): Promise<boolean> {
-    return task.status === "done" ? reopenTasks([task.id]) : completeTasks([task.id]);
+  async function toggleTask(task: Task): Promise<boolean> {
+    if (task.status !== "done") return completeTasks([task.id]);
+    const completion = findRecentCompletion(task.id);
+    if (!completion) return reopenTasks([task.id]);
+
+    // Reopening after a mistaken tap would reset the progress and keep the logged time.
+    const undoMessage = translate("tasks.toast.reopened", { count: 1 });
+    return (await runAction(() => completion.inverseChanges, { undoMessage })) !== null;
   }
 
   return { completeTasks, reopenTasks, toggleTask, deleteTasks, setPercentDone };

@@ -37,6 +37,7 @@ export const sync = defineMessages({
     waiting: "Waiting to sync",
     syncNow: "Sync now",
     rejectedSection: "Not saved",
+    retryAll: "Retry all",
     discardTitle: "Discard this change?",
     discardMessage: "It exists only on this device and can't be brought back.",
     kinds: {
@@ -93,6 +94,7 @@ export const sync = defineMessages({
     waiting: "Ausstehend",
     syncNow: "Jetzt synchronisieren",
     rejectedSection: "Nicht gespeichert",
+    retryAll: "Alle erneut senden",
     discardTitle: "Diese Änderung verwerfen?",
     discardMessage: "Sie existiert nur auf diesem Gerät und lässt sich nicht wiederherstellen.",
     kinds: {
@@ -149,6 +151,7 @@ export const sync = defineMessages({
     waiting: "Por sincronizar",
     syncNow: "Sincronizar ahora",
     rejectedSection: "Sin guardar",
+    retryAll: "Reintentar todo",
     discardTitle: "¿Descartar este cambio?",
     discardMessage: "Solo existe en este dispositivo y no se podrá recuperar.",
     kinds: {

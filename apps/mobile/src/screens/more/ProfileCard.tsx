@@ -6,8 +6,8 @@ import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
-import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
-import { countOpenTasks } from "@/domain/tasks/open-task-limit";
+import { useCurrentUser } from "@/data/store/hooks";
+import { useOpenTaskCount } from "@/features/tasks/open-task-count";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
@@ -30,14 +30,14 @@ export function ProfileCard(): ReactElement {
         </View>
         <Badge label={translate(`more.tiers.${user.tier}`)} />
       </View>
-      {user.openTaskLimit !== null && <OpenTaskMeter userId={user.id} limit={user.openTaskLimit} />}
+      {user.openTaskLimit !== null && <OpenTaskMeter limit={user.openTaskLimit} />}
     </Card>
   );
 }
 
-function OpenTaskMeter({ userId, limit }: { userId: string; limit: number }): ReactElement {
+function OpenTaskMeter({ limit }: { limit: number }): ReactElement {
   const translate = useTranslate();
-  const openCount = useTableSelector(({ tasks }) => countOpenTasks(tasks, userId));
+  const openCount = useOpenTaskCount();
   const label = translate("more.openTasksOfLimit", { openCount, limit });
   return (
     <View style={styles.row}>

@@ -7,8 +7,8 @@ import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { UsageMeter } from "@/components/ui/UsageMeter";
 import { useToday } from "@/data/clock";
-import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
-import { countOpenTasks } from "@/domain/tasks/open-task-limit";
+import { useCurrentUser } from "@/data/store/hooks";
+import { useOpenTaskCount } from "@/features/tasks/open-task-count";
 import { useFormatters, useTranslate } from "@/i18n";
 import { countDaysBetween, getDateInZone } from "@/lib/time";
 import type { Plan } from "@/services/billing";
@@ -16,10 +16,9 @@ import { spacing } from "@/theme";
 
 export function CurrentPlanCard({ plan }: { plan: Plan }): ReactElement {
   const translate = useTranslate();
-  const user = useCurrentUser();
   const validity = useValidityText(plan);
   // Counted on the device, so that tasks added offline are included.
-  const openCount = useTableSelector(({ tasks }) => countOpenTasks(tasks, user.id));
+  const openCount = useOpenTaskCount();
   const { openTaskLimit, storageUsedBytes, storageLimitBytes } = plan;
 
   return (

@@ -5,6 +5,7 @@ import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { usePullToRefresh, useRejectedChanges } from "@/data/sync/hooks";
 import { usePendingUploads } from "@/data/uploads/hooks";
+import { useRetryChanges } from "@/features/errors/use-retry-changes";
 import { UploadList } from "@/features/files/UploadList";
 import { useTranslate } from "@/i18n";
 
@@ -16,6 +17,11 @@ export function SyncStatusScreen(): ReactElement {
   const rejectedChanges = useRejectedChanges();
   const uploads = usePendingUploads();
   const pullToRefresh = usePullToRefresh();
+  const retryChanges = useRetryChanges();
+  const retryAllAction = {
+    label: translate("sync.retryAll"),
+    onPress: (): Promise<void> => retryChanges(rejectedChanges.map((change) => change.id)),
+  };
   return (
     <StackScreen title={translate("sync.title")}>
       <FlatList
@@ -28,7 +34,10 @@ export function SyncStatusScreen(): ReactElement {
             {uploads.length > 0 && <SectionHeader title={translate("uploads.title")} />}
             <UploadList uploads={uploads} />
             {rejectedChanges.length > 0 && (
-              <SectionHeader title={translate("sync.rejectedSection")} />
+              <SectionHeader
+                title={translate("sync.rejectedSection")}
+                action={rejectedChanges.length > 1 ? retryAllAction : undefined}
+              />
             )}
           </>
         }

@@ -38,6 +38,16 @@ describe("completing a task", () => {
     expect(server.listRows("diaryEntries")).toMatchObject([{ deletedAt: expect.any(String) }]);
   });
 
+  test("is undone by a second press on its checkbox", async () => {
+    const { user, server } = await renderTasks(["A"], { A: { percentDone: 40 } });
+
+    await user.press(screen.getByLabelText("Complete A"));
+    await user.press(screen.getByLabelText("Reopen A"));
+
+    expect(server.getRow("tasks", "A")).toMatchObject({ status: "open", percentDone: 40 });
+    expect(server.listRows("diaryEntries")).toMatchObject([{ deletedAt: expect.any(String) }]);
+  });
+
   test("shows the logged time, which opens the diary entry", async () => {
     const { user, server, getPathname } = await renderTasks(["A"]);
 
@@ -87,18 +97,49 @@ test("a due date does not shift for a user west of UTC", async () => {
   expect(screen.getByText("15 Jan")).toBeOnTheScreen();
 });
 
-test("a rejected task shows the reason, and Retry saves it", async () => {
-  const { user, server } = await renderTasks([]);
-  server.getRejectionReason = () => "open_task_limit";
-  await user.press(screen.getByLabelText("Add task"));
-  await submitQuickAdd(user, "Order a monitor");
-  await closeSheet(user);
-  expect(await screen.findByText("Not saved: 30 open tasks already")).toBeOnTheScreen();
+describe("a task that the server's limit rejects", () => {
+  async function addRejectedTasks(text: string) {
+    const app = await renderTasks([]);
+    app.server.getRejectionReason = () => "open_task_limit";
+    await app.user.press(screen.getByLabelText("Add task"));
+    await submitQuickAdd(app.user, text);
+    await closeSheet(app.user);
+    await screen.findAllByText("Not saved: 30 open tasks already");
+    return app;
+  }
 
-  server.getRejectionReason = () => undefined;
-  await user.press(screen.getByText("Retry"));
+  test("is not counted as open", async () => {
+    await addRejectedTasks("Order a monitor");
 
-  expect(server.listRows("tasks")).toMatchObject([{ title: "Order a monitor" }]);
+    expect(screen.getByText("0/30 open")).toBeOnTheScreen();
+  });
+
+  test("is saved by Retry", async () => {
+    const { user, server } = await addRejectedTasks("Order a monitor");
+
+    server.getRejectionReason = () => undefined;
+    await user.press(screen.getByText("Retry"));
+
+    expect(server.listRows("tasks")).toMatchObject([{ title: "Order a monitor" }]);
+  });
+
+  test("offers Plan if Retry is rejected too", async () => {
+    const { user } = await addRejectedTasks("Order a monitor");
+
+    await user.press(screen.getByText("Retry"));
+
+    expect(await screen.findByText("See plans")).toBeOnTheScreen();
+  });
+
+  test("is saved with the others by Retry all", async () => {
+    const { user, server } = await addRejectedTasks("Order a monitor\nOrder a cable");
+
+    server.getRejectionReason = () => undefined;
+    await user.press(screen.getByText("2 changes weren't saved"));
+    await user.press(await screen.findByText("Retry all"));
+
+    expect(server.listRows("tasks")).toHaveLength(2);
+  });
 });
 
 describe("a context filter", () => {

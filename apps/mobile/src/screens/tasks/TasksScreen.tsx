@@ -6,11 +6,12 @@ import { Button } from "@/components/ui/Button";
 import { FloatingButton } from "@/components/ui/FloatingButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { TabScreen } from "@/components/ui/TabScreen";
-import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
+import { useCurrentUser } from "@/data/store/hooks";
 import { getFilterDefaults } from "@/domain/filters";
 import type { TaskListRow } from "@/domain/tasks/list-rows";
 import { countOpenTasks } from "@/domain/tasks/open-task-limit";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
+import { useOpenTaskCount } from "@/features/tasks/open-task-count";
 import { useTranslate } from "@/i18n";
 
 import { CalendarPanel } from "./CalendarPanel";
@@ -131,8 +132,8 @@ export function TasksScreen(): ReactElement {
 
 function useOpenCountText(): string {
   const translate = useTranslate();
-  const { id: userId, openTaskLimit: limit } = useCurrentUser();
-  const openCount = useTableSelector(({ tasks }) => countOpenTasks(tasks, userId));
+  const { openTaskLimit: limit } = useCurrentUser();
+  const openCount = useOpenTaskCount();
   return limit === null
     ? translate("taskList.openCount", { count: openCount })
     : translate("taskList.openCountWithLimit", { openCount, limit });
