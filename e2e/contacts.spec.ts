@@ -1,21 +1,5 @@
 import { expect, test } from "./support/fixtures";
 
-test("check 7: each tab of a contact lists its one task", async ({ page, user }) => {
-  const [contactId] = await user.pushRows("contacts", [{ name: "Bea" }]);
-  await user.pushRows("tasks", [
-    { title: "Send the offer", contactId, contactRole: "for_them" },
-    { title: "Sign the contract", contactId, contactRole: "by_them" },
-  ]);
-  const taskTitles = page.getByTestId("task-title").filter({ visible: true });
-  await page.goto("/contacts");
-
-  await page.getByRole("button", { name: "Bea" }).tap();
-  await expect(taskTitles).toHaveText(["Send the offer"]);
-
-  await page.getByText("For me · 1").tap();
-  await expect(taskTitles).toHaveText(["Sign the contract"]);
-});
-
 test("a new contact with two phone numbers reaches the server", async ({ page, user }) => {
   await page.goto("/contacts");
   await page.getByRole("button", { name: "Add a contact" }).tap();

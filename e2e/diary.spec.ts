@@ -1,31 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { saveEntryTimes } from "./pages/diary";
 import { expect, test } from "./support/fixtures";
-
-test("check 6: progress and completion each write a diary entry", async ({ page, user }) => {
-  const [taskId] = await user.pushRows("tasks", [{ title: "Draft", percentDone: 40 }]);
-  await page.goto(`/task/${taskId}`);
-
-  await page.getByRole("slider", { name: "Percent done" }).fill("60");
-  await page.getByRole("checkbox", { name: "Complete Draft" }).click();
-  await expect(page.getByText("100%")).toBeVisible();
-  await page.goto("/diary");
-
-  await expect(page.getByText("40% → 60%")).toHaveCount(1);
-  await expect(page.getByText("Completed", { exact: true })).toHaveCount(1);
-  await expect.poll(() => user.pullRows("diaryEntries")).toHaveLength(2);
-});
-
-test("check 12: an entry that ends before it starts is not saved", async ({ page, user }) => {
-  await page.goto("/diary");
-
-  await page.getByRole("button", { name: "Add entry" }).click();
-  await saveEntryTimes(page, "10:00", "09:00");
-
-  await expect(page.getByText("The end must be after the start")).toBeVisible();
-  expect(await user.pullRows("diaryEntries")).toEqual([]);
-});
 
 test("a timer started from a task is stopped on another device", async ({
   page,

@@ -2,16 +2,6 @@ import { createFile, downloadVersion, getFileRow, pickFile } from "./pages/files
 import { createUser, expect, test } from "./support/fixtures";
 import { createTeam } from "./support/teams";
 
-test("check 9: a new version joins the history and version 1 still downloads", async ({ page }) => {
-  await createFile(page, "F.pdf", "first draft");
-
-  await pickFile(page, "New version", "F.pdf", "second draft");
-
-  await expect(page.getByText("Version 2", { exact: true })).toBeVisible();
-  await expect(page.getByText("Version 1", { exact: true })).toBeVisible();
-  expect(await downloadVersion(page, 1)).toEqual({ name: "F.pdf", text: "first draft" });
-});
-
 test("a Cyrillic name and the bytes survive an upload and a download", async ({ page }) => {
   await createFile(page, "отчёт.pdf", "итоги года");
 

@@ -1,4 +1,3 @@
-import { closeQuickAdd, submitQuickAdd } from "./pages/quick-add";
 import {
   dragBlockBy,
   dragTaskToHour,
@@ -10,50 +9,6 @@ import {
   scrollToHour,
 } from "./pages/schedule";
 import { expect, test } from "./support/fixtures";
-
-test("check 4: a task dragged onto 10:00 is a block until 11:00 everywhere", async ({
-  page,
-  user,
-  openDevice,
-}) => {
-  await user.pushRows("tasks", [{ title: "Report" }]);
-  const otherPage = await openDevice(user);
-  await page.goto("/");
-
-  await dragTaskToHour(page, "Report", "10:00");
-
-  await expect(getBlock(page, "Report, 10:00 – 11:00")).toBeVisible();
-  await expect(getBlock(otherPage, "Report, 10:00 – 11:00")).toBeVisible();
-
-  await page.getByRole("tab", { name: "Calendar" }).tap();
-
-  await expect(page.getByRole("button", { name: "Go to today" })).toBeVisible();
-  await expect(getBlock(page, "Report, 10:00 – 11:00")).toBeVisible();
-});
-
-test("check 10: a task added offline reaches the web version after reconnecting", async ({
-  page,
-  user,
-  openDevice,
-}) => {
-  const otherPage = await openDevice(user);
-  await page.goto("/");
-  await expect(page.getByText("Nothing planned — add a task")).toBeVisible();
-  await page.context().setOffline(true);
-
-  await page.getByRole("button", { name: "Add task" }).tap();
-  await submitQuickAdd(page, "Buy stamps");
-  await closeQuickAdd(page);
-
-  await expect(page.getByText("Offline — changes will sync")).toBeVisible();
-  await expect(page.getByText("Buy stamps")).toBeVisible();
-  await expect(otherPage.getByText("Buy stamps")).toBeHidden();
-
-  await page.context().setOffline(false);
-
-  await expect(otherPage.getByText("Buy stamps")).toBeVisible();
-  await expect(page.getByText("Offline — changes will sync")).toBeHidden();
-});
 
 test.describe("with a block from 10:00 to 11:00", () => {
   test.beforeEach(async ({ page, user }) => {

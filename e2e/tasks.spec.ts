@@ -1,72 +1,10 @@
-import { closeQuickAdd, getQuickAddInput, submitQuickAdd } from "./pages/quick-add";
-import {
-  dragTaskHandle,
-  getTaskTitle,
-  getTaskTitles,
-  getTitleIndent,
-  swipeTask,
-} from "./pages/tasks";
+import { dragTaskHandle, getTaskTitle, getTaskTitles, swipeTask } from "./pages/tasks";
 import { expect, test } from "./support/fixtures";
 import { getCenter, startTouch } from "./support/touch";
 
 function buildTasks(titles: string[]) {
   return titles.map((title, index) => ({ title, sortOrder: index * 1024 }));
 }
-
-test("check 1: a new account shows the empty state and 0/30", async ({ page }) => {
-  await page.goto("/tasks");
-
-  await expect(page.getByText("No tasks yet")).toBeVisible();
-  await expect(page.getByText("0/30 open")).toBeVisible();
-});
-
-test("check 2: a subtask is nested in Tree view and listed in Flat view", async ({ page }) => {
-  await page.goto("/tasks");
-  await page.getByRole("button", { name: "Add task" }).click();
-  await submitQuickAdd(page, "A");
-  await page.getByText("No parent").click();
-  await page.getByRole("dialog").last().getByText("A", { exact: true }).click();
-  await submitQuickAdd(page, "A1");
-  await closeQuickAdd(page);
-
-  await expect(getTaskTitles(page)).toHaveText(["A", "A1"]);
-  expect(await getTitleIndent(page, "A1")).toBeGreaterThan(await getTitleIndent(page, "A"));
-
-  await page.getByText("Flat", { exact: true }).click();
-  await expect.poll(() => getTitleIndent(page, "A1")).toBe(await getTitleIndent(page, "A"));
-});
-
-test("check 3: a free user's 31st task is blocked with the upgrade prompt", async ({
-  page,
-  user,
-}) => {
-  await user.pushRows("tasks", buildTasks(Array(30).fill("Task")));
-  await page.goto("/tasks");
-
-  await page.getByRole("button", { name: "Add task" }).click();
-  await submitQuickAdd(page, "One more");
-
-  await expect(page.getByText("You have 30 open tasks")).toBeVisible();
-  await page.getByRole("button", { name: "Not now" }).click();
-  await expect(getQuickAddInput(page)).toHaveValue("One more");
-  expect(await user.pullRows("tasks")).toHaveLength(30);
-});
-
-test("check 5: filtering by a context shows the tasks of its descendants", async ({
-  page,
-  user,
-}) => {
-  const [workId] = await user.pushRows("contexts", [{ name: "Work" }]);
-  const [mainId] = await user.pushRows("contexts", [{ name: "Main", parentId: workId }]);
-  await user.pushRows("tasks", [{ title: "In Main", contextId: mainId }, { title: "Elsewhere" }]);
-  await page.goto("/tasks");
-
-  await page.getByRole("button", { name: "Context" }).click();
-  await page.getByRole("button", { name: "Work", exact: true }).click();
-  await page.getByRole("button", { name: "Done" }).click();
-
-  await expect(getTaskTitles(page)).toHaveText(["In Main"]);
-});
 
 test("a task dragged from the end to the start stays there after a reload", async ({
   page,

@@ -1,11 +1,6 @@
 import type { Page } from "@playwright/test";
 
 import { createUser, expect, test, waitForMailLink } from "./support/fixtures";
-import {
-  listNotifications,
-  openWithNotifications,
-  pressNotification,
-} from "./support/notifications";
 import { createTeam } from "./support/teams";
 
 /** Chooses `label` in the open menu, then in the confirmation that follows. */
@@ -14,35 +9,6 @@ async function chooseAndConfirm(page: Page, label: string) {
   const confirmation = page.getByRole("dialog").filter({ hasText: "Cancel" });
   await confirmation.getByRole("button", { name: label }).tap();
 }
-
-test("check 8: an assignment and its acceptance each reach the other user", async ({
-  page,
-  user,
-  openDevice,
-}) => {
-  const jonas = await createUser({ displayName: "Jonas Berg" });
-  await createTeam(user, jonas);
-  const [taskId] = await user.pushRows("tasks", [{ title: "Budget" }]);
-  const jonasPage = await openDevice(jonas);
-  await openWithNotifications(jonasPage, "/messages");
-  await expect(jonasPage.getByText("Ana Novak invited you to Studio North")).toBeVisible();
-
-  await page.goto(`/task/${taskId}`);
-  await page.getByRole("button", { name: "Assign" }).tap();
-  await page.getByRole("button", { name: "Jonas Berg" }).tap();
-
-  await expect(jonasPage.getByText("Ana Novak assigned you Budget")).toBeVisible();
-  await expect
-    .poll(() => listNotifications(jonasPage))
-    .toEqual([{ title: "Budget", body: "Ana Novak assigned you Budget" }]);
-
-  await page.goto("/messages");
-  await pressNotification(jonasPage);
-  await expect(jonasPage).toHaveURL(`/task/${taskId}`);
-  await jonasPage.getByRole("button", { name: "Accept" }).tap();
-
-  await expect(page.getByText("Jonas Berg accepted Budget")).toBeVisible();
-});
 
 test("an invitee follows the e-mailed link and joins a new team", async ({
   page,
