@@ -1,8 +1,8 @@
+import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
 import { formatInstant, getDayRange, MS_PER_HOUR } from "@/lib/time";
 import { applyAction, buildActionContext, buildEvent } from "@/test/builders";
 
 import type { Action } from "../changes";
-import { expandEventOccurrences } from "../recurrence";
 import { type CalendarEvent, listActiveRows } from "../rows";
 import { invertChanges } from "../undo";
 import { createEvent, deleteEvent, editEvent, type EventScope, moveEvent } from "./actions";

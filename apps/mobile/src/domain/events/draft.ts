@@ -1,5 +1,7 @@
 import { clamp, pick } from "es-toolkit";
 
+import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
+import { shiftRule } from "@/domain/recurrence/shift-rule";
 import type { ReminderFields } from "@/domain/reminders/reminder-fields";
 import {
   type CalendarDate,
@@ -18,7 +20,6 @@ import {
 
 import { getReminderOriginMs } from "./reminder";
 import { getChangedFields } from "../changed-fields";
-import { expandEventOccurrences, shiftRule } from "../recurrence";
 import type { CalendarEvent, User } from "../rows";
 import { type EventEdit, getOccurrenceTimes } from "./series-edits";
 

@@ -1,3 +1,9 @@
+import { expandEventOccurrences, getEventTimeZone } from "@/domain/recurrence/event-occurrences";
+import { getFirstMatchingDate } from "@/domain/recurrence/repeat-choices";
+import { replaceRuleEnd } from "@/domain/recurrence/repeat-options";
+import { parseRule } from "@/domain/recurrence/rule";
+import { countOccurrencesBefore } from "@/domain/recurrence/series";
+import { shiftOccurrenceDate, shiftRule } from "@/domain/recurrence/shift-rule";
 import {
   addDays,
   convertFromWallClockMs,
@@ -9,16 +15,6 @@ import {
   moveInstantToDate,
 } from "@/lib/time";
 
-import {
-  countOccurrencesBefore,
-  expandEventOccurrences,
-  getEventTimeZone,
-  getFirstMatchingDate,
-  parseRule,
-  replaceRuleEnd,
-  shiftOccurrenceDate,
-  shiftRule,
-} from "../recurrence";
 import type { CalendarEvent } from "../rows";
 
 type EventTimes = Pick<CalendarEvent, "start" | "end">;

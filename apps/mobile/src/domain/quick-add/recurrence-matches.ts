@@ -1,7 +1,8 @@
 import { memoize } from "es-toolkit";
 import { RRule } from "rrule";
 
-import { LONGEST_MONTH_DAYS, parseRule } from "@/domain/recurrence";
+import { LONGEST_MONTH_DAYS } from "@/domain/recurrence/repeat-options";
+import { parseRule } from "@/domain/recurrence/rule";
 import { getMatchSpan, type TextSpan } from "@/lib/text-span";
 
 import { getParserLanguage, type ParserLanguage } from "./language";

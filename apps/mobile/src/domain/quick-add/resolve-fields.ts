@@ -1,4 +1,5 @@
-import { buildRule, getFirstOccurrenceDate, parseRepeatOptions } from "@/domain/recurrence";
+import { getFirstOccurrenceDate } from "@/domain/recurrence/repeat-choices";
+import { buildRule, parseRepeatOptions } from "@/domain/recurrence/repeat-options";
 import {
   type CalendarDate,
   getDateInZone,

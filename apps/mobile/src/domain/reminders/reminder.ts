@@ -1,5 +1,6 @@
+import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
+
 import type { ActionContext } from "../changes";
-import { expandEventOccurrences } from "../recurrence";
 import { type CalendarEvent, findActiveRow, type Task } from "../rows";
 import { canReportProgress } from "../tasks/permissions";
 import { findActiveTask } from "../tasks/task-tree";

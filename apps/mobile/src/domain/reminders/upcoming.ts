@@ -1,9 +1,9 @@
 import { partition } from "es-toolkit";
 
+import { getReminderOriginMs } from "@/domain/events/reminder";
+import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
 import { formatInstant, MS_PER_DAY, MS_PER_MINUTE } from "@/lib/time";
 
-import { getReminderOriginMs } from "../events";
-import { expandEventOccurrences } from "../recurrence";
 import type { CalendarEvent, Task, User } from "../rows";
 import {
   findOpenEvent,

@@ -1,3 +1,4 @@
+import { createEvent } from "@/domain/events/actions";
 import {
   type CalendarDate,
   formatInstant,
@@ -9,7 +10,6 @@ import {
 } from "@/lib/time";
 
 import { type ActionContext, deleteRow, type Fields, type RowChange, updateRow } from "../changes";
-import { createEvent } from "../events";
 import type { Task, User } from "../rows";
 import { findFreeRange } from "./free-time";
 import {

@@ -1,5 +1,6 @@
 import { weakMapMemoize } from "reselect";
 
+import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
 import {
   type CalendarDate,
   getUtcDate,
@@ -11,7 +12,6 @@ import {
 } from "@/lib/time";
 
 import type { FilterMatcher } from "../filters";
-import { expandEventOccurrences } from "../recurrence";
 import type { CalendarEvent, RowMap, Task } from "../rows";
 import { isDeclinedByUser, isTaskOwner } from "../tasks/permissions";
 import { findActiveTask, listActiveTasks } from "../tasks/task-tree";

@@ -1,9 +1,10 @@
 import { pickBy } from "es-toolkit";
 
+import { getTaskOccurrenceDate } from "@/domain/recurrence/advance-task";
+import { getFirstOccurrenceDate } from "@/domain/recurrence/repeat-choices";
 import { getDateInZone } from "@/lib/time";
 
 import { type ActionContext, type RowChange, updateRow } from "../changes";
-import { getFirstOccurrenceDate, getTaskOccurrenceDate } from "../recurrence";
 import type { Task } from "../rows";
 import { isTaskOwner } from "./permissions";
 

@@ -1,10 +1,10 @@
 import { uniq } from "es-toolkit";
 
+import { logCompletion, logProgress } from "@/domain/diary/automatic-entries";
+import { advanceRepeatingTask } from "@/domain/recurrence/advance-task";
 import { formatInstant } from "@/lib/time";
 
 import { type ActionContext, type RowChange, updateRow } from "../changes";
-import { logCompletion, logProgress } from "../diary";
-import { advanceRepeatingTask } from "../recurrence";
 import type { Task } from "../rows";
 import { listDescendants } from "../tree";
 import { canReportProgress } from "./permissions";

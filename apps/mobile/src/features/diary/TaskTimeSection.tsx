@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useNowMs } from "@/data/clock";
 import { useCurrentUser, useRow, useTable } from "@/data/store/hooks";
-import { getTaskLoggedMinutes } from "@/domain/diary";
+import { getTaskLoggedMinutes } from "@/domain/diary/logged-time";
 import { useFormatters, useTranslate } from "@/i18n";
 import { MS_PER_SECOND } from "@/lib/time";
 

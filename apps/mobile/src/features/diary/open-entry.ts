@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
 import type { RowChange } from "@/domain/changes";
-import { findLoggedEntry } from "@/domain/diary";
+import { findLoggedEntry } from "@/domain/diary/automatic-entries";
 import type { CalendarDate } from "@/lib/time";
 
 export function openEntry(entryId: string): void {

@@ -1,6 +1,8 @@
 import { useToday } from "@/data/clock";
 import { useCurrentUser, useTable } from "@/data/store/hooks";
-import { getContactTotals, getLoggedPeriod, getMonthPeriod } from "@/domain/diary";
+import { getLoggedPeriod } from "@/domain/diary/period";
+import { getMonthPeriod } from "@/domain/diary/report-period";
+import { getContactTotals } from "@/domain/diary/totals";
 
 /** Returns the minutes that this month's report shows for `contactId`. */
 export function useContactLoggedMinutes(contactId: string): number {

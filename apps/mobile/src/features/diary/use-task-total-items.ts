@@ -3,7 +3,8 @@ import { useState } from "react";
 
 import type { TotalBarItem } from "@/components/diary/TotalBar";
 import { useTable } from "@/data/store/hooks";
-import { flattenTaskTotals, getTaskTotals, type LoggedPeriod } from "@/domain/diary";
+import type { LoggedPeriod } from "@/domain/diary/period";
+import { flattenTaskTotals, getTaskTotals } from "@/domain/diary/totals";
 import { findActiveRow } from "@/domain/rows";
 import { useTranslate } from "@/i18n";
 

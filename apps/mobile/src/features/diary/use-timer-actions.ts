@@ -1,5 +1,6 @@
 import { useCurrentUser } from "@/data/store/hooks";
-import { findLoggedEntry, startTimer, stopTimer } from "@/domain/diary";
+import { findLoggedEntry } from "@/domain/diary/automatic-entries";
+import { startTimer, stopTimer } from "@/domain/diary/timer";
 import { useFormatters, useTranslate } from "@/i18n";
 import { playHaptic } from "@/lib/haptics";
 

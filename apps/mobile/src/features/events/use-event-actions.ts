@@ -3,11 +3,11 @@ import type { ActionContext, RowChange } from "@/domain/changes";
 import {
   deleteEvent,
   editEvent,
-  type EventEdit,
   type EventScope,
   type EventTarget,
   moveEvent,
-} from "@/domain/events";
+} from "@/domain/events/actions";
+import type { EventEdit } from "@/domain/events/series-edits";
 import type { CalendarEvent } from "@/domain/rows";
 import { useTranslate } from "@/i18n";
 import type { TimeRange } from "@/lib/time";

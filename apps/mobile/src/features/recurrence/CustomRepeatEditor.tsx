@@ -7,16 +7,16 @@ import { Icon } from "@/components/ui/Icon";
 import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
+import { findRepeatDate } from "@/domain/recurrence/repeat-choices";
 import {
   approximateRepeatOptions,
   buildRule,
-  findRepeatDate,
   getDefaultRepeatOptions,
   parseRepeatOptions,
-  type RepeatFrequency,
   type RepeatOptions,
   replaceRuleEnd,
-} from "@/domain/recurrence";
+} from "@/domain/recurrence/repeat-options";
+import type { RepeatFrequency } from "@/domain/recurrence/rule";
 import type { Task } from "@/domain/rows";
 import { useLocaleSettings, useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";

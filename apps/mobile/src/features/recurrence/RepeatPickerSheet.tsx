@@ -2,7 +2,8 @@ import { type ReactElement, useState } from "react";
 
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
-import { buildRule, getDefaultRepeatOptions, listPresetRules } from "@/domain/recurrence";
+import { listPresetRules } from "@/domain/recurrence/repeat-choices";
+import { buildRule, getDefaultRepeatOptions } from "@/domain/recurrence/repeat-options";
 import type { Task } from "@/domain/rows";
 import { createSelectHandler } from "@/features/pickers/picker-sheet";
 import { useTranslate } from "@/i18n";

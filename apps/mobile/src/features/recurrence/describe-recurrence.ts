@@ -3,12 +3,11 @@ import { compact, isEqual, sortBy } from "es-toolkit";
 
 import {
   LAST_POSITION,
-  type ParsedRule,
-  parseRule,
   readMonthDay,
   readRuleEnd,
   WORKING_WEEKDAYS,
-} from "@/domain/recurrence";
+} from "@/domain/recurrence/repeat-options";
+import { type ParsedRule, parseRule } from "@/domain/recurrence/rule";
 import type { Task } from "@/domain/rows";
 import type { Localization, MessageKey, Translate } from "@/i18n";
 import { getLanguage } from "@/i18n/locale-settings";

@@ -1,12 +1,8 @@
 import { findRatingAppearance } from "@/components/diary/entry-appearance";
 import type { TotalBarItem } from "@/components/diary/TotalBar";
 import { useTable } from "@/data/store/hooks";
-import {
-  getContactTotals,
-  getContextTotals,
-  getRatingTotals,
-  type LoggedPeriod,
-} from "@/domain/diary";
+import type { LoggedPeriod } from "@/domain/diary/period";
+import { getContactTotals, getContextTotals, getRatingTotals } from "@/domain/diary/totals";
 import { useTaskTotalItems } from "@/features/diary/use-task-total-items";
 import { useTranslate } from "@/i18n";
 

@@ -1,21 +1,21 @@
+import { memo, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { IndentGuides } from "@/components/tasks/IndentGuides";
+import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
 import { HoverableView } from "@/components/ui/HoverableView";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useRejection, useRow } from "@/data/store/hooks";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { RetryButton } from "@/features/errors/RetryButton";
+import { applyOpacity, createThemedStyles, opacities, sizes, spacing } from "@/theme";
+
 import type { MetadataOptions } from "./metadata-items";
 import { useIsPaneTask } from "./task-pane";
 import { TaskMetadata } from "./TaskMetadata";
 import { useOpenTask } from "./use-open-task";
 import { useTaskActions } from "./use-task-actions";
-
-import { applyOpacity, createThemedStyles, opacities, sizes, spacing } from "@/theme";
-import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
-import { IndentGuides } from "@/components/tasks/IndentGuides";
-
-import { View } from "react-native";
-import { memo, type ReactElement, type ReactNode } from "react";
 
 type TaskListItemProps = MetadataOptions & {
   taskId: string;

@@ -8,12 +8,10 @@ import { Button } from "@/components/ui/Button";
 import { DateTimeField } from "@/components/ui/DateTimeField";
 import { ListRow } from "@/components/ui/ListRow";
 import { useCurrentUser, useRow, useTable } from "@/data/store/hooks";
-import {
-  areEntryTimesValid,
-  findOverlappingEntry,
-  findTaskBlock,
-  getEntryTaskTitle,
-} from "@/domain/diary";
+import { findOverlappingEntry } from "@/domain/diary/day";
+import { getEntryTaskTitle } from "@/domain/diary/entries";
+import { areEntryTimesValid } from "@/domain/diary/entry-actions";
+import { findTaskBlock } from "@/domain/diary/planned-time";
 import { moveRange } from "@/domain/move-range";
 import type { DiaryEntry, Task } from "@/domain/rows";
 import { usePeriodTime } from "@/features/diary/use-period-time";

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { useNowMs, useToday } from "@/data/clock";
 import { useCurrentUser, useTable } from "@/data/store/hooks";
-import { createEntry, getNewEntryRange } from "@/domain/diary";
+import { createEntry, getNewEntryRange } from "@/domain/diary/entry-actions";
 import { useRunAction } from "@/features/actions/use-run-action";
 import type { CalendarDate } from "@/lib/time";
 

@@ -1,4 +1,4 @@
-import type { EntryFields } from "@/domain/diary";
+import type { EntryFields } from "@/domain/diary/entry-actions";
 import { parseTimeRange, serializeTimeRange, type TimeRange } from "@/lib/time";
 
 /** The start and the end are one form field, because they are validated together. */

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { LoggedTotal } from "@/components/diary/LoggedTotal";
 import { TotalBar } from "@/components/diary/TotalBar";
 import { Button } from "@/components/ui/Button";
-import type { LoggedPeriod } from "@/domain/diary";
+import type { LoggedPeriod } from "@/domain/diary/period";
 import { useTaskTotalItems } from "@/features/diary/use-task-total-items";
 import { useTranslate } from "@/i18n";
 

@@ -15,7 +15,7 @@ import { IconCircle } from "@/components/ui/IconCircle";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { useRejection, useTableSelector } from "@/data/store/hooks";
-import { getEntryMinutes, getEntryTaskTitle } from "@/domain/diary";
+import { getEntryMinutes, getEntryTaskTitle } from "@/domain/diary/entries";
 import type { DiaryEntry } from "@/domain/rows";
 import { openEntry } from "@/features/diary/open-entry";
 import { RejectionReason } from "@/features/errors/RejectionReason";

@@ -9,7 +9,7 @@ import { TabScreen } from "@/components/ui/TabScreen";
 import { useSheetGroup } from "@/components/ui/use-sheet-group";
 import { useToday } from "@/data/clock";
 import { useCurrentUser, useTable } from "@/data/store/hooks";
-import { getDatesWithEntries } from "@/domain/diary";
+import { getDatesWithEntries } from "@/domain/diary/day";
 import { openNewEntry } from "@/features/diary/open-entry";
 import { useTimerActions } from "@/features/diary/use-timer-actions";
 import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";

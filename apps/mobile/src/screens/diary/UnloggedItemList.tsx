@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/Icon";
 import { IconCircle } from "@/components/ui/IconCircle";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeader } from "@/components/ui/SectionHeader";
-import { logPlannedItems } from "@/domain/diary";
+import { logPlannedItems } from "@/domain/diary/planned-time";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useFormatters, useTranslate } from "@/i18n";

@@ -6,7 +6,7 @@ import { type RowFormHandlers, RowFormScreen } from "@/components/forms/RowFormS
 import { FormTextField } from "@/components/ui/FormTextField";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useTableSelector } from "@/data/store/hooks";
-import type { EventDraft } from "@/domain/events";
+import type { EventDraft } from "@/domain/events/draft";
 import {
   MAX_EVENT_TITLE_LENGTH,
   MAX_LOCATION_LENGTH,

@@ -5,7 +5,7 @@ import { type Control, useWatch } from "react-hook-form";
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
 import { useOpenUrl } from "@/components/ui/use-open-url";
-import type { EventDraft } from "@/domain/events";
+import type { EventDraft } from "@/domain/events/draft";
 import { findLinks } from "@/lib/links";
 
 const WEB_SCHEME_PATTERN = /^https?:\/\//;

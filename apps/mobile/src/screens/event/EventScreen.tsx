@@ -8,7 +8,7 @@ import {
   type EventDraft,
   getDraftEdit,
   resolveOccurrenceStartMs,
-} from "@/domain/events";
+} from "@/domain/events/draft";
 import type { CalendarEvent } from "@/domain/rows";
 import { useEventActions } from "@/features/events/use-event-actions";
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { DateTimeField } from "@/components/ui/DateTimeField";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useCurrentUser } from "@/data/store/hooks";
-import { type EventDraft, isDraftRangeValid } from "@/domain/events";
+import { type EventDraft, isDraftRangeValid } from "@/domain/events/draft";
 import { moveRange } from "@/domain/move-range";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";

@@ -2,7 +2,8 @@ import { type ReactElement, useState } from "react";
 
 import { useNowMs } from "@/data/clock";
 import { useCurrentUser } from "@/data/store/hooks";
-import { createEmptyDraft, createEvent, type EventDraft, getDraftFields } from "@/domain/events";
+import { createEvent } from "@/domain/events/actions";
+import { createEmptyDraft, type EventDraft, getDraftFields } from "@/domain/events/draft";
 import { DEFAULT_BLOCK_MS } from "@/domain/schedule/slots";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { getSuggestedTimeMs } from "@/features/pickers/suggested-time";

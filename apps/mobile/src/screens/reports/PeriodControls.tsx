@@ -14,7 +14,7 @@ import {
   movePeriodEdge,
   type ReportPeriod,
   shiftPeriod,
-} from "@/domain/diary";
+} from "@/domain/diary/report-period";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { type CalendarDate, getDateInZone, getInstantMs } from "@/lib/time";
 import { sizes, spacing } from "@/theme";

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { IconButton } from "@/components/ui/IconButton";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { useToday } from "@/data/clock";
-import { getWeekPeriod } from "@/domain/diary";
+import { getWeekPeriod } from "@/domain/diary/report-period";
 import { usePeriodTime } from "@/features/diary/use-period-time";
 import { PeriodReport } from "@/features/reports/PeriodReport";
 import { useLocaleSettings, useTranslate } from "@/i18n";

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { getLoggedPeriod } from "@/domain/diary";
+import { getLoggedPeriod } from "@/domain/diary/period";
 import { createTranslator } from "@/i18n/translator";
 import {
   buildContext,

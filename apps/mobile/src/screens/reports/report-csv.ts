@@ -1,12 +1,9 @@
 import { round, sortBy } from "es-toolkit";
 
 import { findRatingAppearance } from "@/components/diary/entry-appearance";
-import {
-  getEntryTaskTitle,
-  getInheritedIds,
-  type LoggedInterval,
-  type LoggedPeriod,
-} from "@/domain/diary";
+import { getEntryTaskTitle } from "@/domain/diary/entries";
+import { getInheritedIds } from "@/domain/diary/logged-time";
+import type { LoggedInterval, LoggedPeriod } from "@/domain/diary/period";
 import { findActiveRow, type Tables } from "@/domain/rows";
 import { getTaskTree } from "@/domain/tasks/task-tree";
 import { listAncestors } from "@/domain/tree";

@@ -1,6 +1,7 @@
 import { useToast } from "@/components/ui/use-toast";
 import { useGetTables } from "@/data/store/hooks";
-import { getPeriodLastDate, type LoggedPeriod, type ReportPeriod } from "@/domain/diary";
+import type { LoggedPeriod } from "@/domain/diary/period";
+import { getPeriodLastDate, type ReportPeriod } from "@/domain/diary/report-period";
 import { useLocaleSettings, useTranslate } from "@/i18n";
 import { shareText } from "@/lib/share-file";
 

@@ -4,7 +4,7 @@ import { Button } from "@/components/ui/Button";
 import { DockedPanel } from "@/components/ui/DockedPanel";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { useToday } from "@/data/clock";
-import { getPeriodLastDate, getWeekPeriod, shiftPeriod } from "@/domain/diary";
+import { getPeriodLastDate, getWeekPeriod, shiftPeriod } from "@/domain/diary/report-period";
 import { PeriodReport } from "@/features/reports/PeriodReport";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { navigateBack } from "@/lib/navigation";

@@ -5,7 +5,7 @@ import { MenuSheet } from "@/components/ui/MenuSheet";
 import type { SheetGroup } from "@/components/ui/use-sheet-group";
 import { useToday } from "@/data/clock";
 import { useCurrentUser } from "@/data/store/hooks";
-import { getTaskOccurrenceDate } from "@/domain/recurrence";
+import { getTaskOccurrenceDate } from "@/domain/recurrence/advance-task";
 import type { Task } from "@/domain/rows";
 import { setTaskRecurrence } from "@/domain/tasks/edit";
 import { useRunAction } from "@/features/actions/use-run-action";

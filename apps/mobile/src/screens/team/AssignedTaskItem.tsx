@@ -1,3 +1,13 @@
+import { compact } from "es-toolkit";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { MetadataLine } from "@/components/tasks/MetadataLine";
+import { Avatar } from "@/components/ui/Avatar";
+import { Badge } from "@/components/ui/Badge";
+import { ListRow } from "@/components/ui/ListRow";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { useRejection, useTableSelector } from "@/data/store/hooks";
 import type { Task } from "@/domain/rows";
 import {
   type AssignmentStatus,
@@ -13,16 +23,6 @@ import { useTeammateName } from "@/features/team/use-teammates";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 import { type ColorName, sizes, spacing } from "@/theme";
-import { useRejection, useTableSelector } from "@/data/store/hooks";
-import { ProgressBar } from "@/components/ui/ProgressBar";
-import { ListRow } from "@/components/ui/ListRow";
-import { Badge } from "@/components/ui/Badge";
-import { Avatar } from "@/components/ui/Avatar";
-import { MetadataLine } from "@/components/tasks/MetadataLine";
-
-import { StyleSheet, View } from "react-native";
-import { memo, type ReactElement } from "react";
-import { compact } from "es-toolkit";
 
 type AssignedTaskItemProps = { task: Task; today: CalendarDate };
 

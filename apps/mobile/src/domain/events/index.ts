@@ -1,4 +1,0 @@
-export * from "./actions";
-export * from "./draft";
-export type { EventEdit } from "./series-edits";
-export * from "./reminder";
