@@ -15,7 +15,7 @@ import { useCurrentUser } from "./store/hooks";
 
 const PLAN_QUERY_KEY = ["plan"];
 
-export type TierMutation = UseMutationResult<Plan, Error, Plan["tier"]>;
+type TierMutation = UseMutationResult<Plan, Error, Plan["tier"]>;
 
 function useBillingService(): BillingService {
   return useServices().createBillingService(useAccount().api);

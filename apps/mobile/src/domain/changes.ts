@@ -24,7 +24,7 @@ export type RequiredFields = {
   fileLinks: { fileId: string; taskId: string };
 };
 
-export type WritableTableName = keyof Payloads;
+type WritableTableName = keyof Payloads;
 export type CreatableTableName = keyof RequiredFields;
 export type Fields<Name extends WritableTableName> = Omit<Payloads[Name], "updatedAt">;
 

@@ -65,7 +65,7 @@ export function matchesStatus(task: Task, status: StatusFilter): boolean {
   return status === "done" ? task.status === "done" : task.status !== "done";
 }
 
-export type FilterDefaults = { contextId?: string; contactId?: string; contactRole?: ContactRole };
+type FilterDefaults = { contextId?: string; contactId?: string; contactRole?: ContactRole };
 
 /** Returns the fields that keep a task added under `filter` visible. */
 export function getFilterDefaults({

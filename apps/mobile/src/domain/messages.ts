@@ -7,8 +7,8 @@ import { type ActionContext, type RowChange, updateRow } from "./changes";
 import type { Message, RowMap, User } from "./rows";
 
 /** A message's kind, or its topic where the kind is "other". */
-export type MessageType = Message["kind"] | NonNullable<Message["topic"]>;
-export type MessageDay = { date: CalendarDate; messages: Message[] };
+type MessageType = Message["kind"] | NonNullable<Message["topic"]>;
+type MessageDay = { date: CalendarDate; messages: Message[] };
 
 type MessageTraits = {
   /** The screen that the message is about. It is null once the reader has lost access. */

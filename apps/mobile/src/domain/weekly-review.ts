@@ -97,7 +97,7 @@ function hasMissedBlock({ tables, user, nowMs }: ActionContext, task: Task): boo
   return block !== null && block.endMs <= nowMs;
 }
 
-/** A missed block moves to `date` with its time of day. A deadline after `date` is kept. */
+/** A missed block moves to `date` with its time of day. A `dueDate` after `date` is kept. */
 function moveToDate(context: ActionContext, task: Task, date: CalendarDate): RowChange[] {
   const blockChanges = hasMissedBlock(context, task)
     ? scheduleTaskOnDate(context, task.id, date)

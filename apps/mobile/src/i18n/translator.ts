@@ -14,7 +14,7 @@ type KeyPath<Tree> = {
 type Areas = typeof messagesByArea;
 
 export type MessageKey = KeyPath<{ [Area in keyof Areas]: Areas[Area]["en"] }>;
-export type MessageParameters = Record<string, string | number>;
+type MessageParameters = Record<string, string | number>;
 export type Translate = (key: MessageKey, parameters?: MessageParameters) => string;
 
 export const createTranslator = memoize((locale: string): Translate => {

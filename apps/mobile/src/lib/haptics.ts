@@ -8,7 +8,7 @@ const HAPTIC_CALLS = {
   drop: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
 } satisfies Record<string, () => Promise<void>>;
 
-export type HapticEffect = keyof typeof HAPTIC_CALLS;
+type HapticEffect = keyof typeof HAPTIC_CALLS;
 
 export function playHaptic(effect: HapticEffect): void {
   // A device without a haptic engine rejects the call; the action itself is unaffected.

@@ -39,7 +39,7 @@ export function removeSpans(text: string, spans: readonly TextSpan[]): string {
     .replace(/^[ ,;:]+|[ ,;:]+$/g, "");
 }
 
-export type TextSegment<Span> = { text: string; span?: Span };
+type TextSegment<Span> = { text: string; span?: Span };
 
 /** Cuts `text` at the edges of `spans`, which must be in order and must not overlap. */
 export function splitAtSpans<Span extends TextSpan>(

@@ -4,7 +4,7 @@ import { useColorScheme } from "react-native";
 import { type Colors, darkColors, lightColors } from "./colors";
 
 export type Theme = { colors: Colors; isDark: boolean };
-export type ThemePreference = "system" | "light" | "dark";
+type ThemePreference = "system" | "light" | "dark";
 
 const LIGHT_THEME: Theme = { colors: lightColors, isDark: false };
 const DARK_THEME: Theme = { colors: darkColors, isDark: true };

@@ -48,7 +48,7 @@ export const darkColors: Colors = {
   backdrop: "#000000A3",
 };
 
-export type ContextColorName = "green" | "blue" | "amber" | "violet" | "rose" | "teal";
+type ContextColorName = "green" | "blue" | "amber" | "violet" | "rose" | "teal";
 
 /** A theme color's name, or a value already taken from the theme. */
 export type ThemeColor = ColorName | (string & {});

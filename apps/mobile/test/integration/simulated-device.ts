@@ -8,7 +8,7 @@ import { FakeFileTransport, MemoryFileStorage } from "../memory-files";
 import { MemoryStorage } from "../memory-storage";
 
 /** What happens to a request. After "crash", the app dies before it reads the response. */
-export type Fault = "offline" | "serverError" | "lostResponse" | "crash";
+type Fault = "offline" | "serverError" | "lostResponse" | "crash";
 
 /** A change that the server applied, with bounds on the timestamp that it merged it under. */
 export type AppliedChange = {

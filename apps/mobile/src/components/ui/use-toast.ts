@@ -14,7 +14,7 @@ export type ToastOptions = {
   onPress?: () => void;
 };
 
-export type ToastControls = {
+type ToastControls = {
   /** Replaces the current toast. */
   showToast: (options: ToastOptions) => void;
 };

@@ -211,7 +211,7 @@ export class LocalStore {
     return this.saveMutex.runExclusive(() => this.options.rowCache.removeSnapshot());
   }
 
-  /** Stamps `changes` later than every row they edit, so that a slow clock cannot make them lose. */
+  /** Stamps `changes` later than every row they edit, so that they win despite clock skew. */
   private stampChanges(changes: RowChange[]): PendingChange[] {
     const { tables } = this.state.getState();
     const nowMs = this.getNowMs();

@@ -7,7 +7,7 @@ import type { EngineState } from "./sync-engine";
 import type { LocalState } from "../store/local-store";
 import { isRejected, type RejectedChange } from "../store/pending-change";
 
-export type SyncStatus = EngineState &
+type SyncStatus = EngineState &
   Pick<LocalState, "lastSyncedAtMs" | "unreadableChangeCount"> & {
     /** Changes that wait for the server. Rejected ones are not included. */
     pendingCount: number;

@@ -98,7 +98,7 @@ export class SyncEngine {
 
       const rejectionsById = new Map<string, Rejection>();
       for (const { id, reason, field } of rejectedChanges) {
-        // A blocked change has no fault of its own. It waits behind the rejected one.
+        // A blocked change is valid, and stays queued behind the rejected one.
         if (reason !== "blocked") {
           rejectionsById.set(id, { reason, field });
         }

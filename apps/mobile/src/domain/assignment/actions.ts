@@ -10,7 +10,7 @@ import { listDescendants, listSubtree } from "../tree";
 type SubtaskOptions = { includeSubtasks: boolean };
 
 /** An assignee may not move a task's dates, which completing a repeating task does. */
-export function isAssignable(task: Task): boolean {
+function isAssignable(task: Task): boolean {
   return task.status !== "done" && task.recurrenceRule === null;
 }
 

@@ -6,7 +6,7 @@ import type { Contact, RowMap } from "../rows";
 import { listSortedContacts } from "./contact-list";
 import { filterContacts } from "../search/row-filters";
 
-export type ContactSection = { key: string; data: Contact[] };
+type ContactSection = { key: string; data: Contact[] };
 
 const OTHER_SECTION_KEY = "#";
 

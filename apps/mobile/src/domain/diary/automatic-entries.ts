@@ -7,7 +7,7 @@ import type { Task } from "../rows";
 import { findLatestEndMs, getEntryMinutes } from "./entries";
 import { stopTimer } from "./timer";
 
-export type LoggedEntry = { entryId: string; minutes: number };
+type LoggedEntry = { entryId: string; minutes: number };
 
 /** Returns the latest end, up to now, among today's entries; one hour ago if there is none. */
 function getCompletionStartMs({ tables, user, nowMs }: ActionContext): number {

@@ -17,7 +17,7 @@ import { listEntriesInRange, listPeriodEntries } from "./entries";
 /** Times are shown in whole minutes, so a shorter overlap would be invisible. */
 const MIN_OVERLAP_MINUTES = 1;
 
-export type DiaryDay = {
+type DiaryDay = {
   /** In chronological order. */
   entries: DiaryEntry[];
   /** The entries that start before an earlier one has ended. */

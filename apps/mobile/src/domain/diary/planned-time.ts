@@ -53,7 +53,7 @@ function isItemLogged(item: ScheduleItem, entries: readonly DiaryEntry[]): boole
   return hasOwnEntry || coveredMs > (item.endMs - item.startMs) / 2;
 }
 
-/** An item of a day or longer, such as a trip, is not one stretch of work. */
+/** An item of a day or longer, such as a trip, is not continuous work. */
 function hasLoggableDuration({ startMs, endMs }: TimeRange): boolean {
   return endMs > startMs && endMs - startMs < MS_PER_DAY;
 }

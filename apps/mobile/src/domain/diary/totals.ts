@@ -8,9 +8,9 @@ import { getInheritedIds } from "./logged-time";
 import type { LoggedPeriod } from "./period";
 
 /** The minutes of one group. `group` is null for the time that belongs to none. */
-export type GroupTotal<Group> = { group: Group | null; minutes: number };
+type GroupTotal<Group> = { group: Group | null; minutes: number };
 
-export type TaskTotal = {
+type TaskTotal = {
   /** Null for time without a task and for a task that is gone. */
   task: Task | null;
   /** The last known title if the task is gone; null for time without a task. */

@@ -1,6 +1,6 @@
 import type { User } from "../rows";
 
-export type ExceededLimit = "file_too_large" | "storage_quota_exceeded";
+type ExceededLimit = "file_too_large" | "storage_quota_exceeded";
 
 /** Returns the limit of `user` that `sizeBytes` more would exceed, or null if they fit. */
 export function findExceededLimit(

@@ -4,7 +4,7 @@ import { MAX_FILE_NAME_LENGTH } from "@/domain/field-limits";
 const EXTENSION_PATTERN = /^(.+)(\.(?=\d*[a-z])[a-z\d]{1,7})$/i;
 
 /** `extension` includes its dot, and is empty if `name` has none. */
-export function splitFileName(name: string): { stem: string; extension: string } {
+function splitFileName(name: string): { stem: string; extension: string } {
   const [, stem = name, extension = ""] = EXTENSION_PATTERN.exec(name) ?? [];
   return { stem, extension };
 }

@@ -10,7 +10,7 @@ type NamedRow = { id: string; name: string; deletedAt: string | null };
 type NameTables = Pick<ParseOptions, "contexts" | "contacts">;
 type IndexedName = { row: NamedRow; key: string; words: string[] };
 
-export type NameSuggestion = {
+type NameSuggestion = {
   kind: "context" | "contact";
   rowId: string;
   name: string;

@@ -1,7 +1,7 @@
 import type { ParserLanguage } from "./language";
 
 /** Maps the English terms that rrule parses to the patterns that stand for them in a title. */
-export type RecurrenceGlossary = Record<string, string>;
+type RecurrenceGlossary = Record<string, string>;
 
 // "Weekly" is a repeat in "water the plants weekly", but not in "write the weekly report".
 const NO_NOUN_FOLLOWS = "(?! +(?!(?:at|on|from|starting) )[a-z])";

@@ -21,7 +21,7 @@ export function getEventTimeZone(event: Pick<CalendarEvent, "allDay" | "timeZone
   return event.allDay ? "UTC" : resolveTimeZone(event.timeZone, "UTC");
 }
 
-export function getEventSeries(event: CalendarEvent): Series | null {
+function getEventSeries(event: CalendarEvent): Series | null {
   if (!event.recurrenceRule) return null;
   const timeZone = getEventTimeZone(event);
   const wallClockStartMs = convertToWallClockMs(Date.parse(event.start), timeZone);

@@ -6,7 +6,7 @@ import { convertToWallClockMs, DAYS_PER_WEEK, MS_PER_DAY } from "@/lib/time";
 export type RepeatFrequency = "daily" | "weekly" | "monthly" | "yearly";
 
 /** A BYDAY value. `weekday` is 0 for Sunday; `position` counts from the end if it is negative. */
-export type RuleWeekday = { weekday: number; position: number | null };
+type RuleWeekday = { weekday: number; position: number | null };
 
 /** An RFC 5545 rule whose lists are always arrays. */
 export type ParsedRule = {

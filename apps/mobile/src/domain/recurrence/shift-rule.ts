@@ -20,7 +20,7 @@ import {
 import { parseRule } from "./rule";
 
 /** The move of one occurrence, which the rest of its series follows. */
-export type DateShift = { fromDate: CalendarDate; toDate: CalendarDate };
+type DateShift = { fromDate: CalendarDate; toDate: CalendarDate };
 
 /** Returns `rule` with its days moved by `shift`. A rule that the editor cannot express is kept. */
 export function shiftRule(rule: string, { fromDate, toDate }: DateShift, timeZone: string): string {

@@ -1,6 +1,6 @@
 export type Bar<Value> = { value: Value; dayIndex: number; dayCount: number; laneIndex: number };
 
-export type BarLayout<Value> = {
+type BarLayout<Value> = {
   bars: Bar<Value>[];
   /** By day index, the number of values that did not fit. That day's last lane is left free. */
   hiddenCounts: number[];

@@ -1,6 +1,6 @@
 import { foldText, splitQuery } from "@/lib/text";
 
-export type HighlightSegment = { text: string; isMatch: boolean };
+type HighlightSegment = { text: string; isMatch: boolean };
 
 const EXCERPT_LEADING_WORD_COUNT = 4;
 const MAX_EXCERPT_LENGTH = 160;

@@ -13,7 +13,7 @@ export const TASK_VIEWS = ["tree", "flat"] as const;
 export type TaskView = (typeof TASK_VIEWS)[number];
 
 export const TASK_SORTS = ["order", "dueDate", "priority"] as const;
-export type TaskSort = (typeof TASK_SORTS)[number];
+type TaskSort = (typeof TASK_SORTS)[number];
 
 export type TaskListOptions = {
   view: TaskView;

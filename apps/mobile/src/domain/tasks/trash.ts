@@ -12,7 +12,7 @@ import { findActiveTask, getTaskTree } from "./task-tree";
 export const TRASH_RETENTION_DAYS = 30;
 
 /** One deletion: the deleted task, and how many subtasks went to Trash with it. */
-export type TrashEntry = { task: Task; deletedAt: string; subtaskCount: number };
+type TrashEntry = { task: Task; deletedAt: string; subtaskCount: number };
 
 /** Deletes the user's own tasks among `taskIds`. The server cascades to their descendants. */
 export function deleteTasks(context: ActionContext, taskIds: readonly string[]): RowChange[] {

@@ -7,10 +7,10 @@ import { isAssignedToOther, isTaskOwner } from "../tasks/permissions";
 import { listActiveTasks } from "../tasks/task-tree";
 
 /** In the order of how much attention each needs from the task's owner. */
-export const ASSIGNMENT_STATUSES = ["declined", "assigned", "accepted", "done"] as const;
+const ASSIGNMENT_STATUSES = ["declined", "assigned", "accepted", "done"] as const;
 
 export type AssignmentStatus = (typeof ASSIGNMENT_STATUSES)[number];
-export type AssignedTaskFilter = {
+type AssignedTaskFilter = {
   assigneeIds: readonly (string | null)[];
   status: AssignmentStatus | null;
 };

@@ -19,7 +19,7 @@ export type RunActionOptions = {
 };
 
 /** Resolves to the queued changes, or to null if nothing was saved and the user was told why. */
-export type RunAction = (action: Action, options?: RunActionOptions) => Promise<RowChange[] | null>;
+type RunAction = (action: Action, options?: RunActionOptions) => Promise<RowChange[] | null>;
 
 /** Returns the one function through which screens change data. */
 export function useRunAction(): RunAction {

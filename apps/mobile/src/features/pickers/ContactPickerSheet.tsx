@@ -16,7 +16,7 @@ import { createThemedStyles, sizes, spacing } from "@/theme";
 import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
 import { PickerList } from "./PickerList";
 
-export type ContactSelection = Pick<Task, "contactId" | "contactRole">;
+type ContactSelection = Pick<Task, "contactId" | "contactRole">;
 
 type ContactPickerSheetProps = PickerSheetProps<ContactSelection> & {
   selectedId: string | null;

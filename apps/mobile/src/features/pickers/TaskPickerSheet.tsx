@@ -44,20 +44,20 @@ function TaskOptions(props: TaskPickerSheetProps): ReactElement {
   const tree = getTaskTree(useTable("tasks"));
   const defaultNoneLabel = translate(isParentPicker ? "pickers.parent.none" : "pickers.task.none");
 
-  function isOffered(task: Task): boolean {
+  function isSelectable(task: Task): boolean {
     return isParentPicker ? isTaskOwner(task, userId) : !isDeclinedByUser(task, userId);
   }
 
-  function isFinished(task: Task): boolean {
+  function isSubtreeDone(task: Task): boolean {
     if (task.status !== "done" || task.id === selectedId) return false;
     const { doneCount, totalCount } = getSubtaskCounts(tree, task.id);
     return doneCount === totalCount;
   }
 
-  /** Finished tasks would bury the open ones, so only a search finds them. */
+  /** Done tasks outnumber open ones, so they are listed only for a non-empty `query`. */
   function listNodes(query: string): TreeNode<Task>[] {
     return searchTree(tree, { query, excludedRootIds, getName: (task) => task.title }).filter(
-      ({ row }) => isOffered(row) && (query !== "" || !isFinished(row)),
+      ({ row }) => isSelectable(row) && (query !== "" || !isSubtreeDone(row)),
     );
   }
 

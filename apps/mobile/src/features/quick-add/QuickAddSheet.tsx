@@ -22,7 +22,7 @@ import { type QuickAddPicker, QuickAddPickers } from "./QuickAddPickers";
 import { QuickAddToolbar } from "./QuickAddToolbar";
 import { useQuickAdd } from "./use-quick-add";
 
-export type QuickAddDefaults = Pick<
+type QuickAddDefaults = Pick<
   QuickAddFields,
   "dueDate" | "parentId" | "contextId" | "contactId" | "contactRole" | "isSomeday"
 >;

@@ -31,7 +31,7 @@ const POSITION_KEYS: Record<number, MessageKey> = {
   [-2]: "recurrence.position.secondLast",
 };
 
-/** Hermes has no `Intl.PluralRules` to select an ordinal suffix. */
+/** Hermes has no plural rules API to select an ordinal suffix. */
 const IRREGULAR_DAY_KEYS: Record<number, MessageKey> = {
   1: "recurrence.dayOfMonth.endingInOne",
   2: "recurrence.dayOfMonth.endingInTwo",

@@ -23,7 +23,7 @@ import { radius, sizes, spacing } from "@/theme";
 import { useItemAppearance } from "./use-item-appearance";
 import { useItemText } from "./use-item-text";
 
-export type BlockHandlers = {
+type BlockHandlers = {
   onOpen: (item: ScheduleItem) => void;
   onOpenMenu: (item: ScheduleItem) => void;
   onChangeRange: (item: ScheduleItem, range: TimeRange) => void;

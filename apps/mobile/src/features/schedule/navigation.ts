@@ -31,7 +31,7 @@ export function useOpenNewEventOnDate(): (date: CalendarDate) => void {
   };
 }
 
-/** A personal block opens its task, as any other task block does. */
+/** Like every task block, a personal block opens its task. */
 export function useOpenItem(): (item: ScheduleItem) => void {
   const openTask = useOpenTask();
   return ({ task, event, startMs }) => {

@@ -7,7 +7,7 @@ import { useFormatters, useTranslate } from "@/i18n";
 import { getDateInZone, getWeekday, isSameRange, type TimeRange } from "@/lib/time";
 
 /** Each action offers Undo. One on a repeating event first asks which occurrences it covers. */
-export type ScheduleActions = {
+type ScheduleActions = {
   /** A `range` of null unschedules the task. */
   setTaskRange: (taskId: string, range: TimeRange | null) => Promise<unknown>;
   setItemRange: (item: ScheduleItem, range: TimeRange) => Promise<unknown>;

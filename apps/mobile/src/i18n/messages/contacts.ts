@@ -28,7 +28,6 @@ export const contacts = defineMessages({
     },
     cannotOpen: "No app on this device can open %{value}",
     task: "Task",
-    logged: "%{duration} logged",
     for_them: {
       tab: "For them",
       add: "Add a task for them",
@@ -70,7 +69,6 @@ export const contacts = defineMessages({
     },
     cannotOpen: "Keine App auf diesem Gerät kann %{value} öffnen",
     task: "Aufgabe",
-    logged: "%{duration} erfasst",
     for_them: {
       tab: "Für die Person",
       add: "Aufgabe für die Person hinzufügen",
@@ -112,7 +110,6 @@ export const contacts = defineMessages({
     },
     cannotOpen: "Ninguna app de este dispositivo puede abrir %{value}",
     task: "Tarea",
-    logged: "Tiempo registrado: %{duration}",
     for_them: {
       tab: "Para esa persona",
       add: "Añadir una tarea para esa persona",

@@ -1,7 +1,7 @@
 export type PermissionStatus = "granted" | "undetermined" | "denied" | "unsupported";
 
-export type NotificationCategory = "message" | "task" | "event";
-export type NotificationButton = "done" | "snooze";
+type NotificationCategory = "message" | "task" | "event";
+type NotificationButton = "done" | "snooze";
 
 export const BUTTONS_BY_CATEGORY: Record<NotificationCategory, NotificationButton[]> = {
   message: [],

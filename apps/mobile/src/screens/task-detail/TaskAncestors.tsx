@@ -13,7 +13,7 @@ import { sizes, spacing } from "@/theme";
 
 const MAX_LINK_COUNT = 3;
 
-/** The path to a task. In a long path, one link to the top-level task stands for the far end. */
+/** The path to a task. In a long path, one link to the root replaces the upper ancestors. */
 export function TaskAncestors({ taskId }: { taskId: string }): ReactElement | null {
   const translate = useTranslate();
   const openTask = useOpenTask();
