@@ -10,6 +10,8 @@ import type { Schemas } from "@/domain/rows";
 import type { CacheStorage } from "@/lib/storage/types";
 
 import { getUserKeyPrefix } from "../storage-keys";
+import { appendChangedRows, CheckpointStorage, selectChangedRows } from "./checkpoint";
+import { EMPTY_ROWS } from "./server-rows";
 
 const CACHE_FORMAT_VERSION = 1;
 const SNAPSHOT_QUERY_KEY = ["rows"];
@@ -27,15 +29,25 @@ export type CacheSnapshot = PullPosition & {
   lastSyncedAtMs: number | null;
 };
 
-type StoredSnapshot = CacheSnapshot & { formatVersion: number };
+type StoredSnapshot = CacheSnapshot & {
+  formatVersion: number;
+  /** If set, `rows` holds only the rows that changed since the checkpoint with this cursor. */
+  checkpointCursor?: string | null;
+};
 
-/** The persisted query cache. It holds the server rows and their cursor as one value. */
+/**
+ * The persisted query cache. It holds the server rows and their cursor as one value. A large
+ * account keeps most rows in a checkpoint beside it, so that an edit does not write them all again.
+ */
 export class RowCache {
   readonly queryClient = createQueryClient();
   private readonly persister: Persister;
+  private readonly checkpointStorage: CheckpointStorage<StoredSnapshot>;
+  private checkpoint: StoredSnapshot | undefined;
   private hasWriteFailed = false;
 
   constructor(storage: CacheStorage, userId: string) {
+    this.checkpointStorage = new CheckpointStorage(storage, userId);
     this.persister = createAsyncStoragePersister({
       storage,
       key: `${getUserKeyPrefix(userId)}cache`,
@@ -52,21 +64,36 @@ export class RowCache {
   async loadSnapshot(): Promise<CacheSnapshot | undefined> {
     const { queryClient, persister } = this;
     try {
-      await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity });
+      const [checkpoint] = await Promise.all([
+        this.checkpointStorage.readCheckpoint(),
+        persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }),
+      ]);
+      this.checkpoint = omitOtherFormat(checkpoint);
     } catch {
       return undefined;
     }
-    const snapshot = queryClient.getQueryData<StoredSnapshot>(SNAPSHOT_QUERY_KEY);
-    return snapshot?.formatVersion === CACHE_FORMAT_VERSION ? snapshot : undefined;
+    const snapshot = omitOtherFormat(queryClient.getQueryData(SNAPSHOT_QUERY_KEY));
+    if (snapshot && snapshot.checkpointCursor === undefined) {
+      this.checkpoint = undefined;
+      return snapshot;
+    }
+    // A crash or another browser tab can leave two values that do not belong together. A checkpoint
+    // has its own cursor, so the next pull brings whatever it lacks.
+    if (!snapshot || !this.checkpoint || snapshot.checkpointCursor !== this.checkpoint.cursor) {
+      return this.checkpoint;
+    }
+    return { ...snapshot, rows: appendChangedRows(this.checkpoint.rows, snapshot.rows) };
   }
 
   /** Returns whether `snapshot` reached storage. Calls must not overlap. */
   async saveSnapshot(snapshot: CacheSnapshot): Promise<boolean> {
     const { queryClient, persister } = this;
-    queryClient.setQueryData<StoredSnapshot>(SNAPSHOT_QUERY_KEY, {
-      formatVersion: CACHE_FORMAT_VERSION,
-      ...snapshot,
-    });
+    try {
+      const storedSnapshot = { ...snapshot, formatVersion: CACHE_FORMAT_VERSION };
+      queryClient.setQueryData(SNAPSHOT_QUERY_KEY, await this.subtractCheckpoint(storedSnapshot));
+    } catch {
+      return false;
+    }
     this.hasWriteFailed = false;
     await persistQueryClientSave({
       queryClient,
@@ -82,5 +109,22 @@ export class RowCache {
 
   async removeSnapshot(): Promise<void> {
     await this.persister.removeClient();
+    await this.checkpointStorage.removeCheckpoint();
   }
+
+  /** Returns `snapshot` without the rows of the checkpoint, after writing a new one if it is due. */
+  private async subtractCheckpoint(snapshot: StoredSnapshot): Promise<StoredSnapshot> {
+    const { checkpoint, checkpointStorage } = this;
+    const changedRows = selectChangedRows(snapshot.rows, checkpoint?.rows ?? EMPTY_ROWS);
+    if (changedRows && (!checkpoint || (await checkpointStorage.hasCheckpoint(checkpoint)))) {
+      return { ...snapshot, rows: changedRows, checkpointCursor: checkpoint?.cursor };
+    }
+    await checkpointStorage.writeCheckpoint(snapshot);
+    this.checkpoint = snapshot;
+    return { ...snapshot, rows: EMPTY_ROWS, checkpointCursor: snapshot.cursor };
+  }
+}
+
+function omitOtherFormat(snapshot: StoredSnapshot | undefined): StoredSnapshot | undefined {
+  return snapshot?.formatVersion === CACHE_FORMAT_VERSION ? snapshot : undefined;
 }
