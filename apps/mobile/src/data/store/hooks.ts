@@ -1,9 +1,9 @@
 import { groupBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
-import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import type { Row, TableName, Tables, User } from "@/domain/rows";
+import { usePausableStore } from "@/lib/pausable-store";
 
 import { useAccount } from "../account-context";
 import { getUserRow } from "./local-store";
@@ -11,7 +11,7 @@ import { getRowKey, isRejected, type PendingChange, type RejectedChange } from "
 
 /** Re-renders only when the result of `selector` changes. Objects and arrays compare shallowly. */
 export function useTableSelector<Value>(selector: (tables: Tables) => Value): Value {
-  return useStore(
+  return usePausableStore(
     useAccount().store.state,
     useShallow((state) => selector(state.tables)),
   );
@@ -19,7 +19,7 @@ export function useTableSelector<Value>(selector: (tables: Tables) => Value): Va
 
 /** Returns every row of `table`, soft-deleted ones included. */
 export function useTable<Name extends TableName>(table: Name): Tables[Name] {
-  return useStore(useAccount().store.state, (state) => state.tables[table]);
+  return usePausableStore(useAccount().store.state, (state) => state.tables[table]);
 }
 
 /** Returns one row, even if it is soft-deleted. */
@@ -27,14 +27,14 @@ export function useRow<Name extends TableName>(
   table: Name,
   rowId: string | null | undefined,
 ): Row<Name> | undefined {
-  return useStore(useAccount().store.state, (state) =>
+  return usePausableStore(useAccount().store.state, (state) =>
     rowId ? state.tables[table].get(rowId) : undefined,
   );
 }
 
 export function useCurrentUser(): User {
   const { store, session } = useAccount();
-  return useStore(store.state, (state) => getUserRow(state.tables, session.userId));
+  return usePausableStore(store.state, (state) => getUserRow(state.tables, session.userId));
 }
 
 const groupChangesByRow = weakMapMemoize((queue: readonly PendingChange[]) =>
@@ -43,14 +43,14 @@ const groupChangesByRow = weakMapMemoize((queue: readonly PendingChange[]) =>
 
 /** Returns the rejected change that holds back this row, if there is one. */
 export function useRejection(table: TableName, rowId: string): RejectedChange | undefined {
-  return useStore(useAccount().store.state, (state) =>
+  return usePausableStore(useAccount().store.state, (state) =>
     groupChangesByRow(state.queue)[getRowKey({ table, rowId })]?.find(isRejected),
   );
 }
 
 /** Returns whether this row has a change that the server has not confirmed. */
 export function useHasPendingChange(table: TableName, rowId: string): boolean {
-  return useStore(
+  return usePausableStore(
     useAccount().store.state,
     (state) => getRowKey({ table, rowId }) in groupChangesByRow(state.queue),
   );

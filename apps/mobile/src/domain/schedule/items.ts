@@ -30,6 +30,14 @@ function compareItems(first: ScheduleItem, second: ScheduleItem): number {
   );
 }
 
+/** Memoized apart from the tasks, so that editing a task does not scan every event again. */
+const listCandidateEvents = weakMapMemoize(
+  (events: RowMap<CalendarEvent>, start: string, end: string): readonly CalendarEvent[] =>
+    Array.from(events.values()).filter(
+      (event) => (event.end >= start || event.recurrenceRule !== null) && event.start < end,
+    ),
+);
+
 function listEventItems(
   tasks: RowMap<Task>,
   events: RowMap<CalendarEvent>,
@@ -38,9 +46,8 @@ function listEventItems(
 ): ScheduleItem[] {
   const { start, end } = serializeTimeRange(range);
   const items: ScheduleItem[] = [];
-  for (const event of events.values()) {
-    const mayIntersect = event.start < end && (event.end >= start || event.recurrenceRule !== null);
-    if (!mayIntersect || event.allDay !== isAllDay || event.deletedAt !== null) continue;
+  for (const event of listCandidateEvents(events, start, end)) {
+    if (event.allDay !== isAllDay || event.deletedAt !== null) continue;
 
     const linkedTask = findActiveTask(tasks, event.taskId);
     const task = linkedTask && !isDeclinedByUser(linkedTask, userId) ? linkedTask : null;
@@ -60,6 +67,10 @@ export function getOwnTaskRange(task: Task, userId: string): TimeRange | null {
     : null;
 }
 
+const listScheduledTasks = weakMapMemoize((tasks: RowMap<Task>, userId: string): readonly Task[] =>
+  listActiveTasks(tasks, userId).filter((task) => task.scheduledStart !== null),
+);
+
 /** Returns the task blocks and timed event occurrences that intersect `range`, in start order. */
 export function listTimedItems(
   tasks: RowMap<Task>,
@@ -69,7 +80,7 @@ export function listTimedItems(
 ): ScheduleItem[] {
   const { start, end } = serializeTimeRange(range);
   const items = listEventItems(tasks, events, userId, { ...range, isAllDay: false });
-  for (const task of listActiveTasks(tasks, userId)) {
+  for (const task of listScheduledTasks(tasks, userId)) {
     const isInRange = (task.scheduledEnd ?? start) > start && (task.scheduledStart ?? end) < end;
     const taskRange = isInRange ? getOwnTaskRange(task, userId) : null;
     if (taskRange) {

@@ -1,9 +1,11 @@
 import { isEqual, without } from "es-toolkit";
-import { weakMapMemoize } from "reselect";
-import { create } from "zustand";
+import { createStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import { TOAST_DURATION_MS } from "@/components/ui/use-toast";
+import { useTable } from "@/data/store/hooks";
 import type { RowChange } from "@/domain/changes";
+import { usePausableStore } from "@/lib/pausable-store";
 
 type Completion = {
   /** The tasks that the user completed. */
@@ -14,27 +16,31 @@ type Completion = {
 };
 
 /** One element per completion, so that a task completed again outlasts the earlier timeout. */
-const useCompletions = create<{ completions: Completion[] }>(() => ({ completions: [] }));
-
-const collectIds = weakMapMemoize(
-  (completions: Completion[]) => new Set(completions.flatMap(({ doneIds }) => doneIds)),
-);
+const completionStore = createStore<{ completions: Completion[] }>(() => ({ completions: [] }));
 
 /** Returns the done tasks that open lists keep, struck through, until their Undo expires. */
 export function useRecentlyCompletedIds(): ReadonlySet<string> {
-  return useCompletions(({ completions }) => collectIds(completions));
+  const tasks = useTable("tasks");
+  // A completion counts only once it is saved, so that a list is computed once for both changes.
+  const isDone = (taskId: string): boolean => tasks.get(taskId)?.status === "done";
+  return usePausableStore(
+    completionStore,
+    useShallow(
+      ({ completions }) => new Set(completions.flatMap(({ doneIds }) => doneIds).filter(isDone)),
+    ),
+  );
 }
 
 /** Returns the latest completion of `taskId` alone, until its Undo expires. */
 export function findRecentCompletion(taskId: string): Completion | undefined {
-  const { completions } = useCompletions.getState();
+  const { completions } = completionStore.getState();
   return completions.findLast(({ selectedIds }) => isEqual(selectedIds, [taskId]));
 }
 
 export function recordCompletion(completion: Completion): void {
-  useCompletions.setState(({ completions }) => ({ completions: [...completions, completion] }));
+  completionStore.setState(({ completions }) => ({ completions: [...completions, completion] }));
   setTimeout(() => {
-    useCompletions.setState(({ completions }) => ({
+    completionStore.setState(({ completions }) => ({
       completions: without(completions, completion),
     }));
   }, TOAST_DURATION_MS);

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { TAB_BACK_BEHAVIOR } from "@/lib/tab-navigation";
 
 import { TabBar } from "./TabBar";
+import { TabContent } from "./TabContent";
 
 export function TabsLayout(): ReactElement {
   return (
@@ -11,6 +12,9 @@ export function TabsLayout(): ReactElement {
       backBehavior={TAB_BACK_BEHAVIOR}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children, route }) => (
+        <TabContent routeKey={route.key}>{children}</TabContent>
+      )}
     />
   );
 }
