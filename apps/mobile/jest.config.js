@@ -37,10 +37,7 @@ function createPhoneProject(platform, testMatch) {
     ),
     resolver: "react-native-worklets/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/test/phone-setup.ts"],
-    moduleNameMapper: {
-      ...MODULE_NAME_MAPPER,
-      "^react-native-gesture-handler/ReanimatedSwipeable$": `${MODULES_DIRECTORY}/react-native-gesture-handler/src/components/ReanimatedSwipeable`,
-    },
+    moduleNameMapper: MODULE_NAME_MAPPER,
   };
 }
 

@@ -107,16 +107,19 @@ function NarrowTitle({ title, appearance, width, height }: BlockContentProps): R
   const lineCount = width < MIN_MULTILINE_WIDTH ? 1 : countLines(height, lineHeight);
   const maxHeight = Math.max(1, lineCount) * lineHeight;
   const words = title.match(/[^\s-]*-\s*|[^\s-]+\s*/g) ?? [];
+  const isClipped = width < MIN_ELLIPSIS_WIDTH;
+  // A clipped word fills its line, so the words after the last line need no view.
+  const visibleWords = isClipped ? words.slice(0, Math.max(1, lineCount)) : words;
 
   return (
     <View style={[styles.words, { maxHeight }]}>
-      {words.map((word, index) => (
+      {visibleWords.map((word, index) => (
         <ItemTitle
           key={index}
           appearance={appearance}
           variant="micro"
           numberOfLines={1}
-          style={width < MIN_ELLIPSIS_WIDTH ? styles.clippedWord : styles.word}
+          style={isClipped ? styles.clippedWord : styles.word}
         >
           {word}
         </ItemTitle>

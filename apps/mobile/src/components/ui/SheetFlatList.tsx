@@ -11,6 +11,7 @@ export function SheetFlatList<Item>(props: FlatListProps<Item>): ReactElement {
   return useIsInBottomSheet() ? (
     <BottomSheetFlatList
       keyboardShouldPersistTaps="handled"
+      windowSize={5}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
       {...props}
     />

@@ -53,6 +53,7 @@ export function ContactDetailScreen({ contactId }: { contactId: string }): React
       <FlatList
         {...pullToRefresh}
         data={tasksByRole[role].filter((task) => isOpen(task) || recentlyCompletedIds.has(task.id))}
+        windowSize={5}
         renderItem={({ item }) => <TaskListItem isContactHidden taskId={item.id} />}
         ListHeaderComponent={
           <>

@@ -62,6 +62,7 @@ function ContactList(): ReactElement {
         renderSectionHeader={({ section }) => (
           <SectionHeader title={section.key} style={styles.header} />
         )}
+        windowSize={5}
         renderItem={({ item }) => <ContactListItem contact={item} />}
         ListEmptyComponent={
           <NoSearchResults

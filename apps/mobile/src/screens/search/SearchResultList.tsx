@@ -55,6 +55,7 @@ export function SearchResultList({ query }: { query: string }): ReactElement {
       renderSectionHeader={({ section }) => (
         <SectionHeader title={section.title} action={section.action} style={styles.header} />
       )}
+      windowSize={5}
       renderItem={({ item, section }) => <section.Result rowId={item.id} query={query} />}
     />
   );

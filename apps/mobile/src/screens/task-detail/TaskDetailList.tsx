@@ -72,6 +72,7 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
         {...pullToRefresh}
         ref={listRef}
         data={items}
+        windowSize={5}
         renderItem={renderItem}
         ListHeaderComponent={
           <>

@@ -1,18 +1,29 @@
-import { type ReactElement, type ReactNode, useRef, useState } from "react";
-import { View } from "react-native";
-import Swipeable, {
-  type SwipeableMethods,
-  SwipeDirection,
-} from "react-native-gesture-handler/ReanimatedSwipeable";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { hasTouchInput } from "@/components/drag/pointer-input";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { type ColorName, createThemedStyles, MAX_COMPACT_FONT_SCALE, useTheme } from "@/theme";
+import {
+  type ColorName,
+  createThemedStyles,
+  MAX_COMPACT_FONT_SCALE,
+  motion,
+  useTheme,
+} from "@/theme";
 
 export type SwipeAction = { label: string; icon: IconName; color: ColorName; onPress: () => void };
 
 type SwipeActionsProps = {
+  rowId: string;
   leadingAction: SwipeAction;
   trailingAction?: SwipeAction;
   isEnabled: boolean;
@@ -20,76 +31,87 @@ type SwipeActionsProps = {
 };
 
 const PANEL_WIDTH = 88;
+const ACTIVATION_DISTANCE = 10;
 const TRIGGER_DISTANCE = 72;
 
-/** Runs an action when the row is released after a swipe that has uncovered it. */
+/**
+ * Runs an action when the row is released after a swipe that has uncovered it. The row never stays
+ * open, so one pan is enough. `Swipeable` would add a gesture and four animated views to every row.
+ */
 export function SwipeActions({
+  rowId,
   leadingAction,
   trailingAction,
   isEnabled,
   children,
 }: SwipeActionsProps): ReactElement {
   const styles = useStyles();
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  // Most rows are never swiped, so the panels mount on demand.
   const [hasSwiped, setHasSwiped] = useState(false);
+  const offsetX = useSharedValue(0);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const minOffsetX = trailingAction ? -PANEL_WIDTH : 0;
 
-  function triggerAction(direction: SwipeDirection): void {
-    swipeableRef.current?.close();
-    const action = direction === SwipeDirection.RIGHT ? leadingAction : trailingAction;
-    action?.onPress();
-  }
+  const triggerAction = (translationX: number): void => {
+    if (translationX >= TRIGGER_DISTANCE) leadingAction.onPress();
+    if (translationX <= -TRIGGER_DISTANCE) trailingAction?.onPress();
+  };
+
+  const pan = Gesture.Pan()
+    .withTestId(`swipe-${rowId}`)
+    // A mouse drag would end in a click that opens the task.
+    .enabled(isEnabled && hasTouchInput())
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => {
+      "worklet";
+      scheduleOnRN(setHasSwiped, true);
+    })
+    .onUpdate(({ translationX }) => {
+      "worklet";
+      offsetX.set(clamp(translationX, minOffsetX, PANEL_WIDTH));
+    })
+    .onEnd(({ translationX }, isReleased) => {
+      "worklet";
+      offsetX.set(withTiming(0, { duration: motion.exitMs }));
+      if (isReleased) scheduleOnRN(triggerAction, translationX);
+    });
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      // A mouse drag would end in a click that opens the task.
-      enabled={isEnabled && hasTouchInput()}
-      leftThreshold={TRIGGER_DISTANCE}
-      rightThreshold={TRIGGER_DISTANCE}
-      overshootLeft={false}
-      overshootRight={false}
-      renderLeftActions={() => <ActionPanel action={leadingAction} hasContent={hasSwiped} />}
-      renderRightActions={() =>
-        trailingAction && <ActionPanel action={trailingAction} hasContent={hasSwiped} />
-      }
-      onSwipeableOpenStartDrag={() => setHasSwiped(true)}
-      onSwipeableWillOpen={triggerAction}
-      childrenContainerStyle={styles.content}
-    >
-      {children}
-    </Swipeable>
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false} style={styles.row}>
+        {hasSwiped && (
+          <View aria-hidden style={[StyleSheet.absoluteFill, styles.panels]}>
+            <ActionPanel action={leadingAction} />
+            {trailingAction && <ActionPanel action={trailingAction} />}
+          </View>
+        )}
+        <Animated.View style={[styles.content, slideStyle]}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
-type ActionPanelProps = {
-  action: SwipeAction;
-  /** Most rows are never swiped, so the icon and label mount on demand. */
-  hasContent: boolean;
-};
-
-function ActionPanel({ action, hasContent }: ActionPanelProps): ReactElement {
+function ActionPanel({ action }: { action: SwipeAction }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={[styles.panel, { backgroundColor: colors[action.color] }]}>
-      {hasContent && (
-        <>
-          <Icon name={action.icon} color="onPrimary" />
-          <Text
-            variant="caption"
-            weight="medium"
-            color="onPrimary"
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          >
-            {action.label}
-          </Text>
-        </>
-      )}
+    <View style={[styles.panel, { backgroundColor: colors[action.color] }]}>
+      <Icon name={action.icon} color="onPrimary" />
+      <Text
+        variant="caption"
+        weight="medium"
+        color="onPrimary"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        {action.label}
+      </Text>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  row: { overflow: "hidden" },
   content: { backgroundColor: colors.background },
+  panels: { flexDirection: "row", justifyContent: "space-between" },
   panel: { width: PANEL_WIDTH, alignItems: "center", justifyContent: "center" },
 }));

@@ -2,13 +2,13 @@ import type { ReactElement, Ref } from "react";
 import { type FlatList, StyleSheet } from "react-native";
 import ReorderableList from "react-native-reorderable-list";
 
+import { useCellRemeasure } from "@/components/ui/use-cell-remeasure";
 import { usePullToRefresh } from "@/data/sync/hooks";
 import type { TreePosition } from "@/domain/sort-order";
 import type { TaskListRow, TaskView } from "@/domain/tasks/list-rows";
 import { motion, sizes } from "@/theme";
 
 import { type CellHandlers, TaskListCell } from "./TaskListCell";
-import { useRemeasureStyle } from "./use-remeasure-style";
 import { useTreeDrag } from "./use-tree-drag";
 
 type TaskListProps = CellHandlers & {
@@ -29,7 +29,7 @@ export function TaskList(props: TaskListProps): ReactElement {
   const { ref, rows, view, selectedIds, isCalendarOpen, emptyState, onMove, ...handlers } = props;
   const pullToRefresh = usePullToRefresh();
   const { displayedRows, preview, panGesture, listHandlers } = useTreeDrag(rows, onMove);
-  const remeasureStyle = useRemeasureStyle(displayedRows, preview !== null);
+  const { contentStyle, onContentSizeChange } = useCellRemeasure(displayedRows);
 
   return (
     <ReorderableList
@@ -49,12 +49,14 @@ export function TaskList(props: TaskListProps): ReactElement {
         />
       )}
       ListEmptyComponent={emptyState}
-      initialNumToRender={12}
+      initialNumToRender={10}
+      maxToRenderPerBatch={5}
       windowSize={5}
       panGesture={panGesture}
       cellAnimations={CELL_ANIMATIONS}
       animationDuration={motion.exitMs}
-      contentContainerStyle={[styles.content, remeasureStyle]}
+      contentContainerStyle={[styles.content, contentStyle]}
+      onContentSizeChange={onContentSizeChange}
       {...listHandlers}
       {...pullToRefresh}
     />

@@ -90,42 +90,51 @@ export const TaskListCell = memo(function TaskListCell(
     </>
   );
 
+  const item = (
+    <View style={(isSelected || dropTarget) && styles.highlighted}>
+      <TaskListItem
+        taskId={taskId}
+        depth={dropTarget?.depth ?? depth}
+        isDimmed={!isMatch}
+        isEmphasized={childState !== "none"}
+        showParent={view === "flat" || depth > MAX_INDENT_LEVELS}
+        onPress={isSelecting ? toggleSelected : undefined}
+        onLongPress={isCalendarOpen ? undefined : toggleSelected}
+        leading={
+          isSelecting ? (
+            <SelectionCheckbox
+              label={task.title}
+              isSelected={isSelected}
+              onPress={toggleSelected}
+            />
+          ) : undefined
+        }
+        caption={dropTarget && <DropCaption parentId={dropTarget.position.parentId} />}
+        trailing={controls}
+        accessibilityActions={compact([
+          toggleAction,
+          isOwn && deleteAction,
+          { label: translate("taskList.selection.start"), onPress: toggleSelected },
+        ])}
+      />
+    </View>
+  );
+
   return (
     <View testID="task-cell" style={dropTarget && styles.lifted}>
       <SwipeActions
+        rowId={taskId}
         leadingAction={toggleAction}
         trailingAction={isOwn ? deleteAction : undefined}
         isEnabled={!isSelecting}
       >
-        <DraggableTask task={task} isEnabled={isCalendarOpen && !isSelecting && !isDone}>
-          <View style={(isSelected || dropTarget) && styles.highlighted}>
-            <TaskListItem
-              taskId={taskId}
-              depth={dropTarget?.depth ?? depth}
-              isDimmed={!isMatch}
-              isEmphasized={childState !== "none"}
-              showParent={view === "flat" || depth > MAX_INDENT_LEVELS}
-              onPress={isSelecting ? toggleSelected : undefined}
-              onLongPress={isCalendarOpen ? undefined : toggleSelected}
-              leading={
-                isSelecting ? (
-                  <SelectionCheckbox
-                    label={task.title}
-                    isSelected={isSelected}
-                    onPress={toggleSelected}
-                  />
-                ) : undefined
-              }
-              caption={dropTarget && <DropCaption parentId={dropTarget.position.parentId} />}
-              trailing={controls}
-              accessibilityActions={compact([
-                toggleAction,
-                isOwn && deleteAction,
-                { label: translate("taskList.selection.start"), onPress: toggleSelected },
-              ])}
-            />
-          </View>
-        </DraggableTask>
+        {isCalendarOpen ? (
+          <DraggableTask task={task} isEnabled={!isSelecting && !isDone}>
+            {item}
+          </DraggableTask>
+        ) : (
+          item
+        )}
       </SwipeActions>
     </View>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { type FlatList, StyleSheet, View } from "react-native";
 
 import { DragProvider } from "@/components/drag/DragProvider";
@@ -42,12 +42,9 @@ export function TasksScreen(): ReactElement {
   useContextParameter(settings);
 
   const { options, updateOptions, filter } = settings;
-  const filterKey = JSON.stringify(filter);
+  // A new list starts at the top and mounts one screenful, not every row that the old one held.
+  const listKey = JSON.stringify([options, filter]);
   const endSelection = (): void => setSelectedIds(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [options, filterKey]);
 
   /** A new task goes to the top, and is neither done nor waiting, so the list changes to show it. */
   function openQuickAdd(): void {
@@ -95,6 +92,7 @@ export function TasksScreen(): ReactElement {
         />
         <View style={styles.list}>
           <TaskList
+            key={listKey}
             ref={listRef}
             rows={rows}
             view={options.view}

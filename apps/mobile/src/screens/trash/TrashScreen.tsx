@@ -26,6 +26,7 @@ export function TrashScreen(): ReactElement {
       <FlatList
         data={entries}
         keyExtractor={(entry) => entry.task.id}
+        windowSize={5}
         renderItem={({ item }) => (
           <TrashListItem
             task={item.task}

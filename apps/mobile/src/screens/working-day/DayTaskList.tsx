@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from "react-native";
 import { DraggableTask } from "@/components/drag/DraggableTask";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useCellRemeasure } from "@/components/ui/use-cell-remeasure";
 import { useSheetValue } from "@/components/ui/use-sheet-value";
 import { usePullToRefresh } from "@/data/sync/hooks";
 import type { Task } from "@/domain/rows";
@@ -38,6 +39,7 @@ export function DayTaskList({
 }: DayTaskListProps): ReactElement {
   const translate = useTranslate();
   const pullToRefresh = usePullToRefresh();
+  const { contentStyle, onContentSizeChange } = useCellRemeasure();
   const { value: pickerTask, openSheet: openPicker, sheetProps } = useSheetValue<Task>();
 
   const entries = WORKING_DAY_SECTIONS.flatMap((section): ListEntry[] =>
@@ -65,9 +67,14 @@ export function DayTaskList({
         data={entries}
         keyExtractor={(entry) => (typeof entry === "string" ? entry : entry.id)}
         renderItem={renderEntry}
-        initialNumToRender={14}
+        initialNumToRender={10}
+        maxToRenderPerBatch={5}
         windowSize={5}
-        contentContainerStyle={entries.length > 0 ? styles.content : styles.emptyContent}
+        contentContainerStyle={[
+          entries.length > 0 ? styles.content : styles.emptyContent,
+          contentStyle,
+        ]}
+        onContentSizeChange={onContentSizeChange}
         ListEmptyComponent={
           <EmptyState
             icon={hasCompletedTasks ? "checkmark-done-outline" : "sunny-outline"}

@@ -1,0 +1,28 @@
+import { act } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import { buildTask } from "@/test/builders";
+import { advanceTime, renderApp } from "@/test/render-app";
+import { motion } from "@/theme";
+
+const UNCHANGED = { status: "open", deletedAt: null };
+
+test.each([
+  ["to the right completes the task", 80, State.END, { status: "done" }],
+  ["to the left deletes the task", -80, State.END, { deletedAt: expect.any(String) }],
+  ["that is too short does nothing", 40, State.END, UNCHANGED],
+  ["that the system cancels does nothing", -80, State.CANCELLED, UNCHANGED],
+])("a swipe %s", async (_, translationX, endState, expectedFields) => {
+  const { server } = await renderApp({ route: "/tasks", tasks: [buildTask({ id: "a" })] });
+
+  act(() =>
+    fireGestureHandler(getByGestureTestId("swipe-a"), [
+      { state: State.ACTIVE, translationX },
+      { state: endState, translationX },
+    ]),
+  );
+  await advanceTime(motion.exitMs);
+
+  expect(server.getRow("tasks", "a")).toMatchObject(expectedFields);
+});
