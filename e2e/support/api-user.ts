@@ -79,4 +79,9 @@ export class ApiUser {
     const token = new URL(link).searchParams.get("token");
     await this.sendRequest("POST", "/auth/confirm", { token });
   }
+
+  async purchasePremium() {
+    await this.confirmEmail();
+    await this.sendRequest("POST", "/billing/purchase", { tier: "premium" });
+  }
 }
