@@ -77,7 +77,17 @@ export const SECONDARY_DESTINATIONS: Destination[] = [
     labelKey: "more.tabs.more",
     icon: "grid-outline",
     isTab: true,
-    segments: ["more", "contexts", "review", "plan", "settings", "trash", "import", "export"],
+    segments: [
+      "more",
+      "contexts",
+      "review",
+      "plan",
+      "settings",
+      "trash",
+      "sync-status",
+      "import",
+      "export",
+    ],
   },
 ];
 
