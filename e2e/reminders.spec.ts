@@ -5,6 +5,9 @@ import {
   pressNotification,
 } from "./support/notifications";
 
+// A service worker shows the notifications.
+test.use({ serviceWorkers: "allow" });
+
 const MS_PER_HOUR = 3_600_000;
 
 test("a reminder appears before the task starts, and its Done button completes the task", async ({
