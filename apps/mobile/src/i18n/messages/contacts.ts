@@ -26,6 +26,7 @@ export const contacts = defineMessages({
       add: "Add an e-mail",
       action: "E-mail",
     },
+    loggedThisMonth: "%{duration} this month",
     cannotOpen: "No app on this device can open %{value}",
     task: "Task",
     for_them: {
@@ -67,6 +68,7 @@ export const contacts = defineMessages({
       add: "E-Mail hinzufügen",
       action: "E-Mail",
     },
+    loggedThisMonth: "%{duration} in diesem Monat",
     cannotOpen: "Keine App auf diesem Gerät kann %{value} öffnen",
     task: "Aufgabe",
     for_them: {
@@ -108,6 +110,7 @@ export const contacts = defineMessages({
       add: "Añadir un correo",
       action: "Correo",
     },
+    loggedThisMonth: "%{duration} este mes",
     cannotOpen: "Ninguna app de este dispositivo puede abrir %{value}",
     task: "Tarea",
     for_them: {

@@ -23,7 +23,9 @@ export function ContactHeader({ contact, onAddTask }: ContactHeaderProps): React
   const translate = useTranslate();
   const { formatDuration } = useFormatters();
   const loggedMinutes = useContactLoggedMinutes(contact.id);
-  const loggedTime = translate("diary.logged", { duration: formatDuration(loggedMinutes) });
+  const loggedTime = translate("contacts.loggedThisMonth", {
+    duration: formatDuration(loggedMinutes),
+  });
   const summary = compact([contact.organization, loggedMinutes > 0 && loggedTime]).join(" · ");
 
   return (
