@@ -38,6 +38,12 @@ test("a contact filter's role excludes a task with the other role", () => {
   expect(getFilterMatcher(BY_MARTA, contexts).matchesTask(task)).toBe(false);
 });
 
+test("a task without a role matches the role for_them", () => {
+  const { matchesTask } = getFilterMatcher({ ...BY_MARTA, contactRole: "for_them" }, contexts);
+
+  expect(matchesTask(buildTask({ contactId: "marta", contactRole: null }))).toBe(true);
+});
+
 test("a contact filter's role does not apply to events", () => {
   const event = buildEvent({ contactId: "marta" });
 

@@ -1,6 +1,6 @@
 import { weakMapMemoize } from "reselect";
 
-import type { ContactRole } from "./contacts/contact-role";
+import { type ContactRole, getContactRole } from "./contacts/contact-role";
 import { getContextTree } from "./contexts/context-tree";
 import {
   type CalendarEvent,
@@ -55,7 +55,7 @@ export const getFilterMatcher = weakMapMemoize(
       matchesEvent: matchesItem,
       matchesTask: (task) =>
         matchesItem(task) &&
-        (filter.contactRole === null || task.contactRole === filter.contactRole),
+        (filter.contactRole === null || getContactRole(task) === filter.contactRole),
     };
   },
 );
