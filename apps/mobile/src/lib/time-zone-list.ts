@@ -1,5 +1,5 @@
 import rawTimeZones from "@vvo/tzdb/raw-time-zones.json";
-import { memoize, once, sortBy } from "es-toolkit";
+import { once, sortBy } from "es-toolkit";
 
 import { foldText, splitQuery } from "./text";
 import { isSupportedTimeZone } from "./time";
@@ -42,6 +42,6 @@ export function searchTimeZones(query: string): TimeZoneEntry[] {
  * Returns the first name of `entry` that this engine accepts. Each check builds a formatter, which
  * is slow on Hermes, so call it only for the entries on screen.
  */
-export const findSupportedName = memoize((entry: TimeZoneEntry): string | undefined =>
-  entry.names.find(isSupportedTimeZone),
-);
+export function findSupportedName(entry: TimeZoneEntry): string | undefined {
+  return entry.names.find(isSupportedTimeZone);
+}

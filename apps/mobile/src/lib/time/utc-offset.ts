@@ -42,12 +42,12 @@ export function getUtcOffsetMs(instantMs: number, timeZone: string): number {
   return hasTransition ? computeUtcOffsetMs(instantMs, timeZone) : offsetMs;
 }
 
-/** iOS rejects some valid IANA names. */
-export function isSupportedTimeZone(timeZone: string): boolean {
+/** iOS rejects some valid IANA names. Memoized, because building a formatter is slow on Hermes. */
+export const isSupportedTimeZone = memoize((timeZone: string): boolean => {
   try {
     createNumericFormatter(timeZone);
     return true;
   } catch {
     return false;
   }
-}
+});
