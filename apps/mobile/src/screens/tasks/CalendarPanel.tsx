@@ -67,6 +67,7 @@ export function CalendarPanel(): ReactElement {
         title={translate("taskList.calendar.scheduleOn", {
           date: formatDate(tappedDate ?? today, today),
         })}
+        noneLabel={null}
         onSelect={(taskId) => taskId && tappedDate && scheduleTask(taskId, tappedDate)}
       />
     </DockedPanel>

@@ -168,6 +168,16 @@ describe("a context filter", () => {
   });
 });
 
+test("a tapped calendar day offers only tasks", async () => {
+  const { user } = await renderTasks(["A"]);
+
+  await user.press(screen.getByLabelText("Show calendar"));
+  await user.press(screen.getByLabelText("Thursday, 14 January"));
+
+  expect(await screen.findByRole("searchbox")).toBeOnTheScreen();
+  expect(screen.queryByText("No task")).not.toBeOnTheScreen();
+});
+
 test("the List chip shows a GTD list", async () => {
   const { user } = await renderTasks(["Now", "Later"], { Later: { isSomeday: true } });
 
