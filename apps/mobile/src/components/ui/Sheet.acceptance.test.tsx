@@ -40,7 +40,7 @@ test("keeps its last content until the exit animation ends", () => {
   expect(screen.getByText("Content", { includeHiddenElements: true })).toBeOnTheScreen();
 
   act(() => jest.advanceTimersByTime(motion.exitMs));
-  expect(screen.queryByText("Content", { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText("Content", { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 test("stays open when it is reopened during the exit animation", () => {

@@ -88,7 +88,7 @@ test("hides under another screen and returns with its text", async () => {
 
   act(() => router.push("/trash"));
   await advanceTime(1000);
-  expect(screen.queryByLabelText("Task title")).toBeNull();
+  expect(screen.queryByLabelText("Task title")).not.toBeOnTheScreen();
   act(() => router.back());
 
   expect(await screen.findByLabelText("Task title")).toHaveTextContent("One more");

@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { buildContact, buildEvent, buildTask, buildTasks, TODAY } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
 import { advanceTime, renderApp } from "@/test/render-app";
+import { selectSegment } from "@/test/segmented-switch";
 import {
   dragItem,
   getTimelinePoint,
@@ -32,8 +33,7 @@ async function swipeToNextPeriod() {
 }
 
 async function showMonth() {
-  const viewSwitch = screen.UNSAFE_getAllByProps({ selectedIndex: 0 }).at(-1)!;
-  fireEvent(viewSwitch, "change", { nativeEvent: { selectedSegmentIndex: 1 } });
+  selectSegment("Month");
   await advanceTime(0);
 }
 

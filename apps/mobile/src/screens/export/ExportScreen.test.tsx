@@ -56,7 +56,7 @@ test("shows no error for an export that the user cancels", async () => {
   await pressButton("Cancel");
 
   expect(await screen.findByRole("button", { name: "Export everything" })).toBeOnTheScreen();
-  expect(screen.queryByText(/Can't connect/)).toBeNull();
+  expect(screen.queryByText(/Can't connect/)).not.toBeOnTheScreen();
 });
 
 test("creates the feed and shows its address", async () => {

@@ -159,5 +159,7 @@ test("an assignee can open a file but not change it", async () => {
   await renderApp({ route: "/file/file-1", ...PROPOSAL_ROWS, files });
 
   expect(await screen.findByRole("button", { name: "Open" })).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: /New version|Link a task|More actions/ })).toBeNull();
+  expect(
+    screen.queryByRole("button", { name: /New version|Link a task|More actions/ }),
+  ).not.toBeOnTheScreen();
 });

@@ -78,7 +78,7 @@ test("offers no import when every item is already there", async () => {
   await chooseFile();
 
   expect(await screen.findByText("Nothing new in this file")).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Import" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Import" })).not.toBeOnTheScreen();
 });
 
 test("offers Plan in place of the import when the free limit would be passed", async () => {
@@ -88,7 +88,7 @@ test("offers Plan in place of the import when the free limit would be passed", a
 
   expect(await screen.findByText(/You'd have 37 open tasks/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "See plans" })).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Import" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Import" })).not.toBeOnTheScreen();
 });
 
 test("offers the import once an upgrade has lifted the limit", async () => {

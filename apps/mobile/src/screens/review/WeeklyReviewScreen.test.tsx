@@ -45,7 +45,7 @@ test("Undo of Keep returns the task to the review", async () => {
   });
   await pressControl("tab", /^Someday/);
   await pressControl("button", "Keep: Learn Italian");
-  expect(screen.queryByText("Learn Italian")).toBeNull();
+  expect(screen.queryByText("Learn Italian")).not.toBeOnTheScreen();
 
   await pressControl("button", "Undo");
 

@@ -68,22 +68,28 @@ describe("completing a task", () => {
   });
 });
 
-test("a chain 1,500 deep is shown, deleted and restored from Trash", async () => {
-  const { user } = await renderApp({
-    route: "/tasks",
-    user: { openTaskLimit: null },
-    tasks: buildChain(1500),
+describe("a chain 1,500 deep", () => {
+  const options = { route: "/tasks", user: { openTaskLimit: null }, tasks: buildChain(1500) };
+
+  test("mounts only its first rows", async () => {
+    await renderApp(options);
+
+    expect(listTaskTitles()).toContain("Level 0");
+    expect(listTaskTitles().length).toBeLessThan(100);
   });
-  expect(listTaskTitles().length).toBeLessThan(100);
 
-  await runAccessibilityAction("Level 0", "Delete");
-  expect(screen.getByText("0 open")).toBeOnTheScreen();
+  test("is restored from Trash as a whole", async () => {
+    const { user } = await renderApp(options);
+    await runAccessibilityAction("Level 0", "Delete");
+    await screen.findByText("0 open");
 
-  await user.press(screen.getByLabelText("More actions"));
-  await user.press(await screen.findByText("Trash"));
-  await user.press(await screen.findByLabelText("Restore Level 0"));
-  await user.press(await screen.findByText("Go to Tasks"));
-  expect(await screen.findByText("1500 open")).toBeOnTheScreen();
+    await user.press(screen.getByLabelText("More actions"));
+    await user.press(await screen.findByText("Trash"));
+    await user.press(await screen.findByLabelText("Restore Level 0"));
+    await user.press(await screen.findByText("Go to Tasks"));
+
+    expect(await screen.findByText("1500 open")).toBeOnTheScreen();
+  });
 });
 
 test("a due date does not shift for a user west of UTC", async () => {
