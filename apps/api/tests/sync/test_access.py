@@ -1,3 +1,5 @@
+from itertools import product
+
 import pytest
 
 from daybranch.sync.schemas import TableName
@@ -102,13 +104,17 @@ def get_expected_result(role, operation, table):
     return "not_found"
 
 
-@pytest.mark.parametrize("operation", ["read", "edit", "delete"])
 @pytest.mark.parametrize("table", TableName)
-async def test_each_role_has_exactly_its_access(accounts, row_ids, table, operation):
-    # The owner goes last, because their delete changes what the others can see.
+async def test_each_role_has_exactly_its_access(accounts, row_ids, table):
+    # The owner's delete goes last, because it changes what the others can see.
+    attempts = list(product(["read", "edit", "delete"], reversed(ROLES)))
+
     results = {
-        role: await attempt_operation(accounts[role], operation, table, row_ids[table])
-        for role in reversed(ROLES)
+        (operation, role): await attempt_operation(accounts[role], operation, table, row_ids[table])
+        for operation, role in attempts
     }
 
-    assert results == {role: get_expected_result(role, operation, table) for role in ROLES}
+    assert results == {
+        (operation, role): get_expected_result(role, operation, table)
+        for operation, role in attempts
+    }
