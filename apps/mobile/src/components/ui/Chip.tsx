@@ -18,6 +18,8 @@ export type ChipProps = {
   isSelected?: boolean;
   /** Draws a dashed outline, for an attribute that is not set yet. */
   isPlaceholder?: boolean;
+  /** Shows only `icon`; `label` remains the accessible name. */
+  isLabelHidden?: boolean;
   hasMenu?: boolean;
   onPress?: () => void;
   onRemove?: () => void;
@@ -34,6 +36,7 @@ export function Chip({
   dotColor,
   isSelected,
   isPlaceholder,
+  isLabelHidden,
   hasMenu,
   onPress,
   onRemove,
@@ -48,15 +51,17 @@ export function Chip({
     <>
       {dotColor && <Dot color={dotColor} />}
       {icon && <Icon name={icon} size={ICON_SIZE} color={iconColor ?? color} />}
-      <Text
-        variant="label"
-        weight={isSelected ? "semibold" : "medium"}
-        color={color}
-        numberOfLines={1}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text
+          variant="label"
+          weight={isSelected ? "semibold" : "medium"}
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
       {hasMenu && !onRemove && <Icon name="chevron-down" size={ICON_SIZE} color={color} />}
     </>
   );

@@ -5,13 +5,13 @@ import { useFormatters, useTranslate } from "@/i18n";
 
 import type { PickerSheetProps } from "./picker-sheet";
 
-const ESTIMATE_OPTIONS_MINUTES = [15, 30, 45, 60, 90, 120, 180, 240];
+const ESTIMATE_OPTIONS_MINUTES = [null, 15, 30, 45, 60, 90, 120, 180, 240];
 
 export function EstimatePickerSheet({
   estimatedMinutes,
   onSelect,
   ...visibilityProps
-}: PickerSheetProps<number> & { estimatedMinutes: number | null }): ReactElement {
+}: PickerSheetProps<number | null> & { estimatedMinutes: number | null }): ReactElement {
   const translate = useTranslate();
   const { formatDuration } = useFormatters();
   return (
@@ -19,7 +19,7 @@ export function EstimatePickerSheet({
       {...visibilityProps}
       title={translate("taskDetail.add.estimate")}
       items={ESTIMATE_OPTIONS_MINUTES.map((minutes) => ({
-        label: formatDuration(minutes),
+        label: minutes === null ? translate("common.none") : formatDuration(minutes),
         isSelected: minutes === estimatedMinutes,
         onPress: () => onSelect(minutes),
       }))}

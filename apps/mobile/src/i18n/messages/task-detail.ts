@@ -12,7 +12,6 @@ export const taskDetail = defineMessages({
     move: "Move to…",
     moved: "Task moved",
     delete: "Delete task",
-    removed: "Removed: %{label}",
     inTrash: "This task is in Trash",
     add: {
       schedule: "Schedule",
@@ -54,7 +53,6 @@ export const taskDetail = defineMessages({
     move: "Verschieben nach …",
     moved: "Aufgabe verschoben",
     delete: "Aufgabe löschen",
-    removed: "Entfernt: %{label}",
     inTrash: "Diese Aufgabe liegt im Papierkorb",
     add: {
       schedule: "Einplanen",
@@ -96,7 +94,6 @@ export const taskDetail = defineMessages({
     move: "Mover a…",
     moved: "Tarea movida",
     delete: "Eliminar tarea",
-    removed: "Se quitó: %{label}",
     inTrash: "Esta tarea está en la papelera",
     add: {
       schedule: "Programar",

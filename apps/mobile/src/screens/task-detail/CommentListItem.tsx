@@ -27,7 +27,7 @@ export const CommentListItem = memo(function CommentListItem({
   return (
     <>
       <View style={styles.comment}>
-        <Avatar name={comment.authorName} size={sizes.chip} />
+        <Avatar name={comment.authorName} size={sizes.chip} color={isOwn ? "primary" : undefined} />
         <View style={styles.content}>
           <View style={styles.header}>
             <Text weight="semibold" numberOfLines={1} style={styles.author}>

@@ -7,9 +7,10 @@ import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
 import type { Task } from "@/domain/rows";
 import { getTaskBlockRange } from "@/domain/schedule/items";
 import { useTranslate } from "@/i18n";
+import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
 
 import { type AttributeSheet, TaskAttributeSheets } from "./TaskAttributeSheets";
-import { useAttributeActions } from "./use-attribute-actions";
+import { useResolveConflict } from "./use-resolve-conflict";
 import {
   MAIN_ATTRIBUTES,
   PLANNING_ATTRIBUTES,
@@ -27,8 +28,9 @@ export function TaskAttributes({ task, isOwner }: { task: Task; isOwner: boolean
   const userId = useCurrentUser().id;
   const block = useTableSelector(({ events }) => getTaskBlockRange(task, events, userId));
   const chips = useTaskChips(task, block);
-  const { removeAttribute, resolveConflict } = useAttributeActions(task);
+  const resolveConflict = useResolveConflict(task);
   const sheets = useSheetGroup<AttributeSheet>();
+  const isNarrowWindow = useIsNarrowWindow();
 
   /** An assignee's schedule is a personal block, which leaves the task as it is. */
   function isEditable(attribute: TaskAttribute): boolean {
@@ -45,41 +47,42 @@ export function TaskAttributes({ task, isOwner }: { task: Task; isOwner: boolean
     (attribute) => canAdd && isEditable(attribute) && !chips[attribute],
   );
 
+  const placeholderChips = (
+    <>
+      {unsetAttributes.map((attribute) => (
+        <Chip
+          key={attribute}
+          icon="add"
+          isPlaceholder
+          label={translate(`taskDetail.add.${attribute}`)}
+          onPress={() => editAttribute(attribute)}
+        />
+      ))}
+      {canAdd && isOwner && (
+        <Chip
+          icon="ellipsis-horizontal"
+          isPlaceholder
+          isLabelHidden
+          label={translate("taskDetail.add.more")}
+          onPress={() => sheets.openSheet("more")}
+        />
+      )}
+    </>
+  );
+
   return (
     <>
       <ChipRow isWrapping>
         {(isOwner ? OWNER_ATTRIBUTES : ASSIGNEE_ATTRIBUTES).map((attribute) => {
           const chip = chips[attribute];
           if (!chip) return null;
-          return isEditable(attribute) ? (
-            <Chip
-              key={attribute}
-              {...chip}
-              onPress={() => editAttribute(attribute)}
-              onRemove={() => removeAttribute(attribute, chip.label)}
-            />
-          ) : (
-            <Chip key={attribute} {...chip} />
-          );
+          if (!isEditable(attribute)) return <Chip key={attribute} {...chip} />;
+          return <Chip key={attribute} {...chip} onPress={() => editAttribute(attribute)} />;
         })}
-        {unsetAttributes.map((attribute) => (
-          <Chip
-            key={attribute}
-            icon="add"
-            isPlaceholder
-            label={translate(`taskDetail.add.${attribute}`)}
-            onPress={() => editAttribute(attribute)}
-          />
-        ))}
-        {canAdd && isOwner && (
-          <Chip
-            icon="add"
-            isPlaceholder
-            label={translate("taskDetail.add.more")}
-            onPress={() => sheets.openSheet("more")}
-          />
-        )}
+        {!isNarrowWindow && placeholderChips}
       </ChipRow>
+      {/* In a narrow window they would wrap onto four rows, so they scroll in one. */}
+      {isNarrowWindow && <ChipRow>{placeholderChips}</ChipRow>}
       <TaskAttributeSheets task={task} block={block} {...sheets} />
     </>
   );

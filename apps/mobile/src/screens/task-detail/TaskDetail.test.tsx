@@ -68,13 +68,16 @@ test("writes one diary entry for one slider gesture", async () => {
   expect(server.listRows("diaryEntries")).toMatchObject([{ progressFrom: 40, progressTo: 60 }]);
 });
 
-test("undoes the removal of a chip", async () => {
-  const { user } = await renderDetail({ dueDate: "2027-01-15" });
-  await user.press(screen.getByLabelText("Remove Due Fri 15 Jan"));
+test.each([
+  ["Due Fri 15 Jan", { dueDate: "2027-01-15" }, "No date"],
+  ["45 min", { estimatedMinutes: 45 }, "None"],
+])("removes the chip %s through its picker", async (chipLabel, fields, optionLabel) => {
+  const { user } = await renderDetail(fields);
+  await user.press(screen.getByLabelText(chipLabel));
 
-  await user.press(await screen.findByText("Undo"));
+  await user.press(screen.getByText(optionLabel));
 
-  expect(await screen.findByLabelText("Due Fri 15 Jan")).toBeOnTheScreen();
+  expect(screen.queryByLabelText(chipLabel)).toBeNull();
 });
 
 test("does not offer the task's own subtree as its parent", async () => {

@@ -13,17 +13,17 @@ import { TaskTimeSection } from "@/features/diary/TaskTimeSection";
 import { TaskFilesSection } from "@/features/files/TaskFilesSection";
 import { useMarkTaskMessagesRead } from "@/features/messages/use-mark-task-messages-read";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
-import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
 import { CommentInput } from "./CommentInput";
 import { CommentListItem } from "./CommentListItem";
+import { SubtaskListItem } from "./SubtaskListItem";
 import { SubtasksHeader } from "./SubtasksHeader";
 import { TaskFieldsSection } from "./TaskFieldsSection";
 
 type DetailItem =
-  | { kind: "subtask"; id: string }
+  | { kind: "subtask"; id: string; subtask: Task }
   | { kind: "sections"; id: "sections" }
   | { kind: "comment"; id: string; comment: TaskComment };
 
@@ -44,13 +44,13 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
   useMarkTaskMessagesRead(task.id);
 
   const items: DetailItem[] = [
-    ...subtasks.map(({ id }): DetailItem => ({ kind: "subtask", id })),
+    ...subtasks.map((subtask): DetailItem => ({ kind: "subtask", id: subtask.id, subtask })),
     { kind: "sections", id: "sections" },
     ...comments.map((comment): DetailItem => ({ kind: "comment", id: comment.id, comment })),
   ];
 
   function renderItem({ item }: { item: DetailItem }): ReactElement {
-    if (item.kind === "subtask") return <TaskListItem taskId={item.id} isNested />;
+    if (item.kind === "subtask") return <SubtaskListItem subtask={item.subtask} />;
     if (item.kind === "comment") return <CommentListItem comment={item.comment} />;
     return (
       <>

@@ -24,6 +24,9 @@ const STATUS_COLORS: Record<Task["status"], ColorName> = {
   done: "primary",
 };
 
+/** A longer title is set smaller, so that the fields below it stay on the screen. */
+const MAX_LARGE_TITLE_LENGTH = 60;
+
 export function TaskTitle({ task, isEditable }: { task: Task; isEditable: boolean }): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
@@ -36,6 +39,8 @@ export function TaskTitle({ task, isEditable }: { task: Task; isEditable: boolea
     return title === "" || editTask({ title });
   });
   const isDone = task.status === "done";
+  const isLong = input.value.length > MAX_LARGE_TITLE_LENGTH;
+  const titleStyle = [styles.title, isLong && styles.longTitle, isDone && styles.doneTitle];
 
   return (
     <View style={styles.row}>
@@ -53,10 +58,10 @@ export function TaskTitle({ task, isEditable }: { task: Task; isEditable: boolea
               void input.onBlur();
             }}
             onSubmit={() => Keyboard.dismiss()}
-            style={[styles.title, isDone && styles.doneTitle]}
+            style={titleStyle}
           />
         ) : (
-          <Text role="heading" selectable style={[styles.title, isDone && styles.doneTitle]}>
+          <Text role="heading" selectable style={titleStyle}>
             {task.title}
           </Text>
         )}
@@ -83,6 +88,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   field: { flex: 1 },
   title: { ...typography.title, paddingVertical: spacing.sm },
+  longTitle: {
+    ...typography.headline,
+    letterSpacing: 0,
+    paddingVertical: (sizes.touchTarget - typography.headline.lineHeight) / 2,
+  },
   doneTitle: { color: colors.textSecondary },
   status: { minHeight: sizes.touchTarget, justifyContent: "center", marginLeft: spacing.sm },
 }));
