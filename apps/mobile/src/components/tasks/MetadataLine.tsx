@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 
 import { Dot } from "@/components/ui/Dot";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { type ColorName, sizes, spacing } from "@/theme";
+import { type ColorName, sizes, spacing, typography } from "@/theme";
 
 export type MetadataItem = {
   text: string;
@@ -15,12 +15,25 @@ export type MetadataItem = {
   color?: ColorName;
 };
 
+/** A last item with more characters than this is truncated where it would be omitted. */
+const MIN_TRUNCATED_LENGTH = 10;
+const MIN_TRUNCATED_WIDTH = 80;
+
+/** Shows the leading `items` that fit on one line. With enlarged text, it wraps to show them all. */
 export function MetadataLine({ items }: { items: MetadataItem[] }): ReactElement | null {
   if (items.length === 0) return null;
+  const isSingleLine = PixelRatio.getFontScale() <= 1;
+  const lastIndex = items.length - 1;
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, isSingleLine && styles.singleLine]}>
       {items.map(({ text, label, icon, dotColor, color = "textSecondary" }, index) => (
-        <View key={index} style={styles.item}>
+        <View
+          key={index}
+          style={[
+            styles.item,
+            index === lastIndex && text.length > MIN_TRUNCATED_LENGTH && styles.truncatedItem,
+          ]}
+        >
           {icon && <Icon name={icon} size={sizes.iconTiny} color={color} />}
           {dotColor && <Dot color={dotColor} />}
           <Text
@@ -40,6 +53,8 @@ export function MetadataLine({ items }: { items: MetadataItem[] }): ReactElement
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm + spacing.xxs },
+  singleLine: { maxHeight: typography.caption.lineHeight, rowGap: spacing.sm, overflow: "hidden" },
   item: { flexDirection: "row", alignItems: "center", gap: spacing.xs, maxWidth: "100%" },
+  truncatedItem: { flexBasis: MIN_TRUNCATED_WIDTH, flexGrow: 1 },
   text: { flexShrink: 1 },
 });

@@ -19,6 +19,9 @@ type ContextFilterSheetProps = SheetVisibilityProps & {
   onChange: (contextIds: string[]) => void;
 };
 
+/** Up to this many contexts, the sheet is as tall as its rows and the filtered list stays in view. */
+const MAX_UNVIRTUALIZED_COUNT = 10;
+
 /** Selects any number of contexts. Each tap applies at once, and the sheet stays open. */
 export function ContextFilterSheet({
   isOpen,
@@ -38,6 +41,7 @@ export function ContextFilterSheet({
     const ancestor = listAncestors(tree, row.id).find(({ id }) => selectedIds.includes(id));
     return (
       <ListRow
+        key={row.id}
         title={row.name}
         leading={<Dot color={row.color} />}
         value={ancestor && translate("filters.includedIn", { name: ancestor.name })}
@@ -48,22 +52,25 @@ export function ContextFilterSheet({
     );
   }
 
-  const hasContexts = tree.nodes.length > 0;
+  const isVirtualized = tree.nodes.length > MAX_UNVIRTUALIZED_COUNT;
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
-      layout={hasContexts ? "list" : "content"}
+      layout={isVirtualized ? "list" : "content"}
       title={translate("filters.byContext")}
       action={{ label: translate("common.done"), onPress: onClose }}
     >
-      {hasContexts ? (
+      {isVirtualized ? (
         <SheetFlatList<TreeNode<Context>>
           data={tree.nodes}
           keyExtractor={(node) => node.row.id}
           renderItem={({ item }) => renderContext(item)}
         />
       ) : (
+        tree.nodes.map(renderContext)
+      )}
+      {tree.nodes.length === 0 && (
         <EmptyState
           icon="folder-outline"
           title={translate("filters.noContexts")}

@@ -4,7 +4,10 @@ import { Chip, type ChipProps } from "@/components/ui/Chip";
 import type { IconName } from "@/components/ui/Icon";
 import { MenuSheet } from "@/components/ui/MenuSheet";
 
-type OptionChipProps<Value> = Pick<ChipProps, "icon" | "isSelected" | "onRemove"> & {
+type OptionChipProps<Value> = Pick<
+  ChipProps,
+  "icon" | "isLabelHidden" | "isSelected" | "onRemove"
+> & {
   /** Names the menu, and the chip while no option has `value`. */
   title: string;
   options: readonly { value: Value; label: string; icon?: IconName; detail?: string }[];
@@ -27,7 +30,7 @@ export function OptionChip<Value>({
       <Chip
         label={selectedOption?.label ?? title}
         aria-label={selectedOption && `${title}: ${selectedOption.label}`}
-        icon={selectedOption?.icon}
+        icon={chipProps.isSelected ? selectedOption?.icon : undefined}
         hasMenu={!chipProps.icon}
         onPress={() => setIsMenuOpen(true)}
         {...chipProps}

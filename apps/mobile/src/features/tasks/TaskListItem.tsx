@@ -86,7 +86,11 @@ export const TaskListItem = memo(function TaskListItem({
             onAccessibilityAction={({ nativeEvent }) =>
               accessibilityActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
             }
-            style={[styles.body, isCompact && styles.compactBody]}
+            style={[
+              styles.body,
+              !trailing && styles.bodyWithoutTrailing,
+              isCompact && styles.compactBody,
+            ]}
           >
             <Text
               testID="task-title"
@@ -117,7 +121,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flex: 1, borderBottomWidth: sizes.hairline, borderBottomColor: colors.separator },
   line: { flexDirection: "row", marginLeft: -CHECKBOX_INSET },
   leading: { justifyContent: "center" },
-  compactLeading: { justifyContent: "flex-start", marginRight: -spacing.xxs },
+  compactLeading: { justifyContent: "flex-start", marginRight: -spacing.xs },
   body: {
     flex: 1,
     minHeight: sizes.row,
@@ -126,5 +130,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
     paddingRight: spacing.xs,
   },
-  compactBody: { minHeight: sizes.touchTarget, paddingVertical: spacing.md },
+  bodyWithoutTrailing: { paddingRight: spacing.screen },
+  compactBody: {
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
+    paddingRight: spacing.xxs,
+  },
 }));

@@ -33,19 +33,19 @@ type MetadataInput = MetadataOptions & {
 
 type ItemBuilder = (input: MetadataInput) => MetadataItem | null;
 
-/** In display order. */
+/** In display order, which is by importance: a row omits the last items when it is too narrow. */
 const ITEM_BUILDERS: ItemBuilder[] = [
   describeSubtasks,
   describeSchedule,
   describeDueDate,
   describeDeferral,
-  describeProgress,
-  describeContext,
-  describeContact,
   describeAssignment,
+  describeProgress,
   describeRecurrence,
   describeFiles,
   describeComments,
+  describeContext,
+  describeContact,
   describeParent,
 ];
 

@@ -9,7 +9,6 @@ export const taskList = defineMessages({
     views: { tree: "Tree", flat: "Flat" },
     sortBy: "Sort by",
     sorts: { order: "Manual order", dueDate: "Due date", priority: "Priority" },
-    status: "Status",
     statuses: { open: "Open", done: "Done", all: "All" },
     list: "List",
     lists: { inbox: "Inbox", nextActions: "Next actions", waiting: "Waiting", someday: "Someday" },
@@ -70,7 +69,6 @@ export const taskList = defineMessages({
     views: { tree: "Baum", flat: "Liste" },
     sortBy: "Sortieren nach",
     sorts: { order: "Eigene Reihenfolge", dueDate: "Fälligkeit", priority: "Priorität" },
-    status: "Status",
     statuses: { open: "Offen", done: "Erledigt", all: "Alle" },
     list: "GTD-Liste",
     lists: {
@@ -142,7 +140,6 @@ export const taskList = defineMessages({
     views: { tree: "Árbol", flat: "Lista" },
     sortBy: "Ordenar por",
     sorts: { order: "Orden manual", dueDate: "Vencimiento", priority: "Prioridad" },
-    status: "Estado",
     statuses: { open: "Abiertas", done: "Hechas", all: "Todas" },
     list: "Lista GTD",
     lists: {

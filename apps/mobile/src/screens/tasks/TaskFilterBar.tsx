@@ -3,8 +3,10 @@ import { View } from "react-native";
 
 import { GTD_LIST_ICONS } from "@/components/tasks/gtd-list-icons";
 import { ChipRow } from "@/components/ui/ChipRow";
-import { STATUS_FILTERS } from "@/domain/filters";
-import { GTD_LISTS } from "@/domain/tasks/gtd-lists";
+import { EdgeFade } from "@/components/ui/EdgeFade";
+import type { IconName } from "@/components/ui/Icon";
+import { STATUS_FILTERS, type StatusFilter } from "@/domain/filters";
+import { GTD_LISTS, type GtdList } from "@/domain/tasks/gtd-lists";
 import { TASK_SORTS } from "@/domain/tasks/list-rows";
 import { FilterChips } from "@/features/filters/FilterChips";
 import { OptionChip } from "@/features/filters/OptionChip";
@@ -15,10 +17,25 @@ import type { TaskListSettings } from "./use-task-list-settings";
 
 type TaskFilterBarProps = { settings: TaskListSettings; trailing: ReactNode };
 
+const STATUS_ICONS: Record<StatusFilter, IconName> = {
+  open: "ellipse-outline",
+  done: "checkmark-circle-outline",
+  all: "layers-outline",
+};
+
 export function TaskFilterBar({ settings, trailing }: TaskFilterBarProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
   const { options, updateOptions, filter, setFilter } = settings;
+  const listName = options.gtdList ?? options.status;
+  const isDefaultList = listName === "open";
+
+  function selectList(name: GtdList | StatusFilter): void {
+    updateOptions({
+      gtdList: GTD_LISTS.find((gtdList) => gtdList === name) ?? null,
+      status: STATUS_FILTERS.find((status) => status === name) ?? "open",
+    });
+  }
 
   const sortChip = options.view === "flat" && (
     <OptionChip
@@ -27,50 +44,45 @@ export function TaskFilterBar({ settings, trailing }: TaskFilterBarProps): React
       options={TASK_SORTS.map((value) => ({ value, label: translate(`taskList.sorts.${value}`) }))}
       value={options.sort}
       isSelected={options.sort !== "order"}
+      isLabelHidden={options.sort === "order"}
       onChange={(sort) => updateOptions({ sort })}
     />
   );
-  const statusChip = (
-    <OptionChip
-      title={translate("taskList.status")}
-      options={STATUS_FILTERS.map((value) => ({
-        value,
-        label: translate(`taskList.statuses.${value}`),
-      }))}
-      value={options.status}
-      isSelected={options.status !== "open"}
-      onChange={(status) => updateOptions({ status })}
-    />
-  );
-  const gtdChip = (
-    <OptionChip
+  const listChip = (
+    <OptionChip<GtdList | StatusFilter>
       title={translate("taskList.list")}
-      options={GTD_LISTS.map((value) => ({
-        value,
-        label: translate(`taskList.lists.${value}`),
-        detail: translate(`taskList.empty.${value}.message`),
-        icon: GTD_LIST_ICONS[value],
-      }))}
-      value={options.gtdList}
-      isSelected={options.gtdList !== null}
-      onChange={(gtdList) => updateOptions({ gtdList })}
-      onRemove={options.gtdList ? (): void => updateOptions({ gtdList: null }) : undefined}
+      options={[
+        ...STATUS_FILTERS.map((value) => ({
+          value,
+          label: translate(`taskList.statuses.${value}`),
+          icon: STATUS_ICONS[value],
+        })),
+        ...GTD_LISTS.map((value) => ({
+          value,
+          label: translate(`taskList.lists.${value}`),
+          detail: translate(`taskList.empty.${value}.message`),
+          icon: GTD_LIST_ICONS[value],
+        })),
+      ]}
+      value={listName}
+      isSelected={!isDefaultList}
+      onChange={selectList}
+      onRemove={isDefaultList ? undefined : (): void => selectList("open")}
     />
   );
 
   return (
     <View style={styles.bar}>
       <View style={styles.chips}>
-        <ChipRow key={options.gtdList}>
+        <ChipRow key={listName}>
           {/* A chosen list comes first, where it cannot be scrolled out of view and forgotten. */}
-          {options.gtdList !== null && gtdChip}
+          {!isDefaultList && listChip}
           {sortChip}
           <FilterChips filter={filter} onChange={setFilter} />
-          {options.gtdList === null && statusChip}
-          {options.gtdList === null && gtdChip}
+          {isDefaultList && listChip}
         </ChipRow>
+        <EdgeFade />
       </View>
-      <View style={styles.divider} />
       {trailing}
     </View>
   );
@@ -85,10 +97,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomColor: colors.separator,
   },
   chips: { flex: 1 },
-  divider: {
-    alignSelf: "center",
-    width: sizes.hairline,
-    height: sizes.chip,
-    backgroundColor: colors.separator,
-  },
 }));

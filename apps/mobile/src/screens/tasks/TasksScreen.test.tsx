@@ -187,7 +187,7 @@ test("a tapped calendar day offers only tasks", async () => {
 test("the List chip shows a GTD list", async () => {
   const { user } = await renderTasks(["Now", "Later"], { Later: { isSomeday: true } });
 
-  await user.press(screen.getByLabelText("List"));
+  await user.press(screen.getByLabelText("List: Open"));
   await user.press(await screen.findByText("Someday"));
 
   expect(listTaskTitles()).toEqual(["Later"]);
