@@ -19,6 +19,8 @@ export const sizes = {
   row: 52,
   button: 48,
   chip: 32,
+  segmentHeight: 34,
+  minSegmentWidth: 58,
   hour: 64,
   checkbox: 22,
   dot: 8,
@@ -59,6 +61,9 @@ export const MAX_INDENT_LEVELS = 5;
 
 export const motion = { enterMs: 260, exitMs: 160 } as const;
 
-export const opacities = { hoverShade: 0.04, hovered: 0.85, pressed: 0.6, disabled: 0.45 } as const;
+export const opacities = { hoverShade: 0.04, hovered: 0.92, pressed: 0.6, disabled: 0.45 } as const;
 
-export const shadows = { floating: "0 6px 16px rgba(0, 0, 0, 0.22)" } as const;
+export const shadows = {
+  raised: "0 1px 3px rgba(0, 0, 0, 0.16)",
+  floating: "0 6px 16px rgba(0, 0, 0, 0.22)",
+} as const;

@@ -24,18 +24,19 @@ type BlockContentProps = {
 export const NARROW_BLOCK_WIDTH = 92;
 /** Below this width an ellipsis would leave one letter of a word. */
 const MIN_ELLIPSIS_WIDTH = 44;
-/** Below this width only the start of the first word is legible. */
-const MIN_MULTILINE_WIDTH = 30;
+/** Below this width a horizontal line holds three letters at most. */
+const MIN_HORIZONTAL_TITLE_WIDTH = 30;
 const MIN_PADDED_HEIGHT = 28;
 const MIN_STICKY_HEIGHT = 2 * sizes.hour;
 const VERTICAL_PADDING = spacing.xs;
+const NARROW_PADDING = spacing.xs - sizes.hairline;
 
 /** Shows as much of the title and the detail line as fits in `width` by `height`. */
 export function BlockContent(props: BlockContentProps): ReactElement {
   const { appearance, width, height, top, scrollY } = props;
   const isNarrow = width < NARROW_BLOCK_WIDTH;
   const isShort = height < MIN_PADDED_HEIGHT;
-  const label = isNarrow ? <NarrowTitle {...props} /> : <TitleAndDetail {...props} />;
+  const label = <BlockLabel {...props} />;
   return (
     <ItemSurface
       appearance={appearance}
@@ -50,6 +51,14 @@ export function BlockContent(props: BlockContentProps): ReactElement {
       )}
     </ItemSurface>
   );
+}
+
+function BlockLabel(props: BlockContentProps): ReactElement {
+  const { width, height } = props;
+  if (width >= NARROW_BLOCK_WIDTH) return <TitleAndDetail {...props} />;
+  if (width < MIN_HORIZONTAL_TITLE_WIDTH && height >= MIN_PADDED_HEIGHT)
+    return <VerticalTitle {...props} />;
+  return <NarrowTitle {...props} />;
 }
 
 function useFontScale(): number {
@@ -104,8 +113,7 @@ function TitleAndDetail({ title, detail, appearance, height }: BlockContentProps
 /** Sets each word on its own, so that a long word is truncated instead of broken across lines. */
 function NarrowTitle({ title, appearance, width, height }: BlockContentProps): ReactElement {
   const lineHeight = typography.micro.lineHeight * useFontScale();
-  const lineCount = width < MIN_MULTILINE_WIDTH ? 1 : countLines(height, lineHeight);
-  const maxHeight = Math.max(1, lineCount) * lineHeight;
+  const maxHeight = Math.max(1, countLines(height, lineHeight)) * lineHeight;
   const words = title.match(/[^\s-]*-\s*|[^\s-]+\s*/g) ?? [];
   const isClipped = width < MIN_ELLIPSIS_WIDTH;
   // A clipped word fills its line, so the words after the last line need no view.
@@ -128,6 +136,19 @@ function NarrowTitle({ title, appearance, width, height }: BlockContentProps): R
   );
 }
 
+/** Rotates the title to read downward, centered in the width of the block. */
+function VerticalTitle({ title, appearance, width, height }: BlockContentProps): ReactElement {
+  const length = height - VERTICAL_PADDING - spacing.xxs;
+  const thickness = width - 2 * sizes.hairline;
+  return (
+    <View style={[styles.vertical, { width: length, height: thickness, top: -thickness }]}>
+      <ItemTitle appearance={appearance} variant="micro" numberOfLines={1}>
+        {title}
+      </ItemTitle>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   block: {
     paddingTop: VERTICAL_PADDING,
@@ -136,7 +157,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.block,
   },
   narrow: {
-    paddingLeft: spacing.xs - sizes.hairline,
+    paddingLeft: NARROW_PADDING,
     paddingRight: 0,
     borderRadius: radius.block - spacing.xxs,
   },
@@ -148,6 +169,12 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     columnGap: spacing.xs - sizes.hairline,
     overflow: "hidden",
+  },
+  vertical: {
+    left: -NARROW_PADDING,
+    justifyContent: "center",
+    transformOrigin: "left bottom",
+    transform: [{ rotate: "90deg" }],
   },
   word: { maxWidth: "100%" },
   // Wider than the block, which cuts the word off without an ellipsis.

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
   },
   secondaryButton: { marginTop: -spacing.sm },
-  texts: { width: "100%", maxWidth: MAX_TEXT_WIDTH, gap: spacing.xs },
+  texts: { width: "100%", maxWidth: MAX_TEXT_WIDTH, gap: spacing.xs, marginVertical: spacing.xs },
 });

@@ -1,9 +1,9 @@
 import { useFocusEffect } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
 
 import { useShortcut } from "@/lib/keyboard/use-shortcut";
-import { radius, shadows, sizes, spacing } from "@/theme";
+import { createThemedStyles, radius, shadows, sizes, spacing } from "@/theme";
 
 import type { LabeledAction } from "./Button";
 import type { IconName } from "./Icon";
@@ -17,29 +17,37 @@ export function FloatingButton({
   label,
   onPress,
 }: FloatingButtonProps): ReactElement {
+  const styles = useStyles();
   useFocusEffect(registerFloatingButton);
   useShortcut("newItem", onPress);
   return (
-    <IconButton
-      variant="filled"
-      icon={icon}
-      label={label}
-      size={sizes.floatingButton / 2}
-      onPress={onPress}
-      style={styles.button}
-    />
+    <View style={styles.container}>
+      <IconButton
+        variant="filled"
+        icon={icon}
+        label={label}
+        size={sizes.floatingButton / 2}
+        onPress={onPress}
+        style={styles.button}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  button: {
+const useStyles = createThemedStyles(({ colors }) => ({
+  // Opaque, so that the rows underneath do not show through the pressed button.
+  container: {
     position: "absolute",
     right: spacing.screen,
     bottom: spacing.screen,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.background,
+    boxShadow: shadows.floating,
+  },
+  button: {
     width: sizes.floatingButton,
     height: sizes.floatingButton,
     borderRadius: radius.sheet,
-    boxShadow: shadows.floating,
     outlineOffset: spacing.xxs,
   },
-});
+}));

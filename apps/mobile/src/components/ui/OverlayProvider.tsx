@@ -12,6 +12,8 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   const hasModal = useOverlayLayout(({ modals }) =>
     modals.some((modal) => modal.hostId === hostId),
   );
+  // react-native-web forwards `inert` to the browser; React Native's types omit it.
+  const inertProps = { inert: hasModal };
   return (
     <PortalProvider shouldAddRootHost={false}>
       <ToastProvider>
@@ -19,6 +21,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
           {/* On iOS a modal hides its native siblings from VoiceOver; the toast must not be one. */}
           <View collapsable={false} style={styles.fill}>
             <View
+              {...inertProps}
               collapsable={false}
               importantForAccessibility={hasModal ? "no-hide-descendants" : "auto"}
               style={styles.fill}

@@ -5,7 +5,6 @@ import { Platform, type StyleProp, View, type ViewStyle } from "react-native";
 import {
   createThemedStyles,
   fontWeights,
-  opacities,
   radius,
   sizes,
   spacing,
@@ -13,18 +12,14 @@ import {
   useTheme,
 } from "@/theme";
 
-import { HoverableView } from "./HoverableView";
-
-type SegmentedSwitchProps<Value> = {
+export type SegmentedSwitchProps<Value> = {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
 };
 
-const MIN_SEGMENT_WIDTH = 58;
-const TRACK_HEIGHT = 34;
-const TRACK_INSET = (sizes.touchTarget - TRACK_HEIGHT) / 2;
+const TRACK_INSET = (sizes.touchTarget - sizes.segmentHeight) / 2;
 
 // iOS has a system control. Elsewhere the library draws one, which is made transparent and as
 // tall as a touch target, over a track of the visible height.
@@ -44,10 +39,7 @@ export function SegmentedSwitch<Value>({
   const accessibilityProps = { testIDS: labels, accessibilityHintSeperator: "/" };
 
   return (
-    <HoverableView
-      hoverStyle={styles.hovered}
-      style={[styles.container, { minWidth: options.length * MIN_SEGMENT_WIDTH }, style]}
-    >
+    <View style={[styles.container, { minWidth: options.length * sizes.minSegmentWidth }, style]}>
       {!IS_SYSTEM_CONTROL && <View style={styles.track} />}
       <SegmentedControl
         {...accessibilityProps}
@@ -58,29 +50,28 @@ export function SegmentedSwitch<Value>({
           if (option) onChange(option.value);
         }}
         appearance={isDark ? "dark" : "light"}
-        tintColor={colors.surface}
+        tintColor={colors.selectedSegment}
         backgroundColor={IS_SYSTEM_CONTROL ? undefined : "transparent"}
         fontStyle={{ fontSize, fontWeight: fontWeights.medium, color: colors.textSecondary }}
         activeFontStyle={{ fontSize, fontWeight: fontWeights.semibold, color: colors.textPrimary }}
         sliderStyle={styles.slider}
         style={styles.control}
       />
-    </HoverableView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { height: sizes.touchTarget, justifyContent: "center" },
-  hovered: { opacity: opacities.hovered },
   track: {
     position: "absolute",
     left: 0,
     right: 0,
-    height: TRACK_HEIGHT,
+    height: sizes.segmentHeight,
     borderRadius: radius.block + spacing.xxs,
     backgroundColor: colors.controlBackground,
   },
-  control: { height: IS_SYSTEM_CONTROL ? TRACK_HEIGHT : sizes.touchTarget },
+  control: { height: IS_SYSTEM_CONTROL ? sizes.segmentHeight : sizes.touchTarget },
   slider: {
     top: TRACK_INSET + spacing.xxs,
     bottom: TRACK_INSET + spacing.xxs,

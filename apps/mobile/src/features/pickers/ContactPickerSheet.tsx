@@ -76,9 +76,10 @@ function ContactOptions(props: ContactPickerSheetProps): ReactElement {
         getOption={({ id, name, organization }) => ({
           id,
           subtitle: organization ?? undefined,
-          leading: <Avatar name={name} size={sizes.iconLarge} />,
+          leading: <Avatar name={name} size={sizes.chip} />,
         })}
         selectedId={selectedId}
+        leadingWidth={sizes.chip}
         noneLabel={translate("pickers.contact.none")}
         emptyMessage={translate("pickers.contact.empty")}
         maxNameLength={MAX_CONTACT_NAME_LENGTH}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { SearchField } from "@/components/ui/SearchField";
 import { SheetFlatList } from "@/components/ui/SheetFlatList";
@@ -17,6 +18,8 @@ type PickerListProps<Item> = {
   getName: (item: Item) => string;
   /** Runs only for the visible rows. */
   getOption: (item: Item) => PickerOption;
+  /** The width of each option's `leading`, with which the None and Create rows align. */
+  leadingWidth?: number;
   selectedId: string | null | undefined;
   /** null omits the row that clears the selection. */
   noneLabel: string | null;
@@ -32,6 +35,7 @@ export function PickerList<Item>({
   listItems,
   getName,
   getOption,
+  leadingWidth,
   selectedId,
   noneLabel,
   emptyMessage,
@@ -49,6 +53,7 @@ export function PickerList<Item>({
   const isSearching = name !== "";
   const items = listItems(name);
   const canCreate = isSearching && !items.some((item) => foldText(getName(item)) === foldedName);
+  const iconStyle = [styles.icon, { width: leadingWidth }];
 
   async function createAndSelect(): Promise<void> {
     // Clearing the query removes the Create row, so a second tap cannot create a duplicate.
@@ -86,7 +91,7 @@ export function PickerList<Item>({
             {!isSearching && noneLabel !== null && (
               <ListRow
                 title={noneLabel}
-                icon="remove-circle-outline"
+                leading={<Icon name="remove-circle-outline" style={iconStyle} />}
                 isSelected={selectedId === null}
                 onPress={() => onSelect(null)}
               />
@@ -94,8 +99,7 @@ export function PickerList<Item>({
             {canCreate && (
               <ListRow
                 title={translate("pickers.create", { name })}
-                icon="add-circle"
-                iconColor="primary"
+                leading={<Icon name="add-circle" color="primary" style={iconStyle} />}
                 onPress={createAndSelect}
               />
             )}
@@ -114,5 +118,6 @@ export function PickerList<Item>({
 }
 
 const useStyles = createThemedStyles(() => ({
+  icon: { textAlign: "center" },
   emptyMessage: { padding: spacing.xxl },
 }));

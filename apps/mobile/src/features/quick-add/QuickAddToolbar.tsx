@@ -7,6 +7,7 @@ import { useTableSelector } from "@/data/store/hooks";
 import type { QuickAddFields } from "@/domain/quick-add/types";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { useTranslate } from "@/i18n";
+import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import type { QuickAddPicker } from "./QuickAddPickers";
@@ -31,13 +32,16 @@ export function QuickAddToolbar({
   const parentTitle = useTableSelector(
     ({ tasks }) => findActiveTask(tasks, fields.parentId)?.title,
   );
+  const isNarrowWindow = useIsNarrowWindow();
+  const hasParent = parentTitle !== undefined;
 
   return (
-    <View style={styles.toolbar}>
-      <View style={styles.parent}>
+    <View style={[styles.toolbar, isNarrowWindow && styles.wrapping]}>
+      <View style={[styles.parent, isNarrowWindow && hasParent && styles.fullLine]}>
         <Chip
           icon="git-branch-outline"
           label={parentTitle ?? translate("pickers.parent.none")}
+          isLabelHidden={isNarrowWindow && !hasParent}
           hasMenu
           onPress={() => onOpenPicker("parent")}
         />
@@ -84,5 +88,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.separator,
   },
   parent: { flexShrink: 1, marginRight: spacing.xs },
+  wrapping: { flexWrap: "wrap" },
+  fullLine: { flexDirection: "row", width: "100%" },
   submit: { marginLeft: "auto" },
 }));

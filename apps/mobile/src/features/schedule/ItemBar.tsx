@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   largeBar: { paddingLeft: spacing.sm, borderRadius: radius.block },
   titleClip: { marginRight: spacing.xxs, overflow: "hidden" },
   // Pushes the ellipsis out of the bar, where it would replace two of about seven letters.
-  title: { minWidth: "150%" },
+  title: { minWidth: "200%" },
 });

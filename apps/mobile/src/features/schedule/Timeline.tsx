@@ -133,6 +133,7 @@ export function Timeline({
       <Animated.ScrollView
         ref={scrollRef}
         role="region"
+        tabIndex={0}
         aria-label={translate("schedule.timeline")}
         showsVerticalScrollIndicator={false}
         onScroll={handleScroll}

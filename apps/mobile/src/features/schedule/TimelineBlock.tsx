@@ -37,6 +37,8 @@ type TimelineBlockProps = BlockHandlers & {
 };
 
 const ADJUSTMENT_NAMES = ["moveEarlier", "moveLater", "shorten", "extend"] as const;
+/** Below this width the percent done does not fit after the time range. */
+const MIN_PERCENT_WIDTH = 128;
 const MAX_HANDLE_HEIGHT = 24;
 const GRIP_OPACITY = 0.35;
 
@@ -64,7 +66,7 @@ export const TimelineBlock = memo(function TimelineBlock({
   const hasSpaceForHandle = !isNarrow || !isShort;
   const isResizable = hasSpaceForHandle && !block.continuesOnNextDay && !appearance.isDone;
   const handleHeight = Math.min(MAX_HANDLE_HEIGHT, isNarrow ? height / 3 : height);
-  const percentDone = appearance.isDone ? 0 : item.task?.percentDone;
+  const percentDone = appearance.isDone || width < MIN_PERCENT_WIDTH ? 0 : item.task?.percentDone;
 
   const accessibilityActions = [
     ...ADJUSTMENT_NAMES.map((name) => ({

@@ -10,6 +10,7 @@ import type { ContactDetailKind } from "@/domain/contacts/contact-links";
 import type { Contact } from "@/domain/rows";
 import { useContactLoggedMinutes } from "@/features/diary/use-contact-logged-minutes";
 import { useFormatters, useTranslate } from "@/i18n";
+import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
 import { spacing } from "@/theme";
 
 import { DETAIL_ICONS, DETAIL_KINDS } from "./detail-kinds";
@@ -21,6 +22,7 @@ const AVATAR_SIZE = 76;
 
 export function ContactHeader({ contact, onAddTask }: ContactHeaderProps): ReactElement {
   const translate = useTranslate();
+  const isNarrowWindow = useIsNarrowWindow();
   const { formatDuration } = useFormatters();
   const loggedMinutes = useContactLoggedMinutes(contact.id);
   const loggedTime = translate("contacts.loggedThisMonth", {
@@ -48,7 +50,7 @@ export function ContactHeader({ contact, onAddTask }: ContactHeaderProps): React
         <Button
           variant="tinted"
           size="small"
-          icon="add"
+          icon={isNarrowWindow ? undefined : "add"}
           label={translate("contacts.task")}
           onPress={onAddTask}
           style={styles.button}
@@ -67,6 +69,7 @@ function DetailButton({
   values: string[];
 }): ReactElement {
   const translate = useTranslate();
+  const isNarrowWindow = useIsNarrowWindow();
   const openContactDetail = useOpenContactDetail();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const label = translate(`contacts.${kind}.action`);
@@ -81,7 +84,7 @@ function DetailButton({
       <Button
         variant="tinted"
         size="small"
-        icon={icon}
+        icon={isNarrowWindow ? undefined : icon}
         label={label}
         disabled={items.length === 0}
         onPress={items.length > 1 ? () => setIsMenuOpen(true) : items[0]?.onPress}

@@ -13,7 +13,7 @@ import { usePullToRefresh } from "@/data/sync/hooks";
 import { listSortedContacts } from "@/domain/contacts/contact-list";
 import { getContactSections } from "@/domain/contacts/contact-sections";
 import { useTranslate } from "@/i18n";
-import { createThemedStyles, sizes } from "@/theme";
+import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { ContactListItem } from "./ContactListItem";
 
@@ -82,6 +82,11 @@ function openNewContact(): void {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  header: { minHeight: sizes.chip, backgroundColor: colors.background },
+  header: {
+    minHeight: sizes.chip,
+    paddingTop: spacing.md,
+    marginBottom: -spacing.xs,
+    backgroundColor: colors.background,
+  },
   list: { flexGrow: 1, paddingBottom: sizes.floatingButtonClearance },
 }));

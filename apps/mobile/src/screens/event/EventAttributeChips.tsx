@@ -17,7 +17,7 @@ import { RepeatPickerSheet } from "@/features/recurrence/RepeatPickerSheet";
 import { useTranslate } from "@/i18n";
 import { getDateInZone, moveInstantToDate } from "@/lib/time";
 
-const ATTRIBUTES = ["recurrence", "reminder", "context", "contact"] as const;
+const ATTRIBUTES = ["context", "contact", "recurrence", "reminder"] as const;
 type Attribute = (typeof ATTRIBUTES)[number];
 
 export function EventAttributeChips({ form }: { form: UseFormReturn<EventDraft> }): ReactElement {

@@ -58,7 +58,7 @@ function BriefSection({ title, tasks, contactId }: BriefSectionProps): ReactElem
         action={tasks.length > MAX_VISIBLE_TASKS ? showAllAction : undefined}
       />
       {tasks.slice(0, MAX_VISIBLE_TASKS).map((task) => (
-        <TaskListItem key={task.id} taskId={task.id} showParent />
+        <TaskListItem key={task.id} taskId={task.id} showParent isContactHidden />
       ))}
     </>
   );

@@ -52,6 +52,7 @@ export const MessageListItem = memo(function MessageListItem({
     else if (href) router.push(href);
     markRead();
   }
+  const nameWeight = message.read ? "medium" : "bold";
 
   return (
     <View>
@@ -74,7 +75,7 @@ export const MessageListItem = memo(function MessageListItem({
         <View style={styles.texts}>
           <Text>
             {listHeadlineParts(message, translate).map(({ text, isName }, index) => (
-              <Text key={index} weight={isName && !message.read ? "semibold" : "regular"}>
+              <Text key={index} weight={isName ? nameWeight : "regular"}>
                 {text}
               </Text>
             ))}

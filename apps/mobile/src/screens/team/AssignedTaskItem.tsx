@@ -22,7 +22,7 @@ import { DueDateLine } from "@/features/team/DueDateLine";
 import { useTeammateName } from "@/features/team/use-teammates";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
-import { type ColorName, sizes, spacing } from "@/theme";
+import { type ColorName, spacing } from "@/theme";
 
 type AssignedTaskItemProps = { task: Task; today: CalendarDate };
 
@@ -48,7 +48,7 @@ export const AssignedTaskItem = memo(function AssignedTaskItem({
 
   const rowProps = {
     title: task.title,
-    leading: <Avatar name={assigneeName} size={sizes.chip} />,
+    leading: <Avatar name={assigneeName} />,
     isMarked: isPaneTask,
     onPress: (): void => openTask(task.id),
   };

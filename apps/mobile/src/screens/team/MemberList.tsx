@@ -77,7 +77,7 @@ function MemberRow({
       <ListRow
         title={translate("team.you", { name })}
         subtitle={role}
-        leading={<Avatar name={name} />}
+        leading={<Avatar name={name} color="primary" />}
       />
     );
   }

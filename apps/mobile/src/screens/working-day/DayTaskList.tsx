@@ -117,6 +117,6 @@ const DayTaskItem = memo(function DayTaskItem({
 const styles = StyleSheet.create({
   content: { paddingBottom: sizes.floatingButtonClearance },
   emptyContent: { flexGrow: 1 },
-  emptyState: { paddingHorizontal: spacing.md },
+  emptyState: { paddingHorizontal: spacing.sm },
   sectionHeader: { minHeight: 38, marginBottom: -spacing.xs, paddingHorizontal: spacing.md },
 });
