@@ -113,7 +113,8 @@ function TitleAndDetail({ title, detail, appearance, height }: BlockContentProps
 /** Sets each word on its own, so that a long word is truncated instead of broken across lines. */
 function NarrowTitle({ title, appearance, width, height }: BlockContentProps): ReactElement {
   const lineHeight = typography.micro.lineHeight * useFontScale();
-  const maxHeight = Math.max(1, countLines(height, lineHeight)) * lineHeight;
+  const lineCount = Math.max(1, countLines(height, lineHeight));
+  const maxHeight = lineCount * lineHeight;
   const words = title.match(/[^\s-]*-\s*|[^\s-]+\s*/g) ?? [];
   const isClipped = width < MIN_ELLIPSIS_WIDTH;
   // A clipped word fills its line, so the words after the last line need no view.
