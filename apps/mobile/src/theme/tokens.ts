@@ -37,6 +37,7 @@ export const sizes = {
   maxFormWidth: 440,
   maxSheetWidth: 560,
   maxContentWidth: 720,
+  regularLayoutMinWidth: 360,
   wideLayoutMinWidth: 900,
 } as const;
 

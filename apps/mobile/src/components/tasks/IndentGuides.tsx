@@ -2,7 +2,7 @@ import { range } from "es-toolkit";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
+import { useIsNarrowWindow } from "@/lib/window-size";
 import { createThemedStyles, MAX_INDENT_LEVELS, sizes, spacing } from "@/theme";
 
 /** Indents a tree row, with a vertical line under the checkbox of each ancestor. */

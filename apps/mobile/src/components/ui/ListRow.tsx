@@ -4,6 +4,7 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 import { createThemedStyles, sizes, spacing, type ThemeColor } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
+import { RowSeparator } from "./RowSeparator";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -101,7 +102,7 @@ export function ListRow({
         <View style={bodyStyle}>{content}</View>
       )}
       {trailing && <View style={styles.trailing}>{trailing}</View>}
-      {hasSeparator && <View style={styles.separator} />}
+      {hasSeparator && <RowSeparator />}
     </View>
   );
 }
@@ -133,12 +134,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   value: { maxWidth: "45%" },
   chevron: { marginLeft: -spacing.xs },
   trailing: { flexDirection: "row", alignItems: "center", paddingRight: spacing.sm },
-  separator: {
-    position: "absolute",
-    left: spacing.screen,
-    right: 0,
-    bottom: 0,
-    height: sizes.hairline,
-    backgroundColor: colors.separator,
-  },
 }));

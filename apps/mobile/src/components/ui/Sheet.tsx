@@ -2,7 +2,7 @@ import { Portal } from "@gorhom/portal";
 import { type ReactElement, useEffect, useId, useState } from "react";
 import { Keyboard } from "react-native";
 
-import { isWideWindow } from "@/lib/wide-window";
+import { isWideWindow } from "@/lib/window-size";
 import { motion } from "@/theme";
 
 import { FloatingPanel } from "./FloatingPanel";

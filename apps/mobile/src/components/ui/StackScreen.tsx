@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTranslate } from "@/i18n";
 import { navigateBack } from "@/lib/navigation";
-import { useIsWideWindow } from "@/lib/wide-window";
+import { useIsWideWindow } from "@/lib/window-size";
 import { createThemedStyles, sizes, spacing, typography, useTheme } from "@/theme";
 
 import { DocumentTitle } from "./DocumentTitle";

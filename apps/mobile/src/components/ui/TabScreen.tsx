@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useIsWideWindow } from "@/lib/wide-window";
+import { useIsWideWindow } from "@/lib/window-size";
 import { createThemedStyles, MAX_COMPACT_FONT_SCALE, sizes, spacing, typography } from "@/theme";
 
 import { DocumentTitle } from "./DocumentTitle";

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
 import { Dot } from "@/components/ui/Dot";
+import { RowSeparator } from "@/components/ui/RowSeparator";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { ScheduleItem } from "@/domain/schedule/items";
@@ -10,7 +11,7 @@ import { RejectionReason } from "@/features/errors/RejectionReason";
 import { RetryButton } from "@/features/errors/RetryButton";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import type { CalendarDate } from "@/lib/time";
-import { createThemedStyles, sizes, spacing } from "@/theme";
+import { sizes, spacing } from "@/theme";
 
 import { useItemAppearance } from "./use-item-appearance";
 import { useItemRejection } from "./use-item-rejection";
@@ -23,7 +24,6 @@ type AgendaItemProps = {
 };
 
 export function AgendaItem({ item, date, onOpen }: AgendaItemProps): ReactElement {
-  const styles = useStyles();
   const { toggleTask } = useTaskActions();
   const { fillColor, isDone } = useItemAppearance(item);
   const { timeText, accessibleName } = useItemText(item, date);
@@ -54,12 +54,12 @@ export function AgendaItem({ item, date, onOpen }: AgendaItemProps): ReactElemen
         {rejectedChange && <RejectionReason change={rejectedChange} />}
       </Touchable>
       {rejectedChange && <RetryButton change={rejectedChange} />}
-      <View style={styles.separator} />
+      <RowSeparator />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingLeft: spacing.xs + sizes.hairline },
   leading: { width: sizes.touchTarget, alignItems: "center" },
   body: {
@@ -70,12 +70,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
     paddingRight: spacing.screen,
   },
-  separator: {
-    position: "absolute",
-    left: spacing.screen,
-    right: 0,
-    bottom: 0,
-    height: sizes.hairline,
-    backgroundColor: colors.separator,
-  },
-}));
+});

@@ -1,6 +1,6 @@
 import { useRouter } from "expo-router";
 
-import { isWideWindow } from "@/lib/wide-window";
+import { isWideWindow } from "@/lib/window-size";
 
 import { openTaskPane } from "./task-pane";
 

@@ -23,7 +23,7 @@ import { useSchedule } from "@/features/schedule/use-schedule";
 import { useSelectedDate } from "@/features/schedule/use-selected-date";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { addDays } from "@/lib/time";
-import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
+import { useIsNarrowWindow } from "@/lib/window-size";
 import { spacing } from "@/theme";
 
 import { addPeriods, CALENDAR_VIEWS, type CalendarView, getPeriod } from "./calendar-period";

@@ -11,7 +11,7 @@ import { useCurrentUser } from "@/data/store/hooks";
 import { useUpdateUser } from "@/features/settings/use-update-user";
 import { useFormatters, useTranslate } from "@/i18n";
 import { getInstantMs, getMinuteOfDay, MINUTES_PER_DAY } from "@/lib/time";
-import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
+import { useIsNarrowWindow } from "@/lib/window-size";
 import { spacing } from "@/theme";
 
 export function WorkingHoursRow(): ReactElement {

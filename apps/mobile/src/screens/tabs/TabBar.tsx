@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { DockedPanel } from "@/components/ui/DockedPanel";
 import { TimerBar } from "@/features/diary/TimerBar";
 import { useUnreadCount } from "@/features/messages/use-unread-count";
-import { useIsWideWindow } from "@/lib/wide-window";
+import { useIsWideWindow } from "@/lib/window-size";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { TabButton } from "./TabButton";

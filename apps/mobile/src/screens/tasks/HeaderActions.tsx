@@ -5,7 +5,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
 import { TASK_VIEWS, type TaskView } from "@/domain/tasks/list-rows";
 import { useTranslate } from "@/i18n";
-import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
+import { useIsNarrowWindow } from "@/lib/window-size";
 
 type HeaderActionsProps = {
   view: TaskView;

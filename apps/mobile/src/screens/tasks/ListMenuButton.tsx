@@ -7,7 +7,7 @@ import type { MenuItem } from "@/components/ui/MenuSheet";
 import { useGetTables } from "@/data/store/hooks";
 import { getTaskTree } from "@/domain/tasks/task-tree";
 import { useTranslate } from "@/i18n";
-import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
+import { useIsNarrowWindow } from "@/lib/window-size";
 
 import type { TaskListSettings } from "./use-task-list-settings";
 

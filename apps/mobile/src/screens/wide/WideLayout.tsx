@@ -5,7 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 
 import { registerSidePanels } from "@/components/ui/overlay-layout";
 import { usePaneTaskId } from "@/features/tasks/task-pane";
-import { useIsWideWindow } from "@/lib/wide-window";
+import { useIsWideWindow } from "@/lib/window-size";
 
 import { Sidebar } from "./Sidebar";
 import { TaskPane } from "./TaskPane";

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from "react";
-import { Dimensions } from "react-native";
+import { Dimensions, useWindowDimensions } from "react-native";
 
 import { sizes } from "@/theme";
 
@@ -16,4 +16,8 @@ export function useIsWideWindow(): boolean {
 function subscribeToDimensions(listener: () => void): () => void {
   const subscription = Dimensions.addEventListener("change", listener);
   return () => subscription.remove();
+}
+
+export function useIsNarrowWindow(): boolean {
+  return useWindowDimensions().width < sizes.regularLayoutMinWidth;
 }
