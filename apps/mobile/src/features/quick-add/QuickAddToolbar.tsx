@@ -7,7 +7,7 @@ import { useTableSelector } from "@/data/store/hooks";
 import type { QuickAddFields } from "@/domain/quick-add/types";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { useTranslate } from "@/i18n";
-import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
+import { useIsNarrowWindow } from "@/lib/window-size";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import type { QuickAddPicker } from "./QuickAddPickers";

@@ -10,7 +10,7 @@ import type { ContactDetailKind } from "@/domain/contacts/contact-links";
 import type { Contact } from "@/domain/rows";
 import { useContactLoggedMinutes } from "@/features/diary/use-contact-logged-minutes";
 import { useFormatters, useTranslate } from "@/i18n";
-import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
+import { useIsNarrowWindow } from "@/lib/window-size";
 import { spacing } from "@/theme";
 
 import { DETAIL_ICONS, DETAIL_KINDS } from "./detail-kinds";

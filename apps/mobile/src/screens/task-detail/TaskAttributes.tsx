@@ -7,7 +7,7 @@ import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
 import type { Task } from "@/domain/rows";
 import { getTaskBlockRange } from "@/domain/schedule/items";
 import { useTranslate } from "@/i18n";
-import { useIsNarrowWindow } from "@/lib/use-is-narrow-window";
+import { useIsNarrowWindow } from "@/lib/window-size";
 
 import { type AttributeSheet, TaskAttributeSheets } from "./TaskAttributeSheets";
 import { useResolveConflict } from "./use-resolve-conflict";
