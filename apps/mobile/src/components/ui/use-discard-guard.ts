@@ -5,7 +5,10 @@ import { useRef } from "react";
 import { useConfirmDiscard } from "./use-confirm-discard";
 
 /** Asks before the screen closes while `isDirty`. Call `allowLeaving` once the input is saved. */
-export function useDiscardGuard(isDirty: boolean): { allowLeaving: () => void } {
+export function useDiscardGuard(
+  isDirty: boolean,
+  onLeave?: () => void,
+): { allowLeaving: () => void } {
   const confirmDiscard = useConfirmDiscard();
   const navigation = useNavigation();
   const isLeavingAllowedRef = useRef(false);
@@ -15,7 +18,10 @@ export function useDiscardGuard(isDirty: boolean): { allowLeaving: () => void } 
   }
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeavingAllowedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    const canLeave = isLeavingAllowedRef.current || (await confirmDiscard());
+    if (!canLeave) return;
+    onLeave?.();
+    navigation.dispatch(data.action);
   });
 
   return { allowLeaving };

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { RowFormScreen } from "@/components/forms/RowFormScreen";
+import { RowFormScreen } from "@/features/forms/RowFormScreen";
 import { FormTextField } from "@/components/ui/FormTextField";
 import type { ContactDraft } from "@/domain/contacts/actions";
 import {

@@ -31,6 +31,28 @@ test("keeps the typed text when the user declines to discard it", async () => {
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Marta");
 });
 
+test("restores the typed text after a restart", async () => {
+  const { user, server, unmount } = await renderApp({ route: "/contact/new" });
+  await user.paste(await screen.findByLabelText("Name"), "Marta");
+
+  unmount();
+  await renderApp({ route: "/contact/new", server });
+
+  expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Marta");
+});
+
+test("does not restore text that the user discarded", async () => {
+  const { pressDialogButton } = spyOnDialogs();
+  const { user } = await renderApp({ route: "/contact/new" });
+  await user.paste(await screen.findByLabelText("Name"), "Marta");
+
+  act(() => router.back());
+  await pressDialogButton("Discard");
+  act(() => router.navigate("/contact/new"));
+
+  expect(await screen.findByLabelText("Name")).toHaveDisplayValue("");
+});
+
 test("asks which of several numbers to dial", async () => {
   const openUrl = jest.spyOn(Linking, "openURL");
   const { user } = await renderApp(martaOptions);

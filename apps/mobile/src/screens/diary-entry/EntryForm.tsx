@@ -3,7 +3,7 @@ import { Controller, useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { describeAutomaticEntry, RATINGS, SOURCE_ICONS } from "@/components/diary/entry-appearance";
-import { type RowFormHandlers, RowFormScreen } from "@/components/forms/RowFormScreen";
+import { type RowFormHandlers, RowFormScreen } from "@/features/forms/RowFormScreen";
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
 import { FormTextField } from "@/components/ui/FormTextField";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { type RowFormHandlers, RowFormScreen } from "@/components/forms/RowFormScreen";
+import { type RowFormHandlers, RowFormScreen } from "@/features/forms/RowFormScreen";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useTableSelector } from "@/data/store/hooks";

@@ -2,15 +2,16 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
+import { MissingRowScreen } from "@/components/forms/MissingRowScreen";
+import { Button } from "@/components/ui/Button";
+import { FormScreen } from "@/components/ui/FormScreen";
+import { IconButton } from "@/components/ui/IconButton";
+import { useDiscardGuard } from "@/components/ui/use-discard-guard";
 import { useTranslate } from "@/i18n";
 import { navigateBack } from "@/lib/navigation";
 import { spacing } from "@/theme";
 
-import { MissingRowScreen } from "./MissingRowScreen";
-import { Button } from "../ui/Button";
-import { FormScreen } from "../ui/FormScreen";
-import { IconButton } from "../ui/IconButton";
-import { useDiscardGuard } from "../ui/use-discard-guard";
+import { useFormDraft } from "./use-form-draft";
 
 /** Each handler resolves to whether it succeeded. If it did not, the form stays open. */
 export type RowFormHandlers<Values> = {
@@ -43,7 +44,8 @@ export function RowFormScreen<Values extends FieldValues>({
 }: RowFormScreenProps<Values>): ReactElement {
   const translate = useTranslate();
   const { isDirty } = useFormState({ control: form.control });
-  const { allowLeaving } = useDiscardGuard(isDirty && !isRowDeleted);
+  const { removeDraft } = useFormDraft(form);
+  const { allowLeaving } = useDiscardGuard(isDirty && !isRowDeleted, removeDraft);
   // This stays true after a success: the closing screen is still visible and can be pressed again.
   const [isBusy, setIsBusy] = useState(false);
 
@@ -58,6 +60,7 @@ export function RowFormScreen<Values extends FieldValues>({
     });
     setIsBusy(hasSucceeded);
     if (!hasSucceeded) return;
+    removeDraft();
     allowLeaving();
     onClose(outcome);
   }
