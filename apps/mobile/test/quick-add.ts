@@ -1,5 +1,9 @@
 import { screen, type userEvent } from "@testing-library/react-native";
 
+import { motion } from "@/theme";
+
+import { advanceTime } from "./render-app";
+
 type TestUser = ReturnType<typeof userEvent.setup>;
 
 export function getQuickAddInput() {
@@ -17,7 +21,8 @@ export async function submitQuickAdd(user: TestUser, text: string) {
   await user.press(screen.getByLabelText(/^Save (task|\d+ tasks)$/));
 }
 
-/** Closes the topmost sheet by a tap on its backdrop. */
+/** Closes the topmost sheet by a tap on its backdrop, once that has faded in. */
 export async function closeSheet(user: TestUser) {
+  await advanceTime(motion.enterMs);
   await user.press(screen.getByLabelText("Close"));
 }

@@ -36,6 +36,11 @@ export function ModalLayer({ isOpen, label, onClose, children }: ModalLayerProps
     opacity.set(withTiming(isOpen ? 1 : 0, { duration: isOpen ? motion.enterMs : motion.exitMs }));
   }, [isOpen, opacity]);
 
+  /** The second tap of a double tap on the opening button arrives during the fade. */
+  function handleBackdropPress(): void {
+    if (opacity.get() === 1) onClose();
+  }
+
   return (
     <View
       ref={layerRef}
@@ -56,7 +61,7 @@ export function ModalLayer({ isOpen, label, onClose, children }: ModalLayerProps
         role="button"
         aria-label={translate("common.close")}
         tabIndex={-1}
-        onPress={onClose}
+        onPress={handleBackdropPress}
         style={StyleSheet.absoluteFill}
       >
         <Animated.View style={[styles.backdrop, fadeStyle]} />

@@ -1,4 +1,4 @@
-import { act, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import type { ReactNode } from "react";
 import { BackHandler } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -52,6 +52,15 @@ test("stays open when it is reopened during the exit animation", () => {
   act(() => jest.advanceTimersByTime(motion.enterMs));
 
   expect(screen.getByText("Second")).toBeOnTheScreen();
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test("ignores a press on the backdrop while it opens", () => {
+  const onClose = jest.fn();
+  render(<TextSheet text="Content" onClose={onClose} />, { wrapper: Providers });
+
+  fireEvent.press(screen.getByLabelText("Close"));
+
   expect(onClose).not.toHaveBeenCalled();
 });
 

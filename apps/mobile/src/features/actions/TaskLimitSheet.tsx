@@ -24,7 +24,7 @@ export function TaskLimitSheet(): ReactElement | null {
 
   function openPlan(): void {
     closeTaskLimitPrompt();
-    router.push("/plan");
+    router.navigate("/plan");
   }
 
   const title = translate("shell.limitTitle", { count: error.openTaskCount });

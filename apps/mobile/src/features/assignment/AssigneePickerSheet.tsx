@@ -57,7 +57,7 @@ export function AssigneePickerSheet({
           title={translate("assignment.noTeammates")}
           action={{
             label: translate("assignment.openTeam"),
-            onPress: () => closeAndRunAction(() => router.push("/team")),
+            onPress: () => closeAndRunAction(() => router.navigate("/team")),
           }}
         />
       )}

@@ -5,11 +5,11 @@ import { findLoggedEntry } from "@/domain/diary/automatic-entries";
 import type { CalendarDate } from "@/lib/time";
 
 export function openEntry(entryId: string): void {
-  router.push({ pathname: "/diary-entry/[id]", params: { id: entryId } });
+  router.navigate({ pathname: "/diary-entry/[id]", params: { id: entryId } });
 }
 
 export function openNewEntry(date: CalendarDate): void {
-  router.push({ pathname: "/diary-entry/new", params: { date } });
+  router.navigate({ pathname: "/diary-entry/new", params: { date } });
 }
 
 /** Returns a function that opens the entry that `changes` log; undefined if they log none. */

@@ -34,7 +34,7 @@ export const FileListItem = memo(function FileListItem({
       subtitle={rejectedChange ? <RejectionReason change={rejectedChange} /> : summary}
       trailing={trailing}
       hasChevron={!onSelect && !trailing}
-      onPress={() => (onSelect ? onSelect(file.id) : router.push(`/file/${file.id}`))}
+      onPress={() => (onSelect ? onSelect(file.id) : router.navigate(`/file/${file.id}`))}
     />
   );
 });

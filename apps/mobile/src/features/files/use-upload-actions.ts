@@ -48,7 +48,10 @@ export function useUploadActions(): UploadActions {
     if (limit === null) return true;
 
     const canUpgrade = limit === "storage_quota_exceeded" && user.tier === "free";
-    const planAction = { label: translate("more.rows.plan"), onPress: () => router.push("/plan") };
+    const planAction = {
+      label: translate("more.rows.plan"),
+      onPress: () => router.navigate("/plan"),
+    };
     showToast({ message: describeFailure(limit), actions: canUpgrade ? [planAction] : [] });
     return false;
   }

@@ -34,7 +34,7 @@ export function ContextFilterSheet({
 
   function openContexts(): void {
     onClose();
-    router.push("/contexts");
+    router.navigate("/contexts");
   }
 
   function renderContext({ row, depth }: TreeNode<Context>): ReactElement {

@@ -26,6 +26,8 @@ type TaskPickerSheetProps = PickerSheetProps<string | null> & {
   excludedRootIds?: readonly string[];
   /** Offers only the user's own tasks, since no other task can be a parent. */
   isParentPicker?: boolean;
+  /** Tasks completed from this instant on are listed with the open ones. */
+  completedSince?: string;
 };
 
 export function TaskPickerSheet(props: TaskPickerSheetProps): ReactElement {
@@ -37,7 +39,7 @@ export function TaskPickerSheet(props: TaskPickerSheetProps): ReactElement {
 }
 
 function TaskOptions(props: TaskPickerSheetProps): ReactElement {
-  const { selectedId, noneLabel, excludedRootIds, isParentPicker } = props;
+  const { selectedId, noneLabel, excludedRootIds, isParentPicker, completedSince } = props;
   const translate = useTranslate();
   const { colors } = useTheme();
   const userId = useCurrentUser().id;
@@ -50,6 +52,7 @@ function TaskOptions(props: TaskPickerSheetProps): ReactElement {
 
   function isSubtreeDone(task: Task): boolean {
     if (task.status !== "done" || task.id === selectedId) return false;
+    if (completedSince && task.completedAt && task.completedAt >= completedSince) return false;
     const { doneCount, totalCount } = getSubtaskCounts(tree, task.id);
     return doneCount === totalCount;
   }

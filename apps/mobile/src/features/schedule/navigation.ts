@@ -16,7 +16,7 @@ import {
 
 export function openNewEvent({ startMs, endMs }: TimeRange): void {
   const params = { start: formatInstant(startMs), end: formatInstant(endMs) };
-  router.push({ pathname: "/event/new", params });
+  router.navigate({ pathname: "/event/new", params });
 }
 
 /** The new event starts at the next full hour today, and with the workday on any other date. */
@@ -39,7 +39,7 @@ export function useOpenItem(): (item: ScheduleItem) => void {
       openTask(task.id);
     } else if (event) {
       const params = { id: event.id, occurrenceStart: formatInstant(startMs) };
-      router.push({ pathname: "/event/[id]", params });
+      router.navigate({ pathname: "/event/[id]", params });
     }
   };
 }

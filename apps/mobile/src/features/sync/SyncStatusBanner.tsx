@@ -31,7 +31,7 @@ export function SyncStatusBanner(): ReactElement {
       )}
       {rejectedCount + failedUploadCount > 0 && pathname !== SYNC_STATUS_PATH && (
         <Touchable
-          onPress={() => router.push(SYNC_STATUS_PATH)}
+          onPress={() => router.navigate(SYNC_STATUS_PATH)}
           style={[styles.notice, styles.rejected]}
         >
           <Icon name="alert-circle" size={sizes.iconSmall} color="error" />

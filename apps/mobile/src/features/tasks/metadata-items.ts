@@ -17,7 +17,7 @@ export type MetadataOptions = {
   hiddenDueDate?: CalendarDate;
   /** For a list of one contact's tasks. */
   isContactHidden?: boolean;
-  /** For a narrow column: only a warning, or else the first item. */
+  /** For a narrow column: only a warning or an unanswered assignment, or else the first item. */
   isCompact?: boolean;
 };
 
@@ -52,7 +52,9 @@ const ITEM_BUILDERS: ItemBuilder[] = [
 export function buildMetadataItems(input: MetadataInput): MetadataItem[] {
   const items = compact(ITEM_BUILDERS.map((buildItem) => buildItem(input)));
   if (!input.isCompact) return items;
-  return compact([items.find((item) => item.color === "error") ?? items[0]]);
+  return compact([
+    items.find((item) => item.color === "error" || item.color === "info") ?? items[0],
+  ]);
 }
 
 function getDateColor(date: CalendarDate, { task, today }: MetadataInput): ColorName {

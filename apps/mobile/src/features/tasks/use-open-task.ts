@@ -9,6 +9,6 @@ export function useOpenTask(): (taskId: string) => void {
   const router = useRouter();
   return (taskId) => {
     if (isWideWindow()) openTaskPane(taskId);
-    else router.push({ pathname: "/task/[id]", params: { id: taskId } });
+    else router.navigate({ pathname: "/task/[id]", params: { id: taskId } });
   };
 }

@@ -31,6 +31,7 @@ export const auth = defineMessages({
       message: "Free for as long as you like, on all your devices.",
       submit: "Create account",
       haveAccount: "Have an account?",
+      confirmHint: "Open the link in your inbox to join teams and get a free month.",
     },
     forgot: {
       title: "Forgot your password?",
@@ -99,6 +100,8 @@ export const auth = defineMessages({
       message: "Kostenlos, so lange du willst, auf all deinen Geräten.",
       submit: "Registrieren",
       haveAccount: "Schon ein Konto?",
+      confirmHint:
+        "Öffne den Link in deinem Postfach, um Teams beizutreten und einen Gratismonat zu bekommen.",
     },
     forgot: {
       title: "Passwort vergessen?",
@@ -168,6 +171,7 @@ export const auth = defineMessages({
       message: "Gratis todo el tiempo que quieras, en todos tus dispositivos.",
       submit: "Crear cuenta",
       haveAccount: "¿Ya tienes cuenta?",
+      confirmHint: "Abre el enlace de tu correo para unirte a equipos y obtener un mes gratis.",
     },
     forgot: {
       title: "¿Olvidaste tu contraseña?",

@@ -6,6 +6,7 @@ export const calendar = defineMessages({
     month: "Month",
     goToToday: "Go to today",
     unscheduled: "Unscheduled",
+    emptyWeekHint: "Tap a time to add an event, or drag a task in from Unscheduled.",
     trayHint: "Hold a task, then drag it onto the week.",
     trayEmpty: "No open task is waiting for a time.",
     scheduleTask: "Schedule %{title}",
@@ -20,6 +21,8 @@ export const calendar = defineMessages({
     month: "Monat",
     goToToday: "Zu heute",
     unscheduled: "Ungeplant",
+    emptyWeekHint:
+      "Tippe auf eine Uhrzeit für einen Termin oder zieh eine Aufgabe aus „Ungeplant“ hinein.",
     trayHint: "Halte eine Aufgabe und zieh sie in die Woche.",
     trayEmpty: "Keine offene Aufgabe wartet auf eine Uhrzeit.",
     scheduleTask: "%{title} einplanen",
@@ -34,6 +37,8 @@ export const calendar = defineMessages({
     month: "Mes",
     goToToday: "Ir a hoy",
     unscheduled: "Sin programar",
+    emptyWeekHint:
+      "Toca una hora para añadir un evento o arrastra una tarea desde «Sin programar».",
     trayHint: "Mantén pulsada una tarea y arrástrala a la semana.",
     trayEmpty: "No hay tareas abiertas sin programar.",
     scheduleTask: "Programar %{title}",

@@ -6,7 +6,7 @@ export const sync = defineMessages({
     notSaved: "Not saved: %{reason}",
     reasons: {
       invalid: "a value isn't valid",
-      not_found: "it refers to something that no longer exists",
+      not_found: "it refers to something that is gone or no longer shared with you",
       forbidden: "you can't change this",
       open_task_limit: "too many open tasks",
       parent_cycle: "it can't be moved inside itself",
@@ -44,6 +44,7 @@ export const sync = defineMessages({
       create: "added",
       update: "changed",
       delete: "deleted",
+      complete: "completed",
     },
     tables: {
       users: "Settings",
@@ -63,7 +64,7 @@ export const sync = defineMessages({
     notSaved: "Nicht gespeichert: %{reason}",
     reasons: {
       invalid: "ein Wert ist ungültig",
-      not_found: "es verweist auf etwas, das es nicht mehr gibt",
+      not_found: "es verweist auf etwas, das fehlt oder nicht mehr mit dir geteilt ist",
       forbidden: "du darfst das nicht ändern",
       open_task_limit: "zu viele offene Aufgaben",
       parent_cycle: "es kann nicht in sich selbst liegen",
@@ -101,6 +102,7 @@ export const sync = defineMessages({
       create: "hinzugefügt",
       update: "geändert",
       delete: "gelöscht",
+      complete: "erledigt",
     },
     tables: {
       users: "Einstellungen",
@@ -120,7 +122,7 @@ export const sync = defineMessages({
     notSaved: "No se guardó: %{reason}",
     reasons: {
       invalid: "un valor no es válido",
-      not_found: "hace referencia a algo que ya no existe",
+      not_found: "hace referencia a algo que ya no existe o ya no se comparte contigo",
       forbidden: "no puedes cambiar esto",
       open_task_limit: "demasiadas tareas abiertas",
       parent_cycle: "no se puede mover dentro de sí mismo",
@@ -158,6 +160,7 @@ export const sync = defineMessages({
       create: "creación",
       update: "cambio",
       delete: "eliminación",
+      complete: "finalización",
     },
     tables: {
       users: "Ajustes",

@@ -47,7 +47,7 @@ export function DeleteAccountScreen(): ReactElement {
           <Button
             variant="plain"
             label={translate("account.delete.exportFirst")}
-            onPress={() => router.push("/export")}
+            onPress={() => router.navigate("/export")}
           />
         </>
       }

@@ -5,6 +5,7 @@ import { useForm } from "react-hook-form";
 
 import { unwrapResponse } from "@/api/client";
 import { FormTextField } from "@/components/ui/FormTextField";
+import { useToast } from "@/components/ui/use-toast";
 import { useApiClient, useAuthControls } from "@/data/auth/hooks";
 import { MAX_DISPLAY_NAME_LENGTH } from "@/domain/field-limits";
 import type { Schemas } from "@/domain/rows";
@@ -19,6 +20,7 @@ import { AuthSwitchLink } from "./AuthSwitchLink";
 
 export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactElement {
   const translate = useTranslate();
+  const { showToast } = useToast();
   const api = useApiClient();
   const { startSession } = useAuthControls();
   const { control, handleSubmit, setFocus } = useForm({
@@ -28,6 +30,7 @@ export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactE
   const { mutate, isPending, error } = useMutation({
     mutationFn: async (body: Schemas["SignUpRequest"]) =>
       startSession(await unwrapResponse(api.POST("/auth/signup", { body }))),
+    onSuccess: () => showToast({ message: translate("auth.signUp.confirmHint") }),
   });
   const submitForm = handleSubmit(({ displayName, ...credentials }) =>
     mutate({

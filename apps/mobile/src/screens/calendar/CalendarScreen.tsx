@@ -11,6 +11,7 @@ import { FloatingButton } from "@/components/ui/FloatingButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
 import { TabScreen } from "@/components/ui/TabScreen";
+import { Text } from "@/components/ui/Text";
 import { useToday } from "@/data/clock";
 import { useTable, useTableSelector } from "@/data/store/hooks";
 import { useDevicePreference } from "@/data/use-device-preference";
@@ -58,6 +59,8 @@ export function CalendarScreen(): ReactElement {
   const matcher = getFilterMatcher(filter, useTable("contexts"));
   const days = filterSchedule(useSchedule(startDate, dayCount), matcher);
   const hasEvents = useTableSelector((tables) => tables.events.size > 0);
+  const isHintVisible =
+    isWeek && !isTrayOpen && !hasEvents && days.every((day) => day.blocks.length === 0);
 
   function jumpToToday(): void {
     selectDate(today);
@@ -99,7 +102,7 @@ export function CalendarScreen(): ReactElement {
               icon="download-outline"
               label={translate("imports.title")}
               isPlaceholder
-              onPress={() => router.push("/import")}
+              onPress={() => router.navigate("/import")}
             />
           )}
           <FilterChips filter={filter} onChange={setFilter} />
@@ -114,6 +117,11 @@ export function CalendarScreen(): ReactElement {
         </ChipRow>
         {isWeek && isTrayOpen && (
           <UnscheduledTray selectedDate={date} today={today} matchesTask={matcher.matchesTask} />
+        )}
+        {isHintVisible && (
+          <Text variant="label" color="textSecondary" style={styles.hint}>
+            {translate("calendar.emptyWeekHint")}
+          </Text>
         )}
         <PeriodSwipe onSwipe={(periodCount) => selectDate(addPeriods(view, date, periodCount))}>
           {isWeek ? (
@@ -153,5 +161,6 @@ export function CalendarScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   viewSwitch: { marginHorizontal: spacing.xs },
 });

@@ -46,7 +46,7 @@ export function ContactDetailScreen({ contactId }: { contactId: string }): React
           variant="plain"
           size="small"
           label={translate("common.edit")}
-          onPress={() => router.push(`/contact/${contactId}/edit`)}
+          onPress={() => router.navigate(`/contact/${contactId}/edit`)}
         />
       }
     >

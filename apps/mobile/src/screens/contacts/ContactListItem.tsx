@@ -27,7 +27,7 @@ export const ContactListItem = memo(function ContactListItem({
         )
       }
       trailing={rejectedChange && <RetryButton change={rejectedChange} />}
-      onPress={() => router.push(`/contact/${id}`)}
+      onPress={() => router.navigate(`/contact/${id}`)}
     />
   );
 });

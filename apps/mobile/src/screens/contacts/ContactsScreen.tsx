@@ -32,7 +32,7 @@ export function ContactsScreen(): ReactElement {
           action={{ label: translate("contacts.add"), onPress: openNewContact }}
           secondaryAction={{
             label: translate("transfer.importAction"),
-            onPress: () => router.push("/import"),
+            onPress: () => router.navigate("/import"),
           }}
         />
       )}
@@ -78,7 +78,7 @@ function ContactList(): ReactElement {
 }
 
 function openNewContact(): void {
-  router.push("/contact/new");
+  router.navigate("/contact/new");
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from "react";
-import { type Control, useController } from "react-hook-form";
+import { type Control, useController, useWatch } from "react-hook-form";
 
 import { ListRow } from "@/components/ui/ListRow";
-import { useRow } from "@/data/store/hooks";
+import { useCurrentUser, useRow } from "@/data/store/hooks";
 import type { DiaryEntry } from "@/domain/rows";
 import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
 import { useTranslate } from "@/i18n";
+import { formatInstant, getDateInZone, getDayRange } from "@/lib/time";
 
 import type { EntryValues } from "./entry-values";
 
@@ -15,6 +16,8 @@ export function EntryTaskField({ control, entry }: EntryTaskFieldProps): ReactEl
   const translate = useTranslate();
   const { value: taskId, onChange } = useController({ control, name: "taskId" }).field;
   const task = useRow("tasks", taskId);
+  const { timeZone } = useCurrentUser();
+  const date = getDateInZone(useWatch({ control, name: "range" }).startMs, timeZone);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
@@ -29,6 +32,7 @@ export function EntryTaskField({ control, entry }: EntryTaskFieldProps): ReactEl
         onClose={() => setIsPickerOpen(false)}
         title={translate("diary.form.task")}
         selectedId={taskId}
+        completedSince={formatInstant(getDayRange(date, timeZone).startMs)}
         onSelect={onChange}
       />
     </>

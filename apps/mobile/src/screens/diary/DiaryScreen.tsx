@@ -47,7 +47,7 @@ export function DiaryScreen(): ReactElement {
           <IconButton
             icon="stats-chart-outline"
             label={translate("reports.title")}
-            onPress={() => router.push({ pathname: "/reports", params: { date } })}
+            onPress={() => router.navigate({ pathname: "/reports", params: { date } })}
           />
           <IconButton
             icon="add"

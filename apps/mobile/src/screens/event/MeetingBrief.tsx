@@ -49,7 +49,7 @@ function BriefSection({ title, tasks, contactId }: BriefSectionProps): ReactElem
   if (tasks.length === 0) return null;
   const showAllAction = {
     label: translate("events.brief.showAll", { count: tasks.length }),
-    onPress: (): void => router.push({ pathname: "/contact/[id]", params: { id: contactId } }),
+    onPress: (): void => router.navigate({ pathname: "/contact/[id]", params: { id: contactId } }),
   };
   return (
     <>

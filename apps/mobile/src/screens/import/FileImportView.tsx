@@ -61,7 +61,10 @@ export function FileImportView({ file, onChooseFile, onClose }: FileImportViewPr
     <>
       {commit.isError && <ErrorMessage message={describeError(commit.error)} />}
       {exceededLimit && (
-        <Button label={translate("imports.limit.action")} onPress={() => router.push("/plan")} />
+        <Button
+          label={translate("imports.limit.action")}
+          onPress={() => router.navigate("/plan")}
+        />
       )}
       {hasNewItems && !exceededLimit && (
         <Button label={translate("imports.confirm")} onPress={() => commit.mutate()} />

@@ -56,7 +56,7 @@ function ContactResult({ rowId, query }: ResultProps): ReactElement | null {
       leading={<Avatar name={contact.name} />}
       title={contact.name}
       details={[contact.organization, ...contact.emails, ...contact.phones, contact.notes]}
-      onPress={() => router.push(`/contact/${rowId}`)}
+      onPress={() => router.navigate(`/contact/${rowId}`)}
     />
   );
 }
@@ -73,7 +73,7 @@ function FileResult({ rowId, query }: ResultProps): ReactElement | null {
       title={file.name}
       details={[]}
       value={version && formatBytes(version.sizeBytes)}
-      onPress={() => router.push(`/file/${rowId}`)}
+      onPress={() => router.navigate(`/file/${rowId}`)}
     />
   );
 }
@@ -89,7 +89,7 @@ function EventResult({ rowId, query }: ResultProps): ReactElement | null {
       title={event.title}
       details={[event.location, event.notes]}
       value={formatStartDate(event)}
-      onPress={() => router.push(`/event/${rowId}`)}
+      onPress={() => router.navigate(`/event/${rowId}`)}
     />
   );
 }
@@ -105,7 +105,7 @@ function DiaryEntryResult({ rowId, query }: ResultProps): ReactElement | null {
       title={findExcerpt(entry.note, query) ?? entry.taskTitle ?? ""}
       details={[]}
       value={formatStartDate(entry)}
-      onPress={() => router.push(`/diary-entry/${rowId}`)}
+      onPress={() => router.navigate(`/diary-entry/${rowId}`)}
     />
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
-import { useRow } from "@/data/store/hooks";
+import { useTableSelector } from "@/data/store/hooks";
 import type { RejectedChange } from "@/data/store/pending-change";
 import { useDescribeRejection } from "@/features/errors/use-describe-rejection";
 import { useRejectionActions } from "@/features/errors/use-rejection-actions";
@@ -22,13 +22,14 @@ export const RejectedChangeItem = memo(function RejectedChangeItem({
   const describeRejection = useDescribeRejection();
   const getRejectionActions = useRejectionActions();
   const { retry, discard } = getRejectionActions(change.id);
-  const [name, ...details] = listChangeTexts(change, useRow(change.table, change.rowId));
+  const [name, ...details] = useTableSelector((tables) => listChangeTexts(change, tables));
+  const kind = change.fields.status === "done" ? "complete" : change.kind;
 
   return (
     <Card style={styles.card}>
       <View style={styles.texts}>
         <Text variant="caption" color="textSecondary">
-          {translate(`sync.tables.${change.table}`)} · {translate(`sync.kinds.${change.kind}`)}
+          {translate(`sync.tables.${change.table}`)} · {translate(`sync.kinds.${kind}`)}
         </Text>
         {name !== undefined && (
           <Text selectable variant="row" weight="semibold">

@@ -1,13 +1,20 @@
 import { uniq } from "es-toolkit";
 
 import type { RowChange } from "@/domain/changes";
-import type { Row } from "@/domain/rows";
+import type { Tables } from "@/domain/rows";
 
 const NAME_FIELDS = ["title", "name", "body", "note", "subject"];
 const DETAIL_FIELDS = ["displayName", "organization", "phones", "emails", "location", "notes"];
 
+/** A task that is no longer shared has left the device, but its messages still hold its title. */
+function findFormerTask({ messages }: Tables, taskId: string): { title: string } | undefined {
+  const message = Array.from(messages.values()).findLast(({ refId }) => refId === taskId);
+  return message && { title: message.subject };
+}
+
 /** Returns the name of the changed row, followed by the other text that `change` holds. */
-export function listChangeTexts(change: RowChange, row: Row | undefined): string[] {
+export function listChangeTexts(change: RowChange, tables: Tables): string[] {
+  const row = tables[change.table].get(change.rowId) ?? findFormerTask(tables, change.rowId);
   const fields: Record<string, unknown> = { ...row, ...change.fields };
   const values = [
     ...NAME_FIELDS.map((name) => fields[name]),

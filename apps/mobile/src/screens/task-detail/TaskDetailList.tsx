@@ -11,7 +11,7 @@ import { getTaskTree } from "@/domain/tasks/task-tree";
 import { listChildren } from "@/domain/tree";
 import { TaskTimeSection } from "@/features/diary/TaskTimeSection";
 import { TaskFilesSection } from "@/features/files/TaskFilesSection";
-import { useMarkTaskMessagesRead } from "@/features/messages/use-mark-task-messages-read";
+import { useMarkMessagesRead } from "@/features/messages/use-mark-messages-read";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
@@ -41,7 +41,7 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
   const [isAddingSubtask, setIsAddingSubtask] = useState(false);
   const listRef = useRef<FlatList<DetailItem>>(null);
   const shouldRevealEndRef = useRef(false);
-  useMarkTaskMessagesRead(task.id);
+  useMarkMessagesRead(task.id);
 
   const items: DetailItem[] = [
     ...subtasks.map((subtask): DetailItem => ({ kind: "subtask", id: subtask.id, subtask })),

@@ -43,7 +43,7 @@ export function HeaderActions({
         <IconButton
           icon="search-outline"
           label={translate("common.search")}
-          onPress={() => router.push("/search")}
+          onPress={() => router.navigate("/search")}
         />
       )}
     </>

@@ -28,7 +28,7 @@ export function ListMenuButton({ settings, onStartSelection }: ListMenuButtonPro
     isNarrowWindow && {
       label: translate("common.search"),
       icon: "search-outline",
-      onPress: () => router.push("/search"),
+      onPress: () => router.navigate("/search"),
     },
     {
       label: translate("taskList.selection.start"),
@@ -48,7 +48,7 @@ export function ListMenuButton({ settings, onStartSelection }: ListMenuButtonPro
     {
       label: translate("trash.title"),
       icon: "trash-outline",
-      onPress: () => router.push("/trash"),
+      onPress: () => router.navigate("/trash"),
     },
   ]);
 

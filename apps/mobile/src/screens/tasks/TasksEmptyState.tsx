@@ -49,7 +49,7 @@ export function TasksEmptyState({ settings, onAddTask }: TasksEmptyStateProps): 
   }
   const importAction = {
     label: translate("transfer.importAction"),
-    onPress: () => router.push("/import"),
+    onPress: () => router.navigate("/import"),
   };
 
   return (

@@ -9,6 +9,7 @@ import { usePullToRefresh } from "@/data/sync/hooks";
 import type { Task, Team, TeamMember } from "@/domain/rows";
 import { filterAssignedTasks, listAssignedTasks } from "@/domain/team/assigned-tasks";
 import { listMembers } from "@/domain/team/teams";
+import { useMarkMessagesRead } from "@/features/messages/use-mark-messages-read";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
@@ -28,6 +29,7 @@ export function TeamOverview({ team, header, onInvite }: TeamOverviewProps): Rea
   const [filter, setFilter] = useState(NO_FILTER);
   const listRef = useRef<FlatList<Task>>(null);
   const [tasksOffset, setTasksOffset] = useState(0);
+  useMarkMessagesRead(team.id);
 
   const teammates = members.filter(
     (member) => member.status === "active" && member.userId !== userId,

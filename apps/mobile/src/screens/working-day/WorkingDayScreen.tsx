@@ -61,7 +61,7 @@ export function WorkingDayScreen(): ReactElement {
             <IconButton
               icon="search-outline"
               label={translate("common.search")}
-              onPress={() => router.push("/search")}
+              onPress={() => router.navigate("/search")}
             />
             <IconButton
               icon="color-wand-outline"

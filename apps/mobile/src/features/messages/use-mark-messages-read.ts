@@ -4,18 +4,18 @@ import { useGetTables } from "@/data/store/hooks";
 import { listUnreadMessages, markMessageRead } from "@/domain/messages";
 import { useRunAction } from "@/features/actions/use-run-action";
 
-/** Marks the messages about `taskId` read when its detail opens, which shows what they report. */
-export function useMarkTaskMessagesRead(taskId: string): void {
+/** Marks the messages about the task or team `rowId` read when its screen opens. */
+export function useMarkMessagesRead(rowId: string): void {
   const getTables = useGetTables();
   const runAction = useRunAction();
 
   const markMessagesRead = useEffectEvent(() => {
     const messages = listUnreadMessages(getTables().messages).filter(
-      ({ refId }) => refId === taskId,
+      ({ refId }) => refId === rowId,
     );
     if (messages.length === 0) return;
     void runAction((context) => messages.flatMap(({ id }) => markMessageRead(context, id)));
   });
 
-  useEffect(() => markMessagesRead(), [taskId]);
+  useEffect(() => markMessagesRead(), [rowId]);
 }
