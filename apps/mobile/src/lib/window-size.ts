@@ -3,9 +3,15 @@ import { Dimensions, useWindowDimensions } from "react-native";
 
 import { sizes } from "@/theme";
 
+// Excludes a large phone in landscape. Unlike the window, the screen does not shrink for a keyboard.
+const MIN_SCREEN_HEIGHT = 500;
+
 /** Returns whether the window has room for the sidebar and for Task detail beside a list. */
 export function isWideWindow(): boolean {
-  return Dimensions.get("window").width >= sizes.wideLayoutMinWidth;
+  return (
+    Dimensions.get("window").width >= sizes.wideLayoutMinWidth &&
+    Dimensions.get("screen").height >= MIN_SCREEN_HEIGHT
+  );
 }
 
 /** Unlike `useWindowDimensions`, this re-renders only when the answer changes. */

@@ -6,8 +6,13 @@ import { renderApp } from "@/test/render-app";
 
 const LANDSCAPE_TABLET = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 const PORTRAIT_TABLET = { ...LANDSCAPE_TABLET, width: 820, height: 1180 };
+const LANDSCAPE_PHONE = { ...LANDSCAPE_TABLET, width: 932, height: 430 };
 
-beforeEach(() => Dimensions.set({ window: LANDSCAPE_TABLET }));
+function setDeviceSize(size: typeof LANDSCAPE_TABLET) {
+  Dimensions.set({ window: size, screen: size });
+}
+
+beforeEach(() => setDeviceSize(LANDSCAPE_TABLET));
 
 async function openTaskFromList() {
   const app = await renderApp({ route: "/tasks", tasks: [buildTask({ title: "Report" })] });
@@ -26,7 +31,7 @@ test("rotating the tablet keeps the open task mounted", async () => {
   await openTaskFromList();
   const titleInput = screen.getByLabelText("Title");
 
-  act(() => Dimensions.set({ window: PORTRAIT_TABLET }));
+  act(() => setDeviceSize(PORTRAIT_TABLET));
 
   expect(screen.queryByLabelText("Sidebar")).not.toBeOnTheScreen();
   expect(titleInput).toBeOnTheScreen();
@@ -38,4 +43,12 @@ test("the sidebar leads from a stack screen to a tab", async () => {
   await user.press(screen.getByRole("link", { name: "Diary" }));
 
   expect(getPathname()).toBe("/diary");
+});
+
+test("a large phone in landscape keeps the tab bar", async () => {
+  setDeviceSize(LANDSCAPE_PHONE);
+
+  await renderApp({ route: "/more" });
+
+  expect(screen.getByRole("tab", { name: "Tasks" })).toBeOnTheScreen();
 });
