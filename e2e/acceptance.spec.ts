@@ -117,33 +117,38 @@ test("check 7: each tab of a contact lists its one task", async ({ page, user })
   await expect(taskTitles).toHaveText(["Sign the contract"]);
 });
 
-test("check 8: an assignment and its acceptance each reach the other user", async ({
-  page,
-  user,
-  openDevice,
-}) => {
-  const jonas = await createUser({ displayName: "Jonas Berg" });
-  await createTeam(user, jonas);
-  const [taskId] = await user.pushRows("tasks", [{ title: "Budget" }]);
-  const jonasPage = await openDevice(jonas);
-  await openWithNotifications(jonasPage, "/messages");
-  await expect(jonasPage.getByText("Ana Novak invited you to Studio North")).toBeVisible();
+test.describe(() => {
+  // A service worker shows the notifications.
+  test.use({ serviceWorkers: "allow" });
 
-  await page.goto(`/task/${taskId}`);
-  await page.getByRole("button", { name: "Assign" }).tap();
-  await page.getByRole("button", { name: "Jonas Berg" }).tap();
+  test("check 8: an assignment and its acceptance each reach the other user", async ({
+    page,
+    user,
+    openDevice,
+  }) => {
+    const jonas = await createUser({ displayName: "Jonas Berg" });
+    await createTeam(user, jonas);
+    const [taskId] = await user.pushRows("tasks", [{ title: "Budget" }]);
+    const jonasPage = await openDevice(jonas);
+    await openWithNotifications(jonasPage, "/messages");
+    await expect(jonasPage.getByText("Ana Novak invited you to Studio North")).toBeVisible();
 
-  await expect(jonasPage.getByText("Ana Novak assigned you Budget")).toBeVisible();
-  await expect
-    .poll(() => listNotifications(jonasPage))
-    .toEqual([{ title: "Budget", body: "Ana Novak assigned you Budget" }]);
+    await page.goto(`/task/${taskId}`);
+    await page.getByRole("button", { name: "Assign" }).tap();
+    await page.getByRole("button", { name: "Jonas Berg" }).tap();
 
-  await page.goto("/messages");
-  await pressNotification(jonasPage);
-  await expect(jonasPage).toHaveURL(`/task/${taskId}`);
-  await jonasPage.getByRole("button", { name: "Accept" }).tap();
+    await expect(jonasPage.getByText("Ana Novak assigned you Budget")).toBeVisible();
+    await expect
+      .poll(() => listNotifications(jonasPage))
+      .toEqual([{ title: "Budget", body: "Ana Novak assigned you Budget" }]);
 
-  await expect(page.getByText("Jonas Berg accepted Budget")).toBeVisible();
+    await page.goto("/messages");
+    await pressNotification(jonasPage);
+    await expect(jonasPage).toHaveURL(`/task/${taskId}`);
+    await jonasPage.getByRole("button", { name: "Accept" }).tap();
+
+    await expect(page.getByText("Jonas Berg accepted Budget")).toBeVisible();
+  });
 });
 
 test("check 9: a new version joins the history and version 1 still downloads", async ({ page }) => {

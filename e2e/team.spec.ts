@@ -3,9 +3,6 @@ import type { Page } from "@playwright/test";
 import { createUser, expect, test, waitForMailLink } from "./support/fixtures";
 import { createTeam } from "./support/teams";
 
-// A service worker shows the notifications.
-test.use({ serviceWorkers: "allow" });
-
 /** Chooses `label` in the open menu, then in the confirmation that follows. */
 async function chooseAndConfirm(page: Page, label: string) {
   await page.getByRole("button", { name: label }).tap();
