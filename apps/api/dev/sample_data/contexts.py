@@ -1,9 +1,9 @@
 from uuid import uuid4
 
 from daybranch.contexts.models import Context, ContextColor
+from daybranch.imports.sort_orders import SORT_ORDER_GAP
 from daybranch.users.models import User
 
-SORT_ORDER_STEP = 2**20
 CONTEXTS = [
     ("Work", None, ContextColor.GREEN),
     ("Clients", "Work", ContextColor.BLUE),
@@ -24,6 +24,6 @@ def build_contexts(owner: User) -> dict[str, Context]:
             parent_id=contexts[parent_name].id if parent_name else None,
             name=name,
             color=color,
-            sort_order=index * SORT_ORDER_STEP,
+            sort_order=index * SORT_ORDER_GAP,
         )
     return contexts

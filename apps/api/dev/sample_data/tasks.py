@@ -4,10 +4,10 @@ from uuid import uuid4
 
 from daybranch.contacts.models import Contact
 from daybranch.contexts.models import Context
+from daybranch.imports.sort_orders import SORT_ORDER_GAP
 from daybranch.sync.models import Fields
 from daybranch.tasks.models import ContactRole, RepeatFrom, Task, TaskStatus
 from dev.sample_data.calendar import SampleCalendar
-from dev.sample_data.contexts import SORT_ORDER_STEP
 from dev.sample_data.people import SampleUsers
 
 
@@ -170,7 +170,7 @@ class TaskBuilder:
             title=title,
             parent_id=parent and parent.id,
             due_date=None if due is None else self.calendar.get_date(due),
-            sort_order=len(self.tasks_by_title) * SORT_ORDER_STEP,
+            sort_order=len(self.tasks_by_title) * SORT_ORDER_GAP,
             created_at=self.calendar.get_instant(-8, "09:00"),
             **defaults | fields,
         )

@@ -41,8 +41,7 @@ class NotFoundError(ApiError):
         super().__init__(f"{resource_name} {resource_id} does not exist")
 
 
-class EmailNotConfirmedError(ApiError):
-    status = HTTPStatus.FORBIDDEN
+class EmailNotConfirmedError(ForbiddenError):
     code = ErrorCode.EMAIL_NOT_CONFIRMED
 
     def __init__(self, user_id: UUID) -> None:

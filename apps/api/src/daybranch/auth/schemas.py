@@ -1,8 +1,6 @@
 from typing import Annotated
 
 from pydantic import (
-    Field,
-    StrictInt,
     StringConstraints,
     ValidationError,
     ValidatorFunctionWrapHandler,
@@ -11,7 +9,7 @@ from pydantic import (
 
 from daybranch.schemas import ApiModel, ShortName, TimeZoneName
 from daybranch.users.models import TimeFormat
-from daybranch.users.schemas import EmailAddress, Locale, UserRow
+from daybranch.users.schemas import DayOfWeek, EmailAddress, Locale, UserRow
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 256
@@ -31,7 +29,7 @@ class SignUpRequest(ApiModel):
     time_zone: TimeZoneName | None = None
     locale: Locale | None = None
     time_format: TimeFormat | None = None
-    first_day_of_week: Annotated[StrictInt, Field(ge=0, le=6)] | None = None
+    first_day_of_week: DayOfWeek | None = None
 
     @field_validator("time_zone", "locale", mode="wrap")
     @classmethod

@@ -1,15 +1,14 @@
 from collections.abc import Callable
-from contextlib import suppress
 from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, case, exists, select
 
 from daybranch.billing.service import downgrade_to_free
-from daybranch.errors import UnauthorizedError
 from daybranch.messages.models import Message, MessageTopic
 from daybranch.messages.service import send_message
 from daybranch.scheduler import JobContext
-from daybranch.sync.write import Write, begin_write
+from daybranch.sync.job_writes import write_for_each_user
+from daybranch.sync.write import Write
 from daybranch.users.models import Tier, User
 
 EXPIRY_WARNING_PERIOD = timedelta(days=3)
@@ -49,17 +48,13 @@ async def _write_to_matching_users(
     *,
     now: datetime,
 ) -> None:
-    """Uses one transaction per user, and checks `condition` again once that user is locked."""
     matching_ids = select(User.id).where(condition)
-    async with context.session_factory() as session:
-        user_ids = (await session.scalars(matching_ids)).all()
 
-    for user_id in user_ids:
-        # `begin_write` raises this for an account that was deleted in the meantime.
-        with suppress(UnauthorizedError):
-            async with (
-                context.session_factory.begin() as session,
-                begin_write(session, user_id, now=now) as write,
-            ):
-                if await session.scalar(matching_ids.where(User.id == user_id)):
-                    apply_change(write)
+    async def apply_if_still_matching(write: Write) -> None:
+        # The tier may have changed before the user was locked.
+        if await write.session.scalar(matching_ids.where(User.id == write.user.id)):
+            apply_change(write)
+
+    await write_for_each_user(
+        context.session_factory, matching_ids, apply_if_still_matching, now=now
+    )

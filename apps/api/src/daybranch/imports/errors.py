@@ -1,7 +1,7 @@
 from http import HTTPStatus
 
 from daybranch.error_codes import ErrorCode
-from daybranch.errors import ApiError
+from daybranch.errors import ApiError, ForbiddenError
 
 
 class ImportFileError(ApiError):
@@ -56,6 +56,5 @@ class TooManyItemsError(ApiError):
     code = ErrorCode.IMPORT_TOO_MANY_ITEMS
 
 
-class OpenTaskLimitError(ApiError):
-    status = HTTPStatus.FORBIDDEN
+class OpenTaskLimitError(ForbiddenError):
     code = ErrorCode.OPEN_TASK_LIMIT

@@ -1,13 +1,10 @@
 from datetime import date
 
 from daybranch.imports.schemas import ImportWarningCode, ImportWarningGroup, ImportWarningItem
+from daybranch.text import truncate_text
 
 MAX_ITEMS_PER_WARNING = 100
 MAX_EXCERPT_LENGTH = 80
-
-
-def truncate_text(text: str, max_length: int) -> str:
-    return text if len(text) <= max_length else text[: max_length - 1].rstrip() + "…"
 
 
 class WarningLog:

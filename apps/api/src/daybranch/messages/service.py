@@ -3,6 +3,7 @@ from uuid import UUID
 
 from daybranch.messages.models import Message, MessageKind, MessageTopic
 from daybranch.sync.write import Write
+from daybranch.text import truncate_text
 from daybranch.users.models import User
 
 EMAILED_KINDS = (MessageKind.TASK_ASSIGNED, MessageKind.COMMENT)
@@ -33,13 +34,9 @@ def send_message(
             actor_id=actor.id if actor else None,
             actor_name=actor.display_name if actor else "",
             subject=subject,
-            text=_build_excerpt(text),
+            text=truncate_text(text, MAX_EXCERPT_LENGTH),
             email_due_at=write.now + EMAIL_DELAY if kind_or_topic in EMAILED_KINDS else None,
             created_at=write.now,
             updated_at=write.now,
         )
     )
-
-
-def _build_excerpt(text: str) -> str:
-    return text if len(text) <= MAX_EXCERPT_LENGTH else text[: MAX_EXCERPT_LENGTH - 1] + "…"

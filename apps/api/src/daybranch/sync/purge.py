@@ -1,20 +1,19 @@
-"""Removes soft-deleted rows for good once their time in Trash has passed."""
+"""Permanently removes the rows that were soft-deleted more than `TRASH_RETENTION` ago."""
 
-from contextlib import suppress
 from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import CompoundSelect, select, union
 
 from daybranch.comments.models import Comment
-from daybranch.errors import UnauthorizedError
 from daybranch.events.models import Event
 from daybranch.files.models import FileLink
 from daybranch.scheduler import JobContext
 from daybranch.sync.cascades import mark_matching_rows, purge_matching_rows
+from daybranch.sync.job_writes import write_for_each_user
 from daybranch.sync.models import OwnedModel
 from daybranch.sync.tables import SYNCED_TABLES
-from daybranch.sync.write import Write, begin_write
+from daybranch.sync.write import Write
 from daybranch.tasks.models import Task
 from daybranch.users.models import User
 
@@ -25,16 +24,12 @@ TASK_CHILD_MODELS = (Comment, FileLink)
 
 async def purge_deleted_rows(context: JobContext, now: datetime) -> None:
     cutoff = now - TRASH_RETENTION
-    async with context.session_factory() as session:
-        owner_ids = (await session.scalars(_select_affected_owner_ids(cutoff))).all()
-    for owner_id in owner_ids:
-        # `begin_write` raises this for an account that was deleted in the meantime.
-        with suppress(UnauthorizedError):
-            async with (
-                context.session_factory.begin() as session,
-                begin_write(session, owner_id, now=now) as write,
-            ):
-                await _purge_rows_of_user(write, cutoff)
+    await write_for_each_user(
+        context.session_factory,
+        _select_affected_owner_ids(cutoff),
+        lambda write: _purge_rows_of_user(write, cutoff),
+        now=now,
+    )
 
 
 def _select_affected_owner_ids(cutoff: datetime) -> CompoundSelect[UUID]:

@@ -15,6 +15,7 @@ Locale = Annotated[
 ]
 """A BCP 47 language tag."""
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+DayOfWeek = Annotated[StrictInt, Field(ge=0, le=6)]
 MinuteOfDay = Annotated[StrictInt, Field(ge=0, le=MINUTES_PER_DAY)]
 
 
@@ -49,7 +50,7 @@ class UserPayload(Payload, total=False):
     display_name: ShortName
     time_zone: TimeZoneName
     locale: Locale
-    first_day_of_week: Annotated[StrictInt, Field(ge=0, le=6)]
+    first_day_of_week: DayOfWeek
     time_format: TimeFormat
     theme: Theme
     notify_assignments: StrictBool

@@ -9,8 +9,8 @@ from daybranch.events.schemas import MAX_LOCATION_LENGTH
 from daybranch.imports.items import ParsedContact, ParsedItem
 from daybranch.imports.parsers.batch import ImportBatch
 from daybranch.imports.schemas import ImportWarningCode
-from daybranch.imports.warning_log import truncate_text
 from daybranch.schemas import MAX_NOTES_LENGTH, MAX_SHORT_NAME_LENGTH, MAX_TITLE_LENGTH
+from daybranch.text import truncate_text
 
 
 def apply_field_limits(batch: ImportBatch) -> None:

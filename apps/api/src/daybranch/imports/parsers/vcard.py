@@ -48,7 +48,7 @@ def parse_vcards(text: str, batch: ImportBatch) -> None:
             continue
         _move_invalid_emails_to_notes(contact, batch)
         _read_details(card, contact, batch)
-        if any(line.is_binary or line.name in _MEDIA_PROPERTIES for line in card.lines):
+        if any(map(_is_media, card.lines)):
             batch.warnings.add(ImportWarningCode.ATTACHMENT_SKIPPED, contact.title)
         for line in card.unreadable_lines:
             batch.warnings.add(ImportWarningCode.LINE_UNREADABLE, contact.title, line)
@@ -110,12 +110,15 @@ def _read_details(card: Card, contact: ParsedContact, batch: ImportBatch) -> Non
         batch.add_detail(contact, f"{label} ({qualifier})" if qualifier else label, value)
 
 
+def _is_media(line: CardLine) -> bool:
+    return line.is_binary or line.name in _MEDIA_PROPERTIES
+
+
 def _is_detail(line: CardLine, card: Card) -> bool:
     if line.name == "LABEL":
         return not card.get_lines("ADR")
-    is_media = line.is_binary or line.name in _MEDIA_PROPERTIES
     has_own_field = line.name in {"FN", "N", "NOTE"}
-    return not (is_media or has_own_field or _METADATA_PROPERTY.fullmatch(line.name))
+    return not (_is_media(line) or has_own_field or _METADATA_PROPERTY.fullmatch(line.name))
 
 
 def _format_property_name(name: str) -> str:
