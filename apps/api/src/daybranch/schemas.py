@@ -2,7 +2,7 @@
 
 from datetime import UTC, date, datetime
 from functools import cache
-from typing import Annotated, Any
+from typing import Annotated
 from zoneinfo import available_timezones
 
 from pydantic import (
@@ -34,11 +34,6 @@ class ApiModel(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
     )
-
-
-def describe_file_response(media_type: str) -> dict[int | str, dict[str, Any]]:
-    """Returns a route's `responses`. A `response_class` would give errors the same media type."""
-    return {200: {"content": {media_type: {"schema": {"type": "string", "format": "binary"}}}}}
 
 
 def format_instant(instant: datetime) -> str:

@@ -4,14 +4,13 @@ from uuid import UUID
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from daybranch.account.errors import WrongPasswordError
 from daybranch.auth.email_tokens import revoke_email_tokens
 from daybranch.auth.models import AuthSession, TokenPurpose
 from daybranch.auth.passwords import hash_password, verify_password_attempt
 from daybranch.auth.revocation import revoke_auth_sessions, revoke_other_auth_sessions
 from daybranch.auth.service import create_confirmation_mail, flush_new_email
 from daybranch.comments.models import Comment
-from daybranch.error_codes import ErrorCode
-from daybranch.errors import ForbiddenError
 from daybranch.mail.mailer import OutgoingMail
 from daybranch.mail.templates import build_email_changed_mail, build_password_changed_mail
 from daybranch.messages.models import Message
@@ -21,15 +20,6 @@ from daybranch.sync.models import AppliedChange
 from daybranch.sync.write import begin_write
 from daybranch.teams.membership import attach_invitations, leave_all_teams
 from daybranch.users.models import User
-
-
-class WrongPasswordError(ForbiddenError):
-    """Not a 401, which would tell the app that its session has ended."""
-
-    code = ErrorCode.WRONG_PASSWORD
-
-    def __init__(self) -> None:
-        super().__init__("currentPassword is not the account's password")
 
 
 async def check_current_password(

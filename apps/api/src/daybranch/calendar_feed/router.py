@@ -4,7 +4,7 @@ from daybranch.auth.dependencies import CurrentUser
 from daybranch.calendar_feed import service
 from daybranch.calendar_feed.schemas import CalendarFeedStatus
 from daybranch.dependencies import AppSettings, DatabaseSession
-from daybranch.schemas import describe_file_response
+from daybranch.file_responses import describe_file_response
 
 FEED_PATH = "/calendar-feed.ics"
 MEDIA_TYPE = "text/calendar"

@@ -7,7 +7,7 @@ from daybranch.contexts.models import Context
 from daybranch.events import exclusions
 from daybranch.events.models import Event
 from daybranch.events.schemas import MAX_EXCLUDED_OCCURRENCES, EventPayload
-from daybranch.sync.recurrence_rules import validate_recurrence
+from daybranch.sync.recurrence_validation import validate_recurrence
 from daybranch.sync.rejections import InvalidFieldError
 from daybranch.sync.rules import Edit, OwnedTableRules
 from daybranch.tasks.models import Task

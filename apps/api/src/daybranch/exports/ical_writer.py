@@ -6,12 +6,8 @@ from icalendar import Alarm, Calendar, Event, vRecur, vText
 
 from daybranch.events.schemas import EventRow
 from daybranch.exports.context_paths import ContextPaths
-from daybranch.exports.conventions import (
-    CONTACT_PROPERTY,
-    CONTEXT_PROPERTY,
-    TASK_PROPERTY,
-    convert_until_to_instant,
-)
+from daybranch.exports.conventions import CONTACT_PROPERTY, CONTEXT_PROPERTY, TASK_PROPERTY
+from daybranch.exports.until import convert_until_to_instant
 from daybranch.tasks.schemas import TaskRow
 
 FEED_REFRESH_INTERVAL = timedelta(hours=1)

@@ -4,9 +4,8 @@ from fastapi.responses import StreamingResponse
 from daybranch.auth.dependencies import CurrentUser
 from daybranch.dependencies import DatabaseSession, RequestTime
 from daybranch.exports import service
+from daybranch.file_responses import build_attachment_headers, describe_file_response
 from daybranch.files.dependencies import AppFileStorage
-from daybranch.files.headers import build_attachment_headers
-from daybranch.schemas import describe_file_response
 
 MEDIA_TYPE = "application/zip"
 

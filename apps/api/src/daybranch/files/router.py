@@ -7,13 +7,12 @@ from fastapi.responses import StreamingResponse
 
 from daybranch.auth.dependencies import CurrentUser
 from daybranch.dependencies import DatabaseSession, RequestTime
+from daybranch.file_responses import build_attachment_headers, describe_file_response
 from daybranch.files import service
 from daybranch.files.dependencies import AppFileStorage, schedule_storage_cleanup
-from daybranch.files.headers import build_attachment_headers
 from daybranch.files.schemas import FileVersionRow
 from daybranch.files.upload_form import UploadForm
 from daybranch.files.uploads import upload_version
-from daybranch.schemas import describe_file_response
 
 MAX_VERSION_NUMBER = 2**31 - 1
 

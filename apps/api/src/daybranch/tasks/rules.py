@@ -7,7 +7,7 @@ from pydantic import TypeAdapter
 from daybranch.contacts.models import Contact
 from daybranch.contexts.models import Context
 from daybranch.sync.fields import write_fields
-from daybranch.sync.recurrence_rules import validate_recurrence
+from daybranch.sync.recurrence_validation import validate_recurrence
 from daybranch.sync.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.sync.row_cache import RowCache
 from daybranch.sync.rules import Edit, RowPayload

@@ -10,7 +10,7 @@ from dateutil.rrule import rrulestr
 from icalendar import Component, vDDDLists, vRecur
 
 from daybranch.events.schemas import MAX_EXCLUDED_OCCURRENCES
-from daybranch.exports.conventions import convert_until_to_date
+from daybranch.exports.until import convert_until_to_date
 from daybranch.imports.items import ParsedEvent
 from daybranch.imports.parsers.batch import ImportBatch, build_key
 from daybranch.imports.parsers.ical_events import EventStart, read_event

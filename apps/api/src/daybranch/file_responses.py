@@ -1,4 +1,5 @@
 import re
+from typing import Any
 from urllib.parse import quote
 
 
@@ -14,3 +15,8 @@ def build_attachment_headers(file_name: str) -> dict[str, str]:
         "Content-Security-Policy": "sandbox",
         "Cache-Control": "no-store",
     }
+
+
+def describe_file_response(media_type: str) -> dict[int | str, dict[str, Any]]:
+    """Returns a route's `responses`. A `response_class` would give errors the same media type."""
+    return {200: {"content": {media_type: {"schema": {"type": "string", "format": "binary"}}}}}
