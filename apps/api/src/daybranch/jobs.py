@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from daybranch.auth.jobs import delete_expired_auth_rows
-from daybranch.billing.jobs import expire_tiers, warn_of_expiring_tiers
+from daybranch.billing.jobs import expire_tiers, send_expiry_warnings
 from daybranch.files.cleanup import delete_due_objects
 from daybranch.messages.jobs import email_unread_messages
 from daybranch.scheduler import ScheduledJob
@@ -12,7 +12,7 @@ SCHEDULED_JOBS = [
     ScheduledJob(delete_due_objects, timedelta(minutes=1)),
     ScheduledJob(delete_expired_auth_rows, timedelta(hours=1)),
     ScheduledJob(expire_tiers, timedelta(minutes=1)),
-    ScheduledJob(warn_of_expiring_tiers, timedelta(minutes=15)),
+    ScheduledJob(send_expiry_warnings, timedelta(minutes=15)),
     ScheduledJob(email_unread_messages, timedelta(minutes=1)),
     ScheduledJob(purge_applied_changes, timedelta(days=1)),
     ScheduledJob(purge_deleted_rows, timedelta(hours=6)),

@@ -1,6 +1,6 @@
 import pytest
 
-from daybranch.billing.jobs import expire_tiers, warn_of_expiring_tiers
+from daybranch.billing.jobs import expire_tiers, send_expiry_warnings
 from daybranch.users.models import Tier
 from tests.support.clock import get_time_after, set_clock_offset
 from tests.support.teams import list_message_types
@@ -14,7 +14,7 @@ async def subscriber(request, create_account):
 
 
 async def run_jobs_after(job_context, **offset):
-    for job in (warn_of_expiring_tiers, expire_tiers):
+    for job in (send_expiry_warnings, expire_tiers):
         await job(job_context, get_time_after(**offset))
 
 

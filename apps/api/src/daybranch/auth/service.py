@@ -93,7 +93,7 @@ async def create_password_reset_mail(
 
 
 async def confirm_email(session: AsyncSession, token: str, *, now: datetime) -> None:
-    await _redeem_token(session, token, TokenPurpose.CONFIRM_EMAIL, now=now)
+    await _consume_token(session, token, TokenPurpose.CONFIRM_EMAIL, now=now)
 
 
 async def reset_password(
@@ -104,7 +104,7 @@ async def reset_password(
     await session.commit()
     password_hash = await hash_password(password)
 
-    user = await _redeem_token(session, token, TokenPurpose.RESET_PASSWORD, now=now)
+    user = await _consume_token(session, token, TokenPurpose.RESET_PASSWORD, now=now)
     user.password_hash = password_hash
     await revoke_auth_sessions(session, AuthSession.user_id == user.id)
     return user
@@ -118,13 +118,13 @@ async def flush_new_email(session: AsyncSession) -> None:
         raise EmailTakenError from error
 
 
-async def _redeem_token(
+async def _consume_token(
     session: AsyncSession, token: str, purpose: TokenPurpose, *, now: datetime
 ) -> User:
-    """Spends `token` and returns its user, locked. Any e-mailed token confirms the address."""
+    """Consumes `token` and returns its user, locked. Any e-mailed token confirms the address."""
     user = await get_token_user(session, token, purpose, now=now)
     async with begin_write(session, user.id, now=now, invited_email=user.email) as write:
-        # A concurrent request may have spent or revoked the token while this one waited.
+        # A concurrent request may have consumed or revoked the token while this one waited.
         await get_token_user(session, token, purpose, now=now)
         await revoke_email_tokens(session, user.id, purpose)
         write.user.email_confirmed = True

@@ -18,7 +18,7 @@ _TIER_EXPIRES_AT = case(
 )
 
 
-async def warn_of_expiring_tiers(context: JobContext, now: datetime) -> None:
+async def send_expiry_warnings(context: JobContext, now: datetime) -> None:
     def send_warning(write: Write) -> None:
         send_message(write, write.user.id, MessageTopic.PLAN_EXPIRING)
 

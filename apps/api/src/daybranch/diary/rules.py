@@ -33,7 +33,7 @@ class DiaryEntryRules(OwnedTableRules[DiaryEntry]):
 
     async def _describe_unavailable_task(self, task_id: UUID) -> Fields:
         """Keeps an entry readable that was logged offline after its task was deleted or lost."""
-        lookup = await self.rows.look_up(Task, task_id)
+        lookup = await self.rows.look_up_row(Task, task_id)
         if lookup.visible_row is not None:
             return {"task_title": lookup.visible_row.title, "unlinked_task_id": task_id}
         # The current title is no longer the caller's to read; their messages hold an earlier one.

@@ -59,7 +59,7 @@ async def _add_version(write: Write, upload: Upload, storage_path: str) -> FileV
         return repeated_version
     await check_upload_limits(write.session, write.user, upload.size_bytes, now=write.now)
 
-    write.update(file, {"current_version": file.current_version + 1})
+    write.update_row(file, {"current_version": file.current_version + 1})
     version = FileVersion(
         file_id=file.id,
         version=file.current_version,
@@ -84,7 +84,7 @@ async def _find_repeated_version(write: Write, upload: Upload) -> FileVersion | 
 
 
 async def _get_or_create_file(write: Write, upload: Upload) -> File:
-    lookup = await RowCache(write).look_up(File, upload.file_id)
+    lookup = await RowCache(write).look_up_row(File, upload.file_id)
     if lookup.exists or lookup.was_seen:
         return await get_owned_file(write.session, write.user.id, upload.file_id)
 
@@ -102,7 +102,7 @@ async def _get_or_create_file(write: Write, upload: Upload) -> File:
 
 
 async def _link_task(write: Write, file: File, task_id: UUID) -> None:
-    lookup = await RowCache(write).look_up(Task, task_id)
+    lookup = await RowCache(write).look_up_row(Task, task_id)
     if not lookup.was_seen:
         raise NotFoundError("task", task_id)
     task = lookup.visible_row

@@ -91,7 +91,7 @@ class Batch:
 
     async def _apply_change(self, change: ParsedChange) -> None:
         rules = self._rules[change.table]
-        lookup = await self._rows.look_up(rules.model, change.row_id)
+        lookup = await self._rows.look_up_row(rules.model, change.row_id)
         if lookup.visible_row is not None:
             edit = _build_update(lookup.visible_row, change)
         elif lookup.exists or lookup.was_seen:

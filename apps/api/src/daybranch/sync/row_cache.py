@@ -32,7 +32,7 @@ class RowCache:
         self._user_id = write.user.id
         self._lookups: dict[tuple[type[SyncedModel], UUID], RowLookup[Any]] = {}
 
-    async def look_up(self, model: type[ModelT], row_id: UUID) -> RowLookup[ModelT]:
+    async def look_up_row(self, model: type[ModelT], row_id: UUID) -> RowLookup[ModelT]:
         if not self.is_loaded(model, row_id):
             await self.load_rows(model, [row_id])
         return self._lookups[model, row_id]

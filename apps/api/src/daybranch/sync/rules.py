@@ -110,7 +110,7 @@ class TableRules(Generic[ModelT]):
         target_id = edit.fields.get(field_name)
         if target_id is None:
             return
-        lookup = await self.rows.look_up(model, target_id)
+        lookup = await self.rows.look_up_row(model, target_id)
         target = lookup.visible_row
         if not lookup.was_seen:
             raise ChangeRejectedError(RejectionReason.NOT_FOUND, field_name)
@@ -125,7 +125,7 @@ class TableRules(Generic[ModelT]):
         """Returns the target, possibly deleted, of a reference that is required and immutable."""
         if not edit.is_new and edit.is_changing(field_name):
             raise InvalidFieldError(field_name)
-        lookup = await self.rows.look_up(model, edit.get_value(field_name))
+        lookup = await self.rows.look_up_row(model, edit.get_value(field_name))
         if lookup.visible_row is None:
             raise ChangeRejectedError(RejectionReason.NOT_FOUND, field_name)
         return lookup.visible_row

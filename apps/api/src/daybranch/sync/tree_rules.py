@@ -21,7 +21,7 @@ class TreeRules(OwnedTableRules[TreeModelT]):
         await super().prepare_batch(payloads)
         new_parent_ids = set()
         for row_id, fields in payloads:
-            row = (await self.rows.look_up(self.model, row_id)).visible_row
+            row = (await self.rows.look_up_row(self.model, row_id)).visible_row
             if row is not None and fields.get("parent_id") not in (None, row.parent_id):
                 new_parent_ids.add(fields["parent_id"])
         if new_parent_ids:
@@ -37,7 +37,7 @@ class TreeRules(OwnedTableRules[TreeModelT]):
         if edit.is_changing("parent_id") and await self._is_descendant(parent_id, edit.row.id):
             raise ChangeRejectedError(RejectionReason.PARENT_CYCLE)
         if edit.is_restoring:
-            parent = (await self.rows.look_up(self.model, parent_id)).visible_row
+            parent = (await self.rows.look_up_row(self.model, parent_id)).visible_row
             if parent is None or parent.deleted_at is not None:
                 edit.fields["parent_id"] = None
 
@@ -49,7 +49,7 @@ class TreeRules(OwnedTableRules[TreeModelT]):
             path_ids.add(current_id)
             if not self.rows.is_loaded(self.model, current_id):
                 await self._load_paths_to_root([current_id])
-            row = (await self.rows.look_up(self.model, current_id)).visible_row
+            row = (await self.rows.look_up_row(self.model, current_id)).visible_row
             current_id = row.parent_id if row else None
         return ancestor_id in path_ids
 

@@ -32,7 +32,7 @@ class Write:
         """Publishes rows that the ORM does not flush, such as those whose visibility changed."""
         self.changed_ids[model].update(row_ids)
 
-    def update(self, row: WritableModel, fields: Fields) -> None:
+    def update_row(self, row: WritableModel, fields: Fields) -> None:
         """Sets fields that devices also edit, so that an earlier offline edit loses to them."""
         write_fields(row, fields, self.now)
 

@@ -10,7 +10,7 @@ from daybranch.tasks.models import Task, TaskStatus
 from daybranch.teams.teammates import select_teammate_ids
 
 
-async def return_assignments(write: Write, user_ids: Collection[UUID]) -> None:
+async def unassign_former_teammates(write: Write, user_ids: Collection[UUID]) -> None:
     """Ends each assignment to or from `user_ids` whose two sides no longer share a team.
 
     A done task stays done. It loses its assignee too, who could otherwise read later edits.
@@ -22,8 +22,8 @@ async def return_assignments(write: Write, user_ids: Collection[UUID]) -> None:
     )
     changes = {}
     for task in await write.session.scalars(statement):
-        write.update(task, {"assignee_id": None})
+        write.update_row(task, {"assignee_id": None})
         if task.status != TaskStatus.DONE:
-            write.update(task, {"status": TaskStatus.OPEN})
+            write.update_row(task, {"status": TaskStatus.OPEN})
         changes[task.id] = AccessChange(task, task.title, write.now)
     await update_dependents(write, changes)

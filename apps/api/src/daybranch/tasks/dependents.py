@@ -1,4 +1,4 @@
-"""Updates the rows that depend on a task when it is deleted, restored or changes hands."""
+"""Updates the rows that depend on a task when it is deleted, restored or reassigned."""
 
 from collections.abc import Mapping
 from datetime import datetime

@@ -1,4 +1,4 @@
-"""Decides who is told about a change to a task."""
+"""Derives the messages that a change to a task sends, and their recipients."""
 
 from collections.abc import Iterator
 from datetime import date

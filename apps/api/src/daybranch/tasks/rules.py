@@ -21,7 +21,7 @@ from daybranch.tasks.schemas import TaskPayload
 from daybranch.tasks.service import count_open_tasks
 from daybranch.tasks.status import normalize_status
 from daybranch.tasks.subtasks import SubtaskIndex
-from daybranch.teams.teammates import list_teammate_ids
+from daybranch.teams.teammates import load_teammate_ids
 from daybranch.users.limits import get_limits
 from daybranch.users.models import User
 
@@ -88,7 +88,7 @@ class TaskRules(TreeRules[Task]):
         if not edit.is_changing("assignee_id") or edit.fields["assignee_id"] is None:
             return
         if self._teammate_ids is None:
-            self._teammate_ids = await list_teammate_ids(self.session, self.user.id)
+            self._teammate_ids = await load_teammate_ids(self.session, self.user.id)
         if edit.fields["assignee_id"] not in self._teammate_ids:
             raise ChangeRejectedError(RejectionReason.ASSIGNEE_NOT_TEAMMATE)
 

@@ -9,7 +9,7 @@ from daybranch.messages.models import MessageTopic
 from daybranch.messages.service import send_message
 from daybranch.sync.cascades import mark_matching_rows
 from daybranch.sync.write import Write
-from daybranch.tasks.assignments import return_assignments
+from daybranch.tasks.assignments import unassign_former_teammates
 from daybranch.teams.models import MemberStatus, Team, TeamMember, TeamRole
 from daybranch.users.models import User
 
@@ -26,7 +26,7 @@ async def mark_team_changed(write: Write, team_id: UUID) -> None:
     await mark_matching_rows(write, TeamMember, TeamMember.team_id == team_id)
 
 
-async def reveal_invitation(
+async def link_invitation(
     write: Write, team: Team, invitation: TeamMember, *, invitee_id: UUID, inviter: User
 ) -> None:
     invitation.user_id = invitee_id
@@ -51,10 +51,10 @@ async def end_memberships(write: Write, team: Team, members: Sequence[TeamMember
     await mark_team_changed(write, team.id)
     for member in members:
         await write.session.delete(member)
-    await return_assignments(write, [member.user_id for member in members if member.user_id])
+    await unassign_former_teammates(write, [member.user_id for member in members if member.user_id])
 
 
-async def dissolve_team(write: Write, team: Team) -> None:
+async def delete_team_and_members(write: Write, team: Team) -> None:
     await end_memberships(write, team, await list_members(write, team.id))
     await write.session.delete(team)
 
@@ -73,7 +73,7 @@ async def attach_invitations(write: Write) -> None:
             member.user_id = None
             await mark_team_changed(write, member.team_id)
     if user.email_confirmed:
-        await _reveal_pending_invitations(write)
+        await _link_pending_invitations(write)
 
 
 async def leave_all_teams(write: Write) -> None:
@@ -86,7 +86,7 @@ async def leave_all_teams(write: Write) -> None:
             if member.user_id and member is not membership and member.status == MemberStatus.ACTIVE
         ]
         if not successor_ids:
-            await dissolve_team(write, team)
+            await delete_team_and_members(write, team)
             continue
         if membership.role == TeamRole.OWNER:
             await set_team_owner(write, team, successor_ids[0])
@@ -98,7 +98,7 @@ async def _list_memberships(write: Write) -> Sequence[TeamMember]:
     return (await write.session.scalars(select(TeamMember).filter_by(user_id=write.user.id))).all()
 
 
-async def _reveal_pending_invitations(write: Write) -> None:
+async def _link_pending_invitations(write: Write) -> None:
     session = write.session
     team_ids = {member.team_id for member in await _list_memberships(write)}
     statement = select(TeamMember).filter_by(invited_email=write.user.email, user_id=None)
@@ -109,6 +109,4 @@ async def _reveal_pending_invitations(write: Write) -> None:
         else:
             team = await session.get_one(Team, invitation.team_id)
             owner = await session.get_one(User, team.owner_id)
-            await reveal_invitation(
-                write, team, invitation, invitee_id=write.user.id, inviter=owner
-            )
+            await link_invitation(write, team, invitation, invitee_id=write.user.id, inviter=owner)

@@ -14,11 +14,11 @@ from daybranch.teams.errors import (
     TeamMemberLimitError,
 )
 from daybranch.teams.membership import (
-    dissolve_team,
+    delete_team_and_members,
     end_memberships,
+    link_invitation,
     list_members,
     mark_team_changed,
-    reveal_invitation,
     set_team_owner,
 )
 from daybranch.teams.models import MemberStatus, Team, TeamMember, TeamRole
@@ -95,7 +95,7 @@ async def invite_member(write: Write, access: TeamAccess, email: str) -> TeamMem
         select(User.id).filter_by(email=email, email_confirmed=True)
     )
     if invitee_id is not None and invitation.user_id is None:
-        await reveal_invitation(
+        await link_invitation(
             write, access.team, invitation, invitee_id=invitee_id, inviter=write.user
         )
     return invitation
@@ -110,7 +110,7 @@ async def join_team(write: Write, access: TeamAccess) -> None:
     if access.caller.status == MemberStatus.ACTIVE:
         return
     _activate_member(write, access.caller)
-    _message_active_members(write, access.team, access.members, MessageKind.MEMBER_JOINED)
+    _send_to_active_members(write, access.team, access.members, MessageKind.MEMBER_JOINED)
     await mark_team_changed(write, access.team.id)
 
 
@@ -139,8 +139,8 @@ async def transfer_ownership(write: Write, access: TeamAccess, member_id: UUID) 
 
 async def delete_team(write: Write, access: TeamAccess) -> None:
     access.require_owner()
-    _message_active_members(write, access.team, access.members, MessageTopic.MEMBER_REMOVED)
-    await dissolve_team(write, access.team)
+    _send_to_active_members(write, access.team, access.members, MessageTopic.MEMBER_REMOVED)
+    await delete_team_and_members(write, access.team)
 
 
 def _activate_member(write: Write, member: TeamMember) -> None:
@@ -152,11 +152,11 @@ def _activate_member(write: Write, member: TeamMember) -> None:
 async def _remove_non_owner(write: Write, team: Team, member: TeamMember) -> None:
     if member.role == TeamRole.OWNER:
         raise OwnerCannotLeaveError(team.id)
-    _message_active_members(write, team, [member], MessageTopic.MEMBER_REMOVED)
+    _send_to_active_members(write, team, [member], MessageTopic.MEMBER_REMOVED)
     await end_memberships(write, team, [member])
 
 
-def _message_active_members(
+def _send_to_active_members(
     write: Write,
     team: Team,
     members: Sequence[TeamMember],

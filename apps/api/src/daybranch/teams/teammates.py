@@ -22,5 +22,5 @@ def select_teammate_ids(user_id: UUID | SQLColumnExpression[UUID]) -> Select[UUI
     )
 
 
-async def list_teammate_ids(session: AsyncSession, user_id: UUID) -> set[UUID | None]:
+async def load_teammate_ids(session: AsyncSession, user_id: UUID) -> set[UUID | None]:
     return set(await session.scalars(select_teammate_ids(user_id)))

@@ -17,7 +17,7 @@ from daybranch.imports.parsers.ical_properties import (
     read_shared_properties,
 )
 from daybranch.imports.parsers.reminders import set_reminder
-from daybranch.imports.parsers.values import MINUTE, get_date, localize, to_instant
+from daybranch.imports.parsers.values import MINUTE, convert_to_instant, get_date, localize_datetime
 from daybranch.imports.schemas import ImportWarningCode
 
 
@@ -29,13 +29,13 @@ class EventStart:
     """In the event's own zone. An all-day event starts at midnight in UTC."""
     is_all_day: bool
 
-    def resolve(self, value: date) -> datetime:
+    def resolve_instant(self, value: date) -> datetime:
         """Returns the instant of `value`, taking a missing time or zone from the start."""
         if self.is_all_day:
-            return to_instant(get_date(value), UTC)
+            return convert_to_instant(get_date(value), UTC)
         if not isinstance(value, datetime):
             value = datetime.combine(value, self.local_time.time())
-        return to_instant(value, self.local_time.tzinfo or UTC)
+        return convert_to_instant(value, self.local_time.tzinfo or UTC)
 
 
 def read_event(
@@ -63,9 +63,9 @@ def read_event(
         task_key=get_text(component, TASK_PROPERTY) or None,
     )
     if end := read_end(component, "DTEND", start.local_time, event, batch):
-        if start.resolve(end) < event.start:
+        if start.resolve_instant(end) < event.start:
             batch.report_invalid_value(event, "End", str(end))
-        event.end = max(event.end, start.resolve(end))
+        event.end = max(event.end, start.resolve_instant(end))
     read_shared_properties(component, event, source, batch)
     if status == "TENTATIVE":
         batch.add_detail(event, "Status", batch.translate_label("Tentative"))
@@ -96,5 +96,5 @@ def _get_start(component: Component, source: CalendarSource) -> EventStart | Non
     # Outlook writes an all-day event as local midnight with this flag.
     is_flagged_all_day = get_text(component, "X-MICROSOFT-CDO-ALLDAYEVENT").upper() == "TRUE"
     if is_flagged_all_day or not isinstance(value, datetime):
-        return EventStart(localize(get_date(value), UTC), is_all_day=True)
-    return EventStart(localize(value, source.zone), is_all_day=False)
+        return EventStart(localize_datetime(get_date(value), UTC), is_all_day=True)
+    return EventStart(localize_datetime(value, source.zone), is_all_day=False)

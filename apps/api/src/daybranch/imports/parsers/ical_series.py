@@ -63,8 +63,10 @@ def _add_master(
         return
     event, start = result
     exclusions = [*_read_date_list(component, "EXDATE", event, batch), *overridden_starts]
-    excluded_starts = {start.resolve(value) for value in exclusions}
-    extra_starts = set(map(start.resolve, _read_date_list(component, "RDATE", event, batch)))
+    excluded_starts = {start.resolve_instant(value) for value in exclusions}
+    extra_starts = set(
+        map(start.resolve_instant, _read_date_list(component, "RDATE", event, batch))
+    )
     if exclusion_rule := get_text(component, "EXRULE"):
         batch.report_invalid_value(event, "Repeat", f"EXRULE:{exclusion_rule}")
 
@@ -114,11 +116,11 @@ def _expand_rule(recurrence: object, start: EventStart, now: datetime) -> list[d
     for until in recurrence.get("UNTIL", []):
         until_time = until if isinstance(until, datetime) else datetime.combine(until, time.max)
         if is_storable_date(until_time):
-            last_start = min(last_start, start.resolve(until_time))
+            last_start = min(last_start, start.resolve_instant(until_time))
     # dateutil refuses an UNTIL whose type differs from DTSTART's, which real files have.
     endless_rule = _format_rule(recurrence, without={"UNTIL"})
     local_starts = rrulestr(endless_rule, dtstart=start.local_time.replace(tzinfo=None))
-    starts = map(start.resolve, islice(local_starts, _MAX_SCANNED_OCCURRENCES))
+    starts = map(start.resolve_instant, islice(local_starts, _MAX_SCANNED_OCCURRENCES))
     return list(takewhile(lambda instant: instant <= last_start, starts))
 
 
@@ -138,7 +140,7 @@ def _add_expanded_series(
     event: ParsedEvent, start: EventStart, all_starts: set[datetime], batch: ImportBatch
 ) -> None:
     starts = sorted(all_starts)
-    # When there are too many, past occurrences give way to upcoming ones.
+    # Above `MAX_EXPANDED_OCCURRENCES`, past occurrences are dropped before upcoming ones.
     excess_count = max(0, len(starts) - MAX_EXPANDED_OCCURRENCES)
     first_index = min(excess_count, bisect_left(starts, batch.options.now))
     kept_starts = starts[first_index : first_index + MAX_EXPANDED_OCCURRENCES]

@@ -21,7 +21,7 @@ from daybranch.imports.parsers.task_fields import (
     set_task_dates,
     set_task_rule,
 )
-from daybranch.imports.parsers.values import find_iana_zone, to_instant
+from daybranch.imports.parsers.values import convert_to_instant, find_iana_zone
 
 # Apps with three levels write 1, 5 and 9; 0 means none.
 _PRIORITIES = {"1": 1, "2": 1, "3": 2, "4": 2, "5": 3, "6": 4, "7": 4, "8": 4, "9": 4, "0": 4}
@@ -71,6 +71,6 @@ def _read_completion(
     status = get_text(component, "STATUS").upper()
     completed = read_date_value(component, "COMPLETED", task, batch)
     if status == "COMPLETED" or (completed and not status):
-        task.completed_at = to_instant(completed or batch.options.now, source.zone)
+        task.completed_at = convert_to_instant(completed or batch.options.now, source.zone)
     elif status == "CANCELLED":
         cancel_task(task, batch)

@@ -3,7 +3,12 @@ from datetime import UTC, date, datetime, timedelta, tzinfo
 
 from daybranch.imports.items import SchedulableItem
 from daybranch.imports.parsers.batch import ImportBatch
-from daybranch.imports.parsers.values import MINUTE, is_storable_date, localize, to_instant
+from daybranch.imports.parsers.values import (
+    MINUTE,
+    convert_to_instant,
+    is_storable_date,
+    localize_datetime,
+)
 from daybranch.imports.schemas import ImportWarningCode
 from daybranch.sync.base_schemas import MAX_DURATION_MINUTES
 
@@ -32,12 +37,12 @@ def _apply_trigger(
     if isinstance(trigger, datetime):
         if not is_storable_date(trigger):
             return False
-        item.reminder_at = to_instant(trigger, zone)
+        item.reminder_at = convert_to_instant(trigger, zone)
     elif trigger is None or start is None or abs(trigger) > MAX_TRIGGER_OFFSET:
         return False
     # The app applies `reminder_minutes_before` only to an item that starts at a time of day.
     elif trigger <= timedelta(0) and isinstance(start, datetime):
         item.reminder_minutes_before = -trigger // MINUTE
     else:
-        item.reminder_at = (localize(start, zone) + trigger).astimezone(UTC)
+        item.reminder_at = (localize_datetime(start, zone) + trigger).astimezone(UTC)
     return True

@@ -26,7 +26,7 @@ from daybranch.imports.parsers.task_fields import (
     set_task_rule,
 )
 from daybranch.imports.parsers.task_tree import TaskReference, link_parents, sort_parents_first
-from daybranch.imports.parsers.values import parse_number, to_instant
+from daybranch.imports.parsers.values import convert_to_instant, parse_number
 from daybranch.sync.base_schemas import MAX_DURATION_MINUTES
 
 LAYOUT = CsvLayout(vocabulary.ALIASES_BY_COLUMN, required_columns=frozenset({"title"}))
@@ -55,7 +55,7 @@ def parse_task_rows(rows: Sequence[CsvRow], batch: ImportBatch) -> None:
         references.append(TaskReference(task, row["id"], row["parent id"]))
     link_parents(references, batch.warnings)
 
-    # A task's key depends on its parent's, so line numbers stand in until the tree is known.
+    # A task's key depends on its parent's, so it is the line number until the tree is known.
     tasks_by_line = {task.key: task for task, _, _ in references}
     for task in sort_parents_first(list(tasks_by_line.values()), batch.warnings):
         task.parent_key = tasks_by_line[task.parent_key].key if task.parent_key else None
@@ -103,7 +103,7 @@ def _read_dates(row: CsvRow, task: ParsedTask, zone: ZoneInfo, dates: DateReader
     if defer_until := dates.read(row["defer until"], task):
         task.defer_until_date = get_local_date(defer_until, zone)
     if reminder := dates.read(row["reminder at"], task):
-        task.reminder_at = to_instant(reminder, zone)
+        task.reminder_at = convert_to_instant(reminder, zone)
 
 
 def _read_block(
@@ -112,9 +112,9 @@ def _read_block(
     start = dates.read(row["scheduled start"], task)
     end = dates.read(row["scheduled end"], task)
     if start:
-        schedule_task(task, to_instant(start, zone))
-    if start and end and to_instant(end, zone) > to_instant(start, zone):
-        task.scheduled_end = to_instant(end, zone)
+        schedule_task(task, convert_to_instant(start, zone))
+    if start and end and convert_to_instant(end, zone) > convert_to_instant(start, zone):
+        task.scheduled_end = convert_to_instant(end, zone)
     elif end:
         batch.report_invalid_value(task, "End", row["scheduled end"])
 
@@ -136,7 +136,7 @@ def _read_completion(
     if has_year(status) and not completed_text:
         status, completed_text = "", status
     completed = dates.read(completed_text, task)
-    task.completed_at = to_instant(completed, zone) if completed else None
+    task.completed_at = convert_to_instant(completed, zone) if completed else None
     if normalize_keyword(status) in vocabulary.CANCELLED_STATUSES:
         cancel_task(task, batch)
         return

@@ -10,12 +10,12 @@ from daybranch.imports.parsers.batch import ImportBatch
 from daybranch.imports.parsers.csv_table import CsvRow
 from daybranch.imports.parsers.keywords import normalize_keyword
 from daybranch.imports.parsers.values import (
+    convert_to_instant,
     find_iana_zone,
     get_date,
     is_storable_rule,
     parse_integer,
     parse_number,
-    to_instant,
 )
 from daybranch.imports.schemas import ImportWarningCode
 
@@ -40,14 +40,14 @@ def set_task_dates(task: ParsedTask, start: date | None, due: date | None, zone:
     """A time of day becomes a block, and a start on an earlier day defers the task."""
     task.due_date = get_local_date(due, zone) if due else None
     if isinstance(start, datetime) and isinstance(due, datetime):
-        duration = to_instant(due, zone) - to_instant(start, zone)
+        duration = convert_to_instant(due, zone) - convert_to_instant(start, zone)
         if timedelta(0) < duration <= MAX_BLOCK_DURATION:
-            schedule_task(task, to_instant(start, zone), duration)
+            schedule_task(task, convert_to_instant(start, zone), duration)
             return
     if isinstance(due, datetime):
-        schedule_task(task, to_instant(due, zone))
+        schedule_task(task, convert_to_instant(due, zone))
     elif isinstance(start, datetime):
-        schedule_task(task, to_instant(start, zone))
+        schedule_task(task, convert_to_instant(start, zone))
         return
     if start and get_local_date(start, zone) != task.due_date:
         task.defer_until_date = get_local_date(start, zone)

@@ -23,7 +23,7 @@ from daybranch.imports.parsers.task_fields import (
     set_task_rule,
 )
 from daybranch.imports.parsers.task_tree import TaskReference, link_parents
-from daybranch.imports.parsers.values import parse_integer, to_instant
+from daybranch.imports.parsers.values import convert_to_instant, parse_integer
 
 _COLUMNS = (
     "folder_name list_name title kind tags content is_check_list start_date due_date reminder "
@@ -74,7 +74,7 @@ def _read_task(row: CsvRow, dates: DateReader, batch: ImportBatch) -> ParsedTask
     status = read_choice(row["status"], _STATUSES, "Status", task, batch)
     if status in {"done", "abandoned"}:
         completed = dates.read(row["completed_time"], task)
-        task.completed_at = to_instant(completed or batch.options.now, zone)
+        task.completed_at = convert_to_instant(completed or batch.options.now, zone)
     if status == "abandoned":
         cancel_task(task, batch)
     batch.add_detail(task, "Tags", row["tags"])

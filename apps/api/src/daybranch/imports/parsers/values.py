@@ -43,15 +43,15 @@ def get_date(value: date) -> date:
     return value.date() if isinstance(value, datetime) else value
 
 
-def localize(value: date, zone: tzinfo) -> datetime:
+def localize_datetime(value: date, zone: tzinfo) -> datetime:
     """Reads a date as midnight, and a naive datetime as wall-clock time, in `zone`."""
     if not isinstance(value, datetime):
         return datetime.combine(value, time.min, zone)
     return value if value.tzinfo else value.replace(tzinfo=zone)
 
 
-def to_instant(value: date, zone: tzinfo) -> datetime:
-    return localize(value, zone).astimezone(UTC)
+def convert_to_instant(value: date, zone: tzinfo) -> datetime:
+    return localize_datetime(value, zone).astimezone(UTC)
 
 
 def parse_number(text: str) -> float | None:
