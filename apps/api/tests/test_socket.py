@@ -4,14 +4,18 @@ from contextlib import AsyncExitStack
 
 import pytest
 from sqlalchemy import delete, text
-from websockets.asyncio.client import connect
 
 from daybranch.auth.models import AuthSession
 from daybranch.realtime.listener import APPLICATION_NAME
 from tests.support.auth import NEW_PASSWORD, PASSWORD, sign_in
 from tests.support.changes import build_create
 from tests.support.polling import TIMEOUT_SECONDS
-from tests.support.sockets import open_authenticated_socket, receive_frame, receive_pending_events
+from tests.support.sockets import (
+    connect_socket,
+    open_authenticated_socket,
+    receive_frame,
+    receive_pending_events,
+)
 from tests.support.teams import create_team, send_invitation
 
 
@@ -89,7 +93,7 @@ async def test_ping_is_answered_after_an_unknown_frame(account, open_socket):
 
 @pytest.mark.parametrize("frame", ['{"token": "forged"}', '{"token": 1}', "[]", "{", b"\x00"])
 async def test_first_frame_without_a_valid_token_closes_the_socket(socket_url, frame):
-    async with connect(socket_url, proxy=None) as websocket:
+    async with connect_socket(socket_url) as websocket:
         await websocket.send(frame)
 
         assert await wait_for_close_code(websocket) == 4401
@@ -98,7 +102,7 @@ async def test_first_frame_without_a_valid_token_closes_the_socket(socket_url, f
 async def test_socket_that_sends_no_token_times_out(socket_url, monkeypatch):
     monkeypatch.setattr("daybranch.realtime.router.TOKEN_TIMEOUT_SECONDS", 0)
 
-    async with connect(socket_url, proxy=None) as websocket:
+    async with connect_socket(socket_url) as websocket:
         assert await wait_for_close_code(websocket) == 4408
 
 

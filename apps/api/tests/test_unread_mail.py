@@ -1,10 +1,9 @@
-from datetime import timedelta
 from unittest.mock import patch
 
 import pytest
 
-from daybranch.clock import get_current_time
 from daybranch.messages.jobs import email_unread_messages
+from tests.support.clock import get_time_after
 from tests.support.teams import list_messages
 
 
@@ -13,7 +12,7 @@ def run_job(job_context, mailer):
     async def run(*, minutes):
         """Runs the job `minutes` from now and returns the e-mails that it sent."""
         mailer.sent.clear()
-        await email_unread_messages(job_context, get_current_time() + timedelta(minutes=minutes))
+        await email_unread_messages(job_context, get_time_after(minutes=minutes))
         return mailer.sent
 
     return run

@@ -81,7 +81,7 @@ async def test_a_confirmation_token_cannot_reset_the_password(client, mailer):
     assert get_error(response) == (400, "invalid_token")
 
 
-async def test_a_short_password_does_not_spend_the_token(client, token):
+async def test_a_short_password_does_not_consume_the_token(client, token):
     assert (await reset_password(client, token, "short")).status_code == 422
     assert (await reset_password(client, token)).status_code == 200
 

@@ -7,7 +7,9 @@ from sqlalchemy import make_url, select, text
 
 from daybranch.main import create_app
 from daybranch.users.models import User
-from tests.support.changes import build_create
+from dev.databases import build_sibling_url
+from dev.server import LOG_RENDERER
+from tests.support.changes import build_create, create_id
 from tests.support.polling import wait_until
 from tests.support.responses import get_error
 from tests.support.sockets import open_authenticated_socket, receive_frame
@@ -40,7 +42,9 @@ async def push_and_lose_connection(account, change, session_factory):
 
 
 async def request_health(settings, database_url):
-    app = create_app(settings.model_copy(update={"database_url": database_url}))
+    app = create_app(
+        settings.model_copy(update={"database_url": database_url}), log_renderer=LOG_RENDERER
+    )
     async with app.router.lifespan_context(app):
         client = AsyncClient(transport=ASGITransport(app), headers={"Origin": settings.public_url})
         return await client.get("http://api/health")
@@ -83,6 +87,12 @@ async def test_a_socket_resumes_after_every_connection_was_lost(
 
 async def test_an_unreachable_database_is_answered_with_503(settings, unreachable_database_url):
     response = await request_health(settings, unreachable_database_url)
+
+    assert get_error(response) == (503, "service_unavailable")
+
+
+async def test_a_missing_database_is_answered_with_503(settings):
+    response = await request_health(settings, build_sibling_url(create_id()))
 
     assert get_error(response) == (503, "service_unavailable")
 

@@ -6,15 +6,11 @@ from uuid import uuid4
 import pytest
 
 from tests.exports.requests import read_export
+from tests.support.files import upload_version
 
 
 async def read_csv(account, name):
     return list(csv.DictReader(StringIO((await read_export(account))[name].decode("utf-8-sig"))))
-
-
-async def upload_version(account, file_id, content):
-    files = {"file": ("отчёт.pdf", content)}
-    (await account.client.post(f"/files/{file_id}/versions", files=files)).raise_for_status()
 
 
 async def test_the_json_holds_the_rows_that_a_device_pulls(account):
@@ -71,8 +67,8 @@ async def test_text_never_becomes_a_formula(account, text):
 
 async def test_every_file_version_is_exported(account):
     file_id = uuid4()
-    await upload_version(account, file_id, b"first")
-    await upload_version(account, file_id, b"second")
+    await upload_version(account, file_id, b"first", filename="отчёт.pdf")
+    await upload_version(account, file_id, b"second", filename="отчёт.pdf")
 
     members = await read_export(account)
 

@@ -10,6 +10,7 @@ from daybranch.files.storage import FileStorage
 from tests.support.changes import create_id
 from tests.support.clock import get_time_after
 from tests.support.files import download_version, upload_version
+from tests.support.polling import TIMEOUT_SECONDS
 from tests.support.responses import get_error
 
 DISK_FULL_ERROR = OSError(errno.ENOSPC, "No space left on device")
@@ -60,13 +61,13 @@ async def test_an_unreachable_bucket_is_answered_with_503(account):
 
 
 async def test_the_user_can_push_during_an_upload(account):
-    with intercept_upload(lambda: asyncio.wait_for(account.create("tasks"), timeout=10)):
+    with intercept_upload(lambda: asyncio.wait_for(account.create("tasks"), TIMEOUT_SECONDS)):
         await upload_version(account)
 
     assert len(await account.pull_rows("tasks")) == 1
 
 
-async def test_the_cleanup_job_spares_an_upload_in_progress(account, job_context):
+async def test_the_cleanup_job_keeps_an_upload_in_progress(account, job_context):
     file_id = create_id()
 
     with intercept_upload(lambda: delete_due_objects(job_context, get_time_after(minutes=5))):

@@ -6,6 +6,7 @@ import pytest
 from daybranch.users.limits import MAX_IMPORT_BYTES
 from tests.imports.files import build_calendar, build_card, build_event
 from tests.imports.requests import import_file, post_import
+from tests.support.responses import get_error
 
 NESTED_TASKS = "id,parent id,title,context\n1,,Shed,Home / Yard\n2,1,Roof,Home / Yard"
 FILES_BY_FORMAT = {
@@ -193,13 +194,13 @@ async def test_a_failure_after_the_inserts_leaves_no_rows(account):
 async def test_a_wrong_file_is_refused_with_its_cause(account):
     response = await post_import(account, "Dear Ida")
 
-    assert (response.status_code, response.json()["code"]) == (422, "import_unrecognized")
+    assert get_error(response) == (422, "import_unrecognized")
 
 
 async def test_a_file_over_20_mb_is_refused(account):
     response = await post_import(account, b"x" * (MAX_IMPORT_BYTES + 1))
 
-    assert (response.status_code, response.json()["code"]) == (413, "import_too_large")
+    assert get_error(response) == (413, "import_too_large")
 
 
 async def test_a_file_that_takes_too_long_to_parse_is_refused(account):

@@ -39,7 +39,7 @@ def test_an_invitation_names_the_inviter_and_the_team(locale):
     assert_mentions(build_invitation(locale), "Ana Novak", "Studio North", f"{PUBLIC_URL}/team")
 
 
-def test_an_invitation_to_a_newcomer_opens_sign_up_with_the_address():
+def test_an_invitation_without_an_account_opens_sign_up_with_the_address():
     mail = build_invitation(has_account=False)
 
     assert_mentions(mail, f"{PUBLIC_URL}/sign-up?email=sam%40example.com")

@@ -1,8 +1,7 @@
-from datetime import timedelta
 from uuid import uuid4
 
-from daybranch.clock import get_current_time
 from daybranch.schemas import format_instant
+from tests.support.clock import get_time_after
 
 START = "2027-01-12T09:00:00.000Z"
 END = "2027-01-12T10:00:00.000Z"
@@ -24,7 +23,7 @@ def create_id():
 
 def build_instant(**offset):
     """Returns the current time plus `offset`, which takes the arguments of `timedelta`."""
-    return format_instant(get_current_time() + timedelta(**offset))
+    return format_instant(get_time_after(**offset))
 
 
 def build_update(table, row_id, **fields):

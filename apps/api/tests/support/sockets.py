@@ -7,9 +7,13 @@ from websockets.asyncio.client import connect
 from tests.support.polling import TIMEOUT_SECONDS
 
 
+def connect_socket(socket_url):
+    return connect(socket_url, proxy=None, open_timeout=TIMEOUT_SECONDS)
+
+
 @asynccontextmanager
 async def open_authenticated_socket(socket_url, account):
-    async with connect(socket_url, proxy=None, open_timeout=TIMEOUT_SECONDS) as websocket:
+    async with connect_socket(socket_url) as websocket:
         await websocket.send(json.dumps({"token": account.token}))
         assert await receive_frame(websocket) == {"type": "ready"}
         # Notifications arrive in order, so this drains those of the test's setup.

@@ -1,12 +1,11 @@
-from datetime import timedelta
 from random import Random
 from uuid import UUID
 
 import pytest
 
-from daybranch.clock import get_current_time
 from daybranch.sync.purge import purge_deleted_rows
 from tests.support.changes import START, build_create, build_delete, build_update
+from tests.support.clock import get_time_after
 from tests.support.files import create_file
 from tests.support.teams import create_team
 
@@ -82,7 +81,7 @@ async def test_incremental_pulls_converge_on_a_first_pull(create_account, job_co
         )
         await replica.pull()
     await accounts[1].client.post(f"/teams/{team_id}/leave")
-    await purge_deleted_rows(job_context, get_current_time() + timedelta(days=31))
+    await purge_deleted_rows(job_context, get_time_after(days=31))
 
     for replica in replicas:
         assert await replica.pull() == await Replica(replica.account).pull()

@@ -7,13 +7,8 @@ from daybranch.clock import get_current_time
 from daybranch.sync.locks import lock_related_users
 from daybranch.sync.write import begin_write
 from daybranch.teams.service import get_team_access, invite_member
+from tests.support.polling import wait_until
 from tests.support.teams import create_team
-
-
-async def wait_until_blocked(session, backend_pid):
-    async with asyncio.timeout(20):
-        while not await session.scalar(select(func.pg_blocking_pids(backend_pid))):
-            pass
 
 
 async def test_lock_covers_a_user_who_was_invited_during_the_wait(
@@ -31,7 +26,7 @@ async def test_lock_covers_a_user_who_was_invited_during_the_wait(
         lock_task = asyncio.create_task(
             lock_related_users(waiting_session, user_id, invited_email=None)
         )
-        await wait_until_blocked(session, waiting_pid)
+        await wait_until(lambda: session.scalar(select(func.pg_blocking_pids(waiting_pid))))
         await session.commit()
 
         assert UUID(invitee.id) in await lock_task

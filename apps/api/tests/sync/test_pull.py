@@ -12,6 +12,7 @@ from daybranch.sync.schemas import PullResponse, TableName
 from daybranch.sync.write import begin_write
 from daybranch.tasks.models import Task
 from tests.support.changes import END, START, build_create, build_instant
+from tests.support.responses import get_error
 
 
 async def test_first_pull_holds_every_table_and_only_the_caller(account, create_account):
@@ -154,7 +155,7 @@ async def test_user_row_has_the_free_limits_once_a_trial_has_ended(create_accoun
 async def test_malformed_cursor_is_an_invalid_request(account, since):
     response = await account.client.get("/sync", params={"since": since})
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")
 
 
 @pytest.mark.parametrize("method", ["GET", "POST"])

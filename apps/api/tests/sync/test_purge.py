@@ -1,21 +1,17 @@
-from datetime import timedelta
-
 import pytest
 from sqlalchemy import func, select
 
-from daybranch.clock import get_current_time
 from daybranch.sync.applied_changes import purge_applied_changes
 from daybranch.sync.models import AppliedChange
 from daybranch.sync.purge import purge_deleted_rows
 from tests.support.changes import build_create, list_reasons
+from tests.support.clock import get_time_after
 from tests.support.files import create_file
 
 
 @pytest.fixture
 def run_purge(job_context):
-    return lambda *, days: purge_deleted_rows(
-        job_context, get_current_time() + timedelta(days=days)
-    )
+    return lambda *, days: purge_deleted_rows(job_context, get_time_after(days=days))
 
 
 @pytest.fixture
@@ -93,7 +89,7 @@ async def test_diary_entry_for_a_purged_task_is_kept_without_it(account, purged_
 async def test_applied_change_ids_are_kept_for_180_days(account, job_context, days, expected_count):
     await account.create("tasks")
 
-    await purge_applied_changes(job_context, get_current_time() + timedelta(days=days))
+    await purge_applied_changes(job_context, get_time_after(days=days))
 
     async with job_context.session_factory() as session:
         assert await session.scalar(select(func.count(AppliedChange.change_id))) == expected_count

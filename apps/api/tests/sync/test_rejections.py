@@ -152,7 +152,7 @@ async def test_batch_of_501_changes_is_refused_with_the_limit(account):
     assert "500" in response.json()["detail"]
 
 
-async def test_payload_with_countless_fields_is_rejected_as_a_whole(account):
+async def test_payload_with_1000_fields_is_rejected_as_a_whole(account):
     change = build_create("tasks", **{f"field{index}": 0 for index in range(1000)})
 
     assert list_invalid_fields(await account.push(change)) == ["payload"]

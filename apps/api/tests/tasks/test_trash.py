@@ -138,7 +138,7 @@ async def test_delete_covers_a_subtree_that_the_same_batch_moved_under_the_task(
     assert (await account.pull_row("tasks", subtask_id))["deletedAt"] is not None
 
 
-async def test_delete_spares_a_subtask_that_the_same_batch_moved_away(account):
+async def test_delete_keeps_a_subtask_that_the_same_batch_moved_away(account):
     parent_id = await account.create("tasks")
     subtask_id = await account.create("tasks", parentId=parent_id)
 
