@@ -7,6 +7,7 @@ from uuid import uuid4
 import pytest
 import uvicorn
 from httpx import ASGITransport, AsyncClient
+from pwdlib import PasswordHash
 from sqlalchemy import text
 
 from daybranch.auth.sessions import create_auth_session
@@ -20,7 +21,7 @@ from daybranch.users.models import User
 from dev.databases import create_temporary_database
 from dev.server import LOG_RENDERER
 from tests.support.account import Account
-from tests.support.auth import EMAIL, PASSWORD_HASH
+from tests.support.auth import EMAIL, MINIMUM_COST_HASHER, PASSWORD_HASH
 from tests.support.mailer import RecordingMailer
 from tests.support.teams import create_team
 
@@ -69,7 +70,13 @@ async def server_address(running_app):
 
 
 @pytest.fixture
-async def app(running_app):
+def minimum_cost_hashing():
+    with patch("daybranch.auth.passwords._hasher", PasswordHash([MINIMUM_COST_HASHER])):
+        yield
+
+
+@pytest.fixture
+async def app(running_app, minimum_cost_hashing):
     """The server, with an empty database."""
     async with running_app.state.session_factory.begin() as session:
         await session.execute(text(f"DO $$ BEGIN {' '.join(DELETE_STATEMENTS)} END $$"))

@@ -3,9 +3,16 @@ from sqlalchemy import text
 
 from tests.support.changes import build_create
 from tests.support.polling import wait_until
+from tests.support.server_process import run_server_process
 from tests.support.sockets import open_authenticated_socket
 
 PRIVATE_TEXT = "biopsy"
+
+
+@pytest.fixture(scope="module")
+async def server(settings, tmp_path_factory):
+    async with run_server_process(settings, tmp_path_factory.mktemp("logs")) as process:
+        yield process
 
 
 @pytest.fixture
@@ -27,10 +34,7 @@ async def wait_for_records(server, response):
     return server.list_log_records(request_id=request_id)
 
 
-async def test_the_request_id_of_a_failure_leads_to_its_cause(
-    account, start_server, failing_change
-):
-    server = await start_server()
+async def test_the_request_id_of_a_failure_leads_to_its_cause(account, server, failing_change):
     client = server.connect_account(account).client
 
     response = await client.post("/sync", json={"changes": [failing_change]})
@@ -40,8 +44,7 @@ async def test_the_request_id_of_a_failure_leads_to_its_cause(
     assert "fault" in [error.get("constraint_name") for error in failure["exceptions"]]
 
 
-async def test_the_log_holds_no_token_and_no_user_text(account, start_server, failing_change):
-    server = await start_server()
+async def test_the_log_holds_no_token_and_no_user_text(account, server, failing_change):
     client = server.connect_account(account).client
     feed_path = (await client.post("/calendar-feed")).json()["path"]
 

@@ -21,10 +21,10 @@ async def has_no_due_email(session_factory):
 
 
 async def test_a_push_to_one_process_reaches_a_socket_of_the_other(account, start_server):
-    first, second = await asyncio.gather(start_server(), start_server())
+    other_server = await start_server()
 
-    async with open_authenticated_socket(f"ws://{second.address}/ws", account) as websocket:
-        task_id = await first.connect_account(account).create("tasks")
+    async with open_authenticated_socket(f"ws://{other_server.address}/ws", account) as websocket:
+        task_id = await account.create("tasks")
 
         assert await receive_frame(websocket) == {"type": "task_changed", "id": task_id}
 

@@ -5,8 +5,9 @@ from pwdlib.hashers.argon2 import Argon2Hasher
 EMAIL = "ana@example.com"
 PASSWORD = "correct horse battery"
 NEW_PASSWORD = "a different password"
-# A hash carries its own cost, so this one verifies in microseconds.
-PASSWORD_HASH = Argon2Hasher(time_cost=1, memory_cost=8, parallelism=1).hash(PASSWORD)
+# The production parameters take 64 MiB and a noticeable CPU time for each hash.
+MINIMUM_COST_HASHER = Argon2Hasher(time_cost=1, memory_cost=8, parallelism=1)
+PASSWORD_HASH = MINIMUM_COST_HASHER.hash(PASSWORD)
 
 
 async def sign_up(client, **fields):
