@@ -3,6 +3,8 @@ from datetime import timedelta
 import pytest
 from icalendar import Calendar
 
+from tests.support.auth import get_link_token, request_password_reset, reset_password
+
 BLOCK = {"scheduledStart": "2027-03-01T09:00:00Z", "scheduledEnd": "2027-03-01T10:00:00Z"}
 
 
@@ -75,6 +77,19 @@ async def test_a_revoked_address_stays_invalid_after_a_new_one_is_created(accoun
     await create_feed(account)
 
     assert (await client.get(revoked_path)).status_code == 404
+
+
+@pytest.mark.parametrize(("email_confirmed", "expected_status"), [(False, 404), (True, 200)])
+async def test_a_password_reset_revokes_the_feed_only_of_an_unconfirmed_account(
+    create_account, client, mailer, email_confirmed, expected_status
+):
+    account = await create_account(email_confirmed=email_confirmed)
+    path = await create_feed(account)
+
+    await request_password_reset(client, account.email)
+    (await reset_password(client, get_link_token(mailer.sent[-1]))).raise_for_status()
+
+    assert (await client.get(path)).status_code == expected_status
 
 
 @pytest.mark.parametrize("signature", ["", "0" * 32, "é"])

@@ -10,6 +10,7 @@ from daybranch.auth.models import AuthSession, TokenPurpose
 from daybranch.auth.passwords import hash_password, verify_password_attempt
 from daybranch.auth.revocation import revoke_auth_sessions
 from daybranch.auth.schemas import SignUpRequest
+from daybranch.calendar_feed.service import revoke_feed
 from daybranch.mail.mailer import OutgoingMail
 from daybranch.mail.templates import build_confirmation_mail, build_password_reset_mail
 from daybranch.rate_limits.service import (
@@ -100,13 +101,17 @@ async def reset_password(
     session: AsyncSession, token: str, password: str, *, now: datetime
 ) -> User:
     # Refuses a bad token before the expensive hash, and frees the connection during it.
-    await get_token_user(session, token, TokenPurpose.RESET_PASSWORD, now=now)
+    user = await get_token_user(session, token, TokenPurpose.RESET_PASSWORD, now=now)
+    was_confirmed = user.email_confirmed
     await session.commit()
     password_hash = await hash_password(password)
 
     user = await _consume_token(session, token, TokenPurpose.RESET_PASSWORD, now=now)
     user.password_hash = password_hash
     await revoke_auth_sessions(session, AuthSession.user_id == user.id)
+    if not was_confirmed:
+        # Somebody else may have signed up with this address and kept the feed's token.
+        await revoke_feed(session, user.id)
     return user
 
 
