@@ -13,6 +13,7 @@ class CommentRules(TableRules[Comment]):
     model = Comment
     payload_adapter = TypeAdapter(CommentPayload)
     required_fields = ("task_id", "body")
+    references = (("task_id", Task),)
 
     def get_initial_fields(self) -> Fields:
         return {"author_id": self.user.id, "author_name": self.user.display_name}

@@ -16,6 +16,7 @@ class DiaryEntryRules(OwnedTableRules[DiaryEntry]):
     model = DiaryEntry
     payload_adapter = TypeAdapter(DiaryEntryPayload)
     required_fields = ("start", "end")
+    references = (("task_id", Task),)
 
     async def validate_edit(self, edit: Edit[DiaryEntry]) -> None:
         start, end = edit.get_value("start"), edit.get_value("end")

@@ -17,6 +17,7 @@ class EventRules(OwnedTableRules[Event]):
     model = Event
     payload_adapter = TypeAdapter(EventPayload)
     required_fields = ("title", "start", "end")
+    references = (("context_id", Context), ("contact_id", Contact), ("task_id", Task))
     update_only_fields = (exclusions.PATCH_FIELD,)
 
     async def validate_edit(self, edit: Edit[Event]) -> None:

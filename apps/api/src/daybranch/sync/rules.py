@@ -68,6 +68,8 @@ class TableRules(Generic[ModelT]):
     """The fields that a create must hold. `None` if devices cannot create rows."""
     update_only_fields: ClassVar[tuple[str, ...]] = ()
     """The payload fields that patch a stored value, which a create must not hold."""
+    references: ClassVar[tuple[tuple[str, type[OwnedModel]], ...]] = ()
+    """The fields that hold the id of another row, each with the model of that row."""
 
     def __init__(self, write: Write, rows: RowCache) -> None:
         self.write = write
@@ -78,6 +80,9 @@ class TableRules(Generic[ModelT]):
     async def prepare_batch(self, payloads: Sequence[RowPayload]) -> None:
         """Loads in bulk the rows that the batch's changes to this table will need."""
         await self.rows.load_rows(self.model, (row_id for row_id, _ in payloads))
+        for field_name, model in self.references:
+            target_ids = (fields.get(field_name) for _, fields in payloads)
+            await self.rows.load_rows(model, filter(None, target_ids))
 
     def get_initial_fields(self) -> Fields:
         """Returns the fields that the server sets on a new row."""

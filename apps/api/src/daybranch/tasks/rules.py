@@ -32,6 +32,7 @@ class TaskRules(TreeRules[Task]):
     model = Task
     payload_adapter = TypeAdapter(TaskPayload)
     required_fields = ("title",)
+    references = (("parent_id", Task), ("context_id", Context), ("contact_id", Contact))
 
     def __init__(self, write: Write, rows: RowCache) -> None:
         super().__init__(write, rows)
