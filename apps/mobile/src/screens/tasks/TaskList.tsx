@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from "react";
 import { type FlatList, StyleSheet } from "react-native";
 import ReorderableList from "react-native-reorderable-list";
 
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { useCellRemeasure } from "@/components/ui/use-cell-remeasure";
 import { usePullToRefresh } from "@/data/sync/hooks";
 import type { TreePosition } from "@/domain/sort-order";
@@ -49,9 +50,7 @@ export function TaskList(props: TaskListProps): ReactElement {
         />
       )}
       ListEmptyComponent={emptyState}
-      initialNumToRender={10}
-      maxToRenderPerBatch={5}
-      windowSize={5}
+      {...LONG_LIST_PROPS}
       panGesture={panGesture}
       cellAnimations={CELL_ANIMATIONS}
       animationDuration={motion.exitMs}

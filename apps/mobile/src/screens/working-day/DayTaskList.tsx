@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from "react-native";
 import { DraggableTask } from "@/components/drag/DraggableTask";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { SectionHeader } from "@/components/ui/SectionHeader";
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { useCellRemeasure } from "@/components/ui/use-cell-remeasure";
 import { useSheetValue } from "@/components/ui/use-sheet-value";
 import { usePullToRefresh } from "@/data/sync/hooks";
@@ -67,9 +68,7 @@ export function DayTaskList({
         data={entries}
         keyExtractor={(entry) => (typeof entry === "string" ? entry : entry.id)}
         renderItem={renderEntry}
-        initialNumToRender={10}
-        maxToRenderPerBatch={5}
-        windowSize={5}
+        {...LONG_LIST_PROPS}
         contentContainerStyle={[
           entries.length > 0 ? styles.content : styles.emptyContent,
           contentStyle,
