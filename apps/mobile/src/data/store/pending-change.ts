@@ -26,6 +26,18 @@ export function isRejected(change: PendingChange): change is RejectedChange {
   return change.rejection !== null;
 }
 
+/** The server reports a reference to a row whose create it rejected as `not_found`. */
+export function getRejectionReason(
+  queue: readonly PendingChange[],
+  { fields, rejection }: RejectedChange,
+): Rejection["reason"] {
+  const values = Object.values(fields);
+  const isBlocked =
+    rejection.reason === "not_found" &&
+    queue.some(({ kind, rowId }) => kind === "create" && values.includes(rowId));
+  return isBlocked ? "blocked" : rejection.reason;
+}
+
 /** Returns `target` and the changes that were rejected because they refer to a row it creates. */
 export function selectChangesToRetry(
   queue: readonly PendingChange[],

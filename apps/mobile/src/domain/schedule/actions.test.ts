@@ -67,6 +67,12 @@ describe("an owned task", () => {
     expect(task).toMatchObject({ isSomeday: false, deferUntilDate: null });
   });
 
+  test("loses an added block when that is its only one", () => {
+    const data = { events: [buildEvent({ taskId: TASK_ID })] };
+
+    expect(runOnTask(unschedule, {}, data).events).toEqual([]);
+  });
+
   test("keeps its due date when unscheduled", () => {
     const fields = { scheduledStart: START, scheduledEnd: END, dueDate: TODAY };
 

@@ -22,13 +22,26 @@ import { DEFAULT_BLOCK_MS, getDefaultBlockRange } from "./slots";
 import { isTaskOwner } from "../tasks/permissions";
 import { findActiveTask } from "../tasks/task-tree";
 
-/** An assignee may not edit the task, so their block is an event that refers to it. */
+/** Adds a block as an event that refers to `task`, and leaves its other blocks in place. */
+export function addPersonalBlock(
+  context: ActionContext,
+  task: Task,
+  range: TimeRange,
+): RowChange[] {
+  return createEvent(context, { ...serializeTimeRange(range), title: task.title, taskId: task.id });
+}
+
+/** An assignee may not edit the task's own times, and an owner may have kept only an added block. */
+function usesPersonalBlock({ tables, user }: ActionContext, task: Task): boolean {
+  if (!isTaskOwner(task, user.id)) return true;
+  return task.scheduledStart === null && getLatestPersonalBlocks(tables.events).has(task.id);
+}
+
 function schedulePersonalBlock(context: ActionContext, task: Task, range: TimeRange): RowChange[] {
-  const times = serializeTimeRange(range);
   const event = getLatestPersonalBlocks(context.tables.events).get(task.id);
   return event && !event.recurrenceRule
-    ? [updateRow("events", event.id, times)]
-    : createEvent(context, { ...times, title: task.title, taskId: task.id });
+    ? [updateRow("events", event.id, serializeTimeRange(range))]
+    : addPersonalBlock(context, task, range);
 }
 
 /** Only a new block gets the default, so that a move does not bring back a removed reminder. */
@@ -49,7 +62,7 @@ export function scheduleTask(
 ): RowChange[] {
   const task = findActiveTask(context.tables.tasks, taskId);
   if (!task || range.endMs <= range.startMs) return [];
-  if (!isTaskOwner(task, context.user.id)) return schedulePersonalBlock(context, task, range);
+  if (usesPersonalBlock(context, task)) return schedulePersonalBlock(context, task, range);
 
   const date = getDateInZone(range.startMs, context.user.timeZone);
   return [
@@ -64,10 +77,11 @@ export function scheduleTask(
 }
 
 /** Removes the block that `scheduleTask` writes. */
-export function unscheduleTask({ tables, user }: ActionContext, taskId: string): RowChange[] {
+export function unscheduleTask(context: ActionContext, taskId: string): RowChange[] {
+  const { tables } = context;
   const task = findActiveTask(tables.tasks, taskId);
   if (!task) return [];
-  if (isTaskOwner(task, user.id)) {
+  if (!usesPersonalBlock(context, task)) {
     return [updateRow("tasks", taskId, { scheduledStart: null, scheduledEnd: null })];
   }
   const event = getLatestPersonalBlocks(tables.events).get(taskId);

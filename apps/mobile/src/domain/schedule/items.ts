@@ -110,7 +110,8 @@ export function getTaskBlockRange(
   events: RowMap<CalendarEvent>,
   userId: string,
 ): TimeRange | null {
-  if (isTaskOwner(task, userId)) return getOwnTaskRange(task, userId);
+  const ownRange = getOwnTaskRange(task, userId);
+  if (ownRange) return ownRange;
   const event = getLatestPersonalBlocks(events).get(task.id);
   return event ? parseTimeRange(event.start, event.end) : null;
 }

@@ -42,7 +42,8 @@ export function useRunAction(): RunAction {
   function commitWithinLimit(action: Action): Promise<RowChange[] | null> {
     return commitAction((context) => {
       const changes = action(context);
-      checkOpenTaskLimit(context, changes, countRejectedOpenTasks(store.state.getState()));
+      const rejectedCount = countRejectedOpenTasks(store.state.getState(), context.user.id);
+      checkOpenTaskLimit(context, changes, rejectedCount);
       return changes;
     }).catch(reportFailure);
   }

@@ -24,7 +24,7 @@ export function RejectionNotice({ table, rowId }: RejectionNoticeProps): ReactEl
   return (
     <DecisionCard
       leading={<IconCircle icon="alert" color="error" size={sizes.chip} />}
-      title={describeRejection(change.rejection)}
+      title={describeRejection(change)}
       message={translate("sync.rejectedDetail")}
       actions={{ primary: retry, secondary: discard }}
     />

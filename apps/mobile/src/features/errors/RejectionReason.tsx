@@ -7,5 +7,5 @@ import { useDescribeRejection } from "./use-describe-rejection";
 
 export function RejectionReason({ change }: { change: RejectedChange }): ReactElement {
   const describeRejection = useDescribeRejection();
-  return <ErrorMessage message={describeRejection(change.rejection)} />;
+  return <ErrorMessage message={describeRejection(change)} />;
 }

@@ -1,17 +1,20 @@
+import { useAccount } from "@/data/account-context";
 import { useCurrentUser } from "@/data/store/hooks";
-import type { Rejection } from "@/data/store/pending-change";
+import { getRejectionReason, type RejectedChange } from "@/data/store/pending-change";
 import { useTranslate } from "@/i18n";
 
 /** Returns a function that gives the user-facing text for a change that the server rejected. */
-export function useDescribeRejection(): (rejection: Rejection) => string {
+export function useDescribeRejection(): (change: RejectedChange) => string {
   const translate = useTranslate();
+  const { store } = useAccount();
   const limit = useCurrentUser().openTaskLimit;
 
-  return function describeRejection(rejection) {
+  return function describeRejection(change) {
+    const reasonCode = getRejectionReason(store.queue, change);
     const reason =
-      rejection.reason === "open_task_limit" && limit !== null
+      reasonCode === "open_task_limit" && limit !== null
         ? translate("sync.openTasksAlready", { limit })
-        : translate(`sync.reasons.${rejection.reason}`);
+        : translate(`sync.reasons.${reasonCode}`);
     return translate("sync.notSaved", { reason });
   };
 }

@@ -20,18 +20,19 @@ export function ItemMenu({ item, ...sheetProps }: ItemMenuProps): ReactElement {
   const translate = useTranslate();
   const describeRejection = useDescribeRejection();
   const openItem = useOpenItem();
-  const { setItemRange, removeItem } = useScheduleActions();
+  const { addTaskBlock, setItemRange, removeItem } = useScheduleActions();
   const { toggleTask } = useTaskActions();
   const retryChanges = useRetryChanges();
   const rejectedChange = useItemRejection(item);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isAddingBlock, setIsAddingBlock] = useState(false);
 
   const { task, startMs, endMs } = item;
   const isDone = isItemDone(item);
-  const menuItems: (MenuItem | null | undefined)[] = [
+  const menuItems: (MenuItem | false | null | undefined)[] = [
     rejectedChange && {
       label: translate("common.retry"),
-      subtitle: describeRejection(rejectedChange.rejection),
+      subtitle: describeRejection(rejectedChange),
       icon: "alert-circle",
       iconColor: "error",
       onPress: () => retryChanges([rejectedChange.id]),
@@ -47,6 +48,12 @@ export function ItemMenu({ item, ...sheetProps }: ItemMenuProps): ReactElement {
       icon: "time-outline",
       onPress: () => setIsPickerOpen(true),
     },
+    task &&
+      !isDone && {
+        label: translate("schedule.addBlock"),
+        icon: "add-circle-outline",
+        onPress: () => setIsAddingBlock(true),
+      },
     {
       label: translate(task ? "schedule.unschedule" : "common.delete"),
       icon: task ? "remove-circle-outline" : "trash-outline",
@@ -63,6 +70,12 @@ export function ItemMenu({ item, ...sheetProps }: ItemMenuProps): ReactElement {
         onClose={() => setIsPickerOpen(false)}
         range={{ startMs, endMs }}
         onSelect={(range) => (range ? setItemRange(item, range) : removeItem(item))}
+      />
+      <SchedulePickerSheet
+        isOpen={isAddingBlock}
+        onClose={() => setIsAddingBlock(false)}
+        range={null}
+        onSelect={(range) => task && range && addTaskBlock(task, range)}
       />
     </>
   );

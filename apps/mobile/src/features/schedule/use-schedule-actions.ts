@@ -1,5 +1,12 @@
 import { useCurrentUser } from "@/data/store/hooks";
-import { moveItem, scheduleTask, unscheduleItem, unscheduleTask } from "@/domain/schedule/actions";
+import type { Task } from "@/domain/rows";
+import {
+  addPersonalBlock,
+  moveItem,
+  scheduleTask,
+  unscheduleItem,
+  unscheduleTask,
+} from "@/domain/schedule/actions";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useEventActions } from "@/features/events/use-event-actions";
@@ -10,6 +17,7 @@ import { getDateInZone, getWeekday, isSameRange, type TimeRange } from "@/lib/ti
 type ScheduleActions = {
   /** A `range` of null unschedules the task. */
   setTaskRange: (taskId: string, range: TimeRange | null) => Promise<unknown>;
+  addTaskBlock: (task: Task, range: TimeRange) => Promise<unknown>;
   setItemRange: (item: ScheduleItem, range: TimeRange) => Promise<unknown>;
   /** Unschedules a task block, or deletes an event. */
   removeItem: (item: ScheduleItem) => Promise<unknown>;
@@ -36,6 +44,11 @@ export function useScheduleActions(): ScheduleActions {
     return runAction((context) => scheduleTask(context, taskId, range), { undoMessage });
   }
 
+  function addTaskBlock(task: Task, range: TimeRange): Promise<unknown> {
+    const undoMessage = translate("schedule.scheduled", { time: formatStart(range) });
+    return runAction((context) => addPersonalBlock(context, task, range), { undoMessage });
+  }
+
   async function setItemRange(item: ScheduleItem, range: TimeRange): Promise<unknown> {
     if (isSameRange(item, range)) return;
     if (item.event?.recurrenceRule) return moveEvent(item.event, item.startMs, range);
@@ -53,5 +66,5 @@ export function useScheduleActions(): ScheduleActions {
     return runAction((context) => unscheduleItem(context, item), { undoMessage });
   }
 
-  return { setTaskRange, setItemRange, removeItem };
+  return { setTaskRange, addTaskBlock, setItemRange, removeItem };
 }

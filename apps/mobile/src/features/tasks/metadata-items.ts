@@ -17,7 +17,7 @@ export type MetadataOptions = {
   hiddenDueDate?: CalendarDate;
   /** For a list of one contact's tasks. */
   isContactHidden?: boolean;
-  /** For a narrow column: only a warning or an unanswered assignment, or else the first item. */
+  /** For a narrow column: one item, with warnings, dates and new assignments preferred. */
   isCompact?: boolean;
 };
 
@@ -52,9 +52,8 @@ const ITEM_BUILDERS: ItemBuilder[] = [
 export function buildMetadataItems(input: MetadataInput): MetadataItem[] {
   const items = compact(ITEM_BUILDERS.map((buildItem) => buildItem(input)));
   if (!input.isCompact) return items;
-  return compact([
-    items.find((item) => item.color === "error" || item.color === "info") ?? items[0],
-  ]);
+  const warning = items.find((item) => item.color === "error");
+  return compact([warning ?? items.find((item) => item.color) ?? items[0]]);
 }
 
 function getDateColor(date: CalendarDate, { task, today }: MetadataInput): ColorName {

@@ -2,20 +2,23 @@ import { useStore } from "zustand";
 
 import { useAccount } from "@/data/account-context";
 import type { LocalState } from "@/data/store/local-store";
+import { isRejected } from "@/data/store/pending-change";
 import { countOpenTasks } from "@/domain/tasks/open-task-limit";
+import { isTaskOwner } from "@/domain/tasks/permissions";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 
-/** Counts the tasks that are open only on this device, because the server's limit rejected them. */
-export function countRejectedOpenTasks({ tables, queue }: LocalState): number {
+/** Counts the tasks that are open only on this device, because the server rejected them. */
+export function countRejectedOpenTasks({ tables, queue }: LocalState, userId: string): number {
   return queue
-    .filter((change) => change.rejection?.reason === "open_task_limit")
+    .filter(isRejected)
+    .filter(({ kind, rejection }) => kind === "create" || rejection.reason === "open_task_limit")
     .flatMap((change) => findActiveTask(tables.tasks, change.rowId) ?? [])
-    .filter((task) => task.status !== "done").length;
+    .filter((task) => task.status !== "done" && isTaskOwner(task, userId)).length;
 }
 
 /** Returns the number of tasks that use up the limit of `userId`. */
 export function getOpenTaskCount(state: LocalState, userId: string): number {
-  return countOpenTasks(state.tables.tasks, userId) - countRejectedOpenTasks(state);
+  return countOpenTasks(state.tables.tasks, userId) - countRejectedOpenTasks(state, userId);
 }
 
 export function useOpenTaskCount(): number {

@@ -6,6 +6,7 @@ import { Card } from "@/components/ui/Card";
 import { ErrorMessage } from "@/components/ui/ErrorMessage";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { useRejectedChanges, useSyncControls } from "@/data/sync/hooks";
 import { useTierMutation } from "@/data/use-plan";
 import { useDescribeError } from "@/features/errors/use-describe-error";
 import { useFormatters, useTranslate } from "@/i18n";
@@ -17,6 +18,14 @@ export function PremiumCard({ plan }: { plan: Plan }): ReactElement {
   const describeError = useDescribeError();
   const { formatBytes } = useFormatters();
   const { mutate: changeTier, isPending, variables: requestedTier, error } = useTierMutation();
+  const { retryChanges } = useSyncControls();
+  const overLimitChangeIds = useRejectedChanges()
+    .filter(({ rejection }) => rejection.reason === "open_task_limit")
+    .map(({ id }) => id);
+
+  function upgradeTier(tier: "trial" | "premium"): void {
+    changeTier(tier, { onSuccess: () => void retryChanges(overLimitChangeIds) });
+  }
 
   const isTrialOffered = ["eligible", "email_not_confirmed"].includes(plan.trialEligibility);
   const benefits = [
@@ -45,7 +54,7 @@ export function PremiumCard({ plan }: { plan: Plan }): ReactElement {
             label={translate("plan.startTrial")}
             disabled={isPending || plan.trialEligibility !== "eligible"}
             isLoading={isPending && requestedTier === "trial"}
-            onPress={() => changeTier("trial")}
+            onPress={() => upgradeTier("trial")}
           />
         )}
         {plan.isSelfServiceUpgradeEnabled ? (
@@ -54,7 +63,7 @@ export function PremiumCard({ plan }: { plan: Plan }): ReactElement {
             label={translate(plan.tier === "premium" ? "plan.renew" : "plan.upgrade")}
             disabled={isPending}
             isLoading={isPending && requestedTier === "premium"}
-            onPress={() => changeTier("premium")}
+            onPress={() => upgradeTier("premium")}
           />
         ) : (
           <Text weight="medium">{translate("errors.codes.upgrade_unavailable")}</Text>

@@ -38,7 +38,7 @@ export const RejectedChangeItem = memo(function RejectedChangeItem({
         )}
         {details.length > 0 && <Text selectable>{details.join("\n")}</Text>}
         <Text variant="label" color="error">
-          {describeRejection(change.rejection)}
+          {describeRejection(change)}
         </Text>
       </View>
       <View style={styles.buttons}>

@@ -80,6 +80,16 @@ test("dragging the handle of a block moves its end", async () => {
   expect(screen.getByLabelText(/^Report, 10:00 – 11:30/)).toBeOnTheScreen();
 });
 
+test("a block's menu gives its task a second block", async () => {
+  const { user } = await renderApp({ tasks: [scheduledTask] });
+
+  await dragItem(block, getTimelinePoint("10:30"), getTimelinePoint("10:32"));
+  await user.press(await screen.findByText("Schedule more time"));
+  await user.press(await screen.findByText("Save"));
+
+  expect(screen.getAllByLabelText(/^Report, \d/, { includeHiddenElements: true })).toHaveLength(2);
+});
+
 test("a block released in place can be unscheduled from its menu", async () => {
   const { user, server } = await renderApp({ tasks: [scheduledTask] });
 
