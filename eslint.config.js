@@ -22,6 +22,8 @@ const layerZones = Object.entries(FORBIDDEN_LAYERS).flatMap(([layer, forbiddenLa
   })),
 );
 
+const PARENT_IMPORT_PATTERN = { regex: "^\\.\\./", message: "Use the @/ alias." };
+
 const MISSING_ON_HERMES = "Hermes does not implement this function.";
 
 module.exports = defineConfig([
@@ -44,6 +46,7 @@ module.exports = defineConfig([
           alphabetize: { order: "asc", caseInsensitive: true },
         },
       ],
+      curly: "error",
       "no-nested-ternary": "error",
     },
   },
@@ -90,9 +93,16 @@ module.exports = defineConfig([
     rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
   },
   {
+    files: ["apps/mobile/src/**"],
+    rules: { "no-restricted-imports": ["error", { patterns: [PARENT_IMPORT_PATTERN] }] },
+  },
+  {
     files: ["apps/mobile/src/domain/**"],
     rules: {
-      "no-restricted-imports": ["error", { patterns: ["react", "react-*", "expo", "expo-*"] }],
+      "no-restricted-imports": [
+        "error",
+        { patterns: [PARENT_IMPORT_PATTERN, { group: ["react", "react-*", "expo", "expo-*"] }] },
+      ],
     },
   },
 ]);

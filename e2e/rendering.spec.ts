@@ -19,9 +19,15 @@ function recordRenderedTasks(page: Page) {
         const fibers = [root.current];
         for (const { alternate, child, flags, memoizedProps: props } of fibers) {
           const taskId = props?.taskId ?? props?.task?.id;
-          if (taskId && flags & PERFORMED_WORK_FLAG) window.renderedTaskIds.add(taskId);
-          if (child === alternate?.child) continue;
-          for (let fiber = child; fiber; fiber = fiber.sibling) fibers.push(fiber);
+          if (taskId && flags & PERFORMED_WORK_FLAG) {
+            window.renderedTaskIds.add(taskId);
+          }
+          if (child === alternate?.child) {
+            continue;
+          }
+          for (let fiber = child; fiber; fiber = fiber.sibling) {
+            fibers.push(fiber);
+          }
         }
       },
     };

@@ -5,7 +5,9 @@ async function deliverResponse(response) {
   const [openTab] = await self.clients.matchAll({ type: "window", includeUncontrolled: true });
   const tab = openTab ?? (await self.clients.openWindow("/"));
   tab?.postMessage({ type: "notificationResponse", response });
-  if (response.action !== "snooze") await openTab?.focus();
+  if (response.action !== "snooze") {
+    await openTab?.focus();
+  }
 }
 
 self.addEventListener("notificationclick", (event) => {

@@ -40,7 +40,9 @@ const expoPath = createRequire(import.meta.url).resolve("expo/bin/cli");
 const { status } = spawnSync(process.execPath, [expoPath, "export", ...exportArguments], {
   stdio: "inherit",
 });
-if (status !== 0) process.exit(status ?? 1);
+if (status !== 0) {
+  process.exit(status ?? 1);
+}
 
 const { values } = parseArgs({
   options: { "output-dir": { type: "string", default: "dist" } },

@@ -12,7 +12,9 @@ export function spyOnDialogs() {
 
   async function pressDialogButton(label: string) {
     const button = getDialog().buttons.find(({ text }) => text === label);
-    if (!button) throw new Error(`The latest alert has no button with label "${label}"`);
+    if (!button) {
+      throw new Error(`The latest alert has no button with label "${label}"`);
+    }
     await act(async () => button.onPress?.());
   }
 

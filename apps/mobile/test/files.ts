@@ -22,7 +22,9 @@ export function acceptUploads(server: MemoryServer) {
     const version = buildFileVersion({ fileId, version: file.currentVersion + 1 });
     server.putRow("files", { ...file, currentVersion: version.version });
     server.putRow("fileVersions", version);
-    if (taskId) server.putRow("fileLinks", buildFileLink({ fileId, taskId }));
+    if (taskId) {
+      server.putRow("fileLinks", buildFileLink({ fileId, taskId }));
+    }
     return { status: 200, body: JSON.stringify(version), headers: {} };
   });
 }

@@ -21,7 +21,9 @@ export class MemoryFileStorage implements FileStorage {
 
   async removeDirectory(directoryPath: string) {
     for (const path of this.urisByPath.keys()) {
-      if (path.startsWith(`${directoryPath}/`)) this.urisByPath.delete(path);
+      if (path.startsWith(`${directoryPath}/`)) {
+        this.urisByPath.delete(path);
+      }
     }
   }
 }

@@ -21,12 +21,17 @@ class NotificationCenter {
     setNotificationCategoryAsync: jest.fn(),
     getPermissionsAsync: async () => this.getPermissionResponse(),
     requestPermissionsAsync: async () => {
-      if (this.permission === "undetermined") this.permission = "granted";
+      if (this.permission === "undetermined") {
+        this.permission = "granted";
+      }
       return this.getPermissionResponse();
     },
     scheduleNotificationAsync: async (request: Request) => {
-      if (request.trigger.date) this.scheduled.set(request.identifier, request);
-      else this.deliverRequest(request);
+      if (request.trigger.date) {
+        this.scheduled.set(request.identifier, request);
+      } else {
+        this.deliverRequest(request);
+      }
     },
     getAllScheduledNotificationsAsync: async () => [...this.scheduled.values()],
     cancelScheduledNotificationAsync: async (id: string) => this.scheduled.delete(id),
@@ -68,7 +73,9 @@ class NotificationCenter {
   /** Shows the scheduled notifications whose time has come. */
   deliverDueRequests() {
     for (const request of this.scheduled.values()) {
-      if (request.trigger.date! <= Date.now()) this.deliverRequest(request);
+      if (request.trigger.date! <= Date.now()) {
+        this.deliverRequest(request);
+      }
     }
   }
 

@@ -43,7 +43,9 @@ const getMinuteSubscriber = weakMapMemoize((store: LocalStore) => {
     listeners.add(listener);
     return (): void => {
       listeners.delete(listener);
-      if (listeners.size === 0) stopTicker();
+      if (listeners.size === 0) {
+        stopTicker();
+      }
     };
   };
 });

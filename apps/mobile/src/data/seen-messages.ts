@@ -21,8 +21,9 @@ export async function initializeSeenMessages(
   account: Account,
   storage: KeyValueStorage,
 ): Promise<void> {
-  if ((await storage.getItem(getStorageKey(account))) === null)
+  if ((await storage.getItem(getStorageKey(account))) === null) {
     await claimNewMessages(account, storage);
+  }
 }
 
 /**
@@ -45,9 +46,13 @@ export async function claimNewMessages(
   const newMessages = listUnreadMessages(store.state.getState().tables.messages).filter(
     ({ id, createdAt }) => createdAt >= minCreatedAt && !(id in createdAtById),
   );
-  if (isInitialized && newMessages.length === 0) return [];
+  if (isInitialized && newMessages.length === 0) {
+    return [];
+  }
 
-  for (const { id, createdAt } of newMessages) createdAtById[id] = createdAt;
+  for (const { id, createdAt } of newMessages) {
+    createdAtById[id] = createdAt;
+  }
   try {
     await storage.setItem(getStorageKey(account), JSON.stringify(createdAtById));
   } catch {

@@ -10,7 +10,9 @@ export function getChangedFields<Values extends { start: string; end: string }>(
 ): Partial<Values> {
   const changedFields: Partial<Values> = {};
   for (const name in fields) {
-    if (fields[name] !== initialFields[name]) changedFields[name] = fields[name];
+    if (fields[name] !== initialFields[name]) {
+      changedFields[name] = fields[name];
+    }
   }
   const haveTimesChanged = "start" in changedFields || "end" in changedFields;
   return haveTimesChanged ? { ...pick(fields, ["start", "end"]), ...changedFields } : changedFields;

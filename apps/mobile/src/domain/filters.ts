@@ -61,7 +61,9 @@ export const getFilterMatcher = weakMapMemoize(
 );
 
 export function matchesStatus(task: Task, status: StatusFilter): boolean {
-  if (status === "all") return true;
+  if (status === "all") {
+    return true;
+  }
   return status === "done" ? task.status === "done" : task.status !== "done";
 }
 

@@ -23,7 +23,9 @@ export function getMessageDetails(tables: Tables, message: Message): MessageDeta
   }
 
   const task = findActiveRow(tables.tasks, refId);
-  if (!task || task.status === "done") return {};
+  if (!task || task.status === "done") {
+    return {};
+  }
   if (type === "task_assigned") {
     const unansweredTask = canAccept(task, recipientId) ? task : undefined;
     return { dueDate: task.dueDate, unansweredTask };

@@ -5,6 +5,8 @@ export function moveRange(range: TimeRange, startMs: number, timeZone: string): 
   const getWallClockMs = (instantMs: number): number => convertToWallClockMs(instantMs, timeZone);
   const durationMs = getWallClockMs(range.endMs) - getWallClockMs(range.startMs);
   // An end before the start stays in place, so that moving the start can correct the error.
-  if (durationMs < 0) return { ...range, startMs };
+  if (durationMs < 0) {
+    return { ...range, startMs };
+  }
   return { startMs, endMs: convertFromWallClockMs(getWallClockMs(startMs) + durationMs, timeZone) };
 }

@@ -52,14 +52,18 @@ export function buildTree<Value extends TreeRow>(
   });
   const allNodes = Array.from(nodesById.values());
   allNodes.forEach((node) => {
-    if (node.row.parentId !== null) node.parent = nodesById.get(node.row.parentId) ?? null;
+    if (node.row.parentId !== null) {
+      node.parent = nodesById.get(node.row.parentId) ?? null;
+    }
   });
   breakCycles(allNodes);
 
   const roots = attachChildren(allNodes, orphanPolicy);
   const nodes = indexDepthFirst(roots);
   allNodes.forEach((node) => {
-    if (nodes[node.index] !== node) nodesById.delete(node.row.id);
+    if (nodes[node.index] !== node) {
+      nodesById.delete(node.row.id);
+    }
   });
   return { rows: nodes.map((node) => node.row), nodes, roots, nodesById };
 }
@@ -90,14 +94,20 @@ function attachChildren<Value extends TreeRow>(
 ): TreeNode<Value>[] {
   const roots: TreeNode<Value>[] = [];
   nodes.forEach((node) => {
-    if (node.row.deletedAt !== null) return;
+    if (node.row.deletedAt !== null) {
+      return;
+    }
     while (orphanPolicy === "promote" && node.parent?.row.deletedAt) {
       node.parent = node.parent.parent;
     }
     const { parent } = node;
-    if (!parent) roots.push(node);
-    else if (parent.children === NO_CHILDREN) parent.children = [node];
-    else parent.children.push(node);
+    if (!parent) {
+      roots.push(node);
+    } else if (parent.children === NO_CHILDREN) {
+      parent.children = [node];
+    } else {
+      parent.children.push(node);
+    }
   });
   return roots;
 }
@@ -111,11 +121,17 @@ function indexDepthFirst<Value extends TreeRow>(roots: TreeNode<Value>[]): TreeN
     node.index = nodes.length;
     node.depth = parent ? parent.depth + 1 : 0;
     nodes.push(node);
-    if (children.length > 1) children.sort(compareSiblings);
-    if (children.length > 0) forEachRight(children, (child) => stack.push(child));
+    if (children.length > 1) {
+      children.sort(compareSiblings);
+    }
+    if (children.length > 0) {
+      forEachRight(children, (child) => stack.push(child));
+    }
   }
   forEachRight(nodes, ({ parent, descendantCount }) => {
-    if (parent) parent.descendantCount += descendantCount + 1;
+    if (parent) {
+      parent.descendantCount += descendantCount + 1;
+    }
   });
   return nodes;
 }
@@ -161,7 +177,9 @@ export function listDescendants<Value>(tree: Tree<Value>, rowId: string): Value[
 export function isInSubtree<Value>(tree: Tree<Value>, rowId: string, rootId: string): boolean {
   const node = tree.nodesById.get(rowId);
   const root = tree.nodesById.get(rootId);
-  if (!node || !root) return false;
+  if (!node || !root) {
+    return false;
+  }
   return node.index >= root.index && node.index <= root.index + root.descendantCount;
 }
 
@@ -171,7 +189,9 @@ export function listTopmostRows<Value>(tree: Tree<Value>, rowIds: readonly strin
   const topmostRows: Value[] = [];
   let coveredUntilIndex = -1;
   for (const node of nodes.sort((first, second) => first.index - second.index)) {
-    if (node.index <= coveredUntilIndex) continue;
+    if (node.index <= coveredUntilIndex) {
+      continue;
+    }
     topmostRows.push(node.row);
     coveredUntilIndex = node.index + node.descendantCount;
   }

@@ -39,7 +39,9 @@ export function listReviewTasks(
 
 /** Returns what `userId` can decide about `task`, besides completing or deleting it. */
 export function listDecisions(list: ReviewList, task: Task, userId: string): ReviewDecision[] {
-  if (!isTaskOwner(task, userId)) return ["keep"];
+  if (!isTaskOwner(task, userId)) {
+    return ["keep"];
+  }
   // A rule counts from the task's date, so a repeating task keeps one.
   return DECISIONS_BY_LIST[list].filter(
     (decision) => decision !== "noDate" || !task.recurrenceRule,

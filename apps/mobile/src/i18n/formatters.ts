@@ -107,7 +107,9 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
 
   function formatRelativeDate(date: CalendarDate, today: CalendarDate): string {
     const dayOffset = countDaysBetween(today, date);
-    if (dayOffset > 1 && dayOffset < DAYS_PER_WEEK) return getDateFormatter("shortWeekday")(date);
+    if (dayOffset > 1 && dayOffset < DAYS_PER_WEEK) {
+      return getDateFormatter("shortWeekday")(date);
+    }
     return adjacentDayNames.get(dayOffset) ?? formatDay("short", date, today);
   }
 
@@ -118,14 +120,20 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
 
   function formatTimeAgo(instantMs: number, nowMs: number): string {
     const minutes = Math.floor((nowMs - instantMs) / MS_PER_MINUTE);
-    if (minutes < 1) return translate("formats.justNow");
-    if (minutes < MINUTES_PER_HOUR) return translate("formats.minutesAgo", { minutes });
+    if (minutes < 1) {
+      return translate("formats.justNow");
+    }
+    if (minutes < MINUTES_PER_HOUR) {
+      return translate("formats.minutesAgo", { minutes });
+    }
     return formatRelativeDateTime(instantMs, getDateInZone(nowMs, timeZone));
   }
 
   function formatDateRange(startDate: CalendarDate, endDate: CalendarDate): string {
     const endText = getDateFormatter("shortWithYear")(endDate);
-    if (startDate === endDate) return endText;
+    if (startDate === endDate) {
+      return endText;
+    }
     const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
     const startText = isSameMonth
       ? getDateFormatter("day")(startDate)
@@ -168,7 +176,9 @@ function formatDuration(totalMinutes: number): string {
   const roundedMinutes = Math.round(totalMinutes);
   const hours = Math.floor(roundedMinutes / MINUTES_PER_HOUR);
   const minutes = roundedMinutes % MINUTES_PER_HOUR;
-  if (hours === 0) return `${minutes} min`;
+  if (hours === 0) {
+    return `${minutes} min`;
+  }
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 

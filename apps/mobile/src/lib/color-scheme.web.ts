@@ -5,8 +5,11 @@ const STORAGE_KEY = "daybranch:color-scheme";
 export function setSystemColorScheme(scheme: "system" | "light" | "dark"): void {
   document.documentElement.style.colorScheme = scheme === "system" ? "light dark" : scheme;
   try {
-    if (scheme === "system") localStorage.removeItem(STORAGE_KEY);
-    else localStorage.setItem(STORAGE_KEY, scheme);
+    if (scheme === "system") {
+      localStorage.removeItem(STORAGE_KEY);
+    } else {
+      localStorage.setItem(STORAGE_KEY, scheme);
+    }
   } catch {
     // With full storage, the next start shows the system's scheme until the app has loaded.
   }

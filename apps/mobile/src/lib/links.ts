@@ -7,6 +7,8 @@ const ALLOWED_SCHEME = /^(https?|mailto):/i;
 
 export function findLinks(text: string): (TextSpan & { href: string })[] {
   // The first call of `find` builds a large state machine, and most texts hold no address.
-  if (!/\S[.:@]\S/.test(text)) return [];
+  if (!/\S[.:@]\S/.test(text)) {
+    return [];
+  }
   return find(text, { defaultProtocol: "https" }).filter(({ href }) => ALLOWED_SCHEME.test(href));
 }

@@ -29,7 +29,9 @@ const getPausableStore = weakMapMemoize(
     let state = store.getState();
 
     function getState(): State {
-      if (!pauseStore.getState()) state = store.getState();
+      if (!pauseStore.getState()) {
+        state = store.getState();
+      }
       return state;
     }
 
@@ -39,7 +41,9 @@ const getPausableStore = weakMapMemoize(
       subscribe: (listener) => {
         const notifyListener = (): void => {
           const previousState = state;
-          if (!pauseStore.getState()) listener(getState(), previousState);
+          if (!pauseStore.getState()) {
+            listener(getState(), previousState);
+          }
         };
         const unsubscribers = [
           store.subscribe(notifyListener),

@@ -8,6 +8,8 @@ export function dismissToTab(href: Href): void {
   router.dismissAll();
   setTimeout(() => {
     // A form with unsaved input stays open and asks first.
-    if (!router.canDismiss()) router.navigate(href);
+    if (!router.canDismiss()) {
+      router.navigate(href);
+    }
   });
 }

@@ -32,7 +32,9 @@ export function maskSpans(text: string, spans: readonly TextSpan[]): string {
 
 /** Removes `spans`, together with the spaces and separators that they leave behind. */
 export function removeSpans(text: string, spans: readonly TextSpan[]): string {
-  if (spans.length === 0) return text;
+  if (spans.length === 0) {
+    return text;
+  }
   return fillSpans(text, spans, " ")
     .replace(/ {2,}([,.;:!?])/g, "$1")
     .replace(/\s+/g, " ")

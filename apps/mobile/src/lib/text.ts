@@ -16,7 +16,9 @@ export function splitQuery(query: string): string[] {
 /** Returns a test for whether a name holds every word of `query`, ignoring case and accents. */
 export function createNameMatcher(query: string): (name: string) => boolean {
   const words = splitQuery(query);
-  if (words.length === 0) return () => true;
+  if (words.length === 0) {
+    return () => true;
+  }
   return (name) => {
     const foldedName = foldText(name);
     return words.every((word) => foldedName.includes(word));

@@ -18,7 +18,9 @@ const UTC_ENTRY = { city: "UTC", countryName: "", names: ["UTC"], searchText: "u
 export function getTimeZoneCity(timeZone: string): string {
   // The sign in a fixed-offset name such as "Etc/GMT+5" is the opposite of its offset's.
   const [, sign, hours] = /^Etc\/GMT([+-])(\d+)$/.exec(timeZone) ?? [];
-  if (hours) return `UTC${sign === "+" ? "-" : "+"}${hours}`;
+  if (hours) {
+    return `UTC${sign === "+" ? "-" : "+"}${hours}`;
+  }
   return timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
 }
 

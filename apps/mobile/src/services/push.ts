@@ -22,7 +22,9 @@ export function createPushService(): PushService {
     ...sharedMethods,
     register: async () => {
       const permission = await requestPermission();
-      if (permission === "granted") await startBackgroundTask();
+      if (permission === "granted") {
+        await startBackgroundTask();
+      }
       return permission;
     },
     unregister: async () => {

@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Text } from "@/components/ui/Text";
 import { useFormatters, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
-
-import { Text } from "../ui/Text";
 
 type LoggedTotalProps = { loggedMinutes: number; plannedMinutes: number };
 

@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Icon } from "@/components/ui/Icon";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { useFormatters } from "@/i18n";
 import { MAX_INDENT_LEVELS, sizes, spacing, type ThemeColor } from "@/theme";
-
-import { Icon } from "../ui/Icon";
-import { ProgressBar } from "../ui/ProgressBar";
-import { Text } from "../ui/Text";
-import { Touchable } from "../ui/Touchable";
 
 export type TotalBarItem = {
   key: string;
@@ -53,7 +52,9 @@ export function TotalBar({
     </>
   );
 
-  if (!onPress) return <View style={style}>{content}</View>;
+  if (!onPress) {
+    return <View style={style}>{content}</View>;
+  }
   return (
     <Touchable
       aria-label={`${label}, ${duration}`}

@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
 import { sizes, spacing, typography } from "@/theme";
-
-import { Icon } from "../ui/Icon";
-import { Text } from "../ui/Text";
 
 export function WarningNote({ message }: { message: string }): ReactElement {
   return (

@@ -1,8 +1,7 @@
+import type { IconName } from "@/components/ui/Icon";
 import type { DiaryEntry } from "@/domain/rows";
 import type { MessageKey, Translate } from "@/i18n";
 import type { ColorName } from "@/theme";
-
-import type { IconName } from "../ui/Icon";
 
 type RatingAppearance = { rating: number; labelKey: MessageKey; color: ColorName };
 
@@ -24,7 +23,9 @@ export function findRatingAppearance(rating: number | null): RatingAppearance | 
 
 /** Returns "Completed" or "40% → 60%"; null for a manual entry. */
 export function describeAutomaticEntry(entry: DiaryEntry, translate: Translate): string | null {
-  if (entry.source === "manual") return null;
+  if (entry.source === "manual") {
+    return null;
+  }
   return entry.progressFrom !== null && entry.progressTo !== null
     ? translate("diary.progressChange", { from: entry.progressFrom, to: entry.progressTo })
     : translate(`diary.source.${entry.source}`);

@@ -45,7 +45,9 @@ export function Draggable({
   // A sync can unmount the item in mid-drag, and its gesture then never ends.
   useEffect(
     () => (): void => {
-      if (origin.get()) endDrag(null);
+      if (origin.get()) {
+        endDrag(null);
+      }
     },
     [origin, endDrag],
   );
@@ -59,7 +61,9 @@ export function Draggable({
   const handleRelease = (dropPoint: Point | null, isInPlace: boolean): void => {
     setIsDragging(false);
     endDrag(isInPlace ? null : dropPoint);
-    if (dropPoint && isInPlace) onReleaseInPlace?.();
+    if (dropPoint && isInPlace) {
+      onReleaseInPlace?.();
+    }
   };
 
   const createPan = (): PanGesture =>
@@ -69,7 +73,9 @@ export function Draggable({
       .onStart(({ absoluteX: x, absoluteY: y }) => {
         "worklet";
         const isOtherItemDragged = pointer.get() !== null;
-        if (isOtherItemDragged) return;
+        if (isOtherItemDragged) {
+          return;
+        }
         origin.set({ x, y });
         pointer.set({ x, y });
         hasMoved.set(false);
@@ -78,13 +84,19 @@ export function Draggable({
       .onUpdate(({ absoluteX: x, absoluteY: y }) => {
         "worklet";
         const start = origin.get();
-        if (!start) return;
+        if (!start) {
+          return;
+        }
         pointer.set({ x, y });
-        if (Math.hypot(x - start.x, y - start.y) >= RELEASE_IN_PLACE_DISTANCE) hasMoved.set(true);
+        if (Math.hypot(x - start.x, y - start.y) >= RELEASE_IN_PLACE_DISTANCE) {
+          hasMoved.set(true);
+        }
       })
       .onEnd(({ absoluteX: x, absoluteY: y }, isReleased) => {
         "worklet";
-        if (!origin.get()) return;
+        if (!origin.get()) {
+          return;
+        }
         origin.set(null);
         scheduleOnRN(handleRelease, isReleased ? { x, y } : null, !hasMoved.get());
       });

@@ -33,7 +33,9 @@ export function FloatingCard({
     const point = pointer.get();
     const frame = containerFrame.get();
     const width = cardWidth.get();
-    if (!point || !frame || width === 0) return { opacity: 0 };
+    if (!point || !frame || width === 0) {
+      return { opacity: 0 };
+    }
     const maxLeft = frame.width - width - EDGE_MARGIN;
     const translateX = clamp(point.x - frame.x - width / 2, EDGE_MARGIN, maxLeft);
     const translateY = point.y - frame.y - POINTER_OFFSET_Y;

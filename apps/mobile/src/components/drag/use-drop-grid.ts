@@ -72,12 +72,16 @@ export function useDropGrid(options: DropGridOptions): DropGrid {
     activeDragRef.current = null;
     measurement.set(null);
     const cell = drag && dropPoint && findGridCell(drag.grid, dropPoint, scrollY.get());
-    if (!cell) return setHover(null);
+    if (!cell) {
+      return setHover(null);
+    }
 
     playHaptic("drop");
     void Promise.resolve(options.onDrop({ item: drag.item, cell })).finally(() => {
       const hasNextDragStarted = activeDragRef.current !== null;
-      if (!hasNextDragStarted) setHover(null);
+      if (!hasNextDragStarted) {
+        setHover(null);
+      }
     });
   });
 
@@ -92,8 +96,12 @@ export function useDropGrid(options: DropGridOptions): DropGrid {
 
   const handleCellChange = (cell: GridCell | null): void => {
     const drag = activeDragRef.current;
-    if (!drag) return;
-    if (cell) playHaptic("selection");
+    if (!drag) {
+      return;
+    }
+    if (cell) {
+      playHaptic("selection");
+    }
     setHover(cell && { item: drag.item, cell });
   };
 
@@ -104,7 +112,9 @@ export function useDropGrid(options: DropGridOptions): DropGrid {
       return grid && point ? findGridCell(grid, point, scrollY.get()) : null;
     },
     (cell, previousCell) => {
-      if (!isSameCell(cell, previousCell)) scheduleOnRN(handleCellChange, cell);
+      if (!isSameCell(cell, previousCell)) {
+        scheduleOnRN(handleCellChange, cell);
+      }
     },
   );
 

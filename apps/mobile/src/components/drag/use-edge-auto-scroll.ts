@@ -38,12 +38,18 @@ export function useEdgeAutoScroll({
     "worklet";
     const grid = measurement.get();
     const point = pointer.get();
-    if (!grid || !point) return;
-    if (Math.hypot(point.x - grid.origin.x, point.y - grid.origin.y) < MIN_TRAVEL_DISTANCE) return;
+    if (!grid || !point) {
+      return;
+    }
+    if (Math.hypot(point.x - grid.origin.x, point.y - grid.origin.y) < MIN_TRAVEL_DISTANCE) {
+      return;
+    }
 
     const frameMs = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_MS);
     const distance = Math.round(getAutoScrollVelocity(grid.frame, point.y) * frameMs);
-    if (distance === 0) return;
+    if (distance === 0) {
+      return;
+    }
     const maxScrollY = Math.max(0, contentHeight - grid.frame.height);
     scrollTo(scrollRef, 0, clamp(scrollY.get() + distance, 0, maxScrollY), false);
   }, false);

@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 
+import type { IconName } from "@/components/ui/Icon";
+import { IconCircle } from "@/components/ui/IconCircle";
 import { type FileKind, getFileKind } from "@/domain/files/file-kind";
 import type { ThemeColor } from "@/theme";
-
-import type { IconName } from "../ui/Icon";
-import { IconCircle } from "../ui/IconCircle";
 
 const KIND_APPEARANCES: Record<FileKind, { icon: IconName; color: ThemeColor }> = {
   image: { icon: "image-outline", color: "violet" },

@@ -1,14 +1,13 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { Card } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Text } from "@/components/ui/Text";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { TransferProgress } from "@/lib/files/types";
 import { sizes, spacing, useTheme } from "@/theme";
-
-import { Card } from "../ui/Card";
-import { IconButton } from "../ui/IconButton";
-import { ProgressBar } from "../ui/ProgressBar";
-import { Text } from "../ui/Text";
 
 type TransferProgressCardProps = {
   title: string;

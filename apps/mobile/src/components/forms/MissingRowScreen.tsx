@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { MissingItem } from "../ui/MissingItem";
-import { StackScreen } from "../ui/StackScreen";
+import { MissingItem } from "@/components/ui/MissingItem";
+import { StackScreen } from "@/components/ui/StackScreen";
 
 export function MissingRowScreen(): ReactElement {
   return (

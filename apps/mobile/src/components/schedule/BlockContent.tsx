@@ -55,9 +55,12 @@ export function BlockContent(props: BlockContentProps): ReactElement {
 
 function BlockLabel(props: BlockContentProps): ReactElement {
   const { width, height } = props;
-  if (width >= NARROW_BLOCK_WIDTH) return <TitleAndDetail {...props} />;
-  if (width < MIN_HORIZONTAL_TITLE_WIDTH && height >= MIN_PADDED_HEIGHT)
+  if (width >= NARROW_BLOCK_WIDTH) {
+    return <TitleAndDetail {...props} />;
+  }
+  if (width < MIN_HORIZONTAL_TITLE_WIDTH && height >= MIN_PADDED_HEIGHT) {
     return <VerticalTitle {...props} />;
+  }
   return <NarrowTitle {...props} />;
 }
 

@@ -21,7 +21,9 @@ const MIN_TRUNCATED_WIDTH = 80;
 
 /** Shows the leading `items` that fit on one line. With enlarged text, it wraps to show them all. */
 export function MetadataLine({ items }: { items: MetadataItem[] }): ReactElement | null {
-  if (items.length === 0) return null;
+  if (items.length === 0) {
+    return null;
+  }
   const isSingleLine = PixelRatio.getFontScale() <= 1;
   const lastIndex = items.length - 1;
   return (

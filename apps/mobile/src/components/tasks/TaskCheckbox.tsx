@@ -27,7 +27,9 @@ export function TaskCheckbox({ task, onPress }: TaskCheckboxProps): ReactElement
       {isDone && <Icon name="checkmark" size={sizes.iconSmall} color="onPrimary" />}
     </View>
   );
-  if (!onPress) return circle;
+  if (!onPress) {
+    return circle;
+  }
 
   return (
     <Touchable

@@ -11,7 +11,9 @@ type ChipRowProps = {
 };
 
 export function ChipRow({ isWrapping, style, children }: ChipRowProps): ReactElement {
-  if (isWrapping) return <View style={[styles.row, styles.wrapping, style]}>{children}</View>;
+  if (isWrapping) {
+    return <View style={[styles.row, styles.wrapping, style]}>{children}</View>;
+  }
   return (
     <ScrollView
       horizontal

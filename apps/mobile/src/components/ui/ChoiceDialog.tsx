@@ -16,7 +16,9 @@ export function ChoiceDialog({ request }: { request: ChoiceRequest }): ReactElem
     Platform.OS === "ios" || request.buttons.length <= MAX_ANDROID_CHOICE_COUNT;
 
   useEffect(() => {
-    if (fitsSystemAlert) showSystemAlert(request, cancelLabel);
+    if (fitsSystemAlert) {
+      showSystemAlert(request, cancelLabel);
+    }
   }, [fitsSystemAlert, request, cancelLabel]);
 
   return fitsSystemAlert ? null : <DialogCard request={request} />;

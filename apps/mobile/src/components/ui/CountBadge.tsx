@@ -12,7 +12,9 @@ type CountBadgeProps = { count: number; style?: StyleProp<ViewStyle> };
 /** The number of items that need attention. Renders nothing for a `count` of 0. */
 export function CountBadge({ count, style }: CountBadgeProps): ReactElement | null {
   const styles = useStyles();
-  if (count === 0) return null;
+  if (count === 0) {
+    return null;
+  }
   return (
     <View style={[styles.badge, style]}>
       <Text

@@ -31,15 +31,20 @@ export function DateTimeInput({
 
   function handleChange({ value, validity }: HTMLInputElement): void {
     setIncompleteText(validity.valid ? null : value);
-    if (!validity.valid) return;
+    if (!validity.valid) {
+      return;
+    }
     const nextParts = { ...parts, [mode]: value };
     onChange(convertFromWallClockMs(Date.parse(`${nextParts.date}T${nextParts.time}Z`), timeZone));
   }
 
   function handleClick(input: HTMLInputElement): void {
     // Desktop Firefox and Safari have no time picker, so with a mouse the time is typed.
-    if (mode === "time" && matchMedia("(pointer: fine)").matches) setIsTyping(true);
-    else input.showPicker();
+    if (mode === "time" && matchMedia("(pointer: fine)").matches) {
+      setIsTyping(true);
+    } else {
+      input.showPicker();
+    }
   }
 
   return (

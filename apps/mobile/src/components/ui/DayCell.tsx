@@ -77,9 +77,15 @@ function getNumberColor({
   isHighlighted,
   isOutsideMonth,
 }: DayState): ColorName {
-  if (isHighlighted) return "primary";
-  if (isSelected) return "onPrimary";
-  if (isToday) return "primary";
+  if (isHighlighted) {
+    return "primary";
+  }
+  if (isSelected) {
+    return "onPrimary";
+  }
+  if (isToday) {
+    return "primary";
+  }
   return isOutsideMonth ? "textSecondary" : "textPrimary";
 }
 

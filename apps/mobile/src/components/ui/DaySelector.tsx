@@ -34,7 +34,9 @@ export function DaySelector({
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       const direction = Math.sign(translationX || velocityX);
-      if (isCompleted) onSelect(addDays(selectedDate, -direction * DAYS_PER_WEEK));
+      if (isCompleted) {
+        onSelect(addDays(selectedDate, -direction * DAYS_PER_WEEK));
+      }
     });
 
   return (

@@ -7,7 +7,9 @@ import { setDocumentTitle } from "@/lib/document-metadata";
 export function DocumentTitle({ title }: { title: string }): null {
   const isFocused = useIsFocused();
   useEffect(() => {
-    if (isFocused) setDocumentTitle(title);
+    if (isFocused) {
+      setDocumentTitle(title);
+    }
   }, [isFocused, title]);
   return null;
 }

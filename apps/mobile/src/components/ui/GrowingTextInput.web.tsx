@@ -29,7 +29,9 @@ export function GrowingTextInput({
 
   function submitOnEnter(event: TextInputKeyPressEvent): void {
     const keyEvent = event.nativeEvent;
-    if (!onSubmit || !(keyEvent instanceof KeyboardEvent)) return;
+    if (!onSubmit || !(keyEvent instanceof KeyboardEvent)) {
+      return;
+    }
     if (keyEvent.key === "Enter" && !keyEvent.shiftKey && !keyEvent.isComposing) {
       event.preventDefault();
       onSubmit();

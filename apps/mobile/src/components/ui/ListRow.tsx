@@ -108,7 +108,9 @@ export function ListRow({
 }
 
 function Subtitle({ text }: { text: string }): ReactElement | null {
-  if (text === "") return null;
+  if (text === "") {
+    return null;
+  }
   return (
     <Text variant="caption" color="textSecondary" numberOfLines={3}>
       {text}

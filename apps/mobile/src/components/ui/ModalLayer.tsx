@@ -38,7 +38,9 @@ export function ModalLayer({ isOpen, label, onClose, children }: ModalLayerProps
 
   /** The second tap of a double tap on the opening button arrives during the fade. */
   function handleBackdropPress(): void {
-    if (opacity.get() === 1) onClose();
+    if (opacity.get() === 1) {
+      onClose();
+    }
   }
 
   return (

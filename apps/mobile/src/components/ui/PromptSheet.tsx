@@ -32,7 +32,9 @@ function PromptForm({
   const canSubmit = isOptional || text.trim() !== "";
 
   function submitText(): void {
-    if (canSubmit) onClose(text.trim());
+    if (canSubmit) {
+      onClose(text.trim());
+    }
   }
 
   return (

@@ -47,7 +47,9 @@ export function SegmentedSwitch<Value>({
         selectedIndex={options.findIndex((option) => option.value === value)}
         onChange={({ nativeEvent }) => {
           const option = options[nativeEvent.selectedSegmentIndex];
-          if (option) onChange(option.value);
+          if (option) {
+            onChange(option.value);
+          }
         }}
         appearance={isDark ? "dark" : "light"}
         tintColor={colors.selectedSegment}

@@ -42,26 +42,36 @@ export function Sheet({
     setSwipeCount(0);
     setIsFloating(isWideWindow());
   }
-  if (!isOpen && phase === "open") setPhase("closing");
+  if (!isOpen && phase === "open") {
+    setPhase("closing");
+  }
 
   useEffect(() => {
-    if (phase !== "closing") return;
+    if (phase !== "closing") {
+      return;
+    }
     const timeoutId = setTimeout(() => setPhase("closed"), motion.exitMs);
     return () => clearTimeout(timeoutId);
   }, [phase]);
 
   useEffect(() => {
     // A keyboard that belongs to the screen or sheet underneath would cover this sheet.
-    if (isOpen && Keyboard.isVisible()) Keyboard.dismiss();
+    if (isOpen && Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
   }, [isOpen]);
 
   function handleSwipeDown(): void {
-    if (!isOpen) return;
+    if (!isOpen) {
+      return;
+    }
     setSwipeCount(swipeCount + 1);
     onClose();
   }
 
-  if (phase === "closed") return null;
+  if (phase === "closed") {
+    return null;
+  }
   const panelProps = { isOpen, hasFixedHeight: contentProps.layout === "list" };
   const content = <SheetContent isOpen={isOpen} {...contentProps} />;
   return (

@@ -34,8 +34,11 @@ export function SheetPanel({
   const sheetRef = useRef<BottomSheet>(null);
 
   useEffect(() => {
-    if (!isOpen) sheetRef.current?.forceClose(EXIT_TIMING);
-    else if (swipeCount > 0) sheetRef.current?.snapToIndex(0);
+    if (!isOpen) {
+      sheetRef.current?.forceClose(EXIT_TIMING);
+    } else if (swipeCount > 0) {
+      sheetRef.current?.snapToIndex(0);
+    }
   }, [isOpen, swipeCount]);
 
   return (

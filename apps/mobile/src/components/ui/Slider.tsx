@@ -22,7 +22,9 @@ export function Slider({
 
   function adjustValue({ nativeEvent }: AccessibilityActionEvent): void {
     const change = nativeEvent.actionName === "increment" ? step : -step;
-    if (!disabled) onRelease(clamp(value + change, 0, maxValue));
+    if (!disabled) {
+      onRelease(clamp(value + change, 0, maxValue));
+    }
   }
 
   // The wrapper takes the screen reader's adjustments, for which no gesture ever ends.

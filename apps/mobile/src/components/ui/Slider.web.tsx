@@ -33,7 +33,9 @@ export function Slider({
   // React's `onChange` is the DOM's input event. Only the DOM's change event marks the release.
   useEffect(() => {
     const input = inputRef.current;
-    if (!input) return;
+    if (!input) {
+      return;
+    }
     const reportRelease = (): void => onRelease(input.valueAsNumber);
     input.addEventListener("change", reportRelease);
     return (): void => input.removeEventListener("change", reportRelease);

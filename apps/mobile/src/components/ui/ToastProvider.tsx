@@ -20,7 +20,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const position = useToastPosition();
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast) {
+      return;
+    }
     const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);
@@ -40,7 +42,9 @@ function useToastPosition(): ViewStyle {
   const insets = useSafeAreaInsets();
   const { modals, floatingButtonCount, dockedHeight, sidebarWidth, paneWidth } = useOverlayLayout();
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
-  if (modals.length > 0 || isKeyboardVisible) return { top: insets.top, left: 0, right: 0 };
+  if (modals.length > 0 || isKeyboardVisible) {
+    return { top: insets.top, left: 0, right: 0 };
+  }
   if (floatingButtonCount > 0) {
     return {
       bottom: Math.max(dockedHeight, insets.bottom) + spacing.xs,

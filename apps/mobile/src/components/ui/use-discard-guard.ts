@@ -19,7 +19,9 @@ export function useDiscardGuard(
 
   usePreventRemove(isDirty, async ({ data }) => {
     const canLeave = isLeavingAllowedRef.current || (await confirmDiscard());
-    if (!canLeave) return;
+    if (!canLeave) {
+      return;
+    }
     onLeave?.();
     navigation.dispatch(data.action);
   });

@@ -10,7 +10,9 @@ export type ModalBehaviorOptions = {
 /** Closes the topmost modal on Android's back button. */
 export function useModalBehavior({ isTopmost, onClose }: ModalBehaviorOptions): void {
   useEffect(() => {
-    if (!isTopmost) return;
+    if (!isTopmost) {
+      return;
+    }
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       onClose();
       return true;

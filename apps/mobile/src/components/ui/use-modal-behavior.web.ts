@@ -11,25 +11,35 @@ export function useModalBehavior({ layerRef, isTopmost, onClose }: ModalBehavior
   useEffect(
     () => () => {
       const isFocusLost = document.activeElement === document.body;
-      if (isFocusLost && opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+      if (isFocusLost && opener instanceof HTMLElement) {
+        opener.focus({ preventScroll: true });
+      }
     },
     [opener],
   );
 
   useLayoutEffect(() => {
     const layer: unknown = layerRef.current;
-    if (!(layer instanceof HTMLElement)) return;
+    if (!(layer instanceof HTMLElement)) {
+      return;
+    }
     layer.addEventListener("scroll", resetClippedScroll, { capture: true });
     return () => layer.removeEventListener("scroll", resetClippedScroll, { capture: true });
   }, [layerRef]);
 
   useEffect(() => {
     const layer: unknown = layerRef.current;
-    if (!isTopmost || !(layer instanceof HTMLElement)) return;
-    if (!layer.contains(document.activeElement)) layer.focus({ preventScroll: true });
+    if (!isTopmost || !(layer instanceof HTMLElement)) {
+      return;
+    }
+    if (!layer.contains(document.activeElement)) {
+      layer.focus({ preventScroll: true });
+    }
 
     const handleKeyDown = (event: KeyboardEvent): void => {
-      if (event.key === "Tab") wrapFocus(layer, event);
+      if (event.key === "Tab") {
+        wrapFocus(layer, event);
+      }
       if (event.key === "Escape") {
         event.stopPropagation();
         onClose();
@@ -50,7 +60,9 @@ function resetClippedScroll({ target }: Event): void {
 
 function wrapFocus(layer: HTMLElement, event: KeyboardEvent): void {
   const elements = Array.from(layer.querySelectorAll<HTMLElement>(TABBABLE_SELECTOR));
-  if (event.shiftKey) elements.reverse();
+  if (event.shiftKey) {
+    elements.reverse();
+  }
   if (document.activeElement === elements.at(-1) || document.activeElement === layer) {
     event.preventDefault();
     elements[0]?.focus();

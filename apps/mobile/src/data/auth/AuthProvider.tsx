@@ -1,10 +1,10 @@
 import { noop } from "es-toolkit";
 import { type ReactNode, useEffect, useState } from "react";
 
+import { device } from "@/data/device";
 import { subscribeToExternalChanges } from "@/lib/storage/external-changes";
 import { useServices } from "@/services/provider";
 
-import { device } from "../device";
 import { SESSION_KEY } from "./auth-session";
 import { AuthStore } from "./auth-store";
 import { AuthStoreContext } from "./hooks";

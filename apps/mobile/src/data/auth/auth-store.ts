@@ -2,9 +2,9 @@ import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 
 import { type ApiClient, createApiClient, type ServerConnection } from "@/api/client";
+import { type Account, type Device, openAccount } from "@/data/account";
 import type { Schemas } from "@/domain/rows";
 
-import { type Account, type Device, openAccount } from "../account";
 import {
   type AuthSession,
   readAuthSession,

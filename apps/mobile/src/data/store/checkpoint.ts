@@ -1,10 +1,10 @@
 import { chunk, delay, mapValues } from "es-toolkit";
 
+import { getUserKeyPrefix } from "@/data/storage-keys";
 import type { Row, Schemas, TableName } from "@/domain/rows";
 import { parseJson } from "@/lib/json";
 import type { CacheStorage } from "@/lib/storage/types";
 
-import { getUserKeyPrefix } from "../storage-keys";
 import { EMPTY_ROWS, TABLE_NAMES } from "./server-rows";
 
 type Rows = Schemas["PulledRows"];
@@ -30,7 +30,9 @@ export class CheckpointStorage<Snapshot extends { cursor: string | null; rows: R
   /** Returns `undefined` if the checkpoint is missing or unreadable. */
   async readCheckpoint(): Promise<Snapshot | undefined> {
     const value = parseJson((await this.storage.getItem(this.key)) ?? null);
-    if (!Array.isArray(value)) return undefined;
+    if (!Array.isArray(value)) {
+      return undefined;
+    }
     const [header, ...chunks] = value as [Snapshot, ...RowChunk[]];
     const rows = mapValues(EMPTY_ROWS, (): Row[] => []);
     chunks.forEach((rowChunk) => rows[rowChunk.table].push(...rowChunk.rows));

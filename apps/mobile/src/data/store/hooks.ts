@@ -2,10 +2,10 @@ import { groupBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 import { useShallow } from "zustand/react/shallow";
 
+import { useAccount } from "@/data/account-context";
 import type { Row, TableName, Tables, User } from "@/domain/rows";
 import { usePausableStore } from "@/lib/pausable-store";
 
-import { useAccount } from "../account-context";
 import { getUserRow } from "./local-store";
 import { getRowKey, isRejected, type PendingChange, type RejectedChange } from "./pending-change";
 

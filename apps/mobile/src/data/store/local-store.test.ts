@@ -1,3 +1,4 @@
+import { CACHE_SAVE_DELAY_MS } from "@/data/sync/sync-engine";
 import { createRow, updateRow } from "@/domain/changes";
 import { formatInstant } from "@/lib/time";
 import { buildTask, NOW_MS, USER_ID } from "@/test/builders";
@@ -5,7 +6,6 @@ import { MemoryServer } from "@/test/memory-server";
 import { createTestDevice, getVisibleTasks, openTestAccount } from "@/test/test-account";
 
 import { StorageWriteError } from "./queue-storage";
-import { CACHE_SAVE_DELAY_MS } from "../sync/sync-engine";
 
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS, doNotFake: ["queueMicrotask", "nextTick"] }));
 

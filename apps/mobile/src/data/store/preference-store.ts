@@ -1,9 +1,8 @@
 import { createStore } from "zustand/vanilla";
 
+import { getUserKeyPrefix, listKeys } from "@/data/storage-keys";
 import { parseJson } from "@/lib/json";
 import type { KeyValueStorage } from "@/lib/storage/types";
-
-import { getUserKeyPrefix, listKeys } from "../storage-keys";
 
 /** One user's settings that stay on this device, such as filters and collapsed rows. */
 export class PreferenceStore {

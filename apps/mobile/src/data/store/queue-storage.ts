@@ -1,9 +1,9 @@
 import { isPlainObject, omit } from "es-toolkit";
 
+import { getQueueKeyPrefix, listKeys } from "@/data/storage-keys";
 import { parseJson } from "@/lib/json";
 import type { KeyValueStorage } from "@/lib/storage/types";
 
-import { getQueueKeyPrefix, listKeys } from "../storage-keys";
 import type { PendingChange } from "./pending-change";
 
 const QUEUE_FORMAT_VERSION = 1;

@@ -6,10 +6,10 @@ import {
 } from "@tanstack/react-query-persist-client";
 
 import { createQueryClient } from "@/data/query-client";
+import { getUserKeyPrefix } from "@/data/storage-keys";
 import type { Schemas } from "@/domain/rows";
 import type { CacheStorage } from "@/lib/storage/types";
 
-import { getUserKeyPrefix } from "../storage-keys";
 import { appendChangedRows, CheckpointStorage, selectChangedRows } from "./checkpoint";
 import { EMPTY_ROWS } from "./server-rows";
 

@@ -2,10 +2,11 @@ import { useState } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { useAccount } from "../account-context";
+import { useAccount } from "@/data/account-context";
+import type { LocalState } from "@/data/store/local-store";
+import { isRejected, type RejectedChange } from "@/data/store/pending-change";
+
 import type { EngineState } from "./sync-engine";
-import type { LocalState } from "../store/local-store";
-import { isRejected, type RejectedChange } from "../store/pending-change";
 
 type SyncStatus = EngineState &
   Pick<LocalState, "lastSyncedAtMs" | "unreadableChangeCount"> & {

@@ -3,12 +3,12 @@ import { createStore } from "zustand/vanilla";
 
 import { type ApiClient, unwrapResponse } from "@/api/client";
 import { RetryTimer } from "@/data/retry-timer";
+import type { LocalStore } from "@/data/store/local-store";
+import type { Rejection } from "@/data/store/pending-change";
 import type { Schemas } from "@/domain/rows";
 import { MS_PER_SECOND } from "@/lib/time";
 
 import { buildPushRequest, selectBatch } from "./batch";
-import type { LocalStore } from "../store/local-store";
-import type { Rejection } from "../store/pending-change";
 
 export const CACHE_SAVE_DELAY_MS = 3 * MS_PER_SECOND;
 

@@ -1,11 +1,10 @@
 import { useEffect } from "react";
 import { AppState, Platform } from "react-native";
 
+import type { Account } from "@/data/account";
+import { getQueueKeyPrefix } from "@/data/storage-keys";
 import { subscribeToConnectivity } from "@/lib/connectivity";
 import { subscribeToExternalChanges } from "@/lib/storage/external-changes";
-
-import type { Account } from "../account";
-import { getQueueKeyPrefix } from "../storage-keys";
 
 // A suspended phone app leaves its socket half-open. A hidden browser tab keeps running.
 const IS_SUSPENDED_IN_BACKGROUND = Platform.select({ web: false, default: true });

@@ -1,8 +1,8 @@
 import { useStore } from "zustand";
 
+import { useAccount } from "@/data/account-context";
 import type { LocalFile, TransferProgress } from "@/lib/files/types";
 
-import { useAccount } from "../account-context";
 import { hasFailed, type PendingUpload, type UploadTarget } from "./pending-upload";
 
 type UploadControls = {

@@ -1,11 +1,11 @@
 import { isPlainObject, omit, sortBy } from "es-toolkit";
 
+import { getUserKeyPrefix, listKeys } from "@/data/storage-keys";
+import { StorageWriteError } from "@/data/store/queue-storage";
 import { parseJson } from "@/lib/json";
 import type { FileStorage, KeyValueStorage } from "@/lib/storage/types";
 
-import { getUserKeyPrefix, listKeys } from "../storage-keys";
 import type { PendingUpload } from "./pending-upload";
-import { StorageWriteError } from "../store/queue-storage";
 
 const UPLOAD_FORMAT_VERSION = 1;
 

@@ -1,12 +1,12 @@
+import type { Account } from "@/data/account";
+import { StorageWriteError } from "@/data/store/queue-storage";
 import { createRow } from "@/domain/changes";
 import type { UploadRequest } from "@/lib/files/types";
 import { MemoryServer } from "@/test/memory-server";
 import { createTestDevice, openTestAccount } from "@/test/test-account";
 
-import type { Account } from "../account";
 import type { UploadTarget } from "./pending-upload";
 import { STALL_TIMEOUT_MS } from "./uploader";
-import { StorageWriteError } from "../store/queue-storage";
 
 const FILE = { uri: "file:///picked", name: "Plan.pdf", mimeType: "application/pdf", sizeBytes: 9 };
 const ACCEPTED = { status: 200, body: "{}" };

@@ -2,15 +2,15 @@ import { debounce } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import { ApiError } from "@/api/errors";
+import type { FileClient } from "@/data/file-client";
+import { RetryTimer } from "@/data/retry-timer";
+import type { LocalStore } from "@/data/store/local-store";
+import type { SyncEngine } from "@/data/sync/sync-engine";
 import type { LocalFile, TransferProgress } from "@/lib/files/types";
 import { MS_PER_MINUTE } from "@/lib/time";
 
-import type { FileClient } from "../file-client";
-import { RetryTimer } from "../retry-timer";
 import { hasFailed, type PendingUpload } from "./pending-upload";
 import type { UploadQueue } from "./upload-queue";
-import type { LocalStore } from "../store/local-store";
-import type { SyncEngine } from "../sync/sync-engine";
 
 /** A transfer without progress for this long is aborted and retried. */
 export const STALL_TIMEOUT_MS = MS_PER_MINUTE;
@@ -44,11 +44,15 @@ export class Uploader {
 
   constructor(private readonly options: UploaderOptions) {
     options.engine.state.subscribe(({ isSyncing, isOnline }, previousState) => {
-      if (previousState.isSyncing && !isSyncing && isOnline) void this.sendUploads();
+      if (previousState.isSyncing && !isSyncing && isOnline) {
+        void this.sendUploads();
+      }
     });
     options.queue.state.subscribe(() => {
       const { transfer } = this.state.getState();
-      if (transfer && !this.isQueued(transfer.uploadId)) this.abortController?.abort();
+      if (transfer && !this.isQueued(transfer.uploadId)) {
+        this.abortController?.abort();
+      }
     });
   }
 

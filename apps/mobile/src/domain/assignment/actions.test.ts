@@ -1,8 +1,8 @@
+import type { RowChange } from "@/domain/changes";
+import type { Task } from "@/domain/rows";
 import { buildActionContext, buildTask, buildTeamMember, USER_ID } from "@/test/builders";
 
 import { acceptTask, assignTask, declineTask, unassignTask } from "./actions";
-import type { RowChange } from "../changes";
-import type { Task } from "../rows";
 
 const TEAMMATE_ID = "user-2";
 const ONLY_PARENT = { includeSubtasks: false };

@@ -1,11 +1,10 @@
+import { type ActionContext, type RowChange, updateRow } from "@/domain/changes";
+import { addComment } from "@/domain/comments";
+import type { RowMap, Task } from "@/domain/rows";
+import { isTaskOwner } from "@/domain/tasks/permissions";
+import { findActiveTask, getTaskTree } from "@/domain/tasks/task-tree";
 import { listTeammates } from "@/domain/team/teammates";
-
-import { type ActionContext, type RowChange, updateRow } from "../changes";
-import { addComment } from "../comments";
-import type { RowMap, Task } from "../rows";
-import { isTaskOwner } from "../tasks/permissions";
-import { findActiveTask, getTaskTree } from "../tasks/task-tree";
-import { listDescendants, listSubtree } from "../tree";
+import { listDescendants, listSubtree } from "@/domain/tree";
 
 type SubtaskOptions = { includeSubtasks: boolean };
 
@@ -51,9 +50,13 @@ export function assignTask(
   { includeSubtasks }: SubtaskOptions,
 ): RowChange[] {
   const task = findActiveTask(tables.tasks, taskId);
-  if (!task || !isTaskOwner(task, user.id) || !needsAssignment(task, assigneeId)) return [];
+  if (!task || !isTaskOwner(task, user.id) || !needsAssignment(task, assigneeId)) {
+    return [];
+  }
   const teammates = listTeammates(tables.teamMembers, user.id);
-  if (!teammates.some((teammate) => teammate.userId === assigneeId)) return [];
+  if (!teammates.some((teammate) => teammate.userId === assigneeId)) {
+    return [];
+  }
 
   const subtasks = includeSubtasks ? listSubtasksToAssign(tables.tasks, task, assigneeId) : [];
   return [task, ...subtasks].map(({ id }) =>
@@ -67,7 +70,9 @@ export function unassignTask(
   { includeSubtasks }: SubtaskOptions,
 ): RowChange[] {
   const task = findActiveTask(tables.tasks, taskId);
-  if (!task || !isTaskOwner(task, user.id) || task.assigneeId === null) return [];
+  if (!task || !isTaskOwner(task, user.id) || task.assigneeId === null) {
+    return [];
+  }
 
   const subtasks = includeSubtasks ? listSubtasksToAssign(tables.tasks, task, null) : [];
   return [task, ...subtasks].map(({ id, status }) =>

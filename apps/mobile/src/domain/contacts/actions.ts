@@ -1,7 +1,13 @@
 import { isEqual, pickBy, uniq } from "es-toolkit";
 
-import { type ActionContext, createRow, deleteRow, type RowChange, updateRow } from "../changes";
-import type { Contact } from "../rows";
+import {
+  type ActionContext,
+  createRow,
+  deleteRow,
+  type RowChange,
+  updateRow,
+} from "@/domain/changes";
+import type { Contact } from "@/domain/rows";
 
 export type ContactDraft = Pick<Contact, "name" | "organization" | "phones" | "emails" | "notes">;
 

@@ -1,9 +1,8 @@
 import { sortBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
+import { type Contact, listActiveRows, type RowMap } from "@/domain/rows";
 import { foldText } from "@/lib/text";
-
-import { type Contact, listActiveRows, type RowMap } from "../rows";
 
 /** Sorts by folded name, because each `Intl.Collator` comparison is a native call on Hermes. */
 export const listSortedContacts = weakMapMemoize((contacts: RowMap<Contact>): Contact[] => {

@@ -1,10 +1,10 @@
 import { groupBy } from "es-toolkit";
 
+import type { Contact, RowMap } from "@/domain/rows";
+import { filterContacts } from "@/domain/search/row-filters";
 import { foldText } from "@/lib/text";
 
-import type { Contact, RowMap } from "../rows";
 import { listSortedContacts } from "./contact-list";
-import { filterContacts } from "../search/row-filters";
 
 type ContactSection = { key: string; data: Contact[] };
 

@@ -1,8 +1,9 @@
 import { weakMapMemoize } from "reselect";
 
+import type { RowMap, Task } from "@/domain/rows";
+import { getTaskTree } from "@/domain/tasks/task-tree";
+
 import { type ContactRole, getContactRole } from "./contact-role";
-import type { RowMap, Task } from "../rows";
-import { getTaskTree } from "../tasks/task-tree";
 
 /** Returns a contact's tasks in manual order. */
 export const getContactTasks = weakMapMemoize(

@@ -1,9 +1,16 @@
 import { partition } from "es-toolkit";
 
-import { type ActionContext, createRow, deleteRow, type RowChange, updateRow } from "../changes";
-import type { Context } from "../rows";
-import { type Placement, placeRows, planMove, type TreePosition } from "../sort-order";
-import { findTreeRow } from "../tree";
+import {
+  type ActionContext,
+  createRow,
+  deleteRow,
+  type RowChange,
+  updateRow,
+} from "@/domain/changes";
+import type { Context } from "@/domain/rows";
+import { type Placement, placeRows, planMove, type TreePosition } from "@/domain/sort-order";
+import { findTreeRow } from "@/domain/tree";
+
 import { getContextTree } from "./context-tree";
 
 export type ContextColor = Context["color"];
@@ -18,7 +25,9 @@ type ContextDraft = { name: string; parentId?: string | null; color?: ContextCol
  */
 export function createContext(context: ActionContext, draft: ContextDraft): RowChange[] {
   const name = draft.name.trim();
-  if (name === "") return [];
+  if (name === "") {
+    return [];
+  }
 
   const tree = getContextTree(context.tables.contexts);
   const parent = findTreeRow(tree, draft.parentId);

@@ -1,8 +1,8 @@
 import { weakMapMemoize } from "reselect";
 
-import type { Context, RowMap, Task } from "../rows";
-import { getTaskTree } from "../tasks/task-tree";
-import { buildTree, type Tree } from "../tree";
+import type { Context, RowMap, Task } from "@/domain/rows";
+import { getTaskTree } from "@/domain/tasks/task-tree";
+import { buildTree, type Tree } from "@/domain/tree";
 
 /** Returns the tree of the active contexts. A deleted context's children move up a level. */
 export const getContextTree = weakMapMemoize((contexts: RowMap<Context>): Tree<Context> =>
@@ -17,10 +17,14 @@ export const countOpenTasksByContext = weakMapMemoize(
       counts.set(contextId, (counts.get(contextId) ?? 0) + count);
     };
     for (const task of getTaskTree(tasks).rows) {
-      if (task.status !== "done" && task.contextId !== null) addCount(task.contextId, 1);
+      if (task.status !== "done" && task.contextId !== null) {
+        addCount(task.contextId, 1);
+      }
     }
     for (const { row, parent } of getContextTree(contexts).nodes.slice().reverse()) {
-      if (parent) addCount(parent.row.id, counts.get(row.id) ?? 0);
+      if (parent) {
+        addCount(parent.row.id, counts.get(row.id) ?? 0);
+      }
     }
     return counts;
   },

@@ -1,3 +1,4 @@
+import { listChildren } from "@/domain/tree";
 import {
   applyAction,
   buildActionContext,
@@ -6,7 +7,6 @@ import {
   buildTask,
 } from "@/test/builders";
 
-import { listChildren } from "../tree";
 import { createContext, deleteContext, moveContext, renameContext } from "./actions";
 import { countOpenTasksByContext, getContextTree } from "./context-tree";
 

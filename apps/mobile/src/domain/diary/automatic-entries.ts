@@ -1,9 +1,9 @@
 import { maxBy } from "es-toolkit";
 
+import { type ActionContext, createRow, type RowChange } from "@/domain/changes";
+import type { Task } from "@/domain/rows";
 import { formatInstant, getDateInZone, getDayRange, MS_PER_HOUR } from "@/lib/time";
 
-import { type ActionContext, createRow, type RowChange } from "../changes";
-import type { Task } from "../rows";
 import { findLatestEndMs, getEntryMinutes } from "./entries";
 import { stopTimer } from "./timer";
 
@@ -38,7 +38,9 @@ export function logCompletion(context: ActionContext, tasks: readonly Task[]): R
 
 /** Writes a progress entry without a duration; nothing if `percentDone` is unchanged. */
 export function logProgress(context: ActionContext, task: Task, percentDone: number): RowChange[] {
-  if (percentDone === task.percentDone) return [];
+  if (percentDone === task.percentDone) {
+    return [];
+  }
   const now = formatInstant(context.nowMs);
   return [
     createRow("diaryEntries", context.createId(), {

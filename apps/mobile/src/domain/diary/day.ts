@@ -1,6 +1,7 @@
 import { sortBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
+import type { DiaryEntry, RowMap } from "@/domain/rows";
 import {
   type CalendarDate,
   DAYS_PER_WEEK,
@@ -11,7 +12,6 @@ import {
   type TimeRange,
 } from "@/lib/time";
 
-import type { DiaryEntry, RowMap } from "../rows";
 import { listEntriesInRange, listPeriodEntries } from "./entries";
 
 /** Times are shown in whole minutes, so a shorter overlap would be invisible. */
@@ -32,7 +32,9 @@ function findOverlappingEntryIds(sortedEntries: DiaryEntry[]): Set<string> {
   const entryIds = new Set<string>();
   let latestEndMs = -Infinity;
   for (const entry of sortedEntries) {
-    if (overlapsRange(entry, { startMs: -Infinity, endMs: latestEndMs })) entryIds.add(entry.id);
+    if (overlapsRange(entry, { startMs: -Infinity, endMs: latestEndMs })) {
+      entryIds.add(entry.id);
+    }
     latestEndMs = Math.max(latestEndMs, Date.parse(entry.end));
   }
   return entryIds;

@@ -1,6 +1,7 @@
 import { maxBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
+import type { DiaryEntry, RowMap, Task } from "@/domain/rows";
 import {
   type CalendarDate,
   getDayRange,
@@ -8,8 +9,6 @@ import {
   serializeTimeRange,
   type TimeRange,
 } from "@/lib/time";
-
-import type { DiaryEntry, RowMap, Task } from "../rows";
 
 export type EntryTimes = Pick<DiaryEntry, "start" | "end">;
 
@@ -29,7 +28,9 @@ export function listEntriesInRange(
   const matchingEntries: DiaryEntry[] = [];
   entries.forEach((entry) => {
     const isInRange = (entry.end > start || entry.start === start) && entry.start < end;
-    if (isInRange && entry.deletedAt === null) matchingEntries.push(entry);
+    if (isInRange && entry.deletedAt === null) {
+      matchingEntries.push(entry);
+    }
   });
   return matchingEntries;
 }

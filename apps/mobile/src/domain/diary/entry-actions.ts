@@ -1,4 +1,12 @@
 import {
+  type ActionContext,
+  createRow,
+  deleteRow,
+  type RowChange,
+  updateRow,
+} from "@/domain/changes";
+import type { DiaryEntry, RowMap, User } from "@/domain/rows";
+import {
   type CalendarDate,
   floorToMinute,
   getDayRange,
@@ -7,8 +15,6 @@ import {
   type TimeRange,
 } from "@/lib/time";
 
-import { type ActionContext, createRow, deleteRow, type RowChange, updateRow } from "../changes";
-import type { DiaryEntry, RowMap, User } from "../rows";
 import { type EntryTimes, findLatestEndMs } from "./entries";
 
 export type EntryFields = Pick<DiaryEntry, "start" | "end" | "note" | "taskId" | "rating">;

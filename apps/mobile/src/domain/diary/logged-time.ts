@@ -1,8 +1,9 @@
 import { weakMapMemoize } from "reselect";
 
-import type { DiaryEntry, RowMap, Task } from "../rows";
-import { getTaskTree } from "../tasks/task-tree";
-import { listSubtree } from "../tree";
+import type { DiaryEntry, RowMap, Task } from "@/domain/rows";
+import { getTaskTree } from "@/domain/tasks/task-tree";
+import { listSubtree } from "@/domain/tree";
+
 import { getEntryMinutes } from "./entries";
 
 /** Returns, by task id, the task's `field` or else that of its nearest ancestor that has one. */
@@ -11,7 +12,9 @@ export const getInheritedIds = weakMapMemoize(
     const inheritedIds = new Map<string, string>();
     for (const { row, parent } of getTaskTree(tasks).nodes) {
       const inheritedId = row[field] ?? (parent && inheritedIds.get(parent.row.id));
-      if (inheritedId) inheritedIds.set(row.id, inheritedId);
+      if (inheritedId) {
+        inheritedIds.set(row.id, inheritedId);
+      }
     }
     return inheritedIds;
   },

@@ -1,6 +1,7 @@
 import { sumBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
+import type { DiaryEntry, RowMap } from "@/domain/rows";
 import {
   type CalendarDate,
   getDayRange,
@@ -11,7 +12,6 @@ import {
   type TimeRange,
 } from "@/lib/time";
 
-import type { DiaryEntry, RowMap } from "../rows";
 import { listPeriodEntries } from "./entries";
 
 /** The part of an entry that lies inside a period. */

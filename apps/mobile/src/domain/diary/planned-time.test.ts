@@ -1,3 +1,4 @@
+import type { ActionContext } from "@/domain/changes";
 import { parseTimeRange } from "@/lib/time";
 import {
   applyAction,
@@ -9,7 +10,6 @@ import {
   TODAY,
 } from "@/test/builders";
 
-import type { ActionContext } from "../changes";
 import {
   findTaskBlock,
   getPlannedPeriod,

@@ -1,5 +1,9 @@
 import { weakMapMemoize } from "reselect";
 
+import type { ActionContext, RowChange } from "@/domain/changes";
+import type { CalendarEvent, DiaryEntry, RowMap, Task, User } from "@/domain/rows";
+import { getPlannedMinutes, listFreeRanges } from "@/domain/schedule/free-time";
+import { getOwnTaskRange, listTimedItems, type ScheduleItem } from "@/domain/schedule/items";
 import {
   type CalendarDate,
   getDayRange,
@@ -11,14 +15,10 @@ import {
   type TimeRange,
 } from "@/lib/time";
 
-import type { ActionContext, RowChange } from "../changes";
-import type { CalendarEvent, DiaryEntry, RowMap, Task, User } from "../rows";
 import { overlapsRange } from "./day";
 import { listEntriesInRange } from "./entries";
 import { createEntry } from "./entry-actions";
 import { sumMinutesByDay } from "./period";
-import { getPlannedMinutes, listFreeRanges } from "../schedule/free-time";
-import { getOwnTaskRange, listTimedItems, type ScheduleItem } from "../schedule/items";
 
 export type PlannedPeriod = { items: readonly ScheduleItem[]; minutesByDay: readonly number[] };
 
@@ -96,7 +96,9 @@ export function findTaskBlock(
   user: User,
 ): TimeRange | null {
   const item = items.find((candidate) => candidate.task?.id === task.id);
-  if (item) return { startMs: item.startMs, endMs: item.endMs };
+  if (item) {
+    return { startMs: item.startMs, endMs: item.endMs };
+  }
 
   // Completing a repeating task has already moved its block, which keeps its time of day.
   const nextBlock = task.recurrenceRule ? getOwnTaskRange(task, user.id) : null;

@@ -45,7 +45,9 @@ export function getNearestPeriodDate(
 
 /** Returns the period that lies `offset` periods after `period`. */
 export function shiftPeriod(period: ReportPeriod, offset: number): ReportPeriod {
-  if (period.kind === "month") return getMonthPeriod(addMonths(period.startDate, offset));
+  if (period.kind === "month") {
+    return getMonthPeriod(addMonths(period.startDate, offset));
+  }
   return { ...period, startDate: addDays(period.startDate, offset * period.dayCount) };
 }
 

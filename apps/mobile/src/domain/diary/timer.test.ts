@@ -1,7 +1,7 @@
+import { listActiveRows } from "@/domain/rows";
+import { invertChanges } from "@/domain/undo";
 import { applyAction, buildActionContext } from "@/test/builders";
 
-import { listActiveRows } from "../rows";
-import { invertChanges } from "../undo";
 import { startTimer, stopTimer } from "./timer";
 
 const NOW = "2027-01-12T11:20:00.000Z";

@@ -1,6 +1,5 @@
+import { type ActionContext, createRow, type RowChange, updateRow } from "@/domain/changes";
 import { formatInstant } from "@/lib/time";
-
-import { type ActionContext, createRow, type RowChange, updateRow } from "../changes";
 
 /** The first two groups of a UUID: 48 bits, which hold a time in milliseconds. */
 const UUID_PREFIX_PATTERN = /^\w+-\w+/;
@@ -18,7 +17,9 @@ function logTimerEntry({ user, nowMs }: ActionContext): RowChange[] {
   const start = user.timerStartedAt;
   const end = formatInstant(nowMs);
   // Another device's clock may have put the start in the future, which leaves nothing to log.
-  if (!start || start >= end) return [];
+  if (!start || start >= end) {
+    return [];
+  }
   return [
     createRow("diaryEntries", getTimerEntryId(user.id, start), {
       taskId: user.timerTaskId,
@@ -39,7 +40,9 @@ export function startTimer(context: ActionContext, taskId: string | null): RowCh
 
 /** Stops the running timer, if there is one, and logs it as a manual entry. */
 export function stopTimer(context: ActionContext): RowChange[] {
-  if (!context.user.timerStartedAt) return [];
+  if (!context.user.timerStartedAt) {
+    return [];
+  }
   const fields = { timerTaskId: null, timerStartedAt: null };
   return [...logTimerEntry(context), updateRow("users", context.user.id, fields)];
 }

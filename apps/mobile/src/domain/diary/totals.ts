@@ -1,8 +1,9 @@
 import { weakMapMemoize } from "reselect";
 
-import { type Contact, type Context, findActiveRow, type RowMap, type Task } from "../rows";
-import { getTaskTree } from "../tasks/task-tree";
-import type { TreeNode } from "../tree";
+import { type Contact, type Context, findActiveRow, type RowMap, type Task } from "@/domain/rows";
+import { getTaskTree } from "@/domain/tasks/task-tree";
+import type { TreeNode } from "@/domain/tree";
+
 import { getEntryTaskTitle } from "./entries";
 import { getInheritedIds } from "./logged-time";
 import type { LoggedPeriod } from "./period";
@@ -40,7 +41,9 @@ function rollUpMinutes(minutesByNode: Map<TreeNode<Task>, number>): TaskTotal[] 
   minutesByNode.forEach((minutes, node) => {
     const { row: task, depth, parent } = node;
     totalsByNode.set(node, { task, title: task.title, minutes, depth, subtotals: [] });
-    if (parent) addMinutes(minutesByNode, parent, 0);
+    if (parent) {
+      addMinutes(minutesByNode, parent, 0);
+    }
   });
 
   const rootTotals: TaskTotal[] = [];
@@ -50,7 +53,9 @@ function rollUpMinutes(minutesByNode: Map<TreeNode<Task>, number>): TaskTotal[] 
   for (const [{ parent }, total] of deepestFirst) {
     sortByMinutes(total.subtotals);
     const parentTotal = parent && totalsByNode.get(parent);
-    if (parentTotal) parentTotal.minutes += total.minutes;
+    if (parentTotal) {
+      parentTotal.minutes += total.minutes;
+    }
     (parentTotal?.subtotals ?? rootTotals).push(total);
   }
   return rootTotals;
@@ -64,8 +69,11 @@ export const getTaskTotals = weakMapMemoize(
     const minutesByFormerTitle = new Map<string | null, number>();
     for (const { entry, minutes } of period.intervals) {
       const node = entry.taskId && nodesById.get(entry.taskId);
-      if (node) addMinutes(minutesByNode, node, minutes);
-      else addMinutes(minutesByFormerTitle, getEntryTaskTitle(entry, tasks), minutes);
+      if (node) {
+        addMinutes(minutesByNode, node, minutes);
+      } else {
+        addMinutes(minutesByFormerTitle, getEntryTaskTitle(entry, tasks), minutes);
+      }
     }
 
     const otherTotals = Array.from(minutesByFormerTitle, ([title, minutes]) => ({

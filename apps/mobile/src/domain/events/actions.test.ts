@@ -1,10 +1,10 @@
+import type { Action } from "@/domain/changes";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
+import { type CalendarEvent, listActiveRows } from "@/domain/rows";
+import { invertChanges } from "@/domain/undo";
 import { formatInstant, getDayRange, MS_PER_HOUR } from "@/lib/time";
 import { applyAction, buildActionContext, buildEvent } from "@/test/builders";
 
-import type { Action } from "../changes";
-import { type CalendarEvent, listActiveRows } from "../rows";
-import { invertChanges } from "../undo";
 import { createEvent, deleteEvent, editEvent, type EventScope, moveEvent } from "./actions";
 
 /** At 09:00 UTC on the Tuesdays 12, 19 and 26 January. */

@@ -1,10 +1,16 @@
 import { omit, pick } from "es-toolkit";
 
+import {
+  type ActionContext,
+  createRow,
+  deleteRow,
+  type RowChange,
+  updateRow,
+} from "@/domain/changes";
+import { diffExclusions } from "@/domain/occurrence-exclusions";
+import { type CalendarEvent, findActiveRow } from "@/domain/rows";
 import { formatInstant, serializeTimeRange, type TimeRange } from "@/lib/time";
 
-import { type ActionContext, createRow, deleteRow, type RowChange, updateRow } from "../changes";
-import { diffExclusions } from "../occurrence-exclusions";
-import { type CalendarEvent, findActiveRow } from "../rows";
 import {
   alignFirstOccurrence,
   type EventEdit,
@@ -49,7 +55,9 @@ function excludeOccurrence(event: CalendarEvent, occurrenceStartMs: number): Row
 /** Sends changed exclusions as a patch, since a whole list would overwrite another device's. */
 function updateSeries(event: CalendarEvent, edit: EventEdit): RowChange {
   const { excludedOccurrenceStarts: nextStarts, ...fields } = edit;
-  if (!nextStarts) return updateRow("events", event.id, fields);
+  if (!nextStarts) {
+    return updateRow("events", event.id, fields);
+  }
   const occurrenceExclusions = diffExclusions(event.excludedOccurrenceStarts, nextStarts);
   return updateRow("events", event.id, { ...fields, occurrenceExclusions });
 }
@@ -65,7 +73,9 @@ export function editEvent(
   edit: EventEdit,
 ): RowChange[] {
   const event = findActiveRow(context.tables.events, target.eventId);
-  if (!event || Object.keys(edit).length === 0) return [];
+  if (!event || Object.keys(edit).length === 0) {
+    return [];
+  }
   const { timeZone } = context.user;
   if (!event.recurrenceRule) {
     return [updateRow("events", event.id, edit.recurrenceRule ? { ...edit, timeZone } : edit)];
@@ -117,10 +127,16 @@ export function moveEvent(
 
 export function deleteEvent(context: ActionContext, target: EventTarget): RowChange[] {
   const event = findActiveRow(context.tables.events, target.eventId);
-  if (!event) return [];
+  if (!event) {
+    return [];
+  }
   const scope = resolveScope(event, target);
-  if (!event.recurrenceRule || scope === "all") return [deleteRow("events", event.id)];
-  if (scope === "this") return [excludeOccurrence(event, target.occurrenceStartMs)];
+  if (!event.recurrenceRule || scope === "all") {
+    return [deleteRow("events", event.id)];
+  }
+  if (scope === "this") {
+    return [excludeOccurrence(event, target.occurrenceStartMs)];
+  }
 
   const { earlierRule } = splitSeries(event, event.recurrenceRule, target.occurrenceStartMs);
   return [updateRow("events", event.id, { recurrenceRule: earlierRule })];

@@ -1,7 +1,7 @@
+import type { CalendarEvent } from "@/domain/rows";
 import { getDateInZone, MS_PER_DAY, MS_PER_HOUR } from "@/lib/time";
 import { buildEvent, buildUser, NOW_MS } from "@/test/builders";
 
-import type { CalendarEvent } from "../rows";
 import {
   createOccurrenceDraft,
   type EventDraft,

@@ -1,8 +1,10 @@
 import { clamp, pick } from "es-toolkit";
 
+import { getChangedFields } from "@/domain/changed-fields";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
 import { shiftRule } from "@/domain/recurrence/shift-rule";
 import type { ReminderFields } from "@/domain/reminders/reminder-fields";
+import type { CalendarEvent, User } from "@/domain/rows";
 import {
   type CalendarDate,
   getDateInZone,
@@ -19,8 +21,6 @@ import {
 } from "@/lib/time";
 
 import { getReminderOriginMs } from "./reminder";
-import { getChangedFields } from "../changed-fields";
-import type { CalendarEvent, User } from "../rows";
 import { type EventEdit, getOccurrenceTimes } from "./series-edits";
 
 type Details = Pick<
@@ -46,7 +46,9 @@ const MAX_REMINDER_MINUTES = 366 * MINUTES_PER_DAY;
 const OCCURRENCE_SEARCH_SPAN_MS = 366 * MS_PER_DAY;
 
 function getDraftRange(range: TimeRange, allDay: boolean, timeZone: string): TimeRange {
-  if (!allDay) return range;
+  if (!allDay) {
+    return range;
+  }
   const lastDate = getUtcDate(Math.max(range.startMs, range.endMs - 1));
   return {
     startMs: getInstantMs(getUtcDate(range.startMs), DEFAULT_START_MINUTE, timeZone),
@@ -93,7 +95,9 @@ export function createOccurrenceDraft(
 
 /** Returns the range that the row stores: for an all-day event, UTC midnights, the end exclusive. */
 function getStoredRange(range: TimeRange, allDay: boolean, timeZone: string): TimeRange {
-  if (!allDay) return range;
+  if (!allDay) {
+    return range;
+  }
   return {
     startMs: getUtcMidnightMs(getDateInZone(range.startMs, timeZone)),
     endMs: getUtcMidnightMs(getDateInZone(range.endMs, timeZone)) + MS_PER_DAY,
@@ -117,7 +121,9 @@ export function getDraftRule(
 /** A set time would fire once, so in a series it becomes the same lead before every occurrence. */
 export function getDraftReminder(draft: EventDraft, user: User): ReminderFields {
   const { reminder, repeat, range, allDay } = draft;
-  if (!repeat || reminder.reminderAt === null) return reminder;
+  if (!repeat || reminder.reminderAt === null) {
+    return reminder;
+  }
   const { startMs } = getStoredRange(range, allDay, user.timeZone);
   const leadMs = getReminderOriginMs(startMs, allDay, user) - Date.parse(reminder.reminderAt);
   const reminderMinutesBefore = clamp(Math.round(leadMs / MS_PER_MINUTE), 0, MAX_REMINDER_MINUTES);

@@ -1,6 +1,5 @@
+import type { User } from "@/domain/rows";
 import { getInstantMs, getUtcDate } from "@/lib/time";
-
-import type { User } from "../rows";
 
 /**
  * Returns the instant from which `reminderMinutesBefore` counts. For an all-day event it is the

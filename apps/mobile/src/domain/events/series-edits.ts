@@ -4,6 +4,7 @@ import { replaceRuleEnd } from "@/domain/recurrence/repeat-options";
 import { parseRule } from "@/domain/recurrence/rule";
 import { countOccurrencesBefore } from "@/domain/recurrence/series";
 import { shiftOccurrenceDate, shiftRule } from "@/domain/recurrence/shift-rule";
+import type { CalendarEvent } from "@/domain/rows";
 import {
   addDays,
   convertFromWallClockMs,
@@ -14,8 +15,6 @@ import {
   getUtcMidnightMs,
   moveInstantToDate,
 } from "@/lib/time";
-
-import type { CalendarEvent } from "../rows";
 
 type EventTimes = Pick<CalendarEvent, "start" | "end">;
 
@@ -95,7 +94,9 @@ export function getSeriesFields(
   const usesUserZone =
     event.timeZone !== userTimeZone &&
     (edit.recurrenceRule !== undefined || allDay !== event.allDay);
-  if (!event.recurrenceRule || !(edit.start || usesUserZone)) return edit;
+  if (!event.recurrenceRule || !(edit.start || usesUserZone)) {
+    return edit;
+  }
 
   const zoneFields = usesUserZone ? { timeZone: userTimeZone } : {};
   const fromZone = getEventTimeZone(event);
@@ -116,7 +117,9 @@ export function getSeriesFields(
 
   const firstTimes = getOccurrenceTimes({ start, end }, shiftStartMs(event.start));
   const fields: EventEdit = { ...edit, ...zoneFields, ...firstTimes };
-  if (shiftedRule !== event.recurrenceRule) fields.recurrenceRule ??= shiftedRule;
+  if (shiftedRule !== event.recurrenceRule) {
+    fields.recurrenceRule ??= shiftedRule;
+  }
   if (event.excludedOccurrenceStarts.length > 0) {
     fields.excludedOccurrenceStarts = event.excludedOccurrenceStarts
       .map(shiftStartMs)
@@ -134,6 +137,8 @@ export function alignFirstOccurrence(event: CalendarEvent, rule: string): EventT
   const startMs = Date.parse(event.start);
   const startDate = getDateInZone(startMs, timeZone);
   const firstDate = getFirstMatchingDate(rule, startDate, timeZone);
-  if (firstDate === startDate) return null;
+  if (firstDate === startDate) {
+    return null;
+  }
   return getOccurrenceTimes(event, moveInstantToDate(startMs, firstDate, timeZone));
 }

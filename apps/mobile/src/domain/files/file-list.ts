@@ -7,7 +7,7 @@ import {
   listActiveRows,
   type RowMap,
   type StoredFile,
-} from "../rows";
+} from "@/domain/rows";
 
 const NO_VERSIONS: FileVersion[] = [];
 

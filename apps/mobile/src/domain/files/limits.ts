@@ -1,4 +1,4 @@
-import type { User } from "../rows";
+import type { User } from "@/domain/rows";
 
 type ExceededLimit = "file_too_large" | "storage_quota_exceeded";
 
@@ -7,6 +7,8 @@ export function findExceededLimit(
   user: Pick<User, "maxFileBytes" | "storageLimitBytes">,
   { sizeBytes, usedBytes }: { sizeBytes: number; usedBytes: number },
 ): ExceededLimit | null {
-  if (sizeBytes > user.maxFileBytes) return "file_too_large";
+  if (sizeBytes > user.maxFileBytes) {
+    return "file_too_large";
+  }
   return usedBytes + sizeBytes > user.storageLimitBytes ? "storage_quota_exceeded" : null;
 }

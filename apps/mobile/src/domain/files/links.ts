@@ -1,14 +1,14 @@
 import { uniq } from "es-toolkit";
 
-import { type ActionContext, createRow, deleteRow, type RowChange } from "../changes";
+import { type ActionContext, createRow, deleteRow, type RowChange } from "@/domain/changes";
 import {
   type FileLink,
   findActiveRow,
   listActiveRows,
   type StoredFile,
   type Tables,
-} from "../rows";
-import { findActiveTask } from "../tasks/task-tree";
+} from "@/domain/rows";
+import { findActiveTask } from "@/domain/tasks/task-tree";
 
 type LinkedIds = Pick<FileLink, "fileId" | "taskId">;
 

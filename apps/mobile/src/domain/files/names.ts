@@ -19,8 +19,9 @@ export function createUniqueFileName(name: string, existingNames: readonly strin
   const { stem, extension } = splitFileName(name);
   for (let copyNumber = 2; ; copyNumber += 1) {
     const candidate = appendSuffix(stem, ` (${copyNumber})${extension}`);
-    if (!existingNames.some((existingName) => isSameFileName(existingName, candidate)))
+    if (!existingNames.some((existingName) => isSameFileName(existingName, candidate))) {
       return candidate;
+    }
   }
 }
 

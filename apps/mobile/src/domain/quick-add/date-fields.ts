@@ -60,7 +60,9 @@ function getStartMs(
     const delayMs = start.date().getTime() - refDate.getTime();
     return floorToMinute(nowMs + delayMs);
   }
-  if (start.isCertain("timezoneOffset")) return start.date().getTime();
+  if (start.isCertain("timezoneOffset")) {
+    return start.date().getTime();
+  }
   if (start.isCertain("day") || start.isCertain("weekday") || start.isCertain("month")) {
     // chrono knows only the current UTC offset, so its instant is wrong after a clock change.
     return getInstantMs(getCalendarDate(start), startMinute, timeZone);
@@ -76,7 +78,9 @@ export function getDateFields(result: ParsedResult, options: ParseOptions): Date
   const { start } = result;
   const end = result.end ?? start;
   const isYearInRange = (end.get("year") ?? 0) <= MAX_YEAR;
-  if (!isYearInRange) return null;
+  if (!isYearInRange) {
+    return null;
+  }
 
   const startMinute = getStartMinute(result);
   if (startMinute === null) {

@@ -69,8 +69,12 @@ function isDatePhrase(text: string, span: TextSpan, vocabulary: DateVocabulary):
   const phrase = getSpanText(text, span);
   const textAfter = text.slice(span.end);
   const isPartOfWord = /^['’-]\p{L}/u.test(textAfter);
-  if (isPartOfWord || vocabulary.nonDate.test(phrase)) return false;
-  if (!vocabulary.ambiguousDate.test(phrase)) return true;
+  if (isPartOfWord || vocabulary.nonDate.test(phrase)) {
+    return false;
+  }
+  if (!vocabulary.ambiguousDate.test(phrase)) {
+    return true;
+  }
   return (
     vocabulary.preposition.test(text.slice(0, span.start)) || !/^\s*[\p{L}"%]/u.test(textAfter)
   );
@@ -95,9 +99,13 @@ export function findDateMatches(text: string, options: ParseOptions): QuickAddMa
 
   return parseDates(rewritten.text, vocabulary, options).flatMap((result): QuickAddMatch[] => {
     const span = getResultSpan(result);
-    if (isMonthName(result) || !isDatePhrase(rewritten.text, span, vocabulary)) return [];
+    if (isMonthName(result) || !isDatePhrase(rewritten.text, span, vocabulary)) {
+      return [];
+    }
     const fields = getDateFields(result, options);
-    if (!fields || fields.dueDate < today) return [];
+    if (!fields || fields.dueDate < today) {
+      return [];
+    }
     return [{ kind: "date", fields, ...widenSpan(span, rewritten, vocabulary) }];
   });
 }

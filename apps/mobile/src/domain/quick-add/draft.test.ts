@@ -1,3 +1,4 @@
+import { getTaskTree } from "@/domain/tasks/task-tree";
 import { getSpanText } from "@/lib/text-span";
 import {
   applyAction,
@@ -21,7 +22,6 @@ import {
 } from "./draft";
 import { parseQuickAdd } from "./parse";
 import type { QuickAddFields } from "./types";
-import { getTaskTree } from "../tasks/task-tree";
 
 function parseText(
   text: string,

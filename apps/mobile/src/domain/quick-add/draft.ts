@@ -59,7 +59,9 @@ export function pickDraftFields(
 
 export function findDraftError(tasks: readonly ParsedTask[]): DraftError | undefined {
   const longTask = tasks.find(({ title }) => title.length > MAX_TASK_TITLE_LENGTH);
-  if (longTask) return { kind: "titleTooLong", task: longTask };
+  if (longTask) {
+    return { kind: "titleTooLong", task: longTask };
+  }
   const untitledTask = tasks.find(({ title }) => title === "");
   return untitledTask && { kind: "titleMissing", task: untitledTask };
 }

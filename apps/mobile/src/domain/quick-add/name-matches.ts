@@ -43,7 +43,9 @@ function resolveName(text: string, rows: RowMap<NamedRow>): { id: string; length
   const lengths = findSpans(text, WORD_OR_SYMBOL).map((span) => span.end);
   for (const length of [...lengths].reverse()) {
     const row = rowsByKey.get(getNameKey(text.slice(0, length)));
-    if (row) return { id: row.id, length };
+    if (row) {
+      return { id: row.id, length };
+    }
   }
   const firstWord = text.slice(0, lengths[0]);
   const foldedWord = foldText(firstWord);
@@ -55,7 +57,9 @@ function matchName(text: string, span: TextSpan, tables: NameTables): QuickAddMa
   const markedText = getSpanText(text, span);
   const isContext = markedText.startsWith("#");
   const name = resolveName(markedText.slice(1), isContext ? tables.contexts : tables.contacts);
-  if (!name) return [];
+  if (!name) {
+    return [];
+  }
   const nameSpan = { start: span.start, end: span.start + 1 + name.length };
   return isContext
     ? [{ ...nameSpan, kind: "context", fields: { contextId: name.id } }]
@@ -70,7 +74,9 @@ export function findNameMatches(text: string, tables: NameTables): QuickAddMatch
 /** Returns the completions of the `#context` or `@contact` that is being typed at the end. */
 export function listNameSuggestions(text: string, tables: NameTables): NameSuggestion[] {
   const [, marker, typedName = ""] = /(?<!\S)([#@])(\S*)$/.exec(text) ?? [];
-  if (!marker) return [];
+  if (!marker) {
+    return [];
+  }
   const prefix = foldText(typedName);
   const textBefore = text.slice(0, text.length - typedName.length);
   return getNameIndex(marker === "#" ? tables.contexts : tables.contacts)

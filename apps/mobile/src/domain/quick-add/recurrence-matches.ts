@@ -49,10 +49,14 @@ function listPhrases(text: string, tokens: Token[]): Token[][] {
 /** rrule accepts rules that never occur, such as "on the 45th", and then searches for seconds. */
 function isSupportedRule(rule: string): boolean {
   const parsedRule = parseRule(rule);
-  if (!parsedRule || parsedRule.hasYearSelector) return false;
+  if (!parsedRule || parsedRule.hasYearSelector) {
+    return false;
+  }
   const { frequency, monthDays, weekdays } = parsedRule;
   const positions = weekdays.flatMap(({ position }) => position ?? []);
-  if (frequency !== "monthly") return monthDays.length === 0 && positions.length === 0;
+  if (frequency !== "monthly") {
+    return monthDays.length === 0 && positions.length === 0;
+  }
   return (
     (monthDays.length === 0 || weekdays.length === 0) &&
     monthDays.every((monthDay) => Math.abs(monthDay) <= LONGEST_MONTH_DAYS) &&
@@ -81,7 +85,9 @@ function matchPhrase(tokens: Token[]): QuickAddMatch[] {
   const recurrenceRule = prefixRules.findLast((rule) => rule !== null);
   const [firstToken] = tokens;
   const lastToken = recurrenceRule ? tokens[prefixRules.indexOf(recurrenceRule)] : undefined;
-  if (!firstToken || !lastToken) return [];
+  if (!firstToken || !lastToken) {
+    return [];
+  }
   return [
     { kind: "recurrence", start: firstToken.start, end: lastToken.end, fields: { recurrenceRule } },
   ];

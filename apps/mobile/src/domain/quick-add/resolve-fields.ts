@@ -18,7 +18,9 @@ export function moveBlockToDate(
   date: CalendarDate,
   timeZone: string,
 ): QuickAddFields {
-  if (!fields.scheduledStart || !fields.scheduledEnd) return {};
+  if (!fields.scheduledStart || !fields.scheduledEnd) {
+    return {};
+  }
   const block = parseTimeRange(fields.scheduledStart, fields.scheduledEnd);
   const { start, end } = serializeTimeRange(moveRangeToDate(block, date, timeZone));
   return { scheduledStart: start, scheduledEnd: end };
@@ -26,7 +28,9 @@ export function moveBlockToDate(
 
 /** Dates a repeating task on its first occurrence, with the rule in the repeat editor's form. */
 function getRepeatFields(fields: QuickAddFields, { nowMs, timeZone }: Clock): QuickAddFields {
-  if (!fields.recurrenceRule) return {};
+  if (!fields.recurrenceRule) {
+    return {};
+  }
   const fromDate = fields.dueDate ?? getDateInZone(nowMs, timeZone);
   const options = parseRepeatOptions(fields.recurrenceRule, fromDate, timeZone);
   const recurrenceRule = options ? buildRule(options) : fields.recurrenceRule;
@@ -41,6 +45,8 @@ export function resolveFields(
   clock: Clock,
 ): QuickAddFields {
   const fields = { ...baseFields, ...typedFields };
-  if (fields.contactId) fields.contactRole ??= "for_them";
+  if (fields.contactId) {
+    fields.contactRole ??= "for_them";
+  }
   return { ...fields, ...getRepeatFields(fields, clock) };
 }

@@ -1,6 +1,6 @@
+import type { Task } from "@/domain/rows";
 import { buildActionContext, buildTask, TODAY } from "@/test/builders";
 
-import type { Task } from "../rows";
 import { advanceRepeatingTask } from "./advance-task";
 import { buildRule, getDefaultRepeatOptions } from "./repeat-options";
 

@@ -1,5 +1,7 @@
 import { clamp } from "es-toolkit";
 
+import type { ActionContext, Fields } from "@/domain/changes";
+import type { Task } from "@/domain/rows";
 import {
   addDays,
   type CalendarDate,
@@ -11,8 +13,6 @@ import {
   moveInstantToDate,
 } from "@/lib/time";
 
-import type { ActionContext, Fields } from "../changes";
-import type { Task } from "../rows";
 import {
   buildRule,
   getDefaultRepeatOptions,
@@ -34,14 +34,18 @@ export function getTaskOccurrenceDate(
   task: Pick<Task, "dueDate" | "scheduledStart">,
   timeZone: string,
 ): CalendarDate | null {
-  if (task.dueDate) return task.dueDate;
+  if (task.dueDate) {
+    return task.dueDate;
+  }
   return task.scheduledStart ? getDateInZone(Date.parse(task.scheduledStart), timeZone) : null;
 }
 
 /** A rule with one day per period moves to the day of `today`. A chosen set of days is kept. */
 function restartRule(rule: string, today: CalendarDate, timeZone: string): string {
   const options = parseRepeatOptions(rule, today, timeZone);
-  if (!options || options.weekdays.length > 1) return rule;
+  if (!options || options.weekdays.length > 1) {
+    return rule;
+  }
   const { frequency, interval, end } = options;
   return buildRule({ ...getDefaultRepeatOptions(frequency, today), interval, end });
 }
@@ -64,7 +68,9 @@ function advanceInstantMs(instant: string, advance: Advance): number {
 
 function advanceDateFields(task: Task, advance: Advance): Fields<"tasks"> {
   const fields: Fields<"tasks"> = {};
-  if (task.dueDate || !task.scheduledStart) fields.dueDate = advance.nextDate;
+  if (task.dueDate || !task.scheduledStart) {
+    fields.dueDate = advance.nextDate;
+  }
   if (task.scheduledStart && task.scheduledEnd) {
     const startMs = advanceInstantMs(task.scheduledStart, advance);
     const durationMs = Date.parse(task.scheduledEnd) - Date.parse(task.scheduledStart);
@@ -76,7 +82,9 @@ function advanceDateFields(task: Task, advance: Advance): Fields<"tasks"> {
     const reminderAdvance = { ...advance, minDate: addDays(advance.minDate, -1) };
     fields.reminderAt = formatInstant(advanceInstantMs(task.reminderAt, reminderAdvance));
   }
-  if (task.deferUntilDate) fields.deferUntilDate = advanceDate(task.deferUntilDate, advance);
+  if (task.deferUntilDate) {
+    fields.deferUntilDate = advanceDate(task.deferUntilDate, advance);
+  }
   return fields;
 }
 
@@ -87,7 +95,9 @@ function advanceDateFields(task: Task, advance: Advance): Fields<"tasks"> {
  */
 export function advanceRepeatingTask(task: Task, context: ActionContext): Fields<"tasks"> | null {
   const rule = task.recurrenceRule;
-  if (!rule) return null;
+  if (!rule) {
+    return null;
+  }
 
   const timeZone = resolveTimeZone(task.timeZone, context.user.timeZone);
   const today = getDateInZone(context.nowMs, context.user.timeZone);
@@ -101,7 +111,9 @@ export function advanceRepeatingTask(task: Task, context: ActionContext): Fields
 
   const earliestDate = addDays(today > currentDate ? today : currentDate, 1);
   const nextMs = findNextOccurrenceStart(series, getUtcMidnightMs(earliestDate));
-  if (nextMs === undefined) return null;
+  if (nextMs === undefined) {
+    return null;
+  }
 
   const advance = {
     minDate: addDays(today, 1),
@@ -111,7 +123,9 @@ export function advanceRepeatingTask(task: Task, context: ActionContext): Fields
   };
   const fields = { ...advanceDateFields(task, advance), percentDone: 0 };
   const count = parseRule(rule)?.count;
-  if (!count) return fields;
+  if (!count) {
+    return fields;
+  }
 
   // The task's date is its DTSTART, so COUNT must shrink as that date moves.
   const remainingCount = count - (isFromCompletion ? 1 : countOccurrencesBefore(series, nextMs));

@@ -1,7 +1,7 @@
+import type { CalendarEvent } from "@/domain/rows";
 import { formatInstant, getDayRange } from "@/lib/time";
 import { buildEvent } from "@/test/builders";
 
-import type { CalendarEvent } from "../rows";
 import { expandEventOccurrences } from "./event-occurrences";
 
 function buildDailyEvent(start: string, overrides: Partial<CalendarEvent>) {

@@ -1,3 +1,4 @@
+import type { CalendarEvent } from "@/domain/rows";
 import {
   type CalendarDate,
   convertFromWallClockMs,
@@ -10,7 +11,6 @@ import {
   type TimeRange,
 } from "@/lib/time";
 
-import type { CalendarEvent } from "../rows";
 import { listOccurrenceStarts, resolveTimeZone, type Series } from "./series";
 
 /** Near a clock change, wall-clock order differs from instant order by at most this much. */
@@ -22,7 +22,9 @@ export function getEventTimeZone(event: Pick<CalendarEvent, "allDay" | "timeZone
 }
 
 function getEventSeries(event: CalendarEvent): Series | null {
-  if (!event.recurrenceRule) return null;
+  if (!event.recurrenceRule) {
+    return null;
+  }
   const timeZone = getEventTimeZone(event);
   const wallClockStartMs = convertToWallClockMs(Date.parse(event.start), timeZone);
   return { rule: event.recurrenceRule, wallClockStartMs, timeZone };
@@ -52,7 +54,9 @@ function getExcludedDates(event: CalendarEvent, range: TimeRange): Set<CalendarD
 export function expandEventOccurrences(event: CalendarEvent, range: TimeRange): TimeRange[] {
   const firstOccurrence = parseTimeRange(event.start, event.end);
   const series = getEventSeries(event);
-  if (!series) return intersectsRange(firstOccurrence, range) ? [firstOccurrence] : [];
+  if (!series) {
+    return intersectsRange(firstOccurrence, range) ? [firstOccurrence] : [];
+  }
 
   const { timeZone, wallClockStartMs } = series;
   const durationMs = firstOccurrence.endMs - firstOccurrence.startMs;

@@ -55,7 +55,9 @@ function listCyclicTimes(rule: ParsedRule, startMs: number, range: TimeRange): n
   while (cycleStartMs < range.endMs) {
     for (const offsetMs of offsetsMs) {
       const timeMs = cycleStartMs + offsetMs;
-      if (timeMs >= range.startMs && timeMs < range.endMs) times.push(timeMs);
+      if (timeMs >= range.startMs && timeMs < range.endMs) {
+        times.push(timeMs);
+      }
     }
     cycleStartMs += rule.interval * MS_PER_WEEK;
   }
@@ -69,7 +71,9 @@ function listMonthBasedTimes(rule: ParsedRule, startMs: number, range: TimeRange
 
   // A rule without a day takes it from DTSTART, which is about to move to the first of a month.
   const hasDay = rule.weekdays.length + rule.monthDays.length > 0 || rule.hasYearSelector;
-  if (!hasDay) options.bymonthday = start.getUTCDate();
+  if (!hasDay) {
+    options.bymonthday = start.getUTCDate();
+  }
 
   // rrule tests every day of a period, so a yearly rule within one month runs as a monthly one.
   const isInStartMonth =
@@ -101,9 +105,15 @@ export function countMonthsBetween(startMs: number, endMs: number): number {
  * on the age of the series.
  */
 export function listPatternTimes(rule: ParsedRule, startMs: number, range: TimeRange): number[] {
-  if (range.startMs >= range.endMs) return [];
-  if (isCyclic(rule)) return listCyclicTimes(rule, startMs, range);
-  if (!isMeasuredInDays(rule)) return listMonthBasedTimes(rule, startMs, range);
+  if (range.startMs >= range.endMs) {
+    return [];
+  }
+  if (isCyclic(rule)) {
+    return listCyclicTimes(rule, startMs, range);
+  }
+  if (!isMeasuredInDays(rule)) {
+    return listMonthBasedTimes(rule, startMs, range);
+  }
 
   // BYSETPOS counts within a whole week, so the expansion starts a week before `range`.
   const periodStartMs = skipWholeCycles(rule, startMs, range.startMs - MS_PER_WEEK);

@@ -57,7 +57,9 @@ export function listMonthDayChoices(options: RepeatOptions, startDate: CalendarD
   if (remainingDays <= DAYS_PER_WEEK) {
     choices.push({ kind: "weekday", weekday: getWeekday(startDate), position: LAST_POSITION });
   }
-  if (remainingDays === 1) choices.push({ kind: "date", dayOfMonth: LONGEST_MONTH_DAYS });
+  if (remainingDays === 1) {
+    choices.push({ kind: "date", dayOfMonth: LONGEST_MONTH_DAYS });
+  }
   return uniqWith([...choices, options.monthDay], isEqual);
 }
 

@@ -35,7 +35,9 @@ const WEEKDAY_CODES = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
 /** Names `date` by its number ("the 12th") or by its weekday ("the second Tuesday"). */
 export function getMonthDay(date: CalendarDate, kind: MonthDay["kind"]): MonthDay {
   const dayOfMonth = Number(date.slice(8));
-  if (kind === "date") return { kind, dayOfMonth };
+  if (kind === "date") {
+    return { kind, dayOfMonth };
+  }
   const position =
     dayOfMonth > SHORTEST_MONTH_DAYS ? LAST_POSITION : Math.ceil(dayOfMonth / DAYS_PER_WEEK);
   return { kind, weekday: getWeekday(date), position };
@@ -62,16 +64,24 @@ function listMonthDayParts(monthDay: MonthDay): string[] {
     return [`BYDAY=${monthDay.position}${WEEKDAY_CODES[monthDay.weekday]}`];
   }
   // RFC 5545 skips a month that lacks the day. These forms select its last day instead.
-  if (monthDay.dayOfMonth === 29) return ["BYMONTHDAY=28,29", "BYSETPOS=-1"];
-  if (monthDay.dayOfMonth === 30) return ["BYMONTHDAY=28,29,30", "BYSETPOS=-1"];
-  if (monthDay.dayOfMonth === 31) return ["BYMONTHDAY=-1"];
+  if (monthDay.dayOfMonth === 29) {
+    return ["BYMONTHDAY=28,29", "BYSETPOS=-1"];
+  }
+  if (monthDay.dayOfMonth === 30) {
+    return ["BYMONTHDAY=28,29,30", "BYSETPOS=-1"];
+  }
+  if (monthDay.dayOfMonth === 31) {
+    return ["BYMONTHDAY=-1"];
+  }
   return [`BYMONTHDAY=${monthDay.dayOfMonth}`];
 }
 
 function listWeeklyParts({ weekdays, interval, firstDayOfWeek }: RepeatOptions): string[] {
   const codes = WEEKDAY_CODES.filter((_, weekday) => weekdays.includes(weekday));
   const parts = [`BYDAY=${codes.join(",")}`];
-  if (interval > 1 && codes.length > 1) parts.push(`WKST=${WEEKDAY_CODES[firstDayOfWeek]}`);
+  if (interval > 1 && codes.length > 1) {
+    parts.push(`WKST=${WEEKDAY_CODES[firstDayOfWeek]}`);
+  }
   return parts;
 }
 
@@ -86,17 +96,29 @@ function listYearlyParts({ month, monthDay }: RepeatOptions): string[] {
 /** Returns `rule` with `end` in place of its COUNT or UNTIL. An end date is inclusive. */
 export function replaceRuleEnd(rule: string, end: RepeatEnd): string {
   const parts = rule.split(";").filter((part) => !/^(COUNT|UNTIL)=/i.test(part));
-  if (end.kind === "count") parts.push(`COUNT=${end.count}`);
-  if (end.kind === "date") parts.push(`UNTIL=${end.date.replaceAll("-", "")}`);
+  if (end.kind === "count") {
+    parts.push(`COUNT=${end.count}`);
+  }
+  if (end.kind === "date") {
+    parts.push(`UNTIL=${end.date.replaceAll("-", "")}`);
+  }
   return parts.join(";");
 }
 
 export function buildRule(options: RepeatOptions): string {
   const parts = [`FREQ=${options.frequency.toUpperCase()}`];
-  if (options.interval > 1) parts.push(`INTERVAL=${options.interval}`);
-  if (options.frequency === "weekly") parts.push(...listWeeklyParts(options));
-  if (options.frequency === "monthly") parts.push(...listMonthDayParts(options.monthDay));
-  if (options.frequency === "yearly") parts.push(...listYearlyParts(options));
+  if (options.interval > 1) {
+    parts.push(`INTERVAL=${options.interval}`);
+  }
+  if (options.frequency === "weekly") {
+    parts.push(...listWeeklyParts(options));
+  }
+  if (options.frequency === "monthly") {
+    parts.push(...listMonthDayParts(options.monthDay));
+  }
+  if (options.frequency === "yearly") {
+    parts.push(...listYearlyParts(options));
+  }
   return replaceRuleEnd(parts.join(";"), options.end);
 }
 
@@ -106,21 +128,31 @@ export function readMonthDay({ weekdays, monthDays, setPositions }: ParsedRule):
   if (firstWeekday) {
     const position = firstWeekday.position ?? setPositions[0];
     const isSingleDay = weekdays.length === 1 && monthDays.length === 0 && setPositions.length <= 1;
-    if (!isSingleDay || position === undefined) return null;
+    if (!isSingleDay || position === undefined) {
+      return null;
+    }
     return { kind: "weekday", weekday: firstWeekday.weekday, position };
   }
 
   const lastDay = monthDays.at(-1);
-  if (lastDay === undefined || lastDay < LAST_POSITION) return null;
+  if (lastDay === undefined || lastDay < LAST_POSITION) {
+    return null;
+  }
   const isMonthEndForm =
     /^28,29(,30)?(,31)?$/.test(monthDays.join()) && setPositions.join() === "-1";
-  if (monthDays.length > 1 && !isMonthEndForm) return null;
+  if (monthDays.length > 1 && !isMonthEndForm) {
+    return null;
+  }
   return { kind: "date", dayOfMonth: lastDay === LAST_POSITION ? LONGEST_MONTH_DAYS : lastDay };
 }
 
 export function readRuleEnd(rule: ParsedRule, timeZone: string): RepeatEnd {
-  if (rule.count !== null) return { kind: "count", count: rule.count };
-  if (rule.until) return { kind: "date", date: getUtcDate(getUntilWallClockMs(rule, timeZone)) };
+  if (rule.count !== null) {
+    return { kind: "count", count: rule.count };
+  }
+  if (rule.until) {
+    return { kind: "date", date: getUtcDate(getUntilWallClockMs(rule, timeZone)) };
+  }
   return { kind: "never" };
 }
 
@@ -128,13 +160,19 @@ export function readRuleEnd(rule: ParsedRule, timeZone: string): RepeatEnd {
 function readDayOptions(rule: ParsedRule): Partial<RepeatOptions> | null {
   const { frequency, weekdays, monthDays, months, setPositions } = rule;
   const maxMonthCount = frequency === "yearly" ? 1 : 0;
-  if (rule.hasYearSelector || months.length > maxMonthCount) return null;
+  if (rule.hasYearSelector || months.length > maxMonthCount) {
+    return null;
+  }
 
   const [month] = months;
   const monthOptions = month === undefined ? {} : { month };
-  if (weekdays.length + monthDays.length + setPositions.length === 0) return monthOptions;
+  if (weekdays.length + monthDays.length + setPositions.length === 0) {
+    return monthOptions;
+  }
 
-  if (frequency === "daily") return null;
+  if (frequency === "daily") {
+    return null;
+  }
   if (frequency === "weekly") {
     const hasOnlyWeekdays = monthDays.length + setPositions.length === 0;
     const sortedWeekdays = sortBy(weekdays, ["weekday"]).map(({ weekday }) => weekday);
@@ -151,7 +189,9 @@ export function approximateRepeatOptions(
   timeZone: string,
 ): RepeatOptions {
   const parsedRule = parseRule(rule);
-  if (!parsedRule) return getDefaultRepeatOptions("weekly", startDate);
+  if (!parsedRule) {
+    return getDefaultRepeatOptions("weekly", startDate);
+  }
   return {
     ...getDefaultRepeatOptions(parsedRule.frequency, startDate),
     interval: parsedRule.interval,

@@ -33,7 +33,9 @@ const FREQUENCY_NAMES: Partial<Record<Frequency, RepeatFrequency>> = {
 };
 
 function convertToArray<Value>(value: Value | Value[] | null | undefined): Value[] {
-  if (value === null || value === undefined) return [];
+  if (value === null || value === undefined) {
+    return [];
+  }
   return Array.isArray(value) ? value : [value];
 }
 
@@ -64,7 +66,9 @@ export const parseRule = memoize((rule: string): ParsedRule | null => {
   const { count, until, byhour, byminute, bysecond, tzid, ...options } = parseRruleOptions(rule);
   const frequency = options.freq === undefined ? undefined : FREQUENCY_NAMES[options.freq];
   const interval = options.interval ?? 1;
-  if (!frequency || !Number.isInteger(interval) || interval < 1) return null;
+  if (!frequency || !Number.isInteger(interval) || interval < 1) {
+    return null;
+  }
 
   return {
     frequency,
@@ -85,6 +89,8 @@ export const parseRule = memoize((rule: string): ParsedRule | null => {
 
 /** Returns the last wall-clock time in `timeZone` that UNTIL allows; Infinity without UNTIL. */
 export function getUntilWallClockMs({ until }: ParsedRule, timeZone: string): number {
-  if (!until) return Infinity;
+  if (!until) {
+    return Infinity;
+  }
   return until.isUtc ? convertToWallClockMs(until.valueMs, timeZone) : until.valueMs;
 }

@@ -19,9 +19,13 @@ export function resolveTimeZone(timeZone: string | null, fallbackTimeZone: strin
 
 /** Returns how many occurrences start before `wallClockMs`, at most COUNT. UNTIL is ignored. */
 export function countOccurrencesBefore(series: Series, wallClockMs: number): number {
-  if (wallClockMs <= series.wallClockStartMs) return 0;
+  if (wallClockMs <= series.wallClockStartMs) {
+    return 0;
+  }
   const rule = parseRule(series.rule);
-  if (!rule) return 1;
+  if (!rule) {
+    return 1;
+  }
   const occurrenceCount = 1 + countPatternTimes(rule, series.wallClockStartMs, wallClockMs);
   return Math.min(occurrenceCount, rule.count ?? Infinity);
 }
@@ -32,12 +36,16 @@ export function listOccurrenceStarts(series: Series, range: TimeRange): number[]
   const isStartInRange = wallClockStartMs >= range.startMs && wallClockStartMs < range.endMs;
   const firstStarts = isStartInRange ? [wallClockStartMs] : [];
   const rule = parseRule(series.rule);
-  if (!rule) return firstStarts;
+  if (!rule) {
+    return firstStarts;
+  }
 
   const startMs = Math.max(range.startMs, wallClockStartMs + 1);
   const endMs = Math.min(range.endMs, getUntilWallClockMs(rule, series.timeZone) + 1);
   const laterStarts = listPatternTimes(rule, wallClockStartMs, { startMs, endMs });
-  if (rule.count === null || laterStarts.length === 0) return firstStarts.concat(laterStarts);
+  if (rule.count === null || laterStarts.length === 0) {
+    return firstStarts.concat(laterStarts);
+  }
 
   const remainingCount = rule.count - countOccurrencesBefore(series, startMs);
   return firstStarts.concat(laterStarts.slice(0, remainingCount));
@@ -51,7 +59,9 @@ export function findNextOccurrenceStart(series: Series, wallClockMs: number): nu
       startMs: wallClockMs,
       endMs: wallClockMs + spanMs,
     });
-    if (startMs !== undefined) return startMs;
+    if (startMs !== undefined) {
+      return startMs;
+    }
   }
   return undefined;
 }

@@ -25,7 +25,9 @@ type DateShift = { fromDate: CalendarDate; toDate: CalendarDate };
 /** Returns `rule` with its days moved by `shift`. A rule that the editor cannot express is kept. */
 export function shiftRule(rule: string, { fromDate, toDate }: DateShift, timeZone: string): string {
   const options = parseRepeatOptions(rule, fromDate, timeZone);
-  if (!options || fromDate === toDate) return rule;
+  if (!options || fromDate === toDate) {
+    return rule;
+  }
 
   const { end } = options;
   const dayCount = countDaysBetween(fromDate, toDate);
@@ -50,7 +52,9 @@ export function shiftOccurrenceDate(
   const dayShiftedDate = addDays(date, countDaysBetween(fromDate, toDate));
   const rule = parseRule(shiftedRule);
   const isMonthBased = rule?.frequency === "monthly" || rule?.frequency === "yearly";
-  if (!isMonthBased || fromDate === toDate || date === fromDate) return dayShiftedDate;
+  if (!isMonthBased || fromDate === toDate || date === fromDate) {
+    return dayShiftedDate;
+  }
 
   // Months differ in length, so the same number of days does not always reach the rule's day.
   const monthCount = countMonthsBetween(getUtcMidnightMs(fromDate), getUtcMidnightMs(toDate));

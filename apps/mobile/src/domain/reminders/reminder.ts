@@ -1,9 +1,8 @@
+import type { ActionContext } from "@/domain/changes";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
-
-import type { ActionContext } from "../changes";
-import { type CalendarEvent, findActiveRow, type Task } from "../rows";
-import { canReportProgress } from "../tasks/permissions";
-import { findActiveTask } from "../tasks/task-tree";
+import { type CalendarEvent, findActiveRow, type Task } from "@/domain/rows";
+import { canReportProgress } from "@/domain/tasks/permissions";
+import { findActiveTask } from "@/domain/tasks/task-tree";
 
 export type ReminderContext = Omit<ActionContext, "createId">;
 

@@ -1,3 +1,5 @@
+import type { ActionContext } from "@/domain/changes";
+import { completeTasks } from "@/domain/tasks/progress";
 import { formatInstant, MS_PER_DAY } from "@/lib/time";
 import {
   applyAction,
@@ -9,10 +11,8 @@ import {
   USER_ID,
 } from "@/test/builders";
 
-import type { ActionContext } from "../changes";
 import type { TimedReminder } from "./reminder";
 import { addSnooze, listUpcomingReminders, MAX_REMINDER_COUNT } from "./upcoming";
-import { completeTasks } from "../tasks/progress";
 
 const AFTERNOON = `${TODAY}T15:00:00.000Z`;
 const task = buildTask({ reminderAt: AFTERNOON });

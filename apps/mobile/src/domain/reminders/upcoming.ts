@@ -2,9 +2,9 @@ import { partition } from "es-toolkit";
 
 import { getReminderOriginMs } from "@/domain/events/reminder";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
+import type { CalendarEvent, Task, User } from "@/domain/rows";
 import { formatInstant, MS_PER_DAY, MS_PER_MINUTE } from "@/lib/time";
 
-import type { CalendarEvent, Task, User } from "../rows";
 import {
   findOpenEvent,
   findPendingRow,
@@ -30,7 +30,9 @@ export function listUpcomingReminders(
   snoozedReminders: readonly TimedReminder[] = [],
 ): TimedReminder[] {
   const { tables, user, nowMs } = context;
-  if (!user.notifyReminders) return [];
+  if (!user.notifyReminders) {
+    return [];
+  }
 
   const tasks = Array.from(tables.tasks.values()).filter(hasReminder);
   const [series, singleEvents] = partition(
@@ -48,8 +50,12 @@ export function listUpcomingReminders(
 
   const reminders: TimedReminder[] = [];
   for (const candidate of candidates) {
-    if (findPendingRow(context, candidate)) reminders.push(candidate);
-    if (reminders.length === MAX_REMINDER_COUNT) break;
+    if (findPendingRow(context, candidate)) {
+      reminders.push(candidate);
+    }
+    if (reminders.length === MAX_REMINDER_COUNT) {
+      break;
+    }
   }
   return reminders;
 }
@@ -76,7 +82,9 @@ function getLeadMs(row: Task | CalendarEvent): number {
 /** A reminder before the start has no effect while the task has no block. */
 function getTaskReminder(task: Task): TimedReminder | null {
   const instant = task.reminderAt ?? task.scheduledStart;
-  if (instant === null) return null;
+  if (instant === null) {
+    return null;
+  }
   const triggerAtMs = Date.parse(instant) - (task.reminderAt ? 0 : getLeadMs(task));
   return { category: "task", rowId: task.id, occurrence: getTaskOccurrence(task), triggerAtMs };
 }
@@ -93,7 +101,9 @@ function listSeriesReminders(context: ReminderContext, series: CalendarEvent[]):
   for (const dayCount of EXPANSION_DAY_COUNTS) {
     const endMs = context.nowMs + dayCount * MS_PER_DAY;
     reminders = openSeries.flatMap((event) => listOccurrenceReminders(context, event, endMs));
-    if (reminders.length >= MAX_REMINDER_COUNT) break;
+    if (reminders.length >= MAX_REMINDER_COUNT) {
+      break;
+    }
   }
   return reminders;
 }

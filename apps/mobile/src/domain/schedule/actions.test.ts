@@ -1,3 +1,5 @@
+import type { Action } from "@/domain/changes";
+import { listActiveRows, type Task } from "@/domain/rows";
 import { parseTimeRange } from "@/lib/time";
 import {
   applyAction,
@@ -9,8 +11,6 @@ import {
   USER_ID,
 } from "@/test/builders";
 
-import type { Action } from "../changes";
-import { listActiveRows, type Task } from "../rows";
 import { scheduleTask, scheduleTaskOnDate, unscheduleTask } from "./actions";
 
 const TASK_ID = "task-1";

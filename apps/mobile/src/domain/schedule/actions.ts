@@ -1,4 +1,14 @@
+import {
+  type ActionContext,
+  deleteRow,
+  type Fields,
+  type RowChange,
+  updateRow,
+} from "@/domain/changes";
 import { createEvent } from "@/domain/events/actions";
+import type { Task, User } from "@/domain/rows";
+import { isTaskOwner } from "@/domain/tasks/permissions";
+import { findActiveTask } from "@/domain/tasks/task-tree";
 import {
   type CalendarDate,
   formatInstant,
@@ -9,8 +19,6 @@ import {
   type TimeRange,
 } from "@/lib/time";
 
-import { type ActionContext, deleteRow, type Fields, type RowChange, updateRow } from "../changes";
-import type { Task, User } from "../rows";
 import { findFreeRange } from "./free-time";
 import {
   getLatestPersonalBlocks,
@@ -19,8 +27,6 @@ import {
   type ScheduleItem,
 } from "./items";
 import { DEFAULT_BLOCK_MS, getDefaultBlockRange } from "./slots";
-import { isTaskOwner } from "../tasks/permissions";
-import { findActiveTask } from "../tasks/task-tree";
 
 /** Adds a block as an event that refers to `task`, and leaves its other blocks in place. */
 export function addPersonalBlock(
@@ -33,7 +39,9 @@ export function addPersonalBlock(
 
 /** An assignee may not edit the task's own times, and an owner may have kept only an added block. */
 function usesPersonalBlock({ tables, user }: ActionContext, task: Task): boolean {
-  if (!isTaskOwner(task, user.id)) return true;
+  if (!isTaskOwner(task, user.id)) {
+    return true;
+  }
   return task.scheduledStart === null && getLatestPersonalBlocks(tables.events).has(task.id);
 }
 
@@ -47,7 +55,9 @@ function schedulePersonalBlock(context: ActionContext, task: Task, range: TimeRa
 /** Only a new block gets the default, so that a move does not bring back a removed reminder. */
 function getDefaultReminder(task: Task, { defaultReminderMinutes }: User): Fields<"tasks"> {
   const hasReminder = task.reminderAt !== null || task.reminderMinutesBefore !== null;
-  if (hasReminder || task.scheduledStart !== null || defaultReminderMinutes === null) return {};
+  if (hasReminder || task.scheduledStart !== null || defaultReminderMinutes === null) {
+    return {};
+  }
   return { reminderAt: null, reminderMinutesBefore: defaultReminderMinutes };
 }
 
@@ -61,8 +71,12 @@ export function scheduleTask(
   range: TimeRange,
 ): RowChange[] {
   const task = findActiveTask(context.tables.tasks, taskId);
-  if (!task || range.endMs <= range.startMs) return [];
-  if (usesPersonalBlock(context, task)) return schedulePersonalBlock(context, task, range);
+  if (!task || range.endMs <= range.startMs) {
+    return [];
+  }
+  if (usesPersonalBlock(context, task)) {
+    return schedulePersonalBlock(context, task, range);
+  }
 
   const date = getDateInZone(range.startMs, context.user.timeZone);
   return [
@@ -80,7 +94,9 @@ export function scheduleTask(
 export function unscheduleTask(context: ActionContext, taskId: string): RowChange[] {
   const { tables } = context;
   const task = findActiveTask(tables.tasks, taskId);
-  if (!task) return [];
+  if (!task) {
+    return [];
+  }
   if (!usesPersonalBlock(context, task)) {
     return [updateRow("tasks", taskId, { scheduledStart: null, scheduledEnd: null })];
   }
@@ -125,7 +141,9 @@ export function scheduleTaskOnDate(
   const { tables, user } = context;
   const task = findActiveTask(tables.tasks, taskId);
   const currentRange = task && getTaskBlockRange(task, tables.events, user.id);
-  if (!currentRange) return scheduleTask(context, taskId, findFirstFreeHour(context, date));
+  if (!currentRange) {
+    return scheduleTask(context, taskId, findFirstFreeHour(context, date));
+  }
 
   return scheduleTask(context, taskId, moveRangeToDate(currentRange, date, user.timeZone));
 }

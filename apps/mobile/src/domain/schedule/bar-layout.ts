@@ -19,7 +19,9 @@ function listBars<Value>(valuesByDay: readonly Value[][]): Bar<Value>[] {
         continuingBar.dayCount += 1;
         continue;
       }
-      while (continuingLaneIndexes.has(laneIndex)) laneIndex += 1;
+      while (continuingLaneIndexes.has(laneIndex)) {
+        laneIndex += 1;
+      }
       barsByValue.set(value, { value, dayIndex, dayCount: 1, laneIndex });
       laneIndex += 1;
     }
@@ -41,9 +43,13 @@ export function layOutBars<Value>(
 
   const overflowCounts = listHiddenCounts();
   for (const { value, dayIndex, dayCount, laneIndex } of allBars) {
-    if (laneIndex !== maxLaneCount - 1) continue;
+    if (laneIndex !== maxLaneCount - 1) {
+      continue;
+    }
     const hasOverflow = overflowCounts.slice(dayIndex, dayIndex + dayCount).some(Boolean);
-    if (hasOverflow) hiddenValues.add(value);
+    if (hasOverflow) {
+      hiddenValues.add(value);
+    }
   }
 
   const bars = allBars.filter((bar) => !hiddenValues.has(bar.value));

@@ -1,3 +1,4 @@
+import type { Task } from "@/domain/rows";
 import { formatInstant, MS_PER_HOUR } from "@/lib/time";
 import {
   applyAction,
@@ -8,7 +9,6 @@ import {
   USER_ID,
 } from "@/test/builders";
 
-import type { Task } from "../rows";
 import { applyDayPlan, type DayPlan, planDay } from "./day-plan";
 
 const YESTERDAY = "2027-01-11";

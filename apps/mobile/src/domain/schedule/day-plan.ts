@@ -1,5 +1,7 @@
 import { sortBy, sumBy } from "es-toolkit";
 
+import type { ActionContext, RowChange } from "@/domain/changes";
+import type { Tables, Task, User } from "@/domain/rows";
 import {
   type CalendarDate,
   formatInstant,
@@ -8,8 +10,6 @@ import {
   type TimeRange,
 } from "@/lib/time";
 
-import type { ActionContext, RowChange } from "../changes";
-import type { Tables, Task, User } from "../rows";
 import { scheduleTask } from "./actions";
 import { findFreeRange, listFreeRanges } from "./free-time";
 import { getTaskBlockRange, isItemDone, listTimedItems, type ScheduleItem } from "./items";
@@ -44,7 +44,9 @@ function getRemainingWorkday({ user, nowMs }: PlanInput, date: CalendarDate): Ti
 
 /** Without an estimate, a task keeps the duration of its missed block. */
 function getDurationMs({ tables, user }: PlanInput, task: Task): number {
-  if (task.estimatedMinutes) return Math.max(task.estimatedMinutes * MS_PER_MINUTE, SLOT_MS);
+  if (task.estimatedMinutes) {
+    return Math.max(task.estimatedMinutes * MS_PER_MINUTE, SLOT_MS);
+  }
   const block = getTaskBlockRange(task, tables.events, user.id);
   return block ? Math.max(block.endMs - block.startMs, SLOT_MS) : DEFAULT_BLOCK_MS;
 }

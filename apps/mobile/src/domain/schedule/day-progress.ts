@@ -1,11 +1,11 @@
 import { weakMapMemoize } from "reselect";
 
+import type { DiaryEntry, RowMap, Task } from "@/domain/rows";
+import { isAssignedToOther } from "@/domain/tasks/permissions";
+import { listActiveTasks } from "@/domain/tasks/task-tree";
 import { type CalendarDate, getDayRange, serializeTimeRange } from "@/lib/time";
 
-import type { DiaryEntry, RowMap, Task } from "../rows";
 import type { WorkingDaySections } from "./working-day";
-import { isAssignedToOther } from "../tasks/permissions";
-import { listActiveTasks } from "../tasks/task-tree";
 
 export type DayProgress = { doneCount: number; totalCount: number };
 
@@ -14,7 +14,9 @@ const getCompletedTaskIds = weakMapMemoize(
     const taskIds = new Set<string | null>();
     diaryEntries.forEach((entry) => {
       const isCompletion = entry.source === "auto_complete" && entry.deletedAt === null;
-      if (isCompletion && entry.end >= start && entry.end < end) taskIds.add(entry.taskId);
+      if (isCompletion && entry.end >= start && entry.end < end) {
+        taskIds.add(entry.taskId);
+      }
     });
     return taskIds;
   },

@@ -9,7 +9,9 @@ export function listFreeRanges(busyRanges: readonly TimeRange[], range: TimeRang
   const freeRanges: TimeRange[] = [];
   let startMs = range.startMs;
   for (const busyRange of sortBy(busyRanges, ["startMs"])) {
-    if (busyRange.endMs === busyRange.startMs) continue;
+    if (busyRange.endMs === busyRange.startMs) {
+      continue;
+    }
     freeRanges.push({ startMs, endMs: Math.min(busyRange.startMs, range.endMs) });
     startMs = Math.max(startMs, busyRange.endMs);
   }
@@ -25,7 +27,9 @@ export function findFreeRange(
 ): TimeRange | undefined {
   for (const freeRange of listFreeRanges(busyRanges, range)) {
     const startMs = roundUpToSlot(freeRange.startMs);
-    if (startMs + durationMs <= freeRange.endMs) return { startMs, endMs: startMs + durationMs };
+    if (startMs + durationMs <= freeRange.endMs) {
+      return { startMs, endMs: startMs + durationMs };
+    }
   }
   return undefined;
 }

@@ -1,6 +1,10 @@
 import { weakMapMemoize } from "reselect";
 
+import type { FilterMatcher } from "@/domain/filters";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
+import type { CalendarEvent, RowMap, Task } from "@/domain/rows";
+import { isDeclinedByUser, isTaskOwner } from "@/domain/tasks/permissions";
+import { findActiveTask, listActiveTasks } from "@/domain/tasks/task-tree";
 import {
   type CalendarDate,
   getUtcDate,
@@ -10,11 +14,6 @@ import {
   serializeTimeRange,
   type TimeRange,
 } from "@/lib/time";
-
-import type { FilterMatcher } from "../filters";
-import type { CalendarEvent, RowMap, Task } from "../rows";
-import { isDeclinedByUser, isTaskOwner } from "../tasks/permissions";
-import { findActiveTask, listActiveTasks } from "../tasks/task-tree";
 
 /** With both a task and an event, the item is a personal block for the task (`Event.taskId`). */
 type ItemRows = { task: Task; event: null } | { task: Task | null; event: CalendarEvent };
@@ -47,7 +46,9 @@ function listEventItems(
   const { start, end } = serializeTimeRange(range);
   const items: ScheduleItem[] = [];
   for (const event of listCandidateEvents(events, start, end)) {
-    if (event.allDay !== isAllDay || event.deletedAt !== null) continue;
+    if (event.allDay !== isAllDay || event.deletedAt !== null) {
+      continue;
+    }
 
     const linkedTask = findActiveTask(tasks, event.taskId);
     const task = linkedTask && !isDeclinedByUser(linkedTask, userId) ? linkedTask : null;
@@ -96,9 +97,13 @@ export const getLatestPersonalBlocks = weakMapMemoize(
   (events: RowMap<CalendarEvent>): ReadonlyMap<string, CalendarEvent> => {
     const latestBlocks = new Map<string, CalendarEvent>();
     for (const event of events.values()) {
-      if (event.taskId === null || event.allDay || event.deletedAt !== null) continue;
+      if (event.taskId === null || event.allDay || event.deletedAt !== null) {
+        continue;
+      }
       const latestBlock = latestBlocks.get(event.taskId);
-      if (!latestBlock || latestBlock.end < event.end) latestBlocks.set(event.taskId, event);
+      if (!latestBlock || latestBlock.end < event.end) {
+        latestBlocks.set(event.taskId, event);
+      }
     }
     return latestBlocks;
   },
@@ -111,7 +116,9 @@ export function getTaskBlockRange(
   userId: string,
 ): TimeRange | null {
   const ownRange = getOwnTaskRange(task, userId);
-  if (ownRange) return ownRange;
+  if (ownRange) {
+    return ownRange;
+  }
   const event = getLatestPersonalBlocks(events).get(task.id);
   return event ? parseTimeRange(event.start, event.end) : null;
 }
@@ -130,7 +137,9 @@ export function listAllDayItems(
   const items = listEventItems(tasks, events, userId, { ...range, isAllDay: true });
   items.sort(compareItems);
   for (const task of listActiveTasks(tasks, userId)) {
-    if (task.dueDate === null || task.dueDate < startDate || task.dueDate >= endDate) continue;
+    if (task.dueDate === null || task.dueDate < startDate || task.dueDate >= endDate) {
+      continue;
+    }
     const { id: key, title } = task;
     const startMs = getUtcMidnightMs(task.dueDate);
     const endMs = startMs + MS_PER_DAY;

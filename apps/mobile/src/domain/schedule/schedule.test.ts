@@ -1,3 +1,4 @@
+import { EMPTY_FILTER, getFilterMatcher } from "@/domain/filters";
 import {
   buildActionContext,
   buildContext,
@@ -9,7 +10,6 @@ import {
   USER_ID,
 } from "@/test/builders";
 
-import { EMPTY_FILTER, getFilterMatcher } from "../filters";
 import { filterSchedule, getSchedule, listDayItems, listDayItemsByImportance } from "./schedule";
 
 const MORNING_BLOCK = {

@@ -1,9 +1,9 @@
 import { weakMapMemoize } from "reselect";
 
+import type { FilterMatcher } from "@/domain/filters";
+import type { CalendarEvent, RowMap, Task } from "@/domain/rows";
 import { type CalendarDate, getDayRange, listDates } from "@/lib/time";
 
-import type { FilterMatcher } from "../filters";
-import type { CalendarEvent, RowMap, Task } from "../rows";
 import { type ScheduleBlock, splitRangeByDay } from "./blocks";
 import {
   isItemDone,
@@ -51,7 +51,9 @@ export const getSchedule = weakMapMemoize(
       for (const { dayIndex } of splitRangeByDay(item, "UTC", startDate, dayCount)) {
         const day = days[dayIndex];
         const hasBlock = !item.event && day?.blocks.some((block) => block.item.task === item.task);
-        if (!hasBlock) day?.allDayItems.push(item);
+        if (!hasBlock) {
+          day?.allDayItems.push(item);
+        }
       }
     }
     return days;

@@ -37,7 +37,9 @@ function addSlots(minute: number, slotDelta: number): number {
 }
 
 function addWallClockMinutes(instantMs: number, minutes: number, timeZone: string): number {
-  if (minutes === 0) return instantMs;
+  if (minutes === 0) {
+    return instantMs;
+  }
   const wallClockMs = convertToWallClockMs(instantMs, timeZone);
   return convertFromWallClockMs(wallClockMs + Math.round(minutes * MS_PER_MINUTE), timeZone);
 }

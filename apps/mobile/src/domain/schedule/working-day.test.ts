@@ -1,3 +1,4 @@
+import type { Task } from "@/domain/rows";
 import {
   buildDiaryEntry,
   buildEvent,
@@ -8,7 +9,6 @@ import {
   USER_ID,
 } from "@/test/builders";
 
-import type { Task } from "../rows";
 import { getDayProgress } from "./day-progress";
 import { getWorkingDaySections, listUnscheduledTasks, WORKING_DAY_SECTIONS } from "./working-day";
 

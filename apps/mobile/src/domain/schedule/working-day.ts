@@ -1,13 +1,13 @@
 import { uniq } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
+import type { CalendarEvent, RowMap, Tables, Task, User } from "@/domain/rows";
+import { isDeferred, listAvailableTasks } from "@/domain/tasks/gtd-lists";
+import { isAssignedToOther, isTaskOwner } from "@/domain/tasks/permissions";
+import { listActiveTasks } from "@/domain/tasks/task-tree";
 import { type CalendarDate, formatInstant, getDayRange } from "@/lib/time";
 
-import type { CalendarEvent, RowMap, Tables, Task, User } from "../rows";
 import { getLatestPersonalBlocks, listTimedItems } from "./items";
-import { isDeferred, listAvailableTasks } from "../tasks/gtd-lists";
-import { isAssignedToOther, isTaskOwner } from "../tasks/permissions";
-import { listActiveTasks } from "../tasks/task-tree";
 
 export const WORKING_DAY_SECTIONS = ["overdue", "due", "anytime", "scheduled"] as const;
 export type WorkingDaySection = (typeof WORKING_DAY_SECTIONS)[number];
@@ -34,7 +34,9 @@ function listCandidateTasks(
   retainedTaskIds: ReadonlySet<string>,
 ): readonly Task[] {
   const availableTasks = listAvailableTasks(tasks, userId, date);
-  if (retainedTaskIds.size === 0) return availableTasks;
+  if (retainedTaskIds.size === 0) {
+    return availableTasks;
+  }
   const availableTaskSet = new Set(availableTasks);
   const isRetained = (task: Task): boolean =>
     retainedTaskIds.has(task.id) && !isAssignedToOther(task, userId) && !isDeferred(task, date);
@@ -113,6 +115,8 @@ export const listUnscheduledTasks = weakMapMemoize(
 );
 
 function compareDueDates({ dueDate: first }: Task, { dueDate: second }: Task): number {
-  if (first === second) return 0;
+  if (first === second) {
+    return 0;
+  }
   return second === null || (first !== null && first < second) ? -1 : 1;
 }

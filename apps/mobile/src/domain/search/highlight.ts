@@ -16,8 +16,11 @@ export function splitByMatches(text: string, query: string): HighlightSegment[] 
     const isMatch = matchFlags.slice(offset, offset + folded.length).includes(true);
     const isCombiningMark = folded === "";
     const lastSpan = spans.at(-1);
-    if (lastSpan && (lastSpan.isMatch === isMatch || isCombiningMark)) lastSpan.text += original;
-    else spans.push({ text: original, isMatch });
+    if (lastSpan && (lastSpan.isMatch === isMatch || isCombiningMark)) {
+      lastSpan.text += original;
+    } else {
+      spans.push({ text: original, isMatch });
+    }
     offset += folded.length;
   }
   return spans;
@@ -42,7 +45,9 @@ export function findExcerpt(text: string, query: string): string | undefined {
   const matchIndex = words.findIndex((word) =>
     queryWords.some((queryWord) => foldText(word).includes(queryWord)),
   );
-  if (matchIndex === -1) return undefined;
+  if (matchIndex === -1) {
+    return undefined;
+  }
   const startIndex = Math.max(0, matchIndex - EXCERPT_LEADING_WORD_COUNT);
   const excerpt = words.slice(startIndex).join(" ").slice(0, MAX_EXCERPT_LENGTH);
   return startIndex > 0 ? `… ${excerpt}` : excerpt;

@@ -1,6 +1,5 @@
+import type { CalendarEvent, Contact, DiaryEntry, StoredFile, Task } from "@/domain/rows";
 import { foldText, splitQuery } from "@/lib/text";
-
-import type { CalendarEvent, Contact, DiaryEntry, StoredFile, Task } from "../rows";
 
 type RowFilter<Value> = (rows: readonly Value[], query: string) => Value[];
 

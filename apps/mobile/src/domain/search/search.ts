@@ -1,8 +1,10 @@
 import { partition } from "es-toolkit";
 
-import { listSortedContacts } from "../contacts/contact-list";
-import { listRecentFiles } from "../files/file-list";
-import type { Row, Tables } from "../rows";
+import { listSortedContacts } from "@/domain/contacts/contact-list";
+import { listRecentFiles } from "@/domain/files/file-list";
+import type { Row, Tables } from "@/domain/rows";
+import { listActiveTasks } from "@/domain/tasks/task-tree";
+
 import {
   filterContacts,
   filterDiaryEntries,
@@ -10,7 +12,6 @@ import {
   filterFiles,
   filterTasks,
 } from "./row-filters";
-import { listActiveTasks } from "../tasks/task-tree";
 
 export type SearchedTableName = "tasks" | "contacts" | "files" | "events" | "diaryEntries";
 

@@ -1,3 +1,4 @@
+import type { Task } from "@/domain/rows";
 import {
   applyAction,
   buildActionContext,
@@ -8,7 +9,6 @@ import {
 } from "@/test/builders";
 import { buildOutline, formatOutline } from "@/test/task-outline";
 
-import type { Task } from "../rows";
 import { createTasks, type NewTaskInput } from "./create";
 
 function getOutlineAfterCreate(

@@ -1,10 +1,10 @@
 import { isUndefined, omitBy } from "es-toolkit";
 
+import { type ActionContext, createRow, type Fields, type RowChange } from "@/domain/changes";
+import { findActiveRow, type Task } from "@/domain/rows";
+import { placeRows, SORT_ORDER_GAP } from "@/domain/sort-order";
 import { listTeammates } from "@/domain/team/teammates";
 
-import { type ActionContext, createRow, type Fields, type RowChange } from "../changes";
-import { findActiveRow, type Task } from "../rows";
-import { placeRows, SORT_ORDER_GAP } from "../sort-order";
 import { updatePlacements } from "./move";
 import { isTaskOwner } from "./permissions";
 import { findActiveTask, getTaskTree } from "./task-tree";
@@ -67,7 +67,9 @@ function nestDrafts(
       ...omitBy(draft, isUndefined),
       title: draft.title.trim(),
     };
-    if (fields.assigneeId) fields.status = "assigned";
+    if (fields.assigneeId) {
+      fields.status = "assigned";
+    }
     if (newParent) {
       fields.parentId = newParent.id;
       fields.sortOrder = newTasks.length * SORT_ORDER_GAP;
@@ -85,7 +87,9 @@ function getInheritedFields(
   draft: TaskFields,
 ): TaskFields {
   const fields: TaskFields = {};
-  if (findActiveRow(tables.contexts, parent.contextId)) fields.contextId = parent.contextId;
+  if (findActiveRow(tables.contexts, parent.contextId)) {
+    fields.contextId = parent.contextId;
+  }
   if (draft.contactId === undefined && findActiveRow(tables.contacts, parent.contactId)) {
     fields.contactId = parent.contactId;
     fields.contactRole = parent.contactRole;
@@ -95,7 +99,9 @@ function getInheritedFields(
     const isTeammate = listTeammates(tables.teamMembers, user.id).some(
       ({ userId }) => userId === parent.assigneeId,
     );
-    if (isTeammate) fields.assigneeId = parent.assigneeId;
+    if (isTeammate) {
+      fields.assigneeId = parent.assigneeId;
+    }
   }
   return fields;
 }

@@ -1,7 +1,7 @@
+import type { Task } from "@/domain/rows";
 import { applyAction, buildActionContext, buildTables } from "@/test/builders";
 import { buildListQuery, buildOutline, formatOutline } from "@/test/task-outline";
 
-import type { Task } from "../rows";
 import { collapseRow, type MoveStep, resolveDropTarget, resolveMoveStep } from "./drop-target";
 import { listTaskRows } from "./list-rows";
 import { moveTasks } from "./move";

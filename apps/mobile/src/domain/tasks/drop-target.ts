@@ -1,6 +1,7 @@
 import { clamp } from "es-toolkit";
 
-import type { TreePosition } from "../sort-order";
+import type { TreePosition } from "@/domain/sort-order";
+
 import type { TaskListRow } from "./list-rows";
 
 export type DropTarget = { depth: number; position: TreePosition };
@@ -11,7 +12,9 @@ export type MoveStep = (typeof MOVE_STEPS)[number];
 /** Returns `rows` with the row at `index` collapsed, so that it stands for its whole subtree. */
 export function collapseRow(rows: TaskListRow[], index: number): TaskListRow[] {
   const row = rows[index];
-  if (row?.childState !== "expanded") return rows;
+  if (row?.childState !== "expanded") {
+    return rows;
+  }
   const endIndex = rows.findIndex(
     ({ depth }, laterIndex) => laterIndex > index && depth <= row.depth,
   );
@@ -47,7 +50,9 @@ export function resolveMoveStep(
 ): TreePosition | null {
   const index = rows.findIndex((row) => row.taskId === taskId);
   const depth = rows[index]?.depth;
-  if (depth === undefined) return null;
+  if (depth === undefined) {
+    return null;
+  }
 
   const earlierRows = rows.slice(0, index).filter((row) => row.depth <= depth);
   const laterRows = rows.slice(index + 1).filter((row) => row.depth <= depth);

@@ -1,7 +1,7 @@
+import type { Task } from "@/domain/rows";
 import { buildActionContext, buildTask } from "@/test/builders";
 
 import { editTask, setTaskRecurrence, type TaskEdit } from "./edit";
-import type { Task } from "../rows";
 
 function listSentFields(task: Task, edit: TaskEdit) {
   return editTask(buildActionContext({ tasks: [task] }), task.id, edit).map(({ fields }) => fields);

@@ -1,11 +1,11 @@
 import { pickBy } from "es-toolkit";
 
+import { type ActionContext, type RowChange, updateRow } from "@/domain/changes";
 import { getTaskOccurrenceDate } from "@/domain/recurrence/advance-task";
 import { getFirstOccurrenceDate } from "@/domain/recurrence/repeat-choices";
+import type { Task } from "@/domain/rows";
 import { getDateInZone } from "@/lib/time";
 
-import { type ActionContext, type RowChange, updateRow } from "../changes";
-import type { Task } from "../rows";
 import { isTaskOwner } from "./permissions";
 
 /** The fields that change without a side effect on the diary, the tree or an assignment. */
@@ -49,7 +49,9 @@ export function editTask(
   edit: TaskEdit,
 ): RowChange[] {
   const task = tables.tasks.get(taskId);
-  if (!task || !isTaskOwner(task, user.id)) return [];
+  if (!task || !isTaskOwner(task, user.id)) {
+    return [];
+  }
 
   const changedFields = pickBy(edit, (_, name) => {
     const group = DEPENDENT_FIELDS.find((names) => names.includes(name)) ?? [name];
@@ -64,9 +66,13 @@ export function setTaskRecurrence(
   taskId: string,
   { recurrenceRule, repeatFrom }: Pick<Task, "recurrenceRule" | "repeatFrom">,
 ): RowChange[] {
-  if (recurrenceRule === null) return editTask(context, taskId, { recurrenceRule });
+  if (recurrenceRule === null) {
+    return editTask(context, taskId, { recurrenceRule });
+  }
   const task = context.tables.tasks.get(taskId);
-  if (!task || task.assigneeId !== null) return [];
+  if (!task || task.assigneeId !== null) {
+    return [];
+  }
 
   const { timeZone } = context.user;
   const dueDate = getTaskOccurrenceDate(task, timeZone)

@@ -1,7 +1,7 @@
+import type { Task } from "@/domain/rows";
 import { buildActionContext, buildContact, buildContext, TODAY, USER_ID } from "@/test/builders";
 import { buildOutline } from "@/test/task-outline";
 
-import type { Task } from "../rows";
 import { GTD_LISTS, type GtdList, listGtdTasks } from "./gtd-lists";
 
 function listTitles(list: GtdList, tasks: Task[]): string[] {

@@ -1,9 +1,9 @@
 import { weakMapMemoize } from "reselect";
 
+import { type Contact, type Context, findActiveRow, type RowMap, type Task } from "@/domain/rows";
+import { listChildren } from "@/domain/tree";
 import type { CalendarDate } from "@/lib/time";
 
-import { type Contact, type Context, findActiveRow, type RowMap, type Task } from "../rows";
-import { listChildren } from "../tree";
 import { isAssignedToOther, isDeclinedByUser, isTaskOwner } from "./permissions";
 import { getSubtaskCounts, getTaskTree, listActiveTasks } from "./task-tree";
 
@@ -24,7 +24,9 @@ export const listAvailableTasks = weakMapMemoize(
     const availableTasks: Task[] = [];
     let deferredUntilIndex = -1;
     getTaskTree(tasks).nodes.forEach(({ row: task, index, descendantCount }) => {
-      if (task.status === "done" || index <= deferredUntilIndex) return;
+      if (task.status === "done" || index <= deferredUntilIndex) {
+        return;
+      }
       if (isDeferred(task, date)) {
         deferredUntilIndex = index + descendantCount;
       } else if (!isAssignedToOther(task, userId) && !isDeclinedByUser(task, userId)) {

@@ -1,8 +1,8 @@
+import { EMPTY_FILTER } from "@/domain/filters";
+import type { Task } from "@/domain/rows";
 import { buildTables } from "@/test/builders";
 import { buildListQuery, buildOutline, indentTitle } from "@/test/task-outline";
 
-import { EMPTY_FILTER } from "../filters";
-import type { Task } from "../rows";
 import { listTaskRows, type TaskListQuery } from "./list-rows";
 
 function listRows(tasks: Task[], query: Partial<TaskListQuery>) {

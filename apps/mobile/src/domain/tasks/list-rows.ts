@@ -1,10 +1,15 @@
 import { groupBy } from "es-toolkit";
 
+import {
+  getFilterMatcher,
+  type ItemFilter,
+  matchesStatus,
+  type StatusFilter,
+} from "@/domain/filters";
+import type { RowMap, Tables, Task } from "@/domain/rows";
+import type { Tree } from "@/domain/tree";
 import type { CalendarDate } from "@/lib/time";
 
-import { getFilterMatcher, type ItemFilter, matchesStatus, type StatusFilter } from "../filters";
-import type { RowMap, Tables, Task } from "../rows";
-import type { Tree } from "../tree";
 import { type GtdList, listGtdTasks } from "./gtd-lists";
 import { isTaskOwner } from "./permissions";
 import { getTaskTree, listActiveTasks } from "./task-tree";
@@ -55,7 +60,9 @@ type ListTables = Pick<Tables, "tasks" | "contexts" | "contacts">;
 export function listTaskRows(tables: ListTables, query: TaskListQuery): TaskListRow[] {
   const { matchesTask } = getFilterMatcher(query.filter, tables.contexts);
   const matches = listCandidates(tables, query).filter(matchesTask);
-  if (query.view === "tree") return buildTreeRows(getTaskTree(tables.tasks), matches, query);
+  if (query.view === "tree") {
+    return buildTreeRows(getTaskTree(tables.tasks), matches, query);
+  }
 
   return sortTasks(matches, query.sort).map((task) => ({
     taskId: task.id,
@@ -96,11 +103,15 @@ function listCandidates(
 }
 
 function markAsOpen(tasks: RowMap<Task>, taskIds: ReadonlySet<string>): RowMap<Task> {
-  if (taskIds.size === 0) return tasks;
+  if (taskIds.size === 0) {
+    return tasks;
+  }
   const markedTasks = new Map(tasks);
   for (const taskId of taskIds) {
     const task = tasks.get(taskId);
-    if (task) markedTasks.set(taskId, { ...task, status: "open" });
+    if (task) {
+      markedTasks.set(taskId, { ...task, status: "open" });
+    }
   }
   return markedTasks;
 }
@@ -115,7 +126,9 @@ const SORT_KEYS: Record<Exclude<TaskSort, "order">, (task: Task) => string> = {
 
 /** Many tasks share a key, so only the distinct keys are compared. Ties stay in manual order. */
 function sortTasks(tasks: Task[], sort: TaskSort): Task[] {
-  if (sort === "order") return tasks;
+  if (sort === "order") {
+    return tasks;
+  }
   const tasksByKey = groupBy(tasks, SORT_KEYS[sort]);
   return Object.keys(tasksByKey)
     .sort()
@@ -128,7 +141,9 @@ function buildTreeRows(tree: Tree<Task>, matches: Task[], query: TaskListQuery):
   const isAncestorByIndex = isMatchByIndex.slice();
   let matchIndex = 0;
   tree.nodes.forEach(({ row, parent, index }) => {
-    if (row.id !== matches[matchIndex]?.id) return;
+    if (row.id !== matches[matchIndex]?.id) {
+      return;
+    }
     matchIndex += 1;
     isMatchByIndex[index] = true;
     for (let node = parent; node && !isAncestorByIndex[node.index]; node = node.parent) {
@@ -143,7 +158,9 @@ function buildTreeRows(tree: Tree<Task>, matches: Task[], query: TaskListQuery):
     const { row: task, depth } = node;
     const isMatch = isMatchByIndex[index] === true;
     let childState: TaskListRow["childState"] = "none";
-    if (isAncestorByIndex[index]) childState = collapsedIds.has(task.id) ? "collapsed" : "expanded";
+    if (isAncestorByIndex[index]) {
+      childState = collapsedIds.has(task.id) ? "collapsed" : "expanded";
+    }
     if (isMatch || childState !== "none") {
       const isOwn = isTaskOwner(task, query.userId);
       rows.push({ taskId: task.id, depth, isMatch, isOwn, childState });

@@ -1,10 +1,10 @@
 import fc from "fast-check";
 
+import type { Task } from "@/domain/rows";
+import type { TreePosition } from "@/domain/sort-order";
 import { applyAction, buildActionContext, buildTables } from "@/test/builders";
 import { buildOutline, formatOutline } from "@/test/task-outline";
 
-import type { Task } from "../rows";
-import type { TreePosition } from "../sort-order";
 import { moveTasks } from "./move";
 import { getTaskTree } from "./task-tree";
 

@@ -1,5 +1,6 @@
-import { type ActionContext, type RowChange, updateRow } from "../changes";
-import { type Placement, planMove, type TreePosition } from "../sort-order";
+import { type ActionContext, type RowChange, updateRow } from "@/domain/changes";
+import { type Placement, planMove, type TreePosition } from "@/domain/sort-order";
+
 import { isOwnTaskId } from "./permissions";
 import { getTaskTree } from "./task-tree";
 

@@ -1,9 +1,9 @@
+import type { Action } from "@/domain/changes";
+import type { Task } from "@/domain/rows";
 import { formatInstant } from "@/lib/time";
 import { applyAction, buildActionContext, USER_ID } from "@/test/builders";
 import { buildOutline } from "@/test/task-outline";
 
-import type { Action } from "../changes";
-import type { Task } from "../rows";
 import { completeTasks, listRemainingSubtasks, reopenTasks, setPercentDone } from "./progress";
 
 const DONE = { status: "done", percentDone: 100, completedAt: "2027-01-11T09:00:00.000Z" } as const;

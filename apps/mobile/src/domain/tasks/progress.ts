@@ -1,12 +1,12 @@
 import { uniq } from "es-toolkit";
 
+import { type ActionContext, type RowChange, updateRow } from "@/domain/changes";
 import { logCompletion, logProgress } from "@/domain/diary/automatic-entries";
 import { advanceRepeatingTask } from "@/domain/recurrence/advance-task";
+import type { Task } from "@/domain/rows";
+import { listDescendants } from "@/domain/tree";
 import { formatInstant } from "@/lib/time";
 
-import { type ActionContext, type RowChange, updateRow } from "../changes";
-import type { Task } from "../rows";
-import { listDescendants } from "../tree";
 import { canReportProgress } from "./permissions";
 import { findActiveTask, getTaskTree } from "./task-tree";
 
@@ -24,7 +24,9 @@ export function completeTasks(
   const tree = getTaskTree(context.tables.tasks);
   const tasks = listOpenTasks(context, taskIds);
   const subtasks = includeSubtasks ? listRemainingSubtasks(context, taskIds) : [];
-  if (tasks.length === 0) return [];
+  if (tasks.length === 0) {
+    return [];
+  }
 
   const completedAt = formatInstant(context.nowMs);
   const completedTasks = tasks.concat(subtasks);
@@ -37,12 +39,17 @@ export function completeTasks(
   }
   for (const task of tasks) {
     const nextOccurrence = advanceRepeatingTask(task, context);
-    if (!nextOccurrence) continue;
+    if (!nextOccurrence) {
+      continue;
+    }
     changesByTaskId.set(task.id, updateRow("tasks", task.id, nextOccurrence));
     for (const subtask of listDescendants(tree, task.id)) {
       const hasProgress = subtask.status === "done" || subtask.percentDone > 0;
-      if (hasProgress) changesByTaskId.set(subtask.id, resetProgress(subtask));
-      else changesByTaskId.delete(subtask.id);
+      if (hasProgress) {
+        changesByTaskId.set(subtask.id, resetProgress(subtask));
+      } else {
+        changesByTaskId.delete(subtask.id);
+      }
     }
   }
   return Array.from(changesByTaskId.values()).concat(logCompletion(context, completedTasks));
@@ -72,12 +79,16 @@ export function setPercentDone(
   percentDone: number,
 ): RowChange[] {
   const [task] = listOpenTasks(context, [taskId]);
-  if (!task || task.percentDone === percentDone) return [];
+  if (!task || task.percentDone === percentDone) {
+    return [];
+  }
   return [updateRow("tasks", taskId, { percentDone }), ...logProgress(context, task, percentDone)];
 }
 
 function resetProgress(task: Task): RowChange {
-  if (task.status !== "done") return updateRow("tasks", task.id, { percentDone: 0 });
+  if (task.status !== "done") {
+    return updateRow("tasks", task.id, { percentDone: 0 });
+  }
   const status = task.assigneeId === null ? "open" : "accepted";
   return updateRow("tasks", task.id, { status, percentDone: 0, completedAt: null });
 }

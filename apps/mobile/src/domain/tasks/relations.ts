@@ -1,8 +1,6 @@
 import { countBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
-import { listTeammates } from "@/domain/team/teammates";
-
 import {
   type Context,
   type FileLink,
@@ -13,9 +11,11 @@ import {
   type Tables,
   type Task,
   type TaskComment,
-} from "../rows";
+} from "@/domain/rows";
+import { getTaskBlockRange } from "@/domain/schedule/items";
+import { listTeammates } from "@/domain/team/teammates";
+
 import { getSubtaskCounts, getTaskTree, type SubtaskCounts } from "./task-tree";
-import { getTaskBlockRange } from "../schedule/items";
 
 /** What a task's row shows of other rows. It is flat, so that it can be compared shallowly. */
 export type TaskRelations = SubtaskCounts & {

@@ -1,8 +1,8 @@
+import { listAncestors, listDescendants } from "@/domain/tree";
 import { buildActionContext, buildTables } from "@/test/builders";
 import { buildChain, buildOutline, formatOutline } from "@/test/task-outline";
 
 import { countOpenTasks } from "./open-task-limit";
-import { listAncestors, listDescendants } from "../tree";
 import { getSubtaskCounts, getTaskTree, listActiveTasks } from "./task-tree";
 
 const DELETED = { deletedAt: "2027-01-11T09:00:00.000Z" };

@@ -1,7 +1,8 @@
 import { weakMapMemoize } from "reselect";
 
-import type { RowMap, Task } from "../rows";
-import { buildTree, findTreeRow, type Tree } from "../tree";
+import type { RowMap, Task } from "@/domain/rows";
+import { buildTree, findTreeRow, type Tree } from "@/domain/tree";
+
 import { isDeclinedByUser } from "./permissions";
 
 /** Returns the tree of the tasks that are not in Trash, by themselves or through an ancestor. */
@@ -27,7 +28,9 @@ export function findActiveTask(
 const getCumulativeDoneCounts = weakMapMemoize((tree: Tree<Task>): number[] => {
   let doneCount = 0;
   return tree.rows.map((task) => {
-    if (task.status === "done") doneCount += 1;
+    if (task.status === "done") {
+      doneCount += 1;
+    }
     return doneCount;
   });
 });
@@ -37,7 +40,9 @@ export type SubtaskCounts = { doneCount: number; totalCount: number };
 /** Counts the descendants of `taskId` at every depth, in constant time. */
 export function getSubtaskCounts(tree: Tree<Task>, taskId: string): SubtaskCounts {
   const node = tree.nodesById.get(taskId);
-  if (!node || node.descendantCount === 0) return { doneCount: 0, totalCount: 0 };
+  if (!node || node.descendantCount === 0) {
+    return { doneCount: 0, totalCount: 0 };
+  }
   const doneCounts = getCumulativeDoneCounts(tree);
   const lastIndex = node.index + node.descendantCount;
   return {

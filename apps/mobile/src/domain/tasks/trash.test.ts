@@ -1,8 +1,8 @@
+import type { Task } from "@/domain/rows";
 import { MS_PER_DAY } from "@/lib/time";
 import { applyAction, buildActionContext } from "@/test/builders";
 import { buildChain, buildOutline, formatOutline } from "@/test/task-outline";
 
-import type { Task } from "../rows";
 import { countDaysUntilPurge, deleteTasks, listTrashEntries, restoreTask } from "./trash";
 
 const DELETED_EARLIER = { deletedAt: "2027-01-10T09:00:00.000Z" };

@@ -1,11 +1,11 @@
 import { groupBy, orderBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
+import { type ActionContext, deleteRow, type RowChange, updateRow } from "@/domain/changes";
+import type { RowMap, Task } from "@/domain/rows";
+import { listTopmostRows } from "@/domain/tree";
 import { MS_PER_DAY } from "@/lib/time";
 
-import { type ActionContext, deleteRow, type RowChange, updateRow } from "../changes";
-import type { RowMap, Task } from "../rows";
-import { listTopmostRows } from "../tree";
 import { isOwnTaskId, isTaskOwner } from "./permissions";
 import { findActiveTask, getTaskTree } from "./task-tree";
 
@@ -29,7 +29,9 @@ export function deleteTasks(context: ActionContext, taskIds: readonly string[]):
 export function restoreTask(context: ActionContext, taskId: string): RowChange[] {
   const { tasks } = context.tables;
   const task = tasks.get(taskId);
-  if (!task || !isTaskOwner(task, context.user.id) || findActiveTask(tasks, taskId)) return [];
+  if (!task || !isTaskOwner(task, context.user.id) || findActiveTask(tasks, taskId)) {
+    return [];
+  }
 
   const isOrphan = task.parentId !== null && !findActiveTask(tasks, task.parentId);
   const position = isOrphan ? { parentId: null, sortOrder: task.sortOrder } : {};
@@ -57,7 +59,9 @@ function listCascadedDescendants(tasks: RowMap<Task>, root: Task): Task[] {
   for (let parent = stack.pop(); parent; parent = stack.pop()) {
     for (const child of childrenByParentId[parent.id] ?? []) {
       const isCovered = child.deletedAt === null || child.deletedAt === root.deletedAt;
-      if (!isCovered || child === root) continue;
+      if (!isCovered || child === root) {
+        continue;
+      }
       descendants.push(child);
       stack.push(child);
     }
@@ -71,8 +75,12 @@ export const listTrashEntries = weakMapMemoize(
     const entries: TrashEntry[] = [];
     tasks.forEach((task) => {
       const { deletedAt, parentId } = task;
-      if (deletedAt === null || !isTaskOwner(task, userId)) return;
-      if (parentId !== null && tasks.get(parentId)?.deletedAt === deletedAt) return;
+      if (deletedAt === null || !isTaskOwner(task, userId)) {
+        return;
+      }
+      if (parentId !== null && tasks.get(parentId)?.deletedAt === deletedAt) {
+        return;
+      }
       entries.push({ task, deletedAt, subtaskCount: listCascadedDescendants(tasks, task).length });
     });
     return orderBy(entries, ["deletedAt"], ["desc"]);

@@ -1,10 +1,10 @@
 import { orderBy, partition, sortBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
-import { listTaskComments } from "../comments";
-import type { RowMap, Task, TaskComment } from "../rows";
-import { isAssignedToOther, isTaskOwner } from "../tasks/permissions";
-import { listActiveTasks } from "../tasks/task-tree";
+import { listTaskComments } from "@/domain/comments";
+import type { RowMap, Task, TaskComment } from "@/domain/rows";
+import { isAssignedToOther, isTaskOwner } from "@/domain/tasks/permissions";
+import { listActiveTasks } from "@/domain/tasks/task-tree";
 
 /** In the order of how much attention each needs from the task's owner. */
 const ASSIGNMENT_STATUSES = ["declined", "assigned", "accepted", "done"] as const;
@@ -57,7 +57,9 @@ export function countOpenAssignments(tasks: readonly Task[], assigneeId: string 
 
 /** A reason for declining is the last comment that the assignee could write. */
 export function findDeclineReason(comments: RowMap<TaskComment>, task: Task): string | undefined {
-  if (task.status !== "declined") return undefined;
+  if (task.status !== "declined") {
+    return undefined;
+  }
   return listTaskComments(comments, task.id).findLast(
     (comment) => comment.authorId === task.assigneeId,
   )?.body;

@@ -1,6 +1,6 @@
 import { weakMapMemoize } from "reselect";
 
-import type { RowMap, Team, TeamMember } from "../rows";
+import type { RowMap, Team, TeamMember } from "@/domain/rows";
 
 /** Returns, by name, the teams in which `userId` has `status`. */
 export const listTeams = weakMapMemoize(
@@ -34,6 +34,8 @@ export function getMemberName(member: TeamMember): string {
 }
 
 function getMemberRank(member: TeamMember): number {
-  if (member.role === "owner") return 0;
+  if (member.role === "owner") {
+    return 0;
+  }
   return member.status === "active" ? 1 : 2;
 }

@@ -33,7 +33,9 @@ export function ConfirmEmailCard({
     onError: (error) => showToast({ message: describeError(error) }),
   });
 
-  if (emailConfirmed) return null;
+  if (emailConfirmed) {
+    return null;
+  }
   return (
     <NoticeCard
       icon="mail-unread-outline"

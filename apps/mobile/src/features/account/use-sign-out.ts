@@ -26,6 +26,8 @@ export function useSignOut(): () => Promise<void> {
       confirmLabel: translate("auth.signOut.action"),
       isDestructive: true,
     });
-    if (isConfirmed) await signOut();
+    if (isConfirmed) {
+      await signOut();
+    }
   };
 }

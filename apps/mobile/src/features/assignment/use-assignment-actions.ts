@@ -32,7 +32,9 @@ export function useAssignmentActions(): AssignmentActions {
 
   async function runActionWithToast(action: Action, message?: string): Promise<boolean> {
     const isSaved = Boolean((await runAction(action))?.length);
-    if (isSaved && message) showToast({ message });
+    if (isSaved && message) {
+      showToast({ message });
+    }
     return isSaved;
   }
 
@@ -44,7 +46,9 @@ export function useAssignmentActions(): AssignmentActions {
     const { tasks } = getTables();
     const task = tasks.get(taskId);
     const count = task ? listSubtasksToAssign(tasks, task, assigneeId).length : 0;
-    if (count === 0) return { includeSubtasks: false };
+    if (count === 0) {
+      return { includeSubtasks: false };
+    }
 
     const choice = await dialog.choose({
       title: translate(assigneeId ? "assignment.assignSubtasks" : "assignment.takeBackSubtasks"),
@@ -60,7 +64,9 @@ export function useAssignmentActions(): AssignmentActions {
   return {
     assignTask: async (taskId, { userId, name }) => {
       const options = await promptForSubtasks(taskId, userId);
-      if (!options) return false;
+      if (!options) {
+        return false;
+      }
       return runActionWithToast(
         (context) => assignTask(context, taskId, userId, options),
         translate("assignment.toast.assigned", { name }),
@@ -68,7 +74,9 @@ export function useAssignmentActions(): AssignmentActions {
     },
     unassignTask: async (taskId) => {
       const options = await promptForSubtasks(taskId, null);
-      if (!options) return false;
+      if (!options) {
+        return false;
+      }
       return runActionWithToast(
         (context) => unassignTask(context, taskId, options),
         translate("assignment.toast.takenBack"),
@@ -83,7 +91,9 @@ export function useAssignmentActions(): AssignmentActions {
         maxLength: MAX_COMMENT_LENGTH,
         isOptional: true,
       });
-      if (reason === null) return false;
+      if (reason === null) {
+        return false;
+      }
       return runActionWithToast(
         (context) => declineTask(context, taskId, reason),
         translate("assignment.toast.declined"),

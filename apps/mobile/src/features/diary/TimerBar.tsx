@@ -8,13 +8,13 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useNowMs } from "@/data/clock";
 import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
 import { findActiveTask } from "@/domain/tasks/task-tree";
+import { useOpenTask } from "@/features/tasks/use-open-task";
 import { useTranslate } from "@/i18n";
 import { MS_PER_SECOND } from "@/lib/time";
 import { createThemedStyles, radius, sizes, spacing } from "@/theme";
 
 import { formatElapsedTime } from "./format-elapsed-time";
 import { useTimerActions } from "./use-timer-actions";
-import { useOpenTask } from "../tasks/use-open-task";
 
 const STOP_ICON_SIZE = 32;
 

@@ -6,9 +6,8 @@ import { useTable } from "@/data/store/hooks";
 import type { LoggedPeriod } from "@/domain/diary/period";
 import { flattenTaskTotals, getTaskTotals } from "@/domain/diary/totals";
 import { findActiveRow } from "@/domain/rows";
+import { useOpenTask } from "@/features/tasks/use-open-task";
 import { useTranslate } from "@/i18n";
-
-import { useOpenTask } from "../tasks/use-open-task";
 
 /** Returns the time per task. A press expands a task whose subtasks have time, or else opens it. */
 export function useTaskTotalItems(period: LoggedPeriod): TotalBarItem[] {
@@ -21,11 +20,15 @@ export function useTaskTotalItems(period: LoggedPeriod): TotalBarItem[] {
   return flattenTaskTotals(totals, expandedTaskIds).map((total): TotalBarItem => {
     const { task, title, minutes, depth } = total;
     const label = title ?? translate("diary.noTask");
-    if (!task) return { key: `unlinked:${title ?? ""}`, label, minutes, color: "outline" };
+    if (!task) {
+      return { key: `unlinked:${title ?? ""}`, label, minutes, color: "outline" };
+    }
 
     const color = findActiveRow(contexts, task.contextId)?.color ?? "primary";
     const item = { key: task.id, label, minutes, color, depth };
-    if (total.subtotals.length === 0) return { ...item, onPress: () => openTask(task.id) };
+    if (total.subtotals.length === 0) {
+      return { ...item, onPress: () => openTask(task.id) };
+    }
     return {
       ...item,
       isExpanded: expandedTaskIds.includes(task.id),

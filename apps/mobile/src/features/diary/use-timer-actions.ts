@@ -1,11 +1,11 @@
 import { useCurrentUser } from "@/data/store/hooks";
 import { findLoggedEntry } from "@/domain/diary/automatic-entries";
 import { startTimer, stopTimer } from "@/domain/diary/timer";
+import { type RunActionOptions, useRunAction } from "@/features/actions/use-run-action";
 import { useFormatters, useTranslate } from "@/i18n";
 import { playHaptic } from "@/lib/haptics";
 
 import { getEntryOpener } from "./open-entry";
-import { type RunActionOptions, useRunAction } from "../actions/use-run-action";
 
 type TimerActions = { startTimer: (taskId: string | null) => void; stopTimer: () => void };
 

@@ -18,7 +18,9 @@ export function RejectionNotice({ table, rowId }: RejectionNoticeProps): ReactEl
   const describeRejection = useDescribeRejection();
   const getRejectionActions = useRejectionActions();
   const change = useRejection(table, rowId);
-  if (!change) return null;
+  if (!change) {
+    return null;
+  }
 
   const { retry, discard } = getRejectionActions(change.id);
   return (

@@ -6,7 +6,9 @@ export function useDescribeError(): (error: unknown) => string {
   const translate = useTranslate();
 
   return function describeError(error) {
-    if (error instanceof ConnectionError) return translate("errors.connection");
+    if (error instanceof ConnectionError) {
+      return translate("errors.connection");
+    }
     const defaultValue = translate("errors.unknown");
     // A newer server may send a code that this version of the app has no message for.
     return error instanceof ApiError

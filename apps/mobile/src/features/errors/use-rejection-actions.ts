@@ -21,7 +21,9 @@ export function useRejectionActions(): (changeId: string) => RejectionActions {
       confirmLabel: translate("common.discard"),
       isDestructive: true,
     });
-    if (isConfirmed) await discardChange(changeId);
+    if (isConfirmed) {
+      await discardChange(changeId);
+    }
   }
 
   return (changeId) => ({

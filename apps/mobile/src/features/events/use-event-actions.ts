@@ -9,10 +9,9 @@ import {
 } from "@/domain/events/actions";
 import type { EventEdit } from "@/domain/events/series-edits";
 import type { CalendarEvent } from "@/domain/rows";
+import { useRunAction } from "@/features/actions/use-run-action";
 import { useTranslate } from "@/i18n";
 import type { TimeRange } from "@/lib/time";
-
-import { useRunAction } from "../actions/use-run-action";
 
 /** Each action resolves to false if the user cancelled or nothing could be saved. */
 type EventActions = {
@@ -61,7 +60,9 @@ export function useEventActions(): EventActions {
     scopedAction: ScopedAction,
   ): Promise<boolean> {
     const scope = event.recurrenceRule ? await chooseScope(scopedAction) : "all";
-    if (!scope) return false;
+    if (!scope) {
+      return false;
+    }
     const { action, undoMessage } = scopedAction;
     const target = { eventId: event.id, occurrenceStartMs, scope };
     return (await runAction((context) => action(context, target), { undoMessage })) !== null;

@@ -45,7 +45,9 @@ function useFileSummary(file: StoredFile): string {
   const today = useToday();
   const user = useCurrentUser();
   const version = useCurrentVersion(file.id);
-  if (!version) return "";
+  if (!version) {
+    return "";
+  }
   return compact([
     file.ownerId !== user.id && translate("files.sharedWithYou"),
     version.version > 1 && translate("files.version.title", { version: version.version }),

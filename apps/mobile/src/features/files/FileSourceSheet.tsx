@@ -26,7 +26,9 @@ export function FileSourceSheet({
     const file = await pickFile().catch(() =>
       showToast({ message: translate("uploads.pickerFailed") }),
     );
-    if (file) onSelect(file);
+    if (file) {
+      onSelect(file);
+    }
   }
 
   return (

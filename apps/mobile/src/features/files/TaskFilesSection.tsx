@@ -20,7 +20,9 @@ export function TaskFilesSection({ task }: { task: Task }): ReactElement | null 
   const files = useTableSelector((tables) => listTaskFiles(tables, task.id));
   const uploads = usePendingUploads().filter((upload) => upload.taskId === task.id);
   const [isAttaching, setIsAttaching] = useState(false);
-  if (!isOwner && files.length === 0) return null;
+  if (!isOwner && files.length === 0) {
+    return null;
+  }
 
   const attachAction = { label: translate("files.attach"), onPress: () => setIsAttaching(true) };
   return (

@@ -24,7 +24,9 @@ export function UploadCard({ upload }: { upload: PendingUpload }): ReactElement 
   const progress = useUploadProgress(upload.id);
   const { id, name, sizeBytes, failure } = upload;
 
-  if (failure) return <FailedUploadCard upload={upload} failure={failure} />;
+  if (failure) {
+    return <FailedUploadCard upload={upload} failure={failure} />;
+  }
   if (progress) {
     return (
       <TransferProgressCard
@@ -77,7 +79,9 @@ function FailedUploadCard({ upload, failure }: FailedUploadCardProps): ReactElem
       confirmLabel: translate("common.discard"),
       isDestructive: true,
     });
-    if (isConfirmed) await removeUpload(upload.id);
+    if (isConfirmed) {
+      await removeUpload(upload.id);
+    }
   }
 
   return (

@@ -7,7 +7,9 @@ import { spacing } from "@/theme";
 import { UploadCard } from "./UploadCard";
 
 export function UploadList({ uploads }: { uploads: PendingUpload[] }): ReactElement | null {
-  if (uploads.length === 0) return null;
+  if (uploads.length === 0) {
+    return null;
+  }
   return (
     <View style={styles.list}>
       {uploads.map((upload) => (

@@ -45,7 +45,9 @@ export function useUploadActions(): UploadActions {
       getStorageUsedBytes(files, fileVersions, user.id) +
       sumBy(listWaitingUploads(), (upload) => upload.sizeBytes);
     const limit = findExceededLimit(user, { sizeBytes, usedBytes });
-    if (limit === null) return true;
+    if (limit === null) {
+      return true;
+    }
 
     const canUpgrade = limit === "storage_quota_exceeded" && user.tier === "free";
     const planAction = {
@@ -73,10 +75,14 @@ export function useUploadActions(): UploadActions {
   }
 
   async function uploadFile(pickedFile: LocalFile, taskId: string | null = null): Promise<void> {
-    if (!checkLimits(pickedFile)) return;
+    if (!checkLimits(pickedFile)) {
+      return;
+    }
     const ownFiles = listOwnFiles();
     const existingFile = ownFiles.find(({ name }) => isSameFileName(name, pickedFile.name));
-    if (!existingFile) return queueUpload(pickedFile, { fileId: createId(), taskId });
+    if (!existingFile) {
+      return queueUpload(pickedFile, { fileId: createId(), taskId });
+    }
 
     const choice = await dialog.choose({
       title: translate("uploads.nameTaken.title", { name: existingFile.name }),
@@ -96,7 +102,9 @@ export function useUploadActions(): UploadActions {
   }
 
   async function uploadVersion(pickedFile: LocalFile, file: StoredFile): Promise<void> {
-    if (!checkLimits(pickedFile)) return;
+    if (!checkLimits(pickedFile)) {
+      return;
+    }
     const isConfirmed =
       isSameFileName(pickedFile.name, file.name) ||
       (await dialog.confirm({
@@ -107,7 +115,9 @@ export function useUploadActions(): UploadActions {
         }),
         confirmLabel: translate("uploads.nameDiffers.confirm"),
       }));
-    if (isConfirmed) await queueUpload(pickedFile, { fileId: file.id, taskId: null });
+    if (isConfirmed) {
+      await queueUpload(pickedFile, { fileId: file.id, taskId: null });
+    }
   }
 
   return { uploadFile, uploadVersion };

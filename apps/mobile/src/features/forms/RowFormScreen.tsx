@@ -59,13 +59,17 @@ export function RowFormScreen<Values extends FieldValues>({
       throw error;
     });
     setIsBusy(hasSucceeded);
-    if (!hasSucceeded) return;
+    if (!hasSucceeded) {
+      return;
+    }
     removeDraft();
     allowLeaving();
     onClose(outcome);
   }
 
-  if (isRowDeleted && !isBusy) return <MissingRowScreen />;
+  if (isRowDeleted && !isBusy) {
+    return <MissingRowScreen />;
+  }
   return (
     <FormScreen
       title={title}

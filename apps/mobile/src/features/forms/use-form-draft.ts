@@ -22,7 +22,9 @@ export function useFormDraft<Values extends FieldValues>(
   const [draft, setDraft] = useDevicePreference<FormDraft | null>("formDraft", null);
 
   const restoreDraft = useEffectEvent(() => {
-    if (!draft || !isEqual(draft.route, route)) return;
+    if (!draft || !isEqual(draft.route, route)) {
+      return;
+    }
     form.reset({ ...form.getValues(), ...draft.changedValues }, { keepDefaultValues: true });
     showToast({ message: translate("common.draftRestored") });
   });

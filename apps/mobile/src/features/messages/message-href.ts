@@ -6,8 +6,12 @@ import type { Message } from "@/domain/rows";
 /** Returns the screen that `message` opens, or null if there is nothing left to open. */
 export function getMessageHref(message: Message): Href | null {
   const target = getMessageTarget(message);
-  if (target === "plan") return "/plan";
-  if (target === null || message.refId === null) return null;
+  if (target === "plan") {
+    return "/plan";
+  }
+  if (target === null || message.refId === null) {
+    return null;
+  }
   return target === "task"
     ? { pathname: "/task/[id]", params: { id: message.refId } }
     : { pathname: "/team", params: { teamId: message.refId } };

@@ -13,7 +13,9 @@ export function useMarkMessagesRead(rowId: string): void {
     const messages = listUnreadMessages(getTables().messages).filter(
       ({ refId }) => refId === rowId,
     );
-    if (messages.length === 0) return;
+    if (messages.length === 0) {
+      return;
+    }
     void runAction((context) => messages.flatMap(({ id }) => markMessageRead(context, id)));
   });
 

@@ -11,7 +11,9 @@ import { useNotificationPermission } from "./use-notification-permission";
 export function NotificationOffer(): ReactElement | null {
   const { permission } = useNotificationPermission();
   const [isDismissed, setIsDismissed] = useDevicePreference("isNotificationOfferDismissed", false);
-  if (isDismissed || permission !== "undetermined") return null;
+  if (isDismissed || permission !== "undetermined") {
+    return null;
+  }
   return <NotificationPermissionCard onDismiss={() => setIsDismissed(true)} style={styles.card} />;
 }
 

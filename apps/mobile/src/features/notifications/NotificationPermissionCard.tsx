@@ -23,7 +23,9 @@ export function NotificationPermissionCard({
   const translate = useTranslate();
   const { openSettings } = useServices().push;
   const { permission, requestPermission } = useNotificationPermission();
-  if (permission === undefined || permission === "granted") return null;
+  if (permission === undefined || permission === "granted") {
+    return null;
+  }
 
   const actions: LabeledAction[] = [];
   if (permission === "undetermined") {
@@ -31,7 +33,9 @@ export function NotificationPermissionCard({
   } else if (openSettings) {
     actions.push({ label: translate("notifications.openSettings"), onPress: openSettings });
   }
-  if (onDismiss) actions.push({ label: translate("common.notNow"), onPress: onDismiss });
+  if (onDismiss) {
+    actions.push({ label: translate("common.notNow"), onPress: onDismiss });
+  }
   const reason = permission === "denied" && !openSettings ? "deniedInBrowser" : permission;
 
   return (

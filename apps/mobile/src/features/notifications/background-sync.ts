@@ -23,10 +23,14 @@ export async function runBackgroundSync({
   server,
   push,
 }: Pick<Services, "server" | "push">): Promise<void> {
-  if (sharedAccount) return syncAndNotify(sharedAccount, push);
+  if (sharedAccount) {
+    return syncAndNotify(sharedAccount, push);
+  }
 
   const session = await readAuthSession(device.keyValueStorage);
-  if (!session) return;
+  if (!session) {
+    return;
+  }
   // An ended session leads to Sign in when the user next opens the app.
   const account = await openAccount({ session, server, device, onUnauthorized: noop });
   try {
@@ -41,7 +45,9 @@ async function syncAndNotify(account: Account, push: PushService): Promise<void>
   const isSignedIn =
     (await readAuthSession(device.keyValueStorage))?.token === account.session.token;
   const hasSynced = account.store.state.getState().lastSyncedAtMs !== null;
-  if (!isSignedIn || !hasSynced) return;
+  if (!isSignedIn || !hasSynced) {
+    return;
+  }
 
   await updateNotifications(account, push);
   // The system suspends the app before the engine's delayed save would run.

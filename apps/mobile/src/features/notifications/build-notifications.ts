@@ -41,7 +41,9 @@ export function buildReminderNotifications(
   const { formatRelativeDate, formatRelativeDateTime } = createFormatters(user);
 
   function describeTask({ scheduledStart, dueDate }: Task, today: CalendarDate): string {
-    if (scheduledStart) return formatRelativeDateTime(Date.parse(scheduledStart), today);
+    if (scheduledStart) {
+      return formatRelativeDateTime(Date.parse(scheduledStart), today);
+    }
     return dueDate
       ? translate("reminders.due", { date: formatRelativeDate(dueDate, today) })
       : translate("pickers.reminder.title");
@@ -58,7 +60,9 @@ export function buildReminderNotifications(
   return reminders.flatMap((reminder) => {
     const { rowId, occurrence, triggerAtMs } = reminder;
     const row = tables.tasks.get(rowId) ?? tables.events.get(rowId);
-    if (!row) return [];
+    if (!row) {
+      return [];
+    }
     // "Today" and "Tomorrow" must be true on the day that the notification appears.
     const today = getDateInZone(triggerAtMs, user.timeZone);
     const body = "allDay" in row ? describeEvent(row, occurrence, today) : describeTask(row, today);

@@ -37,7 +37,9 @@ export function updateNotifications(account: Account, push: PushService): Promis
   return updateMutex.runExclusive(async () => {
     // Messages are claimed without permission too, so that granting it releases no backlog.
     const newMessages = await claimNewMessages(account, device.keyValueStorage);
-    if ((await push.getPermission()) !== "granted") return;
+    if ((await push.getPermission()) !== "granted") {
+      return;
+    }
 
     const context = getReminderContext(account);
     const translate = createTranslator(context.user.locale);

@@ -30,7 +30,9 @@ export function useNotificationResponses(): void {
 
   async function openMessage(messageId: string): Promise<void> {
     // The app may have ended before it saved the pull that brought the message.
-    if (!getTables().messages.has(messageId)) await account.engine.requestSync();
+    if (!getTables().messages.has(messageId)) {
+      await account.engine.requestSync();
+    }
     const message = getTables().messages.get(messageId);
     router.navigate((message && getMessageHref(message)) ?? "/messages");
     await runAction((context) => markMessageRead(context, messageId));

@@ -28,7 +28,9 @@ export function useNotificationUpdates(): void {
   useEffect(() => shareAccountWithBackgroundSync(account), [account]);
   useEffect(() => {
     // Permission can also come from the system's settings or from an earlier sign-in.
-    if (isGranted) void push.register();
+    if (isGranted) {
+      void push.register();
+    }
     const requestUpdate = debounce(() => void updateNotifications(account, push), UPDATE_DELAY_MS);
     requestUpdate();
 
@@ -38,7 +40,9 @@ export function useNotificationUpdates(): void {
     const appStateSubscription = AppState.addEventListener("change", () => requestUpdate.flush());
     // Unmounting is not a sign-out: Android also unmounts the app when it destroys its activity.
     const unsubscribeFromAuth = authStore.state.subscribe((state) => {
-      if (state.account !== null) return;
+      if (state.account !== null) {
+        return;
+      }
       stopUpdates();
       void stopNotifications(push);
     });

@@ -30,7 +30,9 @@ export function useReminderPermissionPrompt(): void {
   const canPrompt = permission === "undetermined" && !hasPrompted;
 
   const promptIfNeeded = useEffectEvent(async () => {
-    if (listUpcomingReminders(getReminderContext(account)).length === 0) return;
+    if (listUpcomingReminders(getReminderContext(account)).length === 0) {
+      return;
+    }
     setHasPrompted(true);
     const isConfirmed = await dialog.confirm({
       title: translate("reminders.permissionTitle"),
@@ -38,15 +40,23 @@ export function useReminderPermissionPrompt(): void {
       confirmLabel: translate("notifications.turnOn"),
       cancelLabel: translate("common.notNow"),
     });
-    if (isConfirmed) await requestPermission();
+    if (isConfirmed) {
+      await requestPermission();
+    }
   });
 
   useEffect(() => {
-    if (!canPrompt) return;
+    if (!canPrompt) {
+      return;
+    }
     const requestCheck = debounce(() => void promptIfNeeded(), UPDATE_DELAY_MS);
-    if (PROMPTS_FOR_SYNCED_REMINDERS) requestCheck();
+    if (PROMPTS_FOR_SYNCED_REMINDERS) {
+      requestCheck();
+    }
     const unsubscribe = account.store.state.subscribe(({ queue }) => {
-      if (PROMPTS_FOR_SYNCED_REMINDERS || queue.some(isReminderChange)) requestCheck();
+      if (PROMPTS_FOR_SYNCED_REMINDERS || queue.some(isReminderChange)) {
+        requestCheck();
+      }
     });
     return (): void => {
       requestCheck.cancel();

@@ -49,7 +49,9 @@ function ContactOptions(props: ContactPickerSheetProps): ReactElement {
 
   function changeRole(contactRole: ContactRole): void {
     setRole(contactRole);
-    if (selectedId) onSelect({ contactId: selectedId, contactRole });
+    if (selectedId) {
+      onSelect({ contactId: selectedId, contactRole });
+    }
   }
 
   return (

@@ -59,8 +59,11 @@ export function PickerList<Item>({
     // Clearing the query removes the Create row, so a second tap cannot create a duplicate.
     setQuery("");
     const changes = await runAction((context) => createItem(context, name));
-    if (changes?.[0]) onSelect(changes[0].rowId);
-    else setQuery(query);
+    if (changes?.[0]) {
+      onSelect(changes[0].rowId);
+    } else {
+      setQuery(query);
+    }
   }
 
   return (

@@ -51,8 +51,12 @@ function TaskOptions(props: TaskPickerSheetProps): ReactElement {
   }
 
   function isSubtreeDone(task: Task): boolean {
-    if (task.status !== "done" || task.id === selectedId) return false;
-    if (completedSince && task.completedAt && task.completedAt >= completedSince) return false;
+    if (task.status !== "done" || task.id === selectedId) {
+      return false;
+    }
+    if (completedSince && task.completedAt && task.completedAt >= completedSince) {
+      return false;
+    }
     const { doneCount, totalCount } = getSubtaskCounts(tree, task.id);
     return doneCount === totalCount;
   }

@@ -11,7 +11,9 @@ import {
 export function getSuggestedTimeMs(user: User, nowMs: number, date?: CalendarDate | null): number {
   const { timeZone, workdayStartMinute } = user;
   const today = getDateInZone(nowMs, timeZone);
-  if (date && date > today) return getInstantMs(date, workdayStartMinute, timeZone);
+  if (date && date > today) {
+    return getInstantMs(date, workdayStartMinute, timeZone);
+  }
   const nextHour = Math.floor(getMinuteOfDay(nowMs, timeZone) / MINUTES_PER_HOUR) + 1;
   return getInstantMs(today, nextHour * MINUTES_PER_HOUR, timeZone);
 }

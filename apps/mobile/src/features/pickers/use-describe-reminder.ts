@@ -10,9 +10,15 @@ export function useDescribeReminder(): (reminder: ReminderFields) => string | nu
   const today = useToday();
 
   return ({ reminderAt, reminderMinutesBefore: minutes }) => {
-    if (reminderAt !== null) return formatRelativeDateTime(Date.parse(reminderAt), today);
-    if (minutes === null) return null;
-    if (minutes === 0) return translate("pickers.reminder.atStart");
+    if (reminderAt !== null) {
+      return formatRelativeDateTime(Date.parse(reminderAt), today);
+    }
+    if (minutes === null) {
+      return null;
+    }
+    if (minutes === 0) {
+      return translate("pickers.reminder.atStart");
+    }
     return minutes % MINUTES_PER_DAY === 0
       ? translate("pickers.reminder.daysBefore", { count: minutes / MINUTES_PER_DAY })
       : translate("pickers.reminder.before", { duration: formatDuration(minutes) });

@@ -55,10 +55,13 @@ export function QuickAddChips({
   const contacts = useTable("contacts");
 
   function getLabel(kind: MatchKind, fields: QuickAddFields): string | undefined {
-    if (kind !== "date") return getAttributeChips(fields)[kind]?.label;
+    if (kind !== "date") {
+      return getAttributeChips(fields)[kind]?.label;
+    }
     const today = getDateInZone(nowMs, timeZone);
-    if (fields.scheduledStart)
+    if (fields.scheduledStart) {
       return formatRelativeDateTime(Date.parse(fields.scheduledStart), today);
+    }
     return fields.dueDate ? formatRelativeDate(fields.dueDate, today) : undefined;
   }
 

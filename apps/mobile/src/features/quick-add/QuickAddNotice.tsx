@@ -43,7 +43,9 @@ function getNotice(
       text: translate("quickAdd.taskCount", { count: taskCount }),
     };
   }
-  if (!addedTasks[0]) return null;
+  if (!addedTasks[0]) {
+    return null;
+  }
   const text = translate("quickAdd.added", {
     count: addedTasks.length,
     title: addedTasks[0].title,
@@ -55,7 +57,9 @@ function getNotice(
 export function QuickAddNotice(props: QuickAddNoticeProps): ReactElement | null {
   const styles = useStyles();
   const notice = getNotice(props, useTranslate());
-  if (!notice) return null;
+  if (!notice) {
+    return null;
+  }
 
   return (
     <View aria-live="polite" style={styles.notice}>

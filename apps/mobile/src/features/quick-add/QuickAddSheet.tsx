@@ -67,7 +67,9 @@ function QuickAddForm({ defaults }: { defaults: QuickAddDefaults }): ReactElemen
   }
 
   async function addTasks(): Promise<void> {
-    if (!(await submitDraft())) return;
+    if (!(await submitDraft())) {
+      return;
+    }
     playHaptic("selection");
     setAddedTasks(tasks);
     inputRef.current?.focus();

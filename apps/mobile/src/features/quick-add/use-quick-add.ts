@@ -29,7 +29,9 @@ type StoredDraft = { draft: QuickAddDraft; serializedDefaults: string };
 
 /** Unsent text follows the user to any screen. Picked values apply only where they were picked. */
 function restoreDraft(storedDraft: StoredDraft | null, serializedDefaults: string): QuickAddDraft {
-  if (!storedDraft || storedDraft.draft.text.trim() === "") return EMPTY_DRAFT;
+  if (!storedDraft || storedDraft.draft.text.trim() === "") {
+    return EMPTY_DRAFT;
+  }
   const { draft } = storedDraft;
   return storedDraft.serializedDefaults === serializedDefaults
     ? draft
@@ -66,13 +68,16 @@ export function useQuickAdd(defaults: QuickAddFields): QuickAdd {
   }
 
   async function submitDraft(): Promise<boolean> {
-    if (tasks.length === 0 || error || isSubmittingRef.current) return false;
+    if (tasks.length === 0 || error || isSubmittingRef.current) {
+      return false;
+    }
     isSubmittingRef.current = true;
     const changes = await runAction((context) => createParsedTasks(context, tasks, baseFields));
     isSubmittingRef.current = false;
     // The parent stays, so that several subtasks can be added in a row.
-    if (changes)
+    if (changes) {
       setDraft({ ...EMPTY_DRAFT, pickedFields: { parentId: baseFields.parentId ?? null } });
+    }
     return changes !== null;
   }
 

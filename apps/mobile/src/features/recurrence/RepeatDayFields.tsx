@@ -21,8 +21,12 @@ type RepeatDayFieldsProps = {
 
 /** The days of a weekly or monthly rule. Other frequencies have nothing to choose. */
 export function RepeatDayFields(props: RepeatDayFieldsProps): ReactElement | null {
-  if (props.options.frequency === "weekly") return <WeekdayToggles {...props} />;
-  if (props.options.frequency === "monthly") return <MonthDayChoices {...props} />;
+  if (props.options.frequency === "weekly") {
+    return <WeekdayToggles {...props} />;
+  }
+  if (props.options.frequency === "monthly") {
+    return <MonthDayChoices {...props} />;
+  }
   return null;
 }
 
@@ -34,7 +38,9 @@ function WeekdayToggles({ options, onChange }: RepeatDayFieldsProps): ReactEleme
 
   function toggleWeekday(weekday: number): void {
     const weekdays = xor(options.weekdays, [weekday]);
-    if (weekdays.length > 0) onChange({ weekdays });
+    if (weekdays.length > 0) {
+      onChange({ weekdays });
+    }
   }
 
   return (

@@ -45,8 +45,12 @@ const IRREGULAR_DAY_KEYS: Record<number, MessageKey> = {
 /** Returns "A, B and C"; null if one of `names` is null. */
 function joinNames(names: (string | null)[], translate: Translate): string | null {
   const last = names.at(-1);
-  if (!last || names.includes(null)) return null;
-  if (names.length === 1) return last;
+  if (!last || names.includes(null)) {
+    return null;
+  }
+  if (names.length === 1) {
+    return last;
+  }
   return translate("recurrence.list", { others: names.slice(0, -1).join(", "), last });
 }
 
@@ -81,7 +85,9 @@ function describeWeekdays(rule: ParsedRule, localization: Localization): string 
   if (rule.setPositions.length > 0) {
     const onlyName = names.length === 1 ? names[0] : null;
     const day = hasWorkingWeekdays(rule) ? translate("recurrence.workingDay") : onlyName;
-    if (!day) return null;
+    if (!day) {
+      return null;
+    }
     names = rule.setPositions.map((position) => describePosition(position, day, translate));
   }
 
@@ -93,7 +99,9 @@ function describeWeekdays(rule: ParsedRule, localization: Localization): string 
 function describeMonthDays(rule: ParsedRule, translate: Translate): string | null {
   // With BYSETPOS, only the month-end form "28,29,30" can be named: it means its last number.
   const hasSetPosition = rule.setPositions.length > 0;
-  if (hasSetPosition && !readMonthDay(rule)) return null;
+  if (hasSetPosition && !readMonthDay(rule)) {
+    return null;
+  }
 
   const names = (hasSetPosition ? rule.monthDays.slice(-1) : rule.monthDays).map((day) =>
     day < 0
@@ -108,9 +116,15 @@ function describeDays(rule: ParsedRule, localization: Localization): string | nu
   const hasWeekdays = rule.weekdays.length > 0;
   const hasMonthDays = rule.monthDays.length > 0;
   const fallback = localization.translate("recurrence.onSelectedDays");
-  if (rule.hasYearSelector || (hasWeekdays && hasMonthDays)) return fallback;
-  if (hasWeekdays) return describeWeekdays(rule, localization) ?? fallback;
-  if (hasMonthDays) return describeMonthDays(rule, localization.translate) ?? fallback;
+  if (rule.hasYearSelector || (hasWeekdays && hasMonthDays)) {
+    return fallback;
+  }
+  if (hasWeekdays) {
+    return describeWeekdays(rule, localization) ?? fallback;
+  }
+  if (hasMonthDays) {
+    return describeMonthDays(rule, localization.translate) ?? fallback;
+  }
   return null;
 }
 
@@ -133,14 +147,18 @@ function describeFixedDate(
   const monthDay = readMonthDay(rule);
   const [month, ...otherMonths] = rule.months;
   const isNumberedDay = monthDay?.kind === "date" && !rule.monthDays.includes(LAST_POSITION);
-  if (!isNumberedDay || month === undefined || otherMonths.length > 0) return null;
+  if (!isNumberedDay || month === undefined || otherMonths.length > 0) {
+    return null;
+  }
   const date = getUtcDate(Date.UTC(LEAP_YEAR, month - 1, monthDay.dayOfMonth));
   return translate("recurrence.onDays", { days: formatters.formatShortDate(date) });
 }
 
 function listDayPhrases(rule: ParsedRule, localization: Localization): string[] {
   const fixedDate = describeFixedDate(rule, localization);
-  if (fixedDate) return [fixedDate];
+  if (fixedDate) {
+    return [fixedDate];
+  }
   const days = isEveryWorkingDay(rule) ? null : describeDays(rule, localization);
   return compact([days, describeMonths(rule, localization)]);
 }
@@ -170,12 +188,16 @@ export function describeRecurrence(
 ): string {
   const { translate } = localization;
   const rule = parseRule(recurrenceRule);
-  if (!rule) return translate("recurrence.unreadable");
+  if (!rule) {
+    return translate("recurrence.unreadable");
+  }
 
   const frequency = isEveryWorkingDay(rule)
     ? translate("recurrence.everyWorkingDay")
     : translate(`recurrence.every.${rule.frequency}`, { count: rule.interval });
-  if (isShort) return frequency;
+  if (isShort) {
+    return frequency;
+  }
 
   const phrases =
     repeatFrom === "completion"

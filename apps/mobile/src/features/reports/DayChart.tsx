@@ -26,7 +26,9 @@ function getAxisHours(days: ChartDay[]): number {
 }
 
 function getDaysPerLabel(visibleDayCount: number): number {
-  if (visibleDayCount <= DAYS_PER_WEEK) return 1;
+  if (visibleDayCount <= DAYS_PER_WEEK) {
+    return 1;
+  }
   return DAYS_PER_WEEK * Math.ceil(visibleDayCount / DAYS_PER_WEEK / MAX_VISIBLE_DATE_LABELS);
 }
 
@@ -55,13 +57,17 @@ export function DayChart({ days }: { days: ChartDay[] }): ReactElement {
 
   function describeAverage(): string {
     const loggedDays = days.filter((day) => day.loggedMinutes > 0);
-    if (loggedDays.length === 0) return translate("reports.chart");
+    if (loggedDays.length === 0) {
+      return translate("reports.chart");
+    }
     const duration = formatDuration(meanBy(loggedDays, (day) => day.loggedMinutes));
     return translate("reports.dailyAverage", { duration });
   }
 
   function getAxisLabel(date: CalendarDate, index: number): string | null {
-    if (daysPerLabel === 1) return formatShortWeekday(getWeekday(date));
+    if (daysPerLabel === 1) {
+      return formatShortWeekday(getWeekday(date));
+    }
     const hasSpace = (days.length - index) * columnWidth >= sizes.touchTarget;
     return index % daysPerLabel === 0 && hasSpace ? formatShortDate(date) : null;
   }

@@ -29,7 +29,9 @@ export function AllDayRow({ days, onShowDay, style }: AllDayRowProps): ReactElem
   const { formatLongDate } = useFormatters();
   const itemsByDay = days.map((day) => day.allDayItems);
   const { bars, hiddenCounts, laneCount } = layOutBars(itemsByDay, MAX_LANE_COUNT);
-  if (laneCount === 0) return null;
+  if (laneCount === 0) {
+    return null;
+  }
 
   const isSingleDay = days.length === 1;
   const laneHeight = isSingleDay ? DAY_LANE_HEIGHT : WEEK_LANE_HEIGHT;

@@ -96,7 +96,9 @@ export function Timeline({
   });
   const hasLayout = contentWidth > 0;
   useEffect(() => {
-    if (hasLayout) resetScroll();
+    if (hasLayout) {
+      resetScroll();
+    }
   }, [hasLayout, scrollResetKey]);
 
   async function handleDrop(gridDrop: GridDrop): Promise<void> {

@@ -25,7 +25,9 @@ export function resolveDrop(
   }
 
   const block = days.flatMap((day) => day.blocks).find(({ key }) => key === dragItem.id);
-  if (!block) return null;
+  if (!block) {
+    return null;
+  }
   const movement = { dayDelta: cell.columnIndex - block.dayIndex, slotDelta: cell.rowDelta };
   const range =
     dragItem.kind === "block"

@@ -18,8 +18,12 @@ export function useItemText(item: ScheduleItem, date: CalendarDate): ItemText {
   const rejectedChange = useItemRejection(item);
 
   function formatItemTime(): string {
-    if (item.isAllDay) return translate(item.event ? "schedule.allDay" : "schedule.due");
-    if (item.endMs - item.startMs < MS_PER_DAY) return formatTimeRange(item);
+    if (item.isAllDay) {
+      return translate(item.event ? "schedule.allDay" : "schedule.due");
+    }
+    if (item.endMs - item.startMs < MS_PER_DAY) {
+      return formatTimeRange(item);
+    }
     return [item.startMs, item.endMs]
       .map((timeMs) => `${formatShortDate(getDateInZone(timeMs, timeZone))} ${formatTime(timeMs)}`)
       .join(" – ");

@@ -50,8 +50,12 @@ export function useScheduleActions(): ScheduleActions {
   }
 
   async function setItemRange(item: ScheduleItem, range: TimeRange): Promise<unknown> {
-    if (isSameRange(item, range)) return;
-    if (item.event?.recurrenceRule) return moveEvent(item.event, item.startMs, range);
+    if (isSameRange(item, range)) {
+      return;
+    }
+    if (item.event?.recurrenceRule) {
+      return moveEvent(item.event, item.startMs, range);
+    }
     const undoMessage =
       range.startMs === item.startMs
         ? translate("schedule.resized", { time: formatTime(range.endMs) })
@@ -61,7 +65,9 @@ export function useScheduleActions(): ScheduleActions {
 
   function removeItem(item: ScheduleItem): Promise<unknown> {
     const { task, event, startMs } = item;
-    if (event && (!task || event.recurrenceRule)) return deleteEvent(event, startMs);
+    if (event && (!task || event.recurrenceRule)) {
+      return deleteEvent(event, startMs);
+    }
     const undoMessage = translate("schedule.unscheduled");
     return runAction((context) => unscheduleItem(context, item), { undoMessage });
   }

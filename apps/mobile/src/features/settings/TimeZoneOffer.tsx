@@ -22,9 +22,13 @@ export function TimeZoneOffer(): null {
 
   const checkDeviceZone = useEffectEvent(async () => {
     const { timeZone } = getDeviceLocaleSettings();
-    if (timeZone === previousZone) return;
+    if (timeZone === previousZone) {
+      return;
+    }
     setPreviousZone(timeZone);
-    if (previousZone === null || timeZone === accountZone) return;
+    if (previousZone === null || timeZone === accountZone) {
+      return;
+    }
 
     const cities = { city: getTimeZoneCity(timeZone), accountCity: getTimeZoneCity(accountZone) };
     const isConfirmed = await dialog.confirm({
@@ -33,13 +37,17 @@ export function TimeZoneOffer(): null {
       confirmLabel: translate("settings.timeZone.offerConfirm"),
       cancelLabel: translate("common.notNow"),
     });
-    if (isConfirmed) await updateUser({ timeZone });
+    if (isConfirmed) {
+      await updateUser({ timeZone });
+    }
   });
 
   useEffect(() => {
     void checkDeviceZone();
     const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active") void checkDeviceZone();
+      if (appState === "active") {
+        void checkDeviceZone();
+      }
     });
     return (): void => subscription.remove();
   }, []);

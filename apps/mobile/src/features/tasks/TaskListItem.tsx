@@ -58,7 +58,9 @@ export const TaskListItem = memo(function TaskListItem({
   const openTask = useOpenTask();
   const isPaneTask = useIsPaneTask(taskId);
   const { toggleTask } = useTaskActions();
-  if (!task) return null;
+  if (!task) {
+    return null;
+  }
 
   const isDone = task.status === "done";
   const details = rejectedChange ? (

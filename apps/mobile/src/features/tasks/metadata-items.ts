@@ -51,13 +51,17 @@ const ITEM_BUILDERS: ItemBuilder[] = [
 
 export function buildMetadataItems(input: MetadataInput): MetadataItem[] {
   const items = compact(ITEM_BUILDERS.map((buildItem) => buildItem(input)));
-  if (!input.isCompact) return items;
+  if (!input.isCompact) {
+    return items;
+  }
   const warning = items.find((item) => item.color === "error");
   return compact([warning ?? items.find((item) => item.color) ?? items[0]]);
 }
 
 function getDateColor(date: CalendarDate, { task, today }: MetadataInput): ColorName {
-  if (task.status === "done" || date > today) return "textSecondary";
+  if (task.status === "done" || date > today) {
+    return "textSecondary";
+  }
   return date === today ? "primary" : "error";
 }
 
@@ -68,7 +72,9 @@ function getScheduledDate({ relations, user }: MetadataInput): CalendarDate | nu
 
 function describeSubtasks({ relations, translate }: MetadataInput): MetadataItem | null {
   const { doneCount, totalCount } = relations;
-  if (totalCount === 0) return null;
+  if (totalCount === 0) {
+    return null;
+  }
   const label = translate("tasks.metadata.subtasks", { doneCount, totalCount });
   return { icon: "git-branch-outline", text: `${doneCount}/${totalCount}`, label };
 }
@@ -76,7 +82,9 @@ function describeSubtasks({ relations, translate }: MetadataInput): MetadataItem
 function describeSchedule(input: MetadataInput): MetadataItem | null {
   const { relations, today, translate, formatters } = input;
   const date = getScheduledDate(input);
-  if (relations.blockStartMs === undefined || !date) return null;
+  if (relations.blockStartMs === undefined || !date) {
+    return null;
+  }
   const text = formatters.formatRelativeDateTime(relations.blockStartMs, today);
   const label = translate("tasks.metadata.scheduled", { time: text });
   return { icon: "time-outline", text, label, color: getDateColor(date, input) };
@@ -85,10 +93,14 @@ function describeSchedule(input: MetadataInput): MetadataItem | null {
 function describeDueDate(input: MetadataInput): MetadataItem | null {
   const { task, today, hiddenDueDate, translate, formatters } = input;
   const { dueDate } = task;
-  if (!dueDate || dueDate === hiddenDueDate) return null;
+  if (!dueDate || dueDate === hiddenDueDate) {
+    return null;
+  }
   // A block still to come that meets the due date is the only date worth the space.
   const scheduledDate = getScheduledDate(input);
-  if (scheduledDate && scheduledDate >= today && scheduledDate <= dueDate) return null;
+  if (scheduledDate && scheduledDate >= today && scheduledDate <= dueDate) {
+    return null;
+  }
   const text = formatters.formatRelativeDate(dueDate, today);
   const color = getDateColor(dueDate, input);
   const labelKey = color === "error" ? "tasks.metadata.overdue" : "tasks.metadata.due";
@@ -106,15 +118,23 @@ function describeDeferral({
   translate,
   formatters,
 }: MetadataInput): MetadataItem | null {
-  if (task.status === "done") return null;
-  if (task.isSomeday) return { icon: "archive-outline", text: translate("tasks.metadata.someday") };
-  if (!task.deferUntilDate || task.deferUntilDate <= today) return null;
+  if (task.status === "done") {
+    return null;
+  }
+  if (task.isSomeday) {
+    return { icon: "archive-outline", text: translate("tasks.metadata.someday") };
+  }
+  if (!task.deferUntilDate || task.deferUntilDate <= today) {
+    return null;
+  }
   const date = formatters.formatShortDate(task.deferUntilDate, today);
   return { icon: "hourglass-outline", text: translate("tasks.metadata.deferred", { date }) };
 }
 
 function describeProgress({ task, translate }: MetadataInput): MetadataItem | null {
-  if (task.percentDone === 0 || task.status === "done") return null;
+  if (task.percentDone === 0 || task.status === "done") {
+    return null;
+  }
   const label = translate("tasks.metadata.percentDone", { percent: task.percentDone });
   return { icon: "pie-chart-outline", text: `${task.percentDone}%`, label };
 }
@@ -122,7 +142,9 @@ function describeProgress({ task, translate }: MetadataInput): MetadataItem | nu
 /** Omits the context that the task shares with a visible parent. */
 function describeContext({ relations, isNested, showParent }: MetadataInput): MetadataItem | null {
   const { context, hasParentContext } = relations;
-  if (!context || (hasParentContext && (isNested || showParent))) return null;
+  if (!context || (hasParentContext && (isNested || showParent))) {
+    return null;
+  }
   return { dotColor: context.color, text: context.name };
 }
 
@@ -133,7 +155,9 @@ function describeContact({
   translate,
 }: MetadataInput): MetadataItem | null {
   const name = relations.contactName;
-  if (!name || isContactHidden) return null;
+  if (!name || isContactHidden) {
+    return null;
+  }
   const text = task.contactRole ? translate(`tasks.metadata.${task.contactRole}`, { name }) : name;
   return { icon: "person-outline", text };
 }
@@ -144,7 +168,9 @@ function describeAssignment({
   user,
   translate,
 }: MetadataInput): MetadataItem | null {
-  if (task.assigneeId === null) return null;
+  if (task.assigneeId === null) {
+    return null;
+  }
   const name = relations.teammateName?.split(" ")[0] ?? translate("tasks.metadata.formerTeammate");
   if (!isTaskOwner(task, user.id)) {
     const text = translate("tasks.metadata.assigner", { name });
@@ -160,20 +186,26 @@ function describeRecurrence({ recurrenceText }: MetadataInput): MetadataItem | n
 
 function describeFiles({ relations, translate }: MetadataInput): MetadataItem | null {
   const count = relations.fileCount;
-  if (count === 0) return null;
+  if (count === 0) {
+    return null;
+  }
   const label = translate("tasks.metadata.files", { count });
   return { icon: "attach-outline", text: String(count), label };
 }
 
 function describeComments({ relations, translate }: MetadataInput): MetadataItem | null {
   const count = relations.commentCount;
-  if (count === 0) return null;
+  if (count === 0) {
+    return null;
+  }
   const label = translate("tasks.metadata.comments", { count });
   return { icon: "chatbubble-outline", text: String(count), label };
 }
 
 function describeParent({ relations, showParent, translate }: MetadataInput): MetadataItem | null {
   const title = relations.parentTitle;
-  if (!showParent || !title) return null;
+  if (!showParent || !title) {
+    return null;
+  }
   return { text: title, label: translate("tasks.metadata.parent", { title }) };
 }

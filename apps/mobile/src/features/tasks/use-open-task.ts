@@ -8,7 +8,10 @@ import { openTaskPane } from "./task-pane";
 export function useOpenTask(): (taskId: string) => void {
   const router = useRouter();
   return (taskId) => {
-    if (isWideWindow()) openTaskPane(taskId);
-    else router.navigate({ pathname: "/task/[id]", params: { id: taskId } });
+    if (isWideWindow()) {
+      openTaskPane(taskId);
+    } else {
+      router.navigate({ pathname: "/task/[id]", params: { id: taskId } });
+    }
   };
 }

@@ -38,7 +38,9 @@ export function useTaskActions(): TaskActions {
   /** Resolves to null if the user cancels. */
   async function promptForSubtasks(taskIds: readonly string[]): Promise<boolean | null> {
     const count = progress.listRemainingSubtasks(store.getActionContext(), taskIds).length;
-    if (count === 0) return false;
+    if (count === 0) {
+      return false;
+    }
     return dialog.choose({
       title: translate("tasks.subtaskPrompt.title"),
       message: translate("tasks.subtaskPrompt.message", { count }),
@@ -53,7 +55,9 @@ export function useTaskActions(): TaskActions {
     const { tables, user, nowMs } = store.getActionContext();
     const task = tables.tasks.get(taskId);
     const nextDate = task && task.status !== "done" && getTaskOccurrenceDate(task, user.timeZone);
-    if (!nextDate) return null;
+    if (!nextDate) {
+      return null;
+    }
     const date = formatRelativeDate(nextDate, getDateInZone(nowMs, user.timeZone));
     return translate("tasks.toast.nextOccurrence", { date });
   }
@@ -72,7 +76,9 @@ export function useTaskActions(): TaskActions {
 
   async function completeTasks(taskIds: readonly string[]): Promise<boolean> {
     const includeSubtasks = await promptForSubtasks(taskIds);
-    if (includeSubtasks === null) return false;
+    if (includeSubtasks === null) {
+      return false;
+    }
 
     playHaptic("complete");
     const savedChanges = await runAction(
@@ -117,9 +123,13 @@ export function useTaskActions(): TaskActions {
   }
 
   async function toggleTask(task: Task): Promise<boolean> {
-    if (task.status !== "done") return completeTasks([task.id]);
+    if (task.status !== "done") {
+      return completeTasks([task.id]);
+    }
     const completion = findRecentCompletion(task.id);
-    if (!completion) return reopenTasks([task.id]);
+    if (!completion) {
+      return reopenTasks([task.id]);
+    }
 
     // Reopening after a mistaken tap would reset the progress and keep the logged time.
     const undoMessage = translate("tasks.toast.reopened", { count: 1 });

@@ -10,7 +10,9 @@ type DueDateLineProps = { dueDate: CalendarDate | null; today: CalendarDate };
 export function DueDateLine({ dueDate, today }: DueDateLineProps): ReactElement | null {
   const translate = useTranslate();
   const { formatRelativeDate } = useFormatters();
-  if (dueDate === null) return null;
+  if (dueDate === null) {
+    return null;
+  }
   const text = translate("tasks.metadata.due", { date: formatRelativeDate(dueDate, today) });
   const color = dueDate < today ? "error" : "textSecondary";
   return <MetadataLine items={[{ icon: "calendar-clear-outline", text, color }]} />;

@@ -1,6 +1,7 @@
 import { type Directory, File, UploadType } from "expo-file-system";
 
-import { createId } from "../ids";
+import { createId } from "@/lib/ids";
+
 import { createCacheDirectory } from "./transfer-cache";
 import type { DownloadRequest, DownloadResult, TransferResponse, UploadRequest } from "./types";
 

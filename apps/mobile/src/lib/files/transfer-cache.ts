@@ -1,6 +1,6 @@
 import { Directory, Paths } from "expo-file-system";
 
-import { createId } from "../ids";
+import { createId } from "@/lib/ids";
 
 /** Holds every download, export and upload copy, so that sign-out can remove them together. */
 export function getTransferCache(): Directory {

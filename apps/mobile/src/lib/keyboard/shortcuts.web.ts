@@ -30,13 +30,19 @@ export function getShortcutLabel(name: ShortcutName): string | undefined {
 
 /** Shift is allowed, because some keyboard layouts need it for a slash. */
 function isShortcutAllowed(event: KeyboardEvent): boolean {
-  if (event.defaultPrevented || event.repeat || isTextField(event.target)) return false;
-  if (event.ctrlKey || event.metaKey || event.altKey) return false;
+  if (event.defaultPrevented || event.repeat || isTextField(event.target)) {
+    return false;
+  }
+  if (event.ctrlKey || event.metaKey || event.altKey) {
+    return false;
+  }
   return document.querySelector('[aria-modal="true"]') === null;
 }
 
 function blurTextFieldOnEscape({ key, isComposing, target }: KeyboardEvent): void {
-  if (key === "Escape" && !isComposing && isTextField(target)) target.blur();
+  if (key === "Escape" && !isComposing && isTextField(target)) {
+    target.blur();
+  }
 }
 
 function isTextField(target: EventTarget | null): target is HTMLElement {

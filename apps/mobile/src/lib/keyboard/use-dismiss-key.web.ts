@@ -4,7 +4,9 @@ import { useFocusEffect } from "expo-router";
 export function useDismissKey(onDismiss: () => void): void {
   useFocusEffect(() => {
     const handleKeyDown = (event: KeyboardEvent): void => {
-      if (event.key !== "Escape" || event.defaultPrevented) return;
+      if (event.key !== "Escape" || event.defaultPrevented) {
+        return;
+      }
       // Marks the key as handled, so that one press dismisses one thing.
       event.preventDefault();
       onDismiss();

@@ -10,7 +10,9 @@ const HAS_BACKGROUND_TASKS = Platform.OS !== "web";
 
 /** Must run when the entry module loads, because a background launch renders no component. */
 export function defineBackgroundTask(runTask: () => Promise<void>): void {
-  if (!HAS_BACKGROUND_TASKS) return;
+  if (!HAS_BACKGROUND_TASKS) {
+    return;
+  }
   defineTask(TASK_NAME, async () => {
     await runTask();
     return BackgroundTaskResult.Success;
@@ -18,10 +20,13 @@ export function defineBackgroundTask(runTask: () => Promise<void>): void {
 }
 
 export async function startBackgroundTask(): Promise<void> {
-  if (HAS_BACKGROUND_TASKS)
+  if (HAS_BACKGROUND_TASKS) {
     await registerTaskAsync(TASK_NAME, { minimumInterval: INTERVAL_MINUTES });
+  }
 }
 
 export async function stopBackgroundTask(): Promise<void> {
-  if (HAS_BACKGROUND_TASKS) await unregisterTaskAsync(TASK_NAME);
+  if (HAS_BACKGROUND_TASKS) {
+    await unregisterTaskAsync(TASK_NAME);
+  }
 }

@@ -2,7 +2,8 @@ import { differenceWith, isEqual } from "es-toolkit";
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
 
-import { MS_PER_SECOND } from "../time";
+import { MS_PER_SECOND } from "@/lib/time";
+
 import {
   BUTTONS_BY_CATEGORY,
   type LocalNotification,
@@ -31,7 +32,9 @@ function getPermissionStatus({
   granted,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): PermissionStatus {
-  if (granted) return "granted";
+  if (granted) {
+    return "granted";
+  }
   return canAskAgain ? "undetermined" : "denied";
 }
 
@@ -50,7 +53,9 @@ async function setLabels(labels: NotificationLabels): Promise<void> {
       options: { opensAppToForeground: true },
     }));
     // Android rejects a category without actions.
-    if (actions.length > 0) await Notifications.setNotificationCategoryAsync(category, actions);
+    if (actions.length > 0) {
+      await Notifications.setNotificationCategoryAsync(category, actions);
+    }
   }
 }
 
@@ -79,7 +84,9 @@ async function replaceSchedule(notifications: ScheduledNotification[]): Promise<
 
   for (const { id, triggerAtMs } of differenceWith(scheduled, notifications, isEqual)) {
     // Android delivers an inexact alarm late, so a request that is already due must stay.
-    if (triggerAtMs > Date.now()) await Notifications.cancelScheduledNotificationAsync(id);
+    if (triggerAtMs > Date.now()) {
+      await Notifications.cancelScheduledNotificationAsync(id);
+    }
   }
   for (const notification of differenceWith(notifications, scheduled, isEqual)) {
     await addRequest(notification, {
@@ -104,7 +111,9 @@ function subscribeToResponses(handler: ResponseHandler): () => void {
 
   const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
   const launchResponse = Notifications.getLastNotificationResponse();
-  if (launchResponse) handleResponse(launchResponse);
+  if (launchResponse) {
+    handleResponse(launchResponse);
+  }
   return () => subscription.remove();
 }
 

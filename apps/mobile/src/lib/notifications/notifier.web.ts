@@ -1,6 +1,7 @@
 import { delay, partition } from "es-toolkit";
 
-import { MS_PER_MINUTE } from "../time";
+import { MS_PER_MINUTE } from "@/lib/time";
+
 import {
   BUTTONS_BY_CATEGORY,
   type LocalNotification,
@@ -29,9 +30,14 @@ let launchResponse: NotificationResponse | null = null;
 // The worker posts to a tab that it has opened before the app has subscribed.
 if (IS_SUPPORTED) {
   navigator.serviceWorker.addEventListener("message", ({ data }) => {
-    if (data?.type !== "notificationResponse") return;
-    if (responseHandler) responseHandler(data.response);
-    else launchResponse = data.response;
+    if (data?.type !== "notificationResponse") {
+      return;
+    }
+    if (responseHandler) {
+      responseHandler(data.response);
+    } else {
+      launchResponse = data.response;
+    }
   });
 }
 
@@ -50,12 +56,16 @@ async function registerWorker(): Promise<ServiceWorkerRegistration> {
 }
 
 function getPermissionStatus(): PermissionStatus {
-  if (!IS_SUPPORTED) return "unsupported";
+  if (!IS_SUPPORTED) {
+    return "unsupported";
+  }
   return Notification.permission === "default" ? "undetermined" : Notification.permission;
 }
 
 async function showNotification(notification: LocalNotification): Promise<void> {
-  if (getPermissionStatus() !== "granted") return;
+  if (getPermissionStatus() !== "granted") {
+    return;
+  }
   const { id, title, body, category } = notification;
   const actions = BUTTONS_BY_CATEGORY[category].map((action) => ({
     action,
@@ -65,7 +75,9 @@ async function showNotification(notification: LocalNotification): Promise<void> 
   const registration = await registerWorker();
   // Every open tab gets here. Only the one that takes the lock shows the notification.
   void navigator.locks.request(`notification:${id}`, { ifAvailable: true }, async (lock) => {
-    if (!lock) return;
+    if (!lock) {
+      return;
+    }
     await registration.showNotification(title, options);
     await delay(LOCK_DURATION_MS);
   });
@@ -87,19 +99,27 @@ function runSchedule(): void {
 async function dismissNotifications(
   predicate: (notification: LocalNotification) => boolean,
 ): Promise<void> {
-  if (getPermissionStatus() !== "granted") return;
+  if (getPermissionStatus() !== "granted") {
+    return;
+  }
   const registration = await navigator.serviceWorker.getRegistration(WORKER_SCOPE);
   for (const notification of (await registration?.getNotifications()) ?? []) {
-    if (predicate(notification.data)) notification.close();
+    if (predicate(notification.data)) {
+      notification.close();
+    }
   }
 }
 
 export const notifier: Notifier = {
   getPermission: async () => getPermissionStatus(),
   requestPermission: async () => {
-    if (getPermissionStatus() === "undetermined") await Notification.requestPermission();
+    if (getPermissionStatus() === "undetermined") {
+      await Notification.requestPermission();
+    }
     // Installing needs a connection, which may be gone by the time a reminder is due.
-    if (getPermissionStatus() === "granted") await Promise.allSettled([registerWorker()]);
+    if (getPermissionStatus() === "granted") {
+      await Promise.allSettled([registerWorker()]);
+    }
     return getPermissionStatus();
   },
   openSettings: null,
@@ -119,7 +139,9 @@ export const notifier: Notifier = {
   },
   subscribeToResponses: (handler) => {
     responseHandler = handler;
-    if (launchResponse) handler(launchResponse);
+    if (launchResponse) {
+      handler(launchResponse);
+    }
     launchResponse = null;
     return () => {
       responseHandler = null;

@@ -10,7 +10,9 @@ export function subscribeToExternalChanges(keyPrefix: string, listener: () => vo
 
   function handleStorage({ key }: StorageEvent): void {
     const isStorageCleared = key === null;
-    if (isStorageCleared || key.startsWith(keyPrefix)) notifyListener();
+    if (isStorageCleared || key.startsWith(keyPrefix)) {
+      notifyListener();
+    }
   }
 
   window.addEventListener("storage", handleStorage, { signal });

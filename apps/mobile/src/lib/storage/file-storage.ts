@@ -1,10 +1,13 @@
 import { Directory, File, Paths } from "expo-file-system";
 
+import { getTransferCache } from "@/lib/files/transfer-cache";
+
 import type { FileStorage } from "./types";
-import { getTransferCache } from "../files/transfer-cache";
 
 function removeEntry(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
+  if (entry.exists) {
+    entry.delete();
+  }
 }
 
 /**

@@ -7,7 +7,9 @@ const objectUrlsByPath = new Map<string, string>();
 
 function revokeObjectUrl(path: string): void {
   const objectUrl = objectUrlsByPath.get(path);
-  if (objectUrl) URL.revokeObjectURL(objectUrl);
+  if (objectUrl) {
+    URL.revokeObjectURL(objectUrl);
+  }
   objectUrlsByPath.delete(path);
 }
 
@@ -25,7 +27,9 @@ export const fileStorage: FileStorage = {
   },
   getFileUri: async (path) => {
     const blob = await get<Blob>(path);
-    if (!blob) return null;
+    if (!blob) {
+      return null;
+    }
     revokeObjectUrl(path);
     const objectUrl = URL.createObjectURL(blob);
     objectUrlsByPath.set(path, objectUrl);

@@ -68,7 +68,9 @@ function SignOutOthersRow(): ReactElement {
       message: translate("account.otherDevices.confirmMessage"),
       confirmLabel: translate("auth.signOut.action"),
     });
-    if (isConfirmed) mutate();
+    if (isConfirmed) {
+      mutate();
+    }
   }
 
   return (

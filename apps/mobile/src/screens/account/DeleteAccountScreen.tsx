@@ -29,7 +29,9 @@ export function DeleteAccountScreen(): ReactElement {
       confirmLabel: translate("common.delete"),
       isDestructive: true,
     });
-    if (isConfirmed) mutate(currentPassword);
+    if (isConfirmed) {
+      mutate(currentPassword);
+    }
   });
 
   return (

@@ -29,7 +29,9 @@ export function ResetPasswordScreen({ token }: { token: string }): ReactElement 
   });
   const submitForm = handleSubmit(({ password }) => mutate(password));
 
-  if (isSuccess) return <Redirect href="/" />;
+  if (isSuccess) {
+    return <Redirect href="/" />;
+  }
   if (token === "" || hasErrorCode(error, "invalid_token")) {
     return (
       <AuthLayout

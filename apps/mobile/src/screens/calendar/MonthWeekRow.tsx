@@ -95,8 +95,12 @@ function MonthDayCell({
   const countText = translate("calendar.itemCount", { count: listDayItems(day).length });
 
   function getNumberColor(): ColorName {
-    if (isSelected) return "onPrimary";
-    if (isToday) return "primary";
+    if (isSelected) {
+      return "onPrimary";
+    }
+    if (isToday) {
+      return "primary";
+    }
     return getMonthStart(date) === getMonthStart(selectedDate) ? "textPrimary" : "textSecondary";
   }
 

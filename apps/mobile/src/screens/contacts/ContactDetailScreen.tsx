@@ -31,7 +31,9 @@ export function ContactDetailScreen({ contactId }: { contactId: string }): React
   const [role, setRole] = useState<ContactRole>("for_them");
   const [isAddingTask, setIsAddingTask] = useState(false);
 
-  if (!contact) return <MissingRowScreen />;
+  if (!contact) {
+    return <MissingRowScreen />;
+  }
 
   const tabs = CONTACT_ROLES.map((value) => ({
     value,

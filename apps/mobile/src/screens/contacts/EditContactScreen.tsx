@@ -29,7 +29,9 @@ export function EditContactScreen({ contactId }: { contactId: string }): ReactEl
     return isConfirmed && (await runAction(() => deleteContact(id))) !== null;
   }
 
-  if (!original) return <MissingRowScreen />;
+  if (!original) {
+    return <MissingRowScreen />;
+  }
   return (
     <ContactForm
       title={translate("contacts.editTitle")}

@@ -33,7 +33,9 @@ export function ContextFormSheet({ target, onClose }: ContextFormSheetProps): Re
   const [isDirty, setIsDirty] = useState(false);
 
   async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    }
   }
 
   return (
@@ -55,7 +57,9 @@ function ContextForm({ target, onDirtyChange, onSaved }: ContextFormProps): Reac
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   const submitForm = handleSubmit(async (values) => {
-    if (await runAction((context) => saveContext(context, target, values))) onSaved();
+    if (await runAction((context) => saveContext(context, target, values))) {
+      onSaved();
+    }
   });
 
   return (
@@ -85,7 +89,9 @@ function ContextForm({ target, onDirtyChange, onSaved }: ContextFormProps): Reac
 }
 
 function getFormTitle(target: ContextFormTarget | null, translate: Translate): string {
-  if (target?.kind === "edit") return translate("contexts.editTitle");
+  if (target?.kind === "edit") {
+    return translate("contexts.editTitle");
+  }
   return target?.parent
     ? translate("contexts.newChildTitle", { name: target.parent.name })
     : translate("contexts.newTitle");

@@ -45,7 +45,9 @@ export function ContextMenu({ contextId, onClose, onOpenForm }: ContextMenuProps
       confirmLabel: translate("common.delete"),
       isDestructive: true,
     });
-    if (isConfirmed) await runAction(() => deleteContext(row.id));
+    if (isConfirmed) {
+      await runAction(() => deleteContext(row.id));
+    }
   }
 
   function listMenuItems(node: TreeNode<Context>): MenuItem[] {

@@ -89,7 +89,9 @@ function OverlapWarning({
   const { formatTimeRange } = useFormatters();
   const tasks = useTable("tasks");
   const otherEntry = findOverlappingEntry(useTable("diaryEntries"), range, entryId);
-  if (!otherEntry) return null;
+  if (!otherEntry) {
+    return null;
+  }
   const title = getEntryTitle(otherEntry, getEntryTaskTitle(otherEntry, tasks), translate);
   const times = formatTimeRange(parseTimeRange(otherEntry.start, otherEntry.end));
   return <WarningNote message={translate("diary.form.overlap", { title, times })} />;
@@ -103,7 +105,9 @@ function BlockTimesButton({ task, range, onPress }: BlockTimesButtonProps): Reac
   const user = useCurrentUser();
   const date = getDateInZone(range.endMs - 1, user.timeZone);
   const block = findTaskBlock(task, usePeriodTime(date, 1).planned.items, date, user);
-  if (!block || isSameRange(block, range)) return null;
+  if (!block || isSameRange(block, range)) {
+    return null;
+  }
   return (
     <Button
       variant="tinted"

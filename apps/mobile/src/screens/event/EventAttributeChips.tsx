@@ -57,11 +57,15 @@ export function EventAttributeChips({ form }: { form: UseFormReturn<EventDraft> 
 
   /** The start is always an occurrence, so it moves to the first day that `rule` selects. */
   function selectRule(rule: string | null): void {
-    if (rule === recurrenceRule) return;
+    if (rule === recurrenceRule) {
+      return;
+    }
     const firstDate = rule ? getFirstMatchingDate(rule, date, timeZone) : date;
     setRepeat(rule ? { rule, date: firstDate } : null);
     setReminder(getDraftReminder(getValues(), user));
-    if (firstDate === date) return;
+    if (firstDate === date) {
+      return;
+    }
     const startMs = moveInstantToDate(range.startMs, firstDate, timeZone);
     setValue("range", moveRange(range, startMs, timeZone), { shouldDirty: true });
   }

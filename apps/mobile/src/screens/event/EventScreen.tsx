@@ -22,7 +22,9 @@ export function EventScreen({
   requestedStartMs,
 }: OccurrenceProps & { eventId: string }): ReactElement {
   const event = useRow("events", eventId);
-  if (!event) return <MissingRowScreen />;
+  if (!event) {
+    return <MissingRowScreen />;
+  }
   return <OccurrenceForm event={event} requestedStartMs={requestedStartMs} />;
 }
 
@@ -38,7 +40,9 @@ function OccurrenceForm({
 
   async function saveEvent(draft: EventDraft): Promise<boolean> {
     const edit = getDraftEdit(initialDraft, draft, timeZone);
-    if (Object.keys(edit).length === 0) return true;
+    if (Object.keys(edit).length === 0) {
+      return true;
+    }
     return editEvent(event, startMs, edit);
   }
 

@@ -46,7 +46,9 @@ type BriefSectionProps = { title: string; tasks: Task[]; contactId: string };
 
 function BriefSection({ title, tasks, contactId }: BriefSectionProps): ReactElement | null {
   const translate = useTranslate();
-  if (tasks.length === 0) return null;
+  if (tasks.length === 0) {
+    return null;
+  }
   const showAllAction = {
     label: translate("events.brief.showAll", { count: tasks.length }),
     onPress: (): void => router.navigate({ pathname: "/contact/[id]", params: { id: contactId } }),

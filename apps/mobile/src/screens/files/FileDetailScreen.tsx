@@ -27,7 +27,9 @@ import { VersionListItem } from "./VersionListItem";
 export function FileDetailScreen({ fileId }: { fileId: string }): ReactElement {
   const userId = useCurrentUser().id;
   const file = useTableSelector(({ files }) => findActiveRow(files, fileId));
-  if (!file) return <MissingRowScreen />;
+  if (!file) {
+    return <MissingRowScreen />;
+  }
 
   const isOwner = file.ownerId === userId;
   return (

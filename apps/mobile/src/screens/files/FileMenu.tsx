@@ -28,7 +28,9 @@ export function FileMenu({ file }: { file: StoredFile }): ReactElement {
       maxLength: MAX_FILE_NAME_LENGTH,
       confirmLabel: translate("common.save"),
     });
-    if (text !== null) await runAction(() => renameFile(file, text));
+    if (text !== null) {
+      await runAction(() => renameFile(file, text));
+    }
   }
 
   async function confirmDelete(): Promise<void> {

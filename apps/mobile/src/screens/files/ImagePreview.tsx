@@ -38,7 +38,9 @@ export function ImagePreview({ version, fileName }: ImagePreviewProps): ReactEle
     // A finite `gcTime` also keeps this temporary URI out of the persisted cache.
     gcTime: MS_PER_HOUR,
   });
-  if (isUndecodable) return null;
+  if (isUndecodable) {
+    return null;
+  }
 
   return (
     <View style={styles.frame}>

@@ -22,7 +22,9 @@ export function LinkedTasks({ fileId, isOwner }: LinkedTasksProps): ReactElement
   const linkAction = { label: translate("files.linkTask"), onPress: () => setIsPicking(true) };
 
   async function linkTask(taskId: string | null): Promise<void> {
-    if (taskId) await runAction((context) => linkFile(context, { fileId, taskId }));
+    if (taskId) {
+      await runAction((context) => linkFile(context, { fileId, taskId }));
+    }
   }
 
   return (

@@ -37,6 +37,8 @@ export function useDeleteVersion(): (version: FileVersion) => Promise<void> {
       confirmLabel: translate("common.delete"),
       isDestructive: true,
     });
-    if (isConfirmed) mutate(version);
+    if (isConfirmed) {
+      mutate(version);
+    }
   };
 }

@@ -51,7 +51,9 @@ function DecisionButtons({
   const translate = useTranslate();
 
   async function submitAnswer(saveAnswer: () => Promise<boolean>): Promise<void> {
-    if (await saveAnswer()) onAnswer();
+    if (await saveAnswer()) {
+      onAnswer();
+    }
   }
 
   return (

@@ -48,8 +48,11 @@ export const MessageListItem = memo(function MessageListItem({
 
   function openMessage(): void {
     const href = getMessageHref(message);
-    if (getMessageTarget(message) === "task" && message.refId) openTask(message.refId);
-    else if (href) router.navigate(href);
+    if (getMessageTarget(message) === "task" && message.refId) {
+      openTask(message.refId);
+    } else if (href) {
+      router.navigate(href);
+    }
     markRead();
   }
   const nameWeight = message.read ? "medium" : "bold";

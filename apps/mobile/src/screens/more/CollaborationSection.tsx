@@ -40,7 +40,9 @@ function useTeamSummary(): string | undefined {
   const translate = useTranslate();
   const teams = useTeams("active");
   const invitationCount = useTeams("invited").length;
-  if (invitationCount > 0) return translate("team.invitationCount", { count: invitationCount });
+  if (invitationCount > 0) {
+    return translate("team.invitationCount", { count: invitationCount });
+  }
   return teams.length > 1
     ? translate("team.teamCount", { teamCount: teams.length })
     : teams[0]?.name;

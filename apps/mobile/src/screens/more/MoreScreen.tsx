@@ -42,7 +42,9 @@ function useSyncSummary(): string {
   const nowMs = useNowMs();
   const { pendingCount, lastSyncedAtMs } = useSyncStatus();
   const { waitingUploadCount } = useUploadCounts();
-  if (pendingCount > 0) return translate("sync.pendingCount", { count: pendingCount });
+  if (pendingCount > 0) {
+    return translate("sync.pendingCount", { count: pendingCount });
+  }
   if (waitingUploadCount > 0) {
     return translate("uploads.waitingCount", { count: waitingUploadCount });
   }

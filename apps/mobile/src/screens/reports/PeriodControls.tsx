@@ -32,7 +32,9 @@ export function PeriodControls({
   const { firstDayOfWeek } = useLocaleSettings();
 
   function getPeriodOfKind(kind: ReportPeriod["kind"]): ReportPeriod {
-    if (kind === "range") return { ...period, kind };
+    if (kind === "range") {
+      return { ...period, kind };
+    }
     const date = getNearestPeriodDate(period, today);
     return kind === "week" ? getWeekPeriod(date, firstDayOfWeek) : getMonthPeriod(date);
   }

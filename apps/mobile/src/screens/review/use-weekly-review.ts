@@ -68,7 +68,9 @@ export function useWeeklyReview(): WeeklyReview {
       return;
     }
     // The Someday step would otherwise ask again about the tasks that were just moved there.
-    if (decision === "someday") addKeptGroup({ list: "someday", taskIds });
+    if (decision === "someday") {
+      addKeptGroup({ list: "someday", taskIds });
+    }
     void runAction((context) => applyDecision(context, list, taskIds, decision), {
       undoMessage: (changes) =>
         translate(`review.results.${decision}`, { count: countChangedRows(changes) }),

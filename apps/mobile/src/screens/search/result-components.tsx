@@ -32,7 +32,9 @@ function TaskResult({ rowId, query }: ResultProps): ReactElement | null {
   const openTask = useOpenTask();
   const isPaneTask = useIsPaneTask(rowId);
   const task = useRow("tasks", rowId);
-  if (!task) return null;
+  if (!task) {
+    return null;
+  }
   return (
     <SearchResultRow
       query={query}
@@ -49,7 +51,9 @@ function TaskResult({ rowId, query }: ResultProps): ReactElement | null {
 
 function ContactResult({ rowId, query }: ResultProps): ReactElement | null {
   const contact = useRow("contacts", rowId);
-  if (!contact) return null;
+  if (!contact) {
+    return null;
+  }
   return (
     <SearchResultRow
       query={query}
@@ -65,7 +69,9 @@ function FileResult({ rowId, query }: ResultProps): ReactElement | null {
   const { formatBytes } = useFormatters();
   const file = useRow("files", rowId);
   const version = useCurrentVersion(rowId);
-  if (!file) return null;
+  if (!file) {
+    return null;
+  }
   return (
     <SearchResultRow
       query={query}
@@ -81,7 +87,9 @@ function FileResult({ rowId, query }: ResultProps): ReactElement | null {
 function EventResult({ rowId, query }: ResultProps): ReactElement | null {
   const formatStartDate = useFormatStartDate();
   const event = useRow("events", rowId);
-  if (!event) return null;
+  if (!event) {
+    return null;
+  }
   return (
     <SearchResultRow
       query={query}
@@ -97,7 +105,9 @@ function EventResult({ rowId, query }: ResultProps): ReactElement | null {
 function DiaryEntryResult({ rowId, query }: ResultProps): ReactElement | null {
   const formatStartDate = useFormatStartDate();
   const entry = useRow("diaryEntries", rowId);
-  if (!entry) return null;
+  if (!entry) {
+    return null;
+  }
   return (
     <SearchResultRow
       query={query}

@@ -60,7 +60,9 @@ function NameRow(): ReactElement {
       maxLength: MAX_DISPLAY_NAME_LENGTH,
       confirmLabel: translate("common.save"),
     });
-    if (displayName !== null) await updateUser({ displayName });
+    if (displayName !== null) {
+      await updateUser({ displayName });
+    }
   }
 
   return (

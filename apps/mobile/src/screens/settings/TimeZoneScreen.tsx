@@ -65,7 +65,9 @@ function SuggestedZones(): ReactElement {
 
 const EntryRow = memo(function EntryRow({ entry }: { entry: TimeZoneEntry }): ReactElement | null {
   const timeZone = findSupportedName(entry);
-  if (!timeZone) return null;
+  if (!timeZone) {
+    return null;
+  }
   return <ZoneRow timeZone={timeZone} title={entry.city} subtitle={entry.countryName} />;
 });
 
@@ -78,7 +80,9 @@ function ZoneRow({ timeZone, title, subtitle }: ZoneRowProps): ReactElement {
   const isSelected = useCurrentUser().timeZone === timeZone;
 
   async function selectZone(): Promise<void> {
-    if (await updateUser({ timeZone })) navigateBack();
+    if (await updateUser({ timeZone })) {
+      navigateBack();
+    }
   }
 
   return (

@@ -50,7 +50,9 @@ function WorkingHoursForm({ onSaved }: { onSaved: () => void }): ReactElement {
 
   async function saveHours(): Promise<void> {
     const fields = { workdayStartMinute: startMinute, workdayEndMinute: endMinute };
-    if (await updateUser(fields)) onSaved();
+    if (await updateUser(fields)) {
+      onSaved();
+    }
   }
 
   return (

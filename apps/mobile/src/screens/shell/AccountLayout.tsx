@@ -13,12 +13,12 @@ import { NotificationManager } from "@/features/notifications/NotificationManage
 import { QuickAddProvider } from "@/features/quick-add/QuickAddProvider";
 import { TimeZoneOffer } from "@/features/settings/TimeZoneOffer";
 import { SyncStatusBanner } from "@/features/sync/SyncStatusBanner";
+import { WideLayout } from "@/screens/wide/WideLayout";
 
 import { FirstSyncScreen } from "./FirstSyncScreen";
 import { GlobalShortcuts } from "./GlobalShortcuts";
 import { useSyncNotices } from "./use-sync-notices";
 import { useUpdateNotice } from "./use-update-notice";
-import { WideLayout } from "../wide/WideLayout";
 
 export function AccountLayout(): ReactElement | null {
   const { account } = useAuthState();

@@ -8,7 +8,9 @@ export function GlobalShortcuts(): null {
   useShortcut("quickAdd", useOpenQuickAdd());
   useShortcut("search", () => router.navigate("/search"));
   useShortcut("close", () => {
-    if (router.canDismiss()) router.back();
+    if (router.canDismiss()) {
+      router.back();
+    }
   });
   return null;
 }

@@ -21,7 +21,9 @@ export function AssignedNotice({
   const { acceptTask, declineTask } = useAssignmentActions();
 
   async function declineAndLeave(): Promise<void> {
-    if (await declineTask(task.id)) onDeclined();
+    if (await declineTask(task.id)) {
+      onDeclined();
+    }
   }
 
   const answers = {

@@ -38,10 +38,14 @@ export function CommentInput({
   }
 
   async function sendComment(): Promise<void> {
-    if (isSendingRef.current) return;
+    if (isSendingRef.current) {
+      return;
+    }
     isSendingRef.current = true;
     onSend();
-    if (await runAction((context) => addComment(context, taskId, text))) setText("");
+    if (await runAction((context) => addComment(context, taskId, text))) {
+      setText("");
+    }
     isSendingRef.current = false;
   }
 

@@ -14,7 +14,9 @@ export function MoveTaskSheet({ isOpen, onClose, task }: MoveTaskSheetProps): Re
   const runAction = useRunAction();
 
   function moveTask(parentId: string | null): void {
-    if (parentId === task.parentId) return;
+    if (parentId === task.parentId) {
+      return;
+    }
     void runAction((context) => moveTasks(context, [task.id], { parentId }), {
       undoMessage: translate("taskDetail.moved"),
     });

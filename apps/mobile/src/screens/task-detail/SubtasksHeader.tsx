@@ -9,7 +9,9 @@ type SubtasksHeaderProps = { subtasks: readonly Task[]; onAdd: (() => void) | un
 export function SubtasksHeader({ subtasks, onAdd }: SubtasksHeaderProps): ReactElement | null {
   const translate = useTranslate();
   const totalCount = subtasks.length;
-  if (totalCount === 0 && !onAdd) return null;
+  if (totalCount === 0 && !onAdd) {
+    return null;
+  }
 
   const doneCount = subtasks.filter((subtask) => subtask.status === "done").length;
   return (

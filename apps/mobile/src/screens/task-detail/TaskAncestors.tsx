@@ -20,7 +20,9 @@ export function TaskAncestors({ taskId }: { taskId: string }): ReactElement | nu
   const ancestors = useTableSelector(({ tasks }) => listAncestors(getTaskTree(tasks), taskId));
 
   const [root] = ancestors;
-  if (!root) return null;
+  if (!root) {
+    return null;
+  }
 
   const nearestAncestors = ancestors.slice(1 - MAX_LINK_COUNT);
   const count = ancestors.length - nearestAncestors.length;

@@ -38,8 +38,9 @@ export function TaskAttributes({ task, isOwner }: { task: Task; isOwner: boolean
   }
 
   async function editAttribute(attribute: TaskAttribute): Promise<void> {
-    if (await resolveConflict(attribute))
+    if (await resolveConflict(attribute)) {
       sheets.openSheet(attribute === "someday" ? "more" : attribute);
+    }
   }
 
   const canAdd = task.status !== "done";
@@ -75,8 +76,12 @@ export function TaskAttributes({ task, isOwner }: { task: Task; isOwner: boolean
       <ChipRow isWrapping>
         {(isOwner ? OWNER_ATTRIBUTES : ASSIGNEE_ATTRIBUTES).map((attribute) => {
           const chip = chips[attribute];
-          if (!chip) return null;
-          if (!isEditable(attribute)) return <Chip key={attribute} {...chip} />;
+          if (!chip) {
+            return null;
+          }
+          if (!isEditable(attribute)) {
+            return <Chip key={attribute} {...chip} />;
+          }
           return <Chip key={attribute} {...chip} onPress={() => editAttribute(attribute)} />;
         })}
         {!isNarrowWindow && placeholderChips}

@@ -49,7 +49,9 @@ function UnavailableTask({ taskId, onClose }: TaskDetailProps): ReactElement {
       />
     );
   }
-  if (!task || !isTaskOwner(task, userId)) return <MissingItem action={closeAction} />;
+  if (!task || !isTaskOwner(task, userId)) {
+    return <MissingItem action={closeAction} />;
+  }
   return (
     <EmptyState
       icon="trash-outline"

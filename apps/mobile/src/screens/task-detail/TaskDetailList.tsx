@@ -50,8 +50,12 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
   ];
 
   function renderItem({ item }: { item: DetailItem }): ReactElement {
-    if (item.kind === "subtask") return <SubtaskListItem subtask={item.subtask} />;
-    if (item.kind === "comment") return <CommentListItem comment={item.comment} />;
+    if (item.kind === "subtask") {
+      return <SubtaskListItem subtask={item.subtask} />;
+    }
+    if (item.kind === "comment") {
+      return <CommentListItem comment={item.comment} />;
+    }
     return (
       <>
         <TaskFilesSection task={task} />
@@ -62,7 +66,9 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
   }
 
   function revealSentComment(_: number, contentHeight: number): void {
-    if (shouldRevealEndRef.current) listRef.current?.scrollToOffset({ offset: contentHeight });
+    if (shouldRevealEndRef.current) {
+      listRef.current?.scrollToOffset({ offset: contentHeight });
+    }
     shouldRevealEndRef.current = false;
   }
 

@@ -26,10 +26,14 @@ export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | nul
   const { completeTasks, reopenTasks, deleteTasks } = useTaskActions();
   const { declineTask } = useAssignmentActions();
   const [isMoving, setIsMoving] = useState(false);
-  if (!task || !canReportProgress(task, userId)) return null;
+  if (!task || !canReportProgress(task, userId)) {
+    return null;
+  }
 
   async function closeAfterRemoval(removal: Promise<boolean>): Promise<void> {
-    if (await removal) onClose();
+    if (await removal) {
+      onClose();
+    }
   }
 
   const items: MenuItem[] = [

@@ -19,7 +19,9 @@ export function TaskProgress({ task }: { task: Task }): ReactElement {
   const percent = draggedPercent ?? task.percentDone;
 
   function previewPercent(nextPercent: number): void {
-    if (nextPercent === percent) return;
+    if (nextPercent === percent) {
+      return;
+    }
     playHaptic("selection");
     setDraggedPercent(nextPercent);
   }

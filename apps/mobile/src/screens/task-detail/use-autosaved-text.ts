@@ -23,16 +23,22 @@ export function useAutosavedText(
 
   async function flushText(): Promise<void> {
     const text = unsavedTextRef.current;
-    if (text === null) return;
+    if (text === null) {
+      return;
+    }
     unsavedTextRef.current = null;
     const isSaved = await saveText(text);
-    if (!isSaved && unsavedTextRef.current === null) unsavedTextRef.current = text;
+    if (!isSaved && unsavedTextRef.current === null) {
+      unsavedTextRef.current = text;
+    }
   }
 
   const flushLatestText = useEffectEvent(() => void flushText());
 
   useEffect(() => {
-    if (typedText === null) return;
+    if (typedText === null) {
+      return;
+    }
     const timer = setTimeout(() => flushLatestText(), AUTOSAVE_DELAY_MS);
     return (): void => clearTimeout(timer);
   }, [typedText]);
@@ -53,7 +59,9 @@ export function useAutosavedText(
     },
     onBlur: async () => {
       await flushText();
-      if (unsavedTextRef.current === null) setTypedText(null);
+      if (unsavedTextRef.current === null) {
+        setTypedText(null);
+      }
     },
   };
 }

@@ -28,7 +28,9 @@ export function DragHandle({ task, listGesture, onPress }: DragHandleProps): Rea
 
   // A flick can end before the JavaScript thread runs this. The list would never end that drag.
   function startDragIfActive(): void {
-    if (isPanActive.get()) startDrag();
+    if (isPanActive.get()) {
+      startDrag();
+    }
   }
 
   const gesture = Gesture.Pan()

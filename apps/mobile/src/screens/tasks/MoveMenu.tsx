@@ -34,7 +34,9 @@ export function MoveMenu({ taskId, rows, onMove, onClose }: MoveMenuProps): Reac
   function buildItems(id: string): MenuItem[] {
     const stepItems = MOVE_STEPS.flatMap((step) => {
       const position = resolveMoveStep(rows, id, step);
-      if (!position) return [];
+      if (!position) {
+        return [];
+      }
       const label = translate(`taskList.move.steps.${step}`);
       return { label, icon: STEP_ICONS[step], onPress: () => onMove([id], position) };
     });

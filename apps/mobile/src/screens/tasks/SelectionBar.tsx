@@ -52,7 +52,9 @@ export function SelectionBar({ selectedIds, onMove, onEnd }: SelectionBarProps):
   const isAllDone = tasks.length > 0 && tasks.every((task) => task.status === "done");
 
   async function endSelectionIfSaved(result: Promise<unknown>): Promise<void> {
-    if (await result) onEnd();
+    if (await result) {
+      onEnd();
+    }
   }
 
   function setDueDate(dueDate: CalendarDate | null): Promise<void> {

@@ -53,8 +53,12 @@ export function SwipeActions({
   const minOffsetX = trailingAction ? -PANEL_WIDTH : 0;
 
   const triggerAction = (translationX: number): void => {
-    if (translationX >= TRIGGER_DISTANCE) leadingAction.onPress();
-    if (translationX <= -TRIGGER_DISTANCE) trailingAction?.onPress();
+    if (translationX >= TRIGGER_DISTANCE) {
+      leadingAction.onPress();
+    }
+    if (translationX <= -TRIGGER_DISTANCE) {
+      trailingAction?.onPress();
+    }
   };
 
   const pan = Gesture.Pan()
@@ -73,7 +77,9 @@ export function SwipeActions({
     .onEnd(({ translationX }, isReleased) => {
       "worklet";
       offsetX.set(withTiming(0, { duration: motion.exitMs }));
-      if (isReleased) scheduleOnRN(triggerAction, translationX);
+      if (isReleased) {
+        scheduleOnRN(triggerAction, translationX);
+      }
     });
 
   return (

@@ -47,7 +47,9 @@ export const TaskListCell = memo(function TaskListCell(
   const translate = useTranslate();
   const task = useRow("tasks", taskId);
   const { toggleTask, deleteTasks } = useTaskActions();
-  if (!task) return null;
+  if (!task) {
+    return null;
+  }
 
   const isDone = task.status === "done";
   const isCollapsed = childState === "collapsed";

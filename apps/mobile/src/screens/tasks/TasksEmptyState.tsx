@@ -22,8 +22,12 @@ const ICONS = {
 type EmptyReason = keyof typeof ICONS;
 
 function getEmptyReason({ filter, options }: TaskListSettings, hasTasks: boolean): EmptyReason {
-  if (isFilterActive(filter)) return "filtered";
-  if (options.gtdList) return options.gtdList;
+  if (isFilterActive(filter)) {
+    return "filtered";
+  }
+  if (options.gtdList) {
+    return options.gtdList;
+  }
   return options.status === "open" && !hasTasks ? "all" : options.status;
 }
 

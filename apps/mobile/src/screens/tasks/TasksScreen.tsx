@@ -9,7 +9,6 @@ import { TabScreen } from "@/components/ui/TabScreen";
 import { useCurrentUser } from "@/data/store/hooks";
 import { getFilterDefaults } from "@/domain/filters";
 import type { TaskListRow } from "@/domain/tasks/list-rows";
-import { countOpenTasks } from "@/domain/tasks/open-task-limit";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
 import { useOpenTaskCount } from "@/features/tasks/open-task-count";
 import { useTranslate } from "@/i18n";
@@ -49,7 +48,9 @@ export function TasksScreen(): ReactElement {
   /** A new task goes to the top, and is neither done nor waiting, so the list changes to show it. */
   function openQuickAdd(): void {
     const listName = options.gtdList ?? options.status;
-    if (listName === "done" || listName === "waiting") settings.showOpenTasks();
+    if (listName === "done" || listName === "waiting") {
+      settings.showOpenTasks();
+    }
     listRef.current?.scrollToOffset({ offset: 0 });
     setIsQuickAddOpen(true);
   }

@@ -15,6 +15,8 @@ export function useContextParameter({ setFilter, showOpenTasks }: TaskListSettin
   });
 
   useEffect(() => {
-    if (contextId) showContext(contextId);
+    if (contextId) {
+      showContext(contextId);
+    }
   }, [contextId]);
 }

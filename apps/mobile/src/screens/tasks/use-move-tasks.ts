@@ -19,7 +19,9 @@ export function useMoveTasks({ collapsedIds, setCollapsedIds }: TaskListSettings
     const changes = await runAction((context) => moveTasks(context, taskIds, position), {
       undoMessage: translate("taskList.move.moved", { count: taskIds.length }),
     });
-    if (changes && position.parentId) setCollapsedIds(without(collapsedIds, position.parentId));
+    if (changes && position.parentId) {
+      setCollapsedIds(without(collapsedIds, position.parentId));
+    }
     return changes !== null;
   };
 }

@@ -23,6 +23,8 @@ export function useTaskListRows({
 
   // Most edits change no row, and the same array then spares the list a render.
   const [stableRows, setStableRows] = useState(rows);
-  if (!areRowsEqual(rows, stableRows)) setStableRows(rows);
+  if (!areRowsEqual(rows, stableRows)) {
+    setStableRows(rows);
+  }
   return stableRows;
 }

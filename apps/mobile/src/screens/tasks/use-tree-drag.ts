@@ -65,7 +65,9 @@ export function useTreeDrag(
 
   function startDrag(index: number): void {
     const row = latestRowsRef.current[index];
-    if (!row) return;
+    if (!row) {
+      return;
+    }
     playHaptic("pickUp");
     const snapshot = collapseRow(latestRowsRef.current, index);
     setDrag({ row, rows: snapshot, fromIndex: index, toIndex: index, depthOffset: 0 });
@@ -93,9 +95,12 @@ export function useTreeDrag(
       const target = getDropTarget({ ...drag, toIndex, depthOffset: depthOffset.get() });
       const hasNewIndex = toIndex !== drag.fromIndex;
       const needsRemount = hasNewIndex && !(await waitForReorder());
-      if (hasNewIndex || target.depth !== drag.row.depth)
+      if (hasNewIndex || target.depth !== drag.row.depth) {
         await onMove([drag.row.taskId], target.position);
-      if (needsRemount) setRemountCount((count) => count + 1);
+      }
+      if (needsRemount) {
+        setRemountCount((count) => count + 1);
+      }
     }
     setDrag(null);
   }
@@ -109,7 +114,9 @@ export function useTreeDrag(
       .manualActivation(true)
       .onTouchesDown(({ allTouches }) => startX.set(allTouches[0]?.absoluteX ?? 0))
       .onTouchesMove((event, stateManager) => {
-        if (isDragging.get() && event.state !== State.ACTIVE) stateManager.activate();
+        if (isDragging.get() && event.state !== State.ACTIVE) {
+          stateManager.activate();
+        }
       })
       .onChange(({ absoluteX }) => {
         // `translationX` would omit the distance moved before the activation.
@@ -117,7 +124,9 @@ export function useTreeDrag(
         const nextOffset = Math.trunc(
           offsetX / (offsetX > 0 ? INDENT_STEP_WIDTH : OUTDENT_STEP_WIDTH),
         );
-        if (nextOffset === depthOffset.get()) return;
+        if (nextOffset === depthOffset.get()) {
+          return;
+        }
         depthOffset.set(nextOffset);
         scheduleOnRN(updateDrag, { depthOffset: nextOffset });
       }),

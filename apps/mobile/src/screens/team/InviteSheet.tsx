@@ -51,7 +51,9 @@ function InviteForm({ team, onClose }: Omit<InviteSheetProps, "isOpen">): ReactE
     },
   });
   const submitForm = handleSubmit(({ email }) => {
-    if (!isPending) mutate(email.trim());
+    if (!isPending) {
+      mutate(email.trim());
+    }
   });
 
   return (

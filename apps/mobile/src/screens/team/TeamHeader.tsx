@@ -58,7 +58,9 @@ function InvitationCard({ team, onSelect }: SelectProps & { team: Team }): React
   const { joinTeam, declineInvitation, isPending } = useTeamActions();
 
   async function acceptInvitation(): Promise<void> {
-    if (await joinTeam(team)) onSelect(team);
+    if (await joinTeam(team)) {
+      onSelect(team);
+    }
   }
 
   const primary = {

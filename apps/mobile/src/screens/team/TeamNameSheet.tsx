@@ -35,7 +35,9 @@ function TeamNameForm({
   const { control, handleSubmit } = useForm({ defaultValues: { name: initialName } });
   const { mutate, isPending, error } = useMutation({ mutationFn: saveName, onSuccess: onClose });
   const submitForm = handleSubmit(({ name }) => {
-    if (!isPending) mutate(name.trim());
+    if (!isPending) {
+      mutate(name.trim());
+    }
   });
 
   return (

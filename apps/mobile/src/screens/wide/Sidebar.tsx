@@ -40,7 +40,9 @@ export function Sidebar({ width }: { width: number }): ReactElement {
   const activeContextId = activeHref === "/tasks" ? filteredContextId : undefined;
 
   function clearContextFilter(): void {
-    if (filteredContextId) setFilter({ ...filter, contextIds: [] });
+    if (filteredContextId) {
+      setFilter({ ...filter, contextIds: [] });
+    }
   }
 
   function renderDestination({ href, isTab, icon, labelKey }: Destination): ReactElement {

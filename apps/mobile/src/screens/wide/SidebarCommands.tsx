@@ -36,7 +36,9 @@ export function SidebarCommands(): ReactElement {
 function ShortcutHint({ name }: { name: ShortcutName }): ReactElement | null {
   const styles = useStyles();
   const label = getShortcutLabel(name);
-  if (!label) return null;
+  if (!label) {
+    return null;
+  }
   return (
     <Text variant="caption" color="textSecondary" align="center" style={styles.key}>
       {label}

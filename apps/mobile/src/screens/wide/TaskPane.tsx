@@ -6,10 +6,9 @@ import { IconButton } from "@/components/ui/IconButton";
 import { closeTaskPane, markPaneTask } from "@/features/tasks/task-pane";
 import { useTranslate } from "@/i18n";
 import { useDismissKey } from "@/lib/keyboard/use-dismiss-key";
+import { TaskDetail } from "@/screens/task-detail/TaskDetail";
+import { TaskMenu } from "@/screens/task-detail/TaskMenu";
 import { createThemedStyles, sizes, spacing } from "@/theme";
-
-import { TaskDetail } from "../task-detail/TaskDetail";
-import { TaskMenu } from "../task-detail/TaskMenu";
 
 type TaskPaneProps = { taskId: string; style: StyleProp<ViewStyle> };
 

@@ -15,7 +15,9 @@ export function DayProgressLine({
 }: DayProgressLineProps): ReactElement | null {
   const translate = useTranslate();
   const { formatDuration } = useFormatters();
-  if (totalCount === 0 && plannedMinutes === 0) return null;
+  if (totalCount === 0 && plannedMinutes === 0) {
+    return null;
+  }
 
   return (
     <View style={styles.line}>

@@ -3,8 +3,8 @@ import { FlatList, StyleSheet } from "react-native";
 
 import { DraggableTask } from "@/components/drag/DraggableTask";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { SectionHeader } from "@/components/ui/SectionHeader";
 import { LONG_LIST_PROPS } from "@/components/ui/long-list";
+import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useCellRemeasure } from "@/components/ui/use-cell-remeasure";
 import { useSheetValue } from "@/components/ui/use-sheet-value";
 import { usePullToRefresh } from "@/data/sync/hooks";

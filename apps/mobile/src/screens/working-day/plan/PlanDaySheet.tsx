@@ -72,8 +72,11 @@ function PlanContent({
     const changes = await runAction((context) => applyDayPlan(context, plan), {
       undoMessage: translate("planDay.applied", { count: blockCount }),
     });
-    if (changes) onClose();
-    else setAppliedPlan(null);
+    if (changes) {
+      onClose();
+    } else {
+      setAppliedPlan(null);
+    }
   }
 
   function handleAddTask(): void {
