@@ -2,7 +2,6 @@ import type { ComponentProps, ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { RowFormScreen } from "@/features/forms/RowFormScreen";
 import { FormTextField } from "@/components/ui/FormTextField";
 import type { ContactDraft } from "@/domain/contacts/actions";
 import {
@@ -10,6 +9,7 @@ import {
   MAX_CONTACT_NAME_LENGTH,
   MAX_NOTES_LENGTH,
 } from "@/domain/field-limits";
+import { RowFormScreen } from "@/features/forms/RowFormScreen";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 

@@ -3,7 +3,6 @@ import { Controller, useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { describeAutomaticEntry, RATINGS, SOURCE_ICONS } from "@/components/diary/entry-appearance";
-import { type RowFormHandlers, RowFormScreen } from "@/features/forms/RowFormScreen";
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
 import { FormTextField } from "@/components/ui/FormTextField";
@@ -13,6 +12,7 @@ import { SectionHeader } from "@/components/ui/SectionHeader";
 import { MAX_NOTES_LENGTH } from "@/domain/field-limits";
 import type { DiaryEntry } from "@/domain/rows";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
+import { type RowFormHandlers, RowFormScreen } from "@/features/forms/RowFormScreen";
 import { useTranslate } from "@/i18n";
 import { sizes, spacing } from "@/theme";
 

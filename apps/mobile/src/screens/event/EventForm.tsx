@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { type RowFormHandlers, RowFormScreen } from "@/features/forms/RowFormScreen";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useTableSelector } from "@/data/store/hooks";
@@ -15,6 +14,7 @@ import {
 import { type CalendarEvent, findActiveRow } from "@/domain/rows";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
+import { type RowFormHandlers, RowFormScreen } from "@/features/forms/RowFormScreen";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
