@@ -1,10 +1,9 @@
 import asyncio
 import sys
 
-from dev.sample_data.people import SAMPLE_PASSWORD
 from dev.seed import seed_database
 from dev.server_process import API_DIRECTORY
-from tests.support.auth import sign_in
+from tests.support.sample_data import sign_in_as_sample_user
 
 SCHEMATHESIS_OPTIONS = [
     "--checks=not_a_server_error,content_type_conformance,response_schema_conformance",
@@ -22,9 +21,8 @@ SCHEMATHESIS_OPTIONS = [
 async def test_generated_requests_get_responses_that_match_the_schema(
     client, settings, server_address, tmp_path
 ):
-    # The sample account has rows in every table.
     await seed_database(settings)
-    token = (await sign_in(client, "ana@example.com", SAMPLE_PASSWORD)).json()["token"]
+    token = await sign_in_as_sample_user(client)
 
     process = await asyncio.create_subprocess_exec(
         *(sys.executable, "-m", "schemathesis.cli", "run", API_DIRECTORY / "openapi.json"),

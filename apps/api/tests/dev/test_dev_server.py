@@ -4,13 +4,12 @@ import pytest
 from click.testing import CliRunner
 
 from dev.__main__ import main
-from dev.sample_data.people import SAMPLE_PASSWORD
 from dev.seed import seed_database
-from tests.support.auth import sign_in
+from tests.support.sample_data import sign_in_as_sample_user
 
 
 async def pull_sample_rows(client):
-    token = (await sign_in(client, "ana@example.com", SAMPLE_PASSWORD)).json()["token"]
+    token = await sign_in_as_sample_user(client)
     return (await client.get("/sync", headers={"Authorization": f"Bearer {token}"})).json()["rows"]
 
 
