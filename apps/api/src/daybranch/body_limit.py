@@ -1,4 +1,7 @@
-"""Limits request bodies, which FastAPI would otherwise read in full before authentication."""
+"""Limits request bodies, which FastAPI would otherwise read in full before authentication.
+
+FastAPI's `max_body_size` is not used, because its 413 is plain text without an error `code`.
+"""
 
 import re
 from dataclasses import dataclass
