@@ -45,8 +45,8 @@ export const test = base.extend<Fixtures>({
 export { expect };
 
 export function createUser(profile: object = {}) {
-  const { E2E_BASE_URL, E2E_MAILBOX_PATH } = process.env;
-  return ApiUser.signUp({ apiUrl: `${E2E_BASE_URL}/api`, mailboxPath: E2E_MAILBOX_PATH }, profile);
+  const apiUrl = `${process.env.E2E_BASE_URL}/api`;
+  return ApiUser.signUp({ apiUrl, mailboxPath: process.env.E2E_MAILBOX_PATH }, profile);
 }
 
 export function waitForMailLink(recipient: string, path: string) {

@@ -1,10 +1,10 @@
-import { screen, type UserEventInstance } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 
 import { buildFile, buildFileLink, buildFileVersion } from "./builders";
 import { mockPickedDocument } from "./file-transfers";
 import type { MemoryServer } from "./memory-server";
-import { advanceTime } from "./render-app";
+import { advanceTime, type TestUser } from "./render-app";
 
 /** "Proposal.pdf" at version 1, with the id "file-1". */
 export const PROPOSAL_ROWS = {
@@ -31,7 +31,7 @@ export function acceptUploads(server: MemoryServer) {
 
 /** Presses `buttonName` and picks a document. The test must mock expo-document-picker. */
 export async function pickFile(
-  user: UserEventInstance,
+  user: TestUser,
   buttonName: string,
   { name, sizeBytes }: { name: string; sizeBytes?: number },
 ) {

@@ -1,10 +1,8 @@
-import { screen, type userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { motion } from "@/theme";
 
-import { advanceTime } from "./render-app";
-
-type TestUser = ReturnType<typeof userEvent.setup>;
+import { advanceTime, type TestUser } from "./render-app";
 
 export function getQuickAddInput() {
   return screen.getByLabelText("Task title");

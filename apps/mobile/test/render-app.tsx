@@ -13,6 +13,8 @@ import type { Services } from "@/services/types";
 import { NOW_MS, type TestData, USER_ID } from "./builders";
 import { MemoryServer, TEST_TOKEN } from "./memory-server";
 
+export type TestUser = ReturnType<typeof userEvent.setup>;
+
 type RenderAppOptions = TestData & {
   route?: string;
   isSignedIn?: boolean;
