@@ -90,5 +90,5 @@ export function PeriodReport({ period, header }: PeriodReportProps): ReactElemen
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: spacing.xl },
-  groupings: { paddingTop: spacing.md },
+  groupings: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -13,7 +13,8 @@ export function DueDateLine({ dueDate, today }: DueDateLineProps): ReactElement 
   if (dueDate === null) {
     return null;
   }
-  const text = translate("tasks.metadata.due", { date: formatRelativeDate(dueDate, today) });
+  const text = formatRelativeDate(dueDate, today);
+  const label = translate("tasks.metadata.due", { date: text });
   const color = dueDate < today ? "error" : "textSecondary";
-  return <MetadataLine items={[{ icon: "calendar-clear-outline", text, color }]} />;
+  return <MetadataLine items={[{ icon: "calendar-clear-outline", text, label, color }]} />;
 }

@@ -1,0 +1,46 @@
+import type { ApiUser } from "./api-user";
+import { createUser } from "./fixtures";
+import { createTeam } from "./teams";
+
+const CONTEXT_COLORS = ["green", "blue", "amber", "violet", "rose", "teal"];
+
+/** Gives `user` a teammate and rows of every kind but files, dated today, in every color. */
+export async function createSampleData(user: ApiUser) {
+  const today = new Date().toISOString().slice(0, 10);
+  const getInstant = (hour: number) => `${today}T${hour}:00:00.000Z`;
+  const range = { start: getInstant(10), end: getInstant(11) };
+  const teammate = await createUser({ displayName: "Jonas Berg" });
+  await createTeam(user, teammate);
+
+  const contextIds = await user.pushRows(
+    "contexts",
+    CONTEXT_COLORS.map((color) => ({ name: `Context ${color}`, color })),
+  );
+  const [contactId] = await user.pushRows("contacts", [
+    { name: "Marta Klein", phones: ["+49 30 5550 142"], emails: ["marta@example.com"] },
+  ]);
+  const [taskId] = await user.pushRows("tasks", [
+    { title: "Relaunch", dueDate: today, percentDone: 60, contactId, contactRole: "for_them" },
+    { title: "Send the invoice", dueDate: "2026-01-05", priority: 1 },
+  ]);
+  await user.pushRows("tasks", [
+    { title: "Estimate the budget", parentId: taskId, assigneeId: teammate.id },
+    ...contextIds.map((contextId, index) => ({
+      title: `Block ${index}`,
+      contextId,
+      sortOrder: Number.MAX_SAFE_INTEGER - index,
+      scheduledStart: getInstant(10 + index),
+      scheduledEnd: getInstant(11 + index),
+    })),
+  ]);
+  await user.pushRows("comments", [{ taskId, body: "The quote is in" }]);
+  const [assignedTaskId] = await teammate.pushRows("tasks", [
+    { title: "Approve the photos", assigneeId: user.id },
+  ]);
+  const [eventId] = await user.pushRows("events", [{ ...range, title: "Kick-off", contactId }]);
+  const [entryId] = await user.pushRows("diaryEntries", [
+    { ...range, taskId, note: "Read the brief", rating: 3 },
+    { ...range, note: "Mail", rating: 1 },
+  ]);
+  return { taskId, assignedTaskId, contactId, eventId, entryId };
+}
