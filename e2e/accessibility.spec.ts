@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { createFile } from "./pages/files";
+import { closeQuickAdd, submitQuickAdd } from "./pages/quick-add";
 import { getTaskButton } from "./pages/wide";
 import { expectAccessible } from "./support/axe";
 import { DESKTOP_OPTIONS } from "./support/browser";
@@ -121,11 +122,14 @@ test("the sheets are accessible", async ({ page, user }) => {
   });
 });
 
-test("an empty screen with the offline banner is accessible", async ({ page }) => {
+test("an empty timeline with the offline banner is accessible", async ({ page }) => {
   await page.goto("/");
   await page.getByText("Nothing planned").waitFor();
-
   await page.context().setOffline(true);
+
+  await page.getByRole("button", { name: "Add task" }).tap();
+  await submitQuickAdd(page, "Buy milk");
+  await closeQuickAdd(page);
 
   await expectAccessible(page, "Offline");
 });

@@ -142,7 +142,7 @@ function NarrowTitle({ title, appearance, width, height }: BlockContentProps): R
 
 /** Rotates the title to read downward, centered in the width of the block. */
 function VerticalTitle({ title, appearance, width, height }: BlockContentProps): ReactElement {
-  const length = height - VERTICAL_PADDING - spacing.xxs;
+  const length = height - VERTICAL_PADDING - spacing.sm;
   const thickness = width - 2 * sizes.hairline;
   return (
     <View style={[styles.vertical, { width: length, height: thickness, top: -thickness }]}>

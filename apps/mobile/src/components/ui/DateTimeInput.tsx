@@ -2,12 +2,13 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 
-import { useFormatters, useLocaleSettings } from "@/i18n";
+import { useLocaleSettings } from "@/i18n";
 import { floorToMinute, getDateInZone } from "@/lib/time";
 import { createThemedStyles, radius, sizes, spacing, useTheme } from "@/theme";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useDateTimeText } from "./use-date-time-text";
 
 export type DateTimeInputProps = {
   mode: "date" | "time";
@@ -26,7 +27,7 @@ export function DateTimeInput({
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const { locale, timeZone, timeFormat } = useLocaleSettings();
-  const { formatDate, formatTime } = useFormatters();
+  const valueText = useDateTimeText(mode, valueMs);
 
   const pickerProps = {
     mode,
@@ -48,8 +49,6 @@ export function DateTimeInput({
     );
   }
 
-  const valueText =
-    mode === "date" ? formatDate(getDateInZone(valueMs, timeZone)) : formatTime(valueMs);
   return (
     <Touchable
       aria-label={label}
@@ -57,7 +56,9 @@ export function DateTimeInput({
       onPress={() => DateTimePickerAndroid.open({ ...pickerProps, is24Hour: timeFormat === "24h" })}
       style={styles.button}
     >
-      <Text variant="row">{valueText}</Text>
+      <Text variant="row" isTabular={mode === "time"}>
+        {valueText}
+      </Text>
     </Touchable>
   );
 }

@@ -1,12 +1,13 @@
 import { type CSSProperties, type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useFormatters, useLocaleSettings } from "@/i18n";
+import { useLocaleSettings } from "@/i18n";
 import { convertFromWallClockMs, convertToWallClockMs, formatInstant } from "@/lib/time";
 import { radius, sizes, spacing, typography, useTheme } from "@/theme";
 
 import type { DateTimeInputProps } from "./DateTimeInput";
 import { Text } from "./Text";
+import { useDateTimeText } from "./use-date-time-text";
 
 // A year passes through 0002, 0020 and 0202 while it is typed; the bounds make those invalid.
 const DATE_BOUNDS = { min: "1900-01-01", max: "2999-12-31" };
@@ -23,7 +24,7 @@ export function DateTimeInput({
 }: DateTimeInputProps): ReactElement {
   const { colors, isDark } = useTheme();
   const { timeZone } = useLocaleSettings();
-  const { formatDate, formatTime } = useFormatters();
+  const valueText = useDateTimeText(mode, valueMs);
   const [isTyping, setIsTyping] = useState(false);
   const [incompleteText, setIncompleteText] = useState<string | null>(null);
   const wallClock = formatInstant(convertToWallClockMs(valueMs, timeZone));
@@ -50,8 +51,8 @@ export function DateTimeInput({
   return (
     <View style={[styles.field, { backgroundColor: colors.controlBackground }]}>
       {!isTyping && (
-        <Text aria-hidden variant="row" style={styles.value}>
-          {mode === "date" ? formatDate(parts.date) : formatTime(valueMs)}
+        <Text aria-hidden variant="row" isTabular={mode === "time"} style={styles.value}>
+          {valueText}
         </Text>
       )}
       <input

@@ -1,10 +1,12 @@
 import SegmentedControl from "@react-native-segmented-control/segmented-control";
+import { clamp } from "es-toolkit";
 import type { ReactElement } from "react";
-import { Platform, type StyleProp, View, type ViewStyle } from "react-native";
+import { Platform, type StyleProp, useWindowDimensions, View, type ViewStyle } from "react-native";
 
 import {
   createThemedStyles,
   fontWeights,
+  MAX_COMPACT_FONT_SCALE,
   radius,
   sizes,
   spacing,
@@ -33,13 +35,17 @@ export function SegmentedSwitch<Value>({
 }: SegmentedSwitchProps<Value>): ReactElement {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  // The system control keeps its font size.
+  const widthScale = IS_SYSTEM_CONTROL ? 1 : clamp(fontScale, 1, MAX_COMPACT_FONT_SCALE);
+  const minWidth = options.length * sizes.minSegmentWidth * widthScale;
   const labels = options.map((option) => option.label);
   const { fontSize } = typography.label;
   // On Android, the library takes each segment's accessible name from its untyped `testIDS`.
   const accessibilityProps = { testIDS: labels, accessibilityHintSeperator: "/" };
 
   return (
-    <View style={[styles.container, { minWidth: options.length * sizes.minSegmentWidth }, style]}>
+    <View style={[styles.container, { minWidth }, style]}>
       {!IS_SYSTEM_CONTROL && <View style={styles.track} />}
       <SegmentedControl
         {...accessibilityProps}

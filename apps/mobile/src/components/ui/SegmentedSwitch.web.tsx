@@ -59,7 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: "center",
     minWidth: sizes.minSegmentWidth,
     height: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.control,
   },
   slider: {

@@ -43,6 +43,7 @@ export function ContextFilterSheet({
       <ListRow
         key={row.id}
         title={row.name}
+        hasSeparator={row !== tree.nodes.at(-1)?.row}
         leading={<Dot color={row.color} />}
         value={ancestor && translate("filters.includedIn", { name: ancestor.name })}
         isSelected={selectedIds.includes(row.id)}

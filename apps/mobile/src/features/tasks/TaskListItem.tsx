@@ -136,6 +136,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   compactBody: {
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.md,
-    paddingRight: spacing.xxs,
+    paddingRight: spacing.xs,
   },
 }));

@@ -42,9 +42,9 @@ const ITEM_BUILDERS: ItemBuilder[] = [
   describeAssignment,
   describeProgress,
   describeRecurrence,
+  describeContext,
   describeFiles,
   describeComments,
-  describeContext,
   describeContact,
   describeParent,
 ];

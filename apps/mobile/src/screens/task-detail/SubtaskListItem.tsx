@@ -24,5 +24,5 @@ export const SubtaskListItem = memo(function SubtaskListItem({
 });
 
 const styles = StyleSheet.create({
-  avatar: { justifyContent: "center", paddingRight: spacing.screen },
+  avatar: { justifyContent: "center", paddingLeft: spacing.xs, paddingRight: spacing.screen },
 });

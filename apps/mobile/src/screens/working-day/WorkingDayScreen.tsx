@@ -138,7 +138,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.separator,
   },
   listColumn: {
-    width: "44%",
+    width: "45%",
     minWidth: 156,
     borderRightWidth: sizes.hairline,
     borderColor: colors.separator,
