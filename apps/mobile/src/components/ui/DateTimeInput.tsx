@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Platform } from "react-native";
 
 import { useLocaleSettings } from "@/i18n";
-import { floorToMinute, getDateInZone } from "@/lib/time";
+import { floorToMinute } from "@/lib/time";
 import { createThemedStyles, radius, sizes, spacing, useTheme } from "@/theme";
 
 import { Text } from "./Text";
