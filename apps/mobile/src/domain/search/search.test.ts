@@ -72,6 +72,16 @@ test("finds a phone number typed without its spaces", () => {
   expect(searchData({ contacts: [contact] }, "305550142").contacts.rows).toEqual([contact]);
 });
 
+test("finds the latest entries among many more than the limit", () => {
+  const diaryEntries = ["08", "03", "01", "09", "05", "02", "07"].map((day) =>
+    buildDiaryEntry({ id: day, note: "Reading", start: `2027-01-${day}T09:00:00.000Z` }),
+  );
+
+  const { rows } = searchData({ diaryEntries }, "read", 2).diaryEntries;
+
+  expect(rows.map((row) => row.id)).toEqual(["09", "08"]);
+});
+
 test("returns the latest entries up to the limit, with the total count", () => {
   const diaryEntries = ["02", "03", "01"].map((day) =>
     buildDiaryEntry({ note: "Reading", start: `2027-01-${day}T09:00:00.000Z` }),

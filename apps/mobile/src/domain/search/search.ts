@@ -1,4 +1,4 @@
-import { partition } from "es-toolkit";
+import { forEachRight, partition } from "es-toolkit";
 
 import { listSortedContacts } from "@/domain/contacts/contact-list";
 import { listRecentFiles } from "@/domain/files/file-list";
@@ -58,14 +58,21 @@ function selectLatest<Value extends { start: string }>(
   rows: Value[],
   limit: number,
 ): Matches<Value> {
-  // A sort without a comparator runs natively, so only the selected rows pay for an interpreted one.
-  const earliestStart =
-    rows
-      .map((row) => row.start)
-      .sort()
-      .at(-limit) ?? "";
-  const latestRows = rows
-    .filter((row) => row.start >= earliestStart)
-    .sort((first, second) => (first.start < second.start ? 1 : -1));
-  return { rows: latestRows.slice(0, limit), totalCount: rows.length };
+  let latestRows: Value[] = [];
+  let earliestStart = "";
+  const dropEarlierRows = (): void => {
+    latestRows = latestRows
+      .sort((first, second) => (first.start < second.start ? 1 : -1))
+      .slice(0, limit);
+    earliestStart = latestRows.at(-1)?.start ?? "";
+  };
+  // Sorting every match would cost more than finding it. New rows are at the end of a table, so
+  // from that end most rows fail the first comparison.
+  forEachRight(rows, (row) => {
+    if (row.start <= earliestStart) return;
+    latestRows.push(row);
+    if (latestRows.length === 2 * limit) dropEarlierRows();
+  });
+  dropEarlierRows();
+  return { rows: latestRows, totalCount: rows.length };
 }
