@@ -1,21 +1,23 @@
 // These tests need the production build: React Compiler, which keeps props stable, skips Jest.
 import type { Page } from "@playwright/test";
-import { range } from "es-toolkit";
 
 import { waitForIdle } from "./benchmark/timing";
+import { pickUpTask, scrollToHour } from "./pages/schedule";
 import { getTaskTitles } from "./pages/tasks";
 import { expect, test } from "./support/fixtures";
 
-/** Collects, in `window.renderedTaskIds`, the task of each component that renders again. */
-function recordRenderedTasks(page: Page) {
+/** Counts React's commits, and collects the task id of each component that renders in them. */
+function recordRenders(page: Page) {
   return page.addInitScript(() => {
     const PERFORMED_WORK_FLAG = 1;
+    window.commitCount = 0;
     window.renderedTaskIds = new Set();
     // React reports each commit to this hook of its developer tools.
     window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
       supportsFiber: true,
       inject: () => 1,
       onCommitFiberRoot: (_rendererId, root) => {
+        window.commitCount += 1;
         const fibers = [root.current];
         for (const { alternate, child, flags, memoizedProps: props } of fibers) {
           const taskId = props?.taskId ?? props?.task?.id;
@@ -44,7 +46,7 @@ for (const path of ["/", "/tasks"]) {
       { title: "Child", parentId },
       { title: "Sibling", parentId },
     ]);
-    await recordRenderedTasks(page);
+    await recordRenders(page);
     await page.goto(path);
     await expect(page.getByText("Sibling")).toBeVisible();
     await waitForIdle(page);
@@ -59,16 +61,31 @@ for (const path of ["/", "/tasks"]) {
   });
 }
 
+test("a drag within one time slot does not render on each move", async ({ page, user }) => {
+  await user.pushRows("tasks", [{ title: "Report" }]);
+  await recordRenders(page);
+  await page.goto("/");
+  const { x, y } = await scrollToHour(page, "10:00");
+  const touch = await pickUpTask(page, "Report");
+  await touch.moveTo({ x, y });
+  await waitForIdle(page);
+  await page.evaluate(() => (window.commitCount = 0));
+
+  await touch.moveTo({ x: x + 48, y: y + 4 });
+  await waitForIdle(page);
+
+  // The clock may tick meanwhile.
+  expect(await page.evaluate(() => window.commitCount)).toBeLessThanOrEqual(2);
+});
+
 test("a long list stays virtualized after its rows change height", async ({ page, user }) => {
   await user.purchasePremium();
-  const [parentId] = await user.pushRows("tasks", [{ title: "Parent" }]);
-  await user.pushRows(
-    "tasks",
-    range(300).map((sortOrder) => ({ title: "Subtask", parentId, sortOrder })),
-  );
+  const parentIds = await user.pushRows("tasks", Array(20).fill({ title: "Parent" }));
+  const subtasks = parentIds.flatMap((parentId) => Array(6).fill({ title: "Subtask", parentId }));
+  await user.pushRows("tasks", subtasks);
   await page.goto("/tasks");
 
-  // A row is taller in Flat view, where it names its parent.
+  // A subtask is taller in Flat view, where it names its parent.
   for (const view of ["Tree", "Flat", "Tree"]) {
     await page.getByText(view, { exact: true }).tap();
     await waitForIdle(page);
