@@ -69,9 +69,13 @@ function selectLatest<Value extends { start: string }>(
   // Sorting every match would cost more than finding it. New rows are at the end of a table, so
   // from that end most rows fail the first comparison.
   forEachRight(rows, (row) => {
-    if (row.start <= earliestStart) return;
+    if (row.start <= earliestStart) {
+      return;
+    }
     latestRows.push(row);
-    if (latestRows.length === 2 * limit) dropEarlierRows();
+    if (latestRows.length === 2 * limit) {
+      dropEarlierRows();
+    }
   });
   dropEarlierRows();
   return { rows: latestRows, totalCount: rows.length };
