@@ -13,7 +13,7 @@ from daybranch.auth.revocation import revoke_other_auth_sessions
 from daybranch.dependencies import AppSettings, DatabaseSession, RequestTime
 from daybranch.files.dependencies import schedule_storage_cleanup
 from daybranch.mail.dependencies import MailQueue
-from daybranch.users.schemas import UserRow, build_user_row
+from daybranch.users.schemas import UserRead, build_user_row
 
 router = APIRouter(prefix="/account", tags=["account"])
 
@@ -44,7 +44,7 @@ async def change_email(
     settings: AppSettings,
     mail_queue: MailQueue,
     now: RequestTime,
-) -> UserRow:
+) -> UserRead:
     """Changes the address at once and sends a confirmation link to it."""
     await service.check_current_password(session, user, body.current_password, now=now)
     mails = await service.change_email(

@@ -9,7 +9,7 @@ from pydantic import (
 
 from daybranch.schemas import ApiModel, ShortName, TimeZoneName
 from daybranch.users.models import TimeFormat
-from daybranch.users.schemas import DayOfWeek, EmailAddress, Locale, UserRow
+from daybranch.users.schemas import DayOfWeek, EmailAddress, Locale, UserRead
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 256
@@ -61,4 +61,4 @@ class ResetPasswordRequest(ApiModel):
 
 class AuthResponse(ApiModel):
     token: str
-    user: UserRow
+    user: UserRead

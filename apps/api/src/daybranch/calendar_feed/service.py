@@ -8,11 +8,11 @@ from daybranch.calendar_feed.errors import FeedNotFoundError
 from daybranch.calendar_feed.models import CalendarFeed
 from daybranch.calendar_feed.tokens import decode_token, encode_token
 from daybranch.events.models import Event
-from daybranch.events.schemas import EventRow
+from daybranch.events.schemas import EventRead
 from daybranch.exports.ical_writer import render_feed_calendar
 from daybranch.sync.models import Fields, OwnedModel
 from daybranch.tasks.models import Task
-from daybranch.tasks.schemas import TaskRow
+from daybranch.tasks.schemas import TaskRead
 from daybranch.users.models import User
 from daybranch.worker_process import run_in_worker_process
 
@@ -57,7 +57,7 @@ async def _load_live_rows(
 
 def _render_rows(events: list[Fields], tasks: list[Fields], workday_start_minute: int) -> bytes:
     return render_feed_calendar(
-        [EventRow.model_validate(event) for event in events],
-        [TaskRow.model_validate(task) for task in tasks],
+        [EventRead.model_validate(event) for event in events],
+        [TaskRead.model_validate(task) for task in tasks],
         workday_start_minute=workday_start_minute,
     )

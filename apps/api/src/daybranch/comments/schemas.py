@@ -11,7 +11,7 @@ CommentBody = Annotated[
 ]
 
 
-class CommentRow(SoftDeletableRow):
+class CommentRead(SoftDeletableRow):
     task_id: UUID
     author_id: UUID | None
     author_name: str

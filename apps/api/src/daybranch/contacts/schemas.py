@@ -22,7 +22,7 @@ ContactDetail = Annotated[
 ContactDetails = Annotated[list[ContactDetail], Field(max_length=MAX_CONTACT_DETAIL_COUNT)]
 
 
-class ContactRow(OwnedRow):
+class ContactRead(OwnedRow):
     name: str
     phones: list[str]
     emails: list[str]

@@ -5,7 +5,7 @@ from daybranch.schemas import ShortName
 from daybranch.sync.base_schemas import OwnedRow, SoftDeletablePayload, SortOrder
 
 
-class ContextRow(OwnedRow):
+class ContextRead(OwnedRow):
     parent_id: UUID | None
     name: str
     color: ContextColor

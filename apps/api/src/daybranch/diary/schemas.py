@@ -8,7 +8,7 @@ from daybranch.schemas import Instant, Notes
 from daybranch.sync.base_schemas import OwnedRow, Percent, SoftDeletablePayload
 
 
-class DiaryEntryRow(OwnedRow):
+class DiaryEntryRead(OwnedRow):
     task_id: UUID | None
     task_title: str | None
     start: Instant

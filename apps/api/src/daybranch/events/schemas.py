@@ -22,7 +22,7 @@ OccurrenceExclusions = Annotated[
 ]
 
 
-class EventRow(OwnedRow):
+class EventRead(OwnedRow):
     title: str
     start: Instant
     end: Instant

@@ -1,15 +1,15 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from daybranch.contexts.schemas import ContextRow
+from daybranch.contexts.schemas import ContextRead
 from daybranch.exports.conventions import format_context_path
 
 ContextPaths = dict[UUID | None, str]
 
 
-def build_context_paths(contexts: Iterable[ContextRow]) -> ContextPaths:
+def build_context_paths(contexts: Iterable[ContextRead]) -> ContextPaths:
     """Returns the path of each context, such as `Work / Main`, by id."""
-    contexts_by_id: dict[UUID | None, ContextRow] = {context.id: context for context in contexts}
+    contexts_by_id: dict[UUID | None, ContextRead] = {context.id: context for context in contexts}
     paths: ContextPaths = {}
     for context_id in contexts_by_id:
         names = []

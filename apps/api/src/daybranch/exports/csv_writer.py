@@ -7,16 +7,16 @@ from typing import TypeVar
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from daybranch.diary.schemas import DiaryEntryRow
+from daybranch.diary.schemas import DiaryEntryRead
 from daybranch.exports.context_paths import ContextPaths
 from daybranch.exports.conventions import escape_formula
-from daybranch.tasks.schemas import TaskRow
+from daybranch.tasks.schemas import TaskRead
 
 Row = TypeVar("Row")
 
 
-def render_tasks_csv(tasks: Sequence[TaskRow], paths: ContextPaths, zone: ZoneInfo) -> bytes:
-    columns: dict[str, Callable[[TaskRow], object]] = {
+def render_tasks_csv(tasks: Sequence[TaskRead], paths: ContextPaths, zone: ZoneInfo) -> bytes:
+    columns: dict[str, Callable[[TaskRead], object]] = {
         "title": lambda task: task.title,
         "notes": lambda task: task.notes,
         "status": lambda task: task.status,
@@ -44,10 +44,10 @@ def render_tasks_csv(tasks: Sequence[TaskRow], paths: ContextPaths, zone: ZoneIn
 
 
 def render_diary_csv(
-    entries: Sequence[DiaryEntryRow], tasks: Sequence[TaskRow], zone: ZoneInfo
+    entries: Sequence[DiaryEntryRead], tasks: Sequence[TaskRead], zone: ZoneInfo
 ) -> bytes:
     titles_by_id: dict[UUID | None, str] = {task.id: task.title for task in tasks}
-    columns: dict[str, Callable[[DiaryEntryRow], object]] = {
+    columns: dict[str, Callable[[DiaryEntryRead], object]] = {
         "start": lambda entry: entry.start,
         "end": lambda entry: entry.end,
         "minutes": lambda entry: round((entry.end - entry.start) / timedelta(minutes=1)),
@@ -62,10 +62,10 @@ def render_diary_csv(
     return _render_csv(columns, sorted(entries, key=lambda entry: entry.start), zone)
 
 
-def _iterate_depth_first(tasks: Sequence[TaskRow]) -> Iterator[TaskRow]:
+def _iterate_depth_first(tasks: Sequence[TaskRead]) -> Iterator[TaskRead]:
     """Yields the tasks in the app's manual order, which an import takes from the row order."""
     task_ids = {task.id for task in tasks}
-    children_by_id: dict[UUID | None, list[TaskRow]] = defaultdict(list)
+    children_by_id: dict[UUID | None, list[TaskRead]] = defaultdict(list)
     for task in sorted(tasks, key=lambda task: (task.sort_order, task.id), reverse=True):
         children_by_id[task.parent_id if task.parent_id in task_ids else None].append(task)
     stack = children_by_id[None]

@@ -4,17 +4,17 @@ from zoneinfo import ZoneInfo
 
 from icalendar import Alarm, Calendar, Event, vRecur, vText
 
-from daybranch.events.schemas import EventRow
+from daybranch.events.schemas import EventRead
 from daybranch.exports.context_paths import ContextPaths
 from daybranch.exports.conventions import CONTACT_PROPERTY, CONTEXT_PROPERTY, TASK_PROPERTY
 from daybranch.exports.until import convert_until_to_instant
-from daybranch.tasks.schemas import TaskRow
+from daybranch.tasks.schemas import TaskRead
 
 FEED_REFRESH_INTERVAL = timedelta(hours=1)
 
 
 def render_export_calendar(
-    events: Sequence[EventRow], paths: ContextPaths, *, workday_start_minute: int
+    events: Sequence[EventRead], paths: ContextPaths, *, workday_start_minute: int
 ) -> bytes:
     """Renders `events` with the references that only an import into Daybranch reads."""
     components = []
@@ -33,7 +33,7 @@ def render_export_calendar(
 
 
 def render_feed_calendar(
-    events: Sequence[EventRow], scheduled_tasks: Sequence[TaskRow], *, workday_start_minute: int
+    events: Sequence[EventRead], scheduled_tasks: Sequence[TaskRead], *, workday_start_minute: int
 ) -> bytes:
     components = [_build_event(event, workday_start_minute) for event in events]
     # Tasks are events here because Google Calendar and Apple Calendar ignore to-dos in a feed.
@@ -52,7 +52,7 @@ def _build_calendar(components: Sequence[Event]) -> Calendar:
     return calendar
 
 
-def _build_component(row: EventRow | TaskRow) -> Event:
+def _build_component(row: EventRead | TaskRead) -> Event:
     component = Event()
     component.add("UID", str(row.id))
     component.add("DTSTAMP", row.updated_at)
@@ -62,14 +62,14 @@ def _build_component(row: EventRow | TaskRow) -> Event:
     return component
 
 
-def _build_block(task: TaskRow) -> Event:
+def _build_block(task: TaskRead) -> Event:
     component = _build_component(task)
     component.add("DTSTART", task.scheduled_start)
     component.add("DTEND", task.scheduled_end)
     return component
 
 
-def _build_event(event: EventRow, workday_start_minute: int) -> Event:
+def _build_event(event: EventRead, workday_start_minute: int) -> Event:
     component = _build_component(event)
     # Only a rule needs a zone: it repeats at the same wall-clock time across clock changes.
     zone = ZoneInfo(event.time_zone) if event.recurrence_rule and event.time_zone else UTC
@@ -88,14 +88,14 @@ def _build_event(event: EventRow, workday_start_minute: int) -> Event:
     return component
 
 
-def _list_excluded_starts(event: EventRow, zone: tzinfo) -> list[datetime]:
+def _list_excluded_starts(event: EventRead, zone: tzinfo) -> list[datetime]:
     """The app matches an exclusion by its date, while an EXDATE must have the series' time too."""
     start_time = event.start.astimezone(zone).time()
     dates = {start.astimezone(zone).date() for start in event.excluded_occurrence_starts}
     return [datetime.combine(date, start_time, zone) for date in sorted(dates)]
 
 
-def _build_alarm(event: EventRow, workday_start_minute: int) -> Alarm:
+def _build_alarm(event: EventRead, workday_start_minute: int) -> Alarm:
     alarm = Alarm()
     alarm.add("ACTION", "DISPLAY")
     alarm.add("DESCRIPTION", event.title)

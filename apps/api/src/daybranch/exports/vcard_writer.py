@@ -3,14 +3,14 @@ from collections.abc import Iterable
 import vobject
 from vobject.vcard import Name
 
-from daybranch.contacts.schemas import ContactRow
+from daybranch.contacts.schemas import ContactRead
 
 
-def render_vcards(contacts: Iterable[ContactRow]) -> bytes:
+def render_vcards(contacts: Iterable[ContactRead]) -> bytes:
     return "".join(map(_render_vcard, contacts)).encode()
 
 
-def _render_vcard(contact: ContactRow) -> str:
+def _render_vcard(contact: ContactRead) -> str:
     card = vobject.vCard()
     card.add("uid").value = str(contact.id)
     card.add("fn").value = contact.name

@@ -10,7 +10,7 @@ from daybranch.dependencies import DatabaseSession, RequestTime
 from daybranch.file_responses import build_attachment_headers, describe_file_response
 from daybranch.files import service
 from daybranch.files.dependencies import AppFileStorage, schedule_storage_cleanup
-from daybranch.files.schemas import FileVersionRow
+from daybranch.files.schemas import FileVersionRead
 from daybranch.files.upload_form import UploadForm
 from daybranch.files.uploads import upload_version
 
@@ -29,10 +29,10 @@ async def upload_file_version(
     session: DatabaseSession,
     storage: AppFileStorage,
     now: RequestTime,
-) -> FileVersionRow:
+) -> FileVersionRead:
     """Adds a version; the first one creates the file. A repeated `uploadId` adds none."""
     version = await upload_version(session, storage, user.id, form.build_upload(file_id), now=now)
-    return FileVersionRow.model_validate(version)
+    return FileVersionRead.model_validate(version)
 
 
 @router.get(

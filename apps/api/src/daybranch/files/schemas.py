@@ -15,7 +15,7 @@ FileName = Annotated[
 ]
 
 
-class FileRow(OwnedRow):
+class FileRead(OwnedRow):
     name: str
     current_version: int
 
@@ -24,7 +24,7 @@ class FilePayload(SoftDeletablePayload, total=False):
     name: FileName
 
 
-class FileVersionRow(SyncedRow):
+class FileVersionRead(SyncedRow):
     file_id: UUID
     version: int
     size_bytes: int
@@ -32,7 +32,7 @@ class FileVersionRow(SyncedRow):
     uploaded_at: Instant
 
 
-class FileLinkRow(SoftDeletableRow):
+class FileLinkRead(SoftDeletableRow):
     file_id: UUID
     task_id: UUID
 

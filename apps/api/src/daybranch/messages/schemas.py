@@ -7,7 +7,7 @@ from daybranch.schemas import Instant
 from daybranch.sync.base_schemas import Payload, WritableRow
 
 
-class MessageRow(WritableRow):
+class MessageRead(WritableRow):
     recipient_id: UUID
     kind: MessageKind
     topic: MessageTopic | None

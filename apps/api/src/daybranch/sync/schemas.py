@@ -4,23 +4,23 @@ from uuid import UUID
 
 from pydantic import ConfigDict, Field, PlainValidator, SkipValidation
 
-from daybranch.comments.schemas import CommentPayload, CommentRow
-from daybranch.contacts.schemas import ContactPayload, ContactRow
-from daybranch.contexts.schemas import ContextPayload, ContextRow
-from daybranch.diary.schemas import DiaryEntryPayload, DiaryEntryRow
-from daybranch.events.schemas import EventPayload, EventRow
+from daybranch.comments.schemas import CommentPayload, CommentRead
+from daybranch.contacts.schemas import ContactPayload, ContactRead
+from daybranch.contexts.schemas import ContextPayload, ContextRead
+from daybranch.diary.schemas import DiaryEntryPayload, DiaryEntryRead
+from daybranch.events.schemas import EventPayload, EventRead
 from daybranch.files.schemas import (
     FileLinkPayload,
-    FileLinkRow,
+    FileLinkRead,
     FilePayload,
-    FileRow,
-    FileVersionRow,
+    FileRead,
+    FileVersionRead,
 )
-from daybranch.messages.schemas import MessagePayload, MessageRow
+from daybranch.messages.schemas import MessagePayload, MessageRead
 from daybranch.schemas import ApiModel, Instant
-from daybranch.tasks.schemas import TaskPayload, TaskRow
-from daybranch.teams.schemas import TeamMemberRow, TeamRow
-from daybranch.users.schemas import UserPayload, UserRow
+from daybranch.tasks.schemas import TaskPayload, TaskRead
+from daybranch.teams.schemas import TeamMemberRead, TeamRead
+from daybranch.users.schemas import UserPayload, UserRead
 
 MAX_CHANGES_PER_PUSH = 500
 
@@ -108,19 +108,19 @@ class PushResponse(ApiModel):
 
 
 class PulledRows(ApiModel):
-    users: list[UserRow]
-    tasks: list[TaskRow]
-    contexts: list[ContextRow]
-    events: list[EventRow]
-    contacts: list[ContactRow]
-    diary_entries: list[DiaryEntryRow]
-    comments: list[CommentRow]
-    messages: list[MessageRow]
-    files: list[FileRow]
-    file_versions: list[FileVersionRow]
-    file_links: list[FileLinkRow]
-    teams: list[TeamRow]
-    team_members: list[TeamMemberRow]
+    users: list[UserRead]
+    tasks: list[TaskRead]
+    contexts: list[ContextRead]
+    events: list[EventRead]
+    contacts: list[ContactRead]
+    diary_entries: list[DiaryEntryRead]
+    comments: list[CommentRead]
+    messages: list[MessageRead]
+    files: list[FileRead]
+    file_versions: list[FileVersionRead]
+    file_links: list[FileLinkRead]
+    teams: list[TeamRead]
+    team_members: list[TeamMemberRead]
 
 
 class RemovedRow(ApiModel):

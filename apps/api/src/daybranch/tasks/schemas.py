@@ -16,7 +16,7 @@ from daybranch.sync.base_schemas import (
 from daybranch.tasks.models import LOWEST_PRIORITY, ContactRole, RepeatFrom, TaskStatus
 
 
-class TaskRow(OwnedRow):
+class TaskRead(OwnedRow):
     assignee_id: UUID | None
     parent_id: UUID | None
     context_id: UUID | None

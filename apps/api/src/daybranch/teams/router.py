@@ -15,9 +15,9 @@ from daybranch.teams import service
 from daybranch.teams.schemas import (
     InvitationRequest,
     OwnershipTransferRequest,
-    TeamMemberRow,
+    TeamMemberRead,
     TeamNameRequest,
-    TeamRow,
+    TeamRead,
 )
 
 router = APIRouter(prefix="/teams", tags=["teams"])
@@ -34,15 +34,15 @@ CallerWrite = Annotated[Write, Depends(open_write, scope="function")]
 
 
 @router.post("")
-async def create_team(body: TeamNameRequest, write: CallerWrite) -> TeamRow:
-    return TeamRow.model_validate(service.create_team(write, body.name))
+async def create_team(body: TeamNameRequest, write: CallerWrite) -> TeamRead:
+    return TeamRead.model_validate(service.create_team(write, body.name))
 
 
 @router.patch("/{team_id}")
-async def rename_team(team_id: UUID, body: TeamNameRequest, write: CallerWrite) -> TeamRow:
+async def rename_team(team_id: UUID, body: TeamNameRequest, write: CallerWrite) -> TeamRead:
     access = await service.get_team_access(write, team_id)
     service.rename_team(access, body.name)
-    return TeamRow.model_validate(access.team)
+    return TeamRead.model_validate(access.team)
 
 
 @router.delete("/{team_id}", status_code=HTTPStatus.NO_CONTENT)
@@ -59,7 +59,7 @@ async def invite_member(
     settings: AppSettings,
     mail_queue: MailQueue,
     now: RequestTime,
-) -> TeamMemberRow:
+) -> TeamMemberRead:
     """Invites an address. Inviting it again sends the e-mail again."""
     async with begin_write(session, user.id, now=now, invited_email=body.email) as write:
         access = await service.get_team_access(write, team_id)
@@ -76,14 +76,14 @@ async def invite_member(
             public_url=settings.public_url,
         )
     )
-    return TeamMemberRow.model_validate(invitation)
+    return TeamMemberRead.model_validate(invitation)
 
 
 @router.post("/{team_id}/join")
-async def join_team(team_id: UUID, write: CallerWrite) -> TeamRow:
+async def join_team(team_id: UUID, write: CallerWrite) -> TeamRead:
     access = await service.get_team_access(write, team_id)
     await service.join_team(write, access)
-    return TeamRow.model_validate(access.team)
+    return TeamRead.model_validate(access.team)
 
 
 @router.post("/{team_id}/decline", status_code=HTTPStatus.NO_CONTENT)
@@ -105,7 +105,7 @@ async def remove_member(team_id: UUID, member_id: UUID, write: CallerWrite) -> N
 @router.post("/{team_id}/transfer")
 async def transfer_ownership(
     team_id: UUID, body: OwnershipTransferRequest, write: CallerWrite
-) -> TeamRow:
+) -> TeamRead:
     access = await service.get_team_access(write, team_id)
     await service.transfer_ownership(write, access, body.member_id)
-    return TeamRow.model_validate(access.team)
+    return TeamRead.model_validate(access.team)

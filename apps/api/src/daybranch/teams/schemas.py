@@ -6,12 +6,12 @@ from daybranch.teams.models import MemberStatus, TeamRole
 from daybranch.users.schemas import EmailAddress
 
 
-class TeamRow(SyncedRow):
+class TeamRead(SyncedRow):
     name: str
     owner_id: UUID
 
 
-class TeamMemberRow(SyncedRow):
+class TeamMemberRead(SyncedRow):
     team_id: UUID
     user_id: UUID | None
     role: TeamRole

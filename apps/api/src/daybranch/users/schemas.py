@@ -19,7 +19,7 @@ DayOfWeek = Annotated[StrictInt, Field(ge=0, le=6)]
 MinuteOfDay = Annotated[StrictInt, Field(ge=0, le=MINUTES_PER_DAY)]
 
 
-class UserRow(WritableRow):
+class UserRead(WritableRow):
     email: str
     email_confirmed: bool
     display_name: str
@@ -65,8 +65,8 @@ class UserPayload(Payload, total=False):
     timer_started_at: Instant | None
 
 
-def build_user_row(user: User, *, now: datetime) -> UserRow:
+def build_user_row(user: User, *, now: datetime) -> UserRead:
     """Returns the row of `user` with the tier and the limits that apply at `now`."""
     computed = {"tier": get_effective_tier(user, now=now), **asdict(get_limits(user, now=now))}
-    stored = {name: getattr(user, name) for name in UserRow.model_fields.keys() - computed.keys()}
-    return UserRow.model_validate(stored | computed)
+    stored = {name: getattr(user, name) for name in UserRead.model_fields.keys() - computed.keys()}
+    return UserRead.model_validate(stored | computed)
