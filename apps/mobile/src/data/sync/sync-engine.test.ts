@@ -68,6 +68,16 @@ test("a request that outlasts the timeout counts as offline", async () => {
   expect(engine.state.getState()).toMatchObject({ isOnline: false, isSyncing: false });
 });
 
+test("a connection loss reported during a successful cycle counts as offline", async () => {
+  const { engine } = await openTestAccount(new MemoryServer());
+
+  const cycle = engine.requestSync();
+  engine.markOffline();
+  await cycle;
+
+  expect(engine.state.getState().isOnline).toBe(false);
+});
+
 test("requests made during a cycle share one further cycle", async () => {
   const server = new MemoryServer();
   const { engine } = await openTestAccount(server);

@@ -37,6 +37,8 @@ export class SyncEngine {
   private activeRun: Promise<void> | null = null;
   private isCycleRequested = false;
   private isStopped = false;
+  /** The connection can drop after a cycle's last response and before the cycle ends. */
+  private hasGoneOfflineInCycle = false;
   private readonly retryTimer = new RetryTimer(() => void this.requestSync());
   private readonly scheduleCacheSave = debounce(() => void this.saveCache(), CACHE_SAVE_DELAY_MS);
 
@@ -53,6 +55,7 @@ export class SyncEngine {
   }
 
   markOffline(): void {
+    this.hasGoneOfflineInCycle = true;
     this.state.setState({ isOnline: false });
   }
 
@@ -71,13 +74,14 @@ export class SyncEngine {
     this.state.setState({ isSyncing: true });
     while (this.isCycleRequested && !this.isStopped) {
       this.isCycleRequested = false;
+      this.hasGoneOfflineInCycle = false;
       try {
         // The changes in memory must reach the server even while storage cannot be read.
         await this.store.reloadQueue().catch(noop);
         await this.pushChanges();
         await this.pullRows();
         this.retryTimer.cancelRetry();
-        this.state.setState({ isOnline: true });
+        this.state.setState({ isOnline: !this.hasGoneOfflineInCycle });
       } catch {
         this.markOffline();
         if (!this.isStopped) {
