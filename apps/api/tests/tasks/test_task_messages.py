@@ -99,6 +99,15 @@ async def test_comment_message_holds_an_excerpt(account, teammate, task_id):
     assert (message["kind"], message["text"]) == ("comment", "x" * 199 + "…")
 
 
+async def test_deleting_a_comment_clears_its_excerpt(account, teammate, task_id):
+    comment_id = await teammate.create("comments", taskId=task_id, body="Sent by mistake")
+
+    await teammate.delete("comments", comment_id)
+
+    [message] = await list_messages(account, task_id)
+    assert message["text"] == ""
+
+
 async def test_repeated_change_sends_no_second_message(account, teammate, task_id):
     comment = build_create("comments", taskId=task_id)
     await teammate.apply(comment)

@@ -3,7 +3,7 @@ from pydantic import TypeAdapter
 from daybranch.comments.models import Comment
 from daybranch.comments.schemas import CommentPayload
 from daybranch.messages.models import MessageKind
-from daybranch.messages.service import send_message
+from daybranch.messages.service import clear_excerpts, send_message
 from daybranch.sync.models import Fields
 from daybranch.sync.rules import Edit, TableRules
 from daybranch.tasks.models import Task
@@ -25,6 +25,8 @@ class CommentRules(TableRules[Comment]):
         await self.get_fixed_reference(edit, "task_id", Task)
 
     async def apply_edit(self, edit: Edit[Comment]) -> None:
+        if edit.is_deleting:
+            await clear_excerpts(self.write, ref_id=edit.row.task_id, text=edit.row.body)
         await super().apply_edit(edit)
         if not edit.is_new:
             return

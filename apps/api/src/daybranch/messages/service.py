@@ -1,6 +1,8 @@
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import select
+
 from daybranch.messages.models import Message, MessageKind, MessageTopic
 from daybranch.sync.write import Write
 from daybranch.text import truncate_text
@@ -40,3 +42,16 @@ def send_message(
             updated_at=write.now,
         )
     )
+
+
+async def clear_excerpts(write: Write, *, ref_id: UUID, text: str) -> None:
+    """Removes `text` from the messages that `write.user` caused about `ref_id`."""
+    statement = select(Message).where(
+        Message.ref_id == ref_id,
+        Message.actor_id == write.user.id,
+        Message.text == truncate_text(text, MAX_EXCERPT_LENGTH),
+    )
+    await write.session.flush()
+    for message in await write.session.scalars(statement):
+        message.text = ""
+        message.email_due_at = None
