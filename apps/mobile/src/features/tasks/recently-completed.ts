@@ -13,6 +13,7 @@ type Completion = {
   /** The tasks that became done, subtasks included. */
   doneIds: string[];
   inverseChanges: RowChange[];
+  completedAtMs: number;
 };
 
 /** One element per completion, so that a task completed again outlasts the earlier timeout. */

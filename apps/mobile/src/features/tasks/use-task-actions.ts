@@ -17,6 +17,8 @@ import { getDateInZone } from "@/lib/time";
 
 import { findRecentCompletion, recordCompletion } from "./recently-completed";
 
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 /** Each action resolves to whether it was saved. */
 type TaskActions = {
   /** Asks about open subtasks first. */
@@ -89,6 +91,7 @@ export function useTaskActions(): TaskActions {
           selectedIds: taskIds,
           doneIds: listDoneTaskIds(changes),
           inverseChanges: invertChanges(context.tables, changes),
+          completedAtMs: context.nowMs,
         });
         return changes;
       },
@@ -123,10 +126,13 @@ export function useTaskActions(): TaskActions {
   }
 
   async function toggleTask(task: Task): Promise<boolean> {
-    if (task.status !== "done") {
-      return completeTasks([task.id]);
-    }
     const completion = findRecentCompletion(task.id);
+    if (task.status !== "done") {
+      // A repeating task is open again at once, so a double tap would complete two occurrences.
+      const elapsedMs = store.getNowMs() - (completion?.completedAtMs ?? 0);
+      const isDoubleTap = task.recurrenceRule !== null && elapsedMs < DOUBLE_TAP_INTERVAL_MS;
+      return isDoubleTap ? false : completeTasks([task.id]);
+    }
     if (!completion) {
       return reopenTasks([task.id]);
     }

@@ -128,3 +128,14 @@ test("says so when the task no longer exists", async () => {
 
   expect(await screen.findByText("This no longer exists")).toBeOnTheScreen();
 });
+
+test("a double tap completes one occurrence of a repeating task", async () => {
+  const task = buildTask({ dueDate: "2027-01-12", recurrenceRule: "FREQ=DAILY", timeZone: "UTC" });
+  const { user, server } = await renderApp({ route: `/task/${task.id}`, tasks: [task] });
+
+  await user.press(screen.getByRole("checkbox", { name: "Complete Task" }));
+  await user.press(screen.getByRole("checkbox", { name: "Complete Task" }));
+  await advanceTime(0);
+
+  expect(server.getRow("tasks", task.id)?.dueDate).toBe("2027-01-13");
+});
