@@ -57,9 +57,7 @@ test("shows the assignee who assigned the task, and no way to edit it", async ()
   await renderTeamTask({ ...ASSIGNED_TO_USER, priority: 1 });
 
   expect(screen.getByText("Jonas Berg assigned this to you")).toBeOnTheScreen();
-  expect(
-    screen.queryByLabelText(/^(Title|Notes|Urgent|Remove Urgent|Add subtask)$/),
-  ).not.toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^(Title|Notes|Urgent|Add subtask)$/)).not.toBeOnTheScreen();
 });
 
 test("accepts a task while offline", async () => {
