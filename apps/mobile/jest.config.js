@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const expoPreset = require("jest-expo/jest-preset");
 
 const MODULES_DIRECTORY = "<rootDir>/../../node_modules";
@@ -44,6 +46,8 @@ function createPhoneProject(platform, testMatch) {
 module.exports = {
   // The first screen test of a run also compiles the whole app.
   testTimeout: 180_000,
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: "2GB",
   projects: [
     createNodeProject("unit", ["<rootDir>/{src,dev}/**/*.test.ts"]),
