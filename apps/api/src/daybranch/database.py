@@ -26,6 +26,8 @@ from sqlalchemy.ext.asyncio import (
 )
 from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column
 
+from daybranch.connection_check import add_connection_check
+
 SessionFactory = async_sessionmaker[AsyncSession]
 
 CONNECTION_SETTINGS = {
@@ -43,6 +45,7 @@ CONNECTION_SETTINGS = {
 }
 # Below the app's request timeout, so that an outage reaches it as a 503.
 CONNECTION_TIMEOUT_SECONDS = 15
+POOL_SIZE = 20
 
 
 class Base(DeclarativeBase):
@@ -98,11 +101,12 @@ def build_exists_filter(model: type[Base], *conditions: ColumnElement[bool]) -> 
 
 def create_database_engine(database_url: str) -> AsyncEngine:
     """Creates an asyncpg engine from a plain `postgresql://` address."""
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
-        pool_size=10,
+        pool_size=POOL_SIZE,
+        # An overflow connection is closed after use, and its prepared statements are lost.
+        max_overflow=0,
         pool_timeout=CONNECTION_TIMEOUT_SECONDS,
-        pool_pre_ping=True,
         hide_parameters=True,
         connect_args={
             # Only asyncpg's own parser accepts libpq options such as `sslmode`.
@@ -111,6 +115,8 @@ def create_database_engine(database_url: str) -> AsyncEngine:
             "server_settings": CONNECTION_SETTINGS,
         },
     )
+    add_connection_check(engine)
+    return engine
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

@@ -39,5 +39,12 @@ async def open_session(session_factory: AppSessionFactory) -> AsyncIterator[Asyn
         await session.commit()
 
 
+async def open_autocommit_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    """Saves a reading route BEGIN and COMMIT. Each statement has its own snapshot either way."""
+    async with connection.app.state.autocommit_session_factory() as session:
+        yield session
+
+
 # With the default scope, the commit would run after the response has been sent.
 DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]
+AutocommitSession = Annotated[AsyncSession, Depends(open_autocommit_session, scope="function")]

@@ -1,3 +1,4 @@
+import asyncio
 import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -22,6 +23,7 @@ from daybranch.request_log import REQUEST_ID_HEADER, RequestLogMiddleware
 from daybranch.routers import ROUTERS
 from daybranch.scheduler import JobContext, run_scheduler
 from daybranch.settings import Settings
+from daybranch.sync.concurrency_limit import MAX_CONCURRENT_SYNC_REQUESTS
 
 
 def create_app(
@@ -75,6 +77,10 @@ async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     engine = create_database_engine(settings.database_url)
     app.state.session_factory = create_session_factory(engine)
+    app.state.autocommit_session_factory = create_session_factory(
+        engine.execution_options(isolation_level="AUTOCOMMIT")
+    )
+    app.state.sync_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SYNC_REQUESTS)
     app.state.job_context = JobContext(
         settings, app.state.session_factory, app.state.mailer, app.state.file_storage
     )

@@ -72,6 +72,17 @@ async def test_a_push_that_lost_its_connection_succeeds_when_repeated(account, s
     assert (await account.pull_rows("tasks")).keys() == {change["rowId"]}
 
 
+async def test_a_pull_succeeds_after_the_idle_connections_were_lost(account, session_factory):
+    async with session_factory() as session:
+        await session.connection()
+        await account.client.get("/sync")
+        await terminate_other_connections(session)
+
+        response = await account.client.get("/sync")
+
+    assert response.status_code == 200
+
+
 async def test_a_socket_resumes_after_every_connection_was_lost(
     account, session_factory, server_address
 ):

@@ -1,8 +1,10 @@
+from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -13,6 +15,17 @@ JWT_ALGORITHM = "HS256"
 IDLE_TIMEOUT = timedelta(days=90)
 # Extending a session at most this often keeps a write out of nearly every request.
 EXTENSION_INTERVAL = timedelta(hours=1)
+DECODED_TOKEN_CACHE_SIZE = 4096
+
+_USER_ID_AND_EXPIRY = select(AuthSession.user_id, AuthSession.expires_at).where(
+    AuthSession.id == bindparam("auth_session_id")
+)
+
+
+@dataclass(frozen=True)
+class Identity:
+    user_id: UUID
+    auth_session_id: UUID
 
 
 def create_auth_session(
@@ -28,23 +41,32 @@ def create_auth_session(
 
 async def authenticate_token(
     session: AsyncSession, token: str, *, secret_key: str, now: datetime
-) -> AuthSession:
-    """Returns the session that `token` names, with its user loaded, and postpones its expiry."""
-    auth_session = await session.scalar(
-        select(AuthSession)
-        .where(AuthSession.id == _decode_session_id(token, secret_key))
-        .options(joinedload(AuthSession.user, innerjoin=True))
-    )
-    if auth_session is None or auth_session.expires_at <= now:
+) -> Identity:
+    """Returns the ids of the session that `token` names, and postpones its expiry."""
+    auth_session_id = _decode_session_id(token, secret_key)
+    connection = await session.connection()
+    result = await connection.execute(_USER_ID_AND_EXPIRY, {"auth_session_id": auth_session_id})
+    row = result.first()
+    if row is None or row.expires_at <= now:
         raise UnauthorizedError("the session was revoked or has expired")
 
     new_expiry = now + IDLE_TIMEOUT
-    if new_expiry - auth_session.expires_at >= EXTENSION_INTERVAL:
+    if new_expiry - row.expires_at >= EXTENSION_INTERVAL:
         await session.execute(
-            update(AuthSession).filter_by(id=auth_session.id).values(expires_at=new_expiry)
+            update(AuthSession).filter_by(id=auth_session_id).values(expires_at=new_expiry)
         )
         # Holding this row's lock while waiting for the user's could deadlock with a revocation.
         await session.commit()
+    return Identity(row.user_id, auth_session_id)
+
+
+async def load_auth_session(session: AsyncSession, auth_session_id: UUID) -> AuthSession:
+    """Returns an authenticated session with its user loaded."""
+    auth_session = await session.get(
+        AuthSession, auth_session_id, options=[joinedload(AuthSession.user, innerjoin=True)]
+    )
+    if auth_session is None:
+        raise UnauthorizedError("the session was revoked during the request")
     return auth_session
 
 
@@ -52,6 +74,8 @@ def _load_key(secret_key: str) -> jwt.Key:
     return jwt.Key.from_secret(secret_key, JWT_ALGORITHM)
 
 
+# Only the signature check is cached. Every request still reads the row that a revocation deletes.
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
 def _decode_session_id(token: str, secret_key: str) -> UUID:
     try:
         claims = jwt.decode(token, _load_key(secret_key), [JWT_ALGORITHM], {"require": ["sid"]})

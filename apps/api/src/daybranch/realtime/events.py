@@ -10,6 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 NOTIFY_CHANNEL = "daybranch_events"
 
+_NOTIFY = text("SELECT pg_notify(:channel, unnest(CAST(:payloads AS text[])))")
+
 
 class EventType(StrEnum):
     READY = auto()
@@ -29,10 +31,7 @@ class Notification(BaseModel):
 
 async def send_notifications(session: AsyncSession, notifications: Iterable[Notification]) -> None:
     payloads = [notification.model_dump_json() for notification in notifications]
-    await session.execute(
-        text("SELECT pg_notify(:channel, unnest(CAST(:payloads AS text[])))"),
-        {"channel": NOTIFY_CHANNEL, "payloads": payloads},
-    )
+    await session.execute(_NOTIFY, {"channel": NOTIFY_CHANNEL, "payloads": payloads})
 
 
 async def close_sockets(session: AsyncSession, auth_session_ids: Iterable[UUID]) -> None:

@@ -4,8 +4,7 @@ from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 
-from daybranch.auth.models import AuthSession
-from daybranch.auth.sessions import authenticate_token
+from daybranch.auth.sessions import Identity, authenticate_token
 from daybranch.clock import get_current_time
 from daybranch.dependencies import get_session_factory, get_settings
 from daybranch.errors import UnauthorizedError
@@ -38,10 +37,10 @@ async def _serve_socket(websocket: WebSocket) -> None:
     token = first_frame.get("token")
     if not isinstance(token, str):
         raise UnauthorizedError("the first frame must hold a token")
-    auth_session = await _authenticate_socket(websocket, token)
+    identity = await _authenticate_socket(websocket, token)
 
     hub: EventHub = websocket.app.state.event_hub
-    with hub.subscribe(auth_session.user_id, auth_session.id) as subscription:
+    with hub.subscribe(identity.user_id, identity.auth_session_id) as subscription:
         subscription.add_event(EventType.READY)
         async with asyncio.TaskGroup() as task_group:
             task_group.create_task(_forward_events(websocket, subscription, token))
@@ -77,7 +76,7 @@ async def _receive_frame(websocket: WebSocket) -> dict[str, object]:
     return frame if isinstance(frame, dict) else {}
 
 
-async def _authenticate_socket(websocket: WebSocket, token: str) -> AuthSession:
+async def _authenticate_socket(websocket: WebSocket, token: str) -> Identity:
     """Uses a session of its own, so that an idle socket holds no database connection."""
     secret_key = (await get_settings(websocket)).secret_key.get_secret_value()
     session_factory = await get_session_factory(websocket)

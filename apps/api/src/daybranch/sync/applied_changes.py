@@ -2,9 +2,8 @@ from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, delete, func, insert, literal, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, func, insert, select
 
-from daybranch.database import build_id_filter
 from daybranch.scheduler import JobContext
 from daybranch.sync.models import AppliedChange
 from daybranch.sync.write import Write
@@ -12,23 +11,27 @@ from daybranch.sync.write import Write
 # A change that is repeated even later still loses the merge to every newer edit.
 RETENTION = timedelta(days=180)
 
+_CHANGE_IDS = bindparam("change_ids", type_=ARRAY(Uuid))
+_USER_ID = bindparam("user_id", type_=Uuid)
+_NOW = bindparam("now", type_=AppliedChange.applied_at.type)
+_APPLIED_CHANGE_IDS = select(AppliedChange.change_id).where(
+    AppliedChange.change_id == any_(_CHANGE_IDS), AppliedChange.user_id == _USER_ID
+)
+_INSERT_APPLIED_CHANGES = insert(AppliedChange).from_select(
+    ["change_id", "user_id", "applied_at"], select(func.unnest(_CHANGE_IDS), _USER_ID, _NOW)
+)
+
 
 async def find_applied_change_ids(write: Write, change_ids: Collection[UUID]) -> set[UUID]:
-    statement = select(AppliedChange.change_id).where(
-        build_id_filter(AppliedChange.change_id, change_ids), AppliedChange.user_id == write.user.id
-    )
-    return set(await write.session.scalars(statement))
+    parameters = {"change_ids": list(change_ids), "user_id": write.user.id}
+    connection = await write.session.connection()
+    return set(await connection.scalars(_APPLIED_CHANGE_IDS, parameters))
 
 
 async def record_applied_changes(write: Write, change_ids: Collection[UUID]) -> None:
-    records = select(
-        func.unnest(literal(list(change_ids), ARRAY(Uuid))),
-        literal(write.user.id, Uuid),
-        literal(write.now),
-    )
-    await write.session.execute(
-        insert(AppliedChange).from_select(["change_id", "user_id", "applied_at"], records)
-    )
+    parameters = {"change_ids": list(change_ids), "user_id": write.user.id, "now": write.now}
+    connection = await write.session.connection()
+    await connection.execute(_INSERT_APPLIED_CHANGES, parameters)
 
 
 async def purge_applied_changes(context: JobContext, now: datetime) -> None:

@@ -22,6 +22,7 @@ from sqlalchemy import (
     cast,
     func,
     select,
+    true,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -60,10 +61,12 @@ _PAGE_SUMMARY_BY_TABLE = (
     )
     .where(_PAGE.c.preceding_text_bytes < PAGE_TEXT_BYTES)
     .group_by(_PAGE.c.table_name)
+    .subquery()
 )
-_EPOCH_AND_ENTRY_COUNT = select(
-    DatabaseEpoch.id, select(func.count()).where(_IS_NEW_ENTRY).scalar_subquery()
-)
+_EPOCH_AND_PAGE_SUMMARIES = select(
+    DatabaseEpoch.id.label("database_epoch"), _PAGE_SUMMARY_BY_TABLE
+).outerjoin_from(DatabaseEpoch, _PAGE_SUMMARY_BY_TABLE, true())
+_ENTRY_COUNT = select(func.count()).where(_IS_NEW_ENTRY)
 
 
 async def render_pull_page(
@@ -71,7 +74,10 @@ async def render_pull_page(
 ) -> str:
     since = since or UNIX_EPOCH
     parameters = {"viewer_id": user_id, "since": since, "page_size": PAGE_SIZE}
-    summaries = (await session.execute(_PAGE_SUMMARY_BY_TABLE, parameters)).all()
+    connection = await session.connection()
+    rows = (await connection.execute(_EPOCH_AND_PAGE_SUMMARIES, parameters)).all()
+    database_epoch = rows[0].database_epoch
+    summaries = [row for row in rows if row.table_name is not None]
     cursor = max((summary.last_changed_at for summary in summaries), default=since)
     changed_table_names = {summary.table_name for summary in summaries}
 
@@ -82,9 +88,11 @@ async def render_pull_page(
             json_array = await _render_rows(session, table, parameters | {"cursor": cursor}, now)
         json_members.append(f'"{table.name}":{json_array}')
 
-    # Counted last, to include the entries that a concurrent write has moved out of this page.
-    result = await session.execute(_EPOCH_AND_ENTRY_COUNT, parameters | {"since": cursor})
-    database_epoch, remaining_count = result.one()
+    remaining_count = 0
+    if summaries:
+        # Counted last, to include the entries that a concurrent write has moved out of this page.
+        result = await connection.execute(_ENTRY_COUNT, parameters | {"since": cursor})
+        remaining_count = result.scalar_one()
     metadata = PullMetadata(
         cursor=cursor.astimezone(UTC).strftime("%Y-%m-%dT%H:%M:%S.%fZ"),
         has_more=remaining_count > 0,

@@ -1,9 +1,10 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
+from functools import cache
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Uuid, literal, select
+from sqlalchemy import ARRAY, Executable, Uuid, any_, bindparam, select
 
 from daybranch.database import build_id_filter
 from daybranch.sync.models import SyncedModel, SyncIndexEntry
@@ -51,9 +52,8 @@ class RowCache:
         if not lookups:
             return
         rows = await self._session.execute(
-            select(model, model.build_visibility_check(literal(self._user_id, Uuid)))
-            .where(build_id_filter(model.id, lookups))
-            .execution_options(autoflush=False)
+            _select_rows_with_visibility(model),
+            {"row_ids": list(lookups), "viewer_id": self._user_id},
         )
         for row, is_visible in rows:
             lookups[row.id] = RowLookup(
@@ -75,3 +75,12 @@ class RowCache:
             .execution_options(autoflush=False)
         )
         return [row_id for row_id, user_id in entries if user_id == self._user_id]
+
+
+@cache
+def _select_rows_with_visibility(model: type[SyncedModel]) -> Executable:
+    return (
+        select(model, model.build_visibility_check(bindparam("viewer_id", type_=Uuid)))
+        .where(model.id == any_(bindparam("row_ids", type_=ARRAY(Uuid))))
+        .execution_options(autoflush=False)
+    )
