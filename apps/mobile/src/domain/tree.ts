@@ -1,5 +1,3 @@
-import { forEachRight } from "es-toolkit";
-
 import type { RowMap } from "./rows";
 
 export type TreeRow = {
@@ -18,6 +16,9 @@ export type TreeNode<Value> = {
   /** The node's index in `Tree.nodes`. Its descendants follow it there without a gap. */
   index: number;
   descendantCount: number;
+  /** Copied from `row`, like `isDeleted`, so that `buildTree` reads each row in one pass only. */
+  sortOrder: number;
+  isDeleted: boolean;
 };
 
 /** The active rows of a table. `rows` and `nodes` are in depth-first order. */
@@ -39,33 +40,47 @@ export function buildTree<Value extends TreeRow>(
   rows: RowMap<Value>,
   orphanPolicy: OrphanPolicy,
 ): Tree<Value> {
+  const nodesById = createLinkedNodes(rows);
+  const roots = attachChildren(nodesById, orphanPolicy);
+  const nodes = indexDepthFirst(roots);
+  nodesById.forEach((node, id) => {
+    if (nodes[node.index] !== node) {
+      nodesById.delete(id);
+    }
+  });
+  return { rows: nodes.map((node) => node.row), nodes, roots, nodesById };
+}
+
+/** Returns a node for each of `rows`, by id, with its `parent` set and without cycles. */
+function createLinkedNodes<Value extends TreeRow>(
+  rows: RowMap<Value>,
+): Map<string, TreeNode<Value>> {
   const nodesById = new Map<string, TreeNode<Value>>();
+  const forwardReferences: { node: TreeNode<Value>; parentId: string }[] = [];
   rows.forEach((row, id) => {
-    nodesById.set(id, {
+    const { parentId } = row;
+    const node: TreeNode<Value> = {
       row,
-      parent: null,
+      parent: parentId === null ? null : (nodesById.get(parentId) ?? null),
       children: NO_CHILDREN,
       depth: 0,
       index: -1,
       descendantCount: 0,
-    });
-  });
-  const allNodes = Array.from(nodesById.values());
-  allNodes.forEach((node) => {
-    if (node.row.parentId !== null) {
-      node.parent = nodesById.get(node.row.parentId) ?? null;
+      sortOrder: row.sortOrder,
+      isDeleted: row.deletedAt !== null,
+    };
+    nodesById.set(id, node);
+    if (parentId !== null && !node.parent) {
+      forwardReferences.push({ node, parentId });
     }
   });
-  breakCycles(allNodes);
 
-  const roots = attachChildren(allNodes, orphanPolicy);
-  const nodes = indexDepthFirst(roots);
-  allNodes.forEach((node) => {
-    if (nodes[node.index] !== node) {
-      nodesById.delete(node.row.id);
-    }
+  forwardReferences.forEach(({ node, parentId }) => {
+    node.parent = nodesById.get(parentId) ?? null;
   });
-  return { rows: nodes.map((node) => node.row), nodes, roots, nodesById };
+  // Every cycle has a row whose parent does not precede it in `rows`.
+  breakCycles(forwardReferences.map(({ node }) => node));
+  return nodesById;
 }
 
 /**
@@ -88,16 +103,16 @@ function breakCycles<Value>(nodes: TreeNode<Value>[]): void {
 }
 
 /** Adds each active node to the children of its parent, and returns the nodes without a parent. */
-function attachChildren<Value extends TreeRow>(
-  nodes: TreeNode<Value>[],
+function attachChildren<Value>(
+  nodesById: ReadonlyMap<string, TreeNode<Value>>,
   orphanPolicy: OrphanPolicy,
 ): TreeNode<Value>[] {
   const roots: TreeNode<Value>[] = [];
-  nodes.forEach((node) => {
-    if (node.row.deletedAt !== null) {
+  nodesById.forEach((node) => {
+    if (node.isDeleted) {
       return;
     }
-    while (orphanPolicy === "promote" && node.parent?.row.deletedAt) {
+    while (orphanPolicy === "promote" && node.parent?.isDeleted) {
       node.parent = node.parent.parent;
     }
     const { parent } = node;
@@ -115,7 +130,7 @@ function attachChildren<Value extends TreeRow>(
 /** Sorts all siblings, fills in each node's position fields and returns the nodes in order. */
 function indexDepthFirst<Value extends TreeRow>(roots: TreeNode<Value>[]): TreeNode<Value>[] {
   const nodes: TreeNode<Value>[] = [];
-  const stack = roots.sort(compareSiblings).slice().reverse();
+  const stack: (TreeNode<Value> | undefined)[] = roots.sort(compareSiblings).slice().reverse();
   for (let node = stack.pop(); node; node = stack.pop()) {
     const { parent, children } = node;
     node.index = nodes.length;
@@ -124,20 +139,21 @@ function indexDepthFirst<Value extends TreeRow>(roots: TreeNode<Value>[]): TreeN
     if (children.length > 1) {
       children.sort(compareSiblings);
     }
-    if (children.length > 0) {
-      forEachRight(children, (child) => stack.push(child));
+    for (let childIndex = children.length - 1; childIndex >= 0; childIndex -= 1) {
+      stack.push(children[childIndex]);
     }
   }
-  forEachRight(nodes, ({ parent, descendantCount }) => {
-    if (parent) {
-      parent.descendantCount += descendantCount + 1;
+  for (let index = nodes.length - 1; index >= 0; index -= 1) {
+    const node = nodes[index];
+    if (node?.parent) {
+      node.parent.descendantCount += node.descendantCount + 1;
     }
-  });
+  }
   return nodes;
 }
 
 function compareSiblings(first: TreeNode<TreeRow>, second: TreeNode<TreeRow>): number {
-  return first.row.sortOrder - second.row.sortOrder || (first.row.id < second.row.id ? -1 : 1);
+  return first.sortOrder - second.sortOrder || (first.row.id < second.row.id ? -1 : 1);
 }
 
 /** Resolves a reference to a row of `tree`. */

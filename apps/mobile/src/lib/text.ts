@@ -13,14 +13,20 @@ export function splitQuery(query: string): string[] {
   return foldText(query).split(/\s+/).filter(Boolean);
 }
 
+/** Uses an index, because without a JIT a callback or an iterator costs more than the search. */
+export function includesEveryWord(foldedText: string, words: readonly string[]): boolean {
+  let index = 0;
+  while (index < words.length && foldedText.includes(words[index] ?? "")) {
+    index += 1;
+  }
+  return index === words.length;
+}
+
 /** Returns a test for whether a name holds every word of `query`, ignoring case and accents. */
 export function createNameMatcher(query: string): (name: string) => boolean {
   const words = splitQuery(query);
   if (words.length === 0) {
     return () => true;
   }
-  return (name) => {
-    const foldedName = foldText(name);
-    return words.every((word) => foldedName.includes(word));
-  };
+  return (name) => includesEveryWord(foldText(name), words);
 }

@@ -2,23 +2,24 @@ import { weakMapMemoize } from "reselect";
 
 import type { DiaryEntry, RowMap, Task } from "@/domain/rows";
 import { getTaskTree } from "@/domain/tasks/task-tree";
-import { listSubtree } from "@/domain/tree";
+import { listSubtree, type Tree } from "@/domain/tree";
 
 import { getEntryMinutes } from "./entries";
 
-/** Returns, by task id, the task's `field` or else that of its nearest ancestor that has one. */
-export const getInheritedIds = weakMapMemoize(
-  (tasks: RowMap<Task>, field: "contextId" | "contactId"): ReadonlyMap<string, string> => {
-    const inheritedIds = new Map<string, string>();
-    for (const { row, parent } of getTaskTree(tasks).nodes) {
-      const inheritedId = row[field] ?? (parent && inheritedIds.get(parent.row.id));
-      if (inheritedId) {
-        inheritedIds.set(row.id, inheritedId);
-      }
+/** Returns the `field` of the task `taskId`, or else that of its nearest ancestor that has one. */
+export function findInheritedId(
+  tree: Tree<Task>,
+  taskId: string | null,
+  field: "contextId" | "contactId",
+): string | null {
+  for (let node = taskId ? tree.nodesById.get(taskId) : null; node; node = node.parent) {
+    const rowId = node.row[field];
+    if (rowId !== null) {
+      return rowId;
     }
-    return inheritedIds;
-  },
-);
+  }
+  return null;
+}
 
 /** Returns all the time logged for `taskId` and its subtasks. */
 export const getTaskLoggedMinutes = weakMapMemoize(

@@ -5,7 +5,7 @@ import { getTaskTree } from "@/domain/tasks/task-tree";
 import type { TreeNode } from "@/domain/tree";
 
 import { getEntryTaskTitle } from "./entries";
-import { getInheritedIds } from "./logged-time";
+import { findInheritedId } from "./logged-time";
 import type { LoggedPeriod } from "./period";
 
 /** The minutes of one group. `group` is null for the time that belongs to none. */
@@ -105,12 +105,14 @@ export function flattenTaskTotals(
 
 function sumByRow<Group extends Context | Contact>(
   period: LoggedPeriod,
-  rowIdsByTaskId: ReadonlyMap<string, string>,
+  tasks: RowMap<Task>,
+  field: "contextId" | "contactId",
   rows: RowMap<Group>,
 ): GroupTotal<Group>[] {
+  const tree = getTaskTree(tasks);
   const minutesByRow = new Map<Group | null, number>();
   for (const { entry, minutes } of period.intervals) {
-    const row = findActiveRow(rows, entry.taskId && rowIdsByTaskId.get(entry.taskId));
+    const row = findActiveRow(rows, findInheritedId(tree, entry.taskId, field));
     addMinutes(minutesByRow, row ?? null, minutes);
   }
   return listGroupTotals(minutesByRow);
@@ -118,12 +120,12 @@ function sumByRow<Group extends Context | Contact>(
 
 export const getContextTotals = weakMapMemoize(
   (period: LoggedPeriod, tasks: RowMap<Task>, contexts: RowMap<Context>) =>
-    sumByRow(period, getInheritedIds(tasks, "contextId"), contexts),
+    sumByRow(period, tasks, "contextId", contexts),
 );
 
 export const getContactTotals = weakMapMemoize(
   (period: LoggedPeriod, tasks: RowMap<Task>, contacts: RowMap<Contact>) =>
-    sumByRow(period, getInheritedIds(tasks, "contactId"), contacts),
+    sumByRow(period, tasks, "contactId", contacts),
 );
 
 export const getRatingTotals = weakMapMemoize((period: LoggedPeriod): GroupTotal<number>[] => {

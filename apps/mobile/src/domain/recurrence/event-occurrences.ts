@@ -74,7 +74,8 @@ export function expandEventOccurrences(event: CalendarEvent, range: TimeRange): 
         ? firstOccurrence.startMs
         : convertFromWallClockMs(wallClockMs, timeZone);
     const occurrence = { startMs, endMs: startMs + durationMs };
-    if (intersectsRange(occurrence, range) && !excludedDates.has(getUtcDate(wallClockMs))) {
+    const isExcluded = excludedDates.size > 0 && excludedDates.has(getUtcDate(wallClockMs));
+    if (intersectsRange(occurrence, range) && !isExcluded) {
       occurrences.push(occurrence);
     }
   }

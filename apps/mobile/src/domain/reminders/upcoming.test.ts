@@ -117,6 +117,22 @@ describe("an event's reminder", () => {
     expect(listTimes(context)).toEqual(["2027-11-04T08:00"]);
   });
 
+  test("is still pending after the stored start of an all-day event", () => {
+    const holiday = buildEvent({
+      start: "2027-03-01T00:00:00.000Z",
+      end: "2027-03-02T00:00:00.000Z",
+      allDay: true,
+      reminderMinutesBefore: 0,
+    });
+    const context = buildActionContext({
+      events: [holiday],
+      user: { timeZone: "Pacific/Honolulu" },
+    });
+    const nowMs = Date.parse("2027-03-01T18:00:00.000Z");
+
+    expect(listTimes({ ...context, nowMs })).toEqual(["2027-03-01T19:00"]);
+  });
+
   test("is omitted for a time block of a completed task", () => {
     const events = [buildEvent({ taskId: task.id, reminderAt: AFTERNOON })];
 

@@ -21,6 +21,9 @@ export const SNOOZE_MINUTES = 10;
 /** Series are expanded over the shortest of these periods that yields enough reminders. */
 const EXPANSION_DAY_COUNTS = [2, 14, 70, 370];
 
+/** The reminder of an all-day event is at most this long after its `start`, a UTC midnight. */
+const MAX_ORIGIN_DELAY_MS = 2 * MS_PER_DAY;
+
 /**
  * Returns the next reminders, soonest first. A repeating task has one, for its current occurrence,
  * and a repeating event has one for each occurrence.
@@ -34,9 +37,18 @@ export function listUpcomingReminders(
     return [];
   }
 
-  const tasks = Array.from(tables.tasks.values()).filter(hasReminder);
+  // Most rows are in the past, and comparing their strings avoids parsing them.
+  const earliestInstant = formatInstant(nowMs - MAX_ORIGIN_DELAY_MS);
+  const tasks = Array.from(tables.tasks.values()).filter(
+    (task) => (task.reminderAt ?? task.scheduledStart ?? "") > earliestInstant && hasReminder(task),
+  );
+  const events = Array.from(tables.events.values()).filter(
+    (event) =>
+      (event.recurrenceRule !== null || (event.reminderAt ?? event.start) > earliestInstant) &&
+      hasReminder(event),
+  );
   const [series, singleEvents] = partition(
-    Array.from(tables.events.values()).filter(hasReminder),
+    events,
     (event): boolean => event.recurrenceRule !== null && event.reminderAt === null,
   );
   const candidates = [

@@ -1,8 +1,8 @@
 import { weakMapMemoize } from "reselect";
 
 import type { DiaryEntry, RowMap, Task } from "@/domain/rows";
-import { isAssignedToOther } from "@/domain/tasks/permissions";
-import { listActiveTasks } from "@/domain/tasks/task-tree";
+import { isAssignedToOther, isDeclinedByUser } from "@/domain/tasks/permissions";
+import { getTaskTree } from "@/domain/tasks/task-tree";
 import { type CalendarDate, getDayRange, serializeTimeRange } from "@/lib/time";
 
 import type { WorkingDaySections } from "./working-day";
@@ -39,11 +39,13 @@ export const getDayProgress = weakMapMemoize(
 
     // A repeating task is never done, so only the diary records its completion.
     const loggedTaskIds = getCompletedTaskIds(diaryEntries, start, end);
-    const doneCount = listActiveTasks(tasks, userId).filter((task) =>
-      task.completedAt === null
+    const completedTasks = getTaskTree(tasks).rows.filter((task) => {
+      const { completedAt } = task;
+      return completedAt === null
         ? task.recurrenceRule !== null && loggedTaskIds.has(task.id)
-        : task.completedAt >= start && task.completedAt < end && !isAssignedToOther(task, userId),
-    ).length;
+        : completedAt >= start && completedAt < end && !isAssignedToOther(task, userId);
+    });
+    const doneCount = completedTasks.filter((task) => !isDeclinedByUser(task, userId)).length;
 
     const plannedTasks = [...sections.overdue, ...sections.due, ...sections.scheduled];
     const openCount = plannedTasks.filter((task) => task.status !== "done").length;

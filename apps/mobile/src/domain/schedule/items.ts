@@ -4,11 +4,11 @@ import type { FilterMatcher } from "@/domain/filters";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
 import type { CalendarEvent, RowMap, Task } from "@/domain/rows";
 import { isDeclinedByUser, isTaskOwner } from "@/domain/tasks/permissions";
-import { findActiveTask, listActiveTasks } from "@/domain/tasks/task-tree";
+import { findActiveTask, getTaskTree } from "@/domain/tasks/task-tree";
 import {
   type CalendarDate,
-  getUtcDate,
   getUtcMidnightMs,
+  listDates,
   MS_PER_DAY,
   parseTimeRange,
   serializeTimeRange,
@@ -68,9 +68,32 @@ export function getOwnTaskRange(task: Task, userId: string): TimeRange | null {
     : null;
 }
 
-const listScheduledTasks = weakMapMemoize((tasks: RowMap<Task>, userId: string): readonly Task[] =>
-  listActiveTasks(tasks, userId).filter((task) => task.scheduledStart !== null),
-);
+type DatedTasks = {
+  scheduledTasks: { task: Task; start: string; end: string }[];
+  tasksByDueDate: Map<CalendarDate, Task[]>;
+};
+
+/** Indexes the tasks in one pass, which every range then shares. The lists are in manual order. */
+const indexDatedTasks = weakMapMemoize((tasks: RowMap<Task>): DatedTasks => {
+  const scheduledTasks: DatedTasks["scheduledTasks"] = [];
+  const tasksByDueDate = new Map<CalendarDate, Task[]>();
+  getTaskTree(tasks).rows.forEach((task) => {
+    const { scheduledStart, dueDate } = task;
+    if (scheduledStart !== null && task.scheduledEnd !== null) {
+      scheduledTasks.push({ task, start: scheduledStart, end: task.scheduledEnd });
+    }
+    if (dueDate === null) {
+      return;
+    }
+    const dueTasks = tasksByDueDate.get(dueDate);
+    if (dueTasks) {
+      dueTasks.push(task);
+    } else {
+      tasksByDueDate.set(dueDate, [task]);
+    }
+  });
+  return { scheduledTasks, tasksByDueDate };
+});
 
 /** Returns the task blocks and timed event occurrences that intersect `range`, in start order. */
 export function listTimedItems(
@@ -81,9 +104,11 @@ export function listTimedItems(
 ): ScheduleItem[] {
   const { start, end } = serializeTimeRange(range);
   const items = listEventItems(tasks, events, userId, { ...range, isAllDay: false });
-  for (const task of listScheduledTasks(tasks, userId)) {
-    const isInRange = (task.scheduledEnd ?? start) > start && (task.scheduledStart ?? end) < end;
-    const taskRange = isInRange ? getOwnTaskRange(task, userId) : null;
+  const tasksInRange = indexDatedTasks(tasks).scheduledTasks.filter(
+    (block) => block.end > start && block.start < end,
+  );
+  for (const { task } of tasksInRange) {
+    const taskRange = getOwnTaskRange(task, userId);
     if (taskRange) {
       const { id: key, title } = task;
       items.push({ key, title, task, event: null, isAllDay: false, ...taskRange });
@@ -96,15 +121,15 @@ export function listTimedItems(
 export const getLatestPersonalBlocks = weakMapMemoize(
   (events: RowMap<CalendarEvent>): ReadonlyMap<string, CalendarEvent> => {
     const latestBlocks = new Map<string, CalendarEvent>();
-    for (const event of events.values()) {
+    events.forEach((event) => {
       if (event.taskId === null || event.allDay || event.deletedAt !== null) {
-        continue;
+        return;
       }
       const latestBlock = latestBlocks.get(event.taskId);
       if (!latestBlock || latestBlock.end < event.end) {
         latestBlocks.set(event.taskId, event);
       }
-    }
+    });
     return latestBlocks;
   },
 );
@@ -133,17 +158,17 @@ export function listAllDayItems(
 ): ScheduleItem[] {
   const rangeStartMs = getUtcMidnightMs(startDate);
   const range = { startMs: rangeStartMs, endMs: rangeStartMs + dayCount * MS_PER_DAY };
-  const endDate = getUtcDate(range.endMs);
   const items = listEventItems(tasks, events, userId, { ...range, isAllDay: true });
   items.sort(compareItems);
-  for (const task of listActiveTasks(tasks, userId)) {
-    if (task.dueDate === null || task.dueDate < startDate || task.dueDate >= endDate) {
-      continue;
-    }
-    const { id: key, title } = task;
-    const startMs = getUtcMidnightMs(task.dueDate);
+  const { tasksByDueDate } = indexDatedTasks(tasks);
+  for (const date of listDates(startDate, dayCount)) {
+    const startMs = getUtcMidnightMs(date);
     const endMs = startMs + MS_PER_DAY;
-    items.push({ key, title, task, event: null, isAllDay: true, startMs, endMs });
+    const dueTasks = tasksByDueDate.get(date) ?? [];
+    for (const task of dueTasks.filter((dueTask) => !isDeclinedByUser(dueTask, userId))) {
+      const { id: key, title } = task;
+      items.push({ key, title, task, event: null, isAllDay: true, startMs, endMs });
+    }
   }
   return items;
 }

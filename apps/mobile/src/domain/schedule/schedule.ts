@@ -41,7 +41,7 @@ export const getSchedule = weakMapMemoize(
     for (const item of listTimedItems(tasks, events, userId, range)) {
       for (const segment of splitRangeByDay(item, timeZone, startDate, dayCount)) {
         const day = days[segment.dayIndex];
-        day?.blocks.push({ ...segment, item, key: `${item.key}/${day.date}` });
+        day?.blocks.push(Object.assign(segment, { item, key: `${item.key}/${day.date}` }));
       }
     }
 

@@ -1,5 +1,5 @@
 import type { CalendarEvent, Contact, DiaryEntry, StoredFile, Task } from "@/domain/rows";
-import { foldText, splitQuery } from "@/lib/text";
+import { foldText, includesEveryWord, splitQuery } from "@/lib/text";
 
 type RowFilter<Value> = (rows: readonly Value[], query: string) => Value[];
 
@@ -17,11 +17,11 @@ function createRowFilter<Value extends { deletedAt: string | null }>(
   }
 
   return (rows, query) => {
-    let matches = rows.slice();
-    for (const word of splitQuery(query)) {
-      matches = matches.filter((row) => (foldedTexts.get(row) ?? foldRow(row)).includes(word));
+    const words = splitQuery(query);
+    if (words.length === 0) {
+      return rows.slice();
     }
-    return matches;
+    return rows.filter((row) => includesEveryWord(foldedTexts.get(row) ?? foldRow(row), words));
   };
 }
 

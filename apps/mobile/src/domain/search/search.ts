@@ -1,9 +1,10 @@
-import { forEachRight, partition } from "es-toolkit";
+import { forEachRight } from "es-toolkit";
 
 import { listSortedContacts } from "@/domain/contacts/contact-list";
 import { listRecentFiles } from "@/domain/files/file-list";
-import type { Row, Tables } from "@/domain/rows";
-import { listActiveTasks } from "@/domain/tasks/task-tree";
+import type { Row, RowMap, Tables, Task } from "@/domain/rows";
+import { isDeclinedByUser } from "@/domain/tasks/permissions";
+import { getTaskTree } from "@/domain/tasks/task-tree";
 
 import {
   filterContacts,
@@ -33,10 +34,8 @@ export function searchTables(
   tables: Pick<Tables, SearchedTableName | "fileVersions">,
   { userId, query, limit }: SearchRequest,
 ): SearchResults {
-  const tasks = filterTasks(listActiveTasks(tables.tasks, userId), query);
-  const [doneTasks, openTasks] = partition(tasks, (task) => task.status === "done");
   return {
-    tasks: selectFirst(openTasks.concat(doneTasks), limit),
+    tasks: selectFirst(searchTasks(tables.tasks, userId, query), limit),
     contacts: selectFirst(filterContacts(listSortedContacts(tables.contacts), query), limit),
     files: selectFirst(
       filterFiles(listRecentFiles(tables.files, tables.fileVersions), query),
@@ -48,6 +47,19 @@ export function searchTables(
       limit,
     ),
   };
+}
+
+function searchTasks(tasks: RowMap<Task>, userId: string, query: string): Task[] {
+  const openTasks: Task[] = [];
+  const doneTasks: Task[] = [];
+  filterTasks(getTaskTree(tasks).rows, query).forEach((task) => {
+    if (task.status === "done") {
+      doneTasks.push(task);
+    } else if (!isDeclinedByUser(task, userId)) {
+      openTasks.push(task);
+    }
+  });
+  return openTasks.concat(doneTasks);
 }
 
 function selectFirst<Value>(rows: Value[], limit: number): Matches<Value> {

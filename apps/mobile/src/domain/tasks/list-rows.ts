@@ -11,8 +11,8 @@ import type { Tree } from "@/domain/tree";
 import type { CalendarDate } from "@/lib/time";
 
 import { type GtdList, listGtdTasks } from "./gtd-lists";
-import { isTaskOwner } from "./permissions";
-import { getTaskTree, listActiveTasks } from "./task-tree";
+import { isDeclinedByUser, isTaskOwner } from "./permissions";
+import { getTaskTree } from "./task-tree";
 
 export const TASK_VIEWS = ["tree", "flat"] as const;
 export type TaskView = (typeof TASK_VIEWS)[number];
@@ -55,16 +55,17 @@ export type TaskListRow = {
 };
 
 type ListTables = Pick<Tables, "tasks" | "contexts" | "contacts">;
+type TaskMatcher = (task: Task) => boolean;
 
 /** Returns the rows of the Tasks screen. */
 export function listTaskRows(tables: ListTables, query: TaskListQuery): TaskListRow[] {
-  const { matchesTask } = getFilterMatcher(query.filter, tables.contexts);
-  const matches = listCandidates(tables, query).filter(matchesTask);
+  const tree = getTaskTree(tables.tasks);
+  const matchesQuery = createQueryMatcher(tables, query);
   if (query.view === "tree") {
-    return buildTreeRows(getTaskTree(tables.tasks), matches, query);
+    return buildTreeRows(tree, matchesQuery, query);
   }
 
-  return sortTasks(matches, query.sort).map((task) => ({
+  return sortTasks(tree.rows.filter(matchesQuery), query.sort).map((task) => ({
     taskId: task.id,
     depth: 0,
     isMatch: true,
@@ -88,18 +89,22 @@ export function areRowsEqual(first: TaskListRow[], second: TaskListRow[]): boole
   );
 }
 
-function listCandidates(
+function createQueryMatcher(
   { tasks, contexts, contacts }: ListTables,
-  { userId, today, status, gtdList, recentlyCompletedIds }: TaskListQuery,
-): readonly Task[] {
+  { userId, today, filter, status, gtdList, recentlyCompletedIds }: TaskListQuery,
+): TaskMatcher {
+  const { matchesTask } = getFilterMatcher(filter, contexts);
   if (gtdList !== null) {
     const listedTasks = markAsOpen(tasks, recentlyCompletedIds);
-    return listGtdTasks(listedTasks, contexts, contacts, userId, today, gtdList);
+    const gtdTasks = listGtdTasks(listedTasks, contexts, contacts, userId, today, gtdList);
+    const matchingIds = new Set(gtdTasks.filter(matchesTask).map((task) => task.id));
+    return (task) => matchingIds.has(task.id);
   }
-  return listActiveTasks(tasks, userId).filter(
-    (task) =>
-      matchesStatus(task, status) || (status === "open" && recentlyCompletedIds.has(task.id)),
-  );
+  const hasRetainedTasks = status === "open" && recentlyCompletedIds.size > 0;
+  return (task) =>
+    (matchesStatus(task, status) || (hasRetainedTasks && recentlyCompletedIds.has(task.id))) &&
+    matchesTask(task) &&
+    !isDeclinedByUser(task, userId);
 }
 
 function markAsOpen(tasks: RowMap<Task>, taskIds: ReadonlySet<string>): RowMap<Task> {
@@ -119,33 +124,40 @@ function markAsOpen(tasks: RowMap<Task>, taskIds: ReadonlySet<string>): RowMap<T
 /** Sorts after every date, so that undated tasks come last. */
 const NO_DUE_DATE = "none";
 
-const SORT_KEYS: Record<Exclude<TaskSort, "order">, (task: Task) => string> = {
-  dueDate: (task) => `${task.dueDate ?? NO_DUE_DATE} ${task.priority}`,
-  priority: (task) => `${task.priority} ${task.dueDate ?? NO_DUE_DATE}`,
-};
+const getDueDateKey = (task: Task): string => task.dueDate ?? NO_DUE_DATE;
+const getPriorityKey = (task: Task): string => String(task.priority);
 
-/** Many tasks share a key, so only the distinct keys are compared. Ties stay in manual order. */
+/** Sorts by the secondary key, then by the primary one. Ties stay in manual order. */
 function sortTasks(tasks: Task[], sort: TaskSort): Task[] {
-  if (sort === "order") {
-    return tasks;
+  switch (sort) {
+    case "order":
+      return tasks;
+    case "dueDate":
+      return sortByKey(sortByKey(tasks, getPriorityKey), getDueDateKey);
+    case "priority":
+      return sortByKey(sortByKey(tasks, getDueDateKey), getPriorityKey);
   }
-  const tasksByKey = groupBy(tasks, SORT_KEYS[sort]);
-  return Object.keys(tasksByKey)
-    .sort()
-    .flatMap((key) => tasksByKey[key] ?? []);
 }
 
-/** `matches` must be in the order of `tree`, so that one pass pairs them with their nodes. */
-function buildTreeRows(tree: Tree<Task>, matches: Task[], query: TaskListQuery): TaskListRow[] {
-  const isMatchByIndex = new Array<boolean>(tree.nodes.length).fill(false);
-  const isAncestorByIndex = isMatchByIndex.slice();
-  let matchIndex = 0;
-  tree.nodes.forEach(({ row, parent, index }) => {
-    if (row.id !== matches[matchIndex]?.id) {
-      return;
-    }
-    matchIndex += 1;
-    isMatchByIndex[index] = true;
+/** A stable sort. Many tasks share a key, so only the distinct keys are compared. */
+function sortByKey(tasks: Task[], getKey: (task: Task) => string): Task[] {
+  const tasksByKey = groupBy(tasks, getKey);
+  const groups = Object.keys(tasksByKey)
+    .sort()
+    .map((key) => tasksByKey[key] ?? []);
+  // `concat` copies whole arrays, while `flat` visits each element.
+  return new Array<Task>().concat(...groups);
+}
+
+function buildTreeRows(
+  tree: Tree<Task>,
+  matchesQuery: TaskMatcher,
+  query: TaskListQuery,
+): TaskListRow[] {
+  const isMatchByIndex = tree.rows.map(matchesQuery);
+  const isAncestorByIndex = new Array<boolean>(tree.nodes.length).fill(false);
+  isMatchByIndex.forEach((isMatch, index) => {
+    const parent = isMatch ? tree.nodes[index]?.parent : null;
     for (let node = parent; node && !isAncestorByIndex[node.index]; node = node.parent) {
       isAncestorByIndex[node.index] = true;
     }

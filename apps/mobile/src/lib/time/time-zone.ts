@@ -15,6 +15,9 @@ export function convertToWallClockMs(instantMs: number, timeZone: string): numbe
 export function convertFromWallClockMs(wallClockMs: number, timeZone: string): number {
   const offsetBeforeMs = getUtcOffsetMs(wallClockMs - MS_PER_DAY, timeZone);
   const offsetAfterMs = getUtcOffsetMs(wallClockMs + MS_PER_DAY, timeZone);
+  if (offsetBeforeMs === offsetAfterMs) {
+    return wallClockMs - offsetBeforeMs;
+  }
   const validOffsetMs = [offsetBeforeMs, offsetAfterMs].find(
     (offsetMs) => getUtcOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs,
   );

@@ -2,7 +2,7 @@ import { round, sortBy } from "es-toolkit";
 
 import { findRatingAppearance } from "@/components/diary/entry-appearance";
 import { getEntryTaskTitle } from "@/domain/diary/entries";
-import { getInheritedIds } from "@/domain/diary/logged-time";
+import { findInheritedId } from "@/domain/diary/logged-time";
 import type { LoggedInterval, LoggedPeriod } from "@/domain/diary/period";
 import { findActiveRow, type Tables } from "@/domain/rows";
 import { getTaskTree } from "@/domain/tasks/task-tree";
@@ -36,13 +36,12 @@ export function buildReportCsv(
   timeZone: string,
   translate: Translate,
 ): string {
-  const contextIds = getInheritedIds(tasks, "contextId");
-  const contactIds = getInheritedIds(tasks, "contactId");
+  const tree = getTaskTree(tasks);
 
   function buildRow({ entry, startMs, endMs, minutes }: LoggedInterval): (string | number)[] {
     const taskId = entry.taskId ?? "";
     const taskTitle = getEntryTaskTitle(entry, tasks) ?? "";
-    const [topLevelTask] = listAncestors(getTaskTree(tasks), taskId);
+    const [topLevelTask] = listAncestors(tree, taskId);
     const rating = findRatingAppearance(entry.rating);
     return [
       formatWallClock(startMs, timeZone),
@@ -51,8 +50,8 @@ export function buildReportCsv(
       round(minutes),
       taskTitle,
       topLevelTask?.title ?? taskTitle,
-      findActiveRow(contexts, contextIds.get(taskId))?.name ?? "",
-      findActiveRow(contacts, contactIds.get(taskId))?.name ?? "",
+      findActiveRow(contexts, findInheritedId(tree, taskId, "contextId"))?.name ?? "",
+      findActiveRow(contacts, findInheritedId(tree, taskId, "contactId"))?.name ?? "",
       rating ? translate(rating.labelKey) : "",
       translate(`diary.source.${entry.source}`),
       entry.note,
