@@ -1,16 +1,38 @@
+from unittest.mock import patch
+
+import asyncpg
+import pytest
 from sqlalchemy import func, select
 
-from daybranch.database import create_database_engine, create_session_factory
+from daybranch.database import create_database_engine
 
 
-async def test_a_connection_is_transactional_again_after_autocommit(database_url):
+@pytest.fixture
+async def engine(database_url):
     engine = create_database_engine(database_url)
-    autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
-    async with create_session_factory(autocommit_engine)() as session:
-        await session.execute(select(1))
-
-    async with create_session_factory(engine)() as session:
-        transaction_ids = {await session.scalar(select(func.txid_current())) for _ in range(2)}
+    yield engine
     await engine.dispose()
 
+
+async def test_a_connection_is_transactional_again_after_autocommit(engine):
+    async with engine.execution_options(isolation_level="AUTOCOMMIT").connect() as connection:
+        await connection.execute(select(1))
+
+    async with engine.connect() as connection:
+        transaction_ids = {await connection.scalar(select(func.txid_current())) for _ in range(2)}
+
     assert len(transaction_ids) == 1
+
+
+async def test_a_connection_that_fails_its_ping_is_replaced(engine):
+    # Without BEGIN and ROLLBACK, only the pings call `asyncpg.Connection.execute`.
+    engine = engine.execution_options(isolation_level="AUTOCOMMIT")
+    with patch("daybranch.connection_check.PING_INTERVAL_SECONDS", 0):
+        async with engine.connect() as connection:
+            first_pid = await connection.scalar(select(func.pg_backend_pid()))
+
+    with patch.object(asyncpg.Connection, "execute", side_effect=[ConnectionResetError, None]):
+        async with engine.connect() as connection:
+            second_pid = await connection.scalar(select(func.pg_backend_pid()))
+
+    assert second_pid != first_pid
