@@ -1,18 +1,22 @@
 import type { Page } from "@playwright/test";
 
-/** Grants the permission, then loads `path`. */
+/** Grants the permission, records each notification that the browser shows, and loads `path`. */
 export async function openWithNotifications(page: Page, path: string) {
   await page.context().grantPermissions(["notifications"]);
+  await page.addInitScript(() => {
+    const { showNotification } = ServiceWorkerRegistration.prototype;
+    window.shownNotifications = [];
+    ServiceWorkerRegistration.prototype.showNotification = async function (title, options) {
+      await showNotification.call(this, title, options);
+      window.shownNotifications.push({ title, body: options.body });
+    };
+  });
   await page.goto(path);
 }
 
-/** Returns the notifications that the browser is showing. */
+/** Reads the record, so that polling does not race with the browser's own notification store. */
 export function listNotifications(page: Page) {
-  return page.evaluate(async () => {
-    const registration = await navigator.serviceWorker.getRegistration("/notification-worker/");
-    const notifications = (await registration?.getNotifications()) ?? [];
-    return notifications.map(({ title, body }) => ({ title, body }));
-  });
+  return page.evaluate(() => window.shownNotifications);
 }
 
 /** Sends the event of a press on the first notification, or on its button `action`. */

@@ -74,12 +74,20 @@ async function showNotification(notification: LocalNotification): Promise<void> 
   const options = { body, actions, tag: id, icon: "/favicon.ico", data: notification };
   const registration = await registerWorker();
   // Every open tab gets here. Only the one that takes the lock shows the notification.
-  void navigator.locks.request(`notification:${id}`, { ifAvailable: true }, async (lock) => {
-    if (!lock) {
-      return;
-    }
+  if (await tryAcquireLock(`notification:${id}`)) {
     await registration.showNotification(title, options);
-    await delay(LOCK_DURATION_MS);
+  }
+}
+
+/** Resolves to whether this tab got the lock `name`, which it then holds for LOCK_DURATION_MS. */
+function tryAcquireLock(name: string): Promise<boolean> {
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request(name, { ifAvailable: true }, async (lock) => {
+        resolve(lock !== null);
+        await delay(LOCK_DURATION_MS);
+      })
+      .catch(reject);
   });
 }
 
