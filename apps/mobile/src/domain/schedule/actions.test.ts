@@ -39,6 +39,12 @@ describe("the default reminder", () => {
     expect(runOnTask(scheduleAtTen, {}, data).task?.reminderMinutesBefore).toBe(10);
   });
 
+  test("is set on an assignee's personal block", () => {
+    const { events } = runOnTask(scheduleAtTen, ASSIGNED_TO_USER, data);
+
+    expect(events).toMatchObject([{ reminderMinutesBefore: 10 }]);
+  });
+
   test("is not set when a block moves", () => {
     const { task } = runOnTask(scheduleAtTen, { scheduledStart: START, scheduledEnd: END }, data);
 

@@ -34,7 +34,12 @@ export function addPersonalBlock(
   task: Task,
   range: TimeRange,
 ): RowChange[] {
-  return createEvent(context, { ...serializeTimeRange(range), title: task.title, taskId: task.id });
+  return createEvent(context, {
+    ...serializeTimeRange(range),
+    title: task.title,
+    taskId: task.id,
+    reminderMinutesBefore: context.user.defaultReminderMinutes,
+  });
 }
 
 /** An assignee may not edit the task's own times, and an owner may have kept only an added block. */
