@@ -1,10 +1,8 @@
-import { mapValues } from "es-toolkit";
-
-import { EMPTY_ROWS } from "@/data/store/server-rows";
+import { createTables, EMPTY_ROWS } from "@/data/store/server-rows";
 import { applyChanges } from "@/domain/apply-changes";
 import type { Action, ActionContext } from "@/domain/changes";
 import { getRowDefaults } from "@/domain/row-defaults";
-import type { Row, Schemas, TableName, Tables, Task, User } from "@/domain/rows";
+import type { Row, Schemas, TableName, Task, User } from "@/domain/rows";
 
 export const USER_ID = "user-1";
 /** Tuesday, 12 January 2027, 11:20 in the default user's time zone, which is UTC. */
@@ -148,10 +146,7 @@ export function buildTasks(count: number, overrides: Partial<Task> = {}) {
 export type TestData = Partial<Schemas["PulledRows"]> & { user?: Partial<User> };
 
 export function buildTables({ user, ...rows }: TestData = {}) {
-  return mapValues(
-    { ...EMPTY_ROWS, users: [buildUser(user)], ...rows },
-    (tableRows) => new Map(tableRows.map((row) => [row.id, row])),
-  ) as Tables;
+  return createTables({ ...EMPTY_ROWS, users: [buildUser(user)], ...rows });
 }
 
 export function buildActionContext(options: TestData & { nowMs?: number } = {}): ActionContext {

@@ -58,7 +58,7 @@ export class MemoryServer {
   constructor(data: TestData = {}) {
     const tables = buildTables(data);
     for (const table of TABLE_NAMES) {
-      tables[table].forEach((row) => this.storeRow(table, row.id, row));
+      tables[table].values().forEach((row) => this.storeRow(table, row.id, row));
     }
   }
 

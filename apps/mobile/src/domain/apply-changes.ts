@@ -5,7 +5,7 @@ import { formatInstant } from "@/lib/time";
 import type { ActionContext, CreatableTableName, RowChange } from "./changes";
 import { applyExclusions, type OccurrenceExclusions } from "./occurrence-exclusions";
 import { type ChangeAuthor, getRowDefaults } from "./row-defaults";
-import type { Row, TableName, Tables } from "./rows";
+import type { Row, RowMap, TableName, Tables } from "./rows";
 
 /** Returns `row` after `change`. Only a create can give a missing row a value. */
 export function applyChangeToRow(
@@ -40,14 +40,16 @@ export function applyChanges(context: ActionContext, changes: RowChange[]): Tabl
   const updatedAt = formatInstant(context.nowMs);
   let tables = context.tables;
   for (const [table, tableChanges] of Object.entries(groupBy(changes, (change) => change.table))) {
-    const rows = new Map<string, Row>(tables[table as TableName]);
+    const rows: RowMap<Row> = tables[table as TableName];
+    const changedRows = new Map<string, Row>();
     for (const change of tableChanges) {
-      const row = applyChangeToRow(rows.get(change.rowId), { ...change, updatedAt }, context.user);
+      const previous = changedRows.get(change.rowId) ?? rows.get(change.rowId);
+      const row = applyChangeToRow(previous, { ...change, updatedAt }, context.user);
       if (row) {
-        rows.set(row.id, row);
+        changedRows.set(row.id, row);
       }
     }
-    tables = { ...tables, [table]: rows };
+    tables = { ...tables, [table]: rows.withRows(Array.from(changedRows.values())) };
   }
   return tables;
 }

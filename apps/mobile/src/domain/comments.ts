@@ -2,15 +2,19 @@ import { sortBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
 import { type ActionContext, createRow, type RowChange } from "./changes";
-import { listActiveRows, type RowMap, type TaskComment } from "./rows";
+import { createRowIndex, listIndexedRows } from "./indexes/row-index";
+import type { RowMap, TaskComment } from "./rows";
+
+const indexCommentsByTask = createRowIndex<TaskComment>((comment) => comment.taskId);
+
+export function countTaskComments(comments: RowMap<TaskComment>, taskId: string): number {
+  return listIndexedRows(indexCommentsByTask(comments), taskId).length;
+}
 
 /** Returns the thread of `taskId`, oldest first. */
 export const listTaskComments = weakMapMemoize(
   (comments: RowMap<TaskComment>, taskId: string): TaskComment[] =>
-    sortBy(
-      listActiveRows(comments).filter((comment) => comment.taskId === taskId),
-      ["createdAt"],
-    ),
+    sortBy(listIndexedRows(indexCommentsByTask(comments), taskId), ["createdAt"]),
 );
 
 export function addComment(context: ActionContext, taskId: string, text: string): RowChange[] {

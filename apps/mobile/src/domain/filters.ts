@@ -60,13 +60,6 @@ export const getFilterMatcher = weakMapMemoize(
   },
 );
 
-export function matchesStatus(task: Task, status: StatusFilter): boolean {
-  if (status === "all") {
-    return true;
-  }
-  return status === "done" ? task.status === "done" : task.status !== "done";
-}
-
 type FilterDefaults = { contextId?: string; contactId?: string; contactRole?: ContactRole };
 
 /** Returns the fields that keep a task added under `filter` visible. */

@@ -4,6 +4,7 @@ import { weakMapMemoize } from "reselect";
 import { type CalendarDate, formatInstant, getDateInZone, getDayRange } from "@/lib/time";
 
 import { type ActionContext, type RowChange, updateRow } from "./changes";
+import { createRowSubset } from "./indexes/row-index";
 import type { Message, RowMap, User } from "./rows";
 
 /** A message's kind, or its topic where the kind is "other". */
@@ -49,16 +50,14 @@ export function isNotificationEnabled(message: Message, user: User): boolean {
   return setting === null || user[setting];
 }
 
-export const listUnreadMessages = weakMapMemoize((messages: RowMap<Message>): Message[] =>
-  Array.from(messages.values()).filter((message) => !message.read),
-);
+export const listUnreadMessages = createRowSubset<Message>((message) => !message.read);
 
 /** Returns the days in `timeZone` that have messages. Days and messages are newest first. */
 export const groupMessagesByDay = weakMapMemoize(
   (messages: RowMap<Message>, timeZone: string): MessageDay[] => {
     const days: MessageDay[] = [];
     let dayStart: string | null = null;
-    for (const message of orderBy(Array.from(messages.values()), ["createdAt", "id"], ["desc"])) {
+    for (const message of orderBy(messages.values(), ["createdAt", "id"], ["desc"])) {
       if (dayStart === null || message.createdAt < dayStart) {
         const date = getDateInZone(Date.parse(message.createdAt), timeZone);
         dayStart = formatInstant(getDayRange(date, timeZone).startMs);

@@ -1,12 +1,15 @@
 import type { components } from "@/api/schema.generated";
 
+import type { RowMap } from "./row-map";
+
+export type { RowMap };
+
 export type Schemas = components["schemas"];
 
 export type TableName = keyof Schemas["PulledRows"];
 export type Row<Name extends TableName = TableName> = Schemas["PulledRows"][Name][number];
 
-/** Rows by id. A map and its rows keep their identity until their content changes. */
-export type RowMap<Value> = ReadonlyMap<string, Value>;
+/** A table and its rows keep their identity until their content changes. */
 export type Tables = { readonly [Name in TableName]: RowMap<Row<Name>> };
 
 export type User = Row<"users">;
@@ -23,7 +26,7 @@ export type FileLink = Row<"fileLinks">;
 export type Team = Row<"teams">;
 export type TeamMember = Row<"teamMembers">;
 
-type SoftDeletable = { deletedAt: string | null };
+type SoftDeletable = { id: string; deletedAt: string | null };
 
 /** Resolves a reference. An id that is null, unknown or soft-deleted gives `undefined`. */
 export function findActiveRow<Value extends SoftDeletable>(
@@ -35,5 +38,5 @@ export function findActiveRow<Value extends SoftDeletable>(
 }
 
 export function listActiveRows<Value extends SoftDeletable>(rows: RowMap<Value>): Value[] {
-  return Array.from(rows.values()).filter((row) => row.deletedAt === null);
+  return rows.values().filter((row) => row.deletedAt === null);
 }

@@ -1,4 +1,11 @@
-import { isInSubtree, listChildren, listTopmostRows, type Tree, type TreeRow } from "./tree";
+import {
+  findNode,
+  isInSubtree,
+  listChildren,
+  listTopmostRows,
+  type Tree,
+  type TreeRow,
+} from "./tree";
 
 /** Allows 20 insertions at one position before the siblings are renumbered. */
 export const SORT_ORDER_GAP = 2 ** 20;
@@ -62,9 +69,9 @@ export function planMove(
   position: TreePosition,
 ): Placement[] {
   const movedIds = listTopmostRows(tree, rowIds).map((row) => row.id);
-  const { parentId } = position;
-  const isParentValid =
-    parentId === null ||
-    (tree.nodesById.has(parentId) && !movedIds.some((id) => isInSubtree(tree, parentId, id)));
+  const parent = findNode(tree, position.parentId);
+  const isParentValid = parent
+    ? !movedIds.some((movedId) => isInSubtree(tree, parent, findNode(tree, movedId)))
+    : position.parentId === null;
   return isParentValid && movedIds.length > 0 ? placeRows(tree, movedIds, position) : [];
 }

@@ -1,6 +1,6 @@
 import { createNameMatcher } from "@/lib/text";
 
-import { isInSubtree, type Tree, type TreeNode, type TreeRow } from "./tree";
+import { listSubtree, listTopmostRows, type Tree, type TreeNode, type TreeRow } from "./tree";
 
 type TreeSearch<Value> = {
   query: string;
@@ -15,8 +15,8 @@ export function searchTree<Value extends TreeRow>(
   { query, getName, excludedRootIds = [] }: TreeSearch<Value>,
 ): TreeNode<Value>[] {
   const matchesName = createNameMatcher(query);
-  return excludedRootIds.reduce(
-    (nodes, rootId) => nodes.filter(({ row }) => !isInSubtree(tree, row.id, rootId)),
-    tree.nodes.filter(({ row }) => matchesName(getName(row))),
+  const excludedRows = new Set(
+    listTopmostRows(tree, excludedRootIds).flatMap((root) => listSubtree(tree, root.id)),
   );
+  return tree.nodes.filter(({ row }) => matchesName(getName(row)) && !excludedRows.has(row));
 }

@@ -1,4 +1,4 @@
-import type { RowMap } from "./rows";
+import type { RowMap } from "./row-map";
 
 export type TreeRow = {
   id: string;
@@ -7,209 +7,216 @@ export type TreeRow = {
   deletedAt: string | null;
 };
 
+/** A node refers to no other node and not to its own index, so versions of a tree can share it. */
 export type TreeNode<Value> = {
   row: Value;
+  /** The slot of `row` in its table. */
+  slot: number;
   /** The displayed parent, which differs from `row.parentId` if that is missing or in a cycle. */
-  parent: TreeNode<Value> | null;
-  children: TreeNode<Value>[];
+  parentSlot: number | undefined;
   depth: number;
-  /** The node's index in `Tree.nodes`. Its descendants follow it there without a gap. */
-  index: number;
   descendantCount: number;
-  /** Copied from `row`, like `isDeleted`, so that `buildTree` reads each row in one pass only. */
-  sortOrder: number;
-  isDeleted: boolean;
 };
 
-/** The active rows of a table. `rows` and `nodes` are in depth-first order. */
-export type Tree<Value> = {
-  rows: readonly Value[];
+/** The active rows of a table. */
+export type Tree<Value extends TreeRow> = {
+  table: RowMap<Value>;
+  /** In depth-first order, so the descendants of a node follow it without a gap. */
   nodes: readonly TreeNode<Value>[];
-  roots: readonly TreeNode<Value>[];
-  nodesById: ReadonlyMap<string, TreeNode<Value>>;
+  /** The index in `nodes` of each slot's row; -1 for a row that is not in the tree. */
+  indexesBySlot: ArrayLike<number>;
 };
 
-/** Whether the descendants of a deleted row are omitted or move to the nearest active ancestor. */
-type OrphanPolicy = "omit" | "promote";
-
-/** Most nodes are leaves, so they share one array. */
-const NO_CHILDREN: never[] = [];
-
-/** Builds the tree of the active `rows`. A row with a missing parent or in a cycle is a root. */
-export function buildTree<Value extends TreeRow>(
-  rows: RowMap<Value>,
-  orphanPolicy: OrphanPolicy,
+export function createTree<Value extends TreeRow>(
+  table: RowMap<Value>,
+  nodes: readonly TreeNode<Value>[],
 ): Tree<Value> {
-  const nodesById = createLinkedNodes(rows);
-  const roots = attachChildren(nodesById, orphanPolicy);
-  const nodes = indexDepthFirst(roots);
-  nodesById.forEach((node, id) => {
-    if (nodes[node.index] !== node) {
-      nodesById.delete(id);
-    }
+  const indexesBySlot = new Int32Array(table.slotCount).fill(-1);
+  nodes.forEach((node, index) => {
+    indexesBySlot[node.slot] = index;
   });
-  return { rows: nodes.map((node) => node.row), nodes, roots, nodesById };
+  return { table, nodes, indexesBySlot };
 }
 
-/** Returns a node for each of `rows`, by id, with its `parent` set and without cycles. */
-function createLinkedNodes<Value extends TreeRow>(
-  rows: RowMap<Value>,
-): Map<string, TreeNode<Value>> {
-  const nodesById = new Map<string, TreeNode<Value>>();
-  const forwardReferences: { node: TreeNode<Value>; parentId: string }[] = [];
-  rows.forEach((row, id) => {
-    const { parentId } = row;
-    const node: TreeNode<Value> = {
-      row,
-      parent: parentId === null ? null : (nodesById.get(parentId) ?? null),
-      children: NO_CHILDREN,
-      depth: 0,
-      index: -1,
-      descendantCount: 0,
-      sortOrder: row.sortOrder,
-      isDeleted: row.deletedAt !== null,
-    };
-    nodesById.set(id, node);
-    if (parentId !== null && !node.parent) {
-      forwardReferences.push({ node, parentId });
-    }
-  });
-
-  forwardReferences.forEach(({ node, parentId }) => {
-    node.parent = nodesById.get(parentId) ?? null;
-  });
-  // Every cycle has a row whose parent does not precede it in `rows`.
-  breakCycles(forwardReferences.map(({ node }) => node));
-  return nodesById;
+export function compareSiblings(first: TreeRow, second: TreeRow): number {
+  return first.sortOrder - second.sortOrder || (first.id < second.id ? -1 : 1);
 }
 
-/**
- * Clears the parent of each node that is its own ancestor. Each upward traversal stores its id in
- * the `index` of the nodes that it visits first, so reaching that id again means a cycle.
- */
-function breakCycles<Value>(nodes: TreeNode<Value>[]): void {
-  nodes.forEach((startNode, traversalId) => {
-    let node: TreeNode<Value> | null = startNode;
-    while (node?.index === -1) {
-      node.index = traversalId;
-      node = node.parent;
-    }
-    while (node?.index === traversalId && node.parent) {
-      const parent: TreeNode<Value> = node.parent;
-      node.parent = null;
-      node = parent;
-    }
-  });
+function getSlotIndex(tree: Tree<TreeRow>, slot: number | undefined): number {
+  return slot === undefined ? -1 : (tree.indexesBySlot[slot] ?? -1);
 }
 
-/** Adds each active node to the children of its parent, and returns the nodes without a parent. */
-function attachChildren<Value>(
-  nodesById: ReadonlyMap<string, TreeNode<Value>>,
-  orphanPolicy: OrphanPolicy,
-): TreeNode<Value>[] {
-  const roots: TreeNode<Value>[] = [];
-  nodesById.forEach((node) => {
-    if (node.isDeleted) {
-      return;
-    }
-    while (orphanPolicy === "promote" && node.parent?.isDeleted) {
-      node.parent = node.parent.parent;
-    }
-    const { parent } = node;
-    if (!parent) {
-      roots.push(node);
-    } else if (parent.children === NO_CHILDREN) {
-      parent.children = [node];
-    } else {
-      parent.children.push(node);
-    }
-  });
-  return roots;
+/** Returns the index of `node` in `tree.nodes`. */
+export function getNodeIndex(tree: Tree<TreeRow>, node: TreeNode<TreeRow>): number {
+  return tree.indexesBySlot[node.slot] ?? -1;
 }
 
-/** Sorts all siblings, fills in each node's position fields and returns the nodes in order. */
-function indexDepthFirst<Value extends TreeRow>(roots: TreeNode<Value>[]): TreeNode<Value>[] {
-  const nodes: TreeNode<Value>[] = [];
-  const stack: (TreeNode<Value> | undefined)[] = roots.sort(compareSiblings).slice().reverse();
-  for (let node = stack.pop(); node; node = stack.pop()) {
-    const { parent, children } = node;
-    node.index = nodes.length;
-    node.depth = parent ? parent.depth + 1 : 0;
-    nodes.push(node);
-    if (children.length > 1) {
-      children.sort(compareSiblings);
-    }
-    for (let childIndex = children.length - 1; childIndex >= 0; childIndex -= 1) {
-      stack.push(children[childIndex]);
-    }
-  }
-  for (let index = nodes.length - 1; index >= 0; index -= 1) {
-    const node = nodes[index];
-    if (node?.parent) {
-      node.parent.descendantCount += node.descendantCount + 1;
-    }
-  }
-  return nodes;
+export function findNode<Value extends TreeRow>(
+  tree: Tree<Value>,
+  rowId: string | null | undefined,
+): TreeNode<Value> | undefined {
+  return rowId ? tree.nodes[getSlotIndex(tree, tree.table.getSlot(rowId))] : undefined;
 }
 
-function compareSiblings(first: TreeNode<TreeRow>, second: TreeNode<TreeRow>): number {
-  return first.sortOrder - second.sortOrder || (first.row.id < second.row.id ? -1 : 1);
+export function findParentNode<Value extends TreeRow>(
+  tree: Tree<Value>,
+  { parentSlot }: TreeNode<Value>,
+): TreeNode<Value> | undefined {
+  return parentSlot === undefined ? undefined : tree.nodes[getSlotIndex(tree, parentSlot)];
 }
 
 /** Resolves a reference to a row of `tree`. */
-export function findTreeRow<Value>(
+export function findTreeRow<Value extends TreeRow>(
   tree: Tree<Value>,
   rowId: string | null | undefined,
 ): Value | undefined {
-  return rowId ? tree.nodesById.get(rowId)?.row : undefined;
+  return findNode(tree, rowId)?.row;
+}
+
+/** Returns the displayed parent of `rowId`. */
+export function findParent<Value extends TreeRow>(
+  tree: Tree<Value>,
+  rowId: string,
+): Value | undefined {
+  const node = findNode(tree, rowId);
+  return node && findParentNode(tree, node)?.row;
+}
+
+/** Returns the nodes of those `rows` that are in `tree`, in depth-first order. */
+export function selectNodes<Value extends TreeRow>(
+  tree: Tree<Value>,
+  rows: readonly Value[],
+): TreeNode<Value>[] {
+  const indexes = rows.map((row) => getSlotIndex(tree, tree.table.getSlot(row.id)));
+  const nodes: TreeNode<Value>[] = [];
+  // A typed array sorts numbers natively, without a call for each comparison.
+  new Int32Array(indexes).sort().forEach((index) => {
+    const node = tree.nodes[index];
+    if (node) {
+      nodes.push(node);
+    }
+  });
+  return nodes;
+}
+
+/** Returns `nodes`, which are in depth-first order, with their ancestors inserted in that order. */
+export function includeAncestors<Value extends TreeRow>(
+  tree: Tree<Value>,
+  nodes: readonly TreeNode<Value>[],
+): TreeNode<Value>[] {
+  const includedNodes: TreeNode<Value>[] = [];
+  const missingAncestors: TreeNode<Value>[] = [];
+  let previousIndex = -1;
+  nodes.forEach((node) => {
+    // An ancestor at or before the previous node is that node or one of its ancestors.
+    let ancestor = findParentNode(tree, node);
+    while (ancestor && getNodeIndex(tree, ancestor) > previousIndex) {
+      missingAncestors.push(ancestor);
+      ancestor = findParentNode(tree, ancestor);
+    }
+    for (ancestor = missingAncestors.pop(); ancestor; ancestor = missingAncestors.pop()) {
+      includedNodes.push(ancestor);
+    }
+    includedNodes.push(node);
+    previousIndex = getNodeIndex(tree, node);
+  });
+  return includedNodes;
 }
 
 /** Returns the children of `parentId` in order; the top-level rows if it is null. */
-export function listChildren<Value>(tree: Tree<Value>, parentId: string | null): Value[] {
-  const children = parentId === null ? tree.roots : tree.nodesById.get(parentId)?.children;
-  return children?.map((node) => node.row) ?? [];
+export function listChildren<Value extends TreeRow>(
+  tree: Tree<Value>,
+  parentId: string | null,
+): Value[] {
+  const parent = findNode(tree, parentId);
+  if (parentId !== null && !parent) {
+    return [];
+  }
+  const children: Value[] = [];
+  let index = parent ? getNodeIndex(tree, parent) + 1 : 0;
+  let node = tree.nodes[index];
+  while (node && node.parentSlot === parent?.slot) {
+    children.push(node.row);
+    index += node.descendantCount + 1;
+    node = tree.nodes[index];
+  }
+  return children;
 }
 
 /** Returns the ancestors of `rowId`, from the top level down to its parent. */
-export function listAncestors<Value>(tree: Tree<Value>, rowId: string): Value[] {
-  const ancestors: Value[] = [];
-  for (let node = tree.nodesById.get(rowId)?.parent; node; node = node.parent) {
-    ancestors.push(node.row);
+export function listAncestors<Value extends TreeRow>(tree: Tree<Value>, rowId: string): Value[] {
+  const path: Value[] = [];
+  for (let node = findNode(tree, rowId); node; node = findParentNode(tree, node)) {
+    path.push(node.row);
   }
-  return ancestors.reverse();
+  return path.slice(1).reverse();
+}
+
+/**
+ * Returns a function that finds the nearest row, from `rowId` upward, that passes `isMatch`. Over
+ * all its calls it tests each row once, however deep the tree is.
+ */
+export function createAncestorFinder<Value extends TreeRow>(
+  tree: Tree<Value>,
+  isMatch: (node: TreeNode<Value>) => boolean,
+): (rowId: string | null) => Value | undefined {
+  const matchesByNode = new Map<TreeNode<Value>, Value | undefined>();
+  return (rowId) => {
+    const visitedNodes: TreeNode<Value>[] = [];
+    let node = findNode(tree, rowId);
+    while (node && !matchesByNode.has(node) && !isMatch(node)) {
+      visitedNodes.push(node);
+      node = findParentNode(tree, node);
+    }
+    const match = node && (matchesByNode.has(node) ? matchesByNode.get(node) : node.row);
+    visitedNodes.forEach((visitedNode) => matchesByNode.set(visitedNode, match));
+    return match;
+  };
+}
+
+/** Returns `node` followed by its descendants, in depth-first order. */
+export function listSubtreeNodes<Value extends TreeRow>(
+  tree: Tree<Value>,
+  node: TreeNode<Value>,
+): TreeNode<Value>[] {
+  const index = getNodeIndex(tree, node);
+  return tree.nodes.slice(index, index + node.descendantCount + 1);
 }
 
 /** Returns the row `rowId` followed by its descendants, in depth-first order. */
-export function listSubtree<Value>(tree: Tree<Value>, rowId: string): Value[] {
-  const node = tree.nodesById.get(rowId);
-  return node ? tree.rows.slice(node.index, node.index + node.descendantCount + 1) : [];
+export function listSubtree<Value extends TreeRow>(tree: Tree<Value>, rowId: string): Value[] {
+  const node = findNode(tree, rowId);
+  return node ? listSubtreeNodes(tree, node).map(({ row }) => row) : [];
 }
 
-export function listDescendants<Value>(tree: Tree<Value>, rowId: string): Value[] {
+export function listDescendants<Value extends TreeRow>(tree: Tree<Value>, rowId: string): Value[] {
   return listSubtree(tree, rowId).slice(1);
 }
 
-/** Returns whether `rowId` is `rootId` or one of its descendants. */
-export function isInSubtree<Value>(tree: Tree<Value>, rowId: string, rootId: string): boolean {
-  const node = tree.nodesById.get(rowId);
-  const root = tree.nodesById.get(rootId);
-  if (!node || !root) {
+/** Returns whether `node` is `root` or one of its descendants. */
+export function isInSubtree(
+  tree: Tree<TreeRow>,
+  node: TreeNode<TreeRow>,
+  root: TreeNode<TreeRow> | undefined,
+): boolean {
+  if (!root) {
     return false;
   }
-  return node.index >= root.index && node.index <= root.index + root.descendantCount;
+  const offset = getNodeIndex(tree, node) - getNodeIndex(tree, root);
+  return offset >= 0 && offset <= root.descendantCount;
 }
 
 /** Returns the rows of `rowIds` that have no ancestor in `rowIds`, in depth-first order. */
-export function listTopmostRows<Value>(tree: Tree<Value>, rowIds: readonly string[]): Value[] {
-  const nodes = rowIds.flatMap((rowId) => tree.nodesById.get(rowId) ?? []);
-  const topmostRows: Value[] = [];
-  let coveredUntilIndex = -1;
-  for (const node of nodes.sort((first, second) => first.index - second.index)) {
-    if (node.index <= coveredUntilIndex) {
-      continue;
+export function listTopmostRows<Value extends TreeRow>(
+  tree: Tree<Value>,
+  rowIds: readonly string[],
+): Value[] {
+  const rows = rowIds.flatMap((rowId) => tree.table.get(rowId) ?? []);
+  const topmostNodes: TreeNode<Value>[] = [];
+  for (const node of selectNodes(tree, rows)) {
+    if (!isInSubtree(tree, node, topmostNodes.at(-1))) {
+      topmostNodes.push(node);
     }
-    topmostRows.push(node.row);
-    coveredUntilIndex = node.index + node.descendantCount;
   }
-  return topmostRows;
+  return topmostNodes.map(({ row }) => row);
 }

@@ -1,7 +1,7 @@
 import { keyBy, mapValues, uniq } from "es-toolkit";
 
 import { getRowKey, isRejected } from "@/data/store/pending-change";
-import type { Schemas, Task } from "@/domain/rows";
+import type { Row, Schemas, Task } from "@/domain/rows";
 
 import type { AppliedChange, SimulatedDevice } from "./simulated-device";
 
@@ -27,9 +27,9 @@ export function expectNoInvalidChange(device: SimulatedDevice) {
 }
 
 export function expectSameRows(device: SimulatedDevice, serverRows: Rows) {
-  expect(mapValues(device.tables, (rows) => Object.fromEntries(rows))).toEqual(
-    mapValues(serverRows, (rows) => keyBy(rows, (row) => row.id)),
-  );
+  expect(
+    mapValues(device.tables, (rows) => keyBy<Row, string>(rows.values(), (row) => row.id)),
+  ).toEqual(mapValues(serverRows, (rows) => keyBy(rows, (row) => row.id)));
 }
 
 /** Returns the changes among `writes` that no other one certainly follows. */

@@ -67,7 +67,7 @@ export class LocalStore {
     this.serverRows = new ServerRows(rows);
     this.position = { cursor, databaseEpoch, clockOffsetMs };
     this.state = createStore<LocalState>(() => ({
-      tables: this.serverRows.copyTables(),
+      tables: this.serverRows.tables,
       queue: [],
       unreadableChangeCount: 0,
       lastSyncedAtMs,
@@ -167,7 +167,7 @@ export class LocalStore {
       this.confirmedIds.add(change.id);
     }
     if (this.state.getState().lastSyncedAtMs === null) {
-      this.publishQueue(queue, queue, this.serverRows.copyTables());
+      this.publishQueue(queue, queue, this.serverRows.tables);
     } else {
       this.publishQueue(queue, this.unpublishedRows.concat(confirmedChanges));
     }
@@ -251,7 +251,7 @@ export class LocalStore {
     const { userId } = this.options;
     const author = baseTables.users.get(userId) ?? { id: userId, displayName: "" };
     const tables = refreshRows(baseTables, staleRows, {
-      serverRows: this.serverRows,
+      serverTables: this.serverRows.tables,
       queue,
       author,
     });

@@ -2,13 +2,12 @@ import { groupBy, isEqual } from "es-toolkit";
 
 import { applyChangeToRow } from "@/domain/apply-changes";
 import type { ChangeAuthor } from "@/domain/row-defaults";
-import type { Row, TableName, Tables } from "@/domain/rows";
+import type { Row, RowMap, TableName, Tables } from "@/domain/rows";
 
 import { getRowKey, type PendingChange, type RowReference } from "./pending-change";
-import type { ServerRows } from "./server-rows";
 
 type OverlayInput = {
-  serverRows: ServerRows;
+  serverTables: Tables;
   queue: readonly PendingChange[];
   author: ChangeAuthor;
 };
@@ -20,28 +19,32 @@ type OverlayInput = {
 export function refreshRows(
   tables: Tables,
   staleRows: readonly RowReference[],
-  { serverRows, queue, author }: OverlayInput,
+  { serverTables, queue, author }: OverlayInput,
 ): Tables {
   const changesByRowKey = groupBy(queue, getRowKey);
-  const changedTables: Partial<Record<TableName, Map<string, Row>>> = {};
-
-  for (const reference of staleRows) {
-    const { table, rowId } = reference;
-    let row = serverRows.getRow(reference);
-    for (const change of changesByRowKey[getRowKey(reference)] ?? []) {
-      row = applyChangeToRow(row, change, author);
+  let nextTables = tables;
+  for (const [table, references] of Object.entries(groupBy(staleRows, (row) => row.table))) {
+    const rows: RowMap<Row> = tables[table as TableName];
+    const changedRows: Row[] = [];
+    const removedIds: string[] = [];
+    for (const reference of references) {
+      let row: Row | undefined = serverTables[reference.table].get(reference.rowId);
+      for (const change of changesByRowKey[getRowKey(reference)] ?? []) {
+        row = applyChangeToRow(row, change, author);
+      }
+      if (isEqual(row, rows.get(reference.rowId))) {
+        continue;
+      }
+      if (row) {
+        changedRows.push(row);
+      } else {
+        removedIds.push(reference.rowId);
+      }
     }
-    if (isEqual(row, tables[table].get(rowId))) {
-      continue;
-    }
-    changedTables[table] ??= new Map<string, Row>(tables[table]);
-    if (row) {
-      changedTables[table].set(rowId, row);
-    } else {
-      changedTables[table].delete(rowId);
+    const nextRows = rows.withRows(changedRows, removedIds);
+    if (nextRows !== rows) {
+      nextTables = { ...nextTables, [table]: nextRows };
     }
   }
-
-  const hasChanges = Object.keys(changedTables).length > 0;
-  return hasChanges ? ({ ...tables, ...changedTables } as Tables) : tables;
+  return nextTables;
 }

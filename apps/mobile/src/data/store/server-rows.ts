@@ -1,5 +1,6 @@
 import { mapValues } from "es-toolkit";
 
+import { RowMap } from "@/domain/row-map";
 import type { Row, Schemas, TableName, Tables } from "@/domain/rows";
 
 import type { RowReference } from "./pending-change";
@@ -22,43 +23,31 @@ export const EMPTY_ROWS: Schemas["PulledRows"] = {
 
 export const TABLE_NAMES = Object.keys(EMPTY_ROWS) as TableName[];
 
+export function createTables(rows: Schemas["PulledRows"]): Tables {
+  return mapValues(EMPTY_ROWS, (_, table) => RowMap.from<Row>(rows[table])) as Tables;
+}
+
 /** The rows as the server last sent them, without any local change. */
 export class ServerRows {
-  private readonly tables = mapValues(EMPTY_ROWS, () => new Map<string, Row>());
+  tables: Tables;
 
   constructor(rows: Schemas["PulledRows"]) {
-    for (const table of TABLE_NAMES) {
-      for (const row of rows[table]) {
-        this.tables[table].set(row.id, row);
-      }
-    }
-  }
-
-  getRow({ table, rowId }: RowReference): Row | undefined {
-    return this.tables[table].get(rowId);
+    this.tables = createTables(rows);
   }
 
   /** Returns the rows that `page` wrote or removed. */
   applyPage(page: Schemas["PullResponse"]): RowReference[] {
     // A newer server may know tables that this release does not.
-    const references = page.removedRows.filter(({ table }) => table in this.tables);
-    for (const { table, rowId } of references) {
-      this.tables[table].delete(rowId);
-    }
-    for (const table of TABLE_NAMES) {
-      for (const row of page.rows[table]) {
-        this.tables[table].set(row.id, row);
-        references.push({ table, rowId: row.id });
-      }
-    }
-    return references;
-  }
-
-  copyTables(): Tables {
-    return mapValues(this.tables, (rows) => new Map(rows)) as Tables;
+    return TABLE_NAMES.flatMap((table) => {
+      const rows: RowMap<Row> = this.tables[table];
+      const removedRows = page.removedRows.filter((reference) => reference.table === table);
+      const removedIds = removedRows.map(({ rowId }) => rowId);
+      this.tables = { ...this.tables, [table]: rows.withRows(page.rows[table], removedIds) };
+      return removedRows.concat(page.rows[table].map(({ id }) => ({ table, rowId: id })));
+    });
   }
 
   listRows(): Schemas["PulledRows"] {
-    return mapValues(this.tables, (rows) => Array.from(rows.values())) as Schemas["PulledRows"];
+    return mapValues(this.tables, (rows) => rows.values()) as Schemas["PulledRows"];
   }
 }

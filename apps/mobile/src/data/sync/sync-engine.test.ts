@@ -145,7 +145,11 @@ test("a new database epoch pulls from the start and keeps the queue", async () =
   restoredServer.databaseEpoch = "epoch-2";
   const restartedAccount = await openTestAccount(restoredServer, device);
 
-  expect([...getVisibleTasks(restartedAccount).keys()]).toEqual(["in-backup", "queued"]);
+  expect(
+    getVisibleTasks(restartedAccount)
+      .values()
+      .map((task) => task.id),
+  ).toEqual(["in-backup", "queued"]);
 });
 
 test("a 200 response that is not a push result accepts no change", async () => {

@@ -1,14 +1,19 @@
 import { weakMapMemoize } from "reselect";
 
+import { createRowIndex, listIndexedRows } from "@/domain/indexes/row-index";
 import type { RowMap, Task } from "@/domain/rows";
 import { getTaskTree } from "@/domain/tasks/task-tree";
+import { selectNodes } from "@/domain/tree";
 
 import { type ContactRole, getContactRole } from "./contact-role";
+
+const indexTasksByContact = createRowIndex<Task>((task) => task.contactId);
 
 /** Returns a contact's tasks in manual order. */
 export const getContactTasks = weakMapMemoize(
   (tasks: RowMap<Task>, contactId: string): Record<ContactRole, Task[]> => {
-    const contactTasks = getTaskTree(tasks).rows.filter((task) => task.contactId === contactId);
+    const candidates = listIndexedRows(indexTasksByContact(tasks), contactId);
+    const contactTasks = selectNodes(getTaskTree(tasks), candidates).map((node) => node.row);
     return {
       for_them: contactTasks.filter((task) => getContactRole(task) === "for_them"),
       by_them: contactTasks.filter((task) => getContactRole(task) === "by_them"),

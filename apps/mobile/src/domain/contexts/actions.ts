@@ -9,7 +9,7 @@ import {
 } from "@/domain/changes";
 import type { Context } from "@/domain/rows";
 import { type Placement, placeRows, planMove, type TreePosition } from "@/domain/sort-order";
-import { findTreeRow } from "@/domain/tree";
+import { findTreeRow, listChildren } from "@/domain/tree";
 
 import { getContextTree } from "./context-tree";
 
@@ -31,8 +31,8 @@ export function createContext(context: ActionContext, draft: ContextDraft): RowC
 
   const tree = getContextTree(context.tables.contexts);
   const parent = findTreeRow(tree, draft.parentId);
-  const color =
-    draft.color ?? parent?.color ?? CONTEXT_COLORS[tree.roots.length % CONTEXT_COLORS.length];
+  const rootCount = listChildren(tree, null).length;
+  const color = draft.color ?? parent?.color ?? CONTEXT_COLORS[rootCount % CONTEXT_COLORS.length];
   const contextId = context.createId();
   const [ownPlacements, siblingPlacements] = partition(
     placeRows(tree, [contextId], { parentId: parent?.id ?? null }),

@@ -1,8 +1,9 @@
 import { weakMapMemoize } from "reselect";
 
 import type { Context, RowMap, Task } from "@/domain/rows";
-import { getTaskTree } from "@/domain/tasks/task-tree";
-import { buildTree, type Tree } from "@/domain/tree";
+import { listOpenNodes } from "@/domain/tasks/task-tree";
+import { findParentNode, type Tree } from "@/domain/tree";
+import { buildTree } from "@/domain/tree-build";
 
 /** Returns the tree of the active contexts. A deleted context's children move up a level. */
 export const getContextTree = weakMapMemoize((contexts: RowMap<Context>): Tree<Context> =>
@@ -16,14 +17,16 @@ export const countOpenTasksByContext = weakMapMemoize(
     const addCount = (contextId: string, count: number): void => {
       counts.set(contextId, (counts.get(contextId) ?? 0) + count);
     };
-    for (const task of getTaskTree(tasks).rows) {
-      if (task.status !== "done" && task.contextId !== null) {
+    for (const { row: task } of listOpenNodes(tasks)) {
+      if (task.contextId !== null) {
         addCount(task.contextId, 1);
       }
     }
-    for (const { row, parent } of getContextTree(contexts).nodes.slice().reverse()) {
+    const tree = getContextTree(contexts);
+    for (const node of tree.nodes.slice().reverse()) {
+      const parent = findParentNode(tree, node);
       if (parent) {
-        addCount(parent.row.id, counts.get(row.id) ?? 0);
+        addCount(parent.row.id, counts.get(node.row.id) ?? 0);
       }
     }
     return counts;

@@ -5,7 +5,6 @@ import type { DiaryEntry, RowMap } from "@/domain/rows";
 import {
   type CalendarDate,
   DAYS_PER_WEEK,
-  getDayRange,
   getOverlapMinutes,
   listDates,
   parseTimeRange,
@@ -55,9 +54,8 @@ export const getDatesWithEntries = weakMapMemoize(
     weekStart: CalendarDate,
     timeZone: string,
   ): ReadonlySet<CalendarDate> => {
-    const weekEntries = listPeriodEntries(entries, weekStart, DAYS_PER_WEEK, timeZone);
     const hasEntry = (date: CalendarDate): boolean =>
-      listEntriesInRange(weekEntries, getDayRange(date, timeZone)).length > 0;
+      listPeriodEntries(entries, date, 1, timeZone).length > 0;
     return new Set(listDates(weekStart, DAYS_PER_WEEK).filter(hasEntry));
   },
 );

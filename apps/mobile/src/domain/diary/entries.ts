@@ -1,6 +1,7 @@
 import { maxBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
+import { createPeriodIndex } from "@/domain/indexes/period-index";
 import type { DiaryEntry, RowMap, Task } from "@/domain/rows";
 import {
   type CalendarDate,
@@ -16,26 +17,20 @@ export function getEntryMinutes({ start, end }: EntryTimes): number {
   return (Date.parse(end) - Date.parse(start)) / MS_PER_MINUTE;
 }
 
+const listEntriesInPeriod = createPeriodIndex<DiaryEntry>((entry) => entry);
+
 /**
  * Returns the active entries that intersect `range`, unsorted. An entry without a duration belongs
  * to the range that contains its start.
  */
-export function listEntriesInRange(
-  entries: RowMap<DiaryEntry> | readonly DiaryEntry[],
-  range: TimeRange,
-): DiaryEntry[] {
+export function listEntriesInRange(entries: RowMap<DiaryEntry>, range: TimeRange): DiaryEntry[] {
   const { start, end } = serializeTimeRange(range);
-  const matchingEntries: DiaryEntry[] = [];
-  entries.forEach((entry) => {
-    const isInRange = (entry.end > start || entry.start === start) && entry.start < end;
-    if (isInRange && entry.deletedAt === null) {
-      matchingEntries.push(entry);
-    }
-  });
-  return matchingEntries;
+  return listEntriesInPeriod(entries, { start, end }).filter(
+    (entry) => (entry.end > start || entry.start === start) && entry.start < end,
+  );
 }
 
-/** Returns the entries of the `dayCount` days from `startDate`, scanning the table once. */
+/** Returns the entries of the `dayCount` days from `startDate`. */
 export const listPeriodEntries = weakMapMemoize(
   (
     entries: RowMap<DiaryEntry>,

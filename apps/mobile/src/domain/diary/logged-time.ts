@@ -1,36 +1,30 @@
+import { sumBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
+import { createRowIndex, listIndexedRows } from "@/domain/indexes/row-index";
 import type { DiaryEntry, RowMap, Task } from "@/domain/rows";
 import { getTaskTree } from "@/domain/tasks/task-tree";
-import { listSubtree, type Tree } from "@/domain/tree";
+import { createAncestorFinder, listSubtree } from "@/domain/tree";
 
 import { getEntryMinutes } from "./entries";
 
-/** Returns the `field` of the task `taskId`, or else that of its nearest ancestor that has one. */
-export function findInheritedId(
-  tree: Tree<Task>,
-  taskId: string | null,
+/** Returns a function that gives the `field` of a task, or of its nearest ancestor that has one. */
+export function createInheritedIdLookup(
+  tasks: RowMap<Task>,
   field: "contextId" | "contactId",
-): string | null {
-  for (let node = taskId ? tree.nodesById.get(taskId) : null; node; node = node.parent) {
-    const rowId = node.row[field];
-    if (rowId !== null) {
-      return rowId;
-    }
-  }
-  return null;
+): (taskId: string | null) => string | null {
+  const findAncestor = createAncestorFinder(getTaskTree(tasks), ({ row }) => row[field] !== null);
+  return (taskId) => findAncestor(taskId)?.[field] ?? null;
 }
+
+const indexEntriesByTask = createRowIndex<DiaryEntry>((entry) => entry.taskId);
 
 /** Returns all the time logged for `taskId` and its subtasks. */
 export const getTaskLoggedMinutes = weakMapMemoize(
   (entries: RowMap<DiaryEntry>, tasks: RowMap<Task>, taskId: string): number => {
-    const subtreeIds = new Set(listSubtree(getTaskTree(tasks), taskId).map((task) => task.id));
-    let totalMinutes = 0;
-    entries.forEach((entry) => {
-      if (entry.taskId !== null && subtreeIds.has(entry.taskId) && entry.deletedAt === null) {
-        totalMinutes += getEntryMinutes(entry);
-      }
-    });
-    return totalMinutes;
+    const entriesByTask = indexEntriesByTask(entries);
+    return sumBy(listSubtree(getTaskTree(tasks), taskId), (task) =>
+      sumBy(listIndexedRows(entriesByTask, task.id), getEntryMinutes),
+    );
   },
 );

@@ -1,11 +1,11 @@
 import { weakMapMemoize } from "reselect";
 
 import { type Contact, type Context, findActiveRow, type RowMap, type Task } from "@/domain/rows";
-import { getTaskTree } from "@/domain/tasks/task-tree";
-import type { TreeNode } from "@/domain/tree";
+import { getTaskTree, type TaskNode } from "@/domain/tasks/task-tree";
+import { findNode, findParentNode, type Tree } from "@/domain/tree";
 
 import { getEntryTaskTitle } from "./entries";
-import { findInheritedId } from "./logged-time";
+import { createInheritedIdLookup } from "./logged-time";
 import type { LoggedPeriod } from "./period";
 
 /** The minutes of one group. `group` is null for the time that belongs to none. */
@@ -35,11 +35,12 @@ function listGroupTotals<Group>(minutesByGroup: Map<Group | null, number>): Grou
 }
 
 /** Adds each task's minutes to its ancestors and returns the totals of the top-level tasks. */
-function rollUpMinutes(minutesByNode: Map<TreeNode<Task>, number>): TaskTotal[] {
-  const totalsByNode = new Map<TreeNode<Task>, TaskTotal>();
+function rollUpMinutes(tree: Tree<Task>, minutesByNode: Map<TaskNode, number>): TaskTotal[] {
+  const totalsByNode = new Map<TaskNode, TaskTotal>();
   // A Map's `forEach` also visits the keys added during it, so this reaches every ancestor once.
   minutesByNode.forEach((minutes, node) => {
-    const { row: task, depth, parent } = node;
+    const { row: task, depth } = node;
+    const parent = findParentNode(tree, node);
     totalsByNode.set(node, { task, title: task.title, minutes, depth, subtotals: [] });
     if (parent) {
       addMinutes(minutesByNode, parent, 0);
@@ -50,7 +51,8 @@ function rollUpMinutes(minutesByNode: Map<TreeNode<Task>, number>): TaskTotal[] 
   const deepestFirst = Array.from(totalsByNode).sort(
     (first, second) => second[0].depth - first[0].depth,
   );
-  for (const [{ parent }, total] of deepestFirst) {
+  for (const [node, total] of deepestFirst) {
+    const parent = findParentNode(tree, node);
     sortByMinutes(total.subtotals);
     const parentTotal = parent && totalsByNode.get(parent);
     if (parentTotal) {
@@ -64,11 +66,11 @@ function rollUpMinutes(minutesByNode: Map<TreeNode<Task>, number>): TaskTotal[] 
 /** Returns the time per top-level task, longest first. */
 export const getTaskTotals = weakMapMemoize(
   (period: LoggedPeriod, tasks: RowMap<Task>): readonly TaskTotal[] => {
-    const { nodesById } = getTaskTree(tasks);
-    const minutesByNode = new Map<TreeNode<Task>, number>();
+    const tree = getTaskTree(tasks);
+    const minutesByNode = new Map<TaskNode, number>();
     const minutesByFormerTitle = new Map<string | null, number>();
     for (const { entry, minutes } of period.intervals) {
-      const node = entry.taskId && nodesById.get(entry.taskId);
+      const node = findNode(tree, entry.taskId);
       if (node) {
         addMinutes(minutesByNode, node, minutes);
       } else {
@@ -83,7 +85,7 @@ export const getTaskTotals = weakMapMemoize(
       depth: 0,
       subtotals: [],
     }));
-    return sortByMinutes([...rollUpMinutes(minutesByNode), ...otherTotals]);
+    return sortByMinutes([...rollUpMinutes(tree, minutesByNode), ...otherTotals]);
   },
 );
 
@@ -109,10 +111,10 @@ function sumByRow<Group extends Context | Contact>(
   field: "contextId" | "contactId",
   rows: RowMap<Group>,
 ): GroupTotal<Group>[] {
-  const tree = getTaskTree(tasks);
+  const getInheritedId = createInheritedIdLookup(tasks, field);
   const minutesByRow = new Map<Group | null, number>();
   for (const { entry, minutes } of period.intervals) {
-    const row = findActiveRow(rows, findInheritedId(tree, entry.taskId, field));
+    const row = findActiveRow(rows, getInheritedId(entry.taskId));
     addMinutes(minutesByRow, row ?? null, minutes);
   }
   return listGroupTotals(minutesByRow);

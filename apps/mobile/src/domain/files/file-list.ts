@@ -13,7 +13,7 @@ const NO_VERSIONS: FileVersion[] = [];
 
 const groupVersionsByFile = weakMapMemoize((versions: RowMap<FileVersion>) =>
   mapValues(
-    groupBy(Array.from(versions.values()), (version) => version.fileId),
+    groupBy(versions.values(), (version) => version.fileId),
     (fileVersions) => orderBy(fileVersions, ["version"], ["desc"]),
   ),
 );
@@ -37,7 +37,7 @@ export const listRecentFiles = weakMapMemoize(
 /** Every version counts toward the quota of the file's owner. */
 export const getStorageUsedBytes = weakMapMemoize(
   (files: RowMap<StoredFile>, versions: RowMap<FileVersion>, userId: string): number =>
-    sumBy(Array.from(versions.values()), ({ fileId, sizeBytes }) =>
+    sumBy(versions.values(), ({ fileId, sizeBytes }) =>
       findActiveRow(files, fileId)?.ownerId === userId ? sizeBytes : 0,
     ),
 );

@@ -1,6 +1,7 @@
 import { uniq } from "es-toolkit";
 
 import { type ActionContext, createRow, deleteRow, type RowChange } from "@/domain/changes";
+import { createRowIndex, listIndexedRows } from "@/domain/indexes/row-index";
 import {
   type FileLink,
   findActiveRow,
@@ -14,8 +15,10 @@ type LinkedIds = Pick<FileLink, "fileId" | "taskId">;
 
 // Two devices can link the same pair, so every function here allows for duplicate links.
 
+const indexLinksByTask = createRowIndex<FileLink>((link) => link.taskId);
+
 export function listTaskFiles({ files, fileLinks }: Tables, taskId: string): StoredFile[] {
-  const links = listActiveRows(fileLinks).filter((link) => link.taskId === taskId);
+  const links = listIndexedRows(indexLinksByTask(fileLinks), taskId);
   return uniq(links.flatMap((link) => findActiveRow(files, link.fileId) ?? []));
 }
 
@@ -33,7 +36,6 @@ export function unlinkFile({ tables }: ActionContext, ids: LinkedIds): RowChange
 }
 
 function listLinks({ fileLinks }: Tables, { fileId, taskId }: LinkedIds): FileLink[] {
-  return listActiveRows(fileLinks).filter(
-    (link) => link.fileId === fileId && link.taskId === taskId,
-  );
+  const links = listIndexedRows(indexLinksByTask(fileLinks), taskId);
+  return links.filter((link) => link.fileId === fileId);
 }

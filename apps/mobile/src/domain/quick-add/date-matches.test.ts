@@ -1,3 +1,5 @@
+import { buildTables } from "@/test/builders";
+
 import { parseQuickAdd } from "./parse";
 import type { ParseOptions } from "./types";
 
@@ -7,8 +9,7 @@ function parseTask(text: string, options: Partial<ParseOptions> = {}) {
     locale: "en-US",
     timeZone: "Europe/Berlin",
     nowMs: Date.parse("2027-01-12T13:20:30Z"),
-    contexts: new Map(),
-    contacts: new Map(),
+    ...buildTables(),
     ...options,
   });
   return { title: task?.title, ...task?.fields };

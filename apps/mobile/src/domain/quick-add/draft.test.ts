@@ -35,7 +35,7 @@ function addTasks(text: string, baseFields: QuickAddFields = {}, data: TestData 
   const { tables } = applyAction(buildActionContext(data), (context) =>
     createParsedTasks(context, parseText(text, context), baseFields),
   );
-  return getTaskTree(tables.tasks);
+  return getTaskTree(tables.tasks).nodes.map(({ row, depth }) => ({ ...row, depth }));
 }
 
 test("creates a task with every typed field", () => {
@@ -44,7 +44,7 @@ test("creates a task with every typed field", () => {
     contacts: [buildContact({ id: "marta" })],
   };
 
-  const [task] = addTasks("Send the brief Friday 3pm #Clients @Marta p2", {}, data).rows;
+  const [task] = addTasks("Send the brief Friday 3pm #Clients @Marta p2", {}, data);
 
   expect(task).toMatchObject({
     title: "Send the brief",
@@ -58,11 +58,11 @@ test("creates a task with every typed field", () => {
 });
 
 test.each(["Convert the mp3", "Book room p5", "Read p12"])("finds no priority in %p", (text) => {
-  expect(addTasks(text).rows[0]).toMatchObject({ title: text, priority: 4 });
+  expect(addTasks(text)[0]).toMatchObject({ title: text, priority: 4 });
 });
 
 test("prefers a typed date to the default date", () => {
-  expect(addTasks("Call tomorrow", { dueDate: "2027-01-20" }).rows[0]?.dueDate).toBe("2027-01-13");
+  expect(addTasks("Call tomorrow", { dueDate: "2027-01-20" })[0]?.dueDate).toBe("2027-01-13");
 });
 
 test("starts a subtask with its parent's context unless the user removes it", () => {
@@ -77,19 +77,15 @@ test("starts a subtask with its parent's context unless the user removes it", ()
 });
 
 test("gives the default reminder to timed tasks only", () => {
-  const { rows } = addTasks(
-    "Call 3pm\nWrite tomorrow",
-    {},
-    { user: { defaultReminderMinutes: 10 } },
-  );
+  const tasks = addTasks("Call 3pm\nWrite tomorrow", {}, { user: { defaultReminderMinutes: 10 } });
 
-  expect(rows.map((task) => task.reminderMinutesBefore)).toEqual([10, null]);
+  expect(tasks.map((task) => task.reminderMinutesBefore)).toEqual([10, null]);
 });
 
 test("nests pasted lines by their indentation", () => {
-  const { nodes } = addTasks("Trip\n  - Pack\n    - Tent\n  - Book\nTaxes");
+  const tasks = addTasks("Trip\n  - Pack\n    - Tent\n  - Book\nTaxes");
 
-  expect(nodes.map(({ row, depth }) => [row.title, depth])).toEqual([
+  expect(tasks.map(({ title, depth }) => [title, depth])).toEqual([
     ["Trip", 0],
     ["Pack", 1],
     ["Tent", 2],
@@ -99,9 +95,9 @@ test("nests pasted lines by their indentation", () => {
 });
 
 test("gives the default date to the outermost pasted lines only", () => {
-  const { rows } = addTasks("Trip\n  Pack", { dueDate: "2027-01-20" });
+  const tasks = addTasks("Trip\n  Pack", { dueDate: "2027-01-20" });
 
-  expect(rows.map((task) => task.dueDate)).toEqual(["2027-01-20", null]);
+  expect(tasks.map((task) => task.dueDate)).toEqual(["2027-01-20", null]);
 });
 
 test("reports spans as offsets into the whole input", () => {
@@ -120,11 +116,11 @@ test.each([
   ["Rent every month on the 31st", "FREQ=MONTHLY;BYMONTHDAY=-1", "2027-01-31"],
   ["Taxes every year on March 12th", "FREQ=YEARLY;BYMONTH=3;BYMONTHDAY=12", "2027-03-12"],
 ])("dates %p on its first occurrence", (text, recurrenceRule, dueDate) => {
-  expect(addTasks(text).rows[0]).toMatchObject({ recurrenceRule, dueDate, timeZone: "UTC" });
+  expect(addTasks(text)[0]).toMatchObject({ recurrenceRule, dueDate, timeZone: "UTC" });
 });
 
 test("puts the block of a repeating task on its first occurrence", () => {
-  expect(addTasks("Run every Monday 7am").rows[0]?.scheduledStart).toBe("2027-01-18T07:00:00.000Z");
+  expect(addTasks("Run every Monday 7am")[0]?.scheduledStart).toBe("2027-01-18T07:00:00.000Z");
 });
 
 test("does not read the words of a dismissed repeat as a date", () => {

@@ -1,6 +1,7 @@
 import { partition } from "es-toolkit";
 
 import { getReminderOriginMs } from "@/domain/events/reminder";
+import { createPeriodIndex, END_OF_TIME } from "@/domain/indexes/period-index";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
 import type { CalendarEvent, Task, User } from "@/domain/rows";
 import { formatInstant, MS_PER_DAY, MS_PER_MINUTE } from "@/lib/time";
@@ -24,6 +25,17 @@ const EXPANSION_DAY_COUNTS = [2, 14, 70, 370];
 /** The reminder of an all-day event is at most this long after its `start`, a UTC midnight. */
 const MAX_ORIGIN_DELAY_MS = 2 * MS_PER_DAY;
 
+const listTasksWithReminder = createPeriodIndex<Task>((task) => {
+  const start = task.reminderAt ?? task.scheduledStart;
+  return start !== null && hasReminder(task) ? { start, end: start } : null;
+});
+
+const listEventsWithReminder = createPeriodIndex<CalendarEvent>((event) => {
+  const start = event.reminderAt ?? event.start;
+  const end = event.recurrenceRule === null ? start : END_OF_TIME;
+  return hasReminder(event) ? { start, end } : null;
+});
+
 /**
  * Returns the next reminders, soonest first. A repeating task has one, for its current occurrence,
  * and a repeating event has one for each occurrence.
@@ -37,16 +49,9 @@ export function listUpcomingReminders(
     return [];
   }
 
-  // Most rows are in the past, and comparing their strings avoids parsing them.
-  const earliestInstant = formatInstant(nowMs - MAX_ORIGIN_DELAY_MS);
-  const tasks = Array.from(tables.tasks.values()).filter(
-    (task) => (task.reminderAt ?? task.scheduledStart ?? "") > earliestInstant && hasReminder(task),
-  );
-  const events = Array.from(tables.events.values()).filter(
-    (event) =>
-      (event.recurrenceRule !== null || (event.reminderAt ?? event.start) > earliestInstant) &&
-      hasReminder(event),
-  );
+  const period = { start: formatInstant(nowMs - MAX_ORIGIN_DELAY_MS), end: END_OF_TIME };
+  const tasks = listTasksWithReminder(tables.tasks, period);
+  const events = listEventsWithReminder(tables.events, period);
   const [series, singleEvents] = partition(
     events,
     (event): boolean => event.recurrenceRule !== null && event.reminderAt === null,

@@ -1,25 +1,19 @@
+import { uniq } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
-import type { DiaryEntry, RowMap, Task } from "@/domain/rows";
-import { isAssignedToOther, isDeclinedByUser } from "@/domain/tasks/permissions";
-import { getTaskTree } from "@/domain/tasks/task-tree";
+import { listPeriodEntries } from "@/domain/diary/entries";
+import { createPeriodIndex } from "@/domain/indexes/period-index";
+import { type DiaryEntry, findActiveRow, type RowMap, type Task } from "@/domain/rows";
+import { isAssignedToOther } from "@/domain/tasks/permissions";
+import { selectVisibleTasks } from "@/domain/tasks/visible-tasks";
 import { type CalendarDate, getDayRange, serializeTimeRange } from "@/lib/time";
 
 import type { WorkingDaySections } from "./working-day";
 
 export type DayProgress = { doneCount: number; totalCount: number };
 
-const getCompletedTaskIds = weakMapMemoize(
-  (diaryEntries: RowMap<DiaryEntry>, start: string, end: string): ReadonlySet<string | null> => {
-    const taskIds = new Set<string | null>();
-    diaryEntries.forEach((entry) => {
-      const isCompletion = entry.source === "auto_complete" && entry.deletedAt === null;
-      if (isCompletion && entry.end >= start && entry.end < end) {
-        taskIds.add(entry.taskId);
-      }
-    });
-    return taskIds;
-  },
+const listTasksCompletedInPeriod = createPeriodIndex<Task>(({ completedAt }) =>
+  completedAt === null ? null : { start: completedAt, end: completedAt },
 );
 
 /**
@@ -35,17 +29,21 @@ export const getDayProgress = weakMapMemoize(
     timeZone: string,
     date: CalendarDate,
   ): DayProgress => {
-    const { start, end } = serializeTimeRange(getDayRange(date, timeZone));
-
+    const { startMs, endMs } = getDayRange(date, timeZone);
+    const day = serializeTimeRange({ startMs, endMs: endMs - 1 });
+    const doneTasks = listTasksCompletedInPeriod(tasks, day).filter(
+      (task) => !isAssignedToOther(task, userId),
+    );
     // A repeating task is never done, so only the diary records its completion.
-    const loggedTaskIds = getCompletedTaskIds(diaryEntries, start, end);
-    const completedTasks = getTaskTree(tasks).rows.filter((task) => {
-      const { completedAt } = task;
-      return completedAt === null
-        ? task.recurrenceRule !== null && loggedTaskIds.has(task.id)
-        : completedAt >= start && completedAt < end && !isAssignedToOther(task, userId);
-    });
-    const doneCount = completedTasks.filter((task) => !isDeclinedByUser(task, userId)).length;
+    const repeatedTasks = listPeriodEntries(diaryEntries, date, 1, timeZone)
+      .filter((entry) => entry.source === "auto_complete" && entry.end <= day.end)
+      .flatMap((entry) => findActiveRow(tasks, entry.taskId) ?? [])
+      .filter((task) => task.recurrenceRule !== null && task.completedAt === null);
+    const doneCount = selectVisibleTasks(
+      tasks,
+      userId,
+      doneTasks.concat(uniq(repeatedTasks)),
+    ).length;
 
     const plannedTasks = [...sections.overdue, ...sections.due, ...sections.scheduled];
     const openCount = plannedTasks.filter((task) => task.status !== "done").length;

@@ -1,10 +1,12 @@
 import { weakMapMemoize } from "reselect";
 
 import type { FilterMatcher } from "@/domain/filters";
+import { createPeriodIndex, END_OF_TIME } from "@/domain/indexes/period-index";
+import { createRowIndex, createRowSubset, listIndexedRows } from "@/domain/indexes/row-index";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
 import type { CalendarEvent, RowMap, Task } from "@/domain/rows";
-import { isDeclinedByUser, isTaskOwner } from "@/domain/tasks/permissions";
-import { findActiveTask, getTaskTree } from "@/domain/tasks/task-tree";
+import { isTaskOwner } from "@/domain/tasks/permissions";
+import { findVisibleTask, selectVisibleTasks } from "@/domain/tasks/visible-tasks";
 import {
   type CalendarDate,
   getUtcMidnightMs,
@@ -29,36 +31,49 @@ function compareItems(first: ScheduleItem, second: ScheduleItem): number {
   );
 }
 
-/** Memoized apart from the tasks, so that editing a task does not scan every event again. */
-const listCandidateEvents = weakMapMemoize(
-  (events: RowMap<CalendarEvent>, start: string, end: string): readonly CalendarEvent[] =>
-    Array.from(events.values()).filter(
-      (event) => (event.end >= start || event.recurrenceRule !== null) && event.start < end,
-    ),
+const listEventsInPeriod = createPeriodIndex<CalendarEvent>((event) =>
+  event.recurrenceRule === null ? event : { start: event.start, end: END_OF_TIME },
 );
+
+const listTasksScheduledInPeriod = createPeriodIndex<Task>(
+  ({ scheduledStart: start, scheduledEnd: end }) => (start && end ? { start, end } : null),
+);
+
+const indexTasksByDueDate = createRowIndex<Task>((task) => task.dueDate);
+
+const listPersonalBlocks = createRowSubset<CalendarEvent>(
+  (event) => event.taskId !== null && !event.allDay,
+);
+
+/** Memoized apart from the tasks, so that editing a task expands no repeating event again. */
+const listOccurrenceItems = weakMapMemoize(
+  (events: RowMap<CalendarEvent>, startMs: number, endMs: number, isAllDay: boolean) => {
+    const range = { startMs, endMs };
+    return listEventsInPeriod(events, serializeTimeRange(range))
+      .filter((event) => event.allDay === isAllDay)
+      .flatMap((event) =>
+        expandEventOccurrences(event, range).map((occurrence) =>
+          createEventItem(event, occurrence),
+        ),
+      );
+  },
+);
+
+function createEventItem(event: CalendarEvent, { startMs, endMs }: TimeRange): ScheduleItem {
+  const key = event.recurrenceRule ? `${event.id}@${startMs}` : event.id;
+  return { key, title: event.title, task: null, event, isAllDay: event.allDay, startMs, endMs };
+}
 
 function listEventItems(
   tasks: RowMap<Task>,
   events: RowMap<CalendarEvent>,
   userId: string,
-  { isAllDay, ...range }: TimeRange & { isAllDay: boolean },
+  { startMs, endMs, isAllDay }: TimeRange & { isAllDay: boolean },
 ): ScheduleItem[] {
-  const { start, end } = serializeTimeRange(range);
-  const items: ScheduleItem[] = [];
-  for (const event of listCandidateEvents(events, start, end)) {
-    if (event.allDay !== isAllDay || event.deletedAt !== null) {
-      continue;
-    }
-
-    const linkedTask = findActiveTask(tasks, event.taskId);
-    const task = linkedTask && !isDeclinedByUser(linkedTask, userId) ? linkedTask : null;
-    const title = task?.title ?? event.title;
-    for (const { startMs, endMs } of expandEventOccurrences(event, range)) {
-      const key = event.recurrenceRule ? `${event.id}@${startMs}` : event.id;
-      items.push({ key, title, task, event, isAllDay, startMs, endMs });
-    }
-  }
-  return items;
+  return listOccurrenceItems(events, startMs, endMs, isAllDay).map((item) => {
+    const task = item.event?.taskId && findVisibleTask(tasks, userId, item.event.taskId);
+    return task ? { ...item, task, title: task.title } : item;
+  });
 }
 
 /** Returns the block stored on `task`. It is the owner's plan, so an assignee gets null. */
@@ -68,33 +83,6 @@ export function getOwnTaskRange(task: Task, userId: string): TimeRange | null {
     : null;
 }
 
-type DatedTasks = {
-  scheduledTasks: { task: Task; start: string; end: string }[];
-  tasksByDueDate: Map<CalendarDate, Task[]>;
-};
-
-/** Indexes the tasks in one pass, which every range then shares. The lists are in manual order. */
-const indexDatedTasks = weakMapMemoize((tasks: RowMap<Task>): DatedTasks => {
-  const scheduledTasks: DatedTasks["scheduledTasks"] = [];
-  const tasksByDueDate = new Map<CalendarDate, Task[]>();
-  getTaskTree(tasks).rows.forEach((task) => {
-    const { scheduledStart, dueDate } = task;
-    if (scheduledStart !== null && task.scheduledEnd !== null) {
-      scheduledTasks.push({ task, start: scheduledStart, end: task.scheduledEnd });
-    }
-    if (dueDate === null) {
-      return;
-    }
-    const dueTasks = tasksByDueDate.get(dueDate);
-    if (dueTasks) {
-      dueTasks.push(task);
-    } else {
-      tasksByDueDate.set(dueDate, [task]);
-    }
-  });
-  return { scheduledTasks, tasksByDueDate };
-});
-
 /** Returns the task blocks and timed event occurrences that intersect `range`, in start order. */
 export function listTimedItems(
   tasks: RowMap<Task>,
@@ -102,14 +90,11 @@ export function listTimedItems(
   userId: string,
   range: TimeRange,
 ): ScheduleItem[] {
-  const { start, end } = serializeTimeRange(range);
   const items = listEventItems(tasks, events, userId, { ...range, isAllDay: false });
-  const tasksInRange = indexDatedTasks(tasks).scheduledTasks.filter(
-    (block) => block.end > start && block.start < end,
-  );
-  for (const { task } of tasksInRange) {
+  const scheduledTasks = listTasksScheduledInPeriod(tasks, serializeTimeRange(range));
+  for (const task of selectVisibleTasks(tasks, userId, scheduledTasks)) {
     const taskRange = getOwnTaskRange(task, userId);
-    if (taskRange) {
+    if (taskRange && taskRange.endMs > range.startMs && taskRange.startMs < range.endMs) {
       const { id: key, title } = task;
       items.push({ key, title, task, event: null, isAllDay: false, ...taskRange });
     }
@@ -117,22 +102,23 @@ export function listTimedItems(
   return items.sort(compareItems);
 }
 
+const selectLatestBlocks = weakMapMemoize((blocks: readonly CalendarEvent[]) => {
+  const latestBlocks = new Map<string | null, CalendarEvent>();
+  for (const block of blocks) {
+    const latestBlock = latestBlocks.get(block.taskId);
+    if (!latestBlock || latestBlock.end < block.end) {
+      latestBlocks.set(block.taskId, block);
+    }
+  }
+  return latestBlocks;
+});
+
 /** Returns each task's latest personal block, by task id. */
-export const getLatestPersonalBlocks = weakMapMemoize(
-  (events: RowMap<CalendarEvent>): ReadonlyMap<string, CalendarEvent> => {
-    const latestBlocks = new Map<string, CalendarEvent>();
-    events.forEach((event) => {
-      if (event.taskId === null || event.allDay || event.deletedAt !== null) {
-        return;
-      }
-      const latestBlock = latestBlocks.get(event.taskId);
-      if (!latestBlock || latestBlock.end < event.end) {
-        latestBlocks.set(event.taskId, event);
-      }
-    });
-    return latestBlocks;
-  },
-);
+export function getLatestPersonalBlocks(
+  events: RowMap<CalendarEvent>,
+): ReadonlyMap<string | null, CalendarEvent> {
+  return selectLatestBlocks(listPersonalBlocks(events));
+}
 
 /** Returns the block that scheduling `task` would move for `userId`, or null if it has none. */
 export function getTaskBlockRange(
@@ -160,12 +146,11 @@ export function listAllDayItems(
   const range = { startMs: rangeStartMs, endMs: rangeStartMs + dayCount * MS_PER_DAY };
   const items = listEventItems(tasks, events, userId, { ...range, isAllDay: true });
   items.sort(compareItems);
-  const { tasksByDueDate } = indexDatedTasks(tasks);
+  const tasksByDueDate = indexTasksByDueDate(tasks);
   for (const date of listDates(startDate, dayCount)) {
     const startMs = getUtcMidnightMs(date);
     const endMs = startMs + MS_PER_DAY;
-    const dueTasks = tasksByDueDate.get(date) ?? [];
-    for (const task of dueTasks.filter((dueTask) => !isDeclinedByUser(dueTask, userId))) {
+    for (const task of selectVisibleTasks(tasks, userId, listIndexedRows(tasksByDueDate, date))) {
       const { id: key, title } = task;
       items.push({ key, title, task, event: null, isAllDay: true, startMs, endMs });
     }

@@ -1,10 +1,9 @@
-import { uniq } from "es-toolkit";
+import { intersection } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
 import type { CalendarEvent, RowMap, Tables, Task, User } from "@/domain/rows";
-import { isDeferred, listAvailableTasks } from "@/domain/tasks/gtd-lists";
-import { isAssignedToOther, isTaskOwner } from "@/domain/tasks/permissions";
-import { listActiveTasks } from "@/domain/tasks/task-tree";
+import { listAvailableTasks } from "@/domain/tasks/gtd-lists";
+import { isTaskOwner } from "@/domain/tasks/permissions";
 import { type CalendarDate, formatInstant, getDayRange } from "@/lib/time";
 
 import { getLatestPersonalBlocks, listTimedItems } from "./items";
@@ -26,25 +25,6 @@ export function createBlockEndLookup(
   };
 }
 
-/** Returns the available tasks, with the done ones of `retainedTaskIds` in their manual order. */
-function listCandidateTasks(
-  tasks: RowMap<Task>,
-  userId: string,
-  date: CalendarDate,
-  retainedTaskIds: ReadonlySet<string>,
-): readonly Task[] {
-  const availableTasks = listAvailableTasks(tasks, userId, date);
-  if (retainedTaskIds.size === 0) {
-    return availableTasks;
-  }
-  const availableTaskSet = new Set(availableTasks);
-  const isRetained = (task: Task): boolean =>
-    retainedTaskIds.has(task.id) && !isAssignedToOther(task, userId) && !isDeferred(task, date);
-  return listActiveTasks(tasks, userId).filter((task) =>
-    task.status === "done" ? isRetained(task) : availableTaskSet.has(task),
-  );
-}
-
 /**
  * Sorts the tasks of `date` into sections. Scheduled is in start order and the others are in manual
  * order. The done tasks in `retainedTaskIds` stay where they were while open.
@@ -62,27 +42,26 @@ export const getWorkingDaySections = weakMapMemoize(
     const dayRange = getDayRange(date, timeZone);
     const dayStart = formatInstant(dayRange.startMs);
     const getLastBlockEnd = createBlockEndLookup(events, userId);
-    const remainingTasks = new Set(listCandidateTasks(tasks, userId, date, retainedTaskIds));
+    const availableTasks = listAvailableTasks(tasks, userId, date, retainedTaskIds);
+    const timedItems = listTimedItems(tasks, events, userId, dayRange);
+    const tasksWithBlock = new Set(timedItems.flatMap((item) => item.task ?? []));
 
-    const scheduled = uniq(
-      listTimedItems(tasks, events, userId, dayRange).flatMap((item) => item.task ?? []),
-    ).filter((task) => remainingTasks.has(task));
-    scheduled.forEach((task) => remainingTasks.delete(task));
-
-    const sections: WorkingDaySections = { overdue: [], due: [], anytime: [], scheduled };
-    for (const task of remainingTasks) {
+    const sections: WorkingDaySections = { overdue: [], due: [], anytime: [], scheduled: [] };
+    availableTasks.forEach((task) => {
       const lastBlockEnd = getLastBlockEnd(task);
       const wasDueEarlier = task.dueDate !== null && task.dueDate < date;
       const wasScheduledEarlier = lastBlockEnd !== null && lastBlockEnd <= dayStart;
-      if (date === today && (wasDueEarlier || wasScheduledEarlier)) {
+      if (lastBlockEnd !== null && tasksWithBlock.has(task)) {
+        sections.scheduled.push(task);
+      } else if (date === today && (wasDueEarlier || wasScheduledEarlier)) {
         sections.overdue.push(task);
       } else if (task.dueDate === date) {
         sections.due.push(task);
       } else if (task.dueDate === null && lastBlockEnd === null) {
         sections.anytime.push(task);
       }
-    }
-    return sections;
+    });
+    return { ...sections, scheduled: intersection([...tasksWithBlock], sections.scheduled) };
   },
 );
 

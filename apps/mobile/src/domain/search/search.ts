@@ -3,8 +3,7 @@ import { forEachRight } from "es-toolkit";
 import { listSortedContacts } from "@/domain/contacts/contact-list";
 import { listRecentFiles } from "@/domain/files/file-list";
 import type { Row, RowMap, Tables, Task } from "@/domain/rows";
-import { isDeclinedByUser } from "@/domain/tasks/permissions";
-import { getTaskTree } from "@/domain/tasks/task-tree";
+import { listVisibleNodes } from "@/domain/tasks/visible-tasks";
 
 import {
   filterContacts,
@@ -41,21 +40,19 @@ export function searchTables(
       filterFiles(listRecentFiles(tables.files, tables.fileVersions), query),
       limit,
     ),
-    events: selectLatest(filterEvents(Array.from(tables.events.values()), query), limit),
-    diaryEntries: selectLatest(
-      filterDiaryEntries(Array.from(tables.diaryEntries.values()), query),
-      limit,
-    ),
+    events: selectLatest(filterEvents(tables.events.values(), query), limit),
+    diaryEntries: selectLatest(filterDiaryEntries(tables.diaryEntries.values(), query), limit),
   };
 }
 
 function searchTasks(tasks: RowMap<Task>, userId: string, query: string): Task[] {
   const openTasks: Task[] = [];
   const doneTasks: Task[] = [];
-  filterTasks(getTaskTree(tasks).rows, query).forEach((task) => {
+  const visibleTasks = listVisibleNodes(tasks, userId).map((node) => node.row);
+  filterTasks(visibleTasks, query).forEach((task) => {
     if (task.status === "done") {
       doneTasks.push(task);
-    } else if (!isDeclinedByUser(task, userId)) {
+    } else {
       openTasks.push(task);
     }
   });

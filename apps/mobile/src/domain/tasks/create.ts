@@ -37,7 +37,7 @@ export function createTasks(
   const outermostIds = newTasks.filter(({ fields }) => !fields.parentId).map(({ id }) => id);
   const position = parent
     ? { parentId: parent.id }
-    : { parentId: null, beforeId: tree.rows[0]?.id };
+    : { parentId: null, beforeId: tree.nodes[0]?.row.id };
   const placements = placeRows(tree, outermostIds, position);
   const placementsById = new Map(placements.map(({ rowId, ...fields }) => [rowId, fields]));
 

@@ -1,11 +1,12 @@
 import { weakMapMemoize } from "reselect";
 
 import { type Contact, type Context, findActiveRow, type RowMap, type Task } from "@/domain/rows";
-import { listChildren } from "@/domain/tree";
+import { isInSubtree } from "@/domain/tree";
 import type { CalendarDate } from "@/lib/time";
 
-import { isAssignedToOther, isDeclinedByUser, isTaskOwner } from "./permissions";
-import { getSubtaskCounts, getTaskTree, listActiveTasks } from "./task-tree";
+import { isAssignedToOther, isTaskOwner } from "./permissions";
+import { getSubtaskCounts, getTaskTree, type TaskNode } from "./task-tree";
+import { listVisibleOpenNodes } from "./visible-tasks";
 
 export const GTD_LISTS = ["inbox", "nextActions", "waiting", "someday"] as const;
 export type GtdList = (typeof GTD_LISTS)[number];
@@ -17,19 +18,27 @@ export function isDeferred(task: Task, date: CalendarDate): boolean {
 
 /**
  * Returns the open tasks that `userId` can work on at `date`, in manual order: not assigned to
- * others, and not deferred by themselves or through an open ancestor.
+ * others, and not deferred by themselves or through an open ancestor. The done tasks of
+ * `retainedIds` are listed as if they were open.
  */
 export const listAvailableTasks = weakMapMemoize(
-  (tasks: RowMap<Task>, userId: string, date: CalendarDate): readonly Task[] => {
+  (
+    tasks: RowMap<Task>,
+    userId: string,
+    date: CalendarDate,
+    retainedIds?: ReadonlySet<string>,
+  ): readonly Task[] => {
+    const tree = getTaskTree(tasks);
     const availableTasks: Task[] = [];
-    let deferredUntilIndex = -1;
-    getTaskTree(tasks).nodes.forEach(({ row: task, index, descendantCount }) => {
-      if (task.status === "done" || index <= deferredUntilIndex) {
+    let deferredNode: TaskNode | undefined;
+    listVisibleOpenNodes(tasks, userId, retainedIds).forEach((node) => {
+      const { row: task } = node;
+      if (deferredNode && isInSubtree(tree, node, deferredNode)) {
         return;
       }
       if (isDeferred(task, date)) {
-        deferredUntilIndex = index + descendantCount;
-      } else if (!isAssignedToOther(task, userId) && !isDeclinedByUser(task, userId)) {
+        deferredNode = task.status === "done" ? undefined : node;
+      } else if (!isAssignedToOther(task, userId)) {
         availableTasks.push(task);
       }
     });
@@ -48,24 +57,22 @@ export const listGtdTasks = weakMapMemoize(
     list: GtdList,
   ): readonly Task[] => {
     const tree = getTaskTree(tasks);
+    const listOpenTasks = (isListed: (node: TaskNode) => boolean): Task[] =>
+      listVisibleOpenNodes(tasks, userId)
+        .filter(isListed)
+        .map((node) => node.row);
     switch (list) {
       case "inbox":
-        return listChildren(tree, null).filter(
-          (task) => task.status !== "done" && isUnprocessed(task, contexts),
-        );
+        return listOpenTasks(({ row, depth }) => depth === 0 && isUnprocessed(row, contexts));
       case "nextActions":
         return listAvailableTasks(tasks, userId, today).filter((task) => {
           const { doneCount, totalCount } = getSubtaskCounts(tree, task.id);
           return doneCount === totalCount && !isWaiting(task, contacts, userId);
         });
       case "waiting":
-        return tree.rows.filter(
-          (task) => task.status !== "done" && isWaiting(task, contacts, userId),
-        );
+        return listOpenTasks(({ row }) => isWaiting(row, contacts, userId));
       case "someday":
-        return listActiveTasks(tasks, userId).filter(
-          (task) => task.status !== "done" && task.isSomeday,
-        );
+        return listOpenTasks(({ row }) => row.isSomeday);
     }
   },
 );

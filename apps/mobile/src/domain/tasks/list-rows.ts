@@ -2,17 +2,18 @@ import { groupBy } from "es-toolkit";
 
 import {
   getFilterMatcher,
+  isFilterActive,
   type ItemFilter,
-  matchesStatus,
   type StatusFilter,
 } from "@/domain/filters";
 import type { RowMap, Tables, Task } from "@/domain/rows";
-import type { Tree } from "@/domain/tree";
+import { includeAncestors, selectNodes, type Tree } from "@/domain/tree";
 import type { CalendarDate } from "@/lib/time";
 
 import { type GtdList, listGtdTasks } from "./gtd-lists";
-import { isDeclinedByUser, isTaskOwner } from "./permissions";
-import { getTaskTree } from "./task-tree";
+import { isTaskOwner } from "./permissions";
+import { getTaskTree, type TaskNode } from "./task-tree";
+import { listVisibleNodes, listVisibleOpenNodes } from "./visible-tasks";
 
 export const TASK_VIEWS = ["tree", "flat"] as const;
 export type TaskView = (typeof TASK_VIEWS)[number];
@@ -55,17 +56,20 @@ export type TaskListRow = {
 };
 
 type ListTables = Pick<Tables, "tasks" | "contexts" | "contacts">;
-type TaskMatcher = (task: Task) => boolean;
 
 /** Returns the rows of the Tasks screen. */
 export function listTaskRows(tables: ListTables, query: TaskListQuery): TaskListRow[] {
-  const tree = getTaskTree(tables.tasks);
-  const matchesQuery = createQueryMatcher(tables, query);
+  const { matchesTask } = getFilterMatcher(query.filter, tables.contexts);
+  const nodes = listUnfilteredNodes(tables, query);
+  const matches = isFilterActive(query.filter)
+    ? nodes.filter(({ row }) => matchesTask(row))
+    : nodes;
   if (query.view === "tree") {
-    return buildTreeRows(tree, matchesQuery, query);
+    return buildTreeRows(getTaskTree(tables.tasks), matches, query);
   }
 
-  return sortTasks(tree.rows.filter(matchesQuery), query.sort).map((task) => ({
+  const tasks = matches.map((node) => node.row);
+  return sortTasks(tasks, query.sort).map((task) => ({
     taskId: task.id,
     depth: 0,
     isMatch: true,
@@ -89,36 +93,29 @@ export function areRowsEqual(first: TaskListRow[], second: TaskListRow[]): boole
   );
 }
 
-function createQueryMatcher(
+/** Returns the tasks of the query's GTD list or status, in manual order. */
+function listUnfilteredNodes(
   { tasks, contexts, contacts }: ListTables,
-  { userId, today, filter, status, gtdList, recentlyCompletedIds }: TaskListQuery,
-): TaskMatcher {
-  const { matchesTask } = getFilterMatcher(filter, contexts);
+  { userId, today, status, gtdList, recentlyCompletedIds }: TaskListQuery,
+): readonly TaskNode[] {
   if (gtdList !== null) {
     const listedTasks = markAsOpen(tasks, recentlyCompletedIds);
     const gtdTasks = listGtdTasks(listedTasks, contexts, contacts, userId, today, gtdList);
-    const matchingIds = new Set(gtdTasks.filter(matchesTask).map((task) => task.id));
-    return (task) => matchingIds.has(task.id);
+    return selectNodes(getTaskTree(tasks), gtdTasks);
   }
-  const hasRetainedTasks = status === "open" && recentlyCompletedIds.size > 0;
-  return (task) =>
-    (matchesStatus(task, status) || (hasRetainedTasks && recentlyCompletedIds.has(task.id))) &&
-    matchesTask(task) &&
-    !isDeclinedByUser(task, userId);
+  switch (status) {
+    case "open":
+      return listVisibleOpenNodes(tasks, userId, recentlyCompletedIds);
+    case "done":
+      return listVisibleNodes(tasks, userId).filter(({ row }) => row.status === "done");
+    case "all":
+      return listVisibleNodes(tasks, userId);
+  }
 }
 
 function markAsOpen(tasks: RowMap<Task>, taskIds: ReadonlySet<string>): RowMap<Task> {
-  if (taskIds.size === 0) {
-    return tasks;
-  }
-  const markedTasks = new Map(tasks);
-  for (const taskId of taskIds) {
-    const task = tasks.get(taskId);
-    if (task) {
-      markedTasks.set(taskId, { ...task, status: "open" });
-    }
-  }
-  return markedTasks;
+  const markedTasks = Array.from(taskIds).flatMap((taskId) => tasks.get(taskId) ?? []);
+  return tasks.withRows(markedTasks.map((task) => ({ ...task, status: "open" })));
 }
 
 /** Sorts after every date, so that undated tasks come last. */
@@ -149,35 +146,30 @@ function sortByKey(tasks: Task[], getKey: (task: Task) => string): Task[] {
   return new Array<Task>().concat(...groups);
 }
 
+/** Returns the rows of `matches` and of their ancestors, except those under a collapsed row. */
 function buildTreeRows(
   tree: Tree<Task>,
-  matchesQuery: TaskMatcher,
+  matches: readonly TaskNode[],
   query: TaskListQuery,
 ): TaskListRow[] {
-  const isMatchByIndex = tree.rows.map(matchesQuery);
-  const isAncestorByIndex = new Array<boolean>(tree.nodes.length).fill(false);
-  isMatchByIndex.forEach((isMatch, index) => {
-    const parent = isMatch ? tree.nodes[index]?.parent : null;
-    for (let node = parent; node && !isAncestorByIndex[node.index]; node = node.parent) {
-      isAncestorByIndex[node.index] = true;
-    }
-  });
-
   const collapsedIds = new Set(query.collapsedIds);
   const rows: TaskListRow[] = [];
-  let index = 0;
-  for (let node = tree.nodes[index]; node; node = tree.nodes[index]) {
+  let matchCount = 0;
+  let maxDepth = Infinity;
+  includeAncestors(tree, matches).forEach((node, index, nodes) => {
     const { row: task, depth } = node;
-    const isMatch = isMatchByIndex[index] === true;
+    const isMatch = node === matches[matchCount];
+    matchCount += isMatch ? 1 : 0;
+    if (depth > maxDepth) {
+      return;
+    }
     let childState: TaskListRow["childState"] = "none";
-    if (isAncestorByIndex[index]) {
+    if ((nodes[index + 1]?.depth ?? 0) > depth) {
       childState = collapsedIds.has(task.id) ? "collapsed" : "expanded";
     }
-    if (isMatch || childState !== "none") {
-      const isOwn = isTaskOwner(task, query.userId);
-      rows.push({ taskId: task.id, depth, isMatch, isOwn, childState });
-    }
-    index += childState === "expanded" ? 1 : node.descendantCount + 1;
-  }
+    maxDepth = childState === "collapsed" ? depth : Infinity;
+    const isOwn = isTaskOwner(task, query.userId);
+    rows.push({ taskId: task.id, depth, isMatch, isOwn, childState });
+  });
   return rows;
 }

@@ -2,6 +2,7 @@ import fc from "fast-check";
 
 import type { Task } from "@/domain/rows";
 import type { TreePosition } from "@/domain/sort-order";
+import { findParent } from "@/domain/tree";
 import { applyAction, buildActionContext, buildTables } from "@/test/builders";
 import { buildOutline, formatOutline } from "@/test/task-outline";
 
@@ -92,9 +93,10 @@ describe("every task is in the tree exactly once", () => {
           context = applyAction(context, (current) => moveTasks(current, taskIds, position));
         }
 
-        const { nodes, rows } = getTaskTree(context.tables.tasks);
+        const tree = getTaskTree(context.tables.tasks);
+        const rows = tree.nodes.map((node) => node.row);
         expect(rows.map((task) => task.id).sort()).toEqual(TASK_IDS);
-        expect(nodes.map((node) => node.parent?.row.id ?? null)).toEqual(
+        expect(rows.map((task) => findParent(tree, task.id)?.id ?? null)).toEqual(
           rows.map((task) => task.parentId),
         );
       }),
@@ -112,8 +114,8 @@ describe("every task is in the tree exactly once", () => {
           parentId: ids[index] ?? null,
         }));
 
-        const { rows } = getTaskTree(buildTables({ tasks }).tasks);
-        expect(rows.map((task) => task.id).sort()).toEqual(TASK_IDS);
+        const { nodes } = getTaskTree(buildTables({ tasks }).tasks);
+        expect(nodes.map((node) => node.row.id).sort()).toEqual(TASK_IDS);
       }),
       SEEDED,
     );

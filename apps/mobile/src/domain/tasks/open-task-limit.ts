@@ -5,7 +5,7 @@ import type { ActionContext, RowChange } from "@/domain/changes";
 import type { RowMap, Task } from "@/domain/rows";
 
 import { isTaskOwner } from "./permissions";
-import { getTaskTree } from "./task-tree";
+import { listOpenNodes } from "./task-tree";
 
 export class OpenTaskLimitError extends Error {
   constructor(
@@ -44,6 +44,5 @@ export function checkOpenTaskLimit(
 /** Counts the tasks that use up the open-task limit. Those assigned by others do not. */
 export const countOpenTasks = weakMapMemoize(
   (tasks: RowMap<Task>, userId: string): number =>
-    getTaskTree(tasks).rows.filter((task) => task.status !== "done" && isTaskOwner(task, userId))
-      .length,
+    listOpenNodes(tasks).filter(({ row }) => isTaskOwner(row, userId)).length,
 );

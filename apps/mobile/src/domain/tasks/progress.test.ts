@@ -40,7 +40,7 @@ describe("completeTasks", () => {
     );
 
     expect(tasks.get("A11")?.status).toBe("done");
-    expect(Array.from(diaryEntries.values(), (entry) => entry.taskId)).toEqual(["A", "A1", "A11"]);
+    expect(diaryEntries.values().map((entry) => entry.taskId)).toEqual(["A", "A1", "A11"]);
   });
 
   test("does nothing for a task that is already done", () => {
@@ -58,7 +58,7 @@ describe("completeTasks", () => {
 
     const { tasks } = getTablesAfter(outline, (context) => completeTasks(context, ["A"]));
 
-    expect(Array.from(tasks.values())).toMatchObject([
+    expect(tasks.values()).toMatchObject([
       { id: "A", status: "open", dueDate: "2030-01-16" },
       { id: "A1", status: "open", percentDone: 0, completedAt: null },
       { id: "A2", status: "open", percentDone: 0 },

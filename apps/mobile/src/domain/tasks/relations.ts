@@ -1,19 +1,9 @@
-import { countBy } from "es-toolkit";
-import { weakMapMemoize } from "reselect";
-
-import {
-  type Context,
-  type FileLink,
-  findActiveRow,
-  listActiveRows,
-  type RowMap,
-  type StoredFile,
-  type Tables,
-  type Task,
-  type TaskComment,
-} from "@/domain/rows";
+import { countTaskComments } from "@/domain/comments";
+import { listTaskFiles } from "@/domain/files/links";
+import { type Context, findActiveRow, type Tables, type Task } from "@/domain/rows";
 import { getTaskBlockRange } from "@/domain/schedule/items";
 import { listTeammates } from "@/domain/team/teammates";
+import { findParent } from "@/domain/tree";
 
 import { getSubtaskCounts, getTaskTree, type SubtaskCounts } from "./task-tree";
 
@@ -33,7 +23,7 @@ export type TaskRelations = SubtaskCounts & {
 
 export function getTaskRelations(tables: Tables, task: Task, userId: string): TaskRelations {
   const tree = getTaskTree(tables.tasks);
-  const parent = tree.nodesById.get(task.id)?.parent?.row;
+  const parent = findParent(tree, task.id);
   const teammates = listTeammates(tables.teamMembers, userId);
   const teammateId = task.ownerId === userId ? task.assigneeId : task.ownerId;
   return {
@@ -44,18 +34,7 @@ export function getTaskRelations(tables: Tables, task: Task, userId: string): Ta
     hasParentContext: parent?.contextId === task.contextId,
     contactName: findActiveRow(tables.contacts, task.contactId)?.name,
     teammateName: teammates.find((teammate) => teammate.userId === teammateId)?.name,
-    fileCount: countFilesByTask(tables.fileLinks, tables.files)[task.id] ?? 0,
-    commentCount: countCommentsByTask(tables.comments)[task.id] ?? 0,
+    fileCount: listTaskFiles(tables, task.id).length,
+    commentCount: countTaskComments(tables.comments, task.id),
   };
 }
-
-const countFilesByTask = weakMapMemoize((links: RowMap<FileLink>, files: RowMap<StoredFile>) =>
-  countBy(
-    listActiveRows(links).filter((link) => findActiveRow(files, link.fileId)),
-    (link) => link.taskId,
-  ),
-);
-
-const countCommentsByTask = weakMapMemoize((comments: RowMap<TaskComment>) =>
-  countBy(listActiveRows(comments), (comment) => comment.taskId),
-);

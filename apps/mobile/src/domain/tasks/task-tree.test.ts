@@ -3,7 +3,7 @@ import { buildActionContext, buildTables } from "@/test/builders";
 import { buildChain, buildOutline, formatOutline } from "@/test/task-outline";
 
 import { countOpenTasks } from "./open-task-limit";
-import { getSubtaskCounts, getTaskTree, listActiveTasks } from "./task-tree";
+import { getSubtaskCounts, getTaskTree } from "./task-tree";
 
 const DELETED = { deletedAt: "2027-01-11T09:00:00.000Z" };
 
@@ -62,20 +62,6 @@ test("getSubtaskCounts counts the descendants at every depth", () => {
   });
 
   expect(getSubtaskCounts(getTaskTree(tasks), "A")).toEqual({ doneCount: 1, totalCount: 3 });
-});
-
-describe("a declined task", () => {
-  const tasks = buildTaskMap(["A"], {
-    A: { ownerId: "owner", assigneeId: "assignee", status: "declined" },
-  });
-
-  test("leaves the assignee's lists", () => {
-    expect(listActiveTasks(tasks, "assignee")).toHaveLength(0);
-  });
-
-  test("stays in the owner's lists", () => {
-    expect(listActiveTasks(tasks, "owner")).toHaveLength(1);
-  });
 });
 
 test("countOpenTasks counts subtasks, but not done, trashed or other users' tasks", () => {

@@ -1,20 +1,28 @@
 import { weakMapMemoize } from "reselect";
 
+import { memoizeIncrementally } from "@/domain/indexes/memoize-incrementally";
+import { createRowSubset } from "@/domain/indexes/row-index";
 import type { RowMap, Task } from "@/domain/rows";
-import { buildTree, findTreeRow, type Tree } from "@/domain/tree";
+import {
+  findNode,
+  findTreeRow,
+  getNodeIndex,
+  selectNodes,
+  type Tree,
+  type TreeNode,
+} from "@/domain/tree";
+import { buildTree } from "@/domain/tree-build";
+import { updateTree } from "@/domain/tree-update";
+import { findPartitionIndex } from "@/lib/binary-search";
 
-import { isDeclinedByUser } from "./permissions";
+export type TaskNode = TreeNode<Task>;
 
 /** Returns the tree of the tasks that are not in Trash, by themselves or through an ancestor. */
-export const getTaskTree = weakMapMemoize((tasks: RowMap<Task>): Tree<Task> =>
-  buildTree(tasks, "omit"),
-);
-
-/** Returns the tasks that the lists of `userId` may show, done ones included, in manual order. */
-export const listActiveTasks = weakMapMemoize(
-  (tasks: RowMap<Task>, userId: string): readonly Task[] =>
-    getTaskTree(tasks).rows.filter((task) => !isDeclinedByUser(task, userId)),
-);
+export const getTaskTree = memoizeIncrementally<Task, Tree<Task>>({
+  build: (tasks) => buildTree(tasks, "omit"),
+  update: updateTree,
+  maxUpdateCount: 20,
+});
 
 /** Resolves a reference. Unlike `findActiveRow`, it also omits a task with a deleted ancestor. */
 export function findActiveTask(
@@ -24,29 +32,27 @@ export function findActiveTask(
   return findTreeRow(getTaskTree(tasks), taskId);
 }
 
-/** Element `index` is the number of done tasks in `tree.rows` up to and including that index. */
-const getCumulativeDoneCounts = weakMapMemoize((tree: Tree<Task>): number[] => {
-  let doneCount = 0;
-  return tree.rows.map((task) => {
-    if (task.status === "done") {
-      doneCount += 1;
-    }
-    return doneCount;
-  });
-});
+/** Includes tasks that are in Trash through an ancestor. */
+export const listOpenRows = createRowSubset<Task>((task) => task.status !== "done");
+
+/** Returns the nodes of the tasks that are not done, in manual order, without reading done ones. */
+export const listOpenNodes = weakMapMemoize((tasks: RowMap<Task>): readonly TaskNode[] =>
+  selectNodes(getTaskTree(tasks), listOpenRows(tasks)),
+);
 
 export type SubtaskCounts = { doneCount: number; totalCount: number };
 
-/** Counts the descendants of `taskId` at every depth, in constant time. */
+/** Counts the descendants of `taskId` at every depth, without visiting them. */
 export function getSubtaskCounts(tree: Tree<Task>, taskId: string): SubtaskCounts {
-  const node = tree.nodesById.get(taskId);
+  const node = findNode(tree, taskId);
   if (!node || node.descendantCount === 0) {
     return { doneCount: 0, totalCount: 0 };
   }
-  const doneCounts = getCumulativeDoneCounts(tree);
-  const lastIndex = node.index + node.descendantCount;
-  return {
-    doneCount: (doneCounts[lastIndex] ?? 0) - (doneCounts[node.index] ?? 0),
-    totalCount: node.descendantCount,
-  };
+  const openNodes = listOpenNodes(tree.table);
+  const countOpenNodesUpTo = (lastIndex: number): number =>
+    findPartitionIndex(openNodes, (openNode) => getNodeIndex(tree, openNode) <= lastIndex);
+  const index = getNodeIndex(tree, node);
+  const totalCount = node.descendantCount;
+  const openCount = countOpenNodesUpTo(index + totalCount) - countOpenNodesUpTo(index);
+  return { doneCount: totalCount - openCount, totalCount };
 }

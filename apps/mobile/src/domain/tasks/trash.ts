@@ -3,7 +3,7 @@ import { weakMapMemoize } from "reselect";
 
 import { type ActionContext, deleteRow, type RowChange, updateRow } from "@/domain/changes";
 import type { RowMap, Task } from "@/domain/rows";
-import { listTopmostRows } from "@/domain/tree";
+import { findNode, listTopmostRows } from "@/domain/tree";
 import { MS_PER_DAY } from "@/lib/time";
 
 import { isOwnTaskId, isTaskOwner } from "./permissions";
@@ -43,8 +43,8 @@ export function restoreTask(context: ActionContext, taskId: string): RowChange[]
 }
 
 const groupTrashedTasksByParent = weakMapMemoize((tasks: RowMap<Task>): Record<string, Task[]> => {
-  const { nodesById } = getTaskTree(tasks);
-  const trashedTasks = Array.from(tasks.values()).filter((task) => !nodesById.has(task.id));
+  const tree = getTaskTree(tasks);
+  const trashedTasks = tasks.values().filter((task) => !findNode(tree, task.id));
   return groupBy(trashedTasks, (task) => task.parentId ?? "");
 });
 
@@ -73,7 +73,7 @@ function listCascadedDescendants(tasks: RowMap<Task>, root: Task): Task[] {
 export const listTrashEntries = weakMapMemoize(
   (tasks: RowMap<Task>, userId: string): TrashEntry[] => {
     const entries: TrashEntry[] = [];
-    tasks.forEach((task) => {
+    tasks.values().forEach((task) => {
       const { deletedAt, parentId } = task;
       if (deletedAt === null || !isTaskOwner(task, userId)) {
         return;

@@ -2,9 +2,10 @@ import { orderBy, partition, sortBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
 import { listTaskComments } from "@/domain/comments";
+import { createRowSubset } from "@/domain/indexes/row-index";
 import type { RowMap, Task, TaskComment } from "@/domain/rows";
 import { isAssignedToOther, isTaskOwner } from "@/domain/tasks/permissions";
-import { listActiveTasks } from "@/domain/tasks/task-tree";
+import { selectVisibleTasks } from "@/domain/tasks/visible-tasks";
 
 /** In the order of how much attention each needs from the task's owner. */
 const ASSIGNMENT_STATUSES = ["declined", "assigned", "accepted", "done"] as const;
@@ -20,10 +21,12 @@ export function getAssignmentStatus(task: Task): AssignmentStatus {
   return task.status === "open" ? "assigned" : task.status;
 }
 
+const listTasksWithAssignee = createRowSubset<Task>((task) => task.assigneeId !== null);
+
 /** Returns the tasks that `userId` assigned to others, by status. Done ones are newest first. */
 export const listAssignedTasks = weakMapMemoize((tasks: RowMap<Task>, userId: string): Task[] => {
   const [doneTasks, openTasks] = partition(
-    listActiveTasks(tasks, userId).filter(
+    selectVisibleTasks(tasks, userId, listTasksWithAssignee(tasks)).filter(
       (task) => isAssignedToOther(task, userId) && isTaskOwner(task, userId),
     ),
     (task): boolean => task.status === "done",

@@ -10,7 +10,7 @@ export type Teammate = { userId: string; name: string; email: string };
 /** Returns, by name, the active members of the teams in which `userId` is active too. */
 export const listTeammates = weakMapMemoize(
   (teamMembers: RowMap<TeamMember>, userId: string): Teammate[] => {
-    const members = Array.from(teamMembers.values()).filter(({ status }) => status === "active");
+    const members = teamMembers.values().filter(({ status }) => status === "active");
     const ownTeamIds = members
       .filter((member) => member.userId === userId)
       .map(({ teamId }) => teamId);

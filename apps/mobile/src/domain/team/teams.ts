@@ -10,7 +10,8 @@ export const listTeams = weakMapMemoize(
     userId: string,
     status: TeamMember["status"],
   ): Team[] =>
-    Array.from(teamMembers.values())
+    teamMembers
+      .values()
       .filter((member) => member.userId === userId && member.status === status)
       .flatMap((member) => teams.get(member.teamId) ?? [])
       .sort((first, second) => first.name.localeCompare(second.name)),
@@ -19,7 +20,8 @@ export const listTeams = weakMapMemoize(
 /** Returns the owner, then the other members, then the invitations, each group by name. */
 export const listMembers = weakMapMemoize(
   (teamMembers: RowMap<TeamMember>, teamId: string): TeamMember[] =>
-    Array.from(teamMembers.values())
+    teamMembers
+      .values()
       .filter((member) => member.teamId === teamId)
       .sort(
         (first, second) =>

@@ -6,6 +6,7 @@ import { useTable } from "@/data/store/hooks";
 import { createContext } from "@/domain/contexts/actions";
 import { getContextTree } from "@/domain/contexts/context-tree";
 import { MAX_CONTEXT_NAME_LENGTH } from "@/domain/field-limits";
+import { findParent } from "@/domain/tree";
 import { searchTree } from "@/domain/tree-search";
 import { useTranslate } from "@/i18n";
 
@@ -46,10 +47,10 @@ function ContextOptions(props: ContextPickerSheetProps): ReactElement {
         searchTree(tree, { query, excludedRootIds, getName: ({ name }) => name })
       }
       getName={({ row }) => row.name}
-      getOption={({ row, depth, parent }) => ({
+      getOption={({ row, depth }) => ({
         id: row.id,
         depth,
-        parentName: parent?.row.name,
+        parentName: findParent(tree, row.id)?.name,
         leading: <Icon name="folder" color={row.color} />,
       })}
       selectedId={selectedId}

@@ -6,9 +6,10 @@ import { useCurrentUser, useTable } from "@/data/store/hooks";
 import { MAX_TASK_TITLE_LENGTH } from "@/domain/field-limits";
 import type { Task } from "@/domain/rows";
 import { createTasks } from "@/domain/tasks/create";
-import { isDeclinedByUser, isTaskOwner } from "@/domain/tasks/permissions";
+import { isTaskOwner } from "@/domain/tasks/permissions";
 import { getSubtaskCounts, getTaskTree } from "@/domain/tasks/task-tree";
-import type { TreeNode } from "@/domain/tree";
+import { findVisibleTask } from "@/domain/tasks/visible-tasks";
+import { findParent, type TreeNode } from "@/domain/tree";
 import { searchTree } from "@/domain/tree-search";
 import { useTranslate } from "@/i18n";
 import { getPriorityColor, useTheme } from "@/theme";
@@ -47,7 +48,9 @@ function TaskOptions(props: TaskPickerSheetProps): ReactElement {
   const defaultNoneLabel = translate(isParentPicker ? "pickers.parent.none" : "pickers.task.none");
 
   function isSelectable(task: Task): boolean {
-    return isParentPicker ? isTaskOwner(task, userId) : !isDeclinedByUser(task, userId);
+    return isParentPicker
+      ? isTaskOwner(task, userId)
+      : findVisibleTask(tree.table, userId, task.id) !== undefined;
   }
 
   function isSubtreeDone(task: Task): boolean {
@@ -72,10 +75,10 @@ function TaskOptions(props: TaskPickerSheetProps): ReactElement {
     <PickerList
       listItems={listNodes}
       getName={({ row }) => row.title}
-      getOption={({ row, depth, parent }) => ({
+      getOption={({ row, depth }) => ({
         id: row.id,
         depth,
-        parentName: parent?.row.title,
+        parentName: findParent(tree, row.id)?.title,
         leading:
           row.status === "done" ? (
             <Icon name="checkmark-circle" color="primary" />

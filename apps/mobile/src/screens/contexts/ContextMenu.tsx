@@ -8,7 +8,7 @@ import { deleteContext, moveContext } from "@/domain/contexts/actions";
 import { getContextTree } from "@/domain/contexts/context-tree";
 import type { Context } from "@/domain/rows";
 import type { TreePosition } from "@/domain/sort-order";
-import type { TreeNode } from "@/domain/tree";
+import { findNode, findParent, listChildren, type TreeNode } from "@/domain/tree";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
 import { useTranslate } from "@/i18n";
@@ -28,7 +28,7 @@ export function ContextMenu({ contextId, onClose, onOpenForm }: ContextMenuProps
   const runAction = useRunAction();
   const tree = getContextTree(useTable("contexts"));
   const [movingNode, setMovingNode] = useState<TreeNode<Context> | null>(null);
-  const menuNode = contextId === null ? undefined : tree.nodesById.get(contextId);
+  const menuNode = findNode(tree, contextId);
 
   function moveNode({ row }: TreeNode<Context>, position: TreePosition): void {
     void runAction((context) => moveContext(context, row.id, position), {
@@ -36,11 +36,11 @@ export function ContextMenu({ contextId, onClose, onOpenForm }: ContextMenuProps
     });
   }
 
-  async function confirmDelete({ row, children }: TreeNode<Context>): Promise<void> {
+  async function confirmDelete({ row, descendantCount }: TreeNode<Context>): Promise<void> {
     const isConfirmed = await dialog.confirm({
       title: translate("contexts.deleteTitle", { name: row.name }),
       message: translate(
-        children.length > 0 ? "contexts.deleteParentMessage" : "contexts.deleteMessage",
+        descendantCount > 0 ? "contexts.deleteParentMessage" : "contexts.deleteMessage",
       ),
       confirmLabel: translate("common.delete"),
       isDestructive: true,
@@ -51,9 +51,9 @@ export function ContextMenu({ contextId, onClose, onOpenForm }: ContextMenuProps
   }
 
   function listMenuItems(node: TreeNode<Context>): MenuItem[] {
-    const parentId = node.parent?.row.id ?? null;
-    const siblings = node.parent?.children ?? tree.roots;
-    const index = siblings.indexOf(node);
+    const parentId = findParent(tree, node.row.id)?.id ?? null;
+    const siblings = listChildren(tree, parentId);
+    const index = siblings.indexOf(node.row);
     return compact<MenuItem | false>([
       {
         icon: "create-outline",
@@ -73,12 +73,12 @@ export function ContextMenu({ contextId, onClose, onOpenForm }: ContextMenuProps
       index > 0 && {
         icon: "arrow-up",
         label: translate("contexts.moveUp"),
-        onPress: () => moveNode(node, { parentId, beforeId: siblings[index - 1]?.row.id }),
+        onPress: () => moveNode(node, { parentId, beforeId: siblings[index - 1]?.id }),
       },
       index < siblings.length - 1 && {
         icon: "arrow-down",
         label: translate("contexts.moveDown"),
-        onPress: () => moveNode(node, { parentId, beforeId: siblings[index + 2]?.row.id }),
+        onPress: () => moveNode(node, { parentId, beforeId: siblings[index + 2]?.id }),
       },
       {
         icon: "trash-outline",
@@ -102,7 +102,7 @@ export function ContextMenu({ contextId, onClose, onOpenForm }: ContextMenuProps
         onClose={() => setMovingNode(null)}
         title={translate("contexts.moveTitle", { name: movingNode?.row.name ?? "" })}
         noneLabel={translate("contexts.topLevel")}
-        selectedId={movingNode?.parent?.row.id ?? null}
+        selectedId={movingNode && (findParent(tree, movingNode.row.id)?.id ?? null)}
         excludedRootIds={movingNode ? [movingNode.row.id] : []}
         onSelect={(parentId) => movingNode && moveNode(movingNode, { parentId })}
       />

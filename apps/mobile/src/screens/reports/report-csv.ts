@@ -2,11 +2,11 @@ import { round, sortBy } from "es-toolkit";
 
 import { findRatingAppearance } from "@/components/diary/entry-appearance";
 import { getEntryTaskTitle } from "@/domain/diary/entries";
-import { findInheritedId } from "@/domain/diary/logged-time";
+import { createInheritedIdLookup } from "@/domain/diary/logged-time";
 import type { LoggedInterval, LoggedPeriod } from "@/domain/diary/period";
 import { findActiveRow, type Tables } from "@/domain/rows";
 import { getTaskTree } from "@/domain/tasks/task-tree";
-import { listAncestors } from "@/domain/tree";
+import { createAncestorFinder } from "@/domain/tree";
 import type { MessageKey, Translate } from "@/i18n";
 import { formatCsv } from "@/lib/csv";
 import { convertToWallClockMs, formatInstant } from "@/lib/time";
@@ -36,12 +36,13 @@ export function buildReportCsv(
   timeZone: string,
   translate: Translate,
 ): string {
-  const tree = getTaskTree(tasks);
+  const findTopLevelTask = createAncestorFinder(getTaskTree(tasks), ({ depth }) => depth === 0);
+  const getContextId = createInheritedIdLookup(tasks, "contextId");
+  const getContactId = createInheritedIdLookup(tasks, "contactId");
 
   function buildRow({ entry, startMs, endMs, minutes }: LoggedInterval): (string | number)[] {
-    const taskId = entry.taskId ?? "";
+    const { taskId } = entry;
     const taskTitle = getEntryTaskTitle(entry, tasks) ?? "";
-    const [topLevelTask] = listAncestors(tree, taskId);
     const rating = findRatingAppearance(entry.rating);
     return [
       formatWallClock(startMs, timeZone),
@@ -49,9 +50,9 @@ export function buildReportCsv(
       // Whole minutes need no decimal separator, which differs between spreadsheet locales.
       round(minutes),
       taskTitle,
-      topLevelTask?.title ?? taskTitle,
-      findActiveRow(contexts, findInheritedId(tree, taskId, "contextId"))?.name ?? "",
-      findActiveRow(contacts, findInheritedId(tree, taskId, "contactId"))?.name ?? "",
+      findTopLevelTask(taskId)?.title ?? taskTitle,
+      findActiveRow(contexts, getContextId(taskId))?.name ?? "",
+      findActiveRow(contacts, getContactId(taskId))?.name ?? "",
       rating ? translate(rating.labelKey) : "",
       translate(`diary.source.${entry.source}`),
       entry.note,

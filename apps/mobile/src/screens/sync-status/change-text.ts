@@ -8,7 +8,7 @@ const DETAIL_FIELDS = ["displayName", "organization", "phones", "emails", "locat
 
 /** A task that is no longer shared has left the device, but its messages still hold its title. */
 function findFormerTask({ messages }: Tables, taskId: string): { title: string } | undefined {
-  const message = Array.from(messages.values()).findLast(({ refId }) => refId === taskId);
+  const message = messages.values().findLast(({ refId }) => refId === taskId);
   return message && { title: message.subject };
 }
 

@@ -4,8 +4,8 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { MissingItem } from "@/components/ui/MissingItem";
 import { useCurrentUser, useRow, useTableSelector } from "@/data/store/hooks";
 import { isDeclinedByUser, isTaskOwner } from "@/domain/tasks/permissions";
-import { findActiveTask } from "@/domain/tasks/task-tree";
 import { restoreTask, TRASH_RETENTION_DAYS } from "@/domain/tasks/trash";
+import { findVisibleTask } from "@/domain/tasks/visible-tasks";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { useTranslate } from "@/i18n";
@@ -21,8 +21,8 @@ type TaskDetailProps = {
 /** The detail of a task in any state, without a header. */
 export function TaskDetail({ taskId, onClose }: TaskDetailProps): ReactElement {
   const userId = useCurrentUser().id;
-  const task = useTableSelector(({ tasks }) => findActiveTask(tasks, taskId));
-  if (task && !isDeclinedByUser(task, userId)) {
+  const task = useTableSelector(({ tasks }) => findVisibleTask(tasks, userId, taskId));
+  if (task) {
     return <TaskDetailList key={taskId} task={task} onClose={onClose} />;
   }
   return (

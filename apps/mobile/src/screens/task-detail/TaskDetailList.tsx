@@ -6,9 +6,8 @@ import { useCurrentUser, useTable, useTableSelector } from "@/data/store/hooks";
 import { usePullToRefresh } from "@/data/sync/hooks";
 import { listTaskComments } from "@/domain/comments";
 import type { Task, TaskComment } from "@/domain/rows";
-import { isDeclinedByUser, isTaskOwner } from "@/domain/tasks/permissions";
-import { getTaskTree } from "@/domain/tasks/task-tree";
-import { listChildren } from "@/domain/tree";
+import { isTaskOwner } from "@/domain/tasks/permissions";
+import { listVisibleSubtasks } from "@/domain/tasks/visible-tasks";
 import { TaskTimeSection } from "@/features/diary/TaskTimeSection";
 import { TaskFilesSection } from "@/features/files/TaskFilesSection";
 import { useMarkMessagesRead } from "@/features/messages/use-mark-messages-read";
@@ -35,9 +34,7 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
   const userId = useCurrentUser().id;
   const pullToRefresh = usePullToRefresh();
   const comments = listTaskComments(useTable("comments"), task.id);
-  const subtasks = useTableSelector(({ tasks }) =>
-    listChildren(getTaskTree(tasks), task.id).filter((child) => !isDeclinedByUser(child, userId)),
-  );
+  const subtasks = useTableSelector(({ tasks }) => listVisibleSubtasks(tasks, userId, task.id));
   const [isAddingSubtask, setIsAddingSubtask] = useState(false);
   const listRef = useRef<FlatList<DetailItem>>(null);
   const shouldRevealEndRef = useRef(false);

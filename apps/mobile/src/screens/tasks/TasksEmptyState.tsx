@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import type { IconName } from "@/components/ui/Icon";
 import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
 import { EMPTY_FILTER, isFilterActive } from "@/domain/filters";
-import { listActiveTasks } from "@/domain/tasks/task-tree";
+import { listVisibleNodes } from "@/domain/tasks/visible-tasks";
 import { useTranslate } from "@/i18n";
 
 import type { TaskListSettings } from "./use-task-list-settings";
@@ -36,7 +36,7 @@ type TasksEmptyStateProps = { settings: TaskListSettings; onAddTask: () => void 
 export function TasksEmptyState({ settings, onAddTask }: TasksEmptyStateProps): ReactElement {
   const translate = useTranslate();
   const userId = useCurrentUser().id;
-  const hasTasks = useTableSelector(({ tasks }) => listActiveTasks(tasks, userId).length > 0);
+  const hasTasks = useTableSelector(({ tasks }) => listVisibleNodes(tasks, userId).length > 0);
   const reason = getEmptyReason(settings, hasTasks);
 
   let action = { label: translate("taskList.empty.add"), onPress: onAddTask };

@@ -1,0 +1,132 @@
+export type IdentifiedRow = { id: string };
+
+/** A row that differs between two versions of a table. A side that lacks it is `undefined`. */
+export type RowDifference<Value> = { previous: Value | undefined; row: Value | undefined };
+
+/** The rows of `PAGE_SIZE` consecutive slots. */
+type Page<Value> = (Value | undefined)[];
+
+export const PAGE_SIZE = 256;
+
+/**
+ * An immutable table of rows by id. Writing a row, or finding the rows in which two versions
+ * differ, reads one page and not the whole table.
+ *
+ * Each id has a slot: a small integer that is the same in every version of the table. The rows are
+ * stored by slot in pages, and versions share the pages in which they do not differ.
+ */
+export class RowMap<Value extends IdentifiedRow> {
+  private constructor(
+    /** Shared by all versions. It only grows, so it may hold ids that this version lacks. */
+    private readonly slotsById: Map<string, number>,
+    private readonly pages: readonly Page<Value>[],
+    readonly size: number,
+  ) {}
+
+  /** Creates the first version of a table. Of several `rows` with one id, it keeps the last. */
+  static from<Value extends IdentifiedRow>(rows: readonly Value[]): RowMap<Value> {
+    return new RowMap<Value>(new Map(), [], 0).withRows(rows);
+  }
+
+  /** An object that all versions of this table share, for use as a cache key. */
+  get tableKey(): object {
+    return this.slotsById;
+  }
+
+  /** The number of slots that all versions have assigned so far. */
+  get slotCount(): number {
+    return this.slotsById.size;
+  }
+
+  getSlot(rowId: string): number | undefined {
+    return this.slotsById.get(rowId);
+  }
+
+  get(rowId: string): Value | undefined {
+    const slot = this.slotsById.get(rowId);
+    return slot === undefined
+      ? undefined
+      : this.pages[Math.floor(slot / PAGE_SIZE)]?.[slot % PAGE_SIZE];
+  }
+
+  has(rowId: string): boolean {
+    return this.get(rowId) !== undefined;
+  }
+
+  /** Returns an array that has each row at its slot. */
+  listRowsBySlot(): (Value | undefined)[] {
+    // `concat` copies whole arrays, while `flat` visits each element.
+    return new Array<Value | undefined>().concat(...this.pages);
+  }
+
+  /** Returns the rows in slot order, which is the order in which their ids were first written. */
+  values(): Value[] {
+    return this.listRowsBySlot().filter((row) => row !== undefined);
+  }
+
+  /** Returns a version without `removedIds` and then with `rows`; this one if both are empty. */
+  withRows(rows: readonly Value[], removedIds: readonly string[] = []): RowMap<Value> {
+    if (rows.length === 0 && removedIds.length === 0) {
+      return this;
+    }
+    const { slotsById, pages: sharedPages } = this;
+    const pages = sharedPages.slice();
+    let { size } = this;
+
+    function writeRow(rowId: string, row: Value | undefined): void {
+      let slot = slotsById.get(rowId);
+      if (slot === undefined) {
+        slot = slotsById.size;
+        slotsById.set(rowId, slot);
+      }
+      const offset = slot % PAGE_SIZE;
+      const page = getWritablePage(pages, sharedPages, (slot - offset) / PAGE_SIZE);
+      size += (row ? 1 : 0) - (page[offset] ? 1 : 0);
+      page[offset] = row;
+    }
+
+    removedIds.forEach((rowId) => writeRow(rowId, undefined));
+    rows.forEach((row) => writeRow(row.id, row));
+    return new RowMap(slotsById, pages, size);
+  }
+
+  /** Returns the rows that are not the same object in `other`, another version of this table. */
+  listChanges(other: RowMap<Value>): RowDifference<Value>[] {
+    if (other.slotsById !== this.slotsById) {
+      throw new Error("other is not a version of this table");
+    }
+    const differences: RowDifference<Value>[] = [];
+    const pageCount = Math.max(this.pages.length, other.pages.length);
+    for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
+      const page = this.pages[pageIndex];
+      const otherPage = other.pages[pageIndex];
+      if (page === otherPage) {
+        continue;
+      }
+      for (let offset = 0; offset < PAGE_SIZE; offset += 1) {
+        if (page?.[offset] !== otherPage?.[offset]) {
+          differences.push({ previous: otherPage?.[offset], row: page?.[offset] });
+        }
+      }
+    }
+    return differences;
+  }
+}
+
+/** Returns `pages[pageIndex]`, after creating it, or copying it if it is one of `sharedPages`. */
+function getWritablePage<Value>(
+  pages: Page<Value>[],
+  sharedPages: readonly Page<Value>[],
+  pageIndex: number,
+): Page<Value> {
+  let page = pages[pageIndex];
+  while (!page) {
+    pages.push(new Array<undefined>(PAGE_SIZE).fill(undefined));
+    page = pages[pageIndex];
+  }
+  if (page === sharedPages[pageIndex]) {
+    page = page.slice();
+    pages[pageIndex] = page;
+  }
+  return page;
+}

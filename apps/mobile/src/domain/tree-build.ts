@@ -1,0 +1,125 @@
+import type { RowMap } from "./row-map";
+import { compareSiblings, createTree, type Tree, type TreeNode, type TreeRow } from "./tree";
+
+/** Whether the descendants of a deleted row are omitted or move to the nearest active ancestor. */
+type OrphanPolicy = "omit" | "promote";
+
+type NodesBySlot<Value> = readonly (TreeNode<Value> | undefined)[];
+
+/** Builds the tree of the active rows. A row with a missing parent or in a cycle is a root. */
+export function buildTree<Value extends TreeRow>(
+  table: RowMap<Value>,
+  orphanPolicy: OrphanPolicy,
+): Tree<Value> {
+  const nodesBySlot = createNodes(table);
+  breakCycles(nodesBySlot);
+  if (orphanPolicy === "promote") {
+    promoteOrphans(nodesBySlot);
+  }
+  const nodes = orderDepthFirst(nodesBySlot);
+  countDescendants(nodes, nodesBySlot);
+  return createTree(table, nodes);
+}
+
+function createNodes<Value extends TreeRow>(table: RowMap<Value>): NodesBySlot<Value> {
+  const rowsBySlot = table.listRowsBySlot();
+  return rowsBySlot.map((row, slot) => {
+    if (!row) {
+      return undefined;
+    }
+    const storedSlot = row.parentId === null ? undefined : table.getSlot(row.parentId);
+    const parentSlot = storedSlot !== undefined && rowsBySlot[storedSlot] ? storedSlot : undefined;
+    return { row, slot, parentSlot, depth: 0, descendantCount: 0 };
+  });
+}
+
+function findParentBySlot<Value>(
+  nodesBySlot: NodesBySlot<Value>,
+  { parentSlot }: TreeNode<Value>,
+): TreeNode<Value> | undefined {
+  return parentSlot === undefined ? undefined : nodesBySlot[parentSlot];
+}
+
+/**
+ * Clears the parent of each node that is its own ancestor. Each upward traversal marks the nodes
+ * that it visits first with its starting slot, so reaching its own mark again means a cycle.
+ */
+function breakCycles<Value>(nodesBySlot: NodesBySlot<Value>): void {
+  const marksBySlot = new Int32Array(nodesBySlot.length).fill(-1);
+  nodesBySlot.forEach((startNode, startSlot) => {
+    // Every cycle has a node whose parent is not in an earlier slot.
+    if (startNode?.parentSlot === undefined || startNode.parentSlot < startSlot) {
+      return;
+    }
+    let node: TreeNode<Value> | undefined = startNode;
+    while (node && marksBySlot[node.slot] === -1) {
+      marksBySlot[node.slot] = startSlot;
+      node = findParentBySlot(nodesBySlot, node);
+    }
+    while (node?.parentSlot !== undefined && marksBySlot[node.slot] === startSlot) {
+      const parent: TreeNode<Value> | undefined = nodesBySlot[node.parentSlot];
+      node.parentSlot = undefined;
+      node = parent;
+    }
+  });
+}
+
+function promoteOrphans(nodesBySlot: NodesBySlot<TreeRow>): void {
+  nodesBySlot.forEach((node) => {
+    let parent = node && findParentBySlot(nodesBySlot, node);
+    while (node && parent?.row.deletedAt) {
+      node.parentSlot = parent.parentSlot;
+      parent = findParentBySlot(nodesBySlot, node);
+    }
+  });
+}
+
+/** Sets the depth of the active nodes that a root leads to, and returns them in order. */
+function orderDepthFirst<Value extends TreeRow>(
+  nodesBySlot: NodesBySlot<Value>,
+): TreeNode<Value>[] {
+  const roots: TreeNode<Value>[] = [];
+  const childrenBySlot = new Array<TreeNode<Value>[] | null>(nodesBySlot.length).fill(null);
+  nodesBySlot.forEach((node) => {
+    if (node?.row.deletedAt !== null) {
+      return;
+    }
+    const siblings = node.parentSlot === undefined ? roots : childrenBySlot[node.parentSlot];
+    if (siblings) {
+      siblings.push(node);
+    } else if (node.parentSlot !== undefined) {
+      childrenBySlot[node.parentSlot] = [node];
+    }
+  });
+
+  const nodes: TreeNode<Value>[] = [];
+  const stack = roots.sort(compareLastFirst);
+  for (let node = stack.pop(); node; node = stack.pop()) {
+    nodes.push(node);
+    node.depth = (findParentBySlot(nodesBySlot, node)?.depth ?? -1) + 1;
+    const children = childrenBySlot[node.slot];
+    if (children && children.length > 1) {
+      children.sort(compareLastFirst);
+    }
+    children?.forEach(pushNode);
+  }
+  return nodes;
+
+  function pushNode(node: TreeNode<Value>): void {
+    stack.push(node);
+  }
+}
+
+function compareLastFirst(first: TreeNode<TreeRow>, second: TreeNode<TreeRow>): number {
+  return compareSiblings(second.row, first.row);
+}
+
+function countDescendants<Value>(nodes: TreeNode<Value>[], nodesBySlot: NodesBySlot<Value>): void {
+  for (let index = nodes.length - 1; index >= 0; index -= 1) {
+    const node = nodes[index];
+    const parent = node && findParentBySlot(nodesBySlot, node);
+    if (parent) {
+      parent.descendantCount += node.descendantCount + 1;
+    }
+  }
+}
