@@ -2,7 +2,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import { buildTask, buildUser } from "@/test/builders";
+import { buildEvent, buildTask, buildUser } from "@/test/builders";
 import { MemoryServer } from "@/test/memory-server";
 import { createTestDevice, getVisibleTasks } from "@/test/test-account";
 
@@ -33,6 +33,7 @@ describe.each(readdirSync(SAMPLE_DIRECTORY))("%s", (fileName) => {
 
   test.each([
     ["tasks", buildTask()],
+    ["events", buildEvent()],
     ["users", buildUser()],
   ])("gives cached %s every current field", async (table, currentRow) => {
     const { tables } = (await openSample(fileName)).store.state.getState();

@@ -24,7 +24,7 @@ export function applyChangeToRow(
   if (kind === "delete" && "deletedAt" in row) {
     return { ...row, deletedAt: row.deletedAt ?? updatedAt, updatedAt };
   }
-  const { occurrenceExclusions, ...values } = fields;
+  const { base, occurrenceExclusions, ...values } = fields;
   const nextRow = { ...row, ...values, updatedAt };
   if (occurrenceExclusions && "excludedOccurrenceStarts" in nextRow) {
     nextRow.excludedOccurrenceStarts = applyExclusions(

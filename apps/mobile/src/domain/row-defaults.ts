@@ -51,6 +51,8 @@ export function getRowDefaults(author: ChangeAuthor, createdAt: string): RowDefa
       taskId: null,
       location: "",
       excludedOccurrenceStarts: [],
+      movedDays: 0,
+      splitIds: [],
     },
     contacts: { ownerId, phones: [], emails: [], organization: null, notes: "" },
     diaryEntries: {

@@ -1,10 +1,21 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
+from sqlalchemy import ARRAY, Uuid
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.database import build_reference_column
 from daybranch.sync.models import OwnedModel
+
+SCHEDULE_FIELDS = (
+    "start",
+    "end",
+    "all_day",
+    "time_zone",
+    "recurrence_rule",
+    "moved_days",
+    "excluded_occurrence_starts",
+)
 
 
 class Event(OwnedModel):
@@ -26,3 +37,11 @@ class Event(OwnedModel):
     excluded_occurrence_starts: Mapped[list[datetime]] = mapped_column(default=list)
     reminder_at: Mapped[datetime | None]
     reminder_minutes_before: Mapped[int | None]
+    moved_days: Mapped[int] = mapped_column(default=0, server_default="0")
+    """The sum of the series' moves, by which a stale device's dates are translated."""
+    split_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
+    """The rows that took over one occurrence of this series, or all from one on."""
+    original_date: Mapped[date | None]
+    """For a row that took over one occurrence, its date less the series' `moved_days`."""
+    alias_of_id: Mapped[UUID | None]
+    """The row that had already taken over the same occurrences, and receives this one's changes."""

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import UTC, datetime, time
 
 from pydantic import TypeAdapter
@@ -5,11 +6,15 @@ from pydantic import TypeAdapter
 from daybranch.contacts.models import Contact
 from daybranch.contexts.models import Context
 from daybranch.events import exclusions
-from daybranch.events.models import Event
+from daybranch.events.models import SCHEDULE_FIELDS, Event
 from daybranch.events.schemas import MAX_EXCLUDED_OCCURRENCES, EventPayload
+from daybranch.events.series_change import plan_series_change
+from daybranch.events.series_merge import SeriesMerge
+from daybranch.sync.fields import select_winning_fields
 from daybranch.sync.recurrence_validation import validate_recurrence
-from daybranch.sync.rejections import InvalidFieldError
+from daybranch.sync.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.sync.rules import Edit, OwnedTableRules
+from daybranch.sync.schemas import RejectionReason
 from daybranch.tasks.models import Task
 
 
@@ -18,20 +23,21 @@ class EventRules(OwnedTableRules[Event]):
     payload_adapter = TypeAdapter(EventPayload)
     required_fields = ("title", "start", "end")
     references = (("context_id", Context), ("contact_id", Contact), ("task_id", Task))
-    update_only_fields = (exclusions.PATCH_FIELD,)
+    update_only_fields = (exclusions.PATCH_FIELD, "split_ids", "base")
+    _series_merge: SeriesMerge | None = None
 
     async def validate_edit(self, edit: Edit[Event]) -> None:
-        start = edit.get_value("start")
-        if edit.get_value("end") < start:
-            raise InvalidFieldError("end")
-        _validate_all_day(edit)
+        await self._follow_alias(edit)
+        self._series_merge = await self._plan_merge(edit) if "base" in edit.payload else None
+        if "split_ids" in edit.fields:
+            raise InvalidFieldError("base")
+        _validate_times(edit)
         if len(exclusions.merge_excluded_starts(edit)) > MAX_EXCLUDED_OCCURRENCES:
             raise InvalidFieldError(exclusions.LIST_FIELD)
+        start = edit.get_value("start")
         series_start = start.astimezone(UTC).date() if edit.get_value("all_day") else start
         await validate_recurrence(edit, series_start, default_time_zone=self.user.time_zone)
-        await self.resolve_reference(edit, "context_id", Context)
-        await self.resolve_reference(edit, "contact_id", Contact)
-        await self.resolve_reference(edit, "task_id", Task, must_own=False)
+        await self._resolve_references(edit)
 
     async def apply_edit(self, edit: Edit[Event]) -> None:
         excluded_starts = exclusions.merge_excluded_starts(edit)
@@ -41,9 +47,37 @@ class EventRules(OwnedTableRules[Event]):
         # Not written through `edit.fields`: a patch must leave the whole list's timestamp alone.
         if excluded_starts != edit.row.excluded_occurrence_starts:
             edit.row.excluded_occurrence_starts = excluded_starts
+        if self._series_merge:
+            self._series_merge.write_rows()
+
+    async def _follow_alias(self, edit: Edit[Event]) -> None:
+        if edit.row.alias_of_id is None:
+            return
+        lookup = await self.rows.look_up_row(Event, edit.row.alias_of_id)
+        if lookup.visible_row is None:
+            raise ChangeRejectedError(RejectionReason.NOT_FOUND)
+        edit.row = lookup.visible_row
+        edit.fields = select_winning_fields(edit.row, edit.payload, edit.updated_at)
+
+    async def _plan_merge(self, edit: Edit[Event]) -> SeriesMerge:
+        """Takes the schedule out of `edit.fields`, because the merge computes it for each row."""
+        # A value that loses on this row can still win on one that was split from it.
+        sent_edit = replace(edit, fields=edit.payload["base"] | edit.payload)
+        _validate_times(sent_edit)
+        await self._resolve_references(sent_edit)
+        merged_names = {*SCHEDULE_FIELDS, *self.update_only_fields}
+        edit.fields = {name: edit.fields[name] for name in edit.fields.keys() - merged_names}
+        return await plan_series_change(self.rows, sent_edit)
+
+    async def _resolve_references(self, edit: Edit[Event]) -> None:
+        await self.resolve_reference(edit, "context_id", Context)
+        await self.resolve_reference(edit, "contact_id", Contact)
+        await self.resolve_reference(edit, "task_id", Task, must_own=False)
 
 
-def _validate_all_day(edit: Edit[Event]) -> None:
+def _validate_times(edit: Edit[Event]) -> None:
+    if edit.get_value("end") < edit.get_value("start"):
+        raise InvalidFieldError("end")
     for field_name in ("start", "end"):
         sent_instant = edit.payload.get(field_name, edit.get_value(field_name))
         if edit.payload.get("all_day") and not _is_utc_midnight(sent_instant):

@@ -1,7 +1,9 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StrictBool, StringConstraints
+from pydantic import ConfigDict, Field, StrictBool, StrictInt, StringConstraints, with_config
+from pydantic.alias_generators import to_camel
+from typing_extensions import TypedDict
 
 from daybranch.recurrence import RecurrenceRule
 from daybranch.schemas import STORABLE_TEXT, Instant, Notes, TimeZoneName, Title
@@ -11,7 +13,11 @@ MAX_LOCATION_LENGTH = 500
 MAX_EXCLUDED_OCCURRENCES = 5000
 # Moving a series restores each excluded start and excludes its replacement.
 MAX_PATCHED_OCCURRENCES = 2 * MAX_EXCLUDED_OCCURRENCES
+MAX_SPLIT_ROWS = 2 * MAX_EXCLUDED_OCCURRENCES
+MAX_MOVED_DAYS = 1_000_000
 
+MovedDays = Annotated[StrictInt, Field(ge=-MAX_MOVED_DAYS, le=MAX_MOVED_DAYS)]
+SplitIds = Annotated[list[UUID], Field(max_length=MAX_SPLIT_ROWS)]
 OccurrenceExclusions = Annotated[
     dict[Instant, StrictBool],
     Field(
@@ -37,6 +43,21 @@ class EventRead(OwnedRow):
     excluded_occurrence_starts: list[Instant]
     reminder_at: Instant | None
     reminder_minutes_before: int | None
+    moved_days: int
+    split_ids: list[UUID]
+
+
+@with_config(ConfigDict(alias_generator=to_camel, extra="forbid"))
+class SeriesBase(TypedDict):
+    """A repeating event as the device saw it before the change. Not valid in a create."""
+
+    start: Instant
+    end: Instant
+    all_day: StrictBool
+    time_zone: TimeZoneName | None
+    recurrence_rule: RecurrenceRule
+    moved_days: MovedDays
+    split_ids: SplitIds
 
 
 class EventPayload(SoftDeletablePayload, total=False):
@@ -55,3 +76,6 @@ class EventPayload(SoftDeletablePayload, total=False):
     occurrence_exclusions: OccurrenceExclusions
     reminder_at: Instant | None
     reminder_minutes_before: DurationMinutes | None
+    moved_days: MovedDays
+    split_ids: SplitIds
+    base: SeriesBase

@@ -13,7 +13,9 @@ import type { CacheStorage } from "@/lib/storage/types";
 import { appendChangedRows, CheckpointStorage, selectChangedRows } from "./checkpoint";
 import { EMPTY_ROWS } from "./server-rows";
 
-const CACHE_FORMAT_VERSION = 1;
+const CACHE_FORMAT_VERSION = 2;
+/** The fields that an event of format version 1 lacks. */
+const ADDED_EVENT_FIELDS = { movedDays: 0, splitIds: [] };
 const SNAPSHOT_QUERY_KEY = ["rows"];
 
 /** How far the cached rows have been pulled. */
@@ -68,11 +70,11 @@ export class RowCache {
         this.checkpointStorage.readCheckpoint(),
         persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }),
       ]);
-      this.checkpoint = omitOtherFormat(checkpoint);
+      this.checkpoint = upgradeSnapshot(checkpoint);
     } catch {
       return undefined;
     }
-    const snapshot = omitOtherFormat(queryClient.getQueryData(SNAPSHOT_QUERY_KEY));
+    const snapshot = upgradeSnapshot(queryClient.getQueryData(SNAPSHOT_QUERY_KEY));
     if (snapshot && snapshot.checkpointCursor === undefined) {
       this.checkpoint = undefined;
       return snapshot;
@@ -125,6 +127,11 @@ export class RowCache {
   }
 }
 
-function omitOtherFormat(snapshot: StoredSnapshot | undefined): StoredSnapshot | undefined {
+/** Returns `undefined` for a format of a later release. */
+function upgradeSnapshot(snapshot: StoredSnapshot | undefined): StoredSnapshot | undefined {
+  if (snapshot?.formatVersion === 1) {
+    const events = snapshot.rows.events.map((event) => ({ ...ADDED_EVENT_FIELDS, ...event }));
+    return { ...snapshot, formatVersion: 2, rows: { ...snapshot.rows, events } };
+  }
   return snapshot?.formatVersion === CACHE_FORMAT_VERSION ? snapshot : undefined;
 }

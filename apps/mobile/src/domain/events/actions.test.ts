@@ -1,4 +1,4 @@
-import type { Action } from "@/domain/changes";
+import type { Action, ActionContext } from "@/domain/changes";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
 import { type CalendarEvent, listActiveRows } from "@/domain/rows";
 import { invertChanges } from "@/domain/undo";
@@ -10,8 +10,16 @@ import { createEvent, deleteEvent, editEvent, type EventScope, moveEvent } from 
 /** At 09:00 UTC on the Tuesdays 12, 19 and 26 January. */
 const SERIES = buildEvent({ title: "Old", recurrenceRule: "FREQ=WEEKLY;BYDAY=TU;COUNT=3" });
 
-function buildTarget(scope: EventScope, occurrenceStart = "2027-01-19T09:00Z") {
-  return { eventId: SERIES.id, occurrenceStartMs: Date.parse(occurrenceStart), scope };
+function buildTarget(
+  { tables }: ActionContext,
+  scope: EventScope,
+  occurrenceStart = "2027-01-19T09:00Z",
+) {
+  return {
+    event: tables.events.get(SERIES.id),
+    occurrenceStartMs: Date.parse(occurrenceStart),
+    scope,
+  };
 }
 
 function buildHour(start: string) {
@@ -47,7 +55,8 @@ describe("editEvent", () => {
     ["following", ["01-12T09:00 Old", "01-19T09:00 New", "01-26T09:00 New"]],
     ["all", ["01-12T09:00 New", "01-19T09:00 New", "01-26T09:00 New"]],
   ])("renames with scope %s", (scope, expected) => {
-    const action: Action = (context) => editEvent(context, buildTarget(scope), { title: "New" });
+    const action: Action = (context) =>
+      editEvent(context, buildTarget(context, scope), { title: "New" });
 
     expect(listOccurrencesAfter(action)).toEqual(expected);
   });
@@ -55,14 +64,21 @@ describe("editEvent", () => {
   test("following from the first occurrence writes only the changed field of the same row", () => {
     const context = buildActionContext({ events: [SERIES] });
 
-    expect(editEvent(context, buildTarget("following", SERIES.start), { title: "New" })).toEqual([
-      { kind: "update", table: "events", rowId: SERIES.id, fields: { title: "New" } },
+    expect(
+      editEvent(context, buildTarget(context, "following", SERIES.start), { title: "New" }),
+    ).toEqual([
+      {
+        kind: "update",
+        table: "events",
+        rowId: SERIES.id,
+        fields: { title: "New", base: expect.anything() },
+      },
     ]);
   });
 
   test("following keeps a later occurrence deleted", () => {
     const action: Action = (context) =>
-      editEvent(context, buildTarget("following"), { title: "New" });
+      editEvent(context, buildTarget(context, "following"), { title: "New" });
 
     expect(
       listOccurrencesAfter(action, { excludedOccurrenceStarts: ["2027-01-26T09:00:00.000Z"] }),
@@ -71,14 +87,14 @@ describe("editEvent", () => {
 
   test("removing the rule keeps the opened occurrence", () => {
     const action: Action = (context) =>
-      editEvent(context, buildTarget("all"), { recurrenceRule: null });
+      editEvent(context, buildTarget(context, "all"), { recurrenceRule: null });
 
     expect(listOccurrencesAfter(action)).toEqual(["01-19T09:00 Old"]);
   });
 
   test("the days of a new rule are read in the user's zone", () => {
     const edit = { recurrenceRule: "FREQ=WEEKLY;BYDAY=TU,TH;COUNT=2" };
-    const action: Action = (context) => editEvent(context, buildTarget("all"), edit);
+    const action: Action = (context) => editEvent(context, buildTarget(context, "all"), edit);
     const mondayEvenings = { timeZone: "Pacific/Honolulu", recurrenceRule: "FREQ=WEEKLY" };
 
     expect(listOccurrencesAfter(action, mondayEvenings)).toEqual([
@@ -93,7 +109,7 @@ describe("editEvent", () => {
       start: "2027-01-18T00:00:00.000Z",
       end: "2027-01-19T00:00:00.000Z",
     };
-    const action: Action = (context) => editEvent(context, buildTarget("all"), edit);
+    const action: Action = (context) => editEvent(context, buildTarget(context, "all"), edit);
     const mondayEvenings = { timeZone: "Pacific/Honolulu", recurrenceRule: "FREQ=WEEKLY;COUNT=2" };
 
     expect(listOccurrencesAfter(action, mondayEvenings)).toEqual([
@@ -105,7 +121,8 @@ describe("editEvent", () => {
 
 describe("moveEvent", () => {
   function moveToWednesday(scope: EventScope): Action {
-    return (context) => moveEvent(context, buildTarget(scope), buildHour("2027-01-20T14:00Z"));
+    return (context) =>
+      moveEvent(context, buildTarget(context, scope), buildHour("2027-01-20T14:00Z"));
   }
 
   test.each<[EventScope, string[]]>([
@@ -130,7 +147,11 @@ describe("moveEvent", () => {
 
   test("a monthly series moved into the next month falls on its new day every month", () => {
     const action: Action = (context) =>
-      moveEvent(context, buildTarget("all", "2027-02-12T09:00Z"), buildHour("2027-03-02T09:00Z"));
+      moveEvent(
+        context,
+        buildTarget(context, "all", "2027-02-12T09:00Z"),
+        buildHour("2027-03-02T09:00Z"),
+      );
 
     expect(listOccurrencesAfter(action, { recurrenceRule: "FREQ=MONTHLY;COUNT=3" })).toEqual([
       "02-02T09:00 Old",
@@ -139,10 +160,34 @@ describe("moveEvent", () => {
     ]);
   });
 
+  test("a monthly series with an end date keeps its number of occurrences", () => {
+    const action: Action = (context) =>
+      moveEvent(context, buildTarget(context, "all", SERIES.start), buildHour("2027-02-02T09:00Z"));
+
+    expect(
+      listOccurrencesAfter(action, { recurrenceRule: "FREQ=MONTHLY;UNTIL=20270511" }),
+    ).toHaveLength(4);
+  });
+
+  test("a deleted occurrence stays deleted under an imported rule that keeps its days", () => {
+    const overrides = {
+      recurrenceRule: "FREQ=DAILY;BYDAY=TU,WE;UNTIL=20270127",
+      excludedOccurrenceStarts: ["2027-01-26T09:00:00.000Z"],
+    };
+
+    expect(listOccurrencesAfter(moveToWednesday("all"), overrides)).not.toContain(
+      "01-26T14:00 Old",
+    );
+  });
+
   test("a series moved in summer has the same wall-clock time in winter", () => {
     const overrides = { recurrenceRule: "FREQ=MONTHLY;INTERVAL=6", timeZone: "Europe/Berlin" };
     const action: Action = (context) =>
-      moveEvent(context, buildTarget("all", "2027-07-12T08:00Z"), buildHour("2027-07-12T13:00Z"));
+      moveEvent(
+        context,
+        buildTarget(context, "all", "2027-07-12T08:00Z"),
+        buildHour("2027-07-12T13:00Z"),
+      );
 
     expect(listOccurrencesAfter(action, overrides)).toEqual(["01-12T14:00 Old", "07-12T13:00 Old"]);
   });
@@ -154,9 +199,9 @@ describe("deleteEvent", () => {
     ["following", ["01-12T09:00 Old"]],
     ["all", []],
   ])("deletes with scope %s", (scope, expected) => {
-    expect(listOccurrencesAfter((context) => deleteEvent(context, buildTarget(scope)))).toEqual(
-      expected,
-    );
+    expect(
+      listOccurrencesAfter((context) => deleteEvent(context, buildTarget(context, scope))),
+    ).toEqual(expected);
   });
 
   test("following deletes the row when every earlier occurrence is already deleted", () => {
@@ -164,14 +209,22 @@ describe("deleteEvent", () => {
       events: [{ ...SERIES, excludedOccurrenceStarts: [SERIES.start] }],
     });
 
-    expect(deleteEvent(context, buildTarget("following"))).toMatchObject([{ kind: "delete" }]);
+    expect(deleteEvent(context, buildTarget(context, "following"))).toMatchObject([
+      { rowId: SERIES.id, fields: { deletedAt: expect.any(String) } },
+    ]);
   });
 });
 
 describe("two devices that have not synced", () => {
   const staleContext = buildActionContext({ events: [SERIES] });
-  const firstDeletion = deleteEvent(staleContext, buildTarget("this", "2027-01-19T09:00Z"));
-  const secondDeletion = deleteEvent(staleContext, buildTarget("this", "2027-01-26T09:00Z"));
+  const firstDeletion = deleteEvent(
+    staleContext,
+    buildTarget(staleContext, "this", "2027-01-19T09:00Z"),
+  );
+  const secondDeletion = deleteEvent(
+    staleContext,
+    buildTarget(staleContext, "this", "2027-01-26T09:00Z"),
+  );
 
   test("each delete a different occurrence", () => {
     expect(listOccurrencesAfter(() => [...firstDeletion, ...secondDeletion])).toEqual([
@@ -191,7 +244,7 @@ describe("two devices that have not synced", () => {
 test("a new rule for all occurrences leaves none on a day that it does not select", () => {
   const edit = { recurrenceRule: "FREQ=WEEKLY;BYDAY=TH;COUNT=2" };
   const action: Action = (context) =>
-    editEvent(context, buildTarget("all", "2027-01-14T09:00Z"), edit);
+    editEvent(context, buildTarget(context, "all", "2027-01-14T09:00Z"), edit);
 
   expect(listOccurrencesAfter(action, { recurrenceRule: "FREQ=DAILY" })).toEqual([
     "01-14T09:00 Old",

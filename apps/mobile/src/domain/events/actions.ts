@@ -1,43 +1,28 @@
-import { omit, pick } from "es-toolkit";
+import { type ActionContext, createRow, type RowChange, updateRow } from "@/domain/changes";
+import { type CalendarEvent, findActiveRow } from "@/domain/rows";
+import { serializeTimeRange, type TimeRange } from "@/lib/time";
 
 import {
-  type ActionContext,
-  createRow,
-  deleteRow,
-  type RowChange,
-  updateRow,
-} from "@/domain/changes";
-import { diffExclusions } from "@/domain/occurrence-exclusions";
-import { type CalendarEvent, findActiveRow } from "@/domain/rows";
-import { formatInstant, serializeTimeRange, type TimeRange } from "@/lib/time";
-
+  deleteEventRow,
+  type Split,
+  splitOffFollowing,
+  splitOffOccurrence,
+  updateEventRow,
+} from "./series-changes";
 import {
   alignFirstOccurrence,
   type EventEdit,
-  getOccurrenceTimes,
   getSeriesFields,
   hasEarlierOccurrence,
-  splitSeries,
 } from "./series-edits";
 
 export type EventScope = "this" | "following" | "all";
 
-/** The occurrence that the user acted on. `scope` is ignored if the event does not repeat. */
-export type EventTarget = { eventId: string; occurrenceStartMs: number; scope: EventScope };
-
-const COPIED_FIELDS = [
-  "title",
-  "start",
-  "end",
-  "allDay",
-  "contextId",
-  "contactId",
-  "taskId",
-  "location",
-  "notes",
-  "timeZone",
-  "reminderMinutesBefore",
-] as const;
+/**
+ * The occurrence that the user acted on, with `event` as it was shown: a sync may have split or
+ * moved the series under an open form. `scope` is ignored if the event does not repeat.
+ */
+export type EventTarget = { event: CalendarEvent; occurrenceStartMs: number; scope: EventScope };
 
 export function createEvent(
   context: ActionContext,
@@ -46,24 +31,54 @@ export function createEvent(
   return [createRow("events", context.createId(), { timeZone: context.user.timeZone, ...fields })];
 }
 
-function excludeOccurrence(event: CalendarEvent, occurrenceStartMs: number): RowChange {
-  return updateRow("events", event.id, {
-    occurrenceExclusions: { [formatInstant(occurrenceStartMs)]: true },
-  });
-}
-
-/** Sends changed exclusions as a patch, since a whole list would overwrite another device's. */
-function updateSeries(event: CalendarEvent, edit: EventEdit): RowChange {
-  const { excludedOccurrenceStarts: nextStarts, ...fields } = edit;
-  if (!nextStarts) {
-    return updateRow("events", event.id, fields);
+/** Gives the occurrences in `target.scope` a row of their own, unless they are the whole event. */
+function selectOccurrences(context: ActionContext, target: EventTarget): Split {
+  const { event, occurrenceStartMs, scope } = target;
+  const rule = event.recurrenceRule;
+  if (rule && scope === "this") {
+    return splitOffOccurrence(event, occurrenceStartMs, context.createId());
   }
-  const occurrenceExclusions = diffExclusions(event.excludedOccurrenceStarts, nextStarts);
-  return updateRow("events", event.id, { ...fields, occurrenceExclusions });
+  if (rule && scope === "following" && hasEarlierOccurrence(event, occurrenceStartMs)) {
+    return splitOffFollowing(event, rule, occurrenceStartMs, context.createId());
+  }
+  return { selection: event, changes: [] };
 }
 
-function resolveScope(event: CalendarEvent, { scope, occurrenceStartMs }: EventTarget): EventScope {
-  return scope === "following" && !hasEarlierOccurrence(event, occurrenceStartMs) ? "all" : scope;
+/** An event that stops repeating stays on the day that the user was looking at. */
+function keepOnlyOccurrence(
+  context: ActionContext,
+  event: CalendarEvent,
+  occurrenceStartMs: number,
+  edit: EventEdit,
+): RowChange[] {
+  const { selection, changes } = splitOffOccurrence(event, occurrenceStartMs, context.createId());
+  const remainder = { ...event, splitIds: [...event.splitIds, selection.id] };
+  return [
+    ...changes,
+    // With its own `deletedAt`, it survives another device that keeps a different occurrence.
+    updateRow("events", selection.id, { ...edit, deletedAt: null }),
+    deleteEventRow(remainder, context.nowMs),
+  ];
+}
+
+function editAllOccurrences(
+  context: ActionContext,
+  event: CalendarEvent,
+  occurrenceStartMs: number,
+  edit: EventEdit,
+): RowChange[] {
+  const { timeZone } = context.user;
+  if (!event.recurrenceRule) {
+    return [updateEventRow(event, edit.recurrenceRule ? { ...edit, timeZone } : edit)];
+  }
+  if (edit.recurrenceRule === null) {
+    return keepOnlyOccurrence(context, event, occurrenceStartMs, edit);
+  }
+  const fields = getSeriesFields(event, occurrenceStartMs, edit, timeZone);
+  const firstTimes = edit.recurrenceRule
+    ? alignFirstOccurrence({ ...event, ...fields }, edit.recurrenceRule)
+    : null;
+  return [updateEventRow(event, { ...fields, ...firstTimes })];
 }
 
 /** Applies `edit`, which holds only the changed fields, to the occurrences in `target.scope`. */
@@ -72,48 +87,11 @@ export function editEvent(
   target: EventTarget,
   edit: EventEdit,
 ): RowChange[] {
-  const event = findActiveRow(context.tables.events, target.eventId);
-  if (!event || Object.keys(edit).length === 0) {
+  if (!findActiveRow(context.tables.events, target.event.id) || Object.keys(edit).length === 0) {
     return [];
   }
-  const { timeZone } = context.user;
-  if (!event.recurrenceRule) {
-    return [updateRow("events", event.id, edit.recurrenceRule ? { ...edit, timeZone } : edit)];
-  }
-
-  const { occurrenceStartMs } = target;
-  switch (resolveScope(event, target)) {
-    case "this":
-      return [
-        createRow("events", context.createId(), {
-          ...pick(event, COPIED_FIELDS),
-          ...getOccurrenceTimes(event, occurrenceStartMs),
-          ...omit(edit, ["recurrenceRule"]),
-        }),
-        excludeOccurrence(event, occurrenceStartMs),
-      ];
-    case "following": {
-      const { earlierRule, laterEvent } = splitSeries(
-        event,
-        event.recurrenceRule,
-        occurrenceStartMs,
-      );
-      return [
-        createRow("events", context.createId(), {
-          ...pick(laterEvent, [...COPIED_FIELDS, "recurrenceRule", "excludedOccurrenceStarts"]),
-          ...getSeriesFields(laterEvent, occurrenceStartMs, edit, timeZone),
-        }),
-        updateRow("events", event.id, { recurrenceRule: earlierRule }),
-      ];
-    }
-    case "all": {
-      const fields = getSeriesFields(event, occurrenceStartMs, edit, timeZone);
-      const firstTimes = edit.recurrenceRule
-        ? alignFirstOccurrence({ ...event, ...fields }, edit.recurrenceRule)
-        : null;
-      return [updateSeries(event, { ...fields, ...firstTimes })];
-    }
-  }
+  const { selection, changes } = selectOccurrences(context, target);
+  return [...changes, ...editAllOccurrences(context, selection, target.occurrenceStartMs, edit)];
 }
 
 /** Moves or resizes the occurrence of `target` to `range`. */
@@ -126,18 +104,9 @@ export function moveEvent(
 }
 
 export function deleteEvent(context: ActionContext, target: EventTarget): RowChange[] {
-  const event = findActiveRow(context.tables.events, target.eventId);
-  if (!event) {
+  if (!findActiveRow(context.tables.events, target.event.id)) {
     return [];
   }
-  const scope = resolveScope(event, target);
-  if (!event.recurrenceRule || scope === "all") {
-    return [deleteRow("events", event.id)];
-  }
-  if (scope === "this") {
-    return [excludeOccurrence(event, target.occurrenceStartMs)];
-  }
-
-  const { earlierRule } = splitSeries(event, event.recurrenceRule, target.occurrenceStartMs);
-  return [updateRow("events", event.id, { recurrenceRule: earlierRule })];
+  const { selection, changes } = selectOccurrences(context, target);
+  return [...changes, deleteEventRow(selection, context.nowMs)];
 }

@@ -1,20 +1,26 @@
 import { expandEventOccurrences, getEventTimeZone } from "@/domain/recurrence/event-occurrences";
+import { isMeasuredInDays } from "@/domain/recurrence/pattern";
 import { getFirstMatchingDate } from "@/domain/recurrence/repeat-choices";
-import { replaceRuleEnd } from "@/domain/recurrence/repeat-options";
-import { parseRule } from "@/domain/recurrence/rule";
-import { countOccurrencesBefore } from "@/domain/recurrence/series";
+import { parseRepeatOptions, replaceRuleEnd } from "@/domain/recurrence/repeat-options";
+import { getUntilWallClockMs, parseRule } from "@/domain/recurrence/rule";
+import { countOccurrencesBefore, listOccurrenceStarts } from "@/domain/recurrence/series";
 import { shiftOccurrenceDate, shiftRule } from "@/domain/recurrence/shift-rule";
 import type { CalendarEvent } from "@/domain/rows";
 import {
   addDays,
+  type CalendarDate,
   convertFromWallClockMs,
   convertToWallClockMs,
+  countDaysBetween,
   formatInstant,
   getDateInZone,
   getUtcDate,
   getUtcMidnightMs,
   moveInstantToDate,
+  MS_PER_DAY,
 } from "@/lib/time";
+
+const LONGEST_YEAR_MS = 366 * MS_PER_DAY;
 
 type EventTimes = Pick<CalendarEvent, "start" | "end">;
 
@@ -67,6 +73,20 @@ export function splitSeries(
   };
 }
 
+/** Returns the date of the last occurrence, if `rule` is monthly or yearly and has an end date. */
+function findLastDate(event: CalendarEvent, rule: string): CalendarDate | undefined {
+  const parsedRule = parseRule(rule);
+  if (!parsedRule?.until || isMeasuredInDays(parsedRule)) {
+    return undefined;
+  }
+  const timeZone = getEventTimeZone(event);
+  const wallClockStartMs = convertToWallClockMs(Date.parse(event.start), timeZone);
+  const endMs = getUntilWallClockMs(parsedRule, timeZone) + 1;
+  const lastPeriod = { startMs: endMs - parsedRule.interval * LONGEST_YEAR_MS, endMs };
+  const lastMs = listOccurrenceStarts({ rule, wallClockStartMs, timeZone }, lastPeriod).at(-1);
+  return lastMs === undefined ? undefined : getUtcDate(lastMs);
+}
+
 /**
  * Translates the edit of one occurrence into fields of its whole series: the first start, the
  * rule's days and the excluded occurrences all move as that occurrence did.
@@ -77,14 +97,6 @@ export function getSeriesFields(
   edit: EventEdit,
   userTimeZone: string,
 ): EventEdit {
-  // An event that stops repeating stays on the day that the user was looking at.
-  if (edit.recurrenceRule === null) {
-    return {
-      ...getOccurrenceTimes(event, occurrenceStartMs),
-      ...edit,
-      excludedOccurrenceStarts: [],
-    };
-  }
   const { start, end, allDay } = {
     ...event,
     ...getOccurrenceTimes(event, occurrenceStartMs),
@@ -109,21 +121,32 @@ export function getSeriesFields(
   const timeOfDayMs = toWallClockMs - getUtcMidnightMs(shift.toDate);
   const shiftedRule = shiftRule(event.recurrenceRule, shift, fromZone);
 
-  const shiftStartMs = (occurrenceStart: string): number => {
-    const date = getDateInZone(Date.parse(occurrenceStart), fromZone);
-    const shiftedDate = shiftOccurrenceDate(date, shift, shiftedRule);
-    return convertFromWallClockMs(getUtcMidnightMs(shiftedDate) + timeOfDayMs, toZone);
-  };
+  // A rule that the editor cannot express keeps its days, and so do its exclusions.
+  const canShift = parseRepeatOptions(event.recurrenceRule, shift.fromDate, fromZone) !== null;
 
-  const firstTimes = getOccurrenceTimes({ start, end }, shiftStartMs(event.start));
+  const getDate = (instant: string): CalendarDate => getDateInZone(Date.parse(instant), fromZone);
+  const shiftDate = (date: CalendarDate): CalendarDate =>
+    shiftOccurrenceDate(date, shift, shiftedRule);
+  const getStartMs = (date: CalendarDate): number =>
+    convertFromWallClockMs(getUtcMidnightMs(date) + timeOfDayMs, toZone);
+
+  const firstTimes = getOccurrenceTimes(
+    { start, end },
+    getStartMs(shiftDate(getDate(event.start))),
+  );
   const fields: EventEdit = { ...edit, ...zoneFields, ...firstTimes };
-  if (shiftedRule !== event.recurrenceRule) {
-    fields.recurrenceRule ??= shiftedRule;
+  if (canShift && shift.fromDate !== shift.toDate) {
+    const lastDate = findLastDate(event, event.recurrenceRule);
+    fields.movedDays = event.movedDays + countDaysBetween(shift.fromDate, shift.toDate);
+    // Months differ in length, so an end date that moved by days could gain or lose an occurrence.
+    fields.recurrenceRule ??= lastDate
+      ? replaceRuleEnd(shiftedRule, { kind: "date", date: shiftDate(lastDate) })
+      : shiftedRule;
   }
   if (event.excludedOccurrenceStarts.length > 0) {
     fields.excludedOccurrenceStarts = event.excludedOccurrenceStarts
-      .map(shiftStartMs)
-      .map(formatInstant);
+      .map(getDate)
+      .map((date) => formatInstant(getStartMs(canShift ? shiftDate(date) : date)));
   }
   return fields;
 }

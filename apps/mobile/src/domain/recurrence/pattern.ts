@@ -17,7 +17,7 @@ function runRrule(options: Partial<Options>, startMs: number, range: TimeRange):
     .map((date) => date.getTime());
 }
 
-function isMeasuredInDays(rule: ParsedRule): boolean {
+export function isMeasuredInDays(rule: ParsedRule): boolean {
   return rule.frequency === "daily" || rule.frequency === "weekly";
 }
 

@@ -64,7 +64,7 @@ export function useEventActions(): EventActions {
       return false;
     }
     const { action, undoMessage } = scopedAction;
-    const target = { eventId: event.id, occurrenceStartMs, scope };
+    const target = { event, occurrenceStartMs, scope };
     return (await runAction((context) => action(context, target), { undoMessage })) !== null;
   }
 

@@ -35,6 +35,8 @@ function OccurrenceForm({
   const { editEvent, deleteEvent } = useEventActions();
   const { timeZone } = useCurrentUser();
   const nowMs = useNowMs();
+  // `startMs` is an occurrence of the series as it was then, whatever a sync does to it later.
+  const [openedEvent] = useState(event);
   const [startMs] = useState(() => resolveOccurrenceStartMs(event, requestedStartMs ?? nowMs));
   const [initialDraft] = useState(() => createOccurrenceDraft(event, startMs, timeZone));
 
@@ -43,7 +45,7 @@ function OccurrenceForm({
     if (Object.keys(edit).length === 0) {
       return true;
     }
-    return editEvent(event, startMs, edit);
+    return editEvent(openedEvent, startMs, edit);
   }
 
   return (
@@ -51,7 +53,7 @@ function OccurrenceForm({
       event={event}
       initialDraft={initialDraft}
       onSave={saveEvent}
-      onDelete={() => deleteEvent(event, startMs)}
+      onDelete={() => deleteEvent(openedEvent, startMs)}
     />
   );
 }

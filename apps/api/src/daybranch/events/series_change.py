@@ -1,0 +1,88 @@
+"""Reads what a change with a `base` means: a split, the undo of a split, or an edit."""
+
+import asyncio
+from datetime import date
+
+from daybranch.events import exclusions
+from daybranch.events.models import Event
+from daybranch.events.schedule import ONE_DAY, Schedule
+from daybranch.events.schemas import MAX_EXCLUDED_OCCURRENCES, MAX_SPLIT_ROWS
+from daybranch.events.series_merge import SeriesMerge
+from daybranch.events.series_tree import SeriesTree, load_series_tree
+from daybranch.recurrence import has_matching_date, has_occurrence
+from daybranch.sync.models import Fields
+from daybranch.sync.rejections import ChangeRejectedError, InvalidFieldError
+from daybranch.sync.row_cache import RowCache
+from daybranch.sync.rules import Edit
+from daybranch.sync.schemas import RejectionReason
+
+_LIST_LIMITS = {exclusions.LIST_FIELD: MAX_EXCLUDED_OCCURRENCES, "split_ids": MAX_SPLIT_ROWS}
+
+
+async def plan_series_change(rows: RowCache, edit: Edit[Event]) -> SeriesMerge:
+    """Returns the writes of `edit`, whose `fields` are its payload laid over its base."""
+    tree = await load_series_tree(rows, edit.row, edit.payload["base"]["split_ids"])
+    split_row = await _find_split_row(rows, edit)
+    if split_row in tree.children:
+        raise InvalidFieldError("split_ids")
+    try:
+        # In a thread, because expanding a rule takes milliseconds for each year of its series.
+        merge = await asyncio.to_thread(_plan_writes, edit, tree, split_row)
+    except (ValueError, IndexError, OverflowError) as error:
+        raise InvalidFieldError("recurrence_rule") from error
+    for name, limit in _LIST_LIMITS.items():
+        if any(len(write.fields.get(name, [])) > limit for write in merge.writes.values()):
+            raise InvalidFieldError(name)
+    return merge
+
+
+async def _find_split_row(rows: RowCache, edit: Edit[Event]) -> Event | None:
+    """Returns the one row that `edit` adds to `split_ids` or removes from it."""
+    if "split_ids" not in edit.payload:
+        return None
+    changed_ids = set(edit.payload["split_ids"]) ^ set(edit.payload["base"]["split_ids"])
+    if len(changed_ids) != 1:
+        raise InvalidFieldError("split_ids")
+    lookup = await rows.look_up_row(Event, changed_ids.pop())
+    if lookup.visible_row is None:
+        raise ChangeRejectedError(RejectionReason.NOT_FOUND, "split_ids")
+    return lookup.visible_row
+
+
+def _plan_writes(edit: Edit[Event], tree: SeriesTree, split_row: Event | None) -> SeriesMerge:
+    base = _parse_schedule(edit.payload["base"])
+    sent = _parse_schedule(edit.fields)
+    sent_rule = edit.payload.get("recurrence_rule")
+    if sent_rule and not has_occurrence(sent_rule, sent.start_date):
+        raise ValueError(f"rule {sent_rule!r} ends before {sent.start_date}")
+
+    merge = SeriesMerge(tree, base=base, sent=sent, updated_at=edit.updated_at)
+    if split_row is None:
+        merge.update_series(edit.fields)
+        return merge
+
+    is_split = split_row.id in edit.payload["split_ids"]
+    if patch := edit.payload.get(exclusions.PATCH_FIELD):
+        day = min(patch).astimezone(base.zone).date()
+        if is_split:
+            merge.split_occurrence(split_row, day)
+        else:
+            merge.join_occurrence(split_row, day)
+    elif is_split:
+        merge.split_following(split_row, _get_date_after_end(sent))
+    else:
+        merge.join_following(split_row, _get_date_after_end(base))
+    return merge
+
+
+def _parse_schedule(fields: Fields) -> Schedule:
+    schedule = Schedule.from_fields(fields)
+    if not (schedule.pattern and has_matching_date(schedule.pattern, schedule.start_date)):
+        raise ValueError(f"rule {schedule.pattern!r} never occurs")
+    return schedule
+
+
+def _get_date_after_end(schedule: Schedule) -> date:
+    if schedule.until is None:
+        raise ValueError("the rule before a split must have UNTIL")
+    return schedule.until + ONE_DAY

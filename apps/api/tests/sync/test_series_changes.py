@@ -1,0 +1,137 @@
+"""The app's `series-conflicts.test.ts` covers every pair of operations; these cover the guards."""
+
+from uuid import uuid4
+
+import pytest
+
+from tests.support.changes import build_create, build_update, list_invalid_fields
+
+SCHEDULE = {
+    "start": "2027-01-12T09:00:00.000Z",
+    "end": "2027-01-12T10:00:00.000Z",
+    "allDay": False,
+    "timeZone": "UTC",
+    "recurrenceRule": "FREQ=WEEKLY;BYDAY=TU;COUNT=6",
+    "movedDays": 0,
+}
+BASE = SCHEDULE | {"splitIds": []}
+EARLIER_RULE = "FREQ=WEEKLY;BYDAY=TU;UNTIL=20270125"
+
+
+async def split_series(account, event_id):
+    """Hands the occurrences from 26 January on to a new row, and returns its id."""
+    later_id = await account.create("events", **SCHEDULE)
+    await account.update(
+        "events", event_id, recurrenceRule=EARLIER_RULE, splitIds=[later_id], base=BASE
+    )
+    return later_id
+
+
+async def test_undoing_a_split_restores_the_rule_as_it_was_written(account):
+    event_id = await account.create("events", **SCHEDULE)
+    later_id = await split_series(account, event_id)
+    base = BASE | {"recurrenceRule": EARLIER_RULE, "splitIds": [later_id]}
+
+    await account.update(
+        "events", event_id, recurrenceRule=SCHEDULE["recurrenceRule"], splitIds=[], base=base
+    )
+
+    event = await account.pull_row("events", event_id)
+    assert event["recurrenceRule"] == SCHEDULE["recurrenceRule"]
+
+
+async def test_change_does_not_reach_a_split_row_that_the_device_has_seen(account):
+    event_id = await account.create("events", title="Old", **SCHEDULE)
+    later_id = await split_series(account, event_id)
+    base = BASE | {"recurrenceRule": EARLIER_RULE, "splitIds": [later_id]}
+
+    await account.update("events", event_id, title="New", base=base)
+
+    assert (await account.pull_row("events", later_id))["title"] == "Old"
+
+
+async def test_change_does_not_reach_the_row_that_replaced_the_device_s_own_split(account):
+    event_id = await account.create("events", title="Old", **SCHEDULE)
+    first_id = await split_series(account, event_id)
+    second_id = await split_series(account, event_id)
+    base = BASE | {"recurrenceRule": EARLIER_RULE, "splitIds": [second_id]}
+
+    await account.update("events", event_id, title="New", base=base)
+
+    assert (await account.pull_row("events", first_id))["title"] == "Old"
+
+
+async def test_split_into_the_event_of_another_user_is_not_found(account, teammate):
+    event_id = await account.create("events", **SCHEDULE)
+    other_id = await teammate.create("events", **SCHEDULE)
+    fields = {"recurrenceRule": EARLIER_RULE, "splitIds": [other_id], "base": BASE}
+
+    [rejection] = await account.push(build_update("events", event_id, **fields))
+
+    assert rejection["reason"] == "not_found"
+
+
+async def test_split_into_the_series_itself_is_invalid(account):
+    event_id = await account.create("events", **SCHEDULE)
+    fields = {"recurrenceRule": EARLIER_RULE, "splitIds": [event_id], "base": BASE}
+
+    rejections = await account.push(build_update("events", event_id, **fields))
+
+    assert list_invalid_fields(rejections) == ["splitIds"]
+
+
+async def test_base_in_a_create_is_invalid(account):
+    rejections = await account.push(build_create("events", base=BASE))
+
+    assert list_invalid_fields(rejections) == ["base"]
+
+
+async def test_split_too_far_from_the_start_to_expand_is_invalid(account):
+    schedule = SCHEDULE | {"recurrenceRule": "FREQ=DAILY"}
+    event_id = await account.create("events", **schedule)
+    later_id = await account.create("events", **schedule)
+    fields = {"recurrenceRule": "FREQ=DAILY;UNTIL=90000101", "splitIds": [later_id]}
+
+    rejections = await account.push(
+        build_update("events", event_id, base=BASE | schedule, **fields)
+    )
+
+    assert list_invalid_fields(rejections) == ["recurrenceRule"]
+
+
+async def test_monthly_series_with_a_distant_end_can_move(account):
+    schedule = SCHEDULE | {"recurrenceRule": "FREQ=MONTHLY;UNTIL=45000112"}
+    event_id = await account.create("events", **schedule)
+    moved_fields = {
+        "start": "2027-01-13T09:00:00.000Z",
+        "end": "2027-01-13T10:00:00.000Z",
+        "recurrenceRule": "FREQ=MONTHLY;BYMONTHDAY=13;UNTIL=45000113",
+        "movedDays": 1,
+    }
+
+    await account.update("events", event_id, base=BASE | schedule, **moved_fields)
+
+    assert moved_fields.items() <= (await account.pull_row("events", event_id)).items()
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected"),
+    [
+        pytest.param({"splitIds": [str(uuid4())]}, "base", id="split without base"),
+        pytest.param({"splitIds": [], "base": BASE}, "splitIds", id="split of no row"),
+        pytest.param({"end": "2027-01-12T08:00:00Z", "base": BASE}, "end", id="end before start"),
+        pytest.param({"recurrenceRule": None, "base": BASE}, "recurrenceRule", id="no rule"),
+        pytest.param(
+            {"base": BASE | {"recurrenceRule": "FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30"}},
+            "recurrenceRule",
+            id="impossible base rule",
+        ),
+        pytest.param({"movedDays": -1_000_000, "base": BASE}, "recurrenceRule", id="before year 1"),
+    ],
+)
+async def test_malformed_series_change_is_invalid(account, fields, expected):
+    event_id = await account.create("events", **SCHEDULE)
+
+    rejections = await account.push(build_update("events", event_id, **fields))
+
+    assert list_invalid_fields(rejections) == [expected]

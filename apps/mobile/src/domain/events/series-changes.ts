@@ -1,0 +1,92 @@
+// Every change to a repeating event is one of two steps: splitting occurrences off into a new row,
+// or changing a whole row. Each names the row as this device saw it, so that the server can repeat
+// the step on a series that another device has split or moved in the meantime.
+import { pick } from "es-toolkit";
+
+import { createRow, deleteRow, type Fields, type RowChange, updateRow } from "@/domain/changes";
+import { diffExclusions } from "@/domain/occurrence-exclusions";
+import type { CalendarEvent } from "@/domain/rows";
+import { formatInstant } from "@/lib/time";
+
+import { type EventEdit, getOccurrenceTimes, splitSeries } from "./series-edits";
+
+/** `selection` is the row that holds the chosen occurrences after `changes`. */
+export type Split = { selection: CalendarEvent; changes: RowChange[] };
+
+const BASE_FIELDS = ["start", "end", "allDay", "timeZone", "movedDays", "splitIds"] as const;
+const COPIED_FIELDS = [
+  "title",
+  "start",
+  "end",
+  "allDay",
+  "contextId",
+  "contactId",
+  "taskId",
+  "location",
+  "notes",
+  "timeZone",
+  "reminderMinutesBefore",
+  "recurrenceRule",
+  "excludedOccurrenceStarts",
+  "movedDays",
+] as const;
+
+function writeFields(event: CalendarEvent, fields: Fields<"events">): RowChange {
+  const { id, recurrenceRule } = event;
+  if (!recurrenceRule) {
+    return updateRow("events", id, fields);
+  }
+  const base = { ...pick(event, BASE_FIELDS), recurrenceRule };
+  return updateRow("events", id, { ...fields, base });
+}
+
+export function updateEventRow(event: CalendarEvent, edit: EventEdit): RowChange {
+  const { excludedOccurrenceStarts: nextStarts, ...fields } = edit;
+  if (!nextStarts) {
+    return writeFields(event, fields);
+  }
+  const occurrenceExclusions = diffExclusions(event.excludedOccurrenceStarts, nextStarts);
+  return writeFields(event, { ...fields, occurrenceExclusions });
+}
+
+export function deleteEventRow(event: CalendarEvent, nowMs: number): RowChange {
+  // A delete operation has no fields, so it cannot carry the base.
+  return event.recurrenceRule
+    ? writeFields(event, { deletedAt: formatInstant(nowMs) })
+    : deleteRow("events", event.id);
+}
+
+function buildSplit(
+  event: CalendarEvent,
+  remainderFields: Fields<"events">,
+  selection: CalendarEvent,
+): Split {
+  return {
+    selection: { ...selection, splitIds: [] },
+    changes: [
+      createRow("events", selection.id, pick(selection, COPIED_FIELDS)),
+      writeFields(event, { ...remainderFields, splitIds: [...event.splitIds, selection.id] }),
+    ],
+  };
+}
+
+export function splitOffOccurrence(event: CalendarEvent, startMs: number, newId: string): Split {
+  const occurrence = {
+    ...event,
+    ...getOccurrenceTimes(event, startMs),
+    id: newId,
+    recurrenceRule: null,
+    excludedOccurrenceStarts: [],
+  };
+  return buildSplit(event, { occurrenceExclusions: { [occurrence.start]: true } }, occurrence);
+}
+
+export function splitOffFollowing(
+  event: CalendarEvent,
+  rule: string,
+  startMs: number,
+  newId: string,
+): Split {
+  const { earlierRule, laterEvent } = splitSeries(event, rule, startMs);
+  return buildSplit(event, { recurrenceRule: earlierRule }, { ...laterEvent, id: newId });
+}
