@@ -17,4 +17,10 @@ for (const name of UNSHIPPED_DIRECTORY_NAMES) {
 // build would ship the address of the previous one.
 config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? "";
 
+// A module is evaluated when one of its exports is first used, as in React Native's own template.
+// A module that is needed only for its side effects must be imported without a binding.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;
