@@ -10,7 +10,7 @@ import {
   type RowMap,
   type Task,
 } from "./rows";
-import { listSubtree } from "./tree";
+import { listSubtrees } from "./tree";
 
 /** The filter that Tasks and Calendar share. An empty value matches everything. */
 export type ItemFilter = {
@@ -45,8 +45,7 @@ export const pruneFilter = weakMapMemoize(
 
 export const getFilterMatcher = weakMapMemoize(
   (filter: ItemFilter, contexts: RowMap<Context>): FilterMatcher => {
-    const tree = getContextTree(contexts);
-    const includedContexts = filter.contextIds.flatMap((id) => listSubtree(tree, id));
+    const includedContexts = listSubtrees(getContextTree(contexts), filter.contextIds);
     const contextIds = new Set<string | null>(includedContexts.map((context) => context.id));
     const matchesItem = (item: Task | CalendarEvent): boolean =>
       (contextIds.size === 0 || contextIds.has(item.contextId)) &&

@@ -2,7 +2,8 @@ import type { CalendarDate } from "@/lib/time";
 
 import { canAccept } from "./assignment/actions";
 import { getMessageType } from "./messages";
-import { findActiveRow, type Message, type Tables, type Task, type Team } from "./rows";
+import type { Message, Tables, Task, Team } from "./rows";
+import { findVisibleTask } from "./tasks/visible-tasks";
 import { listTeams } from "./team/teams";
 
 /** What the current state of a message's target adds to it. */
@@ -22,7 +23,7 @@ export function getMessageDetails(tables: Tables, message: Message): MessageDeta
     return { unansweredTeam: teams.find((team) => team.id === refId) };
   }
 
-  const task = findActiveRow(tables.tasks, refId);
+  const task = findVisibleTask(tables.tasks, recipientId, refId);
   if (!task || task.status === "done") {
     return {};
   }

@@ -50,7 +50,11 @@ export function isNotificationEnabled(message: Message, user: User): boolean {
   return setting === null || user[setting];
 }
 
-export const listUnreadMessages = createRowSubset<Message>((message) => !message.read);
+const getUnreadSubset = createRowSubset<Message>((message) => !message.read);
+
+export function listUnreadMessages(messages: RowMap<Message>): readonly Message[] {
+  return getUnreadSubset(messages).rows;
+}
 
 /** Returns the days in `timeZone` that have messages. Days and messages are newest first. */
 export const groupMessagesByDay = weakMapMemoize(

@@ -15,3 +15,11 @@ test("an end before the start stays in place", () => {
 
   expect(moveRange(range, Date.parse("2027-01-12T08:00Z"), "UTC").endMs).toBe(range.endMs);
 });
+
+test("a range inside a repeated hour keeps its duration", () => {
+  const range = parseTimeRange("2027-10-31T02:45+02:00", "2027-10-31T02:15+01:00");
+
+  expect(moveRange(range, Date.parse("2027-11-02T10:00Z"), "Europe/Berlin")).toEqual(
+    parseTimeRange("2027-11-02T10:00Z", "2027-11-02T10:30Z"),
+  );
+});

@@ -2,11 +2,14 @@ import { convertFromWallClockMs, convertToWallClockMs, type TimeRange } from "@/
 
 /** Moves `range` to `startMs` by wall-clock time, so that it keeps its number of days. */
 export function moveRange(range: TimeRange, startMs: number, timeZone: string): TimeRange {
-  const getWallClockMs = (instantMs: number): number => convertToWallClockMs(instantMs, timeZone);
-  const durationMs = getWallClockMs(range.endMs) - getWallClockMs(range.startMs);
+  const durationMs = range.endMs - range.startMs;
   // An end before the start stays in place, so that moving the start can correct the error.
   if (durationMs < 0) {
     return { ...range, startMs };
   }
-  return { startMs, endMs: convertFromWallClockMs(getWallClockMs(startMs) + durationMs, timeZone) };
+  const getWallClockMs = (instantMs: number): number => convertToWallClockMs(instantMs, timeZone);
+  const wallClockDurationMs = getWallClockMs(range.endMs) - getWallClockMs(range.startMs);
+  const endMs = convertFromWallClockMs(getWallClockMs(startMs) + wallClockDurationMs, timeZone);
+  // In a repeated hour, wall-clock time would put the end at or before the start.
+  return { startMs, endMs: endMs > startMs ? endMs : startMs + durationMs };
 }

@@ -60,9 +60,9 @@ describe("listChanges", () => {
     const nextTable = table.withRows([editedRow, buildRow("added")], ["row-0"]);
 
     expect(nextTable.listChanges(table)).toEqual([
-      { previous: rows[0], row: undefined },
-      { previous: rows.at(-1), row: editedRow },
-      { previous: undefined, row: buildRow("added") },
+      { slot: 0, previous: rows[0], row: undefined },
+      { slot: rows.length - 1, previous: rows.at(-1), row: editedRow },
+      { slot: rows.length, previous: undefined, row: buildRow("added") },
     ]);
   });
 

@@ -1,7 +1,11 @@
 export type IdentifiedRow = { id: string };
 
 /** A row that differs between two versions of a table. A side that lacks it is `undefined`. */
-export type RowDifference<Value> = { previous: Value | undefined; row: Value | undefined };
+export type RowDifference<Value> = {
+  slot: number;
+  previous: Value | undefined;
+  row: Value | undefined;
+};
 
 /** The rows of `PAGE_SIZE` consecutive slots. */
 type Page<Value> = (Value | undefined)[];
@@ -105,7 +109,8 @@ export class RowMap<Value extends IdentifiedRow> {
       }
       for (let offset = 0; offset < PAGE_SIZE; offset += 1) {
         if (page?.[offset] !== otherPage?.[offset]) {
-          differences.push({ previous: otherPage?.[offset], row: page?.[offset] });
+          const slot = pageIndex * PAGE_SIZE + offset;
+          differences.push({ slot, previous: otherPage?.[offset], row: page?.[offset] });
         }
       }
     }

@@ -1,3 +1,5 @@
+import { compact } from "es-toolkit";
+
 import type { RowMap } from "./row-map";
 import { compareSiblings, createTree, type Tree, type TreeNode, type TreeRow } from "./tree";
 
@@ -64,50 +66,61 @@ function breakCycles<Value>(nodesBySlot: NodesBySlot<Value>): void {
   });
 }
 
+/** Deleted ancestors get the new parent too, so that no chain of them is traversed twice. */
 function promoteOrphans(nodesBySlot: NodesBySlot<TreeRow>): void {
+  for (const node of compact(nodesBySlot)) {
+    const orphans = [node];
+    let parent = findParentBySlot(nodesBySlot, node);
+    while (parent?.row.deletedAt) {
+      orphans.push(parent);
+      parent = findParentBySlot(nodesBySlot, parent);
+    }
+    for (const orphan of orphans) {
+      orphan.parentSlot = parent?.slot;
+    }
+  }
+}
+
+/** Returns the active nodes without a parent, and the others by the slot of their parent. */
+function groupByParent<Value extends TreeRow>(
+  nodesBySlot: NodesBySlot<Value>,
+): { roots: TreeNode<Value>[]; childrenBySlot: (TreeNode<Value>[] | null)[] } {
+  const roots: TreeNode<Value>[] = [];
+  const childrenBySlot = new Array<TreeNode<Value>[] | null>(nodesBySlot.length).fill(null);
   nodesBySlot.forEach((node) => {
-    let parent = node && findParentBySlot(nodesBySlot, node);
-    while (node && parent?.row.deletedAt) {
-      node.parentSlot = parent.parentSlot;
-      parent = findParentBySlot(nodesBySlot, node);
+    if (!node || node.row.deletedAt !== null) {
+      return;
+    }
+    if (node.parentSlot === undefined) {
+      roots.push(node);
+      return;
+    }
+    const siblings = childrenBySlot[node.parentSlot];
+    if (siblings) {
+      siblings.push(node);
+    } else {
+      childrenBySlot[node.parentSlot] = [node];
     }
   });
+  return { roots, childrenBySlot };
 }
 
 /** Sets the depth of the active nodes that a root leads to, and returns them in order. */
 function orderDepthFirst<Value extends TreeRow>(
   nodesBySlot: NodesBySlot<Value>,
 ): TreeNode<Value>[] {
-  const roots: TreeNode<Value>[] = [];
-  const childrenBySlot = new Array<TreeNode<Value>[] | null>(nodesBySlot.length).fill(null);
-  nodesBySlot.forEach((node) => {
-    if (node?.row.deletedAt !== null) {
-      return;
-    }
-    const siblings = node.parentSlot === undefined ? roots : childrenBySlot[node.parentSlot];
-    if (siblings) {
-      siblings.push(node);
-    } else if (node.parentSlot !== undefined) {
-      childrenBySlot[node.parentSlot] = [node];
-    }
-  });
-
+  const { roots, childrenBySlot } = groupByParent(nodesBySlot);
   const nodes: TreeNode<Value>[] = [];
   const stack = roots.sort(compareLastFirst);
   for (let node = stack.pop(); node; node = stack.pop()) {
     nodes.push(node);
-    node.depth = (findParentBySlot(nodesBySlot, node)?.depth ?? -1) + 1;
-    const children = childrenBySlot[node.slot];
-    if (children && children.length > 1) {
-      children.sort(compareLastFirst);
-    }
-    children?.forEach(pushNode);
+    const depth = node.depth + 1;
+    childrenBySlot[node.slot]?.sort(compareLastFirst).forEach((child) => {
+      child.depth = depth;
+      stack.push(child);
+    });
   }
   return nodes;
-
-  function pushNode(node: TreeNode<Value>): void {
-    stack.push(node);
-  }
 }
 
 function compareLastFirst(first: TreeNode<TreeRow>, second: TreeNode<TreeRow>): number {

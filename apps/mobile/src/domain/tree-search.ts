@@ -1,6 +1,6 @@
 import { createNameMatcher } from "@/lib/text";
 
-import { listSubtree, listTopmostRows, type Tree, type TreeNode, type TreeRow } from "./tree";
+import { listSubtrees, type Tree, type TreeNode, type TreeRow } from "./tree";
 
 type TreeSearch<Value> = {
   query: string;
@@ -15,8 +15,6 @@ export function searchTree<Value extends TreeRow>(
   { query, getName, excludedRootIds = [] }: TreeSearch<Value>,
 ): TreeNode<Value>[] {
   const matchesName = createNameMatcher(query);
-  const excludedRows = new Set(
-    listTopmostRows(tree, excludedRootIds).flatMap((root) => listSubtree(tree, root.id)),
-  );
+  const excludedRows = new Set(listSubtrees(tree, excludedRootIds));
   return tree.nodes.filter(({ row }) => matchesName(getName(row)) && !excludedRows.has(row));
 }

@@ -21,7 +21,7 @@ import {
  */
 export function updateTree<Value extends TreeRow>(
   previousTree: Tree<Value>,
-  { previous, row }: RowDifference<Value>,
+  { slot, previous, row }: RowDifference<Value>,
   table: RowMap<Value>,
 ): Tree<Value> | null {
   const tree = { ...previousTree, table };
@@ -29,7 +29,7 @@ export function updateTree<Value extends TreeRow>(
     return null;
   }
   if (!previous) {
-    return addLeaf(tree, row);
+    return addLeaf(tree, row, slot);
   }
 
   const node = findNode(tree, row.id);
@@ -57,10 +57,13 @@ function isDetached({ row, parentSlot }: TreeNode<TreeRow>): boolean {
   return row.parentId !== null && parentSlot === undefined;
 }
 
-function addLeaf<Value extends TreeRow>(tree: Tree<Value>, row: Value): Tree<Value> | null {
-  const slot = tree.table.getSlot(row.id);
+function addLeaf<Value extends TreeRow>(
+  tree: Tree<Value>,
+  row: Value,
+  slot: number,
+): Tree<Value> | null {
   const isMissingParent = listChildren(tree, null).some((root) => root.parentId === row.id);
-  if (slot === undefined || row.deletedAt !== null || isMissingParent) {
+  if (row.deletedAt !== null || isMissingParent) {
     return null;
   }
   const leaf = { row, slot, parentSlot: undefined, depth: 0, descendantCount: 0 };

@@ -87,7 +87,18 @@ export function selectNodes<Value extends TreeRow>(
   tree: Tree<Value>,
   rows: readonly Value[],
 ): TreeNode<Value>[] {
-  const indexes = rows.map((row) => getSlotIndex(tree, tree.table.getSlot(row.id)));
+  return selectNodesBySlot(
+    tree,
+    rows.map((row) => tree.table.getSlot(row.id)),
+  );
+}
+
+/** Like `selectNodes`, for rows whose slots are known. */
+export function selectNodesBySlot<Value extends TreeRow>(
+  tree: Tree<Value>,
+  slots: readonly (number | undefined)[],
+): TreeNode<Value>[] {
+  const indexes = slots.map((slot) => getSlotIndex(tree, slot));
   const nodes: TreeNode<Value>[] = [];
   // A typed array sorts numbers natively, without a call for each comparison.
   new Int32Array(indexes).sort().forEach((index) => {
@@ -97,30 +108,6 @@ export function selectNodes<Value extends TreeRow>(
     }
   });
   return nodes;
-}
-
-/** Returns `nodes`, which are in depth-first order, with their ancestors inserted in that order. */
-export function includeAncestors<Value extends TreeRow>(
-  tree: Tree<Value>,
-  nodes: readonly TreeNode<Value>[],
-): TreeNode<Value>[] {
-  const includedNodes: TreeNode<Value>[] = [];
-  const missingAncestors: TreeNode<Value>[] = [];
-  let previousIndex = -1;
-  nodes.forEach((node) => {
-    // An ancestor at or before the previous node is that node or one of its ancestors.
-    let ancestor = findParentNode(tree, node);
-    while (ancestor && getNodeIndex(tree, ancestor) > previousIndex) {
-      missingAncestors.push(ancestor);
-      ancestor = findParentNode(tree, ancestor);
-    }
-    for (ancestor = missingAncestors.pop(); ancestor; ancestor = missingAncestors.pop()) {
-      includedNodes.push(ancestor);
-    }
-    includedNodes.push(node);
-    previousIndex = getNodeIndex(tree, node);
-  });
-  return includedNodes;
 }
 
 /** Returns the children of `parentId` in order; the top-level rows if it is null. */
@@ -150,28 +137,6 @@ export function listAncestors<Value extends TreeRow>(tree: Tree<Value>, rowId: s
     path.push(node.row);
   }
   return path.slice(1).reverse();
-}
-
-/**
- * Returns a function that finds the nearest row, from `rowId` upward, that passes `isMatch`. Over
- * all its calls it tests each row once, however deep the tree is.
- */
-export function createAncestorFinder<Value extends TreeRow>(
-  tree: Tree<Value>,
-  isMatch: (node: TreeNode<Value>) => boolean,
-): (rowId: string | null) => Value | undefined {
-  const matchesByNode = new Map<TreeNode<Value>, Value | undefined>();
-  return (rowId) => {
-    const visitedNodes: TreeNode<Value>[] = [];
-    let node = findNode(tree, rowId);
-    while (node && !matchesByNode.has(node) && !isMatch(node)) {
-      visitedNodes.push(node);
-      node = findParentNode(tree, node);
-    }
-    const match = node && (matchesByNode.has(node) ? matchesByNode.get(node) : node.row);
-    visitedNodes.forEach((visitedNode) => matchesByNode.set(visitedNode, match));
-    return match;
-  };
 }
 
 /** Returns `node` followed by its descendants, in depth-first order. */
@@ -204,6 +169,14 @@ export function isInSubtree(
   }
   const offset = getNodeIndex(tree, node) - getNodeIndex(tree, root);
   return offset >= 0 && offset <= root.descendantCount;
+}
+
+/** Returns the rows of `rowIds` and their descendants, each once, in depth-first order. */
+export function listSubtrees<Value extends TreeRow>(
+  tree: Tree<Value>,
+  rowIds: readonly string[],
+): Value[] {
+  return listTopmostRows(tree, rowIds).flatMap((row) => listSubtree(tree, row.id));
 }
 
 /** Returns the rows of `rowIds` that have no ancestor in `rowIds`, in depth-first order. */

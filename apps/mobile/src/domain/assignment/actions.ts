@@ -3,7 +3,7 @@ import { addComment } from "@/domain/comments";
 import type { RowMap, Task } from "@/domain/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { findActiveTask, getTaskTree } from "@/domain/tasks/task-tree";
-import { listTeammates } from "@/domain/team/teammates";
+import { findTeammate } from "@/domain/team/teammates";
 import { listDescendants, listSubtree } from "@/domain/tree";
 
 type SubtaskOptions = { includeSubtasks: boolean };
@@ -53,8 +53,7 @@ export function assignTask(
   if (!task || !isTaskOwner(task, user.id) || !needsAssignment(task, assigneeId)) {
     return [];
   }
-  const teammates = listTeammates(tables.teamMembers, user.id);
-  if (!teammates.some((teammate) => teammate.userId === assigneeId)) {
+  if (!findTeammate(tables.teamMembers, user.id, assigneeId)) {
     return [];
   }
 

@@ -1,20 +1,29 @@
 import { weakMapMemoize } from "reselect";
 
+import { createTextIndex } from "@/domain/indexes/text-index";
 import { type Contact, listActiveRows, type RowMap } from "@/domain/rows";
+import { sortByKey } from "@/lib/sort-by-key";
 import { foldText } from "@/lib/text";
 
-function compareSortKeys(first: { sortKey: string }, second: { sortKey: string }): number {
-  if (first.sortKey === second.sortKey) {
-    return 0;
-  }
-  return first.sortKey < second.sortKey ? -1 : 1;
-}
-
 /** Sorts by folded name, because each `Intl.Collator` comparison is a native call on Hermes. */
-export const listSortedContacts = weakMapMemoize((contacts: RowMap<Contact>): Contact[] => {
-  const entries = listActiveRows(contacts).map((contact) => ({
-    contact,
-    sortKey: foldText(contact.name),
-  }));
-  return entries.sort(compareSortKeys).map(({ contact }) => contact);
-});
+export const listSortedContacts = weakMapMemoize((contacts: RowMap<Contact>): Contact[] =>
+  sortByKey(listActiveRows(contacts), (contact) => foldText(contact.name)),
+);
+
+/** A phone number also matches without its spaces and punctuation. */
+export const getContactMatcher = createTextIndex<Contact>(
+  ({ name, organization, emails, phones, notes }) => {
+    const phoneDigits = phones.map((phone) => phone.replace(/[^\d+]/g, ""));
+    return [name, organization, ...emails, ...phones, ...phoneDigits, notes].join("\n");
+  },
+);
+
+/** Returns the contacts whose details hold every word of `query`, by name. */
+export function searchContacts(contacts: RowMap<Contact>, query: string): Contact[] {
+  const sortedContacts = listSortedContacts(contacts);
+  if (query === "") {
+    return sortedContacts;
+  }
+  const isMatch = getContactMatcher(contacts, query);
+  return sortedContacts.filter((contact) => isMatch(contacts.getSlot(contact.id)));
+}

@@ -1,10 +1,9 @@
 import { groupBy } from "es-toolkit";
 
 import type { Contact, RowMap } from "@/domain/rows";
-import { filterContacts } from "@/domain/search/row-filters";
 import { foldText } from "@/lib/text";
 
-import { listSortedContacts } from "./contact-list";
+import { searchContacts } from "./contact-list";
 
 type ContactSection = { key: string; data: Contact[] };
 
@@ -12,7 +11,7 @@ const OTHER_SECTION_KEY = "#";
 
 /** Groups the contacts that match `query` by initial. Digits and punctuation share one section. */
 export function getContactSections(contacts: RowMap<Contact>, query: string): ContactSection[] {
-  const matches = filterContacts(listSortedContacts(contacts), query);
+  const matches = searchContacts(contacts, query);
   return Object.entries(groupBy(matches, getSectionKey)).map(([key, data]) => ({ key, data }));
 }
 

@@ -1,7 +1,7 @@
 import { parseTimeRange } from "@/lib/time";
 import { buildDiaryEntry, buildTables, TODAY } from "@/test/builders";
 
-import { findOverlappingEntry, getDiaryDay } from "./day";
+import { findOverlappingEntry, getDatesWithEntries, getDiaryDay } from "./day";
 
 function buildEntries(timesById: Record<string, [string, string]>) {
   const diaryEntries = Object.entries(timesById).map(([id, [start, end]]) =>
@@ -45,9 +45,28 @@ test.each<[string, [string, string]]>([
   expect(listOverlappingIds({ first: ["09:00", "10:00:25"], second: times })).toEqual([]);
 });
 
-test("an entry that is being edited does not overlap itself", () => {
-  const entries = buildEntries({ edited: ["09:00", "10:00"] });
+describe("findOverlappingEntry", () => {
+  const entries = buildEntries({ morning: ["09:00", "10:00"] });
   const range = parseTimeRange(`${TODAY}T09:30Z`, `${TODAY}T10:30Z`);
 
-  expect(findOverlappingEntry(entries, range, "edited")).toBeUndefined();
+  test("finds an entry that overlaps the range", () => {
+    expect(findOverlappingEntry(entries, range)?.id).toBe("morning");
+  });
+
+  test("ignores the entry that is being edited", () => {
+    expect(findOverlappingEntry(entries, range, "morning")).toBeUndefined();
+  });
+});
+
+test("an entry across the end of a month marks both of its dates", () => {
+  const entry = buildDiaryEntry({
+    start: "2027-01-31T23:00:00.000Z",
+    end: "2027-02-01T01:00:00.000Z",
+  });
+  const { diaryEntries } = buildTables({ diaryEntries: [entry] });
+
+  expect([...getDatesWithEntries(diaryEntries, "2027-01-30", "UTC")]).toEqual([
+    "2027-01-31",
+    "2027-02-01",
+  ]);
 });

@@ -4,7 +4,8 @@ import { weakMapMemoize } from "reselect";
 import { createRowIndex, listIndexedRows } from "@/domain/indexes/row-index";
 import type { DiaryEntry, RowMap, Task } from "@/domain/rows";
 import { getTaskTree } from "@/domain/tasks/task-tree";
-import { createAncestorFinder, listSubtree } from "@/domain/tree";
+import { listSubtree } from "@/domain/tree";
+import { createAncestorFinder } from "@/domain/tree-ancestors";
 
 import { getEntryMinutes } from "./entries";
 

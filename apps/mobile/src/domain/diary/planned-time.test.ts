@@ -38,7 +38,7 @@ function getPlannedToday({ tables, user }: ActionContext) {
 }
 
 function listUnloggedTitles(context: ActionContext) {
-  const entries = [...context.tables.diaryEntries.values()];
+  const entries = context.tables.diaryEntries.values();
   return listUnloggedItems(getPlannedToday(context).items, entries, context.nowMs).map(
     ({ title }) => title,
   );
@@ -92,6 +92,15 @@ describe("listUnloggedItems", () => {
       "Stand-up",
     ]);
   });
+});
+
+test("logging an item a second time writes nothing", () => {
+  const context = buildActionContext({ events: [standUp], tasks: [draft] });
+  const { items } = getPlannedToday(context);
+
+  const loggedContext = applyAction(context, () => logPlannedItems(context, items));
+
+  expect(logPlannedItems(loggedContext, items)).toEqual([]);
 });
 
 describe("findTaskBlock", () => {

@@ -42,7 +42,11 @@ export const getPlannedPeriod = weakMapMemoize(
 
 /** An item is logged if an entry for it overlaps it, or manual entries cover most of its time. */
 function isItemLogged(item: ScheduleItem, entries: readonly DiaryEntry[]): boolean {
-  const overlappingEntries = entries.filter((entry) => overlapsRange(entry, item));
+  // Comparing the strings first avoids parsing every entry for every item.
+  const { start, end } = serializeTimeRange(item);
+  const overlappingEntries = entries.filter(
+    (entry) => entry.start < end && entry.end > start && overlapsRange(entry, item),
+  );
   const hasOwnEntry = overlappingEntries.some((entry) =>
     item.task ? entry.taskId === item.task.id : entry.note === item.title,
   );
@@ -51,6 +55,15 @@ function isItemLogged(item: ScheduleItem, entries: readonly DiaryEntry[]): boole
     .map((entry) => parseTimeRange(entry.start, entry.end));
   const coveredMs = getPlannedMinutes(manualRanges, item) * MS_PER_MINUTE;
   return hasOwnEntry || coveredMs > (item.endMs - item.startMs) / 2;
+}
+
+function omitLoggedItems(
+  items: readonly ScheduleItem[],
+  entries: readonly DiaryEntry[],
+): ScheduleItem[] {
+  // Completing many tasks at once writes as many entries without a duration.
+  const timedEntries = entries.filter((entry) => entry.end > entry.start);
+  return items.filter((item) => !isItemLogged(item, timedEntries));
 }
 
 /** An item of a day or longer, such as a trip, is not continuous work. */
@@ -64,9 +77,8 @@ export function listUnloggedItems(
   entries: readonly DiaryEntry[],
   nowMs: number,
 ): ScheduleItem[] {
-  return items.filter(
-    (item) => item.endMs <= nowMs && hasLoggableDuration(item) && !isItemLogged(item, entries),
-  );
+  const endedItems = items.filter((item) => item.endMs <= nowMs && hasLoggableDuration(item));
+  return omitLoggedItems(endedItems, entries);
 }
 
 /** Writes a manual entry with the times of each of `items` that has none yet. */
@@ -74,11 +86,14 @@ export function logPlannedItems(
   context: ActionContext,
   items: readonly ScheduleItem[],
 ): RowChange[] {
-  const { diaryEntries } = context.tables;
-  const unloggedItems = items.filter(
-    (item) => !isItemLogged(item, listEntriesInRange(diaryEntries, item)),
-  );
-  return unloggedItems.flatMap(({ task, title, startMs, endMs }) =>
+  if (items.length === 0) {
+    return [];
+  }
+  const entries = listEntriesInRange(context.tables.diaryEntries, {
+    startMs: Math.min(...items.map((item) => item.startMs)),
+    endMs: Math.max(...items.map((item) => item.endMs)),
+  });
+  return omitLoggedItems(items, entries).flatMap(({ task, title, startMs, endMs }) =>
     createEntry(context, {
       ...serializeTimeRange({ startMs, endMs }),
       taskId: task?.id ?? null,

@@ -24,7 +24,7 @@ const project = buildTask({ title: "Project", contextId: work.id });
 const draft = buildTask({ title: "Draft", parentId: project.id, contactId: marta.id });
 const outline = buildTask({ title: "Outline", parentId: draft.id });
 
-/** By default, each of the three nested tasks has one hour, and so has no task. */
+/** By default, each of the three nested tasks has one hour, and one more hour has no task. */
 function buildDay(data: TestData = {}) {
   const tables = buildTables({
     tasks: [project, draft, outline],
@@ -93,6 +93,12 @@ test("a subtask without a context counts toward its ancestor's", () => {
     { group: work, minutes: 180 },
     { group: null, minutes: 60 },
   ]);
+});
+
+test("a contact's time includes the subtasks of its task", () => {
+  const { period, tasks, contacts } = buildDay();
+
+  expect(getContactTotals(period, tasks, contacts)).toContainEqual({ group: marta, minutes: 120 });
 });
 
 test("a deleted contact's time counts as without a contact", () => {

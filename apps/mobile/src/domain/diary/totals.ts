@@ -1,3 +1,4 @@
+import { forEachRight } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
 import { type Contact, type Context, findActiveRow, type RowMap, type Task } from "@/domain/rows";
@@ -94,12 +95,13 @@ export function flattenTaskTotals(
   totals: readonly TaskTotal[],
   expandedTaskIds: readonly string[],
 ): TaskTotal[] {
+  const expandedIds = new Set(expandedTaskIds);
   const visibleTotals: TaskTotal[] = [];
   const stack = totals.slice().reverse();
   for (let total = stack.pop(); total; total = stack.pop()) {
     visibleTotals.push(total);
-    if (total.task && expandedTaskIds.includes(total.task.id)) {
-      stack.push(...total.subtotals.slice().reverse());
+    if (total.task && expandedIds.has(total.task.id)) {
+      forEachRight(total.subtotals, (subtotal) => stack.push(subtotal));
     }
   }
   return visibleTotals;

@@ -4,9 +4,8 @@ import type { StoredFile } from "@/domain/rows";
 import { preserveExtension } from "./names";
 
 export function renameFile(file: StoredFile, name: string): RowChange[] {
-  return name === file.name
-    ? []
-    : [updateRow("files", file.id, { name: preserveExtension(name, file.name) })];
+  const fullName = preserveExtension(name, file.name);
+  return fullName === file.name ? [] : [updateRow("files", file.id, { name: fullName })];
 }
 
 export function deleteFile(fileId: string): RowChange[] {

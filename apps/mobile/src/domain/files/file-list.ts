@@ -8,6 +8,7 @@ import {
   type RowMap,
   type StoredFile,
 } from "@/domain/rows";
+import { createNameMatcher } from "@/lib/text";
 
 const NO_VERSIONS: FileVersion[] = [];
 
@@ -33,6 +34,12 @@ export const listRecentFiles = weakMapMemoize(
     return orderBy(entries, ["uploadedAt"], ["desc"]).map(({ file }) => file);
   },
 );
+
+/** Returns the `files` whose name holds every word of `query`. */
+export function filterFiles(files: readonly StoredFile[], query: string): StoredFile[] {
+  const matchesName = createNameMatcher(query);
+  return files.filter((file) => matchesName(file.name));
+}
 
 /** Every version counts toward the quota of the file's owner. */
 export const getStorageUsedBytes = weakMapMemoize(

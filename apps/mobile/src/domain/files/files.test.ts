@@ -10,6 +10,7 @@ import {
   USER_ID,
 } from "@/test/builders";
 
+import { renameFile } from "./actions";
 import { getFileKind } from "./file-kind";
 import { getStorageUsedBytes, listRecentFiles } from "./file-list";
 import { findExceededLimit } from "./limits";
@@ -112,6 +113,10 @@ describe("names", () => {
     ["Offer.txt", "Offer.txt"],
   ])("renaming Plan.pdf to %s gives %s", (newName, expectedName) => {
     expect(preserveExtension(newName, "Plan.pdf")).toBe(expectedName);
+  });
+
+  test("renaming Plan.pdf to Plan writes nothing", () => {
+    expect(renameFile(buildFile({ name: "Plan.pdf" }), "Plan")).toEqual([]);
   });
 });
 

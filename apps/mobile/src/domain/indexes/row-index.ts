@@ -5,16 +5,16 @@ import { memoizeIncrementally } from "./memoize-incrementally";
 
 export type IndexedRow = IdentifiedRow & { deletedAt?: string | null };
 
-/** The rows whose key is `id`, in table order. */
-type RowGroup<Value> = { id: string; rows: readonly Value[] };
+/** Rows in table order, and the slot of each. */
+type RowGroup<Value> = { rows: readonly Value[]; slots: readonly number[] };
 
-/** Groups by key. A group's `rows` keep their identity until one of them changes. */
-type RowIndex<Value> = RowMap<RowGroup<Value>>;
+/** Groups whose id is their key. A group keeps its identity until one of its rows changes. */
+type RowIndex<Value> = RowMap<RowGroup<Value> & IdentifiedRow>;
 
 type KeyGetter<Value> = (row: Value) => string | null;
 
 const MAX_UPDATE_COUNT = 500;
-const NO_ROWS: readonly never[] = [];
+const EMPTY_GROUP: RowGroup<never> = { rows: [], slots: [] };
 const SUBSET_KEY = "subset";
 
 /** Defines an index of the rows that are not soft-deleted. It omits a row whose key is null. */
@@ -25,63 +25,73 @@ export function createRowIndex<Value extends IndexedRow>(
     row && !row.deletedAt ? getKey(row) : null;
   return memoizeIncrementally<Value, RowIndex<Value>>({
     build: (table) => buildIndex(table, findKey),
-    update: (index, difference, table) => updateIndex(index, difference, table, findKey),
+    update: (index, difference) => updateIndex(index, difference, findKey),
     maxUpdateCount: MAX_UPDATE_COUNT,
   });
 }
 
 export function listIndexedRows<Value>(index: RowIndex<Value>, key: string): readonly Value[] {
-  return index.get(key)?.rows ?? NO_ROWS;
+  return (index.get(key) ?? EMPTY_GROUP).rows;
 }
 
 /** Defines an index with one group: the rows that are not soft-deleted and pass `isIncluded`. */
 export function createRowSubset<Value extends IndexedRow>(
   isIncluded: (row: Value) => boolean,
-): (table: RowMap<Value>) => readonly Value[] {
+): (table: RowMap<Value>) => RowGroup<Value> {
   const getIndex = createRowIndex<Value>((row) => (isIncluded(row) ? SUBSET_KEY : null));
-  return (table) => listIndexedRows(getIndex(table), SUBSET_KEY);
+  return (table) => getIndex(table).get(SUBSET_KEY) ?? EMPTY_GROUP;
 }
 
 function buildIndex<Value extends IdentifiedRow>(
   table: RowMap<Value>,
-  findKey: KeyGetter<Value>,
-): RowIndex<Value> {
-  const rowsByKey = new Map<string, Value[]>();
-  table.values().forEach((row) => {
-    const key = findKey(row);
-    if (key === null) {
-      return;
-    }
-    const rows = rowsByKey.get(key);
-    if (rows) {
-      rows.push(row);
-    } else {
-      rowsByKey.set(key, [row]);
-    }
-  });
-  return RowMap.from(Array.from(rowsByKey, ([id, rows]) => ({ id, rows })));
-}
-
-function updateIndex<Value extends IdentifiedRow>(
-  index: RowIndex<Value>,
-  { previous, row }: RowDifference<Value>,
-  table: RowMap<Value>,
   findKey: KeyGetter<Value | undefined>,
 ): RowIndex<Value> {
-  const getSlot = ({ id }: Value): number => table.getSlot(id) ?? 0;
-  const previousKey = findKey(previous);
-  const key = findKey(row);
-  let nextIndex = index;
-  if (previous && previousKey !== null) {
-    const rows = listIndexedRows(nextIndex, previousKey).slice();
-    rows.splice(rows.indexOf(previous), 1);
-    nextIndex = nextIndex.withRows([{ id: previousKey, rows }]);
+  const groupsByKey = new Map<string, { id: string; rows: Value[]; slots: number[] }>();
+  table.listRowsBySlot().forEach((row, slot) => {
+    const key = findKey(row);
+    if (!row || key === null) {
+      return;
+    }
+    const group = groupsByKey.get(key);
+    if (group) {
+      group.rows.push(row);
+      group.slots.push(slot);
+    } else {
+      groupsByKey.set(key, { id: key, rows: [row], slots: [slot] });
+    }
+  });
+  return RowMap.from(Array.from(groupsByKey.values()));
+}
+
+function updateIndex<Value>(
+  index: RowIndex<Value>,
+  { slot, previous, row }: RowDifference<Value>,
+  findKey: KeyGetter<Value | undefined>,
+): RowIndex<Value> {
+  const indexWithoutRow = spliceGroup(index, findKey(previous), slot, undefined);
+  return spliceGroup(indexWithoutRow, findKey(row), slot, row);
+}
+
+/** Inserts `row` into the group `key`. Without a `row`, it removes the row of `slot`. */
+function spliceGroup<Value>(
+  index: RowIndex<Value>,
+  key: string | null,
+  slot: number,
+  row: Value | undefined,
+): RowIndex<Value> {
+  if (key === null) {
+    return index;
   }
-  if (row && key !== null) {
-    const rows = listIndexedRows(nextIndex, key).slice();
-    const rowIndex = findPartitionIndex(rows, (otherRow) => getSlot(otherRow) < getSlot(row));
+  const group = index.get(key) ?? EMPTY_GROUP;
+  const rows: Value[] = group.rows.slice();
+  const slots = group.slots.slice();
+  const rowIndex = findPartitionIndex(slots, (otherSlot) => otherSlot < slot);
+  if (row) {
     rows.splice(rowIndex, 0, row);
-    nextIndex = nextIndex.withRows([{ id: key, rows }]);
+    slots.splice(rowIndex, 0, slot);
+  } else {
+    rows.splice(rowIndex, 1);
+    slots.splice(rowIndex, 1);
   }
-  return nextIndex;
+  return index.withRows([{ id: key, rows, slots }]);
 }

@@ -4,3 +4,7 @@ import type { Task } from "@/domain/rows";
 export type ReminderFields = Pick<Task, "reminderAt" | "reminderMinutesBefore">;
 
 export const NO_REMINDER: ReminderFields = { reminderAt: null, reminderMinutesBefore: null };
+
+export function hasReminder(fields: ReminderFields): boolean {
+  return fields.reminderAt !== null || fields.reminderMinutesBefore !== null;
+}

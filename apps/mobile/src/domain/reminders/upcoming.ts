@@ -14,6 +14,7 @@ import {
   type ReminderSubject,
   type TimedReminder,
 } from "./reminder";
+import { hasReminder } from "./reminder-fields";
 
 /** iOS keeps only this many scheduled notifications. */
 export const MAX_REMINDER_COUNT = 64;
@@ -86,10 +87,6 @@ export function addSnooze(
   return snoozedReminders
     .filter((reminder) => reminder.triggerAtMs > nowMs && reminder.rowId !== rowId)
     .concat({ category, rowId, occurrence, triggerAtMs: nowMs + SNOOZE_MINUTES * MS_PER_MINUTE });
-}
-
-function hasReminder(row: Task | CalendarEvent): boolean {
-  return row.reminderAt !== null || row.reminderMinutesBefore !== null;
 }
 
 function getLeadMs(row: Task | CalendarEvent): number {

@@ -6,6 +6,7 @@ import {
   updateRow,
 } from "@/domain/changes";
 import { createEvent } from "@/domain/events/actions";
+import { hasReminder } from "@/domain/reminders/reminder-fields";
 import type { Task, User } from "@/domain/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { findActiveTask } from "@/domain/tasks/task-tree";
@@ -59,8 +60,7 @@ function schedulePersonalBlock(context: ActionContext, task: Task, range: TimeRa
 
 /** Only a new block gets the default, so that a move does not bring back a removed reminder. */
 function getDefaultReminder(task: Task, { defaultReminderMinutes }: User): Fields<"tasks"> {
-  const hasReminder = task.reminderAt !== null || task.reminderMinutesBefore !== null;
-  if (hasReminder || task.scheduledStart !== null || defaultReminderMinutes === null) {
+  if (hasReminder(task) || task.scheduledStart !== null || defaultReminderMinutes === null) {
     return {};
   }
   return { reminderAt: null, reminderMinutesBefore: defaultReminderMinutes };

@@ -41,7 +41,7 @@ const listTasksScheduledInPeriod = createPeriodIndex<Task>(
 
 const indexTasksByDueDate = createRowIndex<Task>((task) => task.dueDate);
 
-const listPersonalBlocks = createRowSubset<CalendarEvent>(
+const getPersonalBlockSubset = createRowSubset<CalendarEvent>(
   (event) => event.taskId !== null && !event.allDay,
 );
 
@@ -117,7 +117,7 @@ const selectLatestBlocks = weakMapMemoize((blocks: readonly CalendarEvent[]) => 
 export function getLatestPersonalBlocks(
   events: RowMap<CalendarEvent>,
 ): ReadonlyMap<string | null, CalendarEvent> {
-  return selectLatestBlocks(listPersonalBlocks(events));
+  return selectLatestBlocks(getPersonalBlockSubset(events).rows);
 }
 
 /** Returns the block that scheduling `task` would move for `userId`, or null if it has none. */

@@ -1,4 +1,5 @@
 import { EMPTY_FILTER, getFilterMatcher } from "@/domain/filters";
+import { getDayRange } from "@/lib/time";
 import {
   buildActionContext,
   buildContext,
@@ -10,6 +11,7 @@ import {
   USER_ID,
 } from "@/test/builders";
 
+import { listTimedItems } from "./items";
 import { filterSchedule, getSchedule, listDayItems, listDayItemsByImportance } from "./schedule";
 
 const MORNING_BLOCK = {
@@ -51,6 +53,13 @@ describe("blocks", () => {
     const child = buildTask({ ...MORNING_BLOCK, parentId: parent.id });
 
     expect(listBlockHours({ tasks: [parent, child] })).toEqual([[]]);
+  });
+
+  test("keeps a task block that ends at midnight off the next day", () => {
+    const task = buildTask({ ...MORNING_BLOCK, scheduledEnd: "2027-01-13T00:00:00.000Z" });
+    const { tasks, events } = buildTables({ tasks: [task] });
+
+    expect(listTimedItems(tasks, events, USER_ID, getDayRange("2027-01-13", "UTC"))).toEqual([]);
   });
 
   test("omits a deleted event", () => {
@@ -177,7 +186,10 @@ test("a context filter keeps the tasks and events of that context", () => {
   const work = buildContext();
   const data = {
     contexts: [work],
-    tasks: [buildTask({ title: "Report", contextId: work.id, dueDate: TODAY })],
+    tasks: [
+      buildTask({ title: "Report", contextId: work.id, dueDate: TODAY }),
+      buildTask({ title: "Laundry", dueDate: TODAY }),
+    ],
     events: [buildEvent({ title: "Stand-up", contextId: work.id }), buildEvent({ title: "Swim" })],
   };
   const filter = { ...EMPTY_FILTER, contextIds: [work.id] };

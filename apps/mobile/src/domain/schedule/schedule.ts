@@ -45,14 +45,13 @@ export const getSchedule = weakMapMemoize(
       }
     }
 
+    const tasksWithBlockByDay = days.map((day) => new Set(day.blocks.map(({ item }) => item.task)));
     const allDayItems = listAllDayItems(tasks, events, userId, startDate, dayCount);
     allDayItems.sort((first, second) => Number(isItemDone(first)) - Number(isItemDone(second)));
     for (const item of allDayItems) {
       for (const { dayIndex } of splitRangeByDay(item, "UTC", startDate, dayCount)) {
-        const day = days[dayIndex];
-        const hasBlock = !item.event && day?.blocks.some((block) => block.item.task === item.task);
-        if (!hasBlock) {
-          day?.allDayItems.push(item);
+        if (item.event || !tasksWithBlockByDay[dayIndex]?.has(item.task)) {
+          days[dayIndex]?.allDayItems.push(item);
         }
       }
     }

@@ -78,6 +78,15 @@ describe("sections", () => {
     expect(findSection(task, { retainedTaskIds: [task.id] })).toBe("due");
   });
 
+  test("omits a retained done task that a deferred parent hid while it was open", () => {
+    const parent = buildTask({ isSomeday: true });
+    const subtask = buildTask({ ...DONE_TODAY, parentId: parent.id });
+
+    const { anytime } = buildSections({ tasks: [parent, subtask], retainedTaskIds: [subtask.id] });
+
+    expect(anytime).toEqual([]);
+  });
+
   test("orders scheduled tasks by start", () => {
     const lateTask = buildTask(buildBlockFields(TODAY, 15));
     const earlyTask = buildTask(buildBlockFields(TODAY, 10));

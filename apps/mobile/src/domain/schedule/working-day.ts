@@ -4,6 +4,7 @@ import { weakMapMemoize } from "reselect";
 import type { CalendarEvent, RowMap, Tables, Task, User } from "@/domain/rows";
 import { listAvailableTasks } from "@/domain/tasks/gtd-lists";
 import { isTaskOwner } from "@/domain/tasks/permissions";
+import { sortByDueDate } from "@/domain/tasks/sort";
 import { type CalendarDate, formatInstant, getDayRange } from "@/lib/time";
 
 import { getLatestPersonalBlocks, listTimedItems } from "./items";
@@ -87,15 +88,9 @@ export const listUnscheduledTasks = weakMapMemoize(
   ): readonly Task[] => {
     const todayStart = formatInstant(getDayRange(today, timeZone).startMs);
     const getLastBlockEnd = createBlockEndLookup(events, userId);
-    return listAvailableTasks(tasks, userId, today)
-      .filter((task) => (getLastBlockEnd(task) ?? todayStart) <= todayStart)
-      .sort(compareDueDates);
+    const unscheduledTasks = listAvailableTasks(tasks, userId, today).filter(
+      (task) => (getLastBlockEnd(task) ?? todayStart) <= todayStart,
+    );
+    return sortByDueDate(unscheduledTasks);
   },
 );
-
-function compareDueDates({ dueDate: first }: Task, { dueDate: second }: Task): number {
-  if (first === second) {
-    return 0;
-  }
-  return second === null || (first !== null && first < second) ? -1 : 1;
-}

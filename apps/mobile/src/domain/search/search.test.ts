@@ -36,6 +36,17 @@ test("requires every word, in the title or the notes", () => {
   expect(results.tasks.rows).toEqual([match]);
 });
 
+test("finds a task by the title that it got after an earlier search", () => {
+  const task = buildTask({ title: "Offer" });
+  const tables = buildTables({ tasks: [task] });
+  const request = { userId: USER_ID, query: "invoice", limit: Infinity };
+  searchTables(tables, request);
+
+  const tasks = tables.tasks.withRows([{ ...task, title: "Invoice" }]);
+
+  expect(searchTables({ ...tables, tasks }, request).tasks.totalCount).toBe(1);
+});
+
 test("finds a file by its name unless it is deleted", () => {
   const file = buildFile({ name: "Proposal.pdf" });
   const deletedFile = buildFile({ name: "Old proposal.pdf", deletedAt: DELETED_AT });

@@ -1,17 +1,10 @@
 import { forEachRight } from "es-toolkit";
 
-import { listSortedContacts } from "@/domain/contacts/contact-list";
-import { listRecentFiles } from "@/domain/files/file-list";
-import type { Row, RowMap, Tables, Task } from "@/domain/rows";
+import { getContactMatcher, searchContacts } from "@/domain/contacts/contact-list";
+import { filterFiles, listRecentFiles } from "@/domain/files/file-list";
+import { createTextIndex, type SlotMatcher } from "@/domain/indexes/text-index";
+import type { CalendarEvent, DiaryEntry, Row, RowMap, Tables, Task } from "@/domain/rows";
 import { listVisibleNodes } from "@/domain/tasks/visible-tasks";
-
-import {
-  filterContacts,
-  filterDiaryEntries,
-  filterEvents,
-  filterFiles,
-  filterTasks,
-} from "./row-filters";
 
 export type SearchedTableName = "tasks" | "contacts" | "files" | "events" | "diaryEntries";
 
@@ -25,6 +18,27 @@ type SearchRequest = {
   limit: number;
 };
 
+const getTaskMatcher = createTextIndex<Task>((task) => `${task.title}\n${task.notes}`);
+
+const getEventMatcher = createTextIndex<CalendarEvent>(
+  (event) => `${event.title}\n${event.location}\n${event.notes}`,
+);
+
+const getEntryMatcher = createTextIndex<DiaryEntry>((entry) =>
+  entry.taskTitle === null ? entry.note : `${entry.note}\n${entry.taskTitle}`,
+);
+
+/**
+ * Each step builds one index that `searchTables` would otherwise build for its first query. A screen
+ * can run them one at a time while it is idle.
+ */
+export const SEARCH_PREPARATION_STEPS: ((tables: Tables) => unknown)[] = [
+  ({ tasks }): unknown => getTaskMatcher(tasks, ""),
+  ({ diaryEntries }): unknown => getEntryMatcher(diaryEntries, ""),
+  ({ events }): unknown => getEventMatcher(events, ""),
+  ({ contacts }): unknown => getContactMatcher(contacts, ""),
+];
+
 /**
  * Returns the rows that hold every word of `query`, ignoring case and accents: open tasks before
  * done ones, contacts by name, and files, events and diary entries latest first.
@@ -33,27 +47,30 @@ export function searchTables(
   tables: Pick<Tables, SearchedTableName | "fileVersions">,
   { userId, query, limit }: SearchRequest,
 ): SearchResults {
+  const { tasks, contacts, files, fileVersions, events, diaryEntries } = tables;
   return {
-    tasks: selectFirst(searchTasks(tables.tasks, userId, query), limit),
-    contacts: selectFirst(filterContacts(listSortedContacts(tables.contacts), query), limit),
-    files: selectFirst(
-      filterFiles(listRecentFiles(tables.files, tables.fileVersions), query),
+    tasks: selectFirst(searchTasks(tasks, userId, query), limit),
+    contacts: selectFirst(searchContacts(contacts, query), limit),
+    files: selectFirst(filterFiles(listRecentFiles(files, fileVersions), query), limit),
+    events: selectLatest(listMatches(events, getEventMatcher(events, query)), limit),
+    diaryEntries: selectLatest(
+      listMatches(diaryEntries, getEntryMatcher(diaryEntries, query)),
       limit,
     ),
-    events: selectLatest(filterEvents(tables.events.values(), query), limit),
-    diaryEntries: selectLatest(filterDiaryEntries(tables.diaryEntries.values(), query), limit),
   };
 }
 
+function listMatches<Value extends Row>(table: RowMap<Value>, isMatch: SlotMatcher): Value[] {
+  return table.listRowsBySlot().filter((_, slot): _ is Value => isMatch(slot));
+}
+
 function searchTasks(tasks: RowMap<Task>, userId: string, query: string): Task[] {
+  const isMatch = getTaskMatcher(tasks, query);
   const openTasks: Task[] = [];
   const doneTasks: Task[] = [];
-  const visibleTasks = listVisibleNodes(tasks, userId).map((node) => node.row);
-  filterTasks(visibleTasks, query).forEach((task) => {
-    if (task.status === "done") {
-      doneTasks.push(task);
-    } else {
-      openTasks.push(task);
+  listVisibleNodes(tasks, userId).forEach(({ row: task, slot }) => {
+    if (isMatch(slot)) {
+      (task.status === "done" ? doneTasks : openTasks).push(task);
     }
   });
   return openTasks.concat(doneTasks);

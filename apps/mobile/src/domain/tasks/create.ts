@@ -3,7 +3,7 @@ import { isUndefined, omitBy } from "es-toolkit";
 import { type ActionContext, createRow, type Fields, type RowChange } from "@/domain/changes";
 import { findActiveRow, type Task } from "@/domain/rows";
 import { placeRows, SORT_ORDER_GAP } from "@/domain/sort-order";
-import { listTeammates } from "@/domain/team/teammates";
+import { findTeammate } from "@/domain/team/teammates";
 
 import { updatePlacements } from "./move";
 import { isTaskOwner } from "./permissions";
@@ -58,9 +58,9 @@ function nestDrafts(
   existingParent: Task | undefined,
 ): NewTask[] {
   const newTasks: NewTask[] = [];
-  let ancestors: NewTask[] = [];
+  const ancestors: NewTask[] = [];
   for (const { depth = 0, ...draft } of drafts.filter(({ title }) => title.trim() !== "")) {
-    ancestors = ancestors.filter((ancestor) => ancestor.depth < depth);
+    ancestors.splice(ancestors.findLastIndex((ancestor) => ancestor.depth < depth) + 1);
     const newParent = ancestors.at(-1);
     const fields: NewTask["fields"] = {
       ...getInheritedFields(context, newParent?.fields ?? existingParent ?? {}, draft),
@@ -95,13 +95,9 @@ function getInheritedFields(
     fields.contactRole = parent.contactRole;
   }
   // The server rejects an assignee on a repeating task, and one who is no longer a teammate.
-  if (parent.assigneeId && parent.status !== "declined" && !draft.recurrenceRule) {
-    const isTeammate = listTeammates(tables.teamMembers, user.id).some(
-      ({ userId }) => userId === parent.assigneeId,
-    );
-    if (isTeammate) {
-      fields.assigneeId = parent.assigneeId;
-    }
+  const assignee = findTeammate(tables.teamMembers, user.id, parent.assigneeId);
+  if (assignee && parent.status !== "declined" && !draft.recurrenceRule) {
+    fields.assigneeId = assignee.userId;
   }
   return fields;
 }

@@ -2,10 +2,11 @@ import { weakMapMemoize } from "reselect";
 
 import { type Contact, type Context, findActiveRow, type RowMap, type Task } from "@/domain/rows";
 import { isInSubtree } from "@/domain/tree";
+import { collectAncestors } from "@/domain/tree-ancestors";
 import type { CalendarDate } from "@/lib/time";
 
 import { isAssignedToOther, isTaskOwner } from "./permissions";
-import { getSubtaskCounts, getTaskTree, type TaskNode } from "./task-tree";
+import { getTaskTree, type TaskNode } from "./task-tree";
 import { listVisibleOpenNodes } from "./visible-tasks";
 
 export const GTD_LISTS = ["inbox", "nextActions", "waiting", "someday"] as const;
@@ -46,7 +47,7 @@ export const listAvailableTasks = weakMapMemoize(
   },
 );
 
-/** Returns the open tasks of `list`, in manual order. */
+/** Returns the open tasks of `list` in manual order, counting those of `retainedIds` as open. */
 export const listGtdTasks = weakMapMemoize(
   (
     tasks: RowMap<Task>,
@@ -55,20 +56,20 @@ export const listGtdTasks = weakMapMemoize(
     userId: string,
     today: CalendarDate,
     list: GtdList,
+    retainedIds?: ReadonlySet<string>,
   ): readonly Task[] => {
-    const tree = getTaskTree(tasks);
+    const openNodes = listVisibleOpenNodes(tasks, userId, retainedIds);
     const listOpenTasks = (isListed: (node: TaskNode) => boolean): Task[] =>
-      listVisibleOpenNodes(tasks, userId)
-        .filter(isListed)
-        .map((node) => node.row);
+      openNodes.filter(isListed).map((node) => node.row);
     switch (list) {
       case "inbox":
         return listOpenTasks(({ row, depth }) => depth === 0 && isUnprocessed(row, contexts));
-      case "nextActions":
-        return listAvailableTasks(tasks, userId, today).filter((task) => {
-          const { doneCount, totalCount } = getSubtaskCounts(tree, task.id);
-          return doneCount === totalCount && !isWaiting(task, contacts, userId);
-        });
+      case "nextActions": {
+        const tasksWithOpenSubtask = collectAncestors(getTaskTree(tasks), openNodes);
+        return listAvailableTasks(tasks, userId, today, retainedIds).filter(
+          (task) => !tasksWithOpenSubtask.has(task) && !isWaiting(task, contacts, userId),
+        );
+      }
       case "waiting":
         return listOpenTasks(({ row }) => isWaiting(row, contacts, userId));
       case "someday":

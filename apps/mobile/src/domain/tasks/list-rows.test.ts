@@ -71,3 +71,12 @@ describe("status", () => {
     expect(listLines(tasks, { gtdList, recentlyCompletedIds })).toEqual(["Done", "Open"]);
   });
 });
+
+test("Next actions lists no parent while its completed subtask is still shown", () => {
+  const tasks = buildOutline(["A", "  A1"], { A1: { status: "done" } });
+  const recentlyCompletedIds = new Set(["A1"]);
+
+  expect(listLines(tasks, { view: "flat", gtdList: "nextActions", recentlyCompletedIds })).toEqual([
+    "A1",
+  ]);
+});

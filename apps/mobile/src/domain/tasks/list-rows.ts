@@ -1,17 +1,17 @@
-import { groupBy } from "es-toolkit";
-
 import {
   getFilterMatcher,
   isFilterActive,
   type ItemFilter,
   type StatusFilter,
 } from "@/domain/filters";
-import type { RowMap, Tables, Task } from "@/domain/rows";
-import { includeAncestors, selectNodes, type Tree } from "@/domain/tree";
+import type { Tables, Task } from "@/domain/rows";
+import { selectNodes, type Tree } from "@/domain/tree";
+import { includeAncestors } from "@/domain/tree-ancestors";
 import type { CalendarDate } from "@/lib/time";
 
 import { type GtdList, listGtdTasks } from "./gtd-lists";
 import { isTaskOwner } from "./permissions";
+import { sortByDueDate, sortByPriority } from "./sort";
 import { getTaskTree, type TaskNode } from "./task-tree";
 import { listVisibleNodes, listVisibleOpenNodes } from "./visible-tasks";
 
@@ -99,8 +99,15 @@ function listUnfilteredNodes(
   { userId, today, status, gtdList, recentlyCompletedIds }: TaskListQuery,
 ): readonly TaskNode[] {
   if (gtdList !== null) {
-    const listedTasks = markAsOpen(tasks, recentlyCompletedIds);
-    const gtdTasks = listGtdTasks(listedTasks, contexts, contacts, userId, today, gtdList);
+    const gtdTasks = listGtdTasks(
+      tasks,
+      contexts,
+      contacts,
+      userId,
+      today,
+      gtdList,
+      recentlyCompletedIds,
+    );
     return selectNodes(getTaskTree(tasks), gtdTasks);
   }
   switch (status) {
@@ -113,37 +120,16 @@ function listUnfilteredNodes(
   }
 }
 
-function markAsOpen(tasks: RowMap<Task>, taskIds: ReadonlySet<string>): RowMap<Task> {
-  const markedTasks = Array.from(taskIds).flatMap((taskId) => tasks.get(taskId) ?? []);
-  return tasks.withRows(markedTasks.map((task) => ({ ...task, status: "open" })));
-}
-
-/** Sorts after every date, so that undated tasks come last. */
-const NO_DUE_DATE = "none";
-
-const getDueDateKey = (task: Task): string => task.dueDate ?? NO_DUE_DATE;
-const getPriorityKey = (task: Task): string => String(task.priority);
-
 /** Sorts by the secondary key, then by the primary one. Ties stay in manual order. */
 function sortTasks(tasks: Task[], sort: TaskSort): Task[] {
   switch (sort) {
     case "order":
       return tasks;
     case "dueDate":
-      return sortByKey(sortByKey(tasks, getPriorityKey), getDueDateKey);
+      return sortByDueDate(sortByPriority(tasks));
     case "priority":
-      return sortByKey(sortByKey(tasks, getDueDateKey), getPriorityKey);
+      return sortByPriority(sortByDueDate(tasks));
   }
-}
-
-/** A stable sort. Many tasks share a key, so only the distinct keys are compared. */
-function sortByKey(tasks: Task[], getKey: (task: Task) => string): Task[] {
-  const tasksByKey = groupBy(tasks, getKey);
-  const groups = Object.keys(tasksByKey)
-    .sort()
-    .map((key) => tasksByKey[key] ?? []);
-  // `concat` copies whole arrays, while `flat` visits each element.
-  return new Array<Task>().concat(...groups);
 }
 
 /** Returns the rows of `matches` and of their ancestors, except those under a collapsed row. */

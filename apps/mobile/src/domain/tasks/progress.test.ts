@@ -65,6 +65,14 @@ describe("completeTasks", () => {
     ]);
   });
 
+  test("advances a repeating subtask that is selected before its repeating parent", () => {
+    const outline = buildOutline(["A", "  A1"], { A: DAILY, A1: DAILY });
+
+    const { tasks } = getTablesAfter(outline, (context) => completeTasks(context, ["A1", "A"]));
+
+    expect(tasks.get("A1")?.dueDate).toBe("2030-01-16");
+  });
+
   test("lets an assignee complete the task", () => {
     const outline = buildOutline(["A"], { A: { ...ASSIGNED_TO_USER, status: "accepted" } });
 

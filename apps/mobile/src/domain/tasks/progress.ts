@@ -4,7 +4,7 @@ import { type ActionContext, type RowChange, updateRow } from "@/domain/changes"
 import { logCompletion, logProgress } from "@/domain/diary/automatic-entries";
 import { advanceRepeatingTask } from "@/domain/recurrence/advance-task";
 import type { Task } from "@/domain/rows";
-import { listDescendants } from "@/domain/tree";
+import { listSubtrees } from "@/domain/tree";
 import { formatInstant } from "@/lib/time";
 
 import { canReportProgress } from "./permissions";
@@ -21,7 +21,6 @@ export function completeTasks(
   taskIds: readonly string[],
   { includeSubtasks = false } = {},
 ): RowChange[] {
-  const tree = getTaskTree(context.tables.tasks);
   const tasks = listOpenTasks(context, taskIds);
   const subtasks = includeSubtasks ? listRemainingSubtasks(context, taskIds) : [];
   if (tasks.length === 0) {
@@ -37,32 +36,35 @@ export function completeTasks(
       updateRow("tasks", id, { status: "done", percentDone: 100, completedAt }),
     );
   }
-  for (const task of tasks) {
+  const advanceChanges = tasks.flatMap((task) => {
     const nextOccurrence = advanceRepeatingTask(task, context);
-    if (!nextOccurrence) {
-      continue;
-    }
-    changesByTaskId.set(task.id, updateRow("tasks", task.id, nextOccurrence));
-    for (const subtask of listDescendants(tree, task.id)) {
-      const hasProgress = subtask.status === "done" || subtask.percentDone > 0;
-      if (hasProgress) {
-        changesByTaskId.set(subtask.id, resetProgress(subtask));
-      } else {
-        changesByTaskId.delete(subtask.id);
-      }
+    return nextOccurrence ? updateRow("tasks", task.id, nextOccurrence) : [];
+  });
+  const advancedIds = advanceChanges.map((change) => change.rowId);
+  for (const task of listSubtrees(getTaskTree(context.tables.tasks), advancedIds)) {
+    if (task.status === "done" || task.percentDone > 0) {
+      changesByTaskId.set(task.id, resetProgress(task));
+    } else {
+      changesByTaskId.delete(task.id);
     }
   }
-  return Array.from(changesByTaskId.values()).concat(logCompletion(context, completedTasks));
+  advancedIds.forEach((taskId) => changesByTaskId.delete(taskId));
+  return [
+    ...advanceChanges,
+    ...changesByTaskId.values(),
+    ...logCompletion(context, completedTasks),
+  ];
 }
 
 /** Returns the subtasks that would stay open under a done task if `taskIds` were completed. */
 export function listRemainingSubtasks(context: ActionContext, taskIds: readonly string[]): Task[] {
   const tree = getTaskTree(context.tables.tasks);
   const selectedIds = new Set(taskIds);
-  const subtaskIds = listOpenTasks(context, taskIds)
+  const doneIds = listOpenTasks(context, taskIds)
     .filter((task) => advanceRepeatingTask(task, context) === null)
-    .flatMap((task) => listDescendants(tree, task.id).map((subtask) => subtask.id));
-  return listOpenTasks(context, subtaskIds).filter((subtask) => !selectedIds.has(subtask.id));
+    .map((task) => task.id);
+  const subtreeIds = listSubtrees(tree, doneIds).map((task) => task.id);
+  return listOpenTasks(context, subtreeIds).filter((task) => !selectedIds.has(task.id));
 }
 
 /** Reopens the done tasks among `taskIds` at 0%. Their diary entries stay. */

@@ -2,9 +2,10 @@ import { countTaskComments } from "@/domain/comments";
 import { listTaskFiles } from "@/domain/files/links";
 import { type Context, findActiveRow, type Tables, type Task } from "@/domain/rows";
 import { getTaskBlockRange } from "@/domain/schedule/items";
-import { listTeammates } from "@/domain/team/teammates";
+import { findTeammate } from "@/domain/team/teammates";
 import { findParent } from "@/domain/tree";
 
+import { isTaskOwner } from "./permissions";
 import { getSubtaskCounts, getTaskTree, type SubtaskCounts } from "./task-tree";
 
 /** What a task's row shows of other rows. It is flat, so that it can be compared shallowly. */
@@ -24,8 +25,7 @@ export type TaskRelations = SubtaskCounts & {
 export function getTaskRelations(tables: Tables, task: Task, userId: string): TaskRelations {
   const tree = getTaskTree(tables.tasks);
   const parent = findParent(tree, task.id);
-  const teammates = listTeammates(tables.teamMembers, userId);
-  const teammateId = task.ownerId === userId ? task.assigneeId : task.ownerId;
+  const teammateId = isTaskOwner(task, userId) ? task.assigneeId : task.ownerId;
   return {
     ...getSubtaskCounts(tree, task.id),
     blockStartMs: getTaskBlockRange(task, tables.events, userId)?.startMs,
@@ -33,7 +33,7 @@ export function getTaskRelations(tables: Tables, task: Task, userId: string): Ta
     context: findActiveRow(tables.contexts, task.contextId),
     hasParentContext: parent?.contextId === task.contextId,
     contactName: findActiveRow(tables.contacts, task.contactId)?.name,
-    teammateName: teammates.find((teammate) => teammate.userId === teammateId)?.name,
+    teammateName: findTeammate(tables.teamMembers, userId, teammateId)?.name,
     fileCount: listTaskFiles(tables, task.id).length,
     commentCount: countTaskComments(tables.comments, task.id),
   };

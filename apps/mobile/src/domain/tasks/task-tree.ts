@@ -7,7 +7,7 @@ import {
   findNode,
   findTreeRow,
   getNodeIndex,
-  selectNodes,
+  selectNodesBySlot,
   type Tree,
   type TreeNode,
 } from "@/domain/tree";
@@ -33,11 +33,11 @@ export function findActiveTask(
 }
 
 /** Includes tasks that are in Trash through an ancestor. */
-export const listOpenRows = createRowSubset<Task>((task) => task.status !== "done");
+export const getOpenSubset = createRowSubset<Task>((task) => task.status !== "done");
 
 /** Returns the nodes of the tasks that are not done, in manual order, without reading done ones. */
 export const listOpenNodes = weakMapMemoize((tasks: RowMap<Task>): readonly TaskNode[] =>
-  selectNodes(getTaskTree(tasks), listOpenRows(tasks)),
+  selectNodesBySlot(getTaskTree(tasks), getOpenSubset(tasks).slots),
 );
 
 export type SubtaskCounts = { doneCount: number; totalCount: number };

@@ -1,15 +1,15 @@
-// Every list takes its tasks from this module, which alone decides what a user sees.
+// Decides which tasks a user sees. A list that can hold the tasks of others takes them from here.
 import { weakMapMemoize } from "reselect";
 
 import type { RowMap, Task } from "@/domain/rows";
-import { listChildren, selectNodes } from "@/domain/tree";
+import { listChildren, selectNodes, selectNodesBySlot } from "@/domain/tree";
 
 import { isDeclinedByUser } from "./permissions";
 import {
   findActiveTask,
   getTaskTree,
   listOpenNodes,
-  listOpenRows,
+  getOpenSubset,
   type TaskNode,
 } from "./task-tree";
 
@@ -18,7 +18,7 @@ function isVisible(task: Task, userId: string): boolean {
   return !isDeclinedByUser(task, userId);
 }
 
-function filterVisibleNodes(nodes: readonly TaskNode[], userId: string): TaskNode[] {
+export function filterVisibleNodes(nodes: readonly TaskNode[], userId: string): TaskNode[] {
   return nodes.filter((node) => isVisible(node.row, userId));
 }
 
@@ -31,12 +31,14 @@ export const listVisibleNodes = weakMapMemoize(
 /** Returns the open tasks that `userId` sees and the done ones of `retainedIds`, in manual order. */
 export const listVisibleOpenNodes = weakMapMemoize(
   (tasks: RowMap<Task>, userId: string, retainedIds?: ReadonlySet<string>): readonly TaskNode[] => {
-    const retainedTasks = Array.from(retainedIds ?? [])
-      .flatMap((taskId) => tasks.get(taskId) ?? [])
-      .filter((task) => task.status === "done");
-    return retainedTasks.length > 0
-      ? selectVisibleNodes(tasks, userId, listOpenRows(tasks).concat(retainedTasks))
-      : filterVisibleNodes(listOpenNodes(tasks), userId);
+    const retainedSlots = Array.from(retainedIds ?? [])
+      .filter((taskId) => tasks.get(taskId)?.status === "done")
+      .map((taskId) => tasks.getSlot(taskId));
+    const nodes =
+      retainedSlots.length > 0
+        ? selectNodesBySlot(getTaskTree(tasks), retainedSlots.concat(getOpenSubset(tasks).slots))
+        : listOpenNodes(tasks);
+    return filterVisibleNodes(nodes, userId);
   },
 );
 

@@ -21,12 +21,12 @@ export function getAssignmentStatus(task: Task): AssignmentStatus {
   return task.status === "open" ? "assigned" : task.status;
 }
 
-const listTasksWithAssignee = createRowSubset<Task>((task) => task.assigneeId !== null);
+const getAssignedSubset = createRowSubset<Task>((task) => task.assigneeId !== null);
 
 /** Returns the tasks that `userId` assigned to others, by status. Done ones are newest first. */
 export const listAssignedTasks = weakMapMemoize((tasks: RowMap<Task>, userId: string): Task[] => {
   const [doneTasks, openTasks] = partition(
-    selectVisibleTasks(tasks, userId, listTasksWithAssignee(tasks)).filter(
+    selectVisibleTasks(tasks, userId, getAssignedSubset(tasks).rows).filter(
       (task) => isAssignedToOther(task, userId) && isTaskOwner(task, userId),
     ),
     (task): boolean => task.status === "done",

@@ -28,3 +28,12 @@ export const listTeammates = weakMapMemoize(
     );
   },
 );
+
+/** Resolves `teammateId`, unless that user no longer shares a team with `userId`. */
+export function findTeammate(
+  teamMembers: RowMap<TeamMember>,
+  userId: string,
+  teammateId: string | null | undefined,
+): Teammate | undefined {
+  return listTeammates(teamMembers, userId).find((teammate) => teammate.userId === teammateId);
+}

@@ -4,8 +4,8 @@ import { NoSearchResults } from "@/components/ui/NoSearchResults";
 import { SearchField } from "@/components/ui/SearchField";
 import { Sheet } from "@/components/ui/Sheet";
 import { SheetFlatList } from "@/components/ui/SheetFlatList";
+import { filterFiles } from "@/domain/files/file-list";
 import type { StoredFile } from "@/domain/rows";
-import { filterFiles } from "@/domain/search/row-filters";
 import { createSelectHandler, type PickerSheetProps } from "@/features/pickers/picker-sheet";
 import { useTranslate } from "@/i18n";
 

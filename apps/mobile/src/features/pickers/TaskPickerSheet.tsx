@@ -7,9 +7,10 @@ import { MAX_TASK_TITLE_LENGTH } from "@/domain/field-limits";
 import type { Task } from "@/domain/rows";
 import { createTasks } from "@/domain/tasks/create";
 import { isTaskOwner } from "@/domain/tasks/permissions";
-import { getSubtaskCounts, getTaskTree } from "@/domain/tasks/task-tree";
-import { findVisibleTask } from "@/domain/tasks/visible-tasks";
+import { getTaskTree, listOpenNodes } from "@/domain/tasks/task-tree";
+import { filterVisibleNodes } from "@/domain/tasks/visible-tasks";
 import { findParent, type TreeNode } from "@/domain/tree";
+import { collectAncestors } from "@/domain/tree-ancestors";
 import { searchTree } from "@/domain/tree-search";
 import { useTranslate } from "@/i18n";
 import { getPriorityColor, useTheme } from "@/theme";
@@ -44,13 +45,13 @@ function TaskOptions(props: TaskPickerSheetProps): ReactElement {
   const translate = useTranslate();
   const { colors } = useTheme();
   const userId = useCurrentUser().id;
-  const tree = getTaskTree(useTable("tasks"));
+  const tasks = useTable("tasks");
+  const tree = getTaskTree(tasks);
+  const tasksWithOpenSubtask = collectAncestors(tree, listOpenNodes(tasks));
   const defaultNoneLabel = translate(isParentPicker ? "pickers.parent.none" : "pickers.task.none");
 
   function isSelectable(task: Task): boolean {
-    return isParentPicker
-      ? isTaskOwner(task, userId)
-      : findVisibleTask(tree.table, userId, task.id) !== undefined;
+    return !isParentPicker || isTaskOwner(task, userId);
   }
 
   function isSubtreeDone(task: Task): boolean {
@@ -60,13 +61,13 @@ function TaskOptions(props: TaskPickerSheetProps): ReactElement {
     if (completedSince && task.completedAt && task.completedAt >= completedSince) {
       return false;
     }
-    const { doneCount, totalCount } = getSubtaskCounts(tree, task.id);
-    return doneCount === totalCount;
+    return !tasksWithOpenSubtask.has(task);
   }
 
   /** Done tasks outnumber open ones, so they are listed only for a non-empty `query`. */
   function listNodes(query: string): TreeNode<Task>[] {
-    return searchTree(tree, { query, excludedRootIds, getName: (task) => task.title }).filter(
+    const nodes = searchTree(tree, { query, excludedRootIds, getName: (task) => task.title });
+    return filterVisibleNodes(nodes, userId).filter(
       ({ row }) => isSelectable(row) && (query !== "" || !isSubtreeDone(row)),
     );
   }

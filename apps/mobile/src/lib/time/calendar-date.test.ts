@@ -1,4 +1,4 @@
-import { addMonths, countDaysBetween, getWeekStart } from "./calendar-date";
+import { addMonths, countDaysBetween, getMonthWeeks, getWeekStart } from "./calendar-date";
 
 test("adding a month to 31 January gives the last day of February", () => {
   expect(addMonths("2027-01-31", 1)).toBe("2027-02-28");
@@ -14,4 +14,11 @@ test.each([
 
 test("the day count to an earlier date is negative", () => {
   expect(countDaysBetween("2027-01-02", "2026-12-30")).toBe(-3);
+});
+
+test.each([
+  ["2027-02-10", "2027-02-01", 4],
+  ["2027-05-10", "2027-04-26", 6],
+])("the month of %s is covered from Monday %s by %d weeks", (date, startDate, weekCount) => {
+  expect(getMonthWeeks(date, 1)).toEqual({ startDate, weekCount });
 });

@@ -6,7 +6,7 @@ import { createInheritedIdLookup } from "@/domain/diary/logged-time";
 import type { LoggedInterval, LoggedPeriod } from "@/domain/diary/period";
 import { findActiveRow, type Tables } from "@/domain/rows";
 import { getTaskTree } from "@/domain/tasks/task-tree";
-import { createAncestorFinder } from "@/domain/tree";
+import { createAncestorFinder } from "@/domain/tree-ancestors";
 import type { MessageKey, Translate } from "@/i18n";
 import { formatCsv } from "@/lib/csv";
 import { convertToWallClockMs, formatInstant } from "@/lib/time";

@@ -1,0 +1,46 @@
+import { createRow, type RowChange, updateRow } from "@/domain/changes";
+import type { Task } from "@/domain/rows";
+import { buildActionContext, buildTables, USER_ID } from "@/test/builders";
+import { buildOutline } from "@/test/task-outline";
+
+import { checkOpenTaskLimit, countOpenTasks, OpenTaskLimitError } from "./open-task-limit";
+
+const DELETED = { deletedAt: "2027-01-11T09:00:00.000Z" };
+const CREATE = createRow("tasks", "New", { title: "New" });
+
+function checkLimitOfTwo(tasks: Task[], change: RowChange) {
+  checkOpenTaskLimit(buildActionContext({ tasks, user: { openTaskLimit: 2 } }), [change], 0);
+}
+
+test("allows the task that reaches the limit", () => {
+  expect(() => checkLimitOfTwo(buildOutline(["A"]), CREATE)).not.toThrow();
+});
+
+test("refuses a task past the limit", () => {
+  expect(() => checkLimitOfTwo(buildOutline(["A", "B"]), CREATE)).toThrow(OpenTaskLimitError);
+});
+
+test("counts the subtasks that return with a restored task", () => {
+  const tasks = buildOutline(["A", "B", "  B1"], { B: DELETED });
+  const restore = updateRow("tasks", "B", { deletedAt: null });
+
+  expect(() => checkLimitOfTwo(tasks, restore)).toThrow(OpenTaskLimitError);
+});
+
+test("allows an edit while the count is past the limit", () => {
+  const edit = updateRow("tasks", "A", { title: "Edited" });
+
+  expect(() => checkLimitOfTwo(buildOutline(["A", "B", "C"]), edit)).not.toThrow();
+});
+
+test("countOpenTasks counts subtasks, but not done, trashed or other users' tasks", () => {
+  const { tasks } = buildTables({
+    tasks: buildOutline(["Open", "  Subtask", "Done", "Deleted", "  Trashed", "Assigned"], {
+      Done: { status: "done" },
+      Deleted: DELETED,
+      Assigned: { ownerId: "teammate" },
+    }),
+  });
+
+  expect(countOpenTasks(tasks, USER_ID)).toBe(2);
+});
