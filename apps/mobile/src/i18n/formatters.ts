@@ -1,6 +1,7 @@
 import dayjs from "dayjs";
 import "dayjs/locale/de";
 import "dayjs/locale/es";
+import utc from "dayjs/plugin/utc";
 import { memoize, round, upperFirst } from "es-toolkit";
 
 import {
@@ -18,6 +19,8 @@ import {
 import { getLanguage, type LocaleSettings } from "./locale-settings";
 import type { formats } from "./messages/formats";
 import { createTranslator } from "./translator";
+
+dayjs.extend(utc);
 
 /** A date formatter that is given `today` adds the year to a date in another year. */
 export type Formatters = {
