@@ -86,6 +86,19 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ["**/*.test.tsx"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        {
+          object: "jest",
+          property: "mock",
+          message: "Screen test files share their modules. Mock a module in test/phone-setup.ts.",
+        },
+      ],
+    },
+  },
   { files: ["**/*.{js,cjs,mjs}"], languageOptions: { globals: globals.node } },
   {
     // Playwright requires a destructuring pattern as a fixture's first parameter, even an empty one.

@@ -1,5 +1,3 @@
-const { availableParallelism } = require("node:os");
-
 const expoPreset = require("jest-expo/jest-preset");
 
 const MODULES_DIRECTORY = "<rootDir>/../../node_modules";
@@ -12,27 +10,31 @@ const MODULE_NAME_MAPPER = {
   "^chrono-node/(en|de|es)$": `${MODULES_DIRECTORY}/chrono-node/dist/cjs/locales/$1`,
 };
 
-function createNodeProject(displayName, testMatch) {
+/** Compiles for Hermes, as Metro does, and loads an imported module only when it is first used. */
+function createTransform(platform) {
+  const babelOptions = {
+    presets: [["babel-preset-expo", { lazyImports: true }]],
+    caller: { name: "metro", bundler: "jest", engine: "hermes", platform },
+  };
+  return { "\\.[jt]sx?$": ["babel-jest", babelOptions] };
+}
+
+function createNodeProject(displayName, testPattern) {
   return {
     displayName,
-    testMatch,
+    testMatch: [testPattern],
     testEnvironment: "node",
-    transform: { "\\.tsx?$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
+    transform: createTransform(),
     moduleNameMapper: MODULE_NAME_MAPPER,
   };
 }
 
-function createPhoneProject(platform, testMatch) {
+function createPhoneProject(platform, testPattern) {
   return {
     displayName: platform,
-    testMatch,
+    testMatch: [testPattern, `<rootDir>/test/suites/${platform}.suite.ts`],
     preset: `jest-expo/${platform}`,
-    transform: {
-      "\\.[jt]sx?$": [
-        "babel-jest",
-        { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
-      ],
-    },
+    transform: createTransform(platform),
     // The bottom sheet ships worklets that Babel still has to compile.
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("|@expo|", "|@expo|@gorhom|"),
@@ -40,19 +42,21 @@ function createPhoneProject(platform, testMatch) {
     resolver: "react-native-worklets/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/test/phone-setup.ts"],
     moduleNameMapper: MODULE_NAME_MAPPER,
+    clearMocks: true,
+    restoreMocks: true,
   };
 }
 
 module.exports = {
   // The first screen test of a run also compiles the whole app.
   testTimeout: 180_000,
-  // The default leaves one core idle, which is half of a small CI machine.
-  maxWorkers: Math.min(availableParallelism(), 4),
-  workerIdleMemoryLimit: "2GB",
+  // Each further process would compile and load the same modules again.
+  maxWorkers: 1,
+  filter: "<rootDir>/test/suites/filter.js",
   projects: [
-    createNodeProject("unit", ["<rootDir>/{src,dev}/**/*.test.ts"]),
-    createNodeProject("integration", ["<rootDir>/test/integration/**/*.test.ts"]),
-    createPhoneProject("ios", ["<rootDir>/{src,dev}/**/*.test.tsx"]),
-    createPhoneProject("android", ["<rootDir>/src/**/*.acceptance.test.tsx"]),
+    createNodeProject("unit", "<rootDir>/{src,dev}/**/*.test.ts"),
+    createNodeProject("integration", "<rootDir>/test/integration/**/*.test.ts"),
+    createPhoneProject("ios", "<rootDir>/{src,dev}/**/*.test.tsx"),
+    createPhoneProject("android", "<rootDir>/{src,dev}/**/*.acceptance.test.tsx"),
   ],
 };

@@ -3,7 +3,7 @@ import { Alert } from "react-native";
 
 /** Records the system alerts that the app shows from now on. */
 export function spyOnDialogs() {
-  const alertSpy = jest.spyOn(Alert, "alert").mockClear();
+  const alertSpy = jest.spyOn(Alert, "alert");
 
   function getDialog() {
     const [title, message, buttons = []] = alertSpy.mock.lastCall ?? [];

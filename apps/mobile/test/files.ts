@@ -29,7 +29,7 @@ export function acceptUploads(server: MemoryServer) {
   });
 }
 
-/** Presses `buttonName` and picks a document. The test must mock expo-document-picker. */
+/** Presses `buttonName` and picks a document. */
 export async function pickFile(
   user: TestUser,
   buttonName: string,

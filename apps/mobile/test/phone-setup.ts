@@ -1,9 +1,13 @@
+// These register mocks and hooks, so they must load before the first test.
 import "react-native-gesture-handler/jestSetup";
+import "expo-router/testing-library";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import SQLiteStorage from "expo-sqlite/kv-store";
+import { Dimensions, View } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
+import { NOW_MS } from "./builders";
 import { notificationCenter } from "./notification-center";
 
 function mockStorageModule() {
@@ -31,6 +35,10 @@ jest.mock(
   "expo-notifications",
   () => jest.requireActual("./notification-center").notificationCenter.module,
 );
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-background-task", () => ({
   registerTaskAsync: jest.fn(),
@@ -45,8 +53,17 @@ jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNode
 
 setUpTests();
 
+const DEFAULT_DIMENSIONS = { window: Dimensions.get("window"), screen: Dimensions.get("screen") };
+
+// The files of a suite share their modules, so each test starts by resetting the device.
 beforeEach(async () => {
+  jest.useFakeTimers({ now: NOW_MS });
+  jest.mocked(View.prototype.measure).mockReset();
+  Dimensions.set(DEFAULT_DIMENSIONS);
   notificationCenter.resetState();
   await AsyncStorage.clear();
   await SQLiteStorage.clear();
 });
+
+// Expires state that outlives the screen, such as a completion that can still be undone.
+afterEach(() => jest.runOnlyPendingTimers());

@@ -31,8 +31,6 @@ function TextSheet({ text, onClose = jest.fn() }: { text: string | null; onClose
   );
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 test("keeps its last content until the exit animation ends", () => {
   render(<TextSheet text="Content" />, { wrapper: Providers });
 

@@ -57,8 +57,6 @@ test("does not repeat a notification that the background task showed", async () 
 });
 
 test("registers the background task once permission is granted", async () => {
-  jest.mocked(registerTaskAsync).mockClear();
-
   await renderApp({ route: "/more" });
   await advanceTime(UPDATE_DELAY_MS);
 

@@ -5,11 +5,7 @@ import { mockPickedDocument, mockUploadResponse } from "@/test/file-transfers";
 import { downloadFile, uploadFile } from "./http-transfer";
 import { pickDocument } from "./pick-document";
 
-jest.mock("expo-document-picker");
-
 const TARGET = { url: "http://localhost/api/file", headers: {} };
-
-afterEach(() => jest.restoreAllMocks());
 
 test.each([
   ["Garden.csv", "Garden.csv"],

@@ -8,9 +8,6 @@ import { spyOnDialogs } from "@/test/dialog";
 import { MemoryServer } from "@/test/memory-server";
 import { renderApp } from "@/test/render-app";
 
-jest.mock("expo-clipboard");
-jest.mock("expo-sharing");
-
 const FEED_PATH = "/calendar-feed.ics?token=secret";
 const FEED_URL = `http://localhost/api${FEED_PATH}`;
 

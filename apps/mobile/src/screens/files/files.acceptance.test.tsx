@@ -5,9 +5,6 @@ import { shareAsync } from "expo-sharing";
 import { acceptUploads, pickFile, PROPOSAL_ROWS } from "@/test/files";
 import { advanceTime, renderApp } from "@/test/render-app";
 
-jest.mock("expo-document-picker");
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-
 test("check 9: a new version joins the history and version 1 still downloads", async () => {
   const download = jest.spyOn(File, "downloadFileAsync");
   const { user, server } = await renderApp({ route: "/file/file-1", ...PROPOSAL_ROWS });

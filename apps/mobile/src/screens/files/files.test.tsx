@@ -10,10 +10,6 @@ import { mockUploadResponse } from "@/test/file-transfers";
 import { acceptUploads, pickFile, PROPOSAL_ROWS } from "@/test/files";
 import { advanceTime, renderApp } from "@/test/render-app";
 
-jest.mock("expo-document-picker");
-jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-
 test("a cancelled picker changes nothing", async () => {
   const upload = mockUploadResponse({});
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });

@@ -7,8 +7,6 @@ import { renderApp } from "@/test/render-app";
 
 import type { ImportResult } from "./use-file-import";
 
-jest.mock("expo-document-picker");
-
 const NO_COUNTS = { tasks: 0, events: 0, contacts: 0, contexts: 0 };
 const RESULT: ImportResult = {
   format: "todoist",

@@ -4,8 +4,6 @@ import { shareAsync } from "expo-sharing";
 import { buildDiaryEntry, buildEvent, buildTask } from "@/test/builders";
 import { renderApp } from "@/test/render-app";
 
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-
 const project = buildTask({ title: "Project" });
 const draft = buildTask({ title: "Draft", parentId: project.id });
 const diaryEntries = [buildDiaryEntry({ taskId: draft.id })];

@@ -1,19 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { getCalendars } from "expo-localization";
+import * as Localization from "expo-localization";
 
 import { USER_ID } from "@/test/builders";
 import { pickDateTime } from "@/test/date-time-field";
 import { spyOnDialogs } from "@/test/dialog";
 import { advanceTime, renderApp } from "@/test/render-app";
 
-jest.mock("expo-localization", () => ({
-  getLocales: () => [{ languageTag: "en-GB" }],
-  getCalendars: jest.fn(),
-}));
-
 function setDeviceZone(timeZone: string) {
   jest
-    .mocked(getCalendars)
+    .spyOn(Localization, "getCalendars")
     .mockReturnValue([{ timeZone, calendar: null, uses24hourClock: true, firstWeekday: null }]);
 }
 

@@ -3,8 +3,6 @@ import { AppState } from "react-native";
 
 import { AUTOSAVE_DELAY_MS, useAutosavedText } from "./use-autosaved-text";
 
-jest.useFakeTimers();
-
 function renderWithTypedText(text: string) {
   const saveText = jest.fn().mockResolvedValue(true);
   const { result } = renderHook(() => useAutosavedText("Saved", saveText));
