@@ -7,14 +7,17 @@ import re
 from dataclasses import dataclass
 from http import HTTPStatus
 
+from fastapi.security.utils import get_authorization_scheme_param
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from daybranch.auth.sessions import decode_session_id
 from daybranch.error_codes import ErrorCode
-from daybranch.users.limits import MAX_FILE_BYTES, MAX_IMPORT_BYTES, MEGABYTE
+from daybranch.errors import UnauthorizedError
+from daybranch.users.limits import KILOBYTE, MAX_FILE_BYTES, MAX_IMPORT_BYTES, MEGABYTE
 
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
+MULTIPART_OVERHEAD_BYTES = 64 * KILOBYTE
 
 
 @dataclass(frozen=True)
@@ -25,7 +28,7 @@ class BodyLimit:
     """Allows for multipart framing. The route checks the size of the file itself."""
 
 
-DEFAULT_LIMIT = BodyLimit(MEGABYTE)
+DEFAULT_LIMIT = BodyLimit(64 * KILOBYTE)
 LIMITS_BY_PATH_PATTERN = {
     r"/sync$": BodyLimit(10 * MEGABYTE),
     r"/files/[^/]+/versions$": BodyLimit(
@@ -39,14 +42,16 @@ class BodyTooLargeError(HTTPException):
     """An `HTTPException`, because FastAPI turns any other error in body parsing into a 400."""
 
     def __init__(self, limit: BodyLimit) -> None:
-        detail = f"the request exceeds the limit of {limit.max_bytes // MEGABYTE} MB"
+        unit, unit_bytes = ("MB", MEGABYTE) if limit.max_bytes >= MEGABYTE else ("KB", KILOBYTE)
+        detail = f"the request exceeds the limit of {limit.max_bytes // unit_bytes} {unit}"
         super().__init__(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, detail)
         self.code = limit.code
 
 
 class BodyLimitMiddleware:
-    def __init__(self, app: ASGIApp) -> None:
+    def __init__(self, app: ASGIApp, *, secret_key: str) -> None:
         self.app = app
+        self._secret_key = secret_key
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
@@ -54,14 +59,17 @@ class BodyLimitMiddleware:
             return
 
         limit = _find_limit(scope["path"])
+        headers = Headers(scope=scope)
         max_body_bytes = limit.max_bytes + limit.overhead_bytes
-        declared_bytes = int(Headers(scope=scope).get("content-length", "0"))
+        declared_bytes = int(headers.get("content-length", "0"))
         received_bytes = 0
 
         async def receive_within_limit() -> Message:
             nonlocal received_bytes
             if declared_bytes > max_body_bytes:
                 raise BodyTooLargeError(limit)
+            if limit is not DEFAULT_LIMIT:
+                self._check_token_signature(headers)
             message = await receive()
             received_bytes += len(message.get("body", b""))
             if received_bytes > max_body_bytes:
@@ -69,6 +77,14 @@ class BodyLimitMiddleware:
             return message
 
         await self.app(scope, receive_within_limit, send)
+
+    def _check_token_signature(self, headers: Headers) -> None:
+        """Keeps a caller who has never signed in from filling the disk with large bodies."""
+        _, token = get_authorization_scheme_param(headers.get("authorization"))
+        try:
+            decode_session_id(token, self._secret_key)
+        except UnauthorizedError as error:
+            raise HTTPException(error.status, error.detail, error.headers) from error
 
 
 def _find_limit(path: str) -> BodyLimit:

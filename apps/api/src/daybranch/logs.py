@@ -23,7 +23,11 @@ def configure_logging(renderer: Processor) -> None:
     ]
     formatter_type = structlog.stdlib.ProcessorFormatter
     structlog.configure(
-        processors=[*context_processors, formatter_type.wrap_for_formatter],
+        processors=[
+            structlog.stdlib.filter_by_level,
+            *context_processors,
+            formatter_type.wrap_for_formatter,
+        ],
         logger_factory=structlog.stdlib.LoggerFactory(),
         wrapper_class=structlog.stdlib.BoundLogger,
         cache_logger_on_first_use=True,

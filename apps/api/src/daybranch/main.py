@@ -1,4 +1,3 @@
-import asyncio
 import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -14,6 +13,7 @@ from daybranch.body_limit import BodyLimitMiddleware
 from daybranch.database import create_database_engine, create_session_factory
 from daybranch.error_handlers import ErrorBody, add_error_handlers
 from daybranch.files.storage import FileStorage
+from daybranch.garbage_collector import tune_garbage_collector
 from daybranch.jobs import SCHEDULED_JOBS
 from daybranch.logs import configure_logging, render_redacted_json
 from daybranch.mail.mailer import Mailer
@@ -23,7 +23,7 @@ from daybranch.request_log import REQUEST_ID_HEADER, RequestLogMiddleware
 from daybranch.routers import ROUTERS
 from daybranch.scheduler import JobContext, run_scheduler
 from daybranch.settings import Settings
-from daybranch.sync.concurrency_limit import MAX_CONCURRENT_SYNC_REQUESTS
+from daybranch.users.limits import KILOBYTE
 
 
 def create_app(
@@ -38,7 +38,7 @@ def create_app(
     app.state.settings = settings
     app.state.mailer = mailer or SmtpMailer(settings)
     app.state.file_storage = FileStorage(settings.file_storage_url)
-    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(BodyLimitMiddleware, secret_key=settings.secret_key.get_secret_value())
     app.add_middleware(RequestLogMiddleware)
     _add_cors_middleware(app, settings)
     return app
@@ -53,6 +53,8 @@ def create_base_app() -> FastAPI:
         responses={"default": {"model": ErrorBody, "description": "Error"}},
         generate_unique_id_function=lambda route: to_camel(route.name),
         separate_input_output_schemas=False,
+        # The defaults would keep a 50 MB form of text fields or of small files in memory.
+        form_limits={"max_files": 1, "max_fields": 10, "max_part_size": 16 * KILOBYTE},
     )
     add_error_handlers(app)
     for router in ROUTERS:
@@ -77,15 +79,14 @@ async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     engine = create_database_engine(settings.database_url)
     app.state.session_factory = create_session_factory(engine)
-    app.state.autocommit_session_factory = create_session_factory(
-        engine.execution_options(isolation_level="AUTOCOMMIT")
-    )
-    app.state.sync_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SYNC_REQUESTS)
+    # Saves a reader BEGIN and COMMIT. Each statement has its own snapshot either way.
+    app.state.autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
     app.state.job_context = JobContext(
         settings, app.state.session_factory, app.state.mailer, app.state.file_storage
     )
     # Otherwise each full collection walks the imported modules and blocks the event loop.
     gc.freeze()
+    tune_garbage_collector()
     try:
         async with run_listener(settings.database_url) as app.state.event_hub:
             with run_scheduler(SCHEDULED_JOBS, app.state.job_context):

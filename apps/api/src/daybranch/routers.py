@@ -10,13 +10,14 @@ from daybranch.realtime.router import router as realtime_router
 from daybranch.sync.router import router as sync_router
 from daybranch.teams.router import router as teams_router
 
+# Routes are matched in this order, and nearly all requests are sync requests.
 ROUTERS = [
+    sync_router,
     health_router,
     auth_router,
     account_router,
     billing_router,
     files_router,
-    sync_router,
     realtime_router,
     teams_router,
     imports_router,

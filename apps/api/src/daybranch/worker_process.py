@@ -5,6 +5,8 @@ from typing import TypeVar, TypeVarTuple
 
 from anyio import CapacityLimiter, fail_after, to_process
 
+from daybranch.garbage_collector import tune_garbage_collector
+
 # Below the 60 s after which a phone gives up on a silent connection.
 TIMEOUT_SECONDS = 55
 MAX_PROCESS_COUNT = 2
@@ -20,4 +22,13 @@ async def run_in_worker_process(
 ) -> Result:
     """Kills the process and raises `TimeoutError` after `TIMEOUT_SECONDS`."""
     with fail_after(TIMEOUT_SECONDS):
-        return await to_process.run_sync(function, *arguments, cancellable=True, limiter=_limiter)
+        return await to_process.run_sync(
+            _call_function, function, arguments, cancellable=True, limiter=_limiter
+        )
+
+
+def _call_function(
+    function: Callable[[*Arguments], Result], arguments: tuple[*Arguments]
+) -> Result:
+    tune_garbage_collector()
+    return function(*arguments)

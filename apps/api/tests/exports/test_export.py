@@ -5,6 +5,7 @@ from uuid import uuid4
 
 import pytest
 
+from daybranch.sync.pull import load_pull_page
 from tests.exports.requests import read_export
 from tests.support.files import upload_version
 
@@ -28,6 +29,21 @@ async def test_an_account_of_several_pages_is_exported_completely(account, monke
         await account.create("tasks")
 
     assert len(await read_csv(account, "tasks.csv")) == 5
+
+
+async def test_a_task_edited_between_two_pages_is_exported_once(account, monkeypatch):
+    task_ids = [await account.create("tasks") for _ in range(2)]
+
+    async def load_page_then_edit(*arguments, since, now):
+        page = await load_pull_page(*arguments, since=since, now=now)
+        if since is None:
+            await account.update("tasks", task_ids[0], title="Edited")
+        return page
+
+    monkeypatch.setattr("daybranch.sync.pull.PAGE_SIZE", 2)
+    monkeypatch.setattr("daybranch.exports.service.load_pull_page", load_page_then_edit)
+
+    assert len(await read_csv(account, "tasks.csv")) == 2
 
 
 async def test_the_export_holds_nothing_of_another_user(account, create_account):

@@ -1,11 +1,13 @@
 import asyncio
 from datetime import timedelta
+from unittest.mock import patch
 from uuid import UUID
 
 import pytest
 from sqlalchemy import update
 
 from daybranch.clock import get_current_time
+from daybranch.sync import pull
 from daybranch.sync.models import SyncIndexEntry
 from daybranch.sync.pull import PAGE_TEXT_BYTES
 from daybranch.sync.schemas import PullResponse, TableName
@@ -117,6 +119,29 @@ async def test_pulls_during_concurrent_pushes_miss_no_row(account):
         cursor = page["cursor"]
 
     assert pulled_ids == set(await pushes)
+
+
+async def test_row_edited_while_its_page_is_read_follows_on_the_next_page(account):
+    cursor = await account.pull_cursor()
+    task_id = await account.create("tasks")
+    render_rows = pull._render_rows
+
+    async def edit_then_render_rows(*arguments):
+        await account.update("tasks", task_id, title="Edited")
+        return await render_rows(*arguments)
+
+    with patch.object(pull, "_render_rows", edit_then_render_rows):
+        page = await account.pull(cursor)
+
+    assert (page["rows"]["tasks"], page["hasMore"]) == ([], True)
+
+
+async def test_referenced_row_of_a_batch_is_on_an_earlier_page(account, monkeypatch):
+    monkeypatch.setattr("daybranch.sync.pull.PAGE_SIZE", 10)
+    cursor = await account.pull_cursor()
+    await account.apply(*(build_create(table) for table in ["tasks", "contexts"] * 10))
+
+    assert len((await account.pull(cursor))["rows"]["contexts"]) == 10
 
 
 async def test_change_is_pulled_after_the_server_clock_goes_back(account, session_factory):

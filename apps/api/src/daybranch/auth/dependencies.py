@@ -4,44 +4,22 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from daybranch.auth.models import AuthSession
-from daybranch.auth.sessions import Identity, authenticate_token, load_auth_session
-from daybranch.dependencies import AppSettings, AutocommitSession, DatabaseSession, RequestTime
+from daybranch.auth.sessions import authenticate_token, load_auth_session
+from daybranch.dependencies import AppSettings, DatabaseSession, RequestTime
 from daybranch.users.models import User
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 
 
-async def get_current_identity(
+async def get_current_auth_session(
     credentials: BearerCredentials,
     session: DatabaseSession,
     settings: AppSettings,
     now: RequestTime,
-) -> Identity:
-    return await authenticate_token(
+) -> AuthSession:
+    identity = await authenticate_token(
         session, credentials.credentials, secret_key=settings.secret_key.get_secret_value(), now=now
     )
-
-
-CurrentIdentity = Annotated[Identity, Depends(get_current_identity)]
-"""The caller's ids, for routes that do not need the rows."""
-
-
-async def get_autocommit_identity(
-    credentials: BearerCredentials,
-    session: AutocommitSession,
-    settings: AppSettings,
-    now: RequestTime,
-) -> Identity:
-    return await get_current_identity(credentials, session, settings, now)
-
-
-AutocommitIdentity = Annotated[Identity, Depends(get_autocommit_identity)]
-"""For a route with an `AutocommitSession`, which would otherwise hold two connections."""
-
-
-async def get_current_auth_session(
-    identity: CurrentIdentity, session: DatabaseSession
-) -> AuthSession:
     return await load_auth_session(session, identity.auth_session_id)
 
 

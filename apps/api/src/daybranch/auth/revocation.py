@@ -2,13 +2,14 @@ from sqlalchemy import ColumnElement, delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.auth.models import AuthSession
-from daybranch.realtime.events import close_sockets
+from daybranch.realtime.events import EventType, build_notify_call
 
 
 async def revoke_auth_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:
     """Revokes the tokens of the matching sessions and closes their sockets."""
-    statement = delete(AuthSession).where(condition).returning(AuthSession.id)
-    await close_sockets(session, await session.scalars(statement))
+    # Before a socket forwards this event it verifies its token, which closes it.
+    notification = build_notify_call(AuthSession.id, EventType.READY.value)
+    await session.execute(delete(AuthSession).where(condition).returning(notification))
 
 
 async def revoke_other_auth_sessions(session: AsyncSession, current: AuthSession) -> None:

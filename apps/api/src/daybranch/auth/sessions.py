@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 
 import jwt
 from sqlalchemy import bindparam, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import joinedload
 
 from daybranch.auth.models import AuthSession
@@ -40,23 +40,22 @@ def create_auth_session(
 
 
 async def authenticate_token(
-    session: AsyncSession, token: str, *, secret_key: str, now: datetime
+    database: AsyncSession | AsyncConnection, token: str, *, secret_key: str, now: datetime
 ) -> Identity:
     """Returns the ids of the session that `token` names, and postpones its expiry."""
-    auth_session_id = _decode_session_id(token, secret_key)
-    connection = await session.connection()
-    result = await connection.execute(_USER_ID_AND_EXPIRY, {"auth_session_id": auth_session_id})
+    auth_session_id = decode_session_id(token, secret_key)
+    result = await database.execute(_USER_ID_AND_EXPIRY, {"auth_session_id": auth_session_id})
     row = result.first()
     if row is None or row.expires_at <= now:
         raise UnauthorizedError("the session was revoked or has expired")
 
     new_expiry = now + IDLE_TIMEOUT
     if new_expiry - row.expires_at >= EXTENSION_INTERVAL:
-        await session.execute(
+        await database.execute(
             update(AuthSession).filter_by(id=auth_session_id).values(expires_at=new_expiry)
         )
         # Holding this row's lock while waiting for the user's could deadlock with a revocation.
-        await session.commit()
+        await database.commit()
     return Identity(row.user_id, auth_session_id)
 
 
@@ -76,7 +75,7 @@ def _load_key(secret_key: str) -> jwt.Key:
 
 # Only the signature check is cached. Every request still reads the row that a revocation deletes.
 @lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
-def _decode_session_id(token: str, secret_key: str) -> UUID:
+def decode_session_id(token: str, secret_key: str) -> UUID:
     try:
         claims = jwt.decode(token, _load_key(secret_key), [JWT_ALGORITHM], {"require": ["sid"]})
     except (jwt.InvalidTokenError, UnicodeEncodeError) as error:

@@ -3,7 +3,7 @@ from fastapi import APIRouter, Response
 from daybranch.auth.dependencies import CurrentUser
 from daybranch.calendar_feed import service
 from daybranch.calendar_feed.schemas import CalendarFeedStatus
-from daybranch.dependencies import AppSettings, DatabaseSession
+from daybranch.dependencies import BULK_REQUEST_LIMIT, AppSettings, DatabaseSession
 from daybranch.file_responses import describe_file_response
 
 FEED_PATH = "/calendar-feed.ics"
@@ -38,7 +38,12 @@ async def revoke_calendar_feed(user: CurrentUser, session: DatabaseSession) -> C
     return CalendarFeedStatus(path=None)
 
 
-@router.get(FEED_PATH, response_class=Response, responses=describe_file_response(MEDIA_TYPE))
+@router.get(
+    FEED_PATH,
+    response_class=Response,
+    responses=describe_file_response(MEDIA_TYPE),
+    dependencies=[BULK_REQUEST_LIMIT],
+)
 async def read_calendar_feed(
     token: str, session: DatabaseSession, settings: AppSettings
 ) -> Response:

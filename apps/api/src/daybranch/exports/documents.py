@@ -1,6 +1,6 @@
 """Renders the text files of an export. This is CPU-bound, so it runs in a worker process."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from typing import TypeVar
 from zoneinfo import ZoneInfo
 
@@ -10,14 +10,14 @@ from daybranch.exports.csv_writer import render_diary_csv, render_tasks_csv
 from daybranch.exports.ical_writer import render_export_calendar
 from daybranch.exports.vcard_writer import render_vcards
 from daybranch.sync.base_schemas import SoftDeletableRow
-from daybranch.sync.schemas import PulledRows, PullResponse
+from daybranch.sync.schemas import PulledRows
 
 Row = TypeVar("Row", bound=SoftDeletableRow)
 
 
-def render_documents(pull_pages: Sequence[str]) -> dict[str, bytes]:
-    """Returns each file's content by name. `pull_pages` is the JSON of a complete pull."""
-    rows = _merge_pages([PullResponse.model_validate_json(page).rows for page in pull_pages])
+def render_documents(rows_json: bytes) -> dict[str, bytes]:
+    """Returns each file's content by name."""
+    rows = PulledRows.model_validate_json(rows_json)
     [user] = rows.users
     zone = ZoneInfo(user.time_zone)
     paths = build_context_paths(_omit_deleted(rows.contexts))
@@ -32,15 +32,6 @@ def render_documents(pull_pages: Sequence[str]) -> dict[str, bytes]:
         ),
         conventions.CONTACTS_FILE_NAME: render_vcards(_omit_deleted(rows.contacts)),
     }
-
-
-def _merge_pages(pages: Sequence[PulledRows]) -> PulledRows:
-    """A row that changed between two pages is in both, and the later one wins."""
-    rows_by_table = {
-        table: list({row.id: row for page in pages for row in getattr(page, table)}.values())
-        for table in PulledRows.model_fields
-    }
-    return PulledRows(**rows_by_table)
 
 
 def _omit_deleted(rows: Iterable[Row]) -> list[Row]:

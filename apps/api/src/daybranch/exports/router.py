@@ -2,7 +2,7 @@ from fastapi import APIRouter
 from fastapi.responses import StreamingResponse
 
 from daybranch.auth.dependencies import CurrentUser
-from daybranch.dependencies import DatabaseSession, RequestTime
+from daybranch.dependencies import BULK_REQUEST_LIMIT, DatabaseSession, RequestTime
 from daybranch.exports import service
 from daybranch.file_responses import build_attachment_headers, describe_file_response
 from daybranch.files.dependencies import AppFileStorage
@@ -13,7 +13,10 @@ router = APIRouter(tags=["exports"])
 
 
 @router.get(
-    "/export", response_class=StreamingResponse, responses=describe_file_response(MEDIA_TYPE)
+    "/export",
+    response_class=StreamingResponse,
+    responses=describe_file_response(MEDIA_TYPE),
+    dependencies=[BULK_REQUEST_LIMIT],
 )
 async def export_account(
     user: CurrentUser, session: DatabaseSession, storage: AppFileStorage, now: RequestTime

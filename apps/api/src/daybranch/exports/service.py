@@ -1,6 +1,7 @@
 """Streams the export as a ZIP archive."""
 
 import re
+from collections import defaultdict
 from collections.abc import Iterable, Iterator, Mapping
 from datetime import datetime
 from pathlib import PurePosixPath
@@ -9,14 +10,15 @@ from uuid import UUID
 
 from anyio import from_thread
 from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from stream_zip import ZIP_AUTO, MemberFile, stream_zip
 
+from daybranch.exports.conventions import DATA_FILE_NAME
 from daybranch.exports.documents import render_documents
 from daybranch.files.models import File, FileVersion
 from daybranch.files.storage import FileStorage
-from daybranch.sync.pull import render_pull_page
-from daybranch.sync.schemas import PullMetadata
+from daybranch.sync.pull import join_json_rows, load_pull_page
+from daybranch.sync.schemas import TableName
 from daybranch.worker_process import run_in_worker_process
 
 _FILE_MODE = S_IFREG | 0o600
@@ -33,24 +35,30 @@ async def export_account(
     session: AsyncSession, storage: FileStorage, user_id: UUID, *, now: datetime
 ) -> Iterable[bytes]:
     """Returns the chunks of the archive. Iterating blocks, and needs no database session."""
-    pull_pages = await _pull_all_pages(session, user_id, now=now)
+    await session.commit()
+    # One snapshot, so that an edit during the export cannot repeat a row on a later page.
+    connection = await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    rows_json = await _pull_all_rows(connection, user_id, now=now)
     versions_by_path = await _load_file_versions(session, user_id)
     # Returns the connection to the pool for the seconds that rendering takes.
     await session.commit()
-    documents = await run_in_worker_process(render_documents, pull_pages)
+    documents = {DATA_FILE_NAME: rows_json} | await run_in_worker_process(
+        render_documents, rows_json
+    )
     return stream_zip(_iterate_members(documents, versions_by_path, storage, now=now))
 
 
-async def _pull_all_pages(session: AsyncSession, user_id: UUID, *, now: datetime) -> list[str]:
+async def _pull_all_rows(connection: AsyncConnection, user_id: UUID, *, now: datetime) -> bytes:
     """Pulls as a new device does, so that the export holds exactly what the user can see."""
-    pages: list[str] = []
+    rows_by_table: defaultdict[TableName, list[bytes]] = defaultdict(list)
     since = None
     while True:
-        pages.append(await render_pull_page(session, user_id, since=since, now=now))
-        metadata = PullMetadata.model_validate_json(pages[-1])
-        if not metadata.has_more:
-            return pages
-        since = datetime.fromisoformat(metadata.cursor)
+        page = await load_pull_page(connection, user_id, since=since, now=now)
+        for table_name, rows in page.rows_by_table.items():
+            rows_by_table[table_name] += rows
+        if not page.metadata.has_more:
+            return join_json_rows(rows_by_table)
+        since = datetime.fromisoformat(page.metadata.cursor)
 
 
 async def _load_file_versions(session: AsyncSession, user_id: UUID) -> dict[str, FileVersion]:

@@ -3,14 +3,14 @@ from typing import Annotated
 from fastapi import APIRouter, Query, UploadFile
 
 from daybranch.auth.dependencies import CurrentUser
-from daybranch.dependencies import DatabaseSession, RequestTime
+from daybranch.dependencies import BULK_REQUEST_LIMIT, DatabaseSession, RequestTime
 from daybranch.imports import service
 from daybranch.imports.schemas import ImportResult
 
 router = APIRouter(tags=["imports"])
 
 
-@router.post("/imports")
+@router.post("/imports", dependencies=[BULK_REQUEST_LIMIT])
 async def import_file(
     file: UploadFile,
     user: CurrentUser,

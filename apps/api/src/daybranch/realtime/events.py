@@ -1,16 +1,12 @@
 """Sends events to the sockets of every server process, when the transaction commits."""
 
-from collections.abc import Iterable
 from enum import StrEnum, auto
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import text
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, cast, func
 
 NOTIFY_CHANNEL = "daybranch_events"
-
-_NOTIFY = text("SELECT pg_notify(:channel, unnest(CAST(:payloads AS text[])))")
 
 
 class EventType(StrEnum):
@@ -29,17 +25,13 @@ class Notification(BaseModel):
     row_id: UUID | None = None
 
 
-async def send_notifications(session: AsyncSession, notifications: Iterable[Notification]) -> None:
-    payloads = [notification.model_dump_json() for notification in notifications]
-    await session.execute(_NOTIFY, {"channel": NOTIFY_CHANNEL, "payloads": payloads})
-
-
-async def close_sockets(session: AsyncSession, auth_session_ids: Iterable[UUID]) -> None:
-    """Makes the sockets of revoked auth sessions verify their tokens, which closes them."""
-    await send_notifications(
-        session,
-        (
-            Notification(target_id=auth_session_id, event_type=EventType.READY)
-            for auth_session_id in auth_session_ids
-        ),
+def build_notify_call(
+    target_id: SQLColumnExpression[UUID],
+    event_type: SQLColumnExpression[str] | str,
+    row_id: SQLColumnExpression[UUID] | None = None,
+) -> ColumnElement[None]:
+    """Returns an SQL expression that sends one `Notification` for each row of its statement."""
+    payload = func.json_build_object(
+        "target_id", target_id, "event_type", event_type, "row_id", row_id
     )
+    return func.pg_notify(NOTIFY_CHANNEL, cast(payload, Text))

@@ -6,7 +6,6 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 
 from daybranch.auth.sessions import Identity, authenticate_token
 from daybranch.clock import get_current_time
-from daybranch.dependencies import get_session_factory, get_settings
 from daybranch.errors import UnauthorizedError
 from daybranch.realtime.events import EventType
 from daybranch.realtime.hub import EventHub, Subscription
@@ -77,12 +76,11 @@ async def _receive_frame(websocket: WebSocket) -> dict[str, object]:
 
 
 async def _authenticate_socket(websocket: WebSocket, token: str) -> Identity:
-    """Uses a session of its own, so that an idle socket holds no database connection."""
-    secret_key = (await get_settings(websocket)).secret_key.get_secret_value()
-    session_factory = await get_session_factory(websocket)
-    async with session_factory() as session:
+    """Returns its database connection at once, so that an idle socket holds none."""
+    secret_key = websocket.app.state.settings.secret_key.get_secret_value()
+    async with websocket.app.state.autocommit_engine.connect() as connection:
         return await authenticate_token(
-            session, token, secret_key=secret_key, now=get_current_time()
+            connection, token, secret_key=secret_key, now=get_current_time()
         )
 
 

@@ -39,11 +39,10 @@ async def lock_related_users(
     await session.flush()
     connection = await session.connection()
     while True:
-        async with connection.begin_nested() as savepoint:
-            users = {
-                user.id: user for user in await session.scalars(_LOCK_RELATED_USERS, parameters)
-            }
-            if users.keys() >= set(await session.scalars(_RELATED_USER_IDS, parameters)):
-                return users
-            # A team grew during the wait. Locking only the new user would break the id order.
-            await savepoint.rollback()
+        # The caller's commit releases the savepoint, which saves a round trip.
+        savepoint = await connection.begin_nested()
+        users = {user.id: user for user in await session.scalars(_LOCK_RELATED_USERS, parameters)}
+        if users.keys() >= set(await connection.scalars(_RELATED_USER_IDS, parameters)):
+            return users
+        # A team grew during the wait. Locking only the new user would break the id order.
+        await savepoint.rollback()

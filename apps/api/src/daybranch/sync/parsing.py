@@ -10,7 +10,9 @@ from daybranch.sync.schemas import Change, Operation, RejectionReason, TableName
 from daybranch.sync.writable_tables import RULES_BY_TABLE
 
 MAX_PAYLOAD_FIELDS = 100
-"""Validation builds an error for each unknown field, of which 10 MB can hold a million."""
+"""Validation builds an error for each unknown field, of which a push can hold 50,000."""
+MAX_FIELD_NAME_LENGTH = 100
+"""A rejection repeats the name of an unknown field, which can be as long as the request."""
 
 
 @dataclass
@@ -26,7 +28,7 @@ class ParsedChange:
 def parse_change(unvalidated: UnvalidatedChange, *, now: datetime) -> ParsedChange:
     """Validates everything that does not depend on stored rows, or raises a rejection."""
     try:
-        change = Change.model_validate(dict(unvalidated))
+        change = Change.model_validate(unvalidated)
         rules = RULES_BY_TABLE.get(change.table)
         if rules is None:
             raise ChangeRejectedError(RejectionReason.FORBIDDEN)
@@ -34,8 +36,9 @@ def parse_change(unvalidated: UnvalidatedChange, *, now: datetime) -> ParsedChan
             raise InvalidFieldError("payload")
         fields: Fields = rules.payload_adapter.validate_python(change.payload)
     except ValidationError as error:
-        location = error.errors()[0]["loc"]
-        raise InvalidFieldError(str(location[0]) if location else "payload") from error
+        location = error.errors(include_url=False, include_context=False)[0]["loc"]
+        field_name = str(location[0]) if location else "payload"
+        raise InvalidFieldError(field_name[:MAX_FIELD_NAME_LENGTH]) from error
 
     # A fast device clock must not let a change win against later ones.
     updated_at = min(fields.pop("updated_at"), now)

@@ -3,6 +3,8 @@
 PostgreSQL renders the rows, which is several times faster than loading and serializing them.
 """
 
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
 from datetime import UTC, datetime
 from functools import cache
 from typing import Any
@@ -14,7 +16,7 @@ from sqlalchemy import (
     ARRAY,
     ColumnElement,
     DateTime,
-    Executable,
+    Select,
     Text,
     Uuid,
     any_,
@@ -24,11 +26,11 @@ from sqlalchemy import (
     select,
     true,
 )
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from daybranch.sync.fields import UNIX_EPOCH
 from daybranch.sync.models import DatabaseEpoch, SyncIndexEntry
-from daybranch.sync.schemas import PullMetadata, RemovedRow
+from daybranch.sync.schemas import PullMetadata, RemovedRow, TableName
 from daybranch.sync.tables import SYNCED_TABLES, SyncedTable
 from daybranch.users.limits import MEGABYTE
 
@@ -38,59 +40,78 @@ PAGE_TEXT_BYTES = MEGABYTE
 SQL_INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 """The `to_char` equivalent of `format_instant`, given that connections are set to UTC."""
 
+JsonRowsByTable = Mapping[TableName, Sequence[bytes]]
+
 _VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 _IS_NEW_ENTRY = (SyncIndexEntry.user_id == _VIEWER_ID) & (
     SyncIndexEntry.changed_at > bindparam("since")
 )
 _PRECEDING_TEXT_BYTES = (
-    func.sum(SyncIndexEntry.text_bytes).over(order_by=SyncIndexEntry.changed_at)
+    func.sum(SyncIndexEntry.text_bytes).over(order_by=SyncIndexEntry.changed_at, rows=(None, 0))
     - SyncIndexEntry.text_bytes
 )
-_PAGE = (
-    select(SyncIndexEntry, _PRECEDING_TEXT_BYTES.label("preceding_text_bytes"))
+_NEXT_ENTRIES = (
+    select(SyncIndexEntry, (_PRECEDING_TEXT_BYTES < PAGE_TEXT_BYTES).label("is_in_page"))
     .where(_IS_NEW_ENTRY)
     .order_by(SyncIndexEntry.changed_at)
     .limit(bindparam("page_size"))
     .subquery()
 )
-_PAGE_SUMMARY_BY_TABLE = (
+_SUMMARY_BY_TABLE = (
     select(
-        _PAGE.c.table_name,
-        func.max(_PAGE.c.changed_at).label("last_changed_at"),
-        func.array_agg(_PAGE.c.row_id).filter(~_PAGE.c.is_visible).label("removed_ids"),
+        _NEXT_ENTRIES.c.table_name,
+        func.count().label("entry_count"),
+        func.max(_NEXT_ENTRIES.c.changed_at).filter(_NEXT_ENTRIES.c.is_in_page).label("cursor"),
+        func.array_agg(_NEXT_ENTRIES.c.row_id)
+        .filter(_NEXT_ENTRIES.c.is_in_page, ~_NEXT_ENTRIES.c.is_visible)
+        .label("removed_ids"),
     )
-    .where(_PAGE.c.preceding_text_bytes < PAGE_TEXT_BYTES)
-    .group_by(_PAGE.c.table_name)
+    .group_by(_NEXT_ENTRIES.c.table_name)
     .subquery()
 )
-_EPOCH_AND_PAGE_SUMMARIES = select(
-    DatabaseEpoch.id.label("database_epoch"), _PAGE_SUMMARY_BY_TABLE
-).outerjoin_from(DatabaseEpoch, _PAGE_SUMMARY_BY_TABLE, true())
+_EPOCH_AND_SUMMARIES = select(
+    DatabaseEpoch.id.label("database_epoch"), _SUMMARY_BY_TABLE
+).outerjoin_from(DatabaseEpoch, _SUMMARY_BY_TABLE, true())
 _ENTRY_COUNT = select(func.count()).where(_IS_NEW_ENTRY)
 
 
-async def render_pull_page(
-    session: AsyncSession, user_id: UUID, *, since: datetime | None, now: datetime
-) -> str:
+@dataclass(frozen=True)
+class PullPage:
+    metadata: PullMetadata
+    rows_by_table: JsonRowsByTable
+
+    def render_json(self) -> bytes:
+        """Returns a `PullResponse`."""
+        metadata_members = to_json(self.metadata).removesuffix(b"}")
+        return b'%b,"rows":%b}' % (metadata_members, join_json_rows(self.rows_by_table))
+
+
+async def load_pull_page(
+    connection: AsyncConnection, user_id: UUID, *, since: datetime | None, now: datetime
+) -> PullPage:
     since = since or UNIX_EPOCH
     parameters = {"viewer_id": user_id, "since": since, "page_size": PAGE_SIZE}
-    connection = await session.connection()
-    rows = (await connection.execute(_EPOCH_AND_PAGE_SUMMARIES, parameters)).all()
-    database_epoch = rows[0].database_epoch
-    summaries = [row for row in rows if row.table_name is not None]
-    cursor = max((summary.last_changed_at for summary in summaries), default=since)
-    changed_table_names = {summary.table_name for summary in summaries}
+    summaries = (await connection.execute(_EPOCH_AND_SUMMARIES, parameters)).all()
+    cursors_by_table = {
+        summary.table_name: summary.cursor for summary in summaries if summary.cursor
+    }
+    cursor = max(cursors_by_table.values(), default=since)
+    rows_by_table = {
+        table.name: await _render_rows(connection, table, parameters | {"cursor": cursor}, now)
+        for table in SYNCED_TABLES
+        if table.name in cursors_by_table
+    }
+    removed_rows = [
+        RemovedRow(table=summary.table_name, row_id=row_id)
+        for summary in summaries
+        for row_id in summary.removed_ids or ()
+    ]
 
-    json_members = []
-    for table in SYNCED_TABLES:
-        json_array = "[]"
-        if table.name in changed_table_names:
-            json_array = await _render_rows(session, table, parameters | {"cursor": cursor}, now)
-        json_members.append(f'"{table.name}":{json_array}')
-
+    entry_count = sum(summary.entry_count or 0 for summary in summaries)
+    row_count = sum(map(len, rows_by_table.values())) + len(removed_rows)
     remaining_count = 0
-    if summaries:
-        # Counted last, to include the entries that a concurrent write has moved out of this page.
+    # An entry has no row if `PAGE_TEXT_BYTES` or a concurrent write moved it to a later page.
+    if entry_count == PAGE_SIZE or row_count < entry_count:
         result = await connection.execute(_ENTRY_COUNT, parameters | {"since": cursor})
         remaining_count = result.scalar_one()
     metadata = PullMetadata(
@@ -98,30 +119,29 @@ async def render_pull_page(
         has_more=remaining_count > 0,
         remaining_count=remaining_count,
         server_time=now,
-        database_epoch=database_epoch,
-        removed_rows=[
-            RemovedRow(table=summary.table_name, row_id=row_id)
-            for summary in summaries
-            for row_id in summary.removed_ids or ()
-        ],
+        database_epoch=summaries[0].database_epoch,
+        removed_rows=removed_rows,
     )
-    return f'{metadata.model_dump_json().removesuffix("}")},"rows":{{{",".join(json_members)}}}}}'
+    return PullPage(metadata, rows_by_table)
+
+
+def join_json_rows(rows_by_table: JsonRowsByTable) -> bytes:
+    """Returns a `PulledRows` with one row on each line."""
+    members = (
+        b'"%b":[\n%b]' % (name.encode(), b",\n".join(rows_by_table.get(name, ())))
+        for name in TableName
+    )
+    return b"{%b}" % b",".join(members)
 
 
 async def _render_rows(
-    session: AsyncSession, table: SyncedTable, parameters: dict[str, Any], now: datetime
-) -> str:
-    """Returns the page's rows of `table` as a JSON array."""
+    connection: AsyncConnection, table: SyncedTable, parameters: dict[str, Any], now: datetime
+) -> Sequence[bytes]:
+    """Returns the JSON of each of the page's rows of `table`."""
     if table.build_row is None:
-        return await session.scalar(_select_json_array(table), parameters) or "[]"
-    # The session may hold a row from before the index was read, as it does the caller's.
-    statement = (
-        select(table.model)
-        .where(_build_row_filter(table))
-        .execution_options(populate_existing=True)
-    )
-    rows = await session.scalars(statement, parameters)
-    return to_json([table.build_row(row, now=now) for row in rows]).decode()
+        return (await connection.scalars(_select_json_rows(table), parameters)).all()
+    rows = await connection.execute(select(table.model).where(_build_row_filter(table)), parameters)
+    return [to_json(table.build_row(row, now=now)) for row in rows]
 
 
 def _build_row_filter(table: SyncedTable) -> ColumnElement[bool]:
@@ -136,13 +156,13 @@ def _build_row_filter(table: SyncedTable) -> ColumnElement[bool]:
 
 
 @cache
-def _select_json_array(table: SyncedTable) -> Executable:
+def _select_json_rows(table: SyncedTable) -> Select[bytes]:
     columns = table.model.__table__.columns
     fields = [
         _format_column(columns[name]).label(to_camel(name)) for name in table.row_type.model_fields
     ]
     rows = select(*fields).where(_build_row_filter(table)).subquery()
-    return select(cast(func.json_agg(rows.table_valued()), Text))
+    return select(func.convert_to(cast(func.row_to_json(rows.table_valued()), Text), "UTF8"))
 
 
 def _format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:

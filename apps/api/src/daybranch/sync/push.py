@@ -8,7 +8,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.sync.applied_changes import find_applied_change_ids, record_applied_changes
+from daybranch.sync.applied_changes import delete_change_ids, record_change_ids
 from daybranch.sync.fields import add_default_fields, select_winning_fields
 from daybranch.sync.models import SoftDeletableModel, WritableModel
 from daybranch.sync.parsing import ParsedChange, parse_change
@@ -49,14 +49,12 @@ class Batch:
         self._write = write
         self._rows = RowCache(write)
         self._rules = {table: rules(write, self._rows) for table, rules in RULES_BY_TABLE.items()}
-        self._previously_applied_ids: set[UUID] = set()
-        self._applied_ids: set[UUID] = set()
+        self._unapplied_ids: set[UUID] = set()
         self._blocked_row_ids: set[str] = set()
 
     async def load_state(self, changes: Sequence[ParsedChange]) -> None:
         change_ids = [change.id for change in changes]
-        self._previously_applied_ids = await find_applied_change_ids(self._write, change_ids)
-        self._applied_ids = set(self._previously_applied_ids)
+        self._unapplied_ids = await record_change_ids(self._write, change_ids)
         payloads_by_table: defaultdict[TableName, list[RowPayload]] = defaultdict(list)
         for change in changes:
             payloads_by_table[change.table].append((change.row_id, change.fields))
@@ -64,7 +62,7 @@ class Batch:
             await self._rules[table].prepare_batch(payloads)
 
     async def process_change(self, change: UnvalidatedChange, result: ParseResult) -> None:
-        if isinstance(result, ParsedChange) and result.id in self._applied_ids:
+        if isinstance(result, ParsedChange) and result.id not in self._unapplied_ids:
             return
         if change.row_id in self._blocked_row_ids:
             self._reject_change(change, ChangeRejectedError(RejectionReason.BLOCKED))
@@ -79,7 +77,9 @@ class Batch:
     async def finish(self) -> None:
         for rules in self._rules.values():
             await rules.finish_batch()
-        await record_applied_changes(self._write, self._applied_ids - self._previously_applied_ids)
+        if self._unapplied_ids:
+            # A rejected change can be retried with the same id.
+            await delete_change_ids(self._write, self._unapplied_ids)
 
     def _reject_change(self, change: UnvalidatedChange, error: ChangeRejectedError) -> None:
         self._blocked_row_ids.add(change.row_id)
@@ -102,7 +102,7 @@ class Batch:
             raise ChangeRejectedError(RejectionReason.FORBIDDEN)
         await rules.validate_edit(edit)
         await rules.apply_edit(edit)
-        self._applied_ids.add(change.id)
+        self._unapplied_ids.remove(change.id)
 
 
 def _build_update(row: WritableModel, change: ParsedChange) -> Edit[Any]:

@@ -1,35 +1,48 @@
+"""These routes open their own connections: as dependencies, those took a quarter of a pull."""
+
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, Response
+from fastapi import APIRouter, Query, Request, Response
 
-from daybranch.auth.dependencies import AutocommitIdentity, CurrentIdentity
-from daybranch.dependencies import AutocommitSession, DatabaseSession, RequestTime
+from daybranch.auth.dependencies import BearerCredentials
+from daybranch.auth.sessions import authenticate_token
+from daybranch.dependencies import RequestTime
 from daybranch.schemas import Instant
-from daybranch.sync.concurrency_limit import limit_concurrency
-from daybranch.sync.pull import render_pull_page
+from daybranch.sync.pull import load_pull_page
 from daybranch.sync.push import apply_changes
+from daybranch.sync.route import SyncRoute
 from daybranch.sync.schemas import PullResponse, PushRequest, PushResponse
 
-router = APIRouter(tags=["sync"], dependencies=[Depends(limit_concurrency, scope="function")])
+router = APIRouter(tags=["sync"], route_class=SyncRoute)
 
 
 @router.get("/sync", response_model=PullResponse)
 async def pull_rows(
-    identity: AutocommitIdentity,
-    session: AutocommitSession,
+    request: Request,
+    credentials: BearerCredentials,
     now: RequestTime,
     since: Annotated[Instant | None, Query(description="The cursor of the previous pull.")] = None,
 ) -> Response:
     """Returns one page of the rows that changed for the caller after `since`."""
-    content = await render_pull_page(session, identity.user_id, since=since, now=now)
-    return Response(content, media_type="application/json")
+    secret_key = request.app.state.settings.secret_key.get_secret_value()
+    async with request.app.state.autocommit_engine.connect() as connection:
+        identity = await authenticate_token(
+            connection, credentials.credentials, secret_key=secret_key, now=now
+        )
+        page = await load_pull_page(connection, identity.user_id, since=since, now=now)
+    return Response(page.render_json(), media_type="application/json")
 
 
 @router.post("/sync", response_model_exclude_none=True)
 async def push_changes(
-    body: PushRequest, identity: CurrentIdentity, session: DatabaseSession, now: RequestTime
+    body: PushRequest, request: Request, credentials: BearerCredentials, now: RequestTime
 ) -> PushResponse:
     """Applies the changes in order. Every change that is not listed as rejected is stored."""
-    return PushResponse(
-        rejected_changes=await apply_changes(session, identity.user_id, body.changes, now=now)
-    )
+    secret_key = request.app.state.settings.secret_key.get_secret_value()
+    async with request.app.state.session_factory() as session:
+        identity = await authenticate_token(
+            session, credentials.credentials, secret_key=secret_key, now=now
+        )
+        rejected_changes = await apply_changes(session, identity.user_id, body.changes, now=now)
+        await session.commit()
+    return PushResponse(rejected_changes=rejected_changes)

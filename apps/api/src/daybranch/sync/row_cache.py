@@ -6,12 +6,17 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, Executable, Uuid, any_, bindparam, select
 
-from daybranch.database import build_id_filter
 from daybranch.sync.models import SyncedModel, SyncIndexEntry
 from daybranch.sync.tables import TABLES_BY_MODEL
 from daybranch.sync.write import Write
 
 ModelT = TypeVar("ModelT", bound=SyncedModel)
+
+_ROW_IDS = bindparam("row_ids", type_=ARRAY(Uuid))
+# Filtering by user in SQL would let the planner scan all entries of that user.
+_INDEX_ENTRIES = select(SyncIndexEntry.row_id, SyncIndexEntry.user_id).where(
+    SyncIndexEntry.row_id == any_(_ROW_IDS), SyncIndexEntry.table_name == bindparam("table_name")
+)
 
 
 @dataclass
@@ -65,15 +70,9 @@ class RowCache:
         self._lookups.update({(model, row_id): lookup for row_id, lookup in lookups.items()})
 
     async def _find_indexed_ids(self, model: type[SyncedModel], row_ids: list[UUID]) -> list[UUID]:
-        # Filtering by user in SQL would let the planner scan all entries of that user.
-        entries = await self._session.execute(
-            select(SyncIndexEntry.row_id, SyncIndexEntry.user_id)
-            .where(
-                build_id_filter(SyncIndexEntry.row_id, row_ids),
-                SyncIndexEntry.table_name == TABLES_BY_MODEL[model].name.value,
-            )
-            .execution_options(autoflush=False)
-        )
+        parameters = {"row_ids": row_ids, "table_name": TABLES_BY_MODEL[model].name.value}
+        connection = await self._session.connection()
+        entries = await connection.execute(_INDEX_ENTRIES, parameters)
         return [row_id for row_id, user_id in entries if user_id == self._user_id]
 
 
@@ -81,6 +80,6 @@ class RowCache:
 def _select_rows_with_visibility(model: type[SyncedModel]) -> Executable:
     return (
         select(model, model.build_visibility_check(bindparam("viewer_id", type_=Uuid)))
-        .where(model.id == any_(bindparam("row_ids", type_=ARRAY(Uuid))))
+        .where(model.id == any_(_ROW_IDS))
         .execution_options(autoflush=False)
     )

@@ -34,7 +34,7 @@ class SyncedTable:
     row_type: type[SyncedRow]
     event_type: EventType = EventType.ROW_CHANGED
     build_row: Callable[..., SyncedRow] | None = None
-    """Takes a model instance and `now`. Needed only if `row_type` has computed fields."""
+    """Takes the stored row and `now`. Needed only if `row_type` has computed fields."""
 
 
 SYNCED_TABLES = (

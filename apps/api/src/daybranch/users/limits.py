@@ -3,6 +3,7 @@ from datetime import datetime
 
 from daybranch.users.models import Tier, User
 
+KILOBYTE = 1024
 MEGABYTE = 1024**2
 GIGABYTE = 1024**3
 MAX_FILE_BYTES = 50 * MEGABYTE
