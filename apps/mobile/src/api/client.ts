@@ -30,6 +30,24 @@ export function createApiClient(server: ServerConnection, auth?: Authentication)
   });
 }
 
+/** Holds its body as text. A `Response` made from text would encode it and decode it again. */
+class BufferedResponse extends Response {
+  constructor(
+    private readonly bodyText: string,
+    status: number,
+  ) {
+    super(null, { status });
+  }
+
+  override async text(): Promise<string> {
+    return this.bodyText;
+  }
+
+  override async json(): Promise<unknown> {
+    return JSON.parse(this.bodyText);
+  }
+}
+
 /** Reads the whole body before it resolves, so that the timeout also covers a stalled download. */
 async function fetchCompleteResponse(
   server: ServerConnection,
@@ -39,8 +57,7 @@ async function fetchCompleteResponse(
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
     const response = await server.fetch(request, { signal: controller.signal });
-    const body = await response.text();
-    return new Response(body || null, { status: response.status });
+    return new BufferedResponse(await response.text(), response.status);
   } catch (cause) {
     throw new ConnectionError(`${request.method} ${request.url} got no response`, { cause });
   } finally {
