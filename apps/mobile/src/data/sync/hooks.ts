@@ -1,7 +1,8 @@
-import { useState } from "react";
+import { useState, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
+import type { Account } from "@/data/account";
 import { useAccount } from "@/data/account-context";
 import type { LocalState } from "@/data/store/local-store";
 import { isRejected, type RejectedChange } from "@/data/store/pending-change";
@@ -21,14 +22,25 @@ type SyncControls = {
   discardChange: (changeId: string) => Promise<void>;
 };
 
-/** Re-renders during every sync cycle, so call it in a small component. */
-export function useSyncStatus(): SyncStatus {
-  const { store, engine } = useAccount();
-  const engineState = useStore(engine.state);
-  const { queue, lastSyncedAtMs, unreadableChangeCount } = useStore(store.state);
+function getSyncStatus({ store, engine }: Account): SyncStatus {
+  const { queue, lastSyncedAtMs, unreadableChangeCount } = store.state.getState();
   const rejectedCount = queue.filter(isRejected).length;
   const pendingCount = queue.length - rejectedCount;
+  const engineState = engine.state.getState();
   return { ...engineState, lastSyncedAtMs, unreadableChangeCount, pendingCount, rejectedCount };
+}
+
+/** Re-renders only when `field` changes. */
+export function useSyncStatus<Field extends keyof SyncStatus>(field: Field): SyncStatus[Field] {
+  const account = useAccount();
+  const { store, engine } = account;
+  return useSyncExternalStore(
+    (listener) => {
+      const unsubscribers = [store.state.subscribe(listener), engine.state.subscribe(listener)];
+      return (): void => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
+    () => getSyncStatus(account)[field],
+  );
 }
 
 export function useRejectedChanges(): RejectedChange[] {

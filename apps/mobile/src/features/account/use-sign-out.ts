@@ -11,7 +11,9 @@ export function useSignOut(): () => Promise<void> {
   const translate = useTranslate();
   const dialog = useDialog();
   const { signOut } = useAuthControls();
-  const { pendingCount, rejectedCount, unreadableChangeCount } = useSyncStatus();
+  const pendingCount = useSyncStatus("pendingCount");
+  const rejectedCount = useSyncStatus("rejectedCount");
+  const unreadableChangeCount = useSyncStatus("unreadableChangeCount");
   const unsyncedCount = pendingCount + rejectedCount + unreadableChangeCount;
   const uploadCount = usePendingUploads().length;
 

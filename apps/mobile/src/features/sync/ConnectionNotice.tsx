@@ -7,7 +7,7 @@ import { useTranslate } from "@/i18n";
 /** While the device is offline, says that this screen needs a connection. */
 export function ConnectionNotice({ message }: { message: string }): ReactElement | null {
   const translate = useTranslate();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useSyncStatus("isOnline");
   if (isOnline) {
     return null;
   }

@@ -16,7 +16,8 @@ export function SyncStatusBanner(): ReactElement {
   const translate = useTranslate();
   const styles = useStyles();
   const pathname = usePathname();
-  const { isOnline, rejectedCount } = useSyncStatus();
+  const isOnline = useSyncStatus("isOnline");
+  const rejectedCount = useSyncStatus("rejectedCount");
   const { failedUploadCount } = useUploadCounts();
 
   return (

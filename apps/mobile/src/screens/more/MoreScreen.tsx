@@ -40,7 +40,8 @@ function useSyncSummary(): string {
   const translate = useTranslate();
   const { formatTimeAgo } = useFormatters();
   const nowMs = useNowMs();
-  const { pendingCount, lastSyncedAtMs } = useSyncStatus();
+  const pendingCount = useSyncStatus("pendingCount");
+  const lastSyncedAtMs = useSyncStatus("lastSyncedAtMs");
   const { waitingUploadCount } = useUploadCounts();
   if (pendingCount > 0) {
     return translate("sync.pendingCount", { count: pendingCount });

@@ -15,7 +15,9 @@ import { createThemedStyles, sizes, spacing } from "@/theme";
 export function FirstSyncScreen(): ReactElement {
   const translate = useTranslate();
   const styles = useStyles();
-  const { isOnline, isSyncing, pullProgress } = useSyncStatus();
+  const isOnline = useSyncStatus("isOnline");
+  const isSyncing = useSyncStatus("isSyncing");
+  const pullProgress = useSyncStatus("pullProgress");
   const { syncNow } = useSyncControls();
   const signOut = useSignOut();
 

@@ -16,7 +16,10 @@ export function SyncSummary(): ReactElement {
   const { formatNumber, formatTimeAgo } = useFormatters();
   const nowMs = useNowMs();
   const { syncNow } = useSyncControls();
-  const { isSyncing, pendingCount, lastSyncedAtMs, unreadableChangeCount } = useSyncStatus();
+  const isSyncing = useSyncStatus("isSyncing");
+  const pendingCount = useSyncStatus("pendingCount");
+  const lastSyncedAtMs = useSyncStatus("lastSyncedAtMs");
+  const unreadableChangeCount = useSyncStatus("unreadableChangeCount");
   const { waitingUploadCount } = useUploadCounts();
   return (
     <>
@@ -58,7 +61,9 @@ export function SyncSummary(): ReactElement {
 
 function SyncHeadline(): ReactElement {
   const translate = useTranslate();
-  const { isOnline, pendingCount, rejectedCount } = useSyncStatus();
+  const isOnline = useSyncStatus("isOnline");
+  const pendingCount = useSyncStatus("pendingCount");
+  const rejectedCount = useSyncStatus("rejectedCount");
   const { waitingUploadCount, failedUploadCount } = useUploadCounts();
   if (rejectedCount + failedUploadCount > 0) {
     return (
