@@ -4,6 +4,7 @@ import { type ApiClient, createApiClient, type ServerConnection } from "@/api/cl
 import type { Action, RowChange } from "@/domain/changes";
 import type { FileTransport } from "@/lib/files/types";
 import type { CacheStorage, FileStorage, KeyValueStorage } from "@/lib/storage/types";
+import { yieldToPaint } from "@/lib/yield-to-paint";
 
 import type { AuthSession } from "./auth/auth-session";
 import { FileClient } from "./file-client";
@@ -65,7 +66,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     token,
     onUnauthorized,
   });
-  const rowCache = new RowCache(device.cacheStorage, userId);
+  const rowCache = new RowCache(device.cacheStorage, userId, device.createId);
   const uploadStorage = new UploadStorage(keyValueStorage, device.fileStorage, userId);
   const [store, preferences, uploadQueue] = await Promise.all([
     LocalStore.open({
@@ -100,7 +101,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     uploader,
     commitAction: async (action) => {
       const changes = await store.commitAction(action);
-      void engine.requestSync();
+      void yieldToPaint().then(() => engine.requestSync());
       return changes;
     },
     close: () => {

@@ -9,7 +9,10 @@ export function getQueueKeyPrefix(userId: string): string {
   return `${getUserKeyPrefix(userId)}change:`;
 }
 
-export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
+export async function listKeys(
+  storage: Pick<KeyValueStorage, "getAllKeys">,
+  prefix: string,
+): Promise<string[]> {
   const keys = await storage.getAllKeys();
   return keys.filter((key) => key.startsWith(prefix));
 }

@@ -1,84 +1,113 @@
-import { chunk, delay, mapValues } from "es-toolkit";
+import { chunk, difference, isPlainObject, isSubset, mapValues } from "es-toolkit";
 
-import { getUserKeyPrefix } from "@/data/storage-keys";
-import type { Row, Schemas, TableName } from "@/domain/rows";
+import { getUserKeyPrefix, listKeys } from "@/data/storage-keys";
+import type { Row, TableName } from "@/domain/rows";
 import { parseJson } from "@/lib/json";
 import type { CacheStorage } from "@/lib/storage/types";
 
+import type { StoredSnapshot } from "./cache-format";
 import { EMPTY_ROWS, TABLE_NAMES } from "./server-rows";
 
-type Rows = Schemas["PulledRows"];
 type RowChunk = { table: TableName; rows: Row[] };
+type SnapshotFields = Omit<StoredSnapshot, "rows">;
+type Manifest = SnapshotFields & { chunkKeys: string[] };
 
-/** The most rows that one `JSON.stringify` takes, so that a save never holds up a tap. */
+/** The most rows in one stored value, so that writing or parsing it never holds up a tap. */
 export const MAX_ROWS_PER_CHUNK = 1000;
 
-/** Stores a checkpoint: a complete snapshot that is too large to write after every change. */
-export class CheckpointStorage<Snapshot extends { cursor: string | null; rows: Rows }> {
-  private readonly key: string;
-  /** Repeats the checkpoint's cursor, so that it can be compared without reading the rows. */
-  private readonly cursorKey: string;
+/**
+ * Stores a checkpoint: a complete snapshot that is too large to write after every change. Its rows
+ * are in chunks that are never overwritten, and a manifest names the chunks that belong together.
+ */
+export class CheckpointStorage {
+  private readonly keyPrefix: string;
+  private readonly manifestKey: string;
 
   constructor(
     private readonly storage: CacheStorage,
     userId: string,
+    private readonly createId: () => string,
   ) {
-    this.key = `${getUserKeyPrefix(userId)}checkpoint`;
-    this.cursorKey = `${this.key}-cursor`;
+    this.keyPrefix = `${getUserKeyPrefix(userId)}checkpoint`;
+    this.manifestKey = `${this.keyPrefix}:manifest`;
   }
 
-  /** Returns `undefined` if the checkpoint is missing or unreadable. */
-  async readCheckpoint(): Promise<Snapshot | undefined> {
-    const value = parseJson((await this.storage.getItem(this.key)) ?? null);
-    if (!Array.isArray(value)) {
-      return undefined;
+  /** Returns `undefined` if the checkpoint is missing, incomplete or unreadable. */
+  async readCheckpoint(): Promise<StoredSnapshot | undefined> {
+    const manifest = await this.readManifest();
+    if (!manifest) {
+      return this.readVersion1Checkpoint();
     }
-    const [header, ...chunks] = value as [Snapshot, ...RowChunk[]];
-    const rows = mapValues(EMPTY_ROWS, (): Row[] => []);
-    chunks.forEach((rowChunk) => rows[rowChunk.table].push(...rowChunk.rows));
-    return { ...header, rows };
+    const { chunkKeys, ...fields } = manifest;
+    return joinChunks(fields, await Promise.all(chunkKeys.map((key) => this.readValue(key))));
   }
 
-  /** Writes one value, and yields to the event loop between its chunks of rows. */
-  async writeCheckpoint({ rows, ...header }: Snapshot): Promise<void> {
-    const texts = [JSON.stringify(header)];
-    for (const table of TABLE_NAMES) {
-      for (const chunkRows of chunk<Row>(rows[table], MAX_ROWS_PER_CHUNK)) {
-        await delay(0);
-        texts.push(JSON.stringify({ table, rows: chunkRows } satisfies RowChunk));
-      }
+  /** The earlier checkpoint stays readable until this one is complete. */
+  async writeCheckpoint(snapshot: StoredSnapshot): Promise<void> {
+    try {
+      await this.storage.multiSet(this.generateEntries(snapshot));
+    } finally {
+      await this.removeUnusedChunks();
     }
-    await this.storage.setItem(this.key, `[${texts.join()}]`);
-    await this.storage.setItem(this.cursorKey, String(header.cursor));
   }
 
-  /** Returns false if another browser tab has replaced `checkpoint`. */
-  async hasCheckpoint(checkpoint: Snapshot): Promise<boolean> {
-    return (await this.storage.getItem(this.cursorKey)) === String(checkpoint.cursor);
+  /** Returns whether the checkpoint of `cursor` is whole. Another browser tab may replace it. */
+  async hasCheckpoint(cursor: string | null): Promise<boolean> {
+    const manifest = await this.readManifest();
+    const keys = await listKeys(this.storage, this.keyPrefix);
+    return manifest?.cursor === cursor && isSubset(keys, manifest.chunkKeys);
   }
 
   async removeCheckpoint(): Promise<void> {
-    await this.storage.removeItem(this.key);
-    await this.storage.removeItem(this.cursorKey);
+    await this.removeValues(await listKeys(this.storage, this.keyPrefix));
+  }
+
+  /** Serializes each chunk only when the storage asks for it. The manifest comes last. */
+  private *generateEntries({ rows, ...fields }: StoredSnapshot): Generator<[string, string]> {
+    const chunkKeys: string[] = [];
+    for (const table of TABLE_NAMES) {
+      for (const chunkRows of chunk<Row>(rows[table], MAX_ROWS_PER_CHUNK)) {
+        const key = `${this.keyPrefix}:${this.createId()}`;
+        chunkKeys.push(key);
+        yield [key, JSON.stringify({ table, rows: chunkRows } satisfies RowChunk)];
+      }
+    }
+    yield [this.manifestKey, JSON.stringify({ ...fields, chunkKeys } satisfies Manifest)];
+  }
+
+  private async removeUnusedChunks(): Promise<void> {
+    // In this order, a checkpoint that another browser tab writes in between keeps its chunks.
+    const keys = await listKeys(this.storage, this.keyPrefix);
+    const manifest = await this.readManifest();
+    const usedKeys = manifest ? [this.manifestKey, ...manifest.chunkKeys] : [this.keyPrefix];
+    await this.removeValues(difference(keys, usedKeys));
+  }
+
+  private async readManifest(): Promise<Manifest | undefined> {
+    const value = await this.readValue(this.manifestKey);
+    return isPlainObject(value) ? (value as Manifest) : undefined;
+  }
+
+  /** Format version 1 has the fields and all chunks in one value, whose key is `keyPrefix`. */
+  private async readVersion1Checkpoint(): Promise<StoredSnapshot | undefined> {
+    const value = await this.readValue(this.keyPrefix);
+    return Array.isArray(value) ? joinChunks(value[0], value.slice(1)) : undefined;
+  }
+
+  private async readValue(key: string): Promise<unknown> {
+    return parseJson(await this.storage.getItem(key));
+  }
+
+  private async removeValues(keys: string[]): Promise<void> {
+    await Promise.all(keys.map((key) => this.storage.removeItem(key)));
   }
 }
 
-/**
- * Returns the `rows` that were added or replaced since `checkpointRows`, or null if a row was
- * removed or they exceed one chunk. It relies on a row keeping its index until one is removed.
- */
-export function selectChangedRows(rows: Rows, checkpointRows: Rows): Rows | null {
-  const hasRemovedRow = TABLE_NAMES.some((table) =>
-    checkpointRows[table].some((row, index) => row.id !== rows[table][index]?.id),
-  );
-  const changedRows = mapValues(rows, (tableRows: Row[], table) =>
-    tableRows.filter((row, index) => row !== checkpointRows[table][index]),
-  );
-  const changedCount = Object.values(changedRows).flat().length;
-  return hasRemovedRow || changedCount > MAX_ROWS_PER_CHUNK ? null : (changedRows as Rows);
-}
-
-/** Lists `changedRows` after the rows that they replace. `ServerRows` keeps the last of an id. */
-export function appendChangedRows(checkpointRows: Rows, changedRows: Rows): Rows {
-  return mapValues(checkpointRows, (rows: Row[], table) => rows.concat(changedRows[table])) as Rows;
+function joinChunks(fields: SnapshotFields, chunks: unknown[]): StoredSnapshot | undefined {
+  if (!chunks.every(isPlainObject)) {
+    return undefined;
+  }
+  const rows = mapValues(EMPTY_ROWS, (): Row[] => []);
+  (chunks as RowChunk[]).forEach((rowChunk) => rows[rowChunk.table].push(...rowChunk.rows));
+  return { ...fields, rows: rows as StoredSnapshot["rows"] };
 }

@@ -130,6 +130,16 @@ test("the pull that confirms an edit keeps the identity of the table", async () 
   expect(getVisibleTasks(account)).toBe(tasks);
 });
 
+test("a cycle without new rows notifies subscribers once", async () => {
+  const { account } = await setUpAccount();
+  const listener = jest.fn();
+  account.store.state.subscribe(listener);
+
+  await account.engine.requestSync();
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 test("an edit is stamped later than the row it edits", async () => {
   const updatedAt = formatInstant(NOW_MS + 500);
   const { account } = await setUpAccount([buildTask({ id: "a", updatedAt })]);

@@ -6,6 +6,7 @@ import type { Action, ActionContext, RowChange } from "@/domain/changes";
 import type { Schemas, Tables, User } from "@/domain/rows";
 import { formatInstant } from "@/lib/time";
 
+import type { PullPosition } from "./cache-format";
 import { refreshRows } from "./overlay";
 import {
   getRowKey,
@@ -17,8 +18,8 @@ import {
   selectChangesToRetry,
 } from "./pending-change";
 import type { QueueStorage } from "./queue-storage";
-import type { CacheSnapshot, PullPosition, RowCache } from "./row-cache";
-import { EMPTY_ROWS, ServerRows } from "./server-rows";
+import type { CacheSnapshot, RowCache } from "./row-cache";
+import { applyRowUpdates, createTables, EMPTY_ROWS, listUpdatedRows } from "./server-rows";
 
 export type LocalState = {
   /** The server rows with the queue laid over them. */
@@ -37,13 +38,7 @@ type LocalStoreOptions = {
   getDeviceTimeMs: () => number;
 };
 
-const EMPTY_SNAPSHOT: CacheSnapshot = {
-  rows: EMPTY_ROWS,
-  cursor: null,
-  databaseEpoch: null,
-  clockOffsetMs: 0,
-  lastSyncedAtMs: null,
-};
+const INITIAL_POSITION: PullPosition = { cursor: null, databaseEpoch: null, clockOffsetMs: 0 };
 
 /** Leaves room in `sequence` for the changes of one action within one millisecond. */
 const SEQUENCE_STEPS_PER_MS = 1000;
@@ -52,7 +47,8 @@ const SEQUENCE_STEPS_PER_MS = 1000;
 export class LocalStore {
   readonly state: StoreApi<LocalState>;
   position: PullPosition;
-  private serverRows: ServerRows;
+  /** The rows as the server last sent them, without any local change. */
+  private serverTables: Tables;
   private unpublishedRows: RowReference[] = [];
   /** Changes that a pull has confirmed, kept in storage until the cache is saved. */
   private readonly confirmedIds = new Set<string>();
@@ -62,12 +58,12 @@ export class LocalStore {
 
   private constructor(
     private readonly options: LocalStoreOptions,
-    { rows, lastSyncedAtMs, cursor, databaseEpoch, clockOffsetMs }: CacheSnapshot,
+    { tables, position, lastSyncedAtMs }: CacheSnapshot,
   ) {
-    this.serverRows = new ServerRows(rows);
-    this.position = { cursor, databaseEpoch, clockOffsetMs };
+    this.serverTables = tables;
+    this.position = position;
     this.state = createStore<LocalState>(() => ({
-      tables: this.serverRows.tables,
+      tables,
       queue: [],
       unreadableChangeCount: 0,
       lastSyncedAtMs,
@@ -75,8 +71,12 @@ export class LocalStore {
   }
 
   static async open(options: LocalStoreOptions): Promise<LocalStore> {
-    const snapshot = await options.rowCache.loadSnapshot();
-    const store = new LocalStore(options, snapshot ?? EMPTY_SNAPSHOT);
+    const snapshot = (await options.rowCache.loadSnapshot()) ?? {
+      tables: createTables(EMPTY_ROWS),
+      position: INITIAL_POSITION,
+      lastSyncedAtMs: null,
+    };
+    const store = new LocalStore(options, snapshot);
     await store.reloadQueue();
     return store;
   }
@@ -85,8 +85,17 @@ export class LocalStore {
     return this.state.getState().queue;
   }
 
+  /** False until the first pull has ended. */
+  get hasSynced(): boolean {
+    return this.state.getState().lastSyncedAtMs !== null;
+  }
+
   getNowMs(): number {
     return this.options.getDeviceTimeMs() + this.position.clockOffsetMs;
+  }
+
+  shiftClock(durationMs: number): void {
+    this.position = { ...this.position, clockOffsetMs: this.position.clockOffsetMs + durationMs };
   }
 
   getActionContext(): ActionContext {
@@ -119,7 +128,10 @@ export class LocalStore {
         this.queue,
         (change) => !storedIds.has(change.id) && rejectedRowKeys.has(getRowKey(change)),
       );
-      this.state.setState({ unreadableChangeCount: unknownIds.length - addedChanges.length });
+      const unreadableChangeCount = unknownIds.length - addedChanges.length;
+      if (unreadableChangeCount !== this.state.getState().unreadableChangeCount) {
+        this.state.setState({ unreadableChangeCount });
+      }
       if (addedChanges.length > 0 || resolvedChanges.length > 0) {
         const queue = sortBy([...keptChanges, ...addedChanges], ["sequence"]);
         this.publishQueue(queue, [...addedChanges, ...resolvedChanges]);
@@ -156,7 +168,10 @@ export class LocalStore {
 
   /** Takes one page of a pull. Screens see it after `completePull`. */
   applyPage(page: Schemas["PullResponse"]): void {
-    this.unpublishedRows = this.unpublishedRows.concat(this.serverRows.applyPage(page));
+    this.serverTables = applyRowUpdates(this.serverTables, page);
+    if (this.hasSynced) {
+      this.unpublishedRows = this.unpublishedRows.concat(listUpdatedRows(page));
+    }
     this.position = { ...this.position, cursor: page.cursor, databaseEpoch: page.databaseEpoch };
   }
 
@@ -166,18 +181,16 @@ export class LocalStore {
     for (const change of confirmedChanges) {
       this.confirmedIds.add(change.id);
     }
-    if (this.state.getState().lastSyncedAtMs === null) {
-      this.publishQueue(queue, queue, this.serverRows.tables);
-    } else {
-      this.publishQueue(queue, this.unpublishedRows.concat(confirmedChanges));
-    }
+    const tables = this.hasSynced
+      ? this.overlayQueue(queue, this.unpublishedRows.concat(confirmedChanges))
+      : this.overlayQueue(queue, queue, this.serverTables);
     this.unpublishedRows = [];
-    this.state.setState({ lastSyncedAtMs: this.getNowMs() });
+    this.state.setState({ queue, tables, lastSyncedAtMs: this.getNowMs() });
   }
 
   /** Makes the next pull a first pull, and queues again every change that is still in storage. */
   resetServerRows(): void {
-    this.serverRows = new ServerRows(EMPTY_ROWS);
+    this.serverTables = createTables(EMPTY_ROWS);
     this.position = { ...this.position, cursor: null, databaseEpoch: null };
     this.confirmedIds.clear();
     this.state.setState({ lastSyncedAtMs: null });
@@ -191,8 +204,8 @@ export class LocalStore {
       }
       const includedIds = [...this.confirmedIds];
       const isSaved = await this.options.rowCache.saveSnapshot({
-        ...this.position,
-        rows: this.serverRows.listRows(),
+        tables: this.serverTables,
+        position: this.position,
         lastSyncedAtMs: this.state.getState().lastSyncedAtMs,
       });
       if (isSaved) {
@@ -243,19 +256,18 @@ export class LocalStore {
     });
   }
 
-  private publishQueue(
+  private publishQueue(queue: PendingChange[], staleRows: RowReference[]): void {
+    this.state.setState({ queue, tables: this.overlayQueue(queue, staleRows) });
+  }
+
+  private overlayQueue(
     queue: PendingChange[],
     staleRows: RowReference[],
     baseTables = this.state.getState().tables,
-  ): void {
+  ): Tables {
     const { userId } = this.options;
     const author = baseTables.users.get(userId) ?? { id: userId, displayName: "" };
-    const tables = refreshRows(baseTables, staleRows, {
-      serverTables: this.serverRows.tables,
-      queue,
-      author,
-    });
-    this.state.setState({ queue, tables });
+    return refreshRows(baseTables, staleRows, { serverTables: this.serverTables, queue, author });
   }
 }
 

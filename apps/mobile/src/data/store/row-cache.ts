@@ -7,34 +7,31 @@ import {
 
 import { createQueryClient } from "@/data/query-client";
 import { getUserKeyPrefix } from "@/data/storage-keys";
-import type { Schemas } from "@/domain/rows";
+import type { Tables } from "@/domain/rows";
 import type { CacheStorage } from "@/lib/storage/types";
 
-import { appendChangedRows, CheckpointStorage, selectChangedRows } from "./checkpoint";
-import { EMPTY_ROWS } from "./server-rows";
+import {
+  CACHE_FORMAT_VERSION,
+  type PullPosition,
+  type StoredSnapshot,
+  upgradeSnapshot,
+} from "./cache-format";
+import { CheckpointStorage, MAX_ROWS_PER_CHUNK } from "./checkpoint";
+import {
+  applyRowUpdates,
+  countRowUpdates,
+  createTables,
+  EMPTY_ROWS,
+  getRowUpdates,
+  listRows,
+} from "./server-rows";
 
-const CACHE_FORMAT_VERSION = 2;
-/** The fields that an event of format version 1 lacks. */
-const ADDED_EVENT_FIELDS = { movedDays: 0, splitIds: [] };
 const SNAPSHOT_QUERY_KEY = ["rows"];
 
-/** How far the cached rows have been pulled. */
-export type PullPosition = {
-  cursor: string | null;
-  databaseEpoch: string | null;
-  /** Server time minus device time. */
-  clockOffsetMs: number;
-};
-
-export type CacheSnapshot = PullPosition & {
-  rows: Schemas["PulledRows"];
+export type CacheSnapshot = {
+  tables: Tables;
+  position: PullPosition;
   lastSyncedAtMs: number | null;
-};
-
-type StoredSnapshot = CacheSnapshot & {
-  formatVersion: number;
-  /** If set, `rows` holds only the rows that changed since the checkpoint with this cursor. */
-  checkpointCursor?: string | null;
 };
 
 /**
@@ -44,12 +41,12 @@ type StoredSnapshot = CacheSnapshot & {
 export class RowCache {
   readonly queryClient = createQueryClient();
   private readonly persister: Persister;
-  private readonly checkpointStorage: CheckpointStorage<StoredSnapshot>;
-  private checkpoint: StoredSnapshot | undefined;
+  private readonly checkpointStorage: CheckpointStorage;
+  private checkpoint: CacheSnapshot | undefined;
   private hasWriteFailed = false;
 
-  constructor(storage: CacheStorage, userId: string) {
-    this.checkpointStorage = new CheckpointStorage(storage, userId);
+  constructor(storage: CacheStorage, userId: string, createId: () => string) {
+    this.checkpointStorage = new CheckpointStorage(storage, userId, createId);
     this.persister = createAsyncStoragePersister({
       storage,
       key: `${getUserKeyPrefix(userId)}cache`,
@@ -64,35 +61,18 @@ export class RowCache {
 
   /** Returns `undefined` if the cache is missing or unreadable. A full pull then rebuilds it. */
   async loadSnapshot(): Promise<CacheSnapshot | undefined> {
-    const { queryClient, persister } = this;
     try {
-      const [checkpoint] = await Promise.all([
-        this.checkpointStorage.readCheckpoint(),
-        persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }),
-      ]);
-      this.checkpoint = upgradeSnapshot(checkpoint);
+      return await this.readSnapshot();
     } catch {
       return undefined;
     }
-    const snapshot = upgradeSnapshot(queryClient.getQueryData(SNAPSHOT_QUERY_KEY));
-    if (snapshot && snapshot.checkpointCursor === undefined) {
-      this.checkpoint = undefined;
-      return snapshot;
-    }
-    // A crash or another browser tab can leave two values that do not belong together. A checkpoint
-    // has its own cursor, so the next pull brings whatever it lacks.
-    if (!snapshot || !this.checkpoint || snapshot.checkpointCursor !== this.checkpoint.cursor) {
-      return this.checkpoint;
-    }
-    return { ...snapshot, rows: appendChangedRows(this.checkpoint.rows, snapshot.rows) };
   }
 
   /** Returns whether `snapshot` reached storage. Calls must not overlap. */
   async saveSnapshot(snapshot: CacheSnapshot): Promise<boolean> {
     const { queryClient, persister } = this;
     try {
-      const storedSnapshot = { ...snapshot, formatVersion: CACHE_FORMAT_VERSION };
-      queryClient.setQueryData(SNAPSHOT_QUERY_KEY, await this.subtractCheckpoint(storedSnapshot));
+      queryClient.setQueryData(SNAPSHOT_QUERY_KEY, await this.subtractCheckpoint(snapshot));
     } catch {
       return false;
     }
@@ -114,24 +94,61 @@ export class RowCache {
     await this.checkpointStorage.removeCheckpoint();
   }
 
-  /** Returns `snapshot` without the rows of the checkpoint, after writing a new one if it is due. */
-  private async subtractCheckpoint(snapshot: StoredSnapshot): Promise<StoredSnapshot> {
-    const { checkpoint, checkpointStorage } = this;
-    const changedRows = selectChangedRows(snapshot.rows, checkpoint?.rows ?? EMPTY_ROWS);
-    if (changedRows && (!checkpoint || (await checkpointStorage.hasCheckpoint(checkpoint)))) {
-      return { ...snapshot, rows: changedRows, checkpointCursor: checkpoint?.cursor };
+  private async readSnapshot(): Promise<CacheSnapshot | undefined> {
+    const { queryClient, persister } = this;
+    const [storedCheckpoint] = await Promise.all([
+      this.checkpointStorage.readCheckpoint().then(upgradeSnapshot),
+      persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }),
+    ]);
+    const storedSnapshot = upgradeSnapshot(queryClient.getQueryData(SNAPSHOT_QUERY_KEY));
+    if (storedSnapshot && storedSnapshot.checkpointCursor === undefined) {
+      return restoreSnapshot(storedSnapshot);
     }
-    await checkpointStorage.writeCheckpoint(snapshot);
+    if (!storedCheckpoint) {
+      return undefined;
+    }
+    this.checkpoint = restoreSnapshot(storedCheckpoint);
+    // A crash or another browser tab can leave two values that do not belong together. A checkpoint
+    // has its own cursor, so the next pull brings whatever it lacks.
+    return storedSnapshot?.checkpointCursor === storedCheckpoint.cursor
+      ? restoreSnapshot(storedSnapshot, this.checkpoint.tables)
+      : this.checkpoint;
+  }
+
+  /** Returns `snapshot` without the rows of the checkpoint, after writing a new one if it is due. */
+  private async subtractCheckpoint(snapshot: CacheSnapshot): Promise<StoredSnapshot> {
+    const { checkpoint, checkpointStorage } = this;
+    const { tables, position, lastSyncedAtMs } = snapshot;
+    const fields = { ...position, lastSyncedAtMs, formatVersion: CACHE_FORMAT_VERSION };
+
+    // A pull from the start, as after a server restore, fills new tables.
+    if (checkpoint?.tables.users.tableKey === tables.users.tableKey) {
+      const checkpointCursor = checkpoint.position.cursor;
+      const updates = getRowUpdates(tables, checkpoint.tables);
+      const isSmall = countRowUpdates(updates) <= MAX_ROWS_PER_CHUNK;
+      if (isSmall && (await checkpointStorage.hasCheckpoint(checkpointCursor))) {
+        return { ...fields, ...updates, checkpointCursor };
+      }
+    }
+
+    const completeSnapshot = { ...fields, rows: listRows(tables) };
+    if (!checkpoint && countRowUpdates(completeSnapshot) <= MAX_ROWS_PER_CHUNK) {
+      return completeSnapshot;
+    }
+    await checkpointStorage.writeCheckpoint(completeSnapshot);
     this.checkpoint = snapshot;
-    return { ...snapshot, rows: EMPTY_ROWS, checkpointCursor: snapshot.cursor };
+    return { ...fields, rows: EMPTY_ROWS, checkpointCursor: position.cursor };
   }
 }
 
-/** Returns `undefined` for a format of a later release. */
-function upgradeSnapshot(snapshot: StoredSnapshot | undefined): StoredSnapshot | undefined {
-  if (snapshot?.formatVersion === 1) {
-    const events = snapshot.rows.events.map((event) => ({ ...ADDED_EVENT_FIELDS, ...event }));
-    return { ...snapshot, formatVersion: 2, rows: { ...snapshot.rows, events } };
-  }
-  return snapshot?.formatVersion === CACHE_FORMAT_VERSION ? snapshot : undefined;
+function restoreSnapshot(
+  storedSnapshot: StoredSnapshot,
+  baseTables = createTables(EMPTY_ROWS),
+): CacheSnapshot {
+  const { cursor, databaseEpoch, clockOffsetMs, lastSyncedAtMs } = storedSnapshot;
+  return {
+    tables: applyRowUpdates(baseTables, storedSnapshot),
+    position: { cursor, databaseEpoch, clockOffsetMs },
+    lastSyncedAtMs,
+  };
 }

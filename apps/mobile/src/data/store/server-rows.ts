@@ -1,9 +1,12 @@
-import { mapValues } from "es-toolkit";
+import { mapValues, sumBy } from "es-toolkit";
 
 import { RowMap } from "@/domain/row-map";
 import type { Row, Schemas, TableName, Tables } from "@/domain/rows";
 
 import type { RowReference } from "./pending-change";
+
+/** Rows to write and rows to remove, as in a page of a pull. */
+export type RowUpdates = { rows: Schemas["PulledRows"]; removedRows?: RowReference[] };
 
 export const EMPTY_ROWS: Schemas["PulledRows"] = {
   users: [],
@@ -27,27 +30,44 @@ export function createTables(rows: Schemas["PulledRows"]): Tables {
   return mapValues(EMPTY_ROWS, (_, table) => RowMap.from<Row>(rows[table])) as Tables;
 }
 
-/** The rows as the server last sent them, without any local change. */
-export class ServerRows {
-  tables: Tables;
+export function listRows(tables: Tables): Schemas["PulledRows"] {
+  return mapValues(tables, (rows) => rows.values()) as Schemas["PulledRows"];
+}
 
-  constructor(rows: Schemas["PulledRows"]) {
-    this.tables = createTables(rows);
-  }
+/** Ignores the tables of a newer server that this release does not know. */
+export function applyRowUpdates(tables: Tables, { rows, removedRows = [] }: RowUpdates): Tables {
+  return mapValues(tables, (tableRows: RowMap<Row>, table) => {
+    const removedIds = removedRows.filter((row) => row.table === table).map((row) => row.rowId);
+    return tableRows.withRows(rows[table], removedIds);
+  }) as Tables;
+}
 
-  /** Returns the rows that `page` wrote or removed. */
-  applyPage(page: Schemas["PullResponse"]): RowReference[] {
-    // A newer server may know tables that this release does not.
-    return TABLE_NAMES.flatMap((table) => {
-      const rows: RowMap<Row> = this.tables[table];
-      const removedRows = page.removedRows.filter((reference) => reference.table === table);
-      const removedIds = removedRows.map(({ rowId }) => rowId);
-      this.tables = { ...this.tables, [table]: rows.withRows(page.rows[table], removedIds) };
-      return removedRows.concat(page.rows[table].map(({ id }) => ({ table, rowId: id })));
-    });
+/** Returns the updates that lead from `previousTables` to `tables`, a later version of them. */
+export function getRowUpdates(tables: Tables, previousTables: Tables): RowUpdates {
+  const rows = mapValues(EMPTY_ROWS, (): Row[] => []);
+  const removedRows: RowReference[] = [];
+  for (const table of TABLE_NAMES) {
+    const tableRows: RowMap<Row> = tables[table];
+    for (const { previous, row } of tableRows.listChanges(previousTables[table])) {
+      if (row) {
+        rows[table].push(row);
+      } else if (previous) {
+        removedRows.push({ table, rowId: previous.id });
+      }
+    }
   }
+  return { rows: rows as Schemas["PulledRows"], removedRows };
+}
 
-  listRows(): Schemas["PulledRows"] {
-    return mapValues(this.tables, (rows) => rows.values()) as Schemas["PulledRows"];
-  }
+/** Returns the written and the removed rows of the tables that this release knows. */
+export function listUpdatedRows({ rows, removedRows = [] }: RowUpdates): RowReference[] {
+  return TABLE_NAMES.flatMap((table) =>
+    removedRows
+      .filter((row) => row.table === table)
+      .concat(rows[table].map(({ id }) => ({ table, rowId: id }))),
+  );
+}
+
+export function countRowUpdates({ rows, removedRows = [] }: RowUpdates): number {
+  return sumBy(TABLE_NAMES, (table) => rows[table].length) + removedRows.length;
 }

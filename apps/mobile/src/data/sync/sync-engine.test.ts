@@ -121,7 +121,7 @@ test("shows no task until the last page of the first pull", async () => {
   server.isReachable = true;
   await account.engine.requestSync();
 
-  expect([...taskCounts]).toEqual([0, 5]);
+  expect([...taskCounts]).toEqual([5]);
 });
 
 test("stamps changes with the server's time when the device clock is an hour fast", async () => {

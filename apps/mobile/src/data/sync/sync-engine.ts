@@ -5,6 +5,7 @@ import { type ApiClient, unwrapResponse } from "@/api/client";
 import { RetryTimer } from "@/data/retry-timer";
 import type { LocalStore } from "@/data/store/local-store";
 import type { Rejection } from "@/data/store/pending-change";
+import { countRowUpdates } from "@/data/store/server-rows";
 import type { Schemas } from "@/domain/rows";
 import { MS_PER_SECOND } from "@/lib/time";
 
@@ -119,7 +120,7 @@ export class SyncEngine {
 
   private async pullRows(): Promise<void> {
     const { cursor } = this.store.position;
-    const isFirstPull = this.store.state.getState().lastSyncedAtMs === null;
+    const isFirstPull = !this.store.hasSynced;
     let pulledCount = 0;
     let hasMore = true;
     while (hasMore) {
@@ -130,7 +131,7 @@ export class SyncEngine {
         return;
       }
       this.store.applyPage(page);
-      pulledCount += Object.values(page.rows).flat().length + page.removedRows.length;
+      pulledCount += countRowUpdates(page);
       hasMore = page.hasMore;
       const pullProgress = hasMore ? pulledCount / (pulledCount + page.remainingCount) : 1;
       this.state.setState({ pullProgress });
@@ -158,7 +159,7 @@ export class SyncEngine {
   /** Shifts the clock by the least amount that puts `serverTimeMs` inside the request's duration. */
   private correctClock(serverTimeMs: number, sentAtMs: number): void {
     const errorMs = serverTimeMs - clamp(serverTimeMs, sentAtMs, this.store.getNowMs());
-    this.store.position.clockOffsetMs += errorMs;
+    this.store.shiftClock(errorMs);
     if (Math.abs(errorMs) > MS_PER_SECOND) {
       this.scheduleCacheSave();
     }

@@ -44,8 +44,7 @@ async function syncAndNotify(account: Account, push: PushService): Promise<void>
   await account.engine.requestSync();
   const isSignedIn =
     (await readAuthSession(device.keyValueStorage))?.token === account.session.token;
-  const hasSynced = account.store.state.getState().lastSyncedAtMs !== null;
-  if (!isSignedIn || !hasSynced) {
+  if (!isSignedIn || !account.store.hasSynced) {
     return;
   }
 

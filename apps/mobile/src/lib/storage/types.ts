@@ -1,13 +1,21 @@
-/** Storage for a few large values. */
-export type CacheStorage = {
+type BaseStorage = {
   getItem: (key: string) => Promise<string | null | undefined>;
   setItem: (key: string, value: string) => Promise<void>;
   removeItem: (key: string) => Promise<void>;
+  getAllKeys: () => Promise<readonly string[]>;
+};
+
+/** Storage for large values. */
+export type CacheStorage = BaseStorage & {
+  /**
+   * Takes and writes one of `entries` at a time, and stops at the first failure. Another browser
+   * tab sees all of them or none.
+   */
+  multiSet: (entries: Iterable<[string, string]>) => Promise<void>;
 };
 
 /** Storage for many small values: the part of AsyncStorage's interface that the app uses. */
-export type KeyValueStorage = CacheStorage & {
-  getAllKeys: () => Promise<readonly string[]>;
+export type KeyValueStorage = BaseStorage & {
   multiGet: (keys: string[]) => Promise<readonly (readonly [string, string | null])[]>;
   multiSet: (entries: [string, string][]) => Promise<void>;
   multiRemove: (keys: string[]) => Promise<void>;
