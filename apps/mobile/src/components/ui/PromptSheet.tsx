@@ -26,10 +26,16 @@ function PromptForm({
   placeholder,
   maxLength,
   isOptional,
+  onChangeText,
   onClose,
 }: PromptRequest): ReactElement {
   const [text, setText] = useState(initialValue);
   const canSubmit = isOptional || text.trim() !== "";
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    onChangeText?.(nextText);
+  }
 
   function submitText(): void {
     if (canSubmit) {
@@ -47,7 +53,7 @@ function PromptForm({
         maxLength={maxLength}
         enterKeyHint="done"
         value={text}
-        onChangeText={setText}
+        onChangeText={changeText}
         onSubmitEditing={submitText}
       />
       <Button label={confirmLabel} disabled={!canSubmit} onPress={submitText} />

@@ -19,6 +19,7 @@ export type PromptOptions = {
   maxLength?: number;
   /** Accepts blank text. */
   isOptional?: boolean;
+  onChangeText?: (text: string) => void;
 };
 
 /** A cancelled dialog resolves to false or null. */

@@ -34,4 +34,9 @@ export class PreferenceStore {
     this.state.setState({ [key]: value });
     await Promise.allSettled([this.storage.setItem(this.keyPrefix + key, JSON.stringify(value))]);
   }
+
+  async removeValue(key: string): Promise<void> {
+    this.state.setState({ [key]: undefined });
+    await Promise.allSettled([this.storage.removeItem(this.keyPrefix + key)]);
+  }
 }

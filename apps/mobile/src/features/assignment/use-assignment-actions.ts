@@ -12,6 +12,7 @@ import type { Action } from "@/domain/changes";
 import { MAX_COMMENT_LENGTH } from "@/domain/field-limits";
 import type { Teammate } from "@/domain/team/teammates";
 import { useRunAction } from "@/features/actions/use-run-action";
+import { usePrompt } from "@/features/forms/use-prompt";
 import { useTranslate } from "@/i18n";
 
 /** Each function resolves to whether anything was saved. */
@@ -26,6 +27,7 @@ type AssignmentActions = {
 export function useAssignmentActions(): AssignmentActions {
   const translate = useTranslate();
   const dialog = useDialog();
+  const promptForText = usePrompt();
   const { showToast } = useToast();
   const getTables = useGetTables();
   const runAction = useRunAction();
@@ -84,7 +86,7 @@ export function useAssignmentActions(): AssignmentActions {
     },
     acceptTask: (taskId) => runActionWithToast((context) => acceptTask(context, taskId)),
     declineTask: async (taskId) => {
-      const reason = await dialog.prompt({
+      const reason = await promptForText(`decline/${taskId}`, {
         title: translate("assignment.declineTitle"),
         label: translate("assignment.declineReason"),
         confirmLabel: translate("assignment.decline"),

@@ -1,3 +1,4 @@
+import { useLocalSearchParams, useRoute } from "expo-router";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 import { StyleSheet } from "react-native";
@@ -11,6 +12,7 @@ import { useTranslate } from "@/i18n";
 import { navigateBack } from "@/lib/navigation";
 import { spacing } from "@/theme";
 
+import { getRouteDraftKey } from "./use-drafts";
 import { useFormDraft } from "./use-form-draft";
 
 /** Each handler resolves to whether it succeeded. If it did not, the form stays open. */
@@ -44,7 +46,8 @@ export function RowFormScreen<Values extends FieldValues>({
 }: RowFormScreenProps<Values>): ReactElement {
   const translate = useTranslate();
   const { isDirty } = useFormState({ control: form.control });
-  const { removeDraft } = useFormDraft(form);
+  const draftKey = getRouteDraftKey({ name: useRoute().name, params: useLocalSearchParams() });
+  const { removeDraft } = useFormDraft(form, draftKey);
   const { allowLeaving } = useDiscardGuard(isDirty && !isRowDeleted, removeDraft);
   // This stays true after a success: the closing screen is still visible and can be pressed again.
   const [isBusy, setIsBusy] = useState(false);

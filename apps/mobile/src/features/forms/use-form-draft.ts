@@ -1,38 +1,39 @@
 import { isEqual, pickBy } from "es-toolkit";
-import { useLocalSearchParams, useRoute } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 
 import { useToast } from "@/components/ui/use-toast";
-import { useDevicePreference } from "@/data/use-device-preference";
 import { useTranslate } from "@/i18n";
 
-type FormDraft = { route: { name: string; params: object }; changedValues: FieldValues };
+import { useDrafts } from "./use-drafts";
 
 /**
- * Stores the unsaved values of the last edited form, and restores them when its route opens again.
- * A reload, a browser's Back button and the end of the app's process all skip the discard guard.
+ * Stores the unsaved values of `form` for this user, and restores them when a form with the same
+ * `draftKey` opens. An expired session, a reload and the end of the process ask no question first.
  */
 export function useFormDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,
+  draftKey: string,
+  secretName?: keyof Values,
 ): { removeDraft: () => void } {
   const translate = useTranslate();
   const { showToast } = useToast();
-  const route = { name: useRoute().name, params: useLocalSearchParams() };
-  const [draft, setDraft] = useDevicePreference<FormDraft | null>("formDraft", null);
+  const drafts = useDrafts();
 
   const restoreDraft = useEffectEvent(() => {
-    if (!draft || !isEqual(draft.route, route)) {
-      return;
+    const changedValues = drafts.getDraft(draftKey);
+    if (changedValues) {
+      form.reset({ ...form.getValues(), ...changedValues }, { keepDefaultValues: true });
+      showToast({ message: translate("common.draftRestored") });
     }
-    form.reset({ ...form.getValues(), ...draft.changedValues }, { keepDefaultValues: true });
-    showToast({ message: translate("common.draftRestored") });
   });
 
   const storeDraft = useEffectEvent((values: FieldValues) => {
     const defaultValues: FieldValues = form.formState.defaultValues ?? {};
-    const changedValues = pickBy(values, (value, name) => !isEqual(value, defaultValues[name]));
-    setDraft(Object.keys(changedValues).length > 0 ? { route, changedValues } : null);
+    drafts.setDraft(
+      draftKey,
+      pickBy(values, (value, name) => name !== secretName && !isEqual(value, defaultValues[name])),
+    );
   });
 
   useEffect(() => {
@@ -43,5 +44,5 @@ export function useFormDraft<Values extends FieldValues>(
     });
   }, [form]);
 
-  return { removeDraft: () => setDraft(null) };
+  return { removeDraft: () => drafts.removeDraft(draftKey) };
 }

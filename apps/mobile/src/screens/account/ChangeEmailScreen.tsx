@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useFormState } from "react-hook-form";
 
 import { unwrapResponse } from "@/api/client";
 import { FormScreen } from "@/components/ui/FormScreen";
@@ -12,6 +12,7 @@ import type { Schemas } from "@/domain/rows";
 import { EmailField } from "@/features/account/EmailField";
 import { PasswordField } from "@/features/account/PasswordField";
 import { SubmitButton } from "@/features/errors/SubmitButton";
+import { useDraftUntilClose } from "@/features/forms/use-draft-until-close";
 import { useTranslate } from "@/i18n";
 
 import { useCloseForm } from "./use-close-form";
@@ -22,11 +23,13 @@ export function ChangeEmailScreen(): ReactElement {
   const api = useApiClient();
   const { syncNow } = useSyncControls();
   const user = useCurrentUser();
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     // An unconfirmed address usually needs only a typing mistake corrected.
     defaultValues: { newEmail: user.emailConfirmed ? "" : user.email, currentPassword: "" },
   });
-  const closeForm = useCloseForm(formState.isDirty);
+  const { control, handleSubmit, setFocus } = form;
+  useDraftUntilClose(form, "email", "currentPassword");
+  const closeForm = useCloseForm(useFormState({ control }).isDirty);
 
   const { mutate, isPending, error } = useMutation({
     mutationFn: (body: Schemas["ChangeEmailRequest"]) =>

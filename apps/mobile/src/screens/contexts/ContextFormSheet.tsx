@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { Controller, useForm, useFormState } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -11,6 +11,7 @@ import { createContext, renameContext, setContextColor } from "@/domain/contexts
 import { MAX_CONTEXT_NAME_LENGTH } from "@/domain/field-limits";
 import type { Context } from "@/domain/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
+import { useDraftUntilClose } from "@/features/forms/use-draft-until-close";
 import { type Translate, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
@@ -48,11 +49,10 @@ export function ContextFormSheet({ target, onClose }: ContextFormSheetProps): Re
 function ContextForm({ target, onDirtyChange, onSaved }: ContextFormProps): ReactElement {
   const translate = useTranslate();
   const runAction = useRunAction();
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty, isSubmitting },
-  } = useForm({ defaultValues: getInitialValues(target) });
+  const form = useForm({ defaultValues: getInitialValues(target) });
+  const { control, handleSubmit } = form;
+  const { isDirty, isSubmitting } = useFormState({ control });
+  useDraftUntilClose(form, `context/${target.kind === "edit" ? target.context.id : "new"}`);
 
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 

@@ -9,19 +9,21 @@ import { deleteFile, renameFile } from "@/domain/files/actions";
 import { listVersions } from "@/domain/files/file-list";
 import type { StoredFile } from "@/domain/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
+import { usePrompt } from "@/features/forms/use-prompt";
 import { useTranslate } from "@/i18n";
 import { navigateBack } from "@/lib/navigation";
 
 export function FileMenu({ file }: { file: StoredFile }): ReactElement {
   const translate = useTranslate();
   const dialog = useDialog();
+  const promptForText = usePrompt();
   const runAction = useRunAction();
   const { removeUpload } = useUploadControls();
   const uploads = usePendingUploads().filter((upload) => upload.fileId === file.id);
   const versionCount = listVersions(useTable("fileVersions"), file.id).length;
 
   async function promptForName(): Promise<void> {
-    const text = await dialog.prompt({
+    const text = await promptForText(`fileName/${file.id}`, {
       title: translate("files.renameTitle"),
       label: translate("files.name"),
       initialValue: file.name,

@@ -5,11 +5,11 @@ import { LinkRow } from "@/components/ui/LinkRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StackScreen } from "@/components/ui/StackScreen";
-import { useDialog } from "@/components/ui/use-dialog";
 import { useCurrentUser } from "@/data/store/hooks";
 import { MAX_DISPLAY_NAME_LENGTH } from "@/domain/field-limits";
 import { SignOutRow } from "@/features/account/SignOutRow";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
+import { usePrompt } from "@/features/forms/use-prompt";
 import { useUpdateUser } from "@/features/settings/use-update-user";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
@@ -47,12 +47,12 @@ export function SettingsScreen(): ReactElement {
 
 function NameRow(): ReactElement {
   const translate = useTranslate();
-  const dialog = useDialog();
+  const promptForText = usePrompt();
   const updateUser = useUpdateUser();
   const user = useCurrentUser();
 
   async function editName(): Promise<void> {
-    const displayName = await dialog.prompt({
+    const displayName = await promptForText("displayName", {
       title: translate("settings.nameTitle"),
       label: translate("auth.name"),
       placeholder: translate("auth.namePlaceholder"),

@@ -1,7 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
 
 import { OverlayProvider } from "@/components/ui/OverlayProvider";
 import { ScreenBannerContext } from "@/components/ui/ScreenBanner";
@@ -17,6 +16,7 @@ import { WideLayout } from "@/screens/wide/WideLayout";
 
 import { FirstSyncScreen } from "./FirstSyncScreen";
 import { GlobalShortcuts } from "./GlobalShortcuts";
+import { useHasSynced } from "./use-has-synced";
 import { useSyncNotices } from "./use-sync-notices";
 import { useUpdateNotice } from "./use-update-notice";
 
@@ -39,7 +39,7 @@ export function AccountLayout(): ReactElement | null {
 
 function AccountStack(): ReactElement {
   const account = useAccount();
-  const hasSynced = useStore(account.store.state, (state) => state.lastSyncedAtMs !== null);
+  const hasSynced = useHasSynced();
   useSyncTriggers(account);
   useSyncNotices();
   useUpdateNotice();

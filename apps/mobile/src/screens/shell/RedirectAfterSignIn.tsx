@@ -1,26 +1,50 @@
 import { type Href, router, useGlobalSearchParams, useSegments } from "expo-router";
-import { useEffect, useRef } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 
-import { useAuthSession, useOptionalUser } from "@/data/auth/hooks";
+import { useAuthSession, useAuthStore, useOptionalUser } from "@/data/auth/hooks";
 
-/** If a link started the app while nobody was signed in, opens its screen after Sign in. */
+/** Without `userId`, the screen opens for whoever signs in. */
+type Destination = { href: Href; userId?: string };
+
+/** After Sign in, opens the screen of the link that started the app, or of the expired session. */
 export function RedirectAfterSignIn(): null {
+  const authStore = useAuthStore();
   const isSignedIn = useAuthSession() !== null;
-  const hasSynced = useOptionalUser() !== undefined;
+  const userId = useOptionalUser()?.id;
   const segments: string[] = useSegments();
   const params = useGlobalSearchParams();
 
   const isAccountRoute = segments[0] === "(app)";
-  const currentHref = { pathname: `/${segments.join("/")}`, params } as Href;
-  const requestedHrefRef = useRef(isAccountRoute && !isSignedIn ? currentHref : null);
+  const href = { pathname: `/${segments.join("/")}`, params } as Href;
+  const destinationRef = useRef<Destination | null>(
+    isAccountRoute && !isSignedIn ? { href } : null,
+  );
+
+  const rememberScreen = useEffectEvent(() => {
+    destinationRef.current = isAccountRoute && userId ? { href, userId } : null;
+  });
+
+  useEffect(
+    () =>
+      authStore.state.subscribe(({ expiredEmail }, previousState) => {
+        if (expiredEmail !== null && previousState.account) {
+          rememberScreen();
+        }
+      }),
+    [authStore],
+  );
 
   useEffect(() => {
+    const destination = destinationRef.current;
     // The account's screens are mounted only after the first sync.
-    if (hasSynced && isAccountRoute && requestedHrefRef.current) {
-      router.navigate(requestedHrefRef.current);
-      requestedHrefRef.current = null;
+    if (!userId || !isAccountRoute || !destination) {
+      return;
     }
-  }, [hasSynced, isAccountRoute]);
+    destinationRef.current = null;
+    if ((destination.userId ?? userId) === userId) {
+      router.navigate(destination.href);
+    }
+  }, [userId, isAccountRoute]);
 
   return null;
 }

@@ -11,6 +11,7 @@ import { useTeamRequests } from "@/data/use-team-requests";
 import type { Team } from "@/domain/rows";
 import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
 import { EmailField } from "@/features/account/EmailField";
+import { useDraftUntilClose } from "@/features/forms/use-draft-until-close";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
@@ -42,7 +43,9 @@ function InviteForm({ team, onClose }: Omit<InviteSheetProps, "isOpen">): ReactE
   const translate = useTranslate();
   const { showToast } = useToast();
   const { inviteMember } = useTeamRequests();
-  const { control, handleSubmit } = useForm({ defaultValues: { email: "" } });
+  const form = useForm({ defaultValues: { email: "" } });
+  const { control, handleSubmit } = form;
+  useDraftUntilClose(form, `invitation/${team.id}`);
   const { mutate, isPending, error } = useMutation({
     mutationFn: (email: string) => inviteMember(team.id, email),
     onSuccess: ({ invitedEmail }) => {

@@ -52,7 +52,7 @@ export function TeamMenu({ team, onCreate }: TeamMenuProps): ReactElement {
         onClose={() => setIsRenaming(false)}
         title={translate("team.rename")}
         submitLabel={translate("common.save")}
-        initialName={team.name}
+        team={team}
         saveName={(name) => renameTeam(team.id, name)}
       />
     </>

@@ -5,6 +5,8 @@ import { useForm } from "react-hook-form";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
 import { MAX_TEAM_NAME_LENGTH } from "@/domain/field-limits";
+import type { Team } from "@/domain/rows";
+import { useDraftUntilClose } from "@/features/forms/use-draft-until-close";
 import { useTranslate } from "@/i18n";
 
 import { RequestForm } from "./RequestForm";
@@ -12,7 +14,8 @@ import { RequestForm } from "./RequestForm";
 type TeamNameSheetProps = SheetVisibilityProps & {
   title: string;
   submitLabel: string;
-  initialName?: string;
+  /** The team to rename. */
+  team?: Team;
   /** If it rejects, the sheet stays open with the error and the typed name. */
   saveName: (name: string) => Promise<unknown>;
 };
@@ -25,14 +28,11 @@ export function TeamNameSheet(props: TeamNameSheetProps): ReactElement {
   );
 }
 
-function TeamNameForm({
-  submitLabel,
-  initialName = "",
-  saveName,
-  onClose,
-}: TeamNameSheetProps): ReactElement {
+function TeamNameForm({ submitLabel, team, saveName, onClose }: TeamNameSheetProps): ReactElement {
   const translate = useTranslate();
-  const { control, handleSubmit } = useForm({ defaultValues: { name: initialName } });
+  const form = useForm({ defaultValues: { name: team?.name ?? "" } });
+  const { control, handleSubmit } = form;
+  useDraftUntilClose(form, `teamName/${team?.id ?? "new"}`);
   const { mutate, isPending, error } = useMutation({ mutationFn: saveName, onSuccess: onClose });
   const submitForm = handleSubmit(({ name }) => {
     if (!isPending) {

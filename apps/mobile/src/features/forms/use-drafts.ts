@@ -1,0 +1,53 @@
+import type { FieldValues } from "react-hook-form";
+
+import { useAccount } from "@/data/account-context";
+
+type Drafts = {
+  getDraft: (draftKey: string) => FieldValues | undefined;
+  /** Empty `changedValues` remove the draft. */
+  setDraft: (draftKey: string, changedValues: FieldValues) => void;
+  removeDraft: (draftKey: string) => void;
+};
+
+type FormRoute = { name: string; params: object };
+/** The first storage format, which holds the draft of one route. */
+type SingleDraft = { route: FormRoute; changedValues: FieldValues };
+
+const SINGLE_DRAFT_KEY = "formDraft";
+const KEY_PREFIX = "draft:";
+
+/** The draft of a new row returns in the next new one, whichever time or day that is opened for. */
+export function getRouteDraftKey({ name, params }: FormRoute): string {
+  return "id" in params ? name + JSON.stringify(params, Object.keys(params).sort()) : name;
+}
+
+/** Returns the signed-in user's unsaved input, which sign-out removes with their other data. */
+export function useDrafts(): Drafts {
+  const { preferences } = useAccount();
+
+  function findSingleDraft(draftKey: string): FieldValues | undefined {
+    const draft = preferences.state.getState()[SINGLE_DRAFT_KEY] as SingleDraft | null | undefined;
+    return draft && getRouteDraftKey(draft.route) === draftKey ? draft.changedValues : undefined;
+  }
+
+  function getDraft(draftKey: string): FieldValues | undefined {
+    return preferences.state.getState()[KEY_PREFIX + draftKey] ?? findSingleDraft(draftKey);
+  }
+
+  function removeDraft(draftKey: string): void {
+    void preferences.removeValue(KEY_PREFIX + draftKey);
+    if (findSingleDraft(draftKey)) {
+      void preferences.removeValue(SINGLE_DRAFT_KEY);
+    }
+  }
+
+  function setDraft(draftKey: string, changedValues: FieldValues): void {
+    if (Object.keys(changedValues).length === 0) {
+      removeDraft(draftKey);
+    } else {
+      void preferences.setValue(KEY_PREFIX + draftKey, changedValues);
+    }
+  }
+
+  return { getDraft, setDraft, removeDraft };
+}
