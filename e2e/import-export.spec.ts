@@ -11,7 +11,7 @@ async function importFile(page: Page, file: Parameters<FileChooser["setFiles"]>[
 }
 
 test("imports a task list and shows it in Tasks", async ({ page }) => {
-  const buffer = Buffer.from("Title;Parent\nCafé opening;\nOrder cups;Café opening\n", "latin1");
+  const buffer = Buffer.from("Title;Parent\nCafé opening;\nOrder cups;Café opening\n");
   await page.goto("/import");
 
   await importFile(page, { name: "list.csv", mimeType: "text/csv", buffer });

@@ -35,6 +35,8 @@ class ErrorCode(StrEnum):
 
     IMPORT_EMPTY = auto()
     IMPORT_NOT_TEXT = auto()
+    IMPORT_NOT_UTF8 = auto()
+    IMPORT_NAME_NOT_UTF8 = auto()
     IMPORT_SPREADSHEET = auto()
     IMPORT_UNRECOGNIZED = auto()
     IMPORT_TITLE_COLUMN_MISSING = auto()

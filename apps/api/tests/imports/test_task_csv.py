@@ -15,7 +15,6 @@ SAVED_FILES = {
     "CR": CLEAN_FILE.replace("\n", "\r"),
     "BOM": CLEAN_FILE.encode("utf-8-sig"),
     "UTF-16": CLEAN_FILE.encode("utf-16"),
-    "Windows-1252": CLEAN_FILE.encode("cp1252"),
     "NFD": unicodedata.normalize("NFD", CLEAN_FILE),
     "header case": CLEAN_FILE.replace("title,due date", "TITLE ,Due_Date"),
     "German header": CLEAN_FILE.replace("title,due date,priority", "Aufgabe,Fällig am,Priorität"),

@@ -7,7 +7,7 @@ from daybranch.errors import ApiError
 from tests.imports.files import build_calendar, build_card, build_event, list_warnings, parse_file
 
 
-def build_archive(contents_by_name: dict[str, str]) -> bytes:
+def build_archive(contents_by_name: dict[str, str | bytes]) -> bytes:
     output = BytesIO()
     with ZipFile(output, "w", ZIP_DEFLATED) as archive:
         for name, content in contents_by_name.items():
@@ -15,16 +15,25 @@ def build_archive(contents_by_name: dict[str, str]) -> bytes:
     return output.getvalue()
 
 
+TODOIST_FILE = "TYPE,CONTENT,PRIORITY,INDENT\ntask,Sand,4,1"
 REFUSED_FILES = {
     "no bytes": (b"", "import_empty"),
     "only a header": ("title,notes\n", "import_empty"),
     "empty calendar": (build_calendar(), "import_empty"),
-    "image": (b"\x89PNG\r\n\x1a\n" + bytes(range(256)), "import_not_text"),
+    "image": (b"\x89PNG\r\n\x1a\n\x00\x00\x00" + bytes(range(256)), "import_not_text"),
     "prose": ("Dear Ida,\nsee you soon.", "import_unrecognized"),
     "JSON": ('[\n{\n"title": "Sand",\n"notes": ""\n}\n]', "import_unrecognized"),
     "workbook": (build_archive({"xl/workbook.xml": ""}), "import_spreadsheet"),
     "truncated archive": (build_archive({"a.csv": "title\nSand"})[:40], "import_damaged"),
     "archive of a damaged file": (build_archive({"a.vcf": "BEGIN:VCARD"}), "import_damaged"),
+    "archive with a file in a code page": (
+        build_archive({"a.csv": "title\nSand", "b.csv": "title\nÖl".encode("cp1252")}),
+        "import_not_utf8",
+    ),
+    "archive with a project name in a code page": (
+        build_archive({"Buro.csv": TODOIST_FILE}).replace(b"Buro", "Büro".encode("cp850")),
+        "import_name_not_utf8",
+    ),
     "archive that expands": (build_archive({"a.csv": "x" * 21 * 1024**2}), "import_too_large"),
     "too many rows": ("title\n" + "Sand\n" * 50_001, "import_too_many_items"),
     "too many cards": (build_card() * 50_001, "import_too_many_items"),

@@ -82,7 +82,7 @@ def test_a_photo_is_skipped_and_reported():
 
 
 def test_an_undecodable_line_is_reported_and_the_rest_of_the_card_is_kept():
-    batch = parse_file(build_card("FN:Ida", "ORG;QUOTED-PRINTABLE:=C3=28", "TEL:555"))
+    batch = parse_file(build_card("FN:Ida", "ORG;CHARSET=UTF-8;QUOTED-PRINTABLE:=C3=28", "TEL:555"))
 
     assert batch.contacts[0].phones == ["555"]
     assert list_warnings(batch) == [("line_unreadable", "Ida")]

@@ -14,8 +14,16 @@ class EmptyFileError(ImportFileError):
     code = ErrorCode.IMPORT_EMPTY
 
 
-class UndecodableFileError(ImportFileError):
+class BinaryFileError(ImportFileError):
     code = ErrorCode.IMPORT_NOT_TEXT
+
+
+class UndecodableTextError(ImportFileError):
+    code = ErrorCode.IMPORT_NOT_UTF8
+
+
+class UndecodableNameError(UndecodableTextError):
+    code = ErrorCode.IMPORT_NAME_NOT_UTF8
 
 
 class UnsupportedFormatError(ImportFileError):

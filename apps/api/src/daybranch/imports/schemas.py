@@ -32,7 +32,6 @@ class ImportWarningCode(StrEnum):
     SERIES_EXPANDED = auto()
     REMINDERS_SKIPPED = auto()
     CANCELLED_TASK = auto()
-    ENCODING_ASSUMED = auto()
     TIME_ZONE_ASSUMED = auto()
     DATE_DAY_FIRST = auto()
     DATE_MONTH_FIRST = auto()

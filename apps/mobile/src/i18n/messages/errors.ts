@@ -32,7 +32,11 @@ export const errors = defineMessages({
       owner_cannot_leave: "Make someone else the owner before you leave.",
       import_empty: "There are no tasks, events or contacts in it.",
       import_not_text: "It isn't readable text. Choose a CSV, .ics or .vcf file saved as UTF-8.",
-      import_spreadsheet: "It's a workbook. Save it as CSV and choose that file.",
+      import_not_utf8:
+        "It isn't saved as UTF-8, so its letters could be misread. In Excel, save it as “CSV UTF-8”. In another app, choose UTF-8 when you save or export it.",
+      import_name_not_utf8:
+        "A file name in this ZIP isn't UTF-8, so it could be misread. Unpack the ZIP and import its files one by one.",
+      import_spreadsheet: "It's a workbook. Save it as “CSV UTF-8” and choose that file.",
       import_unrecognized:
         "It isn't a calendar (.ics), contact cards (.vcf) or a CSV with a Title column.",
       import_title_column_missing: "It has no Title column. Put that heading above the task names.",
@@ -80,8 +84,12 @@ export const errors = defineMessages({
       import_empty: "Sie enthält keine Aufgaben, Termine oder Kontakte.",
       import_not_text:
         "Sie enthält keinen lesbaren Text. Wähle eine CSV-, .ics- oder .vcf-Datei in UTF-8.",
+      import_not_utf8:
+        "Sie ist nicht als UTF-8 gespeichert, daher könnten Zeichen falsch gelesen werden. Speichere sie in Excel als „CSV UTF-8“. Wähle in anderen Apps beim Speichern oder Exportieren UTF-8.",
+      import_name_not_utf8:
+        "Ein Dateiname in dieser ZIP-Datei ist nicht in UTF-8 und könnte falsch gelesen werden. Entpacke sie und importiere die Dateien einzeln.",
       import_spreadsheet:
-        "Das ist eine Arbeitsmappe. Speichere sie als CSV und wähle diese Datei aus.",
+        "Das ist eine Arbeitsmappe. Speichere sie als „CSV UTF-8“ und wähle diese Datei aus.",
       import_unrecognized:
         "Sie ist weder ein Kalender (.ics) noch eine Kontaktdatei (.vcf) oder eine CSV mit der Spalte Titel.",
       import_title_column_missing:
@@ -131,7 +139,12 @@ export const errors = defineMessages({
       import_empty: "No contiene tareas, eventos ni contactos.",
       import_not_text:
         "No es texto legible. Elige un archivo CSV, .ics o .vcf guardado como UTF-8.",
-      import_spreadsheet: "Es un libro de hojas de cálculo. Guárdalo como CSV y elige ese archivo.",
+      import_not_utf8:
+        "No está guardado como UTF-8 y sus letras podrían leerse mal. En Excel, guárdalo como «CSV UTF-8». En otra app, elige UTF-8 al guardarlo o exportarlo.",
+      import_name_not_utf8:
+        "Un nombre de archivo de este ZIP no está en UTF-8 y podría leerse mal. Descomprímelo e importa sus archivos uno a uno.",
+      import_spreadsheet:
+        "Es un libro de hojas de cálculo. Guárdalo como «CSV UTF-8» y elige ese archivo.",
       import_unrecognized:
         "No es un calendario (.ics), contactos (.vcf) ni un CSV con una columna Título.",
       import_title_column_missing:

@@ -46,7 +46,7 @@ export const importSources = defineMessages({
       step1: "Put one task in each row, in a column headed Title.",
       step2:
         "If you like, add Notes, Due date, Priority, Context and Status. For subtasks, add ID and Parent ID.",
-      step3: "Save it as CSV and choose the file here.",
+      step3: "Save it as “CSV UTF-8” and choose the file here.",
     },
     daybranch: {
       name: "Daybranch",
@@ -102,7 +102,7 @@ export const importSources = defineMessages({
       step1: "Trage pro Zeile eine Aufgabe in eine Spalte namens Titel ein.",
       step2:
         "Ergänze nach Bedarf Notizen, Fällig am, Priorität, Kontext und Status, für Unteraufgaben auch ID und Parent ID.",
-      step3: "Speichere die Tabelle als CSV und wähle die Datei hier aus.",
+      step3: "Speichere die Tabelle als „CSV UTF-8“ und wähle die Datei hier aus.",
     },
     daybranch: {
       name: "Daybranch",
@@ -159,7 +159,7 @@ export const importSources = defineMessages({
       step1: "Escribe una tarea por fila, en una columna llamada Título.",
       step2:
         "Si quieres, añade Notas, Fecha límite, Prioridad, Contexto y Estado. Para subtareas, añade ID y Tarea principal.",
-      step3: "Guárdala como CSV y elige el archivo aquí.",
+      step3: "Guárdala como «CSV UTF-8» y elige el archivo aquí.",
     },
     daybranch: {
       name: "Daybranch",

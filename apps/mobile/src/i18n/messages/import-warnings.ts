@@ -67,10 +67,6 @@ export const importWarnings = defineMessages({
       title: "Cancelled tasks marked done",
       explanation: "Their notes say that they were cancelled.",
     },
-    encoding_assumed: {
-      title: "Check the special characters",
-      explanation: "If this example looks wrong, save the file as UTF-8 and choose it again.",
-    },
     time_zone_assumed: {
       title: "Unknown time zones",
       explanation: "These times are read as local time.",
@@ -165,11 +161,6 @@ export const importWarnings = defineMessages({
       title: "Abgebrochene Aufgaben als erledigt markiert",
       explanation: "In ihren Notizen steht, dass sie abgebrochen wurden.",
     },
-    encoding_assumed: {
-      title: "Prüfe die Sonderzeichen",
-      explanation:
-        "Sieht dieses Beispiel falsch aus, speichere die Datei als UTF-8 und wähle sie erneut aus.",
-    },
     time_zone_assumed: {
       title: "Unbekannte Zeitzonen",
       explanation: "Diese Uhrzeiten werden als Ortszeit gelesen.",
@@ -257,10 +248,6 @@ export const importWarnings = defineMessages({
     cancelled_task: {
       title: "Tareas canceladas marcadas como hechas",
       explanation: "Sus notas indican que se cancelaron.",
-    },
-    encoding_assumed: {
-      title: "Revisa los caracteres especiales",
-      explanation: "Si este ejemplo se ve mal, guarda el archivo como UTF-8 y vuelve a elegirlo.",
     },
     time_zone_assumed: {
       title: "Zonas horarias desconocidas",

@@ -1,35 +1,28 @@
-import math
+"""Turns an upload into text. Bytes do not tell code pages apart, so none is guessed."""
+
+import codecs
 import re
 import unicodedata
 
-import charset_normalizer
+from daybranch.imports.errors import BinaryFileError, UndecodableTextError
 
-from daybranch.imports.errors import UndecodableFileError
-from daybranch.imports.parsers.batch import ImportBatch
-from daybranch.imports.parsers.keywords import index_by_keyword
-from daybranch.imports.schemas import ImportWarningCode
-
-# Excel and Outlook save in the code page of the user's language. The bytes alone do not tell
-# Spanish in Windows-1252 from Polish in Windows-1250.
-_DEFAULT_CODE_PAGE = "cp1252"
-_CODE_PAGES_BY_LANGUAGE = index_by_keyword(
-    {
-        "cp1250": "bs, cs, hr, hu, pl, ro, sk, sl, sq",
-        "cp1251": "be, bg, mk, ru, uk",
-        "cp1253": "el",
-        "cp1254": "tr",
-        "cp1255": "he",
-        "cp1256": "ar, fa, ur",
-        "cp1257": "et, lt, lv",
-        "cp932": "ja",
-        "cp949": "ko",
-    }
+# UTF-32 comes first, because its little-endian mark starts with that of UTF-16.
+_ENCODINGS_BY_MARK = {
+    codecs.BOM_UTF32_LE: "utf-32",
+    codecs.BOM_UTF32_BE: "utf-32",
+    codecs.BOM_UTF16_LE: "utf-16",
+    codecs.BOM_UTF16_BE: "utf-16",
+}
+# With its folded lines. The vCard parser applies the CHARSET of a quoted-printable value.
+_LINE_WITH_CHARSET = re.compile(
+    rb'^(?![^:\n]*QUOTED-PRINTABLE)[^:\n]*;CHARSET="?([\w-]+).*(?:\n[ \t].*)*',
+    re.MULTILINE | re.IGNORECASE,
 )
-# The library scores real text under 0.1, and Cyrillic that is read as Latin up to 2.
-_MAX_CHAOS = 0.5
+_HEAD_BYTES = 1024
+"""Several NULs within these first bytes are no stray characters."""
+_ISO_2022_ESCAPE = b"\x1b$"
 _LINE_BREAK = re.compile(r"\r\r?\n|\r")
 _CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufeff]")
-_NON_ASCII_WORD = re.compile(r"\w{0,20}[^\x00-\x7f]\w{0,20}")
 
 
 def normalize_text(text: str) -> str:
@@ -37,17 +30,23 @@ def normalize_text(text: str) -> str:
     return unicodedata.normalize("NFC", _CONTROL_CHARACTER.sub("", _LINE_BREAK.sub("\n", text)))
 
 
-def decode_file(content: bytes, file_name: str, batch: ImportBatch) -> str:
-    code_page = _CODE_PAGES_BY_LANGUAGE.get(batch.options.language, _DEFAULT_CODE_PAGE)
-    encodings = ["utf_8", "utf_16", "utf_32", code_page]
-    matches = charset_normalizer.from_bytes(
-        content, cp_isolation=encodings, threshold=math.inf, preemptive_behaviour=False
-    )
-    # `best` would rank a code page above valid UTF-8 in a short file.
-    match = min(matches, key=lambda match: encodings.index(match.encoding), default=None)
-    if match is None or (match.encoding == code_page and match.chaos > _MAX_CHAOS):
-        raise UndecodableFileError(f"the file is not text in one of {', '.join(encodings)}")
-    text = normalize_text(str(match))
-    if match.encoding == code_page and (example := _NON_ASCII_WORD.search(text)):
-        batch.warnings.add(ImportWarningCode.ENCODING_ASSUMED, file_name, example.group())
-    return text
+def decode_file(content: bytes) -> str:
+    """Reads `content` as UTF-8, except where a byte order mark or a CHARSET says otherwise."""
+    encodings = (name for mark, name in _ENCODINGS_BY_MARK.items() if content.startswith(mark))
+    encoding = next(encodings, None)
+    if encoding is None and content[:_HEAD_BYTES].rstrip(b"\x00").count(b"\x00") > 1:
+        raise BinaryFileError("the file is binary, or UTF-16 without a byte order mark")
+    try:
+        text = content.decode(encoding) if encoding else _apply_charsets(content).decode()
+    except (UnicodeError, LookupError) as error:
+        raise UndecodableTextError(f"the file must be saved as UTF-8: {error}") from error
+    return normalize_text(text)
+
+
+def _apply_charsets(content: bytes) -> bytes:
+    """Converts each line with a CHARSET parameter to UTF-8."""
+    # An editor that saves a vCard as UTF-8 leaves its former CHARSET parameters in place.
+    is_utf8 = content.decode(errors="ignore").encode() == content
+    if is_utf8 and _ISO_2022_ESCAPE not in content:
+        return content
+    return _LINE_WITH_CHARSET.sub(lambda line: line[0].decode(line[1].decode()).encode(), content)

@@ -2,7 +2,12 @@
 
 import re
 
-from daybranch.imports.errors import EmptyFileError, ImportFileError
+from daybranch.imports.errors import (
+    EmptyFileError,
+    ImportFileError,
+    UndecodableNameError,
+    UndecodableTextError,
+)
 from daybranch.imports.parsers import task_csv, ticktick, todoist
 from daybranch.imports.parsers.archive import is_archive, read_archive_members
 from daybranch.imports.parsers.batch import ImportBatch, ParseOptions
@@ -46,6 +51,9 @@ def _parse_archive(content: bytes, batch: ImportBatch) -> None:
     for member_name, member_content in read_archive_members(content, batch.warnings):
         try:
             _parse_text_file(member_content, member_name, batch)
+        except UndecodableTextError:
+            # The warning about a skipped file would not tell the user how to save it.
+            raise
         except ImportFileError as error:
             errors.append(error)
             batch.warnings.add(ImportWarningCode.FILE_SKIPPED, member_name)
@@ -54,7 +62,7 @@ def _parse_archive(content: bytes, batch: ImportBatch) -> None:
 
 
 def _parse_text_file(content: bytes, file_name: str, batch: ImportBatch) -> ImportFormat:
-    text = _CODE_FENCE.sub(r"\1", decode_file(content, file_name, batch))
+    text = _CODE_FENCE.sub(r"\1", decode_file(content))
     if not text.strip():
         raise EmptyFileError("the file is empty")
 
@@ -73,6 +81,8 @@ def _parse_text_file(content: bytes, file_name: str, batch: ImportBatch) -> Impo
         ticktick.parse_ticktick_rows(rows, batch)
         return ImportFormat.TICKTICK
     if layout is todoist.LAYOUT:
+        if "\N{REPLACEMENT CHARACTER}" in file_name:
+            raise UndecodableNameError(f"the project name {file_name!r} is not UTF-8")
         todoist.parse_todoist_rows(rows, normalize_text(file_name), batch)
         return ImportFormat.TODOIST
     task_csv.parse_task_rows(rows, batch)

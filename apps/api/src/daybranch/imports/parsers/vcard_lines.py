@@ -11,7 +11,7 @@ from typing import Any
 from vobject.base import ContentLine, ParseError, getLogicalLines, parseLine
 from vobject.icalendar import stringToTextValues
 
-from daybranch.imports.errors import MalformedFileError
+from daybranch.imports.errors import MalformedFileError, UndecodableTextError
 from daybranch.imports.parsers.decoding import normalize_text
 
 # Gmail and Apple also escape the colon.
@@ -73,7 +73,13 @@ def _parse_line(text: str) -> CardLine:
     # The library recognizes QUOTED-PRINTABLE only in upper case. Its type stub wrongly
     # declares the parameters as a dict.
     upper_parameters: Any = [[part.upper() for part in parameter] for parameter in parameters]
-    line = ContentLine(name, upper_parameters, value, group)
+    try:
+        line = ContentLine(name, upper_parameters, value, group)
+    except UnicodeDecodeError as error:
+        # A value that is invalid in the charset that it names is a damaged line.
+        if any(parameter[0] == "CHARSET" for parameter in upper_parameters):
+            raise
+        raise UndecodableTextError(f"{name} is not UTF-8 and has no CHARSET") from error
     types = ",".join([*line.params.get("TYPE", []), *line.singletonparams]).lower().split(",")
     encodings = {*line.params.get("ENCODING", []), *line.singletonparams}
     return CardLine(
