@@ -23,6 +23,19 @@ test("an offline upload waits, survives a restart and resumes", async ({ page, c
   expect(await downloadVersion(page, 1)).toEqual({ name: "Notes.pdf", text: "written offline" });
 });
 
+test("a downloaded version opens offline after a reload", async ({ page, user, openDevice }) => {
+  await createFile(page, "Brief.pdf", "read on the train");
+  const otherPage = await openDevice(user, "/files");
+  await getFileRow(otherPage, "Brief.pdf").tap();
+  await downloadVersion(otherPage, 1);
+
+  await otherPage.reload();
+  await expect(otherPage.getByText("On this device")).toBeVisible();
+  await otherPage.context().setOffline(true);
+
+  expect(await downloadVersion(otherPage, 1)).toMatchObject({ text: "read on the train" });
+});
+
 test("deleting an old version keeps the current one", async ({ page, user }) => {
   await createFile(page, "F.pdf", "first draft");
   await pickFile(page, "New version", "F.pdf", "second draft");

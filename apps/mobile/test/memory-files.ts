@@ -13,6 +13,12 @@ export class MemoryFileStorage implements FileStorage {
     return this.urisByPath.get(path) ?? null;
   }
 
+  async listFileNames(directoryPath: string) {
+    return [...this.urisByPath.keys()]
+      .filter((path) => path.startsWith(`${directoryPath}/`))
+      .map((path) => path.slice(directoryPath.length + 1));
+  }
+
   async removeFile(path: string) {
     this.urisByPath.delete(path);
   }

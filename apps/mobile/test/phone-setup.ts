@@ -7,6 +7,8 @@ import SQLiteStorage from "expo-sqlite/kv-store";
 import { Dimensions, View } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
+import { fileStorage } from "@/lib/storage/file-storage";
+
 import { NOW_MS } from "./builders";
 import { notificationCenter } from "./notification-center";
 
@@ -63,6 +65,7 @@ beforeEach(async () => {
   notificationCenter.resetState();
   await AsyncStorage.clear();
   await SQLiteStorage.clear();
+  await fileStorage.removeDirectory("downloads");
 });
 
 // Expires state that outlives the screen, such as a completion that can still be undone.

@@ -7,6 +7,7 @@ import type { CacheStorage, FileStorage, KeyValueStorage } from "@/lib/storage/t
 import { yieldToPaint } from "@/lib/yield-to-paint";
 
 import type { AuthSession } from "./auth/auth-session";
+import { DownloadStore } from "./downloads/download-store";
 import { FileClient } from "./file-client";
 import { RealtimeConnection } from "./realtime/realtime-connection";
 import { getUserKeyPrefix, listKeys } from "./storage-keys";
@@ -40,6 +41,7 @@ export type Account = {
   realtime: RealtimeConnection;
   uploadQueue: UploadQueue;
   uploader: Uploader;
+  downloads: DownloadStore;
   /** Queues the changes of `action` and starts a sync. Throws if the device cannot store them. */
   commitAction: (action: Action) => Promise<RowChange[]>;
   /** Stops syncing and keeps the stored data. */
@@ -80,7 +82,13 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     UploadQueue.open(uploadStorage, device.createId),
   ]);
   const engine = new SyncEngine(store, api);
-  const uploader = new Uploader({ queue: uploadQueue, store, engine, fileClient });
+  const downloads = new DownloadStore({
+    userId,
+    fileStorage: device.fileStorage,
+    fileClient,
+    store,
+  });
+  const uploader = new Uploader({ queue: uploadQueue, store, engine, fileClient, downloads });
   const realtime = new RealtimeConnection({
     server,
     token,
@@ -99,6 +107,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     realtime,
     uploadQueue,
     uploader,
+    downloads,
     commitAction: async (action) => {
       const changes = await store.commitAction(action);
       void yieldToPaint().then(() => engine.requestSync());
@@ -114,6 +123,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
       const keys = await listKeys(keyValueStorage, getUserKeyPrefix(userId));
       await Promise.all(keys.map((key) => keyValueStorage.removeItem(key)));
       await uploadStorage.removeAllContent();
+      await downloads.removeAllVersions();
       await device.fileStorage.removeTemporaryFiles();
     },
   };

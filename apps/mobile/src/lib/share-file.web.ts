@@ -11,6 +11,12 @@ export async function shareFile(uri: string, fileName: string, mimeType: string)
   setTimeout(() => URL.revokeObjectURL(uri), OBJECT_URL_LIFETIME_MS);
 }
 
+/** Leaves `uri` valid, because a preview or an upload may still use it. */
+export async function shareCopy(uri: string, fileName: string, mimeType: string): Promise<void> {
+  const response = await fetch(uri);
+  await shareFile(URL.createObjectURL(await response.blob()), fileName, mimeType);
+}
+
 export async function shareText(text: string, fileName: string, mimeType: string): Promise<void> {
   await shareFile(URL.createObjectURL(new Blob([text], { type: mimeType })), fileName, mimeType);
 }

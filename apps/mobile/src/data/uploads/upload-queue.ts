@@ -46,8 +46,9 @@ export class UploadQueue {
     return this.writeStorage(() => this.storage.updateUpload(upload.id, { fileId, failure: null }));
   }
 
-  removeUpload(uploadId: string): Promise<void> {
-    return this.writeStorage(() => this.storage.removeUpload(uploadId));
+  /** `moveContent` may take the upload's file before it is removed. */
+  removeUpload(uploadId: string, moveContent?: () => Promise<void>): Promise<void> {
+    return this.writeStorage(() => this.storage.removeUpload(uploadId, moveContent));
   }
 
   /** Resolves to null if the bytes of `upload` are no longer on this device. */

@@ -59,8 +59,9 @@ export class UploadStorage {
     return this.files.getFileUri(this.getPath(uploadId));
   }
 
-  async removeUpload(uploadId: string): Promise<void> {
+  async removeUpload(uploadId: string, moveContent?: () => Promise<void>): Promise<void> {
     await this.records.removeItem(this.keyPrefix + uploadId);
+    await moveContent?.();
     await this.files.removeFile(this.getPath(uploadId));
   }
 

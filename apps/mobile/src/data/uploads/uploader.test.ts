@@ -42,13 +42,13 @@ function waitForAbort({ signal }: UploadRequest) {
   return new Promise<never>((_, reject) => signal!.addEventListener("abort", reject));
 }
 
-test("an accepted upload leaves nothing on the device", async () => {
-  const { account, device } = await setUpAccount();
+test("an accepted upload leaves the queue with its content", async () => {
+  const { account } = await setUpAccount();
 
-  await addUpload(account);
+  const upload = await addUpload(account);
 
   expect(account.uploadQueue.uploads).toEqual([]);
-  expect(device.fileStorage.urisByPath.size).toBe(0);
+  expect(await account.uploadQueue.getContent(upload)).toBeNull();
 });
 
 test("an upload waits while the device is offline", async () => {

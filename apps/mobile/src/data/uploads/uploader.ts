@@ -2,10 +2,12 @@ import { debounce } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import { ApiError } from "@/api/errors";
+import type { DownloadStore } from "@/data/downloads/download-store";
 import type { FileClient } from "@/data/file-client";
 import { RetryTimer } from "@/data/retry-timer";
 import type { LocalStore } from "@/data/store/local-store";
 import type { SyncEngine } from "@/data/sync/sync-engine";
+import type { FileVersion } from "@/domain/rows";
 import type { LocalFile, TransferProgress } from "@/lib/files/types";
 import { MS_PER_MINUTE } from "@/lib/time";
 
@@ -29,6 +31,7 @@ type UploaderOptions = {
   store: LocalStore;
   engine: SyncEngine;
   fileClient: FileClient;
+  downloads: DownloadStore;
 };
 
 /**
@@ -116,7 +119,7 @@ export class Uploader {
   }
 
   private async sendUpload(upload: PendingUpload): Promise<void> {
-    const { queue, engine } = this.options;
+    const { queue, engine, downloads } = this.options;
     const abortController = new AbortController();
     this.abortController = abortController;
     this.publishProgress(upload, 0);
@@ -126,17 +129,17 @@ export class Uploader {
       await queue.markFailed(upload.id, "content_missing");
       return;
     }
-    await this.postFile(upload, file, abortController);
+    const version = await this.postFile(upload, file, abortController);
     // The pulled rows take the place of the upload on screen.
     await engine.requestSync();
-    await queue.removeUpload(upload.id);
+    await queue.removeUpload(upload.id, () => downloads.storeVersion(version.id, file.uri));
   }
 
   private async postFile(
     upload: PendingUpload,
     file: LocalFile,
     abortController: AbortController,
-  ): Promise<void> {
+  ): Promise<FileVersion> {
     const { fileClient, store } = this.options;
     const { id, fileId, taskId, name } = upload;
     // If the task was discarded before it reached the server, the file is kept without a link.
@@ -144,7 +147,7 @@ export class Uploader {
     const restartStallTimer = debounce(() => abortController.abort(), STALL_TIMEOUT_MS);
     restartStallTimer();
     try {
-      await fileClient.upload(`/files/${fileId}/versions`, file, {
+      return await fileClient.upload<FileVersion>(`/files/${fileId}/versions`, file, {
         fields: { uploadId: id, name, ...(hasTask && { taskId }) },
         signal: abortController.signal,
         onProgress: ({ transferredBytes }) => {

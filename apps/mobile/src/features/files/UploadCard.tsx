@@ -14,6 +14,7 @@ import type { PendingUpload, UploadFailure } from "@/data/uploads/pending-upload
 import { useFormatters, useTranslate } from "@/i18n";
 import { sizes, spacing } from "@/theme";
 
+import { OpenUploadButton } from "./OpenUploadButton";
 import { useDescribeUploadFailure } from "./use-describe-upload-failure";
 
 /** An upload in any of its states: waiting, being sent, or failed. */
@@ -47,6 +48,7 @@ export function UploadCard({ upload }: { upload: PendingUpload }): ReactElement 
           {translate("uploads.waiting", { size: formatBytes(sizeBytes) })}
         </Text>
       </View>
+      <OpenUploadButton upload={upload} />
       <IconButton
         icon="close"
         size={sizes.iconMedium}
@@ -101,6 +103,7 @@ function FailedUploadCard({ upload, failure }: FailedUploadCardProps): ReactElem
             label={translate("common.retry")}
             onPress={handleRetry}
           />
+          <OpenUploadButton upload={upload} />
           <Button
             size="small"
             variant="plain"

@@ -1,17 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 
-import { useFileClient } from "@/data/use-file-client";
-import type { TransferProgress } from "@/lib/files/types";
-import { shareFile } from "@/lib/share-file";
+import type { TransferControls, TransferProgress } from "@/lib/files/types";
 
 type DownloadSource = {
-  /** An API route. */
-  path: string;
-  fileName: string;
-  mimeType: string;
-  /** Runs before the request, as part of the download. */
-  prepare?: () => Promise<void>;
+  getUri: (controls: TransferControls) => Promise<string>;
+  shareUri: (uri: string) => Promise<void>;
 };
 
 export type Download = {
@@ -25,16 +19,15 @@ export type Download = {
 
 /** Downloads one file at a time and hands it to the share sheet. */
 export function useDownload(onError?: (error: Error) => void): Download {
-  const fileClient = useFileClient();
   const [progress, setProgress] = useState<TransferProgress | null>(null);
   const abortControllerRef = useRef<AbortController | null>(null);
 
   const download = useMutation({
-    mutationFn: async (request: DownloadSource & { signal: AbortSignal }) => {
-      const { path, fileName, mimeType, prepare, signal } = request;
-      await prepare?.();
-      const uri = await fileClient.download(path, fileName, { signal, onProgress: setProgress });
-      await shareFile(uri, fileName, mimeType);
+    mutationFn: async ({ getUri, shareUri, signal }: DownloadSource & { signal: AbortSignal }) => {
+      const uri = await getUri({ signal, onProgress: setProgress });
+      if (!signal.aborted) {
+        await shareUri(uri);
+      }
     },
   });
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { device } from "@/data/device";
@@ -46,14 +46,14 @@ describe.each([
     }
   }
 
+  async function findInput() {
+    return (await screen.findAllByLabelText(label)).find(({ type }) => type === "TextInput");
+  }
+
   async function renderWithTypedText() {
     const app = await renderApp({ route, tasks: [TASK] });
     await openInput(app);
-    const labelledElements = await screen.findAllByLabelText(label);
-    fireEvent.changeText(
-      labelledElements.find(({ type }) => type === "TextInput"),
-      "Unsaved",
-    );
+    fireEvent.changeText(await findInput(), "Unsaved");
     return app;
   }
 
@@ -64,7 +64,10 @@ describe.each([
     await signIn(app);
     await openInput(app);
 
-    expect(await screen.findByDisplayValue("Unsaved")).toBeOnTheScreen();
+    expect(app.getPathname()).toBe(route);
+    const input = await findInput();
+    // Quick add passes its highlighted text as children.
+    expect(input.props.value ?? within(input).getByText("Unsaved").props.children).toBe("Unsaved");
   });
 });
 

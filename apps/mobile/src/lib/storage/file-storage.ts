@@ -24,6 +24,10 @@ export const fileStorage: FileStorage = {
     const file = new File(Paths.document, path);
     return file.exists ? file.uri : null;
   },
+  listFileNames: async (directoryPath) => {
+    const directory = new Directory(Paths.document, directoryPath);
+    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
   removeFile: async (path) => removeEntry(new File(Paths.document, path)),
   removeDirectory: async (path) => removeEntry(new Directory(Paths.document, path)),
   removeTemporaryFiles: async () => removeEntry(getTransferCache()),

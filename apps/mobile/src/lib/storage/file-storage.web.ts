@@ -18,6 +18,12 @@ async function removeFile(path: string): Promise<void> {
   await del(path);
 }
 
+async function listFileNames(directoryPath: string): Promise<string[]> {
+  const prefix = `${directoryPath}/`;
+  const paths = (await keys<string>()).filter((path) => path.startsWith(prefix));
+  return paths.map((path) => path.slice(prefix.length));
+}
+
 /** IndexedDB, because the object URL of a picked file ends with the page. */
 export const fileStorage: FileStorage = {
   storeFile: async (path, sourceUri) => {
@@ -30,15 +36,15 @@ export const fileStorage: FileStorage = {
     if (!blob) {
       return null;
     }
-    revokeObjectUrl(path);
-    const objectUrl = URL.createObjectURL(blob);
+    const objectUrl = objectUrlsByPath.get(path) ?? URL.createObjectURL(blob);
     objectUrlsByPath.set(path, objectUrl);
     return objectUrl;
   },
+  listFileNames,
   removeFile,
   removeDirectory: async (directoryPath) => {
-    const paths = (await keys<string>()).filter((path) => path.startsWith(`${directoryPath}/`));
-    await Promise.all(paths.map(removeFile));
+    const names = await listFileNames(directoryPath);
+    await Promise.all(names.map((name) => removeFile(`${directoryPath}/${name}`)));
   },
   removeTemporaryFiles: async () => [...objectUrlsByPath.keys()].forEach(revokeObjectUrl),
 };

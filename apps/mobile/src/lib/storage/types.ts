@@ -27,6 +27,7 @@ export type FileStorage = {
   storeFile: (path: string, sourceUri: string) => Promise<void>;
   /** Resolves to null if there is no file at `path`. */
   getFileUri: (path: string) => Promise<string | null>;
+  listFileNames: (directoryPath: string) => Promise<string[]>;
   removeFile: (path: string) => Promise<void>;
   removeDirectory: (path: string) => Promise<void>;
   /** Removes the copies that transfers have left on the device. */

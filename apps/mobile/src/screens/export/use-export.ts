@@ -1,6 +1,8 @@
 import { useToday } from "@/data/clock";
 import { useSyncControls } from "@/data/sync/hooks";
+import { useFileClient } from "@/data/use-file-client";
 import { type Download, useDownload } from "@/features/files/use-download";
+import { shareFile } from "@/lib/share-file";
 
 type AccountExport = Pick<Download, "isRunning" | "progress" | "error"> & {
   startExport: () => void;
@@ -10,12 +12,19 @@ type AccountExport = Pick<Download, "isRunning" | "progress" | "error"> & {
 /** Downloads the account's archive and hands it to the share sheet. */
 export function useExport(): AccountExport {
   const { syncNow } = useSyncControls();
+  const fileClient = useFileClient();
   const fileName = `daybranch-${useToday()}.zip`;
   const { startDownload, cancelDownload, ...downloadState } = useDownload();
 
   function startExport(): void {
-    // The server builds the archive, so it needs the changes that are still queued.
-    startDownload({ path: "/export", fileName, mimeType: "application/zip", prepare: syncNow });
+    startDownload({
+      getUri: async (controls) => {
+        // The server builds the archive, so it needs the changes that are still queued.
+        await syncNow();
+        return fileClient.download("/export", fileName, controls);
+      },
+      shareUri: (uri) => shareFile(uri, fileName, "application/zip"),
+    });
   }
 
   return { ...downloadState, startExport, cancelExport: cancelDownload };

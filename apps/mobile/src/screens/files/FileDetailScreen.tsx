@@ -1,11 +1,14 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
+import { ConnectionError } from "@/api/errors";
 import { TransferProgressCard } from "@/components/files/TransferProgressCard";
 import { MissingRowScreen } from "@/components/forms/MissingRowScreen";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { useToast } from "@/components/ui/use-toast";
+import { useAccount } from "@/data/account-context";
+import { useStoredVersionIds } from "@/data/downloads/hooks";
 import { useCurrentUser, useTable, useTableSelector } from "@/data/store/hooks";
 import { usePullToRefresh } from "@/data/sync/hooks";
 import { usePendingUploads } from "@/data/uploads/hooks";
@@ -16,12 +19,12 @@ import { useDescribeError } from "@/features/errors/use-describe-error";
 import { UploadList } from "@/features/files/UploadList";
 import { useDownload } from "@/features/files/use-download";
 import { useTranslate } from "@/i18n";
+import { shareCopy } from "@/lib/share-file";
 import { spacing } from "@/theme";
 
 import { FileHeader } from "./FileHeader";
 import { FileMenu } from "./FileMenu";
 import { LinkedTasks } from "./LinkedTasks";
-import { getVersionPath } from "./version-path";
 import { VersionListItem } from "./VersionListItem";
 
 export function FileDetailScreen({ fileId }: { fileId: string }): ReactElement {
@@ -47,13 +50,20 @@ function FileDetail({ file, isOwner }: { file: StoredFile; isOwner: boolean }): 
   const pullToRefresh = usePullToRefresh();
   const versions = listVersions(useTable("fileVersions"), file.id);
   const uploads = usePendingUploads().filter((upload) => upload.fileId === file.id);
-  const { isRunning, progress, startDownload, cancelDownload } = useDownload((error) =>
-    showToast({ message: describeError(error) }),
-  );
+  const { downloads } = useAccount();
+  const storedVersionIds = useStoredVersionIds();
+  const [requestedVersionId, setRequestedVersionId] = useState("");
+  const { isRunning, progress, startDownload, cancelDownload } = useDownload((error) => {
+    const isOffline = error instanceof ConnectionError;
+    showToast({ message: isOffline ? translate("files.version.notStored") : describeError(error) });
+  });
 
   function downloadVersion(version: FileVersion): void {
-    const { mimeType } = version;
-    startDownload({ path: getVersionPath(version), fileName: file.name, mimeType });
+    setRequestedVersionId(version.id);
+    startDownload({
+      getUri: (controls) => downloads.getVersionUri(version, controls),
+      shareUri: (uri) => shareCopy(uri, file.name, version.mimeType),
+    });
   }
 
   return (
@@ -65,13 +75,14 @@ function FileDetail({ file, isOwner }: { file: StoredFile; isOwner: boolean }): 
           version={item}
           isCurrent={item.version === file.currentVersion}
           isOwner={isOwner}
+          isStored={storedVersionIds.includes(item.id)}
           onDownload={() => downloadVersion(item)}
         />
       )}
       ListHeaderComponent={
         <>
           <FileHeader file={file} versions={versions} isOwner={isOwner} onOpen={downloadVersion}>
-            {isRunning && (
+            {isRunning && !storedVersionIds.includes(requestedVersionId) && (
               <TransferProgressCard
                 title={translate("files.downloading")}
                 progress={progress}

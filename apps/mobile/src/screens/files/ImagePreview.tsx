@@ -4,13 +4,10 @@ import { ActivityIndicator, Image, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
-import { useFileClient } from "@/data/use-file-client";
+import { useAccount } from "@/data/account-context";
 import type { FileVersion } from "@/domain/rows";
 import { useTranslate } from "@/i18n";
-import { MS_PER_HOUR } from "@/lib/time";
 import { createThemedStyles, radius, spacing, useTheme } from "@/theme";
-
-import { getVersionPath } from "./version-path";
 
 /** SVG is excluded: opened from its object URL, it could run scripts in the web app's origin. */
 const PREVIEW_MIME_TYPE_PATTERN = /^image\/(jpeg|png|gif|webp|avif|heic|heif|bmp)$/;
@@ -29,14 +26,13 @@ export function ImagePreview({ version, fileName }: ImagePreviewProps): ReactEle
   const translate = useTranslate();
   const { colors } = useTheme();
   const styles = useStyles();
-  const fileClient = useFileClient();
+  const { downloads } = useAccount();
   const [isUndecodable, setIsUndecodable] = useState(false);
   const preview = useQuery({
     queryKey: ["preview", version.id],
-    queryFn: () => fileClient.download(getVersionPath(version), fileName),
-    staleTime: Infinity,
-    // A finite `gcTime` also keeps this temporary URI out of the persisted cache.
-    gcTime: MS_PER_HOUR,
+    queryFn: () => downloads.getVersionUri(version),
+    // The URI does not outlive the stored file, and must stay out of the persisted cache.
+    gcTime: 0,
   });
   if (isUndecodable) {
     return null;

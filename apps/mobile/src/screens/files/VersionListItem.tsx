@@ -1,11 +1,13 @@
+import { compact } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 
 import { Badge } from "@/components/ui/Badge";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
-import { MenuSheet } from "@/components/ui/MenuSheet";
+import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
 import { Text } from "@/components/ui/Text";
 import { TintedCircle } from "@/components/ui/TintedCircle";
+import { useAccount } from "@/data/account-context";
 import { useToday } from "@/data/clock";
 import type { FileVersion } from "@/domain/rows";
 import { useFormatters, useTranslate } from "@/i18n";
@@ -17,6 +19,8 @@ type VersionListItemProps = {
   version: FileVersion;
   isCurrent: boolean;
   isOwner: boolean;
+  /** Whether the version opens without a connection. */
+  isStored: boolean;
   onDownload: () => void;
 };
 
@@ -24,17 +28,25 @@ export function VersionListItem({
   version,
   isCurrent,
   isOwner,
+  isStored,
   onDownload,
 }: VersionListItemProps): ReactElement {
   const translate = useTranslate();
   const { formatBytes, formatRelativeDateTime } = useFormatters();
   const today = useToday();
   const deleteVersion = useDeleteVersion();
+  const { downloads } = useAccount();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const parameters = { version: version.version };
   const title = translate("files.version.title", parameters);
   const uploadTime = formatRelativeDateTime(Date.parse(version.uploadedAt), today);
   const color = isCurrent ? "primary" : "textSecondary";
+  const details = [
+    uploadTime,
+    formatBytes(version.sizeBytes),
+    isStored && translate("files.version.stored"),
+  ];
+  const canDelete = isOwner && !isCurrent;
 
   return (
     <>
@@ -52,7 +64,7 @@ export function VersionListItem({
           </TintedCircle>
         }
         title={title}
-        subtitle={`${uploadTime} · ${formatBytes(version.sizeBytes)}`}
+        subtitle={compact(details).join(" · ")}
         accessory={isCurrent && <Badge label={translate("files.version.current")} />}
         trailing={
           <IconButton
@@ -63,21 +75,26 @@ export function VersionListItem({
             onPress={onDownload}
           />
         }
-        onPress={isOwner && !isCurrent ? () => setIsMenuOpen(true) : undefined}
+        onPress={canDelete || isStored ? () => setIsMenuOpen(true) : undefined}
       />
       <MenuSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         title={title}
-        items={[
+        items={compact<MenuItem | false>([
           { label: translate("files.download"), icon: "download-outline", onPress: onDownload },
-          {
+          isStored && {
+            label: translate("files.version.removeStored"),
+            icon: "remove-circle-outline",
+            onPress: () => downloads.removeVersion(version.id),
+          },
+          canDelete && {
             label: translate("files.version.delete"),
             icon: "trash-outline",
             isDestructive: true,
             onPress: () => deleteVersion(version),
           },
-        ]}
+        ])}
       />
     </>
   );

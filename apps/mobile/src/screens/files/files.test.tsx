@@ -67,6 +67,30 @@ test("sign-out removes downloaded files from the device", async () => {
   expect(downloadedFile.exists).toBe(false);
 });
 
+test("a version that was opened once opens again without a connection", async () => {
+  const { user } = await renderApp({ route: "/file/file-1", ...PROPOSAL_ROWS });
+  await user.press(await screen.findByRole("button", { name: "Open" }));
+  await screen.findByText(/On this device/);
+  jest.spyOn(File, "downloadFileAsync").mockRejectedValue(new Error("Network request failed"));
+  jest.mocked(shareAsync).mockClear();
+
+  await user.press(screen.getByRole("button", { name: "Open" }));
+  await advanceTime(0);
+
+  expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toMatch(/\/Proposal\.pdf$/);
+});
+
+test("a file that waits to upload can be opened", async () => {
+  const { user, setOnline } = await renderApp({ route: "/files" });
+  await setOnline(false);
+  await pickFile(user, "Upload a file", { name: "Plan.pdf" });
+
+  await user.press(await screen.findByRole("button", { name: "Open" }));
+  await advanceTime(0);
+
+  expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toMatch(/\/Plan\.pdf$/);
+});
+
 test("an oversized file is refused with its limit before it is sent", async () => {
   const upload = mockUploadResponse({});
   const { user } = await renderApp({ route: "/files" });

@@ -1,0 +1,87 @@
+import { Mutex } from "async-mutex";
+import { noop } from "es-toolkit";
+import { createStore } from "zustand/vanilla";
+
+import type { FileClient } from "@/data/file-client";
+import type { LocalStore } from "@/data/store/local-store";
+import type { FileVersion } from "@/domain/rows";
+import type { TransferControls } from "@/lib/files/types";
+import type { FileStorage } from "@/lib/storage/types";
+
+type DownloadStoreOptions = {
+  userId: string;
+  fileStorage: FileStorage;
+  fileClient: FileClient;
+  store: LocalStore;
+};
+
+/** Keeps the bytes of each version that was opened or uploaded, while the user can see it. */
+export class DownloadStore {
+  readonly state = createStore<{ versionIds: string[] }>(() => ({ versionIds: [] }));
+  private readonly mutex = new Mutex();
+  private readonly directoryPath: string;
+  private isRemoved = false;
+
+  constructor(private readonly options: DownloadStoreOptions) {
+    this.directoryPath = `downloads/${options.userId}`;
+    options.store.state.subscribe(({ tables }, previousState) => {
+      if (tables.fileVersions !== previousState.tables.fileVersions) {
+        this.removeInvisibleVersions().catch(noop);
+      }
+    });
+  }
+
+  /** Returns a local URI. Throws as `FileClient` does if the version has to be downloaded. */
+  async getVersionUri(version: FileVersion, controls?: TransferControls): Promise<string> {
+    const { fileStorage, fileClient } = this.options;
+    const storedUri = await fileStorage.getFileUri(this.getPath(version.id));
+    if (storedUri) {
+      return storedUri;
+    }
+    const route = `/files/${version.fileId}/versions/${version.version}`;
+    const temporaryUri = await fileClient.download(route, version.id, controls);
+    await this.storeVersion(version.id, temporaryUri);
+    return (await fileStorage.getFileUri(this.getPath(version.id))) ?? temporaryUri;
+  }
+
+  /** Takes over the file at `sourceUri`. A failure leaves it there: the server has the version. */
+  storeVersion(versionId: string, sourceUri: string): Promise<void> {
+    return this.writeStorage(async () => {
+      if (!this.isRemoved) {
+        await this.options.fileStorage.storeFile(this.getPath(versionId), sourceUri);
+      }
+    }).catch(noop);
+  }
+
+  removeVersion(versionId: string): Promise<void> {
+    return this.writeStorage(() => this.options.fileStorage.removeFile(this.getPath(versionId)));
+  }
+
+  /** Also refuses later versions, since a download can end after sign-out. */
+  removeAllVersions(): Promise<void> {
+    this.isRemoved = true;
+    return this.writeStorage(() => this.options.fileStorage.removeDirectory(this.directoryPath));
+  }
+
+  async reloadVersionIds(): Promise<void> {
+    const versionIds = await this.options.fileStorage.listFileNames(this.directoryPath);
+    this.state.setState({ versionIds });
+  }
+
+  private async removeInvisibleVersions(): Promise<void> {
+    await this.reloadVersionIds();
+    for (const versionId of this.state.getState().versionIds) {
+      if (!this.options.store.state.getState().tables.fileVersions.has(versionId)) {
+        await this.removeVersion(versionId);
+      }
+    }
+  }
+
+  private writeStorage(write: () => Promise<void>): Promise<void> {
+    return this.mutex.runExclusive(() => write().then(() => this.reloadVersionIds()));
+  }
+
+  private getPath(versionId: string): string {
+    return `${this.directoryPath}/${versionId}`;
+  }
+}
