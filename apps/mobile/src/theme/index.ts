@@ -1,3 +1,4 @@
+export * from "./cached-style";
 export * from "./colors";
 export * from "./themed-styles";
 export * from "./ThemeProvider";

@@ -1,8 +1,8 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
-import type { StyleProp, TextStyle } from "react-native";
+import { type StyleProp, Text, type TextStyle } from "react-native";
 
-import { resolveColor, sizes, type ThemeColor, useTheme } from "@/theme";
+import { createCachedStyle, resolveColor, sizes, type ThemeColor, useTheme } from "@/theme";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -13,7 +13,10 @@ type IconProps = {
   style?: StyleProp<TextStyle>;
 };
 
-/** A decorative glyph. The control or text beside it carries the accessible name. */
+/**
+ * A decorative glyph. The control or text beside it carries the accessible name. RootLayout loads
+ * the font once, whereas each `Ionicons` element would check for it when it mounts.
+ */
 export function Icon({
   name,
   size = sizes.icon,
@@ -22,12 +25,20 @@ export function Icon({
 }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Ionicons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={resolveColor(colors, color)}
-      style={style}
-    />
+      allowFontScaling={false}
+      style={[getGlyphStyle(size, resolveColor(colors, color)), style]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
   );
 }
+
+const getGlyphStyle = createCachedStyle((fontSize: number, color: string) => ({
+  fontFamily: Ionicons.getFontFamily(),
+  fontSize,
+  fontWeight: "normal",
+  color,
+  userSelect: "none",
+}));

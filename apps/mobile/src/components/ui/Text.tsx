@@ -1,10 +1,19 @@
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 
-import { fontWeights, resolveColor, type ThemeColor, typography, useTheme } from "@/theme";
+import {
+  createCachedStyle,
+  fontWeights,
+  resolveColor,
+  type ThemeColor,
+  typography,
+  useTheme,
+} from "@/theme";
+
+type Variant = keyof typeof typography;
 
 export type TextProps = NativeTextProps & {
-  variant?: keyof typeof typography;
+  variant?: Variant;
   color?: ThemeColor;
   weight?: keyof typeof fontWeights;
   align?: "left" | "center" | "right";
@@ -28,10 +37,7 @@ export function Text({
     <NativeText
       {...textProps}
       style={[
-        variantStyles[variant],
-        { color: resolveColor(colors, color) },
-        weight && { fontWeight: fontWeights[weight] },
-        align && { textAlign: align },
+        getTextStyle(variant, resolveColor(colors, color), weight, align),
         isStruck && styles.struck,
         isTabular && styles.tabular,
         style,
@@ -40,7 +46,14 @@ export function Text({
   );
 }
 
-const variantStyles = StyleSheet.create(typography);
+const getTextStyle = createCachedStyle(
+  (variant: Variant, color: string, weight: TextProps["weight"], align: TextProps["align"]) => ({
+    ...typography[variant],
+    ...(weight && { fontWeight: fontWeights[weight] }),
+    ...(align && { textAlign: align }),
+    color,
+  }),
+);
 
 const styles = StyleSheet.create({
   struck: { textDecorationLine: "line-through" },

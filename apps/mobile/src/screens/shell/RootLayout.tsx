@@ -18,7 +18,7 @@ import { useDocumentMetadata } from "./use-document-metadata";
 export function RootLayout(): ReactElement {
   const [queryClient] = useState(createQueryClient);
   // The icon font loads while the stored session opens.
-  useFonts(Ionicons.font);
+  const [isFontLoaded, fontError] = useFonts(Ionicons.font);
 
   return (
     <GestureHandlerRootView>
@@ -28,7 +28,7 @@ export function RootLayout(): ReactElement {
             <OverlayProvider>
               {/* It renders first, to read the address before RootStack replaces it with Sign in. */}
               <RedirectAfterSignIn />
-              <RootStack />
+              {(isFontLoaded || fontError) && <RootStack />}
             </OverlayProvider>
           </AppearanceProvider>
         </AuthProvider>
