@@ -1,17 +1,15 @@
-import { Stack, useNavigation } from "expo-router";
 import { HeaderHeightContext } from "expo-router/react-navigation";
 import { type ReactElement, type ReactNode, use } from "react";
-import { KeyboardAvoidingView, Platform, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useTranslate } from "@/i18n";
-import { navigateBack } from "@/lib/navigation";
 import { useIsWideWindow } from "@/lib/window-size";
-import { createThemedStyles, sizes, spacing, typography, useTheme } from "@/theme";
+import { createThemedStyles, sizes, spacing } from "@/theme";
 
+import { BackButton } from "./BackButton";
 import { DocumentTitle } from "./DocumentTitle";
-import { IconButton } from "./IconButton";
 import { ScreenBanner } from "./ScreenBanner";
+import { StackHeader } from "./StackHeader";
 import { Text } from "./Text";
 
 export type StackScreenProps = {
@@ -26,8 +24,6 @@ export type StackScreenProps = {
   children: ReactNode;
 };
 
-const HAS_SYSTEM_HEADER = Platform.OS !== "web";
-
 /**
  * A screen under the stack's header. Its content stays clear of the keyboard and the home bar.
  * In a wide window the header is part of the content's column instead, as on a tab screen.
@@ -40,15 +36,11 @@ export function StackScreen({
   isInSidebar = false,
   children,
 }: StackScreenProps): ReactElement {
-  const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext);
-  const navigation = useNavigation();
   const isWide = useIsWideWindow();
   const hasStackHeader = hasHeader && !isWide;
-  const hasSystemBackButton = HAS_SYSTEM_HEADER && navigation.canGoBack();
-  const { fontSize, fontWeight } = typography.headline;
 
   return (
     <View
@@ -62,20 +54,7 @@ export function StackScreen({
         },
       ]}
     >
-      <Stack.Screen
-        options={{
-          title,
-          headerShown: hasStackHeader,
-          headerTitle: title === "" ? renderNoTitle : title,
-          headerShadowVisible: false,
-          headerBackButtonDisplayMode: "minimal",
-          headerTintColor: colors.primary,
-          headerStyle: { backgroundColor: colors.background },
-          headerTitleStyle: { fontSize, fontWeight, color: colors.textPrimary },
-          headerLeft: hasSystemBackButton ? undefined : () => <BackButton />,
-          headerRight: actions ? () => <View style={styles.actions}>{actions}</View> : undefined,
-        }}
-      />
+      <StackHeader isShown={hasStackHeader} title={title} actions={actions} />
       <DocumentTitle title={documentTitle} />
       <ScreenBanner />
       {/* Android needs the padding too: an edge-to-edge window is not resized for the keyboard. */}
@@ -103,23 +82,6 @@ export function StackScreen({
   );
 }
 
-/** An empty title would still be announced as a heading. */
-function renderNoTitle(): null {
-  return null;
-}
-
-function BackButton(): ReactElement {
-  const translate = useTranslate();
-  return (
-    <IconButton
-      icon="chevron-back"
-      label={translate("common.back")}
-      color="primary"
-      onPress={navigateBack}
-    />
-  );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { flex: 1, alignSelf: "center", width: "100%", maxWidth: sizes.maxContentWidth },
@@ -133,9 +95,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: spacing.xs + spacing.xxs,
   },
   withoutBackButton: { paddingLeft: spacing.screen },
-  actions: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingRight: HAS_SYSTEM_HEADER ? 0 : spacing.sm,
-  },
 }));

@@ -3,6 +3,7 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
 import { OverlayProvider } from "@/components/ui/OverlayProvider";
+import { Scene, STACK_SCENE_OPTIONS } from "@/components/ui/Scene";
 import { ScreenBannerContext } from "@/components/ui/ScreenBanner";
 import { AccountContext, useAccount } from "@/data/account-context";
 import { useAuthState } from "@/data/auth/hooks";
@@ -51,7 +52,10 @@ function AccountStack(): ReactElement {
     <ScreenBannerContext value={<SyncStatusBanner />}>
       <QuickAddProvider>
         <WideLayout>
-          <Stack>
+          <Stack
+            screenOptions={STACK_SCENE_OPTIONS}
+            screenLayout={({ children }) => <Scene>{children}</Scene>}
+          >
             <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
           </Stack>
         </WideLayout>

@@ -1,6 +1,7 @@
 import { useNavigationState } from "expo-router/react-navigation";
 import type { ReactElement, ReactNode } from "react";
 
+import { Scene } from "@/components/ui/Scene";
 import { PauseProvider } from "@/lib/pausable-store";
 
 type TabContentProps = { routeKey: string; children: ReactNode };
@@ -11,5 +12,9 @@ type TabContentProps = { routeKey: string; children: ReactNode };
  */
 export function TabContent({ routeKey, children }: TabContentProps): ReactElement {
   const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
-  return <PauseProvider isPaused={!isSelected}>{children}</PauseProvider>;
+  return (
+    <PauseProvider isPaused={!isSelected}>
+      <Scene>{children}</Scene>
+    </PauseProvider>
+  );
 }
