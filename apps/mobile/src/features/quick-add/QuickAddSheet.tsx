@@ -4,6 +4,7 @@ import type { TextInput } from "react-native";
 
 import { GrowingTextInput } from "@/components/ui/GrowingTextInput";
 import { Sheet } from "@/components/ui/Sheet";
+import { useSheetValue } from "@/components/ui/use-sheet-value";
 import {
   dismissMatch,
   findSingleMatch,
@@ -50,7 +51,7 @@ function QuickAddForm({ defaults }: { defaults: QuickAddDefaults }): ReactElemen
   const styles = useStyles();
   const translate = useTranslate();
   const { draft, setDraft, tasks, baseFields, error, submitDraft } = useQuickAdd(defaults);
-  const [activePicker, setActivePicker] = useState<QuickAddPicker | null>(null);
+  const picker = useSheetValue<QuickAddPicker>();
   const [addedTasks, setAddedTasks] = useState<ParsedTask[]>([]);
   const inputRef = useRef<TextInput>(null);
 
@@ -62,7 +63,7 @@ function QuickAddForm({ defaults }: { defaults: QuickAddDefaults }): ReactElemen
   }
 
   function closePicker(): void {
-    setActivePicker(null);
+    picker.sheetProps.onClose();
     inputRef.current?.focus();
   }
 
@@ -96,7 +97,7 @@ function QuickAddForm({ defaults }: { defaults: QuickAddDefaults }): ReactElemen
         baseFields={baseFields}
         onDismissMatch={(match) => setDraft(dismissMatch(draft, match))}
         onClearFields={(clearedFields) => setDraft(pickDraftFields(draft, clearedFields))}
-        onOpenPicker={setActivePicker}
+        onOpenPicker={picker.openSheet}
         onCompleteText={(text) => {
           changeText(text);
           inputRef.current?.focus();
@@ -106,17 +107,19 @@ function QuickAddForm({ defaults }: { defaults: QuickAddDefaults }): ReactElemen
         fields={fields}
         taskCount={tasks.length}
         canSubmit={tasks.length > 0 && !error}
-        onOpenPicker={setActivePicker}
+        onOpenPicker={picker.openSheet}
         onSubmit={addTasks}
       />
-      <QuickAddPickers
-        activePicker={activePicker}
-        fields={fields}
-        onClose={closePicker}
-        onPick={(pickedFields, kind) =>
-          setDraft(pickDraftFields(draft, pickedFields, kind && findSingleMatch(tasks, kind)))
-        }
-      />
+      {picker.value && (
+        <QuickAddPickers
+          activePicker={picker.sheetProps.isOpen ? picker.value : null}
+          fields={fields}
+          onClose={closePicker}
+          onPick={(pickedFields, kind) =>
+            setDraft(pickDraftFields(draft, pickedFields, kind && findSingleMatch(tasks, kind)))
+          }
+        />
+      )}
     </>
   );
 }

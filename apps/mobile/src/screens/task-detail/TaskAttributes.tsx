@@ -88,7 +88,7 @@ export function TaskAttributes({ task, isOwner }: { task: Task; isOwner: boolean
       </ChipRow>
       {/* In a narrow window they would wrap onto four rows, so they scroll in one. */}
       {isNarrowWindow && <ChipRow>{placeholderChips}</ChipRow>}
-      <TaskAttributeSheets task={task} block={block} {...sheets} />
+      {sheets.hasOpened && <TaskAttributeSheets task={task} block={block} {...sheets} />}
     </>
   );
 }
