@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from "react";
-import { Dimensions, useWindowDimensions } from "react-native";
+import { Dimensions } from "react-native";
 
 import { sizes } from "@/theme";
 
@@ -25,5 +25,8 @@ function subscribeToDimensions(listener: () => void): () => void {
 }
 
 export function useIsNarrowWindow(): boolean {
-  return useWindowDimensions().width < sizes.regularLayoutMinWidth;
+  return useSyncExternalStore(
+    subscribeToDimensions,
+    () => Dimensions.get("window").width < sizes.regularLayoutMinWidth,
+  );
 }

@@ -6,28 +6,22 @@ import { useIsNarrowWindow } from "@/lib/window-size";
 import { createThemedStyles, MAX_INDENT_LEVELS, sizes, spacing } from "@/theme";
 
 /** Indents a tree row, with a vertical line under the checkbox of each ancestor. */
-export function IndentGuides({ depth }: { depth: number }): ReactElement {
+export function IndentGuides({ depth }: { depth: number }): ReactElement[] {
   const styles = useStyles();
-  const indentWidth = useIsNarrowWindow() ? spacing.lg : spacing.xl;
-  const levelCount = Math.min(depth, MAX_INDENT_LEVELS);
-  return (
-    <View style={{ width: levelCount * indentWidth }}>
-      {range(levelCount).map((level) => (
-        <View
-          key={level}
-          style={[styles.guide, { left: level * indentWidth + sizes.checkbox / 2 }]}
-        />
-      ))}
-    </View>
-  );
+  const style = [styles.guide, useIsNarrowWindow() && styles.narrowGuide];
+  return range(Math.min(depth, MAX_INDENT_LEVELS)).map((level) => (
+    <View key={level} style={style} />
+  ));
 }
+
+const CHECKBOX_RADIUS = sizes.checkbox / 2;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   guide: {
-    position: "absolute",
-    top: 0,
-    bottom: 0,
-    width: sizes.hairline,
-    backgroundColor: colors.separator,
+    width: spacing.xl - CHECKBOX_RADIUS,
+    marginLeft: CHECKBOX_RADIUS,
+    borderLeftWidth: sizes.hairline,
+    borderLeftColor: colors.separator,
   },
+  narrowGuide: { width: spacing.lg - CHECKBOX_RADIUS },
 }));

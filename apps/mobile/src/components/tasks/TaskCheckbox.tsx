@@ -1,29 +1,37 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Task } from "@/domain/rows";
 import { useTranslate } from "@/i18n";
-import { applyOpacity, getPriorityColor, radius, sizes, useTheme } from "@/theme";
+import {
+  applyOpacity,
+  createCachedStyle,
+  getPriorityColor,
+  radius,
+  sizes,
+  useTheme,
+} from "@/theme";
 
 type TaskCheckboxProps = {
   task: Pick<Task, "title" | "priority" | "status">;
   /** Without it the circle is a decoration, with no touch target around it. */
   onPress?: () => void;
+  /** The style of the touch target. */
+  style?: StyleProp<ViewStyle>;
 };
 
 const FILL_OPACITY = 0.08;
 
-export function TaskCheckbox({ task, onPress }: TaskCheckboxProps): ReactElement {
+export function TaskCheckbox({ task, onPress, style }: TaskCheckboxProps): ReactElement {
   const translate = useTranslate();
   const { colors } = useTheme();
   const isDone = task.status === "done";
   const color = isDone ? colors.primary : getPriorityColor(colors, task.priority);
-  const backgroundColor = isDone ? color : applyOpacity(color, FILL_OPACITY);
 
   const circle = (
-    <View style={[styles.circle, { borderColor: color, backgroundColor }]}>
+    <View style={getCircleStyle(color, isDone)}>
       {isDone && <Icon name="checkmark" size={sizes.iconSmall} color="onPrimary" />}
     </View>
   );
@@ -39,7 +47,7 @@ export function TaskCheckbox({ task, onPress }: TaskCheckboxProps): ReactElement
         title: task.title,
       })}
       onPress={onPress}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, style]}
     >
       {circle}
     </Touchable>
@@ -53,12 +61,15 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  circle: {
-    width: sizes.checkbox,
-    height: sizes.checkbox,
-    borderRadius: radius.full,
-    borderWidth: 2,
-    alignItems: "center",
-    justifyContent: "center",
-  },
 });
+
+const getCircleStyle = createCachedStyle((color: string, isFilled: boolean) => ({
+  width: sizes.checkbox,
+  height: sizes.checkbox,
+  alignItems: "center",
+  justifyContent: "center",
+  borderRadius: radius.full,
+  borderWidth: 2,
+  borderColor: color,
+  backgroundColor: isFilled ? color : applyOpacity(color, FILL_OPACITY),
+}));

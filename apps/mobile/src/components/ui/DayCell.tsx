@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { useFormatters } from "@/i18n";
@@ -14,6 +14,7 @@ import {
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { WeekdayLabel } from "./WeekdayLabel";
 
 type DayState = {
   isSelected: boolean;
@@ -26,14 +27,14 @@ type DayState = {
 type DayCellProps = DayState & {
   date: CalendarDate;
   isMarked?: boolean;
-  header?: ReactNode;
+  hasWeekday?: boolean;
   onSelect: (date: CalendarDate) => void;
 };
 
-export function DayCell({
+export const DayCell = memo(function DayCell({
   date,
   isMarked,
-  header,
+  hasWeekday,
   onSelect,
   ...state
 }: DayCellProps): ReactElement {
@@ -47,7 +48,7 @@ export function DayCell({
       onPress={() => onSelect(date)}
       style={styles.cell}
     >
-      {header}
+      {hasWeekday && <WeekdayLabel date={date} />}
       <View style={styles.slot}>
         <View
           style={[
@@ -69,7 +70,7 @@ export function DayCell({
       </View>
     </Touchable>
   );
-}
+});
 
 function getNumberColor({
   isSelected,

@@ -7,7 +7,6 @@ import { addDays, type CalendarDate, DAYS_PER_WEEK, getWeekStart, listDates } fr
 import { spacing } from "@/theme";
 
 import { DayCell } from "./DayCell";
-import { WeekdayLabel } from "./WeekdayLabel";
 
 type DaySelectorProps = {
   selectedDate: CalendarDate;
@@ -46,7 +45,7 @@ export function DaySelector({
           <DayCell
             key={date}
             date={date}
-            header={<WeekdayLabel date={date} />}
+            hasWeekday
             isSelected={date === selectedDate}
             isToday={date === today}
             isMarked={markedDates?.has(date)}

@@ -17,7 +17,6 @@ import { TOAST_DURATION_MS, ToastContext, type ToastOptions } from "./use-toast"
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const [controls] = useState({ showToast: setToast });
-  const position = useToastPosition();
 
   useEffect(() => {
     if (!toast) {
@@ -30,11 +29,20 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={controls}>
       {children}
-      <View role="status" style={[styles.region, position]}>
-        {toast && <Toast {...toast} onHide={() => setToast(null)} />}
+      <View role="status" style={[StyleSheet.absoluteFill, styles.region]}>
+        {toast && (
+          <ToastFrame>
+            <Toast {...toast} onHide={() => setToast(null)} />
+          </ToastFrame>
+        )}
       </View>
     </ToastContext>
   );
+}
+
+function ToastFrame({ children }: { children: ReactNode }): ReactElement {
+  const position = useToastPosition();
+  return <View style={[styles.frame, position]}>{children}</View>;
 }
 
 /** Above the bottom bar and beside the floating button, or at the top if the bottom is covered. */
@@ -69,7 +77,8 @@ function subscribeToKeyboard(listener: () => void): () => void {
 }
 
 const styles = StyleSheet.create({
-  region: {
+  region: { pointerEvents: "box-none" },
+  frame: {
     position: "absolute",
     alignItems: "center",
     padding: spacing.screen,

@@ -1,12 +1,10 @@
-import type { ViewStyle } from "react-native";
-
-export type CellRemeasure = {
-  /** Belongs in the list's `contentContainerStyle`. */
-  contentStyle?: ViewStyle;
-  onContentSizeChange?: (width: number, height: number) => void;
-};
+import type { RefObject } from "react";
+import type { FlatList } from "react-native";
 
 /** Native cells report a new position through `onLayout` by themselves, so they need nothing. */
-export function useCellRemeasure(_layoutKey?: unknown): CellRemeasure {
-  return {};
+export function useCellRemeasure(
+  _listRef: RefObject<FlatList | null>,
+  _layoutKey?: unknown,
+): (() => void) | undefined {
+  return undefined;
 }

@@ -75,41 +75,48 @@ export const TaskListItem = memo(function TaskListItem({
       hoverStyle={!isPaneTask && styles.hovered}
     >
       {depth > 0 && <IndentGuides depth={depth} />}
-      <View style={styles.content}>
-        <View style={styles.line}>
-          <View style={[styles.leading, isCompact && styles.compactLeading]}>
-            {leading ?? <TaskCheckbox task={task} onPress={() => toggleTask(task)} />}
-          </View>
-          <Touchable
-            isSelected={isPaneTask || undefined}
-            onPress={onPress ?? (() => openTask(taskId))}
-            onLongPress={onLongPress}
-            accessibilityActions={accessibilityActions.map(({ label }) => ({ name: label, label }))}
-            onAccessibilityAction={({ nativeEvent }) =>
-              accessibilityActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-            }
-            style={[
-              styles.body,
-              !trailing && styles.bodyWithoutTrailing,
-              isCompact && styles.compactBody,
-            ]}
+      <View style={[styles.content, rejectedChange && isCompact && styles.wrapping]}>
+        {leading ? (
+          <View style={styles.leading}>{leading}</View>
+        ) : (
+          <TaskCheckbox
+            task={task}
+            onPress={() => toggleTask(task)}
+            style={[styles.leading, isCompact && styles.compactLeading]}
+          />
+        )}
+        <Touchable
+          isSelected={isPaneTask || undefined}
+          onPress={onPress ?? (() => openTask(taskId))}
+          onLongPress={onLongPress}
+          accessibilityActions={accessibilityActions.map(({ label }) => ({ name: label, label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            accessibilityActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+          }
+          style={[
+            styles.body,
+            !trailing && styles.bodyWithoutTrailing,
+            isCompact && styles.compactBody,
+          ]}
+        >
+          <Text
+            testID="task-title"
+            variant={isCompact ? "body" : "row"}
+            weight={isEmphasized && !isDimmed ? "semibold" : "regular"}
+            color={isDone || isDimmed ? "textSecondary" : "textPrimary"}
+            isStruck={isDone}
+            numberOfLines={isCompact ? 3 : 2}
           >
-            <Text
-              testID="task-title"
-              variant={isCompact ? "body" : "row"}
-              weight={isEmphasized && !isDimmed ? "semibold" : "regular"}
-              color={isDone || isDimmed ? "textSecondary" : "textPrimary"}
-              isStruck={isDone}
-              numberOfLines={isCompact ? 3 : 2}
-            >
-              {task.title}
-            </Text>
-            {caption ?? details}
-          </Touchable>
-          {rejectedChange && !isCompact && <RetryButton change={rejectedChange} />}
-          {trailing}
-        </View>
-        {rejectedChange && isCompact && <RetryButton change={rejectedChange} />}
+            {task.title}
+          </Text>
+          {caption ?? details}
+        </Touchable>
+        {rejectedChange && (
+          <View style={isCompact ? styles.retryBelow : styles.retryBeside}>
+            <RetryButton change={rejectedChange} />
+          </View>
+        )}
+        {trailing}
       </View>
     </HoverableView>
   );
@@ -120,10 +127,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
   compactRow: { paddingLeft: spacing.md },
   marked: { backgroundColor: colors.primaryTint },
   hovered: { backgroundColor: applyOpacity(colors.textPrimary, opacities.hoverShade) },
-  content: { flex: 1, borderBottomWidth: sizes.hairline, borderBottomColor: colors.separator },
-  line: { flexDirection: "row", marginLeft: -CHECKBOX_INSET },
-  leading: { justifyContent: "center" },
-  compactLeading: { justifyContent: "flex-start", marginRight: -spacing.xs },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    borderBottomWidth: sizes.hairline,
+    borderBottomColor: colors.separator,
+  },
+  wrapping: { flexWrap: "wrap" },
+  leading: { alignSelf: "center", marginLeft: -CHECKBOX_INSET },
+  compactLeading: { alignSelf: "flex-start", marginRight: -spacing.xs },
+  retryBeside: { flexDirection: "row" },
+  retryBelow: { width: "100%" },
   body: {
     flex: 1,
     minHeight: sizes.row,

@@ -1,11 +1,10 @@
-import { useStore } from "zustand";
-
 import { useAccount } from "@/data/account-context";
 import type { LocalState } from "@/data/store/local-store";
 import { isRejected } from "@/data/store/pending-change";
 import { countOpenTasks } from "@/domain/tasks/open-task-limit";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { findActiveTask } from "@/domain/tasks/task-tree";
+import { usePausableStore } from "@/lib/pausable-store";
 
 /** Counts the tasks that are open only on this device, because the server rejected them. */
 export function countRejectedOpenTasks({ tables, queue }: LocalState, userId: string): number {
@@ -23,5 +22,5 @@ export function getOpenTaskCount(state: LocalState, userId: string): number {
 
 export function useOpenTaskCount(): number {
   const { store, session } = useAccount();
-  return useStore(store.state, (state) => getOpenTaskCount(state, session.userId));
+  return usePausableStore(store.state, (state) => getOpenTaskCount(state, session.userId));
 }

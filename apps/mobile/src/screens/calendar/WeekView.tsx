@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { GUTTER_WIDTH } from "@/components/schedule/timeline-metrics";
 import { DayCell } from "@/components/ui/DayCell";
 import { useSheetValue } from "@/components/ui/use-sheet-value";
-import { WeekdayLabel } from "@/components/ui/WeekdayLabel";
 import type { DaySchedule } from "@/domain/schedule/schedule";
 import { AllDayRow } from "@/features/schedule/AllDayRow";
 import { DayAgendaSheet } from "@/features/schedule/DayAgendaSheet";
@@ -33,7 +32,7 @@ export function WeekView({ startDate, days, today, scrollResetKey }: WeekViewPro
             <DayCell
               key={date}
               date={date}
-              header={<WeekdayLabel date={date} />}
+              hasWeekday
               isSelected={date === today}
               isToday={date === today}
               onSelect={agenda.openSheet}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { useReorderableDrag } from "react-native-reorderable-list";
@@ -49,19 +49,17 @@ export function DragHandle({ task, listGesture, onPress }: DragHandleProps): Rea
 
   return (
     <GestureDetector gesture={gesture} touchAction="none">
-      <View collapsable={false}>
-        <Touchable
-          aria-label={translate("taskList.move.handle", { title: task.title })}
-          onPress={onPress}
-          style={styles.handle}
-        >
-          <Icon name="reorder-two-outline" color="outline" />
-        </Touchable>
-      </View>
+      <Touchable
+        aria-label={translate("taskList.move.handle", { title: task.title })}
+        onPress={onPress}
+        style={styles.handle}
+      >
+        <Icon name="reorder-two-outline" color="outline" />
+      </Touchable>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  handle: { flex: 1, width: sizes.touchTarget, alignItems: "center", justifyContent: "center" },
+  handle: { width: sizes.touchTarget, alignItems: "center", justifyContent: "center" },
 });

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   clamp,
@@ -27,6 +27,7 @@ type SwipeActionsProps = {
   leadingAction: SwipeAction;
   trailingAction?: SwipeAction;
   isEnabled: boolean;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
@@ -37,12 +38,14 @@ const TRIGGER_DISTANCE = 72;
 /**
  * Runs an action when the row is released after a swipe that has uncovered it. The row never stays
  * open, so one pan is enough. `Swipeable` would add a gesture and four animated views to every row.
+ * The uncovered panels fill the parent view, which is the list's cell.
  */
 export function SwipeActions({
   rowId,
   leadingAction,
   trailingAction,
   isEnabled,
+  style,
   children,
 }: SwipeActionsProps): ReactElement {
   const styles = useStyles();
@@ -83,17 +86,19 @@ export function SwipeActions({
     });
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} style={styles.row}>
-        {hasSwiped && (
-          <View aria-hidden style={[StyleSheet.absoluteFill, styles.panels]}>
-            <ActionPanel action={leadingAction} />
-            {trailingAction && <ActionPanel action={trailingAction} />}
-          </View>
-        )}
-        <Animated.View style={[styles.content, slideStyle]}>{children}</Animated.View>
-      </View>
-    </GestureDetector>
+    <>
+      {hasSwiped && (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.panels]}>
+          <ActionPanel action={leadingAction} />
+          {trailingAction && <ActionPanel action={trailingAction} />}
+        </View>
+      )}
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <Animated.View testID="task-cell" style={[styles.content, style, slideStyle]}>
+          {children}
+        </Animated.View>
+      </GestureDetector>
+    </>
   );
 }
 
@@ -116,7 +121,6 @@ function ActionPanel({ action }: { action: SwipeAction }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { overflow: "hidden" },
   content: { backgroundColor: colors.background },
   panels: { flexDirection: "row", justifyContent: "space-between" },
   panel: { width: PANEL_WIDTH, alignItems: "center", justifyContent: "center" },

@@ -1,5 +1,5 @@
-import type { ReactElement, Ref } from "react";
-import { type FlatList, StyleSheet } from "react-native";
+import type { ReactElement, RefObject } from "react";
+import { FlatList, StyleSheet } from "react-native";
 import ReorderableList from "react-native-reorderable-list";
 
 import { LONG_LIST_PROPS } from "@/components/ui/long-list";
@@ -13,7 +13,7 @@ import { type CellHandlers, TaskListCell } from "./TaskListCell";
 import { useTreeDrag } from "./use-tree-drag";
 
 type TaskListProps = CellHandlers & {
-  ref: Ref<FlatList<TaskListRow>>;
+  ref: RefObject<FlatList<TaskListRow> | null>;
   rows: TaskListRow[];
   view: TaskView;
   /** Null outside selection mode. */
@@ -30,34 +30,45 @@ export function TaskList(props: TaskListProps): ReactElement {
   const { ref, rows, view, selectedIds, isCalendarOpen, emptyState, onMove, ...handlers } = props;
   const pullToRefresh = usePullToRefresh();
   const { displayedRows, preview, panGesture, listHandlers } = useTreeDrag(rows, onMove);
-  const { contentStyle, onContentSizeChange } = useCellRemeasure(displayedRows);
+  const remeasureCells = useCellRemeasure(ref, displayedRows);
 
+  function renderRow({ item }: { item: TaskListRow }): ReactElement {
+    return (
+      <TaskListCell
+        {...item}
+        {...handlers}
+        view={view}
+        isSelecting={selectedIds !== null}
+        isSelected={selectedIds?.has(item.taskId) ?? false}
+        isCalendarOpen={isCalendarOpen}
+        dropTarget={preview?.taskId === item.taskId ? preview.target : undefined}
+        listGesture={panGesture}
+      />
+    );
+  }
+
+  const listProps = {
+    ...LONG_LIST_PROPS,
+    ...pullToRefresh,
+    testID: "task-list",
+    data: displayedRows,
+    renderItem: renderRow,
+    ListEmptyComponent: emptyState,
+    contentContainerStyle: styles.content,
+    onContentSizeChange: remeasureCells,
+  };
+
+  if (view === "flat") {
+    return <FlatList ref={ref} {...listProps} keyExtractor={(row) => row.taskId} />;
+  }
   return (
     <ReorderableList
       ref={ref}
-      testID="task-list"
-      data={displayedRows}
-      renderItem={({ item }) => (
-        <TaskListCell
-          {...item}
-          {...handlers}
-          view={view}
-          isSelecting={selectedIds !== null}
-          isSelected={selectedIds?.has(item.taskId) ?? false}
-          isCalendarOpen={isCalendarOpen}
-          dropTarget={preview?.taskId === item.taskId ? preview.target : undefined}
-          listGesture={panGesture}
-        />
-      )}
-      ListEmptyComponent={emptyState}
-      {...LONG_LIST_PROPS}
+      {...listProps}
+      {...listHandlers}
       panGesture={panGesture}
       cellAnimations={CELL_ANIMATIONS}
       animationDuration={motion.exitMs}
-      contentContainerStyle={[styles.content, contentStyle]}
-      onContentSizeChange={onContentSizeChange}
-      {...listHandlers}
-      {...pullToRefresh}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { compact } from "es-toolkit";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import type { PanGesture } from "react-native-gesture-handler";
 
 import { DraggableTask } from "@/components/drag/DraggableTask";
@@ -67,22 +66,22 @@ export const TaskListCell = memo(function TaskListCell(
     onPress: () => deleteTasks([taskId]),
   };
 
-  const controls = (
+  const hasHandle = view === "tree" && isOwn && !isSelecting;
+  const controls = (childState !== "none" || hasHandle) && (
     <>
       {childState !== "none" && (
-        <View style={styles.collapseButton}>
-          <IconButton
-            icon={isCollapsed ? "chevron-forward" : "chevron-down"}
-            label={translate(isCollapsed ? "taskList.expand" : "taskList.collapse", {
-              title: task.title,
-            })}
-            color="textSecondary"
-            size={sizes.iconMedium}
-            onPress={() => onToggleCollapsed(taskId)}
-          />
-        </View>
+        <IconButton
+          icon={isCollapsed ? "chevron-forward" : "chevron-down"}
+          label={translate(isCollapsed ? "taskList.expand" : "taskList.collapse", {
+            title: task.title,
+          })}
+          color="textSecondary"
+          size={sizes.iconMedium}
+          onPress={() => onToggleCollapsed(taskId)}
+          style={styles.collapseButton}
+        />
       )}
-      {view === "tree" && isOwn && !isSelecting && (
+      {hasHandle && (
         <DragHandle
           task={task}
           listGesture={listGesture}
@@ -93,57 +92,50 @@ export const TaskListCell = memo(function TaskListCell(
   );
 
   const item = (
-    <View style={(isSelected || dropTarget) && styles.highlighted}>
-      <TaskListItem
-        taskId={taskId}
-        depth={dropTarget?.depth ?? depth}
-        isDimmed={!isMatch}
-        isEmphasized={childState !== "none"}
-        showParent={view === "flat" || depth > MAX_INDENT_LEVELS}
-        onPress={isSelecting ? toggleSelected : undefined}
-        onLongPress={isCalendarOpen ? undefined : toggleSelected}
-        leading={
-          isSelecting ? (
-            <SelectionCheckbox
-              label={task.title}
-              isSelected={isSelected}
-              onPress={toggleSelected}
-            />
-          ) : undefined
-        }
-        caption={dropTarget && <DropCaption parentId={dropTarget.position.parentId} />}
-        trailing={controls}
-        accessibilityActions={compact([
-          toggleAction,
-          isOwn && deleteAction,
-          { label: translate("taskList.selection.start"), onPress: toggleSelected },
-        ])}
-      />
-    </View>
+    <TaskListItem
+      taskId={taskId}
+      depth={dropTarget?.depth ?? depth}
+      isDimmed={!isMatch}
+      isEmphasized={childState !== "none"}
+      showParent={view === "flat" || depth > MAX_INDENT_LEVELS}
+      onPress={isSelecting ? toggleSelected : undefined}
+      onLongPress={isCalendarOpen ? undefined : toggleSelected}
+      leading={
+        isSelecting ? (
+          <SelectionCheckbox label={task.title} isSelected={isSelected} onPress={toggleSelected} />
+        ) : undefined
+      }
+      caption={dropTarget && <DropCaption parentId={dropTarget.position.parentId} />}
+      trailing={controls}
+      accessibilityActions={compact([
+        toggleAction,
+        isOwn && deleteAction,
+        { label: translate("taskList.selection.start"), onPress: toggleSelected },
+      ])}
+    />
   );
 
   return (
-    <View testID="task-cell" style={dropTarget && styles.lifted}>
-      <SwipeActions
-        rowId={taskId}
-        leadingAction={toggleAction}
-        trailingAction={isOwn ? deleteAction : undefined}
-        isEnabled={!isSelecting}
-      >
-        {isCalendarOpen ? (
-          <DraggableTask task={task} isEnabled={!isSelecting && !isDone}>
-            {item}
-          </DraggableTask>
-        ) : (
-          item
-        )}
-      </SwipeActions>
-    </View>
+    <SwipeActions
+      rowId={taskId}
+      leadingAction={toggleAction}
+      trailingAction={isOwn ? deleteAction : undefined}
+      isEnabled={!isSelecting}
+      style={[(isSelected || dropTarget) && styles.highlighted, dropTarget && styles.lifted]}
+    >
+      {isCalendarOpen ? (
+        <DraggableTask task={task} isEnabled={!isSelecting && !isDone}>
+          {item}
+        </DraggableTask>
+      ) : (
+        item
+      )}
+    </SwipeActions>
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
   lifted: { boxShadow: shadows.floating },
   highlighted: { backgroundColor: colors.primaryTint },
-  collapseButton: { justifyContent: "center", marginRight: -spacing.xs },
+  collapseButton: { alignSelf: "center", marginRight: -spacing.xs },
 }));

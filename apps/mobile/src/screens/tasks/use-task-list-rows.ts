@@ -1,9 +1,8 @@
-import { useState } from "react";
-
 import { useToday } from "@/data/clock";
 import { useCurrentUser, useTable } from "@/data/store/hooks";
 import { areRowsEqual, listTaskRows, type TaskListRow } from "@/domain/tasks/list-rows";
 import { useRecentlyCompletedIds } from "@/features/tasks/recently-completed";
+import { useStableValue } from "@/lib/use-stable-value";
 
 import type { TaskListSettings } from "./use-task-list-settings";
 
@@ -19,12 +18,5 @@ export function useTaskListRows({
   const today = useToday();
   const recentlyCompletedIds = useRecentlyCompletedIds();
   const query = { ...options, userId, today, filter, collapsedIds, recentlyCompletedIds };
-  const rows = listTaskRows({ tasks, contexts, contacts }, query);
-
-  // Most edits change no row, and the same array then spares the list a render.
-  const [stableRows, setStableRows] = useState(rows);
-  if (!areRowsEqual(rows, stableRows)) {
-    setStableRows(rows);
-  }
-  return stableRows;
+  return useStableValue(listTaskRows({ tasks, contexts, contacts }, query), areRowsEqual);
 }

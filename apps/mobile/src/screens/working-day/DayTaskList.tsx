@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useRef } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { DraggableTask } from "@/components/drag/DraggableTask";
@@ -7,6 +7,7 @@ import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useCellRemeasure } from "@/components/ui/use-cell-remeasure";
 import { useSheetValue } from "@/components/ui/use-sheet-value";
+import { useRow } from "@/data/store/hooks";
 import { usePullToRefresh } from "@/data/sync/hooks";
 import type { Task } from "@/domain/rows";
 import {
@@ -18,6 +19,7 @@ import { TaskScheduleSheet } from "@/features/schedule/TaskScheduleSheet";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
+import { useStableValue } from "@/lib/use-stable-value";
 import { sizes, spacing } from "@/theme";
 
 type DayTaskListProps = {
@@ -29,7 +31,9 @@ type DayTaskListProps = {
   onAddTask: () => void;
 };
 
-type ListEntry = WorkingDaySection | Task;
+function isSection(key: string): key is WorkingDaySection {
+  return WORKING_DAY_SECTIONS.some((section) => section === key);
+}
 
 export function DayTaskList({
   date,
@@ -40,21 +44,25 @@ export function DayTaskList({
 }: DayTaskListProps): ReactElement {
   const translate = useTranslate();
   const pullToRefresh = usePullToRefresh();
-  const { contentStyle, onContentSizeChange } = useCellRemeasure();
+  const listRef = useRef<FlatList<string>>(null);
+  const remeasureCells = useCellRemeasure(listRef);
   const { value: pickerTask, openSheet: openPicker, sheetProps } = useSheetValue<Task>();
 
-  const entries = WORKING_DAY_SECTIONS.flatMap((section): ListEntry[] =>
-    sections[section].length > 0 ? [section, ...sections[section]] : [],
+  // Section names and task ids, which most edits leave as they are.
+  const keys = useStableValue(
+    WORKING_DAY_SECTIONS.flatMap((section) =>
+      sections[section].length > 0 ? [section, ...sections[section].map(({ id }) => id)] : [],
+    ),
   );
 
-  function renderEntry({ item: entry }: { item: ListEntry }): ReactElement {
-    if (typeof entry !== "string") {
-      return <DayTaskItem task={entry} date={date} onSchedule={openPicker} />;
+  function renderEntry({ item: key }: { item: string }): ReactElement {
+    if (!isSection(key)) {
+      return <DayTaskItem taskId={key} date={date} onSchedule={openPicker} />;
     }
     return (
       <SectionHeader
-        title={entry === "due" ? dateTitle : translate(`workingDay.sections.${entry}`)}
-        color={entry === "overdue" ? "error" : undefined}
+        title={key === "due" ? dateTitle : translate(`workingDay.sections.${key}`)}
+        color={key === "overdue" ? "error" : undefined}
         style={styles.sectionHeader}
       />
     );
@@ -64,16 +72,14 @@ export function DayTaskList({
     <>
       <FlatList
         {...pullToRefresh}
+        ref={listRef}
         testID="day-task-list"
-        data={entries}
-        keyExtractor={(entry) => (typeof entry === "string" ? entry : entry.id)}
+        data={keys}
+        keyExtractor={(key) => key}
         renderItem={renderEntry}
         {...LONG_LIST_PROPS}
-        contentContainerStyle={[
-          entries.length > 0 ? styles.content : styles.emptyContent,
-          contentStyle,
-        ]}
-        onContentSizeChange={onContentSizeChange}
+        contentContainerStyle={keys.length > 0 ? styles.content : styles.emptyContent}
+        onContentSizeChange={remeasureCells}
         ListEmptyComponent={
           <EmptyState
             icon={hasCompletedTasks ? "checkmark-done-outline" : "sunny-outline"}
@@ -90,19 +96,24 @@ export function DayTaskList({
   );
 }
 
-type DayTaskItemProps = { task: Task; date: CalendarDate; onSchedule: (task: Task) => void };
+type DayTaskItemProps = { taskId: string; date: CalendarDate; onSchedule: (task: Task) => void };
 
 const DayTaskItem = memo(function DayTaskItem({
-  task,
+  taskId,
   date,
   onSchedule,
-}: DayTaskItemProps): ReactElement {
+}: DayTaskItemProps): ReactElement | null {
   const translate = useTranslate();
+  const task = useRow("tasks", taskId);
+  if (!task) {
+    return null;
+  }
+
   const handleSchedule = (): void => onSchedule(task);
   return (
     <DraggableTask task={task} onReleaseInPlace={handleSchedule}>
       <TaskListItem
-        taskId={task.id}
+        taskId={taskId}
         isCompact
         hiddenDueDate={date}
         accessibilityActions={[

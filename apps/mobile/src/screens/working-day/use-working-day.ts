@@ -7,6 +7,7 @@ import { getWorkingDaySections, type WorkingDaySections } from "@/domain/schedul
 import { useSchedule } from "@/features/schedule/use-schedule";
 import { useRecentlyCompletedIds } from "@/features/tasks/recently-completed";
 import { type CalendarDate, DAYS_PER_WEEK, getDayRange, getWeekStart } from "@/lib/time";
+import { useStableValue } from "@/lib/use-stable-value";
 
 type WorkingDay = {
   day: DaySchedule;
@@ -32,12 +33,13 @@ export function useWorkingDay(date: CalendarDate, today: CalendarDate): WorkingD
   const { overdue, due, anytime } = sections;
   const timedItems = day.blocks.map((block) => block.item);
   const daysWithItems = week.filter((weekDay) => listDayItems(weekDay).length > 0);
+  const markedDates = useStableValue(new Set(daysWithItems.map((weekDay) => weekDay.date)));
   return {
     day,
     sections,
     unscheduledTasks: [...overdue, ...due, ...anytime].filter((task) => task.status !== "done"),
     progress: getDayProgress(sections, tasks, diaryEntries, userId, timeZone, date),
     plannedMinutes: getPlannedMinutes(timedItems, getDayRange(date, timeZone)),
-    markedDates: new Set(daysWithItems.map((weekDay) => weekDay.date)),
+    markedDates,
   };
 }
