@@ -8,11 +8,17 @@ test.each([
   ["calcutta", "Kolkata"],
   ["utc", "UTC"],
 ])("%s finds the zone of %s", (query, expectedCity) => {
-  expect(searchTimeZones(query).map(({ city }) => city)).toContain(expectedCity);
+  expect(searchTimeZones(query, "en").map(({ city }) => city)).toContain(expectedCity);
+});
+
+test("a country is found by its name in the app's language", () => {
+  expect(searchTimeZones("österreich", "de")).toMatchObject([
+    { city: "Vienna", countryName: "Österreich" },
+  ]);
 });
 
 test("an alias replaces a name that the engine rejects", () => {
-  const entry = { ...searchTimeZones("kolkata")[0]!, names: ["Asia/Rejected", "Asia/Calcutta"] };
+  const entry = { ...searchTimeZones("kolkata", "en")[0]!, names: ["Asia/Rejected", "Asia/Calcutta"] };
 
   expect(findSupportedName(entry)).toBe("Asia/Calcutta");
 });

@@ -1,7 +1,8 @@
 import rawTimeZones from "@vvo/tzdb/raw-time-zones.json";
-import { once, sortBy } from "es-toolkit";
+import { memoize, sortBy } from "es-toolkit";
 
-import { foldText, splitQuery } from "./text";
+import { COUNTRY_NAMES } from "./country-names.generated";
+import { foldText, includesEveryWord, splitQuery } from "./text";
 import { isSupportedTimeZone } from "./time";
 
 export type TimeZoneEntry = {
@@ -24,20 +25,25 @@ export function getTimeZoneCity(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
 }
 
-const listEntries = once((): TimeZoneEntry[] => {
+const listEntries = memoize((language: string): TimeZoneEntry[] => {
   const entries = rawTimeZones.map((zone) => {
-    const { name, group, countryName, mainCities, alternativeName, abbreviation } = zone;
+    const { name, group, mainCities, alternativeName, abbreviation } = zone;
     const names = [name, ...group];
-    const terms = [...names, ...mainCities, countryName, alternativeName, abbreviation];
-    return { city: getTimeZoneCity(name), countryName, names, searchText: foldText(terms.join()) };
+    const countryName = COUNTRY_NAMES[language]?.[zone.countryCode] ?? zone.countryName;
+    const terms = [...names, ...mainCities, zone.countryName, alternativeName, abbreviation];
+    const searchText = foldText([...terms, countryName].join());
+    return { city: getTimeZoneCity(name), countryName, names, searchText };
   });
   return sortBy([...entries, UTC_ENTRY], ["city"]);
 });
 
-/** Matches `query` against each zone's IANA names, largest cities, country and common name. */
-export function searchTimeZones(query: string): TimeZoneEntry[] {
+/**
+ * Matches `query` against each zone's IANA names, largest cities, country and common name. The
+ * country is named in `language`, and matches in English too.
+ */
+export function searchTimeZones(query: string, language: string): TimeZoneEntry[] {
   const words = splitQuery(query);
-  return listEntries().filter(({ searchText }) => words.every((word) => searchText.includes(word)));
+  return listEntries(language).filter(({ searchText }) => includesEveryWord(searchText, words));
 }
 
 /**

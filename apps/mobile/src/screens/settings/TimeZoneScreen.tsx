@@ -9,7 +9,7 @@ import { StackScreen } from "@/components/ui/StackScreen";
 import { useNowMs } from "@/data/clock";
 import { useCurrentUser } from "@/data/store/hooks";
 import { useUpdateUser } from "@/features/settings/use-update-user";
-import { getDeviceLocaleSettings, useFormatters, useTranslate } from "@/i18n";
+import { getDeviceLocaleSettings, getLanguage, useFormatters, useTranslate } from "@/i18n";
 import { navigateBack } from "@/lib/navigation";
 import { getMinuteOfDay } from "@/lib/time";
 import {
@@ -21,6 +21,7 @@ import {
 
 export function TimeZoneScreen(): ReactElement {
   const translate = useTranslate();
+  const language = getLanguage(useCurrentUser().locale);
   const [text, setText] = useState("");
   const query = useDeferredValue(text.trim());
   return (
@@ -33,7 +34,7 @@ export function TimeZoneScreen(): ReactElement {
       <FlatList
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        data={searchTimeZones(query)}
+        data={searchTimeZones(query, language)}
         keyExtractor={(entry) => entry.names.join()}
         renderItem={({ item }) => <EntryRow entry={item} />}
         ListHeaderComponent={query === "" ? <SuggestedZones /> : null}
