@@ -39,6 +39,16 @@ test("a context in the sidebar shows its tasks, and Tasks shows all again", asyn
   await expect(getTaskButton(page, "Report")).toBeVisible();
 });
 
+test("discarding a form leads to the tab that was clicked", async ({ page }) => {
+  await page.goto("/contact/new");
+  await page.getByRole("textbox", { name: "Name" }).fill("Marta");
+
+  await getSidebarLink(page, "Diary").click();
+  await page.getByRole("button", { name: "Discard" }).click();
+
+  await expect(page).toHaveURL("/diary");
+});
+
 test("narrowing the window keeps the open task and the open sheet", async ({ page, user }) => {
   const [taskId] = await user.pushRows("tasks", [{ title: "Report" }]);
   await page.goto(`/tasks?task=${taskId}`);

@@ -7,8 +7,11 @@ export const TAB_BACK_BEHAVIOR = "fullHistory";
 export function dismissToTab(href: Href): void {
   router.dismissAll();
   setTimeout(() => {
-    // A form with unsaved input stays open and asks first.
-    if (!router.canDismiss()) {
+    if (router.canDismiss()) {
+      // A form with unsaved input has stayed open. Discard repeats only the last blocked action,
+      // so that action must name the tab.
+      router.dismissTo(href);
+    } else {
       router.navigate(href);
     }
   });
