@@ -18,7 +18,10 @@ test("a country is found by its name in the app's language", () => {
 });
 
 test("an alias replaces a name that the engine rejects", () => {
-  const entry = { ...searchTimeZones("kolkata", "en")[0]!, names: ["Asia/Rejected", "Asia/Calcutta"] };
+  const entry = {
+    ...searchTimeZones("kolkata", "en")[0]!,
+    names: ["Asia/Rejected", "Asia/Calcutta"],
+  };
 
   expect(findSupportedName(entry)).toBe("Asia/Calcutta");
 });

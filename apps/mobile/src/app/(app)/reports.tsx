@@ -5,6 +5,6 @@ import { parseDateParam } from "@/lib/route-params";
 import { ReportsScreen } from "@/screens/reports/ReportsScreen";
 
 export default function ReportsRoute(): ReactElement {
-  const { date } = useLocalSearchParams<{ date?: string }>();
-  return <ReportsScreen initialDate={parseDateParam(date)} />;
+  const { date, contactId } = useLocalSearchParams<{ date?: string; contactId?: string }>();
+  return <ReportsScreen initialDate={parseDateParam(date)} contactId={contactId} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
+import { Icon, type IconName } from "@/components/ui/Icon";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -41,9 +41,7 @@ export function TotalBar({
         <Text numberOfLines={1} style={styles.label}>
           {label}
         </Text>
-        {isExpanded !== undefined && (
-          <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={sizes.iconTiny} />
-        )}
+        {onPress && <Icon name={getChevronName(isExpanded)} size={sizes.iconTiny} />}
         <Text variant="label" color="textSecondary" style={styles.duration}>
           {duration}
         </Text>
@@ -66,6 +64,13 @@ export function TotalBar({
       {content}
     </Touchable>
   );
+}
+
+function getChevronName(isExpanded: boolean | undefined): IconName {
+  if (isExpanded === undefined) {
+    return "chevron-forward";
+  }
+  return isExpanded ? "chevron-up" : "chevron-down";
 }
 
 const styles = StyleSheet.create({

@@ -10,20 +10,32 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { useToday } from "@/data/clock";
 import { usePullToRefresh } from "@/data/sync/hooks";
 import { sumMinutesByDay } from "@/domain/diary/period";
+import type { ReportFilter } from "@/domain/diary/report-filter";
 import { getNearestPeriodDate, type ReportPeriod } from "@/domain/diary/report-period";
 import { openNewEntry } from "@/features/diary/open-entry";
-import { usePeriodTime } from "@/features/diary/use-period-time";
 import { useLocaleSettings, useTranslate } from "@/i18n";
 import { listDates } from "@/lib/time";
 import { spacing } from "@/theme";
 
 import { DayChart } from "./DayChart";
 import { type Grouping, GROUPINGS, useGroupedTotalItems } from "./use-grouped-total-items";
+import { useReportTime } from "./use-report-time";
 
-type PeriodReportProps = { period: ReportPeriod; header: ReactNode };
+type PeriodReportProps = {
+  period: ReportPeriod;
+  header: ReactNode;
+  filter?: ReportFilter;
+  /** Makes the total of each context and contact pressable. */
+  onFilter?: (filter: ReportFilter) => void;
+};
 
 /** The chart and the totals of `period`, in a list that scrolls together with `header`. */
-export function PeriodReport({ period, header }: PeriodReportProps): ReactElement {
+export function PeriodReport({
+  period,
+  header,
+  filter,
+  onFilter,
+}: PeriodReportProps): ReactElement {
   const translate = useTranslate();
   const { timeZone } = useLocaleSettings();
   const pullToRefresh = usePullToRefresh();
@@ -31,14 +43,14 @@ export function PeriodReport({ period, header }: PeriodReportProps): ReactElemen
   const [grouping, setGrouping] = useState<Grouping>("task");
 
   const { startDate, dayCount } = period;
-  const { logged, planned } = usePeriodTime(startDate, dayCount);
-  const items = useGroupedTotalItems(logged, grouping);
-  const plannedMinutes = sum(planned.minutesByDay);
+  const { logged, plannedMinutesByDay } = useReportTime(period, filter);
+  const items = useGroupedTotalItems(logged, grouping, onFilter);
+  const plannedMinutes = sum(plannedMinutesByDay);
   const loggedMinutesByDay = sumMinutesByDay(logged.intervals, startDate, dayCount, timeZone);
   const days = listDates(startDate, dayCount).map((date, index) => ({
     date,
     loggedMinutes: loggedMinutesByDay[index] ?? 0,
-    plannedMinutes: planned.minutesByDay[index] ?? 0,
+    plannedMinutes: plannedMinutesByDay[index] ?? 0,
   }));
   const hasLoggedTime = logged.totalMinutes > 0;
 

@@ -2,6 +2,7 @@ import { findRatingAppearance } from "@/components/diary/entry-appearance";
 import type { TotalBarItem } from "@/components/diary/TotalBar";
 import { useTable } from "@/data/store/hooks";
 import type { LoggedPeriod } from "@/domain/diary/period";
+import type { ReportFilter } from "@/domain/diary/report-filter";
 import { getContactTotals, getContextTotals, getRatingTotals } from "@/domain/diary/totals";
 import { useTaskTotalItems } from "@/features/diary/use-task-total-items";
 import { useTranslate } from "@/i18n";
@@ -11,12 +12,20 @@ export type Grouping = (typeof GROUPINGS)[number];
 
 const UNGROUPED_KEY = "ungrouped";
 
-export function useGroupedTotalItems(period: LoggedPeriod, grouping: Grouping): TotalBarItem[] {
+export function useGroupedTotalItems(
+  period: LoggedPeriod,
+  grouping: Grouping,
+  onFilter?: (filter: ReportFilter) => void,
+): TotalBarItem[] {
   const translate = useTranslate();
   const taskItems = useTaskTotalItems(period);
   const tasks = useTable("tasks");
   const contexts = useTable("contexts");
   const contacts = useTable("contacts");
+
+  function getPressHandler(field: ReportFilter["field"], rowId?: string): TotalBarItem["onPress"] {
+    return onFilter && rowId ? (): void => onFilter({ field, rowId }) : undefined;
+  }
 
   switch (grouping) {
     case "task":
@@ -27,6 +36,7 @@ export function useGroupedTotalItems(period: LoggedPeriod, grouping: Grouping): 
         label: context?.name ?? translate("reports.noContext"),
         color: context?.color ?? "outline",
         minutes,
+        onPress: getPressHandler("contextId", context?.id),
       }));
     case "contact":
       return getContactTotals(period, tasks, contacts).map(({ group: contact, minutes }) => ({
@@ -34,6 +44,7 @@ export function useGroupedTotalItems(period: LoggedPeriod, grouping: Grouping): 
         label: contact?.name ?? translate("reports.noContact"),
         color: contact ? "primary" : "outline",
         minutes,
+        onPress: getPressHandler("contactId", contact?.id),
       }));
     case "rating":
       return getRatingTotals(period).map(({ group: rating, minutes }) => {

@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 
+import { LinkRow } from "@/components/ui/LinkRow";
 import { ListRow } from "@/components/ui/ListRow";
 import type { Contact } from "@/domain/rows";
-import { useTranslate } from "@/i18n";
+import { useContactLoggedMinutes } from "@/features/diary/use-contact-logged-minutes";
+import { useFormatters, useTranslate } from "@/i18n";
 
 import { DETAIL_ICONS, DETAIL_KINDS } from "./detail-kinds";
 import { useOpenContactDetail } from "./use-open-contact-detail";
@@ -10,6 +12,8 @@ import { useOpenContactDetail } from "./use-open-contact-detail";
 export function ContactDetails({ contact }: { contact: Contact }): ReactElement {
   const translate = useTranslate();
   const openContactDetail = useOpenContactDetail();
+  const { formatDuration } = useFormatters();
+  const loggedMinutes = useContactLoggedMinutes(contact.id);
   const notes = contact.notes.trim();
   return (
     <>
@@ -25,6 +29,13 @@ export function ContactDetails({ contact }: { contact: Contact }): ReactElement 
         )),
       )}
       {notes !== "" && <ListRow icon="reader-outline" title={notes} titleLineCount={0} />}
+      {loggedMinutes > 0 && (
+        <LinkRow
+          href={{ pathname: "/reports", params: { contactId: contact.id } }}
+          icon="time-outline"
+          title={translate("contacts.loggedThisMonth", { duration: formatDuration(loggedMinutes) })}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { compact } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -8,8 +7,7 @@ import { MenuSheet } from "@/components/ui/MenuSheet";
 import { Text } from "@/components/ui/Text";
 import type { ContactDetailKind } from "@/domain/contacts/contact-links";
 import type { Contact } from "@/domain/rows";
-import { useContactLoggedMinutes } from "@/features/diary/use-contact-logged-minutes";
-import { useFormatters, useTranslate } from "@/i18n";
+import { useTranslate } from "@/i18n";
 import { useIsNarrowWindow } from "@/lib/window-size";
 import { spacing } from "@/theme";
 
@@ -23,12 +21,6 @@ const AVATAR_SIZE = 76;
 export function ContactHeader({ contact, onAddTask }: ContactHeaderProps): ReactElement {
   const translate = useTranslate();
   const isNarrowWindow = useIsNarrowWindow();
-  const { formatDuration } = useFormatters();
-  const loggedMinutes = useContactLoggedMinutes(contact.id);
-  const loggedTime = translate("contacts.loggedThisMonth", {
-    duration: formatDuration(loggedMinutes),
-  });
-  const summary = compact([contact.organization, loggedMinutes > 0 && loggedTime]).join(" · ");
 
   return (
     <View style={styles.header}>
@@ -37,11 +29,11 @@ export function ContactHeader({ contact, onAddTask }: ContactHeaderProps): React
         <Text selectable role="heading" variant="title" align="center" style={styles.name}>
           {contact.name}
         </Text>
-        {summary !== "" && (
+        {contact.organization ? (
           <Text variant="label" color="textSecondary" align="center">
-            {summary}
+            {contact.organization}
           </Text>
-        )}
+        ) : null}
       </View>
       <View style={styles.buttons}>
         {DETAIL_KINDS.map((kind) => (

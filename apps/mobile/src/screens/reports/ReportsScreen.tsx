@@ -3,22 +3,32 @@ import { type ReactElement, useState } from "react";
 import { IconButton } from "@/components/ui/IconButton";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { useToday } from "@/data/clock";
-import { getWeekPeriod } from "@/domain/diary/report-period";
-import { usePeriodTime } from "@/features/diary/use-period-time";
+import type { ReportFilter } from "@/domain/diary/report-filter";
+import { getMonthPeriod, getWeekPeriod } from "@/domain/diary/report-period";
 import { PeriodReport } from "@/features/reports/PeriodReport";
+import { useReportTime } from "@/features/reports/use-report-time";
 import { useLocaleSettings, useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 
 import { PeriodControls } from "./PeriodControls";
+import { ReportFilterChip } from "./ReportFilterChip";
 import { useShareReport } from "./use-share-report";
 
-export function ReportsScreen({ initialDate }: { initialDate?: CalendarDate }): ReactElement {
+type ReportsScreenProps = { initialDate?: CalendarDate; contactId?: string };
+
+/** Opens on the week of `initialDate`, or with a `contactId` on that contact's time this month. */
+export function ReportsScreen({ initialDate, contactId }: ReportsScreenProps): ReactElement {
   const translate = useTranslate();
   const { firstDayOfWeek } = useLocaleSettings();
   const shareReport = useShareReport();
   const today = useToday();
-  const [period, setPeriod] = useState(getWeekPeriod(initialDate ?? today, firstDayOfWeek));
-  const { logged } = usePeriodTime(period.startDate, period.dayCount);
+  const [period, setPeriod] = useState(
+    contactId ? getMonthPeriod(today) : getWeekPeriod(initialDate ?? today, firstDayOfWeek),
+  );
+  const [filter, setFilter] = useState<ReportFilter | undefined>(
+    contactId ? { field: "contactId", rowId: contactId } : undefined,
+  );
+  const { logged } = useReportTime(period, filter);
 
   return (
     <StackScreen
@@ -33,8 +43,16 @@ export function ReportsScreen({ initialDate }: { initialDate?: CalendarDate }): 
       }
     >
       <PeriodReport
+        key={filter?.rowId}
         period={period}
-        header={<PeriodControls period={period} today={today} onChange={setPeriod} />}
+        filter={filter}
+        onFilter={setFilter}
+        header={
+          <>
+            <PeriodControls period={period} today={today} onChange={setPeriod} />
+            {filter && <ReportFilterChip filter={filter} onRemove={() => setFilter(undefined)} />}
+          </>
+        }
       />
     </StackScreen>
   );

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 
-import { buildDiaryEntry, buildEvent, buildTask } from "@/test/builders";
+import { buildContact, buildDiaryEntry, buildEvent, buildTask } from "@/test/builders";
 import { renderApp } from "@/test/render-app";
 
 const project = buildTask({ title: "Project" });
@@ -22,6 +22,42 @@ test("a task's total expands into those of its subtasks", async () => {
   await user.press(screen.getByLabelText("Project, 1 h"));
 
   expect(screen.getByLabelText("Draft, 1 h")).toBeOnTheScreen();
+});
+
+describe("with one hour for a contact and one without a task", () => {
+  const marta = buildContact({ name: "Marta" });
+  const data = {
+    contacts: [marta],
+    tasks: [{ ...project, contactId: marta.id }, draft],
+    diaryEntries: [...diaryEntries, buildDiaryEntry()],
+  };
+
+  test("pressing the contact's total shows only their tasks", async () => {
+    const { user } = await renderApp({ route: "/reports", ...data });
+
+    await user.press(screen.getByLabelText("Contact"));
+    await user.press(screen.getByLabelText("Marta, 1 h"));
+
+    expect(screen.getByLabelText("Project, 1 h")).toBeOnTheScreen();
+    expect(screen.queryByText("No task")).not.toBeOnTheScreen();
+  });
+
+  test("Contact detail leads to the contact's month", async () => {
+    const { user } = await renderApp({ route: `/contact/${marta.id}`, ...data });
+
+    await user.press(screen.getByText("1 h this month"));
+
+    expect(screen.getByText("January 2027")).toBeOnTheScreen();
+    expect(screen.queryByText("No task")).not.toBeOnTheScreen();
+  });
+
+  test("removing the contact shows all time again", async () => {
+    const { user } = await renderApp({ route: `/reports?contactId=${marta.id}`, ...data });
+
+    await user.press(screen.getByLabelText("Remove Marta"));
+
+    expect(screen.getByText("No task")).toBeOnTheScreen();
+  });
 });
 
 test("shares the period as a CSV file", async () => {
