@@ -111,20 +111,24 @@ function orderDepthFirst<Value extends TreeRow>(
 ): TreeNode<Value>[] {
   const { roots, childrenBySlot } = groupByParent(nodesBySlot);
   const nodes: TreeNode<Value>[] = [];
-  const stack = roots.sort(compareLastFirst);
+  const stack = roots.sort(compareNodes).reverse();
   for (let node = stack.pop(); node; node = stack.pop()) {
     nodes.push(node);
-    const depth = node.depth + 1;
-    childrenBySlot[node.slot]?.sort(compareLastFirst).forEach((child) => {
-      child.depth = depth;
+    const children = childrenBySlot[node.slot];
+    // Without a JIT, calling `sort` is slow even for one element.
+    if (children && children.length > 1) {
+      children.sort(compareNodes);
+    }
+    for (let child = children?.pop(); child; child = children?.pop()) {
+      child.depth = node.depth + 1;
       stack.push(child);
-    });
+    }
   }
   return nodes;
 }
 
-function compareLastFirst(first: TreeNode<TreeRow>, second: TreeNode<TreeRow>): number {
-  return compareSiblings(second.row, first.row);
+function compareNodes(first: TreeNode<TreeRow>, second: TreeNode<TreeRow>): number {
+  return compareSiblings(first.row, second.row);
 }
 
 function countDescendants<Value>(nodes: TreeNode<Value>[], nodesBySlot: NodesBySlot<Value>): void {
