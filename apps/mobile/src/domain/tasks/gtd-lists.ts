@@ -13,7 +13,7 @@ export const GTD_LISTS = ["inbox", "nextActions", "waiting", "someday"] as const
 export type GtdList = (typeof GTD_LISTS)[number];
 
 /** Returns whether `task` itself is set aside on `date`, indefinitely or until a later date. */
-export function isDeferred(task: Task, date: CalendarDate): boolean {
+function isDeferred(task: Task, date: CalendarDate): boolean {
   return task.isSomeday || (task.deferUntilDate !== null && task.deferUntilDate > date);
 }
 

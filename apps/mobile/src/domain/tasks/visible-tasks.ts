@@ -7,9 +7,9 @@ import { listChildren, selectNodes, selectNodesBySlot } from "@/domain/tree";
 import { isDeclinedByUser } from "./permissions";
 import {
   findActiveTask,
+  getOpenSubset,
   getTaskTree,
   listOpenNodes,
-  getOpenSubset,
   type TaskNode,
 } from "./task-tree";
 
@@ -43,21 +43,13 @@ export const listVisibleOpenNodes = weakMapMemoize(
 );
 
 /** Returns the `candidates` that `userId` sees, in manual order. */
-export function selectVisibleNodes(
-  tasks: RowMap<Task>,
-  userId: string,
-  candidates: readonly Task[],
-): TaskNode[] {
-  return filterVisibleNodes(selectNodes(getTaskTree(tasks), candidates), userId);
-}
-
-/** Like `selectVisibleNodes`, but it returns the rows. */
 export function selectVisibleTasks(
   tasks: RowMap<Task>,
   userId: string,
   candidates: readonly Task[],
 ): Task[] {
-  return selectVisibleNodes(tasks, userId, candidates).map((node) => node.row);
+  const nodes = selectNodes(getTaskTree(tasks), candidates);
+  return filterVisibleNodes(nodes, userId).map((node) => node.row);
 }
 
 export function listVisibleSubtasks(tasks: RowMap<Task>, userId: string, parentId: string): Task[] {
