@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { FlatList, type FlatListProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { LONG_LIST_PROPS } from "./long-list";
 import { useIsInBottomSheet } from "./use-is-in-bottom-sheet";
 
 /** The virtualized list of a Sheet with `layout="list"`. */
@@ -10,12 +11,12 @@ export function SheetFlatList<Item>(props: FlatListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
   return useIsInBottomSheet() ? (
     <BottomSheetFlatList
+      {...LONG_LIST_PROPS}
       keyboardShouldPersistTaps="handled"
-      windowSize={5}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
       {...props}
     />
   ) : (
-    <FlatList keyboardShouldPersistTaps="handled" {...props} />
+    <FlatList {...LONG_LIST_PROPS} keyboardShouldPersistTaps="handled" {...props} />
   );
 }

@@ -1,7 +1,7 @@
-/** The props of a `FlatList` with many rows that are costly to mount. */
+/** The props of a list without a row limit. It mounts one screenful above and below the view. */
 export const LONG_LIST_PROPS = {
   maxToRenderPerBatch: 5,
-  windowSize: 5,
+  windowSize: 3,
   // Memoizes `renderItem`, so that a render of the list skips the cells whose item is unchanged.
   strictMode: true,
 };

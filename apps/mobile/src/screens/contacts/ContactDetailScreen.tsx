@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from "react-native";
 
 import { MissingRowScreen } from "@/components/forms/MissingRowScreen";
 import { Button } from "@/components/ui/Button";
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { Text } from "@/components/ui/Text";
@@ -53,9 +54,9 @@ export function ContactDetailScreen({ contactId }: { contactId: string }): React
       }
     >
       <FlatList
+        {...LONG_LIST_PROPS}
         {...pullToRefresh}
         data={tasksByRole[role].filter((task) => isOpen(task) || recentlyCompletedIds.has(task.id))}
-        windowSize={5}
         renderItem={({ item }) => <TaskListItem isContactHidden taskId={item.id} />}
         ListHeaderComponent={
           <>

@@ -4,6 +4,7 @@ import { SectionList } from "react-native";
 
 import { EmptyState } from "@/components/ui/EmptyState";
 import { FloatingButton } from "@/components/ui/FloatingButton";
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { NoSearchResults } from "@/components/ui/NoSearchResults";
 import { SearchField } from "@/components/ui/SearchField";
 import { SectionHeader } from "@/components/ui/SectionHeader";
@@ -52,6 +53,7 @@ function ContactList(): ReactElement {
     <>
       <SearchField placeholder={translate("contacts.search")} value={text} onChangeText={setText} />
       <SectionList
+        {...LONG_LIST_PROPS}
         {...pullToRefresh}
         stickySectionHeadersEnabled
         // Android otherwise switches clipping as the sticky headers come and go, which crashes.
@@ -62,7 +64,6 @@ function ContactList(): ReactElement {
         renderSectionHeader={({ section }) => (
           <SectionHeader title={section.key} style={styles.header} />
         )}
-        windowSize={5}
         renderItem={({ item }) => <ContactListItem contact={item} />}
         ListEmptyComponent={
           <NoSearchResults

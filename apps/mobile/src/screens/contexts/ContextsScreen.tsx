@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/ui/EmptyState";
 import { FloatingButton } from "@/components/ui/FloatingButton";
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { useTable } from "@/data/store/hooks";
 import { usePullToRefresh } from "@/data/sync/hooks";
@@ -29,6 +30,7 @@ export function ContextsScreen(): ReactElement {
   return (
     <StackScreen title={translate("contexts.title")}>
       <FlatList
+        {...LONG_LIST_PROPS}
         {...pullToRefresh}
         data={getContextTree(contexts).nodes}
         keyExtractor={({ row }) => row.id}

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/ui/EmptyState";
 import { FloatingButton } from "@/components/ui/FloatingButton";
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { NoSearchResults } from "@/components/ui/NoSearchResults";
 import { SearchField } from "@/components/ui/SearchField";
 import { StackScreen } from "@/components/ui/StackScreen";
@@ -61,6 +62,7 @@ function FileList({ files }: { files: StoredFile[] }): ReactElement {
     <>
       <SearchField placeholder={translate("files.search")} value={text} onChangeText={setText} />
       <FlatList
+        {...LONG_LIST_PROPS}
         {...pullToRefresh}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

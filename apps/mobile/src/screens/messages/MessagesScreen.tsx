@@ -4,6 +4,7 @@ import { SectionList, StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { useToday } from "@/data/clock";
@@ -50,6 +51,7 @@ export function MessagesScreen(): ReactElement {
       }
     >
       <SectionList
+        {...LONG_LIST_PROPS}
         sections={days.map(({ date, messages }) => ({ key: date, date, data: messages }))}
         keyExtractor={(message) => message.id}
         renderItem={({ item }) => <MessageListItem message={item} today={today} />}

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/ui/EmptyState";
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { MenuSheet } from "@/components/ui/MenuSheet";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useSheetValue } from "@/components/ui/use-sheet-value";
@@ -61,6 +62,7 @@ export function ReviewTaskList({ list, tasks, onDecide }: ReviewTaskListProps): 
   return (
     <>
       <FlatList
+        {...LONG_LIST_PROPS}
         {...pullToRefresh}
         data={tasks}
         renderItem={({ item }) => (
@@ -72,7 +74,6 @@ export function ReviewTaskList({ list, tasks, onDecide }: ReviewTaskListProps): 
           />
         )}
         initialNumToRender={6}
-        windowSize={5}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyState icon="checkmark-done-outline" title={translate(`review.empty.${list}`)} />

@@ -2,6 +2,7 @@ import { memo, type ReactElement, useDeferredValue, useState } from "react";
 import { FlatList } from "react-native";
 
 import { ListRow } from "@/components/ui/ListRow";
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { NoSearchResults } from "@/components/ui/NoSearchResults";
 import { SearchField } from "@/components/ui/SearchField";
 import { SectionHeader } from "@/components/ui/SectionHeader";
@@ -32,6 +33,7 @@ export function TimeZoneScreen(): ReactElement {
         onChangeText={setText}
       />
       <FlatList
+        {...LONG_LIST_PROPS}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         data={searchTimeZones(query, language)}

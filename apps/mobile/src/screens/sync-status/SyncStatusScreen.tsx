@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { FlatList } from "react-native";
 
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { usePullToRefresh, useRejectedChanges } from "@/data/sync/hooks";
@@ -25,6 +26,7 @@ export function SyncStatusScreen(): ReactElement {
   return (
     <StackScreen title={translate("sync.title")}>
       <FlatList
+        {...LONG_LIST_PROPS}
         {...pullToRefresh}
         data={rejectedChanges}
         renderItem={({ item }) => <RejectedChangeItem change={item} />}

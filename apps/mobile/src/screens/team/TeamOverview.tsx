@@ -3,6 +3,7 @@ import { type ReactElement, useRef, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { EmptyState } from "@/components/ui/EmptyState";
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { useToday } from "@/data/clock";
 import { useCurrentUser, useTable } from "@/data/store/hooks";
 import { usePullToRefresh } from "@/data/sync/hooks";
@@ -48,6 +49,7 @@ export function TeamOverview({ team, header, onInvite }: TeamOverviewProps): Rea
 
   return (
     <FlatList
+      {...LONG_LIST_PROPS}
       ref={listRef}
       data={visibleTasks}
       keyExtractor={(task) => task.id}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/ui/EmptyState";
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { Text } from "@/components/ui/Text";
 import { useNowMs } from "@/data/clock";
@@ -24,9 +25,9 @@ export function TrashScreen(): ReactElement {
   return (
     <StackScreen title={translate("trash.title")}>
       <FlatList
+        {...LONG_LIST_PROPS}
         data={entries}
         keyExtractor={(entry) => entry.task.id}
-        windowSize={5}
         renderItem={({ item }) => (
           <TrashListItem
             task={item.task}
