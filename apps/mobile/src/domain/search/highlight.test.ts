@@ -5,6 +5,7 @@ test.each([
   ["Große Straße 5", "strasse", "Große [Straße] 5"],
   ["Cafe\u0301 bill", "cafe", "[Cafe\u0301] bill"],
   ["🎂 cake, more cake", "cake", "🎂 [cake], more [cake]"],
+  ["Weekly review", "e", "W[e]ekly review"],
 ])("marks the matches in %s for %s", (text, query, expected) => {
   const spans = splitByMatches(text, query);
 

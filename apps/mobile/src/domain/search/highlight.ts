@@ -32,7 +32,8 @@ function getMatchFlags(foldedText: string, query: string): boolean[] {
     let index = foldedText.indexOf(word);
     while (index !== -1) {
       flags.fill(true, index, index + word.length);
-      index = foldedText.indexOf(word, index + word.length);
+      // Marking every occurrence of a single letter would make the text hard to read.
+      index = word.length > 1 ? foldedText.indexOf(word, index + word.length) : -1;
     }
   }
   return flags;

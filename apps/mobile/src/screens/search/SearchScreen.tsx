@@ -6,11 +6,13 @@ import { StackScreen } from "@/components/ui/StackScreen";
 import { useTranslate } from "@/i18n";
 
 import { SearchResultList } from "./SearchResultList";
+import { usePrepareSearch } from "./use-prepare-search";
 
 export function SearchScreen(): ReactElement {
   const translate = useTranslate();
   const [text, setText] = useState("");
   const query = useDeferredValue(text.trim());
+  usePrepareSearch();
   return (
     <StackScreen title={translate("common.search")}>
       <SearchField
