@@ -1,12 +1,15 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { useFormatters, useLocaleSettings } from "@/i18n";
 import type { TimeRange } from "@/lib/time";
+import { createCachedStyle } from "@/theme";
 
 /** Wide enough for the longest time, so that the icons beside the column line up. */
 const COLUMN_WIDTHS = { "24h": 36, "12h": 58 };
+
+const getColumnStyle = createCachedStyle((minWidth: number) => ({ minWidth }));
 
 /** The start above the end; only the start if `range` has no duration. */
 export function TimeColumn({ range }: { range: TimeRange }): ReactElement {
@@ -15,12 +18,13 @@ export function TimeColumn({ range }: { range: TimeRange }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const timesMs = range.endMs > range.startMs ? [range.startMs, range.endMs] : [range.startMs];
   return (
-    <View style={{ minWidth: COLUMN_WIDTHS[timeFormat] * fontScale }}>
-      {timesMs.map((timeMs) => (
-        <Text key={timeMs} variant="caption" color="textSecondary" isTabular>
-          {formatTime(timeMs)}
-        </Text>
-      ))}
-    </View>
+    <Text
+      variant="caption"
+      color="textSecondary"
+      isTabular
+      style={getColumnStyle(COLUMN_WIDTHS[timeFormat] * fontScale)}
+    >
+      {timesMs.map(formatTime).join("\n")}
+    </Text>
   );
 }

@@ -7,6 +7,7 @@ import { TotalBar } from "@/components/diary/TotalBar";
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { useToday } from "@/data/clock";
 import { usePullToRefresh } from "@/data/sync/hooks";
 import { sumMinutesByDay } from "@/domain/diary/period";
@@ -28,6 +29,9 @@ type PeriodReportProps = {
   /** Makes the total of each context and contact pressable. */
   onFilter?: (filter: ReportFilter) => void;
 };
+
+/** The chart leaves about this many rows in view. */
+const INITIAL_ROW_COUNT = 7;
 
 /** The chart and the totals of `period`, in a list that scrolls together with `header`. */
 export function PeriodReport({
@@ -82,6 +86,11 @@ export function PeriodReport({
     <FlatList
       {...pullToRefresh}
       data={items}
+      // A bar has no state, so another period reuses its views.
+      keyExtractor={(_item, index) => String(index)}
+      {...LONG_LIST_PROPS}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={2}
       renderItem={({ item }) => <TotalBar item={item} totalMinutes={logged.totalMinutes} />}
       ListHeaderComponent={listHeader}
       ListEmptyComponent={

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/ui/EmptyState";
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useNowMs } from "@/data/clock";
 import { useTable } from "@/data/store/hooks";
@@ -18,6 +19,9 @@ import { sizes } from "@/theme";
 import { DaySummary } from "./DaySummary";
 import { DiaryEntryRow } from "./DiaryEntryRow";
 import { UnloggedItemList } from "./UnloggedItemList";
+
+/** The summary leaves about this many rows in view. */
+const INITIAL_ROW_COUNT = 6;
 
 export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {
   const translate = useTranslate();
@@ -38,6 +42,9 @@ export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {
     <FlatList
       {...pullToRefresh}
       data={entries}
+      {...LONG_LIST_PROPS}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={3}
       renderItem={({ item }) => (
         <DiaryEntryRow entry={item} date={date} isOverlapping={overlappingEntryIds.has(item.id)} />
       )}

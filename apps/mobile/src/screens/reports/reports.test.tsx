@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 
 import { buildContact, buildDiaryEntry, buildEvent, buildTask } from "@/test/builders";
@@ -8,12 +8,16 @@ const project = buildTask({ title: "Project" });
 const draft = buildTask({ title: "Draft", parentId: project.id });
 const diaryEntries = [buildDiaryEntry({ taskId: draft.id })];
 
-test("the chart names each day's logged and planned time", async () => {
+test("a screen reader steps through each day's logged and planned time", async () => {
   const events = [buildEvent({ end: "2027-01-12T11:00:00.000Z" })];
-
   await renderApp({ route: "/reports", diaryEntries, events });
+  const chart = screen.getByLabelText("Time by day");
+  const increment = { nativeEvent: { actionName: "increment" } };
 
-  expect(screen.getByLabelText("Tue 12 Jan: 1 h logged, 2 h planned")).toBeOnTheScreen();
+  fireEvent(chart, "accessibilityAction", increment);
+  fireEvent(chart, "accessibilityAction", increment);
+
+  expect(chart).toHaveAccessibilityValue({ text: "Tue 12 Jan: 1 h logged, 2 h planned" });
 });
 
 test("a task's total expands into those of its subtasks", async () => {
