@@ -9,6 +9,7 @@ import {
   scrollToHour,
 } from "./pages/schedule";
 import { expect, test } from "./support/fixtures";
+import { getCenter, startTouch } from "./support/touch";
 
 test.describe("with a block from 10:00 to 11:00", () => {
   test.beforeEach(async ({ page, user }) => {
@@ -28,6 +29,28 @@ test.describe("with a block from 10:00 to 11:00", () => {
     await dragBlockBy(page, page.getByTestId("resize-handle"), { x: 0, y: 0.5 * HOUR_HEIGHT });
 
     await expect(getBlock(page, "Report, 10:00 – 11:30")).toBeVisible();
+  });
+
+  test("a touch just below its handle resizes it without a long press", async ({ page }) => {
+    const { x, y } = await getCenter(page.getByTestId("resize-handle"));
+
+    const touch = await startTouch(page, { x, y: y + 20 });
+    await touch.moveTo({ x, y: y + 20 + HOUR_HEIGHT });
+    await touch.release();
+
+    await expect(getBlock(page, "Report, 10:00 – 12:00")).toBeVisible();
+  });
+
+  test("a swipe below it scrolls the timeline", async ({ page }) => {
+    const { x, y } = await getCenter(getBlock(page, "Report"));
+    const getScrollTop = () => getTimeline(page).evaluate((element) => element.scrollTop);
+    const initialScrollTop = await getScrollTop();
+
+    const touch = await startTouch(page, { x, y: y + HOUR_HEIGHT });
+    await touch.moveTo({ x, y: y - 2 * HOUR_HEIGHT });
+    await touch.release();
+
+    await expect.poll(getScrollTop).toBeGreaterThan(initialScrollTop + 2 * HOUR_HEIGHT);
   });
 
   test("a long press offers Unschedule", async ({ page }) => {

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { View } from "react-native";
+import { Dimensions, View } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import type { DragItem } from "@/components/drag/drag-context";
 import type { Frame, Point } from "@/components/drag/grid-geometry";
+import { HANDLE_SIZE } from "@/components/schedule/block-layout";
 import {
   DAY_HEIGHT,
   getMinuteOffset,
@@ -14,7 +14,8 @@ import {
 
 import { advanceTime } from "./render-app";
 
-const COLUMN_WIDTH = 50;
+/** A timeline assumes the width of the window until it is laid out. */
+const COLUMN_WIDTH = (Dimensions.get("window").width - GUTTER_WIDTH) / 7;
 const SLOTS_FRAME = { x: 200, y: 200, width: 7 * COLUMN_WIDTH, height: DAY_HEIGHT };
 const TIMELINE_FRAME = {
   x: SLOTS_FRAME.x - GUTTER_WIDTH,
@@ -42,16 +43,16 @@ export function getTimelinePoint(time: string, dayIndex = 0): Point {
   };
 }
 
-export async function dragItem(
-  item: DragItem,
-  from: Point,
-  to: Point,
-  endState: State = State.END,
-) {
+/** Returns the position of the resize handle of a block that ends at `time` on Working Day. */
+export function getHandlePoint(time: string): Point {
+  return { ...getTimelinePoint(time), x: SLOTS_FRAME.x + SLOTS_FRAME.width - HANDLE_SIZE / 2 };
+}
+
+async function firePan(testId: string, from: Point, to: Point, endState: State = State.END) {
   const start = { absoluteX: from.x, absoluteY: from.y };
   const end = { absoluteX: to.x, absoluteY: to.y };
   act(() =>
-    fireGestureHandler(getByGestureTestId(`drag-${item.kind}-${item.id}`), [
+    fireGestureHandler(getByGestureTestId(testId), [
       { ...start, state: State.BEGAN },
       { ...start, state: State.ACTIVE },
       { ...end, state: State.ACTIVE },
@@ -59,6 +60,19 @@ export async function dragItem(
     ]),
   );
   await advanceTime(0);
+}
+
+export function dragTask(taskId: string, to: Point, endState?: State) {
+  return firePan(`drag-task-${taskId}`, OUTSIDE_TIMELINE, to, endState);
+}
+
+/** Drags the block or the resize handle that is at `from`. */
+export function dragBlock(from: Point, to: Point) {
+  // `fireGestureHandler` sends no touch events.
+  const { handlers } = getByGestureTestId("drag-area") as any;
+  const touch = { x: from.x - SLOTS_FRAME.x, y: from.y - SLOTS_FRAME.y };
+  handlers.onTouchesDown({ changedTouches: [touch] }, { fail: jest.fn() });
+  return firePan("drag-area", from, to);
 }
 
 export function pressEmptySlot({ x: pageX, y: pageY }: Point) {

@@ -62,7 +62,13 @@ export const MAX_INDENT_LEVELS = 5;
 
 export const motion = { enterMs: 260, exitMs: 160 } as const;
 
-export const opacities = { hoverShade: 0.04, hovered: 0.92, pressed: 0.6, disabled: 0.45 } as const;
+export const opacities = {
+  hoverShade: 0.04,
+  hovered: 0.92,
+  pressed: 0.6,
+  disabled: 0.45,
+  dragged: 0.3,
+} as const;
 
 export const shadows = {
   raised: "0 1px 3px rgba(0, 0, 0, 0.16)",

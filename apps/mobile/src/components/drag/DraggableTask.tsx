@@ -1,31 +1,63 @@
-import type { ComponentProps, ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
 import { Text } from "@/components/ui/Text";
 import type { Task } from "@/domain/rows";
+import { opacities } from "@/theme";
 
-import { Draggable } from "./Draggable";
+import type { DragItem } from "./drag-context";
+import { hasTouchInput } from "./pointer-input";
+import { useDragSource } from "./use-drag-source";
 
-type DraggableTaskProps = Omit<ComponentProps<typeof Draggable>, "item" | "card"> & { task: Task };
+type DraggableTaskProps = {
+  task: Task;
+  isEnabled?: boolean;
+  /** Called instead of a drop if the task is picked up and released without moving. */
+  onReleaseInPlace?: () => void;
+  children: ReactNode;
+};
 
-export function DraggableTask({ task, ...draggableProps }: DraggableTaskProps): ReactElement {
+export function DraggableTask({
+  task,
+  isEnabled = true,
+  onReleaseInPlace,
+  children,
+}: DraggableTaskProps): ReactElement {
+  const { id } = task;
+  const getItem = (): DragItem => {
+    "worklet";
+    return { kind: "task", id };
+  };
+  const { isDragging, createLongPressPan, createImmediatePan } = useDragSource({
+    getItem,
+    card: (
+      <>
+        <TaskCheckbox task={task} />
+        <Text weight="medium" numberOfLines={1} style={styles.title}>
+          {task.title}
+        </Text>
+      </>
+    ),
+    onReleaseInPlace,
+  });
+
+  const longPressPan = createLongPressPan().enabled(isEnabled).withTestId(`drag-task-${id}`);
+  const gesture = hasTouchInput()
+    ? longPressPan
+    : Gesture.Race(longPressPan, createImmediatePan().enabled(isEnabled));
+
   return (
-    <Draggable
-      {...draggableProps}
-      item={{ kind: "task", id: task.id }}
-      card={
-        <>
-          <TaskCheckbox task={task} />
-          <Text weight="medium" numberOfLines={1} style={styles.title}>
-            {task.title}
-          </Text>
-        </>
-      }
-    />
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      <View collapsable={false} style={isDragging && styles.dragged}>
+        {children}
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
   title: { flexShrink: 1 },
+  dragged: { opacity: opacities.dragged },
 });

@@ -36,6 +36,11 @@ function isInFrame(point: Point, frame: Frame): boolean {
   return isInHorizontalRange && point.y >= frame.y && point.y <= frame.y + frame.height;
 }
 
+export function findFrameAt<Value extends Frame>(frames: Value[], point: Point): Value | undefined {
+  "worklet";
+  return frames.find((frame) => isInFrame(point, frame));
+}
+
 function getRowIndex(grid: GridMeasurement, windowY: number, scrollY: number): number {
   "worklet";
   const contentY = windowY - grid.frame.y + scrollY - grid.topInset;

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Dot } from "@/components/ui/Dot";
-import { createThemedStyles, sizes, spacing } from "@/theme";
+import { createThemedStyles, radius, sizes, spacing } from "@/theme";
 
-import { getHorizontalBounds, getMinuteOffset } from "./timeline-metrics";
+import { getHorizontalBounds, getMinuteOffset, SINGLE_DAY_INSET } from "./timeline-metrics";
 
 type CurrentTimeLineProps = { minuteOfDay: number; dayIndex: number; dayCount: number };
+
+const LINE_HEIGHT = spacing.xxs;
 
 export function CurrentTimeLine({
   minuteOfDay,
@@ -14,27 +15,36 @@ export function CurrentTimeLine({
   dayCount,
 }: CurrentTimeLineProps): ReactElement {
   const styles = useStyles();
-  const top = getMinuteOffset(minuteOfDay) - sizes.dot / 2;
+  const top = getMinuteOffset(minuteOfDay) - LINE_HEIGHT / 2;
   return (
     <View
       testID="current-time-line"
-      style={[styles.marker, getHorizontalBounds(dayIndex, dayCount), { top }]}
+      style={[
+        styles.line,
+        getHorizontalBounds(dayIndex, dayCount),
+        { top },
+        dayCount === 1 && styles.singleDay,
+      ]}
     >
-      <View style={styles.dot}>
-        <Dot color="error" />
-      </View>
-      <View style={styles.line} />
+      <View style={styles.dot} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  marker: {
+  line: {
     position: "absolute",
-    flexDirection: "row",
-    alignItems: "center",
+    height: LINE_HEIGHT,
+    justifyContent: "center",
+    backgroundColor: colors.error,
     pointerEvents: "none",
   },
-  dot: { marginHorizontal: -sizes.dot / 2 },
-  line: { flex: 1, height: spacing.xxs, backgroundColor: colors.error },
+  singleDay: { marginRight: -SINGLE_DAY_INSET },
+  dot: {
+    width: sizes.dot,
+    height: sizes.dot,
+    marginLeft: -sizes.dot / 2,
+    borderRadius: radius.full,
+    backgroundColor: colors.error,
+  },
 }));

@@ -12,14 +12,24 @@ import {
   spacing,
 } from "@/theme";
 
-import { getVerticalBounds, SLOT_HEIGHT } from "./timeline-metrics";
+import { getHorizontalBounds, getVerticalBounds, SLOT_HEIGHT } from "./timeline-metrics";
 
-type DropPreviewProps = { segment: DaySegment; timeText: string; isNarrow: boolean };
+type DropPreviewProps = {
+  segment: DaySegment;
+  dayCount: number;
+  timeText: string;
+  isNarrow: boolean;
+};
 
 const FILL_OPACITY = 0.92;
 
 /** The outline of where a dragged item would land. */
-export function DropPreview({ segment, timeText, isNarrow }: DropPreviewProps): ReactElement {
+export function DropPreview({
+  segment,
+  dayCount,
+  timeText,
+  isNarrow,
+}: DropPreviewProps): ReactElement {
   const styles = useStyles();
   const bounds = getVerticalBounds(segment);
   return (
@@ -28,6 +38,7 @@ export function DropPreview({ segment, timeText, isNarrow }: DropPreviewProps): 
       style={[
         styles.preview,
         bounds,
+        getHorizontalBounds(segment.dayIndex, dayCount),
         isNarrow && styles.narrow,
         bounds.height <= SLOT_HEIGHT && styles.short,
       ]}

@@ -2,11 +2,11 @@ import { range } from "es-toolkit";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Text } from "@/components/ui/Text";
 import { useFormatters } from "@/i18n";
-import { createThemedStyles, sizes, spacing, typography } from "@/theme";
+import { createThemedStyles, sizes, spacing, useTheme } from "@/theme";
 
-import { GUTTER_WIDTH } from "./timeline-metrics";
+import { LineBox, useCompactFontScale } from "./LineBox";
+import { DAY_HEIGHT, getHorizontalBounds, GUTTER_WIDTH } from "./timeline-metrics";
 
 const HOURS = range(25);
 /** The largest scale at which a time still fits the gutter. */
@@ -15,39 +15,57 @@ const MAX_LABEL_FONT_SCALE = 1.1;
 /** The hour labels and lines from 00:00 to 24:00, with a line between days if there are several. */
 export function HourGrid({ dayCount }: { dayCount: number }): ReactElement {
   const { formatHour } = useFormatters();
+  const { colors } = useTheme();
   const styles = useStyles();
+  const fontScale = Math.min(useCompactFontScale(), MAX_LABEL_FONT_SCALE);
   return (
-    <View aria-hidden style={styles.grid}>
-      {HOURS.map((hour) => (
-        <View key={hour} style={[styles.hour, { top: hour * sizes.hour }]}>
-          <Text
-            variant="micro"
-            color="textSecondary"
-            align="right"
-            isTabular
+    <>
+      <View aria-hidden style={styles.gutter}>
+        {HOURS.map((hour) => (
+          <LineBox
+            key={hour}
+            weight="regular"
+            color={colors.textSecondary}
+            height={LABEL_HEIGHT}
+            fontScale={fontScale}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             style={styles.label}
           >
             {formatHour(hour)}
-          </Text>
-          <View style={styles.hourLine} />
-        </View>
-      ))}
-      {dayCount > 1 && range(dayCount).map((index) => <View key={index} style={styles.day} />)}
-    </View>
+          </LineBox>
+        ))}
+      </View>
+      <View style={styles.lines}>
+        {HOURS.map((hour) => (
+          <View key={hour} style={styles.hourLine} />
+        ))}
+        {dayCount > 1 &&
+          range(dayCount).map((dayIndex) => (
+            <View key={dayIndex} style={[styles.day, getHorizontalBounds(dayIndex, dayCount)]} />
+          ))}
+      </View>
+    </>
   );
 }
 
+const LABEL_HEIGHT = spacing.lg;
+
 const useStyles = createThemedStyles(({ colors }) => ({
-  grid: { flex: 1, flexDirection: "row", paddingLeft: GUTTER_WIDTH },
-  hour: { position: "absolute", left: 0, right: 0, flexDirection: "row" },
-  label: {
+  gutter: {
+    position: "absolute",
+    top: -LABEL_HEIGHT / 2,
     width: GUTTER_WIDTH,
-    marginTop: -typography.micro.lineHeight / 2,
+    gap: sizes.hour - LABEL_HEIGHT,
     paddingRight: spacing.xs + spacing.xxs,
-    userSelect: "none",
   },
-  hourLine: { flex: 1, height: sizes.hairline, backgroundColor: colors.separator },
-  day: { flex: 1, borderLeftWidth: sizes.hairline, borderColor: colors.separator },
+  label: { textAlign: "right", fontVariant: ["tabular-nums"], userSelect: "none" },
+  lines: { height: DAY_HEIGHT, gap: sizes.hour - sizes.hairline, marginLeft: GUTTER_WIDTH },
+  hourLine: { height: sizes.hairline, backgroundColor: colors.separator },
+  day: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    borderLeftWidth: sizes.hairline,
+    borderColor: colors.separator,
+  },
 }));

@@ -1,10 +1,9 @@
-import type { ViewStyle } from "react-native";
+import { round } from "es-toolkit";
 
-import type { Bar } from "@/domain/schedule/bar-layout";
 import type { DaySegment } from "@/domain/schedule/blocks";
 import { SLOT_MINUTES } from "@/domain/schedule/slots";
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from "@/lib/time";
-import { sizes } from "@/theme";
+import { sizes, spacing } from "@/theme";
 
 /** Returns the distance of `minuteOfDay` from the 00:00 line. */
 export function getMinuteOffset(minuteOfDay: number): number {
@@ -16,6 +15,15 @@ export const GUTTER_WIDTH = 44;
 export const TOP_PADDING = 20;
 export const SLOT_HEIGHT = getMinuteOffset(SLOT_MINUTES);
 export const DAY_HEIGHT = getMinuteOffset(MINUTES_PER_DAY);
+/** The space to the right of the blocks of a timeline with one day. */
+export const SINGLE_DAY_INSET = spacing.sm;
+
+export const BLOCK_MARGIN = sizes.hairline;
+export const BLOCK_PADDING = spacing.xs;
+/** Below this width a time range does not fit on one line. */
+export const NARROW_BLOCK_WIDTH = 92;
+/** Below this height a block holds one line and no padding. */
+export const SHORT_BLOCK_HEIGHT = 28;
 
 /** Returns the minutes that `segment` covers on screen, which is at least one slot. */
 export function getDrawnInterval(segment: DaySegment): { start: number; end: number } {
@@ -28,24 +36,10 @@ export function getVerticalBounds(segment: DaySegment): { top: number; height: n
   return { top: getMinuteOffset(start), height: getMinuteOffset(end - start) };
 }
 
-type HorizontalBounds = { left: `${number}%`; width: `${number}%` };
+type HorizontalBounds = { left: `${number}%`; right: `${number}%` };
 
-/** Returns the bounds of `span` columns from `index`, out of `count` equal ones. */
-export function getHorizontalBounds(index: number, count: number, span = 1): HorizontalBounds {
-  return { left: `${(index / count) * 100}%`, width: `${(span / count) * 100}%` };
-}
-
-/** Returns the position of `bar` in a row of `rowDayCount` days. */
-export function getBarBounds(
-  bar: Omit<Bar<unknown>, "value">,
-  rowDayCount: number,
-  laneHeight: number,
-): ViewStyle {
-  return {
-    ...getHorizontalBounds(bar.dayIndex, rowDayCount, bar.dayCount),
-    position: "absolute",
-    top: bar.laneIndex * laneHeight,
-    height: laneHeight,
-    padding: sizes.hairline,
-  };
+/** Returns the bounds of `span` units from `start`, in a parent that is `total` units wide. */
+export function getHorizontalBounds(start: number, total: number, span = 1): HorizontalBounds {
+  const formatPercent = (units: number): `${number}%` => `${round((units / total) * 100, 3)}%`;
+  return { left: formatPercent(start), right: formatPercent(total - start - span) };
 }

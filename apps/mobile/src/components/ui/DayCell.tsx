@@ -60,7 +60,7 @@ export const DayCell = memo(function DayCell({
         >
           <Text
             weight={isSelected || isToday ? "semibold" : "medium"}
-            color={getNumberColor(state)}
+            color={getDayNumberColor(state)}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {Number(date.slice(-2))}
@@ -72,7 +72,7 @@ export const DayCell = memo(function DayCell({
   );
 });
 
-function getNumberColor({
+export function getDayNumberColor({
   isSelected,
   isToday,
   isHighlighted,

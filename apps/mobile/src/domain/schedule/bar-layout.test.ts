@@ -23,7 +23,7 @@ test("keeps a bar in its lane and fills the free lane above it", () => {
 });
 
 test("frees the last lane for a count only on a day that overflows", () => {
-  const { hiddenCounts } = layOutBars(
+  const { hiddenCountBars } = layOutBars(
     [
       ["a", "b", "c"],
       ["d", "e"],
@@ -31,13 +31,13 @@ test("frees the last lane for a count only on a day that overflows", () => {
     2,
   );
 
-  expect(hiddenCounts).toEqual([2, 0]);
+  expect(hiddenCountBars).toEqual([{ value: 2, dayIndex: 0, dayCount: 1, laneIndex: 1 }]);
 });
 
 test("counts a hidden bar on each of its days", () => {
-  const { hiddenCounts } = layOutBars([["a", "trip", "b"], ["trip"]], 2);
+  const { hiddenCountBars } = layOutBars([["a", "trip", "b"], ["trip"]], 2);
 
-  expect(hiddenCounts).toEqual([2, 1]);
+  expect(hiddenCountBars.map((bar) => bar.value)).toEqual([2, 1]);
 });
 
 test("uses no lane without values", () => {

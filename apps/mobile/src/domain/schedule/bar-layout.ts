@@ -1,9 +1,9 @@
 export type Bar<Value> = { value: Value; dayIndex: number; dayCount: number; laneIndex: number };
 
-type BarLayout<Value> = {
+export type BarLayout<Value> = {
   bars: Bar<Value>[];
-  /** By day index, the number of values that did not fit. That day's last lane is left free. */
-  hiddenCounts: number[];
+  /** Each takes the last lane of a day, and its value is the number of values that did not fit. */
+  hiddenCountBars: Bar<number>[];
   laneCount: number;
 };
 
@@ -55,5 +55,8 @@ export function layOutBars<Value>(
   const bars = allBars.filter((bar) => !hiddenValues.has(bar.value));
   const usedLaneCount = Math.max(0, ...bars.map((bar) => bar.laneIndex + 1));
   const laneCount = hiddenValues.size > 0 ? maxLaneCount : usedLaneCount;
-  return { bars, hiddenCounts: listHiddenCounts(), laneCount };
+  const hiddenCountBars = listHiddenCounts()
+    .map((value, dayIndex) => ({ value, dayIndex, dayCount: 1, laneIndex: laneCount - 1 }))
+    .filter((bar) => bar.value > 0);
+  return { bars, hiddenCountBars, laneCount };
 }

@@ -26,20 +26,23 @@ function groupOverlappingEntries<Value>(sortedEntries: Entry<Value>[]): Entry<Va
 
 function assignGroupLanes<Value>(group: Entry<Value>[]): LanePlacement<Value>[] {
   const laneEnds: number[] = [];
+  const lanes: Interval[][] = [];
   const placedEntries = group.map((entry) => {
     const freeLaneIndex = laneEnds.findIndex((laneEnd) => laneEnd <= entry.start);
     const laneIndex = freeLaneIndex === -1 ? laneEnds.length : freeLaneIndex;
     laneEnds[laneIndex] = entry.end;
+    (lanes[laneIndex] ??= []).push(entry);
     return { ...entry, laneIndex };
   });
 
-  const laneCount = laneEnds.length;
   return placedEntries.map(({ value, start, end, laneIndex }) => {
-    const blockingLaneIndexes = placedEntries
-      .filter((other) => other.laneIndex > laneIndex && other.start < end && other.end > start)
-      .map((other) => other.laneIndex);
-    const laneSpan = Math.min(laneCount, ...blockingLaneIndexes) - laneIndex;
-    return { value, laneIndex, laneSpan, laneCount };
+    let laneSpan = 1;
+    while (
+      lanes[laneIndex + laneSpan]?.every((other) => other.end <= start || other.start >= end)
+    ) {
+      laneSpan += 1;
+    }
+    return { value, laneIndex, laneSpan, laneCount: lanes.length };
   });
 }
 

@@ -1,21 +1,23 @@
-import type { ReactElement } from "react";
+import { isEqual } from "es-toolkit";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
-import { Dot } from "@/components/ui/Dot";
 import { RowSeparator } from "@/components/ui/RowSeparator";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import type { ScheduleItem } from "@/domain/schedule/items";
+import { useRejectedChanges } from "@/data/sync/hooks";
+import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { RetryButton } from "@/features/errors/RetryButton";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
+import { useLocalization } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 import { sizes, spacing } from "@/theme";
 
-import { useItemAppearance } from "./use-item-appearance";
-import { useItemRejection } from "./use-item-rejection";
-import { useItemText } from "./use-item-text";
+import { describeItem } from "./describe-item";
+import { findItemRejection } from "./item-rejection";
+import { ItemDot } from "./ItemDot";
 
 type AgendaItemProps = {
   item: ScheduleItem;
@@ -23,11 +25,17 @@ type AgendaItemProps = {
   onOpen: (item: ScheduleItem) => void;
 };
 
-export function AgendaItem({ item, date, onOpen }: AgendaItemProps): ReactElement {
+/** Compared by value, because an edit to one item rebuilds all of the schedule. */
+export const AgendaItem = memo(function AgendaItem({
+  item,
+  date,
+  onOpen,
+}: AgendaItemProps): ReactElement {
   const { toggleTask } = useTaskActions();
-  const { fillColor, isDone } = useItemAppearance(item);
-  const { timeText, accessibleName } = useItemText(item, date);
-  const rejectedChange = useItemRejection(item);
+  const rejectedChange = findItemRejection(useRejectedChanges(), item);
+  const isRejected = rejectedChange !== undefined;
+  const { timeText, accessibleName } = describeItem({ item, date, isRejected }, useLocalization());
+  const isDone = isItemDone(item);
   const { task, event } = item;
 
   return (
@@ -36,7 +44,7 @@ export function AgendaItem({ item, date, onOpen }: AgendaItemProps): ReactElemen
         {task ? (
           <TaskCheckbox task={task} onPress={() => toggleTask(task)} />
         ) : (
-          <Dot color={fillColor} size={spacing.md} />
+          <ItemDot item={item} size={spacing.md} />
         )}
       </View>
       <Touchable aria-label={accessibleName} onPress={() => onOpen(item)} style={styles.body}>
@@ -57,7 +65,7 @@ export function AgendaItem({ item, date, onOpen }: AgendaItemProps): ReactElemen
       <RowSeparator />
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingLeft: spacing.xs + sizes.hairline },

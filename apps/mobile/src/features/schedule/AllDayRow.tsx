@@ -1,92 +1,136 @@
-import { Fragment, type ReactElement } from "react";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import type { ReactElement } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { getBarBounds } from "@/components/schedule/timeline-metrics";
+import { hasTouchInput } from "@/components/drag/pointer-input";
+import type { BarMetrics } from "@/components/schedule/bar-metrics";
+import { getHorizontalBounds } from "@/components/schedule/timeline-metrics";
 import { Touchable } from "@/components/ui/Touchable";
-import { layOutBars } from "@/domain/schedule/bar-layout";
+import { useRejectedChanges } from "@/data/sync/hooks";
+import { type Bar, type BarLayout, layOutBars } from "@/domain/schedule/bar-layout";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import type { DaySchedule } from "@/domain/schedule/schedule";
-import { useFormatters, useTranslate } from "@/i18n";
-import type { CalendarDate } from "@/lib/time";
+import { useLocalization } from "@/i18n";
+import { type CalendarDate, DAYS_PER_WEEK } from "@/lib/time";
+import { radius, sizes } from "@/theme";
 
-import { HiddenCountBar, ItemBar } from "./ItemBar";
+import { describeItem } from "./describe-item";
+import { findItemRejection } from "./item-rejection";
+import { ItemBars } from "./ItemBars";
 import { useOpenItem } from "./navigation";
-import { useItemText } from "./use-item-text";
+
+type AllDaySchedule = Pick<DaySchedule, "date" | "allDayItems">;
 
 type AllDayRowProps = {
-  days: readonly Pick<DaySchedule, "date" | "allDayItems">[];
-  /** Called for a day that has more items than fit. */
+  /** One day or one week. */
+  days: readonly AllDaySchedule[];
+  /** Called for a button that stands for several items. */
   onShowDay: (date: CalendarDate) => void;
   style?: StyleProp<ViewStyle>;
 };
 
-const WEEK_LANE_HEIGHT = 26;
-const DAY_LANE_HEIGHT = 34;
+type ButtonLayout = { date: CalendarDate; items: ScheduleItem[]; bounds: ViewStyle };
+
 const MAX_LANE_COUNT = 3;
+const DAY_METRICS: BarMetrics = {
+  rowDayCount: 1,
+  laneHeight: sizes.touchTarget,
+  barHeight: 36,
+  variant: "label",
+};
+const WEEK_METRICS: BarMetrics = {
+  rowDayCount: DAYS_PER_WEEK,
+  laneHeight: 26,
+  barHeight: 24,
+  variant: "micro",
+};
+
+function listDayButtons(days: readonly AllDaySchedule[]): ButtonLayout[] {
+  return days
+    .map(({ date, allDayItems }, dayIndex) => ({
+      date,
+      items: allDayItems,
+      bounds: { ...getHorizontalBounds(dayIndex, days.length), top: 0, bottom: 0 },
+    }))
+    .filter(({ items }) => items.length > 0);
+}
+
+function listBarButtons(
+  days: readonly AllDaySchedule[],
+  { bars, hiddenCountBars, laneCount }: BarLayout<ScheduleItem>,
+  rowHeight: number,
+): ButtonLayout[] {
+  const getBounds = ({ dayIndex, dayCount, laneIndex }: Bar<unknown>): ViewStyle => ({
+    ...getHorizontalBounds(dayIndex, days.length, dayCount),
+    top: (laneIndex * rowHeight) / laneCount,
+    height: rowHeight / laneCount,
+  });
+  return days.flatMap(({ date, allDayItems }, dayIndex) => [
+    ...bars
+      .filter((bar) => bar.dayIndex === dayIndex)
+      .map((bar) => ({ date, items: [bar.value], bounds: getBounds(bar) })),
+    ...hiddenCountBars
+      .filter((bar) => bar.dayIndex === dayIndex)
+      .map((bar) => ({ date, items: allDayItems, bounds: getBounds(bar) })),
+  ]);
+}
 
 export function AllDayRow({ days, onShowDay, style }: AllDayRowProps): ReactElement | null {
-  const translate = useTranslate();
-  const { formatLongDate } = useFormatters();
   const itemsByDay = days.map((day) => day.allDayItems);
-  const { bars, hiddenCounts, laneCount } = layOutBars(itemsByDay, MAX_LANE_COUNT);
-  if (laneCount === 0) {
+  const layout = layOutBars(itemsByDay, MAX_LANE_COUNT);
+  if (layout.laneCount === 0) {
     return null;
   }
 
-  const isSingleDay = days.length === 1;
-  const laneHeight = isSingleDay ? DAY_LANE_HEIGHT : WEEK_LANE_HEIGHT;
+  const metrics = days.length === 1 ? DAY_METRICS : WEEK_METRICS;
+  const lanesHeight = layout.laneCount * metrics.laneHeight;
+  const height = Math.max(lanesHeight, sizes.touchTarget);
+  // Where a lane is too low for a finger, all the lanes of a day are one button.
+  const buttons =
+    hasTouchInput() && metrics.laneHeight < sizes.touchTarget
+      ? listDayButtons(days)
+      : listBarButtons(days, layout, height);
+
   return (
     <View style={style}>
-      <View style={{ height: laneCount * laneHeight }}>
-        {days.map(({ date }, dayIndex) => {
-          const hiddenCount = hiddenCounts[dayIndex] ?? 0;
-          const countPosition = { dayIndex, dayCount: 1, laneIndex: laneCount - 1 };
-          return (
-            <Fragment key={date}>
-              {bars
-                .filter((bar) => bar.dayIndex === dayIndex)
-                .map((bar) => (
-                  <AllDayButton
-                    key={bar.value.key}
-                    item={bar.value}
-                    date={date}
-                    isLarge={isSingleDay}
-                    style={getBarBounds(bar, days.length, laneHeight)}
-                  />
-                ))}
-              {hiddenCount > 0 && (
-                <Touchable
-                  aria-label={translate("schedule.hiddenItems", {
-                    number: hiddenCount,
-                    date: formatLongDate(date),
-                  })}
-                  onPress={() => onShowDay(date)}
-                  style={getBarBounds(countPosition, days.length, laneHeight)}
-                >
-                  <HiddenCountBar hiddenCount={hiddenCount} />
-                </Touchable>
-              )}
-            </Fragment>
-          );
-        })}
+      <View style={{ height }}>
+        <ItemBars layout={layout} metrics={metrics} style={{ top: (height - lanesHeight) / 2 }} />
+        {buttons.map((button, index) => (
+          <AllDayButton key={index} {...button} onShowDay={onShowDay} />
+        ))}
       </View>
     </View>
   );
 }
 
-type AllDayButtonProps = {
-  item: ScheduleItem;
-  date: CalendarDate;
-  isLarge: boolean;
-  style: ViewStyle;
-};
+type AllDayButtonProps = ButtonLayout & Pick<AllDayRowProps, "onShowDay">;
 
-function AllDayButton({ item, date, isLarge, style }: AllDayButtonProps): ReactElement {
+function AllDayButton({ date, items, bounds, onShowDay }: AllDayButtonProps): ReactElement {
+  const localization = useLocalization();
   const openItem = useOpenItem();
-  const { accessibleName } = useItemText(item, date);
+  const rejectedChanges = useRejectedChanges();
+  const onlyItem = items.length === 1 ? items[0] : undefined;
+
+  function getAccessibleName(): string {
+    if (onlyItem) {
+      const isRejected = findItemRejection(rejectedChanges, onlyItem) !== undefined;
+      return describeItem({ item: onlyItem, date, isRejected }, localization).accessibleName;
+    }
+    return localization.translate("schedule.allDayItems", {
+      number: items.length,
+      date: localization.formatters.formatLongDate(date),
+    });
+  }
+
   return (
-    <Touchable aria-label={accessibleName} onPress={() => openItem(item)} style={style}>
-      <ItemBar item={item} isLarge={isLarge} />
-    </Touchable>
+    <Touchable
+      aria-label={getAccessibleName()}
+      feedback="highlight"
+      onPress={() => (onlyItem ? openItem(onlyItem) : onShowDay(date))}
+      style={[bounds, styles.button]}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  button: { position: "absolute", borderRadius: radius.block },
+});

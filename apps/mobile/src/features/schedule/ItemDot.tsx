@@ -3,10 +3,11 @@ import type { ReactElement } from "react";
 import { Dot } from "@/components/ui/Dot";
 import type { ScheduleItem } from "@/domain/schedule/items";
 
-import { useItemAppearance } from "./use-item-appearance";
+import { useGetItemAppearance } from "./use-get-item-appearance";
 
 export function ItemDot({ item, size }: { item: ScheduleItem; size?: number }): ReactElement {
-  const { fillColor, textColor } = useItemAppearance(item);
+  const getAppearance = useGetItemAppearance();
+  const { fillColor, textColor } = getAppearance(item);
   // The fill of a task is a tint, which is too faint for a dot.
   return <Dot color={item.task ? textColor : fillColor} size={size} />;
 }

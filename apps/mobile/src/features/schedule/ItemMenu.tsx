@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 
 import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
 import type { SheetVisibilityProps } from "@/components/ui/Sheet";
+import { useRejectedChanges } from "@/data/sync/hooks";
 import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
 import { useDescribeRejection } from "@/features/errors/use-describe-rejection";
 import { useRetryChanges } from "@/features/errors/use-retry-changes";
@@ -10,8 +11,8 @@ import { SchedulePickerSheet } from "@/features/pickers/SchedulePickerSheet";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
 
+import { findItemRejection } from "./item-rejection";
 import { useOpenItem } from "./navigation";
-import { useItemRejection } from "./use-item-rejection";
 import { useScheduleActions } from "./use-schedule-actions";
 
 type ItemMenuProps = SheetVisibilityProps & { item: ScheduleItem };
@@ -23,7 +24,7 @@ export function ItemMenu({ item, ...sheetProps }: ItemMenuProps): ReactElement {
   const { addTaskBlock, setItemRange, removeItem } = useScheduleActions();
   const { toggleTask } = useTaskActions();
   const retryChanges = useRetryChanges();
-  const rejectedChange = useItemRejection(item);
+  const rejectedChange = findItemRejection(useRejectedChanges(), item);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isAddingBlock, setIsAddingBlock] = useState(false);
 

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from "react";
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, {
   useAnimatedRef,
   useAnimatedScrollHandler,
@@ -8,21 +8,22 @@ import Animated, {
 
 import { type GridDrop, useDropGrid } from "@/components/drag/use-drop-grid";
 import { useEdgeAutoScroll } from "@/components/drag/use-edge-auto-scroll";
-import { NARROW_BLOCK_WIDTH } from "@/components/schedule/BlockContent";
 import { CurrentTimeLine } from "@/components/schedule/CurrentTimeLine";
 import { DropPreview } from "@/components/schedule/DropPreview";
-import { EmptySlots } from "@/components/schedule/EmptySlots";
 import { GutterTime } from "@/components/schedule/GutterTime";
 import { HourGrid } from "@/components/schedule/HourGrid";
+import { getInitialScrollOffset } from "@/components/schedule/initial-scroll";
 import {
   DAY_HEIGHT,
   GUTTER_WIDTH,
+  NARROW_BLOCK_WIDTH,
+  SINGLE_DAY_INSET,
   SLOT_HEIGHT,
   TOP_PADDING,
 } from "@/components/schedule/timeline-metrics";
-import { TimelineColumn } from "@/components/schedule/TimelineColumn";
 import { useNowMs } from "@/data/clock";
 import { useCurrentUser } from "@/data/store/hooks";
+import { usePullToRefresh } from "@/data/sync/hooks";
 import { splitRangeByDay } from "@/domain/schedule/blocks";
 import type { DaySchedule } from "@/domain/schedule/schedule";
 import { getDefaultBlockRange, SLOTS_PER_DAY } from "@/domain/schedule/slots";
@@ -32,7 +33,6 @@ import {
   type CalendarDate,
   getDateInZone,
   getMinuteOfDay,
-  MINUTES_PER_HOUR,
   type TimeRange,
 } from "@/lib/time";
 import { sizes } from "@/theme";
@@ -52,10 +52,6 @@ type TimelineProps = {
 
 /** A pointer slightly above a line is aimed at that line, not at the slot before it. */
 const DROP_TOLERANCE = SLOT_HEIGHT / 4;
-const MAX_HOURS_ABOVE_CURRENT_TIME = 3;
-/** On a short screen, a larger share of past hours would push the current time out of view. */
-const MAX_WINDOW_SHARE_ABOVE_CURRENT_TIME = 0.25;
-const HOURS_ABOVE_WORKDAY = 1;
 
 /** The scrolling 24-hour grid of one or more days. It needs a `DragProvider` ancestor. */
 export function Timeline({
@@ -69,37 +65,48 @@ export function Timeline({
   const { formatTimeRange } = useFormatters();
   const { timeZone, workdayStartMinute } = useCurrentUser();
   const { setTaskRange, setItemRange } = useScheduleActions();
+  const pullToRefresh = usePullToRefresh();
   const nowMs = useNowMs();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollY = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
   const { width: windowWidth, height: windowHeight } = useWindowDimensions();
-  const [contentWidth, setContentWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(windowWidth);
+  const hasLayoutRef = useRef(false);
 
   const dayCount = days.length;
-  const columnWidth = ((contentWidth || windowWidth) - GUTTER_WIDTH) / dayCount;
+  const rightInset = dayCount === 1 ? SINGLE_DAY_INSET : 0;
+  const areaWidth = contentWidth - GUTTER_WIDTH - rightInset;
   const today = getDateInZone(nowMs, timeZone);
   const todayIndex = days.findIndex((day) => day.date === today);
   const currentMinute = getMinuteOfDay(nowMs, timeZone);
 
-  const resetScroll = useEffectEvent(() => {
-    const pastHours = Math.min(
-      MAX_HOURS_ABOVE_CURRENT_TIME,
-      (windowHeight * MAX_WINDOW_SHARE_ABOVE_CURRENT_TIME) / sizes.hour,
+  function resetScroll(): void {
+    const y = getInitialScrollOffset(
+      todayIndex === -1 ? null : currentMinute,
+      workdayStartMinute,
+      windowHeight,
     );
-    const topHour =
-      todayIndex === -1
-        ? workdayStartMinute / MINUTES_PER_HOUR - HOURS_ABOVE_WORKDAY
-        : currentMinute / MINUTES_PER_HOUR - pastHours;
-    const y = Math.max(0, Math.floor(topHour)) * sizes.hour;
     scrollRef.current?.scrollTo({ y, animated: false });
-  });
-  const hasLayout = contentWidth > 0;
-  useEffect(() => {
-    if (hasLayout) {
+  }
+  const handleScrollResetKeyChange = useEffectEvent(resetScroll);
+  useEffect(() => handleScrollResetKeyChange(), [scrollResetKey]);
+
+  function handleContentSizeChange(width: number): void {
+    // A hidden timeline reports a width of 0, and cannot scroll.
+    if (width === 0) {
+      return;
+    }
+    setContentWidth(width);
+    if (!hasLayoutRef.current) {
+      hasLayoutRef.current = true;
       resetScroll();
     }
-  }, [hasLayout, scrollResetKey]);
+  }
+
+  function handlePressSlot(dayIndex: number, minuteOfDay: number): void {
+    onPressSlot(getDefaultBlockRange(addDays(startDate, dayIndex), minuteOfDay, timeZone));
+  }
 
   async function handleDrop(gridDrop: GridDrop): Promise<void> {
     const drop = resolveDrop(gridDrop, days, timeZone);
@@ -139,22 +146,20 @@ export function Timeline({
         aria-label={translate("schedule.timeline")}
         showsVerticalScrollIndicator={false}
         onScroll={handleScroll}
-        // A hidden tab reports a width of 0 in a browser.
-        onContentSizeChange={(width) => width > 0 && setContentWidth(width)}
+        onContentSizeChange={handleContentSizeChange}
+        refreshControl={<RefreshControl {...pullToRefresh} />}
         contentContainerStyle={styles.content}
       >
         <View style={styles.day}>
           <HourGrid dayCount={dayCount} />
-          <View style={styles.columns}>
-            <EmptySlots
-              dayCount={dayCount}
-              onPress={(dayIndex, minuteOfDay) =>
-                onPressSlot(
-                  getDefaultBlockRange(addDays(startDate, dayIndex), minuteOfDay, timeZone),
-                )
-              }
+          <View style={[styles.columns, { right: rightInset }]}>
+            <TimelineBlocks
+              days={days}
+              areaWidth={areaWidth}
+              draggedBlockKey={hover?.item.kind === "block" ? hover.item.id : null}
+              scrollY={scrollY}
+              onPressSlot={handlePressSlot}
             />
-            <TimelineBlocks days={days} columnWidth={columnWidth} scrollY={scrollY} />
             {todayIndex !== -1 && (
               <CurrentTimeLine
                 minuteOfDay={currentMinute}
@@ -164,17 +169,13 @@ export function Timeline({
             )}
             {previewRange &&
               splitRangeByDay(previewRange, timeZone, startDate, dayCount).map((segment) => (
-                <TimelineColumn
+                <DropPreview
                   key={segment.dayIndex}
-                  dayIndex={segment.dayIndex}
+                  segment={segment}
                   dayCount={dayCount}
-                >
-                  <DropPreview
-                    segment={segment}
-                    timeText={formatTimeRange(previewRange)}
-                    isNarrow={columnWidth < NARROW_BLOCK_WIDTH}
-                  />
-                </TimelineColumn>
+                  timeText={formatTimeRange(previewRange)}
+                  isNarrow={areaWidth / dayCount < NARROW_BLOCK_WIDTH}
+                />
               ))}
           </View>
           {previewRange && (
@@ -195,5 +196,5 @@ const styles = StyleSheet.create({
     touchAction: "pan-y",
   },
   day: { height: DAY_HEIGHT },
-  columns: { position: "absolute", top: 0, bottom: 0, left: GUTTER_WIDTH, right: 0 },
+  columns: { position: "absolute", top: 0, bottom: 0, left: GUTTER_WIDTH },
 });

@@ -1,53 +1,108 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
 
-import { getDrawnInterval } from "@/components/schedule/timeline-metrics";
-import { TimelineColumn } from "@/components/schedule/TimelineColumn";
+import type { DragItem } from "@/components/drag/drag-context";
+import { DragArea } from "@/components/drag/DragArea";
+import { layOutBlocks, listDragTargets } from "@/components/schedule/block-layout";
+import { EmptySlots } from "@/components/schedule/EmptySlots";
+import { useCompactFontScale } from "@/components/schedule/LineBox";
 import { useSheetValue } from "@/components/ui/use-sheet-value";
+import type { ScheduleBlock } from "@/domain/schedule/blocks";
 import type { ScheduleItem } from "@/domain/schedule/items";
-import { assignLanes } from "@/domain/schedule/overlap-layout";
 import type { DaySchedule } from "@/domain/schedule/schedule";
+import { getMovedRange, getResizedRange, SLOT_MINUTES } from "@/domain/schedule/slots";
+import { useLocaleSettings, useTranslate } from "@/i18n";
 
 import { ItemMenu } from "./ItemMenu";
 import { useOpenItem } from "./navigation";
+import { findDraggedBlock } from "./resolve-drop";
 import { TimelineBlock } from "./TimelineBlock";
+import { useGetItemAppearance } from "./use-get-item-appearance";
 import { useScheduleActions } from "./use-schedule-actions";
 
 type TimelineBlocksProps = {
   days: readonly DaySchedule[];
-  columnWidth: number;
+  areaWidth: number;
+  draggedBlockKey: string | null;
   scrollY: SharedValue<number>;
+  onPressSlot: (dayIndex: number, minuteOfDay: number) => void;
 };
 
-/** Memoized, so that the drop preview and the current-time line move without rendering a block. */
-export const TimelineBlocks = memo(function TimelineBlocks({
+const ADJUSTMENT_NAMES = ["moveEarlier", "moveLater", "shorten", "extend"] as const;
+
+/** The blocks of `days` and the empty slots between them, with their gestures and menu. */
+export function TimelineBlocks({
   days,
-  columnWidth,
+  areaWidth,
+  draggedBlockKey,
   scrollY,
+  onPressSlot,
 }: TimelineBlocksProps): ReactElement {
+  const translate = useTranslate();
+  const { timeZone } = useLocaleSettings();
+  const fontScale = useCompactFontScale();
   const openItem = useOpenItem();
+  const getAppearance = useGetItemAppearance();
   const { setItemRange } = useScheduleActions();
-  const menu = useSheetValue<ScheduleItem>();
+  const { value: menuItem, openSheet: openMenu, sheetProps } = useSheetValue<ScheduleItem>();
+
+  const layouts = layOutBlocks(days, areaWidth);
+  const accessibilityActions = [
+    ...ADJUSTMENT_NAMES.map((name) => ({
+      name,
+      label: translate(`schedule.${name}`, { minutes: SLOT_MINUTES }),
+    })),
+    { name: "openMenu", label: translate("common.moreActions") },
+  ];
+
+  function runAccessibilityAction(block: ScheduleBlock, actionName: string): unknown {
+    const { item } = block;
+    switch (actionName) {
+      case "moveEarlier":
+        return setItemRange(item, getMovedRange(block, { dayDelta: 0, slotDelta: -1 }, timeZone));
+      case "moveLater":
+        return setItemRange(item, getMovedRange(block, { dayDelta: 0, slotDelta: 1 }, timeZone));
+      case "shorten":
+        return setItemRange(item, getResizedRange(block, -1, timeZone));
+      case "extend":
+        return setItemRange(item, getResizedRange(block, 1, timeZone));
+      case "openMenu":
+        return openMenu(item);
+    }
+  }
+
+  function handleReleaseInPlace(dragItem: DragItem): void {
+    const block = findDraggedBlock(days, dragItem);
+    if (block) {
+      openMenu(block.item);
+    }
+  }
 
   return (
     <>
-      {days.map(({ date, blocks }, dayIndex) => (
-        <TimelineColumn key={date} dayIndex={dayIndex} dayCount={days.length}>
-          {assignLanes(blocks, getDrawnInterval).map((placement) => (
-            <TimelineBlock
-              key={placement.value.key}
-              placement={placement}
-              date={date}
-              columnWidth={columnWidth}
-              scrollY={scrollY}
-              onOpen={openItem}
-              onOpenMenu={menu.openSheet}
-              onChangeRange={setItemRange}
-            />
-          ))}
-        </TimelineColumn>
-      ))}
-      {menu.value && <ItemMenu {...menu.sheetProps} item={menu.value} />}
+      <DragArea
+        targets={listDragTargets(layouts)}
+        onReleaseInPlace={handleReleaseInPlace}
+        style={StyleSheet.absoluteFill}
+      >
+        <EmptySlots dayCount={days.length} onPress={onPressSlot} />
+        {layouts.map((layout) => (
+          <TimelineBlock
+            key={layout.block.key}
+            layout={layout}
+            appearance={getAppearance(layout.block.item)}
+            areaWidth={areaWidth}
+            fontScale={fontScale}
+            isDragged={layout.block.key === draggedBlockKey}
+            scrollY={scrollY}
+            accessibilityActions={accessibilityActions}
+            onAccessibilityAction={runAccessibilityAction}
+            onOpen={openItem}
+          />
+        ))}
+      </DragArea>
+      {menuItem && <ItemMenu {...sheetProps} item={menuItem} />}
     </>
   );
-});
+}

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-import { useNowMs } from "@/data/clock";
+import { useAccount } from "@/data/account-context";
 import { useCurrentUser } from "@/data/store/hooks";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import { getDefaultBlockRange } from "@/domain/schedule/slots";
@@ -22,8 +22,9 @@ export function openNewEvent({ startMs, endMs }: TimeRange): void {
 /** The new event starts at the next full hour today, and with the workday on any other date. */
 export function useOpenNewEventOnDate(): (date: CalendarDate) => void {
   const { timeZone, workdayStartMinute } = useCurrentUser();
-  const nowMs = useNowMs();
+  const { store } = useAccount();
   return (date) => {
+    const nowMs = store.getNowMs();
     const nextHour = Math.floor(getMinuteOfDay(nowMs, timeZone) / MINUTES_PER_HOUR) + 1;
     const isToday = date === getDateInZone(nowMs, timeZone);
     const minuteOfDay = isToday ? nextHour * MINUTES_PER_HOUR : workdayStartMinute;

@@ -1,4 +1,6 @@
+import type { DragItem } from "@/components/drag/drag-context";
 import type { GridDrop } from "@/components/drag/use-drop-grid";
+import type { ScheduleBlock } from "@/domain/schedule/blocks";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import type { DaySchedule } from "@/domain/schedule/schedule";
 import {
@@ -12,6 +14,13 @@ import type { TimeRange } from "@/lib/time";
 /** `item` is null for a task that is dragged in from a list. */
 type ResolvedDrop = { item: ScheduleItem | null; range: TimeRange };
 
+export function findDraggedBlock(
+  days: readonly DaySchedule[],
+  dragItem: DragItem,
+): ScheduleBlock | undefined {
+  return days.flatMap((day) => day.blocks).find(({ key }) => key === dragItem.id);
+}
+
 /** Returns the time that a drop on the timeline means, or null if its block no longer exists. */
 export function resolveDrop(
   { item: dragItem, cell }: GridDrop,
@@ -24,7 +33,7 @@ export function resolveDrop(
     return date ? { item: null, range: getDefaultBlockRange(date, minuteOfDay, timeZone) } : null;
   }
 
-  const block = days.flatMap((day) => day.blocks).find(({ key }) => key === dragItem.id);
+  const block = findDraggedBlock(days, dragItem);
   if (!block) {
     return null;
   }

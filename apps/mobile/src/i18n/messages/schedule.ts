@@ -23,7 +23,7 @@ export const schedule = defineMessages({
     unscheduled: "Unscheduled",
     done: "done",
     notSaved: "not saved",
-    hiddenItems: "%{number} more on %{date}",
+    allDayItems: "%{number} all-day or due on %{date}",
   },
   de: {
     timeline: "Zeitplan",
@@ -47,7 +47,7 @@ export const schedule = defineMessages({
     unscheduled: "Nicht mehr eingeplant",
     done: "erledigt",
     notSaved: "nicht gespeichert",
-    hiddenItems: "Noch %{number} am %{date}",
+    allDayItems: "%{number} ganztägig oder fällig am %{date}",
   },
   es: {
     timeline: "Horario",
@@ -71,6 +71,6 @@ export const schedule = defineMessages({
     unscheduled: "Quitada del horario",
     done: "hecha",
     notSaved: "sin guardar",
-    hiddenItems: "%{number} más el %{date}",
+    allDayItems: "%{number} de todo el día o con fecha límite el %{date}",
   },
 });

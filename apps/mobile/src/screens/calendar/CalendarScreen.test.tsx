@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { buildContact, buildEvent, buildTask, buildTasks, TODAY } from "@/test/builders";
@@ -6,10 +7,10 @@ import { spyOnDialogs } from "@/test/dialog";
 import { advanceTime, renderApp } from "@/test/render-app";
 import { selectSegment } from "@/test/segmented-switch";
 import {
-  dragItem,
+  dragBlock,
+  dragTask,
   getTimelinePoint,
   mockTimelineLayout,
-  OUTSIDE_TIMELINE,
   pressEmptySlot,
 } from "@/test/timeline";
 
@@ -19,12 +20,7 @@ const THURSDAY_INDEX = 3;
 const event = buildEvent({ title: "Stand-up" });
 
 function dragEvent(time: string, dayIndex: number) {
-  const block = { kind: "block", id: `${event.id}/${TODAY}` } as const;
-  return dragItem(
-    block,
-    getTimelinePoint("09:00", TUESDAY_INDEX),
-    getTimelinePoint(time, dayIndex),
-  );
+  return dragBlock(getTimelinePoint("09:00", TUESDAY_INDEX), getTimelinePoint(time, dayIndex));
 }
 
 async function swipeToNextPeriod() {
@@ -69,13 +65,8 @@ describe("week", () => {
   test("dragging a repeating event can move that occurrence alone", async () => {
     const { pressDialogButton } = spyOnDialogs();
     await renderApp({ route, events: [{ ...event, recurrenceRule: "FREQ=DAILY;COUNT=2" }] });
-    const block = { kind: "block", id: `${event.id}@${Date.parse(event.start)}/${TODAY}` } as const;
 
-    await dragItem(
-      block,
-      getTimelinePoint("09:00", TUESDAY_INDEX),
-      getTimelinePoint("11:00", TUESDAY_INDEX),
-    );
+    await dragEvent("11:00", TUESDAY_INDEX);
     await pressDialogButton("This event");
 
     expect(await screen.findByLabelText(/^Stand-up, 11:00 – 12:00, Tuesday/)).toBeOnTheScreen();
@@ -87,19 +78,24 @@ describe("week", () => {
     const { user } = await renderApp({ route, tasks: [task] });
     await user.press(screen.getByLabelText("Unscheduled"));
 
-    await dragItem(
-      { kind: "task", id: task.id },
-      OUTSIDE_TIMELINE,
-      getTimelinePoint("15:00", THURSDAY_INDEX),
-    );
+    await dragTask(task.id, getTimelinePoint("15:00", THURSDAY_INDEX));
 
     expect(screen.getByLabelText(/^Report, 15:00 – 16:00, Thursday/)).toBeOnTheScreen();
   });
 
-  test("the count in a full all-day row opens the day's agenda", async () => {
+  test("a day's only all-day item opens directly", async () => {
+    const task = buildTask({ title: "Report", dueDate: TODAY });
+    const { user, getPathname } = await renderApp({ route, tasks: [task] });
+
+    await user.press(screen.getByLabelText(/^Report, Due/));
+
+    expect(getPathname()).toBe(`/task/${task.id}`);
+  });
+
+  test("several all-day items open the day's agenda", async () => {
     const { user } = await renderApp({ route, tasks: buildTasks(4, { dueDate: TODAY }) });
 
-    await user.press(screen.getByText("+2"));
+    await user.press(screen.getByLabelText("4 all-day or due on Tuesday, 12 January"));
 
     expect(await screen.findByText("Task 4")).toBeOnTheScreen();
   });
@@ -145,7 +141,8 @@ describe("month", () => {
     const layout = { x: 0, y: 0, width: 320, height: 386 };
     fireEvent(screen.getByTestId("month-view"), "layout", { nativeEvent: { layout } });
 
-    expect(screen.getAllByText("Stand-up", { includeHiddenElements: true })).toHaveLength(1);
+    const month = within(screen.getByTestId("month-view"));
+    expect(month.getAllByText("Stand-up", { includeHiddenElements: true })).toHaveLength(1);
   });
 
   test("a swipe shows the next month", async () => {
@@ -156,6 +153,27 @@ describe("month", () => {
 
     expect(screen.getByText("February")).toBeOnTheScreen();
   });
+});
+
+test.each(["Week", "Month"])("pulling down the %s view syncs", async (view) => {
+  const { server } = await renderApp({ route });
+  selectSegment(view);
+  const pullCount = server.listRequests("GET /sync").length;
+
+  await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1)!.props.onRefresh());
+
+  expect(server.listRequests("GET /sync")).toHaveLength(pullCount + 1);
+});
+
+test("the week shows an edit that was made in the month", async () => {
+  const tasks = [buildTask({ title: "Report", dueDate: TODAY })];
+  const { user } = await renderApp({ route, tasks });
+  await showMonth();
+  await user.press(screen.getByLabelText("Complete Report"));
+
+  selectSegment("Week");
+
+  expect(await screen.findByLabelText(/^Report, Due.*done$/)).toBeOnTheScreen();
 });
 
 test("offers an import while the account has no events", async () => {

@@ -30,6 +30,7 @@ import { spacing } from "@/theme";
 import { addPeriods, CALENDAR_VIEWS, type CalendarView, getPeriod } from "./calendar-period";
 import { MonthView } from "./MonthView";
 import { PeriodSwipe } from "./PeriodSwipe";
+import { RetainedView } from "./RetainedView";
 import { UnscheduledTray } from "./UnscheduledTray";
 import { WeekView } from "./WeekView";
 
@@ -97,14 +98,6 @@ export function CalendarScreen(): ReactElement {
         }
       >
         <ChipRow>
-          {!hasEvents && (
-            <Chip
-              icon="download-outline"
-              label={translate("imports.title")}
-              isPlaceholder
-              onPress={() => router.navigate("/import")}
-            />
-          )}
           <FilterChips filter={filter} onChange={setFilter} />
           {isWeek && (
             <Chip
@@ -112,6 +105,14 @@ export function CalendarScreen(): ReactElement {
               label={translate("calendar.unscheduled")}
               isSelected={isTrayOpen}
               onPress={() => setIsTrayOpen(!isTrayOpen)}
+            />
+          )}
+          {!hasEvents && (
+            <Chip
+              icon="download-outline"
+              label={translate("imports.title")}
+              isPlaceholder
+              onPress={() => router.navigate("/import")}
             />
           )}
         </ChipRow>
@@ -124,23 +125,28 @@ export function CalendarScreen(): ReactElement {
           </Text>
         )}
         <PeriodSwipe onSwipe={(periodCount) => selectDate(addPeriods(view, date, periodCount))}>
-          {isWeek ? (
-            <WeekView
-              startDate={startDate}
-              days={days}
-              today={today}
-              scrollResetKey={todayJumpCount}
-            />
-          ) : (
-            <MonthView
-              days={days}
-              selectedDate={date}
-              today={today}
-              onSelect={selectDate}
-              onNewEvent={() => openNewEventOnDate(date)}
-              onClearFilter={isFilterActive(filter) ? () => setFilter(EMPTY_FILTER) : undefined}
-            />
-          )}
+          <RetainedView>
+            {isWeek && (
+              <WeekView
+                startDate={startDate}
+                days={days}
+                today={today}
+                scrollResetKey={todayJumpCount}
+              />
+            )}
+          </RetainedView>
+          <RetainedView>
+            {!isWeek && (
+              <MonthView
+                days={days}
+                selectedDate={date}
+                today={today}
+                onSelect={selectDate}
+                onNewEvent={openNewEventOnDate}
+                onClearFilter={isFilterActive(filter) ? () => setFilter(EMPTY_FILTER) : undefined}
+              />
+            )}
+          </RetainedView>
         </PeriodSwipe>
         <HiddenDuringDrag>
           <FloatingButton

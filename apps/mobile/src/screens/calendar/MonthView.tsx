@@ -1,6 +1,6 @@
 import { chunk } from "es-toolkit";
 import { type ReactElement, useState } from "react";
-import { FlatList, useWindowDimensions, View } from "react-native";
+import { FlatList, type LayoutChangeEvent, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { SectionHeader } from "@/components/ui/SectionHeader";
@@ -22,13 +22,15 @@ type MonthViewProps = {
   selectedDate: CalendarDate;
   today: CalendarDate;
   onSelect: (date: CalendarDate) => void;
-  onNewEvent: () => void;
+  onNewEvent: (date: CalendarDate) => void;
   /** Given only while a filter is active. */
   onClearFilter?: () => void;
 };
 
 /** The header, the filters and the tab bar. It stands in until the list has been measured. */
 const ESTIMATED_CHROME_HEIGHT = 220;
+/** The grid leaves about this many rows in view. */
+const INITIAL_AGENDA_ROW_COUNT = 4;
 
 /** The month grid and the agenda of the selected day. They scroll together, for small screens. */
 export function MonthView({
@@ -50,11 +52,10 @@ export function MonthView({
   const laneCount = getMonthLaneCount(listHeight, weeks.length);
   const items = days.filter((day) => day.date === selectedDate).flatMap(listDayItems);
 
-  function handlePressDate(date: CalendarDate): void {
-    if (date === selectedDate && items.length === 0) {
-      onNewEvent();
-    } else {
-      onSelect(date);
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden view reports a height of 0.
+    if (layout.height > 0) {
+      setListHeight(layout.height);
     }
   }
 
@@ -62,15 +63,17 @@ export function MonthView({
     <FlatList
       {...pullToRefresh}
       testID="month-view"
-      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+      onLayout={handleLayout}
+      initialNumToRender={INITIAL_AGENDA_ROW_COUNT}
+      windowSize={2}
       data={items}
       renderItem={({ item }) => <AgendaItem item={item} date={selectedDate} onOpen={openItem} />}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>
           <View aria-hidden style={styles.weekdays}>
-            {days.slice(0, DAYS_PER_WEEK).map(({ date }) => (
-              <View key={date} style={styles.weekday}>
+            {days.slice(0, DAYS_PER_WEEK).map(({ date }, dayIndex) => (
+              <View key={dayIndex} style={styles.weekday}>
                 <WeekdayLabel date={date} />
               </View>
             ))}
@@ -82,7 +85,8 @@ export function MonthView({
               laneCount={laneCount}
               selectedDate={selectedDate}
               today={today}
-              onPressDate={handlePressDate}
+              onSelect={onSelect}
+              onNewEvent={onNewEvent}
             />
           ))}
           <SectionHeader title={formatLongDate(selectedDate, today)} />
@@ -98,7 +102,7 @@ export function MonthView({
             size="small"
             icon={onClearFilter ? "close" : "calendar-clear-outline"}
             label={translate(onClearFilter ? "calendar.clearFilters" : "calendar.addEvent")}
-            onPress={onClearFilter ?? onNewEvent}
+            onPress={onClearFilter ?? (() => onNewEvent(selectedDate))}
           />
         </View>
       }

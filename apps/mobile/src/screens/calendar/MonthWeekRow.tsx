@@ -1,37 +1,30 @@
-import type { ReactElement } from "react";
+import { isEqual } from "es-toolkit";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { getBarBounds } from "@/components/schedule/timeline-metrics";
-import { Text } from "@/components/ui/Text";
+import { LineBox, useCompactFontScale } from "@/components/schedule/LineBox";
+import { getDayNumberColor } from "@/components/ui/DayCell";
 import { Touchable } from "@/components/ui/Touchable";
 import { layOutBars } from "@/domain/schedule/bar-layout";
-import {
-  type DaySchedule,
-  listDayItems,
-  listDayItemsByImportance,
-} from "@/domain/schedule/schedule";
-import { HiddenCountBar, ItemBar } from "@/features/schedule/ItemBar";
+import { type DaySchedule, listDayItemsByImportance } from "@/domain/schedule/schedule";
+import { ItemBars } from "@/features/schedule/ItemBars";
 import { ItemDot } from "@/features/schedule/ItemDot";
 import { useFormatters, useTranslate } from "@/i18n";
 import { type CalendarDate, getMonthStart } from "@/lib/time";
-import {
-  type ColorName,
-  createThemedStyles,
-  MAX_COMPACT_FONT_SCALE,
-  radius,
-  sizes,
-  spacing,
-} from "@/theme";
+import { createThemedStyles, sizes, spacing, useTheme } from "@/theme";
 
-import { BARS_TOP, DAY_NUMBER_SIZE, getWeekRowHeight, LANE_HEIGHT } from "./month-layout";
+import { BAR_METRICS, BARS_TOP, DAY_NUMBER_SIZE, getWeekRowHeight } from "./month-layout";
 
-type SelectionProps = {
-  selectedDate: CalendarDate;
-  today: CalendarDate;
-  onPressDate: (date: CalendarDate) => void;
+type DateHandlers = {
+  onSelect: (date: CalendarDate) => void;
+  /** Called for a press on the selected date while it is empty. */
+  onNewEvent: (date: CalendarDate) => void;
 };
 
 type WeekProps = { days: readonly DaySchedule[]; laneCount: number };
+
+type MonthWeekRowProps = WeekProps &
+  DateHandlers & { selectedDate: CalendarDate; today: CalendarDate };
 
 const MAX_DOT_COUNT = 4;
 const DOT_SIZE = 6;
@@ -39,122 +32,105 @@ const DOT_SIZE = 6;
 export function MonthWeekRow({
   days,
   laneCount,
-  ...selectionProps
-}: SelectionProps & WeekProps): ReactElement {
+  selectedDate,
+  today,
+  onSelect,
+  onNewEvent,
+}: MonthWeekRowProps): ReactElement {
   const styles = useStyles();
+  const fontScale = useCompactFontScale();
+  const monthStart = getMonthStart(selectedDate);
   return (
     <View style={[styles.week, { height: getWeekRowHeight(laneCount) }]}>
-      {days.map((day) => (
-        <MonthDayCell key={day.date} day={day} hasDots={laneCount === 0} {...selectionProps} />
+      {days.map((day, dayIndex) => (
+        <MonthDayCell
+          key={dayIndex}
+          date={day.date}
+          itemCount={day.allDayItems.length + day.blocks.length}
+          isSelected={day.date === selectedDate}
+          isToday={day.date === today}
+          isOutsideMonth={getMonthStart(day.date) !== monthStart}
+          fontScale={fontScale}
+          onSelect={onSelect}
+          onNewEvent={onNewEvent}
+        >
+          {laneCount === 0 && <DayDots day={day} />}
+        </MonthDayCell>
       ))}
       {laneCount > 0 && <WeekBars days={days} laneCount={laneCount} />}
     </View>
   );
 }
 
-function WeekBars({ days, laneCount }: WeekProps): ReactElement {
+/** Compared by value, because an edit in one week rebuilds the days of all. */
+const WeekBars = memo(function WeekBars({ days, laneCount }: WeekProps): ReactElement {
   const styles = useStyles();
-  const { bars, hiddenCounts } = layOutBars(days.map(listDayItemsByImportance), laneCount);
+  const layout = layOutBars(days.map(listDayItemsByImportance), laneCount);
+  return <ItemBars layout={layout} metrics={BAR_METRICS} style={styles.bars} />;
+}, isEqual);
+
+function DayDots({ day }: { day: DaySchedule }): ReactElement {
+  const styles = useStyles();
   return (
-    <View aria-hidden style={styles.bars}>
-      {bars.map((bar) => (
-        <View
-          key={`${bar.dayIndex}-${bar.laneIndex}`}
-          style={getBarBounds(bar, days.length, LANE_HEIGHT)}
-        >
-          <ItemBar item={bar.value} />
-        </View>
-      ))}
-      {hiddenCounts.map((hiddenCount, dayIndex) => {
-        const position = { dayIndex, dayCount: 1, laneIndex: laneCount - 1 };
-        return (
-          hiddenCount > 0 && (
-            <View key={dayIndex} style={getBarBounds(position, days.length, LANE_HEIGHT)}>
-              <HiddenCountBar hiddenCount={hiddenCount} />
-            </View>
-          )
-        );
-      })}
+    <View style={styles.dots}>
+      {listDayItemsByImportance(day)
+        .slice(0, MAX_DOT_COUNT)
+        .map((item) => (
+          <ItemDot key={item.key} item={item} size={DOT_SIZE} />
+        ))}
     </View>
   );
 }
 
-function MonthDayCell({
-  day,
-  hasDots,
-  selectedDate,
-  today,
-  onPressDate,
-}: SelectionProps & { day: DaySchedule; hasDots: boolean }): ReactElement {
+type DayState = { isSelected: boolean; isToday: boolean; isOutsideMonth: boolean };
+
+type MonthDayCellProps = DayState &
+  DateHandlers & { date: CalendarDate; itemCount: number; fontScale: number; children: ReactNode };
+
+const MonthDayCell = memo(function MonthDayCell({
+  date,
+  itemCount,
+  fontScale,
+  onSelect,
+  onNewEvent,
+  children,
+  ...state
+}: MonthDayCellProps): ReactElement {
   const translate = useTranslate();
   const { formatLongDate } = useFormatters();
+  const { colors } = useTheme();
   const styles = useStyles();
-  const { date } = day;
-  const isSelected = date === selectedDate;
-  const isToday = date === today;
-  const countText = translate("calendar.itemCount", { count: listDayItems(day).length });
-
-  function getNumberColor(): ColorName {
-    if (isSelected) {
-      return "onPrimary";
-    }
-    if (isToday) {
-      return "primary";
-    }
-    return getMonthStart(date) === getMonthStart(selectedDate) ? "textPrimary" : "textSecondary";
-  }
+  const { isSelected, isToday } = state;
 
   return (
     <Touchable
-      aria-label={`${formatLongDate(date)}, ${countText}`}
+      aria-label={`${formatLongDate(date)}, ${translate("calendar.itemCount", { count: itemCount })}`}
       feedback="highlight"
       isSelected={isSelected}
-      onPress={() => onPressDate(date)}
+      onPress={() => (isSelected && itemCount === 0 ? onNewEvent(date) : onSelect(date))}
       style={styles.day}
     >
-      <View style={[styles.number, isToday && styles.today, isSelected && styles.selected]}>
-        <Text
-          variant="label"
-          weight={isSelected || isToday ? "semibold" : "medium"}
-          color={getNumberColor()}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
-          {Number(date.slice(-2))}
-        </Text>
-      </View>
-      {hasDots && (
-        <View style={styles.dots}>
-          {listDayItemsByImportance(day)
-            .slice(0, MAX_DOT_COUNT)
-            .map((item) => (
-              <ItemDot key={item.key} item={item} size={DOT_SIZE} />
-            ))}
-        </View>
-      )}
+      <LineBox
+        variant="label"
+        weight={isSelected || isToday ? "semibold" : "medium"}
+        color={colors[getDayNumberColor(state)]}
+        height={DAY_NUMBER_SIZE}
+        fontScale={fontScale}
+        style={[styles.number, isToday && styles.today, isSelected && styles.selected]}
+      >
+        {Number(date.slice(-2))}
+      </LineBox>
+      {children}
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   week: { flexDirection: "row", borderBottomWidth: sizes.hairline, borderColor: colors.separator },
   day: { flex: 1, alignItems: "center", paddingTop: spacing.xxs + sizes.hairline },
-  number: {
-    minWidth: DAY_NUMBER_SIZE,
-    height: DAY_NUMBER_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.full,
-    overflow: "hidden",
-  },
+  number: { minWidth: DAY_NUMBER_SIZE, borderRadius: DAY_NUMBER_SIZE / 2, textAlign: "center" },
   today: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primary },
   dots: { flexDirection: "row", gap: spacing.xxs, paddingTop: spacing.xs },
-  bars: {
-    position: "absolute",
-    top: BARS_TOP,
-    bottom: 0,
-    left: 0,
-    right: 0,
-    pointerEvents: "none",
-  },
+  bars: { top: BARS_TOP },
 }));

@@ -1,8 +1,15 @@
+import type { BarMetrics } from "@/components/schedule/bar-metrics";
+import { DAYS_PER_WEEK } from "@/lib/time";
 import { sizes, spacing } from "@/theme";
 
 export const DAY_NUMBER_SIZE = 24;
 export const BARS_TOP = DAY_NUMBER_SIZE + spacing.xs;
-export const LANE_HEIGHT = 19;
+export const BAR_METRICS: BarMetrics = {
+  rowDayCount: DAYS_PER_WEEK,
+  laneHeight: 19,
+  barHeight: 17,
+  variant: "micro",
+};
 
 const WEEKDAY_ROW_HEIGHT = 26;
 
@@ -13,7 +20,7 @@ const LANE_OPTIONS = [
 ];
 
 export function getWeekRowHeight(laneCount: number): number {
-  return Math.max(sizes.touchTarget, BARS_TOP + laneCount * LANE_HEIGHT + spacing.xs);
+  return Math.max(sizes.touchTarget, BARS_TOP + laneCount * BAR_METRICS.laneHeight + spacing.xs);
 }
 
 /** Returns how many lanes of titles leave the agenda in view. With 0, days show dots instead. */

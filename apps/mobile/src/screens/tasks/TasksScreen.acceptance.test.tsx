@@ -7,7 +7,7 @@ import { renderApp } from "@/test/render-app";
 import { selectSegment } from "@/test/segmented-switch";
 import { dragTaskHandle, flickTaskHandle, listTaskTitles } from "@/test/task-list";
 import { buildOutline } from "@/test/task-outline";
-import { dragItem } from "@/test/timeline";
+import { dragTask } from "@/test/timeline";
 
 test("check 1: a new account shows the empty state and 0/30", async () => {
   await renderApp({ route: "/tasks" });
@@ -104,7 +104,7 @@ test("a task dropped on a mini-calendar day is scheduled there", async () => {
   const { user, server } = await renderApp({ route: "/tasks", tasks: buildOutline(["A"]) });
   await user.press(screen.getByLabelText("Show calendar"));
 
-  await dragItem({ kind: "task", id: "A" }, { x: 100, y: 150 }, { x: 175, y: 625 });
+  await dragTask("A", { x: 175, y: 625 });
 
   expect(server.getRow("tasks", "A")?.scheduledStart).toBe("2027-01-14T09:00:00.000Z");
 });

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from "react";
+import { isEqual } from "es-toolkit";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { useSheetValue } from "@/components/ui/use-sheet-value";
@@ -8,7 +9,8 @@ import { AllDayRow } from "@/features/schedule/AllDayRow";
 import { DayAgendaSheet } from "@/features/schedule/DayAgendaSheet";
 import { openNewEvent } from "@/features/schedule/navigation";
 import { Timeline } from "@/features/schedule/Timeline";
-import type { TimeRange } from "@/lib/time";
+import type { CalendarDate, TimeRange } from "@/lib/time";
+import { useStableValue } from "@/lib/use-stable-value";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { SlotSheet } from "./SlotSheet";
@@ -18,26 +20,23 @@ type DayTimelineProps = { day: DaySchedule; unscheduledTasks: Task[]; onTaskDrop
 export function DayTimeline({ day, unscheduledTasks, onTaskDrop }: DayTimelineProps): ReactElement {
   const styles = useStyles();
   const slot = useSheetValue<TimeRange>();
-  const [isAgendaOpen, setIsAgendaOpen] = useState(false);
+  const agenda = useSheetValue<CalendarDate>();
   // Tasks that are due are already in the list beside the timeline.
-  const allDayEvents = day.allDayItems.filter((item) => item.event);
+  const allDayItems = day.allDayItems.filter((item) => item.event);
+  const days = useStableValue([{ ...day, allDayItems }], isEqual);
 
   return (
     <View style={styles.column}>
-      <AllDayRow
-        days={[{ date: day.date, allDayItems: allDayEvents }]}
-        onShowDay={() => setIsAgendaOpen(true)}
-        style={styles.allDayRow}
-      />
+      <AllDayRow days={days} onShowDay={agenda.openSheet} style={styles.allDayRow} />
       <Timeline
         startDate={day.date}
-        days={[day]}
+        days={days}
         scrollResetKey={day.date}
         onPressSlot={unscheduledTasks.length > 0 ? slot.openSheet : openNewEvent}
         onTaskDrop={onTaskDrop}
       />
       {slot.value && <SlotSheet {...slot.sheetProps} range={slot.value} tasks={unscheduledTasks} />}
-      <DayAgendaSheet isOpen={isAgendaOpen} onClose={() => setIsAgendaOpen(false)} day={day} />
+      {agenda.value && <DayAgendaSheet {...agenda.sheetProps} day={day} />}
     </View>
   );
 }
@@ -45,7 +44,6 @@ export function DayTimeline({ day, unscheduledTasks, onTaskDrop }: DayTimelinePr
 const useStyles = createThemedStyles(({ colors }) => ({
   column: { flex: 1 },
   allDayRow: {
-    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
     borderBottomWidth: sizes.hairline,
     borderColor: colors.separator,

@@ -4,7 +4,14 @@ import { State } from "react-native-gesture-handler";
 import { buildTask, TODAY } from "@/test/builders";
 import { closeSheet, submitQuickAdd } from "@/test/quick-add";
 import { renderApp } from "@/test/render-app";
-import { dragItem, getTimelinePoint, mockTimelineLayout, OUTSIDE_TIMELINE } from "@/test/timeline";
+import {
+  dragBlock,
+  dragTask,
+  getHandlePoint,
+  getTimelinePoint,
+  mockTimelineLayout,
+  OUTSIDE_TIMELINE,
+} from "@/test/timeline";
 
 const task = buildTask({ title: "Report" });
 const scheduledTask = {
@@ -12,16 +19,13 @@ const scheduledTask = {
   scheduledStart: `${TODAY}T10:00:00.000Z`,
   scheduledEnd: `${TODAY}T11:00:00.000Z`,
 };
-const listItem = { kind: "task", id: task.id } as const;
-const block = { kind: "block", id: `${task.id}/${TODAY}` } as const;
-const resizeHandle = { ...block, kind: "blockEnd" } as const;
 
 beforeEach(mockTimelineLayout);
 
 test("check 4: a task dragged onto 10:00 is a block until 11:00, also in the week view", async () => {
   const { user, getPathname } = await renderApp({ tasks: [task] });
 
-  await dragItem(listItem, OUTSIDE_TIMELINE, getTimelinePoint("10:00"));
+  await dragTask(task.id, getTimelinePoint("10:00"));
 
   expect(screen.getByLabelText(/^Report, 10:00 – 11:00/)).toBeOnTheScreen();
 
@@ -51,7 +55,7 @@ test("check 10: a task added offline shows the banner and syncs after reconnecti
 test("a task released outside the timeline stays unscheduled", async () => {
   await renderApp({ tasks: [task] });
 
-  await dragItem(listItem, OUTSIDE_TIMELINE, { ...OUTSIDE_TIMELINE, y: 500 });
+  await dragTask(task.id, { ...OUTSIDE_TIMELINE, y: 500 });
 
   expect(screen.queryByLabelText(/^Report, /)).not.toBeOnTheScreen();
 });
@@ -59,7 +63,7 @@ test("a task released outside the timeline stays unscheduled", async () => {
 test("a drag that the system cancels changes nothing", async () => {
   await renderApp({ tasks: [task] });
 
-  await dragItem(listItem, OUTSIDE_TIMELINE, getTimelinePoint("10:00"), State.CANCELLED);
+  await dragTask(task.id, getTimelinePoint("10:00"), State.CANCELLED);
 
   expect(screen.queryByLabelText(/^Report, /)).not.toBeOnTheScreen();
 });
@@ -67,7 +71,7 @@ test("a drag that the system cancels changes nothing", async () => {
 test("a block moves by the distance that it is dragged", async () => {
   await renderApp({ tasks: [scheduledTask] });
 
-  await dragItem(block, getTimelinePoint("10:30"), getTimelinePoint("14:45"));
+  await dragBlock(getTimelinePoint("10:30"), getTimelinePoint("14:45"));
 
   expect(screen.getByLabelText(/^Report, 14:15 – 15:15/)).toBeOnTheScreen();
 });
@@ -75,7 +79,7 @@ test("a block moves by the distance that it is dragged", async () => {
 test("dragging the handle of a block moves its end", async () => {
   await renderApp({ tasks: [scheduledTask] });
 
-  await dragItem(resizeHandle, getTimelinePoint("10:55"), getTimelinePoint("11:25"));
+  await dragBlock(getHandlePoint("11:00"), getHandlePoint("11:30"));
 
   expect(screen.getByLabelText(/^Report, 10:00 – 11:30/)).toBeOnTheScreen();
 });
@@ -83,7 +87,7 @@ test("dragging the handle of a block moves its end", async () => {
 test("a block's menu gives its task a second block", async () => {
   const { user } = await renderApp({ tasks: [scheduledTask] });
 
-  await dragItem(block, getTimelinePoint("10:30"), getTimelinePoint("10:32"));
+  await dragBlock(getTimelinePoint("10:30"), getTimelinePoint("10:32"));
   await user.press(await screen.findByText("Schedule more time"));
   await user.press(await screen.findByText("Save"));
 
@@ -93,7 +97,7 @@ test("a block's menu gives its task a second block", async () => {
 test("a block released in place can be unscheduled from its menu", async () => {
   const { user, server } = await renderApp({ tasks: [scheduledTask] });
 
-  await dragItem(block, getTimelinePoint("10:30"), getTimelinePoint("10:32"));
+  await dragBlock(getTimelinePoint("10:30"), getTimelinePoint("10:32"));
   await user.press(await screen.findByText("Unschedule"));
 
   expect(server.getRow("tasks", task.id)).toMatchObject({

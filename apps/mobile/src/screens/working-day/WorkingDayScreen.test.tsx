@@ -4,18 +4,12 @@ import { MS_PER_MINUTE } from "@/lib/time";
 import { buildTask, buildTasks, TODAY, USER_ID } from "@/test/builders";
 import { submitQuickAdd } from "@/test/quick-add";
 import { advanceTime, renderApp } from "@/test/render-app";
-import {
-  dragItem,
-  getTimelinePoint,
-  mockTimelineLayout,
-  OUTSIDE_TIMELINE,
-  pressEmptySlot,
-} from "@/test/timeline";
+import { dragTask, getTimelinePoint, mockTimelineLayout, pressEmptySlot } from "@/test/timeline";
 
 const task = buildTask({ title: "Report" });
 
 function dragTaskToTen() {
-  return dragItem({ kind: "task", id: task.id }, OUTSIDE_TIMELINE, getTimelinePoint("10:00"));
+  return dragTask(task.id, getTimelinePoint("10:00"));
 }
 
 beforeEach(mockTimelineLayout);

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { Text, type TextProps, useWindowDimensions } from "react-native";
+
+import { createCachedStyle, fontWeights, MAX_COMPACT_FONT_SCALE, typography } from "@/theme";
+
+type LineBoxProps = TextProps & {
+  variant?: keyof typeof typography;
+  weight?: keyof typeof fontWeights;
+  color: string;
+  height: number;
+  /** The result of `useCompactFontScale`, which a grid reads once for all of its boxes. */
+  fontScale: number;
+};
+
+export function useCompactFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
+}
+
+/**
+ * One line of text, centered in a box of `height`. A grid has hundreds, so the text is its own box
+ * and needs no view around it. Without `numberOfLines`, a long word ends at its last whole letter.
+ */
+export function LineBox({
+  variant = "micro",
+  weight = "semibold",
+  color,
+  height,
+  fontScale,
+  style,
+  ...textProps
+}: LineBoxProps): ReactElement {
+  const boxStyle = getBoxStyle(typography[variant].fontSize * fontScale, weight, color, height);
+  // The system would scale the line height together with the font.
+  return <Text {...textProps} allowFontScaling={false} style={[boxStyle, style]} />;
+}
+
+const getBoxStyle = createCachedStyle(
+  (fontSize: number, weight: keyof typeof fontWeights, color: string, height: number) => ({
+    height,
+    overflow: "hidden" as const,
+    color,
+    fontSize,
+    fontWeight: fontWeights[weight],
+    lineHeight: height,
+  }),
+);

@@ -1,0 +1,43 @@
+import { compact } from "es-toolkit";
+
+import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
+import type { Localization } from "@/i18n";
+import { type CalendarDate, getDateInZone, MS_PER_DAY } from "@/lib/time";
+
+type ItemOnDate = { item: ScheduleItem; date: CalendarDate; isRejected: boolean };
+
+type ItemDescription = {
+  /** "All day", "Due", "10:00 – 11:00", or with dates for an item of a day or longer. */
+  timeText: string;
+  accessibleName: string;
+};
+
+function formatItemTime(item: ScheduleItem, localization: Localization): string {
+  const { formatShortDate, formatTime, formatTimeRange } = localization.formatters;
+  const { timeZone } = localization.settings;
+  if (item.isAllDay) {
+    return localization.translate(item.event ? "schedule.allDay" : "schedule.due");
+  }
+  if (item.endMs - item.startMs < MS_PER_DAY) {
+    return formatTimeRange(item);
+  }
+  return [item.startMs, item.endMs]
+    .map((timeMs) => `${formatShortDate(getDateInZone(timeMs, timeZone))} ${formatTime(timeMs)}`)
+    .join(" – ");
+}
+
+export function describeItem(
+  { item, date, isRejected }: ItemOnDate,
+  localization: Localization,
+): ItemDescription {
+  const { translate, formatters } = localization;
+  const timeText = formatItemTime(item, localization);
+  const nameParts = [
+    item.title,
+    timeText,
+    formatters.formatLongDate(date),
+    isItemDone(item) && translate("schedule.done"),
+    isRejected && translate("schedule.notSaved"),
+  ];
+  return { timeText, accessibleName: compact(nameParts).join(", ") };
+}

@@ -1,0 +1,34 @@
+import { interpolateColor } from "react-native-reanimated";
+import { weakMapMemoize } from "reselect";
+
+import type { ItemAppearance } from "@/components/schedule/item-appearance";
+import { useTable } from "@/data/store/hooks";
+import { useRejectedChanges } from "@/data/sync/hooks";
+import { findActiveRow } from "@/domain/rows";
+import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
+import { getContextColor, TINT_OPACITY, useTheme } from "@/theme";
+
+import { findItemRejection } from "./item-rejection";
+
+const getOpaqueTint = weakMapMemoize((color: string, backgroundColor: string) =>
+  interpolateColor(TINT_OPACITY, [0, 1], [backgroundColor, color], "RGB", { gamma: 1 }),
+);
+
+/** An event is solid and a task is tinted, both in the color of their context. */
+export function useGetItemAppearance(): (item: ScheduleItem) => ItemAppearance {
+  const { colors } = useTheme();
+  const contexts = useTable("contexts");
+  const rejectedChanges = useRejectedChanges();
+
+  return (item) => {
+    const isDone = isItemDone(item);
+    const context = findActiveRow(contexts, item.event?.contextId ?? item.task?.contextId);
+    const color = isDone ? colors.textSecondary : getContextColor(colors, context?.color);
+    return {
+      fillColor: item.task ? getOpaqueTint(color, colors.background) : color,
+      textColor: item.task ? color : colors.onPrimary,
+      isDone,
+      isRejected: findItemRejection(rejectedChanges, item) !== undefined,
+    };
+  };
+}
