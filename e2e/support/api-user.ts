@@ -29,10 +29,14 @@ export class ApiUser {
   }
 
   async sendRequest(method: string, path: string, body?: object) {
+    const isForm = body instanceof FormData;
     const response = await fetch(this.address.apiUrl + path, {
       method,
-      headers: { Authorization: `Bearer ${this.token}`, "Content-Type": "application/json" },
-      body: JSON.stringify(body),
+      headers: {
+        Authorization: `Bearer ${this.token}`,
+        ...(!isForm && { "Content-Type": "application/json" }),
+      },
+      body: isForm ? body : JSON.stringify(body),
     });
     const text = await response.text();
     if (!response.ok) {
