@@ -1,6 +1,7 @@
 import {
   type ReactElement,
   type ReactNode,
+  startTransition,
   useEffect,
   useState,
   useSyncExternalStore,
@@ -16,7 +17,10 @@ import { TOAST_DURATION_MS, ToastContext, type ToastOptions } from "./use-toast"
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  const [controls] = useState({ showToast: setToast });
+  const [controls] = useState({
+    // As a transition, a toast does not delay the frame that shows the change it reports.
+    showToast: (options: ToastOptions) => startTransition(() => setToast(options)),
+  });
 
   useEffect(() => {
     if (!toast) {

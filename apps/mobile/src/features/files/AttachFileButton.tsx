@@ -1,21 +1,22 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/ui/IconButton";
+import { useSheetValue } from "@/components/ui/use-sheet-value";
 import { useTranslate } from "@/i18n";
 
 import { AttachFileSheet } from "./AttachFileSheet";
 
 export function AttachFileButton({ taskId }: { taskId: string }): ReactElement {
   const translate = useTranslate();
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useSheetValue<string>();
   return (
     <>
       <IconButton
         icon="attach-outline"
         label={translate("files.attachFile")}
-        onPress={() => setIsOpen(true)}
+        onPress={() => sheet.openSheet(taskId)}
       />
-      <AttachFileSheet taskId={taskId} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      {sheet.value && <AttachFileSheet {...sheet.sheetProps} taskId={sheet.value} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useSheetValue } from "@/components/ui/use-sheet-value";
 import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
 import { usePendingUploads } from "@/data/uploads/hooks";
 import { listTaskFiles } from "@/domain/files/links";
@@ -19,12 +20,15 @@ export function TaskFilesSection({ task }: { task: Task }): ReactElement | null 
   const isOwner = isTaskOwner(task, useCurrentUser().id);
   const files = useTableSelector((tables) => listTaskFiles(tables, task.id));
   const uploads = usePendingUploads().filter((upload) => upload.taskId === task.id);
-  const [isAttaching, setIsAttaching] = useState(false);
+  const sheet = useSheetValue<string>();
   if (!isOwner && files.length === 0) {
     return null;
   }
 
-  const attachAction = { label: translate("files.attach"), onPress: () => setIsAttaching(true) };
+  const attachAction = {
+    label: translate("files.attach"),
+    onPress: () => sheet.openSheet(task.id),
+  };
   return (
     <>
       <SectionHeader title={translate("files.title")} action={isOwner ? attachAction : undefined} />
@@ -36,11 +40,7 @@ export function TaskFilesSection({ task }: { task: Task }): ReactElement | null 
         />
       ))}
       <UploadList uploads={uploads} />
-      <AttachFileSheet
-        taskId={task.id}
-        isOpen={isAttaching}
-        onClose={() => setIsAttaching(false)}
-      />
+      {sheet.value && <AttachFileSheet {...sheet.sheetProps} taskId={sheet.value} />}
     </>
   );
 }

@@ -16,7 +16,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const hasSidebar = useIsWideWindow();
   const unreadCount = useUnreadCount();
 
-  function selectRoute({ key, name }: { key: string; name: string }): void {
+  function selectRoute(key: string, name: string): void {
     // Lists listen for this event to scroll to their top.
     navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
     navigation.navigate(name);
@@ -52,7 +52,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 tab={tab}
                 isActive={route === state.routes[state.index]}
                 unreadCount={tab.routeName === "more" ? unreadCount : 0}
-                onPress={() => selectRoute(route)}
+                routeKey={route.key}
+                onSelect={selectRoute}
               />
             )
           );

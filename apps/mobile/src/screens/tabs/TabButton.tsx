@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { CountBadge } from "@/components/ui/CountBadge";
@@ -10,9 +10,21 @@ import { sizes, spacing } from "@/theme";
 
 import type { Tab } from "./tabs";
 
-type TabButtonProps = { tab: Tab; isActive: boolean; unreadCount: number; onPress: () => void };
+type TabButtonProps = {
+  tab: Tab;
+  isActive: boolean;
+  unreadCount: number;
+  routeKey: string;
+  onSelect: (routeKey: string, routeName: string) => void;
+};
 
-export function TabButton({ tab, isActive, unreadCount, onPress }: TabButtonProps): ReactElement {
+export const TabButton = memo(function TabButton({
+  tab,
+  isActive,
+  unreadCount,
+  routeKey,
+  onSelect,
+}: TabButtonProps): ReactElement {
   const translate = useTranslate();
   const label = translate(tab.labelKey);
   const color = isActive ? "primary" : "textSecondary";
@@ -24,7 +36,7 @@ export function TabButton({ tab, isActive, unreadCount, onPress }: TabButtonProp
       // As in the system's tab bar, the label keeps its size and a long press magnifies it.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      onPress={onPress}
+      onPress={() => onSelect(routeKey, tab.routeName)}
       style={styles.button}
     >
       <Icon name={isActive ? tab.activeIcon : tab.icon} size={sizes.iconLarge} color={color} />
@@ -41,7 +53,7 @@ export function TabButton({ tab, isActive, unreadCount, onPress }: TabButtonProp
       <CountBadge count={unreadCount} style={styles.badge} />
     </Touchable>
   );
-}
+});
 
 // On a narrow screen, the longest label is wider than its button.
 const MIN_LABEL_WIDTH = 76;

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
@@ -21,15 +21,31 @@ type DragHandleProps = {
 /** Below the distance at which a scroll or a swipe starts, and above the jitter of a tap. */
 const ACTIVATION_DISTANCE = 4;
 
-export function DragHandle({ task, listGesture, onPress }: DragHandleProps): ReactElement {
-  const translate = useTranslate();
+export function DragHandle(props: DragHandleProps): ReactElement {
   const startDrag = useReorderableDrag();
+
+  // `startDrag` changes with the row's index, so one insertion would rebuild every row's gesture.
+  const startDragRef = useRef(startDrag);
+  useEffect(() => {
+    startDragRef.current = startDrag;
+  }, [startDrag]);
+
+  return <HandleButton {...props} onDragStart={() => startDragRef.current()} />;
+}
+
+function HandleButton({
+  task,
+  listGesture,
+  onPress,
+  onDragStart,
+}: DragHandleProps & { onDragStart: () => void }): ReactElement {
+  const translate = useTranslate();
   const isPanActive = useSharedValue(false);
 
   // A flick can end before the JavaScript thread runs this. The list would never end that drag.
   function startDragIfActive(): void {
     if (isPanActive.get()) {
-      startDrag();
+      onDragStart();
     }
   }
 

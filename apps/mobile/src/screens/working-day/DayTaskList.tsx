@@ -27,7 +27,7 @@ type DayTaskListProps = {
   /** The heading of the tasks that are due on `date`. */
   dateTitle: string;
   sections: WorkingDaySections;
-  hasCompletedTasks: boolean;
+  isAllDone: boolean;
   onAddTask: () => void;
 };
 
@@ -39,7 +39,7 @@ export function DayTaskList({
   date,
   dateTitle,
   sections,
-  hasCompletedTasks,
+  isAllDone,
   onAddTask,
 }: DayTaskListProps): ReactElement {
   const translate = useTranslate();
@@ -82,10 +82,8 @@ export function DayTaskList({
         onContentSizeChange={remeasureCells}
         ListEmptyComponent={
           <EmptyState
-            icon={hasCompletedTasks ? "checkmark-done-outline" : "sunny-outline"}
-            title={translate(
-              hasCompletedTasks ? "workingDay.allDoneTitle" : "workingDay.emptyTitle",
-            )}
+            icon={isAllDone ? "checkmark-done-outline" : "sunny-outline"}
+            title={translate(isAllDone ? "workingDay.allDoneTitle" : "workingDay.emptyTitle")}
             action={{ label: translate("workingDay.emptyAction"), onPress: onAddTask }}
             style={styles.emptyState}
           />

@@ -86,7 +86,7 @@ export function WorkingDayScreen(): ReactElement {
               date={date}
               dateTitle={title}
               sections={sections}
-              hasCompletedTasks={progress.doneCount > 0}
+              isAllDone={progress.doneCount > 0 && progress.doneCount === progress.totalCount}
               onAddTask={() => setIsQuickAddOpen(true)}
             />
             {!isHintDismissed && unscheduledTasks.length > 0 && (
