@@ -1,16 +1,15 @@
 // The twelve acceptance checks. Each also has a screen test of the same number for the phones.
 import { saveEntryTimes } from "./pages/diary";
 import { createFile, downloadVersion, pickFile } from "./pages/files";
-import { closeQuickAdd, getQuickAddInput, submitQuickAdd } from "./pages/quick-add";
+import { addTask, closeQuickAdd, getQuickAddInput, submitQuickAdd } from "./pages/quick-add";
 import { dragTaskToHour, getBlock } from "./pages/schedule";
 import { getTaskTitles, getTitleIndent } from "./pages/tasks";
-import { createUser, expect, test, waitForMailLink } from "./support/fixtures";
+import { createTeammate, expect, test, waitForMailLink } from "./support/fixtures";
 import {
   listNotifications,
   openWithNotifications,
   pressNotification,
 } from "./support/notifications";
-import { createTeam } from "./support/teams";
 
 test("check 1: a new account shows the empty state and 0/30", async ({ page }) => {
   await page.goto("/tasks");
@@ -117,19 +116,13 @@ test("check 7: each tab of a contact lists its one task", async ({ page, user })
   await expect(taskTitles).toHaveText(["Sign the contract"]);
 });
 
-test.describe(() => {
-  // A service worker shows the notifications.
-  test.use({ serviceWorkers: "allow" });
-
-  test("check 8: an assignment and its acceptance each reach the other user", async ({
-    page,
-    user,
-    openDevice,
-  }) => {
-    const jonas = await createUser({ displayName: "Jonas Berg" });
-    await createTeam(user, jonas);
+test(
+  "check 8: an assignment and its acceptance each reach the other user",
+  { tag: "@notifications" },
+  async ({ page, user, openDevice }) => {
+    const jonas = await createTeammate(user);
     const [taskId] = await user.pushRows("tasks", [{ title: "Budget" }]);
-    const jonasPage = await openDevice(jonas);
+    const jonasPage = await openDevice(jonas, "about:blank");
     await openWithNotifications(jonasPage, "/messages");
     await expect(jonasPage.getByText("Ana Novak invited you to Studio North")).toBeVisible();
 
@@ -148,8 +141,8 @@ test.describe(() => {
     await jonasPage.getByRole("button", { name: "Accept" }).tap();
 
     await expect(page.getByText("Jonas Berg accepted Budget")).toBeVisible();
-  });
-});
+  },
+);
 
 test("check 9: a new version joins the history and version 1 still downloads", async ({ page }) => {
   await createFile(page, "F.pdf", "first draft");
@@ -171,9 +164,7 @@ test("check 10: a task added offline reaches the web version after reconnecting"
   await expect(page.getByText("Nothing planned — add a task")).toBeVisible();
   await page.context().setOffline(true);
 
-  await page.getByRole("button", { name: "Add task" }).tap();
-  await submitQuickAdd(page, "Buy stamps");
-  await closeQuickAdd(page);
+  await addTask(page, "Buy stamps");
 
   await expect(page.getByText("Offline — changes will sync")).toBeVisible();
   await expect(page.getByText("Buy stamps")).toBeVisible();

@@ -1,9 +1,10 @@
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 
-import { createFile } from "./pages/files";
-import { closeQuickAdd, submitQuickAdd } from "./pages/quick-add";
-import { getTaskButton } from "./pages/wide";
-import { expectAccessible } from "./support/axe";
+import { chooseFile, createFile } from "./pages/files";
+import { openPath } from "./pages/navigation";
+import { addTask } from "./pages/quick-add";
+import { getTaskButton, getTaskTitle } from "./pages/tasks";
+import { expectAccessible, expectAccessibleDialog } from "./support/axe";
 import { DESKTOP_OPTIONS } from "./support/browser";
 import { test } from "./support/fixtures";
 import { createSampleData } from "./support/sample-data";
@@ -12,32 +13,11 @@ import { createSampleData } from "./support/sample-data";
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 test.slow();
 
-/** Changes the route through the history once the app has loaded, which is faster than a reload. */
-async function openPath(page: Page, path: string) {
-  if (page.url() === "about:blank") {
-    await page.goto(path);
-    return;
-  }
-  await page.evaluate((url) => {
-    history.pushState(null, "", url);
-    dispatchEvent(new PopStateEvent("popstate"));
-  }, path);
-}
-
 /** Checks each path of `textsByPath` once it shows its text, which the previous one must not show. */
 async function expectAccessibleScreens(page: Page, textsByPath: Record<string, string>) {
   for (const [path, text] of Object.entries(textsByPath)) {
     await openPath(page, path);
     await expectAccessible(page, text);
-  }
-}
-
-/** Taps each button of `textsByButtonName`, and checks the sheet once it shows the text. */
-async function expectAccessibleSheets(page: Page, textsByButtonName: Record<string, string>) {
-  for (const [name, text] of Object.entries(textsByButtonName)) {
-    await page.getByRole("button", { name, exact: true }).tap();
-    await expectAccessible(page, text);
-    await page.keyboard.press("Escape");
   }
 }
 
@@ -53,6 +33,19 @@ test("the tabs are accessible", async ({ page, user }) => {
   });
   await page.getByRole("button", { name: "Month", exact: true }).tap();
   await expectAccessible(page, /^Due$/);
+});
+
+test("the mini-calendar and the selection on Tasks are accessible", async ({ page, user }) => {
+  await user.pushRows("tasks", [{ title: "Relaunch" }]);
+  await page.goto("/tasks");
+
+  await page.getByRole("button", { name: "Show calendar" }).tap();
+  await expectAccessible(page, /^15$/);
+
+  await page.getByRole("button", { name: "More actions" }).tap();
+  await page.getByRole("button", { name: /^Select/ }).tap();
+  await getTaskTitle(page, "Relaunch").tap();
+  await expectAccessible(page, "1 selected");
 });
 
 test("the detail screens are accessible", async ({ page, user }) => {
@@ -77,9 +70,11 @@ test("the lists and reports are accessible", async ({ page, user }) => {
     "/team": "Estimate the budget",
     "/messages": "Approve the photos",
     "/reports": "Relaunch",
-    "/review": "Inbox",
     "/trash": "Trash is empty",
+    "/review": "Inbox",
   });
+  await page.getByRole("tab", { name: "Overdue" }).tap();
+  await expectAccessible(page, "Send the invoice");
   await openPath(page, "/search");
   await page.getByRole("searchbox").fill("invoice");
   await expectAccessible(page, "Send the invoice");
@@ -107,19 +102,51 @@ test("the account screens are accessible", async ({ page }) => {
   });
 });
 
-test("the sheets are accessible", async ({ page, user }) => {
-  const [taskId] = await user.pushRows("tasks", [{ title: "Relaunch" }]);
+test("the forms for new items are accessible with their errors", async ({ page }) => {
+  const saveButton = page.getByRole("button", { name: "Save" });
+
+  await expectAccessibleScreens(page, {
+    "/diary-entry/new": "New entry",
+    "/event/new": "New event",
+  });
+  await saveButton.tap();
+  await expectAccessible(page, "Enter a title");
+
+  await expectAccessibleScreens(page, { "/contact/new": "New contact" });
+  await saveButton.tap();
+  await expectAccessible(page, "Enter a name");
+});
+
+test("the steps of an import are accessible", async ({ page }) => {
+  const buffer = Buffer.from("Title,Due date\nOrder cups,not a date\n");
+  await page.goto("/import");
+
+  await chooseFile(page, { name: "list.csv", mimeType: "text/csv", buffer });
+  await expectAccessible(page, /^1 task$/);
+  await expectAccessibleDialog(page, () => page.getByText("Order cups").tap());
+  await page.keyboard.press("Escape");
+
+  await page.getByRole("button", { name: "Import", exact: true }).tap();
+  await expectAccessible(page, "Import complete");
+});
+
+test("the screens for a missing row and an unknown address are accessible", async ({ page }) => {
+  await expectAccessibleScreens(page, {
+    "/task/unknown": "This no longer exists",
+    "/no-such-screen": "There's nothing at this address",
+  });
+});
+
+test("the first sync is accessible while it runs and after it fails", async ({ page }) => {
+  const pullRoutes: Route[] = [];
+  await page.route("**/api/sync*", (route) => pullRoutes.push(route));
 
   await page.goto("/");
-  await expectAccessibleSheets(page, { "Add task": "No parent", "Plan my day": "Cancel" });
-  await openPath(page, `/task/${taskId}`);
-  await expectAccessibleSheets(page, {
-    "More actions": "Delete task",
-    Schedule: "15 min",
-    "Due date": "Next week",
-    Contact: "No contact",
-    Repeat: "Every weekday",
-  });
+  await expectAccessible(page, "Getting your day ready");
+
+  await page.route("**/api/sync*", (route) => route.abort());
+  await Promise.all(pullRoutes.map((route) => route.abort()));
+  await expectAccessible(page, "Can't connect");
 });
 
 test("an empty timeline with the offline banner is accessible", async ({ page }) => {
@@ -127,9 +154,7 @@ test("an empty timeline with the offline banner is accessible", async ({ page })
   await page.getByText("Nothing planned").waitFor();
   await page.context().setOffline(true);
 
-  await page.getByRole("button", { name: "Add task" }).tap();
-  await submitQuickAdd(page, "Buy milk");
-  await closeQuickAdd(page);
+  await addTask(page, "Buy milk");
 
   await expectAccessible(page, "Offline");
 });

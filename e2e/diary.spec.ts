@@ -1,6 +1,8 @@
 import { readFile } from "node:fs/promises";
 
+import { startDownload } from "./pages/files";
 import { expect, test } from "./support/fixtures";
+import { NOON_ZONE } from "./support/time-zone";
 
 test("a timer started from a task is stopped on another device", async ({
   page,
@@ -19,14 +21,11 @@ test("a timer started from a task is stopped on another device", async ({
 });
 
 test("a report downloads as CSV", async ({ page, user }) => {
-  await user.pushRows("diaryEntries", [
-    { start: "2026-03-04T09:00:00.000Z", end: "2026-03-04T10:30:00.000Z", note: "=1+1" },
-  ]);
+  const [start, end] = [9, 10.5].map((hour) => NOON_ZONE.getInstant(hour, "2026-03-04"));
+  await user.pushRows("diaryEntries", [{ start, end, note: "=1+1" }]);
   await page.goto("/reports?date=2026-03-04");
 
-  const downloadEvent = page.waitForEvent("download");
-  await page.getByRole("button", { name: "Share as CSV" }).click();
-  const download = await downloadEvent;
+  const download = await startDownload(page, "Share as CSV");
 
   expect(await readFile(await download.path(), "utf8")).toContain(
     `2026-03-04 09:00,2026-03-04 10:30,90,,,,,,Manual entry,"'=1+1"`,

@@ -1,6 +1,9 @@
-import { createFile, downloadVersion, getFileRow, pickFile } from "./pages/files";
-import { createUser, expect, test } from "./support/fixtures";
-import { createTeam } from "./support/teams";
+import path from "node:path";
+
+import { chooseFile, createFile, downloadVersion, getFileRow, pickFile } from "./pages/files";
+import { createTeammate, expect, test } from "./support/fixtures";
+
+const IMAGE_PATH = path.resolve(__dirname, "../apps/mobile/assets/favicon.png");
 
 test("a Cyrillic name and the bytes survive an upload and a download", async ({ page }) => {
   await createFile(page, "отчёт.pdf", "итоги года");
@@ -48,8 +51,7 @@ test("deleting an old version keeps the current one", async ({ page, user }) => 
 });
 
 test("an assignee downloads a file attached to their task", async ({ page, user, openDevice }) => {
-  const assignee = await createUser({ displayName: "Jonas Berg" });
-  await createTeam(user, assignee);
+  const assignee = await createTeammate(user);
   const [taskId] = await user.pushRows("tasks", [{ title: "Review", assigneeId: assignee.id }]);
   await page.goto(`/task/${taskId}`);
   await pickFile(page, "Attach a file", "Brief.pdf", "for review");
@@ -58,4 +60,17 @@ test("an assignee downloads a file attached to their task", async ({ page, user,
   await getFileRow(assigneePage, "Brief.pdf").tap();
 
   expect(await downloadVersion(assigneePage, 1)).toEqual({ name: "Brief.pdf", text: "for review" });
+});
+
+test("an uploaded image is previewed from a blob", async ({ page }) => {
+  await page.goto("/files");
+  await page.getByRole("button", { name: "Upload a file" }).tap();
+  await chooseFile(page, IMAGE_PATH);
+
+  await getFileRow(page, "favicon.png").tap();
+
+  const image = page.locator("img[src^='blob:']");
+  await expect
+    .poll(() => image.evaluate((element: HTMLImageElement) => element.naturalWidth))
+    .toBeGreaterThan(0);
 });

@@ -1,12 +1,11 @@
-import type { FileChooser, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 
+import { chooseFile, startDownload } from "./pages/files";
 import { getTaskTitles } from "./pages/tasks";
 import { createUser, expect, test } from "./support/fixtures";
 
-async function importFile(page: Page, file: Parameters<FileChooser["setFiles"]>[0]) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Choose a file" }).tap();
-  await (await fileChooser).setFiles(file);
+async function importFile(page: Page, file: Parameters<typeof chooseFile>[1]) {
+  await chooseFile(page, file);
   await page.getByRole("button", { name: "Import", exact: true }).tap();
 }
 
@@ -23,11 +22,10 @@ test("imports a task list and shows it in Tasks", async ({ page }) => {
 test("moves to another account through an export", async ({ page, user, openDevice }) => {
   await user.pushRows("contacts", [{ name: "Ida Berg" }]);
   await page.goto("/export");
-  const download = page.waitForEvent("download");
-  await page.getByRole("button", { name: "Export everything" }).tap();
+  const download = await startDownload(page, "Export everything");
   const otherPage = await openDevice(await createUser(), "/import");
 
-  await importFile(otherPage, await (await download).path());
+  await importFile(otherPage, await download.path());
   await otherPage.getByRole("button", { name: "Show contacts" }).tap();
 
   await expect(otherPage.getByText("Ida Berg")).toBeVisible();

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { closeQuickAdd, submitQuickAdd } from "./pages/quick-add";
-import { getTaskButton } from "./pages/wide";
+import { addTask } from "./pages/quick-add";
+import { getTaskButton } from "./pages/tasks";
 import { expect, test } from "./support/fixtures";
 
 test.use({ serviceWorkers: "allow" });
@@ -18,9 +18,7 @@ test("a reload while offline shows synced and unsynced tasks", async ({ page, co
   await user.pushRows("tasks", [{ title: "Report" }]);
   await openWithServiceWorker(page);
   await context.setOffline(true);
-  await page.getByRole("button", { name: "Add task" }).tap();
-  await submitQuickAdd(page, "Buy stamps");
-  await closeQuickAdd(page);
+  await addTask(page, "Buy stamps");
 
   await page.reload();
 

@@ -3,34 +3,19 @@ import { keyBy } from "es-toolkit";
 import { getBlock } from "./pages/schedule";
 import { getTaskTitles } from "./pages/tasks";
 import { expect, test } from "./support/fixtures";
+import { getZoneAtHour } from "./support/time-zone";
 
 const PAST_DATE = "2020-01-06";
-
-const LOCAL_HOUR = 6;
-
-/** Returns a zone in which the current hour is `LOCAL_HOUR`, so the whole working day is ahead. */
-function getEarlyMorningZone() {
-  const now = new Date();
-  // The sign of an Etc zone is inverted. The offset is wrapped to the range from -12 to 11.
-  const hoursBehindUtc = ((now.getUTCHours() - LOCAL_HOUR + 12) % 24) - 12;
-  return {
-    timeZone: `Etc/GMT${hoursBehindUtc < 0 ? "" : "+"}${hoursBehindUtc}`,
-    getLocalHour(hour: number) {
-      const instant = new Date(now);
-      instant.setUTCHours(now.getUTCHours() + hour - LOCAL_HOUR, 0, 0, 0);
-      return instant.toISOString();
-    },
-  };
-}
 
 test("Plan my day schedules around an event, and Undo removes its blocks", async ({
   page,
   user,
 }) => {
-  const { timeZone, getLocalHour } = getEarlyMorningZone();
+  // The whole working day is ahead.
+  const { timeZone, getInstant } = getZoneAtHour(6);
   await user.pushRows("users", [{ id: user.id, timeZone }]);
   await user.pushRows("events", [
-    { title: "Stand-up", start: getLocalHour(10), end: getLocalHour(11) },
+    { title: "Stand-up", start: getInstant(10), end: getInstant(11) },
   ]);
   await user.pushRows("tasks", [
     { title: "Report", dueDate: PAST_DATE, estimatedMinutes: 90 },

@@ -1,6 +1,8 @@
 import { getQuickAddInput } from "./pages/quick-add";
 import { expect, test } from "./support/fixtures";
 
+test.use({ timezoneId: "UTC" });
+
 test("quick add reads a repeat, a time, a context, a contact and a priority", async ({
   page,
   user,

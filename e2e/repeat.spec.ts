@@ -18,7 +18,7 @@ test("a monthly task due on 31 January moves to 28 February, then to 31 March", 
   for (const dueDate of ["2099-02-28", "2099-03-31"]) {
     await page.getByRole("checkbox", { name: "Complete Rent" }).click();
     await expect.poll(() => user.pullRows("tasks")).toMatchObject([{ dueDate, status: "open" }]);
-    // Without this, the next click could come soon enough to count as a double tap.
+    // A reload clears the record of this completion, so the next click is not a double tap.
     await page.reload();
   }
 });

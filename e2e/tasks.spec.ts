@@ -36,20 +36,24 @@ test("a parent dragged under another task takes its subtasks along", async ({ pa
     .toContainEqual(expect.objectContaining({ title: "A", parentId: targetId }));
 });
 
-test("a task dropped on a mini-calendar day is scheduled there", async ({ page, user }) => {
-  await user.pushRows("tasks", buildTasks(["A"]));
-  await page.goto("/tasks");
-  await page.getByRole("button", { name: "Show calendar" }).click();
-  await page.getByRole("button", { name: "Next month" }).click();
+test.describe("in UTC", () => {
+  test.use({ timezoneId: "UTC" });
 
-  const touch = await startTouch(page, await getCenter(getTaskTitle(page, "A")));
-  await expect(page.getByTestId("floating-card")).toBeVisible();
-  await touch.moveTo(await getCenter(page.getByText("15", { exact: true })));
-  await touch.release();
+  test("a task dropped on a mini-calendar day is scheduled there", async ({ page, user }) => {
+    await user.pushRows("tasks", buildTasks(["A"]));
+    await page.goto("/tasks");
+    await page.getByRole("button", { name: "Show calendar" }).click();
+    await page.getByRole("button", { name: "Next month" }).click();
 
-  await expect
-    .poll(() => user.pullRows("tasks"))
-    .toMatchObject([{ scheduledStart: expect.stringContaining("-15T09:00") }]);
+    const touch = await startTouch(page, await getCenter(getTaskTitle(page, "A")));
+    await expect(page.getByTestId("floating-card")).toBeVisible();
+    await touch.moveTo(await getCenter(page.getByText("15", { exact: true })));
+    await touch.release();
+
+    await expect
+      .poll(() => user.pullRows("tasks"))
+      .toMatchObject([{ scheduledStart: expect.stringContaining("-15T09:00") }]);
+  });
 });
 
 test("a swipe to the right completes a task", async ({ page, user }) => {

@@ -1,7 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { createUser, expect, test, waitForMailLink } from "./support/fixtures";
-import { createTeam } from "./support/teams";
+import { createTeammate, createUser, expect, test, waitForMailLink } from "./support/fixtures";
 
 /** Chooses `label` in the open menu, then in the confirmation that follows. */
 async function chooseAndConfirm(page: Page, label: string) {
@@ -38,12 +37,11 @@ test("a removed member loses the task and its comments, and keeps the logged hou
   user,
   openDevice,
 }) => {
-  const jonas = await createUser({ displayName: "Jonas Berg" });
-  await createTeam(user, jonas);
+  const jonas = await createTeammate(user);
   const [taskId] = await user.pushRows("tasks", [{ title: "Budget", assigneeId: jonas.id }]);
   await user.pushRows("comments", [{ taskId, body: "Confidential figures" }]);
   await jonas.pushRows("diaryEntries", [
-    { taskId, start: "2026-03-02T09:00:00.000Z", end: "2026-03-02T11:00:00.000Z" },
+    { taskId, start: "2026-03-04T09:00:00.000Z", end: "2026-03-04T11:00:00.000Z" },
   ]);
   const jonasPage = await openDevice(jonas, `/task/${taskId}`);
   await expect(jonasPage.getByText("Confidential figures")).toBeVisible();
@@ -57,13 +55,12 @@ test("a removed member loses the task and its comments, and keeps the logged hou
   await expect(jonasPage.getByText("no longer exists")).toBeVisible();
   await expect.poll(readStorage).not.toContain("Confidential figures");
   expect(await jonas.pullRows("diaryEntries")).toMatchObject([{ taskTitle: "Budget" }]);
-  await jonasPage.goto("/reports?date=2026-03-02");
+  await jonasPage.goto("/reports?date=2026-03-04");
   await expect(jonasPage.getByText("2 h", { exact: true }).first()).toBeVisible();
 });
 
 test("an owner renames the team, hands it over and leaves", async ({ page, user }) => {
-  const jonas = await createUser({ displayName: "Jonas Berg" });
-  await createTeam(user, jonas);
+  const jonas = await createTeammate(user);
   await page.goto("/team");
 
   await page.getByRole("button", { name: "More actions" }).tap();

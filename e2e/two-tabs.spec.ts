@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { closeQuickAdd, submitQuickAdd } from "./pages/quick-add";
-import { getTaskButton } from "./pages/wide";
+import { addTask } from "./pages/quick-add";
+import { getTaskButton } from "./pages/tasks";
 import { expect, test } from "./support/fixtures";
 
 /** Opens Tasks in `page` and in a second tab of the same browser, which it returns. */
@@ -12,12 +12,6 @@ async function openTwoTabs(page: Page) {
     await expect(tab).toHaveTitle("Tasks · Daybranch");
   }
   return otherTab;
-}
-
-async function addTask(page: Page, title: string) {
-  await page.getByRole("button", { name: "Add task", exact: true }).last().tap();
-  await submitQuickAdd(page, title);
-  await closeQuickAdd(page);
 }
 
 test("a task added offline in one tab shows in the other", async ({ page, context }) => {

@@ -1,6 +1,7 @@
 import { getQuickAddInput } from "./pages/quick-add";
 import { getBlock, scrollToHour } from "./pages/schedule";
-import { getPaneTitle, getSidebarLink, getTaskButton } from "./pages/wide";
+import { getTaskButton } from "./pages/tasks";
+import { getPaneTitle, getSidebarLink } from "./pages/wide";
 import { DESKTOP_OPTIONS } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 

@@ -1,13 +1,18 @@
 import { readFile } from "node:fs/promises";
 
-import type { Page } from "@playwright/test";
+import type { FileChooser, Page } from "@playwright/test";
 
-/** Taps `buttonName` and picks a file with this `name` and `text` in the browser's file chooser. */
-export async function pickFile(page: Page, buttonName: string, name: string, text: string) {
-  await page.getByRole("button", { name: buttonName }).tap();
+/** Taps "Choose a file" and answers the browser's file chooser with `file`. */
+export async function chooseFile(page: Page, file: Parameters<FileChooser["setFiles"]>[0]) {
   const chooser = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: "Choose a file" }).tap();
-  await (await chooser).setFiles({ name, mimeType: "application/pdf", buffer: Buffer.from(text) });
+  await (await chooser).setFiles(file);
+}
+
+/** Taps `buttonName` and picks a file with this `name` and `text`. */
+export async function pickFile(page: Page, buttonName: string, name: string, text: string) {
+  await page.getByRole("button", { name: buttonName }).tap();
+  await chooseFile(page, { name, mimeType: "application/pdf", buffer: Buffer.from(text) });
 }
 
 export function getFileRow(page: Page, name: string) {
@@ -21,10 +26,15 @@ export async function createFile(page: Page, name: string, text: string) {
   await getFileRow(page, name).tap();
 }
 
+/** Taps `buttonName` and returns the download that it starts. */
+export async function startDownload(page: Page, buttonName: string) {
+  const download = page.waitForEvent("download");
+  await page.getByRole("button", { name: buttonName }).tap();
+  return download;
+}
+
 export async function downloadVersion(page: Page, version: number) {
-  const event = page.waitForEvent("download");
-  await page.getByRole("button", { name: `Download version ${version}` }).tap();
-  const download = await event;
+  const download = await startDownload(page, `Download version ${version}`);
   return {
     name: download.suggestedFilename(),
     text: await readFile(await download.path(), "utf8"),

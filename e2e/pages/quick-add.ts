@@ -14,3 +14,9 @@ export async function closeQuickAdd(page: Page) {
   await page.keyboard.press("Escape");
   await expect(page.getByLabel("Task title")).toHaveCount(0);
 }
+
+export async function addTask(page: Page, title: string) {
+  await page.getByRole("button", { name: "Add task" }).tap();
+  await submitQuickAdd(page, title);
+  await closeQuickAdd(page);
+}

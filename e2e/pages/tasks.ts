@@ -10,6 +10,10 @@ export function getTaskTitle(page: Page, title: string) {
   return getTaskTitles(page).and(page.getByText(title, { exact: true }));
 }
 
+export function getTaskButton(page: Page, title: string) {
+  return page.getByRole("button", { name: new RegExp(`^${title}`) });
+}
+
 export async function getTitleIndent(page: Page, title: string) {
   return (await getTaskTitle(page, title).boundingBox()).x;
 }

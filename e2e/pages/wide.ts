@@ -11,7 +11,3 @@ export function getTaskPane(page: Page) {
 export function getPaneTitle(page: Page) {
   return getTaskPane(page).getByRole("textbox", { name: "Title" });
 }
-
-export function getTaskButton(page: Page, title: string) {
-  return page.getByRole("button", { name: new RegExp(`^${title}`) });
-}

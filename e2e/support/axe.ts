@@ -1,33 +1,68 @@
 import AxeBuilder from "@axe-core/playwright";
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
-/** Once `text` is in view, expects no serious or critical violation in the light and dark themes. */
+const TOPMOST_DIALOG_SELECTOR = "[role=dialog][aria-modal=true]";
+
+/** Checks the whole page once `text` is in view. */
 export async function expectAccessible(page: Page, text: string | RegExp) {
-  const textElement = page.getByText(text).filter({ visible: true }).last();
-  await expect(textElement).toBeInViewport();
-
-  expect.soft(await listViolations(page), `${page.url()} with "${text}", light`).toEqual([]);
-  await switchColorScheme(textElement, "dark");
-  expect.soft(await listViolations(page), `${page.url()} with "${text}", dark`).toEqual([]);
-  await switchColorScheme(textElement, "light");
+  await expect(page.getByText(text).filter({ visible: true }).last()).toBeInViewport();
+  await expectNoViolations(page, "html", `${page.url()} with "${text}"`);
 }
 
-async function listViolations(page: Page) {
+/** Checks the sheet or dialog that `openDialog` brings to the top. */
+export async function expectAccessibleDialog(page: Page, openDialog: () => Promise<void>) {
+  const dialog = page.locator(TOPMOST_DIALOG_SELECTOR);
+  const [previousText = ""] = await dialog.allTextContents();
+  await openDialog();
+  await expect(dialog).not.toHaveText(previousText);
+  await expect(dialog.getByText(/\w/).first()).toBeInViewport();
+
+  const description = `"${await dialog.getAttribute("aria-label")}" on ${page.url()}`;
+  await expectNoViolations(page, TOPMOST_DIALOG_SELECTOR, description);
+}
+
+/** Expects no serious or critical violation in `selector`, and leaves the page in its other theme. */
+async function expectNoViolations(page: Page, selector: string, description: string) {
+  const allRules = await createAxeBuilder(page, selector);
+  expect.soft(await listViolations(allRules), description).toEqual([]);
+
+  await toggleColorScheme(page);
+  // The themes differ only in their colors.
+  const colorRules = (await createAxeBuilder(page, selector)).withRules([
+    "color-contrast",
+    "link-in-text-block",
+  ]);
+  expect.soft(await listViolations(colorRules), description).toEqual([]);
+}
+
+async function createAxeBuilder(page: Page, selector: string) {
   // Loading axe takes longer than a run, so a page that has it gets an empty statement instead.
   const isAxeLoaded = await page.evaluate(() => "axe" in window);
-  const { violations } = await new AxeBuilder({ page, axeSource: isAxeLoaded ? ";" : undefined })
-    // The app has no frames, so the extra page that merges their results is not needed.
+  const builder = new AxeBuilder({ page, axeSource: isAxeLoaded ? ";" : undefined });
+  // The app has no frames, so legacy mode omits the extra page that merges their results.
+  return builder
     .setLegacyMode()
     .options({ resultTypes: ["violations"] })
-    .analyze();
+    .include(selector);
+}
+
+async function listViolations(builder: AxeBuilder) {
+  const { violations } = await builder.analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
-/** Resolves once `textElement` has been rendered in `colorScheme`. */
-async function switchColorScheme(textElement: Locator, colorScheme: "light" | "dark") {
-  const previousColor = await textElement.evaluate((element) => getComputedStyle(element).color);
-  await textElement.page().emulateMedia({ colorScheme });
-  await expect(textElement).not.toHaveCSS("color", previousColor);
+/** Resolves once the app has rendered its other theme. */
+async function toggleColorScheme(page: Page) {
+  const body = page.locator("body");
+  const { isDark, backgroundColor } = await body.evaluate((element) => ({
+    isDark: matchMedia("(prefers-color-scheme: dark)").matches,
+    backgroundColor: element.style.backgroundColor,
+  }));
+  await page.emulateMedia({ colorScheme: isDark ? "light" : "dark" });
+  await page.waitForFunction(
+    (previousColor) => document.body.style.backgroundColor !== previousColor,
+    backgroundColor,
+  );
 }

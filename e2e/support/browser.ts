@@ -14,8 +14,14 @@ export const DESKTOP_OPTIONS = {
   isMobile: false,
 };
 
-export function getLaunchOptions() {
-  const executablePath = [process.env.CHROMIUM_PATH, "chromium", "chromium-browser"]
+/** Finds Chromium. If `preferredCommand` is not installed, the full browser takes its place. */
+export function getLaunchOptions(preferredCommand?: string) {
+  const executablePath = [
+    process.env.CHROMIUM_PATH,
+    preferredCommand,
+    "chromium",
+    "chromium-browser",
+  ]
     .map((command) => command && which.sync(command, { nothrow: true }))
     .find(Boolean);
   if (!executablePath) {

@@ -3,6 +3,8 @@ import { test as base, type BrowserContext, expect, type Page } from "@playwrigh
 import { ApiUser } from "./api-user";
 import { waitForLink } from "./mail-server";
 import { buildSignedInState } from "./sign-in";
+import { createTeam } from "./teams";
+import { NOON_ZONE } from "./time-zone";
 
 type Fixtures = {
   /** Whether `page` starts signed in as `user`. */
@@ -15,7 +17,8 @@ type Fixtures = {
 export const test = base.extend<Fixtures>({
   isSignedIn: [true, { option: true }],
   baseURL: ({}, provide) => provide(process.env.E2E_BASE_URL),
-  user: async ({}, provide) => provide(await createUser()),
+  timezoneId: NOON_ZONE.timeZone,
+  user: async ({ timezoneId }, provide) => provide(await createUser({ timeZone: timezoneId })),
   storageState: ({ baseURL, isSignedIn, user }, provide) =>
     provide(isSignedIn ? buildSignedInState(baseURL, user) : undefined),
   page: async ({ page }, provide) => {
@@ -46,7 +49,15 @@ export { expect };
 
 export function createUser(profile: object = {}) {
   const apiUrl = `${process.env.E2E_BASE_URL}/api`;
-  return ApiUser.signUp({ apiUrl, mailboxPath: process.env.E2E_MAILBOX_PATH }, profile);
+  const address = { apiUrl, mailboxPath: process.env.E2E_MAILBOX_PATH };
+  return ApiUser.signUp(address, { timeZone: NOON_ZONE.timeZone, ...profile });
+}
+
+/** Creates Jonas Berg as a member of a new team that `owner` owns. */
+export async function createTeammate(owner: ApiUser) {
+  const teammate = await createUser({ displayName: "Jonas Berg" });
+  await createTeam(owner, teammate);
+  return teammate;
 }
 
 export function waitForMailLink(recipient: string, path: string) {

@@ -1,16 +1,14 @@
 import type { ApiUser } from "./api-user";
-import { createUser } from "./fixtures";
-import { createTeam } from "./teams";
+import { createTeammate } from "./fixtures";
+import { NOON_ZONE } from "./time-zone";
 
 const CONTEXT_COLORS = ["green", "blue", "amber", "violet", "rose", "teal"];
 
 /** Gives `user` a teammate and rows of every kind but files, dated today, in every color. */
 export async function createSampleData(user: ApiUser) {
-  const today = new Date().toISOString().slice(0, 10);
-  const getInstant = (hour: number) => `${today}T${hour}:00:00.000Z`;
+  const { today, getInstant } = NOON_ZONE;
   const range = { start: getInstant(10), end: getInstant(11) };
-  const teammate = await createUser({ displayName: "Jonas Berg" });
-  await createTeam(user, teammate);
+  const teammate = await createTeammate(user);
 
   const contextIds = await user.pushRows(
     "contexts",

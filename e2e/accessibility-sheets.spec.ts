@@ -1,0 +1,121 @@
+import type { Page } from "@playwright/test";
+
+import { createFile } from "./pages/files";
+import { openPath } from "./pages/navigation";
+import { submitQuickAdd } from "./pages/quick-add";
+import { dragBlockBy, getBlock, scrollToHour } from "./pages/schedule";
+import { expectAccessibleDialog } from "./support/axe";
+import { expect, test } from "./support/fixtures";
+import { createSampleData } from "./support/sample-data";
+import { NOON_ZONE } from "./support/time-zone";
+
+// axe would measure the contrast of text that is still fading in.
+test.use({ contextOptions: { reducedMotion: "reduce" } });
+test.slow();
+
+async function openScreen(page: Page, path: string, title: string) {
+  await openPath(page, path);
+  await expect(page).toHaveTitle(`${title} · Daybranch`);
+}
+
+async function closeSheets(page: Page) {
+  while ((await page.getByRole("dialog").count()) > 0) {
+    await page.keyboard.press("Escape");
+  }
+}
+
+/** Taps `buttonNames` in turn, each in the sheet that the previous one opened, and checks each. */
+async function expectAccessibleSheet(page: Page, ...buttonNames: (string | RegExp)[]) {
+  for (const name of buttonNames) {
+    const button = page.getByRole("button", { name, exact: true }).last();
+    await expectAccessibleDialog(page, () => button.tap());
+  }
+  await closeSheets(page);
+}
+
+test("the sheets of Task detail are accessible", async ({ page, user }) => {
+  const { taskId, assignedTaskId } = await createSampleData(user);
+
+  await openScreen(page, `/task/${taskId}`, "Relaunch");
+  await expectAccessibleSheet(page, /^Due /);
+  await expectAccessibleSheet(page, "For Marta Klein");
+  await expectAccessibleSheet(page, "Schedule");
+  await expectAccessibleSheet(page, "Priority");
+  await expectAccessibleSheet(page, "Context");
+  await expectAccessibleSheet(page, "Assign");
+  await expectAccessibleSheet(page, "Repeat", "Custom");
+  await expectAccessibleSheet(page, "Remind");
+  await expectAccessibleSheet(page, "More", "Estimate");
+  await expectAccessibleSheet(page, "More actions", "Move to…");
+
+  await openScreen(page, `/task/${assignedTaskId}`, "Approve the photos");
+  await expectAccessibleSheet(page, "Decline");
+});
+
+test("the sheets of Working Day are accessible", async ({ page, user }) => {
+  await createSampleData(user);
+  await openScreen(page, "/", "Working Day");
+
+  await expectAccessibleSheet(page, "Add task");
+  await expectAccessibleSheet(page, "Plan my day");
+
+  const blockEnd = await scrollToHour(page, "16:00");
+  await expectAccessibleDialog(page, () => page.touchscreen.tap(blockEnd.x, blockEnd.y + 40));
+  await closeSheets(page);
+  await expectAccessibleDialog(page, () =>
+    dragBlockBy(page, getBlock(page, "Block 5"), { x: 0, y: 0 }),
+  );
+});
+
+test("the sheets of Tasks and Calendar are accessible", async ({ page, user }) => {
+  await user.pushRows("tasks", Array(30).fill({ title: "Task", dueDate: NOON_ZONE.today }));
+
+  await openScreen(page, "/calendar", "Calendar");
+  await expectAccessibleDialog(page, () => page.getByText(/^\+\d+$/).tap());
+  await closeSheets(page);
+
+  await openScreen(page, "/tasks", "Tasks");
+  await expectAccessibleSheet(page, "Context");
+  await expectAccessibleSheet(page, /^List/);
+  await expectAccessibleSheet(page, "More actions");
+  await page.getByRole("button", { name: "Add task" }).tap();
+  await expect(page.getByRole("dialog")).toHaveAttribute("aria-modal", "true");
+  await expectAccessibleDialog(page, async () => {
+    await submitQuickAdd(page, "One more");
+    await expect(page.getByText("You have 30 open tasks")).toBeInViewport();
+  });
+});
+
+test("the sheets of Contexts and Team are accessible", async ({ page, user }) => {
+  await createSampleData(user);
+
+  await openScreen(page, "/contexts", "Contexts");
+  await expectAccessibleSheet(page, "New context");
+  await expectAccessibleSheet(page, "Actions for Context green", "Delete");
+
+  await openScreen(page, "/team", "Studio North");
+  await expectAccessibleSheet(page, "Invite");
+  await expectAccessibleSheet(page, "More actions", "Rename team");
+  await expectAccessibleSheet(page, /^Jonas Berg/);
+});
+
+test("the sheets of Settings and Import are accessible", async ({ page }) => {
+  await openScreen(page, "/settings", "Settings");
+  await expectAccessibleSheet(page, /^Name/);
+  await expectAccessibleSheet(page, /^Language/);
+  await expectAccessibleSheet(page, /^Working hours/);
+
+  await openScreen(page, "/import", "Import");
+  await expectAccessibleSheet(page, /^Todoist/);
+});
+
+test("the sheets for files are accessible", async ({ page, user }) => {
+  const [taskId] = await user.pushRows("tasks", [{ title: "Relaunch" }]);
+
+  await createFile(page, "Proposal.pdf", "Draft");
+  await expectAccessibleSheet(page, "New version");
+  await expectAccessibleSheet(page, "More actions");
+
+  await openScreen(page, `/task/${taskId}`, "Relaunch");
+  await expectAccessibleSheet(page, "Attach a file", "From your Daybranch files");
+});
