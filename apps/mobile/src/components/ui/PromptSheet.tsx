@@ -1,10 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
-
-import { spacing } from "@/theme";
 
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
+import { SheetForm } from "./SheetForm";
 import { TextField } from "./TextField";
 import type { PromptOptions } from "./use-dialog";
 
@@ -44,7 +42,7 @@ function PromptForm({
   }
 
   return (
-    <View style={styles.form}>
+    <SheetForm>
       <TextField
         autoFocus
         selectTextOnFocus
@@ -57,10 +55,6 @@ function PromptForm({
         onSubmitEditing={submitText}
       />
       <Button label={confirmLabel} disabled={!canSubmit} onPress={submitText} />
-    </View>
+    </SheetForm>
   );
 }
-
-const styles = StyleSheet.create({
-  form: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
-});

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
@@ -11,7 +12,7 @@ import { MAX_CONTACT_NAME_LENGTH } from "@/domain/field-limits";
 import type { Task } from "@/domain/rows";
 import { useTranslate } from "@/i18n";
 import { createNameMatcher } from "@/lib/text";
-import { createThemedStyles, sizes, spacing } from "@/theme";
+import { sizes, spacing } from "@/theme";
 
 import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
 import { PickerList } from "./PickerList";
@@ -40,7 +41,6 @@ export function ContactPickerSheet(props: ContactPickerSheetProps): ReactElement
 
 function ContactOptions(props: ContactPickerSheetProps): ReactElement {
   const { selectedId, onSelect } = props;
-  const styles = useStyles();
   const translate = useTranslate();
   const contacts = listSortedContacts(useTable("contacts"));
   const [role, setRole] = useState(props.role ?? "for_them");
@@ -94,6 +94,6 @@ function ContactOptions(props: ContactPickerSheetProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   roleSwitch: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
-}));
+});

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
@@ -9,7 +10,7 @@ import type { ActionContext, RowChange } from "@/domain/changes";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useTranslate } from "@/i18n";
 import { foldText } from "@/lib/text";
-import { createThemedStyles, spacing } from "@/theme";
+import { spacing } from "@/theme";
 
 import { type PickerOption, PickerOptionRow } from "./PickerOptionRow";
 
@@ -43,7 +44,6 @@ export function PickerList<Item>({
   createItem,
   onSelect,
 }: PickerListProps<Item>): ReactElement {
-  const styles = useStyles();
   const translate = useTranslate();
   const runAction = useRunAction();
   const [query, setQuery] = useState("");
@@ -120,7 +120,7 @@ export function PickerList<Item>({
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   icon: { textAlign: "center" },
   emptyMessage: { padding: spacing.xxl },
-}));
+});

@@ -1,11 +1,11 @@
 import { uniq } from "es-toolkit";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { DateTimeField } from "@/components/ui/DateTimeField";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
+import { SheetForm } from "@/components/ui/SheetForm";
 import { useNowMs } from "@/data/clock";
 import { useCurrentUser } from "@/data/store/hooks";
 import { NO_REMINDER, type ReminderFields } from "@/domain/reminders/reminder-fields";
@@ -17,7 +17,6 @@ import {
   getDateInZone,
   MINUTES_PER_DAY,
 } from "@/lib/time";
-import { createThemedStyles, spacing } from "@/theme";
 
 import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
 import { getSuggestedTimeMs } from "./suggested-time";
@@ -48,7 +47,6 @@ export function ReminderPickerSheet(props: ReminderPickerSheetProps): ReactEleme
 
 function ReminderOptions(props: ReminderPickerSheetProps): ReactElement {
   const { reminder, hasStart, defaultDate } = props;
-  const styles = useStyles();
   const translate = useTranslate();
   const describeReminder = useDescribeReminder();
   const user = useCurrentUser();
@@ -59,7 +57,7 @@ function ReminderOptions(props: ReminderPickerSheetProps): ReactElement {
   if (customTimeMs !== null) {
     const isPast = customTimeMs <= nowMs;
     return (
-      <View style={styles.form}>
+      <SheetForm>
         <DateTimeField
           label={translate("pickers.reminder.time")}
           valueMs={customTimeMs}
@@ -71,7 +69,7 @@ function ReminderOptions(props: ReminderPickerSheetProps): ReactElement {
           disabled={isPast}
           onPress={() => selectAndClose(createTimedReminder(customTimeMs))}
         />
-      </View>
+      </SheetForm>
     );
   }
 
@@ -116,7 +114,3 @@ function ReminderOptions(props: ReminderPickerSheetProps): ReactElement {
 function createTimedReminder(timeMs: number): ReminderFields {
   return { ...NO_REMINDER, reminderAt: formatInstant(timeMs) };
 }
-
-const useStyles = createThemedStyles(() => ({
-  form: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm, gap: spacing.lg },
-}));

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
@@ -18,7 +18,7 @@ import {
   MS_PER_MINUTE,
   type TimeRange,
 } from "@/lib/time";
-import { createThemedStyles, spacing } from "@/theme";
+import { spacing } from "@/theme";
 
 import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
 import { getSuggestedTimeMs } from "./suggested-time";
@@ -45,7 +45,6 @@ export function SchedulePickerSheet(props: SchedulePickerSheetProps): ReactEleme
 }
 
 function ScheduleForm(props: SchedulePickerSheetProps): ReactElement {
-  const styles = useStyles();
   const translate = useTranslate();
   const { formatDuration } = useFormatters();
   const user = useCurrentUser();
@@ -112,7 +111,7 @@ function ScheduleForm(props: SchedulePickerSheetProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   field: { paddingHorizontal: spacing.screen },
-  buttons: { paddingHorizontal: spacing.screen, paddingTop: spacing.md, gap: spacing.xs },
-}));
+  buttons: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm, gap: spacing.xs },
+});

@@ -130,5 +130,5 @@ const styles = StyleSheet.create({
   inset: { gap: spacing.xs, paddingHorizontal: spacing.screen },
   summary: { flexDirection: "row", alignItems: "center", marginBottom: spacing.xs },
   summaryText: { flex: 1 },
-  doneButton: { marginTop: spacing.md, marginHorizontal: spacing.screen },
+  doneButton: { marginTop: spacing.md, marginBottom: spacing.sm, marginHorizontal: spacing.screen },
 });

@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { Controller, useForm, useFormState } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Sheet } from "@/components/ui/Sheet";
+import { SheetForm } from "@/components/ui/SheetForm";
 import { useConfirmDiscard } from "@/components/ui/use-confirm-discard";
 import type { ActionContext, RowChange } from "@/domain/changes";
 import { createContext, renameContext, setContextColor } from "@/domain/contexts/actions";
@@ -13,7 +13,6 @@ import type { Context } from "@/domain/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useDraftUntilClose } from "@/features/forms/use-draft-until-close";
 import { type Translate, useTranslate } from "@/i18n";
-import { spacing } from "@/theme";
 
 import { ColorSwatches } from "./ColorSwatches";
 
@@ -63,7 +62,7 @@ function ContextForm({ target, onDirtyChange, onSaved }: ContextFormProps): Reac
   });
 
   return (
-    <View style={styles.form}>
+    <SheetForm>
       <FormTextField
         autoFocus
         control={control}
@@ -84,7 +83,7 @@ function ContextForm({ target, onDirtyChange, onSaved }: ContextFormProps): Reac
         disabled={isSubmitting}
         onPress={submitForm}
       />
-    </View>
+    </SheetForm>
   );
 }
 
@@ -117,7 +116,3 @@ function saveContext(
     ...(values.color === color ? [] : setContextColor(id, values.color)),
   ];
 }
-
-const styles = StyleSheet.create({
-  form: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
-});

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { DateTimeField } from "@/components/ui/DateTimeField";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
+import { SheetForm } from "@/components/ui/SheetForm";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/data/clock";
 import { useCurrentUser } from "@/data/store/hooks";
@@ -12,7 +13,6 @@ import { useUpdateUser } from "@/features/settings/use-update-user";
 import { useFormatters, useTranslate } from "@/i18n";
 import { getInstantMs, getMinuteOfDay, MINUTES_PER_DAY } from "@/lib/time";
 import { useIsNarrowWindow } from "@/lib/window-size";
-import { spacing } from "@/theme";
 
 export function WorkingHoursRow(): ReactElement {
   const translate = useTranslate();
@@ -56,7 +56,7 @@ function WorkingHoursForm({ onSaved }: { onSaved: () => void }): ReactElement {
   }
 
   return (
-    <View style={styles.form}>
+    <SheetForm>
       <Text color="textSecondary">{translate("settings.workingHours.hint")}</Text>
       <View>
         <DateTimeField
@@ -75,10 +75,6 @@ function WorkingHoursForm({ onSaved }: { onSaved: () => void }): ReactElement {
         />
       </View>
       <Button label={translate("common.save")} disabled={!isValid} onPress={saveHours} />
-    </View>
+    </SheetForm>
   );
 }
-
-const styles = StyleSheet.create({
-  form: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
-});

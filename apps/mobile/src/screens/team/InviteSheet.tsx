@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
 
 import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
+import { SheetForm } from "@/components/ui/SheetForm";
 import { Text } from "@/components/ui/Text";
 import { useToast } from "@/components/ui/use-toast";
 import { useCurrentUser } from "@/data/store/hooks";
@@ -11,11 +11,9 @@ import { useTeamRequests } from "@/data/use-team-requests";
 import type { Team } from "@/domain/rows";
 import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
 import { EmailField } from "@/features/account/EmailField";
+import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useDraftUntilClose } from "@/features/forms/use-draft-until-close";
 import { useTranslate } from "@/i18n";
-import { spacing } from "@/theme";
-
-import { RequestForm } from "./RequestForm";
 
 type InviteSheetProps = SheetVisibilityProps & { team: Team };
 
@@ -31,9 +29,9 @@ export function InviteSheet({ isOpen, onClose, team }: InviteSheetProps): ReactE
       {emailConfirmed ? (
         <InviteForm team={team} onClose={onClose} />
       ) : (
-        <View style={styles.notice}>
+        <SheetForm>
           <ConfirmEmailCard messageKey="team.unconfirmed" />
-        </View>
+        </SheetForm>
       )}
     </Sheet>
   );
@@ -60,12 +58,7 @@ function InviteForm({ team, onClose }: Omit<InviteSheetProps, "isOpen">): ReactE
   });
 
   return (
-    <RequestForm
-      label={translate("team.invite.send")}
-      isPending={isPending}
-      error={error}
-      onPress={submitForm}
-    >
+    <SheetForm>
       <Text color="textSecondary">{translate("team.invite.hint")}</Text>
       <EmailField
         control={control}
@@ -76,10 +69,12 @@ function InviteForm({ team, onClose }: Omit<InviteSheetProps, "isOpen">): ReactE
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-    </RequestForm>
+      <SubmitButton
+        label={translate("team.invite.send")}
+        isPending={isPending}
+        error={error}
+        onPress={submitForm}
+      />
+    </SheetForm>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
-});

@@ -4,12 +4,12 @@ import { useForm } from "react-hook-form";
 
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
+import { SheetForm } from "@/components/ui/SheetForm";
 import { MAX_TEAM_NAME_LENGTH } from "@/domain/field-limits";
 import type { Team } from "@/domain/rows";
+import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useDraftUntilClose } from "@/features/forms/use-draft-until-close";
 import { useTranslate } from "@/i18n";
-
-import { RequestForm } from "./RequestForm";
 
 type TeamNameSheetProps = SheetVisibilityProps & {
   title: string;
@@ -41,7 +41,7 @@ function TeamNameForm({ submitLabel, team, saveName, onClose }: TeamNameSheetPro
   });
 
   return (
-    <RequestForm label={submitLabel} isPending={isPending} error={error} onPress={submitForm}>
+    <SheetForm>
       <FormTextField
         control={control}
         name="name"
@@ -53,6 +53,7 @@ function TeamNameForm({ submitLabel, team, saveName, onClose }: TeamNameSheetPro
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-    </RequestForm>
+      <SubmitButton label={submitLabel} isPending={isPending} error={error} onPress={submitForm} />
+    </SheetForm>
   );
 }
