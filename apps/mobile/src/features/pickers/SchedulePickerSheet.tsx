@@ -81,7 +81,7 @@ function ScheduleForm(props: SchedulePickerSheetProps): ReactElement {
         label={translate("pickers.schedule.end")}
         valueMs={range.endMs}
         onChange={(endMs) => setRange({ ...range, endMs })}
-        error={isValid ? undefined : translate("pickers.schedule.endBeforeStart")}
+        error={isValid ? undefined : translate("common.endNotAfterStart")}
       />
       <ChipRow>
         {DURATION_OPTIONS_MINUTES.map((minutes) => (

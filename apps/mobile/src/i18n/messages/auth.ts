@@ -31,7 +31,7 @@ export const auth = defineMessages({
       message: "Free for as long as you like, on all your devices.",
       submit: "Create account",
       haveAccount: "Have an account?",
-      confirmHint: "Open the link in your inbox to join teams and get a free month.",
+      confirmHint: "Confirm your e-mail to join teams and get a free month.",
     },
     forgot: {
       title: "Forgot your password?",
@@ -100,8 +100,7 @@ export const auth = defineMessages({
       message: "Kostenlos, so lange du willst, auf all deinen Geräten.",
       submit: "Registrieren",
       haveAccount: "Schon ein Konto?",
-      confirmHint:
-        "Öffne den Link in deinem Postfach, um Teams beizutreten und einen Gratismonat zu bekommen.",
+      confirmHint: "Bestätige deine E-Mail für Teams und deinen Gratismonat.",
     },
     forgot: {
       title: "Passwort vergessen?",
@@ -118,7 +117,7 @@ export const auth = defineMessages({
       requestLink: "Neuen Link anfordern",
     },
     confirm: {
-      title: "Bestätige deine E-Mail",
+      title: "E-Mail bestätigen",
       message: "Damit kannst du Teams beitreten und deinen Gratismonat Premium starten.",
       submit: "E-Mail bestätigen",
       doneTitle: "E-Mail bestätigt",
@@ -171,7 +170,7 @@ export const auth = defineMessages({
       message: "Gratis todo el tiempo que quieras, en todos tus dispositivos.",
       submit: "Crear cuenta",
       haveAccount: "¿Ya tienes cuenta?",
-      confirmHint: "Abre el enlace de tu correo para unirte a equipos y obtener un mes gratis.",
+      confirmHint: "Confirma tu correo para unirte a equipos y obtener un mes gratis.",
     },
     forgot: {
       title: "¿Olvidaste tu contraseña?",

@@ -11,7 +11,6 @@ export const contacts = defineMessages({
     newTitle: "New contact",
     editTitle: "Edit contact",
     name: "Name",
-    nameRequired: "Enter a name.",
     organization: "Organization",
     notes: "Notes",
     phones: {
@@ -53,7 +52,6 @@ export const contacts = defineMessages({
     newTitle: "Neuer Kontakt",
     editTitle: "Kontakt bearbeiten",
     name: "Name",
-    nameRequired: "Gib einen Namen ein.",
     organization: "Organisation",
     notes: "Notizen",
     phones: {
@@ -95,7 +93,6 @@ export const contacts = defineMessages({
     newTitle: "Nuevo contacto",
     editTitle: "Editar contacto",
     name: "Nombre",
-    nameRequired: "Escribe un nombre.",
     organization: "Organización",
     notes: "Notas",
     phones: {

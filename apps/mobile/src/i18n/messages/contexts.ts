@@ -10,7 +10,6 @@ export const contexts = defineMessages({
     newChildTitle: "New context in %{name}",
     editTitle: "Edit context",
     name: "Name",
-    nameRequired: "Enter a name.",
     color: "Colour",
     colors: {
       green: "Green",
@@ -47,7 +46,6 @@ export const contexts = defineMessages({
     newChildTitle: "Neuer Kontext in %{name}",
     editTitle: "Kontext bearbeiten",
     name: "Name",
-    nameRequired: "Gib einen Namen ein.",
     color: "Farbe",
     colors: {
       green: "Grün",
@@ -84,7 +82,6 @@ export const contexts = defineMessages({
     newChildTitle: "Nuevo contexto en %{name}",
     editTitle: "Editar contexto",
     name: "Nombre",
-    nameRequired: "Escribe un nombre.",
     color: "Color",
     colors: {
       green: "Verde",

@@ -23,7 +23,6 @@ export const pickers = defineMessages({
       title: "Schedule",
       start: "Start",
       end: "End",
-      endBeforeStart: "The end must be later than the start.",
       remove: "Unschedule",
     },
     reminder: {
@@ -63,7 +62,6 @@ export const pickers = defineMessages({
       title: "Einplanen",
       start: "Beginn",
       end: "Ende",
-      endBeforeStart: "Das Ende muss nach dem Beginn liegen.",
       remove: "Aus dem Zeitplan nehmen",
     },
     reminder: {
@@ -100,7 +98,6 @@ export const pickers = defineMessages({
       title: "Programar",
       start: "Inicio",
       end: "Fin",
-      endBeforeStart: "El fin debe ser posterior al inicio.",
       remove: "Quitar de la agenda",
     },
     reminder: {

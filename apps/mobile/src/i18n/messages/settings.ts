@@ -38,7 +38,6 @@ export const settings = defineMessages({
       hint: "Daybranch plans your tasks within these hours.",
       start: "Start",
       end: "End",
-      endBeforeStart: "The end must be after the start.",
     },
     defaultReminder: "Default reminder",
     notifyReminders: {
@@ -101,7 +100,6 @@ export const settings = defineMessages({
       hint: "Daybranch plant deine Aufgaben innerhalb dieser Zeit.",
       start: "Beginn",
       end: "Ende",
-      endBeforeStart: "Das Ende muss nach dem Beginn liegen.",
     },
     defaultReminder: "Standard-Erinnerung",
     notifyReminders: {
@@ -164,7 +162,6 @@ export const settings = defineMessages({
       hint: "Daybranch planifica tus tareas dentro de este horario.",
       start: "Inicio",
       end: "Fin",
-      endBeforeStart: "El fin debe ser posterior al inicio.",
     },
     defaultReminder: "Aviso por defecto",
     notifyReminders: {

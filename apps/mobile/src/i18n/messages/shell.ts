@@ -7,7 +7,6 @@ export const shell = defineMessages({
     cannotConnect: "Can't connect",
     crashMessage: "Your changes are safe on this device. Try again to get back to your day.",
     notFoundTitle: "There's nothing at this address",
-    openApp: "Open Daybranch",
     serverRestored: "The server was restored from a backup. Check your most recent changes.",
     cacheSaveFailed: "This device is out of space. Free some up to keep working offline.",
     limitTitle: { one: "You have 1 open task", other: "You have %{count} open tasks" },
@@ -21,7 +20,6 @@ export const shell = defineMessages({
     cannotConnect: "Keine Verbindung",
     crashMessage: "Deine Änderungen sind auf diesem Gerät gesichert. Versuche es noch einmal.",
     notFoundTitle: "Unter dieser Adresse gibt es nichts",
-    openApp: "Daybranch öffnen",
     serverRestored:
       "Der Server wurde aus einem Backup wiederhergestellt. Prüfe deine letzten Änderungen.",
     cacheSaveFailed: "Der Gerätespeicher ist voll. Gib Platz frei, um offline weiterzuarbeiten.",
@@ -36,7 +34,6 @@ export const shell = defineMessages({
     cannotConnect: "No se puede conectar",
     crashMessage: "Tus cambios están a salvo en este dispositivo. Inténtalo de nuevo.",
     notFoundTitle: "No hay nada en esta dirección",
-    openApp: "Abrir Daybranch",
     serverRestored:
       "El servidor se restauró desde una copia de seguridad. Revisa tus últimos cambios.",
     cacheSaveFailed:

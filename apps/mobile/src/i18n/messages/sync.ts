@@ -6,7 +6,7 @@ export const sync = defineMessages({
     notSaved: "Not saved: %{reason}",
     reasons: {
       invalid: "a value isn't valid",
-      not_found: "it refers to something that is gone or no longer shared with you",
+      not_found: "the item was deleted or is no longer shared with you",
       forbidden: "you can't change this",
       open_task_limit: "too many open tasks",
       parent_cycle: "it can't be moved inside itself",
@@ -64,7 +64,7 @@ export const sync = defineMessages({
     notSaved: "Nicht gespeichert: %{reason}",
     reasons: {
       invalid: "ein Wert ist ungültig",
-      not_found: "es verweist auf etwas, das fehlt oder nicht mehr mit dir geteilt ist",
+      not_found: "das Element wurde gelöscht oder ist nicht mehr mit dir geteilt",
       forbidden: "du darfst das nicht ändern",
       open_task_limit: "zu viele offene Aufgaben",
       parent_cycle: "es kann nicht in sich selbst liegen",
@@ -122,7 +122,7 @@ export const sync = defineMessages({
     notSaved: "No se guardó: %{reason}",
     reasons: {
       invalid: "un valor no es válido",
-      not_found: "hace referencia a algo que ya no existe o ya no se comparte contigo",
+      not_found: "el elemento se eliminó o ya no se comparte contigo",
       forbidden: "no puedes cambiar esto",
       open_task_limit: "demasiadas tareas abiertas",
       parent_cycle: "no se puede mover dentro de sí mismo",

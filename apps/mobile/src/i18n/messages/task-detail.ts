@@ -4,6 +4,7 @@ export const taskDetail = defineMessages({
   en: {
     title: "Title",
     notes: "Notes",
+    addNotes: "Add notes",
     editNotes: "Edit notes",
     lengthLimit: "You have reached the limit of %{max} characters.",
     linkFailed: "No app on this device can open that link.",
@@ -45,6 +46,7 @@ export const taskDetail = defineMessages({
   de: {
     title: "Titel",
     notes: "Notizen",
+    addNotes: "Notizen hinzufügen",
     editNotes: "Notizen bearbeiten",
     lengthLimit: "Du hast die Grenze von %{max} Zeichen erreicht.",
     linkFailed: "Keine App auf diesem Gerät kann den Link öffnen.",
@@ -86,6 +88,7 @@ export const taskDetail = defineMessages({
   es: {
     title: "Título",
     notes: "Notas",
+    addNotes: "Añadir notas",
     editNotes: "Editar las notas",
     lengthLimit: "Has llegado al límite de %{max} caracteres.",
     linkFailed: "Ninguna app de este dispositivo puede abrir ese enlace.",

@@ -22,7 +22,7 @@ export const workingDay = defineMessages({
     planned: "%{duration} geplant",
     progress: "Erledigte Aufgaben",
     addTask: "Aufgabe hinzufügen",
-    emptyTitle: "Nichts geplant – leg eine Aufgabe an",
+    emptyTitle: "Nichts geplant – Aufgabe anlegen",
     emptyAction: "Neue Aufgabe",
     allDoneTitle: "Alles erledigt",
     dragHint: "Halte eine Aufgabe und zieh sie auf eine Uhrzeit.",

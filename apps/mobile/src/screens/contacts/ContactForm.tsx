@@ -45,7 +45,7 @@ export function ContactForm({
           control={control}
           name="name"
           label={translate("contacts.name")}
-          rules={{ validate: (name) => name.trim() !== "" || translate("contacts.nameRequired") }}
+          rules={{ validate: (name) => name.trim() !== "" || translate("common.nameRequired") }}
           maxLength={MAX_CONTACT_NAME_LENGTH}
           autoFocus={!initialDraft}
           autoCapitalize="words"

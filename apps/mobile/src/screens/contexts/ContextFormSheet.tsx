@@ -68,7 +68,7 @@ function ContextForm({ target, onDirtyChange, onSaved }: ContextFormProps): Reac
         control={control}
         name="name"
         label={translate("contexts.name")}
-        rules={{ validate: (name) => name.trim() !== "" || translate("contexts.nameRequired") }}
+        rules={{ validate: (name) => name.trim() !== "" || translate("common.nameRequired") }}
         maxLength={MAX_CONTEXT_NAME_LENGTH}
         enterKeyHint="done"
         onSubmitEditing={submitForm}

@@ -43,7 +43,7 @@ export function EntryTimeFields({ control, entry }: EntryTimeFieldsProps): React
     rules: {
       validate: (_, values) =>
         areEntryTimesValid(getEntryFields(values), entry?.source ?? "manual") ||
-        translate("diary.form.endNotAfterStart"),
+        translate("common.endNotAfterStart"),
     },
   });
 

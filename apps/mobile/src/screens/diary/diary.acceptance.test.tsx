@@ -27,6 +27,6 @@ test("check 12: an entry that ends before it starts shows an error and is not sa
   await user.press(screen.getByRole("button", { name: "Save" }));
   await advanceTime(1000);
 
-  expect(screen.getByRole("alert")).toHaveTextContent("The end must be after the start");
+  expect(screen.getByRole("alert")).toHaveTextContent("The end must be after the start.");
   expect(server.listRows("diaryEntries")).toEqual([]);
 });

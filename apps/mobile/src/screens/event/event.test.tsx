@@ -46,8 +46,8 @@ test("shows each error beside its field and saves nothing", async () => {
   await pickDateTime("End time", `${TODAY}T13:00Z`);
   await saveForm();
 
-  expect(screen.getByText("Enter a title")).toBeOnTheScreen();
-  expect(screen.getByText("An event can't end before it starts")).toBeOnTheScreen();
+  expect(screen.getByText("Enter a title.")).toBeOnTheScreen();
+  expect(screen.getByText("An event can't end before it starts.")).toBeOnTheScreen();
   expect(server.listRows("events")).toEqual([]);
 });
 

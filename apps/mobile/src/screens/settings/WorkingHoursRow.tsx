@@ -71,7 +71,7 @@ function WorkingHoursForm({ onSaved }: { onSaved: () => void }): ReactElement {
           valueMs={getInstantMs(today, endMinute, timeZone)}
           // As an end, midnight is the end of the day.
           onChange={(valueMs) => setEndMinute(getMinuteOfDay(valueMs, timeZone) || MINUTES_PER_DAY)}
-          error={isValid ? undefined : translate("settings.workingHours.endBeforeStart")}
+          error={isValid ? undefined : translate("common.endNotAfterStart")}
         />
       </View>
       <Button label={translate("common.save")} disabled={!isValid} onPress={saveHours} />

@@ -14,7 +14,7 @@ export function NotFoundScreen(): ReactElement {
       <EmptyState
         icon="compass-outline"
         title={translate("shell.notFoundTitle")}
-        action={{ label: translate("shell.openApp"), onPress: () => router.replace(homePath) }}
+        action={{ label: translate("auth.openApp"), onPress: () => router.replace(homePath) }}
       />
     </StackScreen>
   );

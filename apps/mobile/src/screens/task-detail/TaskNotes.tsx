@@ -57,7 +57,7 @@ export function TaskNotes({
       <GrowingTextInput
         {...input}
         label={translate("taskDetail.notes")}
-        placeholder={translate("taskDetail.notes")}
+        placeholder={translate("taskDetail.addNotes")}
         maxLength={MAX_NOTES_LENGTH}
         autoFocus={isEditing}
         onFocus={() => setIsEditing(true)}

@@ -45,7 +45,7 @@ function TeamNameForm({ submitLabel, team, saveName, onClose }: TeamNameSheetPro
       <FormTextField
         control={control}
         name="name"
-        rules={{ validate: (name) => name.trim() !== "" || translate("team.nameRequired") }}
+        rules={{ validate: (name) => name.trim() !== "" || translate("common.nameRequired") }}
         label={translate("team.name")}
         maxLength={MAX_TEAM_NAME_LENGTH}
         autoFocus
