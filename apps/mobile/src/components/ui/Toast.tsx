@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 
 import { createThemedStyles, motion, radius, sizes, spacing } from "@/theme";
 
+import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { useAnnouncement } from "./use-announcement";
@@ -25,7 +26,7 @@ export function Toast({ message, actions = [], onPress, onHide }: ToastProps): R
   }
 
   const text = (
-    <Text color="background" numberOfLines={3}>
+    <Text color="background" numberOfLines={3} style={styles.text}>
       {message}
     </Text>
   );
@@ -38,6 +39,7 @@ export function Toast({ message, actions = [], onPress, onHide }: ToastProps): R
           style={[styles.segment, styles.message]}
         >
           {text}
+          <Icon name="create-outline" size={sizes.iconSmall} color="background" />
         </Touchable>
       ) : (
         <View style={[styles.segment, styles.message]}>{text}</View>
@@ -81,6 +83,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: "center",
     padding: spacing.sm,
   },
-  message: { flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH },
+  message: {
+    flexGrow: 1,
+    flexBasis: MIN_MESSAGE_WIDTH,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-start",
+    gap: spacing.sm,
+  },
+  text: { flexShrink: 1 },
   actions: { flexDirection: "row", maxWidth: "100%" },
 }));

@@ -84,6 +84,7 @@ export function DayTaskList({
           <EmptyState
             icon={isAllDone ? "checkmark-done-outline" : "sunny-outline"}
             title={translate(isAllDone ? "workingDay.allDoneTitle" : "workingDay.emptyTitle")}
+            message={isAllDone ? undefined : translate("workingDay.emptyMessage")}
             action={{ label: translate("workingDay.emptyAction"), onPress: onAddTask }}
             style={styles.emptyState}
           />
