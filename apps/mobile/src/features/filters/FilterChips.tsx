@@ -61,6 +61,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
       />
       <ContactPickerSheet
         {...getSheetProps("contact")}
+        isFilter
         selectedId={filter.contactId}
         onSelect={({ contactId }) => setContactId(contactId)}
       />

@@ -5,7 +5,7 @@ import { Avatar } from "@/components/ui/Avatar";
 import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
 import { Sheet } from "@/components/ui/Sheet";
 import { useTable } from "@/data/store/hooks";
-import { createRow } from "@/domain/changes";
+import { createRow, type RowChange } from "@/domain/changes";
 import { listSortedContacts } from "@/domain/contacts/contact-list";
 import { CONTACT_ROLES, type ContactRole } from "@/domain/contacts/contact-role";
 import { MAX_CONTACT_NAME_LENGTH } from "@/domain/field-limits";
@@ -23,6 +23,8 @@ type ContactPickerSheetProps = PickerSheetProps<ContactSelection> & {
   selectedId: string | null;
   /** Passing a role, even null, shows the switch between "for" and "by". */
   role?: ContactRole | null;
+  /** Chooses the contact of a filter, where none means all and creating one is not offered. */
+  isFilter?: boolean;
 };
 
 export function ContactPickerSheet(props: ContactPickerSheetProps): ReactElement {
@@ -31,7 +33,7 @@ export function ContactPickerSheet(props: ContactPickerSheetProps): ReactElement
     <Sheet
       isOpen={props.isOpen}
       onClose={props.onClose}
-      title={translate("pickers.contact.title")}
+      title={translate(props.isFilter ? "filters.byContact" : "pickers.contact.title")}
       layout="list"
     >
       <ContactOptions {...props} />
@@ -40,7 +42,7 @@ export function ContactPickerSheet(props: ContactPickerSheetProps): ReactElement
 }
 
 function ContactOptions(props: ContactPickerSheetProps): ReactElement {
-  const { selectedId, onSelect } = props;
+  const { selectedId, isFilter, onSelect } = props;
   const translate = useTranslate();
   const contacts = listSortedContacts(useTable("contacts"));
   const [role, setRole] = useState(props.role ?? "for_them");
@@ -82,10 +84,14 @@ function ContactOptions(props: ContactPickerSheetProps): ReactElement {
         })}
         selectedId={selectedId}
         leadingWidth={sizes.chip}
-        noneLabel={translate("pickers.contact.none")}
-        emptyMessage={translate("pickers.contact.empty")}
+        noneLabel={translate(isFilter ? "filters.anyContact" : "pickers.contact.none")}
+        emptyMessage={translate(isFilter ? "contacts.emptyTitle" : "pickers.contact.empty")}
         maxNameLength={MAX_CONTACT_NAME_LENGTH}
-        createItem={({ createId }, name) => [createRow("contacts", createId(), { name })]}
+        createItem={
+          isFilter
+            ? undefined
+            : ({ createId }, name): RowChange[] => [createRow("contacts", createId(), { name })]
+        }
         onSelect={(contactId) =>
           selectAndClose({ contactId, contactRole: contactId && hasRole ? role : null })
         }

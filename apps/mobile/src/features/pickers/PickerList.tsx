@@ -14,6 +14,9 @@ import { spacing } from "@/theme";
 
 import { type PickerOption, PickerOptionRow } from "./PickerOptionRow";
 
+/** An action whose first change is the new row. */
+type CreateItem = (context: ActionContext, name: string) => RowChange[];
+
 type PickerListProps<Item> = {
   listItems: (query: string) => readonly Item[];
   getName: (item: Item) => string;
@@ -26,8 +29,8 @@ type PickerListProps<Item> = {
   noneLabel: string | null;
   emptyMessage: string;
   maxNameLength: number;
-  /** The action behind the Create row. Its first change must be the new row. */
-  createItem: (context: ActionContext, name: string) => RowChange[];
+  /** Without it, the list has no Create row. */
+  createItem?: CreateItem;
   onSelect: (rowId: string | null) => void;
 };
 
@@ -52,17 +55,23 @@ export function PickerList<Item>({
   const foldedName = foldText(name);
   const isSearching = name !== "";
   const items = listItems(name);
-  const canCreate = isSearching && !items.some((item) => foldText(getName(item)) === foldedName);
+  const isNewName = isSearching && !items.some((item) => foldText(getName(item)) === foldedName);
   const iconStyle = [styles.icon, { width: leadingWidth }];
 
-  async function createAndSelect(): Promise<void> {
+  async function createAndSelect(createRow: CreateItem): Promise<void> {
     // Clearing the query removes the Create row, so a second tap cannot create a duplicate.
     setQuery("");
-    const changes = await runAction((context) => createItem(context, name));
+    const changes = await runAction((context) => createRow(context, name));
     if (changes?.[0]) {
       onSelect(changes[0].rowId);
     } else {
       setQuery(query);
+    }
+  }
+
+  function createIfNoMatch(): void {
+    if (createItem && isSearching && items.length === 0) {
+      void createAndSelect(createItem);
     }
   }
 
@@ -71,8 +80,10 @@ export function PickerList<Item>({
       <SearchField
         value={query}
         onChangeText={setQuery}
-        placeholder={translate("pickers.search")}
+        placeholder={translate(createItem ? "pickers.search" : "common.search")}
         maxLength={maxNameLength}
+        enterKeyHint="go"
+        onSubmitEditing={createIfNoMatch}
       />
       <SheetFlatList
         data={items}
@@ -99,19 +110,19 @@ export function PickerList<Item>({
                 onPress={() => onSelect(null)}
               />
             )}
-            {canCreate && (
+            {createItem && isNewName && (
               <ListRow
                 title={translate("pickers.create", { name })}
                 leading={<Icon name="add-circle" color="primary" style={iconStyle} />}
-                onPress={createAndSelect}
+                onPress={() => createAndSelect(createItem)}
               />
             )}
           </>
         }
         ListEmptyComponent={
-          isSearching ? null : (
+          isSearching && createItem ? null : (
             <Text color="textSecondary" align="center" style={styles.emptyMessage}>
-              {emptyMessage}
+              {isSearching ? translate("search.noResults", { query: name }) : emptyMessage}
             </Text>
           )
         }

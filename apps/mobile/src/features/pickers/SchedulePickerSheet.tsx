@@ -24,6 +24,7 @@ import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
 import { getSuggestedTimeMs } from "./suggested-time";
 
 type SchedulePickerSheetProps = PickerSheetProps<TimeRange | null> & {
+  title?: string;
   range: TimeRange | null;
   /** The day that is proposed when `range` is null. */
   defaultDate?: CalendarDate | null;
@@ -37,7 +38,7 @@ export function SchedulePickerSheet(props: SchedulePickerSheetProps): ReactEleme
     <Sheet
       isOpen={props.isOpen}
       onClose={props.onClose}
-      title={translate("pickers.schedule.title")}
+      title={props.title ?? translate("pickers.schedule.title")}
     >
       <ScheduleForm {...props} />
     </Sheet>

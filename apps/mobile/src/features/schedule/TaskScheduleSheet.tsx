@@ -19,6 +19,7 @@ export function TaskScheduleSheet({ task, ...pickerProps }: TaskScheduleSheetPro
   return (
     <SchedulePickerSheet
       {...pickerProps}
+      title={task.title}
       range={getTaskBlockRange(task, events, user.id)}
       onSelect={(range) => setTaskRange(task.id, range)}
     />
