@@ -12,6 +12,10 @@ export function openNewEntry(date: CalendarDate): void {
   router.navigate({ pathname: "/diary-entry/new", params: { date } });
 }
 
+export function openNewTaskEntry(taskId: string): void {
+  router.navigate({ pathname: "/diary-entry/new", params: { taskId } });
+}
+
 /** Returns a function that opens the entry that `changes` log; undefined if they log none. */
 export function getEntryOpener(changes: RowChange[]): (() => void) | undefined {
   const loggedEntry = findLoggedEntry(changes);

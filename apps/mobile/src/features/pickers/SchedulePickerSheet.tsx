@@ -2,24 +2,17 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { Chip } from "@/components/ui/Chip";
-import { ChipRow } from "@/components/ui/ChipRow";
 import { DateTimeField } from "@/components/ui/DateTimeField";
 import { DaySelector } from "@/components/ui/DaySelector";
 import { Sheet } from "@/components/ui/Sheet";
 import { useNowMs } from "@/data/clock";
 import { useCurrentUser } from "@/data/store/hooks";
 import { DEFAULT_BLOCK_MS } from "@/domain/schedule/slots";
-import { useFormatters, useTranslate } from "@/i18n";
-import {
-  type CalendarDate,
-  getDateInZone,
-  moveInstantToDate,
-  MS_PER_MINUTE,
-  type TimeRange,
-} from "@/lib/time";
+import { useTranslate } from "@/i18n";
+import { type CalendarDate, getDateInZone, moveInstantToDate, type TimeRange } from "@/lib/time";
 import { spacing } from "@/theme";
 
+import { DurationChips } from "./DurationChips";
 import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
 import { getSuggestedTimeMs } from "./suggested-time";
 
@@ -29,8 +22,6 @@ type SchedulePickerSheetProps = PickerSheetProps<TimeRange | null> & {
   /** The day that is proposed when `range` is null. */
   defaultDate?: CalendarDate | null;
 };
-
-const DURATION_OPTIONS_MINUTES = [15, 30, 60, 90, 120];
 
 export function SchedulePickerSheet(props: SchedulePickerSheetProps): ReactElement {
   const translate = useTranslate();
@@ -47,7 +38,6 @@ export function SchedulePickerSheet(props: SchedulePickerSheetProps): ReactEleme
 
 function ScheduleForm(props: SchedulePickerSheetProps): ReactElement {
   const translate = useTranslate();
-  const { formatDuration } = useFormatters();
   const user = useCurrentUser();
   const nowMs = useNowMs();
   const selectAndClose = createSelectHandler(props);
@@ -84,16 +74,7 @@ function ScheduleForm(props: SchedulePickerSheetProps): ReactElement {
         onChange={(endMs) => setRange({ ...range, endMs })}
         error={isValid ? undefined : translate("common.endNotAfterStart")}
       />
-      <ChipRow>
-        {DURATION_OPTIONS_MINUTES.map((minutes) => (
-          <Chip
-            key={minutes}
-            label={formatDuration(minutes)}
-            isSelected={durationMs === minutes * MS_PER_MINUTE}
-            onPress={() => setRange({ ...range, endMs: range.startMs + minutes * MS_PER_MINUTE })}
-          />
-        ))}
-      </ChipRow>
+      <DurationChips range={range} onChange={setRange} />
       <View style={styles.buttons}>
         <Button
           label={translate("common.save")}

@@ -1,12 +1,15 @@
 import { type ReactElement, useState } from "react";
 import { type Control, useController, useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
 
 import { ListRow } from "@/components/ui/ListRow";
+import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useCurrentUser, useRow } from "@/data/store/hooks";
 import type { DiaryEntry } from "@/domain/rows";
 import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
 import { useTranslate } from "@/i18n";
 import { formatInstant, getDateInZone, getDayRange } from "@/lib/time";
+import { spacing } from "@/theme";
 
 import type { EntryValues } from "./entry-values";
 
@@ -21,9 +24,10 @@ export function EntryTaskField({ control, entry }: EntryTaskFieldProps): ReactEl
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
+      <SectionHeader title={translate("diary.form.task")} style={styles.header} />
       <ListRow
-        title={translate("diary.form.task")}
-        value={task?.title ?? entry?.taskTitle ?? translate("diary.noTask")}
+        icon="checkmark-circle-outline"
+        title={task?.title ?? entry?.taskTitle ?? translate("diary.noTask")}
         hasChevron
         onPress={() => setIsPickerOpen(true)}
       />
@@ -38,3 +42,5 @@ export function EntryTaskField({ control, entry }: EntryTaskFieldProps): ReactEl
     </>
   );
 }
+
+const styles = StyleSheet.create({ header: { marginBottom: -spacing.sm } });

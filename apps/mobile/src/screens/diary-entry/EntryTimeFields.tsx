@@ -15,6 +15,7 @@ import { findTaskBlock } from "@/domain/diary/planned-time";
 import { moveRange } from "@/domain/move-range";
 import type { DiaryEntry, Task } from "@/domain/rows";
 import { usePeriodTime } from "@/features/diary/use-period-time";
+import { DurationChips } from "@/features/pickers/DurationChips";
 import { useFormatters, useTranslate } from "@/i18n";
 import {
   getDateInZone,
@@ -73,7 +74,9 @@ export function EntryTimeFields({ control, entry }: EntryTimeFieldsProps): React
       <ListRow
         title={translate("diary.form.duration")}
         value={formatDuration(Math.max(0, range.endMs - range.startMs) / MS_PER_MINUTE)}
+        hasSeparator={false}
       />
+      <DurationChips range={range} onChange={onChange} />
     </>
   );
 }
@@ -94,7 +97,11 @@ function OverlapWarning({
   }
   const title = getEntryTitle(otherEntry, getEntryTaskTitle(otherEntry, tasks), translate);
   const times = formatTimeRange(parseTimeRange(otherEntry.start, otherEntry.end));
-  return <WarningNote message={translate("diary.form.overlap", { title, times })} />;
+  return (
+    <View style={styles.warning}>
+      <WarningNote message={translate("diary.form.overlap", { title, times })} />
+    </View>
+  );
 }
 
 type BlockTimesButtonProps = { task: Task; range: TimeRange; onPress: (block: TimeRange) => void };
@@ -122,5 +129,6 @@ function BlockTimesButton({ task, range, onPress }: BlockTimesButtonProps): Reac
 
 const styles = StyleSheet.create({
   fields: { paddingTop: spacing.xs, paddingHorizontal: spacing.screen },
+  warning: { marginTop: spacing.xs },
   blockButton: { marginTop: spacing.sm },
 });

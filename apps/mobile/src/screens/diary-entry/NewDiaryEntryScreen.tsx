@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
 import { useNowMs, useToday } from "@/data/clock";
-import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { useCurrentUser, useRow, useTable } from "@/data/store/hooks";
 import { createEntry, getNewEntryRange } from "@/domain/diary/entry-actions";
 import { useRunAction } from "@/features/actions/use-run-action";
 import type { CalendarDate } from "@/lib/time";
@@ -9,10 +9,13 @@ import type { CalendarDate } from "@/lib/time";
 import { type EntryValues, getEntryFields } from "./entry-values";
 import { EntryForm } from "./EntryForm";
 
-export function NewDiaryEntryScreen({ date }: { date?: CalendarDate }): ReactElement {
+type NewDiaryEntryScreenProps = { date?: CalendarDate; taskId?: string };
+
+export function NewDiaryEntryScreen({ date, taskId }: NewDiaryEntryScreenProps): ReactElement {
   const runAction = useRunAction();
   const user = useCurrentUser();
   const entries = useTable("diaryEntries");
+  const task = useRow("tasks", taskId);
   const nowMs = useNowMs();
   const today = useToday();
   const [range] = useState(() => getNewEntryRange(entries, user, date ?? today, nowMs));
@@ -22,6 +25,9 @@ export function NewDiaryEntryScreen({ date }: { date?: CalendarDate }): ReactEle
   }
 
   return (
-    <EntryForm initialValues={{ range, note: "", taskId: null, rating: null }} onSave={saveEntry} />
+    <EntryForm
+      initialValues={{ range, note: "", taskId: task?.id ?? null, rating: null }}
+      onSave={saveEntry}
+    />
   );
 }

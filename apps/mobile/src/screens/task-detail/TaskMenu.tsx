@@ -7,6 +7,7 @@ import { canDecline } from "@/domain/assignment/actions";
 import { canReportProgress, isTaskOwner } from "@/domain/tasks/permissions";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { useAssignmentActions } from "@/features/assignment/use-assignment-actions";
+import { openNewTaskEntry } from "@/features/diary/open-entry";
 import { AttachFileButton } from "@/features/files/AttachFileButton";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
@@ -48,6 +49,11 @@ export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | nul
           icon: "checkmark-circle-outline",
           onPress: () => completeTasks([taskId]),
         },
+    {
+      label: translate("diary.logTime"),
+      icon: "time-outline",
+      onPress: () => openNewTaskEntry(taskId),
+    },
   ];
   if (isTaskOwner(task, userId)) {
     items.push(

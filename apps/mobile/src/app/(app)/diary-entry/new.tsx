@@ -5,6 +5,6 @@ import { parseDateParam } from "@/lib/route-params";
 import { NewDiaryEntryScreen } from "@/screens/diary-entry/NewDiaryEntryScreen";
 
 export default function NewDiaryEntryRoute(): ReactElement {
-  const { date } = useLocalSearchParams<{ date?: string }>();
-  return <NewDiaryEntryScreen date={parseDateParam(date)} />;
+  const { date, taskId } = useLocalSearchParams<{ date?: string; taskId?: string }>();
+  return <NewDiaryEntryScreen date={parseDateParam(date)} taskId={taskId} />;
 }
