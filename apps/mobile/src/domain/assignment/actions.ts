@@ -22,7 +22,7 @@ export function canDecline(task: Task, userId: string): boolean {
   return task.assigneeId === userId && (task.status === "assigned" || task.status === "accepted");
 }
 
-function needsAssignment(task: Task, assigneeId: string): boolean {
+export function needsAssignment(task: Task, assigneeId: string): boolean {
   return isAssignable(task) && (task.assigneeId !== assigneeId || task.status === "declined");
 }
 

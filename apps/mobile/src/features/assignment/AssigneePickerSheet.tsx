@@ -32,10 +32,10 @@ export function AssigneePickerSheet({
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={translate("assignment.pickerTitle")}>
-      {teammates.map((teammate) => (
+      {teammates.map((teammate, index) => (
         <ListRow
           key={teammate.userId}
-          hasSeparator={false}
+          hasSeparator={index < teammates.length - 1 || task.assigneeId !== null}
           title={teammate.name}
           subtitle={teammate.email}
           leading={<Avatar name={teammate.name} size={sizes.chip} />}

@@ -84,7 +84,11 @@ export function useAssignmentActions(): AssignmentActions {
         translate("assignment.toast.takenBack"),
       );
     },
-    acceptTask: (taskId) => runActionWithToast((context) => acceptTask(context, taskId)),
+    acceptTask: (taskId) =>
+      runActionWithToast(
+        (context) => acceptTask(context, taskId),
+        translate("assignment.toast.accepted"),
+      ),
     declineTask: async (taskId) => {
       const reason = await promptForText(`decline/${taskId}`, {
         title: translate("assignment.declineTitle"),

@@ -24,6 +24,8 @@ type PickerListProps<Item> = {
   getOption: (item: Item) => PickerOption;
   /** The width of each option's `leading`, with which the None and Create rows align. */
   leadingWidth?: number;
+  /** Names the parent of each option instead of indenting it, as during a search. */
+  isFlat?: boolean;
   selectedId: string | null | undefined;
   /** null omits the row that clears the selection. */
   noneLabel: string | null;
@@ -40,6 +42,7 @@ export function PickerList<Item>({
   getName,
   getOption,
   leadingWidth,
+  isFlat = false,
   selectedId,
   noneLabel,
   emptyMessage,
@@ -94,7 +97,7 @@ export function PickerList<Item>({
             <PickerOptionRow
               name={getName(item)}
               option={option}
-              isFlat={isSearching}
+              isFlat={isFlat || isSearching}
               isSelected={option.id === selectedId}
               onPress={() => onSelect(option.id)}
             />

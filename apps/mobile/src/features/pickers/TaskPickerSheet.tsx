@@ -28,6 +28,8 @@ type TaskPickerSheetProps = PickerSheetProps<string | null> & {
   excludedRootIds?: readonly string[];
   /** Offers only the user's own tasks, since no other task can be a parent. */
   isParentPicker?: boolean;
+  /** Offers only the tasks that pass. They may lack their ancestors, so the list is flat. */
+  isOffered?: (task: Task) => boolean;
   /** Tasks completed from this instant on are listed with the open ones. */
   completedSince?: string;
 };
@@ -41,7 +43,8 @@ export function TaskPickerSheet(props: TaskPickerSheetProps): ReactElement {
 }
 
 function TaskOptions(props: TaskPickerSheetProps): ReactElement {
-  const { selectedId, noneLabel, excludedRootIds, isParentPicker, completedSince } = props;
+  const { selectedId, noneLabel, excludedRootIds, isParentPicker, isOffered, completedSince } =
+    props;
   const translate = useTranslate();
   const { colors } = useTheme();
   const userId = useCurrentUser().id;
@@ -51,7 +54,7 @@ function TaskOptions(props: TaskPickerSheetProps): ReactElement {
   const defaultNoneLabel = translate(isParentPicker ? "pickers.parent.none" : "pickers.task.none");
 
   function isSelectable(task: Task): boolean {
-    return !isParentPicker || isTaskOwner(task, userId);
+    return (!isParentPicker || isTaskOwner(task, userId)) && (isOffered?.(task) ?? true);
   }
 
   function isSubtreeDone(task: Task): boolean {
@@ -87,6 +90,7 @@ function TaskOptions(props: TaskPickerSheetProps): ReactElement {
             <Icon name="ellipse-outline" color={getPriorityColor(colors, row.priority)} />
           ),
       })}
+      isFlat={isOffered !== undefined}
       selectedId={selectedId}
       noneLabel={noneLabel === undefined ? defaultNoneLabel : noneLabel}
       emptyMessage={translate("pickers.task.empty")}

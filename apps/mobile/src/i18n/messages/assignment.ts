@@ -33,6 +33,7 @@ export const assignment = defineMessages({
     toast: {
       assigned: "Assigned to %{name}",
       takenBack: "The task is yours again",
+      accepted: "Task accepted",
       declined: "Task declined",
     },
   },
@@ -68,6 +69,7 @@ export const assignment = defineMessages({
     toast: {
       assigned: "%{name} zugewiesen",
       takenBack: "Die Aufgabe liegt wieder bei dir",
+      accepted: "Aufgabe angenommen",
       declined: "Aufgabe abgelehnt",
     },
   },
@@ -103,6 +105,7 @@ export const assignment = defineMessages({
     toast: {
       assigned: "Asignada a %{name}",
       takenBack: "La tarea vuelve a ser tuya",
+      accepted: "Tarea aceptada",
       declined: "Tarea rechazada",
     },
   },

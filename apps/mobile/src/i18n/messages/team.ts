@@ -32,6 +32,8 @@ export const team = defineMessages({
     tasks: {
       title: "Tasks I assigned",
       show: "Show assigned tasks",
+      assign: "Assign a task",
+      assignTitle: "Assign to %{name}",
       all: "All",
       person: "Assigned to",
       everyone: "Everyone",
@@ -39,7 +41,7 @@ export const team = defineMessages({
       noTeammatesTitle: "It's just you so far",
       noTeammatesMessage: "You can assign tasks as soon as a colleague joins.",
       emptyTitle: "You haven't assigned a task yet",
-      emptyMessage: "Open a task and choose Assign. Its progress appears here.",
+      emptyMessage: "Tap a teammate, or open a task and choose Assign. Its progress appears here.",
       noMatch: "No tasks match",
       showAll: "Show all",
     },
@@ -130,6 +132,8 @@ export const team = defineMessages({
     tasks: {
       title: "Von mir zugewiesen",
       show: "Zugewiesene Aufgaben zeigen",
+      assign: "Aufgabe zuweisen",
+      assignTitle: "An %{name} zuweisen",
       all: "Alle",
       person: "Zugewiesen an",
       everyone: "Ganzes Team",
@@ -137,7 +141,8 @@ export const team = defineMessages({
       noTeammatesTitle: "Noch bist du allein",
       noTeammatesMessage: "Sobald jemand beitritt, kannst du Aufgaben zuweisen.",
       emptyTitle: "Du hast noch nichts zugewiesen",
-      emptyMessage: "Öffne eine Aufgabe und wähle „Zuweisen“. Ihr Fortschritt erscheint hier.",
+      emptyMessage:
+        "Tippe auf ein Mitglied oder wähle in einer Aufgabe „Zuweisen“. Ihr Fortschritt erscheint hier.",
       noMatch: "Keine passenden Aufgaben",
       showAll: "Alle zeigen",
     },
@@ -222,6 +227,8 @@ export const team = defineMessages({
     tasks: {
       title: "Tareas que asigné",
       show: "Ver las tareas asignadas",
+      assign: "Asignar una tarea",
+      assignTitle: "Asignar a %{name}",
       all: "Todas",
       person: "Asignada a",
       everyone: "Todo el equipo",
@@ -229,7 +236,8 @@ export const team = defineMessages({
       noTeammatesTitle: "Por ahora solo estás tú",
       noTeammatesMessage: "Podrás asignar tareas en cuanto se una alguien.",
       emptyTitle: "Aún no has asignado tareas",
-      emptyMessage: "Abre una tarea y elige Asignar. Su progreso aparecerá aquí.",
+      emptyMessage:
+        "Toca a un miembro, o abre una tarea y elige Asignar. Su progreso aparecerá aquí.",
       noMatch: "Ninguna tarea coincide",
       showAll: "Ver todas",
     },

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
 import type { SheetVisibilityProps } from "@/components/ui/Sheet";
@@ -6,7 +6,10 @@ import { useCurrentUser } from "@/data/store/hooks";
 import type { Team, TeamMember } from "@/domain/rows";
 import { getMemberName } from "@/domain/team/teams";
 import { useTeamActions } from "@/features/team/use-team-actions";
+import { useTeammates } from "@/features/team/use-teammates";
 import { useTranslate } from "@/i18n";
+
+import { AssignTaskSheet } from "./AssignTaskSheet";
 
 type MemberMenuProps = SheetVisibilityProps & {
   team: Team;
@@ -25,6 +28,8 @@ export function MemberMenu({
   const translate = useTranslate();
   const isOwner = useCurrentUser().id === team.ownerId;
   const actions = useTeamActions();
+  const teammate = useTeammates().find(({ userId }) => userId === member.userId);
+  const [isAssigning, setIsAssigning] = useState(false);
 
   const itemsByStatus: Record<TeamMember["status"], MenuItems> = {
     invited: {
@@ -46,6 +51,11 @@ export function MemberMenu({
     },
     active: {
       forEveryone: [
+        {
+          label: translate("team.tasks.assign"),
+          icon: "paper-plane-outline",
+          onPress: () => setIsAssigning(true),
+        },
         {
           label: translate("team.tasks.show"),
           icon: "list-outline",
@@ -70,10 +80,19 @@ export function MemberMenu({
   const { forEveryone, forOwner } = itemsByStatus[member.status];
 
   return (
-    <MenuSheet
-      {...sheetProps}
-      title={getMemberName(member)}
-      items={isOwner ? [...forEveryone, ...forOwner] : forEveryone}
-    />
+    <>
+      <MenuSheet
+        {...sheetProps}
+        title={getMemberName(member)}
+        items={isOwner ? [...forEveryone, ...forOwner] : forEveryone}
+      />
+      {teammate && (
+        <AssignTaskSheet
+          isOpen={isAssigning}
+          onClose={() => setIsAssigning(false)}
+          teammate={teammate}
+        />
+      )}
+    </>
   );
 }

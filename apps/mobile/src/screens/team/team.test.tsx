@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import type { Task } from "@/domain/rows";
 import { MS_PER_SECOND } from "@/lib/time";
 import { buildTask, buildTeam, buildTeamMember, USER_ID } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
@@ -34,6 +35,33 @@ test("filters the assigned tasks by person", async () => {
 
   expect(screen.getByText("Brochure")).toBeOnTheScreen();
   expect(screen.queryByText("Budget")).not.toBeOnTheScreen();
+});
+
+async function openAssignSheet(tasks: Task[]) {
+  const app = await renderApp({ route: "/team", ...TEAM_ROWS, tasks });
+  await app.user.press(screen.getByText("Jonas Berg"));
+  await app.user.press(screen.getByText("Assign a task"));
+  return app;
+}
+
+test("assigns a new task from a teammate's menu", async () => {
+  const { user, server } = await openAssignSheet([]);
+
+  await user.paste(screen.getByRole("searchbox"), "Budget");
+  await user.press(screen.getByText("Create “Budget”"));
+  await advanceTime(MS_PER_SECOND);
+
+  expect(server.listRows("tasks")).toMatchObject([{ title: "Budget", assigneeId: TEAMMATE_ID }]);
+});
+
+test("does not offer a repeating task for assignment", async () => {
+  await openAssignSheet([
+    buildTask({ title: "Budget" }),
+    buildTask({ title: "Payroll", recurrenceRule: "FREQ=MONTHLY" }),
+  ]);
+
+  expect(screen.getByText("Budget")).toBeOnTheScreen();
+  expect(screen.queryByText("Payroll")).not.toBeOnTheScreen();
 });
 
 test("switches to another of the user's teams", async () => {
