@@ -61,12 +61,12 @@ test("the weekly review passes over four lists and ends on last week's report", 
     "Do it myself: Quote",
     "Next: Someday",
     "Activate: Italian",
-    "Next: Last week",
+    "Next: Your week",
   ]) {
     await page.getByRole("button", { name }).tap();
   }
 
-  await expect(page.getByRole("heading", { name: "Last week" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Your week" })).toBeVisible();
   await expect
     .poll(async () => keyBy(await user.pullRows("tasks"), (task) => task.title))
     .toMatchObject({

@@ -1,4 +1,10 @@
-import { getMonthPeriod, getWeekPeriod, movePeriodEdge, shiftPeriod } from "./report-period";
+import {
+  getMonthPeriod,
+  getReviewPeriod,
+  getWeekPeriod,
+  movePeriodEdge,
+  shiftPeriod,
+} from "./report-period";
 
 const WEEK = getWeekPeriod("2027-01-12", 1);
 
@@ -20,4 +26,11 @@ test.each([
   ["stops at 366 days", "start", "2020-01-01", "2020-01-01", 366],
 ] as const)("a range %s", (_, edge, date, startDate, dayCount) => {
   expect(movePeriodEdge(WEEK, edge, date)).toEqual({ kind: "range", startDate, dayCount });
+});
+
+test.each([
+  ["Thursday", "2027-01-14", "2027-01-04"],
+  ["Friday", "2027-01-15", "2027-01-11"],
+])("a review on %s, %s, covers the week from %s", (_, today, expectedStartDate) => {
+  expect(getReviewPeriod(today, 1).startDate).toBe(expectedStartDate);
 });

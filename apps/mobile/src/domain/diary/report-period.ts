@@ -11,6 +11,7 @@ import {
 } from "@/lib/time";
 
 export const MAX_REPORT_DAYS = 366;
+const REVIEW_LOOKBACK_DAYS = 4;
 
 export type ReportPeriod = {
   kind: "week" | "month" | "range";
@@ -20,6 +21,11 @@ export type ReportPeriod = {
 
 export function getWeekPeriod(date: CalendarDate, firstDayOfWeek: number): ReportPeriod {
   return { kind: "week", startDate: getWeekStart(date, firstDayOfWeek), dayCount: DAYS_PER_WEEK };
+}
+
+/** Returns the week that a review looks back on: the current one from its fifth day, else the last. */
+export function getReviewPeriod(today: CalendarDate, firstDayOfWeek: number): ReportPeriod {
+  return getWeekPeriod(addDays(today, -REVIEW_LOOKBACK_DAYS), firstDayOfWeek);
 }
 
 export function getMonthPeriod(date: CalendarDate): ReportPeriod {

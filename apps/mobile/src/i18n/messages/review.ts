@@ -7,7 +7,7 @@ export const review = defineMessages({
       overdue: "Overdue",
       waiting: "Waiting",
       someday: "Someday",
-      report: "Last week",
+      report: "Your week",
     },
     hints: {
       inbox: "Give each task a date or a context.",
@@ -52,7 +52,7 @@ export const review = defineMessages({
       overdue: "Überfällig",
       waiting: "Warten auf",
       someday: "Irgendwann",
-      report: "Letzte Woche",
+      report: "Deine Woche",
     },
     hints: {
       inbox: "Gib jeder Aufgabe ein Datum oder einen Kontext.",
@@ -103,7 +103,7 @@ export const review = defineMessages({
       overdue: "Atrasadas",
       waiting: "En espera",
       someday: "Algún día",
-      report: "Semana pasada",
+      report: "Tu semana",
     },
     hints: {
       inbox: "Da a cada tarea una fecha o un contexto.",

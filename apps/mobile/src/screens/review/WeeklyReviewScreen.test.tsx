@@ -77,7 +77,7 @@ test("the report counts last week's time only", async () => {
   });
   const { pressControl } = await openReview({ diaryEntries: [lastWeekEntry, buildDiaryEntry()] });
 
-  await pressControl("tab", "Last week");
+  await pressControl("tab", "Your week");
 
   // The total, and the bar of the time without a task.
   expect(screen.getAllByText("2 h 30 min")).toHaveLength(2);

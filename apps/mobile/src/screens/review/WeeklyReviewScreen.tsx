@@ -4,7 +4,7 @@ import { Button } from "@/components/ui/Button";
 import { DockedPanel } from "@/components/ui/DockedPanel";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { useToday } from "@/data/clock";
-import { getPeriodLastDate, getWeekPeriod, shiftPeriod } from "@/domain/diary/report-period";
+import { getPeriodLastDate, getReviewPeriod } from "@/domain/diary/report-period";
 import { PeriodReport } from "@/features/reports/PeriodReport";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { navigateBack } from "@/lib/navigation";
@@ -27,7 +27,7 @@ export function WeeklyReviewScreen(): ReactElement {
     <StackScreen title={translate("more.rows.review")}>
       <StepTabs currentStep={step} tasksByList={tasksByList} onSelect={setStep} />
       {step === "report" ? (
-        <LastWeekReport />
+        <WeekReport />
       ) : (
         <ReviewTaskList
           key={step}
@@ -50,10 +50,10 @@ export function WeeklyReviewScreen(): ReactElement {
   );
 }
 
-function LastWeekReport(): ReactElement {
+function WeekReport(): ReactElement {
   const { formatDateRange } = useFormatters();
   const { firstDayOfWeek } = useLocaleSettings();
-  const period = shiftPeriod(getWeekPeriod(useToday(), firstDayOfWeek), -1);
+  const period = getReviewPeriod(useToday(), firstDayOfWeek);
   const dateRange = formatDateRange(period.startDate, getPeriodLastDate(period));
   return (
     <PeriodReport period={period} header={<StepHeading step="report" subtitle={dateRange} />} />
