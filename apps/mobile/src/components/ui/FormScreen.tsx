@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { ScrollView, type StyleProp, View, type ViewStyle } from "react-native";
 
-import { spacing } from "@/theme";
+import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { StackScreen, type StackScreenProps } from "./StackScreen";
 
@@ -19,6 +19,10 @@ export function FormScreen({
   children,
   ...screenProps
 }: FormScreenProps): ReactElement {
+  const styles = useStyles();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight - viewportHeight > sizes.hairline;
   return (
     <StackScreen {...screenProps}>
       <View style={[styles.form, style]}>
@@ -26,18 +30,29 @@ export function FormScreen({
           keyboardShouldPersistTaps="handled"
           style={footer ? styles.fieldsAboveFooter : null}
           contentContainerStyle={[styles.fields, contentStyle]}
+          onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_, height) => setContentHeight(height)}
         >
           {children}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, isScrollable && styles.dockedFooter]}>{footer}</View>
+        )}
       </View>
     </StackScreen>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   form: { flex: 1 },
   fieldsAboveFooter: { flexGrow: 0 },
   fields: { gap: spacing.lg, padding: spacing.screen },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
-});
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+    borderTopWidth: sizes.hairline,
+    borderColor: colors.background,
+  },
+  dockedFooter: { borderColor: colors.separator },
+}));

@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button } from "@/components/ui/Button";
+import { Button, type LabeledAction } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
 import type { RejectedChange } from "@/data/store/pending-change";
 import { useTranslate } from "@/i18n";
+import { useIsNarrowWindow } from "@/lib/window-size";
 import { spacing } from "@/theme";
 
 import { useRetryChanges } from "./use-retry-changes";
@@ -11,14 +13,15 @@ import { useRetryChanges } from "./use-retry-changes";
 export function RetryButton({ change }: { change: RejectedChange }): ReactElement {
   const translate = useTranslate();
   const retryChanges = useRetryChanges();
-  return (
-    <Button
-      variant="plain"
-      size="small"
-      label={translate("common.retry")}
-      onPress={() => retryChanges([change.id])}
-      style={styles.button}
-    />
+  const isNarrowWindow = useIsNarrowWindow();
+  const action: LabeledAction = {
+    label: translate("common.retry"),
+    onPress: () => retryChanges([change.id]),
+  };
+  return isNarrowWindow ? (
+    <IconButton icon="refresh-outline" color="primary" {...action} />
+  ) : (
+    <Button variant="plain" size="small" style={styles.button} {...action} />
   );
 }
 

@@ -5,7 +5,6 @@ import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ErrorMessage } from "@/components/ui/ErrorMessage";
-import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { useDialog } from "@/components/ui/use-dialog";
 import { useDescribeError } from "@/features/errors/use-describe-error";
@@ -48,7 +47,9 @@ export function CalendarFeedCard(): ReactElement {
         )}
       </View>
       <Text color="textSecondary">{translate("transfer.feed.description")}</Text>
-      {urlQuery.isPending && <Skeleton rowCount={1} />}
+      {urlQuery.isPending && (
+        <Button isLoading variant="tinted" label={translate("common.loading")} />
+      )}
       {urlQuery.data && <FeedLink url={urlQuery.data} />}
       {error && <ErrorMessage message={describeError(error)} />}
       {urlQuery.isLoadingError && (

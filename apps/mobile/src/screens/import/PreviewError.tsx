@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { ApiError } from "@/api/errors";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { ErrorView } from "@/components/ui/ErrorView";
 import { useAnnouncement } from "@/components/ui/use-announcement";
+import { RequestErrorView } from "@/features/errors/RequestErrorView";
 import { useDescribeError } from "@/features/errors/use-describe-error";
 import { useTranslate } from "@/i18n";
 
@@ -17,7 +17,7 @@ export function PreviewError({ error, onRetry, onChooseFile }: PreviewErrorProps
 
   const isFileError = error instanceof ApiError && error.code.startsWith("import_");
   if (!isFileError) {
-    return <ErrorView message={message} onRetry={onRetry} />;
+    return <RequestErrorView error={error} onRetry={onRetry} />;
   }
   return (
     <EmptyState

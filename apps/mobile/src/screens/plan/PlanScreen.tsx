@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { ErrorView } from "@/components/ui/ErrorView";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { usePlan } from "@/data/use-plan";
 import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
-import { useDescribeError } from "@/features/errors/use-describe-error";
+import { RequestErrorView } from "@/features/errors/RequestErrorView";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
@@ -24,15 +23,10 @@ export function PlanScreen(): ReactElement {
 }
 
 function PlanCards(): ReactElement {
-  const describeError = useDescribeError();
   const { data: plan, error, refetch } = usePlan();
 
   if (!plan) {
-    return error ? (
-      <ErrorView message={describeError(error)} onRetry={() => refetch()} />
-    ) : (
-      <Skeleton />
-    );
+    return error ? <RequestErrorView error={error} onRetry={() => refetch()} /> : <Skeleton />;
   }
   return (
     <ScrollView contentContainerStyle={styles.cards}>

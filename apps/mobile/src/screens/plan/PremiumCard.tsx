@@ -38,7 +38,7 @@ export function PremiumCard({ plan }: { plan: Plan }): ReactElement {
     <Card isTinted>
       <View style={styles.row}>
         <Text role="heading" variant="title" style={styles.fill}>
-          {translate(plan.tier === "premium" ? "plan.stayOnPremium" : "more.tiers.premium")}
+          {translate(plan.tier === "free" ? "more.tiers.premium" : "plan.stayOnPremium")}
         </Text>
         <Icon name="sparkles" color="primary" />
       </View>
@@ -59,7 +59,7 @@ export function PremiumCard({ plan }: { plan: Plan }): ReactElement {
         )}
         {plan.isSelfServiceUpgradeEnabled ? (
           <Button
-            variant={isTrialOffered ? "surface" : "primary"}
+            variant={isTrialOffered || plan.tier === "trial" ? "surface" : "primary"}
             label={translate(plan.tier === "premium" ? "plan.renew" : "plan.upgrade")}
             disabled={isPending}
             isLoading={isPending && requestedTier === "premium"}

@@ -11,6 +11,7 @@ import { UploadList } from "@/features/files/UploadList";
 import { useTranslate } from "@/i18n";
 
 import { RejectedChangeItem } from "./RejectedChangeItem";
+import { SyncHeadline } from "./SyncHeadline";
 import { SyncSummary } from "./SyncSummary";
 
 export function SyncStatusScreen(): ReactElement {
@@ -32,7 +33,7 @@ export function SyncStatusScreen(): ReactElement {
         renderItem={({ item }) => <RejectedChangeItem change={item} />}
         ListHeaderComponent={
           <>
-            <SyncSummary />
+            <SyncHeadline />
             {uploads.length > 0 && <SectionHeader title={translate("uploads.title")} />}
             <UploadList uploads={uploads} />
             {rejectedChanges.length > 0 && (
@@ -43,6 +44,7 @@ export function SyncStatusScreen(): ReactElement {
             )}
           </>
         }
+        ListFooterComponent={SyncSummary}
       />
     </StackScreen>
   );

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorMessage } from "@/components/ui/ErrorMessage";
 import { ListRow } from "@/components/ui/ListRow";
 import { useNowMs } from "@/data/clock";
@@ -23,7 +22,6 @@ export function SyncSummary(): ReactElement {
   const { waitingUploadCount } = useUploadCounts();
   return (
     <>
-      <SyncHeadline />
       <ListRow
         icon="time-outline"
         title={translate("sync.lastSync")}
@@ -56,58 +54,6 @@ export function SyncSummary(): ReactElement {
         />
       </View>
     </>
-  );
-}
-
-function SyncHeadline(): ReactElement {
-  const translate = useTranslate();
-  const isOnline = useSyncStatus("isOnline");
-  const pendingCount = useSyncStatus("pendingCount");
-  const rejectedCount = useSyncStatus("rejectedCount");
-  const { waitingUploadCount, failedUploadCount } = useUploadCounts();
-  if (rejectedCount + failedUploadCount > 0) {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        iconColor="error"
-        title={
-          rejectedCount > 0
-            ? translate("sync.rejectedCount", { count: rejectedCount })
-            : translate("uploads.failedCount", { count: failedUploadCount })
-        }
-        message={translate("sync.rejectedDetail")}
-      />
-    );
-  }
-  if (!isOnline) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        iconColor="textSecondary"
-        title={translate("sync.offlineTitle")}
-        message={translate("sync.pendingDetail")}
-      />
-    );
-  }
-  if (pendingCount + waitingUploadCount > 0) {
-    return (
-      <EmptyState
-        icon="cloud-upload-outline"
-        title={
-          pendingCount > 0
-            ? translate("sync.pendingCount", { count: pendingCount })
-            : translate("uploads.waitingCount", { count: waitingUploadCount })
-        }
-        message={translate("sync.pendingDetail")}
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon="cloud-done-outline"
-      title={translate("sync.upToDate")}
-      message={translate("sync.upToDateDetail")}
-    />
   );
 }
 

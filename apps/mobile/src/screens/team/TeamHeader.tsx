@@ -84,5 +84,5 @@ function InvitationCard({ team, onSelect }: SelectProps & { team: Team }): React
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
+  notices: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
 });

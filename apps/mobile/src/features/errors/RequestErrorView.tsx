@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+
+import { ConnectionError } from "@/api/errors";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ErrorView } from "@/components/ui/ErrorView";
+import { useTranslate } from "@/i18n";
+
+import { useDescribeError } from "./use-describe-error";
+
+type RequestErrorViewProps = { error: Error; onRetry: () => void };
+
+/** Replaces content whose request failed. A missing connection is not presented as a fault. */
+export function RequestErrorView({ error, onRetry }: RequestErrorViewProps): ReactElement {
+  const translate = useTranslate();
+  const describeError = useDescribeError();
+  if (error instanceof ConnectionError) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        iconColor="textSecondary"
+        title={translate("transfer.connectionNeeded")}
+        message={describeError(error)}
+        action={{ label: translate("common.retry"), onPress: onRetry }}
+      />
+    );
+  }
+  return <ErrorView message={describeError(error)} onRetry={onRetry} />;
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { useSyncStatus } from "@/data/sync/hooks";
+import { useUploadCounts } from "@/data/uploads/hooks";
+import { useTranslate } from "@/i18n";
+
+export function SyncHeadline(): ReactElement {
+  const translate = useTranslate();
+  const isOnline = useSyncStatus("isOnline");
+  const pendingCount = useSyncStatus("pendingCount");
+  const rejectedCount = useSyncStatus("rejectedCount");
+  const { waitingUploadCount, failedUploadCount } = useUploadCounts();
+  if (rejectedCount + failedUploadCount > 0) {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        iconColor="error"
+        title={
+          rejectedCount > 0
+            ? translate("sync.rejectedCount", { count: rejectedCount })
+            : translate("uploads.failedCount", { count: failedUploadCount })
+        }
+        message={translate("sync.rejectedDetail")}
+      />
+    );
+  }
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        iconColor="textSecondary"
+        title={translate("sync.offlineTitle")}
+        message={translate("sync.pendingDetail")}
+      />
+    );
+  }
+  if (pendingCount + waitingUploadCount > 0) {
+    return (
+      <EmptyState
+        icon="cloud-upload-outline"
+        title={
+          pendingCount > 0
+            ? translate("sync.pendingCount", { count: pendingCount })
+            : translate("uploads.waitingCount", { count: waitingUploadCount })
+        }
+        message={translate("sync.pendingDetail")}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="cloud-done-outline"
+      title={translate("sync.upToDate")}
+      message={translate("sync.upToDateDetail")}
+    />
+  );
+}
