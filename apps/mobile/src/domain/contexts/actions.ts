@@ -7,7 +7,7 @@ import {
   type RowChange,
   updateRow,
 } from "@/domain/changes";
-import type { Context } from "@/domain/rows";
+import type { Context, RowMap } from "@/domain/rows";
 import { type Placement, placeRows, planMove, type TreePosition } from "@/domain/sort-order";
 import { findTreeRow, listChildren } from "@/domain/tree";
 
@@ -19,9 +19,15 @@ export const CONTEXT_COLORS = ["green", "blue", "amber", "violet", "rose", "teal
 
 type ContextDraft = { name: string; parentId?: string | null; color?: ContextColor };
 
+/** Top-level contexts take the theme's colours in turn. */
+export function getNextRootColor(contexts: RowMap<Context>): ContextColor {
+  const rootCount = listChildren(getContextTree(contexts), null).length;
+  return CONTEXT_COLORS[rootCount % CONTEXT_COLORS.length] ?? CONTEXT_COLORS[0];
+}
+
 /**
  * Creates a context as the last child of its parent; the first change is the new row. Without a
- * `color` it takes its parent's, and top-level contexts take the theme's colours in turn.
+ * `color` it takes its parent's.
  */
 export function createContext(context: ActionContext, draft: ContextDraft): RowChange[] {
   const name = draft.name.trim();
@@ -31,8 +37,7 @@ export function createContext(context: ActionContext, draft: ContextDraft): RowC
 
   const tree = getContextTree(context.tables.contexts);
   const parent = findTreeRow(tree, draft.parentId);
-  const rootCount = listChildren(tree, null).length;
-  const color = draft.color ?? parent?.color ?? CONTEXT_COLORS[rootCount % CONTEXT_COLORS.length];
+  const color = draft.color ?? parent?.color ?? getNextRootColor(context.tables.contexts);
   const contextId = context.createId();
   const [ownPlacements, siblingPlacements] = partition(
     placeRows(tree, [contextId], { parentId: parent?.id ?? null }),

@@ -6,8 +6,14 @@ import { FormTextField } from "@/components/ui/FormTextField";
 import { Sheet } from "@/components/ui/Sheet";
 import { SheetForm } from "@/components/ui/SheetForm";
 import { useConfirmDiscard } from "@/components/ui/use-confirm-discard";
+import { useTable } from "@/data/store/hooks";
 import type { ActionContext, RowChange } from "@/domain/changes";
-import { createContext, renameContext, setContextColor } from "@/domain/contexts/actions";
+import {
+  createContext,
+  getNextRootColor,
+  renameContext,
+  setContextColor,
+} from "@/domain/contexts/actions";
 import { MAX_CONTEXT_NAME_LENGTH } from "@/domain/field-limits";
 import type { Context } from "@/domain/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
@@ -48,7 +54,8 @@ export function ContextFormSheet({ target, onClose }: ContextFormSheetProps): Re
 function ContextForm({ target, onDirtyChange, onSaved }: ContextFormProps): ReactElement {
   const translate = useTranslate();
   const runAction = useRunAction();
-  const form = useForm({ defaultValues: getInitialValues(target) });
+  const rootColor = getNextRootColor(useTable("contexts"));
+  const form = useForm({ defaultValues: getInitialValues(target, rootColor) });
   const { control, handleSubmit } = form;
   const { isDirty, isSubmitting } = useFormState({ control });
   useDraftUntilClose(form, `context/${target.kind === "edit" ? target.context.id : "new"}`);
@@ -96,10 +103,13 @@ function getFormTitle(target: ContextFormTarget | null, translate: Translate): s
     : translate("contexts.newTitle");
 }
 
-function getInitialValues(target: ContextFormTarget): ContextFormValues {
+function getInitialValues(
+  target: ContextFormTarget,
+  rootColor: Context["color"],
+): ContextFormValues {
   return target.kind === "edit"
     ? { name: target.context.name, color: target.context.color }
-    : { name: "", color: target.parent?.color ?? "green" };
+    : { name: "", color: target.parent?.color ?? rootColor };
 }
 
 function saveContext(

@@ -41,6 +41,14 @@ test("gives a new child context its parent's color", async () => {
   );
 });
 
+test("proposes another color for the second top-level context", async () => {
+  const { user } = await renderApp({ route: "/contexts", contexts: [home] });
+
+  await user.press(screen.getByLabelText("New context"));
+
+  expect(screen.getByRole("radio", { name: "Blue" })).toBeChecked();
+});
+
 test("keeps an edited name when the user declines to discard it", async () => {
   const { pressDialogButton } = spyOnDialogs();
   const { user } = await chooseWorkAction("Rename or change colour");
