@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -6,10 +7,11 @@ import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { useCurrentUser } from "@/data/store/hooks";
 import { useOpenTaskCount } from "@/features/tasks/open-task-count";
 import { useTranslate } from "@/i18n";
-import { spacing } from "@/theme";
+import { radius, spacing } from "@/theme";
 
 const AVATAR_SIZE = 48;
 
@@ -17,21 +19,23 @@ export function ProfileCard(): ReactElement {
   const translate = useTranslate();
   const user = useCurrentUser();
   return (
-    <Card>
-      <View style={styles.row}>
-        <Avatar name={user.displayName} size={AVATAR_SIZE} color="primary" />
-        <View style={styles.fill}>
-          <Text variant="headline" numberOfLines={1}>
-            {user.displayName}
-          </Text>
-          <Text variant="label" color="textSecondary" numberOfLines={1}>
-            {user.email}
-          </Text>
+    <Touchable onPress={() => router.navigate("/plan")} style={styles.button}>
+      <Card>
+        <View style={styles.row}>
+          <Avatar name={user.displayName} size={AVATAR_SIZE} color="primary" />
+          <View style={styles.fill}>
+            <Text variant="headline" numberOfLines={1}>
+              {user.displayName}
+            </Text>
+            <Text variant="label" color="textSecondary" numberOfLines={1}>
+              {user.email}
+            </Text>
+          </View>
+          <Badge label={translate(`more.tiers.${user.tier}`)} />
         </View>
-        <Badge label={translate(`more.tiers.${user.tier}`)} />
-      </View>
-      {user.openTaskLimit !== null && <OpenTaskMeter limit={user.openTaskLimit} />}
-    </Card>
+        {user.openTaskLimit !== null && <OpenTaskMeter limit={user.openTaskLimit} />}
+      </Card>
+    </Touchable>
   );
 }
 
@@ -55,6 +59,7 @@ function OpenTaskMeter({ limit }: { limit: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  button: { borderRadius: radius.card },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   fill: { flex: 1 },
 });

@@ -71,3 +71,11 @@ test("names the administrator when self-service upgrade is off", async () => {
 
   expect(screen.getByText(/Ask your administrator/)).toBeOnTheScreen();
 });
+
+test("the profile card in More opens Plan", async () => {
+  const { user, getPathname } = await renderApp({ route: "/more" });
+
+  await user.press(screen.getByText("0/30 open tasks"));
+
+  expect(getPathname()).toBe("/plan");
+});

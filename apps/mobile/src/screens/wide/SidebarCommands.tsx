@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, usePathname } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -15,6 +15,7 @@ export function SidebarCommands(): ReactElement {
   const translate = useTranslate();
   const styles = useStyles();
   const openQuickAdd = useOpenQuickAdd();
+  const pathname = usePathname();
   return (
     <View style={styles.commands}>
       <SidebarRow
@@ -27,6 +28,7 @@ export function SidebarCommands(): ReactElement {
         icon="search-outline"
         label={translate("common.search")}
         trailing={<ShortcutHint name="search" />}
+        isActive={pathname === "/search"}
         onPress={() => router.navigate("/search")}
       />
     </View>
