@@ -59,3 +59,13 @@ test("shortcut keys are plain text in a field", async ({ page, user }) => {
   await expect(getPaneTitle(page)).toHaveValue("Report q/n");
   await expect(page.getByRole("dialog")).toBeHidden();
 });
+
+test("a control of a tab in the background cannot take the keyboard focus", async ({ page }) => {
+  await page.goto("/");
+  await page.getByRole("link", { name: "Diary" }).click();
+  await expect(page).toHaveTitle("Diary · Daybranch");
+
+  await page.getByLabel("Plan my day").focus();
+
+  await expect(page.getByLabel("Plan my day")).not.toBeFocused();
+});

@@ -80,5 +80,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.separator,
     backgroundColor: colors.surface,
   },
-  hint: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  hint: { padding: spacing.sm },
 }));
