@@ -42,11 +42,15 @@ async def sign_up(
     user = User(
         **default_fields | fields, password_hash=password_hash, created_at=now, updated_at=now
     )
+    await insert_user(session, user, now=now)
+    return user
+
+
+async def insert_user(session: AsyncSession, user: User, *, now: datetime) -> None:
     session.add(user)
     await flush_new_email(session)
     async with begin_write(session, user.id, now=now) as write:
         write.mark_changed(User, [user.id])
-    return user
 
 
 async def sign_in(

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import CompoundSelect, select, union
 
 from daybranch.comments.models import Comment
+from daybranch.database import SessionFactory
 from daybranch.events.models import Event
 from daybranch.files.models import FileLink
 from daybranch.scheduler import JobContext
@@ -23,9 +24,13 @@ TASK_CHILD_MODELS = (Comment, FileLink)
 
 
 async def purge_deleted_rows(context: JobContext, now: datetime) -> None:
+    await purge_rows_of_all_users(context.session_factory, now)
+
+
+async def purge_rows_of_all_users(session_factory: SessionFactory, now: datetime) -> None:
     cutoff = now - TRASH_RETENTION
     await write_for_each_user(
-        context.session_factory,
+        session_factory,
         _select_affected_owner_ids(cutoff),
         lambda write: _purge_rows_of_user(write, cutoff),
         now=now,
