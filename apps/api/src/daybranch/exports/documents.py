@@ -1,5 +1,6 @@
-"""Renders the text files of an export. This is CPU-bound, so it runs in a worker process."""
+"""Renders the text files of an export. This is CPU-bound, so two worker processes share it."""
 
+import asyncio
 from collections.abc import Iterable
 from typing import TypeVar
 from zoneinfo import ZoneInfo
@@ -10,25 +11,48 @@ from daybranch.exports.csv_writer import render_diary_csv, render_tasks_csv
 from daybranch.exports.ical_writer import render_export_calendar
 from daybranch.exports.vcard_writer import render_vcards
 from daybranch.sync.base_schemas import SoftDeletableRow
-from daybranch.sync.schemas import PulledRows
+from daybranch.sync.pull import JsonRowsByTable, join_json_rows
+from daybranch.sync.schemas import PulledRows, TableName
+from daybranch.worker_process import run_in_worker_process
 
 Row = TypeVar("Row", bound=SoftDeletableRow)
 
+_CSV_TABLES = (TableName.USERS, TableName.CONTEXTS, TableName.TASKS, TableName.DIARY_ENTRIES)
+_ICS_AND_VCF_TABLES = (TableName.USERS, TableName.CONTEXTS, TableName.EVENTS, TableName.CONTACTS)
 
-def render_documents(rows_json: bytes) -> dict[str, bytes]:
+
+async def render_documents(rows_by_table: JsonRowsByTable) -> dict[str, bytes]:
     """Returns each file's content by name."""
+
+    def join_tables(names: Iterable[TableName]) -> bytes:
+        return join_json_rows({name: rows_by_table[name] for name in names})
+
+    csv_files, ics_and_vcf_files = await asyncio.gather(
+        run_in_worker_process(_render_csv_files, join_tables(_CSV_TABLES)),
+        run_in_worker_process(_render_ics_and_vcf_files, join_tables(_ICS_AND_VCF_TABLES)),
+    )
+    return {conventions.DATA_FILE_NAME: join_tables(TableName)} | csv_files | ics_and_vcf_files
+
+
+def _render_csv_files(rows_json: bytes) -> dict[str, bytes]:
     rows = PulledRows.model_validate_json(rows_json)
-    [user] = rows.users
-    zone = ZoneInfo(user.time_zone)
+    zone = ZoneInfo(rows.users[0].time_zone)
     paths = build_context_paths(_omit_deleted(rows.contexts))
     tasks = _omit_deleted(rows.tasks)
     diary_entries = _omit_deleted(rows.diary_entries)
     return {
-        conventions.DATA_FILE_NAME: rows.model_dump_json(indent=2).encode(),
         conventions.TASKS_FILE_NAME: render_tasks_csv(tasks, paths, zone),
         conventions.DIARY_FILE_NAME: render_diary_csv(diary_entries, tasks, zone),
+    }
+
+
+def _render_ics_and_vcf_files(rows_json: bytes) -> dict[str, bytes]:
+    rows = PulledRows.model_validate_json(rows_json)
+    return {
         conventions.CALENDAR_FILE_NAME: render_export_calendar(
-            _omit_deleted(rows.events), paths, workday_start_minute=user.workday_start_minute
+            _omit_deleted(rows.events),
+            build_context_paths(_omit_deleted(rows.contexts)),
+            workday_start_minute=rows.users[0].workday_start_minute,
         ),
         conventions.CONTACTS_FILE_NAME: render_vcards(_omit_deleted(rows.contacts)),
     }

@@ -1,25 +1,24 @@
 """Streams the export as a ZIP archive."""
 
 import re
-from collections import defaultdict
 from collections.abc import Iterable, Iterator, Mapping
 from datetime import datetime
+from itertools import chain
 from pathlib import PurePosixPath
 from stat import S_IFREG
+from tempfile import TemporaryFile
 from uuid import UUID
 
-from anyio import from_thread
+from anyio import from_thread, to_thread
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from stream_zip import ZIP_AUTO, MemberFile, stream_zip
 
-from daybranch.exports.conventions import DATA_FILE_NAME
 from daybranch.exports.documents import render_documents
 from daybranch.files.models import File, FileVersion
-from daybranch.files.storage import FileStorage
-from daybranch.sync.pull import join_json_rows, load_pull_page
+from daybranch.files.storage import FileStorage, iterate_chunks
+from daybranch.sync.pull import JsonRowsByTable, load_pull_page
 from daybranch.sync.schemas import TableName
-from daybranch.worker_process import run_in_worker_process
 
 _FILE_MODE = S_IFREG | 0o600
 _TEXT_COMPRESSION_LEVEL = 6
@@ -38,26 +37,27 @@ async def export_account(
     await session.commit()
     # One snapshot, so that an edit during the export cannot repeat a row on a later page.
     connection = await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    rows_json = await _pull_all_rows(connection, user_id, now=now)
+    rows_by_table = await _pull_all_rows(connection, user_id, now=now)
     versions_by_path = await _load_file_versions(session, user_id)
     # Returns the connection to the pool for the seconds that rendering takes.
     await session.commit()
-    documents = {DATA_FILE_NAME: rows_json} | await run_in_worker_process(
-        render_documents, rows_json
-    )
-    return stream_zip(_iterate_members(documents, versions_by_path, storage, now=now))
+    documents = await render_documents(rows_by_table)
+    document_members = await to_thread.run_sync(_spool_documents, documents, now)
+    return stream_zip(chain(document_members, _iterate_version_members(versions_by_path, storage)))
 
 
-async def _pull_all_rows(connection: AsyncConnection, user_id: UUID, *, now: datetime) -> bytes:
+async def _pull_all_rows(
+    connection: AsyncConnection, user_id: UUID, *, now: datetime
+) -> JsonRowsByTable:
     """Pulls as a new device does, so that the export holds exactly what the user can see."""
-    rows_by_table: defaultdict[TableName, list[bytes]] = defaultdict(list)
+    rows_by_table: dict[TableName, list[bytes]] = {name: [] for name in TableName}
     since = None
     while True:
         page = await load_pull_page(connection, user_id, since=since, now=now)
         for table_name, rows in page.rows_by_table.items():
             rows_by_table[table_name] += rows
         if not page.metadata.has_more:
-            return join_json_rows(rows_by_table)
+            return rows_by_table
         since = datetime.fromisoformat(page.metadata.cursor)
 
 
@@ -79,15 +79,22 @@ def _build_version_path(file_name: str, version: FileVersion) -> str:
     return f"files/{version.file_id}/v{version.version}-{short_name}"
 
 
-def _iterate_members(
-    documents: Mapping[str, bytes],
-    versions_by_path: Mapping[str, FileVersion],
-    storage: FileStorage,
-    *,
-    now: datetime,
-) -> Iterator[MemberFile]:
+def _spool_documents(documents: Mapping[str, bytes], now: datetime) -> list[MemberFile]:
+    """Moves `documents` to temporary files, so that a slow download holds no memory."""
+    members: list[MemberFile] = []
     for name, content in documents.items():
-        yield name, now, _FILE_MODE, ZIP_AUTO(len(content), _TEXT_COMPRESSION_LEVEL), [content]
+        # `iterate_chunks` closes the file.
+        file = TemporaryFile()  # noqa: SIM115
+        file.write(content)
+        file.seek(0)
+        method = ZIP_AUTO(len(content), _TEXT_COMPRESSION_LEVEL)
+        members.append((name, now, _FILE_MODE, method, iterate_chunks(file)))
+    return members
+
+
+def _iterate_version_members(
+    versions_by_path: Mapping[str, FileVersion], storage: FileStorage
+) -> Iterator[MemberFile]:
     for path, version in versions_by_path.items():
         method = ZIP_AUTO(version.size_bytes, _UPLOAD_COMPRESSION_LEVEL)
         chunks = from_thread.run(storage.read_chunks, version.storage_path)

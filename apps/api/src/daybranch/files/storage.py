@@ -36,7 +36,7 @@ class FileStorage:
             source = await asyncio.to_thread(
                 self._filesystem.open, self._resolve_path(storage_path), "rb", cache_type="none"
             )
-        return _iterate_chunks(source)
+        return iterate_chunks(source)
 
     async def delete(self, storage_path: str) -> None:
         with suppress(FileNotFoundError):
@@ -66,7 +66,7 @@ def _translate_storage_errors() -> Iterator[None]:
         raise OSError("the file storage is unavailable") from error
 
 
-def _iterate_chunks(source: BinaryIO) -> Iterator[bytes]:
+def iterate_chunks(source: BinaryIO) -> Iterator[bytes]:
     with source:
         while chunk := source.read(CHUNK_BYTES):
             yield chunk
