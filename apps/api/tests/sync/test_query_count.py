@@ -1,45 +1,45 @@
 import pytest
-from sqlalchemy import event
-from sqlalchemy.orm import Session
+from sqlalchemy import Engine, event
 
 from tests.support.changes import build_create, create_id
+from tests.support.files import create_file
 
-TIME_RANGE = {"start": "2027-01-12T09:00:00.000Z", "end": "2027-01-12T10:00:00.000Z"}
+CHANGE_COUNT = 50
 
 
 @pytest.fixture
 def executed_statements():
     statements = []
 
-    def record_statement(execute_state):
-        statements.append(execute_state.statement)
+    def record_statement(statement, **_arguments):
+        statements.append(statement)
 
-    event.listen(Session, "do_orm_execute", record_statement)
+    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
     yield statements
-    event.remove(Session, "do_orm_execute", record_statement)
+    event.remove(Engine, "before_cursor_execute", record_statement)
 
 
 @pytest.mark.parametrize(
-    ("table", "reference_field", "fields"),
+    ("table", "field", "target_table"),
     [
-        ("tasks", "parentId", {"title": "Subtask"}),
-        ("events", "taskId", {"title": "Block", **TIME_RANGE}),
-        ("diaryEntries", "taskId", TIME_RANGE),
-        ("comments", "taskId", {"body": "Comment"}),
+        ("tasks", "parentId", "tasks"),
+        ("contexts", "parentId", "contexts"),
+        ("events", "taskId", "tasks"),
+        ("diaryEntries", "taskId", "tasks"),
+        ("comments", "taskId", "tasks"),
+        ("fileLinks", "taskId", "tasks"),
     ],
 )
-async def test_push_does_not_query_each_referenced_task(
-    create_account, executed_statements, table, reference_field, fields
+async def test_push_does_not_query_each_referenced_row(
+    create_account, executed_statements, table, field, target_table
 ):
     account = await create_account(tier="premium")
-    task_ids = [create_id() for _ in range(50)]
-    await account.apply(*(build_create("tasks", task_id) for task_id in task_ids))
-    changes = [
-        build_create(table, create_id(), **fields, **{reference_field: task_id})
-        for task_id in task_ids
-    ]
+    target_ids = [create_id() for _ in range(CHANGE_COUNT)]
+    await account.apply(*(build_create(target_table, target_id) for target_id in target_ids))
+    fields = {"fileId": await create_file(account)} if table == "fileLinks" else {}
+    changes = [build_create(table, **fields, **{field: target_id}) for target_id in target_ids]
     executed_statements.clear()
 
     await account.apply(*changes)
 
-    assert 0 < len(executed_statements) < len(task_ids)
+    assert 0 < len(executed_statements) < CHANGE_COUNT

@@ -8,7 +8,7 @@ from daybranch.realtime.events import EventType, build_notify_call
 async def revoke_auth_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:
     """Revokes the tokens of the matching sessions and closes their sockets."""
     # Before a socket forwards this event it verifies its token, which closes it.
-    notification = build_notify_call(AuthSession.id, EventType.READY.value)
+    notification = build_notify_call(AuthSession.id, EventType.READY)
     await session.execute(delete(AuthSession).where(condition).returning(notification))
 
 

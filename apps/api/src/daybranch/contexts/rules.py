@@ -15,6 +15,7 @@ class ContextRules(TreeRules[Context]):
     model = Context
     payload_adapter = TypeAdapter(ContextPayload)
     required_fields = ("name",)
+    references = (("parent_id", Context),)
 
     async def validate_edit(self, edit: Edit[Context]) -> None:
         await self.validate_parent(edit)

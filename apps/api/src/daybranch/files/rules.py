@@ -8,6 +8,7 @@ from daybranch.files.models import File, FileLink, FileVersion
 from daybranch.files.schemas import FileLinkPayload, FilePayload
 from daybranch.sync.cascades import mark_matching_rows, purge_matching_rows, update_matching_rows
 from daybranch.sync.rejections import ChangeRejectedError, InvalidFieldError
+from daybranch.sync.row_cache import RowCache
 from daybranch.sync.rules import Edit, OwnedTableRules, TableRules
 from daybranch.sync.schemas import RejectionReason
 from daybranch.sync.write import Write
@@ -46,6 +47,11 @@ class FileLinkRules(TableRules[FileLink]):
     model = FileLink
     payload_adapter = TypeAdapter(FileLinkPayload)
     required_fields = ("file_id", "task_id")
+    references = (("file_id", File), ("task_id", Task))
+
+    def __init__(self, write: Write, rows: RowCache) -> None:
+        super().__init__(write, rows)
+        self._file_ids: set[UUID] = set()
 
     async def validate_edit(self, edit: Edit[FileLink]) -> None:
         file = await self.get_fixed_reference(edit, "file_id", File)
@@ -62,4 +68,7 @@ class FileLinkRules(TableRules[FileLink]):
 
     async def apply_edit(self, edit: Edit[FileLink]) -> None:
         await super().apply_edit(edit)
-        await mark_files_changed(self.write, [edit.row.file_id])
+        self._file_ids.add(edit.row.file_id)
+
+    async def finish_batch(self) -> None:
+        await mark_files_changed(self.write, self._file_ids)

@@ -37,7 +37,7 @@ class Message(WritableModel):
     recipient_id: Mapped[UUID] = build_reference_column("users", on_delete="CASCADE")
     kind: Mapped[MessageKind]
     topic: Mapped[MessageTopic | None]
-    ref_id: Mapped[UUID | None]
+    ref_id: Mapped[UUID | None] = mapped_column(index=True)
     """The task or team that the message is about."""
     actor_id: Mapped[UUID | None] = build_reference_column("users", on_delete="SET NULL")
     actor_name: Mapped[str] = mapped_column(default="")

@@ -27,11 +27,11 @@ class Notification(BaseModel):
 
 def build_notify_call(
     target_id: SQLColumnExpression[UUID],
-    event_type: SQLColumnExpression[str] | str,
+    event_type: EventType,
     row_id: SQLColumnExpression[UUID] | None = None,
 ) -> ColumnElement[None]:
     """Returns an SQL expression that sends one `Notification` for each row of its statement."""
     payload = func.json_build_object(
-        "target_id", target_id, "event_type", event_type, "row_id", row_id
+        "target_id", target_id, "event_type", event_type.value, "row_id", row_id
     )
     return func.pg_notify(NOTIFY_CHANNEL, cast(payload, Text))

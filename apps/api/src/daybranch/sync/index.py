@@ -1,18 +1,19 @@
 """Maintains `sync_index`, the per-user change log that a pull pages through."""
 
-from collections.abc import Collection, Mapping, Sequence
-from functools import lru_cache
+from collections import defaultdict
+from collections.abc import Collection, Mapping
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
-    Executable,
+    Select,
     Text,
     Uuid,
+    all_,
     any_,
     bindparam,
-    cast,
     false,
     func,
     literal,
@@ -26,12 +27,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 from sqlalchemy.sql.selectable import CTE, Subquery
 
-from daybranch.realtime.events import build_notify_call
+from daybranch.realtime.events import EventType, build_notify_call
 from daybranch.sync.models import SyncedModel, SyncIndexEntry
 from daybranch.sync.tables import SYNCED_TABLES, SyncedTable
 from daybranch.users.models import User
 
+_ROW_IDS = bindparam("row_ids", type_=ARRAY(Uuid))
 _USER_IDS = bindparam("user_ids", type_=ARRAY(Uuid))
+_NOTIFIED_IDS = bindparam("notified_ids", type_=ARRAY(Uuid))
 
 
 async def publish_changes(
@@ -43,69 +46,62 @@ async def publish_changes(
 
     Sends each such user at most one event of a type.
     """
-    tables = tuple(table for table in SYNCED_TABLES if changed_ids.get(table.model))
-    if not tables:
-        return
-    parameters = {f"{table.name}_ids": list(changed_ids[table.model]) for table in tables}
     connection = await session.connection()
-    await connection.execute(
-        _build_publication(tables), parameters | {"user_ids": list(locked_user_ids)}
-    )
+    notified_ids: defaultdict[EventType, list[UUID]] = defaultdict(list)
+    for table in SYNCED_TABLES:
+        if row_ids := changed_ids.get(table.model):
+            parameters = {
+                "row_ids": list(row_ids),
+                "user_ids": list(locked_user_ids),
+                "notified_ids": notified_ids[table.event_type],
+            }
+            user_ids = await connection.scalars(_build_publication(table), parameters)
+            notified_ids[table.event_type] += user_ids
 
 
-@lru_cache
-def _build_publication(tables: tuple[SyncedTable, ...]) -> Executable:
-    """Returns one statement that writes the entries and sends the events."""
-    entries = _select_affected_entries(tables)
-    notification = build_notify_call(
-        entries.c.user_id, entries.c.event_type, func.array_agg(entries.c.row_id)[1]
-    )
+@cache
+def _build_publication(table: SyncedTable) -> Select[UUID, None]:
+    """Returns a statement that writes the entries, sends the events and selects their users."""
+    entries = _build_upsert(table).returning(SyncIndexEntry.user_id, SyncIndexEntry.row_id).cte()
+    any_row_id = func.array_agg(entries.c.row_id)[1]
+    notification = build_notify_call(entries.c.user_id, table.event_type, any_row_id)
     return (
-        select(notification)
-        .group_by(entries.c.user_id, entries.c.event_type)
-        .add_cte(_build_upsert(entries).cte())
+        select(entries.c.user_id, notification)
+        .where(entries.c.user_id != all_(_NOTIFIED_IDS))
+        .group_by(entries.c.user_id)
     )
 
 
-def _build_upsert(entries: CTE) -> Insert:
+def _build_upsert(table: SyncedTable) -> Insert:
+    affected = _select_affected_entries(table)
     clocks = _select_user_clocks()
-    position = func.row_number().over(
-        partition_by=entries.c.user_id, order_by=entries.c.table_index
+    offset = func.row_number().over(partition_by=affected.c.user_id) * text(
+        "interval '1 microsecond'"
     )
-    values = select(
-        *entries.c["row_id", "table_name", "user_id", "is_visible", "text_bytes"],
-        (clocks.c.start + position * text("interval '1 microsecond'")).label("changed_at"),
-    ).join_from(entries, clocks, clocks.c.user_id == entries.c.user_id)
-    statement = insert(SyncIndexEntry).from_select(values.selected_columns.keys(), values)
+    entries = select(
+        affected.c.row_id,
+        literal(table.name.value),
+        affected.c.user_id,
+        clocks.c.start + offset,
+        affected.c.is_visible,
+        affected.c.text_bytes,
+    ).join_from(affected, clocks, clocks.c.user_id == affected.c.user_id)
+    statement = insert(SyncIndexEntry).from_select(
+        ["row_id", "table_name", "user_id", "changed_at", "is_visible", "text_bytes"], entries
+    )
     return statement.on_conflict_do_update(
         constraint="pk_sync_index",
         set_={
-            name: statement.excluded[name] for name in ("changed_at", "is_visible", "text_bytes")
+            "changed_at": statement.excluded.changed_at,
+            "is_visible": statement.excluded.is_visible,
+            "text_bytes": statement.excluded.text_bytes,
         },
     )
 
 
-def _select_affected_entries(tables: Sequence[SyncedTable]) -> CTE:
-    """Selects one entry for each changed row and each of its current or previous viewers."""
-    queries = []
-    for table_index, table in enumerate(tables):
-        viewers = _select_viewers(table)
-        query = select(
-            viewers.c.row_id,
-            viewers.c.user_id,
-            func.bool_or(viewers.c.is_visible).label("is_visible"),
-            func.max(viewers.c.text_bytes).label("text_bytes"),
-            literal(table_index).label("table_index"),
-            literal(table.name.value).label("table_name"),
-            literal(table.event_type.value).label("event_type"),
-        )
-        queries.append(query.group_by(viewers.c.row_id, viewers.c.user_id))
-    return union_all(*queries).cte("entries")
-
-
-def _select_viewers(table: SyncedTable) -> Subquery:
+def _select_affected_entries(table: SyncedTable) -> Subquery:
+    """Selects (row_id, user_id, is_visible, text_bytes) for each current or previous viewer."""
     model = table.model
-    row_ids = bindparam(f"{table.name}_ids", type_=ARRAY(Uuid))
     viewer = aliased(User)
     current_viewers = (
         select(
@@ -115,24 +111,32 @@ def _select_viewers(table: SyncedTable) -> Subquery:
             _sum_text_bytes(table).label("text_bytes"),
         )
         .join_from(model, viewer, model.build_visibility_check(viewer.id))
-        .where(model.id == any_(row_ids), viewer.id == any_(_USER_IDS))
+        .where(model.id == any_(_ROW_IDS), viewer.id == any_(_USER_IDS))
     )
     previous_viewers = select(
         SyncIndexEntry.row_id, SyncIndexEntry.user_id, false(), literal(0)
     ).where(
-        SyncIndexEntry.row_id == any_(row_ids),
+        SyncIndexEntry.row_id == any_(_ROW_IDS),
         SyncIndexEntry.table_name == table.name.value,
         SyncIndexEntry.is_visible,
     )
-    return union_all(current_viewers, previous_viewers).subquery()
+    viewers = union_all(current_viewers, previous_viewers).subquery()
+    return (
+        select(
+            viewers.c.row_id,
+            viewers.c.user_id,
+            func.bool_or(viewers.c.is_visible).label("is_visible"),
+            func.max(viewers.c.text_bytes).label("text_bytes"),
+        )
+        .group_by(viewers.c.row_id, viewers.c.user_id)
+        .subquery("affected")
+    )
 
 
 def _sum_text_bytes(table: SyncedTable) -> ColumnElement[int]:
-    total: ColumnElement[int] = literal(0)
-    for column in table.model.__table__.columns:
-        if isinstance(column.type, Text | ARRAY):
-            total += func.coalesce(func.octet_length(cast(column, Text)), 0)
-    return total
+    columns = table.model.__table__.columns
+    text_columns = (column for column in columns if isinstance(column.type, Text | ARRAY))
+    return func.octet_length(func.concat("", *text_columns))
 
 
 def _select_user_clocks() -> CTE:
