@@ -8,17 +8,17 @@ import pytest
 import uvicorn
 from httpx import ASGITransport, AsyncClient
 from pwdlib import PasswordHash
-from sqlalchemy import text
+from sqlalchemy import make_url, text
 
+from daybranch.auth.service import insert_user
 from daybranch.auth.sessions import create_auth_session
 from daybranch.clock import get_current_time
 from daybranch.database import Base
 from daybranch.main import create_app
 from daybranch.settings import Settings
 from daybranch.sync.models import DatabaseEpoch
-from daybranch.sync.write import begin_write
 from daybranch.users.models import User
-from dev.databases import create_temporary_database
+from dev.databases import create_temporary_database, execute_maintenance_statement
 from dev.server import LOG_RENDERER
 from tests.support.account import Account
 from tests.support.auth import EMAIL, MINIMUM_COST_HASHER, PASSWORD_HASH
@@ -33,6 +33,10 @@ DELETE_STATEMENTS = [
 @pytest.fixture(scope="session")
 async def database_url():
     async with create_temporary_database() as url:
+        # No test crashes PostgreSQL, so a commit need not wait for the disk.
+        await execute_maintenance_statement(
+            f"ALTER DATABASE {make_url(url).database} SET synchronous_commit = off"
+        )
         yield url
 
 
@@ -52,8 +56,11 @@ def settings(database_url, tmp_path_factory):
 @pytest.fixture(scope="session")
 async def running_app(settings):
     app = create_app(settings, RecordingMailer(), LOG_RENDERER)
-    # Tests call the jobs themselves, with the time that they need.
-    with patch("daybranch.main.SCHEDULED_JOBS", []):
+    with (
+        # Tests call the jobs themselves, with the time that they need.
+        patch("daybranch.main.SCHEDULED_JOBS", []),
+        patch("daybranch.realtime.listener.RECONNECT_DELAY_SECONDS", 0.1),
+    ):
         async with app.router.lifespan_context(app):
             yield app
 
@@ -117,7 +124,7 @@ def client(app):
 
 @pytest.fixture
 def create_account(app, session_factory, settings):
-    async def create(**user_columns):
+    async def create_signed_in_account(**user_columns):
         """Signs a confirmed user in, without the cost of a password hash."""
         now = get_current_time()
         defaults = {
@@ -129,16 +136,14 @@ def create_account(app, session_factory, settings):
         }
         user = User(**defaults | user_columns)
         async with session_factory.begin() as session:
-            session.add(user)
-            async with begin_write(session, user.id, now=now) as write:
-                write.mark_changed(User, [user.id])
+            await insert_user(session, user, now=now)
             secret_key = settings.secret_key.get_secret_value()
             token = create_auth_session(session, user.id, secret_key=secret_key, now=now)
         headers = {"Authorization": f"Bearer {token}"}
         client = AsyncClient(transport=ASGITransport(app), base_url="http://api", headers=headers)
         return Account(str(user.id), user.email, token, client)
 
-    return create
+    return create_signed_in_account
 
 
 @pytest.fixture

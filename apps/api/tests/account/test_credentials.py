@@ -4,8 +4,10 @@ import pytest
 
 from tests.support.auth import (
     EMAIL,
+    NEW_EMAIL,
     NEW_PASSWORD,
     PASSWORD,
+    change_email,
     confirm_email,
     get_link_token,
     is_token_accepted,
@@ -16,17 +18,10 @@ from tests.support.auth import (
 from tests.support.responses import get_error, list_status_codes
 from tests.support.teams import create_team, send_invitation
 
-NEW_EMAIL = "ana.novak@example.com"
-
 
 async def change_password(account, current_password=PASSWORD):
     body = {"currentPassword": current_password, "newPassword": NEW_PASSWORD}
     return await account.client.post("/account/password", json=body)
-
-
-async def change_email(account, new_email=NEW_EMAIL, current_password=PASSWORD):
-    body = {"currentPassword": current_password, "newEmail": new_email}
-    return await account.client.post("/account/email", json=body)
 
 
 @pytest.fixture

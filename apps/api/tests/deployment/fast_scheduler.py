@@ -3,11 +3,11 @@ from datetime import timedelta
 from daybranch import main, scheduler
 from daybranch.messages.jobs import email_unread_messages
 
+EMAIL_JOB = scheduler.ScheduledJob(email_unread_messages, timedelta(milliseconds=50))
+
 
 def create_app():
     """Creates the production server, with its e-mail job due every 50 ms instead of each minute."""
     scheduler.FIRST_RUN_DELAY = timedelta(0)
-    main.SCHEDULED_JOBS = [
-        scheduler.ScheduledJob(email_unread_messages, timedelta(milliseconds=50))
-    ]
+    main.SCHEDULED_JOBS = [EMAIL_JOB]
     return main.create_app()

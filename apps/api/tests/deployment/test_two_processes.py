@@ -1,9 +1,9 @@
-import asyncio
-
 from sqlalchemy import func, select, update
 
 from daybranch.clock import get_current_time
 from daybranch.messages.models import Message
+from daybranch.scheduler import run_job
+from tests.deployment.fast_scheduler import EMAIL_JOB
 from tests.support.polling import wait_until
 from tests.support.smtp import Inbox, get_port, run_smtp_server
 from tests.support.sockets import open_authenticated_socket, receive_frame
@@ -11,8 +11,10 @@ from tests.support.sockets import open_authenticated_socket, receive_frame
 FAST_SCHEDULER_APP = "tests.deployment.fast_scheduler:create_app"
 
 
-def count_skipped_jobs(servers):
-    return sum(len(server.list_log_records(event="job_skipped")) for server in servers)
+async def make_emails_due(session_factory):
+    async with session_factory.begin() as session:
+        statement = update(Message).where(Message.email_due_at.is_not(None))
+        await session.execute(statement.values(email_due_at=get_current_time()))
 
 
 async def has_no_due_email(session_factory):
@@ -29,25 +31,21 @@ async def test_a_push_to_one_process_reaches_a_socket_of_the_other(account, star
         assert await receive_frame(websocket) == {"type": "task_changed", "id": task_id}
 
 
-async def test_a_job_that_both_processes_schedule_sends_its_email_once(
-    account, teammate, start_server, session_factory
+async def test_a_job_that_both_processes_run_sends_its_email_once(
+    account, teammate, start_server, session_factory, job_context, mailer
 ):
     await account.create("tasks", assigneeId=teammate.id)
+    await make_emails_due(session_factory)
+    mailer.sent.clear()
     inbox = Inbox()
 
     async with run_smtp_server(inbox) as smtp_server:
         environment = {"SMTP_PORT": str(get_port(smtp_server)), "SMTP_SECURITY": "none"}
-        servers = await asyncio.gather(
-            *(start_server(FAST_SCHEDULER_APP, **environment) for _ in range(2))
-        )
-        # One process stays inside the job until the other has had its turn.
+        # The other process stays inside the job until this one has run it.
         async with inbox.reply_lock:
-            async with session_factory.begin() as session:
-                statement = update(Message).where(Message.email_due_at.is_not(None))
-                await session.execute(statement.values(email_due_at=get_current_time()))
+            await start_server(FAST_SCHEDULER_APP, **environment)
             await wait_until(lambda: inbox.messages)
-            skipped_count = count_skipped_jobs(servers)
-            await wait_until(lambda: count_skipped_jobs(servers) > skipped_count)
+            await run_job(EMAIL_JOB, job_context)
         await wait_until(lambda: has_no_due_email(session_factory))
 
-    assert inbox.recipients == [teammate.email]
+    assert (inbox.recipients, mailer.sent) == ([teammate.email], [])

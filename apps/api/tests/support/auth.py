@@ -3,6 +3,7 @@ import re
 from pwdlib.hashers.argon2 import Argon2Hasher
 
 EMAIL = "ana@example.com"
+NEW_EMAIL = "ana.novak@example.com"
 PASSWORD = "correct horse battery"
 NEW_PASSWORD = "a different password"
 # The production parameters take 64 MiB and a noticeable CPU time for each hash.
@@ -28,6 +29,11 @@ async def request_password_reset(client, email=EMAIL):
 
 async def reset_password(client, token, password=NEW_PASSWORD):
     return await client.post("/auth/reset-password", json={"token": token, "password": password})
+
+
+async def change_email(account, new_email=NEW_EMAIL, current_password=PASSWORD):
+    body = {"currentPassword": current_password, "newEmail": new_email}
+    return await account.client.post("/account/email", json=body)
 
 
 async def is_token_accepted(client, token):
