@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { sumBy, uniq } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
 import { createRowIndex, listIndexedRows } from "@/domain/indexes/row-index";
@@ -18,14 +18,23 @@ export function createInheritedIdLookup(
   return (taskId) => findAncestor(taskId)?.[field] ?? null;
 }
 
-const indexEntriesByTask = createRowIndex<DiaryEntry>((entry) => entry.taskId);
+/** Tasks share 256 groups, because a group for each task is slow to build for so few entries. */
+function getGroupKey(taskId: string): string {
+  return taskId.slice(-2);
+}
+
+const indexEntriesByTask = createRowIndex<DiaryEntry>(({ taskId }) =>
+  taskId === null ? null : getGroupKey(taskId),
+);
 
 /** Returns all the time logged for `taskId` and its subtasks. */
 export const getTaskLoggedMinutes = weakMapMemoize(
   (entries: RowMap<DiaryEntry>, tasks: RowMap<Task>, taskId: string): number => {
-    const entriesByTask = indexEntriesByTask(entries);
-    return sumBy(listSubtree(getTaskTree(tasks), taskId), (task) =>
-      sumBy(listIndexedRows(entriesByTask, task.id), getEntryMinutes),
-    );
+    const taskIds = listSubtree(getTaskTree(tasks), taskId).map((task) => task.id);
+    const taskIdSet = new Set<string | null>(taskIds);
+    const taskEntries = uniq(taskIds.map(getGroupKey))
+      .flatMap((key) => listIndexedRows(indexEntriesByTask(entries), key))
+      .filter((entry) => taskIdSet.has(entry.taskId));
+    return sumBy(taskEntries, getEntryMinutes);
   },
 );

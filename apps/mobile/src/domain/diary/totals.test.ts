@@ -125,3 +125,13 @@ test("a task's logged time includes its subtasks but not its parent", () => {
 
   expect(getTaskLoggedMinutes(diaryEntries, tasks, draft.id)).toBe(120);
 });
+
+test("a task's logged time excludes another task whose id ends alike", () => {
+  const taskIds = ["first-00", "second-00"];
+  const { diaryEntries, tasks } = buildDay({
+    tasks: taskIds.map((id) => buildTask({ id })),
+    diaryEntries: taskIds.map((taskId) => buildDiaryEntry({ taskId })),
+  });
+
+  expect(getTaskLoggedMinutes(diaryEntries, tasks, "first-00")).toBe(60);
+});
