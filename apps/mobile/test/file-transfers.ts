@@ -12,5 +12,5 @@ export function mockPickedDocument(name: string, size = 1024) {
 /** Answers every native upload with `body` as JSON. */
 export function mockUploadResponse(body: unknown, status = 200) {
   const response = { status, body: JSON.stringify(body), headers: {} };
-  return jest.spyOn(File.prototype, "upload").mockClear().mockResolvedValue(response);
+  return jest.spyOn(File.prototype, "upload").mockResolvedValue(response);
 }

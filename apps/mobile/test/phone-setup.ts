@@ -1,6 +1,8 @@
 // These register mocks and hooks, so they must load before the first test.
 import "react-native-gesture-handler/jestSetup";
 import "expo-router/testing-library";
+// It keeps the `setImmediate` that it finds on load, which must not belong to one test's fake clock.
+import "react-native-gesture-handler";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import SQLiteStorage from "expo-sqlite/kv-store";

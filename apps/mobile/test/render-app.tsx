@@ -1,5 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
-import { act, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import type { ReactNode } from "react";
 
@@ -8,11 +8,14 @@ import { device } from "@/data/device";
 import { createBillingService } from "@/services/billing";
 import { ServicesContext } from "@/services/provider";
 import { createPushService } from "@/services/push";
-import type { Services } from "@/services/types";
 
 import { NOW_MS, type TestData, USER_ID } from "./builders";
 import { MemoryServer, TEST_TOKEN } from "./memory-server";
 
+/** Longer than each debounce and transition of the app, and shorter than a toast. */
+const DELAYED_WORK_MS = 1000;
+
+export type TestApp = Awaited<ReturnType<typeof renderApp>>;
 export type TestUser = ReturnType<typeof userEvent.setup>;
 
 type RenderAppOptions = TestData & {
@@ -21,18 +24,16 @@ type RenderAppOptions = TestData & {
   nowMs?: number;
   /** A server prepared by the test. Without it, one is built from the rows in these options. */
   server?: MemoryServer;
-  services?: Partial<Services>;
 };
 
 /** Starts the whole app under fake timers. Rendering again after `unmount` is a restart. */
 export async function renderApp(options: RenderAppOptions = {}) {
-  const { route = "/", isSignedIn = true, nowMs = NOW_MS, server: _, services, ...data } = options;
+  const { route = "/", isSignedIn = true, nowMs = NOW_MS, server: _, ...data } = options;
   const server = options.server ?? new MemoryServer(data);
-  const allServices = {
+  const services = {
     server: server.connection,
     createBillingService,
     push: createPushService(),
-    ...services,
   };
 
   jest.useFakeTimers({ now: nowMs });
@@ -42,7 +43,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const { unmount, getPathname } = renderRouter("./src/app", {
     initialUrl: route,
     wrapper: ({ children }: { children: ReactNode }) => (
-      <ServicesContext value={allServices}>{children}</ServicesContext>
+      <ServicesContext value={services}>{children}</ServicesContext>
     ),
   });
   await advanceTime(0);
@@ -57,10 +58,20 @@ export async function renderApp(options: RenderAppOptions = {}) {
   }
 
   const user = userEvent.setup({ advanceTimers: advanceTime });
-  return { user, server, setOnline, unmount, getPathname };
+
+  async function pressButton(name: string | RegExp) {
+    await user.press(await screen.findByRole("button", { name }));
+  }
+
+  return { user, server, pressButton, setOnline, unmount, getPathname };
 }
 
 /** Advances the fake clock, and runs the timers and promises that become due. */
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Runs the autosaves, notification updates and transitions that are waiting on the fake clock. */
+export function runDelayedWork() {
+  return advanceTime(DELAYED_WORK_MS);
 }

@@ -4,13 +4,11 @@ import { router } from "expo-router";
 import { device } from "@/data/device";
 import { buildTask, buildUser, USER_ID } from "@/test/builders";
 import { TEST_TOKEN } from "@/test/memory-server";
-import { advanceTime, renderApp } from "@/test/render-app";
-
-type App = Awaited<ReturnType<typeof renderApp>>;
+import { advanceTime, renderApp, type TestApp } from "@/test/render-app";
 
 const TASK = buildTask({ title: "Draft the brief" });
 
-async function expireSession({ server, setOnline }: App) {
+async function expireSession({ server, setOnline }: TestApp) {
   server.failureStatus = 401;
   await setOnline(false);
   await setOnline(true);
@@ -18,13 +16,13 @@ async function expireSession({ server, setOnline }: App) {
   server.failureStatus = null;
 }
 
-async function signIn({ user }: App) {
+async function signIn({ user }: TestApp) {
   await user.paste(screen.getByLabelText("Password"), "correct horse");
   await user.press(screen.getByRole("button", { name: "Sign in" }));
   await advanceTime(0);
 }
 
-async function signInAsOtherUser(app: App) {
+async function signInAsOtherUser(app: TestApp) {
   const otherUser = buildUser({ id: "other-user" });
   app.server.putRow("users", otherUser);
   app.server.setRoute("POST /auth/signin", () => ({ token: TEST_TOKEN, user: otherUser }));
@@ -39,7 +37,7 @@ describe.each([
   { input: "a sheet's form", route: "/contexts", button: "New context", label: "Name" },
   { input: "a prompt", route: "/settings", button: /^Name/, label: "Name" },
 ])("text typed into $input", ({ route, button, label }) => {
-  async function openInput({ user }: App) {
+  async function openInput({ user }: TestApp) {
     if (button) {
       const [openButton] = await screen.findAllByRole("button", { name: button });
       await user.press(openButton);

@@ -1,11 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 import { registerTaskAsync } from "expo-background-task";
 
-import type { Message } from "@/domain/rows";
-import { formatInstant } from "@/lib/time";
 import { createPushService } from "@/services/push";
-import { buildMessage, buildTask, NOW_MS, TODAY } from "@/test/builders";
-import { createErrorResponse, type MemoryServer } from "@/test/memory-server";
+import { buildTask, TODAY } from "@/test/builders";
+import { createErrorResponse } from "@/test/memory-server";
+import { buildTaskMessage, receiveMessage } from "@/test/messages";
 import { notificationCenter } from "@/test/notification-center";
 import { advanceTime, renderApp } from "@/test/render-app";
 
@@ -13,17 +12,7 @@ import { runBackgroundSync } from "./background-sync";
 import { UPDATE_DELAY_MS } from "./use-notification-updates";
 
 const task = buildTask({ title: "Estimate the budget" });
-const comment = buildMessage({
-  refId: task.id,
-  subject: task.title,
-  text: "Numbers by three.",
-  createdAt: formatInstant(NOW_MS),
-});
-
-async function receiveMessage(server: MemoryServer, message: Message) {
-  act(() => server.putRow("messages", message));
-  await advanceTime(2 * UPDATE_DELAY_MS);
-}
+const comment = buildTaskMessage(task, { text: "Numbers by three." });
 
 test("shows a new comment as a notification", async () => {
   const { server } = await renderApp({ route: "/more" });

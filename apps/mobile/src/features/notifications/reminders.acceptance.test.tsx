@@ -3,7 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { buildEvent, buildTask, TODAY } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
 import { notificationCenter } from "@/test/notification-center";
-import { advanceTime, renderApp } from "@/test/render-app";
+import { advanceTime, renderApp, runDelayedWork } from "@/test/render-app";
 
 import { UPDATE_DELAY_MS } from "./use-notification-updates";
 
@@ -24,7 +24,7 @@ function deliverReminder() {
 
 async function pressButton(button: "done" | "snooze") {
   await act(async () => notificationCenter.pressNotification(button));
-  await advanceTime(2 * UPDATE_DELAY_MS);
+  await runDelayedWork();
 }
 
 test("schedules an event's reminder with its start and location", async () => {
@@ -51,7 +51,7 @@ test("cancels the reminder of a task that another device completed", async () =>
   const { server } = await renderWithReminders({ tasks: [task] });
 
   act(() => server.putRow("tasks", { ...task, status: "done" }));
-  await advanceTime(2 * UPDATE_DELAY_MS);
+  await runDelayedWork();
 
   expect(notificationCenter.listScheduled()).toEqual([]);
 });

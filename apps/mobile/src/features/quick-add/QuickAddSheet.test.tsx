@@ -4,7 +4,7 @@ import { router } from "expo-router";
 
 import { buildContact, buildTask, buildTasks, type TestData } from "@/test/builders";
 import { closeSheet, enterQuickAddText, getQuickAddInput, submitQuickAdd } from "@/test/quick-add";
-import { advanceTime, renderApp } from "@/test/render-app";
+import { renderApp, runDelayedWork } from "@/test/render-app";
 
 async function renderQuickAdd(data: TestData = {}) {
   const app = await renderApp({ route: "/tasks", ...data });
@@ -18,7 +18,7 @@ test("keeps the whole title when the date chip is dismissed", async () => {
 
   await user.press(screen.getByLabelText("Remove 12 Mar"));
   await user.press(screen.getByLabelText("Save task"));
-  await advanceTime(1000);
+  await runDelayedWork();
 
   expect(server.listRows("tasks")).toMatchObject([
     { title: "shred receipts older than March 12th", dueDate: null },
@@ -33,7 +33,7 @@ test("stays open with the chosen parent for the next task", async () => {
 
   await submitQuickAdd(user, "Pack");
   await submitQuickAdd(user, "Book");
-  await advanceTime(1000);
+  await runDelayedWork();
 
   const subtasks = server.listRows("tasks").filter((task) => task.parentId === parent.id);
   expect(subtasks.map((task) => task.title)).toEqual(["Pack", "Book"]);
@@ -55,7 +55,7 @@ test("creates a context in its picker", async () => {
 
   await user.press(screen.getByText("Create “Garden”"));
   await submitQuickAdd(user, "Mow");
-  await advanceTime(1000);
+  await runDelayedWork();
 
   expect(server.listRows("contexts")).toMatchObject([
     { name: "Garden", id: server.listRows("tasks")[0]?.contextId },
@@ -87,7 +87,7 @@ test("hides under another screen and returns with its text", async () => {
   await enterQuickAddText(user, "One more");
 
   act(() => router.push("/trash"));
-  await advanceTime(1000);
+  await runDelayedWork();
   expect(screen.queryByLabelText("Task title")).not.toBeOnTheScreen();
   act(() => router.back());
 
@@ -99,7 +99,7 @@ test("keeps the text when the device cannot store the task", async () => {
   jest.spyOn(AsyncStorage, "multiSet").mockRejectedValueOnce(new Error("Disk full"));
 
   await submitQuickAdd(user, "Call Marta");
-  await advanceTime(1000);
+  await runDelayedWork();
 
   expect(getQuickAddInput()).toHaveTextContent("Call Marta");
 });

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 
 import { buildTask, TODAY } from "@/test/builders";
 import { pickDateTime } from "@/test/date-time-field";
-import { advanceTime, renderApp } from "@/test/render-app";
+import { advanceTime, renderApp, runDelayedWork } from "@/test/render-app";
 
 test("check 6: progress and completion each write a diary entry", async () => {
   const task = buildTask({ title: "Draft", percentDone: 40 });
@@ -25,7 +25,7 @@ test("check 12: an entry that ends before it starts shows an error and is not sa
   await user.press(screen.getByLabelText("Add entry"));
   await pickDateTime("End time", `${TODAY}T08:00Z`);
   await user.press(screen.getByRole("button", { name: "Save" }));
-  await advanceTime(1000);
+  await runDelayedWork();
 
   expect(screen.getByRole("alert")).toHaveTextContent("The end must be after the start.");
   expect(server.listRows("diaryEntries")).toEqual([]);

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { buildDiaryEntry, buildEvent, buildTask, TODAY } from "@/test/builders";
 import { pickDateTime } from "@/test/date-time-field";
-import { advanceTime, renderApp } from "@/test/render-app";
+import { renderApp, runDelayedWork } from "@/test/render-app";
 
 test("an overlapping entry is saved and shown with a warning", async () => {
   const diaryEntries = [buildDiaryEntry({ note: "Planning" })];
@@ -29,7 +29,7 @@ test("one tap gives a completion entry the times of its task's block", async () 
   await user.press(screen.getByText("Completed"));
   await user.press(screen.getByText("Use planned time 09:15 – 09:45"));
   await user.press(screen.getByRole("button", { name: "Save" }));
-  await advanceTime(1000);
+  await runDelayedWork();
 
   expect(server.getRow("diaryEntries", entry.id)).toMatchObject(block);
 });
@@ -63,7 +63,7 @@ test("Fill the day turns a past event into an entry with one tap", async () => {
 test("a timer started on another device counts the seconds", async () => {
   await renderApp({ route: "/diary", user: { timerStartedAt: `${TODAY}T10:56:00.000Z` } });
 
-  await advanceTime(1000);
+  await runDelayedWork();
 
   expect(screen.getByRole("timer")).toHaveTextContent("24:01");
 });

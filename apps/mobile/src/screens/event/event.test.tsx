@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import { buildContact, buildEvent, buildTask, type TestData, TODAY } from "@/test/builders";
 import { pickDateTime } from "@/test/date-time-field";
 import { spyOnDialogs } from "@/test/dialog";
-import { advanceTime, renderApp } from "@/test/render-app";
+import { advanceTime, renderApp, runDelayedWork } from "@/test/render-app";
 import { listTaskTitles } from "@/test/task-list";
 
 const NEW_EVENT_PATH = `/event/new?start=${TODAY}T14:00:00.000Z&end=${TODAY}T15:00:00.000Z`;
@@ -17,12 +17,12 @@ async function openForm(path: string, data: TestData = {}) {
 
   async function saveForm() {
     await app.user.press(await screen.findByRole("button", { name: "Save" }));
-    await advanceTime(1000);
+    await runDelayedWork();
   }
 
   async function answerDialog(label: string) {
     await pressDialogButton(label);
-    await advanceTime(1000);
+    await runDelayedWork();
   }
   return { ...app, saveForm, answerDialog };
 }
@@ -67,7 +67,7 @@ test("saving keeps another device's edit of a different field", async () => {
   const { user, server, saveForm } = await openForm(`/event/${event.id}`, { events: [event] });
   await user.paste(screen.getByLabelText("Title"), "Dentist");
   act(() => server.putRow("events", { ...event, location: "Lyon" }));
-  await advanceTime(1000);
+  await runDelayedWork();
 
   await saveForm();
 

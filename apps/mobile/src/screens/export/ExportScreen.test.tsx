@@ -11,15 +11,12 @@ import { renderApp } from "@/test/render-app";
 const FEED_PATH = "/calendar-feed.ics?token=secret";
 const FEED_URL = `http://localhost/api${FEED_PATH}`;
 
-async function renderExportScreen(feedPath: string | null = null) {
+function renderExportScreen(feedPath: string | null = null) {
   const server = new MemoryServer();
   server.setRoute("GET /calendar-feed", () => ({ path: feedPath }));
   server.setRoute("POST /calendar-feed", () => ({ path: FEED_PATH }));
   server.setRoute("DELETE /calendar-feed", () => ({ path: null }));
-  const { user } = await renderApp({ route: "/export", server });
-  return {
-    pressButton: async (name: string) => user.press(await screen.findByRole("button", { name })),
-  };
+  return renderApp({ route: "/export", server });
 }
 
 test("hands the downloaded archive to the share sheet", async () => {

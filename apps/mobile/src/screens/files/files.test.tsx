@@ -13,10 +13,10 @@ import { advanceTime, renderApp } from "@/test/render-app";
 test("a cancelled picker changes nothing", async () => {
   const upload = mockUploadResponse({});
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
-  const { user } = await renderApp({ route: "/files" });
+  const { pressButton } = await renderApp({ route: "/files" });
 
-  await user.press(await screen.findByRole("button", { name: "Upload a file" }));
-  await user.press(await screen.findByRole("button", { name: "Choose a file" }));
+  await pressButton("Upload a file");
+  await pressButton("Choose a file");
   await advanceTime(0);
 
   expect(screen.getByText("No files yet", { includeHiddenElements: true })).toBeOnTheScreen();
@@ -28,11 +28,11 @@ test("a photo without a name is uploaded under the name of its copy", async () =
   copy.create();
   const assets = [{ uri: copy.uri, fileName: null, width: 1, height: 1 }];
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
-  const { user, server } = await renderApp({ route: "/files" });
+  const { pressButton, server } = await renderApp({ route: "/files" });
   acceptUploads(server);
 
-  await user.press(await screen.findByRole("button", { name: "Upload a file" }));
-  await user.press(await screen.findByRole("button", { name: "Photo library" }));
+  await pressButton("Upload a file");
+  await pressButton("Photo library");
   await advanceTime(0);
 
   expect(server.listRows("files")).toMatchObject([{ name: "4F2A.jpg" }]);
@@ -52,15 +52,18 @@ test("a new version with another name is not sent if the user declines", async (
 
 test("sign-out removes downloaded files from the device", async () => {
   const { pressDialogButton } = spyOnDialogs();
-  const { user, server, unmount } = await renderApp({ route: "/file/file-1", ...PROPOSAL_ROWS });
-  await user.press(await screen.findByRole("button", { name: "Open" }));
+  const { pressButton, server, unmount } = await renderApp({
+    route: "/file/file-1",
+    ...PROPOSAL_ROWS,
+  });
+  await pressButton("Open");
   await advanceTime(0);
   const downloadedFile = new File(jest.mocked(shareAsync).mock.lastCall![0]);
   expect(downloadedFile.exists).toBe(true);
   unmount();
 
   await renderApp({ route: "/settings", server });
-  await user.press(await screen.findByRole("button", { name: "Sign out" }));
+  await pressButton("Sign out");
   await pressDialogButton("Sign out");
   await advanceTime(0);
 
@@ -68,24 +71,24 @@ test("sign-out removes downloaded files from the device", async () => {
 });
 
 test("a version that was opened once opens again without a connection", async () => {
-  const { user } = await renderApp({ route: "/file/file-1", ...PROPOSAL_ROWS });
-  await user.press(await screen.findByRole("button", { name: "Open" }));
+  const { pressButton } = await renderApp({ route: "/file/file-1", ...PROPOSAL_ROWS });
+  await pressButton("Open");
   await screen.findByText(/On this device/);
   jest.spyOn(File, "downloadFileAsync").mockRejectedValue(new Error("Network request failed"));
   jest.mocked(shareAsync).mockClear();
 
-  await user.press(screen.getByRole("button", { name: "Open" }));
+  await pressButton("Open");
   await advanceTime(0);
 
   expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toMatch(/\/Proposal\.pdf$/);
 });
 
 test("a file that waits to upload can be opened", async () => {
-  const { user, setOnline } = await renderApp({ route: "/files" });
+  const { user, pressButton, setOnline } = await renderApp({ route: "/files" });
   await setOnline(false);
   await pickFile(user, "Upload a file", { name: "Plan.pdf" });
 
-  await user.press(await screen.findByRole("button", { name: "Open" }));
+  await pressButton("Open");
   await advanceTime(0);
 
   expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toMatch(/\/Plan\.pdf$/);
@@ -126,34 +129,41 @@ test.each([
 
 test("a refused upload shows its reason until a retry succeeds", async () => {
   mockUploadResponse({ code: "storage_quota_exceeded", detail: "" }, 413);
-  const { user, server } = await renderApp({ route: "/file/file-1", ...PROPOSAL_ROWS });
+  const { user, pressButton, server } = await renderApp({
+    route: "/file/file-1",
+    ...PROPOSAL_ROWS,
+  });
   await pickFile(user, "New version", { name: "Proposal.pdf" });
   expect(await screen.findByText(/doesn't fit in your 100 MB/)).toBeOnTheScreen();
 
   acceptUploads(server);
-  await user.press(screen.getByRole("button", { name: "Retry" }));
+  await pressButton("Retry");
 
   expect(await screen.findByText("Version 2")).toBeOnTheScreen();
 });
 
 test("sign-out warns about an upload that waited through a restart", async () => {
   const { getDialog } = spyOnDialogs();
-  const { user, server, setOnline, unmount } = await renderApp({ route: "/files" });
+  const { user, pressButton, server, setOnline, unmount } = await renderApp({ route: "/files" });
   await setOnline(false);
   await pickFile(user, "Upload a file", { name: "Plan.pdf" });
   unmount();
 
   await renderApp({ route: "/settings", server });
-  await user.press(await screen.findByRole("button", { name: "Sign out" }));
+  await pressButton("Sign out");
 
   expect(getDialog().message).toBe("1 file hasn't been uploaded yet and will be discarded.");
 });
 
 test("a stored file can be attached on Task detail", async () => {
   const tasks = [buildTask({ id: "task-1" })];
-  const { user, server } = await renderApp({ route: "/task/task-1", tasks, ...PROPOSAL_ROWS });
+  const { user, pressButton, server } = await renderApp({
+    route: "/task/task-1",
+    tasks,
+    ...PROPOSAL_ROWS,
+  });
 
-  await user.press(await screen.findByRole("button", { name: "Attach" }));
+  await pressButton("Attach");
   await user.press(await screen.findByText("From your Daybranch files"));
   await user.press(await screen.findByText("Proposal.pdf"));
   await advanceTime(0);
@@ -163,8 +173,11 @@ test("a stored file can be attached on Task detail", async () => {
 
 test("deleting a file asks first", async () => {
   const { pressDialogButton } = spyOnDialogs();
-  const { user, server } = await renderApp({ route: "/file/file-1", ...PROPOSAL_ROWS });
-  await user.press(await screen.findByRole("button", { name: "More actions" }));
+  const { user, pressButton, server } = await renderApp({
+    route: "/file/file-1",
+    ...PROPOSAL_ROWS,
+  });
+  await pressButton("More actions");
   await user.press(await screen.findByText("Delete file"));
   expect(server.getRow("files", "file-1")?.deletedAt).toBeNull();
 

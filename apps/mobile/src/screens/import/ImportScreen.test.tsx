@@ -21,7 +21,7 @@ beforeEach(() => mockPickedDocument("Garden.csv"));
 
 async function chooseFile() {
   const app = await renderApp({ route: "/import" });
-  await app.user.press(await screen.findByRole("button", { name: "Choose a file" }));
+  await app.pressButton("Choose a file");
   return app;
 }
 
@@ -38,9 +38,9 @@ test("previews a file without importing it", async () => {
 
 test("imports the previewed file", async () => {
   const upload = mockUploadResponse(RESULT);
-  const { user } = await chooseFile();
+  const { pressButton } = await chooseFile();
 
-  await user.press(await screen.findByRole("button", { name: "Import" }));
+  await pressButton("Import");
 
   expect(await screen.findByText("Import complete")).toBeOnTheScreen();
   expect(upload.mock.lastCall![0]).toBe("http://localhost/api/imports?dryRun=false");
@@ -48,9 +48,11 @@ test("imports the previewed file", async () => {
 
 test("changes nothing when the picker is cancelled", async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+  const upload = mockUploadResponse(RESULT);
 
   await chooseFile();
 
+  expect(upload).not.toHaveBeenCalled();
   expect(screen.getByText("How to get your file")).toBeOnTheScreen();
 });
 
@@ -121,9 +123,9 @@ test("refuses a file over 20 MB without uploading it", async () => {
 
 test("retries the same file after a lost connection", async () => {
   mockUploadResponse(RESULT).mockRejectedValueOnce(new Error("The network connection was lost"));
-  const { user } = await chooseFile();
+  const { pressButton } = await chooseFile();
 
-  await user.press(await screen.findByRole("button", { name: "Retry" }));
+  await pressButton("Retry");
 
   expect(await screen.findByText("12 tasks")).toBeOnTheScreen();
 });

@@ -1,22 +1,13 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import type { Message } from "@/domain/rows";
-import { formatInstant, MS_PER_SECOND } from "@/lib/time";
-import { buildMessage, buildTask, NOW_MS, USER_ID } from "@/test/builders";
-import type { MemoryServer } from "@/test/memory-server";
+import { buildTask, USER_ID } from "@/test/builders";
+import { buildTaskMessage, receiveMessage } from "@/test/messages";
 import { notificationCenter } from "@/test/notification-center";
-import { advanceTime, renderApp } from "@/test/render-app";
+import { renderApp, runDelayedWork } from "@/test/render-app";
 import { TEAM_ROWS, TEAMMATE_ID } from "@/test/team";
 
 const task = buildTask({ title: "Estimate the budget" });
-
-async function receiveMessage(server: MemoryServer, kind: Message["kind"]) {
-  const createdAt = formatInstant(NOW_MS);
-  const message = buildMessage({ kind, refId: task.id, subject: task.title, createdAt });
-  act(() => server.putRow("messages", message));
-  await advanceTime(MS_PER_SECOND);
-}
 
 test("check 8: the assignee gets a message and a notification, and accepts", async () => {
   const { user, server } = await renderApp({ route: "/messages", ...TEAM_ROWS });
@@ -28,14 +19,14 @@ test("check 8: the assignee gets a message and a notification, and accepts", asy
       status: "assigned",
     }),
   );
-  await receiveMessage(server, "task_assigned");
+  await receiveMessage(server, buildTaskMessage(task, { kind: "task_assigned" }));
 
   const headline = "Jonas Berg assigned you Estimate the budget";
   expect(screen.getByText(headline)).toBeOnTheScreen();
   expect(notificationCenter.listPresented()).toEqual([{ title: task.title, body: headline }]);
 
   await user.press(screen.getByLabelText("Accept"));
-  await advanceTime(MS_PER_SECOND);
+  await runDelayedWork();
 
   expect(server.getRow("tasks", task.id)?.status).toBe("accepted");
   expect(screen.queryByLabelText("Accept")).not.toBeOnTheScreen();
@@ -49,10 +40,10 @@ test("check 8: the owner assigns a task and gets the accepted message", async ()
   });
   await user.press(screen.getByLabelText("Assign"));
   await user.press(screen.getByText("Jonas Berg"));
-  await advanceTime(MS_PER_SECOND);
+  await runDelayedWork();
   expect(server.getRow("tasks", task.id)?.assigneeId).toBe(TEAMMATE_ID);
 
-  await receiveMessage(server, "task_accepted");
+  await receiveMessage(server, buildTaskMessage(task, { kind: "task_accepted" }));
   act(() => router.navigate("/more"));
   await user.press(screen.getByLabelText("Messages, 1 unread message"));
 

@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { formatInstant, MS_PER_SECOND } from "@/lib/time";
-import { buildMessage, buildTask, NOW_MS, USER_ID } from "@/test/builders";
+import { buildMessage, buildTask, USER_ID } from "@/test/builders";
+import { buildTaskMessage } from "@/test/messages";
 import { notificationCenter } from "@/test/notification-center";
-import { advanceTime, renderApp } from "@/test/render-app";
+import { renderApp, runDelayedWork } from "@/test/render-app";
 import { TEAMMATE_ID } from "@/test/team";
 
 const task = buildTask({
@@ -12,11 +12,7 @@ const task = buildTask({
   assigneeId: USER_ID,
   status: "assigned",
 });
-const comment = buildMessage({
-  refId: task.id,
-  subject: task.title,
-  createdAt: formatInstant(NOW_MS),
-});
+const comment = buildTaskMessage(task);
 
 test("opens a message's task and marks the message read", async () => {
   const { user, server, getPathname } = await renderApp({
@@ -26,7 +22,7 @@ test("opens a message's task and marks the message read", async () => {
   });
 
   await user.press(screen.getByText("Jonas Berg commented on Budget"));
-  await advanceTime(MS_PER_SECOND);
+  await runDelayedWork();
 
   expect(getPathname()).toBe(`/task/${task.id}`);
   expect(server.getRow("messages", comment.id)?.read).toBe(true);
@@ -39,7 +35,7 @@ test("marks only a task's own messages read when the task is opened", async () =
     messages: [comment, buildMessage()],
   });
 
-  await advanceTime(MS_PER_SECOND);
+  await runDelayedWork();
 
   expect(server.listRows("messages").filter(({ read }) => read)).toMatchObject([
     { id: comment.id },
@@ -53,7 +49,7 @@ test("marks all messages read", async () => {
   });
 
   await user.press(screen.getByLabelText("Mark all read"));
-  await advanceTime(MS_PER_SECOND);
+  await runDelayedWork();
 
   expect(server.listRows("messages").map((message) => message.read)).toEqual([true, true]);
 });
@@ -98,7 +94,7 @@ test("lists a new message while notifications are denied", async () => {
   const { server } = await renderApp({ route: "/messages" });
 
   act(() => server.putRow("messages", comment));
-  await advanceTime(MS_PER_SECOND);
+  await runDelayedWork();
 
   expect(screen.getByText("Jonas Berg commented on Budget")).toBeOnTheScreen();
   expect(notificationCenter.deliveredRequests).toEqual([]);

@@ -8,13 +8,13 @@ import {
   type TestData,
   TODAY,
 } from "@/test/builders";
-import { advanceTime, renderApp } from "@/test/render-app";
+import { renderApp, runDelayedWork } from "@/test/render-app";
 
 async function openReview(data: TestData) {
   const { user, server } = await renderApp({ route: "/review", ...data });
   async function pressControl(role: "button" | "tab", name: string | RegExp) {
     await user.press(await screen.findByRole(role, { name }));
-    await advanceTime(1000);
+    await runDelayedWork();
   }
   return { server, pressControl };
 }

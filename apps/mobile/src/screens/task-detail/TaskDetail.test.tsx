@@ -4,10 +4,9 @@ import { Linking } from "react-native";
 
 import type { Task } from "@/domain/rows";
 import { buildTask } from "@/test/builders";
-import { advanceTime, renderApp } from "@/test/render-app";
+import { advanceTime, renderApp, runDelayedWork } from "@/test/render-app";
 
 const TASK_ID = "task-1";
-const SAVE_AND_SYNC_MS = 2000;
 
 async function renderDetail(fields: Partial<Task> = {}, otherTasks: Task[] = []) {
   const task = buildTask({ id: TASK_ID, title: "Draft", ...fields });
@@ -22,7 +21,7 @@ test("sends only the field that was edited", async () => {
 
   await user.press(screen.getByLabelText("Priority"));
   await user.press(screen.getByText("Urgent"));
-  await advanceTime(SAVE_AND_SYNC_MS);
+  await runDelayedWork();
 
   const [change] = server.listRequests("POST /sync")[0]?.body.changes;
   expect(change.payload).toEqual({ priority: 1, updatedAt: expect.any(String) });
@@ -43,7 +42,7 @@ test("saves what is being typed when the screen closes", async () => {
   fireEvent.changeText(screen.getByLabelText("Title"), "Final draft");
 
   act(() => router.replace("/task/other"));
-  await advanceTime(SAVE_AND_SYNC_MS);
+  await runDelayedWork();
 
   expect(server.getRow("tasks", TASK_ID)?.title).toBe("Final draft");
 });
@@ -63,7 +62,7 @@ test("writes one diary entry for one slider gesture", async () => {
   fireEvent(slider, "valueChange", 50);
   fireEvent(slider, "valueChange", 60);
   fireEvent(slider, "slidingComplete", 60);
-  await advanceTime(SAVE_AND_SYNC_MS);
+  await runDelayedWork();
 
   expect(server.listRows("diaryEntries")).toMatchObject([{ progressFrom: 40, progressTo: 60 }]);
 });
@@ -77,7 +76,7 @@ test.each([
 
   await user.press(screen.getByText(optionLabel));
 
-  expect(screen.queryByLabelText(chipLabel)).toBeNull();
+  expect(screen.queryByLabelText(chipLabel)).not.toBeOnTheScreen();
 });
 
 test("does not offer the task's own subtree as its parent", async () => {
@@ -108,7 +107,7 @@ test("retries a rejected edit", async () => {
   await user.paste(screen.getByLabelText("Title"), "Final draft");
 
   await user.press(await screen.findByText("Retry"));
-  await advanceTime(SAVE_AND_SYNC_MS);
+  await runDelayedWork();
 
   expect(server.getRow("tasks", TASK_ID)?.title).toBe("Final draft");
 });

@@ -1,23 +1,19 @@
 import { screen } from "@testing-library/react-native";
 
 import type { Task } from "@/domain/rows";
-import { buildTask, buildTeamMember, USER_ID } from "@/test/builders";
+import { buildTask, USER_ID } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
-import { advanceTime, renderApp } from "@/test/render-app";
+import { renderApp, runDelayedWork } from "@/test/render-app";
+import { TEAM_ROWS, TEAMMATE_ID } from "@/test/team";
 
 const TASK_ID = "task-1";
-const TEAMMATE_ID = "user-2";
 const ASSIGNED_TO_USER = { ownerId: TEAMMATE_ID, assigneeId: USER_ID, status: "assigned" } as const;
-const SYNC_MS = 1000;
 
 function renderTeamTask(fields: Partial<Task> = {}, otherTasks: Task[] = []) {
   return renderApp({
     route: `/task/${TASK_ID}`,
     tasks: [buildTask({ id: TASK_ID, ...fields }), ...otherTasks],
-    teamMembers: [
-      buildTeamMember({ userId: USER_ID, displayName: "Ana Novak" }),
-      buildTeamMember({ userId: TEAMMATE_ID, displayName: "Jonas Berg" }),
-    ],
+    ...TEAM_ROWS,
   });
 }
 
@@ -28,7 +24,7 @@ test("assigns the open subtasks too when the owner agrees", async () => {
   await user.press(screen.getByLabelText("Assign"));
   await user.press(screen.getByText("Jonas Berg"));
   await pressDialogButton("Task and subtasks");
-  await advanceTime(SYNC_MS);
+  await runDelayedWork();
 
   expect(server.listRows("tasks").map((task) => task.assigneeId)).toEqual([
     TEAMMATE_ID,
@@ -75,7 +71,7 @@ test("declines a task with a reason", async () => {
   await user.press(screen.getByText("Decline"));
   await user.paste(screen.getByLabelText("Reason (optional)"), "Away that week");
   await user.press(screen.getByText("Decline"));
-  await advanceTime(SYNC_MS);
+  await runDelayedWork();
 
   expect(server.listRequests("POST /sync")[0]?.body.changes).toMatchObject([
     { payload: { body: "Away that week" } },

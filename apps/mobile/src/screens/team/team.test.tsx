@@ -1,10 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import type { Task } from "@/domain/rows";
-import { MS_PER_SECOND } from "@/lib/time";
 import { buildTask, buildTeam, buildTeamMember, USER_ID } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
-import { advanceTime, renderApp } from "@/test/render-app";
+import { renderApp, runDelayedWork } from "@/test/render-app";
 import { OWN_MEMBERSHIP, TEAM, TEAM_ROWS, TEAMMATE_ID, TEAMMATE_MEMBERSHIP } from "@/test/team";
 
 const lina = buildTeamMember({ userId: "user-3", displayName: "Lina Okafor" });
@@ -31,7 +30,7 @@ test("filters the assigned tasks by person", async () => {
 
   await user.press(screen.getByText("Lina Okafor"));
   await user.press(screen.getByText("Show assigned tasks"));
-  await advanceTime(MS_PER_SECOND);
+  await runDelayedWork();
 
   expect(screen.getByText("Brochure")).toBeOnTheScreen();
   expect(screen.queryByText("Budget")).not.toBeOnTheScreen();
@@ -49,7 +48,7 @@ test("assigns a new task from a teammate's menu", async () => {
 
   await user.paste(screen.getByRole("searchbox"), "Budget");
   await user.press(screen.getByText("Create “Budget”"));
-  await advanceTime(MS_PER_SECOND);
+  await runDelayedWork();
 
   expect(server.listRows("tasks")).toMatchObject([{ title: "Budget", assigneeId: TEAMMATE_ID }]);
 });
@@ -115,7 +114,7 @@ test.each([
   expect(server.listRequests(route)).toHaveLength(0);
 
   await pressDialogButton(label);
-  await advanceTime(MS_PER_SECOND);
+  await runDelayedWork();
 
   expect(server.listRequests(route)).toHaveLength(1);
 });

@@ -7,13 +7,9 @@ const invoice = buildTask({ title: "Invoice", dueDate: TODAY, priority: 1 });
 const workshop = buildTask({ title: "Workshop", dueDate: TODAY, estimatedMinutes: 360 });
 
 async function openPlan(options: Parameters<typeof renderApp>[0] = {}) {
-  const { user, server } = await renderApp({ route: "/", ...options });
-  async function pressButton(name: string | RegExp) {
-    await user.press(await screen.findByRole("button", { name }));
-    await advanceTime(1000);
-  }
-  await pressButton("Plan my day");
-  return { server, pressButton };
+  const app = await renderApp(options);
+  await app.pressButton("Plan my day");
+  return app;
 }
 
 test("says so when there is nothing to plan", async () => {
