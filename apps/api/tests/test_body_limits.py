@@ -1,4 +1,6 @@
+import gc
 import json
+import tracemalloc
 
 import pytest
 
@@ -86,3 +88,27 @@ async def test_a_form_that_would_stay_in_memory_is_refused(account, extra_parts)
     response = await account.client.post(UPLOAD_PATH, files=[("file", b""), *extra_parts])
 
     assert get_error(response) == (400, "invalid_request")
+
+
+@pytest.fixture
+def allocation_tracing():
+    """Traces allocations while the garbage collector, which could hide a leak, is off."""
+    gc.disable()
+    tracemalloc.start()
+    yield
+    tracemalloc.stop()
+    gc.enable()
+
+
+@pytest.mark.parametrize("suffix", ["", "}"], ids=["rejected change", "malformed JSON"])
+async def test_the_body_of_a_refused_push_is_freed_at_once(account, allocation_tracing, suffix):
+    async def generate_chunks():
+        change = build_create("tasks", notes="x" * 5 * MEGABYTE)
+        yield (json.dumps({"changes": [change]}) + suffix).encode()
+
+    await account.client.post(
+        "/sync", content=generate_chunks(), headers={"Content-Type": "application/json"}
+    )
+
+    allocated_bytes, _ = tracemalloc.get_traced_memory()
+    assert allocated_bytes < 4 * MEGABYTE

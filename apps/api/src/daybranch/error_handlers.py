@@ -1,3 +1,4 @@
+import traceback
 from collections.abc import Mapping
 from http import HTTPStatus
 
@@ -59,6 +60,9 @@ def build_error_response(error: Exception) -> JSONResponse:
 
 
 async def _handle_error(_request: Request, error: Exception) -> JSONResponse:
+    # A frame that refers to its own error forms a cycle, which would keep the request's body in
+    # memory until the next full garbage collection.
+    traceback.clear_frames(error.__traceback__)
     return build_error_response(error)
 
 

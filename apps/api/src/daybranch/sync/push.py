@@ -19,7 +19,7 @@ from daybranch.sync.schemas import RejectedChange, RejectionReason, TableName, U
 from daybranch.sync.writable_tables import RULES_BY_TABLE
 from daybranch.sync.write import Write, begin_write
 
-ParseResult = ParsedChange | ChangeRejectedError
+ParseResult = ParsedChange | RejectedChange
 
 
 async def apply_changes(
@@ -40,7 +40,13 @@ def _try_parse_change(change: UnvalidatedChange, now: datetime) -> ParseResult:
     try:
         return parse_change(change, now=now)
     except ChangeRejectedError as error:
-        return error
+        return _build_rejection(change, error)
+
+
+def _build_rejection(change: UnvalidatedChange, error: ChangeRejectedError) -> RejectedChange:
+    return RejectedChange(
+        id=change.id, row_id=change.row_id, reason=error.reason, field=error.field
+    )
 
 
 class Batch:
@@ -65,14 +71,15 @@ class Batch:
         if isinstance(result, ParsedChange) and result.id not in self._unapplied_ids:
             return
         if change.row_id in self._blocked_row_ids:
-            self._reject_change(change, ChangeRejectedError(RejectionReason.BLOCKED))
-        elif isinstance(result, ChangeRejectedError):
-            self._reject_change(change, result)
+            blocked_error = ChangeRejectedError(RejectionReason.BLOCKED)
+            self._add_rejection(_build_rejection(change, blocked_error))
+        elif isinstance(result, RejectedChange):
+            self._add_rejection(result)
         else:
             try:
                 await self._apply_change(result)
             except ChangeRejectedError as error:
-                self._reject_change(change, error)
+                self._add_rejection(_build_rejection(change, error))
 
     async def finish(self) -> None:
         for rules in self._rules.values():
@@ -81,13 +88,9 @@ class Batch:
             # A rejected change can be retried with the same id.
             await delete_change_ids(self._write, self._unapplied_ids)
 
-    def _reject_change(self, change: UnvalidatedChange, error: ChangeRejectedError) -> None:
-        self._blocked_row_ids.add(change.row_id)
-        self.rejected_changes.append(
-            RejectedChange(
-                id=change.id, row_id=change.row_id, reason=error.reason, field=error.field
-            )
-        )
+    def _add_rejection(self, rejection: RejectedChange) -> None:
+        self._blocked_row_ids.add(rejection.row_id)
+        self.rejected_changes.append(rejection)
 
     async def _apply_change(self, change: ParsedChange) -> None:
         rules = self._rules[change.table]
