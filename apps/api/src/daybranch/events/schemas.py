@@ -22,6 +22,7 @@ OccurrenceExclusions = Annotated[
     dict[Instant, StrictBool],
     Field(
         max_length=MAX_PATCHED_OCCURRENCES,
+        fail_fast=True,
         description="Adds (true) or removes (false) starts in `excludedOccurrenceStarts`. "
         "Each start merges separately. Not valid in a create.",
     ),
@@ -72,7 +73,9 @@ class EventPayload(SoftDeletablePayload, total=False):
     notes: Notes
     recurrence_rule: RecurrenceRule | None
     time_zone: TimeZoneName | None
-    excluded_occurrence_starts: Annotated[list[Instant], Field(max_length=MAX_EXCLUDED_OCCURRENCES)]
+    excluded_occurrence_starts: Annotated[
+        list[Instant], Field(max_length=MAX_EXCLUDED_OCCURRENCES, fail_fast=True)
+    ]
     occurrence_exclusions: OccurrenceExclusions
     reminder_at: Instant | None
     reminder_minutes_before: DurationMinutes | None
