@@ -33,6 +33,13 @@ def test_a_file_as_people_save_it_gives_the_tasks_of_a_clean_one(variant):
     assert parse_file(SAVED_FILES[variant]).tasks == parse_file(CLEAN_FILE).tasks
 
 
+@pytest.mark.parametrize("minutes", ["1,000", "1.000"])
+def test_a_number_with_a_possible_thousands_separator_is_reported(minutes):
+    batch = parse_file(f"title;estimated minutes\nSand;{minutes}")
+
+    assert list_warnings(batch) == [("invalid_value", "Sand")]
+
+
 def test_reads_the_fields_of_a_task():
     [task] = parse_file(
         "title,notes,due,priority,context\nSand,Grit 120,2027-03-14,2,Home / Shed"

@@ -1,5 +1,6 @@
 """Conversions and checks that several formats share. The checks are the sync payloads' own."""
 
+import re
 from datetime import UTC, date, datetime, time, timedelta, tzinfo
 from functools import lru_cache
 from typing import TypeGuard
@@ -12,6 +13,8 @@ from daybranch.schemas import MAX_YEAR, MIN_YEAR, TimeZoneName
 
 MINUTE = timedelta(minutes=1)
 
+_AMBIGUOUS_NUMBER = re.compile(r"-?[1-9]\d{0,2}[.,]000")
+"""`1,000` is a thousand in some locales and one in others."""
 _RULE_ADAPTER: TypeAdapter[str] = TypeAdapter(RecurrenceRule)
 _TIME_ZONE_ADAPTER: TypeAdapter[str] = TypeAdapter(TimeZoneName)
 
@@ -65,5 +68,5 @@ def parse_number(text: str) -> float | None:
 def parse_integer(text: str) -> int | None:
     if text.isdecimal() and len(text) < 30:
         return int(text)
-    number = parse_number(text)
+    number = None if _AMBIGUOUS_NUMBER.fullmatch(text) else parse_number(text)
     return int(number) if number is not None and number.is_integer() else None
