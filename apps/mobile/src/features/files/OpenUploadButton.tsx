@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
 import { useToast } from "@/components/ui/use-toast";
 import { useAccount } from "@/data/account-context";
 import type { PendingUpload } from "@/data/uploads/pending-upload";
 import { useTranslate } from "@/i18n";
 import { shareCopy } from "@/lib/share-file";
+import { sizes } from "@/theme";
 
 export function OpenUploadButton({ upload }: { upload: PendingUpload }): ReactElement | null {
   const translate = useTranslate();
@@ -25,10 +26,11 @@ export function OpenUploadButton({ upload }: { upload: PendingUpload }): ReactEl
     return null;
   }
   return (
-    <Button
-      size="small"
-      variant="plain"
-      label={translate("files.open")}
+    <IconButton
+      icon="open-outline"
+      size={sizes.iconMedium}
+      color="primary"
+      label={translate("uploads.open", { name: upload.name })}
       onPress={() => openUpload().catch(() => showToast({ message: translate("errors.unknown") }))}
     />
   );

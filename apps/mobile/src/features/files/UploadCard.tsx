@@ -48,15 +48,16 @@ export function UploadCard({ upload }: { upload: PendingUpload }): ReactElement 
           {translate("uploads.waiting", { size: formatBytes(sizeBytes) })}
         </Text>
       </View>
-      <OpenUploadButton upload={upload} />
-      <IconButton
-        icon="close"
-        size={sizes.iconMedium}
-        color="textSecondary"
-        label={translate("uploads.cancel", { name })}
-        onPress={() => removeUpload(id)}
-        style={styles.cancel}
-      />
+      <View style={styles.iconButtons}>
+        <OpenUploadButton upload={upload} />
+        <IconButton
+          icon="close"
+          size={sizes.iconMedium}
+          color="textSecondary"
+          label={translate("uploads.cancel", { name })}
+          onPress={() => removeUpload(id)}
+        />
+      </View>
     </Card>
   );
 }
@@ -103,7 +104,6 @@ function FailedUploadCard({ upload, failure }: FailedUploadCardProps): ReactElem
             label={translate("common.retry")}
             onPress={handleRetry}
           />
-          <OpenUploadButton upload={upload} />
           <Button
             size="small"
             variant="plain"
@@ -111,6 +111,9 @@ function FailedUploadCard({ upload, failure }: FailedUploadCardProps): ReactElem
             onPress={confirmDiscard}
           />
         </View>
+      </View>
+      <View style={styles.iconButtons}>
+        <OpenUploadButton upload={upload} />
       </View>
     </Card>
   );
@@ -120,6 +123,6 @@ const styles = StyleSheet.create({
   waitingCard: { flexDirection: "row", alignItems: "center" },
   failedCard: { flexDirection: "row" },
   texts: { flex: 1 },
-  cancel: { margin: -spacing.md, marginLeft: 0 },
+  iconButtons: { flexDirection: "row", margin: -spacing.md, marginLeft: 0 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: spacing.sm },
 });

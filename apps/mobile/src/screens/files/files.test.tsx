@@ -88,7 +88,7 @@ test("a file that waits to upload can be opened", async () => {
   await setOnline(false);
   await pickFile(user, "Upload a file", { name: "Plan.pdf" });
 
-  await pressButton("Open");
+  await pressButton("Open Plan.pdf");
   await advanceTime(0);
 
   expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toMatch(/\/Plan\.pdf$/);
