@@ -61,6 +61,17 @@ async def test_change_does_not_reach_the_row_that_replaced_the_device_s_own_spli
     assert (await account.pull_row("events", first_id))["title"] == "Old"
 
 
+async def test_new_days_that_begin_after_a_split_leave_the_earlier_row_empty(account):
+    event_id = await account.create("events", **SCHEDULE)
+    await split_series(account, event_id)
+    times = {"start": "2027-02-01T09:00:00.000Z", "end": "2027-02-01T10:00:00.000Z"}
+
+    await account.update("events", event_id, recurrenceRule="FREQ=MONTHLY", base=BASE, **times)
+
+    event = await account.pull_row("events", event_id)
+    assert event["excludedOccurrenceStarts"] == [event["start"]]
+
+
 async def test_split_into_the_event_of_another_user_is_not_found(account, teammate):
     event_id = await account.create("events", **SCHEDULE)
     other_id = await teammate.create("events", **SCHEDULE)

@@ -6,31 +6,19 @@ import fc from "fast-check";
 import * as invariants from "./invariants";
 import { runStep, stepsArbitrary, TASK_POOL_SIZE } from "./random-steps";
 import { type AppliedChange, SimulatedDevice } from "./simulated-device";
-import { createApiEnvironment, startApiServer } from "../../../../e2e/support/api-server";
+import { setUpServer } from "./test-server";
 import { ApiUser } from "../../../../e2e/support/api-user";
 import { createTeam } from "../../../../e2e/support/teams";
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 10);
 
-let environment: Awaited<ReturnType<typeof createApiEnvironment>>;
-let apiServer: Awaited<ReturnType<typeof startApiServer>>;
+const address = setUpServer();
 let devices: SimulatedDevice[] = [];
-
-beforeAll(async () => {
-  environment = await createApiEnvironment();
-  apiServer = await startApiServer(environment.settings);
-});
 
 afterEach(() => devices.forEach((device) => device.account.close()));
 
-afterAll(async () => {
-  await apiServer.stop();
-  await environment.remove();
-});
-
 async function setUpScenario() {
-  const address = { apiUrl: apiServer.url, mailboxPath: environment.mailboxPath };
   const users = await Promise.all([ApiUser.signUp(address), ApiUser.signUp(address)]);
   const [lead, member] = users;
   await createTeam(lead, member);
@@ -44,7 +32,7 @@ async function setUpScenario() {
 
   const appliedChanges = new Map<string, AppliedChange>();
   devices = [lead, lead, member].map(
-    (user) => new SimulatedDevice({ apiUrl: apiServer.url, user, appliedChanges }),
+    (user) => new SimulatedDevice({ apiUrl: address.apiUrl, user, appliedChanges }),
   );
   await Promise.all(devices.map((device) => device.restartApp()));
   await syncAllDevices();

@@ -19,7 +19,7 @@ import {
 } from "@/lib/time";
 
 import { SimulatedDevice } from "./simulated-device";
-import { createApiEnvironment, startApiServer } from "../../../../e2e/support/api-server";
+import { setUpServer } from "./test-server";
 import { ApiUser } from "../../../../e2e/support/api-user";
 
 const TIME_ZONE = "Europe/Berlin";
@@ -135,30 +135,19 @@ function pairOperations(
   return Object.fromEntries(pairs.map((pair) => [JSON.stringify(pair), pair]));
 }
 
-let environment: Awaited<ReturnType<typeof createApiEnvironment>>;
-let apiServer: Awaited<ReturnType<typeof startApiServer>>;
+const address = setUpServer();
 let user: ApiUser;
 let devices: SimulatedDevice[];
 
-beforeAll(async () => {
-  environment = await createApiEnvironment();
-  apiServer = await startApiServer(environment.settings);
-});
-
 beforeEach(async () => {
-  user = await ApiUser.signUp({ apiUrl: apiServer.url, mailboxPath: environment.mailboxPath });
+  user = await ApiUser.signUp(address);
   devices = range(2).map(
-    () => new SimulatedDevice({ apiUrl: apiServer.url, user, appliedChanges: new Map() }),
+    () => new SimulatedDevice({ apiUrl: address.apiUrl, user, appliedChanges: new Map() }),
   );
   await Promise.all(devices.map((device) => device.restartApp()));
 });
 
 afterEach(() => devices.forEach((device) => device.account.close()));
-
-afterAll(async () => {
-  await apiServer.stop();
-  await environment.remove();
-});
 
 /** Queues each pair's operations on the two devices. Returns what undoes the second device's. */
 async function runPairsOffline(series: Series, pairs: Record<string, Operation[]>) {

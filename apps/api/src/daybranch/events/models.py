@@ -40,7 +40,7 @@ class Event(OwnedModel):
     moved_days: Mapped[int] = mapped_column(default=0, server_default="0")
     """The sum of the series' moves, by which a stale device's dates are translated."""
     split_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
-    """The rows that took over one occurrence of this series, or all from one on."""
+    """The rows split from this one, or from its parent before this one was."""
     original_date: Mapped[date | None]
     """For a row that took over one occurrence, its date less the series' `moved_days`."""
     alias_of_id: Mapped[UUID | None]

@@ -23,13 +23,13 @@ class EventRules(OwnedTableRules[Event]):
     payload_adapter = TypeAdapter(EventPayload)
     required_fields = ("title", "start", "end")
     references = (("context_id", Context), ("contact_id", Contact), ("task_id", Task))
-    update_only_fields = (exclusions.PATCH_FIELD, "split_ids", "base")
+    update_only_fields = (exclusions.PATCH_FIELD, "base")
     _series_merge: SeriesMerge | None = None
 
     async def validate_edit(self, edit: Edit[Event]) -> None:
         await self._follow_alias(edit)
         self._series_merge = await self._plan_merge(edit) if "base" in edit.payload else None
-        if "split_ids" in edit.fields:
+        if "split_ids" in edit.fields and not edit.is_new:
             raise InvalidFieldError("base")
         _validate_times(edit)
         if len(exclusions.merge_excluded_starts(edit)) > MAX_EXCLUDED_OCCURRENCES:
@@ -65,7 +65,7 @@ class EventRules(OwnedTableRules[Event]):
         sent_edit = replace(edit, fields=edit.payload["base"] | edit.payload)
         _validate_times(sent_edit)
         await self._resolve_references(sent_edit)
-        merged_names = {*SCHEDULE_FIELDS, *self.update_only_fields}
+        merged_names = {*SCHEDULE_FIELDS, *self.update_only_fields, "split_ids"}
         edit.fields = {name: edit.fields[name] for name in edit.fields.keys() - merged_names}
         return await plan_series_change(self.rows, sent_edit)
 

@@ -94,6 +94,10 @@ class Schedule:
     def zone(self) -> tzinfo:
         return _get_zone(self.hours.time_zone, all_day=self.hours.all_day)
 
+    @property
+    def is_empty(self) -> bool:
+        return self.until is not None and self.until < self.start_date
+
     @cached_property
     def tolerance(self) -> timedelta:
         """The distance within which two dates stand for the same occurrence after a move."""
@@ -109,14 +113,16 @@ class Schedule:
         """Returns the date that the occurrence of `source` on `day` has in this schedule."""
         if self.moved_days == source.moved_days:
             return day
-        moved_date = day + timedelta(days=self.moved_days - source.moved_days)
-        if not self.tolerance or moved_date.year >= self._max_year:
-            return moved_date
-        match = self._remove_end().find_next_date(moved_date - self.tolerance)
-        return match if match and match <= moved_date + self.tolerance else moved_date
+        return self._snap_date(day + timedelta(days=self.moved_days - source.moved_days))
+
+    def covers_original_date(self, original_date: date) -> bool:
+        day = self._snap_date(original_date + timedelta(days=self.moved_days))
+        return self.start_date <= day <= (self.until or date.max)
 
     def find_next_date(self, day: date) -> date | None:
         """Returns the first occurrence from `day` on, excluded or not."""
+        if self.is_empty:
+            return None
         return next((each_day for each_day in self._iterate_dates() if each_day >= day), None)
 
     def list_changed_aspects(self, previous: "Schedule") -> list[Aspect]:
@@ -170,6 +176,13 @@ class Schedule:
             ),
         )
         return replace(self, count=None, until=day - ONE_DAY), later_schedule
+
+    def _snap_date(self, day: date) -> date:
+        """Returns the date within `tolerance` of `day` that the pattern selects, or else `day`."""
+        if not self.tolerance or day.year >= self._max_year:
+            return day
+        match = self._remove_end().find_next_date(day - self.tolerance)
+        return match if match and match <= day + self.tolerance else day
 
     def _remove_end(self) -> Self:
         return replace(self, count=None, until=None)

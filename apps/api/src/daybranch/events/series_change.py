@@ -8,7 +8,7 @@ from daybranch.events.models import Event
 from daybranch.events.schedule import ONE_DAY, Schedule
 from daybranch.events.schemas import MAX_EXCLUDED_OCCURRENCES, MAX_SPLIT_ROWS
 from daybranch.events.series_merge import SeriesMerge
-from daybranch.events.series_tree import SeriesTree, load_series_tree
+from daybranch.events.series_rows import load_unseen_rows
 from daybranch.recurrence import has_matching_date, has_occurrence
 from daybranch.sync.models import Fields
 from daybranch.sync.rejections import ChangeRejectedError, InvalidFieldError
@@ -21,13 +21,13 @@ _LIST_LIMITS = {exclusions.LIST_FIELD: MAX_EXCLUDED_OCCURRENCES, "split_ids": MA
 
 async def plan_series_change(rows: RowCache, edit: Edit[Event]) -> SeriesMerge:
     """Returns the writes of `edit`, whose `fields` are its payload laid over its base."""
-    tree = await load_series_tree(rows, edit.row, edit.payload["base"]["split_ids"])
+    unseen_rows = await load_unseen_rows(rows, edit.row, edit.payload["base"]["split_ids"])
     split_row = await _find_split_row(rows, edit)
-    if split_row in tree.children:
+    if split_row in (edit.row, *unseen_rows):
         raise InvalidFieldError("split_ids")
     try:
         # In a thread, because expanding a rule takes milliseconds for each year of its series.
-        merge = await asyncio.to_thread(_plan_writes, edit, tree, split_row)
+        merge = await asyncio.to_thread(_plan_writes, edit, unseen_rows, split_row)
     except (ValueError, IndexError, OverflowError) as error:
         raise InvalidFieldError("recurrence_rule") from error
     for name, limit in _LIST_LIMITS.items():
@@ -49,14 +49,16 @@ async def _find_split_row(rows: RowCache, edit: Edit[Event]) -> Event | None:
     return lookup.visible_row
 
 
-def _plan_writes(edit: Edit[Event], tree: SeriesTree, split_row: Event | None) -> SeriesMerge:
+def _plan_writes(
+    edit: Edit[Event], unseen_rows: list[Event], split_row: Event | None
+) -> SeriesMerge:
     base = _parse_schedule(edit.payload["base"])
     sent = _parse_schedule(edit.fields)
     sent_rule = edit.payload.get("recurrence_rule")
     if sent_rule and not has_occurrence(sent_rule, sent.start_date):
         raise ValueError(f"rule {sent_rule!r} ends before {sent.start_date}")
 
-    merge = SeriesMerge(tree, base=base, sent=sent, updated_at=edit.updated_at)
+    merge = SeriesMerge(edit.row, unseen_rows, base=base, sent=sent, updated_at=edit.updated_at)
     if split_row is None:
         merge.update_series(edit.fields)
         return merge

@@ -11,7 +11,7 @@ from datetime import date, datetime
 
 from daybranch.events.models import Event
 from daybranch.events.schedule import Aspect, Schedule
-from daybranch.events.series_tree import SeriesTree, read_schedule
+from daybranch.events.series_rows import get_original_date, read_schedule
 from daybranch.sync.fields import record_timestamps, was_written_after
 from daybranch.sync.models import Fields
 
@@ -39,14 +39,25 @@ class SeriesMerge:
     """Collects the writes of one change. No row is modified before `write_rows`."""
 
     def __init__(
-        self, tree: SeriesTree, *, base: Schedule, sent: Schedule, updated_at: datetime
+        self,
+        root: Event,
+        unseen_rows: list[Event],
+        *,
+        base: Schedule,
+        sent: Schedule,
+        updated_at: datetime,
     ) -> None:
         self.writes: defaultdict[Event, RowWrite] = defaultdict(RowWrite)
-        self._tree = tree
+        self._root = root
         self._base = base
         self._sent = sent
         self._updated_at = updated_at
-        self._repeating_rows = tree.list_repeating_rows()
+        self._split_rows = [
+            row
+            for row in sorted(unseen_rows, key=get_original_date)
+            if base.covers_original_date(get_original_date(row))
+        ]
+        self._repeating_rows = [root, *(row for row in self._split_rows if not row.original_date)]
 
     def write_rows(self) -> None:
         for row, write in self.writes.items():
@@ -55,27 +66,24 @@ class SeriesMerge:
             record_timestamps(row, write.timestamp_keys, self._updated_at)
 
     def update_series(self, sent_fields: Fields) -> None:
-        """Merges the sent schedule into the root, and passes it and `sent_fields` down the tree."""
+        """Merges the sent schedule into the root, and it and `sent_fields` into the other rows."""
         fields = {name: sent_fields[name] for name in INHERITED_FIELDS if name in sent_fields}
-        root = self._tree.root
         aspects = self._sent.list_changed_aspects(self._base)
-        self._merge_schedule(root, self._claim_names(root, aspects, prefix=""))
+        self._merge_schedule(self._root, self._claim_names(self._root, aspects, prefix=""))
 
-        names_by_row = {root: [*fields, *aspects]}
-        for parent, children in self._tree.children.items():
-            for row in children:
-                names = [name for name in names_by_row[parent] if not _has_own_value(row, name)]
-                names_by_row[row] = names
-                winning_names = self._claim_names(row, names, prefix=INHERITED_PREFIX)
-                self.writes[row].fields |= {
-                    name: value for name, value in fields.items() if name in winning_names
-                }
-                self._merge_schedule(row, winning_names)
+        overriding_rows = {name: self._find_overriding_rows(name) for name in (*fields, *aspects)}
+        for row in self._split_rows:
+            names = [name for name, rows in overriding_rows.items() if row not in rows]
+            winning_names = self._claim_names(row, names, prefix=INHERITED_PREFIX)
+            self.writes[row].fields |= {
+                name: value for name, value in fields.items() if name in winning_names
+            }
+            self._merge_schedule(row, winning_names)
 
     def split_occurrence(self, new_row: Event, day: date) -> None:
         """Hands the occurrence that `base` has on `day` over to `new_row`."""
         original_date = self._base.get_original_date(day)
-        for row in self._tree.list_single_rows():
+        for row in self._split_rows:
             if row.original_date and abs(row.original_date - original_date) <= self._base.tolerance:
                 self._make_alias(new_row, row)
                 return
@@ -88,12 +96,11 @@ class SeriesMerge:
                 self._attach_row(new_row, row, *schedule.split_occurrence(current_date))
                 return
         # A new rule has dropped the occurrence, so it stays where the device saw it.
-        root = self._tree.root
-        self._attach_row(new_row, root, read_schedule(root), read_schedule(new_row))
+        self._attach_row(new_row, self._root, read_schedule(self._root), read_schedule(new_row))
 
     def split_following(self, new_row: Event, day: date) -> None:
         """Hands the occurrences that `base` has from `day` on over to `new_row`."""
-        for index, row in enumerate(self._repeating_rows):
+        for row in self._repeating_rows:
             schedule = read_schedule(row)
             first_date = schedule.find_next_date(schedule.translate_date(day, self._base))
             if first_date == schedule.start_date:
@@ -101,8 +108,6 @@ class SeriesMerge:
                 return
             if first_date:
                 self._attach_row(new_row, row, *schedule.split_following(first_date))
-                later_rows = {*self._repeating_rows[index + 1 :], *self._list_single_rows_from(day)}
-                self._move_rows_below(new_row, later_rows)
                 return
         self._delete_row(new_row)
 
@@ -129,6 +134,15 @@ class SeriesMerge:
                 self._set_schedule(row, schedule.adopt_end(split_schedule))
                 return
 
+    def _find_overriding_rows(self, name: str) -> set[Event]:
+        """Returns the rows whose value of `name` comes from an edit of fewer occurrences."""
+        edited_rows = {row for row in self._split_rows if _has_own_value(row, name)}
+        timestamps = {row.field_timestamps.get(name) for row in edited_rows} - {None}
+        key = INHERITED_PREFIX + name
+        return edited_rows | {
+            row for row in self._split_rows if row.field_timestamps.get(key) in timestamps
+        }
+
     def _claim_names(self, row: Event, names: Collection[str], *, prefix: str) -> list[str]:
         """Returns the `names` that no later change has written, and stamps them."""
         winning_names = [
@@ -143,17 +157,25 @@ class SeriesMerge:
             schedule = replace(schedule, hours=self._sent.hours)
         if Aspect.DAYS in names:
             schedule = schedule.adopt_days(self._sent)
+            if row is self._root:
+                schedule = replace(schedule, start_date=self._sent.start_date)
         if stored == self._base and schedule.moved_days == self._sent.moved_days:
             schedule = replace(schedule, count=self._sent.count, until=self._sent.until)
         elif Aspect.END in names and schedule.pattern:
-            ended = schedule.adopt_end(self._sent)
-            is_shortened = (ended.until or date.max) < (schedule.until or date.max)
-            # Only the last row may grow, because each other one ends where the next begins.
-            if ended.until and ended.until < ended.start_date:
-                self._delete_row(row)
-            elif is_shortened or row is self._repeating_rows[-1]:
-                schedule = ended
+            schedule = self._merge_end(row, schedule)
+        if schedule.is_empty:
+            # The new days begin after this row's end, and a start is always an occurrence.
+            schedule, _ = schedule.split_occurrence(schedule.start_date)
         self._set_schedule(row, schedule)
+
+    def _merge_end(self, row: Event, schedule: Schedule) -> Schedule:
+        merged_schedule = schedule.adopt_end(self._sent)
+        if merged_schedule.is_empty:
+            self._delete_row(row)
+            return schedule
+        is_shortened = (merged_schedule.until or date.max) < (schedule.until or date.max)
+        # Only the last row may grow, because each other one ends where the next begins.
+        return merged_schedule if is_shortened or row is self._repeating_rows[-1] else schedule
 
     def _set_schedule(self, row: Event, schedule: Schedule) -> None:
         stored_fields = read_schedule(row).to_fields()
@@ -169,6 +191,8 @@ class SeriesMerge:
         """Makes `row`, a copy of what the device saw, a copy of `parent` as it is now."""
         self._set_schedule(parent, parent_schedule)
         self.writes[parent].fields["split_ids"] = [*parent.split_ids, row.id]
+        if schedule.pattern:
+            self.writes[row].fields["split_ids"] = parent.split_ids
         if not any(_has_own_value(row, aspect) for aspect in Aspect):
             self._set_schedule(row, schedule)
 
@@ -186,30 +210,13 @@ class SeriesMerge:
         self.writes[row].fields |= {"field_timestamps": timestamps, "created_at": parent.created_at}
 
     def _detach_row(self, row: Event) -> bool:
-        """Hands the children of `row` to its parent. Returns whether it had a parent."""
+        """Hands the rows split from `row` to its parents. Returns whether it had a parent."""
         self.writes[row].fields |= {"alias_of_id": None, "split_ids": []}
-        for parent in self._tree.children:
-            if row.id in parent.split_ids:
-                other_ids = [row_id for row_id in parent.split_ids if row_id != row.id]
-                self.writes[parent].fields["split_ids"] = other_ids + row.split_ids
-                return True
-        return False
-
-    def _list_single_rows_from(self, day: date) -> list[Event]:
-        first_date = self._base.get_original_date(day) - self._base.tolerance
-        rows = self._tree.list_single_rows()
-        return [row for row in rows if row.original_date and row.original_date >= first_date]
-
-    def _move_rows_below(self, new_parent: Event, rows: set[Event]) -> None:
-        moved_ids = []
-        for parent, children in self._tree.children.items():
-            child_ids = {child.id for child in children if child in rows}
-            if child_ids and parent not in rows:
-                fields = self.writes[parent].fields
-                split_ids = fields.get("split_ids", parent.split_ids)
-                fields["split_ids"] = [row_id for row_id in split_ids if row_id not in child_ids]
-                moved_ids += sorted(child_ids)
-        self.writes[new_parent].fields["split_ids"] = new_parent.split_ids + moved_ids
+        parents = [parent for parent in self._repeating_rows if row.id in parent.split_ids]
+        for parent in parents:
+            split_ids = {*parent.split_ids, *row.split_ids} - {parent.id, row.id}
+            self.writes[parent].fields["split_ids"] = sorted(split_ids)
+        return bool(parents)
 
     def _make_alias(self, row: Event, target: Event) -> None:
         self._delete_row(row)

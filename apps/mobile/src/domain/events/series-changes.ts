@@ -29,6 +29,7 @@ const COPIED_FIELDS = [
   "recurrenceRule",
   "excludedOccurrenceStarts",
   "movedDays",
+  "splitIds",
 ] as const;
 
 function writeFields(event: CalendarEvent, fields: Fields<"events">): RowChange {
@@ -62,7 +63,7 @@ function buildSplit(
   selection: CalendarEvent,
 ): Split {
   return {
-    selection: { ...selection, splitIds: [] },
+    selection,
     changes: [
       createRow("events", selection.id, pick(selection, COPIED_FIELDS)),
       writeFields(event, { ...remainderFields, splitIds: [...event.splitIds, selection.id] }),
@@ -77,6 +78,7 @@ export function splitOffOccurrence(event: CalendarEvent, startMs: number, newId:
     id: newId,
     recurrenceRule: null,
     excludedOccurrenceStarts: [],
+    splitIds: [],
   };
   return buildSplit(event, { occurrenceExclusions: { [occurrence.start]: true } }, occurrence);
 }

@@ -1,0 +1,173 @@
+// Offline devices make several random changes to each of many series, and then sync.
+import { mapValues, range, sortBy } from "es-toolkit";
+import fc from "fast-check";
+
+import { applyChanges } from "@/domain/apply-changes";
+import type { ActionContext } from "@/domain/changes";
+import { deleteEvent, editEvent } from "@/domain/events/actions";
+import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
+import { listActiveRows, type Tables } from "@/domain/rows";
+import { invertChanges } from "@/domain/undo";
+import {
+  DAYS_PER_WEEK,
+  formatInstant,
+  getDayRange,
+  getUtcDate,
+  MS_PER_DAY,
+  MS_PER_HOUR,
+  serializeTimeRange,
+} from "@/lib/time";
+
+import { SimulatedDevice } from "./simulated-device";
+import { setUpServer } from "./test-server";
+import { ApiUser } from "../../../../e2e/support/api-user";
+
+const SERIES_COUNT = Number(process.env.SERIES_COUNT ?? 30);
+const TITLES = range(SERIES_COUNT).map((index) => `Series ${index}`);
+const FIRST_TIMES = { start: "2027-01-28T09:00:00.000Z", end: "2027-01-28T10:00:00.000Z" };
+const WEEK_COUNT = 8;
+const WEEKLY_RULE = `FREQ=WEEKLY;BYDAY=TH;COUNT=${WEEK_COUNT}`;
+const RULES = [
+  WEEKLY_RULE,
+  "FREQ=DAILY;INTERVAL=3;UNTIL=20270301",
+  "FREQ=WEEKLY;INTERVAL=2;BYDAY=SU,TH;WKST=MO;COUNT=9",
+  "FREQ=MONTHLY;BYMONTHDAY=28;UNTIL=20270915",
+  "FREQ=MONTHLY;BYDAY=4TH;COUNT=8",
+];
+
+function moveBy(offsetMs: number) {
+  return ({ startMs, endMs }) =>
+    serializeTimeRange({ startMs: startMs + offsetMs, endMs: endMs + offsetMs });
+}
+
+/** Each returns the edit of an occurrence, or null to delete it. */
+const BASIC_EDITS = [
+  () => null,
+  () => ({ location: "Lyon" }),
+  moveBy(MS_PER_DAY),
+  moveBy(-MS_PER_DAY),
+  (occurrence) => ({ ...moveBy(MS_PER_HOUR)(occurrence), allDay: false }),
+];
+const ALL_EDITS = [
+  ...BASIC_EDITS,
+  moveBy(5 * MS_PER_DAY),
+  ({ startMs }) => ({
+    ...serializeTimeRange(getDayRange(getUtcDate(startMs), "UTC")),
+    allDay: true,
+  }),
+  () => ({ recurrenceRule: null }),
+  () => ({ recurrenceRule: "FREQ=WEEKLY;BYDAY=MO,FR;COUNT=6" }),
+];
+
+const address = setUpServer();
+let devices: SimulatedDevice[];
+
+afterEach(() => devices.forEach((device) => device.account.close()));
+
+async function setUpDevices(deviceCount: number, rules: string[]) {
+  const user = await ApiUser.signUp(address, { timeZone: "Europe/Berlin" });
+  await user.pushRows(
+    "events",
+    TITLES.map((title, index) => ({
+      ...FIRST_TIMES,
+      title,
+      timeZone: "Europe/Berlin",
+      recurrenceRule: rules[index % rules.length],
+    })),
+  );
+  devices = range(deviceCount).map(
+    () => new SimulatedDevice({ apiUrl: address.apiUrl, user, appliedChanges: new Map() }),
+  );
+  for (const device of devices) {
+    await device.restartApp();
+    await device.runCycle();
+  }
+}
+
+function listOccurrences(tables: Tables, title: string) {
+  const occurrences = listActiveRows(tables.events)
+    .filter((event) => event.title === title)
+    .flatMap((event) =>
+      expandEventOccurrences(event, getDayRange("2026-12-01", "UTC", 500)).map((times) => ({
+        ...times,
+        event,
+      })),
+    );
+  return sortBy(occurrences, ["startMs"]);
+}
+
+function buildStepChanges(context: ActionContext, title: string, step) {
+  const occurrences = listOccurrences(context.tables, title);
+  const occurrence = occurrences[step.index % occurrences.length];
+  if (!occurrence) {
+    return [];
+  }
+  const edit = step.buildEdit(occurrence);
+  const scope = edit?.recurrenceRule !== undefined && step.scope === "this" ? "all" : step.scope;
+  const target = { event: occurrence.event, occurrenceStartMs: occurrence.startMs, scope };
+  const changes = edit ? editEvent(context, target, edit) : deleteEvent(context, target);
+  return step.isUndone ? [...changes, ...invertChanges(context.tables, changes)] : changes;
+}
+
+/** Queues three random steps for each series. */
+function commitRandomSteps(device: SimulatedDevice, stepFields: object, seed: number) {
+  const step = fc.record({
+    index: fc.nat(100),
+    scope: fc.constantFrom("this", "following", "all"),
+    ...stepFields,
+  });
+  const steps = fc.sample(step, { seed, numRuns: 3 * SERIES_COUNT, unbiased: true });
+  return device.commitAction((initialContext) => {
+    let context = initialContext;
+    return steps.flatMap((eachStep, index) => {
+      const changes = buildStepChanges(context, TITLES[index % SERIES_COUNT], eachStep);
+      context = { ...context, tables: applyChanges(context, changes) };
+      return changes;
+    });
+  });
+}
+
+function describeSeries(device: SimulatedDevice, describeOccurrence) {
+  return Object.fromEntries(
+    TITLES.map((title) => [
+      title,
+      listOccurrences(device.tables, title).map(describeOccurrence).sort(),
+    ]),
+  );
+}
+
+test("the server stores what a single device showed", async () => {
+  await setUpDevices(1, RULES);
+  const [device] = devices;
+  const formatOccurrence = ({ startMs, endMs, event }) =>
+    `${formatInstant(startMs)} ${formatInstant(endMs)} ${event.location}`;
+  const isUndone = fc.constantFrom(true, false, false);
+  await commitRandomSteps(device, { buildEdit: fc.constantFrom(...ALL_EDITS), isUndone }, 1);
+  const expected = describeSeries(device, formatOccurrence);
+
+  await device.runCycle();
+
+  expect(device.account.store.queue).toEqual([]);
+  expect(describeSeries(device, formatOccurrence)).toEqual(expected);
+});
+
+test("after three devices sync, each occurrence that none deleted exists exactly once", async () => {
+  await setUpDevices(3, [WEEKLY_RULE]);
+  const getWeekIndex = ({ startMs }) =>
+    Math.abs(Math.round((startMs - Date.parse(FIRST_TIMES.start)) / (DAYS_PER_WEEK * MS_PER_DAY)));
+  for (const [index, device] of devices.entries()) {
+    await commitRandomSteps(device, { buildEdit: fc.constantFrom(...BASIC_EDITS) }, index);
+  }
+  const keptWeeks = devices.map((device) => describeSeries(device, getWeekIndex));
+
+  for (const device of devices) {
+    await device.runCycle();
+  }
+
+  expect(devices.flatMap((device) => device.account.store.queue)).toEqual([]);
+  expect(describeSeries(devices.at(-1), getWeekIndex)).toEqual(
+    mapValues(keptWeeks[0], (weeks, title) =>
+      weeks.filter((week) => keptWeeks.every((weeksByTitle) => weeksByTitle[title].includes(week))),
+    ),
+  );
+});
