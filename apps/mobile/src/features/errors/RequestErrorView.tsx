@@ -18,8 +18,8 @@ export function RequestErrorView({ error, onRetry }: RequestErrorViewProps): Rea
       <EmptyState
         icon="cloud-offline-outline"
         iconColor="textSecondary"
-        title={translate("transfer.connectionNeeded")}
-        message={describeError(error)}
+        title={translate("shell.cannotConnect")}
+        message={translate("errors.retryWhenOnline")}
         action={{ label: translate("common.retry"), onPress: onRetry }}
       />
     );

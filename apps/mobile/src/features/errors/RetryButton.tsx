@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button, type LabeledAction } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
@@ -19,12 +19,15 @@ export function RetryButton({ change }: { change: RejectedChange }): ReactElemen
     onPress: () => retryChanges([change.id]),
   };
   return isNarrowWindow ? (
-    <IconButton icon="refresh-outline" color="primary" {...action} />
+    <View style={styles.icon}>
+      <IconButton icon="refresh-outline" color="primary" {...action} />
+    </View>
   ) : (
     <Button variant="plain" size="small" style={styles.button} {...action} />
   );
 }
 
 const styles = StyleSheet.create({
+  icon: { alignSelf: "center" },
   button: { paddingRight: spacing.screen },
 });

@@ -72,16 +72,18 @@ export function DayChart({ days }: { days: ChartDay[] }): ReactElement {
           ))}
         </View>
       </View>
-      <View aria-hidden style={styles.legend}>
-        <Dot color="primary" />
-        <Text variant="caption" color="textSecondary" style={styles.legendLabel}>
-          {translate("reports.logged")}
-        </Text>
-        <Dot color={getPlannedColor(colors)} />
-        <Text variant="caption" color="textSecondary">
-          {translate("reports.planned")}
-        </Text>
-      </View>
+      {days.some((day) => day.plannedMinutes > 0) && (
+        <View aria-hidden style={styles.legend}>
+          <Dot color="primary" />
+          <Text variant="caption" color="textSecondary" style={styles.legendLabel}>
+            {translate("reports.logged")}
+          </Text>
+          <Dot color={getPlannedColor(colors)} />
+          <Text variant="caption" color="textSecondary">
+            {translate("reports.planned")}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }

@@ -76,7 +76,7 @@ export const contacts = defineMessages({
     },
     by_them: {
       tab: "Für mich",
-      add: "Aufgabe für mich hinzufügen",
+      add: "Aufgabe der Person hinzufügen",
       empty: "Du wartest auf nichts von %{name}.",
     },
     delete: "Kontakt löschen",

@@ -3,6 +3,7 @@ import { defineMessages } from "@/i18n/define-messages";
 export const errors = defineMessages({
   en: {
     connection: "Can't connect. Check your connection and try again.",
+    retryWhenOnline: "Try again when you're back online.",
     unknown: "Something went wrong. Please try again.",
     storage: "Couldn't save on this device. Free up some space and try again.",
     codes: {
@@ -52,6 +53,7 @@ export const errors = defineMessages({
   },
   de: {
     connection: "Keine Verbindung. Prüfe dein Netz und versuche es erneut.",
+    retryWhenOnline: "Versuche es erneut, sobald du wieder online bist.",
     unknown: "Etwas ist schiefgelaufen. Bitte versuche es erneut.",
     storage: "Speichern auf diesem Gerät fehlgeschlagen. Gib Speicher frei und versuche es erneut.",
     codes: {
@@ -109,6 +111,7 @@ export const errors = defineMessages({
   },
   es: {
     connection: "No se puede conectar. Revisa tu conexión e inténtalo de nuevo.",
+    retryWhenOnline: "Inténtalo de nuevo cuando vuelvas a estar en línea.",
     unknown: "Algo salió mal. Inténtalo de nuevo.",
     storage: "No se pudo guardar en este dispositivo. Libera espacio e inténtalo de nuevo.",
     codes: {

@@ -78,7 +78,7 @@ export const tasks = defineMessages({
         other: "%{count} Unteraufgaben sind noch offen.",
       },
       completeAll: "Alle erledigen",
-      keepOpen: "Unteraufgaben offen lassen",
+      keepOpen: "Nur diese Aufgabe",
     },
     toast: {
       completed: { one: "Erledigt", other: "%{count} erledigt" },
@@ -120,7 +120,7 @@ export const tasks = defineMessages({
       title: "¿Completar también las subtareas?",
       message: { one: "Queda 1 subtarea abierta.", other: "Quedan %{count} subtareas abiertas." },
       completeAll: "Completar todo",
-      keepOpen: "Dejar las subtareas abiertas",
+      keepOpen: "Solo esta tarea",
     },
     toast: {
       completed: { one: "Hecha", other: "%{count} hechas" },

@@ -1,11 +1,12 @@
 import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { Dot } from "@/components/ui/Dot";
 import { IconCircle } from "@/components/ui/IconCircle";
+import { RowSeparator } from "@/components/ui/RowSeparator";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useTableSelector } from "@/data/store/hooks";
@@ -19,7 +20,7 @@ import { useOpenTask } from "@/features/tasks/use-open-task";
 import { DueDateLine } from "@/features/team/DueDateLine";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
-import { createThemedStyles, sizes, spacing, typography } from "@/theme";
+import { spacing, typography } from "@/theme";
 
 import { InvitationButtons, TaskButtons } from "./DecisionButtons";
 
@@ -29,7 +30,6 @@ export const MessageListItem = memo(function MessageListItem({
   message,
   today,
 }: MessageListItemProps): ReactElement {
-  const styles = useStyles();
   const translate = useTranslate();
   const { formatTime } = useFormatters();
   const runAction = useRunAction();
@@ -99,12 +99,12 @@ export const MessageListItem = memo(function MessageListItem({
       </Touchable>
       {unansweredTask && <TaskButtons task={unansweredTask} onAnswer={markRead} />}
       {unansweredTeam && <InvitationButtons team={unansweredTeam} onAnswer={markRead} />}
-      <View style={styles.separator} />
+      <RowSeparator />
     </View>
   );
 });
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "flex-start",
@@ -120,9 +120,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     minHeight: typography.body.lineHeight,
   },
-  separator: {
-    height: sizes.hairline,
-    marginLeft: spacing.screen,
-    backgroundColor: colors.separator,
-  },
-}));
+});

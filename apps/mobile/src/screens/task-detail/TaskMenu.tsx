@@ -40,7 +40,7 @@ export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | nul
   const items: MenuItem[] = [
     task.status === "done"
       ? {
-          label: translate("tasks.reopen"),
+          label: translate("schedule.reopen"),
           icon: "refresh-outline",
           onPress: () => reopenTasks([taskId]),
         }
