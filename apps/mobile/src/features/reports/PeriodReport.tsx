@@ -8,6 +8,7 @@ import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LONG_LIST_PROPS } from "@/components/ui/long-list";
+import { useDeferredRows } from "@/components/ui/use-deferred-rows";
 import { useToday } from "@/data/clock";
 import { usePullToRefresh } from "@/data/sync/hooks";
 import { sumMinutesByDay } from "@/domain/diary/period";
@@ -49,6 +50,7 @@ export function PeriodReport({
   const { startDate, dayCount } = period;
   const { logged, plannedMinutesByDay } = useReportTime(period, filter);
   const items = useGroupedTotalItems(logged, grouping, onFilter);
+  const rows = useDeferredRows(items, INITIAL_ROW_COUNT, `${startDate}/${dayCount}`);
   const plannedMinutes = sum(plannedMinutesByDay);
   const loggedMinutesByDay = sumMinutesByDay(logged.intervals, startDate, dayCount, timeZone);
   const days = listDates(startDate, dayCount).map((date, index) => ({
@@ -85,12 +87,11 @@ export function PeriodReport({
   return (
     <FlatList
       {...pullToRefresh}
-      data={items}
+      data={rows}
       // A bar has no state, so another period reuses its views.
       keyExtractor={(_item, index) => String(index)}
       {...LONG_LIST_PROPS}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={2}
       renderItem={({ item }) => <TotalBar item={item} totalMinutes={logged.totalMinutes} />}
       ListHeaderComponent={listHeader}
       ListEmptyComponent={

@@ -40,6 +40,8 @@ type TimelineBlockProps = {
 
 /** Below this width the percent done does not fit after the time range. */
 const MIN_PERCENT_WIDTH = 128;
+/** Below this width the grip would be a speck. The handle works without it. */
+const MIN_GRIP_WIDTH = 30;
 /** A block this long can be under way with its start above the opened timeline. */
 const MIN_STICKY_HEIGHT = MAX_HOURS_ABOVE_CURRENT_TIME * sizes.hour;
 
@@ -102,7 +104,9 @@ export const TimelineBlock = memo(function TimelineBlock({
       ) : (
         label
       )}
-      {isResizable && <ResizeGrip color={textColor} isNarrow={isNarrow} isShort={isShort} />}
+      {isResizable && width >= MIN_GRIP_WIDTH && (
+        <ResizeGrip color={textColor} isNarrow={isNarrow} isShort={isShort} />
+      )}
       {isRejected && <RejectionMark />}
       {isPaneTask && (
         <View style={[StyleSheet.absoluteFill, styles.paneMark, { borderColor: textColor }]} />

@@ -3,8 +3,10 @@ import { type ReactElement, useState } from "react";
 import { FlatList, type LayoutChangeEvent, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
+import { useDeferredRows } from "@/components/ui/use-deferred-rows";
 import { WeekdayLabel } from "@/components/ui/WeekdayLabel";
 import { usePullToRefresh } from "@/data/sync/hooks";
 import { type DaySchedule, listDayItems } from "@/domain/schedule/schedule";
@@ -51,6 +53,7 @@ export function MonthView({
   const weeks = chunk(days, DAYS_PER_WEEK);
   const laneCount = getMonthLaneCount(listHeight, weeks.length);
   const items = days.filter((day) => day.date === selectedDate).flatMap(listDayItems);
+  const rows = useDeferredRows(items, INITIAL_AGENDA_ROW_COUNT, selectedDate);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden view reports a height of 0.
@@ -64,9 +67,9 @@ export function MonthView({
       {...pullToRefresh}
       testID="month-view"
       onLayout={handleLayout}
+      {...LONG_LIST_PROPS}
       initialNumToRender={INITIAL_AGENDA_ROW_COUNT}
-      windowSize={2}
-      data={items}
+      data={rows}
       renderItem={({ item }) => <AgendaItem item={item} date={selectedDate} onOpen={openItem} />}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

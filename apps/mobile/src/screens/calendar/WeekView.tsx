@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { isEqual } from "es-toolkit";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { GUTTER_WIDTH } from "@/components/schedule/timeline-metrics";
@@ -19,7 +20,13 @@ type WeekViewProps = {
   scrollResetKey: number;
 };
 
-export function WeekView({ startDate, days, today, scrollResetKey }: WeekViewProps): ReactElement {
+/** Compared by value, because an edit to any task or event rebuilds `days`. */
+export const WeekView = memo(function WeekView({
+  startDate,
+  days,
+  today,
+  scrollResetKey,
+}: WeekViewProps): ReactElement {
   const styles = useStyles();
   const agenda = useSheetValue<CalendarDate>();
   const agendaDay = days.find((day) => day.date === agenda.value);
@@ -28,9 +35,9 @@ export function WeekView({ startDate, days, today, scrollResetKey }: WeekViewPro
     <>
       <View style={styles.header}>
         <View style={styles.dates}>
-          {days.map(({ date }) => (
+          {days.map(({ date }, dayIndex) => (
             <DayCell
-              key={date}
+              key={dayIndex}
               date={date}
               hasWeekday
               isSelected={date === today}
@@ -50,7 +57,7 @@ export function WeekView({ startDate, days, today, scrollResetKey }: WeekViewPro
       {agendaDay && <DayAgendaSheet {...agenda.sheetProps} day={agendaDay} />}
     </>
   );
-}
+}, isEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: {

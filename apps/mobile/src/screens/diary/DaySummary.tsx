@@ -1,23 +1,20 @@
+import { sum } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 
 import { LoggedTotal } from "@/components/diary/LoggedTotal";
 import { TotalBar } from "@/components/diary/TotalBar";
 import { Button } from "@/components/ui/Button";
-import type { LoggedPeriod } from "@/domain/diary/period";
+import { usePeriodTime } from "@/features/diary/use-period-time";
 import { useTaskTotalItems } from "@/features/diary/use-task-total-items";
 import { useTranslate } from "@/i18n";
+import type { CalendarDate } from "@/lib/time";
 
 /** More bars than this would push the entries off the screen. */
 const PREVIEW_TASK_COUNT = 4;
 
-export function DaySummary({
-  logged,
-  plannedMinutes,
-}: {
-  logged: LoggedPeriod;
-  plannedMinutes: number;
-}): ReactElement {
+export function DaySummary({ date }: { date: CalendarDate }): ReactElement {
   const translate = useTranslate();
+  const { logged, planned } = usePeriodTime(date, 1);
   const items = useTaskTotalItems(logged);
   const [isShowingAll, setIsShowingAll] = useState(false);
   const topLevelItems = items.filter((item) => !item.depth);
@@ -26,7 +23,7 @@ export function DaySummary({
 
   return (
     <>
-      <LoggedTotal loggedMinutes={logged.totalMinutes} plannedMinutes={plannedMinutes} />
+      <LoggedTotal loggedMinutes={logged.totalMinutes} plannedMinutes={sum(planned.minutesByDay)} />
       {visibleItems.map((item) => (
         <TotalBar key={item.key} item={item} totalMinutes={logged.totalMinutes} />
       ))}

@@ -1,39 +1,31 @@
-import { sum } from "es-toolkit";
 import type { ReactElement } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useNowMs } from "@/data/clock";
-import { useTable } from "@/data/store/hooks";
 import { usePullToRefresh } from "@/data/sync/hooks";
-import { getDiaryDay } from "@/domain/diary/day";
-import { listUnloggedItems } from "@/domain/diary/planned-time";
 import { openNewEntry } from "@/features/diary/open-entry";
-import { usePeriodTime } from "@/features/diary/use-period-time";
-import { useLocaleSettings, useTranslate } from "@/i18n";
+import { useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 import { sizes } from "@/theme";
 
 import { DaySummary } from "./DaySummary";
 import { DiaryEntryRow } from "./DiaryEntryRow";
 import { UnloggedItemList } from "./UnloggedItemList";
+import { useDiaryDay } from "./use-diary-day";
 
 /** The summary leaves about this many rows in view. */
 const INITIAL_ROW_COUNT = 6;
 
 export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {
   const translate = useTranslate();
-  const { timeZone } = useLocaleSettings();
   const pullToRefresh = usePullToRefresh();
-  const { entries, overlappingEntryIds } = getDiaryDay(useTable("diaryEntries"), date, timeZone);
-  const { logged, planned } = usePeriodTime(date, 1);
-  const unloggedItems = listUnloggedItems(planned.items, entries, useNowMs());
+  const { entries, overlappingEntryIds, unloggedItems } = useDiaryDay(date);
 
   const header = (
     <>
-      <DaySummary logged={logged} plannedMinutes={sum(planned.minutesByDay)} />
+      <DaySummary date={date} />
       <SectionHeader title={translate("diary.entries")} />
     </>
   );
@@ -44,7 +36,6 @@ export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {
       data={entries}
       {...LONG_LIST_PROPS}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={3}
       renderItem={({ item }) => (
         <DiaryEntryRow entry={item} date={date} isOverlapping={overlappingEntryIds.has(item.id)} />
       )}

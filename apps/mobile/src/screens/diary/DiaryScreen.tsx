@@ -16,6 +16,7 @@ import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
 import { useSelectedDate } from "@/features/schedule/use-selected-date";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { getWeekStart } from "@/lib/time";
+import { useStableValue } from "@/lib/use-stable-value";
 import { createThemedStyles, sizes } from "@/theme";
 
 import { DiaryDayList } from "./DiaryDayList";
@@ -30,6 +31,9 @@ export function DiaryScreen(): ReactElement {
   const entries = useTable("diaryEntries");
   const today = useToday();
   const [date, selectDate] = useSelectedDate(today);
+  const markedDates = useStableValue(
+    getDatesWithEntries(entries, getWeekStart(date, firstDayOfWeek), timeZone),
+  );
   const { openSheet, getSheetProps } = useSheetGroup<"date" | "timer">();
 
   return (
@@ -61,7 +65,7 @@ export function DiaryScreen(): ReactElement {
         <DaySelector
           selectedDate={date}
           today={today}
-          markedDates={getDatesWithEntries(entries, getWeekStart(date, firstDayOfWeek), timeZone)}
+          markedDates={markedDates}
           onSelect={selectDate}
         />
       </View>

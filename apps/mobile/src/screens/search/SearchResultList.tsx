@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { SectionList } from "react-native";
 
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { NoSearchResults } from "@/components/ui/NoSearchResults";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
@@ -55,7 +56,7 @@ export function SearchResultList({ query }: { query: string }): ReactElement {
       renderSectionHeader={({ section }) => (
         <SectionHeader title={section.title} action={section.action} style={styles.header} />
       )}
-      windowSize={5}
+      {...LONG_LIST_PROPS}
       renderItem={({ item, section }) => <section.Result rowId={item.id} query={query} />}
     />
   );
