@@ -1,3 +1,6 @@
+import type { Page } from "@playwright/test";
+
+import { waitForIdle } from "./benchmark/timing";
 import {
   dragBlockBy,
   dragTaskToHour,
@@ -9,7 +12,7 @@ import {
   scrollToHour,
 } from "./pages/schedule";
 import { expect, test } from "./support/fixtures";
-import { getCenter, startTouch } from "./support/touch";
+import { getCenter, type Point, startTouch } from "./support/touch";
 
 test.describe("with a block from 10:00 to 11:00", () => {
   test.beforeEach(async ({ page, user }) => {
@@ -72,4 +75,51 @@ test("a task held at the bottom edge scrolls the timeline", async ({ page, user 
   await touch.moveTo({ x, y: y + height - 2 });
 
   await expect(getHourLabel(page, "23:00")).toBeInViewport();
+});
+
+test("the week keeps its scroll position while the month is shown", async ({ page, user }) => {
+  await user.pushRows("tasks", [{ title: "Report" }]);
+  await page.goto("/calendar");
+  const { y } = await scrollToHour(page, "11:00");
+
+  await page.getByText("Month", { exact: true }).tap();
+  await expect(getTimeline(page)).toBeHidden();
+  await page.getByText("Week", { exact: true }).tap();
+
+  expect(await getCenter(getHourLabel(page, "11:00"))).toMatchObject({ y });
+});
+
+test.describe("with a mouse", () => {
+  test.use({ hasTouch: false, isMobile: false });
+
+  async function dragMouse(page: Page, from: Point, to: Point) {
+    await page.mouse.move(from.x, from.y);
+    await page.mouse.down();
+    await page.mouse.move(to.x, to.y, { steps: 20 });
+    await page.mouse.up();
+  }
+
+  test("a block moves without a long press", async ({ page, user }) => {
+    await user.pushRows("tasks", [{ title: "Report" }]);
+    await page.goto("/");
+    const slot = await scrollToHour(page, "10:00");
+    await dragMouse(page, await getCenter(page.getByText("Report", { exact: true })), slot);
+    const { x, y } = await getCenter(getBlock(page, "Report, 10:00 – 11:00"));
+
+    await dragMouse(page, { x, y }, { x, y: y + HOUR_HEIGHT });
+
+    await expect(getBlock(page, "Report, 11:00 – 12:00")).toBeVisible();
+  });
+
+  test("a swipe to the next week does not press the slot under it", async ({ page, user }) => {
+    await user.pushRows("tasks", [{ title: "Report" }]);
+    await page.goto("/calendar");
+    const { x, y } = await scrollToHour(page, "10:00");
+
+    await dragMouse(page, { x: x + 100, y }, { x: x - 100, y });
+
+    await expect(page.getByTestId("current-time-line")).toHaveCount(0);
+    await waitForIdle(page);
+    await expect(page).toHaveURL("/calendar");
+  });
 });

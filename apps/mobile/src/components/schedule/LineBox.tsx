@@ -18,7 +18,7 @@ export function useCompactFontScale(): number {
 
 /**
  * One line of text, centered in a box of `height`. A grid has hundreds, so the text is its own box
- * and needs no view around it. Without `numberOfLines`, a long word ends at its last whole letter.
+ * and needs no view around it. Without `numberOfLines`, a long word is cut off with no ellipsis.
  */
 export function LineBox({
   variant = "micro",

@@ -5,11 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { useFormatters } from "@/i18n";
 import { type CalendarDate, DAYS_PER_WEEK, getWeekday } from "@/lib/time";
-import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from "@/theme";
+import { MAX_COMPACT_FONT_SCALE, spacing } from "@/theme";
 
 type DateAxisProps = { dates: CalendarDate[]; columnWidth: number };
 
-const MIN_DATE_LABEL_WIDTH = sizes.touchTarget;
+const MIN_DATE_LABEL_WIDTH = 50;
 
 /** Names each day of a week, and of a longer period the first day of as many weeks as fit. */
 export function DateAxis({ dates, columnWidth }: DateAxisProps): ReactElement {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -10,6 +10,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { installDragGuards } from "@/components/drag/pointer-input";
 import { motion } from "@/theme";
 
 type PeriodSwipeProps = {
@@ -30,6 +31,8 @@ const SETTLE_TIMING = { duration: motion.enterMs, easing: Easing.out(Easing.cubi
 /** Follows a horizontal swipe, then slides the new period in from the opposite side. */
 export function PeriodSwipe({ onSwipe, children }: PeriodSwipeProps): ReactElement {
   const offsetX = useSharedValue(0);
+  const isSwiping = useSharedValue(false);
+  useEffect(() => installDragGuards(() => isSwiping.get()), [isSwiping]);
 
   const commitSwipe = (periodCount: number): void => {
     onSwipe(periodCount);
@@ -43,10 +46,12 @@ export function PeriodSwipe({ onSwipe, children }: PeriodSwipeProps): ReactEleme
     .failOffsetY([-MAX_VERTICAL_DISTANCE, MAX_VERTICAL_DISTANCE])
     .onUpdate(({ translationX }) => {
       "worklet";
+      isSwiping.set(true);
       offsetX.set(clamp(translationX / 2, -MAX_OFFSET, MAX_OFFSET));
     })
     .onEnd(({ translationX, velocityX }, isReleased) => {
       "worklet";
+      isSwiping.set(false);
       const distance = translationX + velocityX * PROJECTION_SECONDS;
       if (isReleased && Math.abs(distance) >= COMMIT_DISTANCE) {
         scheduleOnRN(commitSwipe, -Math.sign(distance));
