@@ -158,6 +158,15 @@ test("an action sees the result of one that is still being stored", async () => 
   expect(getVisibleTasks(account).get("a")?.title).toBe("First!");
 });
 
+test("an edit during the pull after a server restore is shown", async () => {
+  const { account } = await setUpAccount();
+  account.store.resetServerRows();
+
+  await account.store.commitAction(renameTask("Edited"));
+
+  expect(getVisibleTasks(account).get("a")?.title).toBe("Edited");
+});
+
 test("a queued edit does not bring back a removed row", async () => {
   const { server, account } = await setUpAccount();
   server.getRejectionReason = () => "not_found";

@@ -19,7 +19,7 @@ import {
 } from "./pending-change";
 import type { QueueStorage } from "./queue-storage";
 import type { CacheSnapshot, RowCache } from "./row-cache";
-import { applyRowUpdates, createTables, EMPTY_ROWS, listUpdatedRows } from "./server-rows";
+import { applyRowUpdates, createTables, EMPTY_ROWS, listChangedRows } from "./server-rows";
 
 export type LocalState = {
   /** The server rows with the queue laid over them. */
@@ -47,9 +47,10 @@ const SEQUENCE_STEPS_PER_MS = 1000;
 export class LocalStore {
   readonly state: StoreApi<LocalState>;
   position: PullPosition;
-  /** The rows as the server last sent them, without any local change. */
+  /** The server's rows up to `position`, without any local change. */
+  private pulledTables: Tables;
+  /** `pulledTables` at the end of the last pull. The queue is laid over these. */
   private serverTables: Tables;
-  private unpublishedRows: RowReference[] = [];
   /** Changes that a pull has confirmed, kept in storage until the cache is saved. */
   private readonly confirmedIds = new Set<string>();
   private isCacheRemoved = false;
@@ -60,6 +61,7 @@ export class LocalStore {
     private readonly options: LocalStoreOptions,
     { tables, position, lastSyncedAtMs }: CacheSnapshot,
   ) {
+    this.pulledTables = tables;
     this.serverTables = tables;
     this.position = position;
     this.state = createStore<LocalState>(() => ({
@@ -168,10 +170,7 @@ export class LocalStore {
 
   /** Takes one page of a pull. Screens see it after `completePull`. */
   applyPage(page: Schemas["PullResponse"]): void {
-    this.serverTables = applyRowUpdates(this.serverTables, page);
-    if (this.hasSynced) {
-      this.unpublishedRows = this.unpublishedRows.concat(listUpdatedRows(page));
-    }
+    this.pulledTables = applyRowUpdates(this.pulledTables, page);
     this.position = { ...this.position, cursor: page.cursor, databaseEpoch: page.databaseEpoch };
   }
 
@@ -181,16 +180,20 @@ export class LocalStore {
     for (const change of confirmedChanges) {
       this.confirmedIds.add(change.id);
     }
+    const previousTables = this.serverTables;
+    this.serverTables = this.pulledTables;
     const tables = this.hasSynced
-      ? this.overlayQueue(queue, this.unpublishedRows.concat(confirmedChanges))
+      ? this.overlayQueue(queue, [
+          ...listChangedRows(this.serverTables, previousTables),
+          ...confirmedChanges,
+        ])
       : this.overlayQueue(queue, queue, this.serverTables);
-    this.unpublishedRows = [];
     this.state.setState({ queue, tables, lastSyncedAtMs: this.getNowMs() });
   }
 
   /** Makes the next pull a first pull, and queues again every change that is still in storage. */
   resetServerRows(): void {
-    this.serverTables = createTables(EMPTY_ROWS);
+    this.pulledTables = createTables(EMPTY_ROWS);
     this.position = { ...this.position, cursor: null, databaseEpoch: null };
     this.confirmedIds.clear();
     this.state.setState({ lastSyncedAtMs: null });
@@ -204,7 +207,7 @@ export class LocalStore {
       }
       const includedIds = [...this.confirmedIds];
       const isSaved = await this.options.rowCache.saveSnapshot({
-        tables: this.serverTables,
+        tables: this.pulledTables,
         position: this.position,
         lastSyncedAtMs: this.state.getState().lastSyncedAtMs,
       });

@@ -43,7 +43,7 @@ export function applyRowUpdates(tables: Tables, { rows, removedRows = [] }: RowU
 }
 
 /** Returns the updates that lead from `previousTables` to `tables`, a later version of them. */
-export function getRowUpdates(tables: Tables, previousTables: Tables): RowUpdates {
+export function getRowUpdates(tables: Tables, previousTables: Tables): Required<RowUpdates> {
   const rows = mapValues(EMPTY_ROWS, (): Row[] => []);
   const removedRows: RowReference[] = [];
   for (const table of TABLE_NAMES) {
@@ -59,13 +59,13 @@ export function getRowUpdates(tables: Tables, previousTables: Tables): RowUpdate
   return { rows: rows as Schemas["PulledRows"], removedRows };
 }
 
-/** Returns the written and the removed rows of the tables that this release knows. */
-export function listUpdatedRows({ rows, removedRows = [] }: RowUpdates): RowReference[] {
-  return TABLE_NAMES.flatMap((table) =>
-    removedRows
-      .filter((row) => row.table === table)
-      .concat(rows[table].map(({ id }) => ({ table, rowId: id }))),
+/** Returns the rows that were written or removed since `previousTables`. */
+export function listChangedRows(tables: Tables, previousTables: Tables): RowReference[] {
+  const { rows, removedRows } = getRowUpdates(tables, previousTables);
+  const writtenRows = TABLE_NAMES.flatMap((table) =>
+    rows[table].map(({ id }) => ({ table, rowId: id })),
   );
+  return removedRows.concat(writtenRows);
 }
 
 export function countRowUpdates({ rows, removedRows = [] }: RowUpdates): number {
