@@ -2,7 +2,7 @@ import dayjs from "dayjs";
 import "dayjs/locale/de";
 import "dayjs/locale/es";
 import utc from "dayjs/plugin/utc";
-import { memoize, round, upperFirst } from "es-toolkit";
+import { memoize, once, round, upperFirst } from "es-toolkit";
 
 import {
   addDays,
@@ -68,7 +68,8 @@ const BYTE_UNITS = ["B", "KB", "MB", "GB"];
 export function createFormatters({ locale, timeZone, timeFormat }: LocaleSettings): Formatters {
   const language = getLanguage(locale);
   const translate = createTranslator(locale);
-  const numberFormat = new Intl.NumberFormat(language);
+  // The first `Intl.NumberFormat` loads locale data, which the first screen does not need.
+  const getNumberFormat = once(() => new Intl.NumberFormat(language));
 
   // Many rows share a date, so each date is formatted once per pattern.
   const getDateFormatter = memoize((patternName: PatternName) => {
@@ -148,7 +149,7 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
     const exponent = Math.floor(Math.log2(Math.max(byteCount, 1)) / 10);
     const unitIndex = Math.min(exponent, BYTE_UNITS.length - 1);
     const amount = round(byteCount / 1024 ** unitIndex, 1);
-    return `${numberFormat.format(amount)}\u00a0${BYTE_UNITS[unitIndex]}`;
+    return `${getNumberFormat().format(amount)}\u00a0${BYTE_UNITS[unitIndex]}`;
   }
 
   return {
@@ -170,7 +171,7 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
       getDateFormatter("shortWeekday")(addDays(REFERENCE_SUNDAY, weekday)),
     formatDuration,
     formatBytes,
-    formatNumber: (value) => numberFormat.format(value),
+    formatNumber: (value) => getNumberFormat().format(value),
   };
 }
 

@@ -24,5 +24,6 @@ export const createTranslator = memoize((locale: string): Translate => {
   // The default replaces one placeholder at a time, so it also expands a `%{name}` in user text.
   i18n.interpolate = (_, message, parameters) =>
     message.replace(/%\{(\w+)\}/g, (placeholder, name) => String(parameters[name] ?? placeholder));
-  return (key, parameters) => i18n.t(key, parameters);
+  const getConstantMessage = memoize((key: MessageKey) => i18n.t(key));
+  return (key, parameters) => (parameters ? i18n.t(key, parameters) : getConstantMessage(key));
 });
