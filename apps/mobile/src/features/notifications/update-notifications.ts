@@ -65,6 +65,15 @@ export function snoozeReminder(account: Account, subject: ReminderSubject): Prom
   return account.preferences.setValue(SNOOZED_REMINDERS_KEY, reminders);
 }
 
+/** Ignores the other preferences, such as drafts. Returns the unsubscribe function. */
+export function subscribeToSnoozes({ preferences }: Account, listener: () => void): () => void {
+  return preferences.state.subscribe((values, previousValues) => {
+    if (values[SNOOZED_REMINDERS_KEY] !== previousValues[SNOOZED_REMINDERS_KEY]) {
+      listener();
+    }
+  });
+}
+
 function getSnoozedReminders({ preferences }: Account): TimedReminder[] {
   const storedValue = preferences.state.getState()[SNOOZED_REMINDERS_KEY];
   return Array.isArray(storedValue) ? storedValue : [];

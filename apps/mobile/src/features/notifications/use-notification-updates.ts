@@ -9,7 +9,12 @@ import { useServices } from "@/services/provider";
 
 import { shareAccountWithBackgroundSync } from "./background-sync";
 import { buildLabels } from "./build-notifications";
-import { startNotifications, stopNotifications, updateNotifications } from "./update-notifications";
+import {
+  startNotifications,
+  stopNotifications,
+  subscribeToSnoozes,
+  updateNotifications,
+} from "./update-notifications";
 import { useNotificationPermission } from "./use-notification-permission";
 
 /** Longer than a transition, so that an update delays neither a tap's frame nor its animation. */
@@ -35,7 +40,7 @@ export function useNotificationUpdates(): void {
     requestUpdate();
 
     const unsubscribeFromRows = account.store.state.subscribe(requestUpdate);
-    const unsubscribeFromSnoozes = account.preferences.state.subscribe(requestUpdate);
+    const unsubscribeFromSnoozes = subscribeToSnoozes(account, requestUpdate);
     // The timer would not fire in a suspended app.
     const appStateSubscription = AppState.addEventListener("change", () => requestUpdate.flush());
     // Unmounting is not a sign-out: Android also unmounts the app when it destroys its activity.
