@@ -1,6 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 
 import { OverlayProvider } from "@/components/ui/OverlayProvider";
 import { Scene, STACK_SCENE_OPTIONS } from "@/components/ui/Scene";
@@ -40,7 +40,8 @@ export function AccountLayout(): ReactElement | null {
 
 function AccountStack(): ReactElement {
   const account = useAccount();
-  const hasSynced = useHasSynced();
+  // A deferred render is split into short tasks, while a store update renders in one.
+  const hasSynced = useDeferredValue(useHasSynced());
   useSyncTriggers(account);
   useSyncNotices();
   useUpdateNotice();

@@ -1,5 +1,5 @@
 import { type Href, router, useGlobalSearchParams, useSegments } from "expo-router";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useDeferredValue, useEffect, useEffectEvent, useRef } from "react";
 
 import { useAuthSession, useAuthStore, useOptionalUser } from "@/data/auth/hooks";
 
@@ -10,7 +10,8 @@ type Destination = { href: Href; userId?: string };
 export function RedirectAfterSignIn(): null {
   const authStore = useAuthStore();
   const isSignedIn = useAuthSession() !== null;
-  const userId = useOptionalUser()?.id;
+  // Deferred like AccountStack, so that it is set in the commit that mounts the account's screens.
+  const userId = useDeferredValue(useOptionalUser()?.id);
   const segments: string[] = useSegments();
   const params = useGlobalSearchParams();
 
@@ -36,7 +37,6 @@ export function RedirectAfterSignIn(): null {
 
   useEffect(() => {
     const destination = destinationRef.current;
-    // The account's screens are mounted only after the first sync.
     if (!userId || !isAccountRoute || !destination) {
       return;
     }
