@@ -20,7 +20,9 @@ export type Translate = (key: MessageKey, parameters?: MessageParameters) => str
 export const createTranslator = memoize((locale: string): Translate => {
   const language = getLanguage(locale);
   const messages = mapValues(messagesByArea, (area) => area[language]);
-  const i18n = new I18n({ [language]: messages }, { locale: language });
+  const i18n = new I18n({}, { locale: language });
+  // The constructor would copy every message before the first frame.
+  i18n.translations = { [language]: messages };
   // The default replaces one placeholder at a time, so it also expands a `%{name}` in user text.
   i18n.interpolate = (_, message, parameters) =>
     message.replace(/%\{(\w+)\}/g, (placeholder, name) => String(parameters[name] ?? placeholder));
