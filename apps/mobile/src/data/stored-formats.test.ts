@@ -42,6 +42,14 @@ describe.each(readdirSync(SAMPLE_DIRECTORY))("%s", (fileName) => {
     expect(Object.keys(cachedRow).sort()).toEqual(Object.keys(currentRow).sort());
   });
 
+  test("needs no pull from the start", async () => {
+    const { store } = await openSample(fileName);
+
+    await store.loadHistory();
+
+    expect(store.position.cursor).toBe("13");
+  });
+
   test("shows the queued changes", async () => {
     const tasks = getVisibleTasks(await openSample(fileName));
 

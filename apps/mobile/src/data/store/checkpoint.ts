@@ -5,12 +5,20 @@ import type { Row, TableName } from "@/domain/rows";
 import { parseJson } from "@/lib/json";
 import type { CacheStorage } from "@/lib/storage/types";
 
-import type { StoredSnapshot } from "./cache-format";
-import { EMPTY_ROWS, TABLE_NAMES } from "./server-rows";
+import { type StoredSnapshot, upgradeSnapshot } from "./cache-format";
+import { splitHistory } from "./history";
+import { EMPTY_ROWS, type RowsByTable, TABLE_NAMES } from "./server-rows";
 
 type RowChunk = { table: TableName; rows: Row[] };
 type SnapshotFields = Omit<StoredSnapshot, "rows">;
-type Manifest = SnapshotFields & { chunkKeys: string[] };
+type Manifest = SnapshotFields & { chunkKeys: string[]; historyChunkKeys: string[] };
+
+export type StoredCheckpoint = {
+  /** Every row but the history. */
+  snapshot: StoredSnapshot;
+  /** Unset if there is no history. It resolves to `undefined` if the history is unreadable. */
+  readHistory?: () => Promise<StoredSnapshot | undefined>;
+};
 
 /** The most rows in one stored value, so that writing or parsing it never holds up a tap. */
 export const MAX_ROWS_PER_CHUNK = 1000;
@@ -33,13 +41,19 @@ export class CheckpointStorage {
   }
 
   /** Returns `undefined` if the checkpoint is missing, incomplete or unreadable. */
-  async readCheckpoint(): Promise<StoredSnapshot | undefined> {
+  async readCheckpoint(): Promise<StoredCheckpoint | undefined> {
     const manifest = await this.readManifest();
     if (!manifest) {
       return this.readVersion1Checkpoint();
     }
-    const { chunkKeys, ...fields } = manifest;
-    return joinChunks(fields, await Promise.all(chunkKeys.map((key) => this.readValue(key))));
+    const { chunkKeys, historyChunkKeys, ...fields } = manifest;
+    const snapshot = await this.readChunks(fields, chunkKeys);
+    if (!snapshot) {
+      return undefined;
+    }
+    return historyChunkKeys.length === 0
+      ? { snapshot }
+      : { snapshot, readHistory: () => this.readChunks(fields, historyChunkKeys) };
   }
 
   /** The earlier checkpoint stays readable until this one is complete. */
@@ -55,7 +69,7 @@ export class CheckpointStorage {
   async hasCheckpoint(cursor: string | null): Promise<boolean> {
     const manifest = await this.readManifest();
     const keys = await listKeys(this.storage, this.keyPrefix);
-    return manifest?.cursor === cursor && isSubset(keys, manifest.chunkKeys);
+    return manifest?.cursor === cursor && isSubset(keys, listChunkKeys(manifest));
   }
 
   async removeCheckpoint(): Promise<void> {
@@ -64,22 +78,38 @@ export class CheckpointStorage {
 
   /** Serializes each chunk only when the storage asks for it. The manifest comes last. */
   private *generateEntries({ rows, ...fields }: StoredSnapshot): Generator<[string, string]> {
-    const chunkKeys: string[] = [];
+    const { currentRows, historyRows } = splitHistory(rows, fields.lastSyncedAtMs ?? 0);
+    const chunkKeys = yield* this.generateChunks(currentRows);
+    const historyChunkKeys = yield* this.generateChunks(historyRows);
+    const manifest: Manifest = { ...fields, chunkKeys, historyChunkKeys };
+    yield [this.manifestKey, JSON.stringify(manifest)];
+  }
+
+  /** Yields the chunks of `rows`, and returns their keys. */
+  private *generateChunks(rows: RowsByTable): Generator<[string, string], string[]> {
+    const keys: string[] = [];
     for (const table of TABLE_NAMES) {
       for (const chunkRows of chunk<Row>(rows[table], MAX_ROWS_PER_CHUNK)) {
         const key = `${this.keyPrefix}:${this.createId()}`;
-        chunkKeys.push(key);
+        keys.push(key);
         yield [key, JSON.stringify({ table, rows: chunkRows } satisfies RowChunk)];
       }
     }
-    yield [this.manifestKey, JSON.stringify({ ...fields, chunkKeys } satisfies Manifest)];
+    return keys;
+  }
+
+  private async readChunks(
+    fields: SnapshotFields,
+    keys: string[],
+  ): Promise<StoredSnapshot | undefined> {
+    return joinChunks(fields, await Promise.all(keys.map((key) => this.readValue(key))));
   }
 
   private async removeUnusedChunks(): Promise<void> {
     // In this order, a checkpoint that another browser tab writes in between keeps its chunks.
     const keys = await listKeys(this.storage, this.keyPrefix);
     const manifest = await this.readManifest();
-    const usedKeys = manifest ? [this.manifestKey, ...manifest.chunkKeys] : [this.keyPrefix];
+    const usedKeys = manifest ? [this.manifestKey, ...listChunkKeys(manifest)] : [this.keyPrefix];
     await this.removeValues(difference(keys, usedKeys));
   }
 
@@ -89,9 +119,10 @@ export class CheckpointStorage {
   }
 
   /** Format version 1 has the fields and all chunks in one value, whose key is `keyPrefix`. */
-  private async readVersion1Checkpoint(): Promise<StoredSnapshot | undefined> {
+  private async readVersion1Checkpoint(): Promise<StoredCheckpoint | undefined> {
     const value = await this.readValue(this.keyPrefix);
-    return Array.isArray(value) ? joinChunks(value[0], value.slice(1)) : undefined;
+    const snapshot = Array.isArray(value) ? joinChunks(value[0], value.slice(1)) : undefined;
+    return snapshot && { snapshot };
   }
 
   private async readValue(key: string): Promise<unknown> {
@@ -103,11 +134,15 @@ export class CheckpointStorage {
   }
 }
 
+function listChunkKeys({ chunkKeys, historyChunkKeys }: Manifest): string[] {
+  return chunkKeys.concat(historyChunkKeys);
+}
+
 function joinChunks(fields: SnapshotFields, chunks: unknown[]): StoredSnapshot | undefined {
   if (!chunks.every(isPlainObject)) {
     return undefined;
   }
   const rows = mapValues(EMPTY_ROWS, (): Row[] => []);
   (chunks as RowChunk[]).forEach((rowChunk) => rows[rowChunk.table].push(...rowChunk.rows));
-  return { ...fields, rows: rows as StoredSnapshot["rows"] };
+  return upgradeSnapshot({ ...fields, rows: rows as RowsByTable });
 }

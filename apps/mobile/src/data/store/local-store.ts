@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { isUndefined, omitBy, partition, sortBy } from "es-toolkit";
+import { isUndefined, omitBy, once, partition, sortBy } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Action, ActionContext, RowChange } from "@/domain/changes";
@@ -18,7 +18,7 @@ import {
   selectChangesToRetry,
 } from "./pending-change";
 import type { QueueStorage } from "./queue-storage";
-import type { CacheSnapshot, RowCache } from "./row-cache";
+import type { LoadedSnapshot, RowCache } from "./row-cache";
 import { applyRowUpdates, createTables, EMPTY_ROWS, listChangedRows } from "./server-rows";
 
 export type LocalState = {
@@ -46,6 +46,8 @@ const SEQUENCE_STEPS_PER_MS = 1000;
 /** One user's data on this device: the cached server rows and the queue of pending changes. */
 export class LocalStore {
   readonly state: StoreApi<LocalState>;
+  /** Adds the history that `open` left in the cache. It must end before a page is applied. */
+  readonly loadHistory: () => Promise<void>;
   position: PullPosition;
   /** The server's rows up to `position`, without any local change. */
   private pulledTables: Tables;
@@ -59,7 +61,7 @@ export class LocalStore {
 
   private constructor(
     private readonly options: LocalStoreOptions,
-    { tables, position, lastSyncedAtMs }: CacheSnapshot,
+    { tables, position, lastSyncedAtMs, loadCompleteTables }: LoadedSnapshot,
   ) {
     this.pulledTables = tables;
     this.serverTables = tables;
@@ -70,6 +72,11 @@ export class LocalStore {
       unreadableChangeCount: 0,
       lastSyncedAtMs,
     }));
+    this.loadHistory = once(async () => {
+      if (loadCompleteTables) {
+        this.replaceCachedTables(await loadCompleteTables().catch(() => undefined));
+      }
+    });
   }
 
   static async open(options: LocalStoreOptions): Promise<LocalStore> {
@@ -205,6 +212,7 @@ export class LocalStore {
       if (this.isCacheRemoved) {
         return false;
       }
+      await this.loadHistory();
       const includedIds = [...this.confirmedIds];
       const isSaved = await this.options.rowCache.saveSnapshot({
         tables: this.pulledTables,
@@ -225,6 +233,17 @@ export class LocalStore {
   removeCache(): Promise<void> {
     this.isCacheRemoved = true;
     return this.saveMutex.runExclusive(() => this.options.rowCache.removeSnapshot());
+  }
+
+  /** Without `tables`, the rows on screen stay until a pull from the start has replaced them. */
+  private replaceCachedTables(tables: Tables | undefined): void {
+    if (!tables) {
+      this.resetServerRows();
+      return;
+    }
+    this.pulledTables = tables;
+    this.serverTables = tables;
+    this.state.setState({ tables: this.overlayQueue(this.queue, this.queue, tables) });
   }
 
   /** Stamps `changes` later than every row they edit, so that they win despite clock skew. */
@@ -264,8 +283,8 @@ export class LocalStore {
   }
 
   private overlayQueue(
-    queue: PendingChange[],
-    staleRows: RowReference[],
+    queue: readonly PendingChange[],
+    staleRows: readonly RowReference[],
     baseTables = this.state.getState().tables,
   ): Tables {
     const { userId } = this.options;

@@ -16,7 +16,7 @@ import {
   type StoredSnapshot,
   upgradeSnapshot,
 } from "./cache-format";
-import { CheckpointStorage, MAX_ROWS_PER_CHUNK } from "./checkpoint";
+import { CheckpointStorage, MAX_ROWS_PER_CHUNK, type StoredCheckpoint } from "./checkpoint";
 import {
   applyRowUpdates,
   countRowUpdates,
@@ -32,6 +32,14 @@ export type CacheSnapshot = {
   tables: Tables;
   position: PullPosition;
   lastSyncedAtMs: number | null;
+};
+
+export type LoadedSnapshot = CacheSnapshot & {
+  /**
+   * Set if `tables` lack the history. It resolves to the complete tables, or to `undefined` if the
+   * history is unreadable.
+   */
+  loadCompleteTables?: () => Promise<Tables | undefined>;
 };
 
 /**
@@ -60,7 +68,7 @@ export class RowCache {
   }
 
   /** Returns `undefined` if the cache is missing or unreadable. A full pull then rebuilds it. */
-  async loadSnapshot(): Promise<CacheSnapshot | undefined> {
+  async loadSnapshot(): Promise<LoadedSnapshot | undefined> {
     try {
       return await this.readSnapshot();
     } catch {
@@ -94,25 +102,43 @@ export class RowCache {
     await this.checkpointStorage.removeCheckpoint();
   }
 
-  private async readSnapshot(): Promise<CacheSnapshot | undefined> {
+  private async readSnapshot(): Promise<LoadedSnapshot | undefined> {
     const { queryClient, persister } = this;
     const [storedCheckpoint] = await Promise.all([
-      this.checkpointStorage.readCheckpoint().then(upgradeSnapshot),
+      this.checkpointStorage.readCheckpoint(),
       persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }),
     ]);
     const storedSnapshot = upgradeSnapshot(queryClient.getQueryData(SNAPSHOT_QUERY_KEY));
     if (storedSnapshot && storedSnapshot.checkpointCursor === undefined) {
       return restoreSnapshot(storedSnapshot);
     }
-    if (!storedCheckpoint) {
-      return undefined;
-    }
-    this.checkpoint = restoreSnapshot(storedCheckpoint);
+    return storedCheckpoint && this.restoreCheckpoint(storedCheckpoint, storedSnapshot);
+  }
+
+  private restoreCheckpoint(
+    { snapshot, readHistory }: StoredCheckpoint,
+    laterSnapshot: StoredSnapshot | undefined,
+  ): LoadedSnapshot {
     // A crash or another browser tab can leave two values that do not belong together. A checkpoint
     // has its own cursor, so the next pull brings whatever it lacks.
-    return storedSnapshot?.checkpointCursor === storedCheckpoint.cursor
-      ? restoreSnapshot(storedSnapshot, this.checkpoint.tables)
-      : this.checkpoint;
+    const addLaterRows = (base: CacheSnapshot): CacheSnapshot =>
+      laterSnapshot?.checkpointCursor === snapshot.cursor
+        ? restoreSnapshot(laterSnapshot, base.tables)
+        : base;
+
+    const checkpoint = restoreSnapshot(snapshot);
+    if (!readHistory) {
+      this.checkpoint = checkpoint;
+      return addLaterRows(checkpoint);
+    }
+    return {
+      ...addLaterRows(checkpoint),
+      loadCompleteTables: async (): Promise<Tables | undefined> => {
+        const history = await readHistory();
+        this.checkpoint = history && restoreSnapshot(history, checkpoint.tables);
+        return this.checkpoint && addLaterRows(this.checkpoint).tables;
+      },
+    };
   }
 
   /** Returns `snapshot` without the rows of the checkpoint, after writing a new one if it is due. */

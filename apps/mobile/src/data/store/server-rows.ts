@@ -5,10 +5,12 @@ import type { Row, Schemas, TableName, Tables } from "@/domain/rows";
 
 import type { RowReference } from "./pending-change";
 
-/** Rows to write and rows to remove, as in a page of a pull. */
-export type RowUpdates = { rows: Schemas["PulledRows"]; removedRows?: RowReference[] };
+export type RowsByTable = Schemas["PulledRows"];
 
-export const EMPTY_ROWS: Schemas["PulledRows"] = {
+/** Rows to write and rows to remove, as in a page of a pull. */
+export type RowUpdates = { rows: RowsByTable; removedRows?: RowReference[] };
+
+export const EMPTY_ROWS: RowsByTable = {
   users: [],
   tasks: [],
   contexts: [],
@@ -26,12 +28,12 @@ export const EMPTY_ROWS: Schemas["PulledRows"] = {
 
 export const TABLE_NAMES = Object.keys(EMPTY_ROWS) as TableName[];
 
-export function createTables(rows: Schemas["PulledRows"]): Tables {
+export function createTables(rows: RowsByTable): Tables {
   return mapValues(EMPTY_ROWS, (_, table) => RowMap.from<Row>(rows[table])) as Tables;
 }
 
-export function listRows(tables: Tables): Schemas["PulledRows"] {
-  return mapValues(tables, (rows) => rows.values()) as Schemas["PulledRows"];
+export function listRows(tables: Tables): RowsByTable {
+  return mapValues(tables, (rows) => rows.values()) as RowsByTable;
 }
 
 /** Ignores the tables of a newer server that this release does not know. */
@@ -56,7 +58,7 @@ export function getRowUpdates(tables: Tables, previousTables: Tables): Required<
       }
     }
   }
-  return { rows: rows as Schemas["PulledRows"], removedRows };
+  return { rows: rows as RowsByTable, removedRows };
 }
 
 /** Returns the rows that were written or removed since `previousTables`. */

@@ -77,6 +77,7 @@ export class SyncEngine {
       this.isCycleRequested = false;
       this.hasGoneOfflineInCycle = false;
       try {
+        await this.store.loadHistory();
         // The changes in memory must reach the server even while storage cannot be read.
         await this.store.reloadQueue().catch(noop);
         await this.pushChanges();
