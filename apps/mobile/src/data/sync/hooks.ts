@@ -14,6 +14,8 @@ type SyncStatus = EngineState &
     /** Changes that wait for the server. Rejected ones are not included. */
     pendingCount: number;
     rejectedCount: number;
+    /** True from a failed cycle until the next one starts. */
+    isAwaitingRetry: boolean;
   };
 
 type SyncControls = {
@@ -25,9 +27,15 @@ type SyncControls = {
 function getSyncStatus({ store, engine }: Account): SyncStatus {
   const { queue, lastSyncedAtMs, unreadableChangeCount } = store.state.getState();
   const rejectedCount = queue.filter(isRejected).length;
-  const pendingCount = queue.length - rejectedCount;
   const engineState = engine.state.getState();
-  return { ...engineState, lastSyncedAtMs, unreadableChangeCount, pendingCount, rejectedCount };
+  return {
+    ...engineState,
+    lastSyncedAtMs,
+    unreadableChangeCount,
+    pendingCount: queue.length - rejectedCount,
+    rejectedCount,
+    isAwaitingRetry: !engineState.isOnline && !engineState.isSyncing,
+  };
 }
 
 /** Re-renders only when `field` changes. */

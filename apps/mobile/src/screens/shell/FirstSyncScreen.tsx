@@ -15,15 +15,14 @@ import { createThemedStyles, sizes, spacing } from "@/theme";
 export function FirstSyncScreen(): ReactElement {
   const translate = useTranslate();
   const styles = useStyles();
-  const isOnline = useSyncStatus("isOnline");
-  const isSyncing = useSyncStatus("isSyncing");
+  const isLoading = !useSyncStatus("isAwaitingRetry");
   const pullProgress = useSyncStatus("pullProgress");
   const { syncNow } = useSyncControls();
   const signOut = useSignOut();
 
   return (
     <SafeAreaView style={styles.screen}>
-      {isOnline || isSyncing ? (
+      {isLoading ? (
         <View style={styles.column}>
           <View style={styles.header}>
             <Text role="heading" variant="title">
