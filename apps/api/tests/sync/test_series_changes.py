@@ -61,6 +61,25 @@ async def test_change_does_not_reach_the_row_that_replaced_the_device_s_own_spli
     assert (await account.pull_row("events", first_id))["title"] == "Old"
 
 
+async def test_change_to_an_unchanged_series_stores_the_sent_exclusions(account):
+    former_start, moved_start = "2027-02-09T09:00:00.000Z", "2027-02-10T09:00:00.000Z"
+    event_id = await account.create("events", excludedOccurrenceStarts=[former_start], **SCHEDULE)
+
+    await account.update(
+        "events",
+        event_id,
+        start="2027-01-13T09:00:00.000Z",
+        end="2027-01-13T10:00:00.000Z",
+        recurrenceRule="FREQ=MONTHLY",
+        movedDays=1,
+        occurrenceExclusions={former_start: False, moved_start: True},
+        base=BASE,
+    )
+
+    event = await account.pull_row("events", event_id)
+    assert event["excludedOccurrenceStarts"] == [moved_start]
+
+
 async def test_new_days_that_begin_after_a_split_leave_the_earlier_row_empty(account):
     event_id = await account.create("events", **SCHEDULE)
     await split_series(account, event_id)
@@ -131,6 +150,16 @@ async def test_monthly_series_with_a_distant_end_can_move(account):
         pytest.param({"splitIds": [str(uuid4())]}, "base", id="split without base"),
         pytest.param({"splitIds": [], "base": BASE}, "splitIds", id="split of no row"),
         pytest.param({"end": "2027-01-12T08:00:00Z", "base": BASE}, "end", id="end before start"),
+        pytest.param(
+            {"excludedOccurrenceStarts": [], "base": BASE},
+            "excludedOccurrenceStarts",
+            id="whole list",
+        ),
+        pytest.param(
+            {"occurrenceExclusions": {SCHEDULE["start"]: True}, "base": BASE},
+            "occurrenceExclusions",
+            id="exclusion without a split",
+        ),
         pytest.param({"recurrenceRule": None, "base": BASE}, "recurrenceRule", id="no rule"),
         pytest.param(
             {"base": BASE | {"recurrenceRule": "FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30"}},

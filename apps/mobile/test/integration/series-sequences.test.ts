@@ -57,6 +57,10 @@ const ALL_EDITS = [
   }),
   () => ({ recurrenceRule: null }),
   () => ({ recurrenceRule: "FREQ=WEEKLY;BYDAY=MO,FR;COUNT=6" }),
+  (occurrence) => ({
+    ...moveBy(2 * MS_PER_DAY)(occurrence),
+    recurrenceRule: "FREQ=MONTHLY;COUNT=4",
+  }),
 ];
 
 const address = setUpServer();

@@ -1,5 +1,6 @@
 """When an event occurs, as three aspects that merge separately: its hours, its days and its end."""
 
+from bisect import bisect_left
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass, field, replace
 from datetime import UTC, date, datetime, time, timedelta, tzinfo
@@ -113,7 +114,8 @@ class Schedule:
         """Returns the date that the occurrence of `source` on `day` has in this schedule."""
         if self.moved_days == source.moved_days:
             return day
-        return self._snap_date(day + timedelta(days=self.moved_days - source.moved_days))
+        moved_date = day + timedelta(days=self.moved_days - source.moved_days)
+        return self._snap_date(moved_date) if source.tolerance else moved_date
 
     def covers_original_date(self, original_date: date) -> bool:
         day = self._snap_date(original_date + timedelta(days=self.moved_days))
@@ -181,8 +183,16 @@ class Schedule:
         """Returns the date within `tolerance` of `day` that the pattern selects, or else `day`."""
         if not self.tolerance or day.year >= self._max_year:
             return day
-        match = self._remove_end().find_next_date(day - self.tolerance)
-        return match if match and match <= day + self.tolerance else day
+        dates, later_dates = self._expansion
+        while not dates or dates[-1] < day - self.tolerance:
+            dates.append(next(later_dates, date.max))
+        match = dates[bisect_left(dates, day - self.tolerance)]
+        return match if match <= day + self.tolerance else day
+
+    @cached_property
+    def _expansion(self) -> tuple[list[date], Iterator[date]]:
+        """The pattern's dates so far and the rest, so that many exclusions share one expansion."""
+        return [], self._remove_end()._iterate_dates()
 
     def _remove_end(self) -> Self:
         return replace(self, count=None, until=None)

@@ -1,7 +1,7 @@
 """Reads what a change with a `base` means: a split, the undo of a split, or an edit."""
 
 import asyncio
-from datetime import date
+from datetime import date, datetime
 
 from daybranch.events import exclusions
 from daybranch.events.models import Event
@@ -21,6 +21,7 @@ _LIST_LIMITS = {exclusions.LIST_FIELD: MAX_EXCLUDED_OCCURRENCES, "split_ids": MA
 
 async def plan_series_change(rows: RowCache, edit: Edit[Event]) -> SeriesMerge:
     """Returns the writes of `edit`, whose `fields` are its payload laid over its base."""
+    _validate_exclusions(edit.payload)
     unseen_rows = await load_unseen_rows(rows, edit.row, edit.payload["base"]["split_ids"])
     split_row = await _find_split_row(rows, edit)
     if split_row in (edit.row, *unseen_rows):
@@ -34,6 +35,14 @@ async def plan_series_change(rows: RowCache, edit: Edit[Event]) -> SeriesMerge:
         if any(len(write.fields.get(name, [])) > limit for write in merge.writes.values()):
             raise InvalidFieldError(name)
     return merge
+
+
+def _validate_exclusions(payload: Fields) -> None:
+    """With a base, exclusions change only as part of a move or a split."""
+    if exclusions.LIST_FIELD in payload:
+        raise InvalidFieldError(exclusions.LIST_FIELD)
+    if exclusions.PATCH_FIELD in payload and payload.keys().isdisjoint({"start", "split_ids"}):
+        raise InvalidFieldError(exclusions.PATCH_FIELD)
 
 
 async def _find_split_row(rows: RowCache, edit: Edit[Event]) -> Event | None:
@@ -53,7 +62,7 @@ def _plan_writes(
     edit: Edit[Event], unseen_rows: list[Event], split_row: Event | None
 ) -> SeriesMerge:
     base = _parse_schedule(edit.payload["base"])
-    sent = _parse_schedule(edit.fields)
+    sent = _parse_schedule(edit.fields | {exclusions.LIST_FIELD: _apply_patch(edit, base)})
     sent_rule = edit.payload.get("recurrence_rule")
     if sent_rule and not has_occurrence(sent_rule, sent.start_date):
         raise ValueError(f"rule {sent_rule!r} ends before {sent.start_date}")
@@ -75,6 +84,18 @@ def _plan_writes(
     else:
         merge.join_following(split_row, _get_date_after_end(base))
     return merge
+
+
+def _apply_patch(edit: Edit[Event], base: Schedule) -> list[datetime]:
+    """Returns the row's excluded starts after the patch of `edit`, which matches them by date."""
+    patch = edit.payload.get(exclusions.PATCH_FIELD, {})
+    restored_dates = {start.astimezone(base.zone).date() for start in patch if not patch[start]}
+    kept_starts = [
+        start
+        for start in edit.row.excluded_occurrence_starts
+        if start.astimezone(base.zone).date() not in restored_dates
+    ]
+    return kept_starts + [start for start in patch if patch[start]]
 
 
 def _parse_schedule(fields: Fields) -> Schedule:

@@ -69,7 +69,11 @@ class SeriesMerge:
         """Merges the sent schedule into the root, and it and `sent_fields` into the other rows."""
         fields = {name: sent_fields[name] for name in INHERITED_FIELDS if name in sent_fields}
         aspects = self._sent.list_changed_aspects(self._base)
-        self._merge_schedule(self._root, self._claim_names(self._root, aspects, prefix=""))
+        winning_aspects = self._claim_names(self._root, aspects, prefix="")
+        if not self._split_rows and read_schedule(self._root) == self._base:
+            self._set_schedule(self._root, self._sent)
+            return
+        self._merge_schedule(self._root, winning_aspects)
 
         overriding_rows = {name: self._find_overriding_rows(name) for name in (*fields, *aspects)}
         for row in self._split_rows:
@@ -152,16 +156,14 @@ class SeriesMerge:
         return winning_names
 
     def _merge_schedule(self, row: Event, names: Collection[str]) -> None:
-        stored = schedule = read_schedule(row)
+        schedule = read_schedule(row)
         if Aspect.HOURS in names:
             schedule = replace(schedule, hours=self._sent.hours)
         if Aspect.DAYS in names:
             schedule = schedule.adopt_days(self._sent)
             if row is self._root:
                 schedule = replace(schedule, start_date=self._sent.start_date)
-        if stored == self._base and schedule.moved_days == self._sent.moved_days:
-            schedule = replace(schedule, count=self._sent.count, until=self._sent.until)
-        elif Aspect.END in names and schedule.pattern:
+        if Aspect.END in names and schedule.pattern:
             schedule = self._merge_end(row, schedule)
         if schedule.is_empty:
             # The new days begin after this row's end, and a start is always an occurrence.
