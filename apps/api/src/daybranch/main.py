@@ -13,7 +13,6 @@ from daybranch.body_limit import BodyLimitMiddleware
 from daybranch.database import create_database_engine, create_session_factory
 from daybranch.error_handlers import ErrorBody, add_error_handlers
 from daybranch.files.storage import FileStorage
-from daybranch.garbage_collector import tune_garbage_collector
 from daybranch.jobs import SCHEDULED_JOBS
 from daybranch.logs import configure_logging, render_redacted_json
 from daybranch.mail.mailer import Mailer
@@ -86,7 +85,6 @@ async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
     )
     # Otherwise each full collection walks the imported modules and blocks the event loop.
     gc.freeze()
-    tune_garbage_collector()
     try:
         async with run_listener(settings.database_url) as app.state.event_hub:
             with run_scheduler(SCHEDULED_JOBS, app.state.job_context):

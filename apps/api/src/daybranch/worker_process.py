@@ -1,15 +1,16 @@
 """Runs CPU-bound work in another process. A thread would hold the GIL and slow every request."""
 
+import gc
 from collections.abc import Callable
 from typing import TypeVar, TypeVarTuple
 
 from anyio import CapacityLimiter, fail_after, to_process
 
-from daybranch.garbage_collector import tune_garbage_collector
-
 # Below the 60 s after which a phone gives up on a silent connection.
 TIMEOUT_SECONDS = 55
 MAX_PROCESS_COUNT = 2
+# With Python's default of 700, garbage collection takes a quarter of an export.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 Arguments = TypeVarTuple("Arguments")
 Result = TypeVar("Result")
@@ -30,5 +31,5 @@ async def run_in_worker_process(
 def _call_function(
     function: Callable[[*Arguments], Result], arguments: tuple[*Arguments]
 ) -> Result:
-    tune_garbage_collector()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return function(*arguments)

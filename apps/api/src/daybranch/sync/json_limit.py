@@ -6,7 +6,8 @@ from daybranch.error_codes import ErrorCode
 from daybranch.errors import ApiError
 
 MAX_JSON_ITEMS = 100_000
-"""A key or value can be two bytes of JSON, and takes about 100 bytes once it is parsed."""
+"""A parsed key or value takes about 100 bytes, however short its JSON is."""
+MIN_ITEM_BYTES = len("0,")
 
 _JSON_ITEM = re.compile(
     rb"""
@@ -28,5 +29,7 @@ class TooManyJsonItemsError(ApiError):
 
 def check_json_item_count(body: bytes) -> None:
     """Raises if `body` has more than `MAX_JSON_ITEMS` keys and values, without parsing it."""
-    if len(body) > MAX_JSON_ITEMS and any(islice(_JSON_ITEM.finditer(body), MAX_JSON_ITEMS, None)):
+    if len(body) < MAX_JSON_ITEMS * MIN_ITEM_BYTES:
+        return
+    if any(islice(_JSON_ITEM.finditer(body), MAX_JSON_ITEMS, None)):
         raise TooManyJsonItemsError

@@ -28,7 +28,7 @@ class ParsedChange:
 def parse_change(unvalidated: UnvalidatedChange, *, now: datetime) -> ParsedChange:
     """Validates everything that does not depend on stored rows, or raises a rejection."""
     try:
-        change = Change.model_validate(unvalidated)
+        change = Change.model_validate((unvalidated.model_extra or {}) | vars(unvalidated))
         rules = RULES_BY_TABLE.get(change.table)
         if rules is None:
             raise ChangeRejectedError(RejectionReason.FORBIDDEN)
