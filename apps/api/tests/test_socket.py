@@ -62,6 +62,16 @@ async def test_batch_sends_an_assignee_one_event_of_each_type(account, teammate,
     assert sorted(event["type"] for event in events) == ["message", "task_changed"]
 
 
+async def test_batch_over_two_tables_of_one_event_type_sends_one_event(account, open_socket):
+    websocket = await open_socket(account)
+
+    await account.apply(build_create("contexts"), build_create("events"))
+    task_id = await account.create("tasks")
+
+    assert (await receive_frame(websocket))["type"] == "row_changed"
+    assert await receive_frame(websocket) == {"type": "task_changed", "id": task_id}
+
+
 async def test_teammate_receives_nothing_about_a_private_task(account, teammate, open_socket):
     websocket = await open_socket(teammate)
 

@@ -4,6 +4,7 @@ from tests.support.changes import (
     END,
     START,
     build_create,
+    build_delete,
     build_instant,
     build_update,
     list_invalid_fields,
@@ -48,6 +49,15 @@ async def test_delete_clears_even_a_newer_reference(account, table, target_table
     await account.delete(target_table, target_id, updatedAt=build_instant(days=-1))
 
     assert (await account.pull_rows(table, cursor))[row_id][field] is None
+
+
+async def test_delete_clears_a_reference_that_the_same_batch_created(account):
+    context_id = await account.create("contexts")
+    change = build_create("tasks", contextId=context_id)
+
+    await account.apply(change, build_delete("contexts", context_id))
+
+    assert (await account.pull_row("tasks", change["rowId"]))["contextId"] is None
 
 
 async def test_deleting_a_contact_clears_the_role_on_its_tasks(account):

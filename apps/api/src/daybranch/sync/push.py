@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.sync.applied_changes import delete_change_ids, record_change_ids
 from daybranch.sync.fields import add_default_fields, select_winning_fields
+from daybranch.sync.insert_buffer import buffer_inserts
 from daybranch.sync.models import SoftDeletableModel, WritableModel
 from daybranch.sync.parsing import ParsedChange, parse_change
 from daybranch.sync.rejections import ChangeRejectedError, InvalidFieldError
@@ -28,10 +29,12 @@ async def apply_changes(
     """Applies `changes` in order and returns those that were rejected."""
     results = [_try_parse_change(change, now) for change in changes]
     async with begin_write(session, user_id, now=now) as write:
-        batch = Batch(write)
+        rows = RowCache(write)
+        batch = Batch(write, rows)
         await batch.load_state([result for result in results if isinstance(result, ParsedChange)])
-        for change, result in zip(changes, results, strict=True):
-            await batch.process_change(change, result)
+        async with buffer_inserts(write, rows.new_rows):
+            for change, result in zip(changes, results, strict=True):
+                await batch.process_change(change, result)
         await batch.finish()
     return batch.rejected_changes
 
@@ -50,10 +53,10 @@ def _build_rejection(change: UnvalidatedChange, error: ChangeRejectedError) -> R
 
 
 class Batch:
-    def __init__(self, write: Write) -> None:
+    def __init__(self, write: Write, rows: RowCache) -> None:
         self.rejected_changes: list[RejectedChange] = []
         self._write = write
-        self._rows = RowCache(write)
+        self._rows = rows
         self._rules = {table: rules(write, self._rows) for table, rules in RULES_BY_TABLE.items()}
         self._unapplied_ids: set[UUID] = set()
         self._blocked_row_ids: set[str] = set()

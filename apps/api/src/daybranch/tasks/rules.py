@@ -77,7 +77,8 @@ class TaskRules(TreeRules[Task]):
             self._open_task_counts[task.owner_id] += _get_open_count_delta(edit)
         await super().apply_edit(edit)
         self._subtasks.add_task(task)
-        self._record_change(task, before, edit.updated_at)
+        if not edit.is_new or edit.get_value("assignee_id") is not None:
+            self._record_change(task, before, edit.updated_at)
         if is_deleting:
             self._delete_descendants(task, edit.updated_at)
 
