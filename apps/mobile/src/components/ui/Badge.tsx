@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import {
   applyOpacity,
+  createCachedStyle,
   radius,
   resolveColor,
   spacing,
@@ -18,9 +19,9 @@ type BadgeProps = { label: string; color?: ThemeColor };
 export function Badge({ label, color = "primary" }: BadgeProps): ReactElement {
   // `warning` has a contrast below 4.5:1 on its own tint.
   const textColor = color === "warning" ? "amber" : color;
-  const backgroundColor = applyOpacity(resolveColor(useTheme().colors, textColor), TINT_OPACITY);
+  const { colors } = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor }]}>
+    <View style={getBadgeStyle(resolveColor(colors, textColor))}>
       <Text variant="caption" weight="semibold" color={textColor} numberOfLines={1}>
         {label}
       </Text>
@@ -28,11 +29,10 @@ export function Badge({ label, color = "primary" }: BadgeProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  badge: {
-    minHeight: spacing.xl,
-    justifyContent: "center",
-    paddingHorizontal: spacing.sm + spacing.xxs,
-    borderRadius: radius.full,
-  },
-});
+const getBadgeStyle = createCachedStyle((color: string) => ({
+  minHeight: spacing.xl,
+  justifyContent: "center",
+  paddingHorizontal: spacing.sm + spacing.xxs,
+  borderRadius: radius.full,
+  backgroundColor: applyOpacity(color, TINT_OPACITY),
+}));

@@ -1,6 +1,8 @@
 import { type NativeStackNavigationOptions, useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
+
+import { HIDDEN_STYLE } from "./hidden-style";
 
 export const STACK_SCENE_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
@@ -8,14 +10,12 @@ export const STACK_SCENE_OPTIONS: NativeStackNavigationOptions = {
   presentation: "transparentModal",
 };
 
-/** Excludes a screen without focus from painting, hit testing and the Tab key. It keeps its layout. */
+/** Hides a screen that does not have the focus. */
 export function Scene({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
-  return <View style={[styles.scene, !isFocused && styles.hidden]}>{children}</View>;
+  return <View style={[styles.scene, !isFocused && HIDDEN_STYLE]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   scene: { flex: 1 },
-  // react-native-web forwards this CSS property; React Native's types omit it.
-  hidden: { contentVisibility: "hidden" } as ViewStyle,
 });

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import {
   applyOpacity,
+  createCachedStyle,
   radius,
   resolveColor,
   type ThemeColor,
@@ -14,14 +15,18 @@ type TintedCircleProps = { color: ThemeColor; size: number; children: ReactNode 
 
 export function TintedCircle({ color, size, children }: TintedCircleProps): ReactElement {
   const { colors } = useTheme();
-  const backgroundColor = applyOpacity(resolveColor(colors, color), TINT_OPACITY);
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+    <View aria-hidden style={getCircleStyle(size, resolveColor(colors, color))}>
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  circle: { alignItems: "center", justifyContent: "center", borderRadius: radius.full },
-});
+const getCircleStyle = createCachedStyle((size: number, color: string) => ({
+  width: size,
+  height: size,
+  alignItems: "center",
+  justifyContent: "center",
+  borderRadius: radius.full,
+  backgroundColor: applyOpacity(color, TINT_OPACITY),
+}));

@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from "react";
-import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
+
+import { HIDDEN_STYLE } from "@/components/ui/hidden-style";
 
 /**
  * Fills its parent with `children`. While there are none, the last ones stay mounted but hidden,
@@ -11,16 +13,8 @@ export function RetainedView({ children }: { children: ReactElement | false }): 
     setLastChildren(children);
   }
   return (
-    <View aria-hidden={!children} style={[StyleSheet.absoluteFill, !children && styles.hidden]}>
+    <View aria-hidden={!children} style={[StyleSheet.absoluteFill, !children && HIDDEN_STYLE]}>
       {lastChildren}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  hidden: Platform.select<ViewStyle>({
-    default: { display: "none" },
-    // A browser discards the layout of an element with `display: none`.
-    web: { contentVisibility: "hidden", zIndex: -1 } as ViewStyle,
-  }),
-});
