@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { range } from "es-toolkit";
 
 import { addTask } from "./pages/quick-add";
 import { getTaskButton } from "./pages/tasks";
@@ -14,6 +15,16 @@ async function openWithServiceWorker(page: Page) {
     .toBe("activated");
 }
 
+/** The `cache` value is written after the checkpoint. */
+function hasSavedCache(page: Page, userId: string) {
+  return page.evaluate(async (key) => {
+    const getResult = <Result>(request: IDBRequest<Result>) =>
+      new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await getResult(indexedDB.open("keyval-store"));
+    return (await getResult(database.transaction("keyval").objectStore("keyval").count(key))) > 0;
+  }, `daybranch:${userId}:cache`);
+}
+
 test("a reload while offline shows synced and unsynced tasks", async ({ page, context, user }) => {
   await user.pushRows("tasks", [{ title: "Report" }]);
   await openWithServiceWorker(page);
@@ -24,6 +35,21 @@ test("a reload while offline shows synced and unsynced tasks", async ({ page, co
 
   await expect(getTaskButton(page, "Report")).toBeVisible();
   await expect(getTaskButton(page, "Buy stamps")).toBeVisible();
+});
+
+test("a large account opens its history while offline", async ({ page, context, user }) => {
+  const oldEntry = { start: "2020-03-02T09:00:00.000Z", end: "2020-03-02T10:00:00.000Z" };
+  const [entryId] = await user.pushRows(
+    "diaryEntries",
+    range(1001).map((index) => ({ ...oldEntry, note: `Entry ${index}` })),
+  );
+  await openWithServiceWorker(page);
+  await expect.poll(() => hasSavedCache(page, user.id)).toBe(true);
+  await context.setOffline(true);
+
+  await page.goto(`/diary-entry/${entryId}`);
+
+  await expect(page.getByRole("textbox", { name: "Note" })).toHaveValue("Entry 0");
 });
 
 test("the service worker leaves the API to the server", async ({ page }) => {
