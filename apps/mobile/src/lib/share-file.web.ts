@@ -17,6 +17,9 @@ export async function shareCopy(uri: string, fileName: string, mimeType: string)
   await shareFile(URL.createObjectURL(await response.blob()), fileName, mimeType);
 }
 
+/** Shown from its object URL, an HTML file could run scripts in the app's origin. */
+export const openCopy = shareCopy;
+
 export async function shareText(text: string, fileName: string, mimeType: string): Promise<void> {
   await shareFile(URL.createObjectURL(new Blob([text], { type: mimeType })), fileName, mimeType);
 }

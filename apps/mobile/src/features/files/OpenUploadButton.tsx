@@ -5,7 +5,7 @@ import { useToast } from "@/components/ui/use-toast";
 import { useAccount } from "@/data/account-context";
 import type { PendingUpload } from "@/data/uploads/pending-upload";
 import { useTranslate } from "@/i18n";
-import { shareCopy } from "@/lib/share-file";
+import { openCopy } from "@/lib/share-file";
 import { sizes } from "@/theme";
 
 export function OpenUploadButton({ upload }: { upload: PendingUpload }): ReactElement | null {
@@ -16,7 +16,7 @@ export function OpenUploadButton({ upload }: { upload: PendingUpload }): ReactEl
   async function openUpload(): Promise<void> {
     const file = await uploadQueue.getContent(upload);
     if (file) {
-      await shareCopy(file.uri, file.name, file.mimeType);
+      await openCopy(file.uri, file.name, file.mimeType);
     } else {
       showToast({ message: translate("uploads.failures.contentMissing") });
     }

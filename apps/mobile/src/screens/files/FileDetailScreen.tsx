@@ -19,7 +19,7 @@ import { useDescribeError } from "@/features/errors/use-describe-error";
 import { UploadList } from "@/features/files/UploadList";
 import { useDownload } from "@/features/files/use-download";
 import { useTranslate } from "@/i18n";
-import { shareCopy } from "@/lib/share-file";
+import { openCopy, shareCopy } from "@/lib/share-file";
 import { spacing } from "@/theme";
 
 import { FileHeader } from "./FileHeader";
@@ -58,11 +58,11 @@ function FileDetail({ file, isOwner }: { file: StoredFile; isOwner: boolean }): 
     showToast({ message: isOffline ? translate("files.version.notStored") : describeError(error) });
   });
 
-  function downloadVersion(version: FileVersion): void {
+  function downloadVersion(version: FileVersion, presentFile = shareCopy): void {
     setRequestedVersionId(version.id);
     startDownload({
       getUri: (controls) => downloads.getVersionUri(version, controls),
-      shareUri: (uri) => shareCopy(uri, file.name, version.mimeType),
+      shareUri: (uri) => presentFile(uri, file.name, version.mimeType),
     });
   }
 
@@ -81,7 +81,12 @@ function FileDetail({ file, isOwner }: { file: StoredFile; isOwner: boolean }): 
       )}
       ListHeaderComponent={
         <>
-          <FileHeader file={file} versions={versions} isOwner={isOwner} onOpen={downloadVersion}>
+          <FileHeader
+            file={file}
+            versions={versions}
+            isOwner={isOwner}
+            onOpen={(version) => downloadVersion(version, openCopy)}
+          >
             {isRunning && !storedVersionIds.includes(requestedVersionId) && (
               <TransferProgressCard
                 title={translate("files.downloading")}
