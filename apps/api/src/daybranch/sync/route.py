@@ -2,9 +2,9 @@
 
 from collections.abc import Callable, Coroutine
 from contextlib import nullcontext
+from tempfile import SpooledTemporaryFile
 from typing import Any
 
-from anyio import SpooledTemporaryFile
 from fastapi import Request, Response
 from fastapi.routing import APIRoute
 from starlette.types import Message
@@ -35,13 +35,14 @@ class SyncRoute(APIRoute):
 
         async def handle_push(request: Request) -> Response:
             # Received before admission, so that a slow sender delays no other request.
-            async with SpooledTemporaryFile(MEGABYTE) as body_file:
+            with SpooledTemporaryFile(MEGABYTE) as body_file:
                 async for chunk in request.stream():
-                    await body_file.write(chunk)
-                is_large = await body_file.tell() > MAX_SMALL_BODY_BYTES
+                    body_file.write(chunk)
+                is_large = body_file.tell() > MAX_SMALL_BODY_BYTES
                 async with _large_body_limit if is_large else nullcontext(), _request_limit:
-                    await body_file.seek(0)
-                    body = await body_file.read()
+                    body_file.seek(0)
+                    # Not in a thread, whose allocator would keep the memory for itself.
+                    body = body_file.read()
                     check_json_item_count(body)
                     return await handle_request(_replace_body(request, body))
 

@@ -1,4 +1,4 @@
-"""These routes open their own connections: as dependencies, those took a quarter of a pull."""
+"""These routes open their own connections, because dependencies cost a quarter of a pull."""
 
 from typing import Annotated
 
