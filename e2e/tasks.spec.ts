@@ -1,3 +1,5 @@
+import { range } from "es-toolkit";
+
 import { dragTaskHandle, getTaskTitle, getTaskTitles, swipeTask } from "./pages/tasks";
 import { expect, test } from "./support/fixtures";
 import { getCenter, startTouch } from "./support/touch";
@@ -81,4 +83,26 @@ test("Undo of a swipe to the left restores the subtasks that the server deleted"
 
   await expect.poll(countDeletedTasks).toBe(0);
   await expect(getTaskTitles(page)).toHaveText(["A", "A1"]);
+});
+
+test("a task held at the bottom edge scrolls the list and drops far below", async ({
+  page,
+  user,
+}) => {
+  await user.purchasePremium();
+  await user.pushRows("tasks", buildTasks(range(60).map((index) => `Task ${index}`)));
+  await page.goto("/tasks");
+  const { x, y } = await getCenter(page.getByRole("button", { name: "Move Task 0" }));
+  const list = await page.getByTestId("task-list").boundingBox();
+
+  const touch = await startTouch(page, { x, y });
+  await touch.moveTo({ x, y: y + 20 });
+  await expect(page.getByText("Top level")).toBeVisible();
+  await touch.moveTo({ x, y: list.y + list.height - 10 }, { stepMs: 10 });
+  await expect(getTaskTitle(page, "Task 59")).toBeInViewport();
+  await expect(page.getByText("Top level")).toBeVisible();
+  await touch.release();
+
+  await expect(page.getByText("Task moved")).toBeVisible();
+  await expect(getTaskTitle(page, "Task 0")).toBeInViewport();
 });

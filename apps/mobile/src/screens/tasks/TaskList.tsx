@@ -29,7 +29,7 @@ const CELL_ANIMATIONS = { opacity: 1, transform: [] };
 export function TaskList(props: TaskListProps): ReactElement {
   const { ref, rows, view, selectedIds, isCalendarOpen, emptyState, onMove, ...handlers } = props;
   const pullToRefresh = usePullToRefresh();
-  const { displayedRows, preview, panGesture, listHandlers } = useTreeDrag(rows, onMove);
+  const { displayedRows, preview, panGesture, dragProps } = useTreeDrag(rows, onMove);
   const remeasureCells = useCellRemeasure(ref, displayedRows);
 
   function renderRow({ item }: { item: TaskListRow }): ReactElement {
@@ -65,7 +65,7 @@ export function TaskList(props: TaskListProps): ReactElement {
     <ReorderableList
       ref={ref}
       {...listProps}
-      {...listHandlers}
+      {...dragProps}
       panGesture={panGesture}
       cellAnimations={CELL_ANIMATIONS}
       animationDuration={motion.exitMs}

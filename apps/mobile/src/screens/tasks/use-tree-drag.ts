@@ -4,6 +4,7 @@ import { useSharedValue } from "react-native-reanimated";
 import type { ReorderableListProps } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import type { TreePosition } from "@/domain/sort-order";
 import { collapseRow, type DropTarget, resolveDropTarget } from "@/domain/tasks/drop-target";
 import type { TaskListRow } from "@/domain/tasks/list-rows";
@@ -15,6 +16,8 @@ import { playHaptic } from "@/lib/haptics";
  */
 const OUTDENT_STEP_WIDTH = 32;
 const INDENT_STEP_WIDTH = 14;
+/** Few enough for tall rows on a small screen. */
+const MIN_ROWS_PER_SCREEN = 4;
 /** Well above the duration of the drop animation. */
 const REORDER_TIMEOUT_MS = 400;
 
@@ -27,9 +30,9 @@ type Drag = {
   depthOffset: number;
 };
 
-type ListHandlers = Pick<
+type DragProps = Pick<
   ReorderableListProps<TaskListRow>,
-  "keyExtractor" | "onDragStart" | "onIndexChange" | "onDragEnd" | "onReorder"
+  "keyExtractor" | "onDragStart" | "onIndexChange" | "onDragEnd" | "onReorder" | "windowSize"
 >;
 
 type TreeDrag = {
@@ -37,7 +40,7 @@ type TreeDrag = {
   /** The dragged task and where it would land. */
   preview: { taskId: string; target: DropTarget } | null;
   panGesture: PanGesture;
-  listHandlers: ListHandlers;
+  dragProps: DragProps;
 };
 
 function getDropTarget({ row, rows, toIndex, depthOffset }: Drag): DropTarget {
@@ -132,7 +135,10 @@ export function useTreeDrag(
       }),
   );
 
-  const listHandlers: ListHandlers = {
+  const draggedRowCount = drag ? Math.abs(drag.toIndex - drag.fromIndex) : 0;
+  const dragProps: DragProps = {
+    // The dragged cell keeps its old index, which must stay in the window while the list scrolls.
+    windowSize: LONG_LIST_PROPS.windowSize + 2 * Math.floor(draggedRowCount / MIN_ROWS_PER_SCREEN),
     keyExtractor: (row) => `${row.taskId}:${remountCount}`,
     onDragStart: ({ index }) => {
       "worklet";
@@ -156,6 +162,6 @@ export function useTreeDrag(
     displayedRows: drag?.rows ?? rows,
     preview: drag && { taskId: drag.row.taskId, target: getDropTarget(drag) },
     panGesture,
-    listHandlers,
+    dragProps,
   };
 }
