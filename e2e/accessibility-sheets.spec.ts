@@ -71,8 +71,7 @@ test("the sheets of Tasks and Calendar are accessible", async ({ page, user }) =
   await user.pushRows("tasks", Array(30).fill({ title: "Task", dueDate: NOON_ZONE.today }));
 
   await openScreen(page, "/calendar", "Calendar");
-  await expectAccessibleDialog(page, () => page.getByText(/^\+\d+$/).tap());
-  await closeSheets(page);
+  await expectAccessibleSheet(page, /^30 all-day or due/);
 
   await openScreen(page, "/tasks", "Tasks");
   await expectAccessibleSheet(page, "Context");

@@ -1,8 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { motion } from "@/theme";
-
-import { advanceTime, type TestUser } from "./render-app";
+import type { TestUser } from "./render-app";
 
 export function getQuickAddInput() {
   return screen.getByLabelText("Task title");
@@ -17,10 +15,4 @@ export async function enterQuickAddText(user: TestUser, text: string) {
 export async function submitQuickAdd(user: TestUser, text: string) {
   await enterQuickAddText(user, text);
   await user.press(screen.getByLabelText(/^Save (task|\d+ tasks)$/));
-}
-
-/** Closes the topmost sheet by a tap on its backdrop, once that has faded in. */
-export async function closeSheet(user: TestUser) {
-  await advanceTime(motion.enterMs);
-  await user.press(screen.getByLabelText("Close"));
 }

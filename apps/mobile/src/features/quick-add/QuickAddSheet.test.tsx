@@ -3,8 +3,9 @@ import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { buildContact, buildTask, buildTasks, type TestData } from "@/test/builders";
-import { closeSheet, enterQuickAddText, getQuickAddInput, submitQuickAdd } from "@/test/quick-add";
+import { enterQuickAddText, getQuickAddInput, submitQuickAdd } from "@/test/quick-add";
 import { renderApp, runDelayedWork } from "@/test/render-app";
+import { closeSheet } from "@/test/sheet";
 
 async function renderQuickAdd(data: TestData = {}) {
   const app = await renderApp({ route: "/tasks", ...data });

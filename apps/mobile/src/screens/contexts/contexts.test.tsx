@@ -2,8 +2,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildContext, buildTask } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
-import { closeSheet } from "@/test/quick-add";
 import { renderApp } from "@/test/render-app";
+import { closeSheet } from "@/test/sheet";
 
 const work = buildContext({ name: "Work", color: "violet", sortOrder: 1000 });
 const home = buildContext({ name: "Home", sortOrder: 2000 });

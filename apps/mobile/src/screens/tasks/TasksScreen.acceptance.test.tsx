@@ -2,9 +2,10 @@ import { screen } from "@testing-library/react-native";
 import { View } from "react-native";
 
 import { buildContext, buildTask, buildTasks } from "@/test/builders";
-import { closeSheet, submitQuickAdd } from "@/test/quick-add";
+import { submitQuickAdd } from "@/test/quick-add";
 import { renderApp } from "@/test/render-app";
 import { selectSegment } from "@/test/segmented-switch";
+import { closeSheet } from "@/test/sheet";
 import { dragTaskHandle, flickTaskHandle, listTaskTitles } from "@/test/task-list";
 import { buildOutline } from "@/test/task-outline";
 import { dragTask } from "@/test/timeline";

@@ -3,8 +3,9 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { TOAST_DURATION_MS } from "@/components/ui/use-toast";
 import { buildContext, buildTask, USER_ID } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
-import { closeSheet, submitQuickAdd } from "@/test/quick-add";
+import { submitQuickAdd } from "@/test/quick-add";
 import { advanceTime, renderApp } from "@/test/render-app";
+import { closeSheet } from "@/test/sheet";
 import { listTaskTitles } from "@/test/task-list";
 import { buildChain, buildOutline } from "@/test/task-outline";
 

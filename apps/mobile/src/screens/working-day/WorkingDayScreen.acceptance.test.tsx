@@ -2,8 +2,9 @@ import { screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 
 import { buildTask, TODAY } from "@/test/builders";
-import { closeSheet, submitQuickAdd } from "@/test/quick-add";
+import { submitQuickAdd } from "@/test/quick-add";
 import { renderApp } from "@/test/render-app";
+import { closeSheet } from "@/test/sheet";
 import {
   dragBlock,
   dragTask,

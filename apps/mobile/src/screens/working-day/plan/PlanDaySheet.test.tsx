@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildTask, TODAY } from "@/test/builders";
-import { advanceTime, renderApp } from "@/test/render-app";
+import { renderApp } from "@/test/render-app";
 
 const invoice = buildTask({ title: "Invoice", dueDate: TODAY, priority: 1 });
 const workshop = buildTask({ title: "Workshop", dueDate: TODAY, estimatedMinutes: 360 });
