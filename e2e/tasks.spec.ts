@@ -92,7 +92,8 @@ test("a task held at the bottom edge scrolls the list and drops far below", asyn
   await user.purchasePremium();
   await user.pushRows("tasks", buildTasks(range(60).map((index) => `Task ${index}`)));
   await page.goto("/tasks");
-  const { x, y } = await getCenter(page.getByRole("button", { name: "Move Task 0" }));
+  // A list never unmounts its first ten rows.
+  const { x, y } = await getCenter(page.getByRole("button", { name: "Move Task 10" }));
   const list = await page.getByTestId("task-list").boundingBox();
 
   const touch = await startTouch(page, { x, y });
@@ -104,5 +105,5 @@ test("a task held at the bottom edge scrolls the list and drops far below", asyn
   await touch.release();
 
   await expect(page.getByText("Task moved")).toBeVisible();
-  await expect(getTaskTitle(page, "Task 0")).toBeInViewport();
+  await expect(getTaskTitle(page, "Task 10")).toBeInViewport();
 });
