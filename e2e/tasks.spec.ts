@@ -107,3 +107,14 @@ test("a task held at the bottom edge scrolls the list and drops far below", asyn
   await expect(page.getByText("Task moved")).toBeVisible();
   await expect(getTaskTitle(page, "Task 10")).toBeInViewport();
 });
+
+test("the checkbox that selects a task is large enough for a thumb", async ({ page, user }) => {
+  await user.pushRows("tasks", buildTasks(["A"]));
+  await page.goto("/tasks");
+
+  await page.getByRole("button", { name: "More actions" }).tap();
+  await page.getByRole("button", { name: /^Select/ }).tap();
+
+  const checkbox = page.getByRole("checkbox", { name: "A", exact: true });
+  expect(await checkbox.boundingBox()).toMatchObject({ width: 44, height: 44 });
+});

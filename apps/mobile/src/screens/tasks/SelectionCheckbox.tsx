@@ -33,7 +33,7 @@ export function SelectionCheckbox({
 const styles = StyleSheet.create({
   touchTarget: {
     width: sizes.touchTarget,
-    flex: 1,
+    height: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",
   },
