@@ -20,11 +20,11 @@ export type StoredSnapshot = PullPosition &
     checkpointCursor?: string | null;
   };
 
-/** Returns `undefined` for a format of a later release. */
+/** Upgrades one format version at a time. Returns `undefined` for a format of a later release. */
 export function upgradeSnapshot(snapshot: StoredSnapshot | undefined): StoredSnapshot | undefined {
   if (snapshot?.formatVersion === 1) {
     const events = snapshot.rows.events.map((event) => ({ ...ADDED_EVENT_FIELDS, ...event }));
-    return { ...snapshot, formatVersion: 2, rows: { ...snapshot.rows, events } };
+    return upgradeSnapshot({ ...snapshot, formatVersion: 2, rows: { ...snapshot.rows, events } });
   }
   return snapshot?.formatVersion === CACHE_FORMAT_VERSION ? snapshot : undefined;
 }

@@ -28,7 +28,7 @@ import {
 
 const SNAPSHOT_QUERY_KEY = ["rows"];
 
-export type CacheSnapshot = {
+type CacheSnapshot = {
   tables: Tables;
   position: PullPosition;
   lastSyncedAtMs: number | null;
