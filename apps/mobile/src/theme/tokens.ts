@@ -64,6 +64,7 @@ export const motion = { enterMs: 260, exitMs: 160 } as const;
 
 export const opacities = {
   hoverShade: 0.04,
+  pressShade: 0.08,
   hovered: 0.92,
   pressed: 0.6,
   disabled: 0.45,

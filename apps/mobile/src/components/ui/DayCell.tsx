@@ -16,7 +16,7 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { WeekdayLabel } from "./WeekdayLabel";
 
-type DayState = {
+export type DayState = {
   isSelected: boolean;
   isToday: boolean;
   /** Marks the target of a drag. */

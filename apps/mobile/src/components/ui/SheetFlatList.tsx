@@ -9,14 +9,14 @@ import { useIsInBottomSheet } from "./use-is-in-bottom-sheet";
 /** The virtualized list of a Sheet with `layout="list"`. */
 export function SheetFlatList<Item>(props: FlatListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
+  const listProps: FlatListProps<Item> = {
+    ...LONG_LIST_PROPS,
+    keyboardShouldPersistTaps: "handled",
+    ...props,
+  };
   return useIsInBottomSheet() ? (
-    <BottomSheetFlatList
-      {...LONG_LIST_PROPS}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: insets.bottom }}
-      {...props}
-    />
+    <BottomSheetFlatList contentContainerStyle={{ paddingBottom: insets.bottom }} {...listProps} />
   ) : (
-    <FlatList {...LONG_LIST_PROPS} keyboardShouldPersistTaps="handled" {...props} />
+    <FlatList {...listProps} />
   );
 }

@@ -50,6 +50,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   opacityHovered: { opacity: opacities.hovered },
   opacityPressed: { opacity: opacities.pressed },
   highlightHovered: { backgroundColor: applyOpacity(colors.textPrimary, opacities.hoverShade) },
-  highlightPressed: { backgroundColor: applyOpacity(colors.textPrimary, 0.08) },
+  highlightPressed: { backgroundColor: applyOpacity(colors.textPrimary, opacities.pressShade) },
   disabled: { opacity: opacities.disabled },
 }));

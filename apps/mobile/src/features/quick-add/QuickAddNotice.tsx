@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -7,7 +7,7 @@ import { MAX_TASK_TITLE_LENGTH } from "@/domain/field-limits";
 import type { DraftError } from "@/domain/quick-add/draft";
 import type { ParsedTask } from "@/domain/quick-add/parse";
 import { type Translate, useTranslate } from "@/i18n";
-import { type ColorName, createThemedStyles, sizes, spacing } from "@/theme";
+import { type ColorName, sizes, spacing } from "@/theme";
 
 type QuickAddNoticeProps = {
   taskCount: number;
@@ -55,7 +55,6 @@ function getNotice(
 
 /** Says why the draft cannot be saved, or confirms a task that the list behind may not show. */
 export function QuickAddNotice(props: QuickAddNoticeProps): ReactElement | null {
-  const styles = useStyles();
   const notice = getNotice(props, useTranslate());
   if (!notice) {
     return null;
@@ -71,7 +70,7 @@ export function QuickAddNotice(props: QuickAddNoticeProps): ReactElement | null 
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   notice: {
     flexDirection: "row",
     alignItems: "center",
@@ -80,4 +79,4 @@ const useStyles = createThemedStyles(() => ({
     paddingVertical: spacing.xs,
   },
   text: { flex: 1 },
-}));
+});

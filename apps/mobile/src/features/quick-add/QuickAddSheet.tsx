@@ -1,9 +1,9 @@
 import { useIsFocused } from "expo-router";
 import { type ReactElement, useRef, useState } from "react";
-import type { TextInput } from "react-native";
+import { StyleSheet, type TextInput } from "react-native";
 
 import { GrowingTextInput } from "@/components/ui/GrowingTextInput";
-import { Sheet } from "@/components/ui/Sheet";
+import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
 import { useSheetValue } from "@/components/ui/use-sheet-value";
 import {
   dismissMatch,
@@ -15,7 +15,7 @@ import type { ParsedTask } from "@/domain/quick-add/parse";
 import type { QuickAddFields } from "@/domain/quick-add/types";
 import { useTranslate } from "@/i18n";
 import { playHaptic } from "@/lib/haptics";
-import { createThemedStyles, fontWeights, spacing, typography } from "@/theme";
+import { fontWeights, spacing, typography } from "@/theme";
 
 import { QuickAddChips } from "./QuickAddChips";
 import { QuickAddNotice } from "./QuickAddNotice";
@@ -28,7 +28,7 @@ type QuickAddDefaults = Pick<
   "dueDate" | "parentId" | "contextId" | "contactId" | "contactRole" | "isSomeday"
 >;
 
-type QuickAddSheetProps = { isOpen: boolean; onClose: () => void; defaults?: QuickAddDefaults };
+type QuickAddSheetProps = SheetVisibilityProps & { defaults?: QuickAddDefaults };
 
 const MAX_INPUT_HEIGHT = spacing.md + 6 * typography.headline.lineHeight;
 
@@ -48,7 +48,6 @@ export function QuickAddSheet({
 }
 
 function QuickAddForm({ defaults }: { defaults: QuickAddDefaults }): ReactElement {
-  const styles = useStyles();
   const translate = useTranslate();
   const { draft, setDraft, tasks, baseFields, error, submitDraft } = useQuickAdd(defaults);
   const picker = useSheetValue<QuickAddPicker>();
@@ -124,11 +123,11 @@ function QuickAddForm({ defaults }: { defaults: QuickAddDefaults }): ReactElemen
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   input: {
     ...typography.headline,
     fontWeight: fontWeights.regular,
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.md,
   },
-}));
+});

@@ -3,7 +3,7 @@ import { memo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { LineBox, useCompactFontScale } from "@/components/schedule/LineBox";
-import { getDayNumberColor } from "@/components/ui/DayCell";
+import { type DayState, getDayNumberColor } from "@/components/ui/DayCell";
 import { Touchable } from "@/components/ui/Touchable";
 import { layOutBars } from "@/domain/schedule/bar-layout";
 import { type DaySchedule, listDayItemsByImportance } from "@/domain/schedule/schedule";
@@ -81,8 +81,6 @@ function DayDots({ day }: { day: DaySchedule }): ReactElement {
     </View>
   );
 }
-
-type DayState = { isSelected: boolean; isToday: boolean; isOutsideMonth: boolean };
 
 type MonthDayCellProps = DayState &
   DateHandlers & { date: CalendarDate; itemCount: number; fontScale: number; children: ReactNode };

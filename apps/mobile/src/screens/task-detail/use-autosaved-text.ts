@@ -39,8 +39,8 @@ export function useAutosavedText(
     if (typedText === null) {
       return;
     }
-    const timer = setTimeout(() => flushLatestText(), AUTOSAVE_DELAY_MS);
-    return (): void => clearTimeout(timer);
+    const timeoutId = setTimeout(() => flushLatestText(), AUTOSAVE_DELAY_MS);
+    return (): void => clearTimeout(timeoutId);
   }, [typedText]);
 
   useEffect(() => {

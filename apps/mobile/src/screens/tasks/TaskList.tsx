@@ -5,11 +5,11 @@ import ReorderableList from "react-native-reorderable-list";
 import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { useCellRemeasure } from "@/components/ui/use-cell-remeasure";
 import { usePullToRefresh } from "@/data/sync/hooks";
-import type { TreePosition } from "@/domain/sort-order";
 import type { TaskListRow, TaskView } from "@/domain/tasks/list-rows";
 import { motion, sizes } from "@/theme";
 
 import { type CellHandlers, TaskListCell } from "./TaskListCell";
+import type { MoveHandler } from "./use-move-tasks";
 import { useTreeDrag } from "./use-tree-drag";
 
 type TaskListProps = CellHandlers & {
@@ -20,7 +20,7 @@ type TaskListProps = CellHandlers & {
   selectedIds: ReadonlySet<string> | null;
   isCalendarOpen: boolean;
   emptyState: ReactElement;
-  onMove: (taskIds: string[], position: TreePosition) => Promise<unknown>;
+  onMove: MoveHandler;
 };
 
 /** Turns off the list's fade and zoom of a dragged cell, which has its own style. */

@@ -5,10 +5,11 @@ import type { ReorderableListProps } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { LONG_LIST_PROPS } from "@/components/ui/long-list";
-import type { TreePosition } from "@/domain/sort-order";
 import { collapseRow, type DropTarget, resolveDropTarget } from "@/domain/tasks/drop-target";
 import type { TaskListRow } from "@/domain/tasks/list-rows";
 import { playHaptic } from "@/lib/haptics";
+
+import type { MoveHandler } from "./use-move-tasks";
 
 /**
  * The horizontal distances that change the target depth by one level. Indenting takes less,
@@ -49,10 +50,7 @@ function getDropTarget({ row, rows, toIndex, depthOffset }: Drag): DropTarget {
 }
 
 /** Adds re-parenting to a reorderable list: the vertical axis picks the slot, the other the depth. */
-export function useTreeDrag(
-  rows: TaskListRow[],
-  onMove: (taskIds: string[], position: TreePosition) => Promise<unknown>,
-): TreeDrag {
+export function useTreeDrag(rows: TaskListRow[], onMove: MoveHandler): TreeDrag {
   const [drag, setDrag] = useState<Drag | null>(null);
   const [remountCount, setRemountCount] = useState(0);
   const reorderListenerRef = useRef<() => void>(null);
