@@ -28,6 +28,8 @@ export type LocalState = {
   unreadableChangeCount: number;
   /** Null until the first pull has ended. */
   lastSyncedAtMs: number | null;
+  /** True while `tables` lack the history that `open` left in the cache. */
+  isLoadingHistory: boolean;
 };
 
 type LocalStoreOptions = {
@@ -71,10 +73,12 @@ export class LocalStore {
       queue: [],
       unreadableChangeCount: 0,
       lastSyncedAtMs,
+      isLoadingHistory: loadCompleteTables !== undefined,
     }));
     this.loadHistory = once(async () => {
       if (loadCompleteTables) {
         this.replaceCachedTables(await loadCompleteTables().catch(() => undefined));
+        this.state.setState({ isLoadingHistory: false });
       }
     });
   }

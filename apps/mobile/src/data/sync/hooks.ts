@@ -10,7 +10,7 @@ import { isRejected, type RejectedChange } from "@/data/store/pending-change";
 import type { EngineState } from "./sync-engine";
 
 type SyncStatus = EngineState &
-  Pick<LocalState, "lastSyncedAtMs" | "unreadableChangeCount"> & {
+  Pick<LocalState, "lastSyncedAtMs" | "unreadableChangeCount" | "isLoadingHistory"> & {
     /** Changes that wait for the server. Rejected ones are not included. */
     pendingCount: number;
     rejectedCount: number;
@@ -25,13 +25,14 @@ type SyncControls = {
 };
 
 function getSyncStatus({ store, engine }: Account): SyncStatus {
-  const { queue, lastSyncedAtMs, unreadableChangeCount } = store.state.getState();
+  const { queue, lastSyncedAtMs, unreadableChangeCount, isLoadingHistory } = store.state.getState();
   const rejectedCount = queue.filter(isRejected).length;
   const engineState = engine.state.getState();
   return {
     ...engineState,
     lastSyncedAtMs,
     unreadableChangeCount,
+    isLoadingHistory,
     pendingCount: queue.length - rejectedCount,
     rejectedCount,
     isAwaitingRetry: !engineState.isOnline && !engineState.isSyncing,

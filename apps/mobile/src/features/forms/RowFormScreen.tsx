@@ -3,7 +3,6 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
-import { MissingRowScreen } from "@/components/forms/MissingRowScreen";
 import { Button } from "@/components/ui/Button";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { IconButton } from "@/components/ui/IconButton";
@@ -12,6 +11,7 @@ import { useTranslate } from "@/i18n";
 import { navigateBack } from "@/lib/navigation";
 import { spacing } from "@/theme";
 
+import { MissingRowScreen } from "./MissingRowScreen";
 import { getRouteDraftKey } from "./use-drafts";
 import { useFormDraft } from "./use-form-draft";
 

@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
-import { MissingRowScreen } from "@/components/forms/MissingRowScreen";
 import { Button } from "@/components/ui/Button";
 import { LONG_LIST_PROPS } from "@/components/ui/long-list";
 import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
@@ -14,6 +13,7 @@ import { CONTACT_ROLES, type ContactRole } from "@/domain/contacts/contact-role"
 import { getContactTasks } from "@/domain/contacts/contact-tasks";
 import { findActiveRow, type Task } from "@/domain/rows";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
+import { MissingRowScreen } from "@/features/forms/MissingRowScreen";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
 import { useRecentlyCompletedIds } from "@/features/tasks/recently-completed";
 import { TaskListItem } from "@/features/tasks/TaskListItem";

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
-import { MissingRowScreen } from "@/components/forms/MissingRowScreen";
 import { useDialog } from "@/components/ui/use-dialog";
 import { useRow } from "@/data/store/hooks";
 import { deleteContact, editContact } from "@/domain/contacts/actions";
 import type { Contact } from "@/domain/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
+import { MissingRowScreen } from "@/features/forms/MissingRowScreen";
 import { useTranslate } from "@/i18n";
 import { navigateBack } from "@/lib/navigation";
 

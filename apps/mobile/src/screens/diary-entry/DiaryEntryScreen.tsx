@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
 
-import { MissingRowScreen } from "@/components/forms/MissingRowScreen";
 import { useRow } from "@/data/store/hooks";
 import { getChangedFields } from "@/domain/changed-fields";
 import { deleteEntry, editEntry } from "@/domain/diary/entry-actions";
 import type { DiaryEntry } from "@/domain/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
+import { MissingRowScreen } from "@/features/forms/MissingRowScreen";
 import { useTranslate } from "@/i18n";
 
 import { type EntryValues, getEntryFields, getEntryValues } from "./entry-values";

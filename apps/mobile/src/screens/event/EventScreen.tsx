@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from "react";
 
-import { MissingRowScreen } from "@/components/forms/MissingRowScreen";
 import { useNowMs } from "@/data/clock";
 import { useCurrentUser, useRow } from "@/data/store/hooks";
 import {
@@ -11,6 +10,7 @@ import {
 } from "@/domain/events/draft";
 import type { CalendarEvent } from "@/domain/rows";
 import { useEventActions } from "@/features/events/use-event-actions";
+import { MissingRowScreen } from "@/features/forms/MissingRowScreen";
 
 import { EventForm } from "./EventForm";
 

@@ -3,7 +3,6 @@ import { FlatList, StyleSheet } from "react-native";
 
 import { ConnectionError } from "@/api/errors";
 import { TransferProgressCard } from "@/components/files/TransferProgressCard";
-import { MissingRowScreen } from "@/components/forms/MissingRowScreen";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { useToast } from "@/components/ui/use-toast";
@@ -18,6 +17,7 @@ import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { useDescribeError } from "@/features/errors/use-describe-error";
 import { UploadList } from "@/features/files/UploadList";
 import { useDownload } from "@/features/files/use-download";
+import { MissingRowScreen } from "@/features/forms/MissingRowScreen";
 import { useTranslate } from "@/i18n";
 import { openCopy, shareCopy } from "@/lib/share-file";
 import { spacing } from "@/theme";
