@@ -46,7 +46,7 @@ export function splitSeries(
 ): { earlierRule: string; laterEvent: CalendarEvent } {
   const timeZone = getEventTimeZone(event);
   const wallClockStartMs = convertToWallClockMs(Date.parse(event.start), timeZone);
-  const wallClockSplitMs = convertToWallClockMs(occurrenceStartMs, timeZone);
+  const splitDate = getDateInZone(occurrenceStartMs, timeZone);
   const laterTimes = getOccurrenceTimes(event, occurrenceStartMs);
 
   let laterRule = rule;
@@ -54,12 +54,12 @@ export function splitSeries(
   if (count) {
     const earlierCount = countOccurrencesBefore(
       { rule, wallClockStartMs, timeZone },
-      wallClockSplitMs,
+      getUtcMidnightMs(splitDate),
     );
     laterRule = replaceRuleEnd(rule, { kind: "count", count: Math.max(1, count - earlierCount) });
   }
 
-  const lastEarlierDate = addDays(getUtcDate(wallClockSplitMs), -1);
+  const lastEarlierDate = addDays(splitDate, -1);
   return {
     earlierRule: replaceRuleEnd(rule, { kind: "date", date: lastEarlierDate }),
     laterEvent: {
