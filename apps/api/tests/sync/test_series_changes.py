@@ -175,3 +175,30 @@ async def test_malformed_series_change_is_invalid(account, fields, expected):
     rejections = await account.push(build_update("events", event_id, **fields))
 
     assert list_invalid_fields(rejections) == [expected]
+
+
+@pytest.mark.parametrize(
+    ("rule", "day", "moved_days"),
+    [
+        ("FREQ=WEEKLY;BYDAY=TH;COUNT=6", 14, 0),
+        ("FREQ=MONTHLY;BYMONTHDAY=19;COUNT=6", 19, 0),
+        ("FREQ=WEEKLY;INTERVAL=3;BYDAY=WE;COUNT=6", 13, 1),
+        ("FREQ=MONTHLY;BYMONTHDAY=13;COUNT=6", 13, 1),
+    ],
+)
+async def test_undoing_a_new_rule_restores_the_start_of_an_unseen_row(
+    account, rule, day, moved_days
+):
+    event_id = await account.create("events", **SCHEDULE)
+    later_id = await split_series(account, event_id)
+    fields = {
+        "start": f"2027-01-{day}T09:00:00.000Z",
+        "end": f"2027-01-{day}T10:00:00.000Z",
+        "recurrenceRule": rule,
+        "movedDays": moved_days,
+    }
+    await account.update("events", event_id, base=BASE, **fields)
+
+    await account.update("events", event_id, base=BASE | fields, **SCHEDULE)
+
+    assert (await account.pull_row("events", later_id))["start"] == "2027-01-26T09:00:00.000Z"

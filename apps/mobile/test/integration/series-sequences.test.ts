@@ -34,6 +34,12 @@ const RULES = [
   "FREQ=MONTHLY;BYMONTHDAY=28;UNTIL=20270915",
   "FREQ=MONTHLY;BYDAY=4TH;COUNT=8",
 ];
+const PATTERNS = [
+  "FREQ=DAILY;INTERVAL=2",
+  "FREQ=WEEKLY;BYDAY=MO,FR",
+  "FREQ=WEEKLY;INTERVAL=2;BYDAY=WE",
+  "FREQ=MONTHLY;BYMONTHDAY=3",
+];
 
 function moveBy(offsetMs: number) {
   return ({ startMs, endMs }) =>
@@ -174,4 +180,30 @@ test("after three devices sync, each occurrence that none deleted exists exactly
       weeks.filter((week) => keptWeeks.every((weeksByTitle) => weeksByTitle[title].includes(week))),
     ),
   );
+});
+
+test("a new rule that is undone leaves the parts that another device split off", async () => {
+  await setUpDevices(2, RULES);
+  const formatOccurrence = ({ startMs, event }) => `${formatInstant(startMs)} ${event.location}`;
+  const splitEdits = [() => null, () => ({ location: "Lyon" })];
+  const ruleEdits = PATTERNS.map((pattern) => ({ event }) => ({
+    recurrenceRule: event.recurrenceRule.replace(/.*(?=;COUNT|;UNTIL)/, pattern),
+  }));
+  await commitRandomSteps(devices[0], { buildEdit: fc.constantFrom(...splitEdits) }, 1);
+  await commitRandomSteps(
+    devices[1],
+    {
+      buildEdit: fc.constantFrom(...ruleEdits),
+      scope: fc.constant("all"),
+      isUndone: fc.constant(true),
+    },
+    2,
+  );
+  const expected = describeSeries(devices[0], formatOccurrence);
+
+  for (const device of devices) {
+    await device.runCycle();
+  }
+
+  expect(describeSeries(devices[1], formatOccurrence)).toEqual(expected);
 });

@@ -14,6 +14,7 @@ SCHEDULE_FIELDS = (
     "time_zone",
     "recurrence_rule",
     "moved_days",
+    "period_start_date",
     "excluded_occurrence_starts",
 )
 
@@ -43,5 +44,7 @@ class Event(OwnedModel):
     """The rows split from this one, or from its parent before this one was."""
     original_date: Mapped[date | None]
     """For a row that took over one occurrence, its date less the series' `moved_days`."""
+    period_start_date: Mapped[date | None]
+    """The date from which the row holds the series. A merged rule can put `start` after it."""
     alias_of_id: Mapped[UUID | None]
     """The row that had already taken over the same occurrences, and receives this one's changes."""

@@ -54,6 +54,7 @@ class Schedule:
     count: int | None = None
     until: date | None = None
     excluded_dates: frozenset[date] = field(default=frozenset(), compare=False)
+    period_start_date: date | None = field(default=None, compare=False)
 
     @classmethod
     def from_fields(cls, fields: Mapping[str, Any]) -> Self:
@@ -72,6 +73,7 @@ class Schedule:
             count=int(count) if count else None,
             until=datetime.fromisoformat(until).date() if until else None,
             excluded_dates=frozenset(start.astimezone(zone).date() for start in excluded_starts),
+            period_start_date=fields.get("period_start_date"),
         )
 
     def to_fields(self) -> Fields:
@@ -89,7 +91,13 @@ class Schedule:
             "recurrence_rule": rule,
             "moved_days": self.moved_days,
             "excluded_occurrence_starts": sorted(map(self._get_start, self.excluded_dates)),
+            "period_start_date": self.period_start_date,
         }
+
+    @property
+    def earliest_date(self) -> date:
+        """The first date that a new rule may select, so that its undo loses no occurrence."""
+        return min(self.start_date, self.period_start_date or date.max)
 
     @property
     def zone(self) -> tzinfo:
@@ -117,9 +125,11 @@ class Schedule:
         moved_date = day + timedelta(days=self.moved_days - source.moved_days)
         return self._snap_date(moved_date) if source.tolerance else moved_date
 
+    def covers_date(self, day: date) -> bool:
+        return self.earliest_date <= day <= (self.until or date.max)
+
     def covers_original_date(self, original_date: date) -> bool:
-        day = self._snap_date(original_date + timedelta(days=self.moved_days))
-        return self.start_date <= day <= (self.until or date.max)
+        return self.covers_date(self._snap_date(original_date + timedelta(days=self.moved_days)))
 
     def find_next_date(self, day: date) -> date | None:
         """Returns the first occurrence from `day` on, excluded or not."""
@@ -141,15 +151,20 @@ class Schedule:
         start_date = source.translate_date(self.start_date, self)
         if self.pattern is None:
             return replace(self, start_date=start_date, moved_days=source.moved_days)
-        until, excluded_dates = self.until, self.excluded_dates
+        earliest_date = source.translate_date(self.earliest_date, self)
+        until = self.until and source.translate_date(self.until, self)
+        excluded_dates = self.excluded_dates
         if source.moved_days != self.moved_days:
-            until = until and source.translate_date(self._get_last_date(), self)
+            if self.tolerance and source.tolerance:
+                earliest_date = start_date
+                until = until and source.translate_date(self._get_last_date(), self)
             excluded_dates = frozenset(
                 source.translate_date(day, self) for day in self._list_excluded_occurrences()
             )
         return replace(
             self,
-            start_date=source._remove_end().find_next_date(start_date) or start_date,
+            start_date=source._remove_end().find_next_date(earliest_date) or start_date,
+            period_start_date=earliest_date,
             pattern=source.pattern,
             moved_days=source.moved_days,
             until=until,
@@ -172,6 +187,7 @@ class Schedule:
         later_schedule = replace(
             self,
             start_date=day,
+            period_start_date=None,
             count=self.count and self.count - earlier_count,
             excluded_dates=frozenset(
                 each_day for each_day in self.excluded_dates if each_day >= day

@@ -11,7 +11,7 @@ from datetime import date, datetime
 
 from daybranch.events.models import Event
 from daybranch.events.schedule import Aspect, Schedule
-from daybranch.events.series_rows import get_original_date, read_schedule
+from daybranch.events.series_rows import read_schedule, select_covered_rows
 from daybranch.sync.fields import record_timestamps, was_written_after
 from daybranch.sync.models import Fields
 
@@ -52,11 +52,7 @@ class SeriesMerge:
         self._base = base
         self._sent = sent
         self._updated_at = updated_at
-        self._split_rows = [
-            row
-            for row in sorted(unseen_rows, key=get_original_date)
-            if base.covers_original_date(get_original_date(row))
-        ]
+        self._split_rows = select_covered_rows(unseen_rows, root, base)
         self._repeating_rows = [root, *(row for row in self._split_rows if not row.original_date)]
 
     def write_rows(self) -> None:

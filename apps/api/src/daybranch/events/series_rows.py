@@ -1,5 +1,6 @@
 """The rows that now hold what a device still sees as one repeating event."""
 
+from dataclasses import replace
 from datetime import date
 from uuid import UUID
 
@@ -12,12 +13,29 @@ def read_schedule(event: Event) -> Schedule:
     return Schedule.from_fields({name: getattr(event, name) for name in SCHEDULE_FIELDS})
 
 
-def get_original_date(event: Event) -> date:
-    """Returns where the first occurrence of `event` lay before the series was ever moved."""
+def _get_original_date(event: Event) -> date:
+    """Returns where the period of `event` began before the series was ever moved."""
     if event.original_date:
         return event.original_date
     schedule = read_schedule(event)
-    return schedule.get_original_date(schedule.start_date)
+    return schedule.get_original_date(schedule.earliest_date)
+
+
+def select_covered_rows(rows: list[Event], root: Event, base: Schedule) -> list[Event]:
+    """Returns in date order the `rows` that hold a part of `root` as `base` describes it."""
+    period = replace(base, period_start_date=_translate_earliest_date(root, base))
+
+    def is_covered(row: Event) -> bool:
+        if row.original_date:
+            return period.covers_original_date(row.original_date)
+        return period.covers_date(_translate_earliest_date(row, base))
+
+    return sorted(filter(is_covered, rows), key=_get_original_date)
+
+
+def _translate_earliest_date(event: Event, target: Schedule) -> date:
+    schedule = read_schedule(event)
+    return target.translate_date(schedule.earliest_date, schedule)
 
 
 async def load_unseen_rows(rows: RowCache, root: Event, seen_ids: list[UUID]) -> list[Event]:
