@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from "node:child_process";
+import { spawn } from "node:child_process";
 import { randomBytes } from "node:crypto";
 import { once } from "node:events";
 import { mkdtempSync, rmSync } from "node:fs";
@@ -12,14 +12,6 @@ import { startMailServer } from "./mail-server";
 import { API_DIRECTORY, requirePythonPath } from "../../scripts/python.cjs";
 
 type Settings = Record<string, string>;
-
-/** Runs the server's Python with `settings` in its environment, and returns its output. */
-export function runPython(args: string[], settings: Settings = {}) {
-  const env = { ...process.env, ...settings };
-  return execFileSync(requirePythonPath(), args, { cwd: API_DIRECTORY, env, stdio: "pipe" })
-    .toString()
-    .trim();
-}
 
 async function createDatabase() {
   const child = spawn(requirePythonPath(), ["-m", "dev.temporary_database"], {
