@@ -41,9 +41,8 @@ export function VersionListItem({
   const title = translate("files.version.title", parameters);
   const uploadTime = formatRelativeDateTime(Date.parse(version.uploadedAt), today);
   const color = isCurrent ? "primary" : "textSecondary";
-  const details = [
-    uploadTime,
-    formatBytes(version.sizeBytes),
+  const subtitleLines = [
+    `${uploadTime} · ${formatBytes(version.sizeBytes)}`,
     isStored && translate("files.version.stored"),
   ];
   const canDelete = isOwner && !isCurrent;
@@ -64,7 +63,7 @@ export function VersionListItem({
           </TintedCircle>
         }
         title={title}
-        subtitle={compact(details).join(" · ")}
+        subtitle={compact(subtitleLines).join("\n")}
         accessory={isCurrent && <Badge label={translate("files.version.current")} />}
         trailing={
           <IconButton
