@@ -181,6 +181,9 @@ export class LocalStore {
 
   /** Takes one page of a pull. Screens see it after `completePull`. */
   applyPage(page: Schemas["PullResponse"]): void {
+    if (this.state.getState().isLoadingHistory) {
+      throw new Error("applyPage was called before loadHistory ended");
+    }
     this.pulledTables = applyRowUpdates(this.pulledTables, page);
     this.position = { ...this.position, cursor: page.cursor, databaseEpoch: page.databaseEpoch };
   }

@@ -3,7 +3,7 @@ import { Stack } from "expo-router";
 import { type ReactElement, useDeferredValue } from "react";
 
 import { OverlayProvider } from "@/components/ui/OverlayProvider";
-import { Scene, STACK_SCENE_OPTIONS } from "@/components/ui/Scene";
+import { STACK_SCENE_OPTIONS } from "@/components/ui/Scene";
 import { ScreenBannerContext } from "@/components/ui/ScreenBanner";
 import { AccountContext, useAccount } from "@/data/account-context";
 import { useAuthState } from "@/data/auth/hooks";
@@ -17,6 +17,7 @@ import { WideLayout } from "@/screens/wide/WideLayout";
 
 import { FirstSyncScreen } from "./FirstSyncScreen";
 import { GlobalShortcuts } from "./GlobalShortcuts";
+import { StackContent } from "./StackContent";
 import { useHasSynced } from "./use-has-synced";
 import { useSyncNotices } from "./use-sync-notices";
 import { useUpdateNotice } from "./use-update-notice";
@@ -55,7 +56,9 @@ function AccountStack(): ReactElement {
         <WideLayout>
           <Stack
             screenOptions={STACK_SCENE_OPTIONS}
-            screenLayout={({ children }) => <Scene>{children}</Scene>}
+            screenLayout={({ children, route }) => (
+              <StackContent routeName={route.name}>{children}</StackContent>
+            )}
           >
             <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
           </Stack>

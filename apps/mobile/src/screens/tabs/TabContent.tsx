@@ -1,20 +1,31 @@
 import { useNavigationState } from "expo-router/react-navigation";
 import type { ReactElement, ReactNode } from "react";
+import { SafeAreaView } from "react-native-safe-area-context";
 
 import { Scene } from "@/components/ui/Scene";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { HistoryGate } from "@/features/sync/HistoryGate";
 import { PauseProvider } from "@/lib/pausable-store";
 
-type TabContentProps = { routeKey: string; children: ReactNode };
+type TabContentProps = { routeName: string; children: ReactNode };
 
 /**
  * Keeps a tab from recomputing on each edit while another one is selected. The selected tab stays
  * current under a stack screen, because a back swipe uncovers it before it has focus.
  */
-export function TabContent({ routeKey, children }: TabContentProps): ReactElement {
-  const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+export function TabContent({ routeName, children }: TabContentProps): ReactElement {
+  const isSelected = useNavigationState(({ routes, index }) => routes[index]?.name === routeName);
+  const isWorkingDay = routeName === "index";
+  const fallback = (
+    <SafeAreaView>
+      <Skeleton />
+    </SafeAreaView>
+  );
   return (
     <PauseProvider isPaused={!isSelected}>
-      <Scene>{children}</Scene>
+      <Scene>
+        {isWorkingDay ? children : <HistoryGate fallback={fallback}>{children}</HistoryGate>}
+      </Scene>
     </PauseProvider>
   );
 }

@@ -13,7 +13,7 @@ export function TabsLayout(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
       screenLayout={({ children, route }) => (
-        <TabContent routeKey={route.key}>{children}</TabContent>
+        <TabContent routeName={route.name}>{children}</TabContent>
       )}
     />
   );

@@ -3,6 +3,8 @@ import { KeyboardAvoidingView, type StyleProp, View, type ViewStyle } from "reac
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/IconButton";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { HistoryGate } from "@/features/sync/HistoryGate";
 import { closeTaskPane, markPaneTask } from "@/features/tasks/task-pane";
 import { useTranslate } from "@/i18n";
 import { useDismissKey } from "@/lib/keyboard/use-dismiss-key";
@@ -30,7 +32,9 @@ export function TaskPane({ taskId, style }: TaskPaneProps): ReactElement {
           <TaskMenu taskId={taskId} onClose={closeTaskPane} />
           <IconButton icon="close" label={translate("web.closeTaskPane")} onPress={closeTaskPane} />
         </View>
-        <TaskDetail taskId={taskId} onClose={closeTaskPane} />
+        <HistoryGate fallback={<Skeleton />}>
+          <TaskDetail taskId={taskId} onClose={closeTaskPane} />
+        </HistoryGate>
       </KeyboardAvoidingView>
     </View>
   );
