@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/components/ui/use-announcement";
 import { MAX_TASK_TITLE_LENGTH } from "@/domain/field-limits";
 import type { DraftError } from "@/domain/quick-add/draft";
 import type { ParsedTask } from "@/domain/quick-add/parse";
@@ -56,15 +57,16 @@ function getNotice(
 /** Says why the draft cannot be saved, or confirms a task that the list behind may not show. */
 export function QuickAddNotice(props: QuickAddNoticeProps): ReactElement | null {
   const notice = getNotice(props, useTranslate());
-  if (!notice) {
-    return null;
-  }
+  return notice && <NoticeLine {...notice} />;
+}
 
+function NoticeLine({ icon, color, text }: Notice): ReactElement {
+  useAnnouncement(text);
   return (
-    <View aria-live="polite" style={styles.notice}>
-      <Icon name={notice.icon} size={sizes.iconSmall} color={notice.color} />
-      <Text variant="label" color={notice.color} numberOfLines={3} style={styles.text}>
-        {notice.text}
+    <View role="status" style={styles.notice}>
+      <Icon name={icon} size={sizes.iconSmall} color={color} />
+      <Text variant="label" color={color} numberOfLines={3} style={styles.text}>
+        {text}
       </Text>
     </View>
   );

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { AccessibilityInfo } from "react-native";
 
 import { buildContact, buildTask, buildTasks, type TestData } from "@/test/builders";
 import { enterQuickAddText, getQuickAddInput, submitQuickAdd } from "@/test/quick-add";
@@ -24,6 +25,16 @@ test("keeps the whole title when the date chip is dismissed", async () => {
   expect(server.listRows("tasks")).toMatchObject([
     { title: "shred receipts older than March 12th", dueDate: null },
   ]);
+});
+
+test("tells a screen reader that the task was added", async () => {
+  const { user } = await renderQuickAdd();
+
+  await submitQuickAdd(user, "Buy stamps");
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringContaining("Buy stamps"),
+  );
 });
 
 test("stays open with the chosen parent for the next task", async () => {
