@@ -15,16 +15,18 @@ export type MetadataItem = {
   color?: ColorName;
 };
 
+type MetadataLineProps = { items: MetadataItem[]; isWrapping?: boolean };
+
 /** A last item with more characters than this is truncated where it would be omitted. */
 const MIN_TRUNCATED_LENGTH = 10;
 const MIN_TRUNCATED_WIDTH = 80;
 
-/** Shows the leading `items` that fit on one line. With enlarged text, it wraps to show them all. */
-export function MetadataLine({ items }: { items: MetadataItem[] }): ReactElement | null {
+/** Shows the leading `items` that fit on one line. With `isWrapping` or enlarged text, it shows all. */
+export function MetadataLine({ items, isWrapping }: MetadataLineProps): ReactElement | null {
   if (items.length === 0) {
     return null;
   }
-  const isSingleLine = PixelRatio.getFontScale() <= 1;
+  const isSingleLine = !isWrapping && PixelRatio.getFontScale() <= 1;
   const lastIndex = items.length - 1;
   return (
     <View style={[styles.line, isSingleLine && styles.singleLine]}>

@@ -10,10 +10,10 @@ import { useFormatters, useTranslate } from "@/i18n";
 
 import { buildMetadataItems, type MetadataOptions } from "./metadata-items";
 
-type TaskMetadataProps = MetadataOptions & { task: Task };
+type TaskMetadataProps = MetadataOptions & { task: Task; isWrapping?: boolean };
 
 /** The line under a task's title. It renders nothing for a task without attributes. */
-export function TaskMetadata({ task, ...options }: TaskMetadataProps): ReactElement {
+export function TaskMetadata({ task, isWrapping, ...options }: TaskMetadataProps): ReactElement {
   const translate = useTranslate();
   const formatters = useFormatters();
   const describeRecurrence = useDescribeRecurrence();
@@ -24,5 +24,7 @@ export function TaskMetadata({ task, ...options }: TaskMetadataProps): ReactElem
   const rule = task.recurrenceRule;
   const recurrenceText = rule && describeRecurrence(rule, { isShort: true });
   const input = { task, relations, recurrenceText, user, today, translate, formatters };
-  return <MetadataLine items={buildMetadataItems({ ...input, ...options })} />;
+  return (
+    <MetadataLine items={buildMetadataItems({ ...input, ...options })} isWrapping={isWrapping} />
+  );
 }

@@ -48,7 +48,7 @@ export const ReviewTaskCard = memo(function ReviewTaskCard({
           <Text variant="row" numberOfLines={3}>
             {task.title}
           </Text>
-          <TaskMetadata task={task} showParent />
+          <TaskMetadata task={task} showParent isWrapping />
           {rejectedChange && <RejectionReason change={rejectedChange} />}
         </Touchable>
         {isTaskOwner(task, userId) && (
