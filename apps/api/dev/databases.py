@@ -23,9 +23,9 @@ def build_alembic_config(database_url: str) -> Config:
     return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
 
 
-async def migrate_database(database_url: str) -> None:
+async def migrate_database(database_url: str, revision: str = "head") -> None:
     # In a thread, because the migrations start an event loop of their own.
-    await asyncio.to_thread(command.upgrade, build_alembic_config(database_url), "head")
+    await asyncio.to_thread(command.upgrade, build_alembic_config(database_url), revision)
 
 
 async def execute_maintenance_statement(statement: str) -> None:
@@ -38,13 +38,13 @@ async def execute_maintenance_statement(statement: str) -> None:
 
 
 @asynccontextmanager
-async def create_temporary_database() -> AsyncIterator[str]:
-    """Yields the address of a new, migrated database on the server of `DATABASE_URL`."""
+async def create_temporary_database(revision: str = "head") -> AsyncIterator[str]:
+    """Yields the address of a new database at `revision` on the server of `DATABASE_URL`."""
     name = f"daybranch_temporary_{uuid4().hex}"
     await execute_maintenance_statement(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING UTF8")
     try:
         database_url = build_sibling_url(name)
-        await migrate_database(database_url)
+        await migrate_database(database_url, revision)
         yield database_url
     finally:
         await execute_maintenance_statement(f"DROP DATABASE {name} WITH (FORCE)")
