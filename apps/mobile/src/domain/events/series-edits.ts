@@ -87,6 +87,15 @@ function findLastDate(event: CalendarEvent, rule: string): CalendarDate | undefi
   return lastMs === undefined ? undefined : getUtcDate(lastMs);
 }
 
+/** Returns whether `edit` changes more of the rule than its end. */
+function hasNewPattern(event: CalendarEvent, { recurrenceRule }: EventEdit): boolean {
+  const getPattern = (rule: string | null): string | null =>
+    rule && replaceRuleEnd(rule, { kind: "never" });
+  return (
+    recurrenceRule !== undefined && getPattern(recurrenceRule) !== getPattern(event.recurrenceRule)
+  );
+}
+
 /**
  * Translates the edit of one occurrence into fields of its whole series: the first start, the
  * rule's days and the excluded occurrences all move as that occurrence did.
@@ -104,8 +113,7 @@ export function getSeriesFields(
   };
   // The user chose the new days, or the new time of a former all-day event, in their own zone.
   const usesUserZone =
-    event.timeZone !== userTimeZone &&
-    (edit.recurrenceRule !== undefined || allDay !== event.allDay);
+    event.timeZone !== userTimeZone && (hasNewPattern(event, edit) || allDay !== event.allDay);
   if (!event.recurrenceRule || !(edit.start || usesUserZone)) {
     return edit;
   }
