@@ -16,6 +16,8 @@ SCHEDULE = {
 }
 BASE = SCHEDULE | {"splitIds": []}
 EARLIER_RULE = "FREQ=WEEKLY;BYDAY=TU;UNTIL=20270125"
+SHORTENED_RULE = "FREQ=WEEKLY;BYDAY=TU;UNTIL=20270113"
+SHORTENED_BASE = BASE | {"recurrenceRule": SHORTENED_RULE}
 
 
 async def split_series(account, event_id):
@@ -202,3 +204,45 @@ async def test_undoing_a_new_rule_restores_the_start_of_an_unseen_row(
     await account.update("events", event_id, base=BASE | fields, **SCHEDULE)
 
     assert (await account.pull_row("events", later_id))["start"] == "2027-01-26T09:00:00.000Z"
+
+
+async def shorten_series(account, event_id):
+    await account.update("events", event_id, recurrenceRule=SHORTENED_RULE, base=BASE)
+
+
+async def undo_shortening(account, event_id):
+    await account.update(
+        "events", event_id, recurrenceRule=SCHEDULE["recurrenceRule"], base=SHORTENED_BASE
+    )
+
+
+async def test_restoring_a_row_past_the_end_of_its_series_leaves_it_deleted(account):
+    event_id = await account.create("events", **SCHEDULE)
+    later_id = await split_series(account, event_id)
+    await shorten_series(account, event_id)
+
+    await account.update("events", later_id, deletedAt=None)
+
+    assert (await account.pull_row("events", later_id))["deletedAt"] is not None
+
+
+async def test_undoing_an_earlier_end_keeps_a_deletion_of_the_whole_series(account):
+    event_id = await account.create("events", **SCHEDULE)
+    later_id = await split_series(account, event_id)
+    await shorten_series(account, event_id)
+    await account.update("events", event_id, deletedAt=SCHEDULE["start"], base=BASE)
+
+    await undo_shortening(account, event_id)
+
+    assert (await account.pull_row("events", later_id))["deletedAt"] is not None
+
+
+async def test_undoing_an_earlier_end_after_another_edit_restores_the_period(account):
+    event_id = await account.create("events", **SCHEDULE)
+    await split_series(account, event_id)
+    await shorten_series(account, event_id)
+    await account.update("events", event_id, title="New", base=SHORTENED_BASE)
+
+    await undo_shortening(account, event_id)
+
+    assert (await account.pull_row("events", event_id))["recurrenceRule"] == EARLIER_RULE

@@ -61,6 +61,15 @@ function listOperations(deviceNumber: 1 | 2): Operation[] {
   return targets.flatMap((target) => valueSets.map((values) => ({ ...target, values })));
 }
 
+const EARLIER_END_OPERATIONS: Operation[] = [
+  { scope: "all", index: 0, values: { lastIndex: 1 } },
+  { scope: "following", index: 1, values: { lastIndex: 2 } },
+];
+const OPERATIONS_AGAINST_EARLIER_END: Operation[] = [
+  ...listOperations(2),
+  { scope: "following", index: 3, values: { lastIndex: 4 } },
+];
+
 /** The day and the hour of a single event are one value, its start. */
 function getWrittenValues({ scope, values }: Operation) {
   const isStartWritten = scope === "this" && ("hour" in values || "dayIndex" in values);
@@ -205,24 +214,43 @@ describe.each(SERIES)("$rule", (series) => {
       );
     });
 
-    test("an undone operation leaves the other device's in place", async () => {
-      // Undo writes the former value, so on the same occurrences and field it is the later edit.
-      const isSameTarget = (first: Operation, second: Operation) =>
-        first.scope === second.scope &&
-        first.index === second.index &&
-        Object.keys(getWrittenValues(first)).some((name) => name in getWrittenValues(second));
-      const pairs = pairOperations(
-        listOperations(1),
-        listOperations(2),
-        (first, second) => !isSameTarget(first, second),
-      );
+    describe.each(["before", "after"])("with an undo %s the first sync", (undoTime) => {
+      async function runPairsAndUndoSecond(pairs: Record<string, Operation[]>) {
+        const undoChanges = await runPairsOffline(series, pairs);
+        if (undoTime === "after") {
+          await syncAndListOccurrences(pairs, firstIndex);
+        }
+        await devices[1].commitAction(() => undoChanges);
+      }
 
-      const undoChanges = await runPairsOffline(series, pairs);
-      await devices[1].commitAction(() => undoChanges);
+      test("an undone earlier end leaves every operation of the other device", async () => {
+        const pairs = pairOperations(OPERATIONS_AGAINST_EARLIER_END, EARLIER_END_OPERATIONS);
 
-      expect(await syncAndListOccurrences(pairs, firstIndex)).toEqual(
-        mapValues(pairs, ([first]) => listExpectedOccurrences(series, [first])),
-      );
+        await runPairsAndUndoSecond(pairs);
+
+        expect(await syncAndListOccurrences(pairs, firstIndex)).toEqual(
+          mapValues(pairs, ([first]) => listExpectedOccurrences(series, [first])),
+        );
+      });
+
+      test("an undone operation leaves the other device's in place", async () => {
+        // Undo writes the former value, so on the same occurrences and field it is the later edit.
+        const isSameTarget = (first: Operation, second: Operation) =>
+          first.scope === second.scope &&
+          first.index === second.index &&
+          Object.keys(getWrittenValues(first)).some((name) => name in getWrittenValues(second));
+        const pairs = pairOperations(
+          listOperations(1),
+          listOperations(2),
+          (first, second) => !isSameTarget(first, second),
+        );
+
+        await runPairsAndUndoSecond(pairs);
+
+        expect(await syncAndListOccurrences(pairs, firstIndex)).toEqual(
+          mapValues(pairs, ([first]) => listExpectedOccurrences(series, [first])),
+        );
+      });
     });
   });
 });

@@ -207,3 +207,51 @@ test("a new rule that is undone leaves the parts that another device split off",
 
   expect(describeSeries(devices[1], formatOccurrence)).toEqual(expected);
 });
+
+test.each([0, 1])(
+  "an undone earlier end leaves another device's steps when device %d syncs first",
+  async (firstIndex) => {
+    await setUpDevices(2, RULES);
+    const formatOccurrence = ({ startMs, event }) => `${formatInstant(startMs)} ${event.location}`;
+    const isUndone = fc.constantFrom(true, false, false);
+    await commitRandomSteps(
+      devices[0],
+      { buildEdit: fc.constantFrom(...BASIC_EDITS), isUndone },
+      1,
+    );
+    const expected = describeSeries(devices[0], formatOccurrence);
+    const buildEdit = ({ event }) => ({
+      recurrenceRule: event.recurrenceRule.replace(/(COUNT|UNTIL)=.*/, "COUNT=2"),
+    });
+    const step = { index: 0, scope: "all", buildEdit };
+    const undoChanges = invertChanges(
+      devices[1].tables,
+      await devices[1].account.store.commitAction((context) =>
+        TITLES.flatMap((title) => buildStepChanges(context, title, step)),
+      ),
+    );
+    await devices[firstIndex].runCycle();
+    await devices[1 - firstIndex].runCycle();
+
+    await devices[1].commitAction(() => undoChanges);
+    await devices[1].runCycle();
+
+    expect(describeSeries(devices[1], formatOccurrence)).toEqual(expected);
+  },
+);
+
+test("one cycle stores a queue whose rules take more CPU time than a push may use", async () => {
+  await setUpDevices(1, ["FREQ=DAILY;BYMONTH=2;BYMONTHDAY=29;BYDAY=MO;UNTIL=20900101"]);
+  const [device] = devices;
+  const titles = TITLES.slice(0, 8);
+  const step = { index: 0, scope: "all", buildEdit: () => ({ location: "Lyon" }) };
+  await device.commitAction((context) =>
+    titles.flatMap((title) => buildStepChanges(context, title, step)),
+  );
+
+  await device.runCycle();
+
+  expect(device.account.store.queue).toEqual([]);
+  const editedEvents = listActiveRows(device.tables.events).filter(({ location }) => location);
+  expect(editedEvents).toHaveLength(titles.length);
+});

@@ -15,6 +15,7 @@ SCHEDULE_FIELDS = (
     "recurrence_rule",
     "moved_days",
     "period_start_date",
+    "period_end_date",
     "excluded_occurrence_starts",
 )
 
@@ -46,5 +47,13 @@ class Event(OwnedModel):
     """For a row that took over one occurrence, its date less the series' `moved_days`."""
     period_start_date: Mapped[date | None]
     """The date from which the row holds the series. A merged rule can put `start` after it."""
+    period_end_date: Mapped[date | None]
+    """The date up to which the row holds the series, while an earlier end cuts its rule short."""
+    is_past_end: Mapped[bool] = mapped_column(default=False, server_default="false")
+    """Whether the series ends before this row begins. Such a row is stored as deleted."""
+    requested_deleted_at: Mapped[datetime | None]
+    """While `is_past_end`, the value that devices have given to `deleted_at`."""
     alias_of_id: Mapped[UUID | None]
     """The row that had already taken over the same occurrences, and receives this one's changes."""
+    alias_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
+    """The rows whose `alias_of_id` is, or once was, this one."""

@@ -7,6 +7,7 @@ from daybranch.contacts.models import Contact
 from daybranch.contexts.models import Context
 from daybranch.events import exclusions
 from daybranch.events.models import SCHEDULE_FIELDS, Event
+from daybranch.events.past_end import keep_deleted_past_end
 from daybranch.events.schemas import MAX_EXCLUDED_OCCURRENCES, EventPayload
 from daybranch.events.series_change import plan_series_change
 from daybranch.events.series_merge import SeriesMerge
@@ -24,11 +25,12 @@ class EventRules(OwnedTableRules[Event]):
     required_fields = ("title", "start", "end")
     references = (("context_id", Context), ("contact_id", Contact), ("task_id", Task))
     update_only_fields = (exclusions.PATCH_FIELD, "base")
-    _series_merge: SeriesMerge | None = None
 
     async def validate_edit(self, edit: Edit[Event]) -> None:
         await self._follow_alias(edit)
-        self._series_merge = await self._plan_merge(edit) if "base" in edit.payload else None
+        if "base" in edit.payload:
+            merge = await self._plan_merge(edit)
+            edit.write_planned_rows = merge.write_rows
         if "split_ids" in edit.fields and not edit.is_new:
             raise InvalidFieldError("base")
         _validate_times(edit)
@@ -36,19 +38,20 @@ class EventRules(OwnedTableRules[Event]):
             raise InvalidFieldError(exclusions.LIST_FIELD)
         start = edit.get_value("start")
         series_start = start.astimezone(UTC).date() if edit.get_value("all_day") else start
-        await validate_recurrence(edit, series_start, default_time_zone=self.user.time_zone)
+        await validate_recurrence(self.write, edit, series_start)
         await self._resolve_references(edit)
 
     async def apply_edit(self, edit: Edit[Event]) -> None:
         excluded_starts = exclusions.merge_excluded_starts(edit)
         exclusions.record_patch_timestamps(edit)
         edit.fields.pop(exclusions.PATCH_FIELD, None)
-        await super().apply_edit(edit)
+        with keep_deleted_past_end(edit.row, edit.updated_at):
+            await super().apply_edit(edit)
         # Not written through `edit.fields`: a patch must leave the whole list's timestamp alone.
         if excluded_starts != edit.row.excluded_occurrence_starts:
             edit.row.excluded_occurrence_starts = excluded_starts
-        if self._series_merge:
-            self._series_merge.write_rows()
+        if edit.write_planned_rows:
+            edit.write_planned_rows()
 
     async def _follow_alias(self, edit: Edit[Event]) -> None:
         if edit.row.alias_of_id is None:
@@ -67,7 +70,7 @@ class EventRules(OwnedTableRules[Event]):
         await self._resolve_references(sent_edit)
         merged_names = {*SCHEDULE_FIELDS, *self.update_only_fields, "split_ids"}
         edit.fields = {name: edit.fields[name] for name in edit.fields.keys() - merged_names}
-        return await plan_series_change(self.rows, sent_edit)
+        return await plan_series_change(self.rows, sent_edit, self.write.expansion_budget)
 
     async def _resolve_references(self, edit: Edit[Event]) -> None:
         await self.resolve_reference(edit, "context_id", Context)

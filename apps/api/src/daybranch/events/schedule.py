@@ -1,6 +1,5 @@
 """When an event occurs, as three aspects that merge separately: its hours, its days and its end."""
 
-from bisect import bisect_left
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass, field, replace
 from datetime import UTC, date, datetime, time, timedelta, tzinfo
@@ -13,16 +12,18 @@ from zoneinfo import ZoneInfo
 from dateutil.rrule import rrulestr
 from pydantic import TypeAdapter
 
+from daybranch.events.date_index import LazyDateIndex
 from daybranch.exports.until import convert_until_to_date
 from daybranch.recurrence import parse_rule
 from daybranch.schemas import Instant
+from daybranch.sync.expansion_budget import check_expansion_deadline
 from daybranch.sync.models import Fields
 
 ONE_DAY = timedelta(days=1)
 SHORTEST_MONTH = timedelta(days=28)
 MONTHLY_TOLERANCE = timedelta(days=13)
 """How far a moved monthly occurrence can lie from its former date plus the days of the move."""
-# A rule is expanded from its start, so these bound the time that one change can take.
+# A rule is expanded from its start, so these bound the time that one expansion can take.
 MAX_DAY_BASED_YEARS = 70
 MAX_MONTH_BASED_YEARS = 500
 _INSTANT_ADAPTER: TypeAdapter[datetime] = TypeAdapter(Instant)
@@ -55,6 +56,7 @@ class Schedule:
     until: date | None = None
     excluded_dates: frozenset[date] = field(default=frozenset(), compare=False)
     period_start_date: date | None = field(default=None, compare=False)
+    period_end_date: date | None = field(default=None, compare=False)
 
     @classmethod
     def from_fields(cls, fields: Mapping[str, Any]) -> Self:
@@ -74,6 +76,7 @@ class Schedule:
             until=datetime.fromisoformat(until).date() if until else None,
             excluded_dates=frozenset(start.astimezone(zone).date() for start in excluded_starts),
             period_start_date=fields.get("period_start_date"),
+            period_end_date=fields.get("period_end_date"),
         )
 
     def to_fields(self) -> Fields:
@@ -92,6 +95,7 @@ class Schedule:
             "moved_days": self.moved_days,
             "excluded_occurrence_starts": sorted(map(self._get_start, self.excluded_dates)),
             "period_start_date": self.period_start_date,
+            "period_end_date": self.period_end_date,
         }
 
     @property
@@ -108,11 +112,15 @@ class Schedule:
         return self.until is not None and self.until < self.start_date
 
     @cached_property
+    def is_monthly(self) -> bool:
+        """Whether the pattern's first dates lie a month or more apart, whatever its FREQ."""
+        matches = islice(self._iterate_matches(), 4)
+        return all(later - earlier >= SHORTEST_MONTH for earlier, later in pairwise(matches))
+
+    @property
     def tolerance(self) -> timedelta:
         """The distance within which two dates stand for the same occurrence after a move."""
-        matches = islice(self._iterate_matches(), 4)
-        is_monthly = all(later - earlier >= SHORTEST_MONTH for earlier, later in pairwise(matches))
-        return MONTHLY_TOLERANCE if is_monthly else timedelta(0)
+        return MONTHLY_TOLERANCE if self.is_monthly else timedelta(0)
 
     def get_original_date(self, day: date) -> date:
         """Returns where `day` lay, within `tolerance`, before the series was ever moved."""
@@ -123,7 +131,11 @@ class Schedule:
         if self.moved_days == source.moved_days:
             return day
         moved_date = day + timedelta(days=self.moved_days - source.moved_days)
-        return self._snap_date(moved_date) if source.tolerance else moved_date
+        return self._snap_date(moved_date) if source.is_monthly else moved_date
+
+    def translate_period_end(self, source: "Schedule") -> date | None:
+        """Returns the date that `period_end_date` of `source` has in this schedule."""
+        return source.period_end_date and source.extend_to_period_end().adopt_days(self).until
 
     def covers_date(self, day: date) -> bool:
         return self.earliest_date <= day <= (self.until or date.max)
@@ -155,7 +167,7 @@ class Schedule:
         until = self.until and source.translate_date(self.until, self)
         excluded_dates = self.excluded_dates
         if source.moved_days != self.moved_days:
-            if self.tolerance and source.tolerance:
+            if self.is_monthly and source.is_monthly:
                 earliest_date = start_date
                 until = until and source.translate_date(self._get_last_date(), self)
             excluded_dates = frozenset(
@@ -165,6 +177,7 @@ class Schedule:
             self,
             start_date=source._remove_end().find_next_date(earliest_date) or start_date,
             period_start_date=earliest_date,
+            period_end_date=source.translate_period_end(self),
             pattern=source.pattern,
             moved_days=source.moved_days,
             until=until,
@@ -175,6 +188,10 @@ class Schedule:
         if source.count is None and source.until is None:
             return self._remove_end()
         return replace(self, count=None, until=self.translate_date(source._get_last_date(), source))
+
+    def extend_to_period_end(self) -> Self:
+        """Returns the schedule as it is without the earlier end that has cut it short, if any."""
+        return self._end_on(self.period_end_date) if self.period_end_date else self
 
     def split_occurrence(self, day: date) -> tuple[Self, "Schedule"]:
         """Returns the series without the occurrence on `day`, and that occurrence alone."""
@@ -193,22 +210,22 @@ class Schedule:
                 each_day for each_day in self.excluded_dates if each_day >= day
             ),
         )
-        return replace(self, count=None, until=day - ONE_DAY), later_schedule
+        return self._end_on(day - ONE_DAY), later_schedule
 
     def _snap_date(self, day: date) -> date:
         """Returns the date within `tolerance` of `day` that the pattern selects, or else `day`."""
-        if not self.tolerance or day.year >= self._max_year:
+        if not self.is_monthly or day.year >= self._max_year:
             return day
-        dates, later_dates = self._expansion
-        while not dates or dates[-1] < day - self.tolerance:
-            dates.append(next(later_dates, date.max))
-        match = dates[bisect_left(dates, day - self.tolerance)]
+        match = self._pattern_dates.find_next_date(day - self.tolerance)
         return match if match <= day + self.tolerance else day
 
     @cached_property
-    def _expansion(self) -> tuple[list[date], Iterator[date]]:
-        """The pattern's dates so far and the rest, so that many exclusions share one expansion."""
-        return [], self._remove_end()._iterate_dates()
+    def _pattern_dates(self) -> LazyDateIndex:
+        """Cached, so that a move of many exclusions expands the pattern once."""
+        return LazyDateIndex(self._remove_end()._iterate_dates())
+
+    def _end_on(self, day: date) -> Self:
+        return replace(self, count=None, until=day, period_end_date=None)
 
     def _remove_end(self) -> Self:
         return replace(self, count=None, until=None)
@@ -221,7 +238,7 @@ class Schedule:
 
     def _get_last_date(self) -> date:
         """Months differ in length, so a monthly series' end moves with its last occurrence."""
-        if self.until and (not self.tolerance or self.until.year >= self._max_year):
+        if self.until and (not self.is_monthly or self.until.year >= self._max_year):
             return self.until
         return max(self._iterate_dates())
 
@@ -249,9 +266,11 @@ class Schedule:
 
     def _iterate_matches(self) -> Iterator[date]:
         if self.pattern is None:
-            return iter(())
-        matches = rrulestr(self.pattern, dtstart=datetime.combine(self.start_date, time.min))
-        return (match.date() for match in matches if match.date() > self.start_date)
+            return
+        for match in rrulestr(self.pattern, dtstart=datetime.combine(self.start_date, time.min)):
+            check_expansion_deadline()
+            if match.date() > self.start_date:
+                yield match.date()
 
     @cached_property
     def _max_year(self) -> int:

@@ -1,15 +1,15 @@
 """Reads what a change with a `base` means: a split, the undo of a split, or an edit."""
 
-import asyncio
 from datetime import date, datetime
 
 from daybranch.events import exclusions
 from daybranch.events.models import Event
-from daybranch.events.schedule import ONE_DAY, Schedule
+from daybranch.events.schedule import ONE_DAY, Aspect, Schedule
 from daybranch.events.schemas import MAX_EXCLUDED_OCCURRENCES, MAX_SPLIT_ROWS
 from daybranch.events.series_merge import SeriesMerge
-from daybranch.events.series_rows import load_unseen_rows
+from daybranch.events.series_rows import load_aliases, load_unseen_rows, select_covered_rows
 from daybranch.recurrence import has_matching_date, has_occurrence
+from daybranch.sync.expansion_budget import ExpansionBudget
 from daybranch.sync.models import Fields
 from daybranch.sync.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.sync.row_cache import RowCache
@@ -19,17 +19,21 @@ from daybranch.sync.schemas import RejectionReason
 _LIST_LIMITS = {exclusions.LIST_FIELD: MAX_EXCLUDED_OCCURRENCES, "split_ids": MAX_SPLIT_ROWS}
 
 
-async def plan_series_change(rows: RowCache, edit: Edit[Event]) -> SeriesMerge:
+async def plan_series_change(
+    rows: RowCache, edit: Edit[Event], budget: ExpansionBudget
+) -> SeriesMerge:
     """Returns the writes of `edit`, whose `fields` are its payload laid over its base."""
     _validate_exclusions(edit.payload)
     unseen_rows = await load_unseen_rows(rows, edit.row, edit.payload["base"]["split_ids"])
     split_row = await _find_split_row(rows, edit)
     if split_row in (edit.row, *unseen_rows):
         raise InvalidFieldError("split_ids")
+    aliases = await load_aliases(rows, split_row) if split_row else []
     try:
-        # In a thread, because expanding a rule takes milliseconds for each year of its series.
-        merge = await asyncio.to_thread(_plan_writes, edit, unseen_rows, split_row)
-    except (ValueError, IndexError, OverflowError) as error:
+        merge = await budget.run_in_thread(
+            lambda: _plan_writes(edit, unseen_rows, split_row, aliases)
+        )
+    except (ValueError, IndexError, OverflowError, TimeoutError) as error:
         raise InvalidFieldError("recurrence_rule") from error
     for name, limit in _LIST_LIMITS.items():
         if any(len(write.fields.get(name, [])) > limit for write in merge.writes.values()):
@@ -59,7 +63,7 @@ async def _find_split_row(rows: RowCache, edit: Edit[Event]) -> Event | None:
 
 
 def _plan_writes(
-    edit: Edit[Event], unseen_rows: list[Event], split_row: Event | None
+    edit: Edit[Event], unseen_rows: list[Event], split_row: Event | None, aliases: list[Event]
 ) -> SeriesMerge:
     base = _parse_schedule(edit.payload["base"])
     sent = _parse_schedule(edit.fields | {exclusions.LIST_FIELD: _apply_patch(edit, base)})
@@ -67,13 +71,17 @@ def _plan_writes(
     if sent_rule and not has_occurrence(sent_rule, sent.start_date):
         raise ValueError(f"rule {sent_rule!r} ends before {sent.start_date}")
 
-    merge = SeriesMerge(edit.row, unseen_rows, base=base, sent=sent, updated_at=edit.updated_at)
+    period = _get_edited_period(base, sent) if unseen_rows and split_row is None else base
+    covered_rows = select_covered_rows(unseen_rows, edit.row, period)
+    merge = SeriesMerge(edit.row, covered_rows, base=base, sent=sent, updated_at=edit.updated_at)
     if split_row is None:
         merge.update_series(edit.fields)
         return merge
 
     is_split = split_row.id in edit.payload["split_ids"]
-    if patch := edit.payload.get(exclusions.PATCH_FIELD):
+    if aliases and not is_split:
+        merge.promote_alias(split_row, aliases)
+    elif patch := edit.payload.get(exclusions.PATCH_FIELD):
         day = min(patch).astimezone(base.zone).date()
         if is_split:
             merge.split_occurrence(split_row, day)
@@ -84,6 +92,13 @@ def _plan_writes(
     else:
         merge.join_following(split_row, _get_date_after_end(base))
     return merge
+
+
+def _get_edited_period(base: Schedule, sent: Schedule) -> Schedule:
+    """Returns `base`, extended to the end of `sent` if the edit sets a later one."""
+    if base.until is None or Aspect.END not in sent.list_changed_aspects(base):
+        return base
+    return max(base, base.adopt_end(sent), key=lambda schedule: schedule.until or date.max)
 
 
 def _apply_patch(edit: Edit[Event], base: Schedule) -> list[datetime]:

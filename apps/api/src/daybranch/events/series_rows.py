@@ -54,6 +54,11 @@ async def load_unseen_rows(rows: RowCache, root: Event, seen_ids: list[UUID]) ->
     return unseen_rows
 
 
+async def load_aliases(rows: RowCache, target: Event) -> list[Event]:
+    candidates = await _load_events(rows, set(target.alias_ids))
+    return [row for row in candidates if row.alias_of_id == target.id]
+
+
 async def _load_events(rows: RowCache, row_ids: set[UUID]) -> list[Event]:
     await rows.load_rows(Event, row_ids)
     lookups = [await rows.look_up_row(Event, row_id) for row_id in sorted(row_ids)]

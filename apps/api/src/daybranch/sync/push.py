@@ -73,7 +73,8 @@ class Batch:
     async def process_change(self, change: UnvalidatedChange, result: ParseResult) -> None:
         if isinstance(result, ParsedChange) and result.id not in self._unapplied_ids:
             return
-        if change.row_id in self._blocked_row_ids:
+        # An exhausted budget also blocks changes without a rule, so that all keep their order.
+        if change.row_id in self._blocked_row_ids or self._write.expansion_budget.is_exhausted:
             blocked_error = ChangeRejectedError(RejectionReason.BLOCKED)
             self._add_rejection(_build_rejection(change, blocked_error))
         elif isinstance(result, RejectedChange):

@@ -1,6 +1,6 @@
 """The interface between the push engine and the rules of each writable table."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any, ClassVar, Generic, TypeVar
@@ -33,6 +33,8 @@ class Edit(Generic[ModelT]):
     """The fields that the device sent."""
     fields: Fields
     """The fields to write: those of `payload` that won the merge, as adjusted by the rules."""
+    write_planned_rows: Callable[[], None] | None = None
+    """Writes that `validate_edit` had to compute, which it leaves here for `apply_edit`."""
 
     def get_value(self, field_name: str) -> Any:  # noqa: ANN401
         """Returns the value that the field will have after the change."""

@@ -12,6 +12,7 @@ from sqlalchemy import event
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.errors import UnauthorizedError
+from daybranch.sync.expansion_budget import ExpansionBudget
 from daybranch.sync.fields import add_default_fields, write_fields
 from daybranch.sync.index import publish_changes
 from daybranch.sync.locks import lock_related_users
@@ -27,6 +28,7 @@ class Write:
         self.user = user
         self.now = now
         self.changed_ids: defaultdict[type[SyncedModel], set[UUID]] = defaultdict(set)
+        self.expansion_budget = ExpansionBudget()
 
     def mark_changed(self, model: type[SyncedModel], row_ids: Iterable[UUID]) -> None:
         """Publishes rows that the ORM does not flush, such as those whose visibility changed."""

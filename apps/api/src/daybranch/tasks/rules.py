@@ -103,7 +103,7 @@ class TaskRules(TreeRules[Task]):
                 "recurrence_rule" if edit.is_changing("recurrence_rule") else "assignee_id"
             )
         start = edit.get_value("due_date") or edit.get_value("scheduled_start") or edit.updated_at
-        await validate_recurrence(edit, start, default_time_zone=self.user.time_zone)
+        await validate_recurrence(self.write, edit, start)
 
     async def _check_open_task_limit(self, owner_id: UUID) -> None:
         owner = (

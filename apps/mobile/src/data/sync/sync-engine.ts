@@ -104,7 +104,7 @@ export class SyncEngine {
 
       const rejectionsById = new Map<string, Rejection>();
       for (const { id, reason, field } of rejectedChanges) {
-        // A blocked change is valid, and stays queued behind the rejected one.
+        // A blocked change was not tried. The next batch repeats it, unless a rejection holds it.
         if (reason !== "blocked") {
           rejectionsById.set(id, { reason, field });
         }
