@@ -74,11 +74,11 @@ let devices: SimulatedDevice[];
 
 afterEach(() => devices.forEach((device) => device.account.close()));
 
-async function setUpDevices(deviceCount: number, rules: string[]) {
+async function setUpDevices(deviceCount: number, rules: string[], titles = TITLES) {
   const user = await ApiUser.signUp(address, { timeZone: "Europe/Berlin" });
   await user.pushRows(
     "events",
-    TITLES.map((title, index) => ({
+    titles.map((title, index) => ({
       ...FIRST_TIMES,
       title,
       timeZone: "Europe/Berlin",
@@ -241,9 +241,9 @@ test.each([0, 1])(
 );
 
 test("one cycle stores a queue whose rules take more CPU time than a push may use", async () => {
-  await setUpDevices(1, ["FREQ=DAILY;BYMONTH=2;BYMONTHDAY=29;BYDAY=MO;UNTIL=20900101"]);
-  const [device] = devices;
   const titles = TITLES.slice(0, 8);
+  await setUpDevices(1, ["FREQ=DAILY;BYMONTH=2;BYMONTHDAY=29;BYDAY=MO;UNTIL=20900101"], titles);
+  const [device] = devices;
   const step = { index: 0, scope: "all", buildEdit: () => ({ location: "Lyon" }) };
   await device.commitAction((context) =>
     titles.flatMap((title) => buildStepChanges(context, title, step)),
