@@ -33,20 +33,18 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={controls}>
       {children}
-      <View role="status" style={[StyleSheet.absoluteFill, styles.region]}>
-        {toast && (
-          <ToastFrame>
-            <Toast {...toast} onHide={() => setToast(null)} />
-          </ToastFrame>
-        )}
-      </View>
+      <ToastRegion>{toast && <Toast {...toast} onHide={() => setToast(null)} />}</ToastRegion>
     </ToastContext>
   );
 }
 
-function ToastFrame({ children }: { children: ReactNode }): ReactElement {
+function ToastRegion({ children }: { children: ReactNode }): ReactElement {
   const position = useToastPosition();
-  return <View style={[styles.frame, position]}>{children}</View>;
+  return (
+    <View role="status" style={[styles.region, position]}>
+      {children}
+    </View>
+  );
 }
 
 /** Above the bottom bar and beside the floating button, or at the top if the bottom is covered. */
@@ -81,8 +79,7 @@ function subscribeToKeyboard(listener: () => void): () => void {
 }
 
 const styles = StyleSheet.create({
-  region: { pointerEvents: "box-none" },
-  frame: {
+  region: {
     position: "absolute",
     alignItems: "center",
     padding: spacing.screen,
