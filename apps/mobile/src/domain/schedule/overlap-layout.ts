@@ -1,6 +1,6 @@
 type Interval = { start: number; end: number };
 
-export type LanePlacement<Value> = {
+type LanePlacement<Value> = {
   value: Value;
   laneIndex: number;
   /** The number of adjacent lanes, from `laneIndex`, that the value may fill. */
