@@ -14,7 +14,8 @@ export function getBlock(page: Page, name: string) {
 }
 
 export function getHourLabel(page: Page, hour: string) {
-  return getTimeline(page).getByText(hour, { exact: true });
+  // During a drag, the drop preview can show the same time.
+  return getTimeline(page).getByText(hour, { exact: true }).first();
 }
 
 /** Scrolls `hour`, such as "10:00", to the middle of the timeline and returns its position. */
