@@ -1,10 +1,9 @@
 import { Mutex } from "async-mutex";
-import { isUndefined, omitBy, once, partition, sortBy } from "es-toolkit";
+import { once, partition, sortBy } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Action, ActionContext, RowChange } from "@/domain/changes";
 import type { Schemas, Tables, User } from "@/domain/rows";
-import { formatInstant } from "@/lib/time";
 
 import type { PullPosition } from "./cache-format";
 import { refreshRows } from "./overlay";
@@ -20,6 +19,7 @@ import {
 import type { QueueStorage } from "./queue-storage";
 import type { LoadedSnapshot, RowCache } from "./row-cache";
 import { applyRowUpdates, createTables, EMPTY_ROWS, listChangedRows } from "./server-rows";
+import { stampChanges } from "./stamp-changes";
 
 export type LocalState = {
   /** The server rows with the queue laid over them. */
@@ -41,9 +41,6 @@ type LocalStoreOptions = {
 };
 
 const INITIAL_POSITION: PullPosition = { cursor: null, databaseEpoch: null, clockOffsetMs: 0 };
-
-/** Leaves room in `sequence` for the changes of one action within one millisecond. */
-const SEQUENCE_STEPS_PER_MS = 1000;
 
 /** One user's data on this device: the cached server rows and the queue of pending changes. */
 export class LocalStore {
@@ -120,8 +117,9 @@ export class LocalStore {
   /** Stores the changes of `action`, then shows them. Each action sees the previous one's result. */
   commitAction(action: Action): Promise<RowChange[]> {
     return this.queueMutex.runExclusive(async () => {
-      const changes = action(this.getActionContext());
-      const pendingChanges = this.stampChanges(changes);
+      const context = this.getActionContext();
+      const changes = action(context);
+      const pendingChanges = stampChanges(changes, this.queue, context);
       await this.options.queueStorage.addChanges(pendingChanges);
       this.publishQueue([...this.queue, ...pendingChanges], pendingChanges);
       return changes;
@@ -251,27 +249,6 @@ export class LocalStore {
     this.pulledTables = tables;
     this.serverTables = tables;
     this.state.setState({ tables: this.overlayQueue(this.queue, this.queue, tables) });
-  }
-
-  /** Stamps `changes` later than every row they edit, so that they win despite clock skew. */
-  private stampChanges(changes: RowChange[]): PendingChange[] {
-    const { tables } = this.state.getState();
-    const nowMs = this.getNowMs();
-    let updatedAtMs = nowMs;
-    for (const { table, rowId } of changes) {
-      const row = tables[table].get(rowId);
-      updatedAtMs = Math.max(updatedAtMs, row ? Date.parse(row.updatedAt) + 1 : 0);
-    }
-    const lastSequence = Math.max(this.queue.at(-1)?.sequence ?? 0, nowMs * SEQUENCE_STEPS_PER_MS);
-    return changes.map((change, index) => ({
-      ...change,
-      fields: omitBy(change.fields, isUndefined),
-      id: this.options.createId(),
-      sequence: lastSequence + index + 1,
-      updatedAt: formatInstant(updatedAtMs),
-      attempts: 0,
-      rejection: null,
-    }));
   }
 
   private replaceChanges(buildReplacements: () => PendingChange[]): Promise<void> {
