@@ -69,7 +69,7 @@ export function dragTask(taskId: string, to: Point, endState?: State) {
 /** Drags the block or the resize handle that is at `from`. */
 export function dragBlock(from: Point, to: Point) {
   // `fireGestureHandler` sends no touch events.
-  const { handlers } = getByGestureTestId("drag-area") as any;
+  const { handlers } = getByGestureTestId("drag-area");
   const touch = { x: from.x - SLOTS_FRAME.x, y: from.y - SLOTS_FRAME.y };
   handlers.onTouchesDown({ changedTouches: [touch] }, { fail: jest.fn() });
   return firePan("drag-area", from, to);
