@@ -19,8 +19,10 @@ async function openScreen(page: Page, path: string, title: string) {
 }
 
 async function closeSheets(page: Page) {
-  while ((await page.getByRole("dialog").count()) > 0) {
+  const openDialogs = await page.getByRole("dialog").elementHandles();
+  for (const dialog of openDialogs.reverse()) {
     await page.keyboard.press("Escape");
+    await dialog.waitForElementState("hidden");
   }
 }
 

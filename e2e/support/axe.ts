@@ -2,6 +2,7 @@ import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 
 const TOPMOST_DIALOG_SELECTOR = "[role=dialog][aria-modal=true]";
+const CLOSING_DIALOG_SELECTOR = "[role=dialog][aria-hidden=true]";
 
 /** Checks the whole page once `text` is in view. */
 export async function expectAccessible(page: Page, text: string | RegExp) {
@@ -23,6 +24,8 @@ export async function expectAccessibleDialog(page: Page, openDialog: () => Promi
 
 /** Expects no serious or critical violation in `selector`, and leaves the page in its other theme. */
 async function expectNoViolations(page: Page, selector: string, description: string) {
+  // axe measures no contrast under a sheet that is still closing.
+  await expect(page.locator(CLOSING_DIALOG_SELECTOR)).toHaveCount(0);
   const allRules = await createAxeBuilder(page, selector);
   expect.soft(await listViolations(allRules), description).toEqual([]);
 
