@@ -3,9 +3,9 @@ import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 
 import { runBackgroundSync } from "@/features/notifications/background-sync";
-import { getApiUrl } from "@/lib/api-url";
-import { installOfflineCache } from "@/lib/app-updates";
-import { defineBackgroundTask } from "@/lib/notifications/background-task";
+import { getApiUrl } from "@/platform/api-url";
+import { installOfflineCache } from "@/platform/app-updates";
+import { defineBackgroundTask } from "@/platform/notifications/background-task";
 import { Root } from "@/root";
 import { createBillingService } from "@/services/billing";
 import { createPushService } from "@/services/push";

@@ -1,4 +1,4 @@
-import type { PermissionStatus } from "@/lib/notifications/types";
+import type { PermissionStatus } from "@/platform/notifications/types";
 import type { PushService } from "@/services/push";
 
 /** Records the registrations of `realService`, and fires local notifications on demand. */

@@ -1,7 +1,7 @@
 import "@expo/metro-runtime";
 
 import { runBackgroundSync } from "@/features/notifications/background-sync";
-import { defineBackgroundTask } from "@/lib/notifications/background-task";
+import { defineBackgroundTask } from "@/platform/notifications/background-task";
 import { Root } from "@/root";
 import { createPushService } from "@/services/push";
 import { createServerConnection } from "@/services/server-connection";

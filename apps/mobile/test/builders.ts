@@ -1,8 +1,8 @@
-import { createTables, EMPTY_ROWS } from "@/data/store/server-rows";
-import { applyChanges } from "@/domain/apply-changes";
-import type { Action, ActionContext } from "@/domain/changes";
-import { getRowDefaults } from "@/domain/row-defaults";
-import type { Row, Schemas, TableName, Task, User } from "@/domain/rows";
+import { createTables, EMPTY_ROWS } from "@/data/cache/server-rows";
+import { applyChanges } from "@/domain/changes/apply-changes";
+import type { Action, ActionContext } from "@/domain/changes/changes";
+import { getRowDefaults } from "@/domain/changes/row-defaults";
+import type { Row, Schemas, TableName, Task, User } from "@/domain/tables/rows";
 
 export const USER_ID = "user-1";
 /** Tuesday, 12 January 2027, 11:20 in the default user's time zone, which is UTC. */

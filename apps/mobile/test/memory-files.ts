@@ -1,5 +1,5 @@
-import type { FileTransport, TransferResponse, UploadRequest } from "@/lib/files/types";
-import type { FileStorage } from "@/lib/storage/types";
+import type { FileTransport, TransferResponse, UploadRequest } from "@/platform/files/types";
+import type { FileStorage } from "@/platform/storage/types";
 
 /** Remembers each stored file's source URI in place of its bytes. */
 export class MemoryFileStorage implements FileStorage {

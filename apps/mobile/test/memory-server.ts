@@ -1,9 +1,9 @@
 import { mapValues } from "es-toolkit";
 
 import type { ServerConnection } from "@/api/client";
-import { EMPTY_ROWS, TABLE_NAMES } from "@/data/store/server-rows";
-import { applyChangeToRow } from "@/domain/apply-changes";
-import type { Row, Schemas, TableName } from "@/domain/rows";
+import { EMPTY_ROWS, TABLE_NAMES } from "@/data/cache/server-rows";
+import { applyChangeToRow } from "@/domain/changes/apply-changes";
+import type { Row, Schemas, TableName } from "@/domain/tables/rows";
 
 import { buildTables, type TestData, USER_ID } from "./builders";
 import { FakeSocket } from "./fake-socket";

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from "@/lib/storage/types";
+import type { KeyValueStorage } from "@/platform/storage/types";
 
 /** Device storage in memory. Like AsyncStorage on iOS, `multiSet` is not atomic. */
 export class MemoryStorage implements KeyValueStorage {

@@ -1,6 +1,6 @@
 import { act } from "@testing-library/react-native";
 
-import type { Message } from "@/domain/rows";
+import type { Message } from "@/domain/tables/rows";
 import { formatInstant } from "@/lib/time";
 
 import { buildMessage, NOW_MS } from "./builders";

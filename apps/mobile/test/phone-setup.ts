@@ -9,7 +9,7 @@ import SQLiteStorage from "expo-sqlite/kv-store";
 import { Dimensions, View } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
-import { fileStorage } from "@/lib/storage/file-storage";
+import { fileStorage } from "@/platform/storage/file-storage";
 
 import { NOW_MS } from "./builders";
 import { notificationCenter } from "./notification-center";

@@ -3,8 +3,8 @@ import { act, screen, userEvent } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import type { ReactNode } from "react";
 
-import { writeAuthSession } from "@/data/auth/auth-session";
-import { device } from "@/data/device";
+import { writeAuthSession } from "@/data/account/auth-session";
+import { device } from "@/data/account/device";
 import { createBillingService } from "@/services/billing";
 import { ServicesContext } from "@/services/provider";
 import { createPushService } from "@/services/push";

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { type IdentifiedRow, RowMap } from "@/domain/row-map";
+import { type IdentifiedRow, RowMap } from "@/domain/tables/row-map";
 
 /** A small pool, so that generated rows collide and refer to each other. */
 export const rowIdArbitrary = fc.constantFrom("A", "B", "C", "D", "E", "F", "G");

@@ -1,8 +1,8 @@
-import { EMPTY_FILTER } from "@/domain/filters";
-import type { RowMap, Task } from "@/domain/rows";
-import { SORT_ORDER_GAP } from "@/domain/sort-order";
-import { DEFAULT_LIST_OPTIONS, type TaskListQuery } from "@/domain/tasks/list-rows";
+import { EMPTY_FILTER } from "@/domain/filters/filters";
+import type { RowMap, Task } from "@/domain/tables/rows";
+import { DEFAULT_LIST_OPTIONS, type TaskListQuery } from "@/domain/task-list/list-rows";
 import { getTaskTree } from "@/domain/tasks/task-tree";
+import { SORT_ORDER_GAP } from "@/domain/tree/sort-order";
 
 import { buildTask, TODAY, USER_ID } from "./builders";
 

@@ -1,4 +1,4 @@
-import { type Account, openAccount } from "@/data/account";
+import { type Account, openAccount } from "@/data/account/account";
 
 import { createTestId, USER_ID } from "./builders";
 import { FakeFileTransport, MemoryFileStorage } from "./memory-files";

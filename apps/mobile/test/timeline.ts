@@ -4,13 +4,13 @@ import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import type { Frame, Point } from "@/components/drag/grid-geometry";
-import { HANDLE_SIZE } from "@/components/schedule/block-layout";
 import {
   DAY_HEIGHT,
   getMinuteOffset,
   GUTTER_WIDTH,
   TOP_PADDING,
-} from "@/components/schedule/timeline-metrics";
+} from "@/features/time-grid/timeline-metrics";
+import { HANDLE_SIZE } from "@/features/timeline/block-layout";
 
 import { advanceTime } from "./render-app";
 

@@ -2,12 +2,12 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
+import { TABLE_NAMES } from "@/data/cache/server-rows";
 import { buildEvent, buildTask, buildUser } from "@/test/builders";
 import { MemoryServer } from "@/test/memory-server";
 import { createTestDevice, getVisibleTasks } from "@/test/test-account";
 
 import { AuthStore } from "./auth/auth-store";
-import { TABLE_NAMES } from "./store/server-rows";
 
 const SAMPLE_DIRECTORY = path.resolve(__dirname, "../../test/stored-formats");
 

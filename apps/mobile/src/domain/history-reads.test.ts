@@ -1,3 +1,5 @@
+import type { ActionContext } from "@/domain/changes/changes";
+import { listTaskRows } from "@/domain/task-list/list-rows";
 import {
   applyAction,
   buildActionContext,
@@ -9,13 +11,11 @@ import {
 } from "@/test/builders";
 import { buildListQuery } from "@/test/task-outline";
 
-import type { ActionContext } from "./changes";
 import { getDiaryDay } from "./diary/day";
 import { listUpcomingReminders } from "./reminders/upcoming";
 import { getDayProgress } from "./schedule/day-progress";
 import { getSchedule } from "./schedule/schedule";
 import { getOpenSections } from "./schedule/working-day";
-import { listTaskRows } from "./tasks/list-rows";
 import { countOpenTasks } from "./tasks/open-task-limit";
 import { completeTasks } from "./tasks/progress";
 

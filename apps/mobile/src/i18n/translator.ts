@@ -1,7 +1,8 @@
 import { mapValues, memoize } from "es-toolkit";
 import { I18n } from "i18n-js";
 
-import type { PluralMessage } from "./define-messages";
+import type { PluralMessage } from "@/i18n/messages/define-messages";
+
 import { getLanguage } from "./locale-settings";
 import { messagesByArea } from "./messages";
 

@@ -1,5 +1,5 @@
 import { type ApiClient, unwrapResponse } from "@/api/client";
-import type { Schemas } from "@/domain/rows";
+import type { Schemas } from "@/domain/tables/rows";
 
 export type Plan = Schemas["Plan"];
 

@@ -1,6 +1,6 @@
-import { startBackgroundTask, stopBackgroundTask } from "@/lib/notifications/background-task";
-import { notifier } from "@/lib/notifications/notifier";
-import type { Notifier, PermissionStatus, ResponseHandler } from "@/lib/notifications/types";
+import { startBackgroundTask, stopBackgroundTask } from "@/platform/notifications/background-task";
+import { notifier } from "@/platform/notifications/notifier";
+import type { Notifier, PermissionStatus, ResponseHandler } from "@/platform/notifications/types";
 
 /** No push vendor is involved: the app learns of a message by syncing, and shows it locally. */
 export type PushService = Omit<

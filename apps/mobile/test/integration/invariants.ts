@@ -1,7 +1,7 @@
 import { keyBy, mapValues, uniq } from "es-toolkit";
 
-import { getRowKey, isRejected } from "@/data/store/pending-change";
-import type { Row, Schemas, Task } from "@/domain/rows";
+import { getRowKey, isRejected } from "@/data/queue/pending-change";
+import type { Row, Schemas, Task } from "@/domain/tables/rows";
 
 import type { AppliedChange, SimulatedDevice } from "./simulated-device";
 

@@ -3,8 +3,8 @@ import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 
 import { acceptTask, assignTask, declineTask, unassignTask } from "@/domain/assignment/actions";
-import type { ActionContext } from "@/domain/changes";
-import { addComment } from "@/domain/comments";
+import type { ActionContext } from "@/domain/changes/changes";
+import { addComment } from "@/domain/comments/comments";
 import { createTasks } from "@/domain/tasks/create";
 import { editTask } from "@/domain/tasks/edit";
 import { moveTasks } from "@/domain/tasks/move";

@@ -1,12 +1,12 @@
 // Two offline devices each change the same repeating event, and then sync with the real server.
 import { groupBy, mapValues, pick, range, sortBy } from "es-toolkit";
 
-import type { ActionContext } from "@/domain/changes";
+import type { ActionContext } from "@/domain/changes/changes";
+import { invertChanges } from "@/domain/changes/undo";
 import { deleteEvent, editEvent, type EventScope } from "@/domain/events/actions";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
 import { replaceRuleEnd } from "@/domain/recurrence/repeat-options";
-import { type CalendarEvent, listActiveRows } from "@/domain/rows";
-import { invertChanges } from "@/domain/undo";
+import { type CalendarEvent, listActiveRows } from "@/domain/tables/rows";
 import {
   addDays,
   addMonths,

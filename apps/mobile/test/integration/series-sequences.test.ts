@@ -2,12 +2,12 @@
 import { mapValues, range, sortBy } from "es-toolkit";
 import fc from "fast-check";
 
-import { applyChanges } from "@/domain/apply-changes";
-import type { ActionContext } from "@/domain/changes";
+import { applyChanges } from "@/domain/changes/apply-changes";
+import type { ActionContext } from "@/domain/changes/changes";
+import { invertChanges } from "@/domain/changes/undo";
 import { deleteEvent, editEvent } from "@/domain/events/actions";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
-import { listActiveRows, type Tables } from "@/domain/rows";
-import { invertChanges } from "@/domain/undo";
+import { listActiveRows, type Tables } from "@/domain/tables/rows";
 import {
   DAYS_PER_WEEK,
   formatInstant,

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { type Account, openAccount } from "@/data/account";
-import { isRejected } from "@/data/store/pending-change";
-import type { Action } from "@/domain/changes";
+import { type Account, openAccount } from "@/data/account/account";
+import { isRejected } from "@/data/queue/pending-change";
+import type { Action } from "@/domain/changes/changes";
 
 import { FakeFileTransport, MemoryFileStorage } from "../memory-files";
 import { MemoryStorage } from "../memory-storage";

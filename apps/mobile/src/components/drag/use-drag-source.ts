@@ -3,7 +3,7 @@ import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { playHaptic } from "@/lib/haptics";
+import { playHaptic } from "@/platform/haptics";
 
 import { type DragItem, useDragController } from "./drag-context";
 import type { Point } from "./grid-geometry";

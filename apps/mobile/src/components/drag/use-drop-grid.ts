@@ -3,7 +3,7 @@ import type { View } from "react-native";
 import { type SharedValue, useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { playHaptic } from "@/lib/haptics";
+import { playHaptic } from "@/platform/haptics";
 
 import { type DragItem, useDragController } from "./drag-context";
 import {

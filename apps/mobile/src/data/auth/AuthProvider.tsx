@@ -1,11 +1,11 @@
 import { noop } from "es-toolkit";
 import { type ReactNode, useEffect, useState } from "react";
 
-import { device } from "@/data/device";
-import { subscribeToExternalChanges } from "@/lib/storage/external-changes";
+import { SESSION_KEY } from "@/data/account/auth-session";
+import { device } from "@/data/account/device";
+import { subscribeToExternalChanges } from "@/platform/storage/external-changes";
 import { useServices } from "@/services/provider";
 
-import { SESSION_KEY } from "./auth-session";
 import { AuthStore } from "./auth-store";
 import { AuthStoreContext } from "./hooks";
 

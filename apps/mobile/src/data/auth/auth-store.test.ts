@@ -1,4 +1,4 @@
-import { createRow } from "@/domain/changes";
+import { createRow } from "@/domain/changes/changes";
 import { buildUser } from "@/test/builders";
 import { MemoryServer } from "@/test/memory-server";
 import { createTestDevice } from "@/test/test-account";

@@ -2,15 +2,14 @@ import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 
 import { type ApiClient, createApiClient, type ServerConnection } from "@/api/client";
-import { type Account, type Device, openAccount } from "@/data/account";
-import type { Schemas } from "@/domain/rows";
-
+import { type Account, type Device, openAccount } from "@/data/account/account";
 import {
   type AuthSession,
   readAuthSession,
   removeAuthSession,
   writeAuthSession,
-} from "./auth-session";
+} from "@/data/account/auth-session";
+import type { Schemas } from "@/domain/tables/rows";
 
 export type AuthState = {
   account: Account | null;

@@ -3,10 +3,10 @@ import { createContext, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 
 import type { ApiClient } from "@/api/client";
-import type { User } from "@/domain/rows";
+import type { AuthSession } from "@/data/account/auth-session";
+import type { User } from "@/domain/tables/rows";
 import { useRequiredContext } from "@/lib/use-required-context";
 
-import type { AuthSession } from "./auth-session";
 import type { AuthState, AuthStore } from "./auth-store";
 
 export const AuthStoreContext = createContext<AuthStore | null>(null);

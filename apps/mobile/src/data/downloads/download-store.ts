@@ -2,11 +2,11 @@ import { Mutex } from "async-mutex";
 import { noop } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
-import type { FileClient } from "@/data/file-client";
 import type { LocalStore } from "@/data/store/local-store";
-import type { FileVersion } from "@/domain/rows";
-import type { TransferControls } from "@/lib/files/types";
-import type { FileStorage } from "@/lib/storage/types";
+import type { FileClient } from "@/data/transfers/file-client";
+import type { FileVersion } from "@/domain/tables/rows";
+import type { TransferControls } from "@/platform/files/types";
+import type { FileStorage } from "@/platform/storage/types";
 
 type DownloadStoreOptions = {
   userId: string;

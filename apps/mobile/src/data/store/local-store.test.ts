@@ -1,11 +1,10 @@
+import { StorageWriteError } from "@/data/queue/queue-storage";
 import { CACHE_SAVE_DELAY_MS } from "@/data/sync/sync-engine";
-import { createRow, updateRow } from "@/domain/changes";
+import { createRow, updateRow } from "@/domain/changes/changes";
 import { formatInstant } from "@/lib/time";
 import { buildTask, NOW_MS, USER_ID } from "@/test/builders";
 import { MemoryServer } from "@/test/memory-server";
 import { createTestDevice, getVisibleTasks, openTestAccount } from "@/test/test-account";
-
-import { StorageWriteError } from "./queue-storage";
 
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS, doNotFake: ["queueMicrotask", "nextTick"] }));
 

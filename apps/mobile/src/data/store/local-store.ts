@@ -2,11 +2,14 @@ import { Mutex } from "async-mutex";
 import { once, partition, sortBy } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { Action, ActionContext, RowChange } from "@/domain/changes";
-import type { Schemas, Tables, User } from "@/domain/rows";
-
-import type { PullPosition } from "./cache-format";
-import { refreshRows } from "./overlay";
+import type { PullPosition } from "@/data/cache/cache-format";
+import type { LoadedSnapshot, RowCache } from "@/data/cache/row-cache";
+import {
+  applyRowUpdates,
+  createTables,
+  EMPTY_ROWS,
+  listChangedRows,
+} from "@/data/cache/server-rows";
 import {
   getRowKey,
   isRejected,
@@ -15,11 +18,13 @@ import {
   type RowReference,
   selectChangesToDiscard,
   selectChangesToRetry,
-} from "./pending-change";
-import type { QueueStorage } from "./queue-storage";
-import type { LoadedSnapshot, RowCache } from "./row-cache";
-import { applyRowUpdates, createTables, EMPTY_ROWS, listChangedRows } from "./server-rows";
-import { stampChanges } from "./stamp-changes";
+} from "@/data/queue/pending-change";
+import type { QueueStorage } from "@/data/queue/queue-storage";
+import { stampChanges } from "@/data/queue/stamp-changes";
+import type { Action, ActionContext, RowChange } from "@/domain/changes/changes";
+import type { Schemas, Tables, User } from "@/domain/tables/rows";
+
+import { refreshRows } from "./overlay";
 
 export type LocalState = {
   /** The server rows with the queue laid over them. */

@@ -1,10 +1,9 @@
 import { groupBy, isEqual } from "es-toolkit";
 
-import { applyChangeToRow } from "@/domain/apply-changes";
-import type { ChangeAuthor } from "@/domain/row-defaults";
-import type { Row, RowMap, TableName, Tables } from "@/domain/rows";
-
-import { getRowKey, type PendingChange, type RowReference } from "./pending-change";
+import { getRowKey, type PendingChange, type RowReference } from "@/data/queue/pending-change";
+import { applyChangeToRow } from "@/domain/changes/apply-changes";
+import type { ChangeAuthor } from "@/domain/changes/row-defaults";
+import type { Row, RowMap, TableName, Tables } from "@/domain/tables/rows";
 
 type OverlayInput = {
   serverTables: Tables;

@@ -1,5 +1,5 @@
-import { getRowKey, isRejected, type PendingChange } from "@/data/store/pending-change";
-import type { Schemas } from "@/domain/rows";
+import { getRowKey, isRejected, type PendingChange } from "@/data/queue/pending-change";
+import type { Schemas } from "@/domain/tables/rows";
 
 const MAX_BATCH_CHANGES = 500;
 /** Far below the server's 10 MB, so that a batch fits the request timeout on a slow connection. */

@@ -1,4 +1,4 @@
-import { createRow, updateRow } from "@/domain/changes";
+import { createRow, updateRow } from "@/domain/changes/changes";
 import { buildTask } from "@/test/builders";
 import { MemoryServer } from "@/test/memory-server";
 import { createTestDevice, getVisibleTasks, openTestAccount } from "@/test/test-account";

@@ -1,5 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from "@/api/client";
-import { createRow, updateRow } from "@/domain/changes";
+import { createRow, updateRow } from "@/domain/changes/changes";
 import { formatInstant, MS_PER_HOUR, MS_PER_SECOND } from "@/lib/time";
 import { buildTask, buildTasks, NOW_MS } from "@/test/builders";
 import { MemoryServer } from "@/test/memory-server";

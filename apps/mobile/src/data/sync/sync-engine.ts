@@ -2,14 +2,14 @@ import { clamp, debounce, differenceBy, noop } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import { type ApiClient, unwrapResponse } from "@/api/client";
-import { RetryTimer } from "@/data/retry-timer";
+import { countRowUpdates } from "@/data/cache/server-rows";
+import type { Rejection } from "@/data/queue/pending-change";
 import type { LocalStore } from "@/data/store/local-store";
-import type { Rejection } from "@/data/store/pending-change";
-import { countRowUpdates } from "@/data/store/server-rows";
-import type { Schemas } from "@/domain/rows";
+import type { Schemas } from "@/domain/tables/rows";
 import { MS_PER_SECOND } from "@/lib/time";
 
 import { buildPushRequest, selectBatch } from "./batch";
+import { RetryTimer } from "./retry-timer";
 
 export const CACHE_SAVE_DELAY_MS = 3 * MS_PER_SECOND;
 

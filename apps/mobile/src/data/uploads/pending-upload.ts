@@ -1,4 +1,4 @@
-import type { Schemas } from "@/domain/rows";
+import type { Schemas } from "@/domain/tables/rows";
 
 /** The server's reason for refusing an upload, or the loss of its bytes on this device. */
 export type UploadFailure = Schemas["ErrorCode"] | "content_missing";

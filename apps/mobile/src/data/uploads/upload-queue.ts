@@ -2,7 +2,7 @@ import { Mutex } from "async-mutex";
 import { isEqual } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
-import type { LocalFile } from "@/lib/files/types";
+import type { LocalFile } from "@/platform/files/types";
 
 import type { PendingUpload, UploadFailure, UploadTarget } from "./pending-upload";
 import type { UploadStorage } from "./upload-storage";

@@ -1,9 +1,9 @@
 import { isPlainObject, omit, sortBy } from "es-toolkit";
 
-import { getUserKeyPrefix, listKeys } from "@/data/storage-keys";
-import { StorageWriteError } from "@/data/store/queue-storage";
+import { StorageWriteError } from "@/data/queue/queue-storage";
+import { getUserKeyPrefix, listKeys } from "@/data/storage/storage-keys";
 import { parseJson } from "@/lib/json";
-import type { FileStorage, KeyValueStorage } from "@/lib/storage/types";
+import type { FileStorage, KeyValueStorage } from "@/platform/storage/types";
 
 import type { PendingUpload } from "./pending-upload";
 

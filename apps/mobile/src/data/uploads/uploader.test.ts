@@ -1,7 +1,7 @@
-import type { Account } from "@/data/account";
-import { StorageWriteError } from "@/data/store/queue-storage";
-import { createRow } from "@/domain/changes";
-import type { UploadRequest } from "@/lib/files/types";
+import type { Account } from "@/data/account/account";
+import { StorageWriteError } from "@/data/queue/queue-storage";
+import { createRow } from "@/domain/changes/changes";
+import type { UploadRequest } from "@/platform/files/types";
 import { MemoryServer } from "@/test/memory-server";
 import { createTestDevice, openTestAccount } from "@/test/test-account";
 

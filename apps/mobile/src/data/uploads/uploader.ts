@@ -3,13 +3,13 @@ import { createStore } from "zustand/vanilla";
 
 import { ApiError } from "@/api/errors";
 import type { DownloadStore } from "@/data/downloads/download-store";
-import type { FileClient } from "@/data/file-client";
-import { RetryTimer } from "@/data/retry-timer";
 import type { LocalStore } from "@/data/store/local-store";
+import { RetryTimer } from "@/data/sync/retry-timer";
 import type { SyncEngine } from "@/data/sync/sync-engine";
-import type { FileVersion } from "@/domain/rows";
-import type { LocalFile, TransferProgress } from "@/lib/files/types";
+import type { FileClient } from "@/data/transfers/file-client";
+import type { FileVersion } from "@/domain/tables/rows";
 import { MS_PER_MINUTE } from "@/lib/time";
+import type { LocalFile, TransferProgress } from "@/platform/files/types";
 
 import { hasFailed, type PendingUpload } from "./pending-upload";
 import type { UploadQueue } from "./upload-queue";

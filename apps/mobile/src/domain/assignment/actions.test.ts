@@ -1,5 +1,5 @@
-import type { RowChange } from "@/domain/changes";
-import type { Task } from "@/domain/rows";
+import type { RowChange } from "@/domain/changes/changes";
+import type { Task } from "@/domain/tables/rows";
 import { buildActionContext, buildTask, buildTeamMember, USER_ID } from "@/test/builders";
 
 import { acceptTask, assignTask, declineTask, unassignTask } from "./actions";

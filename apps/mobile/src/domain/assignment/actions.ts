@@ -1,10 +1,10 @@
-import { type ActionContext, type RowChange, updateRow } from "@/domain/changes";
-import { addComment } from "@/domain/comments";
-import type { RowMap, Task } from "@/domain/rows";
+import { type ActionContext, type RowChange, updateRow } from "@/domain/changes/changes";
+import { addComment } from "@/domain/comments/comments";
+import type { RowMap, Task } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { findActiveTask, getTaskTree } from "@/domain/tasks/task-tree";
 import { findTeammate } from "@/domain/team/teammates";
-import { listDescendants, listSubtree } from "@/domain/tree";
+import { listDescendants, listSubtree } from "@/domain/tree/tree";
 
 type SubtaskOptions = { includeSubtasks: boolean };
 

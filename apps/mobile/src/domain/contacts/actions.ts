@@ -6,8 +6,8 @@ import {
   deleteRow,
   type RowChange,
   updateRow,
-} from "@/domain/changes";
-import type { Contact } from "@/domain/rows";
+} from "@/domain/changes/changes";
+import type { Contact } from "@/domain/tables/rows";
 
 export type ContactDraft = Pick<Contact, "name" | "organization" | "phones" | "emails" | "notes">;
 

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from "reselect";
 
-import { createTextIndex } from "@/domain/indexes/text-index";
-import { type Contact, listActiveRows, type RowMap } from "@/domain/rows";
+import { type Contact, listActiveRows, type RowMap } from "@/domain/tables/rows";
+import { createTextIndex } from "@/domain/tables/text-index";
 import { sortByKey } from "@/lib/sort-by-key";
 import { foldText } from "@/lib/text";
 

@@ -1,6 +1,6 @@
 import { groupBy } from "es-toolkit";
 
-import type { Contact, RowMap } from "@/domain/rows";
+import type { Contact, RowMap } from "@/domain/tables/rows";
 import { foldText } from "@/lib/text";
 
 import { searchContacts } from "./contact-list";

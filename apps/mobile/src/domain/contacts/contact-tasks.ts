@@ -1,9 +1,9 @@
 import { weakMapMemoize } from "reselect";
 
-import { createRowIndex, listIndexedRows } from "@/domain/indexes/row-index";
-import type { RowMap, Task } from "@/domain/rows";
+import { createRowIndex, listIndexedRows } from "@/domain/tables/row-index";
+import type { RowMap, Task } from "@/domain/tables/rows";
 import { getTaskTree } from "@/domain/tasks/task-tree";
-import { selectNodes } from "@/domain/tree";
+import { selectNodes } from "@/domain/tree/tree";
 
 import { type ContactRole, getContactRole } from "./contact-role";
 

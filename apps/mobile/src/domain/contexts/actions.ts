@@ -6,10 +6,10 @@ import {
   deleteRow,
   type RowChange,
   updateRow,
-} from "@/domain/changes";
-import type { Context, RowMap } from "@/domain/rows";
-import { type Placement, placeRows, planMove, type TreePosition } from "@/domain/sort-order";
-import { findTreeRow, listChildren } from "@/domain/tree";
+} from "@/domain/changes/changes";
+import type { Context, RowMap } from "@/domain/tables/rows";
+import { type Placement, placeRows, planMove, type TreePosition } from "@/domain/tree/sort-order";
+import { findTreeRow, listChildren } from "@/domain/tree/tree";
 
 import { getContextTree } from "./context-tree";
 

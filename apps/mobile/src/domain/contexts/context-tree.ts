@@ -1,9 +1,9 @@
 import { weakMapMemoize } from "reselect";
 
-import type { Context, RowMap, Task } from "@/domain/rows";
+import type { Context, RowMap, Task } from "@/domain/tables/rows";
 import { listOpenNodes } from "@/domain/tasks/task-tree";
-import { findParentNode, type Tree } from "@/domain/tree";
-import { buildTree } from "@/domain/tree-build";
+import { findParentNode, type Tree } from "@/domain/tree/tree";
+import { buildTree } from "@/domain/tree/tree-build";
 
 /** Returns the tree of the active contexts. A deleted context's children move up a level. */
 export const getContextTree = weakMapMemoize((contexts: RowMap<Context>): Tree<Context> =>

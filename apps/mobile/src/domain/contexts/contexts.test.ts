@@ -1,4 +1,4 @@
-import { listChildren } from "@/domain/tree";
+import { listChildren } from "@/domain/tree/tree";
 import {
   applyAction,
   buildActionContext,

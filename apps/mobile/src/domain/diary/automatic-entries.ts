@@ -1,7 +1,7 @@
 import { maxBy } from "es-toolkit";
 
-import { type ActionContext, createRow, type RowChange } from "@/domain/changes";
-import type { Task } from "@/domain/rows";
+import { type ActionContext, createRow, type RowChange } from "@/domain/changes/changes";
+import type { Task } from "@/domain/tables/rows";
 import { formatInstant, getDateInZone, getDayRange, MS_PER_HOUR } from "@/lib/time";
 
 import { findLatestEndMs, getEntryMinutes } from "./entries";

@@ -1,7 +1,7 @@
 import { sortBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
-import type { DiaryEntry, RowMap } from "@/domain/rows";
+import type { DiaryEntry, RowMap } from "@/domain/tables/rows";
 import {
   type CalendarDate,
   DAYS_PER_WEEK,

@@ -1,8 +1,8 @@
 import { maxBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
-import { createPeriodIndex } from "@/domain/indexes/period-index";
-import type { DiaryEntry, RowMap, Task } from "@/domain/rows";
+import { createPeriodIndex } from "@/domain/tables/period-index";
+import type { DiaryEntry, RowMap, Task } from "@/domain/tables/rows";
 import {
   type CalendarDate,
   getDayRange,

@@ -4,8 +4,8 @@ import {
   deleteRow,
   type RowChange,
   updateRow,
-} from "@/domain/changes";
-import type { DiaryEntry, RowMap, User } from "@/domain/rows";
+} from "@/domain/changes/changes";
+import type { DiaryEntry, RowMap, User } from "@/domain/tables/rows";
 import {
   type CalendarDate,
   floorToMinute,

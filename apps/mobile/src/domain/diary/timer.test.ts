@@ -1,5 +1,5 @@
-import { listActiveRows } from "@/domain/rows";
-import { invertChanges } from "@/domain/undo";
+import { invertChanges } from "@/domain/changes/undo";
+import { listActiveRows } from "@/domain/tables/rows";
 import { applyAction, buildActionContext } from "@/test/builders";
 
 import { startTimer, stopTimer } from "./timer";

@@ -1,4 +1,4 @@
-import { type ActionContext, createRow, type RowChange, updateRow } from "@/domain/changes";
+import { type ActionContext, createRow, type RowChange, updateRow } from "@/domain/changes/changes";
 import { formatInstant } from "@/lib/time";
 
 /** The first two groups of a UUID: 48 bits, which hold a time in milliseconds. */

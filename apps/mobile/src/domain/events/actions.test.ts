@@ -1,7 +1,7 @@
-import type { Action, ActionContext } from "@/domain/changes";
+import type { Action, ActionContext } from "@/domain/changes/changes";
+import { invertChanges } from "@/domain/changes/undo";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
-import { type CalendarEvent, listActiveRows } from "@/domain/rows";
-import { invertChanges } from "@/domain/undo";
+import { type CalendarEvent, listActiveRows } from "@/domain/tables/rows";
 import { formatInstant, getDayRange, MS_PER_HOUR } from "@/lib/time";
 import { applyAction, buildActionContext, buildEvent } from "@/test/builders";
 

@@ -1,5 +1,5 @@
-import { type ActionContext, createRow, type RowChange, updateRow } from "@/domain/changes";
-import { type CalendarEvent, findActiveRow } from "@/domain/rows";
+import { type ActionContext, createRow, type RowChange, updateRow } from "@/domain/changes/changes";
+import { type CalendarEvent, findActiveRow } from "@/domain/tables/rows";
 import { serializeTimeRange, type TimeRange } from "@/lib/time";
 
 import {

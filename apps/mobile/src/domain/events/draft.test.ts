@@ -1,4 +1,4 @@
-import type { CalendarEvent } from "@/domain/rows";
+import type { CalendarEvent } from "@/domain/tables/rows";
 import { getDateInZone, MS_PER_DAY, MS_PER_HOUR } from "@/lib/time";
 import { buildEvent, buildUser, NOW_MS } from "@/test/builders";
 

@@ -1,10 +1,11 @@
 import { clamp, pick } from "es-toolkit";
 
-import { getChangedFields } from "@/domain/changed-fields";
+import { getChangedFields } from "@/domain/changes/changed-fields";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
 import { shiftRule } from "@/domain/recurrence/shift-rule";
+import { getReminderOriginMs } from "@/domain/reminders/event-reminder";
 import type { ReminderFields } from "@/domain/reminders/reminder-fields";
-import type { CalendarEvent, User } from "@/domain/rows";
+import type { CalendarEvent, User } from "@/domain/tables/rows";
 import {
   type CalendarDate,
   getDateInZone,
@@ -20,7 +21,6 @@ import {
   type TimeRange,
 } from "@/lib/time";
 
-import { getReminderOriginMs } from "./reminder";
 import { type EventEdit, getOccurrenceTimes } from "./series-edits";
 
 type Details = Pick<

@@ -3,9 +3,15 @@
 // the step on a series that another device has split or moved in the meantime.
 import { pick } from "es-toolkit";
 
-import { createRow, deleteRow, type Fields, type RowChange, updateRow } from "@/domain/changes";
-import { diffExclusions } from "@/domain/occurrence-exclusions";
-import type { CalendarEvent } from "@/domain/rows";
+import {
+  createRow,
+  deleteRow,
+  type Fields,
+  type RowChange,
+  updateRow,
+} from "@/domain/changes/changes";
+import { diffExclusions } from "@/domain/changes/occurrence-exclusions";
+import type { CalendarEvent } from "@/domain/tables/rows";
 import { formatInstant } from "@/lib/time";
 
 import { type EventEdit, getOccurrenceTimes, splitSeries } from "./series-edits";

@@ -5,7 +5,7 @@ import { parseRepeatOptions, replaceRuleEnd } from "@/domain/recurrence/repeat-o
 import { getUntilWallClockMs, parseRule } from "@/domain/recurrence/rule";
 import { countOccurrencesBefore, listOccurrenceStarts } from "@/domain/recurrence/series";
 import { shiftOccurrenceDate, shiftRule } from "@/domain/recurrence/shift-rule";
-import type { CalendarEvent } from "@/domain/rows";
+import type { CalendarEvent } from "@/domain/tables/rows";
 import {
   addDays,
   type CalendarDate,

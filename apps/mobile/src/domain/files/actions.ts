@@ -1,5 +1,5 @@
-import { deleteRow, type RowChange, updateRow } from "@/domain/changes";
-import type { StoredFile } from "@/domain/rows";
+import { deleteRow, type RowChange, updateRow } from "@/domain/changes/changes";
+import type { StoredFile } from "@/domain/tables/rows";
 
 import { preserveExtension } from "./names";
 

@@ -7,7 +7,7 @@ import {
   listActiveRows,
   type RowMap,
   type StoredFile,
-} from "@/domain/rows";
+} from "@/domain/tables/rows";
 import { createNameMatcher } from "@/lib/text";
 
 const NO_VERSIONS: FileVersion[] = [];

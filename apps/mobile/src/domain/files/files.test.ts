@@ -1,4 +1,4 @@
-import { MAX_FILE_NAME_LENGTH } from "@/domain/field-limits";
+import { MAX_FILE_NAME_LENGTH } from "@/domain/tables/field-limits";
 import {
   applyAction,
   buildActionContext,

@@ -1,4 +1,4 @@
-import type { User } from "@/domain/rows";
+import type { User } from "@/domain/tables/rows";
 
 type ExceededLimit = "file_too_large" | "storage_quota_exceeded";
 

@@ -1,14 +1,14 @@
 import { uniq } from "es-toolkit";
 
-import { type ActionContext, createRow, deleteRow, type RowChange } from "@/domain/changes";
-import { createRowIndex, listIndexedRows } from "@/domain/indexes/row-index";
+import { type ActionContext, createRow, deleteRow, type RowChange } from "@/domain/changes/changes";
+import { createRowIndex, listIndexedRows } from "@/domain/tables/row-index";
 import {
   type FileLink,
   findActiveRow,
   listActiveRows,
   type StoredFile,
   type Tables,
-} from "@/domain/rows";
+} from "@/domain/tables/rows";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 
 type LinkedIds = Pick<FileLink, "fileId" | "taskId">;

@@ -1,4 +1,4 @@
-import { MAX_FILE_NAME_LENGTH } from "@/domain/field-limits";
+import { MAX_FILE_NAME_LENGTH } from "@/domain/tables/field-limits";
 
 /** Up to seven characters with a letter among them, so that "Minutes 12.01" has no extension. */
 const EXTENSION_PATTERN = /^(.+)(\.(?=\d*[a-z])[a-z\d]{1,7})$/i;

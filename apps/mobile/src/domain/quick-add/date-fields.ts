@@ -1,7 +1,7 @@
 import type { ParsedResult } from "chrono-node/en";
 
-import type { Task } from "@/domain/rows";
 import { DEFAULT_BLOCK_MS } from "@/domain/schedule/slots";
+import type { Task } from "@/domain/tables/rows";
 import {
   addDays,
   type CalendarDate,

@@ -1,8 +1,8 @@
 import { isNil, omitBy, pick } from "es-toolkit";
 
-import type { ActionContext, RowChange } from "@/domain/changes";
-import { MAX_TASK_TITLE_LENGTH } from "@/domain/field-limits";
-import type { RowMap, Task } from "@/domain/rows";
+import type { ActionContext, RowChange } from "@/domain/changes/changes";
+import { MAX_TASK_TITLE_LENGTH } from "@/domain/tables/field-limits";
+import type { RowMap, Task } from "@/domain/tables/rows";
 import { createTasks, type NewTaskInput } from "@/domain/tasks/create";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { getSpanText } from "@/lib/text-span";

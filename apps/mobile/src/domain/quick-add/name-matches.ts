@@ -1,6 +1,6 @@
 import { weakMapMemoize } from "reselect";
 
-import { listActiveRows, type RowMap } from "@/domain/rows";
+import { listActiveRows, type RowMap } from "@/domain/tables/rows";
 import { foldText } from "@/lib/text";
 import { findSpans, getSpanText, type TextSpan } from "@/lib/text-span";
 

@@ -1,4 +1,4 @@
-import type { Contact, Context, RowMap, Task } from "@/domain/rows";
+import type { Contact, Context, RowMap, Task } from "@/domain/tables/rows";
 import type { TextSpan } from "@/lib/text-span";
 import type { CalendarDate } from "@/lib/time";
 

@@ -1,7 +1,7 @@
 import { clamp } from "es-toolkit";
 
-import type { ActionContext, Fields } from "@/domain/changes";
-import type { Task } from "@/domain/rows";
+import type { ActionContext, Fields } from "@/domain/changes/changes";
+import type { Task } from "@/domain/tables/rows";
 import {
   addDays,
   type CalendarDate,

@@ -1,4 +1,4 @@
-import type { CalendarEvent } from "@/domain/rows";
+import type { CalendarEvent } from "@/domain/tables/rows";
 import { formatInstant, getDayRange } from "@/lib/time";
 import { buildEvent } from "@/test/builders";
 

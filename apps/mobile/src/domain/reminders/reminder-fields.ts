@@ -1,4 +1,4 @@
-import type { Task } from "@/domain/rows";
+import type { Task } from "@/domain/tables/rows";
 
 /** The reminder of a task or an event. At most one of the two fields is set. */
 export type ReminderFields = Pick<Task, "reminderAt" | "reminderMinutesBefore">;

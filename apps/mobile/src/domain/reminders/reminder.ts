@@ -1,6 +1,6 @@
-import type { ActionContext } from "@/domain/changes";
+import type { ActionContext } from "@/domain/changes/changes";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
-import { type CalendarEvent, findActiveRow, type Task } from "@/domain/rows";
+import { type CalendarEvent, findActiveRow, type Task } from "@/domain/tables/rows";
 import { canReportProgress } from "@/domain/tasks/permissions";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 

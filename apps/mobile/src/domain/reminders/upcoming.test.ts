@@ -1,4 +1,4 @@
-import type { ActionContext } from "@/domain/changes";
+import type { ActionContext } from "@/domain/changes/changes";
 import { completeTasks } from "@/domain/tasks/progress";
 import { formatInstant, MS_PER_DAY } from "@/lib/time";
 import {

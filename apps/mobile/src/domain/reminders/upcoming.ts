@@ -1,11 +1,11 @@
 import { partition } from "es-toolkit";
 
-import { getReminderOriginMs } from "@/domain/events/reminder";
-import { createPeriodIndex, END_OF_TIME } from "@/domain/indexes/period-index";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
-import type { CalendarEvent, Task, User } from "@/domain/rows";
+import { createPeriodIndex, END_OF_TIME } from "@/domain/tables/period-index";
+import type { CalendarEvent, Task, User } from "@/domain/tables/rows";
 import { formatInstant, MS_PER_DAY, MS_PER_MINUTE } from "@/lib/time";
 
+import { getReminderOriginMs } from "./event-reminder";
 import {
   findOpenEvent,
   findPendingRow,

@@ -1,5 +1,5 @@
-import type { Action } from "@/domain/changes";
-import { listActiveRows, type Task } from "@/domain/rows";
+import type { Action } from "@/domain/changes/changes";
+import { listActiveRows, type Task } from "@/domain/tables/rows";
 import { parseTimeRange } from "@/lib/time";
 import {
   applyAction,

@@ -4,10 +4,10 @@ import {
   type Fields,
   type RowChange,
   updateRow,
-} from "@/domain/changes";
+} from "@/domain/changes/changes";
 import { createEvent } from "@/domain/events/actions";
 import { hasReminder } from "@/domain/reminders/reminder-fields";
-import type { Task, User } from "@/domain/rows";
+import type { Task, User } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import {

@@ -1,4 +1,4 @@
-import type { Task } from "@/domain/rows";
+import type { Task } from "@/domain/tables/rows";
 import { formatInstant, MS_PER_HOUR } from "@/lib/time";
 import {
   applyAction,

@@ -1,7 +1,7 @@
 import { sortBy, sumBy } from "es-toolkit";
 
-import type { ActionContext, RowChange } from "@/domain/changes";
-import type { Tables, Task, User } from "@/domain/rows";
+import type { ActionContext, RowChange } from "@/domain/changes/changes";
+import type { Tables, Task, User } from "@/domain/tables/rows";
 import {
   type CalendarDate,
   formatInstant,

@@ -2,8 +2,8 @@ import { uniq } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
 import { listPeriodEntries } from "@/domain/diary/entries";
-import { createPeriodIndex } from "@/domain/indexes/period-index";
-import { type DiaryEntry, findActiveRow, type RowMap, type Task } from "@/domain/rows";
+import { createPeriodIndex } from "@/domain/tables/period-index";
+import { type DiaryEntry, findActiveRow, type RowMap, type Task } from "@/domain/tables/rows";
 import { isAssignedToOther } from "@/domain/tasks/permissions";
 import { selectVisibleTasks } from "@/domain/tasks/visible-tasks";
 import { type CalendarDate, getDayRange, serializeTimeRange } from "@/lib/time";

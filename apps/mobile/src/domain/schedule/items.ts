@@ -1,10 +1,10 @@
 import { weakMapMemoize } from "reselect";
 
-import type { FilterMatcher } from "@/domain/filters";
-import { createPeriodIndex, END_OF_TIME } from "@/domain/indexes/period-index";
-import { createRowIndex, createRowSubset, listIndexedRows } from "@/domain/indexes/row-index";
+import type { FilterMatcher } from "@/domain/filters/filters";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
-import type { CalendarEvent, RowMap, Task } from "@/domain/rows";
+import { createPeriodIndex, END_OF_TIME } from "@/domain/tables/period-index";
+import { createRowIndex, createRowSubset, listIndexedRows } from "@/domain/tables/row-index";
+import type { CalendarEvent, RowMap, Task } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { findVisibleTask, selectVisibleTasks } from "@/domain/tasks/visible-tasks";
 import {

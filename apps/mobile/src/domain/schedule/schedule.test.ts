@@ -1,4 +1,4 @@
-import { EMPTY_FILTER, getFilterMatcher } from "@/domain/filters";
+import { EMPTY_FILTER, getFilterMatcher } from "@/domain/filters/filters";
 import { getDayRange } from "@/lib/time";
 import {
   buildActionContext,

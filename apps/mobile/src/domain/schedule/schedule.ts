@@ -1,7 +1,7 @@
 import { weakMapMemoize } from "reselect";
 
-import type { FilterMatcher } from "@/domain/filters";
-import type { CalendarEvent, RowMap, Task } from "@/domain/rows";
+import type { FilterMatcher } from "@/domain/filters/filters";
+import type { CalendarEvent, RowMap, Task } from "@/domain/tables/rows";
 import { type CalendarDate, getDayRange, listDates } from "@/lib/time";
 
 import { type ScheduleBlock, splitRangeByDay } from "./blocks";

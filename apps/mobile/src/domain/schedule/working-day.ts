@@ -1,7 +1,7 @@
 import { intersection } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
-import type { CalendarEvent, RowMap, Tables, Task, User } from "@/domain/rows";
+import type { CalendarEvent, RowMap, Tables, Task, User } from "@/domain/tables/rows";
 import { listAvailableTasks } from "@/domain/tasks/gtd-lists";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { sortByDueDate } from "@/domain/tasks/sort";

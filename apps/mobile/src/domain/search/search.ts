@@ -2,8 +2,8 @@ import { forEachRight } from "es-toolkit";
 
 import { getContactMatcher, searchContacts } from "@/domain/contacts/contact-list";
 import { filterFiles, listRecentFiles } from "@/domain/files/file-list";
-import { createTextIndex, type SlotMatcher } from "@/domain/indexes/text-index";
-import type { CalendarEvent, DiaryEntry, Row, RowMap, Tables, Task } from "@/domain/rows";
+import type { CalendarEvent, DiaryEntry, Row, RowMap, Tables, Task } from "@/domain/tables/rows";
+import { createTextIndex, type SlotMatcher } from "@/domain/tables/text-index";
 import { listVisibleNodes } from "@/domain/tasks/visible-tasks";
 
 export type SearchedTableName = "tasks" | "contacts" | "files" | "events" | "diaryEntries";

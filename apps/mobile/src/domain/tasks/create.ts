@@ -1,9 +1,14 @@
 import { isUndefined, omitBy } from "es-toolkit";
 
-import { type ActionContext, createRow, type Fields, type RowChange } from "@/domain/changes";
-import { findActiveRow, type Task } from "@/domain/rows";
-import { placeRows, SORT_ORDER_GAP } from "@/domain/sort-order";
+import {
+  type ActionContext,
+  createRow,
+  type Fields,
+  type RowChange,
+} from "@/domain/changes/changes";
+import { findActiveRow, type Task } from "@/domain/tables/rows";
 import { findTeammate } from "@/domain/team/teammates";
+import { placeRows, SORT_ORDER_GAP } from "@/domain/tree/sort-order";
 
 import { updatePlacements } from "./move";
 import { isTaskOwner } from "./permissions";

@@ -1,4 +1,4 @@
-import type { Task } from "@/domain/rows";
+import type { Task } from "@/domain/tables/rows";
 import { buildActionContext, buildTask } from "@/test/builders";
 
 import { editTask, setTaskRecurrence, type TaskEdit } from "./edit";

@@ -1,9 +1,9 @@
 import { pickBy } from "es-toolkit";
 
-import { type ActionContext, type RowChange, updateRow } from "@/domain/changes";
+import { type ActionContext, type RowChange, updateRow } from "@/domain/changes/changes";
 import { getTaskOccurrenceDate } from "@/domain/recurrence/advance-task";
 import { getFirstOccurrenceDate } from "@/domain/recurrence/repeat-choices";
-import type { Task } from "@/domain/rows";
+import type { Task } from "@/domain/tables/rows";
 import { getDateInZone } from "@/lib/time";
 
 import { isTaskOwner } from "./permissions";

@@ -1,4 +1,4 @@
-import type { Task } from "@/domain/rows";
+import type { Task } from "@/domain/tables/rows";
 import { buildActionContext, buildContact, buildContext, TODAY, USER_ID } from "@/test/builders";
 import { buildOutline } from "@/test/task-outline";
 

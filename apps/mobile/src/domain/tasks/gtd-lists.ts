@@ -1,8 +1,14 @@
 import { weakMapMemoize } from "reselect";
 
-import { type Contact, type Context, findActiveRow, type RowMap, type Task } from "@/domain/rows";
-import { isInSubtree } from "@/domain/tree";
-import { collectAncestors } from "@/domain/tree-ancestors";
+import {
+  type Contact,
+  type Context,
+  findActiveRow,
+  type RowMap,
+  type Task,
+} from "@/domain/tables/rows";
+import { isInSubtree } from "@/domain/tree/tree";
+import { collectAncestors } from "@/domain/tree/tree-ancestors";
 import type { CalendarDate } from "@/lib/time";
 
 import { isAssignedToOther, isTaskOwner } from "./permissions";

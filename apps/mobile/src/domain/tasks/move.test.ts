@@ -1,8 +1,8 @@
 import fc from "fast-check";
 
-import type { Task } from "@/domain/rows";
-import type { TreePosition } from "@/domain/sort-order";
-import { findParent } from "@/domain/tree";
+import type { Task } from "@/domain/tables/rows";
+import type { TreePosition } from "@/domain/tree/sort-order";
+import { findParent } from "@/domain/tree/tree";
 import { applyAction, buildActionContext, buildTables } from "@/test/builders";
 import { buildOutline, formatOutline } from "@/test/task-outline";
 

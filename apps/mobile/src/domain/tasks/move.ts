@@ -1,5 +1,5 @@
-import { type ActionContext, type RowChange, updateRow } from "@/domain/changes";
-import { type Placement, planMove, type TreePosition } from "@/domain/sort-order";
+import { type ActionContext, type RowChange, updateRow } from "@/domain/changes/changes";
+import { type Placement, planMove, type TreePosition } from "@/domain/tree/sort-order";
 
 import { isOwnTaskId } from "./permissions";
 import { getTaskTree } from "./task-tree";

@@ -1,5 +1,5 @@
-import { createRow, type RowChange, updateRow } from "@/domain/changes";
-import type { Task } from "@/domain/rows";
+import { createRow, type RowChange, updateRow } from "@/domain/changes/changes";
+import type { Task } from "@/domain/tables/rows";
 import { buildActionContext, buildTables, USER_ID } from "@/test/builders";
 import { buildOutline } from "@/test/task-outline";
 

@@ -1,8 +1,8 @@
 import { weakMapMemoize } from "reselect";
 
-import { applyChanges } from "@/domain/apply-changes";
-import type { ActionContext, RowChange } from "@/domain/changes";
-import type { RowMap, Task } from "@/domain/rows";
+import { applyChanges } from "@/domain/changes/apply-changes";
+import type { ActionContext, RowChange } from "@/domain/changes/changes";
+import type { RowMap, Task } from "@/domain/tables/rows";
 
 import { isTaskOwner } from "./permissions";
 import { listOpenNodes } from "./task-tree";

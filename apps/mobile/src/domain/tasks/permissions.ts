@@ -1,5 +1,5 @@
-import type { ActionContext } from "@/domain/changes";
-import type { Task } from "@/domain/rows";
+import type { ActionContext } from "@/domain/changes/changes";
+import type { Task } from "@/domain/tables/rows";
 
 /** Only the owner edits a task's fields, adds subtasks to it, moves it or deletes it. */
 export function isTaskOwner(task: Task, userId: string): boolean {

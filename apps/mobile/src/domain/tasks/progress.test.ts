@@ -1,5 +1,5 @@
-import type { Action } from "@/domain/changes";
-import type { Task } from "@/domain/rows";
+import type { Action } from "@/domain/changes/changes";
+import type { Task } from "@/domain/tables/rows";
 import { formatInstant } from "@/lib/time";
 import { applyAction, buildActionContext, USER_ID } from "@/test/builders";
 import { buildOutline } from "@/test/task-outline";

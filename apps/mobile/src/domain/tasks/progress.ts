@@ -1,10 +1,10 @@
 import { uniq } from "es-toolkit";
 
-import { type ActionContext, type RowChange, updateRow } from "@/domain/changes";
+import { type ActionContext, type RowChange, updateRow } from "@/domain/changes/changes";
 import { logCompletion, logProgress } from "@/domain/diary/automatic-entries";
 import { advanceRepeatingTask } from "@/domain/recurrence/advance-task";
-import type { Task } from "@/domain/rows";
-import { listSubtrees } from "@/domain/tree";
+import type { Task } from "@/domain/tables/rows";
+import { listSubtrees } from "@/domain/tree/tree";
 import { formatInstant } from "@/lib/time";
 
 import { canReportProgress } from "./permissions";

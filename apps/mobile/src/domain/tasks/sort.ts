@@ -1,4 +1,4 @@
-import type { Task } from "@/domain/rows";
+import type { Task } from "@/domain/tables/rows";
 import { sortByKey } from "@/lib/sort-by-key";
 
 /** Sorts after every date. */

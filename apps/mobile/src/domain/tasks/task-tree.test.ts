@@ -1,4 +1,4 @@
-import { listAncestors, listDescendants } from "@/domain/tree";
+import { listAncestors, listDescendants } from "@/domain/tree/tree";
 import { buildTables } from "@/test/builders";
 import { buildChain, buildOutline, formatOutline } from "@/test/task-outline";
 

@@ -1,8 +1,8 @@
 import { weakMapMemoize } from "reselect";
 
-import { memoizeIncrementally } from "@/domain/indexes/memoize-incrementally";
-import { createRowSubset } from "@/domain/indexes/row-index";
-import type { RowMap, Task } from "@/domain/rows";
+import { memoizeIncrementally } from "@/domain/tables/memoize-incrementally";
+import { createRowSubset } from "@/domain/tables/row-index";
+import type { RowMap, Task } from "@/domain/tables/rows";
 import {
   findNode,
   findTreeRow,
@@ -10,9 +10,9 @@ import {
   selectNodesBySlot,
   type Tree,
   type TreeNode,
-} from "@/domain/tree";
-import { buildTree } from "@/domain/tree-build";
-import { updateTree } from "@/domain/tree-update";
+} from "@/domain/tree/tree";
+import { buildTree } from "@/domain/tree/tree-build";
+import { updateTree } from "@/domain/tree/tree-update";
 import { findPartitionIndex } from "@/lib/binary-search";
 
 export type TaskNode = TreeNode<Task>;

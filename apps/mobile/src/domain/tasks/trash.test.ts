@@ -1,4 +1,4 @@
-import type { Task } from "@/domain/rows";
+import type { Task } from "@/domain/tables/rows";
 import { MS_PER_DAY } from "@/lib/time";
 import { applyAction, buildActionContext } from "@/test/builders";
 import { buildChain, buildOutline, formatOutline } from "@/test/task-outline";

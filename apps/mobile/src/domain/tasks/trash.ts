@@ -1,9 +1,9 @@
 import { groupBy, orderBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
-import { type ActionContext, deleteRow, type RowChange, updateRow } from "@/domain/changes";
-import type { RowMap, Task } from "@/domain/rows";
-import { findNode, listTopmostRows } from "@/domain/tree";
+import { type ActionContext, deleteRow, type RowChange, updateRow } from "@/domain/changes/changes";
+import type { RowMap, Task } from "@/domain/tables/rows";
+import { findNode, listTopmostRows } from "@/domain/tree/tree";
 import { MS_PER_DAY } from "@/lib/time";
 
 import { isOwnTaskId, isTaskOwner } from "./permissions";

@@ -1,8 +1,8 @@
 // Decides which tasks a user sees. A list that can hold the tasks of others takes them from here.
 import { weakMapMemoize } from "reselect";
 
-import type { RowMap, Task } from "@/domain/rows";
-import { listChildren, selectNodes, selectNodesBySlot } from "@/domain/tree";
+import type { RowMap, Task } from "@/domain/tables/rows";
+import { listChildren, selectNodes, selectNodesBySlot } from "@/domain/tree/tree";
 
 import { isDeclinedByUser } from "./permissions";
 import {

@@ -1,7 +1,7 @@
 import { uniqBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
-import type { RowMap, TeamMember } from "@/domain/rows";
+import type { RowMap, TeamMember } from "@/domain/tables/rows";
 
 import { getMemberName } from "./teams";
 

@@ -1,6 +1,6 @@
 import { weakMapMemoize } from "reselect";
 
-import type { RowMap, Team, TeamMember } from "@/domain/rows";
+import type { RowMap, Team, TeamMember } from "@/domain/tables/rows";
 
 /** Returns, by name, the teams in which `userId` has `status`. */
 export const listTeams = weakMapMemoize(

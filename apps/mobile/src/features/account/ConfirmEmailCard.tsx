@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { unwrapResponse } from "@/api/client";
-import { Button } from "@/components/ui/Button";
-import { NoticeCard } from "@/components/ui/NoticeCard";
-import { useToast } from "@/components/ui/use-toast";
+import { Button } from "@/components/buttons/Button";
+import { NoticeCard } from "@/components/feedback/NoticeCard";
+import { useToast } from "@/components/toasts/use-toast";
 import { useApiClient } from "@/data/auth/hooks";
-import { useCurrentUser } from "@/data/store/hooks";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { useDescribeError } from "@/features/errors/use-describe-error";
 import { type MessageKey, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";

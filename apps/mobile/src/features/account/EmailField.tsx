@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import type { FieldPath, FieldValues } from "react-hook-form";
 
-import { FormTextField, type FormTextFieldProps } from "@/components/ui/FormTextField";
+import { FormTextField, type FormTextFieldProps } from "@/components/inputs/FormTextField";
 import { useTranslate } from "@/i18n";
 import { isEmailAddress } from "@/lib/email";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import type { FieldPath, FieldValues } from "react-hook-form";
 
-import { FormTextField, type FormTextFieldProps } from "@/components/ui/FormTextField";
-import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from "@/domain/field-limits";
+import { FormTextField, type FormTextFieldProps } from "@/components/inputs/FormTextField";
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from "@/domain/tables/field-limits";
 import { useTranslate } from "@/i18n";
 
 /** With `isNew`, it enforces the minimum length and lets the system suggest a password. */

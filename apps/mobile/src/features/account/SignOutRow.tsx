@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ListRow } from "@/components/ui/ListRow";
+import { ListRow } from "@/components/lists/ListRow";
 import { useTranslate } from "@/i18n";
 
 import { useSignOut } from "./use-sign-out";

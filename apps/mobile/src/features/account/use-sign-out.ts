@@ -1,9 +1,9 @@
 import { compact } from "es-toolkit";
 
-import { useDialog } from "@/components/ui/use-dialog";
+import { useDialog } from "@/components/dialogs/use-dialog";
 import { useAuthControls } from "@/data/auth/hooks";
-import { useSyncStatus } from "@/data/sync/hooks";
-import { usePendingUploads } from "@/data/uploads/hooks";
+import { useSyncStatus } from "@/data/hooks/sync";
+import { usePendingUploads } from "@/data/hooks/uploads";
 import { useTranslate } from "@/i18n";
 
 /** Returns a function that signs out after a confirmation, which names what would be lost. */

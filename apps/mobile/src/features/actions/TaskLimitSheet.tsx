@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { IconCircle } from "@/components/ui/IconCircle";
-import { Sheet } from "@/components/ui/Sheet";
-import { Text } from "@/components/ui/Text";
+import { Button } from "@/components/buttons/Button";
+import { Sheet } from "@/components/overlays/Sheet";
+import { IconCircle } from "@/components/primitives/IconCircle";
+import { Text } from "@/components/primitives/Text";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 

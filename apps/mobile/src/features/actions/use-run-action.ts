@@ -1,12 +1,12 @@
-import { useToast } from "@/components/ui/use-toast";
-import { useAccount } from "@/data/account-context";
-import { StorageWriteError } from "@/data/store/queue-storage";
-import type { Action, RowChange } from "@/domain/changes";
+import { useToast } from "@/components/toasts/use-toast";
+import { useAccount } from "@/data/account/account-context";
+import { StorageWriteError } from "@/data/queue/queue-storage";
+import type { Action, RowChange } from "@/domain/changes/changes";
+import { invertChanges } from "@/domain/changes/undo";
 import { checkOpenTaskLimit, OpenTaskLimitError } from "@/domain/tasks/open-task-limit";
-import { invertChanges } from "@/domain/undo";
-import { countRejectedOpenTasks } from "@/features/tasks/open-task-count";
 import { useTranslate } from "@/i18n";
 
+import { countRejectedOpenTasks } from "./open-task-count";
 import { showTaskLimitPrompt } from "./task-limit-prompt";
 
 export type RunActionOptions = {

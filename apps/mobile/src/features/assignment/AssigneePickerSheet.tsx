@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { Avatar } from "@/components/ui/Avatar";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { IconCircle } from "@/components/ui/IconCircle";
-import { ListRow } from "@/components/ui/ListRow";
-import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
-import type { Task } from "@/domain/rows";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { ListRow } from "@/components/lists/ListRow";
+import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
+import { Avatar } from "@/components/primitives/Avatar";
+import { IconCircle } from "@/components/primitives/IconCircle";
+import type { Task } from "@/domain/tables/rows";
 import { useTeammates } from "@/features/team/use-teammates";
 import { useTranslate } from "@/i18n";
 import { sizes } from "@/theme";

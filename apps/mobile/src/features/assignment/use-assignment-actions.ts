@@ -1,6 +1,6 @@
-import { useDialog } from "@/components/ui/use-dialog";
-import { useToast } from "@/components/ui/use-toast";
-import { useGetTables } from "@/data/store/hooks";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import { useToast } from "@/components/toasts/use-toast";
+import { useGetTables } from "@/data/hooks/rows";
 import {
   acceptTask,
   assignTask,
@@ -8,8 +8,8 @@ import {
   listSubtasksToAssign,
   unassignTask,
 } from "@/domain/assignment/actions";
-import type { Action } from "@/domain/changes";
-import { MAX_COMMENT_LENGTH } from "@/domain/field-limits";
+import type { Action } from "@/domain/changes/changes";
+import { MAX_COMMENT_LENGTH } from "@/domain/tables/field-limits";
 import type { Teammate } from "@/domain/team/teammates";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { usePrompt } from "@/features/forms/use-prompt";

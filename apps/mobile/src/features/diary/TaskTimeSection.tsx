@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useNowMs } from "@/data/clock";
-import { useCurrentUser, useRow, useTable } from "@/data/store/hooks";
-import { getTaskLoggedMinutes } from "@/domain/diary/logged-time";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { useNowMs } from "@/data/hooks/clock";
+import { useCurrentUser, useRow, useTable } from "@/data/hooks/rows";
+import { getTaskLoggedMinutes } from "@/domain/reports/logged-time";
 import { useFormatters, useTranslate } from "@/i18n";
 import { MS_PER_SECOND } from "@/lib/time";
 

@@ -1,8 +1,8 @@
-import { useToday } from "@/data/clock";
-import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { useToday } from "@/data/hooks/clock";
+import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import { getLoggedPeriod } from "@/domain/diary/period";
-import { getMonthPeriod } from "@/domain/diary/report-period";
-import { getContactTotals } from "@/domain/diary/totals";
+import { getMonthPeriod } from "@/domain/reports/report-period";
+import { getContactTotals } from "@/domain/reports/totals";
 
 /** Returns the minutes that this month's report shows for `contactId`. */
 export function useContactLoggedMinutes(contactId: string): number {

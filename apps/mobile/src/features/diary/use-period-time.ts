@@ -1,6 +1,6 @@
-import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import { getLoggedPeriod, type LoggedPeriod } from "@/domain/diary/period";
-import { getPlannedPeriod, type PlannedPeriod } from "@/domain/diary/planned-time";
+import { getPlannedPeriod, type PlannedPeriod } from "@/domain/schedule/planned-time";
 import type { CalendarDate } from "@/lib/time";
 
 /** Returns the logged and the planned time of the `dayCount` days from `startDate`. */

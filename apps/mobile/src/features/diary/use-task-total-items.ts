@@ -1,13 +1,14 @@
 import { xor } from "es-toolkit";
 import { useState } from "react";
 
-import type { TotalBarItem } from "@/components/diary/TotalBar";
-import { useTable } from "@/data/store/hooks";
+import { useTable } from "@/data/hooks/rows";
 import type { LoggedPeriod } from "@/domain/diary/period";
-import { flattenTaskTotals, getTaskTotals } from "@/domain/diary/totals";
-import { findActiveRow } from "@/domain/rows";
-import { useOpenTask } from "@/features/tasks/use-open-task";
+import { flattenTaskTotals, getTaskTotals } from "@/domain/reports/totals";
+import { findActiveRow } from "@/domain/tables/rows";
+import { useOpenTask } from "@/features/navigation/use-open-task";
 import { useTranslate } from "@/i18n";
+
+import type { TotalBarItem } from "./TotalBar";
 
 /** Returns the time per task. A press expands a task whose subtasks have time, or else opens it. */
 export function useTaskTotalItems(period: LoggedPeriod): TotalBarItem[] {

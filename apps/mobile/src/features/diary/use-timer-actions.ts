@@ -1,11 +1,10 @@
-import { useCurrentUser } from "@/data/store/hooks";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { findLoggedEntry } from "@/domain/diary/automatic-entries";
 import { startTimer, stopTimer } from "@/domain/diary/timer";
 import { type RunActionOptions, useRunAction } from "@/features/actions/use-run-action";
+import { getEntryOpener } from "@/features/navigation/open-entry";
 import { useFormatters, useTranslate } from "@/i18n";
-import { playHaptic } from "@/lib/haptics";
-
-import { getEntryOpener } from "./open-entry";
+import { playHaptic } from "@/platform/haptics";
 
 type TimerActions = { startTimer: (taskId: string | null) => void; stopTimer: () => void };
 

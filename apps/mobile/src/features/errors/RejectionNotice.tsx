@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { DecisionCard } from "@/components/ui/DecisionCard";
-import { IconCircle } from "@/components/ui/IconCircle";
-import { useRejection } from "@/data/store/hooks";
-import type { TableName } from "@/domain/rows";
+import { DecisionCard } from "@/components/feedback/DecisionCard";
+import { IconCircle } from "@/components/primitives/IconCircle";
+import { useRejection } from "@/data/hooks/rows";
+import type { TableName } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
 import { sizes } from "@/theme";
 

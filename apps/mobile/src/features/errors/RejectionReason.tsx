@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { ErrorMessage } from "@/components/ui/ErrorMessage";
-import type { RejectedChange } from "@/data/store/pending-change";
+import { ErrorMessage } from "@/components/feedback/ErrorMessage";
+import type { RejectedChange } from "@/data/queue/pending-change";
 
 import { useDescribeRejection } from "./use-describe-rejection";
 

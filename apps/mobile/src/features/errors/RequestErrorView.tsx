@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { ConnectionError } from "@/api/errors";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { ErrorView } from "@/components/ui/ErrorView";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { ErrorView } from "@/components/feedback/ErrorView";
 import { useTranslate } from "@/i18n";
 
 import { useDescribeError } from "./use-describe-error";

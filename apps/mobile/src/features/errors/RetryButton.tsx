@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button, type LabeledAction } from "@/components/ui/Button";
-import { IconButton } from "@/components/ui/IconButton";
-import type { RejectedChange } from "@/data/store/pending-change";
+import { Button, type LabeledAction } from "@/components/buttons/Button";
+import { IconButton } from "@/components/buttons/IconButton";
+import type { RejectedChange } from "@/data/queue/pending-change";
 import { useTranslate } from "@/i18n";
-import { useIsNarrowWindow } from "@/lib/window-size";
 import { spacing } from "@/theme";
+import { useIsNarrowWindow } from "@/theme/window-size";
 
 import { useRetryChanges } from "./use-retry-changes";
 

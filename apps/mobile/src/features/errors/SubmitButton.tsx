@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { ConnectionError } from "@/api/errors";
-import { Button, type LabeledAction } from "@/components/ui/Button";
-import { ErrorMessage } from "@/components/ui/ErrorMessage";
+import { Button, type LabeledAction } from "@/components/buttons/Button";
+import { ErrorMessage } from "@/components/feedback/ErrorMessage";
 import { useTranslate } from "@/i18n";
 
 import { useDescribeError } from "./use-describe-error";

@@ -1,6 +1,6 @@
-import { useAccount } from "@/data/account-context";
-import { useCurrentUser } from "@/data/store/hooks";
-import { getRejectionReason, type RejectedChange } from "@/data/store/pending-change";
+import { useAccount } from "@/data/account/account-context";
+import { useCurrentUser } from "@/data/hooks/rows";
+import { getRejectionReason, type RejectedChange } from "@/data/queue/pending-change";
 import { useTranslate } from "@/i18n";
 
 /** Returns a function that gives the user-facing text for a change that the server rejected. */

@@ -1,6 +1,6 @@
-import type { LabeledAction } from "@/components/ui/Button";
-import { useDialog } from "@/components/ui/use-dialog";
-import { useSyncControls } from "@/data/sync/hooks";
+import type { LabeledAction } from "@/components/buttons/Button";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import { useSyncControls } from "@/data/hooks/sync";
 import { useTranslate } from "@/i18n";
 
 import { useRetryChanges } from "./use-retry-changes";

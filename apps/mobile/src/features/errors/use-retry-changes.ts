@@ -1,9 +1,9 @@
-import { useAccount } from "@/data/account-context";
+import { useAccount } from "@/data/account/account-context";
+import { useSyncControls } from "@/data/hooks/sync";
 import { getUserRow } from "@/data/store/local-store";
-import { useSyncControls } from "@/data/sync/hooks";
 import { OpenTaskLimitError } from "@/domain/tasks/open-task-limit";
+import { getOpenTaskCount } from "@/features/actions/open-task-count";
 import { showTaskLimitPrompt } from "@/features/actions/task-limit-prompt";
-import { getOpenTaskCount } from "@/features/tasks/open-task-count";
 
 /** Returns a function that sends rejected changes again, and offers Plan if the limit rejects one. */
 export function useRetryChanges(): (changeIds: string[]) => Promise<void> {

@@ -1,5 +1,5 @@
-import { useDialog } from "@/components/ui/use-dialog";
-import type { ActionContext, RowChange } from "@/domain/changes";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import type { ActionContext, RowChange } from "@/domain/changes/changes";
 import {
   deleteEvent,
   editEvent,
@@ -8,7 +8,7 @@ import {
   moveEvent,
 } from "@/domain/events/actions";
 import type { EventEdit } from "@/domain/events/series-edits";
-import type { CalendarEvent } from "@/domain/rows";
+import type { CalendarEvent } from "@/domain/tables/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useTranslate } from "@/i18n";
 import type { TimeRange } from "@/lib/time";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { IconButton } from "@/components/ui/IconButton";
-import { useSheetValue } from "@/components/ui/use-sheet-value";
+import { IconButton } from "@/components/buttons/IconButton";
+import { useSheetValue } from "@/components/overlays/use-sheet-value";
 import { useTranslate } from "@/i18n";
 
 import { AttachFileSheet } from "./AttachFileSheet";

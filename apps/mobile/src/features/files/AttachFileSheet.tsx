@@ -1,9 +1,9 @@
 import { difference } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 
-import type { MenuItem } from "@/components/ui/MenuSheet";
-import type { SheetVisibilityProps } from "@/components/ui/Sheet";
-import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
+import type { MenuItem } from "@/components/overlays/MenuSheet";
+import type { SheetVisibilityProps } from "@/components/overlays/Sheet";
+import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
 import { listRecentFiles } from "@/domain/files/file-list";
 import { linkFile, listTaskFiles } from "@/domain/files/links";
 import { useRunAction } from "@/features/actions/use-run-action";

@@ -2,15 +2,15 @@ import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
 
-import { FileIcon } from "@/components/files/FileIcon";
-import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
-import { useToday } from "@/data/clock";
-import { useCurrentUser, useRejection } from "@/data/store/hooks";
-import type { StoredFile } from "@/domain/rows";
+import { ListRow, type ListRowProps } from "@/components/lists/ListRow";
+import { useToday } from "@/data/hooks/clock";
+import { useCurrentUser, useRejection } from "@/data/hooks/rows";
+import type { StoredFile } from "@/domain/tables/rows";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { useFormatters, useTranslate } from "@/i18n";
 import { getDateInZone } from "@/lib/time";
 
+import { FileIcon } from "./FileIcon";
 import { useCurrentVersion } from "./use-current-version";
 
 type FileListItemProps = Pick<ListRowProps, "trailing"> & {

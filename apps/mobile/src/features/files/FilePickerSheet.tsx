@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 
-import { NoSearchResults } from "@/components/ui/NoSearchResults";
-import { SearchField } from "@/components/ui/SearchField";
-import { Sheet } from "@/components/ui/Sheet";
-import { SheetFlatList } from "@/components/ui/SheetFlatList";
+import { NoSearchResults } from "@/components/feedback/NoSearchResults";
+import { SearchField } from "@/components/inputs/SearchField";
+import { createSelectHandler, type PickerSheetProps } from "@/components/overlays/picker-sheet";
+import { Sheet } from "@/components/overlays/Sheet";
+import { SheetFlatList } from "@/components/overlays/SheetFlatList";
 import { filterFiles } from "@/domain/files/file-list";
-import type { StoredFile } from "@/domain/rows";
-import { createSelectHandler, type PickerSheetProps } from "@/features/pickers/picker-sheet";
+import type { StoredFile } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
 
 import { FileListItem } from "./FileListItem";

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
-import { useToast } from "@/components/ui/use-toast";
-import type { PickerSheetProps } from "@/features/pickers/picker-sheet";
+import { type MenuItem, MenuSheet } from "@/components/overlays/MenuSheet";
+import type { PickerSheetProps } from "@/components/overlays/picker-sheet";
+import { useToast } from "@/components/toasts/use-toast";
 import { useTranslate } from "@/i18n";
-import { pickDocument } from "@/lib/files/pick-document";
-import { pickPhoto } from "@/lib/files/pick-photo";
-import type { LocalFile } from "@/lib/files/types";
+import { pickDocument } from "@/platform/files/pick-document";
+import { pickPhoto } from "@/platform/files/pick-photo";
+import type { LocalFile } from "@/platform/files/types";
 
 type FileSourceSheetProps = PickerSheetProps<LocalFile> & {
   title: string;

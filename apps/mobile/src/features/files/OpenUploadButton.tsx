@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
-import { IconButton } from "@/components/ui/IconButton";
-import { useToast } from "@/components/ui/use-toast";
-import { useAccount } from "@/data/account-context";
+import { IconButton } from "@/components/buttons/IconButton";
+import { useToast } from "@/components/toasts/use-toast";
+import { useAccount } from "@/data/account/account-context";
 import type { PendingUpload } from "@/data/uploads/pending-upload";
 import { useTranslate } from "@/i18n";
-import { openCopy } from "@/lib/share-file";
+import { openCopy } from "@/platform/files/share-file";
 import { sizes } from "@/theme";
 
 export function OpenUploadButton({ upload }: { upload: PendingUpload }): ReactElement | null {

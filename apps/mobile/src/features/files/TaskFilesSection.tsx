@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useSheetValue } from "@/components/ui/use-sheet-value";
-import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
-import { usePendingUploads } from "@/data/uploads/hooks";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { useSheetValue } from "@/components/overlays/use-sheet-value";
+import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
+import { usePendingUploads } from "@/data/hooks/uploads";
 import { listTaskFiles } from "@/domain/files/links";
-import type { Task } from "@/domain/rows";
+import type { Task } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { useTranslate } from "@/i18n";
 

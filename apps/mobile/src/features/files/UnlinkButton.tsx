@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { IconButton } from "@/components/ui/IconButton";
-import { useRow } from "@/data/store/hooks";
+import { IconButton } from "@/components/buttons/IconButton";
+import { useRow } from "@/data/hooks/rows";
 import { unlinkFile } from "@/domain/files/links";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useTranslate } from "@/i18n";

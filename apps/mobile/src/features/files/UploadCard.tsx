@@ -1,20 +1,20 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { TransferProgressCard } from "@/components/files/TransferProgressCard";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { Icon } from "@/components/ui/Icon";
-import { IconButton } from "@/components/ui/IconButton";
-import { Text } from "@/components/ui/Text";
-import { useDialog } from "@/components/ui/use-dialog";
-import { useToast } from "@/components/ui/use-toast";
-import { useUploadControls, useUploadProgress } from "@/data/uploads/hooks";
+import { Button } from "@/components/buttons/Button";
+import { IconButton } from "@/components/buttons/IconButton";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import { Card } from "@/components/primitives/Card";
+import { Icon } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
+import { useToast } from "@/components/toasts/use-toast";
+import { useUploadControls, useUploadProgress } from "@/data/hooks/uploads";
 import type { PendingUpload, UploadFailure } from "@/data/uploads/pending-upload";
 import { useFormatters, useTranslate } from "@/i18n";
 import { sizes, spacing } from "@/theme";
 
 import { OpenUploadButton } from "./OpenUploadButton";
+import { TransferProgressCard } from "./TransferProgressCard";
 import { useDescribeUploadFailure } from "./use-describe-upload-failure";
 
 /** An upload in any of its states: waiting, being sent, or failed. */

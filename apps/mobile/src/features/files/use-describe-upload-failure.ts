@@ -1,4 +1,4 @@
-import { useCurrentUser } from "@/data/store/hooks";
+import { useCurrentUser } from "@/data/hooks/rows";
 import type { UploadFailure } from "@/data/uploads/pending-upload";
 import { useFormatters, useTranslate } from "@/i18n";
 

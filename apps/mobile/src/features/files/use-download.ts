@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 
-import type { TransferControls, TransferProgress } from "@/lib/files/types";
+import type { TransferControls, TransferProgress } from "@/platform/files/types";
 
 type DownloadSource = {
   getUri: (controls: TransferControls) => Promise<string>;

@@ -1,19 +1,19 @@
 import { sumBy } from "es-toolkit";
 import { router } from "expo-router";
 
-import { useDialog } from "@/components/ui/use-dialog";
-import { useToast } from "@/components/ui/use-toast";
-import { useAccount } from "@/data/account-context";
-import { useCurrentUser, useGetTables } from "@/data/store/hooks";
-import { useUploadControls } from "@/data/uploads/hooks";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import { useToast } from "@/components/toasts/use-toast";
+import { useAccount } from "@/data/account/account-context";
+import { useCurrentUser, useGetTables } from "@/data/hooks/rows";
+import { useUploadControls } from "@/data/hooks/uploads";
 import { hasFailed, type PendingUpload, type UploadTarget } from "@/data/uploads/pending-upload";
 import { getStorageUsedBytes } from "@/domain/files/file-list";
 import { findExceededLimit } from "@/domain/files/limits";
 import { createUniqueFileName, isSameFileName } from "@/domain/files/names";
-import { listActiveRows, type StoredFile } from "@/domain/rows";
+import { listActiveRows, type StoredFile } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
-import type { LocalFile } from "@/lib/files/types";
-import { createId } from "@/lib/ids";
+import type { LocalFile } from "@/platform/files/types";
+import { createId } from "@/platform/ids";
 
 import { useDescribeUploadFailure } from "./use-describe-upload-failure";
 

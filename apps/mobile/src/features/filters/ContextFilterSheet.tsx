@@ -2,15 +2,15 @@ import { xor } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { Dot } from "@/components/ui/Dot";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { ListRow } from "@/components/ui/ListRow";
-import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
-import { SheetFlatList } from "@/components/ui/SheetFlatList";
-import { useTable } from "@/data/store/hooks";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { ListRow } from "@/components/lists/ListRow";
+import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
+import { SheetFlatList } from "@/components/overlays/SheetFlatList";
+import { Dot } from "@/components/primitives/Dot";
+import { useTable } from "@/data/hooks/rows";
 import { getContextTree } from "@/domain/contexts/context-tree";
-import type { Context } from "@/domain/rows";
-import { listAncestors, type TreeNode } from "@/domain/tree";
+import type { Context } from "@/domain/tables/rows";
+import { listAncestors, type TreeNode } from "@/domain/tree/tree";
 import { useTranslate } from "@/i18n";
 import { MAX_INDENT_LEVELS, spacing } from "@/theme";
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
-import { Chip } from "@/components/ui/Chip";
-import { useSheetGroup } from "@/components/ui/use-sheet-group";
-import { useRow } from "@/data/store/hooks";
+import { Chip } from "@/components/buttons/Chip";
+import { useSheetGroup } from "@/components/overlays/use-sheet-group";
+import { useRow } from "@/data/hooks/rows";
 import { CONTACT_ROLES } from "@/domain/contacts/contact-role";
-import type { ItemFilter } from "@/domain/filters";
+import type { ItemFilter } from "@/domain/filters/filters";
 import { ContactPickerSheet } from "@/features/pickers/ContactPickerSheet";
 import { useTranslate } from "@/i18n";
 

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 
-import { Chip, type ChipProps } from "@/components/ui/Chip";
-import type { IconName } from "@/components/ui/Icon";
-import { MenuSheet } from "@/components/ui/MenuSheet";
+import { Chip, type ChipProps } from "@/components/buttons/Chip";
+import { MenuSheet } from "@/components/overlays/MenuSheet";
+import type { IconName } from "@/components/primitives/Icon";
 
 type OptionChipProps<Value> = Pick<
   ChipProps,

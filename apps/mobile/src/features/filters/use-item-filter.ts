@@ -1,6 +1,6 @@
-import { useTable } from "@/data/store/hooks";
-import { useDevicePreference } from "@/data/use-device-preference";
-import { EMPTY_FILTER, type ItemFilter, pruneFilter } from "@/domain/filters";
+import { useTable } from "@/data/hooks/rows";
+import { useDevicePreference } from "@/data/hooks/use-device-preference";
+import { EMPTY_FILTER, type ItemFilter, pruneFilter } from "@/domain/filters/filters";
 
 /** Returns the persisted context and contact filter of `screenName`, with its setter. */
 export function useItemFilter(

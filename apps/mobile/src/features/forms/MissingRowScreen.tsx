@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { MissingItem } from "@/components/ui/MissingItem";
-import { StackScreen } from "@/components/ui/StackScreen";
+import { MissingItem } from "@/components/feedback/MissingItem";
+import { StackScreen } from "@/components/layout/StackScreen";
 
 export function MissingRowScreen(): ReactElement {
   return (

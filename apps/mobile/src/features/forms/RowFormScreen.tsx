@@ -3,12 +3,12 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { FormScreen } from "@/components/ui/FormScreen";
-import { IconButton } from "@/components/ui/IconButton";
-import { useDiscardGuard } from "@/components/ui/use-discard-guard";
+import { Button } from "@/components/buttons/Button";
+import { IconButton } from "@/components/buttons/IconButton";
+import { useDiscardGuard } from "@/components/dialogs/use-discard-guard";
+import { FormScreen } from "@/components/layout/FormScreen";
 import { useTranslate } from "@/i18n";
-import { navigateBack } from "@/lib/navigation";
+import { navigateBack } from "@/platform/navigation";
 import { spacing } from "@/theme";
 
 import { MissingRowScreen } from "./MissingRowScreen";

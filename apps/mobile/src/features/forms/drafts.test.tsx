@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { device } from "@/data/device";
+import { device } from "@/data/account/device";
 import { buildTask, buildUser, USER_ID } from "@/test/builders";
 import { TEST_TOKEN } from "@/test/memory-server";
 import { advanceTime, renderApp, type TestApp } from "@/test/render-app";

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 
-import { useAccount } from "@/data/account-context";
+import { useAccount } from "@/data/account/account-context";
 import { useAuthStore } from "@/data/auth/hooks";
 
 import { useFormDraft } from "./use-form-draft";

@@ -1,6 +1,6 @@
 import type { FieldValues } from "react-hook-form";
 
-import { useAccount } from "@/data/account-context";
+import { useAccount } from "@/data/account/account-context";
 
 type Drafts = {
   getDraft: (draftKey: string) => FieldValues | undefined;

@@ -2,7 +2,7 @@ import { isEqual, pickBy } from "es-toolkit";
 import { useEffect, useEffectEvent } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 
-import { useToast } from "@/components/ui/use-toast";
+import { useToast } from "@/components/toasts/use-toast";
 import { useTranslate } from "@/i18n";
 
 import { useDrafts } from "./use-drafts";

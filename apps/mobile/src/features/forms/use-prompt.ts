@@ -1,4 +1,4 @@
-import { type PromptOptions, useDialog } from "@/components/ui/use-dialog";
+import { type PromptOptions, useDialog } from "@/components/dialogs/use-dialog";
 
 import { useDrafts } from "./use-drafts";
 

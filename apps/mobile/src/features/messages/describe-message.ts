@@ -1,5 +1,5 @@
-import { getMessageType } from "@/domain/messages";
-import type { Message } from "@/domain/rows";
+import { getMessageType } from "@/domain/messages/messages";
+import type { Message } from "@/domain/tables/rows";
 import type { Translate } from "@/i18n";
 
 type HeadlinePart = { text: string; isName: boolean };

@@ -1,7 +1,7 @@
 import type { Href } from "expo-router";
 
-import { getMessageTarget } from "@/domain/messages";
-import type { Message } from "@/domain/rows";
+import { getMessageTarget } from "@/domain/messages/messages";
+import type { Message } from "@/domain/tables/rows";
 
 /** Returns the screen that `message` opens, or null if there is nothing left to open. */
 export function getMessageHref(message: Message): Href | null {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 
-import { useGetTables } from "@/data/store/hooks";
-import { listUnreadMessages, markMessageRead } from "@/domain/messages";
+import { useGetTables } from "@/data/hooks/rows";
+import { listUnreadMessages, markMessageRead } from "@/domain/messages/messages";
 import { useRunAction } from "@/features/actions/use-run-action";
 
 /** Marks the messages about the task or team `rowId` read when its screen opens. */

@@ -1,5 +1,5 @@
-import { useTableSelector } from "@/data/store/hooks";
-import { listUnreadMessages } from "@/domain/messages";
+import { useTableSelector } from "@/data/hooks/rows";
+import { listUnreadMessages } from "@/domain/messages/messages";
 
 export function useUnreadCount(): number {
   return useTableSelector((tables) => listUnreadMessages(tables.messages).length);

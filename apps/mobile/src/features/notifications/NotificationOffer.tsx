@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { useDevicePreference } from "@/data/use-device-preference";
+import { useDevicePreference } from "@/data/hooks/use-device-preference";
 import { spacing } from "@/theme";
 
 import { NotificationPermissionCard } from "./NotificationPermissionCard";

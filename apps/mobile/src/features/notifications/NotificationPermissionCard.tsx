@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { Button, type LabeledAction } from "@/components/ui/Button";
-import { NoticeCard } from "@/components/ui/NoticeCard";
+import { Button, type LabeledAction } from "@/components/buttons/Button";
+import { NoticeCard } from "@/components/feedback/NoticeCard";
 import { useTranslate } from "@/i18n";
 import { useServices } from "@/services/provider";
 import { spacing } from "@/theme";

@@ -1,8 +1,8 @@
 import { noop } from "es-toolkit";
 
-import { type Account, openAccount } from "@/data/account";
-import { readAuthSession } from "@/data/auth/auth-session";
-import { device } from "@/data/device";
+import { type Account, openAccount } from "@/data/account/account";
+import { readAuthSession } from "@/data/account/auth-session";
+import { device } from "@/data/account/device";
 import type { PushService } from "@/services/push";
 import type { Services } from "@/services/types";
 

@@ -1,15 +1,15 @@
 import { compact } from "es-toolkit";
 
 import type { ReminderContext, TimedReminder } from "@/domain/reminders/reminder";
-import type { CalendarEvent, Message, Task } from "@/domain/rows";
+import type { CalendarEvent, Message, Task } from "@/domain/tables/rows";
 import { getHeadline } from "@/features/messages/describe-message";
 import { createFormatters, createTranslator, type Translate } from "@/i18n";
+import { type CalendarDate, getDateInZone, getUtcDate } from "@/lib/time";
 import type {
   LocalNotification,
   NotificationLabels,
   ScheduledNotification,
-} from "@/lib/notifications/types";
-import { type CalendarDate, getDateInZone, getUtcDate } from "@/lib/time";
+} from "@/platform/notifications/types";
 
 export function buildLabels(translate: Translate): NotificationLabels {
   return {

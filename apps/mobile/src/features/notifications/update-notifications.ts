@@ -1,9 +1,9 @@
 import { Mutex } from "async-mutex";
 
-import type { Account } from "@/data/account";
-import { device } from "@/data/device";
-import { claimNewMessages, initializeSeenMessages } from "@/data/seen-messages";
-import { isNotificationEnabled } from "@/domain/messages";
+import type { Account } from "@/data/account/account";
+import { device } from "@/data/account/device";
+import { claimNewMessages, initializeSeenMessages } from "@/data/account/seen-messages";
+import { isNotificationEnabled } from "@/domain/messages/messages";
 import {
   findPendingRow,
   type ReminderContext,
@@ -12,7 +12,7 @@ import {
 } from "@/domain/reminders/reminder";
 import { addSnooze, listUpcomingReminders } from "@/domain/reminders/upcoming";
 import { createTranslator } from "@/i18n";
-import type { LocalNotification } from "@/lib/notifications/types";
+import type { LocalNotification } from "@/platform/notifications/types";
 import type { PushService } from "@/services/push";
 
 import { buildMessageNotification, buildReminderNotifications } from "./build-notifications";

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 
-import type { PermissionStatus } from "@/lib/notifications/types";
+import type { PermissionStatus } from "@/platform/notifications/types";
 import { useServices } from "@/services/provider";
 
 type NotificationPermission = {

@@ -1,18 +1,18 @@
 import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
-import { useToast } from "@/components/ui/use-toast";
-import { useAccount } from "@/data/account-context";
-import { useGetTables } from "@/data/store/hooks";
-import { markMessageRead } from "@/domain/messages";
+import { useToast } from "@/components/toasts/use-toast";
+import { useAccount } from "@/data/account/account-context";
+import { useGetTables } from "@/data/hooks/rows";
+import { markMessageRead } from "@/domain/messages/messages";
 import { findPendingRow, type ReminderSubject } from "@/domain/reminders/reminder";
 import { SNOOZE_MINUTES } from "@/domain/reminders/upcoming";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { getMessageHref } from "@/features/messages/message-href";
-import { useOpenTask } from "@/features/tasks/use-open-task";
+import { useOpenTask } from "@/features/navigation/use-open-task";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
-import type { NotificationResponse } from "@/lib/notifications/types";
+import type { NotificationResponse } from "@/platform/notifications/types";
 import { useServices } from "@/services/provider";
 
 import { getReminderContext, snoozeReminder } from "./update-notifications";

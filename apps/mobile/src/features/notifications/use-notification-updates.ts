@@ -2,7 +2,7 @@ import { debounce } from "es-toolkit";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 
-import { useAccount } from "@/data/account-context";
+import { useAccount } from "@/data/account/account-context";
 import { useAuthStore } from "@/data/auth/hooks";
 import { useTranslate } from "@/i18n";
 import { useServices } from "@/services/provider";

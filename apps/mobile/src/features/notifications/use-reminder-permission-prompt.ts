@@ -2,10 +2,10 @@ import { debounce, isNotNil } from "es-toolkit";
 import { useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
 
-import { useDialog } from "@/components/ui/use-dialog";
-import { useAccount } from "@/data/account-context";
-import { useDevicePreference } from "@/data/use-device-preference";
-import type { RowChange } from "@/domain/changes";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import { useAccount } from "@/data/account/account-context";
+import { useDevicePreference } from "@/data/hooks/use-device-preference";
+import type { RowChange } from "@/domain/changes/changes";
 import { listUpcomingReminders } from "@/domain/reminders/upcoming";
 import { useTranslate } from "@/i18n";
 

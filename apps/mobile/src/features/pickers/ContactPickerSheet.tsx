@@ -1,20 +1,20 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { Avatar } from "@/components/ui/Avatar";
-import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
-import { Sheet } from "@/components/ui/Sheet";
-import { useTable } from "@/data/store/hooks";
-import { createRow, type RowChange } from "@/domain/changes";
+import { SegmentedSwitch } from "@/components/inputs/SegmentedSwitch";
+import { createSelectHandler, type PickerSheetProps } from "@/components/overlays/picker-sheet";
+import { Sheet } from "@/components/overlays/Sheet";
+import { Avatar } from "@/components/primitives/Avatar";
+import { useTable } from "@/data/hooks/rows";
+import { createRow, type RowChange } from "@/domain/changes/changes";
 import { listSortedContacts } from "@/domain/contacts/contact-list";
 import { CONTACT_ROLES, type ContactRole } from "@/domain/contacts/contact-role";
-import { MAX_CONTACT_NAME_LENGTH } from "@/domain/field-limits";
-import type { Task } from "@/domain/rows";
+import { MAX_CONTACT_NAME_LENGTH } from "@/domain/tables/field-limits";
+import type { Task } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
 import { createNameMatcher } from "@/lib/text";
 import { sizes, spacing } from "@/theme";
 
-import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
 import { PickerList } from "./PickerList";
 
 type ContactSelection = Pick<Task, "contactId" | "contactRole">;

@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
 
-import { Icon } from "@/components/ui/Icon";
-import { Sheet } from "@/components/ui/Sheet";
-import { useTable } from "@/data/store/hooks";
+import { createSelectHandler, type PickerSheetProps } from "@/components/overlays/picker-sheet";
+import { Sheet } from "@/components/overlays/Sheet";
+import { Icon } from "@/components/primitives/Icon";
+import { useTable } from "@/data/hooks/rows";
 import { createContext } from "@/domain/contexts/actions";
 import { getContextTree } from "@/domain/contexts/context-tree";
-import { MAX_CONTEXT_NAME_LENGTH } from "@/domain/field-limits";
-import { findParent } from "@/domain/tree";
-import { searchTree } from "@/domain/tree-search";
+import { MAX_CONTEXT_NAME_LENGTH } from "@/domain/tables/field-limits";
+import { findParent } from "@/domain/tree/tree";
+import { searchTree } from "@/domain/tree/tree-search";
 import { useTranslate } from "@/i18n";
 
-import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
 import { PickerList } from "./PickerList";
 
 type ContextPickerSheetProps = PickerSheetProps<string | null> & {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { Chip } from "@/components/ui/Chip";
-import { ChipRow } from "@/components/ui/ChipRow";
+import { Chip } from "@/components/buttons/Chip";
+import { ChipRow } from "@/components/buttons/ChipRow";
 import { useFormatters } from "@/i18n";
 import { MS_PER_MINUTE, type TimeRange } from "@/lib/time";
 

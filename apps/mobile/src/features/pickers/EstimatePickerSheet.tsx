@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 
-import { MenuSheet } from "@/components/ui/MenuSheet";
+import { MenuSheet } from "@/components/overlays/MenuSheet";
+import type { PickerSheetProps } from "@/components/overlays/picker-sheet";
 import { useFormatters, useTranslate } from "@/i18n";
-
-import type { PickerSheetProps } from "./picker-sheet";
 
 const ESTIMATE_OPTIONS_MINUTES = [null, 15, 30, 45, 60, 90, 120, 180, 240];
 

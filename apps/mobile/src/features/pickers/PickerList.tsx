@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
-import { ListRow } from "@/components/ui/ListRow";
-import { SearchField } from "@/components/ui/SearchField";
-import { SheetFlatList } from "@/components/ui/SheetFlatList";
-import { Text } from "@/components/ui/Text";
-import type { ActionContext, RowChange } from "@/domain/changes";
+import { SearchField } from "@/components/inputs/SearchField";
+import { ListRow } from "@/components/lists/ListRow";
+import { SheetFlatList } from "@/components/overlays/SheetFlatList";
+import { Icon } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
+import type { ActionContext, RowChange } from "@/domain/changes/changes";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useTranslate } from "@/i18n";
 import { foldText } from "@/lib/text";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ListRow } from "@/components/ui/ListRow";
+import { ListRow } from "@/components/lists/ListRow";
 import { MAX_INDENT_LEVELS, spacing } from "@/theme";
 
 export type PickerOption = {

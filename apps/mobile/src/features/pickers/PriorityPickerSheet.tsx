@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
-import { MenuSheet } from "@/components/ui/MenuSheet";
-import { DEFAULT_PRIORITY, PRIORITIES } from "@/domain/tasks/priority";
+import { MenuSheet } from "@/components/overlays/MenuSheet";
+import type { PickerSheetProps } from "@/components/overlays/picker-sheet";
+import { DEFAULT_PRIORITY, PRIORITIES } from "@/domain/tables/priority";
 import { useTranslate } from "@/i18n";
 import { getPriorityColor, useTheme } from "@/theme";
 
-import type { PickerSheetProps } from "./picker-sheet";
 import { useDescribePriority } from "./use-describe-priority";
 
 type PriorityPickerSheetProps = PickerSheetProps<number> & { priority?: number };

@@ -1,13 +1,14 @@
 import { uniq } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 
-import { Button } from "@/components/ui/Button";
-import { DateTimeField } from "@/components/ui/DateTimeField";
-import { ListRow } from "@/components/ui/ListRow";
-import { Sheet } from "@/components/ui/Sheet";
-import { SheetForm } from "@/components/ui/SheetForm";
-import { useNowMs } from "@/data/clock";
-import { useCurrentUser } from "@/data/store/hooks";
+import { Button } from "@/components/buttons/Button";
+import { DateTimeField } from "@/components/dates/DateTimeField";
+import { ListRow } from "@/components/lists/ListRow";
+import { createSelectHandler, type PickerSheetProps } from "@/components/overlays/picker-sheet";
+import { Sheet } from "@/components/overlays/Sheet";
+import { SheetForm } from "@/components/overlays/SheetForm";
+import { useNowMs } from "@/data/hooks/clock";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { NO_REMINDER, type ReminderFields } from "@/domain/reminders/reminder-fields";
 import { useTranslate } from "@/i18n";
 import {
@@ -18,7 +19,6 @@ import {
   MINUTES_PER_DAY,
 } from "@/lib/time";
 
-import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
 import { getSuggestedTimeMs } from "./suggested-time";
 import { useDescribeReminder } from "./use-describe-reminder";
 

@@ -1,19 +1,19 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { DateTimeField } from "@/components/ui/DateTimeField";
-import { DaySelector } from "@/components/ui/DaySelector";
-import { Sheet } from "@/components/ui/Sheet";
-import { useNowMs } from "@/data/clock";
-import { useCurrentUser } from "@/data/store/hooks";
+import { Button } from "@/components/buttons/Button";
+import { DateTimeField } from "@/components/dates/DateTimeField";
+import { DaySelector } from "@/components/dates/DaySelector";
+import { createSelectHandler, type PickerSheetProps } from "@/components/overlays/picker-sheet";
+import { Sheet } from "@/components/overlays/Sheet";
+import { useNowMs } from "@/data/hooks/clock";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { DEFAULT_BLOCK_MS } from "@/domain/schedule/slots";
 import { useTranslate } from "@/i18n";
 import { type CalendarDate, getDateInZone, moveInstantToDate, type TimeRange } from "@/lib/time";
 import { spacing } from "@/theme";
 
 import { DurationChips } from "./DurationChips";
-import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
 import { getSuggestedTimeMs } from "./suggested-time";
 
 type SchedulePickerSheetProps = PickerSheetProps<TimeRange | null> & {

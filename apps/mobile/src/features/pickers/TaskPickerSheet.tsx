@@ -1,21 +1,21 @@
 import type { ReactElement } from "react";
 
-import { Icon } from "@/components/ui/Icon";
-import { Sheet } from "@/components/ui/Sheet";
-import { useCurrentUser, useTable } from "@/data/store/hooks";
-import { MAX_TASK_TITLE_LENGTH } from "@/domain/field-limits";
-import type { Task } from "@/domain/rows";
+import { createSelectHandler, type PickerSheetProps } from "@/components/overlays/picker-sheet";
+import { Sheet } from "@/components/overlays/Sheet";
+import { Icon } from "@/components/primitives/Icon";
+import { useCurrentUser, useTable } from "@/data/hooks/rows";
+import { MAX_TASK_TITLE_LENGTH } from "@/domain/tables/field-limits";
+import type { Task } from "@/domain/tables/rows";
 import { createTasks } from "@/domain/tasks/create";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { getTaskTree, listOpenNodes } from "@/domain/tasks/task-tree";
 import { filterVisibleNodes } from "@/domain/tasks/visible-tasks";
-import { findParent, type TreeNode } from "@/domain/tree";
-import { collectAncestors } from "@/domain/tree-ancestors";
-import { searchTree } from "@/domain/tree-search";
+import { findParent, type TreeNode } from "@/domain/tree/tree";
+import { collectAncestors } from "@/domain/tree/tree-ancestors";
+import { searchTree } from "@/domain/tree/tree-search";
 import { useTranslate } from "@/i18n";
 import { getPriorityColor, useTheme } from "@/theme";
 
-import { createSelectHandler, type PickerSheetProps } from "./picker-sheet";
 import { PickerList } from "./PickerList";
 
 type TaskPickerSheetProps = PickerSheetProps<string | null> & {

@@ -1,4 +1,4 @@
-import type { User } from "@/domain/rows";
+import type { User } from "@/domain/tables/rows";
 import {
   type CalendarDate,
   getDateInZone,

@@ -1,9 +1,9 @@
 import type { ComponentProps } from "react";
 
-import type { Chip } from "@/components/ui/Chip";
-import { useTable } from "@/data/store/hooks";
-import { findActiveRow, type Task } from "@/domain/rows";
-import { DEFAULT_PRIORITY } from "@/domain/tasks/priority";
+import type { Chip } from "@/components/buttons/Chip";
+import { useTable } from "@/data/hooks/rows";
+import { DEFAULT_PRIORITY } from "@/domain/tables/priority";
+import { findActiveRow, type Task } from "@/domain/tables/rows";
 import { useDescribeRecurrence } from "@/features/recurrence/use-describe-recurrence";
 import { useTranslate } from "@/i18n";
 import { getContextColor, getPriorityColor, useTheme } from "@/theme";

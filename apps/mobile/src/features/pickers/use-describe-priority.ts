@@ -1,4 +1,4 @@
-import { DEFAULT_PRIORITY, PRIORITIES } from "@/domain/tasks/priority";
+import { DEFAULT_PRIORITY, PRIORITIES } from "@/domain/tables/priority";
 import { useTranslate } from "@/i18n";
 
 export function useDescribePriority(): (priority: number) => string {

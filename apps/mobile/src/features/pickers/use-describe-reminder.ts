@@ -1,4 +1,4 @@
-import { useToday } from "@/data/clock";
+import { useToday } from "@/data/hooks/clock";
 import type { ReminderFields } from "@/domain/reminders/reminder-fields";
 import { useFormatters, useTranslate } from "@/i18n";
 import { MINUTES_PER_DAY } from "@/lib/time";

@@ -1,16 +1,16 @@
 import { uniqBy } from "es-toolkit";
 import type { ReactElement } from "react";
 
-import { Chip } from "@/components/ui/Chip";
-import { ChipRow } from "@/components/ui/ChipRow";
-import { useNowMs } from "@/data/clock";
-import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { Chip } from "@/components/buttons/Chip";
+import { ChipRow } from "@/components/buttons/ChipRow";
+import { useNowMs } from "@/data/hooks/clock";
+import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import { findSingleMatch, NO_DATE } from "@/domain/quick-add/draft";
 import { listNameSuggestions } from "@/domain/quick-add/name-matches";
 import type { ParsedTask } from "@/domain/quick-add/parse";
 import { resolveFields } from "@/domain/quick-add/resolve-fields";
 import type { MatchKind, QuickAddFields, QuickAddMatch } from "@/domain/quick-add/types";
-import { DEFAULT_PRIORITY } from "@/domain/tasks/priority";
+import { DEFAULT_PRIORITY } from "@/domain/tables/priority";
 import { useAttributeChips } from "@/features/pickers/use-attribute-chips";
 import { useFormatters, useTranslate } from "@/i18n";
 import { getSpanText } from "@/lib/text-span";

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, type IconName } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
-import { useAnnouncement } from "@/components/ui/use-announcement";
-import { MAX_TASK_TITLE_LENGTH } from "@/domain/field-limits";
+import { useAnnouncement } from "@/components/feedback/use-announcement";
+import { Icon, type IconName } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
 import type { DraftError } from "@/domain/quick-add/draft";
 import type { ParsedTask } from "@/domain/quick-add/parse";
+import { MAX_TASK_TITLE_LENGTH } from "@/domain/tables/field-limits";
 import { type Translate, useTranslate } from "@/i18n";
 import { type ColorName, sizes, spacing } from "@/theme";
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { DatePickerSheet } from "@/components/ui/DatePickerSheet";
-import { useToday } from "@/data/clock";
-import { useCurrentUser } from "@/data/store/hooks";
+import { DatePickerSheet } from "@/components/dates/DatePickerSheet";
+import { useToday } from "@/data/hooks/clock";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { NO_DATE } from "@/domain/quick-add/draft";
 import { moveBlockToDate } from "@/domain/quick-add/resolve-fields";
 import type { MatchKind, QuickAddFields } from "@/domain/quick-add/types";
-import { DEFAULT_PRIORITY } from "@/domain/tasks/priority";
+import { DEFAULT_PRIORITY } from "@/domain/tables/priority";
 import { ContactPickerSheet } from "@/features/pickers/ContactPickerSheet";
 import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
 import { PriorityPickerSheet } from "@/features/pickers/PriorityPickerSheet";

@@ -2,9 +2,9 @@ import { useIsFocused } from "expo-router";
 import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet, type TextInput } from "react-native";
 
-import { GrowingTextInput } from "@/components/ui/GrowingTextInput";
-import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
-import { useSheetValue } from "@/components/ui/use-sheet-value";
+import { GrowingTextInput } from "@/components/inputs/GrowingTextInput";
+import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
+import { useSheetValue } from "@/components/overlays/use-sheet-value";
 import {
   dismissMatch,
   findSingleMatch,
@@ -14,7 +14,7 @@ import {
 import type { ParsedTask } from "@/domain/quick-add/parse";
 import type { QuickAddFields } from "@/domain/quick-add/types";
 import { useTranslate } from "@/i18n";
-import { playHaptic } from "@/lib/haptics";
+import { playHaptic } from "@/platform/haptics";
 import { fontWeights, spacing, typography } from "@/theme";
 
 import { QuickAddChips } from "./QuickAddChips";

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Chip } from "@/components/ui/Chip";
-import { IconButton } from "@/components/ui/IconButton";
-import { useTableSelector } from "@/data/store/hooks";
+import { Chip } from "@/components/buttons/Chip";
+import { IconButton } from "@/components/buttons/IconButton";
+import { useTableSelector } from "@/data/hooks/rows";
 import type { QuickAddFields } from "@/domain/quick-add/types";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { useTranslate } from "@/i18n";
-import { useIsNarrowWindow } from "@/lib/window-size";
 import { createThemedStyles, sizes, spacing } from "@/theme";
+import { useIsNarrowWindow } from "@/theme/window-size";
 
 import type { QuickAddPicker } from "./QuickAddPickers";
 

@@ -1,8 +1,8 @@
 import { useRef, useState } from "react";
 
-import { useNowMs } from "@/data/clock";
-import { useCurrentUser, useTable, useTableSelector } from "@/data/store/hooks";
-import { useDevicePreference } from "@/data/use-device-preference";
+import { useNowMs } from "@/data/hooks/clock";
+import { useCurrentUser, useTable, useTableSelector } from "@/data/hooks/rows";
+import { useDevicePreference } from "@/data/hooks/use-device-preference";
 import {
   createParsedTasks,
   type DraftError,

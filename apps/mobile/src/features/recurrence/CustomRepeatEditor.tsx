@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { Icon } from "@/components/ui/Icon";
-import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
-import { SwitchRow } from "@/components/ui/SwitchRow";
-import { Text } from "@/components/ui/Text";
+import { Button } from "@/components/buttons/Button";
+import { SegmentedSwitch } from "@/components/inputs/SegmentedSwitch";
+import { SwitchRow } from "@/components/lists/SwitchRow";
+import { Card } from "@/components/primitives/Card";
+import { Icon } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
 import { findRepeatDate } from "@/domain/recurrence/repeat-choices";
 import {
   approximateRepeatOptions,
@@ -17,7 +17,7 @@ import {
   replaceRuleEnd,
 } from "@/domain/recurrence/repeat-options";
 import type { RepeatFrequency } from "@/domain/recurrence/rule";
-import type { Task } from "@/domain/rows";
+import type { Task } from "@/domain/tables/rows";
 import { useLocaleSettings, useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 import { spacing } from "@/theme";

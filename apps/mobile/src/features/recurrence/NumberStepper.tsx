@@ -2,9 +2,9 @@ import { clamp } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { IconButton } from "@/components/ui/IconButton";
-import { Text } from "@/components/ui/Text";
-import { TextInput } from "@/components/ui/TextInput";
+import { IconButton } from "@/components/buttons/IconButton";
+import { TextInput } from "@/components/inputs/TextInput";
+import { Text } from "@/components/primitives/Text";
 import { useTranslate } from "@/i18n";
 import {
   createThemedStyles,

@@ -2,9 +2,9 @@ import { isEqual, range, xor } from "es-toolkit";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { ListRow } from "@/components/ui/ListRow";
-import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
+import { ListRow } from "@/components/lists/ListRow";
+import { Text } from "@/components/primitives/Text";
+import { Touchable } from "@/components/primitives/Touchable";
 import { listMonthDayChoices } from "@/domain/recurrence/repeat-choices";
 import { buildRule, type RepeatOptions } from "@/domain/recurrence/repeat-options";
 import { useFormatters, useLocaleSettings } from "@/i18n";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { DateTimeField } from "@/components/ui/DateTimeField";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
+import { DateTimeField } from "@/components/dates/DateTimeField";
+import { SegmentedSwitch } from "@/components/inputs/SegmentedSwitch";
+import { SectionHeader } from "@/components/lists/SectionHeader";
 import { getDefaultRepeatEnd } from "@/domain/recurrence/repeat-choices";
 import type { RepeatEnd, RepeatOptions } from "@/domain/recurrence/repeat-options";
 import { useLocaleSettings, useTranslate } from "@/i18n";

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
 
-import { ListRow } from "@/components/ui/ListRow";
-import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
+import { ListRow } from "@/components/lists/ListRow";
+import { createSelectHandler } from "@/components/overlays/picker-sheet";
+import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
 import { listPresetRules } from "@/domain/recurrence/repeat-choices";
 import { buildRule, getDefaultRepeatOptions } from "@/domain/recurrence/repeat-options";
-import type { Task } from "@/domain/rows";
-import { createSelectHandler } from "@/features/pickers/picker-sheet";
+import type { Task } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 

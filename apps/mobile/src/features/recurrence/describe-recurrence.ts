@@ -8,7 +8,7 @@ import {
   WORKING_WEEKDAYS,
 } from "@/domain/recurrence/repeat-options";
 import { type ParsedRule, parseRule } from "@/domain/recurrence/rule";
-import type { Task } from "@/domain/rows";
+import type { Task } from "@/domain/tables/rows";
 import type { Localization, MessageKey, Translate } from "@/i18n";
 import { getLanguage } from "@/i18n/locale-settings";
 import { DAYS_PER_WEEK, getUtcDate } from "@/lib/time";

@@ -2,7 +2,7 @@ import { chunk } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Text } from "@/components/ui/Text";
+import { Text } from "@/components/primitives/Text";
 import { useFormatters } from "@/i18n";
 import { type CalendarDate, DAYS_PER_WEEK, getWeekday } from "@/lib/time";
 import { MAX_COMPACT_FONT_SCALE, spacing } from "@/theme";

@@ -2,9 +2,9 @@ import { meanBy } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { Card } from "@/components/ui/Card";
-import { Dot } from "@/components/ui/Dot";
-import { Text } from "@/components/ui/Text";
+import { Card } from "@/components/primitives/Card";
+import { Dot } from "@/components/primitives/Dot";
+import { Text } from "@/components/primitives/Text";
 import { useFormatters, useTranslate } from "@/i18n";
 import { type CalendarDate, MINUTES_PER_HOUR } from "@/lib/time";
 import { createThemedStyles, spacing, typography, useTheme } from "@/theme";

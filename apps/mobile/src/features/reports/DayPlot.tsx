@@ -3,8 +3,8 @@ import { type ReactElement, useRef } from "react";
 import { type GestureResponderEvent, ScrollView, useWindowDimensions, View } from "react-native";
 
 import { measureFrame } from "@/components/drag/measure-frame";
-import { getHorizontalBounds } from "@/components/schedule/timeline-metrics";
-import { Touchable } from "@/components/ui/Touchable";
+import { Touchable } from "@/components/primitives/Touchable";
+import { getHorizontalBounds } from "@/features/time-grid/timeline-metrics";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, sizes } from "@/theme";
 

@@ -1,9 +1,9 @@
-import { findRatingAppearance } from "@/components/diary/entry-appearance";
-import type { TotalBarItem } from "@/components/diary/TotalBar";
-import { useTable } from "@/data/store/hooks";
+import { useTable } from "@/data/hooks/rows";
 import type { LoggedPeriod } from "@/domain/diary/period";
-import type { ReportFilter } from "@/domain/diary/report-filter";
-import { getContactTotals, getContextTotals, getRatingTotals } from "@/domain/diary/totals";
+import type { ReportFilter } from "@/domain/reports/report-filter";
+import { getContactTotals, getContextTotals, getRatingTotals } from "@/domain/reports/totals";
+import { findRatingAppearance } from "@/features/diary/entry-appearance";
+import type { TotalBarItem } from "@/features/diary/TotalBar";
 import { useTaskTotalItems } from "@/features/diary/use-task-total-items";
 import { useTranslate } from "@/i18n";
 

@@ -1,7 +1,7 @@
-import { useTable } from "@/data/store/hooks";
+import { useTable } from "@/data/hooks/rows";
 import type { LoggedPeriod } from "@/domain/diary/period";
-import { filterLoggedPeriod, type ReportFilter } from "@/domain/diary/report-filter";
-import type { ReportPeriod } from "@/domain/diary/report-period";
+import { filterLoggedPeriod, type ReportFilter } from "@/domain/reports/report-filter";
+import type { ReportPeriod } from "@/domain/reports/report-period";
 import { usePeriodTime } from "@/features/diary/use-period-time";
 
 type ReportTime = { logged: LoggedPeriod; plannedMinutesByDay: readonly number[] };

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { EmptyState } from "@/components/ui/EmptyState";
-import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
-import { SheetFlatList } from "@/components/ui/SheetFlatList";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
+import { SheetFlatList } from "@/components/overlays/SheetFlatList";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import { type DaySchedule, listDayItems } from "@/domain/schedule/schedule";
 import { useFormatters, useTranslate } from "@/i18n";

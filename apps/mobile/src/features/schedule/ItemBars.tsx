@@ -1,14 +1,14 @@
 import { Fragment, type ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { type BarMetrics, getBarBounds, getBarShape } from "@/components/schedule/bar-metrics";
-import { getFillStyle, getTitleStyle } from "@/components/schedule/item-appearance";
-import { LineBox, useCompactFontScale } from "@/components/schedule/LineBox";
-import { RejectionMark } from "@/components/schedule/RejectionMark";
 import type { BarLayout } from "@/domain/schedule/bar-layout";
 import type { ScheduleItem } from "@/domain/schedule/items";
+import { LineBox, useCompactFontScale } from "@/features/time-grid/LineBox";
 import { useTheme } from "@/theme";
 
+import { type BarMetrics, getBarBounds, getBarShape } from "./bar-metrics";
+import { getFillStyle, getTitleStyle } from "./item-appearance";
+import { RejectionMark } from "./RejectionMark";
 import { useGetItemAppearance } from "./use-get-item-appearance";
 
 type ItemBarsProps = {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Dot } from "@/components/ui/Dot";
+import { Dot } from "@/components/primitives/Dot";
 import type { ScheduleItem } from "@/domain/schedule/items";
 
 import { useGetItemAppearance } from "./use-get-item-appearance";

@@ -1,9 +1,9 @@
 import { compact } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 
-import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
-import type { SheetVisibilityProps } from "@/components/ui/Sheet";
-import { useRejectedChanges } from "@/data/sync/hooks";
+import { type MenuItem, MenuSheet } from "@/components/overlays/MenuSheet";
+import type { SheetVisibilityProps } from "@/components/overlays/Sheet";
+import { useRejectedChanges } from "@/data/hooks/sync";
 import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
 import { useDescribeRejection } from "@/features/errors/use-describe-rejection";
 import { useRetryChanges } from "@/features/errors/use-retry-changes";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import type { SheetVisibilityProps } from "@/components/ui/Sheet";
-import { useCurrentUser, useTable } from "@/data/store/hooks";
-import type { Task } from "@/domain/rows";
+import type { SheetVisibilityProps } from "@/components/overlays/Sheet";
+import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import { getTaskBlockRange } from "@/domain/schedule/items";
+import type { Task } from "@/domain/tables/rows";
 import { SchedulePickerSheet } from "@/features/pickers/SchedulePickerSheet";
 import type { CalendarDate } from "@/lib/time";
 

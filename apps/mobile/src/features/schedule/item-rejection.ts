@@ -1,4 +1,4 @@
-import type { RejectedChange } from "@/data/store/pending-change";
+import type { RejectedChange } from "@/data/queue/pending-change";
 import type { ScheduleItem } from "@/domain/schedule/items";
 
 /** Returns the rejected change of the row that stores the time of `item`. */

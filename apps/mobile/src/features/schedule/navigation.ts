@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 
-import { useAccount } from "@/data/account-context";
-import { useCurrentUser } from "@/data/store/hooks";
+import { useAccount } from "@/data/account/account-context";
+import { useCurrentUser } from "@/data/hooks/rows";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import { getDefaultBlockRange } from "@/domain/schedule/slots";
-import { useOpenTask } from "@/features/tasks/use-open-task";
+import { useOpenTask } from "@/features/navigation/use-open-task";
 import {
   type CalendarDate,
   formatInstant,

@@ -1,13 +1,13 @@
 import { interpolateColor } from "react-native-reanimated";
 import { weakMapMemoize } from "reselect";
 
-import type { ItemAppearance } from "@/components/schedule/item-appearance";
-import { useTable } from "@/data/store/hooks";
-import { useRejectedChanges } from "@/data/sync/hooks";
-import { findActiveRow } from "@/domain/rows";
+import { useTable } from "@/data/hooks/rows";
+import { useRejectedChanges } from "@/data/hooks/sync";
 import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
+import { findActiveRow } from "@/domain/tables/rows";
 import { getContextColor, TINT_OPACITY, useTheme } from "@/theme";
 
+import type { ItemAppearance } from "./item-appearance";
 import { findItemRejection } from "./item-rejection";
 
 const getOpaqueTint = weakMapMemoize((color: string, backgroundColor: string) =>

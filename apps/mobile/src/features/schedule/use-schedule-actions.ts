@@ -1,5 +1,4 @@
-import { useCurrentUser } from "@/data/store/hooks";
-import type { Task } from "@/domain/rows";
+import { useCurrentUser } from "@/data/hooks/rows";
 import {
   addPersonalBlock,
   moveItem,
@@ -8,6 +7,7 @@ import {
   unscheduleTask,
 } from "@/domain/schedule/actions";
 import type { ScheduleItem } from "@/domain/schedule/items";
+import type { Task } from "@/domain/tables/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useEventActions } from "@/features/events/use-event-actions";
 import { useFormatters, useTranslate } from "@/i18n";

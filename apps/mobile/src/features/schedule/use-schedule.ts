@@ -1,4 +1,4 @@
-import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import { type DaySchedule, getSchedule } from "@/domain/schedule/schedule";
 import type { CalendarDate } from "@/lib/time";
 

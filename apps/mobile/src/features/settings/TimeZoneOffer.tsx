@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
 
-import { useDialog } from "@/components/ui/use-dialog";
-import { useCurrentUser } from "@/data/store/hooks";
-import { useDevicePreference } from "@/data/use-device-preference";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import { useCurrentUser } from "@/data/hooks/rows";
+import { useDevicePreference } from "@/data/hooks/use-device-preference";
 import { getDeviceLocaleSettings, useTranslate } from "@/i18n";
 import { getTimeZoneCity } from "@/lib/time-zone-list";
 

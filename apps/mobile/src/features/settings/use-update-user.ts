@@ -1,4 +1,4 @@
-import { type Fields, updateRow } from "@/domain/changes";
+import { type Fields, updateRow } from "@/domain/changes/changes";
 import { useRunAction } from "@/features/actions/use-run-action";
 
 /** Returns a function that changes the user's settings. It resolves to whether they were saved. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { NoticeCard } from "@/components/ui/NoticeCard";
-import { useSyncStatus } from "@/data/sync/hooks";
+import { NoticeCard } from "@/components/feedback/NoticeCard";
+import { useSyncStatus } from "@/data/hooks/sync";
 import { useTranslate } from "@/i18n";
 
 /** While the device is offline, says that this screen needs a connection. */

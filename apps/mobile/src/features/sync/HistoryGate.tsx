@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useSyncStatus } from "@/data/sync/hooks";
+import { useSyncStatus } from "@/data/hooks/sync";
 
 type HistoryGateProps = { fallback: ReactNode; children: ReactNode };
 

@@ -2,11 +2,11 @@ import { router, usePathname } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
-import { useSyncStatus } from "@/data/sync/hooks";
-import { useUploadCounts } from "@/data/uploads/hooks";
+import { Icon } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
+import { Touchable } from "@/components/primitives/Touchable";
+import { useSyncStatus } from "@/data/hooks/sync";
+import { useUploadCounts } from "@/data/hooks/uploads";
 import { useTranslate } from "@/i18n";
 import { applyOpacity, createThemedStyles, sizes, spacing } from "@/theme";
 

@@ -1,20 +1,20 @@
 import { memo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { IndentGuides } from "@/components/tasks/IndentGuides";
-import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
-import { HoverableView } from "@/components/ui/HoverableView";
-import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
-import { useRejection, useRow } from "@/data/store/hooks";
+import { HoverableView } from "@/components/primitives/HoverableView";
+import { Text } from "@/components/primitives/Text";
+import { Touchable } from "@/components/primitives/Touchable";
+import { useRejection, useRow } from "@/data/hooks/rows";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { RetryButton } from "@/features/errors/RetryButton";
+import { useIsPaneTask } from "@/features/navigation/task-pane";
+import { useOpenTask } from "@/features/navigation/use-open-task";
 import { applyOpacity, createThemedStyles, opacities, sizes, spacing } from "@/theme";
 
+import { IndentGuides } from "./IndentGuides";
 import type { MetadataOptions } from "./metadata-items";
-import { useIsPaneTask } from "./task-pane";
+import { TaskCheckbox } from "./TaskCheckbox";
 import { TaskMetadata } from "./TaskMetadata";
-import { useOpenTask } from "./use-open-task";
 import { useTaskActions } from "./use-task-actions";
 
 type TaskListItemProps = MetadataOptions & {

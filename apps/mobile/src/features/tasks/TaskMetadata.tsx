@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 
-import { MetadataLine } from "@/components/tasks/MetadataLine";
-import { useToday } from "@/data/clock";
-import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
-import type { Task } from "@/domain/rows";
-import { getTaskRelations } from "@/domain/tasks/relations";
+import { useToday } from "@/data/hooks/clock";
+import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
+import type { Task } from "@/domain/tables/rows";
+import { getTaskRelations } from "@/domain/task-detail/relations";
 import { useDescribeRecurrence } from "@/features/recurrence/use-describe-recurrence";
 import { useFormatters, useTranslate } from "@/i18n";
 
 import { buildMetadataItems, type MetadataOptions } from "./metadata-items";
+import { MetadataLine } from "./MetadataLine";
 
 type TaskMetadataProps = MetadataOptions & { task: Task; isWrapping?: boolean };
 

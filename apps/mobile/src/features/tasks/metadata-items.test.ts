@@ -1,5 +1,5 @@
-import type { Task } from "@/domain/rows";
-import { getTaskRelations } from "@/domain/tasks/relations";
+import type { Task } from "@/domain/tables/rows";
+import { getTaskRelations } from "@/domain/task-detail/relations";
 import { createFormatters } from "@/i18n/formatters";
 import { createTranslator } from "@/i18n/translator";
 import {

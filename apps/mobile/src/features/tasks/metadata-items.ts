@@ -1,12 +1,13 @@
 import { compact } from "es-toolkit";
 
-import type { MetadataItem } from "@/components/tasks/MetadataLine";
-import type { Task, User } from "@/domain/rows";
+import type { Task, User } from "@/domain/tables/rows";
+import type { TaskRelations } from "@/domain/task-detail/relations";
 import { isTaskOwner } from "@/domain/tasks/permissions";
-import type { TaskRelations } from "@/domain/tasks/relations";
 import type { Formatters, Translate } from "@/i18n";
 import { type CalendarDate, getDateInZone } from "@/lib/time";
 import type { ColorName } from "@/theme";
+
+import type { MetadataItem } from "./MetadataLine";
 
 export type MetadataOptions = {
   /** Names the parent, for a list that does not show it otherwise. */

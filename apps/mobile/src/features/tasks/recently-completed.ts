@@ -2,9 +2,9 @@ import { isEqual, without } from "es-toolkit";
 import { createStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { TOAST_DURATION_MS } from "@/components/ui/use-toast";
-import { useTable } from "@/data/store/hooks";
-import type { RowChange } from "@/domain/changes";
+import { TOAST_DURATION_MS } from "@/components/toasts/use-toast";
+import { useTable } from "@/data/hooks/rows";
+import type { RowChange } from "@/domain/changes/changes";
 import { usePausableStore } from "@/lib/pausable-store";
 
 type Completion = {

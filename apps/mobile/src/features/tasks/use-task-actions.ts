@@ -1,19 +1,19 @@
 import { compact } from "es-toolkit";
 
-import { useDialog } from "@/components/ui/use-dialog";
-import { useAccount } from "@/data/account-context";
-import type { RowChange } from "@/domain/changes";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import { useAccount } from "@/data/account/account-context";
+import type { RowChange } from "@/domain/changes/changes";
+import { invertChanges } from "@/domain/changes/undo";
 import { findLoggedEntry } from "@/domain/diary/automatic-entries";
 import { getTaskOccurrenceDate } from "@/domain/recurrence/advance-task";
-import type { Task } from "@/domain/rows";
+import type { Task } from "@/domain/tables/rows";
 import * as progress from "@/domain/tasks/progress";
 import * as trash from "@/domain/tasks/trash";
-import { invertChanges } from "@/domain/undo";
 import { useRunAction } from "@/features/actions/use-run-action";
-import { getEntryOpener } from "@/features/diary/open-entry";
+import { getEntryOpener } from "@/features/navigation/open-entry";
 import { useFormatters, useTranslate } from "@/i18n";
-import { playHaptic } from "@/lib/haptics";
 import { getDateInZone } from "@/lib/time";
+import { playHaptic } from "@/platform/haptics";
 
 import { findRecentCompletion, recordCompletion } from "./recently-completed";
 

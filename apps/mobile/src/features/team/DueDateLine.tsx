@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { MetadataLine } from "@/components/tasks/MetadataLine";
+import { MetadataLine } from "@/features/tasks/MetadataLine";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 

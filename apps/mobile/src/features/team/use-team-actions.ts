@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { useDialog } from "@/components/ui/use-dialog";
-import { useToast } from "@/components/ui/use-toast";
-import { useTeamRequests } from "@/data/use-team-requests";
-import type { Team, TeamMember } from "@/domain/rows";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import { useToast } from "@/components/toasts/use-toast";
+import { useTeamRequests } from "@/data/hooks/use-team-requests";
+import type { Team, TeamMember } from "@/domain/tables/rows";
 import { getMemberName } from "@/domain/team/teams";
 import { useDescribeError } from "@/features/errors/use-describe-error";
 import { useTranslate } from "@/i18n";

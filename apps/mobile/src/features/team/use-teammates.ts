@@ -1,4 +1,4 @@
-import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import { listTeammates, type Teammate } from "@/domain/team/teammates";
 import { useTranslate } from "@/i18n";
 

@@ -1,5 +1,5 @@
-import { useCurrentUser, useTable } from "@/data/store/hooks";
-import type { Team, TeamMember } from "@/domain/rows";
+import { useCurrentUser, useTable } from "@/data/hooks/rows";
+import type { Team, TeamMember } from "@/domain/tables/rows";
 import { listTeams } from "@/domain/team/teams";
 
 /** Returns the teams that the user is an active member of, or is invited to. */

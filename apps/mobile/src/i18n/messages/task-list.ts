@@ -1,4 +1,4 @@
-import { defineMessages } from "@/i18n/define-messages";
+import { defineMessages } from "./define-messages";
 
 export const taskList = defineMessages({
   en: {

@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { useForm, useFormState } from "react-hook-form";
 
 import { unwrapResponse } from "@/api/client";
-import { FormScreen } from "@/components/ui/FormScreen";
-import { Text } from "@/components/ui/Text";
+import { FormScreen } from "@/components/layout/FormScreen";
+import { Text } from "@/components/primitives/Text";
 import { useApiClient } from "@/data/auth/hooks";
-import { useCurrentUser } from "@/data/store/hooks";
-import { useSyncControls } from "@/data/sync/hooks";
-import type { Schemas } from "@/domain/rows";
+import { useCurrentUser } from "@/data/hooks/rows";
+import { useSyncControls } from "@/data/hooks/sync";
+import type { Schemas } from "@/domain/tables/rows";
 import { EmailField } from "@/features/account/EmailField";
 import { PasswordField } from "@/features/account/PasswordField";
 import { SubmitButton } from "@/features/errors/SubmitButton";

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
 import { unwrapResponse } from "@/api/client";
-import { FormScreen } from "@/components/ui/FormScreen";
-import { Text } from "@/components/ui/Text";
+import { FormScreen } from "@/components/layout/FormScreen";
+import { Text } from "@/components/primitives/Text";
 import { useApiClient } from "@/data/auth/hooks";
-import type { Schemas } from "@/domain/rows";
+import type { Schemas } from "@/domain/tables/rows";
 import { PasswordField } from "@/features/account/PasswordField";
 import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useTranslate } from "@/i18n";

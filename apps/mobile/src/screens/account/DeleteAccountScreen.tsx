@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
-import { Button } from "@/components/ui/Button";
-import { FormScreen } from "@/components/ui/FormScreen";
-import { NoticeCard } from "@/components/ui/NoticeCard";
-import { useDialog } from "@/components/ui/use-dialog";
-import { useCurrentUser } from "@/data/store/hooks";
+import { Button } from "@/components/buttons/Button";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import { NoticeCard } from "@/components/feedback/NoticeCard";
+import { FormScreen } from "@/components/layout/FormScreen";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { PasswordField } from "@/features/account/PasswordField";
 import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useTranslate } from "@/i18n";

@@ -1,6 +1,6 @@
-import { useDiscardGuard } from "@/components/ui/use-discard-guard";
-import { useToast } from "@/components/ui/use-toast";
-import { navigateBack } from "@/lib/navigation";
+import { useDiscardGuard } from "@/components/dialogs/use-discard-guard";
+import { useToast } from "@/components/toasts/use-toast";
+import { navigateBack } from "@/platform/navigation";
 
 /** Guards a form's input while `isDirty`, and returns the function that leaves it once saved. */
 export function useCloseForm(isDirty: boolean): (successMessage: string) => void {

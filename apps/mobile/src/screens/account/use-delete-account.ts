@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { unwrapResponse } from "@/api/client";
-import { useAccount } from "@/data/account-context";
+import { useAccount } from "@/data/account/account-context";
 import { useAuthControls } from "@/data/auth/hooks";
 
 /** The mutation takes the current password. It also removes the user's data from this device. */

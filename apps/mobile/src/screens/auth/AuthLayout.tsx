@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { FormScreen } from "@/components/ui/FormScreen";
-import type { IconName } from "@/components/ui/Icon";
-import { IconCircle } from "@/components/ui/IconCircle";
-import { Logo } from "@/components/ui/Logo";
-import { Text } from "@/components/ui/Text";
+import { FormScreen } from "@/components/layout/FormScreen";
+import type { IconName } from "@/components/primitives/Icon";
+import { IconCircle } from "@/components/primitives/IconCircle";
+import { Logo } from "@/components/primitives/Logo";
+import { Text } from "@/components/primitives/Text";
 import { sizes, spacing, type ThemeColor } from "@/theme";
 
 type AuthLayoutProps = {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button, type LabeledAction } from "@/components/ui/Button";
-import { Text } from "@/components/ui/Text";
+import { Button, type LabeledAction } from "@/components/buttons/Button";
+import { Text } from "@/components/primitives/Text";
 import { spacing } from "@/theme";
 
 /** Leads from Sign in to Sign up, and back. */

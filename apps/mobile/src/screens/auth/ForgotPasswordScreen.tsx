@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
 import { unwrapResponse } from "@/api/client";
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/buttons/Button";
 import { useApiClient } from "@/data/auth/hooks";
 import { EmailField } from "@/features/account/EmailField";
 import { SubmitButton } from "@/features/errors/SubmitButton";

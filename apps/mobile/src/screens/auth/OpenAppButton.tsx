@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/buttons/Button";
 import { useAuthSession } from "@/data/auth/hooks";
 import { useTranslate } from "@/i18n";
 

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
 import { unwrapResponse } from "@/api/client";
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/buttons/Button";
 import { useApiClient, useAuthControls, useAuthSession } from "@/data/auth/hooks";
 import { PasswordField } from "@/features/account/PasswordField";
 import { hasErrorCode } from "@/features/errors/error-code";

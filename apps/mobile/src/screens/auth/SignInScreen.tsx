@@ -5,7 +5,7 @@ import { useForm } from "react-hook-form";
 
 import { unwrapResponse } from "@/api/client";
 import { useApiClient, useAuthControls, useAuthState } from "@/data/auth/hooks";
-import type { Schemas } from "@/domain/rows";
+import type { Schemas } from "@/domain/tables/rows";
 import { EmailField } from "@/features/account/EmailField";
 import { PasswordField } from "@/features/account/PasswordField";
 import { hasErrorCode } from "@/features/errors/error-code";

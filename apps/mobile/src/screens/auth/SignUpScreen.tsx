@@ -4,11 +4,11 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
 import { unwrapResponse } from "@/api/client";
-import { FormTextField } from "@/components/ui/FormTextField";
-import { useToast } from "@/components/ui/use-toast";
+import { FormTextField } from "@/components/inputs/FormTextField";
+import { useToast } from "@/components/toasts/use-toast";
 import { useApiClient, useAuthControls } from "@/data/auth/hooks";
-import { MAX_DISPLAY_NAME_LENGTH } from "@/domain/field-limits";
-import type { Schemas } from "@/domain/rows";
+import { MAX_DISPLAY_NAME_LENGTH } from "@/domain/tables/field-limits";
+import type { Schemas } from "@/domain/tables/rows";
 import { EmailField } from "@/features/account/EmailField";
 import { PasswordField } from "@/features/account/PasswordField";
 import { hasErrorCode } from "@/features/errors/error-code";

@@ -2,13 +2,13 @@ import { isEqual } from "es-toolkit";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { LineBox, useCompactFontScale } from "@/components/schedule/LineBox";
-import { type DayState, getDayNumberColor } from "@/components/ui/DayCell";
-import { Touchable } from "@/components/ui/Touchable";
+import { type DayState, getDayNumberColor } from "@/components/dates/DayCell";
+import { Touchable } from "@/components/primitives/Touchable";
 import { layOutBars } from "@/domain/schedule/bar-layout";
 import { type DaySchedule, listDayItemsByImportance } from "@/domain/schedule/schedule";
 import { ItemBars } from "@/features/schedule/ItemBars";
 import { ItemDot } from "@/features/schedule/ItemDot";
+import { LineBox, useCompactFontScale } from "@/features/time-grid/LineBox";
 import { useFormatters, useTranslate } from "@/i18n";
 import { type CalendarDate, getMonthStart } from "@/lib/time";
 import { createThemedStyles, sizes, spacing, useTheme } from "@/theme";

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { HIDDEN_STYLE } from "@/components/ui/hidden-style";
+import { HIDDEN_STYLE } from "@/components/primitives/hidden-style";
 
 /**
  * Fills its parent with `children`. While there are none, the last ones stay mounted but hidden,

@@ -1,15 +1,15 @@
 import { memo, type ReactElement } from "react";
 import { FlatList, View } from "react-native";
 
-import { DraggableTask } from "@/components/drag/DraggableTask";
-import { Dot } from "@/components/ui/Dot";
-import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
-import { useSheetValue } from "@/components/ui/use-sheet-value";
-import { useCurrentUser, useTable } from "@/data/store/hooks";
-import type { Task } from "@/domain/rows";
+import { useSheetValue } from "@/components/overlays/use-sheet-value";
+import { Dot } from "@/components/primitives/Dot";
+import { Text } from "@/components/primitives/Text";
+import { Touchable } from "@/components/primitives/Touchable";
+import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import { listUnscheduledTasks } from "@/domain/schedule/working-day";
+import type { Task } from "@/domain/tables/rows";
 import { TaskScheduleSheet } from "@/features/schedule/TaskScheduleSheet";
+import { DraggableTask } from "@/features/tasks/DraggableTask";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 import { createThemedStyles, getPriorityColor, radius, sizes, spacing, useTheme } from "@/theme";

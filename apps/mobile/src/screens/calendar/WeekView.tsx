@@ -2,14 +2,14 @@ import { isEqual } from "es-toolkit";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { GUTTER_WIDTH } from "@/components/schedule/timeline-metrics";
-import { DayCell } from "@/components/ui/DayCell";
-import { useSheetValue } from "@/components/ui/use-sheet-value";
+import { DayCell } from "@/components/dates/DayCell";
+import { useSheetValue } from "@/components/overlays/use-sheet-value";
 import type { DaySchedule } from "@/domain/schedule/schedule";
-import { AllDayRow } from "@/features/schedule/AllDayRow";
 import { DayAgendaSheet } from "@/features/schedule/DayAgendaSheet";
 import { openNewEvent } from "@/features/schedule/navigation";
-import { Timeline } from "@/features/schedule/Timeline";
+import { GUTTER_WIDTH } from "@/features/time-grid/timeline-metrics";
+import { AllDayRow } from "@/features/timeline/AllDayRow";
+import { Timeline } from "@/features/timeline/Timeline";
 import type { CalendarDate } from "@/lib/time";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 

@@ -1,4 +1,4 @@
-import type { BarMetrics } from "@/components/schedule/bar-metrics";
+import type { BarMetrics } from "@/features/schedule/bar-metrics";
 import { DAYS_PER_WEEK } from "@/lib/time";
 import { sizes, spacing } from "@/theme";
 

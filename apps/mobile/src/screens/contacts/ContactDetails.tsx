@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { LinkRow } from "@/components/ui/LinkRow";
-import { ListRow } from "@/components/ui/ListRow";
-import type { Contact } from "@/domain/rows";
+import { LinkRow } from "@/components/lists/LinkRow";
+import { ListRow } from "@/components/lists/ListRow";
+import type { Contact } from "@/domain/tables/rows";
 import { useContactLoggedMinutes } from "@/features/diary/use-contact-logged-minutes";
 import { useFormatters, useTranslate } from "@/i18n";
 

@@ -2,13 +2,13 @@ import type { ComponentProps, ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { FormTextField } from "@/components/ui/FormTextField";
+import { FormTextField } from "@/components/inputs/FormTextField";
 import type { ContactDraft } from "@/domain/contacts/actions";
 import {
   MAX_CONTACT_DETAIL_LENGTH,
   MAX_CONTACT_NAME_LENGTH,
   MAX_NOTES_LENGTH,
-} from "@/domain/field-limits";
+} from "@/domain/tables/field-limits";
 import { RowFormScreen } from "@/features/forms/RowFormScreen";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";

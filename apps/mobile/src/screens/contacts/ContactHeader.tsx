@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Avatar } from "@/components/ui/Avatar";
-import { Button } from "@/components/ui/Button";
-import { MenuSheet } from "@/components/ui/MenuSheet";
-import { Text } from "@/components/ui/Text";
+import { Button } from "@/components/buttons/Button";
+import { MenuSheet } from "@/components/overlays/MenuSheet";
+import { Avatar } from "@/components/primitives/Avatar";
+import { Text } from "@/components/primitives/Text";
 import type { ContactDetailKind } from "@/domain/contacts/contact-links";
-import type { Contact } from "@/domain/rows";
+import type { Contact } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
-import { useIsNarrowWindow } from "@/lib/window-size";
 import { spacing } from "@/theme";
+import { useIsNarrowWindow } from "@/theme/window-size";
 
 import { DETAIL_ICONS, DETAIL_KINDS } from "./detail-kinds";
 import { useOpenContactDetail } from "./use-open-contact-detail";

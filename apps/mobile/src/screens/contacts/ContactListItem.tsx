@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
 
-import { Avatar } from "@/components/ui/Avatar";
-import { ListRow } from "@/components/ui/ListRow";
-import { useRejection } from "@/data/store/hooks";
-import type { Contact } from "@/domain/rows";
+import { ListRow } from "@/components/lists/ListRow";
+import { Avatar } from "@/components/primitives/Avatar";
+import { useRejection } from "@/data/hooks/rows";
+import type { Contact } from "@/domain/tables/rows";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { RetryButton } from "@/features/errors/RetryButton";
 

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { type Control, useFieldArray } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { FormTextField } from "@/components/ui/FormTextField";
-import { IconButton } from "@/components/ui/IconButton";
+import { Button } from "@/components/buttons/Button";
+import { IconButton } from "@/components/buttons/IconButton";
+import { FormTextField } from "@/components/inputs/FormTextField";
 import type { ContactDetailKind } from "@/domain/contacts/contact-links";
-import { MAX_CONTACT_DETAIL_COUNT, MAX_CONTACT_DETAIL_LENGTH } from "@/domain/field-limits";
+import { MAX_CONTACT_DETAIL_COUNT, MAX_CONTACT_DETAIL_LENGTH } from "@/domain/tables/field-limits";
 import { useTranslate } from "@/i18n";
 import { isEmailAddress } from "@/lib/email";
 import { sizes, spacing } from "@/theme";

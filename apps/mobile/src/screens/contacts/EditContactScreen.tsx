@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
-import { useDialog } from "@/components/ui/use-dialog";
-import { useRow } from "@/data/store/hooks";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import { useRow } from "@/data/hooks/rows";
 import { deleteContact, editContact } from "@/domain/contacts/actions";
-import type { Contact } from "@/domain/rows";
+import type { Contact } from "@/domain/tables/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { MissingRowScreen } from "@/features/forms/MissingRowScreen";
 import { useTranslate } from "@/i18n";
-import { navigateBack } from "@/lib/navigation";
+import { navigateBack } from "@/platform/navigation";
 
 import { ContactForm } from "./ContactForm";
 

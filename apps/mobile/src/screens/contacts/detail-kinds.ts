@@ -1,4 +1,4 @@
-import type { IconName } from "@/components/ui/Icon";
+import type { IconName } from "@/components/primitives/Icon";
 import type { ContactDetailKind } from "@/domain/contacts/contact-links";
 
 export const DETAIL_KINDS: ContactDetailKind[] = ["phones", "emails"];

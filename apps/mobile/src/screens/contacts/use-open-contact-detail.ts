@@ -1,4 +1,4 @@
-import { useOpenUrl } from "@/components/ui/use-open-url";
+import { useOpenUrl } from "@/components/links/use-open-url";
 import { type ContactDetailKind, getContactUrl } from "@/domain/contacts/contact-links";
 import { useTranslate } from "@/i18n";
 

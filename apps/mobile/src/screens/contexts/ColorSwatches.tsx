@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
-import { Touchable } from "@/components/ui/Touchable";
+import { Icon } from "@/components/primitives/Icon";
+import { Touchable } from "@/components/primitives/Touchable";
 import { CONTEXT_COLORS, type ContextColor } from "@/domain/contexts/actions";
 import { useTranslate } from "@/i18n";
 import { radius, sizes, spacing, useTheme } from "@/theme";

@@ -1,21 +1,21 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { Controller, useForm, useFormState } from "react-hook-form";
 
-import { Button } from "@/components/ui/Button";
-import { FormTextField } from "@/components/ui/FormTextField";
-import { Sheet } from "@/components/ui/Sheet";
-import { SheetForm } from "@/components/ui/SheetForm";
-import { useConfirmDiscard } from "@/components/ui/use-confirm-discard";
-import { useTable } from "@/data/store/hooks";
-import type { ActionContext, RowChange } from "@/domain/changes";
+import { Button } from "@/components/buttons/Button";
+import { useConfirmDiscard } from "@/components/dialogs/use-confirm-discard";
+import { FormTextField } from "@/components/inputs/FormTextField";
+import { Sheet } from "@/components/overlays/Sheet";
+import { SheetForm } from "@/components/overlays/SheetForm";
+import { useTable } from "@/data/hooks/rows";
+import type { ActionContext, RowChange } from "@/domain/changes/changes";
 import {
   createContext,
   getNextRootColor,
   renameContext,
   setContextColor,
 } from "@/domain/contexts/actions";
-import { MAX_CONTEXT_NAME_LENGTH } from "@/domain/field-limits";
-import type { Context } from "@/domain/rows";
+import { MAX_CONTEXT_NAME_LENGTH } from "@/domain/tables/field-limits";
+import type { Context } from "@/domain/tables/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useDraftUntilClose } from "@/features/forms/use-draft-until-close";
 import { type Translate, useTranslate } from "@/i18n";

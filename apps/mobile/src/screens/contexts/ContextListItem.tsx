@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
 
-import { IconButton } from "@/components/ui/IconButton";
-import { ListRow } from "@/components/ui/ListRow";
-import { useRejection } from "@/data/store/hooks";
-import type { Context } from "@/domain/rows";
+import { IconButton } from "@/components/buttons/IconButton";
+import { ListRow } from "@/components/lists/ListRow";
+import { useRejection } from "@/data/hooks/rows";
+import type { Context } from "@/domain/tables/rows";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { RetryButton } from "@/features/errors/RetryButton";
 import { useFormatters, useTranslate } from "@/i18n";

@@ -1,14 +1,14 @@
 import { compact } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 
-import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
-import { useDialog } from "@/components/ui/use-dialog";
-import { useTable } from "@/data/store/hooks";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import { type MenuItem, MenuSheet } from "@/components/overlays/MenuSheet";
+import { useTable } from "@/data/hooks/rows";
 import { deleteContext, moveContext } from "@/domain/contexts/actions";
 import { getContextTree } from "@/domain/contexts/context-tree";
-import type { Context } from "@/domain/rows";
-import type { TreePosition } from "@/domain/sort-order";
-import { findNode, findParent, listChildren, type TreeNode } from "@/domain/tree";
+import type { Context } from "@/domain/tables/rows";
+import type { TreePosition } from "@/domain/tree/sort-order";
+import { findNode, findParent, listChildren, type TreeNode } from "@/domain/tree/tree";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
 import { useTranslate } from "@/i18n";

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
-import { EmptyState } from "@/components/ui/EmptyState";
-import { FloatingButton } from "@/components/ui/FloatingButton";
-import { LONG_LIST_PROPS } from "@/components/ui/long-list";
-import { StackScreen } from "@/components/ui/StackScreen";
-import { useTable } from "@/data/store/hooks";
-import { usePullToRefresh } from "@/data/sync/hooks";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { FloatingButton } from "@/components/layout/FloatingButton";
+import { StackScreen } from "@/components/layout/StackScreen";
+import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { useTable } from "@/data/hooks/rows";
+import { usePullToRefresh } from "@/data/hooks/sync";
 import { countOpenTasksByContext, getContextTree } from "@/domain/contexts/context-tree";
 import { useTranslate } from "@/i18n";
 import { sizes } from "@/theme";

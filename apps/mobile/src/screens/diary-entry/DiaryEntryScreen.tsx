@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 
-import { useRow } from "@/data/store/hooks";
-import { getChangedFields } from "@/domain/changed-fields";
+import { useRow } from "@/data/hooks/rows";
+import { getChangedFields } from "@/domain/changes/changed-fields";
 import { deleteEntry, editEntry } from "@/domain/diary/entry-actions";
-import type { DiaryEntry } from "@/domain/rows";
+import type { DiaryEntry } from "@/domain/tables/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { MissingRowScreen } from "@/features/forms/MissingRowScreen";
 import { useTranslate } from "@/i18n";

@@ -2,10 +2,10 @@ import { type ReactElement, useState } from "react";
 import { type Control, useController, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
-import { ListRow } from "@/components/ui/ListRow";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useCurrentUser, useRow } from "@/data/store/hooks";
-import type { DiaryEntry } from "@/domain/rows";
+import { ListRow } from "@/components/lists/ListRow";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { useCurrentUser, useRow } from "@/data/hooks/rows";
+import type { DiaryEntry } from "@/domain/tables/rows";
 import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
 import { useTranslate } from "@/i18n";
 import { formatInstant, getDateInZone, getDayRange } from "@/lib/time";

@@ -2,19 +2,19 @@ import type { ReactElement } from "react";
 import { type Control, useController, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { getEntryTitle } from "@/components/diary/entry-appearance";
-import { WarningNote } from "@/components/diary/WarningNote";
-import { Button } from "@/components/ui/Button";
-import { DateTimeField } from "@/components/ui/DateTimeField";
-import { ListRow } from "@/components/ui/ListRow";
-import { useCurrentUser, useRow, useTable } from "@/data/store/hooks";
+import { Button } from "@/components/buttons/Button";
+import { DateTimeField } from "@/components/dates/DateTimeField";
+import { ListRow } from "@/components/lists/ListRow";
+import { useCurrentUser, useRow, useTable } from "@/data/hooks/rows";
 import { findOverlappingEntry } from "@/domain/diary/day";
 import { getEntryTaskTitle } from "@/domain/diary/entries";
 import { areEntryTimesValid } from "@/domain/diary/entry-actions";
-import { findTaskBlock } from "@/domain/diary/planned-time";
-import { moveRange } from "@/domain/move-range";
-import type { DiaryEntry, Task } from "@/domain/rows";
+import { moveRange } from "@/domain/schedule/move-range";
+import { findTaskBlock } from "@/domain/schedule/planned-time";
+import type { DiaryEntry, Task } from "@/domain/tables/rows";
+import { getEntryTitle } from "@/features/diary/entry-appearance";
 import { usePeriodTime } from "@/features/diary/use-period-time";
+import { WarningNote } from "@/features/diary/WarningNote";
 import { DurationChips } from "@/features/pickers/DurationChips";
 import { useFormatters, useTranslate } from "@/i18n";
 import {

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
-import { useNowMs, useToday } from "@/data/clock";
-import { useCurrentUser, useRow, useTable } from "@/data/store/hooks";
+import { useNowMs, useToday } from "@/data/hooks/clock";
+import { useCurrentUser, useRow, useTable } from "@/data/hooks/rows";
 import { createEntry, getNewEntryRange } from "@/domain/diary/entry-actions";
 import { useRunAction } from "@/features/actions/use-run-action";
 import type { CalendarDate } from "@/lib/time";

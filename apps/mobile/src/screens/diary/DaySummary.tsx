@@ -1,9 +1,9 @@
 import { sum } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 
-import { LoggedTotal } from "@/components/diary/LoggedTotal";
-import { TotalBar } from "@/components/diary/TotalBar";
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/buttons/Button";
+import { LoggedTotal } from "@/features/diary/LoggedTotal";
+import { TotalBar } from "@/features/diary/TotalBar";
 import { usePeriodTime } from "@/features/diary/use-period-time";
 import { useTaskTotalItems } from "@/features/diary/use-task-total-items";
 import { useTranslate } from "@/i18n";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
-import { EmptyState } from "@/components/ui/EmptyState";
-import { LONG_LIST_PROPS } from "@/components/ui/long-list";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { usePullToRefresh } from "@/data/sync/hooks";
-import { openNewEntry } from "@/features/diary/open-entry";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { usePullToRefresh } from "@/data/hooks/sync";
+import { openNewEntry } from "@/features/navigation/open-entry";
 import { useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 import { sizes } from "@/theme";

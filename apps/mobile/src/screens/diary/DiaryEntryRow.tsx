@@ -2,24 +2,24 @@ import { compact } from "es-toolkit";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { ListRow } from "@/components/lists/ListRow";
+import { Badge } from "@/components/primitives/Badge";
+import { IconCircle } from "@/components/primitives/IconCircle";
+import { Text } from "@/components/primitives/Text";
+import { useRejection, useTableSelector } from "@/data/hooks/rows";
+import { getEntryMinutes, getEntryTaskTitle } from "@/domain/diary/entries";
+import type { DiaryEntry } from "@/domain/tables/rows";
 import {
   describeAutomaticEntry,
   findRatingAppearance,
   getEntryTitle,
   SOURCE_ICONS,
-} from "@/components/diary/entry-appearance";
-import { WarningNote } from "@/components/diary/WarningNote";
-import { TimeColumn } from "@/components/schedule/TimeColumn";
-import { Badge } from "@/components/ui/Badge";
-import { IconCircle } from "@/components/ui/IconCircle";
-import { ListRow } from "@/components/ui/ListRow";
-import { Text } from "@/components/ui/Text";
-import { useRejection, useTableSelector } from "@/data/store/hooks";
-import { getEntryMinutes, getEntryTaskTitle } from "@/domain/diary/entries";
-import type { DiaryEntry } from "@/domain/rows";
-import { openEntry } from "@/features/diary/open-entry";
+} from "@/features/diary/entry-appearance";
+import { WarningNote } from "@/features/diary/WarningNote";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { RetryButton } from "@/features/errors/RetryButton";
+import { openEntry } from "@/features/navigation/open-entry";
+import { TimeColumn } from "@/features/schedule/TimeColumn";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { type CalendarDate, getDayRange, getOverlapMinutes, parseTimeRange } from "@/lib/time";
 import { sizes } from "@/theme";

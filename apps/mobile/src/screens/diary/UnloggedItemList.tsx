@@ -1,14 +1,14 @@
 import { sumBy } from "es-toolkit";
 import type { ReactElement } from "react";
 
-import { TimeColumn } from "@/components/schedule/TimeColumn";
-import { Icon } from "@/components/ui/Icon";
-import { IconCircle } from "@/components/ui/IconCircle";
-import { ListRow } from "@/components/ui/ListRow";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { logPlannedItems } from "@/domain/diary/planned-time";
+import { ListRow } from "@/components/lists/ListRow";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { Icon } from "@/components/primitives/Icon";
+import { IconCircle } from "@/components/primitives/IconCircle";
 import type { ScheduleItem } from "@/domain/schedule/items";
+import { logPlannedItems } from "@/domain/schedule/planned-time";
 import { useRunAction } from "@/features/actions/use-run-action";
+import { TimeColumn } from "@/features/schedule/TimeColumn";
 import { useFormatters, useTranslate } from "@/i18n";
 import { MS_PER_MINUTE } from "@/lib/time";
 import { sizes } from "@/theme";

@@ -1,10 +1,10 @@
 import { isEqual } from "es-toolkit";
 
-import { useNowMs } from "@/data/clock";
-import { useTable } from "@/data/store/hooks";
+import { useNowMs } from "@/data/hooks/clock";
+import { useTable } from "@/data/hooks/rows";
 import { getDiaryDay } from "@/domain/diary/day";
-import { listUnloggedItems } from "@/domain/diary/planned-time";
 import type { ScheduleItem } from "@/domain/schedule/items";
+import { listUnloggedItems } from "@/domain/schedule/planned-time";
 import { usePeriodTime } from "@/features/diary/use-period-time";
 import { useLocaleSettings } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useController, type UseFormReturn, useWatch } from "react-hook-form";
 
-import { Chip } from "@/components/ui/Chip";
-import { ChipRow } from "@/components/ui/ChipRow";
-import { useSheetGroup } from "@/components/ui/use-sheet-group";
-import { useCurrentUser } from "@/data/store/hooks";
+import { Chip } from "@/components/buttons/Chip";
+import { ChipRow } from "@/components/buttons/ChipRow";
+import { useSheetGroup } from "@/components/overlays/use-sheet-group";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { type EventDraft, getDraftReminder, getDraftRule } from "@/domain/events/draft";
-import { moveRange } from "@/domain/move-range";
 import { getFirstMatchingDate } from "@/domain/recurrence/repeat-choices";
+import { moveRange } from "@/domain/schedule/move-range";
 import { ContactPickerSheet } from "@/features/pickers/ContactPickerSheet";
 import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
 import { ReminderPickerSheet } from "@/features/pickers/ReminderPickerSheet";

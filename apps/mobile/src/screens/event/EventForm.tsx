@@ -2,16 +2,16 @@ import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { FormTextField } from "@/components/ui/FormTextField";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useTableSelector } from "@/data/store/hooks";
+import { FormTextField } from "@/components/inputs/FormTextField";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { useTableSelector } from "@/data/hooks/rows";
 import type { EventDraft } from "@/domain/events/draft";
 import {
   MAX_EVENT_TITLE_LENGTH,
   MAX_LOCATION_LENGTH,
   MAX_NOTES_LENGTH,
-} from "@/domain/field-limits";
-import { type CalendarEvent, findActiveRow } from "@/domain/rows";
+} from "@/domain/tables/field-limits";
+import { type CalendarEvent, findActiveRow } from "@/domain/tables/rows";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { type RowFormHandlers, RowFormScreen } from "@/features/forms/RowFormScreen";

@@ -2,9 +2,9 @@ import { uniq } from "es-toolkit";
 import type { ReactElement } from "react";
 import { type Control, useWatch } from "react-hook-form";
 
-import { Chip } from "@/components/ui/Chip";
-import { ChipRow } from "@/components/ui/ChipRow";
-import { useOpenUrl } from "@/components/ui/use-open-url";
+import { Chip } from "@/components/buttons/Chip";
+import { ChipRow } from "@/components/buttons/ChipRow";
+import { useOpenUrl } from "@/components/links/use-open-url";
 import type { EventDraft } from "@/domain/events/draft";
 import { findLinks } from "@/lib/links";
 

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from "react";
 
-import { useNowMs } from "@/data/clock";
-import { useCurrentUser, useRow } from "@/data/store/hooks";
+import { useNowMs } from "@/data/hooks/clock";
+import { useCurrentUser, useRow } from "@/data/hooks/rows";
 import {
   createOccurrenceDraft,
   type EventDraft,
   getDraftEdit,
   resolveOccurrenceStartMs,
 } from "@/domain/events/draft";
-import type { CalendarEvent } from "@/domain/rows";
+import type { CalendarEvent } from "@/domain/tables/rows";
 import { useEventActions } from "@/features/events/use-event-actions";
 import { MissingRowScreen } from "@/features/forms/MissingRowScreen";
 

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { type Control, useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { DateTimeField } from "@/components/ui/DateTimeField";
-import { SwitchRow } from "@/components/ui/SwitchRow";
-import { useCurrentUser } from "@/data/store/hooks";
+import { DateTimeField } from "@/components/dates/DateTimeField";
+import { SwitchRow } from "@/components/lists/SwitchRow";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { type EventDraft, isDraftRangeValid } from "@/domain/events/draft";
-import { moveRange } from "@/domain/move-range";
+import { moveRange } from "@/domain/schedule/move-range";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useTable } from "@/data/store/hooks";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { useTable } from "@/data/hooks/rows";
 import { getContactTasks } from "@/domain/contacts/contact-tasks";
-import type { Contact, Task } from "@/domain/rows";
+import type { Contact, Task } from "@/domain/tables/rows";
 import { useRecentlyCompletedIds } from "@/features/tasks/recently-completed";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useTranslate } from "@/i18n";

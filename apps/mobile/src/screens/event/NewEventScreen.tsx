@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
-import { useNowMs } from "@/data/clock";
-import { useCurrentUser } from "@/data/store/hooks";
+import { useNowMs } from "@/data/hooks/clock";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { createEvent } from "@/domain/events/actions";
 import { createEmptyDraft, type EventDraft, getDraftFields } from "@/domain/events/draft";
 import { DEFAULT_BLOCK_MS } from "@/domain/schedule/slots";

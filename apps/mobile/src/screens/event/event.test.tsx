@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { noop } from "es-toolkit";
 import { router } from "expo-router";
 
-import { device } from "@/data/device";
-import { MAX_ROWS_PER_CHUNK } from "@/data/store/checkpoint";
+import { device } from "@/data/account/device";
+import { MAX_ROWS_PER_CHUNK } from "@/data/cache/checkpoint";
 import { buildContact, buildEvent, buildTask, type TestData, TODAY } from "@/test/builders";
 import { pickDateTime } from "@/test/date-time-field";
 import { spyOnDialogs } from "@/test/dialog";

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Badge } from "@/components/ui/Badge";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { ErrorMessage } from "@/components/ui/ErrorMessage";
-import { Text } from "@/components/ui/Text";
-import { useDialog } from "@/components/ui/use-dialog";
+import { Button } from "@/components/buttons/Button";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import { ErrorMessage } from "@/components/feedback/ErrorMessage";
+import { Badge } from "@/components/primitives/Badge";
+import { Card } from "@/components/primitives/Card";
+import { Text } from "@/components/primitives/Text";
 import { useDescribeError } from "@/features/errors/use-describe-error";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { TransferProgressCard } from "@/components/files/TransferProgressCard";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { ErrorMessage } from "@/components/ui/ErrorMessage";
-import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
+import { Button } from "@/components/buttons/Button";
+import { ErrorMessage } from "@/components/feedback/ErrorMessage";
+import { Card } from "@/components/primitives/Card";
+import { Icon } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
 import { useDescribeError } from "@/features/errors/use-describe-error";
+import { TransferProgressCard } from "@/features/files/TransferProgressCard";
 import { useTranslate } from "@/i18n";
 import { sizes, spacing } from "@/theme";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { StackScreen } from "@/components/ui/StackScreen";
+import { StackScreen } from "@/components/layout/StackScreen";
 import { ConnectionNotice } from "@/features/sync/ConnectionNotice";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";

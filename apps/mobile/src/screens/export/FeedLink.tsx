@@ -2,13 +2,13 @@ import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { IconButton } from "@/components/ui/IconButton";
-import { Text } from "@/components/ui/Text";
-import { useOpenUrl } from "@/components/ui/use-open-url";
-import { useToast } from "@/components/ui/use-toast";
+import { Button } from "@/components/buttons/Button";
+import { IconButton } from "@/components/buttons/IconButton";
+import { useOpenUrl } from "@/components/links/use-open-url";
+import { Text } from "@/components/primitives/Text";
+import { useToast } from "@/components/toasts/use-toast";
 import { useTranslate } from "@/i18n";
-import { canShareLink, shareLink } from "@/lib/share-link";
+import { canShareLink, shareLink } from "@/platform/share-link";
 import { createThemedStyles, radius, spacing } from "@/theme";
 
 /** The feed's address, with the ways to get it into a calendar app. */

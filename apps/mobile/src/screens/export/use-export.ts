@@ -1,8 +1,8 @@
-import { useToday } from "@/data/clock";
-import { useSyncControls } from "@/data/sync/hooks";
-import { useFileClient } from "@/data/use-file-client";
+import { useToday } from "@/data/hooks/clock";
+import { useSyncControls } from "@/data/hooks/sync";
+import { useFileClient } from "@/data/hooks/use-file-client";
 import { type Download, useDownload } from "@/features/files/use-download";
-import { shareFile } from "@/lib/share-file";
+import { shareFile } from "@/platform/files/share-file";
 
 type AccountExport = Pick<Download, "isRunning" | "progress" | "error"> & {
   startExport: () => void;

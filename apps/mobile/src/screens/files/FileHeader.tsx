@@ -2,10 +2,10 @@ import { sumBy } from "es-toolkit";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { FileIcon } from "@/components/files/FileIcon";
-import { Button } from "@/components/ui/Button";
-import { Text } from "@/components/ui/Text";
-import type { FileVersion, StoredFile } from "@/domain/rows";
+import { Button } from "@/components/buttons/Button";
+import { Text } from "@/components/primitives/Text";
+import type { FileVersion, StoredFile } from "@/domain/tables/rows";
+import { FileIcon } from "@/features/files/FileIcon";
 import { FileSourceSheet } from "@/features/files/FileSourceSheet";
 import { useUploadActions } from "@/features/files/use-upload-actions";
 import { useFormatters, useTranslate } from "@/i18n";

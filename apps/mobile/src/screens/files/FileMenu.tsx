@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
 
-import { MenuButton } from "@/components/ui/MenuButton";
-import { useDialog } from "@/components/ui/use-dialog";
-import { useTable } from "@/data/store/hooks";
-import { usePendingUploads, useUploadControls } from "@/data/uploads/hooks";
-import { MAX_FILE_NAME_LENGTH } from "@/domain/field-limits";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import { MenuButton } from "@/components/overlays/MenuButton";
+import { useTable } from "@/data/hooks/rows";
+import { usePendingUploads, useUploadControls } from "@/data/hooks/uploads";
 import { deleteFile, renameFile } from "@/domain/files/actions";
 import { listVersions } from "@/domain/files/file-list";
-import type { StoredFile } from "@/domain/rows";
+import { MAX_FILE_NAME_LENGTH } from "@/domain/tables/field-limits";
+import type { StoredFile } from "@/domain/tables/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { usePrompt } from "@/features/forms/use-prompt";
 import { useTranslate } from "@/i18n";
-import { navigateBack } from "@/lib/navigation";
+import { navigateBack } from "@/platform/navigation";
 
 export function FileMenu({ file }: { file: StoredFile }): ReactElement {
   const translate = useTranslate();

@@ -1,17 +1,17 @@
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
-import { EmptyState } from "@/components/ui/EmptyState";
-import { FloatingButton } from "@/components/ui/FloatingButton";
-import { LONG_LIST_PROPS } from "@/components/ui/long-list";
-import { NoSearchResults } from "@/components/ui/NoSearchResults";
-import { SearchField } from "@/components/ui/SearchField";
-import { StackScreen } from "@/components/ui/StackScreen";
-import { useTable } from "@/data/store/hooks";
-import { usePullToRefresh } from "@/data/sync/hooks";
-import { usePendingUploads } from "@/data/uploads/hooks";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { NoSearchResults } from "@/components/feedback/NoSearchResults";
+import { SearchField } from "@/components/inputs/SearchField";
+import { FloatingButton } from "@/components/layout/FloatingButton";
+import { StackScreen } from "@/components/layout/StackScreen";
+import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { useTable } from "@/data/hooks/rows";
+import { usePullToRefresh } from "@/data/hooks/sync";
+import { usePendingUploads } from "@/data/hooks/uploads";
 import { filterFiles, listRecentFiles } from "@/domain/files/file-list";
-import type { StoredFile } from "@/domain/rows";
+import type { StoredFile } from "@/domain/tables/rows";
 import { FileListItem } from "@/features/files/FileListItem";
 import { FileSourceSheet } from "@/features/files/FileSourceSheet";
 import { UploadList } from "@/features/files/UploadList";

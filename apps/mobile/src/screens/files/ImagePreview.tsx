@@ -2,10 +2,10 @@ import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { ActivityIndicator, Image, View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { Text } from "@/components/ui/Text";
-import { useAccount } from "@/data/account-context";
-import type { FileVersion } from "@/domain/rows";
+import { Button } from "@/components/buttons/Button";
+import { Text } from "@/components/primitives/Text";
+import { useAccount } from "@/data/account/account-context";
+import type { FileVersion } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, radius, spacing, useTheme } from "@/theme";
 

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { Text } from "@/components/ui/Text";
-import { useRow, useTableSelector } from "@/data/store/hooks";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { Text } from "@/components/primitives/Text";
+import { useRow, useTableSelector } from "@/data/hooks/rows";
 import { linkFile, listLinkedTaskIds } from "@/domain/files/links";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { UnlinkButton } from "@/features/files/UnlinkButton";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { StorageMeter } from "@/components/files/StorageMeter";
-import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import { getStorageUsedBytes } from "@/domain/files/file-list";
+import { StorageMeter } from "@/features/files/StorageMeter";
 import { spacing } from "@/theme";
 
 export function StorageUsage(): ReactElement {

@@ -1,15 +1,15 @@
 import { compact } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 
-import { Badge } from "@/components/ui/Badge";
-import { IconButton } from "@/components/ui/IconButton";
-import { ListRow } from "@/components/ui/ListRow";
-import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
-import { Text } from "@/components/ui/Text";
-import { TintedCircle } from "@/components/ui/TintedCircle";
-import { useAccount } from "@/data/account-context";
-import { useToday } from "@/data/clock";
-import type { FileVersion } from "@/domain/rows";
+import { IconButton } from "@/components/buttons/IconButton";
+import { ListRow } from "@/components/lists/ListRow";
+import { type MenuItem, MenuSheet } from "@/components/overlays/MenuSheet";
+import { Badge } from "@/components/primitives/Badge";
+import { Text } from "@/components/primitives/Text";
+import { TintedCircle } from "@/components/primitives/TintedCircle";
+import { useAccount } from "@/data/account/account-context";
+import { useToday } from "@/data/hooks/clock";
+import type { FileVersion } from "@/domain/tables/rows";
 import { useFormatters, useTranslate } from "@/i18n";
 import { MAX_COMPACT_FONT_SCALE, sizes } from "@/theme";
 

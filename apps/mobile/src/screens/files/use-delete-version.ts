@@ -1,11 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 
 import { unwrapResponse } from "@/api/client";
-import { useDialog } from "@/components/ui/use-dialog";
-import { useToast } from "@/components/ui/use-toast";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import { useToast } from "@/components/toasts/use-toast";
 import { useApiClient } from "@/data/auth/hooks";
-import { useSyncControls } from "@/data/sync/hooks";
-import type { FileVersion } from "@/domain/rows";
+import { useSyncControls } from "@/data/hooks/sync";
+import type { FileVersion } from "@/domain/tables/rows";
 import { useDescribeError } from "@/features/errors/use-describe-error";
 import { useFormatters, useTranslate } from "@/i18n";
 

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
-import { IconCircle } from "@/components/ui/IconCircle";
-import { Text } from "@/components/ui/Text";
+import { IconCircle } from "@/components/primitives/IconCircle";
+import { Text } from "@/components/primitives/Text";
 import { useFormatters, useTranslate } from "@/i18n";
-import type { LocalFile } from "@/lib/files/types";
+import type { LocalFile } from "@/platform/files/types";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import type { ImportResult } from "./use-file-import";

@@ -2,14 +2,14 @@ import { sum } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { TransferProgressCard } from "@/components/files/TransferProgressCard";
-import { Button } from "@/components/ui/Button";
-import { ErrorMessage } from "@/components/ui/ErrorMessage";
-import { Skeleton } from "@/components/ui/Skeleton";
-import { useCurrentUser } from "@/data/store/hooks";
+import { Button } from "@/components/buttons/Button";
+import { ErrorMessage } from "@/components/feedback/ErrorMessage";
+import { Skeleton } from "@/components/feedback/Skeleton";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { useDescribeError } from "@/features/errors/use-describe-error";
+import { TransferProgressCard } from "@/features/files/TransferProgressCard";
 import { useTranslate } from "@/i18n";
-import type { LocalFile } from "@/lib/files/types";
+import type { LocalFile } from "@/platform/files/types";
 
 import { FileImportLayout } from "./FileImportLayout";
 import { ImportPreview } from "./ImportPreview";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
+import { Icon } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
 import { useFormatters, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 

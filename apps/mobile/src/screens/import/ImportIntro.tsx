@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { IconCircle } from "@/components/ui/IconCircle";
-import { ListRow } from "@/components/ui/ListRow";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { Text } from "@/components/ui/Text";
+import { Button } from "@/components/buttons/Button";
+import { ListRow } from "@/components/lists/ListRow";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { Card } from "@/components/primitives/Card";
+import { IconCircle } from "@/components/primitives/IconCircle";
+import { Text } from "@/components/primitives/Text";
 import { ConnectionNotice } from "@/features/sync/ConnectionNotice";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";

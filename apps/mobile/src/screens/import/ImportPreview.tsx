@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { Card } from "@/components/ui/Card";
-import { NoticeCard } from "@/components/ui/NoticeCard";
-import { Text } from "@/components/ui/Text";
-import { useAnnouncement } from "@/components/ui/use-announcement";
+import { NoticeCard } from "@/components/feedback/NoticeCard";
+import { useAnnouncement } from "@/components/feedback/use-announcement";
+import { Card } from "@/components/primitives/Card";
+import { Text } from "@/components/primitives/Text";
 import { useFormatters, useTranslate } from "@/i18n";
 
 import { ImportCountList } from "./ImportCountList";

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 
-import { StackScreen } from "@/components/ui/StackScreen";
-import { useToast } from "@/components/ui/use-toast";
+import { StackScreen } from "@/components/layout/StackScreen";
+import { useToast } from "@/components/toasts/use-toast";
 import { useTranslate } from "@/i18n";
-import { pickDocument } from "@/lib/files/pick-document";
-import type { LocalFile } from "@/lib/files/types";
+import { pickDocument } from "@/platform/files/pick-document";
+import type { LocalFile } from "@/platform/files/types";
 
 import { FileImportView } from "./FileImportView";
 import { ImportIntro } from "./ImportIntro";

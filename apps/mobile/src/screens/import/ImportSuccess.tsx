@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { IconCircle } from "@/components/ui/IconCircle";
-import { Text } from "@/components/ui/Text";
-import { useAnnouncement } from "@/components/ui/use-announcement";
+import { Button } from "@/components/buttons/Button";
+import { useAnnouncement } from "@/components/feedback/use-announcement";
+import { IconCircle } from "@/components/primitives/IconCircle";
+import { Text } from "@/components/primitives/Text";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 

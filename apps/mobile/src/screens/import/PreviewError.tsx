@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { ApiError } from "@/api/errors";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { useAnnouncement } from "@/components/ui/use-announcement";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { useAnnouncement } from "@/components/feedback/use-announcement";
 import { RequestErrorView } from "@/features/errors/RequestErrorView";
 import { useDescribeError } from "@/features/errors/use-describe-error";
 import { useTranslate } from "@/i18n";

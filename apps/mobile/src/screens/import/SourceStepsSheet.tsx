@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { Sheet } from "@/components/ui/Sheet";
-import { Text } from "@/components/ui/Text";
-import { TintedCircle } from "@/components/ui/TintedCircle";
+import { Button } from "@/components/buttons/Button";
+import { Sheet } from "@/components/overlays/Sheet";
+import { Text } from "@/components/primitives/Text";
+import { TintedCircle } from "@/components/primitives/TintedCircle";
 import { useTranslate } from "@/i18n";
 import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from "@/theme";
 

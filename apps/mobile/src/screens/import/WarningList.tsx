@@ -2,13 +2,13 @@ import { compact } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ListRow } from "@/components/ui/ListRow";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { Sheet } from "@/components/ui/Sheet";
-import { SheetFlatList } from "@/components/ui/SheetFlatList";
-import { Text } from "@/components/ui/Text";
-import { useToday } from "@/data/clock";
-import type { Schemas } from "@/domain/rows";
+import { ListRow } from "@/components/lists/ListRow";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { Sheet } from "@/components/overlays/Sheet";
+import { SheetFlatList } from "@/components/overlays/SheetFlatList";
+import { Text } from "@/components/primitives/Text";
+import { useToday } from "@/data/hooks/clock";
+import type { Schemas } from "@/domain/tables/rows";
 import { useFormatters, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 

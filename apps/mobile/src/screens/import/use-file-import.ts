@@ -7,10 +7,10 @@ import {
 import { useState } from "react";
 
 import { ApiError } from "@/api/errors";
-import { useSyncControls } from "@/data/sync/hooks";
-import { useFileClient } from "@/data/use-file-client";
-import type { Schemas } from "@/domain/rows";
-import type { LocalFile, TransferProgress } from "@/lib/files/types";
+import { useSyncControls } from "@/data/hooks/sync";
+import { useFileClient } from "@/data/hooks/use-file-client";
+import type { Schemas } from "@/domain/tables/rows";
+import type { LocalFile, TransferProgress } from "@/platform/files/types";
 
 const MAX_IMPORT_BYTES = 20 * 1024 ** 2;
 

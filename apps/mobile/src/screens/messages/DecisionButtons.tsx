@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import type { Task, Team } from "@/domain/rows";
+import { Button } from "@/components/buttons/Button";
+import type { Task, Team } from "@/domain/tables/rows";
 import { useAssignmentActions } from "@/features/assignment/use-assignment-actions";
 import { useTeamActions } from "@/features/team/use-team-actions";
 import { useTranslate } from "@/i18n";

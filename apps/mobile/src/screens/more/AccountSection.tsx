@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
-import { CountBadge } from "@/components/ui/CountBadge";
-import { LinkRow } from "@/components/ui/LinkRow";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useRejectedChanges } from "@/data/sync/hooks";
-import { useUploadCounts } from "@/data/uploads/hooks";
+import { LinkRow } from "@/components/lists/LinkRow";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { CountBadge } from "@/components/primitives/CountBadge";
+import { useRejectedChanges } from "@/data/hooks/sync";
+import { useUploadCounts } from "@/data/hooks/uploads";
 import { SignOutRow } from "@/features/account/SignOutRow";
 import { useTranslate } from "@/i18n";
 

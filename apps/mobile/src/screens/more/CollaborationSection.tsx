@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { CountBadge } from "@/components/ui/CountBadge";
-import { LinkRow } from "@/components/ui/LinkRow";
-import { SectionHeader } from "@/components/ui/SectionHeader";
+import { LinkRow } from "@/components/lists/LinkRow";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { CountBadge } from "@/components/primitives/CountBadge";
 import { useUnreadCount } from "@/features/messages/use-unread-count";
 import { useTeams } from "@/features/team/use-teams";
 import { useTranslate } from "@/i18n";

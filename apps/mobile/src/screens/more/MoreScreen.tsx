@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 
-import { TabScreen } from "@/components/ui/TabScreen";
-import { useNowMs } from "@/data/clock";
-import { usePullToRefresh, useSyncStatus } from "@/data/sync/hooks";
-import { useUploadCounts } from "@/data/uploads/hooks";
+import { TabScreen } from "@/components/layout/TabScreen";
+import { useNowMs } from "@/data/hooks/clock";
+import { usePullToRefresh, useSyncStatus } from "@/data/hooks/sync";
+import { useUploadCounts } from "@/data/hooks/uploads";
 import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
 import { useFormatters, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { LinkRow } from "@/components/ui/LinkRow";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useTable } from "@/data/store/hooks";
-import { listActiveRows } from "@/domain/rows";
+import { LinkRow } from "@/components/lists/LinkRow";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { useTable } from "@/data/hooks/rows";
+import { listActiveRows } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
 
 export function OrganizeSection(): ReactElement {

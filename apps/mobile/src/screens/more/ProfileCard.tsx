@@ -2,14 +2,14 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Avatar } from "@/components/ui/Avatar";
-import { Badge } from "@/components/ui/Badge";
-import { Card } from "@/components/ui/Card";
-import { ProgressBar } from "@/components/ui/ProgressBar";
-import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
-import { useCurrentUser } from "@/data/store/hooks";
-import { useOpenTaskCount } from "@/features/tasks/open-task-count";
+import { ProgressBar } from "@/components/feedback/ProgressBar";
+import { Avatar } from "@/components/primitives/Avatar";
+import { Badge } from "@/components/primitives/Badge";
+import { Card } from "@/components/primitives/Card";
+import { Text } from "@/components/primitives/Text";
+import { Touchable } from "@/components/primitives/Touchable";
+import { useCurrentUser } from "@/data/hooks/rows";
+import { useOpenTaskCount } from "@/features/actions/open-task-count";
 import { useTranslate } from "@/i18n";
 import { radius, spacing } from "@/theme";
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { StorageMeter } from "@/components/files/StorageMeter";
-import { Badge } from "@/components/ui/Badge";
-import { Card } from "@/components/ui/Card";
-import { Text } from "@/components/ui/Text";
-import { UsageMeter } from "@/components/ui/UsageMeter";
-import { useToday } from "@/data/clock";
-import { useCurrentUser } from "@/data/store/hooks";
-import { useOpenTaskCount } from "@/features/tasks/open-task-count";
+import { UsageMeter } from "@/components/feedback/UsageMeter";
+import { Badge } from "@/components/primitives/Badge";
+import { Card } from "@/components/primitives/Card";
+import { Text } from "@/components/primitives/Text";
+import { useToday } from "@/data/hooks/clock";
+import { useCurrentUser } from "@/data/hooks/rows";
+import { useOpenTaskCount } from "@/features/actions/open-task-count";
+import { StorageMeter } from "@/features/files/StorageMeter";
 import { useFormatters, useTranslate } from "@/i18n";
 import { countDaysBetween, getDateInZone } from "@/lib/time";
 import type { Plan } from "@/services/billing";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { ErrorMessage } from "@/components/ui/ErrorMessage";
-import { Text } from "@/components/ui/Text";
-import { useDialog } from "@/components/ui/use-dialog";
-import { useTierMutation } from "@/data/use-plan";
+import { Button } from "@/components/buttons/Button";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import { ErrorMessage } from "@/components/feedback/ErrorMessage";
+import { Card } from "@/components/primitives/Card";
+import { Text } from "@/components/primitives/Text";
+import { useTierMutation } from "@/data/hooks/use-plan";
 import { useDescribeError } from "@/features/errors/use-describe-error";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { Plan } from "@/services/billing";

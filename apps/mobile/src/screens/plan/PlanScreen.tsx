@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { Skeleton } from "@/components/ui/Skeleton";
-import { StackScreen } from "@/components/ui/StackScreen";
-import { usePlan } from "@/data/use-plan";
+import { Skeleton } from "@/components/feedback/Skeleton";
+import { StackScreen } from "@/components/layout/StackScreen";
+import { usePlan } from "@/data/hooks/use-plan";
 import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
 import { RequestErrorView } from "@/features/errors/RequestErrorView";
 import { useTranslate } from "@/i18n";

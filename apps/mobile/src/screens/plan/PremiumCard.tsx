@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { ErrorMessage } from "@/components/ui/ErrorMessage";
-import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
-import { useRejectedChanges, useSyncControls } from "@/data/sync/hooks";
-import { useTierMutation } from "@/data/use-plan";
+import { Button } from "@/components/buttons/Button";
+import { ErrorMessage } from "@/components/feedback/ErrorMessage";
+import { Card } from "@/components/primitives/Card";
+import { Icon } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
+import { useRejectedChanges, useSyncControls } from "@/data/hooks/sync";
+import { useTierMutation } from "@/data/hooks/use-plan";
 import { useDescribeError } from "@/features/errors/use-describe-error";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { Plan } from "@/services/billing";

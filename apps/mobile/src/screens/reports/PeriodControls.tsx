@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { DateTimeField } from "@/components/ui/DateTimeField";
-import { IconButton } from "@/components/ui/IconButton";
-import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
-import { Text } from "@/components/ui/Text";
+import { IconButton } from "@/components/buttons/IconButton";
+import { DateTimeField } from "@/components/dates/DateTimeField";
+import { SegmentedSwitch } from "@/components/inputs/SegmentedSwitch";
+import { Text } from "@/components/primitives/Text";
 import {
   getMonthPeriod,
   getNearestPeriodDate,
@@ -14,7 +14,7 @@ import {
   movePeriodEdge,
   type ReportPeriod,
   shiftPeriod,
-} from "@/domain/diary/report-period";
+} from "@/domain/reports/report-period";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { type CalendarDate, getDateInZone, getInstantMs } from "@/lib/time";
 import { sizes, spacing } from "@/theme";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { Chip } from "@/components/ui/Chip";
-import { ChipRow } from "@/components/ui/ChipRow";
-import { useRow } from "@/data/store/hooks";
-import type { ReportFilter } from "@/domain/diary/report-filter";
+import { Chip } from "@/components/buttons/Chip";
+import { ChipRow } from "@/components/buttons/ChipRow";
+import { useRow } from "@/data/hooks/rows";
+import type { ReportFilter } from "@/domain/reports/report-filter";
 import { useTranslate } from "@/i18n";
 
 type ReportFilterChipProps = { filter: ReportFilter; onRemove: () => void };

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 
-import { IconButton } from "@/components/ui/IconButton";
-import { StackScreen } from "@/components/ui/StackScreen";
-import { useToday } from "@/data/clock";
-import type { ReportFilter } from "@/domain/diary/report-filter";
-import { getMonthPeriod, getWeekPeriod } from "@/domain/diary/report-period";
+import { IconButton } from "@/components/buttons/IconButton";
+import { StackScreen } from "@/components/layout/StackScreen";
+import { useToday } from "@/data/hooks/clock";
+import type { ReportFilter } from "@/domain/reports/report-filter";
+import { getMonthPeriod, getWeekPeriod } from "@/domain/reports/report-period";
 import { PeriodReport } from "@/features/reports/PeriodReport";
 import { useReportTime } from "@/features/reports/use-report-time";
 import { useLocaleSettings, useTranslate } from "@/i18n";

@@ -1,12 +1,12 @@
 import { round, sortBy } from "es-toolkit";
 
-import { findRatingAppearance } from "@/components/diary/entry-appearance";
 import { getEntryTaskTitle } from "@/domain/diary/entries";
-import { createInheritedIdLookup } from "@/domain/diary/logged-time";
 import type { LoggedInterval, LoggedPeriod } from "@/domain/diary/period";
-import { findActiveRow, type Tables } from "@/domain/rows";
+import { createInheritedIdLookup } from "@/domain/reports/logged-time";
+import { findActiveRow, type Tables } from "@/domain/tables/rows";
 import { getTaskTree } from "@/domain/tasks/task-tree";
-import { createAncestorFinder } from "@/domain/tree-ancestors";
+import { createAncestorFinder } from "@/domain/tree/tree-ancestors";
+import { findRatingAppearance } from "@/features/diary/entry-appearance";
 import type { MessageKey, Translate } from "@/i18n";
 import { formatCsv } from "@/lib/csv";
 import { convertToWallClockMs, formatInstant } from "@/lib/time";

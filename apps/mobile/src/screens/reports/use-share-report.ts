@@ -1,9 +1,9 @@
-import { useToast } from "@/components/ui/use-toast";
-import { useGetTables } from "@/data/store/hooks";
+import { useToast } from "@/components/toasts/use-toast";
+import { useGetTables } from "@/data/hooks/rows";
 import type { LoggedPeriod } from "@/domain/diary/period";
-import { getPeriodLastDate, type ReportPeriod } from "@/domain/diary/report-period";
+import { getPeriodLastDate, type ReportPeriod } from "@/domain/reports/report-period";
 import { useLocaleSettings, useTranslate } from "@/i18n";
-import { shareText } from "@/lib/share-file";
+import { shareText } from "@/platform/files/share-file";
 
 import { buildReportCsv } from "./report-csv";
 

@@ -1,15 +1,19 @@
 import { type ReactElement, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
-import { EmptyState } from "@/components/ui/EmptyState";
-import { LONG_LIST_PROPS } from "@/components/ui/long-list";
-import { MenuSheet } from "@/components/ui/MenuSheet";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useSheetValue } from "@/components/ui/use-sheet-value";
-import { usePullToRefresh } from "@/data/sync/hooks";
-import type { Task } from "@/domain/rows";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { MenuSheet } from "@/components/overlays/MenuSheet";
+import { useSheetValue } from "@/components/overlays/use-sheet-value";
+import { usePullToRefresh } from "@/data/hooks/sync";
+import {
+  DECISIONS_BY_LIST,
+  type ReviewDecision,
+  type ReviewList,
+} from "@/domain/review/weekly-review";
+import type { Task } from "@/domain/tables/rows";
 import { editTask } from "@/domain/tasks/edit";
-import { DECISIONS_BY_LIST, type ReviewDecision, type ReviewList } from "@/domain/weekly-review";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
 import { useTranslate } from "@/i18n";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Text } from "@/components/ui/Text";
+import { Text } from "@/components/primitives/Text";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 

@@ -2,11 +2,11 @@ import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
-import type { Task } from "@/domain/rows";
-import type { ReviewList } from "@/domain/weekly-review";
+import { Icon } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
+import { Touchable } from "@/components/primitives/Touchable";
+import type { ReviewList } from "@/domain/review/weekly-review";
+import type { Task } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, MAX_COMPACT_FONT_SCALE, radius, sizes, spacing } from "@/theme";
 

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from "react";
 
-import { Button } from "@/components/ui/Button";
-import { DockedPanel } from "@/components/ui/DockedPanel";
-import { StackScreen } from "@/components/ui/StackScreen";
-import { useToday } from "@/data/clock";
-import { getPeriodLastDate, getReviewPeriod } from "@/domain/diary/report-period";
+import { Button } from "@/components/buttons/Button";
+import { StackScreen } from "@/components/layout/StackScreen";
+import { DockedPanel } from "@/components/overlays/DockedPanel";
+import { useToday } from "@/data/hooks/clock";
+import { getPeriodLastDate, getReviewPeriod } from "@/domain/reports/report-period";
 import { PeriodReport } from "@/features/reports/PeriodReport";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
-import { navigateBack } from "@/lib/navigation";
+import { navigateBack } from "@/platform/navigation";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { REVIEW_STEPS, type ReviewStep } from "./review-steps";

@@ -1,6 +1,6 @@
-import { GTD_LIST_ICONS } from "@/components/tasks/gtd-list-icons";
-import type { IconName } from "@/components/ui/Icon";
-import { REVIEW_LISTS, type ReviewDecision } from "@/domain/weekly-review";
+import type { IconName } from "@/components/primitives/Icon";
+import { REVIEW_LISTS, type ReviewDecision } from "@/domain/review/weekly-review";
+import { GTD_LIST_ICONS } from "@/features/tasks/gtd-list-icons";
 
 export const REVIEW_STEPS = [...REVIEW_LISTS, "report"] as const;
 export type ReviewStep = (typeof REVIEW_STEPS)[number];

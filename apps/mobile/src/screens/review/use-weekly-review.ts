@@ -1,20 +1,20 @@
 import { pick } from "es-toolkit";
 import { useState } from "react";
 
-import { useToast } from "@/components/ui/use-toast";
-import { useToday } from "@/data/clock";
-import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
-import type { RowChange } from "@/domain/changes";
-import type { Task } from "@/domain/rows";
+import { useToast } from "@/components/toasts/use-toast";
+import { useToday } from "@/data/hooks/clock";
+import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
+import type { RowChange } from "@/domain/changes/changes";
 import {
   applyDecision,
   listReviewTasks,
   type ReviewDecision,
   type ReviewList,
-} from "@/domain/weekly-review";
+} from "@/domain/review/weekly-review";
+import type { Task } from "@/domain/tables/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useTranslate } from "@/i18n";
-import { playHaptic } from "@/lib/haptics";
+import { playHaptic } from "@/platform/haptics";
 
 type WeeklyReview = {
   /** The tasks that still need a decision. */

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { SectionList } from "react-native";
 
-import { LONG_LIST_PROPS } from "@/components/ui/long-list";
-import { NoSearchResults } from "@/components/ui/NoSearchResults";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
+import { NoSearchResults } from "@/components/feedback/NoSearchResults";
+import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
 import { type SearchedTableName, searchTables } from "@/domain/search/search";
 import { useFormatters, useTranslate } from "@/i18n";
 import { createThemedStyles } from "@/theme";

@@ -1,8 +1,8 @@
 import { compact } from "es-toolkit";
 import type { ReactElement, ReactNode } from "react";
 
-import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
-import { Text, type TextProps } from "@/components/ui/Text";
+import { ListRow, type ListRowProps } from "@/components/lists/ListRow";
+import { Text, type TextProps } from "@/components/primitives/Text";
 import { findExcerpt, splitByMatches } from "@/domain/search/highlight";
 import { createThemedStyles } from "@/theme";
 

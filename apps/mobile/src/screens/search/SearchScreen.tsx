@@ -1,8 +1,8 @@
 import { type ReactElement, useDeferredValue, useState } from "react";
 
-import { EmptyState } from "@/components/ui/EmptyState";
-import { SearchField } from "@/components/ui/SearchField";
-import { StackScreen } from "@/components/ui/StackScreen";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { SearchField } from "@/components/inputs/SearchField";
+import { StackScreen } from "@/components/layout/StackScreen";
 import { useTranslate } from "@/i18n";
 
 import { SearchResultList } from "./SearchResultList";

@@ -1,17 +1,17 @@
 import { router } from "expo-router";
 import { type ComponentType, memo, type ReactElement } from "react";
 
-import { FileIcon } from "@/components/files/FileIcon";
-import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
-import { Avatar } from "@/components/ui/Avatar";
-import { useToday } from "@/data/clock";
-import { useRow } from "@/data/store/hooks";
+import { Avatar } from "@/components/primitives/Avatar";
+import { useToday } from "@/data/hooks/clock";
+import { useRow } from "@/data/hooks/rows";
 import { findExcerpt } from "@/domain/search/highlight";
 import type { SearchedTableName } from "@/domain/search/search";
+import { FileIcon } from "@/features/files/FileIcon";
 import { useCurrentVersion } from "@/features/files/use-current-version";
-import { useIsPaneTask } from "@/features/tasks/task-pane";
+import { useIsPaneTask } from "@/features/navigation/task-pane";
+import { useOpenTask } from "@/features/navigation/use-open-task";
+import { TaskCheckbox } from "@/features/tasks/TaskCheckbox";
 import { TaskMetadata } from "@/features/tasks/TaskMetadata";
-import { useOpenTask } from "@/features/tasks/use-open-task";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { getDateInZone } from "@/lib/time";
 

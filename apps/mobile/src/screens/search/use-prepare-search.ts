@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { useGetTables } from "@/data/store/hooks";
+import { useGetTables } from "@/data/hooks/rows";
 import { SEARCH_PREPARATION_STEPS } from "@/domain/search/search";
 
 /** Long enough for a frame or a key press to go first. */

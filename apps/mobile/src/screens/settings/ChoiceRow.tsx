@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 
-import type { IconName } from "@/components/ui/Icon";
-import { ListRow } from "@/components/ui/ListRow";
-import { MenuSheet } from "@/components/ui/MenuSheet";
+import { ListRow } from "@/components/lists/ListRow";
+import { MenuSheet } from "@/components/overlays/MenuSheet";
+import type { IconName } from "@/components/primitives/Icon";
 
 type ChoiceRowProps<Value> = {
   icon: IconName;

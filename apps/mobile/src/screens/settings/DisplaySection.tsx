@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useCurrentUser } from "@/data/store/hooks";
-import type { User } from "@/domain/rows";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { useCurrentUser } from "@/data/hooks/rows";
+import type { User } from "@/domain/tables/rows";
 import { useUpdateUser } from "@/features/settings/use-update-user";
 import {
   getDeviceLocaleSettings,

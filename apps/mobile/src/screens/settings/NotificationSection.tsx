@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { SwitchRow } from "@/components/ui/SwitchRow";
-import { useCurrentUser } from "@/data/store/hooks";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { SwitchRow } from "@/components/lists/SwitchRow";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { NotificationPermissionCard } from "@/features/notifications/NotificationPermissionCard";
 import { REMINDER_OFFSETS_MINUTES } from "@/features/pickers/ReminderPickerSheet";
 import { useDescribeReminder } from "@/features/pickers/use-describe-reminder";

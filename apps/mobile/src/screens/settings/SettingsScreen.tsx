@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { LinkRow } from "@/components/ui/LinkRow";
-import { ListRow } from "@/components/ui/ListRow";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { StackScreen } from "@/components/ui/StackScreen";
-import { useCurrentUser } from "@/data/store/hooks";
-import { MAX_DISPLAY_NAME_LENGTH } from "@/domain/field-limits";
+import { StackScreen } from "@/components/layout/StackScreen";
+import { LinkRow } from "@/components/lists/LinkRow";
+import { ListRow } from "@/components/lists/ListRow";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { useCurrentUser } from "@/data/hooks/rows";
+import { MAX_DISPLAY_NAME_LENGTH } from "@/domain/tables/field-limits";
 import { SignOutRow } from "@/features/account/SignOutRow";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { usePrompt } from "@/features/forms/use-prompt";

@@ -1,10 +1,10 @@
 import { upperFirst } from "es-toolkit";
 import type { ReactElement } from "react";
 
-import { LinkRow } from "@/components/ui/LinkRow";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useCurrentUser } from "@/data/store/hooks";
-import type { User } from "@/domain/rows";
+import { LinkRow } from "@/components/lists/LinkRow";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { useCurrentUser } from "@/data/hooks/rows";
+import type { User } from "@/domain/tables/rows";
 import { useUpdateUser } from "@/features/settings/use-update-user";
 import { useFormatters, useTranslate } from "@/i18n";
 import { getTimeZoneCity } from "@/lib/time-zone-list";

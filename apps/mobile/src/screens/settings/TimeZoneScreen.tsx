@@ -1,17 +1,16 @@
 import { memo, type ReactElement, useDeferredValue, useState } from "react";
 import { FlatList } from "react-native";
 
-import { ListRow } from "@/components/ui/ListRow";
-import { LONG_LIST_PROPS } from "@/components/ui/long-list";
-import { NoSearchResults } from "@/components/ui/NoSearchResults";
-import { SearchField } from "@/components/ui/SearchField";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { StackScreen } from "@/components/ui/StackScreen";
-import { useNowMs } from "@/data/clock";
-import { useCurrentUser } from "@/data/store/hooks";
+import { NoSearchResults } from "@/components/feedback/NoSearchResults";
+import { SearchField } from "@/components/inputs/SearchField";
+import { StackScreen } from "@/components/layout/StackScreen";
+import { ListRow } from "@/components/lists/ListRow";
+import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { useNowMs } from "@/data/hooks/clock";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { useUpdateUser } from "@/features/settings/use-update-user";
 import { getDeviceLocaleSettings, getLanguage, useFormatters, useTranslate } from "@/i18n";
-import { navigateBack } from "@/lib/navigation";
 import { getMinuteOfDay } from "@/lib/time";
 import {
   findSupportedName,
@@ -19,6 +18,7 @@ import {
   searchTimeZones,
   type TimeZoneEntry,
 } from "@/lib/time-zone-list";
+import { navigateBack } from "@/platform/navigation";
 
 export function TimeZoneScreen(): ReactElement {
   const translate = useTranslate();

@@ -1,18 +1,18 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { DateTimeField } from "@/components/ui/DateTimeField";
-import { ListRow } from "@/components/ui/ListRow";
-import { Sheet } from "@/components/ui/Sheet";
-import { SheetForm } from "@/components/ui/SheetForm";
-import { Text } from "@/components/ui/Text";
-import { useToday } from "@/data/clock";
-import { useCurrentUser } from "@/data/store/hooks";
+import { Button } from "@/components/buttons/Button";
+import { DateTimeField } from "@/components/dates/DateTimeField";
+import { ListRow } from "@/components/lists/ListRow";
+import { Sheet } from "@/components/overlays/Sheet";
+import { SheetForm } from "@/components/overlays/SheetForm";
+import { Text } from "@/components/primitives/Text";
+import { useToday } from "@/data/hooks/clock";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { useUpdateUser } from "@/features/settings/use-update-user";
 import { useFormatters, useTranslate } from "@/i18n";
 import { getInstantMs, getMinuteOfDay, MINUTES_PER_DAY } from "@/lib/time";
-import { useIsNarrowWindow } from "@/lib/window-size";
+import { useIsNarrowWindow } from "@/theme/window-size";
 
 export function WorkingHoursRow(): ReactElement {
   const translate = useTranslate();

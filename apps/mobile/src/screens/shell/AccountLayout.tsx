@@ -2,12 +2,12 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import { type ReactElement, useDeferredValue } from "react";
 
-import { OverlayProvider } from "@/components/ui/OverlayProvider";
-import { STACK_SCENE_OPTIONS } from "@/components/ui/Scene";
-import { ScreenBannerContext } from "@/components/ui/ScreenBanner";
-import { AccountContext, useAccount } from "@/data/account-context";
+import { OverlayProvider } from "@/components/layout/OverlayProvider";
+import { STACK_SCENE_OPTIONS } from "@/components/layout/Scene";
+import { ScreenBannerContext } from "@/components/layout/ScreenBanner";
+import { AccountContext, useAccount } from "@/data/account/account-context";
 import { useAuthState } from "@/data/auth/hooks";
-import { useSyncTriggers } from "@/data/sync/use-sync-triggers";
+import { useSyncTriggers } from "@/data/hooks/use-sync-triggers";
 import { TaskLimitSheet } from "@/features/actions/TaskLimitSheet";
 import { NotificationManager } from "@/features/notifications/NotificationManager";
 import { QuickAddProvider } from "@/features/quick-add/QuickAddProvider";

@@ -5,7 +5,7 @@ import { type ReactElement, type ReactNode, useEffect } from "react";
 
 import { useOptionalUser } from "@/data/auth/hooks";
 import { getDeviceLocaleSettings, I18nProvider } from "@/i18n";
-import { setSystemColorScheme } from "@/lib/color-scheme";
+import { setSystemColorScheme } from "@/platform/color-scheme";
 import { ThemeProvider, useTheme } from "@/theme";
 
 /** Applies the signed-in user's theme and locale, or else the device's. */

@@ -2,7 +2,7 @@ import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { ErrorView } from "@/components/ui/ErrorView";
+import { ErrorView } from "@/components/feedback/ErrorView";
 import { getDeviceLocaleSettings, I18nProvider, useTranslate } from "@/i18n";
 import { createThemedStyles, ThemeProvider } from "@/theme";
 

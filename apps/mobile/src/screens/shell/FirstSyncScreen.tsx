@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import { ErrorView } from "@/components/ui/ErrorView";
-import { ProgressBar } from "@/components/ui/ProgressBar";
-import { Skeleton } from "@/components/ui/Skeleton";
-import { Text } from "@/components/ui/Text";
-import { useSyncControls, useSyncStatus } from "@/data/sync/hooks";
+import { ErrorView } from "@/components/feedback/ErrorView";
+import { ProgressBar } from "@/components/feedback/ProgressBar";
+import { Skeleton } from "@/components/feedback/Skeleton";
+import { Text } from "@/components/primitives/Text";
+import { useSyncControls, useSyncStatus } from "@/data/hooks/sync";
 import { useSignOut } from "@/features/account/use-sign-out";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, sizes, spacing } from "@/theme";

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { EmptyState } from "@/components/ui/EmptyState";
-import { StackScreen } from "@/components/ui/StackScreen";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { StackScreen } from "@/components/layout/StackScreen";
 import { useAuthSession } from "@/data/auth/hooks";
 import { useTranslate } from "@/i18n";
 

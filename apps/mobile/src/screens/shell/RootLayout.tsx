@@ -6,10 +6,10 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactElement, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
-import { OverlayProvider } from "@/components/ui/OverlayProvider";
+import { OverlayProvider } from "@/components/layout/OverlayProvider";
 import { AuthProvider } from "@/data/auth/AuthProvider";
 import { useAuthSession } from "@/data/auth/hooks";
-import { createQueryClient } from "@/data/query-client";
+import { createQueryClient } from "@/data/cache/query-client";
 
 import { AppearanceProvider } from "./AppearanceProvider";
 import { RedirectAfterSignIn } from "./RedirectAfterSignIn";

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { Scene } from "@/components/ui/Scene";
-import { Skeleton } from "@/components/ui/Skeleton";
-import { StackScreen } from "@/components/ui/StackScreen";
+import { Skeleton } from "@/components/feedback/Skeleton";
+import { Scene } from "@/components/layout/Scene";
+import { StackScreen } from "@/components/layout/StackScreen";
 import { HistoryGate } from "@/features/sync/HistoryGate";
 
 type StackContentProps = { routeName: string; children: ReactNode };

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useStore } from "zustand";
 
-import { useAccount } from "@/data/account-context";
+import { useAccount } from "@/data/account/account-context";
 
 /** Stays true during the new first pull after a server restore, so that no open form is closed. */
 export function useHasSynced(): boolean {

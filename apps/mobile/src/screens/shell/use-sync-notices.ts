@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
-import { useToast } from "@/components/ui/use-toast";
-import { useAccount } from "@/data/account-context";
+import { useToast } from "@/components/toasts/use-toast";
+import { useAccount } from "@/data/account/account-context";
 import { useTranslate } from "@/i18n";
 
 /** Tells the user when the server was restored from a backup or the device's storage is full. */

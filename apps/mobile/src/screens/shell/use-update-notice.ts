@@ -1,9 +1,9 @@
 import { reloadAppAsync } from "expo";
 import { useEffect } from "react";
 
-import { useToast } from "@/components/ui/use-toast";
+import { useToast } from "@/components/toasts/use-toast";
 import { useTranslate } from "@/i18n";
-import { subscribeToUpdates } from "@/lib/app-updates";
+import { subscribeToUpdates } from "@/platform/app-updates";
 
 /** Offers a new release instead of loading it, which would discard a form that is being filled. */
 export function useUpdateNotice(): void {

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { Text } from "@/components/ui/Text";
-import { useTableSelector } from "@/data/store/hooks";
-import type { RejectedChange } from "@/data/store/pending-change";
+import { Button } from "@/components/buttons/Button";
+import { Card } from "@/components/primitives/Card";
+import { Text } from "@/components/primitives/Text";
+import { useTableSelector } from "@/data/hooks/rows";
+import type { RejectedChange } from "@/data/queue/pending-change";
 import { useDescribeRejection } from "@/features/errors/use-describe-rejection";
 import { useRejectionActions } from "@/features/errors/use-rejection-actions";
 import { useTranslate } from "@/i18n";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { EmptyState } from "@/components/ui/EmptyState";
-import { useSyncStatus } from "@/data/sync/hooks";
-import { useUploadCounts } from "@/data/uploads/hooks";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { useSyncStatus } from "@/data/hooks/sync";
+import { useUploadCounts } from "@/data/hooks/uploads";
 import { useTranslate } from "@/i18n";
 
 export function SyncHeadline(): ReactElement {

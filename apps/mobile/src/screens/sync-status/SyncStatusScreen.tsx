@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { FlatList } from "react-native";
 
-import { LONG_LIST_PROPS } from "@/components/ui/long-list";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { StackScreen } from "@/components/ui/StackScreen";
-import { usePullToRefresh, useRejectedChanges } from "@/data/sync/hooks";
-import { usePendingUploads } from "@/data/uploads/hooks";
+import { StackScreen } from "@/components/layout/StackScreen";
+import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { usePullToRefresh, useRejectedChanges } from "@/data/hooks/sync";
+import { usePendingUploads } from "@/data/hooks/uploads";
 import { useRetryChanges } from "@/features/errors/use-retry-changes";
 import { UploadList } from "@/features/files/UploadList";
 import { useTranslate } from "@/i18n";

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { ErrorMessage } from "@/components/ui/ErrorMessage";
-import { ListRow } from "@/components/ui/ListRow";
-import { useNowMs } from "@/data/clock";
-import { useSyncControls, useSyncStatus } from "@/data/sync/hooks";
-import { useUploadCounts } from "@/data/uploads/hooks";
+import { Button } from "@/components/buttons/Button";
+import { ErrorMessage } from "@/components/feedback/ErrorMessage";
+import { ListRow } from "@/components/lists/ListRow";
+import { useNowMs } from "@/data/hooks/clock";
+import { useSyncControls, useSyncStatus } from "@/data/hooks/sync";
+import { useUploadCounts } from "@/data/hooks/uploads";
 import { useFormatters, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 

@@ -1,4 +1,4 @@
-import { updateRow } from "@/domain/changes";
+import { updateRow } from "@/domain/changes/changes";
 import { buildMessage, buildTables } from "@/test/builders";
 
 import { listChangeTexts } from "./change-text";

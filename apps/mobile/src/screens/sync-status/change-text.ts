@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit";
 
-import type { RowChange } from "@/domain/changes";
-import type { Tables } from "@/domain/rows";
+import type { RowChange } from "@/domain/changes/changes";
+import type { Tables } from "@/domain/tables/rows";
 
 const NAME_FIELDS = ["title", "name", "body", "note", "subject"];
 const DETAIL_FIELDS = ["displayName", "organization", "phones", "emails", "location", "notes"];

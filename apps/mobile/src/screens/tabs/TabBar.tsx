@@ -2,11 +2,11 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { DockedPanel } from "@/components/ui/DockedPanel";
+import { DockedPanel } from "@/components/overlays/DockedPanel";
 import { TimerBar } from "@/features/diary/TimerBar";
 import { useUnreadCount } from "@/features/messages/use-unread-count";
-import { useIsWideWindow } from "@/lib/window-size";
 import { createThemedStyles, sizes, spacing } from "@/theme";
+import { useIsWideWindow } from "@/theme/window-size";
 
 import { TabButton } from "./TabButton";
 import { TABS } from "./tabs";

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { CountBadge } from "@/components/ui/CountBadge";
-import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
+import { CountBadge } from "@/components/primitives/CountBadge";
+import { Icon } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
+import { Touchable } from "@/components/primitives/Touchable";
 import { useTranslate } from "@/i18n";
 import { sizes, spacing } from "@/theme";
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import * as listRows from "@/domain/tasks/list-rows";
+import * as listRows from "@/domain/task-list/list-rows";
 import { renderApp } from "@/test/render-app";
 import { buildOutline } from "@/test/task-outline";
 

@@ -2,8 +2,8 @@ import { useNavigationState } from "expo-router/react-navigation";
 import type { ReactElement, ReactNode } from "react";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import { Scene } from "@/components/ui/Scene";
-import { Skeleton } from "@/components/ui/Skeleton";
+import { Skeleton } from "@/components/feedback/Skeleton";
+import { Scene } from "@/components/layout/Scene";
 import { HistoryGate } from "@/features/sync/HistoryGate";
 import { PauseProvider } from "@/lib/pausable-store";
 

@@ -1,7 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 
-import { TAB_BACK_BEHAVIOR } from "@/lib/tab-navigation";
+import { TAB_BACK_BEHAVIOR } from "@/platform/tab-navigation";
 
 import { TabBar } from "./TabBar";
 import { TabContent } from "./TabContent";

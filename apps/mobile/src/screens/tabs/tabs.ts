@@ -1,4 +1,4 @@
-import type { IconName } from "@/components/ui/Icon";
+import type { IconName } from "@/components/primitives/Icon";
 import type { MessageKey } from "@/i18n";
 
 export type Tab = { routeName: string; labelKey: MessageKey; icon: IconName; activeIcon: IconName };

@@ -2,12 +2,12 @@ import { omit } from "es-toolkit";
 import { type ReactElement, useRef } from "react";
 import { View } from "react-native";
 
-import { ErrorMessage } from "@/components/ui/ErrorMessage";
-import { GrowingTextInput } from "@/components/ui/GrowingTextInput";
-import { IconButton } from "@/components/ui/IconButton";
-import { useDevicePreference } from "@/data/use-device-preference";
-import { addComment } from "@/domain/comments";
-import { MAX_COMMENT_LENGTH } from "@/domain/field-limits";
+import { IconButton } from "@/components/buttons/IconButton";
+import { ErrorMessage } from "@/components/feedback/ErrorMessage";
+import { GrowingTextInput } from "@/components/inputs/GrowingTextInput";
+import { useDevicePreference } from "@/data/hooks/use-device-preference";
+import { addComment } from "@/domain/comments/comments";
+import { MAX_COMMENT_LENGTH } from "@/domain/tables/field-limits";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useFormatters, useTranslate } from "@/i18n";
 import { createThemedStyles, sizes, spacing, typography } from "@/theme";

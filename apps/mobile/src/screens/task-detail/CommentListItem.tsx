@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Avatar } from "@/components/ui/Avatar";
-import { Icon } from "@/components/ui/Icon";
-import { LinkedText } from "@/components/ui/LinkedText";
-import { Text } from "@/components/ui/Text";
-import { useNowMs } from "@/data/clock";
-import { useCurrentUser, useHasPendingChange, useRejection } from "@/data/store/hooks";
-import type { TaskComment } from "@/domain/rows";
+import { LinkedText } from "@/components/links/LinkedText";
+import { Avatar } from "@/components/primitives/Avatar";
+import { Icon } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
+import { useNowMs } from "@/data/hooks/clock";
+import { useCurrentUser, useHasPendingChange, useRejection } from "@/data/hooks/rows";
+import type { TaskComment } from "@/domain/tables/rows";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { useFormatters, useTranslate } from "@/i18n";
 import { sizes, spacing } from "@/theme";

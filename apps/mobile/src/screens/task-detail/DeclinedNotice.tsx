@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 
-import { Avatar } from "@/components/ui/Avatar";
-import { DecisionCard } from "@/components/ui/DecisionCard";
-import type { Task } from "@/domain/rows";
+import { DecisionCard } from "@/components/feedback/DecisionCard";
+import { Avatar } from "@/components/primitives/Avatar";
+import type { Task } from "@/domain/tables/rows";
 import { AssigneePickerSheet } from "@/features/assignment/AssigneePickerSheet";
 import { useAssignmentActions } from "@/features/assignment/use-assignment-actions";
 import { useTeammateName } from "@/features/team/use-teammates";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Text } from "@/components/ui/Text";
+import { Text } from "@/components/primitives/Text";
 import { useFormatters, useTranslate } from "@/i18n";
 
 /** Explains why an input takes no more text. */

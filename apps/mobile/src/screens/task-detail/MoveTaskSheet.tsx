@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import type { SheetVisibilityProps } from "@/components/ui/Sheet";
-import type { Task } from "@/domain/rows";
+import type { SheetVisibilityProps } from "@/components/overlays/Sheet";
+import type { Task } from "@/domain/tables/rows";
 import { moveTasks } from "@/domain/tasks/move";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";

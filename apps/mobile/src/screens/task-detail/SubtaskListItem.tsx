@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Avatar } from "@/components/ui/Avatar";
-import type { Task } from "@/domain/rows";
+import { Avatar } from "@/components/primitives/Avatar";
+import type { Task } from "@/domain/tables/rows";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useTeammates } from "@/features/team/use-teammates";
 import { spacing } from "@/theme";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import type { Task } from "@/domain/rows";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import type { Task } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
 
 type SubtasksHeaderProps = { subtasks: readonly Task[]; onAdd: (() => void) | undefined };

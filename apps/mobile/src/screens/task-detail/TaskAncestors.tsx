@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
-import { useTableSelector } from "@/data/store/hooks";
+import { Icon } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
+import { Touchable } from "@/components/primitives/Touchable";
+import { useTableSelector } from "@/data/hooks/rows";
 import { getTaskTree } from "@/domain/tasks/task-tree";
-import { listAncestors } from "@/domain/tree";
-import { useOpenTask } from "@/features/tasks/use-open-task";
+import { listAncestors } from "@/domain/tree/tree";
+import { useOpenTask } from "@/features/navigation/use-open-task";
 import { useTranslate } from "@/i18n";
 import { sizes, spacing } from "@/theme";
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { DatePickerSheet } from "@/components/ui/DatePickerSheet";
-import { MenuSheet } from "@/components/ui/MenuSheet";
-import type { SheetGroup } from "@/components/ui/use-sheet-group";
-import { useToday } from "@/data/clock";
-import { useCurrentUser } from "@/data/store/hooks";
+import { DatePickerSheet } from "@/components/dates/DatePickerSheet";
+import { MenuSheet } from "@/components/overlays/MenuSheet";
+import type { SheetGroup } from "@/components/overlays/use-sheet-group";
+import { useToday } from "@/data/hooks/clock";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { getTaskOccurrenceDate } from "@/domain/recurrence/advance-task";
-import type { Task } from "@/domain/rows";
+import type { Task } from "@/domain/tables/rows";
 import { setTaskRecurrence } from "@/domain/tasks/edit";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { AssigneePickerSheet } from "@/features/assignment/AssigneePickerSheet";

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 
-import { Chip } from "@/components/ui/Chip";
-import { ChipRow } from "@/components/ui/ChipRow";
-import { useSheetGroup } from "@/components/ui/use-sheet-group";
-import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
-import type { Task } from "@/domain/rows";
+import { Chip } from "@/components/buttons/Chip";
+import { ChipRow } from "@/components/buttons/ChipRow";
+import { useSheetGroup } from "@/components/overlays/use-sheet-group";
+import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
 import { getTaskBlockRange } from "@/domain/schedule/items";
+import type { Task } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
-import { useIsNarrowWindow } from "@/lib/window-size";
+import { useIsNarrowWindow } from "@/theme/window-size";
 
 import { type AttributeSheet, TaskAttributeSheets } from "./TaskAttributeSheets";
 import { useResolveConflict } from "./use-resolve-conflict";

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Linking } from "react-native";
 
-import type { Task } from "@/domain/rows";
+import type { Task } from "@/domain/tables/rows";
 import { buildTask } from "@/test/builders";
 import { advanceTime, renderApp, runDelayedWork } from "@/test/render-app";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { EmptyState } from "@/components/ui/EmptyState";
-import { MissingItem } from "@/components/ui/MissingItem";
-import { useCurrentUser, useRow, useTableSelector } from "@/data/store/hooks";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { MissingItem } from "@/components/feedback/MissingItem";
+import { useCurrentUser, useRow, useTableSelector } from "@/data/hooks/rows";
 import { isDeclinedByUser, isTaskOwner } from "@/domain/tasks/permissions";
 import { restoreTask, TRASH_RETENTION_DAYS } from "@/domain/tasks/trash";
 import { findVisibleTask } from "@/domain/tasks/visible-tasks";

@@ -1,11 +1,11 @@
 import { type ReactElement, useRef, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useCurrentUser, useTable, useTableSelector } from "@/data/store/hooks";
-import { usePullToRefresh } from "@/data/sync/hooks";
-import { listTaskComments } from "@/domain/comments";
-import type { Task, TaskComment } from "@/domain/rows";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { useCurrentUser, useTable, useTableSelector } from "@/data/hooks/rows";
+import { usePullToRefresh } from "@/data/hooks/sync";
+import { listTaskComments } from "@/domain/comments/comments";
+import type { Task, TaskComment } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { listVisibleSubtasks } from "@/domain/tasks/visible-tasks";
 import { TaskTimeSection } from "@/features/diary/TaskTimeSection";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { StackScreen } from "@/components/ui/StackScreen";
-import { useRow } from "@/data/store/hooks";
-import { navigateBack } from "@/lib/navigation";
+import { StackScreen } from "@/components/layout/StackScreen";
+import { useRow } from "@/data/hooks/rows";
+import { navigateBack } from "@/platform/navigation";
 
 import { TaskDetail } from "./TaskDetail";
 import { TaskMenu } from "./TaskMenu";

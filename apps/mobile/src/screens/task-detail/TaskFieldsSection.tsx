@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useCurrentUser } from "@/data/store/hooks";
-import type { Task } from "@/domain/rows";
+import { useCurrentUser } from "@/data/hooks/rows";
+import type { Task } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { spacing } from "@/theme";

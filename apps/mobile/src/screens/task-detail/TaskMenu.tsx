@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from "react";
 
-import { MenuButton } from "@/components/ui/MenuButton";
-import type { MenuItem } from "@/components/ui/MenuSheet";
-import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
+import { MenuButton } from "@/components/overlays/MenuButton";
+import type { MenuItem } from "@/components/overlays/MenuSheet";
+import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
 import { canDecline } from "@/domain/assignment/actions";
 import { canReportProgress, isTaskOwner } from "@/domain/tasks/permissions";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { useAssignmentActions } from "@/features/assignment/use-assignment-actions";
-import { openNewTaskEntry } from "@/features/diary/open-entry";
 import { AttachFileButton } from "@/features/files/AttachFileButton";
+import { openNewTaskEntry } from "@/features/navigation/open-entry";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
 

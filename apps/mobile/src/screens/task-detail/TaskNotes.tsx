@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { GrowingTextInput } from "@/components/ui/GrowingTextInput";
-import { IconButton } from "@/components/ui/IconButton";
-import { LinkedText } from "@/components/ui/LinkedText";
-import { MAX_NOTES_LENGTH } from "@/domain/field-limits";
-import type { Task } from "@/domain/rows";
+import { IconButton } from "@/components/buttons/IconButton";
+import { GrowingTextInput } from "@/components/inputs/GrowingTextInput";
+import { LinkedText } from "@/components/links/LinkedText";
+import { MAX_NOTES_LENGTH } from "@/domain/tables/field-limits";
+import type { Task } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
 import { findLinks } from "@/lib/links";
 import { createThemedStyles, spacing, typography } from "@/theme";

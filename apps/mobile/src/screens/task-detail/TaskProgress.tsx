@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Slider } from "@/components/ui/Slider";
-import { Text } from "@/components/ui/Text";
-import type { Task } from "@/domain/rows";
+import { Slider } from "@/components/inputs/Slider";
+import { Text } from "@/components/primitives/Text";
+import type { Task } from "@/domain/tables/rows";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
-import { playHaptic } from "@/lib/haptics";
+import { playHaptic } from "@/platform/haptics";
 import { sizes, spacing } from "@/theme";
 
 const PERCENT_STEP = 10;

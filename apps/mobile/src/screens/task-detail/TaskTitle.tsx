@@ -2,12 +2,12 @@ import { upperFirst } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 import { Keyboard, View } from "react-native";
 
-import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
-import { Badge } from "@/components/ui/Badge";
-import { GrowingTextInput } from "@/components/ui/GrowingTextInput";
-import { Text } from "@/components/ui/Text";
-import { MAX_TASK_TITLE_LENGTH } from "@/domain/field-limits";
-import type { Task } from "@/domain/rows";
+import { GrowingTextInput } from "@/components/inputs/GrowingTextInput";
+import { Badge } from "@/components/primitives/Badge";
+import { Text } from "@/components/primitives/Text";
+import { MAX_TASK_TITLE_LENGTH } from "@/domain/tables/field-limits";
+import type { Task } from "@/domain/tables/rows";
+import { TaskCheckbox } from "@/features/tasks/TaskCheckbox";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
 import { type ColorName, createThemedStyles, sizes, spacing, typography } from "@/theme";

@@ -1,5 +1,5 @@
-import { useDialog } from "@/components/ui/use-dialog";
-import type { Task } from "@/domain/rows";
+import { useDialog } from "@/components/dialogs/use-dialog";
+import type { Task } from "@/domain/tables/rows";
 import { editTask } from "@/domain/tasks/edit";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useAssignmentActions } from "@/features/assignment/use-assignment-actions";

@@ -1,6 +1,6 @@
-import { useToday } from "@/data/clock";
-import { useCurrentUser } from "@/data/store/hooks";
-import type { Task } from "@/domain/rows";
+import { useToday } from "@/data/hooks/clock";
+import { useCurrentUser } from "@/data/hooks/rows";
+import type { Task } from "@/domain/tables/rows";
 import { type ChipAppearance, useAttributeChips } from "@/features/pickers/use-attribute-chips";
 import { useDescribeReminder } from "@/features/pickers/use-describe-reminder";
 import { useTeammateName } from "@/features/team/use-teammates";

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 
+import { MiniCalendar } from "@/components/dates/MiniCalendar";
 import type { GridCell } from "@/components/drag/grid-geometry";
 import { useDropGrid } from "@/components/drag/use-drop-grid";
-import { DockedPanel } from "@/components/ui/DockedPanel";
-import { MiniCalendar } from "@/components/ui/MiniCalendar";
-import { Text } from "@/components/ui/Text";
-import { useToday } from "@/data/clock";
-import { useCurrentUser } from "@/data/store/hooks";
+import { DockedPanel } from "@/components/overlays/DockedPanel";
+import { Text } from "@/components/primitives/Text";
+import { useToday } from "@/data/hooks/clock";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { scheduleTaskOnDate } from "@/domain/schedule/actions";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";

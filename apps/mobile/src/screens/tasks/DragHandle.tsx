@@ -5,9 +5,9 @@ import { useSharedValue } from "react-native-reanimated";
 import { useReorderableDrag } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { Icon } from "@/components/ui/Icon";
-import { Touchable } from "@/components/ui/Touchable";
-import type { Task } from "@/domain/rows";
+import { Icon } from "@/components/primitives/Icon";
+import { Touchable } from "@/components/primitives/Touchable";
+import type { Task } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
 import { sizes } from "@/theme";
 

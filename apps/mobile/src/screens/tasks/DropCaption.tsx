@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { MetadataLine } from "@/components/tasks/MetadataLine";
-import { useRow } from "@/data/store/hooks";
+import { useRow } from "@/data/hooks/rows";
+import { MetadataLine } from "@/features/tasks/MetadataLine";
 import { useTranslate } from "@/i18n";
 
 /** Names the parent that a dragged task would get, also where the indentation has stopped. */

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { IconButton } from "@/components/ui/IconButton";
-import { SegmentedSwitch } from "@/components/ui/SegmentedSwitch";
-import { TASK_VIEWS, type TaskView } from "@/domain/tasks/list-rows";
+import { IconButton } from "@/components/buttons/IconButton";
+import { SegmentedSwitch } from "@/components/inputs/SegmentedSwitch";
+import { TASK_VIEWS, type TaskView } from "@/domain/task-list/list-rows";
 import { useTranslate } from "@/i18n";
-import { useIsNarrowWindow } from "@/lib/window-size";
+import { useIsNarrowWindow } from "@/theme/window-size";
 
 type HeaderActionsProps = {
   view: TaskView;

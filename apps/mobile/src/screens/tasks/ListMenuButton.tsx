@@ -2,12 +2,12 @@ import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { MenuButton } from "@/components/ui/MenuButton";
-import type { MenuItem } from "@/components/ui/MenuSheet";
-import { useGetTables } from "@/data/store/hooks";
+import { MenuButton } from "@/components/overlays/MenuButton";
+import type { MenuItem } from "@/components/overlays/MenuSheet";
+import { useGetTables } from "@/data/hooks/rows";
 import { getTaskTree } from "@/domain/tasks/task-tree";
 import { useTranslate } from "@/i18n";
-import { useIsNarrowWindow } from "@/lib/window-size";
+import { useIsNarrowWindow } from "@/theme/window-size";
 
 import type { TaskListSettings } from "./use-task-list-settings";
 

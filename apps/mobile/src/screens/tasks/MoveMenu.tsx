@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 
-import type { IconName } from "@/components/ui/Icon";
-import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
-import { useRow } from "@/data/store/hooks";
-import { MOVE_STEPS, type MoveStep, resolveMoveStep } from "@/domain/tasks/drop-target";
-import type { TaskListRow } from "@/domain/tasks/list-rows";
+import { type MenuItem, MenuSheet } from "@/components/overlays/MenuSheet";
+import type { IconName } from "@/components/primitives/Icon";
+import { useRow } from "@/data/hooks/rows";
+import { MOVE_STEPS, type MoveStep, resolveMoveStep } from "@/domain/task-list/drop-target";
+import type { TaskListRow } from "@/domain/task-list/list-rows";
 import { useTranslate } from "@/i18n";
 
 import { ParentPickerSheet } from "./ParentPickerSheet";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import type { SheetVisibilityProps } from "@/components/ui/Sheet";
-import { useRow } from "@/data/store/hooks";
+import type { SheetVisibilityProps } from "@/components/overlays/Sheet";
+import { useRow } from "@/data/hooks/rows";
 import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
 import { useTranslate } from "@/i18n";
 

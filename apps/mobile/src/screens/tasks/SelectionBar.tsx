@@ -1,21 +1,21 @@
 import type { ReactElement } from "react";
 
-import type { LabeledAction } from "@/components/ui/Button";
-import { DatePickerSheet } from "@/components/ui/DatePickerSheet";
-import { DockedPanel } from "@/components/ui/DockedPanel";
-import { Icon, type IconName } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
-import { useSheetGroup } from "@/components/ui/use-sheet-group";
-import { useToday } from "@/data/clock";
-import { useCurrentUser, useTable } from "@/data/store/hooks";
+import type { LabeledAction } from "@/components/buttons/Button";
+import { DatePickerSheet } from "@/components/dates/DatePickerSheet";
+import { DockedPanel } from "@/components/overlays/DockedPanel";
+import { useSheetGroup } from "@/components/overlays/use-sheet-group";
+import { Icon, type IconName } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
+import { Touchable } from "@/components/primitives/Touchable";
+import { useToday } from "@/data/hooks/clock";
+import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import { editTask } from "@/domain/tasks/edit";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useFormatters, useTranslate } from "@/i18n";
-import { useDismissKey } from "@/lib/keyboard/use-dismiss-key";
 import type { CalendarDate } from "@/lib/time";
+import { useDismissKey } from "@/platform/keyboard/use-dismiss-key";
 import {
   type ColorName,
   createThemedStyles,

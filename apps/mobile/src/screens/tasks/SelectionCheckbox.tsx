@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
-import { Touchable } from "@/components/ui/Touchable";
+import { Icon } from "@/components/primitives/Icon";
+import { Touchable } from "@/components/primitives/Touchable";
 import { sizes } from "@/theme";
 
 type SelectionCheckboxProps = { label: string; isSelected: boolean; onPress: () => void };

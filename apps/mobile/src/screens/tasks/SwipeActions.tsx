@@ -10,8 +10,8 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 
 import { hasTouchInput } from "@/components/drag/pointer-input";
-import { Icon, type IconName } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
+import { Icon, type IconName } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
 import {
   type ColorName,
   createThemedStyles,

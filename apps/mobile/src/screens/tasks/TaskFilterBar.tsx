@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { GTD_LIST_ICONS } from "@/components/tasks/gtd-list-icons";
-import { ChipRow } from "@/components/ui/ChipRow";
-import { EdgeFade } from "@/components/ui/EdgeFade";
-import type { IconName } from "@/components/ui/Icon";
-import { STATUS_FILTERS, type StatusFilter } from "@/domain/filters";
+import { ChipRow } from "@/components/buttons/ChipRow";
+import { EdgeFade } from "@/components/primitives/EdgeFade";
+import type { IconName } from "@/components/primitives/Icon";
+import { STATUS_FILTERS, type StatusFilter } from "@/domain/filters/filters";
+import { TASK_SORTS } from "@/domain/task-list/list-rows";
 import { GTD_LISTS, type GtdList } from "@/domain/tasks/gtd-lists";
-import { TASK_SORTS } from "@/domain/tasks/list-rows";
 import { FilterChips } from "@/features/filters/FilterChips";
 import { OptionChip } from "@/features/filters/OptionChip";
+import { GTD_LIST_ICONS } from "@/features/tasks/gtd-list-icons";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 

@@ -2,10 +2,10 @@ import type { ReactElement, RefObject } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import ReorderableList from "react-native-reorderable-list";
 
-import { LONG_LIST_PROPS } from "@/components/ui/long-list";
-import { useCellRemeasure } from "@/components/ui/use-cell-remeasure";
-import { usePullToRefresh } from "@/data/sync/hooks";
-import type { TaskListRow, TaskView } from "@/domain/tasks/list-rows";
+import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { useCellRemeasure } from "@/components/lists/use-cell-remeasure";
+import { usePullToRefresh } from "@/data/hooks/sync";
+import type { TaskListRow, TaskView } from "@/domain/task-list/list-rows";
 import { motion, sizes } from "@/theme";
 
 import { type CellHandlers, TaskListCell } from "./TaskListCell";

@@ -2,11 +2,11 @@ import { compact } from "es-toolkit";
 import { memo, type ReactElement } from "react";
 import type { PanGesture } from "react-native-gesture-handler";
 
-import { DraggableTask } from "@/components/drag/DraggableTask";
-import { IconButton } from "@/components/ui/IconButton";
-import { useRow } from "@/data/store/hooks";
-import type { DropTarget } from "@/domain/tasks/drop-target";
-import type { TaskListRow, TaskView } from "@/domain/tasks/list-rows";
+import { IconButton } from "@/components/buttons/IconButton";
+import { useRow } from "@/data/hooks/rows";
+import type { DropTarget } from "@/domain/task-list/drop-target";
+import type { TaskListRow, TaskView } from "@/domain/task-list/list-rows";
+import { DraggableTask } from "@/features/tasks/DraggableTask";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { GTD_LIST_ICONS } from "@/components/tasks/gtd-list-icons";
-import { EmptyState } from "@/components/ui/EmptyState";
-import type { IconName } from "@/components/ui/Icon";
-import { useCurrentUser, useTableSelector } from "@/data/store/hooks";
-import { EMPTY_FILTER, isFilterActive } from "@/domain/filters";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import type { IconName } from "@/components/primitives/Icon";
+import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
+import { EMPTY_FILTER, isFilterActive } from "@/domain/filters/filters";
 import { listVisibleNodes } from "@/domain/tasks/visible-tasks";
+import { GTD_LIST_ICONS } from "@/features/tasks/gtd-list-icons";
 import { useTranslate } from "@/i18n";
 
 import type { TaskListSettings } from "./use-task-list-settings";

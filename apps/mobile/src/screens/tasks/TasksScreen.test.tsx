@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { TOAST_DURATION_MS } from "@/components/ui/use-toast";
+import { TOAST_DURATION_MS } from "@/components/toasts/use-toast";
 import { buildContext, buildTask, USER_ID } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
 import { submitQuickAdd } from "@/test/quick-add";

@@ -1,16 +1,16 @@
 import { type ReactElement, useRef, useState } from "react";
 import { type FlatList, StyleSheet, View } from "react-native";
 
+import { Button } from "@/components/buttons/Button";
+import { IconButton } from "@/components/buttons/IconButton";
 import { DragProvider } from "@/components/drag/DragProvider";
-import { Button } from "@/components/ui/Button";
-import { FloatingButton } from "@/components/ui/FloatingButton";
-import { IconButton } from "@/components/ui/IconButton";
-import { TabScreen } from "@/components/ui/TabScreen";
-import { useCurrentUser } from "@/data/store/hooks";
-import { getFilterDefaults } from "@/domain/filters";
-import type { TaskListRow } from "@/domain/tasks/list-rows";
+import { FloatingButton } from "@/components/layout/FloatingButton";
+import { TabScreen } from "@/components/layout/TabScreen";
+import { useCurrentUser } from "@/data/hooks/rows";
+import { getFilterDefaults } from "@/domain/filters/filters";
+import type { TaskListRow } from "@/domain/task-list/list-rows";
+import { useOpenTaskCount } from "@/features/actions/open-task-count";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
-import { useOpenTaskCount } from "@/features/tasks/open-task-count";
 import { useTranslate } from "@/i18n";
 
 import { CalendarPanel } from "./CalendarPanel";

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
-import { EMPTY_FILTER } from "@/domain/filters";
+import { EMPTY_FILTER } from "@/domain/filters/filters";
 
 import type { TaskListSettings } from "./use-task-list-settings";
 

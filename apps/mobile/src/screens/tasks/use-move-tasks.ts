@@ -1,7 +1,7 @@
 import { without } from "es-toolkit";
 
-import type { TreePosition } from "@/domain/sort-order";
 import { moveTasks } from "@/domain/tasks/move";
+import type { TreePosition } from "@/domain/tree/sort-order";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useTranslate } from "@/i18n";
 

@@ -1,7 +1,7 @@
 import { intersection, xor } from "es-toolkit";
 import { useState } from "react";
 
-import type { TaskListRow } from "@/domain/tasks/list-rows";
+import type { TaskListRow } from "@/domain/task-list/list-rows";
 
 type Selection = {
   /** The selected tasks that are among the rows; null outside selection mode. */

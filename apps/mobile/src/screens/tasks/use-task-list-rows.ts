@@ -1,6 +1,6 @@
-import { useToday } from "@/data/clock";
-import { useCurrentUser, useTable } from "@/data/store/hooks";
-import { areRowsEqual, listTaskRows, type TaskListRow } from "@/domain/tasks/list-rows";
+import { useToday } from "@/data/hooks/clock";
+import { useCurrentUser, useTable } from "@/data/hooks/rows";
+import { areRowsEqual, listTaskRows, type TaskListRow } from "@/domain/task-list/list-rows";
 import { useRecentlyCompletedIds } from "@/features/tasks/recently-completed";
 import { useStableValue } from "@/lib/use-stable-value";
 

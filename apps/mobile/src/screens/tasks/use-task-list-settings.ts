@@ -1,8 +1,8 @@
 import { xor } from "es-toolkit";
 
-import { useDevicePreference } from "@/data/use-device-preference";
-import type { ItemFilter } from "@/domain/filters";
-import { DEFAULT_LIST_OPTIONS, type TaskListOptions } from "@/domain/tasks/list-rows";
+import { useDevicePreference } from "@/data/hooks/use-device-preference";
+import type { ItemFilter } from "@/domain/filters/filters";
+import { DEFAULT_LIST_OPTIONS, type TaskListOptions } from "@/domain/task-list/list-rows";
 import { useItemFilter } from "@/features/filters/use-item-filter";
 
 export type TaskListSettings = {

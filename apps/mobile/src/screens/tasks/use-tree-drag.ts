@@ -4,10 +4,10 @@ import { useSharedValue } from "react-native-reanimated";
 import type { ReorderableListProps } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { LONG_LIST_PROPS } from "@/components/ui/long-list";
-import { collapseRow, type DropTarget, resolveDropTarget } from "@/domain/tasks/drop-target";
-import type { TaskListRow } from "@/domain/tasks/list-rows";
-import { playHaptic } from "@/lib/haptics";
+import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { collapseRow, type DropTarget, resolveDropTarget } from "@/domain/task-list/drop-target";
+import type { TaskListRow } from "@/domain/task-list/list-rows";
+import { playHaptic } from "@/platform/haptics";
 
 import type { MoveHandler } from "./use-move-tasks";
 

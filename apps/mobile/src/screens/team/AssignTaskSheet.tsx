@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import type { SheetVisibilityProps } from "@/components/ui/Sheet";
-import { useCurrentUser } from "@/data/store/hooks";
+import type { SheetVisibilityProps } from "@/components/overlays/Sheet";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { needsAssignment } from "@/domain/assignment/actions";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import type { Teammate } from "@/domain/team/teammates";

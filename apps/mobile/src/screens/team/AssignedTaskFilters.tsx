@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Chip } from "@/components/ui/Chip";
-import { ChipRow } from "@/components/ui/ChipRow";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import type { TeamMember } from "@/domain/rows";
-import type { AssignmentStatus } from "@/domain/team/assigned-tasks";
+import { Chip } from "@/components/buttons/Chip";
+import { ChipRow } from "@/components/buttons/ChipRow";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import type { AssignmentStatus } from "@/domain/assignment/assigned-tasks";
+import type { TeamMember } from "@/domain/tables/rows";
 import { getMemberName } from "@/domain/team/teams";
 import { OptionChip } from "@/features/filters/OptionChip";
 import { useTranslate } from "@/i18n";

@@ -2,22 +2,22 @@ import { compact } from "es-toolkit";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { MetadataLine } from "@/components/tasks/MetadataLine";
-import { Avatar } from "@/components/ui/Avatar";
-import { Badge } from "@/components/ui/Badge";
-import { ListRow } from "@/components/ui/ListRow";
-import { ProgressBar } from "@/components/ui/ProgressBar";
-import { useRejection, useTableSelector } from "@/data/store/hooks";
-import type { Task } from "@/domain/rows";
+import { ProgressBar } from "@/components/feedback/ProgressBar";
+import { ListRow } from "@/components/lists/ListRow";
+import { Avatar } from "@/components/primitives/Avatar";
+import { Badge } from "@/components/primitives/Badge";
+import { useRejection, useTableSelector } from "@/data/hooks/rows";
 import {
   type AssignmentStatus,
   findDeclineReason,
   getAssignmentStatus,
-} from "@/domain/team/assigned-tasks";
+} from "@/domain/assignment/assigned-tasks";
+import type { Task } from "@/domain/tables/rows";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { RetryButton } from "@/features/errors/RetryButton";
-import { useIsPaneTask } from "@/features/tasks/task-pane";
-import { useOpenTask } from "@/features/tasks/use-open-task";
+import { useIsPaneTask } from "@/features/navigation/task-pane";
+import { useOpenTask } from "@/features/navigation/use-open-task";
+import { MetadataLine } from "@/features/tasks/MetadataLine";
 import { DueDateLine } from "@/features/team/DueDateLine";
 import { useTeammateName } from "@/features/team/use-teammates";
 import { useFormatters, useTranslate } from "@/i18n";

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 
-import { Avatar } from "@/components/ui/Avatar";
-import { Button } from "@/components/ui/Button";
-import { IconCircle } from "@/components/ui/IconCircle";
-import { ListRow } from "@/components/ui/ListRow";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useSheetValue } from "@/components/ui/use-sheet-value";
-import { useToday } from "@/data/clock";
-import { useCurrentUser } from "@/data/store/hooks";
-import type { Task, Team, TeamMember } from "@/domain/rows";
-import { countOpenAssignments } from "@/domain/team/assigned-tasks";
+import { Button } from "@/components/buttons/Button";
+import { ListRow } from "@/components/lists/ListRow";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { useSheetValue } from "@/components/overlays/use-sheet-value";
+import { Avatar } from "@/components/primitives/Avatar";
+import { IconCircle } from "@/components/primitives/IconCircle";
+import { useToday } from "@/data/hooks/clock";
+import { useCurrentUser } from "@/data/hooks/rows";
+import { countOpenAssignments } from "@/domain/assignment/assigned-tasks";
+import type { Task, Team, TeamMember } from "@/domain/tables/rows";
 import { getMemberName } from "@/domain/team/teams";
 import { useTeamActions } from "@/features/team/use-team-actions";
 import { useTranslate } from "@/i18n";

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 
-import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
-import type { SheetVisibilityProps } from "@/components/ui/Sheet";
-import { useCurrentUser } from "@/data/store/hooks";
-import type { Team, TeamMember } from "@/domain/rows";
+import { type MenuItem, MenuSheet } from "@/components/overlays/MenuSheet";
+import type { SheetVisibilityProps } from "@/components/overlays/Sheet";
+import { useCurrentUser } from "@/data/hooks/rows";
+import type { Team, TeamMember } from "@/domain/tables/rows";
 import { getMemberName } from "@/domain/team/teams";
 import { useTeamActions } from "@/features/team/use-team-actions";
 import { useTeammates } from "@/features/team/use-teammates";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Chip } from "@/components/ui/Chip";
-import { ChipRow } from "@/components/ui/ChipRow";
-import { DecisionCard } from "@/components/ui/DecisionCard";
-import { IconCircle } from "@/components/ui/IconCircle";
-import type { Team } from "@/domain/rows";
+import { Chip } from "@/components/buttons/Chip";
+import { ChipRow } from "@/components/buttons/ChipRow";
+import { DecisionCard } from "@/components/feedback/DecisionCard";
+import { IconCircle } from "@/components/primitives/IconCircle";
+import type { Team } from "@/domain/tables/rows";
 import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
 import { NotificationOffer } from "@/features/notifications/NotificationOffer";
 import { ConnectionNotice } from "@/features/sync/ConnectionNotice";

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 
-import { MenuButton } from "@/components/ui/MenuButton";
-import type { MenuItem } from "@/components/ui/MenuSheet";
-import { useCurrentUser } from "@/data/store/hooks";
-import { useTeamRequests } from "@/data/use-team-requests";
-import type { Team } from "@/domain/rows";
+import { MenuButton } from "@/components/overlays/MenuButton";
+import type { MenuItem } from "@/components/overlays/MenuSheet";
+import { useCurrentUser } from "@/data/hooks/rows";
+import { useTeamRequests } from "@/data/hooks/use-team-requests";
+import type { Team } from "@/domain/tables/rows";
 import { useTeamActions } from "@/features/team/use-team-actions";
 import { useTranslate } from "@/i18n";
 

@@ -2,11 +2,11 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
-import { FormTextField } from "@/components/ui/FormTextField";
-import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
-import { SheetForm } from "@/components/ui/SheetForm";
-import { MAX_TEAM_NAME_LENGTH } from "@/domain/field-limits";
-import type { Team } from "@/domain/rows";
+import { FormTextField } from "@/components/inputs/FormTextField";
+import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
+import { SheetForm } from "@/components/overlays/SheetForm";
+import { MAX_TEAM_NAME_LENGTH } from "@/domain/tables/field-limits";
+import type { Team } from "@/domain/tables/rows";
 import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useDraftUntilClose } from "@/features/forms/use-draft-until-close";
 import { useTranslate } from "@/i18n";

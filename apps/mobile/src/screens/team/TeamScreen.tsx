@@ -2,13 +2,13 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { RefreshControl, ScrollView, StyleSheet } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { StackScreen } from "@/components/ui/StackScreen";
-import { useSheetGroup } from "@/components/ui/use-sheet-group";
-import { usePullToRefresh } from "@/data/sync/hooks";
-import { useTeamRequests } from "@/data/use-team-requests";
-import type { Team } from "@/domain/rows";
+import { Button } from "@/components/buttons/Button";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { StackScreen } from "@/components/layout/StackScreen";
+import { useSheetGroup } from "@/components/overlays/use-sheet-group";
+import { usePullToRefresh } from "@/data/hooks/sync";
+import { useTeamRequests } from "@/data/hooks/use-team-requests";
+import type { Team } from "@/domain/tables/rows";
 import { useTeams } from "@/features/team/use-teams";
 import { useTranslate } from "@/i18n";
 

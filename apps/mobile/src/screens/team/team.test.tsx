@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import type { Task } from "@/domain/rows";
+import type { Task } from "@/domain/tables/rows";
 import { buildTask, buildTeam, buildTeamMember, USER_ID } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
 import { renderApp, runDelayedWork } from "@/test/render-app";

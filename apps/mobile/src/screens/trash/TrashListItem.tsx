@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from "react";
 
-import { type MetadataItem, MetadataLine } from "@/components/tasks/MetadataLine";
-import { Button } from "@/components/ui/Button";
-import { ListRow } from "@/components/ui/ListRow";
-import { useRejection } from "@/data/store/hooks";
-import type { Task } from "@/domain/rows";
+import { Button } from "@/components/buttons/Button";
+import { ListRow } from "@/components/lists/ListRow";
+import { useRejection } from "@/data/hooks/rows";
+import type { Task } from "@/domain/tables/rows";
 import { deleteTasks, restoreTask } from "@/domain/tasks/trash";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { RetryButton } from "@/features/errors/RetryButton";
+import { type MetadataItem, MetadataLine } from "@/features/tasks/MetadataLine";
 import { useTranslate } from "@/i18n";
 
 type TrashListItemProps = { task: Task; subtaskCount: number; remainingDayCount: number };

@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { CountBadge } from "@/components/ui/CountBadge";
-import { Dot } from "@/components/ui/Dot";
-import { Logo } from "@/components/ui/Logo";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { Text } from "@/components/ui/Text";
-import { useTable } from "@/data/store/hooks";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { CountBadge } from "@/components/primitives/CountBadge";
+import { Dot } from "@/components/primitives/Dot";
+import { Logo } from "@/components/primitives/Logo";
+import { Text } from "@/components/primitives/Text";
+import { useTable } from "@/data/hooks/rows";
 import { getContextTree } from "@/domain/contexts/context-tree";
 import { useItemFilter } from "@/features/filters/use-item-filter";
 import { useUnreadCount } from "@/features/messages/use-unread-count";

@@ -2,11 +2,11 @@ import { router, usePathname } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Text } from "@/components/ui/Text";
+import { Text } from "@/components/primitives/Text";
 import { useOpenQuickAdd } from "@/features/quick-add/QuickAddProvider";
 import { useTranslate } from "@/i18n";
-import type { ShortcutName } from "@/lib/keyboard/shortcut-keys";
-import { getShortcutLabel } from "@/lib/keyboard/shortcuts";
+import type { ShortcutName } from "@/platform/keyboard/shortcut-keys";
+import { getShortcutLabel } from "@/platform/keyboard/shortcuts";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { SidebarRow } from "./SidebarRow";

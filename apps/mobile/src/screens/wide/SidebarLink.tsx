@@ -2,7 +2,7 @@ import { type Href, Link, router } from "expo-router";
 import type { ReactElement } from "react";
 import type { GestureResponderEvent } from "react-native";
 
-import { dismissToTab } from "@/lib/tab-navigation";
+import { dismissToTab } from "@/platform/tab-navigation";
 
 import { SidebarRow, type SidebarRowProps } from "./SidebarRow";
 

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { hasTouchInput } from "@/components/drag/pointer-input";
-import { Icon, type IconName } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
-import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
+import { Icon, type IconName } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
+import { Touchable, type TouchableProps } from "@/components/primitives/Touchable";
 import { createThemedStyles, radius, sizes, spacing } from "@/theme";
 
 export type SidebarRowProps = Omit<TouchableProps, "children" | "style"> & {

@@ -2,12 +2,12 @@ import { type ReactElement, useLayoutEffect } from "react";
 import { KeyboardAvoidingView, type StyleProp, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { IconButton } from "@/components/ui/IconButton";
-import { Skeleton } from "@/components/ui/Skeleton";
+import { IconButton } from "@/components/buttons/IconButton";
+import { Skeleton } from "@/components/feedback/Skeleton";
+import { closeTaskPane, markPaneTask } from "@/features/navigation/task-pane";
 import { HistoryGate } from "@/features/sync/HistoryGate";
-import { closeTaskPane, markPaneTask } from "@/features/tasks/task-pane";
 import { useTranslate } from "@/i18n";
-import { useDismissKey } from "@/lib/keyboard/use-dismiss-key";
+import { useDismissKey } from "@/platform/keyboard/use-dismiss-key";
 import { TaskDetail } from "@/screens/task-detail/TaskDetail";
 import { TaskMenu } from "@/screens/task-detail/TaskMenu";
 import { createThemedStyles, sizes, spacing } from "@/theme";

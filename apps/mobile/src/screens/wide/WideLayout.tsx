@@ -3,9 +3,9 @@ import { type ReactElement, type ReactNode, useEffect } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { registerSidePanels } from "@/components/ui/overlay-layout";
-import { usePaneTaskId } from "@/features/tasks/task-pane";
-import { useIsWideWindow } from "@/lib/window-size";
+import { registerSidePanels } from "@/components/overlays/overlay-layout";
+import { usePaneTaskId } from "@/features/navigation/task-pane";
+import { useIsWideWindow } from "@/theme/window-size";
 
 import { Sidebar } from "./Sidebar";
 import { TaskPane } from "./TaskPane";

@@ -1,6 +1,6 @@
 import type { Href } from "expo-router";
 
-import type { IconName } from "@/components/ui/Icon";
+import type { IconName } from "@/components/primitives/Icon";
 import type { MessageKey } from "@/i18n";
 
 export type Destination = {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ProgressBar } from "@/components/ui/ProgressBar";
-import { Text } from "@/components/ui/Text";
+import { ProgressBar } from "@/components/feedback/ProgressBar";
+import { Text } from "@/components/primitives/Text";
 import type { DayProgress } from "@/domain/schedule/day-progress";
 import { useFormatters, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";

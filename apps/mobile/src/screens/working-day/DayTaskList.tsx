@@ -1,21 +1,21 @@
 import { memo, type ReactElement, useRef } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
-import { DraggableTask } from "@/components/drag/DraggableTask";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { LONG_LIST_PROPS } from "@/components/ui/long-list";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useCellRemeasure } from "@/components/ui/use-cell-remeasure";
-import { useSheetValue } from "@/components/ui/use-sheet-value";
-import { useRow } from "@/data/store/hooks";
-import { usePullToRefresh } from "@/data/sync/hooks";
-import type { Task } from "@/domain/rows";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { useCellRemeasure } from "@/components/lists/use-cell-remeasure";
+import { useSheetValue } from "@/components/overlays/use-sheet-value";
+import { useRow } from "@/data/hooks/rows";
+import { usePullToRefresh } from "@/data/hooks/sync";
 import {
   WORKING_DAY_SECTIONS,
   type WorkingDaySection,
   type WorkingDaySections,
 } from "@/domain/schedule/working-day";
+import type { Task } from "@/domain/tables/rows";
 import { TaskScheduleSheet } from "@/features/schedule/TaskScheduleSheet";
+import { DraggableTask } from "@/features/tasks/DraggableTask";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";

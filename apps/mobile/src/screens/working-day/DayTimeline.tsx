@@ -2,13 +2,13 @@ import { isEqual } from "es-toolkit";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { useSheetValue } from "@/components/ui/use-sheet-value";
-import type { Task } from "@/domain/rows";
+import { useSheetValue } from "@/components/overlays/use-sheet-value";
 import type { DaySchedule } from "@/domain/schedule/schedule";
-import { AllDayRow } from "@/features/schedule/AllDayRow";
+import type { Task } from "@/domain/tables/rows";
 import { DayAgendaSheet } from "@/features/schedule/DayAgendaSheet";
 import { openNewEvent } from "@/features/schedule/navigation";
-import { Timeline } from "@/features/schedule/Timeline";
+import { AllDayRow } from "@/features/timeline/AllDayRow";
+import { Timeline } from "@/features/timeline/Timeline";
 import type { CalendarDate, TimeRange } from "@/lib/time";
 import { useStableValue } from "@/lib/use-stable-value";
 import { createThemedStyles, sizes, spacing } from "@/theme";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
+import { Icon } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
+import { Touchable } from "@/components/primitives/Touchable";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, radius, sizes, spacing } from "@/theme";
 

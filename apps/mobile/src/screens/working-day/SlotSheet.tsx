@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { TaskCheckbox } from "@/components/tasks/TaskCheckbox";
-import { ListRow } from "@/components/ui/ListRow";
-import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
-import { SheetFlatList } from "@/components/ui/SheetFlatList";
-import type { Task } from "@/domain/rows";
+import { ListRow } from "@/components/lists/ListRow";
+import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
+import { SheetFlatList } from "@/components/overlays/SheetFlatList";
+import type { Task } from "@/domain/tables/rows";
 import { openNewEvent } from "@/features/schedule/navigation";
 import { useScheduleActions } from "@/features/schedule/use-schedule-actions";
+import { TaskCheckbox } from "@/features/tasks/TaskCheckbox";
 import { TaskMetadata } from "@/features/tasks/TaskMetadata";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { TimeRange } from "@/lib/time";

@@ -1,9 +1,9 @@
-import { useCurrentUser, useTable } from "@/data/store/hooks";
-import type { Task } from "@/domain/rows";
+import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import { type DayProgress, getDayProgress } from "@/domain/schedule/day-progress";
 import { getPlannedMinutes } from "@/domain/schedule/free-time";
 import { type DaySchedule, listDayItems } from "@/domain/schedule/schedule";
 import { getWorkingDaySections, type WorkingDaySections } from "@/domain/schedule/working-day";
+import type { Task } from "@/domain/tables/rows";
 import { useSchedule } from "@/features/schedule/use-schedule";
 import { useRecentlyCompletedIds } from "@/features/tasks/recently-completed";
 import { type CalendarDate, DAYS_PER_WEEK, getDayRange, getWeekStart } from "@/lib/time";

@@ -3,16 +3,16 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { Sheet, type SheetVisibilityProps } from "@/components/ui/Sheet";
-import { useNowMs } from "@/data/clock";
-import { useCurrentUser, useTable } from "@/data/store/hooks";
+import { Button } from "@/components/buttons/Button";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
+import { useNowMs } from "@/data/hooks/clock";
+import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import { applyDayPlan, type DayPlan, planDay } from "@/domain/schedule/day-plan";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useFormatters, useTranslate } from "@/i18n";
-import { playHaptic } from "@/lib/haptics";
 import { addDays, type CalendarDate } from "@/lib/time";
+import { playHaptic } from "@/platform/haptics";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { PlanPreview } from "./PlanPreview";

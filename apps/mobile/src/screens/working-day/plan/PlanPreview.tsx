@@ -2,12 +2,12 @@ import { sortBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { SheetFlatList } from "@/components/ui/SheetFlatList";
-import { useSheetValue } from "@/components/ui/use-sheet-value";
-import type { Task } from "@/domain/rows";
+import { SectionHeader } from "@/components/lists/SectionHeader";
+import { SheetFlatList } from "@/components/overlays/SheetFlatList";
+import { useSheetValue } from "@/components/overlays/use-sheet-value";
 import type { DayPlan, PlanCandidate, ProposedBlock } from "@/domain/schedule/day-plan";
 import type { ScheduleItem } from "@/domain/schedule/items";
+import type { Task } from "@/domain/tables/rows";
 import { editTask } from "@/domain/tasks/edit";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { EstimatePickerSheet } from "@/features/pickers/EstimatePickerSheet";

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { TimeColumn } from "@/components/schedule/TimeColumn";
-import { Icon } from "@/components/ui/Icon";
-import { IconButton } from "@/components/ui/IconButton";
-import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
-import type { Task } from "@/domain/rows";
+import { IconButton } from "@/components/buttons/IconButton";
+import { Icon } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
+import { Touchable } from "@/components/primitives/Touchable";
 import type { PlanCandidate, ProposedBlock } from "@/domain/schedule/day-plan";
 import type { ScheduleItem } from "@/domain/schedule/items";
+import type { Task } from "@/domain/tables/rows";
 import { ItemDot } from "@/features/schedule/ItemDot";
+import { TimeColumn } from "@/features/schedule/TimeColumn";
 import { useFormatters, useTranslate } from "@/i18n";
 import { MS_PER_MINUTE } from "@/lib/time";
 import { createThemedStyles, getPriorityColor, radius, sizes, spacing, useTheme } from "@/theme";

@@ -2,7 +2,7 @@ import { sumBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { View, type ViewStyle } from "react-native";
 
-import { Text } from "@/components/ui/Text";
+import { Text } from "@/components/primitives/Text";
 import type { DayPlan } from "@/domain/schedule/day-plan";
 import { useFormatters, useTranslate } from "@/i18n";
 import { MS_PER_MINUTE, type TimeRange } from "@/lib/time";

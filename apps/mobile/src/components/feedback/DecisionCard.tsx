@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Button, type LabeledAction } from "@/components/buttons/Button";
+import { Text } from "@/components/primitives/Text";
+import { createThemedStyles, radius, spacing } from "@/theme";
+
+type DecisionCardProps = {
+  leading: ReactElement;
+  title: string;
+  message: string;
+  actions?: { primary: LabeledAction; secondary: LabeledAction };
+};
+
+/** A state of an item that the user should know of, with the decision that it asks for. */
+export function DecisionCard({
+  leading,
+  title,
+  message,
+  actions,
+}: DecisionCardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      <View style={styles.header}>
+        {leading}
+        <View style={styles.texts}>
+          <Text weight="semibold">{title}</Text>
+          <Text variant="label" color="textSecondary">
+            {message}
+          </Text>
+        </View>
+      </View>
+      {actions && (
+        <View style={styles.actions}>
+          <Button size="small" style={styles.button} {...actions.primary} />
+          <Button size="small" variant="surface" style={styles.button} {...actions.secondary} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    gap: spacing.md,
+    marginHorizontal: spacing.screen,
+    marginVertical: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.controlBackground,
+  },
+  header: { flexDirection: "row", gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  button: { flexGrow: 1 },
+}));

@@ -1,0 +1,130 @@
+import type { QueryClient } from "@tanstack/react-query";
+
+import { type ApiClient, createApiClient, type ServerConnection } from "@/api/client";
+import { RowCache } from "@/data/cache/row-cache";
+import { DownloadStore } from "@/data/downloads/download-store";
+import { QueueStorage } from "@/data/queue/queue-storage";
+import { RealtimeConnection } from "@/data/realtime/realtime-connection";
+import { PreferenceStore } from "@/data/storage/preference-store";
+import { getUserKeyPrefix, listKeys } from "@/data/storage/storage-keys";
+import { LocalStore } from "@/data/store/local-store";
+import { SyncEngine } from "@/data/sync/sync-engine";
+import { FileClient } from "@/data/transfers/file-client";
+import { UploadQueue } from "@/data/uploads/upload-queue";
+import { UploadStorage } from "@/data/uploads/upload-storage";
+import { Uploader } from "@/data/uploads/uploader";
+import type { Action, RowChange } from "@/domain/changes/changes";
+import type { FileTransport } from "@/platform/files/types";
+import type { CacheStorage, FileStorage, KeyValueStorage } from "@/platform/storage/types";
+import { yieldToPaint } from "@/platform/yield-to-paint";
+
+import type { AuthSession } from "./auth-session";
+
+export type Device = {
+  keyValueStorage: KeyValueStorage;
+  cacheStorage: CacheStorage;
+  fileStorage: FileStorage;
+  fileTransport: FileTransport;
+  createId: () => string;
+  getTimeMs: () => number;
+};
+
+/** Everything that one signed-in user has open on this device. */
+export type Account = {
+  session: AuthSession;
+  api: ApiClient;
+  fileClient: FileClient;
+  queryClient: QueryClient;
+  store: LocalStore;
+  preferences: PreferenceStore;
+  engine: SyncEngine;
+  realtime: RealtimeConnection;
+  uploadQueue: UploadQueue;
+  uploader: Uploader;
+  downloads: DownloadStore;
+  /** Queues the changes of `action` and starts a sync. Throws if the device cannot store them. */
+  commitAction: (action: Action) => Promise<RowChange[]>;
+  /** Stops syncing and keeps the stored data. */
+  close: () => void;
+  removeStoredData: () => Promise<void>;
+};
+
+type AccountOptions = {
+  session: AuthSession;
+  server: ServerConnection;
+  device: Device;
+  onUnauthorized: () => void;
+};
+
+export async function openAccount(options: AccountOptions): Promise<Account> {
+  const { session, server, device, onUnauthorized } = options;
+  const { token, userId } = session;
+  const { keyValueStorage } = device;
+
+  const api = createApiClient(server, { token, onUnauthorized });
+  const fileClient = new FileClient({
+    transport: device.fileTransport,
+    serverUrl: server.url,
+    token,
+    onUnauthorized,
+  });
+  const rowCache = new RowCache(device.cacheStorage, userId, device.createId);
+  const uploadStorage = new UploadStorage(keyValueStorage, device.fileStorage, userId);
+  const [store, preferences, uploadQueue] = await Promise.all([
+    LocalStore.open({
+      userId,
+      rowCache,
+      queueStorage: new QueueStorage(keyValueStorage, userId),
+      createId: device.createId,
+      getDeviceTimeMs: device.getTimeMs,
+    }),
+    PreferenceStore.open(keyValueStorage, userId),
+    UploadQueue.open(uploadStorage, device.createId),
+  ]);
+  const engine = new SyncEngine(store, api);
+  const downloads = new DownloadStore({
+    userId,
+    fileStorage: device.fileStorage,
+    fileClient,
+    store,
+  });
+  const uploader = new Uploader({ queue: uploadQueue, store, engine, fileClient, downloads });
+  const realtime = new RealtimeConnection({
+    server,
+    token,
+    onEvent: (): void => void engine.requestSync(),
+    onUnauthorized,
+  });
+
+  return {
+    session,
+    api,
+    fileClient,
+    queryClient: rowCache.queryClient,
+    store,
+    preferences,
+    engine,
+    realtime,
+    uploadQueue,
+    uploader,
+    downloads,
+    commitAction: async (action) => {
+      const changes = await store.commitAction(action);
+      void yieldToPaint().then(() => engine.requestSync());
+      return changes;
+    },
+    close: () => {
+      engine.stop();
+      uploader.stop();
+      realtime.disconnect();
+    },
+    removeStoredData: async () => {
+      await store.removeCache();
+      const keys = await listKeys(keyValueStorage, getUserKeyPrefix(userId));
+      await Promise.all(keys.map((key) => keyValueStorage.removeItem(key)));
+      await uploadStorage.removeAllContent();
+      await downloads.removeAllVersions();
+      await device.fileStorage.removeTemporaryFiles();
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { isPlainObject } from "es-toolkit";
+
+import { parseJson } from "@/lib/json";
+import type { KeyValueStorage } from "@/platform/storage/types";
+
+export const SESSION_KEY = "daybranch:session";
+
+export type AuthSession = { token: string; userId: string };
+
+export async function readAuthSession(storage: KeyValueStorage): Promise<AuthSession | null> {
+  const value = parseJson(await storage.getItem(SESSION_KEY));
+  return isPlainObject(value) ? { token: value.token, userId: value.userId } : null;
+}
+
+export function writeAuthSession(storage: KeyValueStorage, session: AuthSession): Promise<void> {
+  return storage.setItem(SESSION_KEY, JSON.stringify(session));
+}
+
+/** Removes the stored session unless another browser tab has replaced `token` with a newer one. */
+export async function removeAuthSession(storage: KeyValueStorage, token: string): Promise<void> {
+  const storedSession = await readAuthSession(storage);
+  if (storedSession?.token === token) {
+    await storage.removeItem(SESSION_KEY);
+  }
+}

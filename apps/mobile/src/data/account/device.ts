@@ -1,0 +1,17 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { downloadFile, uploadFile } from "@/platform/files/http-transfer";
+import { createId } from "@/platform/ids";
+import { cacheStorage } from "@/platform/storage/cache-storage";
+import { fileStorage } from "@/platform/storage/file-storage";
+
+import type { Device } from "./account";
+
+export const device: Device = {
+  keyValueStorage: AsyncStorage,
+  cacheStorage,
+  fileStorage,
+  fileTransport: { uploadFile, downloadFile },
+  createId,
+  getTimeMs: () => Date.now(),
+};

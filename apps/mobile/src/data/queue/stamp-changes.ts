@@ -1,0 +1,32 @@
+import { isUndefined, omitBy } from "es-toolkit";
+
+import type { ActionContext, RowChange } from "@/domain/changes/changes";
+import { formatInstant } from "@/lib/time";
+
+import type { PendingChange } from "./pending-change";
+
+/** Leaves room in `sequence` for the changes of one action within one millisecond. */
+const SEQUENCE_STEPS_PER_MS = 1000;
+
+/** Stamps `changes` later than every row they edit, so that they win despite clock skew. */
+export function stampChanges(
+  changes: RowChange[],
+  queue: readonly PendingChange[],
+  { tables, nowMs, createId }: ActionContext,
+): PendingChange[] {
+  let updatedAtMs = nowMs;
+  for (const { table, rowId } of changes) {
+    const row = tables[table].get(rowId);
+    updatedAtMs = Math.max(updatedAtMs, row ? Date.parse(row.updatedAt) + 1 : 0);
+  }
+  const lastSequence = Math.max(queue.at(-1)?.sequence ?? 0, nowMs * SEQUENCE_STEPS_PER_MS);
+  return changes.map((change, index) => ({
+    ...change,
+    fields: omitBy(change.fields, isUndefined),
+    id: createId(),
+    sequence: lastSequence + index + 1,
+    updatedAt: formatInstant(updatedAtMs),
+    attempts: 0,
+    rejection: null,
+  }));
+}

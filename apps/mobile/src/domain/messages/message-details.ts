@@ -1,0 +1,35 @@
+import { canAccept } from "@/domain/assignment/actions";
+import type { Message, Tables, Task, Team } from "@/domain/tables/rows";
+import { findVisibleTask } from "@/domain/tasks/visible-tasks";
+import { listTeams } from "@/domain/team/teams";
+import type { CalendarDate } from "@/lib/time";
+
+import { getMessageType } from "./messages";
+
+/** What the current state of a message's target adds to it. */
+type MessageDetails = {
+  dueDate?: CalendarDate | null;
+  /** The assignment that still waits for the reader's answer. */
+  unansweredTask?: Task;
+  /** The team whose invitation still waits for the reader's answer. */
+  unansweredTeam?: Team;
+};
+
+export function getMessageDetails(tables: Tables, message: Message): MessageDetails {
+  const { refId, recipientId } = message;
+  const type = getMessageType(message);
+  if (type === "team_invitation") {
+    const teams = listTeams(tables.teams, tables.teamMembers, recipientId, "invited");
+    return { unansweredTeam: teams.find((team) => team.id === refId) };
+  }
+
+  const task = findVisibleTask(tables.tasks, recipientId, refId);
+  if (!task || task.status === "done") {
+    return {};
+  }
+  if (type === "task_assigned") {
+    const unansweredTask = canAccept(task, recipientId) ? task : undefined;
+    return { dueDate: task.dueDate, unansweredTask };
+  }
+  return type === "task_due_changed" ? { dueDate: task.dueDate } : {};
+}

@@ -1,0 +1,121 @@
+import { weakMapMemoize } from "reselect";
+
+import type { ActionContext, RowChange } from "@/domain/changes/changes";
+import { overlapsRange } from "@/domain/diary/day";
+import { listEntriesInRange } from "@/domain/diary/entries";
+import { createEntry } from "@/domain/diary/entry-actions";
+import { sumMinutesByDay } from "@/domain/diary/period";
+import type { CalendarEvent, DiaryEntry, RowMap, Task, User } from "@/domain/tables/rows";
+import {
+  type CalendarDate,
+  getDayRange,
+  moveRangeToDate,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+  parseTimeRange,
+  serializeTimeRange,
+  type TimeRange,
+} from "@/lib/time";
+
+import { getPlannedMinutes, listFreeRanges } from "./free-time";
+import { getOwnTaskRange, listTimedItems, type ScheduleItem } from "./items";
+
+export type PlannedPeriod = { items: readonly ScheduleItem[]; minutesByDay: readonly number[] };
+
+/** Returns the blocks and timed events of `dayCount` days. Overlapping time counts once. */
+export const getPlannedPeriod = weakMapMemoize(
+  (
+    tasks: RowMap<Task>,
+    events: RowMap<CalendarEvent>,
+    userId: string,
+    startDate: CalendarDate,
+    dayCount: number,
+    timeZone: string,
+  ): PlannedPeriod => {
+    const range = getDayRange(startDate, timeZone, dayCount);
+    const items = listTimedItems(tasks, events, userId, range);
+    // The gaps between the free ranges are the planned ranges, merged.
+    const mergedRanges = listFreeRanges(listFreeRanges(items, range), range);
+    return { items, minutesByDay: sumMinutesByDay(mergedRanges, startDate, dayCount, timeZone) };
+  },
+);
+
+/** An item is logged if an entry for it overlaps it, or manual entries cover most of its time. */
+function isItemLogged(item: ScheduleItem, entries: readonly DiaryEntry[]): boolean {
+  // Comparing the strings first avoids parsing every entry for every item.
+  const { start, end } = serializeTimeRange(item);
+  const overlappingEntries = entries.filter(
+    (entry) => entry.start < end && entry.end > start && overlapsRange(entry, item),
+  );
+  const hasOwnEntry = overlappingEntries.some((entry) =>
+    item.task ? entry.taskId === item.task.id : entry.note === item.title,
+  );
+  const manualRanges = overlappingEntries
+    .filter((entry) => entry.source === "manual")
+    .map((entry) => parseTimeRange(entry.start, entry.end));
+  const coveredMs = getPlannedMinutes(manualRanges, item) * MS_PER_MINUTE;
+  return hasOwnEntry || coveredMs > (item.endMs - item.startMs) / 2;
+}
+
+function omitLoggedItems(
+  items: readonly ScheduleItem[],
+  entries: readonly DiaryEntry[],
+): ScheduleItem[] {
+  // Completing many tasks at once writes as many entries without a duration.
+  const timedEntries = entries.filter((entry) => entry.end > entry.start);
+  return items.filter((item) => !isItemLogged(item, timedEntries));
+}
+
+/** An item of a day or longer, such as a trip, is not continuous work. */
+function hasLoggableDuration({ startMs, endMs }: TimeRange): boolean {
+  return endMs > startMs && endMs - startMs < MS_PER_DAY;
+}
+
+/** Returns the `items` that have ended and have no entry among `entries`. */
+export function listUnloggedItems(
+  items: readonly ScheduleItem[],
+  entries: readonly DiaryEntry[],
+  nowMs: number,
+): ScheduleItem[] {
+  const endedItems = items.filter((item) => item.endMs <= nowMs && hasLoggableDuration(item));
+  return omitLoggedItems(endedItems, entries);
+}
+
+/** Writes a manual entry with the times of each of `items` that has none yet. */
+export function logPlannedItems(
+  context: ActionContext,
+  items: readonly ScheduleItem[],
+): RowChange[] {
+  if (items.length === 0) {
+    return [];
+  }
+  const entries = listEntriesInRange(context.tables.diaryEntries, {
+    startMs: Math.min(...items.map((item) => item.startMs)),
+    endMs: Math.max(...items.map((item) => item.endMs)),
+  });
+  return omitLoggedItems(items, entries).flatMap(({ task, title, startMs, endMs }) =>
+    createEntry(context, {
+      ...serializeTimeRange({ startMs, endMs }),
+      taskId: task?.id ?? null,
+      note: task ? "" : title,
+      rating: null,
+    }),
+  );
+}
+
+/** Returns the block that `task` had on `date`, among that day's `items`. */
+export function findTaskBlock(
+  task: Task,
+  items: readonly ScheduleItem[],
+  date: CalendarDate,
+  user: User,
+): TimeRange | null {
+  const item = items.find((candidate) => candidate.task?.id === task.id);
+  if (item) {
+    return { startMs: item.startMs, endMs: item.endMs };
+  }
+
+  // Completing a repeating task has already moved its block, which keeps its time of day.
+  const nextBlock = task.recurrenceRule ? getOwnTaskRange(task, user.id) : null;
+  return nextBlock && moveRangeToDate(nextBlock, date, user.timeZone);
+}

@@ -1,0 +1,166 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "@/components/primitives/Icon";
+import { Text } from "@/components/primitives/Text";
+import { getTitleStyle, type ItemAppearance } from "@/features/schedule/item-appearance";
+import { LineBox } from "@/features/time-grid/LineBox";
+import {
+  BLOCK_MARGIN,
+  BLOCK_PADDING,
+  NARROW_BLOCK_WIDTH,
+  SHORT_BLOCK_HEIGHT,
+} from "@/features/time-grid/timeline-metrics";
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing, typography } from "@/theme";
+
+import { wrapWords } from "./wrap-words";
+
+type BlockLabelProps = {
+  title: string;
+  detail: string;
+  appearance: ItemAppearance;
+  width: number;
+  height: number;
+  fontScale: number;
+};
+
+/** Below this width an ellipsis would leave one letter of a word. */
+const MIN_ELLIPSIS_WIDTH = 44;
+/** Below this width a horizontal line holds three letters at most. */
+const MIN_HORIZONTAL_TITLE_WIDTH = 30;
+/** Below this width a rotated title would be cut off along its length. */
+const MIN_TITLE_WIDTH = 12;
+/** The margins, the top padding and the resize grip. */
+const RESERVED_HEIGHT = BLOCK_PADDING + spacing.sm;
+/** Slightly above the average of the `micro` font, so that words joined into a line fit it. */
+const LETTER_WIDTH = 7;
+
+/** Shows as much of the title and the detail line as fits in a block of `width` by `height`. */
+export function BlockLabel(props: BlockLabelProps): ReactNode {
+  const { width, height } = props;
+  if (width >= NARROW_BLOCK_WIDTH) {
+    return <TitleAndDetail {...props} />;
+  }
+  if (width < MIN_TITLE_WIDTH) {
+    return null;
+  }
+  if (width < MIN_HORIZONTAL_TITLE_WIDTH && height >= SHORT_BLOCK_HEIGHT) {
+    return <VerticalTitle {...props} />;
+  }
+  return <NarrowTitle {...props} />;
+}
+
+function countLines(blockHeight: number, lineHeight: number): number {
+  return Math.floor((blockHeight - RESERVED_HEIGHT) / lineHeight);
+}
+
+function TitleAndDetail({
+  title,
+  detail,
+  appearance,
+  height,
+  fontScale,
+}: BlockLabelProps): ReactElement {
+  const { textColor, isDone } = appearance;
+  const variant = height < SHORT_BLOCK_HEIGHT ? "micro" : "label";
+  const lineHeight = typography[variant].lineHeight * fontScale;
+  const lineCount = countLines(height - typography.micro.lineHeight * fontScale, lineHeight);
+  const hasDetail = lineCount >= 1;
+
+  const titleText = (
+    <Text
+      variant={variant}
+      weight="semibold"
+      color={textColor}
+      isStruck={isDone}
+      numberOfLines={Math.max(1, lineCount)}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      style={isDone && styles.doneTitle}
+    >
+      {title}
+    </Text>
+  );
+
+  return (
+    <>
+      {isDone ? (
+        <View style={styles.doneRow}>
+          <Icon name="checkmark" size={sizes.iconTiny} color={textColor} style={{ lineHeight }} />
+          {titleText}
+        </View>
+      ) : (
+        titleText
+      )}
+      {hasDetail && (
+        <Text
+          variant="micro"
+          color={textColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          {detail}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** Sets each line on its own, so that a long word is truncated instead of broken across lines. */
+function NarrowTitle({ title, appearance, width, height, fontScale }: BlockLabelProps): ReactNode {
+  const lineHeight = typography.micro.lineHeight * fontScale;
+  const lineCount = Math.max(1, countLines(height, lineHeight));
+  const lines = wrapWords(title, (width - BLOCK_PADDING) / (LETTER_WIDTH * fontScale));
+
+  return lines.slice(0, lineCount).map((line, index) => (
+    <LineBox
+      key={index}
+      color={appearance.textColor}
+      height={lineHeight}
+      fontScale={fontScale}
+      numberOfLines={width < MIN_ELLIPSIS_WIDTH ? undefined : 1}
+      style={getTitleStyle(appearance)}
+    >
+      {line}
+    </LineBox>
+  ));
+}
+
+/** Rotates the title to read downward, centered in the width of the block. */
+function VerticalTitle({
+  title,
+  appearance,
+  width,
+  height,
+  fontScale,
+}: BlockLabelProps): ReactElement {
+  const lineHeight = typography.micro.lineHeight * fontScale;
+  const length = height - RESERVED_HEIGHT;
+  const frame = {
+    top: BLOCK_PADDING - lineHeight,
+    left: (width - lineHeight) / 2 - BLOCK_MARGIN,
+    // A browser limits the `width` of a single line to that of its parent.
+    minWidth: length,
+    maxWidth: length,
+  };
+  return (
+    <LineBox
+      color={appearance.textColor}
+      height={lineHeight}
+      fontScale={fontScale}
+      numberOfLines={1}
+      style={[styles.vertical, getTitleStyle(appearance), frame]}
+    >
+      {title}
+    </LineBox>
+  );
+}
+
+const styles = StyleSheet.create({
+  doneRow: { flexDirection: "row", gap: spacing.xxs },
+  doneTitle: { flex: 1 },
+  vertical: {
+    position: "absolute",
+    transformOrigin: "left bottom",
+    transform: [{ rotate: "90deg" }],
+  },
+});

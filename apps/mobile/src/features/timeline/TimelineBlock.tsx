@@ -1,0 +1,137 @@
+import { isEqual } from "es-toolkit";
+import { memo, type ReactElement } from "react";
+import { type AccessibilityActionInfo, StyleSheet, View } from "react-native";
+import type { SharedValue } from "react-native-reanimated";
+
+import { Touchable } from "@/components/primitives/Touchable";
+import type { ScheduleBlock } from "@/domain/schedule/blocks";
+import type { ScheduleItem } from "@/domain/schedule/items";
+import { useIsPaneTask } from "@/features/navigation/task-pane";
+import { describeItem } from "@/features/schedule/describe-item";
+import { getFillStyle, type ItemAppearance } from "@/features/schedule/item-appearance";
+import { RejectionMark } from "@/features/schedule/RejectionMark";
+import { MAX_HOURS_ABOVE_CURRENT_TIME } from "@/features/time-grid/initial-scroll";
+import {
+  BLOCK_MARGIN,
+  BLOCK_PADDING,
+  getHorizontalBounds,
+  NARROW_BLOCK_WIDTH,
+  SHORT_BLOCK_HEIGHT,
+} from "@/features/time-grid/timeline-metrics";
+import { useLocalization } from "@/i18n";
+import { createThemedStyles, opacities, radius, sizes, spacing } from "@/theme";
+
+import type { BlockLayout } from "./block-layout";
+import { BlockLabel } from "./BlockLabel";
+import { ResizeGrip } from "./ResizeGrip";
+import { StickyLabel } from "./StickyLabel";
+
+type TimelineBlockProps = {
+  layout: BlockLayout;
+  appearance: ItemAppearance;
+  areaWidth: number;
+  fontScale: number;
+  isDragged: boolean;
+  scrollY: SharedValue<number>;
+  accessibilityActions: AccessibilityActionInfo[];
+  onAccessibilityAction: (block: ScheduleBlock, actionName: string) => void;
+  onOpen: (item: ScheduleItem) => void;
+};
+
+/** Below this width the percent done does not fit after the time range. */
+const MIN_PERCENT_WIDTH = 128;
+/** Below this width the grip would be a speck. The handle works without it. */
+const MIN_GRIP_WIDTH = 30;
+/** A block this long can be under way with its start above the opened timeline. */
+const MIN_STICKY_HEIGHT = MAX_HOURS_ABOVE_CURRENT_TIME * sizes.hour;
+
+/** Compared by value, because an edit to one block rebuilds the layout of all. */
+export const TimelineBlock = memo(function TimelineBlock({
+  layout: { block, date, x, y, width, height, isResizable },
+  appearance,
+  areaWidth,
+  fontScale,
+  isDragged,
+  scrollY,
+  accessibilityActions,
+  onAccessibilityAction,
+  onOpen,
+}: TimelineBlockProps): ReactElement {
+  const { item } = block;
+  const { fillColor, textColor, isDone, isRejected } = appearance;
+  const styles = useStyles();
+  const isPaneTask = useIsPaneTask(item.task?.id);
+  const { timeText, accessibleName } = describeItem({ item, date, isRejected }, useLocalization());
+
+  const isNarrow = width < NARROW_BLOCK_WIDTH;
+  const isShort = height < SHORT_BLOCK_HEIGHT;
+  const percentDone = isDone || width < MIN_PERCENT_WIDTH ? 0 : item.task?.percentDone;
+  const label = (
+    <BlockLabel
+      title={item.title}
+      detail={percentDone ? `${timeText} · ${percentDone}%` : timeText}
+      appearance={appearance}
+      width={width}
+      height={height}
+      fontScale={fontScale}
+    />
+  );
+
+  return (
+    <Touchable
+      aria-label={accessibleName}
+      isSelected={isPaneTask || undefined}
+      accessibilityActions={accessibilityActions}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onAccessibilityAction(block, nativeEvent.actionName)
+      }
+      onPress={() => onOpen(item)}
+      style={[
+        // Percentages are right even while `areaWidth` is an estimate.
+        { ...getHorizontalBounds(x, areaWidth, width), top: y, height: height - 2 * BLOCK_MARGIN },
+        styles.block,
+        getFillStyle(fillColor),
+        isNarrow && styles.narrow,
+        isShort && styles.short,
+        isRejected && styles.rejected,
+        isDragged && styles.dragged,
+      ]}
+    >
+      {height >= MIN_STICKY_HEIGHT ? (
+        <StickyLabel top={y} height={height} scrollY={scrollY}>
+          {label}
+        </StickyLabel>
+      ) : (
+        label
+      )}
+      {isResizable && width >= MIN_GRIP_WIDTH && (
+        <ResizeGrip color={textColor} isNarrow={isNarrow} isShort={isShort} />
+      )}
+      {isRejected && <RejectionMark />}
+      {isPaneTask && (
+        <View style={[StyleSheet.absoluteFill, styles.paneMark, { borderColor: textColor }]} />
+      )}
+    </Touchable>
+  );
+}, isEqual);
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  block: {
+    position: "absolute",
+    overflow: "hidden",
+    margin: BLOCK_MARGIN,
+    paddingTop: BLOCK_PADDING,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
+    borderRadius: radius.block,
+  },
+  narrow: {
+    paddingLeft: BLOCK_PADDING - BLOCK_MARGIN,
+    paddingRight: 0,
+    borderRadius: radius.block - spacing.xxs,
+  },
+  short: { justifyContent: "center", paddingTop: 0, borderRadius: radius.block / 2 },
+  rejected: { borderWidth: sizes.hairline, borderColor: colors.error },
+  dragged: { opacity: opacities.dragged },
+  paneMark: { borderWidth: spacing.xxs, borderRadius: radius.block },
+}));

@@ -1,0 +1,56 @@
+import { findFrameAt, type Point } from "@/components/drag/grid-geometry";
+import type { ScheduleBlock } from "@/domain/schedule/blocks";
+import { getMinuteOffset } from "@/features/time-grid/timeline-metrics";
+import { TODAY } from "@/test/builders";
+
+import { layOutBlocks, listDragTargets } from "./block-layout";
+
+const WIDE = 200;
+const NARROW = 50;
+const END_Y = getMinuteOffset(60);
+
+function buildBlock(key: string, startMinute: number, endMinute: number) {
+  return { key, startMinute, endMinute, item: { task: null } } as ScheduleBlock;
+}
+
+function findTarget(blocks: ScheduleBlock[], areaWidth: number, point: Point) {
+  const layouts = layOutBlocks([{ date: TODAY, allDayItems: [], blocks }], areaWidth);
+  return findFrameAt(listDragTargets(layouts), point);
+}
+
+const first = buildBlock("first", 0, 60);
+
+test.each([
+  ["wide", WIDE],
+  ["narrow", NARROW],
+])("the resize handle of a %s block is 44 points in each direction", (_name, width) => {
+  const right = width === WIDE ? WIDE : (NARROW + 44) / 2;
+  const corners = [
+    { x: right - 43.5, y: END_Y - 21 },
+    { x: right - 0.5, y: END_Y + 22 },
+  ];
+
+  const kinds = corners.map((corner) => findTarget([first], width, corner)?.item.kind);
+
+  expect(kinds).toEqual(["blockEnd", "blockEnd"]);
+});
+
+test("the handle of a narrow block leaves the next block movable", () => {
+  const target = findTarget([first, buildBlock("next", 60, 90)], NARROW, { x: 25, y: END_Y + 4 });
+
+  expect(target?.item).toEqual({ kind: "block", id: "next" });
+});
+
+test("the handle of a wide block leaves the next block resizable", () => {
+  const target = findTarget([first, buildBlock("next", 60, 75)], WIDE, { x: 180, y: END_Y + 12 });
+
+  expect(target?.item).toEqual({ kind: "blockEnd", id: "next" });
+});
+
+test("only the handle of a narrow block needs a long press", () => {
+  const targets = [WIDE, NARROW].map((width) =>
+    findTarget([first], width, { x: width - 20, y: END_Y - 4 }),
+  );
+
+  expect(targets).toMatchObject([{ needsLongPress: false }, { needsLongPress: true }]);
+});

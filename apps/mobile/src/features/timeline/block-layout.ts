@@ -1,0 +1,87 @@
+import { sortBy } from "es-toolkit";
+
+import type { DragTarget } from "@/components/drag/DragArea";
+import type { Frame } from "@/components/drag/grid-geometry";
+import type { ScheduleBlock } from "@/domain/schedule/blocks";
+import { isItemDone } from "@/domain/schedule/items";
+import { assignLanes } from "@/domain/schedule/overlap-layout";
+import type { DaySchedule } from "@/domain/schedule/schedule";
+import {
+  getDrawnInterval,
+  getVerticalBounds,
+  NARROW_BLOCK_WIDTH,
+  SHORT_BLOCK_HEIGHT,
+} from "@/features/time-grid/timeline-metrics";
+import type { CalendarDate } from "@/lib/time";
+import { sizes } from "@/theme";
+
+/** The frame is measured from 00:00 on the first day. */
+export type BlockLayout = Frame & {
+  block: ScheduleBlock;
+  date: CalendarDate;
+  isResizable: boolean;
+};
+
+export const HANDLE_SIZE = sizes.touchTarget;
+
+/** Places the blocks of `days` side by side in `areaWidth`. Overlapping blocks share a day. */
+export function layOutBlocks(days: readonly DaySchedule[], areaWidth: number): BlockLayout[] {
+  const dayWidth = areaWidth / days.length;
+  return days.flatMap(({ date, blocks }, dayIndex) =>
+    assignLanes(blocks, getDrawnInterval).map(
+      ({ value: block, laneIndex, laneSpan, laneCount }) => {
+        const { top: y, height } = getVerticalBounds(block);
+        const x = dayWidth * (dayIndex + laneIndex / laneCount);
+        const width = (dayWidth * laneSpan) / laneCount;
+        const hasSpaceForHandle = width >= NARROW_BLOCK_WIDTH || height >= SHORT_BLOCK_HEIGHT;
+        const isResizable =
+          hasSpaceForHandle && !block.continuesOnNextDay && !isItemDone(block.item);
+        return { block, date, x, y, width, height, isResizable };
+      },
+    ),
+  );
+}
+
+type RankedTarget = DragTarget & { rank: number };
+
+/** The lower rank counts where targets overlap. */
+const RANKS = { handleInBlock: 0, wideBlockHandle: 1, block: 2, narrowBlockHandle: 3 };
+
+/**
+ * A resize handle is a square that straddles the end of its block: in the right corner of a wide
+ * block, and across a narrow one. There it needs a long press, which leaves scrolling free.
+ */
+function listBlockTargets(layout: BlockLayout): RankedTarget[] {
+  const { block, x, y, width, height, isResizable } = layout;
+  const item = { kind: "block", id: block.key } as const;
+  const body = { item, x, y, width, height, needsLongPress: true, rank: RANKS.block };
+  if (!isResizable) {
+    return [body];
+  }
+
+  const isNarrow = width < NARROW_BLOCK_WIDTH;
+  const innerWidth = isNarrow ? width : HANDLE_SIZE;
+  const innerHeight = Math.min(HANDLE_SIZE / 2, isNarrow ? height / 3 : height);
+  const handleInBlock: RankedTarget = {
+    item: { ...item, kind: "blockEnd" },
+    x: x + width - innerWidth,
+    y: y + height - innerHeight,
+    width: innerWidth,
+    height: innerHeight,
+    needsLongPress: isNarrow,
+    rank: RANKS.handleInBlock,
+  };
+  const handle = {
+    ...handleInBlock,
+    x: handleInBlock.x + (innerWidth - HANDLE_SIZE) / 2,
+    width: HANDLE_SIZE,
+    height: HANDLE_SIZE,
+    rank: isNarrow ? RANKS.narrowBlockHandle : RANKS.wideBlockHandle,
+  };
+  return [body, handleInBlock, handle];
+}
+
+/** Returns where each block can be moved or resized, in order of precedence. */
+export function listDragTargets(layouts: BlockLayout[]): DragTarget[] {
+  return sortBy(layouts.flatMap(listBlockTargets), ["rank"]);
+}
