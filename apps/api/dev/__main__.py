@@ -6,7 +6,7 @@ import click
 import uvicorn
 from sqlalchemy import make_url
 
-from daybranch.settings import Settings
+from daybranch.core.settings import Settings
 from dev.databases import execute_maintenance_statement, migrate_database
 from dev.sample_data.people import NAMES_BY_EMAIL, SAMPLE_PASSWORD
 from dev.seed import seed_database

@@ -6,16 +6,16 @@ from tzlocal import get_localzone_name
 
 from daybranch.account.service import delete_account
 from daybranch.auth.passwords import hash_password
-from daybranch.clock import get_current_time
-from daybranch.database import create_database_engine, create_session_factory
-from daybranch.files.storage import FileStorage
+from daybranch.changes.write_context import begin_write
+from daybranch.core.clock import get_current_time
+from daybranch.core.settings import Settings
+from daybranch.db.engine import create_database_engine, create_session_factory
 from daybranch.files.uploads import upload_version
-from daybranch.settings import Settings
-from daybranch.sync.write import begin_write
-from daybranch.tasks.models import Task
+from daybranch.models.task import Task
+from daybranch.models.team_member import Team
+from daybranch.models.user import User
+from daybranch.storage.file_storage import FileStorage
 from daybranch.teams.membership import mark_team_changed
-from daybranch.teams.models import Team
-from daybranch.users.models import User
 from dev.sample_data.calendar import SampleCalendar
 from dev.sample_data.contexts import build_contexts
 from dev.sample_data.diary import build_diary_entries

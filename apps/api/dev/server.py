@@ -5,8 +5,8 @@ from pathlib import Path
 from fastapi import FastAPI
 from structlog.dev import ConsoleRenderer, plain_traceback
 
+from daybranch.core.settings import Settings
 from daybranch.main import create_app
-from daybranch.settings import Settings
 from dev.console_mailer import ConsoleMailer
 from dev.databases import get_database_url
 

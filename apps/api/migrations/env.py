@@ -1,19 +1,19 @@
 import asyncio
 import os
 from importlib import import_module
-from pathlib import Path
+from pkgutil import iter_modules
 
 from alembic import context
 from sqlalchemy import Connection
 
-import daybranch
-from daybranch.database import Base, create_database_engine
+from daybranch import models
+from daybranch.db.engine import Base, create_database_engine
 
 
 def import_models() -> None:
-    """Registers the tables of every package in `Base.metadata`."""
-    for path in Path(daybranch.__file__).parent.glob("*/models.py"):
-        import_module(f"daybranch.{path.parent.name}.models")
+    """Registers every table in `Base.metadata`."""
+    for module in iter_modules(models.__path__):
+        import_module(f"{models.__name__}.{module.name}")
 
 
 def run_migrations(connection: Connection) -> None:

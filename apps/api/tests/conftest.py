@@ -12,12 +12,12 @@ from sqlalchemy import make_url, text
 
 from daybranch.auth.service import insert_user
 from daybranch.auth.sessions import create_auth_session
-from daybranch.clock import get_current_time
-from daybranch.database import Base
+from daybranch.core.clock import get_current_time
+from daybranch.core.settings import Settings
+from daybranch.db.engine import Base
 from daybranch.main import create_app
-from daybranch.settings import Settings
-from daybranch.sync.models import DatabaseEpoch
-from daybranch.users.models import User
+from daybranch.models.base import DatabaseEpoch
+from daybranch.models.user import User
 from dev.databases import create_temporary_database, execute_maintenance_statement
 from dev.server import LOG_RENDERER
 from tests.support.account import Account

@@ -1,8 +1,8 @@
 from uuid import uuid4
 
-from daybranch.contexts.models import Context, ContextColor
 from daybranch.imports.sort_orders import SORT_ORDER_GAP
-from daybranch.users.models import User
+from daybranch.models.context import Context, ContextColor
+from daybranch.models.user import User
 
 CONTEXTS = [
     ("Work", None, ContextColor.GREEN),

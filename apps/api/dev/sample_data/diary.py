@@ -1,6 +1,6 @@
-from daybranch.diary.models import DiaryEntry, DiarySource
-from daybranch.tasks.models import Task
-from daybranch.users.models import User
+from daybranch.models.diary_entry import DiaryEntry, DiarySource
+from daybranch.models.task import Task
+from daybranch.models.user import User
 from dev.sample_data.calendar import SampleCalendar
 
 WASTED, NORMAL, PEAK = 1, 2, 3

@@ -1,7 +1,7 @@
-from daybranch.contacts.models import Contact
-from daybranch.contexts.models import Context
-from daybranch.events.models import Event
-from daybranch.users.models import User
+from daybranch.models.contact import Contact
+from daybranch.models.context import Context
+from daybranch.models.event import Event
+from daybranch.models.user import User
 from dev.sample_data.calendar import SampleCalendar
 
 

@@ -4,7 +4,7 @@ from io import BytesIO
 from uuid import UUID, uuid4
 
 from daybranch.files.uploads import Upload
-from daybranch.tasks.models import Task
+from daybranch.models.task import Task
 from dev.sample_data.calendar import SampleCalendar
 from dev.sample_data.file_contents import build_pdf, build_striped_png
 

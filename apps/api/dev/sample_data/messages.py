@@ -1,8 +1,8 @@
-from daybranch.comments.models import Comment
-from daybranch.messages.models import Message, MessageKind
-from daybranch.tasks.models import Task
-from daybranch.teams.models import Team
-from daybranch.users.models import User
+from daybranch.models.comment import Comment
+from daybranch.models.message import Message, MessageKind
+from daybranch.models.task import Task
+from daybranch.models.team_member import Team
+from daybranch.models.user import User
 from dev.sample_data.calendar import SampleCalendar
 from dev.sample_data.people import SampleUsers
 

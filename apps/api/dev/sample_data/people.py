@@ -1,9 +1,9 @@
 from typing import NamedTuple
 from uuid import uuid4
 
-from daybranch.contacts.models import Contact
-from daybranch.teams.models import MemberStatus, Team, TeamMember, TeamRole
-from daybranch.users.models import Tier, User
+from daybranch.models.contact import Contact
+from daybranch.models.team_member import MemberStatus, Team, TeamMember, TeamRole
+from daybranch.models.user import Tier, User
 from dev.sample_data.calendar import SampleCalendar
 
 SAMPLE_PASSWORD = "daybranch-dev"

@@ -2,11 +2,11 @@ from dataclasses import dataclass, field
 from datetime import timedelta
 from uuid import uuid4
 
-from daybranch.contacts.models import Contact
-from daybranch.contexts.models import Context
 from daybranch.imports.sort_orders import SORT_ORDER_GAP
-from daybranch.sync.models import Fields
-from daybranch.tasks.models import ContactRole, RepeatFrom, Task, TaskStatus
+from daybranch.models.base import Fields
+from daybranch.models.contact import Contact
+from daybranch.models.context import Context
+from daybranch.models.task import ContactRole, RepeatFrom, Task, TaskStatus
 from dev.sample_data.calendar import SampleCalendar
 from dev.sample_data.people import SampleUsers
 

@@ -12,12 +12,12 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.billing.service import downgrade_to_free, grant_premium
-from daybranch.clock import get_current_time
-from daybranch.database import create_database_engine, create_session_factory
-from daybranch.settings import DatabaseSettings
-from daybranch.sync.models import DatabaseEpoch
-from daybranch.sync.write import begin_write
-from daybranch.users.models import Tier, User
+from daybranch.changes.write_context import begin_write
+from daybranch.core.clock import get_current_time
+from daybranch.core.settings import DatabaseSettings
+from daybranch.db.engine import create_database_engine, create_session_factory
+from daybranch.models.base import DatabaseEpoch
+from daybranch.models.user import Tier, User
 
 MAX_GRANT_DAYS = 36_500
 

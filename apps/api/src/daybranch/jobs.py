@@ -4,7 +4,7 @@ from daybranch.auth.jobs import delete_expired_auth_rows
 from daybranch.billing.jobs import expire_tiers, send_expiry_warnings
 from daybranch.files.cleanup import delete_due_objects
 from daybranch.messages.jobs import email_unread_messages
-from daybranch.scheduler import ScheduledJob
+from daybranch.scheduler.runner import ScheduledJob
 from daybranch.sync.applied_changes import purge_applied_changes
 from daybranch.sync.purge import purge_deleted_rows
 

@@ -9,20 +9,20 @@ from fastapi.middleware.cors import CORSMiddleware
 from pydantic.alias_generators import to_camel
 from structlog.typing import Processor
 
-from daybranch.body_limit import BodyLimitMiddleware
-from daybranch.database import create_database_engine, create_session_factory
-from daybranch.error_handlers import ErrorBody, add_error_handlers
-from daybranch.files.storage import FileStorage
+from daybranch.api.body_limit import BodyLimitMiddleware
+from daybranch.api.error_handlers import ErrorBody, add_error_handlers
+from daybranch.api.request_log import REQUEST_ID_HEADER, RequestLogMiddleware
+from daybranch.core.logs import configure_logging, render_redacted_json
+from daybranch.core.settings import Settings
+from daybranch.db.engine import create_database_engine, create_session_factory
 from daybranch.jobs import SCHEDULED_JOBS
-from daybranch.logs import configure_logging, render_redacted_json
 from daybranch.mail.mailer import Mailer
 from daybranch.mail.smtp import SmtpMailer
 from daybranch.realtime.listener import run_listener
-from daybranch.request_log import REQUEST_ID_HEADER, RequestLogMiddleware
 from daybranch.routers import ROUTERS
-from daybranch.scheduler import JobContext, run_scheduler
-from daybranch.settings import Settings
-from daybranch.users.limits import KILOBYTE
+from daybranch.scheduler.runner import JobContext, run_scheduler
+from daybranch.schemas.limits import KILOBYTE
+from daybranch.storage.file_storage import FileStorage
 
 
 def create_app(

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 from sqlalchemy import select
 
-from daybranch.users.models import User
+from daybranch.models.user import User
 from tests.support.auth import EMAIL, sign_up
 from tests.support.responses import get_error, list_status_codes
 

@@ -1,7 +1,7 @@
 import pytest
 
 from daybranch.billing.jobs import expire_tiers, send_expiry_warnings
-from daybranch.users.models import Tier
+from daybranch.models.user import Tier
 from tests.support.clock import get_time_after, set_clock_offset
 from tests.support.teams import list_message_types
 

@@ -3,8 +3,8 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from daybranch.clock import get_current_time
-from daybranch.users.models import Tier
+from daybranch.core.clock import get_current_time
+from daybranch.models.user import Tier
 from tests.support.auth import confirm_email, get_link_token
 from tests.support.changes import build_create, build_instant, list_reasons
 from tests.support.clock import get_time_after, set_clock_offset

@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import make_url
 
-from daybranch.users.models import Tier
+from daybranch.models.user import Tier
 from tests.support.changes import build_instant
 from tests.support.cli import run_command
 

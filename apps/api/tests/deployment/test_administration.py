@@ -1,6 +1,6 @@
 import re
 
-from daybranch.settings import Settings
+from daybranch.core.settings import Settings
 from dev.server_process import API_DIRECTORY
 from tests.support.cli import run_command
 

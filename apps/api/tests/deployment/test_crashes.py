@@ -5,7 +5,7 @@ from contextlib import suppress
 from httpx import TransportError
 
 from daybranch.files.cleanup import delete_due_objects
-from daybranch.users.limits import MEGABYTE
+from daybranch.schemas.limits import MEGABYTE
 from tests.support.changes import build_create, create_id
 from tests.support.clock import get_time_after
 from tests.support.files import download_version, upload_version

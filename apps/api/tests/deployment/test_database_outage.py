@@ -6,7 +6,7 @@ from httpx import ASGITransport, AsyncClient
 from sqlalchemy import make_url, select, text
 
 from daybranch.main import create_app
-from daybranch.users.models import User
+from daybranch.models.user import User
 from dev.databases import build_sibling_url
 from dev.server import LOG_RENDERER
 from tests.support.changes import build_create, create_id

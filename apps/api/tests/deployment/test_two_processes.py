@@ -1,8 +1,8 @@
 from sqlalchemy import func, select, update
 
-from daybranch.clock import get_current_time
-from daybranch.messages.models import Message
-from daybranch.scheduler import run_job
+from daybranch.core.clock import get_current_time
+from daybranch.models.message import Message
+from daybranch.scheduler.runner import run_job
 from tests.deployment.fast_scheduler import EMAIL_JOB
 from tests.support.polling import wait_until
 from tests.support.smtp import Inbox, get_port, run_smtp_server

@@ -5,8 +5,8 @@ from uuid import uuid4
 
 import pytest
 
-from daybranch.sync.pull import load_pull_page
-from tests.exports.requests import read_export
+from daybranch.changes.pull import load_pull_page
+from tests.support.exports import read_export
 from tests.support.files import upload_version
 
 
@@ -24,7 +24,7 @@ async def test_the_json_holds_the_rows_that_a_device_pulls(account):
 
 
 async def test_an_account_of_several_pages_is_exported_completely(account, monkeypatch):
-    monkeypatch.setattr("daybranch.sync.pull.PAGE_SIZE", 2)
+    monkeypatch.setattr("daybranch.changes.pull.PAGE_SIZE", 2)
     for _ in range(5):
         await account.create("tasks")
 
@@ -40,7 +40,7 @@ async def test_a_task_edited_between_two_pages_is_exported_once(account, monkeyp
             await account.update("tasks", task_ids[0], title="Edited")
         return page
 
-    monkeypatch.setattr("daybranch.sync.pull.PAGE_SIZE", 2)
+    monkeypatch.setattr("daybranch.changes.pull.PAGE_SIZE", 2)
     monkeypatch.setattr("daybranch.exports.service.load_pull_page", load_page_then_edit)
 
     assert len(await read_csv(account, "tasks.csv")) == 2

@@ -2,8 +2,8 @@
 
 import pytest
 
-from tests.exports.requests import download_export, read_export
-from tests.imports.requests import import_file
+from tests.support.exports import download_export, read_export
+from tests.support.imports import import_file
 
 TABLES = ("contexts", "contacts", "tasks", "events")
 UNCOMPARED_FIELDS = {"ownerId", "createdAt", "updatedAt", "sortOrder", "color"}

@@ -2,7 +2,7 @@ from unittest.mock import patch
 
 import pytest
 
-from daybranch.clock import get_current_time
+from daybranch.core.clock import get_current_time
 from daybranch.files.cleanup import delete_due_objects
 from tests.support.clock import get_time_after
 from tests.support.files import create_file, delete_version, upload_version

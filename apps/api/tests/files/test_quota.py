@@ -3,8 +3,8 @@ from dataclasses import replace
 
 import pytest
 
-from daybranch.users import limits
-from daybranch.users.models import Tier
+from daybranch.models.user import Tier
+from daybranch.schemas import limits
 from tests.support.changes import create_id
 from tests.support.files import delete_version, download_version, upload_version
 from tests.support.responses import get_error, list_status_codes

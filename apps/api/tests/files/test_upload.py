@@ -2,8 +2,8 @@ import asyncio
 
 import pytest
 
+from daybranch.schemas.limits import MAX_FILE_BYTES
 from daybranch.sync.purge import purge_deleted_rows
-from daybranch.users.limits import MAX_FILE_BYTES
 from tests.support.changes import create_id
 from tests.support.clock import get_time_after
 from tests.support.files import create_file, download_version, upload_version

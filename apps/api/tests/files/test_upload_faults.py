@@ -6,7 +6,7 @@ import pytest
 from botocore.exceptions import EndpointConnectionError
 
 from daybranch.files.cleanup import delete_due_objects
-from daybranch.files.storage import FileStorage
+from daybranch.storage.file_storage import FileStorage
 from tests.support.changes import create_id
 from tests.support.clock import get_time_after
 from tests.support.files import download_version, upload_version

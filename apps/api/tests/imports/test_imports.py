@@ -3,9 +3,9 @@ from unittest.mock import patch
 
 import pytest
 
-from daybranch.users.limits import MAX_IMPORT_BYTES
-from tests.imports.files import build_calendar, build_card, build_event
-from tests.imports.requests import import_file, post_import
+from daybranch.schemas.limits import MAX_IMPORT_BYTES
+from tests.support.import_files import build_calendar, build_card, build_event
+from tests.support.imports import import_file, post_import
 from tests.support.responses import get_error
 
 NESTED_TASKS = "id,parent id,title,context\n1,,Shed,Home / Yard\n2,1,Roof,Home / Yard"
@@ -181,7 +181,7 @@ async def test_an_import_within_the_free_limit_succeeds(account, task_count, sta
 
 
 async def test_a_failure_after_the_inserts_leaves_no_rows(account):
-    failure = patch("daybranch.sync.write.publish_changes", side_effect=RuntimeError)
+    failure = patch("daybranch.changes.write_context.publish_changes", side_effect=RuntimeError)
     with failure:
         response = await post_import(account, NESTED_TASKS)
 
@@ -204,7 +204,7 @@ async def test_a_file_over_20_mb_is_refused(account):
 
 
 async def test_a_file_that_takes_too_long_to_parse_is_refused(account):
-    with patch("daybranch.worker_process.TIMEOUT_SECONDS", 0):
+    with patch("daybranch.core.worker_process.TIMEOUT_SECONDS", 0):
         response = await post_import(account, NESTED_TASKS)
 
     assert response.json()["code"] == "import_timeout"

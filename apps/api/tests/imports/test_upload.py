@@ -3,8 +3,14 @@ from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 
-from daybranch.errors import ApiError
-from tests.imports.files import build_calendar, build_card, build_event, list_warnings, parse_file
+from daybranch.core.errors import ApiError
+from tests.support.import_files import (
+    build_calendar,
+    build_card,
+    build_event,
+    list_warnings,
+    parse_file,
+)
 
 
 def build_archive(contents_by_name: dict[str, str | bytes]) -> bytes:

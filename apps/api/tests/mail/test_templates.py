@@ -6,8 +6,8 @@ from daybranch.mail.templates import (
     build_unread_messages_mail,
 )
 from daybranch.mail.translations import TRANSLATIONS_BY_LANGUAGE
-from daybranch.messages.models import Message, MessageKind
-from daybranch.users.models import User
+from daybranch.models.message import Message, MessageKind
+from daybranch.models.user import User
 
 PUBLIC_URL = "https://daybranch.example.com"
 RECIPIENT = "sam@example.com"

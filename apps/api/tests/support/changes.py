@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from daybranch.schemas import format_instant
+from daybranch.schemas.base import format_instant
 from tests.support.clock import get_time_after
 
 START = "2027-01-12T09:00:00.000Z"

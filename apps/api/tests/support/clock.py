@@ -1,7 +1,7 @@
 from datetime import timedelta
 
-from daybranch.clock import get_current_time
-from daybranch.dependencies import get_request_time
+from daybranch.api.dependencies.common import get_request_time
+from daybranch.core.clock import get_current_time
 
 
 def get_time_after(**offset):

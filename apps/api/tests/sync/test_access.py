@@ -2,7 +2,7 @@ from itertools import product
 
 import pytest
 
-from daybranch.sync.schemas import TableName
+from daybranch.schemas.sync import TableName
 from tests.support.changes import build_delete, build_update
 from tests.support.files import create_file
 from tests.support.teams import create_team, get_member_id

@@ -1,8 +1,8 @@
 import pytest
 from sqlalchemy import func, select
 
+from daybranch.models.base import AppliedChange
 from daybranch.sync.applied_changes import purge_applied_changes
-from daybranch.sync.models import AppliedChange
 from daybranch.sync.purge import purge_deleted_rows
 from tests.support.changes import build_create, list_reasons
 from tests.support.clock import get_time_after

@@ -1,5 +1,5 @@
-from daybranch.error_codes import ErrorCode
-from daybranch.errors import ForbiddenError
+from daybranch.core.error_codes import ErrorCode
+from daybranch.core.errors import ForbiddenError
 
 
 class WrongPasswordError(ForbiddenError):

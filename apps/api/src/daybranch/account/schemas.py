@@ -1,6 +1,6 @@
 from daybranch.auth.schemas import NewPassword, PasswordAttempt
-from daybranch.schemas import ApiModel
-from daybranch.users.schemas import EmailAddress
+from daybranch.schemas.base import ApiModel
+from daybranch.schemas.users import EmailAddress
 
 
 class ChangePasswordRequest(ApiModel):

@@ -6,20 +6,20 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.account.errors import WrongPasswordError
 from daybranch.auth.email_tokens import revoke_email_tokens
-from daybranch.auth.models import AuthSession, TokenPurpose
 from daybranch.auth.passwords import hash_password, verify_password_attempt
 from daybranch.auth.revocation import revoke_auth_sessions, revoke_other_auth_sessions
 from daybranch.auth.service import create_confirmation_mail, flush_new_email
-from daybranch.comments.models import Comment
+from daybranch.changes.cascades import mark_matching_rows
+from daybranch.changes.write_context import begin_write
 from daybranch.mail.mailer import OutgoingMail
 from daybranch.mail.templates import build_email_changed_mail, build_password_changed_mail
-from daybranch.messages.models import Message
+from daybranch.models.auth_session import AuthSession, TokenPurpose
+from daybranch.models.base import AppliedChange
+from daybranch.models.comment import Comment
+from daybranch.models.message import Message
+from daybranch.models.user import User
 from daybranch.rate_limits.service import RateLimitedError, consume_mail_quota
-from daybranch.sync.cascades import mark_matching_rows
-from daybranch.sync.models import AppliedChange
-from daybranch.sync.write import begin_write
 from daybranch.teams.membership import attach_invitations, leave_all_teams
-from daybranch.users.models import User
 
 
 async def check_current_password(

@@ -7,8 +7,8 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.auth.errors import InvalidTokenError
-from daybranch.auth.models import EmailToken, TokenPurpose
-from daybranch.users.models import User
+from daybranch.models.auth_session import EmailToken, TokenPurpose
+from daybranch.models.user import User
 
 TOKEN_ENTROPY_BYTES = 32
 # The footers in `mail.translations` state these lifetimes.

@@ -1,7 +1,7 @@
 from http import HTTPStatus
 
-from daybranch.error_codes import ErrorCode
-from daybranch.errors import ApiError, UnauthorizedError
+from daybranch.core.error_codes import ErrorCode
+from daybranch.core.errors import ApiError, UnauthorizedError
 
 
 class InvalidCredentialsError(UnauthorizedError):

@@ -2,9 +2,9 @@ from datetime import datetime
 
 from sqlalchemy import delete
 
-from daybranch.auth.models import AuthSession, EmailToken
-from daybranch.rate_limits.models import RateLimitCounter
-from daybranch.scheduler import JobContext
+from daybranch.models.auth_session import AuthSession, EmailToken
+from daybranch.models.rate_limit_counter import RateLimitCounter
+from daybranch.scheduler.runner import JobContext
 
 
 async def delete_expired_auth_rows(context: JobContext, now: datetime) -> None:

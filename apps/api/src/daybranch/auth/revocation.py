@@ -1,8 +1,8 @@
 from sqlalchemy import ColumnElement, delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.auth.models import AuthSession
-from daybranch.realtime.events import EventType, build_notify_call
+from daybranch.changes.socket_events import EventType, build_notify_call
+from daybranch.models.auth_session import AuthSession
 
 
 async def revoke_auth_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:

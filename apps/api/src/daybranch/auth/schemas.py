@@ -7,9 +7,9 @@ from pydantic import (
     field_validator,
 )
 
-from daybranch.schemas import ApiModel, ShortName, TimeZoneName
-from daybranch.users.models import TimeFormat
-from daybranch.users.schemas import DayOfWeek, EmailAddress, Locale, UserRead
+from daybranch.models.user import TimeFormat
+from daybranch.schemas.base import ApiModel, ShortName, TimeZoneName
+from daybranch.schemas.users import DayOfWeek, EmailAddress, Locale, UserRead
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 256

@@ -6,22 +6,22 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.auth.email_tokens import create_email_token, get_token_user, revoke_email_tokens
 from daybranch.auth.errors import EmailTakenError, InvalidCredentialsError
-from daybranch.auth.models import AuthSession, TokenPurpose
 from daybranch.auth.passwords import hash_password, verify_password_attempt
 from daybranch.auth.revocation import revoke_auth_sessions
 from daybranch.auth.schemas import SignUpRequest
-from daybranch.calendar_feed.service import revoke_feed
+from daybranch.calendars.feed_service import revoke_feed
+from daybranch.changes.write_context import begin_write
 from daybranch.mail.mailer import OutgoingMail
 from daybranch.mail.templates import build_confirmation_mail, build_password_reset_mail
+from daybranch.models.auth_session import AuthSession, TokenPurpose
+from daybranch.models.user import User
 from daybranch.rate_limits.service import (
     MAIL_LIMIT,
     consume_mail_quota,
     parse_rate_limit,
     record_attempt,
 )
-from daybranch.sync.write import begin_write
 from daybranch.teams.membership import attach_invitations
-from daybranch.users.models import User
 
 
 async def sign_up(

@@ -8,8 +8,8 @@ from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import joinedload
 
-from daybranch.auth.models import AuthSession
-from daybranch.errors import UnauthorizedError
+from daybranch.core.errors import UnauthorizedError
+from daybranch.models.auth_session import AuthSession
 
 JWT_ALGORITHM = "HS256"
 IDLE_TIMEOUT = timedelta(days=90)

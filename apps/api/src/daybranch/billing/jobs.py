@@ -4,12 +4,12 @@ from datetime import datetime, timedelta
 from sqlalchemy import ColumnElement, case, exists, select
 
 from daybranch.billing.service import downgrade_to_free
-from daybranch.messages.models import Message, MessageTopic
+from daybranch.changes.job_writes import write_for_each_user
+from daybranch.changes.write_context import Write
 from daybranch.messages.service import send_message
-from daybranch.scheduler import JobContext
-from daybranch.sync.job_writes import write_for_each_user
-from daybranch.sync.write import Write
-from daybranch.users.models import Tier, User
+from daybranch.models.message import Message, MessageTopic
+from daybranch.models.user import Tier, User
+from daybranch.scheduler.runner import JobContext
 
 EXPIRY_WARNING_PERIOD = timedelta(days=3)
 

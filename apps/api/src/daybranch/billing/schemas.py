@@ -1,8 +1,8 @@
 from enum import StrEnum, auto
 from typing import Literal
 
-from daybranch.schemas import ApiModel, Instant
-from daybranch.users.models import Tier
+from daybranch.models.user import Tier
+from daybranch.schemas.base import ApiModel, Instant
 
 
 class TrialEligibility(StrEnum):

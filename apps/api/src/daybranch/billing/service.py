@@ -9,11 +9,11 @@ from daybranch.billing.errors import (
     UpgradeUnavailableError,
 )
 from daybranch.billing.schemas import Plan, TierLimits, TrialEligibility
-from daybranch.errors import EmailNotConfirmedError
+from daybranch.core.errors import EmailNotConfirmedError
 from daybranch.files.quota import get_storage_used_bytes
+from daybranch.models.user import Tier, User
+from daybranch.schemas.limits import FREE_LIMITS, PREMIUM_LIMITS, get_effective_tier, get_limits
 from daybranch.tasks.service import count_open_tasks
-from daybranch.users.limits import FREE_LIMITS, PREMIUM_LIMITS, get_effective_tier, get_limits
-from daybranch.users.models import Tier, User
 
 TRIAL_DURATION = timedelta(days=30)
 PREMIUM_DURATION = timedelta(days=30)

@@ -5,15 +5,15 @@ from collections.abc import Iterable
 from typing import TypeVar
 from zoneinfo import ZoneInfo
 
-from daybranch.exports import conventions
-from daybranch.exports.context_paths import build_context_paths
-from daybranch.exports.csv_writer import render_diary_csv, render_tasks_csv
-from daybranch.exports.ical_writer import render_export_calendar
-from daybranch.exports.vcard_writer import render_vcards
-from daybranch.sync.base_schemas import SoftDeletableRow
-from daybranch.sync.pull import JsonRowsByTable, join_json_rows
-from daybranch.sync.schemas import PulledRows, TableName
-from daybranch.worker_process import run_in_worker_process
+from daybranch.changes.pull import JsonRowsByTable, join_json_rows
+from daybranch.core.worker_process import run_in_worker_process
+from daybranch.formats import conventions
+from daybranch.formats.context_paths import build_context_paths
+from daybranch.formats.csv.writer import render_diary_csv, render_tasks_csv
+from daybranch.formats.ical.writer import render_export_calendar
+from daybranch.formats.vcard.writer import render_vcards
+from daybranch.schemas.rows import SoftDeletableRow
+from daybranch.schemas.sync import PulledRows, TableName
 
 Row = TypeVar("Row", bound=SoftDeletableRow)
 

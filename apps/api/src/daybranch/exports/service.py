@@ -14,11 +14,11 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from stream_zip import ZIP_AUTO, MemberFile, stream_zip
 
+from daybranch.changes.pull import JsonRowsByTable, load_pull_page
 from daybranch.exports.documents import render_documents
-from daybranch.files.models import File, FileVersion
-from daybranch.files.storage import FileStorage, iterate_chunks
-from daybranch.sync.pull import JsonRowsByTable, load_pull_page
-from daybranch.sync.schemas import TableName
+from daybranch.models.file import File, FileVersion
+from daybranch.schemas.sync import TableName
+from daybranch.storage.file_storage import FileStorage, iterate_chunks
 
 _FILE_MODE = S_IFREG | 0o600
 _TEXT_COMPRESSION_LEVEL = 6

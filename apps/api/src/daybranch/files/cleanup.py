@@ -11,9 +11,9 @@ import structlog
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.files.models import StorageDeletion
-from daybranch.files.storage import FileStorage
-from daybranch.scheduler import JobContext
+from daybranch.models.file import StorageDeletion
+from daybranch.scheduler.runner import JobContext
+from daybranch.storage.file_storage import FileStorage
 
 RESERVATION_TIMEOUT = timedelta(hours=1)
 

@@ -1,8 +1,8 @@
 import errno
 from http import HTTPStatus
 
-from daybranch.error_codes import ErrorCode
-from daybranch.errors import ApiError
+from daybranch.core.error_codes import ErrorCode
+from daybranch.core.errors import ApiError
 
 
 class FileTooLargeError(ApiError):

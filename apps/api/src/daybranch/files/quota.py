@@ -5,9 +5,9 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.files.errors import FileTooLargeError, StorageQuotaExceededError
-from daybranch.files.models import File, FileVersion
-from daybranch.users.limits import MEGABYTE, get_limits
-from daybranch.users.models import User
+from daybranch.models.file import File, FileVersion
+from daybranch.models.user import User
+from daybranch.schemas.limits import MEGABYTE, get_limits
 
 
 async def get_storage_used_bytes(session: AsyncSession, owner_id: UUID) -> int:

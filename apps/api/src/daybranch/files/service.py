@@ -4,10 +4,10 @@ from uuid import UUID
 from sqlalchemy import literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.errors import ForbiddenError, NotFoundError
+from daybranch.changes.write_context import begin_write
+from daybranch.core.errors import ForbiddenError, NotFoundError
 from daybranch.files.errors import VersionIsCurrentError
-from daybranch.files.models import File, FileVersion
-from daybranch.sync.write import begin_write
+from daybranch.models.file import File, FileVersion
 
 
 async def get_visible_file(session: AsyncSession, user_id: UUID, file_id: UUID) -> File:

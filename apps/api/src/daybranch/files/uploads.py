@@ -6,20 +6,20 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.errors import ForbiddenError, NotFoundError
+from daybranch.changes.row_cache import RowCache
+from daybranch.changes.write_context import Write, begin_write
+from daybranch.core.errors import ForbiddenError, NotFoundError
 from daybranch.files.cleanup import (
     claim_storage_path,
     delete_unclaimed_object,
     reserve_storage_path,
 )
-from daybranch.files.models import File, FileLink, FileVersion
 from daybranch.files.quota import check_upload_limits
-from daybranch.files.rules import mark_files_changed
 from daybranch.files.service import get_owned_file
-from daybranch.files.storage import FileStorage
-from daybranch.sync.row_cache import RowCache
-from daybranch.sync.write import Write, begin_write
-from daybranch.tasks.models import Task
+from daybranch.models.file import File, FileLink, FileVersion
+from daybranch.models.task import Task
+from daybranch.storage.file_storage import FileStorage
+from daybranch.sync.rules.files import mark_files_changed
 
 
 @dataclass(frozen=True)

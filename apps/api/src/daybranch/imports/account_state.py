@@ -4,13 +4,13 @@ from uuid import UUID, uuid5
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.contacts.models import Contact
-from daybranch.contexts.models import Context
-from daybranch.events.models import Event
 from daybranch.imports.row_ids import RowIds
-from daybranch.sync.models import OwnedModel, SyncIndexEntry
-from daybranch.sync.schemas import TableName
-from daybranch.tasks.models import Task
+from daybranch.models.base import OwnedModel, SyncIndexEntry
+from daybranch.models.contact import Contact
+from daybranch.models.context import Context
+from daybranch.models.event import Event
+from daybranch.models.task import Task
+from daybranch.schemas.sync import TableName
 
 
 @dataclass(frozen=True)

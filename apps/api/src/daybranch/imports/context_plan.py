@@ -4,11 +4,11 @@ from itertools import cycle
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from daybranch.contexts.models import Context, ContextColor
-from daybranch.imports.items import ContextPath
-from daybranch.imports.limits import check_item_count
+from daybranch.formats.items import ContextPath
+from daybranch.formats.limits import check_item_count
 from daybranch.imports.sort_orders import iterate_sort_orders
-from daybranch.sync.models import Fields
+from daybranch.models.base import Fields
+from daybranch.models.context import Context, ContextColor
 
 
 class _KnownContext(NamedTuple):

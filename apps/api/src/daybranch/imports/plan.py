@@ -4,17 +4,17 @@ from collections.abc import Iterator, Sequence
 from typing import TypeVar
 from uuid import UUID
 
-from daybranch.contacts.models import Contact
-from daybranch.events.models import Event
+from daybranch.formats.batch import ImportBatch
+from daybranch.formats.items import ParsedItem, SchedulableItem
 from daybranch.imports.account_state import AccountState
 from daybranch.imports.context_plan import ContextPlan
-from daybranch.imports.items import ParsedItem, SchedulableItem
-from daybranch.imports.parsers.batch import ImportBatch
 from daybranch.imports.row_ids import RowIds
 from daybranch.imports.schemas import ImportWarningCode
 from daybranch.imports.sort_orders import iterate_sort_orders
-from daybranch.sync.models import Fields, OwnedModel
-from daybranch.tasks.models import Task, TaskStatus
+from daybranch.models.base import Fields, OwnedModel
+from daybranch.models.contact import Contact
+from daybranch.models.event import Event
+from daybranch.models.task import Task, TaskStatus
 
 Item = TypeVar("Item", bound=ParsedItem)
 

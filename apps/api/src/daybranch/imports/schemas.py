@@ -1,7 +1,7 @@
 from datetime import date
 from enum import StrEnum, auto
 
-from daybranch.schemas import ApiModel
+from daybranch.schemas.base import ApiModel
 
 
 class ImportFormat(StrEnum):

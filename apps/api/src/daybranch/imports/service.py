@@ -4,22 +4,22 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.contacts.models import Contact
-from daybranch.contexts.models import Context
-from daybranch.events.models import Event
+from daybranch.changes.write_context import Write, begin_write
+from daybranch.core.worker_process import TIMEOUT_SECONDS, run_in_worker_process
+from daybranch.formats.batch import ImportBatch, ParseOptions
+from daybranch.formats.errors import ImportTimeoutError, OpenTaskLimitError
+from daybranch.formats.limits import check_byte_count
 from daybranch.imports.account_state import load_account_state
-from daybranch.imports.errors import ImportTimeoutError, OpenTaskLimitError
-from daybranch.imports.limits import check_byte_count
-from daybranch.imports.parsers.batch import ImportBatch, ParseOptions
-from daybranch.imports.parsers.upload import parse_upload
 from daybranch.imports.plan import ImportPlan
 from daybranch.imports.schemas import ImportCounts, ImportFormat, ImportResult, OpenTaskLimitNotice
-from daybranch.sync.write import Write, begin_write
-from daybranch.tasks.models import Task
+from daybranch.imports.upload import parse_upload
+from daybranch.models.contact import Contact
+from daybranch.models.context import Context
+from daybranch.models.event import Event
+from daybranch.models.task import Task
+from daybranch.models.user import User
+from daybranch.schemas.limits import get_limits
 from daybranch.tasks.service import count_open_tasks
-from daybranch.users.limits import get_limits
-from daybranch.users.models import User
-from daybranch.worker_process import TIMEOUT_SECONDS, run_in_worker_process
 
 # Other requests get the event loop between two chunks.
 INSERT_CHUNK_SIZE = 500

@@ -1,7 +1,7 @@
 from collections.abc import Iterator
 from itertools import count
 
-from daybranch.sync.base_schemas import MAX_SAFE_INTEGER
+from daybranch.schemas.rows import MAX_SAFE_INTEGER
 
 # The gap that the app leaves between siblings.
 SORT_ORDER_GAP = 2**20

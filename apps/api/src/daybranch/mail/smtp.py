@@ -4,8 +4,8 @@ from urllib.parse import urlsplit
 
 import aiosmtplib
 
+from daybranch.core.settings import Settings
 from daybranch.mail.mailer import OutgoingMail
-from daybranch.settings import Settings
 
 SMTP_TIMEOUT_SECONDS = 20
 

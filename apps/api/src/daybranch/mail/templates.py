@@ -6,8 +6,8 @@ from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescap
 
 from daybranch.mail.mailer import OutgoingMail
 from daybranch.mail.translations import MailText, Translation, get_translation
-from daybranch.messages.models import Message, MessageKind
-from daybranch.users.models import User
+from daybranch.models.message import Message, MessageKind
+from daybranch.models.user import User
 
 _layouts = Environment(
     loader=PackageLoader("daybranch.mail", "layouts"),

@@ -3,12 +3,12 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import select, update
 
-from daybranch.database import build_id_filter
+from daybranch.db.engine import build_id_filter
 from daybranch.mail.mailer import try_send_mail
 from daybranch.mail.templates import build_unread_messages_mail
-from daybranch.messages.models import Message
-from daybranch.scheduler import JobContext
-from daybranch.users.models import User
+from daybranch.models.message import Message
+from daybranch.models.user import User
+from daybranch.scheduler.runner import JobContext
 
 RETRY_DELAY = timedelta(minutes=30)
 RETRY_PERIOD = timedelta(days=1)

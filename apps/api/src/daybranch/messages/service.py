@@ -3,10 +3,10 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from daybranch.messages.models import Message, MessageKind, MessageTopic
-from daybranch.sync.write import Write
-from daybranch.text import truncate_text
-from daybranch.users.models import User
+from daybranch.changes.write_context import Write
+from daybranch.core.text import truncate_text
+from daybranch.models.message import Message, MessageKind, MessageTopic
+from daybranch.models.user import User
 
 EMAILED_KINDS = (MessageKind.TASK_ASSIGNED, MessageKind.COMMENT)
 EMAIL_DELAY = timedelta(minutes=10)

@@ -11,9 +11,9 @@ from sqlalchemy import case, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.error_codes import ErrorCode
-from daybranch.errors import ApiError
-from daybranch.rate_limits.models import RateLimitCounter
+from daybranch.core.error_codes import ErrorCode
+from daybranch.core.errors import ApiError
+from daybranch.models.rate_limit_counter import RateLimitCounter
 
 
 @dataclass(frozen=True)

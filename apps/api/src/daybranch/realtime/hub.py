@@ -3,7 +3,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from daybranch.realtime.events import EventType, Notification
+from daybranch.changes.socket_events import EventType, Notification
 
 
 class Subscription:

@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager, suppress
 import asyncpg
 import structlog
 
-from daybranch.realtime.events import NOTIFY_CHANNEL, Notification
+from daybranch.changes.socket_events import NOTIFY_CHANNEL, Notification
 from daybranch.realtime.hub import EventHub
 
 APPLICATION_NAME = "daybranch-listener"

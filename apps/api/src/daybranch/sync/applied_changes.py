@@ -5,10 +5,10 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from daybranch.database import build_id_filter
-from daybranch.scheduler import JobContext
-from daybranch.sync.models import AppliedChange
-from daybranch.sync.write import Write
+from daybranch.changes.write_context import Write
+from daybranch.db.engine import build_id_filter
+from daybranch.models.base import AppliedChange
+from daybranch.scheduler.runner import JobContext
 
 # A change that is repeated even later still loses the merge to every newer edit.
 RETENTION = timedelta(days=180)

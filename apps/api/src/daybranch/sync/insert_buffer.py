@@ -4,8 +4,8 @@ from contextlib import asynccontextmanager
 
 from sqlalchemy import event
 
-from daybranch.sync.models import Fields, SyncedModel
-from daybranch.sync.write import Write
+from daybranch.changes.write_context import Write
+from daybranch.models.base import Fields, SyncedModel
 
 
 @asynccontextmanager

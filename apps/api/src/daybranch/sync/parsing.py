@@ -4,9 +4,9 @@ from uuid import UUID
 
 from pydantic import ValidationError
 
-from daybranch.sync.models import Fields, SoftDeletableModel
-from daybranch.sync.rejections import ChangeRejectedError, InvalidFieldError
-from daybranch.sync.schemas import Change, Operation, RejectionReason, TableName, UnvalidatedChange
+from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
+from daybranch.models.base import Fields, SoftDeletableModel
+from daybranch.schemas.sync import Change, Operation, RejectionReason, TableName, UnvalidatedChange
 from daybranch.sync.writable_tables import RULES_BY_TABLE
 
 MAX_PAYLOAD_FIELDS = 100

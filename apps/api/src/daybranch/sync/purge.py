@@ -5,18 +5,18 @@ from uuid import UUID
 
 from sqlalchemy import CompoundSelect, select, union
 
-from daybranch.comments.models import Comment
-from daybranch.database import SessionFactory
-from daybranch.events.models import Event
-from daybranch.files.models import FileLink
-from daybranch.scheduler import JobContext
-from daybranch.sync.cascades import mark_matching_rows, purge_matching_rows
-from daybranch.sync.job_writes import write_for_each_user
-from daybranch.sync.models import OwnedModel
-from daybranch.sync.tables import SYNCED_TABLES
-from daybranch.sync.write import Write
-from daybranch.tasks.models import Task
-from daybranch.users.models import User
+from daybranch.changes.cascades import mark_matching_rows, purge_matching_rows
+from daybranch.changes.job_writes import write_for_each_user
+from daybranch.changes.tables import SYNCED_TABLES
+from daybranch.changes.write_context import Write
+from daybranch.db.engine import SessionFactory
+from daybranch.models.base import OwnedModel
+from daybranch.models.comment import Comment
+from daybranch.models.event import Event
+from daybranch.models.file import FileLink
+from daybranch.models.task import Task
+from daybranch.models.user import User
+from daybranch.scheduler.runner import JobContext
 
 TRASH_RETENTION = timedelta(days=30)
 OWNED_MODELS = [table.model for table in SYNCED_TABLES if issubclass(table.model, OwnedModel)]

@@ -8,17 +8,17 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from daybranch.changes.fields import add_default_fields, select_winning_fields
+from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
+from daybranch.changes.row_cache import RowCache
+from daybranch.changes.write_context import Write, begin_write
+from daybranch.models.base import SoftDeletableModel, WritableModel
+from daybranch.schemas.sync import RejectedChange, RejectionReason, TableName, UnvalidatedChange
 from daybranch.sync.applied_changes import delete_change_ids, record_change_ids
-from daybranch.sync.fields import add_default_fields, select_winning_fields
 from daybranch.sync.insert_buffer import buffer_inserts
-from daybranch.sync.models import SoftDeletableModel, WritableModel
 from daybranch.sync.parsing import ParsedChange, parse_change
-from daybranch.sync.rejections import ChangeRejectedError, InvalidFieldError
-from daybranch.sync.row_cache import RowCache
-from daybranch.sync.rules import Edit, RowPayload, TableRules
-from daybranch.sync.schemas import RejectedChange, RejectionReason, TableName, UnvalidatedChange
+from daybranch.sync.rules.base import Edit, RowPayload, TableRules
 from daybranch.sync.writable_tables import RULES_BY_TABLE
-from daybranch.sync.write import Write, begin_write
 
 ParseResult = ParsedChange | RejectedChange
 

@@ -1,16 +1,16 @@
 from typing import Any
 
-from daybranch.comments.rules import CommentRules
-from daybranch.contacts.rules import ContactRules
-from daybranch.contexts.rules import ContextRules
-from daybranch.diary.rules import DiaryEntryRules
-from daybranch.events.rules import EventRules
-from daybranch.files.rules import FileLinkRules, FileRules
-from daybranch.messages.rules import MessageRules
-from daybranch.sync.rules import TableRules
-from daybranch.sync.schemas import TableName
-from daybranch.tasks.rules import TaskRules
-from daybranch.users.rules import UserRules
+from daybranch.schemas.sync import TableName
+from daybranch.sync.rules.base import TableRules
+from daybranch.sync.rules.comments import CommentRules
+from daybranch.sync.rules.contacts import ContactRules
+from daybranch.sync.rules.contexts import ContextRules
+from daybranch.sync.rules.diary import DiaryEntryRules
+from daybranch.sync.rules.events import EventRules
+from daybranch.sync.rules.files import FileLinkRules, FileRules
+from daybranch.sync.rules.messages import MessageRules
+from daybranch.sync.rules.tasks import TaskRules
+from daybranch.sync.rules.users import UserRules
 
 RULES_BY_TABLE: dict[TableName, type[TableRules[Any]]] = {
     TableName.USERS: UserRules,

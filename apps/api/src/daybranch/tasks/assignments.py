@@ -3,11 +3,11 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from daybranch.database import build_id_filter
-from daybranch.sync.write import Write
+from daybranch.changes.teammates import select_teammate_ids
+from daybranch.changes.write_context import Write
+from daybranch.db.engine import build_id_filter
+from daybranch.models.task import Task, TaskStatus
 from daybranch.tasks.dependents import AccessChange, update_dependents
-from daybranch.tasks.models import Task, TaskStatus
-from daybranch.teams.teammates import select_teammate_ids
 
 
 async def unassign_former_teammates(write: Write, user_ids: Collection[UUID]) -> None:

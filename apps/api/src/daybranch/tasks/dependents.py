@@ -7,18 +7,18 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from daybranch.comments.models import Comment
-from daybranch.database import build_id_filter
-from daybranch.diary.models import DiaryEntry
-from daybranch.events.models import Event
-from daybranch.files.models import FileLink
-from daybranch.files.rules import mark_files_changed
-from daybranch.messages.models import Message
-from daybranch.sync.cascades import mark_matching_rows
-from daybranch.sync.fields import write_fields
-from daybranch.sync.models import Fields
-from daybranch.sync.write import Write
-from daybranch.tasks.models import Task
+from daybranch.changes.cascades import mark_matching_rows
+from daybranch.changes.fields import write_fields
+from daybranch.changes.write_context import Write
+from daybranch.db.engine import build_id_filter
+from daybranch.models.base import Fields
+from daybranch.models.comment import Comment
+from daybranch.models.diary_entry import DiaryEntry
+from daybranch.models.event import Event
+from daybranch.models.file import FileLink
+from daybranch.models.message import Message
+from daybranch.models.task import Task
+from daybranch.sync.rules.files import mark_files_changed
 
 
 class AccessChange(NamedTuple):

@@ -5,10 +5,10 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from daybranch.messages.models import MessageKind, MessageTopic
+from daybranch.changes.write_context import Write
 from daybranch.messages.service import send_message
-from daybranch.sync.write import Write
-from daybranch.tasks.models import Task, TaskStatus
+from daybranch.models.message import MessageKind, MessageTopic
+from daybranch.models.task import Task, TaskStatus
 
 MESSAGE_KINDS_BY_STATUS = {
     TaskStatus.ACCEPTED: MessageKind.TASK_ACCEPTED,

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.tasks.models import Task
+from daybranch.models.task import Task
 
 
 async def count_open_tasks(session: AsyncSession, owner_id: UUID) -> int:

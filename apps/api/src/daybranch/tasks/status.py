@@ -1,6 +1,6 @@
-from daybranch.sync.rejections import InvalidFieldError
-from daybranch.sync.rules import Edit
-from daybranch.tasks.models import Task, TaskStatus
+from daybranch.changes.rejections import InvalidFieldError
+from daybranch.models.task import Task, TaskStatus
+from daybranch.sync.rules.base import Edit
 
 ASSIGNED_STATUS_REPLACEMENTS = {
     TaskStatus.OPEN: TaskStatus.ASSIGNED,

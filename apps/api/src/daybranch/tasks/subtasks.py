@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.database import build_id_filter
-from daybranch.tasks.models import Task
+from daybranch.db.engine import build_id_filter
+from daybranch.models.task import Task
 
 
 class SubtaskIndex:

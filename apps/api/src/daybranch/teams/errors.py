@@ -1,8 +1,8 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from daybranch.error_codes import ErrorCode
-from daybranch.errors import ApiError
+from daybranch.core.error_codes import ErrorCode
+from daybranch.core.errors import ApiError
 
 
 class AlreadyTeamMemberError(ApiError):

@@ -5,13 +5,13 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from daybranch.messages.models import MessageTopic
+from daybranch.changes.cascades import mark_matching_rows
+from daybranch.changes.write_context import Write
 from daybranch.messages.service import send_message
-from daybranch.sync.cascades import mark_matching_rows
-from daybranch.sync.write import Write
+from daybranch.models.message import MessageTopic
+from daybranch.models.team_member import MemberStatus, Team, TeamMember, TeamRole
+from daybranch.models.user import User
 from daybranch.tasks.assignments import unassign_former_teammates
-from daybranch.teams.models import MemberStatus, Team, TeamMember, TeamRole
-from daybranch.users.models import User
 
 
 async def list_members(write: Write, team_id: UUID) -> Sequence[TeamMember]:

@@ -4,10 +4,12 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from daybranch.errors import EmailNotConfirmedError, ForbiddenError, NotFoundError
-from daybranch.messages.models import MessageKind, MessageTopic
+from daybranch.changes.write_context import Write
+from daybranch.core.errors import EmailNotConfirmedError, ForbiddenError, NotFoundError
 from daybranch.messages.service import send_message
-from daybranch.sync.write import Write
+from daybranch.models.message import MessageKind, MessageTopic
+from daybranch.models.team_member import MemberStatus, Team, TeamMember, TeamRole
+from daybranch.models.user import User
 from daybranch.teams.errors import (
     AlreadyTeamMemberError,
     OwnerCannotLeaveError,
@@ -21,8 +23,6 @@ from daybranch.teams.membership import (
     mark_team_changed,
     set_team_owner,
 )
-from daybranch.teams.models import MemberStatus, Team, TeamMember, TeamRole
-from daybranch.users.models import User
 
 MAX_TEAM_MEMBERS = 100
 

@@ -1,0 +1,42 @@
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from daybranch.api.dependencies.common import AppSettings, DatabaseSession, RequestTime
+from daybranch.auth.sessions import authenticate_token, load_auth_session
+from daybranch.models.auth_session import AuthSession
+from daybranch.models.user import User
+
+BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
+
+
+async def get_current_auth_session(
+    credentials: BearerCredentials,
+    session: DatabaseSession,
+    settings: AppSettings,
+    now: RequestTime,
+) -> AuthSession:
+    identity = await authenticate_token(
+        session, credentials.credentials, secret_key=settings.secret_key.get_secret_value(), now=now
+    )
+    return await load_auth_session(session, identity.auth_session_id)
+
+
+CurrentAuthSession = Annotated[AuthSession, Depends(get_current_auth_session)]
+
+
+async def get_current_user(auth_session: CurrentAuthSession) -> User:
+    return auth_session.user
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
+"""The caller, loaded without a lock."""
+
+
+async def get_client_address(request: Request) -> str:
+    """Behind a proxy, Uvicorn's `FORWARDED_ALLOW_IPS` decides whether this is the real client."""
+    return request.client.host if request.client else ""
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -1,0 +1,50 @@
+from collections.abc import AsyncIterator
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from daybranch.api.concurrency_limit import ConcurrencyLimit
+from daybranch.core.clock import get_current_time
+from daybranch.core.settings import Settings
+from daybranch.core.worker_process import MAX_PROCESS_COUNT
+
+# The dependencies are coroutines because FastAPI runs plain functions in a thread pool.
+
+
+async def get_settings(connection: HTTPConnection) -> Settings:
+    settings: Settings = connection.app.state.settings
+    return settings
+
+
+async def get_request_time() -> datetime:
+    return get_current_time()
+
+
+AppSettings = Annotated[Settings, Depends(get_settings)]
+RequestTime = Annotated[datetime, Depends(get_request_time)]
+
+
+async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    """Commits when the route returns and rolls back when it raises."""
+    async with connection.app.state.session_factory() as session:
+        yield session
+        await session.commit()
+
+
+# With the default scope, the commit would run after the response has been sent.
+DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]
+
+
+_bulk_request_limit = ConcurrencyLimit(2 * MAX_PROCESS_COUNT)
+
+
+async def limit_bulk_requests() -> AsyncIterator[None]:
+    async with _bulk_request_limit:
+        yield
+
+
+BULK_REQUEST_LIMIT = Depends(limit_bulk_requests, scope="function")
+"""For a route that holds a whole file or account in memory while it waits for a worker process."""

@@ -1,0 +1,118 @@
+from datetime import datetime
+from http import HTTPStatus
+
+from fastapi import APIRouter
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from daybranch.api.dependencies.auth import ClientAddress, CurrentAuthSession, CurrentUser
+from daybranch.api.dependencies.common import AppSettings, DatabaseSession, RequestTime
+from daybranch.api.dependencies.mail import MailQueue
+from daybranch.auth import service
+from daybranch.auth.schemas import (
+    AuthResponse,
+    ConfirmEmailRequest,
+    ForgotPasswordRequest,
+    ResetPasswordRequest,
+    SignInRequest,
+    SignUpRequest,
+)
+from daybranch.auth.sessions import create_auth_session
+from daybranch.core.settings import Settings
+from daybranch.models.user import User
+from daybranch.schemas.users import build_user_row
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/signup")
+async def sign_up(
+    body: SignUpRequest,
+    client_address: ClientAddress,
+    session: DatabaseSession,
+    settings: AppSettings,
+    mail_queue: MailQueue,
+    now: RequestTime,
+) -> AuthResponse:
+    """Creates an account, signs it in and sends the confirmation e-mail."""
+    user = await service.sign_up(
+        session, body, client_address=client_address, rate_limit=settings.signup_rate_limit, now=now
+    )
+    await send_confirmation(user, session, settings, mail_queue, now)
+    return _start_auth_session(session, user, settings, now)
+
+
+@router.post("/signin")
+async def sign_in(
+    body: SignInRequest,
+    client_address: ClientAddress,
+    session: DatabaseSession,
+    settings: AppSettings,
+    now: RequestTime,
+) -> AuthResponse:
+    user = await service.sign_in(
+        session, body.email, body.password, client_address=client_address, now=now
+    )
+    return _start_auth_session(session, user, settings, now)
+
+
+@router.post("/signout", status_code=HTTPStatus.NO_CONTENT)
+async def sign_out(auth_session: CurrentAuthSession, session: DatabaseSession) -> None:
+    """Revokes the bearer token and closes its sockets."""
+    await service.sign_out(session, auth_session)
+
+
+@router.post("/confirm", status_code=HTTPStatus.NO_CONTENT)
+async def confirm_email(
+    body: ConfirmEmailRequest, session: DatabaseSession, now: RequestTime
+) -> None:
+    await service.confirm_email(session, body.token, now=now)
+
+
+@router.post("/resend-confirmation", status_code=HTTPStatus.NO_CONTENT)
+async def send_confirmation(
+    user: CurrentUser,
+    session: DatabaseSession,
+    settings: AppSettings,
+    mail_queue: MailQueue,
+    now: RequestTime,
+) -> None:
+    """Sends a new confirmation link, unless the address is already confirmed."""
+    mail = await service.create_confirmation_mail(
+        session, user.email, public_url=settings.public_url, now=now
+    )
+    if mail is not None:
+        mail_queue.add(mail)
+
+
+@router.post("/forgot-password", status_code=HTTPStatus.NO_CONTENT)
+async def request_password_reset(
+    body: ForgotPasswordRequest,
+    client_address: ClientAddress,
+    session: DatabaseSession,
+    settings: AppSettings,
+    mail_queue: MailQueue,
+    now: RequestTime,
+) -> None:
+    """Sends a reset link. The response is the same whether or not the account exists."""
+    mail = await service.create_password_reset_mail(
+        session, body.email, client_address=client_address, public_url=settings.public_url, now=now
+    )
+    if mail is not None:
+        mail_queue.add(mail)
+
+
+@router.post("/reset-password")
+async def reset_password(
+    body: ResetPasswordRequest, session: DatabaseSession, settings: AppSettings, now: RequestTime
+) -> AuthResponse:
+    """Sets the password, signs out every device and signs this one in."""
+    user = await service.reset_password(session, body.token, body.password, now=now)
+    return _start_auth_session(session, user, settings, now)
+
+
+def _start_auth_session(
+    session: AsyncSession, user: User, settings: Settings, now: datetime
+) -> AuthResponse:
+    secret_key = settings.secret_key.get_secret_value()
+    token = create_auth_session(session, user.id, secret_key=secret_key, now=now)
+    return AuthResponse(token=token, user=build_user_row(user, now=now))

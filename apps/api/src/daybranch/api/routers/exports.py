@@ -1,0 +1,27 @@
+from fastapi import APIRouter
+from fastapi.responses import StreamingResponse
+
+from daybranch.api.dependencies.auth import CurrentUser
+from daybranch.api.dependencies.common import BULK_REQUEST_LIMIT, DatabaseSession, RequestTime
+from daybranch.api.dependencies.files import AppFileStorage
+from daybranch.api.file_responses import build_attachment_headers, describe_file_response
+from daybranch.exports import service
+
+MEDIA_TYPE = "application/zip"
+
+router = APIRouter(tags=["exports"])
+
+
+@router.get(
+    "/export",
+    response_class=StreamingResponse,
+    responses=describe_file_response(MEDIA_TYPE),
+    dependencies=[BULK_REQUEST_LIMIT],
+)
+async def export_account(
+    user: CurrentUser, session: DatabaseSession, storage: AppFileStorage, now: RequestTime
+) -> StreamingResponse:
+    """Streams a ZIP archive of all of the caller's data and files."""
+    chunks = await service.export_account(session, storage, user.id, now=now)
+    headers = build_attachment_headers(f"daybranch-{now:%Y-%m-%d}.zip")
+    return StreamingResponse(chunks, media_type=MEDIA_TYPE, headers=headers)

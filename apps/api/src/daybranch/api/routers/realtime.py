@@ -1,0 +1,89 @@
+import asyncio
+import json
+from contextlib import suppress
+
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+
+from daybranch.auth.sessions import Identity, authenticate_token
+from daybranch.changes.socket_events import EventType
+from daybranch.core.clock import get_current_time
+from daybranch.core.errors import UnauthorizedError
+from daybranch.realtime.hub import EventHub, Subscription
+
+CLOSE_CODE_UNAUTHORIZED = 4401
+# Distinct from 4401, which signs the user out: a slow network says nothing about the token.
+CLOSE_CODE_TOKEN_TIMEOUT = 4408
+TOKEN_TIMEOUT_SECONDS = 10
+
+router = APIRouter()
+
+
+@router.websocket("/ws")
+async def stream_events(websocket: WebSocket) -> None:
+    await websocket.accept()
+    try:
+        await _serve_socket(websocket)
+    except* UnauthorizedError:
+        await _close_socket(websocket, CLOSE_CODE_UNAUTHORIZED)
+    except* TimeoutError:
+        await _close_socket(websocket, CLOSE_CODE_TOKEN_TIMEOUT)
+    except* WebSocketDisconnect:
+        pass
+
+
+async def _serve_socket(websocket: WebSocket) -> None:
+    first_frame = await asyncio.wait_for(_receive_frame(websocket), TOKEN_TIMEOUT_SECONDS)
+    token = first_frame.get("token")
+    if not isinstance(token, str):
+        raise UnauthorizedError("the first frame must hold a token")
+    identity = await _authenticate_socket(websocket, token)
+
+    hub: EventHub = websocket.app.state.event_hub
+    with hub.subscribe(identity.user_id, identity.auth_session_id) as subscription:
+        subscription.add_event(EventType.READY)
+        async with asyncio.TaskGroup() as task_group:
+            task_group.create_task(_forward_events(websocket, subscription, token))
+            task_group.create_task(_answer_pings(websocket))
+
+
+async def _forward_events(websocket: WebSocket, subscription: Subscription, token: str) -> None:
+    while True:
+        for event_type, row_id in (await subscription.take_events()).items():
+            if event_type == EventType.READY:
+                await _authenticate_socket(websocket, token)
+                await websocket.send_json({"type": event_type})
+            else:
+                await websocket.send_json({"type": event_type, "id": str(row_id)})
+
+
+async def _answer_pings(websocket: WebSocket) -> None:
+    while True:
+        frame = await _receive_frame(websocket)
+        if frame.get("type") == "ping":
+            await websocket.send_json({"type": "pong"})
+
+
+async def _receive_frame(websocket: WebSocket) -> dict[str, object]:
+    """Returns the next frame, or an empty dict if it is not a JSON object."""
+    message = await websocket.receive()
+    if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect(message["code"])
+    try:
+        frame = json.loads(message.get("text") or "")
+    except (ValueError, RecursionError):
+        return {}
+    return frame if isinstance(frame, dict) else {}
+
+
+async def _authenticate_socket(websocket: WebSocket, token: str) -> Identity:
+    """Returns its database connection at once, so that an idle socket holds none."""
+    secret_key = websocket.app.state.settings.secret_key.get_secret_value()
+    async with websocket.app.state.autocommit_engine.connect() as connection:
+        return await authenticate_token(
+            connection, token, secret_key=secret_key, now=get_current_time()
+        )
+
+
+async def _close_socket(websocket: WebSocket, close_code: int) -> None:
+    with suppress(WebSocketDisconnect):
+        await websocket.close(close_code)

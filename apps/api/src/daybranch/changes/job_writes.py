@@ -1,0 +1,31 @@
+from collections.abc import Awaitable, Callable
+from contextlib import suppress
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import CompoundSelect, Select
+
+from daybranch.changes.write_context import Write, begin_write
+from daybranch.core.errors import UnauthorizedError
+from daybranch.db.engine import SessionFactory
+
+
+async def write_for_each_user(
+    session_factory: SessionFactory,
+    user_id_query: Select[UUID] | CompoundSelect[UUID],
+    apply_write: Callable[[Write], Awaitable[None]],
+    *,
+    now: datetime,
+) -> None:
+    """Runs `apply_write` in one transaction per selected user, so that no lock is held long."""
+    async with session_factory() as session:
+        user_ids = (await session.scalars(user_id_query)).all()
+
+    for user_id in user_ids:
+        # `begin_write` raises this for an account that was deleted in the meantime.
+        with suppress(UnauthorizedError):
+            async with (
+                session_factory.begin() as session,
+                begin_write(session, user_id, now=now) as write,
+            ):
+                await apply_write(write)

@@ -1,0 +1,48 @@
+from uuid import UUID
+
+from sqlalchemy import CompoundSelect, Uuid, any_, bindparam, func, select, union
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from daybranch.models.team_member import TeamMember
+from daybranch.models.user import User
+
+_USER_ID = bindparam("user_id", type_=Uuid)
+_INVITED_EMAIL = bindparam("invited_email", type_=User.email.type)
+_RELATED_TEAM_IDS = select(TeamMember.team_id).where(
+    (TeamMember.user_id == _USER_ID) | (TeamMember.invited_email == _INVITED_EMAIL)
+)
+_RELATED_USER_IDS: CompoundSelect[UUID | None] = union(
+    select(User.id).where((User.id == _USER_ID) | (User.email == _INVITED_EMAIL)),
+    select(TeamMember.user_id).where(
+        TeamMember.team_id.in_(_RELATED_TEAM_IDS), TeamMember.user_id.is_not(None)
+    ),
+)
+# FOR NO KEY UPDATE, because FOR UPDATE would deadlock with the checks of foreign keys to users.
+_LOCK_RELATED_USERS = (
+    select(User)
+    .where(User.id == any_(func.array(_RELATED_USER_IDS.scalar_subquery())))
+    .order_by(User.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
+
+async def lock_related_users(
+    session: AsyncSession, user_id: UUID, *, invited_email: str | None
+) -> dict[UUID, User]:
+    """Locks and reloads everyone whom a write by `user_id` can affect, in id order.
+
+    Those are the user and the members and invitees of their teams. `invited_email` adds the
+    account with that address and the teams that have invited it.
+    """
+    parameters = {"user_id": user_id, "invited_email": invited_email}
+    await session.flush()
+    connection = await session.connection()
+    while True:
+        # The caller's commit releases the savepoint, which saves a round trip.
+        savepoint = await connection.begin_nested()
+        users = {user.id: user for user in await session.scalars(_LOCK_RELATED_USERS, parameters)}
+        if users.keys() >= set(await connection.scalars(_RELATED_USER_IDS, parameters)):
+            return users
+        # A team grew during the wait. Locking only the new user would break the id order.
+        await savepoint.rollback()

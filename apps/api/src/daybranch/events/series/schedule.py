@@ -1,0 +1,283 @@
+"""When an event occurs, as three aspects that merge separately: its hours, its days and its end."""
+
+from collections.abc import Iterator, Mapping
+from dataclasses import dataclass, field, replace
+from datetime import UTC, date, datetime, time, timedelta, tzinfo
+from enum import StrEnum
+from functools import cached_property
+from itertools import islice, pairwise, takewhile
+from typing import Any, Self
+from zoneinfo import ZoneInfo
+
+from dateutil.rrule import rrulestr
+from pydantic import TypeAdapter
+
+from daybranch.changes.expansion_budget import check_expansion_deadline
+from daybranch.core.recurrence import parse_rule
+from daybranch.core.recurrence_until import convert_until_to_date
+from daybranch.events.series.date_index import LazyDateIndex
+from daybranch.models.base import Fields
+from daybranch.schemas.base import Instant
+
+ONE_DAY = timedelta(days=1)
+SHORTEST_MONTH = timedelta(days=28)
+MONTHLY_TOLERANCE = timedelta(days=13)
+"""How far a moved monthly occurrence can lie from its former date plus the days of the move."""
+# A rule is expanded from its start, so these bound the time that one expansion can take.
+MAX_DAY_BASED_YEARS = 70
+MAX_MONTH_BASED_YEARS = 500
+_INSTANT_ADAPTER: TypeAdapter[datetime] = TypeAdapter(Instant)
+
+
+class Aspect(StrEnum):
+    HOURS = "schedule/hours"
+    DAYS = "schedule/days"
+    END = "schedule/end"
+
+
+@dataclass(frozen=True)
+class Hours:
+    start_time: time
+    duration: timedelta
+    all_day: bool
+    time_zone: str | None
+
+
+@dataclass(frozen=True)
+class Schedule:
+    """Dates are local to the event's zone. A date that is out of range raises `ValueError`."""
+
+    hours: Hours
+    start_date: date
+    pattern: str | None
+    """The recurrence rule without COUNT and UNTIL."""
+    moved_days: int
+    count: int | None = None
+    until: date | None = None
+    excluded_dates: frozenset[date] = field(default=frozenset(), compare=False)
+    period_start_date: date | None = field(default=None, compare=False)
+    period_end_date: date | None = field(default=None, compare=False)
+
+    @classmethod
+    def from_fields(cls, fields: Mapping[str, Any]) -> Self:
+        zone = _get_zone(fields["time_zone"], all_day=fields["all_day"])
+        start = fields["start"].astimezone(zone)
+        duration = fields["end"] - fields["start"]
+        rule = fields["recurrence_rule"]
+        parts = parse_rule(convert_until_to_date(rule, start)) if rule else {}
+        count, until = parts.pop("COUNT", None), parts.pop("UNTIL", None)
+        excluded_starts = fields.get("excluded_occurrence_starts", [])
+        return cls(
+            hours=Hours(start.time(), duration, fields["all_day"], fields["time_zone"]),
+            start_date=start.date(),
+            pattern=";".join(f"{name}={value}" for name, value in parts.items()) or None,
+            moved_days=fields["moved_days"],
+            count=int(count) if count else None,
+            until=datetime.fromisoformat(until).date() if until else None,
+            excluded_dates=frozenset(start.astimezone(zone).date() for start in excluded_starts),
+            period_start_date=fields.get("period_start_date"),
+            period_end_date=fields.get("period_end_date"),
+        )
+
+    def to_fields(self) -> Fields:
+        start = self._get_start(self.start_date)
+        rule = self.pattern
+        if rule and self.count:
+            rule = f"{rule};COUNT={self.count}"
+        if rule and self.until:
+            rule = f"{rule};UNTIL={self.until:%Y%m%d}"
+        return {
+            "start": start,
+            "end": _INSTANT_ADAPTER.validate_python(start + self.hours.duration),
+            "all_day": self.hours.all_day,
+            "time_zone": self.hours.time_zone,
+            "recurrence_rule": rule,
+            "moved_days": self.moved_days,
+            "excluded_occurrence_starts": sorted(map(self._get_start, self.excluded_dates)),
+            "period_start_date": self.period_start_date,
+            "period_end_date": self.period_end_date,
+        }
+
+    @property
+    def earliest_date(self) -> date:
+        """The first date that a new rule may select, so that its undo loses no occurrence."""
+        return min(self.start_date, self.period_start_date or date.max)
+
+    @property
+    def zone(self) -> tzinfo:
+        return _get_zone(self.hours.time_zone, all_day=self.hours.all_day)
+
+    @property
+    def is_empty(self) -> bool:
+        return self.until is not None and self.until < self.start_date
+
+    @cached_property
+    def is_monthly(self) -> bool:
+        """Whether the pattern's first dates lie a month or more apart, whatever its FREQ."""
+        matches = islice(self._iterate_matches(), 4)
+        return all(later - earlier >= SHORTEST_MONTH for earlier, later in pairwise(matches))
+
+    @property
+    def tolerance(self) -> timedelta:
+        """The distance within which two dates stand for the same occurrence after a move."""
+        return MONTHLY_TOLERANCE if self.is_monthly else timedelta(0)
+
+    def get_original_date(self, day: date) -> date:
+        """Returns where `day` lay, within `tolerance`, before the series was ever moved."""
+        return day - timedelta(days=self.moved_days)
+
+    def translate_date(self, day: date, source: "Schedule") -> date:
+        """Returns the date that the occurrence of `source` on `day` has in this schedule."""
+        if self.moved_days == source.moved_days:
+            return day
+        moved_date = day + timedelta(days=self.moved_days - source.moved_days)
+        return self._snap_date(moved_date) if source.is_monthly else moved_date
+
+    def translate_period_end(self, source: "Schedule") -> date | None:
+        """Returns the date that `period_end_date` of `source` has in this schedule."""
+        return source.period_end_date and source.extend_to_period_end().adopt_days(self).until
+
+    def covers_date(self, day: date) -> bool:
+        return self.earliest_date <= day <= (self.until or date.max)
+
+    def covers_original_date(self, original_date: date) -> bool:
+        return self.covers_date(self._snap_date(original_date + timedelta(days=self.moved_days)))
+
+    def find_next_date(self, day: date) -> date | None:
+        """Returns the first occurrence from `day` on, excluded or not."""
+        if self.is_empty:
+            return None
+        return next((each_day for each_day in self._iterate_dates() if each_day >= day), None)
+
+    def list_changed_aspects(self, previous: "Schedule") -> list[Aspect]:
+        """An end that only moved along with the days has not changed."""
+        is_changed = {
+            Aspect.HOURS: self.hours != previous.hours,
+            Aspect.DAYS: self._get_days() != previous._get_days(),
+            Aspect.END: self._get_end() != previous.adopt_days(self)._get_end(),
+        }
+        return [aspect for aspect in Aspect if is_changed[aspect]]
+
+    def adopt_days(self, source: "Schedule") -> Self:
+        """Returns the same stretch of the series, or the same occurrence, on `source`'s days."""
+        start_date = source.translate_date(self.start_date, self)
+        if self.pattern is None:
+            return replace(self, start_date=start_date, moved_days=source.moved_days)
+        earliest_date = source.translate_date(self.earliest_date, self)
+        until = self.until and source.translate_date(self.until, self)
+        excluded_dates = self.excluded_dates
+        if source.moved_days != self.moved_days:
+            if self.is_monthly and source.is_monthly:
+                earliest_date = start_date
+                until = until and source.translate_date(self._get_last_date(), self)
+            excluded_dates = frozenset(
+                source.translate_date(day, self) for day in self._list_excluded_occurrences()
+            )
+        return replace(
+            self,
+            start_date=source._remove_end().find_next_date(earliest_date) or start_date,
+            period_start_date=earliest_date,
+            period_end_date=source.translate_period_end(self),
+            pattern=source.pattern,
+            moved_days=source.moved_days,
+            until=until,
+            excluded_dates=excluded_dates,
+        )
+
+    def adopt_end(self, source: "Schedule") -> Self:
+        if source.count is None and source.until is None:
+            return self._remove_end()
+        return replace(self, count=None, until=self.translate_date(source._get_last_date(), source))
+
+    def extend_to_period_end(self) -> Self:
+        """Returns the schedule as it is without the earlier end that has cut it short, if any."""
+        return self._end_on(self.period_end_date) if self.period_end_date else self
+
+    def split_occurrence(self, day: date) -> tuple[Self, "Schedule"]:
+        """Returns the series without the occurrence on `day`, and that occurrence alone."""
+        remainder = replace(self, excluded_dates=self.excluded_dates | {day})
+        return remainder, Schedule(self.hours, day, pattern=None, moved_days=self.moved_days)
+
+    def split_following(self, day: date) -> tuple[Self, Self]:
+        """Returns the series before the occurrence on `day`, and the series from there on."""
+        earlier_count = len(self._list_dates_through(day - ONE_DAY))
+        later_schedule = replace(
+            self,
+            start_date=day,
+            period_start_date=None,
+            count=self.count and self.count - earlier_count,
+            excluded_dates=frozenset(
+                each_day for each_day in self.excluded_dates if each_day >= day
+            ),
+        )
+        return self._end_on(day - ONE_DAY), later_schedule
+
+    def _snap_date(self, day: date) -> date:
+        """Returns the date within `tolerance` of `day` that the pattern selects, or else `day`."""
+        if not self.is_monthly or day.year >= self._max_year:
+            return day
+        match = self._pattern_dates.find_next_date(day - self.tolerance)
+        return match if match <= day + self.tolerance else day
+
+    @cached_property
+    def _pattern_dates(self) -> LazyDateIndex:
+        """Cached, so that a move of many exclusions expands the pattern once."""
+        return LazyDateIndex(self._remove_end()._iterate_dates())
+
+    def _end_on(self, day: date) -> Self:
+        return replace(self, count=None, until=day, period_end_date=None)
+
+    def _remove_end(self) -> Self:
+        return replace(self, count=None, until=None)
+
+    def _get_days(self) -> tuple[date, str | None, int]:
+        return self.start_date, self.pattern, self.moved_days
+
+    def _get_end(self) -> int | date | None:
+        return self._get_last_date() if self.until else self.count
+
+    def _get_last_date(self) -> date:
+        """Months differ in length, so a monthly series' end moves with its last occurrence."""
+        if self.until and (not self.is_monthly or self.until.year >= self._max_year):
+            return self.until
+        return max(self._iterate_dates())
+
+    def _get_start(self, day: date) -> datetime:
+        start = datetime.combine(day, self.hours.start_time, self.zone)
+        return _INSTANT_ADAPTER.validate_python(start.astimezone(UTC))
+
+    def _list_excluded_occurrences(self) -> frozenset[date]:
+        """Leaves out exclusions of a former rule, which a move could carry onto an occurrence."""
+        last_date = max(self.excluded_dates, default=self.start_date)
+        return self.excluded_dates.intersection(self._remove_end()._list_dates_through(last_date))
+
+    def _list_dates_through(self, last_date: date) -> list[date]:
+        return list(takewhile(lambda day: day <= last_date, self._iterate_dates()))
+
+    def _iterate_dates(self) -> Iterator[date]:
+        """As in RFC 5545, the start is the first occurrence even if the pattern skips it."""
+        yield self.start_date
+        for day in islice(self._iterate_matches(), self.count and self.count - 1):
+            if self.until and day > self.until:
+                return
+            yield day
+            if day.year > self._max_year:
+                raise ValueError(f"{day} is too far from the series' start, {self.start_date}")
+
+    def _iterate_matches(self) -> Iterator[date]:
+        if self.pattern is None:
+            return
+        for match in rrulestr(self.pattern, dtstart=datetime.combine(self.start_date, time.min)):
+            check_expansion_deadline()
+            if match.date() > self.start_date:
+                yield match.date()
+
+    @cached_property
+    def _max_year(self) -> int:
+        is_month_based = self.pattern and parse_rule(self.pattern)["FREQ"] in {"MONTHLY", "YEARLY"}
+        year_count = MAX_MONTH_BASED_YEARS if is_month_based else MAX_DAY_BASED_YEARS
+        return self.start_date.year + year_count
+
+
+def _get_zone(time_zone: str | None, *, all_day: bool) -> tzinfo:
+    return ZoneInfo(time_zone) if time_zone and not all_day else UTC

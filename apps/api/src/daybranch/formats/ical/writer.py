@@ -1,0 +1,108 @@
+from collections.abc import Sequence
+from datetime import UTC, datetime, timedelta, tzinfo
+from zoneinfo import ZoneInfo
+
+from icalendar import Alarm, Calendar, Event, vRecur, vText
+
+from daybranch.core.recurrence_until import convert_until_to_instant
+from daybranch.formats.context_paths import ContextPaths
+from daybranch.formats.conventions import CONTACT_PROPERTY, CONTEXT_PROPERTY, TASK_PROPERTY
+from daybranch.schemas.events import EventRead
+from daybranch.schemas.tasks import TaskRead
+
+FEED_REFRESH_INTERVAL = timedelta(hours=1)
+
+
+def render_export_calendar(
+    events: Sequence[EventRead], paths: ContextPaths, *, workday_start_minute: int
+) -> bytes:
+    """Renders `events` with the references that only an import into Daybranch reads."""
+    components = []
+    for event in events:
+        component = _build_event(event, workday_start_minute)
+        references = {
+            CONTEXT_PROPERTY: paths.get(event.context_id),
+            CONTACT_PROPERTY: event.contact_id,
+            TASK_PROPERTY: event.task_id,
+        }
+        for name, value in references.items():
+            if value:
+                component.add(name, vText(str(value)), parameters={"VALUE": "TEXT"})
+        components.append(component)
+    return bytes(_build_calendar(components).to_ical())
+
+
+def render_feed_calendar(
+    events: Sequence[EventRead], scheduled_tasks: Sequence[TaskRead], *, workday_start_minute: int
+) -> bytes:
+    components = [_build_event(event, workday_start_minute) for event in events]
+    # Tasks are events here because Google Calendar and Apple Calendar ignore to-dos in a feed.
+    calendar = _build_calendar([*components, *map(_build_block, scheduled_tasks)])
+    calendar.refresh_interval = FEED_REFRESH_INTERVAL
+    return bytes(calendar.to_ical())
+
+
+def _build_calendar(components: Sequence[Event]) -> Calendar:
+    calendar = Calendar()
+    calendar.add("VERSION", "2.0")
+    calendar.add("PRODID", "-//Daybranch//Daybranch//EN")
+    calendar.add("X-WR-CALNAME", "Daybranch")
+    calendar.subcomponents += components
+    calendar.add_missing_timezones()
+    return calendar
+
+
+def _build_component(row: EventRead | TaskRead) -> Event:
+    component = Event()
+    component.add("UID", str(row.id))
+    component.add("DTSTAMP", row.updated_at)
+    component.add("SUMMARY", row.title)
+    if row.notes:
+        component.add("DESCRIPTION", row.notes)
+    return component
+
+
+def _build_block(task: TaskRead) -> Event:
+    component = _build_component(task)
+    component.add("DTSTART", task.scheduled_start)
+    component.add("DTEND", task.scheduled_end)
+    return component
+
+
+def _build_event(event: EventRead, workday_start_minute: int) -> Event:
+    component = _build_component(event)
+    # Only a rule needs a zone: it repeats at the same wall-clock time across clock changes.
+    zone = ZoneInfo(event.time_zone) if event.recurrence_rule and event.time_zone else UTC
+    times = [("DTSTART", event.start), ("DTEND", event.end)]
+    if rule := event.recurrence_rule:
+        rule = rule if event.all_day else convert_until_to_instant(rule, zone)
+        component.add("RRULE", vRecur.from_ical(rule))
+        excluded_starts = _list_excluded_starts(event, UTC if event.all_day else zone)
+        times += [("EXDATE", start) for start in excluded_starts]
+    for name, instant in times:
+        component.add(name, instant.date() if event.all_day else instant.astimezone(zone))
+    if event.location:
+        component.add("LOCATION", event.location)
+    if event.reminder_at or event.reminder_minutes_before is not None:
+        component.add_component(_build_alarm(event, workday_start_minute))
+    return component
+
+
+def _list_excluded_starts(event: EventRead, zone: tzinfo) -> list[datetime]:
+    """The app matches an exclusion by its date, while an EXDATE must have the series' time too."""
+    start_time = event.start.astimezone(zone).time()
+    dates = {start.astimezone(zone).date() for start in event.excluded_occurrence_starts}
+    return [datetime.combine(date, start_time, zone) for date in sorted(dates)]
+
+
+def _build_alarm(event: EventRead, workday_start_minute: int) -> Alarm:
+    alarm = Alarm()
+    alarm.add("ACTION", "DISPLAY")
+    alarm.add("DESCRIPTION", event.title)
+    if event.reminder_at:
+        alarm.add("TRIGGER", event.reminder_at.astimezone(UTC), parameters={"VALUE": "DATE-TIME"})
+    else:
+        # For an all-day event, the app counts from the working day and iCalendar from midnight.
+        start_minute = workday_start_minute if event.all_day else 0
+        alarm.add("TRIGGER", timedelta(minutes=start_minute - (event.reminder_minutes_before or 0)))
+    return alarm

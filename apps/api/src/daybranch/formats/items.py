@@ -1,0 +1,74 @@
+"""What the parsers produce. A field that has the name of a column is written to that column."""
+
+from dataclasses import dataclass, field
+from datetime import date, datetime
+
+from daybranch.models.task import LOWEST_PRIORITY, ContactRole, RepeatFrom
+
+ContextPath = tuple[str, ...]
+"""The names of a context and its ancestors, outermost first."""
+
+
+@dataclass(kw_only=True)
+class ParsedItem:
+    key: str
+    """Identifies the item across imports: its UID, or else the values that distinguish it."""
+    title: str
+    notes: str = ""
+    details: list[str] = field(default_factory=list)
+    """Values that have no field, one a line. They are appended to `notes` when parsing ends."""
+
+    @property
+    def text_length(self) -> int:
+        return sum(map(len, (self.title, self.notes, *self.details)))
+
+
+@dataclass(kw_only=True)
+class ParsedContact(ParsedItem):
+    phones: list[str] = field(default_factory=list)
+    emails: list[str] = field(default_factory=list)
+    organization: str | None = None
+
+
+@dataclass(kw_only=True)
+class SchedulableItem(ParsedItem):
+    context_path: ContextPath = ()
+    contact_key: str | None = None
+    recurrence_rule: str | None = None
+    time_zone: str | None = None
+    reminder_at: datetime | None = None
+    reminder_minutes_before: int | None = None
+
+    @property
+    def text_length(self) -> int:
+        return super().text_length + sum(map(len, self.context_path))
+
+
+@dataclass(kw_only=True)
+class ParsedTask(SchedulableItem):
+    parent_key: str | None = None
+    contact_role: ContactRole | None = None
+    priority: int = LOWEST_PRIORITY
+    due_date: date | None = None
+    scheduled_start: datetime | None = None
+    scheduled_end: datetime | None = None
+    percent_done: int = 0
+    completed_at: datetime | None = None
+    repeat_from: RepeatFrom = RepeatFrom.DATE
+    defer_until_date: date | None = None
+    is_someday: bool = False
+    estimated_minutes: int | None = None
+
+
+@dataclass(kw_only=True)
+class ParsedEvent(SchedulableItem):
+    start: datetime
+    end: datetime
+    all_day: bool
+    location: str = ""
+    task_key: str | None = None
+    excluded_occurrence_starts: list[datetime] = field(default_factory=list)
+
+    @property
+    def text_length(self) -> int:
+        return super().text_length + len(self.location)

@@ -1,0 +1,23 @@
+from daybranch.formats.errors import ImportTooLargeError, TooManyItemsError
+from daybranch.schemas.limits import MAX_IMPORT_BYTES, MEGABYTE
+
+MAX_IMPORT_ITEMS = 50_000
+MAX_PARSED_TEXT_LENGTH = 5 * MAX_IMPORT_BYTES
+
+
+def check_byte_count(byte_count: int) -> None:
+    if byte_count > MAX_IMPORT_BYTES:
+        raise ImportTooLargeError(
+            f"the import has {byte_count} bytes; the limit is {MAX_IMPORT_BYTES // MEGABYTE} MB"
+        )
+
+
+def check_item_count(item_count: int) -> None:
+    if item_count > MAX_IMPORT_ITEMS:
+        raise TooManyItemsError(f"the import has more than {MAX_IMPORT_ITEMS:,} items")
+
+
+def check_text_length(text_length: int) -> None:
+    """Bounds the parsed text, which outgrows the file when occurrences repeat a description."""
+    if text_length > MAX_PARSED_TEXT_LENGTH:
+        raise ImportTooLargeError(f"the import expands to over {MAX_PARSED_TEXT_LENGTH} characters")

@@ -1,0 +1,70 @@
+"""Reads the ZIP files that Google Calendar, Todoist and Daybranch export."""
+
+import zlib
+from io import BytesIO
+from pathlib import PurePosixPath
+from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, ZipInfo
+
+from daybranch.formats.conventions import DATA_FILE_NAME, IMPORTABLE_FILE_NAMES
+from daybranch.formats.errors import MalformedFileError, SpreadsheetFormatError
+from daybranch.formats.limits import check_byte_count, check_item_count
+from daybranch.formats.warning_log import WarningLog
+from daybranch.imports.schemas import ImportWarningCode
+
+_ZIP_SIGNATURE = b"PK\x03\x04"
+_UTF8_NAME_FLAG = 0x800
+_IMPORTABLE_SUFFIXES = {".csv", ".tsv", ".ics", ".vcf"}
+# Excel, OpenDocument and Numbers files are ZIP archives too.
+_SPREADSHEET_MEMBERS = {"xl/workbook.xml", "content.xml", "Index/Document.iwa"}
+
+
+def is_archive(content: bytes) -> bool:
+    return content.startswith(_ZIP_SIGNATURE)
+
+
+def read_archive_members(content: bytes, warnings: WarningLog) -> list[tuple[str, bytes]]:
+    """Returns the name and content of each importable member, and warns about the others."""
+    try:
+        with ZipFile(BytesIO(content)) as archive:
+            members = _select_members(archive, warnings)
+            check_item_count(len(members))
+            check_byte_count(sum(member.file_size for member in members))
+            return [(_decode_name(member), _read_member(archive, member)) for member in members]
+    # `zipfile` raises `RuntimeError` for an encrypted member.
+    except (BadZipFile, EOFError, RuntimeError, ValueError, zlib.error) as error:
+        raise MalformedFileError(f"the ZIP archive cannot be read: {error}") from error
+
+
+def _decode_name(member: ZipInfo) -> str:
+    # macOS writes UTF-8 names without the flag, and `zipfile` decodes those as CP437.
+    encoding = "utf-8" if member.flag_bits & _UTF8_NAME_FLAG else "cp437"
+    return member.orig_filename.encode(encoding).decode(errors="replace")
+
+
+def _read_member(archive: ZipFile, member: ZipInfo) -> bytes:
+    # Without a size, `read` inflates the whole stream even if the header declares less.
+    with archive.open(member) as stream:
+        return stream.read(member.file_size)
+
+
+def _select_members(archive: ZipFile, warnings: WarningLog) -> list[ZipInfo]:
+    names = set(archive.namelist())
+    if names & _SPREADSHEET_MEMBERS:
+        raise SpreadsheetFormatError("the file is a spreadsheet workbook; save it as CSV")
+    # A Daybranch export also holds the user's stored files, which may be CSV files themselves.
+    is_own_export = names >= {DATA_FILE_NAME, *IMPORTABLE_FILE_NAMES}
+
+    members = []
+    for member in archive.infolist():
+        path = PurePosixPath(member.filename)
+        if member.is_dir() or path.name.startswith("."):
+            continue
+        if (
+            path.suffix.lower() in _IMPORTABLE_SUFFIXES
+            and member.compress_type in {ZIP_STORED, ZIP_DEFLATED}
+            and (not is_own_export or member.filename in IMPORTABLE_FILE_NAMES)
+        ):
+            members.append(member)
+        else:
+            warnings.add(ImportWarningCode.FILE_SKIPPED, _decode_name(member))
+    return members

@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlalchemy.orm import Mapped
+
+from daybranch.db.engine import build_exists_filter, build_reference_column
+from daybranch.models.base import SoftDeletableModel, ViewerId
+from daybranch.models.task import Task
+
+
+class Comment(SoftDeletableModel):
+    __tablename__ = "comments"
+
+    task_id: Mapped[UUID] = build_reference_column("tasks", on_delete="CASCADE")
+    author_id: Mapped[UUID | None] = build_reference_column("users", on_delete="SET NULL")
+    author_name: Mapped[str]
+    """Stored, because a reader may no longer share a team with the author."""
+    body: Mapped[str]
+
+    @classmethod
+    def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        return build_exists_filter(
+            Task, Task.id == cls.task_id, Task.build_visibility_filter(user_id)
+        )

@@ -1,0 +1,59 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Uuid
+from sqlalchemy.orm import Mapped, mapped_column
+
+from daybranch.db.engine import build_reference_column
+from daybranch.models.base import OwnedModel
+
+SCHEDULE_FIELDS = (
+    "start",
+    "end",
+    "all_day",
+    "time_zone",
+    "recurrence_rule",
+    "moved_days",
+    "period_start_date",
+    "period_end_date",
+    "excluded_occurrence_starts",
+)
+
+
+class Event(OwnedModel):
+    __tablename__ = "events"
+
+    title: Mapped[str]
+    start: Mapped[datetime]
+    end: Mapped[datetime]
+    all_day: Mapped[bool] = mapped_column(default=False)
+    """An all-day event runs from a UTC midnight to an exclusive UTC midnight."""
+    context_id: Mapped[UUID | None] = build_reference_column("contexts", on_delete="SET NULL")
+    contact_id: Mapped[UUID | None] = build_reference_column("contacts", on_delete="SET NULL")
+    task_id: Mapped[UUID | None] = build_reference_column("tasks", on_delete="SET NULL")
+    """Makes the event a personal time block for that task."""
+    location: Mapped[str] = mapped_column(default="")
+    notes: Mapped[str] = mapped_column(default="")
+    recurrence_rule: Mapped[str | None]
+    time_zone: Mapped[str | None]
+    excluded_occurrence_starts: Mapped[list[datetime]] = mapped_column(default=list)
+    reminder_at: Mapped[datetime | None]
+    reminder_minutes_before: Mapped[int | None]
+    moved_days: Mapped[int] = mapped_column(default=0, server_default="0")
+    """The sum of the series' moves, by which a stale device's dates are translated."""
+    split_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
+    """The rows split from this one, or from its parent before this one was."""
+    original_date: Mapped[date | None]
+    """For a row that took over one occurrence, its date less the series' `moved_days`."""
+    period_start_date: Mapped[date | None]
+    """The date from which the row holds the series. A merged rule can put `start` after it."""
+    period_end_date: Mapped[date | None]
+    """The date up to which the row holds the series, while an earlier end cuts its rule short."""
+    is_past_end: Mapped[bool] = mapped_column(default=False, server_default="false")
+    """Whether the series ends before this row begins. Such a row is stored as deleted."""
+    requested_deleted_at: Mapped[datetime | None]
+    """While `is_past_end`, the value that devices have given to `deleted_at`."""
+    alias_of_id: Mapped[UUID | None]
+    """The row that had already taken over the same occurrences, and receives this one's changes."""
+    alias_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
+    """The rows whose `alias_of_id` is, or once was, this one."""

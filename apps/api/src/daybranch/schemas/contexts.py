@@ -1,0 +1,19 @@
+from uuid import UUID
+
+from daybranch.models.context import ContextColor
+from daybranch.schemas.base import ShortName
+from daybranch.schemas.rows import OwnedRow, SoftDeletablePayload, SortOrder
+
+
+class ContextRead(OwnedRow):
+    parent_id: UUID | None
+    name: str
+    color: ContextColor
+    sort_order: int
+
+
+class ContextPayload(SoftDeletablePayload, total=False):
+    parent_id: UUID | None
+    name: ShortName
+    color: ContextColor
+    sort_order: SortOrder

@@ -1,0 +1,31 @@
+from dataclasses import dataclass
+from datetime import datetime
+
+from daybranch.models.user import Tier, User
+
+KILOBYTE = 1024
+MEGABYTE = 1024**2
+GIGABYTE = 1024**3
+MAX_FILE_BYTES = 50 * MEGABYTE
+MAX_IMPORT_BYTES = 20 * MEGABYTE
+
+
+@dataclass(frozen=True)
+class Limits:
+    open_task_limit: int | None
+    storage_limit_bytes: int
+    max_file_bytes: int = MAX_FILE_BYTES
+
+
+FREE_LIMITS = Limits(open_task_limit=30, storage_limit_bytes=100 * MEGABYTE)
+PREMIUM_LIMITS = Limits(open_task_limit=None, storage_limit_bytes=10 * GIGABYTE)
+
+
+def get_effective_tier(user: User, *, now: datetime) -> Tier:
+    """Returns the free tier once the granted one has expired. No end date means no expiry."""
+    expires_at = user.trial_ends_at if user.tier == Tier.TRIAL else user.premium_until
+    return Tier.FREE if expires_at is not None and expires_at <= now else user.tier
+
+
+def get_limits(user: User, *, now: datetime) -> Limits:
+    return FREE_LIMITS if get_effective_tier(user, now=now) == Tier.FREE else PREMIUM_LIMITS

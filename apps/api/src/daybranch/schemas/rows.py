@@ -1,0 +1,45 @@
+"""The bases of each table's row and payload schemas, and the field types they share."""
+
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import ConfigDict, Field, StrictInt, with_config
+from pydantic.alias_generators import to_camel
+from typing_extensions import TypedDict
+
+from daybranch.schemas.base import ApiModel, Instant
+
+MAX_SAFE_INTEGER = 2**53 - 1
+MINUTES_PER_DAY = 24 * 60
+MAX_DURATION_MINUTES = 366 * MINUTES_PER_DAY
+
+SortOrder = Annotated[StrictInt, Field(ge=-MAX_SAFE_INTEGER, le=MAX_SAFE_INTEGER)]
+Percent = Annotated[StrictInt, Field(ge=0, le=100)]
+DurationMinutes = Annotated[StrictInt, Field(ge=0, le=MAX_DURATION_MINUTES)]
+
+
+class SyncedRow(ApiModel):
+    id: UUID
+
+
+class WritableRow(SyncedRow):
+    updated_at: Instant
+
+
+class SoftDeletableRow(WritableRow):
+    deleted_at: Instant | None
+
+
+class OwnedRow(SoftDeletableRow):
+    owner_id: UUID
+
+
+@with_config(ConfigDict(alias_generator=to_camel, extra="forbid"))
+class Payload(TypedDict):
+    """The changed fields of a row. A dict, because an absent field differs from a null one."""
+
+    updated_at: Instant
+
+
+class SoftDeletablePayload(Payload, total=False):
+    deleted_at: Instant | None

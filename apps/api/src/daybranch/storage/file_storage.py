@@ -1,0 +1,72 @@
+import asyncio
+import os
+import shutil
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+from typing import BinaryIO
+
+import fsspec
+from fsspec.implementations.local import LocalFileSystem
+
+from daybranch.files.errors import ServerStorageFullError, is_disk_full_error
+from daybranch.schemas.limits import MEGABYTE
+
+CHUNK_BYTES = MEGABYTE
+# The smallest part that S3 accepts. By default, s3fs would buffer a whole 50 MB file.
+UPLOAD_PART_BYTES = 5 * MEGABYTE
+
+
+class FileStorage:
+    """Streams the bytes of file versions to and from a directory or an S3-compatible bucket."""
+
+    def __init__(self, url: str) -> None:
+        self._filesystem, root = fsspec.url_to_fs(url)
+        self._root: str = root.rstrip("/")
+        self._is_local = isinstance(self._filesystem, LocalFileSystem)
+        if self._is_local:
+            self._filesystem.makedirs(self._root, exist_ok=True)
+
+    async def write(self, storage_path: str, source: BinaryIO) -> None:
+        with _translate_storage_errors():
+            await asyncio.to_thread(self._write_blocking, storage_path, source)
+
+    async def read_chunks(self, storage_path: str) -> Iterator[bytes]:
+        """Opens the object now, so that a failure precedes a response. Iterating blocks."""
+        with _translate_storage_errors():
+            source = await asyncio.to_thread(
+                self._filesystem.open, self._resolve_path(storage_path), "rb", cache_type="none"
+            )
+        return iterate_chunks(source)
+
+    async def delete(self, storage_path: str) -> None:
+        with suppress(FileNotFoundError):
+            await asyncio.to_thread(self._filesystem.rm_file, self._resolve_path(storage_path))
+
+    def _write_blocking(self, storage_path: str, source: BinaryIO) -> None:
+        full_path = self._resolve_path(storage_path)
+        with self._filesystem.open(full_path, "wb", block_size=UPLOAD_PART_BYTES) as target:
+            shutil.copyfileobj(source, target, CHUNK_BYTES)
+            if self._is_local:
+                # The version is acknowledged next, so its bytes must survive a power failure.
+                target.flush()
+                os.fsync(target.fileno())
+
+    def _resolve_path(self, storage_path: str) -> str:
+        return f"{self._root}/{storage_path}"
+
+
+@contextmanager
+def _translate_storage_errors() -> Iterator[None]:
+    try:
+        yield
+    except Exception as error:
+        if is_disk_full_error(error):
+            raise ServerStorageFullError from error
+        # The S3 client's network errors are no `OSError`, which is what marks an outage.
+        raise OSError("the file storage is unavailable") from error
+
+
+def iterate_chunks(source: BinaryIO) -> Iterator[bytes]:
+    with source:
+        while chunk := source.read(CHUNK_BYTES):
+            yield chunk

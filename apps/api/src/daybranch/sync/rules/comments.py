@@ -1,0 +1,44 @@
+from pydantic import TypeAdapter
+
+from daybranch.messages.service import clear_excerpts, send_message
+from daybranch.models.base import Fields
+from daybranch.models.comment import Comment
+from daybranch.models.message import MessageKind
+from daybranch.models.task import Task
+from daybranch.schemas.comments import CommentPayload
+from daybranch.sync.rules.base import Edit, TableRules
+
+
+class CommentRules(TableRules[Comment]):
+    model = Comment
+    payload_adapter = TypeAdapter(CommentPayload)
+    required_fields = ("task_id", "body")
+    references = (("task_id", Task),)
+
+    def get_initial_fields(self) -> Fields:
+        return {"author_id": self.user.id, "author_name": self.user.display_name}
+
+    def is_permitted(self, edit: Edit[Comment]) -> bool:
+        return edit.row.author_id == self.user.id
+
+    async def validate_edit(self, edit: Edit[Comment]) -> None:
+        await self.get_fixed_reference(edit, "task_id", Task)
+
+    async def apply_edit(self, edit: Edit[Comment]) -> None:
+        if edit.is_deleting:
+            await clear_excerpts(self.write, ref_id=edit.row.task_id, text=edit.row.body)
+        await super().apply_edit(edit)
+        if not edit.is_new:
+            return
+        task = await self.get_fixed_reference(edit, "task_id", Task)
+        for recipient_id in (task.owner_id, task.active_assignee_id):
+            if recipient_id is not None:
+                send_message(
+                    self.write,
+                    recipient_id,
+                    MessageKind.COMMENT,
+                    actor=self.user,
+                    ref_id=task.id,
+                    subject=task.title,
+                    text=edit.row.body,
+                )

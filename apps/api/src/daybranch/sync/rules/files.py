@@ -1,0 +1,74 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from pydantic import TypeAdapter
+
+from daybranch.changes.cascades import mark_matching_rows, purge_matching_rows, update_matching_rows
+from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
+from daybranch.changes.row_cache import RowCache
+from daybranch.changes.write_context import Write
+from daybranch.db.engine import build_id_filter
+from daybranch.models.file import File, FileLink, FileVersion
+from daybranch.models.task import Task
+from daybranch.schemas.files import FileLinkPayload, FilePayload
+from daybranch.schemas.sync import RejectionReason
+from daybranch.sync.rules.base import Edit, OwnedTableRules, TableRules
+
+
+async def mark_files_changed(write: Write, file_ids: Collection[UUID]) -> None:
+    """Publishes files and their versions after a change to who can see them."""
+    if file_ids:
+        write.mark_changed(File, file_ids)
+        await mark_matching_rows(write, FileVersion, build_id_filter(FileVersion.file_id, file_ids))
+
+
+class FileRules(OwnedTableRules[File]):
+    """Devices rename and delete files. Only an upload creates one."""
+
+    model = File
+    payload_adapter = TypeAdapter(FilePayload)
+
+    async def validate_edit(self, edit: Edit[File]) -> None:
+        if edit.is_restoring:
+            # Deleting the file removed its versions to free their space.
+            raise InvalidFieldError("deleted_at")
+
+    async def apply_edit(self, edit: Edit[File]) -> None:
+        if edit.is_deleting:
+            await purge_matching_rows(self.write, FileVersion, FileVersion.file_id == edit.row.id)
+            link_fields = {"deleted_at": edit.updated_at, "is_deleted_with_task": False}
+            await update_matching_rows(
+                self.write, FileLink, FileLink.file_id == edit.row.id, link_fields, edit.updated_at
+            )
+        await super().apply_edit(edit)
+
+
+class FileLinkRules(TableRules[FileLink]):
+    model = FileLink
+    payload_adapter = TypeAdapter(FileLinkPayload)
+    required_fields = ("file_id", "task_id")
+    references = (("file_id", File), ("task_id", Task))
+
+    def __init__(self, write: Write, rows: RowCache) -> None:
+        super().__init__(write, rows)
+        self._file_ids: set[UUID] = set()
+
+    async def validate_edit(self, edit: Edit[FileLink]) -> None:
+        file = await self.get_fixed_reference(edit, "file_id", File)
+        task = await self.get_fixed_reference(edit, "task_id", Task)
+        if file.owner_id != self.user.id or task.owner_id != self.user.id:
+            raise ChangeRejectedError(RejectionReason.FORBIDDEN)
+
+        if "deleted_at" in edit.fields:
+            edit.ensure_value("is_deleted_with_task", False)
+        if edit.get_value("deleted_at") is None:
+            # A link that arrives after a delete ends up as if it had arrived before it.
+            edit.ensure_value("deleted_at", file.deleted_at or task.deleted_at)
+            edit.ensure_value("is_deleted_with_task", bool(task.deleted_at and not file.deleted_at))
+
+    async def apply_edit(self, edit: Edit[FileLink]) -> None:
+        await super().apply_edit(edit)
+        self._file_ids.add(edit.row.file_id)
+
+    async def finish_batch(self) -> None:
+        await mark_files_changed(self.write, self._file_ids)
