@@ -12,7 +12,7 @@ from daybranch.core.settings import Settings
 from daybranch.db.engine import create_database_engine, create_session_factory
 from daybranch.files.uploads import upload_version
 from daybranch.models.task import Task
-from daybranch.models.team_member import Team
+from daybranch.models.team import Team
 from daybranch.models.user import User
 from daybranch.storage.file_storage import FileStorage
 from daybranch.teams.membership import mark_team_changed

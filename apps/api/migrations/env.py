@@ -7,7 +7,8 @@ from alembic import context
 from sqlalchemy import Connection
 
 from daybranch import models
-from daybranch.db.engine import Base, create_database_engine
+from daybranch.db.base import Base
+from daybranch.db.engine import create_database_engine
 
 
 def import_models() -> None:

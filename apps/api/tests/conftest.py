@@ -14,9 +14,9 @@ from daybranch.auth.service import insert_user
 from daybranch.auth.sessions import create_auth_session
 from daybranch.core.clock import get_current_time
 from daybranch.core.settings import Settings
-from daybranch.db.engine import Base
+from daybranch.db.base import Base
 from daybranch.main import create_app
-from daybranch.models.base import DatabaseEpoch
+from daybranch.models.database_epoch import DatabaseEpoch
 from daybranch.models.user import User
 from dev.databases import create_temporary_database, execute_maintenance_statement
 from dev.server import LOG_RENDERER

@@ -3,7 +3,7 @@
 import struct
 import zlib
 
-from daybranch.schemas.limits import MEGABYTE
+from daybranch.core.units import MEGABYTE
 
 PNG_SIGNATURE = b"\x89PNG\r\n\x1a\n"
 PNG_BIT_DEPTH = 8

@@ -1,7 +1,7 @@
 from daybranch.models.comment import Comment
 from daybranch.models.message import Message, MessageKind
 from daybranch.models.task import Task
-from daybranch.models.team_member import Team
+from daybranch.models.team import Team
 from daybranch.models.user import User
 from dev.sample_data.calendar import SampleCalendar
 from dev.sample_data.people import SampleUsers

@@ -2,7 +2,8 @@ from typing import NamedTuple
 from uuid import uuid4
 
 from daybranch.models.contact import Contact
-from daybranch.models.team_member import MemberStatus, Team, TeamMember, TeamRole
+from daybranch.models.team import Team
+from daybranch.models.team_member import MemberStatus, TeamMember, TeamRole
 from daybranch.models.user import Tier, User
 from dev.sample_data.calendar import SampleCalendar
 

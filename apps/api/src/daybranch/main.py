@@ -14,6 +14,7 @@ from daybranch.api.error_handlers import ErrorBody, add_error_handlers
 from daybranch.api.request_log import REQUEST_ID_HEADER, RequestLogMiddleware
 from daybranch.core.logs import configure_logging, render_redacted_json
 from daybranch.core.settings import Settings
+from daybranch.core.units import KILOBYTE
 from daybranch.db.engine import create_database_engine, create_session_factory
 from daybranch.jobs import SCHEDULED_JOBS
 from daybranch.mail.mailer import Mailer
@@ -21,7 +22,6 @@ from daybranch.mail.smtp import SmtpMailer
 from daybranch.realtime.listener import run_listener
 from daybranch.routers import ROUTERS
 from daybranch.scheduler.runner import JobContext, run_scheduler
-from daybranch.schemas.limits import KILOBYTE
 from daybranch.storage.file_storage import FileStorage
 
 

@@ -2,7 +2,7 @@ import asyncio
 
 from sqlalchemy import exists, select
 
-from daybranch.db.engine import Base
+from daybranch.db.base import Base
 from tests.support.auth import PASSWORD, is_token_accepted, sign_up
 from tests.support.changes import build_update
 from tests.support.files import create_file

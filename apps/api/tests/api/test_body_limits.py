@@ -4,7 +4,7 @@ import tracemalloc
 
 import pytest
 
-from daybranch.schemas.limits import KILOBYTE, MEGABYTE
+from daybranch.core.units import KILOBYTE, MEGABYTE
 from tests.support.changes import build_create, list_invalid_fields
 from tests.support.responses import get_error
 

@@ -10,7 +10,7 @@ from daybranch.changes import pull
 from daybranch.changes.pull import PAGE_TEXT_BYTES
 from daybranch.changes.write_context import begin_write
 from daybranch.core.clock import get_current_time
-from daybranch.models.base import SyncIndexEntry
+from daybranch.models.sync_index_entry import SyncIndexEntry
 from daybranch.models.task import Task
 from daybranch.schemas.sync import PullResponse, TableName
 from tests.support.changes import END, START, build_create, build_instant

@@ -4,8 +4,8 @@ from contextlib import suppress
 
 from httpx import TransportError
 
+from daybranch.core.units import MEGABYTE
 from daybranch.files.cleanup import delete_due_objects
-from daybranch.schemas.limits import MEGABYTE
 from tests.support.changes import build_create, create_id
 from tests.support.clock import get_time_after
 from tests.support.files import download_version, upload_version

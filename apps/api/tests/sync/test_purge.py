@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import func, select
 
-from daybranch.models.base import AppliedChange
+from daybranch.models.applied_change import AppliedChange
 from daybranch.sync.applied_changes import purge_applied_changes
 from daybranch.sync.purge import purge_deleted_rows
 from tests.support.changes import build_create, list_reasons

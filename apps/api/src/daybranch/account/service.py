@@ -5,17 +5,19 @@ from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.account.errors import WrongPasswordError
-from daybranch.auth.email_tokens import revoke_email_tokens
+from daybranch.auth.email_tokens import get_token_user, revoke_email_tokens
 from daybranch.auth.passwords import hash_password, verify_password_attempt
 from daybranch.auth.revocation import revoke_auth_sessions, revoke_other_auth_sessions
-from daybranch.auth.service import create_confirmation_mail, flush_new_email
+from daybranch.auth.service import consume_email_token, create_confirmation_mail, flush_new_email
+from daybranch.calendars.feed_service import revoke_feed
 from daybranch.changes.cascades import mark_matching_rows
 from daybranch.changes.write_context import begin_write
 from daybranch.mail.mailer import OutgoingMail
 from daybranch.mail.templates import build_email_changed_mail, build_password_changed_mail
-from daybranch.models.auth_session import AuthSession, TokenPurpose
-from daybranch.models.base import AppliedChange
+from daybranch.models.applied_change import AppliedChange
+from daybranch.models.auth_session import AuthSession
 from daybranch.models.comment import Comment
+from daybranch.models.email_token import TokenPurpose
 from daybranch.models.message import Message
 from daybranch.models.user import User
 from daybranch.rate_limits.service import RateLimitedError, consume_mail_quota
@@ -93,3 +95,21 @@ async def delete_account(session: AsyncSession, user_id: UUID, *, now: datetime)
         await mark_matching_rows(write, Message, Message.actor_id == user_id)
         await revoke_auth_sessions(session, AuthSession.user_id == user_id)
         await session.delete(write.user)
+
+
+async def reset_password(
+    session: AsyncSession, token: str, password: str, *, now: datetime
+) -> User:
+    # Refuses a bad token before the expensive hash, and frees the connection during it.
+    user = await get_token_user(session, token, TokenPurpose.RESET_PASSWORD, now=now)
+    was_confirmed = user.email_confirmed
+    await session.commit()
+    password_hash = await hash_password(password)
+
+    user = await consume_email_token(session, token, TokenPurpose.RESET_PASSWORD, now=now)
+    user.password_hash = password_hash
+    await revoke_auth_sessions(session, AuthSession.user_id == user.id)
+    if not was_confirmed:
+        # Somebody else may have signed up with this address and kept the feed's token.
+        await revoke_feed(session, user.id)
+    return user

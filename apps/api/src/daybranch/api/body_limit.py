@@ -15,7 +15,8 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from daybranch.auth.sessions import decode_session_id
 from daybranch.core.error_codes import ErrorCode
 from daybranch.core.errors import UnauthorizedError
-from daybranch.schemas.limits import KILOBYTE, MAX_FILE_BYTES, MAX_IMPORT_BYTES, MEGABYTE
+from daybranch.core.units import KILOBYTE, MEGABYTE
+from daybranch.schemas.limits import MAX_FILE_BYTES, MAX_IMPORT_BYTES
 
 MULTIPART_OVERHEAD_BYTES = 64 * KILOBYTE
 

@@ -11,8 +11,8 @@ from daybranch.api.body_limit import BodyTooLargeError
 from daybranch.core.error_codes import ErrorCode
 from daybranch.core.errors import ApiError
 from daybranch.db.outages import is_outage_error
-from daybranch.files.errors import ServerStorageFullError, is_disk_full_error
 from daybranch.schemas.base import ApiModel
+from daybranch.storage.errors import ServerStorageFullError, is_disk_full_error
 
 MAX_REPORTED_VALIDATION_ERRORS = 5
 ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {

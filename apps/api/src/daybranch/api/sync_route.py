@@ -11,8 +11,8 @@ from starlette.types import Message
 
 from daybranch.api.concurrency_limit import ConcurrencyLimit
 from daybranch.api.json_limit import check_json_item_count
+from daybranch.core.units import KILOBYTE, MEGABYTE
 from daybranch.db.engine import POOL_SIZE
-from daybranch.schemas.limits import KILOBYTE, MEGABYTE
 
 # For sockets, jobs and the other routes.
 RESERVED_CONNECTION_COUNT = 4

@@ -7,7 +7,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.auth.errors import InvalidTokenError
-from daybranch.models.auth_session import EmailToken, TokenPurpose
+from daybranch.models.email_token import EmailToken, TokenPurpose
 from daybranch.models.user import User
 
 TOKEN_ENTROPY_BYTES = 32

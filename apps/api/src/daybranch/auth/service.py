@@ -9,11 +9,11 @@ from daybranch.auth.errors import EmailTakenError, InvalidCredentialsError
 from daybranch.auth.passwords import hash_password, verify_password_attempt
 from daybranch.auth.revocation import revoke_auth_sessions
 from daybranch.auth.schemas import SignUpRequest
-from daybranch.calendars.feed_service import revoke_feed
 from daybranch.changes.write_context import begin_write
 from daybranch.mail.mailer import OutgoingMail
 from daybranch.mail.templates import build_confirmation_mail, build_password_reset_mail
-from daybranch.models.auth_session import AuthSession, TokenPurpose
+from daybranch.models.auth_session import AuthSession
+from daybranch.models.email_token import TokenPurpose
 from daybranch.models.user import User
 from daybranch.rate_limits.service import (
     MAIL_LIMIT,
@@ -98,25 +98,7 @@ async def create_password_reset_mail(
 
 
 async def confirm_email(session: AsyncSession, token: str, *, now: datetime) -> None:
-    await _consume_token(session, token, TokenPurpose.CONFIRM_EMAIL, now=now)
-
-
-async def reset_password(
-    session: AsyncSession, token: str, password: str, *, now: datetime
-) -> User:
-    # Refuses a bad token before the expensive hash, and frees the connection during it.
-    user = await get_token_user(session, token, TokenPurpose.RESET_PASSWORD, now=now)
-    was_confirmed = user.email_confirmed
-    await session.commit()
-    password_hash = await hash_password(password)
-
-    user = await _consume_token(session, token, TokenPurpose.RESET_PASSWORD, now=now)
-    user.password_hash = password_hash
-    await revoke_auth_sessions(session, AuthSession.user_id == user.id)
-    if not was_confirmed:
-        # Somebody else may have signed up with this address and kept the feed's token.
-        await revoke_feed(session, user.id)
-    return user
+    await consume_email_token(session, token, TokenPurpose.CONFIRM_EMAIL, now=now)
 
 
 async def flush_new_email(session: AsyncSession) -> None:
@@ -127,7 +109,7 @@ async def flush_new_email(session: AsyncSession) -> None:
         raise EmailTakenError from error
 
 
-async def _consume_token(
+async def consume_email_token(
     session: AsyncSession, token: str, purpose: TokenPurpose, *, now: datetime
 ) -> User:
     """Consumes `token` and returns its user, locked. Any e-mailed token confirms the address."""

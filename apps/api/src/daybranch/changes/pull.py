@@ -30,8 +30,9 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from daybranch.changes.fields import UNIX_EPOCH
 from daybranch.changes.tables import SYNCED_TABLES, SyncedTable
-from daybranch.models.base import DatabaseEpoch, SyncIndexEntry
-from daybranch.schemas.limits import MEGABYTE
+from daybranch.core.units import MEGABYTE
+from daybranch.models.database_epoch import DatabaseEpoch
+from daybranch.models.sync_index_entry import SyncIndexEntry
 from daybranch.schemas.sync import PullMetadata, RemovedRow, TableName
 
 PAGE_SIZE = 4000

@@ -29,7 +29,8 @@ from sqlalchemy.sql.selectable import CTE, Subquery
 
 from daybranch.changes.socket_events import EventType, build_notify_call
 from daybranch.changes.tables import SYNCED_TABLES, SyncedTable
-from daybranch.models.base import SyncedModel, SyncIndexEntry
+from daybranch.models.base import SyncedModel
+from daybranch.models.sync_index_entry import SyncIndexEntry
 from daybranch.models.user import User
 
 _ROW_IDS = bindparam("row_ids", type_=ARRAY(Uuid))

@@ -8,10 +8,13 @@ from daybranch.models.contact import Contact
 from daybranch.models.context import Context
 from daybranch.models.diary_entry import DiaryEntry
 from daybranch.models.event import Event
-from daybranch.models.file import File, FileLink, FileVersion
+from daybranch.models.file import File
+from daybranch.models.file_link import FileLink
+from daybranch.models.file_version import FileVersion
 from daybranch.models.message import Message
 from daybranch.models.task import Task
-from daybranch.models.team_member import Team, TeamMember
+from daybranch.models.team import Team
+from daybranch.models.team_member import TeamMember
 from daybranch.models.user import User
 from daybranch.schemas.comments import CommentRead
 from daybranch.schemas.contacts import ContactRead

@@ -16,7 +16,8 @@ from stream_zip import ZIP_AUTO, MemberFile, stream_zip
 
 from daybranch.changes.pull import JsonRowsByTable, load_pull_page
 from daybranch.exports.documents import render_documents
-from daybranch.models.file import File, FileVersion
+from daybranch.models.file import File
+from daybranch.models.file_version import FileVersion
 from daybranch.schemas.sync import TableName
 from daybranch.storage.file_storage import FileStorage, iterate_chunks
 

@@ -11,7 +11,7 @@ import structlog
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.models.file import StorageDeletion
+from daybranch.models.storage_deletion import StorageDeletion
 from daybranch.scheduler.runner import JobContext
 from daybranch.storage.file_storage import FileStorage
 

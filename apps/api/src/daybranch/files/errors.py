@@ -1,4 +1,3 @@
-import errno
 from http import HTTPStatus
 
 from daybranch.core.error_codes import ErrorCode
@@ -18,15 +17,3 @@ class StorageQuotaExceededError(ApiError):
 class VersionIsCurrentError(ApiError):
     status = HTTPStatus.CONFLICT
     code = ErrorCode.VERSION_IS_CURRENT
-
-
-class ServerStorageFullError(ApiError):
-    status = HTTPStatus.INSUFFICIENT_STORAGE
-    code = ErrorCode.SERVER_STORAGE_FULL
-
-    def __init__(self) -> None:
-        super().__init__("the server has no disk space left for the upload")
-
-
-def is_disk_full_error(error: BaseException | None) -> bool:
-    return isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT)

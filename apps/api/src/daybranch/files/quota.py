@@ -4,10 +4,12 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from daybranch.core.units import MEGABYTE
 from daybranch.files.errors import FileTooLargeError, StorageQuotaExceededError
-from daybranch.models.file import File, FileVersion
+from daybranch.models.file import File
+from daybranch.models.file_version import FileVersion
 from daybranch.models.user import User
-from daybranch.schemas.limits import MEGABYTE, get_limits
+from daybranch.schemas.limits import get_limits
 
 
 async def get_storage_used_bytes(session: AsyncSession, owner_id: UUID) -> int:

@@ -7,7 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from daybranch.changes.write_context import begin_write
 from daybranch.core.errors import ForbiddenError, NotFoundError
 from daybranch.files.errors import VersionIsCurrentError
-from daybranch.models.file import File, FileVersion
+from daybranch.models.file import File
+from daybranch.models.file_version import FileVersion
 
 
 async def get_visible_file(session: AsyncSession, user_id: UUID, file_id: UUID) -> File:

@@ -16,10 +16,12 @@ from daybranch.files.cleanup import (
 )
 from daybranch.files.quota import check_upload_limits
 from daybranch.files.service import get_owned_file
-from daybranch.models.file import File, FileLink, FileVersion
+from daybranch.files.visibility import mark_files_changed
+from daybranch.models.file import File
+from daybranch.models.file_link import FileLink
+from daybranch.models.file_version import FileVersion
 from daybranch.models.task import Task
 from daybranch.storage.file_storage import FileStorage
-from daybranch.sync.rules.files import mark_files_changed
 
 
 @dataclass(frozen=True)

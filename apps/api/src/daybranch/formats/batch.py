@@ -8,7 +8,7 @@ from daybranch.formats.items import ParsedContact, ParsedEvent, ParsedItem, Pars
 from daybranch.formats.labels import translate_label
 from daybranch.formats.limits import check_item_count, check_text_length
 from daybranch.formats.warning_log import WarningLog
-from daybranch.imports.schemas import ImportWarningCode
+from daybranch.formats.warning_schemas import ImportWarningCode
 
 
 @dataclass(frozen=True)

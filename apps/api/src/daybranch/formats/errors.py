@@ -1,7 +1,7 @@
 from http import HTTPStatus
 
 from daybranch.core.error_codes import ErrorCode
-from daybranch.core.errors import ApiError, ForbiddenError
+from daybranch.core.errors import ApiError
 
 
 class ImportFileError(ApiError):
@@ -50,10 +50,6 @@ class MalformedFileError(ImportFileError):
     code = ErrorCode.IMPORT_DAMAGED
 
 
-class ImportTimeoutError(ImportFileError):
-    code = ErrorCode.IMPORT_TIMEOUT
-
-
 class ImportTooLargeError(ApiError):
     status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
     code = ErrorCode.IMPORT_TOO_LARGE
@@ -62,7 +58,3 @@ class ImportTooLargeError(ApiError):
 class TooManyItemsError(ApiError):
     status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
     code = ErrorCode.IMPORT_TOO_MANY_ITEMS
-
-
-class OpenTaskLimitError(ForbiddenError):
-    code = ErrorCode.OPEN_TASK_LIMIT

@@ -1,5 +1,6 @@
+from daybranch.core.units import MEGABYTE
 from daybranch.formats.errors import ImportTooLargeError, TooManyItemsError
-from daybranch.schemas.limits import MAX_IMPORT_BYTES, MEGABYTE
+from daybranch.schemas.limits import MAX_IMPORT_BYTES
 
 MAX_IMPORT_ITEMS = 50_000
 MAX_PARSED_TEXT_LENGTH = 5 * MAX_IMPORT_BYTES

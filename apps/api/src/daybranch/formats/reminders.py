@@ -4,7 +4,7 @@ from datetime import UTC, date, datetime, timedelta, tzinfo
 from daybranch.formats.batch import ImportBatch
 from daybranch.formats.items import SchedulableItem
 from daybranch.formats.values import MINUTE, convert_to_instant, is_storable_date, localize_datetime
-from daybranch.imports.schemas import ImportWarningCode
+from daybranch.formats.warning_schemas import ImportWarningCode
 from daybranch.schemas.rows import MAX_DURATION_MINUTES
 
 Trigger = timedelta | datetime | None

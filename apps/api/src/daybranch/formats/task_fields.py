@@ -6,7 +6,6 @@ from typing import TypeVar
 from zoneinfo import ZoneInfo
 
 from daybranch.formats.batch import ImportBatch
-from daybranch.formats.csv.table import CsvRow
 from daybranch.formats.items import ParsedTask
 from daybranch.formats.keywords import normalize_keyword
 from daybranch.formats.values import (
@@ -17,7 +16,7 @@ from daybranch.formats.values import (
     parse_integer,
     parse_number,
 )
-from daybranch.imports.schemas import ImportWarningCode
+from daybranch.formats.warning_schemas import ImportWarningCode
 
 DEFAULT_BLOCK_DURATION = timedelta(hours=1)
 MAX_BLOCK_DURATION = timedelta(days=1)
@@ -99,14 +98,3 @@ def read_time_zone(name: str, task: ParsedTask, batch: ImportBatch) -> ZoneInfo:
     if zone is None:
         batch.warnings.add(ImportWarningCode.TIME_ZONE_ASSUMED, task.title, name)
     return zone or batch.options.time_zone
-
-
-def add_unknown_cells(row: CsvRow, task: ParsedTask, batch: ImportBatch) -> None:
-    for heading, value in row.unknown_cells:
-        batch.add_detail(task, heading or "Other", value)
-
-
-def report_missing_title(row: CsvRow, batch: ImportBatch) -> None:
-    batch.warnings.add(
-        ImportWarningCode.TITLE_MISSING, row.format_values(), line_number=row.line_number
-    )

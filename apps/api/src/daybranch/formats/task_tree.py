@@ -4,7 +4,7 @@ from typing import NamedTuple
 from daybranch.formats.items import ParsedTask
 from daybranch.formats.values import parse_integer
 from daybranch.formats.warning_log import WarningLog
-from daybranch.imports.schemas import ImportWarningCode
+from daybranch.formats.warning_schemas import ImportWarningCode
 
 
 class TaskReference(NamedTuple):

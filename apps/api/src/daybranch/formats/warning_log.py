@@ -1,7 +1,11 @@
 from datetime import date
 
 from daybranch.core.text import truncate_text
-from daybranch.imports.schemas import ImportWarningCode, ImportWarningGroup, ImportWarningItem
+from daybranch.formats.warning_schemas import (
+    ImportWarningCode,
+    ImportWarningGroup,
+    ImportWarningItem,
+)
 
 MAX_ITEMS_PER_WARNING = 100
 MAX_EXCERPT_LENGTH = 80

@@ -5,10 +5,11 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.imports.row_ids import RowIds
-from daybranch.models.base import OwnedModel, SyncIndexEntry
+from daybranch.models.base import OwnedModel
 from daybranch.models.contact import Contact
 from daybranch.models.context import Context
 from daybranch.models.event import Event
+from daybranch.models.sync_index_entry import SyncIndexEntry
 from daybranch.models.task import Task
 from daybranch.schemas.sync import TableName
 

@@ -9,7 +9,7 @@ from daybranch.formats.conventions import DATA_FILE_NAME, IMPORTABLE_FILE_NAMES
 from daybranch.formats.errors import MalformedFileError, SpreadsheetFormatError
 from daybranch.formats.limits import check_byte_count, check_item_count
 from daybranch.formats.warning_log import WarningLog
-from daybranch.imports.schemas import ImportWarningCode
+from daybranch.formats.warning_schemas import ImportWarningCode
 
 _ZIP_SIGNATURE = b"PK\x03\x04"
 _UTF8_NAME_FLAG = 0x800

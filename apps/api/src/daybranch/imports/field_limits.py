@@ -3,7 +3,7 @@
 from daybranch.core.text import truncate_text
 from daybranch.formats.batch import ImportBatch
 from daybranch.formats.items import ParsedContact, ParsedItem
-from daybranch.imports.schemas import ImportWarningCode
+from daybranch.formats.warning_schemas import ImportWarningCode
 from daybranch.schemas.base import MAX_NOTES_LENGTH, MAX_SHORT_NAME_LENGTH, MAX_TITLE_LENGTH
 from daybranch.schemas.contacts import (
     MAX_CONTACT_DETAIL_COUNT,

@@ -6,10 +6,10 @@ from uuid import UUID
 
 from daybranch.formats.batch import ImportBatch
 from daybranch.formats.items import ParsedItem, SchedulableItem
+from daybranch.formats.warning_schemas import ImportWarningCode
 from daybranch.imports.account_state import AccountState
 from daybranch.imports.context_plan import ContextPlan
 from daybranch.imports.row_ids import RowIds
-from daybranch.imports.schemas import ImportWarningCode
 from daybranch.imports.sort_orders import iterate_sort_orders
 from daybranch.models.base import Fields, OwnedModel
 from daybranch.models.contact import Contact

@@ -7,9 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from daybranch.changes.write_context import Write, begin_write
 from daybranch.core.worker_process import TIMEOUT_SECONDS, run_in_worker_process
 from daybranch.formats.batch import ImportBatch, ParseOptions
-from daybranch.formats.errors import ImportTimeoutError, OpenTaskLimitError
 from daybranch.formats.limits import check_byte_count
 from daybranch.imports.account_state import load_account_state
+from daybranch.imports.errors import ImportTimeoutError, OpenTaskLimitError
 from daybranch.imports.plan import ImportPlan
 from daybranch.imports.schemas import ImportCounts, ImportFormat, ImportResult, OpenTaskLimitNotice
 from daybranch.imports.upload import parse_upload

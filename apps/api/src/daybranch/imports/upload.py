@@ -15,9 +15,10 @@ from daybranch.formats.errors import (
 from daybranch.formats.ical.reader import parse_icalendar
 from daybranch.formats.task_tree import sort_parents_first
 from daybranch.formats.vcard.reader import parse_vcards
+from daybranch.formats.warning_schemas import ImportWarningCode
 from daybranch.imports.archive import is_archive, read_archive_members
 from daybranch.imports.field_limits import apply_field_limits
-from daybranch.imports.schemas import ImportFormat, ImportWarningCode
+from daybranch.imports.schemas import ImportFormat
 
 _FIRST_COMPONENT = re.compile(
     r"^[ \t]*(BEGIN:(VCALENDAR|VCARD))[ \t]*$", re.MULTILINE | re.IGNORECASE

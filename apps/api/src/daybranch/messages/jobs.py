@@ -3,7 +3,7 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import select, update
 
-from daybranch.db.engine import build_id_filter
+from daybranch.db.filters import build_id_filter
 from daybranch.mail.mailer import try_send_mail
 from daybranch.mail.templates import build_unread_messages_mail
 from daybranch.models.message import Message

@@ -2,12 +2,12 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, ForeignKey, SQLColumnExpression, UniqueConstraint
+from sqlalchemy import ColumnElement, SQLColumnExpression
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.core.clock import get_current_time
-from daybranch.db.engine import Base, build_reference_column
+from daybranch.db.base import Base, build_reference_column
 
 Fields = dict[str, Any]
 """Column values by attribute name."""
@@ -60,40 +60,3 @@ class OwnedModel(SoftDeletableModel):
     @classmethod
     def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
         return cls.owner_id == user_id
-
-
-class SyncIndexEntry(Base):
-    """Records when a row last changed for a user who can see it, or once could."""
-
-    __tablename__ = "sync_index"
-    __table_args__ = (UniqueConstraint("user_id", "changed_at"),)
-
-    row_id: Mapped[UUID] = mapped_column(primary_key=True)
-    table_name: Mapped[str] = mapped_column(primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
-    )
-    changed_at: Mapped[datetime]
-    is_visible: Mapped[bool]
-    """Whether the user could see the row then, and so must be told if that access ends."""
-    text_bytes: Mapped[int] = mapped_column(server_default="0")
-    """The size of the row's variable-length columns, by which a pull limits its page."""
-
-
-class AppliedChange(Base):
-    """Records a pushed change, so that a repeated one does nothing."""
-
-    __tablename__ = "applied_changes"
-
-    change_id: Mapped[UUID] = mapped_column(primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(primary_key=True)
-    """Not a foreign key: records expire by age, which saves a check for each pushed change."""
-    applied_at: Mapped[datetime]
-
-
-class DatabaseEpoch(Base):
-    """Holds one row. Replacing its id, as after a restore, makes devices discard their cursors."""
-
-    __tablename__ = "database_epoch"
-
-    id: Mapped[UUID] = mapped_column(primary_key=True)

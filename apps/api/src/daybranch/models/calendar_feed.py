@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from daybranch.db.engine import Base
+from daybranch.db.base import Base
 
 
 class CalendarFeed(Base):

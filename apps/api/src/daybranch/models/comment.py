@@ -3,7 +3,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Mapped
 
-from daybranch.db.engine import build_exists_filter, build_reference_column
+from daybranch.db.base import build_reference_column
+from daybranch.db.filters import build_exists_filter
 from daybranch.models.base import SoftDeletableModel, ViewerId
 from daybranch.models.task import Task
 

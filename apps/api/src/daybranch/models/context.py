@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
-from daybranch.db.engine import build_reference_column
+from daybranch.db.base import build_reference_column
 from daybranch.models.base import OwnedModel
 
 

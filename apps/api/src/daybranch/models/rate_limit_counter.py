@@ -2,7 +2,7 @@ from datetime import datetime
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from daybranch.db.engine import Base
+from daybranch.db.base import Base
 
 
 class RateLimitCounter(Base):

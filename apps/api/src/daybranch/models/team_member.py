@@ -5,7 +5,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, UniqueConstraint, or_
 from sqlalchemy.orm import Mapped, aliased, mapped_column
 
-from daybranch.db.engine import build_exists_filter, build_reference_column
+from daybranch.db.base import build_reference_column
+from daybranch.db.filters import build_exists_filter
 from daybranch.models.base import SyncedModel, ViewerId
 
 
@@ -17,19 +18,6 @@ class TeamRole(StrEnum):
 class MemberStatus(StrEnum):
     INVITED = auto()
     ACTIVE = auto()
-
-
-class Team(SyncedModel):
-    __tablename__ = "teams"
-
-    name: Mapped[str]
-    owner_id: Mapped[UUID] = build_reference_column("users", on_delete="CASCADE")
-
-    @classmethod
-    def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
-        return build_exists_filter(
-            TeamMember, TeamMember.team_id == cls.id, TeamMember.user_id == user_id
-        )
 
 
 class TeamMember(SyncedModel):

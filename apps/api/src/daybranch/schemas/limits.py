@@ -1,11 +1,9 @@
 from dataclasses import dataclass
 from datetime import datetime
 
+from daybranch.core.units import GIGABYTE, MEGABYTE
 from daybranch.models.user import Tier, User
 
-KILOBYTE = 1024
-MEGABYTE = 1024**2
-GIGABYTE = 1024**3
 MAX_FILE_BYTES = 50 * MEGABYTE
 MAX_IMPORT_BYTES = 20 * MEGABYTE
 

@@ -7,10 +7,10 @@ from pydantic import ConfigDict, Field, StrictInt, with_config
 from pydantic.alias_generators import to_camel
 from typing_extensions import TypedDict
 
+from daybranch.core.units import MINUTES_PER_DAY
 from daybranch.schemas.base import ApiModel, Instant
 
 MAX_SAFE_INTEGER = 2**53 - 1
-MINUTES_PER_DAY = 24 * 60
 MAX_DURATION_MINUTES = 366 * MINUTES_PER_DAY
 
 SortOrder = Annotated[StrictInt, Field(ge=-MAX_SAFE_INTEGER, le=MAX_SAFE_INTEGER)]

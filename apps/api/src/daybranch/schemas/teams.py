@@ -1,9 +1,8 @@
 from uuid import UUID
 
 from daybranch.models.team_member import MemberStatus, TeamRole
-from daybranch.schemas.base import ApiModel, Instant, ShortName
+from daybranch.schemas.base import Instant
 from daybranch.schemas.rows import SyncedRow
-from daybranch.schemas.users import EmailAddress
 
 
 class TeamRead(SyncedRow):
@@ -20,15 +19,3 @@ class TeamMemberRead(SyncedRow):
     display_name: str
     invited_at: Instant
     joined_at: Instant | None
-
-
-class TeamNameRequest(ApiModel):
-    name: ShortName
-
-
-class InvitationRequest(ApiModel):
-    email: EmailAddress
-
-
-class OwnershipTransferRequest(ApiModel):
-    member_id: UUID

@@ -5,10 +5,11 @@ from uuid import UUID
 
 from pydantic import AfterValidator, EmailStr, Field, StrictBool, StrictInt, StringConstraints
 
+from daybranch.core.units import MINUTES_PER_DAY
 from daybranch.models.user import Theme, Tier, TimeFormat, User
 from daybranch.schemas.base import Instant, ShortName, TimeZoneName
 from daybranch.schemas.limits import get_effective_tier, get_limits
-from daybranch.schemas.rows import MINUTES_PER_DAY, DurationMinutes, Payload, WritableRow
+from daybranch.schemas.rows import DurationMinutes, Payload, WritableRow
 
 Locale = Annotated[
     str, StringConstraints(max_length=64, pattern=r"^[A-Za-z]{2,3}(-[A-Za-z0-9]{1,8})*$")

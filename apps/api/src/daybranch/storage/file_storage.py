@@ -8,8 +8,8 @@ from typing import BinaryIO
 import fsspec
 from fsspec.implementations.local import LocalFileSystem
 
-from daybranch.files.errors import ServerStorageFullError, is_disk_full_error
-from daybranch.schemas.limits import MEGABYTE
+from daybranch.core.units import MEGABYTE
+from daybranch.storage.errors import ServerStorageFullError, is_disk_full_error
 
 CHUNK_BYTES = MEGABYTE
 # The smallest part that S3 accepts. By default, s3fs would buffer a whole 50 MB file.

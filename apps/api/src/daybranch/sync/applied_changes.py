@@ -6,8 +6,8 @@ from sqlalchemy import ARRAY, Uuid, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from daybranch.changes.write_context import Write
-from daybranch.db.engine import build_id_filter
-from daybranch.models.base import AppliedChange
+from daybranch.db.filters import build_id_filter
+from daybranch.models.applied_change import AppliedChange
 from daybranch.scheduler.runner import JobContext
 
 # A change that is repeated even later still loses the merge to every newer edit.

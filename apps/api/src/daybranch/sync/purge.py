@@ -13,7 +13,7 @@ from daybranch.db.engine import SessionFactory
 from daybranch.models.base import OwnedModel
 from daybranch.models.comment import Comment
 from daybranch.models.event import Event
-from daybranch.models.file import FileLink
+from daybranch.models.file_link import FileLink
 from daybranch.models.task import Task
 from daybranch.models.user import User
 from daybranch.scheduler.runner import JobContext

@@ -8,6 +8,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from daybranch.changes.edit import Edit
 from daybranch.changes.fields import add_default_fields, select_winning_fields
 from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.changes.row_cache import RowCache
@@ -17,7 +18,7 @@ from daybranch.schemas.sync import RejectedChange, RejectionReason, TableName, U
 from daybranch.sync.applied_changes import delete_change_ids, record_change_ids
 from daybranch.sync.insert_buffer import buffer_inserts
 from daybranch.sync.parsing import ParsedChange, parse_change
-from daybranch.sync.rules.base import Edit, RowPayload, TableRules
+from daybranch.sync.rules.base import RowPayload, TableRules
 from daybranch.sync.writable_tables import RULES_BY_TABLE
 
 ParseResult = ParsedChange | RejectedChange

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from daybranch.changes.teammates import select_teammate_ids
 from daybranch.changes.write_context import Write
-from daybranch.db.engine import build_id_filter
+from daybranch.db.filters import build_id_filter
 from daybranch.models.task import Task, TaskStatus
 from daybranch.tasks.dependents import AccessChange, update_dependents
 

@@ -10,15 +10,15 @@ from sqlalchemy import func, select
 from daybranch.changes.cascades import mark_matching_rows
 from daybranch.changes.fields import write_fields
 from daybranch.changes.write_context import Write
-from daybranch.db.engine import build_id_filter
+from daybranch.db.filters import build_id_filter
+from daybranch.files.visibility import mark_files_changed
 from daybranch.models.base import Fields
 from daybranch.models.comment import Comment
 from daybranch.models.diary_entry import DiaryEntry
 from daybranch.models.event import Event
-from daybranch.models.file import FileLink
+from daybranch.models.file_link import FileLink
 from daybranch.models.message import Message
 from daybranch.models.task import Task
-from daybranch.sync.rules.files import mark_files_changed
 
 
 class AccessChange(NamedTuple):

@@ -1,6 +1,6 @@
+from daybranch.changes.edit import Edit
 from daybranch.changes.rejections import InvalidFieldError
 from daybranch.models.task import Task, TaskStatus
-from daybranch.sync.rules.base import Edit
 
 ASSIGNED_STATUS_REPLACEMENTS = {
     TaskStatus.OPEN: TaskStatus.ASSIGNED,

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.db.engine import build_id_filter
+from daybranch.db.filters import build_id_filter
 from daybranch.models.task import Task
 
 

@@ -9,7 +9,8 @@ from daybranch.changes.cascades import mark_matching_rows
 from daybranch.changes.write_context import Write
 from daybranch.messages.service import send_message
 from daybranch.models.message import MessageTopic
-from daybranch.models.team_member import MemberStatus, Team, TeamMember, TeamRole
+from daybranch.models.team import Team
+from daybranch.models.team_member import MemberStatus, TeamMember, TeamRole
 from daybranch.models.user import User
 from daybranch.tasks.assignments import unassign_former_teammates
 

@@ -8,7 +8,8 @@ from daybranch.changes.write_context import Write
 from daybranch.core.errors import EmailNotConfirmedError, ForbiddenError, NotFoundError
 from daybranch.messages.service import send_message
 from daybranch.models.message import MessageKind, MessageTopic
-from daybranch.models.team_member import MemberStatus, Team, TeamMember, TeamRole
+from daybranch.models.team import Team
+from daybranch.models.team_member import MemberStatus, TeamMember, TeamRole
 from daybranch.models.user import User
 from daybranch.teams.errors import (
     AlreadyTeamMemberError,

@@ -4,6 +4,7 @@ from http import HTTPStatus
 from fastapi import APIRouter
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from daybranch.account import service as account_service
 from daybranch.api.dependencies.auth import ClientAddress, CurrentAuthSession, CurrentUser
 from daybranch.api.dependencies.common import AppSettings, DatabaseSession, RequestTime
 from daybranch.api.dependencies.mail import MailQueue
@@ -106,7 +107,7 @@ async def reset_password(
     body: ResetPasswordRequest, session: DatabaseSession, settings: AppSettings, now: RequestTime
 ) -> AuthResponse:
     """Sets the password, signs out every device and signs this one in."""
-    user = await service.reset_password(session, body.token, body.password, now=now)
+    user = await account_service.reset_password(session, body.token, body.password, now=now)
     return _start_auth_session(session, user, settings, now)
 
 

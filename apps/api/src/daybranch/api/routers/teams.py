@@ -11,14 +11,9 @@ from daybranch.api.dependencies.mail import MailQueue
 from daybranch.changes.write_context import Write, begin_write
 from daybranch.mail.templates import build_invitation_mail
 from daybranch.rate_limits.service import consume_mail_quota
-from daybranch.schemas.teams import (
-    InvitationRequest,
-    OwnershipTransferRequest,
-    TeamMemberRead,
-    TeamNameRequest,
-    TeamRead,
-)
+from daybranch.schemas.teams import TeamMemberRead, TeamRead
 from daybranch.teams import service
+from daybranch.teams.schemas import InvitationRequest, OwnershipTransferRequest, TeamNameRequest
 
 router = APIRouter(prefix="/teams", tags=["teams"])
 

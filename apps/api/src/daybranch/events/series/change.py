@@ -2,6 +2,7 @@
 
 from datetime import date, datetime
 
+from daybranch.changes.edit import Edit
 from daybranch.changes.expansion_budget import ExpansionBudget
 from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.changes.row_cache import RowCache
@@ -14,7 +15,6 @@ from daybranch.models.base import Fields
 from daybranch.models.event import Event
 from daybranch.schemas.events import MAX_EXCLUDED_OCCURRENCES, MAX_SPLIT_ROWS
 from daybranch.schemas.sync import RejectionReason
-from daybranch.sync.rules.base import Edit
 
 _LIST_LIMITS = {exclusions.LIST_FIELD: MAX_EXCLUDED_OCCURRENCES, "split_ids": MAX_SPLIT_ROWS}
 

@@ -6,11 +6,11 @@ A whole list writes every occurrence.
 
 from datetime import datetime
 
+from daybranch.changes.edit import Edit
 from daybranch.changes.fields import record_timestamps, was_written_after
 from daybranch.models.event import Event
 from daybranch.schemas.base import format_instant
 from daybranch.schemas.events import MAX_PATCHED_OCCURRENCES
-from daybranch.sync.rules.base import Edit
 
 LIST_FIELD = "excluded_occurrence_starts"
 PATCH_FIELD = "occurrence_exclusions"

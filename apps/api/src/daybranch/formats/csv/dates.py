@@ -13,7 +13,7 @@ from daybranch.formats.csv.date_words import parse_date_words
 from daybranch.formats.csv.time_of_day import split_time_of_day
 from daybranch.formats.items import ParsedItem
 from daybranch.formats.values import get_date, is_storable_date
-from daybranch.imports.schemas import ImportWarningCode
+from daybranch.formats.warning_schemas import ImportWarningCode
 
 _MONTH_FIRST_LOCALES = {"en", "en-us", "en-ph", "es-us"}
 _SPREADSHEET_EPOCH = datetime.fromisoformat("1899-12-30")

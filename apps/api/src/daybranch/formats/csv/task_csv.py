@@ -11,16 +11,15 @@ from daybranch.formats.conventions import parse_context_path, unescape_formula
 from daybranch.formats.csv import task_csv_vocabulary as vocabulary
 from daybranch.formats.csv.dates import DateReader, has_year
 from daybranch.formats.csv.table import CsvLayout, CsvRow
+from daybranch.formats.csv.task_rows import add_unknown_cells, report_missing_title
 from daybranch.formats.items import ParsedTask
 from daybranch.formats.keywords import normalize_keyword
 from daybranch.formats.task_fields import (
-    add_unknown_cells,
     cancel_task,
     get_local_date,
     read_choice,
     read_integer,
     read_time_zone,
-    report_missing_title,
     schedule_task,
     set_task_dates,
     set_task_rule,

@@ -10,15 +10,14 @@ from daybranch.formats.batch import ImportBatch, build_key
 from daybranch.formats.csv.dates import DateReader
 from daybranch.formats.csv.table import CsvLayout, CsvRow
 from daybranch.formats.csv.task_csv_vocabulary import BOOLEANS
+from daybranch.formats.csv.task_rows import add_unknown_cells, report_missing_title
 from daybranch.formats.items import ParsedTask
 from daybranch.formats.reminders import set_reminder
 from daybranch.formats.task_fields import (
-    add_unknown_cells,
     cancel_task,
     get_local_date,
     read_choice,
     read_time_zone,
-    report_missing_title,
     set_task_dates,
     set_task_rule,
 )

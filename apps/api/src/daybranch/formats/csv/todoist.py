@@ -6,27 +6,27 @@ from datetime import date
 from pathlib import PurePosixPath
 from zoneinfo import ZoneInfo
 
+from daybranch.core.units import MINUTES_PER_DAY
 from daybranch.formats.batch import ImportBatch, build_key
 from daybranch.formats.csv.dates import DateReader
 from daybranch.formats.csv.table import CsvLayout, CsvRow
+from daybranch.formats.csv.task_rows import add_unknown_cells, report_missing_title
 from daybranch.formats.csv.todoist_recurrence import is_recurring, parse_recurrence
 from daybranch.formats.items import ContextPath, ParsedTask
 from daybranch.formats.keywords import normalize_keyword
 from daybranch.formats.limits import MAX_IMPORT_ITEMS
 from daybranch.formats.task_fields import (
-    add_unknown_cells,
     get_local_date,
     read_choice,
     read_integer,
     read_time_zone,
-    report_missing_title,
     schedule_task,
     set_task_dates,
     set_task_rule,
 )
 from daybranch.formats.values import MINUTE, get_date
-from daybranch.imports.schemas import ImportWarningCode
-from daybranch.schemas.rows import MAX_DURATION_MINUTES, MINUTES_PER_DAY
+from daybranch.formats.warning_schemas import ImportWarningCode
+from daybranch.schemas.rows import MAX_DURATION_MINUTES
 
 _COLUMNS = (
     "type content description priority indent author responsible date date_lang timezone "

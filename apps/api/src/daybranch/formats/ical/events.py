@@ -18,7 +18,7 @@ from daybranch.formats.ical.properties import (
 from daybranch.formats.items import ParsedEvent
 from daybranch.formats.reminders import set_reminder
 from daybranch.formats.values import MINUTE, convert_to_instant, get_date, localize_datetime
-from daybranch.imports.schemas import ImportWarningCode
+from daybranch.formats.warning_schemas import ImportWarningCode
 
 
 @dataclass(frozen=True)

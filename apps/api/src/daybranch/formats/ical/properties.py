@@ -14,7 +14,7 @@ from daybranch.formats.html_text import convert_html_to_text
 from daybranch.formats.items import SchedulableItem
 from daybranch.formats.reminders import MAX_TRIGGER_OFFSET, Trigger
 from daybranch.formats.values import is_storable_date
-from daybranch.imports.schemas import ImportWarningCode
+from daybranch.formats.warning_schemas import ImportWarningCode
 
 
 @dataclass(frozen=True)

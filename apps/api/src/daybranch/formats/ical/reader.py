@@ -13,7 +13,7 @@ from daybranch.formats.ical.series import add_event_series
 from daybranch.formats.ical.todos import add_todo
 from daybranch.formats.limits import check_item_count
 from daybranch.formats.values import find_iana_zone
-from daybranch.imports.schemas import ImportWarningCode
+from daybranch.formats.warning_schemas import ImportWarningCode
 
 # These are half of the lines of a typical export, and parsing time is proportional to lines.
 _METADATA_PROPERTY = re.compile(

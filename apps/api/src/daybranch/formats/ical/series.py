@@ -21,7 +21,7 @@ from daybranch.formats.ical.properties import (
 )
 from daybranch.formats.items import ParsedEvent
 from daybranch.formats.values import find_iana_zone, is_storable_date, is_storable_rule
-from daybranch.imports.schemas import ImportWarningCode
+from daybranch.formats.warning_schemas import ImportWarningCode
 from daybranch.schemas.events import MAX_EXCLUDED_OCCURRENCES
 
 EXPANSION_HORIZON = timedelta(days=730)

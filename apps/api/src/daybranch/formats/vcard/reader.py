@@ -6,7 +6,7 @@ from daybranch.formats.batch import ImportBatch, build_key
 from daybranch.formats.items import ParsedContact
 from daybranch.formats.limits import check_item_count
 from daybranch.formats.vcard.lines import Card, CardLine, read_cards
-from daybranch.imports.schemas import ImportWarningCode
+from daybranch.formats.warning_schemas import ImportWarningCode
 
 _LABELS_BY_PROPERTY = {
     "ADR": "Address",

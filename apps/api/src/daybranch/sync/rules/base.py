@@ -1,67 +1,22 @@
 """The interface between the push engine and the rules of each writable table."""
 
-from collections.abc import Callable, Sequence
-from dataclasses import dataclass
-from datetime import datetime
+from collections.abc import Sequence
 from typing import Any, ClassVar, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import TypeAdapter
 
+from daybranch.changes.edit import Edit, ModelT
 from daybranch.changes.fields import write_fields
 from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.changes.row_cache import RowCache
 from daybranch.changes.write_context import Write
-from daybranch.models.base import Fields, OwnedModel, WritableModel
+from daybranch.models.base import Fields, OwnedModel
 from daybranch.schemas.sync import RejectionReason
 
-ModelT = TypeVar("ModelT", bound=WritableModel)
 OwnedModelT = TypeVar("OwnedModelT", bound=OwnedModel)
 RowPayload = tuple[UUID, Fields]
 """The row id and the fields of one change."""
-
-
-@dataclass
-class Edit(Generic[ModelT]):
-    """A change that has been merged with its row but not yet written to it."""
-
-    row: ModelT
-    """The row before the change. A new row already holds `payload` and its defaults."""
-    is_new: bool
-    updated_at: datetime
-    payload: Fields
-    """The fields that the device sent."""
-    fields: Fields
-    """The fields to write: those of `payload` that won the merge, as adjusted by the rules."""
-    write_planned_rows: Callable[[], None] | None = None
-    """Writes that `validate_edit` had to compute, which it leaves here for `apply_edit`."""
-
-    def get_value(self, field_name: str) -> Any:  # noqa: ANN401
-        """Returns the value that the field will have after the change."""
-        if field_name in self.fields:
-            return self.fields[field_name]
-        if self.is_new:
-            # The ORM is ten times slower to return `None` for an attribute that was never set.
-            return vars(self.row).get(field_name)
-        return getattr(self.row, field_name)
-
-    def ensure_value(self, field_name: str, value: object) -> None:
-        """Overrides a field, leaving its timestamp alone if it would have `value` anyway."""
-        if self.get_value(field_name) != value:
-            self.fields[field_name] = value
-
-    def is_changing(self, field_name: str) -> bool:
-        if field_name not in self.fields:
-            return False
-        return self.is_new or self.fields[field_name] != getattr(self.row, field_name)
-
-    @property
-    def is_deleting(self) -> bool:
-        return self.is_changing("deleted_at") and self.fields["deleted_at"] is not None
-
-    @property
-    def is_restoring(self) -> bool:
-        return not self.is_new and self.is_changing("deleted_at") and not self.is_deleting
 
 
 class TableRules(Generic[ModelT]):

@@ -1,12 +1,13 @@
 from pydantic import TypeAdapter
 
+from daybranch.changes.edit import Edit
 from daybranch.messages.service import clear_excerpts, send_message
 from daybranch.models.base import Fields
 from daybranch.models.comment import Comment
 from daybranch.models.message import MessageKind
 from daybranch.models.task import Task
 from daybranch.schemas.comments import CommentPayload
-from daybranch.sync.rules.base import Edit, TableRules
+from daybranch.sync.rules.base import TableRules
 
 
 class CommentRules(TableRules[Comment]):

@@ -4,11 +4,12 @@ from uuid import UUID
 from pydantic import TypeAdapter
 
 from daybranch.changes.cascades import update_matching_rows
+from daybranch.changes.edit import Edit
 from daybranch.models.contact import Contact
 from daybranch.models.event import Event
 from daybranch.models.task import Task
 from daybranch.schemas.contacts import ContactPayload
-from daybranch.sync.rules.base import Edit, OwnedTableRules
+from daybranch.sync.rules.base import OwnedTableRules
 
 
 class ContactRules(OwnedTableRules[Contact]):

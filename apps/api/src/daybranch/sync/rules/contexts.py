@@ -3,11 +3,11 @@ from datetime import datetime
 from pydantic import TypeAdapter
 
 from daybranch.changes.cascades import update_matching_rows
+from daybranch.changes.edit import Edit
 from daybranch.models.context import Context
 from daybranch.models.event import Event
 from daybranch.models.task import Task
 from daybranch.schemas.contexts import ContextPayload
-from daybranch.sync.rules.base import Edit
 from daybranch.sync.rules.trees import TreeRules
 
 

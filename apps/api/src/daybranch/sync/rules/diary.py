@@ -3,13 +3,14 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import select
 
+from daybranch.changes.edit import Edit
 from daybranch.changes.rejections import InvalidFieldError
 from daybranch.models.base import Fields
 from daybranch.models.diary_entry import DiaryEntry, DiarySource
 from daybranch.models.message import Message
 from daybranch.models.task import Task
 from daybranch.schemas.diary import DiaryEntryPayload
-from daybranch.sync.rules.base import Edit, OwnedTableRules
+from daybranch.sync.rules.base import OwnedTableRules
 
 
 class DiaryEntryRules(OwnedTableRules[DiaryEntry]):

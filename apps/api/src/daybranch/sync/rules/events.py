@@ -3,6 +3,7 @@ from datetime import UTC, datetime, time
 
 from pydantic import TypeAdapter
 
+from daybranch.changes.edit import Edit
 from daybranch.changes.fields import select_winning_fields
 from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.events.series import exclusions
@@ -15,7 +16,7 @@ from daybranch.models.event import SCHEDULE_FIELDS, Event
 from daybranch.models.task import Task
 from daybranch.schemas.events import MAX_EXCLUDED_OCCURRENCES, EventPayload
 from daybranch.schemas.sync import RejectionReason
-from daybranch.sync.rules.base import Edit, OwnedTableRules
+from daybranch.sync.rules.base import OwnedTableRules
 from daybranch.sync.rules.recurrence import validate_recurrence
 
 

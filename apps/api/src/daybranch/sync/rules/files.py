@@ -1,25 +1,20 @@
-from collections.abc import Collection
 from uuid import UUID
 
 from pydantic import TypeAdapter
 
-from daybranch.changes.cascades import mark_matching_rows, purge_matching_rows, update_matching_rows
+from daybranch.changes.cascades import purge_matching_rows, update_matching_rows
+from daybranch.changes.edit import Edit
 from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.changes.row_cache import RowCache
 from daybranch.changes.write_context import Write
-from daybranch.db.engine import build_id_filter
-from daybranch.models.file import File, FileLink, FileVersion
+from daybranch.files.visibility import mark_files_changed
+from daybranch.models.file import File
+from daybranch.models.file_link import FileLink
+from daybranch.models.file_version import FileVersion
 from daybranch.models.task import Task
 from daybranch.schemas.files import FileLinkPayload, FilePayload
 from daybranch.schemas.sync import RejectionReason
-from daybranch.sync.rules.base import Edit, OwnedTableRules, TableRules
-
-
-async def mark_files_changed(write: Write, file_ids: Collection[UUID]) -> None:
-    """Publishes files and their versions after a change to who can see them."""
-    if file_ids:
-        write.mark_changed(File, file_ids)
-        await mark_matching_rows(write, FileVersion, build_id_filter(FileVersion.file_id, file_ids))
+from daybranch.sync.rules.base import OwnedTableRules, TableRules
 
 
 class FileRules(OwnedTableRules[File]):

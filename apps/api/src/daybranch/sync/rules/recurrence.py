@@ -2,10 +2,10 @@ from datetime import date, datetime
 from typing import Any
 from zoneinfo import ZoneInfo
 
+from daybranch.changes.edit import Edit
 from daybranch.changes.rejections import InvalidFieldError
 from daybranch.changes.write_context import Write
 from daybranch.core.recurrence import has_matching_date, has_occurrence
-from daybranch.sync.rules.base import Edit
 
 SERIES_START_FIELDS = ("start", "due_date", "scheduled_start", "time_zone")
 

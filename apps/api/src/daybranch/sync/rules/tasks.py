@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 
+from daybranch.changes.edit import Edit
 from daybranch.changes.fields import write_fields
 from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.changes.row_cache import RowCache
@@ -16,7 +17,7 @@ from daybranch.models.user import User
 from daybranch.schemas.limits import get_limits
 from daybranch.schemas.sync import RejectionReason
 from daybranch.schemas.tasks import TaskPayload
-from daybranch.sync.rules.base import Edit, RowPayload
+from daybranch.sync.rules.base import RowPayload
 from daybranch.sync.rules.recurrence import validate_recurrence
 from daybranch.sync.rules.trees import TreeRules
 from daybranch.tasks.dependents import AccessChange, update_dependents

@@ -4,12 +4,13 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from daybranch.changes.edit import Edit
 from daybranch.changes.rejections import ChangeRejectedError
-from daybranch.db.engine import build_id_filter
+from daybranch.db.filters import build_id_filter
 from daybranch.models.context import Context
 from daybranch.models.task import Task
 from daybranch.schemas.sync import RejectionReason
-from daybranch.sync.rules.base import Edit, OwnedTableRules, RowPayload
+from daybranch.sync.rules.base import OwnedTableRules, RowPayload
 
 TreeModelT = TypeVar("TreeModelT", Task, Context)
 

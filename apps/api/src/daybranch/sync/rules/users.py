@@ -1,12 +1,13 @@
 from pydantic import TypeAdapter
 from sqlalchemy import select
 
+from daybranch.changes.edit import Edit
 from daybranch.changes.rejections import InvalidFieldError
 from daybranch.models.task import Task
 from daybranch.models.team_member import MemberStatus, TeamMember
 from daybranch.models.user import User
 from daybranch.schemas.users import UserPayload
-from daybranch.sync.rules.base import Edit, TableRules
+from daybranch.sync.rules.base import TableRules
 
 
 class UserRules(TableRules[User]):

@@ -1,0 +1,17 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from daybranch.db.base import Base
+
+
+class AppliedChange(Base):
+    """Records a pushed change, so that a repeated one does nothing."""
+
+    __tablename__ = "applied_changes"
+
+    change_id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+    """Not a foreign key: records expire by age, which saves a check for each pushed change."""
+    applied_at: Mapped[datetime]
