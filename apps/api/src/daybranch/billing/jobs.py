@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, case, exists, select
 
 from daybranch.billing.service import downgrade_to_free
 from daybranch.changes.job_writes import write_for_each_user
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.messages.service import send_message
 from daybranch.models.message import Message, MessageTopic
 from daybranch.models.user import Tier, User
@@ -19,7 +19,7 @@ _TIER_EXPIRES_AT = case(
 
 
 async def send_expiry_warnings(context: JobContext, now: datetime) -> None:
-    def send_warning(write: Write) -> None:
+    def send_warning(write: WriteContext) -> None:
         send_message(write, write.user.id, MessageTopic.PLAN_EXPIRING)
 
     is_expiring = _TIER_EXPIRES_AT.between(now, now + EXPIRY_WARNING_PERIOD)
@@ -34,7 +34,7 @@ async def send_expiry_warnings(context: JobContext, now: datetime) -> None:
 async def expire_tiers(context: JobContext, now: datetime) -> None:
     """Tells devices that a tier has expired. The limits apply from the expiry without this job."""
 
-    def expire_tier(write: Write) -> None:
+    def expire_tier(write: WriteContext) -> None:
         downgrade_to_free(write.user, now=now)
         send_message(write, write.user.id, MessageTopic.PLAN_EXPIRED)
 
@@ -44,13 +44,13 @@ async def expire_tiers(context: JobContext, now: datetime) -> None:
 async def _write_to_matching_users(
     context: JobContext,
     condition: ColumnElement[bool],
-    apply_change: Callable[[Write], None],
+    apply_change: Callable[[WriteContext], None],
     *,
     now: datetime,
 ) -> None:
     matching_ids = select(User.id).where(condition)
 
-    async def apply_if_still_matching(write: Write) -> None:
+    async def apply_if_still_matching(write: WriteContext) -> None:
         # The tier may have changed before the user was locked.
         if await write.session.scalar(matching_ids.where(User.id == write.user.id)):
             apply_change(write)

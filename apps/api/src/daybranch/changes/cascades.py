@@ -3,12 +3,12 @@ from datetime import datetime
 from sqlalchemy import ColumnElement, delete, select
 
 from daybranch.changes.fields import write_fields
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.models.base import Fields, SyncedModel, WritableModel
 
 
 async def update_matching_rows(
-    write: Write,
+    write: WriteContext,
     model: type[WritableModel],
     condition: ColumnElement[bool],
     fields: Fields,
@@ -20,13 +20,13 @@ async def update_matching_rows(
 
 
 async def mark_matching_rows(
-    write: Write, model: type[SyncedModel], condition: ColumnElement[bool]
+    write: WriteContext, model: type[SyncedModel], condition: ColumnElement[bool]
 ) -> None:
     write.mark_changed(model, await write.session.scalars(select(model.id).where(condition)))
 
 
 async def purge_matching_rows(
-    write: Write, model: type[SyncedModel], condition: ColumnElement[bool]
+    write: WriteContext, model: type[SyncedModel], condition: ColumnElement[bool]
 ) -> None:
     statement = delete(model).where(condition).returning(model.id)
     write.mark_changed(model, await write.session.scalars(statement))

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import CompoundSelect, Select
 
-from daybranch.changes.write_context import Write, begin_write
+from daybranch.changes.write_context import WriteContext, begin_write
 from daybranch.core.errors import UnauthorizedError
 from daybranch.db.engine import SessionFactory
 
@@ -13,7 +13,7 @@ from daybranch.db.engine import SessionFactory
 async def write_for_each_user(
     session_factory: SessionFactory,
     user_id_query: Select[UUID] | CompoundSelect[UUID],
-    apply_write: Callable[[Write], Awaitable[None]],
+    apply_write: Callable[[WriteContext], Awaitable[None]],
     *,
     now: datetime,
 ) -> None:

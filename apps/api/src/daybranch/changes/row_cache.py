@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Executable, Uuid, any_, bindparam, select
 
 from daybranch.changes.tables import TABLES_BY_MODEL
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.models.base import SyncedModel
 from daybranch.models.sync_index_entry import SyncIndexEntry
 
@@ -34,7 +34,7 @@ class RowCache:
     A row stays visible for the whole batch, even if the caller declines its task midway.
     """
 
-    def __init__(self, write: Write) -> None:
+    def __init__(self, write: WriteContext) -> None:
         self.new_rows: list[SyncedModel] = []
         """The added rows that `buffer_inserts` has yet to insert."""
         self._session = write.session

@@ -20,7 +20,7 @@ from daybranch.models.base import Fields, SyncedModel, WritableModel
 from daybranch.models.user import User
 
 
-class Write:
+class WriteContext:
     """A write on behalf of `user`, during which nobody else changes what that user can see."""
 
     def __init__(self, session: AsyncSession, user: User, now: datetime) -> None:
@@ -59,7 +59,7 @@ class Write:
 @asynccontextmanager
 async def begin_write(
     session: AsyncSession, user_id: UUID, *, now: datetime, invited_email: str | None = None
-) -> AsyncIterator[Write]:
+) -> AsyncIterator[WriteContext]:
     """Locks the affected users, and on exit publishes each synced row that the block flushed.
 
     The locks last until the caller commits, so an upload, a password hash or an SMTP call belongs
@@ -68,7 +68,7 @@ async def begin_write(
     users = await lock_related_users(session, user_id, invited_email=invited_email)
     if user_id not in users:
         raise UnauthorizedError(f"user {user_id} has been deleted")
-    write = Write(session, users[user_id], now)
+    write = WriteContext(session, users[user_id], now)
 
     def mark_flushed_rows(*_arguments: object) -> None:
         for row in (*session.new, *session.dirty, *session.deleted):

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.changes.row_cache import RowCache
-from daybranch.changes.write_context import Write, begin_write
+from daybranch.changes.write_context import WriteContext, begin_write
 from daybranch.core.errors import ForbiddenError, NotFoundError
 from daybranch.files.cleanup import (
     claim_storage_path,
@@ -55,7 +55,7 @@ async def upload_version(
     return version
 
 
-async def _add_version(write: Write, upload: Upload, storage_path: str) -> FileVersion:
+async def _add_version(write: WriteContext, upload: Upload, storage_path: str) -> FileVersion:
     file = await _get_or_create_file(write, upload)
     if repeated_version := await _find_repeated_version(write, upload):
         return repeated_version
@@ -78,14 +78,14 @@ async def _add_version(write: Write, upload: Upload, storage_path: str) -> FileV
     return version
 
 
-async def _find_repeated_version(write: Write, upload: Upload) -> FileVersion | None:
+async def _find_repeated_version(write: WriteContext, upload: Upload) -> FileVersion | None:
     if upload.upload_id is None:
         return None
     statement = select(FileVersion).filter_by(file_id=upload.file_id, upload_id=upload.upload_id)
     return (await write.session.scalars(statement)).one_or_none()
 
 
-async def _get_or_create_file(write: Write, upload: Upload) -> File:
+async def _get_or_create_file(write: WriteContext, upload: Upload) -> File:
     lookup = await RowCache(write).look_up_row(File, upload.file_id)
     if lookup.exists or lookup.was_seen:
         return await get_owned_file(write.session, write.user.id, upload.file_id)
@@ -103,7 +103,7 @@ async def _get_or_create_file(write: Write, upload: Upload) -> File:
     return file
 
 
-async def _link_task(write: Write, file: File, task_id: UUID) -> None:
+async def _link_task(write: WriteContext, file: File, task_id: UUID) -> None:
     lookup = await RowCache(write).look_up_row(Task, task_id)
     if not lookup.was_seen:
         raise NotFoundError("task", task_id)

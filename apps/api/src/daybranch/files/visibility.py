@@ -2,13 +2,13 @@ from collections.abc import Collection
 from uuid import UUID
 
 from daybranch.changes.cascades import mark_matching_rows
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.db.filters import build_id_filter
 from daybranch.models.file import File
 from daybranch.models.file_version import FileVersion
 
 
-async def mark_files_changed(write: Write, file_ids: Collection[UUID]) -> None:
+async def mark_files_changed(write: WriteContext, file_ids: Collection[UUID]) -> None:
     """Publishes files and their versions after a change to who can see them."""
     if file_ids:
         write.mark_changed(File, file_ids)

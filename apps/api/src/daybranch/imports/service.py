@@ -4,7 +4,7 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.changes.write_context import Write, begin_write
+from daybranch.changes.write_context import WriteContext, begin_write
 from daybranch.core.worker_process import TIMEOUT_SECONDS, run_in_worker_process
 from daybranch.formats.batch import ImportBatch, ParseOptions
 from daybranch.formats.limits import check_byte_count
@@ -109,7 +109,7 @@ async def _find_exceeded_limit(
     )
 
 
-async def _insert_rows(write: Write, plan: ImportPlan) -> None:
+async def _insert_rows(write: WriteContext, plan: ImportPlan) -> None:
     for model, rows in (
         (Context, plan.context_rows),
         (Contact, plan.contact_rows),

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.core.text import truncate_text
 from daybranch.models.message import Message, MessageKind, MessageTopic
 from daybranch.models.user import User
@@ -14,7 +14,7 @@ MAX_EXCERPT_LENGTH = 200
 
 
 def send_message(
-    write: Write,
+    write: WriteContext,
     recipient_id: UUID,
     kind_or_topic: MessageKind | MessageTopic,
     *,
@@ -44,7 +44,7 @@ def send_message(
     )
 
 
-async def clear_excerpts(write: Write, *, ref_id: UUID, text: str) -> None:
+async def clear_excerpts(write: WriteContext, *, ref_id: UUID, text: str) -> None:
     """Removes `text` from the messages that `write.user` caused about `ref_id`."""
     statement = select(Message).where(
         Message.ref_id == ref_id,

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.db.filters import build_id_filter
 from daybranch.models.applied_change import AppliedChange
 from daybranch.scheduler.runner import JobContext
@@ -26,14 +26,14 @@ _INSERT_NEW_IDS = (
 )
 
 
-async def record_change_ids(write: Write, change_ids: Collection[UUID]) -> set[UUID]:
+async def record_change_ids(write: WriteContext, change_ids: Collection[UUID]) -> set[UUID]:
     """Records `change_ids` as applied, and returns those that were not recorded before."""
     parameters = {"change_ids": list(change_ids), "user_id": write.user.id, "now": write.now}
     connection = await write.session.connection()
     return set((await connection.scalars(_INSERT_NEW_IDS, parameters)).all())
 
 
-async def delete_change_ids(write: Write, change_ids: Collection[UUID]) -> None:
+async def delete_change_ids(write: WriteContext, change_ids: Collection[UUID]) -> None:
     await write.session.execute(
         delete(AppliedChange)
         .where(build_id_filter(AppliedChange.change_id, change_ids))

@@ -4,12 +4,12 @@ from contextlib import asynccontextmanager
 
 from sqlalchemy import event
 
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.models.base import Fields, SyncedModel
 
 
 @asynccontextmanager
-async def buffer_inserts(write: Write, new_rows: list[SyncedModel]) -> AsyncIterator[None]:
+async def buffer_inserts(write: WriteContext, new_rows: list[SyncedModel]) -> AsyncIterator[None]:
     """Inserts the rows that the block adds to `new_rows` with COPY, which is faster than a flush.
 
     A query must find the rows, so it first moves them from the list to the session.

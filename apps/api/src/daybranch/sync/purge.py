@@ -8,7 +8,7 @@ from sqlalchemy import CompoundSelect, select, union
 from daybranch.changes.cascades import mark_matching_rows, purge_matching_rows
 from daybranch.changes.job_writes import write_for_each_user
 from daybranch.changes.tables import SYNCED_TABLES
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.db.engine import SessionFactory
 from daybranch.models.base import OwnedModel
 from daybranch.models.comment import Comment
@@ -47,7 +47,7 @@ def _select_affected_owner_ids(cutoff: datetime) -> CompoundSelect[UUID]:
     )
 
 
-async def _purge_rows_of_user(write: Write, cutoff: datetime) -> None:
+async def _purge_rows_of_user(write: WriteContext, cutoff: datetime) -> None:
     task_ids = select(Task.id).where(Task.owner_id == write.user.id).correlate(None)
     expired_task_ids = task_ids.where(Task.deleted_at < cutoff)
 

@@ -12,7 +12,7 @@ from daybranch.changes.edit import Edit
 from daybranch.changes.fields import add_default_fields, select_winning_fields
 from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.changes.row_cache import RowCache
-from daybranch.changes.write_context import Write, begin_write
+from daybranch.changes.write_context import WriteContext, begin_write
 from daybranch.models.base import SoftDeletableModel, WritableModel
 from daybranch.schemas.sync import RejectedChange, RejectionReason, TableName, UnvalidatedChange
 from daybranch.sync.applied_changes import delete_change_ids, record_change_ids
@@ -54,7 +54,7 @@ def _build_rejection(change: UnvalidatedChange, error: ChangeRejectedError) -> R
 
 
 class Batch:
-    def __init__(self, write: Write, rows: RowCache) -> None:
+    def __init__(self, write: WriteContext, rows: RowCache) -> None:
         self.rejected_changes: list[RejectedChange] = []
         self._write = write
         self._rows = rows

@@ -4,13 +4,13 @@ from uuid import UUID
 from sqlalchemy import select
 
 from daybranch.changes.teammates import select_teammate_ids
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.db.filters import build_id_filter
 from daybranch.models.task import Task, TaskStatus
 from daybranch.tasks.dependents import AccessChange, update_dependents
 
 
-async def unassign_former_teammates(write: Write, user_ids: Collection[UUID]) -> None:
+async def unassign_former_teammates(write: WriteContext, user_ids: Collection[UUID]) -> None:
     """Ends each assignment to or from `user_ids` whose two sides no longer share a team.
 
     A done task stays done. It loses its assignee too, who could otherwise read later edits.

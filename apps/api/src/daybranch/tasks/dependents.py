@@ -9,7 +9,7 @@ from sqlalchemy import func, select
 
 from daybranch.changes.cascades import mark_matching_rows
 from daybranch.changes.fields import write_fields
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.db.filters import build_id_filter
 from daybranch.files.visibility import mark_files_changed
 from daybranch.models.base import Fields
@@ -32,7 +32,7 @@ AccessChanges = Mapping[UUID, AccessChange]
 """By task id."""
 
 
-async def update_dependents(write: Write, changes: AccessChanges) -> None:
+async def update_dependents(write: WriteContext, changes: AccessChanges) -> None:
     if not changes:
         return
     await _update_diary_entries(write, changes)
@@ -42,7 +42,7 @@ async def update_dependents(write: Write, changes: AccessChanges) -> None:
     await mark_matching_rows(write, Comment, build_id_filter(Comment.task_id, changes))
 
 
-async def _update_diary_entries(write: Write, changes: AccessChanges) -> None:
+async def _update_diary_entries(write: WriteContext, changes: AccessChanges) -> None:
     statement = select(
         DiaryEntry, func.coalesce(DiaryEntry.task_id, DiaryEntry.unlinked_task_id)
     ).where(
@@ -60,7 +60,7 @@ async def _update_diary_entries(write: Write, changes: AccessChanges) -> None:
             write_fields(entry, fields, updated_at)
 
 
-async def _update_file_links(write: Write, changes: AccessChanges) -> None:
+async def _update_file_links(write: WriteContext, changes: AccessChanges) -> None:
     statement = select(FileLink).where(build_id_filter(FileLink.task_id, changes))
     links = (await write.session.scalars(statement)).all()
     for link in links:
@@ -75,7 +75,7 @@ async def _update_file_links(write: Write, changes: AccessChanges) -> None:
     await mark_files_changed(write, {link.file_id for link in links})
 
 
-async def _unlink_time_blocks(write: Write, changes: AccessChanges) -> None:
+async def _unlink_time_blocks(write: WriteContext, changes: AccessChanges) -> None:
     """Turns the time blocks of a former assignee into plain events."""
     statement = (
         select(Event, Task)
@@ -87,7 +87,7 @@ async def _unlink_time_blocks(write: Write, changes: AccessChanges) -> None:
             write_fields(event, {"task_id": None}, changes[task.id].updated_at)
 
 
-async def _clear_comment_excerpts(write: Write, changes: AccessChanges) -> None:
+async def _clear_comment_excerpts(write: WriteContext, changes: AccessChanges) -> None:
     """Removes the owner's comments from the messages of a former assignee."""
     statement = (
         select(Message, Task)

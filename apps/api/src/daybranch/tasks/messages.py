@@ -5,7 +5,7 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.messages.service import send_message
 from daybranch.models.message import MessageKind, MessageTopic
 from daybranch.models.task import Task, TaskStatus
@@ -47,7 +47,7 @@ class TaskMessageQueue:
         for notice in _list_notices(task, before):
             self._pending[task.id, notice] = task, task.title
 
-    def send_messages(self, write: Write) -> None:
+    def send_messages(self, write: WriteContext) -> None:
         for (_, notice), (task, title) in self._pending.items():
             if (task.parent_id, notice) not in self._pending:
                 send_message(write, *notice, actor=write.user, ref_id=task.id, subject=title)

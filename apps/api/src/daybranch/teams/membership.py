@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from daybranch.changes.cascades import mark_matching_rows
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.messages.service import send_message
 from daybranch.models.message import MessageTopic
 from daybranch.models.team import Team
@@ -15,20 +15,20 @@ from daybranch.models.user import User
 from daybranch.tasks.assignments import unassign_former_teammates
 
 
-async def list_members(write: Write, team_id: UUID) -> Sequence[TeamMember]:
+async def list_members(write: WriteContext, team_id: UUID) -> Sequence[TeamMember]:
     """Returns the members in the order in which they joined, followed by the invitees."""
     statement = select(TeamMember).filter_by(team_id=team_id).order_by(TeamMember.joined_at)
     return (await write.session.scalars(statement)).all()
 
 
-async def mark_team_changed(write: Write, team_id: UUID) -> None:
+async def mark_team_changed(write: WriteContext, team_id: UUID) -> None:
     """Publishes a team and its members after a change to who can see them."""
     write.mark_changed(Team, [team_id])
     await mark_matching_rows(write, TeamMember, TeamMember.team_id == team_id)
 
 
 async def link_invitation(
-    write: Write, team: Team, invitation: TeamMember, *, invitee_id: UUID, inviter: User
+    write: WriteContext, team: Team, invitation: TeamMember, *, invitee_id: UUID, inviter: User
 ) -> None:
     invitation.user_id = invitee_id
     send_message(
@@ -42,25 +42,25 @@ async def link_invitation(
     await mark_team_changed(write, team.id)
 
 
-async def set_team_owner(write: Write, team: Team, new_owner_id: UUID) -> None:
+async def set_team_owner(write: WriteContext, team: Team, new_owner_id: UUID) -> None:
     team.owner_id = new_owner_id
     for member in await list_members(write, team.id):
         member.role = TeamRole.OWNER if member.user_id == new_owner_id else TeamRole.MEMBER
 
 
-async def end_memberships(write: Write, team: Team, members: Sequence[TeamMember]) -> None:
+async def end_memberships(write: WriteContext, team: Team, members: Sequence[TeamMember]) -> None:
     await mark_team_changed(write, team.id)
     for member in members:
         await write.session.delete(member)
     await unassign_former_teammates(write, [member.user_id for member in members if member.user_id])
 
 
-async def delete_team_and_members(write: Write, team: Team) -> None:
+async def delete_team_and_members(write: WriteContext, team: Team) -> None:
     await end_memberships(write, team, await list_members(write, team.id))
     await write.session.delete(team)
 
 
-async def attach_invitations(write: Write) -> None:
+async def attach_invitations(write: WriteContext) -> None:
     """Gives `write.user` the invitations of their confirmed address, and of no other.
 
     `write` must have been opened with that address as `invited_email`.
@@ -77,7 +77,7 @@ async def attach_invitations(write: Write) -> None:
         await _link_pending_invitations(write)
 
 
-async def leave_all_teams(write: Write) -> None:
+async def leave_all_teams(write: WriteContext) -> None:
     """Removes `write.user` from every team. One they own passes to its longest-standing member."""
     for membership in await _list_memberships(write):
         team = await write.session.get_one(Team, membership.team_id)
@@ -95,11 +95,11 @@ async def leave_all_teams(write: Write) -> None:
     await write.session.flush()
 
 
-async def _list_memberships(write: Write) -> Sequence[TeamMember]:
+async def _list_memberships(write: WriteContext) -> Sequence[TeamMember]:
     return (await write.session.scalars(select(TeamMember).filter_by(user_id=write.user.id))).all()
 
 
-async def _link_pending_invitations(write: Write) -> None:
+async def _link_pending_invitations(write: WriteContext) -> None:
     session = write.session
     team_ids = {member.team_id for member in await _list_memberships(write)}
     statement = select(TeamMember).filter_by(invited_email=write.user.email, user_id=None)

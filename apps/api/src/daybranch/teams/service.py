@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.core.errors import EmailNotConfirmedError, ForbiddenError, NotFoundError
 from daybranch.messages.service import send_message
 from daybranch.models.message import MessageKind, MessageTopic
@@ -47,7 +47,7 @@ class TeamAccess:
         raise NotFoundError("team member", member_id)
 
 
-async def get_team_access(write: Write, team_id: UUID) -> TeamAccess:
+async def get_team_access(write: WriteContext, team_id: UUID) -> TeamAccess:
     members = await list_members(write, team_id)
     for member in members:
         if member.user_id == write.user.id:
@@ -55,7 +55,7 @@ async def get_team_access(write: Write, team_id: UUID) -> TeamAccess:
     raise NotFoundError("team", team_id)
 
 
-def create_team(write: Write, name: str) -> Team:
+def create_team(write: WriteContext, name: str) -> Team:
     user = write.user
     team = Team(id=uuid4(), name=name, owner_id=user.id)
     owner = TeamMember(
@@ -75,7 +75,7 @@ def rename_team(access: TeamAccess, name: str) -> None:
     access.team.name = name
 
 
-async def invite_member(write: Write, access: TeamAccess, email: str) -> TeamMember:
+async def invite_member(write: WriteContext, access: TeamAccess, email: str) -> TeamMember:
     """Invites `email`, or renews its invitation. `write` must have it as `invited_email`."""
     if access.caller.status != MemberStatus.ACTIVE:
         raise ForbiddenError(f"only an active member of team {access.team.id} may invite")
@@ -102,12 +102,12 @@ async def invite_member(write: Write, access: TeamAccess, email: str) -> TeamMem
     return invitation
 
 
-async def get_invitation_locale(write: Write, invitation: TeamMember) -> str:
+async def get_invitation_locale(write: WriteContext, invitation: TeamMember) -> str:
     """Returns the invitee's locale, or the inviter's if the address has no confirmed account."""
     return (await write.session.get_one(User, invitation.user_id or write.user.id)).locale
 
 
-async def join_team(write: Write, access: TeamAccess) -> None:
+async def join_team(write: WriteContext, access: TeamAccess) -> None:
     if access.caller.status == MemberStatus.ACTIVE:
         return
     _activate_member(write, access.caller)
@@ -115,22 +115,22 @@ async def join_team(write: Write, access: TeamAccess) -> None:
     await mark_team_changed(write, access.team.id)
 
 
-async def decline_invitation(write: Write, access: TeamAccess) -> None:
+async def decline_invitation(write: WriteContext, access: TeamAccess) -> None:
     if access.caller.status == MemberStatus.ACTIVE:
         raise AlreadyTeamMemberError(access.team.id)
     await end_memberships(write, access.team, [access.caller])
 
 
-async def leave_team(write: Write, access: TeamAccess) -> None:
+async def leave_team(write: WriteContext, access: TeamAccess) -> None:
     await _remove_non_owner(write, access.team, access.caller)
 
 
-async def remove_member(write: Write, access: TeamAccess, member_id: UUID) -> None:
+async def remove_member(write: WriteContext, access: TeamAccess, member_id: UUID) -> None:
     access.require_owner()
     await _remove_non_owner(write, access.team, access.get_member(member_id))
 
 
-async def transfer_ownership(write: Write, access: TeamAccess, member_id: UUID) -> None:
+async def transfer_ownership(write: WriteContext, access: TeamAccess, member_id: UUID) -> None:
     access.require_owner()
     member = access.get_member(member_id)
     if member.user_id is None or member.status != MemberStatus.ACTIVE:
@@ -138,19 +138,19 @@ async def transfer_ownership(write: Write, access: TeamAccess, member_id: UUID) 
     await set_team_owner(write, access.team, member.user_id)
 
 
-async def delete_team(write: Write, access: TeamAccess) -> None:
+async def delete_team(write: WriteContext, access: TeamAccess) -> None:
     access.require_owner()
     _send_to_active_members(write, access.team, access.members, MessageTopic.MEMBER_REMOVED)
     await delete_team_and_members(write, access.team)
 
 
-def _activate_member(write: Write, member: TeamMember) -> None:
+def _activate_member(write: WriteContext, member: TeamMember) -> None:
     member.status = MemberStatus.ACTIVE
     member.display_name = write.user.display_name
     member.joined_at = write.now
 
 
-async def _remove_non_owner(write: Write, team: Team, member: TeamMember) -> None:
+async def _remove_non_owner(write: WriteContext, team: Team, member: TeamMember) -> None:
     if member.role == TeamRole.OWNER:
         raise OwnerCannotLeaveError(team.id)
     _send_to_active_members(write, team, [member], MessageTopic.MEMBER_REMOVED)
@@ -158,7 +158,7 @@ async def _remove_non_owner(write: Write, team: Team, member: TeamMember) -> Non
 
 
 def _send_to_active_members(
-    write: Write,
+    write: WriteContext,
     team: Team,
     members: Sequence[TeamMember],
     kind_or_topic: MessageKind | MessageTopic,

@@ -8,7 +8,7 @@ from fastapi import APIRouter, Depends
 from daybranch.api.dependencies.auth import CurrentUser
 from daybranch.api.dependencies.common import AppSettings, DatabaseSession, RequestTime
 from daybranch.api.dependencies.mail import MailQueue
-from daybranch.changes.write_context import Write, begin_write
+from daybranch.changes.write_context import WriteContext, begin_write
 from daybranch.mail.templates import build_invitation_mail
 from daybranch.rate_limits.service import consume_mail_quota
 from daybranch.schemas.teams import TeamMemberRead, TeamRead
@@ -20,28 +20,28 @@ router = APIRouter(prefix="/teams", tags=["teams"])
 
 async def open_write(
     user: CurrentUser, session: DatabaseSession, now: RequestTime
-) -> AsyncIterator[Write]:
+) -> AsyncIterator[WriteContext]:
     async with begin_write(session, user.id, now=now) as write:
         yield write
 
 
-CallerWrite = Annotated[Write, Depends(open_write, scope="function")]
+CallerWriteContext = Annotated[WriteContext, Depends(open_write, scope="function")]
 
 
 @router.post("")
-async def create_team(body: TeamNameRequest, write: CallerWrite) -> TeamRead:
+async def create_team(body: TeamNameRequest, write: CallerWriteContext) -> TeamRead:
     return TeamRead.model_validate(service.create_team(write, body.name))
 
 
 @router.patch("/{team_id}")
-async def rename_team(team_id: UUID, body: TeamNameRequest, write: CallerWrite) -> TeamRead:
+async def rename_team(team_id: UUID, body: TeamNameRequest, write: CallerWriteContext) -> TeamRead:
     access = await service.get_team_access(write, team_id)
     service.rename_team(access, body.name)
     return TeamRead.model_validate(access.team)
 
 
 @router.delete("/{team_id}", status_code=HTTPStatus.NO_CONTENT)
-async def delete_team(team_id: UUID, write: CallerWrite) -> None:
+async def delete_team(team_id: UUID, write: CallerWriteContext) -> None:
     await service.delete_team(write, await service.get_team_access(write, team_id))
 
 
@@ -75,31 +75,31 @@ async def invite_member(
 
 
 @router.post("/{team_id}/join")
-async def join_team(team_id: UUID, write: CallerWrite) -> TeamRead:
+async def join_team(team_id: UUID, write: CallerWriteContext) -> TeamRead:
     access = await service.get_team_access(write, team_id)
     await service.join_team(write, access)
     return TeamRead.model_validate(access.team)
 
 
 @router.post("/{team_id}/decline", status_code=HTTPStatus.NO_CONTENT)
-async def decline_invitation(team_id: UUID, write: CallerWrite) -> None:
+async def decline_invitation(team_id: UUID, write: CallerWriteContext) -> None:
     await service.decline_invitation(write, await service.get_team_access(write, team_id))
 
 
 @router.post("/{team_id}/leave", status_code=HTTPStatus.NO_CONTENT)
-async def leave_team(team_id: UUID, write: CallerWrite) -> None:
+async def leave_team(team_id: UUID, write: CallerWriteContext) -> None:
     await service.leave_team(write, await service.get_team_access(write, team_id))
 
 
 @router.delete("/{team_id}/members/{member_id}", status_code=HTTPStatus.NO_CONTENT)
-async def remove_member(team_id: UUID, member_id: UUID, write: CallerWrite) -> None:
+async def remove_member(team_id: UUID, member_id: UUID, write: CallerWriteContext) -> None:
     """Removes a member or revokes an invitation. `member_id` is the id of a `teamMembers` row."""
     await service.remove_member(write, await service.get_team_access(write, team_id), member_id)
 
 
 @router.post("/{team_id}/transfer")
 async def transfer_ownership(
-    team_id: UUID, body: OwnershipTransferRequest, write: CallerWrite
+    team_id: UUID, body: OwnershipTransferRequest, write: CallerWriteContext
 ) -> TeamRead:
     access = await service.get_team_access(write, team_id)
     await service.transfer_ownership(write, access, body.member_id)

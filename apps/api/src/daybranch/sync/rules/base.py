@@ -10,7 +10,7 @@ from daybranch.changes.edit import Edit, ModelT
 from daybranch.changes.fields import write_fields
 from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.changes.row_cache import RowCache
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.models.base import Fields, OwnedModel
 from daybranch.schemas.sync import RejectionReason
 
@@ -31,7 +31,7 @@ class TableRules(Generic[ModelT]):
     references: ClassVar[tuple[tuple[str, type[OwnedModel]], ...]] = ()
     """The fields that hold the id of another row, each with the model of that row."""
 
-    def __init__(self, write: Write, rows: RowCache) -> None:
+    def __init__(self, write: WriteContext, rows: RowCache) -> None:
         self.write = write
         self.session = write.session
         self.user = write.user

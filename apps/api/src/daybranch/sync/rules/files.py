@@ -6,7 +6,7 @@ from daybranch.changes.cascades import purge_matching_rows, update_matching_rows
 from daybranch.changes.edit import Edit
 from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.changes.row_cache import RowCache
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.files.visibility import mark_files_changed
 from daybranch.models.file import File
 from daybranch.models.file_link import FileLink
@@ -44,7 +44,7 @@ class FileLinkRules(TableRules[FileLink]):
     required_fields = ("file_id", "task_id")
     references = (("file_id", File), ("task_id", Task))
 
-    def __init__(self, write: Write, rows: RowCache) -> None:
+    def __init__(self, write: WriteContext, rows: RowCache) -> None:
         super().__init__(write, rows)
         self._file_ids: set[UUID] = set()
 

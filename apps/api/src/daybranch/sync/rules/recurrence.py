@@ -4,13 +4,13 @@ from zoneinfo import ZoneInfo
 
 from daybranch.changes.edit import Edit
 from daybranch.changes.rejections import InvalidFieldError
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.core.recurrence import has_matching_date, has_occurrence
 
 SERIES_START_FIELDS = ("start", "due_date", "scheduled_start", "time_zone")
 
 
-async def validate_recurrence(write: Write, edit: Edit[Any], start: date | datetime) -> None:
+async def validate_recurrence(write: WriteContext, edit: Edit[Any], start: date | datetime) -> None:
     """Rejects an edit that leaves a task or an event with a rule that never occurs."""
     rule = edit.get_value("recurrence_rule")
     if rule is None:

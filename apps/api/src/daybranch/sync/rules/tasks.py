@@ -9,7 +9,7 @@ from daybranch.changes.fields import write_fields
 from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.changes.row_cache import RowCache
 from daybranch.changes.teammates import load_teammate_ids
-from daybranch.changes.write_context import Write
+from daybranch.changes.write_context import WriteContext
 from daybranch.models.contact import Contact
 from daybranch.models.context import Context
 from daybranch.models.task import Task
@@ -35,7 +35,7 @@ class TaskRules(TreeRules[Task]):
     required_fields = ("title",)
     references = (("parent_id", Task), ("context_id", Context), ("contact_id", Contact))
 
-    def __init__(self, write: Write, rows: RowCache) -> None:
+    def __init__(self, write: WriteContext, rows: RowCache) -> None:
         super().__init__(write, rows)
         self._open_task_counts: dict[UUID, int] = {}
         self._teammate_ids: set[UUID | None] | None = None
