@@ -65,7 +65,7 @@ async def _add_rows(
     tasks = TaskBuilder(calendar, users, contexts, contacts).build_tasks()
     messages = build_messages(calendar, users, team, tasks)
 
-    # The team comes first, because a write publishes only to the teammates that it finds.
+    # Inserts the team first, because `begin_write` publishes only to existing teammates.
     session.add_all([*users, team, *build_team_members(calendar, users, team)])
     async with begin_write(session, users.ana.id, now=calendar.now) as write:
         write.mark_changed(User, [user.id for user in users])

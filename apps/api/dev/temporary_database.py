@@ -6,11 +6,11 @@ import sys
 from dev.databases import create_temporary_database
 
 
-async def hold_database() -> None:
+async def serve_temporary_database() -> None:
     async with create_temporary_database() as database_url:
         print(database_url, flush=True)
         await asyncio.to_thread(sys.stdin.read)
 
 
 if __name__ == "__main__":
-    asyncio.run(hold_database())
+    asyncio.run(serve_temporary_database())

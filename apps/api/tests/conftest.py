@@ -109,7 +109,7 @@ def job_context(app):
 
 @pytest.fixture
 def storage_directory(settings):
-    """The directory of the file storage, emptied of what earlier tests stored."""
+    """The directory of the file storage, cleared before the test."""
     directory = Path(settings.file_storage_url)
     for path in directory.iterdir():
         path.unlink()

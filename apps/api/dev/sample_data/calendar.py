@@ -18,7 +18,7 @@ class SampleCalendar:
         return datetime.combine(self.get_date(day_offset), time.fromisoformat(wall_time), zone)
 
     def get_past_instant(self, day_offset: int, wall_time: str) -> datetime:
-        """Never later than `now`, because a row dated in the future would win over real edits."""
+        """Caps the result at `now`, because a future timestamp would win over real edits."""
         return min(self.get_instant(day_offset, wall_time), self.now)
 
     def get_utc_midnight(self, day_offset: int) -> datetime:

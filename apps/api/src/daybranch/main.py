@@ -83,7 +83,7 @@ async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
     app.state.job_context = JobContext(
         settings, app.state.session_factory, app.state.mailer, app.state.file_storage
     )
-    # Otherwise each full collection walks the imported modules and blocks the event loop.
+    # Otherwise each full garbage collection scans the imported modules and blocks the event loop.
     gc.freeze()
     try:
         async with run_listener(settings.database_url) as app.state.event_hub:

@@ -38,7 +38,7 @@ async def test_a_wrong_password_changes_nothing(client, account, change):
     assert (await sign_in(client)).status_code == 200
 
 
-async def test_limits_guesses_of_the_current_password(account):
+async def test_limits_attempts_at_the_current_password(account):
     responses = await asyncio.gather(*(change_password(account, "wrong") for _ in range(11)))
 
     assert list_status_codes(responses) == [403] * 10 + [429]
@@ -82,7 +82,7 @@ class TestChangePassword:
 
         assert [mail.subject for mail in mailer.sent] == ["Your Daybranch password was changed"]
 
-    async def test_succeeds_when_the_mail_quota_is_used_up(self, create_account):
+    async def test_succeeds_when_the_mail_quota_is_exhausted(self, create_account):
         account = await create_account(email_confirmed=False)
         for _ in range(30):
             await account.client.post("/auth/resend-confirmation")
@@ -104,12 +104,12 @@ class TestChangeEmail:
         user = (await account.pull_rows("users", cursor))[account.id]
         assert (user["email"], user["emailConfirmed"]) == (NEW_EMAIL, False)
 
-    async def test_writes_to_both_addresses(self, account, mailer):
+    async def test_emails_both_addresses(self, account, mailer):
         await change_email(account)
 
         assert [mail.recipient for mail in mailer.sent] == [EMAIL, NEW_EMAIL]
 
-    async def test_does_not_write_to_a_mistyped_address(self, create_account, mailer):
+    async def test_does_not_email_a_mistyped_address(self, create_account, mailer):
         await change_email(await create_account(email_confirmed=False))
 
         assert [mail.recipient for mail in mailer.sent] == [NEW_EMAIL]
@@ -128,7 +128,7 @@ class TestChangeEmail:
 
         assert get_error(await confirm_email(client, old_token)) == (400, "invalid_token")
 
-    async def test_refuses_a_taken_address(self, account, create_account, mailer):
+    async def test_rejects_a_duplicate_address(self, account, create_account, mailer):
         await create_account(email=NEW_EMAIL)
 
         assert get_error(await change_email(account)) == (409, "email_taken")

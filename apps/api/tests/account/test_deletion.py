@@ -103,7 +103,7 @@ async def test_a_comment_on_a_teammates_task_remains_without_an_author_id(accoun
     assert (await teammate.pull_rows("comments", cursor))[comment_id]["authorId"] is None
 
 
-async def test_an_owned_team_passes_to_a_member(account, teammate, team_id):
+async def test_an_owned_team_is_transferred_to_a_member(account, teammate, team_id):
     cursor = await teammate.pull_cursor()
 
     await delete_account(account)

@@ -11,21 +11,21 @@ from tests.support.responses import get_error
 UPLOAD_PATH = "/files/00000000-0000-4000-8000-000000000000/versions"
 
 
-async def test_a_push_over_10_mb_is_refused_with_the_limit(account):
+async def test_a_push_over_10_mb_is_rejected_with_the_limit(account):
     response = await account.client.post("/sync", content=bytes(10 * MEGABYTE + 1))
 
     assert get_error(response) == (413, "request_too_large")
     assert "10 MB" in response.json()["detail"]
 
 
-async def test_another_request_over_64_kb_is_refused_with_the_limit(client):
+async def test_another_request_over_64_kb_is_rejected_with_the_limit(client):
     response = await client.post("/auth/signin", content=bytes(64 * KILOBYTE + 1))
 
     assert get_error(response) == (413, "request_too_large")
     assert "64 KB" in response.json()["detail"]
 
 
-async def test_an_endless_chunked_request_is_refused(account):
+async def test_an_unbounded_chunked_request_is_rejected(account):
     async def generate_chunks():
         while True:
             yield bytes(MEGABYTE)
@@ -48,7 +48,7 @@ async def test_a_large_body_is_not_read_without_a_signed_token(client, path):
 
 
 @pytest.mark.parametrize("item", [{}, [], "", 0, None])
-async def test_a_push_of_over_100_000_json_values_is_refused(account, item):
+async def test_a_push_of_over_100_000_json_values_is_rejected(account, item):
     change = build_create("tasks", notes=[item] * 100_000)
 
     response = await account.client.post("/sync", json={"changes": [change]})
@@ -84,7 +84,7 @@ async def test_a_rejection_truncates_a_long_field_name(account):
     [[("second", b"")], [("field", (None, ""))] * 11, [("field", (None, "x" * 17 * KILOBYTE))]],
     ids=["two files", "11 fields", "field of 17 KB"],
 )
-async def test_a_form_that_would_stay_in_memory_is_refused(account, extra_parts):
+async def test_a_form_that_would_stay_in_memory_is_rejected(account, extra_parts):
     response = await account.client.post(UPLOAD_PATH, files=[("file", b""), *extra_parts])
 
     assert get_error(response) == (400, "invalid_request")
@@ -101,7 +101,7 @@ def allocation_tracing():
 
 
 @pytest.mark.parametrize("suffix", ["", "}"], ids=["rejected change", "malformed JSON"])
-async def test_the_body_of_a_refused_push_is_freed_at_once(account, allocation_tracing, suffix):
+async def test_the_body_of_a_rejected_push_is_freed_at_once(account, allocation_tracing, suffix):
     async def generate_chunks():
         change = build_create("tasks", notes="x" * 5 * MEGABYTE)
         yield (json.dumps({"changes": [change]}) + suffix).encode()

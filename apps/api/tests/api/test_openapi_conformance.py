@@ -13,7 +13,7 @@ SCHEMATHESIS_OPTIONS = [
     "--generation-database=none",
     "--suppress-health-check=all",
     "--no-color",
-    # It would revoke the token of the remaining requests.
+    # Signing out would revoke the token of the remaining requests.
     "--exclude-path=/auth/signout",
 ]
 

@@ -1,7 +1,7 @@
 import pytest
 
 
-async def test_health_is_ok_when_the_database_answers(client):
+async def test_health_is_ok_when_the_database_responds(client):
     assert (await client.get("/health")).status_code == 200
 
 

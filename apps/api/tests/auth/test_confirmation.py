@@ -46,7 +46,7 @@ async def test_a_token_expires_after_seven_days(app, client, token):
 
 
 @pytest.mark.parametrize("unknown_token", ["", "nonsense", "\x00"])
-async def test_refuses_an_unknown_token(client, unknown_token):
+async def test_rejects_an_unknown_token(client, unknown_token):
     assert get_error(await confirm_email(client, unknown_token)) == (400, "invalid_token")
 
 

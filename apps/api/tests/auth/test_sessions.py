@@ -14,11 +14,11 @@ from tests.support.responses import get_error
 @pytest.mark.parametrize(
     "headers", [{}, {"Authorization": "Bearer nonsense"}, {"Authorization": "Basic YTpi"}]
 )
-async def test_refuses_a_missing_or_malformed_token(client, headers):
+async def test_rejects_a_missing_or_malformed_token(client, headers):
     assert get_error(await client.get("/sync", headers=headers)) == (401, "unauthorized")
 
 
-async def test_refuses_a_token_signed_with_another_key(client, account):
+async def test_rejects_a_token_signed_with_another_key(client, account):
     claims = jwt.decode(account.token, options={"verify_signature": False})
     forged_token = jwt.encode(claims, jwt.Key.from_secret("k" * 32, "HS256"), "HS256")
 

@@ -31,7 +31,7 @@ async def test_accepts_a_password_in_another_unicode_form(client):
     assert (await sign_in(client, password="contrasen\u0303a")).status_code == 200
 
 
-async def test_an_unknown_address_is_answered_like_a_wrong_password(client, account):
+async def test_an_unknown_address_gets_the_same_response_as_a_wrong_password(client, account):
     wrong_password = await sign_in(client, password="wrong")
     unknown_address = await sign_in(client, email="nobody@example.com")
 
@@ -53,7 +53,7 @@ class TestRateLimit:
 
         assert (await sign_in(client)).status_code == 200
 
-    async def test_refuses_even_the_right_password_after_ten_failures(self, client):
+    async def test_rejects_even_the_right_password_after_ten_failures(self, client):
         await fail_sign_ins(client, 10)
 
         response = await sign_in(client)
@@ -61,7 +61,7 @@ class TestRateLimit:
         assert get_error(response) == (429, "rate_limited")
         assert 0 < int(response.headers["Retry-After"]) <= 15 * 60
 
-    async def test_answers_only_ten_of_many_parallel_guesses(self, client):
+    async def test_verifies_only_ten_of_many_concurrent_attempts(self, client):
         responses = await fail_sign_ins(client, 25)
 
         assert list_status_codes(responses) == [401] * 10 + [429] * 15

@@ -8,7 +8,7 @@ from tests.support.auth import EMAIL, sign_up
 from tests.support.responses import get_error, list_status_codes
 
 
-async def test_the_first_pull_holds_the_user_that_sign_up_returned(client):
+async def test_the_first_pull_contains_the_user_that_sign_up_returned(client):
     body = (await sign_up(client)).json()
 
     pull = await client.get("/sync", headers={"Authorization": f"Bearer {body['token']}"})
@@ -46,7 +46,7 @@ async def test_derives_a_missing_display_name_from_the_address(client):
     assert (await sign_up(client)).json()["user"]["displayName"] == "ana"
 
 
-async def test_refuses_a_taken_address_in_another_case_and_with_spaces(client, account):
+async def test_rejects_a_duplicate_address_in_another_case_and_with_spaces(client, account):
     response = await sign_up(client, email=f" {EMAIL.upper()} ")
 
     assert get_error(response) == (409, "email_taken")
@@ -87,7 +87,7 @@ async def test_names_an_invalid_field(client, field, value):
         r'{"email": "ana\ud800@example.com", "password": "password"}',
     ],
 )
-async def test_refuses_a_lone_surrogate(client, path, body):
+async def test_rejects_a_lone_surrogate(client, path, body):
     response = await client.post(path, content=body, headers={"Content-Type": "application/json"})
 
     assert get_error(response) == (422, "invalid_request")
@@ -100,7 +100,7 @@ async def test_stores_the_password_as_an_argon2_hash(client, session_factory):
         assert (await session.scalar(select(User.password_hash))).startswith("$argon2id$")
 
 
-async def test_a_refused_sign_up_counts_toward_the_limit(client, account, settings, monkeypatch):
+async def test_a_rejected_sign_up_counts_toward_the_limit(client, account, settings, monkeypatch):
     monkeypatch.setattr(settings, "signup_rate_limit", "1/hour")
     await sign_up(client, email=account.email)
 

@@ -127,7 +127,7 @@ class TestPurchase:
 
         assert (await purchase_tier(account)).json() == expected_plan
 
-    async def test_is_refused_without_self_service(self, account, settings, monkeypatch):
+    async def test_is_rejected_without_self_service(self, account, settings, monkeypatch):
         monkeypatch.setattr(settings, "self_service_upgrade", False)
 
         assert get_error(await purchase_tier(account)) == (403, "upgrade_unavailable")
@@ -135,7 +135,7 @@ class TestPurchase:
         assert (plan["tier"], plan["isSelfServiceUpgradeEnabled"]) == ("free", False)
 
     @pytest.mark.parametrize("tier", ["trial", "gold", None])
-    async def test_refuses_any_other_tier(self, account, tier):
+    async def test_rejects_any_other_tier(self, account, tier):
         assert get_error(await purchase_tier(account, tier)) == (422, "invalid_request")
 
 

@@ -41,24 +41,24 @@ async def test_returns_an_account_to_the_free_tier(create_account, database_url)
         (["free", "--days", "7"], "--days applies only to the premium tier"),
     ],
 )
-async def test_explains_bad_arguments(database_url, arguments, expected_message):
+async def test_reports_invalid_arguments(database_url, arguments, expected_message):
     result = await set_tier(database_url, "nobody@example.com", *arguments)
 
     assert result.exit_code != 0
     assert expected_message in result.output
 
 
-async def test_explains_a_missing_database_url():
+async def test_reports_a_missing_database_url():
     result = await set_tier(None, "ana@example.com", "premium")
 
     assert "Set DATABASE_URL" in result.output
 
 
-async def test_explains_a_missing_database(database_url):
+async def test_reports_a_missing_database(database_url):
     missing_url = make_url(database_url).set(database="daybranch_missing")
 
     result = await set_tier(
         missing_url.render_as_string(hide_password=False), "ana@example.com", "premium"
     )
 
-    assert "PostgreSQL refused the command" in result.output
+    assert "PostgreSQL rejected the command" in result.output

@@ -50,7 +50,7 @@ async def test_next_push_applies_a_blocked_change(account, expensive_move):
 @pytest.mark.parametrize(
     ("table", "fields"), [("events", {}), ("tasks", {"dueDate": "2027-01-12"})]
 )
-async def test_refuting_a_rule_counts_against_the_budget(account, table, fields):
+async def test_validating_an_impossible_rule_counts_against_the_budget(account, table, fields):
     creates = [build_create(table, recurrenceRule=IMPOSSIBLE_RULE, **fields) for _ in range(10)]
 
     reasons = list_invalid_fields(await account.push(*creates))

@@ -17,7 +17,7 @@ from tests.support.changes import END, START, build_create, build_instant
 from tests.support.responses import get_error
 
 
-async def test_first_pull_holds_every_table_and_only_the_caller(account, create_account):
+async def test_first_pull_contains_every_table_and_only_the_caller(account, create_account):
     await create_account()
 
     rows = (await account.pull())["rows"]
@@ -99,7 +99,7 @@ async def test_pages_cover_each_row_once_and_count_down(account, monkeypatch):
     ("table", "fields"),
     [("tasks", {"notes": "語" * 20_000}), ("contacts", {"phones": ["語" * 320] * 50})],
 )
-async def test_large_rows_are_spread_over_pages_of_bounded_size(account, table, fields):
+async def test_large_rows_are_split_into_pages_of_bounded_size(account, table, fields):
     await account.apply(*(build_create(table, **fields) for _ in range(30)))
 
     first_page = await account.client.get("/sync")

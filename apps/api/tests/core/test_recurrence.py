@@ -61,7 +61,7 @@ def test_impossible_rule_has_no_occurrence(rule):
         "FREQ=MONTHLY;BYMONTHDAY=32",
     ],
 )
-def test_malformed_or_more_than_daily_rule_is_refused(rule):
+def test_malformed_or_more_than_daily_rule_is_rejected(rule):
     with pytest.raises(ValueError, match="recurrence rule"):
         parse_rule(rule)
 

@@ -17,7 +17,7 @@ ACKNOWLEDGED_COUNT_BEFORE_KILL = 5
 
 
 async def send_until_killed(server, build_item, send_item):
-    """Kills `server` amid concurrent requests. Returns the sent and the acknowledged items."""
+    """Kills `server` during concurrent requests. Returns the sent and the acknowledged items."""
     sent_items, acknowledged_items = [], []
 
     async def send_items():

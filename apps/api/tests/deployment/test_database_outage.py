@@ -21,7 +21,7 @@ OTHER_CONNECTIONS = """
 
 
 async def terminate_other_connections(session):
-    """Does to the test's own database what a restart of PostgreSQL does to all."""
+    """Simulates a PostgreSQL restart by terminating the other connections to the test database."""
     await session.execute(text(f"SELECT pg_terminate_backend(pid, 10000) {OTHER_CONNECTIONS}"))
 
 
@@ -57,7 +57,7 @@ def unreachable_database_url():
         yield f"postgresql://127.0.0.1:{refusing_socket.getsockname()[1]}/daybranch"
 
 
-async def test_a_push_that_loses_its_connection_is_answered_with_503(account, session_factory):
+async def test_a_push_that_loses_its_connection_gets_503(account, session_factory):
     response = await push_and_lose_connection(account, build_create("tasks"), session_factory)
 
     assert get_error(response) == (503, "service_unavailable")
@@ -96,13 +96,13 @@ async def test_a_socket_resumes_after_every_connection_was_lost(
         assert await receive_frame(websocket) == {"type": "task_changed", "id": task_id}
 
 
-async def test_an_unreachable_database_is_answered_with_503(settings, unreachable_database_url):
+async def test_an_unreachable_database_gets_503(settings, unreachable_database_url):
     response = await request_health(settings, unreachable_database_url)
 
     assert get_error(response) == (503, "service_unavailable")
 
 
-async def test_a_missing_database_is_answered_with_503(settings):
+async def test_a_missing_database_gets_503(settings):
     response = await request_health(settings, build_sibling_url(create_id()))
 
     assert get_error(response) == (503, "service_unavailable")

@@ -17,7 +17,7 @@ async def server(settings, tmp_path_factory):
 
 @pytest.fixture
 async def failing_change(session_factory):
-    """A change that PostgreSQL refuses with a message that quotes its title."""
+    """A change that PostgreSQL rejects with a message that contains its title."""
     async with session_factory.begin() as session:
         constraint = f"CONSTRAINT fault CHECK (title <> '{PRIVATE_TEXT}')"
         await session.execute(text(f"ALTER TABLE tasks ADD {constraint}"))
@@ -44,7 +44,7 @@ async def test_the_request_id_of_a_failure_leads_to_its_cause(account, server, f
     assert "fault" in [error.get("constraint_name") for error in failure["exceptions"]]
 
 
-async def test_the_log_holds_no_token_and_no_user_text(account, server, failing_change):
+async def test_the_log_contains_no_token_and_no_user_text(account, server, failing_change):
     client = server.connect_account(account).client
     feed_path = (await client.post("/calendar-feed")).json()["path"]
 

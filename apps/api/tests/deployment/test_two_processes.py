@@ -11,7 +11,7 @@ from tests.support.sockets import open_authenticated_socket, receive_frame
 FAST_SCHEDULER_APP = "tests.deployment.fast_scheduler:create_app"
 
 
-async def make_emails_due(session_factory):
+async def set_emails_due(session_factory):
     async with session_factory.begin() as session:
         statement = update(Message).where(Message.email_due_at.is_not(None))
         await session.execute(statement.values(email_due_at=get_current_time()))
@@ -35,13 +35,13 @@ async def test_a_job_that_both_processes_run_sends_its_email_once(
     account, teammate, start_server, session_factory, job_context, mailer
 ):
     await account.create("tasks", assigneeId=teammate.id)
-    await make_emails_due(session_factory)
+    await set_emails_due(session_factory)
     mailer.sent.clear()
     inbox = Inbox()
 
     async with run_smtp_server(inbox) as smtp_server:
         environment = {"SMTP_PORT": str(get_port(smtp_server)), "SMTP_SECURITY": "none"}
-        # The other process stays inside the job until this one has run it.
+        # The other process blocks inside the job until this one has run it.
         async with inbox.reply_lock:
             await start_server(FAST_SCHEDULER_APP, **environment)
             await wait_until(lambda: inbox.messages)

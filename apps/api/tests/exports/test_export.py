@@ -14,7 +14,7 @@ async def read_csv(account, name):
     return list(csv.DictReader(StringIO((await read_export(account))[name].decode("utf-8-sig"))))
 
 
-async def test_the_json_holds_the_rows_that_a_device_pulls(account):
+async def test_the_json_contains_the_rows_that_a_device_pulls(account):
     task_id = await account.create("tasks")
     await account.create("comments", taskId=task_id)
 
@@ -46,7 +46,7 @@ async def test_a_task_edited_between_two_pages_is_exported_once(account, monkeyp
     assert len(await read_csv(account, "tasks.csv")) == 2
 
 
-async def test_the_export_holds_nothing_of_another_user(account, create_account):
+async def test_the_export_contains_nothing_of_another_user(account, create_account):
     other_account = await create_account()
     await other_account.create("tasks", title="Private")
     await upload_version(other_account, uuid4(), b"Private")

@@ -90,7 +90,7 @@ async def create_events(account, links):
     )
 
 
-async def describe_rows(account):
+async def normalize_rows(account):
     """Returns the account's rows by name, with each id replaced by the name of its row."""
     rows = [row for table in TABLES for row in (await account.pull_rows(table)).values()]
     names_by_id = {row["id"]: row.get("title") or row["name"] for row in rows}
@@ -110,13 +110,13 @@ async def test_the_exported_files_give_a_new_account_the_same_data(source, accou
     for name in ("contacts.vcf", "tasks.csv", "calendar.ics"):
         assert (await import_file(account, members[name]))["warnings"] == []
 
-    assert await describe_rows(account) == await describe_rows(source)
+    assert await normalize_rows(account) == await normalize_rows(source)
 
 
 async def test_the_whole_archive_gives_a_new_account_the_same_data(source, account):
     await import_file(account, await download_export(source))
 
-    assert await describe_rows(account) == await describe_rows(source)
+    assert await normalize_rows(account) == await normalize_rows(source)
 
 
 async def test_importing_an_export_into_its_own_account_adds_nothing(source):
@@ -125,7 +125,7 @@ async def test_importing_an_export_into_its_own_account_adds_nothing(source):
     assert sum(result["counts"].values()) == 0
 
 
-async def test_the_manual_order_survives(account, create_account):
+async def test_the_manual_order_is_preserved(account, create_account):
     for title, sort_order in (("Second", 20), ("Third", 30), ("First", -10)):
         await account.create("tasks", title=title, sortOrder=sort_order)
     target = await create_account()

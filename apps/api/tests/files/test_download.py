@@ -19,7 +19,7 @@ async def test_a_cyrillic_name_and_the_bytes_survive_a_round_trip(account):
     assert response.content == content
 
 
-async def test_a_browser_is_told_to_save_html_and_not_to_sniff(account):
+async def test_html_is_served_as_an_attachment_with_nosniff(account):
     file_id = create_id()
     await upload_version(account, file_id, filename="page.html", mime_type="text/html")
 
@@ -29,7 +29,7 @@ async def test_a_browser_is_told_to_save_html_and_not_to_sniff(account):
     assert headers["X-Content-Type-Options"] == "nosniff"
 
 
-async def test_a_name_cannot_break_out_of_its_header(account):
+async def test_a_name_cannot_inject_a_header(account):
     file_id = create_id()
     await upload_version(account, file_id, name='a"\r\nX: 1/.txt')
 
@@ -41,7 +41,7 @@ async def test_a_name_cannot_break_out_of_its_header(account):
 
 
 @pytest.mark.parametrize(("version_number", "expected_status"), [(2, 404), (2**63, 422)])
-async def test_refuses_an_unknown_version(account, version_number, expected_status):
+async def test_rejects_an_unknown_version(account, version_number, expected_status):
     response = await download_version(account, await create_file(account), version_number)
 
     assert response.status_code == expected_status
@@ -53,7 +53,7 @@ async def test_needs_a_token(client, account):
     assert get_error(response) == (401, "unauthorized")
 
 
-async def test_an_unshared_file_is_answered_like_a_missing_one(account, teammate):
+async def test_an_unshared_file_gets_the_same_response_as_a_missing_one(account, teammate):
     file_id = create_id()
     expected_body = (await download_version(teammate, file_id)).json()
     await upload_version(account, file_id, taskId=await account.create("tasks"))

@@ -57,7 +57,7 @@ async def test_accepts_the_smallest_and_the_largest_size(account, size_bytes):
 
 
 @pytest.mark.parametrize("excess_bytes", [1, 1024**2])
-async def test_refuses_more_than_50_mb(account, excess_bytes):
+async def test_rejects_more_than_50_mb(account, excess_bytes):
     response = await upload_version(account, content=bytes(MAX_FILE_BYTES + excess_bytes))
 
     assert get_error(response) == (413, "file_too_large")
@@ -88,11 +88,11 @@ async def test_derives_the_file_name(account, fields, expected_name):
         {"taskId": "1"},
     ],
 )
-async def test_refuses_an_invalid_field(account, fields):
+async def test_rejects_an_invalid_field(account, fields):
     assert get_error(await upload_version(account, **fields)) == (422, "invalid_request")
 
 
-async def test_refuses_a_form_without_a_file(account):
+async def test_rejects_a_form_without_a_file(account):
     response = await account.client.post(f"/files/{create_id()}/versions", data={"file": "text"})
 
     assert get_error(response) == (422, "invalid_request")
@@ -106,14 +106,14 @@ async def test_normalizes_the_mime_type(account, mime_type, expected_type):
     assert (await upload_version(account, mime_type=mime_type)).json()["mimeType"] == expected_type
 
 
-async def test_refuses_a_version_for_a_strangers_file(account, create_account):
+async def test_rejects_a_version_for_an_unrelated_users_file(account, create_account):
     file_id = await create_file(await create_account())
 
     assert get_error(await upload_version(account, file_id)) == (404, "not_found")
 
 
 @pytest.mark.parametrize("days_deleted", [0, 31])
-async def test_does_not_resurrect_a_deleted_file(account, job_context, days_deleted):
+async def test_does_not_restore_a_deleted_file(account, job_context, days_deleted):
     file_id = await create_file(account)
     await account.delete("files", file_id)
     await purge_deleted_rows(job_context, get_time_after(days=days_deleted))

@@ -51,7 +51,7 @@ async def test_a_full_disk_is_reported_and_leaves_nothing(account, storage_direc
     assert list(storage_directory.iterdir()) == []
 
 
-async def test_an_unreachable_bucket_is_answered_with_503(account):
+async def test_an_unreachable_bucket_gets_503(account):
     error = EndpointConnectionError(endpoint_url="https://s3.example.com")
 
     with patch.object(FileStorage, "_write_blocking", side_effect=error):

@@ -20,7 +20,7 @@ def test_byte_order_mark_names_the_encoding(encoding):
         ("cp932", "牛乳を買う"),
     ],
 )
-def test_undeclared_code_page_is_refused(encoding, title):
+def test_undeclared_code_page_is_rejected(encoding, title):
     with pytest.raises(UndecodableTextError):
         parse_file(f"title\n{title}".encode(encoding))
 
@@ -29,7 +29,7 @@ def test_stray_nul_is_removed():
     assert parse_file("title\nSa\x00nd").tasks[0].title == "Sand"
 
 
-def test_utf16_without_a_byte_order_mark_is_refused():
+def test_utf16_without_a_byte_order_mark_is_rejected():
     with pytest.raises(BinaryFileError):
         parse_file("title\nКупить чай".encode("utf-16-le"))
 
@@ -65,7 +65,7 @@ def test_vcard_saved_again_as_utf8_is_not_read_in_its_former_charset():
     "line",
     ["NOTE:Grüße", "NOTE;ENCODING=QUOTED-PRINTABLE:Gr=FC=DFe", "NOTE;CHARSET=unknown:Grüße"],
 )
-def test_vcard_value_without_a_known_charset_is_refused(line):
+def test_vcard_value_without_a_known_charset_is_rejected(line):
     card = build_card("FN;CHARSET=Windows-1252:Jörg", line, version="2.1")
 
     with pytest.raises(UndecodableTextError):

@@ -158,7 +158,7 @@ async def test_a_file_cannot_refer_to_the_contact_of_another_user(account, creat
     assert (await pull_tasks_by_title(account))["Sand"]["contactId"] is None
 
 
-async def test_the_preview_says_when_the_free_limit_would_be_passed(account):
+async def test_a_dry_run_reports_an_exceeded_free_limit(account):
     await account.create("tasks")
 
     result = await import_file(account, build_task_list(30), is_dry_run=True)
@@ -166,7 +166,7 @@ async def test_the_preview_says_when_the_free_limit_would_be_passed(account):
     assert result["exceededOpenTaskLimit"] == {"limit": 30, "currentCount": 1, "importedCount": 30}
 
 
-async def test_an_import_over_the_free_limit_is_refused_as_a_whole(account):
+async def test_an_import_over_the_free_limit_is_rejected_as_a_whole(account):
     response = await post_import(account, build_task_list(31))
 
     assert response.json()["code"] == "open_task_limit"
@@ -191,19 +191,19 @@ async def test_a_failure_after_the_inserts_leaves_no_rows(account):
     assert (result["duplicateCount"], result["counts"]["contexts"]) == (0, 2)
 
 
-async def test_a_wrong_file_is_refused_with_its_cause(account):
+async def test_an_invalid_file_is_rejected_with_its_cause(account):
     response = await post_import(account, "Dear Ida")
 
     assert get_error(response) == (422, "import_unrecognized")
 
 
-async def test_a_file_over_20_mb_is_refused(account):
+async def test_a_file_over_20_mb_is_rejected(account):
     response = await post_import(account, b"x" * (MAX_IMPORT_BYTES + 1))
 
     assert get_error(response) == (413, "import_too_large")
 
 
-async def test_a_file_that_takes_too_long_to_parse_is_refused(account):
+async def test_a_file_that_takes_too_long_to_parse_is_rejected(account):
     with patch("daybranch.core.worker_process.TIMEOUT_SECONDS", 0):
         response = await post_import(account, NESTED_TASKS)
 

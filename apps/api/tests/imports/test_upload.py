@@ -22,7 +22,7 @@ def build_archive(contents_by_name: dict[str, str | bytes]) -> bytes:
 
 
 TODOIST_FILE = "TYPE,CONTENT,PRIORITY,INDENT\ntask,Sand,4,1"
-REFUSED_FILES = {
+REJECTED_FILES = {
     "no bytes": (b"", "import_empty"),
     "only a header": ("title,notes\n", "import_empty"),
     "empty calendar": (build_calendar(), "import_empty"),
@@ -47,9 +47,9 @@ REFUSED_FILES = {
 }
 
 
-@pytest.mark.parametrize("case", REFUSED_FILES)
-def test_a_wrong_file_is_refused_with_its_cause(case):
-    content, expected_code = REFUSED_FILES[case]
+@pytest.mark.parametrize("case", REJECTED_FILES)
+def test_an_invalid_file_is_rejected_with_its_cause(case):
+    content, expected_code = REJECTED_FILES[case]
 
     with pytest.raises(ApiError) as error:
         parse_file(content)

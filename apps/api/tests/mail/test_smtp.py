@@ -87,7 +87,7 @@ async def test_starttls_never_falls_back_to_plain_text(client, inbox, settings, 
     assert inbox.messages == []
 
 
-async def test_sign_up_succeeds_when_the_message_is_refused(client, inbox):
+async def test_sign_up_succeeds_when_the_message_is_rejected(client, inbox):
     inbox.reply = "554 Refused"
 
     assert (await sign_up(client)).status_code == 200

@@ -29,20 +29,22 @@ def build_invitation(locale="en", team_name="Studio North", has_account=True):
     )
 
 
-def assert_mentions(mail, *expected_texts):
+def assert_mail_contains(mail, *expected_texts):
     for expected_text in expected_texts:
         assert expected_text in mail.text
         assert expected_text in mail.html
 
 
 def test_an_invitation_names_the_inviter_and_the_team(locale):
-    assert_mentions(build_invitation(locale), "Ana Novak", "Studio North", f"{PUBLIC_URL}/team")
+    assert_mail_contains(
+        build_invitation(locale), "Ana Novak", "Studio North", f"{PUBLIC_URL}/team"
+    )
 
 
 def test_an_invitation_without_an_account_opens_sign_up_with_the_address():
     mail = build_invitation(has_account=False)
 
-    assert_mentions(mail, f"{PUBLIC_URL}/sign-up?email=sam%40example.com")
+    assert_mail_contains(mail, f"{PUBLIC_URL}/sign-up?email=sam%40example.com")
 
 
 def test_a_change_notice_names_the_new_address(locale):
@@ -50,7 +52,7 @@ def test_a_change_notice_names_the_new_address(locale):
 
     mail = build_email_changed_mail(user, new_email="new@example.com", public_url=PUBLIC_URL)
 
-    assert_mentions(mail, "new@example.com")
+    assert_mail_contains(mail, "new@example.com")
 
 
 def test_an_unread_messages_email_lists_each_message(locale):
@@ -63,7 +65,7 @@ def test_an_unread_messages_email_lists_each_message(locale):
         recipient=RECIPIENT, locale=locale, messages=messages, public_url=PUBLIC_URL
     )
 
-    assert_mentions(mail, "Lina", "Photos", "Jonas", "Budget", "By three.")
+    assert_mail_contains(mail, "Lina", "Photos", "Jonas", "Budget", "By three.")
 
 
 def test_user_text_is_escaped_in_html_only():

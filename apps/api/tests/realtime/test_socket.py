@@ -142,7 +142,7 @@ async def test_account_deletion_closes_the_socket(account, open_socket):
     assert await wait_for_close_code(websocket) == 4401
 
 
-async def test_socket_is_told_to_pull_after_the_listener_reconnects(
+async def test_socket_receives_ready_after_the_listener_reconnects(
     account, open_socket, session_factory
 ):
     websocket = await open_socket(account)

@@ -8,7 +8,7 @@ from tests.support.changes import build_create, build_delete, build_update
 
 @dataclass
 class Account:
-    """A signed-in user who talks to the server as a device does."""
+    """A signed-in user who sends the same requests as a device."""
 
     id: str
     email: str

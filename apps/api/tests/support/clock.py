@@ -10,5 +10,5 @@ def get_time_after(**offset):
 
 
 def set_clock_offset(app, **offset):
-    """Makes the following requests happen at the real time plus `offset`."""
+    """Sets the server time of the following requests to the real time plus `offset`."""
     app.dependency_overrides[get_request_time] = lambda: get_time_after(**offset)

@@ -14,7 +14,7 @@ class Inbox:
         self.logins = []
         self.reply = "250 OK"
         self.reply_lock = asyncio.Lock()
-        """While a test holds it, the sender of a message waits for the reply."""
+        """While a test has acquired this lock, the reply to DATA is delayed."""
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))

@@ -84,7 +84,7 @@ async def row_ids(accounts):
 
 
 async def attempt_operation(account, operation, table, row_id):
-    """Returns `permitted` or the reason for the refusal."""
+    """Returns `permitted` or the rejection reason."""
     if operation == "read":
         return "permitted" if row_id in await account.pull_rows(table) else "not_found"
     if operation == "edit":
@@ -98,7 +98,7 @@ def get_expected_result(role, operation, table):
     permitted_roles = PERMITTED_ROLES[table]
     if role in permitted_roles[operation]:
         return "permitted"
-    # An operation that nobody may use is refused before the row is looked up.
+    # An operation that no role may use is rejected before the row is looked up.
     if role in permitted_roles["read"] or permitted_roles[operation] == NOBODY:
         return "forbidden"
     return "not_found"
@@ -106,7 +106,7 @@ def get_expected_result(role, operation, table):
 
 @pytest.mark.parametrize("table", TableName)
 async def test_each_role_has_exactly_its_access(accounts, row_ids, table):
-    # The owner's delete goes last, because it changes what the others can see.
+    # The owner's delete runs last, because it changes the row's visibility to the other roles.
     attempts = list(product(["read", "edit", "delete"], reversed(ROLES)))
 
     results = {

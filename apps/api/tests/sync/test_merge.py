@@ -10,7 +10,7 @@ async def task_id(account):
     return await account.create("tasks", updatedAt=build_instant(days=-10))
 
 
-async def test_edits_to_different_fields_both_survive(account, task_id):
+async def test_edits_to_different_fields_are_both_kept(account, task_id):
     await account.update("tasks", task_id, title="From the phone")
     await account.update("tasks", task_id, dueDate="2027-01-15", updatedAt=build_instant(hours=-1))
 

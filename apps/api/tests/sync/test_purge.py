@@ -43,7 +43,9 @@ async def test_task_stays_in_trash_for_29_days(account, run_purge):
     assert task_id in await account.pull_rows("tasks")
 
 
-async def test_comments_and_links_leave_the_assignee_with_their_task(account, teammate, run_purge):
+async def test_comments_and_links_are_removed_for_the_assignee_with_their_task(
+    account, teammate, run_purge
+):
     task_id = await account.create("tasks", assigneeId=teammate.id)
     comment_id = await teammate.create("comments", taskId=task_id)
     link_id = await account.create("fileLinks", taskId=task_id, fileId=await create_file(account))

@@ -145,7 +145,7 @@ async def test_device_cannot_create_rows_that_the_server_creates(account, table)
     assert list_reasons(await account.push(build_update(table, create_id()))) == ["not_found"]
 
 
-async def test_batch_of_501_changes_is_refused_with_the_limit(account):
+async def test_batch_of_501_changes_is_rejected_with_the_limit(account):
     response = await account.client.post("/sync", json={"changes": [build_create("tasks")] * 501})
 
     assert response.status_code == 422

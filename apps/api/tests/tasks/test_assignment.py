@@ -13,10 +13,10 @@ async def task_id(account, teammate):
     return await account.create("tasks", title="Draft", assigneeId=teammate.id)
 
 
-async def test_stranger_cannot_be_the_assignee(account, create_account):
-    stranger = await create_account()
+async def test_unrelated_user_cannot_be_the_assignee(account, create_account):
+    unrelated_account = await create_account()
 
-    rejections = await account.push(build_create("tasks", assigneeId=stranger.id))
+    rejections = await account.push(build_create("tasks", assigneeId=unrelated_account.id))
 
     assert list_reasons(rejections) == ["assignee_not_teammate"]
 
@@ -70,7 +70,9 @@ async def test_new_assignee_pulls_the_earlier_comments(account, teammate):
     assert (await teammate.pull_rows("comments", cursor))[comment_id]["authorName"] == "Anna"
 
 
-async def test_task_and_its_attachments_leave_a_former_assignee(account, teammate, task_id):
+async def test_task_and_its_attachments_are_removed_for_a_former_assignee(
+    account, teammate, task_id
+):
     comment_id = await teammate.create("comments", taskId=task_id)
     file_id = await create_file(account)
     link_id = await account.create("fileLinks", fileId=file_id, taskId=task_id)
@@ -88,7 +90,7 @@ async def test_task_and_its_attachments_leave_a_former_assignee(account, teammat
     }
 
 
-async def test_comment_excerpts_leave_a_former_assignee(account, teammate, task_id):
+async def test_comment_excerpts_are_removed_for_a_former_assignee(account, teammate, task_id):
     await account.create("comments", taskId=task_id, body="Confidential")
 
     await account.update("tasks", task_id, assigneeId=None)
@@ -97,7 +99,7 @@ async def test_comment_excerpts_leave_a_former_assignee(account, teammate, task_
     assert {message["text"] for message in messages.values()} == {""}
 
 
-async def test_former_assignee_is_not_told_of_later_edits(account, teammate, task_id):
+async def test_former_assignee_does_not_receive_later_edits(account, teammate, task_id):
     await account.update("tasks", task_id, assigneeId=None)
     cursor = await teammate.pull_cursor()
 
@@ -115,7 +117,7 @@ async def test_diary_of_a_former_assignee_keeps_the_hours(account, teammate, tas
     assert (entry["taskId"], entry["taskTitle"], entry["end"]) == (None, "Draft", END)
 
 
-async def test_offline_entry_of_a_former_assignee_gets_the_title_they_knew(
+async def test_offline_entry_of_a_former_assignee_gets_the_last_visible_title(
     account, teammate, task_id
 ):
     await account.update("tasks", task_id, assigneeId=None)
@@ -126,7 +128,7 @@ async def test_offline_entry_of_a_former_assignee_gets_the_title_they_knew(
     assert (await teammate.pull_row("diaryEntries", entry_id))["taskTitle"] == "Draft"
 
 
-async def test_former_assignee_does_not_learn_a_title_set_later_in_the_batch(
+async def test_former_assignee_does_not_receive_a_title_set_later_in_the_batch(
     account, teammate, task_id
 ):
     await teammate.create("diaryEntries", taskId=task_id)
@@ -155,7 +157,7 @@ async def test_former_assignee_cannot_comment(account, teammate, task_id):
     ]
 
 
-async def test_declined_task_leaves_the_assignee(teammate, task_id):
+async def test_declined_task_is_removed_for_the_assignee(teammate, task_id):
     await teammate.update("tasks", task_id, status="declined")
 
     assert await teammate.pull_rows("tasks") == {}

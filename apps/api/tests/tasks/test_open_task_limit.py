@@ -25,7 +25,7 @@ async def test_only_the_31st_task_of_a_batch_is_rejected(account):
     assert (rejection["id"], rejection["reason"]) == (changes[30]["id"], "open_task_limit")
 
 
-async def test_simultaneous_creates_cannot_pass_the_limit(account):
+async def test_simultaneous_creates_cannot_exceed_the_limit(account):
     await create_tasks(account, 29)
 
     await asyncio.gather(*(account.push(build_create("tasks")) for _ in range(5)))

@@ -91,7 +91,7 @@ async def test_subtask_assigned_later_sends_its_own_message(account, teammate, t
     assert await list_message_types(teammate, child_id) == ["task_assigned"]
 
 
-async def test_comment_message_holds_an_excerpt(account, teammate, task_id):
+async def test_comment_message_contains_an_excerpt(account, teammate, task_id):
     await teammate.create("comments", taskId=task_id, body="x" * 4000)
 
     [message] = await list_messages(account, task_id)

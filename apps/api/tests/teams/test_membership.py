@@ -39,7 +39,9 @@ async def test_member_cannot_manage_the_team(teammate, send_request, method, pat
 
 
 @pytest.mark.parametrize(("method", "path"), OWNER_REQUESTS + MEMBER_REQUESTS)
-async def test_team_does_not_exist_for_a_stranger(create_account, send_request, method, path):
+async def test_team_does_not_exist_for_an_unrelated_user(
+    create_account, send_request, method, path
+):
     assert (await send_request(await create_account(), method, path)).status_code == 404
 
 
@@ -83,7 +85,7 @@ async def test_transfer_swaps_the_roles(account, teammate, team_id, member_id):
     assert (await account.pull_row("teams", team_id))["ownerId"] == teammate.id
 
 
-async def test_ownership_cannot_pass_to_an_invitee(account, create_account, team_id):
+async def test_ownership_cannot_be_transferred_to_an_invitee(account, create_account, team_id):
     invitation = await send_invitation(account, team_id, (await create_account()).email)
 
     response = await account.client.post(
@@ -94,7 +96,7 @@ async def test_ownership_cannot_pass_to_an_invitee(account, create_account, team
 
 
 @pytest.mark.parametrize("path", ["", "/members/{member_id}"])
-async def test_team_leaves_the_device_of_a_former_member(
+async def test_team_is_removed_from_the_device_of_a_former_member(
     account, teammate, team_id, send_request, path
 ):
     member_ids = set(await teammate.pull_rows("teamMembers"))

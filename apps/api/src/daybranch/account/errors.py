@@ -3,7 +3,7 @@ from daybranch.core.errors import ForbiddenError
 
 
 class WrongPasswordError(ForbiddenError):
-    """Not a 401, which would tell the app that its session has ended."""
+    """Uses status 403, because the app treats a 401 as an expired session."""
 
     code = ErrorCode.WRONG_PASSWORD
 

@@ -41,7 +41,7 @@ async def change_password(
     public_url: str,
     now: datetime,
 ) -> OutgoingMail | None:
-    """Sets the password and signs out the other devices. Returns the notice to send, if any."""
+    """Sets the password and revokes the other sessions. Returns the e-mail to send, if any."""
     previous_hash = auth_session.user.password_hash
     new_hash = await hash_password(new_password)
     async with begin_write(session, auth_session.user_id, now=now) as write:
@@ -55,7 +55,7 @@ async def change_password(
     try:
         await consume_mail_quota(session, user.id, now=now)
     except RateLimitedError:
-        # Otherwise a stolen session could block the change by using up the quota.
+        # Otherwise a stolen session could block the change by exhausting the mail quota.
         return None
     return build_password_changed_mail(user, public_url=public_url)
 
@@ -69,7 +69,7 @@ async def change_email(
         user = write.user
         if user.email == new_email:
             return mails
-        # An unconfirmed address may be a stranger's, who should not learn the new one.
+        # An unconfirmed `user.email` may belong to a third party, who must not see `new_email`.
         if user.email_confirmed:
             mails.append(build_email_changed_mail(user, new_email=new_email, public_url=public_url))
         user.email = new_email
@@ -85,8 +85,8 @@ async def change_email(
 
 
 async def delete_account(session: AsyncSession, user_id: UUID, *, now: datetime) -> None:
-    """Deletes the user and all that they own. Their comments on others' tasks remain."""
-    # No foreign key or index covers this column, so the scan runs before the users are locked.
+    """Deletes the user and the rows they own. Their comments on other users' tasks remain."""
+    # `AppliedChange.user_id` is not indexed, so this scan runs before the users are locked.
     await session.execute(delete(AppliedChange).filter_by(user_id=user_id))
     async with begin_write(session, user_id, now=now) as write:
         # Ends every assignment in both directions, which removes shared rows from other devices.
@@ -100,7 +100,7 @@ async def delete_account(session: AsyncSession, user_id: UUID, *, now: datetime)
 async def reset_password(
     session: AsyncSession, token: str, password: str, *, now: datetime
 ) -> User:
-    # Refuses a bad token before the expensive hash, and frees the connection during it.
+    # Rejects an invalid `token` before the expensive hash, and releases the connection during it.
     user = await get_token_user(session, token, TokenPurpose.RESET_PASSWORD, now=now)
     was_confirmed = user.email_confirmed
     await session.commit()
@@ -110,6 +110,6 @@ async def reset_password(
     user.password_hash = password_hash
     await revoke_auth_sessions(session, AuthSession.user_id == user.id)
     if not was_confirmed:
-        # Somebody else may have signed up with this address and kept the feed's token.
+        # A third party may have signed up with this address and saved the feed token.
         await revoke_feed(session, user.id)
     return user

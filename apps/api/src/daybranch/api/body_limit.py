@@ -26,7 +26,7 @@ class BodyLimit:
     max_bytes: int
     code: ErrorCode = ErrorCode.REQUEST_TOO_LARGE
     overhead_bytes: int = 0
-    """Allows for multipart framing. The route checks the size of the file itself."""
+    """The allowance for multipart framing. The route checks the exact file size."""
 
 
 DEFAULT_LIMIT = BodyLimit(64 * KILOBYTE)
@@ -80,7 +80,7 @@ class BodyLimitMiddleware:
         await self.app(scope, receive_within_limit, send)
 
     def _check_token_signature(self, headers: Headers) -> None:
-        """Keeps a caller who has never signed in from filling the disk with large bodies."""
+        """Rejects an unsigned token before the body is spooled to disk."""
         _, token = get_authorization_scheme_param(headers.get("authorization"))
         try:
             decode_session_id(token, self._secret_key)

@@ -37,7 +37,7 @@ def build_error_response(error: Exception) -> JSONResponse:
         case ApiError():
             return _build_response(error.status, error.code, error.detail, error.headers)
         case RequestValidationError():
-            detail = _describe_validation_error(error)
+            detail = _format_validation_error(error)
             return _build_response(
                 HTTPStatus.UNPROCESSABLE_ENTITY, ErrorCode.INVALID_REQUEST, detail
             )
@@ -72,8 +72,8 @@ def _build_response(
     return JSONResponse(ErrorBody(code=code, detail=detail).model_dump(), status, headers)
 
 
-def _describe_validation_error(error: RequestValidationError) -> str:
-    """Names each invalid field but not its value, which may be a password."""
+def _format_validation_error(error: RequestValidationError) -> str:
+    """Lists each invalid field without its value, which may be a password."""
     return "; ".join(
         f"{'.'.join(map(str, item['loc']))}: {item['msg']}"
         for item in error.errors()[:MAX_REPORTED_VALIDATION_ERRORS]

@@ -17,6 +17,6 @@ def build_attachment_headers(file_name: str) -> dict[str, str]:
     }
 
 
-def describe_file_response(media_type: str) -> dict[int | str, dict[str, Any]]:
+def build_file_response_schema(media_type: str) -> dict[int | str, dict[str, Any]]:
     """Returns a route's `responses`. A `response_class` would give errors the same media type."""
     return {200: {"content": {media_type: {"schema": {"type": "string", "format": "binary"}}}}}

@@ -6,7 +6,7 @@ from daybranch.core.error_codes import ErrorCode
 from daybranch.core.errors import ApiError
 
 MAX_JSON_ITEMS = 100_000
-"""A parsed key or value takes about 100 bytes, however short its JSON is."""
+"""A parsed key or value uses about 100 bytes of memory, regardless of its JSON length."""
 MIN_ITEM_BYTES = len("0,")
 
 _JSON_ITEM = re.compile(

@@ -14,9 +14,9 @@ logger = structlog.get_logger()
 
 
 class RequestLogMiddleware:
-    """Logs each request under an id that its response carries, and answers unhandled errors.
+    """Logs each request with its `X-Request-Id`, and converts unhandled errors to responses.
 
-    Starlette's own handler of those omits the CORS headers and makes Uvicorn close the connection.
+    Starlette's default error handler omits the CORS headers and makes Uvicorn close the connection.
     """
 
     def __init__(self, app: ASGIApp) -> None:
@@ -44,7 +44,7 @@ class RequestLogMiddleware:
             except Exception as error:
                 logger.exception("request_failed", exc_info=error)
                 if status is not None:
-                    # Only a closed connection can tell the client that a body is incomplete.
+                    # The response has started. Closing the connection marks its body as incomplete.
                     raise
                 await build_error_response(error)(scope, receive, send_with_request_id)
             finally:
@@ -52,10 +52,10 @@ class RequestLogMiddleware:
 
 
 def _log_request(scope: Scope, status: int | None, *, duration_seconds: float) -> None:
-    # The template, because the requested path can hold any text.
+    # Logs the route template, because `scope["path"]` can contain user text.
     route = getattr(scope.get("route"), "path", None)
     logger.log(
-        # The proxy checks the health every few seconds.
+        # The proxy polls /health every few seconds.
         logging.DEBUG if route == "/health" else logging.INFO,
         "request_finished",
         method=scope["method"],

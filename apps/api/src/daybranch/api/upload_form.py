@@ -43,6 +43,6 @@ class UploadForm(ApiModel):
         return self.name or _file_name_adapter.validate_python(base_name)
 
     def _get_mime_type(self) -> str:
-        """The result becomes a header of each download, so it must be well formed."""
+        """Returns a well-formed MIME type, because it becomes a download's `Content-Type`."""
         mime_type = (self.file.content_type or "").partition(";")[0].strip().lower()
         return mime_type if MIME_TYPE_PATTERN.fullmatch(mime_type) else DEFAULT_MIME_TYPE

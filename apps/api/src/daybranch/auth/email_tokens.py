@@ -58,5 +58,5 @@ async def revoke_email_tokens(session: AsyncSession, user_id: UUID, purpose: Tok
 
 
 def hash_token(token: str) -> str:
-    """A fast, unsalted hash suffices, because a token is random."""
+    """Returns the SHA-256 of `token`. A random token needs no salt or key stretching."""
     return hashlib.sha256(token.encode()).hexdigest()

@@ -9,7 +9,7 @@ from daybranch.scheduler.runner import JobContext
 
 
 async def delete_expired_auth_rows(context: JobContext, now: datetime) -> None:
-    """Only reclaims space: every reader of these tables checks `expires_at` itself."""
+    """Reclaims space only: every query on these tables checks `expires_at` itself."""
     for model in (AuthSession, EmailToken, RateLimitCounter):
         async with context.session_factory.begin() as session:
             await session.execute(delete(model).where(model.expires_at <= now))

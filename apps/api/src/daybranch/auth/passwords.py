@@ -6,9 +6,9 @@ from datetime import datetime, timedelta
 from pwdlib import PasswordHash
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.rate_limits.service import RateLimit, check_attempts_remain, record_attempt
+from daybranch.rate_limits.service import RateLimit, check_rate_limit, record_attempt
 
-# Each argon2 hash takes 64 MiB.
+# Each argon2 hash allocates 64 MiB.
 MAX_CONCURRENT_HASHES = 4
 FAILED_PASSWORD_LIMIT = RateLimit("wrong passwords", max_attempts=10, window=timedelta(minutes=15))
 
@@ -21,7 +21,7 @@ async def hash_password(password: str) -> str:
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
-    """Takes as long without `password_hash`, so timing does not reveal an unknown account."""
+    """Hashes even if `password_hash` is `None`, so timing does not reveal an unknown account."""
     if password_hash is None:
         await hash_password(password)
         return False
@@ -40,16 +40,16 @@ async def verify_password_attempt(
 ) -> bool:
     """Verifies `password` and counts a failure against `rate_limit_key`.
 
-    Commits `session`, so that no connection is held during the hash and a failure stays counted
+    Commits `session`, so that the hash uses no connection and a failure stays counted
     when the request is rolled back.
     """
-    await check_attempts_remain(session, FAILED_PASSWORD_LIMIT, rate_limit_key, now=now)
+    await check_rate_limit(session, FAILED_PASSWORD_LIMIT, rate_limit_key, now=now)
     await session.commit()
 
     is_match = await verify_password(password, password_hash)
     if is_match:
-        # Parallel guesses all pass the first check. This one hides a match that is past the limit.
-        await check_attempts_remain(session, FAILED_PASSWORD_LIMIT, rate_limit_key, now=now)
+        # Concurrent attempts all pass the first check, so a match past the limit fails here.
+        await check_rate_limit(session, FAILED_PASSWORD_LIMIT, rate_limit_key, now=now)
     else:
         await record_attempt(session, FAILED_PASSWORD_LIMIT, rate_limit_key, now=now)
     await session.commit()
@@ -57,5 +57,5 @@ async def verify_password_attempt(
 
 
 def _normalize_password(password: str) -> str:
-    """Keyboards differ in whether an accented letter is one code point or two."""
+    """Applies NFKC, because keyboards encode an accented letter as one code point or two."""
     return unicodedata.normalize("NFKC", password)

@@ -7,7 +7,7 @@ from daybranch.models.auth_session import AuthSession
 
 async def revoke_auth_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:
     """Revokes the tokens of the matching sessions and closes their sockets."""
-    # Before a socket forwards this event it verifies its token, which closes it.
+    # A socket verifies its token again on `READY`, and closes if the token is revoked.
     notification = build_notify_call(AuthSession.id, EventType.READY)
     await session.execute(delete(AuthSession).where(condition).returning(notification))
 

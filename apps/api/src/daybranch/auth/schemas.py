@@ -18,7 +18,7 @@ NewPassword = Annotated[
     str, StringConstraints(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)
 ]
 PasswordAttempt = Annotated[str, StringConstraints(max_length=MAX_PASSWORD_LENGTH)]
-"""Has no minimum length: a password that is too short is wrong, not malformed."""
+"""Has no `min_length`: a short password is an authentication error, not a validation error."""
 LinkToken = Annotated[str, StringConstraints(max_length=256)]
 
 
@@ -34,7 +34,7 @@ class SignUpRequest(ApiModel):
     @field_validator("time_zone", "locale", mode="wrap")
     @classmethod
     def drop_unknown_value(cls, value: object, validate: ValidatorFunctionWrapHandler) -> object:
-        """The device reports these, so the user could not correct a value that was refused."""
+        """Replaces an invalid value with `None`: the device supplies it, not the user."""
         try:
             return validate(value)
         except ValidationError:

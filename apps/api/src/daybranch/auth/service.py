@@ -33,7 +33,7 @@ async def sign_up(
     now: datetime,
 ) -> User:
     await record_attempt(session, parse_rate_limit("sign-ups", rate_limit), client_address, now=now)
-    # Keeps a refused attempt counted, and frees the connection during the hash.
+    # Persists the attempt count, and releases the connection during the hash.
     await session.commit()
 
     default_fields = {"display_name": request.email.partition("@")[0]}
@@ -60,7 +60,7 @@ async def sign_in(
     is_match = await verify_password_attempt(
         session, password, password_hash, rate_limit_key=f"{email} {client_address}", now=now
     )
-    # Matching the hash again keeps a sign-in from outlasting a concurrent password change.
+    # Filtering by `password_hash` fails the sign-in if the password changed during verification.
     user = await _lock_user(session, email=email, password_hash=password_hash) if is_match else None
     if user is None:
         raise InvalidCredentialsError
@@ -74,7 +74,7 @@ async def sign_out(session: AsyncSession, auth_session: AuthSession) -> None:
 async def create_confirmation_mail(
     session: AsyncSession, email: str, *, public_url: str, now: datetime
 ) -> OutgoingMail | None:
-    """Returns an e-mail with a new link, or None unless an account has yet to confirm `email`."""
+    """Returns an e-mail with a new link, or `None` if no unconfirmed account has `email`."""
     user = await _lock_user(session, email=email, email_confirmed=False)
     if user is None:
         return None
@@ -87,7 +87,7 @@ async def create_password_reset_mail(
     session: AsyncSession, email: str, *, client_address: str, public_url: str, now: datetime
 ) -> OutgoingMail | None:
     """Returns an e-mail with a new link, or None if `email` has no account."""
-    # Anyone can ask, so these requests are not charged to the account's own quota.
+    # The request is unauthenticated, so it does not count against the user's mail quota.
     await record_attempt(session, MAIL_LIMIT, client_address, now=now)
     await record_attempt(session, MAIL_LIMIT, email, now=now)
     user = await _lock_user(session, email=email)
@@ -102,7 +102,7 @@ async def confirm_email(session: AsyncSession, token: str, *, now: datetime) -> 
 
 
 async def flush_new_email(session: AsyncSession) -> None:
-    """Flushes a user's new address. Only the unique constraint can check it without a race."""
+    """Flushes a new `User.email`. Only the unique constraint detects a duplicate without a race."""
     try:
         await session.flush()
     except IntegrityError as error:

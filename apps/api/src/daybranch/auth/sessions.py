@@ -13,7 +13,7 @@ from daybranch.models.auth_session import AuthSession
 
 JWT_ALGORITHM = "HS256"
 IDLE_TIMEOUT = timedelta(days=90)
-# Extending a session at most this often keeps a write out of nearly every request.
+# The minimum time between updates of `expires_at`, so that most requests write nothing.
 EXTENSION_INTERVAL = timedelta(hours=1)
 DECODED_TOKEN_CACHE_SIZE = 4096
 
@@ -31,7 +31,7 @@ class Identity:
 def create_auth_session(
     session: AsyncSession, user_id: UUID, *, secret_key: str, now: datetime
 ) -> str:
-    """Returns the bearer token of a new session. It has no `exp` claim: the row decides that."""
+    """Returns the bearer token of a new session. `expires_at` replaces the `exp` claim."""
     auth_session = AuthSession(
         id=uuid4(), user_id=user_id, created_at=now, expires_at=now + IDLE_TIMEOUT
     )
@@ -42,7 +42,7 @@ def create_auth_session(
 async def authenticate_token(
     database: AsyncSession | AsyncConnection, token: str, *, secret_key: str, now: datetime
 ) -> Identity:
-    """Returns the ids of the session that `token` names, and postpones its expiry."""
+    """Returns the user id and the session id for `token`, and extends `expires_at`."""
     auth_session_id = decode_session_id(token, secret_key)
     result = await database.execute(_USER_ID_AND_EXPIRY, {"auth_session_id": auth_session_id})
     row = result.first()
@@ -54,7 +54,7 @@ async def authenticate_token(
         await database.execute(
             update(AuthSession).filter_by(id=auth_session_id).values(expires_at=new_expiry)
         )
-        # Holding this row's lock while waiting for the user's could deadlock with a revocation.
+        # Releases the row lock, which could deadlock with a revocation that has locked the user.
         await database.commit()
     return Identity(row.user_id, auth_session_id)
 

@@ -32,7 +32,7 @@ async def send_expiry_warnings(context: JobContext, now: datetime) -> None:
 
 
 async def expire_tiers(context: JobContext, now: datetime) -> None:
-    """Tells devices that a tier has expired. The limits apply from the expiry without this job."""
+    """Publishes expired tiers to devices. `get_limits` applies an expiry without this job."""
 
     def expire_tier(write: WriteContext) -> None:
         downgrade_to_free(write.user, now=now)

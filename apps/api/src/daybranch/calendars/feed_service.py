@@ -23,7 +23,7 @@ async def find_token(session: AsyncSession, user_id: UUID, *, secret_key: str) -
 
 
 async def create_feed(session: AsyncSession, user_id: UUID) -> None:
-    """Keeps an existing feed, so that a repeated request does not break its subscribers."""
+    """Inserts a feed unless the user has one, so that a repeated request keeps the same token."""
     await session.execute(insert(CalendarFeed).values(user_id=user_id).on_conflict_do_nothing())
 
 
@@ -39,7 +39,7 @@ async def render_feed(session: AsyncSession, token: str, *, secret_key: str) -> 
     user = await session.get_one(User, feed.user_id)
     events = await _load_live_rows(session, Event, feed.user_id)
     tasks = await _load_live_rows(session, Task, feed.user_id, Task.scheduled_start.is_not(None))
-    # Returns the connection to the pool for the time that rendering takes.
+    # Releases the connection during rendering.
     await session.commit()
     return await run_in_worker_process(_render_rows, events, tasks, user.workday_start_minute)
 

@@ -1,4 +1,4 @@
-"""A token is the feed's id with a signature, so it can be shown again without being stored."""
+"""A feed token is the feed id plus its HMAC, so it can be recomputed and is not stored."""
 
 import hmac
 from uuid import UUID

@@ -1,4 +1,4 @@
-"""Bounds the CPU time that a push spends on recurrence rules while it holds its locks."""
+"""Bounds the CPU time that a push spends on recurrence rules while its users are locked."""
 
 import asyncio
 import math
@@ -8,9 +8,9 @@ from contextvars import ContextVar
 from typing import TypeVar
 
 MAX_PUSH_CPU_SECONDS = 1.0
-"""After this much, a push starts no further change, and the device sends the rest again."""
+"""Past this CPU time, a push blocks its remaining changes, and the device retries them."""
 MAX_CHANGE_CPU_SECONDS = 5.0
-"""One change cannot be spread over several pushes, so after this much it is rejected."""
+"""Past this CPU time, a single change is rejected, because it cannot be split across pushes."""
 
 ResultT = TypeVar("ResultT")
 
@@ -40,6 +40,6 @@ class ExpansionBudget:
 
 
 def check_expansion_deadline() -> None:
-    """Raises `TimeoutError` if the current `run_in_thread` call has used up its CPU time."""
+    """Raises `TimeoutError` once the `run_in_thread` call exceeds `MAX_CHANGE_CPU_SECONDS`."""
     if time.thread_time() > _thread_time_deadline.get():
         raise TimeoutError(f"rule expansion exceeded {MAX_CHANGE_CPU_SECONDS} CPU-seconds")

@@ -15,7 +15,7 @@ MILLISECOND = timedelta(milliseconds=1)
 def select_winning_fields(row: WritableModel, fields: Fields, updated_at: datetime) -> Fields:
     """Returns the `fields` that were not written after `updated_at`. A tie goes to `fields`."""
     timestamp = _convert_to_unix_ms(updated_at)
-    # An imported row keeps the creation time that its source gave, which may be in the future.
+    # An imported row's `created_at` comes from its source and may be in the future.
     initial_timestamp = _convert_to_unix_ms(min(row.created_at, row.updated_at))
     return {
         name: value

@@ -17,12 +17,12 @@ async def write_for_each_user(
     *,
     now: datetime,
 ) -> None:
-    """Runs `apply_write` in one transaction per selected user, so that no lock is held long."""
+    """Runs `apply_write` in one transaction per selected user, to keep lock durations short."""
     async with session_factory() as session:
         user_ids = (await session.scalars(user_id_query)).all()
 
     for user_id in user_ids:
-        # `begin_write` raises this for an account that was deleted in the meantime.
+        # `begin_write` raises this if the user was deleted after `user_id_query` ran.
         with suppress(UnauthorizedError):
             async with (
                 session_factory.begin() as session,

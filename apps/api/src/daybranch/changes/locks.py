@@ -30,7 +30,7 @@ _LOCK_RELATED_USERS = (
 async def lock_related_users(
     session: AsyncSession, user_id: UUID, *, invited_email: str | None
 ) -> dict[UUID, User]:
-    """Locks and reloads everyone whom a write by `user_id` can affect, in id order.
+    """Locks and reloads every user that a write by `user_id` can affect, in id order.
 
     Those are the user and the members and invitees of their teams. `invited_email` adds the
     account with that address and the teams that have invited it.
@@ -44,5 +44,5 @@ async def lock_related_users(
         users = {user.id: user for user in await session.scalars(_LOCK_RELATED_USERS, parameters)}
         if users.keys() >= set(await connection.scalars(_RELATED_USER_IDS, parameters)):
             return users
-        # A team grew during the wait. Locking only the new user would break the id order.
+        # A member was added during the lock wait. Locking only that user would break the id order.
         await savepoint.rollback()

@@ -24,14 +24,14 @@ _INDEX_ENTRIES = select(SyncIndexEntry.row_id, SyncIndexEntry.user_id).where(
 class RowLookup(Generic[ModelT]):
     visible_row: ModelT | None = None
     exists: bool = False
-    was_seen: bool = False
-    """Whether the caller could ever see the row. Remains true after the row is purged."""
+    was_visible: bool = False
+    """Whether the row is or was visible to the caller. Remains true after the row is purged."""
 
 
 class RowCache:
     """The rows that a batch edits or refers to, each loaded once.
 
-    A row stays visible for the whole batch, even if the caller declines its task midway.
+    A row stays visible for the whole batch, even after a change in it declines the row's task.
     """
 
     def __init__(self, write: WriteContext) -> None:
@@ -51,7 +51,7 @@ class RowCache:
 
     def add_row(self, row: SyncedModel) -> None:
         self.new_rows.append(row)
-        self._lookups[type(row), row.id] = RowLookup(row, exists=True, was_seen=True)
+        self._lookups[type(row), row.id] = RowLookup(row, exists=True, was_visible=True)
 
     async def load_rows(self, model: type[SyncedModel], row_ids: Iterable[UUID]) -> None:
         lookups: dict[UUID, RowLookup[SyncedModel]] = {
@@ -65,11 +65,13 @@ class RowCache:
         )
         for row, is_visible in rows:
             lookups[row.id] = RowLookup(
-                row if is_visible else None, exists=True, was_seen=is_visible
+                row if is_visible else None, exists=True, was_visible=is_visible
             )
-        if unseen_ids := [row_id for row_id, lookup in lookups.items() if not lookup.was_seen]:
-            for row_id in await self._find_indexed_ids(model, unseen_ids):
-                lookups[row_id].was_seen = True
+        if invisible_ids := [
+            row_id for row_id, lookup in lookups.items() if not lookup.was_visible
+        ]:
+            for row_id in await self._find_indexed_ids(model, invisible_ids):
+                lookups[row_id].was_visible = True
         self._lookups.update({(model, row_id): lookup for row_id, lookup in lookups.items()})
 
     async def _find_indexed_ids(self, model: type[SyncedModel], row_ids: list[UUID]) -> list[UUID]:

@@ -43,7 +43,7 @@ async def publish_changes(
     changed_ids: Mapping[type[SyncedModel], Collection[UUID]],
     locked_user_ids: Collection[UUID],
 ) -> None:
-    """Updates the entry of each user who could see a row before or after its change.
+    """Updates the entry of each user to whom a row is visible before or after its change.
 
     Sends each such user at most one event of a type.
     """
@@ -56,12 +56,12 @@ async def publish_changes(
                 "user_ids": list(locked_user_ids),
                 "notified_ids": notified_ids[table.event_type],
             }
-            user_ids = await connection.scalars(_build_publication(table), parameters)
+            user_ids = await connection.scalars(_build_publish_statement(table), parameters)
             notified_ids[table.event_type] += user_ids
 
 
 @cache
-def _build_publication(table: SyncedTable) -> Select[UUID, None]:
+def _build_publish_statement(table: SyncedTable) -> Select[UUID, None]:
     """Returns a statement that writes the entries, sends the events and selects their users."""
     entries = _build_upsert(table).returning(SyncIndexEntry.user_id, SyncIndexEntry.row_id).cte()
     any_row_id = func.array_agg(entries.c.row_id)[1]
@@ -75,7 +75,7 @@ def _build_publication(table: SyncedTable) -> Select[UUID, None]:
 
 def _build_upsert(table: SyncedTable) -> Insert:
     affected = _select_affected_entries(table)
-    clocks = _select_user_clocks()
+    start_times = _select_start_times()
     offset = func.row_number().over(partition_by=affected.c.user_id) * text(
         "interval '1 microsecond'"
     )
@@ -83,10 +83,10 @@ def _build_upsert(table: SyncedTable) -> Insert:
         affected.c.row_id,
         literal(table.name.value),
         affected.c.user_id,
-        clocks.c.start + offset,
+        start_times.c.start + offset,
         affected.c.is_visible,
         affected.c.text_bytes,
-    ).join_from(affected, clocks, clocks.c.user_id == affected.c.user_id)
+    ).join_from(affected, start_times, start_times.c.user_id == affected.c.user_id)
     statement = insert(SyncIndexEntry).from_select(
         ["row_id", "table_name", "user_id", "changed_at", "is_visible", "text_bytes"], entries
     )
@@ -140,8 +140,8 @@ def _sum_text_bytes(table: SyncedTable) -> ColumnElement[int]:
     return func.octet_length(func.concat("", *text_columns))
 
 
-def _select_user_clocks() -> CTE:
-    """Selects the time after which each user's new entries start, even if the clock went back."""
+def _select_start_times() -> CTE:
+    """Selects each user's lower bound for `changed_at`, which never decreases with the clock."""
     last_changed_at = (
         select(SyncIndexEntry.changed_at)
         .where(SyncIndexEntry.user_id == User.id)
@@ -152,6 +152,6 @@ def _select_user_clocks() -> CTE:
     return (
         select(User.id.label("user_id"), func.greatest(last_changed_at, func.now()).label("start"))
         .where(User.id == any_(_USER_IDS))
-        .cte("clocks")
+        .cte("start_times")
         .prefix_with("MATERIALIZED")
     )

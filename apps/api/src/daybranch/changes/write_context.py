@@ -1,4 +1,4 @@
-"""The one way to write synced rows, for every route and job."""
+"""Every route and job writes synced rows inside `begin_write`."""
 
 import json
 from collections import defaultdict
@@ -21,7 +21,7 @@ from daybranch.models.user import User
 
 
 class WriteContext:
-    """A write on behalf of `user`, during which nobody else changes what that user can see."""
+    """The state of one `begin_write` block. No other write changes rows visible to `user`."""
 
     def __init__(self, session: AsyncSession, user: User, now: datetime) -> None:
         self.session = session
@@ -35,7 +35,7 @@ class WriteContext:
         self.changed_ids[model].update(row_ids)
 
     def update_row(self, row: WritableModel, fields: Fields) -> None:
-        """Sets fields that devices also edit, so that an earlier offline edit loses to them."""
+        """Sets `fields` with the timestamp `now`, so that they win over earlier offline edits."""
         write_fields(row, fields, self.now)
 
     async def insert_many(self, model: type[SyncedModel], rows: Iterable[Fields]) -> None:

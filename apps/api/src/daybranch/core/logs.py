@@ -1,4 +1,4 @@
-"""Writes each log record to stderr as one line of JSON that holds no secret and no user text."""
+"""Writes each log record to stderr as one line of JSON without secrets or user text."""
 
 import logging
 import re
@@ -39,7 +39,7 @@ def configure_logging(renderer: Processor) -> None:
 
     logging.getLogger("uvicorn").handlers.clear()
     logging.getLogger("uvicorn").propagate = True
-    # Its lines hold query strings. `RequestLogMiddleware` replaces them.
+    # The access log contains query strings. `RequestLogMiddleware` replaces it.
     logging.getLogger("uvicorn.access").disabled = True
     # Uvicorn's `--log-level` applies to the server's own records too.
     logging.getLogger("daybranch").setLevel(logging.getLogger("uvicorn.error").getEffectiveLevel())
@@ -51,12 +51,12 @@ def render_redacted_json(logger: WrappedLogger, method_name: str, event: EventDi
     event["event"] = QUERY_STRING_PATTERN.sub("", first_line)
     if exc_info := event.pop("exc_info", None):
         error = exc_info[1] if isinstance(exc_info, tuple) else exc_info
-        event["exceptions"] = [_describe_error(item) for item in _iterate_related_errors(error)]
+        event["exceptions"] = [_serialize_error(item) for item in _iterate_related_errors(error)]
     return _serialize_event(logger, method_name, event)
 
 
-def _describe_error(error: BaseException) -> dict[str, object]:
-    """Omits the message, in which PostgreSQL and parsers quote the offending value."""
+def _serialize_error(error: BaseException) -> dict[str, object]:
+    """Returns the type, codes and frames of `error`. Its message can contain user text."""
     codes = {name: getattr(error, name, None) for name in ("errno", "sqlstate", "constraint_name")}
     return {
         "type": f"{type(error).__module__}.{type(error).__qualname__}",
@@ -71,11 +71,11 @@ def _describe_error(error: BaseException) -> dict[str, object]:
 def _iterate_related_errors(error: object) -> Iterator[BaseException]:
     """Yields `error`, its causes and the members of its exception groups."""
     pending_errors = [error]
-    seen_ids = set()
+    visited_ids = set()
     while pending_errors:
         current = pending_errors.pop()
-        if isinstance(current, BaseException) and id(current) not in seen_ids:
-            seen_ids.add(id(current))
+        if isinstance(current, BaseException) and id(current) not in visited_ids:
+            visited_ids.add(id(current))
             yield current
             pending_errors.append(current.__cause__ or current.__context__)
             if isinstance(current, BaseExceptionGroup):

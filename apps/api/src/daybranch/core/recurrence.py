@@ -1,4 +1,4 @@
-"""Validates RFC 5545 recurrence rules. An impossible one would hang the app that expands it."""
+"""Validates RFC 5545 recurrence rules. Expanding a rule without occurrences would hang the app."""
 
 import re
 from datetime import MAXYEAR, date, datetime, time, timedelta
@@ -9,7 +9,7 @@ from pydantic import AfterValidator, StringConstraints
 
 MAX_SET_POSITIONS = 10
 CALENDAR_CYCLE_YEARS = 28
-# The last whole cycle that is followed by another one before the calendar ends.
+# The second-to-last full calendar cycle before `MAXYEAR`.
 PROBE_YEARS = range(MAXYEAR - 2 * CALENDAR_CYCLE_YEARS, MAXYEAR - CALENDAR_CYCLE_YEARS)
 # UNTIL is in UTC while occurrences are local dates.
 UNTIL_TOLERANCE = timedelta(days=1)
@@ -48,7 +48,7 @@ def parse_rule(rule: str) -> dict[str, str]:
         parts[name] = value
     if "FREQ" not in parts:
         raise ValueError("recurrence rule must have FREQ")
-    # The time to refute a rule grows with its periods multiplied by its positions.
+    # Searching a rule without occurrences costs O(period count * BYSETPOS count).
     max_position_count = 0 if parts["FREQ"] == "DAILY" else MAX_SET_POSITIONS
     if "BYSETPOS" in parts and len(parts["BYSETPOS"].split(",")) > max_position_count:
         raise ValueError(f"recurrence rule must have at most {max_position_count} BYSETPOS values")
@@ -71,7 +71,7 @@ def has_matching_date(rule: str, start_date: date) -> bool:
     """Returns whether a well-formed `rule` matches a date from `start_date` on, ignoring UNTIL.
 
     dateutil searches up to the year 9999, which takes seconds for an impossible rule. So the
-    search starts in a year just before that with the same calendar, and covers 28 to 56 years.
+    search starts in the equivalent year of `PROBE_YEARS`, and covers 28 to 56 years.
     """
     pattern = ";".join(
         f"{name}={value}" for name, value in parse_rule(rule).items() if name != "UNTIL"
@@ -81,12 +81,12 @@ def has_matching_date(rule: str, start_date: date) -> bool:
         occurrences = rrulestr(pattern, dtstart=datetime.combine(probe_date, time.min))
         return next(iter(occurrences), None) is not None
     except (ValueError, IndexError, OverflowError):
-        # Raised at the end of the calendar and for ordinals such as the 20th Monday of a month.
+        # Raised past `MAXYEAR` and for ordinals such as the 20th Monday of a month.
         return False
 
 
 def _find_probe_date(start_date: date) -> date:
-    """Returns the same day and weekday in a probe year that is as far from a leap year."""
+    """Returns `start_date` in a year of `PROBE_YEARS` with the same weekday and `year % 4`."""
     candidates = (
         start_date.replace(year=year) for year in PROBE_YEARS if year % 4 == start_date.year % 4
     )

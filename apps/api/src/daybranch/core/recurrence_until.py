@@ -3,13 +3,13 @@
 import re
 from datetime import UTC, date, datetime, time, timedelta, tzinfo
 
-# Only for years that convert safely: 9999, which stands for "never", would overflow.
+# Matches the years 2000 to 8999. Converting 9999, which means "no end", would overflow.
 _UNTIL_DATE = re.compile(r"(?<=UNTIL=)[2-8]\d{7}(?!T)")
 _UNTIL_INSTANT = re.compile(r"(?<=UNTIL=)[2-8]\d{7}T\d{6}Z")
 
 
 def convert_until_to_instant(rule: str, zone: tzinfo) -> str:
-    """The app writes UNTIL as an inclusive date, where RFC 5545 requires UTC for a timed event."""
+    """Replaces a date UNTIL with the end of that day in UTC, as RFC 5545 needs for timed events."""
 
     def format_end_of_day(match: re.Match[str]) -> str:
         end_of_day = datetime.combine(date.fromisoformat(match.group()), time.max, zone)

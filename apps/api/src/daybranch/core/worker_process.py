@@ -1,4 +1,4 @@
-"""Runs CPU-bound work in another process. A thread would hold the GIL and slow every request."""
+"""Runs CPU-bound work in another process. A thread would compete with requests for the GIL."""
 
 import gc
 from collections.abc import Callable
@@ -6,7 +6,7 @@ from typing import TypeVar, TypeVarTuple
 
 from anyio import CapacityLimiter, fail_after, to_process
 
-# Below the 60 s after which a phone gives up on a silent connection.
+# Below the 60 s idle timeout of a phone's HTTP client.
 TIMEOUT_SECONDS = 55
 MAX_PROCESS_COUNT = 2
 # With Python's default of 700, garbage collection takes a quarter of an export.

@@ -1,4 +1,4 @@
-"""Renders the text files of an export. This is CPU-bound, so two worker processes share it."""
+"""Renders the text files of an export. This is CPU-bound, so it runs in two worker processes."""
 
 import asyncio
 from collections.abc import Iterable

@@ -40,7 +40,7 @@ async def export_account(
     connection = await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     rows_by_table = await _pull_all_rows(connection, user_id, now=now)
     versions_by_path = await _load_file_versions(session, user_id)
-    # Returns the connection to the pool for the seconds that rendering takes.
+    # Releases the connection during rendering.
     await session.commit()
     documents = await render_documents(rows_by_table)
     document_members = await to_thread.run_sync(_spool_documents, documents, now)
@@ -50,7 +50,7 @@ async def export_account(
 async def _pull_all_rows(
     connection: AsyncConnection, user_id: UUID, *, now: datetime
 ) -> JsonRowsByTable:
-    """Pulls as a new device does, so that the export holds exactly what the user can see."""
+    """Loads every pull page, so that the export contains exactly the rows visible to `user_id`."""
     rows_by_table: dict[TableName, list[bytes]] = {name: [] for name in TableName}
     since = None
     while True:
@@ -73,7 +73,7 @@ async def _load_file_versions(session: AsyncSession, user_id: UUID) -> dict[str,
 
 
 def _build_version_path(file_name: str, version: FileVersion) -> str:
-    """Keeps the words of `file_name`. The prefix rules out `..` and names that Windows reserves."""
+    """Sanitizes `file_name`. The version prefix prevents `..` and reserved Windows names."""
     safe_name = _UNSAFE_NAME_PART.sub("_", file_name)
     stem, extension = PurePosixPath(safe_name).stem, PurePosixPath(safe_name).suffix
     short_name = f"{stem[:_MAX_STEM_LENGTH]}{extension[:_MAX_EXTENSION_LENGTH]}".rstrip(". ")
@@ -81,7 +81,7 @@ def _build_version_path(file_name: str, version: FileVersion) -> str:
 
 
 def _spool_documents(documents: Mapping[str, bytes], now: datetime) -> list[MemberFile]:
-    """Moves `documents` to temporary files, so that a slow download holds no memory."""
+    """Moves `documents` to temporary files, so that a slow download retains no memory."""
     members: list[MemberFile] = []
     for name, content in documents.items():
         # `iterate_chunks` closes the file.

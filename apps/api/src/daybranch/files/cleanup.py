@@ -1,7 +1,7 @@
-"""Keeps the file storage free of objects that no version refers to.
+"""Deletes the stored objects that no `FileVersion` references.
 
-The storage is not transactional, so every object is at all times named either by a version or by
-a `StorageDeletion`. A crash at any step then leaves only work for the scheduled job.
+The storage is not transactional, so a `FileVersion` or a `StorageDeletion` references every object
+at all times. After a crash at any step, `delete_due_objects` removes the orphaned objects.
 """
 
 from datetime import datetime, timedelta
@@ -21,7 +21,7 @@ logger = structlog.get_logger()
 
 
 async def reserve_storage_path(session: AsyncSession, *, now: datetime) -> str:
-    """Commits a new path, whose object is deleted unless `claim_storage_path` follows in time."""
+    """Commits a new path. Unless it is claimed, it is deleted after `RESERVATION_TIMEOUT`."""
     storage_path = uuid4().hex
     session.add(StorageDeletion(storage_path=storage_path, due_at=now + RESERVATION_TIMEOUT))
     await session.commit()
@@ -37,7 +37,7 @@ async def claim_storage_path(session: AsyncSession, storage_path: str) -> None:
 async def delete_unclaimed_object(
     session: AsyncSession, storage: FileStorage, storage_path: str
 ) -> None:
-    """Deletes the object unless a version has claimed it. A failure is left for the next job."""
+    """Deletes the object unless a version has claimed it. The scheduled job retries a failure."""
     try:
         if await _remove_deletion(session, storage_path):
             await storage.delete(storage_path)
@@ -55,6 +55,6 @@ async def delete_due_objects(context: JobContext, now: datetime) -> None:
 
 
 async def _remove_deletion(session: AsyncSession, storage_path: str) -> bool:
-    """The row lock lets only one of a claim and a deletion succeed."""
+    """Returns whether the row existed. Its lock serializes a concurrent claim and deletion."""
     statement = delete(StorageDeletion).filter_by(storage_path=storage_path)
     return await session.scalar(statement.returning(StorageDeletion.storage_path)) is not None

@@ -28,6 +28,6 @@ async def check_upload_limits(
     used_bytes = await get_storage_used_bytes(session, user.id)
     if used_bytes + size_bytes > limits.storage_limit_bytes:
         raise StorageQuotaExceededError(
-            f"{size_bytes} bytes on top of {used_bytes} exceed the storage quota of "
+            f"{size_bytes} new and {used_bytes} used bytes exceed the storage quota of "
             f"{limits.storage_limit_bytes // MEGABYTE} MB"
         )

@@ -28,7 +28,7 @@ from daybranch.storage.file_storage import FileStorage
 class Upload:
     file_id: UUID
     name: str
-    """Names a new file. A later version leaves the name as it is."""
+    """The name of a new file. Ignored for a later version."""
     mime_type: str
     content: BinaryIO
     size_bytes: int
@@ -57,8 +57,8 @@ async def upload_version(
 
 async def _add_version(write: WriteContext, upload: Upload, storage_path: str) -> FileVersion:
     file = await _get_or_create_file(write, upload)
-    if repeated_version := await _find_repeated_version(write, upload):
-        return repeated_version
+    if existing_version := await _find_version_by_upload_id(write, upload):
+        return existing_version
     await check_upload_limits(write.session, write.user, upload.size_bytes, now=write.now)
 
     write.update_row(file, {"current_version": file.current_version + 1})
@@ -78,7 +78,7 @@ async def _add_version(write: WriteContext, upload: Upload, storage_path: str) -
     return version
 
 
-async def _find_repeated_version(write: WriteContext, upload: Upload) -> FileVersion | None:
+async def _find_version_by_upload_id(write: WriteContext, upload: Upload) -> FileVersion | None:
     if upload.upload_id is None:
         return None
     statement = select(FileVersion).filter_by(file_id=upload.file_id, upload_id=upload.upload_id)
@@ -87,7 +87,7 @@ async def _find_repeated_version(write: WriteContext, upload: Upload) -> FileVer
 
 async def _get_or_create_file(write: WriteContext, upload: Upload) -> File:
     lookup = await RowCache(write).look_up_row(File, upload.file_id)
-    if lookup.exists or lookup.was_seen:
+    if lookup.exists or lookup.was_visible:
         return await get_owned_file(write.session, write.user.id, upload.file_id)
 
     file = File(
@@ -105,11 +105,11 @@ async def _get_or_create_file(write: WriteContext, upload: Upload) -> File:
 
 async def _link_task(write: WriteContext, file: File, task_id: UUID) -> None:
     lookup = await RowCache(write).look_up_row(Task, task_id)
-    if not lookup.was_seen:
+    if not lookup.was_visible:
         raise NotFoundError("task", task_id)
     task = lookup.visible_row
     if task is None:
-        # The task was purged while the upload waited on a device. The file is still kept.
+        # The task was purged while the upload was queued. The file is stored without a link.
         return
     if task.owner_id != write.user.id:
         raise ForbiddenError(f"only the owner of task {task_id} can attach a file to it")

@@ -9,7 +9,7 @@ from daybranch.models.file_version import FileVersion
 
 
 async def mark_files_changed(write: WriteContext, file_ids: Collection[UUID]) -> None:
-    """Publishes files and their versions after a change to who can see them."""
+    """Publishes files and their versions after a change to their visibility."""
     if file_ids:
         write.mark_changed(File, file_ids)
         await mark_matching_rows(write, FileVersion, build_id_filter(FileVersion.file_id, file_ids))

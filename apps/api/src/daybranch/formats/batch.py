@@ -13,7 +13,7 @@ from daybranch.formats.warning_schemas import ImportWarningCode
 
 @dataclass(frozen=True)
 class ParseOptions:
-    """The user's settings, which decide what a file leaves open."""
+    """The user's settings, which supply the defaults for values that a file omits."""
 
     now: datetime
     time_zone: ZoneInfo
@@ -46,7 +46,7 @@ class ImportBatch:
         return len(self.tasks) + len(self.events) + len(self.contacts)
 
     def add_item(self, item: ParsedTask | ParsedEvent | ParsedContact) -> None:
-        """Adds `item`. A repeated key is numbered, because identical rows are separate items."""
+        """Adds `item`. A duplicate key gets a suffix, because identical rows are separate items."""
         check_item_count(self.item_count + 1)
         self._text_length += item.text_length
         check_text_length(self._text_length)
@@ -69,7 +69,7 @@ class ImportBatch:
             item.details.append(f"{self.translate_label(label)}: {value}")
 
     def report_invalid_value(self, item: ParsedItem, label: str, value: str) -> None:
-        """Keeps a value that its field cannot hold in the notes, and warns about it."""
+        """Appends an invalid `value` to the notes of `item`, and adds a warning."""
         self.add_detail(item, label, value)
         self.warnings.add(ImportWarningCode.INVALID_VALUE, item.title, value)
 

@@ -1,4 +1,4 @@
-"""What the export writes and the import reads back, beyond the standard formats."""
+"""The file names, custom properties and escaping that the export and the import share."""
 
 import re
 from collections.abc import Sequence

@@ -1,4 +1,4 @@
-"""Turns an upload into text. Bytes do not tell code pages apart, so none is guessed."""
+"""Decodes an upload. Code pages cannot be detected reliably, so none is guessed."""
 
 import codecs
 import re
@@ -7,7 +7,7 @@ import unicodedata
 from daybranch.formats.errors import BinaryFileError, UndecodableTextError
 
 # UTF-32 comes first, because its little-endian mark starts with that of UTF-16.
-_ENCODINGS_BY_MARK = {
+_ENCODINGS_BY_BOM = {
     codecs.BOM_UTF32_LE: "utf-32",
     codecs.BOM_UTF32_BE: "utf-32",
     codecs.BOM_UTF16_LE: "utf-16",
@@ -19,7 +19,7 @@ _LINE_WITH_CHARSET = re.compile(
     re.MULTILINE | re.IGNORECASE,
 )
 _HEAD_BYTES = 1024
-"""Several NULs within these first bytes are no stray characters."""
+"""More than one NUL within this many leading bytes marks a binary file."""
 _ISO_2022_ESCAPE = b"\x1b$"
 _LINE_BREAK = re.compile(r"\r\r?\n|\r")
 _CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufeff]")
@@ -31,8 +31,8 @@ def normalize_text(text: str) -> str:
 
 
 def decode_file(content: bytes) -> str:
-    """Reads `content` as UTF-8, except where a byte order mark or a CHARSET says otherwise."""
-    encodings = (name for mark, name in _ENCODINGS_BY_MARK.items() if content.startswith(mark))
+    """Decodes `content` as UTF-8, unless a byte order mark or a CHARSET declares an encoding."""
+    encodings = (name for mark, name in _ENCODINGS_BY_BOM.items() if content.startswith(mark))
     encoding = next(encodings, None)
     if encoding is None and content[:_HEAD_BYTES].rstrip(b"\x00").count(b"\x00") > 1:
         raise BinaryFileError("the file is binary, or UTF-16 without a byte order mark")

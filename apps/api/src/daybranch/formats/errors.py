@@ -5,7 +5,7 @@ from daybranch.core.errors import ApiError
 
 
 class ImportFileError(ApiError):
-    """The file as a whole cannot be read. A fault in one item is a warning instead."""
+    """The whole file cannot be parsed. An error in a single item is a warning instead."""
 
     status = HTTPStatus.UNPROCESSABLE_ENTITY
 

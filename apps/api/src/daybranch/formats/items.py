@@ -1,4 +1,4 @@
-"""What the parsers produce. A field that has the name of a column is written to that column."""
+"""The output types of the parsers. A field with the name of a column is written to that column."""
 
 from dataclasses import dataclass, field
 from datetime import date, datetime

@@ -1,4 +1,4 @@
-"""The words that an import writes into notes, in the user's language."""
+"""Translates the labels that an import writes into notes."""
 
 _LANGUAGES = ("de", "es")
 _TRANSLATIONS = {
@@ -42,7 +42,7 @@ _TRANSLATIONS = {
 
 
 def translate_label(label: str, language: str) -> str:
-    """Returns `label` itself in English, and for a label that comes from the file."""
+    """Returns `label` unchanged if it has no translation in `language`."""
     if language not in _LANGUAGES or label not in _TRANSLATIONS:
         return label
     return _TRANSLATIONS[label][_LANGUAGES.index(language)]

@@ -19,6 +19,6 @@ def check_item_count(item_count: int) -> None:
 
 
 def check_text_length(text_length: int) -> None:
-    """Bounds the parsed text, which outgrows the file when occurrences repeat a description."""
+    """Bounds `text_length`, which exceeds the file size when occurrences repeat a description."""
     if text_length > MAX_PARSED_TEXT_LENGTH:
         raise ImportTooLargeError(f"the import expands to over {MAX_PARSED_TEXT_LENGTH} characters")

@@ -36,7 +36,7 @@ def schedule_task(task: ParsedTask, start: datetime, duration: timedelta | None 
 
 
 def set_task_dates(task: ParsedTask, start: date | None, due: date | None, zone: ZoneInfo) -> None:
-    """A time of day becomes a block, and a start on an earlier day defers the task."""
+    """Maps a datetime to `scheduled_start`, and a `start` before `due` to `defer_until_date`."""
     task.due_date = get_local_date(due, zone) if due else None
     if isinstance(start, datetime) and isinstance(due, datetime):
         duration = convert_to_instant(due, zone) - convert_to_instant(start, zone)
@@ -62,8 +62,8 @@ def set_task_rule(task: ParsedTask, text: str, zone: ZoneInfo, batch: ImportBatc
         batch.report_unsupported_rule(task, text)
 
 
-def cancel_task(task: ParsedTask, batch: ImportBatch) -> None:
-    """Daybranch has no cancelled state, so the task is done and its notes say why."""
+def mark_task_cancelled(task: ParsedTask, batch: ImportBatch) -> None:
+    """Completes `task` and notes the cancellation, which `TaskStatus` cannot represent."""
     task.completed_at = task.completed_at or batch.options.now
     batch.add_detail(task, "Status", batch.translate_label("Cancelled"))
     batch.warnings.add(ImportWarningCode.CANCELLED_TASK, task.title)
@@ -72,7 +72,7 @@ def cancel_task(task: ParsedTask, batch: ImportBatch) -> None:
 def read_choice(
     text: str, choices: Mapping[str, Choice], label: str, task: ParsedTask, batch: ImportBatch
 ) -> Choice | None:
-    """Looks up a keyword or an integer in `choices`, and reports one that is not there."""
+    """Looks up `text` in `choices` as a keyword or an integer, and reports an unknown value."""
     if not text:
         return None
     keyword = normalize_keyword(text) if parse_number(text) is None else str(parse_integer(text))

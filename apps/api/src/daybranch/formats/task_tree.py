@@ -8,7 +8,7 @@ from daybranch.formats.warning_schemas import ImportWarningCode
 
 
 class TaskReference(NamedTuple):
-    """A task with the ids from its CSV row, which mean nothing outside that file."""
+    """A task with the ids from its CSV row, which are unique only within that file."""
 
     task: ParsedTask
     source_id: str
@@ -16,9 +16,9 @@ class TaskReference(NamedTuple):
 
 
 def link_parents(references: Sequence[TaskReference], warnings: WarningLog) -> None:
-    """Sets each `parent_key`. A row names its parent by id or, failing that, by title.
+    """Sets each `parent_key`. A row references its parent by id or, as a fallback, by title.
 
-    If several rows have that id or title, the nearest earlier one wins, and else the first.
+    If several rows have that id or title, the nearest earlier one is used, or else the first.
     """
     tasks_by_title = {task.title: task for task, _, _ in reversed(references)}
     tasks_by_id = {_normalize_id(source_id): task for task, source_id, _ in reversed(references)}
@@ -32,13 +32,13 @@ def link_parents(references: Sequence[TaskReference], warnings: WarningLog) -> N
 
 
 def _normalize_id(source_id: str) -> str:
-    # Data tools write a column that has empty cells as decimals, so `7.0` must find `7`.
+    # Data tools write a column that has empty cells as decimals, so `7.0` must match `7`.
     number = parse_integer(source_id)
     return source_id.casefold() if number is None else str(number)
 
 
 def sort_parents_first(tasks: Sequence[ParsedTask], warnings: WarningLog) -> list[ParsedTask]:
-    """Sorts by depth, which keeps the order of siblings. Cuts one link of each cycle."""
+    """Sorts `tasks` stably by depth. Clears one `parent_key` in each cycle."""
     tasks_by_key: dict[str | None, ParsedTask] = {task.key: task for task in tasks}
     depths: dict[str | None, int] = {}
     for task in tasks:

@@ -1,4 +1,4 @@
-"""Conversions and checks that several formats share. The checks are the sync payloads' own."""
+"""Conversions and checks that several formats share. The checks reuse the payload field types."""
 
 import re
 from datetime import UTC, date, datetime, time, timedelta, tzinfo
@@ -58,7 +58,7 @@ def convert_to_instant(value: date, zone: tzinfo) -> datetime:
 
 
 def parse_number(text: str) -> float | None:
-    """Accepts what spreadsheets make of a number, such as `2.0`, `2,5` and `2E+00`."""
+    """Parses spreadsheet number formats, such as `2.0`, `2,5` and `2E+00`."""
     try:
         return float(text.replace(",", "."))
     except ValueError:

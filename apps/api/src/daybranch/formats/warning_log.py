@@ -12,7 +12,7 @@ MAX_EXCERPT_LENGTH = 80
 
 
 class WarningLog:
-    """Groups warnings by code, so that the response stays small whatever the file holds."""
+    """Groups warnings by code, and lists at most `MAX_ITEMS_PER_WARNING` items for each."""
 
     def __init__(self) -> None:
         self._warnings: dict[ImportWarningCode, ImportWarningGroup] = {}

@@ -36,7 +36,7 @@ class ImportWarningItem(ApiModel):
     value: str | None
     """The text in the file that caused the warning."""
     resolved_date: date | None
-    """How `value` was read, or the last occurrence of an expanded series."""
+    """The date parsed from `value`, or the last occurrence of an expanded series."""
     line_number: int | None
     """Locates a CSV row that has no title."""
 
@@ -45,4 +45,4 @@ class ImportWarningGroup(ApiModel):
     code: ImportWarningCode
     count: int
     items: list[ImportWarningItem]
-    """The first of the `count` occurrences."""
+    """At most `MAX_ITEMS_PER_WARNING` of the `count` affected items."""

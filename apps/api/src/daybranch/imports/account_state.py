@@ -16,7 +16,7 @@ from daybranch.schemas.sync import TableName
 
 @dataclass(frozen=True)
 class AccountState:
-    """What an import must know about the rows that the user already has."""
+    """The ids, contexts and sort order of the user's existing rows."""
 
     task_ids: RowIds
     event_ids: RowIds

@@ -51,7 +51,7 @@ def _select_members(archive: ZipFile, warnings: WarningLog) -> list[ZipInfo]:
     names = set(archive.namelist())
     if names & _SPREADSHEET_MEMBERS:
         raise SpreadsheetFormatError("the file is a spreadsheet workbook; save it as CSV")
-    # A Daybranch export also holds the user's stored files, which may be CSV files themselves.
+    # A Daybranch export also contains the user's uploads, which may be CSV files themselves.
     is_own_export = names >= {DATA_FILE_NAME, *IMPORTABLE_FILE_NAMES}
 
     members = []

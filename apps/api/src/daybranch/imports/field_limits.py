@@ -1,4 +1,4 @@
-"""Fits parsed items to the limits of their fields. What does not fit moves to the notes."""
+"""Truncates parsed values to their field limits, and appends the full values to the notes."""
 
 from daybranch.core.text import truncate_text
 from daybranch.formats.batch import ImportBatch

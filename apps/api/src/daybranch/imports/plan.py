@@ -1,4 +1,4 @@
-"""Decides which rows an import adds. A preview and a real import share the same plan."""
+"""Builds the rows that an import adds. A dry run and a real import use the same plan."""
 
 from collections.abc import Iterator, Sequence
 from typing import TypeVar
@@ -81,7 +81,7 @@ class ImportPlan:
     def _iterate_new_rows(
         self, items: Sequence[Item], ids: RowIds, model: type[OwnedModel]
     ) -> Iterator[tuple[Item, Fields]]:
-        """Yields each item that is no duplicate, with its id and the fields that are columns."""
+        """Yields each non-duplicate item, with its id and its values for the columns of `model`."""
         column_names = set(model.__table__.columns.keys())
         for item in items:
             if ids.find_id(item.key):

@@ -1,4 +1,4 @@
-"""Derives a row's id from its item's key, so that a second import finds the row again."""
+"""Derives a row's id from its item's key, so that a repeated import is idempotent."""
 
 from contextlib import suppress
 from dataclasses import dataclass

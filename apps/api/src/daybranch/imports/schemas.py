@@ -31,7 +31,7 @@ class ImportResult(ApiModel):
     counts: ImportCounts
     """The rows that the import adds."""
     duplicate_count: int
-    """The items that are left out because the account already has them."""
+    """The number of items that are skipped because their rows already exist."""
     warnings: list[ImportWarningGroup]
     exceeded_open_task_limit: OpenTaskLimitNotice | None
-    """Set in a dry run whose real run would be refused."""
+    """Set in a dry run if the import would exceed the open task limit."""

@@ -21,7 +21,7 @@ from daybranch.models.user import User
 from daybranch.schemas.limits import get_limits
 from daybranch.tasks.service import count_open_tasks
 
-# Other requests get the event loop between two chunks.
+# The import yields to the event loop after each chunk.
 INSERT_CHUNK_SIZE = 500
 
 
@@ -34,9 +34,9 @@ async def import_file(
     is_dry_run: bool,
     now: datetime,
 ) -> ImportResult:
-    """Adds all new items of the file or none. A dry run gives the same result without writing."""
+    """Inserts the new items of `content` atomically. With `is_dry_run`, writes nothing."""
     check_byte_count(len(content))
-    # Returns the connection to the pool for the seconds that parsing takes.
+    # Releases the connection during parsing.
     await session.commit()
     import_format, batch = await _parse_file(content, file_name, user, now=now)
     if is_dry_run:

@@ -33,7 +33,7 @@ _CSV_LAYOUTS = (ticktick.LAYOUT, todoist.LAYOUT, task_csv.LAYOUT)
 def parse_upload(
     content: bytes, file_name: str, options: ParseOptions
 ) -> tuple[ImportFormat, ImportBatch]:
-    """Returns items that fit their fields, with every task after its parent."""
+    """Returns items within their field limits, with every task after its parent."""
     batch = ImportBatch(options)
     if is_archive(content):
         import_format = ImportFormat.ARCHIVE
@@ -41,7 +41,7 @@ def parse_upload(
     else:
         import_format = _parse_text_file(content, file_name, batch)
     if batch.item_count == 0 and not batch.warnings.to_list():
-        raise EmptyFileError("the file holds no tasks, events or contacts")
+        raise EmptyFileError("the file contains no tasks, events or contacts")
     batch.tasks = sort_parents_first(batch.tasks, batch.warnings)
     apply_field_limits(batch)
     return import_format, batch
@@ -53,7 +53,7 @@ def _parse_archive(content: bytes, batch: ImportBatch) -> None:
         try:
             _parse_text_file(member_content, member_name, batch)
         except UndecodableTextError:
-            # The warning about a skipped file would not tell the user how to save it.
+            # A `FILE_SKIPPED` warning would not tell the user to save the file as UTF-8.
             raise
         except ImportFileError as error:
             errors.append(error)

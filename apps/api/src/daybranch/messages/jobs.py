@@ -49,7 +49,7 @@ async def _load_due_messages(context: JobContext, now: datetime) -> dict[User, l
 async def _set_email_due_at(
     context: JobContext, messages: list[Message], due_at: datetime | None
 ) -> None:
-    """Needs no `begin_write`, because devices do not pull this column."""
+    """Updates `email_due_at` without `begin_write`, because the column is not synced."""
     is_listed = build_id_filter(Message.id, (message.id for message in messages))
     async with context.session_factory.begin() as session:
         await session.execute(update(Message).where(is_listed).values(email_due_at=due_at))

@@ -7,7 +7,7 @@ from daybranch.db.base import Base
 
 
 class AppliedChange(Base):
-    """Records a pushed change, so that a repeated one does nothing."""
+    """Records the id of a pushed change, so that a retry is idempotent."""
 
     __tablename__ = "applied_changes"
 

@@ -23,7 +23,7 @@ class SyncedModel(Base):
 
     @classmethod
     def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
-        """Returns the condition under which `user_id` may see a row. Every table defines it."""
+        """Returns the condition under which a row is visible to `user_id`."""
         raise NotImplementedError
 
     @classmethod
@@ -43,7 +43,7 @@ class WritableModel(SyncedModel):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
     field_timestamps: Mapped[dict[str, int]] = mapped_column(JSONB, default=dict)
-    """When each field was last written, in Unix ms. A missing field dates from `created_at`."""
+    """The last write time of each field, in Unix ms. A missing field defaults to `created_at`."""
 
 
 class SoftDeletableModel(WritableModel):

@@ -6,7 +6,7 @@ from daybranch.db.base import Base
 
 
 class DatabaseEpoch(Base):
-    """Holds one row. Replacing its id, as after a restore, makes devices discard their cursors."""
+    """Contains one row. Replacing its id, as after a restore, invalidates all pull cursors."""
 
     __tablename__ = "database_epoch"
 

@@ -20,7 +20,7 @@ class FileVersion(SyncedModel):
     file_id: Mapped[UUID] = build_reference_column("files", on_delete="CASCADE")
     version: Mapped[int]
     upload_id: Mapped[UUID | None]
-    """Chosen by the client, so that a repeated upload adds no version."""
+    """The client's idempotency key: a repeated upload adds no version."""
     storage_path: Mapped[str]
     size_bytes: Mapped[int] = mapped_column(BigInteger)
     mime_type: Mapped[str]

@@ -11,6 +11,6 @@ class RateLimitCounter(Base):
     __tablename__ = "rate_limit_counters"
 
     key_hash: Mapped[str] = mapped_column(primary_key=True)
-    """Hashed, so that the table holds no e-mail or client address."""
+    """Hashed, so that the table stores no e-mail or client address."""
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime]

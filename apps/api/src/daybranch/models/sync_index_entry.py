@@ -8,7 +8,7 @@ from daybranch.db.base import Base
 
 
 class SyncIndexEntry(Base):
-    """Records when a row last changed for a user who can see it, or once could."""
+    """Records when a row last changed, for each user to whom it is or was visible."""
 
     __tablename__ = "sync_index"
     __table_args__ = (UniqueConstraint("user_id", "changed_at"),)
@@ -20,6 +20,6 @@ class SyncIndexEntry(Base):
     )
     changed_at: Mapped[datetime]
     is_visible: Mapped[bool]
-    """Whether the user could see the row then, and so must be told if that access ends."""
+    """Whether the row was visible at `changed_at`. If so, a loss of access is published."""
     text_bytes: Mapped[int] = mapped_column(server_default="0")
     """The size of the row's variable-length columns, by which a pull limits its page."""

@@ -37,7 +37,7 @@ class TeamMember(SyncedModel):
 
     @classmethod
     def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
-        """A member sees the whole team. An invitee sees only the invitation and the owner."""
+        """Active members see all rows of the team; invitees only their own and the owner's."""
         viewer = aliased(TeamMember)
         return build_exists_filter(
             viewer,

@@ -1,4 +1,4 @@
-"""Rate limits, counted in PostgreSQL so that they hold across server processes."""
+"""Rate limits, counted in PostgreSQL so that they apply across server processes."""
 
 import hashlib
 import math
@@ -47,7 +47,7 @@ def parse_rate_limit(name: str, rate: str) -> RateLimit:
 async def record_attempt(
     session: AsyncSession, limit: RateLimit, key: str, *, now: datetime
 ) -> None:
-    """Counts one attempt by `key`, and raises if it exceeds `limit`. A rollback uncounts it."""
+    """Counts one attempt by `key`, and raises if it exceeds `limit`. A rollback reverts it."""
     has_expired = RateLimitCounter.expires_at <= now
     new_expiry = now + limit.window
     result = await session.execute(
@@ -67,7 +67,7 @@ async def record_attempt(
         raise RateLimitedError(limit, retry_after=expires_at - now)
 
 
-async def check_attempts_remain(
+async def check_rate_limit(
     session: AsyncSession, limit: RateLimit, key: str, *, now: datetime
 ) -> None:
     """Raises if `key` has reached `limit`, without counting an attempt."""

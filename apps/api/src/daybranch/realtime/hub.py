@@ -7,7 +7,7 @@ from daybranch.changes.socket_events import EventType, Notification
 
 
 class Subscription:
-    """The unsent events of one socket. Keeps one of each type, so a slow client costs no memory."""
+    """The unsent events of one socket. Stores one per type, which bounds a slow client's memory."""
 
     def __init__(self) -> None:
         self._row_ids: dict[EventType, UUID | None] = {}
@@ -17,7 +17,7 @@ class Subscription:
         self._row_ids[event_type] = row_id
         self._has_events.set()
 
-    async def take_events(self) -> dict[EventType, UUID | None]:
+    async def drain_events(self) -> dict[EventType, UUID | None]:
         await self._has_events.wait()
         self._has_events.clear()
         row_ids, self._row_ids = self._row_ids, {}

@@ -71,7 +71,7 @@ def _validate_time_zone(name: str) -> str:
 
 
 STORABLE_TEXT = AfterValidator(_reject_nul)
-"""PostgreSQL refuses NUL and lone surrogates. `StringConstraints` already rejects the latter."""
+"""PostgreSQL cannot store NUL or lone surrogates. `StringConstraints` rejects the latter."""
 
 Instant = Annotated[
     AwareDatetime,

@@ -20,7 +20,7 @@ PREMIUM_LIMITS = Limits(open_task_limit=None, storage_limit_bytes=10 * GIGABYTE)
 
 
 def get_effective_tier(user: User, *, now: datetime) -> Tier:
-    """Returns the free tier once the granted one has expired. No end date means no expiry."""
+    """Returns `Tier.FREE` if `user.tier` has expired at `now`. A null end date never expires."""
     expires_at = user.trial_ends_at if user.tier == Tier.TRIAL else user.premium_until
     return Tier.FREE if expires_at is not None and expires_at <= now else user.tier
 

@@ -68,7 +68,7 @@ class Change(ApiModel):
 
 
 class UnvalidatedChange(ApiModel):
-    """A `Change` of which only the fields that a rejection must name have been checked."""
+    """A `Change` with only `id` and `row_id` validated, which a `RejectedChange` needs."""
 
     model_config = ConfigDict(extra="allow")
 
@@ -77,7 +77,7 @@ class UnvalidatedChange(ApiModel):
 
 
 class PushRequest(ApiModel):
-    # Each change is validated when it is applied, so that a bad one cannot fail the batch.
+    # Each change is validated when it is applied, so that an invalid one cannot fail the batch.
     changes: list[
         Annotated[
             UnvalidatedChange,

@@ -31,7 +31,7 @@ class FileStorage:
             await asyncio.to_thread(self._write_blocking, storage_path, source)
 
     async def read_chunks(self, storage_path: str) -> Iterator[bytes]:
-        """Opens the object now, so that a failure precedes a response. Iterating blocks."""
+        """Opens the object eagerly, so that errors precede the response. The iterator blocks."""
         with _translate_storage_errors():
             source = await asyncio.to_thread(
                 self._filesystem.open, self._resolve_path(storage_path), "rb", cache_type="none"
@@ -62,7 +62,7 @@ def _translate_storage_errors() -> Iterator[None]:
     except Exception as error:
         if is_disk_full_error(error):
             raise ServerStorageFullError from error
-        # The S3 client's network errors are no `OSError`, which is what marks an outage.
+        # `is_outage_error` checks for `OSError`, which the S3 client's errors do not subclass.
         raise OSError("the file storage is unavailable") from error
 
 

@@ -10,7 +10,7 @@ from daybranch.db.filters import build_id_filter
 from daybranch.models.applied_change import AppliedChange
 from daybranch.scheduler.runner import JobContext
 
-# A change that is repeated even later still loses the merge to every newer edit.
+# A change that is retried after `RETENTION` still loses the merge to every newer edit.
 RETENTION = timedelta(days=180)
 
 _CHANGE_IDS = bindparam("change_ids", type_=ARRAY(Uuid))

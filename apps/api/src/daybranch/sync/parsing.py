@@ -10,7 +10,7 @@ from daybranch.schemas.sync import Change, Operation, RejectionReason, TableName
 from daybranch.sync.writable_tables import RULES_BY_TABLE
 
 MAX_PAYLOAD_FIELDS = 100
-"""Validation builds an error for each unknown field, of which a push can hold 50,000."""
+"""Validation builds an error for each unknown field, and a push can contain 50,000 of them."""
 MAX_FIELD_NAME_LENGTH = 100
 """A rejection repeats the name of an unknown field, which can be as long as the request."""
 
@@ -40,7 +40,7 @@ def parse_change(unvalidated: UnvalidatedChange, *, now: datetime) -> ParsedChan
         field_name = str(location[0]) if location else "payload"
         raise InvalidFieldError(field_name[:MAX_FIELD_NAME_LENGTH]) from error
 
-    # A fast device clock must not let a change win against later ones.
+    # Caps `updated_at` at `now`, so that a device clock that is ahead cannot win later merges.
     updated_at = min(fields.pop("updated_at"), now)
     if change.op == Operation.DELETE:
         if not issubclass(rules.model, SoftDeletableModel):

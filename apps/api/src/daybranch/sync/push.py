@@ -102,7 +102,7 @@ class Batch:
         lookup = await self._rows.look_up_row(rules.model, change.row_id)
         if lookup.visible_row is not None:
             edit = _build_update(lookup.visible_row, change)
-        elif lookup.exists or lookup.was_seen:
+        elif lookup.exists or lookup.was_visible:
             raise ChangeRejectedError(RejectionReason.NOT_FOUND)
         else:
             edit = _build_create(rules, change)
@@ -116,7 +116,7 @@ class Batch:
 def _build_update(row: WritableModel, change: ParsedChange) -> Edit[Any]:
     fields = select_winning_fields(row, change.fields, change.updated_at)
     if isinstance(row, SoftDeletableModel) and row.deleted_at and fields.get("deleted_at"):
-        # The first value identifies the subtasks that were deleted with the row.
+        # The stored `deleted_at` identifies the subtasks that were deleted with the row.
         fields["deleted_at"] = row.deleted_at
     return Edit(
         row, is_new=False, updated_at=change.updated_at, payload=change.fields, fields=fields

@@ -11,9 +11,9 @@ from daybranch.tasks.dependents import AccessChange, update_dependents
 
 
 async def unassign_former_teammates(write: WriteContext, user_ids: Collection[UUID]) -> None:
-    """Ends each assignment to or from `user_ids` whose two sides no longer share a team.
+    """Unassigns each task of `user_ids` whose owner and assignee no longer share a team.
 
-    A done task stays done. It loses its assignee too, who could otherwise read later edits.
+    A done task keeps its status. Its `assignee_id` is cleared too, to hide later edits.
     """
     statement = select(Task).where(
         build_id_filter(Task.owner_id, user_ids) | build_id_filter(Task.assignee_id, user_ids),

@@ -24,12 +24,12 @@ from daybranch.models.task import Task
 class AccessChange(NamedTuple):
     task: Task
     title: str
-    """The title when access changed. A former assignee must not learn a later one."""
+    """The title at `updated_at`. Later titles must not be visible to a former assignee."""
     updated_at: datetime
 
 
 AccessChanges = Mapping[UUID, AccessChange]
-"""By task id."""
+"""The keys are task ids."""
 
 
 async def update_dependents(write: WriteContext, changes: AccessChanges) -> None:
@@ -76,7 +76,7 @@ async def _update_file_links(write: WriteContext, changes: AccessChanges) -> Non
 
 
 async def _unlink_time_blocks(write: WriteContext, changes: AccessChanges) -> None:
-    """Turns the time blocks of a former assignee into plain events."""
+    """Clears `task_id` on the events of a former assignee."""
     statement = (
         select(Event, Task)
         .join(Task, Task.id == Event.task_id)

@@ -31,14 +31,14 @@ class Notice(NamedTuple):
     kind_or_topic: MessageKind | MessageTopic
 
 
-def take_snapshot(task: Task) -> TaskSnapshot:
+def create_snapshot(task: Task) -> TaskSnapshot:
     return TaskSnapshot(
         task.active_assignee_id, task.status, task.due_date, task.deleted_at is not None
     )
 
 
 class TaskMessageQueue:
-    """Collects the messages of one write, so that a subtree that changes together sends one."""
+    """Collects the messages of one write. A subtree that changes together sends one message."""
 
     def __init__(self) -> None:
         self._pending: dict[tuple[UUID | None, Notice], tuple[Task, str]] = {}
@@ -54,7 +54,7 @@ class TaskMessageQueue:
 
 
 def _list_notices(task: Task, before: TaskSnapshot) -> Iterator[Notice]:
-    """Includes notices to the user who made the change, which `send_message` drops."""
+    """Yields the notices for a change, including those to the actor, which `send_message` drops."""
     previous_assignee_id = None if before.is_deleted else before.active_assignee_id
     if task.deleted_at is not None:
         if previous_assignee_id is not None:

@@ -9,9 +9,9 @@ ASSIGNED_STATUS_REPLACEMENTS = {
 
 
 def normalize_status(edit: Edit[Task]) -> None:
-    """Makes `status` and `percent_done` agree with `completed_at` and `assignee_id`.
+    """Makes `status` and `percent_done` consistent with `completed_at` and `assignee_id`.
 
-    The four merge separately, so that a stale progress edit cannot reopen a completed task.
+    The four fields merge separately, so that a stale progress edit cannot reopen a completed task.
     """
     if edit.payload.get("status") == TaskStatus.DONE and edit.payload.get("completed_at") is None:
         raise InvalidFieldError("completed_at")

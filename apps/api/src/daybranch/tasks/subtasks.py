@@ -26,7 +26,7 @@ class SubtaskIndex:
             self.add_task(task)
 
     def add_task(self, task: Task) -> None:
-        """Must be called again after `task` has moved."""
+        """Indexes `task` by `parent_id`. Must be called again after `parent_id` changes."""
         self._tasks_by_parent_id[task.parent_id][task.id] = task
 
     def list_live_descendants(self, task_id: UUID) -> list[Task]:

@@ -22,7 +22,7 @@ async def list_members(write: WriteContext, team_id: UUID) -> Sequence[TeamMembe
 
 
 async def mark_team_changed(write: WriteContext, team_id: UUID) -> None:
-    """Publishes a team and its members after a change to who can see them."""
+    """Publishes a team and its members after a change to their visibility."""
     write.mark_changed(Team, [team_id])
     await mark_matching_rows(write, TeamMember, TeamMember.team_id == team_id)
 
@@ -61,7 +61,7 @@ async def delete_team_and_members(write: WriteContext, team: Team) -> None:
 
 
 async def attach_invitations(write: WriteContext) -> None:
-    """Gives `write.user` the invitations of their confirmed address, and of no other.
+    """Links the invitations for the confirmed address of `write.user`, and unlinks all others.
 
     `write` must have been opened with that address as `invited_email`.
     """
@@ -78,7 +78,7 @@ async def attach_invitations(write: WriteContext) -> None:
 
 
 async def leave_all_teams(write: WriteContext) -> None:
-    """Removes `write.user` from every team. One they own passes to its longest-standing member."""
+    """Removes `write.user` from every team. An owned team is transferred to its earliest member."""
     for membership in await _list_memberships(write):
         team = await write.session.get_one(Team, membership.team_id)
         successor_ids = [

@@ -31,7 +31,7 @@ def parse_due_dates(*texts: str, **options):
         "46460",
     ],
 )
-def test_reads_each_spelling_of_a_date(text):
+def test_reads_each_format_of_a_date(text):
     [task] = parse_due_dates(text, time_zone="America/Denver").tasks
 
     assert (task.due_date, task.scheduled_start) == (date(2027, 3, 14), None)
@@ -45,7 +45,7 @@ def test_reads_each_spelling_of_a_date(text):
         ("de-DE", date(2027, 4, 3), "date_day_first"),
     ],
 )
-def test_an_ambiguous_date_follows_the_locale_and_says_so(locale, expected_date, expected_code):
+def test_an_ambiguous_date_follows_the_locale_and_is_reported(locale, expected_date, expected_code):
     batch = parse_due_dates("03/04/2027", locale=locale)
 
     [warning] = batch.warnings.to_list()
@@ -74,7 +74,7 @@ def test_a_leading_weekday_does_not_change_the_order_of_day_and_month():
         "3/14/2027 08:00:00 -0500",
     ],
 )
-def test_reads_each_spelling_of_a_time(text):
+def test_reads_each_format_of_a_time(text):
     assert parse_due_dates(text).tasks[0].scheduled_start == parse_instant("2027-03-14T13:00Z")
 
 
@@ -104,7 +104,7 @@ def test_a_relative_date_is_resolved_and_reported():
         "on 03/04/2027",
     ],
 )
-def test_text_that_names_no_day_is_reported_instead_of_guessed(text):
+def test_text_without_a_day_is_reported_instead_of_guessed(text):
     batch = parse_due_dates(text)
 
     assert batch.tasks[0].due_date is None

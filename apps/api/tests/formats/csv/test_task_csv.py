@@ -59,7 +59,7 @@ def test_a_comma_in_a_single_column_file_is_text():
     assert parse_file("title\nBuy nails, glue").tasks[0].title == "Buy nails, glue"
 
 
-def test_an_unknown_column_goes_into_the_notes():
+def test_an_unknown_column_is_added_to_the_notes():
     [task] = parse_file("title,notes,Cost\nSand,Grit 120,12 EUR").tasks
 
     assert task.notes == "Grit 120\n\nCost: 12 EUR"
@@ -146,7 +146,7 @@ def test_a_missing_parent_is_reported():
     assert list_warnings(batch) == [("reference_not_found", "Child")]
 
 
-def test_a_parent_cycle_is_cut_and_reported():
+def test_a_parent_cycle_is_broken_and_reported():
     batch = parse_file("id,parent id,title\n1,2,A\n2,1,B")
 
     assert get_parent_titles(batch) == {"A": "B", "B": None}
@@ -161,12 +161,12 @@ def test_nesting_is_not_limited_by_the_recursion_depth():
     assert batch.tasks[-1].title == "Level 3000"
 
 
-def test_an_unclosed_quote_is_refused_with_its_line():
+def test_an_unclosed_quote_is_rejected_with_its_line():
     with pytest.raises(InvalidQuoteError, match="line 3"):
         parse_file('title,notes\nSand,\n"Paint,\nSweep,')
 
 
-def test_a_table_without_a_title_column_is_refused():
+def test_a_table_without_a_title_column_is_rejected():
     with pytest.raises(TitleColumnMissingError):
         parse_file("notes,due date\nGrit 120,2027-03-14")
 
@@ -178,6 +178,6 @@ def test_a_table_without_a_title_column_is_refused():
         "Subject,Start Date,Start Time,All day event\nDentist,1/15/2027,9:00:00 AM,False",
     ],
 )
-def test_a_table_of_contacts_or_events_is_refused(content):
+def test_a_table_of_contacts_or_events_is_rejected(content):
     with pytest.raises(NonTaskTableError):
         parse_file(content)

@@ -32,7 +32,7 @@ def test_priority_1_is_the_highest_and_4_the_default():
     assert [task.priority for task in parse_rows("task,A,1", "task,B,").tasks] == [1, 4]
 
 
-def test_a_note_row_goes_into_the_notes_of_the_task_above():
+def test_a_note_row_is_added_to_the_notes_of_the_task_above():
     assert parse_rows("task,Rake", "note,Borrow one").tasks[0].notes == "Comment: Borrow one"
 
 
@@ -106,7 +106,7 @@ def test_an_exclamation_mark_repeats_from_completion():
     assert parse_rows("task,Rake,4,1,every! 3 days").tasks[0].repeat_from == "completion"
 
 
-def test_a_recurring_date_that_is_not_understood_is_reported_and_kept_in_the_notes():
+def test_a_recurring_date_that_cannot_be_parsed_is_reported_and_kept_in_the_notes():
     batch = parse_rows("task,Rake,4,1,every 2 hours")
 
     assert batch.tasks[0].notes == "Repeat: every 2 hours"

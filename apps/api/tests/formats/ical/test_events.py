@@ -81,9 +81,9 @@ def test_a_cancelled_event_is_skipped_and_named():
 
 @pytest.mark.parametrize("start", ["20271345", "100000", "PT1H"])
 def test_an_event_with_an_invalid_start_does_not_affect_the_others(start):
-    broken_event = build_event(f"DTSTART:{start}", title="Broken", uid="event-2")
+    invalid_event = build_event(f"DTSTART:{start}", title="Broken", uid="event-2")
 
-    batch = parse_file(build_calendar(broken_event, build_event(START)))
+    batch = parse_file(build_calendar(invalid_event, build_event(START)))
 
     assert [event.title for event in batch.events] == ["Rehearsal"]
     assert list_warnings(batch) == [("item_unreadable", "Broken")]
@@ -109,7 +109,7 @@ def test_an_all_day_alarm_counts_back_from_the_start_of_the_working_day(trigger,
     assert batch.events[0].reminder_minutes_before == expected_minutes
 
 
-def test_details_without_a_field_go_into_the_notes():
+def test_details_without_a_field_are_added_to_the_notes():
     [event] = parse_event(
         START,
         "DESCRIPTION:Act 2",
@@ -134,6 +134,6 @@ def test_a_journal_entry_is_skipped_and_named():
     assert list_warnings(batch) == [("item_unsupported", "Thoughts")]
 
 
-def test_a_truncated_calendar_is_refused():
+def test_a_truncated_calendar_is_rejected():
     with pytest.raises(MalformedFileError):
         parse_file(build_calendar(build_event(START)).removesuffix("END:VCALENDAR\r\n"))

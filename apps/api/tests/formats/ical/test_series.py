@@ -83,7 +83,7 @@ def test_an_additional_date_becomes_a_single_event():
     assert [event.start for event in batch.events if not event.recurrence_rule] == [SECOND_START]
 
 
-def test_a_series_in_a_custom_time_zone_is_expanded_and_the_warning_says_how_far():
+def test_a_series_in_a_custom_time_zone_is_expanded_and_the_warning_has_the_last_date():
     event = build_event(CUSTOM_START, "RRULE:FREQ=WEEKLY;UNTIL=20270517T070000Z")
 
     batch = parse_components(build_custom_zone("+0300"), event)
@@ -102,7 +102,7 @@ def test_a_long_expanded_series_keeps_its_upcoming_occurrences():
     assert ("past_occurrences_skipped", "Rehearsal") in list_warnings(batch)
 
 
-def test_a_custom_time_zone_does_not_carry_over_to_the_next_file():
+def test_a_custom_time_zone_does_not_apply_to_the_next_file():
     parse_components(build_custom_zone("+0300"), build_event(CUSTOM_START))
 
     batch = parse_components(build_custom_zone("-0300"), build_event(CUSTOM_START))

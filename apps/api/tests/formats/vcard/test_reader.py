@@ -63,7 +63,7 @@ def test_a_card_without_a_formatted_name_is_named_after_another_field(line, expe
         ("X-SHOE-SIZE:38", "Shoe size: 38"),
     ],
 )
-def test_a_detail_without_a_field_goes_into_the_notes(line, expected_notes):
+def test_a_detail_without_a_field_is_added_to_the_notes(line, expected_notes):
     assert parse_file(build_card("FN:Ida", line)).contacts[0].notes == expected_notes
 
 
@@ -88,13 +88,13 @@ def test_an_undecodable_line_is_reported_and_the_rest_of_the_card_is_kept():
     assert list_warnings(batch) == [("line_unreadable", "Ida")]
 
 
-def test_phones_beyond_the_limit_go_into_the_notes():
+def test_phones_beyond_the_limit_are_added_to_the_notes():
     [contact] = parse_file(build_card("FN:Ida", *(f"TEL:{index}" for index in range(52)))).contacts
 
     assert (len(contact.phones), contact.notes) == (50, "Phone: 50, 51")
 
 
-def test_a_truncated_card_is_refused():
+def test_a_truncated_card_is_rejected():
     with pytest.raises(MalformedFileError):
         parse_file(build_card("FN:Ida").removesuffix("END:VCARD\r\n"))
 

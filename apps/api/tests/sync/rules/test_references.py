@@ -41,7 +41,7 @@ async def test_reference_to_an_unknown_row_is_not_found(account, table, field, t
     assert list_reasons(rejections) == ["not_found"]
 
 
-async def test_reference_to_a_row_of_a_stranger_is_not_found(
+async def test_reference_to_a_row_of_an_unrelated_user_is_not_found(
     account, create_account, table, field, target_table
 ):
     target_id = await (await create_account()).create(target_table)

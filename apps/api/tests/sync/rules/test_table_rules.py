@@ -134,7 +134,7 @@ async def test_user_cannot_write_a_protected_or_inconsistent_field(account, fiel
     assert list_invalid_fields(rejections) == [field]
 
 
-async def test_timer_cannot_run_on_a_task_of_a_stranger(account, create_account):
+async def test_timer_cannot_run_on_a_task_of_an_unrelated_user(account, create_account):
     task_id = await (await create_account()).create("tasks")
 
     rejections = await account.push(build_update("users", account.id, timerTaskId=task_id))

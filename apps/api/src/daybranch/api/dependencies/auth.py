@@ -35,7 +35,7 @@ CurrentUser = Annotated[User, Depends(get_current_user)]
 
 
 async def get_client_address(request: Request) -> str:
-    """Behind a proxy, Uvicorn's `FORWARDED_ALLOW_IPS` decides whether this is the real client."""
+    """Returns the peer's IP address, or the one forwarded by a proxy in `FORWARDED_ALLOW_IPS`."""
     return request.client.host if request.client else ""
 
 

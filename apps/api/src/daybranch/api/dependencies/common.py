@@ -47,4 +47,4 @@ async def limit_bulk_requests() -> AsyncIterator[None]:
 
 
 BULK_REQUEST_LIMIT = Depends(limit_bulk_requests, scope="function")
-"""For a route that holds a whole file or account in memory while it waits for a worker process."""
+"""Limits the routes that keep a whole file or account in memory while awaiting a worker process."""

@@ -18,5 +18,5 @@ AppFileStorage = Annotated[FileStorage, Depends(get_file_storage)]
 async def schedule_storage_cleanup(
     request: Request, background_tasks: BackgroundTasks, now: RequestTime
 ) -> None:
-    """Frees the bytes of deleted versions after the response, ahead of the scheduled job."""
+    """Runs `delete_due_objects` after the response, without waiting for its scheduled run."""
     background_tasks.add_task(delete_due_objects, request.app.state.job_context, now)

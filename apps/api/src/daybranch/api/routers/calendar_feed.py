@@ -2,7 +2,7 @@ from fastapi import APIRouter, Response
 
 from daybranch.api.dependencies.auth import CurrentUser
 from daybranch.api.dependencies.common import BULK_REQUEST_LIMIT, AppSettings, DatabaseSession
-from daybranch.api.file_responses import describe_file_response
+from daybranch.api.file_responses import build_file_response_schema
 from daybranch.calendars import feed_service
 from daybranch.calendars.schemas import CalendarFeedStatus
 
@@ -41,7 +41,7 @@ async def revoke_calendar_feed(user: CurrentUser, session: DatabaseSession) -> C
 @router.get(
     FEED_PATH,
     response_class=Response,
-    responses=describe_file_response(MEDIA_TYPE),
+    responses=build_file_response_schema(MEDIA_TYPE),
     dependencies=[BULK_REQUEST_LIMIT],
 )
 async def read_calendar_feed(

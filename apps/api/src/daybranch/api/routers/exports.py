@@ -4,7 +4,7 @@ from fastapi.responses import StreamingResponse
 from daybranch.api.dependencies.auth import CurrentUser
 from daybranch.api.dependencies.common import BULK_REQUEST_LIMIT, DatabaseSession, RequestTime
 from daybranch.api.dependencies.files import AppFileStorage
-from daybranch.api.file_responses import build_attachment_headers, describe_file_response
+from daybranch.api.file_responses import build_attachment_headers, build_file_response_schema
 from daybranch.exports import service
 
 MEDIA_TYPE = "application/zip"
@@ -15,7 +15,7 @@ router = APIRouter(tags=["exports"])
 @router.get(
     "/export",
     response_class=StreamingResponse,
-    responses=describe_file_response(MEDIA_TYPE),
+    responses=build_file_response_schema(MEDIA_TYPE),
     dependencies=[BULK_REQUEST_LIMIT],
 )
 async def export_account(

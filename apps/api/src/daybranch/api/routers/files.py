@@ -8,7 +8,7 @@ from fastapi.responses import StreamingResponse
 from daybranch.api.dependencies.auth import CurrentUser
 from daybranch.api.dependencies.common import DatabaseSession, RequestTime
 from daybranch.api.dependencies.files import AppFileStorage, schedule_storage_cleanup
-from daybranch.api.file_responses import build_attachment_headers, describe_file_response
+from daybranch.api.file_responses import build_attachment_headers, build_file_response_schema
 from daybranch.api.upload_form import UploadForm
 from daybranch.files import service
 from daybranch.files.uploads import upload_version
@@ -38,7 +38,7 @@ async def upload_file_version(
 @router.get(
     "/{file_id}/versions/{version_number}",
     response_class=StreamingResponse,
-    responses=describe_file_response("*/*"),
+    responses=build_file_response_schema("*/*"),
 )
 async def download_file_version(
     file_id: UUID,

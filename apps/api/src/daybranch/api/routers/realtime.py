@@ -11,7 +11,7 @@ from daybranch.core.errors import UnauthorizedError
 from daybranch.realtime.hub import EventHub, Subscription
 
 CLOSE_CODE_UNAUTHORIZED = 4401
-# Distinct from 4401, which signs the user out: a slow network says nothing about the token.
+# Distinct from 4401, which signs the user out: a timeout does not imply an invalid token.
 CLOSE_CODE_TOKEN_TIMEOUT = 4408
 TOKEN_TIMEOUT_SECONDS = 10
 
@@ -35,7 +35,7 @@ async def _serve_socket(websocket: WebSocket) -> None:
     first_frame = await asyncio.wait_for(_receive_frame(websocket), TOKEN_TIMEOUT_SECONDS)
     token = first_frame.get("token")
     if not isinstance(token, str):
-        raise UnauthorizedError("the first frame must hold a token")
+        raise UnauthorizedError("the first frame must contain a string `token`")
     identity = await _authenticate_socket(websocket, token)
 
     hub: EventHub = websocket.app.state.event_hub
@@ -43,12 +43,12 @@ async def _serve_socket(websocket: WebSocket) -> None:
         subscription.add_event(EventType.READY)
         async with asyncio.TaskGroup() as task_group:
             task_group.create_task(_forward_events(websocket, subscription, token))
-            task_group.create_task(_answer_pings(websocket))
+            task_group.create_task(_respond_to_pings(websocket))
 
 
 async def _forward_events(websocket: WebSocket, subscription: Subscription, token: str) -> None:
     while True:
-        for event_type, row_id in (await subscription.take_events()).items():
+        for event_type, row_id in (await subscription.drain_events()).items():
             if event_type == EventType.READY:
                 await _authenticate_socket(websocket, token)
                 await websocket.send_json({"type": event_type})
@@ -56,7 +56,7 @@ async def _forward_events(websocket: WebSocket, subscription: Subscription, toke
                 await websocket.send_json({"type": event_type, "id": str(row_id)})
 
 
-async def _answer_pings(websocket: WebSocket) -> None:
+async def _respond_to_pings(websocket: WebSocket) -> None:
     while True:
         frame = await _receive_frame(websocket)
         if frame.get("type") == "ping":
@@ -76,7 +76,7 @@ async def _receive_frame(websocket: WebSocket) -> dict[str, object]:
 
 
 async def _authenticate_socket(websocket: WebSocket, token: str) -> Identity:
-    """Returns its database connection at once, so that an idle socket holds none."""
+    """Verifies `token` and releases the database connection, so that an idle socket uses none."""
     secret_key = websocket.app.state.settings.secret_key.get_secret_value()
     async with websocket.app.state.autocommit_engine.connect() as connection:
         return await authenticate_token(

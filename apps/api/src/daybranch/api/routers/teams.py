@@ -18,14 +18,14 @@ from daybranch.teams.schemas import InvitationRequest, OwnershipTransferRequest,
 router = APIRouter(prefix="/teams", tags=["teams"])
 
 
-async def open_write(
+async def open_write_context(
     user: CurrentUser, session: DatabaseSession, now: RequestTime
 ) -> AsyncIterator[WriteContext]:
     async with begin_write(session, user.id, now=now) as write:
         yield write
 
 
-CallerWriteContext = Annotated[WriteContext, Depends(open_write, scope="function")]
+CallerWriteContext = Annotated[WriteContext, Depends(open_write_context, scope="function")]
 
 
 @router.post("")

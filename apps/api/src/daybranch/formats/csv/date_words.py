@@ -1,7 +1,7 @@
 """Reads dates that contain words, such as `4 Jan`, `14. März 2027` and `tomorrow`.
 
 Both libraries fill in a missing day or month. So each text is parsed with two different defaults:
-if the results differ, as for `March`, the text names no day.
+if the results differ, as for `March`, the text specifies no day.
 """
 
 import re

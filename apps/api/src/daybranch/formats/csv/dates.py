@@ -1,4 +1,4 @@
-"""Reads the dates in CSV cells, however they are spelled."""
+"""Parses the dates in CSV cells: ISO, numeric, spreadsheet serial and natural-language formats."""
 
 import re
 import unicodedata
@@ -30,7 +30,7 @@ _MAX_DATE_LENGTH = 100
 _MONTH_COUNT = 12
 
 ParsedDate = tuple[date | None, ImportWarningCode | None]
-"""A value, and the code of the assumption that it rests on."""
+"""The parsed value, and a warning code if parsing required an assumption."""
 
 
 class DateReader:
@@ -39,10 +39,10 @@ class DateReader:
     def __init__(self, all_texts: Iterable[str], batch: ImportBatch) -> None:
         self._batch = batch
         matches = [match for text in all_texts if (match := _match_day_and_month(text))]
-        proves_day_first = any(int(match["first"]) > _MONTH_COUNT for match in matches)
-        proves_month_first = any(int(match["second"]) > _MONTH_COUNT for match in matches)
-        if proves_day_first != proves_month_first:
-            self._is_day_first = proves_day_first
+        has_day_first_date = any(int(match["first"]) > _MONTH_COUNT for match in matches)
+        has_month_first_date = any(int(match["second"]) > _MONTH_COUNT for match in matches)
+        if has_day_first_date != has_month_first_date:
+            self._is_day_first = has_day_first_date
         else:
             uses_dots = any(match["separator"] == "." for match in matches)
             is_month_first_locale = batch.options.locale.lower() in _MONTH_FIRST_LOCALES
@@ -53,7 +53,7 @@ class DateReader:
         if not text:
             return None
         normalized_text = unicodedata.normalize("NFKC", text[:_MAX_DATE_LENGTH])
-        # An abbreviation such as CST names several zones.
+        # An abbreviation such as CST is ambiguous between time zones.
         if zone := _ZONE_ABBREVIATION.search(normalized_text):
             self._batch.warnings.add(ImportWarningCode.TIME_ZONE_ASSUMED, item.title, zone["name"])
             normalized_text = normalized_text[: zone.start()]
@@ -92,7 +92,7 @@ class DateReader:
         if match := _YEARLESS_DATE.fullmatch(text):
             value, warning_code = self._parse_day_and_month(match, self._batch.options.today.year)
             return value, warning_code or ImportWarningCode.DATE_INFERRED
-        # The word parsers would drop a time and guess the order of day and month, both silently.
+        # `parse_date_words` would silently drop a time and guess the order of day and month.
         if ":" in text or _YEAR_LAST_DATE.search(text):
             return None, None
         value = parse_date_words(text, language, self._batch.options.today)
@@ -111,7 +111,7 @@ class DateReader:
 
 
 def has_year(text: str) -> bool:
-    """Returns whether `text` names the same date on any day, unlike `tomorrow` and `4 Jan`."""
+    """Returns whether `text` is an absolute date, unlike `tomorrow` and `4 Jan`."""
     return any(pattern.search(text) for pattern in (_FULL_YEAR, _YEAR_LAST_DATE, _SERIAL_NUMBER))
 
 

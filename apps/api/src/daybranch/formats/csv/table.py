@@ -85,7 +85,7 @@ def read_table(text: str, layouts: Sequence[CsvLayout]) -> tuple[CsvLayout, list
     lines = islice(StringIO(_SPACES_AFTER_LAST_QUOTE.sub(r"\1", text)), header.line_number, None)
     # A single column has no delimiter, so its commas are text. Decoding has removed every NUL.
     delimiter = header.delimiter if len(header.headings) > 1 else "\x00"
-    # Without `strict`, one unclosed quote would silently swallow the rows below it.
+    # Without `strict`, an unclosed quote would merge all following rows into one cell.
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
     rows: list[CsvRow] = []
     line_number = header.line_number + 1
@@ -118,7 +118,7 @@ def _find_header(text: str, layouts: Sequence[CsvLayout]) -> _Header:
 def _check_task_headings(headings: Sequence[str]) -> None:
     for heading in headings:
         if item_kind := _ITEM_KINDS_BY_HEADING.get(normalize_keyword(heading)):
-            raise NonTaskTableError(f"the column {heading!r} shows that the CSV holds {item_kind}")
+            raise NonTaskTableError(f"the column {heading!r} indicates a CSV of {item_kind}")
 
 
 def _iterate_header_candidates(text: str, layouts: Sequence[CsvLayout]) -> Iterator[_Header]:

@@ -15,8 +15,8 @@ from daybranch.formats.csv.task_rows import add_unknown_cells, report_missing_ti
 from daybranch.formats.items import ParsedTask
 from daybranch.formats.keywords import normalize_keyword
 from daybranch.formats.task_fields import (
-    cancel_task,
     get_local_date,
+    mark_task_cancelled,
     read_choice,
     read_integer,
     read_time_zone,
@@ -82,16 +82,16 @@ def _read_task(row: CsvRow, dates: DateReader, batch: ImportBatch) -> ParsedTask
 
 
 def _build_task_key(row: CsvRow, task: ParsedTask) -> str:
-    # Any id but a UUID may be a row number, which an unrelated file also has.
+    # An id other than a UUID may be a row number, which is not unique across files.
     with suppress(ValueError):
         return str(UUID(row["id"]))
-    # A spreadsheet respells a full date when it saves, and a relative one resolves anew each day.
+    # Spreadsheets reformat absolute dates, and relative dates resolve differently each day.
     due_date = str(task.due_date) if has_year(row["due date"]) else row["due date"]
     return build_key(task.parent_key or "csv", *task.context_path, task.title, due_date, task.notes)
 
 
 def _drop_midnight(value: date | None) -> date | None:
-    """Spreadsheets and databases write a plain date with the time 00:00."""
+    """Converts a datetime at 00:00 to a date, because spreadsheets write dates in that form."""
     return value.date() if isinstance(value, datetime) and value.time() == time.min else value
 
 
@@ -119,7 +119,7 @@ def _read_block(
 
 
 def _read_progress(text: str, task: ParsedTask, batch: ImportBatch) -> None:
-    # Outlook, and a spreadsheet cell that has lost its format, hold 50% as 0.5.
+    # Outlook and unformatted spreadsheet cells store 50% as 0.5.
     if (fraction := parse_number(text)) and 0 < fraction < 1:
         task.percent_done = round(100 * fraction)
     else:
@@ -131,13 +131,13 @@ def _read_completion(
     row: CsvRow, task: ParsedTask, zone: ZoneInfo, dates: DateReader, batch: ImportBatch
 ) -> None:
     status, completed_text = row["status"], row["completed at"]
-    # A column headed "Done" or "Completed" holds either a flag or a date.
+    # A "Done" or "Completed" column contains either a boolean or a date.
     if has_year(status) and not completed_text:
         status, completed_text = "", status
     completed = dates.read(completed_text, task)
     task.completed_at = convert_to_instant(completed, zone) if completed else None
     if normalize_keyword(status) in vocabulary.CANCELLED_STATUSES:
-        cancel_task(task, batch)
+        mark_task_cancelled(task, batch)
         return
     is_done = read_choice(status, vocabulary.IS_DONE_BY_STATUS, "Status", task, batch)
     if is_done is not None:

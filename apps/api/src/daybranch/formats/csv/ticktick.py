@@ -14,8 +14,8 @@ from daybranch.formats.csv.task_rows import add_unknown_cells, report_missing_ti
 from daybranch.formats.items import ParsedTask
 from daybranch.formats.reminders import set_reminder
 from daybranch.formats.task_fields import (
-    cancel_task,
     get_local_date,
+    mark_task_cancelled,
     read_choice,
     read_time_zone,
     set_task_dates,
@@ -37,8 +37,8 @@ LAYOUT = CsvLayout(
 _PRIORITIES = {"5": 1, "3": 2, "1": 3, "0": 4}
 _STATUSES = {"0": "open", "1": "done", "2": "done", "-1": "abandoned"}
 _DURATION_ADAPTER = TypeAdapter(timedelta)
-_OPEN_ITEM_MARK = "▫"
-_DONE_ITEM_MARK = "▪"
+_OPEN_ITEM_MARKER = "▫"
+_DONE_ITEM_MARKER = "▪"
 
 
 def parse_ticktick_rows(rows: Sequence[CsvRow], batch: ImportBatch) -> None:
@@ -75,7 +75,7 @@ def _read_task(row: CsvRow, dates: DateReader, batch: ImportBatch) -> ParsedTask
         completed = dates.read(row["completed_time"], task)
         task.completed_at = convert_to_instant(completed or batch.options.now, zone)
     if status == "abandoned":
-        cancel_task(task, batch)
+        mark_task_cancelled(task, batch)
     batch.add_detail(task, "Tags", row["tags"])
     add_unknown_cells(row, task, batch)
     return task
@@ -103,14 +103,14 @@ def _read_reminders(text: str, task: ParsedTask, zone: ZoneInfo, batch: ImportBa
 
 
 def _read_content(content: str, task: ParsedTask, batch: ImportBatch) -> None:
-    """Turns checklist lines into subtasks, and the other lines into notes."""
+    """Converts the checklist lines of `content` to subtasks, and the other lines to notes."""
     note_lines = []
     for line in content.split("\n"):
         mark, title = line[:1], line[1:].strip()
-        if mark not in {_OPEN_ITEM_MARK, _DONE_ITEM_MARK}:
+        if mark not in {_OPEN_ITEM_MARKER, _DONE_ITEM_MARKER}:
             note_lines.append(line)
         elif title:
-            is_done = mark == _DONE_ITEM_MARK
+            is_done = mark == _DONE_ITEM_MARKER
             batch.add_item(
                 ParsedTask(
                     key=build_key(task.key, title),

@@ -22,7 +22,7 @@ _ZONE_NAME_BEFORE_OFFSET = re.compile(r"[A-Z]+(?=[+-])")
 def split_time_of_day(text: str) -> tuple[str, time | None]:
     """Splits `friday at 4pm` into `friday` and 16:00. The time keeps its UTC offset, if any."""
     match = _TIME_OF_DAY.search(text)
-    # On its own, `4` or `14.03` belongs to the date.
+    # Without a preposition, unit or colon, `4` or `14.03` is part of the date.
     if match and (match["preposition"] or match["unit"] or ":" in match["clock"]):
         clock = match["clock"].replace(".", ":")
         minutes = "" if ":" in clock else ":00"

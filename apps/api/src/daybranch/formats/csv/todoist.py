@@ -113,7 +113,7 @@ def _read_dates(row: CsvRow, task: ParsedTask, dates: DateReader, batch: ImportB
 def _read_recurrence(
     text: str, task: ParsedTask, zone: ZoneInfo, batch: ImportBatch
 ) -> date | None:
-    """Sets the task's rule and returns its next occurrence, which the export does not hold."""
+    """Sets the rule of `task` and returns its next occurrence, which the export omits."""
     recurrence = parse_recurrence(text, batch.options.today)
     if recurrence is None:
         batch.report_unsupported_rule(task, text)

@@ -1,4 +1,4 @@
-"""Turns Todoist's recurring dates, such as `every other friday`, into RFC 5545 rules."""
+"""Converts Todoist's recurring dates, such as `every other friday`, to RFC 5545 rules."""
 
 import re
 from contextlib import suppress
@@ -28,7 +28,7 @@ class Recurrence:
     rule: str
     repeat_from: RepeatFrom
     next_occurrence: date
-    """A datetime if the phrase names a time of day."""
+    """A datetime if the phrase contains a time of day."""
 
 
 def is_recurring(text: str) -> bool:
@@ -37,7 +37,7 @@ def is_recurring(text: str) -> bool:
 
 @lru_cache(maxsize=1024)
 def parse_recurrence(text: str, today: date) -> Recurrence | None:
-    """Returns `None` unless every word of `text` is understood."""
+    """Returns `None` if `text` contains an unrecognized word."""
     phrase, time_of_day = split_time_of_day(text)
     words = _split_words(phrase)[1:]
     if default_time := TIMES_BY_DAY_PART.get(" ".join(words)):

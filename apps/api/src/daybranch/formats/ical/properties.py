@@ -21,12 +21,12 @@ from daybranch.formats.warning_schemas import ImportWarningCode
 class CalendarSource:
     name: str
     zone: ZoneInfo
-    """The zone of times that name none."""
+    """The time zone of values without a TZID."""
     has_html_descriptions: bool
 
 
 def get_properties(component: Component, name: str) -> list[Any]:
-    """The library returns a list only for a property that occurs more than once."""
+    """Returns the values of `name` as a list, which icalendar does only for repeated properties."""
     # Faster than `Component.get`, which raises and catches an error for a missing property.
     if name not in component:
         return []
@@ -108,8 +108,8 @@ def read_shared_properties(
     for name in ("URL", "CONFERENCE", "X-GOOGLE-CONFERENCE"):
         batch.add_detail(item, "Link", get_text(component, name))
     batch.add_detail(item, "Comment", get_text(component, "COMMENT"))
-    batch.add_detail(item, "Organizer", _format_people(component, "ORGANIZER"))
-    batch.add_detail(item, "Attendees", _format_people(component, "ATTENDEE"))
+    batch.add_detail(item, "Organizer", _format_calendar_addresses(component, "ORGANIZER"))
+    batch.add_detail(item, "Attendees", _format_calendar_addresses(component, "ATTENDEE"))
     for categories in get_properties(component, "CATEGORIES"):
         if isinstance(categories, vCategory):
             batch.add_detail(item, "Tags", ", ".join(map(str, categories.cats)).strip())
@@ -125,7 +125,7 @@ def read_shared_properties(
 
 
 def _find_unknown_zone_name(component: Component) -> str | None:
-    """The library returns a naive datetime for a TZID that it cannot resolve."""
+    """Returns the first TZID that icalendar could not resolve and parsed as a naive datetime."""
     for name in ("DTSTART", "DTEND", "DUE"):
         value = get_time_value(component, name)
         is_naive = isinstance(value, datetime) and value.tzinfo is None
@@ -134,7 +134,7 @@ def _find_unknown_zone_name(component: Component) -> str | None:
     return None
 
 
-def _format_people(component: Component, name: str) -> str:
+def _format_calendar_addresses(component: Component, name: str) -> str:
     people = []
     for person in get_properties(component, name):
         address = str(person).strip().removeprefix("mailto:").removeprefix("MAILTO:")

@@ -69,7 +69,7 @@ def _read_calendars(text: str) -> list[Calendar]:
 def _check_calendar(calendar: Calendar) -> None:
     if get_text(calendar, "VERSION") == "1.0":
         raise UnsupportedFormatError("the file is vCalendar 1.0, not iCalendar 2.0")
-    # Every conversion in a custom zone iterates over all of its earlier clock changes.
+    # Every conversion in a custom zone iterates over all of its earlier offset transitions.
     for observance in (*calendar.walk("STANDARD"), *calendar.walk("DAYLIGHT")):
         if any("FREQ=YEARLY" not in rule for rule in get_text(observance, "RRULE").split()):
-            raise MalformedFileError("a VTIMEZONE has a clock change that is not yearly")
+            raise MalformedFileError("a VTIMEZONE has a transition rule without FREQ=YEARLY")

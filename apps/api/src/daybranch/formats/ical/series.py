@@ -109,7 +109,7 @@ def _read_date_list(
 
 
 def _expand_rule(recurrence: object, start: EventStart, now: datetime) -> list[datetime]:
-    """Returns the starts up to the horizon. Raises `ValueError` for an invalid rule."""
+    """Returns the starts up to `EXPANSION_HORIZON`. Raises `ValueError` for an invalid rule."""
     if not isinstance(recurrence, vRecur) or not _has_occurrences(recurrence, start):
         raise ValueError(f"cannot expand the rule {recurrence!r}")
     last_start = max(now, start.local_time) + EXPANSION_HORIZON
@@ -117,15 +117,15 @@ def _expand_rule(recurrence: object, start: EventStart, now: datetime) -> list[d
         until_time = until if isinstance(until, datetime) else datetime.combine(until, time.max)
         if is_storable_date(until_time):
             last_start = min(last_start, start.resolve_instant(until_time))
-    # dateutil refuses an UNTIL whose type differs from DTSTART's, which real files have.
-    endless_rule = _format_rule(recurrence, without={"UNTIL"})
-    local_starts = rrulestr(endless_rule, dtstart=start.local_time.replace(tzinfo=None))
+    # dateutil rejects an UNTIL whose type differs from that of DTSTART, as in many real files.
+    unbounded_rule = _format_rule(recurrence, without={"UNTIL"})
+    local_starts = rrulestr(unbounded_rule, dtstart=start.local_time.replace(tzinfo=None))
     starts = map(start.resolve_instant, islice(local_starts, _MAX_SCANNED_OCCURRENCES))
     return list(takewhile(lambda instant: instant <= last_start, starts))
 
 
 def _has_occurrences(recurrence: vRecur, start: EventStart) -> bool:
-    """Checks the days that a rule selects, since dateutil takes seconds to find there are none."""
+    """Returns whether `recurrence` matches any date. Expanding an empty rule takes seconds."""
     rule = _format_rule(recurrence, without={"UNTIL", "COUNT", *_TIME_OF_DAY_PARTS})
     daily_rule = rule.replace("HOURLY", "DAILY").replace("MINUTELY", "DAILY")
     return is_storable_rule(daily_rule, start.local_time.date())

@@ -15,7 +15,7 @@ from daybranch.formats.ical.properties import (
 from daybranch.formats.items import ParsedTask
 from daybranch.formats.reminders import set_reminder
 from daybranch.formats.task_fields import (
-    cancel_task,
+    mark_task_cancelled,
     read_choice,
     read_integer,
     set_task_dates,
@@ -73,4 +73,4 @@ def _read_completion(
     if status == "COMPLETED" or (completed and not status):
         task.completed_at = convert_to_instant(completed or batch.options.now, source.zone)
     elif status == "CANCELLED":
-        cancel_task(task, batch)
+        mark_task_cancelled(task, batch)

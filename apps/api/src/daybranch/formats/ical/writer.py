@@ -71,7 +71,7 @@ def _build_block(task: TaskRead) -> Event:
 
 def _build_event(event: EventRead, workday_start_minute: int) -> Event:
     component = _build_component(event)
-    # Only a rule needs a zone: it repeats at the same wall-clock time across clock changes.
+    # Only a rule needs a zone: it repeats at the same wall-clock time across DST transitions.
     zone = ZoneInfo(event.time_zone) if event.recurrence_rule and event.time_zone else UTC
     times = [("DTSTART", event.start), ("DTEND", event.end)]
     if rule := event.recurrence_rule:
@@ -89,7 +89,7 @@ def _build_event(event: EventRead, workday_start_minute: int) -> Event:
 
 
 def _list_excluded_starts(event: EventRead, zone: tzinfo) -> list[datetime]:
-    """The app matches an exclusion by its date, while an EXDATE must have the series' time too."""
+    """Returns each excluded date at the time of day of `event.start`, as EXDATE requires."""
     start_time = event.start.astimezone(zone).time()
     dates = {start.astimezone(zone).date() for start in event.excluded_occurrence_starts}
     return [datetime.combine(date, start_time, zone) for date in sorted(dates)]

@@ -1,6 +1,6 @@
 """Splits a vCard file into cards of decoded lines.
 
-`vobject.readComponents` gives up on the whole file at the first line that it cannot decode, so
+`vobject.readComponents` aborts the whole file at the first line that it cannot decode, so
 this module calls the library's line parser instead.
 """
 
@@ -76,7 +76,7 @@ def _parse_line(text: str) -> CardLine:
     try:
         line = ContentLine(name, upper_parameters, value, group)
     except UnicodeDecodeError as error:
-        # A value that is invalid in the charset that it names is a damaged line.
+        # A value that is invalid in its declared CHARSET makes only this line unreadable.
         if any(parameter[0] == "CHARSET" for parameter in upper_parameters):
             raise
         raise UndecodableTextError(f"{name} is not UTF-8 and has no CHARSET") from error

@@ -100,7 +100,7 @@ def _read_details(card: Card, contact: ParsedContact, batch: ImportBatch) -> Non
             map(batch.translate_label, types)
         )
         value = _format_value(line)
-        # A phone or e-mail has its field, but the field does not say which one is for work.
+        # `phones` and `emails` store no type, so only a value with a qualifier needs a detail.
         if line.name in {"TEL", "EMAIL"} and not qualifier:
             continue
         if line.name == "ORG" and value == contact.organization:
@@ -122,7 +122,7 @@ def _is_detail(line: CardLine, card: Card) -> bool:
 
 
 def _format_property_name(name: str) -> str:
-    """Turns `X-PHONETIC-LAST-NAME` into words. A name with digits is an encoded identifier."""
+    """Converts `X-PHONETIC-LAST-NAME` to words. A `name` with digits is an encoded identifier."""
     if any(map(str.isdigit, name)):
         return "Other"
     return _VENDOR_PREFIX.sub("", name).replace("-", " ").capitalize()

@@ -25,11 +25,11 @@ class TableRules(Generic[ModelT]):
     model: type[ModelT]
     payload_adapter: ClassVar[TypeAdapter[Any]]
     required_fields: ClassVar[tuple[str, ...] | None] = None
-    """The fields that a create must hold. `None` if devices cannot create rows."""
+    """The fields that a create must contain. `None` if devices cannot create rows."""
     update_only_fields: ClassVar[tuple[str, ...]] = ()
-    """The payload fields that patch a stored value, which a create must not hold."""
+    """The payload fields that patch a stored value, which a create must not contain."""
     references: ClassVar[tuple[tuple[str, type[OwnedModel]], ...]] = ()
-    """The fields that hold the id of another row, each with the model of that row."""
+    """The foreign key fields, each with its target model. `prepare_batch` loads the targets."""
 
     def __init__(self, write: WriteContext, rows: RowCache) -> None:
         self.write = write
@@ -49,7 +49,7 @@ class TableRules(Generic[ModelT]):
         return {}
 
     def is_permitted(self, edit: Edit[ModelT]) -> bool:
-        """Returns whether the caller, who can see the row, may also send `edit.payload`."""
+        """Returns whether the caller may write `edit.payload` to the visible `edit.row`."""
         return True
 
     async def validate_edit(self, edit: Edit[ModelT]) -> None:
@@ -66,25 +66,25 @@ class TableRules(Generic[ModelT]):
             write_fields(edit.row, edit.fields, edit.updated_at)
 
     async def finish_batch(self) -> None:
-        """Runs the effects that are cheaper, or only decidable, once per batch."""
+        """Runs once after the last change, for effects that are batched or need the final state."""
 
     async def resolve_reference(
         self, edit: Edit[ModelT], field_name: str, model: type[OwnedModel], *, must_own: bool = True
     ) -> None:
-        """Checks an optional reference, and clears it if its target is deleted or gone."""
+        """Checks an optional reference, and clears it if its target is deleted or not visible."""
         target_id = edit.fields.get(field_name)
         if target_id is None:
             return
         lookup = await self.rows.look_up_row(model, target_id)
         target = lookup.visible_row
-        if not lookup.was_seen:
+        if not lookup.was_visible:
             raise ChangeRejectedError(RejectionReason.NOT_FOUND, field_name)
         if target is None or target.deleted_at is not None:
             edit.fields[field_name] = None
         elif must_own and target.owner_id != self.user.id:
             raise ChangeRejectedError(RejectionReason.FORBIDDEN, field_name)
 
-    async def get_fixed_reference(
+    async def get_immutable_reference(
         self, edit: Edit[ModelT], field_name: str, model: type[OwnedModelT]
     ) -> OwnedModelT:
         """Returns the target, possibly deleted, of a reference that is required and immutable."""

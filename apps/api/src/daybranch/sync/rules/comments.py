@@ -23,7 +23,7 @@ class CommentRules(TableRules[Comment]):
         return edit.row.author_id == self.user.id
 
     async def validate_edit(self, edit: Edit[Comment]) -> None:
-        await self.get_fixed_reference(edit, "task_id", Task)
+        await self.get_immutable_reference(edit, "task_id", Task)
 
     async def apply_edit(self, edit: Edit[Comment]) -> None:
         if edit.is_deleting:
@@ -31,7 +31,7 @@ class CommentRules(TableRules[Comment]):
         await super().apply_edit(edit)
         if not edit.is_new:
             return
-        task = await self.get_fixed_reference(edit, "task_id", Task)
+        task = await self.get_immutable_reference(edit, "task_id", Task)
         for recipient_id in (task.owner_id, task.active_assignee_id):
             if recipient_id is not None:
                 send_message(

@@ -29,16 +29,16 @@ class DiaryEntryRules(OwnedTableRules[DiaryEntry]):
             return
         await self.resolve_reference(edit, "task_id", Task, must_own=False)
         if edit.fields["task_id"] is None:
-            edit.fields |= await self._describe_unavailable_task(task_id)
+            edit.fields |= await self._build_unlinked_task_fields(task_id)
         else:
             edit.fields |= {"task_title": None, "unlinked_task_id": None}
 
-    async def _describe_unavailable_task(self, task_id: UUID) -> Fields:
-        """Keeps an entry readable that was logged offline after its task was deleted or lost."""
+    async def _build_unlinked_task_fields(self, task_id: UUID) -> Fields:
+        """Returns `task_title` and `unlinked_task_id` for a deleted or inaccessible task."""
         lookup = await self.rows.look_up_row(Task, task_id)
         if lookup.visible_row is not None:
             return {"task_title": lookup.visible_row.title, "unlinked_task_id": task_id}
-        # The current title is no longer the caller's to read; their messages hold an earlier one.
+        # The caller may no longer read the current title. Their messages store an earlier one.
         last_known_title = await self.session.scalar(
             select(Message.subject)
             .filter_by(recipient_id=self.user.id, ref_id=task_id)

@@ -49,15 +49,15 @@ class FileLinkRules(TableRules[FileLink]):
         self._file_ids: set[UUID] = set()
 
     async def validate_edit(self, edit: Edit[FileLink]) -> None:
-        file = await self.get_fixed_reference(edit, "file_id", File)
-        task = await self.get_fixed_reference(edit, "task_id", Task)
+        file = await self.get_immutable_reference(edit, "file_id", File)
+        task = await self.get_immutable_reference(edit, "task_id", Task)
         if file.owner_id != self.user.id or task.owner_id != self.user.id:
             raise ChangeRejectedError(RejectionReason.FORBIDDEN)
 
         if "deleted_at" in edit.fields:
             edit.ensure_value("is_deleted_with_task", False)
         if edit.get_value("deleted_at") is None:
-            # A link that arrives after a delete ends up as if it had arrived before it.
+            # A link pushed after its file or task was deleted gets the result of that cascade.
             edit.ensure_value("deleted_at", file.deleted_at or task.deleted_at)
             edit.ensure_value("is_deleted_with_task", bool(task.deleted_at and not file.deleted_at))
 

@@ -21,7 +21,7 @@ from daybranch.sync.rules.base import RowPayload
 from daybranch.sync.rules.recurrence import validate_recurrence
 from daybranch.sync.rules.trees import TreeRules
 from daybranch.tasks.dependents import AccessChange, update_dependents
-from daybranch.tasks.messages import TaskMessageQueue, TaskSnapshot, take_snapshot
+from daybranch.tasks.messages import TaskMessageQueue, TaskSnapshot, create_snapshot
 from daybranch.tasks.service import count_open_tasks
 from daybranch.tasks.status import normalize_status
 from daybranch.tasks.subtasks import SubtaskIndex
@@ -46,7 +46,7 @@ class TaskRules(TreeRules[Task]):
     async def prepare_batch(self, payloads: Sequence[RowPayload]) -> None:
         await super().prepare_batch(payloads)
         if any(fields.get("deleted_at") for _, fields in payloads):
-            # A moved or restored task can bring its subtree under a task that is deleted later.
+            # A move or restore can attach a subtree to a task that the batch deletes later.
             root_ids = [
                 task_id
                 for task_id, fields in payloads
@@ -72,7 +72,7 @@ class TaskRules(TreeRules[Task]):
 
     async def apply_edit(self, edit: Edit[Task]) -> None:
         task = edit.row
-        before = TaskSnapshot() if edit.is_new else take_snapshot(task)
+        before = TaskSnapshot() if edit.is_new else create_snapshot(task)
         is_deleting = edit.is_deleting
         if task.owner_id in self._open_task_counts:
             self._open_task_counts[task.owner_id] += _get_open_count_delta(edit)
@@ -120,13 +120,13 @@ class TaskRules(TreeRules[Task]):
 
     def _delete_descendants(self, task: Task, updated_at: datetime) -> None:
         for descendant in self._subtasks.list_live_descendants(task.id):
-            before = take_snapshot(descendant)
+            before = create_snapshot(descendant)
             write_fields(descendant, {"deleted_at": task.deleted_at}, updated_at)
             self._record_change(descendant, before, updated_at)
         self._open_task_counts.pop(task.owner_id, None)
 
     def _record_change(self, task: Task, before: TaskSnapshot, updated_at: datetime) -> None:
-        after = take_snapshot(task)
+        after = create_snapshot(task)
         if after != before:
             self._messages.add_change(task, before)
         if (

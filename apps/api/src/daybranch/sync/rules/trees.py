@@ -16,7 +16,7 @@ TreeModelT = TypeVar("TreeModelT", Task, Context)
 
 
 class TreeRules(OwnedTableRules[TreeModelT]):
-    """Keeps a table with a `parent_id` free of cycles and of live rows under deleted parents."""
+    """Prevents `parent_id` cycles, and non-deleted rows under deleted parents."""
 
     async def prepare_batch(self, payloads: Sequence[RowPayload]) -> None:
         await super().prepare_batch(payloads)
@@ -43,7 +43,7 @@ class TreeRules(OwnedTableRules[TreeModelT]):
                 edit.fields["parent_id"] = None
 
     async def _is_descendant(self, row_id: UUID, ancestor_id: UUID) -> bool:
-        """Walks the cached rows, which reflect the unflushed moves of this batch."""
+        """Follows `parent_id` through cached rows, which include the batch's unflushed moves."""
         current_id: UUID | None = row_id
         path_ids = set()
         while current_id is not None and current_id not in path_ids:
