@@ -1,4 +1,4 @@
-// The twelve acceptance checks. Each also has a screen test of the same number for the phones.
+// The core flows on the web. The *.acceptance.test.tsx screen tests cover them for the phones.
 import { saveEntryTimes } from "./pages/diary";
 import { createFile, downloadVersion, pickFile } from "./pages/files";
 import { addTask, closeQuickAdd, getQuickAddInput, submitQuickAdd } from "./pages/quick-add";
@@ -11,14 +11,14 @@ import {
   pressNotification,
 } from "./support/notifications";
 
-test("check 1: a new account shows the empty state and 0/30", async ({ page }) => {
+test("a new account shows the empty state and 0/30", async ({ page }) => {
   await page.goto("/tasks");
 
   await expect(page.getByText("No tasks yet")).toBeVisible();
   await expect(page.getByText("0/30 open")).toBeVisible();
 });
 
-test("check 2: a subtask is nested in Tree view and listed in Flat view", async ({ page }) => {
+test("a subtask is nested in Tree view and listed in Flat view", async ({ page }) => {
   await page.goto("/tasks");
   await page.getByRole("button", { name: "Add task" }).click();
   await submitQuickAdd(page, "A");
@@ -34,10 +34,7 @@ test("check 2: a subtask is nested in Tree view and listed in Flat view", async 
   await expect.poll(() => getTitleIndent(page, "A1")).toBe(await getTitleIndent(page, "A"));
 });
 
-test("check 3: a free user's 31st task is blocked with the upgrade prompt", async ({
-  page,
-  user,
-}) => {
+test("a free user's 31st task is blocked with the upgrade prompt", async ({ page, user }) => {
   await user.pushRows("tasks", Array(30).fill({ title: "Task" }));
   await page.goto("/tasks");
 
@@ -50,7 +47,7 @@ test("check 3: a free user's 31st task is blocked with the upgrade prompt", asyn
   expect(await user.pullRows("tasks")).toHaveLength(30);
 });
 
-test("check 4: a task dragged onto 10:00 is a block until 11:00 everywhere", async ({
+test("a task dragged onto 10:00 is a block until 11:00 everywhere", async ({
   page,
   user,
   openDevice,
@@ -70,10 +67,7 @@ test("check 4: a task dragged onto 10:00 is a block until 11:00 everywhere", asy
   await expect(getBlock(page, "Report, 10:00 – 11:00")).toBeVisible();
 });
 
-test("check 5: filtering by a context shows the tasks of its descendants", async ({
-  page,
-  user,
-}) => {
+test("filtering by a context shows the tasks of its descendants", async ({ page, user }) => {
   const [workId] = await user.pushRows("contexts", [{ name: "Work" }]);
   const [mainId] = await user.pushRows("contexts", [{ name: "Main", parentId: workId }]);
   await user.pushRows("tasks", [{ title: "In Main", contextId: mainId }, { title: "Elsewhere" }]);
@@ -86,7 +80,7 @@ test("check 5: filtering by a context shows the tasks of its descendants", async
   await expect(getTaskTitles(page)).toHaveText(["In Main"]);
 });
 
-test("check 6: progress and completion each write a diary entry", async ({ page, user }) => {
+test("progress and completion each write a diary entry", async ({ page, user }) => {
   const [taskId] = await user.pushRows("tasks", [{ title: "Draft", percentDone: 40 }]);
   await page.goto(`/task/${taskId}`);
 
@@ -100,7 +94,7 @@ test("check 6: progress and completion each write a diary entry", async ({ page,
   await expect.poll(() => user.pullRows("diaryEntries")).toHaveLength(2);
 });
 
-test("check 7: each tab of a contact lists its one task", async ({ page, user }) => {
+test("each tab of a contact lists its one task", async ({ page, user }) => {
   const [contactId] = await user.pushRows("contacts", [{ name: "Bea" }]);
   await user.pushRows("tasks", [
     { title: "Send the offer", contactId, contactRole: "for_them" },
@@ -117,7 +111,7 @@ test("check 7: each tab of a contact lists its one task", async ({ page, user })
 });
 
 test(
-  "check 8: an assignment and its acceptance each reach the other user",
+  "an assignment and its acceptance each reach the other user",
   { tag: "@notifications" },
   async ({ page, user, openDevice }) => {
     const jonas = await createTeammate(user);
@@ -144,7 +138,7 @@ test(
   },
 );
 
-test("check 9: a new version joins the history and version 1 still downloads", async ({ page }) => {
+test("a new version joins the history and version 1 still downloads", async ({ page }) => {
   await createFile(page, "F.pdf", "first draft");
 
   await pickFile(page, "New version", "F.pdf", "second draft");
@@ -154,7 +148,7 @@ test("check 9: a new version joins the history and version 1 still downloads", a
   expect(await downloadVersion(page, 1)).toEqual({ name: "F.pdf", text: "first draft" });
 });
 
-test("check 10: a task added offline reaches the web version after reconnecting", async ({
+test("a task added offline reaches the web version after reconnecting", async ({
   page,
   user,
   openDevice,
@@ -176,7 +170,7 @@ test("check 10: a task added offline reaches the web version after reconnecting"
   await expect(page.getByText("Offline — changes will sync")).toBeHidden();
 });
 
-test("check 11: the e-mailed link enables the trial button", async ({ page, user, openDevice }) => {
+test("the e-mailed link enables the trial button", async ({ page, user, openDevice }) => {
   const trialButton = page.getByRole("button", { name: "Start your free month" });
   await page.goto("/plan");
   await expect(trialButton).toBeDisabled();
@@ -187,7 +181,7 @@ test("check 11: the e-mailed link enables the trial button", async ({ page, user
   await expect(trialButton).toBeEnabled();
 });
 
-test("check 12: an entry that ends before it starts is not saved", async ({ page, user }) => {
+test("an entry that ends before it starts is not saved", async ({ page, user }) => {
   await page.goto("/diary");
 
   await page.getByRole("button", { name: "Add entry" }).click();

@@ -25,13 +25,19 @@ test.describe("signed out", () => {
     });
   });
 
-  test("sign-in reports a wrong password and accepts the right one", async ({ page, user }) => {
+  test("sign-in reports a wrong password", async ({ page, user }) => {
     await page.goto("/");
 
     await submitSignIn(page, user.email, "not the password");
+
     await expect(page.getByRole("alert")).toHaveText("That e-mail and password don't match.");
+  });
+
+  test("sign-in leads to Working Day", async ({ page, user }) => {
+    await page.goto("/");
 
     await submitSignIn(page, user.email, user.password);
+
     await expectWorkingDay(page);
   });
 

@@ -1,7 +1,16 @@
 import { randomUUID } from "node:crypto";
 
+import type { Page } from "@playwright/test";
+
 import { expectWorkingDay } from "./pages/auth";
 import { expect, test, waitForMailLink } from "./support/fixtures";
+
+async function submitPasswordChange(page: Page, currentPassword: string, newPassword: string) {
+  await page.goto("/settings/password");
+  await page.getByRole("textbox", { name: "New password" }).fill(newPassword);
+  await page.getByRole("textbox", { name: "Current password" }).fill(currentPassword);
+  await page.getByRole("button", { name: "Save" }).tap();
+}
 
 test("the chosen language applies at once and survives a restart", async ({ page }) => {
   await page.goto("/settings");
@@ -14,17 +23,17 @@ test("the chosen language applies at once and survives a restart", async ({ page
   await expect(page.getByRole("heading", { name: "Einstellungen" })).toBeVisible();
 });
 
-test("changing the password needs the current one", async ({ page, user }) => {
-  const password = randomUUID();
-  await page.goto("/settings/password");
-  await page.getByRole("textbox", { name: "New password" }).fill(password);
+test("changing the password needs the current one", async ({ page }) => {
+  await submitPasswordChange(page, "not the password", randomUUID());
 
-  await page.getByRole("textbox", { name: "Current password" }).fill("not the password");
-  await page.getByRole("button", { name: "Save" }).tap();
   await expect(page.getByRole("alert")).toHaveText("That password isn't right.");
+});
 
-  await page.getByRole("textbox", { name: "Current password" }).fill(user.password);
-  await page.getByRole("button", { name: "Save" }).tap();
+test("a changed password signs in", async ({ page, user }) => {
+  const password = randomUUID();
+
+  await submitPasswordChange(page, user.password, password);
+
   await expect(page.getByText("Password changed")).toBeVisible();
   const session = await user.sendRequest("POST", "/auth/signin", { email: user.email, password });
   expect(session.user.id).toBe(user.id);

@@ -1,9 +1,17 @@
+import type { Page } from "@playwright/test";
+
 import { getQuickAddInput, submitQuickAdd } from "./pages/quick-add";
 import { getPaneTitle, getTaskPane } from "./pages/wide";
 import { DESKTOP_OPTIONS } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 
 test.use(DESKTOP_OPTIONS);
+
+async function pressSlashOnTasks(page: Page) {
+  await page.goto("/tasks");
+  await expect(page).toHaveTitle("Tasks · Daybranch");
+  await page.keyboard.press("/");
+}
 
 test("Q adds a task from any screen", async ({ page, user }) => {
   await page.goto("/contacts");
@@ -25,14 +33,26 @@ test("N adds the current screen's kind of item", async ({ page }) => {
   await expect(page).toHaveURL("/contact/new");
 });
 
-test("a slash opens Search, and Escape leaves its field and then the screen", async ({ page }) => {
-  await page.goto("/tasks");
-  await expect(page).toHaveTitle("Tasks · Daybranch");
+test("a slash opens Search with its field focused", async ({ page }) => {
+  await pressSlashOnTasks(page);
 
-  await page.keyboard.press("/");
   await expect(page.getByRole("searchbox")).toBeFocused();
+});
+
+test("Escape blurs the focused field", async ({ page }) => {
+  await pressSlashOnTasks(page);
+  await expect(page.getByRole("searchbox")).toBeFocused();
+
   await page.keyboard.press("Escape");
+
   await expect(page.getByRole("searchbox")).not.toBeFocused();
+});
+
+test("Escape outside a field returns to the previous screen", async ({ page }) => {
+  await pressSlashOnTasks(page);
+  await expect(page.getByRole("searchbox")).toBeFocused();
+  await page.getByRole("searchbox").blur();
+
   await page.keyboard.press("Escape");
 
   await expect(page).toHaveURL("/tasks");
