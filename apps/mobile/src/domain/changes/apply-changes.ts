@@ -19,7 +19,7 @@ export function applyChangeToRow(
       return undefined;
     }
     const defaults = getRowDefaults(author, updatedAt)[table as CreatableTableName];
-    return { ...defaults, id: rowId, deletedAt: null, ...fields, updatedAt } as Row;
+    return { ...defaults, id: rowId, ...fields, updatedAt } as Row;
   }
   if (kind === "delete" && "deletedAt" in row) {
     return { ...row, deletedAt: row.deletedAt ?? updatedAt, updatedAt };

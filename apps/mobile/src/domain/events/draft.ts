@@ -5,6 +5,7 @@ import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
 import { shiftRule } from "@/domain/recurrence/shift-rule";
 import { getReminderOriginMs } from "@/domain/reminders/event-reminder";
 import type { ReminderFields } from "@/domain/reminders/reminder-fields";
+import { MAX_REMINDER_MINUTES } from "@/domain/tables/field-limits";
 import type { CalendarEvent, User } from "@/domain/tables/rows";
 import {
   type CalendarDate,
@@ -12,7 +13,6 @@ import {
   getInstantMs,
   getUtcDate,
   getUtcMidnightMs,
-  MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
   MS_PER_DAY,
   MS_PER_MINUTE,
@@ -42,7 +42,6 @@ export type EventDraft = Details & {
 
 /** The time that an all-day event takes if it is switched to a timed one. */
 const DEFAULT_START_MINUTE = 9 * MINUTES_PER_HOUR;
-const MAX_REMINDER_MINUTES = 366 * MINUTES_PER_DAY;
 const OCCURRENCE_SEARCH_SPAN_MS = 366 * MS_PER_DAY;
 
 function getDraftRange(range: TimeRange, allDay: boolean, timeZone: string): TimeRange {

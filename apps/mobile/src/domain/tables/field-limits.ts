@@ -1,16 +1,18 @@
-// The server enforces the same limits. Forms apply them first, so that no queued change is rejected.
+// Names for the server's limits. Forms validate against them, so that no queued change is rejected.
+import { FIELD_LIMITS } from "@/api/field-limits.generated";
 
-export const MAX_TASK_TITLE_LENGTH = 200;
-export const MAX_NOTES_LENGTH = 20_000;
-export const MAX_COMMENT_LENGTH = 4000;
-export const MAX_CONTEXT_NAME_LENGTH = 80;
-export const MAX_EVENT_TITLE_LENGTH = 200;
-export const MAX_LOCATION_LENGTH = 500;
-export const MAX_CONTACT_NAME_LENGTH = 120;
-export const MAX_CONTACT_DETAIL_LENGTH = 320;
-export const MAX_CONTACT_DETAIL_COUNT = 50;
-export const MAX_FILE_NAME_LENGTH = 255;
-export const MAX_TEAM_NAME_LENGTH = 80;
-export const MAX_DISPLAY_NAME_LENGTH = 80;
-export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 256;
+export const MAX_TASK_TITLE_LENGTH = FIELD_LIMITS.TaskPayload.title.maxLength;
+export const MAX_NOTES_LENGTH = FIELD_LIMITS.TaskPayload.notes.maxLength;
+export const MAX_COMMENT_LENGTH = FIELD_LIMITS.CommentPayload.body.maxLength;
+export const MAX_CONTEXT_NAME_LENGTH = FIELD_LIMITS.ContextPayload.name.maxLength;
+export const MAX_EVENT_TITLE_LENGTH = FIELD_LIMITS.EventPayload.title.maxLength;
+export const MAX_LOCATION_LENGTH = FIELD_LIMITS.EventPayload.location.maxLength;
+export const MAX_REMINDER_MINUTES = FIELD_LIMITS.EventPayload.reminderMinutesBefore.maximum;
+export const MAX_CONTACT_NAME_LENGTH = FIELD_LIMITS.ContactPayload.name.maxLength;
+export const MAX_CONTACT_DETAIL_LENGTH = FIELD_LIMITS.ContactPayload.emails.items.maxLength;
+export const MAX_CONTACT_DETAIL_COUNT = FIELD_LIMITS.ContactPayload.emails.maxItems;
+export const MAX_FILE_NAME_LENGTH = FIELD_LIMITS.FilePayload.name.maxLength;
+export const MAX_TEAM_NAME_LENGTH = FIELD_LIMITS.TeamNameRequest.name.maxLength;
+export const MAX_DISPLAY_NAME_LENGTH = FIELD_LIMITS.UserPayload.displayName.maxLength;
+export const MIN_PASSWORD_LENGTH = FIELD_LIMITS.SignUpRequest.password.minLength;
+export const MAX_PASSWORD_LENGTH = FIELD_LIMITS.SignUpRequest.password.maxLength;

@@ -1,0 +1,123 @@
+// Generated from openapi.json by `npm run generate:api`. Do not edit.
+
+import type { components } from "./schema.generated";
+
+type PulledRows = components["schemas"]["PulledRows"];
+type PartialRows = { [Name in keyof PulledRows]: Partial<PulledRows[Name][number]> };
+
+/** The constant defaults of the server's columns, by synced table and field. */
+export const ROW_DEFAULTS = {
+  "users": {
+    "emailConfirmed": false,
+    "tier": "free",
+    "trialEndsAt": null,
+    "premiumUntil": null,
+    "timeZone": "UTC",
+    "locale": "en",
+    "firstDayOfWeek": 1,
+    "timeFormat": "24h",
+    "theme": "system",
+    "notifyAssignments": true,
+    "notifyComments": true,
+    "notifyTeam": true,
+    "notifyReminders": true,
+    "notifyByEmail": true,
+    "defaultReminderMinutes": null,
+    "workdayStartMinute": 540,
+    "workdayEndMinute": 1080,
+    "timerTaskId": null,
+    "timerStartedAt": null
+  },
+  "tasks": {
+    "deletedAt": null,
+    "assigneeId": null,
+    "parentId": null,
+    "contextId": null,
+    "contactId": null,
+    "contactRole": null,
+    "notes": "",
+    "priority": 4,
+    "dueDate": null,
+    "scheduledStart": null,
+    "scheduledEnd": null,
+    "percentDone": 0,
+    "status": "open",
+    "sortOrder": 0,
+    "completedAt": null,
+    "recurrenceRule": null,
+    "repeatFrom": "date",
+    "timeZone": null,
+    "deferUntilDate": null,
+    "isSomeday": false,
+    "estimatedMinutes": null,
+    "reminderAt": null,
+    "reminderMinutesBefore": null
+  },
+  "contexts": {
+    "deletedAt": null,
+    "parentId": null,
+    "color": "green",
+    "sortOrder": 0
+  },
+  "events": {
+    "deletedAt": null,
+    "allDay": false,
+    "contextId": null,
+    "contactId": null,
+    "taskId": null,
+    "location": "",
+    "notes": "",
+    "recurrenceRule": null,
+    "timeZone": null,
+    "excludedOccurrenceStarts": [],
+    "reminderAt": null,
+    "reminderMinutesBefore": null,
+    "movedDays": 0,
+    "splitIds": []
+  },
+  "contacts": {
+    "deletedAt": null,
+    "phones": [],
+    "emails": [],
+    "organization": null,
+    "notes": ""
+  },
+  "diaryEntries": {
+    "deletedAt": null,
+    "taskId": null,
+    "taskTitle": null,
+    "note": "",
+    "rating": null,
+    "source": "manual",
+    "progressFrom": null,
+    "progressTo": null
+  },
+  "comments": {
+    "deletedAt": null,
+    "authorId": null
+  },
+  "messages": {
+    "topic": null,
+    "refId": null,
+    "actorId": null,
+    "actorName": "",
+    "subject": "",
+    "text": "",
+    "read": false
+  },
+  "files": {
+    "deletedAt": null
+  },
+  "fileVersions": {},
+  "fileLinks": {
+    "deletedAt": null
+  },
+  "teams": {},
+  "teamMembers": {
+    "userId": null,
+    "role": "member",
+    "status": "invited",
+    "displayName": "",
+    "joinedAt": null
+  }
+} satisfies PartialRows;
