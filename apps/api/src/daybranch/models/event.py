@@ -40,20 +40,20 @@ class Event(OwnedModel):
     reminder_at: Mapped[datetime | None]
     reminder_minutes_before: Mapped[int | None]
     moved_days: Mapped[int] = mapped_column(default=0, server_default="0")
-    """The sum of the series' moves, by which a stale device's dates are translated."""
+    """The sum of the series' moves in days. Its difference from a base translates a date."""
     split_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
-    """The rows split from this one, or from its parent before this one was."""
+    """The rows split from this row, and those split from its parent before this row was."""
     original_date: Mapped[date | None]
-    """For a row that took over one occurrence, its date less the series' `moved_days`."""
+    """For a single occurrence split from a series, its date there minus `moved_days`."""
     period_start_date: Mapped[date | None]
-    """The date from which the row holds the series. A merged rule can put `start` after it."""
+    """The first date of the row's period. A merged rule can move `start` to a later date."""
     period_end_date: Mapped[date | None]
-    """The date up to which the row holds the series, while an earlier end cuts its rule short."""
+    """The last date of the row's period, while a merged end sets an earlier UNTIL."""
     is_past_end: Mapped[bool] = mapped_column(default=False, server_default="false")
     """Whether the series ends before this row begins. Such a row is stored as deleted."""
     requested_deleted_at: Mapped[datetime | None]
     """While `is_past_end`, the value that devices have given to `deleted_at`."""
     alias_of_id: Mapped[UUID | None]
-    """The row that had already taken over the same occurrences, and receives this one's changes."""
+    """The earlier split of the same occurrences, to which changes of this row are applied."""
     alias_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
     """The rows whose `alias_of_id` is, or once was, this one."""

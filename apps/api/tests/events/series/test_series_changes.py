@@ -1,5 +1,3 @@
-"""The app's `series-conflicts.test.ts` covers every pair of operations; these cover the guards."""
-
 from uuid import uuid4
 
 import pytest
@@ -21,7 +19,7 @@ SHORTENED_BASE = BASE | {"recurrenceRule": SHORTENED_RULE}
 
 
 async def split_series(account, event_id):
-    """Hands the occurrences from 26 January on to a new row, and returns its id."""
+    """Splits the occurrences from 26 January on into a new row, and returns its id."""
     later_id = await account.create("events", **SCHEDULE)
     await account.update(
         "events", event_id, recurrenceRule=EARLIER_RULE, splitIds=[later_id], base=BASE
@@ -42,7 +40,7 @@ async def test_undoing_a_split_restores_the_rule_as_it_was_written(account):
     assert event["recurrenceRule"] == SCHEDULE["recurrenceRule"]
 
 
-async def test_change_does_not_reach_a_split_row_that_the_device_has_seen(account):
+async def test_change_does_not_apply_to_a_split_row_that_the_base_lists(account):
     event_id = await account.create("events", title="Old", **SCHEDULE)
     later_id = await split_series(account, event_id)
     base = BASE | {"recurrenceRule": EARLIER_RULE, "splitIds": [later_id]}
@@ -52,7 +50,7 @@ async def test_change_does_not_reach_a_split_row_that_the_device_has_seen(accoun
     assert (await account.pull_row("events", later_id))["title"] == "Old"
 
 
-async def test_change_does_not_reach_the_row_that_replaced_the_device_s_own_split(account):
+async def test_change_does_not_apply_to_the_row_that_replaced_the_device_s_own_split(account):
     event_id = await account.create("events", title="Old", **SCHEDULE)
     first_id = await split_series(account, event_id)
     second_id = await split_series(account, event_id)
@@ -188,7 +186,7 @@ async def test_malformed_series_change_is_invalid(account, fields, expected):
         ("FREQ=MONTHLY;BYMONTHDAY=13;COUNT=6", 13, 1),
     ],
 )
-async def test_undoing_a_new_rule_restores_the_start_of_an_unseen_row(
+async def test_undoing_a_new_rule_restores_the_start_of_a_concurrent_row(
     account, rule, day, moved_days
 ):
     event_id = await account.create("events", **SCHEDULE)

@@ -4,9 +4,9 @@ from datetime import date
 
 
 class LazyDateIndex:
-    """Searches ascending dates, possibly endless, and reads each of them at most once.
+    """Searches ascending dates, possibly infinite, and reads each of them at most once.
 
-    No result depends on earlier searches, so an immutable object may hold an index.
+    No result depends on earlier searches, so an immutable object may cache an index.
     """
 
     def __init__(self, dates: Iterator[date]) -> None:

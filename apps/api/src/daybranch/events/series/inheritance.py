@@ -1,14 +1,14 @@
-"""Tells where a split row got a value from, by the key under which `field_timestamps` dates it.
+"""Finds the origin of a split row's value from its key in `field_timestamps`.
 
 - `<name>`: an edit of the row itself set the value.
-- `inherited/<name>`: an edit of an ancestor did. The timestamp is that edit's, which the ancestor
-  holds under `<name>`.
+- `inherited/<name>`: an edit of an ancestor set it. The ancestor stores the same timestamp under
+  `<name>`.
 
-A name is one of `INHERITED_FIELDS` or an `Aspect` of the schedule.
+A name is one of `INHERITED_FIELDS` or a `ScheduleFieldGroup`.
 """
 
 from daybranch.events.series.past_end import get_requested_deleted_at
-from daybranch.events.series.schedule import Aspect
+from daybranch.events.series.schedule import ScheduleFieldGroup
 from daybranch.models.base import Fields
 from daybranch.models.event import Event
 
@@ -27,7 +27,7 @@ INHERITED_PREFIX = "inherited/"
 
 def has_own_value(row: Event, name: str) -> bool:
     # A single occurrence has no `base`, so its times are written as plain fields.
-    keys = [name, "start", "recurrence_rule"] if isinstance(name, Aspect) else [name]
+    keys = [name, "start", "recurrence_rule"] if isinstance(name, ScheduleFieldGroup) else [name]
     return any(key in row.field_timestamps for key in keys)
 
 
@@ -54,9 +54,9 @@ def build_inherited_fields(row: Event, parent: Event) -> Fields:
     values = {name: value for name, value in parent_values.items() if not has_own_value(row, name)}
 
     timestamps = dict(row.field_timestamps)
-    for name in (*INHERITED_FIELDS, *Aspect):
+    for name in (*INHERITED_FIELDS, *ScheduleFieldGroup):
         key = INHERITED_PREFIX + name
         if timestamp := parent.field_timestamps.get(name, parent.field_timestamps.get(key)):
             timestamps[key] = timestamp
-    # With the parent's age, the copied values lose to an older edit that arrives by an alias.
+    # With the parent's `created_at`, the copied values lose to an older edit sent to an alias.
     return values | {"field_timestamps": timestamps, "created_at": parent.created_at}

@@ -1,6 +1,6 @@
-"""Keeps two reasons for `deleted_at` apart: a device's deletion, and the end of the row's series.
+"""Separates the two causes of `deleted_at`: a device's deletion, and `is_past_end`.
 
-Either can be undone while the other holds.
+Either can be undone while the other still applies.
 """
 
 from collections.abc import Iterator
@@ -11,7 +11,7 @@ from daybranch.models.event import Event
 
 
 def get_requested_deleted_at(row: Event) -> datetime | None:
-    """Returns the `deleted_at` that `row` has unless it is past the end of its series."""
+    """Returns the `deleted_at` that `row` would have if `is_past_end` were false."""
     return row.requested_deleted_at if row.is_past_end else row.deleted_at
 
 

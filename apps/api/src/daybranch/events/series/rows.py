@@ -1,4 +1,4 @@
-"""The rows that now hold what a device still sees as one repeating event."""
+"""Loads the rows split from a change's root that its `base.split_ids` does not list."""
 
 from dataclasses import replace
 from datetime import date
@@ -14,23 +14,23 @@ def read_schedule(event: Event) -> Schedule:
 
 
 def _get_original_date(event: Event) -> date:
-    """Returns where the period of `event` began before the series was ever moved."""
+    """Returns the first date of the period of `event`, minus its `moved_days`."""
     if event.original_date:
         return event.original_date
     schedule = read_schedule(event)
     return schedule.get_original_date(schedule.earliest_date)
 
 
-def select_covered_rows(rows: list[Event], root: Event, base: Schedule) -> list[Event]:
-    """Returns in date order the `rows` that hold a part of `root` as `base` describes it."""
+def select_rows_in_period(rows: list[Event], root: Event, base: Schedule) -> list[Event]:
+    """Returns in date order the `rows` that start within the period of `root` in `base`."""
     period = replace(base, period_start_date=_translate_earliest_date(root, base))
 
-    def is_covered(row: Event) -> bool:
+    def is_in_period(row: Event) -> bool:
         if row.original_date:
-            return period.covers_original_date(row.original_date)
-        return period.covers_date(_translate_earliest_date(row, base))
+            return period.contains_original_date(row.original_date)
+        return period.contains_date(_translate_earliest_date(row, base))
 
-    return sorted(filter(is_covered, rows), key=_get_original_date)
+    return sorted(filter(is_in_period, rows), key=_get_original_date)
 
 
 def _translate_earliest_date(event: Event, target: Schedule) -> date:
@@ -38,20 +38,20 @@ def _translate_earliest_date(event: Event, target: Schedule) -> date:
     return target.translate_date(schedule.earliest_date, schedule)
 
 
-async def load_unseen_rows(rows: RowCache, root: Event, seen_ids: list[UUID]) -> list[Event]:
-    """Returns the rows that `split_ids` leads to from `root`, without passing one in `seen_ids`."""
-    # A row that the device split off may have turned out to be an alias of another one.
-    aliases = await _load_events(rows, set(seen_ids) - set(root.split_ids))
-    skipped_ids = {root.id, *seen_ids, *(row.alias_of_id for row in aliases)}
-    unseen_rows: list[Event] = []
+async def load_concurrent_rows(rows: RowCache, root: Event, known_ids: list[UUID]) -> list[Event]:
+    """Returns the descendants of `root` by `split_ids`, except `known_ids` and their subtrees."""
+    # If a known row is an alias, its target counts as known too.
+    aliases = await _load_events(rows, set(known_ids) - set(root.split_ids))
+    skipped_ids = {root.id, *known_ids, *(row.alias_of_id for row in aliases)}
+    concurrent_rows: list[Event] = []
     parents = [root]
     while child_ids := {row_id for row in parents for row_id in row.split_ids} - skipped_ids:
         skipped_ids |= child_ids
         children = await _load_events(rows, child_ids)
-        unseen_rows += children
-        # A single occurrence that was given a rule has become a series of its own.
+        concurrent_rows += children
+        # A single occurrence that was given a rule is a separate series.
         parents = [row for row in children if row.original_date is None]
-    return unseen_rows
+    return concurrent_rows
 
 
 async def load_aliases(rows: RowCache, target: Event) -> list[Event]:

@@ -1,4 +1,4 @@
-"""When an event occurs, as three aspects that merge separately: its hours, its days and its end."""
+"""The dates and times of one event row, and their translation between versions of a series."""
 
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass, field, replace
@@ -22,21 +22,23 @@ from daybranch.schemas.base import Instant
 ONE_DAY = timedelta(days=1)
 SHORTEST_MONTH = timedelta(days=28)
 MONTHLY_TOLERANCE = timedelta(days=13)
-"""How far a moved monthly occurrence can lie from its former date plus the days of the move."""
+"""The maximum distance of a moved monthly occurrence from its former date plus the moved days."""
 # A rule is expanded from its start, so these bound the time that one expansion can take.
 MAX_DAY_BASED_YEARS = 70
 MAX_MONTH_BASED_YEARS = 500
 _INSTANT_ADAPTER: TypeAdapter[datetime] = TypeAdapter(Instant)
 
 
-class Aspect(StrEnum):
-    HOURS = "schedule/hours"
+class ScheduleFieldGroup(StrEnum):
+    """Schedule fields that merge as one value. The values are keys of `field_timestamps`."""
+
+    TIME_OF_DAY = "schedule/hours"
     DAYS = "schedule/days"
     END = "schedule/end"
 
 
 @dataclass(frozen=True)
-class Hours:
+class TimeOfDayRange:
     start_time: time
     duration: timedelta
     all_day: bool
@@ -47,7 +49,7 @@ class Hours:
 class Schedule:
     """Dates are local to the event's zone. A date that is out of range raises `ValueError`."""
 
-    hours: Hours
+    time_of_day: TimeOfDayRange
     start_date: date
     pattern: str | None
     """The recurrence rule without COUNT and UNTIL."""
@@ -68,7 +70,9 @@ class Schedule:
         count, until = parts.pop("COUNT", None), parts.pop("UNTIL", None)
         excluded_starts = fields.get("excluded_occurrence_starts", [])
         return cls(
-            hours=Hours(start.time(), duration, fields["all_day"], fields["time_zone"]),
+            time_of_day=TimeOfDayRange(
+                start.time(), duration, fields["all_day"], fields["time_zone"]
+            ),
             start_date=start.date(),
             pattern=";".join(f"{name}={value}" for name, value in parts.items()) or None,
             moved_days=fields["moved_days"],
@@ -88,9 +92,9 @@ class Schedule:
             rule = f"{rule};UNTIL={self.until:%Y%m%d}"
         return {
             "start": start,
-            "end": _INSTANT_ADAPTER.validate_python(start + self.hours.duration),
-            "all_day": self.hours.all_day,
-            "time_zone": self.hours.time_zone,
+            "end": _INSTANT_ADAPTER.validate_python(start + self.time_of_day.duration),
+            "all_day": self.time_of_day.all_day,
+            "time_zone": self.time_of_day.time_zone,
             "recurrence_rule": rule,
             "moved_days": self.moved_days,
             "excluded_occurrence_starts": sorted(map(self._get_start, self.excluded_dates)),
@@ -100,12 +104,12 @@ class Schedule:
 
     @property
     def earliest_date(self) -> date:
-        """The first date that a new rule may select, so that its undo loses no occurrence."""
+        """The first date of the row's period, from which a new pattern selects its dates."""
         return min(self.start_date, self.period_start_date or date.max)
 
     @property
     def zone(self) -> tzinfo:
-        return _get_zone(self.hours.time_zone, all_day=self.hours.all_day)
+        return _get_zone(self.time_of_day.time_zone, all_day=self.time_of_day.all_day)
 
     @property
     def is_empty(self) -> bool:
@@ -113,17 +117,17 @@ class Schedule:
 
     @cached_property
     def is_monthly(self) -> bool:
-        """Whether the pattern's first dates lie a month or more apart, whatever its FREQ."""
+        """Whether the first dates of `pattern` are at least a month apart, whatever its FREQ."""
         matches = islice(self._iterate_matches(), 4)
         return all(later - earlier >= SHORTEST_MONTH for earlier, later in pairwise(matches))
 
     @property
     def tolerance(self) -> timedelta:
-        """The distance within which two dates stand for the same occurrence after a move."""
+        """The maximum distance between two original dates that identify the same occurrence."""
         return MONTHLY_TOLERANCE if self.is_monthly else timedelta(0)
 
     def get_original_date(self, day: date) -> date:
-        """Returns where `day` lay, within `tolerance`, before the series was ever moved."""
+        """Returns `day` minus `moved_days`, which is its date before any move, ± `tolerance`."""
         return day - timedelta(days=self.moved_days)
 
     def translate_date(self, day: date, source: "Schedule") -> date:
@@ -131,17 +135,19 @@ class Schedule:
         if self.moved_days == source.moved_days:
             return day
         moved_date = day + timedelta(days=self.moved_days - source.moved_days)
-        return self._snap_date(moved_date) if source.is_monthly else moved_date
+        return self._round_to_pattern(moved_date) if source.is_monthly else moved_date
 
     def translate_period_end(self, source: "Schedule") -> date | None:
         """Returns the date that `period_end_date` of `source` has in this schedule."""
-        return source.period_end_date and source.extend_to_period_end().adopt_days(self).until
+        return source.period_end_date and source.extend_to_period_end().replace_days(self).until
 
-    def covers_date(self, day: date) -> bool:
+    def contains_date(self, day: date) -> bool:
         return self.earliest_date <= day <= (self.until or date.max)
 
-    def covers_original_date(self, original_date: date) -> bool:
-        return self.covers_date(self._snap_date(original_date + timedelta(days=self.moved_days)))
+    def contains_original_date(self, original_date: date) -> bool:
+        return self.contains_date(
+            self._round_to_pattern(original_date + timedelta(days=self.moved_days))
+        )
 
     def find_next_date(self, day: date) -> date | None:
         """Returns the first occurrence from `day` on, excluded or not."""
@@ -149,17 +155,17 @@ class Schedule:
             return None
         return next((each_day for each_day in self._iterate_dates() if each_day >= day), None)
 
-    def list_changed_aspects(self, previous: "Schedule") -> list[Aspect]:
-        """An end that only moved along with the days has not changed."""
+    def list_changed_groups(self, previous: "Schedule") -> list[ScheduleFieldGroup]:
+        """Returns the groups that differ from `previous`, ignoring an end that only moved along."""
         is_changed = {
-            Aspect.HOURS: self.hours != previous.hours,
-            Aspect.DAYS: self._get_days() != previous._get_days(),
-            Aspect.END: self._get_end() != previous.adopt_days(self)._get_end(),
+            ScheduleFieldGroup.TIME_OF_DAY: self.time_of_day != previous.time_of_day,
+            ScheduleFieldGroup.DAYS: self._get_days() != previous._get_days(),
+            ScheduleFieldGroup.END: self._get_end() != previous.replace_days(self)._get_end(),
         }
-        return [aspect for aspect in Aspect if is_changed[aspect]]
+        return [group for group in ScheduleFieldGroup if is_changed[group]]
 
-    def adopt_days(self, source: "Schedule") -> Self:
-        """Returns the same stretch of the series, or the same occurrence, on `source`'s days."""
+    def replace_days(self, source: "Schedule") -> Self:
+        """Returns this period or occurrence with the `pattern` and `moved_days` of `source`."""
         start_date = source.translate_date(self.start_date, self)
         if self.pattern is None:
             return replace(self, start_date=start_date, moved_days=source.moved_days)
@@ -184,19 +190,20 @@ class Schedule:
             excluded_dates=excluded_dates,
         )
 
-    def adopt_end(self, source: "Schedule") -> Self:
+    def replace_end(self, source: "Schedule") -> Self:
+        """Returns this schedule with `until` set to the translated last date of `source`."""
         if source.count is None and source.until is None:
             return self._remove_end()
         return replace(self, count=None, until=self.translate_date(source._get_last_date(), source))
 
     def extend_to_period_end(self) -> Self:
-        """Returns the schedule as it is without the earlier end that has cut it short, if any."""
-        return self._end_on(self.period_end_date) if self.period_end_date else self
+        """Returns this schedule with `until` set to `period_end_date`, if it has one."""
+        return self._replace_until(self.period_end_date) if self.period_end_date else self
 
     def split_occurrence(self, day: date) -> tuple[Self, "Schedule"]:
         """Returns the series without the occurrence on `day`, and that occurrence alone."""
         remainder = replace(self, excluded_dates=self.excluded_dates | {day})
-        return remainder, Schedule(self.hours, day, pattern=None, moved_days=self.moved_days)
+        return remainder, Schedule(self.time_of_day, day, pattern=None, moved_days=self.moved_days)
 
     def split_following(self, day: date) -> tuple[Self, Self]:
         """Returns the series before the occurrence on `day`, and the series from there on."""
@@ -210,9 +217,9 @@ class Schedule:
                 each_day for each_day in self.excluded_dates if each_day >= day
             ),
         )
-        return self._end_on(day - ONE_DAY), later_schedule
+        return self._replace_until(day - ONE_DAY), later_schedule
 
-    def _snap_date(self, day: date) -> date:
+    def _round_to_pattern(self, day: date) -> date:
         """Returns the date within `tolerance` of `day` that the pattern selects, or else `day`."""
         if not self.is_monthly or day.year >= self._max_year:
             return day
@@ -224,7 +231,7 @@ class Schedule:
         """Cached, so that a move of many exclusions expands the pattern once."""
         return LazyDateIndex(self._remove_end()._iterate_dates())
 
-    def _end_on(self, day: date) -> Self:
+    def _replace_until(self, day: date) -> Self:
         return replace(self, count=None, until=day, period_end_date=None)
 
     def _remove_end(self) -> Self:
@@ -243,11 +250,11 @@ class Schedule:
         return max(self._iterate_dates())
 
     def _get_start(self, day: date) -> datetime:
-        start = datetime.combine(day, self.hours.start_time, self.zone)
+        start = datetime.combine(day, self.time_of_day.start_time, self.zone)
         return _INSTANT_ADAPTER.validate_python(start.astimezone(UTC))
 
     def _list_excluded_occurrences(self) -> frozenset[date]:
-        """Leaves out exclusions of a former rule, which a move could carry onto an occurrence."""
+        """Omits the dates that `pattern` does not select: once moved, they could match it."""
         last_date = max(self.excluded_dates, default=self.start_date)
         return self.excluded_dates.intersection(self._remove_end()._list_dates_through(last_date))
 

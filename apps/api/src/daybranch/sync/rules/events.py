@@ -28,7 +28,7 @@ class EventRules(OwnedTableRules[Event]):
     update_only_fields = (exclusions.PATCH_FIELD, "base")
 
     async def validate_edit(self, edit: Edit[Event]) -> None:
-        await self._follow_alias(edit)
+        await self._resolve_alias(edit)
         if "base" in edit.payload:
             merge = await self._plan_merge(edit)
             edit.write_planned_rows = merge.write_rows
@@ -48,13 +48,13 @@ class EventRules(OwnedTableRules[Event]):
         edit.fields.pop(exclusions.PATCH_FIELD, None)
         with keep_deleted_past_end(edit.row, edit.updated_at):
             await super().apply_edit(edit)
-        # Not written through `edit.fields`: a patch must leave the whole list's timestamp alone.
+        # Not written through `edit.fields`: a patch must not update the list's timestamp.
         if excluded_starts != edit.row.excluded_occurrence_starts:
             edit.row.excluded_occurrence_starts = excluded_starts
         if edit.write_planned_rows:
             edit.write_planned_rows()
 
-    async def _follow_alias(self, edit: Edit[Event]) -> None:
+    async def _resolve_alias(self, edit: Edit[Event]) -> None:
         if edit.row.alias_of_id is None:
             return
         lookup = await self.rows.look_up_row(Event, edit.row.alias_of_id)
@@ -64,7 +64,7 @@ class EventRules(OwnedTableRules[Event]):
         edit.fields = select_winning_fields(edit.row, edit.payload, edit.updated_at)
 
     async def _plan_merge(self, edit: Edit[Event]) -> SeriesMerge:
-        """Takes the schedule out of `edit.fields`, because the merge computes it for each row."""
+        """Removes `SCHEDULE_FIELDS` from `edit.fields`: the merge computes them for each row."""
         # A value that loses on this row can still win on one that was split from it.
         sent_edit = replace(edit, fields=edit.payload["base"] | edit.payload)
         _validate_times(sent_edit)
@@ -87,7 +87,7 @@ def _validate_times(edit: Edit[Event]) -> None:
         if edit.payload.get("all_day") and not _is_utc_midnight(sent_instant):
             raise InvalidFieldError(field_name)
         if not _is_utc_midnight(edit.get_value(field_name)):
-            # The times of a later edit win against the flag of another device's earlier one.
+            # `start` and `end` from a later edit override `all_day` from an earlier one.
             edit.ensure_value("all_day", False)
 
 
