@@ -1,7 +1,7 @@
 import { closeQuickAdd, submitQuickAdd } from "./pages/quick-add";
 import { expect, test } from "./support/fixtures";
 
-// While this device adds a task and its subtask offline, another one uses up the limit.
+// While this device adds a task and its subtask offline, another device reaches the limit.
 test.beforeEach(async ({ page, user }) => {
   await page.goto("/tasks");
   await page.getByRole("button", { name: "Add task" }).tap();

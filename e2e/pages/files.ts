@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import type { FileChooser, Page } from "@playwright/test";
 
-/** Taps "Choose a file" and answers the browser's file chooser with `file`. */
+/** Taps "Choose a file" and selects `file` in the browser's file chooser. */
 export async function chooseFile(page: Page, file: Parameters<FileChooser["setFiles"]>[0]) {
   const chooser = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: "Choose a file" }).tap();

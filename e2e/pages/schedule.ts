@@ -42,7 +42,7 @@ export async function dragTaskToHour(page: Page, title: string, hour: string) {
   await touch.release();
 }
 
-/** Holds a block or its resize handle, moves it by `offset` and releases it. */
+/** Long-presses a block or its resize handle, drags it by `offset` and releases it. */
 export async function dragBlockBy(page: Page, locator: Locator, offset: Point) {
   const start = await getCenter(locator);
   const touch = await startTouch(page, start);

@@ -58,7 +58,7 @@ export async function createApiEnvironment(publicUrl = "http://127.0.0.1") {
   return { settings, mailboxPath, remove: removeEnvironment };
 }
 
-/** Starts the production server, and resolves once its database answers. */
+/** Starts the production server, and resolves once `/health` responds. */
 export async function startApiServer(settings: Settings, requestedPort?: number) {
   const port = requestedPort ?? (await getPort({ host: "127.0.0.1" }));
   const url = `http://127.0.0.1:${port}`;

@@ -39,7 +39,7 @@ async function expectNoViolations(page: Page, selector: string, description: str
 }
 
 async function createAxeBuilder(page: Page, selector: string) {
-  // Loading axe takes longer than a run, so a page that has it gets an empty statement instead.
+  // Injecting axe takes longer than a run, so an empty script is injected if it is already loaded.
   const isAxeLoaded = await page.evaluate(() => "axe" in window);
   const builder = new AxeBuilder({ page, axeSource: isAxeLoaded ? ";" : undefined });
   // The app has no frames, so legacy mode omits the extra page that merges their results.

@@ -14,7 +14,7 @@ export const DESKTOP_OPTIONS = {
   isMobile: false,
 };
 
-/** Finds Chromium. If `preferredCommand` is not installed, the full browser takes its place. */
+/** Finds Chromium. If `preferredCommand` is not installed, falls back to the full browser. */
 export function getLaunchOptions(preferredCommand?: string) {
   const executablePath = [
     process.env.CHROMIUM_PATH,

@@ -14,7 +14,7 @@ export async function openWithNotifications(page: Page, path: string) {
   await page.goto(path);
 }
 
-/** Reads the record, so that polling does not race with the browser's own notification store. */
+/** Reads the recorded notifications, so that polling does not race with the browser's own store. */
 export function listNotifications(page: Page) {
   return page.evaluate(() => window.shownNotifications);
 }

@@ -18,7 +18,7 @@ export async function startTouch(page: Page, start: Point) {
   await dispatchTouch("touchStart", [start]);
 
   return {
-    /** With `stepMs`, the events carry a velocity that does not depend on the machine's speed. */
+    /** With `stepMs`, the events have a velocity that does not depend on the machine's speed. */
     moveTo: async (target: Point, { stepMs }: { stepMs?: number } = {}) => {
       const startMs = Date.now();
       for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {

@@ -1,4 +1,4 @@
-/** A scripted WebSocket. It records what the app sends and emits what the test tells it to. */
+/** A fake WebSocket that records sent frames and emits the events that a test triggers. */
 export class FakeSocket {
   readonly sentFrames: unknown[] = [];
   isClosed = false;

@@ -9,7 +9,7 @@ export function mockPickedDocument(name: string, size = 1024) {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
 }
 
-/** Answers every native upload with `body` as JSON. */
+/** Responds to every native upload with `body` as JSON. */
 export function mockUploadResponse(body: unknown, status = 200) {
   const response = { status, body: JSON.stringify(body), headers: {} };
   return jest.spyOn(File.prototype, "upload").mockResolvedValue(response);

@@ -1,7 +1,7 @@
 import type { FileTransport, TransferResponse, UploadRequest } from "@/platform/files/types";
 import type { FileStorage } from "@/platform/storage/types";
 
-/** Remembers each stored file's source URI in place of its bytes. */
+/** Stores each file's source URI instead of its bytes. */
 export class MemoryFileStorage implements FileStorage {
   readonly urisByPath = new Map<string, string>();
 

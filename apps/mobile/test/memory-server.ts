@@ -20,7 +20,7 @@ export function createErrorResponse(status: number, code: Schemas["ErrorBody"]["
   return new Response(JSON.stringify({ code, detail: code }), { status });
 }
 
-/** Stores rows behind the API's routes, and fails, delays or rejects on demand. It has no rules. */
+/** An in-memory fake of the API, without business rules. It can fail, delay or reject requests. */
 export class MemoryServer {
   readonly requests: RecordedRequest[] = [];
   readonly sockets: FakeSocket[] = [];
@@ -67,7 +67,7 @@ export class MemoryServer {
     return this.sockets.at(-1)!;
   }
 
-  /** Answers `route`, such as "POST /teams". `handler` returns a JSON body or a `Response`. */
+  /** Mocks `route`, such as "POST /teams". `handler` returns a JSON body or a `Response`. */
   setRoute(route: string, handler: RouteHandler) {
     this.handlers.set(route, handler);
   }
@@ -91,7 +91,7 @@ export class MemoryServer {
     this.socket?.emitFrame({ type: "row_changed", id: row.id });
   }
 
-  /** Takes a row out of the user's view, and sends the socket event. */
+  /** Revokes the user's access to a row, and sends the socket event. */
   removeRow(table: TableName, rowId: string) {
     this.storeRow(table, rowId, undefined);
     this.socket?.emitFrame({ type: "row_changed", id: rowId });

@@ -3,7 +3,7 @@ import type { NotificationRequestInput } from "expo-notifications";
 type Request = NotificationRequestInput & { identifier: string; trigger: { date?: number } };
 type Response = { actionIdentifier: string; notification: { request: Request } };
 
-/** The phone's notification system, behind the functions of expo-notifications that the app calls. */
+/** A fake notification center that implements the expo-notifications functions the app calls. */
 class NotificationCenter {
   permission: "granted" | "undetermined" | "denied" = "granted";
   /** Every notification that has appeared, dismissed ones included. */
@@ -70,7 +70,7 @@ class NotificationCenter {
     }));
   }
 
-  /** Shows the scheduled notifications whose time has come. */
+  /** Presents the scheduled notifications that are due. */
   deliverDueRequests() {
     for (const request of this.scheduled.values()) {
       if (request.trigger.date! <= Date.now()) {

@@ -1,7 +1,7 @@
 // These register mocks and hooks, so they must load before the first test.
 import "react-native-gesture-handler/jestSetup";
 import "expo-router/testing-library";
-// It keeps the `setImmediate` that it finds on load, which must not belong to one test's fake clock.
+// It captures `setImmediate` on import, so it must load before a test installs fake timers.
 import "react-native-gesture-handler";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";

@@ -49,7 +49,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   await advanceTime(0);
   await advanceTime(0);
 
-  /** Cuts or restores the network, and reports it as the operating system does. */
+  /** Disconnects or reconnects the network, and emits the connectivity event. */
   async function setOnline(isConnected: boolean) {
     server.isReachable = isConnected;
     const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;

@@ -55,7 +55,7 @@ test.each(range(FIRST_SEED, FIRST_SEED + SEED_COUNT))(
     await syncAllDevices();
 
     for (const device of devices) {
-      invariants.expectNoVanishedChange(device);
+      invariants.expectNoLostChange(device);
       invariants.expectNoInvalidChange(device);
       await device.discardRejections();
     }
@@ -73,7 +73,7 @@ test.each(range(FIRST_SEED, FIRST_SEED + SEED_COUNT))(
     const changes = [...scenario.appliedChanges.values()];
     invariants.expectLastWriteWins(tasks, changes, "title");
     invariants.expectLastWriteWins(tasks, changes, "notes");
-    invariants.expectNoResurrectedTask(tasks, changes);
+    invariants.expectDeletionsPersist(tasks, changes);
     invariants.expectNoCycle(tasks);
     invariants.expectEachCommentOnce(comments, changes);
     invariants.expectNoDuplicateMessage(messages, changes);

@@ -7,17 +7,17 @@ import type { AppliedChange, SimulatedDevice } from "./simulated-device";
 
 type Rows = Schemas["PulledRows"];
 
-/** Each committed change was applied, or is shown as rejected, or waits behind a rejected one. */
-export function expectNoVanishedChange(device: SimulatedDevice) {
+/** Each committed change is applied, rejected, or blocked by a rejected change. */
+export function expectNoLostChange(device: SimulatedDevice) {
   const { queue } = device.account.store;
   const rejectedRowKeys = new Set(queue.filter(isRejected).map(getRowKey));
-  const heldIds = queue
+  const blockedOrRejectedIds = queue
     .filter((change) => rejectedRowKeys.has(getRowKey(change)))
     .map(({ id }) => id);
-  const vanishedIds = [...device.committedChangeIds].filter(
-    (id) => !device.options.appliedChanges.has(id) && !heldIds.includes(id),
+  const lostIds = [...device.committedChangeIds].filter(
+    (id) => !device.options.appliedChanges.has(id) && !blockedOrRejectedIds.includes(id),
   );
-  expect(vanishedIds).toEqual([]);
+  expect(lostIds).toEqual([]);
 }
 
 /** A conflict may reject a change, but the app's own actions must never produce a malformed one. */
@@ -32,7 +32,7 @@ export function expectSameRows(device: SimulatedDevice, serverRows: Rows) {
   ).toEqual(mapValues(serverRows, (rows) => keyBy(rows, (row) => row.id)));
 }
 
-/** Returns the changes among `writes` that no other one certainly follows. */
+/** Returns the `writes` whose timestamp bounds allow them to be the last one. */
 function listPossibleWinners(writes: AppliedChange[]) {
   return writes.filter((write) => writes.every((other) => write.latestMs >= other.earliestMs));
 }
@@ -46,14 +46,14 @@ export function expectLastWriteWins(tasks: Task[], changes: AppliedChange[], fie
   }
 }
 
-export function expectNoResurrectedTask(tasks: Task[], changes: AppliedChange[]) {
+export function expectDeletionsPersist(tasks: Task[], changes: AppliedChange[]) {
   const writes = changes.filter(({ op, payload }) => op === "delete" || "deletedAt" in payload);
-  const resurrectedTasks = tasks.filter((task) => {
+  const unexpectedActiveTasks = tasks.filter((task) => {
     const winners = listPossibleWinners(writes.filter((write) => write.rowId === task.id));
     const mustBeDeleted = winners.length > 0 && winners.every(({ op }) => op === "delete");
     return mustBeDeleted && task.deletedAt === null;
   });
-  expect(resurrectedTasks).toEqual([]);
+  expect(unexpectedActiveTasks).toEqual([]);
 }
 
 export function expectNoCycle(tasks: Task[]) {
@@ -79,7 +79,7 @@ export function expectEachCommentOnce(comments: Rows["comments"], changes: Appli
 export function expectNoDuplicateMessage(messages: Rows["messages"], changes: AppliedChange[]) {
   const causesByKind = {
     comment: (payload) => "body" in payload,
-    // Restoring an assigned task from Trash announces it again.
+    // Restoring an assigned task from Trash sends another assignment message.
     task_assigned: (payload) => payload.status === "assigned" || payload.deletedAt === null,
     task_accepted: (payload) => payload.status === "accepted",
     task_declined: (payload) => payload.status === "declined",

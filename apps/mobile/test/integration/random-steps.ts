@@ -15,7 +15,7 @@ import { MS_PER_HOUR } from "@/lib/time";
 
 import type { SimulatedDevice } from "./simulated-device";
 
-/** Few tasks, so that devices keep colliding on the same rows. */
+/** A small pool, so that devices often write the same rows. */
 export const TASK_POOL_SIZE = 5;
 const WITH_SUBTASKS = { includeSubtasks: true };
 

@@ -102,7 +102,7 @@ function listExpectedOccurrences(series: Series, operations: Operation[]) {
     .sort();
 }
 
-function listShownOccurrences(events: CalendarEvent[]) {
+function listVisibleOccurrences(events: CalendarEvent[]) {
   return events
     .flatMap((event) =>
       expandEventOccurrences(event, getDayRange("2027-01-01", "UTC", 365)).map(
@@ -158,7 +158,7 @@ beforeEach(async () => {
 
 afterEach(() => devices.forEach((device) => device.account.close()));
 
-/** Queues each pair's operations on the two devices. Returns what undoes the second device's. */
+/** Queues each pair's operations on the two devices. Returns the second device's undo changes. */
 async function runPairsOffline(series: Series, pairs: Record<string, Operation[]>) {
   const startMs = getStartMs(series, 0, ORIGINAL);
   const times = serializeTimeRange({ startMs, endMs: startMs + MS_PER_HOUR });
@@ -186,7 +186,7 @@ async function syncAndListOccurrences(pairs: Record<string, Operation[]>, firstI
   }
   expect(devices.flatMap((device) => device.account.store.queue)).toEqual([]);
   const events = groupBy(listActiveRows(devices[firstIndex].tables.events), ({ title }) => title);
-  return mapValues(pairs, (_, title) => listShownOccurrences(events[title] ?? []));
+  return mapValues(pairs, (_, title) => listVisibleOccurrences(events[title] ?? []));
 }
 
 describe.each(SERIES)("$rule", (series) => {
@@ -201,7 +201,7 @@ describe.each(SERIES)("$rule", (series) => {
       );
     });
 
-    test("an earlier end date survives every operation on several occurrences", async () => {
+    test("an earlier end date is preserved by every operation on several occurrences", async () => {
       const pairs = pairOperations(
         [{ scope: "all", index: 0, values: { lastIndex: 2 } }],
         listOperations(2).filter(({ scope }) => scope !== "this"),
@@ -233,7 +233,7 @@ describe.each(SERIES)("$rule", (series) => {
         );
       });
 
-      test("an undone operation leaves the other device's in place", async () => {
+      test("an undone operation leaves the other device's applied", async () => {
         // Undo writes the former value, so on the same occurrences and field it is the later edit.
         const isSameTarget = (first: Operation, second: Operation) =>
           first.scope === second.scope &&

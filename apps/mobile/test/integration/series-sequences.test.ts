@@ -41,7 +41,7 @@ const PATTERNS = [
   "FREQ=MONTHLY;BYMONTHDAY=3",
 ];
 
-function moveBy(offsetMs: number) {
+function createMoveEdit(offsetMs: number) {
   return ({ startMs, endMs }) =>
     serializeTimeRange({ startMs: startMs + offsetMs, endMs: endMs + offsetMs });
 }
@@ -50,13 +50,13 @@ function moveBy(offsetMs: number) {
 const BASIC_EDITS = [
   () => null,
   () => ({ location: "Lyon" }),
-  moveBy(MS_PER_DAY),
-  moveBy(-MS_PER_DAY),
-  (occurrence) => ({ ...moveBy(MS_PER_HOUR)(occurrence), allDay: false }),
+  createMoveEdit(MS_PER_DAY),
+  createMoveEdit(-MS_PER_DAY),
+  (occurrence) => ({ ...createMoveEdit(MS_PER_HOUR)(occurrence), allDay: false }),
 ];
 const ALL_EDITS = [
   ...BASIC_EDITS,
-  moveBy(5 * MS_PER_DAY),
+  createMoveEdit(5 * MS_PER_DAY),
   ({ startMs }) => ({
     ...serializeTimeRange(getDayRange(getUtcDate(startMs), "UTC")),
     allDay: true,
@@ -64,7 +64,7 @@ const ALL_EDITS = [
   () => ({ recurrenceRule: null }),
   () => ({ recurrenceRule: "FREQ=WEEKLY;BYDAY=MO,FR;COUNT=6" }),
   (occurrence) => ({
-    ...moveBy(2 * MS_PER_DAY)(occurrence),
+    ...createMoveEdit(2 * MS_PER_DAY)(occurrence),
     recurrenceRule: "FREQ=MONTHLY;COUNT=4",
   }),
 ];

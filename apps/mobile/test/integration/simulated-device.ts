@@ -7,10 +7,10 @@ import type { Action } from "@/domain/changes/changes";
 import { FakeFileTransport, MemoryFileStorage } from "../memory-files";
 import { MemoryStorage } from "../memory-storage";
 
-/** What happens to a request. After "crash", the app dies before it reads the response. */
+/** The fault injected into a request. "crash" terminates the app before it reads the response. */
 type Fault = "offline" | "serverError" | "lostResponse" | "crash";
 
-/** A change that the server applied, with bounds on the timestamp that it merged it under. */
+/** A change that the server applied, with the bounds of its merge timestamp. */
 export type AppliedChange = {
   table: string;
   rowId: string;
@@ -23,7 +23,7 @@ export type AppliedChange = {
 type DeviceOptions = {
   apiUrl: string;
   user: { id: string; token: string };
-  /** Filled from the server's responses, including those that the app never sees. */
+  /** Populated from the server's responses, including those that the app never receives. */
   appliedChanges: Map<string, AppliedChange>;
 };
 
@@ -43,7 +43,7 @@ export class SimulatedDevice {
     return this.account.store.state.getState().tables;
   }
 
-  /** Drops everything in memory and opens the account from storage. */
+  /** Discards the in-memory state and reopens the account from storage. */
   async restartApp() {
     const { apiUrl, user } = this.options;
     this.account?.close();
@@ -67,7 +67,7 @@ export class SimulatedDevice {
     this.account.store.queue.forEach((change) => this.committedChangeIds.add(change.id));
   }
 
-  /** Runs one sync cycle, whose nth request meets the nth element of `faults`. */
+  /** Runs one sync cycle, injecting `faults[n]` into its nth request. */
   async runCycle(faults: (Fault | null)[] = []) {
     this.faults = [...faults];
     await this.account.engine.requestSync();
@@ -76,7 +76,7 @@ export class SimulatedDevice {
     }
   }
 
-  /** Discards rejected changes one at a time, as a user would, and sends those behind them. */
+  /** Discards rejected changes one at a time, and pushes the changes that they blocked. */
   async discardRejections() {
     let rejectedChange = this.account.store.queue.find(isRejected);
     while (rejectedChange) {
@@ -113,7 +113,7 @@ export class SimulatedDevice {
     const { appliedChanges } = this.options;
     for (const change of changes) {
       if (!rejectedIds.has(change.id) && !appliedChanges.has(change.id)) {
-        // The server lowers a future timestamp to the time at which the change arrives.
+        // The server clamps a future timestamp to the time at which it receives the change.
         const updatedAtMs = Date.parse(change.payload.updatedAt);
         appliedChanges.set(change.id, {
           ...change,

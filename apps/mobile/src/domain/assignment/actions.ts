@@ -8,7 +8,7 @@ import { listDescendants, listSubtree } from "@/domain/tree/tree";
 
 type SubtaskOptions = { includeSubtasks: boolean };
 
-/** An assignee may not move a task's dates, which completing a repeating task does. */
+/** False for a repeating task: completing it changes its dates, which an assignee may not edit. */
 function isAssignable(task: Task): boolean {
   return task.status !== "done" && task.recurrenceRule === null;
 }
@@ -17,7 +17,7 @@ export function canAccept(task: Task, userId: string): boolean {
   return task.assigneeId === userId && task.status === "assigned";
 }
 
-/** An assignee who has accepted a task can still hand it back. */
+/** An assignee can decline a task after accepting it. */
 export function canDecline(task: Task, userId: string): boolean {
   return task.assigneeId === userId && (task.status === "assigned" || task.status === "accepted");
 }
@@ -27,8 +27,8 @@ export function needsAssignment(task: Task, assigneeId: string): boolean {
 }
 
 /**
- * Returns the open subtasks that can follow `task` to `assigneeId`. If that is null, they are the
- * ones with the same assignee as `task`.
+ * Returns the open subtasks of `task` that can be assigned to `assigneeId`. If `assigneeId` is
+ * null, returns those with the same assignee as `task`.
  */
 export function listSubtasksToAssign(
   tasks: RowMap<Task>,
@@ -42,7 +42,7 @@ export function listSubtasksToAssign(
   );
 }
 
-/** Assigns or reassigns the user's own task. Choosing the teammate who declined it asks again. */
+/** Assigns or reassigns the user's own task, including to the teammate who declined it. */
 export function assignTask(
   { tables, user }: ActionContext,
   taskId: string,
@@ -83,14 +83,14 @@ export function unassignTask(
   );
 }
 
-/** Accepts a task with its subtasks. The parent goes first, so that the owner gets one message. */
+/** Accepts a task and its subtasks. The parent's change is first, so the owner gets one message. */
 export function acceptTask({ tables, user }: ActionContext, taskId: string): RowChange[] {
   return listSubtree(getTaskTree(tables.tasks), taskId)
     .filter((task) => canAccept(task, user.id))
     .map(({ id }) => updateRow("tasks", id, { status: "accepted" }));
 }
 
-/** Declines a task with its subtasks. The comment goes first, while the user still has access. */
+/** Declines a task and its subtasks. The comment is first, because declining revokes access. */
 export function declineTask(context: ActionContext, taskId: string, comment = ""): RowChange[] {
   const statusChanges = listSubtree(getTaskTree(context.tables.tasks), taskId)
     .filter((task) => canDecline(task, context.user.id))

@@ -7,7 +7,7 @@ import type { RowMap, Task, TaskComment } from "@/domain/tables/rows";
 import { isAssignedToOther, isTaskOwner } from "@/domain/tasks/permissions";
 import { selectVisibleTasks } from "@/domain/tasks/visible-tasks";
 
-/** In the order of how much attention each needs from the task's owner. */
+/** Sorted by urgency for the task's owner. */
 const ASSIGNMENT_STATUSES = ["declined", "assigned", "accepted", "done"] as const;
 
 export type AssignmentStatus = (typeof ASSIGNMENT_STATUSES)[number];
@@ -50,7 +50,7 @@ export function filterAssignedTasks(
   );
 }
 
-/** A declined task is back with its owner, so it does not count. */
+/** A declined task has no active assignee, so it is excluded. */
 export function countOpenAssignments(tasks: readonly Task[], assigneeId: string | null): number {
   return tasks.filter(
     (task) =>
@@ -58,7 +58,7 @@ export function countOpenAssignments(tasks: readonly Task[], assigneeId: string 
   ).length;
 }
 
-/** A reason for declining is the last comment that the assignee could write. */
+/** The decline reason is the assignee's last comment, because declining revokes access. */
 export function findDeclineReason(comments: RowMap<TaskComment>, task: Task): string | undefined {
   if (task.status !== "declined") {
     return undefined;

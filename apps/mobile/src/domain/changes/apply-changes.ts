@@ -7,7 +7,7 @@ import type { ActionContext, CreatableTableName, RowChange } from "./changes";
 import { applyExclusions, type OccurrenceExclusions } from "./occurrence-exclusions";
 import { type ChangeAuthor, getRowDefaults } from "./row-defaults";
 
-/** Returns `row` after `change`. Only a create can give a missing row a value. */
+/** Returns `row` after `change`. If `row` is undefined, so is the result, except for a create. */
 export function applyChangeToRow(
   row: Row | undefined,
   change: RowChange & { updatedAt: string },

@@ -28,7 +28,7 @@ type WritableTableName = keyof Payloads;
 export type CreatableTableName = keyof RequiredFields;
 export type Fields<Name extends WritableTableName> = Omit<Payloads[Name], "updatedAt">;
 
-/** One write to one row. `fields` holds only the changed fields. */
+/** One write to one row. `fields` contains only the changed fields. */
 export type RowChange = {
   kind: "create" | "update" | "delete";
   table: WritableTableName;
@@ -44,7 +44,7 @@ export type ActionContext = {
   createId: () => string;
 };
 
-/** What a user action means, as a pure function from the current data to the rows it writes. */
+/** A user action, as a pure function from `context` to the changes that it writes. */
 export type Action = (context: ActionContext) => RowChange[];
 
 export function createRow<Name extends CreatableTableName>(

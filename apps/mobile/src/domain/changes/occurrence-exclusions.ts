@@ -1,8 +1,8 @@
 import { difference, union } from "es-toolkit";
 
 /**
- * A patch of `excludedOccurrenceStarts`: whether each named start is excluded. Unlike a whole list,
- * it merges with what another device did to other occurrences.
+ * A patch of `excludedOccurrenceStarts` that maps a start to whether it is excluded. Unlike a full
+ * list, it merges with concurrent changes to other occurrences.
  */
 export type OccurrenceExclusions = Record<string, boolean>;
 

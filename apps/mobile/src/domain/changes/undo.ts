@@ -22,7 +22,7 @@ function invertChange(
     return { ...change, kind: "update", fields: { deletedAt: null } };
   }
   if (change.table === "events") {
-    // The edit of a row that the action split off may have reached other devices' rows as well.
+    // The edit of a row that the action split off may have been merged into concurrent rows too.
     const create = changes.find(({ kind, rowId }) => kind === "create" && rowId === change.rowId);
     const event = tables.events.get(change.rowId) ?? create?.fields;
     return event && { ...change, fields: invertEventFields(event, change.fields) };

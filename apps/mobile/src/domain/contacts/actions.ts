@@ -15,7 +15,7 @@ export function createContact(context: ActionContext, draft: ContactDraft): RowC
   return [createRow("contacts", context.createId(), normalizeDraft(draft))];
 }
 
-/** Writes only the fields that differ from `original`, so that edits on other devices survive. */
+/** Writes only the fields that differ from `original`, which preserves concurrent edits. */
 export function editContact(original: Contact, draft: ContactDraft): RowChange[] {
   const fields = pickBy(normalizeDraft(draft), (value, name) => !isEqual(value, original[name]));
   return Object.keys(fields).length === 0 ? [] : [updateRow("contacts", original.id, fields)];

@@ -18,7 +18,7 @@ export const getContactMatcher = createTextIndex<Contact>(
   },
 );
 
-/** Returns the contacts whose details hold every word of `query`, by name. */
+/** Returns the contacts whose details contain every word of `query`, sorted by name. */
 export function searchContacts(contacts: RowMap<Contact>, query: string): Contact[] {
   const sortedContacts = listSortedContacts(contacts);
   if (query === "") {

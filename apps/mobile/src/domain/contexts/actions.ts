@@ -8,7 +8,12 @@ import {
   updateRow,
 } from "@/domain/changes/changes";
 import type { Context, RowMap } from "@/domain/tables/rows";
-import { type Placement, placeRows, planMove, type TreePosition } from "@/domain/tree/sort-order";
+import {
+  type RowPosition,
+  assignSortOrders,
+  planMove,
+  type TreePosition,
+} from "@/domain/tree/sort-order";
 import { findTreeRow, listChildren } from "@/domain/tree/tree";
 
 import { getContextTree } from "./context-tree";
@@ -19,15 +24,15 @@ export const CONTEXT_COLORS = ["green", "blue", "amber", "violet", "rose", "teal
 
 type ContextDraft = { name: string; parentId?: string | null; color?: ContextColor };
 
-/** Top-level contexts take the theme's colours in turn. */
+/** New top-level contexts cycle through the theme's colors. */
 export function getNextRootColor(contexts: RowMap<Context>): ContextColor {
   const rootCount = listChildren(getContextTree(contexts), null).length;
   return CONTEXT_COLORS[rootCount % CONTEXT_COLORS.length] ?? CONTEXT_COLORS[0];
 }
 
 /**
- * Creates a context as the last child of its parent; the first change is the new row. Without a
- * `color` it takes its parent's.
+ * Creates a context as the last child of its parent; the first change is the new row. `color`
+ * defaults to the parent's.
  */
 export function createContext(context: ActionContext, draft: ContextDraft): RowChange[] {
   const name = draft.name.trim();
@@ -39,13 +44,13 @@ export function createContext(context: ActionContext, draft: ContextDraft): RowC
   const parent = findTreeRow(tree, draft.parentId);
   const color = draft.color ?? parent?.color ?? getNextRootColor(context.tables.contexts);
   const contextId = context.createId();
-  const [ownPlacements, siblingPlacements] = partition(
-    placeRows(tree, [contextId], { parentId: parent?.id ?? null }),
+  const [ownPositions, siblingPositions] = partition(
+    assignSortOrders(tree, [contextId], { parentId: parent?.id ?? null }),
     ({ rowId }) => rowId === contextId,
   );
-  return ownPlacements
+  return ownPositions
     .map(({ rowId, ...position }) => createRow("contexts", rowId, { name, color, ...position }))
-    .concat(siblingPlacements.map(updatePlacement));
+    .concat(siblingPositions.map(updatePosition));
 }
 
 export function renameContext(contextId: string, name: string): RowChange[] {
@@ -62,7 +67,7 @@ export function moveContext(
   position: TreePosition,
 ): RowChange[] {
   const tree = getContextTree(context.tables.contexts);
-  return planMove(tree, [contextId], position).map(updatePlacement);
+  return planMove(tree, [contextId], position).map(updatePosition);
 }
 
 /** The server moves the children up a level and clears the context on tasks and events. */
@@ -70,6 +75,6 @@ export function deleteContext(contextId: string): RowChange[] {
   return [deleteRow("contexts", contextId)];
 }
 
-function updatePlacement({ rowId, ...position }: Placement): RowChange {
+function updatePosition({ rowId, ...position }: RowPosition): RowChange {
   return updateRow("contexts", rowId, position);
 }

@@ -84,7 +84,7 @@ describe("logProgress", () => {
   });
 });
 
-test("findLoggedEntry returns the entry that holds the duration", () => {
+test("findLoggedEntry returns the entry that has the duration", () => {
   const changes = logCompletion(buildActionContext(), [task, buildTask()]);
 
   expect(findLoggedEntry(changes)).toEqual({ entryId: changes[0]?.rowId, minutes: 60 });

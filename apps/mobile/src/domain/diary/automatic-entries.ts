@@ -16,8 +16,8 @@ function getCompletionStartMs({ tables, user, nowMs }: ActionContext): number {
 }
 
 /**
- * Writes one completion entry per task. Only the first has a duration. A timer that runs for one of
- * `tasks` is stopped first, and its entry then holds the duration.
+ * Writes one completion entry per task. Only the first has a duration. If the timer is running for
+ * one of `tasks`, it is stopped first and its entry records the duration instead.
  */
 export function logCompletion(context: ActionContext, tasks: readonly Task[]): RowChange[] {
   const isTimed = tasks.some((task) => task.id === context.user.timerTaskId);

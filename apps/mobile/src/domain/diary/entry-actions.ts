@@ -28,8 +28,8 @@ export function areEntryTimesValid(
 }
 
 /**
- * Returns the times that a new entry on `date` starts with. It follows the day's last entry, and
- * lasts until now on today and an hour on any other day.
+ * Returns the default times of a new entry on `date`. It starts at the end of the day's last entry,
+ * and ends now if `date` is today, otherwise after one hour.
  */
 export function getNewEntryRange(
   entries: RowMap<DiaryEntry>,
@@ -52,7 +52,7 @@ export function createEntry(context: ActionContext, fields: EntryFields): RowCha
   return [createRow("diaryEntries", context.createId(), { ...fields, source: "manual" })];
 }
 
-/** Writes `fields`, which holds only the changed fields, with `start` and `end` together. */
+/** `fields` contains only the changed fields, and both or neither of `start` and `end`. */
 export function editEntry(entryId: string, fields: Partial<EntryFields>): RowChange[] {
   return Object.keys(fields).length > 0 ? [updateRow("diaryEntries", entryId, fields)] : [];
 }

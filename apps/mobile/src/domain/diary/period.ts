@@ -52,7 +52,7 @@ export function sumMinutesByDay(
   }));
   const periodStartMs = getDayRange(startDate, timeZone).startMs;
   for (const range of ranges) {
-    // A clock change can make this estimate one day too high, so the scan starts a day earlier.
+    // A DST transition can make this index one too high, so the scan starts one day earlier.
     let index = Math.max(0, Math.floor((range.startMs - periodStartMs) / MS_PER_DAY) - 1);
     for (let day = days[index]; day && day.startMs < range.endMs; day = days[index]) {
       day.minutes += getOverlapMinutes(day, range);

@@ -1,7 +1,7 @@
 import { type ActionContext, createRow, type RowChange, updateRow } from "@/domain/changes/changes";
 import { formatInstant } from "@/lib/time";
 
-/** The first two groups of a UUID: 48 bits, which hold a time in milliseconds. */
+/** The first two groups of a UUID: 48 bits, enough for a timestamp in milliseconds. */
 const UUID_PREFIX_PATTERN = /^\w+-\w+/;
 
 /**
@@ -16,7 +16,7 @@ function getTimerEntryId(userId: string, timerStartedAt: string): string {
 function logTimerEntry({ user, nowMs }: ActionContext): RowChange[] {
   const start = user.timerStartedAt;
   const end = formatInstant(nowMs);
-  // Another device's clock may have put the start in the future, which leaves nothing to log.
+  // With clock skew between devices, the start can be in the future. No entry is written then.
   if (!start || start >= end) {
     return [];
   }
@@ -26,7 +26,7 @@ function logTimerEntry({ user, nowMs }: ActionContext): RowChange[] {
       start,
       end,
       source: "manual",
-      // Undo of an earlier stop has left a deleted row with this id.
+      // Undoing an earlier stop leaves a soft-deleted row with this id.
       deletedAt: null,
     }),
   ];

@@ -19,8 +19,8 @@ import {
 export type EventScope = "this" | "following" | "all";
 
 /**
- * The occurrence that the user acted on, with `event` as it was shown: a sync may have split or
- * moved the series under an open form. `scope` is ignored if the event does not repeat.
+ * The occurrence that the user acted on. `event` is the row as it was displayed, because a sync may
+ * split or move the series while a form is open. `scope` is ignored if the event does not repeat.
  */
 export type EventTarget = { event: CalendarEvent; occurrenceStartMs: number; scope: EventScope };
 
@@ -31,7 +31,7 @@ export function createEvent(
   return [createRow("events", context.createId(), { timeZone: context.user.timeZone, ...fields })];
 }
 
-/** Gives the occurrences in `target.scope` a row of their own, unless they are the whole event. */
+/** Splits the occurrences in `target.scope` into a new row, unless they are the entire series. */
 function selectOccurrences(context: ActionContext, target: EventTarget): Split {
   const { event, occurrenceStartMs, scope } = target;
   const rule = event.recurrenceRule;
@@ -44,7 +44,7 @@ function selectOccurrences(context: ActionContext, target: EventTarget): Split {
   return { selection: event, changes: [] };
 }
 
-/** An event that stops repeating stays on the day that the user was looking at. */
+/** Removing the recurrence rule keeps only the occurrence of `target`. */
 function keepOnlyOccurrence(
   context: ActionContext,
   event: CalendarEvent,
@@ -55,7 +55,7 @@ function keepOnlyOccurrence(
   const remainder = { ...event, splitIds: [...event.splitIds, selection.id] };
   return [
     ...changes,
-    // With its own `deletedAt`, it survives another device that keeps a different occurrence.
+    // An explicit `deletedAt` wins over a deletion by a device that keeps a different occurrence.
     updateRow("events", selection.id, { ...edit, deletedAt: null }),
     deleteEventRow(remainder, context.nowMs),
   ];
@@ -81,7 +81,7 @@ function editAllOccurrences(
   return [updateEventRow(event, { ...fields, ...firstTimes })];
 }
 
-/** Applies `edit`, which holds only the changed fields, to the occurrences in `target.scope`. */
+/** Applies `edit`, which contains only the changed fields, to the occurrences in `target.scope`. */
 export function editEvent(
   context: ActionContext,
   target: EventTarget,

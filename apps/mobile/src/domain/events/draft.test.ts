@@ -45,7 +45,7 @@ describe.each(["Pacific/Honolulu", "Asia/Kolkata", "Pacific/Kiritimati"])(
   },
 );
 
-test("an edit holds only the changed fields, trimmed", () => {
+test("an edit contains only the changed fields, trimmed", () => {
   const draft = buildDraft();
 
   expect(getDraftEdit(draft, { ...draft, title: " Lunch " }, "UTC")).toEqual({ title: "Lunch" });

@@ -40,7 +40,7 @@ export type EventDraft = Details & {
   reminder: ReminderFields;
 };
 
-/** The time that an all-day event takes if it is switched to a timed one. */
+/** The default time of an all-day event that is switched to a timed one. */
 const DEFAULT_START_MINUTE = 9 * MINUTES_PER_HOUR;
 const OCCURRENCE_SEARCH_SPAN_MS = 366 * MS_PER_DAY;
 
@@ -108,7 +108,7 @@ export function isDraftRangeValid({ range, allDay }: EventDraft, timeZone: strin
   return allDay ? endMs > startMs : endMs >= startMs;
 }
 
-/** Returns the rule with its days following `startDate`, as "on Tuesday" becomes "on Friday". */
+/** Returns the rule with its days shifted to `startDate`: "on Tuesday" becomes "on Friday". */
 export function getDraftRule(
   repeat: EventDraft["repeat"],
   startDate: CalendarDate,
@@ -117,7 +117,7 @@ export function getDraftRule(
   return repeat && shiftRule(repeat.rule, { fromDate: repeat.date, toDate: startDate }, timeZone);
 }
 
-/** A set time would fire once, so in a series it becomes the same lead before every occurrence. */
+/** `reminderAt` fires only once, so for a series it is converted to `reminderMinutesBefore`. */
 export function getDraftReminder(draft: EventDraft, user: User): ReminderFields {
   const { reminder, repeat, range, allDay } = draft;
   if (!repeat || reminder.reminderAt === null) {
@@ -142,7 +142,7 @@ export function getDraftFields(draft: EventDraft, timeZone: string): DraftFields
   };
 }
 
-/** Returns what the user changed. A rule that only followed a new start date is not a change. */
+/** Returns the changed fields. A rule that was only shifted to a new start date is unchanged. */
 export function getDraftEdit(
   initialDraft: EventDraft,
   draft: EventDraft,

@@ -1,6 +1,6 @@
-// Every change to a repeating event is one of two steps: splitting occurrences off into a new row,
-// or changing a whole row. Each names the row as this device saw it, so that the server can repeat
-// the step on a series that another device has split or moved in the meantime.
+// Every change to a repeating event either splits occurrences into a new row or updates an entire
+// row. Its `base` field contains the row's previous schedule, so that the server can rebase the
+// change onto a series that another device has concurrently split or moved.
 import { pick } from "es-toolkit";
 
 import {
@@ -16,7 +16,7 @@ import { formatInstant } from "@/lib/time";
 
 import { type EventEdit, getOccurrenceTimes, splitSeries } from "./series-edits";
 
-/** `selection` is the row that holds the chosen occurrences after `changes`. */
+/** `selection` is the row that contains the selected occurrences after `changes`. */
 export type Split = { selection: CalendarEvent; changes: RowChange[] };
 
 const BASE_FIELDS = ["start", "end", "allDay", "timeZone", "movedDays", "splitIds"] as const;
@@ -57,7 +57,7 @@ export function updateEventRow(event: CalendarEvent, edit: EventEdit): RowChange
 }
 
 export function deleteEventRow(event: CalendarEvent, nowMs: number): RowChange {
-  // A delete operation has no fields, so it cannot carry the base.
+  // A delete operation has no fields, so it cannot include `base`.
   return event.recurrenceRule
     ? writeFields(event, { deletedAt: formatInstant(nowMs) })
     : deleteRow("events", event.id);

@@ -24,7 +24,7 @@ const LONGEST_YEAR_MS = 366 * MS_PER_DAY;
 
 type EventTimes = Pick<CalendarEvent, "start" | "end">;
 
-/** Changed fields. `start` and `end` come together and are those of the edited occurrence. */
+/** The changed fields. `start` and `end`, both or neither, are those of the edited occurrence. */
 export type EventEdit = Partial<Omit<CalendarEvent, "id" | "ownerId" | "updatedAt" | "deletedAt">>;
 
 /** Returns the times of an occurrence that starts at `startMs` and lasts as long as `times`. */
@@ -87,7 +87,7 @@ function findLastDate(event: CalendarEvent, rule: string): CalendarDate | undefi
   return lastMs === undefined ? undefined : getUtcDate(lastMs);
 }
 
-/** Returns whether `edit` changes more of the rule than its end. */
+/** Returns whether `edit` changes a part of the rule other than COUNT and UNTIL. */
 function hasNewPattern(event: CalendarEvent, { recurrenceRule }: EventEdit): boolean {
   const getPattern = (rule: string | null): string | null =>
     rule && replaceRuleEnd(rule, { kind: "never" });
@@ -160,8 +160,8 @@ export function getSeriesFields(
 }
 
 /**
- * The first start is always an occurrence, so under a new `rule` it moves to the first day that the
- * rule selects. Returns null if it is on such a day.
+ * DTSTART is always an occurrence, so this moves it to the first date that the new `rule` selects.
+ * Returns null if it is already on such a date.
  */
 export function alignFirstOccurrence(event: CalendarEvent, rule: string): EventTimes | null {
   const timeZone = getEventTimeZone(event);

@@ -35,7 +35,7 @@ export const listRecentFiles = weakMapMemoize(
   },
 );
 
-/** Returns the `files` whose name holds every word of `query`. */
+/** Returns the `files` whose name contains every word of `query`. */
 export function filterFiles(files: readonly StoredFile[], query: string): StoredFile[] {
   const matchesName = createNameMatcher(query);
   return files.filter((file) => matchesName(file.name));

@@ -13,7 +13,7 @@ import { findActiveTask } from "@/domain/tasks/task-tree";
 
 type LinkedIds = Pick<FileLink, "fileId" | "taskId">;
 
-// Two devices can link the same pair, so every function here allows for duplicate links.
+// Two devices can link the same file and task, so each function here handles duplicate links.
 
 const indexLinksByTask = createRowIndex<FileLink>((link) => link.taskId);
 

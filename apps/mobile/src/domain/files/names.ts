@@ -9,7 +9,7 @@ function splitFileName(name: string): { stem: string; extension: string } {
   return { stem, extension };
 }
 
-/** Apple's file systems report accented letters decomposed, and most others composed. */
+/** Apple's file systems return names in Unicode NFD, and most others in NFC. */
 export function isSameFileName(first: string, second: string): boolean {
   return first.normalize().toLowerCase() === second.normalize().toLowerCase();
 }

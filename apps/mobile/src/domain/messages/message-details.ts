@@ -6,12 +6,12 @@ import type { CalendarDate } from "@/lib/time";
 
 import { getMessageType } from "./messages";
 
-/** What the current state of a message's target adds to it. */
+/** The details of a message that derive from the current state of its target. */
 type MessageDetails = {
   dueDate?: CalendarDate | null;
-  /** The assignment that still waits for the reader's answer. */
+  /** The assignment that the recipient has not yet accepted or declined. */
   unansweredTask?: Task;
-  /** The team whose invitation still waits for the reader's answer. */
+  /** The team whose invitation the recipient has not yet accepted or declined. */
   unansweredTeam?: Team;
 };
 

@@ -11,7 +11,7 @@ type MessageType = Message["kind"] | NonNullable<Message["topic"]>;
 type MessageDay = { date: CalendarDate; messages: Message[] };
 
 type MessageTraits = {
-  /** The screen that the message is about. It is null once the reader has lost access. */
+  /** The screen that the message refers to; null if the recipient has lost access. */
   target: "task" | "team" | "plan" | null;
   /** The setting that turns its notification off. */
   setting: "notifyAssignments" | "notifyComments" | "notifyTeam" | null;
@@ -34,7 +34,7 @@ const TRAITS_BY_TYPE: Record<MessageType, MessageTraits> = {
   other: { target: null, setting: null },
 };
 
-/** A type that only a newer server knows reads as "other". */
+/** An unknown type, sent by a newer server, maps to "other". */
 export function getMessageType({ kind, topic }: Message): MessageType {
   const type = topic ?? kind;
   return type in TRAITS_BY_TYPE ? type : "other";

@@ -29,7 +29,7 @@ type Advance = {
   timeZone: string;
 };
 
-/** Returns the date that the rule of `task` counts from: its due date, or else its block's date. */
+/** Returns the DTSTART date of `task`: its due date, or else the date of its block. */
 export function getTaskOccurrenceDate(
   task: Pick<Task, "dueDate" | "scheduledStart">,
   timeZone: string,
@@ -50,7 +50,7 @@ function restartRule(rule: string, today: CalendarDate, timeZone: string): strin
   return buildRule({ ...getDefaultRepeatOptions(frequency, today), interval, end });
 }
 
-/** Keeps the lead of `date` over the occurrence, between `minDate` and `nextDate`. */
+/** Preserves the offset of `date` from the occurrence, clamped between `minDate` and `nextDate`. */
 function advanceDate(
   date: CalendarDate,
   { minDate, currentDate, nextDate }: Advance,
@@ -78,7 +78,7 @@ function advanceDateFields(task: Task, advance: Advance): Fields<"tasks"> {
     fields.scheduledEnd = formatInstant(startMs + durationMs);
   }
   if (task.reminderAt) {
-    // A reminder on the eve of tomorrow's occurrence falls on today.
+    // A reminder one day before tomorrow's occurrence is due today.
     const reminderAdvance = { ...advance, minDate: addDays(advance.minDate, -1) };
     fields.reminderAt = formatInstant(advanceInstantMs(task.reminderAt, reminderAdvance));
   }
@@ -127,7 +127,7 @@ export function advanceRepeatingTask(task: Task, context: ActionContext): Fields
     return fields;
   }
 
-  // The task's date is its DTSTART, so COUNT must shrink as that date moves.
+  // The task's date is its DTSTART, so COUNT must decrease as that date advances.
   const remainingCount = count - (isFromCompletion ? 1 : countOccurrencesBefore(series, nextMs));
   return {
     ...fields,

@@ -65,7 +65,7 @@ test("omits excluded occurrences", () => {
   expect(listStarts(event, "2027-01-12", 3)).toEqual(["2027-01-13T09:00"]);
 });
 
-test("an exclusion holds after the series has moved to another time of day", () => {
+test("an exclusion applies after the series has moved to another time of day", () => {
   const event = buildDailyEvent("2027-01-12T15:00:00.000Z", {
     excludedOccurrenceStarts: ["2027-01-13T09:00:00.000Z"],
   });

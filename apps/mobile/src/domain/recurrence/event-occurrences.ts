@@ -13,7 +13,7 @@ import {
 
 import { listOccurrenceStarts, resolveTimeZone, type Series } from "./series";
 
-/** Near a clock change, wall-clock order differs from instant order by at most this much. */
+/** Near a DST transition, wall-clock order differs from instant order by at most this duration. */
 const MAX_CLOCK_CHANGE_MS = 2 * MS_PER_HOUR;
 
 /** Returns the zone in which `event` keeps its time of day. All-day events are stored in UTC. */
@@ -37,7 +37,7 @@ function intersectsRange({ startMs, endMs }: TimeRange, range: TimeRange): boole
 
 /**
  * Returns the excluded dates in and around `range`. A series occurs at most once a day, so an
- * exclusion holds for its date, also after another device has changed the series' time of day.
+ * exclusion applies to its date, even after another device changes the series' time of day.
  */
 function getExcludedDates(event: CalendarEvent, range: TimeRange): Set<CalendarDate> {
   const dates = event.excludedOccurrenceStarts
@@ -68,7 +68,7 @@ export function expandEventOccurrences(event: CalendarEvent, range: TimeRange): 
 
   const occurrences: TimeRange[] = [];
   for (const wallClockMs of listOccurrenceStarts(series, wallClockRange)) {
-    // The first start is not converted back: it may be the second pass of a repeated hour.
+    // The first start is not converted back, because its wall-clock time may be ambiguous.
     const startMs =
       wallClockMs === wallClockStartMs
         ? firstOccurrence.startMs

@@ -50,7 +50,7 @@ export function listPresetRules(startDate: CalendarDate): string[] {
   ].map(buildRule);
 }
 
-/** Returns every way to name `startDate` within its month, and the day that `options` has now. */
+/** Returns each month-day option that selects `startDate`, and the current one of `options`. */
 export function listMonthDayChoices(options: RepeatOptions, startDate: CalendarDate): MonthDay[] {
   const remainingDays = countDaysBetween(startDate, addMonths(getMonthStart(startDate), 1));
   const choices = [getMonthDay(startDate, "date"), getMonthDay(startDate, "weekday")];

@@ -10,7 +10,7 @@ export type MonthDay =
 export type RepeatEnd =
   { kind: "never" } | { kind: "date"; date: CalendarDate } | { kind: "count"; count: number };
 
-/** What the repeat editor can express. Weekdays are 0 for Sunday through 6 for Saturday. */
+/** The rules that the repeat editor supports. Weekdays are 0 for Sunday through 6 for Saturday. */
 export type RepeatOptions = {
   frequency: RepeatFrequency;
   interval: number;
@@ -32,7 +32,7 @@ export const LONGEST_MONTH_DAYS = 31;
 const SHORTEST_MONTH_DAYS = 28;
 const WEEKDAY_CODES = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
 
-/** Names `date` by its number ("the 12th") or by its weekday ("the second Tuesday"). */
+/** Describes `date` by its day of the month ("the 12th") or its weekday ("the second Tuesday"). */
 export function getMonthDay(date: CalendarDate, kind: MonthDay["kind"]): MonthDay {
   const dayOfMonth = Number(date.slice(8));
   if (kind === "date") {
@@ -93,7 +93,7 @@ function listYearlyParts({ month, monthDay }: RepeatOptions): string[] {
   return [`BYMONTH=${month}`, ...dayParts];
 }
 
-/** Returns `rule` with `end` in place of its COUNT or UNTIL. An end date is inclusive. */
+/** Returns `rule` with its COUNT or UNTIL replaced by `end`. An end date is inclusive. */
 export function replaceRuleEnd(rule: string, end: RepeatEnd): string {
   const parts = rule.split(";").filter((part) => !/^(COUNT|UNTIL)=/i.test(part));
   if (end.kind === "count") {
@@ -122,7 +122,7 @@ export function buildRule(options: RepeatOptions): string {
   return replaceRuleEnd(parts.join(";"), options.end);
 }
 
-/** Returns the one day that `rule` selects in a month; null if it names none or several. */
+/** Returns the one day that `rule` selects in a month; null if it selects none or several. */
 export function readMonthDay({ weekdays, monthDays, setPositions }: ParsedRule): MonthDay | null {
   const [firstWeekday] = weekdays;
   if (firstWeekday) {

@@ -44,7 +44,7 @@ function getWeekdayNumber({ weekday }: Weekday): number {
   return (weekday + 1) % DAYS_PER_WEEK;
 }
 
-/** rrule reads a date, a floating time and a UTC time alike, so `rule` tells them apart. */
+/** rrule parses a date, a floating time and a UTC time identically, so this inspects `rule`. */
 function readUntil(rule: string, until: Date): ParsedRule["until"] {
   const isDateOnly = !/UNTIL=\d{8}T/i.test(rule);
   return {

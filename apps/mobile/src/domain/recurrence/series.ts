@@ -30,7 +30,7 @@ export function countOccurrencesBefore(series: Series, wallClockMs: number): num
   return Math.min(occurrenceCount, rule.count ?? Infinity);
 }
 
-/** Returns the occurrences that start in `range`. An unreadable rule occurs only at its start. */
+/** Returns the occurrences that start in `range`. An invalid rule occurs only at DTSTART. */
 export function listOccurrenceStarts(series: Series, range: TimeRange): number[] {
   const { wallClockStartMs } = series;
   const isStartInRange = wallClockStartMs >= range.startMs && wallClockStartMs < range.endMs;

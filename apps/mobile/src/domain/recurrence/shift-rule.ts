@@ -19,7 +19,7 @@ import {
 } from "./repeat-options";
 import { parseRule } from "./rule";
 
-/** The move of one occurrence, which the rest of its series follows. */
+/** The move of one occurrence, to be applied to its entire series. */
 type DateShift = { fromDate: CalendarDate; toDate: CalendarDate };
 
 /** Returns `rule` with its days moved by `shift`. A rule that the editor cannot express is kept. */

@@ -21,7 +21,7 @@ export function getTaskOccurrence(task: Task): string {
   return task.recurrenceRule ? (task.dueDate ?? task.scheduledStart ?? "") : "";
 }
 
-/** Returns the row of `subject`, unless that occurrence is done, deleted or no longer the user's. */
+/** Returns the row of `subject`, unless that occurrence is done, deleted or inaccessible. */
 export function findPendingRow(
   context: ReminderContext,
   subject: ReminderSubject,

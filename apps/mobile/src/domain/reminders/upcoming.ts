@@ -16,7 +16,7 @@ import {
 } from "./reminder";
 import { hasReminder } from "./reminder-fields";
 
-/** iOS keeps only this many scheduled notifications. */
+/** The maximum number of scheduled notifications on iOS. */
 export const MAX_REMINDER_COUNT = 64;
 export const SNOOZE_MINUTES = 10;
 

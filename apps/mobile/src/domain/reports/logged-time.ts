@@ -8,7 +8,7 @@ import { getTaskTree } from "@/domain/tasks/task-tree";
 import { listSubtree } from "@/domain/tree/tree";
 import { createAncestorFinder } from "@/domain/tree/tree-ancestors";
 
-/** Returns a function that gives the `field` of a task, or of its nearest ancestor that has one. */
+/** Returns a getter for the `field` of a task, or of its nearest ancestor that has one. */
 export function createInheritedIdLookup(
   tasks: RowMap<Task>,
   field: "contextId" | "contactId",
@@ -17,7 +17,7 @@ export function createInheritedIdLookup(
   return (taskId) => findAncestor(taskId)?.[field] ?? null;
 }
 
-/** Tasks share 256 groups, because a group for each task is slow to build for so few entries. */
+/** Task ids map to 256 buckets, because one group per task is slow to build. */
 function getGroupKey(taskId: string): string {
   return taskId.slice(-2);
 }

@@ -23,7 +23,7 @@ export function getWeekPeriod(date: CalendarDate, firstDayOfWeek: number): Repor
   return { kind: "week", startDate: getWeekStart(date, firstDayOfWeek), dayCount: DAYS_PER_WEEK };
 }
 
-/** Returns the week that a review looks back on: the current one from its fifth day, else the last. */
+/** Returns the week of a review: the current one from its fifth day, else the previous one. */
 export function getReviewPeriod(today: CalendarDate, firstDayOfWeek: number): ReportPeriod {
   return getWeekPeriod(addDays(today, -REVIEW_LOOKBACK_DAYS), firstDayOfWeek);
 }
@@ -57,7 +57,7 @@ export function shiftPeriod(period: ReportPeriod, offset: number): ReportPeriod 
   return { ...period, startDate: addDays(period.startDate, offset * period.dayCount) };
 }
 
-/** Moves one edge of `period` to `date`. The other follows if the range would become invalid. */
+/** Moves one edge of `period` to `date`, and the other edge too if the range would be invalid. */
 export function movePeriodEdge(
   period: ReportPeriod,
   edge: "start" | "end",

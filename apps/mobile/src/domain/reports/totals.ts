@@ -19,9 +19,9 @@ import { createInheritedIdLookup } from "./logged-time";
 type GroupTotal<Group> = { group: Group | null; minutes: number };
 
 type TaskTotal = {
-  /** Null for time without a task and for a task that is gone. */
+  /** Null for entries without a task and for a task that is deleted or inaccessible. */
   task: Task | null;
-  /** The last known title if the task is gone; null for time without a task. */
+  /** The last known title of a deleted or inaccessible task; null for entries without a task. */
   title: string | null;
   /** Includes the minutes of the subtasks. */
   minutes: number;

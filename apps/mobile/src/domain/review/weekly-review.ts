@@ -36,12 +36,12 @@ export function listReviewTasks(
     : listGtdTasks(tables.tasks, tables.contexts, tables.contacts, user.id, today, list);
 }
 
-/** Returns what `userId` can decide about `task`, besides completing or deleting it. */
+/** Returns the decisions available to `userId` for `task`, other than completing or deleting it. */
 export function listDecisions(list: ReviewList, task: Task, userId: string): ReviewDecision[] {
   if (!isTaskOwner(task, userId)) {
     return ["keep"];
   }
-  // A rule counts from the task's date, so a repeating task keeps one.
+  // The task's date is the rule's DTSTART, so a repeating task must have one.
   return DECISIONS_BY_LIST[list].filter(
     (decision) => decision !== "noDate" || !task.recurrenceRule,
   );
@@ -98,7 +98,7 @@ function hasMissedBlock({ tables, user, nowMs }: ActionContext, task: Task): boo
   return block !== null && block.endMs <= nowMs;
 }
 
-/** A missed block moves to `date` with its time of day. A `dueDate` after `date` is kept. */
+/** A past block moves to `date` at the same time of day. A `dueDate` after `date` is unchanged. */
 function moveToDate(context: ActionContext, task: Task, date: CalendarDate): RowChange[] {
   const blockChanges = hasMissedBlock(context, task)
     ? scheduleTaskOnDate(context, task.id, date)

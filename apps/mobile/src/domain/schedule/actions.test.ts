@@ -59,7 +59,7 @@ describe("an owned task", () => {
     expect(task).toMatchObject({ scheduledStart: START, scheduledEnd: END });
   });
 
-  test("refuses a block that does not end after it starts", () => {
+  test("rejects a block that does not end after it starts", () => {
     const emptyRange = parseTimeRange(START, START);
 
     const { task } = runOnTask((context) => scheduleTask(context, TASK_ID, emptyRange));

@@ -29,7 +29,7 @@ import {
 } from "./items";
 import { DEFAULT_BLOCK_MS, getDefaultBlockRange } from "./slots";
 
-/** Adds a block as an event that refers to `task`, and leaves its other blocks in place. */
+/** Adds a block as an event that refers to `task`. The task's other blocks are unchanged. */
 export function addPersonalBlock(
   context: ActionContext,
   task: Task,
@@ -58,7 +58,7 @@ function schedulePersonalBlock(context: ActionContext, task: Task, range: TimeRa
     : addPersonalBlock(context, task, range);
 }
 
-/** Only a new block gets the default, so that a move does not bring back a removed reminder. */
+/** Only a new block gets the default reminder, so that a move does not restore a removed one. */
 function getDefaultReminder(task: Task, { defaultReminderMinutes }: User): Fields<"tasks"> {
   if (hasReminder(task) || task.scheduledStart !== null || defaultReminderMinutes === null) {
     return {};
@@ -67,8 +67,8 @@ function getDefaultReminder(task: Task, { defaultReminderMinutes }: User): Field
 }
 
 /**
- * Creates, moves or resizes the user's block for a task. A deferral that would hide the task on
- * the day of `range` is lifted.
+ * Creates, moves or resizes the user's block for a task. Clears a deferral that would hide the task
+ * on the date of `range`.
  */
 export function scheduleTask(
   context: ActionContext,
@@ -125,7 +125,7 @@ export function unscheduleItem(context: ActionContext, item: ScheduleItem): RowC
   return item.event ? [deleteRow("events", item.event.id)] : unscheduleTask(context, item.task.id);
 }
 
-/** Skips the hours of today that have passed. A full day gives the first hour of the workday. */
+/** Skips past hours. If no hour is free, returns the first hour of the workday. */
 function findFirstFreeHour({ tables, user, nowMs }: ActionContext, date: CalendarDate): TimeRange {
   const firstHour = getDefaultBlockRange(date, user.workdayStartMinute, user.timeZone);
   const isToday = date === getDateInZone(nowMs, user.timeZone);

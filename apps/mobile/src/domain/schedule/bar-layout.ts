@@ -2,7 +2,7 @@ export type Bar<Value> = { value: Value; dayIndex: number; dayCount: number; lan
 
 export type BarLayout<Value> = {
   bars: Bar<Value>[];
-  /** Each takes the last lane of a day, and its value is the number of values that did not fit. */
+  /** Each occupies the last lane of a day. Its value is the number of values that did not fit. */
   hiddenCountBars: Bar<number>[];
   laneCount: number;
 };

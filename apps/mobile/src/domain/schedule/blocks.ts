@@ -32,7 +32,7 @@ export function splitRangeByDay(
   // The end is exclusive, so it takes the UTC offset of the last millisecond inside the range.
   let wallClockEndMs = convertToWallClockMs(range.endMs - 1, timeZone) + 1;
   if (wallClockEndMs <= wallClockStartMs) {
-    // Across a repeated hour the clock ends where it started, or earlier.
+    // Across a repeated hour, the wall-clock end can be at or before the start.
     wallClockEndMs = wallClockStartMs + range.endMs - range.startMs;
   }
 

@@ -42,7 +42,7 @@ function getRemainingWorkday({ user, nowMs }: PlanInput, date: CalendarDate): Ti
   return { startMs: Math.min(roundUpToSlot(Math.max(workdayStartMs, nowMs)), endMs), endMs };
 }
 
-/** Without an estimate, a task keeps the duration of its missed block. */
+/** Without `estimatedMinutes`, the duration is that of the task's past block. */
 function getDurationMs({ tables, user }: PlanInput, task: Task): number {
   if (task.estimatedMinutes) {
     return Math.max(task.estimatedMinutes * MS_PER_MINUTE, SLOT_MS);
@@ -70,7 +70,7 @@ function listCandidates(input: PlanInput, date: CalendarDate): PlanCandidate[] {
     .sort((first, second) => first.task.priority - second.task.priority);
 }
 
-/** Gives each candidate in turn the earliest gap that holds it. Nothing on the day is moved. */
+/** Assigns each candidate, in order, to the earliest gap that fits it. Moves no existing item. */
 export function planDay(
   input: PlanInput,
   date: CalendarDate,

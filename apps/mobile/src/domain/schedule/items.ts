@@ -45,7 +45,7 @@ const getPersonalBlockSubset = createRowSubset<CalendarEvent>(
   (event) => event.taskId !== null && !event.allDay,
 );
 
-/** Memoized apart from the tasks, so that editing a task expands no repeating event again. */
+/** Memoized separately from the tasks, so that a task edit does not re-expand repeating events. */
 const listOccurrenceItems = weakMapMemoize(
   (events: RowMap<CalendarEvent>, startMs: number, endMs: number, isAllDay: boolean) => {
     const range = { startMs, endMs };
@@ -76,7 +76,7 @@ function listEventItems(
   });
 }
 
-/** Returns the block stored on `task`. It is the owner's plan, so an assignee gets null. */
+/** Returns the block stored on `task`; null for an assignee, because it belongs to the owner. */
 export function getOwnTaskRange(task: Task, userId: string): TimeRange | null {
   return task.scheduledStart && task.scheduledEnd && isTaskOwner(task, userId)
     ? parseTimeRange(task.scheduledStart, task.scheduledEnd)

@@ -10,7 +10,7 @@ test("a night from 22:00 to 06:00 keeps its times when it moves onto a clock cha
   );
 });
 
-test("an end before the start stays in place", () => {
+test("an end before the start is not moved", () => {
   const range = parseTimeRange("2027-01-12T10:00Z", "2027-01-12T09:00Z");
 
   expect(moveRange(range, Date.parse("2027-01-12T08:00Z"), "UTC").endMs).toBe(range.endMs);

@@ -3,7 +3,7 @@ import { convertFromWallClockMs, convertToWallClockMs, type TimeRange } from "@/
 /** Moves `range` to `startMs` by wall-clock time, so that it keeps its number of days. */
 export function moveRange(range: TimeRange, startMs: number, timeZone: string): TimeRange {
   const durationMs = range.endMs - range.startMs;
-  // An end before the start stays in place, so that moving the start can correct the error.
+  // An end before the start is not moved, so that moving the start can make the range valid.
   if (durationMs < 0) {
     return { ...range, startMs };
   }

@@ -18,15 +18,15 @@ test("splits the width between overlapping intervals", () => {
 });
 
 test("reuses a lane once it is free", () => {
-  const placements = layOutIntervals([0, 60], [30, 120], [60, 90]);
+  const assignments = layOutIntervals([0, 60], [30, 120], [60, 90]);
 
-  expect(placements.at(-1)).toMatchObject({ laneIndex: 0, laneCount: 2 });
+  expect(assignments.at(-1)).toMatchObject({ laneIndex: 0, laneCount: 2 });
 });
 
 test("widens an interval into the free lanes beside it", () => {
-  const placements = layOutIntervals([0, 180], [0, 60], [0, 60], [120, 180]);
+  const assignments = layOutIntervals([0, 180], [0, 60], [0, 60], [120, 180]);
 
-  expect(placements.at(-1)).toMatchObject({ laneIndex: 1, laneSpan: 2, laneCount: 3 });
+  expect(assignments.at(-1)).toMatchObject({ laneIndex: 1, laneSpan: 2, laneCount: 3 });
 });
 
 test("never lets two intervals cover each other", () => {
@@ -36,17 +36,17 @@ test("never lets two intervals cover each other", () => {
 
   fc.assert(
     fc.property(fc.array(intervalArbitrary, { maxLength: 20 }), (intervals) => {
-      const placements = layOutIntervals(...intervals);
+      const assignments = layOutIntervals(...intervals);
 
-      for (const placement of placements) {
-        const intersectingPlacements = placements.filter(
+      for (const assignment of assignments) {
+        const intersectingAssignments = assignments.filter(
           (other) =>
-            other.value[0] < placement.value[1] &&
-            other.value[1] > placement.value[0] &&
-            other.laneIndex < placement.laneIndex + placement.laneSpan &&
-            other.laneIndex + other.laneSpan > placement.laneIndex,
+            other.value[0] < assignment.value[1] &&
+            other.value[1] > assignment.value[0] &&
+            other.laneIndex < assignment.laneIndex + assignment.laneSpan &&
+            other.laneIndex + other.laneSpan > assignment.laneIndex,
         );
-        expect(intersectingPlacements).toEqual([placement]);
+        expect(intersectingAssignments).toEqual([assignment]);
       }
     }),
     { seed: 1 },

@@ -1,6 +1,6 @@
 type Interval = { start: number; end: number };
 
-type LanePlacement<Value> = {
+type LaneAssignment<Value> = {
   value: Value;
   laneIndex: number;
   /** The number of adjacent lanes, from `laneIndex`, that the value may fill. */
@@ -24,10 +24,10 @@ function groupOverlappingEntries<Value>(sortedEntries: Entry<Value>[]): Entry<Va
   return groups;
 }
 
-function assignGroupLanes<Value>(group: Entry<Value>[]): LanePlacement<Value>[] {
+function assignGroupLanes<Value>(group: Entry<Value>[]): LaneAssignment<Value>[] {
   const laneEnds: number[] = [];
   const lanes: Interval[][] = [];
-  const placedEntries = group.map((entry) => {
+  const assignedEntries = group.map((entry) => {
     const freeLaneIndex = laneEnds.findIndex((laneEnd) => laneEnd <= entry.start);
     const laneIndex = freeLaneIndex === -1 ? laneEnds.length : freeLaneIndex;
     laneEnds[laneIndex] = entry.end;
@@ -35,7 +35,7 @@ function assignGroupLanes<Value>(group: Entry<Value>[]): LanePlacement<Value>[] 
     return { ...entry, laneIndex };
   });
 
-  return placedEntries.map(({ value, start, end, laneIndex }) => {
+  return assignedEntries.map(({ value, start, end, laneIndex }) => {
     let laneSpan = 1;
     while (
       lanes[laneIndex + laneSpan]?.every((other) => other.end <= start || other.start >= end)
@@ -50,7 +50,7 @@ function assignGroupLanes<Value>(group: Entry<Value>[]): LanePlacement<Value>[] 
 export function assignLanes<Value>(
   values: readonly Value[],
   getInterval: (value: Value) => Interval,
-): LanePlacement<Value>[] {
+): LaneAssignment<Value>[] {
   const sortedEntries = values
     .map((value) => ({ value, ...getInterval(value) }))
     .sort((first, second) => first.start - second.start || second.end - first.end);

@@ -61,7 +61,7 @@ function omitLoggedItems(
   items: readonly ScheduleItem[],
   entries: readonly DiaryEntry[],
 ): ScheduleItem[] {
-  // Completing many tasks at once writes as many entries without a duration.
+  // A bulk completion writes one entry without a duration per task.
   const timedEntries = entries.filter((entry) => entry.end > entry.start);
   return items.filter((item) => !isItemLogged(item, timedEntries));
 }

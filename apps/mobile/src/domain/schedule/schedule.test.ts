@@ -112,7 +112,7 @@ describe("time zones", () => {
     { timeZone: "Asia/Kolkata", expectedHours: [15.5, 16.5] },
     { timeZone: "America/Los_Angeles", expectedHours: [2, 3] },
     { timeZone: "Pacific/Auckland", expectedHours: [23, 24] },
-  ])("places 10:00 UTC at $expectedHours in $timeZone", ({ timeZone, expectedHours }) => {
+  ])("positions 10:00 UTC at $expectedHours in $timeZone", ({ timeZone, expectedHours }) => {
     const data = { user: { timeZone }, tasks: [buildTask(MORNING_BLOCK)] };
 
     expect(listBlockHours(data)).toEqual([[expectedHours]]);
@@ -121,7 +121,7 @@ describe("time zones", () => {
   test.each([
     { dayHours: 23, date: "2027-03-28", offset: "+02:00" },
     { dayHours: 25, date: "2027-10-31", offset: "+01:00" },
-  ])("places a block at its wall-clock time on a $dayHours-hour day", ({ date, offset }) => {
+  ])("positions a block at its wall-clock time on a $dayHours-hour day", ({ date, offset }) => {
     const events = [buildTimedEvent(`${date}T23:00${offset}`, `${date}T23:30${offset}`)];
 
     expect(listBlockHours({ user: { timeZone: "Europe/Berlin" }, events }, date)).toEqual([

@@ -16,12 +16,12 @@ export const SLOT_MS = SLOT_MINUTES * MS_PER_MINUTE;
 export const SLOTS_PER_DAY = MINUTES_PER_DAY / SLOT_MINUTES;
 export const DEFAULT_BLOCK_MS = MS_PER_HOUR;
 
-/** Every current UTC offset is a whole number of slots, so this holds in any time zone. */
+/** Valid in any time zone, because every current UTC offset is a multiple of the slot duration. */
 export function roundUpToSlot(instantMs: number): number {
   return Math.ceil(instantMs / SLOT_MS) * SLOT_MS;
 }
 
-/** Returns the block that a drop on `minuteOfDay` makes. */
+/** Returns the range of a block dropped at `minuteOfDay`. */
 export function getDefaultBlockRange(
   date: CalendarDate,
   minuteOfDay: number,
@@ -44,7 +44,7 @@ function addWallClockMinutes(instantMs: number, minutes: number, timeZone: strin
   return convertFromWallClockMs(wallClockMs + Math.round(minutes * MS_PER_MINUTE), timeZone);
 }
 
-/** Returns the item's range with `block` moved. It keeps its duration and stops at 00:00. */
+/** Returns the item's range with `block` moved: same duration, start clamped to 00:00. */
 export function getMovedRange(
   block: ScheduleBlock,
   { dayDelta, slotDelta }: { dayDelta: number; slotDelta: number },
@@ -58,7 +58,7 @@ export function getMovedRange(
   return { startMs, endMs: startMs + item.endMs - item.startMs };
 }
 
-/** Returns the item's range with the end of `block` moved. It keeps one slot and stops at 24:00. */
+/** Returns the item's range with the end of `block` moved: at least one slot, clamped to 24:00. */
 export function getResizedRange(
   block: ScheduleBlock,
   slotDelta: number,

@@ -13,7 +13,7 @@ export const WORKING_DAY_SECTIONS = ["overdue", "due", "anytime", "scheduled"] a
 export type WorkingDaySection = (typeof WORKING_DAY_SECTIONS)[number];
 export type WorkingDaySections = Record<WorkingDaySection, Task[]>;
 
-/** Returns a function that gives the end of the last block of a task, or null if it has none. */
+/** Returns a function that returns the end of the last block of a task, or null if it has none. */
 export function createBlockEndLookup(
   events: RowMap<CalendarEvent>,
   userId: string,
@@ -27,8 +27,8 @@ export function createBlockEndLookup(
 }
 
 /**
- * Sorts the tasks of `date` into sections. Scheduled is in start order and the others are in manual
- * order. The done tasks in `retainedTaskIds` stay where they were while open.
+ * Groups the tasks of `date` into sections. Scheduled is in start order and the others are in
+ * manual order. The done tasks in `retainedTaskIds` are grouped as if they were open.
  */
 export const getWorkingDaySections = weakMapMemoize(
   (

@@ -40,7 +40,7 @@ export const SEARCH_PREPARATION_STEPS: ((tables: Tables) => unknown)[] = [
 ];
 
 /**
- * Returns the rows that hold every word of `query`, ignoring case and accents: open tasks before
+ * Returns the rows that contain every word of `query`, ignoring case and accents: open tasks before
  * done ones, contacts by name, and files, events and diary entries latest first.
  */
 export function searchTables(

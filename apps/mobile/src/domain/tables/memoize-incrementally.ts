@@ -5,8 +5,9 @@ import type { IdentifiedRow, RowDifference, RowMap } from "./row-map";
 type Derivation<Value extends IdentifiedRow, Result> = {
   build: (table: RowMap<Value>) => Result;
   /**
-   * Returns what `build` would give after one `difference`, without mutating `result`, or null to
-   * ask for a build. `table` may include further differences, so it serves only to look up slots.
+   * Returns what `build` would return after one `difference`, without mutating `result`; null to
+   * request a rebuild. `table` may include later differences, so use it only to look up row
+   * indexes.
    */
   update: (result: Result, difference: RowDifference<Value>, table: RowMap<Value>) => Result | null;
   /** The number of differences beyond which one build is quicker than the updates. */

@@ -5,7 +5,7 @@ import { type IdentifiedRow, type RowDifference, RowMap } from "./row-map";
 
 export type IndexedRow = IdentifiedRow & { deletedAt?: string | null };
 
-/** Rows in table order, and the slot of each. */
+/** Rows in table order, and the row index of each. */
 type RowGroup<Value> = { rows: readonly Value[]; slots: readonly number[] };
 
 /** Groups whose id is their key. A group keeps its identity until one of its rows changes. */
@@ -72,7 +72,7 @@ function updateIndex<Value>(
   return spliceGroup(indexWithoutRow, findKey(row), slot, row);
 }
 
-/** Inserts `row` into the group `key`. Without a `row`, it removes the row of `slot`. */
+/** Inserts `row` into the group `key`. If `row` is undefined, removes the row at `rowIndex`. */
 function spliceGroup<Value>(
   index: RowIndex<Value>,
   key: string | null,

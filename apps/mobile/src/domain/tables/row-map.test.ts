@@ -66,7 +66,7 @@ describe("listChanges", () => {
     ]);
   });
 
-  test("refuses a table whose slots are unrelated", () => {
+  test("rejects a table whose slots are unrelated", () => {
     expect(() => RowMap.from([]).listChanges(RowMap.from([]))).toThrow("not a version");
   });
 });

@@ -1,13 +1,13 @@
 export type IdentifiedRow = { id: string };
 
-/** A row that differs between two versions of a table. A side that lacks it is `undefined`. */
+/** A row that differs between two versions of a table; `undefined` in a version that lacks it. */
 export type RowDifference<Value> = {
   slot: number;
   previous: Value | undefined;
   row: Value | undefined;
 };
 
-/** The rows of `PAGE_SIZE` consecutive slots. */
+/** The rows at `PAGE_SIZE` consecutive row indexes. */
 type Page<Value> = (Value | undefined)[];
 
 export const PAGE_SIZE = 256;
@@ -21,7 +21,7 @@ export const PAGE_SIZE = 256;
  */
 export class RowMap<Value extends IdentifiedRow> {
   private constructor(
-    /** Shared by all versions. It only grows, so it may hold ids that this version lacks. */
+    /** Shared by all versions. Append-only, so it may contain ids that this version lacks. */
     private readonly slotsById: Map<string, number>,
     private readonly pages: readonly Page<Value>[],
     readonly size: number,
@@ -37,7 +37,7 @@ export class RowMap<Value extends IdentifiedRow> {
     return this.slotsById;
   }
 
-  /** The number of slots that all versions have assigned so far. */
+  /** The number of row indexes that all versions have assigned so far. */
   get slotCount(): number {
     return this.slotsById.size;
   }
@@ -57,13 +57,13 @@ export class RowMap<Value extends IdentifiedRow> {
     return this.get(rowId) !== undefined;
   }
 
-  /** Returns an array that has each row at its slot. */
+  /** Returns an array that has each row at its row index. */
   listRowsBySlot(): (Value | undefined)[] {
     // `concat` copies whole arrays, while `flat` visits each element.
     return new Array<Value | undefined>().concat(...this.pages);
   }
 
-  /** Returns the rows in slot order, which is the order in which their ids were first written. */
+  /** Returns the rows in the order in which their ids were first written. */
   values(): Value[] {
     return this.listRowsBySlot().filter((row) => row !== undefined);
   }

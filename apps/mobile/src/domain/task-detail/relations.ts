@@ -7,7 +7,7 @@ import { getSubtaskCounts, getTaskTree, type SubtaskCounts } from "@/domain/task
 import { findTeammate } from "@/domain/team/teammates";
 import { findParent } from "@/domain/tree/tree";
 
-/** What a task's row shows of other rows. It is flat, so that it can be compared shallowly. */
+/** The values of related rows that a task's list item displays. Flat, for shallow comparison. */
 export type TaskRelations = SubtaskCounts & {
   /** An assignee's block is an event, not the task's own `scheduledStart`. */
   blockStartMs: number | undefined;

@@ -9,7 +9,7 @@ export type DropTarget = { depth: number; position: TreePosition };
 export const MOVE_STEPS = ["up", "down", "indent", "outdent"] as const;
 export type MoveStep = (typeof MOVE_STEPS)[number];
 
-/** Returns `rows` with the row at `index` collapsed, so that it stands for its whole subtree. */
+/** Returns `rows` without the descendants of the row at `index`. */
 export function collapseRow(rows: TaskListRow[], index: number): TaskListRow[] {
   const row = rows[index];
   if (row?.childState !== "expanded") {
@@ -24,8 +24,8 @@ export function collapseRow(rows: TaskListRow[], index: number): TaskListRow[] {
 }
 
 /**
- * Returns where a row lands if it is inserted into `otherRows` at `index`. Its depth is the one
- * nearest to `requestedDepth` that leaves every other row under its parent.
+ * Returns the drop target of a row inserted into `otherRows` at `index`. Its depth is the nearest
+ * to `requestedDepth` that changes no other row's parent.
  */
 export function resolveDropTarget(
   otherRows: readonly TaskListRow[],

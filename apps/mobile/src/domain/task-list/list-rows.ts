@@ -24,7 +24,7 @@ export type TaskListOptions = {
   view: TaskView;
   /** Applies to the flat view only. */
   sort: TaskSort;
-  /** Ignored while `gtdList` is set, because those lists hold open tasks only. */
+  /** Ignored while `gtdList` is set, because those lists contain only open tasks. */
   status: StatusFilter;
   gtdList: GtdList | null;
 };

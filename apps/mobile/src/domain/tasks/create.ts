@@ -8,9 +8,9 @@ import {
 } from "@/domain/changes/changes";
 import { findActiveRow, type Task } from "@/domain/tables/rows";
 import { findTeammate } from "@/domain/team/teammates";
-import { placeRows, SORT_ORDER_GAP } from "@/domain/tree/sort-order";
+import { assignSortOrders, SORT_ORDER_GAP } from "@/domain/tree/sort-order";
 
-import { updatePlacements } from "./move";
+import { updatePositions } from "./move";
 import { isTaskOwner } from "./permissions";
 import { findActiveTask, getTaskTree } from "./task-tree";
 
@@ -25,10 +25,9 @@ export type NewTaskInput = Omit<TaskFields, "parentId" | "sortOrder" | "status">
 type NewTask = { id: string; depth: number; fields: TaskFields & { title: string } };
 
 /**
- * Creates a task for each draft with a title. Subtasks of `parentId` go last, as steps do;
- * top-level tasks go first, where the list shows them above the keyboard.
- *
- * A draft takes its parent's context, contact and assignee where it leaves them `undefined`.
+ * Creates a task for each draft with a title. Subtasks of `parentId` are appended; top-level tasks
+ * are prepended, so that they are visible above the keyboard. A draft inherits its parent's
+ * context, contact and assignee where its own are `undefined`.
  */
 export function createTasks(
   context: ActionContext,
@@ -43,12 +42,12 @@ export function createTasks(
   const position = parent
     ? { parentId: parent.id }
     : { parentId: null, beforeId: tree.nodes[0]?.row.id };
-  const placements = placeRows(tree, outermostIds, position);
-  const placementsById = new Map(placements.map(({ rowId, ...fields }) => [rowId, fields]));
+  const rowPositions = assignSortOrders(tree, outermostIds, position);
+  const positionsById = new Map(rowPositions.map(({ rowId, ...fields }) => [rowId, fields]));
 
   return newTasks
-    .map(({ id, fields }) => createRow("tasks", id, { ...fields, ...placementsById.get(id) }))
-    .concat(updatePlacements(context, placements));
+    .map(({ id, fields }) => createRow("tasks", id, { ...fields, ...positionsById.get(id) }))
+    .concat(updatePositions(context, rowPositions));
 }
 
 function findOwnParent(context: ActionContext, parentId: string | null): Task | undefined {

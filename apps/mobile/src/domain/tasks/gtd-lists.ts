@@ -18,7 +18,7 @@ import { listVisibleOpenNodes } from "./visible-tasks";
 export const GTD_LISTS = ["inbox", "nextActions", "waiting", "someday"] as const;
 export type GtdList = (typeof GTD_LISTS)[number];
 
-/** Returns whether `task` itself is set aside on `date`, indefinitely or until a later date. */
+/** Returns whether `task` itself is deferred on `date`, by `isSomeday` or `deferUntilDate`. */
 function isDeferred(task: Task, date: CalendarDate): boolean {
   return task.isSomeday || (task.deferUntilDate !== null && task.deferUntilDate > date);
 }
@@ -84,14 +84,14 @@ export const listGtdTasks = weakMapMemoize(
   },
 );
 
-/** Someday counts as a date, so that deciding on it takes a task out of the inbox. */
+/** `isSomeday` counts as a date, so setting it removes a task from the inbox. */
 function isUnprocessed(task: Task, contexts: RowMap<Context>): boolean {
   const hasDate = task.dueDate || task.scheduledStart || task.deferUntilDate || task.isSomeday;
   return !hasDate && !task.assigneeId && !findActiveRow(contexts, task.contextId);
 }
 
 function isWaiting(task: Task, contacts: RowMap<Contact>, userId: string): boolean {
-  const isOwedByContact =
+  const isDelegatedToContact =
     task.contactRole === "by_them" && findActiveRow(contacts, task.contactId) !== undefined;
-  return isTaskOwner(task, userId) && (isOwedByContact || isAssignedToOther(task, userId));
+  return isTaskOwner(task, userId) && (isDelegatedToContact || isAssignedToOther(task, userId));
 }

@@ -63,7 +63,7 @@ test("moves a selection in list order, leaving a selected subtask under its sele
   ]);
 });
 
-test("refuses to move a task under its own descendant", () => {
+test("rejects moving a task under its own descendant", () => {
   const context = buildActionContext({ tasks: buildOutline(["A", "  A1"]) });
 
   expect(moveTasks(context, ["A"], { parentId: "A1" })).toEqual([]);

@@ -1,5 +1,5 @@
 import { type ActionContext, type RowChange, updateRow } from "@/domain/changes/changes";
-import { type Placement, planMove, type TreePosition } from "@/domain/tree/sort-order";
+import { type RowPosition, planMove, type TreePosition } from "@/domain/tree/sort-order";
 
 import { isOwnTaskId } from "./permissions";
 import { getTaskTree } from "./task-tree";
@@ -11,12 +11,12 @@ export function moveTasks(
   position: TreePosition,
 ): RowChange[] {
   const ownIds = taskIds.filter((taskId) => isOwnTaskId(context, taskId));
-  return updatePlacements(context, planMove(getTaskTree(context.tables.tasks), ownIds, position));
+  return updatePositions(context, planMove(getTaskTree(context.tables.tasks), ownIds, position));
 }
 
-/** Writes `placements`, except for the siblings that others own and the user cannot reorder. */
-export function updatePlacements(context: ActionContext, placements: Placement[]): RowChange[] {
-  return placements
+/** Writes `rowPositions`, except for the siblings that others own and the user cannot reorder. */
+export function updatePositions(context: ActionContext, rowPositions: RowPosition[]): RowChange[] {
+  return rowPositions
     .filter(({ rowId }) => isOwnTaskId(context, rowId))
     .map(({ rowId, ...fields }) => updateRow("tasks", rowId, fields));
 }

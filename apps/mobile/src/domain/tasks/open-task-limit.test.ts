@@ -16,7 +16,7 @@ test("allows the task that reaches the limit", () => {
   expect(() => checkLimitOfTwo(buildOutline(["A"]), CREATE)).not.toThrow();
 });
 
-test("refuses a task past the limit", () => {
+test("rejects a task past the limit", () => {
   expect(() => checkLimitOfTwo(buildOutline(["A", "B"]), CREATE)).toThrow(OpenTaskLimitError);
 });
 

@@ -11,7 +11,7 @@ export class OpenTaskLimitError extends Error {
   constructor(
     readonly openTaskCount: number,
     readonly limit: number,
-    /** True if the refused changes create a task, false if they reopen or restore one. */
+    /** True if the rejected changes create a task, false if they reopen or restore one. */
     readonly isCreate: boolean,
   ) {
     super(`The changes would raise openTaskCount ${openTaskCount} past limit ${limit}`);
@@ -41,7 +41,7 @@ export function checkOpenTaskLimit(
   }
 }
 
-/** Counts the tasks that use up the open-task limit. Those assigned by others do not. */
+/** Counts the tasks that count toward the open-task limit, which excludes those owned by others. */
 export const countOpenTasks = weakMapMemoize(
   (tasks: RowMap<Task>, userId: string): number =>
     listOpenNodes(tasks).filter(({ row }) => isTaskOwner(row, userId)).length,

@@ -6,7 +6,7 @@ export function isTaskOwner(task: Task, userId: string): boolean {
   return task.ownerId === userId;
 }
 
-/** A declined task leaves the assignee's lists, and stays in the owner's. */
+/** A declined task is hidden from its assignee and visible to its owner. */
 export function isDeclinedByUser(task: Task, userId: string): boolean {
   return task.status === "declined" && task.ownerId !== userId;
 }

@@ -11,10 +11,9 @@ import { canReportProgress } from "./permissions";
 import { findActiveTask, getTaskTree } from "./task-tree";
 
 /**
- * Completes the open tasks among `taskIds` and writes their diary entries. A repeating task moves
- * to its next occurrence instead, and its subtasks start again.
- *
- * With `includeSubtasks`, the open subtasks are done too, whether or not they repeat.
+ * Completes the open tasks among `taskIds` and writes their diary entries. A repeating task
+ * advances to its next occurrence instead, and its subtasks are reset. With `includeSubtasks`, the
+ * open subtasks are marked done too, whether or not they repeat.
  */
 export function completeTasks(
   context: ActionContext,
@@ -67,7 +66,7 @@ export function listRemainingSubtasks(context: ActionContext, taskIds: readonly 
   return listOpenTasks(context, subtreeIds).filter((task) => !selectedIds.has(task.id));
 }
 
-/** Reopens the done tasks among `taskIds` at 0%. Their diary entries stay. */
+/** Reopens the done tasks among `taskIds` at 0%. Their diary entries are unchanged. */
 export function reopenTasks(context: ActionContext, taskIds: readonly string[]): RowChange[] {
   return listEditableTasks(context, taskIds)
     .filter((task) => task.status === "done")

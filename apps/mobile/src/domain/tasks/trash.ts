@@ -11,7 +11,7 @@ import { findActiveTask, getTaskTree } from "./task-tree";
 
 export const TRASH_RETENTION_DAYS = 30;
 
-/** One deletion: the deleted task, and how many subtasks went to Trash with it. */
+/** One deletion: the deleted task, and the number of subtasks deleted with it. */
 type TrashEntry = { task: Task; deletedAt: string; subtaskCount: number };
 
 /** Deletes the user's own tasks among `taskIds`. The server cascades to their descendants. */
@@ -87,7 +87,7 @@ export const listTrashEntries = weakMapMemoize(
   },
 );
 
-/** Returns the started days left before the server purges a task; at least 1 while it exists. */
+/** Returns the days until the server purges a task, rounded up and at least 1. */
 export function countDaysUntilPurge(deletedAt: string, nowMs: number): number {
   const elapsedDays = Math.floor(Math.max(0, nowMs - Date.parse(deletedAt)) / MS_PER_DAY);
   return Math.max(1, TRASH_RETENTION_DAYS - elapsedDays);

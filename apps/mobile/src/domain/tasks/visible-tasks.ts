@@ -1,4 +1,4 @@
-// Decides which tasks a user sees. A list that can hold the tasks of others takes them from here.
+// Task visibility. Every list that can contain other users' tasks must use these selectors.
 import { weakMapMemoize } from "reselect";
 
 import type { RowMap, Task } from "@/domain/tables/rows";

@@ -44,13 +44,13 @@ function findParentBySlot<Value>(
 }
 
 /**
- * Clears the parent of each node that is its own ancestor. Each upward traversal marks the nodes
- * that it visits first with its starting slot, so reaching its own mark again means a cycle.
+ * Clears the parent of each node that is its own ancestor. Each upward traversal marks unvisited
+ * nodes with its starting row index, so reaching that mark again means a cycle.
  */
 function breakCycles<Value>(nodesBySlot: NodesBySlot<Value>): void {
   const marksBySlot = new Int32Array(nodesBySlot.length).fill(-1);
   nodesBySlot.forEach((startNode, startSlot) => {
-    // Every cycle has a node whose parent is not in an earlier slot.
+    // Every cycle has a node whose parent does not have a lower row index.
     if (startNode?.parentSlot === undefined || startNode.parentSlot < startSlot) {
       return;
     }
@@ -82,7 +82,7 @@ function promoteOrphans(nodesBySlot: NodesBySlot<TreeRow>): void {
   }
 }
 
-/** Returns the active nodes without a parent, and the others by the slot of their parent. */
+/** Returns the active nodes without a parent, and the others by their parent's row index. */
 function groupByParent<Value extends TreeRow>(
   nodesBySlot: NodesBySlot<Value>,
 ): { roots: TreeNode<Value>[]; childrenBySlot: (TreeNode<Value>[] | null)[] } {
@@ -106,7 +106,7 @@ function groupByParent<Value extends TreeRow>(
   return { roots, childrenBySlot };
 }
 
-/** Sets the depth of the active nodes that a root leads to, and returns them in order. */
+/** Sets the depth of the active nodes that are reachable from a root, and returns them in order. */
 function orderDepthFirst<Value extends TreeRow>(
   nodesBySlot: NodesBySlot<Value>,
 ): TreeNode<Value>[] {

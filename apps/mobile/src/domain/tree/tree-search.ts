@@ -5,7 +5,7 @@ import { listSubtrees, type Tree, type TreeNode, type TreeRow } from "./tree";
 type TreeSearch<Value> = {
   query: string;
   getName: (row: Value) => string;
-  /** These rows and their descendants are left out. */
+  /** These rows and their descendants are excluded. */
   excludedRootIds?: readonly string[];
 };
 

@@ -15,9 +15,9 @@ import {
 } from "./tree";
 
 /**
- * Returns what `buildTree` with the policy "omit" gives after one row was edited, created, moved or
- * deleted. The result is null for the rarer changes that only a build resolves: those that involve
- * a cycle, a missing parent, or rows that return to the tree.
+ * Returns what `buildTree` with the policy "omit" would return after one row was edited, created,
+ * moved or deleted. Returns null if the change requires a rebuild: it involves a cycle, a missing
+ * parent or a restored row.
  */
 export function updateTree<Value extends TreeRow>(
   previousTree: Tree<Value>,
@@ -80,7 +80,7 @@ function removeSubtree<Value extends TreeRow>(
   return createTree(tree.table, nodes);
 }
 
-/** Inserts `root` and its `descendants` where its row belongs; null if its parent is not in `tree`. */
+/** Inserts `root` and its `descendants` in sort order; null if its parent is not in `tree`. */
 function insertSubtree<Value extends TreeRow>(
   tree: Tree<Value>,
   root: TreeNode<Value>,

@@ -10,7 +10,7 @@ export type TreeRow = {
 /** A node refers to no other node and not to its own index, so versions of a tree can share it. */
 export type TreeNode<Value> = {
   row: Value;
-  /** The slot of `row` in its table. */
+  /** The index of `row` in its table. Private to domain/tree. */
   slot: number;
   /** The displayed parent, which differs from `row.parentId` if that is missing or in a cycle. */
   parentSlot: number | undefined;
@@ -23,7 +23,7 @@ export type Tree<Value extends TreeRow> = {
   table: RowMap<Value>;
   /** In depth-first order, so the descendants of a node follow it without a gap. */
   nodes: readonly TreeNode<Value>[];
-  /** The index in `nodes` of each slot's row; -1 for a row that is not in the tree. */
+  /** Maps a row index to an index in `nodes`; -1 for a row that is not in the tree. */
   indexesBySlot: ArrayLike<number>;
 };
 

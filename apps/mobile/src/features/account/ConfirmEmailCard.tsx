@@ -13,7 +13,7 @@ import { type MessageKey, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
 type ConfirmEmailCardProps = {
-  /** Says what confirming makes possible. It receives the parameter `email`. */
+  /** The message that explains what confirmation enables. It receives the parameter `email`. */
   messageKey?: MessageKey;
 };
 

@@ -6,7 +6,7 @@ import { useSyncStatus } from "@/data/hooks/sync";
 import { usePendingUploads } from "@/data/hooks/uploads";
 import { useTranslate } from "@/i18n";
 
-/** Returns a function that signs out after a confirmation, which names what would be lost. */
+/** Returns a function that signs out after a confirmation dialog, which lists unsynced data. */
 export function useSignOut(): () => Promise<void> {
   const translate = useTranslate();
   const dialog = useDialog();

@@ -15,7 +15,7 @@ export function countRejectedOpenTasks({ tables, queue }: LocalState, userId: st
     .filter((task) => task.status !== "done" && isTaskOwner(task, userId)).length;
 }
 
-/** Returns the number of tasks that use up the limit of `userId`. */
+/** Returns the number of tasks that count toward the open-task limit of `userId`. */
 export function getOpenTaskCount(state: LocalState, userId: string): number {
   return countOpenTasks(state.tables.tasks, userId) - countRejectedOpenTasks(state, userId);
 }

@@ -18,7 +18,7 @@ export type RunActionOptions = {
   getToastPressHandler?: (changes: RowChange[]) => (() => void) | undefined;
 };
 
-/** Resolves to the queued changes, or to null if nothing was saved and the user was told why. */
+/** Resolves to the queued changes; null if nothing was saved, after displaying the error. */
 type RunAction = (action: Action, options?: RunActionOptions) => Promise<RowChange[] | null>;
 
 /** Returns the one function through which screens change data. */

@@ -15,7 +15,7 @@ import { useAssignmentActions } from "./use-assignment-actions";
 
 type AssigneePickerSheetProps = SheetVisibilityProps & { task: Task };
 
-/** Assigns, reassigns or takes back `task`. */
+/** Assigns, reassigns or unassigns `task`. */
 export function AssigneePickerSheet({
   isOpen,
   onClose,

@@ -10,7 +10,7 @@ type LoggedTotalProps = { loggedMinutes: number; plannedMinutes: number };
 export function LoggedTotal({ loggedMinutes, plannedMinutes }: LoggedTotalProps): ReactElement {
   const translate = useTranslate();
   const { formatDuration } = useFormatters();
-  // "9 h of 4 h planned" would read as an error.
+  // The planned time is omitted once exceeded: "9 h of 4 h planned" looks like an error.
   const plannedKey = loggedMinutes > plannedMinutes ? "workingDay.planned" : "diary.ofPlanned";
   return (
     <View accessible style={styles.row}>

@@ -9,7 +9,7 @@ import { useDescribeError } from "./use-describe-error";
 
 type RequestErrorViewProps = { error: Error; onRetry: () => void };
 
-/** Replaces content whose request failed. A missing connection is not presented as a fault. */
+/** Replaces content whose request failed. A network failure is displayed as being offline. */
 export function RequestErrorView({ error, onRetry }: RequestErrorViewProps): ReactElement {
   const translate = useTranslate();
   const describeError = useDescribeError();

@@ -1,7 +1,7 @@
 import { ApiError, ConnectionError } from "@/api/errors";
 import { useTranslate } from "@/i18n";
 
-/** Returns a function that gives the user-facing text for the error of a failed request. */
+/** Returns a function that returns the user-facing text for the error of a failed request. */
 export function useDescribeError(): (error: unknown) => string {
   const translate = useTranslate();
 

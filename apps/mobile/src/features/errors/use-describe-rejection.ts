@@ -3,7 +3,7 @@ import { useCurrentUser } from "@/data/hooks/rows";
 import { getRejectionReason, type RejectedChange } from "@/data/queue/pending-change";
 import { useTranslate } from "@/i18n";
 
-/** Returns a function that gives the user-facing text for a change that the server rejected. */
+/** Returns a function that returns the user-facing text for a change that the server rejected. */
 export function useDescribeRejection(): (change: RejectedChange) => string {
   const translate = useTranslate();
   const { store } = useAccount();

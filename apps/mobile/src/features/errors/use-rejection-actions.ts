@@ -7,7 +7,7 @@ import { useRetryChanges } from "./use-retry-changes";
 
 type RejectionActions = { retry: LabeledAction; discard: LabeledAction };
 
-/** Returns a function that gives the buttons of a rejected change. Discard asks first. */
+/** Returns a function that builds the buttons of a rejected change. Discard needs confirmation. */
 export function useRejectionActions(): (changeId: string) => RejectionActions {
   const translate = useTranslate();
   const dialog = useDialog();

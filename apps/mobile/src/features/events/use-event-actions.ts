@@ -34,7 +34,7 @@ type ScopedAction = {
 const ALL_SCOPES: EventScope[] = ["this", "following", "all"];
 const SERIES_SCOPES: EventScope[] = ["following", "all"];
 
-/** Returns actions on one occurrence, which ask for their scope if the event repeats. */
+/** Returns actions on one occurrence. They prompt for a scope if the event repeats. */
 export function useEventActions(): EventActions {
   const translate = useTranslate();
   const dialog = useDialog();

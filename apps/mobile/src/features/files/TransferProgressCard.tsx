@@ -11,7 +11,7 @@ import { sizes, spacing, useTheme } from "@/theme";
 
 type TransferProgressCardProps = {
   title: string;
-  /** Without a known total, the card shows a spinner in place of the bar. */
+  /** If the total is unknown, the card renders a spinner instead of the progress bar. */
   progress: TransferProgress | null;
   onCancel?: () => void;
 };

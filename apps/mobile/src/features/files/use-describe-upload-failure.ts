@@ -2,7 +2,7 @@ import { useCurrentUser } from "@/data/hooks/rows";
 import type { UploadFailure } from "@/data/uploads/pending-upload";
 import { useFormatters, useTranslate } from "@/i18n";
 
-/** Returns a function that gives the user-facing reason for a failed upload. It names any limit. */
+/** Returns a function that formats the reason for a failed upload, including any limit. */
 export function useDescribeUploadFailure(): (failure: UploadFailure) => string {
   const translate = useTranslate();
   const { formatBytes } = useFormatters();

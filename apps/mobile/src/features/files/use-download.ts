@@ -17,7 +17,7 @@ export type Download = {
   cancelDownload: () => void;
 };
 
-/** Downloads one file at a time and hands it to the share sheet. */
+/** Downloads one file at a time and passes it to the share sheet. */
 export function useDownload(onError?: (error: Error) => void): Download {
   const [progress, setProgress] = useState<TransferProgress | null>(null);
   const abortControllerRef = useRef<AbortController | null>(null);
@@ -31,7 +31,7 @@ export function useDownload(onError?: (error: Error) => void): Download {
     },
   });
 
-  // Otherwise the share sheet would open over whichever screen the user has moved on to.
+  // Aborts on unmount; otherwise the share sheet would open over another screen.
   useEffect(() => (): void => abortControllerRef.current?.abort(), []);
 
   function cancelDownload(): void {

@@ -18,13 +18,13 @@ import { createId } from "@/platform/ids";
 import { useDescribeUploadFailure } from "./use-describe-upload-failure";
 
 type UploadActions = {
-  /** If the name is taken, it asks whether to add a version or to keep both files. */
+  /** On a name conflict, prompts whether to add a version or to keep both files. */
   uploadFile: (pickedFile: LocalFile, taskId?: string) => Promise<void>;
-  /** If the names differ, it asks first. */
+  /** Requires confirmation if the names differ. */
   uploadVersion: (pickedFile: LocalFile, file: StoredFile) => Promise<void>;
 };
 
-/** Each action tells the user why, if it queues nothing. */
+/** An action that queues no upload displays the reason. */
 export function useUploadActions(): UploadActions {
   const translate = useTranslate();
   const describeFailure = useDescribeUploadFailure();
@@ -64,7 +64,7 @@ export function useUploadActions(): UploadActions {
     );
   }
 
-  /** Includes the files that exist only as a waiting upload. */
+  /** Includes the files that exist only as a queued upload. */
   function listOwnFiles(): Pick<StoredFile, "id" | "name">[] {
     const { files } = getTables();
     const firstUploads = listWaitingUploads().filter(({ fileId }) => !files.has(fileId));

@@ -8,7 +8,7 @@ type OptionChipProps<Value> = Pick<
   ChipProps,
   "icon" | "isLabelHidden" | "isSelected" | "onRemove"
 > & {
-  /** Names the menu, and the chip while no option has `value`. */
+  /** The title of the menu, and the chip's label while no option has `value`. */
   title: string;
   options: readonly { value: Value; label: string; icon?: IconName; detail?: string }[];
   value: Value;

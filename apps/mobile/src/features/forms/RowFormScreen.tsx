@@ -29,11 +29,11 @@ type RowFormScreenProps<Values extends FieldValues> = RowFormHandlers<Values> & 
   deleteLabel: string;
   isRowDeleted?: boolean;
   onClose?: (outcome: Outcome) => void;
-  /** The fields, which bring their own side margins. */
+  /** The fields, which set their own horizontal margins. */
   children: ReactNode;
 };
 
-/** A form for one row, with Save and Delete. It asks before unsaved input is discarded. */
+/** A form for one row, with Save and Delete. Discarding unsaved input requires confirmation. */
 export function RowFormScreen<Values extends FieldValues>({
   form,
   title,

@@ -109,7 +109,7 @@ test("another user who opens the same form finds it empty", async () => {
   expect(await screen.findByLabelText("Name")).toHaveDisplayValue("");
 });
 
-test("a draft survives typing in a second form", async () => {
+test("a draft is preserved while typing in a second form", async () => {
   const { user, server, unmount } = await renderContactForm();
   act(() => router.push("/event/new"));
   await user.paste(await screen.findByLabelText("Title"), "Lunch");

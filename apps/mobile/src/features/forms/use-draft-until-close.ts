@@ -6,7 +6,7 @@ import { useAuthStore } from "@/data/auth/hooks";
 
 import { useFormDraft } from "./use-form-draft";
 
-/** Like `useFormDraft`, for a short form whose draft ends whenever the user closes it. */
+/** Like `useFormDraft`, but deletes the draft when the user closes the form. */
 export function useDraftUntilClose<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   draftKey: string,

@@ -16,7 +16,7 @@ type SingleDraft = { route: FormRoute; changedValues: FieldValues };
 const SINGLE_DRAFT_KEY = "formDraft";
 const KEY_PREFIX = "draft:";
 
-/** The draft of a new row returns in the next new one, whichever time or day that is opened for. */
+/** All forms for a new row of one table share a draft, regardless of their route parameters. */
 export function getRouteDraftKey({ name, params }: FormRoute): string {
   return "id" in params ? name + JSON.stringify(params, Object.keys(params).sort()) : name;
 }

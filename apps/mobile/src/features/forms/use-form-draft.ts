@@ -8,8 +8,8 @@ import { useTranslate } from "@/i18n";
 import { useDrafts } from "./use-drafts";
 
 /**
- * Stores the unsaved values of `form` for this user, and restores them when a form with the same
- * `draftKey` opens. An expired session, a reload and the end of the process ask no question first.
+ * Persists the unsaved values of `form` for this user, and restores them when a form with the same
+ * `draftKey` opens. Session expiry, a reload and process termination show no discard confirmation.
  */
 export function useFormDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,

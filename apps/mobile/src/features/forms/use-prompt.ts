@@ -5,7 +5,7 @@ import { useDrafts } from "./use-drafts";
 /** Resolves to the trimmed text, or to null if the user cancelled. */
 type PromptForText = (draftKey: string, options: PromptOptions) => Promise<string | null>;
 
-/** If a prompt is never answered, its text returns in the next one with the same `draftKey`. */
+/** The text of an interrupted prompt is restored in the next one with the same `draftKey`. */
 export function usePrompt(): PromptForText {
   const dialog = useDialog();
   const drafts = useDrafts();

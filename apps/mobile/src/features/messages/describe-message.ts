@@ -4,7 +4,7 @@ import type { Translate } from "@/i18n";
 
 type HeadlinePart = { text: string; isName: boolean };
 
-/** The subject is cut instead of the sentence, whose verb comes last in German. */
+/** The subject is truncated instead of the sentence, whose verb comes last in German. */
 const MAX_SUBJECT_LENGTH = 60;
 
 function truncateSubject(subject: string): string {

@@ -3,7 +3,7 @@ import type { Href } from "expo-router";
 import { getMessageTarget } from "@/domain/messages/messages";
 import type { Message } from "@/domain/tables/rows";
 
-/** Returns the screen that `message` opens, or null if there is nothing left to open. */
+/** Returns the route that `message` opens; null if its target is deleted or inaccessible. */
 export function getMessageHref(message: Message): Href | null {
   const target = getMessageTarget(message);
   if (target === "plan") {

@@ -1,8 +1,8 @@
-// The `task` parameter of any screen's address names the task in the pane beside that screen.
+// The `task` URL parameter of any screen is the id of the task in the side pane.
 import { router, useGlobalSearchParams } from "expo-router";
 import { create } from "zustand";
 
-/** A copy of the parameter for list rows, which would all re-render if they read the address. */
+/** A copy of the parameter for list rows, which would all re-render if they read the URL. */
 const useMarkedTask = create<{ taskId: string | null }>(() => ({ taskId: null }));
 
 export function openTaskPane(taskId: string): void {

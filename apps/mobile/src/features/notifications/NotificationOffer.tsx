@@ -7,7 +7,7 @@ import { spacing } from "@/theme";
 import { NotificationPermissionCard } from "./NotificationPermissionCard";
 import { useNotificationPermission } from "./use-notification-permission";
 
-/** Offers notifications where teammates make them useful, until the user has answered once. */
+/** Offers to enable notifications while the permission is undetermined, until it is dismissed. */
 export function NotificationOffer(): ReactElement | null {
   const { permission } = useNotificationPermission();
   const [isDismissed, setIsDismissed] = useDevicePreference("isNotificationOfferDismissed", false);

@@ -10,7 +10,7 @@ import { updateNotifications } from "./update-notifications";
 
 let sharedAccount: Account | null = null;
 
-/** Lets the background task use the account of a suspended app. Returns a function that ends this. */
+/** Shares the account of a suspended app with the background task. Returns a cleanup function. */
 export function shareAccountWithBackgroundSync(account: Account): () => void {
   sharedAccount = account;
   return () => {
@@ -31,7 +31,7 @@ export async function runBackgroundSync({
   if (!session) {
     return;
   }
-  // An ended session leads to Sign in when the user next opens the app.
+  // An expired session is handled at the next app launch, which opens Sign in.
   const account = await openAccount({ session, server, device, onUnauthorized: noop });
   try {
     await syncAndNotify(account, push);

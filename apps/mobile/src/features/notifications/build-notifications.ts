@@ -26,7 +26,8 @@ export function buildMessageNotification(
   translate: Translate,
 ): LocalNotification {
   const headline = getHeadline(message, translate);
-  // A title is cut after one line, so a headline that stands alone goes into the body.
+  // A notification title is truncated to one line, so a headline without details is used as the
+  // body.
   const content = message.text
     ? { title: headline, body: message.text }
     : { title: message.subject || translate("more.rows.plan"), body: headline };

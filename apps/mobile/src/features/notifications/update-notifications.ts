@@ -22,7 +22,7 @@ const SNOOZED_REMINDERS_KEY = "snoozedReminders";
 /** An update reads the system's schedule before it writes to it, so updates must not overlap. */
 const updateMutex = new Mutex();
 
-/** Uses the device's clock without the server's correction, because that clock fires the alarms. */
+/** Uses the device clock without the server offset, because that clock triggers notifications. */
 export function getReminderContext({ store }: Account): ReminderContext {
   return { ...store.getActionContext(), nowMs: device.getTimeMs() };
 }
@@ -32,10 +32,10 @@ export function startNotifications(account: Account): Promise<void> {
   return updateMutex.runExclusive(() => initializeSeenMessages(account, device.keyValueStorage));
 }
 
-/** Shows new messages, schedules the next reminders and dismisses what has been dealt with. */
+/** Presents new messages, schedules the next reminders and dismisses obsolete notifications. */
 export function updateNotifications(account: Account, push: PushService): Promise<void> {
   return updateMutex.runExclusive(async () => {
-    // Messages are claimed without permission too, so that granting it releases no backlog.
+    // Messages are marked seen even without permission, so that granting it presents no old ones.
     const newMessages = await claimNewMessages(account, device.keyValueStorage);
     if ((await push.getPermission()) !== "granted") {
       return;
@@ -59,7 +59,7 @@ export function stopNotifications(push: PushService): Promise<void> {
   return updateMutex.runExclusive(push.unregister);
 }
 
-/** A snooze stays on this device, so it also works on a task that the user may not edit. */
+/** A snooze is stored locally, so it also works on a task that the user may not edit. */
 export function snoozeReminder(account: Account, subject: ReminderSubject): Promise<void> {
   const reminders = addSnooze(getSnoozedReminders(account), subject, device.getTimeMs());
   return account.preferences.setValue(SNOOZED_REMINDERS_KEY, reminders);

@@ -6,7 +6,7 @@ import type { PermissionStatus } from "@/platform/notifications/types";
 import { useServices } from "@/services/provider";
 
 type NotificationPermission = {
-  /** Undefined until the system has answered. */
+  /** Undefined while the permission query is pending. */
   permission: PermissionStatus | undefined;
   requestPermission: () => Promise<void>;
 };
@@ -16,12 +16,12 @@ export function useNotificationPermission(): NotificationPermission {
   const { data: permission, refetch } = useQuery({
     queryKey: ["notificationPermission"],
     queryFn: push.getPermission,
-    // A finite time keeps the answer out of the persisted cache.
+    // A finite time excludes the result from the persisted cache.
     gcTime: 0,
   });
 
   useEffect(() => {
-    // The user may return from the system's settings.
+    // The user may have changed the permission in the system settings.
     const subscription = AppState.addEventListener("change", () => void refetch());
     return (): void => subscription.remove();
   }, [refetch]);

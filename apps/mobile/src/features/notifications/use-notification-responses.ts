@@ -17,7 +17,7 @@ import { useServices } from "@/services/provider";
 
 import { getReminderContext, snoozeReminder } from "./update-notifications";
 
-/** Acts on a press on a notification or on one of its buttons. */
+/** Handles a press on a notification or on one of its buttons. */
 export function useNotificationResponses(): void {
   const account = useAccount();
   const { push } = useServices();
@@ -29,7 +29,7 @@ export function useNotificationResponses(): void {
   const { completeTasks } = useTaskActions();
 
   async function openMessage(messageId: string): Promise<void> {
-    // The app may have ended before it saved the pull that brought the message.
+    // The app may have terminated before persisting the pull that contained the message.
     if (!getTables().messages.has(messageId)) {
       await account.engine.requestSync();
     }

@@ -32,7 +32,7 @@ export function useNotificationUpdates(): void {
   useEffect(() => void startNotifications(account), [account]);
   useEffect(() => shareAccountWithBackgroundSync(account), [account]);
   useEffect(() => {
-    // Permission can also come from the system's settings or from an earlier sign-in.
+    // Permission can also be granted in the system settings or during an earlier session.
     if (isGranted) {
       void push.register();
     }

@@ -13,7 +13,7 @@ import { getReminderContext } from "./update-notifications";
 import { useNotificationPermission } from "./use-notification-permission";
 import { UPDATE_DELAY_MS } from "./use-notification-updates";
 
-// People expect their phone to deliver every reminder, and a browser only those that they set in it.
+// A phone prompts for any upcoming reminder; a browser only for one that was set in it.
 const PROMPTS_FOR_SYNCED_REMINDERS = Platform.select({ web: false, default: true });
 
 function isReminderChange({ fields }: RowChange): boolean {

@@ -23,7 +23,7 @@ type ContactPickerSheetProps = PickerSheetProps<ContactSelection> & {
   selectedId: string | null;
   /** Passing a role, even null, shows the switch between "for" and "by". */
   role?: ContactRole | null;
-  /** Chooses the contact of a filter, where none means all and creating one is not offered. */
+  /** Selects the contact of a filter: null matches all contacts, and the Create row is omitted. */
   isFilter?: boolean;
 };
 

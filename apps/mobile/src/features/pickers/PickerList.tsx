@@ -24,7 +24,7 @@ type PickerListProps<Item> = {
   getOption: (item: Item) => PickerOption;
   /** The width of each option's `leading`, with which the None and Create rows align. */
   leadingWidth?: number;
-  /** Names the parent of each option instead of indenting it, as during a search. */
+  /** Displays each option's parent name instead of indenting it, as during a search. */
   isFlat?: boolean;
   selectedId: string | null | undefined;
   /** null omits the row that clears the selection. */

@@ -14,7 +14,7 @@ export type PickerOption = {
 type PickerOptionRowProps = {
   name: string;
   option: PickerOption;
-  /** Search results lack their ancestors, so they name their parent instead of being indented. */
+  /** Search results omit their ancestors, so they display the parent's name and no indent. */
   isFlat: boolean;
   isSelected: boolean;
   onPress: () => void;

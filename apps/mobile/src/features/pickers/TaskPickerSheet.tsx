@@ -28,7 +28,7 @@ type TaskPickerSheetProps = PickerSheetProps<string | null> & {
   excludedRootIds?: readonly string[];
   /** Offers only the user's own tasks, since no other task can be a parent. */
   isParentPicker?: boolean;
-  /** Offers only the tasks that pass. They may lack their ancestors, so the list is flat. */
+  /** Lists only the matching tasks. Their ancestors may not match, so the list is flat. */
   isOffered?: (task: Task) => boolean;
   /** Tasks completed from this instant on are listed with the open ones. */
   completedSince?: string;

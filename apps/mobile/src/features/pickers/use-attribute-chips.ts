@@ -20,7 +20,7 @@ type AttributeChips = Record<
   ChipAppearance | undefined
 >;
 
-/** Returns a function that gives the chip of each attribute that is set, for a task or a draft. */
+/** Returns a function that builds the chip of each set attribute of a task or a draft. */
 export function useAttributeChips(): (fields: Partial<Task>) => AttributeChips {
   const translate = useTranslate();
   const { colors } = useTheme();

@@ -3,7 +3,7 @@ import type { ReminderFields } from "@/domain/reminders/reminder-fields";
 import { useFormatters, useTranslate } from "@/i18n";
 import { MINUTES_PER_DAY } from "@/lib/time";
 
-/** Returns a function that puts a reminder into words, or gives null if there is none. */
+/** Returns a function that formats a reminder as text, or returns null if none is set. */
 export function useDescribeReminder(): (reminder: ReminderFields) => string | null {
   const translate = useTranslate();
   const { formatDuration, formatRelativeDateTime } = useFormatters();

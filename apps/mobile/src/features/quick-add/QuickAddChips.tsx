@@ -36,7 +36,7 @@ const PICKED_ATTRIBUTES = [
   { kind: "priority", emptyFields: { priority: DEFAULT_PRIORITY } },
 ] as const;
 
-/** Shows what the task will get or, while a `#context` or `@contact` is typed, its completions. */
+/** Renders the draft's attributes, or the completions of a `#context` or `@contact` prefix. */
 export function QuickAddChips({
   text,
   tasks,

@@ -54,7 +54,7 @@ function getNotice(
   return { icon: "checkmark-circle", color: "primary", text };
 }
 
-/** Says why the draft cannot be saved, or confirms a task that the list behind may not show. */
+/** Displays the draft's validation error, or confirms `addedTasks`, which the list may not show. */
 export function QuickAddNotice(props: QuickAddNoticeProps): ReactElement | null {
   const notice = getNotice(props, useTranslate());
   return notice && <NoticeLine {...notice} />;

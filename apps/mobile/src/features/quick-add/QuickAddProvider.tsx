@@ -10,7 +10,8 @@ const OpenQuickAddContext = createContext<(() => void) | null>(null);
 /** Hosts the quick add sheet that opens over any screen, without a screen's defaults. */
 export function QuickAddProvider({ children }: { children: ReactNode }): ReactElement {
   const pathname = usePathname();
-  // The sheet stays with the screen under it, so that it does not cover Plan after the limit prompt.
+  // The sheet is bound to the route that opened it, so it does not cover Plan after the limit
+  // prompt.
   const [openedPathname, setOpenedPathname] = useState<string | null>(null);
   return (
     <OpenQuickAddContext value={() => setOpenedPathname(pathname)}>

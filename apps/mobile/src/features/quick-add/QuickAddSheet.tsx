@@ -38,7 +38,8 @@ export function QuickAddSheet({
   defaults = {},
 }: QuickAddSheetProps): ReactElement {
   const translate = useTranslate();
-  // A sheet lies above every screen, so it would cover Plan when the limit prompt opens that.
+  // A sheet renders above every screen, so it would cover Plan when the limit prompt navigates
+  // there.
   const isScreenFocused = useIsFocused();
   return (
     <Sheet isOpen={isOpen && isScreenFocused} onClose={onClose} label={translate("quickAdd.title")}>

@@ -19,7 +19,7 @@ type RepeatDayFieldsProps = {
   onChange: (changes: Partial<RepeatOptions>) => void;
 };
 
-/** The days of a weekly or monthly rule. Other frequencies have nothing to choose. */
+/** The day fields of a weekly or monthly rule. Other frequencies have none. */
 export function RepeatDayFields(props: RepeatDayFieldsProps): ReactElement | null {
   if (props.options.frequency === "weekly") {
     return <WeekdayToggles {...props} />;

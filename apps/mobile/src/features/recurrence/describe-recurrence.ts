@@ -97,7 +97,8 @@ function describeWeekdays(rule: ParsedRule, localization: Localization): string 
 }
 
 function describeMonthDays(rule: ParsedRule, translate: Translate): string | null {
-  // With BYSETPOS, only the month-end form "28,29,30" can be named: it means its last number.
+  // With BYSETPOS, only the month-end form "28,29,30" is supported. It is described by its last
+  // day.
   const hasSetPosition = rule.setPositions.length > 0;
   if (hasSetPosition && !readMonthDay(rule)) {
     return null;

@@ -11,7 +11,7 @@ type DateAxisProps = { dates: CalendarDate[]; columnWidth: number };
 
 const MIN_DATE_LABEL_WIDTH = 50;
 
-/** Names each day of a week, and of a longer period the first day of as many weeks as fit. */
+/** Labels each day of a week. For a longer period, labels the first day of as many weeks as fit. */
 export function DateAxis({ dates, columnWidth }: DateAxisProps): ReactElement {
   const { formatShortDate, formatShortWeekday } = useFormatters();
   const isWeek = dates.length <= DAYS_PER_WEEK;

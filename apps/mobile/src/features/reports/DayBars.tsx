@@ -27,7 +27,7 @@ export function getPlannedColor(colors: Colors): string {
   return applyOpacity(colors.primary, PLANNED_OPACITY);
 }
 
-/** Returns the outline of a bar that stands on the axis and has rounded top corners. */
+/** Returns the SVG path of a bar that starts at the axis and has rounded top corners. */
 function buildBarPath(centerX: number, width: number, height: number): string {
   const [left, right, top] = [centerX - width / 2, centerX + width / 2, PLOT_HEIGHT - height];
   const radius = Math.min(spacing.xs, width / 2, height);
@@ -35,7 +35,7 @@ function buildBarPath(centerX: number, width: number, height: number): string {
   return `M${left} ${PLOT_HEIGHT} V${top + radius} ${corner} ${left + radius} ${top} H${right - radius} ${corner} ${right} ${top + radius} V${PLOT_HEIGHT} Z`;
 }
 
-/** Draws each series as one path, so that a year takes no more views than a week. */
+/** Renders each series as one SVG path, so that the view count is independent of the day count. */
 export function DayBars({ days, axisMinutes, width }: DayBarsProps): ReactElement {
   const { colors } = useTheme();
   const columnWidth = width / days.length;

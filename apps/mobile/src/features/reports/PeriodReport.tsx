@@ -31,7 +31,7 @@ type PeriodReportProps = {
   onFilter?: (filter: ReportFilter) => void;
 };
 
-/** The chart leaves about this many rows in view. */
+/** The approximate number of rows that are visible below the chart. */
 const INITIAL_ROW_COUNT = 7;
 
 /** The chart and the totals of `period`, in a list that scrolls together with `header`. */

@@ -6,7 +6,7 @@ import { usePeriodTime } from "@/features/diary/use-period-time";
 
 type ReportTime = { logged: LoggedPeriod; plannedMinutesByDay: readonly number[] };
 
-/** A report with a `filter` is a statement of work done, so it has no planned time. */
+/** A report with a `filter` contains only logged time, no planned time. */
 export function useReportTime(period: ReportPeriod, filter?: ReportFilter): ReportTime {
   const tasks = useTable("tasks");
   const { logged, planned } = usePeriodTime(period.startDate, period.dayCount);

@@ -12,7 +12,7 @@ import { useOpenItem, useOpenNewEventOnDate } from "./navigation";
 
 type DayAgendaSheetProps = SheetVisibilityProps & { day: DaySchedule };
 
-/** Lists every item of a day in full-size rows, including those that the grid has no room for. */
+/** Lists every item of a day in full-size rows, including those that overflow the grid. */
 export function DayAgendaSheet({ day, isOpen, onClose }: DayAgendaSheetProps): ReactElement {
   const translate = useTranslate();
   const { formatLongDate } = useFormatters();

@@ -13,7 +13,7 @@ import { useEventActions } from "@/features/events/use-event-actions";
 import { useFormatters, useTranslate } from "@/i18n";
 import { getDateInZone, getWeekday, isSameRange, type TimeRange } from "@/lib/time";
 
-/** Each action offers Undo. One on a repeating event first asks which occurrences it covers. */
+/** Each action offers Undo. For a repeating event, it first prompts for the scope. */
 type ScheduleActions = {
   /** A `range` of null unschedules the task. */
   setTaskRange: (taskId: string, range: TimeRange | null) => Promise<unknown>;

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import type { CalendarDate } from "@/lib/time";
 
-/** A selected date that starts as `today` and, while it is today, follows it past midnight. */
+/** The selected date. It defaults to `today`, and advances at midnight while it equals `today`. */
 export function useSelectedDate(today: CalendarDate): [CalendarDate, (date: CalendarDate) => void] {
   const [otherDate, setOtherDate] = useState<CalendarDate | null>(null);
   if (otherDate === today) {

@@ -9,7 +9,7 @@ import { getTimeZoneCity } from "@/lib/time-zone-list";
 
 import { useUpdateUser } from "./use-update-user";
 
-/** Offers, once for each change of the device's time zone, to make it the account's. */
+/** Offers to set the account's time zone to the device's, once per change of the device's zone. */
 export function TimeZoneOffer(): null {
   const translate = useTranslate();
   const dialog = useDialog();

@@ -4,7 +4,7 @@ import { NoticeCard } from "@/components/feedback/NoticeCard";
 import { useSyncStatus } from "@/data/hooks/sync";
 import { useTranslate } from "@/i18n";
 
-/** While the device is offline, says that this screen needs a connection. */
+/** While the device is offline, displays that the screen requires a connection. */
 export function ConnectionNotice({ message }: { message: string }): ReactElement | null {
   const translate = useTranslate();
   const isOnline = useSyncStatus("isOnline");

@@ -8,7 +8,7 @@ import { type ColorName, sizes, spacing, typography } from "@/theme";
 
 export type MetadataItem = {
   text: string;
-  /** Spoken in place of `text` where the icon carries part of the meaning. */
+  /** The accessibility label, for a `text` that is ambiguous without the icon. */
   label?: string;
   icon?: IconName;
   dotColor?: ColorName;

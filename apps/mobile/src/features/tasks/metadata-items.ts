@@ -10,11 +10,11 @@ import type { ColorName } from "@/theme";
 import type { MetadataItem } from "./MetadataLine";
 
 export type MetadataOptions = {
-  /** Names the parent, for a list that does not show it otherwise. */
+  /** Includes the parent's title, for a list that does not otherwise show it. */
   showParent?: boolean;
   /** Whether the parent is shown above the task. */
   isNested?: boolean;
-  /** A due date that the list's heading already states. */
+  /** A due date to omit, because the list's heading displays it. */
   hiddenDueDate?: CalendarDate;
   /** For a list of one contact's tasks. */
   isContactHidden?: boolean;
@@ -97,7 +97,7 @@ function describeDueDate(input: MetadataInput): MetadataItem | null {
   if (!dueDate || dueDate === hiddenDueDate) {
     return null;
   }
-  // A block still to come that meets the due date is the only date worth the space.
+  // The due date is omitted if an upcoming block is on or before it.
   const scheduledDate = getScheduledDate(input);
   if (scheduledDate && scheduledDate >= today && scheduledDate <= dueDate) {
     return null;

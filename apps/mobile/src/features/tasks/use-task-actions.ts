@@ -21,7 +21,7 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** Each action resolves to whether it was saved. */
 type TaskActions = {
-  /** Asks about open subtasks first. */
+  /** Prompts first if there are open subtasks. */
   completeTasks: (taskIds: readonly string[]) => Promise<boolean>;
   reopenTasks: (taskIds: readonly string[]) => Promise<boolean>;
   toggleTask: (task: Task) => Promise<boolean>;
@@ -86,7 +86,7 @@ export function useTaskActions(): TaskActions {
     const savedChanges = await runAction(
       (context) => {
         const changes = progress.completeTasks(context, taskIds, { includeSubtasks });
-        // Marking the rows before they are saved keeps them from leaving their list for a frame.
+        // Marks the rows before saving, so that they are not removed from their list for one frame.
         recordCompletion({
           selectedIds: taskIds,
           doneIds: listDoneTaskIds(changes),

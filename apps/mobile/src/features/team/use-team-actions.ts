@@ -35,7 +35,7 @@ export function useTeamActions(): TeamActions {
     mutationFn: (sendRequest: SendRequest) => sendRequest(),
   });
 
-  /** `name` is the team or the person that the texts of `action` mention. */
+  /** `name` is the team or member name that is interpolated into the messages of `action`. */
   async function sendRequestWithToast(
     action: DirectAction | ConfirmedAction,
     name: string,

@@ -23,7 +23,7 @@ type DropPreviewProps = {
 
 const FILL_OPACITY = 0.92;
 
-/** The outline of where a dragged item would land. */
+/** The outline of a dragged item at its drop position. */
 export function DropPreview({
   segment,
   dayCount,

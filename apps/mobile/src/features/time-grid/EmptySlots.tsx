@@ -10,7 +10,7 @@ type EmptySlotsProps = {
   onPress: (dayIndex: number, minuteOfDay: number) => void;
 };
 
-/** A finger cannot aim at a quarter of an hour without a preview, so a tap picks a half hour. */
+/** A tap has no preview and is too imprecise for 15 minutes, so it snaps to 30 minutes. */
 const TAP_STEP_MINUTES = 30;
 
 /** Returns which of `count` equal parts contains `fraction`, a position from 0 to 1. */

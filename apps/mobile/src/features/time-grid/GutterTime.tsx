@@ -9,7 +9,7 @@ import { getMinuteOffset } from "./timeline-metrics";
 
 const HEIGHT = 20;
 
-/** Shows the time of a drag among the hour labels, where the finger does not cover it. */
+/** Renders the drop time in the gutter, which the pointer does not cover. */
 export function GutterTime({ minuteOfDay }: { minuteOfDay: number }): ReactElement {
   const { formatMinuteOfDay } = useFormatters();
   const styles = useStyles();

@@ -17,8 +17,8 @@ export function useCompactFontScale(): number {
 }
 
 /**
- * One line of text, centered in a box of `height`. A grid has hundreds, so the text is its own box
- * and needs no view around it. Without `numberOfLines`, a long word is cut off with no ellipsis.
+ * One line of text, centered in a box of `height`. A grid has hundreds, so it has no wrapper view.
+ * Without `numberOfLines`, a long word is clipped with no ellipsis.
  */
 export function LineBox({
   variant = "micro",

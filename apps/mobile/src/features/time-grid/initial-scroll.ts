@@ -2,7 +2,7 @@ import { MINUTES_PER_HOUR } from "@/lib/time";
 import { sizes } from "@/theme";
 
 export const MAX_HOURS_ABOVE_CURRENT_TIME = 3;
-/** On a short screen, a larger share of past hours would push the current time out of view. */
+/** In a short window, a larger fraction would put the current time outside the viewport. */
 const MAX_WINDOW_SHARE_ABOVE_CURRENT_TIME = 0.25;
 const MARGIN_HOURS = 1;
 

@@ -22,17 +22,17 @@ export const BLOCK_MARGIN = sizes.hairline;
 export const BLOCK_PADDING = spacing.xs;
 /** Below this width a time range does not fit on one line. */
 export const NARROW_BLOCK_WIDTH = 92;
-/** Below this height a block holds one line and no padding. */
+/** Below this height a block has one line and no padding. */
 export const SHORT_BLOCK_HEIGHT = 28;
 
 /** Returns the minutes that `segment` covers on screen, which is at least one slot. */
-export function getDrawnInterval(segment: DaySegment): { start: number; end: number } {
+export function getRenderedInterval(segment: DaySegment): { start: number; end: number } {
   const { startMinute, endMinute } = segment;
   return { start: startMinute, end: Math.max(endMinute, startMinute + SLOT_MINUTES) };
 }
 
 export function getVerticalBounds(segment: DaySegment): { top: number; height: number } {
-  const { start, end } = getDrawnInterval(segment);
+  const { start, end } = getRenderedInterval(segment);
   return { top: getMinuteOffset(start), height: getMinuteOffset(end - start) };
 }
 

@@ -22,7 +22,7 @@ type AllDaySchedule = Pick<DaySchedule, "date" | "allDayItems">;
 type AllDayRowProps = {
   /** One day or one week. */
   days: readonly AllDaySchedule[];
-  /** Called for a button that stands for several items. */
+  /** Called on a press of a button that represents several items. */
   onShowDay: (date: CalendarDate) => void;
   style?: StyleProp<ViewStyle>;
 };
@@ -83,7 +83,7 @@ export function AllDayRow({ days, onShowDay, style }: AllDayRowProps): ReactElem
   const metrics = days.length === 1 ? DAY_METRICS : WEEK_METRICS;
   const lanesHeight = layout.laneCount * metrics.laneHeight;
   const height = Math.max(lanesHeight, sizes.touchTarget);
-  // Where a lane is too low for a finger, all the lanes of a day are one button.
+  // If a lane is lower than the minimum touch target, all lanes of a day form one button.
   const buttons =
     hasTouchInput() && metrics.laneHeight < sizes.touchTarget
       ? listDayButtons(days)

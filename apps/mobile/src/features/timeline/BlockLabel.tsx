@@ -26,13 +26,13 @@ type BlockLabelProps = {
 
 /** Below this width an ellipsis would leave one letter of a word. */
 const MIN_ELLIPSIS_WIDTH = 44;
-/** Below this width a horizontal line holds three letters at most. */
+/** Below this width a horizontal line fits at most three characters. */
 const MIN_HORIZONTAL_TITLE_WIDTH = 30;
-/** Below this width a rotated title would be cut off along its length. */
+/** Below this width a rotated title would be clipped. */
 const MIN_TITLE_WIDTH = 12;
 /** The margins, the top padding and the resize grip. */
 const RESERVED_HEIGHT = BLOCK_PADDING + spacing.sm;
-/** Slightly above the average of the `micro` font, so that words joined into a line fit it. */
+/** Slightly above the average character width of the `micro` font, so that wrapped lines fit. */
 const LETTER_WIDTH = 7;
 
 /** Shows as much of the title and the detail line as fits in a block of `width` by `height`. */
@@ -105,7 +105,7 @@ function TitleAndDetail({
   );
 }
 
-/** Sets each line on its own, so that a long word is truncated instead of broken across lines. */
+/** Renders each line separately, so that a long word is truncated instead of wrapped. */
 function NarrowTitle({ title, appearance, width, height, fontScale }: BlockLabelProps): ReactNode {
   const lineHeight = typography.micro.lineHeight * fontScale;
   const lineCount = Math.max(1, countLines(height, lineHeight));

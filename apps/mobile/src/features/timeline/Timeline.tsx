@@ -50,7 +50,7 @@ type TimelineProps = {
   onTaskDrop?: () => void;
 };
 
-/** A pointer slightly above a line is aimed at that line, not at the slot before it. */
+/** A pointer this close above a grid line snaps to that line, not to the previous slot. */
 const DROP_TOLERANCE = SLOT_HEIGHT / 4;
 
 /** The scrolling 24-hour grid of one or more days. It needs a `DragProvider` ancestor. */
@@ -192,7 +192,7 @@ const styles = StyleSheet.create({
   content: {
     paddingTop: TOP_PADDING,
     paddingBottom: sizes.floatingButtonClearance,
-    // Leaves horizontal touches in a browser to the swipe between periods.
+    // In a browser, passes horizontal touches through to `PeriodSwipe`.
     touchAction: "pan-y",
   },
   day: { height: DAY_HEIGHT },

@@ -40,9 +40,9 @@ type TimelineBlockProps = {
 
 /** Below this width the percent done does not fit after the time range. */
 const MIN_PERCENT_WIDTH = 128;
-/** Below this width the grip would be a speck. The handle works without it. */
+/** Below this width the grip is too small to render. The handle works without it. */
 const MIN_GRIP_WIDTH = 30;
-/** A block this long can be under way with its start above the opened timeline. */
+/** A block of this height can be in progress while its top is above the initial viewport. */
 const MIN_STICKY_HEIGHT = MAX_HOURS_ABOVE_CURRENT_TIME * sizes.hour;
 
 /** Compared by value, because an edit to one block rebuilds the layout of all. */
@@ -87,7 +87,7 @@ export const TimelineBlock = memo(function TimelineBlock({
       }
       onPress={() => onOpen(item)}
       style={[
-        // Percentages are right even while `areaWidth` is an estimate.
+        // Percentages stay correct while `areaWidth` is an estimate.
         { ...getHorizontalBounds(x, areaWidth, width), top: y, height: height - 2 * BLOCK_MARGIN },
         styles.block,
         getFillStyle(fillColor),

@@ -7,7 +7,7 @@ import { isItemDone } from "@/domain/schedule/items";
 import { assignLanes } from "@/domain/schedule/overlap-layout";
 import type { DaySchedule } from "@/domain/schedule/schedule";
 import {
-  getDrawnInterval,
+  getRenderedInterval,
   getVerticalBounds,
   NARROW_BLOCK_WIDTH,
   SHORT_BLOCK_HEIGHT,
@@ -24,11 +24,11 @@ export type BlockLayout = Frame & {
 
 export const HANDLE_SIZE = sizes.touchTarget;
 
-/** Places the blocks of `days` side by side in `areaWidth`. Overlapping blocks share a day. */
+/** Lays out the blocks of `days` in `areaWidth`. Overlapping blocks divide their day's width. */
 export function layOutBlocks(days: readonly DaySchedule[], areaWidth: number): BlockLayout[] {
   const dayWidth = areaWidth / days.length;
   return days.flatMap(({ date, blocks }, dayIndex) =>
-    assignLanes(blocks, getDrawnInterval).map(
+    assignLanes(blocks, getRenderedInterval).map(
       ({ value: block, laneIndex, laneSpan, laneCount }) => {
         const { top: y, height } = getVerticalBounds(block);
         const x = dayWidth * (dayIndex + laneIndex / laneCount);
@@ -44,12 +44,13 @@ export function layOutBlocks(days: readonly DaySchedule[], areaWidth: number): B
 
 type RankedTarget = DragTarget & { rank: number };
 
-/** The lower rank counts where targets overlap. */
+/** Where targets overlap, the lower rank takes precedence. */
 const RANKS = { handleInBlock: 0, wideBlockHandle: 1, block: 2, narrowBlockHandle: 3 };
 
 /**
- * A resize handle is a square that straddles the end of its block: in the right corner of a wide
- * block, and across a narrow one. There it needs a long press, which leaves scrolling free.
+ * A resize handle is a square centered on its block's bottom edge: at the right of a wide block,
+ * and across a narrow one. On a narrow block it requires a long press, so that it does not block
+ * scrolling.
  */
 function listBlockTargets(layout: BlockLayout): RankedTarget[] {
   const { block, x, y, width, height, isResizable } = layout;

@@ -21,7 +21,7 @@ export function findDraggedBlock(
   return days.flatMap((day) => day.blocks).find(({ key }) => key === dragItem.id);
 }
 
-/** Returns the time that a drop on the timeline means, or null if its block no longer exists. */
+/** Returns the time range of a drop on the timeline; null if its block no longer exists. */
 export function resolveDrop(
   { item: dragItem, cell }: GridDrop,
   days: readonly DaySchedule[],

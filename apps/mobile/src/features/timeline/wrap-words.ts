@@ -1,6 +1,6 @@
 /**
- * Splits `text` into lines of up to `maxLength` characters, at spaces and after hyphens. A longer
- * word stays whole, on a line of its own.
+ * Splits `text` into lines of up to `maxLength` characters, at spaces and after hyphens. A word
+ * longer than `maxLength` is not split and gets a separate line.
  */
 export function wrapWords(text: string, maxLength: number): string[] {
   const lines: string[] = [];

@@ -24,7 +24,7 @@ export function ChangeEmailScreen(): ReactElement {
   const { syncNow } = useSyncControls();
   const user = useCurrentUser();
   const form = useForm({
-    // An unconfirmed address usually needs only a typing mistake corrected.
+    // An unconfirmed address is prefilled, because it usually contains only a typo.
     defaultValues: { newEmail: user.emailConfirmed ? "" : user.email, currentPassword: "" },
   });
   const { control, handleSubmit, setFocus } = form;

@@ -2,7 +2,7 @@ import { useDiscardGuard } from "@/components/dialogs/use-discard-guard";
 import { useToast } from "@/components/toasts/use-toast";
 import { navigateBack } from "@/platform/navigation";
 
-/** Guards a form's input while `isDirty`, and returns the function that leaves it once saved. */
+/** Blocks navigation while `isDirty`. Returns a function that closes the form after a save. */
 export function useCloseForm(isDirty: boolean): (successMessage: string) => void {
   const { allowLeaving } = useDiscardGuard(isDirty);
   const { showToast } = useToast();

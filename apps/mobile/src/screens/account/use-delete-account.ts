@@ -10,7 +10,8 @@ export function useDeleteAccount(): UseMutationResult<void, Error, string> {
   const { signOut } = useAuthControls();
   return useMutation({
     mutationFn: async (currentPassword) => {
-      // The server closes the socket before it responds, which would read as an expired session.
+      // The server closes the socket before it responds, which the app would treat as session
+      // expiry.
       realtime.disconnect();
       await unwrapResponse(api.POST("/account/delete", { body: { currentPassword } }));
     },

@@ -5,7 +5,7 @@ import { Button, type LabeledAction } from "@/components/buttons/Button";
 import { Text } from "@/components/primitives/Text";
 import { spacing } from "@/theme";
 
-/** Leads from Sign in to Sign up, and back. */
+/** Links Sign in and Sign up to each other. */
 export function AuthSwitchLink({
   question,
   ...action

@@ -10,7 +10,7 @@ import { useTranslate } from "@/i18n";
 import { AuthLayout } from "./AuthLayout";
 import { OpenAppButton } from "./OpenAppButton";
 
-/** Mail scanners open links, so the single-use `token` is spent by a button and not on load. */
+/** Mail scanners open links, so the single-use `token` is submitted by a button and not on load. */
 export function ConfirmEmailScreen({ token }: { token: string }): ReactElement {
   const translate = useTranslate();
   const api = useApiClient();

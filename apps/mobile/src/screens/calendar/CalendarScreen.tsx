@@ -34,7 +34,7 @@ import { RetainedView } from "./RetainedView";
 import { UnscheduledTray } from "./UnscheduledTray";
 import { WeekView } from "./WeekView";
 
-/** In a narrow window, the view switch leaves room for `MAX_NARROW_TITLE_LENGTH` letters. */
+/** In a narrow window, `MAX_NARROW_TITLE_LENGTH` characters fit beside the view switch. */
 const MAX_NARROW_TITLE_LENGTH = 7;
 const SHORT_MONTH_LENGTH = 3;
 

@@ -29,9 +29,9 @@ type MonthViewProps = {
   onClearFilter?: () => void;
 };
 
-/** The header, the filters and the tab bar. It stands in until the list has been measured. */
+/** The estimated height of the header, filters and tab bar, used until the list is measured. */
 const ESTIMATED_CHROME_HEIGHT = 220;
-/** The grid leaves about this many rows in view. */
+/** The approximate number of rows that are visible below the grid. */
 const INITIAL_AGENDA_ROW_COUNT = 4;
 
 /** The month grid and the agenda of the selected day. They scroll together, for small screens. */
@@ -114,7 +114,7 @@ export function MonthView({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // `touchAction` leaves horizontal touches in a browser to the swipe between periods.
+  // In a browser, `touchAction` passes horizontal touches through to `PeriodSwipe`.
   content: { flexGrow: 1, paddingBottom: sizes.floatingButtonClearance, touchAction: "pan-y" },
   weekdays: {
     flexDirection: "row",

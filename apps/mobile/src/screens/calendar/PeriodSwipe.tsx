@@ -22,7 +22,7 @@ type PeriodSwipeProps = {
 const ACTIVATION_DISTANCE = 16;
 const MAX_VERTICAL_DISTANCE = 12;
 const COMMIT_DISTANCE = 48;
-/** A flick counts as the distance that it would travel in this time. */
+/** The release velocity is multiplied by this duration and added to the swipe distance. */
 const PROJECTION_SECONDS = 0.1;
 const MAX_OFFSET = 96;
 const MAX_FADE = 0.7;

@@ -20,7 +20,7 @@ type UnscheduledTrayProps = {
   matchesTask: (task: Task) => boolean;
 };
 
-/** Sits above the week, where the Undo message of one drop cannot cover the next task. */
+/** Rendered above the week view, so that the Undo toast of a drop cannot cover the next task. */
 export function UnscheduledTray({
   selectedDate,
   today,

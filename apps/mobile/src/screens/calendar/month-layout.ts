@@ -23,7 +23,7 @@ export function getWeekRowHeight(laneCount: number): number {
   return Math.max(sizes.touchTarget, BARS_TOP + laneCount * BAR_METRICS.laneHeight + spacing.xs);
 }
 
-/** Returns how many lanes of titles leave the agenda in view. With 0, days show dots instead. */
+/** Returns the largest lane count that keeps the agenda visible. With 0, days show dots instead. */
 export function getMonthLaneCount(viewportHeight: number, weekCount: number): number {
   const option = LANE_OPTIONS.find(({ laneCount, minAgendaRowCount }) => {
     const gridHeight = WEEKDAY_ROW_HEIGHT + weekCount * getWeekRowHeight(laneCount);

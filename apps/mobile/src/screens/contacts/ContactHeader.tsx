@@ -52,7 +52,7 @@ export function ContactHeader({ contact, onAddTask }: ContactHeaderProps): React
   );
 }
 
-/** Opens the only one of `values`, or asks which of several to open. */
+/** Opens the only element of `values`, or prompts for one if there are several. */
 function DetailButton({
   kind,
   values,

@@ -56,7 +56,7 @@ function ContactList(): ReactElement {
         {...LONG_LIST_PROPS}
         {...pullToRefresh}
         stickySectionHeadersEnabled
-        // Android otherwise switches clipping as the sticky headers come and go, which crashes.
+        // Android otherwise toggles clipping when the sticky headers change, which crashes.
         removeClippedSubviews={false}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

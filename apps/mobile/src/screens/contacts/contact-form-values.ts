@@ -1,6 +1,6 @@
 import type { ContactDraft } from "@/domain/contacts/actions";
 
-/** react-hook-form's field arrays hold objects, not strings. */
+/** The elements of a react-hook-form field array must be objects, not strings. */
 type DetailValues = { value: string }[];
 
 export type ContactFormValues = {

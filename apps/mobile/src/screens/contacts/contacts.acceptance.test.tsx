@@ -4,7 +4,7 @@ import { buildContact, buildTask } from "@/test/builders";
 import { renderApp } from "@/test/render-app";
 import { selectSegment } from "@/test/segmented-switch";
 
-test("check 7: each tab of a contact lists its one task", async () => {
+test("each tab of a contact lists its one task", async () => {
   const contact = buildContact({ name: "Bea" });
   const tasks = [
     buildTask({ title: "Send the offer", contactId: contact.id, contactRole: "for_them" }),

@@ -16,7 +16,7 @@ async function chooseWorkAction(label: string) {
   return app;
 }
 
-function listShownNames() {
+function listVisibleNames() {
   return screen.getAllByText(/^(Work|Home|Clients)$/).map((element) => element.props.children);
 }
 
@@ -63,7 +63,7 @@ test("keeps an edited name when the user declines to discard it", async () => {
 test("moves a context down with its children", async () => {
   await chooseWorkAction("Move down");
 
-  await waitFor(() => expect(listShownNames()).toEqual(["Home", "Work", "Clients"]));
+  await waitFor(() => expect(listVisibleNames()).toEqual(["Home", "Work", "Clients"]));
 });
 
 test("keeps the children of a deleted context", async () => {
@@ -72,5 +72,5 @@ test("keeps the children of a deleted context", async () => {
 
   await pressDialogButton("Delete");
 
-  await waitFor(() => expect(listShownNames().sort()).toEqual(["Clients", "Home"]));
+  await waitFor(() => expect(listVisibleNames().sort()).toEqual(["Clients", "Home"]));
 });

@@ -48,7 +48,7 @@ export function EntryTimeFields({ control, entry }: EntryTimeFieldsProps): React
     },
   });
 
-  /** A new day moves the whole entry. A new time of day leaves the end in place. */
+  /** Changing the date moves the start and the end. Changing the time moves only the start. */
   function changeStart(startMs: number): void {
     const isSameDate = getDateInZone(startMs, timeZone) === getDateInZone(range.startMs, timeZone);
     onChange(isSameDate ? { ...range, startMs } : moveRange(range, startMs, timeZone));

@@ -9,7 +9,7 @@ import { useTaskTotalItems } from "@/features/diary/use-task-total-items";
 import { useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 
-/** More bars than this would push the entries off the screen. */
+/** With more bars, the entries would be outside the viewport. */
 const PREVIEW_TASK_COUNT = 4;
 
 export function DaySummary({ date }: { date: CalendarDate }): ReactElement {

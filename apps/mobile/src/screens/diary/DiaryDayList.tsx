@@ -15,7 +15,7 @@ import { DiaryEntryRow } from "./DiaryEntryRow";
 import { UnloggedItemList } from "./UnloggedItemList";
 import { useDiaryDay } from "./use-diary-day";
 
-/** The summary leaves about this many rows in view. */
+/** The approximate number of rows that are visible below the summary. */
 const INITIAL_ROW_COUNT = 6;
 
 export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {

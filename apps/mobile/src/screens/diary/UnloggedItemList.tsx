@@ -13,7 +13,7 @@ import { useFormatters, useTranslate } from "@/i18n";
 import { MS_PER_MINUTE } from "@/lib/time";
 import { sizes } from "@/theme";
 
-/** These rows are not virtualized. Further items move up as the first are logged. */
+/** These rows are not virtualized, so their number is limited. Logging one reveals the next. */
 const MAX_VISIBLE_ITEMS = 20;
 
 /** Offers past blocks and events as entries. */

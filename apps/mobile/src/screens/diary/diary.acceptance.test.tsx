@@ -5,7 +5,7 @@ import { buildTask, TODAY } from "@/test/builders";
 import { pickDateTime } from "@/test/date-time-field";
 import { advanceTime, renderApp, runDelayedWork } from "@/test/render-app";
 
-test("check 6: progress and completion each write a diary entry", async () => {
+test("progress and completion each write a diary entry", async () => {
   const task = buildTask({ title: "Draft", percentDone: 40 });
   const { user } = await renderApp({ route: `/task/${task.id}`, tasks: [task] });
 
@@ -19,7 +19,7 @@ test("check 6: progress and completion each write a diary entry", async () => {
   expect(screen.getByText("Completed")).toBeOnTheScreen();
 });
 
-test("check 12: an entry that ends before it starts shows an error and is not saved", async () => {
+test("an entry that ends before it starts shows an error and is not saved", async () => {
   const { user, server } = await renderApp({ route: "/diary" });
 
   await user.press(screen.getByLabelText("Add entry"));

@@ -11,7 +11,7 @@ import { findLinks } from "@/lib/links";
 const WEB_SCHEME_PATTERN = /^https?:\/\//;
 const MAX_LINK_COUNT = 5;
 
-/** The web addresses in the location and the notes, which a text input cannot open. */
+/** The URLs in the location and the notes, which a text input cannot open. */
 export function EventLinks({ control }: { control: Control<EventDraft> }): ReactElement {
   const openUrl = useOpenUrl();
   const texts = useWatch({ control, name: ["location", "notes"] });

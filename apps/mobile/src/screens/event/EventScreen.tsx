@@ -35,7 +35,7 @@ function OccurrenceForm({
   const { editEvent, deleteEvent } = useEventActions();
   const { timeZone } = useCurrentUser();
   const nowMs = useNowMs();
-  // `startMs` is an occurrence of the series as it was then, whatever a sync does to it later.
+  // `startMs` refers to this snapshot of the series, which a later sync does not update.
   const [openedEvent] = useState(event);
   const [startMs] = useState(() => resolveOccurrenceStartMs(event, requestedStartMs ?? nowMs));
   const [initialDraft] = useState(() => createOccurrenceDraft(event, startMs, timeZone));

@@ -19,7 +19,7 @@ function renderExportScreen(feedPath: string | null = null) {
   return renderApp({ route: "/export", server });
 }
 
-test("hands the downloaded archive to the share sheet", async () => {
+test("passes the downloaded archive to the share sheet", async () => {
   const { pressButton } = await renderExportScreen();
 
   await pressButton("Export everything");

@@ -11,7 +11,7 @@ import { useTranslate } from "@/i18n";
 import { canShareLink, shareLink } from "@/platform/share-link";
 import { createThemedStyles, radius, spacing } from "@/theme";
 
-/** The feed's address, with the ways to get it into a calendar app. */
+/** The feed's URL, with the actions that add it to a calendar app. */
 export function FeedLink({ url }: { url: string }): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();

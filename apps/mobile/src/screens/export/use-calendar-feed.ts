@@ -13,7 +13,7 @@ import { useServices } from "@/services/provider";
 const QUERY_KEY = ["calendarFeed"];
 
 type CalendarFeed = {
-  /** The feed's address, or null while it is off. */
+  /** The feed's URL; null while the feed is disabled. */
   urlQuery: UseQueryResult<string | null>;
   /** Creates the feed for `true` and revokes it for `false`. */
   toggleMutation: UseMutationResult<unknown, Error, boolean>;
@@ -28,7 +28,7 @@ export function useCalendarFeed(): CalendarFeed {
     queryKey: QUERY_KEY,
     queryFn: () => unwrapResponse(api.GET("/calendar-feed")),
     select: ({ path }) => path && server.url + path,
-    // Another device may revoke the address, so it is not kept beyond this screen.
+    // Another device may revoke the URL, so it is not cached after this screen unmounts.
     gcTime: 0,
   });
   const toggleMutation = useMutation({

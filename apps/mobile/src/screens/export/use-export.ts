@@ -9,7 +9,7 @@ type AccountExport = Pick<Download, "isRunning" | "progress" | "error"> & {
   cancelExport: () => void;
 };
 
-/** Downloads the account's archive and hands it to the share sheet. */
+/** Downloads the account's archive and passes it to the share sheet. */
 export function useExport(): AccountExport {
   const { syncNow } = useSyncControls();
   const fileClient = useFileClient();
@@ -19,7 +19,7 @@ export function useExport(): AccountExport {
   function startExport(): void {
     startDownload({
       getUri: async (controls) => {
-        // The server builds the archive, so it needs the changes that are still queued.
+        // The server builds the archive, so the queued changes are pushed first.
         await syncNow();
         return fileClient.download("/export", fileName, controls);
       },

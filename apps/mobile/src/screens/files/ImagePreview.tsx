@@ -11,7 +11,7 @@ import { createThemedStyles, radius, spacing, useTheme } from "@/theme";
 
 /** SVG is excluded: opened from its object URL, it could run scripts in the web app's origin. */
 const PREVIEW_MIME_TYPE_PATTERN = /^image\/(jpeg|png|gif|webp|avif|heic|heif|bmp)$/;
-/** A preview downloads without being asked for, possibly over a mobile connection. */
+/** A preview downloads automatically, possibly over a metered connection. */
 const MAX_PREVIEW_BYTES = 15 * 1024 ** 2;
 const PREVIEW_HEIGHT = 240;
 

@@ -5,7 +5,7 @@ import { shareAsync } from "expo-sharing";
 import { acceptUploads, pickFile, PROPOSAL_ROWS } from "@/test/files";
 import { advanceTime, renderApp } from "@/test/render-app";
 
-test("check 9: a new version joins the history and version 1 still downloads", async () => {
+test("a new version joins the history and version 1 still downloads", async () => {
   const download = jest.spyOn(File, "downloadFileAsync");
   const { user, server } = await renderApp({ route: "/file/file-1", ...PROPOSAL_ROWS });
   acceptUploads(server);

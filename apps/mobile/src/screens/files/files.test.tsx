@@ -94,7 +94,7 @@ test("a file that waits to upload can be opened", async () => {
   expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toMatch(/\/Plan\.pdf$/);
 });
 
-test("an oversized file is refused with its limit before it is sent", async () => {
+test("an oversized file is rejected with its limit before it is sent", async () => {
   const upload = mockUploadResponse({});
   const { user } = await renderApp({ route: "/files" });
 
@@ -127,7 +127,7 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test("a refused upload shows its reason until a retry succeeds", async () => {
+test("a rejected upload shows its reason until a retry succeeds", async () => {
   mockUploadResponse({ code: "storage_quota_exceeded", detail: "" }, 413);
   const { user, pressButton, server } = await renderApp({
     route: "/file/file-1",

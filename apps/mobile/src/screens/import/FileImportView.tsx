@@ -19,7 +19,7 @@ import { useFileImport } from "./use-file-import";
 
 type FileImportViewProps = { file: LocalFile; onChooseFile: () => void; onClose: () => void };
 
-/** Takes one file from its preview to its result. */
+/** Renders the preview of one file's import, and then its result. */
 export function FileImportView({ file, onChooseFile, onClose }: FileImportViewProps): ReactElement {
   const translate = useTranslate();
   const describeError = useDescribeError();
@@ -52,7 +52,7 @@ export function FileImportView({ file, onChooseFile, onClose }: FileImportViewPr
     );
   }
 
-  // An upgrade on the Plan screen lifts the limit without another upload.
+  // An upgrade on the Plan screen removes the limit without another upload.
   const exceededLimit = openTaskLimit === null ? null : preview.data.exceededOpenTaskLimit;
   const hasNewItems = sum(Object.values(preview.data.counts)) > 0;
   const footer = commit.isPending ? (

@@ -81,7 +81,7 @@ test("offers no import when every item is already there", async () => {
   expect(screen.queryByRole("button", { name: "Import" })).not.toBeOnTheScreen();
 });
 
-test("offers Plan in place of the import when the free limit would be passed", async () => {
+test("offers Plan instead of the import when the free limit would be exceeded", async () => {
   mockUploadResponse({ ...RESULT, exceededOpenTaskLimit: EXCEEDED_LIMIT });
 
   await chooseFile();
@@ -103,7 +103,7 @@ test("offers the import once an upgrade has lifted the limit", async () => {
   expect(await screen.findByRole("button", { name: "Import" })).toBeOnTheScreen();
 });
 
-test("names the cause when the server refuses the file", async () => {
+test("names the cause when the server rejects the file", async () => {
   mockUploadResponse({ code: "import_spreadsheet", detail: "" }, 422);
 
   await chooseFile();
@@ -111,7 +111,7 @@ test("names the cause when the server refuses the file", async () => {
   expect(await screen.findByText(/It's a workbook/)).toBeOnTheScreen();
 });
 
-test("refuses a file over 20 MB without uploading it", async () => {
+test("rejects a file over 20 MB without uploading it", async () => {
   mockPickedDocument("Huge.ics", 21 * 1024 ** 2);
   const upload = mockUploadResponse(RESULT);
 

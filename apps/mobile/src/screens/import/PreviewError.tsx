@@ -9,7 +9,7 @@ import { useTranslate } from "@/i18n";
 
 type PreviewErrorProps = { error: Error; onRetry: () => void; onChooseFile: () => void };
 
-/** Offers another file if the file is at fault, and a retry otherwise. */
+/** Offers to pick another file if the file is invalid, and a retry otherwise. */
 export function PreviewError({ error, onRetry, onChooseFile }: PreviewErrorProps): ReactElement {
   const translate = useTranslate();
   const message = useDescribeError()(error);

@@ -9,7 +9,7 @@ import { TEAM_ROWS, TEAMMATE_ID } from "@/test/team";
 
 const task = buildTask({ title: "Estimate the budget" });
 
-test("check 8: the assignee gets a message and a notification, and accepts", async () => {
+test("the assignee gets a message and a notification, and accepts", async () => {
   const { user, server } = await renderApp({ route: "/messages", ...TEAM_ROWS });
   act(() =>
     server.putRow("tasks", {
@@ -32,7 +32,7 @@ test("check 8: the assignee gets a message and a notification, and accepts", asy
   expect(screen.queryByLabelText("Accept")).not.toBeOnTheScreen();
 });
 
-test("check 8: the owner assigns a task and gets the accepted message", async () => {
+test("the owner assigns a task and gets the accepted message", async () => {
   const { user, server } = await renderApp({
     route: `/task/${task.id}`,
     tasks: [task],

@@ -16,7 +16,7 @@ async function renderPlan(plan = buildPlan(), data: TestData = {}) {
   return app;
 }
 
-test("check 11: the trial button is enabled once the address is confirmed", async () => {
+test("the trial button is enabled once the address is confirmed", async () => {
   const { server } = await renderPlan(buildPlan({ trialEligibility: "email_not_confirmed" }), {
     user: { emailConfirmed: false },
   });

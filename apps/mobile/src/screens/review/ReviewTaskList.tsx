@@ -105,6 +105,6 @@ export function ReviewTaskList({ list, tasks, onDecide }: ReviewTaskListProps): 
 }
 
 const styles = StyleSheet.create({
-  // The padding lets the last card scroll clear of the Undo toast.
+  // The padding lets the last card scroll above the Undo toast.
   content: { flexGrow: 1, paddingBottom: sizes.floatingButtonClearance },
 });

@@ -67,7 +67,7 @@ export function useWeeklyReview(): WeeklyReview {
       keepTasks({ list, taskIds });
       return;
     }
-    // The Someday step would otherwise ask again about the tasks that were just moved there.
+    // The Someday step would otherwise list the tasks that were just moved there.
     if (decision === "someday") {
       addKeptGroup({ list: "someday", taskIds });
     }

@@ -48,7 +48,7 @@ export function SearchResultList({ query }: { query: string }): ReactElement {
   return (
     <SectionList
       stickySectionHeadersEnabled
-      // Android otherwise switches clipping as the sticky headers come and go, which crashes.
+      // Android otherwise toggles clipping when the sticky headers change, which crashes.
       removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

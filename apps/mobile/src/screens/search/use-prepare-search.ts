@@ -3,10 +3,10 @@ import { useEffect } from "react";
 import { useGetTables } from "@/data/hooks/rows";
 import { SEARCH_PREPARATION_STEPS } from "@/domain/search/search";
 
-/** Long enough for a frame or a key press to go first. */
+/** Long enough for a pending frame or key press to be processed. */
 const STEP_DELAY_MS = 32;
 
-/** Builds the search indexes one at a time, before the first letter needs them. */
+/** Builds the search indexes one at a time, before the first keystroke. */
 export function usePrepareSearch(): void {
   const getTables = useGetTables();
   useEffect(() => {

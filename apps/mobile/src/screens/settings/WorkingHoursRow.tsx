@@ -69,7 +69,7 @@ function WorkingHoursForm({ onSaved }: { onSaved: () => void }): ReactElement {
           mode="time"
           label={translate("settings.workingHours.end")}
           valueMs={getInstantMs(today, endMinute, timeZone)}
-          // As an end, midnight is the end of the day.
+          // An end time of 00:00 means 24:00.
           onChange={(valueMs) => setEndMinute(getMinuteOfDay(valueMs, timeZone) || MINUTES_PER_DAY)}
           error={isValid ? undefined : translate("common.endNotAfterStart")}
         />

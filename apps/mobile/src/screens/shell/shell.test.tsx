@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { MemoryServer } from "@/test/memory-server";
 import { renderApp } from "@/test/render-app";
 
-test("a signed-out user lands on Sign in", async () => {
+test("a signed-out user is redirected to Sign in", async () => {
   const { getPathname } = await renderApp({ route: "/more", isSignedIn: false });
 
   expect(getPathname()).toBe("/sign-in");

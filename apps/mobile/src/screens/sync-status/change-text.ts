@@ -6,13 +6,13 @@ import type { Tables } from "@/domain/tables/rows";
 const NAME_FIELDS = ["title", "name", "body", "note", "subject"];
 const DETAIL_FIELDS = ["displayName", "organization", "phones", "emails", "location", "notes"];
 
-/** A task that is no longer shared has left the device, but its messages still hold its title. */
+/** A task that is no longer shared is removed from the cache, but its messages store its title. */
 function findFormerTask({ messages }: Tables, taskId: string): { title: string } | undefined {
   const message = messages.values().findLast(({ refId }) => refId === taskId);
   return message && { title: message.subject };
 }
 
-/** Returns the name of the changed row, followed by the other text that `change` holds. */
+/** Returns the name of the changed row, followed by the other text fields of `change`. */
 export function listChangeTexts(change: RowChange, tables: Tables): string[] {
   const row = tables[change.table].get(change.rowId) ?? findFormerTask(tables, change.rowId);
   const fields: Record<string, unknown> = { ...row, ...change.fields };

@@ -10,8 +10,8 @@ import { PauseProvider } from "@/lib/pausable-store";
 type TabContentProps = { routeName: string; children: ReactNode };
 
 /**
- * Keeps a tab from recomputing on each edit while another one is selected. The selected tab stays
- * current under a stack screen, because a back swipe uncovers it before it has focus.
+ * Pauses a tab's store updates while another tab is selected. The selected tab is not paused under
+ * a stack screen, because a back swipe reveals it before it has focus.
  */
 export function TabContent({ routeName, children }: TabContentProps): ReactElement {
   const isSelected = useNavigationState(({ routes, index }) => routes[index]?.name === routeName);

@@ -8,7 +8,7 @@ import { useTeammateName } from "@/features/team/use-teammates";
 import { useTranslate } from "@/i18n";
 import { sizes } from "@/theme";
 
-/** Tells the assignee who assigned the task, and asks for an answer until there is one. */
+/** Displays who assigned the task, with Accept and Decline while the assignment is pending. */
 export function AssignedNotice({
   task,
   onDeclined,

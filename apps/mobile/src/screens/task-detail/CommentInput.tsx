@@ -14,7 +14,7 @@ import { createThemedStyles, sizes, spacing, typography } from "@/theme";
 
 const MAX_INPUT_HEIGHT = 6 * typography.row.lineHeight;
 
-/** An unsent comment is stored on the device, so it is still there after leaving the task. */
+/** An unsent comment is persisted on the device and restored when the task is reopened. */
 export function CommentInput({
   taskId,
   onSend,

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Text } from "@/components/primitives/Text";
 import { useFormatters, useTranslate } from "@/i18n";
 
-/** Explains why an input takes no more text. */
+/** Displayed when an input has reached its maximum length. */
 export function LengthLimitNotice({ maxLength }: { maxLength: number }): ReactElement {
   const translate = useTranslate();
   const { formatNumber } = useFormatters();

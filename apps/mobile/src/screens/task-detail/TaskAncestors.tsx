@@ -49,7 +49,7 @@ export function TaskAncestors({ taskId }: { taskId: string }): ReactElement | nu
 }
 
 const styles = StyleSheet.create({
-  // The touch targets reach over the padding above the title.
+  // The touch targets overlap the padding above the title.
   path: { flexDirection: "row", gap: spacing.xxs, marginBottom: -spacing.md, zIndex: 1 },
   link: {
     flexShrink: 1,

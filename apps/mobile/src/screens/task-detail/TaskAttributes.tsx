@@ -19,7 +19,7 @@ import {
 } from "./use-task-chips";
 
 const OWNER_ATTRIBUTES = [...MAIN_ATTRIBUTES, ...PLANNING_ATTRIBUTES];
-/** The other attributes are the owner's private planning. */
+/** The other attributes are visible only to the owner. */
 const ASSIGNEE_ATTRIBUTES: TaskAttribute[] = ["schedule", "dueDate", "priority", "estimate"];
 
 /** A chip for each attribute that is set, followed by one for each that can be added. */
@@ -32,7 +32,7 @@ export function TaskAttributes({ task, isOwner }: { task: Task; isOwner: boolean
   const sheets = useSheetGroup<AttributeSheet>();
   const isNarrowWindow = useIsNarrowWindow();
 
-  /** An assignee's schedule is a personal block, which leaves the task as it is. */
+  /** An assignee's schedule is a personal block, so the task row is unchanged. */
   function isEditable(attribute: TaskAttribute): boolean {
     return isOwner || attribute === "schedule";
   }

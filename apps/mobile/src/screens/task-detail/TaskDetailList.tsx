@@ -89,7 +89,7 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
         onContentSizeChange={revealSentComment}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-        // On Android, clipping takes the focus from an input in the header.
+        // On Android, clipping blurs an input in the header.
         removeClippedSubviews={false}
         contentContainerStyle={styles.content}
       />

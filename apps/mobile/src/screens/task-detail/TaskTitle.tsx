@@ -24,7 +24,7 @@ const STATUS_COLORS: Record<Task["status"], ColorName> = {
   done: "primary",
 };
 
-/** A longer title is set smaller, so that the fields below it stay on the screen. */
+/** A longer title uses a smaller font, so that the fields below it stay visible. */
 const MAX_LARGE_TITLE_LENGTH = 60;
 
 export function TaskTitle({ task, isEditable }: { task: Task; isEditable: boolean }): ReactElement {
@@ -35,7 +35,7 @@ export function TaskTitle({ task, isEditable }: { task: Task; isEditable: boolea
   const [isFocused, setIsFocused] = useState(false);
   const input = useAutosavedText(task.title, async (text) => {
     const title = text.replace(/\s*\n\s*/g, " ").trim();
-    // A blank title is not saved, so the last one returns on blur.
+    // A blank title is not saved; the last saved title is restored on blur.
     return title === "" || editTask({ title });
   });
   const isDone = task.status === "done";

@@ -10,9 +10,9 @@ type AutosavedText = {
 export const AUTOSAVE_DELAY_MS = 800;
 
 /**
- * Returns the props of an input that saves after a pause in typing, on blur, on unmount and when
- * the app leaves the foreground. From the first keystroke until blur it shows what was typed,
- * whatever a sync does to `savedText`. `saveText` resolves to false if it must be tried again.
+ * Returns the props of an input that saves after a debounce, on blur, on unmount and when the app
+ * leaves the foreground. From the first keystroke until blur it ignores changes to `savedText`.
+ * `saveText` resolves to false if it must be retried.
  */
 export function useAutosavedText(
   savedText: string,

@@ -7,7 +7,7 @@ import { useTranslate } from "@/i18n";
 
 import type { TaskAttribute } from "./use-task-chips";
 
-/** Resolves to whether `attribute` may be set, after offering to remove one that excludes it. */
+/** Resolves to whether `attribute` may be set, after prompting to remove a conflicting one. */
 type ResolveConflict = (attribute: TaskAttribute) => Promise<boolean>;
 
 export function useResolveConflict(task: Task): ResolveConflict {

@@ -18,7 +18,7 @@ export const MAIN_ATTRIBUTES = [
   "recurrence",
   "reminder",
 ] as const;
-/** These stay behind "More" until they are set. */
+/** While unset, these are listed only in the "More" menu. */
 export const PLANNING_ATTRIBUTES = ["deferDate", "someday", "estimate"] as const;
 
 export type TaskAttribute = (typeof MAIN_ATTRIBUTES | typeof PLANNING_ATTRIBUTES)[number];

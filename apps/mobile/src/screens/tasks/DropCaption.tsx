@@ -4,7 +4,7 @@ import { useRow } from "@/data/hooks/rows";
 import { MetadataLine } from "@/features/tasks/MetadataLine";
 import { useTranslate } from "@/i18n";
 
-/** Names the parent that a dragged task would get, also where the indentation has stopped. */
+/** Displays the parent at the drop target, including beyond the maximum indentation. */
 export function DropCaption({ parentId }: { parentId: string | null }): ReactElement {
   const translate = useTranslate();
   const parent = useRow("tasks", parentId);

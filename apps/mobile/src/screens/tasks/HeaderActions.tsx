@@ -21,7 +21,7 @@ export function HeaderActions({
   onToggleCalendar,
 }: HeaderActionsProps): ReactElement {
   const translate = useTranslate();
-  // The title needs the space in a narrow window, where the list menu offers Search instead.
+  // In a narrow window the title needs the width, so Search moves to the list menu.
   const hasSearchButton = !useIsNarrowWindow();
   return (
     <>

@@ -36,9 +36,9 @@ const ACTIVATION_DISTANCE = 10;
 const TRIGGER_DISTANCE = 72;
 
 /**
- * Runs an action when the row is released after a swipe that has uncovered it. The row never stays
- * open, so one pan is enough. `Swipeable` would add a gesture and four animated views to every row.
- * The uncovered panels fill the parent view, which is the list's cell.
+ * Runs an action when the row is released after a swipe that reveals it. The row never stays open,
+ * so one pan gesture is enough; `Swipeable` would add a gesture and four animated views per row.
+ * The action panels fill the parent view, which is the list's cell.
  */
 export function SwipeActions({
   rowId,

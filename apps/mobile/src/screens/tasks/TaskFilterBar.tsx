@@ -75,7 +75,7 @@ export function TaskFilterBar({ settings, trailing }: TaskFilterBarProps): React
     <View style={styles.bar}>
       <View style={styles.chips}>
         <ChipRow key={listName}>
-          {/* A chosen list comes first, where it cannot be scrolled out of view and forgotten. */}
+          {/* The chip of a selected GTD list is first, so that it is visible without scrolling. */}
           {!isDefaultList && listChip}
           {sortChip}
           <FilterChips filter={filter} onChange={setFilter} />

@@ -10,14 +10,14 @@ import { dragTaskHandle, flickTaskHandle, listTaskTitles } from "@/test/task-lis
 import { buildOutline } from "@/test/task-outline";
 import { dragTask } from "@/test/timeline";
 
-test("check 1: a new account shows the empty state and 0/30", async () => {
+test("a new account shows the empty state and 0/30", async () => {
   await renderApp({ route: "/tasks" });
 
   expect(screen.getByText("No tasks yet")).toBeOnTheScreen();
   expect(screen.getByText("0/30 open")).toBeOnTheScreen();
 });
 
-test("check 2: a subtask is nested in Tree view and listed in Flat view", async () => {
+test("a subtask is nested in Tree view and listed in Flat view", async () => {
   const { user } = await renderApp({ route: "/tasks" });
   await user.press(screen.getByLabelText("Add task"));
   await submitQuickAdd(user, "A");
@@ -33,7 +33,7 @@ test("check 2: a subtask is nested in Tree view and listed in Flat view", async 
   expect(listTaskTitles()).toEqual(["A", "A1"]);
 });
 
-test("check 3: a free user's 31st task is blocked with the upgrade prompt", async () => {
+test("a free user's 31st task is blocked with the upgrade prompt", async () => {
   const { user, server } = await renderApp({ route: "/tasks", tasks: buildTasks(30) });
 
   await user.press(screen.getByLabelText("Add task"));
@@ -43,7 +43,7 @@ test("check 3: a free user's 31st task is blocked with the upgrade prompt", asyn
   expect(server.listRows("tasks")).toHaveLength(30);
 });
 
-test("check 5: filtering by a context shows the tasks of its descendants", async () => {
+test("filtering by a context shows the tasks of its descendants", async () => {
   const { user } = await renderApp({
     route: "/tasks",
     contexts: [

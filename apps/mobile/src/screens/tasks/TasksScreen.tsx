@@ -41,11 +41,12 @@ export function TasksScreen(): ReactElement {
   useContextParameter(settings);
 
   const { options, updateOptions, filter } = settings;
-  // A new list starts at the top and mounts one screenful, not every row that the old one held.
+  // A new list starts at the top and mounts one viewport of rows, not all rows of the previous
+  // list.
   const listKey = JSON.stringify([options, filter]);
   const endSelection = (): void => setSelectedIds(null);
 
-  /** A new task goes to the top, and is neither done nor waiting, so the list changes to show it. */
+  /** A new task is prepended, open and not waiting, so the list settings change to include it. */
   function openQuickAdd(): void {
     const listName = options.gtdList ?? options.status;
     if (listName === "done" || listName === "waiting") {

@@ -18,7 +18,7 @@ export type TaskListSettings = {
 
 const NO_IDS: string[] = [];
 
-/** Returns the settings of the Tasks screen, which survive a restart. */
+/** Returns the persisted settings of the Tasks screen. */
 export function useTaskListSettings(): TaskListSettings {
   const [filter, setFilter] = useItemFilter("tasks");
   const [options, setOptions] = useDevicePreference("tasks.options", DEFAULT_LIST_OPTIONS);

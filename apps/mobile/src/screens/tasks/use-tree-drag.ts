@@ -12,12 +12,12 @@ import { playHaptic } from "@/platform/haptics";
 import type { MoveHandler } from "./use-move-tasks";
 
 /**
- * The horizontal distances that change the target depth by one level. Indenting takes less,
- * because the handle is close to the right edge of the screen.
+ * The horizontal distances that change the target depth by one level. The indent distance is
+ * shorter, because the handle is close to the right edge of the screen.
  */
 const OUTDENT_STEP_WIDTH = 32;
 const INDENT_STEP_WIDTH = 14;
-/** Few enough for tall rows on a small screen. */
+/** A lower bound, reached with tall rows on a small screen. */
 const MIN_ROWS_PER_SCREEN = 4;
 /** Well above the duration of the drop animation. */
 const REORDER_TIMEOUT_MS = 400;
@@ -38,7 +38,7 @@ type DragProps = Pick<
 
 type TreeDrag = {
   displayedRows: TaskListRow[];
-  /** The dragged task and where it would land. */
+  /** The dragged task and its drop target. */
   preview: { taskId: string; target: DropTarget } | null;
   panGesture: PanGesture;
   dragProps: DragProps;
@@ -49,7 +49,7 @@ function getDropTarget({ row, rows, toIndex, depthOffset }: Drag): DropTarget {
   return resolveDropTarget(otherRows, toIndex, row.depth + depthOffset);
 }
 
-/** Adds re-parenting to a reorderable list: the vertical axis picks the slot, the other the depth. */
+/** Adds re-parenting to a reorderable list: the y-axis selects the index, the x-axis the depth. */
 export function useTreeDrag(rows: TaskListRow[], onMove: MoveHandler): TreeDrag {
   const [drag, setDrag] = useState<Drag | null>(null);
   const [remountCount, setRemountCount] = useState(0);
@@ -81,7 +81,8 @@ export function useTreeDrag(rows: TaskListRow[], onMove: MoveHandler): TreeDrag 
 
   /**
    * Resolves to whether the list reported the reorder, which it does after the drop animation. It
-   * skips both if the row is released exactly on its slot, and then leaves its cells displaced.
+   * skips both if the row is released exactly at its target offset, and then does not reset its
+   * cells.
    */
   function waitForReorder(): Promise<boolean> {
     return new Promise((resolve) => {
@@ -106,9 +107,9 @@ export function useTreeDrag(rows: TaskListRow[], onMove: MoveHandler): TreeDrag 
     setDrag(null);
   }
 
-  // The pan stays inactive until a handle starts a drag, so it never competes with a swipe, a
-  // scroll or the pull to refresh. The list replaces its begin, update and end handlers.
-  // It is held in state because every row receives it, and a new one would re-render them all.
+  // The pan is inactive until a handle starts a drag, so it never conflicts with a swipe, a scroll
+  // or pull-to-refresh. The list replaces its begin, update and end handlers. It is stored in state
+  // because every row receives it, and a new instance would re-render them all.
   const [panGesture] = useState(() =>
     Gesture.Pan()
       .withTestId("task-list-pan")

@@ -17,7 +17,7 @@ import { sizes, spacing } from "@/theme";
 
 type SelectProps = { onSelect: (team: Team) => void };
 
-/** What precedes a team's members: notices, open invitations and the choice among several teams. */
+/** The header of the member list: notices, pending invitations and the team selector. */
 export function TeamHeader({
   selectedTeam,
   onSelect,

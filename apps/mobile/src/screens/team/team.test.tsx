@@ -90,7 +90,7 @@ test("keeps the typed name when a team cannot be created offline", async () => {
   expect(screen.getByLabelText("Team name")).toHaveDisplayValue("Studio");
 });
 
-test("asks for a confirmed address in place of the invitation form", async () => {
+test("asks for a confirmed address instead of the invitation form", async () => {
   const { user } = await renderApp({
     route: "/team",
     ...TEAM_ROWS,

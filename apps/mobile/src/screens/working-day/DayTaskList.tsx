@@ -48,7 +48,7 @@ export function DayTaskList({
   const remeasureCells = useCellRemeasure(listRef);
   const { value: pickerTask, openSheet: openPicker, sheetProps } = useSheetValue<Task>();
 
-  // Section names and task ids, which most edits leave as they are.
+  // Section names and task ids, which most edits do not change.
   const keys = useStableValue(
     WORKING_DAY_SECTIONS.flatMap((section) =>
       sections[section].length > 0 ? [section, ...sections[section].map(({ id }) => id)] : [],

@@ -23,7 +23,7 @@ const scheduledTask = {
 
 beforeEach(mockTimelineLayout);
 
-test("check 4: a task dragged onto 10:00 is a block until 11:00, also in the week view", async () => {
+test("a task dragged onto 10:00 is a block until 11:00, also in the week view", async () => {
   const { user, getPathname } = await renderApp({ tasks: [task] });
 
   await dragTask(task.id, getTimelinePoint("10:00"));
@@ -36,7 +36,7 @@ test("check 4: a task dragged onto 10:00 is a block until 11:00, also in the wee
   expect(screen.getByLabelText("Report, 10:00 – 11:00, Tuesday, 12 January")).toBeOnTheScreen();
 });
 
-test("check 10: a task added offline shows the banner and syncs after reconnecting", async () => {
+test("a task added offline shows the banner and syncs after reconnecting", async () => {
   const { user, server, setOnline } = await renderApp();
   await setOnline(false);
 

@@ -61,7 +61,7 @@ function PlanContent({
   const nowMs = useNowMs();
   const tables = { tasks: useTable("tasks"), events: useTable("events") };
   const [skippedTaskIds, setSkippedTaskIds] = useState<string[]>([]);
-  // Applying empties the live plan, so the closing sheet shows this copy.
+  // Applying the plan empties the computed one, so the closing sheet renders this snapshot.
   const [appliedPlan, setAppliedPlan] = useState<DayPlan | null>(null);
   const plan = appliedPlan ?? planDay({ tables, user, nowMs }, date, skippedTaskIds);
   const blockCount = plan.blocks.length;

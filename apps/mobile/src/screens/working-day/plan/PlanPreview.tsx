@@ -46,7 +46,7 @@ function listSectionRows(plan: DayPlan, section: UnplannedSection): PreviewRow[]
   return rows.length > 0 ? [{ kind: "header", key: section, section }, ...rows] : [];
 }
 
-/** The rest of the day as it would be, then the tasks that get no block. */
+/** The proposed schedule for the rest of the day, followed by the tasks that do not fit. */
 export function PlanPreview({ plan, onToggleTask }: PlanPreviewProps): ReactElement {
   const translate = useTranslate();
   const runAction = useRunAction();

@@ -17,7 +17,7 @@ import { createThemedStyles, getPriorityColor, radius, sizes, spacing, useTheme 
 type EstimateProps = { onEditEstimate: (task: Task) => void };
 type RowHandlers = EstimateProps & { onToggleTask: (taskId: string) => void };
 
-/** An event or a block that the plan works around. */
+/** An existing event or block, which the plan does not move. */
 export function BusyItemRow({ item }: { item: ScheduleItem }): ReactElement {
   const styles = useStyles();
   return (
