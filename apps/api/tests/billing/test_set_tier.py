@@ -61,4 +61,4 @@ async def test_reports_a_missing_database(database_url):
         missing_url.render_as_string(hide_password=False), "ana@example.com", "premium"
     )
 
-    assert "PostgreSQL rejected the command" in result.output
+    assert "PostgreSQL refused the command" in result.output

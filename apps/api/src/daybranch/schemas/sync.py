@@ -68,7 +68,7 @@ class Change(ApiModel):
 
 
 class UnvalidatedChange(ApiModel):
-    """A `Change` with only `id` and `row_id` validated, which a `RejectedChange` needs."""
+    """A `Change` of which only the fields that a rejection must name have been checked."""
 
     model_config = ConfigDict(extra="allow")
 
