@@ -1,26 +1,41 @@
+const { readdirSync } = require("node:fs");
+const path = require("node:path");
+
 const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const globals = require("globals");
 
-const SOURCE_DIRECTORY = "./apps/mobile/src";
+const { DIRECTORY_ORDER, EXCLUDED_LAYERS } = require("./apps/mobile/import-order");
 
-/** Each layer, with the layers that it must not import. */
-const FORBIDDEN_LAYERS = {
-  screens: ["app"],
-  features: ["app", "screens"],
-  components: ["app", "screens", "features", "data"],
-  data: ["app", "screens", "features", "components"],
-  services: ["app", "screens", "features", "components", "data"],
-  domain: ["app", "screens", "features", "components", "data", "services", "theme", "i18n"],
-  lib: ["app", "screens", "features", "components", "data", "services", "domain"],
-};
+const APP_DIRECTORY = path.join(__dirname, "apps/mobile");
 
-const layerZones = Object.entries(FORBIDDEN_LAYERS).flatMap(([layer, forbiddenLayers]) =>
-  forbiddenLayers.map((forbiddenLayer) => ({
-    target: `${SOURCE_DIRECTORY}/${layer}`,
-    from: `${SOURCE_DIRECTORY}/${forbiddenLayer}`,
-  })),
+/** Limits each subdirectory of `parentName` to the siblings that precede it in `orderedNames`. */
+function createOrderZones(parentName, orderedNames) {
+  const parentDirectory = path.join(APP_DIRECTORY, parentName);
+  const entries = readdirSync(parentDirectory, { withFileTypes: true });
+  return entries
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) => {
+      const index = orderedNames.indexOf(name);
+      const lowerNames = index === -1 ? [] : orderedNames.slice(0, index);
+      return {
+        target: path.join(parentDirectory, name),
+        from: parentDirectory,
+        except: [name, ...lowerNames],
+        message: `${parentName}/${name} may import only the siblings that apps/mobile/import-order.js lists before it.`,
+      };
+    });
+}
+
+const orderZones = Object.entries(DIRECTORY_ORDER).flatMap(([parentName, orderedNames]) =>
+  createOrderZones(parentName, orderedNames),
 );
+
+const exclusionZones = Object.entries(EXCLUDED_LAYERS).map(([layer, excludedLayers]) => ({
+  target: path.join(APP_DIRECTORY, "src", layer),
+  from: excludedLayers.map((excludedLayer) => path.join(APP_DIRECTORY, "src", excludedLayer)),
+  message: `src/${layer} must not import ${excludedLayers.join(", ")}.`,
+}));
 
 const PARENT_IMPORT_PATTERN = { regex: "^\\.\\./", message: "Use the @/ alias." };
 
@@ -67,7 +82,8 @@ module.exports = defineConfig([
         "error",
         {
           zones: [
-            ...layerZones,
+            ...orderZones,
+            ...exclusionZones,
             { target: "./apps/mobile", from: ["./apps/mobile/dev", "./apps/mobile/test"] },
           ],
         },

@@ -1,0 +1,112 @@
+// The permitted imports between the directories of src. eslint.config.js enforces them.
+
+/**
+ * The subdirectories of each directory, lowest first. Each may import only the siblings before it,
+ * which rules out cycles. Insert a new one after the last sibling that it imports. An unlisted
+ * subdirectory can neither import a sibling nor be imported by one.
+ */
+const DIRECTORY_ORDER = {
+  src: [
+    "lib",
+    "api",
+    "theme",
+    "i18n",
+    "platform",
+    "domain",
+    "services",
+    "data",
+    "components",
+    "features",
+    "screens",
+    "app",
+  ],
+  "src/domain": [
+    "tables",
+    "tree",
+    "changes",
+    "recurrence",
+    "team",
+    "comments",
+    "diary",
+    "tasks",
+    "contacts",
+    "contexts",
+    "files",
+    "filters",
+    "reminders",
+    "events",
+    "assignment",
+    "schedule",
+    "reports",
+    "messages",
+    "search",
+    "task-list",
+    "task-detail",
+    "quick-add",
+    "review",
+  ],
+  "src/data": [
+    "storage",
+    "queue",
+    "cache",
+    "store",
+    "sync",
+    "transfers",
+    "downloads",
+    "uploads",
+    "realtime",
+    "account",
+    "auth",
+    "hooks",
+  ],
+  "src/components": [
+    "primitives",
+    "buttons",
+    "feedback",
+    "lists",
+    "inputs",
+    "overlays",
+    "dialogs",
+    "toasts",
+    "links",
+    "dates",
+    "drag",
+    "layout",
+  ],
+  "src/features": [
+    "navigation",
+    "actions",
+    "errors",
+    "sync",
+    "forms",
+    "settings",
+    "account",
+    "recurrence",
+    "pickers",
+    "filters",
+    "files",
+    "events",
+    "tasks",
+    "diary",
+    "team",
+    "assignment",
+    "messages",
+    "time-grid",
+    "schedule",
+    "timeline",
+    "reports",
+    "quick-add",
+    "notifications",
+  ],
+  "src/screens": ["task-detail", "wide", "web-shell", "shell"],
+};
+
+/** The lower layers that a layer must not import either. */
+const EXCLUDED_LAYERS = {
+  // A component that needs a row type belongs to a feature.
+  components: ["api", "domain", "services", "data"],
+  // Rules are pure functions that run without a device.
+  domain: ["theme", "i18n", "platform"],
+};
+
+module.exports = { DIRECTORY_ORDER, EXCLUDED_LAYERS };
