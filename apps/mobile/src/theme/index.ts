@@ -1,4 +1,3 @@
-export * from "./cached-style";
 export * from "./colors";
 export * from "./themed-styles";
 export * from "./ThemeProvider";

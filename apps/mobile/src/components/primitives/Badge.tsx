@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import {
   applyOpacity,
-  createCachedStyle,
   radius,
   resolveColor,
   spacing,
@@ -20,8 +19,9 @@ export function Badge({ label, color = "primary" }: BadgeProps): ReactElement {
   // `warning` has a contrast below 4.5:1 on its own tint.
   const textColor = color === "warning" ? "amber" : color;
   const { colors } = useTheme();
+  const backgroundColor = applyOpacity(resolveColor(colors, textColor), TINT_OPACITY);
   return (
-    <View style={getBadgeStyle(resolveColor(colors, textColor))}>
+    <View style={[styles.badge, { backgroundColor }]}>
       <Text variant="caption" weight="semibold" color={textColor} numberOfLines={1}>
         {label}
       </Text>
@@ -29,10 +29,11 @@ export function Badge({ label, color = "primary" }: BadgeProps): ReactElement {
   );
 }
 
-const getBadgeStyle = createCachedStyle((color: string) => ({
-  minHeight: spacing.xl,
-  justifyContent: "center",
-  paddingHorizontal: spacing.sm + spacing.xxs,
-  borderRadius: radius.full,
-  backgroundColor: applyOpacity(color, TINT_OPACITY),
-}));
+const styles = StyleSheet.create({
+  badge: {
+    minHeight: spacing.xl,
+    justifyContent: "center",
+    paddingHorizontal: spacing.sm + spacing.xxs,
+    borderRadius: radius.full,
+  },
+});

@@ -1,8 +1,8 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
-import { type StyleProp, Text, type TextStyle } from "react-native";
+import { type StyleProp, StyleSheet, Text, type TextStyle } from "react-native";
 
-import { createCachedStyle, resolveColor, sizes, type ThemeColor, useTheme } from "@/theme";
+import { resolveColor, sizes, type ThemeColor, useTheme } from "@/theme";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -28,17 +28,13 @@ export function Icon({
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[getGlyphStyle(size, resolveColor(colors, color)), style]}
+      style={[styles.glyph, { fontSize: size, color: resolveColor(colors, color) }, style]}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
 }
 
-const getGlyphStyle = createCachedStyle((fontSize: number, color: string) => ({
-  fontFamily: Ionicons.getFontFamily(),
-  fontSize,
-  fontWeight: "normal",
-  color,
-  userSelect: "none",
-}));
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), fontWeight: "normal", userSelect: "none" },
+});

@@ -1,14 +1,7 @@
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 
-import {
-  createCachedStyle,
-  fontWeights,
-  resolveColor,
-  type ThemeColor,
-  typography,
-  useTheme,
-} from "@/theme";
+import { fontWeights, resolveColor, type ThemeColor, typography, useTheme } from "@/theme";
 
 type Variant = keyof typeof typography;
 
@@ -37,7 +30,10 @@ export function Text({
     <NativeText
       {...textProps}
       style={[
-        getTextStyle(variant, resolveColor(colors, color), weight, align),
+        variantStyles[variant],
+        { color: resolveColor(colors, color) },
+        weight && { fontWeight: fontWeights[weight] },
+        align && { textAlign: align },
         isStruck && styles.struck,
         isTabular && styles.tabular,
         style,
@@ -46,14 +42,7 @@ export function Text({
   );
 }
 
-const getTextStyle = createCachedStyle(
-  (variant: Variant, color: string, weight: TextProps["weight"], align: TextProps["align"]) => ({
-    ...typography[variant],
-    ...(weight && { fontWeight: fontWeights[weight] }),
-    ...(align && { textAlign: align }),
-    color,
-  }),
-);
+const variantStyles = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
   struck: { textDecorationLine: "line-through" },

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import {
   applyOpacity,
-  createCachedStyle,
   radius,
   resolveColor,
   type ThemeColor,
@@ -15,18 +14,14 @@ type TintedCircleProps = { color: ThemeColor; size: number; children: ReactNode 
 
 export function TintedCircle({ color, size, children }: TintedCircleProps): ReactElement {
   const { colors } = useTheme();
+  const backgroundColor = applyOpacity(resolveColor(colors, color), TINT_OPACITY);
   return (
-    <View aria-hidden style={getCircleStyle(size, resolveColor(colors, color))}>
+    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
       {children}
     </View>
   );
 }
 
-const getCircleStyle = createCachedStyle((size: number, color: string) => ({
-  width: size,
-  height: size,
-  alignItems: "center",
-  justifyContent: "center",
-  borderRadius: radius.full,
-  backgroundColor: applyOpacity(color, TINT_OPACITY),
-}));
+const styles = StyleSheet.create({
+  circle: { alignItems: "center", justifyContent: "center", borderRadius: radius.full },
+});

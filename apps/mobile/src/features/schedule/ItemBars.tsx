@@ -7,7 +7,7 @@ import { LineBox, useCompactFontScale } from "@/features/time-grid/LineBox";
 import { useTheme } from "@/theme";
 
 import { type BarMetrics, getBarBounds, getBarShape } from "./bar-metrics";
-import { getFillStyle, getTitleStyle } from "./item-appearance";
+import { getTitleStyle } from "./item-appearance";
 import { RejectionMark } from "./RejectionMark";
 import { useGetItemAppearance } from "./use-get-item-appearance";
 
@@ -37,7 +37,12 @@ export function ItemBars({ layout, metrics, style }: ItemBarsProps): ReactElemen
             <LineBox
               {...boxProps}
               color={appearance.textColor}
-              style={[shape, bounds, getFillStyle(appearance.fillColor), getTitleStyle(appearance)]}
+              style={[
+                shape,
+                bounds,
+                { backgroundColor: appearance.fillColor },
+                getTitleStyle(appearance),
+              ]}
             >
               {bar.value.title}
             </LineBox>
@@ -54,7 +59,7 @@ export function ItemBars({ layout, metrics, style }: ItemBarsProps): ReactElemen
           key={bar.dayIndex}
           {...boxProps}
           color={colors.textSecondary}
-          style={[shape, getBarBounds(bar, metrics), getFillStyle(colors.controlBackground)]}
+          style={[shape, getBarBounds(bar, metrics), { backgroundColor: colors.controlBackground }]}
         >
           {`+${bar.value}`}
         </LineBox>

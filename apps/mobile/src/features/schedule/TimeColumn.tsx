@@ -4,12 +4,9 @@ import { useWindowDimensions } from "react-native";
 import { Text } from "@/components/primitives/Text";
 import { useFormatters, useLocaleSettings } from "@/i18n";
 import type { TimeRange } from "@/lib/time";
-import { createCachedStyle } from "@/theme";
 
 /** Wide enough for the longest time, so that the icons beside the column line up. */
 const COLUMN_WIDTHS = { "24h": 36, "12h": 58 };
-
-const getColumnStyle = createCachedStyle((minWidth: number) => ({ minWidth }));
 
 /** The start above the end; only the start if `range` has no duration. */
 export function TimeColumn({ range }: { range: TimeRange }): ReactElement {
@@ -22,7 +19,7 @@ export function TimeColumn({ range }: { range: TimeRange }): ReactElement {
       variant="caption"
       color="textSecondary"
       isTabular
-      style={getColumnStyle(COLUMN_WIDTHS[timeFormat] * fontScale)}
+      style={{ minWidth: COLUMN_WIDTHS[timeFormat] * fontScale }}
     >
       {timesMs.map(formatTime).join("\n")}
     </Text>

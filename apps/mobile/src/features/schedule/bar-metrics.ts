@@ -2,7 +2,7 @@ import { StyleSheet, type TextStyle, type ViewStyle } from "react-native";
 
 import type { Bar } from "@/domain/schedule/bar-layout";
 import { getHorizontalBounds } from "@/features/time-grid/timeline-metrics";
-import { createCachedStyle, radius, sizes, spacing } from "@/theme";
+import { radius, sizes, spacing } from "@/theme";
 
 export type BarMetrics = {
   /** The number of days that share the width of the row. */
@@ -12,18 +12,14 @@ export type BarMetrics = {
   variant: "micro" | "label";
 };
 
-const getCachedBounds = createCachedStyle(
-  (metrics: BarMetrics, dayIndex: number, dayCount: number, laneIndex: number) => ({
-    ...getHorizontalBounds(dayIndex, metrics.rowDayCount, dayCount),
-    position: "absolute" as const,
-    top: (laneIndex + 0.5) * metrics.laneHeight - metrics.barHeight / 2,
+export function getBarBounds(bar: Bar<unknown>, metrics: BarMetrics): ViewStyle & TextStyle {
+  return {
+    ...getHorizontalBounds(bar.dayIndex, metrics.rowDayCount, bar.dayCount),
+    position: "absolute",
+    top: (bar.laneIndex + 0.5) * metrics.laneHeight - metrics.barHeight / 2,
     height: metrics.barHeight,
     marginHorizontal: sizes.hairline,
-  }),
-);
-
-export function getBarBounds(bar: Bar<unknown>, metrics: BarMetrics): ViewStyle & TextStyle {
-  return getCachedBounds(metrics, bar.dayIndex, bar.dayCount, bar.laneIndex);
+  };
 }
 
 export function getBarShape({ variant }: BarMetrics): TextStyle {

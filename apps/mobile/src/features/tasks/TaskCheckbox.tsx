@@ -5,14 +5,7 @@ import { Icon } from "@/components/primitives/Icon";
 import { Touchable } from "@/components/primitives/Touchable";
 import type { Task } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
-import {
-  applyOpacity,
-  createCachedStyle,
-  getPriorityColor,
-  radius,
-  sizes,
-  useTheme,
-} from "@/theme";
+import { applyOpacity, getPriorityColor, radius, sizes, useTheme } from "@/theme";
 
 type TaskCheckboxProps = {
   task: Pick<Task, "title" | "priority" | "status">;
@@ -29,9 +22,10 @@ export function TaskCheckbox({ task, onPress, style }: TaskCheckboxProps): React
   const { colors } = useTheme();
   const isDone = task.status === "done";
   const color = isDone ? colors.primary : getPriorityColor(colors, task.priority);
+  const backgroundColor = isDone ? color : applyOpacity(color, FILL_OPACITY);
 
   const circle = (
-    <View style={getCircleStyle(color, isDone)}>
+    <View style={[styles.circle, { borderColor: color, backgroundColor }]}>
       {isDone && <Icon name="checkmark" size={sizes.iconSmall} color="onPrimary" />}
     </View>
   );
@@ -61,15 +55,12 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
+  circle: {
+    width: sizes.checkbox,
+    height: sizes.checkbox,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.full,
+    borderWidth: 2,
+  },
 });
-
-const getCircleStyle = createCachedStyle((color: string, isFilled: boolean) => ({
-  width: sizes.checkbox,
-  height: sizes.checkbox,
-  alignItems: "center",
-  justifyContent: "center",
-  borderRadius: radius.full,
-  borderWidth: 2,
-  borderColor: color,
-  backgroundColor: isFilled ? color : applyOpacity(color, FILL_OPACITY),
-}));

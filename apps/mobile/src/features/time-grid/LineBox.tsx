@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { Text, type TextProps, useWindowDimensions } from "react-native";
+import { Text, type TextProps, type TextStyle, useWindowDimensions } from "react-native";
 
-import { createCachedStyle, fontWeights, MAX_COMPACT_FONT_SCALE, typography } from "@/theme";
+import { fontWeights, MAX_COMPACT_FONT_SCALE, typography } from "@/theme";
 
 type LineBoxProps = TextProps & {
   variant?: keyof typeof typography;
@@ -29,18 +29,14 @@ export function LineBox({
   style,
   ...textProps
 }: LineBoxProps): ReactElement {
-  const boxStyle = getBoxStyle(typography[variant].fontSize * fontScale, weight, color, height);
+  const boxStyle: TextStyle = {
+    height,
+    overflow: "hidden",
+    color,
+    fontSize: typography[variant].fontSize * fontScale,
+    fontWeight: fontWeights[weight],
+    lineHeight: height,
+  };
   // The system would scale the line height together with the font.
   return <Text {...textProps} allowFontScaling={false} style={[boxStyle, style]} />;
 }
-
-const getBoxStyle = createCachedStyle(
-  (fontSize: number, weight: keyof typeof fontWeights, color: string, height: number) => ({
-    height,
-    overflow: "hidden" as const,
-    color,
-    fontSize,
-    fontWeight: fontWeights[weight],
-    lineHeight: height,
-  }),
-);

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { getFillStyle } from "@/features/schedule/item-appearance";
 import { applyOpacity, radius, sizes, spacing } from "@/theme";
 
 import { HANDLE_SIZE } from "./block-layout";
@@ -20,7 +19,7 @@ export function ResizeGrip({ color, isNarrow, isShort }: ResizeGripProps): React
         styles.grip,
         isNarrow ? styles.centered : styles.inCorner,
         isShort && styles.belowSingleLine,
-        getFillStyle(applyOpacity(color, GRIP_OPACITY)),
+        { backgroundColor: applyOpacity(color, GRIP_OPACITY) },
       ]}
     />
   );

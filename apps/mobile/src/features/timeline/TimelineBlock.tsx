@@ -8,7 +8,7 @@ import type { ScheduleBlock } from "@/domain/schedule/blocks";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import { useIsPaneTask } from "@/features/navigation/task-pane";
 import { describeItem } from "@/features/schedule/describe-item";
-import { getFillStyle, type ItemAppearance } from "@/features/schedule/item-appearance";
+import type { ItemAppearance } from "@/features/schedule/item-appearance";
 import { RejectionMark } from "@/features/schedule/RejectionMark";
 import { MAX_HOURS_ABOVE_CURRENT_TIME } from "@/features/time-grid/initial-scroll";
 import {
@@ -90,7 +90,7 @@ export const TimelineBlock = memo(function TimelineBlock({
         // Percentages stay correct while `areaWidth` is an estimate.
         { ...getHorizontalBounds(x, areaWidth, width), top: y, height: height - 2 * BLOCK_MARGIN },
         styles.block,
-        getFillStyle(fillColor),
+        { backgroundColor: fillColor },
         isNarrow && styles.narrow,
         isShort && styles.short,
         isRejected && styles.rejected,
