@@ -4,7 +4,6 @@ import { registerRootComponent } from "expo";
 
 import { runBackgroundSync } from "@/features/notifications/background-sync";
 import { getApiUrl } from "@/platform/api-url";
-import { installOfflineCache } from "@/platform/app-updates";
 import { defineBackgroundTask } from "@/platform/notifications/background-task";
 import { Root } from "@/root";
 import { createBillingService } from "@/services/billing";
@@ -16,8 +15,8 @@ const services: Services = {
   server: createServerConnection(getApiUrl()),
   createBillingService,
   push: createPushService(),
+  serviceWorkerUrl: "/service-worker.js",
 };
 
 defineBackgroundTask(() => runBackgroundSync(services));
-void installOfflineCache();
 registerRootComponent(() => <Root services={services} />);

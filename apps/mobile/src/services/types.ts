@@ -9,4 +9,6 @@ export type Services = {
   /** `api` carries the signed-in user's token. */
   createBillingService: (api: ApiClient) => BillingService;
   push: PushService;
+  /** The offline cache of the web version. The development server has none. */
+  serviceWorkerUrl?: string;
 };

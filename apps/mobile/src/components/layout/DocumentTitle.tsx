@@ -1,15 +1,16 @@
 import { useIsFocused } from "expo-router";
-import { useEffect } from "react";
+import { use, useEffect } from "react";
 
-import { setDocumentTitle } from "@/platform/document-metadata";
+import { BrowserContext } from "@/platform/browser/browser-context";
 
-/** Names the browser's tab while the enclosing screen is focused. */
+/** Sets the browser tab's `title` while the enclosing screen is focused. */
 export function DocumentTitle({ title }: { title: string }): null {
+  const browser = use(BrowserContext);
   const isFocused = useIsFocused();
   useEffect(() => {
     if (isFocused) {
-      setDocumentTitle(title);
+      browser?.setDocumentTitle(title);
     }
-  }, [isFocused, title]);
+  }, [browser, isFocused, title]);
   return null;
 }

@@ -6,7 +6,7 @@ import type { LabeledAction } from "@/components/buttons/Button";
 import { IconButton } from "@/components/buttons/IconButton";
 import { registerFloatingButton } from "@/components/overlays/overlay-layout";
 import type { IconName } from "@/components/primitives/Icon";
-import { useShortcut } from "@/platform/keyboard/use-shortcut";
+import { useShortcut } from "@/platform/browser/use-shortcut";
 import { createThemedStyles, radius, shadows, sizes, spacing } from "@/theme";
 
 type FloatingButtonProps = LabeledAction & { icon?: IconName };

@@ -20,7 +20,6 @@ import { GlobalShortcuts } from "./GlobalShortcuts";
 import { StackContent } from "./StackContent";
 import { useHasSynced } from "./use-has-synced";
 import { useSyncNotices } from "./use-sync-notices";
-import { useUpdateNotice } from "./use-update-notice";
 
 export function AccountLayout(): ReactElement | null {
   const { account } = useAuthState();
@@ -45,7 +44,6 @@ function AccountStack(): ReactElement {
   const hasSynced = useDeferredValue(useHasSynced());
   useSyncTriggers(account);
   useSyncNotices();
-  useUpdateNotice();
 
   if (!hasSynced) {
     return <FirstSyncScreen />;

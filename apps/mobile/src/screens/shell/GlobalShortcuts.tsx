@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
 import { useOpenQuickAdd } from "@/features/quick-add/QuickAddProvider";
-import { useShortcut } from "@/platform/keyboard/use-shortcut";
+import { useShortcut } from "@/platform/browser/use-shortcut";
 
 /** The keyboard shortcuts that work on every signed-in screen. */
 export function GlobalShortcuts(): null {

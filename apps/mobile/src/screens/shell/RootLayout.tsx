@@ -10,10 +10,10 @@ import { OverlayProvider } from "@/components/layout/OverlayProvider";
 import { AuthProvider } from "@/data/auth/AuthProvider";
 import { useAuthSession } from "@/data/auth/hooks";
 import { createQueryClient } from "@/data/cache/query-client";
+import { WebShell } from "@/screens/web-shell/WebShell";
 
 import { AppearanceProvider } from "./AppearanceProvider";
 import { RedirectAfterSignIn } from "./RedirectAfterSignIn";
-import { useDocumentMetadata } from "./use-document-metadata";
 
 export function RootLayout(): ReactElement {
   const [queryClient] = useState(createQueryClient);
@@ -28,7 +28,7 @@ export function RootLayout(): ReactElement {
             <OverlayProvider>
               {/* It renders first, to read the address before RootStack replaces it with Sign in. */}
               <RedirectAfterSignIn />
-              {(isFontLoaded || fontError) && <RootStack />}
+              <WebShell>{(isFontLoaded || fontError) && <RootStack />}</WebShell>
             </OverlayProvider>
           </AppearanceProvider>
         </AuthProvider>
@@ -39,7 +39,6 @@ export function RootLayout(): ReactElement {
 
 function RootStack(): ReactElement {
   const isSignedIn = useAuthSession() !== null;
-  useDocumentMetadata();
   useEffect(() => {
     hideSplashScreen();
   }, []);

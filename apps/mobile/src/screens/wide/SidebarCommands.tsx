@@ -1,12 +1,12 @@
 import { router, usePathname } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/primitives/Text";
 import { useOpenQuickAdd } from "@/features/quick-add/QuickAddProvider";
 import { useTranslate } from "@/i18n";
-import type { ShortcutName } from "@/platform/keyboard/shortcut-keys";
-import { getShortcutLabel } from "@/platform/keyboard/shortcuts";
+import { BrowserContext } from "@/platform/browser/browser-context";
+import type { ShortcutName } from "@/platform/browser/shortcut-keys";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { SidebarRow } from "./SidebarRow";
@@ -37,7 +37,7 @@ export function SidebarCommands(): ReactElement {
 
 function ShortcutHint({ name }: { name: ShortcutName }): ReactElement | null {
   const styles = useStyles();
-  const label = getShortcutLabel(name);
+  const label = use(BrowserContext)?.getShortcutLabel(name);
   if (!label) {
     return null;
   }

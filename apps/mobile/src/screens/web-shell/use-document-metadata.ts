@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
 import { getLanguage, useLocaleSettings } from "@/i18n";
-import { setDocumentLanguage, setDocumentThemeColor } from "@/platform/document-metadata";
+import { setDocumentLanguage, setDocumentThemeColor } from "@/platform/browser/document-metadata";
 import { useTheme } from "@/theme";
 
 /** Applies the user's language and theme to the document. */

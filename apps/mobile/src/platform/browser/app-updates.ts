@@ -1,20 +1,22 @@
 // Browsers offer service workers only on HTTPS and on the loopback address.
 const HAS_SERVICE_WORKER = "serviceWorker" in navigator;
 
-export async function installOfflineCache(): Promise<void> {
+/**
+ * Registers the service worker that caches the app's files for an offline start, and checks for new
+ * releases until the returned function is called.
+ */
+export function installOfflineCache(serviceWorkerUrl: string): (() => void) | undefined {
   if (!HAS_SERVICE_WORKER) {
-    return;
+    return undefined;
   }
-  // A browser looks for a release only on a page load, and a tab can stay open for weeks.
-  document.addEventListener("visibilitychange", () => {
-    if (!document.hidden) {
-      void checkForUpdate();
-    }
-  });
   // If this fails, the app works online and tries again on its next start.
-  await Promise.allSettled([navigator.serviceWorker.register("/service-worker.js")]);
+  void Promise.allSettled([navigator.serviceWorker.register(serviceWorkerUrl)]);
+  // A browser checks for a release only on a page load, and a tab can stay open for weeks.
+  document.addEventListener("visibilitychange", handleVisibilityChange);
+  return () => document.removeEventListener("visibilitychange", handleVisibilityChange);
 }
 
+/** Calls `listener` when a newer release is ready for the next start. Returns the unsubscribe. */
 export function subscribeToUpdates(listener: () => void): (() => void) | undefined {
   if (!HAS_SERVICE_WORKER) {
     return undefined;
@@ -23,7 +25,7 @@ export function subscribeToUpdates(listener: () => void): (() => void) | undefin
   let previousController = serviceWorker.controller;
 
   function handleControllerChange(): void {
-    // The first controller holds the release that is already running.
+    // The first controller serves the release that is already running.
     if (previousController) {
       listener();
     }
@@ -32,6 +34,12 @@ export function subscribeToUpdates(listener: () => void): (() => void) | undefin
 
   serviceWorker.addEventListener("controllerchange", handleControllerChange);
   return () => serviceWorker.removeEventListener("controllerchange", handleControllerChange);
+}
+
+function handleVisibilityChange(): void {
+  if (!document.hidden) {
+    void checkForUpdate();
+  }
 }
 
 async function checkForUpdate(): Promise<void> {

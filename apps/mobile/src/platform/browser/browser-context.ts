@@ -1,0 +1,16 @@
+import { createContext } from "react";
+
+import type { ShortcutName } from "./shortcut-keys";
+
+/** The browser functions that screens use. */
+export type Browser = {
+  /** Sets the title of the tab and of the history entry. */
+  setDocumentTitle: (screenTitle: string) => void;
+  /** Calls `listener` unless the user is typing or a modal is open. Returns the unsubscribe. */
+  subscribeToShortcut: (name: ShortcutName, listener: () => void) => () => void;
+  /** Returns the key to show beside a command, or `undefined` on a device without a keyboard. */
+  getShortcutLabel: (name: ShortcutName) => string | undefined;
+};
+
+/** Provided by `WebShell`; null on Android and iOS. */
+export const BrowserContext = createContext<Browser | null>(null);

@@ -1,0 +1,19 @@
+import { useIsFocused } from "expo-router";
+import { use, useEffect, useEffectEvent } from "react";
+
+import { BrowserContext } from "./browser-context";
+import type { ShortcutName } from "./shortcut-keys";
+
+/**
+ * Calls `onPress` on the key of `name` while the enclosing screen is focused. Shortcuts need a
+ * browser, because React Native reports hardware keys only inside a text input.
+ */
+export function useShortcut(name: ShortcutName, onPress: () => void): void {
+  const browser = use(BrowserContext);
+  const isFocused = useIsFocused();
+  const handlePress = useEffectEvent(onPress);
+  useEffect(
+    () => (isFocused ? browser?.subscribeToShortcut(name, () => handlePress()) : undefined),
+    [browser, isFocused, name],
+  );
+}

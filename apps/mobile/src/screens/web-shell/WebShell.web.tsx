@@ -1,0 +1,25 @@
+import { type ReactNode, useEffect } from "react";
+
+import { installOfflineCache } from "@/platform/browser/app-updates";
+import { type Browser, BrowserContext } from "@/platform/browser/browser-context";
+import { setDocumentTitle } from "@/platform/browser/document-metadata";
+import { getShortcutLabel, subscribeToShortcut } from "@/platform/browser/shortcuts";
+import { useServices } from "@/services/provider";
+
+import { useDocumentMetadata } from "./use-document-metadata";
+import { useUpdateNotice } from "./use-update-notice";
+
+const BROWSER: Browser = { setDocumentTitle, subscribeToShortcut, getShortcutLabel };
+
+/** Starts everything that only the web version needs, and provides `BrowserContext`. */
+export function WebShell({ children }: { children: ReactNode }): ReactNode {
+  const { serviceWorkerUrl } = useServices();
+  useEffect(
+    () => (serviceWorkerUrl ? installOfflineCache(serviceWorkerUrl) : undefined),
+    [serviceWorkerUrl],
+  );
+  useUpdateNotice();
+  useDocumentMetadata();
+
+  return <BrowserContext value={BROWSER}>{children}</BrowserContext>;
+}
