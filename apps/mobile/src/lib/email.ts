@@ -1,4 +1,4 @@
-/** Catches typing mistakes only. Whether an address exists is known when mail reaches it. */
+/** Checks only the syntax of an address, not that it exists. */
 export function isEmailAddress(text: string): boolean {
   return /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(text.trim());
 }

@@ -6,7 +6,7 @@ import type { TextSpan } from "./text-span";
 const ALLOWED_SCHEME = /^(https?|mailto):/i;
 
 export function findLinks(text: string): (TextSpan & { href: string })[] {
-  // The first call of `find` builds a large state machine, and most texts hold no address.
+  // The first call of `find` builds a large state machine, and most texts contain no address.
   if (!/\S[.:@]\S/.test(text)) {
     return [];
   }

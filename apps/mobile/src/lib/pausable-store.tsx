@@ -11,7 +11,7 @@ import { createStore, type StoreApi, useStore } from "zustand";
 
 type ReadonlyStore<State> = Omit<StoreApi<State>, "setState">;
 
-/** Holds a store and not a boolean, so that pausing and resuming re-render nothing by themselves. */
+/** The value is a store instead of a boolean, so that toggling it re-renders no consumer. */
 const PauseContext = createContext<StoreApi<boolean> | null>(null);
 
 type PauseProviderProps = { isPaused: boolean; children: ReactNode };
@@ -19,7 +19,7 @@ type PauseProviderProps = { isPaused: boolean; children: ReactNode };
 /** While `isPaused`, each `usePausableStore` in `children` keeps the state that it last read. */
 export function PauseProvider({ isPaused, children }: PauseProviderProps): ReactElement {
   const [pauseStore] = useState(() => createStore(() => isPaused));
-  // A layout effect lets resumed children catch up before their first frame.
+  // A layout effect updates resumed children before their first frame.
   useLayoutEffect(() => pauseStore.setState(isPaused), [pauseStore, isPaused]);
   return <PauseContext value={pauseStore}>{children}</PauseContext>;
 }
@@ -55,7 +55,7 @@ const getPausableStore = weakMapMemoize(
   },
 );
 
-/** Like zustand's `useStore`, but it obeys the nearest `PauseProvider`. */
+/** Like zustand's `useStore`, but without updates while the nearest `PauseProvider` is paused. */
 export function usePausableStore<State, Value>(
   store: ReadonlyStore<State>,
   selector: (state: State) => Value,

@@ -1,4 +1,4 @@
-// A link can hold any text, so these return undefined for a value that is missing or malformed.
+// A link can contain any text, so these return undefined for a missing or malformed value.
 import { type CalendarDate, getUtcDate, getUtcMidnightMs } from "./time";
 
 export function parseInstantParam(value: string | undefined): number | undefined {

@@ -25,7 +25,7 @@ function fillSpans(text: string, spans: readonly TextSpan[], character: string):
   );
 }
 
-/** Hides `spans` from the next parser while keeping every offset valid. */
+/** Replaces `spans` with `MASK_CHARACTER`, so that every offset stays valid for the next parser. */
 export function maskSpans(text: string, spans: readonly TextSpan[]): string {
   return fillSpans(text, spans, MASK_CHARACTER);
 }
@@ -43,7 +43,7 @@ export function removeSpans(text: string, spans: readonly TextSpan[]): string {
 
 type TextSegment<Span> = { text: string; span?: Span };
 
-/** Cuts `text` at the edges of `spans`, which must be in order and must not overlap. */
+/** Splits `text` at the boundaries of `spans`, which must be sorted and must not overlap. */
 export function splitAtSpans<Span extends TextSpan>(
   text: string,
   spans: readonly Span[],

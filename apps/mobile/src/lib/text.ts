@@ -22,7 +22,7 @@ export function includesEveryWord(foldedText: string, words: readonly string[]):
   return index === words.length;
 }
 
-/** Returns a test for whether a name holds every word of `query`, ignoring case and accents. */
+/** Returns a predicate for names that contain every word of `query`, ignoring case and accents. */
 export function createNameMatcher(query: string): (name: string) => boolean {
   const words = splitQuery(query);
   if (words.length === 0) {

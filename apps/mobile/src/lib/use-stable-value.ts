@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { shallow } from "zustand/shallow";
 
-/** Returns the previous result for as long as `value` equals it, which spares children a render. */
+/** Returns the previous result while `value` equals it, so that memoized children skip a render. */
 export function useStableValue<Value>(
   value: Value,
   isEqual: (first: Value, second: Value) => boolean = shallow,

@@ -3,7 +3,7 @@ import * as Haptics from "expo-haptics";
 
 const HAPTIC_CALLS = {
   complete: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
-  pickUp: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  dragStart: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   selection: () => Haptics.selectionAsync(),
   drop: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
 } satisfies Record<string, () => Promise<void>>;

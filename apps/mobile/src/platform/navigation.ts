@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-/** Leaves the current screen. One that was opened by a link has no history, and leads home. */
+/** Goes back, or to the home route if there is no history, as after a deep link. */
 export function navigateBack(): void {
   if (router.canGoBack()) {
     router.back();

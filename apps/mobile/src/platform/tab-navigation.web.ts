@@ -1,6 +1,6 @@
 import { type Href, router } from "expo-router";
 
-/** A browser's Back button retraces every tab that was visited. */
+/** A browser's Back button returns through the visited tabs. */
 export const TAB_BACK_BEHAVIOR = "fullHistory";
 
 /** Takes two steps, because `dismissTo` would overwrite the previous tab's history entry. */

@@ -14,7 +14,7 @@ export function isWideWindow(): boolean {
   );
 }
 
-/** Unlike `useWindowDimensions`, this re-renders only when the answer changes. */
+/** Unlike `useWindowDimensions`, this re-renders only when the result changes. */
 export function useIsWideWindow(): boolean {
   return useSyncExternalStore(subscribeToDimensions, isWideWindow);
 }

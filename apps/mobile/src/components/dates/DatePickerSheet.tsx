@@ -13,7 +13,7 @@ type DatePickerSheetProps = SheetVisibilityProps & {
   selectedDate: CalendarDate | null;
   today: CalendarDate;
   onSelect: (date: CalendarDate) => void;
-  /** Offers to remove the selected date. */
+  /** If set, the sheet has a control that clears the selected date. */
   onClear?: () => void;
 };
 

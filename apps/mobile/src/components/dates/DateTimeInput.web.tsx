@@ -14,7 +14,7 @@ const DATE_BOUNDS = { min: "1900-01-01", max: "2999-12-31" };
 
 /**
  * A browser formats its input in its own locale. The input is therefore visible only while it is
- * typed in; otherwise it lies transparent over the value in the user's language and time format.
+ * typed in; otherwise it is a transparent overlay on the value in the user's locale.
  */
 export function DateTimeInput({
   mode,

@@ -49,7 +49,7 @@ export const DayCell = memo(function DayCell({
       style={styles.cell}
     >
       {hasWeekday && <WeekdayLabel date={date} />}
-      <View style={styles.slot}>
+      <View style={styles.circleContainer}>
         <View
           style={[
             styles.circle,
@@ -95,7 +95,7 @@ const HIGHLIGHTED_CIRCLE_SIZE = 40;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   cell: { flex: 1, borderRadius: radius.control },
-  slot: { height: sizes.touchTarget, alignItems: "center", justifyContent: "center" },
+  circleContainer: { height: sizes.touchTarget, alignItems: "center", justifyContent: "center" },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

@@ -22,14 +22,14 @@ type MiniCalendarProps = {
   selectedDate: CalendarDate | null;
   today: CalendarDate;
   onSelect: (date: CalendarDate) => void;
-  /** Any date of the shown month. Without it, the calendar keeps track of its own month. */
+  /** Any date of the shown month. If omitted, the month is internal state. */
   month?: CalendarDate;
   onMonthChange?: (monthStart: CalendarDate) => void;
   highlightedDate?: CalendarDate | null;
   markedDates?: ReadonlySet<CalendarDate>;
   /** Always shows six weeks, so that the buttons do not move between months in a sheet. */
   hasFixedHeight?: boolean;
-  /** The view that holds only the week rows, for locating a drop. */
+  /** The view that contains only the week rows, for locating a drop. */
   gridRef?: Ref<View>;
 };
 
@@ -49,16 +49,16 @@ export function MiniCalendar({
   const translate = useTranslate();
   const { formatMonthYear } = useFormatters();
   const { firstDayOfWeek } = useLocaleSettings();
-  const [ownMonth, setOwnMonth] = useState(selectedDate ?? today);
+  const [uncontrolledMonth, setUncontrolledMonth] = useState(selectedDate ?? today);
 
-  const monthStart = getMonthStart(month ?? ownMonth);
+  const monthStart = getMonthStart(month ?? uncontrolledMonth);
   const { startDate: gridStart, weekCount } = getMonthWeeks(monthStart, firstDayOfWeek);
   const dayCount = (hasFixedHeight ? MAX_WEEK_COUNT : weekCount) * DAYS_PER_WEEK;
   const weeks = chunk(listDates(gridStart, dayCount), DAYS_PER_WEEK);
 
   function shiftMonth(monthCount: number): void {
     const nextMonth = addMonths(monthStart, monthCount);
-    setOwnMonth(nextMonth);
+    setUncontrolledMonth(nextMonth);
     onMonthChange?.(nextMonth);
   }
 

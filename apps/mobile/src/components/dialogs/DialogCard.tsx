@@ -18,7 +18,7 @@ export type ChoiceRequest = {
 
 const MAX_CARD_WIDTH = 340;
 
-/** The app's own dialog, for where the system has none that fits. */
+/** A custom dialog, for browsers and for more choices than a system alert supports. */
 export function DialogCard({ request }: { request: ChoiceRequest }): ReactElement {
   const translate = useTranslate();
   const styles = useStyles();

@@ -8,11 +8,11 @@ import { findFrameAt, type Frame } from "./grid-geometry";
 import { hasTouchInput } from "./pointer-input";
 import { useDragSource } from "./use-drag-source";
 
-/** A part of a `DragArea`, in its coordinates, in which `item` can be picked up. */
+/** A part of a `DragArea`, in its coordinates, in which a drag of `item` can start. */
 export type DragTarget = Frame & { item: DragItem; needsLongPress: boolean };
 
 type DragAreaProps = {
-  /** Where several overlap, the first one counts. */
+  /** Of overlapping targets, the first takes precedence. */
   targets: DragTarget[];
   onReleaseInPlace: (item: DragItem) => void;
   style?: StyleProp<ViewStyle>;

@@ -18,7 +18,7 @@ type FloatingCardProps = {
 
 const MAX_WIDTH = 240;
 const EDGE_MARGIN = spacing.sm;
-/** The card floats above the pointer, clear of both the finger and the drop target. */
+/** The card's offset above the pointer, so that it overlaps neither finger nor drop target. */
 const POINTER_OFFSET_Y = sizes.touchTarget + spacing.xl;
 
 export function FloatingCard({

@@ -18,7 +18,7 @@ export type GridMeasurement = {
 export type GridCell = {
   columnIndex: number;
   rowIndex: number;
-  /** The rows travelled by a drag that started inside the grid; 0 for any other drag. */
+  /** The row offset of a drag that started inside the grid; 0 for any other drag. */
   rowDelta: number;
 };
 

@@ -9,11 +9,11 @@ import { type DragItem, useDragController } from "./drag-context";
 import type { Point } from "./grid-geometry";
 
 type DragSourceOptions = {
-  /** A worklet that returns the item to pick up when a pan activates. */
+  /** A worklet that returns the item to drag when a pan activates. */
   getItem: () => DragItem | null;
   /** The content of the card that follows the pointer. Without it, only the drop preview moves. */
   card?: ReactNode;
-  /** Called instead of a drop if `item` is picked up and released without moving. */
+  /** Called instead of a drop if the drag of `item` ends where it started. */
   onReleaseInPlace?: (item: DragItem) => void;
 };
 
@@ -25,7 +25,7 @@ type DragSource = {
 };
 
 const LONG_PRESS_MS = 280;
-/** Below the distance at which a scroll view takes the touch, on both platforms. */
+/** Less than a scroll view's activation distance on both iOS and Android. */
 const IMMEDIATE_ACTIVATION_DISTANCE = 4;
 const RELEASE_IN_PLACE_DISTANCE = 8;
 
@@ -47,8 +47,8 @@ export function useDragSource({ getItem, card, onReleaseInPlace }: DragSourceOpt
     [activeDrag, endDrag],
   );
 
-  const handlePickUp = (item: DragItem, point: Point): void => {
-    playHaptic("pickUp");
+  const handleDragStart = (item: DragItem, point: Point): void => {
+    playHaptic("dragStart");
     setIsDragging(true);
     startDrag(item, point, card);
   };
@@ -73,7 +73,7 @@ export function useDragSource({ getItem, card, onReleaseInPlace }: DragSourceOpt
         }
         activeDrag.set({ item, origin: { x, y }, hasMoved: false });
         pointer.set({ x, y });
-        scheduleOnRN(handlePickUp, item, { x, y });
+        scheduleOnRN(handleDragStart, item, { x, y });
       })
       .onUpdate(({ absoluteX: x, absoluteY: y }) => {
         "worklet";

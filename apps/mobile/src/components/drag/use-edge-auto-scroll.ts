@@ -19,8 +19,8 @@ type EdgeAutoScrollOptions = {
   measurement: SharedValue<GridMeasurement | null>;
 };
 
-/** An item picked up near an edge must travel this far before it scrolls. */
-const MIN_TRAVEL_DISTANCE = 12;
+/** A drag that starts near an edge must move this far before the grid scrolls. */
+const MIN_DRAG_DISTANCE = 12;
 /** Limits the jump after a dropped frame. */
 const MAX_FRAME_MS = 50;
 
@@ -41,7 +41,7 @@ export function useEdgeAutoScroll({
     if (!grid || !point) {
       return;
     }
-    if (Math.hypot(point.x - grid.origin.x, point.y - grid.origin.y) < MIN_TRAVEL_DISTANCE) {
+    if (Math.hypot(point.x - grid.origin.x, point.y - grid.origin.y) < MIN_DRAG_DISTANCE) {
       return;
     }
 

@@ -12,7 +12,7 @@ type DecisionCardProps = {
   actions?: { primary: LabeledAction; secondary: LabeledAction };
 };
 
-/** A state of an item that the user should know of, with the decision that it asks for. */
+/** Shows an item's state, with the actions that resolve it. */
 export function DecisionCard({
   leading,
   title,

@@ -8,7 +8,7 @@ import { spacing } from "@/theme";
 
 type NoticeCardProps = { icon: IconName; title: string; message: string; children?: ReactNode };
 
-/** Explains a condition that stands in the way of a screen's main action. */
+/** Explains a condition that blocks a screen's main action. */
 export function NoticeCard({ icon, title, message, children }: NoticeCardProps): ReactElement {
   return (
     <Card style={styles.card}>

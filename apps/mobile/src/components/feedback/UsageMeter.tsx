@@ -9,7 +9,7 @@ import { ProgressBar } from "./ProgressBar";
 type UsageMeterProps = {
   label: string;
   value: string;
-  /** 1 at the limit. Without it there is no limit and no bar. */
+  /** 1 at the limit. Omit it for unlimited usage, which has no bar. */
   usedFraction?: number;
 };
 

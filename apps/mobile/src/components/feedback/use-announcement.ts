@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
-/** Has a phone's screen reader speak `message`. Browsers use the element's live-region role. */
+/** Announces `message` to a phone's screen reader. Browsers use the element's live-region role. */
 export function useAnnouncement(message: string): void {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);

@@ -25,7 +25,7 @@ export function GrowingTextInput({
     <TextInput
       {...inputProps}
       aria-label={label}
-      // Styled text is passed as children, and Android refuses children together with a value.
+      // Styled text is passed as children, and Android throws if `value` is also set.
       value={hasStyledText ? undefined : value}
       multiline
       scrollEnabled={maxHeight !== undefined}

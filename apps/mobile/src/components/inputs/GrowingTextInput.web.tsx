@@ -11,7 +11,7 @@ import { TextInput } from "./TextInput";
 const ZERO_WIDTH_SPACE = "\u200B";
 
 /**
- * A textarea neither grows nor styles parts of its text, so it lies transparent over a copy of the
+ * A textarea neither grows nor styles parts of its text, so it transparently overlays a copy of the
  * text that does both.
  */
 export function GrowingTextInput({

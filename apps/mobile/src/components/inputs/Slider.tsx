@@ -27,7 +27,7 @@ export function Slider({
     }
   }
 
-  // The wrapper takes the screen reader's adjustments, for which no gesture ever ends.
+  // The wrapper handles accessibility actions, which do not fire `onSlidingComplete`.
   return (
     <View
       accessible

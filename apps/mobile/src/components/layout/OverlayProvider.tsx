@@ -6,7 +6,7 @@ import { DialogProvider } from "@/components/dialogs/DialogProvider";
 import { ModalHostContext, useOverlayLayout } from "@/components/overlays/overlay-layout";
 import { ToastProvider } from "@/components/toasts/ToastProvider";
 
-/** Hosts sheets, dialogs and the toast. Their content sees only the providers above this one. */
+/** Hosts sheets, dialogs and the toast. Their content can read only the contexts above it. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const hostId = useId();
   const hasModal = useOverlayLayout(({ modals }) =>

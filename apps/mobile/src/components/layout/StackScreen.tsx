@@ -14,7 +14,7 @@ import { StackHeader } from "./StackHeader";
 
 export type StackScreenProps = {
   title?: string;
-  /** Names a screen without a `title` in the browser's tab and history. */
+  /** The browser tab's title, for a screen without a `title`. */
   documentTitle?: string;
   /** The controls at the end of the header. */
   actions?: ReactNode;
@@ -25,7 +25,7 @@ export type StackScreenProps = {
 };
 
 /**
- * A screen under the stack's header. Its content stays clear of the keyboard and the home bar.
+ * A screen under the stack's header. Its content is inset by the keyboard and the safe area.
  * In a wide window the header is part of the content's column instead, as on a tab screen.
  */
 export function StackScreen({

@@ -13,12 +13,12 @@ import { ScreenBanner } from "./ScreenBanner";
 
 type TabScreenProps = {
   title: string;
-  /** Names the screen in the browser's tab and history when `title` is a date. */
+  /** The browser tab's title, for a screen whose `title` is a date. */
   documentTitle?: string;
   subtitle?: string;
   onSubtitlePress?: () => void;
   actions?: ReactNode;
-  /** Lets a grid use all of a wide window, in which a list keeps a readable width. */
+  /** Removes the `sizes.maxContentWidth` limit, for a grid. */
   isFullWidth?: boolean;
   children: ReactNode;
 };

@@ -21,7 +21,7 @@ export type ListRowProps = {
   accessory?: ReactNode;
   /** A control at the end of the row. It is a sibling of the row's button, not nested in it. */
   trailing?: ReactNode;
-  /** 0 shows the whole title. */
+  /** The maximum number of title lines; 0 for no limit. */
   titleLineCount?: number;
   hasChevron?: boolean;
   hasSeparator?: boolean;

@@ -26,7 +26,7 @@ export function SwitchRow({
   ...rowProps
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
-  // A native switch jumps back unless its `value` changes in the same render as its event.
+  // A native switch reverts unless its `value` changes in the same render as its event.
   const [pendingValue, setPendingValue] = useState<boolean | null>(null);
 
   function changeValue(nextValue: boolean): void {

@@ -9,7 +9,7 @@ import { createThemedStyles, motion, radius, sizes, spacing } from "@/theme";
 type SheetPanelProps = {
   isOpen: boolean;
   hasFixedHeight: boolean;
-  /** If this grows while `isOpen` stays true, the parent declined to close and the panel returns. */
+  /** If this increases while `isOpen` stays true, the swipe was ignored and the panel reopens. */
   swipeCount: number;
   onSwipeDown: () => void;
   children: ReactNode;
@@ -19,7 +19,7 @@ const FIXED_SNAP_POINTS = ["88%"];
 const ENTER_TIMING = { duration: motion.enterMs, easing: Easing.out(Easing.cubic) };
 const EXIT_TIMING = { duration: motion.exitMs, easing: Easing.in(Easing.quad) };
 
-// Without a threshold, the panel's pan would take horizontal scrolls and sliders on Android.
+// Without a threshold, the panel's pan would capture horizontal scrolls and sliders on Android.
 const PAN_ACTIVATION_OFFSETS: [number, number] = [-spacing.sm, spacing.sm];
 
 export function SheetPanel({

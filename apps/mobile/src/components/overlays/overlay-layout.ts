@@ -19,7 +19,7 @@ type OverlayLayout = SidePanels & {
   dockedHeight: number;
 };
 
-/** What currently covers the screen, so that overlays can stay clear of each other. */
+/** The mounted overlays and their sizes, used to position them without overlap. */
 export const useOverlayLayout = create<OverlayLayout>(() => ({
   ...NO_SIDE_PANELS,
   modals: [],

@@ -1,6 +1,6 @@
 import type { SheetVisibilityProps } from "./Sheet";
 
-/** What every picker sheet takes. A picker reports the choice and then closes. */
+/** The props of every picker sheet. A picker calls `onSelect` and then `onClose`. */
 export type PickerSheetProps<Value> = SheetVisibilityProps & { onSelect: (value: Value) => void };
 
 export function createSelectHandler<Value>({

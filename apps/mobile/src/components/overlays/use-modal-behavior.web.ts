@@ -6,16 +6,16 @@ const TABBABLE_SELECTOR = 'input, textarea, a[href], [tabindex="0"]';
 
 /** Closes the topmost modal on Escape, keeps Tab inside it, and returns the focus afterwards. */
 export function useModalBehavior({ layerRef, isTopmost, onClose }: ModalBehaviorOptions): void {
-  const [opener] = useState(() => document.activeElement);
+  const [triggerElement] = useState(() => document.activeElement);
 
   useEffect(
     () => () => {
       const isFocusLost = document.activeElement === document.body;
-      if (isFocusLost && opener instanceof HTMLElement) {
-        opener.focus({ preventScroll: true });
+      if (isFocusLost && triggerElement instanceof HTMLElement) {
+        triggerElement.focus({ preventScroll: true });
       }
     },
-    [opener],
+    [triggerElement],
   );
 
   useLayoutEffect(() => {

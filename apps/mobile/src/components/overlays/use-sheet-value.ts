@@ -9,7 +9,7 @@ type SheetValue<Value> = {
   sheetProps: SheetVisibilityProps;
 };
 
-/** The state of a sheet that is about one value. */
+/** The state of a sheet that opens with a `Value`, such as the row that it edits. */
 export function useSheetValue<Value>(): SheetValue<Value> {
   const [value, setValue] = useState<Value | null>(null);
   const [isOpen, setIsOpen] = useState(false);

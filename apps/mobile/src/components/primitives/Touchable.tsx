@@ -12,7 +12,7 @@ import { applyOpacity, createThemedStyles, opacities } from "@/theme";
 export type TouchableProps = Omit<PressableProps, "style"> & {
   /** "highlight" shades the background, which suits rows; "opacity" suits filled controls. */
   feedback?: "opacity" | "highlight";
-  /** The state of a button that stays on, such as a filter chip. */
+  /** The state of a toggle button, such as a filter chip. */
   isSelected?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;

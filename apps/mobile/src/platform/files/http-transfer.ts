@@ -6,7 +6,7 @@ import { getNamedFile } from "./named-file";
 import { createCacheDirectory } from "./transfer-cache";
 import type { DownloadRequest, DownloadResult, TransferResponse, UploadRequest } from "./types";
 
-/** A refused download rejects with its status in the message, and has no other detail. */
+/** On an HTTP error, a download rejects with the status in its message and no other detail. */
 const STATUS_IN_ERROR_MESSAGE = /response has status:? (\d{3})/;
 
 /** Posts `file` as the multipart field "file". Resolves for every HTTP status. */

@@ -2,7 +2,7 @@ import { Directory, Paths } from "expo-file-system";
 
 import { createId } from "@/platform/ids";
 
-/** Holds every download, export and upload copy, so that sign-out can remove them together. */
+/** The directory of all download, export and upload copies, which sign-out removes. */
 export function getTransferCache(): Directory {
   return new Directory(Paths.cache, "transfers");
 }

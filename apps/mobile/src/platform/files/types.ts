@@ -17,7 +17,7 @@ export type DownloadRequest = TransferRequest & { fileName: string };
 
 export type TransferResponse = { status: number; body: string };
 
-/** The downloaded file, or the server's refusal. */
+/** The downloaded file, or the server's error response. */
 export type DownloadResult = { uri: string } | TransferResponse;
 
 export type FileTransport = {

@@ -14,9 +14,9 @@ import {
 } from "./types";
 
 const IS_SUPPORTED = "Notification" in window && "serviceWorker" in navigator;
-/** It contains no page, so the worker controls none. */
+/** No page is under this scope, so the worker controls none. */
 const WORKER_SCOPE = "/notification-worker/";
-/** A timer stands still while the computer sleeps, so the clock is read again this often. */
+/** Timers are suspended while the computer sleeps, so the clock is read again this often. */
 const MAX_TIMER_DELAY_MS = MS_PER_MINUTE;
 /** Longer than a browser delays the timers of a hidden tab. */
 const LOCK_DURATION_MS = 5 * MS_PER_MINUTE;
@@ -73,13 +73,13 @@ async function showNotification(notification: LocalNotification): Promise<void> 
   }));
   const options = { body, actions, tag: id, icon: "/favicon.ico", data: notification };
   const registration = await registerWorker();
-  // Every open tab gets here. Only the one that takes the lock shows the notification.
+  // Every open tab runs this. Only the one that acquires the lock shows the notification.
   if (await tryAcquireLock(`notification:${id}`)) {
     await registration.showNotification(title, options);
   }
 }
 
-/** Resolves to whether this tab got the lock `name`, which it then holds for LOCK_DURATION_MS. */
+/** Resolves to whether this tab acquired the lock `name`. It is released after LOCK_DURATION_MS. */
 function tryAcquireLock(name: string): Promise<boolean> {
   return new Promise((resolve, reject) => {
     navigator.locks
@@ -95,11 +95,14 @@ function tryAcquireLock(name: string): Promise<boolean> {
 function runSchedule(): void {
   clearTimeout(scheduleTimer);
   const nowMs = Date.now();
-  const [due, upcoming] = partition(schedule, ({ triggerAtMs }) => triggerAtMs <= nowMs);
-  schedule = upcoming;
-  due.forEach((notification) => void showNotification(notification));
-  if (upcoming.length > 0) {
-    const delaysMs = upcoming.map(({ triggerAtMs }) => triggerAtMs - nowMs);
+  const [dueNotifications, upcomingNotifications] = partition(
+    schedule,
+    ({ triggerAtMs }) => triggerAtMs <= nowMs,
+  );
+  schedule = upcomingNotifications;
+  dueNotifications.forEach((notification) => void showNotification(notification));
+  if (upcomingNotifications.length > 0) {
+    const delaysMs = upcomingNotifications.map(({ triggerAtMs }) => triggerAtMs - nowMs);
     scheduleTimer = setTimeout(runSchedule, Math.min(MAX_TIMER_DELAY_MS, ...delaysMs));
   }
 }
@@ -136,8 +139,8 @@ export const notifier: Notifier = {
   },
   showNotification,
   replaceSchedule: async (notifications) => {
-    const due = schedule.filter(({ triggerAtMs }) => triggerAtMs <= Date.now());
-    schedule = [...due, ...notifications];
+    const dueNotifications = schedule.filter(({ triggerAtMs }) => triggerAtMs <= Date.now());
+    schedule = [...dueNotifications, ...notifications];
     runSchedule();
   },
   dismissNotifications,

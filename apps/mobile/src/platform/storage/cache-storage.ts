@@ -8,7 +8,7 @@ export const cacheStorage: CacheStorage = {
   setItem: (key, value) => SQLiteStorage.setItem(key, value),
   removeItem: (key) => SQLiteStorage.removeItem(key),
   getAllKeys: () => SQLiteStorage.getAllKeys(),
-  // The library's `multiSet` takes an array, which would hold every value in memory at once.
+  // The library's `multiSet` takes an array, which would keep every value in memory at once.
   multiSet: async (entries) => {
     for (const [key, value] of entries) {
       await SQLiteStorage.setItem(key, value);

@@ -4,7 +4,7 @@ import type { CacheStorage } from "./types";
 
 const store = createStore("keyval-store", "keyval");
 
-/** IndexedDB, because `localStorage` holds only about 5 MB. */
+/** IndexedDB, because `localStorage` stores only about 5 MB. */
 export const cacheStorage: CacheStorage = {
   getItem: (key) => get(key, store),
   setItem: (key, value) => set(key, value, store),

@@ -24,7 +24,7 @@ async function listFileNames(directoryPath: string): Promise<string[]> {
   return paths.map((path) => path.slice(prefix.length));
 }
 
-/** IndexedDB, because the object URL of a picked file ends with the page. */
+/** IndexedDB, because the object URL of a picked file is revoked when the page unloads. */
 export const fileStorage: FileStorage = {
   storeFile: async (path, sourceUri) => {
     const response = await fetch(sourceUri);

@@ -23,7 +23,7 @@ export type KeyValueStorage = BaseStorage & {
 
 /** Storage for files that must outlive the app's process. Paths are relative and use "/". */
 export type FileStorage = {
-  /** Takes over the file at `sourceUri`, which may not exist afterwards. */
+  /** Stores the file at `sourceUri` as `path`. `sourceUri` may be invalid afterwards. */
   storeFile: (path: string, sourceUri: string) => Promise<void>;
   /** Resolves to null if there is no file at `path`. */
   getFileUri: (path: string) => Promise<string | null>;

@@ -6,7 +6,7 @@ import { ErrorView } from "@/components/feedback/ErrorView";
 import { getDeviceLocaleSettings, I18nProvider, useTranslate } from "@/i18n";
 import { createThemedStyles, ThemeProvider } from "@/theme";
 
-/** Replaces the root layout after a render error, so it brings its own providers. */
+/** Replaces the root layout after a render error, so it mounts its own providers. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <ThemeProvider preference="system">

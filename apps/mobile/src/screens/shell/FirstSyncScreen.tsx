@@ -11,7 +11,7 @@ import { useSignOut } from "@/features/account/use-sign-out";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
-/** Stands in for every signed-in screen until the first pull ends, so that no list is partial. */
+/** Replaces every signed-in screen until the first pull ends, so that no list is partial. */
 export function FirstSyncScreen(): ReactElement {
   const translate = useTranslate();
   const styles = useStyles();

@@ -3,7 +3,7 @@ import { useDeferredValue, useEffect, useEffectEvent, useRef } from "react";
 
 import { useAuthSession, useAuthStore, useOptionalUser } from "@/data/auth/hooks";
 
-/** Without `userId`, the screen opens for whoever signs in. */
+/** Without `userId`, the screen opens for any user. */
 type Destination = { href: Href; userId?: string };
 
 /** After Sign in, opens the screen of the link that started the app, or of the expired session. */
@@ -21,7 +21,7 @@ export function RedirectAfterSignIn(): null {
     isAccountRoute && !isSignedIn ? { href } : null,
   );
 
-  const rememberScreen = useEffectEvent(() => {
+  const saveDestination = useEffectEvent(() => {
     destinationRef.current = isAccountRoute && userId ? { href, userId } : null;
   });
 
@@ -29,7 +29,7 @@ export function RedirectAfterSignIn(): null {
     () =>
       authStore.state.subscribe(({ expiredEmail }, previousState) => {
         if (expiredEmail !== null && previousState.account) {
-          rememberScreen();
+          saveDestination();
         }
       }),
     [authStore],

@@ -69,7 +69,7 @@ export function useTreeDrag(rows: TaskListRow[], onMove: MoveHandler): TreeDrag 
     if (!row) {
       return;
     }
-    playHaptic("pickUp");
+    playHaptic("dragStart");
     const snapshot = collapseRow(latestRowsRef.current, index);
     setDrag({ row, rows: snapshot, fromIndex: index, toIndex: index, depthOffset: 0 });
   }
