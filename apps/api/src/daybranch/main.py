@@ -78,8 +78,6 @@ async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     engine = create_database_engine(settings.database_url)
     app.state.session_factory = create_session_factory(engine)
-    # Saves a reader BEGIN and COMMIT. Each statement has its own snapshot either way.
-    app.state.autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
     app.state.job_context = JobContext(
         settings, app.state.session_factory, app.state.mailer, app.state.file_storage
     )

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 
 import jwt
 from sqlalchemy import bindparam, select, update
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from daybranch.core.errors import UnauthorizedError
@@ -40,22 +40,22 @@ def create_auth_session(
 
 
 async def authenticate_token(
-    database: AsyncSession | AsyncConnection, token: str, *, secret_key: str, now: datetime
+    session: AsyncSession, token: str, *, secret_key: str, now: datetime
 ) -> Identity:
     """Returns the user id and the session id for `token`, and extends `expires_at`."""
     auth_session_id = decode_session_id(token, secret_key)
-    result = await database.execute(_USER_ID_AND_EXPIRY, {"auth_session_id": auth_session_id})
+    result = await session.execute(_USER_ID_AND_EXPIRY, {"auth_session_id": auth_session_id})
     row = result.first()
     if row is None or row.expires_at <= now:
         raise UnauthorizedError("the session was revoked or has expired")
 
     new_expiry = now + IDLE_TIMEOUT
     if new_expiry - row.expires_at >= EXTENSION_INTERVAL:
-        await database.execute(
+        await session.execute(
             update(AuthSession).filter_by(id=auth_session_id).values(expires_at=new_expiry)
         )
         # Releases the row lock, which could deadlock with a revocation that has locked the user.
-        await database.commit()
+        await session.commit()
     return Identity(row.user_id, auth_session_id)
 
 

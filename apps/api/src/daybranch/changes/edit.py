@@ -27,9 +27,6 @@ class Edit(Generic[ModelT]):
         """Returns the value that the field will have after the change."""
         if field_name in self.fields:
             return self.fields[field_name]
-        if self.is_new:
-            # The ORM is ten times slower to return `None` for an attribute that was never set.
-            return vars(self.row).get(field_name)
         return getattr(self.row, field_name)
 
     def ensure_value(self, field_name: str, value: object) -> None:

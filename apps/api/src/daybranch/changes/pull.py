@@ -1,6 +1,7 @@
 """Builds the JSON of a `PullResponse`.
 
-PostgreSQL renders the rows, which is several times faster than loading and serializing them.
+PostgreSQL renders the rows, because loading them into Pydantic models more than doubles the
+duration of a first pull.
 """
 
 from collections.abc import Mapping, Sequence
@@ -10,6 +11,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
+import orjson
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
 from sqlalchemy import (
@@ -82,9 +84,12 @@ class PullPage:
     rows_by_table: JsonRowsByTable
 
     def render_json(self) -> bytes:
-        """Returns a `PullResponse`."""
-        metadata_members = to_json(self.metadata).removesuffix(b"}")
-        return b'%b,"rows":%b}' % (metadata_members, join_json_rows(self.rows_by_table))
+        """Returns the JSON of a `PullResponse`."""
+        rows = {
+            name.value: [orjson.Fragment(row) for row in self.rows_by_table.get(name, ())]
+            for name in TableName
+        }
+        return orjson.dumps(self.metadata.model_dump(mode="json") | {"rows": rows})
 
 
 async def load_pull_page(
@@ -124,15 +129,6 @@ async def load_pull_page(
         removed_rows=removed_rows,
     )
     return PullPage(metadata, rows_by_table)
-
-
-def join_json_rows(rows_by_table: JsonRowsByTable) -> bytes:
-    """Returns a `PulledRows` with one row on each line."""
-    members = (
-        b'"%b":[\n%b]' % (name.encode(), b",\n".join(rows_by_table.get(name, ())))
-        for name in TableName
-    )
-    return b"{%b}" % b",".join(members)
 
 
 async def _render_rows(

@@ -35,8 +35,6 @@ class RowCache:
     """
 
     def __init__(self, write: WriteContext) -> None:
-        self.new_rows: list[SyncedModel] = []
-        """The added rows that `buffer_inserts` has yet to insert."""
         self._session = write.session
         self._user_id = write.user.id
         self._lookups: dict[tuple[type[SyncedModel], UUID], RowLookup[Any]] = {}
@@ -50,7 +48,7 @@ class RowCache:
         return (model, row_id) in self._lookups
 
     def add_row(self, row: SyncedModel) -> None:
-        self.new_rows.append(row)
+        self._session.add(row)
         self._lookups[type(row), row.id] = RowLookup(row, exists=True, was_visible=True)
 
     async def load_rows(self, model: type[SyncedModel], row_ids: Iterable[UUID]) -> None:

@@ -5,8 +5,6 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 
-from daybranch.db.connection_check import add_connection_check
-
 SessionFactory = async_sessionmaker[AsyncSession]
 
 CONNECTION_SETTINGS = {
@@ -31,13 +29,14 @@ POOL_SIZE = 20
 
 def create_database_engine(database_url: str) -> AsyncEngine:
     """Creates an asyncpg engine from a plain `postgresql://` address."""
-    engine = create_async_engine(
+    return create_async_engine(
         "postgresql+asyncpg://",
         pool_size=POOL_SIZE,
         # An overflow connection is closed after use, and its prepared statements are lost.
         max_overflow=0,
-        # The most recently used connection has its statements prepared and needs no ping.
+        # The most recently used connection has its statements prepared.
         pool_use_lifo=True,
+        pool_pre_ping=True,
         pool_timeout=CONNECTION_TIMEOUT_SECONDS,
         hide_parameters=True,
         connect_args={
@@ -47,8 +46,6 @@ def create_database_engine(database_url: str) -> AsyncEngine:
             "server_settings": CONNECTION_SETTINGS,
         },
     )
-    add_connection_check(engine)
-    return engine
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

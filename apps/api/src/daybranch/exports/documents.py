@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from typing import TypeVar
 from zoneinfo import ZoneInfo
 
-from daybranch.changes.pull import JsonRowsByTable, join_json_rows
+from daybranch.changes.pull import JsonRowsByTable
 from daybranch.core.worker_process import run_in_worker_process
 from daybranch.formats import conventions
 from daybranch.formats.context_paths import build_context_paths
@@ -25,13 +25,22 @@ async def render_documents(rows_by_table: JsonRowsByTable) -> dict[str, bytes]:
     """Returns each file's content by name."""
 
     def join_tables(names: Iterable[TableName]) -> bytes:
-        return join_json_rows({name: rows_by_table[name] for name in names})
+        return _join_json_rows({name: rows_by_table[name] for name in names})
 
     csv_files, ics_and_vcf_files = await asyncio.gather(
         run_in_worker_process(_render_csv_files, join_tables(_CSV_TABLES)),
         run_in_worker_process(_render_ics_and_vcf_files, join_tables(_ICS_AND_VCF_TABLES)),
     )
     return {conventions.DATA_FILE_NAME: join_tables(TableName)} | csv_files | ics_and_vcf_files
+
+
+def _join_json_rows(rows_by_table: JsonRowsByTable) -> bytes:
+    """Returns the JSON of a `PulledRows` with one row on each line."""
+    members = (
+        b'"%b":[\n%b]' % (name.encode(), b",\n".join(rows_by_table.get(name, ())))
+        for name in TableName
+    )
+    return b"{%b}" % b",".join(members)
 
 
 def _render_csv_files(rows_json: bytes) -> dict[str, bytes]:

@@ -16,7 +16,6 @@ from daybranch.changes.write_context import WriteContext, begin_write
 from daybranch.models.base import SoftDeletableModel, WritableModel
 from daybranch.schemas.sync import RejectedChange, RejectionReason, TableName, UnvalidatedChange
 from daybranch.sync.applied_changes import delete_change_ids, record_change_ids
-from daybranch.sync.insert_buffer import buffer_inserts
 from daybranch.sync.parsing import ParsedChange, parse_change
 from daybranch.sync.rules.base import RowPayload, TableRules
 from daybranch.sync.writable_tables import RULES_BY_TABLE
@@ -30,12 +29,10 @@ async def apply_changes(
     """Applies `changes` in order and returns those that were rejected."""
     results = [_try_parse_change(change, now) for change in changes]
     async with begin_write(session, user_id, now=now) as write:
-        rows = RowCache(write)
-        batch = Batch(write, rows)
+        batch = Batch(write)
         await batch.load_state([result for result in results if isinstance(result, ParsedChange)])
-        async with buffer_inserts(write, rows.new_rows):
-            for change, result in zip(changes, results, strict=True):
-                await batch.process_change(change, result)
+        for change, result in zip(changes, results, strict=True):
+            await batch.process_change(change, result)
         await batch.finish()
     return batch.rejected_changes
 
@@ -54,10 +51,10 @@ def _build_rejection(change: UnvalidatedChange, error: ChangeRejectedError) -> R
 
 
 class Batch:
-    def __init__(self, write: WriteContext, rows: RowCache) -> None:
+    def __init__(self, write: WriteContext) -> None:
         self.rejected_changes: list[RejectedChange] = []
         self._write = write
-        self._rows = rows
+        self._rows = RowCache(write)
         self._rules = {table: rules(write, self._rows) for table, rules in RULES_BY_TABLE.items()}
         self._unapplied_ids: set[UUID] = set()
         self._blocked_row_ids: set[str] = set()

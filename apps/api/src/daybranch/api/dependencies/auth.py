@@ -4,22 +4,30 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from daybranch.api.dependencies.common import AppSettings, DatabaseSession, RequestTime
-from daybranch.auth.sessions import authenticate_token, load_auth_session
+from daybranch.auth.sessions import Identity, authenticate_token, load_auth_session
 from daybranch.models.auth_session import AuthSession
 from daybranch.models.user import User
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 
 
-async def get_current_auth_session(
+async def authenticate_request(
     credentials: BearerCredentials,
     session: DatabaseSession,
     settings: AppSettings,
     now: RequestTime,
-) -> AuthSession:
-    identity = await authenticate_token(
+) -> Identity:
+    return await authenticate_token(
         session, credentials.credentials, secret_key=settings.secret_key.get_secret_value(), now=now
     )
+
+
+CurrentIdentity = Annotated[Identity, Depends(authenticate_request)]
+
+
+async def get_current_auth_session(
+    identity: CurrentIdentity, session: DatabaseSession
+) -> AuthSession:
     return await load_auth_session(session, identity.auth_session_id)
 
 

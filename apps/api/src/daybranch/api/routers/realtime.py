@@ -78,9 +78,9 @@ async def _receive_frame(websocket: WebSocket) -> dict[str, object]:
 async def _authenticate_socket(websocket: WebSocket, token: str) -> Identity:
     """Verifies `token` and releases the database connection, so that an idle socket uses none."""
     secret_key = websocket.app.state.settings.secret_key.get_secret_value()
-    async with websocket.app.state.autocommit_engine.connect() as connection:
+    async with websocket.app.state.session_factory() as session:
         return await authenticate_token(
-            connection, token, secret_key=secret_key, now=get_current_time()
+            session, token, secret_key=secret_key, now=get_current_time()
         )
 
 
