@@ -30,24 +30,6 @@ export function createApiClient(server: ServerConnection, auth?: Authentication)
   });
 }
 
-/** Holds its body as text. A `Response` made from text would encode it and decode it again. */
-class BufferedResponse extends Response {
-  constructor(
-    private readonly bodyText: string,
-    status: number,
-  ) {
-    super(null, { status });
-  }
-
-  override async text(): Promise<string> {
-    return this.bodyText;
-  }
-
-  override async json(): Promise<unknown> {
-    return JSON.parse(this.bodyText);
-  }
-}
-
 /** Reads the whole body before it resolves, so that the timeout also covers a stalled download. */
 async function fetchCompleteResponse(
   server: ServerConnection,
@@ -57,7 +39,8 @@ async function fetchCompleteResponse(
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
     const response = await server.fetch(request, { signal: controller.signal });
-    return new BufferedResponse(await response.text(), response.status);
+    // The constructor throws for a 204 with any body other than `null`.
+    return new Response((await response.text()) || null, { status: response.status });
   } catch (cause) {
     throw new ConnectionError(`${request.method} ${request.url} got no response`, { cause });
   } finally {
