@@ -11,7 +11,7 @@ export const listSortedContacts = weakMapMemoize((contacts: RowMap<Contact>): Co
 );
 
 /** A phone number also matches without its spaces and punctuation. */
-export const getContactMatcher = createTextIndex<Contact>(
+export const listMatchingContacts = createTextIndex<Contact>(
   ({ name, organization, emails, phones, notes }) => {
     const phoneDigits = phones.map((phone) => phone.replace(/[^\d+]/g, ""));
     return [name, organization, ...emails, ...phones, ...phoneDigits, notes].join("\n");
@@ -24,6 +24,6 @@ export function searchContacts(contacts: RowMap<Contact>, query: string): Contac
   if (query === "") {
     return sortedContacts;
   }
-  const isMatch = getContactMatcher(contacts, query);
-  return sortedContacts.filter((contact) => isMatch(contacts.getSlot(contact.id)));
+  const matches = new Set(listMatchingContacts(contacts, query));
+  return sortedContacts.filter((contact) => matches.has(contact));
 }

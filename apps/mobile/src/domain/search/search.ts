@@ -1,10 +1,10 @@
-import { forEachRight } from "es-toolkit";
+import { forEachRight, partition } from "es-toolkit";
 
-import { getContactMatcher, searchContacts } from "@/domain/contacts/contact-list";
+import { listMatchingContacts, searchContacts } from "@/domain/contacts/contact-list";
 import { filterFiles, listRecentFiles } from "@/domain/files/file-list";
 import type { CalendarEvent, DiaryEntry, Row, RowMap, Tables, Task } from "@/domain/tables/rows";
-import { createTextIndex, type SlotMatcher } from "@/domain/tables/text-index";
-import { listVisibleNodes } from "@/domain/tasks/visible-tasks";
+import { createTextIndex } from "@/domain/tables/text-index";
+import { selectVisibleTasks } from "@/domain/tasks/visible-tasks";
 
 export type SearchedTableName = "tasks" | "contacts" | "files" | "events" | "diaryEntries";
 
@@ -18,13 +18,13 @@ type SearchRequest = {
   limit: number;
 };
 
-const getTaskMatcher = createTextIndex<Task>((task) => `${task.title}\n${task.notes}`);
+const listMatchingTasks = createTextIndex<Task>((task) => `${task.title}\n${task.notes}`);
 
-const getEventMatcher = createTextIndex<CalendarEvent>(
+const listMatchingEvents = createTextIndex<CalendarEvent>(
   (event) => `${event.title}\n${event.location}\n${event.notes}`,
 );
 
-const getEntryMatcher = createTextIndex<DiaryEntry>((entry) =>
+const listMatchingEntries = createTextIndex<DiaryEntry>((entry) =>
   entry.taskTitle === null ? entry.note : `${entry.note}\n${entry.taskTitle}`,
 );
 
@@ -33,10 +33,10 @@ const getEntryMatcher = createTextIndex<DiaryEntry>((entry) =>
  * can run them one at a time while it is idle.
  */
 export const SEARCH_PREPARATION_STEPS: ((tables: Tables) => unknown)[] = [
-  ({ tasks }): unknown => getTaskMatcher(tasks, ""),
-  ({ diaryEntries }): unknown => getEntryMatcher(diaryEntries, ""),
-  ({ events }): unknown => getEventMatcher(events, ""),
-  ({ contacts }): unknown => getContactMatcher(contacts, ""),
+  ({ tasks }): unknown => listMatchingTasks(tasks, ""),
+  ({ diaryEntries }): unknown => listMatchingEntries(diaryEntries, ""),
+  ({ events }): unknown => listMatchingEvents(events, ""),
+  ({ contacts }): unknown => listMatchingContacts(contacts, ""),
 ];
 
 /**
@@ -52,27 +52,14 @@ export function searchTables(
     tasks: selectFirst(searchTasks(tasks, userId, query), limit),
     contacts: selectFirst(searchContacts(contacts, query), limit),
     files: selectFirst(filterFiles(listRecentFiles(files, fileVersions), query), limit),
-    events: selectLatest(listMatches(events, getEventMatcher(events, query)), limit),
-    diaryEntries: selectLatest(
-      listMatches(diaryEntries, getEntryMatcher(diaryEntries, query)),
-      limit,
-    ),
+    events: selectLatest(listMatchingEvents(events, query), limit),
+    diaryEntries: selectLatest(listMatchingEntries(diaryEntries, query), limit),
   };
 }
 
-function listMatches<Value extends Row>(table: RowMap<Value>, isMatch: SlotMatcher): Value[] {
-  return table.listRowsBySlot().filter((_, slot): _ is Value => isMatch(slot));
-}
-
 function searchTasks(tasks: RowMap<Task>, userId: string, query: string): Task[] {
-  const isMatch = getTaskMatcher(tasks, query);
-  const openTasks: Task[] = [];
-  const doneTasks: Task[] = [];
-  listVisibleNodes(tasks, userId).forEach(({ row: task, slot }) => {
-    if (isMatch(slot)) {
-      (task.status === "done" ? doneTasks : openTasks).push(task);
-    }
-  });
+  const matches = selectVisibleTasks(tasks, userId, listMatchingTasks(tasks, query));
+  const [doneTasks, openTasks] = partition(matches, (task) => task.status === "done");
   return openTasks.concat(doneTasks);
 }
 

@@ -6,7 +6,7 @@ import { type IdentifiedRow, type RowDifference, RowMap } from "./row-map";
 export type IndexedRow = IdentifiedRow & { deletedAt?: string | null };
 
 /** Rows in table order, and the row index of each. */
-type RowGroup<Value> = { rows: readonly Value[]; slots: readonly number[] };
+export type RowGroup<Value> = { rows: readonly Value[]; rowIndexes: readonly number[] };
 
 /** Groups whose id is their key. A group keeps its identity until one of its rows changes. */
 type RowIndex<Value> = RowMap<RowGroup<Value> & IdentifiedRow>;
@@ -14,7 +14,7 @@ type RowIndex<Value> = RowMap<RowGroup<Value> & IdentifiedRow>;
 type KeyGetter<Value> = (row: Value) => string | null;
 
 const MAX_UPDATE_COUNT = 500;
-const EMPTY_GROUP: RowGroup<never> = { rows: [], slots: [] };
+const EMPTY_GROUP: RowGroup<never> = { rows: [], rowIndexes: [] };
 const SUBSET_KEY = "subset";
 
 /** Defines an index of the rows that are not soft-deleted. It omits a row whose key is null. */
@@ -46,8 +46,8 @@ function buildIndex<Value extends IdentifiedRow>(
   table: RowMap<Value>,
   findKey: KeyGetter<Value | undefined>,
 ): RowIndex<Value> {
-  const groupsByKey = new Map<string, { id: string; rows: Value[]; slots: number[] }>();
-  table.listRowsBySlot().forEach((row, slot) => {
+  const groupsByKey = new Map<string, { id: string; rows: Value[]; rowIndexes: number[] }>();
+  table.listRowsByIndex().forEach((row, rowIndex) => {
     const key = findKey(row);
     if (!row || key === null) {
       return;
@@ -55,9 +55,9 @@ function buildIndex<Value extends IdentifiedRow>(
     const group = groupsByKey.get(key);
     if (group) {
       group.rows.push(row);
-      group.slots.push(slot);
+      group.rowIndexes.push(rowIndex);
     } else {
-      groupsByKey.set(key, { id: key, rows: [row], slots: [slot] });
+      groupsByKey.set(key, { id: key, rows: [row], rowIndexes: [rowIndex] });
     }
   });
   return RowMap.from(Array.from(groupsByKey.values()));
@@ -65,18 +65,18 @@ function buildIndex<Value extends IdentifiedRow>(
 
 function updateIndex<Value>(
   index: RowIndex<Value>,
-  { slot, previous, row }: RowDifference<Value>,
+  { rowIndex, previous, row }: RowDifference<Value>,
   findKey: KeyGetter<Value | undefined>,
 ): RowIndex<Value> {
-  const indexWithoutRow = spliceGroup(index, findKey(previous), slot, undefined);
-  return spliceGroup(indexWithoutRow, findKey(row), slot, row);
+  const indexWithoutRow = spliceGroup(index, findKey(previous), rowIndex, undefined);
+  return spliceGroup(indexWithoutRow, findKey(row), rowIndex, row);
 }
 
 /** Inserts `row` into the group `key`. If `row` is undefined, removes the row at `rowIndex`. */
 function spliceGroup<Value>(
   index: RowIndex<Value>,
   key: string | null,
-  slot: number,
+  rowIndex: number,
   row: Value | undefined,
 ): RowIndex<Value> {
   if (key === null) {
@@ -84,14 +84,14 @@ function spliceGroup<Value>(
   }
   const group = index.get(key) ?? EMPTY_GROUP;
   const rows: Value[] = group.rows.slice();
-  const slots = group.slots.slice();
-  const rowIndex = findPartitionIndex(slots, (otherSlot) => otherSlot < slot);
+  const rowIndexes = group.rowIndexes.slice();
+  const groupOffset = findPartitionIndex(rowIndexes, (otherIndex) => otherIndex < rowIndex);
   if (row) {
-    rows.splice(rowIndex, 0, row);
-    slots.splice(rowIndex, 0, slot);
+    rows.splice(groupOffset, 0, row);
+    rowIndexes.splice(groupOffset, 0, rowIndex);
   } else {
-    rows.splice(rowIndex, 1);
-    slots.splice(rowIndex, 1);
+    rows.splice(groupOffset, 1);
+    rowIndexes.splice(groupOffset, 1);
   }
-  return index.withRows([{ id: key, rows, slots }]);
+  return index.withRows([{ id: key, rows, rowIndexes }]);
 }

@@ -41,13 +41,13 @@ describe("withRows", () => {
     expect(table.withRows([buildRow("A", "new")], ["B", "unknown"]).size).toBe(2);
   });
 
-  test("keeps a row at its slot after another version has taken whole pages of slots", () => {
+  test("keeps a row at its index after another version has allocated entire pages", () => {
     const table = RowMap.from([buildRow("A")]);
     table.withRows(buildRows(3 * PAGE_SIZE));
 
     const nextTable = table.withRows([buildRow("B")]);
 
-    expect(nextTable.listRowsBySlot()[nextTable.getSlot("B")!]).toEqual(buildRow("B"));
+    expect(nextTable.listRowsByIndex()[nextTable.getRowIndex("B")!]).toEqual(buildRow("B"));
   });
 });
 
@@ -60,13 +60,13 @@ describe("listChanges", () => {
     const nextTable = table.withRows([editedRow, buildRow("added")], ["row-0"]);
 
     expect(nextTable.listChanges(table)).toEqual([
-      { slot: 0, previous: rows[0], row: undefined },
-      { slot: rows.length - 1, previous: rows.at(-1), row: editedRow },
-      { slot: rows.length, previous: undefined, row: buildRow("added") },
+      { rowIndex: 0, previous: rows[0], row: undefined },
+      { rowIndex: rows.length - 1, previous: rows.at(-1), row: editedRow },
+      { rowIndex: rows.length, previous: undefined, row: buildRow("added") },
     ]);
   });
 
-  test("rejects a table whose slots are unrelated", () => {
+  test("rejects a table whose rowIndexes are unrelated", () => {
     expect(() => RowMap.from([]).listChanges(RowMap.from([]))).toThrow("not a version");
   });
 });

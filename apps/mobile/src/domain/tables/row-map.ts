@@ -2,7 +2,7 @@ export type IdentifiedRow = { id: string };
 
 /** A row that differs between two versions of a table; `undefined` in a version that lacks it. */
 export type RowDifference<Value> = {
-  slot: number;
+  rowIndex: number;
   previous: Value | undefined;
   row: Value | undefined;
 };
@@ -16,13 +16,14 @@ export const PAGE_SIZE = 256;
  * An immutable table of rows by id. Writing a row, or finding the rows in which two versions
  * differ, reads one page and not the whole table.
  *
- * Each id has a slot: a small integer that is the same in every version of the table. The rows are
- * stored by slot in pages, and versions share the pages in which they do not differ.
+ * Each id has a row index: a small integer that is the same in every version of the table. Rows are
+ * stored by row index in pages, and versions share the pages in which they do not differ. Only
+ * domain/tables and domain/tree use row indexes.
  */
 export class RowMap<Value extends IdentifiedRow> {
   private constructor(
     /** Shared by all versions. Append-only, so it may contain ids that this version lacks. */
-    private readonly slotsById: Map<string, number>,
+    private readonly rowIndexesById: Map<string, number>,
     private readonly pages: readonly Page<Value>[],
     readonly size: number,
   ) {}
@@ -34,23 +35,23 @@ export class RowMap<Value extends IdentifiedRow> {
 
   /** An object that all versions of this table share, for use as a cache key. */
   get tableKey(): object {
-    return this.slotsById;
+    return this.rowIndexesById;
   }
 
   /** The number of row indexes that all versions have assigned so far. */
-  get slotCount(): number {
-    return this.slotsById.size;
+  get rowIndexCount(): number {
+    return this.rowIndexesById.size;
   }
 
-  getSlot(rowId: string): number | undefined {
-    return this.slotsById.get(rowId);
+  getRowIndex(rowId: string): number | undefined {
+    return this.rowIndexesById.get(rowId);
   }
 
   get(rowId: string): Value | undefined {
-    const slot = this.slotsById.get(rowId);
-    return slot === undefined
+    const rowIndex = this.rowIndexesById.get(rowId);
+    return rowIndex === undefined
       ? undefined
-      : this.pages[Math.floor(slot / PAGE_SIZE)]?.[slot % PAGE_SIZE];
+      : this.pages[Math.floor(rowIndex / PAGE_SIZE)]?.[rowIndex % PAGE_SIZE];
   }
 
   has(rowId: string): boolean {
@@ -58,14 +59,14 @@ export class RowMap<Value extends IdentifiedRow> {
   }
 
   /** Returns an array that has each row at its row index. */
-  listRowsBySlot(): (Value | undefined)[] {
+  listRowsByIndex(): (Value | undefined)[] {
     // `concat` copies whole arrays, while `flat` visits each element.
     return new Array<Value | undefined>().concat(...this.pages);
   }
 
   /** Returns the rows in the order in which their ids were first written. */
   values(): Value[] {
-    return this.listRowsBySlot().filter((row) => row !== undefined);
+    return this.listRowsByIndex().filter((row) => row !== undefined);
   }
 
   /** Returns a version without `removedIds` and then with `rows`; this one if both are empty. */
@@ -73,30 +74,30 @@ export class RowMap<Value extends IdentifiedRow> {
     if (rows.length === 0 && removedIds.length === 0) {
       return this;
     }
-    const { slotsById, pages: sharedPages } = this;
+    const { rowIndexesById, pages: sharedPages } = this;
     const pages = sharedPages.slice();
     let { size } = this;
 
     function writeRow(rowId: string, row: Value | undefined): void {
-      let slot = slotsById.get(rowId);
-      if (slot === undefined) {
-        slot = slotsById.size;
-        slotsById.set(rowId, slot);
+      let rowIndex = rowIndexesById.get(rowId);
+      if (rowIndex === undefined) {
+        rowIndex = rowIndexesById.size;
+        rowIndexesById.set(rowId, rowIndex);
       }
-      const offset = slot % PAGE_SIZE;
-      const page = getWritablePage(pages, sharedPages, (slot - offset) / PAGE_SIZE);
+      const offset = rowIndex % PAGE_SIZE;
+      const page = getWritablePage(pages, sharedPages, (rowIndex - offset) / PAGE_SIZE);
       size += (row ? 1 : 0) - (page[offset] ? 1 : 0);
       page[offset] = row;
     }
 
     removedIds.forEach((rowId) => writeRow(rowId, undefined));
     rows.forEach((row) => writeRow(row.id, row));
-    return new RowMap(slotsById, pages, size);
+    return new RowMap(rowIndexesById, pages, size);
   }
 
   /** Returns the rows that are not the same object in `other`, another version of this table. */
   listChanges(other: RowMap<Value>): RowDifference<Value>[] {
-    if (other.slotsById !== this.slotsById) {
+    if (other.rowIndexesById !== this.rowIndexesById) {
       throw new Error("other is not a version of this table");
     }
     const differences: RowDifference<Value>[] = [];
@@ -109,8 +110,8 @@ export class RowMap<Value extends IdentifiedRow> {
       }
       for (let offset = 0; offset < PAGE_SIZE; offset += 1) {
         if (page?.[offset] !== otherPage?.[offset]) {
-          const slot = pageIndex * PAGE_SIZE + offset;
-          differences.push({ slot, previous: otherPage?.[offset], row: page?.[offset] });
+          const rowIndex = pageIndex * PAGE_SIZE + offset;
+          differences.push({ rowIndex, previous: otherPage?.[offset], row: page?.[offset] });
         }
       }
     }

@@ -4,16 +4,15 @@ import { memoizeIncrementally } from "@/domain/tables/memoize-incrementally";
 import { createRowSubset } from "@/domain/tables/row-index";
 import type { RowMap, Task } from "@/domain/tables/rows";
 import {
+  countDescendantsAmong,
   findNode,
   findTreeRow,
-  getNodeIndex,
-  selectNodesBySlot,
+  selectGroupNodes,
   type Tree,
   type TreeNode,
 } from "@/domain/tree/tree";
 import { buildTree } from "@/domain/tree/tree-build";
 import { updateTree } from "@/domain/tree/tree-update";
-import { findPartitionIndex } from "@/lib/binary-search";
 
 export type TaskNode = TreeNode<Task>;
 
@@ -37,7 +36,7 @@ export const getOpenSubset = createRowSubset<Task>((task) => task.status !== "do
 
 /** Returns the nodes of the tasks that are not done, in manual order, without reading done ones. */
 export const listOpenNodes = weakMapMemoize((tasks: RowMap<Task>): readonly TaskNode[] =>
-  selectNodesBySlot(getTaskTree(tasks), getOpenSubset(tasks).slots),
+  selectGroupNodes(getTaskTree(tasks), getOpenSubset(tasks)),
 );
 
 export type SubtaskCounts = { doneCount: number; totalCount: number };
@@ -48,11 +47,7 @@ export function getSubtaskCounts(tree: Tree<Task>, taskId: string): SubtaskCount
   if (!node || node.descendantCount === 0) {
     return { doneCount: 0, totalCount: 0 };
   }
-  const openNodes = listOpenNodes(tree.table);
-  const countOpenNodesUpTo = (lastIndex: number): number =>
-    findPartitionIndex(openNodes, (openNode) => getNodeIndex(tree, openNode) <= lastIndex);
-  const index = getNodeIndex(tree, node);
   const totalCount = node.descendantCount;
-  const openCount = countOpenNodesUpTo(index + totalCount) - countOpenNodesUpTo(index);
+  const openCount = countDescendantsAmong(tree, node, listOpenNodes(tree.table));
   return { doneCount: totalCount - openCount, totalCount };
 }

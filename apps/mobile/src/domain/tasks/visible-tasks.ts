@@ -2,7 +2,7 @@
 import { weakMapMemoize } from "reselect";
 
 import type { RowMap, Task } from "@/domain/tables/rows";
-import { listChildren, selectNodes, selectNodesBySlot } from "@/domain/tree/tree";
+import { listChildren, selectGroupNodes, selectNodes } from "@/domain/tree/tree";
 
 import { isDeclinedByUser } from "./permissions";
 import {
@@ -31,12 +31,12 @@ export const listVisibleNodes = weakMapMemoize(
 /** Returns the open tasks that `userId` sees and the done ones of `retainedIds`, in manual order. */
 export const listVisibleOpenNodes = weakMapMemoize(
   (tasks: RowMap<Task>, userId: string, retainedIds?: ReadonlySet<string>): readonly TaskNode[] => {
-    const retainedSlots = Array.from(retainedIds ?? [])
-      .filter((taskId) => tasks.get(taskId)?.status === "done")
-      .map((taskId) => tasks.getSlot(taskId));
+    const retainedTasks = Array.from(retainedIds ?? [])
+      .flatMap((taskId) => tasks.get(taskId) ?? [])
+      .filter((task) => task.status === "done");
     const nodes =
-      retainedSlots.length > 0
-        ? selectNodesBySlot(getTaskTree(tasks), retainedSlots.concat(getOpenSubset(tasks).slots))
+      retainedTasks.length > 0
+        ? selectGroupNodes(getTaskTree(tasks), getOpenSubset(tasks), retainedTasks)
         : listOpenNodes(tasks);
     return filterVisibleNodes(nodes, userId);
   },

@@ -47,9 +47,13 @@ test.each<[string, Partial<Task> & { id: string }]>([
   const tasks = RowMap.from(buildOutline(outline, { C: { deletedAt: DELETED_AT } }));
   const previous = tasks.get(fields.id);
   const row = buildTask({ ...previous, ...fields });
-  const slot = tasks.getSlot(row.id) ?? tasks.size;
+  const rowIndex = tasks.getRowIndex(row.id) ?? tasks.size;
 
-  const tree = updateTree(buildTree(tasks, "omit"), { slot, previous, row }, tasks.withRows([row]));
+  const tree = updateTree(
+    buildTree(tasks, "omit"),
+    { rowIndex, previous, row },
+    tasks.withRows([row]),
+  );
 
   expect(tree).not.toBeNull();
 });

@@ -21,7 +21,7 @@ import {
  */
 export function updateTree<Value extends TreeRow>(
   previousTree: Tree<Value>,
-  { slot, previous, row }: RowDifference<Value>,
+  { rowIndex, previous, row }: RowDifference<Value>,
   table: RowMap<Value>,
 ): Tree<Value> | null {
   const tree = { ...previousTree, table };
@@ -29,7 +29,7 @@ export function updateTree<Value extends TreeRow>(
     return null;
   }
   if (!previous) {
-    return addLeaf(tree, row, slot);
+    return addLeaf(tree, row, rowIndex);
   }
 
   const node = findNode(tree, row.id);
@@ -53,20 +53,20 @@ export function updateTree<Value extends TreeRow>(
 }
 
 /** Returns whether `node` is a root only because its parent is missing or it is in a cycle. */
-function isDetached({ row, parentSlot }: TreeNode<TreeRow>): boolean {
-  return row.parentId !== null && parentSlot === undefined;
+function isDetached({ row, parentRowIndex }: TreeNode<TreeRow>): boolean {
+  return row.parentId !== null && parentRowIndex === undefined;
 }
 
 function addLeaf<Value extends TreeRow>(
   tree: Tree<Value>,
   row: Value,
-  slot: number,
+  rowIndex: number,
 ): Tree<Value> | null {
   const isMissingParent = listChildren(tree, null).some((root) => root.parentId === row.id);
   if (row.deletedAt !== null || isMissingParent) {
     return null;
   }
-  const leaf = { row, slot, parentSlot: undefined, depth: 0, descendantCount: 0 };
+  const leaf = { row, rowIndex, parentRowIndex: undefined, depth: 0, descendantCount: 0 };
   return insertSubtree(tree, leaf, []);
 }
 
@@ -91,7 +91,7 @@ function insertSubtree<Value extends TreeRow>(
     return null;
   }
   const depthChange = (parent ? parent.depth + 1 : 0) - root.depth;
-  const subtree = [{ ...root, parentSlot: parent?.slot }, ...descendants].map((node) => ({
+  const subtree = [{ ...root, parentRowIndex: parent?.rowIndex }, ...descendants].map((node) => ({
     ...node,
     depth: node.depth + depthChange,
   }));

@@ -1,4 +1,6 @@
+import type { RowGroup } from "@/domain/tables/row-index";
 import type { RowMap } from "@/domain/tables/row-map";
+import { findPartitionIndex } from "@/lib/binary-search";
 
 export type TreeRow = {
   id: string;
@@ -11,9 +13,9 @@ export type TreeRow = {
 export type TreeNode<Value> = {
   row: Value;
   /** The index of `row` in its table. Private to domain/tree. */
-  slot: number;
+  rowIndex: number;
   /** The displayed parent, which differs from `row.parentId` if that is missing or in a cycle. */
-  parentSlot: number | undefined;
+  parentRowIndex: number | undefined;
   depth: number;
   descendantCount: number;
 };
@@ -24,45 +26,45 @@ export type Tree<Value extends TreeRow> = {
   /** In depth-first order, so the descendants of a node follow it without a gap. */
   nodes: readonly TreeNode<Value>[];
   /** Maps a row index to an index in `nodes`; -1 for a row that is not in the tree. */
-  indexesBySlot: ArrayLike<number>;
+  nodeIndexesByRowIndex: ArrayLike<number>;
 };
 
 export function createTree<Value extends TreeRow>(
   table: RowMap<Value>,
   nodes: readonly TreeNode<Value>[],
 ): Tree<Value> {
-  const indexesBySlot = new Int32Array(table.slotCount).fill(-1);
+  const nodeIndexesByRowIndex = new Int32Array(table.rowIndexCount).fill(-1);
   nodes.forEach((node, index) => {
-    indexesBySlot[node.slot] = index;
+    nodeIndexesByRowIndex[node.rowIndex] = index;
   });
-  return { table, nodes, indexesBySlot };
+  return { table, nodes, nodeIndexesByRowIndex };
 }
 
 export function compareSiblings(first: TreeRow, second: TreeRow): number {
   return first.sortOrder - second.sortOrder || (first.id < second.id ? -1 : 1);
 }
 
-function getSlotIndex(tree: Tree<TreeRow>, slot: number | undefined): number {
-  return slot === undefined ? -1 : (tree.indexesBySlot[slot] ?? -1);
+function findNodeIndex(tree: Tree<TreeRow>, rowIndex: number | undefined): number {
+  return rowIndex === undefined ? -1 : (tree.nodeIndexesByRowIndex[rowIndex] ?? -1);
 }
 
 /** Returns the index of `node` in `tree.nodes`. */
 export function getNodeIndex(tree: Tree<TreeRow>, node: TreeNode<TreeRow>): number {
-  return tree.indexesBySlot[node.slot] ?? -1;
+  return tree.nodeIndexesByRowIndex[node.rowIndex] ?? -1;
 }
 
 export function findNode<Value extends TreeRow>(
   tree: Tree<Value>,
   rowId: string | null | undefined,
 ): TreeNode<Value> | undefined {
-  return rowId ? tree.nodes[getSlotIndex(tree, tree.table.getSlot(rowId))] : undefined;
+  return rowId ? tree.nodes[findNodeIndex(tree, tree.table.getRowIndex(rowId))] : undefined;
 }
 
 export function findParentNode<Value extends TreeRow>(
   tree: Tree<Value>,
-  { parentSlot }: TreeNode<Value>,
+  { parentRowIndex }: TreeNode<Value>,
 ): TreeNode<Value> | undefined {
-  return parentSlot === undefined ? undefined : tree.nodes[getSlotIndex(tree, parentSlot)];
+  return parentRowIndex === undefined ? undefined : tree.nodes[findNodeIndex(tree, parentRowIndex)];
 }
 
 /** Resolves a reference to a row of `tree`. */
@@ -87,18 +89,27 @@ export function selectNodes<Value extends TreeRow>(
   tree: Tree<Value>,
   rows: readonly Value[],
 ): TreeNode<Value>[] {
-  return selectNodesBySlot(
+  return selectNodesByRowIndex(
     tree,
-    rows.map((row) => tree.table.getSlot(row.id)),
+    rows.map((row) => tree.table.getRowIndex(row.id)),
   );
 }
 
-/** Like `selectNodes`, for rows whose slots are known. */
-export function selectNodesBySlot<Value extends TreeRow>(
+/** Like `selectNodes` for `group` and `extraRows`, which must be disjoint, with fewer id lookups. */
+export function selectGroupNodes<Value extends TreeRow>(
   tree: Tree<Value>,
-  slots: readonly (number | undefined)[],
+  group: RowGroup<Value>,
+  extraRows: readonly Value[] = [],
 ): TreeNode<Value>[] {
-  const indexes = slots.map((slot) => getSlotIndex(tree, slot));
+  const extraRowIndexes = extraRows.map((row) => tree.table.getRowIndex(row.id));
+  return selectNodesByRowIndex(tree, extraRowIndexes.concat(group.rowIndexes));
+}
+
+function selectNodesByRowIndex<Value extends TreeRow>(
+  tree: Tree<Value>,
+  rowIndexes: readonly (number | undefined)[],
+): TreeNode<Value>[] {
+  const indexes = rowIndexes.map((rowIndex) => findNodeIndex(tree, rowIndex));
   const nodes: TreeNode<Value>[] = [];
   // A typed array sorts numbers natively, without a call for each comparison.
   new Int32Array(indexes).sort().forEach((index) => {
@@ -122,7 +133,7 @@ export function listChildren<Value extends TreeRow>(
   const children: Value[] = [];
   let index = parent ? getNodeIndex(tree, parent) + 1 : 0;
   let node = tree.nodes[index];
-  while (node && node.parentSlot === parent?.slot) {
+  while (node && node.parentRowIndex === parent?.rowIndex) {
     children.push(node.row);
     index += node.descendantCount + 1;
     node = tree.nodes[index];
@@ -156,6 +167,18 @@ export function listSubtree<Value extends TreeRow>(tree: Tree<Value>, rowId: str
 
 export function listDescendants<Value extends TreeRow>(tree: Tree<Value>, rowId: string): Value[] {
   return listSubtree(tree, rowId).slice(1);
+}
+
+/** Returns how many of `nodes`, which are in depth-first order, are descendants of `root`. */
+export function countDescendantsAmong(
+  tree: Tree<TreeRow>,
+  root: TreeNode<TreeRow>,
+  nodes: readonly TreeNode<TreeRow>[],
+): number {
+  const countNodesUpTo = (lastIndex: number): number =>
+    findPartitionIndex(nodes, (node) => getNodeIndex(tree, node) <= lastIndex);
+  const rootIndex = getNodeIndex(tree, root);
+  return countNodesUpTo(rootIndex + root.descendantCount) - countNodesUpTo(rootIndex);
 }
 
 /** Returns whether `node` is `root` or one of its descendants. */
