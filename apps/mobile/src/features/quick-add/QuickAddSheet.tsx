@@ -50,7 +50,7 @@ export function QuickAddSheet({
 
 function QuickAddForm({ defaults }: { defaults: QuickAddDefaults }): ReactElement {
   const translate = useTranslate();
-  const { draft, setDraft, tasks, baseFields, error, submitDraft } = useQuickAdd(defaults);
+  const { draft, setDraft, tasks, baseFields, error, isValid, submitDraft } = useQuickAdd(defaults);
   const picker = useSheetValue<QuickAddPicker>();
   const [addedTasks, setAddedTasks] = useState<ParsedTask[]>([]);
   const inputRef = useRef<TextInput>(null);
@@ -106,7 +106,7 @@ function QuickAddForm({ defaults }: { defaults: QuickAddDefaults }): ReactElemen
       <QuickAddToolbar
         fields={fields}
         taskCount={tasks.length}
-        canSubmit={tasks.length > 0 && !error}
+        canSubmit={isValid}
         onOpenPicker={picker.openSheet}
         onSubmit={addTasks}
       />

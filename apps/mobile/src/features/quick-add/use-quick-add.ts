@@ -1,4 +1,5 @@
-import { useRef, useState } from "react";
+import { useRef } from "react";
+import { useController, useForm, useWatch } from "react-hook-form";
 
 import { useNowMs } from "@/data/hooks/clock";
 import { useCurrentUser, useTable, useTableSelector } from "@/data/hooks/rows";
@@ -21,13 +22,14 @@ type QuickAdd = {
   tasks: ParsedTask[];
   baseFields: QuickAddFields;
   error: DraftError | undefined;
-  /** Resolves to whether the tasks were saved. If they were not, the draft stays. */
+  isValid: boolean;
+  /** Resolves to whether the tasks were saved. If not, the draft is unchanged. */
   submitDraft: () => Promise<boolean>;
 };
 
 type StoredDraft = { draft: QuickAddDraft; serializedDefaults: string };
 
-/** Unsent text follows the user to any screen. Picked values apply only where they were picked. */
+/** Restores the text on any screen, and `pickedFields` only if `serializedDefaults` is unchanged. */
 function restoreDraft(storedDraft: StoredDraft | null, serializedDefaults: string): QuickAddDraft {
   if (!storedDraft || storedDraft.draft.text.trim() === "") {
     return EMPTY_DRAFT;
@@ -38,7 +40,7 @@ function restoreDraft(storedDraft: StoredDraft | null, serializedDefaults: strin
     : { ...draft, pickedFields: {} };
 }
 
-/** Holds the quick add draft, which is stored on the device until its tasks are saved. */
+/** The quick add form. Its draft is persisted on the device until its tasks are saved. */
 export function useQuickAdd(defaults: QuickAddFields): QuickAdd {
   const runAction = useRunAction();
   const { locale, timeZone } = useCurrentUser();
@@ -47,7 +49,11 @@ export function useQuickAdd(defaults: QuickAddFields): QuickAdd {
   const contacts = useTable("contacts");
   const serializedDefaults = JSON.stringify(defaults);
   const [storedDraft, storeDraft] = useDevicePreference<StoredDraft | null>("quickAddDraft", null);
-  const [draft, setDraftState] = useState(() => restoreDraft(storedDraft, serializedDefaults));
+  // The draft is one form field, because its text, dismissals and picked values change together.
+  const { control, handleSubmit } = useForm({
+    defaultValues: { draft: restoreDraft(storedDraft, serializedDefaults) },
+  });
+  const draft = useWatch({ control, name: "draft" });
   const isSubmittingRef = useRef(false);
 
   const baseFields = useTableSelector((tables) => getBaseFields(tables.tasks, defaults, draft));
@@ -61,25 +67,31 @@ export function useQuickAdd(defaults: QuickAddFields): QuickAdd {
     dismissedPhrases: draft.dismissedPhrases,
   });
   const error = findDraftError(tasks);
+  const isValid = tasks.length > 0 && !error;
+  const { field } = useController({ control, name: "draft", rules: { validate: () => isValid } });
 
   function setDraft(nextDraft: QuickAddDraft): void {
-    setDraftState(nextDraft);
+    field.onChange(nextDraft);
     storeDraft({ draft: nextDraft, serializedDefaults });
   }
 
-  async function submitDraft(): Promise<boolean> {
-    if (tasks.length === 0 || error || isSubmittingRef.current) {
+  async function saveTasks(): Promise<boolean> {
+    if (isSubmittingRef.current) {
       return false;
     }
     isSubmittingRef.current = true;
     const changes = await runAction((context) => createParsedTasks(context, tasks, baseFields));
     isSubmittingRef.current = false;
-    // The parent stays, so that several subtasks can be added in a row.
+    // `parentId` is preserved, so that consecutive subtasks can be added.
     if (changes) {
       setDraft({ ...EMPTY_DRAFT, pickedFields: { parentId: baseFields.parentId ?? null } });
     }
     return changes !== null;
   }
 
-  return { draft, setDraft, tasks, baseFields, error, submitDraft };
+  async function submitDraft(): Promise<boolean> {
+    return (await handleSubmit(saveTasks)()) ?? false;
+  }
+
+  return { draft, setDraft, tasks, baseFields, error, isValid, submitDraft };
 }
