@@ -1,7 +1,7 @@
-import dayjs from "dayjs";
+import dayjs, { type Dayjs } from "dayjs";
 import utc from "dayjs/plugin/utc";
 
-import { DAYS_PER_WEEK, MS_PER_DAY } from "./units";
+import { MS_PER_DAY } from "./units";
 
 dayjs.extend(utc);
 
@@ -19,13 +19,22 @@ export function getUtcMidnightMs(date: CalendarDate): number {
   return Date.parse(`${date}T00:00:00.000Z`);
 }
 
+function formatCalendarDate(day: Dayjs): CalendarDate {
+  return getUtcDate(day.valueOf());
+}
+
+/** Does not use dayjs, because selectors call it for each row or occurrence. */
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return getUtcDate(getUtcMidnightMs(date) + dayCount * MS_PER_DAY);
 }
 
+export function addWeeks(date: CalendarDate, weekCount: number): CalendarDate {
+  return formatCalendarDate(dayjs.utc(date).add(weekCount, "week"));
+}
+
 /** Adds `monthCount` months, clamping the day to the length of the resulting month. */
 export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
-  return getUtcDate(dayjs.utc(date).add(monthCount, "month").valueOf());
+  return formatCalendarDate(dayjs.utc(date).add(monthCount, "month"));
 }
 
 /** Returns the number of days from `startDate` to `endDate`; negative if `endDate` is earlier. */
@@ -39,19 +48,24 @@ export function getWeekday(date: CalendarDate): number {
 }
 
 export function getWeekStart(date: CalendarDate, firstDayOfWeek: number): CalendarDate {
-  return addDays(date, -((getWeekday(date) - firstDayOfWeek + DAYS_PER_WEEK) % DAYS_PER_WEEK));
+  const day = dayjs.utc(date);
+  const weekStart = day.day(firstDayOfWeek);
+  return formatCalendarDate(weekStart.isAfter(day) ? weekStart.subtract(1, "week") : weekStart);
 }
 
 export function getNextWeekStart(date: CalendarDate, firstDayOfWeek: number): CalendarDate {
-  return addDays(getWeekStart(date, firstDayOfWeek), DAYS_PER_WEEK);
+  return addWeeks(getWeekStart(date, firstDayOfWeek), 1);
 }
 
 export function getMonthStart(date: CalendarDate): CalendarDate {
-  return `${date.slice(0, 7)}-01`;
+  return formatCalendarDate(dayjs.utc(date).startOf("month"));
 }
 
 export function listDates(startDate: CalendarDate, dayCount: number): CalendarDate[] {
-  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+  const startDay = dayjs.utc(startDate);
+  return Array.from({ length: dayCount }, (_, index) =>
+    formatCalendarDate(startDay.add(index, "day")),
+  );
 }
 
 /** Returns the whole weeks that cover the month of `date`. */
@@ -59,8 +73,7 @@ export function getMonthWeeks(
   date: CalendarDate,
   firstDayOfWeek: number,
 ): { startDate: CalendarDate; weekCount: number } {
-  const monthStart = getMonthStart(date);
-  const startDate = getWeekStart(monthStart, firstDayOfWeek);
-  const dayCount = countDaysBetween(startDate, addMonths(monthStart, 1));
-  return { startDate, weekCount: Math.ceil(dayCount / DAYS_PER_WEEK) };
+  const startDate = getWeekStart(getMonthStart(date), firstDayOfWeek);
+  const weekCount = dayjs.utc(date).endOf("month").diff(dayjs.utc(startDate), "week") + 1;
+  return { startDate, weekCount };
 }

@@ -1,6 +1,6 @@
 import {
-  addDays,
   addMonths,
+  addWeeks,
   type CalendarDate,
   DAYS_PER_WEEK,
   getMonthWeeks,
@@ -28,7 +28,5 @@ export function addPeriods(
   date: CalendarDate,
   periodCount: number,
 ): CalendarDate {
-  return view === "week"
-    ? addDays(date, periodCount * DAYS_PER_WEEK)
-    : addMonths(date, periodCount);
+  return view === "week" ? addWeeks(date, periodCount) : addMonths(date, periodCount);
 }
