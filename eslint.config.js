@@ -126,6 +126,20 @@ module.exports = defineConfig([
     rules: { "no-restricted-imports": ["error", { patterns: [PARENT_IMPORT_PATTERN] }] },
   },
   {
+    files: ["apps/mobile/src/**"],
+    ignores: ["apps/mobile/src/domain/{tables,tree}/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "MemberExpression > Identifier.property[name=/^(getRowIndex|listRowsByIndex|rowIndexCount|rowIndexes|parentRowIndex|nodeIndexesByRowIndex)$/]",
+          message: "Row indexes are private to domain/tables and domain/tree. Use rows and ids.",
+        },
+      ],
+    },
+  },
+  {
     files: ["apps/mobile/src/domain/**"],
     rules: {
       "no-restricted-imports": [
