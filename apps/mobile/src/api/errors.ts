@@ -2,28 +2,43 @@ import type { components } from "./schema.generated";
 
 type ErrorBody = components["schemas"]["ErrorBody"];
 
-/** The server refused the request. Screens translate `code`; `message` is for developers. */
-export class ApiError extends Error {
-  readonly status: number;
+/** The response has an error `status`. */
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    detail: string,
+  ) {
+    super(`HTTP ${status} ${detail}`);
+  }
+}
+
+/** The response has an API error body. Screens translate `code`; `message` is for developers. */
+export class ApiError extends HttpError {
   readonly code: ErrorBody["code"];
 
   constructor(status: number, body: ErrorBody) {
-    super(`HTTP ${status} ${body.code}: ${body.detail}`);
-    this.status = status;
+    super(status, `${body.code}: ${body.detail}`);
     this.code = body.code;
   }
 }
 
-/** The API did not answer: a network failure, a timeout, or an error page from a proxy. */
+/** The API did not answer: a network failure, a timeout, or a proxy's 502, 503 or 504. */
 export class ConnectionError extends Error {}
+
+export function isGatewayStatus(status: number): boolean {
+  return status >= 502 && status <= 504;
+}
 
 function isErrorBody(body: unknown): body is ErrorBody {
   return typeof body === "object" && body !== null && "code" in body && "detail" in body;
 }
 
 /** Returns the error for a response whose `status` is not 2xx. `body` is its parsed content. */
-export function createResponseError(status: number, body: unknown): ApiError | ConnectionError {
-  return isErrorBody(body)
-    ? new ApiError(status, body)
-    : new ConnectionError(`HTTP ${status} without an API error body`);
+export function createResponseError(status: number, body: unknown): HttpError | ConnectionError {
+  if (isErrorBody(body)) {
+    return new ApiError(status, body);
+  }
+  return isGatewayStatus(status)
+    ? new ConnectionError(`HTTP ${status} from a proxy`)
+    : new HttpError(status, "without an API error body");
 }

@@ -7,17 +7,20 @@ import { buildEvent, buildTask, buildUser } from "@/test/builders";
 import { MemoryServer } from "@/test/memory-server";
 import { createTestDevice, getVisibleTasks } from "@/test/test-account";
 
+import { claimNewMessages } from "./account/seen-messages";
 import { AuthStore } from "./auth/auth-store";
 
 const SAMPLE_DIRECTORY = path.resolve(__dirname, "../../test/stored-formats");
 
-async function openSample(fileName: string) {
+async function openSample(fileName: string, device = createTestDevice()) {
   const sample = JSON.parse(readFileSync(path.join(SAMPLE_DIRECTORY, fileName), "utf8"));
-  const device = createTestDevice();
   for (const storageName of ["keyValueStorage", "cacheStorage"]) {
     for (const [key, value] of Object.entries(sample[storageName])) {
       await device[storageName].setItem(key, JSON.stringify(value));
     }
+  }
+  for (const [filePath, uri] of Object.entries(sample.fileStorage ?? {})) {
+    await device.fileStorage.storeFile(filePath, uri);
   }
   const authStore = await AuthStore.open(new MemoryServer().connection, device);
   authStore.close();
@@ -45,9 +48,7 @@ describe.each(readdirSync(SAMPLE_DIRECTORY))("%s", (fileName) => {
   test("needs no pull from the start", async () => {
     const { store } = await openSample(fileName);
 
-    await store.loadHistory();
-
-    expect(store.position.cursor).toBe("13");
+    expect(store.cache.position.cursor).toBe("13");
   });
 
   test("shows the queued changes", async () => {
@@ -75,5 +76,54 @@ describe.each(readdirSync(SAMPLE_DIRECTORY))("%s", (fileName) => {
     const { uploadQueue } = await openSample(fileName);
 
     expect(uploadQueue.uploads).toMatchObject([{ name: "Plan.pdf", fileId: "file-1" }]);
+  });
+});
+
+test("the history chunks of a 1.0.0 checkpoint open with the other rows", async () => {
+  const { store } = await openSample("version-2-with-checkpoint.json");
+
+  expect(store.state.getState().tables.diaryEntries.has("entry-old")).toBe(true);
+});
+
+describe("the other device data of release 1.0.0", () => {
+  const fileName = "version-2-with-preferences.json";
+
+  test("keeps the filters, views and drafts", async () => {
+    const { preferences } = await openSample(fileName);
+
+    expect(preferences.state.getState()).toMatchObject({
+      "tasks.filter": { contextIds: ["context-1"] },
+      "calendar.view": "month",
+      commentDrafts: { "task-1": "Unsent comment" },
+    });
+  });
+
+  test("keeps the content of the queued upload", async () => {
+    const { uploadQueue } = await openSample(fileName);
+
+    const content = await uploadQueue.getContent(uploadQueue.uploads[0]);
+
+    expect(content?.uri).toBe("file:///Plan.pdf");
+  });
+
+  test("keeps the downloaded file version", async () => {
+    const { downloads } = await openSample(fileName);
+
+    await downloads.reloadVersionIds();
+
+    expect(downloads.state.getState().versionIds).toEqual(["version-1"]);
+  });
+
+  test("keeps the cached plan", async () => {
+    const { queryClient } = await openSample(fileName);
+
+    expect(queryClient.getQueryData(["plan"])).toMatchObject({ tier: "free" });
+  });
+
+  test("does not report a seen message as new", async () => {
+    const device = createTestDevice();
+    const account = await openSample(fileName, device);
+
+    expect(await claimNewMessages(account, device.keyValueStorage)).toEqual([]);
   });
 });

@@ -2,8 +2,9 @@ import type { QueryClient } from "@tanstack/react-query";
 
 import { type ApiClient, createApiClient, type ServerConnection } from "@/api/client";
 import { RowCache } from "@/data/cache/row-cache";
+import { SnapshotStorage } from "@/data/cache/snapshot-storage";
 import { DownloadStore } from "@/data/downloads/download-store";
-import { QueueStorage } from "@/data/queue/queue-storage";
+import { ChangeQueue } from "@/data/queue/change-queue";
 import { RealtimeConnection } from "@/data/realtime/realtime-connection";
 import { PreferenceStore } from "@/data/storage/preference-store";
 import { getUserKeyPrefix, listKeys } from "@/data/storage/storage-keys";
@@ -29,7 +30,7 @@ export type Device = {
   getTimeMs: () => number;
 };
 
-/** Everything that one signed-in user has open on this device. */
+/** The stores and connections of one signed-in user. */
 export type Account = {
   session: AuthSession;
   api: ApiClient;
@@ -68,19 +69,19 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     token,
     onUnauthorized,
   });
-  const rowCache = new RowCache(device.cacheStorage, userId, device.createId);
+  const snapshotStorage = new SnapshotStorage(device.cacheStorage, userId, device.createId);
   const uploadStorage = new UploadStorage(keyValueStorage, device.fileStorage, userId);
-  const [store, preferences, uploadQueue] = await Promise.all([
-    LocalStore.open({
-      userId,
-      rowCache,
-      queueStorage: new QueueStorage(keyValueStorage, userId),
-      createId: device.createId,
-      getDeviceTimeMs: device.getTimeMs,
-    }),
+  const [changeQueue, cache, preferences, uploadQueue] = await Promise.all([
+    ChangeQueue.open(keyValueStorage, userId),
+    RowCache.open(snapshotStorage),
     PreferenceStore.open(keyValueStorage, userId),
     UploadQueue.open(uploadStorage, device.createId),
   ]);
+  const store = new LocalStore(changeQueue, cache, {
+    userId,
+    createId: device.createId,
+    getDeviceTimeMs: device.getTimeMs,
+  });
   const engine = new SyncEngine(store, api);
   const downloads = new DownloadStore({
     userId,
@@ -100,7 +101,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     session,
     api,
     fileClient,
-    queryClient: rowCache.queryClient,
+    queryClient: snapshotStorage.queryClient,
     store,
     preferences,
     engine,
@@ -119,7 +120,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
       realtime.disconnect();
     },
     removeStoredData: async () => {
-      await store.removeCache();
+      await cache.removeRows();
       const keys = await listKeys(keyValueStorage, getUserKeyPrefix(userId));
       await Promise.all(keys.map((key) => keyValueStorage.removeItem(key)));
       await uploadStorage.removeAllContent();

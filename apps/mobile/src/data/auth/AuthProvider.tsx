@@ -1,9 +1,7 @@
 import { noop } from "es-toolkit";
 import { type ReactNode, useEffect, useState } from "react";
 
-import { SESSION_KEY } from "@/data/account/auth-session";
 import { device } from "@/data/account/device";
-import { subscribeToExternalChanges } from "@/platform/storage/external-changes";
 import { useServices } from "@/services/provider";
 
 import { AuthStore } from "./auth-store";
@@ -20,15 +18,6 @@ export function AuthProvider({ children }: { children: ReactNode }): ReactNode {
     pendingStore.then(setAuthStore, setError);
     return (): void => void pendingStore.then((store) => store.close(), noop);
   }, [server]);
-
-  useEffect(
-    () =>
-      subscribeToExternalChanges(
-        SESSION_KEY,
-        () => void authStore?.reloadSession().catch(setError),
-      ),
-    [authStore],
-  );
 
   if (error) {
     throw error;

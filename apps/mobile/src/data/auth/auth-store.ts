@@ -13,11 +13,11 @@ import type { Schemas } from "@/domain/tables/rows";
 
 export type AuthState = {
   account: Account | null;
-  /** The address whose session the server ended. Its queue is still on the device. */
+  /** The e-mail address whose session got a 401. Its queue is still on the device. */
   expiredEmail: string | null;
 };
 
-/** Opens and closes the account of whoever is signed in. */
+/** Opens and closes the `Account` of the signed-in user. */
 export class AuthStore {
   readonly state = createStore<AuthState>(() => ({ account: null, expiredEmail: null }));
   readonly anonymousApi: ApiClient;
@@ -37,7 +37,7 @@ export class AuthStore {
     return store;
   }
 
-  /** Follows the stored session, which another browser tab may have started or ended. */
+  /** Opens or closes the account to match the stored session, which another tab may change. */
   reloadSession(): Promise<void> {
     return this.reloadMutex.runExclusive(async () => {
       const session = await readAuthSession(this.device.keyValueStorage);

@@ -19,7 +19,7 @@ export function useAuthState(): AuthState {
   return useStore(useAuthStore().state);
 }
 
-/** Returns null while nobody is signed in. */
+/** Returns null without a session. */
 export function useAuthSession(): AuthSession | null {
   return useAuthState().account?.session ?? null;
 }
@@ -38,7 +38,7 @@ export function useApiClient(): ApiClient {
   return useAuthState().account?.api ?? anonymousApi;
 }
 
-/** Returns `undefined` while nobody is signed in and until the first pull has ended. */
+/** Returns `undefined` without a session and until the first pull has ended. */
 export function useOptionalUser(): User | undefined {
   const { account } = useAuthState();
   return useSyncExternalStore(

@@ -6,26 +6,22 @@ import { parseJson } from "@/lib/json";
 import type { CacheStorage } from "@/platform/storage/types";
 
 import { type StoredSnapshot, upgradeSnapshot } from "./cache-format";
-import { splitHistory } from "./history";
 import { EMPTY_ROWS, type RowsByTable, TABLE_NAMES } from "./server-rows";
 
 type RowChunk = { table: TableName; rows: Row[] };
 type SnapshotFields = Omit<StoredSnapshot, "rows">;
-type Manifest = SnapshotFields & { chunkKeys: string[]; historyChunkKeys: string[] };
-
-export type StoredCheckpoint = {
-  /** Every row but the history. */
-  snapshot: StoredSnapshot;
-  /** Unset if there is no history. It resolves to `undefined` if the history is unreadable. */
-  readHistory?: () => Promise<StoredSnapshot | undefined>;
+type Manifest = SnapshotFields & {
+  chunkKeys: string[];
+  /** Release 1.0.0 lists the chunks of old events and diary entries here. */
+  historyChunkKeys?: string[];
 };
 
-/** The most rows in one stored value, so that writing or parsing it never holds up a tap. */
+/** Bounds the time for which serializing or parsing one stored value blocks the main thread. */
 export const MAX_ROWS_PER_CHUNK = 1000;
 
 /**
  * Stores a checkpoint: a complete snapshot that is too large to write after every change. Its rows
- * are in chunks that are never overwritten, and a manifest names the chunks that belong together.
+ * are stored in immutable chunks, and a manifest lists their keys.
  */
 export class CheckpointStorage {
   private readonly keyPrefix: string;
@@ -41,22 +37,16 @@ export class CheckpointStorage {
   }
 
   /** Returns `undefined` if the checkpoint is missing, incomplete or unreadable. */
-  async readCheckpoint(): Promise<StoredCheckpoint | undefined> {
+  async readCheckpoint(): Promise<StoredSnapshot | undefined> {
     const manifest = await this.readManifest();
     if (!manifest) {
-      return this.readVersion1Checkpoint();
-    }
-    const { chunkKeys, historyChunkKeys, ...fields } = manifest;
-    const snapshot = await this.readChunks(fields, chunkKeys);
-    if (!snapshot) {
       return undefined;
     }
-    return historyChunkKeys.length === 0
-      ? { snapshot }
-      : { snapshot, readHistory: () => this.readChunks(fields, historyChunkKeys) };
+    const chunks = await Promise.all(listChunkKeys(manifest).map((key) => this.readValue(key)));
+    return joinChunks(manifest, chunks);
   }
 
-  /** The earlier checkpoint stays readable until this one is complete. */
+  /** The previous checkpoint stays readable until this one is complete. */
   async writeCheckpoint(snapshot: StoredSnapshot): Promise<void> {
     try {
       await this.storage.multiSet(this.generateEntries(snapshot));
@@ -65,7 +55,7 @@ export class CheckpointStorage {
     }
   }
 
-  /** Returns whether the checkpoint of `cursor` is whole. Another browser tab may replace it. */
+  /** Returns whether the checkpoint of `cursor` is complete. Another browser tab may replace it. */
   async hasCheckpoint(cursor: string | null): Promise<boolean> {
     const manifest = await this.readManifest();
     const keys = await listKeys(this.storage, this.keyPrefix);
@@ -76,53 +66,30 @@ export class CheckpointStorage {
     await this.removeValues(await listKeys(this.storage, this.keyPrefix));
   }
 
-  /** Serializes each chunk only when the storage asks for it. The manifest comes last. */
+  /** Serializes each chunk lazily, and yields the manifest last. */
   private *generateEntries({ rows, ...fields }: StoredSnapshot): Generator<[string, string]> {
-    const { currentRows, historyRows } = splitHistory(rows, fields.lastSyncedAtMs ?? 0);
-    const chunkKeys = yield* this.generateChunks(currentRows);
-    const historyChunkKeys = yield* this.generateChunks(historyRows);
-    const manifest: Manifest = { ...fields, chunkKeys, historyChunkKeys };
-    yield [this.manifestKey, JSON.stringify(manifest)];
-  }
-
-  /** Yields the chunks of `rows`, and returns their keys. */
-  private *generateChunks(rows: RowsByTable): Generator<[string, string], string[]> {
-    const keys: string[] = [];
+    const chunkKeys: string[] = [];
     for (const table of TABLE_NAMES) {
       for (const chunkRows of chunk<Row>(rows[table], MAX_ROWS_PER_CHUNK)) {
         const key = `${this.keyPrefix}:${this.createId()}`;
-        keys.push(key);
+        chunkKeys.push(key);
         yield [key, JSON.stringify({ table, rows: chunkRows } satisfies RowChunk)];
       }
     }
-    return keys;
-  }
-
-  private async readChunks(
-    fields: SnapshotFields,
-    keys: string[],
-  ): Promise<StoredSnapshot | undefined> {
-    return joinChunks(fields, await Promise.all(keys.map((key) => this.readValue(key))));
+    yield [this.manifestKey, JSON.stringify({ ...fields, chunkKeys } satisfies Manifest)];
   }
 
   private async removeUnusedChunks(): Promise<void> {
     // In this order, a checkpoint that another browser tab writes in between keeps its chunks.
     const keys = await listKeys(this.storage, this.keyPrefix);
     const manifest = await this.readManifest();
-    const usedKeys = manifest ? [this.manifestKey, ...listChunkKeys(manifest)] : [this.keyPrefix];
+    const usedKeys = manifest ? [this.manifestKey, ...listChunkKeys(manifest)] : [];
     await this.removeValues(difference(keys, usedKeys));
   }
 
   private async readManifest(): Promise<Manifest | undefined> {
     const value = await this.readValue(this.manifestKey);
     return isPlainObject(value) ? (value as Manifest) : undefined;
-  }
-
-  /** Format version 1 has the fields and all chunks in one value, whose key is `keyPrefix`. */
-  private async readVersion1Checkpoint(): Promise<StoredCheckpoint | undefined> {
-    const value = await this.readValue(this.keyPrefix);
-    const snapshot = Array.isArray(value) ? joinChunks(value[0], value.slice(1)) : undefined;
-    return snapshot && { snapshot };
   }
 
   private async readValue(key: string): Promise<unknown> {
@@ -134,7 +101,7 @@ export class CheckpointStorage {
   }
 }
 
-function listChunkKeys({ chunkKeys, historyChunkKeys }: Manifest): string[] {
+function listChunkKeys({ chunkKeys, historyChunkKeys = [] }: Manifest): string[] {
   return chunkKeys.concat(historyChunkKeys);
 }
 

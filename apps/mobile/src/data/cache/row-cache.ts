@@ -1,180 +1,72 @@
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import {
-  type Persister,
-  persistQueryClientRestore,
-  persistQueryClientSave,
-} from "@tanstack/react-query-persist-client";
+import { Mutex } from "async-mutex";
 
-import { getUserKeyPrefix } from "@/data/storage/storage-keys";
-import type { Tables } from "@/domain/tables/rows";
-import type { CacheStorage } from "@/platform/storage/types";
+import type { Schemas, Tables } from "@/domain/tables/rows";
 
-import {
-  CACHE_FORMAT_VERSION,
-  type PullPosition,
-  type StoredSnapshot,
-  upgradeSnapshot,
-} from "./cache-format";
-import { CheckpointStorage, MAX_ROWS_PER_CHUNK, type StoredCheckpoint } from "./checkpoint";
-import { createQueryClient } from "./query-client";
-import {
-  applyRowUpdates,
-  countRowUpdates,
-  createTables,
-  EMPTY_ROWS,
-  getRowUpdates,
-  listRows,
-} from "./server-rows";
+import type { PullPosition } from "./cache-format";
+import { applyRowUpdates, createTables, EMPTY_ROWS } from "./server-rows";
+import type { CacheSnapshot, SnapshotStorage } from "./snapshot-storage";
 
-const SNAPSHOT_QUERY_KEY = ["rows"];
+const INITIAL_POSITION: PullPosition = { cursor: null, databaseEpoch: null, clockOffsetMs: 0 };
 
-type CacheSnapshot = {
+/** This device's copy of the server's rows. It contains no local change. */
+export class RowCache {
+  /** The rows at the end of the last complete pull. */
   tables: Tables;
   position: PullPosition;
+  /** Null until a pull from the start has ended. */
   lastSyncedAtMs: number | null;
-};
+  /** The rows up to `position`, which is ahead of `tables` while a pull has more pages. */
+  private pulledTables: Tables;
+  private isRemoved = false;
+  private readonly saveMutex = new Mutex();
 
-export type LoadedSnapshot = CacheSnapshot & {
-  /**
-   * Set if `tables` lack the history. It resolves to the complete tables, or to `undefined` if the
-   * history is unreadable.
-   */
-  loadCompleteTables?: () => Promise<Tables | undefined>;
-};
+  private constructor(
+    private readonly storage: SnapshotStorage,
+    snapshot: CacheSnapshot | undefined,
+  ) {
+    this.tables = snapshot?.tables ?? createTables(EMPTY_ROWS);
+    this.pulledTables = this.tables;
+    this.position = snapshot?.position ?? INITIAL_POSITION;
+    this.lastSyncedAtMs = snapshot?.lastSyncedAtMs ?? null;
+  }
 
-/**
- * The persisted query cache. It holds the server rows and their cursor as one value. A large
- * account keeps most rows in a checkpoint beside it, so that an edit does not write them all again.
- */
-export class RowCache {
-  readonly queryClient = createQueryClient();
-  private readonly persister: Persister;
-  private readonly checkpointStorage: CheckpointStorage;
-  private checkpoint: CacheSnapshot | undefined;
-  private hasWriteFailed = false;
+  static async open(storage: SnapshotStorage): Promise<RowCache> {
+    return new RowCache(storage, await storage.loadSnapshot());
+  }
 
-  constructor(storage: CacheStorage, userId: string, createId: () => string) {
-    this.checkpointStorage = new CheckpointStorage(storage, userId, createId);
-    this.persister = createAsyncStoragePersister({
-      storage,
-      key: `${getUserKeyPrefix(userId)}cache`,
-      throttleTime: 0,
-      // The persister reports a write error only through this callback.
-      retry: () => {
-        this.hasWriteFailed = true;
-        return undefined;
-      },
+  shiftClock(durationMs: number): void {
+    this.position = { ...this.position, clockOffsetMs: this.position.clockOffsetMs + durationMs };
+  }
+
+  /** Adds one page of a pull. `tables` include it after `completePull`. */
+  applyPage(page: Schemas["PullResponse"]): void {
+    this.pulledTables = applyRowUpdates(this.pulledTables, page);
+    this.position = { ...this.position, cursor: page.cursor, databaseEpoch: page.databaseEpoch };
+  }
+
+  completePull(nowMs: number): void {
+    this.tables = this.pulledTables;
+    this.lastSyncedAtMs = nowMs;
+  }
+
+  /** Makes the next pull start without a cursor. `tables` do not change until it is complete. */
+  restartPull(): void {
+    this.pulledTables = createTables(EMPTY_ROWS);
+    this.position = { ...this.position, cursor: null, databaseEpoch: null };
+    this.lastSyncedAtMs = null;
+  }
+
+  /** Returns whether the rows reached storage. */
+  saveRows(): Promise<boolean> {
+    return this.saveMutex.runExclusive(async () => {
+      const { pulledTables: tables, position, lastSyncedAtMs } = this;
+      return !this.isRemoved && this.storage.saveSnapshot({ tables, position, lastSyncedAtMs });
     });
   }
 
-  /** Returns `undefined` if the cache is missing or unreadable. A full pull then rebuilds it. */
-  async loadSnapshot(): Promise<LoadedSnapshot | undefined> {
-    try {
-      return await this.readSnapshot();
-    } catch {
-      return undefined;
-    }
+  /** Waits for a running save and disables later ones, which would write the rows back. */
+  removeRows(): Promise<void> {
+    this.isRemoved = true;
+    return this.saveMutex.runExclusive(() => this.storage.removeSnapshot());
   }
-
-  /** Returns whether `snapshot` reached storage. Calls must not overlap. */
-  async saveSnapshot(snapshot: CacheSnapshot): Promise<boolean> {
-    const { queryClient, persister } = this;
-    try {
-      queryClient.setQueryData(SNAPSHOT_QUERY_KEY, await this.subtractCheckpoint(snapshot));
-    } catch {
-      return false;
-    }
-    this.hasWriteFailed = false;
-    await persistQueryClientSave({
-      queryClient,
-      persister,
-      // By default a query is dropped once a refetch fails, which is when its data is needed.
-      dehydrateOptions: {
-        shouldDehydrateQuery: (query) =>
-          query.state.data !== undefined && query.gcTime === Infinity,
-      },
-    });
-    return !this.hasWriteFailed;
-  }
-
-  async removeSnapshot(): Promise<void> {
-    await this.persister.removeClient();
-    await this.checkpointStorage.removeCheckpoint();
-  }
-
-  private async readSnapshot(): Promise<LoadedSnapshot | undefined> {
-    const { queryClient, persister } = this;
-    const [storedCheckpoint] = await Promise.all([
-      this.checkpointStorage.readCheckpoint(),
-      persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }),
-    ]);
-    const storedSnapshot = upgradeSnapshot(queryClient.getQueryData(SNAPSHOT_QUERY_KEY));
-    if (storedSnapshot && storedSnapshot.checkpointCursor === undefined) {
-      return restoreSnapshot(storedSnapshot);
-    }
-    return storedCheckpoint && this.restoreCheckpoint(storedCheckpoint, storedSnapshot);
-  }
-
-  private restoreCheckpoint(
-    { snapshot, readHistory }: StoredCheckpoint,
-    laterSnapshot: StoredSnapshot | undefined,
-  ): LoadedSnapshot {
-    // A crash or another browser tab can leave two values that do not belong together. A checkpoint
-    // has its own cursor, so the next pull brings whatever it lacks.
-    const addLaterRows = (base: CacheSnapshot): CacheSnapshot =>
-      laterSnapshot?.checkpointCursor === snapshot.cursor
-        ? restoreSnapshot(laterSnapshot, base.tables)
-        : base;
-
-    const checkpoint = restoreSnapshot(snapshot);
-    if (!readHistory) {
-      this.checkpoint = checkpoint;
-      return addLaterRows(checkpoint);
-    }
-    return {
-      ...addLaterRows(checkpoint),
-      loadCompleteTables: async (): Promise<Tables | undefined> => {
-        const history = await readHistory();
-        this.checkpoint = history && restoreSnapshot(history, checkpoint.tables);
-        return this.checkpoint && addLaterRows(this.checkpoint).tables;
-      },
-    };
-  }
-
-  /** Returns `snapshot` without the rows of the checkpoint, after writing a new one if it is due. */
-  private async subtractCheckpoint(snapshot: CacheSnapshot): Promise<StoredSnapshot> {
-    const { checkpoint, checkpointStorage } = this;
-    const { tables, position, lastSyncedAtMs } = snapshot;
-    const fields = { ...position, lastSyncedAtMs, formatVersion: CACHE_FORMAT_VERSION };
-
-    // A pull from the start, as after a server restore, fills new tables.
-    if (checkpoint?.tables.users.tableKey === tables.users.tableKey) {
-      const checkpointCursor = checkpoint.position.cursor;
-      const updates = getRowUpdates(tables, checkpoint.tables);
-      const isSmall = countRowUpdates(updates) <= MAX_ROWS_PER_CHUNK;
-      if (isSmall && (await checkpointStorage.hasCheckpoint(checkpointCursor))) {
-        return { ...fields, ...updates, checkpointCursor };
-      }
-    }
-
-    const completeSnapshot = { ...fields, rows: listRows(tables) };
-    if (!checkpoint && countRowUpdates(completeSnapshot) <= MAX_ROWS_PER_CHUNK) {
-      return completeSnapshot;
-    }
-    await checkpointStorage.writeCheckpoint(completeSnapshot);
-    this.checkpoint = snapshot;
-    return { ...fields, rows: EMPTY_ROWS, checkpointCursor: position.cursor };
-  }
-}
-
-function restoreSnapshot(
-  storedSnapshot: StoredSnapshot,
-  baseTables = createTables(EMPTY_ROWS),
-): CacheSnapshot {
-  const { cursor, databaseEpoch, clockOffsetMs, lastSyncedAtMs } = storedSnapshot;
-  return {
-    tables: applyRowUpdates(baseTables, storedSnapshot),
-    position: { cursor, databaseEpoch, clockOffsetMs },
-    lastSyncedAtMs,
-  };
 }

@@ -15,7 +15,7 @@ type DownloadStoreOptions = {
   store: LocalStore;
 };
 
-/** Keeps the bytes of each version that was opened or uploaded, while the user can see it. */
+/** Stores the content of each opened or uploaded version until its row leaves `fileVersions`. */
 export class DownloadStore {
   readonly state = createStore<{ versionIds: string[] }>(() => ({ versionIds: [] }));
   private readonly mutex = new Mutex();
@@ -44,7 +44,7 @@ export class DownloadStore {
     return (await fileStorage.getFileUri(this.getPath(version.id))) ?? temporaryUri;
   }
 
-  /** Takes over the file at `sourceUri`. A failure leaves it there: the server has the version. */
+  /** Moves the file at `sourceUri` into the store. A failure is ignored: the server has a copy. */
   storeVersion(versionId: string, sourceUri: string): Promise<void> {
     return this.writeStorage(async () => {
       if (!this.isRemoved) {
@@ -57,7 +57,7 @@ export class DownloadStore {
     return this.writeStorage(() => this.options.fileStorage.removeFile(this.getPath(versionId)));
   }
 
-  /** Also refuses later versions, since a download can end after sign-out. */
+  /** Also disables `storeVersion`, since a download can end after sign-out. */
   removeAllVersions(): Promise<void> {
     this.isRemoved = true;
     return this.writeStorage(() => this.options.fileStorage.removeDirectory(this.directoryPath));

@@ -45,7 +45,7 @@ const groupChangesByRow = weakMapMemoize((queue: readonly PendingChange[]) =>
   groupBy(queue, getRowKey),
 );
 
-/** Returns the rejected change that holds back this row, if there is one. */
+/** Returns the rejected change that blocks later changes to this row, if there is one. */
 export function useRejection(table: TableName, rowId: string): RejectedChange | undefined {
   return usePausableStore(useAccount().store.state, (state) =>
     groupChangesByRow(state.queue)[getRowKey({ table, rowId })]?.find(isRejected),

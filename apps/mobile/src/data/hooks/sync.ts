@@ -9,12 +9,12 @@ import type { LocalState } from "@/data/store/local-store";
 import type { EngineState } from "@/data/sync/sync-engine";
 
 type SyncStatus = EngineState &
-  Pick<LocalState, "lastSyncedAtMs" | "unreadableChangeCount" | "isLoadingHistory"> & {
-    /** Changes that wait for the server. Rejected ones are not included. */
+  Pick<LocalState, "lastSyncedAtMs" | "unreadableChangeCount"> & {
+    /** The number of queued changes that are not rejected. */
     pendingCount: number;
     rejectedCount: number;
-    /** True from a failed cycle until the next one starts. */
-    isAwaitingRetry: boolean;
+    /** False while the server is unreachable. A server that answers with errors is online. */
+    isOnline: boolean;
   };
 
 type SyncControls = {
@@ -24,17 +24,16 @@ type SyncControls = {
 };
 
 function getSyncStatus({ store, engine }: Account): SyncStatus {
-  const { queue, lastSyncedAtMs, unreadableChangeCount, isLoadingHistory } = store.state.getState();
+  const { queue, lastSyncedAtMs, unreadableChangeCount } = store.state.getState();
   const rejectedCount = queue.filter(isRejected).length;
   const engineState = engine.state.getState();
   return {
     ...engineState,
     lastSyncedAtMs,
     unreadableChangeCount,
-    isLoadingHistory,
     pendingCount: queue.length - rejectedCount,
     rejectedCount,
-    isAwaitingRetry: !engineState.isOnline && !engineState.isSyncing,
+    isOnline: engineState.failure !== "unreachable",
   };
 }
 
@@ -63,10 +62,10 @@ export function useSyncControls(): SyncControls {
   return {
     syncNow: () => engine.requestSync(),
     retryChanges: async (changeIds) => {
-      await Promise.all(changeIds.map((changeId) => store.clearRejection(changeId)));
+      await Promise.all(changeIds.map((changeId) => store.changeQueue.clearRejection(changeId)));
       await engine.requestSync();
     },
-    discardChange: (changeId) => store.discardChange(changeId),
+    discardChange: (changeId) => store.changeQueue.discardChange(changeId),
   };
 }
 

@@ -2,25 +2,13 @@ import { useEffect } from "react";
 import { AppState, Platform } from "react-native";
 
 import type { Account } from "@/data/account/account";
-import { getQueueKeyPrefix } from "@/data/storage/storage-keys";
 import { subscribeToConnectivity } from "@/platform/connectivity";
-import { subscribeToExternalChanges } from "@/platform/storage/external-changes";
 
 // A suspended phone app leaves its socket half-open. A hidden browser tab keeps running.
 const IS_SUSPENDED_IN_BACKGROUND = Platform.select({ web: false, default: true });
 
-/**
- * Syncs at start, on a socket event, on a reconnect, on a return to the foreground and when
- * another browser tab changes the queue.
- */
-export function useSyncTriggers({ engine, realtime, session, store }: Account): void {
-  useEffect(() => {
-    // A cycle reloads the queue too, but may first wait for a request that is timing out.
-    const adoptChanges = (): void =>
-      void Promise.allSettled([store.reloadQueue(), engine.requestSync()]);
-    return subscribeToExternalChanges(getQueueKeyPrefix(session.userId), adoptChanges);
-  }, [engine, session, store]);
-
+/** Syncs at start, on a socket event, on a reconnect and on a return to the foreground. */
+export function useSyncTriggers({ engine, realtime }: Account): void {
   useEffect(() => {
     function resumeSync(): void {
       void engine.requestSync();

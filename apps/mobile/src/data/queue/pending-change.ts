@@ -9,7 +9,7 @@ export type PendingChange = RowChange & {
   /** Orders the queue, also between browser tabs. */
   sequence: number;
   updatedAt: string;
-  /** How often the server has rejected this change. */
+  /** The number of times that the server has rejected this change. */
   attempts: number;
   rejection: Rejection | null;
 };

@@ -5,10 +5,10 @@ import { formatInstant } from "@/lib/time";
 
 import type { PendingChange } from "./pending-change";
 
-/** Leaves room in `sequence` for the changes of one action within one millisecond. */
+/** The number of `sequence` values per millisecond, since one action can have many changes. */
 const SEQUENCE_STEPS_PER_MS = 1000;
 
-/** Stamps `changes` later than every row they edit, so that they win despite clock skew. */
+/** Sets `updatedAt` later than that of every edited row, so that `changes` win despite clock skew. */
 export function stampChanges(
   changes: RowChange[],
   queue: readonly PendingChange[],

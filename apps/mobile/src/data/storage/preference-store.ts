@@ -5,7 +5,7 @@ import type { KeyValueStorage } from "@/platform/storage/types";
 
 import { getUserKeyPrefix, listKeys } from "./storage-keys";
 
-/** One user's settings that stay on this device, such as filters and collapsed rows. */
+/** One user's unsynced settings, such as filters and collapsed rows. */
 export class PreferenceStore {
   readonly state = createStore<Record<string, unknown>>(() => ({}));
   private readonly keyPrefix: string;

@@ -1,12 +1,16 @@
 import type { KeyValueStorage } from "@/platform/storage/types";
 
-/** Every key that holds a user's data starts with this prefix, so that sign-out can remove it. */
+/** Every key of a user's data starts with this prefix, so that sign-out can remove it. */
 export function getUserKeyPrefix(userId: string): string {
   return `daybranch:${userId}:`;
 }
 
 export function getQueueKeyPrefix(userId: string): string {
   return `${getUserKeyPrefix(userId)}change:`;
+}
+
+export function getUploadKeyPrefix(userId: string): string {
+  return `${getUserKeyPrefix(userId)}upload:`;
 }
 
 export async function listKeys(

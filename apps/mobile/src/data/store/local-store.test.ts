@@ -1,4 +1,4 @@
-import { StorageWriteError } from "@/data/queue/queue-storage";
+import { StorageWriteError } from "@/data/storage/record-store";
 import { CACHE_SAVE_DELAY_MS } from "@/data/sync/sync-engine";
 import { createRow, updateRow } from "@/domain/changes/changes";
 import { formatInstant } from "@/lib/time";
@@ -57,7 +57,7 @@ test("an accepted change leaves storage once the cache is saved", async () => {
   expect(await device.keyValueStorage.getAllKeys()).toEqual([]);
 });
 
-test("an action that storage cannot hold whole leaves none of its changes", async () => {
+test("an action that does not fit in storage leaves none of its changes", async () => {
   const { device, account, restartOffline } = await setUpAccount([]);
   device.keyValueStorage.remainingWriteCount = 1;
 
@@ -104,6 +104,7 @@ test("a browser tab sends the change that a closed tab left behind", async () =>
   otherTab.close();
   await otherTab.commitAction(renameTask("From the other tab"));
 
+  await account.store.changeQueue.reloadChanges();
   await account.engine.requestSync();
 
   expect(server.getRow("tasks", "a")?.title).toBe("From the other tab");
@@ -159,7 +160,7 @@ test("an action sees the result of one that is still being stored", async () => 
 
 test("an edit during the pull after a server restore is shown", async () => {
   const { account } = await setUpAccount();
-  account.store.resetServerRows();
+  await account.store.resetServerRows();
 
   await account.store.commitAction(renameTask("Edited"));
 

@@ -1,11 +1,12 @@
+import { FIELD_LIMITS } from "@/api/field-limits.generated";
 import { getRowKey, isRejected, type PendingChange } from "@/data/queue/pending-change";
 import type { Schemas } from "@/domain/tables/rows";
 
-const MAX_BATCH_CHANGES = 500;
+const MAX_BATCH_CHANGES = FIELD_LIMITS.PushRequest.changes.maxItems;
 /** Far below the server's 10 MB, so that a batch fits the request timeout on a slow connection. */
 const MAX_BATCH_CHARACTERS = 250_000;
 
-/** Returns the next changes to push, in order. Changes behind a rejected one to their row wait. */
+/** Returns the next changes to push, in order. It skips those after a rejection of the same row. */
 export function selectBatch(
   queue: readonly PendingChange[],
   acceptedIds: ReadonlySet<string>,

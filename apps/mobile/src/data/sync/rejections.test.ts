@@ -46,7 +46,7 @@ test("a rejection survives a restart", async () => {
 test("a retry sends the rejected change and those behind it", async () => {
   const { account, server, rejectedId } = await setUpRejectedCreate();
 
-  await account.store.clearRejection(rejectedId);
+  await account.store.changeQueue.clearRejection(rejectedId);
   await account.engine.requestSync();
 
   expect(server.getRow("tasks", "a")).toMatchObject({ title: "A", priority: 1 });
@@ -59,7 +59,7 @@ test("retrying a create also retries a subtask that was rejected for its missing
   await account.commitAction(() => [createRow("tasks", "a1", { title: "A1", parentId: "a" })]);
   await account.engine.requestSync();
 
-  await account.store.clearRejection(rejectedId);
+  await account.store.changeQueue.clearRejection(rejectedId);
   await account.engine.requestSync();
 
   expect(server.getRow("tasks", "a1")).toMatchObject({ parentId: "a" });
@@ -68,7 +68,7 @@ test("retrying a create also retries a subtask that was rejected for its missing
 test("discarding a create discards the later changes to its row", async () => {
   const { account, rejectedId } = await setUpRejectedCreate();
 
-  await account.store.discardChange(rejectedId);
+  await account.store.changeQueue.discardChange(rejectedId);
 
   expect(account.store.queue).toEqual([]);
 });
@@ -80,7 +80,7 @@ test("discarding an edit shows the server's value again", async () => {
   await account.commitAction(() => [updateRow("tasks", "a", { title: "Edited" })]);
   await account.engine.requestSync();
 
-  await account.store.discardChange(account.store.queue[0].id);
+  await account.store.changeQueue.discardChange(account.store.queue[0].id);
 
   expect(getVisibleTasks(account).get("a")?.title).toBe("Original");
 });
@@ -89,7 +89,8 @@ test("a create that one browser tab discards is not sent as an edit by another",
   const { device, server, account, rejectedId } = await setUpRejectedCreate();
   const otherTab = await openTestAccount(server, device);
 
-  await account.store.discardChange(rejectedId);
+  await account.store.changeQueue.discardChange(rejectedId);
+  await otherTab.store.changeQueue.reloadChanges();
   await otherTab.engine.requestSync();
 
   expect(server.getRow("tasks", "a")).toBeUndefined();

@@ -1,4 +1,4 @@
-import { clamp, debounce, differenceBy, noop } from "es-toolkit";
+import { clamp, debounce, differenceBy } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import { type ApiClient, unwrapResponse } from "@/api/client";
@@ -10,16 +10,17 @@ import { MS_PER_SECOND } from "@/lib/time";
 
 import { buildPushRequest, selectBatch } from "./batch";
 import { RetryTimer } from "./retry-timer";
+import { classifyError, logUnexpectedError, type SyncFailure } from "./sync-failure";
 
 export const CACHE_SAVE_DELAY_MS = 3 * MS_PER_SECOND;
 
 export type EngineState = {
-  /** False after a failed cycle or a lost connection, until a cycle succeeds. */
-  isOnline: boolean;
+  /** Set by a failed cycle or a lost connection, and cleared by a successful cycle. */
+  failure: SyncFailure | null;
   isSyncing: boolean;
   /** The fraction of the running pull that has arrived, from 0 to 1. */
   pullProgress: number;
-  /** How often this engine has found the server's database replaced by a backup. */
+  /** The number of `databaseEpoch` changes that this engine has detected. */
   serverRestoreCount: number;
   hasCacheSaveFailed: boolean;
 };
@@ -27,7 +28,7 @@ export type EngineState = {
 /** Pushes the queue and then pulls, one cycle at a time, and retries a failed cycle. */
 export class SyncEngine {
   readonly state = createStore<EngineState>(() => ({
-    isOnline: true,
+    failure: null,
     isSyncing: false,
     pullProgress: 0,
     serverRestoreCount: 0,
@@ -57,10 +58,10 @@ export class SyncEngine {
 
   markOffline(): void {
     this.hasGoneOfflineInCycle = true;
-    this.state.setState({ isOnline: false });
+    this.state.setState({ failure: "unreachable" });
   }
 
-  /** Starts a scheduled cache save now, as before the app is suspended. */
+  /** Starts a scheduled cache save now, for example before the app is suspended. */
   flushCacheSave(): void {
     this.scheduleCacheSave.flush();
   }
@@ -77,16 +78,14 @@ export class SyncEngine {
       this.isCycleRequested = false;
       this.hasGoneOfflineInCycle = false;
       try {
-        await this.store.loadHistory();
-        // The changes in memory must reach the server even while storage cannot be read.
-        await this.store.reloadQueue().catch(noop);
         await this.pushChanges();
         await this.pullRows();
         this.retryTimer.cancelRetry();
-        this.state.setState({ isOnline: !this.hasGoneOfflineInCycle });
-      } catch {
-        this.markOffline();
+        this.state.setState({ failure: this.hasGoneOfflineInCycle ? "unreachable" : null });
+      } catch (error) {
         if (!this.isStopped) {
+          logUnexpectedError(error);
+          this.state.setState({ failure: classifyError(error) });
           this.retryTimer.scheduleRetry();
         }
       }
@@ -104,7 +103,7 @@ export class SyncEngine {
 
       const rejectionsById = new Map<string, Rejection>();
       for (const { id, reason, field } of rejectedChanges) {
-        // A blocked change was not tried. The next batch repeats it, unless a rejection holds it.
+        // The server skipped a blocked change. It is sent again unless its row has a rejection.
         if (reason !== "blocked") {
           rejectionsById.set(id, { reason, field });
         }
@@ -113,32 +112,31 @@ export class SyncEngine {
         this.acceptedIds.add(change.id);
       }
       if (rejectionsById.size > 0) {
-        await this.store.markRejected(rejectionsById);
+        await this.store.changeQueue.markRejected(rejectionsById);
       }
       batch = selectBatch(this.store.queue, this.acceptedIds);
     }
   }
 
   private async pullRows(): Promise<void> {
-    const { cursor } = this.store.position;
+    const { cursor } = this.store.cache.position;
     const isFirstPull = !this.store.hasSynced;
     let pulledCount = 0;
     let hasMore = true;
     while (hasMore) {
-      const { databaseEpoch } = this.store.position;
+      const { databaseEpoch } = this.store.cache.position;
       const page = await this.fetchPage();
       if (databaseEpoch !== null && page.databaseEpoch !== databaseEpoch) {
-        this.restartAfterRestore();
-        return;
+        return this.restartAfterRestore();
       }
-      this.store.applyPage(page);
+      this.store.cache.applyPage(page);
       pulledCount += countRowUpdates(page);
       hasMore = page.hasMore;
       const pullProgress = hasMore ? pulledCount / (pulledCount + page.remainingCount) : 1;
       this.state.setState({ pullProgress });
     }
 
-    const hasUnsavedRows = cursor !== this.store.position.cursor || this.acceptedIds.size > 0;
+    const hasUnsavedRows = cursor !== this.store.cache.position.cursor || this.acceptedIds.size > 0;
     this.store.completePull(this.acceptedIds);
     this.acceptedIds.clear();
     if (isFirstPull) {
@@ -149,7 +147,7 @@ export class SyncEngine {
   }
 
   private async fetchPage(): Promise<Schemas["PullResponse"]> {
-    const query = { since: this.store.position.cursor ?? undefined };
+    const query = { since: this.store.cache.position.cursor ?? undefined };
     const sentAtMs = this.store.getNowMs();
     const page = await unwrapResponse(this.api.GET("/sync", { params: { query } }));
     this.throwIfStopped();
@@ -160,15 +158,15 @@ export class SyncEngine {
   /** Shifts the clock by the least amount that puts `serverTimeMs` inside the request's duration. */
   private correctClock(serverTimeMs: number, sentAtMs: number): void {
     const errorMs = serverTimeMs - clamp(serverTimeMs, sentAtMs, this.store.getNowMs());
-    this.store.shiftClock(errorMs);
+    this.store.cache.shiftClock(errorMs);
     if (Math.abs(errorMs) > MS_PER_SECOND) {
       this.scheduleCacheSave();
     }
   }
 
-  private restartAfterRestore(): void {
-    this.store.resetServerRows();
+  private async restartAfterRestore(): Promise<void> {
     this.acceptedIds.clear();
+    await this.store.resetServerRows();
     this.isCycleRequested = true;
     this.state.setState((state) => ({
       serverRestoreCount: state.serverRestoreCount + 1,

@@ -16,12 +16,12 @@ type Connection = {
 
 /**
  * Calls the API routes that take or return a file, which `ApiClient` would buffer in memory.
- * Its methods throw `ApiError` or `ConnectionError`. An aborted transfer throws the latter.
+ * Its methods throw `HttpError` or `ConnectionError`. An aborted transfer throws the latter.
  */
 export class FileClient {
   constructor(private readonly connection: Connection) {}
 
-  /** Returns the full address of the API route `path`. */
+  /** Returns the URL of the API route `path`. */
   getUrl(path: string): string {
     return this.connection.serverUrl + path;
   }
@@ -38,7 +38,7 @@ export class FileClient {
       .catch((cause: unknown) => throwConnectionError(path, cause));
     const body = parseJson(response.body);
     if (response.status >= 300 || body === undefined) {
-      this.throwRefusal(response);
+      this.throwResponseError(response);
     }
     return body as Body;
   }
@@ -49,7 +49,7 @@ export class FileClient {
     const result = await transport
       .downloadFile({ ...this.getTarget(path), ...controls, fileName })
       .catch((cause: unknown) => throwConnectionError(path, cause));
-    return "uri" in result ? result.uri : this.throwRefusal(result);
+    return "uri" in result ? result.uri : this.throwResponseError(result);
   }
 
   private getTarget(path: string): { url: string; headers: Record<string, string> } {
@@ -59,11 +59,11 @@ export class FileClient {
     };
   }
 
-  private throwRefusal({ status, body }: TransferResponse): never {
+  private throwResponseError({ status, body }: TransferResponse): never {
     if (status === 401) {
       this.connection.onUnauthorized();
     }
-    // On the phone, a refused download has a status but no body.
+    // On the phone, a failed download has a status but no body.
     if (status === 404 && !body) {
       throw new ApiError(status, { code: "not_found", detail: "the file does not exist" });
     }

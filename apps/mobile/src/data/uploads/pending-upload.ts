@@ -1,12 +1,12 @@
 import type { Schemas } from "@/domain/tables/rows";
 
-/** The server's reason for refusing an upload, or the loss of its bytes on this device. */
+/** The server's error code, or `content_missing` if the file is no longer on this device. */
 export type UploadFailure = Schemas["ErrorCode"] | "content_missing";
 
 export type UploadTarget = {
   /** An existing file gets a new version. Any other id creates a file. */
   fileId: string;
-  /** The task that the file is attached to once it has arrived. */
+  /** The task that the file is attached to once it is uploaded. */
   taskId: string | null;
 };
 

@@ -7,7 +7,7 @@ import type { LocalFile } from "@/platform/files/types";
 import type { PendingUpload, UploadFailure, UploadTarget } from "./pending-upload";
 import type { UploadStorage } from "./upload-storage";
 
-/** The uploads that wait on this device, oldest first. `state` shows only what storage holds. */
+/** The pending uploads, oldest first. `state` contains only those that are in storage. */
 export class UploadQueue {
   readonly state = createStore<{ uploads: PendingUpload[] }>(() => ({ uploads: [] }));
   private readonly mutex = new Mutex();
@@ -46,7 +46,7 @@ export class UploadQueue {
     return this.writeStorage(() => this.storage.updateUpload(upload.id, { fileId, failure: null }));
   }
 
-  /** `moveContent` may take the upload's file before it is removed. */
+  /** `moveContent` may move the upload's file before it is removed. */
   removeUpload(uploadId: string, moveContent?: () => Promise<void>): Promise<void> {
     return this.writeStorage(() => this.storage.removeUpload(uploadId, moveContent));
   }
@@ -57,7 +57,7 @@ export class UploadQueue {
     return uri === null ? null : { uri, name, mimeType, sizeBytes };
   }
 
-  /** Adopts what another browser tab has added, finished or discarded. */
+  /** Reads the uploads from storage, which another browser tab may have changed. */
   reloadUploads(): Promise<void> {
     return this.mutex.runExclusive(() => this.publishUploads());
   }

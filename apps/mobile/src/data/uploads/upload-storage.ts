@@ -1,57 +1,47 @@
-import { isPlainObject, omit, sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit";
 
-import { StorageWriteError } from "@/data/queue/queue-storage";
-import { getUserKeyPrefix, listKeys } from "@/data/storage/storage-keys";
-import { parseJson } from "@/lib/json";
+import { RecordStore, StorageWriteError } from "@/data/storage/record-store";
+import { getUploadKeyPrefix } from "@/data/storage/storage-keys";
 import type { FileStorage, KeyValueStorage } from "@/platform/storage/types";
 
 import type { PendingUpload } from "./pending-upload";
 
 const UPLOAD_FORMAT_VERSION = 1;
 
-type StoredUpload = PendingUpload & { formatVersion: number };
-
 /** Stores each upload as a record and a file. A record never exists without its file. */
 export class UploadStorage {
-  private readonly keyPrefix: string;
+  private readonly records: RecordStore<PendingUpload>;
   private readonly directoryPath: string;
 
   constructor(
-    private readonly records: KeyValueStorage,
+    storage: KeyValueStorage,
     private readonly files: FileStorage,
     userId: string,
   ) {
-    this.keyPrefix = `${getUserKeyPrefix(userId)}upload:`;
+    this.records = new RecordStore(storage, getUploadKeyPrefix(userId), UPLOAD_FORMAT_VERSION);
     this.directoryPath = `uploads/${userId}`;
   }
 
-  /** Skips unreadable records and leaves them in storage: a later release may have written them. */
   async listUploads(): Promise<PendingUpload[]> {
-    const keys = await listKeys(this.records, this.keyPrefix);
-    const entries = keys.length > 0 ? await this.records.multiGet(keys) : [];
-    const uploads = entries
-      .map(([, text]) => parseJson(text))
-      .filter(isStoredUpload)
-      .map((upload) => omit(upload, ["formatVersion"]));
-    return sortBy(uploads, ["sequence"]);
+    return sortBy(await this.records.readRecords(await this.records.listIds()), ["sequence"]);
   }
 
-  /** Stores `upload` with the file at `sourceUri` or, throwing `StorageWriteError`, neither. */
+  /** Stores `upload` and the file at `sourceUri`, or stores neither and throws `StorageWriteError`. */
   async addUpload(upload: PendingUpload, sourceUri: string): Promise<void> {
     try {
       await this.files.storeFile(this.getPath(upload.id), sourceUri);
-      await this.writeRecord(upload);
+      await this.records.writeRecords([upload]);
     } catch (cause) {
       await Promise.allSettled([this.removeUpload(upload.id)]);
       throw new StorageWriteError(`Could not store upload ${upload.id}`, { cause });
     }
   }
 
-  /** Does nothing if the upload was removed, as by another browser tab. */
+  /** Does nothing if the upload was removed, for example by another browser tab. */
   async updateUpload(uploadId: string, fields: Partial<PendingUpload>): Promise<void> {
-    const upload = parseJson(await this.records.getItem(this.keyPrefix + uploadId));
-    if (isStoredUpload(upload)) {
-      await this.writeRecord({ ...upload, ...fields });
+    const [upload] = await this.records.readRecords([uploadId]);
+    if (upload) {
+      await this.records.writeRecords([{ ...upload, ...fields }]);
     }
   }
 
@@ -60,7 +50,7 @@ export class UploadStorage {
   }
 
   async removeUpload(uploadId: string, moveContent?: () => Promise<void>): Promise<void> {
-    await this.records.removeItem(this.keyPrefix + uploadId);
+    await this.records.removeRecords([uploadId]);
     await moveContent?.();
     await this.files.removeFile(this.getPath(uploadId));
   }
@@ -69,16 +59,7 @@ export class UploadStorage {
     return this.files.removeDirectory(this.directoryPath);
   }
 
-  private writeRecord(upload: PendingUpload): Promise<void> {
-    const record: StoredUpload = { ...upload, formatVersion: UPLOAD_FORMAT_VERSION };
-    return this.records.setItem(this.keyPrefix + upload.id, JSON.stringify(record));
-  }
-
   private getPath(uploadId: string): string {
     return `${this.directoryPath}/${uploadId}`;
   }
-}
-
-function isStoredUpload(value: unknown): value is StoredUpload {
-  return isPlainObject(value) && value.formatVersion === UPLOAD_FORMAT_VERSION;
 }

@@ -1,5 +1,5 @@
 import type { Account } from "@/data/account/account";
-import { StorageWriteError } from "@/data/queue/queue-storage";
+import { StorageWriteError } from "@/data/storage/record-store";
 import { createRow } from "@/domain/changes/changes";
 import type { UploadRequest } from "@/platform/files/types";
 import { MemoryServer } from "@/test/memory-server";
@@ -96,7 +96,7 @@ test("a stalled upload is retried", async () => {
   expect(transport.uploadRequests).toHaveLength(2);
 });
 
-test("an unanswered upload does not hold up another file", async () => {
+test("an unanswered upload does not block another file", async () => {
   const { account, transport } = await setUpAccount();
   transport.answerUpload = async ({ url }) =>
     url.includes("file-1") ? { status: 502, body: "" } : ACCEPTED;
@@ -164,7 +164,7 @@ describe("an upload for a task that the server rejected", () => {
   test("is attached once the task is accepted", async () => {
     const { account, transport, changeId } = await setUpRejectedTask();
 
-    await account.store.clearRejection(changeId);
+    await account.store.changeQueue.clearRejection(changeId);
     await syncAndUpload(account);
 
     expect(transport.uploadRequests).toMatchObject([{ fields: { taskId: "task-1" } }]);
@@ -173,7 +173,7 @@ describe("an upload for a task that the server rejected", () => {
   test("is sent without a link once the task is discarded", async () => {
     const { account, transport, changeId } = await setUpRejectedTask();
 
-    await account.store.discardChange(changeId);
+    await account.store.changeQueue.discardChange(changeId);
     await syncAndUpload(account);
 
     expect(transport.uploadRequests[0]!.fields).not.toHaveProperty("taskId");
@@ -208,6 +208,7 @@ test("an upload that another browser tab finished is not sent again", async () =
   server.isReachable = true;
   await syncAndUpload(await openTestAccount(server, device));
 
+  await account.uploadQueue.reloadUploads();
   await syncAndUpload(account);
 
   expect(transport.uploadRequests).toHaveLength(1);

@@ -6,6 +6,7 @@ import type { DownloadStore } from "@/data/downloads/download-store";
 import type { LocalStore } from "@/data/store/local-store";
 import { RetryTimer } from "@/data/sync/retry-timer";
 import type { SyncEngine } from "@/data/sync/sync-engine";
+import { logUnexpectedError } from "@/data/sync/sync-failure";
 import type { FileClient } from "@/data/transfers/file-client";
 import type { FileVersion } from "@/domain/tables/rows";
 import { MS_PER_MINUTE } from "@/lib/time";
@@ -46,8 +47,8 @@ export class Uploader {
   private isStopped = false;
 
   constructor(private readonly options: UploaderOptions) {
-    options.engine.state.subscribe(({ isSyncing, isOnline }, previousState) => {
-      if (previousState.isSyncing && !isSyncing && isOnline) {
+    options.engine.state.subscribe(({ isSyncing, failure }, previousState) => {
+      if (previousState.isSyncing && !isSyncing && failure === null) {
         void this.sendUploads();
       }
     });
@@ -70,7 +71,10 @@ export class Uploader {
       return;
     }
     this.isRunning = true;
-    const isComplete = await this.sendReadyUploads().catch(() => false);
+    const isComplete = await this.sendReadyUploads().catch((error: unknown) => {
+      logUnexpectedError(error);
+      return false;
+    });
     this.isRunning = false;
     if (isComplete || this.isStopped) {
       this.retryTimer.cancelRetry();
@@ -82,7 +86,7 @@ export class Uploader {
   /** Returns whether the server answered every upload. One without an answer blocks no other. */
   private async sendReadyUploads(): Promise<boolean> {
     const unansweredFileIds = new Set<string>();
-    let upload = await this.findReadyUpload(unansweredFileIds);
+    let upload = this.findReadyUpload(unansweredFileIds);
     while (upload) {
       try {
         await this.sendUpload(upload);
@@ -90,21 +94,21 @@ export class Uploader {
         if (error instanceof ApiError && !TRANSIENT_ERROR_CODES.includes(error.code)) {
           await this.options.queue.markFailed(upload.id, error.code);
         } else if (this.isQueued(upload.id)) {
+          logUnexpectedError(error);
           unansweredFileIds.add(upload.fileId);
         }
       } finally {
         this.state.setState({ transfer: null });
       }
-      upload = await this.findReadyUpload(unansweredFileIds);
+      upload = this.findReadyUpload(unansweredFileIds);
     }
     return unansweredFileIds.size === 0;
   }
 
   /** Whole files are skipped, so that the versions of a file arrive in order. */
-  private async findReadyUpload(skippedFileIds: Set<string>): Promise<PendingUpload | undefined> {
+  private findReadyUpload(skippedFileIds: Set<string>): PendingUpload | undefined {
     const { queue, store, engine } = this.options;
-    await queue.reloadUploads();
-    if (this.isStopped || !engine.state.getState().isOnline) {
+    if (this.isStopped || engine.state.getState().failure !== null) {
       return undefined;
     }
     const waitingUploads = queue.uploads.filter((upload) => !hasFailed(upload));
@@ -130,7 +134,7 @@ export class Uploader {
       return;
     }
     const version = await this.postFile(upload, file, abortController);
-    // The pulled rows take the place of the upload on screen.
+    // The pull comes first, so that the file is on screen when the upload is removed.
     await engine.requestSync();
     await queue.removeUpload(upload.id, () => downloads.storeVersion(version.id, file.uri));
   }

@@ -1,6 +1,6 @@
 import { useToast } from "@/components/toasts/use-toast";
 import { useAccount } from "@/data/account/account-context";
-import { StorageWriteError } from "@/data/queue/queue-storage";
+import { StorageWriteError } from "@/data/storage/record-store";
 import type { Action, RowChange } from "@/domain/changes/changes";
 import { invertChanges } from "@/domain/changes/undo";
 import { checkOpenTaskLimit, OpenTaskLimitError } from "@/domain/tasks/open-task-limit";

@@ -10,10 +10,7 @@ type Drafts = {
 };
 
 type FormRoute = { name: string; params: object };
-/** The first storage format, which holds the draft of one route. */
-type SingleDraft = { route: FormRoute; changedValues: FieldValues };
 
-const SINGLE_DRAFT_KEY = "formDraft";
 const KEY_PREFIX = "draft:";
 
 /** All forms for a new row of one table share a draft, regardless of their route parameters. */
@@ -25,20 +22,12 @@ export function getRouteDraftKey({ name, params }: FormRoute): string {
 export function useDrafts(): Drafts {
   const { preferences } = useAccount();
 
-  function findSingleDraft(draftKey: string): FieldValues | undefined {
-    const draft = preferences.state.getState()[SINGLE_DRAFT_KEY] as SingleDraft | null | undefined;
-    return draft && getRouteDraftKey(draft.route) === draftKey ? draft.changedValues : undefined;
-  }
-
   function getDraft(draftKey: string): FieldValues | undefined {
-    return preferences.state.getState()[KEY_PREFIX + draftKey] ?? findSingleDraft(draftKey);
+    return preferences.state.getState()[KEY_PREFIX + draftKey] as FieldValues | undefined;
   }
 
   function removeDraft(draftKey: string): void {
     void preferences.removeValue(KEY_PREFIX + draftKey);
-    if (findSingleDraft(draftKey)) {
-      void preferences.removeValue(SINGLE_DRAFT_KEY);
-    }
   }
 
   function setDraft(draftKey: string, changedValues: FieldValues): void {

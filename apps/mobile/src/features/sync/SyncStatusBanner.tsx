@@ -16,13 +16,12 @@ export function SyncStatusBanner(): ReactElement {
   const translate = useTranslate();
   const styles = useStyles();
   const pathname = usePathname();
-  const isOnline = useSyncStatus("isOnline");
-  const rejectedCount = useSyncStatus("rejectedCount");
-  const { failedUploadCount } = useUploadCounts();
+  const failure = useSyncStatus("failure");
+  const problem = useProblemText();
 
   return (
     <View aria-live="polite">
-      {!isOnline && (
+      {failure === "unreachable" && (
         <View style={[styles.notice, styles.offline]}>
           <Icon name="cloud-offline-outline" size={sizes.iconSmall} />
           <Text variant="label" weight="semibold" color="textSecondary" style={styles.text}>
@@ -30,22 +29,37 @@ export function SyncStatusBanner(): ReactElement {
           </Text>
         </View>
       )}
-      {rejectedCount + failedUploadCount > 0 && pathname !== SYNC_STATUS_PATH && (
+      {problem !== undefined && pathname !== SYNC_STATUS_PATH && (
         <Touchable
           onPress={() => router.navigate(SYNC_STATUS_PATH)}
-          style={[styles.notice, styles.rejected]}
+          style={[styles.notice, styles.problem]}
         >
           <Icon name="alert-circle" size={sizes.iconSmall} color="error" />
           <Text variant="label" weight="semibold" color="error" style={styles.text}>
-            {rejectedCount > 0
-              ? translate("sync.rejectedCount", { count: rejectedCount })
-              : translate("uploads.failedCount", { count: failedUploadCount })}
+            {problem}
           </Text>
           <Icon name="chevron-forward" size={sizes.iconTiny} color="error" />
         </Touchable>
       )}
     </View>
   );
+}
+
+/** Returns the text of the most urgent problem that Sync status explains. */
+function useProblemText(): string | undefined {
+  const translate = useTranslate();
+  const failure = useSyncStatus("failure");
+  const rejectedCount = useSyncStatus("rejectedCount");
+  const { failedUploadCount } = useUploadCounts();
+  if (failure === "server" || failure === "unexpected") {
+    return translate(`sync.failures.${failure}.banner`);
+  }
+  if (rejectedCount > 0) {
+    return translate("sync.rejectedCount", { count: rejectedCount });
+  }
+  return failedUploadCount > 0
+    ? translate("uploads.failedCount", { count: failedUploadCount })
+    : undefined;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -58,6 +72,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.screen,
   },
   offline: { backgroundColor: colors.controlBackground },
-  rejected: { minHeight: sizes.touchTarget, backgroundColor: applyOpacity(colors.error, 0.1) },
+  problem: { minHeight: sizes.touchTarget, backgroundColor: applyOpacity(colors.error, 0.1) },
   text: { flexShrink: 1 },
 }));

@@ -4,6 +4,7 @@ export const shell = defineMessages({
   en: {
     firstSync: "Getting your day ready",
     firstSyncFailed: "Daybranch needs a connection once to load your account on this device.",
+    firstSyncRetrying: "Your account couldn't be loaded. Daybranch keeps trying.",
     cannotConnect: "Can't connect",
     crashMessage: "Your changes are safe on this device. Try again to get back to your day.",
     notFoundTitle: "There's nothing at this address",
@@ -17,6 +18,7 @@ export const shell = defineMessages({
   de: {
     firstSync: "Dein Tag wird vorbereitet",
     firstSyncFailed: "Daybranch braucht einmal eine Verbindung, um dein Konto hier zu laden.",
+    firstSyncRetrying: "Dein Konto konnte nicht geladen werden. Daybranch versucht es weiter.",
     cannotConnect: "Keine Verbindung",
     crashMessage: "Deine Änderungen sind auf diesem Gerät gesichert. Versuche es noch einmal.",
     notFoundTitle: "Unter dieser Adresse gibt es nichts",
@@ -31,6 +33,7 @@ export const shell = defineMessages({
   es: {
     firstSync: "Preparando tu día",
     firstSyncFailed: "Daybranch necesita conectarse una vez para cargar tu cuenta aquí.",
+    firstSyncRetrying: "No se pudo cargar tu cuenta. Daybranch sigue intentándolo.",
     cannotConnect: "No se puede conectar",
     crashMessage: "Tus cambios están a salvo en este dispositivo. Inténtalo de nuevo.",
     notFoundTitle: "No hay nada en esta dirección",

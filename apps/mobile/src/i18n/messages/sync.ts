@@ -31,6 +31,20 @@ export const sync = defineMessages({
     upToDate: "Everything is synced",
     upToDateDetail: "Your changes are on all your devices.",
     offlineTitle: "You're offline",
+    failures: {
+      server: {
+        banner: "Server problem — changes will sync",
+        title: "The server has a problem",
+        detail:
+          "Your connection is fine. Your changes are safe on this device, and Daybranch keeps trying.",
+      },
+      unexpected: {
+        banner: "Sync isn't working",
+        title: "Something went wrong in the app",
+        detail:
+          "Your changes are safe on this device. Restart or update Daybranch, and stay signed in.",
+      },
+    },
     pendingDetail: "Keep working. Your changes are safe on this device.",
     rejectedDetail: "Nothing is lost until you discard it.",
     lastSync: "Last sync",
@@ -89,6 +103,20 @@ export const sync = defineMessages({
     upToDate: "Alles ist synchronisiert",
     upToDateDetail: "Deine Änderungen sind auf all deinen Geräten.",
     offlineTitle: "Du bist offline",
+    failures: {
+      server: {
+        banner: "Serverproblem – Änderungen folgen",
+        title: "Der Server hat ein Problem",
+        detail:
+          "Deine Verbindung steht. Deine Änderungen sind auf diesem Gerät sicher, und Daybranch versucht es weiter.",
+      },
+      unexpected: {
+        banner: "Der Sync funktioniert nicht",
+        title: "In der App ist etwas schiefgelaufen",
+        detail:
+          "Deine Änderungen sind auf diesem Gerät sicher. Starte Daybranch neu oder aktualisiere es, und bleib angemeldet.",
+      },
+    },
     pendingDetail: "Arbeite einfach weiter. Deine Änderungen sind auf diesem Gerät sicher.",
     rejectedDetail: "Nichts geht verloren, bis du es verwirfst.",
     lastSync: "Letzter Sync",
@@ -147,6 +175,20 @@ export const sync = defineMessages({
     upToDate: "Todo está sincronizado",
     upToDateDetail: "Tus cambios están en todos tus dispositivos.",
     offlineTitle: "Estás sin conexión",
+    failures: {
+      server: {
+        banner: "Fallo del servidor: los cambios se sincronizarán",
+        title: "El servidor tiene un problema",
+        detail:
+          "Tu conexión funciona. Tus cambios están a salvo en este dispositivo y Daybranch sigue intentándolo.",
+      },
+      unexpected: {
+        banner: "La sincronización no funciona",
+        title: "Algo salió mal en la app",
+        detail:
+          "Tus cambios están a salvo en este dispositivo. Reinicia o actualiza Daybranch sin cerrar sesión.",
+      },
+    },
     pendingDetail: "Sigue trabajando. Tus cambios están a salvo en este dispositivo.",
     rejectedDetail: "Nada se pierde hasta que lo descartes.",
     lastSync: "Última sincronización",

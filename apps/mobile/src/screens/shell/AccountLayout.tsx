@@ -3,7 +3,7 @@ import { Stack } from "expo-router";
 import { type ReactElement, useDeferredValue } from "react";
 
 import { OverlayProvider } from "@/components/layout/OverlayProvider";
-import { STACK_SCENE_OPTIONS } from "@/components/layout/Scene";
+import { Scene, STACK_SCENE_OPTIONS } from "@/components/layout/Scene";
 import { ScreenBannerContext } from "@/components/layout/ScreenBanner";
 import { AccountContext, useAccount } from "@/data/account/account-context";
 import { useAuthState } from "@/data/auth/hooks";
@@ -17,7 +17,6 @@ import { WideLayout } from "@/screens/wide/WideLayout";
 
 import { FirstSyncScreen } from "./FirstSyncScreen";
 import { GlobalShortcuts } from "./GlobalShortcuts";
-import { StackContent } from "./StackContent";
 import { useHasSynced } from "./use-has-synced";
 import { useSyncNotices } from "./use-sync-notices";
 
@@ -54,9 +53,7 @@ function AccountStack(): ReactElement {
         <WideLayout>
           <Stack
             screenOptions={STACK_SCENE_OPTIONS}
-            screenLayout={({ children, route }) => (
-              <StackContent routeName={route.name}>{children}</StackContent>
-            )}
+            screenLayout={({ children }) => <Scene>{children}</Scene>}
           >
             <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
           </Stack>

@@ -15,14 +15,15 @@ import { createThemedStyles, sizes, spacing } from "@/theme";
 export function FirstSyncScreen(): ReactElement {
   const translate = useTranslate();
   const styles = useStyles();
-  const isLoading = !useSyncStatus("isAwaitingRetry");
+  const failure = useSyncStatus("failure");
+  const isSyncing = useSyncStatus("isSyncing");
   const pullProgress = useSyncStatus("pullProgress");
   const { syncNow } = useSyncControls();
   const signOut = useSignOut();
 
   return (
     <SafeAreaView style={styles.screen}>
-      {isLoading ? (
+      {isSyncing || failure === null ? (
         <View style={styles.column}>
           <View style={styles.header}>
             <Text role="heading" variant="title">
@@ -34,8 +35,12 @@ export function FirstSyncScreen(): ReactElement {
         </View>
       ) : (
         <ErrorView
-          title={translate("shell.cannotConnect")}
-          message={translate("shell.firstSyncFailed")}
+          title={translate(
+            failure === "unreachable" ? "shell.cannotConnect" : `sync.failures.${failure}.title`,
+          )}
+          message={translate(
+            failure === "unreachable" ? "shell.firstSyncFailed" : "shell.firstSyncRetrying",
+          )}
           secondaryAction={{ label: translate("auth.signOut.action"), onPress: signOut }}
           onRetry={syncNow}
         />

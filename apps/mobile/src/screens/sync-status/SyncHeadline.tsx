@@ -7,10 +7,20 @@ import { useTranslate } from "@/i18n";
 
 export function SyncHeadline(): ReactElement {
   const translate = useTranslate();
-  const isOnline = useSyncStatus("isOnline");
+  const failure = useSyncStatus("failure");
   const pendingCount = useSyncStatus("pendingCount");
   const rejectedCount = useSyncStatus("rejectedCount");
   const { waitingUploadCount, failedUploadCount } = useUploadCounts();
+  if (failure === "server" || failure === "unexpected") {
+    return (
+      <EmptyState
+        icon="warning-outline"
+        iconColor="error"
+        title={translate(`sync.failures.${failure}.title`)}
+        message={translate(`sync.failures.${failure}.detail`)}
+      />
+    );
+  }
   if (rejectedCount + failedUploadCount > 0) {
     return (
       <EmptyState
@@ -25,7 +35,7 @@ export function SyncHeadline(): ReactElement {
       />
     );
   }
-  if (!isOnline) {
+  if (failure === "unreachable") {
     return (
       <EmptyState
         icon="cloud-offline-outline"

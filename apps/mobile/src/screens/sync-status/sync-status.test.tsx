@@ -51,3 +51,13 @@ test("Sign out warns that an unsynced change will be lost", async () => {
 
   expect(getDialog().message).toBe("1 change hasn't synced yet and will be lost.");
 });
+
+test("the banner of a server error leads to its explanation", async () => {
+  const { user, server } = await renderApp({ route: "/contexts" });
+  server.failureStatus = 500;
+  act(() => server.socket.emitFrame({ type: "row_changed" }));
+
+  await user.press(await screen.findByText("Server problem — changes will sync"));
+
+  expect(await screen.findByText("The server has a problem")).toBeOnTheScreen();
+});

@@ -1,10 +1,7 @@
 import { useNavigationState } from "expo-router/react-navigation";
 import type { ReactElement, ReactNode } from "react";
-import { SafeAreaView } from "react-native-safe-area-context";
 
-import { Skeleton } from "@/components/feedback/Skeleton";
 import { Scene } from "@/components/layout/Scene";
-import { HistoryGate } from "@/features/sync/HistoryGate";
 import { PauseProvider } from "@/lib/pausable-store";
 
 type TabContentProps = { routeName: string; children: ReactNode };
@@ -15,17 +12,9 @@ type TabContentProps = { routeName: string; children: ReactNode };
  */
 export function TabContent({ routeName, children }: TabContentProps): ReactElement {
   const isSelected = useNavigationState(({ routes, index }) => routes[index]?.name === routeName);
-  const isWorkingDay = routeName === "index";
-  const fallback = (
-    <SafeAreaView>
-      <Skeleton />
-    </SafeAreaView>
-  );
   return (
     <PauseProvider isPaused={!isSelected}>
-      <Scene>
-        {isWorkingDay ? children : <HistoryGate fallback={fallback}>{children}</HistoryGate>}
-      </Scene>
+      <Scene>{children}</Scene>
     </PauseProvider>
   );
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 
+import { useOtherTabs } from "@/data/hooks/use-other-tabs";
 import { installOfflineCache } from "@/platform/browser/app-updates";
 import { type Browser, BrowserContext } from "@/platform/browser/browser-context";
 import { setDocumentTitle } from "@/platform/browser/document-metadata";
@@ -18,6 +19,7 @@ export function WebShell({ children }: { children: ReactNode }): ReactNode {
     () => (serviceWorkerUrl ? installOfflineCache(serviceWorkerUrl) : undefined),
     [serviceWorkerUrl],
   );
+  useOtherTabs();
   useUpdateNotice();
   useDocumentMetadata();
 

@@ -3,9 +3,7 @@ import { KeyboardAvoidingView, type StyleProp, View, type ViewStyle } from "reac
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/buttons/IconButton";
-import { Skeleton } from "@/components/feedback/Skeleton";
 import { closeTaskPane, markPaneTask } from "@/features/navigation/task-pane";
-import { HistoryGate } from "@/features/sync/HistoryGate";
 import { useTranslate } from "@/i18n";
 import { useDismissKey } from "@/platform/keyboard/use-dismiss-key";
 import { TaskDetail } from "@/screens/task-detail/TaskDetail";
@@ -32,9 +30,7 @@ export function TaskPane({ taskId, style }: TaskPaneProps): ReactElement {
           <TaskMenu taskId={taskId} onClose={closeTaskPane} />
           <IconButton icon="close" label={translate("web.closeTaskPane")} onPress={closeTaskPane} />
         </View>
-        <HistoryGate fallback={<Skeleton />}>
-          <TaskDetail taskId={taskId} onClose={closeTaskPane} />
-        </HistoryGate>
+        <TaskDetail taskId={taskId} onClose={closeTaskPane} />
       </KeyboardAvoidingView>
     </View>
   );

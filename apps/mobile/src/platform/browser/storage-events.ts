@@ -3,7 +3,11 @@ import { debounce } from "es-toolkit";
 // One action can write hundreds of keys, and each raises an event.
 const DEBOUNCE_MS = 30;
 
-export function subscribeToExternalChanges(keyPrefix: string, listener: () => void): () => void {
+/**
+ * Calls `listener` when another browser tab writes or removes a `localStorage` key that starts with
+ * `keyPrefix`. Returns the unsubscribe function.
+ */
+export function subscribeToStorageEvents(keyPrefix: string, listener: () => void): () => void {
   const controller = new AbortController();
   const { signal } = controller;
   const notifyListener = debounce(listener, DEBOUNCE_MS, { signal });
