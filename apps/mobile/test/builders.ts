@@ -3,6 +3,7 @@ import { createTables, EMPTY_ROWS } from "@/data/cache/server-rows";
 import { applyChanges } from "@/domain/changes/apply-changes";
 import type { Action, ActionContext } from "@/domain/changes/changes";
 import { getRowDefaults } from "@/domain/changes/row-defaults";
+import { addRepeatAnchors } from "@/domain/recurrence/task-anchor";
 import type { Row, Schemas, TableName, Task, User } from "@/domain/tables/rows";
 
 export const USER_ID = "user-1";
@@ -143,6 +144,6 @@ export function buildActionContext(options: TestData & { nowMs?: number } = {}):
 
 /** Returns the context as it is after `action`. */
 export function applyAction(context: ActionContext, action: Action): ActionContext {
-  const tables = applyChanges(context, action(context));
+  const tables = applyChanges(context, addRepeatAnchors(context, action(context)));
   return { ...context, tables, user: tables.users.get(context.user.id)! };
 }

@@ -1,9 +1,10 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import pytest
 from icalendar import Calendar
 
 from tests.support.auth import get_link_token, request_password_reset, reset_password
+from tests.support.changes import build_anchor
 
 BLOCK = {"scheduledStart": "2027-03-01T09:00:00Z", "scheduledEnd": "2027-03-01T10:00:00Z"}
 
@@ -35,6 +36,32 @@ async def test_the_feed_shows_events_and_scheduled_tasks_without_a_session(accou
     await account.create("tasks", title="Unscheduled")
 
     assert await read_titles(client, account) == {"Concert", "Scheduled"}
+
+
+async def test_the_later_blocks_of_a_moved_task_repeat_from_its_anchor(account, client):
+    await account.create(
+        "tasks",
+        recurrenceRule="FREQ=WEEKLY",
+        repeatAnchor=build_anchor(**BLOCK),
+        scheduledStart="2027-03-02T14:00:00Z",
+        scheduledEnd="2027-03-02T15:00:00Z",
+    )
+
+    block, later_blocks = (await read_feed(client, account)).events
+
+    anchor_start = datetime.fromisoformat(BLOCK["scheduledStart"])
+    assert block.start == datetime.fromisoformat("2027-03-02T14:00:00Z")
+    assert (later_blocks.start, later_blocks.exdates) == (anchor_start, [anchor_start])
+    assert later_blocks["RRULE"].to_ical() == b"FREQ=WEEKLY"
+
+
+@pytest.mark.parametrize(
+    "fields", [{"repeatFrom": "completion"}, {"isSomeday": True}, {"dueDate": "2027-03-05"}]
+)
+async def test_a_task_whose_rule_does_not_give_its_blocks_has_one_block(account, client, fields):
+    await account.create("tasks", recurrenceRule="FREQ=WEEKLY", **BLOCK, **fields)
+
+    assert len((await read_feed(client, account)).events) == 1
 
 
 async def test_the_feed_omits_deleted_rows(account, client):

@@ -2,6 +2,7 @@
 
 import pytest
 
+from tests.support.changes import build_anchor
 from tests.support.exports import download_export, read_export
 from tests.support.imports import import_file
 
@@ -62,6 +63,8 @@ async def create_tasks(account, links):
         repeatFrom="completion",
         timeZone="Europe/Berlin",
         reminderAt="2027-01-31T08:00:00Z",
+        repeatAnchor=build_anchor(dueDate="2027-01-30", reminderAt="2027-01-30T08:00:00Z"),
+        recentOccurrences=[{"date": "2026-12-31", "isDone": True}],
     )
     return root_id
 

@@ -48,6 +48,12 @@ def build_completion(task_id, **fields):
     return build_update("tasks", task_id, **completion | fields)
 
 
+def build_anchor(**dates):
+    """Returns the `repeatAnchor` of a task, with null for each date that `dates` omits."""
+    names = ("dueDate", "scheduledStart", "scheduledEnd", "deferUntilDate", "reminderAt")
+    return dict.fromkeys(names) | dates
+
+
 def build_reopening(task_id):
     return build_update("tasks", task_id, status="open", percentDone=0, completedAt=None)
 

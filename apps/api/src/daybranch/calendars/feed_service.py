@@ -38,7 +38,8 @@ async def render_feed(session: AsyncSession, token: str, *, secret_key: str) -> 
         raise FeedNotFoundError
     user = await session.get_one(User, feed.user_id)
     events = await _load_live_rows(session, Event, feed.user_id)
-    tasks = await _load_live_rows(session, Task, feed.user_id, Task.scheduled_start.is_not(None))
+    may_have_block = Task.scheduled_start.is_not(None) | Task.repeat_anchor.is_not(None)
+    tasks = await _load_live_rows(session, Task, feed.user_id, may_have_block)
     # Releases the connection during rendering.
     await session.commit()
     return await run_in_worker_process(_render_rows, events, tasks, user.workday_start_minute)

@@ -8,7 +8,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import event
+from sqlalchemy import JSON, event
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.changes.expansion_budget import ExpansionBudget
@@ -41,11 +41,14 @@ class WriteContext:
     async def insert_many(self, model: type[SyncedModel], rows: Iterable[Fields]) -> None:
         """Inserts `rows` with COPY. A row may omit columns that are nullable or have a default."""
         column_names = model.__table__.columns.keys()
+        json_names = [column.name for column in model.__table__.c if isinstance(column.type, JSON)]
         initial_fields = {"created_at": self.now, "updated_at": self.now}
 
         def build_record(row: Fields) -> list[Any]:
             fields = add_default_fields(model, initial_fields | row)
-            fields["field_timestamps"] = json.dumps(fields.get("field_timestamps"))
+            for name in json_names:
+                if fields.get(name) is not None:
+                    fields[name] = json.dumps(fields[name])
             self.changed_ids[model].add(fields["id"])
             return [fields.get(name) for name in column_names]
 

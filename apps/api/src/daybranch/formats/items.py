@@ -55,6 +55,8 @@ class ParsedTask(SchedulableItem):
     percent_done: int = 0
     completed_at: datetime | None = None
     repeat_from: RepeatFrom = RepeatFrom.DATE
+    repeat_anchor: dict[str, object] | None = None
+    recent_occurrences: list[dict[str, object]] = field(default_factory=list)
     defer_until_date: date | None = None
     is_someday: bool = False
     estimated_minutes: int | None = None

@@ -1,8 +1,10 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ColumnElement, Index
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.db.base import build_reference_column
@@ -57,6 +59,12 @@ class Task(OwnedModel):
     """Set exactly when `status` is done."""
     recurrence_rule: Mapped[str | None]
     repeat_from: Mapped[RepeatFrom] = mapped_column(default=RepeatFrom.DATE)
+    repeat_anchor: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    """The JSON of a `RepeatAnchor`. Null while the task's own dates are those of its series."""
+    recent_occurrences: Mapped[list[dict[str, Any]]] = mapped_column(
+        JSONB, default=list, server_default="[]"
+    )
+    """The JSON of each `PastOccurrence`, oldest first."""
     time_zone: Mapped[str | None]
     defer_until_date: Mapped[date | None]
     is_someday: Mapped[bool] = mapped_column(default=False)

@@ -1,12 +1,12 @@
 from datetime import date
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, StrictBool, StrictInt
+from pydantic import AfterValidator, Field, StrictBool, StrictInt, model_validator
 
 from daybranch.core.recurrence import RecurrenceRule
 from daybranch.models.task import LOWEST_PRIORITY, ContactRole, RepeatFrom, TaskStatus
-from daybranch.schemas.base import CalendarDate, Instant, Notes, TimeZoneName, Title
+from daybranch.schemas.base import ApiModel, CalendarDate, Instant, Notes, TimeZoneName, Title
 from daybranch.schemas.rows import (
     DurationMinutes,
     OwnedRow,
@@ -14,6 +14,37 @@ from daybranch.schemas.rows import (
     SoftDeletablePayload,
     SortOrder,
 )
+
+MAX_RECENT_OCCURRENCES = 7
+
+
+class RepeatAnchor(ApiModel):
+    """The dates that its series gives to the current occurrence of a task, which was moved."""
+
+    due_date: CalendarDate | None
+    scheduled_start: Instant | None
+    scheduled_end: Instant | None
+    defer_until_date: CalendarDate | None
+    reminder_at: Instant | None
+
+    @model_validator(mode="after")
+    def validate_block(self) -> Self:
+        start, end = self.scheduled_start, self.scheduled_end
+        if (start or end) and not (start and end and start < end):
+            raise ValueError(f"scheduled_start must be before scheduled_end, got {start}, {end}")
+        return self
+
+
+class PastOccurrence(ApiModel):
+    date: CalendarDate
+    is_done: StrictBool
+
+
+_DUMP_AS_JSON = AfterValidator(lambda model: model.model_dump(mode="json"))
+RepeatAnchorJson = Annotated[RepeatAnchor, _DUMP_AS_JSON]
+RecentOccurrencesJson = Annotated[
+    list[Annotated[PastOccurrence, _DUMP_AS_JSON]], Field(max_length=MAX_RECENT_OCCURRENCES)
+]
 
 
 class TaskRead(OwnedRow):
@@ -35,6 +66,8 @@ class TaskRead(OwnedRow):
     created_at: Instant
     recurrence_rule: str | None
     repeat_from: RepeatFrom
+    repeat_anchor: RepeatAnchor | None
+    recent_occurrences: list[PastOccurrence]
     time_zone: str | None
     defer_until_date: date | None
     is_someday: bool
@@ -61,6 +94,8 @@ class TaskPayload(SoftDeletablePayload, total=False):
     completed_at: Instant | None
     recurrence_rule: RecurrenceRule | None
     repeat_from: RepeatFrom
+    repeat_anchor: RepeatAnchorJson | None
+    recent_occurrences: RecentOccurrencesJson
     time_zone: TimeZoneName | None
     defer_until_date: CalendarDate | None
     is_someday: StrictBool

@@ -6,6 +6,7 @@ import type { ChangeQueue } from "@/data/queue/change-queue";
 import type { PendingChange, RowReference } from "@/data/queue/pending-change";
 import { stampChanges } from "@/data/queue/stamp-changes";
 import type { Action, ActionContext, RowChange } from "@/domain/changes/changes";
+import { addRepeatAnchors } from "@/domain/recurrence/task-anchor";
 import type { Tables, User } from "@/domain/tables/rows";
 
 import { refreshRows } from "./overlay";
@@ -63,7 +64,7 @@ export class LocalStore {
     let changes: RowChange[] = [];
     await this.changeQueue.addChanges(() => {
       const context = this.getActionContext();
-      changes = action(context);
+      changes = addRepeatAnchors(context, action(context));
       return stampChanges(changes, this.queue, context);
     });
     return changes;

@@ -30,7 +30,7 @@ export const LAST_POSITION = -1;
 export const LONGEST_MONTH_DAYS = 31;
 
 const SHORTEST_MONTH_DAYS = 28;
-const WEEKDAY_CODES = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
+export const WEEKDAY_CODES = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
 
 /** Describes `date` by its day of the month ("the 12th") or its weekday ("the second Tuesday"). */
 export function getMonthDay(date: CalendarDate, kind: MonthDay["kind"]): MonthDay {
@@ -78,7 +78,7 @@ function listMonthDayParts(monthDay: MonthDay): string[] {
 
 function listWeeklyParts({ weekdays, interval, firstDayOfWeek }: RepeatOptions): string[] {
   const codes = WEEKDAY_CODES.filter((_, weekday) => weekdays.includes(weekday));
-  const parts = [`BYDAY=${codes.join(",")}`];
+  const parts = codes.length > 0 ? [`BYDAY=${codes.join(",")}`] : [];
   if (interval > 1 && codes.length > 1) {
     parts.push(`WKST=${WEEKDAY_CODES[firstDayOfWeek]}`);
   }
@@ -103,6 +103,13 @@ export function replaceRuleEnd(rule: string, end: RepeatEnd): string {
     parts.push(`UNTIL=${end.date.replaceAll("-", "")}`);
   }
   return parts.join(";");
+}
+
+/** Returns whether two rules differ in nothing but their COUNT or UNTIL. */
+export function hasSamePattern(firstRule: string | null, secondRule: string | null): boolean {
+  const getPattern = (rule: string | null): string | null =>
+    rule && replaceRuleEnd(rule, { kind: "never" });
+  return getPattern(firstRule) === getPattern(secondRule);
 }
 
 export function buildRule(options: RepeatOptions): string {

@@ -94,3 +94,11 @@ export function getUntilWallClockMs({ until }: ParsedRule, timeZone: string): nu
   }
   return until.isUtc ? convertToWallClockMs(until.valueMs, timeZone) : until.valueMs;
 }
+
+/** Returns the weekdays that a weekly `rule` names, and none for any other rule. */
+export function listWeeklyDays(rule: string): number[] {
+  const parsedRule = parseRule(rule);
+  return parsedRule?.frequency === "weekly"
+    ? parsedRule.weekdays.map(({ weekday }) => weekday)
+    : [];
+}

@@ -1,4 +1,11 @@
-import { isSupportedTimeZone, MS_PER_DAY, type TimeRange } from "@/lib/time";
+import {
+  type CalendarDate,
+  getUtcDate,
+  getUtcMidnightMs,
+  isSupportedTimeZone,
+  MS_PER_DAY,
+  type TimeRange,
+} from "@/lib/time";
 
 import { countPatternTimes, listPatternTimes } from "./pattern";
 import { getUntilWallClockMs, parseRule } from "./rule";
@@ -64,4 +71,19 @@ export function findNextOccurrenceStart(series: Series, wallClockMs: number): nu
     }
   }
   return undefined;
+}
+
+/** Returns a series of whole days, whose occurrences start at midnight. */
+export function createDateSeries(rule: string, startDate: CalendarDate, timeZone: string): Series {
+  return { rule, wallClockStartMs: getUtcMidnightMs(startDate), timeZone };
+}
+
+/** Returns the dates of the occurrences from `startDate` to before `endDate`. */
+export function listOccurrenceDates(
+  series: Series,
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): CalendarDate[] {
+  const range = { startMs: getUtcMidnightMs(startDate), endMs: getUtcMidnightMs(endDate) };
+  return listOccurrenceStarts(series, range).map(getUtcDate);
 }

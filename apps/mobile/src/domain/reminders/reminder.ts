@@ -1,5 +1,6 @@
 import type { ActionContext } from "@/domain/changes/changes";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
+import { getSeriesDates } from "@/domain/recurrence/task-dates";
 import { type CalendarEvent, findActiveRow, type Task } from "@/domain/tables/rows";
 import { canReportProgress } from "@/domain/tasks/permissions";
 import { findActiveTask } from "@/domain/tasks/task-tree";
@@ -18,7 +19,8 @@ export type TimedReminder = ReminderSubject & { triggerAtMs: number };
 
 /** Completing a repeating task always changes this value. */
 export function getTaskOccurrence(task: Task): string {
-  return task.recurrenceRule ? (task.dueDate ?? task.scheduledStart ?? "") : "";
+  const { dueDate, scheduledStart } = getSeriesDates(task);
+  return task.recurrenceRule ? (dueDate ?? scheduledStart ?? "") : "";
 }
 
 /** Returns the row of `subject`, unless that occurrence is done, deleted or inaccessible. */

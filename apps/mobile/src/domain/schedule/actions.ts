@@ -21,12 +21,8 @@ import {
 } from "@/lib/time";
 
 import { findFreeRange } from "./free-time";
-import {
-  getLatestPersonalBlocks,
-  getTaskBlockRange,
-  listTimedItems,
-  type ScheduleItem,
-} from "./items";
+import { listBusyItems } from "./future-items";
+import { getLatestPersonalBlocks, getTaskBlockRange, type ScheduleItem } from "./items";
 import { DEFAULT_BLOCK_MS, getDefaultBlockRange } from "./slots";
 
 /** Adds a block as an event that refers to `task`. The task's other blocks are unchanged. */
@@ -133,7 +129,7 @@ function findFirstFreeHour({ tables, user, nowMs }: ActionContext, date: Calenda
     startMs: isToday ? Math.max(firstHour.startMs, nowMs) : firstHour.startMs,
     endMs: getDayRange(date, user.timeZone).endMs,
   };
-  const busyRanges = listTimedItems(tables.tasks, tables.events, user.id, range);
+  const busyRanges = listBusyItems({ tables, user, nowMs }, range);
   return findFreeRange(busyRanges, range, DEFAULT_BLOCK_MS) ?? firstHour;
 }
 

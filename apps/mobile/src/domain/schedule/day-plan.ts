@@ -12,7 +12,8 @@ import {
 
 import { scheduleTask } from "./actions";
 import { findFreeRange, listFreeRanges } from "./free-time";
-import { getTaskBlockRange, isItemDone, listTimedItems, type ScheduleItem } from "./items";
+import { listBusyItems } from "./future-items";
+import { getTaskBlockRange, isItemDone, type ScheduleItem } from "./items";
 import { DEFAULT_BLOCK_MS, roundUpToSlot, SLOT_MS } from "./slots";
 import { createBlockEndLookup, getOpenSections } from "./working-day";
 
@@ -76,11 +77,8 @@ export function planDay(
   date: CalendarDate,
   skippedTaskIds: readonly string[] = [],
 ): DayPlan {
-  const { tables, user } = input;
   const range = getRemainingWorkday(input, date);
-  const busyItems = listTimedItems(tables.tasks, tables.events, user.id, range).filter(
-    (item) => !isItemDone(item),
-  );
+  const busyItems = listBusyItems(input, range).filter((item) => !isItemDone(item));
   const candidates = listCandidates(input, date);
 
   const blocks: ProposedBlock[] = [];

@@ -21,9 +21,16 @@ import {
 type ItemRows = { task: Task; event: null } | { task: Task | null; event: CalendarEvent };
 
 /** A task or one occurrence of an event. The range of an all-day item is in UTC days. */
-export type ScheduleItem = ItemRows & TimeRange & { key: string; title: string; isAllDay: boolean };
+export type ScheduleItem = ItemRows &
+  TimeRange & {
+    key: string;
+    title: string;
+    isAllDay: boolean;
+    /** A later occurrence of the repeating `task`. It has no row, so it cannot be moved or completed. */
+    isFutureOccurrence?: boolean;
+  };
 
-function compareItems(first: ScheduleItem, second: ScheduleItem): number {
+export function compareItems(first: ScheduleItem, second: ScheduleItem): number {
   return (
     first.startMs - second.startMs ||
     second.endMs - first.endMs ||

@@ -21,7 +21,15 @@ const MORNING_BLOCK = {
 
 function buildSchedule(data: TestData, startDate = TODAY, dayCount = 1) {
   const { tables, user } = buildActionContext(data);
-  return getSchedule(tables.tasks, tables.events, user.id, user.timeZone, startDate, dayCount);
+  return getSchedule(
+    tables.tasks,
+    tables.events,
+    user.id,
+    user.timeZone,
+    startDate,
+    dayCount,
+    TODAY,
+  );
 }
 
 /** Returns each day's blocks as [start hour, end hour]. */

@@ -5,7 +5,9 @@ import type { CalendarEvent, RowMap, Task } from "@/domain/tables/rows";
 import { type CalendarDate, getDayRange, listDates } from "@/lib/time";
 
 import { type ScheduleBlock, splitRangeByDay } from "./blocks";
+import { listFutureAllDayItems, listFutureTimedItems } from "./future-items";
 import {
+  compareItems,
   isItemDone,
   listAllDayItems,
   listTimedItems,
@@ -30,6 +32,7 @@ export const getSchedule = weakMapMemoize(
     timeZone: string,
     startDate: CalendarDate,
     dayCount: number,
+    today: CalendarDate,
   ): readonly DaySchedule[] => {
     const days = listDates(startDate, dayCount).map((date): DaySchedule => ({
       date,
@@ -38,7 +41,11 @@ export const getSchedule = weakMapMemoize(
     }));
 
     const range = getDayRange(startDate, timeZone, dayCount);
-    for (const item of listTimedItems(tasks, events, userId, range)) {
+    const viewer = { userId, timeZone, today };
+    const timedItems = listTimedItems(tasks, events, userId, range)
+      .concat(listFutureTimedItems(tasks, viewer, range))
+      .sort(compareItems);
+    for (const item of timedItems) {
       for (const segment of splitRangeByDay(item, timeZone, startDate, dayCount)) {
         const day = days[segment.dayIndex];
         day?.blocks.push(Object.assign(segment, { item, key: `${item.key}/${day.date}` }));
@@ -46,7 +53,10 @@ export const getSchedule = weakMapMemoize(
     }
 
     const tasksWithBlockByDay = days.map((day) => new Set(day.blocks.map(({ item }) => item.task)));
-    const allDayItems = listAllDayItems(tasks, events, userId, startDate, dayCount);
+    const allDayItems = [
+      ...listAllDayItems(tasks, events, userId, startDate, dayCount),
+      ...listFutureAllDayItems(tasks, viewer, startDate, dayCount),
+    ];
     allDayItems.sort((first, second) => Number(isItemDone(first)) - Number(isItemDone(second)));
     for (const item of allDayItems) {
       for (const { dayIndex } of splitRangeByDay(item, "UTC", startDate, dayCount)) {
@@ -73,9 +83,9 @@ export function listDayItems(day: DaySchedule): ScheduleItem[] {
   return [...day.allDayItems, ...day.blocks.map((block) => block.item)];
 }
 
-/** Returns the items of `day` for a cell that fits only a few: events, open tasks, done tasks. */
+/** Returns the items of `day` for a cell that fits only a few: events, open tasks, then the rest. */
 export function listDayItemsByImportance(day: DaySchedule): ScheduleItem[] {
   const getRank = (item: ScheduleItem): number =>
-    Number(item.task !== null) + Number(isItemDone(item));
+    Number(item.task !== null) + Number(isItemDone(item) || item.isFutureOccurrence === true);
   return listDayItems(day).sort((first, second) => getRank(first) - getRank(second));
 }

@@ -13,7 +13,8 @@ function buildBlock(start: string, end: string, timeZone = "UTC") {
     end: new Date(end).toISOString(),
   });
   const { tasks, events } = buildTables({ events: [event] });
-  return getSchedule(tasks, events, USER_ID, timeZone, end.slice(0, 10), 1)[0]!.blocks[0]!;
+  const date = end.slice(0, 10);
+  return getSchedule(tasks, events, USER_ID, timeZone, date, 1, date)[0]!.blocks[0]!;
 }
 
 describe("getDefaultBlockRange", () => {

@@ -1,8 +1,8 @@
 import { pickBy } from "es-toolkit";
 
 import { type ActionContext, type RowChange, updateRow } from "@/domain/changes/changes";
-import { getTaskOccurrenceDate } from "@/domain/recurrence/advance-task";
 import { getFirstOccurrenceDate } from "@/domain/recurrence/repeat-choices";
+import { getTaskOccurrenceDate } from "@/domain/recurrence/task-dates";
 import type { Task } from "@/domain/tables/rows";
 import { getDateInZone } from "@/lib/time";
 

@@ -16,7 +16,7 @@ import {
   type RepeatOptions,
   replaceRuleEnd,
 } from "@/domain/recurrence/repeat-options";
-import type { RepeatFrequency } from "@/domain/recurrence/rule";
+import { listWeeklyDays, type RepeatFrequency } from "@/domain/recurrence/rule";
 import type { Task } from "@/domain/tables/rows";
 import { useLocaleSettings, useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
@@ -53,7 +53,12 @@ export function CustomRepeatEditor({
   const [repeatFrom, setRepeatFrom] = useState(initialRepeatFrom ?? "date");
 
   const exactOptions = parseRepeatOptions(rule, startDate, timeZone);
-  const options = exactOptions ?? approximateRepeatOptions(rule, startDate, timeZone);
+  const options = {
+    ...(exactOptions ?? approximateRepeatOptions(rule, startDate, timeZone)),
+    // Counted from completion, a rule without weekdays does not take that of `startDate`.
+    ...(repeatFrom === "completion" && { weekdays: listWeeklyDays(rule) }),
+  };
+  const hasOptionalWeekdays = repeatFrom === "completion" && options.frequency === "weekly";
   const endsTooEarly = options.end.kind === "date" && !findRepeatDate(rule, startDate, timeZone);
 
   function changeOptions(changes: Partial<RepeatOptions>): void {
@@ -67,7 +72,9 @@ export function CustomRepeatEditor({
 
   function changeRepeatFrom(isFromCompletion: boolean): void {
     setRepeatFrom(isFromCompletion ? "completion" : "date");
-    resetDays(options.frequency);
+    if (listWeeklyDays(rule).length === 0) {
+      resetDays(options.frequency);
+    }
   }
 
   return (
@@ -99,12 +106,18 @@ export function CustomRepeatEditor({
           </Text>
         )}
       </View>
-      {exactOptions && repeatFrom === "date" && (
-        <RepeatDayFields options={exactOptions} startDate={startDate} onChange={changeOptions} />
+      {exactOptions && (repeatFrom === "date" || hasOptionalWeekdays) && (
+        <RepeatDayFields
+          options={options}
+          startDate={startDate}
+          isOptional={hasOptionalWeekdays}
+          onChange={changeOptions}
+        />
       )}
       {initialRepeatFrom && (
         <SwitchRow
           title={translate("recurrence.fromCompletion")}
+          subtitle={hasOptionalWeekdays ? translate("recurrence.anyWeekday") : undefined}
           value={repeatFrom === "completion"}
           hasSeparator={false}
           onValueChange={changeRepeatFrom}

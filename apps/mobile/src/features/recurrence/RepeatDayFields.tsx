@@ -16,6 +16,8 @@ import { useDescribeRecurrence } from "./use-describe-recurrence";
 type RepeatDayFieldsProps = {
   options: RepeatOptions;
   startDate: CalendarDate;
+  /** Whether the last weekday can be deselected. */
+  isOptional: boolean;
   onChange: (changes: Partial<RepeatOptions>) => void;
 };
 
@@ -30,7 +32,7 @@ export function RepeatDayFields(props: RepeatDayFieldsProps): ReactElement | nul
   return null;
 }
 
-function WeekdayToggles({ options, onChange }: RepeatDayFieldsProps): ReactElement {
+function WeekdayToggles({ options, isOptional, onChange }: RepeatDayFieldsProps): ReactElement {
   const styles = useStyles();
   const { formatWeekday, formatShortWeekday } = useFormatters();
   const { firstDayOfWeek } = useLocaleSettings();
@@ -38,7 +40,7 @@ function WeekdayToggles({ options, onChange }: RepeatDayFieldsProps): ReactEleme
 
   function toggleWeekday(weekday: number): void {
     const weekdays = xor(options.weekdays, [weekday]);
-    if (weekdays.length > 0) {
+    if (isOptional || weekdays.length > 0) {
       onChange({ weekdays });
     }
   }

@@ -41,10 +41,12 @@ test.each([
   );
 });
 
-test("a rule that counts from completion names no day", () => {
-  expect(describeRule("FREQ=WEEKLY;BYDAY=TU", "en", { repeatFrom: "completion" })).toBe(
-    "Weekly after completion",
-  );
+test.each([
+  ["FREQ=WEEKLY", "Weekly after completion"],
+  ["FREQ=WEEKLY;BYDAY=TU", "Weekly on Tuesday after completion"],
+  ["FREQ=MONTHLY;BYMONTHDAY=15", "Monthly after completion"],
+])("%s counted from completion reads %j", (rule, expected) => {
+  expect(describeRule(rule, "en", { repeatFrom: "completion" })).toBe(expected);
 });
 
 test("the short form is the frequency alone", () => {

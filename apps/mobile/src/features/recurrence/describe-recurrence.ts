@@ -200,9 +200,11 @@ export function describeRecurrence(
     return frequency;
   }
 
-  const phrases =
-    repeatFrom === "completion"
-      ? [translate("recurrence.afterCompletion")]
-      : listDayPhrases(rule, localization);
+  // Counted from completion, only a weekly rule keeps its days.
+  const hasDays = repeatFrom === "date" || rule.frequency === "weekly";
+  const phrases = [
+    ...(hasDays ? listDayPhrases(rule, localization) : []),
+    ...(repeatFrom === "completion" ? [translate("recurrence.afterCompletion")] : []),
+  ];
   return compact([[frequency, ...phrases].join(" "), describeEnd(rule, localization)]).join(", ");
 }

@@ -34,14 +34,17 @@ export const AgendaItem = memo(function AgendaItem({
   const { toggleTask } = useTaskActions();
   const rejectedChange = findItemRejection(useRejectedChanges(), item);
   const isRejected = rejectedChange !== undefined;
-  const { timeText, accessibleName } = describeItem({ item, date, isRejected }, useLocalization());
+  const { timeText, detailText, accessibleName } = describeItem(
+    { item, date, isRejected },
+    useLocalization(),
+  );
   const isDone = isItemDone(item);
-  const { task, event } = item;
+  const { task } = item;
 
   return (
     <View style={styles.row}>
       <View style={styles.leading}>
-        {task ? (
+        {task && !item.isFutureOccurrence ? (
           <TaskCheckbox task={task} onPress={() => toggleTask(task)} />
         ) : (
           <ItemDot item={item} size={spacing.md} />
@@ -57,7 +60,7 @@ export const AgendaItem = memo(function AgendaItem({
           {item.title}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {event?.location ? `${timeText} · ${event.location}` : timeText}
+          {detailText ? `${timeText} · ${detailText}` : timeText}
         </Text>
         {rejectedChange && <RejectionReason change={rejectedChange} />}
       </Touchable>

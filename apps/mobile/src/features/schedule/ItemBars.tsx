@@ -8,6 +8,7 @@ import { useTheme } from "@/theme";
 
 import { type BarMetrics, getBarBounds, getBarShape } from "./bar-metrics";
 import { getTitleStyle } from "./item-appearance";
+import { ItemOutline } from "./ItemOutline";
 import { RejectionMark } from "./RejectionMark";
 import { useGetItemAppearance } from "./use-get-item-appearance";
 
@@ -46,6 +47,9 @@ export function ItemBars({ layout, metrics, style }: ItemBarsProps): ReactElemen
             >
               {bar.value.title}
             </LineBox>
+            {appearance.isOutlined && (
+              <ItemOutline color={appearance.textColor} style={[shape, bounds]} />
+            )}
             {appearance.isRejected && (
               <View style={bounds}>
                 <RejectionMark />

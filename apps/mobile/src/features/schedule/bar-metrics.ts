@@ -22,7 +22,7 @@ export function getBarBounds(bar: Bar<unknown>, metrics: BarMetrics): ViewStyle 
   };
 }
 
-export function getBarShape({ variant }: BarMetrics): TextStyle {
+export function getBarShape({ variant }: BarMetrics): ViewStyle & TextStyle {
   return shapes[variant];
 }
 

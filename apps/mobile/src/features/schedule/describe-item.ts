@@ -9,6 +9,8 @@ type ItemOnDate = { item: ScheduleItem; date: CalendarDate; isRejected: boolean 
 type ItemDescription = {
   /** "All day", "Due", "10:00 – 11:00", or with dates for an item of a day or longer. */
   timeText: string;
+  /** The location of an event, or the note that a task's occurrence is a future one. */
+  detailText: string | undefined;
   accessibleName: string;
 };
 
@@ -32,12 +34,15 @@ export function describeItem(
 ): ItemDescription {
   const { translate, formatters } = localization;
   const timeText = formatItemTime(item, localization);
+  const futureText = item.isFutureOccurrence ? translate("recurrence.futureOccurrence") : undefined;
+  const detailText = futureText ?? item.event?.location;
   const nameParts = [
     item.title,
     timeText,
     formatters.formatLongDate(date),
+    futureText,
     isItemDone(item) && translate("schedule.done"),
     isRejected && translate("schedule.notSaved"),
   ];
-  return { timeText, accessibleName: compact(nameParts).join(", ") };
+  return { timeText, detailText, accessibleName: compact(nameParts).join(", ") };
 }

@@ -6,6 +6,7 @@ export type ItemAppearance = {
   textColor: string;
   isDone: boolean;
   isRejected: boolean;
+  isOutlined: boolean;
 };
 
 export function getTitleStyle({ isDone }: ItemAppearance): TextStyle | undefined {

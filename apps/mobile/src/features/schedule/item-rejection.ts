@@ -6,6 +6,9 @@ export function findItemRejection(
   rejectedChanges: readonly RejectedChange[],
   item: ScheduleItem,
 ): RejectedChange | undefined {
+  if (item.isFutureOccurrence) {
+    return undefined;
+  }
   const [table, rowId] = item.event ? ["events", item.event.id] : ["tasks", item.task.id];
   return rejectedChanges.find((change) => change.table === table && change.rowId === rowId);
 }

@@ -14,7 +14,7 @@ const getOpaqueTint = weakMapMemoize((color: string, backgroundColor: string) =>
   interpolateColor(TINT_OPACITY, [0, 1], [backgroundColor, color], "RGB", { gamma: 1 }),
 );
 
-/** An event is solid and a task is tinted, both in the color of their context. */
+/** An event is solid, a task tinted and its future occurrence outlined, in their context's color. */
 export function useGetItemAppearance(): (item: ScheduleItem) => ItemAppearance {
   const { colors } = useTheme();
   const contexts = useTable("contexts");
@@ -24,10 +24,13 @@ export function useGetItemAppearance(): (item: ScheduleItem) => ItemAppearance {
     const isDone = isItemDone(item);
     const context = findActiveRow(contexts, item.event?.contextId ?? item.task?.contextId);
     const color = isDone ? colors.textSecondary : getContextColor(colors, context?.color);
+    const fillColor = item.task ? getOpaqueTint(color, colors.background) : color;
+    const isOutlined = item.isFutureOccurrence === true;
     return {
-      fillColor: item.task ? getOpaqueTint(color, colors.background) : color,
+      fillColor: isOutlined ? colors.background : fillColor,
       textColor: item.task ? color : colors.onPrimary,
       isDone,
+      isOutlined,
       isRejected: findItemRejection(rejectedChanges, item) !== undefined,
     };
   };

@@ -1,3 +1,4 @@
+import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import { type DaySchedule, getSchedule } from "@/domain/schedule/schedule";
 import type { CalendarDate } from "@/lib/time";
@@ -6,5 +7,6 @@ export function useSchedule(startDate: CalendarDate, dayCount: number): readonly
   const { id: userId, timeZone } = useCurrentUser();
   const tasks = useTable("tasks");
   const events = useTable("events");
-  return getSchedule(tasks, events, userId, timeZone, startDate, dayCount);
+  const today = useToday();
+  return getSchedule(tasks, events, userId, timeZone, startDate, dayCount, today);
 }

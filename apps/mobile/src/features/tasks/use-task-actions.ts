@@ -5,7 +5,7 @@ import { useAccount } from "@/data/account/account-context";
 import type { RowChange } from "@/domain/changes/changes";
 import { invertChanges } from "@/domain/changes/undo";
 import { findLoggedEntry } from "@/domain/diary/automatic-entries";
-import { getTaskOccurrenceDate } from "@/domain/recurrence/advance-task";
+import { getTaskOccurrenceDate } from "@/domain/recurrence/task-dates";
 import type { Task } from "@/domain/tables/rows";
 import * as progress from "@/domain/tasks/progress";
 import * as trash from "@/domain/tasks/trash";

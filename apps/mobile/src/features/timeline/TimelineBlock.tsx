@@ -81,7 +81,7 @@ export const TimelineBlock = memo(function TimelineBlock({
     <Touchable
       aria-label={accessibleName}
       isSelected={isPaneTask || undefined}
-      accessibilityActions={accessibilityActions}
+      accessibilityActions={item.isFutureOccurrence ? undefined : accessibilityActions}
       onAccessibilityAction={({ nativeEvent }) =>
         onAccessibilityAction(block, nativeEvent.actionName)
       }
@@ -93,6 +93,7 @@ export const TimelineBlock = memo(function TimelineBlock({
         { backgroundColor: fillColor },
         isNarrow && styles.narrow,
         isShort && styles.short,
+        appearance.isOutlined && [styles.outlined, { borderColor: textColor }],
         isRejected && styles.rejected,
         isDragged && styles.dragged,
       ]}
@@ -131,6 +132,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.block - spacing.xxs,
   },
   short: { justifyContent: "center", paddingTop: 0, borderRadius: radius.block / 2 },
+  outlined: { borderWidth: sizes.hairline, borderStyle: "dashed" },
   rejected: { borderWidth: sizes.hairline, borderColor: colors.error },
   dragged: { opacity: opacities.dragged },
   paneMark: { borderWidth: spacing.xxs, borderRadius: radius.block },

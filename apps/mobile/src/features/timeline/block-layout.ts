@@ -35,7 +35,10 @@ export function layOutBlocks(days: readonly DaySchedule[], areaWidth: number): B
         const width = (dayWidth * laneSpan) / laneCount;
         const hasSpaceForHandle = width >= NARROW_BLOCK_WIDTH || height >= SHORT_BLOCK_HEIGHT;
         const isResizable =
-          hasSpaceForHandle && !block.continuesOnNextDay && !isItemDone(block.item);
+          hasSpaceForHandle &&
+          !block.continuesOnNextDay &&
+          !isItemDone(block.item) &&
+          !block.item.isFutureOccurrence;
         return { block, date, x, y, width, height, isResizable };
       },
     ),
@@ -84,5 +87,6 @@ function listBlockTargets(layout: BlockLayout): RankedTarget[] {
 
 /** Returns where each block can be moved or resized, in order of precedence. */
 export function listDragTargets(layouts: BlockLayout[]): DragTarget[] {
-  return sortBy(layouts.flatMap(listBlockTargets), ["rank"]);
+  const movableLayouts = layouts.filter(({ block }) => !block.item.isFutureOccurrence);
+  return sortBy(movableLayouts.flatMap(listBlockTargets), ["rank"]);
 }

@@ -1,5 +1,6 @@
 export * from "./calendar-date";
 export * from "./instant";
+export * from "./move-range";
 export * from "./time-zone";
 export * from "./units";
 export * from "./utc-offset";

@@ -9,7 +9,6 @@ import { useCurrentUser, useRow, useTable } from "@/data/hooks/rows";
 import { findOverlappingEntry } from "@/domain/diary/day";
 import { getEntryTaskTitle } from "@/domain/diary/entries";
 import { areEntryTimesValid } from "@/domain/diary/entry-actions";
-import { moveRange } from "@/domain/schedule/move-range";
 import { findTaskBlock } from "@/domain/schedule/planned-time";
 import type { DiaryEntry, Task } from "@/domain/tables/rows";
 import { getEntryTitle } from "@/features/diary/entry-appearance";
@@ -17,6 +16,7 @@ import { usePeriodTime } from "@/features/diary/use-period-time";
 import { WarningNote } from "@/features/diary/WarningNote";
 import { DurationChips } from "@/features/pickers/DurationChips";
 import { useFormatters, useTranslate } from "@/i18n";
+import { moveRange } from "@/lib/time";
 import {
   getDateInZone,
   isSameRange,

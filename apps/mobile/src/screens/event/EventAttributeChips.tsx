@@ -7,7 +7,6 @@ import { useSheetGroup } from "@/components/overlays/use-sheet-group";
 import { useCurrentUser } from "@/data/hooks/rows";
 import { type EventDraft, getDraftReminder, getDraftRule } from "@/domain/events/draft";
 import { getFirstMatchingDate } from "@/domain/recurrence/repeat-choices";
-import { moveRange } from "@/domain/schedule/move-range";
 import { ContactPickerSheet } from "@/features/pickers/ContactPickerSheet";
 import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
 import { ReminderPickerSheet } from "@/features/pickers/ReminderPickerSheet";
@@ -15,7 +14,7 @@ import { type ChipAppearance, useAttributeChips } from "@/features/pickers/use-a
 import { useDescribeReminder } from "@/features/pickers/use-describe-reminder";
 import { RepeatPickerSheet } from "@/features/recurrence/RepeatPickerSheet";
 import { useTranslate } from "@/i18n";
-import { getDateInZone, moveInstantToDate } from "@/lib/time";
+import { moveRange, getDateInZone, moveInstantToDate } from "@/lib/time";
 
 const ATTRIBUTES = ["context", "contact", "recurrence", "reminder"] as const;
 type Attribute = (typeof ATTRIBUTES)[number];

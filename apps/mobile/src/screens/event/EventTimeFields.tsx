@@ -6,8 +6,8 @@ import { DateTimeField } from "@/components/dates/DateTimeField";
 import { SwitchRow } from "@/components/lists/SwitchRow";
 import { useCurrentUser } from "@/data/hooks/rows";
 import { type EventDraft, isDraftRangeValid } from "@/domain/events/draft";
-import { moveRange } from "@/domain/schedule/move-range";
 import { useTranslate } from "@/i18n";
+import { moveRange } from "@/lib/time";
 import { spacing } from "@/theme";
 
 export function EventTimeFields({ control }: { control: Control<EventDraft> }): ReactElement {

@@ -5,7 +5,7 @@ import { MenuSheet } from "@/components/overlays/MenuSheet";
 import type { SheetGroup } from "@/components/overlays/use-sheet-group";
 import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser } from "@/data/hooks/rows";
-import { getTaskOccurrenceDate } from "@/domain/recurrence/advance-task";
+import { getTaskOccurrenceDate } from "@/domain/recurrence/task-dates";
 import type { Task } from "@/domain/tables/rows";
 import { setTaskRecurrence } from "@/domain/tasks/edit";
 import { useRunAction } from "@/features/actions/use-run-action";

@@ -5,6 +5,7 @@ import { useCurrentUser } from "@/data/hooks/rows";
 import type { Task } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
+import { TaskSeriesSection } from "@/features/recurrence/TaskSeriesSection";
 import { spacing } from "@/theme";
 
 import { AssignedNotice } from "./AssignedNotice";
@@ -32,6 +33,7 @@ export function TaskFieldsSection({ task, onClose }: TaskFieldsSectionProps): Re
         <TaskProgress task={task} />
       </View>
       <TaskAttributes task={task} isOwner={isOwner} />
+      <TaskSeriesSection task={task} />
     </>
   );
 }

@@ -22,7 +22,7 @@ export function DayTimeline({ day, unscheduledTasks, onTaskDrop }: DayTimelinePr
   const slot = useSheetValue<TimeRange>();
   const agenda = useSheetValue<CalendarDate>();
   // Tasks that are due are already in the list beside the timeline.
-  const allDayItems = day.allDayItems.filter((item) => item.event);
+  const allDayItems = day.allDayItems.filter((item) => item.event ?? item.isFutureOccurrence);
   const days = useStableValue([{ ...day, allDayItems }], isEqual);
 
   return (

@@ -10,6 +10,7 @@ from daybranch.formats.batch import ImportBatch, build_key
 from daybranch.formats.conventions import parse_context_path, unescape_formula
 from daybranch.formats.csv import task_csv_vocabulary as vocabulary
 from daybranch.formats.csv.dates import DateReader, has_year
+from daybranch.formats.csv.repeat_state import read_repeat_state
 from daybranch.formats.csv.table import CsvLayout, CsvRow
 from daybranch.formats.csv.task_rows import add_unknown_cells, report_missing_title
 from daybranch.formats.items import ParsedTask
@@ -77,6 +78,7 @@ def _read_task(row: CsvRow, dates: DateReader, batch: ImportBatch) -> ParsedTask
     _read_completion(row, task, zone, dates, batch)
     _read_options(row, task, batch)
     set_task_rule(task, row["repeat"], zone, batch)
+    read_repeat_state(row["repeat state"], task, batch)
     add_unknown_cells(row, task, batch)
     return task
 

@@ -27,6 +27,7 @@ _COLUMNS_WITHOUT_ALIASES = (
     "scheduled start",
     "scheduled end",
     "repeat from",
+    "repeat state",
     "time zone",
     "estimated minutes",
     "reminder at",

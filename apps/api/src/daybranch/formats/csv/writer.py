@@ -9,6 +9,7 @@ from zoneinfo import ZoneInfo
 
 from daybranch.formats.context_paths import ContextPaths
 from daybranch.formats.conventions import escape_formula
+from daybranch.formats.csv.repeat_state import format_repeat_state
 from daybranch.schemas.diary import DiaryEntryRead
 from daybranch.schemas.tasks import TaskRead
 
@@ -32,6 +33,7 @@ def render_tasks_csv(tasks: Sequence[TaskRead], paths: ContextPaths, zone: ZoneI
         "someday": lambda task: task.is_someday,
         "repeat": lambda task: task.recurrence_rule,
         "repeat from": lambda task: task.repeat_from,
+        "repeat state": format_repeat_state,
         "time zone": lambda task: task.time_zone,
         "reminder at": lambda task: task.reminder_at,
         "reminder minutes before": lambda task: task.reminder_minutes_before,

@@ -7,6 +7,7 @@ from icalendar import Alarm, Calendar, Event, vRecur, vText
 from daybranch.core.recurrence_until import convert_until_to_instant
 from daybranch.formats.context_paths import ContextPaths
 from daybranch.formats.conventions import CONTACT_PROPERTY, CONTEXT_PROPERTY, TASK_PROPERTY
+from daybranch.models.task import RepeatFrom
 from daybranch.schemas.events import EventRead
 from daybranch.schemas.tasks import TaskRead
 
@@ -37,7 +38,8 @@ def render_feed_calendar(
 ) -> bytes:
     components = [_build_event(event, workday_start_minute) for event in events]
     # Tasks are events here because Google Calendar and Apple Calendar ignore to-dos in a feed.
-    calendar = _build_calendar([*components, *map(_build_block, scheduled_tasks)])
+    components += [block for task in scheduled_tasks for block in _build_blocks(task)]
+    calendar = _build_calendar(components)
     calendar.refresh_interval = FEED_REFRESH_INTERVAL
     return bytes(calendar.to_ical())
 
@@ -62,10 +64,37 @@ def _build_component(row: EventRead | TaskRead) -> Event:
     return component
 
 
-def _build_block(task: TaskRead) -> Event:
+def _build_blocks(task: TaskRead) -> list[Event]:
+    """Returns the block of `task`, and the later blocks of its series as one repeating event."""
+    blocks = []
+    if task.scheduled_start:
+        block = _build_component(task)
+        block.add("DTSTART", task.scheduled_start)
+        block.add("DTEND", task.scheduled_end)
+        blocks.append(block)
+    if later_blocks := _build_later_blocks(task):
+        blocks.append(later_blocks)
+    return blocks
+
+
+def _build_later_blocks(task: TaskRead) -> Event | None:
+    """Returns `None` unless the rule of `task` alone determines the dates of its later blocks."""
+    dates = task.repeat_anchor or task
+    if not (task.recurrence_rule and dates.scheduled_start and dates.scheduled_end):
+        return None
+    if task.completed_at or task.is_someday or task.repeat_from == RepeatFrom.COMPLETION:
+        return None
+    zone = ZoneInfo(task.time_zone) if task.time_zone else UTC
+    start = dates.scheduled_start.astimezone(zone)
+    if dates.due_date not in {None, start.date()}:
+        return None
+
     component = _build_component(task)
-    component.add("DTSTART", task.scheduled_start)
-    component.add("DTEND", task.scheduled_end)
+    component.uid = f"{task.id}-later"
+    component.add("DTSTART", start)
+    component.add("DTEND", dates.scheduled_end.astimezone(zone))
+    component.add("RRULE", vRecur.from_ical(convert_until_to_instant(task.recurrence_rule, zone)))
+    component.add("EXDATE", start)
     return component
 
 

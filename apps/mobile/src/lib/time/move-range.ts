@@ -1,4 +1,5 @@
-import { convertFromWallClockMs, convertToWallClockMs, type TimeRange } from "@/lib/time";
+import type { TimeRange } from "./instant";
+import { convertFromWallClockMs, convertToWallClockMs } from "./time-zone";
 
 /** Moves `range` to `startMs` by wall-clock time, so that it keeps its number of days. */
 export function moveRange(range: TimeRange, startMs: number, timeZone: string): TimeRange {

@@ -1,0 +1,53 @@
+import { FIELD_LIMITS } from "@/api/field-limits.generated";
+import type { Schemas, Task } from "@/domain/tables/rows";
+import { addDays, type CalendarDate } from "@/lib/time";
+
+import { createDateSeries, listOccurrenceDates, resolveTimeZone } from "./series";
+import { getSeriesDates, getTaskOccurrenceDate } from "./task-dates";
+
+export type PastOccurrence = Schemas["PastOccurrence"];
+
+export const MAX_RECENT_OCCURRENCES = FIELD_LIMITS.TaskPayload.recentOccurrences.maxItems;
+
+/** Returns the series' date of the current occurrence of `task`, and the later ones up to `today`. */
+function listPendingDates(task: Task, today: CalendarDate, userTimeZone: string): CalendarDate[] {
+  const timeZone = resolveTimeZone(task.timeZone, userTimeZone);
+  const seriesDate = getTaskOccurrenceDate(getSeriesDates(task), timeZone);
+  if (!task.recurrenceRule || !seriesDate || task.repeatFrom === "completion") {
+    return [today];
+  }
+  const series = createDateSeries(task.recurrenceRule, seriesDate, timeZone);
+  return [seriesDate, ...listOccurrenceDates(series, addDays(seriesDate, 1), addDays(today, 1))];
+}
+
+/** One completion counts for the latest pending occurrence, so the earlier ones were missed. */
+function listOccurrencesAfterCompletion(
+  task: Task,
+  today: CalendarDate,
+  userTimeZone: string,
+): PastOccurrence[] {
+  const dates = listPendingDates(task, today, userTimeZone);
+  return [
+    ...task.recentOccurrences,
+    ...dates.map((date) => ({ date, isDone: date === dates.at(-1) })),
+  ];
+}
+
+/** Returns the `recentOccurrences` that `task` has once it is completed `today`. */
+export function addCompletedOccurrence(
+  task: Task,
+  today: CalendarDate,
+  userTimeZone: string,
+): PastOccurrence[] {
+  return listOccurrencesAfterCompletion(task, today, userTimeZone).slice(-MAX_RECENT_OCCURRENCES);
+}
+
+/** Returns the last occurrences of the open `task` that were done or missed, oldest first. */
+export function listRecentOccurrences(
+  task: Task,
+  today: CalendarDate,
+  userTimeZone: string,
+): PastOccurrence[] {
+  const pastOccurrences = listOccurrencesAfterCompletion(task, today, userTimeZone).slice(0, -1);
+  return pastOccurrences.slice(-MAX_RECENT_OCCURRENCES);
+}
