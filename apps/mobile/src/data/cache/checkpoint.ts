@@ -5,7 +5,7 @@ import type { Row, TableName } from "@/domain/tables/rows";
 import { parseJson } from "@/lib/json";
 import type { CacheStorage } from "@/platform/storage/types";
 
-import { type StoredSnapshot, upgradeSnapshot } from "./cache-format";
+import type { StoredSnapshot } from "./cache-format";
 import { EMPTY_ROWS, type RowsByTable, TABLE_NAMES } from "./server-rows";
 
 type RowChunk = { table: TableName; rows: Row[] };
@@ -111,5 +111,5 @@ function joinChunks(fields: SnapshotFields, chunks: unknown[]): StoredSnapshot |
   }
   const rows = mapValues(EMPTY_ROWS, (): Row[] => []);
   (chunks as RowChunk[]).forEach((rowChunk) => rows[rowChunk.table].push(...rowChunk.rows));
-  return upgradeSnapshot({ ...fields, rows: rows as RowsByTable });
+  return { ...fields, rows: rows as RowsByTable };
 }

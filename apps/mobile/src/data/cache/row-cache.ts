@@ -2,9 +2,9 @@ import { Mutex } from "async-mutex";
 
 import type { Schemas, Tables } from "@/domain/tables/rows";
 
-import type { PullPosition } from "./cache-format";
+import type { CacheSnapshot, PullPosition } from "./cache-format";
 import { applyRowUpdates, createTables, EMPTY_ROWS } from "./server-rows";
-import type { CacheSnapshot, SnapshotStorage } from "./snapshot-storage";
+import type { SnapshotStorage } from "./snapshot-storage";
 
 const INITIAL_POSITION: PullPosition = { cursor: null, databaseEpoch: null, clockOffsetMs: 0 };
 

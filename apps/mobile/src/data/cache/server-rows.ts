@@ -1,5 +1,6 @@
 import { mapValues, sumBy } from "es-toolkit";
 
+import { ROW_DEFAULTS } from "@/api/row-defaults.generated";
 import type { RowReference } from "@/data/queue/pending-change";
 import { RowMap } from "@/domain/tables/row-map";
 import type { Row, Schemas, TableName, Tables } from "@/domain/tables/rows";
@@ -9,21 +10,7 @@ export type RowsByTable = Schemas["PulledRows"];
 /** Rows to write and rows to remove, as in a page of a pull. */
 export type RowUpdates = { rows: RowsByTable; removedRows?: RowReference[] };
 
-export const EMPTY_ROWS: RowsByTable = {
-  users: [],
-  tasks: [],
-  contexts: [],
-  events: [],
-  contacts: [],
-  diaryEntries: [],
-  comments: [],
-  messages: [],
-  files: [],
-  fileVersions: [],
-  fileLinks: [],
-  teams: [],
-  teamMembers: [],
-};
+export const EMPTY_ROWS: RowsByTable = mapValues(ROW_DEFAULTS, () => []);
 
 export const TABLE_NAMES = Object.keys(EMPTY_ROWS) as TableName[];
 
@@ -35,11 +22,11 @@ export function listRows(tables: Tables): RowsByTable {
   return mapValues(tables, (rows) => rows.values()) as RowsByTable;
 }
 
-/** Ignores the tables of a newer server that this release does not know. */
+/** `rows` may come from another release: unknown tables are ignored, and missing ones are empty. */
 export function applyRowUpdates(tables: Tables, { rows, removedRows = [] }: RowUpdates): Tables {
   return mapValues(tables, (tableRows: RowMap<Row>, table) => {
     const removedIds = removedRows.filter((row) => row.table === table).map((row) => row.rowId);
-    return tableRows.withRows(rows[table], removedIds);
+    return tableRows.withRows(rows[table] ?? [], removedIds);
   }) as Tables;
 }
 

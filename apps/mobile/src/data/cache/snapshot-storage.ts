@@ -6,12 +6,13 @@ import {
 } from "@tanstack/react-query-persist-client";
 
 import { getUserKeyPrefix } from "@/data/storage/storage-keys";
-import type { Tables } from "@/domain/tables/rows";
 import type { CacheStorage } from "@/platform/storage/types";
 
 import {
-  CACHE_FORMAT_VERSION,
-  type PullPosition,
+  CACHE_FORMAT,
+  type CacheSnapshot,
+  hasCurrentRowSchema,
+  isReadable,
   type StoredSnapshot,
   upgradeSnapshot,
 } from "./cache-format";
@@ -27,12 +28,6 @@ import {
 } from "./server-rows";
 
 const SNAPSHOT_QUERY_KEY = ["rows"];
-
-export type CacheSnapshot = {
-  tables: Tables;
-  position: PullPosition;
-  lastSyncedAtMs: number | null;
-};
 
 /**
  * Persists the server rows and their cursor as one value of the query cache. Most rows of a large
@@ -100,26 +95,31 @@ export class SnapshotStorage {
       this.checkpointStorage.readCheckpoint(),
       persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }),
     ]);
-    const storedSnapshot = upgradeSnapshot(queryClient.getQueryData(SNAPSHOT_QUERY_KEY));
-    if (storedSnapshot && storedSnapshot.checkpointCursor === undefined) {
-      return restoreSnapshot(storedSnapshot);
+    const storedSnapshot = queryClient.getQueryData<StoredSnapshot>(SNAPSHOT_QUERY_KEY);
+    if (isReadable(storedSnapshot) && storedSnapshot.checkpointCursor === undefined) {
+      const snapshot = restoreSnapshot(storedSnapshot);
+      return hasCurrentRowSchema(storedSnapshot) ? snapshot : upgradeSnapshot(snapshot);
     }
-    if (!storedCheckpoint) {
+    if (!isReadable(storedCheckpoint)) {
       return undefined;
     }
     this.checkpoint = restoreSnapshot(storedCheckpoint);
     // After a crash or a write by another tab, the cursors can differ. The next pull then starts
     // from the checkpoint's cursor.
-    return storedSnapshot?.checkpointCursor === storedCheckpoint.cursor
+    const hasLaterRows =
+      isReadable(storedSnapshot) && storedSnapshot.checkpointCursor === storedCheckpoint.cursor;
+    const parts = hasLaterRows ? [storedCheckpoint, storedSnapshot] : [storedCheckpoint];
+    const snapshot = hasLaterRows
       ? restoreSnapshot(storedSnapshot, this.checkpoint.tables)
       : this.checkpoint;
+    return parts.every(hasCurrentRowSchema) ? snapshot : upgradeSnapshot(snapshot);
   }
 
   /** Returns `snapshot` without the rows of the checkpoint, after writing a new one if it is due. */
   private async subtractCheckpoint(snapshot: CacheSnapshot): Promise<StoredSnapshot> {
     const { checkpoint, checkpointStorage } = this;
     const { tables, position, lastSyncedAtMs } = snapshot;
-    const fields = { ...position, lastSyncedAtMs, formatVersion: CACHE_FORMAT_VERSION };
+    const fields = { ...position, lastSyncedAtMs, ...CACHE_FORMAT };
 
     // A pull without a cursor creates tables with a new `tableKey`.
     if (checkpoint?.tables.users.tableKey === tables.users.tableKey) {
