@@ -20,6 +20,8 @@ def import_models() -> None:
 def run_migrations(connection: Connection) -> None:
     context.configure(connection=connection, target_metadata=Base.metadata)
     with context.begin_transaction():
+        # A schema change waits for the running requests, however long they take.
+        context.execute("SET LOCAL lock_timeout = 0")
         context.run_migrations()
 
 

@@ -1,9 +1,11 @@
 import asyncio
 
+import jwt
 import pytest
 
 from daybranch.api.concurrency_limit import ConcurrencyLimit
 from tests.support.changes import build_create
+from tests.support.locks import lock_account, wait_until_blocked
 from tests.support.responses import get_error, list_status_codes
 
 SYNC_REQUEST_LIMIT = "daybranch.api.sync_route._request_limit"
@@ -73,3 +75,29 @@ async def test_only_a_large_push_waits_for_other_large_ones(
     response = await account.client.post("/sync", json={"changes": changes})
 
     assert response.status_code == expected_status
+
+
+@pytest.mark.parametrize("url", ["/sync", "/billing/cancel"])
+async def test_the_blocked_requests_of_one_account_leave_connections_for_another(
+    account, create_account, session_factory, url
+):
+    other_account = await create_account()
+
+    async with lock_account(session_factory, account):
+        requests = asyncio.gather(
+            *(account.client.post(url, json={"changes": []}) for _ in range(32))
+        )
+        await wait_until_blocked(session_factory)
+        await other_account.create("tasks")
+
+    assert list_status_codes(await requests) == [200] * 32
+
+
+async def test_a_token_without_a_user_id_is_admitted(account, client, settings):
+    session_id = jwt.decode(account.token, options={"verify_signature": False})["sid"]
+    key = jwt.Key.from_secret(settings.secret_key.get_secret_value(), "HS256")
+    token = jwt.encode({"sid": session_id}, key, "HS256")
+
+    response = await client.get("/sync", headers={"Authorization": f"Bearer {token}"})
+
+    assert response.status_code == 200

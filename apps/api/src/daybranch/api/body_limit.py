@@ -12,7 +12,7 @@ from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from daybranch.auth.sessions import decode_session_id
+from daybranch.auth.sessions import decode_token
 from daybranch.core.error_codes import ErrorCode
 from daybranch.core.errors import UnauthorizedError
 from daybranch.core.units import KILOBYTE, MEGABYTE
@@ -83,7 +83,7 @@ class BodyLimitMiddleware:
         """Rejects an unsigned token before the body is spooled to disk."""
         _, token = get_authorization_scheme_param(headers.get("authorization"))
         try:
-            decode_session_id(token, self._secret_key)
+            decode_token(token, self._secret_key)
         except UnauthorizedError as error:
             raise HTTPException(error.status, error.detail, error.headers) from error
 

@@ -10,7 +10,7 @@ from starlette.exceptions import HTTPException
 from daybranch.api.body_limit import BodyTooLargeError
 from daybranch.core.error_codes import ErrorCode
 from daybranch.core.errors import ApiError
-from daybranch.db.outages import is_outage_error
+from daybranch.db.errors import is_outage_error
 from daybranch.schemas.base import ApiModel
 from daybranch.storage.errors import ServerStorageFullError, is_disk_full_error
 

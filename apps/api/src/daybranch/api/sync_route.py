@@ -9,18 +9,25 @@ from fastapi import Request, Response
 from fastapi.routing import APIRoute
 from starlette.types import Message
 
-from daybranch.api.concurrency_limit import ConcurrencyLimit
+from daybranch.api.concurrency_limit import (
+    AccountConcurrencyLimit,
+    ConcurrencyLimit,
+    get_account_key,
+)
 from daybranch.api.json_limit import check_json_item_count
 from daybranch.core.units import KILOBYTE, MEGABYTE
 from daybranch.db.engine import POOL_SIZE
 
 # For sockets, jobs and the other routes.
-RESERVED_CONNECTION_COUNT = 4
+RESERVED_CONNECTION_COUNT = 3
 MAX_SMALL_BODY_BYTES = 64 * KILOBYTE
 
 # The connection pool lets a new request overtake waiting ones, so under load some would time out.
 _request_limit = ConcurrencyLimit(POOL_SIZE - RESERVED_CONNECTION_COUNT)
 _large_body_limit = ConcurrencyLimit(2)
+_account_pull_limit = AccountConcurrencyLimit(2)
+# A second push would only occupy a connection while it waits for the lock on its user.
+_account_push_limit = AccountConcurrencyLimit(1)
 
 
 class SyncRoute(APIRoute):
@@ -30,7 +37,7 @@ class SyncRoute(APIRoute):
         handle_request = super().get_route_handler()
 
         async def handle_pull(request: Request) -> Response:
-            async with _request_limit:
+            async with _account_pull_limit.admit_request(get_account_key(request)), _request_limit:
                 return await handle_request(request)
 
         async def handle_push(request: Request) -> Response:
@@ -39,7 +46,11 @@ class SyncRoute(APIRoute):
                 async for chunk in request.stream():
                     body_file.write(chunk)
                 is_large = body_file.tell() > MAX_SMALL_BODY_BYTES
-                async with _large_body_limit if is_large else nullcontext(), _request_limit:
+                async with (
+                    _account_push_limit.admit_request(get_account_key(request)),
+                    _large_body_limit if is_large else nullcontext(),
+                    _request_limit,
+                ):
                     body_file.seek(0)
                     # Not in a thread, whose allocator would keep the memory for itself.
                     body = body_file.read()

@@ -28,6 +28,13 @@ class Identity:
     auth_session_id: UUID
 
 
+@dataclass(frozen=True)
+class TokenClaims:
+    auth_session_id: UUID
+    user_id: UUID | None
+    """`None` in a token that release 1.0.0 issued."""
+
+
 def create_auth_session(
     session: AsyncSession, user_id: UUID, *, secret_key: str, now: datetime
 ) -> str:
@@ -36,14 +43,15 @@ def create_auth_session(
         id=uuid4(), user_id=user_id, created_at=now, expires_at=now + IDLE_TIMEOUT
     )
     session.add(auth_session)
-    return jwt.encode({"sid": str(auth_session.id)}, _load_key(secret_key), JWT_ALGORITHM)
+    claims = {"sub": str(user_id), "sid": str(auth_session.id)}
+    return jwt.encode(claims, _load_key(secret_key), JWT_ALGORITHM)
 
 
 async def authenticate_token(
     session: AsyncSession, token: str, *, secret_key: str, now: datetime
 ) -> Identity:
     """Returns the user id and the session id for `token`, and extends `expires_at`."""
-    auth_session_id = decode_session_id(token, secret_key)
+    auth_session_id = decode_token(token, secret_key).auth_session_id
     result = await session.execute(_USER_ID_AND_EXPIRY, {"auth_session_id": auth_session_id})
     row = result.first()
     if row is None or row.expires_at <= now:
@@ -75,9 +83,9 @@ def _load_key(secret_key: str) -> jwt.Key:
 
 # Only the signature check is cached. Every request still reads the row that a revocation deletes.
 @lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
-def decode_session_id(token: str, secret_key: str) -> UUID:
+def decode_token(token: str, secret_key: str) -> TokenClaims:
     try:
         claims = jwt.decode(token, _load_key(secret_key), [JWT_ALGORITHM], {"require": ["sid"]})
     except (jwt.InvalidTokenError, UnicodeEncodeError) as error:
         raise UnauthorizedError("the bearer token is malformed or has a bad signature") from error
-    return UUID(claims["sid"])
+    return TokenClaims(UUID(claims["sid"]), UUID(claims["sub"]) if "sub" in claims else None)

@@ -4,6 +4,7 @@ from sqlalchemy import ColumnElement, delete, select
 
 from daybranch.changes.fields import write_fields
 from daybranch.changes.write_context import WriteContext
+from daybranch.db.batches import iterate_rows
 from daybranch.models.base import Fields, SyncedModel, WritableModel
 
 
@@ -15,7 +16,7 @@ async def update_matching_rows(
     updated_at: datetime,
 ) -> None:
     """Writes `fields` to each matching row, even where they were edited after `updated_at`."""
-    for row in await write.session.scalars(select(model).where(condition)):
+    async for row in iterate_rows(write.session, select(model).where(condition)):
         write_fields(row, fields, updated_at)
 
 

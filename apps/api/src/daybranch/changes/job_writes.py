@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import CompoundSelect, Select
 
-from daybranch.changes.write_context import WriteContext, begin_write
+from daybranch.changes.write_context import WriteContext, run_write
 from daybranch.core.errors import UnauthorizedError
 from daybranch.db.engine import SessionFactory
 
@@ -22,10 +22,7 @@ async def write_for_each_user(
         user_ids = (await session.scalars(user_id_query)).all()
 
     for user_id in user_ids:
-        # `begin_write` raises this if the user was deleted after `user_id_query` ran.
+        # `run_write` raises this if the user was deleted after `user_id_query` ran.
         with suppress(UnauthorizedError):
-            async with (
-                session_factory.begin() as session,
-                begin_write(session, user_id, now=now) as write,
-            ):
-                await apply_write(write)
+            async with session_factory.begin() as session:
+                await run_write(session, user_id, apply_write, now=now)

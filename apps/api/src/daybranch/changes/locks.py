@@ -1,6 +1,7 @@
+from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Uuid, any_, bindparam, func, select, union
+from sqlalchemy import ARRAY, CompoundSelect, Uuid, any_, bindparam, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.models.team_member import TeamMember
@@ -18,31 +19,45 @@ _RELATED_USER_IDS: CompoundSelect[UUID | None] = union(
     ),
 )
 # FOR NO KEY UPDATE, because FOR UPDATE would deadlock with the checks of foreign keys to users.
-_LOCK_RELATED_USERS = (
+_LOCK_USERS = (
     select(User)
-    .where(User.id == any_(func.array(_RELATED_USER_IDS.scalar_subquery())))
+    .where(User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))))
     .order_by(User.id)
     .with_for_update(key_share=True)
     .execution_options(populate_existing=True)
 )
 
 
+async def lock_users(session: AsyncSession, user_ids: Iterable[UUID]) -> dict[UUID, User]:
+    """Locks and reloads the users in id order. The result omits those that no longer exist."""
+    users = await session.scalars(_LOCK_USERS, {"user_ids": list(user_ids)})
+    return {user.id: user for user in users}
+
+
+async def load_related_user_ids(
+    session: AsyncSession, user_id: UUID, *, invited_email: str | None = None
+) -> set[UUID]:
+    """Returns the ids of the user and of the members and invitees of their teams.
+
+    `invited_email` adds the account with that address and the teams that have invited it.
+    """
+    parameters = {"user_id": user_id, "invited_email": invited_email}
+    return set(filter(None, await session.scalars(_RELATED_USER_IDS, parameters)))
+
+
 async def lock_related_users(
     session: AsyncSession, user_id: UUID, *, invited_email: str | None
 ) -> dict[UUID, User]:
-    """Locks and reloads every user that a write by `user_id` can affect, in id order.
-
-    Those are the user and the members and invitees of their teams. `invited_email` adds the
-    account with that address and the teams that have invited it.
-    """
-    parameters = {"user_id": user_id, "invited_email": invited_email}
+    """Locks and reloads the users that `load_related_user_ids` returns."""
     await session.flush()
     connection = await session.connection()
+    user_ids = await load_related_user_ids(session, user_id, invited_email=invited_email)
     while True:
         # The caller's commit releases the savepoint, which saves a round trip.
         savepoint = await connection.begin_nested()
-        users = {user.id: user for user in await session.scalars(_LOCK_RELATED_USERS, parameters)}
-        if users.keys() >= set(await connection.scalars(_RELATED_USER_IDS, parameters)):
+        users = await lock_users(session, user_ids)
+        user_ids = await load_related_user_ids(session, user_id, invited_email=invited_email)
+        if users.keys() >= user_ids:
             return users
         # A member was added during the lock wait. Locking only that user would break the id order.
         await savepoint.rollback()

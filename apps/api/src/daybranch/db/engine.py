@@ -17,6 +17,9 @@ CONNECTION_SETTINGS = {
     "jit": "off",
     # A pull formats instants in SQL.
     "timezone": "UTC",
+    # Below `CONNECTION_TIMEOUT_SECONDS`, so that a lock waiter frees its connection in time for
+    # the requests that are queued behind it.
+    "lock_timeout": "10s",
     # Releases the locks of a machine that lost power after a minute instead of two hours.
     "tcp_keepalives_idle": "30",
     "tcp_keepalives_interval": "10",
@@ -24,7 +27,8 @@ CONNECTION_SETTINGS = {
 }
 # Below the app's request timeout, so that an outage reaches it as a 503.
 CONNECTION_TIMEOUT_SECONDS = 15
-POOL_SIZE = 20
+# With its listener, a process opens 11 connections, so 8 processes fit PostgreSQL's default of 100.
+POOL_SIZE = 10
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:

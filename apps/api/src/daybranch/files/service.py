@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.changes.write_context import begin_write
+from daybranch.changes.write_context import WriteContext, run_write
 from daybranch.core.errors import ForbiddenError, NotFoundError
 from daybranch.files.errors import VersionIsCurrentError
 from daybranch.models.file import File
@@ -44,8 +44,10 @@ async def get_version(session: AsyncSession, file: File, version_number: int) ->
 async def delete_old_version(
     session: AsyncSession, user_id: UUID, file_id: UUID, version_number: int, *, now: datetime
 ) -> None:
-    async with begin_write(session, user_id, now=now):
+    async def delete_version(_write: WriteContext) -> None:
         file = await get_owned_file(session, user_id, file_id)
         if version_number == file.current_version:
             raise VersionIsCurrentError(f"version {version_number} is current; delete the file")
         await session.delete(await get_version(session, file, version_number))
+
+    await run_write(session, user_id, delete_version, now=now)

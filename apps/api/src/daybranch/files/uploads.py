@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.changes.row_cache import RowCache
-from daybranch.changes.write_context import WriteContext, begin_write
+from daybranch.changes.write_context import WriteContext, run_write
 from daybranch.core.errors import ForbiddenError, NotFoundError
 from daybranch.files.cleanup import (
     claim_storage_path,
@@ -46,8 +46,9 @@ async def upload_version(
     storage_path = await reserve_storage_path(session, now=now)
     try:
         await storage.write(storage_path, upload.content)
-        async with begin_write(session, user_id, now=now) as write:
-            version = await _add_version(write, upload, storage_path)
+        version = await run_write(
+            session, user_id, lambda write: _add_version(write, upload, storage_path), now=now
+        )
         await session.commit()
     finally:
         await session.rollback()

@@ -4,8 +4,9 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.changes.write_context import WriteContext, begin_write
+from daybranch.changes.write_context import WriteContext, run_write
 from daybranch.core.worker_process import TIMEOUT_SECONDS, run_in_worker_process
+from daybranch.db.batches import iterate_batches
 from daybranch.formats.batch import ImportBatch, ParseOptions
 from daybranch.formats.limits import check_byte_count
 from daybranch.imports.account_state import load_account_state
@@ -20,9 +21,6 @@ from daybranch.models.task import Task
 from daybranch.models.user import User
 from daybranch.schemas.limits import get_limits
 from daybranch.tasks.service import count_open_tasks
-
-# The import yields to the event loop after each chunk.
-INSERT_CHUNK_SIZE = 500
 
 
 async def import_file(
@@ -43,7 +41,7 @@ async def import_file(
         _, result = await _plan_import(session, user, import_format, batch, now=now)
         return result
 
-    async with begin_write(session, user.id, now=now) as write:
+    async def write_items(write: WriteContext) -> ImportResult:
         plan, result = await _plan_import(session, write.user, import_format, batch, now=now)
         if notice := result.exceeded_open_task_limit:
             raise OpenTaskLimitError(
@@ -51,7 +49,9 @@ async def import_file(
                 f"exceed the limit of {notice.limit}"
             )
         await _insert_rows(write, plan)
-    return result
+        return result
+
+    return await run_write(session, user.id, write_items, now=now)
 
 
 async def _parse_file(
@@ -116,6 +116,5 @@ async def _insert_rows(write: WriteContext, plan: ImportPlan) -> None:
         (Task, plan.task_rows),
         (Event, plan.event_rows),
     ):
-        for start in range(0, len(rows), INSERT_CHUNK_SIZE):
-            chunk = rows[start : start + INSERT_CHUNK_SIZE]
+        async for chunk in iterate_batches(write.session, rows):
             await write.insert_many(model, (row | {"owner_id": write.user.id} for row in chunk))

@@ -1,4 +1,4 @@
-from collections.abc import Awaitable, Callable, Iterable, Iterator
+from collections.abc import Awaitable, Callable, Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
@@ -45,16 +45,18 @@ async def run_job(job: ScheduledJob, context: JobContext) -> None:
 
 
 @contextmanager
-def run_scheduler(jobs: Iterable[ScheduledJob], context: JobContext) -> Iterator[None]:
+def run_scheduler(jobs: Sequence[ScheduledJob], context: JobContext) -> Iterator[None]:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
-    for job in jobs:
+    for index, job in enumerate(jobs):
+        # A running job uses two connections, so starting all at once would exhaust the pool.
+        first_run_delay = FIRST_RUN_DELAY * (1 + index / len(jobs))
         scheduler.add_job(
             run_job,
             "interval",
             args=(job, context),
             name=job.function.__name__,
             seconds=job.interval.total_seconds(),
-            next_run_time=get_current_time() + FIRST_RUN_DELAY,
+            next_run_time=get_current_time() + first_run_delay,
         )
     scheduler.start()
     try:

@@ -12,7 +12,7 @@ from daybranch.changes.edit import Edit
 from daybranch.changes.fields import add_default_fields, select_winning_fields
 from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.changes.row_cache import RowCache
-from daybranch.changes.write_context import WriteContext, begin_write
+from daybranch.changes.write_context import WriteContext, run_write
 from daybranch.models.base import SoftDeletableModel, WritableModel
 from daybranch.schemas.sync import RejectedChange, RejectionReason, TableName, UnvalidatedChange
 from daybranch.sync.applied_changes import delete_change_ids, record_change_ids
@@ -27,13 +27,18 @@ async def apply_changes(
     session: AsyncSession, user_id: UUID, changes: Sequence[UnvalidatedChange], *, now: datetime
 ) -> list[RejectedChange]:
     """Applies `changes` in order and returns those that were rejected."""
-    results = [_try_parse_change(change, now) for change in changes]
-    async with begin_write(session, user_id, now=now) as write:
-        batch = Batch(write)
-        await batch.load_state([result for result in results if isinstance(result, ParsedChange)])
-        for change, result in zip(changes, results, strict=True):
-            await batch.process_change(change, result)
-        await batch.finish()
+    return await run_write(session, user_id, lambda write: _apply_batch(write, changes), now=now)
+
+
+async def _apply_batch(
+    write: WriteContext, changes: Sequence[UnvalidatedChange]
+) -> list[RejectedChange]:
+    results = [_try_parse_change(change, write.now) for change in changes]
+    batch = Batch(write)
+    await batch.load_state([result for result in results if isinstance(result, ParsedChange)])
+    for change, result in zip(changes, results, strict=True):
+        await batch.process_change(change, result)
+    await batch.finish()
     return batch.rejected_changes
 
 

@@ -10,6 +10,7 @@ from sqlalchemy import func, select
 from daybranch.changes.cascades import mark_matching_rows
 from daybranch.changes.fields import write_fields
 from daybranch.changes.write_context import WriteContext
+from daybranch.db.batches import iterate_batches
 from daybranch.db.filters import build_id_filter
 from daybranch.files.visibility import mark_files_changed
 from daybranch.models.base import Fields
@@ -33,8 +34,11 @@ AccessChanges = Mapping[UUID, AccessChange]
 
 
 async def update_dependents(write: WriteContext, changes: AccessChanges) -> None:
-    if not changes:
-        return
+    async for batch in iterate_batches(write.session, list(changes.items())):
+        await _update_batch(write, dict(batch))
+
+
+async def _update_batch(write: WriteContext, changes: AccessChanges) -> None:
     await _update_diary_entries(write, changes)
     await _update_file_links(write, changes)
     await _unlink_time_blocks(write, changes)

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from daybranch.db.batches import iterate_rows
 from daybranch.db.filters import build_id_filter
 from daybranch.models.task import Task
 
@@ -22,7 +23,7 @@ class SubtaskIndex:
         children = func.unnest(func.array(child_ids.correlate(subtree).scalar_subquery()))
         subtree = subtree.union(select(children).select_from(subtree))
         is_in_subtree = Task.id == any_(func.array(select(subtree.c.id).scalar_subquery()))
-        for task in await session.scalars(select(Task).where(is_in_subtree)):
+        async for task in iterate_rows(session, select(Task).where(is_in_subtree)):
             self.add_task(task)
 
     def add_task(self, task: Task) -> None:

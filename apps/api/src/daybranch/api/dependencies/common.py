@@ -6,7 +6,11 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.api.concurrency_limit import ConcurrencyLimit
+from daybranch.api.concurrency_limit import (
+    AccountConcurrencyLimit,
+    ConcurrencyLimit,
+    get_account_key,
+)
 from daybranch.core.clock import get_current_time
 from daybranch.core.settings import Settings
 from daybranch.core.worker_process import MAX_PROCESS_COUNT
@@ -27,9 +31,16 @@ AppSettings = Annotated[Settings, Depends(get_settings)]
 RequestTime = Annotated[datetime, Depends(get_request_time)]
 
 
+# Otherwise one account's requests could fill the pool while they wait for the lock on their user.
+_account_session_limit = AccountConcurrencyLimit(4)
+
+
 async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     """Commits when the route returns and rolls back when it raises."""
-    async with connection.app.state.session_factory() as session:
+    async with (
+        _account_session_limit.admit_request(get_account_key(connection)),
+        connection.app.state.session_factory() as session,
+    ):
         yield session
         await session.commit()
 
@@ -39,10 +50,14 @@ DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function"
 
 
 _bulk_request_limit = ConcurrencyLimit(2 * MAX_PROCESS_COUNT)
+_account_bulk_request_limit = AccountConcurrencyLimit(1)
 
 
-async def limit_bulk_requests() -> AsyncIterator[None]:
-    async with _bulk_request_limit:
+async def limit_bulk_requests(connection: HTTPConnection) -> AsyncIterator[None]:
+    async with (
+        _account_bulk_request_limit.admit_request(get_account_key(connection)),
+        _bulk_request_limit,
+    ):
         yield
 
 

@@ -4,7 +4,7 @@ from daybranch.api.dependencies.auth import CurrentUser
 from daybranch.api.dependencies.common import AppSettings, DatabaseSession, RequestTime
 from daybranch.billing import service
 from daybranch.billing.schemas import Plan, PurchaseRequest
-from daybranch.changes.write_context import begin_write
+from daybranch.changes.write_context import WriteContext, run_write
 
 router = APIRouter(prefix="/billing", tags=["billing"])
 
@@ -23,9 +23,12 @@ async def start_trial(
     user: CurrentUser, session: DatabaseSession, settings: AppSettings, now: RequestTime
 ) -> Plan:
     """Starts the 30-day trial, once per account and only with a confirmed address."""
-    async with begin_write(session, user.id, now=now) as write:
+
+    async def update_tier(write: WriteContext) -> None:
         service.start_trial(write.user, now=now)
-    return await get_plan(write.user, session, settings, now)
+
+    await run_write(session, user.id, update_tier, now=now)
+    return await get_plan(user, session, settings, now)
 
 
 @router.post("/purchase")
@@ -37,11 +40,14 @@ async def purchase_tier(
     now: RequestTime,
 ) -> Plan:
     """Grants Premium for 30 days from now. No payment is taken."""
-    async with begin_write(session, user.id, now=now) as write:
+
+    async def update_tier(write: WriteContext) -> None:
         service.purchase_premium(
             write.user, self_service_upgrade=settings.self_service_upgrade, now=now
         )
-    return await get_plan(write.user, session, settings, now)
+
+    await run_write(session, user.id, update_tier, now=now)
+    return await get_plan(user, session, settings, now)
 
 
 @router.post("/cancel")
@@ -49,6 +55,9 @@ async def cancel_tier(
     user: CurrentUser, session: DatabaseSession, settings: AppSettings, now: RequestTime
 ) -> Plan:
     """Returns to the free tier at once. Nothing is deleted."""
-    async with begin_write(session, user.id, now=now) as write:
+
+    async def update_tier(write: WriteContext) -> None:
         service.downgrade_to_free(write.user, now=now)
-    return await get_plan(write.user, session, settings, now)
+
+    await run_write(session, user.id, update_tier, now=now)
+    return await get_plan(user, session, settings, now)

@@ -10,6 +10,7 @@ from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.changes.row_cache import RowCache
 from daybranch.changes.teammates import load_teammate_ids
 from daybranch.changes.write_context import WriteContext
+from daybranch.db.batches import iterate_batches
 from daybranch.models.contact import Contact
 from daybranch.models.context import Context
 from daybranch.models.task import Task
@@ -81,7 +82,7 @@ class TaskRules(TreeRules[Task]):
         if not edit.is_new or edit.get_value("assignee_id") is not None:
             self._record_change(task, before, edit.updated_at)
         if is_deleting:
-            self._delete_descendants(task, edit.updated_at)
+            await self._delete_descendants(task, edit.updated_at)
 
     async def finish_batch(self) -> None:
         await update_dependents(self.write, self._access_changes)
@@ -118,11 +119,13 @@ class TaskRules(TreeRules[Task]):
         if self._open_task_counts[owner_id] >= limit:
             raise ChangeRejectedError(RejectionReason.OPEN_TASK_LIMIT)
 
-    def _delete_descendants(self, task: Task, updated_at: datetime) -> None:
-        for descendant in self._subtasks.list_live_descendants(task.id):
-            before = create_snapshot(descendant)
-            write_fields(descendant, {"deleted_at": task.deleted_at}, updated_at)
-            self._record_change(descendant, before, updated_at)
+    async def _delete_descendants(self, task: Task, updated_at: datetime) -> None:
+        descendants = self._subtasks.list_live_descendants(task.id)
+        async for batch in iterate_batches(self.session, descendants):
+            for descendant in batch:
+                before = create_snapshot(descendant)
+                write_fields(descendant, {"deleted_at": task.deleted_at}, updated_at)
+                self._record_change(descendant, before, updated_at)
         self._open_task_counts.pop(task.owner_id, None)
 
     def _record_change(self, task: Task, before: TaskSnapshot, updated_at: datetime) -> None:
