@@ -3,6 +3,7 @@ FROM node:20-slim AS build
 WORKDIR /repository
 COPY package.json package-lock.json .npmrc ./
 COPY apps/mobile/package.json apps/mobile/
+COPY patches patches
 RUN npm ci
 COPY apps/mobile apps/mobile
 RUN EXPO_NO_TELEMETRY=1 npm run build:web

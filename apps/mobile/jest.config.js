@@ -35,9 +35,9 @@ function createPhoneProject(platform, testPattern) {
     testMatch: [testPattern, `<rootDir>/test/suites/${platform}.suite.ts`],
     preset: `jest-expo/${platform}`,
     transform: createTransform(platform),
-    // The bottom sheet ships worklets that Babel still has to compile.
+    // Babel still has to compile the bottom sheet's worklets, and marked's ES module.
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace("|@expo|", "|@expo|@gorhom|"),
+      pattern.replace("|@expo|", "|@expo|@gorhom|marked|"),
     ),
     resolver: "react-native-worklets/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/test/phone-setup.ts"],

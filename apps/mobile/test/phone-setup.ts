@@ -12,6 +12,7 @@ import { setUpTests } from "react-native-reanimated";
 import { fileStorage } from "@/platform/storage/file-storage";
 
 import { NOW_MS } from "./builders";
+import { setKeyboardHeight } from "./keyboard";
 import { notificationCenter } from "./notification-center";
 
 function mockStorageModule() {
@@ -39,6 +40,7 @@ jest.mock(
   "expo-notifications",
   () => jest.requireActual("./notification-center").notificationCenter.module,
 );
+jest.mock("react-native-keyboard-controller", () => jest.requireActual("./keyboard").keyboardModule);
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -65,6 +67,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: NOW_MS });
   jest.mocked(View.prototype.measure).mockReset();
   Dimensions.set(DEFAULT_DIMENSIONS);
+  setKeyboardHeight(0);
   notificationCenter.resetState();
   await AsyncStorage.clear();
   await SQLiteStorage.clear();
