@@ -134,7 +134,11 @@ const config: ExpoConfig = {
     ],
     [
       "expo-widgets",
-      { bundleIdentifier: `${APP_ID}.widgets`, groupIdentifier: APP_GROUP_ID, widgets: IOS_WIDGETS },
+      {
+        bundleIdentifier: `${APP_ID}.widgets`,
+        groupIdentifier: APP_GROUP_ID,
+        widgets: IOS_WIDGETS,
+      },
     ],
     ["react-native-android-widget", { widgets: ANDROID_WIDGETS }],
     ["./plugins/with-android-strings", strings.android],

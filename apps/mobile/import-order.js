@@ -61,6 +61,7 @@ const DIRECTORY_ORDER = {
   ],
   "src/components": [
     "primitives",
+    "keyboard",
     "buttons",
     "feedback",
     "lists",

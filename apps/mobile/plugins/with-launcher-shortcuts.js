@@ -1,6 +1,11 @@
 const path = require("node:path");
 
-const { AndroidConfig, withAndroidManifest, withDangerousMod, XML } = require("expo/config-plugins");
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  XML,
+} = require("expo/config-plugins");
 
 const ANDROID_NAMESPACE = { "xmlns:android": "http://schemas.android.com/apk/res/android" };
 
@@ -83,5 +88,8 @@ function declareShortcuts(config) {
 
 /** Adds the quick actions of Android's app icon. Each is a link, so the router handles it. */
 module.exports = function withLauncherShortcuts(config) {
-  return withDangerousMod(withAndroidManifest(config, declareShortcuts), ["android", writeResources]);
+  return withDangerousMod(withAndroidManifest(config, declareShortcuts), [
+    "android",
+    writeResources,
+  ]);
 };

@@ -40,7 +40,10 @@ jest.mock(
   "expo-notifications",
   () => jest.requireActual("./notification-center").notificationCenter.module,
 );
-jest.mock("react-native-keyboard-controller", () => jest.requireActual("./keyboard").keyboardModule);
+jest.mock(
+  "react-native-keyboard-controller",
+  () => jest.requireActual("./keyboard").keyboardModule,
+);
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));

@@ -86,11 +86,13 @@ test("gives the app icon three shortcuts that open links", async () => {
   const { shortcuts } = await readXml("res/xml/shortcuts.xml");
 
   assert.deepEqual(listAttribute(activity["meta-data"], "resource"), ["@xml/shortcuts"]);
-  assert.deepEqual(listAttribute(shortcuts.shortcut.flatMap(({ intent }) => intent), "data"), [
-    "daybranch://add",
-    "daybranch://timer",
-    "daybranch://search",
-  ]);
+  assert.deepEqual(
+    listAttribute(
+      shortcuts.shortcut.flatMap(({ intent }) => intent),
+      "data",
+    ),
+    ["daybranch://add", "daybranch://timer", "daybranch://search"],
+  );
 });
 
 test("has the icon of each shortcut", async () => {
@@ -111,6 +113,9 @@ for (const directoryName of ["values", "values-b+de", "values-b+es"]) {
 
     const stringNames = await listStringNames(directoryName);
 
-    assert.deepEqual(labels.filter((label) => !stringNames.includes(label)), []);
+    assert.deepEqual(
+      labels.filter((label) => !stringNames.includes(label)),
+      [],
+    );
   });
 }

@@ -70,7 +70,9 @@ for (const language of ["de", "es"]) {
 test("claims the links of the server's host", () => {
   const entitlements = readPlist("Daybranch/Daybranch.entitlements");
 
-  assert.deepEqual(entitlements["com.apple.developer.associated-domains"], [`applinks:${SERVER_HOST}`]);
+  assert.deepEqual(entitlements["com.apple.developer.associated-domains"], [
+    `applinks:${SERVER_HOST}`,
+  ]);
 });
 
 test("claims the daybranch scheme", () => {
@@ -92,7 +94,9 @@ for (const targetName of TARGET_NAMES) {
   });
 
   test(`bundles the privacy manifest with ${targetName}`, () => {
-    assert.ok(listPhaseFiles(targetName, "PBXResourcesBuildPhase").includes("PrivacyInfo.xcprivacy"));
+    assert.ok(
+      listPhaseFiles(targetName, "PBXResourcesBuildPhase").includes("PrivacyInfo.xcprivacy"),
+    );
   });
 }
 
@@ -105,7 +109,10 @@ test("declares the app group's use of UserDefaults in the privacy manifest", () 
 });
 
 test("offers both widgets and the Live Activity", () => {
-  assert.match(readText("ios/ExpoWidgetsTarget/index.swift"), /Today\(\)\s+Next\(\)\s+WidgetLiveActivity\(\)/);
+  assert.match(
+    readText("ios/ExpoWidgetsTarget/index.swift"),
+    /Today\(\)\s+Next\(\)\s+WidgetLiveActivity\(\)/,
+  );
   assert.equal(appInfo.NSSupportsLiveActivities, true);
 });
 

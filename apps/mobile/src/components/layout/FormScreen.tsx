@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { ScrollView, type StyleProp, View, type ViewStyle } from "react-native";
+import { type StyleProp, View, type ViewStyle } from "react-native";
 
+import { FieldScrollView } from "@/components/keyboard/keyboard-layout";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { StackScreen, type StackScreenProps } from "./StackScreen";
@@ -22,21 +23,27 @@ export function FormScreen({
   const styles = useStyles();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
   const isScrollable = contentHeight - viewportHeight > sizes.hairline;
   return (
     <StackScreen {...screenProps}>
       <View style={[styles.form, style]}>
-        <ScrollView
+        <FieldScrollView
+          footerHeight={footerHeight}
           keyboardShouldPersistTaps="handled"
           style={footer ? styles.fieldsAboveFooter : null}
-          contentContainerStyle={[styles.fields, contentStyle]}
           onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
           onContentSizeChange={(_, height) => setContentHeight(height)}
         >
-          {children}
-        </ScrollView>
+          <View style={[styles.fields, contentStyle]}>{children}</View>
+        </FieldScrollView>
         {footer && (
-          <View style={[styles.footer, isScrollable && styles.dockedFooter]}>{footer}</View>
+          <View
+            style={[styles.footer, isScrollable && styles.dockedFooter]}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
         )}
       </View>
     </StackScreen>

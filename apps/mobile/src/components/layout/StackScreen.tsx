@@ -1,9 +1,10 @@
 import { HeaderHeightContext } from "expo-router/react-navigation";
 import { type ReactElement, type ReactNode, use } from "react";
-import { KeyboardAvoidingView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { BackButton } from "@/components/buttons/BackButton";
+import { KeyboardAvoidingView } from "@/components/keyboard/keyboard-layout";
 import { Text } from "@/components/primitives/Text";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 import { useIsWideWindow } from "@/theme/window-size";

@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useEffect } from "react";
-import { KeyboardAvoidingView, useWindowDimensions } from "react-native";
+import { useWindowDimensions } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
+import { KeyboardAvoidingView } from "@/components/keyboard/keyboard-layout";
 import { createThemedStyles, motion, radius, shadows, sizes, spacing } from "@/theme";
 
 type FloatingPanelProps = { isOpen: boolean; hasFixedHeight: boolean; children: ReactNode };

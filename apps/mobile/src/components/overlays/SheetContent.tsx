@@ -1,10 +1,11 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+
 
 import { Button, type LabeledAction } from "@/components/buttons/Button";
 import { useIsInBottomSheet } from "@/components/inputs/use-is-in-bottom-sheet";
+import { useSheetBottomInset } from "@/components/keyboard/keyboard-layout";
 import { Text } from "@/components/primitives/Text";
 import { sizes, spacing } from "@/theme";
 
@@ -21,10 +22,10 @@ export type SheetContentProps = {
 /** Keeps its last content while the sheet closes, when the parent has often cleared its data. */
 export const SheetContent = memo(
   function SheetContent({ title, action, layout, children }: SheetContentProps): ReactElement {
-    const insets = useSafeAreaInsets();
+    const sheetInset = useSheetBottomInset();
     const isInBottomSheet = useIsInBottomSheet();
     const ScrollContainer = isInBottomSheet ? BottomSheetScrollView : ScrollView;
-    const bottomInset = isInBottomSheet ? insets.bottom : 0;
+    const bottomInset = isInBottomSheet ? sheetInset : 0;
 
     const header = title !== undefined && (
       <View style={styles.header}>

@@ -6,6 +6,7 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactElement, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { KeyboardProvider } from "@/components/keyboard/keyboard-layout";
 import { OverlayProvider } from "@/components/layout/OverlayProvider";
 import { AuthProvider } from "@/data/auth/AuthProvider";
 import { useAuthSession } from "@/data/auth/hooks";
@@ -22,17 +23,19 @@ export function RootLayout(): ReactElement {
 
   return (
     <GestureHandlerRootView>
-      <QueryClientProvider client={queryClient}>
-        <AuthProvider>
-          <AppearanceProvider>
-            <OverlayProvider>
-              {/* It renders first, to read the address before RootStack replaces it with Sign in. */}
-              <RedirectAfterSignIn />
-              <WebShell>{(isFontLoaded || fontError) && <RootStack />}</WebShell>
-            </OverlayProvider>
-          </AppearanceProvider>
-        </AuthProvider>
-      </QueryClientProvider>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <AuthProvider>
+            <AppearanceProvider>
+              <OverlayProvider>
+                {/* It renders first, to read the address before RootStack replaces it with Sign in. */}
+                <RedirectAfterSignIn />
+                <WebShell>{(isFontLoaded || fontError) && <RootStack />}</WebShell>
+              </OverlayProvider>
+            </AppearanceProvider>
+          </AuthProvider>
+        </QueryClientProvider>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

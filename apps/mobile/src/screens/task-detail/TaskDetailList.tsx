@@ -1,6 +1,7 @@
 import { type ReactElement, useRef, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, RefreshControl, StyleSheet } from "react-native";
 
+import { FieldScrollView } from "@/components/keyboard/keyboard-layout";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { useCurrentUser, useTable, useTableSelector } from "@/data/hooks/rows";
 import { usePullToRefresh } from "@/data/hooks/sync";
@@ -72,11 +73,12 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
   return (
     <>
       <FlatList
-        {...pullToRefresh}
         ref={listRef}
         data={items}
         windowSize={5}
         renderItem={renderItem}
+        renderScrollComponent={(props) => <FieldScrollView {...props} />}
+        refreshControl={<RefreshControl {...pullToRefresh} />}
         ListHeaderComponent={
           <>
             <TaskFieldsSection task={task} onClose={onClose} />

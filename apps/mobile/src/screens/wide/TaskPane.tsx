@@ -1,8 +1,9 @@
 import { type ReactElement, useLayoutEffect } from "react";
-import { KeyboardAvoidingView, type StyleProp, View, type ViewStyle } from "react-native";
+import { type StyleProp, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/buttons/IconButton";
+import { KeyboardAvoidingView } from "@/components/keyboard/keyboard-layout";
 import { closeTaskPane, markPaneTask } from "@/features/navigation/task-pane";
 import { useTranslate } from "@/i18n";
 import { useDismissKey } from "@/platform/keyboard/use-dismiss-key";
