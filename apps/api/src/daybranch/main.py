@@ -11,6 +11,7 @@ from structlog.typing import Processor
 
 from daybranch.api.body_limit import BodyLimitMiddleware
 from daybranch.api.error_handlers import ErrorBody, add_error_handlers
+from daybranch.api.no_store import NoStoreMiddleware
 from daybranch.api.request_log import REQUEST_ID_HEADER, RequestLogMiddleware
 from daybranch.core.logs import configure_logging, render_redacted_json
 from daybranch.core.settings import Settings
@@ -39,6 +40,7 @@ def create_app(
     app.state.file_storage = FileStorage(settings.file_storage_url)
     app.add_middleware(BodyLimitMiddleware, secret_key=settings.secret_key.get_secret_value())
     app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     _add_cors_middleware(app, settings)
     return app
 

@@ -25,3 +25,8 @@ async def test_cors_allows_only_the_origin_of_the_web_version(client, origin, is
     response = await client.get("/health", headers={"Origin": origin})
 
     assert ("access-control-allow-origin" in response.headers) == is_allowed
+
+
+@pytest.mark.parametrize("path", ["/sync", "/invoices"])
+async def test_a_response_must_not_be_cached(account, path):
+    assert (await account.client.get(path)).headers["Cache-Control"] == "no-store"

@@ -97,3 +97,9 @@ async def test_sign_up_succeeds_when_the_smtp_server_is_down(client, smtp_server
     smtp_server.close()
 
     assert (await sign_up(client)).status_code == 200
+
+
+async def test_ehlo_names_the_public_host(client, inbox):
+    await sign_up(client)
+
+    assert inbox.ehlo_hostname == "daybranch.example.com"

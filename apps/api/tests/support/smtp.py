@@ -12,11 +12,13 @@ class Inbox:
         self.messages = []
         self.recipients = []
         self.logins = []
+        self.ehlo_hostname = None
         self.reply = "250 OK"
         self.reply_lock = asyncio.Lock()
         """While a test has acquired this lock, the reply to DATA is delayed."""
 
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
+    async def handle_DATA(self, _server, session, envelope):  # noqa: N802
+        self.ehlo_hostname = session.host_name
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         self.recipients += envelope.rcpt_tos
         async with self.reply_lock:

@@ -4,7 +4,7 @@ from urllib.parse import quote
 
 
 def build_attachment_headers(file_name: str) -> dict[str, str]:
-    """Returns headers that make a browser save the response and never run or cache it."""
+    """Returns headers that make a browser save the response and never run it."""
     ascii_name = re.sub(r"[^A-Za-z0-9 ._()-]", "_", file_name)
     encoded_name = quote(file_name, safe="")
     return {
@@ -13,7 +13,6 @@ def build_attachment_headers(file_name: str) -> dict[str, str]:
         ),
         "X-Content-Type-Options": "nosniff",
         "Content-Security-Policy": "sandbox",
-        "Cache-Control": "no-store",
     }
 
 

@@ -13,6 +13,7 @@ SMTP_TIMEOUT_SECONDS = 20
 class SmtpMailer:
     def __init__(self, settings: Settings) -> None:
         self._settings = settings
+        self._public_host = urlsplit(settings.public_url).hostname
 
     async def send(self, mail: OutgoingMail) -> None:
         settings = self._settings
@@ -21,6 +22,8 @@ class SmtpMailer:
             recipients=[mail.recipient],
             hostname=settings.smtp_host,
             port=settings.smtp_port,
+            # The default is the machine's name, which in a container is its id.
+            local_hostname=self._public_host,
             use_tls=settings.smtp_security == "tls",
             start_tls=settings.smtp_security == "starttls",
             username=settings.smtp_username,
@@ -34,7 +37,7 @@ class SmtpMailer:
         message["To"] = mail.recipient
         message["Subject"] = mail.subject
         message["Date"] = formatdate()
-        message["Message-ID"] = make_msgid(domain=urlsplit(self._settings.public_url).hostname)
+        message["Message-ID"] = make_msgid(domain=self._public_host)
         message["Auto-Submitted"] = "auto-generated"
         message.set_content(mail.text)
         message.add_alternative(mail.html, subtype="html")

@@ -50,4 +50,4 @@ async def read_calendar_feed(
     """Returns the events and scheduled tasks of the user to whom `token` belongs."""
     secret_key = settings.secret_key.get_secret_value()
     content = await feed_service.render_feed(session, token, secret_key=secret_key)
-    return Response(content, media_type=MEDIA_TYPE, headers={"Cache-Control": "no-store"})
+    return Response(content, media_type=MEDIA_TYPE)
