@@ -18,6 +18,9 @@ export type DateTimeInputProps = {
   onChange: (valueMs: number) => void;
 };
 
+/** The iOS picker has no option for its hour cycle, and takes it from its locale. */
+const TIME_PICKER_LOCALES = { "12h": "en_US@hours=h12", "24h": "en_GB@hours=h23" };
+
 export function DateTimeInput({
   mode,
   label,
@@ -42,7 +45,7 @@ export function DateTimeInput({
         {...pickerProps}
         accessibilityLabel={label}
         display="compact"
-        locale={locale}
+        locale={mode === "time" ? TIME_PICKER_LOCALES[timeFormat] : locale}
         accentColor={colors.primary}
         themeVariant={isDark ? "dark" : "light"}
       />

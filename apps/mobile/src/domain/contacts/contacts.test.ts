@@ -65,6 +65,11 @@ test("a task without a role is listed under For them", () => {
 test.each([
   ["phones", "+49 (0) 30 5550-142", "tel:+49305550142"],
   ["phones", "*31# 555,2", "tel:*31%23555,2"],
+  ["phones", "+1 (555) 010-2000 ext. 12", "tel:+15550102000,12"],
+  ["phones", "555-0102x7", "tel:5550102,7"],
+  ["phones", "+1-555-0102;ext=7", "tel:+15550102,7"],
+  ["phones", "030 5550, Durchwahl 14", "tel:0305550,14"],
+  ["phones", "Fax 030 5550", "tel:0305550"],
   ["emails", "q&a@example.com", "mailto:q%26a@example.com"],
 ] as const)("builds the URL for %s value %s", (kind, value, expected) => {
   expect(getContactUrl(kind, value)).toBe(expected);

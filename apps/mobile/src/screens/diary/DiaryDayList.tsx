@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useScrollToTop } from "expo-router";
+import { type ReactElement, useRef } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
@@ -22,6 +23,8 @@ export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {
   const translate = useTranslate();
   const pullToRefresh = usePullToRefresh();
   const { entries, overlappingEntryIds, unloggedItems } = useDiaryDay(date);
+  const listRef = useRef<FlatList>(null);
+  useScrollToTop(listRef);
 
   const header = (
     <>
@@ -33,6 +36,7 @@ export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {
   return (
     <FlatList
       {...pullToRefresh}
+      ref={listRef}
       data={entries}
       {...LONG_LIST_PROPS}
       initialNumToRender={INITIAL_ROW_COUNT}

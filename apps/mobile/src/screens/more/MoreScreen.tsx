@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useScrollToTop } from "expo-router";
+import { type ReactElement, useRef } from "react";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 
 import { TabScreen } from "@/components/layout/TabScreen";
@@ -18,9 +19,12 @@ export function MoreScreen(): ReactElement {
   const translate = useTranslate();
   const syncSummary = useSyncSummary();
   const pullToRefresh = usePullToRefresh();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   return (
     <TabScreen title={translate("more.tabs.more")} subtitle={syncSummary}>
       <ScrollView
+        ref={scrollRef}
         refreshControl={<RefreshControl {...pullToRefresh} />}
         contentContainerStyle={styles.content}
       >

@@ -1,3 +1,4 @@
+import { useScrollToTop } from "expo-router";
 import type { ReactElement, RefObject } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import ReorderableList from "react-native-reorderable-list";
@@ -31,6 +32,7 @@ export function TaskList(props: TaskListProps): ReactElement {
   const pullToRefresh = usePullToRefresh();
   const { displayedRows, preview, panGesture, dragProps } = useTreeDrag(rows, onMove);
   const remeasureCells = useCellRemeasure(ref, displayedRows);
+  useScrollToTop(ref);
 
   function renderRow({ item }: { item: TaskListRow }): ReactElement {
     return (

@@ -1,3 +1,4 @@
+import { useScrollToTop } from "expo-router";
 import { memo, type ReactElement, useRef } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
@@ -46,6 +47,7 @@ export function DayTaskList({
   const pullToRefresh = usePullToRefresh();
   const listRef = useRef<FlatList<string>>(null);
   const remeasureCells = useCellRemeasure(listRef);
+  useScrollToTop(listRef);
   const { value: pickerTask, openSheet: openPicker, sheetProps } = useSheetValue<Task>();
 
   // Section names and task ids, which most edits do not change.
