@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { type DownloadTaskOptions, File, Paths } from "expo-file-system";
 
 /** Makes the document picker return a file, as a cache copy under another name. */
 export function mockPickedDocument(name: string, size = 1024) {
@@ -13,4 +13,13 @@ export function mockPickedDocument(name: string, size = 1024) {
 export function mockUploadResponse(body: unknown, status = 200) {
   const response = { status, body: JSON.stringify(body), headers: {} };
   return jest.spyOn(File.prototype, "upload").mockResolvedValue(response);
+}
+
+/** Replaces the native part of each download task. By default, it writes an empty file. */
+export function mockDownloads(
+  transfer = async (file: File, _?: DownloadTaskOptions) => file.create(),
+) {
+  return jest.spyOn(File, "createDownloadTask").mockImplementation((_, file, options) => ({
+    downloadAsync: () => transfer(file, options).then(() => file),
+  }));
 }

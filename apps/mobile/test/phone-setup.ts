@@ -12,6 +12,7 @@ import { setUpTests } from "react-native-reanimated";
 import { fileStorage } from "@/platform/storage/file-storage";
 
 import { NOW_MS } from "./builders";
+import { mockDownloads } from "./file-transfers";
 import { setKeyboardHeight } from "./keyboard";
 import { notificationCenter } from "./notification-center";
 
@@ -45,8 +46,20 @@ jest.mock(
   () => jest.requireActual("./keyboard").keyboardModule,
 );
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
+jest.mock("expo-contacts/legacy", () => ({
+  presentContactPickerAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+}));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock(
+  "expo-image-manipulator",
+  () => jest.requireActual("./image-manipulator").imageManipulatorModule,
+);
+jest.mock("expo-image-picker", () => ({
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
 jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
@@ -71,6 +84,7 @@ beforeEach(async () => {
   jest.mocked(View.prototype.measure).mockReset();
   Dimensions.set(DEFAULT_DIMENSIONS);
   setKeyboardHeight(0);
+  mockDownloads();
   notificationCenter.resetState();
   await AsyncStorage.clear();
   await SQLiteStorage.clear();

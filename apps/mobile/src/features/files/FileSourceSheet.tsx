@@ -1,11 +1,12 @@
+import dayjs from "dayjs";
 import type { ReactElement } from "react";
 
 import { type MenuItem, MenuSheet } from "@/components/overlays/MenuSheet";
 import type { PickerSheetProps } from "@/components/overlays/picker-sheet";
-import { useToast } from "@/components/toasts/use-toast";
+import { useShowPickerFailure } from "@/components/toasts/use-show-picker-failure";
 import { useTranslate } from "@/i18n";
 import { pickDocument } from "@/platform/files/pick-document";
-import { pickPhoto } from "@/platform/files/pick-photo";
+import { pickPhoto, takePhoto } from "@/platform/files/pick-photo";
 import type { LocalFile } from "@/platform/files/types";
 
 type FileSourceSheetProps = PickerSheetProps<LocalFile> & {
@@ -20,15 +21,21 @@ export function FileSourceSheet({
   ...sheetProps
 }: FileSourceSheetProps): ReactElement {
   const translate = useTranslate();
-  const { showToast } = useToast();
+  const showPickerFailure = useShowPickerFailure();
 
   async function openPicker(pickFile: () => Promise<LocalFile | null>): Promise<void> {
-    const file = await pickFile().catch(() =>
-      showToast({ message: translate("uploads.pickerFailed") }),
+    const file = await pickFile().catch((error: unknown) =>
+      showPickerFailure(error, translate("uploads.pickerFailed")),
     );
     if (file) {
       onSelect(file);
     }
+  }
+
+  function openCamera(): Promise<LocalFile | null> {
+    return takePhoto(
+      translate("device.photoName", { time: dayjs().format("YYYY-MM-DD HH.mm.ss") }),
+    );
   }
 
   return (
@@ -44,6 +51,11 @@ export function FileSourceSheet({
           label: translate("uploads.sources.photo"),
           icon: "images-outline",
           onPress: () => openPicker(pickPhoto),
+        },
+        {
+          label: translate("device.takePhoto"),
+          icon: "camera-outline",
+          onPress: () => openPicker(openCamera),
         },
         ...extraItems,
       ]}

@@ -5,6 +5,7 @@ import { calendar } from "./calendar";
 import { common } from "./common";
 import { contacts } from "./contacts";
 import { contexts } from "./contexts";
+import { device } from "./device";
 import { diary } from "./diary";
 import { errors } from "./errors";
 import { events } from "./events";
@@ -48,6 +49,7 @@ export const messagesByArea = {
   common,
   contacts,
   contexts,
+  device,
   diary,
   errors,
   events,

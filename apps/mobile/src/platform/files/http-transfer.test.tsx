@@ -1,6 +1,4 @@
-import { File } from "expo-file-system";
-
-import { mockPickedDocument, mockUploadResponse } from "@/test/file-transfers";
+import { mockDownloads, mockPickedDocument, mockUploadResponse } from "@/test/file-transfers";
 
 import { downloadFile, uploadFile } from "./http-transfer";
 import { pickDocument } from "./pick-document";
@@ -39,7 +37,7 @@ test("shortens a name of more than 255 bytes and keeps its extension", async () 
 });
 
 test("removes the partial file of a failed download", async () => {
-  const download = jest.spyOn(File, "downloadFileAsync").mockImplementation(async (_, file) => {
+  const download = mockDownloads(async (file) => {
     file.create();
     throw new Error("The network connection was lost");
   });
@@ -50,10 +48,10 @@ test("removes the partial file of a failed download", async () => {
 });
 
 test.each([
-  ["iOS", "response has status 404"],
-  ["Android", "response has status: 404"],
+  ["iOS", "Unable to download a file: server returned HTTP 404"],
+  ["Android", "Unable to download a file: HTTP 404"],
 ])("reads the status of a refused download on %s", async (_, message) => {
-  jest.spyOn(File, "downloadFileAsync").mockRejectedValue(new Error(message));
+  mockDownloads(() => Promise.reject(new Error(message)));
 
   expect(await downloadFile({ ...TARGET, fileName: "export.zip" })).toMatchObject({ status: 404 });
 });

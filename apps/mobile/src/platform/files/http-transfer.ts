@@ -7,7 +7,9 @@ import { createCacheDirectory } from "./transfer-cache";
 import type { DownloadRequest, DownloadResult, TransferResponse, UploadRequest } from "./types";
 
 /** On an HTTP error, a download rejects with the status in its message and no other detail. */
-const STATUS_IN_ERROR_MESSAGE = /response has status:? (\d{3})/;
+const STATUS_IN_ERROR_MESSAGE = /\bHTTP (\d{3})\b/;
+/** A background session on iOS waits for days when the server is unreachable, instead of failing. */
+const SESSION_TYPE = "foreground";
 
 /** Posts `file` as the multipart field "file". Resolves for every HTTP status. */
 export async function uploadFile(request: UploadRequest): Promise<TransferResponse> {
@@ -24,8 +26,7 @@ export async function uploadFile(request: UploadRequest): Promise<TransferRespon
       parameters: fields,
       headers,
       signal,
-      // A background session waits for days when the server is unreachable, instead of failing.
-      sessionType: "foreground",
+      sessionType: SESSION_TYPE,
       onProgress: ({ bytesSent, totalBytes }) =>
         onProgress?.({ transferredBytes: bytesSent, totalBytes }),
     });
@@ -39,15 +40,19 @@ export async function downloadFile(request: DownloadRequest): Promise<DownloadRe
   const { url, headers, fileName, onProgress, signal } = request;
   const directory = createCacheDirectory();
   try {
-    const partialFile = await File.downloadFileAsync(url, new File(directory, createId()), {
+    const partialFile = new File(directory, createId());
+    // On Android, a task waits 60 s for data, and `File.downloadFileAsync` only 10 s.
+    const task = File.createDownloadTask(url, partialFile, {
       headers,
       signal,
+      sessionType: SESSION_TYPE,
       onProgress: ({ bytesWritten, totalBytes }) =>
         onProgress?.({
           transferredBytes: bytesWritten,
           totalBytes: totalBytes > 0 ? totalBytes : null,
         }),
     });
+    await task.downloadAsync();
     const completeFile = getNamedFile(directory, fileName);
     await partialFile.move(completeFile);
     return { uri: completeFile.uri };

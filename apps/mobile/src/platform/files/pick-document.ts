@@ -1,6 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 
-import type { LocalFile } from "./types";
+import { type LocalFile, UNKNOWN_MIME_TYPE } from "./types";
 
 /** Opens the system's document picker. Resolves to null if the user cancels. */
 export async function pickDocument(): Promise<LocalFile | null> {
@@ -13,7 +13,7 @@ export async function pickDocument(): Promise<LocalFile | null> {
   return {
     uri: asset.uri,
     name: asset.name,
-    mimeType: asset.mimeType || "application/octet-stream",
+    mimeType: asset.mimeType || UNKNOWN_MIME_TYPE,
     sizeBytes: asset.size ?? 0,
   };
 }

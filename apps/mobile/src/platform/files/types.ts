@@ -24,3 +24,8 @@ export type FileTransport = {
   uploadFile: (request: UploadRequest) => Promise<TransferResponse>;
   downloadFile: (request: DownloadRequest) => Promise<DownloadResult>;
 };
+
+/** The libraries' default of 1 makes a photo several times larger. */
+export const JPEG_QUALITY = 0.85;
+
+export const UNKNOWN_MIME_TYPE = "application/octet-stream";

@@ -11,9 +11,11 @@ import {
 } from "@/domain/tables/field-limits";
 import { RowFormScreen } from "@/features/forms/RowFormScreen";
 import { useTranslate } from "@/i18n";
+import type { AddressBookEntry } from "@/platform/address-book/types";
 import { spacing } from "@/theme";
 
-import { getContactDraft, getFormValues } from "./contact-form-values";
+import { AddressBookButton } from "./AddressBookButton";
+import { getContactDraft, getEntryValues, getFormValues } from "./contact-form-values";
 import { DetailFields } from "./DetailFields";
 
 type ContactFormProps = Pick<
@@ -33,6 +35,10 @@ export function ContactForm({
   const form = useForm({ defaultValues: getFormValues(initialDraft) });
   const { control } = form;
 
+  function fillForm(entry: AddressBookEntry): void {
+    form.reset(getEntryValues(entry, form.getValues("notes")), { keepDefaultValues: true });
+  }
+
   return (
     <RowFormScreen
       {...screenProps}
@@ -41,6 +47,7 @@ export function ContactForm({
       onSave={(values) => onSave(getContactDraft(values))}
     >
       <View style={styles.fields}>
+        {!initialDraft && <AddressBookButton onSelect={fillForm} />}
         <FormTextField
           control={control}
           name="name"

@@ -1,4 +1,12 @@
+import { uniq } from "es-toolkit";
+
 import type { ContactDraft } from "@/domain/contacts/actions";
+import {
+  MAX_CONTACT_DETAIL_COUNT,
+  MAX_CONTACT_DETAIL_LENGTH,
+  MAX_CONTACT_NAME_LENGTH,
+} from "@/domain/tables/field-limits";
+import type { AddressBookEntry } from "@/platform/address-book/types";
 
 /** The elements of a react-hook-form field array must be objects, not strings. */
 type DetailValues = { value: string }[];
@@ -19,6 +27,18 @@ export function getFormValues(contact?: ContactDraft): ContactFormValues {
     emails: getDetailValues(contact?.emails),
     notes: contact?.notes ?? "",
   };
+}
+
+/** Shortens `entry` to the limits that the form's fields enforce only on typed text. */
+export function getEntryValues(entry: AddressBookEntry, notes: string): ContactFormValues {
+  const limitDetail = (value: string): string => value.slice(0, MAX_CONTACT_DETAIL_LENGTH);
+  return getFormValues({
+    name: entry.name.slice(0, MAX_CONTACT_NAME_LENGTH),
+    organization: limitDetail(entry.organization),
+    phones: uniq(entry.phones).slice(0, MAX_CONTACT_DETAIL_COUNT).map(limitDetail),
+    emails: uniq(entry.emails).slice(0, MAX_CONTACT_DETAIL_COUNT).map(limitDetail),
+    notes,
+  });
 }
 
 export function getContactDraft(values: ContactFormValues): ContactDraft {

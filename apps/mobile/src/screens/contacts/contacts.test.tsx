@@ -1,11 +1,12 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { presentContactPickerAsync } from "expo-contacts/legacy";
 import { router } from "expo-router";
 import { Linking } from "react-native";
 
 import { buildContact, buildDiaryEntry, buildTask } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
 import { submitQuickAdd } from "@/test/quick-add";
-import { renderApp } from "@/test/render-app";
+import { advanceTime, renderApp } from "@/test/render-app";
 import { selectSegment } from "@/test/segmented-switch";
 
 const marta = buildContact({ name: "Marta Klein", phones: ["+49 30 111", "+49 30 222"] });
@@ -96,4 +97,21 @@ test("counts only this month's time for a contact", async () => {
   await renderApp({ ...martaOptions, tasks: [task], diaryEntries });
 
   expect(await screen.findByText("2 h this month")).toBeOnTheScreen();
+});
+
+test("adds a contact from the address book", async () => {
+  jest.mocked(presentContactPickerAsync).mockResolvedValue({
+    name: "Marta Klein",
+    phoneNumbers: [{ number: "+49 30 111" }, { number: "+49 30 222" }],
+    emails: [{ email: "marta@example.com" }],
+  });
+  const { pressButton, server } = await renderApp({ route: "/contact/new" });
+
+  await pressButton("From your address book");
+  await pressButton("Save");
+  await advanceTime(0);
+
+  expect(server.listRows("contacts")).toMatchObject([
+    { name: "Marta Klein", phones: ["+49 30 111", "+49 30 222"], emails: ["marta@example.com"] },
+  ]);
 });

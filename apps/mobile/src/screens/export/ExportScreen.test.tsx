@@ -1,10 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
-import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
 import { spyOnDialogs } from "@/test/dialog";
+import { mockDownloads } from "@/test/file-transfers";
 import { MemoryServer } from "@/test/memory-server";
 import { renderApp } from "@/test/render-app";
 
@@ -29,7 +29,7 @@ test("passes the downloaded archive to the share sheet", async () => {
 });
 
 test("says so when the download fails", async () => {
-  jest.spyOn(File, "downloadFileAsync").mockRejectedValueOnce(new Error("No connection"));
+  mockDownloads(() => Promise.reject(new Error("No connection")));
   const { pressButton } = await renderExportScreen();
 
   await pressButton("Export everything");
@@ -38,12 +38,10 @@ test("says so when the download fails", async () => {
 });
 
 test("shows no error for an export that the user cancels", async () => {
-  jest
-    .spyOn(File, "downloadFileAsync")
-    .mockImplementationOnce(
-      (_url, _file, options) =>
-        new Promise((_, reject) => options!.signal!.addEventListener("abort", reject)),
-    );
+  mockDownloads(
+    (_file, options) =>
+      new Promise((_, reject) => options!.signal!.addEventListener("abort", reject)),
+  );
   const { pressButton } = await renderExportScreen();
   await pressButton("Export everything");
 

@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
-import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
+import { mockDownloads } from "@/test/file-transfers";
 import { acceptUploads, pickFile, PROPOSAL_ROWS } from "@/test/files";
 import { advanceTime, renderApp } from "@/test/render-app";
 
 test("a new version joins the history and version 1 still downloads", async () => {
-  const download = jest.spyOn(File, "downloadFileAsync");
+  const download = mockDownloads();
   const { user, server } = await renderApp({ route: "/file/file-1", ...PROPOSAL_ROWS });
   acceptUploads(server);
 

@@ -1,12 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
-import { launchImageLibraryAsync } from "expo-image-picker";
+import { launchImageLibraryAsync, requestCameraPermissionsAsync } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
+import { Linking } from "react-native";
 
 import { buildFile, buildTask } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
-import { mockUploadResponse } from "@/test/file-transfers";
+import { mockDownloads, mockUploadResponse } from "@/test/file-transfers";
 import { acceptUploads, pickFile, PROPOSAL_ROWS } from "@/test/files";
 import { advanceTime, renderApp } from "@/test/render-app";
 
@@ -74,7 +75,7 @@ test("a version that was opened once opens again without a connection", async ()
   const { pressButton } = await renderApp({ route: "/file/file-1", ...PROPOSAL_ROWS });
   await pressButton("Open");
   await screen.findByText(/On this device/);
-  jest.spyOn(File, "downloadFileAsync").mockRejectedValue(new Error("Network request failed"));
+  mockDownloads(() => Promise.reject(new Error("Network request failed")));
   jest.mocked(shareAsync).mockClear();
 
   await pressButton("Open");
@@ -195,4 +196,15 @@ test("an assignee can open a file but not change it", async () => {
   expect(
     screen.queryByRole("button", { name: /New version|Link a task|More actions/ }),
   ).not.toBeOnTheScreen();
+});
+
+test("a refused camera permission leads to the system's settings", async () => {
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: false });
+  const { pressButton } = await renderApp({ route: "/files" });
+
+  await pressButton("Upload a file");
+  await pressButton("Take a photo");
+  await pressButton("Settings");
+
+  expect(Linking.openSettings).toHaveBeenCalled();
 });
