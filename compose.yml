@@ -49,11 +49,16 @@ services:
     build:
       context: .
       dockerfile: apps/mobile/Dockerfile
+      args:
+        EXPO_PUBLIC_PRIVACY_POLICY_URL: ${EXPO_PUBLIC_PRIVACY_POLICY_URL:-}
     restart: unless-stopped
     environment:
       PUBLIC_URL: ${PUBLIC_URL:?Set it in .env}
       API_UPSTREAMS: api:8000
       CADDY_GLOBAL_OPTIONS: ${CADDY_GLOBAL_OPTIONS:-}
+      IOS_APP_ID: ${IOS_APP_ID:-}
+      ANDROID_PACKAGE: ${ANDROID_PACKAGE:-}
+      ANDROID_CERTIFICATE_SHA256: ${ANDROID_CERTIFICATE_SHA256:-}
     ports:
       - "80:80"
       - "443:443"

@@ -6,6 +6,7 @@ COPY apps/mobile/package.json apps/mobile/
 COPY patches patches
 RUN npm ci
 COPY apps/mobile apps/mobile
+ARG EXPO_PUBLIC_PRIVACY_POLICY_URL
 RUN EXPO_NO_TELEMETRY=1 npm run build:web
 
 FROM caddy:2-alpine

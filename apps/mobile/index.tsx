@@ -15,6 +15,7 @@ const services: Services = {
   server: createServerConnection(getApiUrl()),
   createBillingService,
   push: createPushService(),
+  privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
   serviceWorkerUrl: "/service-worker.js",
 };
 

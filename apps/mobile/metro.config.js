@@ -13,9 +13,12 @@ for (const name of UNSHIPPED_DIRECTORY_NAMES) {
   config.resolver.blockList.push(new RegExp(`^${escapeRegExp(directory)}`));
 }
 
-// Babel inlines the address, but Metro's cache key covers only a file's source. Without this, a
-// build would ship the address of the previous one.
-config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? "";
+// Babel inlines these addresses, but Metro's cache key covers only a file's source. Without this, a
+// build would ship those of the previous one.
+config.cacheVersion += [
+  process.env.EXPO_PUBLIC_API_URL,
+  process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+].join(" ");
 
 // A module is evaluated when one of its exports is first used, as in React Native's own template.
 // A module that is needed only for its side effects must be imported without a binding.

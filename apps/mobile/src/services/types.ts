@@ -9,6 +9,8 @@ export type Services = {
   /** `api` carries the signed-in user's token. */
   createBillingService: (api: ApiClient) => BillingService;
   push: PushService;
+  /** The operator's privacy policy, which the stores require an app to link to. */
+  privacyPolicyUrl?: string;
   /** The offline cache of the web version. The development server has none. */
   serviceWorkerUrl?: string;
 };

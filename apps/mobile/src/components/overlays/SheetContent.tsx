@@ -2,7 +2,6 @@ import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-
 import { Button, type LabeledAction } from "@/components/buttons/Button";
 import { useIsInBottomSheet } from "@/components/inputs/use-is-in-bottom-sheet";
 import { useSheetBottomInset } from "@/components/keyboard/keyboard-layout";

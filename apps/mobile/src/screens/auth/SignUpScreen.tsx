@@ -11,6 +11,7 @@ import { MAX_DISPLAY_NAME_LENGTH } from "@/domain/tables/field-limits";
 import type { Schemas } from "@/domain/tables/rows";
 import { EmailField } from "@/features/account/EmailField";
 import { PasswordField } from "@/features/account/PasswordField";
+import { PrivacyPolicyLink } from "@/features/account/PrivacyPolicyLink";
 import { hasErrorCode } from "@/features/errors/error-code";
 import { SubmitButton } from "@/features/errors/SubmitButton";
 import { getDeviceLocaleSettings, useTranslate } from "@/i18n";
@@ -58,6 +59,7 @@ export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactE
             label={translate("auth.signIn.submit")}
             onPress={() => router.dismissTo("/sign-in")}
           />
+          <PrivacyPolicyLink />
         </>
       }
     >

@@ -7,6 +7,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { useCurrentUser } from "@/data/hooks/rows";
 import { MAX_DISPLAY_NAME_LENGTH } from "@/domain/tables/field-limits";
+import { PrivacyPolicyLink } from "@/features/account/PrivacyPolicyLink";
 import { SignOutRow } from "@/features/account/SignOutRow";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { usePrompt } from "@/features/forms/use-prompt";
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactElement {
         <LinkRow href="/export" icon="share-outline" title={translate("settings.export")} />
         <LinkRow href="/sync-status" icon="sync-outline" title={translate("sync.title")} />
         <SignOutRow />
+        <PrivacyPolicyLink />
       </ScrollView>
     </StackScreen>
   );

@@ -7,6 +7,7 @@ import { setDocumentTitle } from "@/platform/browser/document-metadata";
 import { getShortcutLabel, subscribeToShortcut } from "@/platform/browser/shortcuts";
 import { useServices } from "@/services/provider";
 
+import { AppLinkBanner } from "./AppLinkBanner";
 import { useDocumentMetadata } from "./use-document-metadata";
 import { useUpdateNotice } from "./use-update-notice";
 
@@ -23,5 +24,10 @@ export function WebShell({ children }: { children: ReactNode }): ReactNode {
   useUpdateNotice();
   useDocumentMetadata();
 
-  return <BrowserContext value={BROWSER}>{children}</BrowserContext>;
+  return (
+    <BrowserContext value={BROWSER}>
+      <AppLinkBanner />
+      {children}
+    </BrowserContext>
+  );
 }
