@@ -26,4 +26,6 @@ def build_contexts(owner: User) -> dict[str, Context]:
             color=color,
             sort_order=index * SORT_ORDER_GAP,
         )
+    contexts["Clients"].hourly_rate = 90_00
+    contexts["Clients"].monthly_budget_minutes = 40 * 60
     return contexts

@@ -5,6 +5,7 @@ from dev.sample_data.calendar import SampleCalendar
 
 WASTED, NORMAL, PEAK = 1, 2, 3
 PROPOSAL = "Draft the proposal"
+ESTIMATE = {"source": DiarySource.AUTO_COMPLETE, "is_estimated": True}
 
 
 def build_diary_entries(
@@ -32,11 +33,11 @@ def build_diary_entries(
         build_entry(-3, "10:00", "12:30", "Tax return", note="Sort receipts", rating=NORMAL),
         build_entry(-2, "09:15", "11:45", "Site map", note="First sketch", rating=PEAK),
         build_entry(-2, "16:45", "17:30", "Get photos taken", source=DiarySource.AUTO_COMPLETE),
-        build_entry(-1, "09:00", "11:00", "Client brief", source=DiarySource.AUTO_COMPLETE),
+        build_entry(-1, "07:20", "11:00", "Client brief", **ESTIMATE),
         build_entry(-1, "14:00", "15:00", note="1:1 with Jonas", rating=NORMAL),
         build_entry(-1, "15:15", "16:55", PROPOSAL, note="Outline", rating=PEAK),
         build_entry(0, "07:00", "08:30", PROPOSAL, note="Read the client's notes", rating=PEAK),
-        build_entry(0, "08:30", "09:30", "Weekly numbers", source=DiarySource.AUTO_COMPLETE),
+        build_entry(0, "08:30", "09:30", "Weekly numbers", **ESTIMATE),
         build_entry(0, "09:10", "09:45", note="E-mail", rating=WASTED),
         build_entry(
             0,

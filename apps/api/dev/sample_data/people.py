@@ -48,6 +48,7 @@ def build_users(calendar: SampleCalendar, password_hash: str) -> SampleUsers:
         )
         for email, name in NAMES_BY_EMAIL.items()
     )
+    ana.currency = "EUR"
     jonas.tier = Tier.PREMIUM
     jonas.premium_until = calendar.get_instant(21, "12:00")
     return SampleUsers(ana, jonas, lina)

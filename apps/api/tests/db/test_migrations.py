@@ -19,6 +19,7 @@ from tests.support.auth import EMAIL
 from tests.support.mailer import RecordingMailer
 
 ROWS_AT_0004 = (Path(__file__).parents[1] / "support" / "rows_at_0004.sql").read_text()
+DIARY_AT_0004 = (Path(__file__).parents[1] / "support" / "diary_at_0004.sql").read_text()
 USER_ID = "00000000-0000-4000-8000-000000000001"
 TASK_ID = "00000000-0000-4000-8000-000000000002"
 EVENT_ID = "00000000-0000-4000-8000-000000000003"
@@ -29,7 +30,7 @@ async def upgraded_database_url():
     """A database that was filled at revision 0004 and then upgraded to the head revision."""
     async with create_temporary_database(revision="0004") as database_url:
         connection = await asyncpg.connect(database_url)
-        await connection.execute(ROWS_AT_0004)
+        await connection.execute(ROWS_AT_0004 + DIARY_AT_0004)
         await connection.close()
         await migrate_database(database_url)
         yield database_url
@@ -94,3 +95,23 @@ async def test_upgrade_keeps_the_rows_of_a_populated_database(upgraded_account):
         "movedDays": 0,
         "splitIds": [],
     }
+
+
+async def test_upgrade_marks_the_completion_entries_whose_times_are_unedited(upgraded_account):
+    entries = (await upgraded_account.pull_rows("diaryEntries")).values()
+
+    assert [entry["note"] for entry in entries if entry["isEstimated"]] == ["completed"]
+
+
+async def test_upgrade_gives_an_entry_the_context_of_its_deleted_task(upgraded_account):
+    entries = (await upgraded_account.pull_rows("diaryEntries")).values()
+
+    assert [entry["note"] for entry in entries if entry["contextId"]] == ["unlinked"]
+
+
+async def test_upgrade_publishes_the_entries_that_it_changes(upgraded_account):
+    cursor_before_upgrade = "2025-01-04T00:00:00.000000Z"
+
+    entries = await upgraded_account.pull_rows("diaryEntries", cursor_before_upgrade)
+
+    assert {entry["note"] for entry in entries.values()} == {"completed", "unlinked"}

@@ -11,3 +11,6 @@ class Contact(OwnedModel):
     emails: Mapped[list[str]] = mapped_column(default=list)
     organization: Mapped[str | None]
     notes: Mapped[str] = mapped_column(default="")
+    hourly_rate: Mapped[int | None]
+    """In minor units of the owner's currency."""
+    monthly_budget_minutes: Mapped[int | None]

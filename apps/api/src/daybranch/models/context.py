@@ -24,3 +24,6 @@ class Context(OwnedModel):
     name: Mapped[str]
     color: Mapped[ContextColor] = mapped_column(default=ContextColor.GREEN)
     sort_order: Mapped[int] = mapped_column(BigInteger, default=0)
+    hourly_rate: Mapped[int | None]
+    """In minor units of the owner's currency. Null inherits the parent's rate."""
+    monthly_budget_minutes: Mapped[int | None]

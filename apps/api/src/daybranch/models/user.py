@@ -54,11 +54,16 @@ class User(WritableModel):
     default_reminder_minutes: Mapped[int | None]
     workday_start_minute: Mapped[int] = mapped_column(default=9 * 60)
     workday_end_minute: Mapped[int] = mapped_column(default=18 * 60)
+    estimate_on_completion: Mapped[bool] = mapped_column(default=True)
+    currency: Mapped[str | None]
+    """The ISO 4217 code of all hourly rates. Null until the user sets the first rate."""
 
     timer_task_id: Mapped[UUID | None] = build_reference_column(
         "tasks", on_delete="SET NULL", use_alter=True
     )
     timer_started_at: Mapped[datetime | None]
+    timer_stop_logged_at: Mapped[datetime | None]
+    """The `updated_at` of a stop whose entry has arrived and whose change to this row has not."""
 
     @classmethod
     def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:

@@ -3,7 +3,7 @@ from typing import Annotated
 from pydantic import Field, StringConstraints
 
 from daybranch.schemas.base import STORABLE_TEXT, Notes
-from daybranch.schemas.rows import OwnedRow, SoftDeletablePayload
+from daybranch.schemas.rows import DurationMinutes, HourlyRate, OwnedRow, SoftDeletablePayload
 
 MAX_CONTACT_NAME_LENGTH = 120
 MAX_CONTACT_DETAIL_LENGTH = 320
@@ -28,6 +28,8 @@ class ContactRead(OwnedRow):
     emails: list[str]
     organization: str | None
     notes: str
+    hourly_rate: int | None
+    monthly_budget_minutes: int | None
 
 
 class ContactPayload(SoftDeletablePayload, total=False):
@@ -36,3 +38,5 @@ class ContactPayload(SoftDeletablePayload, total=False):
     emails: ContactDetails
     organization: ContactDetail | None
     notes: Notes
+    hourly_rate: HourlyRate | None
+    monthly_budget_minutes: DurationMinutes | None

@@ -2,7 +2,13 @@ from uuid import UUID
 
 from daybranch.models.context import ContextColor
 from daybranch.schemas.base import ShortName
-from daybranch.schemas.rows import OwnedRow, SoftDeletablePayload, SortOrder
+from daybranch.schemas.rows import (
+    DurationMinutes,
+    HourlyRate,
+    OwnedRow,
+    SoftDeletablePayload,
+    SortOrder,
+)
 
 
 class ContextRead(OwnedRow):
@@ -10,6 +16,8 @@ class ContextRead(OwnedRow):
     name: str
     color: ContextColor
     sort_order: int
+    hourly_rate: int | None
+    monthly_budget_minutes: int | None
 
 
 class ContextPayload(SoftDeletablePayload, total=False):
@@ -17,3 +25,5 @@ class ContextPayload(SoftDeletablePayload, total=False):
     name: ShortName
     color: ContextColor
     sort_order: SortOrder
+    hourly_rate: HourlyRate | None
+    monthly_budget_minutes: DurationMinutes | None

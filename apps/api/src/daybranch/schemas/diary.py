@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StrictInt
+from pydantic import Field, StrictBool, StrictInt
 
 from daybranch.models.diary_entry import DiarySource
 from daybranch.schemas.base import Instant, Notes
@@ -11,8 +11,11 @@ from daybranch.schemas.rows import OwnedRow, Percent, SoftDeletablePayload
 class DiaryEntryRead(OwnedRow):
     task_id: UUID | None
     task_title: str | None
+    context_id: UUID | None
+    contact_id: UUID | None
     start: Instant
     end: Instant
+    is_estimated: bool
     note: str
     rating: int | None
     source: DiarySource
@@ -22,8 +25,13 @@ class DiaryEntryRead(OwnedRow):
 
 class DiaryEntryPayload(SoftDeletablePayload, total=False):
     task_id: UUID | None
+    task_title: None
+    """Sent with `task_id`, so that a device stops showing the title of a deleted task at once."""
+    context_id: UUID | None
+    contact_id: UUID | None
     start: Instant
     end: Instant
+    is_estimated: StrictBool
     note: Notes
     rating: Annotated[StrictInt, Field(ge=1, le=3)] | None
     source: DiarySource

@@ -12,10 +12,13 @@ from daybranch.schemas.base import ApiModel, Instant
 
 MAX_SAFE_INTEGER = 2**53 - 1
 MAX_DURATION_MINUTES = 366 * MINUTES_PER_DAY
+MAX_HOURLY_RATE = 1_000_000_000
 
 SortOrder = Annotated[StrictInt, Field(ge=-MAX_SAFE_INTEGER, le=MAX_SAFE_INTEGER)]
 Percent = Annotated[StrictInt, Field(ge=0, le=100)]
 DurationMinutes = Annotated[StrictInt, Field(ge=0, le=MAX_DURATION_MINUTES)]
+HourlyRate = Annotated[StrictInt, Field(ge=0, le=MAX_HOURLY_RATE)]
+"""In minor units of the user's currency."""
 
 
 class SyncedRow(ApiModel):

@@ -15,6 +15,8 @@ Locale = Annotated[
     str, StringConstraints(max_length=64, pattern=r"^[A-Za-z]{2,3}(-[A-Za-z0-9]{1,8})*$")
 ]
 """A BCP 47 language tag."""
+CurrencyCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
+"""An ISO 4217 code."""
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 DayOfWeek = Annotated[StrictInt, Field(ge=0, le=6)]
 MinuteOfDay = Annotated[StrictInt, Field(ge=0, le=MINUTES_PER_DAY)]
@@ -40,6 +42,8 @@ class UserRead(WritableRow):
     default_reminder_minutes: int | None
     workday_start_minute: int
     workday_end_minute: int
+    estimate_on_completion: bool
+    currency: str | None
     timer_task_id: UUID | None
     timer_started_at: Instant | None
     open_task_limit: int | None
@@ -62,6 +66,8 @@ class UserPayload(Payload, total=False):
     default_reminder_minutes: DurationMinutes | None
     workday_start_minute: MinuteOfDay
     workday_end_minute: MinuteOfDay
+    estimate_on_completion: StrictBool
+    currency: CurrencyCode | None
     timer_task_id: UUID | None
     timer_started_at: Instant | None
 

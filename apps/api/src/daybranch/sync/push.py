@@ -104,7 +104,7 @@ class Batch:
         lookup = await self._rows.look_up_row(rules.model, change.row_id)
         if lookup.visible_row is not None:
             edit = _build_update(lookup.visible_row, change)
-        elif lookup.exists or lookup.was_visible:
+        elif lookup.exists or (lookup.was_visible and not rules.can_recreate(change.fields)):
             raise ChangeRejectedError(RejectionReason.NOT_FOUND)
         else:
             edit = _build_create(rules, change)

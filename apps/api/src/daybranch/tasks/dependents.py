@@ -12,8 +12,12 @@ from daybranch.changes.fields import write_fields
 from daybranch.changes.write_context import WriteContext
 from daybranch.db.batches import iterate_batches
 from daybranch.db.filters import build_id_filter
+from daybranch.diary.task_links import (
+    build_linked_fields,
+    build_unlinked_fields,
+    load_task_references,
+)
 from daybranch.files.visibility import mark_files_changed
-from daybranch.models.base import Fields
 from daybranch.models.comment import Comment
 from daybranch.models.diary_entry import DiaryEntry
 from daybranch.models.event import Event
@@ -53,14 +57,18 @@ async def _update_diary_entries(write: WriteContext, changes: AccessChanges) -> 
         build_id_filter(DiaryEntry.task_id, changes)
         | build_id_filter(DiaryEntry.unlinked_task_id, changes)
     )
-    for entry, task_id in await write.session.execute(statement):
+    entries = (await write.session.execute(statement)).all()
+    linked_task_ids = {entry.task_id for entry, _ in entries if entry.task_id is not None}
+    references = await load_task_references(write.session, linked_task_ids)
+    for entry, task_id in entries:
         task, title, updated_at = changes[task_id]
         is_available = task.deleted_at is None and _is_visible_to(task, entry.owner_id)
         if is_available and entry.task_id is None:
-            fields: Fields = {"task_id": task.id, "task_title": None, "unlinked_task_id": None}
-            write_fields(entry, fields, updated_at)
+            write_fields(entry, build_linked_fields(entry, task.id), updated_at)
         elif not is_available and entry.task_id is not None:
-            fields = {"task_id": None, "task_title": title, "unlinked_task_id": task.id}
+            # The owner's contexts and contacts are not visible to an assignee.
+            task_references = references[task.id] if task.owner_id == entry.owner_id else {}
+            fields = build_unlinked_fields(entry, task.id, title, task_references)
             write_fields(entry, fields, updated_at)
 
 

@@ -48,6 +48,10 @@ class TableRules(Generic[ModelT]):
         """Returns the fields that the server sets on a new row."""
         return {}
 
+    def can_recreate(self, payload: Fields) -> bool:
+        """Returns whether `payload` may create a row with the id of one that has been purged."""
+        return False
+
     def is_permitted(self, edit: Edit[ModelT]) -> bool:
         """Returns whether the caller may write `edit.payload` to the visible `edit.row`."""
         return True

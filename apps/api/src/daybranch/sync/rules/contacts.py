@@ -6,6 +6,7 @@ from pydantic import TypeAdapter
 from daybranch.changes.cascades import update_matching_rows
 from daybranch.changes.edit import Edit
 from daybranch.models.contact import Contact
+from daybranch.models.diary_entry import DiaryEntry
 from daybranch.models.event import Event
 from daybranch.models.task import Task
 from daybranch.schemas.contacts import ContactPayload
@@ -27,6 +28,7 @@ class ContactRules(OwnedTableRules[Contact]):
         await update_matching_rows(
             self.write, Task, Task.contact_id == contact_id, task_fields, updated_at
         )
-        await update_matching_rows(
-            self.write, Event, Event.contact_id == contact_id, {"contact_id": None}, updated_at
-        )
+        for model in (Event, DiaryEntry):
+            await update_matching_rows(
+                self.write, model, model.contact_id == contact_id, {"contact_id": None}, updated_at
+            )

@@ -3,6 +3,7 @@ from sqlalchemy import select
 
 from daybranch.changes.edit import Edit
 from daybranch.changes.rejections import InvalidFieldError
+from daybranch.diary.timer import Timer
 from daybranch.models.task import Task
 from daybranch.models.team_member import MemberStatus, TeamMember
 from daybranch.models.user import User
@@ -17,6 +18,10 @@ class UserRules(TableRules[User]):
     async def validate_edit(self, edit: Edit[User]) -> None:
         if edit.get_value("workday_end_minute") <= edit.get_value("workday_start_minute"):
             raise InvalidFieldError("workday_end_minute")
+        if started_at := edit.payload.get("timer_started_at"):
+            # Runs are ordered by their starts, not by `updated_at`.
+            task_id = edit.payload.get("timer_task_id")
+            edit.fields |= {"timer_started_at": started_at, "timer_task_id": task_id}
         await self.resolve_reference(edit, "timer_task_id", Task, must_own=False)
 
     async def apply_edit(self, edit: Edit[User]) -> None:
@@ -26,4 +31,24 @@ class UserRules(TableRules[User]):
             )
             for member in await self.session.scalars(memberships):
                 member.display_name = edit.fields["display_name"]
+        if "timer_started_at" in edit.payload:
+            await self._merge_timer(edit)
         await super().apply_edit(edit)
+
+    async def _merge_timer(self, edit: Edit[User]) -> None:
+        """Logs the runs that `edit` ends, and drops its timer fields if another run is current."""
+        timer = Timer(self.write, self.rows)
+        started_at = edit.payload["timer_started_at"]
+        if started_at is not None:
+            task_id = edit.payload.get("timer_task_id")
+            is_current = await timer.start_run(started_at, task_id, edit.updated_at)
+        elif edit.row.timer_stop_logged_at == edit.updated_at:
+            # The entry named the stopped run and has ended it.
+            is_current = False
+        else:
+            await timer.end_run_at(edit.updated_at)
+            is_current = "timer_started_at" in edit.fields
+        edit.row.timer_stop_logged_at = None
+        if not is_current:
+            edit.fields.pop("timer_task_id", None)
+            edit.fields.pop("timer_started_at", None)

@@ -1,0 +1,114 @@
+"""Logs each run of the timer exactly once, in whatever order the devices' changes arrive.
+
+A run is identified by its start. It ends at its first stop or at the start of the next run,
+whichever is earlier.
+"""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from daybranch.changes.fields import MILLISECOND, UNIX_EPOCH, add_default_fields, write_fields
+from daybranch.changes.row_cache import RowCache
+from daybranch.changes.write_context import WriteContext
+from daybranch.core.clock import count_clock_minutes
+from daybranch.diary.recordings import can_end_earlier
+from daybranch.diary.task_fields import build_task_fields
+from daybranch.models.base import Fields
+from daybranch.models.diary_entry import DiaryEntry
+
+MAX_UNCONFIRMED_DURATION = timedelta(hours=12)
+"""A longer run was probably forgotten. The app asks about it; the server logs it as estimated."""
+_USER_ID_BIT_COUNT = 80
+_TIME_BIT_COUNT = 48
+
+
+def get_run_entry_id(user_id: UUID, started_at: datetime) -> UUID:
+    """Returns `user_id` with its first 48 bits replaced by `started_at`, as the app derives it."""
+    time_bits = (started_at - UNIX_EPOCH) // MILLISECOND % (1 << _TIME_BIT_COUNT)
+    return UUID(int=time_bits << _USER_ID_BIT_COUNT | user_id.int % (1 << _USER_ID_BIT_COUNT))
+
+
+class Timer:
+    """The runs of `write.user`: the current one is on the user row, the others are entries."""
+
+    def __init__(self, write: WriteContext, rows: RowCache) -> None:
+        self._write = write
+        self._user = write.user
+        self._rows = rows
+
+    async def start_run(
+        self, started_at: datetime, task_id: UUID | None, updated_at: datetime
+    ) -> bool:
+        """Ends the preceding run. Returns whether this run is now the current one, or else logs it.
+
+        A start that has an entry already is the Undo of a stop. It resumes that run, and discards
+        a run that began before `updated_at`.
+        """
+        is_resuming = await self._find_entry(started_at) is not None
+        if not is_resuming:
+            await self.end_run_at(started_at)
+        next_start = await self.find_next_start(updated_at if is_resuming else started_at)
+        if next_start is not None:
+            await self._log_run(started_at, next_start, task_id)
+        return next_start is None
+
+    async def end_run_at(self, end: datetime) -> None:
+        """Ends the run that was the current one at `end`, if there was one."""
+        started_at = self._user.timer_started_at
+        if started_at is not None and started_at < end:
+            await self._log_run(started_at, end, self._user.timer_task_id)
+            self.clear_current_run(min(end, self._write.now))
+            return
+        entry = await self._write.session.scalar(
+            select(DiaryEntry)
+            .where(DiaryEntry.owner_id == self._user.id, DiaryEntry.timer_started_at < end)
+            .order_by(DiaryEntry.timer_started_at.desc())
+            .limit(1)
+        )
+        if entry is not None and can_end_earlier(entry, end):
+            self._write_times(entry, entry.start, end)
+
+    async def find_next_start(self, after: datetime) -> datetime | None:
+        """Returns the first start of a run after `after`. One in the future is a clock error."""
+        logged_start = await self._write.session.scalar(
+            select(DiaryEntry.timer_started_at)
+            .where(DiaryEntry.owner_id == self._user.id, DiaryEntry.timer_started_at > after)
+            .order_by(DiaryEntry.timer_started_at)
+            .limit(1)
+        )
+        starts = filter(None, (logged_start, self._user.timer_started_at))
+        return min((start for start in starts if after < start <= self._write.now), default=None)
+
+    def clear_current_run(self, updated_at: datetime) -> None:
+        write_fields(self._user, {"timer_task_id": None, "timer_started_at": None}, updated_at)
+
+    async def _find_entry(self, started_at: datetime) -> DiaryEntry | None:
+        entry_id = get_run_entry_id(self._user.id, started_at)
+        return (await self._rows.look_up_row(DiaryEntry, entry_id)).visible_row
+
+    async def _log_run(self, start: datetime, end: datetime, task_id: UUID | None) -> None:
+        entry_id = get_run_entry_id(self._user.id, start)
+        lookup = await self._rows.look_up_row(DiaryEntry, entry_id)
+        entry = lookup.visible_row
+        if not lookup.exists:
+            fields = {"id": entry_id, "owner_id": self._user.id, "updated_at": start}
+            entry = DiaryEntry(**add_default_fields(DiaryEntry, fields), start=start, end=end)
+            task_fields = await build_task_fields(self._write, self._rows, entry, task_id)
+            write_fields(entry, task_fields | {"timer_started_at": start}, start)
+            self._rows.add_row(entry)
+        if entry is not None:
+            self._write_times(entry, start, end)
+
+    def _write_times(self, entry: DiaryEntry, start: datetime, end: datetime) -> None:
+        logged_at = min(end, self._write.now)
+        fields: Fields = {
+            "start": start,
+            "end": end,
+            "is_estimated": end - start > MAX_UNCONFIRMED_DURATION,
+            "created_at": logged_at,
+            # An empty run is stored as deleted, so that it still ends the run before it.
+            "deleted_at": None if count_clock_minutes(start, end) > 0 else logged_at,
+        }
+        write_fields(entry, fields, logged_at)
