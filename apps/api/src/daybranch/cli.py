@@ -58,7 +58,7 @@ def set_tier(email: str, tier: str, days: int | None) -> None:
 
 @main.command()
 def renew_epoch() -> None:
-    """Makes every device download its data again. Run it after a restore, before the API starts."""
+    """Tells every device of a restore. Only a restore that does not use pg_restore needs it."""
     epoch = uuid4()
 
     async def replace_epoch(session: AsyncSession) -> None:

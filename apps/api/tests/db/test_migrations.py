@@ -87,6 +87,7 @@ async def test_upgrade_keeps_the_rows_of_a_populated_database(upgraded_account):
         "taskId": TASK_ID,
         "location": "Lyon",
         "notes": "Agenda",
+        "conflictingNotes": [],
         "recurrenceRule": "FREQ=WEEKLY;BYDAY=TU;COUNT=6",
         "timeZone": "Europe/Berlin",
         "excludedOccurrenceStarts": ["2027-01-19T09:00:00.000Z", "2027-02-02T09:00:00.000Z"],

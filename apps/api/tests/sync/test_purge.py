@@ -4,7 +4,7 @@ from sqlalchemy import func, select
 from daybranch.models.applied_change import AppliedChange
 from daybranch.sync.applied_changes import purge_applied_changes
 from daybranch.sync.purge import purge_deleted_rows
-from tests.support.changes import build_create, list_reasons
+from tests.support.changes import build_create, build_instant, list_reasons
 from tests.support.clock import get_time_after
 from tests.support.files import create_file
 
@@ -41,6 +41,41 @@ async def test_task_stays_in_trash_for_29_days(account, run_purge):
     await run_purge(days=29)
 
     assert task_id in await account.pull_rows("tasks")
+
+
+@pytest.mark.parametrize("table", ["tasks", "contexts", "contacts", "events", "diaryEntries"])
+@pytest.mark.parametrize(("days", "is_kept"), [(29, True), (31, False)])
+async def test_retention_counts_from_the_arrival_of_a_late_delete(
+    account, run_purge, table, days, is_kept
+):
+    row_id = await account.create(table, updatedAt=build_instant(days=-40))
+    await account.delete(table, row_id, updatedAt=build_instant(days=-31))
+
+    await run_purge(days=days)
+
+    assert (row_id in await account.pull_rows(table)) == is_kept
+
+
+async def test_rows_that_a_late_delete_cascades_to_are_kept_with_their_task(account, run_purge):
+    project_id = await account.create("tasks", updatedAt=build_instant(days=-40))
+    subtask_id = await account.create("tasks", parentId=project_id)
+    await account.create("comments", taskId=subtask_id)
+    await account.create("fileLinks", taskId=subtask_id, fileId=await create_file(account))
+    await account.delete("tasks", project_id, updatedAt=build_instant(days=-31))
+    cursor = await account.pull_cursor()
+
+    await run_purge(days=29)
+
+    assert await account.pull_removed_ids(cursor) == set()
+
+
+async def test_restoring_a_task_clears_its_deletion_time(account):
+    task_id = await account.create("tasks")
+    await account.delete("tasks", task_id)
+
+    await account.update("tasks", task_id, deletedAt=None)
+
+    assert (await account.pull_row("tasks", task_id))["deletionStoredAt"] is None
 
 
 async def test_comments_and_links_are_removed_for_the_assignee_with_their_task(

@@ -4,9 +4,9 @@ from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
 from functools import cache
 
-from sqlalchemy import ColumnDefault
+from sqlalchemy import ColumnDefault, inspect
 
-from daybranch.models.base import Fields, SyncedModel, WritableModel
+from daybranch.models.base import Fields, SoftDeletableModel, SyncedModel, WritableModel
 
 UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MILLISECOND = timedelta(milliseconds=1)
@@ -40,6 +40,17 @@ def record_timestamps(row: WritableModel, names: Iterable[str], updated_at: date
     timestamps = dict.fromkeys(names, _convert_to_unix_ms(updated_at))
     row.field_timestamps = row.field_timestamps | timestamps
     row.updated_at = max(row.updated_at, updated_at)
+
+
+def record_deletion_times(rows: Iterable[object], now: datetime) -> None:
+    """Updates `deletion_stored_at` of each of `rows` whose `deleted_at` has an unflushed change."""
+    for row in rows:
+        if not isinstance(row, SoftDeletableModel) or not (
+            row.deleted_at or row.deletion_stored_at
+        ):
+            continue
+        if inspect(row).attrs.deleted_at.history.has_changes():
+            row.deletion_stored_at = now if row.deleted_at else None
 
 
 def add_default_fields(model: type[SyncedModel], fields: Fields) -> Fields:

@@ -30,6 +30,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from daybranch.changes.epoch import CURRENT_EPOCH
 from daybranch.changes.fields import UNIX_EPOCH
 from daybranch.changes.tables import SYNCED_TABLES, SyncedTable
 from daybranch.core.units import MEGABYTE
@@ -73,7 +74,7 @@ _SUMMARY_BY_TABLE = (
     .subquery()
 )
 _EPOCH_AND_SUMMARIES = select(
-    DatabaseEpoch.id.label("database_epoch"), _SUMMARY_BY_TABLE
+    CURRENT_EPOCH.label("database_epoch"), _SUMMARY_BY_TABLE
 ).outerjoin_from(DatabaseEpoch, _SUMMARY_BY_TABLE, true())
 _ENTRY_COUNT = select(func.count()).where(_IS_NEW_ENTRY)
 

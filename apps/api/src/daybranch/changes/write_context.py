@@ -13,7 +13,7 @@ from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.changes.expansion_budget import ExpansionBudget
-from daybranch.changes.fields import add_default_fields, write_fields
+from daybranch.changes.fields import add_default_fields, record_deletion_times, write_fields
 from daybranch.changes.locks import load_related_user_ids, lock_related_users, lock_users
 from daybranch.changes.sync_index import UnlockedViewersError, publish_changes
 from daybranch.core.errors import UnauthorizedError
@@ -137,14 +137,19 @@ async def _track_flushed_rows(write: WriteContext) -> AsyncIterator[None]:
     """Adds each synced row that the block changes through the ORM to `write.changed_ids`."""
     session = write.session
 
+    def record_deletions(*_arguments: object) -> None:
+        record_deletion_times((*session.new, *session.dirty), write.now)
+
     def mark_flushed_rows(*_arguments: object) -> None:
         for row in (*session.new, *session.dirty, *session.deleted):
             if isinstance(row, SyncedModel):
                 write.changed_ids[type(row)].add(row.id)
 
+    event.listen(session.sync_session, "before_flush", record_deletions)
     event.listen(session.sync_session, "after_flush", mark_flushed_rows)
     try:
         yield
         await session.flush()
     finally:
+        event.remove(session.sync_session, "before_flush", record_deletions)
         event.remove(session.sync_session, "after_flush", mark_flushed_rows)

@@ -12,6 +12,7 @@ class ErrorCode(StrEnum):
     RATE_LIMITED = auto()
     INTERNAL_ERROR = auto()
     SERVICE_UNAVAILABLE = auto()
+    DATABASE_RESTORED = auto()
 
     INVALID_CREDENTIALS = auto()
     INVALID_TOKEN = auto()

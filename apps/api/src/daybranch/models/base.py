@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Any
+from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, SQLColumnExpression
@@ -50,6 +50,8 @@ class SoftDeletableModel(WritableModel):
     __abstract__ = True
 
     deleted_at: Mapped[datetime | None]
+    deletion_stored_at: Mapped[datetime | None]
+    """When the server stored `deleted_at`, which an offline device can send weeks late."""
 
 
 class OwnedModel(SoftDeletableModel):
@@ -60,3 +62,12 @@ class OwnedModel(SoftDeletableModel):
     @classmethod
     def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
         return cls.owner_id == user_id
+
+
+class NotesModel(OwnedModel):
+    """A row with a long text, whose concurrent edits `sync/notes.py` keeps."""
+
+    __abstract__ = True
+
+    notes_field: ClassVar[str] = "notes"
+    conflicting_notes: Mapped[list[str]] = mapped_column(default=list, server_default="{}")

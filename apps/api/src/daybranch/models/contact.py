@@ -1,9 +1,9 @@
 from sqlalchemy.orm import Mapped, mapped_column
 
-from daybranch.models.base import OwnedModel
+from daybranch.models.base import NotesModel
 
 
-class Contact(OwnedModel):
+class Contact(NotesModel):
     __tablename__ = "contacts"
 
     name: Mapped[str]

@@ -6,7 +6,7 @@ from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.db.base import build_reference_column
-from daybranch.models.base import OwnedModel
+from daybranch.models.base import NotesModel
 
 
 class DiarySource(StrEnum):
@@ -15,9 +15,10 @@ class DiarySource(StrEnum):
     AUTO_PROGRESS = auto()
 
 
-class DiaryEntry(OwnedModel):
+class DiaryEntry(NotesModel):
     __tablename__ = "diary_entries"
     __table_args__ = (Index(None, "owner_id", "timer_started_at"),)
+    notes_field = "note"
 
     task_id: Mapped[UUID | None] = build_reference_column("tasks", on_delete="SET NULL")
     task_title: Mapped[str | None]

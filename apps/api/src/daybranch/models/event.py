@@ -5,7 +5,7 @@ from sqlalchemy import ARRAY, Uuid
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.db.base import build_reference_column
-from daybranch.models.base import OwnedModel
+from daybranch.models.base import NotesModel
 
 SCHEDULE_FIELDS = (
     "start",
@@ -20,7 +20,7 @@ SCHEDULE_FIELDS = (
 )
 
 
-class Event(OwnedModel):
+class Event(NotesModel):
     __tablename__ = "events"
 
     title: Mapped[str]

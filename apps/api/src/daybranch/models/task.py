@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.db.base import build_reference_column
-from daybranch.models.base import OwnedModel, ViewerId
+from daybranch.models.base import NotesModel, ViewerId
 
 LOWEST_PRIORITY = 4
 
@@ -31,7 +31,7 @@ class RepeatFrom(StrEnum):
     COMPLETION = auto()
 
 
-class Task(OwnedModel):
+class Task(NotesModel):
     __tablename__ = "tasks"
     __table_args__ = (
         Index(

@@ -3,7 +3,7 @@ from typing import Annotated
 from pydantic import Field, StringConstraints
 
 from daybranch.schemas.base import STORABLE_TEXT, Notes
-from daybranch.schemas.rows import DurationMinutes, HourlyRate, OwnedRow, SoftDeletablePayload
+from daybranch.schemas.rows import DurationMinutes, HourlyRate, NotesPayload, NotesRow
 
 MAX_CONTACT_NAME_LENGTH = 120
 MAX_CONTACT_DETAIL_LENGTH = 320
@@ -22,7 +22,7 @@ ContactDetail = Annotated[
 ContactDetails = Annotated[list[ContactDetail], Field(max_length=MAX_CONTACT_DETAIL_COUNT)]
 
 
-class ContactRead(OwnedRow):
+class ContactRead(NotesRow):
     name: str
     phones: list[str]
     emails: list[str]
@@ -32,7 +32,7 @@ class ContactRead(OwnedRow):
     monthly_budget_minutes: int | None
 
 
-class ContactPayload(SoftDeletablePayload, total=False):
+class ContactPayload(NotesPayload, total=False):
     name: ContactName
     phones: ContactDetails
     emails: ContactDetails

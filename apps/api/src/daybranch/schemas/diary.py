@@ -5,10 +5,10 @@ from pydantic import Field, StrictBool, StrictInt
 
 from daybranch.models.diary_entry import DiarySource
 from daybranch.schemas.base import Instant, Notes
-from daybranch.schemas.rows import OwnedRow, Percent, SoftDeletablePayload
+from daybranch.schemas.rows import NotesPayload, NotesRow, Percent
 
 
-class DiaryEntryRead(OwnedRow):
+class DiaryEntryRead(NotesRow):
     task_id: UUID | None
     task_title: str | None
     context_id: UUID | None
@@ -23,7 +23,7 @@ class DiaryEntryRead(OwnedRow):
     progress_to: int | None
 
 
-class DiaryEntryPayload(SoftDeletablePayload, total=False):
+class DiaryEntryPayload(NotesPayload, total=False):
     task_id: UUID | None
     task_title: None
     """Sent with `task_id`, so that a device stops showing the title of a deleted task at once."""

@@ -7,7 +7,7 @@ from typing_extensions import TypedDict
 
 from daybranch.core.recurrence import RecurrenceRule
 from daybranch.schemas.base import STORABLE_TEXT, Instant, Notes, TimeZoneName, Title
-from daybranch.schemas.rows import DurationMinutes, OwnedRow, SoftDeletablePayload
+from daybranch.schemas.rows import DurationMinutes, NotesPayload, NotesRow
 
 MAX_LOCATION_LENGTH = 500
 MAX_EXCLUDED_OCCURRENCES = 5000
@@ -29,7 +29,7 @@ OccurrenceExclusions = Annotated[
 ]
 
 
-class EventRead(OwnedRow):
+class EventRead(NotesRow):
     title: str
     start: Instant
     end: Instant
@@ -61,7 +61,7 @@ class SeriesBase(TypedDict):
     split_ids: SplitIds
 
 
-class EventPayload(SoftDeletablePayload, total=False):
+class EventPayload(NotesPayload, total=False):
     title: Title
     start: Instant
     end: Instant

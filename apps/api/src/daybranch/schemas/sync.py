@@ -84,6 +84,10 @@ class PushRequest(ApiModel):
             PlainValidator(UnvalidatedChange.model_validate, json_schema_input_type=Change),
         ]
     ] = Field(max_length=MAX_CHANGES_PER_PUSH)
+    database_epoch: UUID | None = Field(
+        default=None,
+        description="The epoch of the last pull. If it has changed, the push gets a 409.",
+    )
 
 
 class RejectionReason(StrEnum):

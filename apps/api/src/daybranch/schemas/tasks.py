@@ -7,13 +7,7 @@ from pydantic import AfterValidator, Field, StrictBool, StrictInt, model_validat
 from daybranch.core.recurrence import RecurrenceRule
 from daybranch.models.task import LOWEST_PRIORITY, ContactRole, RepeatFrom, TaskStatus
 from daybranch.schemas.base import ApiModel, CalendarDate, Instant, Notes, TimeZoneName, Title
-from daybranch.schemas.rows import (
-    DurationMinutes,
-    OwnedRow,
-    Percent,
-    SoftDeletablePayload,
-    SortOrder,
-)
+from daybranch.schemas.rows import DurationMinutes, NotesPayload, NotesRow, Percent, SortOrder
 
 MAX_RECENT_OCCURRENCES = 7
 
@@ -47,7 +41,7 @@ RecentOccurrencesJson = Annotated[
 ]
 
 
-class TaskRead(OwnedRow):
+class TaskRead(NotesRow):
     assignee_id: UUID | None
     parent_id: UUID | None
     context_id: UUID | None
@@ -64,6 +58,7 @@ class TaskRead(OwnedRow):
     sort_order: int
     completed_at: Instant | None
     created_at: Instant
+    deletion_stored_at: Instant | None
     recurrence_rule: str | None
     repeat_from: RepeatFrom
     repeat_anchor: RepeatAnchor | None
@@ -76,7 +71,7 @@ class TaskRead(OwnedRow):
     reminder_minutes_before: int | None
 
 
-class TaskPayload(SoftDeletablePayload, total=False):
+class TaskPayload(NotesPayload, total=False):
     assignee_id: UUID | None
     parent_id: UUID | None
     context_id: UUID | None

@@ -13,9 +13,10 @@ from daybranch.changes.fields import add_default_fields, select_winning_fields
 from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.changes.row_cache import RowCache
 from daybranch.changes.write_context import WriteContext, run_write
-from daybranch.models.base import SoftDeletableModel, WritableModel
+from daybranch.models.base import NotesModel, SoftDeletableModel, WritableModel
 from daybranch.schemas.sync import RejectedChange, RejectionReason, TableName, UnvalidatedChange
 from daybranch.sync.applied_changes import delete_change_ids, record_change_ids
+from daybranch.sync.notes import NOTES_HASH_FIELDS, merge_conflicting_notes
 from daybranch.sync.parsing import ParsedChange, parse_change
 from daybranch.sync.rules.base import RowPayload, TableRules
 from daybranch.sync.writable_tables import RULES_BY_TABLE
@@ -111,6 +112,8 @@ class Batch:
         if not rules.is_permitted(edit):
             raise ChangeRejectedError(RejectionReason.FORBIDDEN)
         await rules.validate_edit(edit)
+        if isinstance(edit.row, NotesModel):
+            merge_conflicting_notes(edit)
         await rules.apply_edit(edit)
         self._unapplied_ids.remove(change.id)
 
@@ -131,7 +134,7 @@ def _build_create(rules: TableRules[Any], change: ParsedChange) -> Edit[Any]:
     for field_name in rules.required_fields:
         if field_name not in change.fields:
             raise InvalidFieldError(field_name)
-    for field_name in rules.update_only_fields:
+    for field_name in (*rules.update_only_fields, *NOTES_HASH_FIELDS):
         if field_name in change.fields:
             raise InvalidFieldError(field_name)
     initial_fields = {

@@ -14,6 +14,7 @@ export const errors = defineMessages({
       request_too_large: "That's too much to send at once.",
       rate_limited: "Too many attempts. Wait a while and try again.",
       internal_error: "The server had a problem. Please try again.",
+      database_restored: "The server was restored from a backup. Please try again.",
       service_unavailable: "Daybranch is unavailable right now. Try again shortly.",
       invalid_credentials: "That e-mail and password don't match.",
       invalid_token: "This link has expired or was already used.",
@@ -64,6 +65,8 @@ export const errors = defineMessages({
       request_too_large: "Das ist zu viel auf einmal.",
       rate_limited: "Zu viele Versuche. Warte etwas und versuche es erneut.",
       internal_error: "Der Server hatte ein Problem. Bitte versuche es erneut.",
+      database_restored:
+        "Der Server wurde aus einer Sicherung wiederhergestellt. Bitte versuche es erneut.",
       service_unavailable: "Daybranch ist gerade nicht erreichbar. Versuche es gleich noch einmal.",
       invalid_credentials: "E-Mail und Passwort passen nicht zusammen.",
       invalid_token: "Dieser Link ist abgelaufen oder wurde schon verwendet.",
@@ -122,6 +125,8 @@ export const errors = defineMessages({
       request_too_large: "Es demasiado para enviarlo de una vez.",
       rate_limited: "Demasiados intentos. Espera un poco e inténtalo de nuevo.",
       internal_error: "El servidor tuvo un problema. Inténtalo de nuevo.",
+      database_restored:
+        "El servidor se restauró desde una copia de seguridad. Inténtalo de nuevo.",
       service_unavailable: "Daybranch no está disponible ahora. Inténtalo en un momento.",
       invalid_credentials: "El correo y la contraseña no coinciden.",
       invalid_token: "Este enlace caducó o ya se usó.",

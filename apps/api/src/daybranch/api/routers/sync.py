@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query, Response
 from daybranch.api.dependencies.auth import CurrentIdentity
 from daybranch.api.dependencies.common import DatabaseSession, RequestTime
 from daybranch.api.sync_route import SyncRoute
+from daybranch.changes.epoch import check_epoch
 from daybranch.changes.pull import load_pull_page
 from daybranch.schemas.base import Instant
 from daybranch.schemas.sync import PullResponse, PushRequest, PushResponse
@@ -30,5 +31,7 @@ async def push_changes(
     body: PushRequest, identity: CurrentIdentity, session: DatabaseSession, now: RequestTime
 ) -> PushResponse:
     """Applies the changes in order. Every change that is not listed as rejected is stored."""
+    if body.database_epoch is not None:
+        await check_epoch(session, body.database_epoch)
     rejected_changes = await apply_changes(session, identity.user_id, body.changes, now=now)
     return PushResponse(rejected_changes=rejected_changes)

@@ -22,6 +22,7 @@ _PROMOTED_FIELDS = (
     *INHERITED_FIELDS,
     *SCHEDULE_FIELDS,
     "reminder_at",
+    "conflicting_notes",
     "split_ids",
     "original_date",
     "is_past_end",
