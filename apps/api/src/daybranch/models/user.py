@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ARRAY, ColumnElement, Integer
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.db.base import build_reference_column
@@ -54,6 +54,10 @@ class User(WritableModel):
     default_reminder_minutes: Mapped[int | None]
     workday_start_minute: Mapped[int] = mapped_column(default=9 * 60)
     workday_end_minute: Mapped[int] = mapped_column(default=18 * 60)
+    working_days: Mapped[list[int]] = mapped_column(
+        ARRAY(Integer), default=lambda: [1, 2, 3, 4, 5], server_default="{1,2,3,4,5}"
+    )
+    """0 is Sunday."""
     estimate_on_completion: Mapped[bool] = mapped_column(default=True)
     currency: Mapped[str | None]
     """The ISO 4217 code of all hourly rates. Null until the user sets the first rate."""

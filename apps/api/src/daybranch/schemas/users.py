@@ -19,6 +19,7 @@ CurrencyCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
 """An ISO 4217 code."""
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 DayOfWeek = Annotated[StrictInt, Field(ge=0, le=6)]
+DaysOfWeek = Annotated[list[DayOfWeek], Field(min_length=1, max_length=7)]
 MinuteOfDay = Annotated[StrictInt, Field(ge=0, le=MINUTES_PER_DAY)]
 
 
@@ -42,6 +43,7 @@ class UserRead(WritableRow):
     default_reminder_minutes: int | None
     workday_start_minute: int
     workday_end_minute: int
+    working_days: list[int]
     estimate_on_completion: bool
     currency: str | None
     timer_task_id: UUID | None
@@ -66,6 +68,7 @@ class UserPayload(Payload, total=False):
     default_reminder_minutes: DurationMinutes | None
     workday_start_minute: MinuteOfDay
     workday_end_minute: MinuteOfDay
+    working_days: DaysOfWeek
     estimate_on_completion: StrictBool
     currency: CurrencyCode | None
     timer_task_id: UUID | None

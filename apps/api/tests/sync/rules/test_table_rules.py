@@ -112,7 +112,12 @@ async def test_later_move_wins_against_an_earlier_switch_to_all_day(account):
 
 
 async def test_user_edits_their_preferences(account):
-    preferences = {"timeZone": "Asia/Kolkata", "locale": "de-DE", "timeFormat": "12h"}
+    preferences = {
+        "timeZone": "Asia/Kolkata",
+        "locale": "de-DE",
+        "timeFormat": "12h",
+        "workingDays": [0, 6],
+    }
 
     await account.update("users", account.id, **preferences)
 
@@ -126,6 +131,7 @@ async def test_user_edits_their_preferences(account):
         ("emailConfirmed", True),
         ("email", "a@example.com"),
         ("workdayEndMinute", 0),
+        ("workingDays", []),
     ],
 )
 async def test_user_cannot_write_a_protected_or_inconsistent_field(account, field, value):
