@@ -36,7 +36,10 @@ export function removeSpans(text: string, spans: readonly TextSpan[]): string {
     return text;
   }
   return fillSpans(text, spans, " ")
-    .replace(/ {2,}([,.;:!?])/g, "$1")
+    .replace(/\([ ,]{2,}\)|\[[ ,]{2,}\]/g, "  ")
+    .replace(/[,;:–—-] {2,}(?=[,.;:!?–—-](\s|$))/g, "  ")
+    .replace(/ {2,}([,.;:!?])(?!\w)/g, "$1")
+    .replace(/^ {2,}[.–—-] | [–—-] {2,}$/g, "")
     .replace(/\s+/g, " ")
     .replace(/^[ ,;:]+|[ ,;:]+$/g, "");
 }

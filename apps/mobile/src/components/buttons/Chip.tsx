@@ -19,6 +19,8 @@ export type ChipProps = {
   isPlaceholder?: boolean;
   /** Shows only `icon`; `label` remains the accessible name. */
   isLabelHidden?: boolean;
+  /** Wraps a long `label` instead of truncating it. */
+  isMultiline?: boolean;
   hasMenu?: boolean;
   onPress?: () => void;
   onRemove?: () => void;
@@ -36,6 +38,7 @@ export function Chip({
   isSelected,
   isPlaceholder,
   isLabelHidden,
+  isMultiline,
   hasMenu,
   onPress,
   onRemove,
@@ -55,8 +58,8 @@ export function Chip({
           variant="label"
           weight={isSelected ? "semibold" : "medium"}
           color={color}
-          numberOfLines={1}
-          style={styles.label}
+          numberOfLines={isMultiline ? undefined : 1}
+          style={[styles.label, isMultiline && styles.multilineLabel]}
         >
           {label}
         </Text>
@@ -106,7 +109,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     bottom: PILL_INSET,
     left: 0,
     right: 0,
-    borderRadius: radius.full,
+    borderRadius: sizes.chip / 2,
     backgroundColor: colors.controlBackground,
   },
   selected: { backgroundColor: colors.primaryTint },
@@ -130,6 +133,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   removableBody: { paddingRight: 0 },
   label: { flexShrink: 1 },
+  multilineLabel: { marginVertical: spacing.md },
   // The target extends past the pill, into the gap before the next chip.
   removeButton: {
     width: sizes.touchTarget,

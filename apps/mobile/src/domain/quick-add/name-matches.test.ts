@@ -1,7 +1,7 @@
 import { getSpanText } from "@/lib/text-span";
 import { buildContact, buildContext, buildTables } from "@/test/builders";
 
-import { findNameMatches, listNameSuggestions } from "./name-matches";
+import { findNameMatches } from "./name-matches";
 
 const tables = buildTables({
   contexts: [
@@ -51,12 +51,25 @@ test.each([
   expect(findNameMatches(text, tables)).toEqual([]);
 });
 
-test("suggests the names with a word that starts with the typed text", () => {
-  const suggestions = listNameSuggestions("Ask @ru", tables);
+describe("with contexts of the same name", () => {
+  const namesakes = buildTables({
+    contexts: [
+      buildContext({ id: "nested", name: "Home", parentId: "lower" }),
+      buildContext({ id: "upper", name: "Home" }),
+      buildContext({ id: "lower", name: "home" }),
+    ],
+  });
 
-  expect(suggestions.map(({ completedText }) => completedText)).toEqual(["Ask @Marta Ruiz "]);
-});
+  test.each([
+    ["#Home", "upper"],
+    ["#home", "lower"],
+  ])("%p matches the top-level one that is spelled the same", (text, contextId) => {
+    expect(findNameMatches(text, namesakes)).toMatchObject([{ fields: { contextId } }]);
+  });
 
-test("suggests nothing once the name is followed by a space", () => {
-  expect(listNameSuggestions("Ask @Marta ", tables)).toEqual([]);
+  test("the one that was picked from the suggestions matches", () => {
+    const matches = findNameMatches("#Home", { ...namesakes, preferredRowIds: ["nested"] });
+
+    expect(matches).toMatchObject([{ fields: { contextId: "nested" } }]);
+  });
 });

@@ -1,48 +1,65 @@
+import { sortBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
 import { listActiveRows, type RowMap } from "@/domain/tables/rows";
 import { foldText } from "@/lib/text";
 import { findSpans, getSpanText, type TextSpan } from "@/lib/text-span";
 
-import type { ParseOptions, QuickAddMatch } from "./types";
+import type { ParseOptions, TagMatch } from "./types";
 
-type NamedRow = { id: string; name: string; deletedAt: string | null };
-type NameTables = Pick<ParseOptions, "contexts" | "contacts">;
+type NamedRow = { id: string; name: string; parentId?: string | null; deletedAt: string | null };
 type IndexedName = { row: NamedRow; key: string; words: string[] };
 
-type NameSuggestion = {
-  kind: "context" | "contact";
-  rowId: string;
-  name: string;
-  /** The whole input after the suggestion is accepted. */
-  completedText: string;
-};
+export type NameOptions = Pick<ParseOptions, "contexts" | "contacts" | "preferredRowIds">;
 
-const MAX_SUGGESTION_COUNT = 8;
 /** A marker with the text after it, up to the next marker or the length of the longest name. */
 const MARKED_TEXT = /(?<!\S)[#@]\S(?:(?!\s[#@]).){0,119}/g;
-const WORD_OR_SYMBOL = /[\p{L}\p{M}\d]+|\S/gu;
+/** A hyphen or an underscore inside a word does not end it, so "#Home-office" is not "#Home". */
+const WORD_OR_SYMBOL = /[\p{L}\p{M}\d]+(?:[-_][\p{L}\p{M}\d]+)*|\S/gu;
 
-/** Spaces are left out, so "#SideProjects" names "Side projects". */
-function getNameKey(name: string): string {
-  return foldText(name).replace(/\s/g, "");
+/** Word separators are left out, so "#SideProjects" and "#side-projects" name "Side projects". */
+export function getNameKey(name: string): string {
+  return foldText(name).replace(/\s|(?<=\w)[-_](?=\w)/g, "");
 }
 
-const getNameIndex = weakMapMemoize((rows: RowMap<NamedRow>) => {
+export const getNameIndex = weakMapMemoize((rows: RowMap<NamedRow>) => {
   const names = listActiveRows(rows).map((row): IndexedName => ({
     row,
     key: getNameKey(row.name),
     words: foldText(row.name).split(" "),
   }));
-  return { names, rowsByKey: new Map(names.map(({ key, row }) => [key, row])) };
+  const rowsByKey = new Map<string, NamedRow[]>();
+  for (const { key, row } of names) {
+    rowsByKey.set(key, [...(rowsByKey.get(key) ?? []), row]);
+  }
+  return { names, rowsByKey };
 });
 
+/** Of rows with one key, returns the preferred one, else the one spelled as typed, else a root. */
+function selectRow(
+  rows: NamedRow[],
+  typedName: string,
+  preferredRowIds: readonly string[],
+): NamedRow | undefined {
+  return sortBy(rows, [
+    (row) => -preferredRowIds.lastIndexOf(row.id),
+    (row) => Number(row.name !== typedName),
+    (row) => Number(Boolean(row.parentId)),
+  ])[0];
+}
+
 /** Resolves the longest name that starts `text`, or else a first word that only one name has. */
-function resolveName(text: string, rows: RowMap<NamedRow>): { id: string; length: number } | null {
+function resolveName(
+  text: string,
+  rows: RowMap<NamedRow>,
+  preferredRowIds: readonly string[] = [],
+): { id: string; length: number } | null {
   const { names, rowsByKey } = getNameIndex(rows);
   const lengths = findSpans(text, WORD_OR_SYMBOL).map((span) => span.end);
   for (const length of [...lengths].reverse()) {
-    const row = rowsByKey.get(getNameKey(text.slice(0, length)));
+    const typedName = text.slice(0, length);
+    const namesakes = rowsByKey.get(getNameKey(typedName));
+    const row = namesakes && selectRow(namesakes, typedName, preferredRowIds);
     if (row) {
       return { id: row.id, length };
     }
@@ -53,10 +70,11 @@ function resolveName(text: string, rows: RowMap<NamedRow>): { id: string; length
   return name && !otherName ? { id: name.row.id, length: firstWord.length } : null;
 }
 
-function matchName(text: string, span: TextSpan, tables: NameTables): QuickAddMatch[] {
+function matchName(text: string, span: TextSpan, options: NameOptions): TagMatch[] {
   const markedText = getSpanText(text, span);
   const isContext = markedText.startsWith("#");
-  const name = resolveName(markedText.slice(1), isContext ? tables.contexts : tables.contacts);
+  const rows = isContext ? options.contexts : options.contacts;
+  const name = resolveName(markedText.slice(1), rows, options.preferredRowIds);
   if (!name) {
     return [];
   }
@@ -67,27 +85,6 @@ function matchName(text: string, span: TextSpan, tables: NameTables): QuickAddMa
 }
 
 /** Finds each `#context` and `@contact` that exists. Any other marked word stays in the title. */
-export function findNameMatches(text: string, tables: NameTables): QuickAddMatch[] {
-  return findSpans(text, MARKED_TEXT).flatMap((span) => matchName(text, span, tables));
-}
-
-/** Returns the completions of the `#context` or `@contact` that is being typed at the end. */
-export function listNameSuggestions(text: string, tables: NameTables): NameSuggestion[] {
-  const [, marker, typedName = ""] = /(?<!\S)([#@])(\S*)$/.exec(text) ?? [];
-  if (!marker) {
-    return [];
-  }
-  const prefix = foldText(typedName);
-  const textBefore = text.slice(0, text.length - typedName.length);
-  return getNameIndex(marker === "#" ? tables.contexts : tables.contacts)
-    .names.filter(
-      ({ key, words }) => key !== prefix && words.some((word) => word.startsWith(prefix)),
-    )
-    .slice(0, MAX_SUGGESTION_COUNT)
-    .map(({ row }) => ({
-      kind: marker === "#" ? "context" : "contact",
-      rowId: row.id,
-      name: row.name,
-      completedText: `${textBefore}${row.name} `,
-    }));
+export function findNameMatches(text: string, options: NameOptions): TagMatch[] {
+  return findSpans(text, MARKED_TEXT).flatMap((span) => matchName(text, span, options));
 }

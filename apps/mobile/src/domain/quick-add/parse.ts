@@ -1,28 +1,40 @@
 import { sortBy, uniqBy } from "es-toolkit";
 
-import { findSpans, getMatchSpan, getSpanText, maskSpans, removeSpans } from "@/lib/text-span";
+import { findSpans, getMatchSpan, maskSpans } from "@/lib/text-span";
+import { formatInstant } from "@/lib/time";
 
-import { findDateMatches } from "./date-matches";
 import { findNameMatches } from "./name-matches";
 import { type OutlineLine, parseOutline } from "./outline";
-import { findRecurrenceMatches } from "./recurrence-matches";
-import type { ParseOptions, QuickAddFields, QuickAddMatch } from "./types";
+import { NO_DATE } from "./resolve-fields";
+import { parseSchedule } from "./schedule/parse-schedule";
+import type { Schedule } from "./schedule/types";
+import { getTitle } from "./title";
+import type {
+  MatchKind,
+  ParsedLine,
+  ParseOptions,
+  QuickAddFields,
+  QuickAddMatch,
+  TagMatch,
+} from "./types";
 
-export type ParsedTask = {
-  title: string;
-  indentation: number;
-  /** At most one match of each kind, in text order, with offsets into the whole input. */
-  matches: QuickAddMatch[];
-  fields: QuickAddFields;
+export const EMPTY_LINE: ParsedLine = {
+  title: "",
+  indentation: 0,
+  matches: [],
+  fields: {},
+  eventFields: {},
 };
 
 const PRIORITY = /(?<!\S)p([1-4])(?![^\s,])/gi;
-/** Links, e-mail addresses and unknown tags, whose digits and words are never dates. */
-const LITERAL_WORD = /(?<!\S)\S*(?:[#@]|:\/\/|www\.)[^\s|]+/g;
+/** Links, e-mail addresses and unknown tags, which hold no dates. "@3pm" is a time. */
+const LITERAL_WORD = /(?<!\S)(?!@\d)\S*(?:[#@]|:\/\/|www\.)[^\s|]+/g;
+const QUOTATION = /(?<!\S)["“„«][^"“”„«»]+["“”»]/g;
+const TASK_ONLY_KINDS: MatchKind[] = ["priority", "someday"];
 /** A longer line cannot become a valid title, and parsing it would delay each keystroke. */
 const MAX_PARSED_LINE_LENGTH = 600;
 
-function findPriorityMatches(text: string): QuickAddMatch[] {
+function findPriorityMatches(text: string): TagMatch[] {
   return Array.from(text.matchAll(PRIORITY), (match) => ({
     ...getMatchSpan(match),
     kind: "priority",
@@ -30,40 +42,86 @@ function findPriorityMatches(text: string): QuickAddMatch[] {
   }));
 }
 
-/** Each parser sees only the text that the earlier ones left, so matches never overlap. */
-function findMatches(text: string, options: ParseOptions): QuickAddMatch[] {
-  const names = findNameMatches(text, options);
-  let remainingText = maskSpans(text, [...names, ...findSpans(text, LITERAL_WORD)]);
-  const priorities = findPriorityMatches(remainingText);
-  remainingText = maskSpans(remainingText, priorities);
-  const recurrences = findRecurrenceMatches(remainingText, options.locale);
-  remainingText = maskSpans(remainingText, recurrences);
-  return [...names, ...priorities, ...recurrences, ...findDateMatches(remainingText, options)];
+/** Whether `match` lies within a dismissed phrase, or sets what the item cannot have. */
+function isExcludedMatch(
+  text: string,
+  match: QuickAddMatch,
+  { dismissedPhrases = [], itemType }: ParseOptions,
+): boolean {
+  const isDismissed = dismissedPhrases.some((phrase) => {
+    const start = text.lastIndexOf(phrase, match.start);
+    return start >= 0 && start + phrase.length >= match.end;
+  });
+  return isDismissed || (itemType === "event" && TASK_ONLY_KINDS.includes(match.kind));
 }
 
-function parseLine({ text, offset, indentation }: OutlineLine, options: ParseOptions): ParsedTask {
-  const candidates = text.length > MAX_PARSED_LINE_LENGTH ? [] : findMatches(text, options);
-  const acceptedMatches = candidates.filter(
-    (match) => !options.dismissedPhrases?.includes(getSpanText(text, match)),
-  );
-  // The last match of a kind wins, as in "prepare the Monday meeting tomorrow".
-  const matches = sortBy(
-    uniqBy(acceptedMatches.reverse(), (match) => match.kind),
-    ["start"],
-  );
+function getScheduleFields({
+  date,
+  block,
+  estimatedMinutes,
+  recurrenceRule,
+  isSomeday,
+}: Schedule): QuickAddFields {
   return {
-    title: removeSpans(text, matches),
-    indentation,
-    matches: matches.map((match) => ({
-      ...match,
-      start: match.start + offset,
-      end: match.end + offset,
-    })),
-    fields: matches.reduce<QuickAddFields>((fields, match) => ({ ...fields, ...match.fields }), {}),
+    ...(isSomeday && { ...NO_DATE, isSomeday }),
+    // A repeat without a time keeps a block that was picked.
+    ...(date &&
+      (recurrenceRule ? { dueDate: date, recurrenceRule } : { ...NO_DATE, dueDate: date })),
+    ...(block && {
+      scheduledStart: formatInstant(block.startMs),
+      scheduledEnd: formatInstant(block.endMs),
+    }),
+    ...(estimatedMinutes && { estimatedMinutes }),
   };
 }
 
-/** Reads one task from each line of `text`. */
-export function parseQuickAdd(text: string, options: ParseOptions): ParsedTask[] {
+/** Each parser sees only the text that the earlier ones left, so matches never overlap. */
+function parseLine({ text, offset, indentation }: OutlineLine, options: ParseOptions): ParsedLine {
+  if (text.length > MAX_PARSED_LINE_LENGTH) {
+    return { ...EMPTY_LINE, title: text, indentation };
+  }
+  const isExcluded = (match: QuickAddMatch): boolean => isExcludedMatch(text, match, options);
+
+  const names = findNameMatches(text, options);
+  const plainText = maskSpans(text, [
+    ...names,
+    ...findSpans(text, LITERAL_WORD),
+    ...findSpans(text, QUOTATION),
+  ]);
+  const priorities = findPriorityMatches(plainText);
+  // Of several tags of a kind, the last one counts.
+  const tags = uniqBy(
+    [...names, ...priorities].filter((tag) => !isExcluded(tag)).reverse(),
+    (tag) => tag.kind,
+  );
+  const { schedule, matches: scheduleMatches } = parseSchedule(maskSpans(plainText, priorities), {
+    ...options,
+    isExcluded,
+  });
+
+  const matches = sortBy<QuickAddMatch>([...tags, ...scheduleMatches], ["start"]);
+  return {
+    title: getTitle(text, matches, options.locale),
+    indentation,
+    matches: matches.map(({ kind, start, end }) => ({
+      kind,
+      start: start + offset,
+      end: end + offset,
+    })),
+    fields: tags.reduce(
+      (fields, tag) => ({ ...fields, ...tag.fields }),
+      getScheduleFields(schedule),
+    ),
+    eventFields: { lastDate: schedule.lastDate, isAllDay: schedule.isAllDay },
+  };
+}
+
+/** Reads one task or event from each line of `text`. */
+export function parseQuickAdd(text: string, options: ParseOptions): ParsedLine[] {
   return parseOutline(text).map((line) => parseLine(line, options));
+}
+
+/** Reads `title` as one line, in which a leading dash is no bullet. */
+export function parseTitle(title: string, options: ParseOptions): ParsedLine {
+  return parseLine({ text: title, offset: 0, indentation: 0 }, options);
 }

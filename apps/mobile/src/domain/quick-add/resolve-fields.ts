@@ -1,16 +1,9 @@
-import { getFirstOccurrenceDate } from "@/domain/recurrence/repeat-choices";
-import { buildRule, parseRepeatOptions } from "@/domain/recurrence/repeat-options";
-import {
-  type CalendarDate,
-  getDateInZone,
-  moveRangeToDate,
-  parseTimeRange,
-  serializeTimeRange,
-} from "@/lib/time";
+import type { User } from "@/domain/tables/rows";
+import { type CalendarDate, moveRangeToDate, parseTimeRange, serializeTimeRange } from "@/lib/time";
 
-import type { ParseOptions, QuickAddFields } from "./types";
+import type { QuickAddFields } from "./types";
 
-type Clock = Pick<ParseOptions, "nowMs" | "timeZone">;
+export const NO_DATE: QuickAddFields = { dueDate: null, scheduledStart: null, scheduledEnd: null };
 
 /** Returns the block of `fields` at the same wall-clock time on `date`; nothing if there is none. */
 export function moveBlockToDate(
@@ -26,27 +19,27 @@ export function moveBlockToDate(
   return { scheduledStart: start, scheduledEnd: end };
 }
 
-/** Dates a repeating task on its first occurrence, with the rule in the repeat editor's form. */
-function getRepeatFields(fields: QuickAddFields, { nowMs, timeZone }: Clock): QuickAddFields {
-  if (!fields.recurrenceRule) {
-    return {};
-  }
-  const fromDate = fields.dueDate ?? getDateInZone(nowMs, timeZone);
-  const options = parseRepeatOptions(fields.recurrenceRule, fromDate, timeZone);
-  const recurrenceRule = options ? buildRule(options) : fields.recurrenceRule;
-  const dueDate = getFirstOccurrenceDate(recurrenceRule, fromDate);
-  return { recurrenceRule, timeZone, dueDate, ...moveBlockToDate(fields, dueDate, timeZone) };
-}
-
-/** Lays the `typedFields` of a line over `baseFields` and adds the fields that depend on them. */
+/** Merges the `typedFields` of a line into `baseFields` and adds the fields that depend on them. */
 export function resolveFields(
   baseFields: QuickAddFields,
   typedFields: QuickAddFields,
-  clock: Clock,
+  { timeZone, defaultReminderMinutes }: Pick<User, "timeZone" | "defaultReminderMinutes">,
 ): QuickAddFields {
   const fields = { ...baseFields, ...typedFields };
   if (fields.contactId) {
     fields.contactRole ??= "for_them";
   }
-  return { ...fields, ...getRepeatFields(fields, clock) };
+  if (fields.isSomeday && fields.dueDate) {
+    fields.isSomeday = false;
+  }
+  // null means that the user removed the reminder.
+  if (fields.scheduledStart && fields.reminderMinutesBefore === undefined) {
+    fields.reminderMinutesBefore = defaultReminderMinutes ?? 0;
+  }
+  if (!fields.scheduledStart) {
+    delete fields.reminderMinutesBefore;
+  }
+  return fields.recurrenceRule && fields.dueDate
+    ? { ...fields, timeZone, ...moveBlockToDate(fields, fields.dueDate, timeZone) }
+    : fields;
 }

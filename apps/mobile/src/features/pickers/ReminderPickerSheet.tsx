@@ -10,6 +10,7 @@ import { SheetForm } from "@/components/overlays/SheetForm";
 import { useNowMs } from "@/data/hooks/clock";
 import { useCurrentUser } from "@/data/hooks/rows";
 import { NO_REMINDER, type ReminderFields } from "@/domain/reminders/reminder-fields";
+import { getSuggestedTimeMs } from "@/domain/schedule/suggested-time";
 import { useTranslate } from "@/i18n";
 import {
   addDays,
@@ -19,7 +20,6 @@ import {
   MINUTES_PER_DAY,
 } from "@/lib/time";
 
-import { getSuggestedTimeMs } from "./suggested-time";
 import { useDescribeReminder } from "./use-describe-reminder";
 
 type ReminderPickerSheetProps = PickerSheetProps<ReminderFields> & {

@@ -9,12 +9,12 @@ import { Sheet } from "@/components/overlays/Sheet";
 import { useNowMs } from "@/data/hooks/clock";
 import { useCurrentUser } from "@/data/hooks/rows";
 import { DEFAULT_BLOCK_MS } from "@/domain/schedule/slots";
+import { getSuggestedTimeMs } from "@/domain/schedule/suggested-time";
 import { useTranslate } from "@/i18n";
 import { type CalendarDate, getDateInZone, moveInstantToDate, type TimeRange } from "@/lib/time";
 import { spacing } from "@/theme";
 
 import { DurationChips } from "./DurationChips";
-import { getSuggestedTimeMs } from "./suggested-time";
 
 type SchedulePickerSheetProps = PickerSheetProps<TimeRange | null> & {
   title?: string;

@@ -5,7 +5,7 @@ import { useTable } from "@/data/hooks/rows";
 import { DEFAULT_PRIORITY } from "@/domain/tables/priority";
 import { findActiveRow, type Task } from "@/domain/tables/rows";
 import { useDescribeRecurrence } from "@/features/recurrence/use-describe-recurrence";
-import { useTranslate } from "@/i18n";
+import { useFormatters, useTranslate } from "@/i18n";
 import { getContextColor, getPriorityColor, useTheme } from "@/theme";
 
 import { useDescribePriority } from "./use-describe-priority";
@@ -16,13 +16,14 @@ export type ChipAppearance = Pick<
 >;
 
 type AttributeChips = Record<
-  "priority" | "context" | "contact" | "recurrence",
+  "priority" | "context" | "contact" | "recurrence" | "someday" | "estimate",
   ChipAppearance | undefined
 >;
 
 /** Returns a function that builds the chip of each set attribute of a task or a draft. */
 export function useAttributeChips(): (fields: Partial<Task>) => AttributeChips {
   const translate = useTranslate();
+  const { formatDuration } = useFormatters();
   const { colors } = useTheme();
   const describePriority = useDescribePriority();
   const describeRecurrence = useDescribeRecurrence();
@@ -36,6 +37,8 @@ export function useAttributeChips(): (fields: Partial<Task>) => AttributeChips {
     contactRole,
     recurrenceRule,
     repeatFrom,
+    isSomeday,
+    estimatedMinutes,
   }) => {
     const context = findActiveRow(contexts, contextId);
     const contact = findActiveRow(contacts, contactId);
@@ -57,6 +60,12 @@ export function useAttributeChips(): (fields: Partial<Task>) => AttributeChips {
       },
       recurrence: recurrenceRule
         ? { label: describeRecurrence(recurrenceRule, { repeatFrom }), icon: "repeat-outline" }
+        : undefined,
+      someday: isSomeday
+        ? { label: translate("tasks.metadata.someday"), icon: "archive-outline" }
+        : undefined,
+      estimate: estimatedMinutes
+        ? { label: formatDuration(estimatedMinutes), icon: "hourglass-outline" }
         : undefined,
     };
   };

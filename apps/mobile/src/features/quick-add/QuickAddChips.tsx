@@ -1,126 +1,98 @@
 import { uniqBy } from "es-toolkit";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
-import { Chip } from "@/components/buttons/Chip";
+import { Chip, type ChipProps } from "@/components/buttons/Chip";
 import { ChipRow } from "@/components/buttons/ChipRow";
-import { useNowMs } from "@/data/hooks/clock";
-import { useCurrentUser, useTable } from "@/data/hooks/rows";
-import { findSingleMatch, NO_DATE } from "@/domain/quick-add/draft";
-import { listNameSuggestions } from "@/domain/quick-add/name-matches";
-import type { ParsedTask } from "@/domain/quick-add/parse";
-import { resolveFields } from "@/domain/quick-add/resolve-fields";
-import type { MatchKind, QuickAddFields, QuickAddMatch } from "@/domain/quick-add/types";
+import { useCurrentUser } from "@/data/hooks/rows";
+import { dismissMatches, pickDraftFields, type QuickAddDraft } from "@/domain/quick-add/draft";
+import { EMPTY_LINE } from "@/domain/quick-add/parse";
+import { NO_DATE, resolveFields } from "@/domain/quick-add/resolve-fields";
+import type { ParsedLine, QuickAddFields } from "@/domain/quick-add/types";
+import { NO_REMINDER } from "@/domain/reminders/reminder-fields";
 import { DEFAULT_PRIORITY } from "@/domain/tables/priority";
-import { useAttributeChips } from "@/features/pickers/use-attribute-chips";
-import { useFormatters, useTranslate } from "@/i18n";
-import { getSpanText } from "@/lib/text-span";
-import { getDateInZone } from "@/lib/time";
+import { useTranslate } from "@/i18n";
 
 import type { QuickAddPicker } from "./QuickAddPickers";
+import { type ChipKind, useLineChips } from "./use-line-chips";
 
 type QuickAddChipsProps = {
-  text: string;
-  tasks: ParsedTask[];
+  draft: QuickAddDraft;
+  lines: ParsedLine[];
   baseFields: QuickAddFields;
-  onDismissMatch: (match: QuickAddMatch) => void;
-  onClearFields: (fields: QuickAddFields) => void;
+  onChangeDraft: (draft: QuickAddDraft) => void;
   onOpenPicker: (picker: QuickAddPicker) => void;
-  onCompleteText: (text: string) => void;
+  /** Shown before the other chips. */
+  children?: ReactNode;
 };
 
-/** The attributes that a default or a picker can set, each with the values that remove it. */
-const PICKED_ATTRIBUTES = [
-  { kind: "date", emptyFields: NO_DATE },
-  { kind: "context", emptyFields: { contextId: null } },
-  { kind: "contact", emptyFields: { contactId: null, contactRole: null } },
-  { kind: "priority", emptyFields: { priority: DEFAULT_PRIORITY } },
-] as const;
+type Attribute = { kind: ChipKind; picker?: QuickAddPicker; emptyFields: QuickAddFields };
 
-/** Renders the draft's attributes, or the completions of a `#context` or `@contact` prefix. */
+/** In display order. `emptyFields` remove a value that was not typed. */
+const ATTRIBUTES: Attribute[] = [
+  { kind: "date", picker: "date", emptyFields: NO_DATE },
+  { kind: "recurrence", emptyFields: {} },
+  { kind: "someday", emptyFields: { isSomeday: false } },
+  { kind: "reminder", picker: "reminder", emptyFields: NO_REMINDER },
+  { kind: "estimate", picker: "estimate", emptyFields: { estimatedMinutes: null } },
+  { kind: "context", picker: "context", emptyFields: { contextId: null } },
+  { kind: "contact", picker: "contact", emptyFields: { contactId: null, contactRole: null } },
+  { kind: "assignee", emptyFields: { assigneeId: null } },
+  { kind: "priority", picker: "priority", emptyFields: { priority: DEFAULT_PRIORITY } },
+];
+
+/** Shows everything that will be saved besides the titles. */
 export function QuickAddChips({
-  text,
-  tasks,
+  draft,
+  lines,
   baseFields,
-  onDismissMatch,
-  onClearFields,
+  onChangeDraft,
   onOpenPicker,
-  onCompleteText,
+  children,
 }: QuickAddChipsProps): ReactElement {
   const translate = useTranslate();
-  const { formatRelativeDate, formatRelativeDateTime } = useFormatters();
-  const getAttributeChips = useAttributeChips();
-  const { timeZone } = useCurrentUser();
-  const nowMs = useNowMs();
-  const contexts = useTable("contexts");
-  const contacts = useTable("contacts");
+  const user = useCurrentUser();
+  const getLineChips = useLineChips(draft.itemType);
 
-  function getLabel(kind: MatchKind, fields: QuickAddFields): string | undefined {
-    if (kind !== "date") {
-      return getAttributeChips(fields)[kind]?.label;
-    }
-    const today = getDateInZone(nowMs, timeZone);
-    if (fields.scheduledStart) {
-      return formatRelativeDateTime(Date.parse(fields.scheduledStart), today);
-    }
-    return fields.dueDate ? formatRelativeDate(fields.dueDate, today) : undefined;
-  }
-
-  const suggestions = listNameSuggestions(text, { contexts, contacts });
-  if (suggestions.length > 0) {
-    return (
-      <ChipRow>
-        {suggestions.map(({ kind, rowId, name, completedText }) => (
-          <Chip
-            key={rowId}
-            label={name}
-            icon={kind === "context" ? "folder-outline" : "person-outline"}
-            onPress={() => onCompleteText(completedText)}
-          />
-        ))}
-      </ChipRow>
-    );
-  }
-
-  const typedChips = uniqBy(
-    tasks.flatMap((task) => task.matches.map((match) => ({ task, match }))),
-    ({ match }) => getSpanText(text, match),
-  ).map(({ task, match }) => ({
-    kind: match.kind,
-    label: getLabel(match.kind, resolveFields(baseFields, task.fields, { nowMs, timeZone })),
-    onRemove: (): void => onDismissMatch(match),
+  // Of several lines, the empty one stands for the values that they share.
+  const describedLines = (
+    lines.length === 1 ? lines : [EMPTY_LINE, ...lines.filter(({ matches }) => matches.length > 0)]
+  ).map((line) => ({
+    matches: line.matches,
+    chips: getLineChips({ ...line, fields: resolveFields(baseFields, line.fields, user) }),
   }));
-  const pickedChips = PICKED_ATTRIBUTES.filter(({ kind }) => !findSingleMatch(tasks, kind)).map(
-    ({ kind, emptyFields }) => ({
-      kind,
-      label: getLabel(kind, baseFields),
-      onRemove: (): void => onClearFields(emptyFields),
-    }),
-  );
-  const chips = [...typedChips, ...pickedChips];
-  const hasContext = chips.some(({ kind, label }) => kind === "context" && label);
+
+  /** Returns a chip for each distinct value that the lines have for `kind`. */
+  function listChips({ kind, picker, emptyFields }: Attribute): ChipProps[] {
+    const values = describedLines.flatMap(({ chips, matches }) => {
+      const chip = chips[kind];
+      return chip ? { chip, matches: matches.filter((match) => match.kind === kind) } : [];
+    });
+    // A repeat or an event has a date even if none was typed or picked.
+    const isImplied = kind === "date" && !baseFields.dueDate;
+
+    return uniqBy(values, ({ chip }) => chip.label).map(({ chip }) => {
+      const matches = values.flatMap((value) =>
+        value.chip.label === chip.label ? value.matches : [],
+      );
+      const removeValue = (): void =>
+        onChangeDraft(
+          matches.length > 0 ? dismissMatches(draft, matches) : pickDraftFields(draft, emptyFields),
+        );
+      return {
+        ...chip,
+        onPress: picker && ((): void => onOpenPicker(picker)),
+        onRemove: isImplied && matches.length === 0 ? undefined : removeValue,
+      };
+    });
+  }
 
   return (
-    <ChipRow isWrapping={tasks.length <= 1}>
-      {chips.map(
-        ({ kind, label, onRemove }, index) =>
-          label && (
-            <Chip
-              key={index}
-              label={label}
-              isSelected
-              onPress={kind === "recurrence" ? undefined : () => onOpenPicker(kind)}
-              onRemove={onRemove}
-            />
-          ),
-      )}
-      {baseFields.isSomeday && (
-        <Chip
-          label={translate("tasks.metadata.someday")}
-          isSelected
-          onRemove={() => onClearFields({ isSomeday: false })}
-        />
-      )}
-      {!hasContext && (
+    <ChipRow isWrapping={lines.length <= 1}>
+      {children}
+      {ATTRIBUTES.flatMap(listChips).map((chip, index) => (
+        <Chip key={index} {...chip} isSelected isMultiline={lines.length <= 1} />
+      ))}
+      {describedLines.every(({ chips }) => !chips.context) && (
         <Chip
           label={translate("pickers.context.title")}
           icon="add"

@@ -5,25 +5,26 @@ import { useAnnouncement } from "@/components/feedback/use-announcement";
 import { Icon, type IconName } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import type { DraftError } from "@/domain/quick-add/draft";
-import type { ParsedTask } from "@/domain/quick-add/parse";
+import type { ItemType, ParsedLine } from "@/domain/quick-add/types";
 import { MAX_TASK_TITLE_LENGTH } from "@/domain/tables/field-limits";
 import { type Translate, useTranslate } from "@/i18n";
 import { type ColorName, sizes, spacing } from "@/theme";
 
 type QuickAddNoticeProps = {
-  taskCount: number;
+  itemType: ItemType;
+  lineCount: number;
   error: DraftError | undefined;
-  addedTasks: ParsedTask[];
+  addedLines: ParsedLine[];
 };
 
 type Notice = { icon: IconName; color: ColorName; text: string };
 
 function getNotice(
-  { taskCount, error, addedTasks }: QuickAddNoticeProps,
+  { itemType, lineCount, error, addedLines }: QuickAddNoticeProps,
   translate: Translate,
 ): Notice | null {
   if (error?.kind === "titleTooLong") {
-    const lengths = { max: MAX_TASK_TITLE_LENGTH, length: error.task.title.length };
+    const lengths = { max: MAX_TASK_TITLE_LENGTH, length: error.line.title.length };
     return {
       icon: "alert-circle",
       color: "error",
@@ -34,27 +35,27 @@ function getNotice(
     return {
       icon: "information-circle-outline",
       color: "textSecondary",
-      text: translate("quickAdd.titleMissing"),
+      text: translate(`quickAdd.${error.kind}`),
     };
   }
-  if (taskCount > 1) {
+  if (lineCount > 1) {
     return {
       icon: "list-outline",
       color: "textSecondary",
-      text: translate("quickAdd.taskCount", { count: taskCount }),
+      text: translate(`quickAdd.${itemType}.count`, { count: lineCount }),
     };
   }
-  if (!addedTasks[0]) {
+  if (!addedLines[0]) {
     return null;
   }
-  const text = translate("quickAdd.added", {
-    count: addedTasks.length,
-    title: addedTasks[0].title,
+  const text = translate(`quickAdd.${itemType}.added`, {
+    count: addedLines.length,
+    title: addedLines[0].title,
   });
   return { icon: "checkmark-circle", color: "primary", text };
 }
 
-/** Displays the draft's validation error, or confirms `addedTasks`, which the list may not show. */
+/** Displays the draft's validation error, or confirms `addedLines`, which the list may not show. */
 export function QuickAddNotice(props: QuickAddNoticeProps): ReactElement | null {
   const notice = getNotice(props, useTranslate());
   return notice && <NoticeLine {...notice} />;

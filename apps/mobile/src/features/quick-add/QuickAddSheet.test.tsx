@@ -3,7 +3,14 @@ import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { AccessibilityInfo } from "react-native";
 
-import { buildContact, buildTask, buildTasks, type TestData } from "@/test/builders";
+import {
+  buildContact,
+  buildTask,
+  buildTasks,
+  buildTeamMember,
+  type TestData,
+  USER_ID,
+} from "@/test/builders";
 import { enterQuickAddText, getQuickAddInput, submitQuickAdd } from "@/test/quick-add";
 import { renderApp, runDelayedWork } from "@/test/render-app";
 import { closeSheet } from "@/test/sheet";
@@ -16,14 +23,14 @@ async function renderQuickAdd(data: TestData = {}) {
 
 test("keeps the whole title when the date chip is dismissed", async () => {
   const { user, server } = await renderQuickAdd();
-  await enterQuickAddText(user, "shred receipts older than March 12th");
+  await enterQuickAddText(user, "shred receipts dated March 12th");
 
   await user.press(screen.getByLabelText("Remove 12 Mar"));
   await user.press(screen.getByLabelText("Save task"));
   await runDelayedWork();
 
   expect(server.listRows("tasks")).toMatchObject([
-    { title: "shred receipts older than March 12th", dueDate: null },
+    { title: "shred receipts dated March 12th", dueDate: null },
   ]);
 });
 
@@ -72,6 +79,67 @@ test("creates a context in its picker", async () => {
   expect(server.listRows("contexts")).toMatchObject([
     { name: "Garden", id: server.listRows("tasks")[0]?.contextId },
   ]);
+});
+
+test("creates an unknown context from its suggestion", async () => {
+  const { user, server } = await renderQuickAdd();
+  await enterQuickAddText(user, "Mow #Garden tomorrow");
+
+  await user.press(screen.getByText("New context “Garden”"));
+  await user.press(screen.getByLabelText("Save task"));
+  await runDelayedWork();
+
+  expect(server.listRows("tasks")).toMatchObject([
+    { title: "Mow", contextId: server.listRows("contexts")[0]!.id },
+  ]);
+});
+
+test("assigns the task to a teammate picked from the suggestions", async () => {
+  const teamMembers = [
+    buildTeamMember({ teamId: "team", userId: USER_ID }),
+    buildTeamMember({ teamId: "team", userId: "jonas", displayName: "Jonas Weber" }),
+  ];
+  const { user, server } = await renderQuickAdd({ teamMembers });
+  await enterQuickAddText(user, "Review the brief @jo");
+
+  await user.press(screen.getByText("Assign to Jonas Weber"));
+  await user.press(screen.getByLabelText("Save task"));
+  await runDelayedWork();
+
+  expect(server.listRows("tasks")).toMatchObject([
+    { title: "Review the brief", assigneeId: "jonas" },
+  ]);
+});
+
+test("shows the end of a time and of a repeat", async () => {
+  const { user } = await renderQuickAdd();
+
+  await enterQuickAddText(user, "Lunch 12:30-1:15 daily until Friday");
+
+  expect(screen.getByText("Today 12:30 – 13:15")).toBeOnTheScreen();
+  expect(screen.getByText("Daily, until 15 Jan 2027")).toBeOnTheScreen();
+});
+
+test("saves no reminder once its chip is removed", async () => {
+  const { user, server } = await renderQuickAdd({ user: { defaultReminderMinutes: 10 } });
+  await enterQuickAddText(user, "Call 3pm");
+
+  await user.press(screen.getByLabelText("Remove 10 min before"));
+  await user.press(screen.getByLabelText("Save task"));
+  await runDelayedWork();
+
+  expect(server.listRows("tasks")).toMatchObject([{ title: "Call", reminderMinutesBefore: null }]);
+});
+
+test("offers an all-day event for a range of days", async () => {
+  const { user, server } = await renderQuickAdd();
+  await enterQuickAddText(user, "Trip to Denver Feb 12-15");
+
+  await user.press(screen.getByText("Make it an all-day event, 12 – 15 Feb 2027"));
+  await user.press(screen.getByLabelText("Save event"));
+  await runDelayedWork();
+
+  expect(server.listRows("events")).toMatchObject([{ title: "Trip to Denver", allDay: true }]);
 });
 
 test("names the limit when the title is too long", async () => {

@@ -5,21 +5,25 @@ import { StyleSheet, type TextInput } from "react-native";
 import { GrowingTextInput } from "@/components/inputs/GrowingTextInput";
 import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
+import { useCurrentUser } from "@/data/hooks/rows";
 import {
-  dismissMatch,
-  findSingleMatch,
+  listSingleLineMatches,
   pickDraftFields,
+  type QuickAddDraft,
   setDraftText,
 } from "@/domain/quick-add/draft";
-import type { ParsedTask } from "@/domain/quick-add/parse";
-import type { QuickAddFields } from "@/domain/quick-add/types";
+import { resolveFields } from "@/domain/quick-add/resolve-fields";
+import type { ParsedLine, QuickAddFields } from "@/domain/quick-add/types";
 import { useTranslate } from "@/i18n";
 import { playHaptic } from "@/platform/haptics";
 import { fontWeights, spacing, typography } from "@/theme";
 
+import type { QuickAddPrefill } from "./prefill";
 import { QuickAddChips } from "./QuickAddChips";
+import { QuickAddHeader } from "./QuickAddHeader";
 import { QuickAddNotice } from "./QuickAddNotice";
 import { type QuickAddPicker, QuickAddPickers } from "./QuickAddPickers";
+import { QuickAddSuggestions } from "./QuickAddSuggestions";
 import { QuickAddToolbar } from "./QuickAddToolbar";
 import { useQuickAdd } from "./use-quick-add";
 
@@ -28,38 +32,49 @@ type QuickAddDefaults = Pick<
   "dueDate" | "parentId" | "contextId" | "contactId" | "contactRole" | "isSomeday"
 >;
 
-type QuickAddSheetProps = SheetVisibilityProps & { defaults?: QuickAddDefaults };
+type QuickAddFormProps = { defaults?: QuickAddDefaults; prefill?: QuickAddPrefill };
 
 const MAX_INPUT_HEIGHT = spacing.md + 6 * typography.headline.lineHeight;
 
 export function QuickAddSheet({
   isOpen,
   onClose,
-  defaults = {},
-}: QuickAddSheetProps): ReactElement {
+  ...formProps
+}: SheetVisibilityProps & QuickAddFormProps): ReactElement {
   const translate = useTranslate();
   // A sheet renders above every screen, so it would cover Plan when the limit prompt navigates
   // there.
   const isScreenFocused = useIsFocused();
   return (
     <Sheet isOpen={isOpen && isScreenFocused} onClose={onClose} label={translate("quickAdd.title")}>
-      <QuickAddForm defaults={defaults} />
+      <QuickAddForm {...formProps} />
     </Sheet>
   );
 }
 
-function QuickAddForm({ defaults }: { defaults: QuickAddDefaults }): ReactElement {
+function QuickAddForm({ defaults = {}, prefill }: QuickAddFormProps): ReactElement {
   const translate = useTranslate();
-  const { draft, setDraft, tasks, baseFields, error, isValid, submitDraft } = useQuickAdd(defaults);
+  const user = useCurrentUser();
+  const { draft, setDraft, lines, baseFields, error, isValid, submitDraft } = useQuickAdd(
+    defaults,
+    prefill,
+  );
   const picker = useSheetValue<QuickAddPicker>();
-  const [addedTasks, setAddedTasks] = useState<ParsedTask[]>([]);
+  const [addedLines, setAddedLines] = useState<ParsedLine[]>([]);
   const inputRef = useRef<TextInput>(null);
 
-  const fields = tasks.length === 1 ? { ...baseFields, ...tasks[0]?.fields } : baseFields;
+  const { itemType } = draft;
+  const singleLine = lines.length === 1 ? lines[0] : undefined;
+  const fields = resolveFields(baseFields, singleLine?.fields ?? {}, user);
 
-  function changeText(text: string): void {
-    setAddedTasks([]);
-    setDraft(setDraftText(draft, text));
+  function changeDraft(nextDraft: QuickAddDraft): void {
+    setAddedLines([]);
+    setDraft(nextDraft);
+  }
+
+  function changeDraftAndFocus(nextDraft: QuickAddDraft): void {
+    changeDraft(nextDraft);
+    inputRef.current?.focus();
   }
 
   function closePicker(): void {
@@ -67,56 +82,70 @@ function QuickAddForm({ defaults }: { defaults: QuickAddDefaults }): ReactElemen
     inputRef.current?.focus();
   }
 
-  async function addTasks(): Promise<void> {
+  async function addLines(): Promise<void> {
     if (!(await submitDraft())) {
       return;
     }
     playHaptic("selection");
-    setAddedTasks(tasks);
+    setAddedLines(lines);
     inputRef.current?.focus();
   }
 
   return (
     <>
+      <QuickAddHeader
+        itemType={itemType}
+        prefill={prefill}
+        onChangeItemType={(type) => changeDraftAndFocus({ ...draft, itemType: type })}
+      />
       <GrowingTextInput
         ref={inputRef}
         autoFocus
-        label={translate("quickAdd.input")}
-        placeholder={translate("quickAdd.placeholder")}
+        label={translate(`quickAdd.${itemType}.input`)}
+        placeholder={translate(`quickAdd.${itemType}.placeholder`)}
         value={draft.text}
-        highlightedSpans={tasks.flatMap((task) => task.matches)}
+        highlightedSpans={lines.flatMap((line) => line.matches)}
         maxHeight={MAX_INPUT_HEIGHT}
-        onChangeText={changeText}
-        onSubmit={addTasks}
+        onChangeText={(text) => changeDraft(setDraftText(draft, text))}
+        onSubmit={addLines}
         style={styles.input}
       />
-      <QuickAddNotice taskCount={tasks.length} error={error} addedTasks={addedTasks} />
-      <QuickAddChips
-        text={draft.text}
-        tasks={tasks}
-        baseFields={baseFields}
-        onDismissMatch={(match) => setDraft(dismissMatch(draft, match))}
-        onClearFields={(clearedFields) => setDraft(pickDraftFields(draft, clearedFields))}
-        onOpenPicker={picker.openSheet}
-        onCompleteText={(text) => {
-          changeText(text);
-          inputRef.current?.focus();
-        }}
+      <QuickAddNotice
+        itemType={itemType}
+        lineCount={lines.length}
+        error={error}
+        addedLines={addedLines}
       />
+      <QuickAddSuggestions
+        draft={draft}
+        line={prefill ? undefined : singleLine}
+        onChangeDraft={changeDraftAndFocus}
+      />
+      <QuickAddChips
+        draft={draft}
+        lines={lines}
+        baseFields={baseFields}
+        onChangeDraft={changeDraftAndFocus}
+        onOpenPicker={picker.openSheet}
+      >
+        {prefill?.chips}
+      </QuickAddChips>
       <QuickAddToolbar
+        itemType={itemType}
         fields={fields}
-        taskCount={tasks.length}
+        lineCount={lines.length}
         canSubmit={isValid}
         onOpenPicker={picker.openSheet}
-        onSubmit={addTasks}
+        onSubmit={addLines}
       />
       {picker.value && (
         <QuickAddPickers
           activePicker={picker.sheetProps.isOpen ? picker.value : null}
+          itemType={itemType}
           fields={fields}
           onClose={closePicker}
-          onPick={(pickedFields, kind) =>
-            setDraft(pickDraftFields(draft, pickedFields, kind && findSingleMatch(tasks, kind)))
+          onPick={(pickedFields, kinds = []) =>
+            setDraft(pickDraftFields(draft, pickedFields, listSingleLineMatches(lines, kinds)))
           }
         />
       )}

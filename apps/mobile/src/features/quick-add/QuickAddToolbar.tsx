@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Chip } from "@/components/buttons/Chip";
 import { IconButton } from "@/components/buttons/IconButton";
 import { useTableSelector } from "@/data/hooks/rows";
-import type { QuickAddFields } from "@/domain/quick-add/types";
+import type { ItemType, QuickAddFields } from "@/domain/quick-add/types";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, sizes, spacing } from "@/theme";
@@ -13,16 +13,18 @@ import { useIsNarrowWindow } from "@/theme/window-size";
 import type { QuickAddPicker } from "./QuickAddPickers";
 
 type QuickAddToolbarProps = {
+  itemType: ItemType;
   fields: QuickAddFields;
-  taskCount: number;
+  lineCount: number;
   canSubmit: boolean;
   onOpenPicker: (picker: QuickAddPicker) => void;
   onSubmit: () => void;
 };
 
 export function QuickAddToolbar({
+  itemType,
   fields,
-  taskCount,
+  lineCount,
   canSubmit,
   onOpenPicker,
   onSubmit,
@@ -33,31 +35,36 @@ export function QuickAddToolbar({
     ({ tasks }) => findActiveTask(tasks, fields.parentId)?.title,
   );
   const isNarrowWindow = useIsNarrowWindow();
+  const isTask = itemType === "task";
   const hasParent = parentTitle !== undefined;
 
   return (
     <View style={[styles.toolbar, isNarrowWindow && styles.wrapping]}>
-      <View style={[styles.parent, isNarrowWindow && hasParent && styles.fullLine]}>
-        <Chip
-          icon="git-branch-outline"
-          label={parentTitle ?? translate("pickers.parent.none")}
-          isLabelHidden={isNarrowWindow && !hasParent}
-          hasMenu
-          onPress={() => onOpenPicker("parent")}
-        />
-      </View>
+      {isTask && (
+        <View style={[styles.parent, isNarrowWindow && hasParent && styles.fullLine]}>
+          <Chip
+            icon="git-branch-outline"
+            label={parentTitle ?? translate("pickers.parent.none")}
+            isLabelHidden={isNarrowWindow && !hasParent}
+            hasMenu
+            onPress={() => onOpenPicker("parent")}
+          />
+        </View>
+      )}
       <IconButton
         icon="calendar-clear-outline"
         color="textSecondary"
-        label={translate("pickers.dueDate.title")}
+        label={translate(isTask ? "pickers.dueDate.title" : "quickAdd.event.date")}
         onPress={() => onOpenPicker("date")}
       />
-      <IconButton
-        icon="flag-outline"
-        color="textSecondary"
-        label={translate("pickers.priority.title")}
-        onPress={() => onOpenPicker("priority")}
-      />
+      {isTask && (
+        <IconButton
+          icon="flag-outline"
+          color="textSecondary"
+          label={translate("pickers.priority.title")}
+          onPress={() => onOpenPicker("priority")}
+        />
+      )}
       <IconButton
         icon="person-outline"
         color="textSecondary"
@@ -68,7 +75,7 @@ export function QuickAddToolbar({
         <IconButton
           icon="arrow-up"
           variant="filled"
-          label={translate("quickAdd.submit", { count: Math.max(taskCount, 1) })}
+          label={translate(`quickAdd.${itemType}.submit`, { count: Math.max(lineCount, 1) })}
           disabled={!canSubmit}
           onPress={onSubmit}
         />

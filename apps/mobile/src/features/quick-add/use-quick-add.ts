@@ -1,97 +1,105 @@
 import { useRef } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
 
-import { useNowMs } from "@/data/hooks/clock";
-import { useCurrentUser, useTable, useTableSelector } from "@/data/hooks/rows";
+import { useTableSelector } from "@/data/hooks/rows";
 import { useDevicePreference } from "@/data/hooks/use-device-preference";
+import { createParsedEvents, createParsedTasks } from "@/domain/quick-add/create-items";
 import {
-  createParsedTasks,
   type DraftError,
   EMPTY_DRAFT,
   findDraftError,
   getBaseFields,
+  getNextDraft,
   type QuickAddDraft,
 } from "@/domain/quick-add/draft";
-import { type ParsedTask, parseQuickAdd } from "@/domain/quick-add/parse";
-import type { QuickAddFields } from "@/domain/quick-add/types";
+import { parseQuickAdd } from "@/domain/quick-add/parse";
+import type { ParsedLine, QuickAddFields } from "@/domain/quick-add/types";
 import { useRunAction } from "@/features/actions/use-run-action";
+
+import type { QuickAddPrefill } from "./prefill";
+import { useParseOptions } from "./use-parse-options";
 
 type QuickAdd = {
   draft: QuickAddDraft;
   setDraft: (draft: QuickAddDraft) => void;
-  tasks: ParsedTask[];
+  lines: ParsedLine[];
   baseFields: QuickAddFields;
   error: DraftError | undefined;
   isValid: boolean;
-  /** Resolves to whether the tasks were saved. If not, the draft is unchanged. */
+  /** Resolves to whether the lines were saved. If not, the draft is unchanged. */
   submitDraft: () => Promise<boolean>;
 };
 
-type StoredDraft = { draft: QuickAddDraft; serializedDefaults: string };
+/** A draft that release 1.0.0 stored lacks `itemType` and `preferredRowIds`. */
+type StoredDraft = { draft: Partial<QuickAddDraft>; serializedDefaults: string };
 
 /** Restores the text on any screen, and `pickedFields` only if `serializedDefaults` is unchanged. */
 function restoreDraft(storedDraft: StoredDraft | null, serializedDefaults: string): QuickAddDraft {
-  if (!storedDraft || storedDraft.draft.text.trim() === "") {
+  const draft = { ...EMPTY_DRAFT, ...storedDraft?.draft };
+  if (draft.text.trim() === "") {
     return EMPTY_DRAFT;
   }
-  const { draft } = storedDraft;
-  return storedDraft.serializedDefaults === serializedDefaults
+  return storedDraft?.serializedDefaults === serializedDefaults
     ? draft
     : { ...draft, pickedFields: {} };
 }
 
-/** The quick add form. Its draft is persisted on the device until its tasks are saved. */
-export function useQuickAdd(defaults: QuickAddFields): QuickAdd {
+/** The quick add form. Its draft is persisted on the device until its lines are saved. */
+export function useQuickAdd(defaults: QuickAddFields, prefill?: QuickAddPrefill): QuickAdd {
   const runAction = useRunAction();
-  const { locale, timeZone } = useCurrentUser();
-  const nowMs = useNowMs();
-  const contexts = useTable("contexts");
-  const contacts = useTable("contacts");
+  const parseOptions = useParseOptions();
   const serializedDefaults = JSON.stringify(defaults);
   const [storedDraft, storeDraft] = useDevicePreference<StoredDraft | null>("quickAddDraft", null);
+  const initialDraft = prefill
+    ? { ...EMPTY_DRAFT, text: prefill.text }
+    : restoreDraft(storedDraft, serializedDefaults);
   // The draft is one form field, because its text, dismissals and picked values change together.
-  const { control, handleSubmit } = useForm({
-    defaultValues: { draft: restoreDraft(storedDraft, serializedDefaults) },
-  });
+  const { control, handleSubmit } = useForm({ defaultValues: { draft: initialDraft } });
   const draft = useWatch({ control, name: "draft" });
   const isSubmittingRef = useRef(false);
 
   const baseFields = useTableSelector((tables) => getBaseFields(tables.tasks, defaults, draft));
-  const tasks = parseQuickAdd(draft.text, {
-    locale,
-    timeZone,
-    nowMs,
-    contexts,
-    contacts,
+  const { text, itemType, dismissedPhrases, preferredRowIds } = draft;
+  const lines = parseQuickAdd(text, {
+    ...parseOptions,
+    itemType,
+    dismissedPhrases,
+    preferredRowIds,
     defaultDate: baseFields.dueDate,
-    dismissedPhrases: draft.dismissedPhrases,
   });
-  const error = findDraftError(tasks);
-  const isValid = tasks.length > 0 && !error;
+  const error = findDraftError(lines, baseFields);
+  const isValid = lines.length > 0 && !error;
   const { field } = useController({ control, name: "draft", rules: { validate: () => isValid } });
 
   function setDraft(nextDraft: QuickAddDraft): void {
     field.onChange(nextDraft);
-    storeDraft({ draft: nextDraft, serializedDefaults });
+    if (!prefill) {
+      storeDraft({ draft: nextDraft, serializedDefaults });
+    }
   }
 
-  async function saveTasks(): Promise<boolean> {
+  async function saveLines(): Promise<boolean> {
     if (isSubmittingRef.current) {
       return false;
     }
     isSubmittingRef.current = true;
-    const changes = await runAction((context) => createParsedTasks(context, tasks, baseFields));
+    const changes = await runAction((context) =>
+      itemType === "event"
+        ? createParsedEvents(context, lines, baseFields)
+        : createParsedTasks(context, lines, baseFields, prefill?.notes),
+    );
     isSubmittingRef.current = false;
-    // `parentId` is preserved, so that consecutive subtasks can be added.
-    if (changes) {
-      setDraft({ ...EMPTY_DRAFT, pickedFields: { parentId: baseFields.parentId ?? null } });
+    if (!changes) {
+      return false;
     }
-    return changes !== null;
+    setDraft(getNextDraft(draft));
+    prefill?.onAdded(changes.filter(({ kind }) => kind === "create").map(({ rowId }) => rowId));
+    return true;
   }
 
   async function submitDraft(): Promise<boolean> {
-    return (await handleSubmit(saveTasks)()) ?? false;
+    return (await handleSubmit(saveLines)()) ?? false;
   }
 
-  return { draft, setDraft, tasks, baseFields, error, isValid, submitDraft };
+  return { draft, setDraft, lines, baseFields, error, isValid, submitDraft };
 }

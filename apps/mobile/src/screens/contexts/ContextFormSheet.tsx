@@ -14,6 +14,7 @@ import {
   renameContext,
   setContextColor,
 } from "@/domain/contexts/actions";
+import { findSiblingWithName } from "@/domain/contexts/context-names";
 import { MAX_CONTEXT_NAME_LENGTH } from "@/domain/tables/field-limits";
 import type { Context } from "@/domain/tables/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
@@ -54,13 +55,27 @@ export function ContextFormSheet({ target, onClose }: ContextFormSheetProps): Re
 function ContextForm({ target, onDirtyChange, onSaved }: ContextFormProps): ReactElement {
   const translate = useTranslate();
   const runAction = useRunAction();
-  const rootColor = getNextRootColor(useTable("contexts"));
+  const contexts = useTable("contexts");
+  const rootColor = getNextRootColor(contexts);
   const form = useForm({ defaultValues: getInitialValues(target, rootColor) });
   const { control, handleSubmit } = form;
   const { isDirty, isSubmitting } = useFormState({ control });
   useDraftUntilClose(form, `context/${target.kind === "edit" ? target.context.id : "new"}`);
 
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+
+  function validateName(name: string): string | true {
+    if (name.trim() === "") {
+      return translate("common.nameRequired");
+    }
+    // A duplicate from a move, an import or another device can still change its color.
+    if (target.kind === "edit" && name === target.context.name) {
+      return true;
+    }
+    const row = target.kind === "edit" ? target.context : { parentId: target.parent?.id ?? null };
+    const sibling = findSiblingWithName(contexts, { ...row, name });
+    return sibling ? translate("contexts.nameTaken", { name: sibling.name }) : true;
+  }
 
   const submitForm = handleSubmit(async (values) => {
     if (await runAction((context) => saveContext(context, target, values))) {
@@ -75,7 +90,7 @@ function ContextForm({ target, onDirtyChange, onSaved }: ContextFormProps): Reac
         control={control}
         name="name"
         label={translate("contexts.name")}
-        rules={{ validate: (name) => name.trim() !== "" || translate("common.nameRequired") }}
+        rules={{ validate: validateName }}
         maxLength={MAX_CONTEXT_NAME_LENGTH}
         enterKeyHint="done"
         onSubmitEditing={submitForm}

@@ -5,8 +5,8 @@ import { useCurrentUser } from "@/data/hooks/rows";
 import { createEvent } from "@/domain/events/actions";
 import { createEmptyDraft, type EventDraft, getDraftFields } from "@/domain/events/draft";
 import { DEFAULT_BLOCK_MS } from "@/domain/schedule/slots";
+import { getSuggestedTimeMs } from "@/domain/schedule/suggested-time";
 import { useRunAction } from "@/features/actions/use-run-action";
-import { getSuggestedTimeMs } from "@/features/pickers/suggested-time";
 
 import { EventForm } from "./EventForm";
 

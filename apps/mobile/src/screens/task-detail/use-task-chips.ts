@@ -29,7 +29,7 @@ export function useTaskChips(
   block: TimeRange | null,
 ): Record<TaskAttribute, ChipAppearance | undefined> {
   const translate = useTranslate();
-  const { formatDate, formatDuration, formatRelativeDate, formatTimeRange } = useFormatters();
+  const { formatDate, formatRelativeDate, formatTimeRange } = useFormatters();
   const { timeZone } = useCurrentUser();
   const today = useToday();
   const getAttributeChips = useAttributeChips();
@@ -54,7 +54,7 @@ export function useTaskChips(
 
   // A reminder before the start has no effect while the task has no block.
   const reminder = task.reminderAt || task.scheduledStart ? describeReminder(task) : null;
-  const { dueDate, deferUntilDate, estimatedMinutes } = task;
+  const { dueDate, deferUntilDate } = task;
 
   return {
     ...getAttributeChips(task),
@@ -67,12 +67,6 @@ export function useTaskChips(
           label: translate("tasks.metadata.deferred", { date: formatDate(deferUntilDate, today) }),
           icon: "moon-outline",
         }
-      : undefined,
-    someday: task.isSomeday
-      ? { label: translate("tasks.metadata.someday"), icon: "archive-outline" }
-      : undefined,
-    estimate: estimatedMinutes
-      ? { label: formatDuration(estimatedMinutes), icon: "hourglass-outline" }
       : undefined,
   };
 }

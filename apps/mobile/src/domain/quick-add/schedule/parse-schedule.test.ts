@@ -1,7 +1,6 @@
+import { parseQuickAdd } from "@/domain/quick-add/parse";
+import type { ParseOptions } from "@/domain/quick-add/types";
 import { buildTables } from "@/test/builders";
-
-import { parseQuickAdd } from "./parse";
-import type { ParseOptions } from "./types";
 
 /** Parses one line on Tuesday, 12 January 2027, at 14:20 in Berlin. */
 function parseTask(text: string, options: Partial<ParseOptions> = {}) {
@@ -71,7 +70,13 @@ test.each([
   ["en-US", "buy 5m cable"],
   ["en-US", "call April"],
   ["en-US", "morning run"],
-  ["en-US", "run for 30 minutes"],
+  ["en-US", 'watch "Next Friday"'],
+  ["en-US", "pay on Feb 30 at 3pm"],
+  ["en-US", "pay on Friday, Jan 16"],
+  ["en-US", "pay every Monday until Jan 15"],
+  ["en-US", "clean every monitor"],
+  ["en-US", "ping the server every hour"],
+  ["en-US", "count every 0 days"],
   ["en-US", "write a second draft"],
   ["en-US", "plan the day"],
   ["en-US", "plan weekend trip"],
@@ -103,7 +108,7 @@ test.each([
 });
 
 test("keeps the whole title when the date is dismissed", () => {
-  const text = "shred receipts older than March 12th";
+  const text = "shred receipts dated March 12th";
 
   expect(parseTask(text, { dismissedPhrases: ["March 12th"] })).toEqual({ title: text });
 });
@@ -149,4 +154,42 @@ test("counts elapsed hours across a clock change", () => {
   const nowMs = Date.parse("2027-03-28T00:00:00Z");
 
   expect(parseTask("Call in 3 hours", { nowMs }).scheduledStart).toBe("2027-03-28T03:00:00.000Z");
+});
+
+test("moves an early hour that has passed to this evening", () => {
+  expect(parseTask("Call at 7").scheduledStart).toBe("2027-01-12T18:00:00.000Z");
+});
+
+test("moves today's weekday to next week if its time has passed", () => {
+  expect(parseTask("Call Tuesday 9am").dueDate).toBe("2027-01-19");
+});
+
+test("gives a part of today that has begun no block", () => {
+  expect(parseTask("Call this morning")).toMatchObject({
+    dueDate: "2027-01-12",
+    scheduledStart: null,
+  });
+});
+
+test("starts a repeat on the default date", () => {
+  expect(parseTask("Stretch daily", { defaultDate: "2027-01-20" }).dueDate).toBe("2027-01-20");
+});
+
+test("moves the weekday of a repeat whose time is on another date in the user's zone", () => {
+  expect(parseTask("Call every Monday 5pm PT").recurrenceRule).toBe("FREQ=WEEKLY;BYDAY=TU");
+});
+
+test.each(["this weekend", "by the end of the week"])(
+  "on a Sunday, reads %p as today",
+  (phrase) => {
+    const nowMs = Date.parse("2027-01-17T10:00:00Z");
+
+    expect(parseTask(`Call ${phrase}`, { nowMs }).dueDate).toBe("2027-01-17");
+  },
+);
+
+test("skips a month that lacks the typed day", () => {
+  const nowMs = Date.parse("2027-02-10T10:00:00Z");
+
+  expect(parseTask("Call on the 31st", { nowMs }).dueDate).toBe("2027-03-31");
 });

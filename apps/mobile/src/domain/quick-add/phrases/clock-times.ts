@@ -1,0 +1,168 @@
+import type { Scanner } from "@/domain/quick-add/scanner/scanner";
+import type { DayPart } from "@/domain/quick-add/vocabulary/types";
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from "@/lib/time";
+
+import { isAtClockSuffix, isAtUnit, readCardinal } from "./numbers";
+import type { ClockTime, TimeOfDay } from "./types";
+
+/**
+ * How clearly the words are a time: `marked` for "3pm" or "15 Uhr", `clock` for "3:30" or "half
+ * past 3", and `number` for "3" or "3.30".
+ */
+export type Notation = "marked" | "clock" | "number";
+export type TypedTime = ClockTime & { notation: Notation };
+type TypedTimeOfDay = { time: TimeOfDay & { start: TypedTime }; notation: Notation };
+
+/** For each part of the day, the start of the 12 hours that an hour typed with it can lie in. */
+export const DAY_PART_EARLIEST_HOURS: Record<DayPart, number> = {
+  dawn: 0,
+  morning: 1,
+  noon: 7,
+  afternoon: 12,
+  evening: 13,
+  night: 17,
+};
+
+/** Where the 24-hour clock is usual, "4 Uhr" is still 16:00, but "5 Uhr" is 05:00. */
+const FIRST_LITERAL_HOUR = 5;
+const DIGITS = /^(\d\d?)(?:([:.]?)([0-5]\d)(?::00)?)?$/;
+/** No date, and no decimal either in a language that writes those with a comma. */
+const DOTTED_QUARTER_HOUR = /\.(00|15|30|45)$/;
+const MINUTE_DIGITS = /^[0-5]\d$/;
+const QUARTER_HOUR_MINUTES = 15;
+const NOTATIONS_BY_CLARITY: Notation[] = ["marked", "clock", "number"];
+
+function readNamedTime(scanner: Scanner): TypedTime | undefined {
+  const hour = scanner.readNumericKey(scanner.words.namedTimes);
+  return hour
+    ? { minute: hour * MINUTES_PER_HOUR, earliestHour: hour, notation: "clock" }
+    : undefined;
+}
+
+/** Reads "3", "3:30", "3.30", "0330", or the "330" of "330pm". */
+function readDigitalTime(scanner: Scanner): TypedTime | undefined {
+  const [digits, hour, separator, minutes = 0] = scanner.readNumberToken(DIGITS) ?? [];
+  const hasLeadingZero = digits?.startsWith("0");
+  if (!digits || (separator === "" && !hasLeadingZero && !isAtClockSuffix(scanner))) {
+    return undefined;
+  }
+  const { clockStyle } = scanner.words;
+  const isLiteralHour = Number(hour) >= FIRST_LITERAL_HOUR && isAtClockSuffix(scanner);
+  const isClock = separator === ":" || (clockStyle !== "12h" && DOTTED_QUARTER_HOUR.test(digits));
+  return {
+    minute: Number(hour) * MINUTES_PER_HOUR + Number(minutes),
+    is24Hour:
+      hasLeadingZero ||
+      (separator !== undefined && Number(hour) > 12) ||
+      (clockStyle === "24h" && (separator !== undefined || isLiteralHour)),
+    notation: isClock ? "clock" : "number",
+  };
+}
+
+/** Reads "three", "half past 3" or "3 y media". */
+function readSpokenTime(scanner: Scanner): TypedTime | undefined {
+  const { minutesBeforeHour, minutesAfterHour } = scanner.words;
+  const leadingMinutes = scanner.readNumericKey(minutesBeforeHour);
+  const hour = readCardinal(scanner);
+  if (!hour) {
+    return undefined;
+  }
+  const minutes = leadingMinutes ?? scanner.readNumericKey(minutesAfterHour);
+  return {
+    minute: hour * MINUTES_PER_HOUR + (minutes ?? 0),
+    notation: minutes ? "clock" : "number",
+  };
+}
+
+/** Reads the "30" of "15 Uhr 30" or "15h30", but not of "15 Uhr 30 min". */
+function readTrailingMinutes(scanner: Scanner): number | undefined {
+  const isAttached = scanner.isAttached();
+  const match = scanner.readNumberToken(MINUTE_DIGITS);
+  if (
+    !match ||
+    isAtUnit(scanner) ||
+    scanner.isAt(scanner.words.of) ||
+    scanner.isAt(scanner.words.months) ||
+    scanner.isAt(scanner.words.dot)
+  ) {
+    return undefined;
+  }
+  const minutes = Number(match[0]);
+  return isAttached || minutes % QUARTER_HOUR_MINUTES === 0 || !scanner.isAtContentWord()
+    ? minutes
+    : undefined;
+}
+
+/** Reads "pm" or "in the evening" as the start of its 12 hours. */
+function readEarliestHour(scanner: Scanner): number | undefined {
+  const { meridiems, adverbialDayParts } = scanner.words;
+  const allowsShortForm = scanner.isMonthFirst && scanner.isAttached();
+  const hour =
+    scanner.readNumericKey(meridiems) ??
+    (allowsShortForm ? scanner.readNumericKey(scanner.words.shortMeridiems) : undefined);
+  const dayPart = scanner.readKey(adverbialDayParts);
+  return hour ?? (dayPart && DAY_PART_EARLIEST_HOURS[dayPart]);
+}
+
+/** Whether `time` is only a number, such as "3". */
+export function isPlainHour({ notation, minute, is24Hour }: TypedTime): boolean {
+  return notation === "number" && minute % MINUTES_PER_HOUR === 0 && !is24Hour;
+}
+
+/** Reads one time of day, without its preposition. */
+export function readClockTime(scanner: Scanner): TypedTime | undefined {
+  const { clockWords, hourSymbols, timeFillers } = scanner.words;
+  const time = scanner.readLongest([readNamedTime, readDigitalTime, readSpokenTime]);
+  if (!time || time.minute > MINUTES_PER_DAY) {
+    return undefined;
+  }
+  const hasClockWord = scanner.skip(clockWords) || scanner.skip(hourSymbols);
+  const minute = time.minute + ((hasClockWord && scanner.read(readTrailingMinutes)) || 0);
+  const earliestHour = readEarliestHour(scanner);
+  // "Seat 12a" and "apartment 4p" have the form of a time.
+  const isMarked =
+    hasClockWord || (earliestHour !== undefined && !scanner.isAfter(scanner.words.shortMeridiems));
+  const hasFiller = scanner.skip(timeFillers);
+  const isLargeNumber =
+    scanner.words.clockStyle === "12h" && isPlainHour(time) && minute > MINUTES_PER_DAY / 2;
+  if (!isMarked && !hasFiller && (isLargeNumber || isAtUnit(scanner))) {
+    return undefined;
+  }
+  return {
+    ...time,
+    minute,
+    earliestHour: earliestHour ?? time.earliestHour,
+    notation: isMarked ? "marked" : time.notation,
+  };
+}
+
+/** Reads "3pm", "3-5pm" or "3pm EST". `rangeEnd` joins the two times of a range. */
+export function readTimeOfDay(
+  scanner: Scanner,
+  rangeEnd = scanner.words.rangeEnd,
+): TypedTimeOfDay | undefined {
+  const start = readClockTime(scanner);
+  if (!start) {
+    return undefined;
+  }
+  const end = scanner.read(() =>
+    scanner.skip(rangeEnd) ? readRangeEnd(scanner, start) : undefined,
+  );
+  const notation =
+    NOTATIONS_BY_CLARITY.find((value) => value === start.notation || value === end?.notation) ??
+    "number";
+  return { time: { start, end, timeZone: scanner.readKey(scanner.words.timeZones) }, notation };
+}
+
+/** Reads the end of a range, but not the "2" of "3pm - 2 tickets" or "3pm - 2 Feb". */
+function readRangeEnd(scanner: Scanner, start: TypedTime): TypedTime | undefined {
+  const isAttached = scanner.isAttached();
+  scanner.skip(scanner.words.hourArticles);
+  const end = readClockTime(scanner);
+  const isCount =
+    !isAttached &&
+    start.notation !== "number" &&
+    end?.notation === "number" &&
+    scanner.isAtContentWord();
+  return isCount ? undefined : end;
+}

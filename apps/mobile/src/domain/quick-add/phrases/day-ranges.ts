@@ -1,0 +1,77 @@
+import type { Scanner } from "@/domain/quick-add/scanner/scanner";
+import { addDays, addMonths } from "@/lib/time";
+
+import {
+  INVALID_DAY,
+  type PartialDate,
+  readDateWithMonth,
+  readDayNumber,
+  resolveDate,
+} from "./calendar-dates";
+import { readDay } from "./days";
+import { getDateFrom, MONTHS_PER_YEAR } from "./periods";
+import type { Day } from "./types";
+
+/** "and" joins only consecutive days, as in "Saturday and Sunday". */
+type RangeJoin = "to" | "and";
+
+function readRangeJoin(scanner: Scanner, startIndex: number): RangeJoin | undefined {
+  const { rangeEnd, and, between } = scanner.words;
+  if (scanner.skip(rangeEnd)) {
+    return "to";
+  }
+  if (scanner.skip(and) || scanner.skip(scanner.words.slash)) {
+    return scanner.isAfter(between, startIndex) ? "to" : "and";
+  }
+  return undefined;
+}
+
+function validateRange(range: Day, join: RangeJoin): Day | undefined {
+  const { date, lastDate = date } = range;
+  const isValid = join === "and" ? lastDate === addDays(date, 1) : lastDate > date;
+  return isValid && date !== INVALID_DAY.date ? range : undefined;
+}
+
+function readPartialDate(scanner: Scanner): PartialDate | undefined {
+  return readDateWithMonth(scanner) ?? readDayNumber(scanner);
+}
+
+/** Reads two dates that share a month or a year: "Feb 12-15", "12 to 15 February 2028". */
+function readDateRange(scanner: Scanner): Day | undefined {
+  const startIndex = scanner.index;
+  const first = readPartialDate(scanner);
+  const join = first && readRangeJoin(scanner, startIndex);
+  const last = join && readPartialDate(scanner);
+  if (!last || !(first.month ?? last.month)) {
+    return undefined;
+  }
+  const sharesMonth = (first.month ?? last.month) === (last.month ?? first.month);
+  if (sharesMonth && !first.year && last.dayOfMonth <= first.dayOfMonth) {
+    return undefined;
+  }
+  const lastDate = resolveDate(
+    { month: first.month, ...last, year: last.year ?? first.year },
+    scanner.today,
+  ).date;
+  const yearBefore = addDays(addMonths(lastDate, -MONTHS_PER_YEAR), 1);
+  const { date } = resolveDate({ month: last.month, ...first }, yearBefore);
+  return validateRange({ date, lastDate }, join);
+}
+
+/** Reads two whole days: "Monday to Wednesday", "tomorrow until Jan 20". */
+function readDayPair(scanner: Scanner): Day | undefined {
+  const startIndex = scanner.index;
+  scanner.skip(scanner.words.datePrepositions);
+  const first = readDay(scanner);
+  const join = first && readRangeJoin(scanner, startIndex);
+  scanner.skip(scanner.words.datePrepositions);
+  const last = join && readDay(scanner);
+  return last && first.date >= scanner.today
+    ? validateRange({ ...first, lastDate: getDateFrom(last, first.date) }, join)
+    : undefined;
+}
+
+/** Reads a range of days, without its preposition. */
+export function readDayRange(scanner: Scanner): Day | undefined {
+  return scanner.readLongest([readDateRange, readDayPair]);
+}

@@ -1,0 +1,260 @@
+import { difference, isEqual, range } from "es-toolkit";
+
+import type { Reader, Scanner } from "@/domain/quick-add/scanner/scanner";
+import {
+  LAST_POSITION,
+  LONGEST_MONTH_DAYS,
+  WORKING_WEEKDAYS,
+} from "@/domain/recurrence/repeat-options";
+import { DAYS_PER_WEEK, MONDAY } from "@/lib/time";
+
+import { readOfTheMonth } from "./days";
+import { readCardinal, readOrdinal } from "./numbers";
+import { MONTHS_PER_YEAR, PERIODS, readPeriodName } from "./periods";
+import {
+  readDayOfYear,
+  readDaysOfMonth,
+  readEdgeOf,
+  readWeekdays,
+  type RepeatDays,
+} from "./repeat-days";
+import type { Period, Reading, RepeatPattern } from "./types";
+
+const ALL_WEEKDAYS = range(DAYS_PER_WEEK);
+
+/** Reads "weekly", "once a month" or "every 3 days". */
+function readFrequency(scanner: Scanner): Period | undefined {
+  const { frequencies, oncePer, every, everyOther } = scanner.words;
+  const name = scanner.readKey(frequencies);
+  if (name) {
+    return PERIODS[name];
+  }
+  if (scanner.skip(everyOther)) {
+    return readPeriodName(scanner, 2);
+  }
+  return scanner.skip(oncePer) || scanner.skip(every)
+    ? readPeriodName(scanner, scanner.read(readOrdinal) ?? readCardinal(scanner))
+    : undefined;
+}
+
+function skipDaysPreposition(scanner: Scanner): boolean {
+  const { habitualMarkers, datePrepositions, dayPrepositions } = scanner.words;
+  return [habitualMarkers, datePrepositions, dayPrepositions].some((words) => scanner.skip(words));
+}
+
+/** Reads the rest of "every day except Sunday". */
+function readRemainingWeekdays(scanner: Scanner, weekdays: number[]): number[] | undefined {
+  scanner.skipSymbol(",");
+  const exceptions = scanner.skip(scanner.words.except) && readWeekdays(scanner);
+  const remainingWeekdays = exceptions ? difference(weekdays, exceptions) : [];
+  return remainingWeekdays.length > 0 ? remainingWeekdays : undefined;
+}
+
+/** Reads "Mon and Thu" or "weekday except Friday". */
+function readDaysOfWeek(scanner: Scanner): RepeatDays | undefined {
+  const weekdays = readWeekdays(scanner);
+  return (
+    weekdays && {
+      weekdays: scanner.read(() => readRemainingWeekdays(scanner, weekdays)) ?? weekdays,
+    }
+  );
+}
+
+/** Reads the days that follow a frequency, as in "every 2 weeks on Friday". */
+function readDaysOfPeriod(scanner: Scanner, period: Period): RepeatPattern | undefined {
+  scanner.skipSymbol(",");
+  const hasPreposition = skipDaysPreposition(scanner);
+  if (period.unit === "month" || period.unit === "year") {
+    const days = scanner.read(period.unit === "month" ? readDaysOfMonth : readDayOfYear);
+    const weekdays = !days && hasPreposition ? readWeekdays(scanner) : undefined;
+    return days || weekdays?.length === 1 ? { period, weekdays, ...days } : undefined;
+  }
+  // "Daily from Monday" names the first day, and "daily from Monday to Friday" all of them.
+  const isRange = scanner.skip(scanner.words.rangeStart) || period.unit === "day";
+  const days = readDaysOfWeek(scanner);
+  if (!days || (isRange && days.weekdays?.length === 1)) {
+    return undefined;
+  }
+  if (period.unit === "day") {
+    return period.count === 1 ? { period: PERIODS.week, ...days } : undefined;
+  }
+  return { period, ...days };
+}
+
+/** Reads "every month", "every month on the 15th" or "daily except Sunday". */
+function readFrequencyThenDays(scanner: Scanner): RepeatPattern | undefined {
+  const typedPeriod = readFrequency(scanner);
+  if (!typedPeriod) {
+    return undefined;
+  }
+  const { unit, count } = typedPeriod;
+  const period: Period =
+    unit === "day" && count % DAYS_PER_WEEK === 0
+      ? { unit: "week", count: count / DAYS_PER_WEEK }
+      : typedPeriod;
+  const weekdays =
+    isEqual(period, PERIODS.day) &&
+    scanner.read(() => readRemainingWeekdays(scanner, ALL_WEEKDAYS));
+  if (weekdays) {
+    return { period: PERIODS.week, weekdays };
+  }
+  return scanner.read(() => readDaysOfPeriod(scanner, period)) ?? { period };
+}
+
+/** Reads "on the 1st of every month" or "at the end of each quarter". */
+function readDaysThenFrequency(scanner: Scanner): RepeatPattern | undefined {
+  const { endPrepositions, of, every, periods } = scanner.words;
+  if (!skipDaysPreposition(scanner)) {
+    scanner.skip(endPrepositions);
+  }
+  const days = scanner.readLongest([readDaysOfMonth, readEdgeOf]);
+  if (!days) {
+    return undefined;
+  }
+  scanner.skip(of);
+  const isQuarterly = scanner.peek(
+    () => scanner.skip(every) && scanner.skipKey(periods, "quarter"),
+  );
+  const period = readFrequency(scanner);
+  if (period?.unit !== "month") {
+    return undefined;
+  }
+  if (!isQuarterly) {
+    return { period, ...days };
+  }
+  const isAtEnd =
+    days.monthDays?.includes(LONGEST_MONTH_DAYS) ?? days.positions?.includes(LAST_POSITION);
+  return { period, ...days, month: isAtEnd ? MONTHS_PER_YEAR : 1 };
+}
+
+/** Reads "on Mondays every 2 weeks". */
+function readWeekdaysThenFrequency(scanner: Scanner): RepeatPattern | undefined {
+  skipDaysPreposition(scanner);
+  const days = readDaysOfWeek(scanner);
+  scanner.skipSymbol(",");
+  const pattern = days && readFrequencyThenDays(scanner);
+  return pattern?.period.unit === "week" && !scanner.hasReadAmbiguousPhrase(scanner.index - 1)
+    ? { ...pattern, ...days }
+    : undefined;
+}
+
+/** Reads "every Monday and Thursday" or "every other Friday". */
+function readEveryWeekday(scanner: Scanner): RepeatPattern | undefined {
+  const isEveryOther = scanner.skip(scanner.words.everyOther);
+  if (!isEveryOther && !scanner.skip(scanner.words.every)) {
+    return undefined;
+  }
+  const count = isEveryOther ? 2 : (readCardinal(scanner) ?? 1);
+  const days = readDaysOfWeek(scanner);
+  // "Every 3 working days" does not mean every third week.
+  const isValid = count === 1 || (count > 1 && !isEqual(days?.weekdays, WORKING_WEEKDAYS));
+  return days && isValid ? { period: { unit: "week", count }, ...days } : undefined;
+}
+
+/** Reads "every 15th", "every first Monday" or "the first Monday of the month". */
+function readEveryDayOfMonth(scanner: Scanner): RepeatPattern | undefined {
+  const { every, habitualMarkers, datePrepositions, isVerbFinal } = scanner.words;
+  const isAtLineStart = scanner.index === 0;
+  const hasEvery = scanner.skip(every) || scanner.skip(habitualMarkers);
+  scanner.skip(datePrepositions);
+  const isDaily = scanner.skipKey(scanner.words.periods, "day");
+  const days = readDaysOfMonth(scanner);
+  if (!days) {
+    return undefined;
+  }
+  const namesMonth = scanner.read(readOfTheMonth);
+  // "Every 3rd customer" and "cada día 20 flexiones" count something else.
+  const isCount =
+    days.monthDays &&
+    !namesMonth &&
+    scanner.isAtContentWord() &&
+    (isDaily || !(isVerbFinal || isAtLineStart));
+  const isRepeat = hasEvery ? !isCount : namesMonth && days.positions;
+  return isRepeat ? { period: PERIODS.month, ...days } : undefined;
+}
+
+/** Reads "every March 3". */
+function readEveryDayOfYear(scanner: Scanner): RepeatPattern | undefined {
+  const { every, habitualMarkers } = scanner.words;
+  const days = (scanner.skip(every) || scanner.skip(habitualMarkers)) && readDayOfYear(scanner);
+  return days ? { period: PERIODS.year, ...days } : undefined;
+}
+
+const PATTERN_READERS: Reader<RepeatPattern>[] = [
+  readFrequencyThenDays,
+  readDaysThenFrequency,
+  readWeekdaysThenFrequency,
+  readEveryWeekday,
+  readEveryDayOfMonth,
+  readEveryDayOfYear,
+];
+
+/** Reads a repeat that has a word such as "every" or "weekly". */
+export function readRepeatPhrase(scanner: Scanner): Reading | undefined {
+  const startIndex = scanner.index;
+  const repeat = scanner.readLongest(PATTERN_READERS);
+  if (!repeat) {
+    return undefined;
+  }
+  if (scanner.hasReadAmbiguousPhrase(startIndex)) {
+    return { parts: { repeat }, confidence: "ambiguous" };
+  }
+  return { parts: { repeat }, confidence: "certain" };
+}
+
+/** Reads weekdays that repeat by their form alone: "on Mondays", "Mon-Fri", "Friday nights". */
+export function readHabitPhrase(scanner: Scanner): Reading | undefined {
+  const { words } = scanner;
+  const hasMarker = scanner.skip(words.habitualMarkers);
+  const isPluralGroup = scanner.isAt(words.habitualWeekdayGroups);
+  const hasPreposition = !isPluralGroup && scanner.skip(words.datePrepositions);
+  const hasRangeStart = !isPluralGroup && scanner.skip(words.rangeStart);
+  const startIndex = scanner.index;
+  const weekdays = readDaysOfWeek(scanner)?.weekdays;
+  if (!weekdays || (hasRangeStart && scanner.index === startIndex + 1)) {
+    return undefined;
+  }
+
+  const parts = { repeat: { period: PERIODS.week, weekdays } };
+  const isHabit =
+    hasMarker ||
+    scanner.isAt(words.habitualWeekdays, startIndex) ||
+    scanner.isAt(words.habitualWeekdayGroups, startIndex) ||
+    scanner.isAt(words.habitualDayParts) ||
+    (scanner.isAttached() && scanner.isAt(words.adverbialDayParts)) ||
+    (weekdays.length > 2 && scanner.isAfter(words.habitualRangeStart, startIndex)) ||
+    (weekdays.length >= WORKING_WEEKDAYS.length &&
+      weekdays[0] === MONDAY &&
+      scanner.isAt(words.weekdays, startIndex));
+  if (isHabit) {
+    const isIntroduced = hasMarker || hasPreposition || hasRangeStart;
+    const bareConfidence = scanner.hasReadAmbiguousPhrase(startIndex) ? "ambiguous" : "likely";
+    return { parts, confidence: isIntroduced ? "certain" : bareConfidence };
+  }
+  // Consecutive days, as in "Friday to Sunday", are one stretch of time.
+  const hasGap = weekdays.some(
+    (weekday, index) => weekday !== ((weekdays[0] ?? 0) + index) % DAYS_PER_WEEK,
+  );
+  if (!hasGap || hasPreposition || hasRangeStart) {
+    return undefined;
+  }
+  return { parts, confidence: weekdays.length > 2 ? "likely" : "needsTime" };
+}
+
+/** Reads "every morning" or "nightly". */
+export function readDailyDayPartPhrase(scanner: Scanner): Reading | undefined {
+  const { every, dayParts, habitualDayParts } = scanner.words;
+  const startIndex = scanner.index;
+  const dayPart =
+    scanner.readKey(habitualDayParts) ??
+    (scanner.skip(every) ? scanner.readKey(dayParts) : undefined);
+  if (!dayPart) {
+    return undefined;
+  }
+  const parts = { repeat: { period: PERIODS.day }, dayPart };
+  if (scanner.hasReadAmbiguousPhrase(startIndex)) {
+    return { parts, confidence: "ambiguous" };
+  }
+  // A plural alone is a noun, as in "3 nights".
+  return scanner.index > startIndex + 1 ? { parts, confidence: "certain" } : undefined;
+}

@@ -1,0 +1,102 @@
+import { sortBy } from "es-toolkit";
+
+import { findPhrases } from "@/domain/quick-add/phrases/find-phrases";
+import type { Phrase, ScheduleParts } from "@/domain/quick-add/phrases/types";
+import { Scanner } from "@/domain/quick-add/scanner/scanner";
+import type { TextSpan } from "@/lib/text-span";
+
+import { mergeParts } from "./phrase-groups";
+import { resolveSchedule } from "./resolve-schedule";
+import type { Activity } from "./resolve-time";
+import { selectPhrases } from "./select-phrases";
+import type { Schedule, ScheduleMatch, ScheduleOptions } from "./types";
+
+function getPhraseSpan({ tokens }: Scanner, { startIndex, endIndex }: Phrase): TextSpan {
+  return { start: tokens[startIndex]?.start ?? 0, end: tokens[endIndex - 1]?.end ?? 0 };
+}
+
+function getMatchKind(parts: ScheduleParts, schedule: Schedule): ScheduleMatch["kind"] {
+  if (parts.repeat ?? parts.repeatLimit) {
+    return "recurrence";
+  }
+  if (parts.isSomeday) {
+    return "someday";
+  }
+  return parts.minutes && schedule.estimatedMinutes ? "estimate" : "date";
+}
+
+/** Whether `match` continues `previous`: within one word, or as the next phrase of its kind. */
+function isContinuation(text: string, previous: ScheduleMatch, match: ScheduleMatch): boolean {
+  const gap = text.slice(previous.end, match.start);
+  return gap === "" || (previous.kind === match.kind && /^[\s,]+$/.test(gap));
+}
+
+function listMatches(scanner: Scanner, phrases: Phrase[], schedule: Schedule): ScheduleMatch[] {
+  const matches: ScheduleMatch[] = [];
+  for (const phrase of sortBy(phrases, ["startIndex"])) {
+    const match = { ...getPhraseSpan(scanner, phrase), kind: getMatchKind(phrase.parts, schedule) };
+    const previous = matches.at(-1);
+    if (previous && isContinuation(scanner.text, previous, match)) {
+      previous.end = match.end;
+    } else {
+      matches.push(match);
+    }
+  }
+  return matches;
+}
+
+/** Finds the "dinner" of "team dinner at 7", but not of "buy dinner plates at 9". */
+function findActivity(scanner: Scanner, phrases: Phrase[]): Activity | undefined {
+  for (const index of scanner.tokens.keys()) {
+    scanner.index = index;
+    const activity = scanner.readKey(scanner.words.activities);
+    if (
+      activity &&
+      (!scanner.isAtContentWord() || phrases.some(({ startIndex }) => startIndex === scanner.index))
+    ) {
+      return activity;
+    }
+  }
+  return undefined;
+}
+
+/** Whether the line is only a verb with a day as its object, as in "Plan next week". */
+function isPlanningTitle(scanner: Scanner, [phrase, ...otherPhrases]: Phrase[]): boolean {
+  if (!phrase || otherPhrases.length > 0 || !(phrase.parts.day ?? phrase.parts.relativePeriod)) {
+    return false;
+  }
+  const titleTokenCount = scanner.tokens.length - (phrase.endIndex - phrase.startIndex);
+  return (
+    titleTokenCount === 1 &&
+    !phrase.parts.day?.cycle &&
+    scanner.includes(scanner.words.planningVerbs)
+  );
+}
+
+/** Reads the day, time, length and repeat of one line, wherever in it they stand. */
+export function parseSchedule(
+  text: string,
+  options: ScheduleOptions,
+): { schedule: Schedule; matches: ScheduleMatch[] } {
+  const scanner = new Scanner(text, options);
+
+  function readPhrases(hasRepeat: boolean): Phrase[] {
+    const candidates = findPhrases(scanner, { hasRepeat }).filter(
+      (phrase) =>
+        !options.isExcluded({
+          ...getPhraseSpan(scanner, phrase),
+          kind: getMatchKind(phrase.parts, {}),
+        }),
+    );
+    return candidates.length > 0 ? selectPhrases(scanner, candidates) : [];
+  }
+
+  const unboundedPhrases = readPhrases(false);
+  const phrases = mergeParts(unboundedPhrases).repeat ? readPhrases(true) : unboundedPhrases;
+  const schedule =
+    phrases.length > 0 &&
+    resolveSchedule(mergeParts(phrases), findActivity(scanner, phrases), options);
+  return schedule && !isPlanningTitle(scanner, phrases)
+    ? { schedule, matches: listMatches(scanner, phrases, schedule) }
+    : { schedule: {}, matches: [] };
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { SegmentedSwitch } from "@/components/inputs/SegmentedSwitch";
+import { Text } from "@/components/primitives/Text";
+import type { ItemType } from "@/domain/quick-add/types";
+import { useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+import type { QuickAddPrefill } from "./prefill";
+
+type QuickAddHeaderProps = {
+  itemType: ItemType;
+  prefill?: QuickAddPrefill;
+  onChangeItemType: (itemType: ItemType) => void;
+};
+
+const ITEM_TYPES: ItemType[] = ["task", "event"];
+
+export function QuickAddHeader({
+  itemType,
+  prefill,
+  onChangeItemType,
+}: QuickAddHeaderProps): ReactElement | null {
+  const translate = useTranslate();
+  if (prefill) {
+    return prefill.caption ? (
+      <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.header}>
+        {prefill.caption}
+      </Text>
+    ) : null;
+  }
+  return (
+    <SegmentedSwitch
+      options={ITEM_TYPES.map((value) => ({ value, label: translate(`quickAdd.${value}.name`) }))}
+      value={itemType}
+      onChange={onChangeItemType}
+      style={styles.header}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignSelf: "flex-start", marginHorizontal: spacing.screen },
+});
