@@ -93,7 +93,11 @@ function getFirstDate(
     : getFirstOccurrenceDate(rule, addMonths(getMonthStart(date), monthCount));
 }
 
-function getRepeatEnd(limit: RepeatLimit | undefined, fromDate: CalendarDate, firstDate: CalendarDate): RepeatEnd {
+function getRepeatEnd(
+  limit: RepeatLimit | undefined,
+  fromDate: CalendarDate,
+  firstDate: CalendarDate,
+): RepeatEnd {
   if (!limit) {
     return { kind: "never" };
   }
