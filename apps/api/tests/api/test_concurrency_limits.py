@@ -54,7 +54,6 @@ async def test_a_push_does_not_count_while_its_body_arrives(account, monkeypatch
         (SYNC_REQUEST_LIMIT, "POST", "/sync"),
         (BULK_REQUEST_LIMIT, "POST", "/imports"),
         (BULK_REQUEST_LIMIT, "GET", "/export"),
-        (BULK_REQUEST_LIMIT, "GET", "/calendar-feed.ics"),
     ],
 )
 async def test_a_request_that_is_not_admitted_in_time_gets_503(

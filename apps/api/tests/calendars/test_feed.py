@@ -1,10 +1,14 @@
+import asyncio
+from dataclasses import replace
 from datetime import datetime, timedelta
 
 import pytest
 from icalendar import Calendar
 
+from daybranch.calendars import feed_content
 from tests.support.auth import get_link_token, request_password_reset, reset_password
 from tests.support.changes import build_anchor
+from tests.support.responses import get_error, list_status_codes
 
 BLOCK = {"scheduledStart": "2027-03-01T09:00:00Z", "scheduledEnd": "2027-03-01T10:00:00Z"}
 
@@ -147,3 +151,65 @@ async def test_an_exclusion_has_the_current_time_of_its_series(account, client):
     [event] = (await read_feed(client, account)).events
 
     assert [start.isoformat() for start in event.exdates] == ["2027-03-02T16:00:00+01:00"]
+
+
+async def poll_again(client, response):
+    return await client.get(response.url, headers={"If-None-Match": response.headers["ETag"]})
+
+
+async def test_an_unchanged_feed_is_answered_with_304(account, create_account, client):
+    first_response = await client.get(await create_feed(account))
+    await (await create_account()).create("events")
+
+    response = await poll_again(client, first_response)
+
+    assert (response.status_code, response.content) == (304, b"")
+
+
+async def test_a_changed_feed_is_downloaded_again(account, client):
+    first_response = await client.get(await create_feed(account))
+    await account.create("events", title="Concert")
+
+    assert b"Concert" in (await poll_again(client, first_response)).content
+
+
+@pytest.fixture
+def limit_of_one_download(monkeypatch):
+    limit = replace(feed_content.DOWNLOAD_LIMIT, max_attempts=1)
+    monkeypatch.setattr(feed_content, "DOWNLOAD_LIMIT", limit)
+
+
+@pytest.mark.usefixtures("limit_of_one_download")
+async def test_a_download_over_the_rate_limit_is_rejected(account, client):
+    path = await create_feed(account)
+    await client.get(path)
+
+    assert get_error(await client.get(path)) == (429, "rate_limited")
+
+
+@pytest.mark.usefixtures("limit_of_one_download")
+async def test_the_rate_limit_does_not_apply_to_an_unchanged_feed(account, client):
+    first_response = await client.get(await create_feed(account))
+
+    assert (await poll_again(client, first_response)).status_code == 304
+
+
+async def test_the_polls_of_one_feed_leave_room_for_an_export(
+    account, create_account, client, monkeypatch
+):
+    path, other_account = await create_feed(account), await create_account()
+    render_started, export_finished = asyncio.Event(), asyncio.Event()
+
+    async def render_after_export(*_arguments, now):
+        render_started.set()
+        await export_finished.wait()
+        return []
+
+    monkeypatch.setattr(feed_content, "render_feed", render_after_export)
+    polls = asyncio.gather(*(client.get(path) for _ in range(16)))
+    await render_started.wait()
+
+    response = await other_account.client.get("/export")
+    export_finished.set()
+
+    assert list_status_codes([response, *await polls]) == [200] * 17

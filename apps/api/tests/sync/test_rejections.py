@@ -156,3 +156,13 @@ async def test_payload_with_1000_fields_is_rejected_as_a_whole(account):
     change = build_create("tasks", **{f"field{index}": 0 for index in range(1000)})
 
     assert list_invalid_fields(await account.push(change)) == ["payload"]
+
+
+@pytest.mark.parametrize(
+    "instant",
+    ["9998-12-31T23:00:00-05:00", "1000-01-01T00:00:00+05:00", "9999-12-31T23:00:00-05:00"],
+)
+async def test_an_instant_whose_utc_year_is_out_of_range_is_invalid(account, instant):
+    rejections = await account.push(build_create("tasks", reminderAt=instant))
+
+    assert list_invalid_fields(rejections) == ["reminderAt"]

@@ -1,12 +1,14 @@
 import re
+import unicodedata
 from typing import Any
 from urllib.parse import quote
 
 
 def build_attachment_headers(file_name: str) -> dict[str, str]:
     """Returns headers that make a browser save the response and never run it."""
-    ascii_name = re.sub(r"[^A-Za-z0-9 ._()-]", "_", file_name)
-    encoded_name = quote(file_name, safe="")
+    composed_name = unicodedata.normalize("NFC", file_name)
+    ascii_name = re.sub(r"[^A-Za-z0-9 ._()-]", "_", composed_name)
+    encoded_name = quote(composed_name, safe="")
     return {
         "Content-Disposition": (
             f"attachment; filename=\"{ascii_name}\"; filename*=UTF-8''{encoded_name}"

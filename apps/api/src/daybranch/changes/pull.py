@@ -4,7 +4,7 @@ PostgreSQL renders the rows, because loading them into Pydantic models more than
 duration of a first pull.
 """
 
-from collections.abc import Mapping, Sequence
+from collections.abc import AsyncIterator, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from functools import cache
@@ -34,6 +34,7 @@ from daybranch.changes.epoch import CURRENT_EPOCH
 from daybranch.changes.fields import UNIX_EPOCH
 from daybranch.changes.tables import SYNCED_TABLES, SyncedTable
 from daybranch.core.units import MEGABYTE
+from daybranch.db.batches import BATCH_SIZE
 from daybranch.models.database_epoch import DatabaseEpoch
 from daybranch.models.sync_index_entry import SyncIndexEntry
 from daybranch.schemas.sync import PullMetadata, RemovedRow, TableName
@@ -44,8 +45,7 @@ PAGE_TEXT_BYTES = MEGABYTE
 SQL_INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 """The `to_char` equivalent of `format_instant`, given that connections are set to UTC."""
 
-JsonRowsByTable = Mapping[TableName, Sequence[bytes]]
-
+_MAX_CURSOR = datetime.max.replace(tzinfo=UTC)
 _VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 _IS_NEW_ENTRY = (SyncIndexEntry.user_id == _VIEWER_ID) & (
     SyncIndexEntry.changed_at > bindparam("since")
@@ -82,7 +82,7 @@ _ENTRY_COUNT = select(func.count()).where(_IS_NEW_ENTRY)
 @dataclass(frozen=True)
 class PullPage:
     metadata: PullMetadata
-    rows_by_table: JsonRowsByTable
+    rows_by_table: Mapping[TableName, Sequence[bytes]]
 
     def render_json(self) -> bytes:
         """Returns the JSON of a `PullResponse`."""
@@ -130,6 +130,19 @@ async def load_pull_page(
         removed_rows=removed_rows,
     )
     return PullPage(metadata, rows_by_table)
+
+
+async def iterate_visible_rows(
+    connection: AsyncConnection, table: SyncedTable, user_id: UUID, *, now: datetime
+) -> AsyncIterator[Sequence[bytes]]:
+    """Yields, in batches, the JSON of each row of `table` that a first pull would return."""
+    parameters = {"viewer_id": user_id, "since": UNIX_EPOCH, "cursor": _MAX_CURSOR}
+    if table.build_row is None:
+        statement = _select_json_rows(table).execution_options(yield_per=BATCH_SIZE)
+        async for rows in (await connection.stream_scalars(statement, parameters)).partitions():
+            yield rows
+    else:
+        yield await _render_rows(connection, table, parameters, now)
 
 
 async def _render_rows(

@@ -28,6 +28,7 @@ class ErrorCode(StrEnum):
     FILE_TOO_LARGE = auto()
     STORAGE_QUOTA_EXCEEDED = auto()
     SERVER_STORAGE_FULL = auto()
+    STORED_FILE_MISSING = auto()
     VERSION_IS_CURRENT = auto()
 
     ALREADY_TEAM_MEMBER = auto()

@@ -1,71 +1,86 @@
-"""Renders the text files of an export. This is CPU-bound, so it runs in two worker processes."""
+"""Renders the text files of an export."""
 
-import asyncio
-from collections.abc import Iterable
-from typing import TypeVar
+from collections.abc import Iterable, Iterator
+from functools import cache, partial
+from itertools import chain
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from daybranch.changes.pull import JsonRowsByTable
-from daybranch.core.worker_process import run_in_worker_process
+from daybranch.exports.rendering import BatchRenderer, render_batches
+from daybranch.exports.snapshot import JsonRows, Snapshot, parse_rows
 from daybranch.formats import conventions
-from daybranch.formats.context_paths import build_context_paths
-from daybranch.formats.csv.writer import render_diary_csv, render_tasks_csv
-from daybranch.formats.ical.writer import render_export_calendar
+from daybranch.formats.context_paths import ContextPaths, build_context_paths
+from daybranch.formats.csv.writer import CsvPart, join_csv_parts, render_diary_csv, render_tasks_csv
+from daybranch.formats.ical.serialization import CalendarPart, join_calendar_parts
+from daybranch.formats.ical.writer import render_export_events
 from daybranch.formats.vcard.writer import render_vcards
-from daybranch.schemas.rows import SoftDeletableRow
-from daybranch.schemas.sync import PulledRows, TableName
-
-Row = TypeVar("Row", bound=SoftDeletableRow)
-
-_CSV_TABLES = (TableName.USERS, TableName.CONTEXTS, TableName.TASKS, TableName.DIARY_ENTRIES)
-_ICS_AND_VCF_TABLES = (TableName.USERS, TableName.CONTEXTS, TableName.EVENTS, TableName.CONTACTS)
-
-
-async def render_documents(rows_by_table: JsonRowsByTable) -> dict[str, bytes]:
-    """Returns each file's content by name."""
-
-    def join_tables(names: Iterable[TableName]) -> bytes:
-        return _join_json_rows({name: rows_by_table[name] for name in names})
-
-    csv_files, ics_and_vcf_files = await asyncio.gather(
-        run_in_worker_process(_render_csv_files, join_tables(_CSV_TABLES)),
-        run_in_worker_process(_render_ics_and_vcf_files, join_tables(_ICS_AND_VCF_TABLES)),
-    )
-    return {conventions.DATA_FILE_NAME: join_tables(TableName)} | csv_files | ics_and_vcf_files
+from daybranch.schemas.contacts import ContactRead
+from daybranch.schemas.contexts import ContextRead
+from daybranch.schemas.diary import DiaryEntryRead
+from daybranch.schemas.events import EventRead
+from daybranch.schemas.sync import TableName
+from daybranch.schemas.tasks import TaskRead
 
 
-def _join_json_rows(rows_by_table: JsonRowsByTable) -> bytes:
-    """Returns the JSON of a `PulledRows` with one row on each line."""
-    members = (
-        b'"%b":[\n%b]' % (name.encode(), b",\n".join(rows_by_table.get(name, ())))
-        for name in TableName
-    )
-    return b"{%b}" % b",".join(members)
-
-
-def _render_csv_files(rows_json: bytes) -> dict[str, bytes]:
-    rows = PulledRows.model_validate_json(rows_json)
-    zone = ZoneInfo(rows.users[0].time_zone)
-    paths = build_context_paths(_omit_deleted(rows.contexts))
-    tasks = _omit_deleted(rows.tasks)
-    diary_entries = _omit_deleted(rows.diary_entries)
+def render_documents(snapshot: Snapshot) -> dict[str, Iterator[bytes]]:
+    """Returns the chunks of each file by name. A chunk is rendered only when it is read."""
+    tasks = snapshot.iterate_task_tree()
+    entries = snapshot.iterate_live_rows(TableName.DIARY_ENTRIES)
+    events = snapshot.iterate_live_rows(TableName.EVENTS)
+    contacts = snapshot.iterate_live_rows(TableName.CONTACTS)
     return {
-        conventions.TASKS_FILE_NAME: render_tasks_csv(tasks, paths, zone),
-        conventions.DIARY_FILE_NAME: render_diary_csv(diary_entries, tasks, zone),
-    }
-
-
-def _render_ics_and_vcf_files(rows_json: bytes) -> dict[str, bytes]:
-    rows = PulledRows.model_validate_json(rows_json)
-    return {
-        conventions.CALENDAR_FILE_NAME: render_export_calendar(
-            _omit_deleted(rows.events),
-            build_context_paths(_omit_deleted(rows.contexts)),
-            workday_start_minute=rows.users[0].workday_start_minute,
+        conventions.DATA_FILE_NAME: _render_json(snapshot),
+        conventions.TASKS_FILE_NAME: _render_csv(snapshot, tasks, _render_tasks),
+        conventions.DIARY_FILE_NAME: _render_csv(snapshot, entries, _render_diary_entries),
+        conventions.CALENDAR_FILE_NAME: join_calendar_parts(
+            render_batches(snapshot, events, _render_events)
         ),
-        conventions.CONTACTS_FILE_NAME: render_vcards(_omit_deleted(rows.contacts)),
+        conventions.CONTACTS_FILE_NAME: render_batches(snapshot, contacts, _render_contacts),
     }
 
 
-def _omit_deleted(rows: Iterable[Row]) -> list[Row]:
-    return [row for row in rows if row.deleted_at is None]
+def _render_json(snapshot: Snapshot) -> Iterator[bytes]:
+    """Yields the JSON of a `PulledRows` with one row on each line."""
+    for table_index, table_name in enumerate(TableName):
+        yield b'%b"%b":[\n' % (b"," if table_index else b"{", table_name.encode())
+        for batch_index, rows in enumerate(snapshot.iterate_all_rows(table_name)):
+            yield (b",\n" if batch_index else b"") + b",\n".join(rows)
+        yield b"]"
+    yield b"}"
+
+
+def _render_csv(
+    snapshot: Snapshot, batches: Iterable[JsonRows], render_batch: BatchRenderer[CsvPart]
+) -> Iterator[bytes]:
+    # The empty batch gives a file without rows its header.
+    return join_csv_parts(render_batches(snapshot, chain([[]], batches), render_batch))
+
+
+def _render_tasks(snapshot: Snapshot, rows: JsonRows) -> CsvPart:
+    tasks = parse_rows(TaskRead, rows)
+    paths = _build_paths(snapshot, (task.context_id for task in tasks))
+    return render_tasks_csv(tasks, paths, ZoneInfo(snapshot.user.time_zone))
+
+
+def _render_diary_entries(snapshot: Snapshot, rows: JsonRows) -> CsvPart:
+    entries = parse_rows(DiaryEntryRead, rows)
+    task_ids = {entry.task_id for entry in entries}
+    tasks = [task for task_id in task_ids if (task := snapshot.find_live_row(TaskRead, task_id))]
+    return render_diary_csv(entries, tasks, ZoneInfo(snapshot.user.time_zone))
+
+
+def _render_events(snapshot: Snapshot, rows: JsonRows) -> CalendarPart:
+    events = parse_rows(EventRead, rows)
+    return render_export_events(
+        events,
+        _build_paths(snapshot, (event.context_id for event in events)),
+        workday_start_minute=snapshot.user.workday_start_minute,
+    )
+
+
+def _render_contacts(_snapshot: Snapshot, rows: JsonRows) -> bytes:
+    return render_vcards(parse_rows(ContactRead, rows))
+
+
+def _build_paths(snapshot: Snapshot, context_ids: Iterable[UUID | None]) -> ContextPaths:
+    return build_context_paths(context_ids, cache(partial(snapshot.find_live_row, ContextRead)))

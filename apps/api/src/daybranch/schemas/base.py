@@ -13,6 +13,7 @@ from pydantic import (
     ConfigDict,
     PlainSerializer,
     StringConstraints,
+    ValidationInfo,
     WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
@@ -23,6 +24,9 @@ MAX_NOTES_LENGTH = 20_000
 # Four-digit years sort as strings, and the margin keeps time zone conversions from overflowing.
 MIN_YEAR = 1000
 MAX_YEAR = 9998
+
+STORED_ROW_CONTEXT = object()
+"""A validation context that accepts any year. Release 1.0.0 stored instants in 999 and 9999."""
 
 
 class ApiModel(BaseModel):
@@ -53,6 +57,14 @@ def _validate_year(value: date) -> date:
     return value
 
 
+def _validate_utc_year(instant: datetime, info: ValidationInfo) -> datetime:
+    if info.context is not STORED_ROW_CONTEXT:
+        # The first check keeps the conversion from overflowing.
+        _validate_year(instant)
+        _validate_year(instant.astimezone(UTC))
+    return instant
+
+
 def _reject_nul(text: str) -> str:
     if "\x00" in text:
         raise ValueError("text must not contain NUL")
@@ -76,7 +88,7 @@ STORABLE_TEXT = AfterValidator(_reject_nul)
 Instant = Annotated[
     AwareDatetime,
     BeforeValidator(_reject_number),
-    AfterValidator(_validate_year),
+    AfterValidator(_validate_utc_year),
     PlainSerializer(format_instant, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]

@@ -7,7 +7,7 @@ from pydantic import AfterValidator, EmailStr, Field, StrictBool, StrictInt, Str
 
 from daybranch.core.units import MINUTES_PER_DAY
 from daybranch.models.user import Theme, Tier, TimeFormat, User
-from daybranch.schemas.base import Instant, ShortName, TimeZoneName
+from daybranch.schemas.base import STORED_ROW_CONTEXT, Instant, ShortName, TimeZoneName
 from daybranch.schemas.limits import get_effective_tier, get_limits
 from daybranch.schemas.rows import DurationMinutes, Payload, WritableRow
 
@@ -79,4 +79,4 @@ def build_user_row(user: User, *, now: datetime) -> UserRead:
     """Returns the row of `user` with the tier and the limits that apply at `now`."""
     computed = {"tier": get_effective_tier(user, now=now), **asdict(get_limits(user, now=now))}
     stored = {name: getattr(user, name) for name in UserRead.model_fields.keys() - computed.keys()}
-    return UserRead.model_validate(stored | computed)
+    return UserRead.model_validate(stored | computed, context=STORED_ROW_CONTEXT)

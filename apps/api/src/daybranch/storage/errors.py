@@ -13,5 +13,13 @@ class ServerStorageFullError(ApiError):
         super().__init__("the server has no disk space left for the upload")
 
 
+class StoredFileMissingError(ApiError):
+    status = HTTPStatus.GONE
+    code = ErrorCode.STORED_FILE_MISSING
+
+    def __init__(self) -> None:
+        super().__init__("the file storage does not contain the bytes of this version")
+
+
 def is_disk_full_error(error: BaseException | None) -> bool:
     return isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT)

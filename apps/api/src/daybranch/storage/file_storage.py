@@ -1,19 +1,29 @@
 import asyncio
 import os
 import shutil
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager, suppress
 from typing import BinaryIO
 
 import fsspec
+import structlog
 from fsspec.implementations.local import LocalFileSystem
 
 from daybranch.core.units import MEGABYTE
-from daybranch.storage.errors import ServerStorageFullError, is_disk_full_error
+from daybranch.storage.errors import (
+    ServerStorageFullError,
+    StoredFileMissingError,
+    is_disk_full_error,
+)
 
 CHUNK_BYTES = MEGABYTE
 # The smallest part that S3 accepts. By default, s3fs would buffer a whole 50 MB file.
 UPLOAD_PART_BYTES = 5 * MEGABYTE
+# S3 takes one request per object.
+EXISTENCE_CHECK_THREAD_COUNT = 8
+
+logger = structlog.get_logger()
 
 
 class FileStorage:
@@ -33,14 +43,33 @@ class FileStorage:
     async def read_chunks(self, storage_path: str) -> Iterator[bytes]:
         """Opens the object eagerly, so that errors precede the response. The iterator blocks."""
         with _translate_storage_errors():
-            source = await asyncio.to_thread(
-                self._filesystem.open, self._resolve_path(storage_path), "rb", cache_type="none"
-            )
-        return iterate_chunks(source)
+            source = await asyncio.to_thread(self._open_blocking, storage_path)
+        if source is None:
+            logger.error("stored_file_missing", storage_path=storage_path)
+            raise StoredFileMissingError
+        return _iterate_chunks(source)
+
+    async def find_missing_paths(self, storage_paths: Sequence[str]) -> set[str]:
+        with _translate_storage_errors():
+            return await asyncio.to_thread(self._find_missing_blocking, storage_paths)
 
     async def delete(self, storage_path: str) -> None:
         with suppress(FileNotFoundError):
             await asyncio.to_thread(self._filesystem.rm_file, self._resolve_path(storage_path))
+
+    def _open_blocking(self, storage_path: str) -> BinaryIO | None:
+        try:
+            source: BinaryIO = self._filesystem.open(
+                self._resolve_path(storage_path), "rb", cache_type="none"
+            )
+        except FileNotFoundError:
+            return None
+        return source
+
+    def _find_missing_blocking(self, storage_paths: Sequence[str]) -> set[str]:
+        with ThreadPoolExecutor(EXISTENCE_CHECK_THREAD_COUNT) as executor:
+            results = executor.map(self._filesystem.exists, map(self._resolve_path, storage_paths))
+            return {path for path, exists in zip(storage_paths, results, strict=True) if not exists}
 
     def _write_blocking(self, storage_path: str, source: BinaryIO) -> None:
         full_path = self._resolve_path(storage_path)
@@ -66,7 +95,7 @@ def _translate_storage_errors() -> Iterator[None]:
         raise OSError("the file storage is unavailable") from error
 
 
-def iterate_chunks(source: BinaryIO) -> Iterator[bytes]:
+def _iterate_chunks(source: BinaryIO) -> Iterator[bytes]:
     with source:
         while chunk := source.read(CHUNK_BYTES):
             yield chunk

@@ -7,6 +7,12 @@ import type {
   TransferResponse,
 } from "@/platform/files/types";
 
+/** On the phone, a failed download has a status but no body. */
+const DOWNLOAD_ERROR_CODES: Record<number, ApiError["code"]> = {
+  404: "not_found",
+  410: "stored_file_missing",
+};
+
 type Connection = {
   transport: FileTransport;
   serverUrl: string;
@@ -63,9 +69,9 @@ export class FileClient {
     if (status === 401) {
       this.connection.onUnauthorized();
     }
-    // On the phone, a failed download has a status but no body.
-    if (status === 404 && !body) {
-      throw new ApiError(status, { code: "not_found", detail: "the file does not exist" });
+    const code = DOWNLOAD_ERROR_CODES[status];
+    if (code && !body) {
+      throw new ApiError(status, { code, detail: "the download failed" });
     }
     throw createResponseError(status, parseJson(body));
   }

@@ -26,6 +26,8 @@ export const errors = defineMessages({
       upgrade_unavailable: "Ask your administrator to upgrade your account.",
       open_task_limit: "That would go over your plan's limit of open tasks.",
       server_storage_full: "The server has run out of space. Tell your administrator.",
+      stored_file_missing:
+        "The server no longer has this file. Upload it again if you have a copy.",
       version_is_current: "Only older versions can be deleted.",
       file_too_large: "This file is too large.",
       storage_quota_exceeded: "Your file storage is full. Delete files or upgrade.",
@@ -79,6 +81,8 @@ export const errors = defineMessages({
       open_task_limit: "Das würde dein Limit an offenen Aufgaben überschreiten.",
       server_storage_full:
         "Der Server hat keinen Speicherplatz mehr. Sag deinem Administrator Bescheid.",
+      stored_file_missing:
+        "Diese Datei fehlt auf dem Server. Lade sie erneut hoch, falls du eine Kopie hast.",
       version_is_current: "Nur ältere Versionen können gelöscht werden.",
       file_too_large: "Diese Datei ist zu groß.",
       storage_quota_exceeded:
@@ -138,6 +142,8 @@ export const errors = defineMessages({
       upgrade_unavailable: "Pide a tu administrador que mejore tu plan.",
       open_task_limit: "Eso superaría el límite de tareas abiertas de tu plan.",
       server_storage_full: "El servidor se quedó sin espacio. Avisa a tu administrador.",
+      stored_file_missing:
+        "El servidor ya no tiene este archivo. Súbelo de nuevo si tienes una copia.",
       version_is_current: "Solo se pueden eliminar las versiones anteriores.",
       file_too_large: "Este archivo es demasiado grande.",
       storage_quota_exceeded: "Tu almacenamiento está lleno. Elimina archivos o mejora tu plan.",

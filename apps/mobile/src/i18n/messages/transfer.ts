@@ -18,6 +18,28 @@ export const transfer = defineMessages({
       },
       start: "Export everything",
       running: "Exporting…",
+      missing: {
+        title: {
+          one: "1 file is missing on the server",
+          other: "%{count} files are missing on the server",
+        },
+        message: "The export has your other files. If you have a copy, upload it again.",
+      },
+      pendingUploads: {
+        one: "1 file isn't uploaded yet",
+        other: "%{count} files aren't uploaded yet",
+      },
+      unsavedChanges: {
+        one: "1 change isn't synced yet",
+        other: "%{count} changes aren't synced yet",
+      },
+      onlyOnDevice: "The export leaves out what is only on this device.",
+      fileVersion: "%{name} · v%{version}",
+      moreFiles: "And %{number} more",
+      unchecked: {
+        title: "Your files couldn't be checked",
+        message: "If any are missing, missing-files.txt in the ZIP file lists them.",
+      },
     },
     feed: {
       heading: "Calendar feed",
@@ -57,6 +79,29 @@ export const transfer = defineMessages({
       },
       start: "Alles exportieren",
       running: "Wird exportiert …",
+      missing: {
+        title: {
+          one: "1 Datei fehlt auf dem Server",
+          other: "%{count} Dateien fehlen auf dem Server",
+        },
+        message:
+          "Der Export enthält deine übrigen Dateien. Falls du eine Kopie hast, lade sie erneut hoch.",
+      },
+      pendingUploads: {
+        one: "1 Datei ist noch nicht hochgeladen",
+        other: "%{count} Dateien sind noch nicht hochgeladen",
+      },
+      unsavedChanges: {
+        one: "1 Änderung ist noch nicht synchronisiert",
+        other: "%{count} Änderungen sind noch nicht synchronisiert",
+      },
+      onlyOnDevice: "Was nur auf diesem Gerät liegt, fehlt im Export.",
+      fileVersion: "%{name} · v%{version}",
+      moreFiles: "Und %{number} weitere",
+      unchecked: {
+        title: "Deine Dateien konnten nicht geprüft werden",
+        message: "Falls welche fehlen, stehen sie in der ZIP-Datei in missing-files.txt.",
+      },
     },
     feed: {
       heading: "Kalender-Abo",
@@ -96,6 +141,28 @@ export const transfer = defineMessages({
       },
       start: "Exportar todo",
       running: "Exportando…",
+      missing: {
+        title: {
+          one: "Falta 1 archivo en el servidor",
+          other: "Faltan %{count} archivos en el servidor",
+        },
+        message: "La exportación incluye tus demás archivos. Si tienes una copia, súbela de nuevo.",
+      },
+      pendingUploads: {
+        one: "1 archivo aún no se ha subido",
+        other: "%{count} archivos aún no se han subido",
+      },
+      unsavedChanges: {
+        one: "1 cambio aún no se ha sincronizado",
+        other: "%{count} cambios aún no se han sincronizado",
+      },
+      onlyOnDevice: "La exportación no incluye lo que solo está en este dispositivo.",
+      fileVersion: "%{name} · v%{version}",
+      moreFiles: "Y %{number} más",
+      unchecked: {
+        title: "No se pudieron comprobar tus archivos",
+        message: "Si falta alguno, aparece en missing-files.txt, dentro del archivo ZIP.",
+      },
     },
     feed: {
       heading: "Suscripción al calendario",

@@ -11,6 +11,7 @@ import { TransferProgressCard } from "@/features/files/TransferProgressCard";
 import { useTranslate } from "@/i18n";
 import { sizes, spacing } from "@/theme";
 
+import { OmissionsNotice } from "./OmissionsNotice";
 import { useExport } from "./use-export";
 
 const CONTENTS = [
@@ -23,7 +24,7 @@ const CONTENTS = [
 export function ExportCard(): ReactElement {
   const translate = useTranslate();
   const describeError = useDescribeError();
-  const { isRunning, progress, error, startExport, cancelExport } = useExport();
+  const { isRunning, progress, error, omissions, startExport, cancelExport } = useExport();
 
   return (
     <Card isTinted>
@@ -55,6 +56,7 @@ export function ExportCard(): ReactElement {
           onPress={startExport}
         />
       )}
+      {omissions && <OmissionsNotice omissions={omissions} />}
     </Card>
   );
 }

@@ -1,10 +1,12 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
+import { router } from "expo-router";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
 import { spyOnDialogs } from "@/test/dialog";
-import { mockDownloads } from "@/test/file-transfers";
+import { mockDownloads, mockUploadResponse } from "@/test/file-transfers";
+import { pickFile } from "@/test/files";
 import { MemoryServer } from "@/test/memory-server";
 import { renderApp } from "@/test/render-app";
 
@@ -13,6 +15,7 @@ const FEED_URL = `http://localhost/api${FEED_PATH}`;
 
 function renderExportScreen(feedPath: string | null = null) {
   const server = new MemoryServer();
+  server.setRoute("GET /export/missing-files", () => []);
   server.setRoute("GET /calendar-feed", () => ({ path: feedPath }));
   server.setRoute("POST /calendar-feed", () => ({ path: FEED_PATH }));
   server.setRoute("DELETE /calendar-feed", () => ({ path: null }));
@@ -49,6 +52,39 @@ test("shows no error for an export that the user cancels", async () => {
 
   expect(await screen.findByRole("button", { name: "Export everything" })).toBeOnTheScreen();
   expect(screen.queryByText(/Can't connect/)).not.toBeOnTheScreen();
+});
+
+test("names a file that the server could not export", async () => {
+  const { pressButton, server } = await renderExportScreen();
+  server.setRoute("GET /export/missing-files", () => [
+    { fileId: "file-1", name: "Offer.pdf", version: 2 },
+  ]);
+
+  await pressButton("Export everything");
+
+  expect(await screen.findByText("1 file is missing on the server")).toBeOnTheScreen();
+  expect(screen.getByText("Offer.pdf · v2")).toBeOnTheScreen();
+});
+
+test("names a file that was not uploaded before the export", async () => {
+  mockUploadResponse({ code: "storage_quota_exceeded", detail: "" }, 413);
+  const { user, pressButton } = await renderApp({ route: "/files" });
+  await pickFile(user, "Upload a file", { name: "Invoice.pdf" });
+  act(() => router.push("/export"));
+
+  await pressButton("Export everything");
+
+  expect(await screen.findByText("1 file isn't uploaded yet")).toBeOnTheScreen();
+});
+
+test("exports although the check for missing files fails", async () => {
+  const { pressButton, server } = await renderExportScreen();
+  server.setRoute("GET /export/missing-files", () => new Response(null, { status: 503 }));
+
+  await pressButton("Export everything");
+
+  expect(await screen.findByText("Your files couldn't be checked")).toBeOnTheScreen();
+  expect(shareAsync).toHaveBeenCalled();
 });
 
 test("creates the feed and shows its address", async () => {

@@ -1,31 +1,46 @@
+import { useState } from "react";
+
+import { useAccount } from "@/data/account/account-context";
+import { useApiClient } from "@/data/auth/hooks";
 import { useToday } from "@/data/hooks/clock";
 import { useSyncControls } from "@/data/hooks/sync";
 import { useFileClient } from "@/data/hooks/use-file-client";
 import { type Download, useDownload } from "@/features/files/use-download";
 import { shareFile } from "@/platform/files/share-file";
 
+import { findOmissions, type Omissions } from "./omissions";
+
 type AccountExport = Pick<Download, "isRunning" | "progress" | "error"> & {
+  /** What the last completed export lacks. Null before it. */
+  omissions: Omissions | null;
   startExport: () => void;
   cancelExport: () => void;
 };
 
 /** Downloads the account's archive and passes it to the share sheet. */
 export function useExport(): AccountExport {
+  const api = useApiClient();
+  const account = useAccount();
+  const [omissions, setOmissions] = useState<Omissions | null>(null);
   const { syncNow } = useSyncControls();
   const fileClient = useFileClient();
   const fileName = `daybranch-${useToday()}.zip`;
   const { startDownload, cancelDownload, ...downloadState } = useDownload();
 
   function startExport(): void {
+    setOmissions(null);
     startDownload({
       getUri: async (controls) => {
         // The server builds the archive, so the queued changes are pushed first.
         await syncNow();
-        return fileClient.download("/export", fileName, controls);
+        const currentOmissions = await findOmissions(api, account);
+        const uri = await fileClient.download("/export", fileName, controls);
+        setOmissions(currentOmissions);
+        return uri;
       },
       shareUri: (uri) => shareFile(uri, fileName, "application/zip"),
     });
   }
 
-  return { ...downloadState, startExport, cancelExport: cancelDownload };
+  return { ...downloadState, omissions, startExport, cancelExport: cancelDownload };
 }

@@ -1,6 +1,8 @@
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
@@ -53,13 +55,16 @@ _bulk_request_limit = ConcurrencyLimit(2 * MAX_PROCESS_COUNT)
 _account_bulk_request_limit = AccountConcurrencyLimit(1)
 
 
+@asynccontextmanager
+async def admit_bulk_request(account_key: UUID | None) -> AsyncIterator[None]:
+    async with _account_bulk_request_limit.admit_request(account_key), _bulk_request_limit:
+        yield
+
+
 async def limit_bulk_requests(connection: HTTPConnection) -> AsyncIterator[None]:
-    async with (
-        _account_bulk_request_limit.admit_request(get_account_key(connection)),
-        _bulk_request_limit,
-    ):
+    async with admit_bulk_request(get_account_key(connection)):
         yield
 
 
 BULK_REQUEST_LIMIT = Depends(limit_bulk_requests, scope="function")
-"""Limits the routes that keep a whole file or account in memory while awaiting a worker process."""
+"""Limits the routes that keep a whole file in memory or copy all rows of an account."""

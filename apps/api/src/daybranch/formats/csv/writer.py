@@ -1,9 +1,9 @@
 import csv
-from collections import defaultdict
+from codecs import BOM_UTF8
 from collections.abc import Callable, Iterable, Iterator, Mapping, Sequence
 from datetime import datetime, timedelta
 from io import StringIO
-from typing import TypeVar
+from typing import NamedTuple, TypeVar
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -16,7 +16,14 @@ from daybranch.schemas.tasks import TaskRead
 Row = TypeVar("Row")
 
 
-def render_tasks_csv(tasks: Sequence[TaskRead], paths: ContextPaths, zone: ZoneInfo) -> bytes:
+class CsvPart(NamedTuple):
+    """One batch of the rows of a file."""
+
+    header: bytes
+    records: bytes
+
+
+def render_tasks_csv(tasks: Sequence[TaskRead], paths: ContextPaths, zone: ZoneInfo) -> CsvPart:
     columns: dict[str, Callable[[TaskRead], object]] = {
         "title": lambda task: task.title,
         "notes": lambda task: task.notes,
@@ -42,12 +49,12 @@ def render_tasks_csv(tasks: Sequence[TaskRead], paths: ContextPaths, zone: ZoneI
         "id": lambda task: task.id,
         "parent id": lambda task: task.parent_id,
     }
-    return _render_csv(columns, _iterate_depth_first(tasks), zone)
+    return _render_csv(columns, tasks, zone)
 
 
 def render_diary_csv(
     entries: Sequence[DiaryEntryRead], tasks: Sequence[TaskRead], zone: ZoneInfo
-) -> bytes:
+) -> CsvPart:
     titles_by_id: dict[UUID | None, str] = {task.id: task.title for task in tasks}
     columns: dict[str, Callable[[DiaryEntryRead], object]] = {
         "start": lambda entry: entry.start,
@@ -61,33 +68,32 @@ def render_diary_csv(
         "progress to": lambda entry: entry.progress_to,
         "task id": lambda entry: entry.task_id,
     }
-    return _render_csv(columns, sorted(entries, key=lambda entry: entry.start), zone)
+    return _render_csv(columns, entries, zone)
 
 
-def _iterate_depth_first(tasks: Sequence[TaskRead]) -> Iterator[TaskRead]:
-    """Yields the tasks in the app's manual order, which an import takes from the row order."""
-    task_ids = {task.id for task in tasks}
-    children_by_id: dict[UUID | None, list[TaskRead]] = defaultdict(list)
-    for task in sorted(tasks, key=lambda task: (task.sort_order, task.id), reverse=True):
-        children_by_id[task.parent_id if task.parent_id in task_ids else None].append(task)
-    stack = children_by_id[None]
-    while stack:
-        task = stack.pop()
-        yield task
-        stack += children_by_id[task.id]
+def join_csv_parts(parts: Iterable[CsvPart]) -> Iterator[bytes]:
+    """Yields the chunks of one file, which has the header of the first part."""
+    for index, part in enumerate(parts):
+        if index == 0:
+            # Excel reads UTF-8 only after a byte order mark.
+            yield BOM_UTF8 + part.header
+        yield part.records
 
 
 def _render_csv(
     columns: Mapping[str, Callable[[Row], object]], rows: Iterable[Row], zone: ZoneInfo
-) -> bytes:
+) -> CsvPart:
+    records = (
+        [_format_cell(get_value(row), zone) for get_value in columns.values()] for row in rows
+    )
+    return CsvPart(_encode_records([columns.keys()]), _encode_records(records))
+
+
+def _encode_records(records: Iterable[Iterable[str]]) -> bytes:
     output = StringIO()
-    # With every cell quoted, a spreadsheet that splits at semicolons finds no formula either.
-    writer = csv.writer(output, quoting=csv.QUOTE_ALL)
-    writer.writerow(columns)
-    for row in rows:
-        writer.writerow(_format_cell(get_value(row), zone) for get_value in columns.values())
-    # Excel reads UTF-8 only after a byte order mark.
-    return output.getvalue().encode("utf-8-sig")
+    # Quoting every cell also prevents formula injection in a spreadsheet that splits at semicolons.
+    csv.writer(output, quoting=csv.QUOTE_ALL).writerows(records)
+    return output.getvalue().encode()
 
 
 def _format_cell(value: object, zone: ZoneInfo) -> str:

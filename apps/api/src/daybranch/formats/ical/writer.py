@@ -2,21 +2,20 @@ from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta, tzinfo
 from zoneinfo import ZoneInfo
 
-from icalendar import Alarm, Calendar, Event, vRecur, vText
+from icalendar import Alarm, Event, vRecur
 
 from daybranch.core.recurrence_until import convert_until_to_instant
 from daybranch.formats.context_paths import ContextPaths
 from daybranch.formats.conventions import CONTACT_PROPERTY, CONTEXT_PROPERTY, TASK_PROPERTY
+from daybranch.formats.ical.serialization import CalendarPart, LiteralText, render_calendar_part
 from daybranch.models.task import RepeatFrom
 from daybranch.schemas.events import EventRead
 from daybranch.schemas.tasks import TaskRead
 
-FEED_REFRESH_INTERVAL = timedelta(hours=1)
 
-
-def render_export_calendar(
+def render_export_events(
     events: Sequence[EventRead], paths: ContextPaths, *, workday_start_minute: int
-) -> bytes:
+) -> CalendarPart:
     """Renders `events` with the references that only an import into Daybranch reads."""
     components = []
     for event in events:
@@ -28,39 +27,27 @@ def render_export_calendar(
         }
         for name, value in references.items():
             if value:
-                component.add(name, vText(str(value)), parameters={"VALUE": "TEXT"})
+                component.add(name, LiteralText(str(value)), parameters={"VALUE": "TEXT"})
         components.append(component)
-    return bytes(_build_calendar(components).to_ical())
+    return render_calendar_part(components)
 
 
-def render_feed_calendar(
-    events: Sequence[EventRead], scheduled_tasks: Sequence[TaskRead], *, workday_start_minute: int
-) -> bytes:
-    components = [_build_event(event, workday_start_minute) for event in events]
-    # Tasks are events here because Google Calendar and Apple Calendar ignore to-dos in a feed.
-    components += [block for task in scheduled_tasks for block in _build_blocks(task)]
-    calendar = _build_calendar(components)
-    calendar.refresh_interval = FEED_REFRESH_INTERVAL
-    return bytes(calendar.to_ical())
+def render_feed_events(events: Sequence[EventRead], *, workday_start_minute: int) -> CalendarPart:
+    return render_calendar_part([_build_event(event, workday_start_minute) for event in events])
 
 
-def _build_calendar(components: Sequence[Event]) -> Calendar:
-    calendar = Calendar()
-    calendar.add("VERSION", "2.0")
-    calendar.add("PRODID", "-//Daybranch//Daybranch//EN")
-    calendar.add("X-WR-CALNAME", "Daybranch")
-    calendar.subcomponents += components
-    calendar.add_missing_timezones()
-    return calendar
+def render_feed_tasks(tasks: Sequence[TaskRead]) -> CalendarPart:
+    """Renders each block as an event, because Google and Apple Calendar ignore to-dos in a feed."""
+    return render_calendar_part([block for task in tasks for block in _build_blocks(task)])
 
 
 def _build_component(row: EventRead | TaskRead) -> Event:
     component = Event()
     component.add("UID", str(row.id))
     component.add("DTSTAMP", row.updated_at)
-    component.add("SUMMARY", row.title)
+    component.add("SUMMARY", LiteralText(row.title))
     if row.notes:
-        component.add("DESCRIPTION", row.notes)
+        component.add("DESCRIPTION", LiteralText(row.notes))
     return component
 
 
@@ -111,7 +98,7 @@ def _build_event(event: EventRead, workday_start_minute: int) -> Event:
     for name, instant in times:
         component.add(name, instant.date() if event.all_day else instant.astimezone(zone))
     if event.location:
-        component.add("LOCATION", event.location)
+        component.add("LOCATION", LiteralText(event.location))
     if event.reminder_at or event.reminder_minutes_before is not None:
         component.add_component(_build_alarm(event, workday_start_minute))
     return component
@@ -127,7 +114,7 @@ def _list_excluded_starts(event: EventRead, zone: tzinfo) -> list[datetime]:
 def _build_alarm(event: EventRead, workday_start_minute: int) -> Alarm:
     alarm = Alarm()
     alarm.add("ACTION", "DISPLAY")
-    alarm.add("DESCRIPTION", event.title)
+    alarm.add("DESCRIPTION", LiteralText(event.title))
     if event.reminder_at:
         alarm.add("TRIGGER", event.reminder_at.astimezone(UTC), parameters={"VALUE": "DATE-TIME"})
     else:

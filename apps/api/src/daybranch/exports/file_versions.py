@@ -1,0 +1,78 @@
+"""Selects and names the uploaded files that an export contains."""
+
+import re
+import unicodedata
+from pathlib import PurePosixPath
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from daybranch.exports.schemas import MissingFile
+from daybranch.models.file import File
+from daybranch.models.file_version import FileVersion
+from daybranch.storage.file_storage import FileStorage
+
+# Letters, combining marks and numbers.
+_SAFE_UNICODE_CATEGORIES = ("L", "M", "N")
+_SAFE_PUNCTUATION = " ._()-"
+# At four bytes a character, a name stays under the 255 bytes that file systems allow.
+_MAX_STEM_LENGTH = 50
+_MAX_EXTENSION_LENGTH = 10
+
+
+class ExportedVersion(NamedTuple):
+    file_name: str
+    archive_path: str
+    version: FileVersion
+
+
+async def load_exported_versions(session: AsyncSession, user_id: UUID) -> list[ExportedVersion]:
+    versions = await session.execute(
+        select(File.name, FileVersion)
+        .join_from(File, FileVersion)
+        .where(File.owner_id == user_id, File.deleted_at.is_(None))
+        .order_by(File.id, FileVersion.version)
+    )
+    return [
+        ExportedVersion(name, _build_archive_path(name, version), version)
+        for name, version in versions
+    ]
+
+
+async def list_missing_files(
+    session: AsyncSession, storage: FileStorage, user_id: UUID
+) -> list[MissingFile]:
+    versions = await load_exported_versions(session, user_id)
+    # Releases the connection during the storage requests.
+    await session.commit()
+    missing_paths = await storage.find_missing_paths(
+        [item.version.storage_path for item in versions]
+    )
+    return [
+        MissingFile(file_id=version.file_id, name=file_name, version=version.version)
+        for file_name, _, version in versions
+        if version.storage_path in missing_paths
+    ]
+
+
+def _build_archive_path(file_name: str, version: FileVersion) -> str:
+    """The version prefix prevents `..` and reserved Windows names."""
+    name = PurePosixPath(_sanitize_name(file_name))
+    short_name = f"{name.stem[:_MAX_STEM_LENGTH]}{name.suffix[:_MAX_EXTENSION_LENGTH]}".rstrip(". ")
+    return f"files/{version.file_id}/v{version.version}-{short_name}"
+
+
+def _sanitize_name(file_name: str) -> str:
+    characters = (
+        character if _is_safe_character(character) else "_"
+        for character in unicodedata.normalize("NFC", file_name)
+    )
+    return re.sub(r"\.{2,}", "_", "".join(characters))
+
+
+def _is_safe_character(character: str) -> bool:
+    return character in _SAFE_PUNCTUATION or unicodedata.category(character).startswith(
+        _SAFE_UNICODE_CATEGORIES
+    )
