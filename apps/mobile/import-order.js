@@ -98,6 +98,8 @@ const DIRECTORY_ORDER = {
     "reports",
     "quick-add",
     "notifications",
+    "widgets",
+    "background",
   ],
   "src/screens": ["task-detail", "wide", "web-shell", "shell"],
 };

@@ -2,9 +2,12 @@ import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
 
-import { runBackgroundSync } from "@/features/notifications/background-sync";
+import { defineBackgroundTasks } from "@/features/background/background-sync";
 import { getApiUrl } from "@/platform/api-url";
-import { defineBackgroundTask } from "@/platform/notifications/background-task";
+import { registerButtonTask } from "@/platform/notifications/button-task";
+import { exactAlarms } from "@/platform/notifications/exact-alarms";
+import { createTimerDisplay } from "@/platform/timer-display/timer-display";
+import { createWidgetHost } from "@/platform/widgets/widget-host";
 import { Root } from "@/root";
 import { createBillingService } from "@/services/billing";
 import { createPushService } from "@/services/push";
@@ -14,10 +17,13 @@ import type { Services } from "@/services/types";
 const services: Services = {
   server: createServerConnection(getApiUrl()),
   createBillingService,
-  push: createPushService(),
+  push: createPushService(exactAlarms),
+  registerButtonTask,
+  widgets: createWidgetHost(),
+  timerDisplay: createTimerDisplay(),
   privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
   serviceWorkerUrl: "/service-worker.js",
 };
 
-defineBackgroundTask(() => runBackgroundSync(services));
+defineBackgroundTasks(services);
 registerRootComponent(() => <Root services={services} />);

@@ -1,13 +1,9 @@
 const expoPreset = require("jest-expo/jest-preset");
 
-const MODULES_DIRECTORY = "<rootDir>/../../node_modules";
-
 const MODULE_NAME_MAPPER = {
   "^@/assets/(.*)$": "<rootDir>/assets/$1",
   "^@/test/(.*)$": "<rootDir>/test/$1",
   "^@/(.*)$": "<rootDir>/src/$1",
-  // Jest matches these subpaths against the wrong pattern of the package's exports map.
-  "^chrono-node/(en|de|es)$": `${MODULES_DIRECTORY}/chrono-node/dist/cjs/locales/$1`,
 };
 
 /** Compiles for Hermes, as Metro does, and loads an imported module only when it is first used. */
@@ -56,7 +52,7 @@ module.exports = {
   projects: [
     createNodeProject("unit", "<rootDir>/{src,dev}/**/*.test.ts"),
     createNodeProject("integration", "<rootDir>/test/integration/**/*.test.ts"),
-    createPhoneProject("ios", "<rootDir>/{src,dev}/**/*.test.tsx"),
-    createPhoneProject("android", "<rootDir>/{src,dev}/**/*.acceptance.test.tsx"),
+    createPhoneProject("ios", "<rootDir>/{src,dev}/**/!(*.android).test.tsx"),
+    createPhoneProject("android", "<rootDir>/{src,dev}/**/*.{acceptance,android}.test.tsx"),
   ],
 };

@@ -1,15 +1,17 @@
 import "@expo/metro-runtime";
 
-import { runBackgroundSync } from "@/features/notifications/background-sync";
-import { defineBackgroundTask } from "@/platform/notifications/background-task";
+import { defineBackgroundTasks } from "@/features/background/background-sync";
 import { Root } from "@/root";
 import { createPushService } from "@/services/push";
 import { createServerConnection } from "@/services/server-connection";
 import type { Services } from "@/services/types";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
+import { Platform } from "react-native";
 
 import { FakeBilling } from "./fake-billing";
+import { FakeDisplays } from "./fake-displays";
+import { FakeExactAlarms } from "./fake-exact-alarms";
 import { FakePush } from "./fake-push";
 
 const API_PORT = 8000;
@@ -20,7 +22,13 @@ function getApiUrl(): string {
   return `http://${new URL(`http://${bundlerHost}`).hostname}:${API_PORT}`;
 }
 
-const fakes = { billing: new FakeBilling(), push: new FakePush(createPushService()) };
+const exactAlarms = Platform.OS === "android" ? new FakeExactAlarms() : undefined;
+const fakes = {
+  billing: new FakeBilling(),
+  displays: new FakeDisplays(),
+  exactAlarms,
+  push: new FakePush(createPushService(exactAlarms)),
+};
 // For the JavaScript console, as in `fakes.billing.shouldFail = true`.
 Object.assign(globalThis, { fakes });
 
@@ -28,7 +36,9 @@ const services: Services = {
   server: createServerConnection(getApiUrl()),
   createBillingService: (api) => fakes.billing.createService(api),
   push: fakes.push.service,
+  widgets: fakes.displays,
+  timerDisplay: fakes.displays,
 };
 
-defineBackgroundTask(() => runBackgroundSync(services));
+defineBackgroundTasks(services);
 registerRootComponent(() => <Root services={services} />);

@@ -1,4 +1,5 @@
-import type { NotificationRequestInput } from "expo-notifications";
+import type { NotificationAction, NotificationRequestInput } from "expo-notifications";
+import { AppState } from "react-native";
 
 type Request = NotificationRequestInput & { identifier: string; trigger: { date?: number } };
 type Response = { actionIdentifier: string; notification: { request: Request } };
@@ -6,19 +7,30 @@ type Response = { actionIdentifier: string; notification: { request: Request } }
 /** A fake notification center that implements the expo-notifications functions the app calls. */
 class NotificationCenter {
   permission: "granted" | "undetermined" | "denied" = "granted";
+  allowsExactAlarms = true;
+  /** Whether a press has brought the app to the foreground. */
+  hasOpenedApp = false;
   /** Every notification that has appeared, dismissed ones included. */
   deliveredRequests: Request[] = [];
   private readonly scheduled = new Map<string, Request>();
+  private readonly alarms = new Map<string, "exact" | "inexact">();
+  private readonly categories = new Map<string, NotificationAction[]>();
+  private readonly tasks = new Map<string, (body: { data: object }) => Promise<void>>();
+  private registeredTaskName = "";
   private readonly presented = new Map<string, Request>();
   private readonly listeners = new Set<(response: Response) => void>();
   private lastResponse: Response | null = null;
 
   readonly module = {
-    AndroidImportance: { HIGH: 6 },
+    AndroidImportance: { LOW: 4, HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: "date" },
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
-    setNotificationCategoryAsync: jest.fn(),
+    setNotificationCategoryAsync: async (id: string, actions: NotificationAction[]) =>
+      this.categories.set(id, actions),
+    registerTaskAsync: async (name: string) => {
+      this.registeredTaskName = name;
+    },
     getPermissionsAsync: async () => this.getPermissionResponse(),
     requestPermissionsAsync: async () => {
       if (this.permission === "undetermined") {
@@ -29,6 +41,7 @@ class NotificationCenter {
     scheduleNotificationAsync: async (request: Request) => {
       if (request.trigger.date) {
         this.scheduled.set(request.identifier, request);
+        this.alarms.set(request.identifier, this.allowsExactAlarms ? "exact" : "inexact");
       } else {
         this.deliverRequest(request);
       }
@@ -50,7 +63,20 @@ class NotificationCenter {
     },
   };
 
+  readonly taskManagerModule = {
+    defineTask: this.tasks.set.bind(this.tasks),
+    isTaskDefined: this.tasks.has.bind(this.tasks),
+  };
+
+  readonly permissionsModule = {
+    canScheduleExactAlarms: async () => this.allowsExactAlarms,
+    openSettings: jest.fn(),
+  };
+
   resetState() {
+    this.allowsExactAlarms = true;
+    this.hasOpenedApp = false;
+    this.tasks.clear();
     this.permission = "granted";
     this.deliveredRequests = [];
     this.lastResponse = null;
@@ -60,6 +86,16 @@ class NotificationCenter {
 
   listPresented() {
     return [...this.presented.values()].map(({ content: { title, body } }) => ({ title, body }));
+  }
+
+  /** Returns the kind of Android alarm behind each scheduled notification that has one. */
+  listAlarms() {
+    return [...this.scheduled.keys()].flatMap((id) => this.alarms.get(id) ?? []);
+  }
+
+  /** As after a force stop, the notifications stay listed. */
+  dropAlarms() {
+    this.alarms.clear();
   }
 
   listScheduled() {
@@ -81,10 +117,19 @@ class NotificationCenter {
 
   /** Presses the notification that appeared last, or one of its buttons. */
   pressNotification(actionIdentifier = "expo.modules.notifications.actions.DEFAULT") {
-    const response = {
-      actionIdentifier,
-      notification: { request: this.deliveredRequests.at(-1)! },
-    };
+    const request = this.deliveredRequests.at(-1)!;
+    const action = this.categories
+      .get(request.content.categoryIdentifier!)
+      ?.find(({ identifier }) => identifier === actionIdentifier);
+    this.hasOpenedApp = action?.options?.opensAppToForeground ?? true;
+    if (action && AppState.currentState !== "active") {
+      const content = { dataString: JSON.stringify(request.content.data) };
+      void this.tasks.get(this.registeredTaskName)?.({
+        data: { actionIdentifier, notification: { request: { content } } },
+      });
+    }
+
+    const response = { actionIdentifier, notification: { request } };
     this.lastResponse = response;
     this.listeners.forEach((listener) => listener(response));
   }

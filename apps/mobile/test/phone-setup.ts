@@ -6,15 +6,18 @@ import "react-native-gesture-handler";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import SQLiteStorage from "expo-sqlite/kv-store";
-import { Dimensions, View } from "react-native";
+import { Dimensions, NativeModules, View } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 import { fileStorage } from "@/platform/storage/file-storage";
 
+import { androidLauncher } from "./android-launcher";
+import { resetAppState } from "./app-state";
 import { NOW_MS } from "./builders";
 import { mockDownloads } from "./file-transfers";
 import { setKeyboardHeight } from "./keyboard";
 import { notificationCenter } from "./notification-center";
+import { widgetExtension } from "./widget-extension";
 
 function mockStorageModule() {
   const { MemoryStorage } = jest.requireActual("./memory-storage");
@@ -62,7 +65,15 @@ jest.mock("expo-image-picker", () => ({
 }));
 jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock(
+  "expo-task-manager",
+  () => jest.requireActual("./notification-center").notificationCenter.taskManagerModule,
+);
+jest.mock(
+  "react-native-permissions",
+  () => jest.requireActual("./notification-center").notificationCenter.permissionsModule,
+);
+jest.mock("expo-widgets", () => jest.requireActual("./widget-extension").widgetExtension.module);
 jest.mock("expo-background-task", () => ({
   registerTaskAsync: jest.fn(),
   unregisterTaskAsync: jest.fn(),
@@ -74,6 +85,7 @@ jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet
 // The test renderer has no native view handles.
 jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
 
+NativeModules.AndroidWidget = androidLauncher.nativeModule;
 setUpTests();
 
 const DEFAULT_DIMENSIONS = { window: Dimensions.get("window"), screen: Dimensions.get("screen") };
@@ -85,7 +97,10 @@ beforeEach(async () => {
   Dimensions.set(DEFAULT_DIMENSIONS);
   setKeyboardHeight(0);
   mockDownloads();
+  resetAppState();
   notificationCenter.resetState();
+  androidLauncher.resetState();
+  widgetExtension.resetState();
   await AsyncStorage.clear();
   await SQLiteStorage.clear();
   await fileStorage.removeDirectory("downloads");

@@ -8,6 +8,7 @@ import { device } from "@/data/account/device";
 import { createBillingService } from "@/services/billing";
 import { ServicesContext } from "@/services/provider";
 import { createPushService } from "@/services/push";
+import type { Services } from "@/services/types";
 
 import { NOW_MS, type TestData, USER_ID } from "./builders";
 import { MemoryServer, TEST_TOKEN } from "./memory-server";
@@ -24,16 +25,25 @@ type RenderAppOptions = TestData & {
   nowMs?: number;
   /** A server prepared by the test. Without it, one is built from the rows in these options. */
   server?: MemoryServer;
+  services?: Partial<Services>;
 };
 
 /** Starts the whole app under fake timers. Rendering again after `unmount` is a restart. */
 export async function renderApp(options: RenderAppOptions = {}) {
-  const { route = "/", isSignedIn = true, nowMs = NOW_MS, server: _, ...data } = options;
+  const {
+    route = "/",
+    isSignedIn = true,
+    nowMs = NOW_MS,
+    server: _,
+    services: extraServices,
+    ...data
+  } = options;
   const server = options.server ?? new MemoryServer(data);
   const services = {
     server: server.connection,
     createBillingService,
     push: createPushService(),
+    ...extraServices,
   };
 
   jest.useFakeTimers({ now: nowMs });

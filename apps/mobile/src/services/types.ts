@@ -1,4 +1,7 @@
 import type { ApiClient, ServerConnection } from "@/api/client";
+import type { ButtonHandler } from "@/platform/notifications/responses";
+import type { TimerDisplay } from "@/platform/timer-display/types";
+import type { WidgetHost } from "@/platform/widgets/types";
 
 import type { BillingService } from "./billing";
 import type { PushService } from "./push";
@@ -9,6 +12,10 @@ export type Services = {
   /** `api` carries the signed-in user's token. */
   createBillingService: (api: ApiClient) => BillingService;
   push: PushService;
+  /** Makes the buttons of notifications work without opening the app. */
+  registerButtonTask?: (handler: ButtonHandler) => void;
+  widgets?: WidgetHost;
+  timerDisplay?: TimerDisplay;
   /** The operator's privacy policy, which the stores require an app to link to. */
   privacyPolicyUrl?: string;
   /** The offline cache of the web version. The development server has none. */

@@ -64,8 +64,12 @@ export function resolveColor(colors: Colors, color: ThemeColor): string {
   return color in colors ? colors[color as ColorName] : color;
 }
 
+export function getPriorityColorName(priority: number): ColorName {
+  return PRIORITY_COLOR_NAMES[priority] ?? "outline";
+}
+
 export function getPriorityColor(colors: Colors, priority: number): string {
-  return colors[PRIORITY_COLOR_NAMES[priority] ?? "outline"];
+  return colors[getPriorityColorName(priority)];
 }
 
 /** An item without a context takes the primary color. */

@@ -1,3 +1,3 @@
 import { includeTestFiles } from "./include-test-files";
 
-includeTestFiles(".acceptance.test.tsx");
+includeTestFiles(/\.(acceptance|android)\.test\.tsx$/);

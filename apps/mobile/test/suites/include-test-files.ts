@@ -10,12 +10,12 @@ function listFiles(directory: string) {
 }
 
 /**
- * Adds the tests of every file that ends in `suffix` to the calling suite. Jest reloads React Native
+ * Adds the tests of every file that matches `pattern` to the calling suite. Jest reloads React Native
  * and the app for each file that it runs, which takes longer than most files' tests.
  */
-export function includeTestFiles(suffix: string) {
+export function includeTestFiles(pattern: RegExp) {
   const filePaths = ["src", "dev"].flatMap(listFiles).sort();
-  describe.each(filePaths.filter((filePath) => filePath.endsWith(suffix)))("%s", (filePath) => {
+  describe.each(filePaths.filter((filePath) => pattern.test(filePath)))("%s", (filePath) => {
     jest.requireActual(path.join(APP_DIRECTORY, filePath));
   });
 }

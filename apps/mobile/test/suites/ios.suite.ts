@@ -1,3 +1,3 @@
 import { includeTestFiles } from "./include-test-files";
 
-includeTestFiles(".test.tsx");
+includeTestFiles(/(?<!\.android)\.test\.tsx$/);

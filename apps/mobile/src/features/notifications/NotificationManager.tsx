@@ -1,10 +1,10 @@
 import { useNotificationResponses } from "./use-notification-responses";
-import { useNotificationUpdates } from "./use-notification-updates";
+import { useNotificationSetup } from "./use-notification-setup";
 import { useReminderPermissionPrompt } from "./use-reminder-permission-prompt";
 
 /** Mounted once, after the first sync and after the navigator that a notification opens. */
 export function NotificationManager(): null {
-  useNotificationUpdates();
+  useNotificationSetup();
   useNotificationResponses();
   useReminderPermissionPrompt();
   return null;

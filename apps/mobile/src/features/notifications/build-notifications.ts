@@ -1,7 +1,9 @@
 import { compact } from "es-toolkit";
 
-import type { ReminderContext, TimedReminder } from "@/domain/reminders/reminder";
+import type { ActionContext } from "@/domain/changes/changes";
+import type { TimedReminder } from "@/domain/reminders/reminder";
 import type { CalendarEvent, Message, Task } from "@/domain/tables/rows";
+import { listRemainingSubtasks } from "@/domain/tasks/progress";
 import { getHeadline } from "@/features/messages/describe-message";
 import { createFormatters, createTranslator, type Translate } from "@/i18n";
 import { type CalendarDate, getDateInZone, getUtcDate } from "@/lib/time";
@@ -15,9 +17,11 @@ export function buildLabels(translate: Translate): NotificationLabels {
   return {
     done: translate("reminders.done"),
     snooze: translate("reminders.snooze"),
+    stop: translate("diary.timer.stop"),
     message: translate("more.rows.messages"),
     task: translate("reminders.taskChannel"),
     event: translate("reminders.eventChannel"),
+    timer: translate("diary.timer.title"),
   };
 }
 
@@ -35,9 +39,10 @@ export function buildMessageNotification(
 }
 
 export function buildReminderNotifications(
-  { tables, user }: ReminderContext,
+  context: ActionContext,
   reminders: TimedReminder[],
 ): ScheduledNotification[] {
+  const { tables, user } = context;
   const translate = createTranslator(user.locale);
   const { formatRelativeDate, formatRelativeDateTime } = createFormatters(user);
 
@@ -67,6 +72,7 @@ export function buildReminderNotifications(
     // "Today" and "Tomorrow" must be true on the day that the notification appears.
     const today = getDateInZone(triggerAtMs, user.timeZone);
     const body = "allDay" in row ? describeEvent(row, occurrence, today) : describeTask(row, today);
-    return { ...reminder, id: `${rowId}-${triggerAtMs}`, title: row.title, body };
+    const needsApp = listRemainingSubtasks(context, [rowId]).length > 0;
+    return { ...reminder, id: `${rowId}-${triggerAtMs}`, title: row.title, body, needsApp };
   });
 }

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { registerTaskAsync } from "expo-background-task";
 
+import { runBackgroundSync } from "@/features/background/background-sync";
 import { createPushService } from "@/services/push";
 import { buildTask, TODAY } from "@/test/builders";
 import { createErrorResponse } from "@/test/memory-server";
@@ -8,8 +9,7 @@ import { buildTaskMessage, receiveMessage } from "@/test/messages";
 import { notificationCenter } from "@/test/notification-center";
 import { advanceTime, renderApp } from "@/test/render-app";
 
-import { runBackgroundSync } from "./background-sync";
-import { UPDATE_DELAY_MS } from "./use-notification-updates";
+import { UPDATE_DELAY_MS } from "./update-notifications";
 
 const task = buildTask({ title: "Estimate the budget" });
 const comment = buildTaskMessage(task, { text: "Numbers by three." });

@@ -5,7 +5,7 @@ import { spyOnDialogs } from "@/test/dialog";
 import { notificationCenter } from "@/test/notification-center";
 import { advanceTime, renderApp, runDelayedWork } from "@/test/render-app";
 
-import { UPDATE_DELAY_MS } from "./use-notification-updates";
+import { UPDATE_DELAY_MS } from "./update-notifications";
 
 const REMINDER_AT = `${TODAY}T15:00:00.000Z`;
 const task = buildTask({ title: "Call the printer", dueDate: TODAY, reminderAt: REMINDER_AT });

@@ -3,6 +3,7 @@ import { Mutex } from "async-mutex";
 import type { Account } from "@/data/account/account";
 import { device } from "@/data/account/device";
 import { claimNewMessages, initializeSeenMessages } from "@/data/account/seen-messages";
+import type { ActionContext } from "@/domain/changes/changes";
 import { isNotificationEnabled } from "@/domain/messages/messages";
 import {
   findPendingRow,
@@ -19,44 +20,44 @@ import { buildMessageNotification, buildReminderNotifications } from "./build-no
 
 const SNOOZED_REMINDERS_KEY = "snoozedReminders";
 
-/** An update reads the system's schedule before it writes to it, so updates must not overlap. */
-const updateMutex = new Mutex();
+/** Longer than a transition, so that an update delays neither a tap's frame nor its animation. */
+export const UPDATE_DELAY_MS = 400;
+
+/** The seen messages are read before they are written. */
+const seenMessagesMutex = new Mutex();
 
 /** Uses the device clock without the server offset, because that clock triggers notifications. */
-export function getReminderContext({ store }: Account): ReminderContext {
+export function getReminderContext({ store }: Account): ActionContext {
   return { ...store.getActionContext(), nowMs: device.getTimeMs() };
 }
 
 /** Any message that arrives after this call is new. */
 export function startNotifications(account: Account): Promise<void> {
-  return updateMutex.runExclusive(() => initializeSeenMessages(account, device.keyValueStorage));
+  return seenMessagesMutex.runExclusive(() =>
+    initializeSeenMessages(account, device.keyValueStorage),
+  );
 }
 
 /** Presents new messages, schedules the next reminders and dismisses obsolete notifications. */
-export function updateNotifications(account: Account, push: PushService): Promise<void> {
-  return updateMutex.runExclusive(async () => {
-    // Messages are marked seen even without permission, so that granting it presents no old ones.
-    const newMessages = await claimNewMessages(account, device.keyValueStorage);
-    if ((await push.getPermission()) !== "granted") {
-      return;
-    }
+export async function updateNotifications(account: Account, push: PushService): Promise<void> {
+  // Messages are marked seen even without permission, so that granting it presents no old ones.
+  const newMessages = await seenMessagesMutex.runExclusive(() =>
+    claimNewMessages(account, device.keyValueStorage),
+  );
+  if ((await push.getPermission()) !== "granted") {
+    return;
+  }
 
-    const context = getReminderContext(account);
-    const translate = createTranslator(context.user.locale);
-    for (const message of newMessages) {
-      if (isNotificationEnabled(message, context.user)) {
-        await push.showNotification(buildMessageNotification(message, translate));
-      }
+  const context = getReminderContext(account);
+  const translate = createTranslator(context.user.locale);
+  for (const message of newMessages) {
+    if (isNotificationEnabled(message, context.user)) {
+      await push.showNotification(buildMessageNotification(message, translate));
     }
-    const reminders = listUpcomingReminders(context, getSnoozedReminders(account));
-    await push.replaceSchedule(buildReminderNotifications(context, reminders));
-    await push.dismissNotifications((notification) => isObsolete(context, notification));
-  });
-}
-
-/** Waits for a running update, which would otherwise schedule reminders after the sign-out. */
-export function stopNotifications(push: PushService): Promise<void> {
-  return updateMutex.runExclusive(push.unregister);
+  }
+  const reminders = listUpcomingReminders(context, getSnoozedReminders(account));
+  await push.replaceSchedule(buildReminderNotifications(context, reminders));
+  await push.dismissNotifications((notification) => isObsolete(context, notification));
 }
 
 /** A snooze is stored locally, so it also works on a task that the user may not edit. */
@@ -79,8 +80,12 @@ function getSnoozedReminders({ preferences }: Account): TimedReminder[] {
   return Array.isArray(storedValue) ? storedValue : [];
 }
 
-function isObsolete(context: ReminderContext, notification: LocalNotification): boolean {
+/** Whether what `notification` is about has been read, done, stopped or deleted. */
+export function isObsolete(context: ReminderContext, notification: LocalNotification): boolean {
   const { category, rowId, occurrence } = notification;
+  if (category === "timer") {
+    return context.user.timerStartedAt !== occurrence;
+  }
   return category === "message"
     ? context.tables.messages.get(rowId)?.read === true
     : findPendingRow(context, { category, rowId, occurrence }) === undefined;

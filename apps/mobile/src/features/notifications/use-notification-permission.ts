@@ -1,9 +1,7 @@
-import { useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
-import { AppState } from "react-native";
-
 import type { PermissionStatus } from "@/platform/notifications/types";
 import { useServices } from "@/services/provider";
+
+import { useSystemSetting } from "./use-system-setting";
 
 type NotificationPermission = {
   /** Undefined while the permission query is pending. */
@@ -13,18 +11,10 @@ type NotificationPermission = {
 
 export function useNotificationPermission(): NotificationPermission {
   const { push } = useServices();
-  const { data: permission, refetch } = useQuery({
-    queryKey: ["notificationPermission"],
-    queryFn: push.getPermission,
-    // A finite time excludes the result from the persisted cache.
-    gcTime: 0,
-  });
-
-  useEffect(() => {
-    // The user may have changed the permission in the system settings.
-    const subscription = AppState.addEventListener("change", () => void refetch());
-    return (): void => subscription.remove();
-  }, [refetch]);
+  const { data: permission, refetch } = useSystemSetting(
+    "notificationPermission",
+    push.getPermission,
+  );
 
   async function requestPermission(): Promise<void> {
     await push.register();

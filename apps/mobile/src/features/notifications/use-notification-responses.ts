@@ -5,9 +5,10 @@ import { useToast } from "@/components/toasts/use-toast";
 import { useAccount } from "@/data/account/account-context";
 import { useGetTables } from "@/data/hooks/rows";
 import { markMessageRead } from "@/domain/messages/messages";
-import { findPendingRow, type ReminderSubject } from "@/domain/reminders/reminder";
+import type { ReminderSubject } from "@/domain/reminders/reminder";
 import { SNOOZE_MINUTES } from "@/domain/reminders/upcoming";
 import { useRunAction } from "@/features/actions/use-run-action";
+import { useTimerActions } from "@/features/diary/use-timer-actions";
 import { getMessageHref } from "@/features/messages/message-href";
 import { useOpenTask } from "@/features/navigation/use-open-task";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
@@ -15,7 +16,7 @@ import { useTranslate } from "@/i18n";
 import type { NotificationResponse } from "@/platform/notifications/types";
 import { useServices } from "@/services/provider";
 
-import { getReminderContext, snoozeReminder } from "./update-notifications";
+import { getReminderContext, isObsolete, snoozeReminder } from "./update-notifications";
 
 /** Handles a press on a notification or on one of its buttons. */
 export function useNotificationResponses(): void {
@@ -27,6 +28,7 @@ export function useNotificationResponses(): void {
   const runAction = useRunAction();
   const openTask = useOpenTask();
   const { completeTasks } = useTaskActions();
+  const { stopTimer } = useTimerActions();
 
   async function openMessage(messageId: string): Promise<void> {
     // The app may have terminated before persisting the pull that contained the message.
@@ -47,23 +49,30 @@ export function useNotificationResponses(): void {
     }
   }
 
+  function handleReminder(action: NotificationResponse["action"], subject: ReminderSubject): void {
+    if (action === "open") {
+      openSubject(subject);
+    } else if (action === "done") {
+      void completeTasks([subject.rowId]);
+    } else {
+      void snoozeReminder(account, subject);
+      showToast({ message: translate("reminders.snoozed", { minutes: SNOOZE_MINUTES }) });
+    }
+  }
+
   const handleResponse = useEffectEvent(({ action, notification }: NotificationResponse) => {
     const { category, rowId, occurrence } = notification;
     if (category === "message") {
       void openMessage(rowId);
-      return;
-    }
-    const subject = { category, rowId, occurrence };
-    if (action === "open") {
-      openSubject(subject);
-    } else if (!findPendingRow(getReminderContext(account), subject)) {
+    } else if (action !== "open" && isObsolete(getReminderContext(account), notification)) {
       // Done on an old notification must not complete a repeating task's next occurrence.
       showToast({ message: translate("reminders.outdated") });
-    } else if (action === "done") {
-      void completeTasks([rowId]);
+    } else if (category !== "timer") {
+      handleReminder(action, { category, rowId, occurrence });
+    } else if (action === "stop") {
+      stopTimer();
     } else {
-      void snoozeReminder(account, subject);
-      showToast({ message: translate("reminders.snoozed", { minutes: SNOOZE_MINUTES }) });
+      router.navigate("/diary");
     }
   });
 

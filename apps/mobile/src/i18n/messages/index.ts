@@ -39,6 +39,7 @@ import { transfer } from "./transfer";
 import { trash } from "./trash";
 import { uploads } from "./uploads";
 import { web } from "./web";
+import { widgets } from "./widgets";
 import { workingDay } from "./working-day";
 
 export const messagesByArea = {
@@ -83,5 +84,6 @@ export const messagesByArea = {
   trash,
   uploads,
   web,
+  widgets,
   workingDay,
 };

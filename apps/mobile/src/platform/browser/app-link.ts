@@ -1,3 +1,5 @@
+import { getAppUrl } from "@/platform/app-url";
+
 const DISMISSED_KEY = "daybranch.isAppLinkDismissed";
 
 /** The server has the file of a system only if its operator publishes an app for that system. */
@@ -18,7 +20,7 @@ export async function findAppLink(pageUrl: URL): Promise<string | null> {
   }
   const response = await fetch(file.path).catch(() => null);
   const hasApp = response?.ok && response.headers.get("Content-Type") === "application/json";
-  return hasApp ? `daybranch:/${pathname}${search}` : null;
+  return hasApp ? getAppUrl(pathname + search) : null;
 }
 
 /** Ends the offer in this browser. */

@@ -2,20 +2,26 @@ import { differenceWith, isEqual } from "es-toolkit";
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
 
-import { MS_PER_SECOND } from "@/lib/time";
+import { MS_PER_HOUR, MS_PER_SECOND } from "@/lib/time";
 
+import { hasButtonTask, subscribeToResponses } from "./responses";
 import {
   BUTTONS_BY_CATEGORY,
   type LocalNotification,
+  type NotificationButton,
   type NotificationLabels,
   type Notifier,
   type PermissionStatus,
-  type ResponseHandler,
+  type ScheduleOptions,
   type ScheduledNotification,
 } from "./types";
 
 /** iOS rounds a trigger down to the second, and throws if the result is not in the future. */
 const MIN_TRIGGER_DELAY_MS = 2 * MS_PER_SECOND;
+/** Android delivers an inexact alarm up to this late, so a request that is already due must stay. */
+const MAX_ALARM_DELAY_MS = MS_PER_HOUR;
+/** The category of a notification with `needsApp`. */
+const IN_APP_CATEGORY_ID = "taskInApp";
 
 // Without a handler, nothing is shown while the app is in the foreground.
 Notifications.setNotificationHandler({
@@ -39,34 +45,52 @@ function getPermissionStatus({
 }
 
 async function setLabels(labels: NotificationLabels): Promise<void> {
-  for (const category of ["message", "task", "event"] as const) {
+  function setButtons(
+    categoryId: string,
+    buttons: NotificationButton[],
+    opensApp: boolean,
+  ): Promise<unknown> {
+    const actions = buttons.map((button) => ({
+      identifier: button,
+      buttonTitle: labels[button],
+      options: { opensAppToForeground: opensApp },
+    }));
+    return Notifications.setNotificationCategoryAsync(categoryId, actions);
+  }
+
+  const { HIGH, LOW } = Notifications.AndroidImportance;
+  for (const category of ["message", "task", "event", "timer"] as const) {
     if (Platform.OS === "android") {
       await Notifications.setNotificationChannelAsync(category, {
         name: labels[category],
-        importance: Notifications.AndroidImportance.HIGH,
+        importance: category === "timer" ? LOW : HIGH,
       });
     }
-    const actions = BUTTONS_BY_CATEGORY[category].map((button) => ({
-      identifier: button,
-      buttonTitle: labels[button],
-      // iOS may suspend or end a background app before it has stored the change.
-      options: { opensAppToForeground: true },
-    }));
     // Android rejects a category without actions.
-    if (actions.length > 0) {
-      await Notifications.setNotificationCategoryAsync(category, actions);
+    if (BUTTONS_BY_CATEGORY[category].length > 0) {
+      await setButtons(category, BUTTONS_BY_CATEGORY[category], !hasButtonTask());
     }
   }
+  await setButtons(IN_APP_CATEGORY_ID, BUTTONS_BY_CATEGORY.task, true);
 }
 
 async function addRequest(
   notification: LocalNotification,
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<void> {
-  const { id, title, body, category } = notification;
+  const { id, title, body, category, needsApp } = notification;
+  const isOngoing = category === "timer";
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, categoryIdentifier: category, data: notification },
+    content: {
+      title,
+      body,
+      sound: true,
+      sticky: isOngoing,
+      autoDismiss: !isOngoing,
+      categoryIdentifier: needsApp ? IN_APP_CATEGORY_ID : category,
+      data: notification,
+    },
     trigger,
   });
 }
@@ -78,43 +102,30 @@ function getRequestData<Data extends LocalNotification>(
   return request.content.data as Data;
 }
 
-async function replaceSchedule(notifications: ScheduledNotification[]): Promise<void> {
+async function replaceSchedule(
+  notifications: ScheduledNotification[],
+  { renewsAlarms }: ScheduleOptions,
+): Promise<void> {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
   const scheduled = requests.map((request) => getRequestData<ScheduledNotification>(request));
+  const nowMs = Date.now();
+  const delayed = scheduled.filter(
+    ({ triggerAtMs }) => triggerAtMs <= nowMs && triggerAtMs > nowMs - MAX_ALARM_DELAY_MS,
+  );
+  const expected = [...delayed, ...notifications];
 
-  for (const { id, triggerAtMs } of differenceWith(scheduled, notifications, isEqual)) {
-    // Android delivers an inexact alarm late, so a request that is already due must stay.
-    if (triggerAtMs > Date.now()) {
-      await Notifications.cancelScheduledNotificationAsync(id);
-    }
+  for (const { id } of differenceWith(scheduled, expected, isEqual)) {
+    await Notifications.cancelScheduledNotificationAsync(id);
   }
-  for (const notification of differenceWith(notifications, scheduled, isEqual)) {
+  for (const notification of renewsAlarms
+    ? expected
+    : differenceWith(expected, scheduled, isEqual)) {
     await addRequest(notification, {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: Math.max(notification.triggerAtMs, Date.now() + MIN_TRIGGER_DELAY_MS),
       channelId: notification.category,
     });
   }
-}
-
-function subscribeToResponses(handler: ResponseHandler): () => void {
-  function handleResponse(response: Notifications.NotificationResponse): void {
-    const notification = getRequestData(response.notification.request);
-    const button = BUTTONS_BY_CATEGORY[notification.category].find(
-      (candidate) => candidate === response.actionIdentifier,
-    );
-    Notifications.clearLastNotificationResponse();
-    // Android keeps a notification on screen after a press on one of its buttons.
-    void Notifications.dismissNotificationAsync(notification.id);
-    handler({ action: button ?? "open", notification });
-  }
-
-  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-  const launchResponse = Notifications.getLastNotificationResponse();
-  if (launchResponse) {
-    handleResponse(launchResponse);
-  }
-  return () => subscription.remove();
 }
 
 export const notifier: Notifier = {

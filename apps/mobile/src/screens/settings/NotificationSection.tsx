@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { SwitchRow } from "@/components/lists/SwitchRow";
 import { useCurrentUser } from "@/data/hooks/rows";
+import { ExactAlarmRow } from "@/features/notifications/ExactAlarmRow";
 import { NotificationPermissionCard } from "@/features/notifications/NotificationPermissionCard";
 import { REMINDER_OFFSETS_MINUTES } from "@/features/pickers/ReminderPickerSheet";
 import { useDescribeReminder } from "@/features/pickers/use-describe-reminder";
@@ -30,6 +31,7 @@ export function NotificationSection(): ReactElement {
     <>
       <SectionHeader title={translate("settings.sections.notifications")} />
       <NotificationPermissionCard style={styles.card} />
+      <ExactAlarmRow />
       <ChoiceRow
         icon="notifications-outline"
         title={translate("settings.defaultReminder")}

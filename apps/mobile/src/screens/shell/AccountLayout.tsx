@@ -9,6 +9,7 @@ import { AccountContext, useAccount } from "@/data/account/account-context";
 import { useAuthState } from "@/data/auth/hooks";
 import { useSyncTriggers } from "@/data/hooks/use-sync-triggers";
 import { TaskLimitSheet } from "@/features/actions/TaskLimitSheet";
+import { DisplayUpdater } from "@/features/background/DisplayUpdater";
 import { NotificationManager } from "@/features/notifications/NotificationManager";
 import { QuickAddProvider } from "@/features/quick-add/QuickAddProvider";
 import { TimeZoneOffer } from "@/features/settings/TimeZoneOffer";
@@ -62,6 +63,7 @@ function AccountStack(): ReactElement {
       </QuickAddProvider>
       <TaskLimitSheet />
       <NotificationManager />
+      <DisplayUpdater />
       <TimeZoneOffer />
     </ScreenBannerContext>
   );

@@ -11,6 +11,7 @@ import { OverlayProvider } from "@/components/layout/OverlayProvider";
 import { AuthProvider } from "@/data/auth/AuthProvider";
 import { useAuthSession } from "@/data/auth/hooks";
 import { createQueryClient } from "@/data/cache/query-client";
+import { useSignedOutDisplays } from "@/features/background/use-signed-out-displays";
 import { WebShell } from "@/screens/web-shell/WebShell";
 
 import { AppearanceProvider } from "./AppearanceProvider";
@@ -42,6 +43,7 @@ export function RootLayout(): ReactElement {
 
 function RootStack(): ReactElement {
   const isSignedIn = useAuthSession() !== null;
+  useSignedOutDisplays();
   useEffect(() => {
     hideSplashScreen();
   }, []);

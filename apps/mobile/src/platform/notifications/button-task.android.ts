@@ -1,0 +1,1 @@
+export { registerButtonTask } from "./responses";
