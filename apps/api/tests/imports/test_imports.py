@@ -5,7 +5,7 @@ import pytest
 
 from daybranch.schemas.limits import MAX_IMPORT_BYTES
 from tests.support.import_files import build_calendar, build_card, build_event
-from tests.support.imports import import_file, post_import
+from tests.support.imports import import_file, post_import, pull_tasks_by_title
 from tests.support.responses import get_error
 
 NESTED_TASKS = "id,parent id,title,context\n1,,Shed,Home / Yard\n2,1,Roof,Home / Yard"
@@ -13,6 +13,14 @@ FILES_BY_FORMAT = {
     "task_csv": "title\nSand",
     "todoist": "TYPE,CONTENT,INDENT\ntask,Sand,1",
     "ticktick": "Folder Name,List Name,Title\n,Shed,Sand",
+    "omnifocus": "Task ID,Type,Name,Flagged\n1,Action,Sand,0",
+    "outlook_tasks": "Subject,Reminder On/Off,% Complete\nSand,False,0.000",
+    "asana": "Task ID,Created At,Last Modified,Name\n1209,,,Sand",
+    "google_tasks": '{"kind": "tasks#taskLists", "items": [{"items": [{"title": "Sand"}]}]}',
+    "trello": '{"lists": [], "cards": [{"id": "1", "name": "Sand"}]}',
+    "todo_txt": "(A) Sand",
+    "time_entries": "User,Description,Start date,Start time,Duration\nSam,,2027-01-04,9:00,1:00",
+    "contact_csv": "First Name,Mobile Phone\nIda,030 1234567",
     "icalendar": build_calendar(build_event("DTSTART:20270503T100000Z")),
     "vcard": build_card("FN:Ida"),
 }
@@ -22,15 +30,10 @@ def build_task_list(task_count: int, *, status="open") -> str:
     return "title,status\n" + "".join(f"Task {index},{status}\n" for index in range(task_count))
 
 
-async def pull_tasks_by_title(account):
-    tasks = (await account.pull_rows("tasks")).values()
-    return {task["title"]: task for task in tasks if not task["deletedAt"]}
-
-
 async def test_a_dry_run_counts_the_items_and_writes_nothing(account):
     result = await import_file(account, NESTED_TASKS, is_dry_run=True)
 
-    assert result["counts"] == {"tasks": 2, "events": 0, "contacts": 0, "contexts": 2}
+    assert (result["counts"]["tasks"], result["counts"]["contexts"]) == (2, 2)
     assert await account.pull_rows("tasks") == await account.pull_rows("contexts") == {}
 
 
@@ -195,6 +198,13 @@ async def test_an_invalid_file_is_rejected_with_its_cause(account):
     response = await post_import(account, "Dear Ida")
 
     assert get_error(response) == (422, "import_unrecognized")
+
+
+async def test_an_unknown_table_is_rejected_with_its_headings(account):
+    response = await post_import(account, "Invoice,Amount\nA-1,12")
+
+    assert get_error(response) == (422, "import_title_column_missing")
+    assert response.json()["foundValues"] == ["Invoice", "Amount"]
 
 
 async def test_a_file_over_20_mb_is_rejected(account):

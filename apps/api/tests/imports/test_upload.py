@@ -1,25 +1,14 @@
-from io import BytesIO
-from zipfile import ZIP_DEFLATED, ZipFile
-
 import pytest
 
 from daybranch.core.errors import ApiError
 from tests.support.import_files import (
+    build_archive,
     build_calendar,
     build_card,
     build_event,
     list_warnings,
     parse_file,
 )
-
-
-def build_archive(contents_by_name: dict[str, str | bytes]) -> bytes:
-    output = BytesIO()
-    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
-        for name, content in contents_by_name.items():
-            archive.writestr(name, content)
-    return output.getvalue()
-
 
 TODOIST_FILE = "TYPE,CONTENT,PRIORITY,INDENT\ntask,Sand,4,1"
 REJECTED_FILES = {
@@ -29,7 +18,10 @@ REJECTED_FILES = {
     "image": (b"\x89PNG\r\n\x1a\n\x00\x00\x00" + bytes(range(256)), "import_not_text"),
     "prose": ("Dear Ida,\nsee you soon.", "import_unrecognized"),
     "JSON": ('[\n{\n"title": "Sand",\n"notes": ""\n}\n]', "import_unrecognized"),
-    "workbook": (build_archive({"xl/workbook.xml": ""}), "import_spreadsheet"),
+    "truncated JSON": ('{"lists": [], "cards": [{"name": "Sa', "import_damaged"),
+    "damaged workbook": (build_archive({"xl/workbook.xml": ""}), "import_damaged"),
+    "OpenDocument workbook": (build_archive({"content.xml": ""}), "import_spreadsheet"),
+    "Excel 97 workbook": (b"\xd0\xcf\x11\xe0" + bytes(100), "import_spreadsheet"),
     "truncated archive": (build_archive({"a.csv": "title\nSand"})[:40], "import_damaged"),
     "archive of a damaged file": (build_archive({"a.vcf": "BEGIN:VCARD"}), "import_damaged"),
     "archive with a file in a code page": (

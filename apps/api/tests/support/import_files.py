@@ -1,6 +1,8 @@
 """Builds small import files and parses them."""
 
 from datetime import datetime
+from io import BytesIO
+from zipfile import ZIP_DEFLATED, ZipFile
 from zoneinfo import ZoneInfo
 
 from daybranch.formats.batch import ImportBatch, ParseOptions
@@ -55,3 +57,11 @@ def build_event(*lines: str, title="Rehearsal", uid="event-1") -> str:
 
 def build_card(*lines: str, version="3.0") -> str:
     return build_component("VCARD", f"VERSION:{version}", *lines) + "\r\n"
+
+
+def build_archive(contents_by_name: dict[str, str | bytes]) -> bytes:
+    output = BytesIO()
+    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
+        for name, content in contents_by_name.items():
+            archive.writestr(name, content)
+    return output.getvalue()

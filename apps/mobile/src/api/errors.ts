@@ -15,10 +15,13 @@ export class HttpError extends Error {
 /** The response has an API error body. Screens translate `code`; `message` is for developers. */
 export class ApiError extends HttpError {
   readonly code: ErrorBody["code"];
+  /** Values from the user's input that belong with the message, such as a table's headings. */
+  readonly foundValues: string[];
 
   constructor(status: number, body: ErrorBody) {
     super(status, `${body.code}: ${body.detail}`);
     this.code = body.code;
+    this.foundValues = body.foundValues ?? [];
   }
 }
 

@@ -1,5 +1,5 @@
 import traceback
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request
@@ -25,6 +25,8 @@ ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
 class ErrorBody(ApiModel):
     code: ErrorCode
     detail: str
+    found_values: Sequence[str] | None = None
+    """Values from the input that the app shows with its message, such as a table's headings."""
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -35,7 +37,9 @@ def add_error_handlers(app: FastAPI) -> None:
 def build_error_response(error: Exception) -> JSONResponse:
     match error:
         case ApiError():
-            return _build_response(error.status, error.code, error.detail, error.headers)
+            return _build_response(
+                error.status, error.code, error.detail, error.headers, error.found_values
+            )
         case RequestValidationError():
             detail = _format_validation_error(error)
             return _build_response(
@@ -67,9 +71,14 @@ async def _handle_error(_request: Request, error: Exception) -> JSONResponse:
 
 
 def _build_response(
-    status: int, code: ErrorCode, detail: str, headers: Mapping[str, str] | None = None
+    status: int,
+    code: ErrorCode,
+    detail: str,
+    headers: Mapping[str, str] | None = None,
+    found_values: Sequence[str] | None = None,
 ) -> JSONResponse:
-    return JSONResponse(ErrorBody(code=code, detail=detail).model_dump(), status, headers)
+    body = ErrorBody(code=code, detail=detail, found_values=found_values)
+    return JSONResponse(body.model_dump(exclude_none=True), status, headers)
 
 
 def _format_validation_error(error: RequestValidationError) -> str:

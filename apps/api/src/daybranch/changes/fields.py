@@ -14,9 +14,9 @@ MILLISECOND = timedelta(milliseconds=1)
 
 def select_winning_fields(row: WritableModel, fields: Fields, updated_at: datetime) -> Fields:
     """Returns the `fields` that were not written after `updated_at`. A tie goes to `fields`."""
-    timestamp = _convert_to_unix_ms(updated_at)
+    timestamp = convert_to_unix_ms(updated_at)
     # An imported row's `created_at` comes from its source and may be in the future.
-    initial_timestamp = _convert_to_unix_ms(min(row.created_at, row.updated_at))
+    initial_timestamp = convert_to_unix_ms(min(row.created_at, row.updated_at))
     return {
         name: value
         for name, value in fields.items()
@@ -26,7 +26,7 @@ def select_winning_fields(row: WritableModel, fields: Fields, updated_at: dateti
 
 def was_written_after(row: WritableModel, name: str, updated_at: datetime) -> bool:
     """Returns whether a write later than `updated_at` has been recorded for `name`."""
-    return row.field_timestamps.get(name, 0) > _convert_to_unix_ms(updated_at)
+    return row.field_timestamps.get(name, 0) > convert_to_unix_ms(updated_at)
 
 
 def write_fields(row: WritableModel, fields: Fields, updated_at: datetime) -> None:
@@ -37,7 +37,7 @@ def write_fields(row: WritableModel, fields: Fields, updated_at: datetime) -> No
 
 
 def record_timestamps(row: WritableModel, names: Iterable[str], updated_at: datetime) -> None:
-    timestamps = dict.fromkeys(names, _convert_to_unix_ms(updated_at))
+    timestamps = dict.fromkeys(names, convert_to_unix_ms(updated_at))
     row.field_timestamps = row.field_timestamps | timestamps
     row.updated_at = max(row.updated_at, updated_at)
 
@@ -72,5 +72,5 @@ def _get_column_defaults(model: type[SyncedModel]) -> dict[str, ColumnDefault]:
     }
 
 
-def _convert_to_unix_ms(instant: datetime) -> int:
+def convert_to_unix_ms(instant: datetime) -> int:
     return (instant - UNIX_EPOCH) // MILLISECOND

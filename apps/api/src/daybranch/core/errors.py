@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 from typing import ClassVar
 from uuid import UUID
@@ -12,10 +12,17 @@ class ApiError(Exception):
     status: ClassVar[HTTPStatus]
     code: ClassVar[ErrorCode]
 
-    def __init__(self, detail: str, *, headers: Mapping[str, str] | None = None) -> None:
+    def __init__(
+        self,
+        detail: str,
+        *,
+        headers: Mapping[str, str] | None = None,
+        found_values: Sequence[str] | None = None,
+    ) -> None:
         super().__init__(detail)
         self.detail = detail
         self.headers = headers
+        self.found_values = found_values
 
 
 class UnauthorizedError(ApiError):

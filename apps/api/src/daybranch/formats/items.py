@@ -1,5 +1,6 @@
 """The output types of the parsers. A field with the name of a column is written to that column."""
 
+from collections.abc import Callable
 from dataclasses import dataclass, field
 from datetime import date, datetime
 
@@ -13,6 +14,8 @@ ContextPath = tuple[str, ...]
 class ParsedItem:
     key: str
     """Identifies the item across imports: its UID, or else the values that distinguish it."""
+    fallback_key: str | None = None
+    """A less specific key, which stays the same when an edit in the source changes `key`."""
     title: str
     notes: str = ""
     details: list[str] = field(default_factory=list)
@@ -31,13 +34,8 @@ class ParsedContact(ParsedItem):
 
 
 @dataclass(kw_only=True)
-class SchedulableItem(ParsedItem):
+class ItemWithContext(ParsedItem):
     context_path: ContextPath = ()
-    contact_key: str | None = None
-    recurrence_rule: str | None = None
-    time_zone: str | None = None
-    reminder_at: datetime | None = None
-    reminder_minutes_before: int | None = None
 
     @property
     def text_length(self) -> int:
@@ -45,7 +43,30 @@ class SchedulableItem(ParsedItem):
 
 
 @dataclass(kw_only=True)
+class ParsedDiaryEntry(ItemWithContext):
+    """`notes` becomes the entry's `note`, and `title` names it in warnings."""
+
+    start: datetime
+    end: datetime
+
+
+@dataclass(kw_only=True)
+class SchedulableItem(ItemWithContext):
+    contact_key: str | None = None
+    recurrence_rule: str | None = None
+    time_zone: str | None = None
+    reminder_at: datetime | None = None
+    reminder_minutes_before: int | None = None
+
+
+@dataclass(kw_only=True)
 class ParsedTask(SchedulableItem):
+    former_key: str | None = None
+    """The key from release 1.0.0, which read this source as a plain task CSV."""
+    build_key_in_list: Callable[[str], str] | None = field(default=None, compare=False)
+    """Returns the `key` that the task had in the list of a given name, if `key` depends on it."""
+    has_relative_dates: bool = False
+    """Whether its dates depend on the day of the import, as `tomorrow` does."""
     parent_key: str | None = None
     contact_role: ContactRole | None = None
     priority: int = LOWEST_PRIORITY

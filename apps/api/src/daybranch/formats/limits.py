@@ -3,6 +3,7 @@ from daybranch.formats.errors import ImportTooLargeError, TooManyItemsError
 from daybranch.schemas.limits import MAX_IMPORT_BYTES
 
 MAX_IMPORT_ITEMS = 50_000
+MAX_WORKBOOK_CELLS = 100 * MAX_IMPORT_ITEMS
 MAX_PARSED_TEXT_LENGTH = 5 * MAX_IMPORT_BYTES
 
 
@@ -16,6 +17,12 @@ def check_byte_count(byte_count: int) -> None:
 def check_item_count(item_count: int) -> None:
     if item_count > MAX_IMPORT_ITEMS:
         raise TooManyItemsError(f"the import has more than {MAX_IMPORT_ITEMS:,} items")
+
+
+def check_cell_count(cell_count: int) -> None:
+    """Bounds `cell_count`, which includes the empty cells that a workbook does not store."""
+    if cell_count > MAX_WORKBOOK_CELLS:
+        raise TooManyItemsError(f"the workbook spans more than {MAX_WORKBOOK_CELLS:,} cells")
 
 
 def check_text_length(text_length: int) -> None:

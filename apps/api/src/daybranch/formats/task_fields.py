@@ -20,6 +20,8 @@ from daybranch.formats.warning_schemas import ImportWarningCode
 
 DEFAULT_BLOCK_DURATION = timedelta(hours=1)
 MAX_BLOCK_DURATION = timedelta(days=1)
+FLAGGED_PRIORITY = 2
+"""The priority of a task that its source marks with a flag or a star."""
 
 Choice = TypeVar("Choice")
 
@@ -50,6 +52,19 @@ def set_task_dates(task: ParsedTask, start: date | None, due: date | None, zone:
         return
     if start and get_local_date(start, zone) != task.due_date:
         task.defer_until_date = get_local_date(start, zone)
+
+
+def set_task_deadline(
+    task: ParsedTask, start: date | None, due: date | None, batch: ImportBatch
+) -> None:
+    """Like `set_task_dates`, for a source whose times are deadlines and so schedule nothing."""
+    zone = batch.options.time_zone
+    task.defer_until_date = get_local_date(start, zone) if start else None
+    task.due_date = get_local_date(due, zone) if due else None
+    if isinstance(due, datetime):
+        batch.add_detail(
+            task, "Due time", f"{convert_to_instant(due, zone).astimezone(zone):%H:%M}"
+        )
 
 
 def set_task_rule(task: ParsedTask, text: str, zone: ZoneInfo, batch: ImportBatch) -> None:

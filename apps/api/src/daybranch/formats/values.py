@@ -46,6 +46,11 @@ def get_date(value: date) -> date:
     return value.date() if isinstance(value, datetime) else value
 
 
+def drop_midnight(value: date | None) -> date | None:
+    """Converts a datetime at 00:00 to a date, because many programs write dates in that form."""
+    return value.date() if isinstance(value, datetime) and value.time() == time.min else value
+
+
 def localize_datetime(value: date, zone: tzinfo) -> datetime:
     """Reads a date as midnight, and a naive datetime as wall-clock time, in `zone`."""
     if not isinstance(value, datetime):

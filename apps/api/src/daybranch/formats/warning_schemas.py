@@ -7,6 +7,8 @@ from daybranch.schemas.base import ApiModel
 class ImportWarningCode(StrEnum):
     """In the order of the preview: what is lost, changed, assumed or already there."""
 
+    SEVERAL_PEOPLE = auto()
+    EVENT_REMOVED = auto()
     FILE_SKIPPED = auto()
     ITEM_UNREADABLE = auto()
     ITEM_UNSUPPORTED = auto()
@@ -27,6 +29,8 @@ class ImportWarningCode(StrEnum):
     DATE_DAY_FIRST = auto()
     DATE_MONTH_FIRST = auto()
     DATE_INFERRED = auto()
+    CONTACT_MERGED = auto()
+    UPDATED = auto()
     DUPLICATE = auto()
 
 
@@ -38,7 +42,7 @@ class ImportWarningItem(ApiModel):
     resolved_date: date | None
     """The date parsed from `value`, or the last occurrence of an expanded series."""
     line_number: int | None
-    """Locates a CSV row that has no title."""
+    """Locates a table row that is left out."""
 
 
 class ImportWarningGroup(ApiModel):

@@ -1,35 +1,72 @@
-"""Reads the ZIP files that Google Calendar, Todoist and Daybranch export."""
+"""Reads the ZIP files that Google, Todoist and Daybranch export."""
 
 import zlib
+from collections.abc import Iterator
+from contextlib import contextmanager
 from io import BytesIO
 from pathlib import PurePosixPath
 from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, ZipInfo
 
+from daybranch.formats.batch import ImportBatch
 from daybranch.formats.conventions import DATA_FILE_NAME, IMPORTABLE_FILE_NAMES
 from daybranch.formats.errors import MalformedFileError, SpreadsheetFormatError
-from daybranch.formats.limits import check_byte_count, check_item_count
+from daybranch.formats.limits import check_item_count
 from daybranch.formats.warning_log import WarningLog
 from daybranch.formats.warning_schemas import ImportWarningCode
 
 _ZIP_SIGNATURE = b"PK\x03\x04"
 _UTF8_NAME_FLAG = 0x800
-_IMPORTABLE_SUFFIXES = {".csv", ".tsv", ".ics", ".vcf"}
+_IMPORTABLE_SUFFIXES = {".csv", ".tsv", ".xlsx", ".ics", ".vcf", ".json", ".txt"}
 # Excel, OpenDocument and Numbers files are ZIP archives too.
-_SPREADSHEET_MEMBERS = {"xl/workbook.xml", "content.xml", "Index/Document.iwa"}
+_WORKBOOK_MEMBER = "xl/workbook.xml"
+_OTHER_SPREADSHEET_MEMBERS = {"xl/workbook.bin", "content.xml", "Index/Document.iwa"}
 
 
 def is_archive(content: bytes) -> bool:
     return content.startswith(_ZIP_SIGNATURE)
 
 
-def read_archive_members(content: bytes, warnings: WarningLog) -> list[tuple[str, bytes]]:
+def is_workbook(content: bytes) -> bool:
+    if not is_archive(content):
+        return False
+    with _open_archive(content) as archive:
+        return _WORKBOOK_MEMBER in archive.namelist()
+
+
+def decompress_archive(content: bytes, batch: ImportBatch) -> bytes:
+    """Returns an uncompressed copy of `content`, which a library cannot inflate past the limit."""
+    output = BytesIO()
+    with _open_archive(content) as archive, ZipFile(output, "w") as copy:
+        members = [member for member in archive.infolist() if _is_readable(member)]
+        for name, member_content in dict(_read_members(archive, members, batch)).items():
+            copy.writestr(ZipInfo(name), member_content)
+    return output.getvalue()
+
+
+def read_archive_members(content: bytes, batch: ImportBatch) -> list[tuple[str, bytes]]:
     """Returns the name and content of each importable member, and warns about the others."""
+    with _open_archive(content) as archive:
+        return _read_members(archive, _select_members(archive, batch.warnings), batch)
+
+
+def _read_members(
+    archive: ZipFile, members: list[ZipInfo], batch: ImportBatch
+) -> list[tuple[str, bytes]]:
+    check_item_count(len(members))
+    batch.count_unpacked_bytes(sum(member.file_size for member in members))
+    return [(_decode_name(member), _read_member(archive, member)) for member in members]
+
+
+def _is_readable(member: ZipInfo) -> bool:
+    # `zipfile` does not bound the output of the other compression methods.
+    return member.compress_type in {ZIP_STORED, ZIP_DEFLATED}
+
+
+@contextmanager
+def _open_archive(content: bytes) -> Iterator[ZipFile]:
     try:
         with ZipFile(BytesIO(content)) as archive:
-            members = _select_members(archive, warnings)
-            check_item_count(len(members))
-            check_byte_count(sum(member.file_size for member in members))
-            return [(_decode_name(member), _read_member(archive, member)) for member in members]
+            yield archive
     # `zipfile` raises `RuntimeError` for an encrypted member.
     except (BadZipFile, EOFError, RuntimeError, ValueError, zlib.error) as error:
         raise MalformedFileError(f"the ZIP archive cannot be read: {error}") from error
@@ -49,8 +86,8 @@ def _read_member(archive: ZipFile, member: ZipInfo) -> bytes:
 
 def _select_members(archive: ZipFile, warnings: WarningLog) -> list[ZipInfo]:
     names = set(archive.namelist())
-    if names & _SPREADSHEET_MEMBERS:
-        raise SpreadsheetFormatError("the file is a spreadsheet workbook; save it as CSV")
+    if names & _OTHER_SPREADSHEET_MEMBERS:
+        raise SpreadsheetFormatError("the workbook is not in the .xlsx format")
     # A Daybranch export also contains the user's uploads, which may be CSV files themselves.
     is_own_export = names >= {DATA_FILE_NAME, *IMPORTABLE_FILE_NAMES}
 
@@ -61,7 +98,7 @@ def _select_members(archive: ZipFile, warnings: WarningLog) -> list[ZipInfo]:
             continue
         if (
             path.suffix.lower() in _IMPORTABLE_SUFFIXES
-            and member.compress_type in {ZIP_STORED, ZIP_DEFLATED}
+            and _is_readable(member)
             and (not is_own_export or member.filename in IMPORTABLE_FILE_NAMES)
         ):
             members.append(member)

@@ -27,12 +27,26 @@ class ContextPlan:
             )
             for context in contexts
         }
+        self._contexts_by_id: dict[UUID | None, Context] = {row.id: row for row in contexts}
         self._colors = cycle(ContextColor)
         self._sort_orders = iterate_sort_orders(
             after=max((context.sort_order for context in contexts), default=0)
         )
 
-    def resolve_path(self, path: ContextPath) -> UUID | None:
+    def build_fields(self, path: ContextPath, stored_row: Fields | None = None) -> Fields:
+        """Returns the `context_id` for `path`, unless the user decided that of `stored_row`."""
+        if stored_row and self._is_context_edited(stored_row):
+            return {}
+        return {"context_id": self._resolve_path(path)}
+
+    def _is_context_edited(self, row: Fields) -> bool:
+        """Renaming or moving a context counts as an edit of every row inside it."""
+        context = self._contexts_by_id.get(row["context_id"])
+        while context and context.field_timestamps.keys().isdisjoint(("name", "parent_id")):
+            context = self._contexts_by_id.get(context.parent_id)
+        return context is not None or "context_id" in row["field_timestamps"]
+
+    def _resolve_path(self, path: ContextPath) -> UUID | None:
         context: _KnownContext | None = None
         for name in path:
             key = (context.id if context else None, _normalize_name(name))

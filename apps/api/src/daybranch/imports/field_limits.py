@@ -14,8 +14,11 @@ from daybranch.schemas.events import MAX_LOCATION_LENGTH
 
 
 def apply_field_limits(batch: ImportBatch) -> None:
-    for item in (*batch.tasks, *batch.events):
-        item.title = _truncate_line(item.title, MAX_TITLE_LENGTH, "Title", item, batch)
+    for titled_item in (*batch.tasks, *batch.events):
+        titled_item.title = _truncate_line(
+            titled_item.title, MAX_TITLE_LENGTH, "Title", titled_item, batch
+        )
+    for item in (*batch.tasks, *batch.events, *batch.diary_entries):
         item.context_path = tuple(
             _truncate_line(name, MAX_SHORT_NAME_LENGTH, "Context", item, batch)
             for name in item.context_path
@@ -27,7 +30,7 @@ def apply_field_limits(batch: ImportBatch) -> None:
         )
     for contact in batch.contacts:
         _apply_contact_limits(contact, batch)
-    for parsed_item in (*batch.tasks, *batch.events, *batch.contacts):
+    for parsed_item in (*batch.tasks, *batch.events, *batch.contacts, *batch.diary_entries):
         _merge_details_into_notes(parsed_item, batch)
 
 

@@ -9,7 +9,15 @@ class ImportFormat(StrEnum):
     VCARD = auto()
     TODOIST = auto()
     TICKTICK = auto()
+    OMNIFOCUS = auto()
+    OUTLOOK_TASKS = auto()
+    ASANA = auto()
+    GOOGLE_TASKS = auto()
+    TRELLO = auto()
+    TODO_TXT = auto()
     TASK_CSV = auto()
+    TIME_ENTRIES = auto()
+    CONTACT_CSV = auto()
     ARCHIVE = auto()
 
 
@@ -17,6 +25,7 @@ class ImportCounts(ApiModel):
     tasks: int
     events: int
     contacts: int
+    diary_entries: int
     contexts: int
 
 
@@ -30,8 +39,12 @@ class ImportResult(ApiModel):
     format: ImportFormat
     counts: ImportCounts
     """The rows that the import adds."""
+    updated_counts: ImportCounts
+    """The existing rows that the import changes."""
+    removed_event_count: int
+    """The events from an earlier import that the file cancels or replaces."""
     duplicate_count: int
-    """The number of items that are skipped because their rows already exist."""
+    """The number of items that change nothing, because their rows already exist."""
     warnings: list[ImportWarningGroup]
     exceeded_open_task_limit: OpenTaskLimitNotice | None
     """Set in a dry run if the import would exceed the open task limit."""

@@ -1,4 +1,3 @@
-import asyncio
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
@@ -6,18 +5,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.changes.write_context import WriteContext, run_write
 from daybranch.core.worker_process import TIMEOUT_SECONDS, run_in_worker_process
-from daybranch.db.batches import iterate_batches
 from daybranch.formats.batch import ImportBatch, ParseOptions
 from daybranch.formats.limits import check_byte_count
-from daybranch.imports.account_state import load_account_state
 from daybranch.imports.errors import ImportTimeoutError, OpenTaskLimitError
-from daybranch.imports.plan import ImportPlan
+from daybranch.imports.plan import ImportPlan, plan_import
+from daybranch.imports.plan_writer import write_plan
 from daybranch.imports.schemas import ImportCounts, ImportFormat, ImportResult, OpenTaskLimitNotice
+from daybranch.imports.task_plan import count_opened_tasks
 from daybranch.imports.upload import parse_upload
-from daybranch.models.contact import Contact
-from daybranch.models.context import Context
-from daybranch.models.event import Event
-from daybranch.models.task import Task
 from daybranch.models.user import User
 from daybranch.schemas.limits import get_limits
 from daybranch.tasks.service import count_open_tasks
@@ -32,7 +27,7 @@ async def import_file(
     is_dry_run: bool,
     now: datetime,
 ) -> ImportResult:
-    """Inserts the new items of `content` atomically. With `is_dry_run`, writes nothing."""
+    """Adds and updates the items of `content` atomically. With `is_dry_run`, writes nothing."""
     check_byte_count(len(content))
     # Releases the connection during parsing.
     await session.commit()
@@ -48,7 +43,7 @@ async def import_file(
                 f"{notice.imported_count} imported and {notice.current_count} existing open tasks "
                 f"exceed the limit of {notice.limit}"
             )
-        await _insert_rows(write, plan)
+        await write_plan(write, plan)
         return result
 
     return await run_write(session, user.id, write_items, now=now)
@@ -77,18 +72,26 @@ async def _plan_import(
     *,
     now: datetime,
 ) -> tuple[ImportPlan, ImportResult]:
-    account = await load_account_state(session, user.id)
-    plan = await asyncio.to_thread(ImportPlan, batch, account)
+    plan = await plan_import(session, user.id, batch, key_namespace=user.id)
     result = ImportResult(
         format=import_format,
         counts=ImportCounts(
-            tasks=len(plan.task_rows),
-            events=len(plan.event_rows),
-            contacts=len(plan.contact_rows),
-            contexts=len(plan.context_rows),
+            tasks=len(plan.tasks.new_rows),
+            events=len(plan.events.new_rows),
+            contacts=len(plan.contacts.new_rows),
+            diary_entries=len(plan.diary_entries.new_rows),
+            contexts=len(plan.contexts.rows),
         ),
-        duplicate_count=plan.duplicate_count,
-        warnings=batch.warnings.to_list(),
+        updated_counts=ImportCounts(
+            tasks=len(plan.tasks.changes),
+            events=len(plan.events.changes),
+            contacts=len(plan.contacts.changes),
+            diary_entries=len(plan.diary_entries.changes),
+            contexts=0,
+        ),
+        removed_event_count=len(plan.events.removed_ids),
+        duplicate_count=sum(table.unchanged_count for table in plan.tables),
+        warnings=plan.warnings.to_list(),
         exceeded_open_task_limit=await _find_exceeded_limit(session, user, plan, now=now),
     )
     return plan, result
@@ -98,8 +101,8 @@ async def _find_exceeded_limit(
     session: AsyncSession, user: User, plan: ImportPlan, *, now: datetime
 ) -> OpenTaskLimitNotice | None:
     limit = get_limits(user, now=now).open_task_limit
-    imported_count = plan.open_task_count
-    if limit is None or imported_count == 0:
+    imported_count = count_opened_tasks(plan.tasks)
+    if limit is None or imported_count <= 0:
         return None
     current_count = await count_open_tasks(session, user.id)
     if current_count + imported_count <= limit:
@@ -107,14 +110,3 @@ async def _find_exceeded_limit(
     return OpenTaskLimitNotice(
         limit=limit, current_count=current_count, imported_count=imported_count
     )
-
-
-async def _insert_rows(write: WriteContext, plan: ImportPlan) -> None:
-    for model, rows in (
-        (Context, plan.context_rows),
-        (Contact, plan.contact_rows),
-        (Task, plan.task_rows),
-        (Event, plan.event_rows),
-    ):
-        async for chunk in iterate_batches(write.session, rows):
-            await write.insert_many(model, (row | {"owner_id": write.user.id} for row in chunk))

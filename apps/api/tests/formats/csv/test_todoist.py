@@ -111,3 +111,11 @@ def test_a_recurring_date_that_cannot_be_parsed_is_reported_and_kept_in_the_note
 
     assert batch.tasks[0].notes == "Repeat: every 2 hours"
     assert list_warnings(batch) == [("recurrence_unsupported", "Rake")]
+
+
+def test_an_attachment_in_a_comment_gives_its_name_and_link():
+    attachment = '[[file {"file_name":"plan.pdf","file_url":"https://example.com/1"}]]'
+
+    [task] = parse_file(f"TYPE\tCONTENT\ntask\tSand\nnote\tSee this {attachment}").tasks
+
+    assert task.notes == "Comment: See this\nAttachment: plan.pdf (https://example.com/1)"

@@ -34,18 +34,20 @@ export const errors = defineMessages({
       already_team_member: "This person is already in the team.",
       team_member_limit: "A team can have up to 100 members.",
       owner_cannot_leave: "Make someone else the owner before you leave.",
-      import_empty: "There are no tasks, events or contacts in it.",
-      import_not_text: "It isn't readable text. Choose a CSV, .ics or .vcf file saved as UTF-8.",
+      import_empty: "There are no tasks, events, contacts or hours in it.",
+      import_not_text:
+        "It's neither readable text nor an Excel workbook. Export it from the other app again.",
       import_not_utf8:
         "It isn't saved as UTF-8, so its letters could be misread. In Excel, save it as “CSV UTF-8”. In another app, choose UTF-8 when you save or export it.",
       import_name_not_utf8:
         "A file name in this ZIP isn't UTF-8, so it could be misread. Unpack the ZIP and import its files one by one.",
-      import_spreadsheet: "It's a workbook. Save it as “CSV UTF-8” and choose that file.",
+      import_spreadsheet:
+        "This kind of file can't be read. Save it as an Excel workbook (.xlsx) without a password.",
       import_unrecognized:
-        "It isn't a calendar (.ics), contact cards (.vcf) or a CSV with a Title column.",
+        "It isn't an export that Daybranch knows, or a table with a Title column.",
       import_title_column_missing: "It has no Title column. Put that heading above the task names.",
       import_non_task_table:
-        "It's a table of contacts or events. Export contacts as vCard (.vcf) and a calendar as .ics instead.",
+        "It's a table of events or time totals. Export a calendar as .ics, and hours as a detailed report from Toggl or Clockify.",
       import_invalid_quote:
         "A row has a stray quotation mark. Fix it in a spreadsheet and save it as CSV again.",
       import_damaged: "It's incomplete or damaged. Export it from the other app again.",
@@ -90,21 +92,21 @@ export const errors = defineMessages({
       already_team_member: "Diese Person ist schon im Team.",
       team_member_limit: "Ein Team kann bis zu 100 Mitglieder haben.",
       owner_cannot_leave: "Übertrage das Team, bevor du es verlässt.",
-      import_empty: "Sie enthält keine Aufgaben, Termine oder Kontakte.",
+      import_empty: "Sie enthält keine Aufgaben, Termine, Kontakte oder Zeiten.",
       import_not_text:
-        "Sie enthält keinen lesbaren Text. Wähle eine CSV-, .ics- oder .vcf-Datei in UTF-8.",
+        "Sie ist weder lesbarer Text noch eine Excel-Arbeitsmappe. Exportiere sie erneut aus der anderen App.",
       import_not_utf8:
         "Sie ist nicht als UTF-8 gespeichert, daher könnten Zeichen falsch gelesen werden. Speichere sie in Excel als „CSV UTF-8“. Wähle in anderen Apps beim Speichern oder Exportieren UTF-8.",
       import_name_not_utf8:
         "Ein Dateiname in dieser ZIP-Datei ist nicht in UTF-8 und könnte falsch gelesen werden. Entpacke sie und importiere die Dateien einzeln.",
       import_spreadsheet:
-        "Das ist eine Arbeitsmappe. Speichere sie als „CSV UTF-8“ und wähle diese Datei aus.",
+        "Dieses Format ist nicht lesbar. Speichere sie als Excel-Arbeitsmappe (.xlsx) ohne Passwort.",
       import_unrecognized:
-        "Sie ist weder ein Kalender (.ics) noch eine Kontaktdatei (.vcf) oder eine CSV mit der Spalte Titel.",
+        "Sie ist weder ein Export, den Daybranch kennt, noch eine Tabelle mit der Spalte Titel.",
       import_title_column_missing:
         "Die Spalte Titel fehlt. Setze diese Überschrift über die Aufgabennamen.",
       import_non_task_table:
-        "Das ist eine Tabelle mit Kontakten oder Terminen. Exportiere Kontakte als vCard (.vcf) und Kalender als .ics.",
+        "Das ist eine Tabelle mit Terminen oder Zeitsummen. Exportiere Kalender als .ics und Zeiten als detaillierten Bericht aus Toggl oder Clockify.",
       import_invalid_quote:
         "In einer Zeile steht ein Anführungszeichen falsch. Korrigiere es und speichere die Datei erneut als CSV.",
       import_damaged:
@@ -150,21 +152,21 @@ export const errors = defineMessages({
       already_team_member: "Esta persona ya está en el equipo.",
       team_member_limit: "Un equipo puede tener hasta 100 miembros.",
       owner_cannot_leave: "Transfiere el equipo antes de salir.",
-      import_empty: "No contiene tareas, eventos ni contactos.",
+      import_empty: "No contiene tareas, eventos, contactos ni horas.",
       import_not_text:
-        "No es texto legible. Elige un archivo CSV, .ics o .vcf guardado como UTF-8.",
+        "No es texto legible ni un libro de Excel. Vuelve a exportarlo desde la otra app.",
       import_not_utf8:
         "No está guardado como UTF-8 y sus letras podrían leerse mal. En Excel, guárdalo como «CSV UTF-8». En otra app, elige UTF-8 al guardarlo o exportarlo.",
       import_name_not_utf8:
         "Un nombre de archivo de este ZIP no está en UTF-8 y podría leerse mal. Descomprímelo e importa sus archivos uno a uno.",
       import_spreadsheet:
-        "Es un libro de hojas de cálculo. Guárdalo como «CSV UTF-8» y elige ese archivo.",
+        "Este formato no se puede leer. Guárdalo como libro de Excel (.xlsx) sin contraseña.",
       import_unrecognized:
-        "No es un calendario (.ics), contactos (.vcf) ni un CSV con una columna Título.",
+        "No es una exportación que Daybranch conozca ni una tabla con una columna Título.",
       import_title_column_missing:
         "No tiene columna Título. Pon ese encabezado sobre los nombres de las tareas.",
       import_non_task_table:
-        "Es una tabla de contactos o eventos. Exporta los contactos como vCard (.vcf) y el calendario como .ics.",
+        "Es una tabla de eventos o de totales de horas. Exporta el calendario como .ics y las horas como informe detallado de Toggl o Clockify.",
       import_invalid_quote:
         "Una fila tiene comillas sueltas. Corrígelas y vuelve a guardarlo como CSV.",
       import_damaged: "Está incompleto o dañado. Vuelve a exportarlo desde la otra app.",

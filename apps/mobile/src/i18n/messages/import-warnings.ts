@@ -2,13 +2,23 @@ import { defineMessages } from "./define-messages";
 
 export const importWarnings = defineMessages({
   en: {
+    several_people: {
+      title: "Hours of several people",
+      explanation:
+        "All of them will count as your own, with the person's name in each note. To import only yours, filter the report by your name and export it again.",
+    },
+    event_removed: {
+      title: "Events removed",
+      explanation:
+        "The file cancels or replaces these events from an earlier import. Events that you've edited stay.",
+    },
     file_skipped: {
-      title: "Files left out",
-      explanation: "These files in the archive can't be read as tasks, events or contacts.",
+      title: "Files or sheets left out",
+      explanation: "These can't be read as tasks, events, contacts or hours.",
     },
     item_unreadable: {
-      title: "Events without a date left out",
-      explanation: "These events have no start that can be read.",
+      title: "Entries without a time left out",
+      explanation: "These have no start, or no end, that can be read.",
     },
     item_unsupported: {
       title: "Other entries left out",
@@ -81,6 +91,16 @@ export const importWarnings = defineMessages({
       explanation:
         "If that's wrong, write the dates with the month's name and choose the file again.",
     },
+    contact_merged: {
+      title: "Contacts merged",
+      explanation:
+        "Each has the same name as another contact, and a phone or e-mail in common. Missing details are added, and none are removed.",
+    },
+    updated: {
+      title: "Updated from this file",
+      explanation:
+        "These differ from your last import. Whatever you've edited in Daybranch stays as it is.",
+    },
     duplicate: {
       title: "Already in Daybranch",
       explanation: "You already have these, so they aren't added again.",
@@ -92,14 +112,23 @@ export const importWarnings = defineMessages({
     },
   },
   de: {
-    file_skipped: {
-      title: "Ausgelassene Dateien",
+    several_people: {
+      title: "Zeiten mehrerer Personen",
       explanation:
-        "Diese Dateien im Archiv lassen sich nicht als Aufgaben, Termine oder Kontakte lesen.",
+        "Alle zählen als deine eigenen, mit dem Namen der Person in der Notiz. Willst du nur deine, filtere den Bericht nach deinem Namen und exportiere ihn erneut.",
+    },
+    event_removed: {
+      title: "Entfernte Termine",
+      explanation:
+        "Die Datei sagt diese früher importierten Termine ab oder ersetzt sie. Von dir bearbeitete Termine bleiben.",
+    },
+    file_skipped: {
+      title: "Dateien oder Blätter ausgelassen",
+      explanation: "Sie lassen sich nicht als Aufgaben, Termine, Kontakte oder Zeiten lesen.",
     },
     item_unreadable: {
-      title: "Termine ohne Datum ausgelassen",
-      explanation: "Diese Termine haben keinen lesbaren Beginn.",
+      title: "Einträge ohne Zeit ausgelassen",
+      explanation: "Diesen Einträgen fehlt ein lesbarer Beginn oder ein Ende.",
     },
     item_unsupported: {
       title: "Andere Einträge ausgelassen",
@@ -173,6 +202,16 @@ export const importWarnings = defineMessages({
       title: "Datum als Monat, dann Tag gelesen",
       explanation: "Stimmt das nicht, schreibe die Monatsnamen aus und wähle die Datei erneut aus.",
     },
+    contact_merged: {
+      title: "Kontakte zusammengeführt",
+      explanation:
+        "Name und Telefon oder E-Mail stimmen mit einem anderen Kontakt überein. Fehlende Angaben kommen hinzu, keine wird entfernt.",
+    },
+    updated: {
+      title: "Aus der Datei aktualisiert",
+      explanation:
+        "Diese Einträge weichen vom letzten Import ab. Was du in Daybranch bearbeitet hast, bleibt unverändert.",
+    },
     duplicate: {
       title: "Schon in Daybranch",
       explanation: "Diese Einträge hast du schon, sie werden nicht noch einmal angelegt.",
@@ -184,13 +223,23 @@ export const importWarnings = defineMessages({
     },
   },
   es: {
+    several_people: {
+      title: "Horas de varias personas",
+      explanation:
+        "Todas contarán como tuyas, con el nombre de la persona en cada nota. Para importar solo las tuyas, filtra el informe por tu nombre y vuelve a exportarlo.",
+    },
+    event_removed: {
+      title: "Eventos eliminados",
+      explanation:
+        "El archivo cancela o sustituye estos eventos de una importación anterior. Los que hayas editado se conservan.",
+    },
     file_skipped: {
-      title: "Archivos omitidos",
-      explanation: "Estos archivos del ZIP no se pueden leer como tareas, eventos o contactos.",
+      title: "Archivos u hojas omitidos",
+      explanation: "No se pueden leer como tareas, eventos, contactos ni horas.",
     },
     item_unreadable: {
-      title: "Eventos sin fecha omitidos",
-      explanation: "Estos eventos no tienen un inicio legible.",
+      title: "Entradas sin hora omitidas",
+      explanation: "No tienen un inicio o un final legible.",
     },
     item_unsupported: {
       title: "Otras entradas omitidas",
@@ -262,6 +311,16 @@ export const importWarnings = defineMessages({
       title: "Fechas leídas como mes y día",
       explanation:
         "Si no es así, escribe las fechas con el nombre del mes y vuelve a elegir el archivo.",
+    },
+    contact_merged: {
+      title: "Contactos combinados",
+      explanation:
+        "Coinciden con otro contacto en el nombre y en un teléfono o correo. Se añaden los datos que faltan y no se quita ninguno.",
+    },
+    updated: {
+      title: "Actualizados con este archivo",
+      explanation:
+        "Han cambiado desde tu última importación. Lo que hayas editado en Daybranch no cambia.",
     },
     duplicate: {
       title: "Ya están en Daybranch",

@@ -1,4 +1,3 @@
-import { sum } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
@@ -12,6 +11,7 @@ import { useTranslate } from "@/i18n";
 import type { LocalFile } from "@/platform/files/types";
 
 import { FileImportLayout } from "./FileImportLayout";
+import { listImportChanges } from "./import-changes";
 import { ImportPreview } from "./ImportPreview";
 import { ImportSuccess } from "./ImportSuccess";
 import { PreviewError } from "./PreviewError";
@@ -27,7 +27,7 @@ export function FileImportView({ file, onChooseFile, onClose }: FileImportViewPr
   const { preview, commit, uploadProgress } = useFileImport(file);
 
   if (commit.isSuccess) {
-    return <ImportSuccess counts={commit.data.counts} onImportAnother={onClose} />;
+    return <ImportSuccess changes={listImportChanges(commit.data)} onImportAnother={onClose} />;
   }
   if (!preview.isSuccess) {
     return (
@@ -54,7 +54,8 @@ export function FileImportView({ file, onChooseFile, onClose }: FileImportViewPr
 
   // An upgrade on the Plan screen removes the limit without another upload.
   const exceededLimit = openTaskLimit === null ? null : preview.data.exceededOpenTaskLimit;
-  const hasNewItems = sum(Object.values(preview.data.counts)) > 0;
+  const changes = listImportChanges(preview.data);
+  const hasChanges = changes.length > 0;
   const footer = commit.isPending ? (
     <TransferProgressCard title={translate("imports.importing")} progress={uploadProgress} />
   ) : (
@@ -66,11 +67,11 @@ export function FileImportView({ file, onChooseFile, onClose }: FileImportViewPr
           onPress={() => router.navigate("/plan")}
         />
       )}
-      {hasNewItems && !exceededLimit && (
+      {hasChanges && !exceededLimit && (
         <Button label={translate("imports.confirm")} onPress={() => commit.mutate()} />
       )}
       <Button
-        variant={hasNewItems ? "plain" : "tinted"}
+        variant={hasChanges ? "plain" : "tinted"}
         label={translate("imports.chooseAnotherFile")}
         onPress={onChooseFile}
       />
@@ -81,7 +82,7 @@ export function FileImportView({ file, onChooseFile, onClose }: FileImportViewPr
     <FileImportLayout file={file} format={preview.data.format} footer={footer}>
       <ImportPreview
         result={{ ...preview.data, exceededOpenTaskLimit: exceededLimit }}
-        hasNewItems={hasNewItems}
+        changes={changes}
       />
     </FileImportLayout>
   );

@@ -11,7 +11,7 @@ import { ConnectionNotice } from "@/features/sync/ConnectionNotice";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
-import { IMPORT_SOURCES, type ImportSourceKey } from "./import-sources";
+import { IMPORT_SOURCE_GROUPS, type ImportSourceKey } from "./import-sources";
 import { SourceStepsSheet } from "./SourceStepsSheet";
 
 export function ImportIntro({ onChooseFile }: { onChooseFile: () => void }): ReactElement {
@@ -33,17 +33,24 @@ export function ImportIntro({ onChooseFile }: { onChooseFile: () => void }): Rea
             onPress={onChooseFile}
           />
         </Card>
+        <Text role="heading" aria-level={2} variant="headline" style={styles.sourcesHeading}>
+          {translate("imports.sourcesHeading")}
+        </Text>
       </View>
-      <SectionHeader title={translate("imports.sourcesHeading")} />
-      {IMPORT_SOURCES.map(({ key, icon, color }) => (
-        <ListRow
-          key={key}
-          title={translate(`importSources.${key}.name`)}
-          subtitle={translate(`importSources.${key}.summary`)}
-          leading={<IconCircle icon={icon} color={color} />}
-          hasChevron
-          onPress={() => setOpenSourceKey(key)}
-        />
+      {IMPORT_SOURCE_GROUPS.map((group) => (
+        <View key={group.key}>
+          <SectionHeader title={translate(`imports.sourceGroups.${group.key}`)} />
+          {group.sources.map(({ key, icon, color }) => (
+            <ListRow
+              key={key}
+              title={translate(`importSources.${key}.name`)}
+              subtitle={translate(`importSources.${key}.summary`)}
+              leading={<IconCircle icon={icon} color={color} />}
+              hasChevron
+              onPress={() => setOpenSourceKey(key)}
+            />
+          ))}
+        </View>
       ))}
       <SourceStepsSheet
         sourceKey={openSourceKey}
@@ -59,5 +66,6 @@ export function ImportIntro({ onChooseFile }: { onChooseFile: () => void }): Rea
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xl },
-  header: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+  header: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
+  sourcesHeading: { marginTop: spacing.md },
 });

@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit";
 import type { ReactElement } from "react";
 
 import { NoticeCard } from "@/components/feedback/NoticeCard";
@@ -6,17 +7,23 @@ import { Card } from "@/components/primitives/Card";
 import { Text } from "@/components/primitives/Text";
 import { useFormatters, useTranslate } from "@/i18n";
 
-import { ImportCountList } from "./ImportCountList";
+import type { ImportChange } from "./import-changes";
+import { ImportChangeList } from "./ImportChangeList";
 import type { ImportResult } from "./use-file-import";
 import { WarningList } from "./WarningList";
 
-type ImportPreviewProps = { result: ImportResult; hasNewItems: boolean };
+type ImportPreviewProps = { result: ImportResult; changes: ImportChange[] };
 
-export function ImportPreview({ result, hasNewItems }: ImportPreviewProps): ReactElement {
+export function ImportPreview({ result, changes }: ImportPreviewProps): ReactElement {
   const translate = useTranslate();
   const { formatNumber } = useFormatters();
-  const { counts, duplicateCount, warnings, exceededOpenTaskLimit } = result;
-  const heading = translate(hasNewItems ? "imports.willAdd" : "imports.nothingNew");
+  const { duplicateCount, exceededOpenTaskLimit } = result;
+  const [[peopleWarning], warnings] = partition(
+    result.warnings,
+    ({ code }) => code === "several_people",
+  );
+  const hasChanges = changes.length > 0;
+  const heading = translate(hasChanges ? "imports.ready" : "imports.nothingNew");
   useAnnouncement(heading);
 
   return (
@@ -33,16 +40,27 @@ export function ImportPreview({ result, hasNewItems }: ImportPreviewProps): Reac
           })}
         />
       )}
-      <Card isTinted={hasNewItems}>
+      {peopleWarning && (
+        <NoticeCard
+          icon="people-outline"
+          title={translate("importWarnings.several_people.title")}
+          message={translate("importWarnings.several_people.explanation")}
+        >
+          <Text variant="label" weight="semibold" numberOfLines={3}>
+            {peopleWarning.items.map(({ name }) => name).join(", ")}
+          </Text>
+        </NoticeCard>
+      )}
+      <Card>
         <Text
           role="heading"
           aria-level={2}
-          variant={hasNewItems ? "label" : "row"}
+          variant={hasChanges ? "label" : "row"}
           weight="semibold"
         >
           {heading}
         </Text>
-        {hasNewItems && <ImportCountList counts={counts} />}
+        {hasChanges && <ImportChangeList changes={changes} />}
         {duplicateCount > 0 && (
           <Text variant="label" color="textSecondary">
             {translate("imports.duplicates", {

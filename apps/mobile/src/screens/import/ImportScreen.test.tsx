@@ -7,10 +7,12 @@ import { renderApp } from "@/test/render-app";
 
 import type { ImportResult } from "./use-file-import";
 
-const NO_COUNTS = { tasks: 0, events: 0, contacts: 0, contexts: 0 };
+const NO_COUNTS = { tasks: 0, events: 0, contacts: 0, diaryEntries: 0, contexts: 0 };
 const RESULT: ImportResult = {
   format: "todoist",
   counts: { ...NO_COUNTS, tasks: 12 },
+  updatedCounts: NO_COUNTS,
+  removedEventCount: 0,
   duplicateCount: 0,
   warnings: [],
   exceededOpenTaskLimit: null,
@@ -18,6 +20,10 @@ const RESULT: ImportResult = {
 const EXCEEDED_LIMIT = { limit: 30, currentCount: 25, importedCount: 12 };
 
 beforeEach(() => mockPickedDocument("Garden.csv"));
+
+function buildWarningItem(name: string) {
+  return { name, value: null, resolvedDate: null, lineNumber: null };
+}
 
 async function chooseFile() {
   const app = await renderApp({ route: "/import" });
@@ -57,12 +63,7 @@ test("changes nothing when the picker is cancelled", async () => {
 });
 
 test("lists the items that a warning concerns", async () => {
-  const items = ["Picnic", "Regatta"].map((name) => ({
-    name,
-    value: null,
-    resolvedDate: null,
-    lineNumber: null,
-  }));
+  const items = ["Picnic", "Regatta"].map(buildWarningItem);
   mockUploadResponse({ ...RESULT, warnings: [{ code: "cancelled_event", count: 5, items }] });
   const { user } = await chooseFile();
 
@@ -79,6 +80,26 @@ test("offers no import when every item is already there", async () => {
 
   expect(await screen.findByText("Nothing new in this file")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Import" })).not.toBeOnTheScreen();
+});
+
+test("offers the import of a file that only updates items", async () => {
+  mockUploadResponse({ ...RESULT, counts: NO_COUNTS, updatedCounts: { ...NO_COUNTS, tasks: 3 } });
+
+  await chooseFile();
+
+  expect(await screen.findByText("3 tasks")).toBeOnTheScreen();
+  expect(screen.getByText("Updated")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Import" })).toBeOnTheScreen();
+});
+
+test("names the people of a time report that has several", async () => {
+  const items = ["Sam", "Ida"].map(buildWarningItem);
+  mockUploadResponse({ ...RESULT, warnings: [{ code: "several_people", count: 2, items }] });
+
+  await chooseFile();
+
+  expect(await screen.findByText("Hours of several people")).toBeOnTheScreen();
+  expect(screen.getByText("Sam, Ida")).toBeOnTheScreen();
 });
 
 test("offers Plan instead of the import when the free limit would be exceeded", async () => {
@@ -108,7 +129,16 @@ test("names the cause when the server rejects the file", async () => {
 
   await chooseFile();
 
-  expect(await screen.findByText(/It's a workbook/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Save it as an Excel workbook/)).toBeOnTheScreen();
+});
+
+test("shows the headings of a table that has no title column", async () => {
+  const foundValues = ["Invoice", "Amount"];
+  mockUploadResponse({ code: "import_title_column_missing", detail: "", foundValues }, 422);
+
+  await chooseFile();
+
+  expect(await screen.findByText("Invoice · Amount")).toBeOnTheScreen();
 });
 
 test("rejects a file over 20 MB without uploading it", async () => {

@@ -4,26 +4,30 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
 import { useAnnouncement } from "@/components/feedback/use-announcement";
+import { Card } from "@/components/primitives/Card";
 import { IconCircle } from "@/components/primitives/IconCircle";
 import { Text } from "@/components/primitives/Text";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
-import { ImportCountList } from "./ImportCountList";
-import type { ImportResult } from "./use-file-import";
+import type { ImportChange } from "./import-changes";
+import { ImportChangeList } from "./ImportChangeList";
 
-type ImportSuccessProps = Pick<ImportResult, "counts"> & { onImportAnother: () => void };
+type ImportSuccessProps = { changes: ImportChange[]; onImportAnother: () => void };
 
 const ICON_CIRCLE_SIZE = 72;
 const DESTINATIONS = [
   { kind: "tasks", route: "/tasks" },
   { kind: "events", route: "/calendar" },
   { kind: "contacts", route: "/contacts" },
+  { kind: "diaryEntries", route: "/reports" },
 ] as const;
 
-export function ImportSuccess({ counts, onImportAnother }: ImportSuccessProps): ReactElement {
+export function ImportSuccess({ changes, onImportAnother }: ImportSuccessProps): ReactElement {
   const translate = useTranslate();
-  const destination = DESTINATIONS.find(({ kind }) => counts[kind] > 0);
+  const destination = DESTINATIONS.find(({ kind }) =>
+    changes.some((change) => change.kind === kind),
+  );
   useAnnouncement(translate("imports.complete"));
 
   return (
@@ -33,7 +37,9 @@ export function ImportSuccess({ counts, onImportAnother }: ImportSuccessProps): 
         <Text role="heading" aria-level={2} variant="title" align="center">
           {translate("imports.complete")}
         </Text>
-        <ImportCountList counts={counts} />
+        <Card style={styles.card}>
+          <ImportChangeList changes={changes} />
+        </Card>
       </View>
       {destination && (
         <Button
@@ -57,6 +63,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.md,
   },
+  card: { alignSelf: "stretch" },
   summary: {
     flexGrow: 1,
     alignItems: "center",

@@ -7,6 +7,8 @@ import { RequestErrorView } from "@/features/errors/RequestErrorView";
 import { useDescribeError } from "@/features/errors/use-describe-error";
 import { useTranslate } from "@/i18n";
 
+import { FoundHeadings } from "./FoundHeadings";
+
 type PreviewErrorProps = { error: Error; onRetry: () => void; onChooseFile: () => void };
 
 /** Offers to pick another file if the file is invalid, and a retry otherwise. */
@@ -20,12 +22,15 @@ export function PreviewError({ error, onRetry, onChooseFile }: PreviewErrorProps
     return <RequestErrorView error={error} onRetry={onRetry} />;
   }
   return (
-    <EmptyState
-      icon="alert-circle-outline"
-      iconColor="error"
-      title={translate("imports.fileRefused")}
-      message={message}
-      action={{ label: translate("imports.chooseAnotherFile"), onPress: onChooseFile }}
-    />
+    <>
+      <EmptyState
+        icon="alert-circle-outline"
+        iconColor="error"
+        title={translate("imports.fileRefused")}
+        message={message}
+        action={{ label: translate("imports.chooseAnotherFile"), onPress: onChooseFile }}
+      />
+      {error.foundValues.length > 0 && <FoundHeadings headings={error.foundValues} />}
+    </>
   );
 }

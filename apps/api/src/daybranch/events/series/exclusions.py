@@ -30,7 +30,7 @@ def merge_excluded_starts(edit: Edit[Event]) -> list[datetime]:
 
 def record_patch_timestamps(edit: Edit[Event]) -> None:
     if patch := _select_winning_patch(edit):
-        record_timestamps(edit.row, map(_get_timestamp_key, patch), edit.updated_at)
+        record_timestamps(edit.row, map(get_timestamp_key, patch), edit.updated_at)
         _drop_oldest_timestamps(edit.row)
 
 
@@ -45,7 +45,7 @@ def _select_winning_patch(edit: Edit[Event]) -> dict[datetime, bool]:
 
 
 def _has_later_patch(edit: Edit[Event], start: datetime) -> bool:
-    return was_written_after(edit.row, _get_timestamp_key(start), edit.updated_at)
+    return was_written_after(edit.row, get_timestamp_key(start), edit.updated_at)
 
 
 def _drop_oldest_timestamps(event: Event) -> None:
@@ -56,5 +56,5 @@ def _drop_oldest_timestamps(event: Event) -> None:
     event.field_timestamps = {key: timestamps[key] for key in timestamps.keys() - oldest_keys}
 
 
-def _get_timestamp_key(start: datetime) -> str:
+def get_timestamp_key(start: datetime) -> str:
     return TIMESTAMP_KEY_PREFIX + format_instant(start)

@@ -14,6 +14,7 @@ import dateparser
 from dateutil import parser as dateutil_parser
 
 _APP_LANGUAGES = ("en", "de", "es")
+_DAYS_OF_ONE_YEAR = (date(2000, 3, 1), date(2000, 9, 1))
 _WORD = re.compile(r"[^\W\d]{3}")
 
 
@@ -24,6 +25,12 @@ def parse_date_words(text: str, language: str, today: date) -> date | None:
     midnight = datetime.combine(today, time.min)
     value = _parse_english_date(text, midnight) or _parse_any_language(text, language, midnight)
     return value.date() if value else None
+
+
+def is_relative_date(text: str, language: str) -> bool:
+    """Returns whether `text` counts from today, as `tomorrow` and `Friday` do but not `4 Jan`."""
+    first, second = (parse_date_words(text, language, day) for day in _DAYS_OF_ONE_YEAR)
+    return first != second
 
 
 def _parse_english_date(text: str, today: datetime) -> datetime | None:

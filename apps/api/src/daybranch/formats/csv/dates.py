@@ -2,16 +2,18 @@
 
 import re
 import unicodedata
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from contextlib import suppress
 from datetime import date, datetime, time, timedelta
+from typing import Self
 
 from dateutil import parser as dateutil_parser
 
 from daybranch.formats.batch import ImportBatch
-from daybranch.formats.csv.date_words import parse_date_words
-from daybranch.formats.csv.time_of_day import split_time_of_day
-from daybranch.formats.items import ParsedItem
+from daybranch.formats.csv.date_words import is_relative_date, parse_date_words
+from daybranch.formats.csv.table import CsvRow
+from daybranch.formats.csv.time_of_day import parse_time_of_day, split_time_of_day
+from daybranch.formats.items import ParsedItem, ParsedTask
 from daybranch.formats.values import get_date, is_storable_date
 from daybranch.formats.warning_schemas import ImportWarningCode
 
@@ -41,12 +43,17 @@ class DateReader:
         matches = [match for text in all_texts if (match := _match_day_and_month(text))]
         has_day_first_date = any(int(match["first"]) > _MONTH_COUNT for match in matches)
         has_month_first_date = any(int(match["second"]) > _MONTH_COUNT for match in matches)
-        if has_day_first_date != has_month_first_date:
+        self._is_order_known = has_day_first_date != has_month_first_date
+        if self._is_order_known:
             self._is_day_first = has_day_first_date
         else:
             uses_dots = any(match["separator"] == "." for match in matches)
             is_month_first_locale = batch.options.locale.lower() in _MONTH_FIRST_LOCALES
             self._is_day_first = uses_dots or not is_month_first_locale
+
+    @classmethod
+    def from_rows(cls, rows: Iterable[CsvRow], columns: Sequence[str], batch: ImportBatch) -> Self:
+        return cls((row[column] for row in rows for column in columns), batch)
 
     def read(self, text: str, item: ParsedItem, language: str = "") -> date | None:
         """Returns a date, or a datetime if `text` has a time. Warns about every assumption."""
@@ -66,7 +73,20 @@ class DateReader:
             return None
         if warning_code:
             self._batch.warnings.add(warning_code, item.title, text, get_date(value))
+        if warning_code == ImportWarningCode.DATE_INFERRED and isinstance(item, ParsedTask):
+            date_text = split_time_of_day(normalized_text)[0].strip() or "today"
+            item.has_relative_dates |= is_relative_date(date_text, language)
         return value
+
+    def read_with_time(self, date_text: str, time_text: str, item: ParsedItem) -> date | None:
+        """Like `read`, for a source that has the time of day in a column of its own."""
+        value = self.read(date_text, item)
+        if value is None or not time_text:
+            return value
+        if (time_of_day := parse_time_of_day(time_text)) is None:
+            self._batch.report_invalid_value(item, "Date", f"{date_text} {time_text}")
+            return None
+        return datetime.combine(get_date(value), time_of_day)
 
     def _parse_date_and_time(self, text: str, language: str) -> ParsedDate:
         with suppress(ValueError):
@@ -103,7 +123,7 @@ class DateReader:
         value = dateutil_parser.parse(f"{first}/{second}/{year}", dayfirst=self._is_day_first)
         if {value.day, value.month} != {first, second}:
             return None, None
-        if first == second or max(first, second) > _MONTH_COUNT:
+        if self._is_order_known or first == second or max(first, second) > _MONTH_COUNT:
             return value.date(), None
         if self._is_day_first:
             return value.date(), ImportWarningCode.DATE_DAY_FIRST

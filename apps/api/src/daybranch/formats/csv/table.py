@@ -1,53 +1,63 @@
-"""Finds the delimiter and the header of a CSV file, and reads its rows by column name."""
+"""Finds the header of a CSV file or a worksheet, and reads its rows by column name."""
 
-import csv
-import re
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
-from io import StringIO
-from itertools import islice, zip_longest
+from functools import cached_property
+from itertools import pairwise, zip_longest
+from typing import NamedTuple
 
-from daybranch.formats.errors import (
-    InvalidQuoteError,
-    NonTaskTableError,
-    TitleColumnMissingError,
-    UnsupportedFormatError,
-)
-from daybranch.formats.keywords import index_by_keyword, normalize_keyword
-from daybranch.formats.limits import check_item_count
-from daybranch.schemas.limits import MAX_IMPORT_BYTES
+from daybranch.formats.keywords import normalize_keyword
 
-_DELIMITERS = ",;\t|"
-_HEADER_SEARCH_LENGTH = 20_000
-_HEADER_SEARCH_ROW_COUNT = 30
-_SPACES_AFTER_LAST_QUOTE = re.compile(r'((?<!")"(?:"")*|[,;\t|]"") +$', re.MULTILINE)
-# The contact and calendar CSVs of Outlook and Google also have a Title, Name or Subject column.
-_ITEM_KINDS_BY_HEADING = index_by_keyword(
-    {
-        "contacts": "middle name, additional name, weitere vornamen, segundo nombre",
-        "events": "all day event, ganztägiges ereignis, todo el día",
-    }
-)
-
-csv.field_size_limit(MAX_IMPORT_BYTES)
+HEADER_SEARCH_ROW_COUNT = 30
 
 
-@dataclass(frozen=True)
+class Record(NamedTuple):
+    """The stripped values of a row that is not empty."""
+
+    line_number: int
+    values: list[str]
+
+    @property
+    def filled_count(self) -> int:
+        return sum(map(bool, self.values))
+
+
+@dataclass(frozen=True, eq=False)
 class CsvLayout:
-    aliases_by_column: Mapping[str, Sequence[str]]
-    """Each column's other headings, in order of preference."""
-    required_columns: frozenset[str]
+    """Maps the headings of one source to column names."""
 
-    def match_header(self, headings: Sequence[str]) -> dict[int, str]:
+    aliases_by_column: Mapping[str, str]
+    """Each column's other headings, comma-separated and in order of preference."""
+    required_columns: Sequence[str]
+    """The columns that identify the source. `a or b` requires one of the two."""
+    excluded_headings: Sequence[str] = ()
+    """A table with one of these headings is from another source."""
+
+    @cached_property
+    def _keywords_by_column(self) -> dict[str, list[str]]:
+        return {
+            column: [normalize_keyword(name) for name in (column, *aliases.split(", ")) if name]
+            for column, aliases in self.aliases_by_column.items()
+        }
+
+    def map_columns(self, headings: Sequence[str]) -> dict[int, str]:
         """Returns the known columns among `headings`, by index."""
-        keywords = [normalize_keyword(heading) for heading in headings]
+        indexes: dict[str, int] = {}
+        for index, heading in enumerate(headings):
+            indexes.setdefault(normalize_keyword(heading), index)
         columns_by_index = {}
-        for column, aliases in self.aliases_by_column.items():
-            for keyword in map(normalize_keyword, (column, *aliases)):
-                if keyword in keywords:
-                    columns_by_index[keywords.index(keyword)] = column
-                    break
+        for column, keywords in self._keywords_by_column.items():
+            if keyword := next((keyword for keyword in keywords if keyword in indexes), None):
+                columns_by_index[indexes[keyword]] = column
         return columns_by_index
+
+    def count_matches(self, headings: Sequence[str]) -> int:
+        """Returns the number of known columns, or 0 if `headings` are not from this source."""
+        columns = set(self.map_columns(headings).values())
+        if any(columns.isdisjoint(names.split(" or ")) for names in self.required_columns):
+            return 0
+        excluded_keywords = set(map(normalize_keyword, self.excluded_headings))
+        return len(columns) if excluded_keywords.isdisjoint(map(normalize_keyword, headings)) else 0
 
 
 @dataclass(frozen=True)
@@ -65,77 +75,62 @@ class CsvRow:
         return ", ".join(filter(None, values))
 
 
-@dataclass(frozen=True)
-class _Header:
+class Header(NamedTuple):
     layout: CsvLayout
-    delimiter: str
-    line_number: int
-    headings: list[str]
-    columns_by_index: dict[int, str]
-
-    @property
-    def is_complete(self) -> bool:
-        return self.layout.required_columns <= set(self.columns_by_index.values())
+    record: Record
+    match_count: int
 
 
-def read_table(text: str, layouts: Sequence[CsvLayout]) -> tuple[CsvLayout, list[CsvRow]]:
-    """Returns the layout that matches most columns, and the non-empty rows below the header."""
-    header = _find_header(text, layouts)
-    # A trailing space after a closing quote is an error in strict mode.
-    lines = islice(StringIO(_SPACES_AFTER_LAST_QUOTE.sub(r"\1", text)), header.line_number, None)
-    # A single column has no delimiter, so its commas are text. Decoding has removed every NUL.
-    delimiter = header.delimiter if len(header.headings) > 1 else "\x00"
-    # Without `strict`, an unclosed quote would merge all following rows into one cell.
-    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
-    rows: list[CsvRow] = []
-    line_number = header.line_number + 1
-    try:
-        for record in reader:
-            values = [value.strip() for value in record]
-            if any(values) and values != header.headings:
-                rows.append(_build_row(values, header, line_number))
-                check_item_count(len(rows))
-            line_number = header.line_number + reader.line_num + 1
-    except csv.Error as error:
-        raise InvalidQuoteError(
-            f"the row on line {line_number} has an unbalanced quotation mark"
-        ) from error
-    return header.layout, rows
+@dataclass(frozen=True)
+class Table:
+    name: str
+    """The name of the file without its extension, or that of the worksheet."""
+    header: Header
+    records: Sequence[Record]
+    """The records below the header."""
+
+    def read_rows(self, layout: CsvLayout) -> list[CsvRow]:
+        headings = self.header.record.values
+        columns_by_index = layout.map_columns(headings)
+        return [
+            _build_row(record, headings, columns_by_index)
+            for record in self.records
+            if record.values != headings
+        ]
 
 
-def _find_header(text: str, layouts: Sequence[CsvLayout]) -> _Header:
-    candidates = list(_iterate_header_candidates(text[:_HEADER_SEARCH_LENGTH], layouts))
-    for candidate in candidates:
-        if candidate.line_number == 1:
-            _check_task_headings(candidate.headings)
-    if complete_headers := [header for header in candidates if header.is_complete]:
-        return max(complete_headers, key=lambda header: len(header.columns_by_index))
-    if any(header.columns_by_index and len(header.headings) > 1 for header in candidates):
-        raise TitleColumnMissingError("the CSV header has no column named title, task or name")
-    raise UnsupportedFormatError("the file is not iCalendar, vCard or a CSV with a title column")
+def find_header(records: Sequence[Record], layouts: Sequence[CsvLayout]) -> Header | None:
+    """Returns the record and layout with most known columns. A tie goes to the earlier of each."""
+    candidates = _iterate_headers(records[:HEADER_SEARCH_ROW_COUNT], layouts)
+    return max(candidates, key=lambda header: header.match_count, default=None)
 
 
-def _check_task_headings(headings: Sequence[str]) -> None:
-    for heading in headings:
-        if item_kind := _ITEM_KINDS_BY_HEADING.get(normalize_keyword(heading)):
-            raise NonTaskTableError(f"the column {heading!r} indicates a CSV of {item_kind}")
+def find_unknown_headings(records: Sequence[Record]) -> list[str]:
+    """Returns the headings of a table that matches no layout; `[]` if `records` are no table."""
+    candidates = (
+        list(filter(None, record.values))
+        for record, next_record in pairwise(records[:HEADER_SEARCH_ROW_COUNT])
+        if record.filled_count > 1 and len(next_record.values) > 1
+    )
+    return max(candidates, key=len, default=[])
 
 
-def _iterate_header_candidates(text: str, layouts: Sequence[CsvLayout]) -> Iterator[_Header]:
-    for delimiter in _DELIMITERS:
-        reader = csv.reader(StringIO(text), delimiter=delimiter, skipinitialspace=True)
-        for record in islice(filter(any, reader), _HEADER_SEARCH_ROW_COUNT):
-            headings = [heading.strip() for heading in record]
-            for layout in layouts:
-                columns_by_index = layout.match_header(headings)
-                yield _Header(layout, delimiter, reader.line_num, headings, columns_by_index)
+def _iterate_headers(records: Sequence[Record], layouts: Sequence[CsvLayout]) -> Iterator[Header]:
+    max_filled_count = 0
+    for record in records:
+        # Below a row that is as wide, a single match is a value, such as "Task" in a Type column.
+        min_match_count = 2 if max_filled_count >= max(2, record.filled_count) else 1
+        for layout in layouts:
+            if (match_count := layout.count_matches(record.values)) >= min_match_count:
+                yield Header(layout, record, match_count)
+        max_filled_count = max(max_filled_count, record.filled_count)
 
 
-def _build_row(values: list[str], header: _Header, line_number: int) -> CsvRow:
-    row = CsvRow(line_number, cells={}, unknown_cells=[])
-    for index, (heading, value) in enumerate(zip_longest(header.headings, values, fillvalue="")):
-        if index in header.columns_by_index:
-            row.cells[header.columns_by_index[index]] = value
+def _build_row(record: Record, headings: list[str], columns_by_index: dict[int, str]) -> CsvRow:
+    row = CsvRow(record.line_number, cells={}, unknown_cells=[])
+    for index, (heading, value) in enumerate(zip_longest(headings, record.values, fillvalue="")):
+        if index in columns_by_index:
+            row.cells[columns_by_index[index]] = value
         elif value:
             row.unknown_cells.append((heading, value))
     return row

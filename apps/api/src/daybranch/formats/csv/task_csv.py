@@ -1,20 +1,19 @@
 """Reads a task list from a spreadsheet, another app or a Daybranch export."""
 
-from collections.abc import Sequence
 from contextlib import suppress
-from datetime import date, datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from daybranch.formats.batch import ImportBatch, build_key
+from daybranch.formats.batch import ImportBatch, ParseOptions, build_key
 from daybranch.formats.conventions import parse_context_path, unescape_formula
 from daybranch.formats.csv import task_csv_vocabulary as vocabulary
 from daybranch.formats.csv.dates import DateReader, has_year
 from daybranch.formats.csv.repeat_state import read_repeat_state
-from daybranch.formats.csv.table import CsvLayout, CsvRow
-from daybranch.formats.csv.task_rows import add_unknown_cells, report_missing_title
+from daybranch.formats.csv.table import CsvLayout, CsvRow, Table
+from daybranch.formats.csv.task_rows import add_unknown_cells, iterate_task_tree
+from daybranch.formats.errors import NonTaskTableError
 from daybranch.formats.items import ParsedTask
-from daybranch.formats.keywords import normalize_keyword
+from daybranch.formats.keywords import index_by_keyword, normalize_keyword
 from daybranch.formats.task_fields import (
     get_local_date,
     mark_task_cancelled,
@@ -25,13 +24,19 @@ from daybranch.formats.task_fields import (
     set_task_dates,
     set_task_rule,
 )
-from daybranch.formats.task_tree import TaskReference, link_parents, sort_parents_first
-from daybranch.formats.values import convert_to_instant, parse_number
+from daybranch.formats.values import convert_to_instant, drop_midnight, parse_number
 from daybranch.schemas.rows import MAX_DURATION_MINUTES
 
-LAYOUT = CsvLayout(vocabulary.ALIASES_BY_COLUMN, required_columns=frozenset({"title"}))
+LAYOUT = CsvLayout(vocabulary.ALIASES_BY_COLUMN, required_columns=("title",))
 
-_DATE_COLUMNS = (
+# These tables also have a Subject or Task column.
+_ITEM_KINDS_BY_HEADING = index_by_keyword(
+    {
+        "events": "all day event, ganztägiges ereignis, todo el día",
+        "time totals": "time (decimal), zeit (dezimal), tiempo (decimal), hours rounded",
+    }
+)
+DATE_COLUMNS = (
     "due date",
     "start date",
     "defer until",
@@ -42,30 +47,39 @@ _DATE_COLUMNS = (
 )
 
 
-def parse_task_rows(rows: Sequence[CsvRow], batch: ImportBatch) -> None:
-    dates = DateReader((row[column] for row in rows for column in _DATE_COLUMNS), batch)
-    rows_by_line: dict[str, CsvRow] = {}
-    references = []
-    for row in rows:
-        if not row["title"]:
-            report_missing_title(row, batch)
-            continue
-        task = _read_task(row, dates, batch)
-        rows_by_line[task.key] = row
-        references.append(TaskReference(task, row["id"], row["parent id"]))
-    link_parents(references, batch.warnings)
+def parse_task_table(table: Table, batch: ImportBatch) -> None:
+    for heading in table.header.record.values:
+        if item_kind := _ITEM_KINDS_BY_HEADING.get(normalize_keyword(heading)):
+            raise NonTaskTableError(f"the column {heading!r} indicates a table of {item_kind}")
+    _add_tasks(table, batch)
 
-    # A task's key depends on its parent's, so it is the line number until the tree is known.
-    tasks_by_line = {task.key: task for task, _, _ in references}
-    for task in sort_parents_first(list(tasks_by_line.values()), batch.warnings):
-        task.parent_key = tasks_by_line[task.parent_key].key if task.parent_key else None
-        task.key = _build_task_key(rows_by_line[task.key], task)
+
+def build_keys_by_line(table: Table, options: ParseOptions) -> dict[int, str]:
+    """Returns the keys that the rows of another source's `table` have as a plain task CSV."""
+    return _add_tasks(table, ImportBatch(options))
+
+
+def _add_tasks(table: Table, batch: ImportBatch) -> dict[int, str]:
+    """Returns the key of each added task by its line number."""
+    rows = table.read_rows(LAYOUT)
+    dates = DateReader.from_rows(rows, DATE_COLUMNS, batch)
+    tree = iterate_task_tree(rows, lambda row: read_task(row, dates, batch), table.name, batch)
+    keys_by_line = {}
+    for row, task in tree:
+        # An id other than a UUID may be a row number, which is not unique across files.
+        if source_id := _parse_uuid(row["id"]):
+            task.key = str(source_id)
+        else:
+            task.key, task.fallback_key = _build_content_key(row, task), task.key
         batch.add_item(task)
+        keys_by_line[row.line_number] = task.key
+    return keys_by_line
 
 
-def _read_task(row: CsvRow, dates: DateReader, batch: ImportBatch) -> ParsedTask:
+def read_task(row: CsvRow, dates: DateReader, batch: ImportBatch) -> ParsedTask:
+    """Reads the columns of `LAYOUT`. Other sources map their headings to the same column names."""
     task = ParsedTask(
-        key=str(row.line_number),
+        key="",
         title=unescape_formula(row["title"]),
         notes=unescape_formula(row["notes"]),
         context_path=parse_context_path(unescape_formula(row["context"])),
@@ -74,7 +88,7 @@ def _read_task(row: CsvRow, dates: DateReader, batch: ImportBatch) -> ParsedTask
     zone = read_time_zone(row["time zone"], task, batch)
     _read_dates(row, task, zone, dates)
     _read_block(row, task, zone, dates, batch)
-    _read_progress(row["percent done"], task, batch)
+    read_progress(row["percent done"], task, batch)
     _read_completion(row, task, zone, dates, batch)
     _read_options(row, task, batch)
     set_task_rule(task, row["repeat"], zone, batch)
@@ -83,23 +97,21 @@ def _read_task(row: CsvRow, dates: DateReader, batch: ImportBatch) -> ParsedTask
     return task
 
 
-def _build_task_key(row: CsvRow, task: ParsedTask) -> str:
-    # An id other than a UUID may be a row number, which is not unique across files.
+def _parse_uuid(text: str) -> UUID | None:
     with suppress(ValueError):
-        return str(UUID(row["id"]))
+        return UUID(text)
+    return None
+
+
+def _build_content_key(row: CsvRow, task: ParsedTask) -> str:
     # Spreadsheets reformat absolute dates, and relative dates resolve differently each day.
     due_date = str(task.due_date) if has_year(row["due date"]) else row["due date"]
     return build_key(task.parent_key or "csv", *task.context_path, task.title, due_date, task.notes)
 
 
-def _drop_midnight(value: date | None) -> date | None:
-    """Converts a datetime at 00:00 to a date, because spreadsheets write dates in that form."""
-    return value.date() if isinstance(value, datetime) and value.time() == time.min else value
-
-
 def _read_dates(row: CsvRow, task: ParsedTask, zone: ZoneInfo, dates: DateReader) -> None:
-    start = _drop_midnight(dates.read(row["start date"], task))
-    due = _drop_midnight(dates.read(row["due date"], task))
+    start = drop_midnight(dates.read(row["start date"], task))
+    due = drop_midnight(dates.read(row["due date"], task))
     set_task_dates(task, start, due, zone)
     if defer_until := dates.read(row["defer until"], task):
         task.defer_until_date = get_local_date(defer_until, zone)
@@ -120,7 +132,7 @@ def _read_block(
         batch.report_invalid_value(task, "End", row["scheduled end"])
 
 
-def _read_progress(text: str, task: ParsedTask, batch: ImportBatch) -> None:
+def read_progress(text: str, task: ParsedTask, batch: ImportBatch) -> None:
     # Outlook and unformatted spreadsheet cells store 50% as 0.5.
     if (fraction := parse_number(text)) and 0 < fraction < 1:
         task.percent_done = round(100 * fraction)

@@ -35,10 +35,7 @@ _COLUMNS_WITHOUT_ALIASES = (
     "contact id",
     "contact role",
 )
-ALIASES_BY_COLUMN: dict[str, list[str]] = {
-    **{column: aliases.split(", ") for column, aliases in _ALIASES.items()},
-    **{column: [] for column in _COLUMNS_WITHOUT_ALIASES},
-}
+ALIASES_BY_COLUMN = _ALIASES | dict.fromkeys(_COLUMNS_WITHOUT_ALIASES, "")
 
 PRIORITIES = index_by_keyword(
     {
@@ -63,6 +60,7 @@ IS_DONE_BY_STATUS = BOOLEANS | index_by_keyword(
         "en progreso, no comenzada",
     }
 )
+DONE_STATUSES = {name for name, is_done in IS_DONE_BY_STATUS.items() if is_done} - BOOLEANS.keys()
 CANCELLED_STATUSES = {"cancelled", "canceled", "abandoned", "abgebrochen", "cancelado", "cancelada"}
 REPEAT_ORIGINS = index_by_keyword({origin: origin.value for origin in RepeatFrom})
 ROLES = index_by_keyword({role: role.value for role in ContactRole})

@@ -1,14 +1,15 @@
 """Reads a TickTick backup."""
 
-from collections.abc import Sequence
+from collections.abc import Callable
 from datetime import timedelta
+from functools import partial
 from zoneinfo import ZoneInfo
 
 from pydantic import TypeAdapter, ValidationError
 
 from daybranch.formats.batch import ImportBatch, build_key
 from daybranch.formats.csv.dates import DateReader
-from daybranch.formats.csv.table import CsvLayout, CsvRow
+from daybranch.formats.csv.table import CsvLayout, CsvRow, Table
 from daybranch.formats.csv.task_csv_vocabulary import BOOLEANS
 from daybranch.formats.csv.task_rows import add_unknown_cells, report_missing_title
 from daybranch.formats.items import ParsedTask
@@ -30,8 +31,8 @@ _COLUMNS = (
     "column_name column_order view_mode task_id parent_id project_kind"
 )
 LAYOUT = CsvLayout(
-    dict.fromkeys(_COLUMNS.split(), ()),
-    required_columns=frozenset({"folder_name", "list_name", "title"}),
+    dict.fromkeys(_COLUMNS.split(), ""),
+    required_columns=("folder_name", "list_name", "title"),
 )
 
 _PRIORITIES = {"5": 1, "3": 2, "1": 3, "0": 4}
@@ -41,9 +42,10 @@ _OPEN_ITEM_MARKER = "▫"
 _DONE_ITEM_MARKER = "▪"
 
 
-def parse_ticktick_rows(rows: Sequence[CsvRow], batch: ImportBatch) -> None:
+def parse_ticktick_table(table: Table, batch: ImportBatch) -> None:
+    rows = table.read_rows(LAYOUT)
     date_columns = ("start_date", "due_date", "created_time", "completed_time")
-    dates = DateReader((row[column] for row in rows for column in date_columns), batch)
+    dates = DateReader.from_rows(rows, date_columns, batch)
     references = []
     for row in sorted(rows, key=lambda row: parse_integer(row["order"]) or 0):
         if not row["title"] and not row["content"]:
@@ -56,10 +58,21 @@ def parse_ticktick_rows(rows: Sequence[CsvRow], batch: ImportBatch) -> None:
     link_parents(references, batch.warnings)
 
 
+def _build_task_key(title: str, created_time: str, list_name: str) -> str:
+    # `taskId` is a row number, which changes from one backup to the next.
+    return build_key("ticktick", list_name, title, created_time)
+
+
+def _build_checklist_key(build_parent_key: Callable[[str], str], title: str, list_name: str) -> str:
+    return build_key(build_parent_key(list_name), title)
+
+
 def _read_task(row: CsvRow, dates: DateReader, batch: ImportBatch) -> ParsedTask:
+    build_key_in_list = partial(_build_task_key, row["title"], row["created_time"])
     task = ParsedTask(
-        # `taskId` is a row number, which changes from one backup to the next.
-        key=build_key("ticktick", row["list_name"], row["title"], row["created_time"]),
+        key=build_key_in_list(row["list_name"]),
+        fallback_key=build_key("ticktick", row["title"], row["created_time"]),
+        build_key_in_list=build_key_in_list,
         title=row["title"] or batch.translate_label("Untitled"),
         context_path=(row["folder_name"], row["list_name"], row["column_name"]),
     )
@@ -110,14 +123,21 @@ def _read_content(content: str, task: ParsedTask, batch: ImportBatch) -> None:
         if mark not in {_OPEN_ITEM_MARKER, _DONE_ITEM_MARKER}:
             note_lines.append(line)
         elif title:
-            is_done = mark == _DONE_ITEM_MARKER
-            batch.add_item(
-                ParsedTask(
-                    key=build_key(task.key, title),
-                    title=title,
-                    parent_key=task.key,
-                    context_path=task.context_path,
-                    completed_at=(task.completed_at or batch.options.now) if is_done else None,
-                )
-            )
+            item = _build_checklist_item(title, task)
+            if mark == _DONE_ITEM_MARKER:
+                item.completed_at = task.completed_at or batch.options.now
+            batch.add_item(item)
     task.notes = "\n".join(note_lines).strip()
+
+
+def _build_checklist_item(title: str, parent: ParsedTask) -> ParsedTask:
+    item = ParsedTask(
+        key=build_key(parent.key, title),
+        fallback_key=build_key(parent.fallback_key or parent.key, title),
+        title=title,
+        parent_key=parent.key,
+        context_path=parent.context_path,
+    )
+    if parent.build_key_in_list:
+        item.build_key_in_list = partial(_build_checklist_key, parent.build_key_in_list, title)
+    return item

@@ -1,8 +1,12 @@
 import re
 from contextlib import suppress
 from datetime import time
+from functools import lru_cache
 
 from dateutil import parser as dateutil_parser
+
+from daybranch.core.units import MINUTES_PER_DAY
+from daybranch.formats.values import parse_number
 
 _TIME_OF_DAY = re.compile(
     r"""
@@ -34,3 +38,12 @@ def split_time_of_day(text: str) -> tuple[str, time | None]:
             time_of_day.utcoffset()
             return text[: match.start()], time_of_day
     return text, None
+
+
+@lru_cache(maxsize=4096)
+def parse_time_of_day(text: str) -> time | None:
+    """Parses a cell that holds only a wall-clock time, or a spreadsheet's fraction of a day."""
+    if (fraction := parse_number(text)) is not None and 0 <= fraction < 1:
+        return time(*divmod(round(fraction * MINUTES_PER_DAY) % MINUTES_PER_DAY, 60))
+    date_text, time_of_day = split_time_of_day(f"at {text}")
+    return None if date_text or time_of_day is None or time_of_day.tzinfo else time_of_day

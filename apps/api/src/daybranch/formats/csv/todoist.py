@@ -1,17 +1,19 @@
 """Reads the CSV that Todoist exports for one project."""
 
 import re
-from collections.abc import Sequence
 from datetime import date
-from pathlib import PurePosixPath
 from zoneinfo import ZoneInfo
+
+from pydantic import ValidationError
 
 from daybranch.core.units import MINUTES_PER_DAY
 from daybranch.formats.batch import ImportBatch, build_key
 from daybranch.formats.csv.dates import DateReader
-from daybranch.formats.csv.table import CsvLayout, CsvRow
+from daybranch.formats.csv.table import CsvLayout, CsvRow, Table
 from daybranch.formats.csv.task_rows import add_unknown_cells, report_missing_title
 from daybranch.formats.csv.todoist_recurrence import is_recurring, parse_recurrence
+from daybranch.formats.errors import UndecodableNameError
+from daybranch.formats.export_model import ExportModel, Text
 from daybranch.formats.items import ContextPath, ParsedTask
 from daybranch.formats.keywords import normalize_keyword
 from daybranch.formats.limits import MAX_IMPORT_ITEMS
@@ -32,20 +34,30 @@ _COLUMNS = (
     "type content description priority indent author responsible date date_lang timezone "
     "duration duration_unit deadline deadline_lang is_collapsed"
 )
-LAYOUT = CsvLayout(
-    dict.fromkeys(_COLUMNS.split(), ()), required_columns=frozenset({"type", "content"})
-)
+LAYOUT = CsvLayout(dict.fromkeys(_COLUMNS.split(), ""), required_columns=("type", "content"))
 
 _PRIORITIES = {"1": 1, "2": 2, "3": 3, "4": 4}
 _LABEL = re.compile(r"(?:^| )@([^\s@]+)")
 _MARKDOWN_LINK = re.compile(r"\[([^\[\]]+)\]\((\w+:[^\s()]+)\)")
-# A backup appends the project's id to its name, and a browser numbers a repeated download.
-_FILE_NAME_SUFFIX = re.compile(r"( ?\[\w+\])?( ?\(\d+\))?$")
+_ATTACHMENT = re.compile(r"\[\[file (\{.{0,10000}?\})\]\]")
+# A backup appends the project's id to its name.
+_PROJECT_ID_SUFFIX = re.compile(r" ?\[\w+\]$")
 
 
-def parse_todoist_rows(rows: Sequence[CsvRow], file_name: str, batch: ImportBatch) -> None:
-    dates = DateReader((row[column] for row in rows for column in ("date", "deadline")), batch)
-    project_name = _FILE_NAME_SUFFIX.sub("", PurePosixPath(file_name).stem).strip() or "Todoist"
+class _Attachment(ExportModel):
+    file_name: Text = ""
+    file_url: Text = ""
+    # A link with a preview has these two instead.
+    title: Text = ""
+    url: Text = ""
+
+
+def parse_todoist_table(table: Table, batch: ImportBatch) -> None:
+    if "\N{REPLACEMENT CHARACTER}" in table.name:
+        raise UndecodableNameError(f"the project name {table.name!r} is not UTF-8")
+    rows = table.read_rows(LAYOUT)
+    dates = DateReader.from_rows(rows, ("date", "deadline"), batch)
+    project_name = _PROJECT_ID_SUFFIX.sub("", table.name).strip() or "Todoist"
     context_path: ContextPath = (project_name,)
     ancestors: list[tuple[int, ParsedTask]] = []
 
@@ -56,15 +68,17 @@ def parse_todoist_rows(rows: Sequence[CsvRow], file_name: str, batch: ImportBatc
             ancestors.clear()
         elif row_type == "note" and ancestors:
             _, previous_task = ancestors[-1]
-            batch.add_detail(previous_task, "Comment", row["content"])
+            _read_comment(row["content"], previous_task, batch)
         elif row_type == "task" and row["content"]:
             task = _read_task(row, context_path, dates, batch)
             indent = read_integer(row["indent"], MAX_IMPORT_ITEMS, "Other", task, batch) or 1
             while ancestors and ancestors[-1][0] >= indent:
                 ancestors.pop()
             if ancestors:
-                task.parent_key = ancestors[-1][1].key
-                task.key = build_key(task.parent_key, task.title)
+                _, parent = ancestors[-1]
+                task.parent_key = parent.key
+                task.key = build_key(parent.key, task.title)
+                task.fallback_key = build_key(parent.fallback_key or parent.key, task.title)
             batch.add_item(task)
             ancestors.append((indent, task))
         elif row_type == "task":
@@ -82,6 +96,7 @@ def _read_task(
     title = plain_content.removeprefix("* ").strip() or row["content"]
     task = ParsedTask(
         key=build_key("todoist", *context_path, title),
+        fallback_key=build_key("todoist project", context_path[0], title),
         title=title,
         notes=row["description"],
         context_path=context_path,
@@ -96,6 +111,17 @@ def _read_task(
     batch.add_detail(task, "Assignee", row["responsible"])
     add_unknown_cells(row, task, batch)
     return task
+
+
+def _read_comment(content: str, task: ParsedTask, batch: ImportBatch) -> None:
+    try:
+        attachments = list(map(_Attachment.model_validate_json, _ATTACHMENT.findall(content)))
+    except ValidationError:
+        batch.add_detail(task, "Comment", content)
+        return
+    batch.add_detail(task, "Comment", _ATTACHMENT.sub("", content).strip())
+    for file in attachments:
+        batch.add_attachment(task, file.file_name or file.title, file.file_url or file.url)
 
 
 def _read_dates(row: CsvRow, task: ParsedTask, dates: DateReader, batch: ImportBatch) -> None:
@@ -120,6 +146,7 @@ def _read_recurrence(
         return None
     set_task_rule(task, recurrence.rule, zone, batch)
     task.repeat_from = recurrence.repeat_from
+    task.has_relative_dates = True
     next_date = get_date(recurrence.next_occurrence)
     batch.warnings.add(ImportWarningCode.DATE_INFERRED, task.title, text, next_date)
     return recurrence.next_occurrence

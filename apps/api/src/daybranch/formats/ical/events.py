@@ -38,13 +38,16 @@ class EventStart:
         return convert_to_instant(value, self.local_time.tzinfo or UTC)
 
 
+def is_cancelled(component: Component) -> bool:
+    return get_text(component, "STATUS").upper() == "CANCELLED"
+
+
 def read_event(
     component: Component, source: CalendarSource, batch: ImportBatch
 ) -> tuple[ParsedEvent, EventStart] | None:
     """Returns `None`, with a warning, for an event that is cancelled or has no valid start."""
     title = get_text(component, "SUMMARY") or batch.translate_label("Untitled")
-    status = get_text(component, "STATUS").upper()
-    if status == "CANCELLED":
+    if is_cancelled(component):
         batch.warnings.add(ImportWarningCode.CANCELLED_EVENT, title)
         return None
     start = _get_start(component, source)
@@ -67,7 +70,7 @@ def read_event(
             batch.report_invalid_value(event, "End", str(end))
         event.end = max(event.end, start.resolve_instant(end))
     read_shared_properties(component, event, source, batch)
-    if status == "TENTATIVE":
+    if get_text(component, "STATUS").upper() == "TENTATIVE":
         batch.add_detail(event, "Status", batch.translate_label("Tentative"))
     _read_reminder(component, event, source, batch)
     return event, start

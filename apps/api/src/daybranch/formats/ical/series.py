@@ -11,7 +11,7 @@ from icalendar import Component, vDDDLists, vRecur
 
 from daybranch.core.recurrence_until import convert_until_to_date
 from daybranch.formats.batch import ImportBatch, build_key
-from daybranch.formats.ical.events import EventStart, read_event
+from daybranch.formats.ical.events import EventStart, is_cancelled, read_event
 from daybranch.formats.ical.properties import (
     CalendarSource,
     format_property,
@@ -45,12 +45,26 @@ def add_event_series(
             override.add("SUMMARY", get_text(masters[0], "SUMMARY"))
         _add_override(override, source, batch)
 
+    uid = get_text(components[0], "UID")
+    # A component that cannot be read does not say that its event is gone.
+    is_readable = all(is_cancelled(item) or get_date_value(item, "DTSTART") for item in components)
+    if uid and is_readable:
+        batch.covered_event_keys.update(_build_override_key(uid, item) for item in overrides)
+        if masters:
+            batch.covered_event_keys.add(uid)
+        else:
+            batch.detached_overrides.setdefault(uid, []).extend(overridden_starts)
+
+
+def _build_override_key(series_key: str, component: Component) -> str:
+    return build_key(series_key, get_text(component, "RECURRENCE-ID"))
+
 
 def _add_override(component: Component, source: CalendarSource, batch: ImportBatch) -> None:
     if not (result := read_event(component, source, batch)):
         return
     event, _ = result
-    event.key = build_key(event.key, get_text(component, "RECURRENCE-ID"))
+    event.key = _build_override_key(event.key, component)
     if scope := get_properties(component, "RECURRENCE-ID")[0].params.get("RANGE"):
         batch.report_unsupported_rule(event, f"RANGE={scope}")
     batch.add_item(event)

@@ -2,7 +2,8 @@
 
 import re
 
-from daybranch.formats.batch import ImportBatch, build_key
+from daybranch.formats.batch import ImportBatch
+from daybranch.formats.contact_fields import build_contact
 from daybranch.formats.items import ParsedContact
 from daybranch.formats.limits import check_item_count
 from daybranch.formats.vcard.lines import Card, CardLine, read_cards
@@ -46,7 +47,6 @@ def parse_vcards(text: str, batch: ImportBatch) -> None:
         if _is_group(card):
             batch.warnings.add(ImportWarningCode.ITEM_UNSUPPORTED, contact.title)
             continue
-        _move_invalid_emails_to_notes(contact, batch)
         _read_details(card, contact, batch)
         if any(map(_is_media, card.lines)):
             batch.warnings.add(ImportWarningCode.ATTACHMENT_SKIPPED, contact.title)
@@ -61,29 +61,19 @@ def _is_group(card: Card) -> bool:
 
 
 def _read_fields(card: Card, batch: ImportBatch) -> ParsedContact:
-    phones = [_format_value(line) for line in card.get_lines("TEL")]
-    emails = [_format_value(line) for line in card.get_lines("EMAIL")]
-    organizations = [_format_value(line) for line in card.get_lines("ORG")]
-    names = [_format_value(line) for line in (*card.get_lines("FN"), *card.get_lines("N"))]
-    name = next(
-        filter(None, (*names, *organizations, *emails, *phones)), batch.translate_label("Untitled")
+    names = map(_format_value, (*card.get_lines("FN"), *card.get_lines("N")))
+    organizations = map(_format_value, card.get_lines("ORG"))
+    contact = build_contact(
+        batch,
+        name=next(filter(None, names), ""),
+        organization=next(filter(None, organizations), ""),
+        phones=[_format_value(line) for line in card.get_lines("TEL")],
+        emails=[_format_value(line) for line in card.get_lines("EMAIL")],
     )
-    uids = [line.text for line in card.get_lines("UID")]
-    return ParsedContact(
-        key=uids[0] if uids else build_key("vcard", name, *sorted(phones), *sorted(emails)),
-        title=name,
-        notes="\n\n".join(dict.fromkeys(line.text for line in card.get_lines("NOTE"))),
-        phones=phones,
-        emails=emails,
-        organization=organizations[0] if organizations else None,
-    )
-
-
-def _move_invalid_emails_to_notes(contact: ParsedContact, batch: ImportBatch) -> None:
-    for email in contact.emails:
-        if "@" not in email:
-            batch.report_invalid_value(contact, "E-mail", email)
-    contact.emails = [email for email in contact.emails if "@" in email]
+    if uids := card.get_lines("UID"):
+        contact.key = uids[0].text
+    contact.notes = "\n\n".join(dict.fromkeys(line.text for line in card.get_lines("NOTE")))
+    return contact
 
 
 def _read_details(card: Card, contact: ParsedContact, batch: ImportBatch) -> None:
@@ -106,8 +96,7 @@ def _read_details(card: Card, contact: ParsedContact, batch: ImportBatch) -> Non
         if line.name == "ORG" and value == contact.organization:
             continue
         label = _LABELS_BY_PROPERTY.get(line.name) or _format_property_name(line.name)
-        label = batch.translate_label(label)
-        batch.add_detail(contact, f"{label} ({qualifier})" if qualifier else label, value)
+        batch.add_detail(contact, label, value, qualifier=qualifier)
 
 
 def _is_media(line: CardLine) -> bool:

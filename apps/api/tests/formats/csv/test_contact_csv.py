@@ -1,0 +1,66 @@
+import pytest
+
+from tests.support.import_files import list_warnings, parse_file
+
+FILES_BY_SOURCE = {
+    "Google": "First Name,Middle Name,Last Name,Name Prefix,Organization Name,Labels,"
+    "E-mail 1 - Label,E-mail 1 - Value,Phone 1 - Label,Phone 1 - Value\n"
+    "Ida,,Berg,Dr.,Acme,* myContacts,* ,ida@example.com,Mobile,+49 30 1234567",
+    "earlier Google": "Name,Given Name,Additional Name,Family Name,Group Membership,"
+    "E-mail 1 - Type,E-mail 1 - Value,Phone 1 - Type,Phone 1 - Value,Organization 1 - Name\n"
+    "Dr. Ida Berg,Ida,,Berg,* myContacts,* Other,ida@example.com,Mobile,+49 30 1234567,Acme",
+    "Outlook": "Title,First Name,Middle Name,Last Name,Company,Mobile Phone,Birthday,"
+    "E-mail Address,E-mail Type,E-mail Display Name,Gender,Priority,Private,Sensitivity\n"
+    "Dr.,Ida,,Berg,Acme,+49 30 1234567,0/0/00,ida@example.com,SMTP,Ida,Unspecified,Normal,False,"
+    "Normal",
+    "Outlook in German": "Anrede,Vorname,Weitere Vornamen,Nachname,Firma,Mobiltelefon,Geburtstag,"
+    "E-Mail-Adresse,E-Mail-Typ,Geschlecht,Priorität,Privat\n"
+    "Dr.,Ida,,Berg,Acme,+49 30 1234567,0.0.00,ida@example.com,SMTP,Keine Angabe,Normal,Aus",
+    "Outlook in Spanish": "Tratamiento,Nombre,Segundo nombre,Apellidos,Organización,"
+    "Teléfono móvil,Dirección de correo electrónico,Prioridad\n"
+    "Dr.,Ida,,Berg,Acme,+49 30 1234567,ida@example.com,Normal",
+}
+
+
+@pytest.mark.parametrize("source", FILES_BY_SOURCE)
+def test_reads_a_contact(source):
+    batch = parse_file(FILES_BY_SOURCE[source])
+
+    [contact] = batch.contacts
+    assert (contact.title, contact.organization) == ("Dr. Ida Berg", "Acme")
+    assert (contact.phones, contact.emails) == (["+49 30 1234567"], ["ida@example.com"])
+    assert (contact.notes, list_warnings(batch)) == ("Phone (cell): +49 30 1234567", [])
+
+
+def test_a_cell_may_hold_several_values():
+    [contact] = parse_file("First Name,Phone 1 - Value\nIda,030 111 ::: 030 222").contacts
+
+    assert contact.phones == ["030 111", "030 222"]
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        "First Name,Middle Name,Home Street,Home City\nIda,,Ring 1,Kiel",
+        (
+            "First Name,Middle Name,Address 1 - Label,Address 1 - Formatted,Address 1 - City\n"
+            'Ida,,Home,"Ring 1\nKiel",Kiel'
+        ),
+    ],
+)
+def test_an_address_is_one_line_of_the_notes(content):
+    assert parse_file(content).contacts[0].notes == "Address (home): Ring 1, Kiel"
+
+
+def test_a_contact_without_a_name_is_named_after_its_organization():
+    assert parse_file("First Name,Company,Home Phone\n,Acme,030 111").contacts[0].title == "Acme"
+
+
+def test_a_phone_that_a_spreadsheet_has_rounded_is_reported():
+    batch = parse_file("First Name,Phone 1 - Value\nIda,4.93012E+11")
+
+    assert (batch.contacts[0].phones, list_warnings(batch)) == ([], [("invalid_value", "Ida")])
+
+
+def test_a_task_list_that_names_people_is_not_a_contact_list():
+    assert parse_file("Task,Name,Email\nSand,Ida,ida@example.com").tasks[0].title == "Sand"
