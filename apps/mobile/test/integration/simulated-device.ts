@@ -80,7 +80,7 @@ export class SimulatedDevice {
   async discardRejections() {
     let rejectedChange = this.account.store.queue.find(isRejected);
     while (rejectedChange) {
-      await this.account.store.changeQueue.discardChange(rejectedChange.id);
+      await this.account.store.changeQueue.discardChanges([rejectedChange.id]);
       await this.runCycle();
       rejectedChange = this.account.store.queue.find(isRejected);
     }

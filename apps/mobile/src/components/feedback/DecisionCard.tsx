@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button, type LabeledAction } from "@/components/buttons/Button";
@@ -10,6 +10,7 @@ type DecisionCardProps = {
   title: string;
   message: string;
   actions?: { primary: LabeledAction; secondary: LabeledAction };
+  children?: ReactNode;
 };
 
 /** Shows an item's state, with the actions that resolve it. */
@@ -18,6 +19,7 @@ export function DecisionCard({
   title,
   message,
   actions,
+  children,
 }: DecisionCardProps): ReactElement {
   const styles = useStyles();
   return (
@@ -31,6 +33,7 @@ export function DecisionCard({
           </Text>
         </View>
       </View>
+      {children}
       {actions && (
         <View style={styles.actions}>
           <Button size="small" style={styles.button} {...actions.primary} />

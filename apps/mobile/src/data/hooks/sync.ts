@@ -20,7 +20,7 @@ type SyncStatus = EngineState &
 type SyncControls = {
   syncNow: () => Promise<void>;
   retryChanges: (changeIds: string[]) => Promise<void>;
-  discardChange: (changeId: string) => Promise<void>;
+  discardChanges: (changeIds: string[]) => Promise<void>;
 };
 
 function getSyncStatus({ store, engine }: Account): SyncStatus {
@@ -62,10 +62,10 @@ export function useSyncControls(): SyncControls {
   return {
     syncNow: () => engine.requestSync(),
     retryChanges: async (changeIds) => {
-      await Promise.all(changeIds.map((changeId) => store.changeQueue.clearRejection(changeId)));
+      await store.changeQueue.clearRejections(changeIds);
       await engine.requestSync();
     },
-    discardChange: (changeId) => store.changeQueue.discardChange(changeId),
+    discardChanges: (changeIds) => store.changeQueue.discardChanges(changeIds),
   };
 }
 

@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { isPlainObject, noop, partition, sortBy } from "es-toolkit";
+import { difference, isPlainObject, noop, partition, sortBy } from "es-toolkit";
 
 import { RecordStore } from "@/data/storage/record-store";
 import { getQueueKeyPrefix } from "@/data/storage/storage-keys";
@@ -78,21 +78,18 @@ export class ChangeQueue {
     );
   }
 
-  clearRejection(changeId: string): Promise<void> {
+  clearRejections(changeIds: string[]): Promise<void> {
     return this.replaceChanges(() => {
-      const target = this.changes.find(({ id }) => id === changeId);
-      const changes = target ? selectChangesToRetry(this.changes, target) : [];
+      const changes = selectChangesToRetry(this.changes, new Set(changeIds));
       return changes.map((change) => ({ ...change, rejection: null }));
     });
   }
 
-  discardChange(changeId: string): Promise<void> {
+  discardChanges(changeIds: string[]): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const target = this.changes.find(({ id }) => id === changeId);
-      const discardedChanges = target ? selectChangesToDiscard(this.changes, target) : [];
+      const discardedChanges = selectChangesToDiscard(this.changes, new Set(changeIds));
       await this.records.removeRecords(discardedChanges.map(({ id }) => id));
-      const changes = this.changes.filter((change) => !discardedChanges.includes(change));
-      this.setChanges(changes, discardedChanges);
+      this.setChanges(difference(this.changes, discardedChanges), discardedChanges);
     });
   }
 

@@ -38,18 +38,18 @@ export function getRejectionReason(
   return isBlocked ? "blocked" : rejection.reason;
 }
 
-/** Returns `target` and the changes that were rejected because they refer to a row it creates. */
+/** Returns the changes with `ids`, and those that were rejected for a reference to their rows. */
 export function selectChangesToRetry(
   queue: readonly PendingChange[],
-  target: PendingChange,
+  ids: ReadonlySet<string>,
 ): PendingChange[] {
-  const selectedChanges = [target];
-  const rowIds = new Set<unknown>([target.rowId]);
+  const selectedChanges: PendingChange[] = [];
+  const rowIds = new Set<unknown>(queue.filter(({ id }) => ids.has(id)).map(({ rowId }) => rowId));
   for (const change of queue) {
     const isDependent =
       change.rejection?.reason === "not_found" &&
       Object.values(change.fields).some((value) => rowIds.has(value));
-    if (isDependent) {
+    if (isDependent || ids.has(change.id)) {
       selectedChanges.push(change);
       rowIds.add(change.rowId);
     }
@@ -57,12 +57,12 @@ export function selectChangesToRetry(
   return selectedChanges;
 }
 
-/** Returns `target` and, if it is a create, every other change to its row. */
+/** Returns the changes with `ids`, and every other change to a row that one of them creates. */
 export function selectChangesToDiscard(
   queue: readonly PendingChange[],
-  target: PendingChange,
+  ids: ReadonlySet<string>,
 ): PendingChange[] {
-  return target.kind === "create"
-    ? queue.filter((change) => getRowKey(change) === getRowKey(target))
-    : [target];
+  const creates = queue.filter(({ id, kind }) => kind === "create" && ids.has(id));
+  const rowKeys = new Set(creates.map(getRowKey));
+  return queue.filter((change) => ids.has(change.id) || rowKeys.has(getRowKey(change)));
 }

@@ -1,6 +1,7 @@
 import { isUndefined, omitBy } from "es-toolkit";
 
 import type { ActionContext, RowChange } from "@/domain/changes/changes";
+import { addNotesBases } from "@/domain/changes/notes";
 import { formatInstant } from "@/lib/time";
 
 import type { PendingChange } from "./pending-change";
@@ -20,7 +21,7 @@ export function stampChanges(
     updatedAtMs = Math.max(updatedAtMs, row ? Date.parse(row.updatedAt) + 1 : 0);
   }
   const lastSequence = Math.max(queue.at(-1)?.sequence ?? 0, nowMs * SEQUENCE_STEPS_PER_MS);
-  return changes.map((change, index) => ({
+  return addNotesBases(tables, changes).map((change, index) => ({
     ...change,
     fields: omitBy(change.fields, isUndefined),
     id: createId(),

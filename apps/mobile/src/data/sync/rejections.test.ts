@@ -46,7 +46,7 @@ test("a rejection survives a restart", async () => {
 test("a retry sends the rejected change and those behind it", async () => {
   const { account, server, rejectedId } = await setUpRejectedCreate();
 
-  await account.store.changeQueue.clearRejection(rejectedId);
+  await account.store.changeQueue.clearRejections([rejectedId]);
   await account.engine.requestSync();
 
   expect(server.getRow("tasks", "a")).toMatchObject({ title: "A", priority: 1 });
@@ -59,16 +59,32 @@ test("retrying a create also retries a subtask that was rejected for its missing
   await account.commitAction(() => [createRow("tasks", "a1", { title: "A1", parentId: "a" })]);
   await account.engine.requestSync();
 
-  await account.store.changeQueue.clearRejection(rejectedId);
+  await account.store.changeQueue.clearRejections([rejectedId]);
   await account.engine.requestSync();
 
   expect(server.getRow("tasks", "a1")).toMatchObject({ parentId: "a" });
 });
 
+test("retrying many changes updates the store once", async () => {
+  const server = new MemoryServer();
+  server.getRejectionReason = () => "open_task_limit";
+  const { store, engine } = await openTestAccount(server);
+  await store.commitAction(() =>
+    ["a", "b", "c"].map((id) => createRow("tasks", id, { title: id })),
+  );
+  await engine.requestSync();
+  const listener = jest.fn();
+  store.state.subscribe(listener);
+
+  await store.changeQueue.clearRejections(store.queue.map(({ id }) => id));
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 test("discarding a create discards the later changes to its row", async () => {
   const { account, rejectedId } = await setUpRejectedCreate();
 
-  await account.store.changeQueue.discardChange(rejectedId);
+  await account.store.changeQueue.discardChanges([rejectedId]);
 
   expect(account.store.queue).toEqual([]);
 });
@@ -80,7 +96,7 @@ test("discarding an edit shows the server's value again", async () => {
   await account.commitAction(() => [updateRow("tasks", "a", { title: "Edited" })]);
   await account.engine.requestSync();
 
-  await account.store.changeQueue.discardChange(account.store.queue[0].id);
+  await account.store.changeQueue.discardChanges([account.store.queue[0].id]);
 
   expect(getVisibleTasks(account).get("a")?.title).toBe("Original");
 });
@@ -89,7 +105,7 @@ test("a create that one browser tab discards is not sent as an edit by another",
   const { device, server, account, rejectedId } = await setUpRejectedCreate();
   const otherTab = await openTestAccount(server, device);
 
-  await account.store.changeQueue.discardChange(rejectedId);
+  await account.store.changeQueue.discardChanges([rejectedId]);
   await otherTab.store.changeQueue.reloadChanges();
   await otherTab.engine.requestSync();
 

@@ -164,7 +164,7 @@ describe("an upload for a task that the server rejected", () => {
   test("is attached once the task is accepted", async () => {
     const { account, transport, changeId } = await setUpRejectedTask();
 
-    await account.store.changeQueue.clearRejection(changeId);
+    await account.store.changeQueue.clearRejections([changeId]);
     await syncAndUpload(account);
 
     expect(transport.uploadRequests).toMatchObject([{ fields: { taskId: "task-1" } }]);
@@ -173,7 +173,7 @@ describe("an upload for a task that the server rejected", () => {
   test("is sent without a link once the task is discarded", async () => {
     const { account, transport, changeId } = await setUpRejectedTask();
 
-    await account.store.changeQueue.discardChange(changeId);
+    await account.store.changeQueue.discardChanges([changeId]);
     await syncAndUpload(account);
 
     expect(transport.uploadRequests[0]!.fields).not.toHaveProperty("taskId");

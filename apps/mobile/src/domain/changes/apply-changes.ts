@@ -1,9 +1,10 @@
-import { groupBy } from "es-toolkit";
+import { groupBy, union } from "es-toolkit";
 
 import type { Row, RowMap, TableName, Tables } from "@/domain/tables/rows";
 import { formatInstant } from "@/lib/time";
 
 import type { ActionContext, CreatableTableName, RowChange } from "./changes";
+import { hashNotes } from "./notes";
 import { applyExclusions, type OccurrenceExclusions } from "./occurrence-exclusions";
 import { type ChangeAuthor, getRowDefaults } from "./row-defaults";
 
@@ -24,12 +25,17 @@ export function applyChangeToRow(
   if (kind === "delete" && "deletedAt" in row) {
     return { ...row, deletedAt: row.deletedAt ?? updatedAt, updatedAt };
   }
-  const { base, occurrenceExclusions, ...values } = fields;
+  const { base, baseNotesHash, dismissedNotesHash, occurrenceExclusions, ...values } = fields;
   const nextRow = { ...row, ...values, updatedAt };
   if (occurrenceExclusions && "excludedOccurrenceStarts" in nextRow) {
     nextRow.excludedOccurrenceStarts = applyExclusions(
       nextRow.excludedOccurrenceStarts,
       occurrenceExclusions as OccurrenceExclusions,
+    );
+  }
+  if ("conflictingNotes" in row && "conflictingNotes" in nextRow) {
+    nextRow.conflictingNotes = union(row.conflictingNotes, nextRow.conflictingNotes).filter(
+      (text) => hashNotes(text) !== dismissedNotesHash,
     );
   }
   return nextRow;

@@ -7,6 +7,7 @@ import {
   type RowChange,
   updateRow,
 } from "@/domain/changes/changes";
+import { setNotesBase } from "@/domain/changes/notes";
 import type { Contact } from "@/domain/tables/rows";
 
 export type ContactDraft = Pick<Contact, "name" | "organization" | "phones" | "emails" | "notes">;
@@ -18,7 +19,9 @@ export function createContact(context: ActionContext, draft: ContactDraft): RowC
 /** Writes only the fields that differ from `original`, which preserves concurrent edits. */
 export function editContact(original: Contact, draft: ContactDraft): RowChange[] {
   const fields = pickBy(normalizeDraft(draft), (value, name) => !isEqual(value, original[name]));
-  return Object.keys(fields).length === 0 ? [] : [updateRow("contacts", original.id, fields)];
+  const changes =
+    Object.keys(fields).length === 0 ? [] : [updateRow("contacts", original.id, fields)];
+  return setNotesBase(changes, original.notes);
 }
 
 /** The server clears the contact on tasks and events. */

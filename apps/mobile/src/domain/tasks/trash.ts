@@ -12,7 +12,7 @@ import { findActiveTask, getTaskTree } from "./task-tree";
 export const TRASH_RETENTION_DAYS = 30;
 
 /** One deletion: the deleted task, and the number of subtasks deleted with it. */
-type TrashEntry = { task: Task; deletedAt: string; subtaskCount: number };
+export type TrashEntry = { task: Task; deletedAt: string; subtaskCount: number };
 
 /** Deletes the user's own tasks among `taskIds`. The server cascades to their descendants. */
 export function deleteTasks(context: ActionContext, taskIds: readonly string[]): RowChange[] {
@@ -87,8 +87,8 @@ export const listTrashEntries = weakMapMemoize(
   },
 );
 
-/** Returns the days until the server purges a task, rounded up and at least 1. */
-export function countDaysUntilPurge(deletedAt: string, nowMs: number): number {
-  const elapsedDays = Math.floor(Math.max(0, nowMs - Date.parse(deletedAt)) / MS_PER_DAY);
+/** Returns the days until a deletion stored at `storedAt` is purged, rounded up and at least 1. */
+export function countDaysUntilPurge(storedAt: string, nowMs: number): number {
+  const elapsedDays = Math.floor(Math.max(0, nowMs - Date.parse(storedAt)) / MS_PER_DAY);
   return Math.max(1, TRASH_RETENTION_DAYS - elapsedDays);
 }

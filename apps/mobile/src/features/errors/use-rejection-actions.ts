@@ -12,7 +12,7 @@ export function useRejectionActions(): (changeId: string) => RejectionActions {
   const translate = useTranslate();
   const dialog = useDialog();
   const retryChanges = useRetryChanges();
-  const { discardChange } = useSyncControls();
+  const { discardChanges } = useSyncControls();
 
   async function confirmDiscard(changeId: string): Promise<void> {
     const isConfirmed = await dialog.confirm({
@@ -22,7 +22,7 @@ export function useRejectionActions(): (changeId: string) => RejectionActions {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await discardChange(changeId);
+      await discardChanges([changeId]);
     }
   }
 

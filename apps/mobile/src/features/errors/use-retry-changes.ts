@@ -15,8 +15,9 @@ export function useRetryChanges(): (changeIds: string[]) => Promise<void> {
 
     const state = store.state.getState();
     const { openTaskLimit } = getUserRow(state.tables, session.userId);
+    const retriedIds = new Set(changeIds);
     const blockedChange = state.queue.find(
-      ({ id, rejection }) => rejection?.reason === "open_task_limit" && changeIds.includes(id),
+      ({ id, rejection }) => rejection?.reason === "open_task_limit" && retriedIds.has(id),
     );
     if (blockedChange && openTaskLimit !== null) {
       const openTaskCount = getOpenTaskCount(state, session.userId);

@@ -6,9 +6,10 @@ import { Icon } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
 import { useSyncStatus } from "@/data/hooks/sync";
-import { useUploadCounts } from "@/data/hooks/uploads";
 import { useTranslate } from "@/i18n";
 import { applyOpacity, createThemedStyles, sizes, spacing } from "@/theme";
+
+import { useSyncProblem } from "./use-sync-problem";
 
 const SYNC_STATUS_PATH = "/sync-status";
 
@@ -16,12 +17,12 @@ export function SyncStatusBanner(): ReactElement {
   const translate = useTranslate();
   const styles = useStyles();
   const pathname = usePathname();
-  const failure = useSyncStatus("failure");
-  const problem = useProblemText();
+  const isOnline = useSyncStatus("isOnline");
+  const problem = useSyncProblem();
 
   return (
     <View aria-live="polite">
-      {failure === "unreachable" && (
+      {!isOnline && (
         <View style={[styles.notice, styles.offline]}>
           <Icon name="cloud-offline-outline" size={sizes.iconSmall} />
           <Text variant="label" weight="semibold" color="textSecondary" style={styles.text}>
@@ -29,37 +30,20 @@ export function SyncStatusBanner(): ReactElement {
           </Text>
         </View>
       )}
-      {problem !== undefined && pathname !== SYNC_STATUS_PATH && (
+      {problem && pathname !== SYNC_STATUS_PATH && (
         <Touchable
           onPress={() => router.navigate(SYNC_STATUS_PATH)}
-          style={[styles.notice, styles.problem]}
+          style={[styles.notice, styles.problem, styles[problem.color]]}
         >
-          <Icon name="alert-circle" size={sizes.iconSmall} color="error" />
-          <Text variant="label" weight="semibold" color="error" style={styles.text}>
-            {problem}
+          <Icon name="alert-circle" size={sizes.iconSmall} color={problem.color} />
+          <Text variant="label" weight="semibold" color={problem.color} style={styles.text}>
+            {problem.bannerText ?? problem.title}
           </Text>
-          <Icon name="chevron-forward" size={sizes.iconTiny} color="error" />
+          <Icon name="chevron-forward" size={sizes.iconTiny} color={problem.color} />
         </Touchable>
       )}
     </View>
   );
-}
-
-/** Returns the text of the most urgent problem that Sync status explains. */
-function useProblemText(): string | undefined {
-  const translate = useTranslate();
-  const failure = useSyncStatus("failure");
-  const rejectedCount = useSyncStatus("rejectedCount");
-  const { failedUploadCount } = useUploadCounts();
-  if (failure === "server" || failure === "unexpected") {
-    return translate(`sync.failures.${failure}.banner`);
-  }
-  if (rejectedCount > 0) {
-    return translate("sync.rejectedCount", { count: rejectedCount });
-  }
-  return failedUploadCount > 0
-    ? translate("uploads.failedCount", { count: failedUploadCount })
-    : undefined;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -72,6 +56,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.screen,
   },
   offline: { backgroundColor: colors.controlBackground },
-  problem: { minHeight: sizes.touchTarget, backgroundColor: applyOpacity(colors.error, 0.1) },
+  problem: { minHeight: sizes.touchTarget },
+  error: { backgroundColor: applyOpacity(colors.error, 0.1) },
+  amber: { backgroundColor: applyOpacity(colors.amber, 0.1) },
   text: { flexShrink: 1 },
 }));

@@ -17,6 +17,7 @@ import { importWarnings } from "./import-warnings";
 import { imports } from "./imports";
 import { messages } from "./messages";
 import { more } from "./more";
+import { notesConflicts } from "./notes-conflicts";
 import { notifications } from "./notifications";
 import { pickers } from "./pickers";
 import { plan } from "./plan";
@@ -62,6 +63,7 @@ export const messagesByArea = {
   importWarnings,
   messages,
   more,
+  notesConflicts,
   notifications,
   pickers,
   plan,

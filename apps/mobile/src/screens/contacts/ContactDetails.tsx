@@ -4,6 +4,7 @@ import { LinkRow } from "@/components/lists/LinkRow";
 import { ListRow } from "@/components/lists/ListRow";
 import type { Contact } from "@/domain/tables/rows";
 import { useContactLoggedMinutes } from "@/features/diary/use-contact-logged-minutes";
+import { NotesConflicts } from "@/features/sync/NotesConflicts";
 import { useFormatters, useTranslate } from "@/i18n";
 
 import { DETAIL_ICONS, DETAIL_KINDS } from "./detail-kinds";
@@ -29,6 +30,7 @@ export function ContactDetails({ contact }: { contact: Contact }): ReactElement 
         )),
       )}
       {notes !== "" && <ListRow icon="reader-outline" title={notes} titleLineCount={0} />}
+      <NotesConflicts table="contacts" row={contact} />
       {loggedMinutes > 0 && (
         <LinkRow
           href={{ pathname: "/reports", params: { contactId: contact.id } }}

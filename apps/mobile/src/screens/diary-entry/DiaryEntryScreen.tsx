@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { useRow } from "@/data/hooks/rows";
 import { getChangedFields } from "@/domain/changes/changed-fields";
+import { setNotesBase } from "@/domain/changes/notes";
 import { deleteEntry, editEntry } from "@/domain/diary/entry-actions";
 import type { DiaryEntry } from "@/domain/tables/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
@@ -13,7 +14,11 @@ import { EntryForm } from "./EntryForm";
 
 export function DiaryEntryScreen({ entryId }: { entryId: string }): ReactElement {
   const entry = useRow("diaryEntries", entryId);
-  return entry ? <ExistingEntryForm entry={entry} /> : <MissingRowScreen />;
+  return entry ? (
+    <ExistingEntryForm key={entry.conflictingNotes.length} entry={entry} />
+  ) : (
+    <MissingRowScreen />
+  );
 }
 
 function ExistingEntryForm({ entry }: { entry: DiaryEntry }): ReactElement {
@@ -23,7 +28,10 @@ function ExistingEntryForm({ entry }: { entry: DiaryEntry }): ReactElement {
 
   async function saveEntry(values: EntryValues): Promise<boolean> {
     const fields = getChangedFields(getEntryFields(initialValues), getEntryFields(values));
-    return (await runAction(() => editEntry(entry.id, fields))) !== null;
+    return (
+      (await runAction(() => setNotesBase(editEntry(entry.id, fields), initialValues.note))) !==
+      null
+    );
   }
 
   async function removeEntry(): Promise<boolean> {

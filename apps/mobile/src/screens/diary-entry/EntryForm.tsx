@@ -12,6 +12,7 @@ import { MAX_NOTES_LENGTH } from "@/domain/tables/field-limits";
 import type { DiaryEntry } from "@/domain/tables/rows";
 import { describeAutomaticEntry, RATINGS, SOURCE_ICONS } from "@/features/diary/entry-appearance";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
+import { FormNotesConflicts } from "@/features/forms/FormNotesConflicts";
 import { type RowFormHandlers, RowFormScreen } from "@/features/forms/RowFormScreen";
 import { useTranslate } from "@/i18n";
 import { sizes, spacing } from "@/theme";
@@ -58,6 +59,7 @@ export function EntryForm({ entry, initialValues, ...handlers }: EntryFormProps)
           multiline
         />
       </View>
+      {entry && <FormNotesConflicts form={form} name="note" table="diaryEntries" row={entry} />}
       <SectionHeader title={translate("diary.rating.title")} />
       <Controller
         control={control}

@@ -3,39 +3,20 @@ import type { ReactElement } from "react";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { useSyncStatus } from "@/data/hooks/sync";
 import { useUploadCounts } from "@/data/hooks/uploads";
+import { useSyncProblem } from "@/features/sync/use-sync-problem";
 import { useTranslate } from "@/i18n";
 
 export function SyncHeadline(): ReactElement {
   const translate = useTranslate();
-  const failure = useSyncStatus("failure");
+  const problem = useSyncProblem();
+  const isOnline = useSyncStatus("isOnline");
   const pendingCount = useSyncStatus("pendingCount");
-  const rejectedCount = useSyncStatus("rejectedCount");
-  const { waitingUploadCount, failedUploadCount } = useUploadCounts();
-  if (failure === "server" || failure === "unexpected") {
-    return (
-      <EmptyState
-        icon="warning-outline"
-        iconColor="error"
-        title={translate(`sync.failures.${failure}.title`)}
-        message={translate(`sync.failures.${failure}.detail`)}
-      />
-    );
+  const { waitingUploadCount } = useUploadCounts();
+  if (problem) {
+    const { icon, color, title, message } = problem;
+    return <EmptyState icon={icon} iconColor={color} title={title} message={message} />;
   }
-  if (rejectedCount + failedUploadCount > 0) {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        iconColor="error"
-        title={
-          rejectedCount > 0
-            ? translate("sync.rejectedCount", { count: rejectedCount })
-            : translate("uploads.failedCount", { count: failedUploadCount })
-        }
-        message={translate("sync.rejectedDetail")}
-      />
-    );
-  }
-  if (failure === "unreachable") {
+  if (!isOnline) {
     return (
       <EmptyState
         icon="cloud-offline-outline"

@@ -10,6 +10,7 @@ import { useRetryChanges } from "@/features/errors/use-retry-changes";
 import { UploadList } from "@/features/files/UploadList";
 import { useTranslate } from "@/i18n";
 
+import { NotesConflictList } from "./NotesConflictList";
 import { RejectedChangeItem } from "./RejectedChangeItem";
 import { SyncHeadline } from "./SyncHeadline";
 import { SyncSummary } from "./SyncSummary";
@@ -34,6 +35,7 @@ export function SyncStatusScreen(): ReactElement {
         ListHeaderComponent={
           <>
             <SyncHeadline />
+            <NotesConflictList />
             {uploads.length > 0 && <SectionHeader title={translate("uploads.title")} />}
             <UploadList uploads={uploads} />
             {rejectedChanges.length > 0 && (

@@ -1,9 +1,9 @@
 import { uniq } from "es-toolkit";
 
 import type { RowChange } from "@/domain/changes/changes";
+import { NAME_FIELDS } from "@/domain/tables/row-name";
 import type { Tables } from "@/domain/tables/rows";
 
-const NAME_FIELDS = ["title", "name", "body", "note", "subject"];
 const DETAIL_FIELDS = ["displayName", "organization", "phones", "emails", "location", "notes"];
 
 /** A task that is no longer shared is removed from the cache, but its messages store its title. */

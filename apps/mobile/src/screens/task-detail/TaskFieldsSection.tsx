@@ -6,6 +6,7 @@ import type { Task } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { TaskSeriesSection } from "@/features/recurrence/TaskSeriesSection";
+import { NotesConflicts } from "@/features/sync/NotesConflicts";
 import { spacing } from "@/theme";
 
 import { AssignedNotice } from "./AssignedNotice";
@@ -30,6 +31,9 @@ export function TaskFieldsSection({ task, onClose }: TaskFieldsSectionProps): Re
         <TaskAncestors taskId={task.id} />
         <TaskTitle task={task} isEditable={isOwner} />
         <TaskNotes task={task} isEditable={isOwner} />
+      </View>
+      <NotesConflicts table="tasks" row={task} />
+      <View style={styles.fields}>
         <TaskProgress task={task} />
       </View>
       <TaskAttributes task={task} isOwner={isOwner} />

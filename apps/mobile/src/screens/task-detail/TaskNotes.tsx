@@ -12,7 +12,7 @@ import { createThemedStyles, spacing, typography } from "@/theme";
 
 import { LengthLimitNotice } from "./LengthLimitNotice";
 import { useAutosavedText } from "./use-autosaved-text";
-import { useEditTask } from "./use-edit-task";
+import { useSaveNotes } from "./use-edit-task";
 
 /** A link inside an input cannot be tapped, so notes with links are text until they are edited. */
 export function TaskNotes({
@@ -24,9 +24,9 @@ export function TaskNotes({
 }): ReactElement | null {
   const styles = useStyles();
   const translate = useTranslate();
-  const editTask = useEditTask(task.id);
+  const saveNotes = useSaveNotes(task.id);
   const [isEditing, setIsEditing] = useState(false);
-  const input = useAutosavedText(task.notes, (notes) => editTask({ notes }));
+  const input = useAutosavedText(task.notes, saveNotes);
 
   if (!isEditable) {
     return task.notes === "" ? null : (

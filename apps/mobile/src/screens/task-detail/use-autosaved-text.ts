@@ -12,14 +12,16 @@ export const AUTOSAVE_DELAY_MS = 800;
 /**
  * Returns the props of an input that saves after a debounce, on blur, on unmount and when the app
  * leaves the foreground. From the first keystroke until blur it ignores changes to `savedText`.
- * `saveText` resolves to false if it must be retried.
+ * `saveText` also gets the text that the input showed before, and resolves to false if it must be
+ * retried.
  */
 export function useAutosavedText(
   savedText: string,
-  saveText: (text: string) => Promise<boolean>,
+  saveText: (text: string, baseText: string) => Promise<boolean>,
 ): AutosavedText {
   const [typedText, setTypedText] = useState<string | null>(null);
   const unsavedTextRef = useRef<string | null>(null);
+  const baseTextRef = useRef(savedText);
 
   async function flushText(): Promise<void> {
     const text = unsavedTextRef.current;
@@ -27,9 +29,12 @@ export function useAutosavedText(
       return;
     }
     unsavedTextRef.current = null;
-    const isSaved = await saveText(text);
-    if (!isSaved && unsavedTextRef.current === null) {
-      unsavedTextRef.current = text;
+    const baseText = baseTextRef.current;
+    baseTextRef.current = text;
+    const isSaved = await saveText(text, baseText);
+    if (!isSaved) {
+      baseTextRef.current = baseText;
+      unsavedTextRef.current = unsavedTextRef.current ?? text;
     }
   }
 
@@ -54,6 +59,9 @@ export function useAutosavedText(
   return {
     value: typedText ?? savedText,
     onChangeText: (text) => {
+      if (typedText === null) {
+        baseTextRef.current = savedText;
+      }
       unsavedTextRef.current = text;
       setTypedText(text);
     },

@@ -2,25 +2,35 @@ import { memo, type ReactElement } from "react";
 
 import { Button } from "@/components/buttons/Button";
 import { ListRow } from "@/components/lists/ListRow";
-import { useRejection } from "@/data/hooks/rows";
-import type { Task } from "@/domain/tables/rows";
-import { deleteTasks, restoreTask } from "@/domain/tasks/trash";
+import { useHasPendingChange, useRejection } from "@/data/hooks/rows";
+import {
+  countDaysUntilPurge,
+  deleteTasks,
+  restoreTask,
+  TRASH_RETENTION_DAYS,
+  type TrashEntry,
+} from "@/domain/tasks/trash";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { RetryButton } from "@/features/errors/RetryButton";
 import { type MetadataItem, MetadataLine } from "@/features/tasks/MetadataLine";
 import { useTranslate } from "@/i18n";
 
-type TrashListItemProps = { task: Task; subtaskCount: number; remainingDayCount: number };
+type TrashListItemProps = TrashEntry & { nowMs: number };
 
 export const TrashListItem = memo(function TrashListItem({
   task,
+  deletedAt,
   subtaskCount,
-  remainingDayCount,
+  nowMs,
 }: TrashListItemProps): ReactElement {
   const translate = useTranslate();
   const runAction = useRunAction();
   const rejectedChange = useRejection("tasks", task.id);
+  // Retention starts when the server stores the deletion.
+  const remainingDayCount = useHasPendingChange("tasks", task.id)
+    ? TRASH_RETENTION_DAYS
+    : countDaysUntilPurge(task.deletionStoredAt ?? deletedAt, nowMs);
 
   const items: MetadataItem[] = [
     { icon: "hourglass-outline", text: translate("trash.daysLeft", { count: remainingDayCount }) },

@@ -9,7 +9,7 @@ import { Text } from "@/components/primitives/Text";
 import { useNowMs } from "@/data/hooks/clock";
 import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import { usePullToRefresh } from "@/data/hooks/sync";
-import { countDaysUntilPurge, listTrashEntries, TRASH_RETENTION_DAYS } from "@/domain/tasks/trash";
+import { listTrashEntries, TRASH_RETENTION_DAYS } from "@/domain/tasks/trash";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
@@ -28,13 +28,7 @@ export function TrashScreen(): ReactElement {
         {...LONG_LIST_PROPS}
         data={entries}
         keyExtractor={(entry) => entry.task.id}
-        renderItem={({ item }) => (
-          <TrashListItem
-            task={item.task}
-            subtaskCount={item.subtaskCount}
-            remainingDayCount={countDaysUntilPurge(item.deletedAt, nowMs)}
-          />
-        )}
+        renderItem={({ item }) => <TrashListItem {...item} nowMs={nowMs} />}
         ListHeaderComponent={
           entries.length > 0 ? (
             <Text variant="label" color="textSecondary" style={styles.note}>
