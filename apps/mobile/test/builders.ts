@@ -39,6 +39,8 @@ export function buildUser(overrides: Partial<User> = {}): User {
     openTaskLimit: 30,
     storageLimitBytes: 100 * 1024 ** 2,
     maxFileBytes: 50 * 1024 ** 2,
+    rowLimit: 200_000,
+    textLimitBytes: 50 * 1024 ** 2,
     updatedAt: CREATED_AT,
     ...overrides,
   };

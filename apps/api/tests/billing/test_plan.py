@@ -36,6 +36,8 @@ async def test_reports_the_limits_of_both_tiers(account):
     free_limits = {
         "openTaskLimit": 30,
         "storageLimitBytes": 100 * 1024**2,
+        "rowLimit": 200_000,
+        "textLimitBytes": 50 * 1024**2,
         "maxFileBytes": 50 * 1024**2,
     }
 

@@ -116,3 +116,11 @@ async def test_upgrade_publishes_the_entries_that_it_changes(upgraded_account):
     entries = await upgraded_account.pull_rows("diaryEntries", cursor_before_upgrade)
 
     assert {entry["note"] for entry in entries.values()} == {"completed", "unlinked"}
+
+
+async def test_upgrade_counts_the_stored_rows_toward_the_limit(upgraded_account):
+    rows = (await upgraded_account.pull())["rows"]
+
+    plan = (await upgraded_account.client.get("/billing/plan")).json()
+
+    assert plan["rowCount"] == sum(len(rows[table]) for table in rows.keys() - {"users"})

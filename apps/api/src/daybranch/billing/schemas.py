@@ -17,6 +17,8 @@ class TierLimits(ApiModel):
     """Null means unlimited."""
     storage_limit_bytes: int
     max_file_bytes: int
+    row_limit: int
+    text_limit_bytes: int
 
 
 class Plan(TierLimits):
@@ -26,6 +28,8 @@ class Plan(TierLimits):
     """Null on the premium tier means that it does not expire."""
     open_task_count: int
     storage_used_bytes: int
+    row_count: int
+    text_used_bytes: int
     free_limits: TierLimits
     premium_limits: TierLimits
     trial_eligibility: TrialEligibility

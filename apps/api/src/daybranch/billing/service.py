@@ -9,6 +9,7 @@ from daybranch.billing.errors import (
     UpgradeUnavailableError,
 )
 from daybranch.billing.schemas import Plan, TierLimits, TrialEligibility
+from daybranch.changes.row_quota import load_usage
 from daybranch.core.errors import EmailNotConfirmedError
 from daybranch.files.quota import get_storage_used_bytes
 from daybranch.models.user import Tier, User
@@ -22,6 +23,7 @@ PREMIUM_DURATION = timedelta(days=30)
 async def get_plan(
     session: AsyncSession, user: User, *, self_service_upgrade: bool, now: datetime
 ) -> Plan:
+    usage = await load_usage(session, user, now=now)
     return Plan(
         **asdict(get_limits(user, now=now)),
         tier=get_effective_tier(user, now=now),
@@ -29,6 +31,8 @@ async def get_plan(
         premium_until=user.premium_until,
         open_task_count=await count_open_tasks(session, user.id),
         storage_used_bytes=await get_storage_used_bytes(session, user.id),
+        row_count=usage.row_count,
+        text_used_bytes=usage.text_bytes,
         free_limits=TierLimits.model_validate(FREE_LIMITS),
         premium_limits=TierLimits.model_validate(PREMIUM_LIMITS),
         trial_eligibility=get_trial_eligibility(user, now=now),

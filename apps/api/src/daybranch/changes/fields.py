@@ -3,8 +3,10 @@
 from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
 from functools import cache
+from typing import Any
 
-from sqlalchemy import ColumnDefault, inspect
+from sqlalchemy import ARRAY, ColumnDefault, Text, inspect
+from sqlalchemy.sql.elements import KeyedColumnElement
 
 from daybranch.models.base import Fields, SoftDeletableModel, SyncedModel, WritableModel
 
@@ -61,6 +63,12 @@ def add_default_fields(model: type[SyncedModel], fields: Fields) -> Fields:
         if name not in fields
     }
     return defaults | fields
+
+
+@cache
+def get_text_columns(model: type[SyncedModel]) -> list[KeyedColumnElement[Any]]:
+    """Returns the columns of variable length, whose sizes add up to a row's `text_bytes`."""
+    return [column for column in model.__table__.columns if isinstance(column.type, Text | ARRAY)]
 
 
 @cache

@@ -10,7 +10,6 @@ from sqlalchemy import (
     ARRAY,
     ColumnElement,
     Select,
-    Text,
     Uuid,
     all_,
     any_,
@@ -19,9 +18,9 @@ from sqlalchemy import (
     false,
     func,
     literal,
+    null,
     select,
     text,
-    true,
     union,
     union_all,
 )
@@ -29,9 +28,11 @@ from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql.selectable import CTE
 
+from daybranch.changes.fields import get_text_columns
 from daybranch.changes.socket_events import EventType, build_notify_call
 from daybranch.changes.tables import SYNCED_TABLES, SyncedTable
-from daybranch.models.base import SyncedModel
+from daybranch.models.base import SoftDeletableModel, SyncedModel, ViewerId
+from daybranch.models.row_usage import UsageCategory
 from daybranch.models.sync_index_entry import SyncIndexEntry
 from daybranch.models.user import User
 
@@ -101,40 +102,44 @@ def _build_upsert(table: SyncedTable, affected: CTE) -> Insert:
         start_times.c.start + offset,
         affected.c.is_visible,
         affected.c.text_bytes,
+        affected.c.usage_category,
     ).join_from(affected, start_times, start_times.c.user_id == affected.c.user_id)
+    value_names = ["changed_at", "is_visible", "text_bytes", "usage_category"]
     statement = insert(SyncIndexEntry).from_select(
-        ["row_id", "table_name", "user_id", "changed_at", "is_visible", "text_bytes"], entries
+        ["row_id", "table_name", "user_id", *value_names], entries
     )
     return statement.on_conflict_do_update(
         constraint="pk_sync_index",
-        set_={
-            "changed_at": statement.excluded.changed_at,
-            "is_visible": statement.excluded.is_visible,
-            "text_bytes": statement.excluded.text_bytes,
-        },
+        set_={name: statement.excluded[name] for name in value_names},
     )
 
 
 def _select_affected_entries(table: SyncedTable) -> CTE:
-    """Selects (row_id, user_id, is_visible, text_bytes) for each current or previous viewer."""
+    """Selects the new values of the entry of each current or previous viewer.
+
+    A user for whom a row counts stays affected after losing access, as a comment's author does.
+    """
     model = table.model
     candidates = _select_viewer_candidates(model)
+    is_visible = model.build_visibility_check(candidates.c.user_id)
+    usage_category = _build_usage_category(model, candidates.c.user_id)
     current_viewers = (
         select(
             model.id.label("row_id"),
             candidates.c.user_id,
-            true().label("is_visible"),
-            _sum_text_bytes(table).label("text_bytes"),
+            is_visible.label("is_visible"),
+            func.octet_length(func.concat("", *get_text_columns(model))).label("text_bytes"),
+            usage_category.label("usage_category"),
         )
-        .join_from(model, candidates, model.build_visibility_check(candidates.c.user_id))
+        .join_from(model, candidates, is_visible | usage_category.is_not(None))
         .where(model.id == any_(_ROW_IDS))
     )
     previous_viewers = select(
-        SyncIndexEntry.row_id, SyncIndexEntry.user_id, false(), literal(0)
+        SyncIndexEntry.row_id, SyncIndexEntry.user_id, false(), literal(0), null()
     ).where(
         SyncIndexEntry.row_id == any_(_ROW_IDS),
         SyncIndexEntry.table_name == table.name.value,
-        SyncIndexEntry.is_visible,
+        SyncIndexEntry.is_visible | SyncIndexEntry.usage_category.is_not(None),
     )
     viewers = union_all(current_viewers, previous_viewers).subquery()
     return (
@@ -143,6 +148,7 @@ def _select_affected_entries(table: SyncedTable) -> CTE:
             viewers.c.user_id,
             func.bool_or(viewers.c.is_visible).label("is_visible"),
             func.max(viewers.c.text_bytes).label("text_bytes"),
+            func.max(viewers.c.usage_category).label("usage_category"),
         )
         .group_by(viewers.c.row_id, viewers.c.user_id)
         .cte("affected")
@@ -162,10 +168,10 @@ def _select_viewer_candidates(model: type[SyncedModel]) -> CTE:
     )
 
 
-def _sum_text_bytes(table: SyncedTable) -> ColumnElement[int]:
-    columns = table.model.__table__.columns
-    text_columns = (column for column in columns if isinstance(column.type, Text | ARRAY))
-    return func.octet_length(func.concat("", *text_columns))
+def _build_usage_category(model: type[SyncedModel], user_id: ViewerId) -> ColumnElement[str]:
+    is_deleted = model.deleted_at.is_not(None) if issubclass(model, SoftDeletableModel) else false()
+    category = case((is_deleted, UsageCategory.DELETED.value), else_=UsageCategory.LIVE.value)
+    return case((model.build_usage_filter(user_id), category))
 
 
 def _select_start_times() -> CTE:

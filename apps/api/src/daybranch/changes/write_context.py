@@ -15,6 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from daybranch.changes.expansion_budget import ExpansionBudget
 from daybranch.changes.fields import add_default_fields, record_deletion_times, write_fields
 from daybranch.changes.locks import load_related_user_ids, lock_related_users, lock_users
+from daybranch.changes.row_quota import RowQuota, estimate_text_bytes
 from daybranch.changes.sync_index import UnlockedViewersError, publish_changes
 from daybranch.core.errors import UnauthorizedError
 from daybranch.db.errors import is_write_conflict_error
@@ -33,6 +34,7 @@ class WriteContext:
         self.now = now
         self.changed_ids: defaultdict[type[SyncedModel], set[UUID]] = defaultdict(set)
         self.expansion_budget = ExpansionBudget()
+        self.row_quota = RowQuota(session, user, now)
 
     def mark_changed(self, model: type[SyncedModel], row_ids: Iterable[UUID]) -> None:
         """Publishes rows that the ORM does not flush, such as those whose visibility changed."""
@@ -43,7 +45,14 @@ class WriteContext:
         write_fields(row, fields, self.now)
 
     async def insert_many(self, model: type[SyncedModel], rows: Iterable[Fields]) -> None:
-        """Inserts `rows` with COPY. A row may omit columns that are nullable or have a default."""
+        """Inserts `rows` with COPY. A row may omit columns that are nullable or have a default.
+
+        Raises `RowQuotaError` if the rows exceed a storage limit of `user`.
+        """
+        rows = list(rows)
+        text_bytes = sum(estimate_text_bytes(model, row) for row in rows)
+        await self.row_quota.reserve_space(row_count=len(rows), text_bytes=text_bytes)
+
         column_names = model.__table__.columns.keys()
         json_names = [column.name for column in model.__table__.c if isinstance(column.type, JSON)]
         initial_fields = {"created_at": self.now, "updated_at": self.now}

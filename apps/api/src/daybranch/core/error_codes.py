@@ -24,6 +24,8 @@ class ErrorCode(StrEnum):
     ALREADY_PREMIUM = auto()
     UPGRADE_UNAVAILABLE = auto()
     OPEN_TASK_LIMIT = auto()
+    ROW_LIMIT = auto()
+    TEXT_LIMIT = auto()
 
     FILE_TOO_LARGE = auto()
     STORAGE_QUOTA_EXCEEDED = auto()

@@ -61,6 +61,7 @@ async def _add_version(write: WriteContext, upload: Upload, storage_path: str) -
     if existing_version := await _find_version_by_upload_id(write, upload):
         return existing_version
     await check_upload_limits(write.session, write.user, upload.size_bytes, now=write.now)
+    await write.row_quota.reserve_space(row_count=1, text_bytes=0)
 
     write.update_row(file, {"current_version": file.current_version + 1})
     version = FileVersion(

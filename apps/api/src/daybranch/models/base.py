@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, SQLColumnExpression
+from sqlalchemy import ColumnElement, SQLColumnExpression, false
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -34,6 +34,11 @@ class SyncedModel(Base):
         """
         return cls.build_visibility_filter(user_id).is_(True)
 
+    @classmethod
+    def build_usage_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        """Returns the condition under which a row counts toward the limits of `user_id`."""
+        return false()
+
 
 class WritableModel(SyncedModel):
     """A row that devices also push changes to."""
@@ -61,6 +66,10 @@ class OwnedModel(SoftDeletableModel):
 
     @classmethod
     def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        return cls.owner_id == user_id
+
+    @classmethod
+    def build_usage_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
         return cls.owner_id == user_id
 
 

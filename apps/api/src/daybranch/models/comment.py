@@ -23,3 +23,7 @@ class Comment(SoftDeletableModel):
         return build_exists_filter(
             Task, Task.id == cls.task_id, Task.build_visibility_filter(user_id)
         )
+
+    @classmethod
+    def build_usage_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        return cls.author_id == user_id

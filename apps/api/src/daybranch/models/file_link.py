@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, exists
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.db.base import build_reference_column
@@ -22,3 +22,10 @@ class FileLink(SoftDeletableModel):
         return build_exists_filter(
             Task, Task.id == cls.task_id, Task.build_visibility_filter(user_id)
         )
+
+    @classmethod
+    def build_usage_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        # Looked up by name, because the `File` model imports this one.
+        files = cls.metadata.tables["files"]
+        is_owned = (files.c.id == cls.file_id) & (files.c.owner_id == user_id)
+        return exists().where(is_owned).correlate_except(files)

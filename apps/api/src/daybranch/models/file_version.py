@@ -31,3 +31,7 @@ class FileVersion(SyncedModel):
         return build_exists_filter(
             File, File.id == cls.file_id, File.build_visibility_filter(user_id)
         )
+
+    @classmethod
+    def build_usage_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        return build_exists_filter(File, File.id == cls.file_id, File.owner_id == user_id)

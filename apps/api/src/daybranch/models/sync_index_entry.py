@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.db.base import Base
+from daybranch.models.row_usage import UsageCategory
 
 
 class SyncIndexEntry(Base):
@@ -23,3 +24,5 @@ class SyncIndexEntry(Base):
     """Whether the row was visible at `changed_at`. If so, a loss of access is published."""
     text_bytes: Mapped[int] = mapped_column(server_default="0")
     """The size of the row's variable-length columns, by which a pull limits its page."""
+    usage_category: Mapped[UsageCategory | None]
+    """Null unless the row counts toward the storage limits of this user."""

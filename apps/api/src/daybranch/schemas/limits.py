@@ -12,11 +12,24 @@ MAX_IMPORT_BYTES = 20 * MEGABYTE
 class Limits:
     open_task_limit: int | None
     storage_limit_bytes: int
+    """For files. `row_limit` and `text_limit_bytes` are for rows."""
+    row_limit: int
+    text_limit_bytes: int
     max_file_bytes: int = MAX_FILE_BYTES
 
 
-FREE_LIMITS = Limits(open_task_limit=30, storage_limit_bytes=100 * MEGABYTE)
-PREMIUM_LIMITS = Limits(open_task_limit=None, storage_limit_bytes=10 * GIGABYTE)
+FREE_LIMITS = Limits(
+    open_task_limit=30,
+    storage_limit_bytes=100 * MEGABYTE,
+    row_limit=200_000,
+    text_limit_bytes=50 * MEGABYTE,
+)
+PREMIUM_LIMITS = Limits(
+    open_task_limit=None,
+    storage_limit_bytes=10 * GIGABYTE,
+    row_limit=2_000_000,
+    text_limit_bytes=GIGABYTE,
+)
 
 
 def get_effective_tier(user: User, *, now: datetime) -> Tier:

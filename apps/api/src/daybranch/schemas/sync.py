@@ -95,6 +95,8 @@ class RejectionReason(StrEnum):
     NOT_FOUND = auto()
     FORBIDDEN = auto()
     OPEN_TASK_LIMIT = auto()
+    ROW_LIMIT = auto()
+    TEXT_LIMIT = auto()
     PARENT_CYCLE = auto()
     ASSIGNEE_NOT_TEAMMATE = auto()
     BLOCKED = auto()

@@ -51,6 +51,8 @@ class UserRead(WritableRow):
     open_task_limit: int | None
     storage_limit_bytes: int
     max_file_bytes: int
+    row_limit: int
+    text_limit_bytes: int
 
 
 class UserPayload(Payload, total=False):

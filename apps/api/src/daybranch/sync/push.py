@@ -19,6 +19,7 @@ from daybranch.sync.applied_changes import delete_change_ids, record_change_ids
 from daybranch.sync.notes import NOTES_HASH_FIELDS, merge_conflicting_notes
 from daybranch.sync.parsing import ParsedChange, parse_change
 from daybranch.sync.rules.base import RowPayload, TableRules
+from daybranch.sync.storage_limits import StorageLimits
 from daybranch.sync.writable_tables import RULES_BY_TABLE
 
 ParseResult = ParsedChange | RejectedChange
@@ -35,8 +36,9 @@ async def _apply_batch(
     write: WriteContext, changes: Sequence[UnvalidatedChange]
 ) -> list[RejectedChange]:
     results = [_try_parse_change(change, write.now) for change in changes]
-    batch = Batch(write)
-    await batch.load_state([result for result in results if isinstance(result, ParsedChange)])
+    parsed_changes = [result for result in results if isinstance(result, ParsedChange)]
+    batch = Batch(write, StorageLimits(write, parsed_changes))
+    await batch.load_state(parsed_changes)
     for change, result in zip(changes, results, strict=True):
         await batch.process_change(change, result)
     await batch.finish()
@@ -57,9 +59,10 @@ def _build_rejection(change: UnvalidatedChange, error: ChangeRejectedError) -> R
 
 
 class Batch:
-    def __init__(self, write: WriteContext) -> None:
+    def __init__(self, write: WriteContext, storage_limits: StorageLimits) -> None:
         self.rejected_changes: list[RejectedChange] = []
         self._write = write
+        self._storage_limits = storage_limits
         self._rows = RowCache(write)
         self._rules = {table: rules(write, self._rows) for table, rules in RULES_BY_TABLE.items()}
         self._unapplied_ids: set[UUID] = set()
@@ -114,6 +117,7 @@ class Batch:
         await rules.validate_edit(edit)
         if isinstance(edit.row, NotesModel):
             merge_conflicting_notes(edit)
+        await self._storage_limits.check_edit(edit)
         await rules.apply_edit(edit)
         self._unapplied_ids.remove(change.id)
 

@@ -1,20 +1,24 @@
 import { useAccount } from "@/data/account/account-context";
 import { useCurrentUser } from "@/data/hooks/rows";
 import { getRejectionReason, type RejectedChange } from "@/data/queue/pending-change";
-import { useTranslate } from "@/i18n";
+import { useFormatters, useTranslate } from "@/i18n";
 
 /** Returns a function that returns the user-facing text for a change that the server rejected. */
 export function useDescribeRejection(): (change: RejectedChange) => string {
   const translate = useTranslate();
   const { store } = useAccount();
-  const limit = useCurrentUser().openTaskLimit;
+  const { formatBytes, formatNumber } = useFormatters();
+  const { openTaskLimit: limit, rowLimit, textLimitBytes } = useCurrentUser();
 
   return function describeRejection(change) {
     const reasonCode = getRejectionReason(store.queue, change);
     const reason =
       reasonCode === "open_task_limit" && limit !== null
         ? translate("sync.openTasksAlready", { limit })
-        : translate(`sync.reasons.${reasonCode}`);
+        : translate(`sync.reasons.${reasonCode}`, {
+            rowLimit: formatNumber(rowLimit),
+            textLimit: formatBytes(textLimitBytes),
+          });
     return translate("sync.notSaved", { reason });
   };
 }

@@ -24,6 +24,8 @@ export const errors = defineMessages({
       already_premium: "You already have Premium.",
       trial_already_used: "You've already had your free month.",
       upgrade_unavailable: "Ask your administrator to upgrade your account.",
+      row_limit: "That would go over your plan's limit of saved items. Delete some or upgrade.",
+      text_limit: "That would go over your plan's space for text. Delete long notes or upgrade.",
       open_task_limit: "That would go over your plan's limit of open tasks.",
       server_storage_full: "The server has run out of space. Tell your administrator.",
       stored_file_missing:
@@ -80,6 +82,10 @@ export const errors = defineMessages({
       already_premium: "Du hast bereits Premium.",
       trial_already_used: "Du hast deinen Gratismonat schon genutzt.",
       upgrade_unavailable: "Bitte deinen Administrator um ein Upgrade.",
+      row_limit:
+        "Das würde dein Limit an gespeicherten Einträgen überschreiten. Lösche einige oder wechsle den Tarif.",
+      text_limit:
+        "Dafür reicht dein Speicher für Text nicht. Lösche lange Notizen oder wechsle den Tarif.",
       open_task_limit: "Das würde dein Limit an offenen Aufgaben überschreiten.",
       server_storage_full:
         "Der Server hat keinen Speicherplatz mehr. Sag deinem Administrator Bescheid.",
@@ -142,6 +148,10 @@ export const errors = defineMessages({
       already_premium: "Ya tienes Premium.",
       trial_already_used: "Ya usaste tu mes gratis.",
       upgrade_unavailable: "Pide a tu administrador que mejore tu plan.",
+      row_limit:
+        "Eso superaría el límite de elementos guardados de tu plan. Elimina algunos o mejora tu plan.",
+      text_limit:
+        "Eso superaría el espacio para texto de tu plan. Elimina notas largas o mejora tu plan.",
       open_task_limit: "Eso superaría el límite de tareas abiertas de tu plan.",
       server_storage_full: "El servidor se quedó sin espacio. Avisa a tu administrador.",
       stored_file_missing:

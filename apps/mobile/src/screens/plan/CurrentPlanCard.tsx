@@ -14,6 +14,8 @@ import { countDaysBetween, getDateInZone } from "@/lib/time";
 import type { Plan } from "@/services/billing";
 import { spacing } from "@/theme";
 
+import { RowUsageMeters } from "./RowUsageMeters";
+
 export function CurrentPlanCard({ plan }: { plan: Plan }): ReactElement {
   const translate = useTranslate();
   const validity = useValidityText(plan);
@@ -44,6 +46,7 @@ export function CurrentPlanCard({ plan }: { plan: Plan }): ReactElement {
         usedFraction={openTaskLimit === null ? undefined : openCount / openTaskLimit}
       />
       <StorageMeter usedBytes={storageUsedBytes} limitBytes={storageLimitBytes} />
+      <RowUsageMeters plan={plan} />
     </Card>
   );
 }

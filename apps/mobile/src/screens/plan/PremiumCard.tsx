@@ -13,6 +13,8 @@ import { useFormatters, useTranslate } from "@/i18n";
 import type { Plan } from "@/services/billing";
 import { sizes, spacing } from "@/theme";
 
+const PLAN_LIMIT_REASONS = ["open_task_limit", "row_limit", "text_limit"];
+
 export function PremiumCard({ plan }: { plan: Plan }): ReactElement {
   const translate = useTranslate();
   const describeError = useDescribeError();
@@ -20,7 +22,7 @@ export function PremiumCard({ plan }: { plan: Plan }): ReactElement {
   const { mutate: changeTier, isPending, variables: requestedTier, error } = useTierMutation();
   const { retryChanges } = useSyncControls();
   const overLimitChangeIds = useRejectedChanges()
-    .filter(({ rejection }) => rejection.reason === "open_task_limit")
+    .filter(({ rejection }) => PLAN_LIMIT_REASONS.includes(rejection.reason))
     .map(({ id }) => id);
 
   function upgradeTier(tier: "trial" | "premium"): void {
@@ -31,6 +33,7 @@ export function PremiumCard({ plan }: { plan: Plan }): ReactElement {
   const benefits = [
     translate("plan.unlimitedTasks"),
     translate("plan.storageBenefit", { size: formatBytes(plan.premiumLimits.storageLimitBytes) }),
+    translate("plan.textBenefit", { size: formatBytes(plan.premiumLimits.textLimitBytes) }),
     translate("plan.keepEverything"),
   ];
 

@@ -34,6 +34,13 @@ test("shows the open tasks out of the limit", async () => {
   expect(screen.getByText("18/30")).toBeOnTheScreen();
 });
 
+test("shows only the storage limit that the account is approaching", async () => {
+  await renderPlan(buildPlan({ rowCount: 150_000, textUsedBytes: 1024 }));
+
+  expect(screen.getByText("150,000 of 200,000")).toBeOnTheScreen();
+  expect(screen.queryByText("Notes and other text")).not.toBeOnTheScreen();
+});
+
 test("starting the trial shows the days left", async () => {
   const { user, server } = await renderPlan();
   server.setRoute("POST /billing/trial", () =>
