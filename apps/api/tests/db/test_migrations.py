@@ -93,6 +93,7 @@ async def test_upgrade_keeps_the_rows_of_a_populated_database(upgraded_account):
         "excludedOccurrenceStarts": ["2027-01-19T09:00:00.000Z", "2027-02-02T09:00:00.000Z"],
         "reminderAt": None,
         "reminderMinutesBefore": 10,
+        "seriesId": EVENT_ID,
         "movedDays": 0,
         "splitIds": [],
     }

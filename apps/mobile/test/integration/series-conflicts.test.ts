@@ -3,7 +3,8 @@ import { groupBy, mapValues, pick, range, sortBy } from "es-toolkit";
 
 import type { ActionContext } from "@/domain/changes/changes";
 import { invertChanges } from "@/domain/changes/undo";
-import { deleteEvent, editEvent, type EventScope } from "@/domain/events/actions";
+import { deleteEvent, editEvent } from "@/domain/events/actions";
+import type { EventScope } from "@/domain/events/series-scope";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
 import { replaceRuleEnd } from "@/domain/recurrence/repeat-options";
 import { type CalendarEvent, listActiveRows } from "@/domain/tables/rows";

@@ -39,6 +39,8 @@ class Event(NotesModel):
     excluded_occurrence_starts: Mapped[list[datetime]] = mapped_column(default=list)
     reminder_at: Mapped[datetime | None]
     reminder_minutes_before: Mapped[int | None]
+    series_id: Mapped[UUID | None]
+    """Shared by every row that came from one repeating event. Not a foreign key."""
     moved_days: Mapped[int] = mapped_column(default=0, server_default="0")
     """The sum of the series' moves in days. Its difference from a base translates a date."""
     split_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")

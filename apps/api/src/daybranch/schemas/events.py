@@ -44,6 +44,7 @@ class EventRead(NotesRow):
     excluded_occurrence_starts: list[Instant]
     reminder_at: Instant | None
     reminder_minutes_before: int | None
+    series_id: UUID | None
     moved_days: int
     split_ids: list[UUID]
 
@@ -79,6 +80,7 @@ class EventPayload(NotesPayload, total=False):
     occurrence_exclusions: OccurrenceExclusions
     reminder_at: Instant | None
     reminder_minutes_before: DurationMinutes | None
+    series_id: UUID | None
     moved_days: MovedDays
     split_ids: SplitIds
     base: SeriesBase

@@ -6,12 +6,12 @@ import pytest
 from daybranch.events.series.schedule import Schedule, ScheduleFieldGroup
 
 
-def build_schedule(rule, start="2027-01-12T09:00Z", *, moved_days=0, time_zone="UTC"):
+def build_schedule(rule, start="2027-01-12T09:00Z", *, moved_days=0, time_zone="UTC", hours=1):
     start_time = datetime.fromisoformat(start)
     return Schedule.from_fields(
         {
             "start": start_time,
-            "end": start_time + timedelta(hours=1),
+            "end": start_time + timedelta(hours=hours),
             "all_day": False,
             "time_zone": time_zone,
             "recurrence_rule": rule,
@@ -74,3 +74,11 @@ def test_split_divides_the_count():
     earlier, later = build_schedule("FREQ=WEEKLY;COUNT=6").split_following(date(2027, 1, 26))
 
     assert (earlier.until, later.count) == (date(2027, 1, 25), 4)
+
+
+def test_occurrence_ends_at_the_same_wall_clock_time_after_a_clock_change():
+    nights = build_schedule("FREQ=DAILY", "2027-03-20T21:00Z", time_zone="Europe/Berlin", hours=8)
+
+    _, occurrence = nights.split_occurrence(date(2027, 3, 27))
+
+    assert occurrence.to_fields()["end"] == datetime.fromisoformat("2027-03-28T06:00+02:00")

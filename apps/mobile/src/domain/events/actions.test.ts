@@ -5,7 +5,8 @@ import { type CalendarEvent, listActiveRows } from "@/domain/tables/rows";
 import { formatInstant, getDayRange, MS_PER_HOUR } from "@/lib/time";
 import { applyAction, buildActionContext, buildEvent } from "@/test/builders";
 
-import { createEvent, deleteEvent, editEvent, type EventScope, moveEvent } from "./actions";
+import { createEvent, deleteEvent, editEvent, moveEvent } from "./actions";
+import type { EventScope } from "./series-scope";
 
 /** At 09:00 UTC on the Tuesdays 12, 19 and 26 January. */
 const SERIES = buildEvent({ title: "Old", recurrenceRule: "FREQ=WEEKLY;BYDAY=TU;COUNT=3" });

@@ -96,3 +96,9 @@ test.each([
 
   expect(getDraftReminder(draft, buildUser()).reminderMinutesBefore).toBe(minutes);
 });
+
+test("an evening that ends at midnight becomes one whole day", () => {
+  const draft = buildDraft({ start: "2027-06-10T20:00:00.000Z", end: TENTH_OF_JUNE.end });
+
+  expect(getDraftFields({ ...draft, allDay: true }, "UTC")).toMatchObject(TENTH_OF_JUNE);
+});

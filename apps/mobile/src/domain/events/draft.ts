@@ -44,6 +44,11 @@ export type EventDraft = Details & {
 const DEFAULT_START_MINUTE = 9 * MINUTES_PER_HOUR;
 const OCCURRENCE_SEARCH_SPAN_MS = 366 * MS_PER_DAY;
 
+/** Returns the last instant inside `range`, so that an end at midnight adds no day. */
+export function getLastInstantMs({ startMs, endMs }: TimeRange): number {
+  return endMs > startMs ? endMs - 1 : endMs;
+}
+
 function getDraftRange(range: TimeRange, allDay: boolean, timeZone: string): TimeRange {
   if (!allDay) {
     return range;
@@ -76,10 +81,12 @@ export function createEmptyDraft(range: TimeRange, allDay: boolean, user: User):
   };
 }
 
+/** `rule` is that of the whole series of `event`, which a single occurrence shows too. */
 export function createOccurrenceDraft(
   event: CalendarEvent,
   occurrenceStartMs: number,
   timeZone: string,
+  rule = event.recurrenceRule,
 ): EventDraft {
   const { start, end } = getOccurrenceTimes(event, occurrenceStartMs);
   const range = getDraftRange(parseTimeRange(start, end), event.allDay, timeZone);
@@ -87,7 +94,7 @@ export function createOccurrenceDraft(
   return {
     ...pick(event, ["title", "allDay", "contextId", "contactId", "location", "notes"]),
     range,
-    repeat: event.recurrenceRule ? { rule: event.recurrenceRule, date } : null,
+    repeat: rule ? { rule, date } : null,
     reminder: pick(event, ["reminderAt", "reminderMinutesBefore"]),
   };
 }
@@ -99,7 +106,7 @@ function getStoredRange(range: TimeRange, allDay: boolean, timeZone: string): Ti
   }
   return {
     startMs: getUtcMidnightMs(getDateInZone(range.startMs, timeZone)),
-    endMs: getUtcMidnightMs(getDateInZone(range.endMs, timeZone)) + MS_PER_DAY,
+    endMs: getUtcMidnightMs(getDateInZone(getLastInstantMs(range), timeZone)) + MS_PER_DAY,
   };
 }
 

@@ -15,6 +15,7 @@ import type { CalendarEvent } from "@/domain/tables/rows";
 import { formatInstant } from "@/lib/time";
 
 import { type EventEdit, getOccurrenceTimes, splitSeries } from "./series-edits";
+import { getSeriesId } from "./series-rows";
 
 /** `selection` is the row that contains the selected occurrences after `changes`. */
 export type Split = { selection: CalendarEvent; changes: RowChange[] };
@@ -71,7 +72,10 @@ function buildSplit(
   return {
     selection,
     changes: [
-      createRow("events", selection.id, pick(selection, COPIED_FIELDS)),
+      createRow("events", selection.id, {
+        ...pick(selection, COPIED_FIELDS),
+        seriesId: getSeriesId(event),
+      }),
       writeFields(event, { ...remainderFields, splitIds: [...event.splitIds, selection.id] }),
     ],
   };

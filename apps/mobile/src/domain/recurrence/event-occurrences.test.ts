@@ -84,3 +84,17 @@ test("an event in a zone that the device does not know repeats at its UTC time",
 
   expect(listStarts(event, "2027-01-12")).toEqual(["2027-01-12T09:00"]);
 });
+
+test.each([
+  ["2027-03-27", "2027-03-28T06:00+02:00"],
+  ["2027-10-30", "2027-10-31T06:00+01:00"],
+])("the night shift on %s ends at 06:00 after the clock change", (date, expectedEnd) => {
+  const event = buildDailyEvent("2027-01-01T21:00:00.000Z", {
+    end: "2027-01-02T05:00:00.000Z",
+    timeZone: "Europe/Berlin",
+  });
+
+  const occurrence = expandEventOccurrences(event, getDayRange(date, "UTC")).at(-1);
+
+  expect(occurrence?.endMs).toBe(Date.parse(expectedEnd));
+});

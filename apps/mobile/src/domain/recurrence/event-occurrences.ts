@@ -5,6 +5,7 @@ import {
   convertToWallClockMs,
   getDateInZone,
   getUtcDate,
+  moveRange,
   MS_PER_DAY,
   MS_PER_HOUR,
   parseTimeRange,
@@ -19,6 +20,11 @@ const MAX_CLOCK_CHANGE_MS = 2 * MS_PER_HOUR;
 /** Returns the zone in which `event` keeps its time of day. All-day events are stored in UTC. */
 export function getEventTimeZone(event: Pick<CalendarEvent, "allDay" | "timeZone">): string {
   return event.allDay ? "UTC" : resolveTimeZone(event.timeZone, "UTC");
+}
+
+/** Returns the occurrence that starts at `startMs`. It ends at the same wall-clock time as the first. */
+export function getOccurrenceRange(event: CalendarEvent, startMs: number): TimeRange {
+  return moveRange(parseTimeRange(event.start, event.end), startMs, getEventTimeZone(event));
 }
 
 function getEventSeries(event: CalendarEvent): Series | null {
@@ -73,7 +79,7 @@ export function expandEventOccurrences(event: CalendarEvent, range: TimeRange): 
       wallClockMs === wallClockStartMs
         ? firstOccurrence.startMs
         : convertFromWallClockMs(wallClockMs, timeZone);
-    const occurrence = { startMs, endMs: startMs + durationMs };
+    const occurrence = moveRange(firstOccurrence, startMs, timeZone);
     const isExcluded = excludedDates.size > 0 && excludedDates.has(getUtcDate(wallClockMs));
     if (intersectsRange(occurrence, range) && !isExcluded) {
       occurrences.push(occurrence);

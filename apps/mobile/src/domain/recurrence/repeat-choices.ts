@@ -11,6 +11,7 @@ import {
   getUtcDate,
   getUtcMidnightMs,
   getWeekday,
+  MS_PER_DAY,
 } from "@/lib/time";
 
 import { listPatternTimes } from "./pattern";
@@ -26,7 +27,7 @@ import {
   WORKING_WEEKDAYS,
 } from "./repeat-options";
 import { parseRule, type RepeatFrequency } from "./rule";
-import { findNextOccurrenceStart } from "./series";
+import { createDateSeries, findNextOccurrenceStart } from "./series";
 
 const DEFAULT_COUNT = 10;
 const DEFAULT_MONTHS_PER_INTERVAL: Record<RepeatFrequency, number> = {
@@ -87,9 +88,30 @@ export function findRepeatDate(
   startDate: CalendarDate,
   timeZone: string,
 ): CalendarDate | undefined {
-  const series = { rule, wallClockStartMs: getUtcMidnightMs(startDate), timeZone };
+  const series = createDateSeries(rule, startDate, timeZone);
   const nextMs = findNextOccurrenceStart(series, getUtcMidnightMs(addDays(startDate, 1)));
   return nextMs === undefined ? undefined : getUtcDate(nextMs);
+}
+
+/** Returns the fewest days between the first occurrences of `rule`; Infinity if it has only one. */
+export function getMinIntervalDays(
+  rule: string,
+  startDate: CalendarDate,
+  timeZone: string,
+): number {
+  const series = createDateSeries(rule, startDate, timeZone);
+  let minIntervalMs = Infinity;
+  let startMs = series.wallClockStartMs;
+  // This many intervals include every interval of a weekly rule.
+  for (let index = 0; index < DAYS_PER_WEEK; index += 1) {
+    const nextMs = findNextOccurrenceStart(series, startMs + 1);
+    if (nextMs === undefined) {
+      break;
+    }
+    minIntervalMs = Math.min(minIntervalMs, nextMs - startMs);
+    startMs = nextMs;
+  }
+  return minIntervalMs / MS_PER_DAY;
 }
 
 /** Returns `date` if `rule` selects it, and otherwise the next date that it selects. */

@@ -153,6 +153,12 @@ export function readMonthDay({ weekdays, monthDays, setPositions }: ParsedRule):
   return { kind: "date", dayOfMonth: lastDay === LAST_POSITION ? LONGEST_MONTH_DAYS : lastDay };
 }
 
+/** Like `readRuleEnd`, for the text of a rule. An unreadable rule has no end. */
+export function parseRuleEnd(rule: string, timeZone: string): RepeatEnd {
+  const parsedRule = parseRule(rule);
+  return parsedRule ? readRuleEnd(parsedRule, timeZone) : { kind: "never" };
+}
+
 export function readRuleEnd(rule: ParsedRule, timeZone: string): RepeatEnd {
   if (rule.count !== null) {
     return { kind: "count", count: rule.count };

@@ -1,17 +1,12 @@
 import { useDialog } from "@/components/dialogs/use-dialog";
-import type { ActionContext, RowChange } from "@/domain/changes/changes";
-import {
-  deleteEvent,
-  editEvent,
-  type EventScope,
-  type EventTarget,
-  moveEvent,
-} from "@/domain/events/actions";
+import { useAccount } from "@/data/account/account-context";
+import { deleteEvent, editEvent, listEventScopes } from "@/domain/events/actions";
 import type { EventEdit } from "@/domain/events/series-edits";
+import type { EventScope } from "@/domain/events/series-scope";
 import type { CalendarEvent } from "@/domain/tables/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useTranslate } from "@/i18n";
-import type { TimeRange } from "@/lib/time";
+import { serializeTimeRange, type TimeRange } from "@/lib/time";
 
 /** Each action resolves to false if the user cancelled or nothing could be saved. */
 type EventActions = {
@@ -24,67 +19,63 @@ type EventActions = {
   deleteEvent: (event: CalendarEvent, occurrenceStartMs: number) => Promise<boolean>;
 };
 
-type ScopedAction = {
-  action: (context: ActionContext, target: EventTarget) => RowChange[];
-  undoMessage: string;
-  scopes?: EventScope[];
-  isDestructive?: boolean;
-};
-
-const ALL_SCOPES: EventScope[] = ["this", "following", "all"];
-const SERIES_SCOPES: EventScope[] = ["following", "all"];
-
-/** Returns actions on one occurrence. They prompt for a scope if the event repeats. */
+/** Returns actions on one occurrence, which prompt for their scope if it belongs to a series. */
 export function useEventActions(): EventActions {
   const translate = useTranslate();
   const dialog = useDialog();
   const runAction = useRunAction();
+  const { store } = useAccount();
 
-  function chooseScope({
-    scopes = ALL_SCOPES,
-    isDestructive,
-  }: ScopedAction): Promise<EventScope | null> {
+  function promptForScope(
+    scopes: EventScope[],
+    edit: EventEdit | null,
+  ): Promise<EventScope | null> {
+    if (edit?.recurrenceRule === null) {
+      return dialog.choose({
+        title: translate("events.stop.title"),
+        message: translate("events.stop.message"),
+        options: [
+          { value: "following", label: translate("events.stop.following") },
+          { value: "all", label: translate("events.stop.all"), isDestructive: true },
+        ],
+      });
+    }
     return dialog.choose({
-      title: translate(isDestructive ? "events.scope.deleteTitle" : "events.scope.editTitle"),
+      title: translate(edit ? "events.scope.editTitle" : "events.scope.deleteTitle"),
       options: scopes.map((value) => ({
         value,
         label: translate(`events.scope.${value}`),
-        isDestructive,
+        isDestructive: edit === null,
       })),
     });
   }
 
-  async function runScopedAction(
+  /** An `edit` of null deletes the occurrences. */
+  async function changeOccurrences(
     event: CalendarEvent,
     occurrenceStartMs: number,
-    scopedAction: ScopedAction,
+    edit: EventEdit | null,
+    undoMessage: string,
   ): Promise<boolean> {
-    const scope = event.recurrenceRule ? await chooseScope(scopedAction) : "all";
+    const scopes = listEventScopes(store.getActionContext(), { event, occurrenceStartMs }, edit);
+    const scope = scopes.length > 1 ? await promptForScope(scopes, edit) : scopes[0];
     if (!scope) {
       return false;
     }
-    const { action, undoMessage } = scopedAction;
     const target = { event, occurrenceStartMs, scope };
-    return (await runAction((context) => action(context, target), { undoMessage })) !== null;
+    const changes = await runAction(
+      (context) => (edit ? editEvent(context, target, edit) : deleteEvent(context, target)),
+      { undoMessage },
+    );
+    return changes !== null;
   }
 
   return {
-    editEvent: (event, occurrenceStartMs, edit) =>
-      runScopedAction(event, occurrenceStartMs, {
-        action: (context, target) => editEvent(context, target, edit),
-        undoMessage: translate("events.saved"),
-        scopes: edit.recurrenceRule === undefined ? ALL_SCOPES : SERIES_SCOPES,
-      }),
-    moveEvent: (event, occurrenceStartMs, range) =>
-      runScopedAction(event, occurrenceStartMs, {
-        action: (context, target) => moveEvent(context, target, range),
-        undoMessage: translate("events.moved"),
-      }),
-    deleteEvent: (event, occurrenceStartMs) =>
-      runScopedAction(event, occurrenceStartMs, {
-        action: deleteEvent,
-        undoMessage: translate("events.deleted"),
-        isDestructive: true,
-      }),
+    editEvent: (event, startMs, edit) =>
+      changeOccurrences(event, startMs, edit, translate("events.saved")),
+    moveEvent: (event, startMs, range) =>
+      changeOccurrences(event, startMs, serializeTimeRange(range), translate("events.moved")),
+    deleteEvent: (event, startMs) =>
+      changeOccurrences(event, startMs, null, translate("events.deleted")),
   };
 }

@@ -1,4 +1,5 @@
 import { useCurrentUser } from "@/data/hooks/rows";
+import { getSeriesId } from "@/domain/events/series-rows";
 import {
   addPersonalBlock,
   moveItem,
@@ -53,7 +54,7 @@ export function useScheduleActions(): ScheduleActions {
     if (isSameRange(item, range)) {
       return;
     }
-    if (item.event?.recurrenceRule) {
+    if (item.event && getSeriesId(item.event)) {
       return moveEvent(item.event, item.startMs, range);
     }
     const undoMessage =
@@ -65,7 +66,7 @@ export function useScheduleActions(): ScheduleActions {
 
   function removeItem(item: ScheduleItem): Promise<unknown> {
     const { task, event, startMs } = item;
-    if (event && (!task || event.recurrenceRule)) {
+    if (event && (!task || getSeriesId(event))) {
       return deleteEvent(event, startMs);
     }
     const undoMessage = translate("schedule.unscheduled");

@@ -31,6 +31,16 @@ export const events = defineMessages({
       following: "This and following events",
       all: "All events",
     },
+    overlap: {
+      error: "Each event must end before the next one starts.",
+      repeatUntil: "Repeat until %{date}",
+    },
+    stop: {
+      title: "Stop repeating?",
+      message: "This event stays, and the later ones are deleted.",
+      following: "Keep earlier events",
+      all: "Delete earlier events too",
+    },
     brief: {
       forThem: "To do for %{name}",
       byThem: "Waiting for %{name}",
@@ -68,6 +78,16 @@ export const events = defineMessages({
       following: "Dieser und alle folgenden",
       all: "Alle Termine",
     },
+    overlap: {
+      error: "Jeder Termin muss enden, bevor der nächste beginnt.",
+      repeatUntil: "Bis %{date} wiederholen",
+    },
+    stop: {
+      title: "Nicht mehr wiederholen?",
+      message: "Dieser Termin bleibt, die späteren werden gelöscht.",
+      following: "Frühere Termine behalten",
+      all: "Auch frühere löschen",
+    },
     brief: {
       forThem: "Zu erledigen für %{name}",
       byThem: "Warten auf %{name}",
@@ -104,6 +124,16 @@ export const events = defineMessages({
       this: "Solo este evento",
       following: "Este y los siguientes",
       all: "Todos los eventos",
+    },
+    overlap: {
+      error: "Cada evento debe terminar antes de que empiece el siguiente.",
+      repeatUntil: "Repetir hasta el %{date}",
+    },
+    stop: {
+      title: "¿Dejar de repetir?",
+      message: "Este evento se conserva y los posteriores se eliminan.",
+      following: "Conservar los anteriores",
+      all: "Eliminar también los anteriores",
     },
     brief: {
       forThem: "Pendiente para %{name}",

@@ -3,6 +3,9 @@ import { convertFromWallClockMs, convertToWallClockMs } from "./time-zone";
 
 /** Moves `range` to `startMs` by wall-clock time, so that it keeps its number of days. */
 export function moveRange(range: TimeRange, startMs: number, timeZone: string): TimeRange {
+  if (startMs === range.startMs) {
+    return range;
+  }
   const durationMs = range.endMs - range.startMs;
   // An end before the start is not moved, so that moving the start can make the range valid.
   if (durationMs < 0) {

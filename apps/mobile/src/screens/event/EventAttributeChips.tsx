@@ -35,7 +35,11 @@ export function EventAttributeChips({ form }: { form: UseFormReturn<EventDraft> 
     control,
     name: "contactId",
   }).field;
-  const { value: repeat, onChange: setRepeat } = useController({ control, name: "repeat" }).field;
+  const { value: repeat, onChange: setRepeat } = useController({
+    control,
+    name: "repeat",
+    rules: { deps: "range" },
+  }).field;
   const { value: reminder, onChange: setReminder } = useController({
     control,
     name: "reminder",

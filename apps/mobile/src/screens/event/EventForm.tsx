@@ -58,7 +58,7 @@ export function EventForm({ event, initialDraft, ...handlers }: EventFormProps):
           enterKeyHint="done"
         />
       </View>
-      <EventTimeFields control={control} />
+      <EventTimeFields form={form} isNew={!event} />
       <EventAttributeChips form={form} />
       <View style={styles.textFields}>
         <FormTextField

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { useAccount } from "@/data/account/account-context";
 import { useNowMs } from "@/data/hooks/clock";
 import { useCurrentUser, useRow } from "@/data/hooks/rows";
 import {
@@ -8,6 +9,7 @@ import {
   getDraftEdit,
   resolveOccurrenceStartMs,
 } from "@/domain/events/draft";
+import { getSeriesRule, listSeriesRows } from "@/domain/events/series-rows";
 import type { CalendarEvent } from "@/domain/tables/rows";
 import { useEventActions } from "@/features/events/use-event-actions";
 import { MissingRowScreen } from "@/features/forms/MissingRowScreen";
@@ -34,11 +36,15 @@ function OccurrenceForm({
 }: OccurrenceProps & { event: CalendarEvent }): ReactElement {
   const { editEvent, deleteEvent } = useEventActions();
   const { timeZone } = useCurrentUser();
+  const { store } = useAccount();
   const nowMs = useNowMs();
   // `startMs` refers to this snapshot of the series, which a later sync does not update.
   const [openedEvent] = useState(event);
   const [startMs] = useState(() => resolveOccurrenceStartMs(event, requestedStartMs ?? nowMs));
-  const [initialDraft] = useState(() => createOccurrenceDraft(event, startMs, timeZone));
+  const [initialDraft] = useState(() => {
+    const seriesRows = listSeriesRows(store.getActionContext().tables.events, event);
+    return createOccurrenceDraft(event, startMs, timeZone, getSeriesRule(seriesRows, event));
+  });
 
   async function saveEvent(draft: EventDraft): Promise<boolean> {
     const edit = getDraftEdit(initialDraft, draft, timeZone);

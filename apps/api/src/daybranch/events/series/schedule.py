@@ -41,6 +41,7 @@ class ScheduleFieldGroup(StrEnum):
 class TimeOfDayRange:
     start_time: time
     duration: timedelta
+    """In wall-clock time, so an occurrence ends at the same time on the day of a clock change."""
     all_day: bool
     time_zone: str | None
 
@@ -64,7 +65,7 @@ class Schedule:
     def from_fields(cls, fields: Mapping[str, Any]) -> Self:
         zone = _get_zone(fields["time_zone"], all_day=fields["all_day"])
         start = fields["start"].astimezone(zone)
-        duration = fields["end"] - fields["start"]
+        duration = _get_wall_clock_duration(fields["start"], fields["end"], zone)
         rule = fields["recurrence_rule"]
         parts = parse_rule(convert_until_to_date(rule, start)) if rule else {}
         count, until = parts.pop("COUNT", None), parts.pop("UNTIL", None)
@@ -85,6 +86,7 @@ class Schedule:
 
     def to_fields(self) -> Fields:
         start = self._get_start(self.start_date)
+        end = start.astimezone(self.zone) + self.time_of_day.duration
         rule = self.pattern
         if rule and self.count:
             rule = f"{rule};COUNT={self.count}"
@@ -92,7 +94,7 @@ class Schedule:
             rule = f"{rule};UNTIL={self.until:%Y%m%d}"
         return {
             "start": start,
-            "end": _INSTANT_ADAPTER.validate_python(start + self.time_of_day.duration),
+            "end": _INSTANT_ADAPTER.validate_python(end.astimezone(UTC)),
             "all_day": self.time_of_day.all_day,
             "time_zone": self.time_of_day.time_zone,
             "recurrence_rule": rule,
@@ -284,6 +286,12 @@ class Schedule:
         is_month_based = self.pattern and parse_rule(self.pattern)["FREQ"] in {"MONTHLY", "YEARLY"}
         year_count = MAX_MONTH_BASED_YEARS if is_month_based else MAX_DAY_BASED_YEARS
         return self.start_date.year + year_count
+
+
+def _get_wall_clock_duration(start: datetime, end: datetime, zone: tzinfo) -> timedelta:
+    """Returns the elapsed time instead if a repeated hour puts `end` before `start` in `zone`."""
+    duration = end.astimezone(zone) - start.astimezone(zone)
+    return duration if duration > timedelta(0) else end - start
 
 
 def _get_zone(time_zone: str | None, *, all_day: bool) -> tzinfo:

@@ -23,6 +23,7 @@ _PROMOTED_FIELDS = (
     *SCHEDULE_FIELDS,
     "reminder_at",
     "conflicting_notes",
+    "series_id",
     "split_ids",
     "original_date",
     "is_past_end",
@@ -138,6 +139,7 @@ def _attach_row(
     """Adds `row` to `parent.split_ids`, and replaces its copied values with the current ones."""
     merge.set_schedule(parent, parent_schedule)
     merge.set_fields(parent, split_ids=[*parent.split_ids, row.id])
+    merge.set_fields(row, series_id=parent.series_id or parent.id)
     if schedule.pattern:
         merge.set_fields(row, split_ids=parent.split_ids, is_past_end=parent.is_past_end)
     if not any(has_own_value(row, group) for group in ScheduleFieldGroup):

@@ -35,6 +35,8 @@ class EventRules(OwnedTableRules[Event]):
         if "split_ids" in edit.fields and not edit.is_new:
             raise InvalidFieldError("base")
         _validate_times(edit)
+        if _is_starting_series(edit):
+            edit.fields["series_id"] = edit.row.id
         if len(exclusions.merge_excluded_starts(edit)) > MAX_EXCLUDED_OCCURRENCES:
             raise InvalidFieldError(exclusions.LIST_FIELD)
         start = edit.get_value("start")
@@ -77,6 +79,16 @@ class EventRules(OwnedTableRules[Event]):
         await self.resolve_reference(edit, "context_id", Context)
         await self.resolve_reference(edit, "contact_id", Contact)
         await self.resolve_reference(edit, "task_id", Task, must_own=False)
+
+
+def _is_starting_series(edit: Edit[Event]) -> bool:
+    """Returns whether `edit` gives a row its first rule and names no series for it."""
+    had_rule = not edit.is_new and edit.row.recurrence_rule is not None
+    return (
+        bool(edit.fields.get("recurrence_rule"))
+        and not had_rule
+        and not edit.fields.get("series_id")
+    )
 
 
 def _validate_times(edit: Edit[Event]) -> None:
