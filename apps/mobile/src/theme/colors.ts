@@ -50,6 +50,9 @@ export const darkColors: Colors = {
   backdrop: "#000000A3",
 };
 
+/** The logo's colors, which are the same in both themes. */
+export const brandColors = { tile: lightColors.primary, mark: "#FFFFFF", sun: "#F0B35E" };
+
 type ContextColorName = "green" | "blue" | "amber" | "violet" | "rose" | "teal";
 
 /** A theme color's name, or a value already taken from the theme. */

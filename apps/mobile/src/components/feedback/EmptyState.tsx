@@ -7,8 +7,11 @@ import { IconCircle } from "@/components/primitives/IconCircle";
 import { Text } from "@/components/primitives/Text";
 import { spacing, type ThemeColor } from "@/theme";
 
+import { EmptyStateDrawing } from "./EmptyStateDrawing";
+
 type EmptyStateProps = {
   icon: IconName;
+  /** Marks a status or a problem: the icon appears in this color instead of in the drawing. */
   iconColor?: ThemeColor;
   title: string;
   message?: string;
@@ -31,7 +34,11 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <View style={[styles.container, style]}>
-      <IconCircle icon={icon} color={iconColor} size={ICON_CIRCLE_SIZE} />
+      {iconColor ? (
+        <IconCircle icon={icon} color={iconColor} size={ICON_CIRCLE_SIZE} />
+      ) : (
+        <EmptyStateDrawing icon={icon} />
+      )}
       <View style={styles.texts}>
         <Text variant="row" weight="semibold" align="center">
           {title}

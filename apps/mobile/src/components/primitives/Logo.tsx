@@ -1,21 +1,25 @@
 import type { ReactElement } from "react";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
 
-import { useTheme } from "@/theme";
+import { brandColors } from "@/theme";
 
+import { Leaf } from "./Leaf";
+
+/** Draws `assets/logo.svg`. */
 export function Logo({ size = 60 }: { size?: number }): ReactElement {
-  const { colors } = useTheme();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="-1 -1.3 60 60">
-      <Rect x={-1} y={-1.3} width={60} height={60} rx={15} fill={colors.primary} />
-      <Circle cx={20.5} cy={18.5} r={6} fill={colors.onPrimary} />
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 96 96">
+      <Rect width={96} height={96} rx={22} fill={brandColors.tile} />
+      <Circle cx={31} cy={30} r={8} fill={brandColors.sun} />
       <Path
-        d="M20.5 19v13.5a10 10 0 0 0 10 10H41M20.5 23.5a7.5 7.5 0 0 0 7.5 7.5h13"
+        d="M23 56l15 15 21-27"
         fill="none"
-        stroke={colors.onPrimary}
-        strokeWidth={4}
+        stroke={brandColors.mark}
+        strokeWidth={8}
         strokeLinecap="round"
+        strokeLinejoin="round"
       />
+      <Leaf transform="translate(55 49)" color={brandColors.mark} veinColor={brandColors.tile} />
     </Svg>
   );
 }
