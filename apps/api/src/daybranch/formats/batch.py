@@ -113,3 +113,8 @@ class ImportBatch:
 
 def build_key(*parts: str) -> str:
     return sha256("\x1f".join(parts).encode()).hexdigest()
+
+
+def build_normalized_key(*parts: str) -> str:
+    """Like `build_key`, but ignores case and the kind and amount of whitespace."""
+    return build_key(*(" ".join(part.casefold().split()) for part in parts))

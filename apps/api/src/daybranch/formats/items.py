@@ -90,6 +90,8 @@ class ParsedEvent(SchedulableItem):
     all_day: bool
     location: str = ""
     task_key: str | None = None
+    series_key: str | None = None
+    """The `key` of the repeating event that this one is, or is an occurrence of."""
     excluded_occurrence_starts: list[datetime] = field(default_factory=list)
 
     @property

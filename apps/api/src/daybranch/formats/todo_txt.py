@@ -2,7 +2,7 @@
 
 import re
 
-from daybranch.formats.batch import ImportBatch, build_key
+from daybranch.formats.batch import ImportBatch, build_key, build_normalized_key
 from daybranch.formats.csv.dates import DateReader
 from daybranch.formats.items import ParsedTask
 from daybranch.formats.task_fields import set_task_deadline, set_task_rule
@@ -41,7 +41,7 @@ def parse_todo_txt(text: str, list_name: str, batch: ImportBatch) -> None:
     for match in filter(None, map(_LINE.fullmatch, _split_lines(text))):
         tags = dict(_TAG.findall(match["text"]))
         task = _read_task(match, tags, dates, batch)
-        task.fallback_key = build_key("todo.txt", list_name, task.title)
+        task.fallback_key = build_normalized_key("todo.txt", list_name, task.title)
         batch.add_item(task)
         references.append(TaskReference(task, tags.get("id", ""), tags.get("p", "")))
     link_parents(references, batch.warnings)

@@ -93,6 +93,15 @@ async def load_stored_rows(
     return rows
 
 
+async def load_series_row_ids(
+    session: AsyncSession, user_id: UUID, series_ids: set[UUID]
+) -> set[UUID]:
+    if not series_ids:
+        return set()
+    statement = select(Event.id).filter_by(owner_id=user_id, deleted_at=None)
+    return set(await session.scalars(statement.where(build_id_filter(Event.series_id, series_ids))))
+
+
 async def _fill_row_ids(
     session: AsyncSession, user_id: UUID, model: type[OwnedModel], ids: RowIds
 ) -> None:

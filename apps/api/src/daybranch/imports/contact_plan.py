@@ -1,6 +1,6 @@
 """Updates contacts, and merges those that have the same name and a common phone or e-mail."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 
 from daybranch.changes.fields import convert_to_unix_ms
 from daybranch.formats.items import ParsedContact
@@ -55,26 +55,30 @@ def _merge_fields(contact: ParsedContact, row: Fields) -> Fields:
     new_lines = [line for line in contact.notes.split("\n") if line not in known_lines]
     notes = "\n".join([row["notes"], *new_lines]) if row["notes"] else contact.notes
     return {
-        "phones": _merge_values(row["phones"], contact.phones, _is_same_phone),
-        "emails": _merge_values(row["emails"], contact.emails, _is_same_email),
+        "phones": _merge_phones(row["phones"], contact.phones)[:MAX_CONTACT_DETAIL_COUNT],
+        "emails": _merge_emails(row["emails"], contact.emails)[:MAX_CONTACT_DETAIL_COUNT],
         "organization": row["organization"] or contact.organization,
         "notes": notes[:MAX_NOTES_LENGTH],
     }
 
 
-def _merge_values(
-    values: list[str], other_values: list[str], is_same: Callable[[str, str], bool]
-) -> list[str]:
-    new_values = [
-        other for other in other_values if not any(is_same(value, other) for value in values)
+def _merge_emails(emails: list[str], other_emails: list[str]) -> list[str]:
+    known_emails = set(map(str.casefold, emails))
+    return emails + [email for email in other_emails if email.casefold() not in known_emails]
+
+
+def _merge_phones(phones: list[str], other_phones: list[str]) -> list[str]:
+    """Two numbers are the same if one only adds a prefix, such as a country code, to the other."""
+    numbers_by_suffix = {
+        number[-COMPARED_DIGIT_COUNT:]: number for number in map(get_phone_digits, phones)
+    }
+
+    def is_known(number: str) -> bool:
+        known = numbers_by_suffix.get(number[-COMPARED_DIGIT_COUNT:])
+        return known is not None and (known.endswith(number) or number.endswith(known))
+
+    return phones + [
+        phone
+        for phone in other_phones
+        if phone not in phones and not is_known(get_phone_digits(phone))
     ]
-    return [*values, *new_values][:MAX_CONTACT_DETAIL_COUNT]
-
-
-def _is_same_email(first: str, second: str) -> bool:
-    return first.casefold() == second.casefold()
-
-
-def _is_same_phone(first: str, second: str) -> bool:
-    shorter, longer = sorted(map(get_phone_digits, (first, second)), key=len)
-    return shorter == longer or (len(shorter) >= COMPARED_DIGIT_COUNT and longer.endswith(shorter))

@@ -10,11 +10,20 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.formats.batch import ImportBatch
 from daybranch.formats.warning_log import WarningLog
-from daybranch.imports.account_state import AccountState, load_account_state, load_stored_rows
+from daybranch.imports.account_state import (
+    AccountState,
+    load_account_state,
+    load_series_row_ids,
+    load_stored_rows,
+)
 from daybranch.imports.contact_plan import plan_contacts
 from daybranch.imports.context_plan import ContextPlan
 from daybranch.imports.diary_plan import plan_diary_entries
-from daybranch.imports.event_plan import find_mentioned_event_ids, plan_events
+from daybranch.imports.event_plan import (
+    find_covered_series_ids,
+    find_mentioned_event_ids,
+    plan_events,
+)
 from daybranch.imports.matching import match_items
 from daybranch.imports.row_ids import RowIds
 from daybranch.imports.table_plan import TablePlan
@@ -56,6 +65,8 @@ async def plan_import(
         return TablePlan(model, ids, rows, warnings)
 
     mentioned_ids = await asyncio.to_thread(find_mentioned_event_ids, batch, account.event_ids)
+    series_ids = await asyncio.to_thread(find_covered_series_ids, batch, account.event_ids)
+    mentioned_ids |= await load_series_row_ids(session, user_id, series_ids)
     plan = ImportPlan(
         contexts=ContextPlan(account.contexts),
         contacts=await load_table(Contact, account.contact_ids),

@@ -61,3 +61,8 @@ class RowIds:
     def link_key(self, key: str, row_id: UUID) -> None:
         if self.find_stored_id(key) != row_id:
             self.new_links[self.hash_key(key)] = row_id
+
+
+def is_own_export_key(key: str, row_id: UUID) -> bool:
+    """Returns whether `key` is from the user's own export, which is never newer than its row."""
+    return key == str(row_id)

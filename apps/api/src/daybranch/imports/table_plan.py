@@ -11,7 +11,7 @@ from uuid import UUID
 from daybranch.formats.items import ParsedItem
 from daybranch.formats.warning_log import WarningLog
 from daybranch.formats.warning_schemas import ImportWarningCode
-from daybranch.imports.row_ids import RowIds
+from daybranch.imports.row_ids import RowIds, is_own_export_key
 from daybranch.models.base import Fields, OwnedModel
 
 Item = TypeVar("Item", bound=ParsedItem)
@@ -40,16 +40,13 @@ class TablePlan:
     def iterate_items(self, items: Iterable[Item]) -> Iterator[tuple[Item, Fields | None]]:
         """Yields each item that may change something, with its stored row if it has one."""
         for item in items:
-            row = (
-                self.stored_rows[row_id]
-                if (row_id := self.ids.assigned_ids.get(item.key))
-                else None
-            )
-            if row and item.key == str(row_id):
-                # The user's own export is never newer than the row that it was made from.
-                self.update_row(item, row, {})
+            row_id = self.ids.assigned_ids.get(item.key)
+            if row_id is None:
+                yield item, None
+            elif is_own_export_key(item.key, row_id):
+                self.update_row(item, self.stored_rows[row_id], {})
             else:
-                yield item, row
+                yield item, self.stored_rows[row_id]
 
     def select_columns(self, item: ParsedItem) -> Fields:
         return {name: value for name, value in vars(item).items() if name in self._column_names}

@@ -26,6 +26,13 @@ def test_an_action_is_a_subtask_of_its_project():
     }
 
 
+@pytest.mark.parametrize("source_id", ['"1,1"', "01. Jan"])
+def test_the_nesting_survives_ids_that_a_spreadsheet_has_reformatted(source_id):
+    batch = parse_rows(PROJECT, ACTION.replace("1.1", source_id))
+
+    assert get_parent_titles(batch)["Order bulbs"] == "Garden"
+
+
 def test_an_ordinary_export_has_no_warnings_and_no_notes():
     batch = parse_rows(PROJECT, ACTION)
 

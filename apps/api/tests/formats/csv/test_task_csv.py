@@ -30,6 +30,7 @@ SAVED_FILES = {
     "repeated header": f"{CLEAN_FILE}title,due date,priority\n",
     "decimal numbers": CLEAN_FILE.replace(",1\n", ",1.0\n"),
     "priority names": CLEAN_FILE.replace(",1\n", ",Urgent\n"),
+    "totals row": f"{CLEAN_FILE}Total,,5\n",
     "code fence": f"```csv\n{CLEAN_FILE}```\n",
 }
 
@@ -44,6 +45,10 @@ def test_a_number_with_a_possible_thousands_separator_is_reported(minutes):
     batch = parse_file(f"title;estimated minutes\nSand;{minutes}")
 
     assert list_warnings(batch) == [("invalid_value", "Sand")]
+
+
+def test_a_last_row_that_sums_no_column_is_a_task():
+    assert parse_file(f"{CLEAN_FILE}Total,,2").tasks[-1].title == "Total"
 
 
 def test_reads_the_fields_of_a_task():

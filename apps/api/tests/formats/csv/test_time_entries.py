@@ -59,14 +59,22 @@ def test_several_people_are_named_in_a_warning_and_in_the_notes():
     assert batch.diary_entries[1].notes == "Call\n\nPerson: Ida"
 
 
+def test_a_row_without_times_names_no_further_person():
+    batch = parse_rows("Sam,Call,No,2027-01-14,9:00,9:30", "Total,,,,,")
+
+    assert list_warnings(batch) == [("item_unreadable", "Total")]
+
+
 def test_an_entry_that_is_not_billable_says_so_if_others_are():
     batch = parse_rows("Sam,Call,Yes,2027-01-14,9:00,9:30", "Sam,Lunch,No,2027-01-14,12:00,13:00")
 
     assert [entry.notes for entry in batch.diary_entries] == ["Call", "Lunch\n\nBillable: No"]
 
 
-@pytest.mark.parametrize("times", ["2027-01-14,9:00,", "2027-01-14,soon,9:30", ",9:00,9:30"])
-def test_a_row_without_a_start_or_an_end_is_reported(times):
+@pytest.mark.parametrize(
+    "times", ["2027-01-14,9:00,", "2027-01-14,soon,9:30", ",9:00,9:30", "2027-01-14,9:00,9:00"]
+)
+def test_a_row_without_a_start_or_a_length_is_reported(times):
     batch = parse_rows(f"Sam,Call,No,{times}")
 
     assert batch.diary_entries == []

@@ -18,7 +18,7 @@ export const importWarnings = defineMessages({
     },
     item_unreadable: {
       title: "Entries without a time left out",
-      explanation: "These have no start, or no end, that can be read.",
+      explanation: "These have no start that can be read, or no length.",
     },
     item_unsupported: {
       title: "Other entries left out",
@@ -128,7 +128,7 @@ export const importWarnings = defineMessages({
     },
     item_unreadable: {
       title: "Einträge ohne Zeit ausgelassen",
-      explanation: "Diesen Einträgen fehlt ein lesbarer Beginn oder ein Ende.",
+      explanation: "Diesen Einträgen fehlt ein lesbarer Beginn oder die Dauer.",
     },
     item_unsupported: {
       title: "Andere Einträge ausgelassen",
@@ -239,7 +239,7 @@ export const importWarnings = defineMessages({
     },
     item_unreadable: {
       title: "Entradas sin hora omitidas",
-      explanation: "No tienen un inicio o un final legible.",
+      explanation: "Les falta un inicio legible o la duración.",
     },
     item_unsupported: {
       title: "Otras entradas omitidas",

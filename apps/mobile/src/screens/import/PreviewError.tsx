@@ -23,6 +23,7 @@ export function PreviewError({ error, onRetry, onChooseFile }: PreviewErrorProps
   }
   return (
     <>
+      {error.foundValues.length > 0 && <FoundHeadings headings={error.foundValues} />}
       <EmptyState
         icon="alert-circle-outline"
         iconColor="error"
@@ -30,7 +31,6 @@ export function PreviewError({ error, onRetry, onChooseFile }: PreviewErrorProps
         message={message}
         action={{ label: translate("imports.chooseAnotherFile"), onPress: onChooseFile }}
       />
-      {error.foundValues.length > 0 && <FoundHeadings headings={error.foundValues} />}
     </>
   );
 }

@@ -18,7 +18,16 @@ LAYOUT = CsvLayout(
         "name or first name or last name",
         " or ".join(["middle name", *vocabulary.PHONE_COLUMNS, *vocabulary.EMAIL_COLUMNS]),
     ),
-    excluded_headings=("task", "due", "due date", "deadline", "aufgabe", "fällig am", "tarea"),
+    excluded_headings=(
+        "task",
+        "due",
+        "due date",
+        "deadline",
+        "status",
+        "aufgabe",
+        "fällig am",
+        "tarea",
+    ),
 )
 
 _NAME_COLUMNS = ("name prefix", "first name", "middle name", "last name", "name suffix")

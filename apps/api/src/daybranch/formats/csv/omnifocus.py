@@ -1,7 +1,5 @@
 """Reads the CSV that OmniFocus exports. A project becomes a task, with its actions as subtasks."""
 
-import re
-
 from daybranch.formats.batch import ImportBatch
 from daybranch.formats.csv import task_csv
 from daybranch.formats.csv.dates import DateReader
@@ -48,25 +46,32 @@ _STATUSES = index_by_keyword(
     }
 )
 _TAG_PATH_SEPARATOR = " : "
-# A spreadsheet may write the id `2` as `2.0`.
-_OUTLINE_ID = re.compile(r"(?P<parent_id>.+)\.[1-9]\d*")
 
 
 def parse_omnifocus_table(table: Table, batch: ImportBatch) -> None:
     # A perspective's headings, such as "Yesterday", are rows with only an id and a type.
     rows = [row for row in table.read_rows(LAYOUT) if row["title"] or row["flagged"]]
-    source_ids = {row["id"].removesuffix(".0") for row in rows}
-    for row in rows:
-        match = _OUTLINE_ID.fullmatch(row["id"])
-        if match and match["parent_id"] in source_ids:
-            row.cells["parent id"] = match["parent_id"]
-
+    _fill_parent_ids(rows)
     dates = DateReader.from_rows(rows, ("available from", "deadline", "completed at"), batch)
     former_keys = task_csv.build_keys_by_line(table, batch.options)
     tree = iterate_task_tree(rows, lambda row: _read_task(row, dates, batch), "omnifocus", batch)
     for row, task in tree:
         task.former_key = former_keys.get(row.line_number)
         batch.add_item(task)
+
+
+def _fill_parent_ids(rows: list[CsvRow]) -> None:
+    """The parent of `1.2.3` is `1.2`. Without such a row, it is the project with the given name."""
+    for row in rows:
+        # A spreadsheet may write `1.2` as `1,2`, and `2` as `2.0`.
+        row.cells["id"] = row["id"].replace(",", ".").removesuffix(".0")
+    source_ids = {row["id"] for row in rows if row["id"]}
+    project_titles = {row["title"] for row in rows if row["type"].casefold() == "project"}
+    for row in rows:
+        if (parent_id := row["id"].rpartition(".")[0]) in source_ids:
+            row.cells["parent id"] = parent_id
+        elif row["project"] in project_titles:
+            row.cells["parent id"] = row["project"]
 
 
 def _read_task(row: CsvRow, dates: DateReader, batch: ImportBatch) -> ParsedTask:

@@ -4,11 +4,14 @@ from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cached_property
 from itertools import pairwise, zip_longest
+from math import isclose
 from typing import NamedTuple
 
 from daybranch.formats.keywords import normalize_keyword
+from daybranch.formats.values import parse_number
 
 HEADER_SEARCH_ROW_COUNT = 30
+_TOTAL_LABELS = {"total", "totals", "sum", "summe", "gesamt", "ergebnis", "suma"}
 
 
 class Record(NamedTuple):
@@ -92,9 +95,10 @@ class Table:
     def read_rows(self, layout: CsvLayout) -> list[CsvRow]:
         headings = self.header.record.values
         columns_by_index = layout.map_columns(headings)
+        records = self.records[:-1] if _ends_with_totals(self.records) else self.records
         return [
             _build_row(record, headings, columns_by_index)
-            for record in self.records
+            for record in records
             if record.values != headings
         ]
 
@@ -124,6 +128,17 @@ def _iterate_headers(records: Sequence[Record], layouts: Sequence[CsvLayout]) ->
             if (match_count := layout.count_matches(record.values)) >= min_match_count:
                 yield Header(layout, record, match_count)
         max_filled_count = max(max_filled_count, record.filled_count)
+
+
+def _ends_with_totals(records: Sequence[Record]) -> bool:
+    """Returns whether the last record is labelled as a total and holds the sum of a column."""
+    if len(records) < 3 or normalize_keyword(records[-1].values[0]) not in _TOTAL_LABELS:
+        return False
+    for *texts, last_text in zip(*(record.values for record in records), strict=False):
+        total = parse_number(last_text)
+        if total and isclose(total, sum(filter(None, map(parse_number, texts)))):
+            return True
+    return False
 
 
 def _build_row(record: Record, headings: list[str], columns_by_index: dict[int, str]) -> CsvRow:

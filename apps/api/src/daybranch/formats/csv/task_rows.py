@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Iterator, Sequence
 
-from daybranch.formats.batch import ImportBatch, build_key
+from daybranch.formats.batch import ImportBatch, build_normalized_key
 from daybranch.formats.csv.table import CsvRow
 from daybranch.formats.items import ParsedItem, ParsedTask
 from daybranch.formats.task_tree import TaskReference, link_parents, sort_parents_first
@@ -36,7 +36,9 @@ def iterate_task_tree(
     path_keys_by_line: dict[str | None, str] = {None: source_name}
     for task in sort_parents_first(list(tasks_by_line.values()), batch.warnings):
         line, parent_line = task.key, task.parent_key
-        task.key = path_keys_by_line[line] = build_key(path_keys_by_line[parent_line], task.title)
+        task.key = path_keys_by_line[line] = build_normalized_key(
+            path_keys_by_line[parent_line], task.title
+        )
         task.parent_key = tasks_by_line[parent_line].key if parent_line else None
         yield rows_by_line[line], task
 

@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 
 from pydantic import TypeAdapter, ValidationError
 
-from daybranch.formats.batch import ImportBatch, build_key
+from daybranch.formats.batch import ImportBatch, build_key, build_normalized_key
 from daybranch.formats.csv.dates import DateReader
 from daybranch.formats.csv.table import CsvLayout, CsvRow, Table
 from daybranch.formats.csv.task_csv_vocabulary import BOOLEANS
@@ -71,7 +71,7 @@ def _read_task(row: CsvRow, dates: DateReader, batch: ImportBatch) -> ParsedTask
     build_key_in_list = partial(_build_task_key, row["title"], row["created_time"])
     task = ParsedTask(
         key=build_key_in_list(row["list_name"]),
-        fallback_key=build_key("ticktick", row["title"], row["created_time"]),
+        fallback_key=build_normalized_key("ticktick", row["title"], row["created_time"]),
         build_key_in_list=build_key_in_list,
         title=row["title"] or batch.translate_label("Untitled"),
         context_path=(row["folder_name"], row["list_name"], row["column_name"]),
@@ -133,7 +133,7 @@ def _read_content(content: str, task: ParsedTask, batch: ImportBatch) -> None:
 def _build_checklist_item(title: str, parent: ParsedTask) -> ParsedTask:
     item = ParsedTask(
         key=build_key(parent.key, title),
-        fallback_key=build_key(parent.fallback_key or parent.key, title),
+        fallback_key=build_normalized_key(parent.fallback_key or parent.key, title),
         title=title,
         parent_key=parent.key,
         context_path=parent.context_path,

@@ -3,7 +3,7 @@
 import re
 from datetime import date, datetime, timedelta
 
-from daybranch.formats.batch import ImportBatch, build_key
+from daybranch.formats.batch import ImportBatch, build_normalized_key
 from daybranch.formats.conventions import unescape_formula
 from daybranch.formats.csv.dates import DateReader
 from daybranch.formats.csv.table import CsvLayout, CsvRow, Table
@@ -52,19 +52,22 @@ def parse_time_entry_table(table: Table, batch: ImportBatch) -> None:
     for row in rows:
         row.cells.update({name: "" for name, text in row.cells.items() if text == _EMPTY_VALUE})
     dates = DateReader.from_rows(rows, ("start date", "end date"), batch)
-    people = list(dict.fromkeys(filter(None, map(_get_person, rows))))
+    entries = []
+    for row in rows:
+        if entry := _read_entry(row, dates, batch):
+            entries.append((row, entry))
+        else:
+            name = row["description"] or row.format_values()
+            batch.warnings.add(ImportWarningCode.ITEM_UNREADABLE, name, line_number=row.line_number)
+
+    names = (_get_person(row) for row, _ in entries)
+    people = {normalize_keyword(name): name for name in names if name}.values()
     if len(people) > 1:
         for person in people:
             batch.warnings.add(ImportWarningCode.SEVERAL_PEOPLE, person)
     # On a plan without billing, no entry is billable.
     uses_billing = any(map(_is_billable, rows))
-
-    for row in rows:
-        entry = _read_entry(row, dates, batch)
-        if entry is None:
-            name = row["description"] or row.format_values()
-            batch.warnings.add(ImportWarningCode.ITEM_UNREADABLE, name, line_number=row.line_number)
-            continue
+    for row, entry in entries:
         if len(people) > 1:
             batch.add_detail(entry, "Person", _get_person(row))
         if uses_billing and not _is_billable(row):
@@ -81,30 +84,34 @@ def _is_billable(row: CsvRow) -> bool:
 
 
 def _read_entry(row: CsvRow, dates: DateReader, batch: ImportBatch) -> ParsedDiaryEntry | None:
-    """Returns `None` if the row lacks a valid start or end, as a running timer does."""
+    """Returns `None` if the row has no valid start or no length, as a running timer has."""
     title = unescape_formula(row["description"] or row["task"] or row["project"])
     item = ParsedItem(key="", title=title)
-    local_start = dates.read_with_time(row["start date"], row["start time"], item)
-    if not isinstance(local_start, datetime):
+    zone = batch.options.time_zone
+    written_start = dates.read_with_time(row["start date"], row["start time"], item)
+    if not isinstance(written_start, datetime):
         return None
-    start = convert_to_instant(local_start, batch.options.time_zone)
+    start = convert_to_instant(written_start, zone)
+    local_start = start.astimezone(zone).replace(tzinfo=None)
     if local_end := _read_end(row, local_start, item, dates):
-        end = convert_to_instant(local_end, batch.options.time_zone)
-    elif (duration := _read_duration(row)) is not None:
-        end = start + duration
+        end = convert_to_instant(local_end, zone)
     else:
+        end = start + (_read_duration(row) or timedelta(0))
+    if end <= start:
         return None
 
     context_path = (row["client"], row["project"])
     person = _get_person(row)
     entry = ParsedDiaryEntry(
         # Without seconds, because a spreadsheet may drop them.
-        key=build_key("time", person, start.isoformat(timespec="minutes")),
-        fallback_key=build_key("time", person, str(local_start.date()), *context_path, title),
+        key=build_normalized_key("time", person, start.isoformat(timespec="minutes")),
+        fallback_key=build_normalized_key(
+            "time", person, str(local_start.date()), *context_path, title
+        ),
         title=title,
         notes=title,
         start=start,
-        end=max(start, end),
+        end=end,
         context_path=context_path,
     )
     if row["description"]:
@@ -114,7 +121,7 @@ def _read_entry(row: CsvRow, dates: DateReader, batch: ImportBatch) -> ParsedDia
 
 
 def _read_end(row: CsvRow, start: datetime, item: ParsedItem, dates: DateReader) -> datetime | None:
-    """Returns `None` if the end is missing, invalid, or earlier than `start`."""
+    """Returns `None` if the end is missing, invalid, or not after `start`."""
     end_time = parse_time_of_day(row["end time"] or row["stop time"])
     if end_time is None:
         return None
@@ -124,7 +131,7 @@ def _read_end(row: CsvRow, start: datetime, item: ParsedItem, dates: DateReader)
     elif row["end date"] not in {"", row["start date"]}:
         end_date = dates.read(row["end date"], item)
     end = datetime.combine(get_date(end_date), end_time) if end_date else None
-    return end if end and end >= start else None
+    return end if end and end > start else None
 
 
 def _read_duration(row: CsvRow) -> timedelta | None:
@@ -132,5 +139,6 @@ def _read_duration(row: CsvRow) -> timedelta | None:
         hours, minutes, seconds = map(int, match.groups(default="0"))
         return timedelta(hours=hours, minutes=minutes, seconds=seconds)
     decimal_hours = parse_number(row["hours"] or row["duration"])
-    is_valid = decimal_hours is not None and 0 <= decimal_hours < _MAX_HOURS
-    return timedelta(minutes=round(60 * (decimal_hours or 0))) if is_valid else None
+    if decimal_hours is not None and 0 <= decimal_hours < _MAX_HOURS:
+        return timedelta(minutes=round(60 * decimal_hours))
+    return None

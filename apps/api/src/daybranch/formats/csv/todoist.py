@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 from pydantic import ValidationError
 
 from daybranch.core.units import MINUTES_PER_DAY
-from daybranch.formats.batch import ImportBatch, build_key
+from daybranch.formats.batch import ImportBatch, build_key, build_normalized_key
 from daybranch.formats.csv.dates import DateReader
 from daybranch.formats.csv.table import CsvLayout, CsvRow, Table
 from daybranch.formats.csv.task_rows import add_unknown_cells, report_missing_title
@@ -39,7 +39,7 @@ LAYOUT = CsvLayout(dict.fromkeys(_COLUMNS.split(), ""), required_columns=("type"
 _PRIORITIES = {"1": 1, "2": 2, "3": 3, "4": 4}
 _LABEL = re.compile(r"(?:^| )@([^\s@]+)")
 _MARKDOWN_LINK = re.compile(r"\[([^\[\]]+)\]\((\w+:[^\s()]+)\)")
-_ATTACHMENT = re.compile(r"\[\[file (\{.{0,10000}?\})\]\]")
+_ATTACHMENT = re.compile(r"\[\[file (\{(?:(?!\[\[file ).)*?\})\]\]")
 # A backup appends the project's id to its name.
 _PROJECT_ID_SUFFIX = re.compile(r" ?\[\w+\]$")
 
@@ -78,7 +78,9 @@ def parse_todoist_table(table: Table, batch: ImportBatch) -> None:
                 _, parent = ancestors[-1]
                 task.parent_key = parent.key
                 task.key = build_key(parent.key, task.title)
-                task.fallback_key = build_key(parent.fallback_key or parent.key, task.title)
+                task.fallback_key = build_normalized_key(
+                    parent.fallback_key or parent.key, task.title
+                )
             batch.add_item(task)
             ancestors.append((indent, task))
         elif row_type == "task":
@@ -96,7 +98,7 @@ def _read_task(
     title = plain_content.removeprefix("* ").strip() or row["content"]
     task = ParsedTask(
         key=build_key("todoist", *context_path, title),
-        fallback_key=build_key("todoist project", context_path[0], title),
+        fallback_key=build_normalized_key("todoist project", context_path[0], title),
         title=title,
         notes=row["description"],
         context_path=context_path,

@@ -38,22 +38,21 @@ def add_event_series(
     overridden_starts = [
         start for override in overrides if (start := get_date_value(override, "RECURRENCE-ID"))
     ]
+    # A component that cannot be read does not say that its event is gone.
+    is_readable = all(is_cancelled(item) or get_date_value(item, "DTSTART") for item in components)
+    if is_readable and (uid := get_text(components[0], "UID")):
+        batch.covered_event_keys.update(_build_override_key(uid, item) for item in overrides)
+        if masters:
+            batch.covered_event_keys.add(uid)
+        else:
+            batch.detached_overrides.setdefault(uid, []).extend(overridden_starts)
+
     for master in masters:
         _add_master(master, overridden_starts, source, batch)
     for override in overrides:
         if masters and "SUMMARY" not in override:
             override.add("SUMMARY", get_text(masters[0], "SUMMARY"))
         _add_override(override, source, batch)
-
-    uid = get_text(components[0], "UID")
-    # A component that cannot be read does not say that its event is gone.
-    is_readable = all(is_cancelled(item) or get_date_value(item, "DTSTART") for item in components)
-    if uid and is_readable:
-        batch.covered_event_keys.update(_build_override_key(uid, item) for item in overrides)
-        if masters:
-            batch.covered_event_keys.add(uid)
-        else:
-            batch.detached_overrides.setdefault(uid, []).extend(overridden_starts)
 
 
 def _build_override_key(series_key: str, component: Component) -> str:
@@ -64,6 +63,7 @@ def _add_override(component: Component, source: CalendarSource, batch: ImportBat
     if not (result := read_event(component, source, batch)):
         return
     event, _ = result
+    event.series_key = event.series_key or event.key
     event.key = _build_override_key(event.key, component)
     if scope := get_properties(component, "RECURRENCE-ID")[0].params.get("RANGE"):
         batch.report_unsupported_rule(event, f"RANGE={scope}")
@@ -76,6 +76,8 @@ def _add_master(
     if not (result := read_event(component, source, batch)):
         return
     event, start = result
+    if "RRULE" in component or "RDATE" in component:
+        event.series_key = event.series_key or event.key
     exclusions = [*_read_date_list(component, "EXDATE", event, batch), *overridden_starts]
     excluded_starts = {start.resolve_instant(value) for value in exclusions}
     extra_starts = set(
@@ -165,6 +167,8 @@ def _add_expanded_series(
     last_date = kept_starts[-1].astimezone(zone).date()
     batch.warnings.add(ImportWarningCode.SERIES_EXPANDED, event.title, resolved_date=last_date)
     if first_index > 0:
+        # An earlier import may have added the skipped occurrences, and they stay.
+        batch.covered_event_keys.discard(event.key)
         first_date = kept_starts[0].astimezone(zone).date()
         batch.warnings.add(
             ImportWarningCode.PAST_OCCURRENCES_SKIPPED, event.title, resolved_date=first_date

@@ -13,6 +13,7 @@ from daybranch.formats.batch import ImportBatch, build_key
 from daybranch.formats.export_model import ExportModel, Text
 from daybranch.formats.items import ParsedTask
 from daybranch.formats.task_fields import set_task_dates, set_task_rule
+from daybranch.formats.values import get_date, is_storable_date
 
 
 class _Weekly(ExportModel):
@@ -96,8 +97,9 @@ def _move_to_next_occurrence(task: ParsedTask, batch: ImportBatch) -> None:
     if task.recurrence_rule is None or last_date is None:
         return
     midnight = datetime.combine(last_date, time.min)
-    if next_midnight := rrulestr(task.recurrence_rule, dtstart=midnight).after(midnight):
-        due: date = next_midnight.date()
+    next_midnight = rrulestr(task.recurrence_rule, dtstart=midnight).after(midnight)
+    if is_storable_date(next_midnight):
+        due = get_date(next_midnight)
         if last_start:
             due = datetime.combine(due, last_start.astimezone(zone).time())
         set_task_dates(task, None, due, zone)
