@@ -98,6 +98,15 @@ async def test_an_import_past_a_limit_adds_nothing(account, set_free_limits):
     assert await account.pull_rows("tasks") == {}
 
 
+async def test_an_import_cannot_lengthen_text_past_the_limit(account):
+    await account.client.post("/imports", files={"file": b"id,title,notes\n1,Sand,"})
+    newer_content = f"id,title,notes\n1,Sand,{LONG_NOTES * 2}".encode()
+
+    response = await account.client.post("/imports", files={"file": newer_content})
+
+    assert get_error(response) == (413, "text_limit")
+
+
 async def test_an_upload_past_the_row_limit_is_rejected(account, set_free_limits):
     set_free_limits(row_limit=0)
 

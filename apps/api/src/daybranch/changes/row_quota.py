@@ -85,6 +85,12 @@ def estimate_text_bytes(model: type[SyncedModel], fields: Fields) -> int:
     return sum(estimate_value_bytes(fields.get(column.key)) for column in get_text_columns(model))
 
 
+def estimate_added_bytes(model: type[SyncedModel], stored_fields: Fields, fields: Fields) -> int:
+    """Returns the growth of a row, which can be negative, when `fields` are written to it."""
+    replaced_fields = {name: stored_fields.get(name) for name in fields}
+    return estimate_text_bytes(model, fields) - estimate_text_bytes(model, replaced_fields)
+
+
 def estimate_value_bytes(value: object) -> int:
     if isinstance(value, list | dict):
         return sum(map(estimate_value_bytes, value))

@@ -4,6 +4,7 @@ from sqlalchemy import ARRAY, Uuid, delete, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from daybranch.changes.cascades import update_matching_rows
+from daybranch.changes.row_quota import estimate_added_bytes
 from daybranch.changes.tables import TABLES_BY_MODEL
 from daybranch.changes.write_context import WriteContext
 from daybranch.db.batches import iterate_batches
@@ -37,9 +38,12 @@ async def _insert_rows(write: WriteContext, model: type[OwnedModel], rows: list[
 async def _update_rows(write: WriteContext, table: TablePlan) -> None:
     """Leaves `field_timestamps` as it is, for the reasons given in `table_plan`."""
     updates: list[Fields] = []
+    added_bytes = 0
     for row_id, fields in table.changes.items():
+        added_bytes += estimate_added_bytes(table.model, table.stored_rows[row_id], fields)
         updated_at = max(write.now, table.stored_rows[row_id]["updated_at"])
         updates.append({**fields, "id": row_id, "updated_at": updated_at})
+    await write.row_quota.reserve_space(row_count=0, text_bytes=added_bytes)
     # SQLAlchemy sends consecutive updates of the same columns as one statement.
     updates.sort(key=sorted)
     async for chunk in iterate_batches(write.session, updates):

@@ -6,7 +6,7 @@ from typing import Any
 
 from daybranch.changes.edit import Edit
 from daybranch.changes.rejections import ChangeRejectedError
-from daybranch.changes.row_quota import RowQuotaError, estimate_text_bytes, estimate_value_bytes
+from daybranch.changes.row_quota import RowQuotaError, estimate_added_bytes, estimate_value_bytes
 from daybranch.changes.write_context import WriteContext
 from daybranch.events.series import exclusions
 from daybranch.models.diary_entry import DiaryEntry, DiarySource
@@ -32,7 +32,7 @@ class StorageLimits:
             return
         try:
             await self._write.row_quota.reserve_space(
-                row_count=int(edit.is_new), text_bytes=_estimate_added_bytes(edit)
+                row_count=int(edit.is_new), text_bytes=_estimate_edit_bytes(edit)
             )
         except RowQuotaError as error:
             if not (self._is_exempt(edit) and await self._consume_exemption()):
@@ -62,13 +62,7 @@ class StorageLimits:
         return True
 
 
-def _estimate_added_bytes(edit: Edit[Any]) -> int:
-    model = type(edit.row)
-    old_fields = (
-        {} if edit.is_new else {name: getattr(edit.row, name, None) for name in edit.fields}
-    )
-    return (
-        estimate_text_bytes(model, edit.fields)
-        - estimate_text_bytes(model, old_fields)
-        + estimate_value_bytes(edit.fields.get(exclusions.PATCH_FIELD))
-    )
+def _estimate_edit_bytes(edit: Edit[Any]) -> int:
+    stored = {} if edit.is_new else {name: getattr(edit.row, name, None) for name in edit.fields}
+    exclusion_bytes = estimate_value_bytes(edit.fields.get(exclusions.PATCH_FIELD))
+    return estimate_added_bytes(type(edit.row), stored, edit.fields) + exclusion_bytes
