@@ -24,6 +24,7 @@ from daybranch.realtime.listener import run_listener
 from daybranch.routers import ROUTERS
 from daybranch.scheduler.runner import JobContext, run_scheduler
 from daybranch.storage.file_storage import FileStorage
+from daybranch.storage.health_check import StorageHealthCheck
 
 
 def create_app(
@@ -38,6 +39,7 @@ def create_app(
     app.state.settings = settings
     app.state.mailer = mailer or SmtpMailer(settings)
     app.state.file_storage = FileStorage(settings.file_storage_url)
+    app.state.storage_health_check = StorageHealthCheck(app.state.file_storage)
     app.add_middleware(BodyLimitMiddleware, secret_key=settings.secret_key.get_secret_value())
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(NoStoreMiddleware)

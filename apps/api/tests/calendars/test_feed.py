@@ -166,6 +166,12 @@ async def test_an_unchanged_feed_is_answered_with_304(account, create_account, c
     assert (response.status_code, response.content) == (304, b"")
 
 
+async def test_a_subscriber_may_store_the_feed_to_revalidate_it(account, client):
+    response = await client.get(await create_feed(account))
+
+    assert response.headers["Cache-Control"] == "private, no-cache"
+
+
 async def test_a_changed_feed_is_downloaded_again(account, client):
     first_response = await client.get(await create_feed(account))
     await account.create("events", title="Concert")

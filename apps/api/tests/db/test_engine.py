@@ -24,3 +24,9 @@ async def test_a_connection_that_the_database_closed_is_replaced(engine):
         second_pid = await connection.scalar(select(func.pg_backend_pid()))
 
     assert second_pid != first_pid
+
+
+def test_eight_processes_fit_the_default_connection_limit(engine):
+    listener_count, unreserved_connection_count = 1, 97
+
+    assert 8 * (engine.pool.size() + listener_count) <= unreserved_connection_count

@@ -1,10 +1,12 @@
 import asyncio
 import json
 from contextlib import AsyncExitStack
+from dataclasses import replace
 
 import pytest
 from sqlalchemy import delete, text
 
+from daybranch.api.routers import realtime
 from daybranch.models.auth_session import AuthSession
 from daybranch.realtime.listener import APPLICATION_NAME
 from tests.support.auth import NEW_PASSWORD, PASSWORD, sign_in
@@ -164,3 +166,28 @@ async def test_revocation_missed_by_the_listener_closes_the_socket(
         await disconnect_listener(session)
 
     assert await wait_for_close_code(websocket) == 4401
+
+
+@pytest.mark.parametrize("limit_name", ["MAX_SOCKETS_PER_SESSION", "MAX_SOCKETS_PER_USER"])
+async def test_a_socket_over_the_limit_is_closed(
+    account, open_socket, socket_url, monkeypatch, limit_name
+):
+    monkeypatch.setattr(realtime, limit_name, 1)
+    await open_socket(account)
+
+    async with connect_socket(socket_url) as websocket:
+        await websocket.send(json.dumps({"token": account.token}))
+
+        assert await wait_for_close_code(websocket) == 4429
+
+
+async def test_a_session_at_its_socket_limit_does_not_affect_another_device(
+    account, client, open_socket, monkeypatch
+):
+    monkeypatch.setattr(realtime, "MAX_SOCKETS_PER_SESSION", 1)
+    await open_socket(account)
+    other_token = (await sign_in(client)).json()["token"]
+
+    websocket = await open_socket(replace(account, token=other_token))
+
+    assert websocket.close_code is None

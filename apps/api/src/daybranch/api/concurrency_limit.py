@@ -54,4 +54,4 @@ def get_account_key(connection: HTTPConnection) -> UUID | None:
         claims = decode_token(token, connection.app.state.settings.secret_key.get_secret_value())
     except UnauthorizedError:
         return None
-    return claims.user_id or claims.auth_session_id
+    return claims.account_key

@@ -3,7 +3,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 
 class NoStoreMiddleware:
-    """Forbids caching. iOS otherwise keeps response bodies on disk, also after a sign-out."""
+    """Forbids caching by default. iOS otherwise keeps response bodies on disk after a sign-out."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -11,7 +11,7 @@ class NoStoreMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         async def send_with_header(message: Message) -> None:
             if message["type"] == "http.response.start":
-                MutableHeaders(scope=message)["Cache-Control"] = "no-store"
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
             await send(message)
 
         await self.app(scope, receive, send_with_header)

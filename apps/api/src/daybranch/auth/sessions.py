@@ -34,6 +34,11 @@ class TokenClaims:
     user_id: UUID | None
     """`None` in a token that release 1.0.0 issued."""
 
+    @property
+    def account_key(self) -> UUID:
+        """The key under which the token's concurrent requests are counted."""
+        return self.user_id or self.auth_session_id
+
 
 def create_auth_session(
     session: AsyncSession, user_id: UUID, *, secret_key: str, now: datetime

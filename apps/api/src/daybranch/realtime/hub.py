@@ -43,6 +43,9 @@ class EventHub:
                 if not self._subscriptions[target_id]:
                     del self._subscriptions[target_id]
 
+    def count_subscriptions(self, target_id: UUID) -> int:
+        return len(self._subscriptions.get(target_id, ()))
+
     def dispatch_notification(self, notification: Notification) -> None:
         for subscription in self._subscriptions.get(notification.target_id, ()):
             subscription.add_event(notification.event_type, notification.row_id)

@@ -4,7 +4,8 @@ from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 
-from daybranch.auth.sessions import Identity, authenticate_token
+from daybranch.api.concurrency_limit import AccountConcurrencyLimit
+from daybranch.auth.sessions import Identity, authenticate_token, decode_token
 from daybranch.changes.socket_events import EventType
 from daybranch.core.clock import get_current_time
 from daybranch.core.errors import UnauthorizedError
@@ -13,9 +14,15 @@ from daybranch.realtime.hub import EventHub, Subscription
 CLOSE_CODE_UNAUTHORIZED = 4401
 # Distinct from 4401, which signs the user out: a timeout does not imply an invalid token.
 CLOSE_CODE_TOKEN_TIMEOUT = 4408
+CLOSE_CODE_TOO_MANY_SOCKETS = 4429
 TOKEN_TIMEOUT_SECONDS = 10
+# Per process. The tabs of a browser share one session.
+MAX_SOCKETS_PER_SESSION = 10
+MAX_SOCKETS_PER_USER = 50
 
 router = APIRouter()
+
+_account_authentication_limit = AccountConcurrencyLimit(1)
 
 
 @router.websocket("/ws")
@@ -39,6 +46,13 @@ async def _serve_socket(websocket: WebSocket) -> None:
     identity = await _authenticate_socket(websocket, token)
 
     hub: EventHub = websocket.app.state.event_hub
+    if (
+        hub.count_subscriptions(identity.auth_session_id) >= MAX_SOCKETS_PER_SESSION
+        or hub.count_subscriptions(identity.user_id) >= MAX_SOCKETS_PER_USER
+    ):
+        await _close_socket(websocket, CLOSE_CODE_TOO_MANY_SOCKETS)
+        return
+
     with hub.subscribe(identity.user_id, identity.auth_session_id) as subscription:
         subscription.add_event(EventType.READY)
         async with asyncio.TaskGroup() as task_group:
@@ -78,7 +92,11 @@ async def _receive_frame(websocket: WebSocket) -> dict[str, object]:
 async def _authenticate_socket(websocket: WebSocket, token: str) -> Identity:
     """Verifies `token` and releases the database connection, so that an idle socket uses none."""
     secret_key = websocket.app.state.settings.secret_key.get_secret_value()
-    async with websocket.app.state.session_factory() as session:
+    account_key = decode_token(token, secret_key).account_key
+    async with (
+        _account_authentication_limit.admit_request(account_key),
+        websocket.app.state.session_factory() as session,
+    ):
         return await authenticate_token(
             session, token, secret_key=secret_key, now=get_current_time()
         )
