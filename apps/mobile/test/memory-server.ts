@@ -5,7 +5,7 @@ import { EMPTY_ROWS, TABLE_NAMES } from "@/data/cache/server-rows";
 import { applyChangeToRow } from "@/domain/changes/apply-changes";
 import type { Row, Schemas, TableName } from "@/domain/tables/rows";
 
-import { buildTables, type TestData, USER_ID } from "./builders";
+import { buildTables, createTestId, type TestData, USER_ID } from "./builders";
 import { FakeSocket } from "./fake-socket";
 
 type Change = Schemas["PushRequest"]["changes"][number];
@@ -49,17 +49,14 @@ export class MemoryServer {
   private readonly appliedChangeIds = new Set<string>();
   private readonly handlers = new Map<string, RouteHandler>([
     ["GET /sync", ({ query }) => this.pullRows(Number(query.get("since")))],
-    ["POST /sync", ({ body }) => this.pushChanges(body.changes)],
+    ["POST /sync", ({ body }) => this.pushChanges(body)],
     ["POST /auth/signup", () => ({ token: TEST_TOKEN, user: this.getRow("users", USER_ID) })],
     ["POST /auth/signin", () => ({ token: TEST_TOKEN, user: this.getRow("users", USER_ID) })],
     ["POST /auth/signout", () => undefined],
   ]);
 
   constructor(data: TestData = {}) {
-    const tables = buildTables(data);
-    for (const table of TABLE_NAMES) {
-      tables[table].values().forEach((row) => this.storeRow(table, row.id, row));
-    }
+    this.storeRows(data);
   }
 
   /** The socket that the app opened last. */
@@ -97,6 +94,21 @@ export class MemoryServer {
     this.socket?.emitFrame({ type: "row_changed", id: rowId });
   }
 
+  /** Replaces all rows with `data`, under a new epoch. */
+  restoreBackup(data: TestData) {
+    this.databaseEpoch = createTestId();
+    this.entries.clear();
+    this.appliedChangeIds.clear();
+    this.storeRows(data);
+  }
+
+  private storeRows(data: TestData) {
+    const tables = buildTables(data);
+    for (const table of TABLE_NAMES) {
+      tables[table].values().forEach((row) => this.storeRow(table, row.id, row));
+    }
+  }
+
   private storeRow(table: TableName, rowId: string, row: Row | undefined) {
     this.version += 1;
     this.entries.set(`${table}/${rowId}`, { table, rowId, row, version: this.version });
@@ -130,7 +142,10 @@ export class MemoryServer {
     return result instanceof Response ? result : new Response(JSON.stringify(result));
   }
 
-  private pushChanges(changes: Change[]) {
+  private pushChanges({ changes, databaseEpoch }: Schemas["PushRequest"]) {
+    if (databaseEpoch && databaseEpoch !== this.databaseEpoch) {
+      return createErrorResponse(409, "database_restored");
+    }
     const rejectedChanges: { id: string; rowId: string; reason: RejectionReason }[] = [];
     for (const change of changes.filter(({ id }) => !this.appliedChangeIds.has(id))) {
       const isBlocked = rejectedChanges.some(({ rowId }) => rowId === change.rowId);

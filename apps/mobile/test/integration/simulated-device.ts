@@ -94,8 +94,8 @@ export class SimulatedDevice {
     if (fault === "serverError") {
       return new Response("Bad gateway", { status: 502 });
     }
-    const response =
-      request.method === "POST" ? await this.sendPush(request) : await fetch(request);
+    const isPush = request.method === "POST" && request.url.endsWith("/sync");
+    const response = isPush ? await this.sendPush(request) : await fetch(request);
     this.hasCrashed = fault === "crash";
     if (fault) {
       throw new TypeError("The response was lost");

@@ -20,6 +20,8 @@ class Edit(Generic[ModelT]):
     """The fields that the device sent."""
     fields: Fields
     """The fields to write: those of `payload` that won the merge, as adjusted by the rules."""
+    is_recovery: bool = False
+    """Whether the change sends back a state that the server had before a restore."""
     write_planned_rows: Callable[[], None] | None = None
     """Writes that `validate_edit` had to compute, which it leaves here for `apply_edit`."""
 

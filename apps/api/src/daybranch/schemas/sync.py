@@ -2,9 +2,9 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import ConfigDict, Field, PlainValidator, SkipValidation
+from pydantic import ConfigDict, Field, PlainValidator, SkipValidation, StrictBool
 
-from daybranch.schemas.base import ApiModel, Instant
+from daybranch.schemas.base import ApiModel, Instant, Title
 from daybranch.schemas.comments import CommentPayload, CommentRead
 from daybranch.schemas.contacts import ContactPayload, ContactRead
 from daybranch.schemas.contexts import ContextPayload, ContextRead
@@ -46,6 +46,13 @@ class Operation(StrEnum):
     DELETE = auto()
 
 
+class Recovery(ApiModel):
+    """Marks a change that sends a row back after a restore, with the row's read-only values."""
+
+    created_at: Instant | None = None
+    task_title: Title | None = None
+
+
 class Change(ApiModel):
     """One write to one row. `payload` must be of the type that belongs to `table`."""
 
@@ -53,6 +60,8 @@ class Change(ApiModel):
     table: TableName
     row_id: UUID
     op: Operation
+    is_update: StrictBool = Field(default=False, description="If true, no row is created.")
+    recovery: Recovery | None = None
     payload: SkipValidation[
         UserPayload
         | TaskPayload

@@ -6,7 +6,14 @@ from pydantic import ValidationError
 
 from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.models.base import Fields, SoftDeletableModel
-from daybranch.schemas.sync import Change, Operation, RejectionReason, TableName, UnvalidatedChange
+from daybranch.schemas.sync import (
+    Change,
+    Operation,
+    Recovery,
+    RejectionReason,
+    TableName,
+    UnvalidatedChange,
+)
 from daybranch.sync.writable_tables import RULES_BY_TABLE
 
 MAX_PAYLOAD_FIELDS = 100
@@ -23,6 +30,8 @@ class ParsedChange:
     updated_at: datetime
     fields: Fields
     """A delete is a write of `deleted_at`."""
+    is_update: bool
+    recovery: Recovery | None
 
 
 def parse_change(unvalidated: UnvalidatedChange, *, now: datetime) -> ParsedChange:
@@ -46,6 +55,14 @@ def parse_change(unvalidated: UnvalidatedChange, *, now: datetime) -> ParsedChan
         if not issubclass(rules.model, SoftDeletableModel):
             raise ChangeRejectedError(RejectionReason.FORBIDDEN)
         fields = {"deleted_at": updated_at}
-    elif fields.get("deleted_at") is not None:
+    elif fields.get("deleted_at") is not None and change.recovery is None:
         fields["deleted_at"] = updated_at
-    return ParsedChange(change.id, change.table, change.row_id, updated_at, fields)
+    return ParsedChange(
+        change.id,
+        change.table,
+        change.row_id,
+        updated_at,
+        fields,
+        change.is_update,
+        change.recovery,
+    )

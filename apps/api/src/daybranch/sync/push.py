@@ -18,6 +18,7 @@ from daybranch.schemas.sync import RejectedChange, RejectionReason, TableName, U
 from daybranch.sync.applied_changes import delete_change_ids, record_change_ids
 from daybranch.sync.notes import NOTES_HASH_FIELDS, merge_conflicting_notes
 from daybranch.sync.parsing import ParsedChange, parse_change
+from daybranch.sync.recovery import add_recovered_fields
 from daybranch.sync.rules.base import RowPayload, TableRules
 from daybranch.sync.storage_limits import StorageLimits
 from daybranch.sync.writable_tables import RULES_BY_TABLE
@@ -112,9 +113,12 @@ class Batch:
             raise ChangeRejectedError(RejectionReason.NOT_FOUND)
         else:
             edit = _build_create(rules, change)
+        edit.is_recovery = change.recovery is not None
         if not rules.is_permitted(edit):
             raise ChangeRejectedError(RejectionReason.FORBIDDEN)
         await rules.validate_edit(edit)
+        if change.recovery:
+            add_recovered_fields(edit, change.recovery)
         if isinstance(edit.row, NotesModel):
             merge_conflicting_notes(edit)
         await self._storage_limits.check_edit(edit)
@@ -133,7 +137,8 @@ def _build_update(row: WritableModel, change: ParsedChange) -> Edit[Any]:
 
 
 def _build_create(rules: TableRules[Any], change: ParsedChange) -> Edit[Any]:
-    if rules.required_fields is None or change.fields.get("deleted_at"):
+    is_delete = change.fields.get("deleted_at") and change.recovery is None
+    if rules.required_fields is None or change.is_update or is_delete:
         raise ChangeRejectedError(RejectionReason.NOT_FOUND)
     for field_name in rules.required_fields:
         if field_name not in change.fields:

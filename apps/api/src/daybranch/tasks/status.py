@@ -17,8 +17,10 @@ def normalize_status(edit: Edit[Task]) -> None:
         raise InvalidFieldError("completed_at")
 
     was_declined = edit.row.status == TaskStatus.DECLINED
-    is_new_assignment = "assignee_id" in edit.fields and (
-        was_declined or edit.is_changing("assignee_id")
+    is_new_assignment = (
+        not edit.is_recovery
+        and "assignee_id" in edit.fields
+        and (was_declined or edit.is_changing("assignee_id"))
     )
     if edit.get_value("completed_at") is not None:
         if was_declined and not is_new_assignment:

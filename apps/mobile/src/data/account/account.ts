@@ -6,6 +6,7 @@ import { SnapshotStorage } from "@/data/cache/snapshot-storage";
 import { DownloadStore } from "@/data/downloads/download-store";
 import { ChangeQueue } from "@/data/queue/change-queue";
 import { RealtimeConnection } from "@/data/realtime/realtime-connection";
+import { RestoreRecovery } from "@/data/recovery/restore-recovery";
 import { PreferenceStore } from "@/data/storage/preference-store";
 import { getUserKeyPrefix, listKeys } from "@/data/storage/storage-keys";
 import { LocalStore } from "@/data/store/local-store";
@@ -82,13 +83,22 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     createId: device.createId,
     getDeviceTimeMs: device.getTimeMs,
   });
-  const engine = new SyncEngine(store, api);
   const downloads = new DownloadStore({
     userId,
     fileStorage: device.fileStorage,
     fileClient,
     store,
   });
+  const recovery = new RestoreRecovery({
+    userId,
+    store,
+    api,
+    preferences,
+    downloads,
+    uploadQueue,
+    createId: device.createId,
+  });
+  const engine = new SyncEngine(store, api, () => recovery.reviewPull());
   const uploader = new Uploader({ queue: uploadQueue, store, engine, fileClient, downloads });
   const realtime = new RealtimeConnection({
     server,

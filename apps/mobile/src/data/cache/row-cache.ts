@@ -13,10 +13,14 @@ export class RowCache {
   /** The rows at the end of the last complete pull. */
   tables: Tables;
   position: PullPosition;
-  /** Null until a pull from the start has ended. */
+  /** Null until the first pull has ended. */
   lastSyncedAtMs: number | null;
   /** The rows up to `position`, which is ahead of `tables` while a pull has more pages. */
-  private pulledTables: Tables;
+  pulledTables: Tables;
+  /** During the pull after `restartPull`, the earlier rows that it has not reported as removed. */
+  formerTables: Tables | null = null;
+  /** The rows before the first restart since the last save. A second restore may follow at once. */
+  private preRestoreTables: Tables | null = null;
   private isRemoved = false;
   private readonly saveMutex = new Mutex();
 
@@ -41,27 +45,32 @@ export class RowCache {
   /** Adds one page of a pull. `tables` include it after `completePull`. */
   applyPage(page: Schemas["PullResponse"]): void {
     this.pulledTables = applyRowUpdates(this.pulledTables, page);
+    this.formerTables &&= applyRowUpdates(this.formerTables, { ...page, rows: EMPTY_ROWS });
     this.position = { ...this.position, cursor: page.cursor, databaseEpoch: page.databaseEpoch };
   }
 
   completePull(nowMs: number): void {
     this.tables = this.pulledTables;
+    this.formerTables = null;
     this.lastSyncedAtMs = nowMs;
   }
 
   /** Makes the next pull start without a cursor. `tables` do not change until it is complete. */
   restartPull(): void {
+    this.preRestoreTables ??= this.tables;
+    this.formerTables = this.preRestoreTables;
     this.pulledTables = createTables(EMPTY_ROWS);
     this.position = { ...this.position, cursor: null, databaseEpoch: null };
-    this.lastSyncedAtMs = null;
   }
 
   /** Returns whether the rows reached storage. */
   saveRows(): Promise<boolean> {
-    return this.saveMutex.runExclusive(async () => {
-      const { pulledTables: tables, position, lastSyncedAtMs } = this;
-      return !this.isRemoved && this.storage.saveSnapshot({ tables, position, lastSyncedAtMs });
-    });
+    const { pulledTables: tables, position, lastSyncedAtMs } = this;
+    this.preRestoreTables = null;
+    return this.saveMutex.runExclusive(
+      async () =>
+        !this.isRemoved && this.storage.saveSnapshot({ tables, position, lastSyncedAtMs }),
+    );
   }
 
   /** Waits for a running save and disables later ones, which would write the rows back. */

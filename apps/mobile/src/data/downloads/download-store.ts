@@ -31,17 +31,21 @@ export class DownloadStore {
     });
   }
 
+  findStoredUri(versionId: string): Promise<string | null> {
+    return this.options.fileStorage.getFileUri(this.getPath(versionId));
+  }
+
   /** Returns a local URI. Throws as `FileClient` does if the version has to be downloaded. */
   async getVersionUri(version: FileVersion, controls?: TransferControls): Promise<string> {
-    const { fileStorage, fileClient } = this.options;
-    const storedUri = await fileStorage.getFileUri(this.getPath(version.id));
+    const { fileClient } = this.options;
+    const storedUri = await this.findStoredUri(version.id);
     if (storedUri) {
       return storedUri;
     }
     const route = `/files/${version.fileId}/versions/${version.version}`;
     const temporaryUri = await fileClient.download(route, version.id, controls);
     await this.storeVersion(version.id, temporaryUri);
-    return (await fileStorage.getFileUri(this.getPath(version.id))) ?? temporaryUri;
+    return (await this.findStoredUri(version.id)) ?? temporaryUri;
   }
 
   /** Moves the file at `sourceUri` into the store. A failure is ignored: the server has a copy. */

@@ -65,7 +65,11 @@ export function useSyncControls(): SyncControls {
       await store.changeQueue.clearRejections(changeIds);
       await engine.requestSync();
     },
-    discardChanges: (changeIds) => store.changeQueue.discardChanges(changeIds),
+    discardChanges: async (changeIds) => {
+      await store.changeQueue.discardChanges(changeIds);
+      // The cache is not saved while the queue has a recovery change.
+      engine.scheduleCacheSave();
+    },
   };
 }
 

@@ -49,6 +49,20 @@ export class ChangeQueue {
     });
   }
 
+  /**
+   * Replaces the recovery changes, which precede all others. They are kept in memory only: they
+   * can exceed the storage's size, and the next start derives them again from the saved cache.
+   */
+  setRecoveryChanges(recoveryChanges: PendingChange[]): Promise<void> {
+    return this.mutex.runExclusive(() => {
+      const [storedChanges, previousChanges] = partition(this.changes, isStored);
+      this.setChanges(
+        [...recoveryChanges, ...storedChanges],
+        [...previousChanges, ...recoveryChanges],
+      );
+    });
+  }
+
   /** Adds the stored changes that memory lacks, and drops rejections that another tab resolved. */
   reloadChanges(): Promise<void> {
     return this.mutex.runExclusive(async () => {
@@ -61,7 +75,8 @@ export class ChangeQueue {
       const rejectedRowKeys = new Set(this.changes.filter(isRejected).map(getRowKey));
       const [resolvedChanges, keptChanges] = partition(
         this.changes,
-        (change) => !storedIds.has(change.id) && rejectedRowKeys.has(getRowKey(change)),
+        (change) =>
+          isStored(change) && !storedIds.has(change.id) && rejectedRowKeys.has(getRowKey(change)),
       );
       this.unreadableCount = unknownIds.length - addedChanges.length;
       const changes = sortBy([...keptChanges, ...addedChanges], ["sequence"]);
@@ -130,7 +145,7 @@ export class ChangeQueue {
       const changes = this.changes.map((change) => replacementsById.get(change.id) ?? change);
       this.setChanges(changes, []);
       // If this write fails, the stored change keeps its previous `rejection` and loses no data.
-      await Promise.allSettled([this.records.writeRecords(replacements)]);
+      await Promise.allSettled([this.records.writeRecords(replacements.filter(isStored))]);
     });
   }
 
@@ -138,4 +153,8 @@ export class ChangeQueue {
     this.changes = changes;
     this.onUpdate(staleRows);
   }
+}
+
+function isStored(change: PendingChange): boolean {
+  return change.recovery === undefined;
 }

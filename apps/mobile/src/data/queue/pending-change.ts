@@ -1,7 +1,11 @@
 import type { RowChange } from "@/domain/changes/changes";
 import type { Schemas, TableName } from "@/domain/tables/rows";
 
-export type Rejection = Pick<Schemas["RejectedChange"], "reason" | "field">;
+export type Rejection = {
+  /** The device itself sets `database_restored`, on a change that awaits the user's consent. */
+  reason: Schemas["RejectionReason"] | "database_restored";
+  field?: string | null;
+};
 
 /** A change that the cached server rows do not include yet. */
 export type PendingChange = RowChange & {
@@ -12,9 +16,13 @@ export type PendingChange = RowChange & {
   /** The number of times that the server has rejected this change. */
   attempts: number;
   rejection: Rejection | null;
+  /** Set on a change that sends a row back to a restored server. */
+  recovery?: Schemas["Recovery"];
 };
 
 export type RejectedChange = PendingChange & { rejection: Rejection };
+
+export type OfferedChange = RejectedChange & { recovery: Schemas["Recovery"] };
 
 export type RowReference = { table: TableName; rowId: string };
 
@@ -24,6 +32,11 @@ export function getRowKey({ table, rowId }: RowReference): string {
 
 export function isRejected(change: PendingChange): change is RejectedChange {
   return change.rejection !== null;
+}
+
+/** Returns whether `change` is part of the offer to send rows back to a restored server. */
+export function isOffered(change: PendingChange): change is OfferedChange {
+  return change.rejection?.reason === "database_restored";
 }
 
 /** The server reports a reference to a row whose create it rejected as `not_found`. */

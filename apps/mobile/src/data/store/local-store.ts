@@ -73,25 +73,29 @@ export class LocalStore {
   /** Replaces the changes with `acceptedIds`, accepted before the pull, with the pulled rows. */
   completePull(acceptedIds: ReadonlySet<string>): void {
     const { cache, changeQueue } = this;
-    const isFirstPull = !this.hasSynced;
+    const isFromStart = !this.hasSynced || cache.formerTables !== null;
     const previousTables = cache.tables;
     cache.completePull(this.getNowMs());
     const confirmedChanges = changeQueue.confirmChanges(acceptedIds);
-    if (isFirstPull) {
+    if (isFromStart) {
       this.state.setState(this.buildState(cache.tables, this.queue));
     } else {
       this.refreshState([...listChangedRows(cache.tables, previousTables), ...confirmedChanges]);
     }
   }
 
-  /** Makes the next pull a first pull, and queues every change that is still in storage again. */
+  /** Makes the next pull start without a cursor, and queues every change that is still in storage again. */
   resetServerRows(): Promise<void> {
     this.cache.restartPull();
     return this.changeQueue.requeueConfirmedChanges();
   }
 
-  /** Saves the cache, then removes the changes that it includes. Returns whether it was saved. */
+  /** Saves the cache, then removes the changes that it includes. Returns false if that failed. */
   async saveCache(): Promise<boolean> {
+    // Until a restored server's lost rows are sent back or discarded, the saved cache is their copy.
+    if (this.cache.formerTables || this.queue.some(({ recovery }) => recovery)) {
+      return true;
+    }
     const confirmedIds = this.changeQueue.listConfirmedIds();
     const isSaved = await this.cache.saveRows();
     if (isSaved) {

@@ -29,7 +29,11 @@ export function refreshRows(
     for (const reference of references) {
       let row: Row | undefined = serverTables[reference.table].get(reference.rowId);
       for (const change of changesByRowKey[getRowKey(reference)] ?? []) {
-        row = applyChangeToRow(row, change, author);
+        row = applyChangeToRow(
+          row,
+          { ...change, fields: { ...change.fields, ...change.recovery } },
+          author,
+        );
       }
       if (isEqual(row, rows.get(reference.rowId))) {
         continue;

@@ -28,13 +28,19 @@ export function selectBatch(
   return batch;
 }
 
-export function buildPushRequest(batch: PendingChange[]): Schemas["PushRequest"] {
+export function buildPushRequest(
+  batch: PendingChange[],
+  databaseEpoch: string | null,
+): Schemas["PushRequest"] {
   return {
-    changes: batch.map(({ id, table, rowId, kind, fields, updatedAt }) => ({
+    databaseEpoch,
+    changes: batch.map(({ id, table, rowId, kind, fields, updatedAt, recovery }) => ({
       id,
       table,
       rowId,
       op: kind === "delete" ? "delete" : "upsert",
+      isUpdate: kind === "update",
+      recovery,
       payload: { ...fields, updatedAt },
     })),
   };

@@ -2,6 +2,7 @@ import { clamp, debounce, differenceBy } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import { type ApiClient, unwrapResponse } from "@/api/client";
+import { ApiError } from "@/api/errors";
 import { countRowUpdates } from "@/data/cache/server-rows";
 import type { Rejection } from "@/data/queue/pending-change";
 import type { LocalStore } from "@/data/store/local-store";
@@ -42,11 +43,13 @@ export class SyncEngine {
   /** The connection can drop after a cycle's last response and before the cycle ends. */
   private hasGoneOfflineInCycle = false;
   private readonly retryTimer = new RetryTimer(() => void this.requestSync());
-  private readonly scheduleCacheSave = debounce(() => void this.saveCache(), CACHE_SAVE_DELAY_MS);
+  readonly scheduleCacheSave = debounce(() => void this.saveCache(), CACHE_SAVE_DELAY_MS);
 
   constructor(
     private readonly store: LocalStore,
     private readonly api: ApiClient,
+    /** Runs after the last page of each pull, before its rows are published. */
+    private readonly reviewPull: () => Promise<void>,
   ) {}
 
   /** Resolves once a cycle that started after this call has ended. It never rejects. */
@@ -78,7 +81,7 @@ export class SyncEngine {
       this.isCycleRequested = false;
       this.hasGoneOfflineInCycle = false;
       try {
-        await this.pushChanges();
+        await this.pushChanges().catch(ignoreRestoreError);
         await this.pullRows();
         this.retryTimer.cancelRetry();
         this.state.setState({ failure: this.hasGoneOfflineInCycle ? "unreachable" : null });
@@ -95,9 +98,14 @@ export class SyncEngine {
   }
 
   private async pushChanges(): Promise<void> {
+    const { formerTables, position } = this.store.cache;
+    if (formerTables) {
+      // The queue may edit rows that the restored server lacks, which only the pull can tell.
+      return;
+    }
     let batch = selectBatch(this.store.queue, this.acceptedIds);
     while (batch.length > 0) {
-      const body = buildPushRequest(batch);
+      const body = buildPushRequest(batch, position.databaseEpoch);
       const { rejectedChanges } = await unwrapResponse(this.api.POST("/sync", { body }));
       this.throwIfStopped();
 
@@ -136,6 +144,12 @@ export class SyncEngine {
       this.state.setState({ pullProgress });
     }
 
+    await this.reviewPull();
+    this.throwIfStopped();
+    if (this.store.cache.formerTables) {
+      // This cycle skipped its push.
+      this.isCycleRequested = true;
+    }
     const hasUnsavedRows = cursor !== this.store.cache.position.cursor || this.acceptedIds.size > 0;
     this.store.completePull(this.acceptedIds);
     this.acceptedIds.clear();
@@ -165,6 +179,8 @@ export class SyncEngine {
   }
 
   private async restartAfterRestore(): Promise<void> {
+    // The saved cache becomes the copy from which the lost rows are sent back.
+    await this.saveCache();
     this.acceptedIds.clear();
     await this.store.resetServerRows();
     this.isCycleRequested = true;
@@ -184,5 +200,12 @@ export class SyncEngine {
     if (this.isStopped) {
       throw new Error("The sync engine was stopped during a request");
     }
+  }
+}
+
+/** The pull that follows a refused push detects the restore. */
+function ignoreRestoreError(error: unknown): void {
+  if (!(error instanceof ApiError && error.code === "database_restored")) {
+    throw error;
   }
 }

@@ -28,10 +28,14 @@ export class UploadQueue {
   }
 
   /** Throws `StorageWriteError` if the device cannot store `file`. */
-  addUpload({ uri, ...metadata }: LocalFile, target: UploadTarget): Promise<void> {
+  addUpload(
+    { uri, ...metadata }: LocalFile,
+    target: UploadTarget,
+    initialState: Pick<PendingUpload, "id" | "failure"> = { id: this.createId(), failure: null },
+  ): Promise<void> {
     return this.writeStorage(() => {
       const sequence = (this.uploads.at(-1)?.sequence ?? 0) + 1;
-      const upload = { ...metadata, ...target, id: this.createId(), sequence, failure: null };
+      const upload = { ...metadata, ...target, ...initialState, sequence };
       return this.storage.addUpload(upload, uri);
     });
   }

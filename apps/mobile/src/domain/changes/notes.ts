@@ -29,7 +29,7 @@ function findNotes(fields: Record<string, unknown> = {}): string | undefined {
   return typeof text === "string" ? text : undefined;
 }
 
-function withNotesBase(change: RowChange, baseText: string | undefined): RowChange {
+export function withNotesBase(change: RowChange, baseText: string | undefined): RowChange {
   const { kind, fields } = change;
   if (kind !== "update" || baseText === undefined || findNotes(fields) === undefined) {
     return change;

@@ -10,6 +10,7 @@ import {
   type RowChange,
   updateRow,
 } from "@/domain/changes/changes";
+import { withNotesBase } from "@/domain/changes/notes";
 import { diffExclusions } from "@/domain/changes/occurrence-exclusions";
 import type { CalendarEvent } from "@/domain/tables/rows";
 import { formatInstant } from "@/lib/time";
@@ -50,11 +51,10 @@ function writeFields(event: CalendarEvent, fields: Fields<"events">): RowChange 
 
 export function updateEventRow(event: CalendarEvent, edit: EventEdit): RowChange {
   const { excludedOccurrenceStarts: nextStarts, ...fields } = edit;
-  if (!nextStarts) {
-    return writeFields(event, fields);
-  }
-  const occurrenceExclusions = diffExclusions(event.excludedOccurrenceStarts, nextStarts);
-  return writeFields(event, { ...fields, occurrenceExclusions });
+  const patch = nextStarts && {
+    occurrenceExclusions: diffExclusions(event.excludedOccurrenceStarts, nextStarts),
+  };
+  return withNotesBase(writeFields(event, { ...fields, ...patch }), event.notes);
 }
 
 export function deleteEventRow(event: CalendarEvent, nowMs: number): RowChange {

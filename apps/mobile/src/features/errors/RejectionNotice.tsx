@@ -22,7 +22,7 @@ export function RejectionNotice({ table, rowId }: RejectionNoticeProps): ReactEl
     return null;
   }
 
-  const { retry, discard } = getRejectionActions(change.id);
+  const { retry, discard } = getRejectionActions(change);
   return (
     <DecisionCard
       leading={<IconCircle icon="alert" color="error" size={sizes.chip} />}

@@ -1,23 +1,18 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button, type LabeledAction } from "@/components/buttons/Button";
+import { Button } from "@/components/buttons/Button";
 import { IconButton } from "@/components/buttons/IconButton";
 import type { RejectedChange } from "@/data/queue/pending-change";
-import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 import { useIsNarrowWindow } from "@/theme/window-size";
 
-import { useRetryChanges } from "./use-retry-changes";
+import { useRejectionActions } from "./use-rejection-actions";
 
 export function RetryButton({ change }: { change: RejectedChange }): ReactElement {
-  const translate = useTranslate();
-  const retryChanges = useRetryChanges();
+  const getRejectionActions = useRejectionActions();
   const isNarrowWindow = useIsNarrowWindow();
-  const action: LabeledAction = {
-    label: translate("common.retry"),
-    onPress: () => retryChanges([change.id]),
-  };
+  const action = getRejectionActions(change).retry;
   return isNarrowWindow ? (
     <View style={styles.icon}>
       <IconButton icon="refresh-outline" color="primary" {...action} />

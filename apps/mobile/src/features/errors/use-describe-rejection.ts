@@ -12,6 +12,9 @@ export function useDescribeRejection(): (change: RejectedChange) => string {
 
   return function describeRejection(change) {
     const reasonCode = getRejectionReason(store.queue, change);
+    if (reasonCode === "database_restored") {
+      return translate("restore.rowNotice");
+    }
     const reason =
       reasonCode === "open_task_limit" && limit !== null
         ? translate("sync.openTasksAlready", { limit })

@@ -1,6 +1,7 @@
 import type { LabeledAction } from "@/components/buttons/Button";
 import { useDialog } from "@/components/dialogs/use-dialog";
 import { useSyncControls } from "@/data/hooks/sync";
+import { isOffered, type RejectedChange } from "@/data/queue/pending-change";
 import { useTranslate } from "@/i18n";
 
 import { useRetryChanges } from "./use-retry-changes";
@@ -8,7 +9,7 @@ import { useRetryChanges } from "./use-retry-changes";
 type RejectionActions = { retry: LabeledAction; discard: LabeledAction };
 
 /** Returns a function that builds the buttons of a rejected change. Discard needs confirmation. */
-export function useRejectionActions(): (changeId: string) => RejectionActions {
+export function useRejectionActions(): (change: RejectedChange) => RejectionActions {
   const translate = useTranslate();
   const dialog = useDialog();
   const retryChanges = useRetryChanges();
@@ -26,8 +27,11 @@ export function useRejectionActions(): (changeId: string) => RejectionActions {
     }
   }
 
-  return (changeId) => ({
-    retry: { label: translate("common.retry"), onPress: () => retryChanges([changeId]) },
-    discard: { label: translate("common.discard"), onPress: () => confirmDiscard(changeId) },
+  return (change) => ({
+    retry: {
+      label: translate(isOffered(change) ? "restore.sendBack" : "common.retry"),
+      onPress: () => retryChanges([change.id]),
+    },
+    discard: { label: translate("common.discard"), onPress: () => confirmDiscard(change.id) },
   });
 }

@@ -19,6 +19,8 @@ export function useDescribeUploadFailure(): (failure: UploadFailure) => string {
         return translate("uploads.failures.fileDeleted");
       case "content_missing":
         return translate("uploads.failures.contentMissing");
+      case "database_restored":
+        return translate("restore.rowNotice");
       default:
         return translate(`errors.codes.${failure}`, { defaultValue: translate("errors.unknown") });
     }

@@ -1,4 +1,5 @@
 import type { IconName } from "@/components/primitives/Icon";
+import { useMissingItems, useRecoveryOffer } from "@/data/hooks/recovery";
 import { useSyncStatus } from "@/data/hooks/sync";
 import { useUploadCounts } from "@/data/hooks/uploads";
 import { useTranslate } from "@/i18n";
@@ -20,6 +21,8 @@ export function useSyncProblem(): SyncProblem | undefined {
   const failure = useSyncStatus("failure");
   const rejectedCount = useSyncStatus("rejectedCount");
   const { failedUploadCount } = useUploadCounts();
+  const offerCount = useRecoveryOffer().count;
+  const missingCount = useMissingItems().items.length;
   const conflictCount = useNotesConflictCount();
 
   if (failure === "server" || failure === "unexpected") {
@@ -31,6 +34,18 @@ export function useSyncProblem(): SyncProblem | undefined {
       bannerText: translate(`sync.failures.${failure}.banner`),
     };
   }
+  const restoreProblem = {
+    icon: "server-outline",
+    color: "amber",
+    title: translate("restore.title"),
+  } as const;
+  if (offerCount > 0) {
+    return {
+      ...restoreProblem,
+      message: translate("restore.offerMessage", { count: offerCount }),
+      bannerText: translate("restore.offerBanner", { count: offerCount }),
+    };
+  }
   if (rejectedCount + failedUploadCount > 0) {
     return {
       icon: "alert-circle-outline",
@@ -40,6 +55,13 @@ export function useSyncProblem(): SyncProblem | undefined {
           ? translate("sync.rejectedCount", { count: rejectedCount })
           : translate("uploads.failedCount", { count: failedUploadCount }),
       message: translate("sync.rejectedDetail"),
+    };
+  }
+  if (missingCount > 0) {
+    return {
+      ...restoreProblem,
+      message: translate("restore.missingMessage"),
+      bannerText: translate("restore.missingBanner", { count: missingCount }),
     };
   }
   if (conflictCount > 0) {

@@ -26,6 +26,7 @@ import { quickAdd } from "./quick-add";
 import { recurrence } from "./recurrence";
 import { reminders } from "./reminders";
 import { reports } from "./reports";
+import { restore } from "./restore";
 import { review } from "./review";
 import { schedule } from "./schedule";
 import { search } from "./search";
@@ -72,6 +73,7 @@ export const messagesByArea = {
   recurrence,
   reminders,
   reports,
+  restore,
   review,
   schedule,
   search,

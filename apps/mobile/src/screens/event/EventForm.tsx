@@ -14,6 +14,7 @@ import {
 import { type CalendarEvent, findActiveRow } from "@/domain/tables/rows";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
+import { FormNotesConflicts } from "@/features/forms/FormNotesConflicts";
 import { type RowFormHandlers, RowFormScreen } from "@/features/forms/RowFormScreen";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useTranslate } from "@/i18n";
@@ -79,6 +80,7 @@ export function EventForm({ event, initialDraft, ...handlers }: EventFormProps):
           multiline
         />
       </View>
+      {event && <FormNotesConflicts form={form} name="notes" table="events" row={event} />}
       <EventLinks control={control} />
       {task && (
         <>

@@ -27,7 +27,13 @@ export function EventScreen({
   if (!event) {
     return <MissingRowScreen />;
   }
-  return <OccurrenceForm event={event} requestedStartMs={requestedStartMs} />;
+  return (
+    <OccurrenceForm
+      key={event.conflictingNotes.length}
+      event={event}
+      requestedStartMs={requestedStartMs}
+    />
+  );
 }
 
 function OccurrenceForm({

@@ -9,11 +9,13 @@ import { getRowName } from "@/domain/tables/row-name";
 import { useNotesConflictCount } from "@/features/sync/use-notes-conflict-count";
 import { useTranslate } from "@/i18n";
 
-const LINKS = {
-  tasks: { path: "/task", icon: "checkmark-circle-outline" },
-  events: { path: "/event", icon: "calendar-outline" },
-  contacts: { path: "/contact", icon: "person-outline" },
-  diaryEntries: { path: "/diary-entry", icon: "time-outline" },
+import { TABLE_ICONS } from "./table-icons";
+
+const PATHS = {
+  tasks: "/task",
+  events: "/event",
+  contacts: "/contact",
+  diaryEntries: "/diary-entry",
 } as const;
 
 export function NotesConflictList(): ReactElement | null {
@@ -38,8 +40,8 @@ function ConflictedRows({ table }: { table: NotesTableName }): ReactNode {
   return rows.map((row) => (
     <LinkRow
       key={row.id}
-      href={`${LINKS[table].path}/${row.id}`}
-      icon={LINKS[table].icon}
+      href={`${PATHS[table]}/${row.id}`}
+      icon={TABLE_ICONS[table]}
       title={getRowName(row) ?? translate(`sync.tables.${table}`)}
     />
   ));

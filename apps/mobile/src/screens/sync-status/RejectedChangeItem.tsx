@@ -21,7 +21,7 @@ export const RejectedChangeItem = memo(function RejectedChangeItem({
   const translate = useTranslate();
   const describeRejection = useDescribeRejection();
   const getRejectionActions = useRejectionActions();
-  const { retry, discard } = getRejectionActions(change.id);
+  const { retry, discard } = getRejectionActions(change);
   const [name, ...details] = useTableSelector((tables) => listChangeTexts(change, tables));
   const kind = change.fields.status === "done" ? "complete" : change.kind;
 

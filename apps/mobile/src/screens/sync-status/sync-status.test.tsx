@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
+import { buildTask } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
 import { renderApp } from "@/test/render-app";
 
@@ -60,4 +61,19 @@ test("the banner of a server error leads to its explanation", async () => {
   await user.press(await screen.findByText("Server problem — changes will sync"));
 
   expect(await screen.findByText("The server has a problem")).toBeOnTheScreen();
+});
+
+test("after a server restore, Send all back returns the lost rows", async () => {
+  const { user, server } = await renderApp({
+    route: "/contexts",
+    tasks: [buildTask({ title: "Lost" })],
+  });
+  server.restoreBackup({});
+  act(() => server.socket.emitFrame({ type: "row_changed" }));
+  await user.press(await screen.findByText("Server restored — 1 item to send back"));
+
+  await user.press(await screen.findByText("Send all back"));
+
+  expect(await screen.findByText("Everything is synced")).toBeOnTheScreen();
+  expect(server.listRows("tasks")).toMatchObject([{ title: "Lost" }]);
 });

@@ -8,8 +8,10 @@ from daybranch.api.sync_route import SyncRoute
 from daybranch.changes.epoch import check_epoch
 from daybranch.changes.pull import load_pull_page
 from daybranch.schemas.base import Instant
+from daybranch.schemas.newer_fields import NewerFieldsRequest, NewerFieldsResponse
 from daybranch.schemas.sync import PullResponse, PushRequest, PushResponse
 from daybranch.sync.push import apply_changes
+from daybranch.sync.recovery import load_newer_fields
 
 router = APIRouter(tags=["sync"], route_class=SyncRoute)
 
@@ -35,3 +37,12 @@ async def push_changes(
         await check_epoch(session, body.database_epoch)
     rejected_changes = await apply_changes(session, identity.user_id, body.changes, now=now)
     return PushResponse(rejected_changes=rejected_changes)
+
+
+@router.post("/sync/newer-fields")
+async def list_newer_fields(
+    body: NewerFieldsRequest, identity: CurrentIdentity, session: DatabaseSession
+) -> NewerFieldsResponse:
+    """Lists the fields of each row that a change with its `updatedAt` would not overwrite."""
+    fields_by_row_id = await load_newer_fields(session, identity.user_id, body.rows)
+    return NewerFieldsResponse(fields_by_row_id=fields_by_row_id)

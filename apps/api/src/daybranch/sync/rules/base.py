@@ -83,7 +83,9 @@ class TableRules(Generic[ModelT]):
         target = lookup.visible_row
         if not lookup.was_visible:
             raise ChangeRejectedError(RejectionReason.NOT_FOUND, field_name)
-        if target is None or target.deleted_at is not None:
+        # A recovered subtask returns to Trash under the parent that it was deleted with.
+        is_recovered_deletion = edit.is_recovery and edit.payload.get("deleted_at")
+        if target is None or (target.deleted_at is not None and not is_recovered_deletion):
             edit.fields[field_name] = None
         elif must_own and target.owner_id != self.user.id:
             raise ChangeRejectedError(RejectionReason.FORBIDDEN, field_name)

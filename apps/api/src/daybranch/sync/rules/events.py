@@ -32,7 +32,7 @@ class EventRules(OwnedTableRules[Event]):
         if "base" in edit.payload:
             merge = await self._plan_merge(edit)
             edit.write_planned_rows = merge.write_rows
-        if "split_ids" in edit.fields and not edit.is_new:
+        if "split_ids" in edit.fields and not (edit.is_new or edit.is_recovery):
             raise InvalidFieldError("base")
         _validate_times(edit)
         if _is_starting_series(edit):

@@ -93,8 +93,12 @@ class TaskRules(TreeRules[Task]):
             return
         if self._teammate_ids is None:
             self._teammate_ids = await load_teammate_ids(self.session, self.user.id)
-        if edit.fields["assignee_id"] not in self._teammate_ids:
+        if edit.fields["assignee_id"] in self._teammate_ids:
+            return
+        if not edit.is_recovery:
             raise ChangeRejectedError(RejectionReason.ASSIGNEE_NOT_TEAMMATE)
+        # The membership was lost in the same restore.
+        edit.fields["assignee_id"] = None
 
     async def _validate_recurrence(self, edit: Edit[Task]) -> None:
         if edit.get_value("recurrence_rule") is None:

@@ -18,7 +18,7 @@ class UserRules(TableRules[User]):
     async def validate_edit(self, edit: Edit[User]) -> None:
         if edit.get_value("workday_end_minute") <= edit.get_value("workday_start_minute"):
             raise InvalidFieldError("workday_end_minute")
-        if started_at := edit.payload.get("timer_started_at"):
+        if _is_timer_action(edit) and (started_at := edit.payload["timer_started_at"]):
             # Runs are ordered by their starts, not by `updated_at`.
             task_id = edit.payload.get("timer_task_id")
             edit.fields |= {"timer_started_at": started_at, "timer_task_id": task_id}
@@ -31,7 +31,7 @@ class UserRules(TableRules[User]):
             )
             for member in await self.session.scalars(memberships):
                 member.display_name = edit.fields["display_name"]
-        if "timer_started_at" in edit.payload:
+        if _is_timer_action(edit):
             await self._merge_timer(edit)
         await super().apply_edit(edit)
 
@@ -52,3 +52,8 @@ class UserRules(TableRules[User]):
         if not is_current:
             edit.fields.pop("timer_task_id", None)
             edit.fields.pop("timer_started_at", None)
+
+
+def _is_timer_action(edit: Edit[User]) -> bool:
+    """A recovered timer ends no run: the entries of the earlier runs are recovered with it."""
+    return "timer_started_at" in edit.payload and not edit.is_recovery
