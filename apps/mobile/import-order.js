@@ -22,6 +22,7 @@ const DIRECTORY_ORDER = {
   ],
   "src/domain": [
     "tables",
+    "incoming-task",
     "tree",
     "changes",
     "recovery",
@@ -102,6 +103,7 @@ const DIRECTORY_ORDER = {
     "notifications",
     "widgets",
     "background",
+    "link-requests",
   ],
   "src/screens": ["task-detail", "wide", "web-shell", "shell"],
 };

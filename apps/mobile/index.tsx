@@ -4,6 +4,7 @@ import { registerRootComponent } from "expo";
 
 import { defineBackgroundTasks } from "@/features/background/background-sync";
 import { getApiUrl } from "@/platform/api-url";
+import { readShare } from "@/platform/incoming-share/read-share";
 import { registerButtonTask } from "@/platform/notifications/button-task";
 import { exactAlarms } from "@/platform/notifications/exact-alarms";
 import { createTimerDisplay } from "@/platform/timer-display/timer-display";
@@ -18,6 +19,7 @@ const services: Services = {
   server: createServerConnection(getApiUrl()),
   createBillingService,
   push: createPushService(exactAlarms),
+  readShare,
   registerButtonTask,
   widgets: createWidgetHost(),
   timerDisplay: createTimerDisplay(),

@@ -18,7 +18,7 @@ for (const name of UNSHIPPED_DIRECTORY_NAMES) {
 config.cacheVersion += [
   process.env.EXPO_PUBLIC_API_URL,
   process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
-].join(" ");
+].join("");
 
 // A module is evaluated when one of its exports is first used, as in React Native's own template.
 // A module that is needed only for its side effects must be imported without a binding.

@@ -13,6 +13,7 @@ import { FakeBilling } from "./fake-billing";
 import { FakeDisplays } from "./fake-displays";
 import { FakeExactAlarms } from "./fake-exact-alarms";
 import { FakePush } from "./fake-push";
+import { FakeShare } from "./fake-share";
 
 const API_PORT = 8000;
 
@@ -28,6 +29,7 @@ const fakes = {
   displays: new FakeDisplays(),
   exactAlarms,
   push: new FakePush(createPushService(exactAlarms)),
+  share: new FakeShare(),
 };
 // For the JavaScript console, as in `fakes.billing.shouldFail = true`.
 Object.assign(globalThis, { fakes });
@@ -36,6 +38,7 @@ const services: Services = {
   server: createServerConnection(getApiUrl()),
   createBillingService: (api) => fakes.billing.createService(api),
   push: fakes.push.service,
+  readShare: fakes.share.readShare,
   widgets: fakes.displays,
   timerDisplay: fakes.displays,
 };

@@ -1,4 +1,5 @@
 import { defineBackgroundTasks } from "@/features/background/background-sync";
+import { readShare } from "@/platform/incoming-share/read-share";
 import { registerButtonTask } from "@/platform/notifications/button-task";
 import { exactAlarms } from "@/platform/notifications/exact-alarms";
 import { createTimerDisplay } from "@/platform/timer-display/timer-display";
@@ -13,6 +14,7 @@ export function startProcess(server: MemoryServer) {
   const services = {
     server: server.connection,
     push: createPushService(exactAlarms),
+    readShare,
     registerButtonTask,
     widgets: createWidgetHost(),
     timerDisplay: createTimerDisplay(),

@@ -9,6 +9,7 @@ import SQLiteStorage from "expo-sqlite/kv-store";
 import { Dimensions, NativeModules, View } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
+import { closeLinkRequest } from "@/features/link-requests/link-request";
 import { fileStorage } from "@/platform/storage/file-storage";
 
 import { androidLauncher } from "./android-launcher";
@@ -64,7 +65,7 @@ jest.mock("expo-image-picker", () => ({
   requestCameraPermissionsAsync: jest.fn(),
 }));
 jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-sharing", () => jest.requireActual("./share-sheet").shareSheet.module);
 jest.mock(
   "expo-task-manager",
   () => jest.requireActual("./notification-center").notificationCenter.taskManagerModule,
@@ -98,6 +99,7 @@ beforeEach(async () => {
   setKeyboardHeight(0);
   mockDownloads();
   resetAppState();
+  closeLinkRequest();
   notificationCenter.resetState();
   androidLauncher.resetState();
   widgetExtension.resetState();

@@ -1,4 +1,5 @@
 import type { ApiClient, ServerConnection } from "@/api/client";
+import type { ShareReader } from "@/platform/incoming-share/types";
 import type { ButtonHandler } from "@/platform/notifications/responses";
 import type { TimerDisplay } from "@/platform/timer-display/types";
 import type { WidgetHost } from "@/platform/widgets/types";
@@ -12,6 +13,7 @@ export type Services = {
   /** `api` carries the signed-in user's token. */
   createBillingService: (api: ApiClient) => BillingService;
   push: PushService;
+  readShare: ShareReader;
   /** Makes the buttons of notifications work without opening the app. */
   registerButtonTask?: (handler: ButtonHandler) => void;
   widgets?: WidgetHost;

@@ -4,8 +4,8 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { after } from "node:test";
 
-const APP_DIRECTORY = path.resolve(import.meta.dirname, "../..");
-const MODULES_DIRECTORY = path.resolve(APP_DIRECTORY, "../../node_modules");
+export const APP_DIRECTORY = path.resolve(import.meta.dirname, "../..");
+export const MODULES_DIRECTORY = path.resolve(APP_DIRECTORY, "../../node_modules");
 const INPUT_NAMES = [
   "app.config.ts",
   "assets",

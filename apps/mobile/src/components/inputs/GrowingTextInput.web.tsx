@@ -1,5 +1,11 @@
-import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, Text, type TextInputKeyPressEvent } from "react-native";
+import { type ReactElement, useRef } from "react";
+import {
+  type FocusEvent,
+  ScrollView,
+  StyleSheet,
+  Text,
+  type TextInputKeyPressEvent,
+} from "react-native";
 
 import { splitAtSpans } from "@/lib/text-span";
 import { createThemedStyles, spacing, typography, useTheme } from "@/theme";
@@ -26,6 +32,16 @@ export function GrowingTextInput({
   const styles = useStyles();
   const { colors } = useTheme();
   const caretOnlyStyle = { color: "transparent", caretColor: colors.primary };
+  const isAutoFocusingRef = useRef(inputProps.autoFocus);
+
+  /** A browser would put the caret before the text that the input opens with. */
+  function handleFocus(event: FocusEvent): void {
+    if (isAutoFocusingRef.current && event.target instanceof HTMLTextAreaElement) {
+      event.target.setSelectionRange(value.length, value.length);
+    }
+    isAutoFocusingRef.current = false;
+    inputProps.onFocus?.(event);
+  }
 
   function submitOnEnter(event: TextInputKeyPressEvent): void {
     const keyEvent = event.nativeEvent;
@@ -54,6 +70,7 @@ export function GrowingTextInput({
         value={value}
         multiline
         enterKeyHint={onSubmit ? "done" : "enter"}
+        onFocus={handleFocus}
         onKeyPress={submitOnEnter}
         style={[styles.text, style, StyleSheet.absoluteFill, styles.input, caretOnlyStyle]}
       />

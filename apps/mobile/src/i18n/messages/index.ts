@@ -15,6 +15,7 @@ import { formats } from "./formats";
 import { importSources } from "./import-sources";
 import { importWarnings } from "./import-warnings";
 import { imports } from "./imports";
+import { links } from "./links";
 import { messages } from "./messages";
 import { more } from "./more";
 import { notesConflicts } from "./notes-conflicts";
@@ -62,6 +63,7 @@ export const messagesByArea = {
   imports,
   importSources,
   importWarnings,
+  links,
   messages,
   more,
   notesConflicts,

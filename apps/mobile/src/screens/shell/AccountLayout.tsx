@@ -10,6 +10,7 @@ import { useAuthState } from "@/data/auth/hooks";
 import { useSyncTriggers } from "@/data/hooks/use-sync-triggers";
 import { TaskLimitSheet } from "@/features/actions/TaskLimitSheet";
 import { DisplayUpdater } from "@/features/background/DisplayUpdater";
+import { LinkRequestSheets } from "@/features/link-requests/LinkRequestSheets";
 import { NotificationManager } from "@/features/notifications/NotificationManager";
 import { QuickAddProvider } from "@/features/quick-add/QuickAddProvider";
 import { TimeZoneOffer } from "@/features/settings/TimeZoneOffer";
@@ -61,6 +62,7 @@ function AccountStack(): ReactElement {
         </WideLayout>
         <GlobalShortcuts />
       </QuickAddProvider>
+      <LinkRequestSheets />
       <TaskLimitSheet />
       <NotificationManager />
       <DisplayUpdater />

@@ -58,6 +58,10 @@ function RootStack(): ReactElement {
         <Stack.Screen name="(auth)/sign-up" />
         <Stack.Screen name="(auth)/forgot-password" />
       </Stack.Protected>
+      {/* These routes only open a sheet over the screen under them. */}
+      {["add", "share", "timer"].map((name) => (
+        <Stack.Screen key={name} name={name} options={{ animation: "none" }} />
+      ))}
     </Stack>
   );
 }

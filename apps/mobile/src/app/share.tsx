@@ -1,0 +1,1 @@
+export { ShareLinkScreen as default } from "@/screens/links/ShareLinkScreen";
