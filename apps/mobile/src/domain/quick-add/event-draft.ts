@@ -2,7 +2,10 @@ import type { ActionContext } from "@/domain/changes/changes";
 import { createEmptyDraft, type EventDraft } from "@/domain/events/draft";
 import { DEFAULT_BLOCK_MS } from "@/domain/schedule/slots";
 import { getSuggestedTimeMs } from "@/domain/schedule/suggested-time";
+import type { User } from "@/domain/tables/rows";
 import {
+  type CalendarDate,
+  countDaysBetween,
   getDateInZone,
   getDayRange,
   moveInstantToDate,
@@ -16,14 +19,19 @@ import type { ParsedLine } from "./types";
 type EventLine = Pick<ParsedLine, "title" | "fields" | "eventFields">;
 type EventTimes = Pick<EventDraft, "range" | "allDay">;
 
+function createAllDayDraft(date: CalendarDate, dayCount: number, user: User): EventDraft {
+  return createEmptyDraft(getDayRange(date, "UTC", dayCount), true, user);
+}
+
 /** Returns the times of `draft` with the day, time and length that `line` states. */
 function getEventTimes(
   draft: EventTimes,
   { fields, eventFields }: EventLine,
-  timeZone: string,
+  user: User,
 ): EventTimes {
   const { dueDate, scheduledStart, scheduledEnd, estimatedMinutes } = fields;
   const { lastDate, isAllDay } = eventFields;
+  const { timeZone } = user;
   if (scheduledStart && scheduledEnd) {
     const { startMs, endMs } = parseTimeRange(scheduledStart, scheduledEnd);
     return {
@@ -31,15 +39,13 @@ function getEventTimes(
       range: { startMs, endMs: lastDate ? moveInstantToDate(endMs, lastDate, timeZone) : endMs },
     };
   }
+  if (dueDate && (lastDate ?? isAllDay)) {
+    const dayCount = countDaysBetween(dueDate, lastDate ?? dueDate) + 1;
+    return { allDay: true, range: createAllDayDraft(dueDate, dayCount, user).range };
+  }
   const { startMs, endMs } = dueDate
     ? moveRangeToDate(draft.range, dueDate, timeZone)
     : draft.range;
-  if (dueDate && (lastDate ?? isAllDay)) {
-    return {
-      allDay: true,
-      range: { startMs, endMs: moveInstantToDate(endMs, lastDate ?? dueDate, timeZone) },
-    };
-  }
   if (estimatedMinutes) {
     return { allDay: false, range: { startMs, endMs: startMs + estimatedMinutes * MS_PER_MINUTE } };
   }
@@ -47,15 +53,11 @@ function getEventTimes(
 }
 
 /** Returns `draft` with what `line` states. Whatever `line` leaves open keeps its value. */
-export function applyLineToEventDraft(
-  draft: EventDraft,
-  line: EventLine,
-  timeZone: string,
-): EventDraft {
+export function applyLineToEventDraft(draft: EventDraft, line: EventLine, user: User): EventDraft {
   const { dueDate, recurrenceRule, contextId, contactId } = line.fields;
   return {
     ...draft,
-    ...getEventTimes(draft, line, timeZone),
+    ...getEventTimes(draft, line, user),
     title: line.title,
     repeat: recurrenceRule && dueDate ? { rule: recurrenceRule, date: dueDate } : draft.repeat,
     contextId: contextId ?? draft.contextId,
@@ -73,10 +75,10 @@ export function buildEventDraft(
   const startMs = getSuggestedTimeMs(user, nowMs, date);
   const emptyDraft = line.fields.estimatedMinutes
     ? createEmptyDraft({ startMs, endMs: startMs + DEFAULT_BLOCK_MS }, false, user)
-    : createEmptyDraft(getDayRange(date, "UTC"), true, user);
+    : createAllDayDraft(date, 1, user);
   return applyLineToEventDraft(
     { ...emptyDraft, reminder: { reminderAt, reminderMinutesBefore } },
     line,
-    user.timeZone,
+    user,
   );
 }

@@ -30,7 +30,9 @@ export const getNameIndex = weakMapMemoize((rows: RowMap<NamedRow>) => {
   }));
   const rowsByKey = new Map<string, NamedRow[]>();
   for (const { key, row } of names) {
-    rowsByKey.set(key, [...(rowsByKey.get(key) ?? []), row]);
+    const namesakes = rowsByKey.get(key) ?? [];
+    namesakes.push(row);
+    rowsByKey.set(key, namesakes);
   }
   return { names, rowsByKey };
 });

@@ -53,13 +53,15 @@ export function QuickAddChips({
   const user = useCurrentUser();
   const getLineChips = useLineChips(draft.itemType);
 
-  // Of several lines, the empty one stands for the values that they share.
-  const describedLines = (
-    lines.length === 1 ? lines : [EMPTY_LINE, ...lines.filter(({ matches }) => matches.length > 0)]
-  ).map((line) => ({
-    matches: line.matches,
-    chips: getLineChips({ ...line, fields: resolveFields(baseFields, line.fields, user) }),
-  }));
+  // The lines without a match have the same values, so the empty line stands for all of them.
+  const matchedLines = lines.filter(({ matches }) => matches.length > 0);
+  const hasPlainLine = lines.length === 0 || matchedLines.length < lines.length;
+  const describedLines = (hasPlainLine ? [EMPTY_LINE, ...matchedLines] : matchedLines).map(
+    (line) => ({
+      matches: line.matches,
+      chips: getLineChips({ ...line, fields: resolveFields(baseFields, line.fields, user) }),
+    }),
+  );
 
   /** Returns a chip for each distinct value that the lines have for `kind`. */
   function listChips({ kind, picker, emptyFields }: Attribute): ChipProps[] {

@@ -69,10 +69,7 @@ export function QuickAddSuggestions({
     <ChipRow>
       {days && (
         <Chip
-          label={translate(
-            line?.fields.scheduledStart ? "quickAdd.offerEvent" : "quickAdd.offerAllDayEvent",
-            { days },
-          )}
+          label={translate("quickAdd.offerEvent", { days })}
           icon="calendar-outline"
           isMultiline
           onPress={() => onChangeDraft({ ...draft, itemType: "event" })}

@@ -2,6 +2,7 @@ import { isEqual } from "es-toolkit";
 import { useRef, useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
 
+import { useCurrentUser } from "@/data/hooks/rows";
 import type { EventDraft } from "@/domain/events/draft";
 import { applyLineToEventDraft } from "@/domain/quick-add/event-draft";
 import { parseTitle } from "@/domain/quick-add/parse";
@@ -24,6 +25,7 @@ const TYPED_FIELD_NAMES = ["range", "allDay", "repeat", "contextId", "contactId"
 
 /** Reads quick add's phrases from the title of a new event. */
 export function useEventTitle(form: UseFormReturn<EventDraft>): EventTitle {
+  const user = useCurrentUser();
   const options = useParseOptions();
   const [dismissedPhrases, setDismissedPhrases] = useState<string[]>([]);
   /** The form's values before the first phrase was typed, and with the current phrases. */
@@ -40,7 +42,7 @@ export function useEventTitle(form: UseFormReturn<EventDraft>): EventTitle {
       values.title,
       getDateInZone(untyped.range.startMs, options.timeZone),
     );
-    const typed = applyLineToEventDraft(untyped, line, options.timeZone);
+    const typed = applyLineToEventDraft(untyped, line, user);
     // A field whose phrase is unchanged keeps what the user has picked since.
     for (const name of TYPED_FIELD_NAMES.filter((key) => !isEqual(typed[key], previous[key]))) {
       form.setValue(name, typed[name], { shouldDirty: true, shouldValidate: true });

@@ -16,6 +16,8 @@ import { findActiveTask } from "@/domain/tasks/task-tree";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { FormNotesConflicts } from "@/features/forms/FormNotesConflicts";
 import { type RowFormHandlers, RowFormScreen } from "@/features/forms/RowFormScreen";
+import { EventTitleChips } from "@/features/quick-add/EventTitleChips";
+import { useEventTitle } from "@/features/quick-add/use-event-title";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
@@ -34,6 +36,7 @@ export function EventForm({ event, initialDraft, ...handlers }: EventFormProps):
   const translate = useTranslate();
   const form = useForm({ defaultValues: initialDraft, mode: "onChange" });
   const { control } = form;
+  const eventTitle = useEventTitle(form);
   const contactId = useWatch({ control, name: "contactId" });
   const contact = useTableSelector((tables) => findActiveRow(tables.contacts, contactId));
   const task = useTableSelector((tables) => findActiveTask(tables.tasks, event?.taskId));
@@ -41,6 +44,7 @@ export function EventForm({ event, initialDraft, ...handlers }: EventFormProps):
   return (
     <RowFormScreen
       {...handlers}
+      onSave={(draft) => handlers.onSave(event ? draft : eventTitle.removePhrases(draft))}
       form={form}
       title={translate(event ? "events.editTitle" : "events.newTitle")}
       deleteLabel={translate("events.delete")}
@@ -59,6 +63,7 @@ export function EventForm({ event, initialDraft, ...handlers }: EventFormProps):
           enterKeyHint="done"
         />
       </View>
+      {!event && <EventTitleChips control={control} eventTitle={eventTitle} />}
       <EventTimeFields form={form} isNew={!event} />
       <EventAttributeChips form={form} />
       <View style={styles.textFields}>

@@ -4,15 +4,17 @@ import type { Scanner } from "@/domain/quick-add/scanner/scanner";
 import { LONGEST_MONTH_DAYS } from "@/domain/recurrence/repeat-options";
 import { type CalendarDate, getUtcDate } from "@/lib/time";
 
-import { readTimeOfDay } from "./clock-times";
 import {
+  hasReadRank,
   isAfterNumberLabel,
   isAtClockSuffix,
   isAtUnit,
   readCardinal,
+  readDigits,
   readOrdinal,
 } from "./numbers";
 import { MONTHS_PER_YEAR } from "./periods";
+import { readTimeOfDay } from "./time-ranges";
 import type { Day } from "./types";
 
 /** A date as typed. `month` is 1 for January. */
@@ -82,7 +84,7 @@ export function readMarkedDayNumber(scanner: Scanner): PartialDate | undefined {
   if (
     !date ||
     scanner.isAfter(scanner.words.possessive, startIndex) ||
-    scanner.isAt(scanner.words.rankedNouns)
+    hasReadRank(scanner, startIndex)
   ) {
     return undefined;
   }
@@ -105,6 +107,12 @@ export function readYear(scanner: Scanner): number | undefined {
   return match && !isAtUnit(scanner) ? Number(match[0]) : undefined;
 }
 
+/** Reads the rest of "21. 1.". */
+function readDottedMonth(scanner: Scanner): number | undefined {
+  const month = scanner.isAfter(scanner.words.dot) ? readDigits(scanner) : undefined;
+  return isMonth(month) && scanner.skipAttached(scanner.words.dot) ? month : undefined;
+}
+
 /** Reads "20 Jan", "the 20th of January 2028" or "20-Jan". */
 function readDayThenMonth(scanner: Scanner): PartialDate | undefined {
   const startIndex = scanner.index;
@@ -115,7 +123,7 @@ function readDayThenMonth(scanner: Scanner): PartialDate | undefined {
   scanner.skipAttached(scanner.words.dash);
   scanner.skipAttached(scanner.words.slash);
   scanner.skip(scanner.words.of);
-  const month = scanner.readNumericKey(scanner.words.months);
+  const month = scanner.readNumericKey(scanner.words.months) ?? readDottedMonth(scanner);
   if (!month) {
     return undefined;
   }
@@ -159,9 +167,8 @@ function readYearLastDate(scanner: Scanner): PartialDate | undefined {
   const hasDateForm =
     hasFinalDot || second.startsWith("0") || isAfterDayPreposition(scanner, startIndex);
   const isDecimal = separator === "." && !yearDigits && (scanner.isMonthFirst || !hasDateForm);
-  const [month, dayOfMonth] = (scanner.isMonthFirst ? [first, second] : [second, first]).map(
-    Number,
-  );
+  const isMonthFirst = scanner.isMonthFirst && isMonth(Number(first));
+  const [month, dayOfMonth] = (isMonthFirst ? [first, second] : [second, first]).map(Number);
   if (isDecimal || !isDayOfMonth(dayOfMonth) || !isMonth(month)) {
     return undefined;
   }

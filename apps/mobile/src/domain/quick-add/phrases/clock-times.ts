@@ -3,7 +3,7 @@ import type { DayPart } from "@/domain/quick-add/vocabulary/types";
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from "@/lib/time";
 
 import { isAtClockSuffix, isAtUnit, readCardinal } from "./numbers";
-import type { ClockTime, TimeOfDay } from "./types";
+import type { ClockTime } from "./types";
 
 /**
  * How clearly the words are a time: `marked` for "3pm" or "15 Uhr", `clock` for "3:30" or "half
@@ -11,7 +11,6 @@ import type { ClockTime, TimeOfDay } from "./types";
  */
 export type Notation = "marked" | "clock" | "number";
 export type TypedTime = ClockTime & { notation: Notation };
-type TypedTimeOfDay = { time: TimeOfDay & { start: TypedTime }; notation: Notation };
 
 /** For each part of the day, the start of the 12 hours that an hour typed with it can lie in. */
 export const DAY_PART_EARLIEST_HOURS: Record<DayPart, number> = {
@@ -29,8 +28,8 @@ const DIGITS = /^(\d\d?)(?:([:.]?)([0-5]\d)(?::00)?)?$/;
 /** No date, and no decimal either in a language that writes those with a comma. */
 const DOTTED_QUARTER_HOUR = /\.(00|15|30|45)$/;
 const MINUTE_DIGITS = /^[0-5]\d$/;
+const HOURS_PER_HALF_DAY = 12;
 const QUARTER_HOUR_MINUTES = 15;
-const NOTATIONS_BY_CLARITY: Notation[] = ["marked", "clock", "number"];
 
 function readNamedTime(scanner: Scanner): TypedTime | undefined {
   const hour = scanner.readNumericKey(scanner.words.namedTimes);
@@ -53,7 +52,7 @@ function readDigitalTime(scanner: Scanner): TypedTime | undefined {
     minute: Number(hour) * MINUTES_PER_HOUR + Number(minutes),
     is24Hour:
       hasLeadingZero ||
-      (separator !== undefined && Number(hour) > 12) ||
+      (separator !== undefined && Number(hour) > HOURS_PER_HALF_DAY) ||
       (clockStyle === "24h" && (separator !== undefined || isLiteralHour)),
     notation: isClock ? "clock" : "number",
   };
@@ -63,7 +62,8 @@ function readDigitalTime(scanner: Scanner): TypedTime | undefined {
 function readSpokenTime(scanner: Scanner): TypedTime | undefined {
   const { minutesBeforeHour, minutesAfterHour } = scanner.words;
   const leadingMinutes = scanner.readNumericKey(minutesBeforeHour);
-  const hour = readCardinal(scanner);
+  // "At Five Guys" names a place.
+  const hour = scanner.isAtCapitalizedWord() && !leadingMinutes ? undefined : readCardinal(scanner);
   if (!hour) {
     return undefined;
   }
@@ -109,9 +109,18 @@ export function isPlainHour({ notation, minute, is24Hour }: TypedTime): boolean 
   return notation === "number" && minute % MINUTES_PER_HOUR === 0 && !is24Hour;
 }
 
+/** Returns the largest plain number that is an hour here: "at 20" and "a la 15" are no times. */
+function getMaxPlainHour(scanner: Scanner): number {
+  if (scanner.isAfter(scanner.words.singularHourArticles)) {
+    return 1;
+  }
+  return scanner.words.clockStyle === "12h" ? HOURS_PER_HALF_DAY : 2 * HOURS_PER_HALF_DAY;
+}
+
 /** Reads one time of day, without its preposition. */
 export function readClockTime(scanner: Scanner): TypedTime | undefined {
   const { clockWords, hourSymbols, timeFillers } = scanner.words;
+  const maxPlainHour = getMaxPlainHour(scanner);
   const time = scanner.readLongest([readNamedTime, readDigitalTime, readSpokenTime]);
   if (!time || time.minute > MINUTES_PER_DAY) {
     return undefined;
@@ -123,9 +132,11 @@ export function readClockTime(scanner: Scanner): TypedTime | undefined {
   const isMarked =
     hasClockWord || (earliestHour !== undefined && !scanner.isAfter(scanner.words.shortMeridiems));
   const hasFiller = scanner.skip(timeFillers);
-  const isLargeNumber =
-    scanner.words.clockStyle === "12h" && isPlainHour(time) && minute > MINUTES_PER_DAY / 2;
-  if (!isMarked && !hasFiller && (isLargeNumber || isAtUnit(scanner))) {
+  if (
+    !isMarked &&
+    !hasFiller &&
+    (isAtUnit(scanner) || (isPlainHour(time) && minute > maxPlainHour * MINUTES_PER_HOUR))
+  ) {
     return undefined;
   }
   return {
@@ -134,35 +145,4 @@ export function readClockTime(scanner: Scanner): TypedTime | undefined {
     earliestHour: earliestHour ?? time.earliestHour,
     notation: isMarked ? "marked" : time.notation,
   };
-}
-
-/** Reads "3pm", "3-5pm" or "3pm EST". `rangeEnd` joins the two times of a range. */
-export function readTimeOfDay(
-  scanner: Scanner,
-  rangeEnd = scanner.words.rangeEnd,
-): TypedTimeOfDay | undefined {
-  const start = readClockTime(scanner);
-  if (!start) {
-    return undefined;
-  }
-  const end = scanner.read(() =>
-    scanner.skip(rangeEnd) ? readRangeEnd(scanner, start) : undefined,
-  );
-  const notation =
-    NOTATIONS_BY_CLARITY.find((value) => value === start.notation || value === end?.notation) ??
-    "number";
-  return { time: { start, end, timeZone: scanner.readKey(scanner.words.timeZones) }, notation };
-}
-
-/** Reads the end of a range, but not the "2" of "3pm - 2 tickets" or "3pm - 2 Feb". */
-function readRangeEnd(scanner: Scanner, start: TypedTime): TypedTime | undefined {
-  const isAttached = scanner.isAttached();
-  scanner.skip(scanner.words.hourArticles);
-  const end = readClockTime(scanner);
-  const isCount =
-    !isAttached &&
-    start.notation !== "number" &&
-    end?.notation === "number" &&
-    scanner.isAtContentWord();
-  return isCount ? undefined : end;
 }

@@ -42,7 +42,7 @@ function readDateRange(scanner: Scanner): Day | undefined {
   const first = readPartialDate(scanner);
   const join = first && readRangeJoin(scanner, startIndex);
   const last = join && readPartialDate(scanner);
-  if (!last || !(first.month ?? last.month)) {
+  if (!last || !scanner.isAtWordEnd() || !(first.month ?? last.month)) {
     return undefined;
   }
   const sharesMonth = (first.month ?? last.month) === (last.month ?? first.month);
@@ -66,7 +66,7 @@ function readDayPair(scanner: Scanner): Day | undefined {
   const join = first && readRangeJoin(scanner, startIndex);
   scanner.skip(scanner.words.datePrepositions);
   const last = join && readDay(scanner);
-  return last && first.date >= scanner.today
+  return last && scanner.isAtWordEnd() && first.date >= scanner.today
     ? validateRange({ ...first, lastDate: getDateFrom(last, first.date) }, join)
     : undefined;
 }

@@ -35,8 +35,8 @@ export function moveDateIntoPeriod(date: CalendarDate, period: RelativePeriod): 
 
 /** Reads "of the month". */
 export function readOfTheMonth(scanner: Scanner): true | undefined {
-  const { of, dayArticles, periods } = scanner.words;
-  const hasPreposition = scanner.skip(of);
+  const { of, monthPrepositions, dayArticles, periods } = scanner.words;
+  const hasPreposition = scanner.skip(of) || scanner.skip(monthPrepositions);
   scanner.skip(dayArticles);
   return (hasPreposition && scanner.skipKey(periods, "month")) || undefined;
 }
@@ -62,9 +62,10 @@ function readWeekdayWithDate(scanner: Scanner): Day | undefined {
   if (getWeekday(day.date) === getWeekday(weekday.date)) {
     return { date: day.date };
   }
-  // The plain number of "lunes 10" can still be an hour.
-  const isPlainNumber = day.cycle === "month" && !scanner.isAfter(scanner.words.ordinalSuffixes);
-  return isPlainNumber ? undefined : INVALID_DAY;
+  // The number can still be an hour, as in "lunes 10", or a rank, as in "Friday 2nd interview".
+  const isOtherNumber =
+    !scanner.isAfter(scanner.words.ordinalSuffixes) || scanner.isAtContentWord();
+  return day.cycle === "month" && isOtherNumber ? undefined : INVALID_DAY;
 }
 
 /** Reads the rest of "tomorrow, Thursday", which names `date` again. */

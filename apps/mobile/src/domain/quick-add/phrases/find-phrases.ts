@@ -8,21 +8,27 @@ import {
   readStartMonthPhrase,
 } from "./day-phrases";
 import { readDurationPhrase } from "./durations";
-import { readRepeatLimitPhrase, readRepeatStartPhrase } from "./repeat-bounds";
-import { readDailyDayPartPhrase, readHabitPhrase, readRepeatPhrase } from "./repeat-phrases";
+import { readDailyDayPartPhrase, readHabitPhrase } from "./habit-phrases";
+import { readMultiDayTimePhrase } from "./multi-day-times";
+import {
+  readRepeatLimitPhrase,
+  readRepeatMonthPhrase,
+  readRepeatStartPhrase,
+} from "./repeat-bounds";
+import { readRepeatDaysPhrase, readRepeatPhrase } from "./repeat-phrases";
 import {
   readDayAfterTime,
   readDayPartAfterDay,
   readDayPartPhrase,
   readDelayedTimePhrase,
+  readEndTimePhrase,
   readIntroducedTimePhrase,
   readIntroducedTimeRangePhrase,
   readTimeAfterDay,
   readTimeBeforeDay,
   readTimePhrase,
 } from "./time-phrases";
-import { readTimedRangePhrase } from "./timed-ranges";
-import type { Phrase, Reading } from "./types";
+import type { Period, Phrase, Reading } from "./types";
 
 function requireWordEnd(reader: Reader<Reading>): Reader<Reading> {
   return (scanner) => {
@@ -36,16 +42,22 @@ const AFTER_DAY_READERS = [readDayPartAfterDay, readDurationPhrase, readTimeAfte
   requireWordEnd,
 );
 const AFTER_TIME_READERS = [readDayAfterTime].map(requireWordEnd);
+/** In "pack for tomorrow every night", the day is not where the repeat starts. */
+const ONE_TIME_READERS = [readPurposeDayPhrase].map(requireWordEnd);
+const END_TIME_READERS = [readEndTimePhrase].map(requireWordEnd);
 const REPEAT_READERS = [readRepeatPhrase, readHabitPhrase, readDailyDayPartPhrase].map(
   requireWordEnd,
 );
-const REPEAT_BOUND_READERS = [readRepeatLimitPhrase, readRepeatStartPhrase].map(requireWordEnd);
+const REPEAT_BOUND_READERS = [
+  readRepeatLimitPhrase,
+  readRepeatMonthPhrase,
+  readRepeatStartPhrase,
+].map(requireWordEnd);
 const DAY_AND_TIME_READERS = [
   readDayPartPhrase,
-  readTimedRangePhrase,
+  readMultiDayTimePhrase,
   readIntroducedDayPhrase,
   readDayPhrase,
-  readPurposeDayPhrase,
   readStartMonthPhrase,
   readDelayedTimePhrase,
   readDurationPhrase,
@@ -61,35 +73,33 @@ export function isAdjacent(scanner: Scanner, phrase: Phrase, index: number): boo
   return scanner.tokens.slice(phrase.endIndex, index).every((token) => token.text === ",");
 }
 
-/** Returns the readers of what counts only directly after `phrase`. */
-function listContinuationReaders(scanner: Scanner, phrase: Phrase | undefined): Reader<Reading>[] {
-  if (!phrase || !isAdjacent(scanner, phrase, scanner.index)) {
+/** Returns the readers of what counts only after one of `phrases`. */
+function listContinuationReaders(scanner: Scanner, phrases: readonly Phrase[]): Reader<Reading>[] {
+  const phrase = phrases.at(-1);
+  if (!phrase) {
     return [];
   }
-  const { time, day, repeat, dayPart } = phrase.parts;
-  if (time) {
-    return AFTER_TIME_READERS;
+  const { time, day, repeat, repeatDays, dayPart } = phrase.parts;
+  const endTimeReaders = phrases.some(({ parts }) => parts.time && !parts.time.end)
+    ? END_TIME_READERS
+    : [];
+  if (
+    !isAdjacent(scanner, phrase, scanner.index) ||
+    !(time ?? day ?? repeat ?? repeatDays ?? dayPart)
+  ) {
+    return endTimeReaders;
   }
-  return (day ?? repeat ?? dayPart) ? AFTER_DAY_READERS : [];
+  return [...endTimeReaders, ...(time ? AFTER_TIME_READERS : AFTER_DAY_READERS)];
 }
 
-/**
- * Returns every phrase of the line that could be about its schedule, in order. The start and end
- * of a repeat are read only with `hasRepeat`, since "until Friday" is otherwise a due date.
- */
-export function findPhrases(scanner: Scanner, { hasRepeat }: { hasRepeat: boolean }): Phrase[] {
-  const lineReaders = [
-    ...REPEAT_READERS,
-    ...(hasRepeat ? REPEAT_BOUND_READERS : []),
-    ...DAY_AND_TIME_READERS,
-  ];
+function scanLine(scanner: Scanner, readers: Reader<Reading>[]): Phrase[] {
   const phrases: Phrase[] = [];
   scanner.index = 0;
   while (scanner.index < scanner.tokens.length) {
     const startIndex = scanner.index;
     const reading =
       scanner.canStartPhrase() &&
-      scanner.readLongest([...listContinuationReaders(scanner, phrases.at(-1)), ...lineReaders]);
+      scanner.readLongest([...listContinuationReaders(scanner, phrases), ...readers]);
     if (reading) {
       phrases.push({ ...reading, startIndex, endIndex: scanner.index });
     } else {
@@ -97,4 +107,31 @@ export function findPhrases(scanner: Scanner, { hasRepeat }: { hasRepeat: boolea
     }
   }
   return phrases;
+}
+
+/** Returns every phrase of the line that could be about its schedule, in order. */
+export function findPhrases(scanner: Scanner): Phrase[] {
+  return scanLine(scanner, [...REPEAT_READERS, ...DAY_AND_TIME_READERS, ...ONE_TIME_READERS]);
+}
+
+/** Returns the period of a repeat that leaves its days open, such as "every 2 weeks". */
+function findPeriodWithoutDays(phrases: readonly Phrase[]): Period | undefined {
+  return phrases
+    .map(({ parts, confidence }) => (confidence === "certain" ? parts.repeat : undefined))
+    .find((repeat) => repeat && !repeat.weekdays && !repeat.monthDays)?.period;
+}
+
+/**
+ * Reads a line again in which `findPhrases` gave `firstPhrases` and a repeat. Other phrases can now
+ * belong to the repeat: "until Friday" is its end rather than a due date.
+ */
+export function findPhrasesOfRepeat(scanner: Scanner, firstPhrases: readonly Phrase[]): Phrase[] {
+  const period = findPeriodWithoutDays(firstPhrases);
+  const daysReaders = period ? [requireWordEnd(() => readRepeatDaysPhrase(scanner, period))] : [];
+  return scanLine(scanner, [
+    ...daysReaders,
+    ...REPEAT_READERS,
+    ...REPEAT_BOUND_READERS,
+    ...DAY_AND_TIME_READERS,
+  ]);
 }

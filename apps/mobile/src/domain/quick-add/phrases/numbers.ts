@@ -33,6 +33,18 @@ export function isAtUnit(scanner: Scanner): boolean {
   return [countedNouns, hours, minutes, periods, times].some((words) => scanner.isAt(words));
 }
 
+/** Whether the ordinal read from `startIndex` is a rank, as in "3rd floor" or "the first slide". */
+export function hasReadRank(scanner: Scanner, startIndex: number): boolean {
+  const { rankedNouns, ordinals, of, every } = scanner.words;
+  const isAdjective =
+    scanner.isAt(ordinals, startIndex) &&
+    !scanner.isAtCapitalizedWord(startIndex) &&
+    scanner.isAtContentWord() &&
+    !scanner.isAt(of) &&
+    !scanner.isAt(every);
+  return isAdjective || scanner.isAt(rankedNouns);
+}
+
 /** Whether the next word makes the number before it a time, as in "3 pm". */
 export function isAtClockSuffix(scanner: Scanner): boolean {
   return scanner.isAt(scanner.words.meridiems) || scanner.isAt(scanner.words.clockWords);

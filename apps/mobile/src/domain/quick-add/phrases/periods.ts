@@ -3,6 +3,7 @@ import type { PeriodName } from "@/domain/quick-add/vocabulary/types";
 import {
   addDays,
   addMonths,
+  addWeeks,
   type CalendarDate,
   DAYS_PER_WEEK,
   getWeekStart,
@@ -30,7 +31,7 @@ export function addPeriod(date: CalendarDate, { unit, count }: Period): Calendar
     case "day":
       return addDays(date, count);
     case "week":
-      return addDays(date, count * DAYS_PER_WEEK);
+      return addWeeks(date, count);
     case "month":
       return addMonths(date, count);
     case "year":

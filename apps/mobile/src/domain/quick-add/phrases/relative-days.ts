@@ -4,8 +4,8 @@ import { WORKING_WEEKDAYS } from "@/domain/recurrence/repeat-options";
 import {
   addDays,
   addMonths,
+  addWeeks,
   type CalendarDate,
-  DAYS_PER_WEEK,
   getMonthStart,
   getWeekday,
 } from "@/lib/time";
@@ -22,6 +22,8 @@ import {
   readPeriodName,
 } from "./periods";
 import type { Day, Period, RelativePeriod } from "./types";
+
+type DayRange = Required<Pick<Day, "date" | "lastDate">>;
 
 const SATURDAY = 6;
 const WEEK_EDGE_WEEKDAYS: Record<PeriodEdge, number> = { start: 1, middle: 3, end: 5 };
@@ -67,15 +69,15 @@ function getWeekdayDate(
 ): CalendarDate {
   switch (modifier) {
     case "last":
-      return getUpcomingWeekday(addDays(today, -DAYS_PER_WEEK), weekday);
+      return getUpcomingWeekday(addWeeks(today, -1), weekday);
     case "this":
       return getUpcomingWeekday(today, weekday);
     case "coming":
       return getUpcomingWeekday(addDays(today, 1), weekday);
     case "next":
-      return getWeekdayInWeek(addDays(today, DAYS_PER_WEEK), weekday);
+      return getWeekdayInWeek(addWeeks(today, 1), weekday);
     case "afterNext":
-      return getWeekdayInWeek(addDays(today, 2 * DAYS_PER_WEEK), weekday);
+      return getWeekdayInWeek(addWeeks(today, 2), weekday);
   }
 }
 
@@ -130,6 +132,11 @@ export function readRelativePeriod(scanner: Scanner): RelativePeriod | undefined
     : { unit, date: getRelativeDate(scanner.today, { unit, count }) };
 }
 
+export function getPeriodDays({ unit, date }: RelativePeriod): DayRange {
+  const firstDate = getEdgeDate(date, PERIODS[unit], "start");
+  return { date: firstDate, lastDate: addDays(addPeriod(firstDate, PERIODS[unit]), -1) };
+}
+
 /** Reads "next year" as a year from today, and "this year" as its last day. */
 export function readRelativeYear(scanner: Scanner): Day | undefined {
   const count = scanner.readNumericKey(scanner.words.relativeYears);
@@ -139,7 +146,7 @@ export function readRelativeYear(scanner: Scanner): Day | undefined {
 }
 
 /** Reads "March" or "March 2028" as the range of its days. */
-export function readMonth(scanner: Scanner): Required<Pick<Day, "date" | "lastDate">> | undefined {
+export function readMonth(scanner: Scanner): DayRange | undefined {
   const month = scanner.readNumericKey(scanner.words.months);
   if (month === undefined) {
     return undefined;

@@ -4,7 +4,7 @@ import { readDayPhrase } from "./day-phrases";
 import { readDay } from "./days";
 import { readCardinal } from "./numbers";
 import { readPeriod, readPeriodName } from "./periods";
-import { readMonth, readRelativePeriod } from "./relative-days";
+import { getPeriodDays, readMonth, readRelativePeriod } from "./relative-days";
 import type { Day, Reading, RepeatLimit } from "./types";
 
 function readMonthEnd(scanner: Scanner): Day | undefined {
@@ -51,20 +51,26 @@ export function readRepeatLimitPhrase(scanner: Scanner): Reading | undefined {
   return repeatLimit && { parts: { repeatLimit }, confidence: "introduced" };
 }
 
-/** Reads "from Monday", "from March" or "in March". */
+/** Reads "from Monday", "from March" or "starting next week", which starts with that week. */
 export function readRepeatStartPhrase(scanner: Scanner): Reading | undefined {
-  const { rangeStart, monthPrepositions } = scanner.words;
-  const isWholeMonth = scanner.skip(monthPrepositions);
-  if (!isWholeMonth && !scanner.skip(rangeStart)) {
+  if (!scanner.skip(scanner.words.startPrepositions) && !scanner.skip(scanner.words.rangeStart)) {
     return undefined;
   }
   const reading = scanner.read(readDayPhrase);
-  if (reading) {
-    return isWholeMonth ? undefined : reading;
+  if (reading?.parts.day) {
+    return reading.confidence === "invalid" ? reading : { ...reading, confidence: "introduced" };
   }
-  const month = readMonth(scanner);
-  if (!month || month.lastDate < scanner.today) {
-    return undefined;
-  }
-  return { parts: { day: isWholeMonth ? month : { date: month.date } }, confidence: "likely" };
+  const period = reading?.parts.relativePeriod;
+  const days = period ? getPeriodDays(period) : readMonth(scanner);
+  return days && days.lastDate >= scanner.today
+    ? { parts: { day: { date: days.date } }, confidence: "likely" }
+    : undefined;
+}
+
+/** Reads "in March" as the first and last day of a repeat. */
+export function readRepeatMonthPhrase(scanner: Scanner): Reading | undefined {
+  const day = scanner.skip(scanner.words.monthPrepositions) ? readMonth(scanner) : undefined;
+  return day && day.lastDate >= scanner.today
+    ? { parts: { day }, confidence: "likely" }
+    : undefined;
 }

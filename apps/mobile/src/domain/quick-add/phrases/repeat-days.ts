@@ -1,4 +1,4 @@
-import { range, uniq } from "es-toolkit";
+import { difference, range, uniq } from "es-toolkit";
 
 import type { Scanner } from "@/domain/quick-add/scanner/scanner";
 import type { PeriodEdge } from "@/domain/quick-add/vocabulary/types";
@@ -10,11 +10,15 @@ import {
 import { DAYS_PER_WEEK } from "@/lib/time";
 
 import { isDayOfMonth, readDateWithMonth, resolveDate } from "./calendar-dates";
-import { isAtClockSuffix, isAtUnit, readCardinal, readList, readPosition } from "./numbers";
-import type { RepeatPattern } from "./types";
-
-/** The days that a repeat selects within each of its periods. */
-export type RepeatDays = Omit<RepeatPattern, "period">;
+import {
+  hasReadRank,
+  isAtClockSuffix,
+  isAtUnit,
+  readCardinal,
+  readList,
+  readPosition,
+} from "./numbers";
+import type { RepeatDays } from "./types";
 
 const EDGE_MONTH_DAYS: Record<PeriodEdge, number> = {
   start: 1,
@@ -64,6 +68,24 @@ export function readWeekdays(scanner: Scanner): number[] | undefined {
   return spans && uniq(spans.flat());
 }
 
+/** Reads the rest of "every day except Sunday". */
+export function readRemainingWeekdays(scanner: Scanner, weekdays: number[]): number[] | undefined {
+  scanner.skipSymbol(",");
+  const exceptions = scanner.skip(scanner.words.except) && readWeekdays(scanner);
+  const remainingWeekdays = exceptions ? difference(weekdays, exceptions) : [];
+  return remainingWeekdays.length > 0 ? remainingWeekdays : undefined;
+}
+
+/** Reads "Mon and Thu" or "weekday except Friday". */
+export function readDaysOfWeek(scanner: Scanner): RepeatDays | undefined {
+  const weekdays = readWeekdays(scanner);
+  return (
+    weekdays && {
+      weekdays: scanner.read(() => readRemainingWeekdays(scanner, weekdays)) ?? weekdays,
+    }
+  );
+}
+
 function readListedPosition(scanner: Scanner): number | undefined {
   scanner.skip(scanner.words.dayArticles);
   return readPosition(scanner);
@@ -84,7 +106,7 @@ function readPositionedWeekday(scanner: Scanner): RepeatDays | undefined {
 
 /** Reads "15th", "15", "first day" or "last day". `isMarked` is false for a plain number. */
 function readMonthDay(scanner: Scanner): { monthDay: number; isMarked: boolean } | undefined {
-  const { dayArticles, cardinalDayMarkers, periods, rankedNouns, of } = scanner.words;
+  const { dayArticles, cardinalDayMarkers, periods, of } = scanner.words;
   scanner.skip(dayArticles);
   const startIndex = scanner.index;
   const position = scanner.read(readPosition);
@@ -97,7 +119,7 @@ function readMonthDay(scanner: Scanner): { monthDay: number; isMarked: boolean }
     !isDayOfMonth(monthDay) ||
     isAtUnit(scanner) ||
     isAtClockSuffix(scanner) ||
-    scanner.isAt(rankedNouns)
+    hasReadRank(scanner, startIndex)
   ) {
     return undefined;
   }

@@ -1,4 +1,4 @@
-import { difference, isEqual, range } from "es-toolkit";
+import { isEqual, range } from "es-toolkit";
 
 import type { Reader, Scanner } from "@/domain/quick-add/scanner/scanner";
 import {
@@ -6,7 +6,7 @@ import {
   LONGEST_MONTH_DAYS,
   WORKING_WEEKDAYS,
 } from "@/domain/recurrence/repeat-options";
-import { DAYS_PER_WEEK, MONDAY } from "@/lib/time";
+import { DAYS_PER_WEEK } from "@/lib/time";
 
 import { readOfTheMonth } from "./days";
 import { readCardinal, readOrdinal } from "./numbers";
@@ -14,9 +14,10 @@ import { MONTHS_PER_YEAR, PERIODS, readPeriodName } from "./periods";
 import {
   readDayOfYear,
   readDaysOfMonth,
+  readDaysOfWeek,
   readEdgeOf,
+  readRemainingWeekdays,
   readWeekdays,
-  type RepeatDays,
 } from "./repeat-days";
 import type { Period, Reading, RepeatPattern } from "./types";
 
@@ -40,24 +41,6 @@ function readFrequency(scanner: Scanner): Period | undefined {
 function skipDaysPreposition(scanner: Scanner): boolean {
   const { habitualMarkers, datePrepositions, dayPrepositions } = scanner.words;
   return [habitualMarkers, datePrepositions, dayPrepositions].some((words) => scanner.skip(words));
-}
-
-/** Reads the rest of "every day except Sunday". */
-function readRemainingWeekdays(scanner: Scanner, weekdays: number[]): number[] | undefined {
-  scanner.skipSymbol(",");
-  const exceptions = scanner.skip(scanner.words.except) && readWeekdays(scanner);
-  const remainingWeekdays = exceptions ? difference(weekdays, exceptions) : [];
-  return remainingWeekdays.length > 0 ? remainingWeekdays : undefined;
-}
-
-/** Reads "Mon and Thu" or "weekday except Friday". */
-function readDaysOfWeek(scanner: Scanner): RepeatDays | undefined {
-  const weekdays = readWeekdays(scanner);
-  return (
-    weekdays && {
-      weekdays: scanner.read(() => readRemainingWeekdays(scanner, weekdays)) ?? weekdays,
-    }
-  );
 }
 
 /** Reads the days that follow a frequency, as in "every 2 weeks on Friday". */
@@ -202,59 +185,10 @@ export function readRepeatPhrase(scanner: Scanner): Reading | undefined {
   return { parts: { repeat }, confidence: "certain" };
 }
 
-/** Reads weekdays that repeat by their form alone: "on Mondays", "Mon-Fri", "Friday nights". */
-export function readHabitPhrase(scanner: Scanner): Reading | undefined {
-  const { words } = scanner;
-  const hasMarker = scanner.skip(words.habitualMarkers);
-  const isPluralGroup = scanner.isAt(words.habitualWeekdayGroups);
-  const hasPreposition = !isPluralGroup && scanner.skip(words.datePrepositions);
-  const hasRangeStart = !isPluralGroup && scanner.skip(words.rangeStart);
-  const startIndex = scanner.index;
-  const weekdays = readDaysOfWeek(scanner)?.weekdays;
-  if (!weekdays || (hasRangeStart && scanner.index === startIndex + 1)) {
-    return undefined;
-  }
-
-  const parts = { repeat: { period: PERIODS.week, weekdays } };
-  const isHabit =
-    hasMarker ||
-    scanner.isAt(words.habitualWeekdays, startIndex) ||
-    scanner.isAt(words.habitualWeekdayGroups, startIndex) ||
-    scanner.isAt(words.habitualDayParts) ||
-    (scanner.isAttached() && scanner.isAt(words.adverbialDayParts)) ||
-    (weekdays.length > 2 && scanner.isAfter(words.habitualRangeStart, startIndex)) ||
-    (weekdays.length >= WORKING_WEEKDAYS.length &&
-      weekdays[0] === MONDAY &&
-      scanner.isAt(words.weekdays, startIndex));
-  if (isHabit) {
-    const isIntroduced = hasMarker || hasPreposition || hasRangeStart;
-    const bareConfidence = scanner.hasReadAmbiguousPhrase(startIndex) ? "ambiguous" : "likely";
-    return { parts, confidence: isIntroduced ? "certain" : bareConfidence };
-  }
-  // Consecutive days, as in "Friday to Sunday", are one stretch of time.
-  const hasGap = weekdays.some(
-    (weekday, index) => weekday !== ((weekdays[0] ?? 0) + index) % DAYS_PER_WEEK,
-  );
-  if (!hasGap || hasPreposition || hasRangeStart) {
-    return undefined;
-  }
-  return { parts, confidence: weekdays.length > 2 ? "likely" : "needsTime" };
-}
-
-/** Reads "every morning" or "nightly". */
-export function readDailyDayPartPhrase(scanner: Scanner): Reading | undefined {
-  const { every, dayParts, habitualDayParts } = scanner.words;
-  const startIndex = scanner.index;
-  const dayPart =
-    scanner.readKey(habitualDayParts) ??
-    (scanner.skip(every) ? scanner.readKey(dayParts) : undefined);
-  if (!dayPart) {
-    return undefined;
-  }
-  const parts = { repeat: { period: PERIODS.day }, dayPart };
-  if (scanner.hasReadAmbiguousPhrase(startIndex)) {
-    return { parts, confidence: "ambiguous" };
-  }
-  // A plural alone is a noun, as in "3 nights".
-  return scanner.index > startIndex + 1 ? { parts, confidence: "certain" } : undefined;
+/** Reads the days of a repeat whose `period` stands elsewhere in the line. */
+export function readRepeatDaysPhrase(scanner: Scanner, period: Period): Reading | undefined {
+  const isIntroduced =
+    scanner.peek(skipDaysPreposition) || scanner.isAt(scanner.words.habitualWeekdays);
+  const repeatDays = isIntroduced ? readDaysOfPeriod(scanner, period) : undefined;
+  return repeatDays && { parts: { repeatDays }, confidence: "likely" };
 }

@@ -1,14 +1,16 @@
 import type { Scanner } from "@/domain/quick-add/scanner/scanner";
 import { getMinuteOfDay, getUtcDate, MINUTES_PER_HOUR, MS_PER_MINUTE } from "@/lib/time";
 
-import { isPlainHour, readTimeOfDay } from "./clock-times";
+import { isPlainHour } from "./clock-times";
 import { readDayPhrase, readIntroducedDayPhrase } from "./day-phrases";
 import { readDuration } from "./durations";
 import { isAfterNumberLabel } from "./numbers";
-import type { Reading } from "./types";
+import { readEndTime, readTimeOfDay } from "./time-ranges";
+import type { Reading, TimeOfDay } from "./types";
 
 /** People plan in steps of five minutes, so "3:16" alone is more likely a verse or a score. */
 const PLANNING_STEP_MINUTES = 5;
+const EARLIEST_SHIFT_MINUTE = 6 * MINUTES_PER_HOUR;
 const FIRST_TWO_DIGIT_MINUTE = 10 * MINUTES_PER_HOUR;
 
 /** Whether the number before the scanner's index is part of a date or an address. */
@@ -82,17 +84,29 @@ export function readTimePhrase(scanner: Scanner): Reading | undefined {
     : { parts, confidence: "likely" };
 }
 
+/** Where the 24-hour clock is usual, "2-3" without a preposition is a quantity. */
+function isSmallNumberRange(scanner: Scanner, { start, end }: TimeOfDay): boolean {
+  return (
+    scanner.words.clockStyle === "24h" && end !== undefined && start.minute < EARLIEST_SHIFT_MINUTE
+  );
+}
+
 /** Reads what is a time only after a day: the rest of "Monday 9-5" or "tomorrow 10.30". */
 export function readTimeAfterDay(scanner: Scanner): Reading | undefined {
   const hasRangeStart = scanner.skip(scanner.words.rangeStart);
   const isWord = scanner.isAt(scanner.words.numbers);
   const typed = readTimeOfDay(scanner);
-  if (!typed || isAtMonthOrStreet(scanner) || (hasRangeStart && !typed.time.end)) {
+  if (
+    !typed ||
+    isAtMonthOrStreet(scanner) ||
+    (hasRangeStart ? !typed.time.end : isSmallNumberRange(scanner, typed.time))
+  ) {
     return undefined;
   }
   const { time, notation } = typed;
   if (!time.end && isPlainHour(time.start)) {
-    return isWord ? undefined : { parts: { time }, confidence: "ambiguous" };
+    const isOrdinal = scanner.isAt(scanner.words.ordinalSuffixes);
+    return isWord || isOrdinal ? undefined : { parts: { time }, confidence: "ambiguous" };
   }
   return { parts: { time }, confidence: notation === "marked" ? "certain" : "likely" };
 }
@@ -101,7 +115,7 @@ export function readTimeAfterDay(scanner: Scanner): Reading | undefined {
 export function readTimeBeforeDay(scanner: Scanner): Reading | undefined {
   const startIndex = scanner.index;
   const time = readTimeOfDay(scanner)?.time;
-  if (!time || (!time.end && isPlainHour(time.start))) {
+  if (!time || (!time.end && isPlainHour(time.start)) || isSmallNumberRange(scanner, time)) {
     return undefined;
   }
   // After a plural, as in "tickets 3-5", the numbers count something.
@@ -114,6 +128,12 @@ export function readTimeBeforeDay(scanner: Scanner): Reading | undefined {
 /** Reads the rest of "a las 9 del viernes". */
 export function readDayAfterTime(scanner: Scanner): Reading | undefined {
   return scanner.skip(scanner.words.of) ? readDayPhrase(scanner) : undefined;
+}
+
+/** Reads an end that stands apart from its start, as in "at 2 with Sam until 4". */
+export function readEndTimePhrase(scanner: Scanner): Reading | undefined {
+  const endTime = scanner.skip(scanner.words.endPrepositions) ? readEndTime(scanner) : undefined;
+  return endTime && { parts: { endTime }, confidence: "introduced" };
 }
 
 /** Reads "in 2 hours". The result is in UTC, where no clock change can shift it. */

@@ -26,9 +26,8 @@ export type ClockTime = {
 
 export type TimeOfDay = { start: ClockTime; end?: ClockTime; timeZone?: string };
 
-/** A repeat as typed. The days that it leaves open come from its first date. */
-export type RepeatPattern = {
-  period: Period;
+/** The days that a repeat selects within each of its periods. */
+export type RepeatDays = {
   weekdays?: number[];
   /** Which of the `weekdays` in a month; -1 is the last. */
   positions?: number[];
@@ -38,6 +37,9 @@ export type RepeatPattern = {
   month?: number;
 };
 
+/** A repeat as typed. The days that it leaves open come from its first date. */
+export type RepeatPattern = RepeatDays & { period: Period };
+
 export type RepeatLimit = { day: Day } | { period: Period } | { count: number };
 
 /** What the phrases of a line can state. A line uses each part at most once. */
@@ -45,10 +47,12 @@ export type ScheduleParts = {
   day?: Day;
   relativePeriod?: RelativePeriod;
   time?: TimeOfDay;
+  endTime?: ClockTime;
   dayPart?: DayPart;
   isAllDay?: true;
   minutes?: number;
   repeat?: RepeatPattern;
+  repeatDays?: RepeatDays;
   repeatLimit?: RepeatLimit;
   isSomeday?: true;
 };

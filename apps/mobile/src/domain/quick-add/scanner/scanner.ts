@@ -1,5 +1,6 @@
 import { getVocabulary, isMonthFirstLocale } from "@/domain/quick-add/vocabulary";
 import type { Vocabulary, WordTable } from "@/domain/quick-add/vocabulary/types";
+import { getSpanText } from "@/lib/text-span";
 import { type CalendarDate, getDateInZone } from "@/lib/time";
 
 import { matchWords, type WordMatches, type Words } from "./lexicon";
@@ -12,8 +13,10 @@ type ReaderResult = { startIndex: number; endIndex: number; value: unknown };
 type ScannerOptions = { locale: string; timeZone: string; nowMs: number };
 
 const LETTER = /^\p{L}/u;
+const CAPITALIZED = /^\p{Lu}\p{Ll}/u;
 const BEFORE_WORD = /^$|[\s([,;:¿¡]/;
-const AFTER_WORD = /^(?:[,;]|[.:!?)\]…]*(?:\s|$))/;
+/** Punctuation that ends a clause, or an emoji. */
+const AFTER_WORD = /^(?:[,;\u2600-\u27bf\ud800-\udbff]|[.:!?)\]…]*(?:\s|$))/;
 
 /** A position in the tokens of one line. The `read` and `skip` methods advance only on a match. */
 export class Scanner {
@@ -150,6 +153,12 @@ export class Scanner {
     return (
       LETTER.test(this.tokens[index]?.text ?? "") && !this.isAt(this.words.functionWords, index)
     );
+  }
+
+  /** Whether the token has a capital initial without starting the line. */
+  isAtCapitalizedWord(index = this.index): boolean {
+    const token = this.tokens[index];
+    return token !== undefined && index > 0 && CAPITALIZED.test(getSpanText(this.text, token));
   }
 
   /** Whether the token starts a word and is a number or in the vocabulary. */

@@ -1,6 +1,6 @@
 import { sortBy } from "es-toolkit";
 
-import { findPhrases } from "@/domain/quick-add/phrases/find-phrases";
+import { findPhrases, findPhrasesOfRepeat } from "@/domain/quick-add/phrases/find-phrases";
 import type { Phrase, ScheduleParts } from "@/domain/quick-add/phrases/types";
 import { Scanner } from "@/domain/quick-add/scanner/scanner";
 import type { TextSpan } from "@/lib/text-span";
@@ -16,7 +16,7 @@ function getPhraseSpan({ tokens }: Scanner, { startIndex, endIndex }: Phrase): T
 }
 
 function getMatchKind(parts: ScheduleParts, schedule: Schedule): ScheduleMatch["kind"] {
-  if (parts.repeat ?? parts.repeatLimit) {
+  if (parts.repeat ?? parts.repeatDays ?? parts.repeatLimit) {
     return "recurrence";
   }
   if (parts.isSomeday) {
@@ -60,19 +60,6 @@ function findActivity(scanner: Scanner, phrases: Phrase[]): Activity | undefined
   return undefined;
 }
 
-/** Whether the line is only a verb with a day as its object, as in "Plan next week". */
-function isPlanningTitle(scanner: Scanner, [phrase, ...otherPhrases]: Phrase[]): boolean {
-  if (!phrase || otherPhrases.length > 0 || !(phrase.parts.day ?? phrase.parts.relativePeriod)) {
-    return false;
-  }
-  const titleTokenCount = scanner.tokens.length - (phrase.endIndex - phrase.startIndex);
-  return (
-    titleTokenCount === 1 &&
-    !phrase.parts.day?.cycle &&
-    scanner.includes(scanner.words.planningVerbs)
-  );
-}
-
 /** Reads the day, time, length and repeat of one line, wherever in it they stand. */
 export function parseSchedule(
   text: string,
@@ -80,23 +67,26 @@ export function parseSchedule(
 ): { schedule: Schedule; matches: ScheduleMatch[] } {
   const scanner = new Scanner(text, options);
 
-  function readPhrases(hasRepeat: boolean): Phrase[] {
-    const candidates = findPhrases(scanner, { hasRepeat }).filter(
+  function selectAllowedPhrases(candidates: Phrase[]): Phrase[] {
+    const allowed = candidates.filter(
       (phrase) =>
         !options.isExcluded({
           ...getPhraseSpan(scanner, phrase),
           kind: getMatchKind(phrase.parts, {}),
         }),
     );
-    return candidates.length > 0 ? selectPhrases(scanner, candidates) : [];
+    return allowed.length > 0 ? selectPhrases(scanner, allowed) : [];
   }
 
-  const unboundedPhrases = readPhrases(false);
-  const phrases = mergeParts(unboundedPhrases).repeat ? readPhrases(true) : unboundedPhrases;
+  const candidates = findPhrases(scanner);
+  const firstSelection = selectAllowedPhrases(candidates);
+  const phrases = mergeParts(firstSelection).repeat
+    ? selectAllowedPhrases(findPhrasesOfRepeat(scanner, candidates))
+    : firstSelection;
   const schedule =
     phrases.length > 0 &&
     resolveSchedule(mergeParts(phrases), findActivity(scanner, phrases), options);
-  return schedule && !isPlanningTitle(scanner, phrases)
+  return schedule
     ? { schedule, matches: listMatches(scanner, phrases, schedule) }
     : { schedule: {}, matches: [] };
 }

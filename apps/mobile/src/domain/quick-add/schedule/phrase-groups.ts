@@ -36,19 +36,26 @@ function isAlternative(scanner: Scanner, group: PhraseGroup, phrase: Phrase): bo
   );
 }
 
+/** Whether `phrase` adds to `group`. In "review last week every Monday", the repeat does not. */
+function isContinuation(scanner: Scanner, group: PhraseGroup, phrase: Phrase): boolean {
+  const previous = group.at(-1);
+  if (!previous || (previous.confidence === "invalid" && phrase.parts.repeat)) {
+    return false;
+  }
+  return (
+    isAdjacent(scanner, previous, phrase.startIndex) &&
+    !hasConflict(mergeParts(group), phrase.parts)
+  );
+}
+
 /** Groups `phrases`. Alternatives share a group and are invalid, as a task can have only one. */
 export function groupPhrases(scanner: Scanner, phrases: readonly Phrase[]): PhraseGroup[] {
   const groups: PhraseGroup[] = [];
   for (const phrase of phrases) {
     const group = groups.at(-1) ?? [];
-    const previous = group.at(-1);
     if (isAlternative(scanner, group, phrase)) {
       group.push({ ...phrase, confidence: "invalid" });
-    } else if (
-      previous &&
-      isAdjacent(scanner, previous, phrase.startIndex) &&
-      !hasConflict(mergeParts(group), phrase.parts)
-    ) {
+    } else if (isContinuation(scanner, group, phrase)) {
       group.push(phrase);
     } else {
       groups.push([phrase]);

@@ -1,4 +1,5 @@
 import { moveDateIntoPeriod } from "@/domain/quick-add/phrases/days";
+import { getPeriodDays } from "@/domain/quick-add/phrases/relative-days";
 import type { Day, ScheduleParts } from "@/domain/quick-add/phrases/types";
 import { shiftRule } from "@/domain/recurrence/shift-rule";
 import { DEFAULT_BLOCK_MS } from "@/domain/schedule/slots";
@@ -10,10 +11,7 @@ import {
   floorToMinute,
   getDateInZone,
   getInstantMs,
-  getMonthStart,
-  getWeekStart,
   MINUTES_PER_HOUR,
-  MONDAY,
   MS_PER_MINUTE,
   type TimeRange,
 } from "@/lib/time";
@@ -37,14 +35,7 @@ function findTypedDay({ day, relativePeriod, repeat }: ScheduleParts): Day | und
     return day;
   }
   if (!day) {
-    // "Every Monday starting next week" starts with that week, not a week from today.
-    const namesDays =
-      repeat && (repeat.weekdays ?? repeat.monthDays ?? repeat.period.unit === "day");
-    const startDate =
-      relativePeriod.unit === "week"
-        ? getWeekStart(relativePeriod.date, MONDAY)
-        : getMonthStart(relativePeriod.date);
-    return { date: namesDays ? startDate : relativePeriod.date };
+    return repeat ? getPeriodDays(relativePeriod) : { date: relativePeriod.date };
   }
   const date = moveDateIntoPeriod(day.date, relativePeriod);
   return {
@@ -75,10 +66,11 @@ function buildSchedule(
   parts: ScheduleParts,
   timeZone: string,
 ): Schedule | undefined {
-  const { repeat, repeatLimit = day.lastDate ? { day: { date: day.lastDate } } : undefined } =
-    parts;
+  const { repeat } = parts;
+  const rangeLimit = day.lastDate ? { day: { date: day.lastDate } } : undefined;
+  const repeatLimit = parts.repeatLimit ?? rangeLimit;
   const dates: Schedule | undefined = repeat
-    ? resolveRepeat(repeat, repeatLimit, day.date)
+    ? resolveRepeat({ ...repeat, ...parts.repeatDays }, repeatLimit, day.date)
     : { date: day.date, lastDate: day.lastDate };
   if (!dates?.date || !time) {
     return dates;
@@ -137,15 +129,15 @@ function resolveDates(
 ): Schedule | undefined {
   const { nowMs, timeZone, defaultDate } = options;
   const today = getDateInZone(nowMs, timeZone);
-  const typedDay = findTypedDay(parts) ?? {
-    date: defaultDate && defaultDate > today ? defaultDate : today,
-  };
-  const day = parts.repeat && typedDay.date < today ? { ...typedDay, date: today } : typedDay;
-  const schedule = buildSchedule(day, time, parts, timeZone);
-  if (time && day.date === today && schedule && hasPassed(schedule, nowMs)) {
-    return resolvePassedTime(day, time, parts, options);
+  const namedDay = findTypedDay(parts) ?? { date: defaultDate ?? today };
+  // "This week Monday" has passed by Wednesday.
+  if (parts.relativePeriod && (namedDay.lastDate ?? namedDay.date) < today) {
+    return undefined;
   }
-  return (schedule?.lastDate ?? schedule?.date ?? today) < today ? undefined : schedule;
+  const day = parts.repeat && namedDay.date < today ? { ...namedDay, date: today } : namedDay;
+  const schedule = buildSchedule(day, time, parts, timeZone);
+  const hasTimePassed = time && day.date === today && schedule && hasPassed(schedule, nowMs);
+  return hasTimePassed ? resolvePassedTime(day, time, parts, options) : schedule;
 }
 
 /** Combines the `parts` of a line. Returns undefined if they name no day from today on. */

@@ -70,13 +70,13 @@ function getEndMinute(end: ClockTime, startMinute: number): number {
 
 /** Returns the time of day that `parts` state, if any. */
 export function resolveTime(
-  { time, dayPart }: ScheduleParts,
+  { time, endTime, dayPart }: ScheduleParts,
   activity?: Activity,
 ): ResolvedTime | undefined {
   if (!time) {
     return dayPart && { startMinute: DAY_PART_HOURS[dayPart] * MINUTES_PER_HOUR };
   }
-  const { start, end } = time;
+  const { start, end = endTime } = time;
   const contextHour = dayPart
     ? DAY_PART_EARLIEST_HOURS[dayPart]
     : activity && ACTIVITY_EARLIEST_HOURS[activity];

@@ -1,55 +1,14 @@
 import { partition, sortBy } from "es-toolkit";
 
-import type { Phrase } from "@/domain/quick-add/phrases/types";
+import type { Phrase, ScheduleParts } from "@/domain/quick-add/phrases/types";
 import type { Scanner } from "@/domain/quick-add/scanner/scanner";
 
 import { groupPhrases, hasConflict, hasDate, mergeParts, type PhraseGroup } from "./phrase-groups";
+import { findPlanningObject, isBeforeNoun, trimGroup } from "./surrounding-words";
 
 /** Sorts after every `CalendarDate`. */
 const NO_DATE_SORT_KEY = "9999";
 const MAX_ABBREVIATION_LENGTH = 3;
-
-/** Whether the word after `phrase` belongs with it, as in "daily standup" or "each day of". */
-function isBoundToNextWord(scanner: Scanner, { parts, confidence, endIndex }: Phrase): boolean {
-  const isMeasure = parts.minutes !== undefined || (parts.repeat && !parts.repeat.weekdays);
-  return (
-    (confidence === "ambiguous" && scanner.isAtContentWord(endIndex)) ||
-    Boolean(isMeasure && scanner.isAt(scanner.words.of, endIndex))
-  );
-}
-
-/** Whether `phrase` describes something, as in "the Monday meeting" or "notes from Friday". */
-function isAttribute(scanner: Scanner, { confidence, startIndex }: Phrase): boolean {
-  return confidence !== "introduced" && scanner.isAfter(scanner.words.attributeMarkers, startIndex);
-}
-
-/** Returns `group` without the phrases that the words around it show to be part of the title. */
-function trimGroup(scanner: Scanner, group: PhraseGroup): PhraseGroup {
-  const [first] = group;
-  const last = group.at(-1);
-  if (!first || !last || group.some((phrase) => phrase.confidence === "invalid")) {
-    return [];
-  }
-  if (isAttribute(scanner, first)) {
-    // The time of "the Friday 3pm meeting" belongs to its day.
-    return hasDate(first.parts) ? [] : trimGroup(scanner, group.slice(1));
-  }
-  return isBoundToNextWord(scanner, last) ? group.slice(0, -1) : group;
-}
-
-/** Whether `group` may describe the noun after it, as in "Email Jan 3 photos". */
-function isBeforeNoun(scanner: Scanner, group: PhraseGroup): boolean {
-  const parts = mergeParts(group);
-  const isCertain =
-    group.some(({ confidence }) => confidence === "introduced" || confidence === "certain") ||
-    (hasDate(parts) && parts.time !== undefined);
-  return (
-    !isCertain &&
-    !scanner.words.isVerbFinal &&
-    group[0]?.startIndex !== 0 &&
-    scanner.isAtContentWord(group.at(-1)?.endIndex)
-  );
-}
 
 /** Whether `phrase` is the "Sat" of "Sat football 10am". */
 function isLeadingWeekdayAbbreviation(scanner: Scanner, { parts, endIndex }: Phrase): boolean {
@@ -77,11 +36,23 @@ function takeCompatibleGroups(groups: readonly PhraseGroup[], taken: Phrase[] = 
   );
 }
 
+/** Whether `lineParts` has what `parts` refer to: "until Friday" needs a repeat, "at night" a day. */
+function hasRequiredParts(parts: ScheduleParts, lineParts: ScheduleParts): boolean {
+  if (parts.repeatDays ?? parts.repeatLimit) {
+    return lineParts.repeat !== undefined;
+  }
+  if (parts.endTime) {
+    return lineParts.time !== undefined;
+  }
+  return !(parts.dayPart ?? parts.isAllDay) || hasDate(lineParts) || lineParts.time !== undefined;
+}
+
 /** Returns the `candidates` that make up the line's schedule. The others stay in its title. */
 export function selectPhrases(scanner: Scanner, candidates: readonly Phrase[]): Phrase[] {
   const hasTime = candidates.some(({ parts }) => parts.time);
+  const planningObject = findPlanningObject(scanner, candidates);
   const usablePhrases = candidates.filter(
-    ({ confidence }) => hasTime || confidence !== "needsTime",
+    (phrase) => phrase !== planningObject && (hasTime || phrase.confidence !== "needsTime"),
   );
   const groups = groupPhrases(scanner, usablePhrases)
     .map((group) => trimGroup(scanner, group))
@@ -98,8 +69,6 @@ export function selectPhrases(scanner: Scanner, candidates: readonly Phrase[]): 
     phrases = takeCompatibleGroups([abbreviation, ...doubtfulDays], phrases);
   }
 
-  const parts = mergeParts(phrases);
-  return phrases.filter(({ parts: { dayPart, isAllDay, repeatLimit } }) =>
-    repeatLimit ? parts.repeat : !(dayPart ?? isAllDay) || hasDate(parts) || parts.time,
-  );
+  const lineParts = mergeParts(phrases);
+  return phrases.filter(({ parts }) => hasRequiredParts(parts, lineParts));
 }

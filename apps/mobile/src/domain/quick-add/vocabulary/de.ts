@@ -49,11 +49,12 @@ export const GERMAN: Vocabulary = {
   rankedNouns: `stock, etage, og, klasse, geburtstag, hochzeitstag, jubiläum, advent, kapitel,
     auflage, entwurf, platz, versuch, teil, semester, spieltag, weihnachtstag, weihnachtsfeiertag`,
   numberLabels: `seite[n], s, kapitel, kap, vers, version, v, größe, teil, schritt, abschnitt,
-    aufgabe[n], übung[en], frage[n], folie[n], zeile[n], maßstab, verhältnis, folge[n], nr, nummer, §`,
+    aufgabe[n], übung[en], frage[n], folie[n], zeile[n], maßstab, verhältnis, folge[n], nr, nummer, §,
+    raum, zimmer, punkte, lektion[en], klasse[n], kw`,
 
   and: "und, u., &, +",
   or: "oder, bzw[.]",
-  of: "des, der, eines, im",
+  of: "des, der, eines",
   between: "zwischen, zw.",
   rangeStart: "von, vom",
   rangeEnd: "-, bis [zum|einschließlich]",
@@ -168,6 +169,7 @@ export const GERMAN: Vocabulary = {
   timePrepositions: `um [ca.|ca|circa|etwa], @, [so] gegen, bis [um|spätestens], spätestens [um], punkt`,
   weakTimePrepositions: "für, ab, vor, nach, ca[.]",
   hourArticles: "",
+  singularHourArticles: "",
   namedTimes: { 12: "(um|gegen|bis) mittag", 13: "ein uhr", 24: "mitternacht" },
   minutesBeforeHour: {
     5: "(fünf|5) nach",
@@ -229,7 +231,7 @@ export const GERMAN: Vocabulary = {
   frequencies: {
     day: "[einmal|1x] täglich, tägl[.], tgl[.]",
     week: "[einmal|1x] wöchentlich, wöchentl[.]",
-    fortnight: "zweiwöchentlich, (vierzehn|14-|14)(tägig|täglich)",
+    fortnight: "(zwei|2-)wöchentlich, (vierzehn|14-|14)(tägig|täglich)",
     month: "[einmal|1x] monatlich, monatl[.], mtl[.]",
     quarter: "vierteljährlich, quartalsweise",
     halfYear: "halbjährlich, zweimal (im|pro) jahr",
@@ -277,6 +279,7 @@ export const GERMAN: Vocabulary = {
   changeVerbs: `verschieben, verlegen, erhöhen, senken, reduzieren, zählen, nummerieren, bewerten,
     bitten, kümmern`,
   planningVerbs: "planen, vorbereiten, organisieren",
+  absences: "urlaub, ferien, reise, dienstreise, klassenfahrt, messe, konferenz, schulung",
   streetTypes: "",
   namePrepositions: "mit, für, von, bei, an, zu, über, und",
 };

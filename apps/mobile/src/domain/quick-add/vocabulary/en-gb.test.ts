@@ -26,6 +26,17 @@ test.each([
   ["Train to Leeds [Friday 0745]", "2027-01-15 07:45-08:45"],
   ["Lunch [tomorrow at half twelve]", "2027-01-14 12:30-13:30"],
   ["Survey [w/c 25 Jan]", "2027-01-25"],
+  ["Nursery pick up [at 5.15]", "2027-01-13 17:15-18:15"],
+  ["Boiler [Fri 22/1 between 8am and 1pm]", "2027-01-22 08:00-13:00"],
+  ["Tesco delivery [Sat 9-10am]", "2027-01-16 09:00-10:00"],
+  ["Call Gran [Friday week]", "2027-01-22"],
+  ["Call Gran [a week today]", "2027-01-20"],
+  ["Call Gran [at ten past four]", "2027-01-13 16:10-17:10"],
+  ["Call Gran [Monday 1st Feb]", "2027-02-01"],
+  ["Call Gran [this eve]", "2027-01-13 19:00-20:00"],
+  ["Call Gran [28/1]", "2027-01-28"],
+  ["Recycling [alternate Thursdays]", "2027-01-14 FREQ=WEEKLY;INTERVAL=2;BYDAY=TH"],
+  ["Renew Radio Times [next Monday]", "2027-01-18"],
 ])("reads the schedule of %p", (sentence, schedule) => {
   expect(parseSentence("en-GB", sentence)).toEqual({
     title: removeBracketedWords(sentence),
@@ -33,9 +44,13 @@ test.each([
   });
 });
 
-test.each(["Sunday roast ingredients", "Buy After Eights", "Book Bank Holiday Monday cover"])(
-  "leaves %p whole",
-  (title) => {
-    expect(parseSentence("en-GB", title)).toEqual({ title, schedule: "" });
-  },
-);
+test.each([
+  "Sunday roast ingredients",
+  "Buy After Eights",
+  "Book Bank Holiday Monday cover",
+  "Buy Daily Mail",
+  "Buy the Mail on Sunday",
+  "Watch News at Ten",
+])("leaves %p whole", (title) => {
+  expect(parseSentence("en-GB", title)).toEqual({ title, schedule: "" });
+});

@@ -38,7 +38,8 @@ export const SPANISH: Vocabulary = {
     g, gramos, litro[s], km, metros, cm, personas, invitados, páginas, pasos`,
   rankedNouns: "piso, planta, curso, aniversario, cumpleaños",
   numberLabels: `página[s], pág[s], p, capítulo[s], cap, versión, v, talla, parte, paso[s], tema[s],
-    apartado[s], ejercicios, problemas, preguntas, diapositivas, líneas, escala, episodio[s], número[s]`,
+    apartado[s], ejercicios, problemas, preguntas, diapositivas, líneas, escala, episodio[s],
+    número[s], aula`,
 
   and: "y [el|los], &, +",
   or: "o",
@@ -55,8 +56,8 @@ export const SPANISH: Vocabulary = {
   endPrepositions: "hasta [el]",
   monthPrepositions: "de, en, durante",
   dayArticles: "el, [el] día, días, [el] próximo [día], este",
-  cardinalDayMarkers:
-    "el, del, al, los, día, días, lunes, martes, miércoles, jueves, viernes, sábado, domingo",
+  cardinalDayMarkers: `el, del, al, los, día[s], lun[es], mar[tes], mié[rcoles], jue[ves], vie[rnes],
+    sáb[ado], dom[ingo]`,
   dayFillers: "mismo, como muy tarde, a más tardar",
   endOfDay: "(al|a|antes del|para el) (final|fin) del día, antes de [la] medianoche",
   relativeDays: {
@@ -143,9 +144,10 @@ export const SPANISH: Vocabulary = {
   someday: "algún día, en algún momento, un día de estos, alguna vez",
 
   timePrepositions: `(a|sobre|hacia|para|antes de|a eso de|alrededor de|a partir de|como a) (la|las),
-    (después de|hasta|desde) las, @, tipo`,
+    (después de|hasta|desde) las, @, tipo, alas`,
   weakTimePrepositions: "a",
   hourArticles: "la, las",
+  singularHourArticles: "la",
   namedTimes: {
     12: "(a|al|antes del|sobre el|para el) (mediodía|medio día)",
     24: "a [la] medianoche",
@@ -241,7 +243,7 @@ export const SPANISH: Vocabulary = {
 
   names: `(santo|plácido|don|sr|sr.|señor|tío) domingo, domingo de (ramos|resurrección|pascua),
     (lunes|martes|miércoles|jueves|viernes|sábado) santo, miércoles de ceniza, lunes de pascua,
-    viernes negro, ciber lunes, hoy en día, hoy por hoy, día a día, media mañana, 24/7, (el|del|al) mar,
+    viernes negro, ciber lunes, hoy en día, hoy por hoy, día a día, media mañana, 24/7, (el|del|al|a) mar,
     (calle|avenida|av.|plaza|hospital) (2|5|9|12|16|20|25|dos|cinco|doce) de, (cena|fiesta) de fin de año,
     ver viernes 13, 24h`,
   ambiguousPhrases: "mar, dom, fin de semana, finde, fin de (mes|año), alguna vez",
@@ -251,7 +253,8 @@ export const SPANISH: Vocabulary = {
     y, e, o, pero, si, que, el, la, los, las, un, una, mi, mis, cada, todos, todas, empezando, online`,
   changeVerbs:
     "mover, cambiar, pasar, aplazar, posponer, adelantar, subir, bajar, aumentar, reducir, contar, numerar, puntuar",
-  planningVerbs: "planificar, planear, organizar, preparar, revisar",
+  planningVerbs: "planificar, planear, organizar, preparar",
+  absences: "vacaciones, viaje, congreso, feria, campamento",
   streetTypes: "",
   namePrepositions: "con, a, para, de, por, sobre, y",
 };

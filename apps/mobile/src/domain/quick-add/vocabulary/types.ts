@@ -97,6 +97,7 @@ type TimeWords = {
   weakTimePrepositions: WordList;
   /** May precede each hour of a range, as in "de las 10 a las 12". */
   hourArticles: WordList;
+  singularHourArticles: WordList;
   /** By hour. */
   namedTimes: WordTable;
   /** By the minutes that they add to the hour. */
@@ -166,6 +167,8 @@ type TitleWords = {
   changeVerbs: WordList;
   /** Verbs whose object can be a day, as in "plan next week". */
   planningVerbs: WordList;
+  /** With these, "Monday to Friday" is one range of days and no repeat. */
+  absences: WordList;
   streetTypes: WordList;
   /** A name that follows one of these is part of the title. */
   namePrepositions: WordList;

@@ -18,7 +18,7 @@ function readDayWithTime(scanner: Scanner): { day: Day; time: ClockTime } | unde
 }
 
 /** Reads "Friday 6pm to Sunday 2pm". */
-export function readTimedRangePhrase(scanner: Scanner): Reading | undefined {
+export function readMultiDayTimePhrase(scanner: Scanner): Reading | undefined {
   scanner.skip(scanner.words.rangeStart);
   const first = readDayWithTime(scanner);
   const last = first && scanner.skip(scanner.words.rangeEnd) && readDayWithTime(scanner);
