@@ -70,7 +70,7 @@ async def create_tasks(account, links):
 
 
 async def create_events(account, links):
-    await account.create(
+    series_id = await account.create(
         "events",
         title="Weekly",
         start="2027-03-01T14:00:00Z",
@@ -83,6 +83,7 @@ async def create_events(account, links):
         reminderMinutesBefore=10,
         **links,
     )
+    await account.create("events", title="Edited occurrence", seriesId=series_id)
     await account.create(
         "events",
         title="Fair",

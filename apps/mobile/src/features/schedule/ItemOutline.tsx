@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { sizes } from "@/theme";
+import { opacities, sizes } from "@/theme";
 
 type ItemOutlineProps = { color: string; style: StyleProp<ViewStyle> };
 
@@ -11,5 +11,10 @@ export function ItemOutline({ color, style }: ItemOutlineProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  outline: { borderWidth: sizes.hairline, borderStyle: "dashed", pointerEvents: "none" },
+  outline: {
+    borderWidth: sizes.hairline,
+    borderStyle: "dashed",
+    opacity: opacities.disabled,
+    pointerEvents: "none",
+  },
 });

@@ -93,6 +93,34 @@ test("deleting one occurrence excludes it from its series", async () => {
   });
 });
 
+test("all events are deleted from an occurrence that was edited alone", async () => {
+  const series = buildEvent({ recurrenceRule: "FREQ=DAILY" });
+  const occurrence = buildEvent({ seriesId: series.id });
+  const { user, answerDialog, server } = await openForm(`/event/${occurrence.id}`, {
+    events: [series, occurrence],
+  });
+
+  await user.press(screen.getByLabelText("Delete event"));
+  await answerDialog("All events");
+
+  expect(server.getRow("events", series.id)?.deletedAt).toEqual(expect.any(String));
+});
+
+test("an end after the next occurrence is offered as the end of the rule", async () => {
+  const event = buildEvent({ end: "2027-07-12T10:00:00.000Z" });
+  const { user, server, saveForm } = await openForm(`/event/${event.id}`, { events: [event] });
+  await user.press(screen.getByText("Repeat"));
+  await user.press(await screen.findByText("Daily"));
+
+  await user.press(await screen.findByText(/^Repeat until/));
+  await saveForm();
+
+  expect(server.getRow("events", event.id)).toMatchObject({
+    end: "2027-01-12T10:00:00.000Z",
+    recurrenceRule: "FREQ=DAILY;UNTIL=20270712",
+  });
+});
+
 test("changing the end of an imported rule keeps its days", async () => {
   const event = buildEvent({ recurrenceRule: "FREQ=MONTHLY;BYMONTHDAY=1,15;COUNT=6" });
   const { user, answerDialog, server, saveForm } = await openForm(`/event/${event.id}`, {

@@ -6,7 +6,7 @@ from datetime import UTC, date, datetime, timedelta
 from icalendar import Component
 
 from daybranch.formats.batch import ImportBatch, build_key
-from daybranch.formats.conventions import TASK_PROPERTY
+from daybranch.formats.conventions import SERIES_PROPERTY, TASK_PROPERTY
 from daybranch.formats.ical.properties import (
     CalendarSource,
     get_date_value,
@@ -64,6 +64,7 @@ def read_event(
         all_day=start.is_all_day,
         location=get_text(component, "LOCATION"),
         task_key=get_text(component, TASK_PROPERTY) or None,
+        series_key=get_text(component, SERIES_PROPERTY) or None,
     )
     if end := read_end(component, "DTEND", start.local_time, event, batch):
         if start.resolve_instant(end) < event.start:

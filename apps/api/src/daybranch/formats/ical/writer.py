@@ -6,7 +6,12 @@ from icalendar import Alarm, Event, vRecur
 
 from daybranch.core.recurrence_until import convert_until_to_instant
 from daybranch.formats.context_paths import ContextPaths
-from daybranch.formats.conventions import CONTACT_PROPERTY, CONTEXT_PROPERTY, TASK_PROPERTY
+from daybranch.formats.conventions import (
+    CONTACT_PROPERTY,
+    CONTEXT_PROPERTY,
+    SERIES_PROPERTY,
+    TASK_PROPERTY,
+)
 from daybranch.formats.ical.serialization import CalendarPart, LiteralText, render_calendar_part
 from daybranch.models.task import RepeatFrom
 from daybranch.schemas.events import EventRead
@@ -24,6 +29,7 @@ def render_export_events(
             CONTEXT_PROPERTY: paths.get(event.context_id),
             CONTACT_PROPERTY: event.contact_id,
             TASK_PROPERTY: event.task_id,
+            SERIES_PROPERTY: event.series_id,
         }
         for name, value in references.items():
             if value:
