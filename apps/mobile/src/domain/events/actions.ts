@@ -157,6 +157,9 @@ export function listEventScopes(
 ): EventScope[] {
   const rows = listSeriesRows(context.tables.events, occurrence.event);
   const isRepeating = rows.some(isSeriesPart);
+  if (edit?.recurrenceRule === null && !hasEarlierOccurrence(context, occurrence)) {
+    return ["all"];
+  }
   if (edit?.recurrenceRule !== undefined) {
     return isRepeating ? ["following", "all"] : ["this"];
   }

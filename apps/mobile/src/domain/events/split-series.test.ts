@@ -148,6 +148,14 @@ describe("removing the rule", () => {
     expect(listTexts(context)).toEqual(["01-19T09 B"]);
   });
 
+  test("at the first occurrence has only one scope", () => {
+    const context = buildSplitSeries();
+
+    expect(
+      listEventScopes(context, findOccurrence(context, "01-12"), { recurrenceRule: null }),
+    ).toEqual(["all"]);
+  });
+
   test("leaves an event that needs no scope", () => {
     const context = buildSplitSeries(buildEdit("01-26", "following", { recurrenceRule: null }));
 
