@@ -1,15 +1,16 @@
 """Loads what an import needs to know about the user's existing rows."""
 
-from collections.abc import Iterable
+from collections import defaultdict
+from collections.abc import AsyncIterator, Iterable
 from dataclasses import dataclass
-from typing import NamedTuple
+from typing import NamedTuple, TypeVarTuple
 from uuid import UUID, uuid5
 
-from sqlalchemy import func, select
+from sqlalchemy import Row, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.changes.tables import TABLES_BY_MODEL
-from daybranch.db.filters import build_id_filter
+from daybranch.db.filters import build_exists_filter, build_id_filter
 from daybranch.formats.batch import ImportBatch
 from daybranch.imports.row_ids import Link, RowIds
 from daybranch.models.base import Fields, OwnedModel
@@ -24,11 +25,7 @@ from daybranch.models.task import Task
 # Loading yields to the event loop after each chunk.
 _LOAD_CHUNK_SIZE = 1000
 
-
-class TaskOutline(NamedTuple):
-    parent_id: UUID | None
-    context_id: UUID | None
-    title: str
+Columns = TypeVarTuple("Columns")
 
 
 class ContactOutline(NamedTuple):
@@ -45,7 +42,9 @@ class AccountState:
     event_ids: RowIds
     contact_ids: RowIds
     diary_entry_ids: RowIds
-    tasks: dict[UUID, TaskOutline]
+    task_parent_ids: dict[UUID, UUID | None]
+    """The parent of each subtask."""
+    context_ids_by_task_title: dict[str, set[UUID | None]]
     contacts: dict[UUID, ContactOutline]
     contexts: list[Context]
     max_task_sort_order: int
@@ -66,6 +65,7 @@ async def load_account_state(
     )
     refers_to_tasks = any(event.task_key for event in batch.events)
     refers_to_contacts = any(item.contact_key for item in (*batch.tasks, *batch.events))
+    has_list_keys = any(task.build_key_in_list for task in batch.tasks)
     return AccountState(
         task_ids=await load_row_ids(Task, is_needed=bool(batch.tasks) or refers_to_tasks),
         event_ids=await load_row_ids(Event, is_needed=batch.has_calendar_data),
@@ -73,7 +73,10 @@ async def load_account_state(
             Contact, is_needed=bool(batch.contacts) or refers_to_contacts
         ),
         diary_entry_ids=await load_row_ids(DiaryEntry, is_needed=bool(batch.diary_entries)),
-        tasks=await _load_task_outlines(session, user_id) if batch.tasks else {},
+        task_parent_ids=await _load_parent_ids(session, user_id) if batch.tasks else {},
+        context_ids_by_task_title=await _load_context_ids(session, user_id)
+        if has_list_keys
+        else {},
         contacts=await _load_contact_outlines(session, user_id) if batch.contacts else {},
         contexts=list(contexts),
         max_task_sort_order=max_task_sort_order or 0,
@@ -102,32 +105,60 @@ async def load_series_row_ids(
     return set(await session.scalars(statement.where(build_id_filter(Event.series_id, series_ids))))
 
 
+async def _stream_results(
+    session: AsyncSession, statement: Select[*Columns]
+) -> AsyncIterator[Row[*Columns]]:
+    result = await session.stream(statement.execution_options(yield_per=_LOAD_CHUNK_SIZE))
+    async for rows in result.partitions():
+        for row in rows:
+            yield row
+
+
 async def _fill_row_ids(
     session: AsyncSession, user_id: UUID, model: type[OwnedModel], ids: RowIds
 ) -> None:
+    live_rows = select(model.id).filter_by(owner_id=user_id, deleted_at=None)
+    ids.live_ids = {row_id async for (row_id,) in _stream_results(session, live_rows)}
+
     in_table = {"user_id": user_id, "table_name": TABLES_BY_MODEL[model].name}
-    live_ids = await session.scalars(select(model.id).filter_by(owner_id=user_id, deleted_at=None))
-    ids.live_ids.update(live_ids)
-    ids.used_ids.update(await session.scalars(select(SyncIndexEntry.row_id).filter_by(**in_table)))
-    links = await session.execute(
-        select(ImportLink.key_hash, ImportLink.row_id, ImportLink.linked_at).filter_by(**in_table)
+    is_live = build_exists_filter(
+        model,
+        model.id == SyncIndexEntry.row_id,
+        model.owner_id == user_id,
+        model.deleted_at.is_(None),
     )
-    for key_hash, row_id, linked_at in links:
+    other_rows = select(SyncIndexEntry.row_id).filter_by(**in_table).where(~is_live)
+    ids.reserved_ids = {row_id async for (row_id,) in _stream_results(session, other_rows)}
+
+    links = select(ImportLink.key_hash, ImportLink.row_id, ImportLink.linked_at)
+    async for key_hash, row_id, linked_at in _stream_results(session, links.filter_by(**in_table)):
         if row_id in ids.live_ids:
             ids.links[key_hash] = Link(row_id, linked_at)
 
 
-async def _load_task_outlines(session: AsyncSession, user_id: UUID) -> dict[UUID, TaskOutline]:
-    statement = select(Task.id, Task.parent_id, Task.context_id, Task.title)
-    rows = await session.execute(statement.filter_by(owner_id=user_id, deleted_at=None))
-    return {row.id: TaskOutline(row.parent_id, row.context_id, row.title) for row in rows}
+async def _load_parent_ids(session: AsyncSession, user_id: UUID) -> dict[UUID, UUID | None]:
+    tasks = select(Task.id, Task.parent_id).filter_by(owner_id=user_id, deleted_at=None)
+    subtasks = _stream_results(session, tasks.where(Task.parent_id.is_not(None)))
+    return {task_id: parent_id async for task_id, parent_id in subtasks}
+
+
+async def _load_context_ids(session: AsyncSession, user_id: UUID) -> dict[str, set[UUID | None]]:
+    tasks = select(Task.title, Task.context_id).filter_by(owner_id=user_id, deleted_at=None)
+    context_ids_by_title = defaultdict(set)
+    async for title, context_id in _stream_results(session, tasks):
+        context_ids_by_title[title].add(context_id)
+    return context_ids_by_title
 
 
 async def _load_contact_outlines(
     session: AsyncSession, user_id: UUID
 ) -> dict[UUID, ContactOutline]:
-    statement = select(Contact.id, Contact.name, Contact.phones, Contact.emails)
-    rows = await session.execute(
-        statement.filter_by(owner_id=user_id, deleted_at=None).order_by(Contact.created_at)
+    contacts = (
+        select(Contact.id, Contact.name, Contact.phones, Contact.emails)
+        .filter_by(owner_id=user_id, deleted_at=None)
+        .order_by(Contact.created_at)
     )
-    return {row.id: ContactOutline(row.name, row.phones, row.emails) for row in rows}
+    return {
+        contact_id: ContactOutline(name, phones, emails)
+        async for contact_id, name, phones, emails in _stream_results(session, contacts)
+    }

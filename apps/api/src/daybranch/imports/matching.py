@@ -1,7 +1,6 @@
 """Matches the items of an import to the user's existing rows."""
 
 import re
-from collections import defaultdict
 from collections.abc import Callable, Iterable, Iterator, Sequence
 from itertools import islice
 from typing import TypeVar
@@ -52,20 +51,20 @@ def _match_by_keys(
 
 
 def _match_tasks(tasks: Sequence[ParsedTask], account: AccountState) -> None:
-    contexts_by_id = {context.id: context for context in account.contexts}
-    list_names_by_title: dict[str, set[str]] = defaultdict(set)
-    for _, context_id, title in account.tasks.values():
-        # A task's list is its context, or the parent of that if the list has columns.
-        if context_id and (context := contexts_by_id.get(context_id)):
-            parent = contexts_by_id.get(context.parent_id or context.id, context)
-            list_names_by_title[title] |= {context.name, parent.name}
+    names_by_id: dict[UUID | None, str] = {context.id: context.name for context in account.contexts}
+    # A task's list is its context, or the parent of that if the list has columns.
+    list_names_by_context: dict[UUID | None, list[str]] = {
+        context.id: [context.name, names_by_id.get(context.parent_id, "")]
+        for context in account.contexts
+    }
 
     def iterate_former_keys(task: ParsedTask) -> Iterator[str | None]:
         """Finds rows from release 1.0.0, which stored no link for `fallback_key`."""
         yield task.former_key
         if task.build_key_in_list:
-            list_names = list_names_by_title.get(task.title, ())
-            yield from map(task.build_key_in_list, islice(list_names, _MAX_LISTS_PER_TITLE))
+            context_ids = account.context_ids_by_task_title.get(task.title, ())
+            for context_id in islice(context_ids, _MAX_LISTS_PER_TITLE):
+                yield from map(task.build_key_in_list, list_names_by_context.get(context_id, ()))
 
     _match_by_keys(tasks, account.task_ids, iterate_former_keys)
 

@@ -21,8 +21,8 @@ class RowIds:
 
     namespace: UUID
     live_ids: set[UUID] = field(default_factory=set)
-    used_ids: set[UUID] = field(default_factory=set)
-    """Includes the ids of deleted and purged rows, which can never be used again."""
+    reserved_ids: set[UUID] = field(default_factory=set)
+    """The ids of deleted and purged rows, which can never be used again."""
     links: dict[UUID, Link] = field(default_factory=dict)
     """The stored links to live rows, by key hash."""
     new_links: dict[UUID, UUID] = field(default_factory=dict)
@@ -45,14 +45,14 @@ class RowIds:
         row_id = self.hash_key(key)
         if link := self.links.get(row_id):
             return link.row_id
-        while row_id in self.used_ids and row_id not in self.live_ids:
+        while row_id in self.reserved_ids:
             row_id = uuid5(row_id, key)
         return row_id if row_id in self.live_ids else None
 
     def allocate_id(self, key: str) -> UUID:
         row_id = self.hash_key(key)
         # An item that was imported and then deleted can be imported again, under the next id.
-        while row_id in self.used_ids or row_id in self.live_ids:
+        while row_id in self.reserved_ids or row_id in self.live_ids:
             row_id = uuid5(row_id, key)
         self.live_ids.add(row_id)
         self.assigned_ids[key] = row_id

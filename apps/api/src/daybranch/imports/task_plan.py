@@ -31,7 +31,7 @@ def plan_tasks(
 ) -> None:
     """`tasks` must list each parent before its subtasks."""
     sort_orders = iterate_sort_orders(after=account.max_task_sort_order)
-    parent_ids = {task_id: task.parent_id for task_id, task in account.tasks.items()}
+    parent_ids = dict(account.task_parent_ids)
     for task, row in plan.iterate_items(tasks):
         fields = _build_fields(task, plan, contacts)
         if row is None:
