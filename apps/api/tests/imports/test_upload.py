@@ -84,6 +84,12 @@ def test_names_the_members_of_an_archive_that_it_skips():
     assert list_warnings(batch) == [("file_skipped", "photo.jpg"), ("file_skipped", "other.csv")]
 
 
+def test_the_only_text_files_read_from_an_archive_are_those_of_todo_txt():
+    batch = parse_file(build_archive({"todo.txt": "Sand", "readme.txt": "Öl".encode("cp1252")}))
+
+    assert (len(batch.tasks), list_warnings(batch)) == (1, [("file_skipped", "readme.txt")])
+
+
 def test_a_skipped_member_of_an_archive_adds_no_items():
     members = {"a.csv": "title\nSand", "truncated.vcf": build_card("FN:Ida") + "BEGIN:VCARD"}
 

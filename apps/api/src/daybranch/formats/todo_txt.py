@@ -28,11 +28,15 @@ _PRIORITIES = {"A": 1, "B": 2, "C": 3}
 _SAMPLE_LENGTH = 20_000
 
 
+def has_todo_txt_name(file_name: str) -> bool:
+    return bool(_FILE_NAME.search(file_name))
+
+
 def is_todo_txt(text: str, file_name: str) -> bool:
     """Any line is a valid task, so this needs the usual file name or the syntax on most lines."""
     lines = _split_lines(text[:_SAMPLE_LENGTH])
     match_count = sum(1 for line in lines if _SYNTAX.search(line))
-    return bool(_FILE_NAME.search(file_name)) or 2 * match_count > len(lines)
+    return has_todo_txt_name(file_name) or 2 * match_count > len(lines)
 
 
 def parse_todo_txt(text: str, list_name: str, batch: ImportBatch) -> None:

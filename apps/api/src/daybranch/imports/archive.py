@@ -11,12 +11,13 @@ from daybranch.formats.batch import ImportBatch
 from daybranch.formats.conventions import DATA_FILE_NAME, IMPORTABLE_FILE_NAMES
 from daybranch.formats.errors import MalformedFileError, SpreadsheetFormatError
 from daybranch.formats.limits import check_item_count
+from daybranch.formats.todo_txt import has_todo_txt_name
 from daybranch.formats.warning_log import WarningLog
 from daybranch.formats.warning_schemas import ImportWarningCode
 
 _ZIP_SIGNATURE = b"PK\x03\x04"
 _UTF8_NAME_FLAG = 0x800
-_IMPORTABLE_SUFFIXES = {".csv", ".tsv", ".xlsx", ".ics", ".vcf", ".json", ".txt"}
+_IMPORTABLE_SUFFIXES = {".csv", ".tsv", ".xlsx", ".ics", ".vcf", ".json"}
 # Excel, OpenDocument and Numbers files are ZIP archives too.
 _WORKBOOK_MEMBER = "xl/workbook.xml"
 _OTHER_SPREADSHEET_MEMBERS = {"xl/workbook.bin", "content.xml", "Index/Document.iwa"}
@@ -97,7 +98,7 @@ def _select_members(archive: ZipFile, warnings: WarningLog) -> list[ZipInfo]:
         if member.is_dir() or path.name.startswith("."):
             continue
         if (
-            path.suffix.lower() in _IMPORTABLE_SUFFIXES
+            (path.suffix.lower() in _IMPORTABLE_SUFFIXES or has_todo_txt_name(path.name))
             and _is_readable(member)
             and (not is_own_export or member.filename in IMPORTABLE_FILE_NAMES)
         ):

@@ -18,7 +18,7 @@ async def import_file(
     now: RequestTime,
     is_dry_run: Annotated[bool, Query(alias="dryRun")] = False,
 ) -> ImportResult:
-    """Imports an iCalendar, vCard or task CSV file, or a ZIP archive of such files."""
+    """Imports another app's export, a table or a ZIP of them, and updates earlier imports."""
     content = await file.read()
     return await service.import_file(
         session, user, content, file.filename or "", is_dry_run=is_dry_run, now=now
