@@ -39,3 +39,23 @@ test("a daily event is renamed from one occurrence onward", async ({ page, user 
   await expect(page.getByRole("button", { name: "Check-in" })).toHaveCount(3);
   await expect.poll(() => user.pullRows("events")).toHaveLength(2);
 });
+
+test("all events are renamed after two narrower edits", async ({ page, user }) => {
+  const times = { start: "2026-03-02T10:00:00.000Z", end: "2026-03-02T11:00:00.000Z" };
+  await user.pushRows("events", [{ ...times, title: "Stand-up", recurrenceRule: "FREQ=DAILY" }]);
+  await page.goto("/calendar");
+
+  for (const [index, title, scope] of [
+    [1, "Demo", "This event"],
+    [3, "Check-in", "This and following events"],
+    [0, "Huddle", "All events"],
+  ] as const) {
+    await page.getByRole("button", { name: "Stand-up" }).nth(index).click();
+    await page.getByLabel("Title").fill(title);
+    await page.getByRole("button", { name: "Save" }).click();
+    await page.getByRole("button", { name: scope }).click();
+    await expect(page.getByRole("button", { name: title }).first()).toBeVisible();
+  }
+
+  await expect(page.getByRole("button", { name: "Huddle" })).toHaveCount(7);
+});

@@ -29,9 +29,15 @@ class RepeatAnchor(ApiModel):
         return self
 
 
+class PastBlock(ApiModel):
+    start: Instant
+    end: Instant
+
+
 class PastOccurrence(ApiModel):
     date: CalendarDate
     is_done: StrictBool
+    block: PastBlock | None = None
 
 
 _DUMP_AS_JSON = AfterValidator(lambda model: model.model_dump(mode="json"))

@@ -2,10 +2,10 @@ import type { Action, ActionContext } from "@/domain/changes/changes";
 import { invertChanges } from "@/domain/changes/undo";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
 import { type CalendarEvent, listActiveRows } from "@/domain/tables/rows";
-import { formatInstant, getDayRange, MS_PER_HOUR } from "@/lib/time";
+import { formatInstant, getDayRange, MS_PER_HOUR, serializeTimeRange } from "@/lib/time";
 import { applyAction, buildActionContext, buildEvent } from "@/test/builders";
 
-import { createEvent, deleteEvent, editEvent, moveEvent } from "./actions";
+import { createEvent, deleteEvent, editEvent } from "./actions";
 import type { EventScope } from "./series-scope";
 
 /** At 09:00 UTC on the Tuesdays 12, 19 and 26 January. */
@@ -24,7 +24,7 @@ function buildTarget(
 }
 
 function buildHour(start: string) {
-  return { startMs: Date.parse(start), endMs: Date.parse(start) + MS_PER_HOUR };
+  return serializeTimeRange({ startMs: Date.parse(start), endMs: Date.parse(start) + MS_PER_HOUR });
 }
 
 /** Returns the occurrences of 2027 after `action`, as "MM-DDTHH:mm title" in UTC. */
@@ -120,10 +120,10 @@ describe("editEvent", () => {
   });
 });
 
-describe("moveEvent", () => {
+describe("editEvent with new times", () => {
   function moveToWednesday(scope: EventScope): Action {
     return (context) =>
-      moveEvent(context, buildTarget(context, scope), buildHour("2027-01-20T14:00Z"));
+      editEvent(context, buildTarget(context, scope), buildHour("2027-01-20T14:00Z"));
   }
 
   test.each<[EventScope, string[]]>([
@@ -148,7 +148,7 @@ describe("moveEvent", () => {
 
   test("a monthly series moved into the next month falls on its new day every month", () => {
     const action: Action = (context) =>
-      moveEvent(
+      editEvent(
         context,
         buildTarget(context, "all", "2027-02-12T09:00Z"),
         buildHour("2027-03-02T09:00Z"),
@@ -163,7 +163,7 @@ describe("moveEvent", () => {
 
   test("a monthly series with an end date keeps its number of occurrences", () => {
     const action: Action = (context) =>
-      moveEvent(context, buildTarget(context, "all", SERIES.start), buildHour("2027-02-02T09:00Z"));
+      editEvent(context, buildTarget(context, "all", SERIES.start), buildHour("2027-02-02T09:00Z"));
 
     expect(
       listOccurrencesAfter(action, { recurrenceRule: "FREQ=MONTHLY;UNTIL=20270511" }),
@@ -184,7 +184,7 @@ describe("moveEvent", () => {
   test("a series moved in summer has the same wall-clock time in winter", () => {
     const overrides = { recurrenceRule: "FREQ=MONTHLY;INTERVAL=6", timeZone: "Europe/Berlin" };
     const action: Action = (context) =>
-      moveEvent(
+      editEvent(
         context,
         buildTarget(context, "all", "2027-07-12T08:00Z"),
         buildHour("2027-07-12T13:00Z"),

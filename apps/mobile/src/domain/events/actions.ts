@@ -3,7 +3,6 @@ import { isEqual, pick } from "es-toolkit";
 import { getChangedFields } from "@/domain/changes/changed-fields";
 import { type ActionContext, createRow, type RowChange, updateRow } from "@/domain/changes/changes";
 import { type CalendarEvent, findActiveRow } from "@/domain/tables/rows";
-import { serializeTimeRange, type TimeRange } from "@/lib/time";
 
 import { deleteEventRow, updateEventRow } from "./series-changes";
 import { type EventEdit, getOccurrenceTimes } from "./series-edits";
@@ -125,15 +124,6 @@ export function editEvent(
   }
   const editChanges = editSeriesRows(context, target, selection, edit);
   return editChanges.length > 0 ? [...splitChanges, ...editChanges] : [];
-}
-
-/** Moves or resizes the occurrence of `target` to `range`. */
-export function moveEvent(
-  context: ActionContext,
-  target: EventTarget,
-  range: TimeRange,
-): RowChange[] {
-  return editEvent(context, target, serializeTimeRange(range));
 }
 
 export function deleteEvent(context: ActionContext, target: EventTarget): RowChange[] {

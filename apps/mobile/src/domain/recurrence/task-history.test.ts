@@ -1,8 +1,10 @@
 import type { Task } from "@/domain/tables/rows";
+import { parseTimeRange } from "@/lib/time";
 import { buildTask } from "@/test/builders";
 
 import {
   addCompletedOccurrence,
+  findCompletedBlock,
   listRecentOccurrences,
   MAX_RECENT_OCCURRENCES,
 } from "./task-history";
@@ -52,4 +54,17 @@ test("an overdue task lists its missed occurrences, but not the one that is stil
   expect(listRecentOccurrences(task, "2027-01-10", "UTC")).toEqual([
     { date: "2027-01-09", isDone: false },
   ]);
+});
+
+test("a completed occurrence keeps its block", () => {
+  const [scheduledStart, scheduledEnd] = ["2027-01-10T10:00:00.000Z", "2027-01-10T11:00:00.000Z"];
+  const recentOccurrences = completeOn("2027-01-10", {
+    recurrenceRule: "FREQ=DAILY",
+    scheduledStart,
+    scheduledEnd,
+  });
+
+  expect(findCompletedBlock(buildTask({ recentOccurrences }), "2027-01-10", "UTC")).toEqual(
+    parseTimeRange(scheduledStart, scheduledEnd),
+  );
 });

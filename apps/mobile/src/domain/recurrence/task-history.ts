@@ -1,6 +1,12 @@
 import { FIELD_LIMITS } from "@/api/field-limits.generated";
 import type { Schemas, Task } from "@/domain/tables/rows";
-import { addDays, type CalendarDate } from "@/lib/time";
+import {
+  addDays,
+  type CalendarDate,
+  getDateInZone,
+  parseTimeRange,
+  type TimeRange,
+} from "@/lib/time";
 
 import { createDateSeries, listOccurrenceDates, resolveTimeZone } from "./series";
 import { getSeriesDates, getTaskOccurrenceDate } from "./task-dates";
@@ -26,11 +32,15 @@ function listOccurrencesAfterCompletion(
   today: CalendarDate,
   userTimeZone: string,
 ): PastOccurrence[] {
+  const { scheduledStart: start, scheduledEnd: end } = task;
   const dates = listPendingDates(task, today, userTimeZone);
-  return [
-    ...task.recentOccurrences,
-    ...dates.map((date) => ({ date, isDone: date === dates.at(-1) })),
-  ];
+  return task.recentOccurrences.concat(
+    dates.map((date) =>
+      date === dates.at(-1)
+        ? { date, isDone: true, ...(start && end && { block: { start, end } }) }
+        : { date, isDone: false },
+    ),
+  );
 }
 
 /** Returns the `recentOccurrences` that `task` has once it is completed `today`. */
@@ -50,4 +60,16 @@ export function listRecentOccurrences(
 ): PastOccurrence[] {
   const pastOccurrences = listOccurrencesAfterCompletion(task, today, userTimeZone).slice(0, -1);
   return pastOccurrences.slice(-MAX_RECENT_OCCURRENCES);
+}
+
+/** Returns the block that a recently completed occurrence of `task` had on `date`. */
+export function findCompletedBlock(
+  task: Task,
+  date: CalendarDate,
+  timeZone: string,
+): TimeRange | null {
+  const ranges = task.recentOccurrences.flatMap(({ block }) =>
+    block ? parseTimeRange(block.start, block.end) : [],
+  );
+  return ranges.find(({ startMs }) => getDateInZone(startMs, timeZone) === date) ?? null;
 }

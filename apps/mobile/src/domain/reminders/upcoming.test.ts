@@ -1,4 +1,5 @@
 import type { ActionContext } from "@/domain/changes/changes";
+import { pickTaskDates } from "@/domain/recurrence/task-dates";
 import { completeTasks } from "@/domain/tasks/progress";
 import { formatInstant, MS_PER_DAY } from "@/lib/time";
 import {
@@ -11,7 +12,7 @@ import {
   USER_ID,
 } from "@/test/builders";
 
-import type { TimedReminder } from "./reminder";
+import { getTaskOccurrence, type TimedReminder } from "./reminder";
 import { addSnooze, listUpcomingReminders, MAX_REMINDER_COUNT } from "./upcoming";
 
 const AFTERNOON = `${TODAY}T15:00:00.000Z`;
@@ -154,6 +155,19 @@ describe("a snooze", () => {
     const context = completeTask(buildActionContext({ tasks: [task] }));
 
     expect(listTimes(context, addSnooze([], taskSubject, NOW_MS))).toEqual([]);
+  });
+
+  test("is cancelled when an occurrence that was moved to the next one's date is completed", () => {
+    const movedTask = {
+      ...dailyTask,
+      dueDate: "2027-01-13",
+      repeatAnchor: pickTaskDates(dailyTask),
+    };
+    const subject = { ...taskSubject, occurrence: getTaskOccurrence(movedTask) };
+
+    const context = completeTask(buildActionContext({ tasks: [movedTask] }));
+
+    expect(listTimes(context, addSnooze([], subject, NOW_MS))).toEqual(["2027-01-13T15:00"]);
   });
 
   test("replaces an earlier snooze of the same task", () => {
