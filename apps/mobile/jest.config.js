@@ -31,9 +31,9 @@ function createPhoneProject(platform, testPattern) {
     testMatch: [testPattern, `<rootDir>/test/suites/${platform}.suite.ts`],
     preset: `jest-expo/${platform}`,
     transform: createTransform(platform),
-    // Babel still has to compile the bottom sheet's worklets, and marked's ES module.
+    // Babel still has to compile the bottom sheet's worklets, and the ES modules of marked and uuid.
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace("|@expo|", "|@expo|@gorhom|marked|"),
+      pattern.replace("|@expo|", "|@expo|@gorhom|marked|uuid|"),
     ),
     resolver: "react-native-worklets/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/test/phone-setup.ts"],

@@ -66,6 +66,7 @@ jest.mock("expo-image-picker", () => ({
 }));
 jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
 jest.mock("expo-sharing", () => jest.requireActual("./share-sheet").shareSheet.module);
+jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 jest.mock(
   "expo-task-manager",
   () => jest.requireActual("./notification-center").notificationCenter.taskManagerModule,

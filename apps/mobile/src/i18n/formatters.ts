@@ -31,6 +31,8 @@ export type Formatters = {
   formatTime: (instantMs: number) => string;
   /** "10:30 – 12:00" */
   formatTimeRange: (range: TimeRange) => string;
+  /** "Fri 8 Jan 17:00 – Mon 11 Jan 15:46" */
+  formatDateTimeRange: (range: TimeRange) => string;
   /** "15 Jan" */
   formatShortDate: (date: CalendarDate, today?: CalendarDate) => string;
   /** "Fri 15 Jan" */
@@ -55,6 +57,8 @@ export type Formatters = {
   formatShortWeekday: (weekday: number) => string;
   /** "4 h 15 min" */
   formatDuration: (minutes: number) => string;
+  /** "4 h 15 min", or "≈ 4 h 15 min" for an estimate */
+  formatLoggedDuration: (minutes: number, isEstimated: boolean) => string;
   /** "1.2 MB", in powers of 1024 */
   formatBytes: (byteCount: number) => string;
   formatNumber: (value: number) => string;
@@ -109,6 +113,13 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
     return formatMinuteOfDay(getMinuteOfDay(instantMs, timeZone));
   }
 
+  function formatDateTimeRange({ startMs, endMs }: TimeRange): string {
+    const startDate = getDateInZone(startMs, timeZone);
+    const endDate = getDateInZone(endMs, timeZone);
+    const start = `${formatDay("medium", startDate, endDate)} ${formatTime(startMs)}`;
+    return `${start} – ${formatDay("medium", endDate, startDate)} ${formatTime(endMs)}`;
+  }
+
   function formatRelativeDate(date: CalendarDate, today: CalendarDate): string {
     const dayOffset = countDaysBetween(today, date);
     if (dayOffset > 1 && dayOffset < DAYS_PER_WEEK) {
@@ -157,6 +168,7 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
     formatHour,
     formatTime,
     formatTimeRange: ({ startMs, endMs }) => `${formatTime(startMs)} – ${formatTime(endMs)}`,
+    formatDateTimeRange,
     formatShortDate: (date, today) => formatDay("short", date, today),
     formatDate: (date, today) => formatDay("medium", date, today),
     formatLongDate: (date, today) => formatDay("long", date, today),
@@ -170,6 +182,8 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
     formatShortWeekday: (weekday) =>
       getDateFormatter("shortWeekday")(addDays(REFERENCE_SUNDAY, weekday)),
     formatDuration,
+    formatLoggedDuration: (minutes, isEstimated) =>
+      isEstimated ? `≈ ${formatDuration(minutes)}` : formatDuration(minutes),
     formatBytes,
     formatNumber: (value) => getNumberFormat().format(value),
   };

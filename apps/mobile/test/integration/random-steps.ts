@@ -5,6 +5,7 @@ import fc from "fast-check";
 import { acceptTask, assignTask, declineTask, unassignTask } from "@/domain/assignment/actions";
 import type { ActionContext } from "@/domain/changes/changes";
 import { addComment } from "@/domain/comments/comments";
+import { startTimer, stopTimer } from "@/domain/diary/timer";
 import { createTasks } from "@/domain/tasks/create";
 import { editTask } from "@/domain/tasks/edit";
 import { moveTasks } from "@/domain/tasks/move";
@@ -30,6 +31,9 @@ const ACTIONS: Record<string, (context: ActionContext, targets: Targets) => any>
     moveTasks(context, [taskId], { parentId: findOwnTaskId(context, otherTaskId) }),
   setProgress: (context, { taskId }) => setPercentDone(context, taskId, 50),
   complete: (context, { taskId }) => completeTasks(context, [taskId], WITH_SUBTASKS),
+  startTimer: (context, { taskId }) =>
+    startTimer(context, findActiveTask(context.tables.tasks, taskId)?.id ?? null),
+  stopTimer: (context) => stopTimer(context),
   reopen: (context, { taskId }) => reopenTasks(context, [taskId]),
   delete: (context, { taskId }) => deleteTasks(context, [taskId]),
   restore: (context, { taskId }) => restoreTask(context, taskId),
@@ -52,9 +56,17 @@ const faults = fc.array(fc.constantFrom(null, "offline", "serverError", "lostRes
   maxLength: 2,
 });
 
-function buildStepArbitrary(type: string, weight: number, fields = {}) {
+export function buildStepArbitrary(type: string, weight: number, fields = {}) {
   return { weight, arbitrary: fc.record({ type: fc.constant(type), deviceIndex, ...fields }) };
 }
+
+export const DEVICE_STEPS = [
+  buildStepArbitrary("sync", 5, { faults }),
+  buildStepArbitrary("syncConcurrently", 1),
+  buildStepArbitrary("saveCache", 1),
+  buildStepArbitrary("restart", 1),
+  buildStepArbitrary("skewClock", 1, { skewHours: fc.integer({ min: -24, max: 24 }) }),
+];
 
 export const stepsArbitrary = fc.array(
   fc.oneof(
@@ -63,11 +75,7 @@ export const stepsArbitrary = fc.array(
       taskIndex,
       otherTaskIndex: taskIndex,
     }),
-    buildStepArbitrary("sync", 5, { faults }),
-    buildStepArbitrary("syncConcurrently", 1),
-    buildStepArbitrary("saveCache", 1),
-    buildStepArbitrary("restart", 1),
-    buildStepArbitrary("skewClock", 1, { skewHours: fc.integer({ min: -24, max: 24 }) }),
+    ...DEVICE_STEPS,
   ),
   { minLength: 60, maxLength: 90 },
 );

@@ -45,8 +45,10 @@ class StorageLimits:
                 # Completing a repeating task can extend its rule.
                 return not edit.is_new and "recent_occurrences" in edit.fields
             case DiaryEntry() as entry:
-                is_automatic = entry.source != DiarySource.MANUAL or entry.timer_started_at
-                return edit.is_new and bool(is_automatic) and not entry.note
+                is_automatic = (
+                    entry.source != DiarySource.MANUAL or "timer_started_at" in edit.fields
+                )
+                return edit.is_new and is_automatic and not entry.note
             case Event():
                 # Deleting an occurrence copies it to a new row, excludes it and deletes the copy.
                 return edit.row.id in self._deleted_ids or exclusions.PATCH_FIELD in edit.fields

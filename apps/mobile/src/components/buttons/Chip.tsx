@@ -15,6 +15,8 @@ export type ChipProps = {
   iconColor?: ThemeColor;
   dotColor?: ThemeColor;
   isSelected?: boolean;
+  /** Tints the likeliest of several actions, without announcing it as selected. */
+  isSuggested?: boolean;
   /** Draws a dashed outline, for an attribute that is not set yet. */
   isPlaceholder?: boolean;
   /** Shows only `icon`; `label` remains the accessible name. */
@@ -36,6 +38,7 @@ export function Chip({
   iconColor,
   dotColor,
   isSelected,
+  isSuggested,
   isPlaceholder,
   isLabelHidden,
   isMultiline,
@@ -46,7 +49,8 @@ export function Chip({
   const translate = useTranslate();
   const styles = useStyles();
   const unselectedColor = isPlaceholder ? "textSecondary" : "textPrimary";
-  const color = isSelected ? "primary" : unselectedColor;
+  const isTinted = isSelected || isSuggested;
+  const color = isTinted ? "primary" : unselectedColor;
   const bodyStyle = [styles.body, onRemove && styles.removableBody];
 
   const content = (
@@ -56,7 +60,7 @@ export function Chip({
       {!isLabelHidden && (
         <Text
           variant="label"
-          weight={isSelected ? "semibold" : "medium"}
+          weight={isTinted ? "semibold" : "medium"}
           color={color}
           numberOfLines={isMultiline ? undefined : 1}
           style={[styles.label, isMultiline && styles.multilineLabel]}
@@ -71,7 +75,7 @@ export function Chip({
   return (
     <View style={styles.chip}>
       <View
-        style={[styles.pill, isSelected && styles.selected, isPlaceholder && styles.placeholder]}
+        style={[styles.pill, isTinted && styles.selected, isPlaceholder && styles.placeholder]}
       />
       {onPress ? (
         <Touchable

@@ -1,6 +1,7 @@
 import { weakMapMemoize } from "reselect";
 
 import type { Context, RowMap, Task } from "@/domain/tables/rows";
+import { getSourceFinder } from "@/domain/tasks/inheritance";
 import { listOpenNodes } from "@/domain/tasks/task-tree";
 import { findParentNode, type Tree } from "@/domain/tree/tree";
 import { buildTree } from "@/domain/tree/tree-build";
@@ -17,9 +18,11 @@ export const countOpenTasksByContext = weakMapMemoize(
     const addCount = (contextId: string, count: number): void => {
       counts.set(contextId, (counts.get(contextId) ?? 0) + count);
     };
+    const findContextSource = getSourceFinder(tasks, "contextId", contexts);
     for (const { row: task } of listOpenNodes(tasks)) {
-      if (task.contextId !== null) {
-        addCount(task.contextId, 1);
+      const contextId = findContextSource(task)?.contextId;
+      if (contextId) {
+        addCount(contextId, 1);
       }
     }
     const tree = getContextTree(contexts);

@@ -1,4 +1,13 @@
-import { buildActionContext, buildDiaryEntry, buildTask, type TestData } from "@/test/builders";
+import type { ActionContext } from "@/domain/changes/changes";
+import type { Task } from "@/domain/tables/rows";
+import { getTaskTree } from "@/domain/tasks/task-tree";
+import {
+  applyAction,
+  buildActionContext,
+  buildDiaryEntry,
+  buildTask,
+  type TestData,
+} from "@/test/builders";
 
 import { findLoggedEntry, logCompletion, logProgress } from "./automatic-entries";
 
@@ -6,13 +15,17 @@ const NOW = "2027-01-12T11:20:00.000Z";
 const ONE_HOUR_AGO = "2027-01-12T10:20:00.000Z";
 const task = buildTask({ percentDone: 40 });
 
+function logTasks(context: ActionContext, tasks: Task[]) {
+  return logCompletion(context, getTaskTree(context.tables.tasks), tasks);
+}
+
 function getCompletionStart(data: TestData) {
-  return logCompletion(buildActionContext(data), [task])[0]?.fields.start;
+  return logTasks(buildActionContext(data), [task])[0]?.fields.start;
 }
 
 describe("logCompletion", () => {
   test("logs the last hour when today has no entry", () => {
-    expect(logCompletion(buildActionContext(), [task])).toMatchObject([
+    expect(logTasks(buildActionContext(), [task])).toMatchObject([
       { fields: { taskId: task.id, start: ONE_HOUR_AGO, end: NOW, source: "auto_complete" } },
     ]);
   });
@@ -45,7 +58,7 @@ describe("logCompletion", () => {
   });
 
   test("logs the duration once for several tasks", () => {
-    const changes = logCompletion(buildActionContext(), [task, buildTask(), buildTask()]);
+    const changes = logTasks(buildActionContext(), [task, buildTask(), buildTask()]);
 
     expect(changes.map(({ fields }) => fields.start)).toEqual([ONE_HOUR_AGO, NOW, NOW]);
   });
@@ -54,19 +67,50 @@ describe("logCompletion", () => {
     const timerStartedAt = "2027-01-12T11:00:00.000Z";
     const context = buildActionContext({ user: { timerTaskId: task.id, timerStartedAt } });
 
-    expect(logCompletion(context, [task])).toMatchObject([
+    expect(logTasks(context, [task])).toMatchObject([
       { fields: { source: "manual", start: timerStartedAt, end: NOW } },
       { fields: { timerTaskId: null, timerStartedAt: null } },
       { fields: { source: "auto_complete", start: NOW, end: NOW } },
     ]);
   });
 
-  test("leaves another task's timer running", () => {
-    const context = buildActionContext({
-      user: { timerTaskId: "other", timerStartedAt: ONE_HOUR_AGO },
-    });
+  test.each([
+    ["another task's timer runs", { timerTaskId: "other", timerStartedAt: ONE_HOUR_AGO }],
+    ["estimates are turned off", { estimateOnCompletion: false }],
+  ])("writes only an entry without a duration when %s", (_, user) => {
+    expect(logTasks(buildActionContext({ user }), [task])).toMatchObject([
+      { fields: { start: NOW, end: NOW, isEstimated: false } },
+    ]);
+  });
+});
 
-    expect(logCompletion(context, [task]).map(({ table }) => table)).toEqual(["diaryEntries"]);
+describe("the id of a completion entry", () => {
+  const getEntryId = (context: ActionContext, completedTask = task) =>
+    logTasks(context, [completedTask])[0].rowId;
+
+  test("is the same on two devices", () => {
+    const laterContext = buildActionContext({ nowMs: Date.parse("2027-01-13T08:00:00Z") });
+
+    expect(getEntryId(laterContext)).toBe(getEntryId(buildActionContext()));
+  });
+
+  test("is new for a task that was completed before", () => {
+    const context = buildActionContext();
+
+    const laterContext = applyAction(context, () => logTasks(context, [task]));
+
+    expect(getEntryId(laterContext)).not.toBe(getEntryId(context));
+  });
+
+  test("differs between the occurrences of a repeating parent", () => {
+    const parent = buildTask({ recurrenceRule: "FREQ=DAILY" });
+    const subtask = buildTask({ parentId: parent.id });
+
+    const [firstId, secondId] = ["2027-01-12", "2027-01-13"].map((dueDate) =>
+      getEntryId(buildActionContext({ tasks: [{ ...parent, dueDate }, subtask] }), subtask),
+    );
+
+    expect(firstId).not.toBe(secondId);
   });
 });
 
@@ -85,7 +129,11 @@ describe("logProgress", () => {
 });
 
 test("findLoggedEntry returns the entry that has the duration", () => {
-  const changes = logCompletion(buildActionContext(), [task, buildTask()]);
+  const changes = logTasks(buildActionContext(), [task, buildTask()]);
 
-  expect(findLoggedEntry(changes)).toEqual({ entryId: changes[0]?.rowId, minutes: 60 });
+  expect(findLoggedEntry(changes)).toEqual({
+    entryId: changes[0]?.rowId,
+    minutes: 60,
+    isEstimated: true,
+  });
 });

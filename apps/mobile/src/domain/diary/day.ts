@@ -7,14 +7,10 @@ import {
   DAYS_PER_WEEK,
   getOverlapMinutes,
   listDates,
-  parseTimeRange,
   type TimeRange,
 } from "@/lib/time";
 
-import { listEntriesInRange, listPeriodEntries } from "./entries";
-
-/** Times are shown in whole minutes, so a shorter overlap would be invisible. */
-const MIN_OVERLAP_MINUTES = 1;
+import { getEntryRange, listEntriesInRange, listPeriodEntries } from "./entries";
 
 type DiaryDay = {
   /** In chronological order. */
@@ -23,8 +19,9 @@ type DiaryDay = {
   overlappingEntryIds: ReadonlySet<string>;
 };
 
+/** Times are shown in whole minutes, so a shorter overlap does not count. */
 export function overlapsRange(entry: DiaryEntry, range: TimeRange): boolean {
-  return getOverlapMinutes(parseTimeRange(entry.start, entry.end), range) >= MIN_OVERLAP_MINUTES;
+  return getOverlapMinutes(getEntryRange(entry), range) >= 1;
 }
 
 function findOverlappingEntryIds(sortedEntries: DiaryEntry[]): Set<string> {

@@ -5,7 +5,10 @@ import { createPeriodIndex } from "@/domain/tables/period-index";
 import type { DiaryEntry, RowMap, Task } from "@/domain/tables/rows";
 import {
   type CalendarDate,
+  floorToMinute,
+  formatInstant,
   getDayRange,
+  MINUTES_PER_HOUR,
   MS_PER_MINUTE,
   serializeTimeRange,
   type TimeRange,
@@ -13,20 +16,34 @@ import {
 
 export type EntryTimes = Pick<DiaryEntry, "start" | "end">;
 
-export function getEntryMinutes({ start, end }: EntryTimes): number {
-  return (Date.parse(end) - Date.parse(start)) / MS_PER_MINUTE;
+/** A longer entry is probably a forgotten timer or a wrong date. The server has the same limit. */
+const MAX_PLAUSIBLE_MINUTES = 12 * MINUTES_PER_HOUR;
+
+/** Returns the start and the end as they are shown, without seconds. */
+export function getEntryRange({ start, end }: EntryTimes): TimeRange {
+  return { startMs: floorToMinute(Date.parse(start)), endMs: floorToMinute(Date.parse(end)) };
+}
+
+export function getEntryMinutes(times: EntryTimes): number {
+  const { startMs, endMs } = getEntryRange(times);
+  return (endMs - startMs) / MS_PER_MINUTE;
+}
+
+export function isImplausiblyLong(times: EntryTimes): boolean {
+  return getEntryMinutes(times) > MAX_PLAUSIBLE_MINUTES;
 }
 
 const listEntriesInPeriod = createPeriodIndex<DiaryEntry>((entry) => entry);
 
 /**
- * Returns the active entries that intersect `range`, unsorted. An entry without a duration belongs
+ * Returns the active entries with time in `range`, unsorted. An entry without a duration belongs
  * to the range that contains its start.
  */
 export function listEntriesInRange(entries: RowMap<DiaryEntry>, range: TimeRange): DiaryEntry[] {
   const { start, end } = serializeTimeRange(range);
+  const firstMinuteEnd = formatInstant(range.startMs + MS_PER_MINUTE);
   return listEntriesInPeriod(entries, { start, end }).filter(
-    (entry) => (entry.end > start || entry.start === start) && entry.start < end,
+    (entry) => (entry.start >= start || entry.end >= firstMinuteEnd) && entry.start < end,
   );
 }
 

@@ -15,16 +15,19 @@ import {
   type TimeRange,
 } from "@/lib/time";
 
-import { type EntryTimes, findLatestEndMs } from "./entries";
+import { type EntryTimes, findLatestEndMs, getEntryMinutes } from "./entries";
 
-export type EntryFields = Pick<DiaryEntry, "start" | "end" | "note" | "taskId" | "rating">;
+export type EntryFields = Pick<
+  DiaryEntry,
+  "start" | "end" | "note" | "taskId" | "contextId" | "contactId" | "rating"
+>;
 
 /** A manual entry must have a duration. An automatic one may have none. */
 export function areEntryTimesValid(
   { start, end }: EntryTimes,
   source: DiaryEntry["source"],
 ): boolean {
-  return source === "manual" ? end > start : end >= start;
+  return source === "manual" ? getEntryMinutes({ start, end }) > 0 : end >= start;
 }
 
 /**
@@ -52,9 +55,21 @@ export function createEntry(context: ActionContext, fields: EntryFields): RowCha
   return [createRow("diaryEntries", context.createId(), { ...fields, source: "manual" })];
 }
 
-/** `fields` contains only the changed fields, and both or neither of `start` and `end`. */
+/**
+ * `fields` contains only the changed fields, and both or neither of `start` and `end`. Writing the
+ * times confirms an estimate, and writing `taskId` drops the title of a deleted task.
+ */
 export function editEntry(entryId: string, fields: Partial<EntryFields>): RowChange[] {
-  return Object.keys(fields).length > 0 ? [updateRow("diaryEntries", entryId, fields)] : [];
+  if (Object.keys(fields).length === 0) {
+    return [];
+  }
+  return [
+    updateRow("diaryEntries", entryId, {
+      ...fields,
+      ...("start" in fields && { isEstimated: false }),
+      ...("taskId" in fields && { taskTitle: null }),
+    }),
+  ];
 }
 
 export function deleteEntry(entryId: string): RowChange[] {

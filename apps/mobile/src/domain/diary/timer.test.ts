@@ -2,7 +2,7 @@ import { invertChanges } from "@/domain/changes/undo";
 import { listActiveRows } from "@/domain/tables/rows";
 import { applyAction, buildActionContext } from "@/test/builders";
 
-import { startTimer, stopTimer } from "./timer";
+import { startTimer, stopForgottenTimer, stopTimer } from "./timer";
 
 const NOW = "2027-01-12T11:20:00.000Z";
 const RUNNING_TIMER = { timerTaskId: "task-1", timerStartedAt: "2027-01-12T11:00:00.000Z" };
@@ -61,4 +61,35 @@ test("stopping again after Undo logs the whole time", () => {
   expect(listActiveRows(tables.diaryEntries)).toMatchObject([
     { start: RUNNING_TIMER.timerStartedAt, end },
   ]);
+});
+
+test("starting the running task's timer again changes nothing", () => {
+  expect(startTimer(buildActionContext({ user: RUNNING_TIMER }), "task-1")).toEqual([]);
+});
+
+test("a run within one minute stops without an entry", () => {
+  const nowMs = Date.parse("2027-01-12T11:00:40.000Z");
+
+  expect(stopTimer(buildActionContext({ user: RUNNING_TIMER, nowMs }))).toMatchObject([
+    { table: "users" },
+  ]);
+});
+
+describe("a run of three days", () => {
+  const context = buildActionContext({ user: { timerStartedAt: "2027-01-09T14:00:00.000Z" } });
+
+  test("is estimated if it stops without a question", () => {
+    expect(stopTimer(context)[0].fields).toMatchObject({ end: NOW, isEstimated: true });
+  });
+
+  test("is logged as measured once the user confirms it", () => {
+    expect(stopTimer(context, { isConfirmed: true })[0].fields.isEstimated).toBe(false);
+  });
+
+  test("ends with its first working day if it was forgotten", () => {
+    expect(stopForgottenTimer(context)[0].fields).toMatchObject({
+      end: "2027-01-09T18:00:00.000Z",
+      isEstimated: true,
+    });
+  });
 });

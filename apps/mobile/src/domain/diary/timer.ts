@@ -1,5 +1,9 @@
+import { clamp } from "es-toolkit";
+
 import { type ActionContext, createRow, type RowChange, updateRow } from "@/domain/changes/changes";
-import { formatInstant } from "@/lib/time";
+import { formatInstant, getDateInZone, getInstantMs, MS_PER_HOUR } from "@/lib/time";
+
+import { type EntryTimes, getEntryMinutes, isImplausiblyLong } from "./entries";
 
 /** The first two groups of a UUID: 48 bits, enough for a timestamp in milliseconds. */
 const UUID_PREFIX_PATTERN = /^\w+-\w+/;
@@ -13,18 +17,27 @@ function getTimerEntryId(userId: string, timerStartedAt: string): string {
   return userId.replace(UUID_PREFIX_PATTERN, `${timeHex.slice(0, 8)}-${timeHex.slice(8)}`);
 }
 
-function logTimerEntry({ user, nowMs }: ActionContext): RowChange[] {
-  const start = user.timerStartedAt;
-  const end = formatInstant(nowMs);
-  // With clock skew between devices, the start can be in the future. No entry is written then.
-  if (!start || start >= end) {
+/** Returns the current run as it would be if it stopped now. */
+function findRun({ user, nowMs }: ActionContext): EntryTimes | null {
+  return user.timerStartedAt ? { start: user.timerStartedAt, end: formatInstant(nowMs) } : null;
+}
+
+/** Returns the current run if it is so long that the user should confirm it. */
+export function findLongRun(context: ActionContext): EntryTimes | null {
+  const run = findRun(context);
+  return run && isImplausiblyLong(run) ? run : null;
+}
+
+/** Writes nothing for a run without a whole minute, or one that clock skew puts in the future. */
+function logRun({ user }: ActionContext, run: EntryTimes, isEstimated: boolean): RowChange[] {
+  if (getEntryMinutes(run) <= 0) {
     return [];
   }
   return [
-    createRow("diaryEntries", getTimerEntryId(user.id, start), {
+    createRow("diaryEntries", getTimerEntryId(user.id, run.start), {
+      ...run,
       taskId: user.timerTaskId,
-      start,
-      end,
+      isEstimated,
       source: "manual",
       // Undoing an earlier stop leaves a soft-deleted row with this id.
       deletedAt: null,
@@ -32,17 +45,39 @@ function logTimerEntry({ user, nowMs }: ActionContext): RowChange[] {
   ];
 }
 
-/** Starts the timer for `taskId`, or for no task. A running timer is logged first. */
-export function startTimer(context: ActionContext, taskId: string | null): RowChange[] {
-  const fields = { timerTaskId: taskId, timerStartedAt: formatInstant(context.nowMs) };
-  return [...logTimerEntry(context), updateRow("users", context.user.id, fields)];
+function clearTimer({ user }: ActionContext): RowChange {
+  return updateRow("users", user.id, { timerTaskId: null, timerStartedAt: null });
 }
 
-/** Stops the running timer, if there is one, and logs it as a manual entry. */
-export function stopTimer(context: ActionContext): RowChange[] {
-  if (!context.user.timerStartedAt) {
+/** Starts the timer for `taskId`, or for no task. The run of another task is logged first. */
+export function startTimer(context: ActionContext, taskId: string | null): RowChange[] {
+  const run = findRun(context);
+  if (run && context.user.timerTaskId === taskId) {
     return [];
   }
-  const fields = { timerTaskId: null, timerStartedAt: null };
-  return [...logTimerEntry(context), updateRow("users", context.user.id, fields)];
+  const fields = { timerTaskId: taskId, timerStartedAt: formatInstant(context.nowMs) };
+  const entryChanges = run ? logRun(context, run, isImplausiblyLong(run)) : [];
+  return [...entryChanges, updateRow("users", context.user.id, fields)];
+}
+
+/** Stops the timer and logs a manual entry. A long run is estimated unless `isConfirmed`. */
+export function stopTimer(context: ActionContext, { isConfirmed = false } = {}): RowChange[] {
+  const run = findRun(context);
+  if (!run) {
+    return [];
+  }
+  return [...logRun(context, run, !isConfirmed && isImplausiblyLong(run)), clearTimer(context)];
+}
+
+/** Stops a long run, and estimates that it ended with its first working day or after one hour. */
+export function stopForgottenTimer(context: ActionContext): RowChange[] {
+  const run = findLongRun(context);
+  if (!run) {
+    return [];
+  }
+  const { timeZone, workdayEndMinute } = context.user;
+  const startMs = Date.parse(run.start);
+  const workdayEndMs = getInstantMs(getDateInZone(startMs, timeZone), workdayEndMinute, timeZone);
+  const endMs = clamp(workdayEndMs, startMs + MS_PER_HOUR, context.nowMs);
+  return [...logRun(context, { ...run, end: formatInstant(endMs) }, true), clearTimer(context)];
 }

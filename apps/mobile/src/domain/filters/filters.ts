@@ -10,6 +10,7 @@ import {
   type RowMap,
   type Task,
 } from "@/domain/tables/rows";
+import { getSourceFinder } from "@/domain/tasks/inheritance";
 import { listSubtrees } from "@/domain/tree/tree";
 
 /** The filter that Tasks and Calendar share. An empty value matches everything. */
@@ -43,18 +44,34 @@ export const pruneFilter = weakMapMemoize(
   }),
 );
 
+/** A task without a context or contact matches through its nearest ancestor that has one. */
 export const getFilterMatcher = weakMapMemoize(
-  (filter: ItemFilter, contexts: RowMap<Context>): FilterMatcher => {
-    const includedContexts = listSubtrees(getContextTree(contexts), filter.contextIds);
-    const contextIds = new Set<string | null>(includedContexts.map((context) => context.id));
-    const matchesItem = (item: Task | CalendarEvent): boolean =>
-      (contextIds.size === 0 || contextIds.has(item.contextId)) &&
-      (filter.contactId === null || item.contactId === filter.contactId);
+  (
+    { contextIds, contactId, contactRole }: ItemFilter,
+    tasks: RowMap<Task>,
+    contexts: RowMap<Context>,
+    contacts: RowMap<Contact>,
+  ): FilterMatcher => {
+    const includedContexts = listSubtrees(getContextTree(contexts), contextIds);
+    const includedIds = new Set<string | null | undefined>(includedContexts.map(({ id }) => id));
+    const findContextSource = getSourceFinder(tasks, "contextId", contexts);
+    const findContactSource = getSourceFinder(tasks, "contactId", contacts);
+
+    function matchesContact(task: Task): boolean {
+      const source = findContactSource(task);
+      return (
+        source?.contactId === contactId &&
+        (contactRole === null || getContactRole(source) === contactRole)
+      );
+    }
+
     return {
-      matchesEvent: matchesItem,
+      matchesEvent: (event) =>
+        (includedIds.size === 0 || includedIds.has(event.contextId)) &&
+        (contactId === null || event.contactId === contactId),
       matchesTask: (task) =>
-        matchesItem(task) &&
-        (filter.contactRole === null || getContactRole(task) === filter.contactRole),
+        (includedIds.size === 0 || includedIds.has(findContextSource(task)?.contextId)) &&
+        (contactId === null || matchesContact(task)),
     };
   },
 );

@@ -1,21 +1,33 @@
-import { sumBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
-import type { LoggedPeriod } from "@/domain/diary/period";
-import type { RowMap, Task } from "@/domain/tables/rows";
+import { getContextTree } from "@/domain/contexts/context-tree";
+import {
+  type Contact,
+  type Context,
+  findActiveRow,
+  type RowMap,
+  type Tables,
+} from "@/domain/tables/rows";
+import type { InheritedField } from "@/domain/tasks/inheritance";
+import { listSubtree } from "@/domain/tree/tree";
 
-import { createInheritedIdLookup } from "./logged-time";
+import { type LoggedPeriod, sumIntervals } from "./logged-time";
 
-/** Limits a report to one context or one contact. */
-export type ReportFilter = { field: "contextId" | "contactId"; rowId: string };
+/** Limits a report to one contact, or to one context and the contexts inside it. */
+export type ReportFilter = { field: InheritedField; rowId: string };
+
+export function findFilterRow(
+  { contexts, contacts }: Pick<Tables, "contexts" | "contacts">,
+  { field, rowId }: ReportFilter,
+): Context | Contact | undefined {
+  return field === "contextId" ? findActiveRow(contexts, rowId) : findActiveRow(contacts, rowId);
+}
 
 /** Returns the part of `period` that counts toward the total of the row in `filter`. */
 export const filterLoggedPeriod = weakMapMemoize(
-  (period: LoggedPeriod, tasks: RowMap<Task>, { field, rowId }: ReportFilter): LoggedPeriod => {
-    const getInheritedId = createInheritedIdLookup(tasks, field);
-    const intervals = period.intervals.filter(
-      ({ entry }) => getInheritedId(entry.taskId) === rowId,
-    );
-    return { intervals, totalMinutes: sumBy(intervals, (interval) => interval.minutes) };
+  (period: LoggedPeriod, contexts: RowMap<Context>, { field, rowId }: ReportFilter) => {
+    const subtree = field === "contextId" ? listSubtree(getContextTree(contexts), rowId) : [];
+    const rowIds = new Set<string | null>([rowId, ...subtree.map((context) => context.id)]);
+    return sumIntervals(period.intervals.filter((interval) => rowIds.has(interval[field])));
   },
 );

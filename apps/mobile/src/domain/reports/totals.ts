@@ -1,147 +1,139 @@
-import { forEachRight } from "es-toolkit";
+import { forEachRight, partition } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
-import { getEntryTaskTitle } from "@/domain/diary/entries";
-import type { LoggedPeriod } from "@/domain/diary/period";
+import { getContextTree } from "@/domain/contexts/context-tree";
+import type { Context, RowMap, Task } from "@/domain/tables/rows";
+import { getTaskTree } from "@/domain/tasks/task-tree";
 import {
-  type Contact,
-  type Context,
-  findActiveRow,
-  type RowMap,
-  type Task,
-} from "@/domain/tables/rows";
-import { getTaskTree, type TaskNode } from "@/domain/tasks/task-tree";
-import { findNode, findParentNode, type Tree } from "@/domain/tree/tree";
+  findNode,
+  findParentNode,
+  type Tree,
+  type TreeNode,
+  type TreeRow,
+} from "@/domain/tree/tree";
 
-import { createInheritedIdLookup } from "./logged-time";
+import {
+  getIntervalTitle,
+  type LoggedInterval,
+  type LoggedPeriod,
+  type LoggedTime,
+} from "./logged-time";
 
-/** The minutes of one group. `group` is null for the time that belongs to none. */
-type GroupTotal<Group> = { group: Group | null; minutes: number };
-
-type TaskTotal = {
-  /** Null for entries without a task and for a task that is deleted or inaccessible. */
-  task: Task | null;
-  /** The last known title of a deleted or inaccessible task; null for entries without a task. */
-  title: string | null;
-  /** Includes the minutes of the subtasks. */
-  minutes: number;
+/** The time of one group, with that of its `subtotals`. `group` is null for time without one. */
+export type Total<Group> = LoggedTime & {
+  group: Group | null;
   depth: number;
-  subtotals: TaskTotal[];
+  subtotals: Total<Group>[];
 };
 
-function addMinutes<Key>(minutesByKey: Map<Key, number>, key: Key, minutes: number): void {
-  minutesByKey.set(key, (minutesByKey.get(key) ?? 0) + minutes);
+function createTotal<Group>(group: Group | null, depth = 0): Total<Group> {
+  return { group, depth, minutes: 0, estimatedMinutes: 0, subtotals: [] };
 }
 
-function sortByMinutes<Total extends { minutes: number }>(totals: Total[]): Total[] {
+function sortByMinutes<Group>(totals: Total<Group>[]): Total<Group>[] {
   return totals.sort((first, second) => second.minutes - first.minutes);
 }
 
-function listGroupTotals<Group>(minutesByGroup: Map<Group | null, number>): GroupTotal<Group>[] {
-  return sortByMinutes(Array.from(minutesByGroup, ([group, minutes]) => ({ group, minutes })));
+function sumByGroup<Group>(
+  intervals: readonly LoggedInterval[],
+  getGroup: (interval: LoggedInterval) => Group | null,
+): Total<Group>[] {
+  const totalsByGroup = new Map<Group | null, Total<Group>>();
+  for (const interval of intervals) {
+    const group = getGroup(interval);
+    const total = totalsByGroup.get(group) ?? createTotal(group);
+    total.minutes += interval.minutes;
+    total.estimatedMinutes += interval.isEstimated ? interval.minutes : 0;
+    totalsByGroup.set(group, total);
+  }
+  return sortByMinutes(Array.from(totalsByGroup.values()));
 }
 
-/** Adds each task's minutes to its ancestors and returns the totals of the top-level tasks. */
-function rollUpMinutes(tree: Tree<Task>, minutesByNode: Map<TaskNode, number>): TaskTotal[] {
-  const totalsByNode = new Map<TaskNode, TaskTotal>();
+/** Sums `intervals` by their `field`, adds each row's time to its ancestors and returns the roots. */
+function sumByTree<Value extends TreeRow>(
+  intervals: readonly LoggedInterval[],
+  tree: Tree<Value>,
+  field: "taskId" | "contextId",
+): Total<Value>[] {
+  const totalsByNode = new Map<TreeNode<Value>, Total<Value>>();
+  for (const { group, ...time } of sumByGroup(intervals, (interval) => interval[field])) {
+    const node = findNode(tree, group);
+    if (node) {
+      totalsByNode.set(node, { ...time, group: node.row, depth: node.depth, subtotals: [] });
+    }
+  }
   // A Map's `forEach` also visits the keys added during it, so this reaches every ancestor once.
-  minutesByNode.forEach((minutes, node) => {
-    const { row: task, depth } = node;
+  totalsByNode.forEach((_, node) => {
     const parent = findParentNode(tree, node);
-    totalsByNode.set(node, { task, title: task.title, minutes, depth, subtotals: [] });
-    if (parent) {
-      addMinutes(minutesByNode, parent, 0);
+    if (parent && !totalsByNode.has(parent)) {
+      totalsByNode.set(parent, createTotal(parent.row, parent.depth));
     }
   });
 
-  const rootTotals: TaskTotal[] = [];
+  const rootTotals: Total<Value>[] = [];
   const deepestFirst = Array.from(totalsByNode).sort(
     (first, second) => second[0].depth - first[0].depth,
   );
   for (const [node, total] of deepestFirst) {
     const parent = findParentNode(tree, node);
-    sortByMinutes(total.subtotals);
     const parentTotal = parent && totalsByNode.get(parent);
+    sortByMinutes(total.subtotals);
     if (parentTotal) {
       parentTotal.minutes += total.minutes;
+      parentTotal.estimatedMinutes += total.estimatedMinutes;
     }
     (parentTotal?.subtotals ?? rootTotals).push(total);
   }
   return rootTotals;
 }
 
-/** Returns the time per top-level task, longest first. */
+/**
+ * Returns the time per top-level task, longest first. A `group` that is a string is the title of a
+ * deleted or inaccessible task, or with `isSplitByNote` the note of entries without a task.
+ */
 export const getTaskTotals = weakMapMemoize(
-  (period: LoggedPeriod, tasks: RowMap<Task>): readonly TaskTotal[] => {
+  (period: LoggedPeriod, tasks: RowMap<Task>, isSplitByNote = false): Total<Task | string>[] => {
     const tree = getTaskTree(tasks);
-    const minutesByNode = new Map<TaskNode, number>();
-    const minutesByFormerTitle = new Map<string | null, number>();
-    for (const { entry, minutes } of period.intervals) {
-      const node = findNode(tree, entry.taskId);
-      if (node) {
-        addMinutes(minutesByNode, node, minutes);
-      } else {
-        addMinutes(minutesByFormerTitle, getEntryTaskTitle(entry, tasks), minutes);
-      }
-    }
-
-    const otherTotals = Array.from(minutesByFormerTitle, ([title, minutes]) => ({
-      task: null,
-      title,
-      minutes,
-      depth: 0,
-      subtotals: [],
-    }));
-    return sortByMinutes([...rollUpMinutes(tree, minutesByNode), ...otherTotals]);
+    const [linked, unlinked] = partition(period.intervals, ({ taskId }) => findNode(tree, taskId));
+    return sortByMinutes<Task | string>([
+      ...sumByTree(linked, tree, "taskId"),
+      ...sumByGroup(unlinked, isSplitByNote ? getIntervalTitle : ({ taskTitle }) => taskTitle),
+    ]);
   },
 );
 
-/** Returns `totals` in depth-first order, with the subtotals of `expandedTaskIds` only. */
-export function flattenTaskTotals(
-  totals: readonly TaskTotal[],
-  expandedTaskIds: readonly string[],
-): TaskTotal[] {
-  const expandedIds = new Set(expandedTaskIds);
-  const visibleTotals: TaskTotal[] = [];
+/** Returns the time per top-level context, longest first. */
+export const getContextTotals = weakMapMemoize(
+  (period: LoggedPeriod, contexts: RowMap<Context>): Total<Context>[] => {
+    const [linked, unlinked] = partition(period.intervals, ({ contextId }) => contextId !== null);
+    return sortByMinutes([
+      ...sumByTree(linked, getContextTree(contexts), "contextId"),
+      ...sumByGroup<Context>(unlinked, () => null),
+    ]);
+  },
+);
+
+/** Returns the time per contact id, longest first. */
+export const getContactTotals = weakMapMemoize((period: LoggedPeriod): Total<string>[] =>
+  sumByGroup(period.intervals, (interval) => interval.contactId),
+);
+
+export const getRatingTotals = weakMapMemoize((period: LoggedPeriod): Total<number>[] =>
+  sumByGroup(period.intervals, (interval) => interval.rating),
+);
+
+/** Returns `totals` in depth-first order, with the subtotals of those that pass `isExpanded`. */
+export function flattenTotals<Group>(
+  totals: readonly Total<Group>[],
+  isExpanded: (total: Total<Group>) => boolean,
+): Total<Group>[] {
+  const visibleTotals: Total<Group>[] = [];
   const stack = totals.slice().reverse();
   for (let total = stack.pop(); total; total = stack.pop()) {
     visibleTotals.push(total);
-    if (total.task && expandedIds.has(total.task.id)) {
+    if (isExpanded(total)) {
       forEachRight(total.subtotals, (subtotal) => stack.push(subtotal));
     }
   }
   return visibleTotals;
 }
-
-function sumByRow<Group extends Context | Contact>(
-  period: LoggedPeriod,
-  tasks: RowMap<Task>,
-  field: "contextId" | "contactId",
-  rows: RowMap<Group>,
-): GroupTotal<Group>[] {
-  const getInheritedId = createInheritedIdLookup(tasks, field);
-  const minutesByRow = new Map<Group | null, number>();
-  for (const { entry, minutes } of period.intervals) {
-    const row = findActiveRow(rows, getInheritedId(entry.taskId));
-    addMinutes(minutesByRow, row ?? null, minutes);
-  }
-  return listGroupTotals(minutesByRow);
-}
-
-export const getContextTotals = weakMapMemoize(
-  (period: LoggedPeriod, tasks: RowMap<Task>, contexts: RowMap<Context>) =>
-    sumByRow(period, tasks, "contextId", contexts),
-);
-
-export const getContactTotals = weakMapMemoize(
-  (period: LoggedPeriod, tasks: RowMap<Task>, contacts: RowMap<Contact>) =>
-    sumByRow(period, tasks, "contactId", contacts),
-);
-
-export const getRatingTotals = weakMapMemoize((period: LoggedPeriod): GroupTotal<number>[] => {
-  const minutesByRating = new Map<number | null, number>();
-  for (const { entry, minutes } of period.intervals) {
-    addMinutes(minutesByRating, entry.rating, minutes);
-  }
-  return listGroupTotals(minutesByRating);
-});

@@ -94,6 +94,15 @@ describe("listUnloggedItems", () => {
   });
 });
 
+test("the entry of a logged event has its context and contact", () => {
+  const references = { contextId: "acme", contactId: "marta" };
+  const context = buildActionContext({ events: [{ ...standUp, ...references }] });
+
+  expect(logPlannedItems(context, getPlannedToday(context).items)).toMatchObject([
+    { fields: references },
+  ]);
+});
+
 test("logging an item a second time writes nothing", () => {
   const context = buildActionContext({ events: [standUp], tasks: [draft] });
   const { items } = getPlannedToday(context);

@@ -93,10 +93,13 @@ export function logPlannedItems(
     startMs: Math.min(...items.map((item) => item.startMs)),
     endMs: Math.max(...items.map((item) => item.endMs)),
   });
-  return omitLoggedItems(items, entries).flatMap(({ task, title, startMs, endMs }) =>
+  return omitLoggedItems(items, entries).flatMap(({ task, event, title, startMs, endMs }) =>
     createEntry(context, {
       ...serializeTimeRange({ startMs, endMs }),
       taskId: task?.id ?? null,
+      // The time of a block counts under its task.
+      contextId: task ? null : (event?.contextId ?? null),
+      contactId: task ? null : (event?.contactId ?? null),
       note: task ? "" : title,
       rating: null,
     }),

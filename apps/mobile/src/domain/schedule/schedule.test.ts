@@ -201,7 +201,8 @@ test("a context filter keeps the tasks and events of that context", () => {
     events: [buildEvent({ title: "Stand-up", contextId: work.id }), buildEvent({ title: "Swim" })],
   };
   const filter = { ...EMPTY_FILTER, contextIds: [work.id] };
-  const matcher = getFilterMatcher(filter, buildTables(data).contexts);
+  const { tasks, contexts, contacts } = buildTables(data);
+  const matcher = getFilterMatcher(filter, tasks, contexts, contacts);
 
   const items = filterSchedule(buildSchedule(data), matcher).flatMap(listDayItems);
 

@@ -16,3 +16,4 @@ export const MAX_TEAM_NAME_LENGTH = FIELD_LIMITS.TeamNameRequest.name.maxLength;
 export const MAX_DISPLAY_NAME_LENGTH = FIELD_LIMITS.UserPayload.displayName.maxLength;
 export const MIN_PASSWORD_LENGTH = FIELD_LIMITS.SignUpRequest.password.minLength;
 export const MAX_PASSWORD_LENGTH = FIELD_LIMITS.SignUpRequest.password.maxLength;
+export const MAX_HOURLY_RATE = FIELD_LIMITS.ContextPayload.hourlyRate.maximum;

@@ -1,12 +1,13 @@
 import { EMPTY_FILTER } from "@/domain/filters/filters";
 import type { Task } from "@/domain/tables/rows";
-import { buildTables } from "@/test/builders";
+import { buildContact, buildTables } from "@/test/builders";
 import { buildListQuery, buildOutline, indentTitle } from "@/test/task-outline";
 
 import { listTaskRows, type TaskListQuery } from "./list-rows";
 
 function listRows(tasks: Task[], query: Partial<TaskListQuery>) {
-  return listTaskRows(buildTables({ tasks }), buildListQuery(query));
+  const contacts = [buildContact({ id: "marta" })];
+  return listTaskRows(buildTables({ tasks, contacts }), buildListQuery(query));
 }
 
 function listLines(tasks: Task[], query: Partial<TaskListQuery>): string[] {

@@ -58,7 +58,12 @@ type ListTables = Pick<Tables, "tasks" | "contexts" | "contacts">;
 
 /** Returns the rows of the Tasks screen. */
 export function listTaskRows(tables: ListTables, query: TaskListQuery): TaskListRow[] {
-  const { matchesTask } = getFilterMatcher(query.filter, tables.contexts);
+  const { matchesTask } = getFilterMatcher(
+    query.filter,
+    tables.tasks,
+    tables.contexts,
+    tables.contacts,
+  );
   const nodes = listUnfilteredNodes(tables, query);
   const matches = isFilterActive(query.filter)
     ? nodes.filter(({ row }) => matchesTask(row))

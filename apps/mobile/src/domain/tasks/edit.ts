@@ -3,9 +3,10 @@ import { pickBy } from "es-toolkit";
 import { type ActionContext, type RowChange, updateRow } from "@/domain/changes/changes";
 import { getFirstOccurrenceDate } from "@/domain/recurrence/repeat-choices";
 import { getTaskOccurrenceDate } from "@/domain/recurrence/task-dates";
-import type { Task } from "@/domain/tables/rows";
+import type { Tables, Task } from "@/domain/tables/rows";
 import { getDateInZone } from "@/lib/time";
 
+import { listFollowers } from "./inheritance";
 import { isTaskOwner } from "./permissions";
 
 /** The fields that change without a side effect on the diary, the tree or an assignment. */
@@ -57,7 +58,32 @@ export function editTask(
     const group = DEPENDENT_FIELDS.find((names) => names.includes(name)) ?? [name];
     return group.some((member) => member in edit && edit[member] !== task[member]);
   });
-  return Object.keys(changedFields).length > 0 ? [updateRow("tasks", taskId, changedFields)] : [];
+  if (Object.keys(changedFields).length === 0) {
+    return [];
+  }
+  return [updateRow("tasks", taskId, changedFields), ...editFollowers(tables, task, changedFields)];
+}
+
+/** Gives the new context or contact of `task` to the descendants that shared its old one. */
+function editFollowers(
+  { tasks, contexts, contacts }: Tables,
+  task: Task,
+  edit: TaskEdit,
+): RowChange[] {
+  const { contextId = task.contextId, contactId = task.contactId } = edit;
+  const contextFollowers =
+    contextId === task.contextId ? [] : listFollowers(tasks, "contextId", contexts, task);
+  const contactFollowers =
+    contactId === task.contactId ? [] : listFollowers(tasks, "contactId", contacts, task);
+
+  return [
+    ...contextFollowers.map(({ id }) => updateRow("tasks", id, { contextId })),
+    ...contactFollowers.map((follower) => {
+      const hasOwnRole = follower.contactRole !== task.contactRole;
+      const role = hasOwnRole ? follower.contactRole : (edit.contactRole ?? task.contactRole);
+      return updateRow("tasks", follower.id, { contactId, contactRole: contactId ? role : null });
+    }),
+  ];
 }
 
 /** Sets or removes the repeat of an unassigned task. One without a date gets its first occurrence. */

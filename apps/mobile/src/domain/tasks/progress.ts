@@ -51,7 +51,7 @@ export function completeTasks(
   return [
     ...advanceChanges,
     ...changesByTaskId.values(),
-    ...logCompletion(context, completedTasks),
+    ...logCompletion(context, getTaskTree(context.tables.tasks), completedTasks),
   ];
 }
 

@@ -5,13 +5,14 @@ import { ProgressBar } from "@/components/feedback/ProgressBar";
 import { Icon, type IconName } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
+import type { LoggedTime } from "@/domain/reports/logged-time";
 import { useFormatters } from "@/i18n";
 import { MAX_INDENT_LEVELS, sizes, spacing, type ThemeColor } from "@/theme";
 
 export type TotalBarItem = {
   key: string;
   label: string;
-  minutes: number;
+  time: LoggedTime;
   color: ThemeColor;
   depth?: number;
   /** Defined only for a total that has subtotals. */
@@ -27,18 +28,19 @@ export function TotalBar({
   item: TotalBarItem;
   totalMinutes: number;
 }): ReactElement {
-  const { formatDuration } = useFormatters();
-  const { label, minutes, color, depth = 0, isExpanded, onPress } = item;
-  const duration = formatDuration(minutes);
+  const { formatLoggedDuration } = useFormatters();
+  const { label, time, color, depth = 0, isExpanded, onPress } = item;
+  const isEstimated = time.estimatedMinutes === time.minutes;
+  const duration = formatLoggedDuration(time.minutes, isEstimated);
   const style = [
     styles.bar,
-    { paddingLeft: spacing.screen + Math.min(depth, MAX_INDENT_LEVELS) * spacing.md },
+    { paddingLeft: spacing.screen + Math.min(depth, MAX_INDENT_LEVELS) * spacing.lg },
   ];
 
   const content = (
     <>
       <View style={styles.texts}>
-        <Text numberOfLines={1} style={styles.label}>
+        <Text weight={isExpanded ? "semibold" : undefined} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
         {onPress && <Icon name={getChevronName(isExpanded)} size={sizes.iconTiny} />}
@@ -46,7 +48,11 @@ export function TotalBar({
           {duration}
         </Text>
       </View>
-      <ProgressBar progress={minutes / totalMinutes} label={label} color={color} />
+      <ProgressBar
+        progress={time.minutes / totalMinutes}
+        label={label}
+        color={isEstimated ? "outline" : color}
+      />
     </>
   );
 

@@ -1,7 +1,9 @@
 import { useCurrentUser, useTable } from "@/data/hooks/rows";
-import { getLoggedPeriod, type LoggedPeriod } from "@/domain/diary/period";
+import { getLoggedPeriod, type LoggedPeriod } from "@/domain/reports/logged-time";
 import { getPlannedPeriod, type PlannedPeriod } from "@/domain/schedule/planned-time";
 import type { CalendarDate } from "@/lib/time";
+
+import { useTimeTables } from "./use-time-tables";
 
 /** Returns the logged and the planned time of the `dayCount` days from `startDate`. */
 export function usePeriodTime(
@@ -9,11 +11,10 @@ export function usePeriodTime(
   dayCount: number,
 ): { logged: LoggedPeriod; planned: PlannedPeriod } {
   const { id: userId, timeZone } = useCurrentUser();
-  const entries = useTable("diaryEntries");
-  const tasks = useTable("tasks");
+  const tables = useTimeTables();
   const events = useTable("events");
   return {
-    logged: getLoggedPeriod(entries, startDate, dayCount, timeZone),
-    planned: getPlannedPeriod(tasks, events, userId, startDate, dayCount, timeZone),
+    logged: getLoggedPeriod(tables, startDate, dayCount, timeZone),
+    planned: getPlannedPeriod(tables.tasks, events, userId, startDate, dayCount, timeZone),
   };
 }

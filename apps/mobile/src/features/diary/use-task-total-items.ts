@@ -2,38 +2,52 @@ import { xor } from "es-toolkit";
 import { useState } from "react";
 
 import { useTable } from "@/data/hooks/rows";
-import type { LoggedPeriod } from "@/domain/diary/period";
-import { flattenTaskTotals, getTaskTotals } from "@/domain/reports/totals";
-import { findActiveRow } from "@/domain/tables/rows";
+import type { LoggedPeriod } from "@/domain/reports/logged-time";
+import { flattenTotals, getTaskTotals, type Total } from "@/domain/reports/totals";
+import { findActiveRow, type Task } from "@/domain/tables/rows";
+import { getSourceFinder } from "@/domain/tasks/inheritance";
 import { useOpenTask } from "@/features/navigation/use-open-task";
 import { useTranslate } from "@/i18n";
 
 import type { TotalBarItem } from "./TotalBar";
 
-/** Returns the time per task. A press expands a task whose subtasks have time, or else opens it. */
-export function useTaskTotalItems(period: LoggedPeriod): TotalBarItem[] {
+function isTask(group: Task | string | null): group is Task {
+  return group !== null && typeof group !== "string";
+}
+
+/**
+ * Returns the time per task. A press expands a task whose subtasks have time, or else opens it.
+ * With `isDetailed`, top-level tasks start expanded and time without a task is listed by its note.
+ */
+export function useTaskTotalItems(period: LoggedPeriod, isDetailed = false): TotalBarItem[] {
   const translate = useTranslate();
   const openTask = useOpenTask();
+  const tasks = useTable("tasks");
   const contexts = useTable("contexts");
-  const totals = getTaskTotals(period, useTable("tasks"));
-  const [expandedTaskIds, setExpandedTaskIds] = useState<string[]>([]);
+  const [toggledIds, setToggledIds] = useState<string[]>([]);
+  const findContextSource = getSourceFinder(tasks, "contextId", contexts);
 
-  return flattenTaskTotals(totals, expandedTaskIds).map((total): TotalBarItem => {
-    const { task, title, minutes, depth } = total;
-    const label = title ?? translate("diary.noTask");
-    if (!task) {
-      return { key: `unlinked:${title ?? ""}`, label, minutes, color: "outline" };
+  function isExpanded({ group, depth }: Total<Task | string>): boolean {
+    return isTask(group) && toggledIds.includes(group.id) !== (isDetailed && depth === 0);
+  }
+
+  const totals = flattenTotals(getTaskTotals(period, tasks, isDetailed), isExpanded);
+  return totals.map((total): TotalBarItem => {
+    const { group, depth } = total;
+    if (!isTask(group)) {
+      const label = group ?? translate("diary.noTask");
+      return { key: `unlinked:${group}`, label, time: total, color: group ? "primary" : "outline" };
     }
 
-    const color = findActiveRow(contexts, task.contextId)?.color ?? "primary";
-    const item = { key: task.id, label, minutes, color, depth };
+    const color = findActiveRow(contexts, findContextSource(group)?.contextId)?.color ?? "primary";
+    const item = { key: group.id, label: group.title, time: total, color, depth };
     if (total.subtotals.length === 0) {
-      return { ...item, onPress: () => openTask(task.id) };
+      return { ...item, onPress: () => openTask(group.id) };
     }
     return {
       ...item,
-      isExpanded: expandedTaskIds.includes(task.id),
-      onPress: () => setExpandedTaskIds(xor(expandedTaskIds, [task.id])),
+      isExpanded: isExpanded(total),
+      onPress: () => setToggledIds(xor(toggledIds, [group.id])),
     };
   });
 }

@@ -1,35 +1,60 @@
-import { useCurrentUser } from "@/data/hooks/rows";
+import { useAccount } from "@/data/account/account-context";
+import type { RowChange } from "@/domain/changes/changes";
 import { findLoggedEntry } from "@/domain/diary/automatic-entries";
-import { startTimer, stopTimer } from "@/domain/diary/timer";
+import * as timer from "@/domain/diary/timer";
 import { type RunActionOptions, useRunAction } from "@/features/actions/use-run-action";
 import { getEntryOpener } from "@/features/navigation/open-entry";
+import { useSettleLongRun } from "@/features/tasks/use-settle-long-run";
 import { useFormatters, useTranslate } from "@/i18n";
 import { playHaptic } from "@/platform/haptics";
 
-type TimerActions = { startTimer: (taskId: string | null) => void; stopTimer: () => void };
+type TimerActions = {
+  startTimer: (taskId: string | null) => Promise<void>;
+  stopTimer: () => Promise<void>;
+};
+
+/** Stop takes the place of Start, so the second tap of a double tap lands on it. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export function useTimerActions(): TimerActions {
   const translate = useTranslate();
   const { formatDuration } = useFormatters();
+  const { store } = useAccount();
   const runAction = useRunAction();
-  const isRunning = useCurrentUser().timerStartedAt !== null;
+  const settleLongRun = useSettleLongRun();
+
+  function describeStop(changes: RowChange[]): string {
+    const entry = findLoggedEntry(changes);
+    return entry
+      ? translate("diary.logged", { duration: formatDuration(entry.minutes) })
+      : translate("diary.timer.tooShort");
+  }
 
   const confirmation: RunActionOptions = {
-    undoMessage: (changes) =>
-      translate("diary.logged", {
-        duration: formatDuration(findLoggedEntry(changes)?.minutes ?? 0),
-      }),
+    undoMessage: describeStop,
     getToastPressHandler: getEntryOpener,
   };
 
-  return {
-    startTimer: (taskId) => {
+  async function startTimer(taskId: string | null): Promise<void> {
+    if (await settleLongRun()) {
+      const isRunning = store.getActionContext().user.timerStartedAt !== null;
       playHaptic("selection");
-      void runAction((context) => startTimer(context, taskId), isRunning ? confirmation : {});
-    },
-    stopTimer: () => {
+      await runAction(
+        (context) => timer.startTimer(context, taskId),
+        isRunning ? confirmation : {},
+      );
+    }
+  }
+
+  async function stopTimer(): Promise<void> {
+    const { user, nowMs } = store.getActionContext();
+    const elapsedMs = nowMs - Date.parse(user.timerStartedAt ?? "");
+    const isDoubleTap = elapsedMs >= 0 && elapsedMs < DOUBLE_TAP_INTERVAL_MS;
+    if (!isDoubleTap && (await settleLongRun())) {
       playHaptic("complete");
-      void runAction(stopTimer, confirmation);
-    },
-  };
+      await runAction(timer.stopTimer, confirmation);
+    }
+  }
+
+  return { startTimer, stopTimer };
 }

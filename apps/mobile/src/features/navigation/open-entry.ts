@@ -4,7 +4,10 @@ import type { RowChange } from "@/domain/changes/changes";
 import { findLoggedEntry } from "@/domain/diary/automatic-entries";
 import type { CalendarDate } from "@/lib/time";
 
+import { closeEstimateSheet, openEstimateSheet } from "./estimate-sheet";
+
 export function openEntry(entryId: string): void {
+  closeEstimateSheet();
   router.navigate({ pathname: "/diary-entry/[id]", params: { id: entryId } });
 }
 
@@ -16,8 +19,11 @@ export function openNewTaskEntry(taskId: string): void {
   router.navigate({ pathname: "/diary-entry/new", params: { taskId } });
 }
 
-/** Returns a function that opens the entry that `changes` log; undefined if they log none. */
+/** Returns a function that corrects the entry that `changes` log; undefined if they log none. */
 export function getEntryOpener(changes: RowChange[]): (() => void) | undefined {
-  const loggedEntry = findLoggedEntry(changes);
-  return loggedEntry && ((): void => openEntry(loggedEntry.entryId));
+  const entry = findLoggedEntry(changes);
+  if (!entry) {
+    return undefined;
+  }
+  return () => (entry.isEstimated ? openEstimateSheet([entry.entryId]) : openEntry(entry.entryId));
 }

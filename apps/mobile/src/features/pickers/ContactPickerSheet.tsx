@@ -25,6 +25,7 @@ type ContactPickerSheetProps = PickerSheetProps<ContactSelection> & {
   role?: ContactRole | null;
   /** Selects the contact of a filter: null matches all contacts, and the Create row is omitted. */
   isFilter?: boolean;
+  noneLabel?: string;
 };
 
 export function ContactPickerSheet(props: ContactPickerSheetProps): ReactElement {
@@ -84,7 +85,9 @@ function ContactOptions(props: ContactPickerSheetProps): ReactElement {
         })}
         selectedId={selectedId}
         leadingWidth={sizes.chip}
-        noneLabel={translate(isFilter ? "filters.anyContact" : "pickers.contact.none")}
+        noneLabel={
+          props.noneLabel ?? translate(isFilter ? "filters.anyContact" : "pickers.contact.none")
+        }
         emptyMessage={translate(isFilter ? "contacts.emptyTitle" : "pickers.contact.empty")}
         maxNameLength={MAX_CONTACT_NAME_LENGTH}
         createItem={

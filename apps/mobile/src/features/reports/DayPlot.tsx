@@ -6,6 +6,7 @@ import { measureFrame } from "@/components/drag/measure-frame";
 import { Touchable } from "@/components/primitives/Touchable";
 import { getHorizontalBounds } from "@/features/time-grid/timeline-metrics";
 import { useTranslate } from "@/i18n";
+import { DAYS_PER_WEEK } from "@/lib/time";
 import { createThemedStyles, sizes } from "@/theme";
 
 import { DateAxis } from "./DateAxis";
@@ -40,6 +41,7 @@ export function DayPlot({
   const translate = useTranslate();
   const styles = useStyles();
   const plotRef = useRef<View>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const contentWidth = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
   const columnWidth =
     (contentWidth - ESTIMATED_CHROME_WIDTH) / Math.min(days.length, MAX_VISIBLE_DAYS);
@@ -51,6 +53,12 @@ export function DayPlot({
       const dayIndex = Math.floor(((pageX - frame.x) / frame.width) * days.length);
       onSelect(dayIndex === selectedIndex ? -1 : dayIndex);
     });
+  }
+
+  function scrollToLatestTime(): void {
+    const lastIndex = days.findLastIndex((day) => day.loggedMinutes > 0);
+    const firstVisibleIndex = Math.max(0, lastIndex + DAYS_PER_WEEK - MAX_VISIBLE_DAYS);
+    scrollRef.current?.scrollTo({ x: firstVisibleIndex * columnWidth, animated: false });
   }
 
   function stepSelection(inputName: string): void {
@@ -91,7 +99,12 @@ export function DayPlot({
   );
 
   return isScrollable ? (
-    <ScrollView horizontal persistentScrollbar>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      persistentScrollbar
+      onContentSizeChange={scrollToLatestTime}
+    >
       {plot}
     </ScrollView>
   ) : (

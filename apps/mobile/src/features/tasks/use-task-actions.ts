@@ -16,6 +16,7 @@ import { getDateInZone } from "@/lib/time";
 import { playHaptic } from "@/platform/haptics";
 
 import { findRecentCompletion, recordCompletion } from "./recently-completed";
+import { useSettleLongRun } from "./use-settle-long-run";
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
@@ -34,8 +35,9 @@ export function useTaskActions(): TaskActions {
   const { store } = useAccount();
   const runAction = useRunAction();
   const dialog = useDialog();
+  const settleLongRun = useSettleLongRun();
   const translate = useTranslate();
-  const { formatDuration, formatRelativeDate } = useFormatters();
+  const { formatLoggedDuration, formatRelativeDate } = useFormatters();
 
   /** Resolves to null if the user cancels. */
   async function promptForSubtasks(taskIds: readonly string[]): Promise<boolean | null> {
@@ -68,17 +70,19 @@ export function useTaskActions(): TaskActions {
     const completedIds = changes
       .filter(({ fields }) => fields.source === "auto_complete")
       .map(({ fields }) => String(fields.taskId));
-    const minutes = Math.round(findLoggedEntry(changes)?.minutes ?? 0);
+    const { minutes = 0, isEstimated = false } = findLoggedEntry(changes) ?? {};
+    const duration = formatLoggedDuration(minutes, isEstimated);
     return compact([
       translate("tasks.toast.completed", { count: completedIds.length }),
-      minutes > 0 && translate("tasks.toast.logged", { duration: formatDuration(minutes) }),
+      minutes > 0 && translate("tasks.toast.logged", { duration }),
       ...(completedIds.length === 1 ? completedIds.map(describeNextOccurrence) : []),
     ]).join(" · ");
   }
 
   async function completeTasks(taskIds: readonly string[]): Promise<boolean> {
     const includeSubtasks = await promptForSubtasks(taskIds);
-    if (includeSubtasks === null) {
+    const isTimed = taskIds.includes(store.getActionContext().user.timerTaskId ?? "");
+    if (includeSubtasks === null || (isTimed && !(await settleLongRun()))) {
       return false;
     }
 

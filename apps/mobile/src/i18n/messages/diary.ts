@@ -16,6 +16,13 @@ export const diary = defineMessages({
     overlap: "Overlaps another entry",
     minutesOnDay: "%{duration} on this day",
     logged: "%{duration} logged",
+    logDuration: "Log %{duration}",
+    completedTogether: "%{title} · %{count} done",
+    longRun: {
+      title: "The timer has run for %{duration}",
+      message: "It started on %{date} at %{time}. Did you forget to stop it?",
+      setEnd: "Set the end",
+    },
     source: {
       manual: "Manual entry",
       auto_complete: "Completed",
@@ -32,6 +39,7 @@ export const diary = defineMessages({
       title: "Fill the day",
       logItem: "Log %{title}",
       logAll: "Log all",
+      notLogged: "%{duration} · not logged yet",
     },
     timer: {
       title: "Timer",
@@ -40,10 +48,13 @@ export const diary = defineMessages({
       stopAfter: "Stop · %{elapsed}",
       running: "Timer running: %{title}",
       chooseTask: "What are you working on?",
+      continue: "Continue %{title}",
+      tooShort: "Under a minute, so nothing was logged",
     },
     taskTime: {
       title: "Time",
       logged: "Time · %{duration} logged",
+      ofEstimate: "Time · %{duration} of %{estimate}",
     },
     form: {
       newTitle: "New entry",
@@ -59,6 +70,8 @@ export const diary = defineMessages({
       useBlock: "Use planned time %{times}",
       delete: "Delete entry",
       deleted: "Entry deleted",
+      sameAsTask: "Same as the task",
+      confirmLong: "Log %{duration}?",
     },
   },
   de: {
@@ -76,6 +89,13 @@ export const diary = defineMessages({
     overlap: "Überschneidet sich",
     minutesOnDay: "%{duration} an diesem Tag",
     logged: "%{duration} erfasst",
+    logDuration: "%{duration} erfassen",
+    completedTogether: "%{title} · %{count} erledigt",
+    longRun: {
+      title: "Der Timer läuft seit %{duration}",
+      message: "Er wurde am %{date} um %{time} gestartet. Hast du vergessen, ihn zu stoppen?",
+      setEnd: "Ende festlegen",
+    },
     source: {
       manual: "Manueller Eintrag",
       auto_complete: "Erledigt",
@@ -92,6 +112,7 @@ export const diary = defineMessages({
       title: "Tag auffüllen",
       logItem: "%{title} erfassen",
       logAll: "Alle erfassen",
+      notLogged: "%{duration} · noch nicht erfasst",
     },
     timer: {
       title: "Timer",
@@ -100,10 +121,13 @@ export const diary = defineMessages({
       stopAfter: "Stopp · %{elapsed}",
       running: "Timer läuft: %{title}",
       chooseTask: "Woran arbeitest du?",
+      continue: "%{title} fortsetzen",
+      tooShort: "Unter einer Minute, daher nicht erfasst",
     },
     taskTime: {
       title: "Zeit",
       logged: "Zeit · %{duration} erfasst",
+      ofEstimate: "Zeit · %{duration} von %{estimate}",
     },
     form: {
       newTitle: "Neuer Eintrag",
@@ -119,6 +143,8 @@ export const diary = defineMessages({
       useBlock: "Wie geplant: %{times}",
       delete: "Eintrag löschen",
       deleted: "Eintrag gelöscht",
+      sameAsTask: "Wie die Aufgabe",
+      confirmLong: "%{duration} erfassen?",
     },
   },
   es: {
@@ -136,6 +162,13 @@ export const diary = defineMessages({
     overlap: "Se solapa con otra entrada",
     minutesOnDay: "%{duration} en este día",
     logged: "Registrado: %{duration}",
+    logDuration: "Registrar %{duration}",
+    completedTogether: "%{title} · %{count} completadas",
+    longRun: {
+      title: "El cronómetro lleva %{duration}",
+      message: "Empezó el %{date} a las %{time}. ¿Olvidaste pararlo?",
+      setEnd: "Elegir el fin",
+    },
     source: {
       manual: "Entrada manual",
       auto_complete: "Completada",
@@ -152,6 +185,7 @@ export const diary = defineMessages({
       title: "Completar el día",
       logItem: "Registrar %{title}",
       logAll: "Registrar todo",
+      notLogged: "%{duration} · sin registrar",
     },
     timer: {
       title: "Cronómetro",
@@ -160,10 +194,13 @@ export const diary = defineMessages({
       stopAfter: "Parar · %{elapsed}",
       running: "Cronómetro en marcha: %{title}",
       chooseTask: "¿En qué estás trabajando?",
+      continue: "Continuar %{title}",
+      tooShort: "Menos de un minuto: no se ha registrado",
     },
     taskTime: {
       title: "Tiempo",
       logged: "Tiempo registrado · %{duration}",
+      ofEstimate: "Tiempo · %{duration} de %{estimate}",
     },
     form: {
       newTitle: "Nueva entrada",
@@ -179,6 +216,8 @@ export const diary = defineMessages({
       useBlock: "Usar lo planificado: %{times}",
       delete: "Eliminar entrada",
       deleted: "Entrada eliminada",
+      sameAsTask: "Igual que la tarea",
+      confirmLong: "¿Registrar %{duration}?",
     },
   },
 });

@@ -8,6 +8,7 @@ import { contexts } from "./contexts";
 import { device } from "./device";
 import { diary } from "./diary";
 import { errors } from "./errors";
+import { estimates } from "./estimates";
 import { events } from "./events";
 import { files } from "./files";
 import { filters } from "./filters";
@@ -24,6 +25,7 @@ import { pickers } from "./pickers";
 import { plan } from "./plan";
 import { planDay } from "./plan-day";
 import { quickAdd } from "./quick-add";
+import { rates } from "./rates";
 import { recurrence } from "./recurrence";
 import { reminders } from "./reminders";
 import { reports } from "./reports";
@@ -33,6 +35,7 @@ import { schedule } from "./schedule";
 import { search } from "./search";
 import { settings } from "./settings";
 import { shell } from "./shell";
+import { statement } from "./statement";
 import { sync } from "./sync";
 import { taskDetail } from "./task-detail";
 import { taskList } from "./task-list";
@@ -56,6 +59,7 @@ export const messagesByArea = {
   device,
   diary,
   errors,
+  estimates,
   events,
   files,
   filters,
@@ -72,6 +76,7 @@ export const messagesByArea = {
   plan,
   planDay,
   quickAdd,
+  rates,
   recurrence,
   reminders,
   reports,
@@ -81,6 +86,7 @@ export const messagesByArea = {
   search,
   settings,
   shell,
+  statement,
   sync,
   taskDetail,
   taskList,

@@ -32,6 +32,7 @@ export const reports = defineMessages({
       minutes: "Minutes",
       topLevelTask: "Top-level task",
       type: "Type",
+      estimatedMinutes: "Estimated minutes",
     },
   },
   de: {
@@ -65,6 +66,7 @@ export const reports = defineMessages({
       minutes: "Minuten",
       topLevelTask: "Hauptaufgabe",
       type: "Art",
+      estimatedMinutes: "Geschätzte Minuten",
     },
   },
   es: {
@@ -98,6 +100,7 @@ export const reports = defineMessages({
       minutes: "Minutos",
       topLevelTask: "Tarea principal",
       type: "Tipo",
+      estimatedMinutes: "Minutos estimados",
     },
   },
 });

@@ -39,6 +39,10 @@ export const tasks = defineMessages({
       completed: { one: "Done", other: "%{count} done" },
       logged: "%{duration} logged",
       nextOccurrence: "Next: %{date}",
+      subtasksChanged: {
+        one: "Also changed on 1 subtask",
+        other: "Also changed on %{count} subtasks",
+      },
       reopened: { one: "Task reopened", other: "%{count} tasks reopened" },
       deleted: { one: "Moved to Trash", other: "%{count} tasks moved to Trash" },
     },
@@ -84,6 +88,10 @@ export const tasks = defineMessages({
       completed: { one: "Erledigt", other: "%{count} erledigt" },
       logged: "%{duration} erfasst",
       nextOccurrence: "Nächstes Mal: %{date}",
+      subtasksChanged: {
+        one: "Auch bei 1 Unteraufgabe geändert",
+        other: "Auch bei %{count} Unteraufgaben geändert",
+      },
       reopened: { one: "Aufgabe wieder geöffnet", other: "%{count} Aufgaben wieder geöffnet" },
       deleted: { one: "In den Papierkorb gelegt", other: "%{count} Aufgaben im Papierkorb" },
     },
@@ -126,6 +134,10 @@ export const tasks = defineMessages({
       completed: { one: "Hecha", other: "%{count} hechas" },
       logged: "%{duration} en el diario",
       nextOccurrence: "Próxima: %{date}",
+      subtasksChanged: {
+        one: "Cambiado también en 1 subtarea",
+        other: "Cambiado también en %{count} subtareas",
+      },
       reopened: { one: "Tarea reabierta", other: "%{count} tareas reabiertas" },
       deleted: { one: "Movida a la papelera", other: "%{count} tareas en la papelera" },
     },

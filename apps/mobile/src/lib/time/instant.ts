@@ -23,6 +23,14 @@ export function getOverlapMinutes(first: TimeRange, second: TimeRange): number {
   return Math.max(0, overlapMs) / MS_PER_MINUTE;
 }
 
+/** Returns the part of `range` inside `bounds`, which it must touch or overlap. */
+export function clampRange(range: TimeRange, bounds: TimeRange): TimeRange {
+  return {
+    startMs: Math.max(range.startMs, bounds.startMs),
+    endMs: Math.min(range.endMs, bounds.endMs),
+  };
+}
+
 export function isSameRange(first: TimeRange, second: TimeRange): boolean {
   return first.startMs === second.startMs && first.endMs === second.endMs;
 }

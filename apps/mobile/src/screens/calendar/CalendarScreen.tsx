@@ -57,7 +57,12 @@ export function CalendarScreen(): ReactElement {
 
   const isWeek = view === "week";
   const { startDate, dayCount } = getPeriod(view, date, firstDayOfWeek);
-  const matcher = getFilterMatcher(filter, useTable("contexts"));
+  const matcher = getFilterMatcher(
+    filter,
+    useTable("tasks"),
+    useTable("contexts"),
+    useTable("contacts"),
+  );
   const days = filterSchedule(useSchedule(startDate, dayCount), matcher);
   const hasEvents = useTableSelector((tables) => tables.events.size > 0);
   const isHintVisible =

@@ -31,13 +31,15 @@ export function ContactDetails({ contact }: { contact: Contact }): ReactElement 
       )}
       {notes !== "" && <ListRow icon="reader-outline" title={notes} titleLineCount={0} />}
       <NotesConflicts table="contacts" row={contact} />
-      {loggedMinutes > 0 && (
-        <LinkRow
-          href={{ pathname: "/reports", params: { contactId: contact.id } }}
-          icon="time-outline"
-          title={translate("contacts.loggedThisMonth", { duration: formatDuration(loggedMinutes) })}
-        />
-      )}
+      <LinkRow
+        href={{ pathname: "/reports", params: { contactId: contact.id } }}
+        icon="time-outline"
+        title={
+          loggedMinutes > 0
+            ? translate("contacts.loggedThisMonth", { duration: formatDuration(loggedMinutes) })
+            : translate("rates.hours")
+        }
+      />
     </>
   );
 }

@@ -1,16 +1,20 @@
 import { compact } from "es-toolkit";
+import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
 import { useDialog } from "@/components/dialogs/use-dialog";
 import { type MenuItem, MenuSheet } from "@/components/overlays/MenuSheet";
+import { useSheetValue } from "@/components/overlays/use-sheet-value";
 import { useTable } from "@/data/hooks/rows";
 import { deleteContext, moveContext } from "@/domain/contexts/actions";
 import { getContextTree } from "@/domain/contexts/context-tree";
+import type { ReportFilter } from "@/domain/reports/report-filter";
 import type { Context } from "@/domain/tables/rows";
 import type { TreePosition } from "@/domain/tree/sort-order";
 import { findNode, findParent, listChildren, type TreeNode } from "@/domain/tree/tree";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
+import { RateSheet } from "@/features/reports/RateSheet";
 import { useTranslate } from "@/i18n";
 
 import type { ContextFormTarget } from "./ContextFormSheet";
@@ -28,6 +32,7 @@ export function ContextMenu({ contextId, onClose, onOpenForm }: ContextMenuProps
   const runAction = useRunAction();
   const tree = getContextTree(useTable("contexts"));
   const [movingNode, setMovingNode] = useState<TreeNode<Context> | null>(null);
+  const rateSheet = useSheetValue<ReportFilter>();
   const menuNode = findNode(tree, contextId);
 
   function moveNode({ row }: TreeNode<Context>, position: TreePosition): void {
@@ -66,6 +71,17 @@ export function ContextMenu({ contextId, onClose, onOpenForm }: ContextMenuProps
         onPress: () => onOpenForm({ kind: "create", parent: node.row }),
       },
       {
+        icon: "time-outline",
+        label: translate("rates.hours"),
+        onPress: () =>
+          router.navigate({ pathname: "/reports", params: { contextId: node.row.id } }),
+      },
+      {
+        icon: "options-outline",
+        label: translate("rates.title"),
+        onPress: () => rateSheet.openSheet({ field: "contextId", rowId: node.row.id }),
+      },
+      {
         icon: "folder-open-outline",
         label: translate("contexts.moveTo"),
         onPress: () => setMovingNode(node),
@@ -97,6 +113,7 @@ export function ContextMenu({ contextId, onClose, onOpenForm }: ContextMenuProps
         title={menuNode?.row.name ?? ""}
         items={menuNode ? listMenuItems(menuNode) : []}
       />
+      <RateSheet {...rateSheet.sheetProps} filter={rateSheet.value} />
       <ContextPickerSheet
         isOpen={movingNode !== null}
         onClose={() => setMovingNode(null)}

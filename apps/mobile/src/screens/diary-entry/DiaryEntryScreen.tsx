@@ -28,6 +28,10 @@ function ExistingEntryForm({ entry }: { entry: DiaryEntry }): ReactElement {
 
   async function saveEntry(values: EntryValues): Promise<boolean> {
     const fields = getChangedFields(getEntryFields(initialValues), getEntryFields(values));
+    if (values.formerTaskTitle !== initialValues.formerTaskTitle) {
+      // The `taskId` of an entry whose task was deleted is null already, so "No task" is no change.
+      fields.taskId = values.taskId;
+    }
     return (
       (await runAction(() => setNotesBase(editEntry(entry.id, fields), initialValues.note))) !==
       null

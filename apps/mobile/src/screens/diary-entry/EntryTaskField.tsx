@@ -5,7 +5,6 @@ import { StyleSheet } from "react-native";
 import { ListRow } from "@/components/lists/ListRow";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { useCurrentUser, useRow } from "@/data/hooks/rows";
-import type { DiaryEntry } from "@/domain/tables/rows";
 import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
 import { useTranslate } from "@/i18n";
 import { formatInstant, getDateInZone, getDayRange } from "@/lib/time";
@@ -13,21 +12,29 @@ import { spacing } from "@/theme";
 
 import type { EntryValues } from "./entry-values";
 
-type EntryTaskFieldProps = { control: Control<EntryValues>; entry?: DiaryEntry };
-
-export function EntryTaskField({ control, entry }: EntryTaskFieldProps): ReactElement {
+export function EntryTaskField({ control }: { control: Control<EntryValues> }): ReactElement {
   const translate = useTranslate();
   const { value: taskId, onChange } = useController({ control, name: "taskId" }).field;
+  const { value: formerTitle, onChange: setFormerTitle } = useController({
+    control,
+    name: "formerTaskTitle",
+  }).field;
   const task = useRow("tasks", taskId);
   const { timeZone } = useCurrentUser();
   const date = getDateInZone(useWatch({ control, name: "range" }).startMs, timeZone);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function selectTask(selectedId: string | null): void {
+    onChange(selectedId);
+    setFormerTitle(null);
+  }
+
   return (
     <>
       <SectionHeader title={translate("diary.form.task")} style={styles.header} />
       <ListRow
         icon="checkmark-circle-outline"
-        title={task?.title ?? entry?.taskTitle ?? translate("diary.noTask")}
+        title={task?.title ?? formerTitle ?? translate("diary.noTask")}
         hasChevron
         onPress={() => setIsPickerOpen(true)}
       />
@@ -35,9 +42,9 @@ export function EntryTaskField({ control, entry }: EntryTaskFieldProps): ReactEl
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         title={translate("diary.form.task")}
-        selectedId={taskId}
+        selectedId={formerTitle === null ? taskId : undefined}
         completedSince={formatInstant(getDayRange(date, timeZone).startMs)}
-        onSelect={onChange}
+        onSelect={selectTask}
       />
     </>
   );

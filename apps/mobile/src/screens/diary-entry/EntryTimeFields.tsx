@@ -7,7 +7,7 @@ import { DateTimeField } from "@/components/dates/DateTimeField";
 import { ListRow } from "@/components/lists/ListRow";
 import { useCurrentUser, useRow, useTable } from "@/data/hooks/rows";
 import { findOverlappingEntry } from "@/domain/diary/day";
-import { getEntryTaskTitle } from "@/domain/diary/entries";
+import { getEntryMinutes, getEntryTaskTitle } from "@/domain/diary/entries";
 import { areEntryTimesValid } from "@/domain/diary/entry-actions";
 import { findTaskBlock } from "@/domain/schedule/planned-time";
 import type { DiaryEntry, Task } from "@/domain/tables/rows";
@@ -20,8 +20,8 @@ import { moveRange } from "@/lib/time";
 import {
   getDateInZone,
   isSameRange,
-  MS_PER_MINUTE,
   parseTimeRange,
+  serializeTimeRange,
   type TimeRange,
 } from "@/lib/time";
 import { spacing } from "@/theme";
@@ -32,7 +32,7 @@ type EntryTimeFieldsProps = { control: Control<EntryValues>; entry?: DiaryEntry 
 
 export function EntryTimeFields({ control, entry }: EntryTimeFieldsProps): ReactElement {
   const translate = useTranslate();
-  const { formatDuration } = useFormatters();
+  const { formatLoggedDuration } = useFormatters();
   const { timeZone } = useCurrentUser();
   const task = useRow("tasks", useWatch({ control, name: "taskId" }));
   const {
@@ -47,6 +47,10 @@ export function EntryTimeFields({ control, entry }: EntryTimeFieldsProps): React
         translate("common.endNotAfterStart"),
     },
   });
+
+  const minutes = Math.max(0, getEntryMinutes(serializeTimeRange(range)));
+  const isEstimated =
+    entry?.isEstimated === true && isSameRange(range, parseTimeRange(entry.start, entry.end));
 
   /** Changing the date moves the start and the end. Changing the time moves only the start. */
   function changeStart(startMs: number): void {
@@ -73,7 +77,8 @@ export function EntryTimeFields({ control, entry }: EntryTimeFieldsProps): React
       </View>
       <ListRow
         title={translate("diary.form.duration")}
-        value={formatDuration(Math.max(0, range.endMs - range.startMs) / MS_PER_MINUTE)}
+        subtitle={isEstimated ? translate("estimates.formHint") : undefined}
+        value={formatLoggedDuration(minutes, isEstimated)}
         hasSeparator={false}
       />
       <DurationChips range={range} onChange={onChange} />

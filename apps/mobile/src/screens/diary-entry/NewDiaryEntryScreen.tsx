@@ -6,7 +6,7 @@ import { createEntry, getNewEntryRange } from "@/domain/diary/entry-actions";
 import { useRunAction } from "@/features/actions/use-run-action";
 import type { CalendarDate } from "@/lib/time";
 
-import { type EntryValues, getEntryFields } from "./entry-values";
+import { type EntryValues, getEntryFields, getNewEntryValues } from "./entry-values";
 import { EntryForm } from "./EntryForm";
 
 type NewDiaryEntryScreenProps = { date?: CalendarDate; taskId?: string };
@@ -25,9 +25,6 @@ export function NewDiaryEntryScreen({ date, taskId }: NewDiaryEntryScreenProps):
   }
 
   return (
-    <EntryForm
-      initialValues={{ range, note: "", taskId: task?.id ?? null, rating: null }}
-      onSave={saveEntry}
-    />
+    <EntryForm initialValues={getNewEntryValues(range, task?.id ?? null)} onSave={saveEntry} />
   );
 }

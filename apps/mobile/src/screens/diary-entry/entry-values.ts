@@ -1,13 +1,36 @@
+import { pick } from "es-toolkit";
+
 import type { EntryFields } from "@/domain/diary/entry-actions";
+import type { DiaryEntry } from "@/domain/tables/rows";
 import { parseTimeRange, serializeTimeRange, type TimeRange } from "@/lib/time";
 
-/** The start and the end are one form field, because they are validated together. */
-export type EntryValues = Omit<EntryFields, "start" | "end"> & { range: TimeRange };
+const UNCONVERTED_FIELDS = ["taskId", "contextId", "contactId", "rating"] as const;
 
-export function getEntryValues({ start, end, note, taskId, rating }: EntryFields): EntryValues {
-  return { range: parseTimeRange(start, end), note, taskId, rating };
+/** The start and the end are one form field, because they are validated together. */
+export type EntryValues = Omit<EntryFields, "start" | "end"> & {
+  range: TimeRange;
+  /** The title of the entry's deleted task, until another task or none is chosen. */
+  formerTaskTitle: string | null;
+};
+
+export function getNewEntryValues(range: TimeRange, taskId: string | null): EntryValues {
+  const references = { taskId, formerTaskTitle: null, contextId: null, contactId: null };
+  return { ...references, range, note: "", rating: null };
 }
 
-export function getEntryFields({ range, note, taskId, rating }: EntryValues): EntryFields {
-  return { ...serializeTimeRange(range), note: note.trim(), taskId, rating };
+export function getEntryValues(entry: DiaryEntry): EntryValues {
+  return {
+    ...pick(entry, UNCONVERTED_FIELDS),
+    range: parseTimeRange(entry.start, entry.end),
+    note: entry.note,
+    formerTaskTitle: entry.taskTitle,
+  };
+}
+
+export function getEntryFields(values: EntryValues): EntryFields {
+  return {
+    ...pick(values, UNCONVERTED_FIELDS),
+    ...serializeTimeRange(values.range),
+    note: values.note.trim(),
+  };
 }

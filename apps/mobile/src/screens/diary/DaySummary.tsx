@@ -1,13 +1,16 @@
 import { sum } from "es-toolkit";
 import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
+import { EstimateNotice } from "@/features/diary/EstimateNotice";
 import { LoggedTotal } from "@/features/diary/LoggedTotal";
 import { TotalBar } from "@/features/diary/TotalBar";
 import { usePeriodTime } from "@/features/diary/use-period-time";
 import { useTaskTotalItems } from "@/features/diary/use-task-total-items";
 import { useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
+import { spacing } from "@/theme";
 
 /** With more bars, the entries would be outside the viewport. */
 const PREVIEW_TASK_COUNT = 4;
@@ -23,9 +26,10 @@ export function DaySummary({ date }: { date: CalendarDate }): ReactElement {
 
   return (
     <>
-      <LoggedTotal loggedMinutes={logged.totalMinutes} plannedMinutes={sum(planned.minutesByDay)} />
+      <LoggedTotal loggedMinutes={logged.minutes} plannedMinutes={sum(planned.minutesByDay)} />
+      <EstimateNotice period={logged} style={styles.notice} />
       {visibleItems.map((item) => (
-        <TotalBar key={item.key} item={item} totalMinutes={logged.totalMinutes} />
+        <TotalBar key={item.key} item={item} totalMinutes={logged.minutes} />
       ))}
       {firstHiddenItem && (
         <Button
@@ -38,3 +42,5 @@ export function DaySummary({ date }: { date: CalendarDate }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginBottom: spacing.sm } });

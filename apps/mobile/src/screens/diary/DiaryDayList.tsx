@@ -1,16 +1,19 @@
+import { xor } from "es-toolkit";
 import { useScrollToTop } from "expo-router";
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { usePullToRefresh } from "@/data/hooks/sync";
+import type { DayLine } from "@/domain/diary/day-lines";
 import { openNewEntry } from "@/features/navigation/open-entry";
 import { useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 import { sizes } from "@/theme";
 
+import { CompletionGroupRow } from "./CompletionGroupRow";
 import { DaySummary } from "./DaySummary";
 import { DiaryEntryRow } from "./DiaryEntryRow";
 import { UnloggedItemList } from "./UnloggedItemList";
@@ -22,7 +25,24 @@ const INITIAL_ROW_COUNT = 6;
 export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {
   const translate = useTranslate();
   const pullToRefresh = usePullToRefresh();
-  const { entries, overlappingEntryIds, unloggedItems } = useDiaryDay(date);
+  const { lines, overlappingEntryIds, unloggedItems } = useDiaryDay(date);
+  const [expandedIds, setExpandedIds] = useState<string[]>([]);
+  const visibleLines = lines.flatMap((line): DayLine[] =>
+    "entries" in line && expandedIds.includes(line.id) ? [line, ...line.entries] : [line],
+  );
+
+  function renderLine({ item: line }: { item: DayLine }): ReactElement {
+    return "entries" in line ? (
+      <CompletionGroupRow
+        group={line}
+        date={date}
+        isExpanded={expandedIds.includes(line.id)}
+        onPress={() => setExpandedIds(xor(expandedIds, [line.id]))}
+      />
+    ) : (
+      <DiaryEntryRow entry={line} date={date} isOverlapping={overlappingEntryIds.has(line.id)} />
+    );
+  }
   const listRef = useRef<FlatList>(null);
   useScrollToTop(listRef);
 
@@ -37,13 +57,11 @@ export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {
     <FlatList
       {...pullToRefresh}
       ref={listRef}
-      data={entries}
+      data={visibleLines}
       {...LONG_LIST_PROPS}
       initialNumToRender={INITIAL_ROW_COUNT}
-      renderItem={({ item }) => (
-        <DiaryEntryRow entry={item} date={date} isOverlapping={overlappingEntryIds.has(item.id)} />
-      )}
-      ListHeaderComponent={entries.length > 0 ? header : null}
+      renderItem={renderLine}
+      ListHeaderComponent={lines.length > 0 ? header : null}
       ListEmptyComponent={
         <EmptyState
           icon="time-outline"

@@ -2,31 +2,36 @@ import { compact } from "es-toolkit";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { Chip } from "@/components/buttons/Chip";
+import { IconButton } from "@/components/buttons/IconButton";
 import { ListRow } from "@/components/lists/ListRow";
 import { Badge } from "@/components/primitives/Badge";
 import { IconCircle } from "@/components/primitives/IconCircle";
 import { Text } from "@/components/primitives/Text";
-import { useRejection, useTableSelector } from "@/data/hooks/rows";
-import { getEntryMinutes, getEntryTaskTitle } from "@/domain/diary/entries";
+import { useCurrentUser, useRejection, useTableSelector } from "@/data/hooks/rows";
+import { getEntryMinutes, getEntryRange, getEntryTaskTitle } from "@/domain/diary/entries";
 import type { DiaryEntry } from "@/domain/tables/rows";
+import { findActiveTask } from "@/domain/tasks/task-tree";
 import {
   describeAutomaticEntry,
   findRatingAppearance,
   getEntryTitle,
   SOURCE_ICONS,
 } from "@/features/diary/entry-appearance";
+import { useTimerActions } from "@/features/diary/use-timer-actions";
 import { WarningNote } from "@/features/diary/WarningNote";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { RetryButton } from "@/features/errors/RetryButton";
+import { openEstimateSheet } from "@/features/navigation/estimate-sheet";
 import { openEntry } from "@/features/navigation/open-entry";
 import { TimeColumn } from "@/features/schedule/TimeColumn";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
-import { type CalendarDate, getDayRange, getOverlapMinutes, parseTimeRange } from "@/lib/time";
-import { sizes } from "@/theme";
+import { type CalendarDate, clampRange, getDayRange, getOverlapMinutes } from "@/lib/time";
+import { sizes, spacing } from "@/theme";
 
 type DiaryEntryRowProps = { entry: DiaryEntry; date: CalendarDate; isOverlapping: boolean };
 
-const MIN_WIDTH_FOR_SIDE_BADGE = 360;
+const MIN_WIDTH_FOR_SIDE_BADGE = 380;
 
 export const DiaryEntryRow = memo(function DiaryEntryRow({
   entry,
@@ -34,50 +39,100 @@ export const DiaryEntryRow = memo(function DiaryEntryRow({
   isOverlapping,
 }: DiaryEntryRowProps): ReactElement {
   const translate = useTranslate();
-  const { formatDuration } = useFormatters();
+  const { formatDateTimeRange, formatDuration } = useFormatters();
   const { timeZone } = useLocaleSettings();
   const { width, fontScale } = useWindowDimensions();
   const rejectedChange = useRejection("diaryEntries", entry.id);
   const taskTitle = useTableSelector((tables) => getEntryTaskTitle(entry, tables.tasks));
 
-  const range = parseTimeRange(entry.start, entry.end);
-  const rating = findRatingAppearance(entry.rating);
-  const minutesOnDay = getOverlapMinutes(range, getDayRange(date, timeZone));
+  const title = getEntryTitle(entry, taskTitle, translate);
+  const range = getEntryRange(entry);
+  const day = getDayRange(date, timeZone);
+  const minutesOnDay = getOverlapMinutes(range, day);
+  const spansDays = minutesOnDay < getEntryMinutes(entry);
   const details = compact([
     describeAutomaticEntry(entry, translate),
-    minutesOnDay < getEntryMinutes(entry) &&
-      translate("diary.minutesOnDay", { duration: formatDuration(minutesOnDay) }),
+    spansDays && translate("diary.minutesOnDay", { duration: formatDuration(minutesOnDay) }),
     entry.note && taskTitle,
   ]);
+  const captions = compact([details.join(" · "), spansDays && formatDateTimeRange(range)]);
+  const rating = findRatingAppearance(entry.rating);
   const ratingBadge = rating && <Badge label={translate(rating.labelKey)} color={rating.color} />;
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_SIDE_BADGE || rejectedChange !== undefined;
 
   return (
     <ListRow
-      title={getEntryTitle(entry, taskTitle, translate)}
+      title={title}
       leading={
         <>
-          <TimeColumn range={range} />
+          <TimeColumn range={clampRange(range, day)} />
           <IconCircle icon={SOURCE_ICONS[entry.source]} size={sizes.chip} />
         </>
       }
       subtitle={
         <>
-          {details.length > 0 && (
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {details.join(" · ")}
+          {captions.map((caption) => (
+            <Text key={caption} variant="caption" color="textSecondary" numberOfLines={2}>
+              {caption}
             </Text>
-          )}
+          ))}
           {isNarrow && ratingBadge && <View style={styles.badgeBelowTitle}>{ratingBadge}</View>}
           {isOverlapping && <WarningNote message={translate("diary.overlap")} />}
           {rejectedChange && <RejectionReason change={rejectedChange} />}
         </>
       }
       accessory={!isNarrow && ratingBadge}
-      trailing={rejectedChange && <RetryButton change={rejectedChange} />}
+      trailing={
+        rejectedChange ? (
+          <RetryButton change={rejectedChange} />
+        ) : (
+          <EntryAction entry={entry} title={title} />
+        )
+      }
       onPress={() => openEntry(entry.id)}
     />
   );
 });
 
-const styles = StyleSheet.create({ badgeBelowTitle: { alignSelf: "flex-start" } });
+/** Corrects an estimate, or else starts a timer for the task that the entry's time went to. */
+function EntryAction({ entry, title }: { entry: DiaryEntry; title: string }): ReactElement | null {
+  const translate = useTranslate();
+  const { formatLoggedDuration } = useFormatters();
+  const { startTimer } = useTimerActions();
+  const { timerTaskId } = useCurrentUser();
+  const taskId = useTableSelector((tables) => findActiveTask(tables.tasks, entry.taskId)?.id);
+  const minutes = getEntryMinutes(entry);
+
+  if (minutes === 0) {
+    return null;
+  }
+  if (entry.isEstimated) {
+    const duration = formatLoggedDuration(minutes, true);
+    return (
+      <View style={styles.estimate}>
+        <Chip
+          label={duration}
+          aria-label={translate("estimates.checkEntry", { title, duration })}
+          hasMenu
+          onPress={() => openEstimateSheet([entry.id])}
+        />
+      </View>
+    );
+  }
+  if (!taskId || taskId === timerTaskId) {
+    return null;
+  }
+  return (
+    <IconButton
+      icon="play-circle-outline"
+      color="primary"
+      label={translate("diary.timer.continue", { title })}
+      onPress={() => startTimer(taskId)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  badgeBelowTitle: { alignSelf: "flex-start" },
+  estimate: { paddingRight: spacing.sm },
+});

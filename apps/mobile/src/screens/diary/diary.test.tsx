@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { buildDiaryEntry, buildEvent, buildTask, TODAY } from "@/test/builders";
 import { pickDateTime } from "@/test/date-time-field";
+import { spyOnDialogs } from "@/test/dialog";
 import { renderApp, runDelayedWork } from "@/test/render-app";
 
 test("an overlapping entry is saved and shown with a warning", async () => {
@@ -66,4 +67,44 @@ test("a timer started on another device counts the seconds", async () => {
   await runDelayedWork();
 
   expect(screen.getByRole("timer")).toHaveTextContent("24:01");
+});
+
+test("the confirmation of a completion leads to the corrections of its estimate", async () => {
+  const task = buildTask({ title: "Draft", estimatedMinutes: 15 });
+  const { user, server } = await renderApp({ route: `/task/${task.id}`, tasks: [task] });
+
+  await user.press(screen.getByRole("checkbox", { name: "Complete Draft" }));
+  await user.press(await screen.findByText("Done · ≈ 1 h logged"));
+  await user.press(await screen.findByLabelText("15 min, as estimated"));
+  await runDelayedWork();
+
+  expect(server.listRows("diaryEntries")).toMatchObject([
+    { start: `${TODAY}T11:05:00.000Z`, isEstimated: false },
+  ]);
+});
+
+test("Continue starts the timer for the task of an entry", async () => {
+  const task = buildTask({ title: "Draft" });
+  const diaryEntries = [buildDiaryEntry({ taskId: task.id })];
+  const { user } = await renderApp({ route: "/diary", tasks: [task], diaryEntries });
+
+  await user.press(screen.getByLabelText("Continue Draft"));
+
+  expect(await screen.findByLabelText("Timer running: Draft")).toBeOnTheScreen();
+});
+
+test("a timer that ran for three days is logged only after a question", async () => {
+  const { pressDialogButton } = spyOnDialogs();
+  const timerStartedAt = "2027-01-09T11:20:00.000Z";
+  const { user, server } = await renderApp({ route: "/diary", user: { timerStartedAt } });
+
+  await user.press(screen.getByLabelText("Stop timer"));
+  await runDelayedWork();
+  expect(server.listRows("diaryEntries")).toEqual([]);
+  await pressDialogButton("Log 72 h");
+  await runDelayedWork();
+
+  expect(server.listRows("diaryEntries")).toMatchObject([
+    { start: timerStartedAt, isEstimated: false },
+  ]);
 });

@@ -1,59 +1,48 @@
+import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
-import { IconButton } from "@/components/buttons/IconButton";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { useToday } from "@/data/hooks/clock";
 import type { ReportFilter } from "@/domain/reports/report-filter";
-import { getMonthPeriod, getWeekPeriod } from "@/domain/reports/report-period";
+import { usePeriodTime } from "@/features/diary/use-period-time";
 import { PeriodReport } from "@/features/reports/PeriodReport";
-import { useReportTime } from "@/features/reports/use-report-time";
+import {
+  getReportParams,
+  parseReportFilter,
+  parseReportPeriod,
+  type ReportParams,
+} from "@/features/reports/report-params";
 import { useLocaleSettings, useTranslate } from "@/i18n";
-import type { CalendarDate } from "@/lib/time";
 
+import { FilteredReport, type ReportViewProps } from "./FilteredReport";
 import { PeriodControls } from "./PeriodControls";
-import { ReportFilterChip } from "./ReportFilterChip";
-import { useShareReport } from "./use-share-report";
+import { ShareReportButton } from "./ShareReportButton";
 
-type ReportsScreenProps = { initialDate?: CalendarDate; contactId?: string };
-
-/** Opens on the week of `initialDate`, or with a `contactId` on that contact's time this month. */
-export function ReportsScreen({ initialDate, contactId }: ReportsScreenProps): ReactElement {
-  const translate = useTranslate();
+/** The report of all time, or with a context or contact in `params` of its time alone. */
+export function ReportsScreen({ params }: { params: ReportParams }): ReactElement {
   const { firstDayOfWeek } = useLocaleSettings();
-  const shareReport = useShareReport();
   const today = useToday();
-  const [period, setPeriod] = useState(
-    contactId ? getMonthPeriod(today) : getWeekPeriod(initialDate ?? today, firstDayOfWeek),
-  );
-  const [filter, setFilter] = useState<ReportFilter | undefined>(
-    contactId ? { field: "contactId", rowId: contactId } : undefined,
-  );
-  const { logged } = useReportTime(period, filter);
+  const [period, setPeriod] = useState(() => parseReportPeriod(params, today, firstDayOfWeek));
+  const filter = parseReportFilter(params);
 
+  const viewProps = {
+    period,
+    controls: <PeriodControls period={period} today={today} onChange={setPeriod} />,
+    onOpenReport: (nextFilter: ReportFilter): void =>
+      router.push({ pathname: "/reports", params: getReportParams(period, nextFilter) }),
+  };
+  return filter ? <FilteredReport {...viewProps} filter={filter} /> : <FullReport {...viewProps} />;
+}
+
+function FullReport({ period, controls, onOpenReport }: ReportViewProps): ReactElement {
+  const translate = useTranslate();
+  const { logged } = usePeriodTime(period.startDate, period.dayCount);
   return (
     <StackScreen
       title={translate("reports.title")}
-      actions={
-        <IconButton
-          icon="share-outline"
-          label={translate("reports.share")}
-          disabled={logged.totalMinutes === 0}
-          onPress={() => shareReport(period, logged)}
-        />
-      }
+      actions={<ShareReportButton period={period} logged={logged} />}
     >
-      <PeriodReport
-        key={filter?.rowId}
-        period={period}
-        filter={filter}
-        onFilter={setFilter}
-        header={
-          <>
-            <PeriodControls period={period} today={today} onChange={setPeriod} />
-            {filter && <ReportFilterChip filter={filter} onRemove={() => setFilter(undefined)} />}
-          </>
-        }
-      />
+      <PeriodReport period={period} header={controls} onOpenReport={onOpenReport} />
     </StackScreen>
   );
 }

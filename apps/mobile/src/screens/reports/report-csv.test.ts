@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { getLoggedPeriod } from "@/domain/diary/period";
+import { getLoggedPeriod } from "@/domain/reports/logged-time";
 import { createTranslator } from "@/i18n/translator";
 import {
   buildContext,
@@ -15,19 +15,20 @@ import { buildReportCsv } from "./report-csv";
 
 function buildRecords(data: TestData, timeZone = "UTC") {
   const tables = buildTables(data);
-  const period = getLoggedPeriod(tables.diaryEntries, TODAY, 1, timeZone);
+  const period = getLoggedPeriod(tables, TODAY, 1, timeZone);
   const csv = buildReportCsv(period, tables, timeZone, createTranslator("en"));
   return Papa.parse(csv, { header: true }).data;
 }
 
 test("describes an entry in the user's zone and language", () => {
-  const context = buildContext({ name: "Clients" });
+  const work = buildContext({ name: "Work" });
+  const context = buildContext({ name: "Clients", parentId: work.id });
   const project = buildTask({ title: "Project", contextId: context.id });
   const draft = buildTask({ title: "Draft", parentId: project.id });
   const entry = buildDiaryEntry({ taskId: draft.id, rating: 3, note: "First pass" });
 
   const records = buildRecords(
-    { contexts: [context], tasks: [project, draft], diaryEntries: [entry] },
+    { contexts: [work, context], tasks: [project, draft], diaryEntries: [entry] },
     "Asia/Kolkata",
   );
 
@@ -38,11 +39,12 @@ test("describes an entry in the user's zone and language", () => {
       Minutes: "60",
       Task: "Draft",
       "Top-level task": "Project",
-      Context: "Clients",
+      Context: "Work / Clients",
       Contact: "",
       Rating: "Peak",
       Type: "Manual entry",
       Note: "First pass",
+      "Estimated minutes": "0",
     },
   ]);
 });

@@ -1,10 +1,10 @@
-import { round, sortBy } from "es-toolkit";
+import { memoize, sortBy } from "es-toolkit";
 
-import { getEntryTaskTitle } from "@/domain/diary/entries";
-import type { LoggedInterval, LoggedPeriod } from "@/domain/diary/period";
-import { createInheritedIdLookup } from "@/domain/reports/logged-time";
-import { findActiveRow, type Tables } from "@/domain/tables/rows";
+import { getContextTree } from "@/domain/contexts/context-tree";
+import type { LoggedInterval, LoggedPeriod } from "@/domain/reports/logged-time";
+import { type Context, findActiveRow, type Tables } from "@/domain/tables/rows";
 import { getTaskTree } from "@/domain/tasks/task-tree";
+import { listAncestors } from "@/domain/tree/tree";
 import { createAncestorFinder } from "@/domain/tree/tree-ancestors";
 import { findRatingAppearance } from "@/features/diary/entry-appearance";
 import type { MessageKey, Translate } from "@/i18n";
@@ -22,6 +22,7 @@ const COLUMN_KEYS: MessageKey[] = [
   "reports.group.rating",
   "reports.csv.type",
   "diary.form.note",
+  "reports.csv.estimatedMinutes",
 ];
 
 /** Returns "2027-01-12 09:30", which spreadsheets read as a date in every locale. */
@@ -37,25 +38,28 @@ export function buildReportCsv(
   translate: Translate,
 ): string {
   const findTopLevelTask = createAncestorFinder(getTaskTree(tasks), ({ depth }) => depth === 0);
-  const getContextId = createInheritedIdLookup(tasks, "contextId");
-  const getContactId = createInheritedIdLookup(tasks, "contactId");
+  const formatContextPath = memoize((context: Context): string =>
+    [...listAncestors(getContextTree(contexts), context.id), context]
+      .map(({ name }) => name)
+      .join(" / "),
+  );
 
-  function buildRow({ entry, startMs, endMs, minutes }: LoggedInterval): (string | number)[] {
-    const { taskId } = entry;
-    const taskTitle = getEntryTaskTitle(entry, tasks) ?? "";
-    const rating = findRatingAppearance(entry.rating);
+  function buildRow(interval: LoggedInterval): (string | number)[] {
+    const taskTitle = interval.taskTitle ?? "";
+    const context = findActiveRow(contexts, interval.contextId);
+    const rating = findRatingAppearance(interval.rating);
     return [
-      formatWallClock(startMs, timeZone),
-      formatWallClock(endMs, timeZone),
-      // Whole minutes need no decimal separator, which differs between spreadsheet locales.
-      round(minutes),
+      formatWallClock(interval.startMs, timeZone),
+      formatWallClock(interval.endMs, timeZone),
+      interval.minutes,
       taskTitle,
-      findTopLevelTask(taskId)?.title ?? taskTitle,
-      findActiveRow(contexts, getContextId(taskId))?.name ?? "",
-      findActiveRow(contacts, getContactId(taskId))?.name ?? "",
+      findTopLevelTask(interval.taskId)?.title ?? taskTitle,
+      context ? formatContextPath(context) : "",
+      findActiveRow(contacts, interval.contactId)?.name ?? "",
       rating ? translate(rating.labelKey) : "",
-      translate(`diary.source.${entry.source}`),
-      entry.note,
+      translate(`diary.source.${interval.source}`),
+      interval.note,
+      interval.isEstimated ? interval.minutes : 0,
     ];
   }
 

@@ -55,12 +55,17 @@ describe("with one hour for a contact and one without a task", () => {
     expect(screen.queryByText("No task")).not.toBeOnTheScreen();
   });
 
-  test("removing the contact shows all time again", async () => {
+  test("a rate and a budget appear once they are set", async () => {
     const { user } = await renderApp({ route: `/reports?contactId=${marta.id}`, ...data });
+    expect(screen.queryByText(/€/)).not.toBeOnTheScreen();
 
-    await user.press(screen.getByLabelText("Remove Marta"));
+    await user.press(screen.getByLabelText("Rate and budget"));
+    await user.paste(screen.getByLabelText("Hourly rate"), "90.5");
+    await user.paste(screen.getByLabelText("Monthly budget in hours"), "40");
+    await user.press(screen.getByRole("button", { name: "Save" }));
 
-    expect(screen.getByText("No task")).toBeOnTheScreen();
+    expect(await screen.findByText("€90.50")).toBeOnTheScreen();
+    expect(screen.getByText("of 40 h a month")).toBeOnTheScreen();
   });
 });
 

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { LinkRow } from "@/components/lists/LinkRow";
 import { SectionHeader } from "@/components/lists/SectionHeader";
+import { SwitchRow } from "@/components/lists/SwitchRow";
 import { useCurrentUser } from "@/data/hooks/rows";
 import type { User } from "@/domain/tables/rows";
 import { useUpdateUser } from "@/features/settings/use-update-user";
@@ -46,6 +47,13 @@ export function TimeSection(): ReactElement {
         onChange={(timeFormat) => updateUser({ timeFormat })}
       />
       <WorkingHoursRow />
+      <SwitchRow
+        icon="hourglass-outline"
+        title={translate("estimates.setting")}
+        subtitle={translate("estimates.settingHint")}
+        value={user.estimateOnCompletion}
+        onValueChange={(estimateOnCompletion) => updateUser({ estimateOnCompletion })}
+      />
     </>
   );
 }

@@ -10,6 +10,7 @@ import { useAuthState } from "@/data/auth/hooks";
 import { useSyncTriggers } from "@/data/hooks/use-sync-triggers";
 import { TaskLimitSheet } from "@/features/actions/TaskLimitSheet";
 import { DisplayUpdater } from "@/features/background/DisplayUpdater";
+import { EstimateSheet } from "@/features/diary/EstimateSheet";
 import { LinkRequestSheets } from "@/features/link-requests/LinkRequestSheets";
 import { NotificationManager } from "@/features/notifications/NotificationManager";
 import { QuickAddProvider } from "@/features/quick-add/QuickAddProvider";
@@ -64,6 +65,7 @@ function AccountStack(): ReactElement {
       </QuickAddProvider>
       <LinkRequestSheets />
       <TaskLimitSheet />
+      <EstimateSheet />
       <NotificationManager />
       <DisplayUpdater />
       <TimeZoneOffer />

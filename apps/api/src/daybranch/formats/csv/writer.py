@@ -1,12 +1,13 @@
 import csv
 from codecs import BOM_UTF8
 from collections.abc import Callable, Iterable, Iterator, Mapping, Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 from io import StringIO
 from typing import NamedTuple, TypeVar
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from daybranch.core.clock import count_clock_minutes
 from daybranch.formats.context_paths import ContextPaths
 from daybranch.formats.conventions import escape_formula
 from daybranch.formats.csv.repeat_state import format_repeat_state
@@ -57,9 +58,9 @@ def render_diary_csv(
 ) -> CsvPart:
     titles_by_id: dict[UUID | None, str] = {task.id: task.title for task in tasks}
     columns: dict[str, Callable[[DiaryEntryRead], object]] = {
-        "start": lambda entry: entry.start,
-        "end": lambda entry: entry.end,
-        "minutes": lambda entry: round((entry.end - entry.start) / timedelta(minutes=1)),
+        "start": lambda entry: _format_wall_clock(entry.start, zone),
+        "end": lambda entry: _format_wall_clock(entry.end, zone),
+        "minutes": lambda entry: count_clock_minutes(entry.start, entry.end),
         "linked task": lambda entry: titles_by_id.get(entry.task_id, entry.task_title),
         "note": lambda entry: entry.note,
         "rating": lambda entry: entry.rating,
@@ -67,6 +68,7 @@ def render_diary_csv(
         "progress from": lambda entry: entry.progress_from,
         "progress to": lambda entry: entry.progress_to,
         "task id": lambda entry: entry.task_id,
+        "estimated": lambda entry: entry.is_estimated,
     }
     return _render_csv(columns, entries, zone)
 
@@ -94,6 +96,11 @@ def _encode_records(records: Iterable[Iterable[str]]) -> bytes:
     # Quoting every cell also prevents formula injection in a spreadsheet that splits at semicolons.
     csv.writer(output, quoting=csv.QUOTE_ALL).writerows(records)
     return output.getvalue().encode()
+
+
+def _format_wall_clock(instant: datetime, zone: ZoneInfo) -> str:
+    """Returns "2027-01-12 09:30". Spreadsheets read a time with a UTC offset as text."""
+    return instant.astimezone(zone).strftime("%Y-%m-%d %H:%M")
 
 
 def _format_cell(value: object, zone: ZoneInfo) -> str:

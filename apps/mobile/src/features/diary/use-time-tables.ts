@@ -1,0 +1,20 @@
+import { weakMapMemoize } from "reselect";
+
+import { useTableSelector } from "@/data/hooks/rows";
+import type { TimeTables } from "@/domain/reports/logged-time";
+
+const getTimeTables = weakMapMemoize(
+  (
+    diaryEntries: TimeTables["diaryEntries"],
+    tasks: TimeTables["tasks"],
+    contexts: TimeTables["contexts"],
+    contacts: TimeTables["contacts"],
+  ): TimeTables => ({ diaryEntries, tasks, contexts, contacts }),
+);
+
+/** All callers get the same object until one of its tables changes, so they share their totals. */
+export function useTimeTables(): TimeTables {
+  return useTableSelector(({ diaryEntries, tasks, contexts, contacts }) =>
+    getTimeTables(diaryEntries, tasks, contexts, contacts),
+  );
+}

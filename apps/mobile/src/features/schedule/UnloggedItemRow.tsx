@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+
+import { ListRow } from "@/components/lists/ListRow";
+import { Icon } from "@/components/primitives/Icon";
+import type { ScheduleItem } from "@/domain/schedule/items";
+import { useFormatters, useTranslate } from "@/i18n";
+import { MS_PER_MINUTE } from "@/lib/time";
+import { sizes } from "@/theme";
+
+import { TimeColumn } from "./TimeColumn";
+import { useLogItems } from "./use-log-items";
+
+/** A past block or event without an entry. A press logs it. */
+export function UnloggedItemRow({ item }: { item: ScheduleItem }): ReactElement {
+  const translate = useTranslate();
+  const { formatDuration } = useFormatters();
+  const logItems = useLogItems();
+  const duration = formatDuration((item.endMs - item.startMs) / MS_PER_MINUTE);
+  return (
+    <ListRow
+      title={item.title}
+      subtitle={translate("diary.fill.notLogged", { duration })}
+      aria-label={translate("diary.fill.logItem", { title: item.title })}
+      leading={<TimeColumn range={item} />}
+      accessory={<Icon name="add-circle-outline" size={sizes.iconLarge} color="primary" />}
+      onPress={() => logItems([item])}
+    />
+  );
+}

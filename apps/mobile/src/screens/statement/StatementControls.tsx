@@ -1,0 +1,111 @@
+import { sumBy } from "es-toolkit";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Chip } from "@/components/buttons/Chip";
+import { ChipRow } from "@/components/buttons/ChipRow";
+import { MenuSheet } from "@/components/overlays/MenuSheet";
+import { useSheetGroup } from "@/components/overlays/use-sheet-group";
+import type { LoggedPeriod } from "@/domain/reports/logged-time";
+import type { ReportFilter } from "@/domain/reports/report-filter";
+import {
+  listBillableIntervals,
+  ROUNDING_STEPS_MINUTES,
+  type Statement,
+} from "@/domain/reports/statement";
+import { EstimateNotice } from "@/features/diary/EstimateNotice";
+import { RateSheet } from "@/features/reports/RateSheet";
+import { useMoneyFormatters } from "@/features/reports/use-money-formatters";
+import { useFormatters, useTranslate } from "@/i18n";
+import { spacing } from "@/theme";
+
+import { EntrySelectionSheet } from "./EntrySelectionSheet";
+
+/** How a statement presents its entries. The device remembers it for each context and contact. */
+export type StatementFormat = { roundingMinutes: number; hasNotes: boolean };
+
+type StatementControlsProps = {
+  filter: ReportFilter;
+  logged: LoggedPeriod;
+  statement: Statement;
+  format: StatementFormat;
+  onFormatChange: (format: StatementFormat) => void;
+  onExclusionChange: (excludedEntryIds: string[]) => void;
+};
+
+/** The options of a statement, and the time that it leaves out. */
+export function StatementControls({
+  filter,
+  logged,
+  statement: { hourlyRate, excludedIntervals },
+  format,
+  onFormatChange,
+  onExclusionChange,
+}: StatementControlsProps): ReactElement {
+  const translate = useTranslate();
+  const { formatDuration } = useFormatters();
+  const { formatShortAmount } = useMoneyFormatters();
+  const { openSheet, getSheetProps } = useSheetGroup<"rate" | "rounding" | "entries">();
+  const intervals = listBillableIntervals(logged);
+  const excludedMinutes = sumBy(excludedIntervals, (interval) => interval.minutes);
+
+  function describeRounding(minutes: number): string {
+    return minutes === 1
+      ? translate("statement.noRounding")
+      : translate("statement.rounding", { duration: formatDuration(minutes) });
+  }
+
+  return (
+    <View style={styles.controls}>
+      <ChipRow isWrapping>
+        <Chip
+          label={
+            hourlyRate === null
+              ? translate("statement.hoursOnly")
+              : translate("rates.perHour", { amount: formatShortAmount(hourlyRate) })
+          }
+          onPress={() => openSheet("rate")}
+        />
+        <Chip
+          label={describeRounding(format.roundingMinutes)}
+          onPress={() => openSheet("rounding")}
+        />
+        <Chip
+          label={translate(format.hasNotes ? "statement.withNotes" : "statement.withoutNotes")}
+          onPress={() => onFormatChange({ ...format, hasNotes: !format.hasNotes })}
+        />
+        {intervals.length > 0 && (
+          <Chip
+            label={translate("statement.excluded", {
+              count: excludedIntervals.length,
+              duration: formatDuration(excludedMinutes),
+            })}
+            onPress={() => openSheet("entries")}
+          />
+        )}
+      </ChipRow>
+      <EstimateNotice period={logged} effect="leftOut" style={styles.notice} />
+      <RateSheet {...getSheetProps("rate")} filter={filter} />
+      <MenuSheet
+        {...getSheetProps("rounding")}
+        title={translate("statement.roundingTitle")}
+        items={ROUNDING_STEPS_MINUTES.map((roundingMinutes) => ({
+          label: describeRounding(roundingMinutes),
+          isSelected: roundingMinutes === format.roundingMinutes,
+          onPress: () => onFormatChange({ ...format, roundingMinutes }),
+        }))}
+      />
+      <EntrySelectionSheet
+        {...getSheetProps("entries")}
+        intervals={intervals}
+        excludedEntryIds={excludedIntervals.map((interval) => interval.entryId)}
+        onChange={onExclusionChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  notice: { marginTop: spacing.xs, marginBottom: spacing.xs },
+});

@@ -1,0 +1,124 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/buttons/Button";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { StackScreen } from "@/components/layout/StackScreen";
+import { DockedPanel } from "@/components/overlays/DockedPanel";
+import { useToast } from "@/components/toasts/use-toast";
+import { useToday } from "@/data/hooks/clock";
+import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
+import { useDevicePreference } from "@/data/hooks/use-device-preference";
+import { findHourlyRate } from "@/domain/reports/rates";
+import { findFilterRow, type ReportFilter } from "@/domain/reports/report-filter";
+import type { ReportPeriod } from "@/domain/reports/report-period";
+import { buildStatement } from "@/domain/reports/statement";
+import type { Contact, Context } from "@/domain/tables/rows";
+import { MissingRowScreen } from "@/features/forms/MissingRowScreen";
+import {
+  parseReportFilter,
+  parseReportPeriod,
+  type ReportParams,
+} from "@/features/reports/report-params";
+import { useFilteredPeriod } from "@/features/reports/use-filtered-period";
+import { useMoneyFormatters } from "@/features/reports/use-money-formatters";
+import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
+import { PDF_ACTION, sharePdf } from "@/platform/files/share-pdf";
+import { spacing } from "@/theme";
+
+import { buildStatementDocument, type StatementDocument } from "./statement-document";
+import { PAGE_MARGIN, renderStatementHtml } from "./statement-html";
+import { StatementControls, type StatementFormat } from "./StatementControls";
+import { StatementPreview } from "./StatementPreview";
+
+const DEFAULT_FORMAT: StatementFormat = { roundingMinutes: 1, hasNotes: false };
+
+export function StatementScreen({ params }: { params: ReportParams }): ReactElement {
+  const period = parseReportPeriod(params, useToday(), useLocaleSettings().firstDayOfWeek);
+  const filter = parseReportFilter(params);
+  const client = useTableSelector((tables) => filter && findFilterRow(tables, filter));
+  return filter && client ? (
+    <ClientStatement period={period} filter={filter} client={client} />
+  ) : (
+    <MissingRowScreen />
+  );
+}
+
+type ClientStatementProps = {
+  period: ReportPeriod;
+  filter: ReportFilter;
+  client: Context | Contact;
+};
+
+function ClientStatement({ period, filter, client }: ClientStatementProps): ReactElement {
+  const translate = useTranslate();
+  const formatters = { ...useFormatters(), ...useMoneyFormatters() };
+  const user = useCurrentUser();
+  const logged = useFilteredPeriod(period, filter);
+  const hourlyRate = useTableSelector((tables) => findHourlyRate(tables, filter));
+  const [format, setFormat] = useDevicePreference(`statementFormat:${client.id}`, DEFAULT_FORMAT);
+  const [excludedEntryIds, setExcludedEntryIds] = useState<string[]>([]);
+
+  const { roundingMinutes, hasNotes } = format;
+  const statement = buildStatement(logged, { hourlyRate, roundingMinutes, excludedEntryIds });
+  const statementDocument = buildStatementDocument(
+    { statement, hasNotes, period, client, user },
+    translate,
+    formatters,
+  );
+
+  return (
+    <StackScreen title={translate("statement.title")}>
+      <StatementControls
+        filter={filter}
+        logged={logged}
+        statement={statement}
+        format={format}
+        onFormatChange={setFormat}
+        onExclusionChange={setExcludedEntryIds}
+      />
+      {statement.lines.length > 0 ? (
+        <>
+          <StatementPreview statement={statementDocument} />
+          <SharePanel statement={statementDocument} />
+        </>
+      ) : (
+        <EmptyState
+          icon="document-text-outline"
+          title={translate("statement.emptyTitle")}
+          message={translate("statement.emptyMessage")}
+        />
+      )}
+    </StackScreen>
+  );
+}
+
+function SharePanel({ statement }: { statement: StatementDocument }): ReactElement {
+  const translate = useTranslate();
+  const { showToast } = useToast();
+  const [isSharing, setIsSharing] = useState(false);
+
+  async function shareStatement(): Promise<void> {
+    setIsSharing(true);
+    await sharePdf(renderStatementHtml(statement), {
+      fileName: `${statement.fileName}.pdf`,
+      margin: PAGE_MARGIN,
+    }).catch(() => showToast({ message: translate("statement.shareFailed") }));
+    setIsSharing(false);
+  }
+
+  return (
+    <DockedPanel style={styles.footer}>
+      <Button
+        icon={`${PDF_ACTION}-outline`}
+        label={translate(`statement.${PDF_ACTION}`)}
+        isLoading={isSharing}
+        onPress={shareStatement}
+      />
+    </DockedPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
+});

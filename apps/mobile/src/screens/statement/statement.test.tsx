@@ -1,0 +1,46 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { File, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+
+import { buildContext, buildDiaryEntry } from "@/test/builders";
+import { renderApp } from "@/test/render-app";
+
+const acme = buildContext({ name: "Acme", hourlyRate: 9000 });
+const data = {
+  contexts: [acme],
+  diaryEntries: [
+    buildDiaryEntry({ contextId: acme.id, note: "Workshop" }),
+    buildDiaryEntry({ contextId: acme.id, note: "Lunch" }),
+    buildDiaryEntry({ contextId: acme.id, note: "Errand", isEstimated: true }),
+  ],
+};
+
+test("the preview says how much time it leaves out", async () => {
+  const { user } = await renderApp({ route: `/reports?contextId=${acme.id}`, ...data });
+
+  await user.press(screen.getByLabelText("Create statement"));
+  await user.press(await screen.findByLabelText("All entries"));
+  await user.press(await screen.findByLabelText(/^Leave out Lunch/));
+  await user.press(screen.getByLabelText("Done"));
+
+  expect(await screen.findByText("1 entry left out · 1 h")).toBeOnTheScreen();
+  expect(screen.getByText("≈ 1 h is estimated, and left out")).toBeOnTheScreen();
+});
+
+test("shares a PDF that is named after the client and the period", async () => {
+  // Like expo-print, this writes a file with a meaningless name to the cache directory.
+  jest.mocked(printToFileAsync).mockImplementationOnce(async ({ html }) => {
+    const file = new File(Paths.cache, "8f3a.pdf");
+    file.write(html);
+    return { uri: file.uri, numberOfPages: 1 };
+  });
+  const { user } = await renderApp({ route: `/statement?contextId=${acme.id}`, ...data });
+
+  await user.press(screen.getByLabelText("Share PDF"));
+
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri] = jest.mocked(shareAsync).mock.lastCall;
+  expect(decodeURI(uri)).toContain("Statement of hours Acme 2027-01-01 2027-01-31.pdf");
+  expect(await new File(uri).text()).toContain("€180.00");
+});
