@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { type Control, useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
 
 import { Chip } from "@/components/buttons/Chip";
 import { ChipRow } from "@/components/buttons/ChipRow";
@@ -42,10 +43,12 @@ export function EventTitleChips({
         />
       ))}
       {title !== "" && (
-        <Text variant="label" color="textSecondary" numberOfLines={2}>
+        <Text variant="label" color="textSecondary" numberOfLines={2} style={styles.savedTitle}>
           {translate("quickAdd.savedTitle", { title })}
         </Text>
       )}
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({ savedTitle: { width: "100%" } });

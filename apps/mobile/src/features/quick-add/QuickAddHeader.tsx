@@ -5,7 +5,7 @@ import { SegmentedSwitch } from "@/components/inputs/SegmentedSwitch";
 import { Text } from "@/components/primitives/Text";
 import type { ItemType } from "@/domain/quick-add/types";
 import { useTranslate } from "@/i18n";
-import { spacing } from "@/theme";
+import { sizes, spacing } from "@/theme";
 
 import type { QuickAddPrefill } from "./prefill";
 
@@ -25,7 +25,7 @@ export function QuickAddHeader({
   const translate = useTranslate();
   if (prefill) {
     return prefill.caption ? (
-      <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.header}>
+      <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.caption}>
         {prefill.caption}
       </Text>
     ) : null;
@@ -35,11 +35,13 @@ export function QuickAddHeader({
       options={ITEM_TYPES.map((value) => ({ value, label: translate(`quickAdd.${value}.name`) }))}
       value={itemType}
       onChange={onChangeItemType}
-      style={styles.header}
+      style={styles.switch}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { alignSelf: "flex-start", marginHorizontal: spacing.screen },
+  caption: { marginHorizontal: spacing.screen },
+  // Two segments of the minimum width would truncate "Aufgabe".
+  switch: { width: 3 * sizes.minSegmentWidth, marginHorizontal: spacing.screen },
 });

@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit";
+import { isEqual, pick } from "es-toolkit";
 import { useRef, useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
 
@@ -24,7 +24,10 @@ export type EventTitle = {
 const TYPED_FIELD_NAMES = ["range", "allDay", "repeat", "contextId", "contactId"] as const;
 
 /** Reads quick add's phrases from the title of a new event. */
-export function useEventTitle(form: UseFormReturn<EventDraft>): EventTitle {
+export function useEventTitle(
+  form: UseFormReturn<EventDraft>,
+  initialDraft: EventDraft,
+): EventTitle {
   const user = useCurrentUser();
   const options = useParseOptions();
   const [dismissedPhrases, setDismissedPhrases] = useState<string[]>([]);
@@ -35,19 +38,28 @@ export function useEventTitle(form: UseFormReturn<EventDraft>): EventTitle {
     return parseTitle(title, { ...options, itemType: "event", dismissedPhrases, defaultDate });
   }
 
+  function applyTitle(draft: EventDraft, title: string): EventDraft {
+    const line = parseEventTitle(title, getDateInZone(draft.range.startMs, user.timeZone));
+    return applyLineToEventDraft(draft, line, user);
+  }
+
+  /** Resets the fields of `values` that their title has already set, as in a restored form. */
+  function resetTypedFields(values: EventDraft): EventDraft {
+    const typed = applyTitle(initialDraft, values.title);
+    const typedNames = TYPED_FIELD_NAMES.filter((name) => isEqual(typed[name], values[name]));
+    return { ...values, ...pick(initialDraft, typedNames) };
+  }
+
   function applyPhrases(): void {
     const values = form.getValues();
-    const { untyped = values, typed: previous = values } = draftsRef.current ?? {};
-    const line = parseEventTitle(
-      values.title,
-      getDateInZone(untyped.range.startMs, options.timeZone),
-    );
-    const typed = applyLineToEventDraft(untyped, line, user);
+    const untyped = draftsRef.current?.untyped ?? resetTypedFields(values);
+    const previous = draftsRef.current?.typed ?? values;
+    const typed = applyTitle(untyped, values.title);
     // A field whose phrase is unchanged keeps what the user has picked since.
     for (const name of TYPED_FIELD_NAMES.filter((key) => !isEqual(typed[key], previous[key]))) {
       form.setValue(name, typed[name], { shouldDirty: true, shouldValidate: true });
     }
-    draftsRef.current = line.matches.length > 0 ? { untyped, typed } : undefined;
+    draftsRef.current = typed.title !== values.title ? { untyped, typed } : undefined;
   }
 
   return {

@@ -20,6 +20,15 @@ function listVisibleNames() {
   return screen.getAllByText(/^(Work|Home|Clients)$/).map((element) => element.props.children);
 }
 
+test("refuses a sibling's name in another case", async () => {
+  const { user } = await chooseWorkAction("Add a context inside");
+  await user.paste(screen.getByLabelText("Name"), "clients");
+
+  await user.press(screen.getByText("Create"));
+
+  expect(await screen.findByText(/“Clients” already exists here/)).toBeOnTheScreen();
+});
+
 test("counts the open tasks of a context's descendants", async () => {
   const tasks = [buildTask({ contextId: clients.id }), buildTask({ contextId: work.id })];
 

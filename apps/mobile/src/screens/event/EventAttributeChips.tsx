@@ -84,6 +84,7 @@ export function EventAttributeChips({ form }: { form: UseFormReturn<EventDraft> 
             <Chip
               key={attribute}
               {...chip}
+              isMultiline
               aria-label={`${name}: ${chip.label}`}
               onPress={onPress}
             />

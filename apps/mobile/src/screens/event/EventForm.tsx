@@ -36,7 +36,7 @@ export function EventForm({ event, initialDraft, ...handlers }: EventFormProps):
   const translate = useTranslate();
   const form = useForm({ defaultValues: initialDraft, mode: "onChange" });
   const { control } = form;
-  const eventTitle = useEventTitle(form);
+  const eventTitle = useEventTitle(form, initialDraft);
   const contactId = useWatch({ control, name: "contactId" });
   const contact = useTableSelector((tables) => findActiveRow(tables.contacts, contactId));
   const task = useTableSelector((tables) => findActiveTask(tables.tasks, event?.taskId));
