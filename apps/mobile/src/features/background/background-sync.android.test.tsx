@@ -3,6 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { androidLauncher } from "@/test/android-launcher";
 import { setAppState } from "@/test/app-state";
 import { buildTask, type TestData, TODAY } from "@/test/builders";
+import { spyOnDialogs } from "@/test/dialog";
 import { MemoryServer } from "@/test/memory-server";
 import { notificationCenter } from "@/test/notification-center";
 import { launchRelease, startProcess } from "@/test/phone-process";
@@ -133,4 +134,16 @@ test("without permission for notifications, only the widgets are shown", async (
 
   expect(notificationCenter.deliveredRequests).toEqual([]);
   expect(androidLauncher.listTexts("Today")).toContain("Water the plants");
+});
+
+test("the first timer asks for notifications, and then appears as one", async () => {
+  notificationCenter.permission = "undetermined";
+  const { pressDialogButton } = spyOnDialogs();
+  await launchRelease({ user: { ...runningTimer, timerTaskId: null } });
+
+  await pressDialogButton("Turn on");
+  await runDelayedWork();
+  await runDelayedWork();
+
+  expect(notificationCenter.listPresented()).toMatchObject([{ title: "Timer" }]);
 });

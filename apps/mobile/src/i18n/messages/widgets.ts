@@ -14,6 +14,8 @@ export const widgets = defineMessages({
     signedOut: "Sign in to see your day",
     outdated: "Open Daybranch to see your day",
     timerSince: "Running since %{time}",
+    timerPromptTitle: "See your timer outside the app?",
+    timerPromptMessage: "Daybranch shows it as a notification, from which you can stop it.",
   },
   de: {
     next: "Als Nächstes",
@@ -28,6 +30,8 @@ export const widgets = defineMessages({
     signedOut: "Melde dich an, um deinen Tag zu sehen",
     outdated: "Öffne Daybranch für deinen Tag",
     timerSince: "Läuft seit %{time}",
+    timerPromptTitle: "Timer außerhalb der App sehen?",
+    timerPromptMessage: "Daybranch zeigt ihn als Mitteilung, in der du ihn stoppen kannst.",
   },
   es: {
     next: "Siguiente",
@@ -42,5 +46,7 @@ export const widgets = defineMessages({
     signedOut: "Inicia sesión para ver tu día",
     outdated: "Abre Daybranch para ver tu día",
     timerSince: "En marcha desde %{time}",
+    timerPromptTitle: "¿Ver el cronómetro fuera de la app?",
+    timerPromptMessage: "Daybranch lo muestra en una notificación desde la que puedes pararlo.",
   },
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import * as Localization from "expo-localization";
+import { Linking } from "react-native";
 
 import { USER_ID } from "@/test/builders";
 import { pickDateTime } from "@/test/date-time-field";
@@ -63,4 +64,13 @@ test("a notification toggle is saved to the account", async () => {
   await advanceTime(0);
 
   expect(server.getRow("users", USER_ID)?.notifyComments).toBe(false);
+});
+
+test("links to the operator's privacy policy", async () => {
+  const services = { privacyPolicyUrl: "https://example.com/privacy" };
+  const { user } = await renderApp({ route: "/settings", services });
+
+  await user.press(screen.getByRole("link", { name: "Privacy policy" }));
+
+  expect(Linking.openURL).toHaveBeenCalledWith(services.privacyPolicyUrl);
 });

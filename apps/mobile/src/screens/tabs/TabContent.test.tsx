@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import * as listRows from "@/domain/task-list/list-rows";
-import { renderApp } from "@/test/render-app";
+import { renderApp, runDelayedWork } from "@/test/render-app";
 import { buildOutline } from "@/test/task-outline";
 
 async function leaveTasksTab() {
@@ -27,4 +28,20 @@ test("a tab does not list an edit while another one is selected", async () => {
 
   const listedStatuses = listTaskRows.mock.calls.map(([{ tasks }]) => tasks.get("A")?.status);
   expect(listedStatuses).not.toContain("done");
+});
+
+test.each([
+  ["Working Day", "/"],
+  ["Tasks", "/tasks"],
+  ["Diary", "/diary"],
+  ["More", "/more"],
+])("a press on the selected tab scrolls %s to its top", async (name, route) => {
+  const { user } = await renderApp({ route, tasks: buildOutline(["A"]) });
+
+  await user.press(screen.getByRole("tab", { name }));
+  await runDelayedWork();
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(
+    expect.objectContaining({ y: 0, animated: true }),
+  );
 });

@@ -6,6 +6,7 @@ import { useDialog } from "@/components/dialogs/use-dialog";
 import { useAccount } from "@/data/account/account-context";
 import { useDevicePreference } from "@/data/hooks/use-device-preference";
 import type { RowChange } from "@/domain/changes/changes";
+import type { ReminderContext } from "@/domain/reminders/reminder";
 import { listUpcomingReminders } from "@/domain/reminders/upcoming";
 import { useTranslate } from "@/i18n";
 
@@ -17,7 +18,9 @@ import { useNotificationPermission } from "./use-notification-permission";
 const PROMPTS_FOR_SYNCED_REMINDERS = Platform.select({ web: false, default: true });
 
 type Prompt = {
-  isNeeded: boolean;
+  isMissing: boolean;
+  /** Whether the user has something that the permission would serve. */
+  isNeeded: (context: ReminderContext) => boolean;
   title: string;
   message: string;
   confirmLabel: string;
@@ -28,21 +31,36 @@ function isReminderChange({ fields }: RowChange): boolean {
   return isNotNil(fields.reminderAt ?? fields.reminderMinutesBefore);
 }
 
-/** Asks for notifications and then for exact alarms, when this device first has a reminder. */
-export function useReminderPermissionPrompt(): void {
+function hasReminder(context: ReminderContext): boolean {
+  return listUpcomingReminders(context).length > 0;
+}
+
+/** Asks for notifications and then for exact alarms, when this device first needs them. */
+export function usePermissionPrompts(): void {
   const translate = useTranslate();
   const { permission, requestPermission } = useNotificationPermission();
   const exactAlarms = useExactAlarms();
 
-  usePromptAtFirstReminder("hasPromptedForReminders", {
-    isNeeded: permission === "undetermined",
+  usePromptOnce("hasPromptedForReminders", {
+    isMissing: permission === "undetermined",
+    isNeeded: hasReminder,
     title: translate("reminders.permissionTitle"),
     message: translate("reminders.permissionMessage"),
     confirmLabel: translate("notifications.turnOn"),
     onConfirm: requestPermission,
   });
-  usePromptAtFirstReminder("hasPromptedForExactAlarms", {
-    isNeeded: permission === "granted" && exactAlarms?.isAllowed === false,
+  usePromptOnce("hasPromptedForTimer", {
+    // Only Android shows the timer as a notification.
+    isMissing: permission === "undetermined" && Platform.OS === "android",
+    isNeeded: (context) => context.user.timerStartedAt !== null && !hasReminder(context),
+    title: translate("widgets.timerPromptTitle"),
+    message: translate("widgets.timerPromptMessage"),
+    confirmLabel: translate("notifications.turnOn"),
+    onConfirm: requestPermission,
+  });
+  usePromptOnce("hasPromptedForExactAlarms", {
+    isMissing: permission === "granted" && exactAlarms?.isAllowed === false,
+    isNeeded: hasReminder,
     title: translate("reminders.exact.promptTitle"),
     message: translate("reminders.exact.promptMessage"),
     confirmLabel: translate("notifications.openSettings"),
@@ -50,19 +68,19 @@ export function useReminderPermissionPrompt(): void {
   });
 }
 
-/** Shows `prompt` once per device, which the preference `preferenceKey` records. */
-function usePromptAtFirstReminder(
+/** Shows a prompt once per device, which the preference `preferenceKey` records. */
+function usePromptOnce(
   preferenceKey: string,
-  { isNeeded, onConfirm, ...texts }: Prompt,
+  { isMissing, isNeeded, onConfirm, ...texts }: Prompt,
 ): void {
   const account = useAccount();
   const dialog = useDialog();
   const translate = useTranslate();
   const [hasPrompted, setHasPrompted] = useDevicePreference(preferenceKey, false);
-  const canPrompt = isNeeded && !hasPrompted;
+  const canPrompt = isMissing && !hasPrompted;
 
   const promptIfNeeded = useEffectEvent(async () => {
-    if (listUpcomingReminders(getReminderContext(account)).length === 0) {
+    if (!isNeeded(getReminderContext(account))) {
       return;
     }
     setHasPrompted(true);
