@@ -102,11 +102,13 @@ def _exclude_from_splits(row: Fields, starts: list[datetime], plan: TablePlan) -
 
 
 def _add_exclusions(row: Fields, starts: list[datetime], plan: TablePlan) -> None:
+    if row["recurrence_rule"] is None:
+        return
     current_starts = set((row | plan.changes.get(row["id"], {}))[exclusions.LIST_FIELD])
     # A day earlier, because an exclusion matches by its date and not by its time.
     earliest_start = row["start"] - timedelta(days=1)
     new_starts = {start for start in _merge_exclusions(row, starts) if start > earliest_start}
-    if row["recurrence_rule"] and not new_starts <= current_starts:
+    if not new_starts <= current_starts:
         all_starts = sorted(current_starts | new_starts)[-MAX_EXCLUDED_OCCURRENCES:]
         plan.changes.setdefault(row["id"], {})[exclusions.LIST_FIELD] = all_starts
         plan.warnings.add(ImportWarningCode.UPDATED, row["title"])
