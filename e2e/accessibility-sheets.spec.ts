@@ -59,7 +59,7 @@ test("the sheets of Working Day are accessible", async ({ page, user }) => {
   await openScreen(page, "/", "Working Day");
 
   await expectAccessibleSheet(page, "Add task");
-  await expectAccessibleSheet(page, "Plan my day");
+  await expectAccessibleSheet(page, "Plan day");
 
   const blockEnd = await scrollToHour(page, "16:00");
   await expectAccessibleDialog(page, () => page.touchscreen.tap(blockEnd.x, blockEnd.y + 40));

@@ -85,7 +85,7 @@ test("a control of a tab in the background cannot take the keyboard focus", asyn
   await page.getByRole("link", { name: "Diary" }).click();
   await expect(page).toHaveTitle("Diary · Daybranch");
 
-  await page.getByLabel("Plan my day").focus();
+  await page.getByLabel("Plan day").focus();
 
-  await expect(page.getByLabel("Plan my day")).not.toBeFocused();
+  await expect(page.getByLabel("Plan day")).not.toBeFocused();
 });

@@ -3,6 +3,7 @@ import { act, screen, userEvent } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import type { ReactNode } from "react";
 
+import { releaseRows } from "@/components/lists/row-hold";
 import { writeAuthSession } from "@/data/account/auth-session";
 import { device } from "@/data/account/device";
 import { createBillingService } from "@/services/billing";
@@ -47,6 +48,8 @@ export async function renderApp(options: RenderAppOptions = {}) {
   };
 
   jest.useFakeTimers({ now: nowMs });
+  // The timer that would end a hold of the previous test was discarded.
+  releaseRows();
   if (isSignedIn) {
     await writeAuthSession(device.keyValueStorage, { token: TEST_TOKEN, userId: USER_ID });
   }

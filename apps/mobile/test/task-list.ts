@@ -3,6 +3,8 @@ import { DeviceEventEmitter } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { motion } from "@/theme";
+
 import { advanceTime } from "./render-app";
 
 const LIST_PAN_ID = "task-list-pan";
@@ -51,4 +53,14 @@ export async function dragTaskHandle(taskId: string, { rowOffset = 0, offsetX = 
 export async function flickTaskHandle(taskId: string) {
   fireGestureHandler(getByGestureTestId(`drag-handle-${taskId}`));
   await advanceTime(DROP_ANIMATION_MS);
+}
+
+export async function swipeRow(rowId: string, translationX: number, endState: State = State.END) {
+  act(() =>
+    fireGestureHandler(getByGestureTestId(`swipe-${rowId}`), [
+      { state: State.ACTIVE, translationX },
+      { state: endState, translationX },
+    ]),
+  );
+  await advanceTime(motion.exitMs);
 }

@@ -1,6 +1,9 @@
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
+from itertools import count
 from zoneinfo import ZoneInfo
+
+SATURDAY = 5
 
 
 @dataclass(frozen=True)
@@ -9,6 +12,11 @@ class SampleCalendar:
 
     now: datetime
     time_zone: str
+
+    @property
+    def overbooked_day_offset(self) -> int:
+        """The first day from 5 days ahead that is not on a weekend."""
+        return next(offset for offset in count(5) if self.get_date(offset).weekday() < SATURDAY)
 
     def get_date(self, day_offset: int) -> date:
         return self.now.astimezone(ZoneInfo(self.time_zone)).date() + timedelta(days=day_offset)

@@ -82,7 +82,12 @@ class TaskBuilder:
             **for_marta,
         )
         hiring = self._add_task("Hire a designer", context="Team", priority=3, due=24)
-        self._add_task("Write the job ad", hiring, due=6)
+        self._add_task(
+            "Write the job ad",
+            hiring,
+            due=self.calendar.overbooked_day_offset,
+            estimated_minutes=180,
+        )
         self._add_task("Shortlist portfolios", hiring, due=13)
         self._add_task("Hold the interviews", hiring, due=20)
         self._add_task("Call the printer", due=0, priority=3, estimated_minutes=15, **for_marta)
@@ -128,7 +133,12 @@ class TaskBuilder:
             repeat_from=RepeatFrom.COMPLETION,
             time_zone=self.calendar.time_zone,
         )
-        self._add_task("Order business cards", context="Errands")
+        cards = self._add_task("Order business cards", context="Errands")
+        self._add_task("Compare paper samples", cards, **self._get_completion_fields(-4, "12:30"))
+        groceries = self._add_task("Groceries", context="Errands")
+        for title in ("Milk", "Bread", "Apples", "Coffee"):
+            self._add_task(title, groceries)
+        self._add_task("Olive oil", groceries, **self._get_completion_fields(-1, "18:15"))
         self._add_task(
             "Pay the rent", context="Home", due=0, **self._get_completion_fields(0, "06:50")
         )

@@ -5,6 +5,7 @@ import { useSharedValue } from "react-native-reanimated";
 import {
   DragContext,
   type DragController,
+  type DragItem,
   type DragListener,
   IsDraggingContext,
 } from "./drag-context";
@@ -17,6 +18,7 @@ import { installDragGuards } from "./pointer-input";
 export function DragProvider({ children }: { children: ReactNode }): ReactElement {
   const containerRef = useRef<View>(null);
   const listenersRef = useRef(new Set<DragListener>());
+  const startRef = useRef<{ item: DragItem; origin: Point }>(null);
   const pointer = useSharedValue<Point | null>(null);
   const containerFrame = useSharedValue<Frame | null>(null);
   const [activeDrag, setActiveDrag] = useState<{ card: ReactNode } | null>(null);
@@ -25,16 +27,21 @@ export function DragProvider({ children }: { children: ReactNode }): ReactElemen
     pointer,
     startDrag(item, origin, card) {
       measureFrame(containerRef.current, (frame) => containerFrame.set(frame));
+      startRef.current = { item, origin };
       setActiveDrag({ card });
       listenersRef.current.forEach((listener) => listener.onDragStart(item, origin));
     },
     endDrag(dropPoint) {
       pointer.set(null);
+      startRef.current = null;
       setActiveDrag(null);
-      listenersRef.current.forEach((listener) => listener.onDragEnd(dropPoint));
+      listenersRef.current.forEach((listener) => listener.onDragEnd?.(dropPoint));
     },
     addListener(listener) {
       listenersRef.current.add(listener);
+      if (startRef.current) {
+        listener.onDragStart(startRef.current.item, startRef.current.origin);
+      }
       return () => listenersRef.current.delete(listener);
     },
   }));

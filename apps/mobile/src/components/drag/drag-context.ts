@@ -11,7 +11,7 @@ export type DragItem = { kind: "task" | "block" | "blockEnd"; id: string };
 export type DragListener = {
   onDragStart: (item: DragItem, origin: Point) => void;
   /** `dropPoint` is null if the drag was cancelled. */
-  onDragEnd: (dropPoint: Point | null) => void;
+  onDragEnd?: (dropPoint: Point | null) => void;
 };
 
 /** All points are in window coordinates. */
@@ -20,7 +20,7 @@ export type DragController = {
   pointer: SharedValue<Point | null>;
   startDrag: (item: DragItem, origin: Point, card: ReactNode) => void;
   endDrag: (dropPoint: Point | null) => void;
-  /** Returns the function that removes `listener`. */
+  /** Reports a drag in progress at once. Returns the function that removes `listener`. */
   addListener: (listener: DragListener) => () => void;
 };
 

@@ -13,6 +13,8 @@ export type GridMeasurement = {
   rowHeight: number;
   origin: Point;
   originScrollY: number;
+  /** Whether the item is from another view, which the grid may have covered since the drag began. */
+  isItemExternal?: boolean;
 };
 
 export type GridCell = {
@@ -62,7 +64,7 @@ export function findGridCell(
   const columnPosition = (pointer.x - frame.x - gutterWidth) / columnWidth;
   const columnIndex = clampToRange(Math.floor(columnPosition), 0, columnCount - 1);
 
-  if (!isInFrame(origin, frame)) {
+  if (grid.isItemExternal || !isInFrame(origin, frame)) {
     const rowIndex = getRowIndex(grid, pointer.y, scrollY);
     return isInFrame(pointer, frame) ? { columnIndex, rowIndex, rowDelta: 0 } : null;
   }

@@ -61,6 +61,7 @@ export function useDropGrid(options: DropGridOptions): DropGrid {
         rowHeight: rowHeight ?? frame.height / rowCount,
         origin,
         originScrollY: scrollY.get(),
+        isItemExternal: item.kind === "task",
       };
       activeDragRef.current = { item, grid };
       measurement.set(grid);

@@ -1,5 +1,5 @@
-import { useEffect } from "react";
-import Animated, {
+import { type Component, useEffect } from "react";
+import {
   type AnimatedRef,
   clamp,
   scrollTo,
@@ -10,13 +10,13 @@ import Animated, {
 import { useDragController } from "./drag-context";
 import { getAutoScrollVelocity, type GridMeasurement } from "./grid-geometry";
 
-type EdgeAutoScrollOptions = {
+type EdgeAutoScrollOptions<Scroller extends Component> = {
   /** Whether a dragged item is over the grid. */
   isActive: boolean;
-  scrollRef: AnimatedRef<Animated.ScrollView>;
+  scrollRef: AnimatedRef<Scroller>;
   scrollY: SharedValue<number>;
   contentHeight: number;
-  measurement: SharedValue<GridMeasurement | null>;
+  measurement: Pick<SharedValue<Pick<GridMeasurement, "frame" | "origin"> | null>, "get">;
 };
 
 /** A drag that starts near an edge must move this far before the grid scrolls. */
@@ -24,14 +24,14 @@ const MIN_DRAG_DISTANCE = 12;
 /** Limits the jump after a dropped frame. */
 const MAX_FRAME_MS = 50;
 
-/** Scrolls a drop grid, on the UI thread, while the pointer is near its top or bottom edge. */
-export function useEdgeAutoScroll({
+/** Scrolls a drop target, on the UI thread, while the pointer is near its top or bottom edge. */
+export function useEdgeAutoScroll<Scroller extends Component>({
   isActive,
   scrollRef,
   scrollY,
   contentHeight,
   measurement,
-}: EdgeAutoScrollOptions): void {
+}: EdgeAutoScrollOptions<Scroller>): void {
   const { pointer } = useDragController();
 
   const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {

@@ -7,6 +7,7 @@ import {
   TODAY,
   USER_ID,
 } from "@/test/builders";
+import { buildOutline } from "@/test/task-outline";
 
 import {
   applyDecision,
@@ -69,3 +70,21 @@ test("a decision does not change a teammate's task", () => {
 
   expect(decideTask("overdue", task, "today").task).toBe(task);
 });
+
+test.each<[string, Partial<Task>, string[]]>([
+  ["open", {}, []],
+  ["done", { status: "done" }, ["Project"]],
+  ["waiting", { assigneeId: "user-2" }, ["Project"]],
+  ["in Someday", { isSomeday: true }, ["Project"]],
+])(
+  "a project whose only subtask is %s is reviewed unless that is a next action",
+  (_, fields, expectedIds) => {
+    const { tables, user } = buildActionContext({
+      tasks: buildOutline(["Project", "  Step"], { Step: fields }),
+    });
+
+    expect(listReviewTasks(tables, user, TODAY, "projects").map(({ id }) => id)).toEqual(
+      expectedIds,
+    );
+  },
+);

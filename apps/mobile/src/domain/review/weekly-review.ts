@@ -1,16 +1,22 @@
+import { weakMapMemoize } from "reselect";
+
 import { unassignTask } from "@/domain/assignment/actions";
 import type { ActionContext, RowChange } from "@/domain/changes/changes";
-import { scheduleTaskOnDate, unscheduleTask } from "@/domain/schedule/actions";
+import { moveTasksToDay } from "@/domain/planning/move-to-day";
+import { getNextWeekDate } from "@/domain/planning/working-hours";
+import { unscheduleTask } from "@/domain/schedule/actions";
 import { getTaskBlockRange } from "@/domain/schedule/items";
 import { getOpenSections } from "@/domain/schedule/working-day";
 import type { Tables, Task, User } from "@/domain/tables/rows";
 import { editTask } from "@/domain/tasks/edit";
-import { listGtdTasks } from "@/domain/tasks/gtd-lists";
+import { isWaiting, listAvailableTasks, listGtdTasks } from "@/domain/tasks/gtd-lists";
 import { isTaskOwner } from "@/domain/tasks/permissions";
-import { findActiveTask } from "@/domain/tasks/task-tree";
-import { type CalendarDate, getDateInZone, getNextWeekStart } from "@/lib/time";
+import { findActiveTask, getTaskTree } from "@/domain/tasks/task-tree";
+import { listTopmostRows, selectNodes } from "@/domain/tree/tree";
+import { collectAncestors } from "@/domain/tree/tree-ancestors";
+import { type CalendarDate, getDateInZone } from "@/lib/time";
 
-export const REVIEW_LISTS = ["inbox", "overdue", "waiting", "someday"] as const;
+export const REVIEW_LISTS = ["inbox", "overdue", "projects", "waiting", "someday"] as const;
 export type ReviewList = (typeof REVIEW_LISTS)[number];
 
 export type ReviewDecision =
@@ -19,11 +25,35 @@ export type ReviewDecision =
 export const DECISIONS_BY_LIST: Record<ReviewList, ReviewDecision[]> = {
   inbox: ["today", "nextWeek", "someday"],
   overdue: ["today", "nextWeek", "someday", "noDate"],
+  projects: ["keep", "someday"],
   waiting: ["keep", "takeBack"],
   someday: ["keep", "activate", "nextWeek"],
 };
 
 type ReviewTables = Pick<Tables, "tasks" | "events" | "contexts" | "contacts">;
+
+/** The decisions that change only an assignee's own block, or nothing. */
+const ASSIGNEE_DECISIONS: ReviewDecision[] = ["today", "nextWeek", "keep"];
+
+/** Returns the user's topmost active tasks that have subtasks, none of which is a next action. */
+const listStalledProjects = weakMapMemoize(
+  (
+    tasks: Tables["tasks"],
+    contexts: Tables["contexts"],
+    contacts: Tables["contacts"],
+    userId: string,
+    today: CalendarDate,
+  ): readonly Task[] => {
+    const tree = getTaskTree(tasks);
+    const nextActions = listGtdTasks(tasks, contexts, contacts, userId, today, "nextActions");
+    const activeProjects = collectAncestors(tree, selectNodes(tree, nextActions));
+    const stalledIds = selectNodes(tree, listAvailableTasks(tasks, userId, today))
+      .filter(({ row, descendantCount }) => descendantCount > 0 && !activeProjects.has(row))
+      .filter(({ row }) => isTaskOwner(row, userId) && !isWaiting(row, contacts, userId))
+      .map(({ row }) => row.id);
+    return listTopmostRows(tree, stalledIds);
+  },
+);
 
 export function listReviewTasks(
   tables: ReviewTables,
@@ -31,15 +61,20 @@ export function listReviewTasks(
   today: CalendarDate,
   list: ReviewList,
 ): readonly Task[] {
-  return list === "overdue"
-    ? getOpenSections(tables, user, today).overdue
-    : listGtdTasks(tables.tasks, tables.contexts, tables.contacts, user.id, today, list);
+  switch (list) {
+    case "overdue":
+      return getOpenSections(tables, user, today).overdue;
+    case "projects":
+      return listStalledProjects(tables.tasks, tables.contexts, tables.contacts, user.id, today);
+    default:
+      return listGtdTasks(tables.tasks, tables.contexts, tables.contacts, user.id, today, list);
+  }
 }
 
 /** Returns the decisions available to `userId` for `task`, other than completing or deleting it. */
 export function listDecisions(list: ReviewList, task: Task, userId: string): ReviewDecision[] {
   if (!isTaskOwner(task, userId)) {
-    return ["keep"];
+    return ASSIGNEE_DECISIONS;
   }
   // The task's date is the rule's DTSTART, so a repeating task must have one.
   return DECISIONS_BY_LIST[list].filter(
@@ -54,24 +89,26 @@ export function applyDecision(
   taskIds: readonly string[],
   decision: ReviewDecision,
 ): RowChange[] {
-  return taskIds
-    .flatMap((taskId) => findActiveTask(context.tables.tasks, taskId) ?? [])
-    .filter((task) => listDecisions(list, task, context.user.id).includes(decision))
-    .flatMap((task) => getDecisionChanges(context, task, decision));
+  const { tables, user, nowMs } = context;
+  const tasks = taskIds
+    .flatMap((taskId) => findActiveTask(tables.tasks, taskId) ?? [])
+    .filter((task) => listDecisions(list, task, user.id).includes(decision));
+  if (decision !== "today" && decision !== "nextWeek") {
+    return tasks.flatMap((task) => getDecisionChanges(context, task, decision));
+  }
+
+  const today = getDateInZone(nowMs, user.timeZone);
+  const date = decision === "today" ? today : getNextWeekDate(user, today);
+  const movedIds = tasks.map((task) => task.id);
+  return moveTasksToDay(context, movedIds, date);
 }
 
 function getDecisionChanges(
   context: ActionContext,
   task: Task,
-  decision: ReviewDecision,
+  decision: Exclude<ReviewDecision, "today" | "nextWeek">,
 ): RowChange[] {
-  const { timeZone, firstDayOfWeek } = context.user;
-  const today = getDateInZone(context.nowMs, timeZone);
   switch (decision) {
-    case "today":
-      return moveToDate(context, task, today);
-    case "nextWeek":
-      return moveToDate(context, task, getNextWeekStart(today, firstDayOfWeek));
     case "someday":
       return [
         ...(task.recurrenceRule ? [] : clearDates(context, task)),
@@ -96,16 +133,6 @@ function getDecisionChanges(
 function hasMissedBlock({ tables, user, nowMs }: ActionContext, task: Task): boolean {
   const block = getTaskBlockRange(task, tables.events, user.id);
   return block !== null && block.endMs <= nowMs;
-}
-
-/** A past block moves to `date` at the same time of day. A `dueDate` after `date` is unchanged. */
-function moveToDate(context: ActionContext, task: Task, date: CalendarDate): RowChange[] {
-  const blockChanges = hasMissedBlock(context, task)
-    ? scheduleTaskOnDate(context, task.id, date)
-    : [];
-  const needsDueDate = task.dueDate === null ? blockChanges.length === 0 : task.dueDate < date;
-  const dueDate = needsDueDate ? date : task.dueDate;
-  return [...blockChanges, ...editTask(context, task.id, { dueDate, isSomeday: false })];
 }
 
 function clearDates(context: ActionContext, task: Task): RowChange[] {

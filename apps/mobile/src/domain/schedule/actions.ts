@@ -10,20 +10,9 @@ import { hasReminder } from "@/domain/reminders/reminder-fields";
 import type { Task, User } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { findActiveTask } from "@/domain/tasks/task-tree";
-import {
-  type CalendarDate,
-  formatInstant,
-  getDateInZone,
-  getDayRange,
-  moveRangeToDate,
-  serializeTimeRange,
-  type TimeRange,
-} from "@/lib/time";
+import { formatInstant, getDateInZone, serializeTimeRange, type TimeRange } from "@/lib/time";
 
-import { findFreeRange } from "./free-time";
-import { listBusyItems } from "./future-items";
-import { getLatestPersonalBlocks, getTaskBlockRange, type ScheduleItem } from "./items";
-import { DEFAULT_BLOCK_MS, getDefaultBlockRange } from "./slots";
+import { getLatestPersonalBlocks, type ScheduleItem } from "./items";
 
 /** Adds a block as an event that refers to `task`. The task's other blocks are unchanged. */
 export function addPersonalBlock(
@@ -119,32 +108,4 @@ export function moveItem(
 /** Removes a task block, which may be one of several, and keeps its task. */
 export function unscheduleItem(context: ActionContext, item: ScheduleItem): RowChange[] {
   return item.event ? [deleteRow("events", item.event.id)] : unscheduleTask(context, item.task.id);
-}
-
-/** Skips past hours. If no hour is free, returns the first hour of the workday. */
-function findFirstFreeHour({ tables, user, nowMs }: ActionContext, date: CalendarDate): TimeRange {
-  const firstHour = getDefaultBlockRange(date, user.workdayStartMinute, user.timeZone);
-  const isToday = date === getDateInZone(nowMs, user.timeZone);
-  const range = {
-    startMs: isToday ? Math.max(firstHour.startMs, nowMs) : firstHour.startMs,
-    endMs: getDayRange(date, user.timeZone).endMs,
-  };
-  const busyRanges = listBusyItems({ tables, user, nowMs }, range);
-  return findFreeRange(busyRanges, range, DEFAULT_BLOCK_MS) ?? firstHour;
-}
-
-/** Schedules a task on `date`: at its existing time of day, or else in the first free hour. */
-export function scheduleTaskOnDate(
-  context: ActionContext,
-  taskId: string,
-  date: CalendarDate,
-): RowChange[] {
-  const { tables, user } = context;
-  const task = findActiveTask(tables.tasks, taskId);
-  const currentRange = task && getTaskBlockRange(task, tables.events, user.id);
-  if (!currentRange) {
-    return scheduleTask(context, taskId, findFirstFreeHour(context, date));
-  }
-
-  return scheduleTask(context, taskId, moveRangeToDate(currentRange, date, user.timeZone));
 }

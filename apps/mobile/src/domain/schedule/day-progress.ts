@@ -8,7 +8,7 @@ import { isAssignedToOther } from "@/domain/tasks/permissions";
 import { selectVisibleTasks } from "@/domain/tasks/visible-tasks";
 import { type CalendarDate, getDayRange, serializeTimeRange } from "@/lib/time";
 
-import type { WorkingDaySections } from "./working-day";
+import { listOpenDayTasks, type WorkingDaySections } from "./working-day";
 
 export type DayProgress = { doneCount: number; totalCount: number };
 
@@ -16,10 +16,7 @@ const listTasksCompletedInPeriod = createPeriodIndex<Task>(({ completedAt }) =>
   completedAt === null ? null : { start: completedAt, end: completedAt },
 );
 
-/**
- * Counts the tasks completed on `date`, out of those and the open ones planned for it. Anytime
- * tasks count only once they are done.
- */
+/** Counts the day's own tasks, which are overdue, due or scheduled, and those completed on `date`. */
 export const getDayProgress = weakMapMemoize(
   (
     sections: WorkingDaySections,
@@ -31,8 +28,12 @@ export const getDayProgress = weakMapMemoize(
   ): DayProgress => {
     const { startMs, endMs } = getDayRange(date, timeZone);
     const day = serializeTimeRange({ startMs, endMs: endMs - 1 });
+    const isDayTask = (task: Task): boolean =>
+      sections.tasksWithBlock.has(task) ||
+      (task.dueDate !== null && task.dueDate <= date) ||
+      (task.scheduledEnd !== null && task.scheduledEnd <= day.start);
     const doneTasks = listTasksCompletedInPeriod(tasks, day).filter(
-      (task) => !isAssignedToOther(task, userId),
+      (task) => isDayTask(task) && !isAssignedToOther(task, userId),
     );
     // A repeating task is never done, so only the diary records its completion.
     const repeatedTasks = listPeriodEntries(diaryEntries, date, 1, timeZone)
@@ -45,8 +46,6 @@ export const getDayProgress = weakMapMemoize(
       doneTasks.concat(uniq(repeatedTasks)),
     ).length;
 
-    const plannedTasks = [...sections.overdue, ...sections.due, ...sections.scheduled];
-    const openCount = plannedTasks.filter((task) => task.status !== "done").length;
-    return { doneCount, totalCount: doneCount + openCount };
+    return { doneCount, totalCount: doneCount + listOpenDayTasks(sections).length };
   },
 );

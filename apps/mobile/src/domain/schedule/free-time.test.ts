@@ -1,6 +1,6 @@
 import { getDayRange, MS_PER_HOUR } from "@/lib/time";
 
-import { findFreeRange, getPlannedMinutes, listFreeRanges } from "./free-time";
+import { findFreeRange, getCoveredMinutes, listFreeRanges } from "./free-time";
 
 function buildHours(startHour: number, endHour: number) {
   return { startMs: startHour * MS_PER_HOUR, endMs: endHour * MS_PER_HOUR };
@@ -21,11 +21,13 @@ test("does not split free time at a range without a duration", () => {
 test("skips a gap that is too short once it starts on a slot", () => {
   const busyRanges = [buildHours(9, 9.125), buildHours(10.125, 11)];
 
-  expect(findFreeRange(busyRanges, WORKDAY, MS_PER_HOUR)).toEqual(buildHours(11, 12));
+  expect(findFreeRange(listFreeRanges(busyRanges, WORKDAY), WORKDAY, MS_PER_HOUR)).toEqual(
+    buildHours(11, 12),
+  );
 });
 
-test("counts overlapping planned time once", () => {
-  expect(getPlannedMinutes([buildHours(9, 11), buildHours(10, 12)], WORKDAY)).toBe(180);
+test("counts overlapping covered time once", () => {
+  expect(getCoveredMinutes([buildHours(9, 11), buildHours(10, 12)], WORKDAY)).toBe(180);
 });
 
 test.each([
@@ -34,7 +36,7 @@ test.each([
 ])("a fully planned $date in Berlin has $expectedHours hours", ({ date, expectedHours }) => {
   const wholeYear = getDayRange("2027-01-01", "UTC", 365);
 
-  expect(getPlannedMinutes([wholeYear], getDayRange(date, "Europe/Berlin"))).toBe(
+  expect(getCoveredMinutes([wholeYear], getDayRange(date, "Europe/Berlin"))).toBe(
     expectedHours * 60,
   );
 });

@@ -19,23 +19,32 @@ export function listFreeRanges(busyRanges: readonly TimeRange[], range: TimeRang
   return freeRanges.filter((freeRange) => freeRange.endMs > freeRange.startMs);
 }
 
-/** Returns the earliest free `durationMs` inside `range` that starts on a slot boundary. */
+/** Returns `freeRanges` without the time of `busyRange`. */
+export function subtractRange(freeRanges: readonly TimeRange[], busyRange: TimeRange): TimeRange[] {
+  return freeRanges.flatMap((freeRange) => listFreeRanges([busyRange], freeRange));
+}
+
+/** Returns the earliest `durationMs` of `freeRanges` that starts on a slot and is inside `bounds`. */
 export function findFreeRange(
-  busyRanges: readonly TimeRange[],
-  range: TimeRange,
+  freeRanges: readonly TimeRange[],
+  bounds: TimeRange,
   durationMs: number,
 ): TimeRange | undefined {
-  for (const freeRange of listFreeRanges(busyRanges, range)) {
-    const startMs = roundUpToSlot(freeRange.startMs);
-    if (startMs + durationMs <= freeRange.endMs) {
+  for (const freeRange of freeRanges) {
+    const startMs = roundUpToSlot(Math.max(freeRange.startMs, bounds.startMs));
+    if (startMs + durationMs <= Math.min(freeRange.endMs, bounds.endMs)) {
       return { startMs, endMs: startMs + durationMs };
     }
   }
   return undefined;
 }
 
+export function isRangeFree(freeRanges: readonly TimeRange[], range: TimeRange): boolean {
+  return freeRanges.some(({ startMs, endMs }) => startMs <= range.startMs && endMs >= range.endMs);
+}
+
 /** Returns the minutes of `range` that `busyRanges` cover. Overlapping time counts once. */
-export function getPlannedMinutes(busyRanges: readonly TimeRange[], range: TimeRange): number {
+export function getCoveredMinutes(busyRanges: readonly TimeRange[], range: TimeRange): number {
   const freeMs = sumBy(listFreeRanges(busyRanges, range), ({ startMs, endMs }) => endMs - startMs);
   return (range.endMs - range.startMs - freeMs) / MS_PER_MINUTE;
 }

@@ -1,9 +1,9 @@
+import { planDay } from "@/domain/planning/day-plan";
 import { pickTaskDates } from "@/domain/recurrence/task-dates";
 import type { Task } from "@/domain/tables/rows";
 import { formatInstant } from "@/lib/time";
 import { buildActionContext, buildTask, TODAY, USER_ID } from "@/test/builders";
 
-import { planDay } from "./day-plan";
 import { getSchedule, listDayItems } from "./schedule";
 
 const STRETCH = buildTask({

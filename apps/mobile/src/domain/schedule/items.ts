@@ -30,6 +30,9 @@ export type ScheduleItem = ItemRows &
     isFutureOccurrence?: boolean;
   };
 
+/** The stored block of a task: its own, or a personal one. */
+export type TaskBlock = ScheduleItem & { task: Task };
+
 export function compareItems(first: ScheduleItem, second: ScheduleItem): number {
   return (
     first.startMs - second.startMs ||
@@ -71,6 +74,10 @@ function createEventItem(event: CalendarEvent, { startMs, endMs }: TimeRange): S
   return { key, title: event.title, task: null, event, isAllDay: event.allDay, startMs, endMs };
 }
 
+function createTaskBlock(task: Task, range: TimeRange): TaskBlock {
+  return { key: task.id, title: task.title, task, event: null, isAllDay: false, ...range };
+}
+
 function listEventItems(
   tasks: RowMap<Task>,
   events: RowMap<CalendarEvent>,
@@ -102,8 +109,7 @@ export function listTimedItems(
   for (const task of selectVisibleTasks(tasks, userId, scheduledTasks)) {
     const taskRange = getOwnTaskRange(task, userId);
     if (taskRange && taskRange.endMs > range.startMs && taskRange.startMs < range.endMs) {
-      const { id: key, title } = task;
-      items.push({ key, title, task, event: null, isAllDay: false, ...taskRange });
+      items.push(createTaskBlock(task, taskRange));
     }
   }
   return items.sort(compareItems);
@@ -128,17 +134,27 @@ export function getLatestPersonalBlocks(
 }
 
 /** Returns the block that scheduling `task` would move for `userId`, or null if it has none. */
+export function findMainBlock(
+  task: Task,
+  events: RowMap<CalendarEvent>,
+  userId: string,
+): TaskBlock | null {
+  const ownRange = getOwnTaskRange(task, userId);
+  if (ownRange) {
+    return createTaskBlock(task, ownRange);
+  }
+  const event = getLatestPersonalBlocks(events).get(task.id);
+  return event ? { ...createEventItem(event, parseTimeRange(event.start, event.end)), task } : null;
+}
+
+/** Returns the times of the block that `findMainBlock` returns. */
 export function getTaskBlockRange(
   task: Task,
   events: RowMap<CalendarEvent>,
   userId: string,
 ): TimeRange | null {
-  const ownRange = getOwnTaskRange(task, userId);
-  if (ownRange) {
-    return ownRange;
-  }
-  const event = getLatestPersonalBlocks(events).get(task.id);
-  return event ? parseTimeRange(event.start, event.end) : null;
+  const block = findMainBlock(task, events, userId);
+  return block && { startMs: block.startMs, endMs: block.endMs };
 }
 
 /** Returns the all-day events, then the tasks that are due, in `dayCount` days from `startDate`. */
@@ -163,6 +179,10 @@ export function listAllDayItems(
     }
   }
   return items;
+}
+
+export function isTaskBlock(item: ScheduleItem): item is TaskBlock {
+  return item.task !== null && !item.isAllDay && !item.isFutureOccurrence;
 }
 
 export function isItemDone(item: ScheduleItem): boolean {

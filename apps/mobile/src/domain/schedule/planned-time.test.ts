@@ -44,10 +44,10 @@ function listUnloggedTitles(context: ActionContext) {
   );
 }
 
-test("overlapping blocks and events count once as planned time", () => {
+test("overlapping blocks and events each count as planned time", () => {
   const context = buildActionContext({ events: [standUp], tasks: [draft] });
 
-  expect(getPlannedToday(context).minutesByDay).toEqual([120]);
+  expect(getPlannedToday(context).minutesByDay).toEqual([150]);
 });
 
 describe("listUnloggedItems", () => {

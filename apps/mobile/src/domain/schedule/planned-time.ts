@@ -17,12 +17,12 @@ import {
   type TimeRange,
 } from "@/lib/time";
 
-import { getPlannedMinutes, listFreeRanges } from "./free-time";
+import { getCoveredMinutes } from "./free-time";
 import { getOwnTaskRange, listTimedItems, type ScheduleItem } from "./items";
 
 export type PlannedPeriod = { items: readonly ScheduleItem[]; minutesByDay: readonly number[] };
 
-/** Returns the blocks and timed events of `dayCount` days. Overlapping time counts once. */
+/** Returns the blocks and timed events of `dayCount` days. Overlapping items each count in full. */
 export const getPlannedPeriod = weakMapMemoize(
   (
     tasks: RowMap<Task>,
@@ -34,9 +34,7 @@ export const getPlannedPeriod = weakMapMemoize(
   ): PlannedPeriod => {
     const range = getDayRange(startDate, timeZone, dayCount);
     const items = listTimedItems(tasks, events, userId, range);
-    // The gaps between the free ranges are the planned ranges, merged.
-    const mergedRanges = listFreeRanges(listFreeRanges(items, range), range);
-    return { items, minutesByDay: sumMinutesByDay(mergedRanges, startDate, dayCount, timeZone) };
+    return { items, minutesByDay: sumMinutesByDay(items, startDate, dayCount, timeZone) };
   },
 );
 
@@ -53,7 +51,7 @@ function isItemLogged(item: ScheduleItem, entries: readonly DiaryEntry[]): boole
   const manualRanges = overlappingEntries
     .filter((entry) => entry.source === "manual")
     .map((entry) => parseTimeRange(entry.start, entry.end));
-  const coveredMs = getPlannedMinutes(manualRanges, item) * MS_PER_MINUTE;
+  const coveredMs = getCoveredMinutes(manualRanges, item) * MS_PER_MINUTE;
   return hasOwnEntry || coveredMs > (item.endMs - item.startMs) / 2;
 }
 

@@ -8,14 +8,12 @@ import {
   TODAY,
   USER_ID,
 } from "@/test/builders";
+import { ASSIGNED_TO_USER, TOMORROW, YESTERDAY } from "@/test/planning";
 
 import { getDayProgress } from "./day-progress";
 import { getWorkingDaySections, listUnscheduledTasks, WORKING_DAY_SECTIONS } from "./working-day";
 
-const YESTERDAY = "2027-01-11";
-const TOMORROW = "2027-01-13";
 const DONE_TODAY = { status: "done", completedAt: `${TODAY}T09:00:00.000Z` } as const;
-const ASSIGNED_TO_USER = { ownerId: "user-2", assigneeId: USER_ID, status: "accepted" } as const;
 
 type SectionOptions = TestData & { date?: string; retainedTaskIds?: string[] };
 
@@ -51,7 +49,10 @@ describe("sections", () => {
     ["assigned to the user", "anytime", ASSIGNED_TO_USER],
     ["deferred until today", "anytime", { deferUntilDate: TODAY }],
     ["overdue and scheduled", "scheduled", { dueDate: YESTERDAY, ...buildBlockFields(TODAY) }],
-    ["due tomorrow", "no section", { dueDate: TOMORROW }],
+    ["due tomorrow", "dueSoon", { dueDate: TOMORROW }],
+    ["due in seven days", "dueSoon", { dueDate: "2027-01-19" }],
+    ["due in eight days", "no section", { dueDate: "2027-01-20" }],
+    ["daily and due tomorrow", "no section", { dueDate: TOMORROW, recurrenceRule: "FREQ=DAILY" }],
     ["scheduled tomorrow", "no section", buildBlockFields(TOMORROW)],
     ["deferred until tomorrow", "no section", { deferUntilDate: TOMORROW }],
     ["in Someday", "no section", { isSomeday: true }],
@@ -98,10 +99,22 @@ describe("sections", () => {
 });
 
 describe("progress", () => {
-  test("counts done and planned tasks, but not open Anytime tasks", () => {
-    const tasks = [buildTask(DONE_TODAY), buildTask({ dueDate: TODAY }), buildTask()];
+  test("counts the day's done and open tasks", () => {
+    const tasks = [
+      buildTask({ ...DONE_TODAY, ...buildBlockFields(TODAY) }),
+      buildTask({ dueDate: TODAY }),
+    ];
 
     expect(buildProgress({ tasks })).toEqual({ doneCount: 1, totalCount: 2 });
+  });
+
+  test("ignores tasks that are undated or due later, done or not", () => {
+    const tasks = [{}, { dueDate: TOMORROW }].flatMap((fields) => [
+      buildTask(fields),
+      buildTask({ ...fields, ...DONE_TODAY }),
+    ]);
+
+    expect(buildProgress({ tasks }).totalCount).toBe(0);
   });
 
   test("ignores a task completed on another day", () => {

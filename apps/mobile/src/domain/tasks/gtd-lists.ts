@@ -23,10 +23,17 @@ function isDeferred(task: Task, date: CalendarDate): boolean {
   return task.isSomeday || (task.deferUntilDate !== null && task.deferUntilDate > date);
 }
 
+/** Returns whether `task` has a date of its own before the deferral of `ancestor` ends. */
+function hasDateDuringDeferral(task: Task, { isSomeday, deferUntilDate }: Task): boolean {
+  return [task.dueDate, task.scheduledStart].some(
+    (date) => date !== null && (isSomeday || deferUntilDate === null || date < deferUntilDate),
+  );
+}
+
 /**
  * Returns the open tasks that `userId` can work on at `date`, in manual order: not assigned to
- * others, and not deferred by themselves or through an open ancestor. The done tasks of
- * `retainedIds` are listed as if they were open.
+ * others, and not deferred by themselves or, unless they have an earlier date, through an open
+ * ancestor. The done tasks of `retainedIds` are listed as if they were open.
  */
 export const listAvailableTasks = weakMapMemoize(
   (
@@ -40,11 +47,14 @@ export const listAvailableTasks = weakMapMemoize(
     let deferredNode: TaskNode | undefined;
     listVisibleOpenNodes(tasks, userId, retainedIds).forEach((node) => {
       const { row: task } = node;
-      if (deferredNode && isInSubtree(tree, node, deferredNode)) {
+      if (deferredNode && !isInSubtree(tree, node, deferredNode)) {
+        deferredNode = undefined;
+      }
+      if (deferredNode && !hasDateDuringDeferral(task, deferredNode.row)) {
         return;
       }
-      if (isDeferred(task, date)) {
-        deferredNode = task.status === "done" ? undefined : node;
+      if (isDeferred(task, date) && isTaskOwner(task, userId)) {
+        deferredNode ??= task.status === "done" ? undefined : node;
       } else if (!isAssignedToOther(task, userId)) {
         availableTasks.push(task);
       }
@@ -90,7 +100,7 @@ function isUnprocessed(task: Task, contexts: RowMap<Context>): boolean {
   return !hasDate && !task.assigneeId && !findActiveRow(contexts, task.contextId);
 }
 
-function isWaiting(task: Task, contacts: RowMap<Contact>, userId: string): boolean {
+export function isWaiting(task: Task, contacts: RowMap<Contact>, userId: string): boolean {
   const isDelegatedToContact =
     task.contactRole === "by_them" && findActiveRow(contacts, task.contactId) !== undefined;
   return isTaskOwner(task, userId) && (isDelegatedToContact || isAssignedToOther(task, userId));

@@ -3,7 +3,14 @@ import { MS_PER_DAY } from "@/lib/time";
 import { applyAction, buildActionContext } from "@/test/builders";
 import { buildChain, buildOutline, formatOutline } from "@/test/task-outline";
 
-import { countDaysUntilPurge, deleteTasks, listTrashEntries, restoreTask } from "./trash";
+import {
+  countDaysUntilPurge,
+  deleteTasks,
+  listOpenSubtasksOfDoneTasks,
+  listTrashEntries,
+  restoreAndReattachTask,
+  restoreTask,
+} from "./trash";
 
 const DELETED_EARLIER = { deletedAt: "2027-01-10T09:00:00.000Z" };
 const DELETED = { deletedAt: "2027-01-11T09:00:00.000Z" };
@@ -61,6 +68,43 @@ describe("restoreTask", () => {
 
     expect(getOutlineAfterRestore(tasks, "A")).toEqual(["A", "B"]);
   });
+});
+
+describe("restoreAndReattachTask", () => {
+  function getOutlineAfterReattach(tasks: Task[], taskId: string): string[] {
+    const { tables } = applyAction(buildActionContext({ tasks }), (context) =>
+      restoreAndReattachTask(context, taskId, { A1: "A" }),
+    );
+    return formatOutline(tables.tasks);
+  }
+
+  test.each(["A", "A1"])(
+    "reunites a subtask with its former parent when %s is restored last",
+    (taskId) => {
+      expect(
+        getOutlineAfterReattach(buildOutline(["A", "A1"], { [taskId]: DELETED }), taskId),
+      ).toEqual(["A", "  A1"]);
+    },
+  );
+
+  test("leaves a subtask that has been given another parent", () => {
+    expect(getOutlineAfterReattach(buildOutline(["A", "B", "  A1"], { A: DELETED }), "A")).toEqual([
+      "A",
+      "B",
+      "  A1",
+    ]);
+  });
+});
+
+test("listOpenSubtasksOfDoneTasks omits done subtasks, and those of an open task", () => {
+  const { tables } = buildActionContext({
+    tasks: buildOutline(["A", "  A1", "  A2", "B", "  B1"], {
+      A: { status: "done" },
+      A2: { status: "done" },
+    }),
+  });
+
+  expect(listOpenSubtasksOfDoneTasks(tables.tasks, ["A", "B"])).toMatchObject([{ id: "A1" }]);
 });
 
 test("a chain 1,500 deep is deleted and restored whole", () => {

@@ -1,9 +1,10 @@
 import { groupBy, orderBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
+import { applyChanges } from "@/domain/changes/apply-changes";
 import { type ActionContext, deleteRow, type RowChange, updateRow } from "@/domain/changes/changes";
 import type { RowMap, Task } from "@/domain/tables/rows";
-import { findNode, listTopmostRows } from "@/domain/tree/tree";
+import { findNode, isInSubtree, listSubtrees, listTopmostRows } from "@/domain/tree/tree";
 import { MS_PER_DAY } from "@/lib/time";
 
 import { isOwnTaskId, isTaskOwner } from "./permissions";
@@ -39,6 +40,64 @@ export function restoreTask(context: ActionContext, taskId: string): RowChange[]
     listCascadedDescendants(tasks, task).map(({ id }) =>
       updateRow("tasks", id, { deletedAt: null }),
     ),
+  );
+}
+
+/** The parents, by task id, of the tasks that a restore moved to the top level. */
+export type FormerParentIds = Readonly<Record<string, string>>;
+
+/** Returns `formerParentIds` as it is once `taskId` is restored, without the obsolete entries. */
+export function updateFormerParentIds(
+  tasks: RowMap<Task>,
+  formerParentIds: FormerParentIds,
+  taskId: string,
+): FormerParentIds {
+  const parentId = tasks.get(taskId)?.parentId;
+  const entries = Object.entries(
+    parentId ? { ...formerParentIds, [taskId]: parentId } : formerParentIds,
+  );
+  return Object.fromEntries(
+    entries.filter(
+      ([id, formerId]) =>
+        tasks.has(id) &&
+        tasks.has(formerId) &&
+        !(findActiveTask(tasks, id) && findActiveTask(tasks, formerId)),
+    ),
+  );
+}
+
+/**
+ * Restores `taskId`, and returns each top-level task of `formerParentIds` to its parent once both
+ * are active. The server cannot keep that link, because it clears a reference to a deleted row.
+ */
+export function restoreAndReattachTask(
+  context: ActionContext,
+  taskId: string,
+  formerParentIds: FormerParentIds,
+): RowChange[] {
+  const restoreChanges = restoreTask(context, taskId);
+  const restoredIds = new Set(restoreChanges.map(({ rowId }) => rowId));
+  const tree = getTaskTree(applyChanges(context, restoreChanges).tasks);
+  const reattachChanges = Object.entries(formerParentIds).flatMap(([id, parentId]) => {
+    const node = findNode(tree, id);
+    const parent = findNode(tree, parentId);
+    const isAffected = restoredIds.has(id) || restoredIds.has(parentId);
+    return isAffected && node?.depth === 0 && parent && !isInSubtree(tree, parent, node)
+      ? updateRow("tasks", id, { parentId, sortOrder: node.row.sortOrder })
+      : [];
+  });
+  return restoreChanges.concat(reattachChanges);
+}
+
+/** Returns the open tasks that deleting `taskIds` would take along from under a done task. */
+export function listOpenSubtasksOfDoneTasks(
+  tasks: RowMap<Task>,
+  taskIds: readonly string[],
+): Task[] {
+  const selectedIds = new Set(taskIds);
+  const doneIds = taskIds.filter((taskId) => tasks.get(taskId)?.status === "done");
+  return listSubtrees(getTaskTree(tasks), doneIds).filter(
+    (task) => task.status !== "done" && !selectedIds.has(task.id),
   );
 }
 

@@ -1,3 +1,4 @@
+import { releaseRows } from "@/components/lists/row-hold";
 import { useToast } from "@/components/toasts/use-toast";
 import { useAccount } from "@/data/account/account-context";
 import { StorageWriteError } from "@/data/storage/record-store";
@@ -57,7 +58,10 @@ export function useRunAction(): RunAction {
     });
 
     if (changes?.length && undoMessage) {
-      const undoChanges = (): void => void commitWithinLimit(undoAction ?? (() => inverseChanges));
+      const undoChanges = (): void => {
+        releaseRows();
+        void commitWithinLimit(undoAction ?? (() => inverseChanges));
+      };
       showToast({
         message: typeof undoMessage === "string" ? undoMessage : undoMessage(changes),
         onPress: getToastPressHandler?.(changes),

@@ -1,15 +1,11 @@
-import { isEqual, range, xor } from "es-toolkit";
+import { isEqual } from "es-toolkit";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
+import { WeekdayToggles } from "@/components/dates/WeekdayToggles";
 import { ListRow } from "@/components/lists/ListRow";
-import { Text } from "@/components/primitives/Text";
-import { Touchable } from "@/components/primitives/Touchable";
 import { listMonthDayChoices } from "@/domain/recurrence/repeat-choices";
 import { buildRule, type RepeatOptions } from "@/domain/recurrence/repeat-options";
-import { useFormatters, useLocaleSettings } from "@/i18n";
-import { type CalendarDate, DAYS_PER_WEEK } from "@/lib/time";
-import { createThemedStyles, MAX_COMPACT_FONT_SCALE, radius, sizes, spacing } from "@/theme";
+import type { CalendarDate } from "@/lib/time";
 
 import { useDescribeRecurrence } from "./use-describe-recurrence";
 
@@ -24,54 +20,18 @@ type RepeatDayFieldsProps = {
 /** The day fields of a weekly or monthly rule. Other frequencies have none. */
 export function RepeatDayFields(props: RepeatDayFieldsProps): ReactElement | null {
   if (props.options.frequency === "weekly") {
-    return <WeekdayToggles {...props} />;
+    return (
+      <WeekdayToggles
+        weekdays={props.options.weekdays}
+        isOptional={props.isOptional}
+        onChange={(weekdays) => props.onChange({ weekdays })}
+      />
+    );
   }
   if (props.options.frequency === "monthly") {
     return <MonthDayChoices {...props} />;
   }
   return null;
-}
-
-function WeekdayToggles({ options, isOptional, onChange }: RepeatDayFieldsProps): ReactElement {
-  const styles = useStyles();
-  const { formatWeekday, formatShortWeekday } = useFormatters();
-  const { firstDayOfWeek } = useLocaleSettings();
-  const week = range(DAYS_PER_WEEK).map((index) => (firstDayOfWeek + index) % DAYS_PER_WEEK);
-
-  function toggleWeekday(weekday: number): void {
-    const weekdays = xor(options.weekdays, [weekday]);
-    if (isOptional || weekdays.length > 0) {
-      onChange({ weekdays });
-    }
-  }
-
-  return (
-    <View style={styles.week}>
-      {week.map((weekday) => {
-        const isSelected = options.weekdays.includes(weekday);
-        return (
-          <Touchable
-            key={weekday}
-            aria-label={formatWeekday(weekday)}
-            isSelected={isSelected}
-            onPress={() => toggleWeekday(weekday)}
-            style={styles.weekday}
-          >
-            <View style={[styles.tile, isSelected && styles.selectedTile]}>
-              <Text
-                variant="caption"
-                weight="semibold"
-                color={isSelected ? "onPrimary" : "textPrimary"}
-                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              >
-                {formatShortWeekday(weekday)}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
-  );
 }
 
 function MonthDayChoices({ options, startDate, onChange }: RepeatDayFieldsProps): ReactElement {
@@ -92,20 +52,3 @@ function MonthDayChoices({ options, startDate, onChange }: RepeatDayFieldsProps)
     </>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  week: {
-    flexDirection: "row",
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.screen - spacing.xxs,
-  },
-  weekday: { flex: 1, paddingHorizontal: spacing.xxs },
-  tile: {
-    height: sizes.touchTarget,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.control,
-    backgroundColor: colors.controlBackground,
-  },
-  selectedTile: { backgroundColor: colors.primary },
-}));

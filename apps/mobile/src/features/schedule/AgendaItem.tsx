@@ -9,8 +9,7 @@ import { useRejectedChanges } from "@/data/hooks/sync";
 import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { RetryButton } from "@/features/errors/RetryButton";
-import { TaskCheckbox } from "@/features/tasks/TaskCheckbox";
-import { useTaskActions } from "@/features/tasks/use-task-actions";
+import { TaskToggle } from "@/features/tasks/TaskToggle";
 import { useLocalization } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 import { sizes, spacing } from "@/theme";
@@ -31,7 +30,6 @@ export const AgendaItem = memo(function AgendaItem({
   date,
   onOpen,
 }: AgendaItemProps): ReactElement {
-  const { toggleTask } = useTaskActions();
   const rejectedChange = findItemRejection(useRejectedChanges(), item);
   const isRejected = rejectedChange !== undefined;
   const { timeText, detailText, accessibleName } = describeItem(
@@ -45,7 +43,7 @@ export const AgendaItem = memo(function AgendaItem({
     <View style={styles.row}>
       <View style={styles.leading}>
         {task && !item.isFutureOccurrence ? (
-          <TaskCheckbox task={task} onPress={() => toggleTask(task)} />
+          <TaskToggle task={task} />
         ) : (
           <ItemDot item={item} size={spacing.md} />
         )}

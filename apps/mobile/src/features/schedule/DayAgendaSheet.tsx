@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
 import { SheetFlatList } from "@/components/overlays/SheetFlatList";
+import type { ItemFilter } from "@/domain/filters/filters";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import { type DaySchedule, listDayItems } from "@/domain/schedule/schedule";
 import { useFormatters, useTranslate } from "@/i18n";
@@ -10,14 +11,19 @@ import { useFormatters, useTranslate } from "@/i18n";
 import { AgendaItem } from "./AgendaItem";
 import { useOpenItem, useOpenNewEventOnDate } from "./navigation";
 
-type DayAgendaSheetProps = SheetVisibilityProps & { day: DaySchedule };
+type DayAgendaSheetProps = SheetVisibilityProps & { day: DaySchedule; filter?: ItemFilter };
 
 /** Lists every item of a day in full-size rows, including those that overflow the grid. */
-export function DayAgendaSheet({ day, isOpen, onClose }: DayAgendaSheetProps): ReactElement {
+export function DayAgendaSheet({
+  day,
+  filter,
+  isOpen,
+  onClose,
+}: DayAgendaSheetProps): ReactElement {
   const translate = useTranslate();
   const { formatLongDate } = useFormatters();
   const openItem = useOpenItem();
-  const openNewEventOnDate = useOpenNewEventOnDate();
+  const openNewEventOnDate = useOpenNewEventOnDate(filter);
 
   function handleOpen(item: ScheduleItem): void {
     onClose();

@@ -4,7 +4,12 @@ import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
 import type { Localization } from "@/i18n";
 import { type CalendarDate, getDateInZone, MS_PER_DAY } from "@/lib/time";
 
-type ItemOnDate = { item: ScheduleItem; date: CalendarDate; isRejected: boolean };
+type ItemOnDate = {
+  item: ScheduleItem;
+  date: CalendarDate;
+  isRejected: boolean;
+  isSlipped?: boolean;
+};
 
 type ItemDescription = {
   /** "All day", "Due", "10:00 – 11:00", or with dates for an item of a day or longer. */
@@ -29,7 +34,7 @@ function formatItemTime(item: ScheduleItem, localization: Localization): string 
 }
 
 export function describeItem(
-  { item, date, isRejected }: ItemOnDate,
+  { item, date, isRejected, isSlipped }: ItemOnDate,
   localization: Localization,
 ): ItemDescription {
   const { translate, formatters } = localization;
@@ -42,6 +47,7 @@ export function describeItem(
     formatters.formatLongDate(date),
     futureText,
     isItemDone(item) && translate("schedule.done"),
+    isSlipped && translate("schedule.slipped"),
     isRejected && translate("schedule.notSaved"),
   ];
   return { timeText, detailText, accessibleName: compact(nameParts).join(", ") };

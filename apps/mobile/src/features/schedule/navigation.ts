@@ -1,7 +1,9 @@
+import { omit } from "es-toolkit";
 import { router } from "expo-router";
 
 import { useAccount } from "@/data/account/account-context";
 import { useCurrentUser } from "@/data/hooks/rows";
+import { EMPTY_FILTER, getFilterDefaults, type ItemFilter } from "@/domain/filters/filters";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import { getDefaultBlockRange } from "@/domain/schedule/slots";
 import { useOpenTask } from "@/features/navigation/use-open-task";
@@ -11,16 +13,21 @@ import {
   getDateInZone,
   getMinuteOfDay,
   MINUTES_PER_HOUR,
+  serializeTimeRange,
   type TimeRange,
 } from "@/lib/time";
 
-export function openNewEvent({ startMs, endMs }: TimeRange): void {
-  const params = { start: formatInstant(startMs), end: formatInstant(endMs) };
+/** The event takes the context and contact of `filter`, which would otherwise hide it. */
+export function openNewEvent(range: TimeRange, filter = EMPTY_FILTER): void {
+  const params = {
+    ...serializeTimeRange(range),
+    ...omit(getFilterDefaults(filter), ["contactRole"]),
+  };
   router.navigate({ pathname: "/event/new", params });
 }
 
 /** The new event starts at the next full hour today, and with the workday on any other date. */
-export function useOpenNewEventOnDate(): (date: CalendarDate) => void {
+export function useOpenNewEventOnDate(filter?: ItemFilter): (date: CalendarDate) => void {
   const { timeZone, workdayStartMinute } = useCurrentUser();
   const { store } = useAccount();
   return (date) => {
@@ -28,7 +35,7 @@ export function useOpenNewEventOnDate(): (date: CalendarDate) => void {
     const nextHour = Math.floor(getMinuteOfDay(nowMs, timeZone) / MINUTES_PER_HOUR) + 1;
     const isToday = date === getDateInZone(nowMs, timeZone);
     const minuteOfDay = isToday ? nextHour * MINUTES_PER_HOUR : workdayStartMinute;
-    openNewEvent(getDefaultBlockRange(date, minuteOfDay, timeZone));
+    openNewEvent(getDefaultBlockRange(date, minuteOfDay, timeZone), filter);
   };
 }
 

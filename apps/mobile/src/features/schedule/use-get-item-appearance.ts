@@ -14,18 +14,25 @@ const getOpaqueTint = weakMapMemoize((color: string, backgroundColor: string) =>
   interpolateColor(TINT_OPACITY, [0, 1], [backgroundColor, color], "RGB", { gamma: 1 }),
 );
 
-/** An event is solid, a task tinted and its future occurrence outlined, in their context's color. */
-export function useGetItemAppearance(): (item: ScheduleItem) => ItemAppearance {
+/**
+ * An event is solid, a task tinted and its future occurrence outlined, in their context's color. A
+ * slipped block is outlined in the warning color.
+ */
+export function useGetItemAppearance(): (
+  item: ScheduleItem,
+  isSlipped?: boolean,
+) => ItemAppearance {
   const { colors } = useTheme();
   const contexts = useTable("contexts");
   const rejectedChanges = useRejectedChanges();
 
-  return (item) => {
+  return (item, isSlipped = false) => {
     const isDone = isItemDone(item);
     const context = findActiveRow(contexts, item.event?.contextId ?? item.task?.contextId);
-    const color = isDone ? colors.textSecondary : getContextColor(colors, context?.color);
+    const openColor = isSlipped ? colors.warning : getContextColor(colors, context?.color);
+    const color = isDone ? colors.textSecondary : openColor;
     const fillColor = item.task ? getOpaqueTint(color, colors.background) : color;
-    const isOutlined = item.isFutureOccurrence === true;
+    const isOutlined = isSlipped || item.isFutureOccurrence === true;
     return {
       fillColor: isOutlined ? colors.background : fillColor,
       textColor: item.task ? color : colors.onPrimary,

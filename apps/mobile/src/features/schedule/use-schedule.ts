@@ -10,3 +10,8 @@ export function useSchedule(startDate: CalendarDate, dayCount: number): readonly
   const today = useToday();
   return getSchedule(tasks, events, userId, timeZone, startDate, dayCount, today);
 }
+
+export function useDaySchedule(date: CalendarDate): DaySchedule {
+  const [day] = useSchedule(date, 1);
+  return day ?? { date, allDayItems: [], blocks: [] };
+}

@@ -13,6 +13,8 @@ import { TaskCheckbox } from "./TaskCheckbox";
 
 type DraggableTaskProps = {
   task: Task;
+  /** Identifies the drag in a list that can show `task` twice. The default is its id. */
+  dragId?: string;
   isEnabled?: boolean;
   /** Called instead of a drop if the task is picked up and released without moving. */
   onReleaseInPlace?: () => void;
@@ -21,11 +23,12 @@ type DraggableTaskProps = {
 
 export function DraggableTask({
   task,
+  dragId,
   isEnabled = true,
   onReleaseInPlace,
   children,
 }: DraggableTaskProps): ReactElement {
-  const { id } = task;
+  const id = dragId ?? task.id;
   const getItem = (): DragItem => {
     "worklet";
     return { kind: "task", id };

@@ -1,14 +1,20 @@
 import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
+import { ProgressPie } from "@/components/feedback/ProgressPie";
 import { Icon } from "@/components/primitives/Icon";
 import { Touchable } from "@/components/primitives/Touchable";
 import type { Task } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
 import { applyOpacity, getPriorityColor, radius, sizes, useTheme } from "@/theme";
 
-type TaskCheckboxProps = {
+export type TaskCheckboxProps = {
   task: Pick<Task, "title" | "priority" | "status">;
+  /** The share of the subtasks that are done, from 0 to 1, which fills an open circle. */
+  progress?: number;
+  size?: number;
+  /** Replaces the accessible name. */
+  label?: string;
   /** Without it the circle is a decoration, with no touch target around it. */
   onPress?: () => void;
   /** The style of the touch target. */
@@ -16,8 +22,17 @@ type TaskCheckboxProps = {
 };
 
 const FILL_OPACITY = 0.08;
+const BORDER_WIDTH = 2;
+const DEFAULT_SIZE: number = sizes.checkbox;
 
-export function TaskCheckbox({ task, onPress, style }: TaskCheckboxProps): ReactElement {
+export function TaskCheckbox({
+  task,
+  progress = 0,
+  size = DEFAULT_SIZE,
+  label,
+  onPress,
+  style,
+}: TaskCheckboxProps): ReactElement {
   const translate = useTranslate();
   const { colors } = useTheme();
   const isDone = task.status === "done";
@@ -25,8 +40,13 @@ export function TaskCheckbox({ task, onPress, style }: TaskCheckboxProps): React
   const backgroundColor = isDone ? color : applyOpacity(color, FILL_OPACITY);
 
   const circle = (
-    <View style={[styles.circle, { borderColor: color, backgroundColor }]}>
-      {isDone && <Icon name="checkmark" size={sizes.iconSmall} color="onPrimary" />}
+    <View
+      style={[styles.circle, { width: size, height: size, borderColor: color, backgroundColor }]}
+    >
+      {isDone && <Icon name="checkmark" size={size - 3 * BORDER_WIDTH} color="onPrimary" />}
+      {!isDone && progress > 0 && (
+        <ProgressPie progress={progress} size={size - 4 * BORDER_WIDTH} color={color} />
+      )}
     </View>
   );
   if (!onPress) {
@@ -37,9 +57,12 @@ export function TaskCheckbox({ task, onPress, style }: TaskCheckboxProps): React
     <Touchable
       role="checkbox"
       aria-checked={isDone}
-      aria-label={translate(isDone ? "tasks.reopenTask" : "tasks.completeTask", {
-        title: task.title,
-      })}
+      aria-label={
+        label ??
+        translate(isDone ? "tasks.reopenTask" : "tasks.completeTask", {
+          title: task.title,
+        })
+      }
       onPress={onPress}
       style={[styles.touchTarget, style]}
     >
@@ -56,11 +79,9 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   circle: {
-    width: sizes.checkbox,
-    height: sizes.checkbox,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.full,
-    borderWidth: 2,
+    borderWidth: BORDER_WIDTH,
   },
 });

@@ -1,21 +1,24 @@
 import { memo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { getContextMenuProps } from "@/components/primitives/context-menu";
 import { HoverableView } from "@/components/primitives/HoverableView";
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
-import { useRejection, useRow } from "@/data/hooks/rows";
+import { useRejection, useRow, useTableSelector } from "@/data/hooks/rows";
+import { getSubtaskCounts, getTaskTree } from "@/domain/tasks/task-tree";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { RetryButton } from "@/features/errors/RetryButton";
 import { useIsPaneTask } from "@/features/navigation/task-pane";
 import { useOpenTask } from "@/features/navigation/use-open-task";
+import { useTranslate } from "@/i18n";
 import { applyOpacity, createThemedStyles, opacities, sizes, spacing } from "@/theme";
 
 import { IndentGuides } from "./IndentGuides";
 import type { MetadataOptions } from "./metadata-items";
-import { TaskCheckbox } from "./TaskCheckbox";
+import { openTaskMenu, type TaskMenuRequest } from "./task-menu-request";
 import { TaskMetadata } from "./TaskMetadata";
-import { useTaskActions } from "./use-task-actions";
+import { TaskToggle } from "./TaskToggle";
 
 type TaskListItemProps = MetadataOptions & {
   taskId: string;
@@ -24,7 +27,9 @@ type TaskListItemProps = MetadataOptions & {
   isEmphasized?: boolean;
   /** Replaces opening Task detail. */
   onPress?: () => void;
-  onLongPress?: () => void;
+  menuOptions?: Omit<TaskMenuRequest, "taskId">;
+  /** Inside a `DraggableTask`, a long press lifts the row and does not open the menu. */
+  isDraggable?: boolean;
   /** Replaces the checkbox. */
   leading?: ReactNode;
   /** Replaces the metadata line. */
@@ -45,7 +50,8 @@ export const TaskListItem = memo(function TaskListItem({
   isDimmed = false,
   isEmphasized = false,
   onPress,
-  onLongPress,
+  menuOptions,
+  isDraggable = false,
   leading,
   caption,
   trailing,
@@ -57,20 +63,35 @@ export const TaskListItem = memo(function TaskListItem({
   const rejectedChange = useRejection("tasks", taskId);
   const openTask = useOpenTask();
   const isPaneTask = useIsPaneTask(taskId);
-  const { toggleTask } = useTaskActions();
+  const translate = useTranslate();
+  const { doneCount, totalCount } = useTableSelector(({ tasks }) =>
+    getSubtaskCounts(getTaskTree(tasks), taskId),
+  );
   if (!task) {
     return null;
   }
 
   const isDone = task.status === "done";
+  const openMenu = (): void => openTaskMenu({ taskId, ...menuOptions });
+  const actions = [
+    ...accessibilityActions,
+    { label: translate("common.moreActions"), onPress: openMenu },
+  ];
   const details = rejectedChange ? (
     <RejectionReason change={rejectedChange} />
   ) : (
-    <TaskMetadata task={task} isNested={depth > 0} isCompact={isCompact} {...metadataOptions} />
+    <TaskMetadata
+      task={task}
+      isNested={depth > 0}
+      isCompact={isCompact}
+      isWrapping={isCompact}
+      {...metadataOptions}
+    />
   );
 
   return (
     <HoverableView
+      {...getContextMenuProps(openMenu)}
       style={[styles.row, isCompact && styles.compactRow, isPaneTask && styles.marked]}
       hoverStyle={!isPaneTask && styles.hovered}
     >
@@ -79,19 +100,19 @@ export const TaskListItem = memo(function TaskListItem({
         {leading ? (
           <View style={styles.leading}>{leading}</View>
         ) : (
-          <TaskCheckbox
+          <TaskToggle
             task={task}
-            onPress={() => toggleTask(task)}
+            progress={totalCount > 0 ? doneCount / totalCount : 0}
             style={[styles.leading, isCompact && styles.compactLeading]}
           />
         )}
         <Touchable
           isSelected={isPaneTask || undefined}
           onPress={onPress ?? (() => openTask(taskId))}
-          onLongPress={onLongPress}
-          accessibilityActions={accessibilityActions.map(({ label }) => ({ name: label, label }))}
+          onLongPress={isDraggable ? undefined : openMenu}
+          accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
           onAccessibilityAction={({ nativeEvent }) =>
-            accessibilityActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+            actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
           }
           style={[
             styles.body,

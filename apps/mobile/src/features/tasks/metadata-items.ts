@@ -4,7 +4,7 @@ import type { Task, User } from "@/domain/tables/rows";
 import type { TaskRelations } from "@/domain/task-detail/relations";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import type { Formatters, Translate } from "@/i18n";
-import { type CalendarDate, getDateInZone } from "@/lib/time";
+import { type CalendarDate, countDaysBetween, getDateInZone } from "@/lib/time";
 import type { ColorName } from "@/theme";
 
 import type { MetadataItem } from "./MetadataLine";
@@ -14,11 +14,15 @@ export type MetadataOptions = {
   showParent?: boolean;
   /** Whether the parent is shown above the task. */
   isNested?: boolean;
-  /** A due date to omit, because the list's heading displays it. */
-  hiddenDueDate?: CalendarDate;
+  /** The day of a day's list. It is omitted, and a subtask shows fewer items before its parent. */
+  listDate?: CalendarDate;
+  /** The block that the row stands for. The default is the task's main block. */
+  block?: { startMs: number; isSlipped?: boolean };
+  /** Adds the days that are left until the due date. */
+  hasCountdown?: boolean;
   /** For a list of one contact's tasks. */
   isContactHidden?: boolean;
-  /** For a narrow column: one item, with warnings, dates and new assignments preferred. */
+  /** For a narrow column: the parent and one item, preferably a warning, date or assignment. */
   isCompact?: boolean;
 };
 
@@ -50,13 +54,24 @@ const ITEM_BUILDERS: ItemBuilder[] = [
   describeParent,
 ];
 
+/** Few enough that the parent fits. */
+const DAY_SUBTASK_BUILDERS: ItemBuilder[] = [
+  describeSchedule,
+  describeDueDate,
+  describeAssignment,
+  describeParent,
+];
+
 export function buildMetadataItems(input: MetadataInput): MetadataItem[] {
-  const items = compact(ITEM_BUILDERS.map((buildItem) => buildItem(input)));
+  const parent = input.listDate ? describeParent(input) : null;
+  const builders = parent ? DAY_SUBTASK_BUILDERS : ITEM_BUILDERS;
+  const items = compact(builders.map((buildItem) => buildItem(input)));
   if (!input.isCompact) {
     return items;
   }
-  const warning = items.find((item) => item.color === "error");
-  return compact([warning ?? items.find((item) => item.color) ?? items[0]]);
+  const coloredItems = items.filter((item) => item.color);
+  const mainItem = coloredItems.find((item) => item.color === "error") ?? coloredItems[0];
+  return compact(parent ? [mainItem, parent] : [mainItem ?? items[0]]);
 }
 
 function getDateColor(date: CalendarDate, { task, today }: MetadataInput): ColorName {
@@ -66,9 +81,13 @@ function getDateColor(date: CalendarDate, { task, today }: MetadataInput): Color
   return date === today ? "primary" : "error";
 }
 
-function getScheduledDate({ relations, user }: MetadataInput): CalendarDate | null {
-  const startMs = relations.blockStartMs;
-  return startMs === undefined ? null : getDateInZone(startMs, user.timeZone);
+function getBlockStartMs({ block, relations }: MetadataInput): number | undefined {
+  return block?.startMs ?? relations.blockStartMs;
+}
+
+function getScheduledDate(input: MetadataInput): CalendarDate | null {
+  const startMs = getBlockStartMs(input);
+  return startMs === undefined ? null : getDateInZone(startMs, input.user.timeZone);
 }
 
 function describeSubtasks({ relations, translate }: MetadataInput): MetadataItem | null {
@@ -81,28 +100,44 @@ function describeSubtasks({ relations, translate }: MetadataInput): MetadataItem
 }
 
 function describeSchedule(input: MetadataInput): MetadataItem | null {
-  const { relations, today, translate, formatters } = input;
+  const { block, listDate, today, translate, formatters } = input;
+  const startMs = getBlockStartMs(input);
   const date = getScheduledDate(input);
-  if (relations.blockStartMs === undefined || !date) {
+  if (startMs === undefined || !date) {
     return null;
   }
-  const text = formatters.formatRelativeDateTime(relations.blockStartMs, today);
+  const text =
+    date === listDate
+      ? formatters.formatTime(startMs)
+      : formatters.formatRelativeDateTime(startMs, today);
+  if (block?.isSlipped) {
+    return {
+      icon: "time-outline",
+      text: `${text} · ${translate("schedule.slipped")}`,
+      color: "warning",
+    };
+  }
   const label = translate("tasks.metadata.scheduled", { time: text });
   return { icon: "time-outline", text, label, color: getDateColor(date, input) };
 }
 
 function describeDueDate(input: MetadataInput): MetadataItem | null {
-  const { task, today, hiddenDueDate, translate, formatters } = input;
+  const { task, today, listDate, hasCountdown, translate, formatters } = input;
   const { dueDate } = task;
-  if (!dueDate || dueDate === hiddenDueDate) {
+  if (!dueDate || dueDate === listDate) {
     return null;
   }
-  // The due date is omitted if an upcoming block is on or before it.
+  // An upcoming block on the due date replaces it, as does an earlier one outside a countdown.
   const scheduledDate = getScheduledDate(input);
-  if (scheduledDate && scheduledDate >= today && scheduledDate <= dueDate) {
+  const earliestDate = hasCountdown && dueDate > today ? dueDate : today;
+  if (scheduledDate && scheduledDate >= earliestDate && scheduledDate <= dueDate) {
     return null;
   }
-  const text = formatters.formatRelativeDate(dueDate, today);
+  const count = countDaysBetween(today, dueDate);
+  const text = compact([
+    formatters.formatRelativeDate(dueDate, today),
+    hasCountdown && count > 1 && translate("tasks.metadata.daysLeft", { count }),
+  ]).join(" · ");
   const color = getDateColor(dueDate, input);
   const labelKey = color === "error" ? "tasks.metadata.overdue" : "tasks.metadata.due";
   return {

@@ -1,4 +1,4 @@
-import { isEqual, without } from "es-toolkit";
+import { isEqual } from "es-toolkit";
 import { createStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
@@ -16,10 +16,10 @@ type Completion = {
   completedAtMs: number;
 };
 
-/** One element per completion, so that a task completed again outlasts the earlier timeout. */
 const completionStore = createStore<{ completions: Completion[] }>(() => ({ completions: [] }));
+let expiryTimer: ReturnType<typeof setTimeout> | undefined;
 
-/** Returns the done tasks that open lists keep, struck through, until their Undo expires. */
+/** Returns the done tasks that open lists keep, struck through, until the last Undo expires. */
 export function useRecentlyCompletedIds(): ReadonlySet<string> {
   const tasks = useTable("tasks");
   // A completion counts only once it is saved, so that a list is computed once for both changes.
@@ -32,7 +32,7 @@ export function useRecentlyCompletedIds(): ReadonlySet<string> {
   );
 }
 
-/** Returns the latest completion of `taskId` alone, until its Undo expires. */
+/** Returns the latest completion of `taskId` alone, until the last Undo expires. */
 export function findRecentCompletion(taskId: string): Completion | undefined {
   const { completions } = completionStore.getState();
   return completions.findLast(({ selectedIds }) => isEqual(selectedIds, [taskId]));
@@ -40,9 +40,7 @@ export function findRecentCompletion(taskId: string): Completion | undefined {
 
 export function recordCompletion(completion: Completion): void {
   completionStore.setState(({ completions }) => ({ completions: [...completions, completion] }));
-  setTimeout(() => {
-    completionStore.setState(({ completions }) => ({
-      completions: without(completions, completion),
-    }));
-  }, TOAST_DURATION_MS);
+  // The rows leave together, so that none moves while the user is completing the next task.
+  clearTimeout(expiryTimer);
+  expiryTimer = setTimeout(() => completionStore.setState({ completions: [] }), TOAST_DURATION_MS);
 }

@@ -1,6 +1,7 @@
 import { compact } from "es-toolkit";
 
 import { useDialog } from "@/components/dialogs/use-dialog";
+import { holdRow, releaseRows } from "@/components/lists/row-hold";
 import { useAccount } from "@/data/account/account-context";
 import type { RowChange } from "@/domain/changes/changes";
 import { invertChanges } from "@/domain/changes/undo";
@@ -14,11 +15,12 @@ import { getEntryOpener } from "@/features/navigation/open-entry";
 import { useFormatters, useTranslate } from "@/i18n";
 import { getDateInZone } from "@/lib/time";
 import { playHaptic } from "@/platform/haptics";
+import { yieldToPaint } from "@/platform/yield-to-paint";
 
 import { findRecentCompletion, recordCompletion } from "./recently-completed";
 import { useSettleLongRun } from "./use-settle-long-run";
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+const MAX_NAMED_SUBTASK_COUNT = 6;
 
 /** Each action resolves to whether it was saved. */
 type TaskActions = {
@@ -26,6 +28,7 @@ type TaskActions = {
   completeTasks: (taskIds: readonly string[]) => Promise<boolean>;
   reopenTasks: (taskIds: readonly string[]) => Promise<boolean>;
   toggleTask: (task: Task) => Promise<boolean>;
+  /** Prompts first if a done task has open subtasks, which a list of done tasks hides. */
   deleteTasks: (taskIds: readonly string[]) => Promise<boolean>;
   setPercentDone: (taskId: string, percentDone: number) => Promise<boolean>;
 };
@@ -111,7 +114,31 @@ export function useTaskActions(): TaskActions {
     return savedChanges !== null;
   }
 
+  async function confirmDeletion(taskIds: readonly string[]): Promise<boolean> {
+    const subtasks = trash.listOpenSubtasksOfDoneTasks(
+      store.getActionContext().tables.tasks,
+      taskIds,
+    );
+    if (subtasks.length === 0) {
+      return true;
+    }
+    const lines = subtasks.slice(0, MAX_NAMED_SUBTASK_COUNT).map(({ title }) => `• ${title}`);
+    const unnamedCount = subtasks.length - lines.length;
+    if (unnamedCount > 0) {
+      lines.push(translate("tasks.andMore", { count: unnamedCount }));
+    }
+    return dialog.confirm({
+      title: translate("tasks.deletePrompt.title", { count: subtasks.length }),
+      message: lines.join("\n"),
+      confirmLabel: translate("tasks.deletePrompt.confirm"),
+      isDestructive: true,
+    });
+  }
+
   async function deleteTasks(taskIds: readonly string[]): Promise<boolean> {
+    if (!(await confirmDeletion(taskIds))) {
+      return false;
+    }
     const deletedIds = trash
       .deleteTasks(store.getActionContext(), taskIds)
       .map(({ rowId }) => rowId);
@@ -130,13 +157,21 @@ export function useTaskActions(): TaskActions {
   }
 
   async function toggleTask(task: Task): Promise<boolean> {
-    const completion = findRecentCompletion(task.id);
-    if (task.status !== "done") {
-      // A repeating task is open again at once, so a double tap would complete two occurrences.
-      const elapsedMs = store.getNowMs() - (completion?.completedAtMs ?? 0);
-      const isDoubleTap = task.recurrenceRule !== null && elapsedMs < DOUBLE_TAP_INTERVAL_MS;
-      return isDoubleTap ? false : completeTasks([task.id]);
+    const isDone = task.status === "done";
+    // A repeating task is open again at once, so a double tap would complete two occurrences.
+    if (!holdRow(task.id, isDone ? "reopen" : "complete")) {
+      return false;
     }
+    await yieldToPaint();
+    const isSaved = await (isDone ? uncheckTask(task) : completeTasks([task.id]));
+    if (!isSaved) {
+      releaseRows();
+    }
+    return isSaved;
+  }
+
+  async function uncheckTask(task: Task): Promise<boolean> {
+    const completion = findRecentCompletion(task.id);
     if (!completion) {
       return reopenTasks([task.id]);
     }

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { Icon } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import { getTitleStyle, type ItemAppearance } from "@/features/schedule/item-appearance";
 import { LineBox } from "@/features/time-grid/LineBox";
@@ -11,7 +10,7 @@ import {
   NARROW_BLOCK_WIDTH,
   SHORT_BLOCK_HEIGHT,
 } from "@/features/time-grid/timeline-metrics";
-import { MAX_COMPACT_FONT_SCALE, sizes, spacing, typography } from "@/theme";
+import { MAX_COMPACT_FONT_SCALE, spacing, typography } from "@/theme";
 
 import { wrapWords } from "./wrap-words";
 
@@ -67,30 +66,18 @@ function TitleAndDetail({
   const lineCount = countLines(height - typography.micro.lineHeight * fontScale, lineHeight);
   const hasDetail = lineCount >= 1;
 
-  const titleText = (
-    <Text
-      variant={variant}
-      weight="semibold"
-      color={textColor}
-      isStruck={isDone}
-      numberOfLines={Math.max(1, lineCount)}
-      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      style={isDone && styles.doneTitle}
-    >
-      {title}
-    </Text>
-  );
-
   return (
     <>
-      {isDone ? (
-        <View style={styles.doneRow}>
-          <Icon name="checkmark" size={sizes.iconTiny} color={textColor} style={{ lineHeight }} />
-          {titleText}
-        </View>
-      ) : (
-        titleText
-      )}
+      <Text
+        variant={variant}
+        weight="semibold"
+        color={textColor}
+        isStruck={isDone}
+        numberOfLines={Math.max(1, lineCount)}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        {title}
+      </Text>
       {hasDetail && (
         <Text
           variant="micro"
@@ -156,8 +143,6 @@ function VerticalTitle({
 }
 
 const styles = StyleSheet.create({
-  doneRow: { flexDirection: "row", gap: spacing.xxs },
-  doneTitle: { flex: 1 },
   vertical: {
     position: "absolute",
     transformOrigin: "left bottom",

@@ -9,9 +9,10 @@ import Animated, {
 import { type GridDrop, useDropGrid } from "@/components/drag/use-drop-grid";
 import { useEdgeAutoScroll } from "@/components/drag/use-edge-auto-scroll";
 import { useNowMs } from "@/data/hooks/clock";
-import { useCurrentUser } from "@/data/hooks/rows";
+import { useCurrentUser, useGetTables } from "@/data/hooks/rows";
 import { usePullToRefresh } from "@/data/hooks/sync";
 import { splitRangeByDay } from "@/domain/schedule/blocks";
+import { getTaskBlockRange } from "@/domain/schedule/items";
 import type { DaySchedule } from "@/domain/schedule/schedule";
 import { getDefaultBlockRange, SLOTS_PER_DAY } from "@/domain/schedule/slots";
 import { useScheduleActions } from "@/features/schedule/use-schedule-actions";
@@ -38,7 +39,7 @@ import {
 } from "@/lib/time";
 import { sizes } from "@/theme";
 
-import { resolveDrop } from "./resolve-drop";
+import { type ResolvedDrop, resolveDrop } from "./resolve-drop";
 import { TimelineBlocks } from "./TimelineBlocks";
 
 type TimelineProps = {
@@ -63,7 +64,8 @@ export function Timeline({
 }: TimelineProps): ReactElement {
   const translate = useTranslate();
   const { formatTimeRange } = useFormatters();
-  const { timeZone, workdayStartMinute } = useCurrentUser();
+  const { id: userId, timeZone, workdayStartMinute } = useCurrentUser();
+  const getTables = useGetTables();
   const { setTaskRange, setItemRange } = useScheduleActions();
   const pullToRefresh = usePullToRefresh();
   const nowMs = useNowMs();
@@ -108,8 +110,19 @@ export function Timeline({
     onPressSlot(getDefaultBlockRange(addDays(startDate, dayIndex), minuteOfDay, timeZone));
   }
 
+  function resolveGridDrop(gridDrop: GridDrop): ResolvedDrop | null {
+    const { tasks, events } = getTables();
+    const task = tasks.get(gridDrop.item.id);
+    return resolveDrop(
+      gridDrop,
+      days,
+      timeZone,
+      task ? getTaskBlockRange(task, events, userId) : null,
+    );
+  }
+
   async function handleDrop(gridDrop: GridDrop): Promise<void> {
-    const drop = resolveDrop(gridDrop, days, timeZone);
+    const drop = resolveGridDrop(gridDrop);
     if (drop?.item) {
       await setItemRange(drop.item, drop.range);
     } else if (drop) {
@@ -134,7 +147,7 @@ export function Timeline({
     contentHeight: TOP_PADDING + DAY_HEIGHT + sizes.floatingButtonClearance,
     measurement,
   });
-  const previewRange = hover && resolveDrop(hover, days, timeZone)?.range;
+  const previewRange = hover && resolveGridDrop(hover)?.range;
   const draggedEdge = hover?.item.kind === "blockEnd" ? "endMs" : "startMs";
 
   return (

@@ -1,11 +1,13 @@
-import { isEqual } from "es-toolkit";
+import { compact, isEqual } from "es-toolkit";
 import { memo, type ReactElement } from "react";
 import { type AccessibilityActionInfo, StyleSheet, View } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
 
+import { getContextMenuProps } from "@/components/primitives/context-menu";
 import { Touchable } from "@/components/primitives/Touchable";
+import type { BlockStatus } from "@/domain/planning/block-status";
 import type { ScheduleBlock } from "@/domain/schedule/blocks";
-import type { ScheduleItem } from "@/domain/schedule/items";
+import { isTaskBlock, type ScheduleItem } from "@/domain/schedule/items";
 import { useIsPaneTask } from "@/features/navigation/task-pane";
 import { describeItem } from "@/features/schedule/describe-item";
 import type { ItemAppearance } from "@/features/schedule/item-appearance";
@@ -22,6 +24,7 @@ import { useLocalization } from "@/i18n";
 import { createThemedStyles, opacities, radius, sizes, spacing } from "@/theme";
 
 import type { BlockLayout } from "./block-layout";
+import { BlockControls, CONTROL_WIDTH } from "./BlockControls";
 import { BlockLabel } from "./BlockLabel";
 import { ResizeGrip } from "./ResizeGrip";
 import { StickyLabel } from "./StickyLabel";
@@ -29,6 +32,7 @@ import { StickyLabel } from "./StickyLabel";
 type TimelineBlockProps = {
   layout: BlockLayout;
   appearance: ItemAppearance;
+  status: BlockStatus;
   areaWidth: number;
   fontScale: number;
   isDragged: boolean;
@@ -36,10 +40,11 @@ type TimelineBlockProps = {
   accessibilityActions: AccessibilityActionInfo[];
   onAccessibilityAction: (block: ScheduleBlock, actionName: string) => void;
   onOpen: (item: ScheduleItem) => void;
+  onOpenMenu: (item: ScheduleItem) => void;
 };
 
 /** Below this width the percent done does not fit after the time range. */
-const MIN_PERCENT_WIDTH = 128;
+const MIN_PERCENT_WIDTH = 176;
 /** Below this width the grip is too small to render. The handle works without it. */
 const MIN_GRIP_WIDTH = 30;
 /** A block of this height can be in progress while its top is above the initial viewport. */
@@ -49,6 +54,7 @@ const MIN_STICKY_HEIGHT = MAX_HOURS_ABOVE_CURRENT_TIME * sizes.hour;
 export const TimelineBlock = memo(function TimelineBlock({
   layout: { block, date, x, y, width, height, isResizable },
   appearance,
+  status,
   areaWidth,
   fontScale,
   isDragged,
@@ -56,20 +62,33 @@ export const TimelineBlock = memo(function TimelineBlock({
   accessibilityActions,
   onAccessibilityAction,
   onOpen,
+  onOpenMenu,
 }: TimelineBlockProps): ReactElement {
   const { item } = block;
   const { fillColor, textColor, isDone, isRejected } = appearance;
   const styles = useStyles();
   const isPaneTask = useIsPaneTask(item.task?.id);
-  const { timeText, accessibleName } = describeItem({ item, date, isRejected }, useLocalization());
+  const localization = useLocalization();
+  const isSlipped = status === "slipped";
+  const { timeText, accessibleName } = describeItem(
+    { item, date, isRejected, isSlipped },
+    localization,
+  );
 
   const isNarrow = width < NARROW_BLOCK_WIDTH;
   const isShort = height < SHORT_BLOCK_HEIGHT;
   const percentDone = isDone || width < MIN_PERCENT_WIDTH ? 0 : item.task?.percentDone;
+  const detailParts = isSlipped
+    ? [localization.formatters.formatTime(item.startMs), localization.translate("schedule.slipped")]
+    : [timeText, percentDone && `${percentDone}%`];
+  const hasControls = !isNarrow && isTaskBlock(item);
+  const hasTimerButton = hasControls && status === "current";
+  // Percentages stay correct while `areaWidth` is an estimate.
+  const bounds = { ...getHorizontalBounds(x, areaWidth, width), top: y };
   const label = (
     <BlockLabel
       title={item.title}
-      detail={percentDone ? `${timeText} · ${percentDone}%` : timeText}
+      detail={compact(detailParts).join(" · ")}
       appearance={appearance}
       width={width}
       height={height}
@@ -78,41 +97,54 @@ export const TimelineBlock = memo(function TimelineBlock({
   );
 
   return (
-    <Touchable
-      aria-label={accessibleName}
-      isSelected={isPaneTask || undefined}
-      accessibilityActions={item.isFutureOccurrence ? undefined : accessibilityActions}
-      onAccessibilityAction={({ nativeEvent }) =>
-        onAccessibilityAction(block, nativeEvent.actionName)
-      }
-      onPress={() => onOpen(item)}
-      style={[
-        // Percentages stay correct while `areaWidth` is an estimate.
-        { ...getHorizontalBounds(x, areaWidth, width), top: y, height: height - 2 * BLOCK_MARGIN },
-        styles.block,
-        { backgroundColor: fillColor },
-        isNarrow && styles.narrow,
-        isShort && styles.short,
-        appearance.isOutlined && [styles.outlined, { borderColor: textColor }],
-        isRejected && styles.rejected,
-        isDragged && styles.dragged,
-      ]}
-    >
-      {height >= MIN_STICKY_HEIGHT ? (
-        <StickyLabel top={y} height={height} scrollY={scrollY}>
-          {label}
-        </StickyLabel>
-      ) : (
-        label
+    <>
+      <Touchable
+        {...getContextMenuProps(() => onOpenMenu(item))}
+        aria-label={accessibleName}
+        isSelected={isPaneTask || undefined}
+        accessibilityActions={item.isFutureOccurrence ? undefined : accessibilityActions}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onAccessibilityAction(block, nativeEvent.actionName)
+        }
+        onPress={() => onOpen(item)}
+        style={[
+          { ...bounds, height: height - 2 * BLOCK_MARGIN },
+          styles.block,
+          { backgroundColor: fillColor },
+          isNarrow && styles.narrow,
+          isShort && styles.short,
+          hasControls && styles.afterCheckbox,
+          hasTimerButton && styles.beforeTimerButton,
+          appearance.isOutlined && [styles.outlined, { borderColor: textColor }],
+          isRejected && styles.rejected,
+          isDragged && styles.dragged,
+        ]}
+      >
+        {height >= MIN_STICKY_HEIGHT ? (
+          <StickyLabel top={y} height={height} scrollY={scrollY}>
+            {label}
+          </StickyLabel>
+        ) : (
+          label
+        )}
+        {isResizable && width >= MIN_GRIP_WIDTH && (
+          <ResizeGrip color={textColor} isNarrow={isNarrow} isShort={isShort} />
+        )}
+        {isRejected && <RejectionMark />}
+        {isPaneTask && (
+          <View style={[StyleSheet.absoluteFill, styles.paneMark, { borderColor: textColor }]} />
+        )}
+      </Touchable>
+      {hasControls && !isDragged && (
+        <BlockControls
+          task={item.task}
+          bounds={bounds}
+          height={height}
+          color={textColor}
+          hasTimerButton={hasTimerButton}
+        />
       )}
-      {isResizable && width >= MIN_GRIP_WIDTH && (
-        <ResizeGrip color={textColor} isNarrow={isNarrow} isShort={isShort} />
-      )}
-      {isRejected && <RejectionMark />}
-      {isPaneTask && (
-        <View style={[StyleSheet.absoluteFill, styles.paneMark, { borderColor: textColor }]} />
-      )}
-    </Touchable>
+    </>
   );
 }, isEqual);
 
@@ -132,6 +164,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.block - spacing.xxs,
   },
   short: { justifyContent: "center", paddingTop: 0, borderRadius: radius.block / 2 },
+  afterCheckbox: { paddingLeft: CONTROL_WIDTH },
+  beforeTimerButton: { paddingRight: CONTROL_WIDTH },
   outlined: { borderWidth: sizes.hairline, borderStyle: "dashed" },
   rejected: { borderWidth: sizes.hairline, borderColor: colors.error },
   dragged: { opacity: opacities.dragged },

@@ -5,14 +5,17 @@ import type { SharedValue } from "react-native-reanimated";
 import type { DragItem } from "@/components/drag/drag-context";
 import { DragArea } from "@/components/drag/DragArea";
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
+import { getBlockStatus } from "@/domain/planning/block-status";
 import type { ScheduleBlock } from "@/domain/schedule/blocks";
-import type { ScheduleItem } from "@/domain/schedule/items";
+import { isTaskBlock, type ScheduleItem } from "@/domain/schedule/items";
 import type { DaySchedule } from "@/domain/schedule/schedule";
 import { getMovedRange, getResizedRange, SLOT_MINUTES } from "@/domain/schedule/slots";
-import { ItemMenu } from "@/features/schedule/ItemMenu";
+import { EventMenu } from "@/features/schedule/EventMenu";
 import { useOpenItem } from "@/features/schedule/navigation";
 import { useGetItemAppearance } from "@/features/schedule/use-get-item-appearance";
+import { usePlanningInput } from "@/features/schedule/use-planning-input";
 import { useScheduleActions } from "@/features/schedule/use-schedule-actions";
+import { openTaskMenu } from "@/features/tasks/task-menu-request";
 import { EmptySlots } from "@/features/time-grid/EmptySlots";
 import { useCompactFontScale } from "@/features/time-grid/LineBox";
 import { useLocaleSettings, useTranslate } from "@/i18n";
@@ -44,8 +47,9 @@ export function TimelineBlocks({
   const fontScale = useCompactFontScale();
   const openItem = useOpenItem();
   const getAppearance = useGetItemAppearance();
+  const planningInput = usePlanningInput();
   const { setItemRange } = useScheduleActions();
-  const { value: menuItem, openSheet: openMenu, sheetProps } = useSheetValue<ScheduleItem>();
+  const { value: menuItem, openSheet: openEventMenu, sheetProps } = useSheetValue<ScheduleItem>();
 
   const layouts = layOutBlocks(days, areaWidth);
   const accessibilityActions = [
@@ -55,6 +59,14 @@ export function TimelineBlocks({
     })),
     { name: "openMenu", label: translate("common.moreActions") },
   ];
+
+  function openMenu(item: ScheduleItem): void {
+    if (isTaskBlock(item)) {
+      openTaskMenu({ taskId: item.task.id, block: item });
+    } else if (!item.isFutureOccurrence) {
+      openEventMenu(item);
+    }
+  }
 
   function runAccessibilityAction(block: ScheduleBlock, actionName: string): unknown {
     const { item } = block;
@@ -87,22 +99,27 @@ export function TimelineBlocks({
         style={StyleSheet.absoluteFill}
       >
         <EmptySlots dayCount={days.length} onPress={onPressSlot} />
-        {layouts.map((layout) => (
-          <TimelineBlock
-            key={layout.block.key}
-            layout={layout}
-            appearance={getAppearance(layout.block.item)}
-            areaWidth={areaWidth}
-            fontScale={fontScale}
-            isDragged={layout.block.key === draggedBlockKey}
-            scrollY={scrollY}
-            accessibilityActions={accessibilityActions}
-            onAccessibilityAction={runAccessibilityAction}
-            onOpen={openItem}
-          />
-        ))}
+        {layouts.map((layout) => {
+          const status = getBlockStatus(planningInput, layout.block.item);
+          return (
+            <TimelineBlock
+              key={layout.block.key}
+              layout={layout}
+              appearance={getAppearance(layout.block.item, status === "slipped")}
+              status={status}
+              areaWidth={areaWidth}
+              fontScale={fontScale}
+              isDragged={layout.block.key === draggedBlockKey}
+              scrollY={scrollY}
+              accessibilityActions={accessibilityActions}
+              onAccessibilityAction={runAccessibilityAction}
+              onOpen={openItem}
+              onOpenMenu={openMenu}
+            />
+          );
+        })}
       </DragArea>
-      {menuItem && <ItemMenu {...sheetProps} item={menuItem} />}
+      {menuItem && <EventMenu {...sheetProps} item={menuItem} />}
     </>
   );
 }

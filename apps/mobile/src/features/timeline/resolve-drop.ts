@@ -9,10 +9,10 @@ import {
   getResizedRange,
   SLOT_MINUTES,
 } from "@/domain/schedule/slots";
-import type { TimeRange } from "@/lib/time";
+import { moveRange, type TimeRange } from "@/lib/time";
 
 /** `item` is null for a task that is dragged in from a list. */
-type ResolvedDrop = { item: ScheduleItem | null; range: TimeRange };
+export type ResolvedDrop = { item: ScheduleItem | null; range: TimeRange };
 
 export function findDraggedBlock(
   days: readonly DaySchedule[],
@@ -26,11 +26,17 @@ export function resolveDrop(
   { item: dragItem, cell }: GridDrop,
   days: readonly DaySchedule[],
   timeZone: string,
+  /** The block that a dragged task already has, whose length it keeps. */
+  taskBlock: TimeRange | null,
 ): ResolvedDrop | null {
   if (dragItem.kind === "task") {
     const date = days[cell.columnIndex]?.date;
     const minuteOfDay = cell.rowIndex * SLOT_MINUTES;
-    return date ? { item: null, range: getDefaultBlockRange(date, minuteOfDay, timeZone) } : null;
+    if (!date) {
+      return null;
+    }
+    const range = getDefaultBlockRange(date, minuteOfDay, timeZone);
+    return { item: null, range: taskBlock ? moveRange(taskBlock, range.startMs, timeZone) : range };
   }
 
   const block = findDraggedBlock(days, dragItem);

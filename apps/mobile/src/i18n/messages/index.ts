@@ -2,6 +2,7 @@ import { account } from "./account";
 import { assignment } from "./assignment";
 import { auth } from "./auth";
 import { calendar } from "./calendar";
+import { closeDay } from "./close-day";
 import { common } from "./common";
 import { contacts } from "./contacts";
 import { contexts } from "./contexts";
@@ -39,10 +40,12 @@ import { statement } from "./statement";
 import { sync } from "./sync";
 import { taskDetail } from "./task-detail";
 import { taskList } from "./task-list";
+import { taskMenu } from "./task-menu";
 import { tasks } from "./tasks";
 import { team } from "./team";
 import { transfer } from "./transfer";
 import { trash } from "./trash";
+import { upcoming } from "./upcoming";
 import { uploads } from "./uploads";
 import { web } from "./web";
 import { widgets } from "./widgets";
@@ -53,6 +56,7 @@ export const messagesByArea = {
   assignment,
   auth,
   calendar,
+  closeDay,
   common,
   contacts,
   contexts,
@@ -90,10 +94,12 @@ export const messagesByArea = {
   sync,
   taskDetail,
   taskList,
+  taskMenu,
   tasks,
   team,
   transfer,
   trash,
+  upcoming,
   uploads,
   web,
   widgets,

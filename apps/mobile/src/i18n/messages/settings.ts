@@ -33,6 +33,10 @@ export const settings = defineMessages({
       "12h": "12 hours",
       "24h": "24 hours",
     },
+    workingDays: {
+      title: "Working days",
+      hint: "Upcoming measures these days against your working hours.",
+    },
     workingHours: {
       title: "Working hours",
       hint: "Daybranch plans your tasks within these hours.",
@@ -95,6 +99,10 @@ export const settings = defineMessages({
       "12h": "12 Stunden",
       "24h": "24 Stunden",
     },
+    workingDays: {
+      title: "Arbeitstage",
+      hint: "„Demnächst“ vergleicht diese Tage mit deiner Arbeitszeit.",
+    },
     workingHours: {
       title: "Arbeitszeit",
       hint: "Daybranch plant deine Aufgaben innerhalb dieser Zeit.",
@@ -156,6 +164,10 @@ export const settings = defineMessages({
     timeFormats: {
       "12h": "12 horas",
       "24h": "24 horas",
+    },
+    workingDays: {
+      title: "Días laborables",
+      hint: "«Próximas» compara estos días con tu horario laboral.",
     },
     workingHours: {
       title: "Horario laboral",

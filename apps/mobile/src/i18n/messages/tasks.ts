@@ -18,6 +18,7 @@ export const tasks = defineMessages({
       scheduled: "Scheduled %{time}",
       due: "Due %{date}",
       overdue: "Overdue since %{date}",
+      daysLeft: "%{count} days left",
       deferred: "From %{date}",
       someday: "Someday",
       percentDone: "%{percent}% done",
@@ -46,6 +47,11 @@ export const tasks = defineMessages({
       reopened: { one: "Task reopened", other: "%{count} tasks reopened" },
       deleted: { one: "Moved to Trash", other: "%{count} tasks moved to Trash" },
     },
+    andMore: "and %{count} more",
+    deletePrompt: {
+      title: { one: "Delete 1 open subtask too?", other: "Delete %{count} open subtasks too?" },
+      confirm: "Delete all",
+    },
   },
   de: {
     complete: "Erledigen",
@@ -64,6 +70,7 @@ export const tasks = defineMessages({
       scheduled: "Geplant: %{time}",
       due: "Fällig: %{date}",
       overdue: "Überfällig seit %{date}",
+      daysLeft: "noch %{count} Tage",
       deferred: "Ab %{date}",
       someday: "Irgendwann",
       percentDone: "%{percent} % erledigt",
@@ -95,6 +102,14 @@ export const tasks = defineMessages({
       reopened: { one: "Aufgabe wieder geöffnet", other: "%{count} Aufgaben wieder geöffnet" },
       deleted: { one: "In den Papierkorb gelegt", other: "%{count} Aufgaben im Papierkorb" },
     },
+    andMore: "und %{count} weitere",
+    deletePrompt: {
+      title: {
+        one: "Auch 1 offene Unteraufgabe löschen?",
+        other: "Auch %{count} offene Unteraufgaben löschen?",
+      },
+      confirm: "Alle löschen",
+    },
   },
   es: {
     complete: "Completar",
@@ -113,6 +128,7 @@ export const tasks = defineMessages({
       scheduled: "Programada: %{time}",
       due: "Vence: %{date}",
       overdue: "Vencida desde %{date}",
+      daysLeft: "quedan %{count} días",
       deferred: "Desde %{date}",
       someday: "Algún día",
       percentDone: "%{percent} % hecho",
@@ -140,6 +156,14 @@ export const tasks = defineMessages({
       },
       reopened: { one: "Tarea reabierta", other: "%{count} tareas reabiertas" },
       deleted: { one: "Movida a la papelera", other: "%{count} tareas en la papelera" },
+    },
+    andMore: "y %{count} más",
+    deletePrompt: {
+      title: {
+        one: "¿Eliminar también 1 subtarea abierta?",
+        other: "¿Eliminar también %{count} subtareas abiertas?",
+      },
+      confirm: "Eliminar todo",
     },
   },
 });

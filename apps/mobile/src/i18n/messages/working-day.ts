@@ -2,7 +2,12 @@ import { defineMessages } from "./define-messages";
 
 export const workingDay = defineMessages({
   en: {
-    sections: { overdue: "Overdue", anytime: "Anytime", scheduled: "Scheduled" },
+    sections: {
+      overdue: "Overdue",
+      anytime: "Anytime",
+      scheduled: "Scheduled",
+      dueSoon: "Due soon",
+    },
     doneCount: "%{done} of %{total}",
     done: "done",
     planned: "%{duration} planned",
@@ -15,9 +20,28 @@ export const workingDay = defineMessages({
     dragHint: "Hold a task, then drag it onto a time.",
     dismissHint: "Got it",
     slotTitle: "Plan %{time}",
+    nothingLeft: "Nothing left to do",
+    reschedule: "Reschedule",
+    replan: "Re-plan",
+    layouts: {
+      list: "Show only the list",
+      split: "Show list and timeline",
+      timeline: "Show only the timeline",
+    },
+    notices: {
+      slipped: { one: "1 block slipped", other: "%{count} blocks slipped" },
+      displaced: { one: "An event overlaps 1 block", other: "Events overlap %{count} blocks" },
+      hoursEnded: "Your working day is over",
+      finished: { one: "1 task done", other: "%{count} tasks done" },
+    },
   },
   de: {
-    sections: { overdue: "Überfällig", anytime: "Jederzeit", scheduled: "Eingeplant" },
+    sections: {
+      overdue: "Überfällig",
+      anytime: "Jederzeit",
+      scheduled: "Eingeplant",
+      dueSoon: "Bald fällig",
+    },
     doneCount: "%{done} von %{total}",
     done: "erledigt",
     planned: "%{duration} geplant",
@@ -30,9 +54,31 @@ export const workingDay = defineMessages({
     dragHint: "Halte eine Aufgabe und zieh sie auf eine Uhrzeit.",
     dismissHint: "Alles klar",
     slotTitle: "%{time} planen",
+    nothingLeft: "Nichts mehr zu tun",
+    reschedule: "Verlegen",
+    replan: "Neu planen",
+    layouts: {
+      list: "Nur die Liste zeigen",
+      split: "Liste und Zeitplan zeigen",
+      timeline: "Nur den Zeitplan zeigen",
+    },
+    notices: {
+      slipped: { one: "1 Block verpasst", other: "%{count} Blöcke verpasst" },
+      displaced: {
+        one: "Ein Termin liegt auf 1 Block",
+        other: "Termine liegen auf %{count} Blöcken",
+      },
+      hoursEnded: "Feierabend",
+      finished: { one: "1 Aufgabe geschafft", other: "%{count} Aufgaben geschafft" },
+    },
   },
   es: {
-    sections: { overdue: "Atrasadas", anytime: "Sin fecha", scheduled: "Programadas" },
+    sections: {
+      overdue: "Atrasadas",
+      anytime: "Sin fecha",
+      scheduled: "Programadas",
+      dueSoon: "Vencen pronto",
+    },
     doneCount: "%{done} de %{total}",
     done: "hechas",
     planned: "%{duration} en agenda",
@@ -45,5 +91,22 @@ export const workingDay = defineMessages({
     dragHint: "Mantén pulsada una tarea y arrástrala a una hora.",
     dismissHint: "Entendido",
     slotTitle: "Planear %{time}",
+    nothingLeft: "No queda nada por hacer",
+    reschedule: "Aplazar",
+    replan: "Replanificar",
+    layouts: {
+      list: "Mostrar solo la lista",
+      split: "Mostrar la lista y el horario",
+      timeline: "Mostrar solo el horario",
+    },
+    notices: {
+      slipped: { one: "1 bloque sin hacer", other: "%{count} bloques sin hacer" },
+      displaced: {
+        one: "Un evento coincide con 1 bloque",
+        other: "Hay eventos sobre %{count} bloques",
+      },
+      hoursEnded: "Tu jornada ha terminado",
+      finished: { one: "1 tarea hecha", other: "%{count} tareas hechas" },
+    },
   },
 });

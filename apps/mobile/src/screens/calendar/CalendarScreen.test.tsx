@@ -121,6 +121,19 @@ describe("week", () => {
     expect(await screen.findByText("Lunch")).toBeOnTheScreen();
     expect(screen.queryByText("Stand-up")).not.toBeOnTheScreen();
   });
+
+  test("an event added under a contact filter takes that contact", async () => {
+    const marta = buildContact();
+    const { user, server, pressButton } = await renderApp({ route, contacts: [marta] });
+    await user.press(screen.getByText("Contact"));
+    await user.press(await screen.findByText(marta.name));
+
+    await pressButton("New event");
+    await user.paste(await screen.findByLabelText("Title"), "Lunch");
+    await user.press(screen.getByText("Save"));
+
+    expect(server.listRows("events")).toMatchObject([{ contactId: marta.id }]);
+  });
 });
 
 describe("month", () => {

@@ -8,6 +8,7 @@ import { IconButton } from "@/components/buttons/IconButton";
 import { DatePickerSheet } from "@/components/dates/DatePickerSheet";
 import { DragProvider } from "@/components/drag/DragProvider";
 import { HiddenDuringDrag } from "@/components/drag/HiddenDuringDrag";
+import { PeriodSwipe } from "@/components/drag/PeriodSwipe";
 import { SegmentedSwitch } from "@/components/inputs/SegmentedSwitch";
 import { FloatingButton } from "@/components/layout/FloatingButton";
 import { TabScreen } from "@/components/layout/TabScreen";
@@ -29,7 +30,6 @@ import { useIsNarrowWindow } from "@/theme/window-size";
 
 import { addPeriods, CALENDAR_VIEWS, type CalendarView, getPeriod } from "./calendar-period";
 import { MonthView } from "./MonthView";
-import { PeriodSwipe } from "./PeriodSwipe";
 import { RetainedView } from "./RetainedView";
 import { UnscheduledTray } from "./UnscheduledTray";
 import { WeekView } from "./WeekView";
@@ -42,12 +42,12 @@ export function CalendarScreen(): ReactElement {
   const translate = useTranslate();
   const { formatDateRange, formatMonth } = useFormatters();
   const { firstDayOfWeek } = useLocaleSettings();
-  const openNewEventOnDate = useOpenNewEventOnDate();
   const today = useToday();
   const [date, selectDate] = useSelectedDate(today);
   const [view, setView] = useDevicePreference<CalendarView>("calendar.view", "week");
   const [isTrayOpen, setIsTrayOpen] = useDevicePreference("calendar.isTrayOpen", false);
   const [filter, setFilter] = useItemFilter("calendar");
+  const openNewEventOnDate = useOpenNewEventOnDate(filter);
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const [todayJumpCount, setTodayJumpCount] = useState(0);
 
@@ -136,6 +136,7 @@ export function CalendarScreen(): ReactElement {
                 startDate={startDate}
                 days={days}
                 today={today}
+                filter={filter}
                 scrollResetKey={todayJumpCount}
               />
             )}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { DayCell } from "@/components/dates/DayCell";
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
+import type { ItemFilter } from "@/domain/filters/filters";
 import type { DaySchedule } from "@/domain/schedule/schedule";
 import { DayAgendaSheet } from "@/features/schedule/DayAgendaSheet";
 import { openNewEvent } from "@/features/schedule/navigation";
@@ -17,6 +18,7 @@ type WeekViewProps = {
   startDate: CalendarDate;
   days: readonly DaySchedule[];
   today: CalendarDate;
+  filter: ItemFilter;
   scrollResetKey: number;
 };
 
@@ -25,6 +27,7 @@ export const WeekView = memo(function WeekView({
   startDate,
   days,
   today,
+  filter,
   scrollResetKey,
 }: WeekViewProps): ReactElement {
   const styles = useStyles();
@@ -52,9 +55,9 @@ export const WeekView = memo(function WeekView({
         startDate={startDate}
         days={days}
         scrollResetKey={scrollResetKey}
-        onPressSlot={openNewEvent}
+        onPressSlot={(range) => openNewEvent(range, filter)}
       />
-      {agendaDay && <DayAgendaSheet {...agenda.sheetProps} day={agendaDay} />}
+      {agendaDay && <DayAgendaSheet {...agenda.sheetProps} day={agendaDay} filter={filter} />}
     </>
   );
 }, isEqual);

@@ -32,6 +32,7 @@ export function OrganizeSection(): ReactElement {
         title={translate("more.rows.files")}
         count={listActiveRows(files).length}
       />
+      <LinkRow href="/close-day" icon="moon-outline" title={translate("closeDay.title")} />
       <LinkRow href="/review" icon="checkmark-done-outline" title={translate("more.rows.review")} />
     </>
   );

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/buttons/IconButton";
+import { holdRow } from "@/components/lists/row-hold";
 import { Card } from "@/components/primitives/Card";
 import { Icon, type IconName } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
@@ -12,8 +13,8 @@ import type { Task } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { useOpenTask } from "@/features/navigation/use-open-task";
-import { TaskCheckbox } from "@/features/tasks/TaskCheckbox";
 import { TaskMetadata } from "@/features/tasks/TaskMetadata";
+import { TaskToggle } from "@/features/tasks/TaskToggle";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, MAX_COMPACT_FONT_SCALE, sizes, spacing } from "@/theme";
@@ -25,6 +26,7 @@ type ReviewTaskCardProps = {
   task: Task;
   onDecide: (taskIds: string[], decision: ReviewDecision) => void;
   onChooseContext: (taskId: string) => void;
+  onAddSubtask: (taskId: string) => void;
 };
 
 export const ReviewTaskCard = memo(function ReviewTaskCard({
@@ -32,18 +34,25 @@ export const ReviewTaskCard = memo(function ReviewTaskCard({
   task,
   onDecide,
   onChooseContext,
+  onAddSubtask,
 }: ReviewTaskCardProps): ReactElement {
   const translate = useTranslate();
   const styles = useStyles();
   const openTask = useOpenTask();
-  const { completeTasks, deleteTasks } = useTaskActions();
+  const { deleteTasks } = useTaskActions();
   const userId = useCurrentUser().id;
   const rejectedChange = useRejection("tasks", task.id);
+
+  function removeCard(action: () => unknown): void {
+    if (holdRow(task.id, "remove")) {
+      action();
+    }
+  }
 
   return (
     <Card style={styles.card}>
       <View style={styles.task}>
-        <TaskCheckbox task={task} onPress={() => completeTasks([task.id])} />
+        <TaskToggle task={task} />
         <Touchable onPress={() => openTask(task.id)} style={styles.texts}>
           <Text variant="row" numberOfLines={3}>
             {task.title}
@@ -57,18 +66,26 @@ export const ReviewTaskCard = memo(function ReviewTaskCard({
             label={`${translate("common.delete")}: ${task.title}`}
             color="textSecondary"
             size={sizes.iconMedium}
-            onPress={() => deleteTasks([task.id])}
+            onPress={() => removeCard(() => deleteTasks([task.id]))}
           />
         )}
       </View>
       <View style={styles.decisions}>
+        {list === "projects" && (
+          <DecisionButton
+            icon="add-circle-outline"
+            label={translate("review.addNextAction")}
+            taskTitle={task.title}
+            onPress={() => onAddSubtask(task.id)}
+          />
+        )}
         {listDecisions(list, task, userId).map((decision) => (
           <DecisionButton
             key={decision}
             icon={DECISION_ICONS[decision]}
             label={translate(`review.decisions.${decision}`)}
             taskTitle={task.title}
-            onPress={() => onDecide([task.id], decision)}
+            onPress={() => removeCard(() => onDecide([task.id], decision))}
           />
         ))}
         {list === "inbox" && (

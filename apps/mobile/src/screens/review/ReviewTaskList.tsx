@@ -3,6 +3,8 @@ import { FlatList, StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { RemovableRow } from "@/components/lists/RemovableRow";
+import { useHeldValue } from "@/components/lists/row-hold";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { MenuSheet } from "@/components/overlays/MenuSheet";
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
@@ -16,6 +18,7 @@ import type { Task } from "@/domain/tables/rows";
 import { editTask } from "@/domain/tasks/edit";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { ContextPickerSheet } from "@/features/pickers/ContextPickerSheet";
+import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
 import { useTranslate } from "@/i18n";
 import { sizes } from "@/theme";
 
@@ -29,11 +32,17 @@ type ReviewTaskListProps = {
   onDecide: (taskIds: string[], decision: ReviewDecision) => void;
 };
 
-export function ReviewTaskList({ list, tasks, onDecide }: ReviewTaskListProps): ReactElement {
+export function ReviewTaskList({
+  list,
+  tasks: currentTasks,
+  onDecide,
+}: ReviewTaskListProps): ReactElement {
   const translate = useTranslate();
   const runAction = useRunAction();
   const pullToRefresh = usePullToRefresh();
   const { value: pickerTaskId, openSheet: openPicker, sheetProps } = useSheetValue<string>();
+  const nextActionSheet = useSheetValue<string>();
+  const tasks = useHeldValue(currentTasks);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const decideAllAction = {
@@ -53,7 +62,7 @@ export function ReviewTaskList({ list, tasks, onDecide }: ReviewTaskListProps): 
   );
 
   function decideAllTasks(decision: ReviewDecision): void {
-    const taskIds = tasks.map((task) => task.id);
+    const taskIds = currentTasks.map((task) => task.id);
     onDecide(taskIds, decision);
   }
 
@@ -70,12 +79,15 @@ export function ReviewTaskList({ list, tasks, onDecide }: ReviewTaskListProps): 
         {...pullToRefresh}
         data={tasks}
         renderItem={({ item }) => (
-          <ReviewTaskCard
-            list={list}
-            task={item}
-            onDecide={onDecide}
-            onChooseContext={openPicker}
-          />
+          <RemovableRow rowId={item.id}>
+            <ReviewTaskCard
+              list={list}
+              task={item}
+              onDecide={onDecide}
+              onChooseContext={openPicker}
+              onAddSubtask={nextActionSheet.openSheet}
+            />
+          </RemovableRow>
         )}
         initialNumToRender={6}
         ListHeaderComponent={header}
@@ -94,6 +106,12 @@ export function ReviewTaskList({ list, tasks, onDecide }: ReviewTaskListProps): 
           onPress: () => decideAllTasks(decision),
         }))}
       />
+      {nextActionSheet.value !== null && (
+        <QuickAddSheet
+          {...nextActionSheet.sheetProps}
+          defaults={{ parentId: nextActionSheet.value }}
+        />
+      )}
       {pickerTaskId !== null && (
         <ContextPickerSheet
           {...sheetProps}

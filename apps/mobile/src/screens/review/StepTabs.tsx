@@ -5,7 +5,6 @@ import { View } from "react-native";
 import { Icon } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
-import type { ReviewList } from "@/domain/review/weekly-review";
 import type { Task } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, MAX_COMPACT_FONT_SCALE, radius, sizes, spacing } from "@/theme";
@@ -14,7 +13,7 @@ import { REVIEW_STEPS, type ReviewStep, STEP_ICONS } from "./review-steps";
 
 type StepTabsProps = {
   currentStep: ReviewStep;
-  tasksByList: Record<ReviewList, readonly Task[]>;
+  tasksByList: Partial<Record<ReviewStep, readonly Task[]>>;
   onSelect: (step: ReviewStep) => void;
 };
 
@@ -29,7 +28,7 @@ export function StepTabs({ currentStep, tasksByList, onSelect }: StepTabsProps):
   return (
     <View role="tablist" style={styles.tabs}>
       {REVIEW_STEPS.map((step, index) => {
-        const count = step === "report" ? null : tasksByList[step].length;
+        const count = tasksByList[step]?.length ?? null;
         const color = step === currentStep ? "primary" : "textSecondary";
         const nameParts = [
           translate(`review.steps.${step}`),
@@ -67,8 +66,18 @@ export function StepTabs({ currentStep, tasksByList, onSelect }: StepTabsProps):
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tabs: { flexDirection: "row", gap: spacing.xs, paddingHorizontal: spacing.screen },
-  tab: { flex: 1, minHeight: sizes.touchTarget },
+  // In a narrow window, the tabs keep their minimum width by overflowing into the padding.
+  tabs: {
+    flexDirection: "row",
+    justifyContent: "center",
+    paddingHorizontal: spacing.screen - spacing.xxs,
+  },
+  tab: {
+    flex: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.xxs,
+  },
   label: {
     flexGrow: 1,
     flexDirection: "row",

@@ -1,12 +1,16 @@
 import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/buttons/Button";
+import { DragProvider } from "@/components/drag/DragProvider";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { DockedPanel } from "@/components/overlays/DockedPanel";
 import { useToday } from "@/data/hooks/clock";
 import { getPeriodLastDate, getReviewPeriod } from "@/domain/reports/report-period";
 import { PeriodReport } from "@/features/reports/PeriodReport";
+import { useSchedule } from "@/features/schedule/use-schedule";
+import { UpcomingList } from "@/features/upcoming/UpcomingList";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
+import { addDays, DAYS_PER_WEEK } from "@/lib/time";
 import { navigateBack } from "@/platform/navigation";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
@@ -26,9 +30,9 @@ export function WeeklyReviewScreen(): ReactElement {
   return (
     <StackScreen title={translate("more.rows.review")}>
       <StepTabs currentStep={step} tasksByList={tasksByList} onSelect={setStep} />
-      {step === "report" ? (
-        <WeekReport />
-      ) : (
+      {step === "report" && <WeekReport />}
+      {step === "comingWeek" && <ComingWeek />}
+      {step !== "report" && step !== "comingWeek" && (
         <ReviewTaskList
           key={step}
           list={step}
@@ -57,6 +61,18 @@ function WeekReport(): ReactElement {
   const dateRange = formatDateRange(period.startDate, getPeriodLastDate(period));
   return (
     <PeriodReport period={period} header={<StepHeading step="report" subtitle={dateRange} />} />
+  );
+}
+
+function ComingWeek(): ReactElement {
+  const translate = useTranslate();
+  const today = useToday();
+  const days = useSchedule(addDays(today, 1), DAYS_PER_WEEK);
+  const heading = <StepHeading step="comingWeek" subtitle={translate("review.hints.comingWeek")} />;
+  return (
+    <DragProvider>
+      <UpcomingList days={days} today={today} header={heading} />
+    </DragProvider>
   );
 }
 

@@ -1,6 +1,7 @@
 import { pick } from "es-toolkit";
 import { useState } from "react";
 
+import { releaseRows } from "@/components/lists/row-hold";
 import { useToast } from "@/components/toasts/use-toast";
 import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
@@ -52,8 +53,10 @@ export function useWeeklyReview(): WeeklyReview {
   }
 
   function keepTasks(group: KeptGroup): void {
-    const undoKeep = (): void =>
+    const undoKeep = (): void => {
+      releaseRows();
       setKeptGroups((groups) => groups.filter((other) => other !== group));
+    };
     addKeptGroup(group);
     showToast({
       message: translate("review.results.keep", { count: group.taskIds.length }),
@@ -81,6 +84,7 @@ export function useWeeklyReview(): WeeklyReview {
     tasksByList: {
       inbox: listUndecidedTasks("inbox"),
       overdue: listUndecidedTasks("overdue"),
+      projects: listUndecidedTasks("projects"),
       waiting: listUndecidedTasks("waiting"),
       someday: listUndecidedTasks("someday"),
     },

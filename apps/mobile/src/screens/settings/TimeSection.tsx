@@ -11,6 +11,7 @@ import { useFormatters, useTranslate } from "@/i18n";
 import { getTimeZoneCity } from "@/lib/time-zone-list";
 
 import { ChoiceRow } from "./ChoiceRow";
+import { WorkingDaysRow } from "./WorkingDaysRow";
 import { WorkingHoursRow } from "./WorkingHoursRow";
 
 const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
@@ -47,6 +48,7 @@ export function TimeSection(): ReactElement {
         onChange={(timeFormat) => updateUser({ timeFormat })}
       />
       <WorkingHoursRow />
+      <WorkingDaysRow />
       <SwitchRow
         icon="hourglass-outline"
         title={translate("estimates.setting")}

@@ -16,6 +16,7 @@ import { NotificationManager } from "@/features/notifications/NotificationManage
 import { QuickAddProvider } from "@/features/quick-add/QuickAddProvider";
 import { TimeZoneOffer } from "@/features/settings/TimeZoneOffer";
 import { SyncStatusBanner } from "@/features/sync/SyncStatusBanner";
+import { TaskMenuHost } from "@/features/task-menu/TaskMenuHost";
 import { WideLayout } from "@/screens/wide/WideLayout";
 
 import { FirstSyncScreen } from "./FirstSyncScreen";
@@ -64,6 +65,7 @@ function AccountStack(): ReactElement {
         <GlobalShortcuts />
       </QuickAddProvider>
       <LinkRequestSheets />
+      <TaskMenuHost />
       <TaskLimitSheet />
       <EstimateSheet />
       <NotificationManager />

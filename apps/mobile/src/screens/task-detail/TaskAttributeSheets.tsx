@@ -18,10 +18,10 @@ import { ReminderPickerSheet } from "@/features/pickers/ReminderPickerSheet";
 import { SchedulePickerSheet } from "@/features/pickers/SchedulePickerSheet";
 import { RepeatPickerSheet } from "@/features/recurrence/RepeatPickerSheet";
 import { useScheduleActions } from "@/features/schedule/use-schedule-actions";
+import { MoveTaskSheet } from "@/features/tasks/MoveTaskSheet";
 import { useTranslate } from "@/i18n";
 import type { TimeRange } from "@/lib/time";
 
-import { MoveTaskSheet } from "./MoveTaskSheet";
 import { useEditTask } from "./use-edit-task";
 import type { TaskAttribute } from "./use-task-chips";
 

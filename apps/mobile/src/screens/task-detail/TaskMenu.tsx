@@ -9,10 +9,9 @@ import { findActiveTask } from "@/domain/tasks/task-tree";
 import { useAssignmentActions } from "@/features/assignment/use-assignment-actions";
 import { AttachFileButton } from "@/features/files/AttachFileButton";
 import { openNewTaskEntry } from "@/features/navigation/open-entry";
+import { MoveTaskSheet } from "@/features/tasks/MoveTaskSheet";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
-
-import { MoveTaskSheet } from "./MoveTaskSheet";
 
 type TaskMenuProps = {
   taskId: string;

@@ -7,7 +7,7 @@ import { DockedPanel } from "@/components/overlays/DockedPanel";
 import { Text } from "@/components/primitives/Text";
 import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser } from "@/data/hooks/rows";
-import { scheduleTaskOnDate } from "@/domain/schedule/actions";
+import { scheduleTaskOnDate } from "@/domain/planning/move-to-day";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
 import { useSchedule } from "@/features/schedule/use-schedule";

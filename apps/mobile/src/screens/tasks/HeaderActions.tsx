@@ -8,6 +8,8 @@ import { useTranslate } from "@/i18n";
 import { useIsNarrowWindow } from "@/theme/window-size";
 
 type HeaderActionsProps = {
+  /** False for Upcoming, which has neither views nor the calendar. */
+  hasViews: boolean;
   view: TaskView;
   onViewChange: (view: TaskView) => void;
   isCalendarOpen: boolean;
@@ -15,6 +17,7 @@ type HeaderActionsProps = {
 };
 
 export function HeaderActions({
+  hasViews,
   view,
   onViewChange,
   isCalendarOpen,
@@ -25,20 +28,24 @@ export function HeaderActions({
   const hasSearchButton = !useIsNarrowWindow();
   return (
     <>
-      <SegmentedSwitch
-        options={TASK_VIEWS.map((value) => ({
-          value,
-          label: translate(`taskList.views.${value}`),
-        }))}
-        value={view}
-        onChange={onViewChange}
-      />
-      <IconButton
-        icon={isCalendarOpen ? "calendar-clear" : "calendar-clear-outline"}
-        color={isCalendarOpen ? "primary" : "textPrimary"}
-        label={translate(isCalendarOpen ? "taskList.calendar.hide" : "taskList.calendar.show")}
-        onPress={onToggleCalendar}
-      />
+      {hasViews && (
+        <>
+          <SegmentedSwitch
+            options={TASK_VIEWS.map((value) => ({
+              value,
+              label: translate(`taskList.views.${value}`),
+            }))}
+            value={view}
+            onChange={onViewChange}
+          />
+          <IconButton
+            icon={isCalendarOpen ? "calendar-clear" : "calendar-clear-outline"}
+            color={isCalendarOpen ? "primary" : "textPrimary"}
+            label={translate(isCalendarOpen ? "taskList.calendar.hide" : "taskList.calendar.show")}
+            onPress={onToggleCalendar}
+          />
+        </>
+      )}
       {hasSearchButton && (
         <IconButton
           icon="search-outline"

@@ -23,14 +23,15 @@ export function ListMenuButton({ settings, onStartSelection }: ListMenuButtonPro
     settings.setCollapsedIds(parents.map((node) => node.row.id));
   }
 
-  const isTree = settings.options.view === "tree";
+  const hasRows = settings.tab !== "upcoming";
+  const isTree = hasRows && settings.options.view === "tree";
   const items = compact<MenuItem | false>([
     isNarrowWindow && {
       label: translate("common.search"),
       icon: "search-outline",
       onPress: () => router.navigate("/search"),
     },
-    {
+    hasRows && {
       label: translate("taskList.selection.start"),
       icon: "checkbox-outline",
       onPress: onStartSelection,

@@ -1,10 +1,8 @@
-import { act } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { buildTask } from "@/test/builders";
-import { advanceTime, renderApp } from "@/test/render-app";
-import { motion } from "@/theme";
+import { renderApp } from "@/test/render-app";
+import { swipeRow } from "@/test/task-list";
 
 const UNCHANGED = { status: "open", deletedAt: null };
 
@@ -16,13 +14,7 @@ test.each([
 ])("a swipe %s", async (_, translationX, endState, expectedFields) => {
   const { server } = await renderApp({ route: "/tasks", tasks: [buildTask({ id: "a" })] });
 
-  act(() =>
-    fireGestureHandler(getByGestureTestId("swipe-a"), [
-      { state: State.ACTIVE, translationX },
-      { state: endState, translationX },
-    ]),
-  );
-  await advanceTime(motion.exitMs);
+  await swipeRow("a", translationX, endState);
 
   expect(server.getRow("tasks", "a")).toMatchObject(expectedFields);
 });

@@ -6,10 +6,8 @@ import { EdgeFade } from "@/components/primitives/EdgeFade";
 import type { IconName } from "@/components/primitives/Icon";
 import { STATUS_FILTERS, type StatusFilter } from "@/domain/filters/filters";
 import { TASK_SORTS } from "@/domain/task-list/list-rows";
-import { GTD_LISTS, type GtdList } from "@/domain/tasks/gtd-lists";
 import { FilterChips } from "@/features/filters/FilterChips";
 import { OptionChip } from "@/features/filters/OptionChip";
-import { GTD_LIST_ICONS } from "@/features/tasks/gtd-list-icons";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
@@ -26,18 +24,9 @@ const STATUS_ICONS: Record<StatusFilter, IconName> = {
 export function TaskFilterBar({ settings, trailing }: TaskFilterBarProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
-  const { options, updateOptions, filter, setFilter } = settings;
-  const listName = options.gtdList ?? options.status;
-  const isDefaultList = listName === "open";
+  const { tab, options, updateOptions, filter, setFilter } = settings;
 
-  function selectList(name: GtdList | StatusFilter): void {
-    updateOptions({
-      gtdList: GTD_LISTS.find((gtdList) => gtdList === name) ?? null,
-      status: STATUS_FILTERS.find((status) => status === name) ?? "open",
-    });
-  }
-
-  const sortChip = options.view === "flat" && (
+  const sortChip = options.view === "flat" && tab !== "upcoming" && (
     <OptionChip
       icon="swap-vertical"
       title={translate("taskList.sortBy")}
@@ -48,38 +37,27 @@ export function TaskFilterBar({ settings, trailing }: TaskFilterBarProps): React
       onChange={(sort) => updateOptions({ sort })}
     />
   );
-  const listChip = (
-    <OptionChip<GtdList | StatusFilter>
-      title={translate("taskList.list")}
-      options={[
-        ...STATUS_FILTERS.map((value) => ({
-          value,
-          label: translate(`taskList.statuses.${value}`),
-          icon: STATUS_ICONS[value],
-        })),
-        ...GTD_LISTS.map((value) => ({
-          value,
-          label: translate(`taskList.lists.${value}`),
-          detail: translate(`taskList.empty.${value}.message`),
-          icon: GTD_LIST_ICONS[value],
-        })),
-      ]}
-      value={listName}
-      isSelected={!isDefaultList}
-      onChange={selectList}
-      onRemove={isDefaultList ? undefined : (): void => selectList("open")}
+  const statusChip = tab === "all" && (
+    <OptionChip
+      title={translate("taskList.status")}
+      options={STATUS_FILTERS.map((value) => ({
+        value,
+        label: translate(`taskList.statuses.${value}`),
+        icon: STATUS_ICONS[value],
+      }))}
+      value={options.status}
+      isSelected={options.status !== "open"}
+      onChange={(status) => updateOptions({ status })}
     />
   );
 
   return (
     <View style={styles.bar}>
       <View style={styles.chips}>
-        <ChipRow key={listName}>
-          {/* The chip of a selected GTD list is first, so that it is visible without scrolling. */}
-          {!isDefaultList && listChip}
+        <ChipRow>
+          {statusChip}
           {sortChip}
           <FilterChips filter={filter} onChange={setFilter} />
-          {isDefaultList && listChip}
         </ChipRow>
         <EdgeFade />
       </View>

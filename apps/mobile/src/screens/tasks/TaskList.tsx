@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from "react-native";
 import ReorderableList from "react-native-reorderable-list";
 
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { useHeldValue } from "@/components/lists/row-hold";
 import { useCellRemeasure } from "@/components/lists/use-cell-remeasure";
 import { usePullToRefresh } from "@/data/hooks/sync";
 import type { TaskListRow, TaskView } from "@/domain/task-list/list-rows";
@@ -30,7 +31,9 @@ const CELL_ANIMATIONS = { opacity: 1, transform: [] };
 export function TaskList(props: TaskListProps): ReactElement {
   const { ref, rows, view, selectedIds, isCalendarOpen, emptyState, onMove, ...handlers } = props;
   const pullToRefresh = usePullToRefresh();
-  const { displayedRows, preview, panGesture, dragProps } = useTreeDrag(rows, onMove);
+  const heldRows = useHeldValue(rows, Object.is);
+  const { displayedRows, preview, minContentHeight, setContentHeight, panGesture, dragProps } =
+    useTreeDrag(heldRows, onMove);
   const remeasureCells = useCellRemeasure(ref, displayedRows);
   useScrollToTop(ref);
 
@@ -49,6 +52,11 @@ export function TaskList(props: TaskListProps): ReactElement {
     );
   }
 
+  function handleContentSizeChange(_width: number, height: number): void {
+    setContentHeight(height);
+    remeasureCells?.();
+  }
+
   const listProps = {
     ...LONG_LIST_PROPS,
     ...pullToRefresh,
@@ -56,8 +64,8 @@ export function TaskList(props: TaskListProps): ReactElement {
     data: displayedRows,
     renderItem: renderRow,
     ListEmptyComponent: emptyState,
-    contentContainerStyle: styles.content,
-    onContentSizeChange: remeasureCells,
+    contentContainerStyle: [styles.content, { minHeight: minContentHeight }],
+    onContentSizeChange: handleContentSizeChange,
   };
 
   if (view === "flat") {

@@ -3,11 +3,14 @@ import { memo, type ReactElement } from "react";
 import type { PanGesture } from "react-native-gesture-handler";
 
 import { IconButton } from "@/components/buttons/IconButton";
+import { type SwipeAction, SwipeActions } from "@/components/drag/SwipeActions";
 import { useRow } from "@/data/hooks/rows";
 import type { DropTarget } from "@/domain/task-list/drop-target";
 import type { TaskListRow, TaskView } from "@/domain/task-list/list-rows";
 import { DraggableTask } from "@/features/tasks/DraggableTask";
+import { openTaskMenu } from "@/features/tasks/task-menu-request";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
+import { useGetToggleAction } from "@/features/tasks/use-get-toggle-action";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, MAX_INDENT_LEVELS, shadows, sizes, spacing } from "@/theme";
@@ -15,7 +18,6 @@ import { createThemedStyles, MAX_INDENT_LEVELS, shadows, sizes, spacing } from "
 import { DragHandle } from "./DragHandle";
 import { DropCaption } from "./DropCaption";
 import { SelectionCheckbox } from "./SelectionCheckbox";
-import { type SwipeAction, SwipeActions } from "./SwipeActions";
 
 export type CellHandlers = {
   onToggleCollapsed: (taskId: string) => void;
@@ -28,7 +30,7 @@ type TaskListCellProps = TaskListRow &
     view: TaskView;
     isSelecting: boolean;
     isSelected: boolean;
-    /** While the calendar is open, a long press drags the task instead of selecting it. */
+    /** While the calendar is open, a long press lifts the task. */
     isCalendarOpen: boolean;
     /** Set while this row is dragged by its handle. */
     dropTarget: DropTarget | undefined;
@@ -45,7 +47,8 @@ export const TaskListCell = memo(function TaskListCell(
   const styles = useStyles();
   const translate = useTranslate();
   const task = useRow("tasks", taskId);
-  const { toggleTask, deleteTasks } = useTaskActions();
+  const { deleteTasks } = useTaskActions();
+  const getToggleAction = useGetToggleAction();
   if (!task) {
     return null;
   }
@@ -53,12 +56,8 @@ export const TaskListCell = memo(function TaskListCell(
   const isDone = task.status === "done";
   const isCollapsed = childState === "collapsed";
   const toggleSelected = (): void => onToggleSelected(taskId);
-  const toggleAction: SwipeAction = {
-    label: translate(isDone ? "tasks.reopen" : "tasks.complete"),
-    icon: isDone ? "arrow-undo-outline" : "checkmark",
-    color: "primary",
-    onPress: () => toggleTask(task),
-  };
+  const menuOptions = { onSelect: toggleSelected };
+  const toggleAction = getToggleAction(task);
   const deleteAction: SwipeAction = {
     label: translate("common.delete"),
     icon: "trash-outline",
@@ -99,7 +98,8 @@ export const TaskListCell = memo(function TaskListCell(
       isEmphasized={childState !== "none"}
       showParent={view === "flat" || depth > MAX_INDENT_LEVELS}
       onPress={isSelecting ? toggleSelected : undefined}
-      onLongPress={isCalendarOpen ? undefined : toggleSelected}
+      menuOptions={menuOptions}
+      isDraggable={isCalendarOpen}
       leading={
         isSelecting ? (
           <SelectionCheckbox label={task.title} isSelected={isSelected} onPress={toggleSelected} />
@@ -124,7 +124,11 @@ export const TaskListCell = memo(function TaskListCell(
       style={[(isSelected || dropTarget) && styles.highlighted, dropTarget && styles.lifted]}
     >
       {isCalendarOpen ? (
-        <DraggableTask task={task} isEnabled={!isSelecting && !isDone}>
+        <DraggableTask
+          task={task}
+          isEnabled={!isSelecting && !isDone}
+          onReleaseInPlace={() => openTaskMenu({ taskId, ...menuOptions })}
+        >
           {item}
         </DraggableTask>
       ) : (

@@ -185,11 +185,10 @@ test("a tapped calendar day offers only tasks", async () => {
   expect(screen.queryByText("No task")).not.toBeOnTheScreen();
 });
 
-test("the List chip shows a GTD list", async () => {
+test("a tab shows its GTD list", async () => {
   const { user } = await renderTasks(["Now", "Later"], { Later: { isSomeday: true } });
 
-  await user.press(screen.getByLabelText("List: Open"));
-  await user.press(await screen.findByText("Someday"));
+  await user.press(await screen.findByRole("tab", { name: "Someday 1" }));
 
   expect(listTaskTitles()).toEqual(["Later"]);
 });
@@ -207,6 +206,7 @@ test("selected tasks get a due date together", async () => {
   const { user, server } = await renderTasks(["A", "B", "C"]);
 
   await user.longPress(screen.getByText("A"));
+  await user.press(await screen.findByText("Select"));
   await user.press(screen.getByText("C"));
   await user.press(screen.getByLabelText("Due date"));
   await user.press(await screen.findByText("Tomorrow"));
@@ -225,4 +225,23 @@ test("an assignee can neither move nor delete the task", async () => {
 
   expect(listTaskTitles()).toEqual(["A"]);
   expect(screen.queryByLabelText("Move A")).not.toBeOnTheScreen();
+});
+
+test("deleting a done task first names its open subtasks", async () => {
+  const { getDialog } = spyOnDialogs();
+  await renderTasks(["A", "  A1"], { A: { status: "done" } });
+
+  await runAccessibilityAction("A", "Delete");
+
+  expect(getDialog()).toMatchObject({ title: "Delete 1 open subtask too?", message: "• A1" });
+});
+
+test("Upcoming warns of an overbooked day", async () => {
+  const { user } = await renderTasks(["A"], {
+    A: { dueDate: "2027-01-14", estimatedMinutes: 630 },
+  });
+
+  await user.press(await screen.findByRole("tab", { name: "Upcoming 1" }));
+
+  expect(screen.getByText("1 h 30 min over")).toBeOnTheScreen();
 });

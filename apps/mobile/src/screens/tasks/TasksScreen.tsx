@@ -4,23 +4,29 @@ import { type FlatList, StyleSheet, View } from "react-native";
 import { Button } from "@/components/buttons/Button";
 import { IconButton } from "@/components/buttons/IconButton";
 import { DragProvider } from "@/components/drag/DragProvider";
+import { HiddenDuringDrag } from "@/components/drag/HiddenDuringDrag";
 import { FloatingButton } from "@/components/layout/FloatingButton";
 import { TabScreen } from "@/components/layout/TabScreen";
+import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser } from "@/data/hooks/rows";
 import { getFilterDefaults } from "@/domain/filters/filters";
 import type { TaskListRow } from "@/domain/task-list/list-rows";
+import type { ListTab } from "@/domain/task-list/list-tabs";
 import { useOpenTaskCount } from "@/features/actions/open-task-count";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
 import { useTranslate } from "@/i18n";
+import { addDays } from "@/lib/time";
 
 import { CalendarPanel } from "./CalendarPanel";
 import { HeaderActions } from "./HeaderActions";
 import { ListMenuButton } from "./ListMenuButton";
+import { ListTabs } from "./ListTabs";
 import { MoveMenu } from "./MoveMenu";
 import { SelectionBar } from "./SelectionBar";
 import { TaskFilterBar } from "./TaskFilterBar";
 import { TaskList } from "./TaskList";
 import { TasksEmptyState } from "./TasksEmptyState";
+import { UpcomingTab } from "./UpcomingTab";
 import { useContextParameter } from "./use-context-parameter";
 import { useMoveTasks } from "./use-move-tasks";
 import { useSelection } from "./use-selection";
@@ -29,6 +35,7 @@ import { useTaskListSettings } from "./use-task-list-settings";
 
 export function TasksScreen(): ReactElement {
   const translate = useTranslate();
+  const today = useToday();
   const settings = useTaskListSettings();
   const rows = useTaskListRows(settings);
   const moveTasks = useMoveTasks(settings);
@@ -40,11 +47,18 @@ export function TasksScreen(): ReactElement {
   const listRef = useRef<FlatList<TaskListRow>>(null);
   useContextParameter(settings);
 
-  const { options, updateOptions, filter } = settings;
+  const { tab, options, updateOptions, filter } = settings;
+  const isUpcoming = tab === "upcoming";
+  const hasCalendar = isCalendarOpen && !isUpcoming;
   // A new list starts at the top and mounts one viewport of rows, not all rows of the previous
   // list.
   const listKey = JSON.stringify([options, filter]);
   const endSelection = (): void => setSelectedIds(null);
+
+  function selectTab(nextTab: ListTab): void {
+    endSelection();
+    settings.selectTab(nextTab);
+  }
 
   /** A new task is prepended, open and not waiting, so the list settings change to include it. */
   function openQuickAdd(): void {
@@ -68,6 +82,7 @@ export function TasksScreen(): ReactElement {
     </>
   ) : (
     <HeaderActions
+      hasViews={!isUpcoming}
       view={options.view}
       onViewChange={(view) => updateOptions({ view })}
       isCalendarOpen={isCalendarOpen}
@@ -86,6 +101,7 @@ export function TasksScreen(): ReactElement {
         }
         actions={actions}
       >
+        <ListTabs selectedTab={tab} filter={filter} onSelect={selectTab} />
         <TaskFilterBar
           settings={settings}
           trailing={
@@ -93,26 +109,32 @@ export function TasksScreen(): ReactElement {
           }
         />
         <View style={styles.list}>
-          <TaskList
-            key={listKey}
-            ref={listRef}
-            rows={rows}
-            view={options.view}
-            selectedIds={selectedIds}
-            isCalendarOpen={isCalendarOpen}
-            emptyState={<TasksEmptyState settings={settings} onAddTask={openQuickAdd} />}
-            onMove={moveTasks}
-            onToggleCollapsed={settings.toggleCollapsed}
-            onToggleSelected={toggleSelected}
-            onOpenMoveMenu={setMoveMenuTaskId}
-          />
+          {isUpcoming ? (
+            <UpcomingTab filter={filter} />
+          ) : (
+            <TaskList
+              key={listKey}
+              ref={listRef}
+              rows={rows}
+              view={options.view}
+              selectedIds={selectedIds}
+              isCalendarOpen={isCalendarOpen}
+              emptyState={<TasksEmptyState settings={settings} onAddTask={openQuickAdd} />}
+              onMove={moveTasks}
+              onToggleCollapsed={settings.toggleCollapsed}
+              onToggleSelected={toggleSelected}
+              onOpenMoveMenu={setMoveMenuTaskId}
+            />
+          )}
         </View>
         {selectedIds && (
           <SelectionBar selectedIds={selectedIds} onMove={moveTasks} onEnd={endSelection} />
         )}
-        {!selectedIds && isCalendarOpen && <CalendarPanel />}
-        {!selectedIds && !isCalendarOpen && (
-          <FloatingButton label={translate("taskList.addTask")} onPress={openQuickAdd} />
+        {!selectedIds && hasCalendar && <CalendarPanel />}
+        {!selectedIds && !hasCalendar && (
+          <HiddenDuringDrag>
+            <FloatingButton label={translate("taskList.addTask")} onPress={openQuickAdd} />
+          </HiddenDuringDrag>
         )}
         <MoveMenu
           taskId={moveMenuTaskId}
@@ -123,7 +145,11 @@ export function TasksScreen(): ReactElement {
         <QuickAddSheet
           isOpen={isQuickAddOpen}
           onClose={() => setIsQuickAddOpen(false)}
-          defaults={{ ...getFilterDefaults(filter), isSomeday: options.gtdList === "someday" }}
+          defaults={{
+            ...getFilterDefaults(filter),
+            isSomeday: tab === "someday",
+            ...(isUpcoming && { dueDate: addDays(today, 1) }),
+          }}
         />
       </TabScreen>
     </DragProvider>

@@ -7,6 +7,7 @@ import { useStableValue } from "@/lib/use-stable-value";
 import type { TaskListSettings } from "./use-task-list-settings";
 
 export function useTaskListRows({
+  tab,
   options,
   filter,
   collapsedIds,
@@ -18,5 +19,6 @@ export function useTaskListRows({
   const today = useToday();
   const recentlyCompletedIds = useRecentlyCompletedIds();
   const query = { ...options, userId, today, filter, collapsedIds, recentlyCompletedIds };
-  return useStableValue(listTaskRows({ tasks, contexts, contacts }, query), areRowsEqual);
+  const rows = tab === "upcoming" ? [] : listTaskRows({ tasks, contexts, contacts }, query);
+  return useStableValue(rows, areRowsEqual);
 }

@@ -3,11 +3,15 @@ import { xor } from "es-toolkit";
 import { useDevicePreference } from "@/data/hooks/use-device-preference";
 import type { ItemFilter } from "@/domain/filters/filters";
 import { DEFAULT_LIST_OPTIONS, type TaskListOptions } from "@/domain/task-list/list-rows";
+import type { ListTab } from "@/domain/task-list/list-tabs";
+import { GTD_LISTS } from "@/domain/tasks/gtd-lists";
 import { useItemFilter } from "@/features/filters/use-item-filter";
 
 export type TaskListSettings = {
   options: TaskListOptions;
   updateOptions: (changes: Partial<TaskListOptions>) => void;
+  tab: ListTab;
+  selectTab: (tab: ListTab) => void;
   showOpenTasks: () => void;
   filter: ItemFilter;
   setFilter: (filter: ItemFilter) => void;
@@ -23,10 +27,23 @@ export function useTaskListSettings(): TaskListSettings {
   const [filter, setFilter] = useItemFilter("tasks");
   const [options, setOptions] = useDevicePreference("tasks.options", DEFAULT_LIST_OPTIONS);
   const [collapsedIds, setCollapsedIds] = useDevicePreference("tasks.collapsedIds", NO_IDS);
+  const [isUpcoming, setIsUpcoming] = useDevicePreference("tasks.isUpcoming", false);
+
+  function selectTab(tab: ListTab): void {
+    setIsUpcoming(tab === "upcoming");
+    setOptions({
+      ...options,
+      status: "open",
+      gtdList: GTD_LISTS.find((list) => list === tab) ?? null,
+    });
+  }
+
   return {
     options,
     updateOptions: (changes) => setOptions({ ...options, ...changes }),
-    showOpenTasks: () => setOptions({ ...options, status: "open", gtdList: null }),
+    tab: isUpcoming ? "upcoming" : (options.gtdList ?? "all"),
+    selectTab,
+    showOpenTasks: () => selectTab("all"),
     filter,
     setFilter,
     collapsedIds,

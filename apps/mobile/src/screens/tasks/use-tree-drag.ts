@@ -29,6 +29,8 @@ type Drag = {
   fromIndex: number;
   toIndex: number;
   depthOffset: number;
+  /** The height of the list's content before `row` was collapsed. */
+  contentHeight: number;
 };
 
 type DragProps = Pick<
@@ -40,6 +42,9 @@ type TreeDrag = {
   displayedRows: TaskListRow[];
   /** The dragged task and its drop target. */
   preview: { taskId: string; target: DropTarget } | null;
+  /** Keeps a list that is scrolled to its end from jumping when the dragged row collapses. */
+  minContentHeight: number | undefined;
+  setContentHeight: (height: number) => void;
   panGesture: PanGesture;
   dragProps: DragProps;
 };
@@ -54,6 +59,7 @@ export function useTreeDrag(rows: TaskListRow[], onMove: MoveHandler): TreeDrag 
   const [drag, setDrag] = useState<Drag | null>(null);
   const [remountCount, setRemountCount] = useState(0);
   const reorderListenerRef = useRef<() => void>(null);
+  const contentHeightRef = useRef(0);
   const isDragging = useSharedValue(false);
   const startX = useSharedValue(0);
   const depthOffset = useSharedValue(0);
@@ -71,7 +77,14 @@ export function useTreeDrag(rows: TaskListRow[], onMove: MoveHandler): TreeDrag 
     }
     playHaptic("dragStart");
     const snapshot = collapseRow(latestRowsRef.current, index);
-    setDrag({ row, rows: snapshot, fromIndex: index, toIndex: index, depthOffset: 0 });
+    setDrag({
+      row,
+      rows: snapshot,
+      fromIndex: index,
+      toIndex: index,
+      depthOffset: 0,
+      contentHeight: contentHeightRef.current,
+    });
   }
 
   function updateDrag(changes: Partial<Drag>): void {
@@ -160,6 +173,10 @@ export function useTreeDrag(rows: TaskListRow[], onMove: MoveHandler): TreeDrag 
   return {
     displayedRows: drag?.rows ?? rows,
     preview: drag && { taskId: drag.row.taskId, target: getDropTarget(drag) },
+    minContentHeight: drag?.contentHeight,
+    setContentHeight: (height) => {
+      contentHeightRef.current = height;
+    },
     panGesture,
     dragProps,
   };

@@ -3,29 +3,22 @@ import { memo, type ReactElement } from "react";
 import { Button } from "@/components/buttons/Button";
 import { ListRow } from "@/components/lists/ListRow";
 import { useHasPendingChange, useRejection } from "@/data/hooks/rows";
-import {
-  countDaysUntilPurge,
-  deleteTasks,
-  restoreTask,
-  TRASH_RETENTION_DAYS,
-  type TrashEntry,
-} from "@/domain/tasks/trash";
-import { useRunAction } from "@/features/actions/use-run-action";
+import { countDaysUntilPurge, TRASH_RETENTION_DAYS, type TrashEntry } from "@/domain/tasks/trash";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { RetryButton } from "@/features/errors/RetryButton";
 import { type MetadataItem, MetadataLine } from "@/features/tasks/MetadataLine";
 import { useTranslate } from "@/i18n";
 
-type TrashListItemProps = TrashEntry & { nowMs: number };
+type TrashListItemProps = TrashEntry & { nowMs: number; onRestore: (taskId: string) => void };
 
 export const TrashListItem = memo(function TrashListItem({
   task,
   deletedAt,
   subtaskCount,
   nowMs,
+  onRestore,
 }: TrashListItemProps): ReactElement {
   const translate = useTranslate();
-  const runAction = useRunAction();
   const rejectedChange = useRejection("tasks", task.id);
   // Retention starts when the server stores the deletion.
   const remainingDayCount = useHasPendingChange("tasks", task.id)
@@ -48,12 +41,7 @@ export const TrashListItem = memo(function TrashListItem({
       size="small"
       label={translate("trash.restore")}
       aria-label={translate("trash.restoreTask", { title: task.title })}
-      onPress={() =>
-        runAction((context) => restoreTask(context, task.id), {
-          undoMessage: translate("trash.restored"),
-          undoAction: (context) => deleteTasks(context, [task.id]),
-        })
-      }
+      onPress={() => onRestore(task.id)}
     />
   );
 

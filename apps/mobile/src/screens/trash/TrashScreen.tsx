@@ -5,6 +5,8 @@ import { FlatList, StyleSheet } from "react-native";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { RemovableRow } from "@/components/lists/RemovableRow";
+import { useHeldValue } from "@/components/lists/row-hold";
 import { Text } from "@/components/primitives/Text";
 import { useNowMs } from "@/data/hooks/clock";
 import { useCurrentUser, useTable } from "@/data/hooks/rows";
@@ -14,12 +16,14 @@ import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
 import { TrashListItem } from "./TrashListItem";
+import { useRestoreTask } from "./use-restore-task";
 
 export function TrashScreen(): ReactElement {
   const translate = useTranslate();
   const nowMs = useNowMs();
   const pullToRefresh = usePullToRefresh();
-  const entries = listTrashEntries(useTable("tasks"), useCurrentUser().id);
+  const entries = useHeldValue(listTrashEntries(useTable("tasks"), useCurrentUser().id), Object.is);
+  const restoreTask = useRestoreTask();
   const retentionText = translate("trash.retention", { days: TRASH_RETENTION_DAYS });
 
   return (
@@ -28,7 +32,11 @@ export function TrashScreen(): ReactElement {
         {...LONG_LIST_PROPS}
         data={entries}
         keyExtractor={(entry) => entry.task.id}
-        renderItem={({ item }) => <TrashListItem {...item} nowMs={nowMs} />}
+        renderItem={({ item }) => (
+          <RemovableRow rowId={item.task.id}>
+            <TrashListItem {...item} nowMs={nowMs} onRestore={restoreTask} />
+          </RemovableRow>
+        )}
         ListHeaderComponent={
           entries.length > 0 ? (
             <Text variant="label" color="textSecondary" style={styles.note}>

@@ -18,7 +18,7 @@ export const PRIMARY_DESTINATIONS: Destination[] = [
     labelKey: "more.tabs.workingDay",
     icon: "sunny-outline",
     isTab: true,
-    segments: [""],
+    segments: ["", "close-day"],
   },
   {
     href: "/tasks",

@@ -1,73 +1,102 @@
+import { xor } from "es-toolkit";
 import { useScrollToTop } from "expo-router";
-import { memo, type ReactElement, useRef } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
-import { SectionHeader } from "@/components/lists/SectionHeader";
+import { releaseRows, useHeldValue } from "@/components/lists/row-hold";
 import { useCellRemeasure } from "@/components/lists/use-cell-remeasure";
-import { useSheetValue } from "@/components/overlays/use-sheet-value";
-import { useRow } from "@/data/hooks/rows";
+import { useTable } from "@/data/hooks/rows";
 import { usePullToRefresh } from "@/data/hooks/sync";
+import { useDevicePreference } from "@/data/hooks/use-device-preference";
+import type { RowBlock } from "@/domain/planning/block-status";
 import {
-  WORKING_DAY_SECTIONS,
-  type WorkingDaySection,
-  type WorkingDaySections,
-} from "@/domain/schedule/working-day";
-import type { Task } from "@/domain/tables/rows";
-import { TaskScheduleSheet } from "@/features/schedule/TaskScheduleSheet";
-import { DraggableTask } from "@/features/tasks/DraggableTask";
-import { TaskListItem } from "@/features/tasks/TaskListItem";
+  areDayRowsEqual,
+  type DayListState,
+  type DayRow,
+  listDayRows,
+} from "@/domain/planning/day-rows";
+import type { WorkingDaySections } from "@/domain/schedule/working-day";
+import { RescheduleSheet } from "@/features/task-menu/RescheduleSheet";
 import { useTranslate } from "@/i18n";
-import type { CalendarDate } from "@/lib/time";
-import { useStableValue } from "@/lib/use-stable-value";
 import { sizes, spacing } from "@/theme";
 
-type DayTaskListProps = {
-  date: CalendarDate;
-  /** The heading of the tasks that are due on `date`. */
+import { type DayListProps, DayProjectItem, DayTaskItem } from "./DayListItems";
+import { DaySectionHeader } from "./DaySectionHeader";
+
+type DayTaskListProps = DayListProps & {
+  /** The heading of the tasks that are due on `listDate`. */
   dateTitle: string;
   sections: WorkingDaySections;
+  blocksByTaskId: Record<string, RowBlock>;
   isAllDone: boolean;
   onAddTask: () => void;
 };
 
-function isSection(key: string): key is WorkingDaySection {
-  return WORKING_DAY_SECTIONS.some((section) => section === key);
-}
+const DEFAULT_LIST_STATE: DayListState = { collapsedSections: [], foldedProjectIds: [] };
 
 export function DayTaskList({
-  date,
+  listDate,
+  today,
+  isCompact,
   dateTitle,
   sections,
+  blocksByTaskId,
   isAllDone,
   onAddTask,
 }: DayTaskListProps): ReactElement {
   const translate = useTranslate();
   const pullToRefresh = usePullToRefresh();
-  const listRef = useRef<FlatList<string>>(null);
+  const listRef = useRef<FlatList<DayRow>>(null);
   const remeasureCells = useCellRemeasure(listRef);
   useScrollToTop(listRef);
-  const { value: pickerTask, openSheet: openPicker, sheetProps } = useSheetValue<Task>();
+  const [listState, setListState] = useDevicePreference("workingDay.list", DEFAULT_LIST_STATE);
+  const [isRescheduleOpen, setIsRescheduleOpen] = useState(false);
+  const tasks = useTable("tasks");
+  const rows = useHeldValue(listDayRows(tasks, sections, listState), areDayRowsEqual);
+  const overdueIds = sections.overdue.filter(({ status }) => status !== "done").map(({ id }) => id);
 
-  // Section names and task ids, which most edits do not change.
-  const keys = useStableValue(
-    WORKING_DAY_SECTIONS.flatMap((section) =>
-      sections[section].length > 0 ? [section, ...sections[section].map(({ id }) => id)] : [],
-    ),
-  );
+  function updateListState(changes: Partial<DayListState>): void {
+    releaseRows();
+    setListState({ ...listState, ...changes });
+  }
 
-  function renderEntry({ item: key }: { item: string }): ReactElement {
-    if (!isSection(key)) {
-      return <DayTaskItem taskId={key} date={date} onSchedule={openPicker} />;
+  function renderRow({ item: row }: { item: DayRow }): ReactElement {
+    const listProps = { listDate, today, isCompact };
+    switch (row.kind) {
+      case "task":
+        return <DayTaskItem {...listProps} taskId={row.key} block={blocksByTaskId[row.key]} />;
+      case "project":
+        return (
+          <DayProjectItem
+            {...listProps}
+            row={row}
+            onToggle={(taskId) =>
+              updateListState({ foldedProjectIds: xor(listState.foldedProjectIds, [taskId]) })
+            }
+          />
+        );
+      case "section":
+        return (
+          <DaySectionHeader
+            row={row}
+            title={row.key === "due" ? dateTitle : translate(`workingDay.sections.${row.key}`)}
+            isCompact={isCompact}
+            action={
+              row.key === "overdue"
+                ? {
+                    label: translate("workingDay.reschedule"),
+                    onPress: () => setIsRescheduleOpen(true),
+                  }
+                : undefined
+            }
+            onToggle={() =>
+              updateListState({ collapsedSections: xor(listState.collapsedSections, [row.key]) })
+            }
+          />
+        );
     }
-    return (
-      <SectionHeader
-        title={key === "due" ? dateTitle : translate(`workingDay.sections.${key}`)}
-        color={key === "overdue" ? "error" : undefined}
-        style={styles.sectionHeader}
-      />
-    );
   }
 
   return (
@@ -76,58 +105,33 @@ export function DayTaskList({
         {...pullToRefresh}
         ref={listRef}
         testID="day-task-list"
-        data={keys}
-        keyExtractor={(key) => key}
-        renderItem={renderEntry}
+        data={rows}
+        renderItem={renderRow}
         {...LONG_LIST_PROPS}
-        contentContainerStyle={keys.length > 0 ? styles.content : styles.emptyContent}
+        contentContainerStyle={[styles.content, rows.length > 0 && styles.aboveFloatingButton]}
         onContentSizeChange={remeasureCells}
         ListEmptyComponent={
           <EmptyState
-            icon={isAllDone ? "checkmark-done-outline" : "sunny-outline"}
-            title={translate(isAllDone ? "workingDay.allDoneTitle" : "workingDay.emptyTitle")}
+            icon={isAllDone ? "cafe-outline" : "sunny-outline"}
+            title={translate(isAllDone ? "workingDay.nothingLeft" : "workingDay.emptyTitle")}
             message={isAllDone ? undefined : translate("workingDay.emptyMessage")}
             action={{ label: translate("workingDay.emptyAction"), onPress: onAddTask }}
             style={styles.emptyState}
           />
         }
       />
-      {pickerTask && <TaskScheduleSheet {...sheetProps} task={pickerTask} defaultDate={date} />}
+      <RescheduleSheet
+        isOpen={isRescheduleOpen}
+        onClose={() => setIsRescheduleOpen(false)}
+        taskIds={overdueIds}
+      />
     </>
   );
 }
 
-type DayTaskItemProps = { taskId: string; date: CalendarDate; onSchedule: (task: Task) => void };
-
-const DayTaskItem = memo(function DayTaskItem({
-  taskId,
-  date,
-  onSchedule,
-}: DayTaskItemProps): ReactElement | null {
-  const translate = useTranslate();
-  const task = useRow("tasks", taskId);
-  if (!task) {
-    return null;
-  }
-
-  const handleSchedule = (): void => onSchedule(task);
-  return (
-    <DraggableTask task={task} onReleaseInPlace={handleSchedule}>
-      <TaskListItem
-        taskId={taskId}
-        isCompact
-        hiddenDueDate={date}
-        accessibilityActions={[
-          { label: translate("schedule.scheduleTask"), onPress: handleSchedule },
-        ]}
-      />
-    </DraggableTask>
-  );
-});
-
 const styles = StyleSheet.create({
-  content: { paddingBottom: sizes.floatingButtonClearance },
-  emptyContent: { flexGrow: 1 },
+  // In a browser, `touchAction` passes horizontal touches through to `PeriodSwipe`.
+  content: { flexGrow: 1, touchAction: "pan-y" },
+  aboveFloatingButton: { paddingBottom: sizes.floatingButtonClearance },
   emptyState: { paddingHorizontal: spacing.sm },
-  sectionHeader: { minHeight: 38, marginBottom: -spacing.xs, paddingHorizontal: spacing.md },
 });

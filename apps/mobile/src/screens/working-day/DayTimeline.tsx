@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
+import { isItemDone } from "@/domain/schedule/items";
 import type { DaySchedule } from "@/domain/schedule/schedule";
 import type { Task } from "@/domain/tables/rows";
 import { DayAgendaSheet } from "@/features/schedule/DayAgendaSheet";
@@ -15,14 +16,26 @@ import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { SlotSheet } from "./SlotSheet";
 
-type DayTimelineProps = { day: DaySchedule; unscheduledTasks: Task[]; onTaskDrop: () => void };
+type DayTimelineProps = {
+  day: DaySchedule;
+  unscheduledTasks: Task[];
+  /** Adds the tasks that are due to the all-day row, for a layout without the list. */
+  hasDueTasks: boolean;
+  onTaskDrop: () => void;
+};
 
-export function DayTimeline({ day, unscheduledTasks, onTaskDrop }: DayTimelineProps): ReactElement {
+export function DayTimeline({
+  day,
+  unscheduledTasks,
+  hasDueTasks,
+  onTaskDrop,
+}: DayTimelineProps): ReactElement {
   const styles = useStyles();
   const slot = useSheetValue<TimeRange>();
   const agenda = useSheetValue<CalendarDate>();
-  // Tasks that are due are already in the list beside the timeline.
-  const allDayItems = day.allDayItems.filter((item) => item.event ?? item.isFutureOccurrence);
+  const allDayItems = day.allDayItems.filter(
+    (item) => item.event ?? item.isFutureOccurrence ?? (hasDueTasks && !isItemDone(item)),
+  );
   const days = useStableValue([{ ...day, allDayItems }], isEqual);
 
   return (

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { MS_PER_MINUTE } from "@/lib/time";
 import { buildTask, buildTasks, TODAY, USER_ID } from "@/test/builders";
+import { buildBlock, TOMORROW } from "@/test/planning";
 import { submitQuickAdd } from "@/test/quick-add";
 import { advanceTime, renderApp } from "@/test/render-app";
 import { dragTask, getTimelinePoint, mockTimelineLayout, pressEmptySlot } from "@/test/timeline";
@@ -96,4 +97,45 @@ test("the selected day follows midnight while it is today", async () => {
   await advanceTime(MS_PER_MINUTE);
 
   expect(screen.getByText("Wednesday, 13 January")).toBeOnTheScreen();
+});
+
+test("a double tap on a repeating task completes one occurrence", async () => {
+  const tasks = buildTasks(2, { dueDate: TODAY, recurrenceRule: "FREQ=DAILY" });
+  const { user, server } = await renderApp({ tasks });
+
+  await user.press(screen.getAllByRole("checkbox")[0]);
+  await user.press(screen.getAllByRole("checkbox")[0]);
+
+  expect(server.listRows("tasks").map(({ dueDate }) => dueDate)).toEqual([TOMORROW, TODAY]);
+});
+
+test("the current block starts its timer with one tap", async () => {
+  const { user, server } = await renderApp({
+    tasks: [{ ...task, ...buildBlock("11:00", "12:00") }],
+  });
+
+  await user.press(
+    within(screen.getByTestId("timeline")).getByLabelText("Start working on Report"),
+  );
+
+  expect(server.getRow("users", USER_ID)?.timerTaskId).toBe(task.id);
+});
+
+test("a dropped task keeps the length of its block", async () => {
+  await renderApp({ tasks: [{ ...task, ...buildBlock("14:00", "14:30") }] });
+
+  await dragTaskToTen();
+
+  expect(screen.getByLabelText(/^Report, 10:00 – 10:30/)).toBeOnTheScreen();
+});
+
+test("the full-width list survives a restart", async () => {
+  const { server, pressButton, unmount } = await renderApp();
+  await pressButton("Show only the list");
+
+  unmount();
+  await renderApp({ server });
+
+  expect(screen.getByLabelText("Show list and timeline")).toBeOnTheScreen();
+  expect(screen.queryByTestId("timeline")).not.toBeOnTheScreen();
 });

@@ -1,40 +1,50 @@
-import { upperFirst } from "es-toolkit";
-import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
-import { IconButton } from "@/components/buttons/IconButton";
 import { DatePickerSheet } from "@/components/dates/DatePickerSheet";
 import { DaySelector } from "@/components/dates/DaySelector";
 import { DragProvider } from "@/components/drag/DragProvider";
 import { HiddenDuringDrag } from "@/components/drag/HiddenDuringDrag";
+import { PeriodSwipe } from "@/components/drag/PeriodSwipe";
 import { FloatingButton } from "@/components/layout/FloatingButton";
 import { TabScreen } from "@/components/layout/TabScreen";
 import { useToday } from "@/data/hooks/clock";
 import { useDevicePreference } from "@/data/hooks/use-device-preference";
+import { PlanDaySheet } from "@/features/day-plan/PlanDaySheet";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
+import { useFormatDayName } from "@/features/schedule/use-format-day-name";
 import { useSelectedDate } from "@/features/schedule/use-selected-date";
 import { useFormatters, useTranslate } from "@/i18n";
-import { countDaysBetween, getWeekday } from "@/lib/time";
-import { createThemedStyles, sizes } from "@/theme";
+import { addDays } from "@/lib/time";
+import { useIsWideWindow } from "@/theme/window-size";
 
+import { DayColumns } from "./DayColumns";
+import { DayHeaderActions } from "./DayHeaderActions";
+import { DayNoticeBar } from "./DayNoticeBar";
 import { DayProgressLine } from "./DayProgressLine";
 import { DayTaskList } from "./DayTaskList";
 import { DayTimeline } from "./DayTimeline";
 import { DragHint } from "./DragHint";
-import { PlanDaySheet } from "./plan/PlanDaySheet";
+import type { DayLayout } from "./LayoutHandle";
 import { useWorkingDay } from "./use-working-day";
 
 export function WorkingDayScreen(): ReactElement {
   const translate = useTranslate();
-  const { formatLongDate, formatRelativeDate, formatWeekday } = useFormatters();
-  const styles = useStyles();
+  const { formatLongDate } = useFormatters();
+  const formatDayName = useFormatDayName();
+  const isWideWindow = useIsWideWindow();
   const today = useToday();
   const [date, selectDate] = useSelectedDate(today);
-  const { day, sections, unscheduledTasks, progress, plannedMinutes, markedDates } = useWorkingDay(
-    date,
-    today,
-  );
+  const {
+    day,
+    sections,
+    blocksByTaskId,
+    unscheduledTasks,
+    progress,
+    plannedMinutes,
+    notice,
+    markedDates,
+  } = useWorkingDay(date, today);
+  const [layout, setLayout] = useDevicePreference<DayLayout>("workingDay.layout", "split");
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
   const [isPlanOpen, setIsPlanOpen] = useState(false);
@@ -43,10 +53,33 @@ export function WorkingDayScreen(): ReactElement {
     false,
   );
 
-  const hasRelativeName = Math.abs(countDaysBetween(today, date)) <= 1;
-  const title = hasRelativeName
-    ? formatRelativeDate(date, today)
-    : upperFirst(formatWeekday(getWeekday(date)));
+  const title = formatDayName(date, today);
+  const list = (
+    <>
+      <DayTaskList
+        key={date}
+        listDate={date}
+        today={today}
+        isCompact={layout === "split" && !isWideWindow}
+        dateTitle={title}
+        sections={sections}
+        blocksByTaskId={blocksByTaskId}
+        isAllDone={notice?.kind === "finished"}
+        onAddTask={() => setIsQuickAddOpen(true)}
+      />
+      {!isHintDismissed && layout === "split" && unscheduledTasks.length > 0 && (
+        <DragHint onDismiss={() => setIsHintDismissed(true)} />
+      )}
+    </>
+  );
+  const timeline = (
+    <DayTimeline
+      day={day}
+      unscheduledTasks={unscheduledTasks}
+      hasDueTasks={layout === "timeline"}
+      onTaskDrop={() => setIsHintDismissed(true)}
+    />
+  );
 
   return (
     <DragProvider>
@@ -57,19 +90,12 @@ export function WorkingDayScreen(): ReactElement {
         subtitle={formatLongDate(date, today)}
         onSubtitlePress={() => setIsDatePickerOpen(true)}
         actions={
-          <>
-            <IconButton
-              icon="search-outline"
-              label={translate("common.search")}
-              onPress={() => router.navigate("/search")}
-            />
-            <IconButton
-              icon="color-wand-outline"
-              label={translate("planDay.title")}
-              disabled={date < today}
-              onPress={() => setIsPlanOpen(true)}
-            />
-          </>
+          <DayHeaderActions
+            date={date}
+            today={today}
+            onShowToday={() => selectDate(today)}
+            onPlan={() => setIsPlanOpen(true)}
+          />
         }
       >
         <DaySelector
@@ -79,26 +105,10 @@ export function WorkingDayScreen(): ReactElement {
           onSelect={selectDate}
         />
         <DayProgressLine progress={progress} plannedMinutes={plannedMinutes} />
-        <View style={styles.columns}>
-          <View style={styles.listColumn}>
-            <DayTaskList
-              key={date}
-              date={date}
-              dateTitle={title}
-              sections={sections}
-              isAllDone={progress.doneCount > 0 && progress.doneCount === progress.totalCount}
-              onAddTask={() => setIsQuickAddOpen(true)}
-            />
-            {!isHintDismissed && unscheduledTasks.length > 0 && (
-              <DragHint onDismiss={() => setIsHintDismissed(true)} />
-            )}
-          </View>
-          <DayTimeline
-            day={day}
-            unscheduledTasks={unscheduledTasks}
-            onTaskDrop={() => setIsHintDismissed(true)}
-          />
-        </View>
+        <DayNoticeBar key={date} notice={notice} onReplan={() => setIsPlanOpen(true)} />
+        <PeriodSwipe onSwipe={(dayCount) => selectDate(addDays(date, dayCount))}>
+          <DayColumns layout={layout} onLayoutChange={setLayout} list={list} timeline={timeline} />
+        </PeriodSwipe>
         <HiddenDuringDrag>
           <FloatingButton
             label={translate("workingDay.addTask")}
@@ -129,19 +139,3 @@ export function WorkingDayScreen(): ReactElement {
     </DragProvider>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  columns: {
-    flex: 1,
-    flexDirection: "row",
-    borderTopWidth: sizes.hairline,
-    borderColor: colors.separator,
-  },
-  listColumn: {
-    width: "45%",
-    minWidth: 156,
-    borderRightWidth: sizes.hairline,
-    borderColor: colors.separator,
-    backgroundColor: colors.surface,
-  },
-}));

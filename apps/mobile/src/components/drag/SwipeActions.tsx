@@ -9,7 +9,6 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { hasTouchInput } from "@/components/drag/pointer-input";
 import { Icon, type IconName } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import {
@@ -19,6 +18,8 @@ import {
   motion,
   useTheme,
 } from "@/theme";
+
+import { hasTouchInput } from "./pointer-input";
 
 export type SwipeAction = { label: string; icon: IconName; color: ColorName; onPress: () => void };
 

@@ -10,8 +10,9 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { installDragGuards } from "@/components/drag/pointer-input";
 import { motion } from "@/theme";
+
+import { installDragGuards } from "./pointer-input";
 
 type PeriodSwipeProps = {
   /** `periodCount` is 1 for the next period and -1 for the previous one. */

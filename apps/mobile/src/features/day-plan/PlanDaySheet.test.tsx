@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildTask, TODAY } from "@/test/builders";
+import { buildBlock } from "@/test/planning";
 import { renderApp } from "@/test/render-app";
 
 const invoice = buildTask({ title: "Invoice", dueDate: TODAY, priority: 1 });
@@ -8,7 +9,7 @@ const workshop = buildTask({ title: "Workshop", dueDate: TODAY, estimatedMinutes
 
 async function openPlan(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp(options);
-  await app.pressButton("Plan my day");
+  await app.pressButton("Plan day");
   return app;
 }
 
@@ -48,4 +49,15 @@ test("after the working hours, today's tasks can be planned for tomorrow", async
   await pressButton("Schedule 1 task");
 
   expect(server.listRows("tasks")).toMatchObject([{ scheduledStart: "2027-01-13T09:00:00.000Z" }]);
+});
+
+test("two taps repair a day with a slipped block", async () => {
+  const { server, pressButton } = await renderApp({
+    tasks: [buildTask(buildBlock("09:00", "10:30"))],
+  });
+
+  await pressButton(/1 block slipped/);
+  await pressButton("Update 1 task");
+
+  expect(server.listRows("tasks")).toMatchObject([buildBlock("11:30", "13:00")]);
 });

@@ -1,0 +1,1 @@
+export { CloseDayScreen as default } from "@/screens/close-day/CloseDayScreen";

@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { opacities } from "@/theme";
+
+import { useHeldAction } from "./row-hold";
+
+type RemovableRowProps = { rowId: string; children: ReactNode };
+
+/** Dims a removed row and ignores its taps while a hold keeps it in its list. */
+export function RemovableRow({ rowId, children }: RemovableRowProps): ReactElement {
+  const isRemoved = useHeldAction(rowId) === "remove";
+  return (
+    <View aria-hidden={isRemoved} style={isRemoved && styles.removed}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  removed: { opacity: opacities.dragged, pointerEvents: "none" },
+});

@@ -1,0 +1,203 @@
+import { groupBy, partition } from "es-toolkit";
+
+import { type ActionContext, type RowChange, updateRow } from "@/domain/changes/changes";
+import { moveItem, scheduleTask } from "@/domain/schedule/actions";
+import {
+  findFreeRange,
+  isRangeFree,
+  listFreeRanges,
+  subtractRange,
+} from "@/domain/schedule/free-time";
+import { findMainBlock, isTaskBlock, type TaskBlock } from "@/domain/schedule/items";
+import { DEFAULT_BLOCK_MS, roundUpToSlot, SLOT_MS } from "@/domain/schedule/slots";
+import type { Task } from "@/domain/tables/rows";
+import { editTask } from "@/domain/tasks/edit";
+import { isTaskOwner } from "@/domain/tasks/permissions";
+import { findActiveTask } from "@/domain/tasks/task-tree";
+import {
+  type CalendarDate,
+  getDateInZone,
+  getDayRange,
+  isSameRange,
+  moveRangeToDate,
+  type TimeRange,
+} from "@/lib/time";
+
+import {
+  getEstimatedDurationMs,
+  getWorkingHours,
+  listOccupyingItems,
+  type PlanningInput,
+} from "./working-hours";
+
+/** A block that needs a time: an existing one, or a new one for `task` if `block` is null. */
+export type BlockRequest = { task: Task; block: TaskBlock | null; durationMs: number };
+
+export type PlacedBlock = BlockRequest & TimeRange;
+
+export type DayMoveOptions = {
+  /** The blocks that move. By default, a task's blocks of today, or else its main block. */
+  blocks?: readonly TaskBlock[];
+  /** Moves a later due date too, which otherwise stays as a deadline. */
+  movesDeadline?: boolean;
+};
+
+export function createBlockRequest(task: Task, block: TaskBlock | null): BlockRequest {
+  return {
+    task,
+    block,
+    durationMs: block ? block.endMs - block.startMs : getEstimatedDurationMs(task),
+  };
+}
+
+export function writeBlock(context: ActionContext, placed: PlacedBlock): RowChange[] {
+  if (!placed.block) {
+    return scheduleTask(context, placed.task.id, placed);
+  }
+  return isSameRange(placed.block, placed) ? [] : moveItem(context, placed.block, placed);
+}
+
+/** Returns `date` from the start of the working hours, or today from the next slot, to midnight. */
+function getSearchBounds({ user, nowMs }: PlanningInput, date: CalendarDate): TimeRange {
+  const { startMs } = getWorkingHours(user, date);
+  const { endMs } = getDayRange(date, user.timeZone);
+  const isUnderway = nowMs > startMs && nowMs < endMs;
+  return { startMs: isUnderway ? Math.min(roundUpToSlot(nowMs), endMs - SLOT_MS) : startMs, endMs };
+}
+
+/** Covers the day after `date` too, because a block can cross midnight. */
+function listFreeTime(
+  input: PlanningInput,
+  date: CalendarDate,
+  requests: readonly BlockRequest[],
+): TimeRange[] {
+  const range = getDayRange(date, input.user.timeZone, 2);
+  const movedKeys = new Set(requests.map(({ block }) => block?.key));
+  const movedTasks = new Set<Task | null>(requests.map(({ task }) => task));
+  const otherItems = listOccupyingItems(input, range).filter((item) =>
+    item.isFutureOccurrence ? !movedTasks.has(item.task) : !movedKeys.has(item.key),
+  );
+  return listFreeRanges(otherItems, range);
+}
+
+/**
+ * Gives each request a time on `date`: its block's time of day if that is free and not past, or else
+ * the first free time. On a full day it overlaps other items.
+ */
+function placeBlocks(
+  input: PlanningInput,
+  date: CalendarDate,
+  requests: readonly BlockRequest[],
+): PlacedBlock[] {
+  const bounds = getSearchBounds(input, date);
+  let freeRanges = listFreeTime(input, date, requests);
+
+  function findRange({ block, durationMs }: BlockRequest): TimeRange {
+    const sameTime = block && moveRangeToDate(block, date, input.user.timeZone);
+    const preferredRange =
+      sameTime && sameTime.startMs >= input.nowMs
+        ? sameTime
+        : { startMs: bounds.startMs, endMs: bounds.startMs + durationMs };
+    return isRangeFree(freeRanges, preferredRange)
+      ? preferredRange
+      : (findFreeRange(freeRanges, bounds, durationMs) ?? preferredRange);
+  }
+
+  return requests.map((request) => {
+    const range = findRange(request);
+    freeRanges = subtractRange(freeRanges, range);
+    return { ...request, ...range };
+  });
+}
+
+/** Writes `placedBlocks`, which are blocks of `task`, and the fields that list it on `date`. */
+export function writeDayMove(
+  context: ActionContext,
+  task: Task,
+  date: CalendarDate,
+  placedBlocks: readonly PlacedBlock[],
+  { movesDeadline = false }: DayMoveOptions = {},
+): RowChange[] {
+  const { dueDate, deferUntilDate } = task;
+  const becomesDue = dueDate === null ? placedBlocks.length === 0 : dueDate < date || movesDeadline;
+  const changes = [
+    ...placedBlocks.flatMap((placed) => writeBlock(context, placed)),
+    ...editTask(context, task.id, {
+      isSomeday: false,
+      ...(becomesDue && { dueDate: date }),
+      ...(deferUntilDate !== null && deferUntilDate > date && { deferUntilDate: null }),
+    }),
+  ];
+  // A separate update of `deferUntilDate` would apply to the whole series of a repeating task.
+  const [taskChanges, eventChanges] = partition(changes, ({ table }) => table === "tasks");
+  const taskFields = Object.assign({}, ...taskChanges.map(({ fields }) => fields));
+  return taskChanges.length > 0
+    ? [updateRow("tasks", task.id, taskFields), ...eventChanges]
+    : eventChanges;
+}
+
+function listTodayBlocks(input: PlanningInput): TaskBlock[] {
+  const { timeZone } = input.user;
+  const today = getDayRange(getDateInZone(input.nowMs, timeZone), timeZone);
+  return listOccupyingItems(input, today).filter(isTaskBlock);
+}
+
+/** Moves the open tasks of `taskIds` so that each is listed on `date`. */
+export function moveTasksToDay(
+  context: ActionContext,
+  taskIds: readonly string[],
+  date: CalendarDate,
+  options: DayMoveOptions = {},
+): RowChange[] {
+  const { tables, user } = context;
+  const selectedBlocks = options.blocks ?? listTodayBlocks(context);
+
+  function listRequests(task: Task): BlockRequest[] {
+    const blocks = selectedBlocks.filter((block) => block.task.id === task.id);
+    if (blocks.length > 0) {
+      return blocks.map((block) => createBlockRequest(task, block));
+    }
+    const mainBlock = findMainBlock(task, tables.events, user.id);
+    const movesMainBlock = mainBlock !== null && !options.blocks;
+    const keepsDeadline = task.dueDate !== null && task.dueDate > date && !options.movesDeadline;
+    const needsBlock = isTaskOwner(task, user.id) ? keepsDeadline : task.dueDate !== date;
+    return movesMainBlock || needsBlock ? [createBlockRequest(task, mainBlock)] : [];
+  }
+
+  const tasks = taskIds
+    .flatMap((taskId) => findActiveTask(tables.tasks, taskId) ?? [])
+    .filter((task) => task.status !== "done");
+  const placedBlocks = placeBlocks(context, date, tasks.flatMap(listRequests));
+  const placedByTaskId = groupBy(placedBlocks, ({ task }) => task.id);
+  return tasks.flatMap((task) =>
+    writeDayMove(context, task, date, placedByTaskId[task.id] ?? [], options),
+  );
+}
+
+/** Returns the next free time today, after the request's block if that is today; null if none. */
+export function placeLaterToday(input: PlanningInput, request: BlockRequest): PlacedBlock | null {
+  const today = getDateInZone(input.nowMs, input.user.timeZone);
+  const { startMs, endMs } = getSearchBounds(input, today);
+  const blockEndMs = request.block && request.block.startMs < endMs ? request.block.endMs : 0;
+  const bounds = { startMs: Math.max(startMs, input.nowMs, blockEndMs), endMs };
+  const range = findFreeRange(listFreeTime(input, today, [request]), bounds, request.durationMs);
+  return range ? { ...request, ...range } : null;
+}
+
+/** Gives a task a block on `date` and keeps its due date. A first block has the default length. */
+export function scheduleTaskOnDate(
+  context: ActionContext,
+  taskId: string,
+  date: CalendarDate,
+): RowChange[] {
+  const { tables, user } = context;
+  const task = findActiveTask(tables.tasks, taskId);
+  if (!task) {
+    return [];
+  }
+  const block = findMainBlock(task, tables.events, user.id);
+  const request = block
+    ? createBlockRequest(task, block)
+    : { task, block, durationMs: DEFAULT_BLOCK_MS };
+  return placeBlocks(context, date, [request]).flatMap((placed) => writeBlock(context, placed));
+}

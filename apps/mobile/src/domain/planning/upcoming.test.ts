@@ -1,0 +1,69 @@
+import { getSchedule } from "@/domain/schedule/schedule";
+import { buildActionContext, buildTask, type TestData, TODAY, USER_ID } from "@/test/builders";
+import { buildBlock, buildMeeting, FRIDAY, TOMORROW } from "@/test/planning";
+
+import { getDayLoad } from "./day-load";
+import { listUpcomingRows } from "./upcoming";
+
+function buildFriday(data: TestData) {
+  const context = buildActionContext(data);
+  const { tasks, events } = context.tables;
+  const days = getSchedule(tasks, events, USER_ID, "UTC", FRIDAY, 1, TODAY);
+  return { rows: listUpcomingRows(days), load: getDayLoad(context, days[0]!) };
+}
+
+describe("rows", () => {
+  test("are the day, its events, its blocks and its due tasks", () => {
+    const tasks = [
+      buildTask({ title: "Due", dueDate: FRIDAY }),
+      buildTask({ title: "Block", ...buildBlock("09:00", "10:00", FRIDAY) }),
+    ];
+
+    const { rows } = buildFriday({ tasks, events: [buildMeeting("15:00", "16:00", FRIDAY)] });
+
+    expect(rows.map((row) => (row.kind === "day" ? row.date : row.item.title))).toEqual([
+      FRIDAY,
+      "Event",
+      "Block",
+      "Due",
+    ]);
+  });
+
+  test("show a future occurrence as read-only", () => {
+    const { rows } = buildFriday({
+      tasks: [buildTask({ dueDate: TODAY, recurrenceRule: "FREQ=DAILY" })],
+    });
+
+    expect(rows.map(({ kind }) => kind)).toEqual(["day", "event"]);
+  });
+});
+
+describe("load", () => {
+  test("counts overlapping items each, inside the working hours", () => {
+    const tasks = [buildTask(buildBlock("17:00", "20:00", FRIDAY))];
+
+    const { load } = buildFriday({ tasks, events: [buildMeeting("16:00", "18:00", FRIDAY)] });
+
+    expect(load).toEqual({ bookedMinutes: 180, capacityMinutes: 540 });
+  });
+
+  test("counts the estimate of a due task", () => {
+    expect(
+      buildFriday({ tasks: [buildTask({ dueDate: FRIDAY, estimatedMinutes: 45 })] }).load
+        .bookedMinutes,
+    ).toBe(45);
+  });
+
+  test.each([
+    ["has a block on an earlier day", buildBlock("09:00", "10:00", TOMORROW)],
+    ["a teammate does", { assigneeId: "user-2" }],
+  ])("omits a due task that %s", (_, fields) => {
+    expect(
+      buildFriday({ tasks: [buildTask({ dueDate: FRIDAY, ...fields })] }).load.bookedMinutes,
+    ).toBe(0);
+  });
+
+  test("has no capacity on a day off", () => {
+    expect(buildFriday({ user: { workingDays: [1, 2, 3, 4] } }).load.capacityMinutes).toBeNull();
+  });
+});

@@ -1,0 +1,63 @@
+import { useToast } from "@/components/toasts/use-toast";
+import { useAccount } from "@/data/account/account-context";
+import type { Action, RowChange } from "@/domain/changes/changes";
+import {
+  type DayMoveOptions,
+  moveTasksToDay,
+  type PlacedBlock,
+  writeDayMove,
+} from "@/domain/planning/move-to-day";
+import { useRunAction } from "@/features/actions/use-run-action";
+import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
+import { type CalendarDate, getDateInZone } from "@/lib/time";
+import { playHaptic } from "@/platform/haptics";
+
+type DayMoves = {
+  moveTasks: (
+    taskIds: readonly string[],
+    date: CalendarDate,
+    options?: DayMoveOptions,
+  ) => Promise<void>;
+  /** Moves a task to the day of `placed`, with that block. */
+  moveTaskToTime: (placed: PlacedBlock) => Promise<void>;
+};
+
+/** Returns the moves to a day, each with one Undo. It subscribes to no rows. */
+export function useDayMoves(): DayMoves {
+  const { store } = useAccount();
+  const { timeZone } = useLocaleSettings();
+  const { formatRelativeDate, formatRelativeDateTime } = useFormatters();
+  const { showToast } = useToast();
+  const translate = useTranslate();
+  const runAction = useRunAction();
+
+  async function runMove(action: Action, date: CalendarDate, count: number): Promise<void> {
+    const today = getDateInZone(store.getNowMs(), timeZone);
+
+    function describeMove(changes: RowChange[]): string {
+      const start = changes
+        .map(({ fields }) => fields.scheduledStart ?? fields.start)
+        .find(Boolean);
+      const when =
+        count === 1 && typeof start === "string"
+          ? formatRelativeDateTime(Date.parse(start), today)
+          : formatRelativeDate(date, today);
+      return translate("taskMenu.moved", { count, when });
+    }
+
+    playHaptic("drop");
+    const changes = await runAction(action, { undoMessage: describeMove });
+    if (changes?.length === 0) {
+      showToast({ message: translate("taskMenu.alreadyOnDay") });
+    }
+  }
+
+  return {
+    moveTasks: (taskIds, date, options) =>
+      runMove((context) => moveTasksToDay(context, taskIds, date, options), date, taskIds.length),
+    moveTaskToTime: (placed) => {
+      const date = getDateInZone(placed.startMs, timeZone);
+      return runMove((context) => writeDayMove(context, placed.task, date, [placed]), date, 1);
+    },
+  };
+}

@@ -1,0 +1,114 @@
+import { isEqual } from "es-toolkit";
+import { useScrollToTop } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { type FlatList, StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from "react-native-reanimated";
+
+import { type DragItem, useIsDragging } from "@/components/drag/drag-context";
+import { DropZone } from "@/components/drag/DropZone";
+import { useDropList } from "@/components/drag/use-drop-list";
+import { useEdgeAutoScroll } from "@/components/drag/use-edge-auto-scroll";
+import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { useHeldValue } from "@/components/lists/row-hold";
+import { useCellRemeasure } from "@/components/lists/use-cell-remeasure";
+import { usePullToRefresh } from "@/data/hooks/sync";
+import { getDragOptions, listUpcomingRows, type UpcomingRow } from "@/domain/planning/upcoming";
+import type { DaySchedule } from "@/domain/schedule/schedule";
+import { useDayMoves } from "@/features/schedule/use-day-moves";
+import { useRecentlyCompletedIds } from "@/features/tasks/recently-completed";
+import type { CalendarDate } from "@/lib/time";
+import { sizes } from "@/theme";
+
+import { DayHeading, EventLine, UpcomingTask } from "./UpcomingRows";
+
+type UpcomingListProps = {
+  days: readonly DaySchedule[];
+  today: CalendarDate;
+  header?: ReactElement;
+  onEndReached?: () => void;
+};
+
+/** A drag ends if its row unmounts, so the row must stay in the window while the list scrolls. */
+const DRAG_WINDOW_SIZE = 21;
+
+/** The events, tasks and load of `days`. A task drags to another day. It needs a `DragProvider`. */
+export function UpcomingList({
+  days,
+  today,
+  header,
+  onEndReached,
+}: UpcomingListProps): ReactElement {
+  const pullToRefresh = usePullToRefresh();
+  const { moveTasks } = useDayMoves();
+  const isDragging = useIsDragging();
+  const retainedIds = useRecentlyCompletedIds();
+  const rows = useHeldValue(listUpcomingRows(days, retainedIds), isEqual);
+  const listRef = useAnimatedRef<FlatList<UpcomingRow>>();
+  const remeasureCells = useCellRemeasure(listRef, rows);
+  useScrollToTop(listRef);
+  const scrollY = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
+  const [contentHeight, setContentHeight] = useState(0);
+
+  function handleDrop(item: DragItem, date: CalendarDate): void {
+    const row = rows.find(({ key }) => key === item.id);
+    if (row?.kind === "task" && row.date !== date) {
+      void moveTasks([row.task.id], date, getDragOptions(row));
+    }
+  }
+
+  function handleContentSizeChange(_width: number, height: number): void {
+    setContentHeight(height);
+    remeasureCells?.();
+  }
+
+  const { viewportRef, addZone, hoveredZoneId, measurement } = useDropList({
+    scrollY,
+    onDrop: handleDrop,
+  });
+  useEdgeAutoScroll({
+    isActive: isDragging,
+    scrollRef: listRef,
+    scrollY,
+    contentHeight,
+    measurement,
+  });
+
+  function renderRow({ item: row }: { item: UpcomingRow }): ReactElement {
+    return (
+      <DropZone zoneId={row.date} isHovered={row.date === hoveredZoneId} onMeasure={addZone}>
+        {row.kind === "day" && <DayHeading date={row.date} today={today} />}
+        {row.kind === "event" && <EventLine item={row.item} date={row.date} />}
+        {row.kind === "task" && <UpcomingTask row={row} today={today} />}
+      </DropZone>
+    );
+  }
+
+  return (
+    <View ref={viewportRef} collapsable={false} style={styles.viewport}>
+      <Animated.FlatList
+        {...LONG_LIST_PROPS}
+        {...pullToRefresh}
+        ref={listRef}
+        testID="upcoming-list"
+        data={rows}
+        renderItem={renderRow}
+        windowSize={isDragging ? DRAG_WINDOW_SIZE : LONG_LIST_PROPS.windowSize}
+        ListHeaderComponent={header}
+        onScroll={handleScroll}
+        onEndReached={onEndReached}
+        onContentSizeChange={handleContentSizeChange}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  content: { paddingBottom: sizes.floatingButtonClearance },
+});

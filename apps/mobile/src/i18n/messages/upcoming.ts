@@ -1,0 +1,25 @@
+import { defineMessages } from "./define-messages";
+
+export const upcoming = defineMessages({
+  en: {
+    load: "%{booked} of %{capacity}",
+    loadLabel: "Working hours booked",
+    free: "%{duration} free",
+    over: "%{duration} over",
+    dayOff: "Day off",
+  },
+  de: {
+    load: "%{booked} von %{capacity}",
+    loadLabel: "Belegte Arbeitszeit",
+    free: "%{duration} frei",
+    over: "%{duration} zu viel",
+    dayOff: "Freier Tag",
+  },
+  es: {
+    load: "%{booked} de %{capacity}",
+    loadLabel: "Horario laboral ocupado",
+    free: "%{duration} libres",
+    over: "%{duration} de más",
+    dayOff: "Día libre",
+  },
+});

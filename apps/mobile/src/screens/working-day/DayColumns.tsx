@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { useIsDragging } from "@/components/drag/drag-context";
+import { createThemedStyles, shadows, sizes } from "@/theme";
+
+import { type DayLayout, LayoutHandle } from "./LayoutHandle";
+
+type DayColumnsProps = {
+  layout: DayLayout;
+  onLayoutChange: (layout: DayLayout) => void;
+  list: ReactNode;
+  timeline: ReactNode;
+};
+
+/**
+ * Shows the list, the timeline or both. While a task of the full-width list is lifted, the timeline
+ * lies over that list, so that no row moves under the finger.
+ */
+export function DayColumns({
+  layout,
+  onLayoutChange,
+  list,
+  timeline,
+}: DayColumnsProps): ReactElement {
+  const styles = useStyles();
+  const isDragging = useIsDragging();
+  return (
+    <View style={styles.columns}>
+      {layout !== "timeline" && (
+        <View style={layout === "split" ? styles.narrowList : styles.fill}>{list}</View>
+      )}
+      {(layout !== "list" || isDragging) && (
+        <View style={layout === "list" ? styles.overlay : styles.fill}>{timeline}</View>
+      )}
+      {!isDragging && (
+        <LayoutHandle layout={layout} dividerOffset={LIST_WIDTH} onChange={onLayoutChange} />
+      )}
+    </View>
+  );
+}
+
+const LIST_WIDTH = "47%";
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  columns: {
+    flex: 1,
+    flexDirection: "row",
+    borderTopWidth: sizes.hairline,
+    borderColor: colors.separator,
+  },
+  fill: { flex: 1 },
+  narrowList: {
+    width: LIST_WIDTH,
+    borderRightWidth: sizes.hairline,
+    borderColor: colors.separator,
+  },
+  overlay: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: LIST_WIDTH,
+    backgroundColor: colors.background,
+    boxShadow: shadows.floating,
+  },
+}));

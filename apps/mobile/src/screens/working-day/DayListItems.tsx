@@ -1,0 +1,98 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { IconButton } from "@/components/buttons/IconButton";
+import { Text } from "@/components/primitives/Text";
+import { useRow } from "@/data/hooks/rows";
+import type { RowBlock } from "@/domain/planning/block-status";
+import type { ProjectRow } from "@/domain/planning/day-rows";
+import { BlockTimerButton } from "@/features/schedule/BlockTimerButton";
+import { DayTaskRow } from "@/features/schedule/DayTaskRow";
+import { DurationLabel } from "@/features/tasks/DurationLabel";
+import { useTranslate } from "@/i18n";
+import type { CalendarDate } from "@/lib/time";
+import { sizes, spacing } from "@/theme";
+
+export type DayListProps = { listDate: CalendarDate; today: CalendarDate; isCompact: boolean };
+
+type DayTaskItemProps = DayListProps & { taskId: string; block: RowBlock | undefined };
+
+export const DayTaskItem = memo(function DayTaskItem({
+  taskId,
+  block,
+  ...listProps
+}: DayTaskItemProps): ReactElement | null {
+  const task = useRow("tasks", taskId);
+  if (!task) {
+    return null;
+  }
+
+  const { listDate, today, isCompact } = listProps;
+  const hasTimerButton =
+    block?.status === "current" ||
+    (block?.status === "slipped" && listDate === today && !isCompact);
+  return (
+    <DayTaskRow
+      {...listProps}
+      task={task}
+      block={block && { startMs: block.startMs, isSlipped: block.status === "slipped" }}
+      hasCountdown={!block && !isCompact}
+      trailing={
+        hasTimerButton ? (
+          <BlockTimerButton task={task} style={isCompact ? styles.compactButton : styles.button} />
+        ) : (
+          !isCompact && <DurationLabel task={task} block={block} />
+        )
+      }
+    />
+  );
+});
+
+type DayProjectItemProps = DayListProps & { row: ProjectRow; onToggle: (taskId: string) => void };
+
+/** Heads a project's undated subtasks, and names the first of them while they are folded. */
+export function DayProjectItem({
+  row,
+  onToggle,
+  ...listProps
+}: DayProjectItemProps): ReactElement | null {
+  const translate = useTranslate();
+  const { taskId, isFolded, subtaskCount, previewTitles } = row;
+  const task = useRow("tasks", taskId);
+  if (!task) {
+    return null;
+  }
+
+  const count = subtaskCount - previewTitles.length;
+  const suffix = count > 0 ? ` ${translate("tasks.andMore", { count })}` : "";
+  const preview = (
+    <Text variant="caption" color="textSecondary" numberOfLines={2}>
+      {previewTitles.join(", ") + suffix}
+    </Text>
+  );
+  return (
+    <DayTaskRow
+      {...listProps}
+      task={task}
+      isEmphasized
+      caption={isFolded ? preview : undefined}
+      trailing={
+        <IconButton
+          icon={isFolded ? "chevron-forward" : "chevron-down"}
+          label={translate(isFolded ? "taskList.expand" : "taskList.collapse", {
+            title: task.title,
+          })}
+          color="textSecondary"
+          size={sizes.iconMedium}
+          onPress={() => onToggle(taskId)}
+          style={listProps.isCompact ? styles.compactButton : styles.button}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignSelf: "center", marginRight: spacing.xs },
+  compactButton: { marginLeft: -spacing.md },
+});
