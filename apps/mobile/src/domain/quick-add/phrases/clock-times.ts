@@ -29,7 +29,7 @@ const DIGITS = /^(\d\d?)(?:([:.]?)([0-5]\d)(?::00)?)?$/;
 const DOTTED_QUARTER_HOUR = /\.(00|15|30|45)$/;
 const MINUTE_DIGITS = /^[0-5]\d$/;
 const HOURS_PER_HALF_DAY = 12;
-const QUARTER_HOUR_MINUTES = 15;
+export const QUARTER_HOUR_MINUTES = 15;
 
 function readNamedTime(scanner: Scanner): TypedTime | undefined {
   const hour = scanner.readNumericKey(scanner.words.namedTimes);

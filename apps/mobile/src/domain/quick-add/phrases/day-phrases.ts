@@ -101,18 +101,19 @@ export function readDayPhrase(scanner: Scanner): Reading | undefined {
   return lastDate < scanner.today ? { ...reading, confidence: "invalid" } : reading;
 }
 
+function skipDayPreposition(scanner: Scanner): boolean {
+  const { words } = scanner;
+  const prepositions = [words.dayPrepositions, words.startPrepositions, words.endPrepositions];
+  if (prepositions.some((list) => scanner.skip(list))) {
+    return true;
+  }
+  const adverbs = [words.relativeDays, words.todayParts, words.relativeWeeks];
+  return scanner.skip(words.datePrepositions) && !adverbs.some((table) => scanner.isAt(table));
+}
+
 /** Reads "on Friday", "by tomorrow" or "starting next week". */
 export function readIntroducedDayPhrase(scanner: Scanner): Reading | undefined {
-  const { words } = scanner;
-  const hasPreposition =
-    [words.dayPrepositions, words.startPrepositions, words.endPrepositions].some((list) =>
-      scanner.skip(list),
-    ) ||
-    (scanner.skip(words.datePrepositions) &&
-      ![words.relativeDays, words.todayParts, words.relativeWeeks].some((table) =>
-        scanner.isAt(table),
-      ));
-  const reading = hasPreposition ? readDayPhrase(scanner) : undefined;
+  const reading = skipDayPreposition(scanner) ? readDayPhrase(scanner) : undefined;
   if (!reading || reading.confidence === "invalid") {
     return reading;
   }

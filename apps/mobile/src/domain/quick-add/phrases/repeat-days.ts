@@ -106,13 +106,12 @@ function readPositionedWeekday(scanner: Scanner): RepeatDays | undefined {
 
 /** Reads "15th", "15", "first day" or "last day". `isMarked` is false for a plain number. */
 function readMonthDay(scanner: Scanner): { monthDay: number; isMarked: boolean } | undefined {
-  const { dayArticles, cardinalDayMarkers, periods, of } = scanner.words;
-  scanner.skip(dayArticles);
+  const { dayArticles, cardinalDayMarkers, periods, ordinalSuffixes, of, isVerbFinal } =
+    scanner.words;
+  const hasArticle = scanner.skip(dayArticles);
   const startIndex = scanner.index;
   const position = scanner.read(readPosition);
-  if (position) {
-    scanner.skipKey(periods, "day");
-  }
+  const namesDay = position !== undefined && scanner.skipKey(periods, "day");
   const monthDay =
     position === LAST_POSITION ? LONGEST_MONTH_DAYS : (position ?? readCardinal(scanner));
   if (
@@ -123,8 +122,12 @@ function readMonthDay(scanner: Scanner): { monthDay: number; isMarked: boolean }
   ) {
     return undefined;
   }
+  // A word alone is a day only as a noun: "jeden Ersten", but not "every second" or "los últimos".
+  const isOrdinalDay =
+    position !== undefined &&
+    (namesDay || hasArticle || scanner.isAfter(ordinalSuffixes) || isVerbFinal);
   const isMarked =
-    position !== undefined || scanner.isAfter(cardinalDayMarkers, startIndex) || scanner.isAt(of);
+    isOrdinalDay || scanner.isAfter(cardinalDayMarkers, startIndex) || scanner.isAt(of);
   return { monthDay, isMarked };
 }
 

@@ -38,6 +38,14 @@ function readFrequency(scanner: Scanner): Period | undefined {
     : undefined;
 }
 
+/** Whether the frequency just read describes the next word, as in "the last quarterly report". */
+function isAfterFrequencyAdjective(scanner: Scanner): boolean {
+  const { frequencies, ambiguousPhrases } = scanner.words;
+  return (
+    scanner.isAfter(frequencies) && scanner.isAfter(ambiguousPhrases) && scanner.isAtContentWord()
+  );
+}
+
 function skipDaysPreposition(scanner: Scanner): boolean {
   const { habitualMarkers, datePrepositions, dayPrepositions } = scanner.words;
   return [habitualMarkers, datePrepositions, dayPrepositions].some((words) => scanner.skip(words));
@@ -99,7 +107,7 @@ function readDaysThenFrequency(scanner: Scanner): RepeatPattern | undefined {
     () => scanner.skip(every) && scanner.skipKey(periods, "quarter"),
   );
   const period = readFrequency(scanner);
-  if (period?.unit !== "month") {
+  if (period?.unit !== "month" || isAfterFrequencyAdjective(scanner)) {
     return undefined;
   }
   if (!isQuarterly) {
@@ -116,7 +124,7 @@ function readWeekdaysThenFrequency(scanner: Scanner): RepeatPattern | undefined 
   const days = readDaysOfWeek(scanner);
   scanner.skipSymbol(",");
   const pattern = days && readFrequencyThenDays(scanner);
-  return pattern?.period.unit === "week" && !scanner.hasReadAmbiguousPhrase(scanner.index - 1)
+  return pattern?.period.unit === "week" && !isAfterFrequencyAdjective(scanner)
     ? { ...pattern, ...days }
     : undefined;
 }

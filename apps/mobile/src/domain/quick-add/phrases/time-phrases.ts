@@ -1,7 +1,7 @@
 import type { Scanner } from "@/domain/quick-add/scanner/scanner";
 import { getMinuteOfDay, getUtcDate, MINUTES_PER_HOUR, MS_PER_MINUTE } from "@/lib/time";
 
-import { isPlainHour } from "./clock-times";
+import { isPlainHour, QUARTER_HOUR_MINUTES } from "./clock-times";
 import { readDayPhrase, readIntroducedDayPhrase } from "./day-phrases";
 import { readDuration } from "./durations";
 import { isAfterNumberLabel } from "./numbers";
@@ -79,7 +79,9 @@ export function readTimePhrase(scanner: Scanner): Reading | undefined {
   const { minute, is24Hour } = typed.time.start;
   const isReference =
     !is24Hour && minute < FIRST_TWO_DIGIT_MINUTE && minute % PLANNING_STEP_MINUTES !== 0;
-  return isReference || isAfterNumberLabel(scanner, startIndex)
+  // Without "a las", "12 y 15" is two numbers.
+  const isPair = scanner.isAfter(scanner.words.minutesAfterHour);
+  return isReference || isPair || isAfterNumberLabel(scanner, startIndex)
     ? undefined
     : { parts, confidence: "likely" };
 }
@@ -115,7 +117,14 @@ export function readTimeAfterDay(scanner: Scanner): Reading | undefined {
 export function readTimeBeforeDay(scanner: Scanner): Reading | undefined {
   const startIndex = scanner.index;
   const time = readTimeOfDay(scanner)?.time;
-  if (!time || (!time.end && isPlainHour(time.start)) || isSmallNumberRange(scanner, time)) {
+  if (!time || isSmallNumberRange(scanner, time)) {
+    return undefined;
+  }
+  const isAmount =
+    isPlainHour(time.start) ||
+    scanner.isMonthFirst ||
+    time.start.minute % QUARTER_HOUR_MINUTES !== 0;
+  if (!time.end && isAmount) {
     return undefined;
   }
   // After a plural, as in "tickets 3-5", the numbers count something.

@@ -37,6 +37,7 @@ test.each([
   ["Call Gran [28/1]", "2027-01-28"],
   ["Recycling [alternate Thursdays]", "2027-01-14 FREQ=WEEKLY;INTERVAL=2;BYDAY=TH"],
   ["Renew Radio Times [next Monday]", "2027-01-18"],
+  ["Dentist [10.30 tomorrow]", "2027-01-14 10:30-11:30"],
 ])("reads the schedule of %p", (sentence, schedule) => {
   expect(parseSentence("en-GB", sentence)).toEqual({
     title: removeBracketedWords(sentence),

@@ -63,6 +63,8 @@ test.each([
   ["Monthly report [by the 5th]", "2027-02-05"],
   ["Plan next week [on Friday]", "2027-01-15"],
   ["🎂 Mia [Feb 3]", "2027-02-03"],
+  ["Pay Sam 12.50 [tomorrow]", "2027-01-14"],
+  ["Release 2.10 [Friday]", "2027-01-15"],
 ])("reads the day of %p", (sentence, schedule) => {
   expect(parseSentence("en-US", sentence)).toEqual({
     title: removeBracketedWords(sentence),
@@ -330,6 +332,8 @@ test.each([
   ["Review last week [every Monday]", "2027-01-18 FREQ=WEEKLY;BYDAY=MO"],
   ["Pills at 8am and 8pm [every day]", "2027-01-13 FREQ=DAILY"],
   ["Rent [on the first day of every month]", "2027-02-01 FREQ=MONTHLY;BYMONTHDAY=1"],
+  ["Rent [monthly on the first]", "2027-02-01 FREQ=MONTHLY;BYMONTHDAY=1"],
+  ["Rent [on the first and fifteenth of every month]", "2027-01-15 FREQ=MONTHLY;BYMONTHDAY=1,15"],
 ])("reads the repeat of %p", (sentence, schedule) => {
   expect(parseSentence("en-US", sentence)).toEqual({
     title: removeBracketedWords(sentence),
@@ -447,6 +451,9 @@ test.each([
   "Worksheets for grades 3rd through 5th",
   "Review items 4 to 6",
   "Count off from 1 to 10",
+  "Review the last quarterly report",
+  "Send 2nd monthly payment",
+  "Enjoy every second",
 ])("leaves %p whole", (title) => {
   expect(parseSentence("en-US", title)).toEqual({ title, schedule: "" });
 });

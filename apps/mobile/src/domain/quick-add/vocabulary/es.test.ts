@@ -49,6 +49,7 @@ test.each([
   ["Ir [el sábado] a Mar del Plata", "2027-01-16"],
   ["Recoger [el lunes] los 2 paquetes", "2027-01-18"],
   ["Entregar [el lunes] el primer capítulo", "2027-01-18"],
+  ["Cenar los dos [el viernes]", "2027-01-15"],
 ])("reads the day of %p", (sentence, schedule) => {
   expect(parseSentence("es-ES", sentence)).toEqual({
     title: removeBracketedWords(sentence),
@@ -139,6 +140,7 @@ test.each([
   ["Viaje [del viernes 12 al lunes 15 de febrero]", "2027-02-12 to 2027-02-15"],
   ["Reunión [a las 10] con Ana [hasta las 12]", "2027-01-13 10:00-12:00"],
   ["Vacaciones [de lunes a viernes]", "2027-01-18 to 2027-01-22"],
+  ["Clase [mañana de 10 a 11 y media]", "2027-01-14 10:00-11:30"],
 ])("reads the range of %p", (sentence, schedule) => {
   expect(parseSentence("es-ES", sentence)).toEqual({
     title: removeBracketedWords(sentence),
@@ -231,6 +233,8 @@ test.each([
     "2027-01-14 08:00-09:00 FREQ=DAILY;UNTIL=20270120",
   ],
   ["Pagar [cada mes] el primer recibo", "2027-01-13 FREQ=MONTHLY;BYMONTHDAY=13"],
+  ["Luz [todos los 15]", "2027-01-15 FREQ=MONTHLY;BYMONTHDAY=15"],
+  ["Luz [los días 15]", "2027-01-15 FREQ=MONTHLY;BYMONTHDAY=15"],
 ])("reads the repeat of %p", (sentence, schedule) => {
   expect(parseSentence("es-ES", sentence)).toEqual({
     title: removeBracketedWords(sentence),
@@ -287,6 +291,9 @@ test.each([
   "Cierre de fin de mes",
   "Leer páginas 10 a 15",
   "Leer de la página 10 a la 15",
+  "Pagar los 20 que debo",
+  "Leer los últimos",
+  "Pagar facturas 12 y 15",
 ])("leaves %p whole", (title) => {
   expect(parseSentence("es-ES", title)).toEqual({ title, schedule: "" });
 });

@@ -56,7 +56,7 @@ export const SPANISH: Vocabulary = {
   endPrepositions: "hasta [el]",
   monthPrepositions: "de, en, durante",
   dayArticles: "el, [el] día, días, [el] próximo [día], este",
-  cardinalDayMarkers: `el, del, al, los, día[s], lun[es], mar[tes], mié[rcoles], jue[ves], vie[rnes],
+  cardinalDayMarkers: `el, del, al, todos los, día[s], lun[es], mar[tes], mié[rcoles], jue[ves], vie[rnes],
     sáb[ado], dom[ingo]`,
   dayFillers: "mismo, como muy tarde, a más tardar",
   endOfDay: "(al|a|antes del|para el) (final|fin) del día, antes de [la] medianoche",
