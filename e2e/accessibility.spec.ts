@@ -62,7 +62,7 @@ test("the detail screens are accessible", async ({ page, user }) => {
 });
 
 test("the lists and reports are accessible", async ({ page, user }) => {
-  await createSampleData(user);
+  const { contactId } = await createSampleData(user);
 
   await expectAccessibleScreens(page, {
     "/contexts": "Context green",
@@ -70,6 +70,8 @@ test("the lists and reports are accessible", async ({ page, user }) => {
     "/team": "Estimate the budget",
     "/messages": "Approve the photos",
     "/reports": "Relaunch",
+    [`/reports?contactId=${contactId}`]: "Create statement",
+    [`/statement?contactId=${contactId}`]: "Statement of hours",
     "/trash": "Trash is empty",
     "/review": "Inbox",
   });

@@ -39,6 +39,22 @@ test("a report downloads as CSV", async ({ page, user }) => {
   );
 });
 
+test("a statement is ready to print while offline", async ({ page, user }) => {
+  const [contactId] = await user.pushRows("contacts", [{ name: "Marta", hourlyRate: 9000 }]);
+  const [start, end] = [9, 10.5].map((hour) => NOON_ZONE.getInstant(hour, "2026-03-04"));
+  await user.pushRows("diaryEntries", [{ start, end, contactId, note: "<b>Workshop</b>" }]);
+  await page.goto(`/statement?contactId=${contactId}&date=2026-03-04`);
+  const printButton = page.getByRole("button", { name: "Print or save as PDF" });
+  await expect(printButton).toBeVisible();
+
+  await page.context().setOffline(true);
+  await printButton.click();
+
+  await expect(page.frameLocator("#print-frame").locator("tbody tr").first()).toHaveText(
+    /<b>Workshop<\/b>1:30.135\.00/,
+  );
+});
+
 test("a timer stopped on two offline devices is logged once", async ({
   page,
   user,

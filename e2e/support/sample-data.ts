@@ -39,6 +39,7 @@ export async function createSampleData(user: ApiUser) {
   const [entryId] = await user.pushRows("diaryEntries", [
     { ...range, taskId, note: "Read the brief", rating: 3 },
     { ...range, note: "Mail", rating: 1 },
+    { ...range, taskId, source: "auto_complete", isEstimated: true },
   ]);
   return { taskId, assignedTaskId, contactId, eventId, entryId };
 }

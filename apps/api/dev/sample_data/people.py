@@ -56,7 +56,7 @@ def build_users(calendar: SampleCalendar, password_hash: str) -> SampleUsers:
 
 def build_contacts(owner: User) -> dict[str, Contact]:
     """Returns the contacts by name."""
-    return {
+    contacts = {
         name: Contact(
             id=uuid4(),
             owner_id=owner.id,
@@ -68,6 +68,9 @@ def build_contacts(owner: User) -> dict[str, Contact]:
         )
         for index, (name, organization, notes) in enumerate(CONTACTS)
     }
+    contacts["Marta Klein"].hourly_rate = 90_00
+    contacts["Marta Klein"].monthly_budget_minutes = 20 * 60
+    return contacts
 
 
 def build_team_members(

@@ -33,6 +33,15 @@ async def test_a_second_completion_keeps_a_confirmed_entry(account):
     assert (await account.pull_row("diaryEntries", entry_id)).items() >= confirmation.items()
 
 
+async def test_a_recovery_restores_a_corrected_entry(account):
+    entry_id = create_id()
+    await account.apply(build_completion_entry(entry_id))
+
+    await account.apply(build_completion_entry(entry_id, end=LATER_END) | {"recovery": {}})
+
+    assert (await account.pull_row("diaryEntries", entry_id))["end"] == LATER_END
+
+
 async def test_a_completion_after_an_undo_replaces_the_entry(account):
     entry_id = create_id()
     await account.apply(build_completion_entry(entry_id))

@@ -10,7 +10,7 @@ from daybranch.changes.fields import was_written_after
 from daybranch.models.diary_entry import DiaryEntry
 
 RECORDING_FIELDS = frozenset({"start", "end", "source", "deleted_at"})
-"""Only the create of a recording sends all of these."""
+"""The create of a recording sends all of these, and an edit does not."""
 TIME_FIELDS = ("start", "end", "is_estimated")
 
 

@@ -1,7 +1,7 @@
 import { buildDiaryEntry, buildTables, TODAY } from "@/test/builders";
 
 import { getLoggedPeriod } from "./logged-time";
-import { buildStatement } from "./statement";
+import { buildStatement, hasOverlap } from "./statement";
 
 function buildPeriod(...entryFields) {
   return getLoggedPeriod(
@@ -38,4 +38,13 @@ test("an estimate is never billed", () => {
   const period = buildPeriod({}, { isEstimated: true });
 
   expect(buildStatement(period, { hourlyRate: 9000 })).toMatchObject({ minutes: 60, amount: 9000 });
+});
+
+test.each([
+  ["09:09", true],
+  ["09:10", false],
+])("a line from %s overlaps one until 09:10: %s", (time, expected) => {
+  const period = buildPeriod(TEN_MINUTES, { start: `${TODAY}T${time}:00.000Z` });
+
+  expect(hasOverlap(buildStatement(period, { hourlyRate: null }).lines)).toBe(expected);
 });

@@ -54,3 +54,10 @@ export function buildStatement(
     excludedIntervals,
   };
 }
+
+/** Returns whether the `lines` of a statement bill any minute twice. */
+export function hasOverlap(lines: readonly StatementLine[]): boolean {
+  return lines.some(
+    ({ interval }, index) => interval.startMs < (lines[index - 1]?.interval.endMs ?? -Infinity),
+  );
+}

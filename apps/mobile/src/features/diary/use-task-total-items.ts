@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import { useTable } from "@/data/hooks/rows";
 import type { LoggedPeriod } from "@/domain/reports/logged-time";
+import type { ReportFilter } from "@/domain/reports/report-filter";
 import { flattenTotals, getTaskTotals, type Total } from "@/domain/reports/totals";
 import { findActiveRow, type Task } from "@/domain/tables/rows";
 import { getSourceFinder } from "@/domain/tasks/inheritance";
@@ -17,15 +18,17 @@ function isTask(group: Task | string | null): group is Task {
 
 /**
  * Returns the time per task. A press expands a task whose subtasks have time, or else opens it.
- * With `isDetailed`, top-level tasks start expanded and time without a task is listed by its note.
+ * With a `filter`, top-level tasks start expanded and time without a task is listed by its note.
  */
-export function useTaskTotalItems(period: LoggedPeriod, isDetailed = false): TotalBarItem[] {
+export function useTaskTotalItems(period: LoggedPeriod, filter?: ReportFilter): TotalBarItem[] {
   const translate = useTranslate();
   const openTask = useOpenTask();
   const tasks = useTable("tasks");
   const contexts = useTable("contexts");
   const [toggledIds, setToggledIds] = useState<string[]>([]);
   const findContextSource = getSourceFinder(tasks, "contextId", contexts);
+  const isDetailed = filter !== undefined;
+  const defaultColor = findActiveRow(contexts, filter?.rowId)?.color ?? "primary";
 
   function isExpanded({ group, depth }: Total<Task | string>): boolean {
     return isTask(group) && toggledIds.includes(group.id) !== (isDetailed && depth === 0);
@@ -36,7 +39,12 @@ export function useTaskTotalItems(period: LoggedPeriod, isDetailed = false): Tot
     const { group, depth } = total;
     if (!isTask(group)) {
       const label = group ?? translate("diary.noTask");
-      return { key: `unlinked:${group}`, label, time: total, color: group ? "primary" : "outline" };
+      return {
+        key: `unlinked:${group}`,
+        label,
+        time: total,
+        color: group ? defaultColor : "outline",
+      };
     }
 
     const color = findActiveRow(contexts, findContextSource(group)?.contextId)?.color ?? "primary";

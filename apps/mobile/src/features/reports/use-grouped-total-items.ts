@@ -31,7 +31,7 @@ export function useGroupedTotalItems(
   { filter, onOpenReport }: TotalListOptions,
 ): TotalBarItem[] {
   const translate = useTranslate();
-  const taskItems = useTaskTotalItems(period, filter !== undefined);
+  const taskItems = useTaskTotalItems(period, filter);
   const contexts = useTable("contexts");
   const contacts = useTable("contacts");
 

@@ -18,5 +18,9 @@ export async function sharePdf(html: string): Promise<void> {
     frame.addEventListener("load", resolve);
     document.body.append(frame);
   });
+  // A browser may name the PDF after the page instead of the frame.
+  const pageTitle = document.title;
+  document.title = frame.contentDocument?.title ?? pageTitle;
   frame.contentWindow?.print();
+  document.title = pageTitle;
 }

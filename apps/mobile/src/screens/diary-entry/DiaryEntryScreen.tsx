@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 
 import { useRow } from "@/data/hooks/rows";
-import { getChangedFields } from "@/domain/changes/changed-fields";
 import { setNotesBase } from "@/domain/changes/notes";
 import { deleteEntry, editEntry } from "@/domain/diary/entry-actions";
 import type { DiaryEntry } from "@/domain/tables/rows";
@@ -9,7 +8,7 @@ import { useRunAction } from "@/features/actions/use-run-action";
 import { MissingRowScreen } from "@/features/forms/MissingRowScreen";
 import { useTranslate } from "@/i18n";
 
-import { type EntryValues, getEntryFields, getEntryValues } from "./entry-values";
+import { type EntryValues, getEditedFields, getEntryValues } from "./entry-values";
 import { EntryForm } from "./EntryForm";
 
 export function DiaryEntryScreen({ entryId }: { entryId: string }): ReactElement {
@@ -27,11 +26,7 @@ function ExistingEntryForm({ entry }: { entry: DiaryEntry }): ReactElement {
   const [initialValues] = useState(() => getEntryValues(entry));
 
   async function saveEntry(values: EntryValues): Promise<boolean> {
-    const fields = getChangedFields(getEntryFields(initialValues), getEntryFields(values));
-    if (values.formerTaskTitle !== initialValues.formerTaskTitle) {
-      // The `taskId` of an entry whose task was deleted is null already, so "No task" is no change.
-      fields.taskId = values.taskId;
-    }
+    const fields = getEditedFields(initialValues, values);
     return (
       (await runAction(() => setNotesBase(editEntry(entry.id, fields), initialValues.note))) !==
       null

@@ -74,7 +74,7 @@ export function EntryForm({
         />
       )}
       <EntryTimeFields control={control} entry={entry} />
-      <EntryTaskField control={control} />
+      <EntryTaskField form={form} />
       <EntryReferenceChips control={control} />
       <View style={styles.note}>
         <FormTextField

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { type Control, useController, useWatch } from "react-hook-form";
+import { type UseFormReturn, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
 import { ListRow } from "@/components/lists/ListRow";
@@ -12,21 +12,23 @@ import { spacing } from "@/theme";
 
 import type { EntryValues } from "./entry-values";
 
-export function EntryTaskField({ control }: { control: Control<EntryValues> }): ReactElement {
+export function EntryTaskField({ form }: { form: UseFormReturn<EntryValues> }): ReactElement {
   const translate = useTranslate();
-  const { value: taskId, onChange } = useController({ control, name: "taskId" }).field;
-  const { value: formerTitle, onChange: setFormerTitle } = useController({
-    control,
-    name: "formerTaskTitle",
-  }).field;
+  const { control, setValue } = form;
+  const [taskId, formerTitle] = useWatch({ control, name: ["taskId", "formerTaskTitle"] });
   const task = useRow("tasks", taskId);
   const { timeZone } = useCurrentUser();
   const date = getDateInZone(useWatch({ control, name: "range" }).startMs, timeZone);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function selectTask(selectedId: string | null): void {
-    onChange(selectedId);
-    setFormerTitle(null);
+    setValue("taskId", selectedId, { shouldDirty: true });
+    setValue("formerTaskTitle", null, { shouldDirty: true });
+    if (formerTitle !== null && selectedId !== null) {
+      // These came from the deleted task, and would override those of the new one.
+      setValue("contextId", null, { shouldDirty: true });
+      setValue("contactId", null, { shouldDirty: true });
+    }
   }
 
   return (

@@ -48,9 +48,15 @@ export function EntryTimeFields({ control, entry }: EntryTimeFieldsProps): React
     },
   });
 
+  const { value: isConfirmed, onChange: setIsConfirmed } = useController({
+    control,
+    name: "isConfirmed",
+  }).field;
   const minutes = Math.max(0, getEntryMinutes(serializeTimeRange(range)));
   const isEstimated =
-    entry?.isEstimated === true && isSameRange(range, parseTimeRange(entry.start, entry.end));
+    entry?.isEstimated === true &&
+    !isConfirmed &&
+    isSameRange(range, parseTimeRange(entry.start, entry.end));
 
   /** Changing the date moves the start and the end. Changing the time moves only the start. */
   function changeStart(startMs: number): void {
@@ -79,6 +85,16 @@ export function EntryTimeFields({ control, entry }: EntryTimeFieldsProps): React
         title={translate("diary.form.duration")}
         subtitle={isEstimated ? translate("estimates.formHint") : undefined}
         value={formatLoggedDuration(minutes, isEstimated)}
+        trailing={
+          isEstimated && (
+            <Button
+              variant="plain"
+              size="small"
+              label={translate("estimates.confirm")}
+              onPress={() => setIsConfirmed(true)}
+            />
+          )
+        }
         hasSeparator={false}
       />
       <DurationChips range={range} onChange={onChange} />

@@ -44,6 +44,7 @@ export const DiaryEntryRow = memo(function DiaryEntryRow({
   const { width, fontScale } = useWindowDimensions();
   const rejectedChange = useRejection("diaryEntries", entry.id);
   const taskTitle = useTableSelector((tables) => getEntryTaskTitle(entry, tables.tasks));
+  const taskId = useTableSelector((tables) => findActiveTask(tables.tasks, entry.taskId)?.id);
 
   const title = getEntryTitle(entry, taskTitle, translate);
   const range = getEntryRange(entry);
@@ -59,6 +60,19 @@ export const DiaryEntryRow = memo(function DiaryEntryRow({
   const rating = findRatingAppearance(entry.rating);
   const ratingBadge = rating && <Badge label={translate(rating.labelKey)} color={rating.color} />;
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_SIDE_BADGE || rejectedChange !== undefined;
+
+  function renderAction(): ReactElement | null {
+    if (rejectedChange) {
+      return <RetryButton change={rejectedChange} />;
+    }
+    if (minutesOnDay === 0) {
+      return null;
+    }
+    if (entry.isEstimated) {
+      return <EstimateChip entry={entry} title={title} />;
+    }
+    return taskId ? <ContinueButton taskId={taskId} title={title} /> : null;
+  }
 
   return (
     <ListRow
@@ -82,51 +96,37 @@ export const DiaryEntryRow = memo(function DiaryEntryRow({
         </>
       }
       accessory={!isNarrow && ratingBadge}
-      trailing={
-        rejectedChange ? (
-          <RetryButton change={rejectedChange} />
-        ) : (
-          <EntryAction entry={entry} title={title} />
-        )
-      }
+      trailing={renderAction()}
       onPress={() => openEntry(entry.id)}
     />
   );
 });
 
-/** Corrects an estimate, or else starts a timer for the task that the entry's time went to. */
-function EntryAction({ entry, title }: { entry: DiaryEntry; title: string }): ReactElement | null {
+function EstimateChip({ entry, title }: { entry: DiaryEntry; title: string }): ReactElement {
   const translate = useTranslate();
-  const { formatLoggedDuration } = useFormatters();
+  const duration = useFormatters().formatLoggedDuration(getEntryMinutes(entry), true);
+  return (
+    <View style={styles.estimate}>
+      <Chip
+        label={duration}
+        aria-label={translate("estimates.checkEntry", { title, duration })}
+        hasMenu
+        onPress={() => openEstimateSheet([entry.id])}
+      />
+    </View>
+  );
+}
+
+function ContinueButton({ taskId, title }: { taskId: string; title: string }): ReactElement {
+  const translate = useTranslate();
   const { startTimer } = useTimerActions();
   const { timerTaskId } = useCurrentUser();
-  const taskId = useTableSelector((tables) => findActiveTask(tables.tasks, entry.taskId)?.id);
-  const minutes = getEntryMinutes(entry);
-
-  if (minutes === 0) {
-    return null;
-  }
-  if (entry.isEstimated) {
-    const duration = formatLoggedDuration(minutes, true);
-    return (
-      <View style={styles.estimate}>
-        <Chip
-          label={duration}
-          aria-label={translate("estimates.checkEntry", { title, duration })}
-          hasMenu
-          onPress={() => openEstimateSheet([entry.id])}
-        />
-      </View>
-    );
-  }
-  if (!taskId || taskId === timerTaskId) {
-    return null;
-  }
   return (
     <IconButton
       icon="play-circle-outline"
       color="primary"
       label={translate("diary.timer.continue", { title })}
+      disabled={timerTaskId === taskId}
       onPress={() => startTimer(taskId)}
     />
   );

@@ -125,6 +125,7 @@ const styles = StyleSheet.create({
     alignItems: "baseline",
     justifyContent: "space-between",
     columnGap: spacing.md,
+    paddingTop: spacing.xs,
     paddingHorizontal: spacing.screen,
   },
   footer: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md },

@@ -4,16 +4,19 @@ import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/buttons/Chip";
 import { ChipRow } from "@/components/buttons/ChipRow";
+import { SectionHeader } from "@/components/lists/SectionHeader";
 import { MenuSheet } from "@/components/overlays/MenuSheet";
 import { useSheetGroup } from "@/components/overlays/use-sheet-group";
 import type { LoggedPeriod } from "@/domain/reports/logged-time";
 import type { ReportFilter } from "@/domain/reports/report-filter";
 import {
+  hasOverlap,
   listBillableIntervals,
   ROUNDING_STEPS_MINUTES,
   type Statement,
 } from "@/domain/reports/statement";
 import { EstimateNotice } from "@/features/diary/EstimateNotice";
+import { WarningNote } from "@/features/diary/WarningNote";
 import { RateSheet } from "@/features/reports/RateSheet";
 import { useMoneyFormatters } from "@/features/reports/use-money-formatters";
 import { useFormatters, useTranslate } from "@/i18n";
@@ -37,7 +40,7 @@ type StatementControlsProps = {
 export function StatementControls({
   filter,
   logged,
-  statement: { hourlyRate, excludedIntervals },
+  statement: { hourlyRate, lines, excludedIntervals },
   format,
   onFormatChange,
   onExclusionChange,
@@ -56,8 +59,8 @@ export function StatementControls({
   }
 
   return (
-    <View style={styles.controls}>
-      <ChipRow isWrapping>
+    <View>
+      <ChipRow>
         <Chip
           label={
             hourlyRate === null
@@ -74,17 +77,22 @@ export function StatementControls({
           label={translate(format.hasNotes ? "statement.withNotes" : "statement.withoutNotes")}
           onPress={() => onFormatChange({ ...format, hasNotes: !format.hasNotes })}
         />
-        {intervals.length > 0 && (
-          <Chip
-            label={translate("statement.excluded", {
-              count: excludedIntervals.length,
-              duration: formatDuration(excludedMinutes),
-            })}
-            onPress={() => openSheet("entries")}
-          />
-        )}
       </ChipRow>
       <EstimateNotice period={logged} effect="leftOut" style={styles.notice} />
+      {hasOverlap(lines) && (
+        <View style={styles.warning}>
+          <WarningNote message={translate("statement.overlap")} />
+        </View>
+      )}
+      {intervals.length > 0 && (
+        <SectionHeader
+          title={translate("statement.excluded", {
+            count: excludedIntervals.length,
+            duration: formatDuration(excludedMinutes),
+          })}
+          action={{ label: translate("statement.choose"), onPress: () => openSheet("entries") }}
+        />
+      )}
       <RateSheet {...getSheetProps("rate")} filter={filter} />
       <MenuSheet
         {...getSheetProps("rounding")}
@@ -106,6 +114,6 @@ export function StatementControls({
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  notice: { marginTop: spacing.xs, marginBottom: spacing.xs },
+  notice: { marginTop: spacing.xs },
+  warning: { paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
 });

@@ -20,7 +20,7 @@ test("the preview says how much time it leaves out", async () => {
   const { user } = await renderApp({ route: `/reports?contextId=${acme.id}`, ...data });
 
   await user.press(screen.getByLabelText("Create statement"));
-  await user.press(await screen.findByLabelText("All entries"));
+  await user.press(await screen.findByText("Choose"));
   await user.press(await screen.findByLabelText(/^Leave out Lunch/));
   await user.press(screen.getByLabelText("Done"));
 

@@ -30,7 +30,7 @@ class DiaryEntryRules(OwnedTableRules[DiaryEntry]):
 
         if self._is_timer_stop(edit):
             await self._merge_timer_stop(edit)
-        elif edit.payload.keys() >= RECORDING_FIELDS and not edit.is_new:
+        elif _is_recording(edit) and not edit.is_new:
             _merge_recording(edit, edit.payload, is_replacing=edit.is_restoring)
         _derive_is_estimated(edit)
         await self.resolve_reference(edit, "context_id", Context)
@@ -45,8 +45,9 @@ class DiaryEntryRules(OwnedTableRules[DiaryEntry]):
                 Timer(self.write, self.rows).clear_current_run(edit.updated_at)
 
     def _is_timer_stop(self, edit: Edit[DiaryEntry]) -> bool:
-        is_recording = edit.payload.keys() >= RECORDING_FIELDS
-        return is_recording and edit.row.id == get_run_entry_id(self.user.id, edit.payload["start"])
+        if not _is_recording(edit):
+            return False
+        return edit.row.id == get_run_entry_id(self.user.id, edit.payload["start"])
 
     async def _merge_timer_stop(self, edit: Edit[DiaryEntry]) -> None:
         start, end = edit.payload["start"], edit.payload["end"]
@@ -71,6 +72,11 @@ class DiaryEntryRules(OwnedTableRules[DiaryEntry]):
         edit.ensure_value(
             "copied_field_names", [name for name in copied_names if name not in chosen_names]
         )
+
+
+def _is_recording(edit: Edit[DiaryEntry]) -> bool:
+    # A recovery also sends every field, but of a row that the user may have edited.
+    return edit.payload.keys() >= RECORDING_FIELDS and not edit.is_recovery
 
 
 def _merge_recording(edit: Edit[DiaryEntry], fields: Fields, *, is_replacing: bool) -> None:
