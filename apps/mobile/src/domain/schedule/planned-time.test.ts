@@ -1,4 +1,5 @@
 import type { ActionContext } from "@/domain/changes/changes";
+import { advanceRepeatingTask } from "@/domain/recurrence/advance-task";
 import { parseTimeRange } from "@/lib/time";
 import {
   applyAction,
@@ -130,7 +131,8 @@ describe("findTaskBlock", () => {
   });
 
   test("recovers the block of a repeating task that has moved on", () => {
-    const task = { ...tomorrowsDraft, recurrenceRule: "FREQ=DAILY" };
+    const repeatingTask = { ...draft, recurrenceRule: "FREQ=DAILY" };
+    const task = { ...repeatingTask, ...advanceRepeatingTask(repeatingTask, buildActionContext()) };
 
     expect(findTaskBlock(task, [], TODAY, buildUser())).toEqual(DRAFT_BLOCK);
   });

@@ -5,11 +5,11 @@ import { overlapsRange } from "@/domain/diary/day";
 import { listEntriesInRange } from "@/domain/diary/entries";
 import { createEntry } from "@/domain/diary/entry-actions";
 import { sumMinutesByDay } from "@/domain/diary/period";
+import { findCompletedBlock } from "@/domain/recurrence/task-history";
 import type { CalendarEvent, DiaryEntry, RowMap, Task, User } from "@/domain/tables/rows";
 import {
   type CalendarDate,
   getDayRange,
-  moveRangeToDate,
   MS_PER_DAY,
   MS_PER_MINUTE,
   parseTimeRange,
@@ -18,7 +18,7 @@ import {
 } from "@/lib/time";
 
 import { getCoveredMinutes } from "./free-time";
-import { getOwnTaskRange, listTimedItems, type ScheduleItem } from "./items";
+import { listTimedItems, type ScheduleItem } from "./items";
 
 export type PlannedPeriod = { items: readonly ScheduleItem[]; minutesByDay: readonly number[] };
 
@@ -116,7 +116,5 @@ export function findTaskBlock(
     return { startMs: item.startMs, endMs: item.endMs };
   }
 
-  // Completing a repeating task has already moved its block, which keeps its time of day.
-  const nextBlock = task.recurrenceRule ? getOwnTaskRange(task, user.id) : null;
-  return nextBlock && moveRangeToDate(nextBlock, date, user.timeZone);
+  return findCompletedBlock(task, date, user.timeZone);
 }
