@@ -71,6 +71,22 @@ async def test_an_assignment_does_not_wait_for_a_third_teammate(
         assert await account.push(build_create("tasks", assigneeId=assignee.id)) == []
 
 
+async def test_a_waiting_team_change_does_not_block_a_private_edit(
+    account, create_account, session_factory
+):
+    editor, importer = await create_account(id=UUID(int=1)), await create_account(id=UUID(int=2))
+    team_id = await create_team(account, editor, importer)
+
+    async with lock_account(session_factory, importer):
+        rename_task = asyncio.create_task(
+            account.client.patch(f"/teams/{team_id}", json={"name": "Workshop"})
+        )
+        await wait_until_blocked(session_factory)
+        await editor.create("tasks")
+
+    assert (await rename_task).status_code == 200
+
+
 async def test_an_assignment_waits_for_the_assignee_and_sends_one_message(
     account, teammate, session_factory
 ):

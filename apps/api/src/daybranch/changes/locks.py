@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, CompoundSelect, Uuid, any_, bindparam, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from daybranch.db.filters import build_id_filter
 from daybranch.models.team_member import TeamMember
 from daybranch.models.user import User
 
@@ -52,6 +53,7 @@ async def lock_related_users(
     await session.flush()
     connection = await session.connection()
     user_ids = await load_related_user_ids(session, user_id, invited_email=invited_email)
+    await _wait_for_running_writes(session, user_ids)
     while True:
         # The caller's commit releases the savepoint, which saves a round trip.
         savepoint = await connection.begin_nested()
@@ -60,4 +62,22 @@ async def lock_related_users(
         if users.keys() >= user_ids:
             return users
         # A member was added during the lock wait. Locking only that user would break the id order.
+        await savepoint.rollback()
+
+
+async def _wait_for_running_writes(session: AsyncSession, user_ids: set[UUID]) -> None:
+    """Waits for each locked user without keeping a lock.
+
+    Otherwise the users with lower ids would stay locked until a teammate's long import ends.
+    """
+    connection = await session.connection()
+    statement = select(User.id).where(build_id_filter(User.id, user_ids))
+    savepoint = await connection.begin_nested()
+    idle_ids = set(
+        await connection.scalars(statement.with_for_update(key_share=True, skip_locked=True))
+    )
+    await savepoint.rollback()
+    for busy_id in user_ids - idle_ids:
+        savepoint = await connection.begin_nested()
+        await lock_users(session, [busy_id])
         await savepoint.rollback()
