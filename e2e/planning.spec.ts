@@ -75,7 +75,7 @@ test.describe("the weekly review", () => {
     const [contactId] = await user.pushRows("contacts", [{ name: "Marta" }]);
     const [parentId] = await user.pushRows("tasks", [{ title: "Garden", dueDate: "2099-01-01" }]);
     await user.pushRows("tasks", [
-      { title: "Order bulbs", parentId, status: "done" },
+      { title: "Order bulbs", parentId, status: "done", completedAt: new Date().toISOString() },
       { title: "Idea" },
       { title: "Invoice", dueDate: PAST_DATE },
       { title: "Quote", contactId, contactRole: "by_them", dueDate: "2099-01-01" },

@@ -98,6 +98,7 @@ const DIRECTORY_ORDER = {
     "messages",
     "time-grid",
     "schedule",
+    "planning",
     "timeline",
     "task-menu",
     "day-plan",

@@ -6,11 +6,11 @@ import type { PointerEvent, ViewProps } from "react-native";
  */
 export function getContextMenuProps(onOpen: () => void): ViewProps {
   function onContextMenu(event: PointerEvent): void {
-    event.preventDefault();
-    // A browser on Android also reports a long press, which the view handles itself.
-    if (event.nativeEvent.pointerType !== "touch") {
+    // A browser on Android also reports a long press, which the view or its drag handles itself.
+    if (event.nativeEvent.pointerType !== "touch" && !event.defaultPrevented) {
       onOpen();
     }
+    event.preventDefault();
   }
   return { onContextMenu } as ViewProps;
 }

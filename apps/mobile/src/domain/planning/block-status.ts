@@ -66,17 +66,17 @@ function hasSlipped({ tables, user, nowMs }: PlanningInput, item: ScheduleItem):
 }
 
 /** A block is current from one slot before its start. */
-export type BlockStatus = "current" | "slipped" | "other";
+export type BlockStatus = "current" | "slipped";
 
-export function getBlockStatus(input: PlanningInput, item: ScheduleItem): BlockStatus {
+export function getBlockStatus(input: PlanningInput, item: ScheduleItem): BlockStatus | undefined {
   if (hasSlipped(input, item)) {
     return "slipped";
   }
   const isNow = input.nowMs >= item.startMs - SLOT_MS && input.nowMs < item.endMs;
-  return isNow && isTaskBlock(item) && !isItemDone(item) ? "current" : "other";
+  return isNow && isTaskBlock(item) && !isItemDone(item) ? "current" : undefined;
 }
 
-export type RowBlock = TimeRange & { status: BlockStatus };
+export type RowBlock = TimeRange & { status: BlockStatus | undefined };
 
 /** Returns, by task id, the block of `items` that the task's row shows: its next, or else its last. */
 export function getRowBlocks(

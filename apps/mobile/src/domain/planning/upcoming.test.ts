@@ -21,11 +21,11 @@ describe("rows", () => {
 
     const { rows } = buildFriday({ tasks, events: [buildMeeting("15:00", "16:00", FRIDAY)] });
 
-    expect(rows.map((row) => (row.kind === "day" ? row.date : row.item.title))).toEqual([
-      FRIDAY,
-      "Event",
-      "Block",
-      "Due",
+    expect(rows).toMatchObject([
+      { kind: "day" },
+      { kind: "events" },
+      { task: { title: "Block" } },
+      { task: { title: "Due" } },
     ]);
   });
 
@@ -34,7 +34,7 @@ describe("rows", () => {
       tasks: [buildTask({ dueDate: TODAY, recurrenceRule: "FREQ=DAILY" })],
     });
 
-    expect(rows.map(({ kind }) => kind)).toEqual(["day", "event"]);
+    expect(rows.map(({ kind }) => kind)).toEqual(["day", "events"]);
   });
 });
 

@@ -15,17 +15,14 @@ export type UpcomingTaskRow = {
   task: Task;
 };
 
-/** An "event" row is an event or a future occurrence, neither of which the list changes. */
+/** The "events" row has a day's events and future occurrences, which the list cannot change. */
 export type UpcomingRow =
   | { kind: "day"; key: string; date: CalendarDate }
-  | { kind: "event"; key: string; date: CalendarDate; item: ScheduleItem }
+  | { kind: "events"; key: string; date: CalendarDate; items: ScheduleItem[] }
   | UpcomingTaskRow;
 
-function createItemRow(item: ScheduleItem, date: CalendarDate): UpcomingRow {
-  const key = `${date}/${item.key}`;
-  return item.task && !item.isFutureOccurrence
-    ? { kind: "task", key, date, item, task: item.task }
-    : { kind: "event", key, date, item };
+function isStoredTask(item: ScheduleItem): item is ScheduleItem & { task: Task } {
+  return item.task !== null && !item.isFutureOccurrence;
 }
 
 /**
@@ -41,11 +38,19 @@ export function listUpcomingRows(
 
   return days.flatMap(({ date, allDayItems, blocks }) => {
     const [dueItems, allDayEvents] = partition(allDayItems, (item): boolean => item.task !== null);
-    const rows = [...allDayEvents, ...blocks.map(({ item }) => item), ...dueItems]
-      .filter(isListed)
-      .map((item) => createItemRow(item, date));
-    const [taskRows, eventRows] = partition(rows, ({ kind }) => kind === "task");
-    return [{ kind: "day", key: date, date }, ...eventRows, ...taskRows];
+    const items = [...allDayEvents, ...blocks.map(({ item }) => item), ...dueItems].filter(
+      isListed,
+    );
+    const events = items.filter((item): boolean => !isStoredTask(item));
+
+    const rows: UpcomingRow[] = [{ kind: "day", key: date, date }];
+    if (events.length > 0) {
+      rows.push({ kind: "events", key: `${date}/events`, date, items: events });
+    }
+    for (const item of items.filter(isStoredTask)) {
+      rows.push({ kind: "task", key: `${date}/${item.key}`, date, item, task: item.task });
+    }
+    return rows;
   });
 }
 

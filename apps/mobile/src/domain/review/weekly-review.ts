@@ -35,7 +35,7 @@ type ReviewTables = Pick<Tables, "tasks" | "events" | "contexts" | "contacts">;
 /** The decisions that change only an assignee's own block, or nothing. */
 const ASSIGNEE_DECISIONS: ReviewDecision[] = ["today", "nextWeek", "keep"];
 
-/** Returns the user's topmost active tasks that have subtasks, none of which is a next action. */
+/** Returns the user's topmost active projects with neither a block nor a next action below them. */
 const listStalledProjects = weakMapMemoize(
   (
     tasks: Tables["tasks"],
@@ -49,7 +49,10 @@ const listStalledProjects = weakMapMemoize(
     const activeProjects = collectAncestors(tree, selectNodes(tree, nextActions));
     const stalledIds = selectNodes(tree, listAvailableTasks(tasks, userId, today))
       .filter(({ row, descendantCount }) => descendantCount > 0 && !activeProjects.has(row))
-      .filter(({ row }) => isTaskOwner(row, userId) && !isWaiting(row, contacts, userId))
+      .filter(
+        ({ row }) =>
+          isTaskOwner(row, userId) && !row.scheduledStart && !isWaiting(row, contacts, userId),
+      )
       .map(({ row }) => row.id);
     return listTopmostRows(tree, stalledIds);
   },

@@ -14,7 +14,7 @@ import {
   planDay,
 } from "@/domain/planning/day-plan";
 import { useRunAction } from "@/features/actions/use-run-action";
-import { usePlanningInput } from "@/features/schedule/use-planning-input";
+import { usePlanningInput } from "@/features/planning/use-planning-input";
 import { useFormatters, useTranslate } from "@/i18n";
 import { addDays, type CalendarDate } from "@/lib/time";
 import { playHaptic } from "@/platform/haptics";
@@ -142,7 +142,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: spacing.screen,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
   footer: {
     flexDirection: "row",
     gap: spacing.md,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/buttons/Chip";
 import { ChipRow } from "@/components/buttons/ChipRow";
+import { holdRow } from "@/components/lists/row-hold";
 import { Card } from "@/components/primitives/Card";
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
@@ -40,6 +41,9 @@ export function EstimateCard({ entry }: { entry: DiaryEntry }): ReactElement {
   }
 
   function applyCorrection({ kind, minutes }: Correction): void {
+    if (!holdRow(entry.id, "remove")) {
+      return;
+    }
     playHaptic("selection");
     void runAction((context) => correctEstimate(context, entry.id, kind), {
       undoMessage:

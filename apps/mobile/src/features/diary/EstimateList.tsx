@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { RemovableRow } from "@/components/lists/RemovableRow";
+import { useHeldValue } from "@/components/lists/row-hold";
 import { Text } from "@/components/primitives/Text";
 import type { DiaryEntry } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
@@ -11,13 +13,20 @@ import { EstimateCard } from "./EstimateCard";
 /** The cards are not virtualized, so their number is limited. Settling one reveals the next. */
 const MAX_VISIBLE_CARDS = 10;
 
-export function EstimateList({ entries }: { entries: readonly DiaryEntry[] }): ReactElement {
+export function EstimateList({
+  entries: currentEntries,
+}: {
+  entries: readonly DiaryEntry[];
+}): ReactElement {
   const translate = useTranslate();
+  const entries = useHeldValue(currentEntries);
   const hiddenCount = entries.length - MAX_VISIBLE_CARDS;
   return (
     <View style={styles.list}>
       {entries.slice(0, MAX_VISIBLE_CARDS).map((entry) => (
-        <EstimateCard key={entry.id} entry={entry} />
+        <RemovableRow key={entry.id} rowId={entry.id}>
+          <EstimateCard entry={entry} />
+        </RemovableRow>
       ))}
       {hiddenCount > 0 && (
         <Text variant="label" color="textSecondary" align="center">

@@ -9,7 +9,8 @@ import { useFormatters, useTranslate } from "@/i18n";
 import { playHaptic } from "@/platform/haptics";
 
 type TimerActions = {
-  startTimer: (taskId: string | null) => Promise<void>;
+  /** `options` apply unless a running timer is logged, which has its own confirmation. */
+  startTimer: (taskId: string | null, options?: RunActionOptions) => Promise<void>;
   stopTimer: () => Promise<void>;
 };
 
@@ -35,13 +36,13 @@ export function useTimerActions(): TimerActions {
     getToastPressHandler: getEntryOpener,
   };
 
-  async function startTimer(taskId: string | null): Promise<void> {
+  async function startTimer(taskId: string | null, options?: RunActionOptions): Promise<void> {
     if (await settleLongRun()) {
       const isRunning = store.getActionContext().user.timerStartedAt !== null;
       playHaptic("selection");
       await runAction(
         (context) => timer.startTimer(context, taskId),
-        isRunning ? confirmation : {},
+        isRunning ? confirmation : options,
       );
     }
   }

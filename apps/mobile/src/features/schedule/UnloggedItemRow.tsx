@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/lists/ListRow";
+import { RemovableRow } from "@/components/lists/RemovableRow";
+import { holdRow } from "@/components/lists/row-hold";
 import { Icon } from "@/components/primitives/Icon";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import { useFormatters, useTranslate } from "@/i18n";
@@ -16,14 +18,25 @@ export function UnloggedItemRow({ item }: { item: ScheduleItem }): ReactElement 
   const { formatDuration } = useFormatters();
   const logItems = useLogItems();
   const duration = formatDuration((item.endMs - item.startMs) / MS_PER_MINUTE);
+  // The key of a task's own block is its id, which the task's row uses.
+  const rowId = `unlogged/${item.key}`;
+
+  function logItem(): void {
+    if (holdRow(rowId, "remove")) {
+      logItems([item]);
+    }
+  }
+
   return (
-    <ListRow
-      title={item.title}
-      subtitle={translate("diary.fill.notLogged", { duration })}
-      aria-label={translate("diary.fill.logItem", { title: item.title })}
-      leading={<TimeColumn range={item} />}
-      accessory={<Icon name="add-circle-outline" size={sizes.iconLarge} color="primary" />}
-      onPress={() => logItems([item])}
-    />
+    <RemovableRow rowId={rowId}>
+      <ListRow
+        title={item.title}
+        subtitle={translate("diary.fill.notLogged", { duration })}
+        aria-label={translate("diary.fill.logItem", { title: item.title })}
+        leading={<TimeColumn range={item} />}
+        accessory={<Icon name="add-circle-outline" size={sizes.iconLarge} color="primary" />}
+        onPress={logItem}
+      />
+    </RemovableRow>
   );
 }

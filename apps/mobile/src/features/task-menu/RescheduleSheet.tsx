@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { DatePickerSheet } from "@/components/dates/DatePickerSheet";
 import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
 import { useToday } from "@/data/hooks/clock";
-import { useDayMoves } from "@/features/schedule/use-day-moves";
+import { useDayMoves } from "@/features/planning/use-day-moves";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 

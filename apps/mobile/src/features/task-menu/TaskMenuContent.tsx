@@ -10,8 +10,8 @@ import type { Task } from "@/domain/tables/rows";
 import { getTaskRelations } from "@/domain/task-detail/relations";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { useTimerActions } from "@/features/diary/use-timer-actions";
-import { useDayMoves } from "@/features/schedule/use-day-moves";
-import { usePlanningInput } from "@/features/schedule/use-planning-input";
+import { useDayMoves } from "@/features/planning/use-day-moves";
+import { usePlanningInput } from "@/features/planning/use-planning-input";
 import { useRetryMenuItem } from "@/features/schedule/use-retry-menu-item";
 import { useScheduleActions } from "@/features/schedule/use-schedule-actions";
 import { runMenuAction, type TaskMenuRequest } from "@/features/tasks/task-menu-request";
@@ -79,7 +79,11 @@ export function TaskMenuContent({
         <MenuRow
           icon={isRunning ? "stop-outline" : "play-outline"}
           label={translate(isRunning ? "taskMenu.stopTimer" : "taskMenu.startTimer")}
-          onPress={() => (isRunning ? stopTimer() : startTimer(task.id))}
+          onPress={() =>
+            isRunning
+              ? stopTimer()
+              : startTimer(task.id, { undoMessage: translate("taskMenu.timerStarted") })
+          }
         />
       )}
       {isOwner && isOpen && (

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import type { Task } from "@/domain/tables/rows";
-import { BlockTimerButton } from "@/features/schedule/BlockTimerButton";
+import { BlockTimerButton } from "@/features/planning/BlockTimerButton";
 import { TaskToggle } from "@/features/tasks/TaskToggle";
 import { BLOCK_MARGIN, SHORT_BLOCK_HEIGHT } from "@/features/time-grid/timeline-metrics";
 import { useTranslate } from "@/i18n";

@@ -32,7 +32,7 @@ import { StickyLabel } from "./StickyLabel";
 type TimelineBlockProps = {
   layout: BlockLayout;
   appearance: ItemAppearance;
-  status: BlockStatus;
+  status: BlockStatus | undefined;
   areaWidth: number;
   fontScale: number;
   isDragged: boolean;

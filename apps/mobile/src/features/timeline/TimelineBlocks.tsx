@@ -5,6 +5,8 @@ import type { SharedValue } from "react-native-reanimated";
 import type { DragItem } from "@/components/drag/drag-context";
 import { DragArea } from "@/components/drag/DragArea";
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
+import { useNowMs } from "@/data/hooks/clock";
+import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
 import { getBlockStatus } from "@/domain/planning/block-status";
 import type { ScheduleBlock } from "@/domain/schedule/blocks";
 import { isTaskBlock, type ScheduleItem } from "@/domain/schedule/items";
@@ -13,7 +15,6 @@ import { getMovedRange, getResizedRange, SLOT_MINUTES } from "@/domain/schedule/
 import { EventMenu } from "@/features/schedule/EventMenu";
 import { useOpenItem } from "@/features/schedule/navigation";
 import { useGetItemAppearance } from "@/features/schedule/use-get-item-appearance";
-import { usePlanningInput } from "@/features/schedule/use-planning-input";
 import { useScheduleActions } from "@/features/schedule/use-schedule-actions";
 import { openTaskMenu } from "@/features/tasks/task-menu-request";
 import { EmptySlots } from "@/features/time-grid/EmptySlots";
@@ -47,11 +48,15 @@ export function TimelineBlocks({
   const fontScale = useCompactFontScale();
   const openItem = useOpenItem();
   const getAppearance = useGetItemAppearance();
-  const planningInput = usePlanningInput();
+  const user = useCurrentUser();
+  const nowMs = useNowMs();
   const { setItemRange } = useScheduleActions();
   const { value: menuItem, openSheet: openEventMenu, sheetProps } = useSheetValue<ScheduleItem>();
 
   const layouts = layOutBlocks(days, areaWidth);
+  const statuses = useTableSelector((tables) =>
+    layouts.map(({ block }) => getBlockStatus({ tables, user, nowMs }, block.item)),
+  );
   const accessibilityActions = [
     ...ADJUSTMENT_NAMES.map((name) => ({
       name,
@@ -99,25 +104,22 @@ export function TimelineBlocks({
         style={StyleSheet.absoluteFill}
       >
         <EmptySlots dayCount={days.length} onPress={onPressSlot} />
-        {layouts.map((layout) => {
-          const status = getBlockStatus(planningInput, layout.block.item);
-          return (
-            <TimelineBlock
-              key={layout.block.key}
-              layout={layout}
-              appearance={getAppearance(layout.block.item, status === "slipped")}
-              status={status}
-              areaWidth={areaWidth}
-              fontScale={fontScale}
-              isDragged={layout.block.key === draggedBlockKey}
-              scrollY={scrollY}
-              accessibilityActions={accessibilityActions}
-              onAccessibilityAction={runAccessibilityAction}
-              onOpen={openItem}
-              onOpenMenu={openMenu}
-            />
-          );
-        })}
+        {layouts.map((layout, index) => (
+          <TimelineBlock
+            key={layout.block.key}
+            layout={layout}
+            appearance={getAppearance(layout.block.item, statuses[index] === "slipped")}
+            status={statuses[index]}
+            areaWidth={areaWidth}
+            fontScale={fontScale}
+            isDragged={layout.block.key === draggedBlockKey}
+            scrollY={scrollY}
+            accessibilityActions={accessibilityActions}
+            onAccessibilityAction={runAccessibilityAction}
+            onOpen={openItem}
+            onOpenMenu={openMenu}
+          />
+        ))}
       </DragArea>
       {menuItem && <EventMenu {...sheetProps} item={menuItem} />}
     </>

@@ -18,12 +18,14 @@ import { useCellRemeasure } from "@/components/lists/use-cell-remeasure";
 import { usePullToRefresh } from "@/data/hooks/sync";
 import { getDragOptions, listUpcomingRows, type UpcomingRow } from "@/domain/planning/upcoming";
 import type { DaySchedule } from "@/domain/schedule/schedule";
-import { useDayMoves } from "@/features/schedule/use-day-moves";
+import { useDayMoves } from "@/features/planning/use-day-moves";
 import { useRecentlyCompletedIds } from "@/features/tasks/recently-completed";
 import type { CalendarDate } from "@/lib/time";
 import { sizes } from "@/theme";
 
-import { DayHeading, EventLine, UpcomingTask } from "./UpcomingRows";
+import { DayEvents } from "./DayEvents";
+import { DayHeading } from "./DayHeading";
+import { UpcomingTask } from "./UpcomingTask";
 
 type UpcomingListProps = {
   days: readonly DaySchedule[];
@@ -82,7 +84,7 @@ export function UpcomingList({
     return (
       <DropZone zoneId={row.date} isHovered={row.date === hoveredZoneId} onMeasure={addZone}>
         {row.kind === "day" && <DayHeading date={row.date} today={today} />}
-        {row.kind === "event" && <EventLine item={row.item} date={row.date} />}
+        {row.kind === "events" && <DayEvents items={row.items} date={row.date} />}
         {row.kind === "task" && <UpcomingTask row={row} today={today} />}
       </DropZone>
     );

@@ -15,6 +15,7 @@ export const taskMenu = defineMessages({
     rescheduleTitle: { one: "Reschedule 1 task", other: "Reschedule %{count} tasks" },
     moved: { one: "Moved · %{when}", other: "%{count} tasks moved · %{when}" },
     alreadyOnDay: "Already on that day",
+    timerStarted: "Timer started",
   },
   de: {
     laterToday: "Später heute",
@@ -30,6 +31,7 @@ export const taskMenu = defineMessages({
     rescheduleTitle: { one: "1 Aufgabe verschieben", other: "%{count} Aufgaben verschieben" },
     moved: { one: "Verschoben · %{when}", other: "%{count} Aufgaben verschoben · %{when}" },
     alreadyOnDay: "Steht schon an diesem Tag",
+    timerStarted: "Timer gestartet",
   },
   es: {
     laterToday: "Más tarde",
@@ -45,5 +47,6 @@ export const taskMenu = defineMessages({
     rescheduleTitle: { one: "Reprogramar 1 tarea", other: "Reprogramar %{count} tareas" },
     moved: { one: "Movida · %{when}", other: "%{count} tareas movidas · %{when}" },
     alreadyOnDay: "Ya está en ese día",
+    timerStarted: "Temporizador iniciado",
   },
 });

@@ -36,7 +36,7 @@ export function HoursSection({ date }: { date: CalendarDate }): ReactElement | n
   return (
     <>
       <SectionHeader
-        title={translate("closeDay.checkHours")}
+        title={translate("estimates.title")}
         action={estimates.length > 0 ? confirmAllAction : undefined}
       />
       {estimates.length > 0 && <EstimateList entries={estimates} />}

@@ -6,16 +6,15 @@ import { Text } from "@/components/primitives/Text";
 import { countUpcomingTasks } from "@/domain/planning/upcoming";
 import { listDayItems } from "@/domain/schedule/schedule";
 import { useDaySchedule } from "@/features/schedule/use-schedule";
-import { DayHeading, EventLine } from "@/features/upcoming/UpcomingRows";
+import { DayEvents } from "@/features/upcoming/DayEvents";
+import { DayHeading } from "@/features/upcoming/DayHeading";
 import { useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 import { spacing } from "@/theme";
 
 type NextDaySectionProps = { date: CalendarDate; today: CalendarDate };
 
-const MAX_VISIBLE_EVENTS = 5;
-
-/** The load of the day that takes what is left, and its first events. */
+/** The load of the day that takes what is left, and its events. */
 export function NextDaySection({ date, today }: NextDaySectionProps): ReactElement {
   const translate = useTranslate();
   const day = useDaySchedule(date);
@@ -32,9 +31,7 @@ export function NextDaySection({ date, today }: NextDaySectionProps): ReactEleme
       <Text variant="label" color="textSecondary" style={styles.counts}>
         {counts.length > 0 ? counts.join(" · ") : translate("closeDay.emptyDay")}
       </Text>
-      {events.slice(0, MAX_VISIBLE_EVENTS).map((item) => (
-        <EventLine key={item.key} item={item} date={date} />
-      ))}
+      {events.length > 0 && <DayEvents date={date} items={events} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { pick } from "es-toolkit";
-import { type ReactElement, useDeferredValue, useRef } from "react";
+import { type ReactElement, useDeferredValue, useEffect, useEffectEvent, useRef } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Text } from "@/components/primitives/Text";
@@ -36,10 +36,8 @@ export function ListTabs({ selectedTab, filter, onSelect }: ListTabsProps): Reac
     }
   }
 
-  function selectTab(tab: ListTab): void {
-    scrollToTab(tab, true);
-    onSelect(tab);
-  }
+  const handleTabChange = useEffectEvent(scrollToTab);
+  useEffect(() => handleTabChange(selectedTab, true), [selectedTab]);
 
   return (
     <ScrollView
@@ -59,7 +57,7 @@ export function ListTabs({ selectedTab, filter, onSelect }: ListTabsProps): Reac
               role="tab"
               aria-selected={isSelected}
               onLayout={({ nativeEvent }) => handleLayout(tab, nativeEvent.layout.x)}
-              onPress={() => selectTab(tab)}
+              onPress={() => onSelect(tab)}
               style={styles.tab}
             >
               <Text weight="medium" color={color}>

@@ -4,7 +4,7 @@ import { type DimensionValue, View } from "react-native";
 import { Icon } from "@/components/primitives/Icon";
 import { Touchable } from "@/components/primitives/Touchable";
 import { useTranslate } from "@/i18n";
-import { createThemedStyles, radius, sizes } from "@/theme";
+import { createThemedStyles, radius, sizes, spacing } from "@/theme";
 
 export type DayLayout = "list" | "split" | "timeline";
 
@@ -53,7 +53,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   list: { right: 0 },
   // The touch targets extend over the hour labels, where they cover no other control.
   split: { marginLeft: -PILL_WIDTH / 2 },
-  timeline: { left: 0 },
+  // Partly off screen, so that the hour labels stay readable.
+  timeline: { left: -spacing.xs - sizes.hairline },
   pill: {
     position: "absolute",
     top: 0,

@@ -5,8 +5,8 @@ import { type DayNotice, getDayNotice } from "@/domain/planning/day-notice";
 import { type DaySchedule, listDayItems } from "@/domain/schedule/schedule";
 import type { Task } from "@/domain/tables/rows";
 import { useClosedDate } from "@/features/day-plan/use-closed-date";
-import { type DayTasks, useDayTasks } from "@/features/schedule/use-day-tasks";
-import { usePlanningInput } from "@/features/schedule/use-planning-input";
+import { type DayTasks, useDayTasks } from "@/features/planning/use-day-tasks";
+import { usePlanningInput } from "@/features/planning/use-planning-input";
 import { useDaySchedule, useSchedule } from "@/features/schedule/use-schedule";
 import {
   type CalendarDate,

@@ -33,7 +33,11 @@ export function BlockTimerButton({
         title: task.title,
       })}
       color={color}
-      onPress={() => (isRunning ? stopTimer() : startTimer(task.id))}
+      onPress={() =>
+        isRunning
+          ? stopTimer()
+          : startTimer(task.id, { undoMessage: translate("taskMenu.timerStarted") })
+      }
     />
   );
 }
