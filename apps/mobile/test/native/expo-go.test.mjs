@@ -17,7 +17,8 @@ function listImportedPackages(entryPath, platform) {
   const { metafile } = buildSync({
     absWorkingDir: APP_DIRECTORY,
     entryPoints: [entryPath, "src/app/**/*.tsx"],
-    resolveExtensions: [`.${platform}.tsx`, `.${platform}.ts`, ".tsx", ".ts"],
+    // Metro's order. Unlike Jest, it prefers `name.ts` to `name.android.tsx`.
+    resolveExtensions: [`.${platform}.ts`, ".ts", `.${platform}.tsx`, ".tsx"],
     loader: { ".png": "empty" },
     packages: "external",
     bundle: true,

@@ -27,11 +27,12 @@ export function IncomingTaskSheet({
   const [task, setTask] = useState(content.task);
   const [files, setFiles] = useState(content.files);
 
-  async function finishAdding([taskId = ""]: string[]): Promise<void> {
+  async function finishAdding(taskIds: string[]): Promise<void> {
+    const [taskId = ""] = taskIds;
     sheetProps.onClose();
     // It precedes the uploads, whose own toast names a file that exceeds a limit.
     showToast({
-      message: translate("links.added"),
+      message: translate("links.added", { count: taskIds.length }),
       actions: [{ label: translate("links.open"), onPress: () => openTask(taskId) }],
     });
     for (const file of files) {

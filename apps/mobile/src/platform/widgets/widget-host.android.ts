@@ -31,8 +31,8 @@ export function createWidgetHost(): WidgetHost {
       }
       shownEntry = entry;
       await Promise.all([
-        drawWidget("Today", (colors) => <TodayLayout content={entry.today} colors={colors} />),
-        drawWidget("Next", (colors) => <NextLayout content={entry.next} colors={colors} />),
+        drawWidget("Today", (colors) => TodayLayout({ content: entry.today, colors })),
+        drawWidget("Next", (colors) => NextLayout({ content: entry.next, colors })),
       ]);
     },
     registerEventHandler: (handler) =>
