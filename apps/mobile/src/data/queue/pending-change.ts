@@ -30,6 +30,8 @@ export function getRowKey({ table, rowId }: RowReference): string {
   return `${table}/${rowId}`;
 }
 
+export const STORAGE_LIMIT_REASONS: Rejection["reason"][] = ["row_limit", "text_limit"];
+
 export function isRejected(change: PendingChange): change is RejectedChange {
   return change.rejection !== null;
 }

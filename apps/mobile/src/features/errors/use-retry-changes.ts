@@ -1,12 +1,22 @@
+import { router } from "expo-router";
+
+import { useToast } from "@/components/toasts/use-toast";
 import { useAccount } from "@/data/account/account-context";
 import { useSyncControls } from "@/data/hooks/sync";
+import { isRejected, STORAGE_LIMIT_REASONS } from "@/data/queue/pending-change";
 import { getUserRow } from "@/data/store/local-store";
 import { OpenTaskLimitError } from "@/domain/tasks/open-task-limit";
 import { getOpenTaskCount } from "@/features/actions/open-task-count";
 import { showTaskLimitPrompt } from "@/features/actions/task-limit-prompt";
+import { useTranslate } from "@/i18n";
 
-/** Returns a function that sends rejected changes again, and offers Plan if the limit rejects one. */
+import { useDescribeRejection } from "./use-describe-rejection";
+
+/** Returns a function that sends rejected changes again, and offers Plan if a limit rejects one. */
 export function useRetryChanges(): (changeIds: string[]) => Promise<void> {
+  const translate = useTranslate();
+  const describeRejection = useDescribeRejection();
+  const { showToast } = useToast();
   const { store, session } = useAccount();
   const { retryChanges } = useSyncControls();
 
@@ -14,15 +24,24 @@ export function useRetryChanges(): (changeIds: string[]) => Promise<void> {
     await retryChanges(changeIds);
 
     const state = store.state.getState();
-    const { openTaskLimit } = getUserRow(state.tables, session.userId);
+    const { openTaskLimit, tier } = getUserRow(state.tables, session.userId);
     const retriedIds = new Set(changeIds);
-    const blockedChange = state.queue.find(
-      ({ id, rejection }) => rejection?.reason === "open_task_limit" && retriedIds.has(id),
+    const rejectedChanges = state.queue.filter(isRejected).filter(({ id }) => retriedIds.has(id));
+    const taskLimitChange = rejectedChanges.find(
+      ({ rejection }) => rejection.reason === "open_task_limit",
     );
-    if (blockedChange && openTaskLimit !== null) {
+    const storageLimitChange = rejectedChanges.find(({ rejection }) =>
+      STORAGE_LIMIT_REASONS.includes(rejection.reason),
+    );
+    if (taskLimitChange && openTaskLimit !== null) {
       const openTaskCount = getOpenTaskCount(state, session.userId);
-      const isCreate = blockedChange.kind === "create";
+      const isCreate = taskLimitChange.kind === "create";
       showTaskLimitPrompt(new OpenTaskLimitError(openTaskCount, openTaskLimit, isCreate));
+    } else if (storageLimitChange && tier === "free") {
+      showToast({
+        message: describeRejection(storageLimitChange),
+        actions: [{ label: translate("more.rows.plan"), onPress: () => router.navigate("/plan") }],
+      });
     }
   };
 }

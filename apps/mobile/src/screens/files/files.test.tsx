@@ -51,6 +51,15 @@ test("a new version with another name is not sent if the user declines", async (
   expect(upload).not.toHaveBeenCalled();
 });
 
+test("opening a file that the server has lost says so", async () => {
+  const { pressButton } = await renderApp({ route: "/file/file-1", ...PROPOSAL_ROWS });
+  mockDownloads(() => Promise.reject(new Error("Unable to download a file: HTTP 410")));
+
+  await pressButton("Open");
+
+  expect(await screen.findByText(/The server no longer has this file/)).toBeOnTheScreen();
+});
+
 test("sign-out removes downloaded files from the device", async () => {
   const { pressDialogButton } = spyOnDialogs();
   const { pressButton, server, unmount } = await renderApp({

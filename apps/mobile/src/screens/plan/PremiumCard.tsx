@@ -8,12 +8,13 @@ import { Icon } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import { useRejectedChanges, useSyncControls } from "@/data/hooks/sync";
 import { useTierMutation } from "@/data/hooks/use-plan";
+import { STORAGE_LIMIT_REASONS } from "@/data/queue/pending-change";
 import { useDescribeError } from "@/features/errors/use-describe-error";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { Plan } from "@/services/billing";
 import { sizes, spacing } from "@/theme";
 
-const PLAN_LIMIT_REASONS = ["open_task_limit", "row_limit", "text_limit"];
+const PLAN_LIMIT_REASONS = ["open_task_limit", ...STORAGE_LIMIT_REASONS];
 
 export function PremiumCard({ plan }: { plan: Plan }): ReactElement {
   const translate = useTranslate();

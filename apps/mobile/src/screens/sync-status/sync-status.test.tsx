@@ -33,6 +33,17 @@ test("Retry sends the rejected change again", async () => {
   expect(server.listRows("contexts")).toMatchObject([{ name: "Garden" }]);
 });
 
+test("a storage limit that rejects Retry is named, with a link to Plan", async () => {
+  const { user, server, pressButton, getPathname } = await openRejectedChange();
+  server.getRejectionReason = () => "text_limit";
+
+  await user.press(screen.getByText("Retry"));
+  await screen.findAllByText("Not saved: you've reached your limit of 50 MB of text");
+  await pressButton("Plan");
+
+  expect(getPathname()).toBe("/plan");
+});
+
 test("Discard removes the rejected change after a confirmation", async () => {
   const { pressDialogButton } = spyOnDialogs();
   const { user } = await openRejectedChange();
