@@ -36,7 +36,7 @@ test("Today lists the scheduled, overdue, due and undated tasks in that order", 
 });
 
 test("Today counts the done tasks without listing them", () => {
-  const done = buildTask({ status: "done", completedAt: `${TODAY}T08:00:00.000Z` });
+  const done = buildTask({ status: "done", dueDate: TODAY, completedAt: `${TODAY}T08:00:00.000Z` });
 
   const { today } = getEntryAt(`${TODAY}T11:00`, { tasks: [done, proposal] });
 
