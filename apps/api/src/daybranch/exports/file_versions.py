@@ -10,6 +10,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.exports.schemas import MissingFile
+from daybranch.files.names import replace_extension
 from daybranch.models.file import File
 from daybranch.models.file_version import FileVersion
 from daybranch.storage.file_storage import FileStorage
@@ -35,10 +36,7 @@ async def load_exported_versions(session: AsyncSession, user_id: UUID) -> list[E
         .where(File.owner_id == user_id, File.deleted_at.is_(None))
         .order_by(File.id, FileVersion.version)
     )
-    return [
-        ExportedVersion(name, _build_archive_path(name, version), version)
-        for name, version in versions
-    ]
+    return [_build_exported_version(file_name, version) for file_name, version in versions]
 
 
 async def list_missing_files(
@@ -55,6 +53,11 @@ async def list_missing_files(
         for file_name, _, version in versions
         if version.storage_path in missing_paths
     ]
+
+
+def _build_exported_version(file_name: str, version: FileVersion) -> ExportedVersion:
+    version_name = replace_extension(file_name, version.extension)
+    return ExportedVersion(version_name, _build_archive_path(version_name, version), version)
 
 
 def _build_archive_path(file_name: str, version: FileVersion) -> str:

@@ -14,6 +14,7 @@ from daybranch.files.cleanup import (
     delete_unclaimed_object,
     reserve_storage_path,
 )
+from daybranch.files.names import find_extension, replace_extension
 from daybranch.files.quota import check_upload_limits
 from daybranch.files.service import get_owned_file
 from daybranch.files.visibility import mark_files_changed
@@ -28,7 +29,7 @@ from daybranch.storage.file_storage import FileStorage
 class Upload:
     file_id: UUID
     name: str
-    """The name of a new file. Ignored for a later version."""
+    """The name of a new file. A later version uses only its extension."""
     mime_type: str
     content: BinaryIO
     size_bytes: int
@@ -71,8 +72,11 @@ async def _add_version(write: WriteContext, upload: Upload, storage_path: str) -
         storage_path=storage_path,
         size_bytes=upload.size_bytes,
         mime_type=upload.mime_type,
+        extension=find_extension(upload.name),
         uploaded_at=write.now,
     )
+    # Sets no field timestamp, so that an earlier offline rename still applies.
+    file.name = replace_extension(file.name, version.extension)
     write.session.add(version)
     await claim_storage_path(write.session, storage_path)
     if upload.task_id is not None:

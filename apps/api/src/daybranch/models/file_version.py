@@ -24,6 +24,8 @@ class FileVersion(SyncedModel):
     storage_path: Mapped[str]
     size_bytes: Mapped[int] = mapped_column(BigInteger)
     mime_type: Mapped[str]
+    extension: Mapped[str | None]
+    """From the uploaded name, such as `.pdf`. Replaces that of `File.name` in a download."""
     uploaded_at: Mapped[datetime]
 
     @classmethod

@@ -29,6 +29,7 @@ class FileVersionRead(SyncedRow):
     version: int
     size_bytes: int
     mime_type: str
+    extension: str | None
     uploaded_at: Instant
 
 

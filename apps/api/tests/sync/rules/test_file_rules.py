@@ -30,9 +30,9 @@ async def is_linked(account, link_id):
 
 
 async def test_file_is_renamed(account, file_id):
-    await account.update("files", file_id, name=" отчёт.pdf ")
+    await account.update("files", file_id, name=" отчёт.txt ")
 
-    assert (await account.pull_row("files", file_id))["name"] == "отчёт.pdf"
+    assert (await account.pull_row("files", file_id))["name"] == "отчёт.txt"
 
 
 async def test_deleting_a_file_removes_its_versions(account, file_id):

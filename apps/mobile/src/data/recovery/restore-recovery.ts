@@ -7,6 +7,7 @@ import { isOffered } from "@/data/queue/pending-change";
 import type { PreferenceStore } from "@/data/storage/preference-store";
 import type { LocalStore } from "@/data/store/local-store";
 import type { UploadQueue } from "@/data/uploads/upload-queue";
+import { getVersionName } from "@/domain/files/names";
 import {
   type Comparison,
   listRecoveryChanges,
@@ -136,7 +137,7 @@ export class RestoreRecovery {
       .find((row) => row.fileId === fileId && !row.deletedAt);
     // With the version's id as the upload's, two devices that send it back add one version.
     await uploadQueue.addUpload(
-      { uri, name: file.name, mimeType, sizeBytes },
+      { uri, name: getVersionName(file, version), mimeType, sizeBytes },
       { fileId, taskId: link?.taskId ?? null },
       { id, failure: "database_restored" },
     );

@@ -15,7 +15,7 @@ import { getFileKind } from "./file-kind";
 import { getStorageUsedBytes, listRecentFiles } from "./file-list";
 import { findExceededLimit } from "./limits";
 import { linkFile, listLinkedTaskIds, listTaskFiles, unlinkFile } from "./links";
-import { createUniqueFileName, isSameFileName, preserveExtension } from "./names";
+import { createUniqueFileName, getVersionName, isSameFileName, preserveExtension } from "./names";
 
 const DELETED_AT = "2027-01-11T09:00:00.000Z";
 
@@ -110,9 +110,19 @@ describe("names", () => {
   test.each([
     ["Offer", "Offer.pdf"],
     ["Minutes 12.01", "Minutes 12.01.pdf"],
-    ["Offer.txt", "Offer.txt"],
+    ["Offer.final", "Offer.final.pdf"],
+    ["Offer.pdf", "Offer.pdf"],
   ])("renaming Plan.pdf to %s gives %s", (newName, expectedName) => {
     expect(preserveExtension(newName, "Plan.pdf")).toBe(expectedName);
+  });
+
+  test.each([
+    [".docx", "Offer.docx"],
+    [null, "Offer.pdf"],
+  ])("a version of Offer.pdf with the extension %s is named %s", (extension, expectedName) => {
+    const file = buildFile({ name: "Offer.pdf" });
+
+    expect(getVersionName(file, buildFileVersion({ extension }))).toBe(expectedName);
   });
 
   test("renaming Plan.pdf to Plan writes nothing", () => {

@@ -1,4 +1,5 @@
 import { MAX_FILE_NAME_LENGTH } from "@/domain/tables/field-limits";
+import type { FileVersion, StoredFile } from "@/domain/tables/rows";
 
 /** Up to seven characters with a letter among them, so that "Minutes 12.01" has no extension. */
 const EXTENSION_PATTERN = /^(.+)(\.(?=\d*[a-z])[a-z\d]{1,7})$/i;
@@ -25,11 +26,17 @@ export function createUniqueFileName(name: string, existingNames: readonly strin
   }
 }
 
-/** Other apps open a file by its extension, so a `newName` without one keeps the previous one. */
+/** Appends the extension of `previousName` unless `newName` ends with it. */
 export function preserveExtension(newName: string, previousName: string): string {
-  return splitFileName(newName).extension === ""
-    ? appendSuffix(newName, splitFileName(previousName).extension)
-    : newName;
+  const { extension } = splitFileName(previousName);
+  return newName.toLowerCase().endsWith(extension.toLowerCase())
+    ? newName
+    : appendSuffix(newName, extension);
+}
+
+/** Returns the name of `file` with the extension that `version` was uploaded with, if any. */
+export function getVersionName(file: StoredFile, { extension }: FileVersion): string {
+  return extension ? appendSuffix(splitFileName(file.name).stem, extension) : file.name;
 }
 
 function appendSuffix(stem: string, suffix: string): string {

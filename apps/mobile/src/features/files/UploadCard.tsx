@@ -21,9 +21,9 @@ import { useDescribeUploadFailure } from "./use-describe-upload-failure";
 export function UploadCard({ upload }: { upload: PendingUpload }): ReactElement {
   const translate = useTranslate();
   const { formatBytes } = useFormatters();
-  const { removeUpload } = useUploadControls();
+  const confirmDiscard = useConfirmDiscard(upload);
   const progress = useUploadProgress(upload.id);
-  const { id, name, sizeBytes, failure } = upload;
+  const { name, sizeBytes, failure } = upload;
 
   if (failure) {
     return <FailedUploadCard upload={upload} failure={failure} />;
@@ -33,7 +33,7 @@ export function UploadCard({ upload }: { upload: PendingUpload }): ReactElement 
       <TransferProgressCard
         title={translate("uploads.sending", { name })}
         progress={progress}
-        onCancel={() => removeUpload(id)}
+        onCancel={confirmDiscard}
       />
     );
   }
@@ -55,7 +55,7 @@ export function UploadCard({ upload }: { upload: PendingUpload }): ReactElement 
           size={sizes.iconMedium}
           color="textSecondary"
           label={translate("uploads.cancel", { name })}
-          onPress={() => removeUpload(id)}
+          onPress={confirmDiscard}
         />
       </View>
     </Card>
@@ -67,24 +67,12 @@ type FailedUploadCardProps = { upload: PendingUpload; failure: UploadFailure };
 function FailedUploadCard({ upload, failure }: FailedUploadCardProps): ReactElement {
   const translate = useTranslate();
   const describeFailure = useDescribeUploadFailure();
-  const dialog = useDialog();
+  const confirmDiscard = useConfirmDiscard(upload);
   const { showToast } = useToast();
-  const { retryUpload, removeUpload } = useUploadControls();
+  const { retryUpload } = useUploadControls();
 
   function handleRetry(): void {
     retryUpload(upload).catch(() => showToast({ message: translate("errors.storage") }));
-  }
-
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await dialog.confirm({
-      title: translate("uploads.discardTitle"),
-      message: translate("uploads.discardMessage", { name: upload.name }),
-      confirmLabel: translate("common.discard"),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await removeUpload(upload.id);
-    }
   }
 
   return (
@@ -117,6 +105,24 @@ function FailedUploadCard({ upload, failure }: FailedUploadCardProps): ReactElem
       </View>
     </Card>
   );
+}
+
+function useConfirmDiscard(upload: PendingUpload): () => Promise<void> {
+  const translate = useTranslate();
+  const dialog = useDialog();
+  const { removeUpload } = useUploadControls();
+
+  return async () => {
+    const isConfirmed = await dialog.confirm({
+      title: translate("uploads.discardTitle"),
+      message: translate("uploads.discardMessage", { name: upload.name }),
+      confirmLabel: translate("common.discard"),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await removeUpload(upload.id);
+    }
+  };
 }
 
 const styles = StyleSheet.create({

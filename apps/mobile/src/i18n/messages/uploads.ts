@@ -28,7 +28,8 @@ export const uploads = defineMessages({
     open: "Open %{name}",
     cancel: "Cancel the upload of %{name}",
     discardTitle: "Discard this upload?",
-    discardMessage: "“%{name}” won't be added. Your original stays where it is.",
+    discardMessage:
+      "“%{name}” won't be added. If you took it with the camera in Daybranch, there is no other copy.",
     failures: {
       tooLarge: "This file is larger than the limit of %{limit}.",
       overQuota: "This file doesn't fit in your %{limit} of storage. Delete files or old versions.",
@@ -42,7 +43,8 @@ export const uploads = defineMessages({
     },
     nameDiffers: {
       title: "This file has a different name",
-      message: "“%{pickedName}” becomes the current version of “%{name}”, which keeps its name.",
+      message:
+        "“%{pickedName}” becomes the current version of “%{name}”. The name stays, and each version keeps its file type.",
       confirm: "Add as new version",
     },
   },
@@ -73,7 +75,8 @@ export const uploads = defineMessages({
     open: "%{name} öffnen",
     cancel: "Upload von %{name} abbrechen",
     discardTitle: "Diesen Upload verwerfen?",
-    discardMessage: "„%{name}“ wird nicht hinzugefügt. Dein Original bleibt, wo es ist.",
+    discardMessage:
+      "„%{name}“ wird nicht hinzugefügt. Von einem Foto, das du in Daybranch aufgenommen hast, gibt es keine andere Kopie.",
     failures: {
       tooLarge: "Die Datei ist größer als das Limit von %{limit}.",
       overQuota:
@@ -89,7 +92,8 @@ export const uploads = defineMessages({
     },
     nameDiffers: {
       title: "Diese Datei heißt anders",
-      message: "„%{pickedName}“ wird die aktuelle Version von „%{name}“. Der Name bleibt.",
+      message:
+        "„%{pickedName}“ wird die aktuelle Version von „%{name}“. Der Name bleibt, und jede Version behält ihren Dateityp.",
       confirm: "Version hinzufügen",
     },
   },
@@ -120,7 +124,8 @@ export const uploads = defineMessages({
     open: "Abrir %{name}",
     cancel: "Cancelar la subida de %{name}",
     discardTitle: "¿Descartar esta subida?",
-    discardMessage: "«%{name}» no se añadirá. El original se queda donde está.",
+    discardMessage:
+      "«%{name}» no se añadirá. Si es una foto que hiciste desde Daybranch, no hay otra copia.",
     failures: {
       tooLarge: "Este archivo supera el límite de %{limit}.",
       overQuota:
@@ -136,7 +141,8 @@ export const uploads = defineMessages({
     },
     nameDiffers: {
       title: "Este archivo tiene otro nombre",
-      message: "«%{pickedName}» será la versión actual de «%{name}», que conserva su nombre.",
+      message:
+        "«%{pickedName}» será la versión actual de «%{name}». El nombre se mantiene y cada versión conserva su tipo de archivo.",
       confirm: "Añadir como nueva versión",
     },
   },

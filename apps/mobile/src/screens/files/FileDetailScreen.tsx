@@ -11,6 +11,7 @@ import { useCurrentUser, useTable, useTableSelector } from "@/data/hooks/rows";
 import { usePullToRefresh } from "@/data/hooks/sync";
 import { usePendingUploads } from "@/data/hooks/uploads";
 import { listVersions } from "@/domain/files/file-list";
+import { getVersionName } from "@/domain/files/names";
 import { type FileVersion, findActiveRow, type StoredFile } from "@/domain/tables/rows";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { useDescribeError } from "@/features/errors/use-describe-error";
@@ -62,7 +63,7 @@ function FileDetail({ file, isOwner }: { file: StoredFile; isOwner: boolean }): 
     setRequestedVersionId(version.id);
     startDownload({
       getUri: (controls) => downloads.getVersionUri(version, controls),
-      shareUri: (uri) => presentFile(uri, file.name, version.mimeType),
+      shareUri: (uri) => presentFile(uri, getVersionName(file, version), version.mimeType),
     });
   }
 
@@ -72,8 +73,8 @@ function FileDetail({ file, isOwner }: { file: StoredFile; isOwner: boolean }): 
       data={versions}
       renderItem={({ item }) => (
         <VersionListItem
+          file={file}
           version={item}
-          isCurrent={item.version === file.currentVersion}
           isOwner={isOwner}
           isStored={storedVersionIds.includes(item.id)}
           onDownload={() => downloadVersion(item)}

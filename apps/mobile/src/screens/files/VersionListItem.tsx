@@ -9,15 +9,16 @@ import { Text } from "@/components/primitives/Text";
 import { TintedCircle } from "@/components/primitives/TintedCircle";
 import { useAccount } from "@/data/account/account-context";
 import { useToday } from "@/data/hooks/clock";
-import type { FileVersion } from "@/domain/tables/rows";
+import { getVersionName } from "@/domain/files/names";
+import type { FileVersion, StoredFile } from "@/domain/tables/rows";
 import { useFormatters, useTranslate } from "@/i18n";
 import { MAX_COMPACT_FONT_SCALE, sizes } from "@/theme";
 
 import { useDeleteVersion } from "./use-delete-version";
 
 type VersionListItemProps = {
+  file: StoredFile;
   version: FileVersion;
-  isCurrent: boolean;
   isOwner: boolean;
   /** Whether the version opens without a connection. */
   isStored: boolean;
@@ -25,8 +26,8 @@ type VersionListItemProps = {
 };
 
 export function VersionListItem({
+  file,
   version,
-  isCurrent,
   isOwner,
   isStored,
   onDownload,
@@ -40,8 +41,11 @@ export function VersionListItem({
   const parameters = { version: version.version };
   const title = translate("files.version.title", parameters);
   const uploadTime = formatRelativeDateTime(Date.parse(version.uploadedAt), today);
+  const isCurrent = version.version === file.currentVersion;
+  const name = getVersionName(file, version);
   const color = isCurrent ? "primary" : "textSecondary";
   const subtitleLines = [
+    name !== file.name && name,
     `${uploadTime} · ${formatBytes(version.sizeBytes)}`,
     isStored && translate("files.version.stored"),
   ];

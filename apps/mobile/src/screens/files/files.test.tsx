@@ -5,7 +5,7 @@ import { launchImageLibraryAsync, requestCameraPermissionsAsync } from "expo-ima
 import { shareAsync } from "expo-sharing";
 import { Linking } from "react-native";
 
-import { buildFile, buildTask } from "@/test/builders";
+import { buildFile, buildFileVersion, buildTask } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
 import { mockDownloads, mockUploadResponse } from "@/test/file-transfers";
 import { acceptUploads, pickFile, PROPOSAL_ROWS } from "@/test/files";
@@ -102,6 +102,33 @@ test("a file that waits to upload can be opened", async () => {
   await advanceTime(0);
 
   expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toMatch(/\/Plan\.pdf$/);
+});
+
+test("cancelling a waiting upload asks first", async () => {
+  const { pressDialogButton } = spyOnDialogs();
+  const { user, pressButton, setOnline } = await renderApp({ route: "/files" });
+  await setOnline(false);
+  await pickFile(user, "Upload a file", { name: "Plan.pdf" });
+
+  await pressButton("Cancel the upload of Plan.pdf");
+  await pressDialogButton("Cancel");
+  await advanceTime(0);
+
+  expect(screen.getByText("Plan.pdf")).toBeOnTheScreen();
+});
+
+test("a version is shared with its own extension", async () => {
+  const fileVersions = [buildFileVersion({ extension: ".docx" })];
+  const { pressButton } = await renderApp({
+    route: "/file/file-1",
+    ...PROPOSAL_ROWS,
+    fileVersions,
+  });
+
+  await pressButton("Download version 1");
+  await advanceTime(0);
+
+  expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toMatch(/\/Proposal\.docx$/);
 });
 
 test("an oversized file is rejected with its limit before it is sent", async () => {

@@ -11,6 +11,7 @@ from daybranch.api.dependencies.files import AppFileStorage, schedule_storage_cl
 from daybranch.api.file_responses import build_attachment_headers, build_file_response_schema
 from daybranch.api.upload_form import UploadForm
 from daybranch.files import service
+from daybranch.files.names import replace_extension
 from daybranch.files.uploads import upload_version
 from daybranch.schemas.files import FileVersionRead
 
@@ -53,7 +54,7 @@ async def download_file_version(
     headers = {
         "Content-Type": version.mime_type,
         "Content-Length": str(version.size_bytes),
-        **build_attachment_headers(file.name),
+        **build_attachment_headers(replace_extension(file.name, version.extension)),
     }
     return StreamingResponse(await storage.read_chunks(version.storage_path), headers=headers)
 

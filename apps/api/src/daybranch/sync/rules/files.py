@@ -1,12 +1,14 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
+from sqlalchemy import select
 
 from daybranch.changes.cascades import purge_matching_rows, update_matching_rows
 from daybranch.changes.edit import Edit
 from daybranch.changes.rejections import ChangeRejectedError, InvalidFieldError
 from daybranch.changes.row_cache import RowCache
 from daybranch.changes.write_context import WriteContext
+from daybranch.files.names import replace_extension
 from daybranch.files.visibility import mark_files_changed
 from daybranch.models.file import File
 from daybranch.models.file_link import FileLink
@@ -27,6 +29,14 @@ class FileRules(OwnedTableRules[File]):
         if edit.is_restoring:
             # Deleting the file removed its versions to free their space.
             raise InvalidFieldError("deleted_at")
+        if "name" in edit.fields:
+            # The device may have renamed the file before it pulled a version of another type.
+            extension = await self.write.session.scalar(
+                select(FileVersion.extension).filter_by(
+                    file_id=edit.row.id, version=edit.row.current_version
+                )
+            )
+            edit.ensure_value("name", replace_extension(edit.fields["name"], extension))
 
     async def apply_edit(self, edit: Edit[File]) -> None:
         if edit.is_deleting:
