@@ -95,6 +95,7 @@ const DIRECTORY_ORDER = {
     "diary",
     "team",
     "assignment",
+    "comments",
     "messages",
     "time-grid",
     "schedule",

@@ -9,6 +9,8 @@ import { listTaskComments } from "@/domain/comments/comments";
 import type { Task, TaskComment } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { listVisibleSubtasks } from "@/domain/tasks/visible-tasks";
+import { CommentInput } from "@/features/comments/CommentInput";
+import { CommentListItem } from "@/features/comments/CommentListItem";
 import { TaskTimeSection } from "@/features/diary/TaskTimeSection";
 import { TaskFilesSection } from "@/features/files/TaskFilesSection";
 import { useMarkMessagesRead } from "@/features/messages/use-mark-messages-read";
@@ -16,8 +18,6 @@ import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
-import { CommentInput } from "./CommentInput";
-import { CommentListItem } from "./CommentListItem";
 import { SubtaskListItem } from "./SubtaskListItem";
 import { SubtasksHeader } from "./SubtasksHeader";
 import { TaskFieldsSection } from "./TaskFieldsSection";

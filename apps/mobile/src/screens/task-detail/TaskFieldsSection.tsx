@@ -4,13 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { useCurrentUser } from "@/data/hooks/rows";
 import type { Task } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
+import { AssignmentCard } from "@/features/assignment/AssignmentCard";
 import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { TaskSeriesSection } from "@/features/recurrence/TaskSeriesSection";
 import { NotesConflicts } from "@/features/sync/NotesConflicts";
 import { spacing } from "@/theme";
 
-import { AssignedNotice } from "./AssignedNotice";
-import { DeclinedNotice } from "./DeclinedNotice";
 import { TaskAncestors } from "./TaskAncestors";
 import { TaskAttributes } from "./TaskAttributes";
 import { TaskNotes } from "./TaskNotes";
@@ -25,11 +24,12 @@ export function TaskFieldsSection({ task, onClose }: TaskFieldsSectionProps): Re
   return (
     <>
       <RejectionNotice table="tasks" rowId={task.id} />
-      {!isOwner && <AssignedNotice task={task} onDeclined={onClose} />}
-      {isOwner && task.status === "declined" && <DeclinedNotice task={task} />}
       <View style={styles.fields}>
         <TaskAncestors taskId={task.id} />
         <TaskTitle task={task} isEditable={isOwner} />
+      </View>
+      <AssignmentCard task={task} onDeclined={onClose} />
+      <View style={styles.fields}>
         <TaskNotes task={task} isEditable={isOwner} />
       </View>
       <NotesConflicts table="tasks" row={task} />
