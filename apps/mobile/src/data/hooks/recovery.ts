@@ -1,7 +1,7 @@
 import { isOffered, type OfferedChange } from "@/data/queue/pending-change";
 import { MISSING_ITEMS_KEY } from "@/data/recovery/restore-recovery";
 import type { PendingUpload } from "@/data/uploads/pending-upload";
-import type { MissingItem } from "@/domain/recovery/missing-items";
+import { isRecovered, type MissingItem } from "@/domain/recovery/missing-items";
 
 import { useTableSelector } from "./rows";
 import { useRejectedChanges } from "./sync";
@@ -23,7 +23,7 @@ export function useRecoveryOffer(): RecoveryOffer {
 export function useMissingItems(): { items: MissingItem[]; dismissItems: () => void } {
   const [storedItems, setItems] = useDevicePreference(MISSING_ITEMS_KEY, NO_ITEMS);
   const items = useTableSelector((tables) =>
-    storedItems.filter(({ table, id }) => !tables[table].has(id)),
+    storedItems.filter((item) => !isRecovered(tables, item)),
   );
   return { items, dismissItems: () => setItems(NO_ITEMS) };
 }

@@ -66,6 +66,16 @@ test("a lost row and its queued edit wait for consent, while other changes sync"
   expect(server.listRows("tasks")).toMatchObject([{ id: "new" }]);
 });
 
+test("a change that was confirmed just before the restore is offered, not repeated", async () => {
+  const { account, restoreBackup } = await setUpAccount();
+  await account.store.commitAction(() => [updateRow("tasks", "lost", { title: "Renamed" })]);
+  await account.engine.requestSync();
+
+  await restoreBackup();
+
+  expect(account.store.queue).toMatchObject([{ kind: "create", fields: { title: "Renamed" } }]);
+});
+
 test("a lost row never leaves the screen", async () => {
   const { account, restoreBackup } = await setUpAccount();
   const shownNotes = new Set();

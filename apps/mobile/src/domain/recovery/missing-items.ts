@@ -1,5 +1,5 @@
 import { getRowName } from "@/domain/tables/row-name";
-import type { FileVersion, Row, TableName } from "@/domain/tables/rows";
+import type { FileVersion, Row, TableName, Tables } from "@/domain/tables/rows";
 
 import { type Comparison, isOwnRow } from "./lost-rows";
 
@@ -8,7 +8,7 @@ export type MissingItem = {
   table: "tasks" | "comments" | "fileVersions" | "teams" | "teamMembers";
   id: string;
   name: string;
-  version?: number;
+  fileVersion?: FileVersion;
 };
 
 export function listLostRows<Name extends TableName>(
@@ -29,9 +29,9 @@ export function listMissingItems(
       .map((row) => ({ table, id: row.id, name: getRowName(row) ?? "" })),
   );
   return [
-    ...missingVersions.map(({ id, fileId, version }): MissingItem => {
-      const name = comparison.formerTables.files.get(fileId)?.name ?? "";
-      return { table: "fileVersions", id, name, version };
+    ...missingVersions.map((fileVersion): MissingItem => {
+      const name = comparison.formerTables.files.get(fileVersion.fileId)?.name ?? "";
+      return { table: "fileVersions", id: fileVersion.id, name, fileVersion };
     }),
     ...listLostRows(comparison, "teams").map(({ id, name }): MissingItem => ({
       table: "teams",
@@ -45,4 +45,17 @@ export function listMissingItems(
     })),
     ...teammateItems,
   ];
+}
+
+/** Returns whether another device has sent `item` back. An upload gives a version a new id. */
+export function isRecovered(tables: Tables, { table, id, fileVersion }: MissingItem): boolean {
+  if (!fileVersion) {
+    return tables[table].has(id);
+  }
+  return tables.fileVersions
+    .values()
+    .some(
+      ({ fileId, sizeBytes }) =>
+        fileId === fileVersion.fileId && sizeBytes === fileVersion.sizeBytes,
+    );
 }

@@ -20,7 +20,7 @@ export function useDescribeUploadFailure(): (failure: UploadFailure) => string {
       case "content_missing":
         return translate("uploads.failures.contentMissing");
       case "database_restored":
-        return translate("restore.rowNotice");
+        return translate("restore.uploadNotice");
       default:
         return translate(`errors.codes.${failure}`, { defaultValue: translate("errors.unknown") });
     }

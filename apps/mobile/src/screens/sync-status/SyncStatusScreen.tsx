@@ -27,7 +27,7 @@ import { SyncSummary } from "./SyncSummary";
 import { TABLE_ICONS } from "./table-icons";
 
 type Item = RejectedChange | MissingItem;
-type Section = { title: string; data: Item[]; action?: LabeledAction; hint?: string };
+type Section = { key: string; title: string; data: Item[]; action?: LabeledAction; hint?: string };
 
 export function SyncStatusScreen(): ReactElement {
   const translate = useTranslate();
@@ -78,12 +78,14 @@ function useSections(): Section[] {
   };
   const sections: Section[] = [
     {
+      key: "rejected",
       title: translate("sync.rejectedSection"),
       data: rejectedChanges,
       action: rejectedChanges.length > 1 ? retryAllAction : undefined,
     },
-    { title: translate("restore.offerSection"), data: offeredChanges },
+    { key: "offered", title: translate("restore.offerSection"), data: offeredChanges },
     {
+      key: "missing",
       title: translate("restore.missingSection"),
       hint: translate("restore.missingHint"),
       data: items,
@@ -106,7 +108,9 @@ function SyncStatusItem({ item }: { item: Item }): ReactElement {
     <ListRow
       icon={TABLE_ICONS[item.table]}
       title={item.name}
-      subtitle={translate(`restore.kinds.${item.table}`, { version: item.version ?? "" })}
+      subtitle={translate(`restore.kinds.${item.table}`, {
+        version: item.fileVersion?.version ?? "",
+      })}
     />
   );
 }

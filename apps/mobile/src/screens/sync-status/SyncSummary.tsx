@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/buttons/Button";
 import { ErrorMessage } from "@/components/feedback/ErrorMessage";
 import { ListRow } from "@/components/lists/ListRow";
+import { SectionHeader } from "@/components/lists/SectionHeader";
 import { useNowMs } from "@/data/hooks/clock";
 import { useSyncControls, useSyncStatus } from "@/data/hooks/sync";
 import { useUploadCounts } from "@/data/hooks/uploads";
@@ -22,6 +23,7 @@ export function SyncSummary(): ReactElement {
   const { waitingUploadCount } = useUploadCounts();
   return (
     <>
+      <SectionHeader title={translate("sync.summarySection")} />
       <ListRow
         icon="time-outline"
         title={translate("sync.lastSync")}

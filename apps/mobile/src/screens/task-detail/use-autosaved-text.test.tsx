@@ -16,7 +16,7 @@ test("saves once after a pause in typing", async () => {
   act(() => result.current.onChangeText("Draft"));
   await act(() => jest.advanceTimersByTimeAsync(AUTOSAVE_DELAY_MS));
 
-  expect(saveText.mock.calls).toEqual([["Draft"]]);
+  expect(saveText.mock.calls).toEqual([["Draft", "Saved"]]);
 });
 
 test("saves at once when the app goes to the background", () => {
@@ -25,7 +25,7 @@ test("saves at once when the app goes to the background", () => {
   const [, listener] = jest.mocked(AppState.addEventListener).mock.lastCall!;
   listener("background");
 
-  expect(saveText).toHaveBeenCalledWith("Draft");
+  expect(saveText).toHaveBeenCalledWith("Draft", "Saved");
 });
 
 test("keeps the typed text after a failed save", async () => {
