@@ -21,6 +21,8 @@ test.each([
   ["FREQ=WEEKLY;INTERVAL=2;BYDAY=SU,MO,WE", "Every 2 weeks on Mon, Wed and Sun"],
   ["FREQ=MONTHLY;BYMONTHDAY=1,12,23", "Monthly on the 1st, 12th and 23rd"],
   ["FREQ=MONTHLY;BYMONTHDAY=28,29,30;BYSETPOS=-1", "Monthly on the 30th"],
+  ["FREQ=MONTHLY;BYMONTHDAY=15,-1", "Monthly on the 15th and last day"],
+  ["FREQ=MONTHLY;BYDAY=1TU,3TU", "Monthly on the first Tuesday and third Tuesday"],
   ["FREQ=MONTHLY;BYMONTHDAY=-1", "Monthly on the last day"],
   ["FREQ=MONTHLY;BYDAY=2TU", "Monthly on the second Tuesday"],
   ["FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=-1", "Monthly on the last weekday"],

@@ -76,7 +76,7 @@ function isAfterDayPreposition(scanner: Scanner, index: number): boolean {
 /** Like `readDayNumber`, but only if its form shows that it is a day: "the 20th", "el 20". */
 export function readMarkedDayNumber(scanner: Scanner): PartialDate | undefined {
   const { dayArticles, cardinalDayMarkers, ordinals, ordinalSuffixes, of } = scanner.words;
-  const isIntroduced = isAfterDayPreposition(scanner, scanner.index);
+  const articleIndex = scanner.index;
   scanner.skip(dayArticles);
   const startIndex = scanner.index;
   const date = readDayNumber(scanner);
@@ -90,7 +90,7 @@ export function readMarkedDayNumber(scanner: Scanner): PartialDate | undefined {
   }
   // Of the ordinal words, only "first" commonly names a day without its month.
   const isMarked = scanner.isAt(ordinals, startIndex)
-    ? date.dayOfMonth === 1 && (isIntroduced || scanner.isAt(of))
+    ? date.dayOfMonth === 1 && (isAfterDayPreposition(scanner, articleIndex) || scanner.isAt(of))
     : scanner.isAfter(ordinalSuffixes) || scanner.isAfter(cardinalDayMarkers, startIndex);
   return isMarked ? date : undefined;
 }

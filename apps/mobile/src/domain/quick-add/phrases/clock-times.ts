@@ -62,9 +62,10 @@ function readDigitalTime(scanner: Scanner): TypedTime | undefined {
 function readSpokenTime(scanner: Scanner): TypedTime | undefined {
   const { minutesBeforeHour, minutesAfterHour } = scanner.words;
   const leadingMinutes = scanner.readNumericKey(minutesBeforeHour);
+  const hourIndex = scanner.index;
+  const hour = readCardinal(scanner);
   // "At Five Guys" names a place.
-  const hour = scanner.isAtCapitalizedWord() && !leadingMinutes ? undefined : readCardinal(scanner);
-  if (!hour) {
+  if (!hour || (!leadingMinutes && scanner.isAtCapitalizedWord(hourIndex))) {
     return undefined;
   }
   const minutes = leadingMinutes ?? scanner.readNumericKey(minutesAfterHour);

@@ -73,5 +73,7 @@ function readDayPair(scanner: Scanner): Day | undefined {
 
 /** Reads a range of days, without its preposition. */
 export function readDayRange(scanner: Scanner): Day | undefined {
-  return scanner.readLongest([readDateRange, readDayPair]);
+  const { rangeEnd, and, slash } = scanner.words;
+  const hasJoin = scanner.includes(rangeEnd) || scanner.includes(and) || scanner.includes(slash);
+  return hasJoin ? scanner.readLongest([readDateRange, readDayPair]) : undefined;
 }

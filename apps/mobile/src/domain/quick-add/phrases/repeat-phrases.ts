@@ -183,7 +183,12 @@ const PATTERN_READERS: Reader<RepeatPattern>[] = [
 /** Reads a repeat that has a word such as "every" or "weekly". */
 export function readRepeatPhrase(scanner: Scanner): Reading | undefined {
   const startIndex = scanner.index;
-  const repeat = scanner.readLongest(PATTERN_READERS);
+  const { every, frequencies, everyOther, habitualMarkers, periods } = scanner.words;
+  // Each pattern has one of these words, and most lines have none.
+  const hasRepeatWord = [every, frequencies, everyOther, habitualMarkers, periods].some((words) =>
+    scanner.includes(words),
+  );
+  const repeat = hasRepeatWord && scanner.readLongest(PATTERN_READERS);
   if (!repeat) {
     return undefined;
   }

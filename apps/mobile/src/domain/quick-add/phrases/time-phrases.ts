@@ -27,7 +27,8 @@ function isAtMonthOrStreet(scanner: Scanner): boolean {
 export function readIntroducedTimePhrase(scanner: Scanner): Reading | undefined {
   const allowsNumber = scanner.skip(scanner.words.timePrepositions);
   const typed =
-    (allowsNumber || scanner.skip(scanner.words.weakTimePrepositions)) && readTimeOfDay(scanner);
+    (allowsNumber || scanner.skip(scanner.words.weakTimePrepositions)) &&
+    scanner.readCached(readTimeOfDay);
   if (!typed) {
     return undefined;
   }
@@ -68,7 +69,7 @@ export function readIntroducedTimeRangePhrase(scanner: Scanner): Reading | undef
 /** Reads "3pm" or "15:30-17:00". */
 export function readTimePhrase(scanner: Scanner): Reading | undefined {
   const startIndex = scanner.index;
-  const typed = readTimeOfDay(scanner);
+  const typed = scanner.readCached(readTimeOfDay);
   if (!typed || typed.notation === "number") {
     return undefined;
   }
@@ -97,7 +98,7 @@ function isSmallNumberRange(scanner: Scanner, { start, end }: TimeOfDay): boolea
 export function readTimeAfterDay(scanner: Scanner): Reading | undefined {
   const hasRangeStart = scanner.skip(scanner.words.rangeStart);
   const isWord = scanner.isAt(scanner.words.numbers);
-  const typed = readTimeOfDay(scanner);
+  const typed = scanner.readCached(readTimeOfDay);
   if (
     !typed ||
     isAtMonthOrStreet(scanner) ||
@@ -116,7 +117,7 @@ export function readTimeAfterDay(scanner: Scanner): Reading | undefined {
 /** Reads what is a time only before a day: the start of "9-5 Monday" or "10.30 tomorrow". */
 export function readTimeBeforeDay(scanner: Scanner): Reading | undefined {
   const startIndex = scanner.index;
-  const time = readTimeOfDay(scanner)?.time;
+  const time = scanner.readCached(readTimeOfDay)?.time;
   if (!time || isSmallNumberRange(scanner, time)) {
     return undefined;
   }

@@ -15,6 +15,8 @@ export type WordMatches = {
   starting: (Map<Words, Entry> | undefined)[];
   /** The sources with an entry that ends just before the token. */
   ending: (Set<Words> | undefined)[];
+  /** The sources with an entry anywhere in the line. */
+  sources: Set<Words>;
 };
 
 const CHOICE = /\(([^)]*)\)|\[([^\]]*)\]/;
@@ -57,12 +59,13 @@ const getLexicon = memoize((vocabulary: Vocabulary) => {
 
 export function matchWords(tokens: readonly Token[], vocabulary: Vocabulary): WordMatches {
   const lexicon = getLexicon(vocabulary);
-  const matches: WordMatches = { starting: [], ending: [] };
+  const matches: WordMatches = { starting: [], ending: [], sources: new Set() };
   tokens.forEach((token, index) => {
     for (const entry of lexicon.get(token.text) ?? []) {
       if (entry.words.every((word, offset) => tokens[index + offset]?.text === word)) {
         (matches.starting[index] ??= new Map()).set(entry.source, entry);
         (matches.ending[index + entry.words.length] ??= new Set()).add(entry.source);
+        matches.sources.add(entry.source);
       }
     }
   });

@@ -135,7 +135,7 @@ export class Scanner {
 
   /** Whether the line has one of `words` anywhere. */
   includes(words: Words): boolean {
-    return this.tokens.some((_, index) => this.isAt(words, index));
+    return this.matches.sources.has(words);
   }
 
   /** Whether the tokens from `startIndex` to the index are exactly one of `ambiguousPhrases`. */
