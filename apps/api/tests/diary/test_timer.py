@@ -178,6 +178,12 @@ async def test_an_offline_double_tap_logs_nothing(account):
     assert await pull_runs(account) == [(120, None)]
 
 
+async def test_a_start_that_is_undone_in_the_next_minute_logs_nothing(account):
+    await account.apply(*build_start(account, 0.95), build_timer_update(account, None, 1.05))
+
+    assert await pull_runs(account) == []
+
+
 async def test_a_replaced_run_of_three_days_is_estimated(account):
     await account.apply(*build_start(account, 0), *build_start(account, 3 * 24 * 60))
 

@@ -12,12 +12,13 @@ from sqlalchemy import select
 from daybranch.changes.fields import MILLISECOND, UNIX_EPOCH, add_default_fields, write_fields
 from daybranch.changes.row_cache import RowCache
 from daybranch.changes.write_context import WriteContext
-from daybranch.core.clock import count_clock_minutes
 from daybranch.diary.recordings import can_end_earlier
 from daybranch.diary.task_fields import build_task_fields
 from daybranch.models.base import Fields
 from daybranch.models.diary_entry import DiaryEntry
 
+MIN_DURATION = timedelta(minutes=1)
+"""A shorter run that no device has logged was a double tap, or a start that was undone."""
 MAX_UNCONFIRMED_DURATION = timedelta(hours=12)
 """A longer run was probably forgotten. The app asks about it; the server logs it as estimated."""
 _USER_ID_BIT_COUNT = 80
@@ -108,7 +109,7 @@ class Timer:
             "end": end,
             "is_estimated": end - start > MAX_UNCONFIRMED_DURATION,
             "created_at": logged_at,
-            # An empty run is stored as deleted, so that it still ends the run before it.
-            "deleted_at": None if count_clock_minutes(start, end) > 0 else logged_at,
+            # A shorter run is stored as deleted, so that it still ends the run before it.
+            "deleted_at": None if end - start >= MIN_DURATION else logged_at,
         }
         write_fields(entry, fields, logged_at)
