@@ -21,6 +21,7 @@ function createNodeProject(displayName, testPattern) {
     testMatch: [testPattern],
     testEnvironment: "node",
     transform: createTransform(),
+    transformIgnorePatterns: ["/node_modules/(?!marked/)"],
     moduleNameMapper: MODULE_NAME_MAPPER,
   };
 }

@@ -75,3 +75,6 @@ export const shadows = {
   raised: "0 1px 3px rgba(0, 0, 0, 0.16)",
   floating: "0 6px 16px rgba(0, 0, 0, 0.22)",
 } as const;
+
+/** The colors around a full-screen image, which are the same in both themes. */
+export const viewerColors = { background: "#000000", text: "#FFFFFF" } as const;

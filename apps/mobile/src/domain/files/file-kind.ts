@@ -1,3 +1,5 @@
+import type { FileVersion } from "@/domain/tables/rows";
+
 export type FileKind =
   "image" | "video" | "audio" | "spreadsheet" | "presentation" | "archive" | "document" | "other";
 
@@ -14,4 +16,13 @@ const MIME_TYPE_PATTERNS: [FileKind, RegExp][] = [
 
 export function getFileKind(mimeType: string): FileKind {
   return MIME_TYPE_PATTERNS.find(([, pattern]) => pattern.test(mimeType))?.[0] ?? "other";
+}
+
+/** SVG is excluded: opened from its object URL, it could run scripts in the web app's origin. */
+const PREVIEW_MIME_TYPE_PATTERN = /^image\/(jpeg|png|gif|webp|avif|heic|heif|bmp)$/;
+/** A preview downloads automatically, possibly over a metered connection. */
+const MAX_PREVIEW_BYTES = 15 * 1024 ** 2;
+
+export function canPreview({ mimeType, sizeBytes }: FileVersion): boolean {
+  return PREVIEW_MIME_TYPE_PATTERN.test(mimeType) && sizeBytes <= MAX_PREVIEW_BYTES;
 }

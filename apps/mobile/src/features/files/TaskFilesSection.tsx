@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { SectionHeader } from "@/components/lists/SectionHeader";
+import type { MenuItem } from "@/components/overlays/MenuSheet";
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
 import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
 import { usePendingUploads } from "@/data/hooks/uploads";
@@ -10,9 +11,9 @@ import { isTaskOwner } from "@/domain/tasks/permissions";
 import { useTranslate } from "@/i18n";
 
 import { AttachFileSheet } from "./AttachFileSheet";
-import { FileListItem } from "./FileListItem";
-import { UnlinkButton } from "./UnlinkButton";
+import { FileGallery } from "./FileGallery";
 import { UploadList } from "./UploadList";
+import { useUnlinkFile } from "./use-unlink-file";
 
 /** The files attached to `task`. An assignee can only open them. */
 export function TaskFilesSection({ task }: { task: Task }): ReactElement | null {
@@ -21,8 +22,14 @@ export function TaskFilesSection({ task }: { task: Task }): ReactElement | null 
   const files = useTableSelector((tables) => listTaskFiles(tables, task.id));
   const uploads = usePendingUploads().filter((upload) => upload.taskId === task.id);
   const sheet = useSheetValue<string>();
+  const unlinkFile = useUnlinkFile();
   if (!isOwner && files.length === 0) {
     return null;
+  }
+
+  function getMenuItems(fileId: string): MenuItem[] {
+    const label = translate("files.removeFromTask");
+    return [{ label, icon: "close", onPress: () => unlinkFile({ fileId, taskId: task.id }) }];
   }
 
   const attachAction = {
@@ -32,13 +39,7 @@ export function TaskFilesSection({ task }: { task: Task }): ReactElement | null 
   return (
     <>
       <SectionHeader title={translate("files.title")} action={isOwner ? attachAction : undefined} />
-      {files.map((file) => (
-        <FileListItem
-          key={file.id}
-          file={file}
-          trailing={isOwner && <UnlinkButton fileId={file.id} taskId={task.id} />}
-        />
-      ))}
+      <FileGallery files={files} getMenuItems={isOwner ? getMenuItems : undefined} />
       <UploadList uploads={uploads} />
       {sheet.value && <AttachFileSheet {...sheet.sheetProps} taskId={sheet.value} />}
     </>

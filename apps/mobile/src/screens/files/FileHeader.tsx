@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
 import { Text } from "@/components/primitives/Text";
+import { canPreview } from "@/domain/files/file-kind";
 import type { FileVersion, StoredFile } from "@/domain/tables/rows";
 import { FileIcon } from "@/features/files/FileIcon";
 import { FileSourceSheet } from "@/features/files/FileSourceSheet";
@@ -11,7 +12,7 @@ import { useUploadActions } from "@/features/files/use-upload-actions";
 import { useFormatters, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
-import { canPreview, ImagePreview } from "./ImagePreview";
+import { ImagePreview } from "./ImagePreview";
 
 type FileHeaderProps = {
   file: StoredFile;

@@ -1,23 +1,14 @@
-import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { ActivityIndicator, Image, View } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
 import { Text } from "@/components/primitives/Text";
-import { useAccount } from "@/data/account/account-context";
 import type { FileVersion } from "@/domain/tables/rows";
+import { usePreviewUri } from "@/features/files/use-preview-uri";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, radius, spacing, useTheme } from "@/theme";
 
-/** SVG is excluded: opened from its object URL, it could run scripts in the web app's origin. */
-const PREVIEW_MIME_TYPE_PATTERN = /^image\/(jpeg|png|gif|webp|avif|heic|heif|bmp)$/;
-/** A preview downloads automatically, possibly over a metered connection. */
-const MAX_PREVIEW_BYTES = 15 * 1024 ** 2;
 const PREVIEW_HEIGHT = 240;
-
-export function canPreview({ mimeType, sizeBytes }: FileVersion): boolean {
-  return PREVIEW_MIME_TYPE_PATTERN.test(mimeType) && sizeBytes <= MAX_PREVIEW_BYTES;
-}
 
 type ImagePreviewProps = { version: FileVersion; fileName: string };
 
@@ -26,14 +17,8 @@ export function ImagePreview({ version, fileName }: ImagePreviewProps): ReactEle
   const translate = useTranslate();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { downloads } = useAccount();
   const [isUndecodable, setIsUndecodable] = useState(false);
-  const preview = useQuery({
-    queryKey: ["preview", version.id],
-    queryFn: () => downloads.getVersionUri(version),
-    // The URI does not outlive the stored file, and must stay out of the persisted cache.
-    gcTime: 0,
-  });
+  const preview = usePreviewUri(version);
   if (isUndecodable) {
     return null;
   }
