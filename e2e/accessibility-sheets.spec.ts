@@ -77,7 +77,7 @@ test("the sheets of Tasks and Calendar are accessible", async ({ page, user }) =
 
   await openScreen(page, "/tasks", "Tasks");
   await expectAccessibleSheet(page, "Context");
-  await expectAccessibleSheet(page, /^List/);
+  await expectAccessibleSheet(page, /^Status/);
   await expectAccessibleSheet(page, "More actions");
   await page.getByRole("button", { name: "Add task" }).tap();
   await expect(page.getByRole("dialog")).toHaveAttribute("aria-modal", "true");

@@ -73,10 +73,13 @@ test("the lists and reports are accessible", async ({ page, user }) => {
     [`/reports?contactId=${contactId}`]: "Create statement",
     [`/statement?contactId=${contactId}`]: "Statement of hours",
     "/trash": "Trash is empty",
+    "/close-day": "Left over",
     "/review": "Inbox",
   });
   await page.getByRole("tab", { name: "Overdue" }).tap();
   await expectAccessible(page, "Send the invoice");
+  await page.getByRole("tab", { name: "The coming week" }).tap();
+  await expectAccessible(page, "Hold a task");
   await openPath(page, "/search");
   await page.getByRole("searchbox").fill("invoice");
   await expectAccessible(page, "Send the invoice");

@@ -118,3 +118,21 @@ test("the checkbox that selects a task is large enough for a thumb", async ({ pa
   const checkbox = page.getByRole("checkbox", { name: "A", exact: true });
   expect(await checkbox.boundingBox()).toMatchObject({ width: 44, height: 44 });
 });
+
+test("an expanded parent at the end of a long list moves up by one row", async ({ page, user }) => {
+  const taskIds = await user.pushRows("tasks", buildTasks(range(20).map((index) => `T${index}`)));
+  const subtasks = buildTasks(["A", "B", "C", "D", "E"]);
+  await user.pushRows(
+    "tasks",
+    subtasks.map((task) => ({ ...task, parentId: taskIds.at(-1) })),
+  );
+  await page.goto("/tasks");
+  await expect(async () => {
+    await getTaskTitles(page).last().scrollIntoViewIfNeeded();
+    await expect(getTaskTitle(page, "E")).toBeInViewport({ timeout: 200 });
+  }).toPass();
+
+  await dragTaskHandle(page, "T19", "T18");
+
+  await expect(getTaskTitles(page)).toContainText(["T17", "T19", "E", "T18"]);
+});

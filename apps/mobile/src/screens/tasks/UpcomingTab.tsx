@@ -8,7 +8,7 @@ import { useSchedule } from "@/features/schedule/use-schedule";
 import { UpcomingList } from "@/features/upcoming/UpcomingList";
 import { addDays } from "@/lib/time";
 
-const PAGE_DAY_COUNT = 28;
+const PAGE_DAY_COUNT = 14;
 const MAX_DAY_COUNT = 364;
 
 /** The days from tomorrow on, of which more load as the list scrolls. */

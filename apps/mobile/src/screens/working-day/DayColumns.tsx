@@ -1,15 +1,17 @@
-import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { type LayoutChangeEvent, View } from "react-native";
 
 import { useIsDragging } from "@/components/drag/drag-context";
 import { createThemedStyles, shadows, sizes } from "@/theme";
+import { isWideWindow } from "@/theme/window-size";
 
 import { type DayLayout, LayoutHandle } from "./LayoutHandle";
 
 type DayColumnsProps = {
   layout: DayLayout;
   onLayoutChange: (layout: DayLayout) => void;
-  list: ReactNode;
+  /** `isCompact` is true for a column that is too narrow for full rows. */
+  renderList: (isCompact: boolean) => ReactNode;
   timeline: ReactNode;
 };
 
@@ -20,15 +22,26 @@ type DayColumnsProps = {
 export function DayColumns({
   layout,
   onLayoutChange,
-  list,
+  renderList,
   timeline,
 }: DayColumnsProps): ReactElement {
   const styles = useStyles();
   const isDragging = useIsDragging();
+  const [fitsFullRows, setFitsFullRows] = useState(isWideWindow);
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    // A hidden tab reports a width of 0.
+    if (nativeEvent.layout.width > 0) {
+      setFitsFullRows(nativeEvent.layout.width >= sizes.maxContentWidth);
+    }
+  }
+
   return (
-    <View style={styles.columns}>
+    <View onLayout={handleLayout} style={styles.columns}>
       {layout !== "timeline" && (
-        <View style={layout === "split" ? styles.narrowList : styles.fill}>{list}</View>
+        <View style={layout === "split" ? styles.narrowList : styles.fill}>
+          {renderList(layout === "split" && !fitsFullRows)}
+        </View>
       )}
       {(layout !== "list" || isDragging) && (
         <View style={layout === "list" ? styles.overlay : styles.fill}>{timeline}</View>

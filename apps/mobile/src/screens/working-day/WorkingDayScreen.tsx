@@ -15,7 +15,6 @@ import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
 import { useSelectedDate } from "@/features/schedule/use-selected-date";
 import { useFormatters, useTranslate } from "@/i18n";
 import { addDays } from "@/lib/time";
-import { useIsWideWindow } from "@/theme/window-size";
 
 import { DayColumns } from "./DayColumns";
 import { DayHeaderActions } from "./DayHeaderActions";
@@ -31,7 +30,6 @@ export function WorkingDayScreen(): ReactElement {
   const translate = useTranslate();
   const { formatLongDate } = useFormatters();
   const formatDayName = useFormatDayName();
-  const isWideWindow = useIsWideWindow();
   const today = useToday();
   const [date, selectDate] = useSelectedDate(today);
   const {
@@ -54,13 +52,13 @@ export function WorkingDayScreen(): ReactElement {
   );
 
   const title = formatDayName(date, today);
-  const list = (
+  const renderList = (isCompact: boolean): ReactElement => (
     <>
       <DayTaskList
         key={date}
         listDate={date}
         today={today}
-        isCompact={layout === "split" && !isWideWindow}
+        isCompact={isCompact}
         dateTitle={title}
         sections={sections}
         blocksByTaskId={blocksByTaskId}
@@ -107,7 +105,12 @@ export function WorkingDayScreen(): ReactElement {
         <DayProgressLine progress={progress} plannedMinutes={plannedMinutes} />
         <DayNoticeBar key={date} notice={notice} onReplan={() => setIsPlanOpen(true)} />
         <PeriodSwipe onSwipe={(dayCount) => selectDate(addDays(date, dayCount))}>
-          <DayColumns layout={layout} onLayoutChange={setLayout} list={list} timeline={timeline} />
+          <DayColumns
+            layout={layout}
+            onLayoutChange={setLayout}
+            renderList={renderList}
+            timeline={timeline}
+          />
         </PeriodSwipe>
         <HiddenDuringDrag>
           <FloatingButton
