@@ -1,6 +1,6 @@
 import { buildContext, buildTables } from "@/test/builders";
 
-import { findSiblingWithName } from "./context-names";
+import { findSiblingWithName, getUniqueContextName } from "./context-names";
 
 const { contexts } = buildTables({ contexts: [buildContext({ id: "home", name: "Home" })] });
 
@@ -16,4 +16,21 @@ test("allows a context to change the case of its own name", () => {
   expect(
     findSiblingWithName(contexts, { id: "home", parentId: null, name: "HOME" }),
   ).toBeUndefined();
+});
+
+test.each([
+  ["Clients/Acme", "Acme"],
+  ["Clients/Acme/Website", "Acme / Website"],
+  ["Website", "Website"],
+])("the unique name of %s is %s", (contextId, expected) => {
+  const tables = buildTables({
+    contexts: [
+      buildContext({ id: "Clients", name: "Clients" }),
+      buildContext({ id: "Clients/Acme", parentId: "Clients", name: "Acme" }),
+      buildContext({ id: "Clients/Acme/Website", parentId: "Clients/Acme", name: "Website" }),
+      buildContext({ id: "Website", name: "Website" }),
+    ],
+  });
+
+  expect(getUniqueContextName(tables.contexts, tables.contexts.get(contextId))).toBe(expected);
 });

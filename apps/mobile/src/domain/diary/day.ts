@@ -15,7 +15,6 @@ import { getEntryRange, listEntriesInRange, listPeriodEntries } from "./entries"
 type DiaryDay = {
   /** In chronological order. */
   entries: DiaryEntry[];
-  /** The entries that start before an earlier one has ended. */
   overlappingEntryIds: ReadonlySet<string>;
 };
 
@@ -24,14 +23,17 @@ export function overlapsRange(entry: DiaryEntry, range: TimeRange): boolean {
   return getOverlapMinutes(getEntryRange(entry), range) >= 1;
 }
 
-function findOverlappingEntryIds(sortedEntries: DiaryEntry[]): Set<string> {
+/** Returns the entries with a duration that start before an earlier one has ended. */
+export function findOverlappingEntryIds(
+  sortedRanges: readonly (TimeRange & { entryId: string })[],
+): Set<string> {
   const entryIds = new Set<string>();
   let latestEndMs = -Infinity;
-  for (const entry of sortedEntries) {
-    if (overlapsRange(entry, { startMs: -Infinity, endMs: latestEndMs })) {
-      entryIds.add(entry.id);
+  for (const { entryId, startMs, endMs } of sortedRanges) {
+    if (startMs < Math.min(endMs, latestEndMs)) {
+      entryIds.add(entryId);
     }
-    latestEndMs = Math.max(latestEndMs, Date.parse(entry.end));
+    latestEndMs = Math.max(latestEndMs, endMs);
   }
   return entryIds;
 }
@@ -40,7 +42,8 @@ export const getDiaryDay = weakMapMemoize(
   (allEntries: RowMap<DiaryEntry>, date: CalendarDate, timeZone: string): DiaryDay => {
     const dayEntries = listPeriodEntries(allEntries, date, 1, timeZone);
     const entries = sortBy(dayEntries, ["start", "end", "id"]);
-    return { entries, overlappingEntryIds: findOverlappingEntryIds(entries) };
+    const ranges = entries.map((entry) => ({ entryId: entry.id, ...getEntryRange(entry) }));
+    return { entries, overlappingEntryIds: findOverlappingEntryIds(ranges) };
   },
 );
 

@@ -1,6 +1,14 @@
-import { buildActionContext, buildContext, buildTables } from "@/test/builders";
+import {
+  buildActionContext,
+  buildContext,
+  buildDiaryEntry,
+  buildTables,
+  TODAY,
+} from "@/test/builders";
 
-import { findHourlyRate, setCurrency } from "./rates";
+import { getLoggedPeriod } from "./logged-time";
+import { findHourlyRate, listContextsWithOtherRate, setCurrency } from "./rates";
+import { buildStatement } from "./statement";
 
 test.each([
   [[8000, 9000, null], 9000],
@@ -27,4 +35,20 @@ test("a rate keeps its face value in a currency without minor units", () => {
     { fields: { currency: "JPY" } },
     { fields: { hourlyRate: 90 } },
   ]);
+});
+
+test.each([
+  [12_000, 1],
+  [0, 1],
+  [9000, 0],
+  [null, 0],
+])("time with the rate %s on a statement at 9000 lists %d contexts", (hourlyRate, expected) => {
+  const tables = buildTables({
+    contexts: [buildContext({ id: "design", hourlyRate })],
+    diaryEntries: [buildDiaryEntry({ contextId: "design" })],
+  });
+
+  const statement = buildStatement(getLoggedPeriod(tables, TODAY, 1, "UTC"), { hourlyRate: 9000 });
+
+  expect(listContextsWithOtherRate(tables.contexts, statement)).toHaveLength(expected);
 });

@@ -1,8 +1,11 @@
+import { uniq } from "es-toolkit";
+
 import { type ActionContext, type RowChange, updateRow } from "@/domain/changes/changes";
 import { getContextTree } from "@/domain/contexts/context-tree";
 import {
   type Contact,
   type Context,
+  findActiveRow,
   listActiveRows,
   type RowMap,
   type Tables,
@@ -12,6 +15,7 @@ import { listAncestors } from "@/domain/tree/tree";
 import { getDefaultCurrency, keepFaceValue } from "@/lib/money";
 
 import { findFilterRow, type ReportFilter } from "./report-filter";
+import type { Statement } from "./statement";
 
 export type RateFields = Pick<Context, "hourlyRate" | "monthlyBudgetMinutes">;
 
@@ -28,6 +32,10 @@ export function findRateAncestor(
   return ancestors.findLast((ancestor) => ancestor.hourlyRate !== null);
 }
 
+function findEffectiveRate(contexts: RowMap<Context>, row: Context | Contact): number | null {
+  return row.hourlyRate ?? findRateAncestor(contexts, row.id)?.hourlyRate ?? null;
+}
+
 /**
  * Returns the rate of the row in `filter`, which a context inherits from its parent. Returns null if
  * its time is not billed: it has no rate, or overrides the inherited one with 0.
@@ -36,8 +44,21 @@ export function findHourlyRate(
   tables: Pick<Tables, "contexts" | "contacts">,
   filter: ReportFilter,
 ): number | null {
-  const ownRate = findFilterRow(tables, filter)?.hourlyRate;
-  return (ownRate ?? findRateAncestor(tables.contexts, filter.rowId)?.hourlyRate) || null;
+  const row = findFilterRow(tables, filter);
+  return (row && findEffectiveRate(tables.contexts, row)) || null;
+}
+
+/** Returns the contexts whose time `statement` bills at a rate other than their own. */
+export function listContextsWithOtherRate(
+  contexts: RowMap<Context>,
+  { hourlyRate, lines }: Statement,
+): Context[] {
+  if (hourlyRate === null) {
+    return [];
+  }
+  return uniq(lines.map(({ interval }) => interval.contextId))
+    .flatMap((contextId) => findActiveRow(contexts, contextId) ?? [])
+    .filter((context) => (findEffectiveRate(contexts, context) ?? hourlyRate) !== hourlyRate);
 }
 
 export function setRateFields(

@@ -1,5 +1,6 @@
 import { weakMapMemoize } from "reselect";
 
+import { getUniqueContextName } from "@/domain/contexts/context-names";
 import { getContextTree } from "@/domain/contexts/context-tree";
 import {
   type Contact,
@@ -21,6 +22,15 @@ export function findFilterRow(
   { field, rowId }: ReportFilter,
 ): Context | Contact | undefined {
   return field === "contextId" ? findActiveRow(contexts, rowId) : findActiveRow(contacts, rowId);
+}
+
+/** Returns the name that titles the report of `filter`; empty if its row is deleted. */
+export function getFilterName(
+  tables: Pick<Tables, "contexts" | "contacts">,
+  filter: ReportFilter,
+): string {
+  const row = findFilterRow(tables, filter);
+  return row && "parentId" in row ? getUniqueContextName(tables.contexts, row) : (row?.name ?? "");
 }
 
 /** Returns the part of `period` that counts toward the total of the row in `filter`. */

@@ -1,7 +1,7 @@
 import { buildDiaryEntry, buildTables, TODAY } from "@/test/builders";
 
 import { getLoggedPeriod } from "./logged-time";
-import { buildStatement, hasOverlap } from "./statement";
+import { buildStatement } from "./statement";
 
 function buildPeriod(...entryFields) {
   return getLoggedPeriod(
@@ -41,10 +41,10 @@ test("an estimate is never billed", () => {
 });
 
 test.each([
-  ["09:09", true],
-  ["09:10", false],
-])("a line from %s overlaps one until 09:10: %s", (time, expected) => {
+  ["09:09", 1],
+  ["09:10", 0],
+])("a line from %s after one until 09:10 makes %d overlaps", (time, expected) => {
   const period = buildPeriod(TEN_MINUTES, { start: `${TODAY}T${time}:00.000Z` });
 
-  expect(hasOverlap(buildStatement(period, { hourlyRate: null }).lines)).toBe(expected);
+  expect(buildStatement(period, { hourlyRate: null }).overlappingEntryIds.size).toBe(expected);
 });

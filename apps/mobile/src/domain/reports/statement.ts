@@ -1,5 +1,6 @@
 import { partition, sortBy, sumBy } from "es-toolkit";
 
+import { findOverlappingEntryIds } from "@/domain/diary/day";
 import { MINUTES_PER_HOUR } from "@/lib/time";
 
 import type { LoggedInterval, LoggedPeriod } from "./logged-time";
@@ -25,6 +26,8 @@ export type Statement = {
   amount: number;
   /** The confirmed time that the user left out. */
   excludedIntervals: LoggedInterval[];
+  /** The entries of the `lines` that bill a minute of an earlier line again. */
+  overlappingEntryIds: ReadonlySet<string>;
 };
 
 /** Returns the intervals that a statement may contain, in chronological order. */
@@ -52,12 +55,6 @@ export function buildStatement(
     minutes: sumBy(lines, (line) => line.minutes),
     amount: sumBy(lines, (line) => line.amount),
     excludedIntervals,
+    overlappingEntryIds: findOverlappingEntryIds(intervals),
   };
-}
-
-/** Returns whether the `lines` of a statement bill any minute twice. */
-export function hasOverlap(lines: readonly StatementLine[]): boolean {
-  return lines.some(
-    ({ interval }, index) => interval.startMs < (lines[index - 1]?.interval.endMs ?? -Infinity),
-  );
 }

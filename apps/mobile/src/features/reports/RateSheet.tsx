@@ -18,7 +18,7 @@ import {
   setCurrency,
   setRateFields,
 } from "@/domain/reports/rates";
-import { findFilterRow, type ReportFilter } from "@/domain/reports/report-filter";
+import { findFilterRow, getFilterName, type ReportFilter } from "@/domain/reports/report-filter";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useFormatters, useTranslate } from "@/i18n";
 import { CURRENCIES } from "@/lib/money";
@@ -35,6 +35,7 @@ export function RateSheet({ isOpen, onClose, filter }: RateSheetProps): ReactEle
   const translate = useTranslate();
   const confirmDiscard = useConfirmDiscard();
   const row = useTableSelector((tables) => (filter ? findFilterRow(tables, filter) : undefined));
+  const name = useTableSelector((tables) => (filter ? getFilterName(tables, filter) : ""));
   const [isDirty, setIsDirty] = useState(false);
 
   async function requestClose(): Promise<void> {
@@ -47,7 +48,7 @@ export function RateSheet({ isOpen, onClose, filter }: RateSheetProps): ReactEle
     <Sheet
       isOpen={isOpen && row !== undefined}
       onClose={requestClose}
-      title={translate("rates.sheetTitle", { name: row?.name ?? "" })}
+      title={translate("rates.sheetTitle", { name })}
     >
       {filter && row && (
         <RateForm filter={filter} row={row} onDirtyChange={setIsDirty} onSaved={onClose} />

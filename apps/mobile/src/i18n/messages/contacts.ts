@@ -40,7 +40,7 @@ export const contacts = defineMessages({
     },
     delete: "Delete contact",
     deleteTitle: "Delete “%{name}”?",
-    deleteMessage: "Their tasks and events stay, without a contact.",
+    deleteMessage: "Their tasks, events and logged hours stay, without a contact.",
   },
   de: {
     title: "Kontakte",
@@ -81,7 +81,7 @@ export const contacts = defineMessages({
     },
     delete: "Kontakt löschen",
     deleteTitle: "„%{name}“ löschen?",
-    deleteMessage: "Die Aufgaben und Termine bleiben ohne Kontakt erhalten.",
+    deleteMessage: "Die Aufgaben, Termine und erfassten Stunden bleiben ohne Kontakt erhalten.",
   },
   es: {
     title: "Contactos",
@@ -122,6 +122,6 @@ export const contacts = defineMessages({
     },
     delete: "Eliminar contacto",
     deleteTitle: "¿Eliminar a «%{name}»?",
-    deleteMessage: "Sus tareas y eventos se conservan, sin contacto.",
+    deleteMessage: "Sus tareas, eventos y horas registradas se conservan, sin contacto.",
   },
 });

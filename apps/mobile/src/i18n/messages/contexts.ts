@@ -34,9 +34,9 @@ export const contexts = defineMessages({
     moveDown: "Move down",
     moved: "Context moved",
     deleteTitle: "Delete “%{name}”?",
-    deleteMessage: "Its tasks and events stay, without a context.",
+    deleteMessage: "Its tasks, events and logged hours stay, without a context.",
     deleteParentMessage:
-      "Its tasks and events stay, without a context. The contexts inside it move up a level.",
+      "Its tasks, events and logged hours stay, without a context. The contexts inside it move up a level.",
   },
   de: {
     title: "Kontexte",
@@ -71,9 +71,9 @@ export const contexts = defineMessages({
     moveDown: "Nach unten",
     moved: "Kontext verschoben",
     deleteTitle: "„%{name}“ löschen?",
-    deleteMessage: "Seine Aufgaben und Termine bleiben ohne Kontext erhalten.",
+    deleteMessage: "Seine Aufgaben, Termine und erfassten Stunden bleiben ohne Kontext erhalten.",
     deleteParentMessage:
-      "Seine Aufgaben und Termine bleiben ohne Kontext erhalten. Die Unterkontexte rücken eine Ebene nach oben.",
+      "Seine Aufgaben, Termine und erfassten Stunden bleiben ohne Kontext erhalten. Die Unterkontexte rücken eine Ebene nach oben.",
   },
   es: {
     title: "Contextos",
@@ -108,8 +108,8 @@ export const contexts = defineMessages({
     moveDown: "Bajar",
     moved: "Contexto movido",
     deleteTitle: "¿Eliminar «%{name}»?",
-    deleteMessage: "Sus tareas y eventos se conservan, sin contexto.",
+    deleteMessage: "Sus tareas, eventos y horas registradas se conservan, sin contexto.",
     deleteParentMessage:
-      "Sus tareas y eventos se conservan, sin contexto. Sus subcontextos suben un nivel.",
+      "Sus tareas, eventos y horas registradas se conservan, sin contexto. Sus subcontextos suben un nivel.",
   },
 });

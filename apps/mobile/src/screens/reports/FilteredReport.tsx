@@ -9,7 +9,7 @@ import { DockedPanel } from "@/components/overlays/DockedPanel";
 import { Text } from "@/components/primitives/Text";
 import { useTableSelector } from "@/data/hooks/rows";
 import { findHourlyRate } from "@/domain/reports/rates";
-import { findFilterRow, type ReportFilter } from "@/domain/reports/report-filter";
+import { findFilterRow, getFilterName, type ReportFilter } from "@/domain/reports/report-filter";
 import type { ReportPeriod } from "@/domain/reports/report-period";
 import { buildStatement } from "@/domain/reports/statement";
 import { EstimateNotice } from "@/features/diary/EstimateNotice";
@@ -44,6 +44,7 @@ export function FilteredReport({
   const { formatAmount } = useMoneyFormatters();
   const logged = useFilteredPeriod(period, filter);
   const row = useTableSelector((tables) => findFilterRow(tables, filter));
+  const name = useTableSelector((tables) => getFilterName(tables, filter));
   const hourlyRate = useTableSelector((tables) => findHourlyRate(tables, filter));
   const [isRateSheetOpen, setIsRateSheetOpen] = useState(false);
   const hasLoggedTime = logged.minutes > 0;
@@ -89,7 +90,7 @@ export function FilteredReport({
   );
 
   return (
-    <StackScreen title={row.name} actions={actions}>
+    <StackScreen title={name} actions={actions}>
       <TotalList
         period={period}
         logged={logged}

@@ -1,10 +1,9 @@
 import { memoize, sortBy } from "es-toolkit";
 
-import { getContextTree } from "@/domain/contexts/context-tree";
+import { getContextPath } from "@/domain/contexts/context-names";
 import type { LoggedInterval, LoggedPeriod } from "@/domain/reports/logged-time";
 import { type Context, findActiveRow, type Tables } from "@/domain/tables/rows";
 import { getTaskTree } from "@/domain/tasks/task-tree";
-import { listAncestors } from "@/domain/tree/tree";
 import { createAncestorFinder } from "@/domain/tree/tree-ancestors";
 import { findRatingAppearance } from "@/features/diary/entry-appearance";
 import type { MessageKey, Translate } from "@/i18n";
@@ -39,9 +38,7 @@ export function buildReportCsv(
 ): string {
   const findTopLevelTask = createAncestorFinder(getTaskTree(tasks), ({ depth }) => depth === 0);
   const formatContextPath = memoize((context: Context): string =>
-    [...listAncestors(getContextTree(contexts), context.id), context]
-      .map(({ name }) => name)
-      .join(" / "),
+    getContextPath(contexts, context),
   );
 
   function buildRow(interval: LoggedInterval): (string | number)[] {

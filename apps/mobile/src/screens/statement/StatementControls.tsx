@@ -10,19 +10,18 @@ import { useSheetGroup } from "@/components/overlays/use-sheet-group";
 import type { LoggedPeriod } from "@/domain/reports/logged-time";
 import type { ReportFilter } from "@/domain/reports/report-filter";
 import {
-  hasOverlap,
   listBillableIntervals,
   ROUNDING_STEPS_MINUTES,
   type Statement,
 } from "@/domain/reports/statement";
 import { EstimateNotice } from "@/features/diary/EstimateNotice";
-import { WarningNote } from "@/features/diary/WarningNote";
 import { RateSheet } from "@/features/reports/RateSheet";
 import { useMoneyFormatters } from "@/features/reports/use-money-formatters";
 import { useFormatters, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
 import { EntrySelectionSheet } from "./EntrySelectionSheet";
+import { StatementWarnings } from "./StatementWarnings";
 
 /** How a statement presents its entries. The device remembers it for each context and contact. */
 export type StatementFormat = { roundingMinutes: number; hasNotes: boolean };
@@ -33,22 +32,23 @@ type StatementControlsProps = {
   statement: Statement;
   format: StatementFormat;
   onFormatChange: (format: StatementFormat) => void;
-  onExclusionChange: (excludedEntryIds: string[]) => void;
+  onToggleEntry: (entryId: string) => void;
 };
 
 /** The options of a statement, and the time that it leaves out. */
 export function StatementControls({
   filter,
   logged,
-  statement: { hourlyRate, lines, excludedIntervals },
+  statement,
   format,
   onFormatChange,
-  onExclusionChange,
+  onToggleEntry,
 }: StatementControlsProps): ReactElement {
   const translate = useTranslate();
   const { formatDuration } = useFormatters();
   const { formatShortAmount } = useMoneyFormatters();
   const { openSheet, getSheetProps } = useSheetGroup<"rate" | "rounding" | "entries">();
+  const { hourlyRate, excludedIntervals } = statement;
   const intervals = listBillableIntervals(logged);
   const excludedMinutes = sumBy(excludedIntervals, (interval) => interval.minutes);
 
@@ -79,11 +79,7 @@ export function StatementControls({
         />
       </ChipRow>
       <EstimateNotice period={logged} effect="leftOut" style={styles.notice} />
-      {hasOverlap(lines) && (
-        <View style={styles.warning}>
-          <WarningNote message={translate("statement.overlap")} />
-        </View>
-      )}
+      <StatementWarnings statement={statement} />
       {intervals.length > 0 && (
         <SectionHeader
           title={translate("statement.excluded", {
@@ -106,8 +102,8 @@ export function StatementControls({
       <EntrySelectionSheet
         {...getSheetProps("entries")}
         intervals={intervals}
-        excludedEntryIds={excludedIntervals.map((interval) => interval.entryId)}
-        onChange={onExclusionChange}
+        statement={statement}
+        onToggleEntry={onToggleEntry}
       />
     </View>
   );
@@ -115,5 +111,4 @@ export function StatementControls({
 
 const styles = StyleSheet.create({
   notice: { marginTop: spacing.xs },
-  warning: { paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
 });

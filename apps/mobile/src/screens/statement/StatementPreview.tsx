@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { Text, type TextProps } from "@/components/primitives/Text";
-import { lightColors, radius, sizes, spacing, typography } from "@/theme";
+import { lightColors, radius, sizes, spacing, typography, useTheme } from "@/theme";
 
 import type { DocumentRow, StatementDocument } from "./statement-document";
 
@@ -13,6 +13,7 @@ const CHARACTER_WIDTH = 0.64;
 /** The statement on one long page, which is white in both themes. */
 export function StatementPreview({ statement }: { statement: StatementDocument }): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const { colors } = useTheme();
   const { headings, rows, total } = statement;
   // Rows are laid out separately, so a column takes the width of its longest text.
   const getColumnWidth = (getText: (row: DocumentRow) => string | undefined): number => {
@@ -57,6 +58,7 @@ export function StatementPreview({ statement }: { statement: StatementDocument }
         </>
       }
       ListFooterComponentStyle={styles.footer}
+      style={{ backgroundColor: colors.controlBackground }}
       contentContainerStyle={styles.content}
     />
   );
@@ -121,7 +123,7 @@ function PreviewRow({ row, widths, kind }: PreviewRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingVertical: spacing.md },
   footer: { flexGrow: 1 },
   paper: {
     marginHorizontal: spacing.screen,

@@ -1,3 +1,4 @@
+import { compact, xor } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -10,7 +11,7 @@ import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
 import { useDevicePreference } from "@/data/hooks/use-device-preference";
 import { findHourlyRate } from "@/domain/reports/rates";
-import { findFilterRow, type ReportFilter } from "@/domain/reports/report-filter";
+import { findFilterRow, getFilterName, type ReportFilter } from "@/domain/reports/report-filter";
 import type { ReportPeriod } from "@/domain/reports/report-period";
 import { buildStatement } from "@/domain/reports/statement";
 import type { Contact, Context } from "@/domain/tables/rows";
@@ -55,14 +56,19 @@ function ClientStatement({ period, filter, client }: ClientStatementProps): Reac
   const formatters = { ...useFormatters(), ...useMoneyFormatters() };
   const user = useCurrentUser();
   const logged = useFilteredPeriod(period, filter);
+  const name = useTableSelector((tables) => getFilterName(tables, filter));
   const hourlyRate = useTableSelector((tables) => findHourlyRate(tables, filter));
   const [format, setFormat] = useDevicePreference(`statementFormat:${client.id}`, DEFAULT_FORMAT);
-  const [excludedEntryIds, setExcludedEntryIds] = useState<string[]>([]);
+  const [excludedEntryIds, setExcludedEntryIds] = useDevicePreference<string[]>(
+    `statementExclusions:${client.id}`,
+    [],
+  );
 
   const { roundingMinutes, hasNotes } = format;
   const statement = buildStatement(logged, { hourlyRate, roundingMinutes, excludedEntryIds });
+  const recipient = compact(["organization" in client && client.organization, name]);
   const statementDocument = buildStatementDocument(
-    { statement, hasNotes, period, client, user },
+    { statement, hasNotes, period, recipient, user },
     translate,
     formatters,
   );
@@ -75,7 +81,7 @@ function ClientStatement({ period, filter, client }: ClientStatementProps): Reac
         statement={statement}
         format={format}
         onFormatChange={setFormat}
-        onExclusionChange={setExcludedEntryIds}
+        onToggleEntry={(entryId) => setExcludedEntryIds(xor(excludedEntryIds, [entryId]))}
       />
       {statement.lines.length > 0 ? (
         <>

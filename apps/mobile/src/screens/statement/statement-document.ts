@@ -3,7 +3,7 @@ import { compact } from "es-toolkit";
 import { getIntervalTitle, type LoggedInterval } from "@/domain/reports/logged-time";
 import { getPeriodLastDate, type ReportPeriod } from "@/domain/reports/report-period";
 import type { Statement } from "@/domain/reports/statement";
-import type { Contact, Context, User } from "@/domain/tables/rows";
+import type { User } from "@/domain/tables/rows";
 import { type Formatters, getLanguage, type Translate } from "@/i18n";
 import type { MoneyFormatters } from "@/lib/money";
 import { getDateInZone, MINUTES_PER_HOUR } from "@/lib/time";
@@ -30,7 +30,7 @@ type DocumentInput = {
   statement: Statement;
   hasNotes: boolean;
   period: ReportPeriod;
-  client: Context | Contact;
+  recipient: string[];
   user: User;
 };
 
@@ -46,7 +46,7 @@ function getRemainingNote({ taskTitle, note }: LoggedInterval): string {
 }
 
 export function buildStatementDocument(
-  { statement, hasNotes, period, client, user }: DocumentInput,
+  { statement, hasNotes, period, recipient, user }: DocumentInput,
   translate: Translate,
   { formatAmount, formatDateRange, formatShortDate }: Formatters & MoneyFormatters,
 ): StatementDocument {
@@ -54,7 +54,6 @@ export function buildStatementDocument(
   const { hourlyRate } = statement;
   const hasRate = hourlyRate !== null;
   const title = translate("statement.documentTitle");
-  const recipient = compact(["organization" in client && client.organization, client.name]);
   const listFigures = ({ minutes, amount }: { minutes: number; amount: number }): string[] =>
     compact([formatHours(minutes), hasRate && formatAmount(amount)]);
 

@@ -4,14 +4,14 @@ import { buildStatement } from "@/domain/reports/statement";
 import { createFormatters } from "@/i18n/formatters";
 import { createTranslator } from "@/i18n/translator";
 import { createMoneyFormatters } from "@/lib/money";
-import { buildContact, buildDiaryEntry, buildTables, buildUser, TODAY } from "@/test/builders";
+import { buildDiaryEntry, buildTables, buildUser, TODAY } from "@/test/builders";
 
 import { buildStatementDocument } from "./statement-document";
 import { renderStatementHtml } from "./statement-html";
 
 function renderHtml({
   entry = {},
-  client = {},
+  recipient = ["Acme"],
   user: userFields = {},
   hourlyRate = 9000,
   hasNotes = false,
@@ -21,7 +21,7 @@ function renderHtml({
   const statement = buildStatement(getLoggedPeriod(tables, TODAY, 1, "UTC"), { hourlyRate });
   return renderStatementHtml(
     buildStatementDocument(
-      { statement, hasNotes, period: getMonthPeriod(TODAY), client: buildContact(client), user },
+      { statement, hasNotes, period: getMonthPeriod(TODAY), recipient, user },
       createTranslator(user.locale),
       { ...createFormatters(user), ...createMoneyFormatters(user.locale, "EUR") },
     ),
@@ -33,7 +33,7 @@ test("the user's text stays text", () => {
 
   const html = renderHtml({
     entry: { taskTitle: text, note: text },
-    client: { name: text, organization: text },
+    recipient: [text],
     user: { displayName: text },
     hasNotes: true,
   });

@@ -1,6 +1,7 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
+import { router } from "expo-router";
 import { shareAsync } from "expo-sharing";
 
 import { buildContext, buildDiaryEntry } from "@/test/builders";
@@ -16,13 +17,17 @@ const data = {
   ],
 };
 
-test("the preview says how much time it leaves out", async () => {
-  const { user } = await renderApp({ route: `/reports?contextId=${acme.id}`, ...data });
-
+async function excludeLunch(user) {
   await user.press(screen.getByLabelText("Create statement"));
   await user.press(await screen.findByText("Choose"));
   await user.press(await screen.findByLabelText(/^Leave out Lunch/));
   await user.press(screen.getByLabelText("Done"));
+}
+
+test("the preview says how much time it leaves out", async () => {
+  const { user } = await renderApp({ route: `/reports?contextId=${acme.id}`, ...data });
+
+  await excludeLunch(user);
 
   expect(await screen.findByText("1 entry left out · 1 h")).toBeOnTheScreen();
   expect(screen.getByText("≈ 1 h is estimated, and left out")).toBeOnTheScreen();
@@ -43,4 +48,14 @@ test("shares a PDF that is named after the client and the period", async () => {
   const [uri] = jest.mocked(shareAsync).mock.lastCall;
   expect(decodeURI(uri)).toContain("Statement of hours Acme 2027-01-01 2027-01-31.pdf");
   expect(await new File(uri).text()).toContain("€180.00");
+});
+
+test("an entry is still left out when the statement is created again", async () => {
+  const { user } = await renderApp({ route: `/reports?contextId=${acme.id}`, ...data });
+  await excludeLunch(user);
+
+  await act(() => router.back());
+  await user.press(await screen.findByLabelText("Create statement"));
+
+  expect(await screen.findByText("1 entry left out · 1 h")).toBeOnTheScreen();
 });
