@@ -23,6 +23,7 @@ from dev.server import LOG_RENDERER
 from tests.support.account import Account
 from tests.support.auth import EMAIL, MINIMUM_COST_HASHER, PASSWORD_HASH
 from tests.support.mailer import RecordingMailer
+from tests.support.subscriptions import ALLOWED_ADDRESS, StubResolver, run_calendar_server
 from tests.support.teams import create_team
 
 DELETE_STATEMENTS = [
@@ -50,12 +51,13 @@ def settings(database_url, tmp_path_factory):
         mail_from="daybranch@example.com",
         file_storage_url=str(tmp_path_factory.mktemp("files")),
         self_service_upgrade=True,
+        subscription_allowed_networks=ALLOWED_ADDRESS,
     )
 
 
 @pytest.fixture(scope="session")
 async def running_app(settings):
-    app = create_app(settings, RecordingMailer(), LOG_RENDERER)
+    app = create_app(settings, RecordingMailer(), LOG_RENDERER, StubResolver())
     with (
         # Tests call the jobs themselves, with the time that they need.
         patch("daybranch.main.SCHEDULED_JOBS", []),
@@ -163,3 +165,10 @@ async def teammate(account, create_account):
 async def team_id(teammate):
     [team_id] = await teammate.pull_rows("teams")
     return team_id
+
+
+@pytest.fixture
+async def calendar_server():
+    """Serves a calendar with one meeting."""
+    async with run_calendar_server() as server:
+        yield server

@@ -5,6 +5,7 @@ from daybranch.billing.jobs import expire_tiers, send_expiry_warnings
 from daybranch.files.cleanup import delete_due_objects
 from daybranch.messages.jobs import email_unread_messages
 from daybranch.scheduler.runner import ScheduledJob
+from daybranch.subscriptions.jobs import refresh_due_subscriptions
 from daybranch.sync.applied_changes import purge_applied_changes
 from daybranch.sync.purge import purge_deleted_rows
 
@@ -16,4 +17,5 @@ SCHEDULED_JOBS = [
     ScheduledJob(email_unread_messages, timedelta(minutes=1)),
     ScheduledJob(purge_applied_changes, timedelta(days=1)),
     ScheduledJob(purge_deleted_rows, timedelta(hours=6)),
+    ScheduledJob(refresh_due_subscriptions, timedelta(minutes=1), is_exclusive=False),
 ]

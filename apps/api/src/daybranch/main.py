@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 from urllib.parse import urlsplit
 
+from aiohttp.abc import AbstractResolver
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic.alias_generators import to_camel
@@ -31,6 +32,7 @@ def create_app(
     settings: Settings | None = None,
     mailer: Mailer | None = None,
     log_renderer: Processor = render_redacted_json,
+    host_resolver: AbstractResolver | None = None,
 ) -> FastAPI:
     """Creates the server. By default, it reads the environment and sends mail over SMTP."""
     settings = settings or Settings()
@@ -38,6 +40,7 @@ def create_app(
     app = create_base_app()
     app.state.settings = settings
     app.state.mailer = mailer or SmtpMailer(settings)
+    app.state.host_resolver = host_resolver
     app.state.file_storage = FileStorage(settings.file_storage_url)
     app.state.storage_health_check = StorageHealthCheck(app.state.file_storage)
     app.add_middleware(BodyLimitMiddleware, secret_key=settings.secret_key.get_secret_value())
@@ -83,7 +86,11 @@ async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
     engine = create_database_engine(settings.database_url)
     app.state.session_factory = create_session_factory(engine)
     app.state.job_context = JobContext(
-        settings, app.state.session_factory, app.state.mailer, app.state.file_storage
+        settings,
+        app.state.session_factory,
+        app.state.mailer,
+        app.state.file_storage,
+        app.state.host_resolver,
     )
     # Otherwise each full garbage collection scans the imported modules and blocks the event loop.
     gc.freeze()

@@ -2,6 +2,7 @@ from daybranch.api.routers.account import router as account_router
 from daybranch.api.routers.auth import router as auth_router
 from daybranch.api.routers.billing import router as billing_router
 from daybranch.api.routers.calendar_feed import router as calendar_feed_router
+from daybranch.api.routers.calendar_subscriptions import router as calendar_subscriptions_router
 from daybranch.api.routers.exports import router as exports_router
 from daybranch.api.routers.files import router as files_router
 from daybranch.api.routers.health import router as health_router
@@ -23,4 +24,5 @@ ROUTERS = [
     imports_router,
     exports_router,
     calendar_feed_router,
+    calendar_subscriptions_router,
 ]

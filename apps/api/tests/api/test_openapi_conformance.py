@@ -15,6 +15,8 @@ SCHEMATHESIS_OPTIONS = [
     "--no-color",
     # Signing out would revoke the token of the remaining requests.
     "--exclude-path=/auth/signout",
+    # The server would contact the generated address.
+    "--exclude-path=/calendar-subscriptions",
 ]
 
 

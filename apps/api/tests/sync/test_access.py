@@ -5,6 +5,7 @@ import pytest
 from daybranch.schemas.sync import TableName
 from tests.support.changes import build_delete, build_update
 from tests.support.files import create_file
+from tests.support.subscriptions import create_subscription
 from tests.support.teams import create_team, get_member_id
 
 ROLES = ["owner", "assignee", "former_assignee", "teammate", "stranger"]
@@ -27,6 +28,7 @@ PERMITTED_ROLES = {
     "fileLinks": {"read": TASK_VIEWERS, "edit": OWNER, "delete": OWNER},
     "teams": {"read": TEAM, "edit": NOBODY, "delete": NOBODY},
     "teamMembers": {"read": TEAM, "edit": NOBODY, "delete": NOBODY},
+    "calendarSubscriptions": {"read": OWNER, "edit": OWNER, "delete": NOBODY},
 }
 EDITED_FIELDS = {
     "users": {"theme": "dark"},
@@ -42,6 +44,7 @@ EDITED_FIELDS = {
     "fileLinks": {"deletedAt": None},
     "teams": {"name": "Edited"},
     "teamMembers": {"role": "owner"},
+    "calendarSubscriptions": {"isHidden": True},
 }
 
 
@@ -51,7 +54,7 @@ async def accounts(create_account):
 
 
 @pytest.fixture
-async def row_ids(accounts):
+async def row_ids(accounts, calendar_server):
     """One row of the owner in each table, all attached to a task that has changed assignee."""
     owner = accounts["owner"]
     team_id = await create_team(owner, *(accounts[role] for role in TEAM - OWNER))
@@ -78,6 +81,7 @@ async def row_ids(accounts):
         "fileLinks": await owner.create("fileLinks", fileId=file_id, taskId=task_id),
         "teams": team_id,
         "teamMembers": await get_member_id(owner, team_id),
+        "calendarSubscriptions": await create_subscription(owner, calendar_server.url),
     }
     await owner.update("tasks", task_id, assigneeId=accounts["assignee"].id)
     return row_ids

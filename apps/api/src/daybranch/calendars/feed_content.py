@@ -42,7 +42,7 @@ async def render_feed(
     """Returns the chunks of the calendar. Iterating blocks, and uses `snapshot` but no session."""
     await snapshot.copy_rows(session, feed.user_id, _TABLE_NAMES, now=now)
     parts = chain(
-        render_batches(snapshot, snapshot.iterate_live_rows(TableName.EVENTS), _render_events),
+        render_batches(snapshot, snapshot.iterate_own_events(), _render_events),
         render_batches(snapshot, snapshot.iterate_live_rows(TableName.TASKS), _render_tasks),
     )
     return join_calendar_parts(parts, refresh_interval=REFRESH_INTERVAL)

@@ -3,6 +3,7 @@ from dataclasses import dataclass
 
 from daybranch.changes.socket_events import EventType
 from daybranch.models.base import SyncedModel
+from daybranch.models.calendar_subscription import CalendarSubscription
 from daybranch.models.comment import Comment
 from daybranch.models.contact import Contact
 from daybranch.models.context import Context
@@ -16,6 +17,7 @@ from daybranch.models.task import Task
 from daybranch.models.team import Team
 from daybranch.models.team_member import TeamMember
 from daybranch.models.user import User
+from daybranch.schemas.calendar_subscriptions import CalendarSubscriptionRead
 from daybranch.schemas.comments import CommentRead
 from daybranch.schemas.contacts import ContactRead
 from daybranch.schemas.contexts import ContextRead
@@ -47,6 +49,7 @@ SYNCED_TABLES = (
     SyncedTable(TableName.CONTEXTS, Context, ContextRead),
     SyncedTable(TableName.CONTACTS, Contact, ContactRead),
     SyncedTable(TableName.TASKS, Task, TaskRead, EventType.TASK_CHANGED),
+    SyncedTable(TableName.CALENDAR_SUBSCRIPTIONS, CalendarSubscription, CalendarSubscriptionRead),
     SyncedTable(TableName.EVENTS, Event, EventRead),
     SyncedTable(TableName.DIARY_ENTRIES, DiaryEntry, DiaryEntryRead),
     SyncedTable(TableName.COMMENTS, Comment, CommentRead),

@@ -1,7 +1,8 @@
+from ipaddress import IPv4Network, IPv6Network
 from typing import Annotated, Literal
 
 from pydantic import Field, HttpUrl, SecretStr, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_KEY_BYTES = 32
 
@@ -30,6 +31,13 @@ class Settings(DatabaseSettings):
     file_storage_url: str
     self_service_upgrade: bool
     signup_rate_limit: Annotated[str, Field(pattern=r"^\d+/(second|minute|hour|day)$")] = "20/hour"
+    subscription_allowed_networks: Annotated[tuple[IPv4Network | IPv6Network, ...], NoDecode] = ()
+    """The non-public networks that a calendar subscription may contact."""
+
+    @field_validator("subscription_allowed_networks", mode="before")
+    @classmethod
+    def split_networks(cls, value: object) -> object:
+        return value.replace(",", " ").split() if isinstance(value, str) else value
 
     @field_validator("public_url")
     @classmethod

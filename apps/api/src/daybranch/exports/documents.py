@@ -26,7 +26,7 @@ def render_documents(snapshot: Snapshot) -> dict[str, Iterator[bytes]]:
     """Returns the chunks of each file by name. A chunk is rendered only when it is read."""
     tasks = snapshot.iterate_task_tree()
     entries = snapshot.iterate_live_rows(TableName.DIARY_ENTRIES)
-    events = snapshot.iterate_live_rows(TableName.EVENTS)
+    events = snapshot.iterate_own_events()
     contacts = snapshot.iterate_live_rows(TableName.CONTACTS)
     return {
         conventions.DATA_FILE_NAME: _render_json(snapshot),

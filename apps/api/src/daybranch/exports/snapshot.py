@@ -51,6 +51,11 @@ _CREATE_INDEXES = """
     CREATE INDEX by_parent_id ON all_rows (table_name, parent_id);
     CREATE INDEX by_start ON all_rows (table_name, start);
 """
+_OWN_EVENTS = """
+    SELECT json FROM live_rows
+    WHERE table_name = 'events' AND json_extract(json, '$.subscriptionId') IS NULL
+    ORDER BY start
+"""
 # In SQLite, the ORDER BY of a recursive query selects the next row to visit.
 _TASKS_DEPTH_FIRST = """
     WITH RECURSIVE tree AS (
@@ -114,6 +119,10 @@ class Snapshot:
         """Yields the rows in the order of `start`, if the table has that field."""
         query = "SELECT json FROM live_rows WHERE table_name = ? ORDER BY start"
         return self._iterate_batches(query, table_name)
+
+    def iterate_own_events(self) -> Iterator[JsonRows]:
+        """Yields the live events that come from no subscription, in the order of `start`."""
+        return self._iterate_batches(_OWN_EVENTS)
 
     def iterate_task_tree(self) -> Iterator[JsonRows]:
         """Yields the live tasks depth first, with siblings in the app's manual order."""

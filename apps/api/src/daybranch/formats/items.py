@@ -88,6 +88,8 @@ class ParsedEvent(SchedulableItem):
     start: datetime
     end: datetime
     all_day: bool
+    is_transparent: bool = False
+    """Whether it blocks no time. Only a subscription stores this; the app cannot edit it."""
     location: str = ""
     task_key: str | None = None
     series_key: str | None = None

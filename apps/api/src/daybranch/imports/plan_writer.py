@@ -1,5 +1,7 @@
 """Writes an `ImportPlan` that was made inside the same write."""
 
+from uuid import UUID
+
 from sqlalchemy import ARRAY, Uuid, delete, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 
@@ -17,10 +19,10 @@ from daybranch.models.import_link import ImportLink
 
 
 async def write_plan(write: WriteContext, plan: ImportPlan) -> None:
-    await _insert_rows(write, Context, plan.contexts.rows)
+    await insert_rows(write, Context, plan.contexts.rows)
     for table in plan.tables:
-        await _insert_rows(write, table.model, list(table.new_rows.values()))
-        await _update_rows(write, table)
+        await insert_rows(write, table.model, list(table.new_rows.values()))
+        await update_rows(write, table.model, table.changes, table.stored_rows)
         if table.removed_ids:
             is_removed = build_id_filter(table.model.id, table.removed_ids)
             deletion = {"deleted_at": write.now}
@@ -30,25 +32,30 @@ async def write_plan(write: WriteContext, plan: ImportPlan) -> None:
             await _store_links(write, table)
 
 
-async def _insert_rows(write: WriteContext, model: type[OwnedModel], rows: list[Fields]) -> None:
+async def insert_rows(write: WriteContext, model: type[OwnedModel], rows: list[Fields]) -> None:
     async for chunk in iterate_batches(write.session, rows):
         await write.insert_many(model, (row | {"owner_id": write.user.id} for row in chunk))
 
 
-async def _update_rows(write: WriteContext, table: TablePlan) -> None:
+async def update_rows(
+    write: WriteContext,
+    model: type[OwnedModel],
+    changes: dict[UUID, Fields],
+    stored_rows: dict[UUID, Fields],
+) -> None:
     """Leaves `field_timestamps` as it is, for the reasons given in `table_plan`."""
     updates: list[Fields] = []
     added_bytes = 0
-    for row_id, fields in table.changes.items():
-        added_bytes += estimate_added_bytes(table.model, table.stored_rows[row_id], fields)
-        updated_at = max(write.now, table.stored_rows[row_id]["updated_at"])
+    for row_id, fields in changes.items():
+        added_bytes += estimate_added_bytes(model, stored_rows[row_id], fields)
+        updated_at = max(write.now, stored_rows[row_id]["updated_at"])
         updates.append({**fields, "id": row_id, "updated_at": updated_at})
     await write.row_quota.reserve_space(row_count=0, text_bytes=added_bytes)
     # SQLAlchemy sends consecutive updates of the same columns as one statement.
     updates.sort(key=sorted)
     async for chunk in iterate_batches(write.session, updates):
-        await write.session.execute(update(table.model), chunk)
-        write.mark_changed(table.model, (fields["id"] for fields in chunk))
+        await write.session.execute(update(model), chunk)
+        write.mark_changed(model, (fields["id"] for fields in chunk))
 
 
 async def _delete_purged_links(write: WriteContext, model: type[OwnedModel]) -> None:

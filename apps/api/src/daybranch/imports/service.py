@@ -49,15 +49,19 @@ async def import_file(
     return await run_write(session, user.id, write_items, now=now)
 
 
-async def _parse_file(
-    content: bytes, file_name: str, user: User, *, now: datetime
-) -> tuple[ImportFormat, ImportBatch]:
-    options = ParseOptions(
+def build_parse_options(user: User, *, now: datetime) -> ParseOptions:
+    return ParseOptions(
         now=now,
         time_zone=ZoneInfo(user.time_zone),
         locale=user.locale,
         workday_start_minute=user.workday_start_minute,
     )
+
+
+async def _parse_file(
+    content: bytes, file_name: str, user: User, *, now: datetime
+) -> tuple[ImportFormat, ImportBatch]:
+    options = build_parse_options(user, now=now)
     try:
         return await run_in_worker_process(parse_upload, content, file_name, options)
     except TimeoutError as error:

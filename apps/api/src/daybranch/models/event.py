@@ -32,6 +32,12 @@ class Event(NotesModel):
     contact_id: Mapped[UUID | None] = build_reference_column("contacts", on_delete="SET NULL")
     task_id: Mapped[UUID | None] = build_reference_column("tasks", on_delete="SET NULL")
     """Makes the event a personal time block for that task."""
+    subscription_id: Mapped[UUID | None] = build_reference_column(
+        "calendar_subscriptions", on_delete="CASCADE"
+    )
+    """Makes the event a read-only copy from that subscription's calendar."""
+    is_free: Mapped[bool] = mapped_column(default=False, server_default="false")
+    """Whether the subscription's calendar marks the event as blocking no time."""
     location: Mapped[str] = mapped_column(default="")
     notes: Mapped[str] = mapped_column(default="")
     recurrence_rule: Mapped[str | None]

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
 import structlog
+from aiohttp.abc import AbstractResolver
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import func, select
 
@@ -25,6 +26,8 @@ class JobContext:
     session_factory: SessionFactory
     mailer: Mailer
     file_storage: FileStorage
+    host_resolver: AbstractResolver | None
+    """Resolves the hosts of calendar subscriptions. `None` selects the system's resolver."""
 
 
 @dataclass(frozen=True)
@@ -32,10 +35,15 @@ class ScheduledJob:
     function: Callable[[JobContext, datetime], Awaitable[None]]
     """Takes the current time. Must be idempotent, because every worker process schedules it."""
     interval: timedelta
+    is_exclusive: bool = True
+    """False for a job that claims its rows itself. The lock occupies a connection for a run."""
 
 
 async def run_job(job: ScheduledJob, context: JobContext) -> None:
-    """Runs `job` unless another worker process is running it."""
+    """Runs `job` unless it is exclusive and another worker process is running it."""
+    if not job.is_exclusive:
+        await job.function(context, get_current_time())
+        return
     lock_key = func.hashtext(job.function.__qualname__)
     async with context.session_factory.begin() as lock_session:
         if await lock_session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):

@@ -37,6 +37,8 @@ class EventRead(NotesRow):
     context_id: UUID | None
     contact_id: UUID | None
     task_id: UUID | None
+    subscription_id: UUID | None
+    is_free: bool
     location: str
     notes: str
     recurrence_rule: str | None

@@ -5,6 +5,10 @@ from uuid import UUID
 from pydantic import ConfigDict, Field, PlainValidator, SkipValidation, StrictBool
 
 from daybranch.schemas.base import ApiModel, Instant, Title
+from daybranch.schemas.calendar_subscriptions import (
+    CalendarSubscriptionPayload,
+    CalendarSubscriptionRead,
+)
 from daybranch.schemas.comments import CommentPayload, CommentRead
 from daybranch.schemas.contacts import ContactPayload, ContactRead
 from daybranch.schemas.contexts import ContextPayload, ContextRead
@@ -39,6 +43,7 @@ class TableName(StrEnum):
     FILE_LINKS = "fileLinks"
     TEAMS = "teams"
     TEAM_MEMBERS = "teamMembers"
+    CALENDAR_SUBSCRIPTIONS = "calendarSubscriptions"
 
 
 class Operation(StrEnum):
@@ -73,6 +78,7 @@ class Change(ApiModel):
         | MessagePayload
         | FilePayload
         | FileLinkPayload
+        | CalendarSubscriptionPayload
     ]
 
 
@@ -136,6 +142,7 @@ class PulledRows(ApiModel):
     file_links: list[FileLinkRead]
     teams: list[TeamRead]
     team_members: list[TeamMemberRead]
+    calendar_subscriptions: list[CalendarSubscriptionRead]
 
 
 class RemovedRow(ApiModel):

@@ -2,6 +2,7 @@ from typing import Any
 
 from daybranch.schemas.sync import TableName
 from daybranch.sync.rules.base import TableRules
+from daybranch.sync.rules.calendar_subscriptions import CalendarSubscriptionRules
 from daybranch.sync.rules.comments import CommentRules
 from daybranch.sync.rules.contacts import ContactRules
 from daybranch.sync.rules.contexts import ContextRules
@@ -23,4 +24,5 @@ RULES_BY_TABLE: dict[TableName, type[TableRules[Any]]] = {
     TableName.MESSAGES: MessageRules,
     TableName.FILES: FileRules,
     TableName.FILE_LINKS: FileLinkRules,
+    TableName.CALENDAR_SUBSCRIPTIONS: CalendarSubscriptionRules,
 }

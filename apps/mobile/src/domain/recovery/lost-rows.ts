@@ -40,7 +40,8 @@ export function isOwnRow(
     table === "fileLinks"
       ? serverTables.files.get(String(row.fileId))?.ownerId
       : (row.ownerId ?? row.authorId ?? row.id);
-  return ownerId === userId;
+  // The server reads the events of a subscription again by itself.
+  return ownerId === userId && !row.subscriptionId;
 }
 
 /** Returns a change with all writable fields for each row that differs, in an order that applies. */

@@ -1,3 +1,4 @@
+import { calendarErrors } from "./calendar-errors";
 import { defineMessages } from "./define-messages";
 
 export const errors = defineMessages({
@@ -56,6 +57,7 @@ export const errors = defineMessages({
       import_too_large: "An import can be up to 20 MB. Split it into smaller files.",
       import_too_many_items: "An import can hold up to 50,000 items. Split it into smaller files.",
       import_timeout: "Reading the file took too long. Split it into smaller files.",
+      ...calendarErrors.en,
     },
   },
   de: {
@@ -122,6 +124,7 @@ export const errors = defineMessages({
       import_too_many_items:
         "Ein Import darf bis zu 50.000 Einträge enthalten. Teile ihn in kleinere Dateien auf.",
       import_timeout: "Das Einlesen hat zu lange gedauert. Teile die Datei in kleinere auf.",
+      ...calendarErrors.de,
     },
   },
   es: {
@@ -185,6 +188,7 @@ export const errors = defineMessages({
       import_too_many_items:
         "Una importación puede tener hasta 50.000 elementos. Divídela en archivos más pequeños.",
       import_timeout: "La lectura tardó demasiado. Divide el archivo en otros más pequeños.",
+      ...calendarErrors.es,
     },
   },
 });

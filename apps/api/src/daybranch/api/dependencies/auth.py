@@ -1,9 +1,15 @@
+from contextlib import asynccontextmanager
 from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from daybranch.api.dependencies.common import AppSettings, DatabaseSession, RequestTime
+from daybranch.api.dependencies.common import (
+    AppSettings,
+    DatabaseSession,
+    RequestTime,
+    open_session,
+)
 from daybranch.auth.sessions import Identity, authenticate_token, load_auth_session
 from daybranch.models.auth_session import AuthSession
 from daybranch.models.user import User
@@ -23,6 +29,17 @@ async def authenticate_request(
 
 
 CurrentIdentity = Annotated[Identity, Depends(authenticate_request)]
+
+
+async def authenticate_in_own_session(
+    request: Request, credentials: BearerCredentials, settings: AppSettings, now: RequestTime
+) -> Identity:
+    async with asynccontextmanager(open_session)(request) as session:
+        return await authenticate_request(credentials, session, settings, now)
+
+
+SessionlessIdentity = Annotated[Identity, Depends(authenticate_in_own_session)]
+"""For a route that waits for another server, and must not occupy a session of the account."""
 
 
 async def get_current_auth_session(

@@ -42,6 +42,13 @@ def is_cancelled(component: Component) -> bool:
     return get_text(component, "STATUS").upper() == "CANCELLED"
 
 
+def _is_transparent(component: Component) -> bool:
+    return (
+        get_text(component, "TRANSP").upper() == "TRANSPARENT"
+        or get_text(component, "X-MICROSOFT-CDO-BUSYSTATUS").upper() == "FREE"
+    )
+
+
 def read_event(
     component: Component, source: CalendarSource, batch: ImportBatch
 ) -> tuple[ParsedEvent, EventStart] | None:
@@ -62,6 +69,7 @@ def read_event(
         start=start_instant,
         end=start_instant + timedelta(days=1 if start.is_all_day else 0),
         all_day=start.is_all_day,
+        is_transparent=_is_transparent(component),
         location=get_text(component, "LOCATION"),
         task_key=get_text(component, TASK_PROPERTY) or None,
         series_key=get_text(component, SERIES_PROPERTY) or None,

@@ -17,8 +17,8 @@ from daybranch.formats.warning_schemas import ImportWarningCode
 
 # These are half of the lines of a typical export, and parsing time is proportional to lines.
 _METADATA_PROPERTY = re.compile(
-    r"^(DTSTAMP|CREATED|LAST-MODIFIED|SEQUENCE|TRANSP|CLASS|X-MICROSOFT-(?!CDO-ALLDAY)[A-Z-]+)"
-    r"[:;].*\n([ \t].*\n)*",
+    r"^(DTSTAMP|CREATED|LAST-MODIFIED|SEQUENCE|TRANSP(?=:OPAQUE)|CLASS"
+    r"|X-MICROSOFT-(?!CDO-ALLDAY|CDO-BUSYSTATUS:FREE)[A-Z-]+)[:;].*\n([ \t].*\n)*",
     re.MULTILINE,
 )
 _PARSE_ERRORS = (ValueError, TypeError, LookupError, AttributeError, OverflowError, OSError)

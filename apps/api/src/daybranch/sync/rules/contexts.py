@@ -4,6 +4,7 @@ from pydantic import TypeAdapter
 
 from daybranch.changes.cascades import update_matching_rows
 from daybranch.changes.edit import Edit
+from daybranch.models.calendar_subscription import CalendarSubscription
 from daybranch.models.context import Context
 from daybranch.models.diary_entry import DiaryEntry
 from daybranch.models.event import Event
@@ -35,7 +36,7 @@ class ContextRules(TreeRules[Context]):
         await update_matching_rows(
             self.write, Context, is_child, {"parent_id": context.parent_id}, updated_at
         )
-        for model in (Task, Event, DiaryEntry):
+        for model in (Task, Event, DiaryEntry, CalendarSubscription):
             is_in_context = model.context_id == context.id
             await update_matching_rows(
                 self.write, model, is_in_context, {"context_id": None}, updated_at

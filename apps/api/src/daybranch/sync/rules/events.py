@@ -27,6 +27,9 @@ class EventRules(OwnedTableRules[Event]):
     references = (("context_id", Context), ("contact_id", Contact), ("task_id", Task))
     update_only_fields = (exclusions.PATCH_FIELD, "base")
 
+    def is_permitted(self, edit: Edit[Event]) -> bool:
+        return super().is_permitted(edit) and edit.row.subscription_id is None
+
     async def validate_edit(self, edit: Edit[Event]) -> None:
         await self._resolve_alias(edit)
         if "base" in edit.payload:
