@@ -62,6 +62,13 @@ export const buildEvent = createBuilder<"events">({
   ...MORNING_HOUR,
   title: "Event",
 });
+export const buildSubscription = createBuilder<"calendarSubscriptions">({
+  ...ROW_DEFAULTS.calendarSubscriptions,
+  updatedAt: CREATED_AT,
+  ownerId: USER_ID,
+  name: "Work calendar",
+  host: "calendar.example.com",
+});
 export const buildContact = createBuilder<"contacts">({
   ...CREATE_DEFAULTS.contacts,
   ...TIMESTAMPS,

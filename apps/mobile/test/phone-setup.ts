@@ -18,6 +18,7 @@ import { NOW_MS } from "./builders";
 import { mockDownloads } from "./file-transfers";
 import { setKeyboardHeight } from "./keyboard";
 import { notificationCenter } from "./notification-center";
+import { phoneCalendars } from "./phone-calendars";
 import { widgetExtension } from "./widget-extension";
 
 function mockStorageModule() {
@@ -48,6 +49,10 @@ jest.mock(
 jest.mock(
   "react-native-keyboard-controller",
   () => jest.requireActual("./keyboard").keyboardModule,
+);
+jest.mock(
+  "expo-calendar/legacy",
+  () => jest.requireActual("./phone-calendars").phoneCalendars.module,
 );
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 jest.mock("expo-contacts/legacy", () => ({
@@ -104,6 +109,7 @@ beforeEach(async () => {
   notificationCenter.resetState();
   androidLauncher.resetState();
   widgetExtension.resetState();
+  phoneCalendars.resetState();
   await AsyncStorage.clear();
   await SQLiteStorage.clear();
   await fileStorage.removeDirectory("downloads");

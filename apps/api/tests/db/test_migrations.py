@@ -85,6 +85,8 @@ async def test_upgrade_keeps_the_rows_of_a_populated_database(upgraded_account):
         "contextId": None,
         "contactId": None,
         "taskId": TASK_ID,
+        "subscriptionId": None,
+        "isFree": False,
         "location": "Lyon",
         "notes": "Agenda",
         "conflictingNotes": [],

@@ -4,6 +4,8 @@ import { ConnectionError, createResponseError } from "./errors";
 import type { paths } from "./schema.generated";
 
 export const REQUEST_TIMEOUT_MS = 20_000;
+/** The server may download a calendar for 20 s and parse it for 55 s before it answers. */
+const SUBSCRIPTION_TIMEOUT_MS = 90_000;
 
 export type ApiClient = Client<paths>;
 
@@ -36,7 +38,10 @@ async function fetchCompleteResponse(
   request: Request,
 ): Promise<Response> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  const timeoutMs = request.url.includes("/calendar-subscriptions")
+    ? SUBSCRIPTION_TIMEOUT_MS
+    : REQUEST_TIMEOUT_MS;
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const response = await server.fetch(request, { signal: controller.signal });
     // The constructor throws for a 204 with any body other than `null`.

@@ -61,6 +61,9 @@ export type ThemeColor = ColorName | (string & {});
 /** The opacity of a color behind text of the same color, as in task blocks and badges. */
 export const TINT_OPACITY = 0.13;
 
+/** In the dark theme, a solid event would glare and a block at `TINT_OPACITY` would vanish. */
+export const DARK_BLOCK_OPACITIES = { event: 0.38, task: 0.18 };
+
 const PRIORITY_COLOR_NAMES: Record<number, ColorName> = { 1: "error", 2: "warning", 3: "info" };
 
 export function resolveColor(colors: Colors, color: ThemeColor): string {

@@ -15,6 +15,7 @@ type DragAreaProps = {
   /** Of overlapping targets, the first takes precedence. */
   targets: DragTarget[];
   onReleaseInPlace: (item: DragItem) => void;
+  testId?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
@@ -23,6 +24,7 @@ type DragAreaProps = {
 export function DragArea({
   targets,
   onReleaseInPlace,
+  testId = "drag-area",
   style,
   children,
 }: DragAreaProps): ReactElement {
@@ -45,7 +47,7 @@ export function DragArea({
     });
 
   const gesture = Gesture.Race(
-    limitToTargets(createLongPressPan().withTestId("drag-area"), true),
+    limitToTargets(createLongPressPan().withTestId(testId), true),
     limitToTargets(createImmediatePan(), !hasTouchInput()),
   );
 

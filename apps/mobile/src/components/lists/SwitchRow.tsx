@@ -7,7 +7,7 @@ import { ListRow, type ListRowProps } from "./ListRow";
 
 type SwitchRowProps = Pick<
   ListRowProps,
-  "subtitle" | "icon" | "hasSeparator" | "disabled" | "style"
+  "subtitle" | "icon" | "iconColor" | "hasSeparator" | "disabled" | "style" | "onPress"
 > & {
   title: string;
   value: boolean;

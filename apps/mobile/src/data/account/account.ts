@@ -3,6 +3,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import { type ApiClient, createApiClient, type ServerConnection } from "@/api/client";
 import { RowCache } from "@/data/cache/row-cache";
 import { SnapshotStorage } from "@/data/cache/snapshot-storage";
+import { PhoneCalendarStore } from "@/data/calendars/phone-calendar-store";
 import { DownloadStore } from "@/data/downloads/download-store";
 import { ChangeQueue } from "@/data/queue/change-queue";
 import { RealtimeConnection } from "@/data/realtime/realtime-connection";
@@ -17,6 +18,7 @@ import { UploadStorage } from "@/data/uploads/upload-storage";
 import { Uploader } from "@/data/uploads/uploader";
 import type { Action, RowChange } from "@/domain/changes/changes";
 import type { FileTransport } from "@/platform/files/types";
+import type { CalendarReader } from "@/platform/phone-calendars/types";
 import type { CacheStorage, FileStorage, KeyValueStorage } from "@/platform/storage/types";
 import { yieldToPaint } from "@/platform/yield-to-paint";
 
@@ -27,6 +29,8 @@ export type Device = {
   cacheStorage: CacheStorage;
   fileStorage: FileStorage;
   fileTransport: FileTransport;
+  /** Only a phone has one. */
+  calendarReader?: CalendarReader;
   createId: () => string;
   getTimeMs: () => number;
 };
@@ -44,6 +48,7 @@ export type Account = {
   uploadQueue: UploadQueue;
   uploader: Uploader;
   downloads: DownloadStore;
+  phoneCalendars: PhoneCalendarStore | undefined;
   /** Queues the changes of `action` and starts a sync. Throws if the device cannot store them. */
   commitAction: (action: Action) => Promise<RowChange[]>;
   /** Stops syncing and keeps the stored data. */
@@ -61,7 +66,7 @@ type AccountOptions = {
 export async function openAccount(options: AccountOptions): Promise<Account> {
   const { session, server, device, onUnauthorized } = options;
   const { token, userId } = session;
-  const { keyValueStorage } = device;
+  const { keyValueStorage, calendarReader: reader } = device;
 
   const api = createApiClient(server, { token, onUnauthorized });
   const fileClient = new FileClient({
@@ -119,6 +124,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     uploadQueue,
     uploader,
     downloads,
+    phoneCalendars: reader && new PhoneCalendarStore({ userId, reader, store, preferences }),
     commitAction: async (action) => {
       const changes = await store.commitAction(action);
       void yieldToPaint().then(() => engine.requestSync());

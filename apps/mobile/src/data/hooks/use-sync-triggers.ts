@@ -7,14 +7,22 @@ import { subscribeToConnectivity } from "@/platform/connectivity";
 // A suspended phone app leaves its socket half-open. A hidden browser tab keeps running.
 const IS_SUSPENDED_IN_BACKGROUND = Platform.select({ web: false, default: true });
 
-/** Syncs at start, on a socket event, on a reconnect and on a return to the foreground. */
-export function useSyncTriggers({ engine, realtime }: Account): void {
+/**
+ * Syncs at start, on a socket event, on a reconnect and on a return to the foreground. The first and
+ * the last also read the phone's calendars.
+ */
+export function useSyncTriggers({ engine, realtime, phoneCalendars }: Account): void {
   useEffect(() => {
     function resumeSync(): void {
       void engine.requestSync();
       if (AppState.currentState !== "background" || !IS_SUSPENDED_IN_BACKGROUND) {
         realtime.connect();
       }
+    }
+
+    function handleForeground(): void {
+      resumeSync();
+      void phoneCalendars?.readChosenCalendars();
     }
 
     const unsubscribeFromConnectivity = subscribeToConnectivity((isConnected) => {
@@ -27,7 +35,7 @@ export function useSyncTriggers({ engine, realtime }: Account): void {
     });
     const appStateSubscription = AppState.addEventListener("change", (appState) => {
       if (appState === "active") {
-        resumeSync();
+        handleForeground();
       } else if (appState === "background") {
         engine.flushCacheSave();
         if (IS_SUSPENDED_IN_BACKGROUND) {
@@ -35,12 +43,12 @@ export function useSyncTriggers({ engine, realtime }: Account): void {
         }
       }
     });
-    resumeSync();
+    handleForeground();
 
     return (): void => {
       unsubscribeFromConnectivity();
       appStateSubscription.remove();
       realtime.disconnect();
     };
-  }, [engine, realtime]);
+  }, [engine, realtime, phoneCalendars]);
 }

@@ -1,6 +1,7 @@
-import { unwrapResponse } from "@/api/client";
 import { useAccount } from "@/data/account/account-context";
 import type { Team, TeamMember } from "@/domain/tables/rows";
+
+import { useSendRequestAndSync } from "./use-send-request-and-sync";
 
 /** Each request needs a connection, and resolves once the local tables show its result. */
 type TeamRequests = {
@@ -21,13 +22,8 @@ function buildParams(teamId: string): { path: { team_id: string } } {
 }
 
 export function useTeamRequests(): TeamRequests {
-  const { api, engine } = useAccount();
-
-  const sendRequestAndSync: typeof unwrapResponse = async (request) => {
-    const data = await unwrapResponse(request);
-    await engine.requestSync();
-    return data;
-  };
+  const { api } = useAccount();
+  const sendRequestAndSync = useSendRequestAndSync();
 
   return {
     createTeam: (name) => sendRequestAndSync(api.POST("/teams", { body: { name } })),

@@ -5,6 +5,11 @@ import { listChangedRows } from "@/data/cache/server-rows";
 import type { ChangeQueue } from "@/data/queue/change-queue";
 import type { PendingChange, RowReference } from "@/data/queue/pending-change";
 import { stampChanges } from "@/data/queue/stamp-changes";
+import {
+  mergeOutsideCalendars,
+  NO_PHONE_ROWS,
+  type PhoneRows,
+} from "@/domain/calendars/outside-events";
 import type { Action, ActionContext, RowChange } from "@/domain/changes/changes";
 import { addRepeatAnchors } from "@/domain/recurrence/task-anchor";
 import type { Tables, User } from "@/domain/tables/rows";
@@ -13,6 +18,8 @@ import { refreshRows } from "./overlay";
 
 export type LocalState = {
   /** The cached rows with the queued changes applied. */
+  syncedTables: Tables;
+  /** What screens and actions read: `syncedTables` after `mergeOutsideCalendars`. */
   tables: Tables;
   queue: readonly PendingChange[];
   unreadableChangeCount: number;
@@ -29,6 +36,7 @@ type LocalStoreOptions = {
 /** Combines `cache` and `changeQueue` into the `state` that screens read. */
 export class LocalStore {
   readonly state: StoreApi<LocalState>;
+  private phoneRows = NO_PHONE_ROWS;
 
   constructor(
     readonly changeQueue: ChangeQueue,
@@ -84,6 +92,11 @@ export class LocalStore {
     }
   }
 
+  setPhoneRows(rows: PhoneRows): void {
+    this.phoneRows = rows;
+    this.refreshState([]);
+  }
+
   /** Makes the next pull start without a cursor, and queues every change that is still in storage again. */
   resetServerRows(): Promise<void> {
     this.cache.restartPull();
@@ -105,7 +118,7 @@ export class LocalStore {
   }
 
   private refreshState(staleRows: readonly RowReference[]): void {
-    this.state.setState(({ tables }) => this.buildState(tables, staleRows));
+    this.state.setState(({ syncedTables }) => this.buildState(syncedTables, staleRows));
   }
 
   /** Returns a state whose tables are `baseTables` with `staleRows` recomputed. */
@@ -113,8 +126,14 @@ export class LocalStore {
     const { cache, queue } = this;
     const { userId } = this.options;
     const author = baseTables.users.get(userId) ?? { id: userId, displayName: "" };
+    const syncedTables = refreshRows(baseTables, staleRows, {
+      serverTables: cache.tables,
+      queue,
+      author,
+    });
     return {
-      tables: refreshRows(baseTables, staleRows, { serverTables: cache.tables, queue, author }),
+      syncedTables,
+      tables: mergeOutsideCalendars(syncedTables, this.phoneRows),
       queue,
       unreadableChangeCount: this.changeQueue.unreadableCount,
       lastSyncedAtMs: cache.lastSyncedAtMs,

@@ -11,6 +11,7 @@ type Payloads = {
   messages: Schemas["MessagePayload"];
   files: Schemas["FilePayload"];
   fileLinks: Schemas["FileLinkPayload"];
+  calendarSubscriptions: Schemas["CalendarSubscriptionPayload"];
 };
 
 /** The fields of each table that have no default. */

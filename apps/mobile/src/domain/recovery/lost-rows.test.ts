@@ -1,6 +1,6 @@
 import { range } from "es-toolkit";
 
-import { buildTables, buildTask, USER_ID } from "@/test/builders";
+import { buildEvent, buildTables, buildTask, USER_ID } from "@/test/builders";
 
 import { listRecoveryChanges } from "./lost-rows";
 
@@ -38,4 +38,12 @@ test("a deletion frees an open task before a lost task is created", () => {
   const formerTasks = [buildTask({ id: "lost" }), { ...oldTask, deletedAt: DELETED_AT }];
 
   expect(listRowIds(formerTasks, [oldTask])).toEqual(["old", "lost"]);
+});
+
+test("the events of a subscription are not sent back", () => {
+  const formerTables = buildTables({ events: [buildEvent({ subscriptionId: "work" })] });
+
+  const comparison = { formerTables, serverTables: buildTables(), userId: USER_ID };
+
+  expect(listRecoveryChanges(comparison)).toEqual([]);
 });

@@ -5,7 +5,7 @@ import { type Comparison, isOwnRow } from "./lost-rows";
 
 /** A row that the restored server lacks and that this device cannot send back. */
 export type MissingItem = {
-  table: "tasks" | "comments" | "fileVersions" | "teams" | "teamMembers";
+  table: "tasks" | "comments" | "fileVersions" | "teams" | "teamMembers" | "calendarSubscriptions";
   id: string;
   name: string;
   fileVersion?: FileVersion;
@@ -33,11 +33,9 @@ export function listMissingItems(
       const name = comparison.formerTables.files.get(fileVersion.fileId)?.name ?? "";
       return { table: "fileVersions", id: fileVersion.id, name, fileVersion };
     }),
-    ...listLostRows(comparison, "teams").map(({ id, name }): MissingItem => ({
-      table: "teams",
-      id,
-      name,
-    })),
+    ...(["calendarSubscriptions", "teams"] as const).flatMap((table) =>
+      listLostRows(comparison, table).map(({ id, name }) => ({ table, id, name })),
+    ),
     ...listLostRows(comparison, "teamMembers").map(({ id, invitedEmail }): MissingItem => ({
       table: "teamMembers",
       id,

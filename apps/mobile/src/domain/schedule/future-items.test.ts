@@ -2,7 +2,7 @@ import { planDay } from "@/domain/planning/day-plan";
 import { pickTaskDates } from "@/domain/recurrence/task-dates";
 import type { Task } from "@/domain/tables/rows";
 import { formatInstant } from "@/lib/time";
-import { buildActionContext, buildTask, TODAY, USER_ID } from "@/test/builders";
+import { buildActionContext, buildEvent, buildTask, TODAY, USER_ID } from "@/test/builders";
 
 import { getSchedule, listDayItems } from "./schedule";
 
@@ -86,4 +86,17 @@ test("the plan of a later day avoids a future block", () => {
   const context = buildActionContext({ tasks: [STRETCH, buildTask({ dueDate: "2027-01-13" })] });
 
   expect(planDay(context, "2027-01-13").blocks[0]?.startMs).toBe(Date.parse("2027-01-13T10:00Z"));
+});
+
+test.each([
+  [false, "2027-01-13T10:00Z"],
+  [true, "2027-01-13T09:00Z"],
+])("beside an outside event with isFree %s, the plan starts at %s", (isFree, expectedStart) => {
+  const times = { start: "2027-01-13T09:00:00.000Z", end: "2027-01-13T10:00:00.000Z" };
+  const context = buildActionContext({
+    tasks: [buildTask({ dueDate: "2027-01-13" })],
+    events: [buildEvent({ ...times, subscriptionId: "work", isFree })],
+  });
+
+  expect(planDay(context, "2027-01-13").blocks[0]?.startMs).toBe(Date.parse(expectedStart));
 });

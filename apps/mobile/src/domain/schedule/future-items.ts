@@ -15,7 +15,7 @@ import {
   type TimeRange,
 } from "@/lib/time";
 
-import { compareItems, listTimedItems, type ScheduleItem } from "./items";
+import { compareItems, isItemBusy, listTimedItems, type ScheduleItem } from "./items";
 
 type Viewer = { userId: string; timeZone: string; today: CalendarDate };
 
@@ -107,6 +107,7 @@ export function listBusyItems(
   const { id: userId, timeZone } = user;
   const viewer = { userId, timeZone, today: getDateInZone(nowMs, timeZone) };
   return listTimedItems(tables.tasks, tables.events, userId, range)
+    .filter(isItemBusy)
     .concat(listFutureTimedItems(tables.tasks, viewer, range))
     .sort(compareItems);
 }

@@ -1,7 +1,10 @@
 import { weakMapMemoize } from "reselect";
 
+import { omitDuplicateOccurrences } from "@/domain/calendars/duplicates";
+import { isOutsideEvent } from "@/domain/calendars/outside-events";
+import { resolveOccurrenceStartMs } from "@/domain/events/draft";
 import type { FilterMatcher } from "@/domain/filters/filters";
-import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
+import { expandEventOccurrences, getOccurrenceRange } from "@/domain/recurrence/event-occurrences";
 import { createPeriodIndex, END_OF_TIME } from "@/domain/tables/period-index";
 import { createRowIndex, createRowSubset, listIndexedRows } from "@/domain/tables/row-index";
 import type { CalendarEvent, RowMap, Task } from "@/domain/tables/rows";
@@ -9,6 +12,7 @@ import { isTaskOwner } from "@/domain/tasks/permissions";
 import { findVisibleTask, selectVisibleTasks } from "@/domain/tasks/visible-tasks";
 import {
   type CalendarDate,
+  getDateInZone,
   getUtcMidnightMs,
   listDates,
   MS_PER_DAY,
@@ -32,6 +36,8 @@ export type ScheduleItem = ItemRows &
 
 /** The stored block of a task: its own, or a personal one. */
 export type TaskBlock = ScheduleItem & { task: Task };
+
+export type EventItem = ScheduleItem & { event: CalendarEvent };
 
 export function compareItems(first: ScheduleItem, second: ScheduleItem): number {
   return (
@@ -69,9 +75,14 @@ const listOccurrenceItems = weakMapMemoize(
   },
 );
 
-function createEventItem(event: CalendarEvent, { startMs, endMs }: TimeRange): ScheduleItem {
+function createEventItem(event: CalendarEvent, { startMs, endMs }: TimeRange): EventItem {
   const key = event.recurrenceRule ? `${event.id}@${startMs}` : event.id;
   return { key, title: event.title, task: null, event, isAllDay: event.allDay, startMs, endMs };
+}
+
+/** Returns the first occurrence of `event` from `fromMs` on, or else its first. */
+export function getOccurrenceItem(event: CalendarEvent, fromMs: number): EventItem {
+  return createEventItem(event, getOccurrenceRange(event, resolveOccurrenceStartMs(event, fromMs)));
 }
 
 function createTaskBlock(task: Task, range: TimeRange): TaskBlock {
@@ -112,7 +123,7 @@ export function listTimedItems(
       items.push(createTaskBlock(task, taskRange));
     }
   }
-  return items.sort(compareItems);
+  return omitDuplicateOccurrences(items).sort(compareItems);
 }
 
 const selectLatestBlocks = weakMapMemoize((blocks: readonly CalendarEvent[]) => {
@@ -167,8 +178,8 @@ export function listAllDayItems(
 ): ScheduleItem[] {
   const rangeStartMs = getUtcMidnightMs(startDate);
   const range = { startMs: rangeStartMs, endMs: rangeStartMs + dayCount * MS_PER_DAY };
-  const items = listEventItems(tasks, events, userId, { ...range, isAllDay: true });
-  items.sort(compareItems);
+  const eventItems = listEventItems(tasks, events, userId, { ...range, isAllDay: true });
+  const items = omitDuplicateOccurrences(eventItems).sort(compareItems);
   const tasksByDueDate = indexTasksByDueDate(tasks);
   for (const date of listDates(startDate, dayCount)) {
     const startMs = getUtcMidnightMs(date);
@@ -183,6 +194,27 @@ export function listAllDayItems(
 
 export function isTaskBlock(item: ScheduleItem): item is TaskBlock {
   return item.task !== null && !item.isAllDay && !item.isFutureOccurrence;
+}
+
+export function isItemEditable(item: ScheduleItem): boolean {
+  return !item.isFutureOccurrence && !isOutsideEvent(item.event);
+}
+
+/** An event that its calendar marks as free is shown, but is neither busy nor planned time. */
+export function isItemBusy(item: ScheduleItem): boolean {
+  return !item.event?.isFree;
+}
+
+/** Returns the first and the last date of `item`. */
+export function getItemDates(
+  { startMs, endMs, isAllDay }: ScheduleItem,
+  timeZone: string,
+): { startDate: CalendarDate; endDate: CalendarDate } {
+  const zone = isAllDay ? "UTC" : timeZone;
+  return {
+    startDate: getDateInZone(startMs, zone),
+    endDate: getDateInZone(Math.max(startMs, endMs - 1), zone),
+  };
 }
 
 export function isItemDone(item: ScheduleItem): boolean {

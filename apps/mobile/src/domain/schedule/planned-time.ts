@@ -18,7 +18,7 @@ import {
 } from "@/lib/time";
 
 import { getCoveredMinutes } from "./free-time";
-import { listTimedItems, type ScheduleItem } from "./items";
+import { isItemBusy, listTimedItems, type ScheduleItem } from "./items";
 
 export type PlannedPeriod = { items: readonly ScheduleItem[]; minutesByDay: readonly number[] };
 
@@ -33,10 +33,20 @@ export const getPlannedPeriod = weakMapMemoize(
     timeZone: string,
   ): PlannedPeriod => {
     const range = getDayRange(startDate, timeZone, dayCount);
-    const items = listTimedItems(tasks, events, userId, range);
+    const items = listTimedItems(tasks, events, userId, range).filter(isItemBusy);
     return { items, minutesByDay: sumMinutesByDay(items, startDate, dayCount, timeZone) };
   },
 );
+
+/** Returns the entry for `item` among `overlappingEntries`. */
+export function findItemEntry(
+  item: ScheduleItem,
+  overlappingEntries: readonly DiaryEntry[],
+): DiaryEntry | undefined {
+  return overlappingEntries.find((entry) =>
+    item.task ? entry.taskId === item.task.id : entry.note === item.title,
+  );
+}
 
 /** An item is logged if an entry for it overlaps it, or manual entries cover most of its time. */
 function isItemLogged(item: ScheduleItem, entries: readonly DiaryEntry[]): boolean {
@@ -45,9 +55,7 @@ function isItemLogged(item: ScheduleItem, entries: readonly DiaryEntry[]): boole
   const overlappingEntries = entries.filter(
     (entry) => entry.start < end && entry.end > start && overlapsRange(entry, item),
   );
-  const hasOwnEntry = overlappingEntries.some((entry) =>
-    item.task ? entry.taskId === item.task.id : entry.note === item.title,
-  );
+  const hasOwnEntry = findItemEntry(item, overlappingEntries) !== undefined;
   const manualRanges = overlappingEntries
     .filter((entry) => entry.source === "manual")
     .map((entry) => parseTimeRange(entry.start, entry.end));

@@ -1,5 +1,6 @@
 import { forEachRight, partition } from "es-toolkit";
 
+import { omitDuplicateRows } from "@/domain/calendars/duplicates";
 import { listMatchingContacts, searchContacts } from "@/domain/contacts/contact-list";
 import { filterFiles, listRecentFiles } from "@/domain/files/file-list";
 import type { CalendarEvent, DiaryEntry, Row, RowMap, Tables, Task } from "@/domain/tables/rows";
@@ -16,6 +17,7 @@ type SearchRequest = {
   query: string;
   /** The largest number of rows returned for each table. */
   limit: number;
+  nowMs: number;
 };
 
 const listMatchingTasks = createTextIndex<Task>((task) => `${task.title}\n${task.notes}`);
@@ -45,14 +47,14 @@ export const SEARCH_PREPARATION_STEPS: ((tables: Tables) => unknown)[] = [
  */
 export function searchTables(
   tables: Pick<Tables, SearchedTableName | "fileVersions">,
-  { userId, query, limit }: SearchRequest,
+  { userId, query, limit, nowMs }: SearchRequest,
 ): SearchResults {
   const { tasks, contacts, files, fileVersions, events, diaryEntries } = tables;
   return {
     tasks: selectFirst(searchTasks(tasks, userId, query), limit),
     contacts: selectFirst(searchContacts(contacts, query), limit),
     files: selectFirst(filterFiles(listRecentFiles(files, fileVersions), query), limit),
-    events: selectLatest(listMatchingEvents(events, query), limit),
+    events: selectLatest(omitDuplicateRows(listMatchingEvents(events, query), nowMs), limit),
     diaryEntries: selectLatest(listMatchingEntries(diaryEntries, query), limit),
   };
 }

@@ -16,6 +16,8 @@ export type User = Row<"users">;
 export type Task = Row<"tasks">;
 export type Context = Row<"contexts">;
 export type CalendarEvent = Row<"events">;
+/** A subscription, or one of the phone's calendars. */
+export type OutsideCalendar = Row<"calendarSubscriptions">;
 export type Contact = Row<"contacts">;
 export type DiaryEntry = Row<"diaryEntries">;
 export type TaskComment = Row<"comments">;

@@ -1,18 +1,22 @@
 import { ApiError, ConnectionError } from "@/api/errors";
 import { useTranslate } from "@/i18n";
 
+/** Returns a function that returns the user-facing text for an error code of the server. */
+export function useDescribeErrorCode(): (code: ApiError["code"]) => string {
+  const translate = useTranslate();
+  // A newer server may send a code that this version of the app has no message for.
+  return (code) => translate(`errors.codes.${code}`, { defaultValue: translate("errors.unknown") });
+}
+
 /** Returns a function that returns the user-facing text for the error of a failed request. */
 export function useDescribeError(): (error: unknown) => string {
   const translate = useTranslate();
+  const describeErrorCode = useDescribeErrorCode();
 
   return function describeError(error) {
     if (error instanceof ConnectionError) {
       return translate("errors.connection");
     }
-    const defaultValue = translate("errors.unknown");
-    // A newer server may send a code that this version of the app has no message for.
-    return error instanceof ApiError
-      ? translate(`errors.codes.${error.code}`, { defaultValue })
-      : defaultValue;
+    return error instanceof ApiError ? describeErrorCode(error.code) : translate("errors.unknown");
   };
 }

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 
 import type { RowChange } from "@/domain/changes/changes";
 import { findLoggedEntry } from "@/domain/diary/automatic-entries";
-import type { CalendarDate } from "@/lib/time";
+import { type CalendarDate, formatInstant } from "@/lib/time";
 
 import { closeEstimateSheet, openEstimateSheet } from "./estimate-sheet";
 
@@ -17,6 +17,12 @@ export function openNewEntry(date: CalendarDate): void {
 
 export function openNewTaskEntry(taskId: string): void {
   router.navigate({ pathname: "/diary-entry/new", params: { taskId } });
+}
+
+/** Prefills the entry from an occurrence. An all-day one gets the default times of `date`. */
+export function openNewEventEntry(eventId: string, startMs: number, date: CalendarDate): void {
+  const params = { eventId, occurrenceStart: formatInstant(startMs), date };
+  router.navigate({ pathname: "/diary-entry/new", params });
 }
 
 /** Returns a function that corrects the entry that `changes` log; undefined if they log none. */

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { RowSeparator } from "@/components/lists/RowSeparator";
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
+import { useRow } from "@/data/hooks/rows";
 import { useRejectedChanges } from "@/data/hooks/sync";
 import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
 import { RejectionReason } from "@/features/errors/RejectionReason";
@@ -32,8 +33,9 @@ export const AgendaItem = memo(function AgendaItem({
 }: AgendaItemProps): ReactElement {
   const rejectedChange = findItemRejection(useRejectedChanges(), item);
   const isRejected = rejectedChange !== undefined;
+  const calendarName = useRow("calendarSubscriptions", item.event?.subscriptionId)?.name;
   const { timeText, detailText, accessibleName } = describeItem(
-    { item, date, isRejected },
+    { item, date, isRejected, calendarName },
     useLocalization(),
   );
   const isDone = isItemDone(item);

@@ -7,7 +7,7 @@ import { LineBox, useCompactFontScale } from "@/features/time-grid/LineBox";
 import { useTheme } from "@/theme";
 
 import { type BarMetrics, getBarBounds, getBarShape } from "./bar-metrics";
-import { getTitleStyle } from "./item-appearance";
+import { EDGE_WIDTH, getTitleStyle } from "./item-appearance";
 import { ItemOutline } from "./ItemOutline";
 import { RejectionMark } from "./RejectionMark";
 import { useGetItemAppearance } from "./use-get-item-appearance";
@@ -42,6 +42,10 @@ export function ItemBars({ layout, metrics, style }: ItemBarsProps): ReactElemen
                 shape,
                 bounds,
                 { backgroundColor: appearance.fillColor },
+                appearance.edgeStyle === "dotted" && [
+                  styles.outside,
+                  { borderColor: appearance.accentColor },
+                ],
                 getTitleStyle(appearance),
               ]}
             >
@@ -73,5 +77,7 @@ export function ItemBars({ layout, metrics, style }: ItemBarsProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  // A bar is too low for dots.
+  outside: { borderLeftWidth: EDGE_WIDTH },
   bars: { pointerEvents: "none" },
 });

@@ -7,7 +7,5 @@ import { useGetItemAppearance } from "./use-get-item-appearance";
 
 export function ItemDot({ item, size }: { item: ScheduleItem; size?: number }): ReactElement {
   const getAppearance = useGetItemAppearance();
-  const { fillColor, textColor } = getAppearance(item);
-  // The fill of a task is a tint, which is too faint for a dot.
-  return <Dot color={item.task ? textColor : fillColor} size={size} />;
+  return <Dot color={getAppearance(item).accentColor} size={size} />;
 }

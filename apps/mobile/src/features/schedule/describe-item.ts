@@ -9,13 +9,14 @@ type ItemOnDate = {
   date: CalendarDate;
   isRejected: boolean;
   isSlipped?: boolean;
+  calendarName?: string;
 };
 
 type ItemDescription = {
   /** "All day", "Due", "10:00 – 11:00", or with dates for an item of a day or longer. */
   timeText: string;
-  /** The location of an event, or the note that a task's occurrence is a future one. */
-  detailText: string | undefined;
+  /** The calendar and location of an event, or the note that a task's occurrence is a future one. */
+  detailText: string;
   accessibleName: string;
 };
 
@@ -34,17 +35,18 @@ function formatItemTime(item: ScheduleItem, localization: Localization): string 
 }
 
 export function describeItem(
-  { item, date, isRejected, isSlipped }: ItemOnDate,
+  { item, date, isRejected, isSlipped, calendarName }: ItemOnDate,
   localization: Localization,
 ): ItemDescription {
   const { translate, formatters } = localization;
   const timeText = formatItemTime(item, localization);
   const futureText = item.isFutureOccurrence ? translate("recurrence.futureOccurrence") : undefined;
-  const detailText = futureText ?? item.event?.location;
+  const detailText = futureText ?? compact([calendarName, item.event?.location]).join(" · ");
   const nameParts = [
     item.title,
     timeText,
     formatters.formatLongDate(date),
+    calendarName,
     futureText,
     isItemDone(item) && translate("schedule.done"),
     isSlipped && translate("schedule.slipped"),

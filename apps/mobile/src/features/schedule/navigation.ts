@@ -6,10 +6,10 @@ import { useCurrentUser } from "@/data/hooks/rows";
 import { EMPTY_FILTER, getFilterDefaults, type ItemFilter } from "@/domain/filters/filters";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import { getDefaultBlockRange } from "@/domain/schedule/slots";
+import { openEventSheet } from "@/features/navigation/event-sheet";
 import { useOpenTask } from "@/features/navigation/use-open-task";
 import {
   type CalendarDate,
-  formatInstant,
   getDateInZone,
   getMinuteOfDay,
   MINUTES_PER_HOUR,
@@ -46,8 +46,7 @@ export function useOpenItem(): (item: ScheduleItem) => void {
     if (task) {
       openTask(task.id);
     } else if (event) {
-      const params = { id: event.id, occurrenceStart: formatInstant(startMs) };
-      router.navigate({ pathname: "/event/[id]", params });
+      openEventSheet(event.id, startMs);
     }
   };
 }

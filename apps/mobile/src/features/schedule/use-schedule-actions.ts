@@ -54,7 +54,7 @@ export function useScheduleActions(): ScheduleActions {
     if (isSameRange(item, range)) {
       return;
     }
-    if (item.event && getSeriesId(item.event)) {
+    if (item.event && (item.isAllDay || getSeriesId(item.event))) {
       return moveEvent(item.event, item.startMs, range);
     }
     const undoMessage =

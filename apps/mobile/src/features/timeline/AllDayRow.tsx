@@ -1,5 +1,11 @@
 import type { ReactElement } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
 
 import { hasTouchInput } from "@/components/drag/pointer-input";
 import { Touchable } from "@/components/primitives/Touchable";
@@ -14,13 +20,14 @@ import { ItemBars } from "@/features/schedule/ItemBars";
 import { useOpenItem } from "@/features/schedule/navigation";
 import { getHorizontalBounds } from "@/features/time-grid/timeline-metrics";
 import { useLocalization } from "@/i18n";
-import { type CalendarDate, DAYS_PER_WEEK } from "@/lib/time";
+import type { CalendarDate } from "@/lib/time";
 import { radius, sizes } from "@/theme";
+
+import { AllDayDragArea } from "./AllDayDragArea";
 
 type AllDaySchedule = Pick<DaySchedule, "date" | "allDayItems">;
 
 type AllDayRowProps = {
-  /** One day or one week. */
   days: readonly AllDaySchedule[];
   /** Called on a press of a button that represents several items. */
   onShowDay: (date: CalendarDate) => void;
@@ -30,18 +37,10 @@ type AllDayRowProps = {
 type ButtonLayout = { date: CalendarDate; items: ScheduleItem[]; bounds: ViewStyle };
 
 const MAX_LANE_COUNT = 3;
-const DAY_METRICS: BarMetrics = {
-  rowDayCount: 1,
-  laneHeight: sizes.touchTarget,
-  barHeight: 36,
-  variant: "label",
-};
-const WEEK_METRICS: BarMetrics = {
-  rowDayCount: DAYS_PER_WEEK,
-  laneHeight: 26,
-  barHeight: 24,
-  variant: "micro",
-};
+/** In a lower window, the last lane would push the hours into the lower half. */
+const MIN_HEIGHT_FOR_ALL_LANES = 640;
+const DAY_METRICS = { laneHeight: sizes.touchTarget, barHeight: 36, variant: "label" } as const;
+const MULTI_DAY_METRICS = { laneHeight: 26, barHeight: 24, variant: "micro" } as const;
 
 function listDayButtons(days: readonly AllDaySchedule[]): ButtonLayout[] {
   return days
@@ -75,12 +74,16 @@ function listBarButtons(
 
 export function AllDayRow({ days, onShowDay, style }: AllDayRowProps): ReactElement | null {
   const itemsByDay = days.map((day) => day.allDayItems);
-  const layout = layOutBars(itemsByDay, MAX_LANE_COUNT);
+  const isLowWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_ALL_LANES;
+  const layout = layOutBars(itemsByDay, isLowWindow ? MAX_LANE_COUNT - 1 : MAX_LANE_COUNT);
   if (layout.laneCount === 0) {
     return null;
   }
 
-  const metrics = days.length === 1 ? DAY_METRICS : WEEK_METRICS;
+  const metrics: BarMetrics = {
+    ...(days.length === 1 ? DAY_METRICS : MULTI_DAY_METRICS),
+    rowDayCount: days.length,
+  };
   const lanesHeight = layout.laneCount * metrics.laneHeight;
   const height = Math.max(lanesHeight, sizes.touchTarget);
   // If a lane is lower than the minimum touch target, all lanes of a day form one button.
@@ -91,12 +94,12 @@ export function AllDayRow({ days, onShowDay, style }: AllDayRowProps): ReactElem
 
   return (
     <View style={style}>
-      <View style={{ height }}>
+      <AllDayDragArea dates={days.map((day) => day.date)} layout={layout} height={height}>
         <ItemBars layout={layout} metrics={metrics} style={{ top: (height - lanesHeight) / 2 }} />
         {buttons.map((button, index) => (
           <AllDayButton key={index} {...button} onShowDay={onShowDay} />
         ))}
-      </View>
+      </AllDayDragArea>
     </View>
   );
 }

@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
 import { Text } from "@/components/primitives/Text";
 import { getTitleStyle, type ItemAppearance } from "@/features/schedule/item-appearance";
 import { LineBox } from "@/features/time-grid/LineBox";
 import {
-  BLOCK_MARGIN,
   BLOCK_PADDING,
   NARROW_BLOCK_WIDTH,
   SHORT_BLOCK_HEIGHT,
@@ -25,9 +23,7 @@ type BlockLabelProps = {
 
 /** Below this width an ellipsis would leave one letter of a word. */
 const MIN_ELLIPSIS_WIDTH = 44;
-/** Below this width a horizontal line fits at most three characters. */
-const MIN_HORIZONTAL_TITLE_WIDTH = 30;
-/** Below this width a rotated title would be clipped. */
+/** Below this width not even one letter fits. */
 const MIN_TITLE_WIDTH = 12;
 /** The margins, the top padding and the resize grip. */
 const RESERVED_HEIGHT = BLOCK_PADDING + spacing.sm;
@@ -36,17 +32,11 @@ const LETTER_WIDTH = 7;
 
 /** Shows as much of the title and the detail line as fits in a block of `width` by `height`. */
 export function BlockLabel(props: BlockLabelProps): ReactNode {
-  const { width, height } = props;
+  const { width } = props;
   if (width >= NARROW_BLOCK_WIDTH) {
     return <TitleAndDetail {...props} />;
   }
-  if (width < MIN_TITLE_WIDTH) {
-    return null;
-  }
-  if (width < MIN_HORIZONTAL_TITLE_WIDTH && height >= SHORT_BLOCK_HEIGHT) {
-    return <VerticalTitle {...props} />;
-  }
-  return <NarrowTitle {...props} />;
+  return width >= MIN_TITLE_WIDTH && <NarrowTitle {...props} />;
 }
 
 function countLines(blockHeight: number, lineHeight: number): number {
@@ -111,41 +101,3 @@ function NarrowTitle({ title, appearance, width, height, fontScale }: BlockLabel
     </LineBox>
   ));
 }
-
-/** Rotates the title to read downward, centered in the width of the block. */
-function VerticalTitle({
-  title,
-  appearance,
-  width,
-  height,
-  fontScale,
-}: BlockLabelProps): ReactElement {
-  const lineHeight = typography.micro.lineHeight * fontScale;
-  const length = height - RESERVED_HEIGHT;
-  const frame = {
-    top: BLOCK_PADDING - lineHeight,
-    left: (width - lineHeight) / 2 - BLOCK_MARGIN,
-    // A browser limits the `width` of a single line to that of its parent.
-    minWidth: length,
-    maxWidth: length,
-  };
-  return (
-    <LineBox
-      color={appearance.textColor}
-      height={lineHeight}
-      fontScale={fontScale}
-      numberOfLines={1}
-      style={[styles.vertical, getTitleStyle(appearance), frame]}
-    >
-      {title}
-    </LineBox>
-  );
-}
-
-const styles = StyleSheet.create({
-  vertical: {
-    position: "absolute",
-    transformOrigin: "left bottom",
-    transform: [{ rotate: "90deg" }],
-  },
-});

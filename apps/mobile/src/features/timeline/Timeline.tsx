@@ -140,14 +140,14 @@ export function Timeline({
     scrollY,
     onDrop: handleDrop,
   });
+  const previewRange = hover && resolveGridDrop(hover)?.range;
   useEdgeAutoScroll({
-    isActive: hover !== null,
+    isActive: Boolean(previewRange),
     scrollRef,
     scrollY,
     contentHeight: TOP_PADDING + DAY_HEIGHT + sizes.floatingButtonClearance,
     measurement,
   });
-  const previewRange = hover && resolveGridDrop(hover)?.range;
   const draggedEdge = hover?.item.kind === "blockEnd" ? "endMs" : "startMs";
 
   return (

@@ -7,10 +7,10 @@ import { getContextMenuProps } from "@/components/primitives/context-menu";
 import { Touchable } from "@/components/primitives/Touchable";
 import type { BlockStatus } from "@/domain/planning/block-status";
 import type { ScheduleBlock } from "@/domain/schedule/blocks";
-import { isTaskBlock, type ScheduleItem } from "@/domain/schedule/items";
+import { isItemEditable, isTaskBlock, type ScheduleItem } from "@/domain/schedule/items";
 import { useIsPaneTask } from "@/features/navigation/task-pane";
 import { describeItem } from "@/features/schedule/describe-item";
-import type { ItemAppearance } from "@/features/schedule/item-appearance";
+import { EDGE_WIDTH, type ItemAppearance } from "@/features/schedule/item-appearance";
 import { RejectionMark } from "@/features/schedule/RejectionMark";
 import { MAX_HOURS_ABOVE_CURRENT_TIME } from "@/features/time-grid/initial-scroll";
 import {
@@ -25,6 +25,7 @@ import { createThemedStyles, opacities, radius, sizes, spacing } from "@/theme";
 
 import type { BlockLayout } from "./block-layout";
 import { BlockControls, CONTROL_WIDTH } from "./BlockControls";
+import { BlockEdge } from "./BlockEdge";
 import { BlockLabel } from "./BlockLabel";
 import { ResizeGrip } from "./ResizeGrip";
 import { StickyLabel } from "./StickyLabel";
@@ -43,8 +44,8 @@ type TimelineBlockProps = {
   onOpenMenu: (item: ScheduleItem) => void;
 };
 
-/** Below this width the percent done does not fit after the time range. */
-const MIN_PERCENT_WIDTH = 176;
+/** Below this width nothing fits after the time range. */
+const MIN_FULL_DETAIL_WIDTH = 176;
 /** Below this width the grip is too small to render. The handle works without it. */
 const MIN_GRIP_WIDTH = 30;
 /** A block of this height can be in progress while its top is above the initial viewport. */
@@ -52,7 +53,7 @@ const MIN_STICKY_HEIGHT = MAX_HOURS_ABOVE_CURRENT_TIME * sizes.hour;
 
 /** Compared by value, because an edit to one block rebuilds the layout of all. */
 export const TimelineBlock = memo(function TimelineBlock({
-  layout: { block, date, x, y, width, height, isResizable },
+  layout: { block, date, x, y, width, height, isResizable, hasSpaceForControls },
   appearance,
   status,
   areaWidth,
@@ -65,23 +66,27 @@ export const TimelineBlock = memo(function TimelineBlock({
   onOpenMenu,
 }: TimelineBlockProps): ReactElement {
   const { item } = block;
-  const { fillColor, textColor, isDone, isRejected } = appearance;
+  const { fillColor, textColor, edgeStyle, calendarName, isDone, isRejected } = appearance;
   const styles = useStyles();
   const isPaneTask = useIsPaneTask(item.task?.id);
   const localization = useLocalization();
   const isSlipped = status === "slipped";
   const { timeText, accessibleName } = describeItem(
-    { item, date, isRejected, isSlipped },
+    { item, date, isRejected, isSlipped, calendarName },
     localization,
   );
 
   const isNarrow = width < NARROW_BLOCK_WIDTH;
   const isShort = height < SHORT_BLOCK_HEIGHT;
-  const percentDone = isDone || width < MIN_PERCENT_WIDTH ? 0 : item.task?.percentDone;
+  const percentDone = isDone ? 0 : item.task?.percentDone;
+  const regularParts =
+    width < MIN_FULL_DETAIL_WIDTH
+      ? [calendarName ?? timeText]
+      : [timeText, calendarName, percentDone && `${percentDone}%`];
   const detailParts = isSlipped
     ? [localization.formatters.formatTime(item.startMs), localization.translate("schedule.slipped")]
-    : [timeText, percentDone && `${percentDone}%`];
-  const hasControls = !isNarrow && isTaskBlock(item);
+    : regularParts;
+  const hasControls = hasSpaceForControls && isTaskBlock(item);
   const hasTimerButton = hasControls && status === "current";
   // Percentages stay correct while `areaWidth` is an estimate.
   const bounds = { ...getHorizontalBounds(x, areaWidth, width), top: y };
@@ -102,7 +107,7 @@ export const TimelineBlock = memo(function TimelineBlock({
         {...getContextMenuProps(() => onOpenMenu(item))}
         aria-label={accessibleName}
         isSelected={isPaneTask || undefined}
-        accessibilityActions={item.isFutureOccurrence ? undefined : accessibilityActions}
+        accessibilityActions={isItemEditable(item) ? accessibilityActions : undefined}
         onAccessibilityAction={({ nativeEvent }) =>
           onAccessibilityAction(block, nativeEvent.actionName)
         }
@@ -112,6 +117,7 @@ export const TimelineBlock = memo(function TimelineBlock({
           styles.block,
           { backgroundColor: fillColor },
           isNarrow && styles.narrow,
+          isNarrow && edgeStyle && styles.narrowAfterEdge,
           isShort && styles.short,
           hasControls && styles.afterCheckbox,
           hasTimerButton && styles.beforeTimerButton,
@@ -120,6 +126,7 @@ export const TimelineBlock = memo(function TimelineBlock({
           isDragged && styles.dragged,
         ]}
       >
+        {edgeStyle && <BlockEdge color={appearance.accentColor} lineStyle={edgeStyle} />}
         {height >= MIN_STICKY_HEIGHT ? (
           <StickyLabel top={y} height={height} scrollY={scrollY}>
             {label}
@@ -163,6 +170,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: 0,
     borderRadius: radius.block - spacing.xxs,
   },
+  narrowAfterEdge: { paddingLeft: EDGE_WIDTH + spacing.xxs },
   short: { justifyContent: "center", paddingTop: 0, borderRadius: radius.block / 2 },
   afterCheckbox: { paddingLeft: CONTROL_WIDTH },
   beforeTimerButton: { paddingRight: CONTROL_WIDTH },

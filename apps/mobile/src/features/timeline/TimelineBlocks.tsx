@@ -9,7 +9,12 @@ import { useNowMs } from "@/data/hooks/clock";
 import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
 import { getBlockStatus } from "@/domain/planning/block-status";
 import type { ScheduleBlock } from "@/domain/schedule/blocks";
-import { isTaskBlock, type ScheduleItem } from "@/domain/schedule/items";
+import {
+  type EventItem,
+  isItemEditable,
+  isTaskBlock,
+  type ScheduleItem,
+} from "@/domain/schedule/items";
 import type { DaySchedule } from "@/domain/schedule/schedule";
 import { getMovedRange, getResizedRange, SLOT_MINUTES } from "@/domain/schedule/slots";
 import { EventMenu } from "@/features/schedule/EventMenu";
@@ -51,7 +56,7 @@ export function TimelineBlocks({
   const user = useCurrentUser();
   const nowMs = useNowMs();
   const { setItemRange } = useScheduleActions();
-  const { value: menuItem, openSheet: openEventMenu, sheetProps } = useSheetValue<ScheduleItem>();
+  const { value: menuItem, openSheet: openEventMenu, sheetProps } = useSheetValue<EventItem>();
 
   const layouts = layOutBlocks(days, areaWidth);
   const statuses = useTableSelector((tables) =>
@@ -68,8 +73,10 @@ export function TimelineBlocks({
   function openMenu(item: ScheduleItem): void {
     if (isTaskBlock(item)) {
       openTaskMenu({ taskId: item.task.id, block: item });
-    } else if (!item.isFutureOccurrence) {
+    } else if (item.event && isItemEditable(item)) {
       openEventMenu(item);
+    } else {
+      openItem(item);
     }
   }
 

@@ -54,3 +54,18 @@ test("only the handle of a narrow block needs a long press", () => {
 
   expect(targets).toMatchObject([{ needsLongPress: false }, { needsLongPress: true }]);
 });
+
+test.each([-4, 4])("the middle of the lower edge resizes at an offset of %i", (offset) => {
+  expect(findTarget([first], WIDE, { x: WIDE / 2, y: END_Y + offset })?.item.kind).toBe("blockEnd");
+});
+
+test("an outside event can be neither moved nor resized", () => {
+  const block = {
+    ...first,
+    item: { task: null, event: { subscriptionId: "work" } },
+  } as ScheduleBlock;
+
+  const layouts = layOutBlocks([{ date: TODAY, allDayItems: [], blocks: [block] }], WIDE);
+
+  expect(listDragTargets(layouts)).toEqual([]);
+});

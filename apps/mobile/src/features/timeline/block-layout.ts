@@ -3,7 +3,7 @@ import { sortBy } from "es-toolkit";
 import type { DragTarget } from "@/components/drag/DragArea";
 import type { Frame } from "@/components/drag/grid-geometry";
 import type { ScheduleBlock } from "@/domain/schedule/blocks";
-import { isItemDone } from "@/domain/schedule/items";
+import { isItemDone, isItemEditable } from "@/domain/schedule/items";
 import { assignLanes } from "@/domain/schedule/overlap-layout";
 import type { DaySchedule } from "@/domain/schedule/schedule";
 import {
@@ -13,20 +13,26 @@ import {
   SHORT_BLOCK_HEIGHT,
 } from "@/features/time-grid/timeline-metrics";
 import type { CalendarDate } from "@/lib/time";
-import { sizes } from "@/theme";
+import { sizes, spacing } from "@/theme";
 
 /** The frame is measured from 00:00 on the first day. */
 export type BlockLayout = Frame & {
   block: ScheduleBlock;
   date: CalendarDate;
   isResizable: boolean;
+  hasSpaceForControls: boolean;
 };
 
 export const HANDLE_SIZE = sizes.touchTarget;
+/** The distance from a block's lower edge within which a drag resizes it, along its whole width. */
+const EDGE_REACH = spacing.sm + spacing.xxs;
+/** Beside other days, a narrower block leaves its whole width to the title. */
+const MIN_MULTI_DAY_CONTROLS_WIDTH = 132;
 
 /** Lays out the blocks of `days` in `areaWidth`. Overlapping blocks divide their day's width. */
 export function layOutBlocks(days: readonly DaySchedule[], areaWidth: number): BlockLayout[] {
   const dayWidth = areaWidth / days.length;
+  const minControlsWidth = days.length === 1 ? NARROW_BLOCK_WIDTH : MIN_MULTI_DAY_CONTROLS_WIDTH;
   return days.flatMap(({ date, blocks }, dayIndex) =>
     assignLanes(blocks, getRenderedInterval).map(
       ({ value: block, laneIndex, laneSpan, laneCount }) => {
@@ -38,8 +44,9 @@ export function layOutBlocks(days: readonly DaySchedule[], areaWidth: number): B
           hasSpaceForHandle &&
           !block.continuesOnNextDay &&
           !isItemDone(block.item) &&
-          !block.item.isFutureOccurrence;
-        return { block, date, x, y, width, height, isResizable };
+          isItemEditable(block.item);
+        const hasSpaceForControls = width >= minControlsWidth;
+        return { block, date, x, y, width, height, isResizable, hasSpaceForControls };
       },
     ),
   );
@@ -48,12 +55,12 @@ export function layOutBlocks(days: readonly DaySchedule[], areaWidth: number): B
 type RankedTarget = DragTarget & { rank: number };
 
 /** Where targets overlap, the lower rank takes precedence. */
-const RANKS = { handleInBlock: 0, wideBlockHandle: 1, block: 2, narrowBlockHandle: 3 };
+const RANKS = { handleInBlock: 0, wideBlockHandle: 1, edgeInBlock: 2, block: 3, belowBlock: 4 };
 
 /**
  * A resize handle is a square centered on its block's bottom edge: at the right of a wide block,
  * and across a narrow one. On a narrow block it requires a long press, so that it does not block
- * scrolling.
+ * scrolling. So does the rest of the bottom edge.
  */
 function listBlockTargets(layout: BlockLayout): RankedTarget[] {
   const { block, x, y, width, height, isResizable } = layout;
@@ -80,13 +87,24 @@ function listBlockTargets(layout: BlockLayout): RankedTarget[] {
     x: handleInBlock.x + (innerWidth - HANDLE_SIZE) / 2,
     width: HANDLE_SIZE,
     height: HANDLE_SIZE,
-    rank: isNarrow ? RANKS.narrowBlockHandle : RANKS.wideBlockHandle,
+    rank: isNarrow ? RANKS.belowBlock : RANKS.wideBlockHandle,
   };
-  return [body, handleInBlock, handle];
+  const edgeHeight = Math.min(EDGE_REACH, height / 3);
+  const edge = {
+    ...handleInBlock,
+    x,
+    y: y + height - edgeHeight,
+    width,
+    height: edgeHeight,
+    needsLongPress: true,
+    rank: RANKS.edgeInBlock,
+  };
+  const belowEdge = { ...edge, y: y + height, rank: RANKS.belowBlock };
+  return [body, handleInBlock, handle, edge, belowEdge];
 }
 
 /** Returns where each block can be moved or resized, in order of precedence. */
 export function listDragTargets(layouts: BlockLayout[]): DragTarget[] {
-  const movableLayouts = layouts.filter(({ block }) => !block.item.isFutureOccurrence);
+  const movableLayouts = layouts.filter(({ block }) => isItemEditable(block.item));
   return sortBy(movableLayouts.flatMap(listBlockTargets), ["rank"]);
 }

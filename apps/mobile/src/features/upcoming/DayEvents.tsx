@@ -63,15 +63,15 @@ function EventLine({ item }: { item: ScheduleItem }): ReactElement {
   const translate = useTranslate();
   const { formatTime } = useFormatters();
   const getAppearance = useGetItemAppearance();
-  const { fillColor, textColor } = getAppearance(item);
+  const { accentColor } = getAppearance(item);
   const isDueTask = item.isAllDay && item.task !== null;
   return (
     <View style={styles.line}>
       <View style={styles.markColumn}>
         {item.task ? (
-          <Icon name="repeat-outline" size={sizes.iconSmall} color={textColor} />
+          <Icon name="repeat-outline" size={sizes.iconSmall} color={accentColor} />
         ) : (
-          <View style={[styles.mark, { backgroundColor: fillColor }]} />
+          <View style={[styles.mark, { backgroundColor: accentColor }]} />
         )}
       </View>
       {!isDueTask && (

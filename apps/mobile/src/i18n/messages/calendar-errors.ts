@@ -4,7 +4,8 @@ import { defineMessages } from "./define-messages";
 export const calendarErrors = defineMessages({
   en: {
     calendar_limit: "You can subscribe to up to 10 calendars. Remove one first.",
-    calendar_address_invalid: "That isn't a calendar address. One starts with https:// or webcal://.",
+    calendar_address_invalid:
+      "That isn't a calendar address. One starts with https:// or webcal://.",
     calendar_address_blocked:
       "This address is in a private network. Your administrator can allow it.",
     calendar_unreachable: "The calendar's server can't be reached.",

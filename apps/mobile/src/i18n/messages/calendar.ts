@@ -2,12 +2,15 @@ import { defineMessages } from "./define-messages";
 
 export const calendar = defineMessages({
   en: {
+    threeDays: "3 days",
+    previousDays: "Previous three days",
+    nextDays: "Next three days",
     week: "Week",
     month: "Month",
     goToToday: "Go to today",
     unscheduled: "Unscheduled",
     emptyWeekHint: "Tap a time to add an event, or drag a task in from Unscheduled.",
-    trayHint: "Hold a task, then drag it onto the week.",
+    trayHint: "Hold a task, then drag it onto a time.",
     trayEmpty: "No open task is waiting for a time.",
     scheduleTask: "Schedule %{title}",
     emptyDay: "Nothing on this day",
@@ -17,13 +20,16 @@ export const calendar = defineMessages({
     itemCount: { one: "1 item", other: "%{count} items" },
   },
   de: {
+    threeDays: "3 Tage",
+    previousDays: "Vorherige drei Tage",
+    nextDays: "Nächste drei Tage",
     week: "Woche",
     month: "Monat",
     goToToday: "Zu heute",
     unscheduled: "Ungeplant",
     emptyWeekHint:
       "Tippe auf eine Uhrzeit für einen Termin oder zieh eine Aufgabe aus „Ungeplant“ hinein.",
-    trayHint: "Halte eine Aufgabe und zieh sie in die Woche.",
+    trayHint: "Halte eine Aufgabe und zieh sie auf eine Uhrzeit.",
     trayEmpty: "Keine offene Aufgabe wartet auf eine Uhrzeit.",
     scheduleTask: "%{title} einplanen",
     emptyDay: "Nichts an diesem Tag",
@@ -33,13 +39,16 @@ export const calendar = defineMessages({
     itemCount: { one: "1 Eintrag", other: "%{count} Einträge" },
   },
   es: {
+    threeDays: "3 días",
+    previousDays: "Tres días anteriores",
+    nextDays: "Tres días siguientes",
     week: "Semana",
     month: "Mes",
     goToToday: "Ir a hoy",
     unscheduled: "Sin programar",
     emptyWeekHint:
       "Toca una hora para añadir un evento o arrastra una tarea desde «Sin programar».",
-    trayHint: "Mantén pulsada una tarea y arrástrala a la semana.",
+    trayHint: "Mantén pulsada una tarea y arrástrala a una hora.",
     trayEmpty: "No hay tareas abiertas sin programar.",
     scheduleTask: "Programar %{title}",
     emptyDay: "No hay nada este día",

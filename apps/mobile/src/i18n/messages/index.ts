@@ -2,6 +2,7 @@ import { account } from "./account";
 import { assignment } from "./assignment";
 import { auth } from "./auth";
 import { calendar } from "./calendar";
+import { calendars } from "./calendars";
 import { closeDay } from "./close-day";
 import { common } from "./common";
 import { contacts } from "./contacts";
@@ -10,6 +11,7 @@ import { device } from "./device";
 import { diary } from "./diary";
 import { errors } from "./errors";
 import { estimates } from "./estimates";
+import { eventSheet } from "./event-sheet";
 import { events } from "./events";
 import { files } from "./files";
 import { filters } from "./filters";
@@ -56,6 +58,8 @@ export const messagesByArea = {
   assignment,
   auth,
   calendar,
+  calendars,
+  eventSheet,
   closeDay,
   common,
   contacts,

@@ -38,6 +38,7 @@ export const restore = defineMessages({
       fileVersions: "File, version %{version}",
       teams: "Team",
       teamMembers: "Team member",
+      calendarSubscriptions: "Calendar subscription",
     },
   },
   de: {
@@ -78,6 +79,7 @@ export const restore = defineMessages({
       fileVersions: "Datei, Version %{version}",
       teams: "Team",
       teamMembers: "Teammitglied",
+      calendarSubscriptions: "Kalenderabo",
     },
   },
   es: {
@@ -122,6 +124,7 @@ export const restore = defineMessages({
       fileVersions: "Archivo, versión %{version}",
       teams: "Equipo",
       teamMembers: "Miembro del equipo",
+      calendarSubscriptions: "Suscripción a calendario",
     },
   },
 });

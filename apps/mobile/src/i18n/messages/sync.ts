@@ -74,6 +74,7 @@ export const sync = defineMessages({
       messages: "Message",
       files: "File",
       fileLinks: "Attachment",
+      calendarSubscriptions: "Calendar",
     },
   },
   de: {
@@ -149,6 +150,7 @@ export const sync = defineMessages({
       messages: "Nachricht",
       files: "Datei",
       fileLinks: "Anhang",
+      calendarSubscriptions: "Kalender",
     },
   },
   es: {
@@ -224,6 +226,7 @@ export const sync = defineMessages({
       messages: "Mensaje",
       files: "Archivo",
       fileLinks: "Adjunto",
+      calendarSubscriptions: "Calendario",
     },
   },
 });

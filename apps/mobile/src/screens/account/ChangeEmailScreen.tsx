@@ -12,10 +12,10 @@ import type { Schemas } from "@/domain/tables/rows";
 import { EmailField } from "@/features/account/EmailField";
 import { PasswordField } from "@/features/account/PasswordField";
 import { SubmitButton } from "@/features/errors/SubmitButton";
+import { useCloseForm } from "@/features/forms/use-close-form";
 import { useDraftUntilClose } from "@/features/forms/use-draft-until-close";
 import { useTranslate } from "@/i18n";
 
-import { useCloseForm } from "./use-close-form";
 import { useFieldErrors } from "./use-field-errors";
 
 export function ChangeEmailScreen(): ReactElement {

@@ -9,9 +9,9 @@ import { useApiClient } from "@/data/auth/hooks";
 import type { Schemas } from "@/domain/tables/rows";
 import { PasswordField } from "@/features/account/PasswordField";
 import { SubmitButton } from "@/features/errors/SubmitButton";
+import { useCloseForm } from "@/features/forms/use-close-form";
 import { useTranslate } from "@/i18n";
 
-import { useCloseForm } from "./use-close-form";
 import { useFieldErrors } from "./use-field-errors";
 
 export function ChangePasswordScreen(): ReactElement {

@@ -35,11 +35,22 @@ async function showMonth() {
 
 beforeEach(mockTimelineLayout);
 
+test("three days start today, and a swipe shows the next three", async () => {
+  await renderApp({ route });
+
+  selectSegment("3 days");
+  expect(await screen.findByText("12 – 14 Jan 2027")).toBeOnTheScreen();
+
+  await swipeToNextPeriod();
+  expect(screen.getByText("15 – 17 Jan 2027")).toBeOnTheScreen();
+});
+
 describe("week", () => {
-  test("a tap on an event opens it", async () => {
+  test("a tap on an event opens its sheet, and Edit its form", async () => {
     const { user, getPathname } = await renderApp({ route, events: [event] });
 
     await user.press(screen.getByLabelText(/^Stand-up, /));
+    await user.press(await screen.findByRole("button", { name: "Edit" }));
 
     expect(getPathname()).toBe(`/event/${event.id}`);
   });

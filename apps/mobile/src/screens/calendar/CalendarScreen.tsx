@@ -1,10 +1,9 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
 
 import { Chip } from "@/components/buttons/Chip";
 import { ChipRow } from "@/components/buttons/ChipRow";
-import { IconButton } from "@/components/buttons/IconButton";
 import { DatePickerSheet } from "@/components/dates/DatePickerSheet";
 import { DragProvider } from "@/components/drag/DragProvider";
 import { HiddenDuringDrag } from "@/components/drag/HiddenDuringDrag";
@@ -25,14 +24,16 @@ import { useSchedule } from "@/features/schedule/use-schedule";
 import { useSelectedDate } from "@/features/schedule/use-selected-date";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { addDays } from "@/lib/time";
-import { spacing } from "@/theme";
+import { createThemedStyles, radius, sizes, spacing } from "@/theme";
 import { useIsNarrowWindow } from "@/theme/window-size";
 
 import { addPeriods, CALENDAR_VIEWS, type CalendarView, getPeriod } from "./calendar-period";
+import { CalendarFailureChip } from "./CalendarFailureChip";
 import { MonthView } from "./MonthView";
+import { MultiDayView } from "./MultiDayView";
+import { PeriodButtons } from "./PeriodButtons";
 import { RetainedView } from "./RetainedView";
 import { UnscheduledTray } from "./UnscheduledTray";
-import { WeekView } from "./WeekView";
 
 /** In a narrow window, `MAX_NARROW_TITLE_LENGTH` characters fit beside the view switch. */
 const MAX_NARROW_TITLE_LENGTH = 7;
@@ -42,6 +43,7 @@ export function CalendarScreen(): ReactElement {
   const translate = useTranslate();
   const { formatDateRange, formatMonth } = useFormatters();
   const { firstDayOfWeek } = useLocaleSettings();
+  const styles = useStyles();
   const today = useToday();
   const [date, selectDate] = useSelectedDate(today);
   const [view, setView] = useDevicePreference<CalendarView>("calendar.view", "week");
@@ -55,7 +57,7 @@ export function CalendarScreen(): ReactElement {
   const monthName = formatMonth(date);
   const isMonthNameTooLong = isNarrowWindow && monthName.length > MAX_NARROW_TITLE_LENGTH;
 
-  const isWeek = view === "week";
+  const hasTimeline = view !== "month";
   const { startDate, dayCount } = getPeriod(view, date, firstDayOfWeek);
   const matcher = getFilterMatcher(
     filter,
@@ -66,7 +68,11 @@ export function CalendarScreen(): ReactElement {
   const days = filterSchedule(useSchedule(startDate, dayCount), matcher);
   const hasEvents = useTableSelector((tables) => tables.events.size > 0);
   const isHintVisible =
-    isWeek && !isTrayOpen && !hasEvents && days.every((day) => day.blocks.length === 0);
+    hasTimeline && !isTrayOpen && !hasEvents && days.every((day) => day.blocks.length === 0);
+
+  function movePeriod(periodCount: number): void {
+    selectDate(addPeriods(view, date, periodCount));
+  }
 
   function jumpToToday(): void {
     selectDate(today);
@@ -80,59 +86,63 @@ export function CalendarScreen(): ReactElement {
         documentTitle={translate("more.tabs.calendar")}
         title={isMonthNameTooLong ? monthName.slice(0, SHORT_MONTH_LENGTH) : monthName}
         subtitle={
-          isWeek ? formatDateRange(startDate, addDays(startDate, dayCount - 1)) : date.slice(0, 4)
+          hasTimeline
+            ? formatDateRange(startDate, addDays(startDate, dayCount - 1))
+            : date.slice(0, 4)
         }
         onSubtitlePress={() => setIsDatePickerOpen(true)}
         actions={
-          <>
-            <SegmentedSwitch
-              options={CALENDAR_VIEWS.map((value) => ({
-                value,
-                label: translate(`calendar.${value}`),
-              }))}
-              value={view}
-              onChange={setView}
-              style={styles.viewSwitch}
-            />
-            <IconButton
-              icon="today-outline"
-              label={translate("calendar.goToToday")}
-              onPress={jumpToToday}
-            />
-          </>
+          <SegmentedSwitch
+            options={CALENDAR_VIEWS.map((value) => ({
+              value,
+              label: translate(`calendar.${value}`),
+            }))}
+            value={view}
+            onChange={setView}
+            style={styles.viewSwitch}
+          />
         }
       >
-        <ChipRow>
-          <FilterChips filter={filter} onChange={setFilter} />
-          {isWeek && (
-            <Chip
-              icon="file-tray-outline"
-              label={translate("calendar.unscheduled")}
-              isSelected={isTrayOpen}
-              onPress={() => setIsTrayOpen(!isTrayOpen)}
-            />
-          )}
-          {!hasEvents && (
-            <Chip
-              icon="download-outline"
-              label={translate("imports.title")}
-              isPlaceholder
-              onPress={() => router.navigate("/import")}
-            />
-          )}
-        </ChipRow>
-        {isWeek && isTrayOpen && (
+        <View style={styles.toolbar}>
+          <View style={styles.chips}>
+            <ChipRow>
+              <CalendarFailureChip />
+              <FilterChips filter={filter} onChange={setFilter} />
+              {hasTimeline && (
+                <Chip
+                  icon="file-tray-outline"
+                  label={translate("calendar.unscheduled")}
+                  isSelected={isTrayOpen}
+                  onPress={() => setIsTrayOpen(!isTrayOpen)}
+                />
+              )}
+              {!hasEvents && (
+                <>
+                  <Chip
+                    icon="add"
+                    label={translate("calendars.add")}
+                    isPlaceholder
+                    onPress={() => router.navigate("/settings/calendars")}
+                  />
+                  <Chip
+                    icon="download-outline"
+                    label={translate("imports.title")}
+                    isPlaceholder
+                    onPress={() => router.navigate("/import")}
+                  />
+                </>
+              )}
+            </ChipRow>
+          </View>
+          <PeriodButtons view={view} onMove={movePeriod} onJumpToToday={jumpToToday} />
+        </View>
+        {hasTimeline && isTrayOpen && (
           <UnscheduledTray selectedDate={date} today={today} matchesTask={matcher.matchesTask} />
         )}
-        {isHintVisible && (
-          <Text variant="label" color="textSecondary" style={styles.hint}>
-            {translate("calendar.emptyWeekHint")}
-          </Text>
-        )}
-        <PeriodSwipe onSwipe={(periodCount) => selectDate(addPeriods(view, date, periodCount))}>
+        <PeriodSwipe onSwipe={movePeriod}>
           <RetainedView>
-            {isWeek && (
-              <WeekView
+            {hasTimeline && (
+              <MultiDayView
                 startDate={startDate}
                 days={days}
                 today={today}
@@ -142,7 +152,7 @@ export function CalendarScreen(): ReactElement {
             )}
           </RetainedView>
           <RetainedView>
-            {!isWeek && (
+            {!hasTimeline && (
               <MonthView
                 days={days}
                 selectedDate={date}
@@ -154,6 +164,13 @@ export function CalendarScreen(): ReactElement {
             )}
           </RetainedView>
         </PeriodSwipe>
+        {isHintVisible && (
+          <View style={styles.hint}>
+            <Text variant="label" color="textSecondary">
+              {translate("calendar.emptyWeekHint")}
+            </Text>
+          </View>
+        )}
         <HiddenDuringDrag>
           <FloatingButton
             label={translate("schedule.newEvent")}
@@ -172,7 +189,20 @@ export function CalendarScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  hint: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
-  viewSwitch: { marginHorizontal: spacing.xs },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  viewSwitch: { marginLeft: spacing.xs, marginRight: spacing.sm },
+  toolbar: { flexDirection: "row", alignItems: "center", paddingRight: spacing.xs + spacing.xxs },
+  chips: { flex: 1 },
+  // It lies over the hours, beside the floating button, so that it takes none of their height.
+  hint: {
+    position: "absolute",
+    left: spacing.screen,
+    right: sizes.floatingButtonClearance,
+    bottom: spacing.screen,
+    maxWidth: sizes.maxFormWidth,
+    padding: spacing.sm + spacing.xxs,
+    borderRadius: radius.control,
+    backgroundColor: colors.controlBackground,
+    pointerEvents: "none",
+  },
+}));

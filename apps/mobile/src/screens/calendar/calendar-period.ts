@@ -1,26 +1,29 @@
 import {
+  addDays,
   addMonths,
-  addWeeks,
   type CalendarDate,
   DAYS_PER_WEEK,
   getMonthWeeks,
   getWeekStart,
 } from "@/lib/time";
 
-export const CALENDAR_VIEWS = ["week", "month"] as const;
+export const CALENDAR_VIEWS = ["threeDays", "week", "month"] as const;
 export type CalendarView = (typeof CALENDAR_VIEWS)[number];
 
-/** Returns the whole weeks that `view` shows around `date`. */
+const DAY_COUNTS = { threeDays: 3, week: DAYS_PER_WEEK };
+
+/** Three days start at `date`. The other views show the whole weeks around it. */
 export function getPeriod(
   view: CalendarView,
   date: CalendarDate,
   firstDayOfWeek: number,
 ): { startDate: CalendarDate; dayCount: number } {
-  const { startDate, weekCount } =
-    view === "week"
-      ? { startDate: getWeekStart(date, firstDayOfWeek), weekCount: 1 }
-      : getMonthWeeks(date, firstDayOfWeek);
-  return { startDate, dayCount: weekCount * DAYS_PER_WEEK };
+  if (view === "month") {
+    const { startDate, weekCount } = getMonthWeeks(date, firstDayOfWeek);
+    return { startDate, dayCount: weekCount * DAYS_PER_WEEK };
+  }
+  const startDate = view === "week" ? getWeekStart(date, firstDayOfWeek) : date;
+  return { startDate, dayCount: DAY_COUNTS[view] };
 }
 
 export function addPeriods(
@@ -28,5 +31,7 @@ export function addPeriods(
   date: CalendarDate,
   periodCount: number,
 ): CalendarDate {
-  return view === "week" ? addWeeks(date, periodCount) : addMonths(date, periodCount);
+  return view === "month"
+    ? addMonths(date, periodCount)
+    : addDays(date, periodCount * DAY_COUNTS[view]);
 }

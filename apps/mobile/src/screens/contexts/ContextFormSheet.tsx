@@ -19,9 +19,9 @@ import { MAX_CONTEXT_NAME_LENGTH } from "@/domain/tables/field-limits";
 import type { Context } from "@/domain/tables/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useDraftUntilClose } from "@/features/forms/use-draft-until-close";
+import { ColorSwatches } from "@/features/pickers/ColorSwatches";
 import { type Translate, useTranslate } from "@/i18n";
 
-import { ColorSwatches } from "./ColorSwatches";
 
 export type ContextFormTarget =
   { kind: "create"; parent: Context | null } | { kind: "edit"; context: Context };

@@ -2,6 +2,7 @@ import { pick } from "es-toolkit";
 
 import { getChangedFields } from "@/domain/changes/changed-fields";
 import type { EntryFields } from "@/domain/diary/entry-actions";
+import type { EventItem } from "@/domain/schedule/items";
 import type { DiaryEntry } from "@/domain/tables/rows";
 import { parseTimeRange, serializeTimeRange, type TimeRange } from "@/lib/time";
 
@@ -19,6 +20,13 @@ export type EntryValues = Omit<EntryFields, "start" | "end"> & {
 export function getNewEntryValues(range: TimeRange, taskId: string | null): EntryValues {
   const references = { taskId, formerTaskTitle: null, contextId: null, contactId: null };
   return { ...references, range, isConfirmed: false, note: "", rating: null };
+}
+
+/** An all-day `item` has no times of its own, so its entry gets `defaultRange`. */
+export function getEventEntryValues(item: EventItem, defaultRange: TimeRange): EntryValues {
+  const range = item.isAllDay ? defaultRange : pick(item, ["startMs", "endMs"]);
+  const references = pick(item.event, ["contextId", "contactId"]);
+  return { ...getNewEntryValues(range, null), ...references, note: item.title };
 }
 
 export function getEntryValues(entry: DiaryEntry): EntryValues {

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useAccount } from "@/data/account/account-context";
 import { useNowMs } from "@/data/hooks/clock";
 import { useCurrentUser, useRow } from "@/data/hooks/rows";
+import { isOutsideEvent } from "@/domain/calendars/outside-events";
 import {
   createOccurrenceDraft,
   type EventDraft,
@@ -15,6 +16,7 @@ import { useEventActions } from "@/features/events/use-event-actions";
 import { MissingRowScreen } from "@/features/forms/MissingRowScreen";
 
 import { EventForm } from "./EventForm";
+import { OutsideEventScreen } from "./OutsideEventScreen";
 
 /** Without `requestedStartMs`, a repeating event opens at its next occurrence. */
 type OccurrenceProps = { requestedStartMs?: number };
@@ -26,6 +28,9 @@ export function EventScreen({
   const event = useRow("events", eventId);
   if (!event) {
     return <MissingRowScreen />;
+  }
+  if (isOutsideEvent(event)) {
+    return <OutsideEventScreen event={event} requestedStartMs={requestedStartMs} />;
   }
   return (
     <OccurrenceForm

@@ -2,11 +2,10 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
+import { NumberedSteps } from "@/components/lists/NumberedSteps";
 import { Sheet } from "@/components/overlays/Sheet";
-import { Text } from "@/components/primitives/Text";
-import { TintedCircle } from "@/components/primitives/TintedCircle";
 import { useTranslate } from "@/i18n";
-import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from "@/theme";
+import { spacing } from "@/theme";
 
 import type { ImportSourceKey } from "./import-sources";
 
@@ -30,24 +29,11 @@ export function SourceStepsSheet({
   return (
     <Sheet isOpen={sourceKey !== null} onClose={onClose} title={title}>
       <View style={styles.content}>
-        {sourceKey &&
-          STEP_NUMBERS.map((stepNumber) => (
-            <View key={stepNumber} style={styles.step}>
-              <TintedCircle color="primary" size={sizes.iconLarge}>
-                <Text
-                  variant="label"
-                  weight="semibold"
-                  color="primary"
-                  maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-                >
-                  {stepNumber}
-                </Text>
-              </TintedCircle>
-              <Text style={styles.stepText}>
-                {translate(`importSources.${sourceKey}.step${stepNumber}`)}
-              </Text>
-            </View>
-          ))}
+        {sourceKey && (
+          <NumberedSteps
+            steps={STEP_NUMBERS.map((step) => translate(`importSources.${sourceKey}.step${step}`))}
+          />
+        )}
         <Button label={translate("imports.chooseFile")} onPress={onChooseFile} />
       </View>
     </Sheet>
@@ -56,6 +42,4 @@ export function SourceStepsSheet({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
-  step: { flexDirection: "row", gap: spacing.md },
-  stepText: { flex: 1, paddingTop: spacing.xxs },
 });

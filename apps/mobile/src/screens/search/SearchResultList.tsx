@@ -4,6 +4,7 @@ import { SectionList } from "react-native";
 import { NoSearchResults } from "@/components/feedback/NoSearchResults";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { SectionHeader } from "@/components/lists/SectionHeader";
+import { useNowMs } from "@/data/hooks/clock";
 import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
 import { type SearchedTableName, searchTables } from "@/domain/search/search";
 import { useFormatters, useTranslate } from "@/i18n";
@@ -19,11 +20,12 @@ export function SearchResultList({ query }: { query: string }): ReactElement {
   const { formatNumber } = useFormatters();
   const styles = useStyles();
   const user = useCurrentUser();
+  const nowMs = useNowMs();
   const tables = useTableSelector((allTables) => allTables);
   const [expandedTable, setExpandedTable] = useState<SearchedTableName | null>(null);
 
   const limit = expandedTable === null ? COLLAPSED_ROW_COUNT : Infinity;
-  const results = searchTables(tables, { userId: user.id, query, limit });
+  const results = searchTables(tables, { userId: user.id, query, limit, nowMs });
   const sections = SECTION_ORDER.filter((table) => results[table].totalCount > 0).map((table) => {
     const rows: { id: string }[] = results[table].rows;
     const { totalCount } = results[table];

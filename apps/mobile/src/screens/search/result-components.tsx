@@ -2,12 +2,14 @@ import { router } from "expo-router";
 import { type ComponentType, memo, type ReactElement } from "react";
 
 import { Avatar } from "@/components/primitives/Avatar";
+import { useAccount } from "@/data/account/account-context";
 import { useToday } from "@/data/hooks/clock";
 import { useRow } from "@/data/hooks/rows";
 import { findExcerpt } from "@/domain/search/highlight";
 import type { SearchedTableName } from "@/domain/search/search";
 import { FileIcon } from "@/features/files/FileIcon";
 import { useCurrentVersion } from "@/features/files/use-current-version";
+import { openEventSheet } from "@/features/navigation/event-sheet";
 import { useIsPaneTask } from "@/features/navigation/task-pane";
 import { useOpenTask } from "@/features/navigation/use-open-task";
 import { TaskCheckbox } from "@/features/tasks/TaskCheckbox";
@@ -86,6 +88,7 @@ function FileResult({ rowId, query }: ResultProps): ReactElement | null {
 
 function EventResult({ rowId, query }: ResultProps): ReactElement | null {
   const formatStartDate = useFormatStartDate();
+  const { store } = useAccount();
   const event = useRow("events", rowId);
   if (!event) {
     return null;
@@ -97,7 +100,7 @@ function EventResult({ rowId, query }: ResultProps): ReactElement | null {
       title={event.title}
       details={[event.location, event.notes]}
       value={formatStartDate(event)}
-      onPress={() => router.navigate(`/event/${rowId}`)}
+      onPress={() => openEventSheet(rowId, store.getNowMs())}
     />
   );
 }

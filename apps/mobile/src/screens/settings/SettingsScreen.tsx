@@ -33,6 +33,12 @@ export function SettingsScreen(): ReactElement {
           title={translate("account.title")}
           subtitle={user.email}
         />
+        <LinkRow
+          href="/settings/calendars"
+          icon="calendar-number-outline"
+          title={translate("calendars.title")}
+          subtitle={translate("calendars.providerNames")}
+        />
         <DisplaySection />
         <TimeSection />
         <NotificationSection />

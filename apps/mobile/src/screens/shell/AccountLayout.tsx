@@ -11,6 +11,7 @@ import { useSyncTriggers } from "@/data/hooks/use-sync-triggers";
 import { TaskLimitSheet } from "@/features/actions/TaskLimitSheet";
 import { DisplayUpdater } from "@/features/background/DisplayUpdater";
 import { EstimateSheet } from "@/features/diary/EstimateSheet";
+import { EventSheetHost } from "@/features/event-sheet/EventSheetHost";
 import { LinkRequestSheets } from "@/features/link-requests/LinkRequestSheets";
 import { NotificationManager } from "@/features/notifications/NotificationManager";
 import { QuickAddProvider } from "@/features/quick-add/QuickAddProvider";
@@ -66,6 +67,7 @@ function AccountStack(): ReactElement {
       </QuickAddProvider>
       <LinkRequestSheets />
       <TaskMenuHost />
+      <EventSheetHost />
       <TaskLimitSheet />
       <EstimateSheet />
       <NotificationManager />

@@ -14,6 +14,7 @@ export const TABLE_ICONS: Record<RowChange["table"] | MissingItem["table"], Icon
   files: "document-outline",
   fileVersions: "document-outline",
   fileLinks: "attach-outline",
+  calendarSubscriptions: "calendar-number-outline",
   teams: "people-outline",
   teamMembers: "person-add-outline",
 };

@@ -14,7 +14,7 @@ import { Timeline } from "@/features/timeline/Timeline";
 import type { CalendarDate } from "@/lib/time";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
-type WeekViewProps = {
+type MultiDayViewProps = {
   startDate: CalendarDate;
   days: readonly DaySchedule[];
   today: CalendarDate;
@@ -23,13 +23,13 @@ type WeekViewProps = {
 };
 
 /** Compared by value, because an edit to any task or event rebuilds `days`. */
-export const WeekView = memo(function WeekView({
+export const MultiDayView = memo(function MultiDayView({
   startDate,
   days,
   today,
   filter,
   scrollResetKey,
-}: WeekViewProps): ReactElement {
+}: MultiDayViewProps): ReactElement {
   const styles = useStyles();
   const agenda = useSheetValue<CalendarDate>();
   const agendaDay = days.find((day) => day.date === agenda.value);

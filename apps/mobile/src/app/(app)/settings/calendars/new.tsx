@@ -1,0 +1,1 @@
+export { AddSubscriptionScreen as default } from "@/screens/calendars/AddSubscriptionScreen";
