@@ -31,6 +31,7 @@ test("a daily event is renamed from one occurrence onward", async ({ page, user 
   await page.getByRole("tab", { name: "Calendar" }).click();
 
   await page.getByRole("button", { name: "Stand-up" }).nth(4).click();
+  await page.getByRole("button", { name: "Edit", exact: true }).click();
   await page.getByLabel("Title").fill("Check-in");
   await page.getByRole("button", { name: "Save" }).click();
   await page.getByRole("button", { name: "This and following events" }).click();
@@ -51,6 +52,7 @@ test("all events are renamed after two narrower edits", async ({ page, user }) =
     [0, "Huddle", "All events"],
   ] as const) {
     await page.getByRole("button", { name: "Stand-up" }).nth(index).click();
+  await page.getByRole("button", { name: "Edit", exact: true }).click();
     await page.getByLabel("Title").fill(title);
     await page.getByRole("button", { name: "Save" }).click();
     await page.getByRole("button", { name: scope }).click();
