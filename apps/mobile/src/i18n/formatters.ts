@@ -45,8 +45,8 @@ export type Formatters = {
   formatRelativeDateTime: (instantMs: number, today: CalendarDate) => string;
   /** "just now", "5 min ago", and from an hour on "Today 10:30" */
   formatTimeAgo: (instantMs: number, nowMs: number) => string;
-  /** "11 – 17 Jan 2027"; `endDate` is inclusive. */
-  formatDateRange: (startDate: CalendarDate, endDate: CalendarDate) => string;
+  /** "11 – 17 Jan 2027"; `endDate` is inclusive. With `today`, its year is omitted. */
+  formatDateRange: (startDate: CalendarDate, endDate: CalendarDate, today?: CalendarDate) => string;
   /** "January" */
   formatMonth: (date: CalendarDate) => string;
   /** "January 2027" */
@@ -144,8 +144,8 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
     return formatRelativeDateTime(instantMs, getDateInZone(nowMs, timeZone));
   }
 
-  function formatDateRange(startDate: CalendarDate, endDate: CalendarDate): string {
-    const endText = getDateFormatter("shortWithYear")(endDate);
+  function formatDateRange(startDate: CalendarDate, endDate: CalendarDate, today?: CalendarDate): string {
+    const endText = today ? formatDay("short", endDate, today) : getDateFormatter("shortWithYear")(endDate);
     if (startDate === endDate) {
       return endText;
     }

@@ -1,37 +1,42 @@
-import { type ReactElement, useEffect, useState } from "react";
+import { usePathname } from "expo-router";
+import { type ReactElement, useEffect } from "react";
 
 import { Sheet } from "@/components/overlays/Sheet";
+import { useSheetValue } from "@/components/overlays/use-sheet-value";
 import { useRow } from "@/data/hooks/rows";
-import { getOccurrenceItem } from "@/domain/schedule/items";
+import { type EventItem, getOccurrenceItem } from "@/domain/schedule/items";
 import { closeEventSheet, useEventSheetState } from "@/features/navigation/event-sheet";
 
 import { EventDetails } from "./EventDetails";
 import { EventTaskSheet } from "./EventTaskSheet";
 
 /** Shows the event that `openEventSheet` requests, and the quick add that it leads to. */
-export function EventSheetHost(): ReactElement | null {
+export function EventSheetHost(): ReactElement {
   const { isOpen, request } = useEventSheetState();
   const event = useRow("events", request?.eventId);
-  const [isAddingTask, setIsAddingTask] = useState(false);
+  const pathname = usePathname();
+  // Bound to its route, so that it does not cover Plan after the limit prompt.
+  const quickAdd = useSheetValue<{ item: EventItem; pathname: string }>();
   const hasEvent = event?.deletedAt === null;
+  const item = request && hasEvent && getOccurrenceItem(event, request.fromMs);
   // Otherwise the sheet would reopen when a deleted event is restored, or after the next sign-in.
   useEffect(() => (hasEvent ? closeEventSheet : undefined), [hasEvent]);
 
-  function openQuickAdd(): void {
+  function openQuickAdd(eventItem: EventItem): void {
     closeEventSheet();
-    setIsAddingTask(true);
+    quickAdd.openSheet({ item: eventItem, pathname });
   }
 
-  if (!request || !hasEvent) {
-    return null;
-  }
-  const item = getOccurrenceItem(event, request.fromMs);
   return (
     <>
-      <Sheet isOpen={isOpen} onClose={closeEventSheet} label={event.title}>
-        <EventDetails item={item} onAddTask={openQuickAdd} />
-      </Sheet>
-      <EventTaskSheet item={item} isOpen={isAddingTask} onClose={() => setIsAddingTask(false)} />
+      {item && (
+        <Sheet isOpen={isOpen} onClose={closeEventSheet} label={item.title}>
+          <EventDetails item={item} onAddTask={() => openQuickAdd(item)} />
+        </Sheet>
+      )}
+      {quickAdd.value?.pathname === pathname && (
+        <EventTaskSheet {...quickAdd.sheetProps} item={quickAdd.value.item} />
+      )}
     </>
   );
 }

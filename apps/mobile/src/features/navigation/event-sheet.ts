@@ -6,7 +6,7 @@ import { formatInstant } from "@/lib/time";
 /** Names the first occurrence that starts at or after `fromMs`. */
 type EventSheetRequest = { eventId: string; fromMs: number };
 
-/** `request` outlives `isOpen`, because quick add opens after the sheet has closed. */
+/** `request` outlives `isOpen`, so that the sheet can animate out. */
 type EventSheetState = { isOpen: boolean; request: EventSheetRequest | null };
 
 export const useEventSheetState = create<EventSheetState>(() => ({ isOpen: false, request: null }));

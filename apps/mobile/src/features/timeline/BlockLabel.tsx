@@ -23,6 +23,8 @@ type BlockLabelProps = {
 
 /** Below this width an ellipsis would leave one letter of a word. */
 const MIN_ELLIPSIS_WIDTH = 44;
+/** Below this width a line fits three letters, and further lines of fragments would say nothing. */
+const MIN_MULTILINE_WIDTH = 30;
 /** Below this width not even one letter fits. */
 const MIN_TITLE_WIDTH = 12;
 /** The margins, the top padding and the resize grip. */
@@ -85,7 +87,7 @@ function TitleAndDetail({
 /** Renders each line separately, so that a long word is truncated instead of wrapped. */
 function NarrowTitle({ title, appearance, width, height, fontScale }: BlockLabelProps): ReactNode {
   const lineHeight = typography.micro.lineHeight * fontScale;
-  const lineCount = Math.max(1, countLines(height, lineHeight));
+  const lineCount = width < MIN_MULTILINE_WIDTH ? 1 : Math.max(1, countLines(height, lineHeight));
   const lines = wrapWords(title, (width - BLOCK_PADDING) / (LETTER_WIDTH * fontScale));
 
   return lines.slice(0, lineCount).map((line, index) => (

@@ -1,3 +1,4 @@
+import { EdgeFade } from "@/components/primitives/EdgeFade";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
@@ -59,6 +60,8 @@ export function CalendarScreen(): ReactElement {
 
   const hasTimeline = view !== "month";
   const { startDate, dayCount } = getPeriod(view, date, firstDayOfWeek);
+  const endDate = addDays(startDate, dayCount - 1);
+  const rangeText = formatDateRange(startDate, endDate, isNarrowWindow ? today : undefined);
   const matcher = getFilterMatcher(
     filter,
     useTable("tasks"),
@@ -85,11 +88,7 @@ export function CalendarScreen(): ReactElement {
         isFullWidth
         documentTitle={translate("more.tabs.calendar")}
         title={isMonthNameTooLong ? monthName.slice(0, SHORT_MONTH_LENGTH) : monthName}
-        subtitle={
-          hasTimeline
-            ? formatDateRange(startDate, addDays(startDate, dayCount - 1))
-            : date.slice(0, 4)
-        }
+        subtitle={hasTimeline ? rangeText : date.slice(0, 4)}
         onSubtitlePress={() => setIsDatePickerOpen(true)}
         actions={
           <SegmentedSwitch
@@ -132,7 +131,7 @@ export function CalendarScreen(): ReactElement {
                   />
                 </>
               )}
-            </ChipRow>
+            </ChipRow><EdgeFade />
           </View>
           <PeriodButtons view={view} onMove={movePeriod} onJumpToToday={jumpToToday} />
         </View>
