@@ -52,7 +52,7 @@ test("all events are renamed after two narrower edits", async ({ page, user }) =
     [0, "Huddle", "All events"],
   ] as const) {
     await page.getByRole("button", { name: "Stand-up" }).nth(index).click();
-  await page.getByRole("button", { name: "Edit", exact: true }).click();
+    await page.getByRole("button", { name: "Edit", exact: true }).click();
     await page.getByLabel("Title").fill(title);
     await page.getByRole("button", { name: "Save" }).click();
     await page.getByRole("button", { name: scope }).click();

@@ -144,8 +144,14 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
     return formatRelativeDateTime(instantMs, getDateInZone(nowMs, timeZone));
   }
 
-  function formatDateRange(startDate: CalendarDate, endDate: CalendarDate, today?: CalendarDate): string {
-    const endText = today ? formatDay("short", endDate, today) : getDateFormatter("shortWithYear")(endDate);
+  function formatDateRange(
+    startDate: CalendarDate,
+    endDate: CalendarDate,
+    today?: CalendarDate,
+  ): string {
+    const endText = today
+      ? formatDay("short", endDate, today)
+      : getDateFormatter("shortWithYear")(endDate);
     if (startDate === endDate) {
       return endText;
     }

@@ -1,4 +1,3 @@
-import { EdgeFade } from "@/components/primitives/EdgeFade";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
@@ -12,6 +11,7 @@ import { PeriodSwipe } from "@/components/drag/PeriodSwipe";
 import { SegmentedSwitch } from "@/components/inputs/SegmentedSwitch";
 import { FloatingButton } from "@/components/layout/FloatingButton";
 import { TabScreen } from "@/components/layout/TabScreen";
+import { EdgeFade } from "@/components/primitives/EdgeFade";
 import { Text } from "@/components/primitives/Text";
 import { useToday } from "@/data/hooks/clock";
 import { useTable, useTableSelector } from "@/data/hooks/rows";
@@ -131,7 +131,8 @@ export function CalendarScreen(): ReactElement {
                   />
                 </>
               )}
-            </ChipRow><EdgeFade />
+            </ChipRow>
+            <EdgeFade />
           </View>
           <PeriodButtons view={view} onMove={movePeriod} onJumpToToday={jumpToToday} />
         </View>

@@ -22,7 +22,6 @@ import { useDraftUntilClose } from "@/features/forms/use-draft-until-close";
 import { ColorSwatches } from "@/features/pickers/ColorSwatches";
 import { type Translate, useTranslate } from "@/i18n";
 
-
 export type ContextFormTarget =
   { kind: "create"; parent: Context | null } | { kind: "edit"; context: Context };
 
