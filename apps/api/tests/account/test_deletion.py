@@ -1,8 +1,11 @@
 import asyncio
 
-from sqlalchemy import exists, select
+import jwt
+from sqlalchemy import delete, exists, select
 
+from daybranch.auth.sessions import JWT_ALGORITHM
 from daybranch.db.base import Base
+from daybranch.models.user import User
 from tests.support.auth import PASSWORD, is_token_accepted, sign_up
 from tests.support.changes import build_update
 from tests.support.files import create_file
@@ -19,7 +22,7 @@ async def test_a_wrong_password_deletes_nothing(client, account):
     assert await is_token_accepted(client, account.token)
 
 
-async def test_leaves_no_row_in_any_table(account, session_factory):
+async def test_leaves_only_the_record_of_the_deletion(account, session_factory):
     task_id = await account.create("tasks", contextId=await account.create("contexts"))
     await account.create("tasks", parentId=task_id)
     await account.create("events", contactId=await account.create("contacts"))
@@ -35,7 +38,7 @@ async def test_leaves_no_row_in_any_table(account, session_factory):
             for name, table in Base.metadata.tables.items()
             if await session.scalar(select(exists(table.select())))
         ]
-    assert non_empty_tables == ["database_epoch"]
+    assert sorted(non_empty_tables) == ["account_deletions", "database_epoch"]
 
 
 async def test_deletes_only_the_users_own_stored_files(account, create_account, storage_directory):
@@ -46,6 +49,30 @@ async def test_deletes_only_the_users_own_stored_files(account, create_account, 
     await delete_account(account)
 
     assert list(storage_directory.iterdir()) == expected_paths
+
+
+async def test_a_device_is_told_of_the_deletion(account):
+    await delete_account(account)
+
+    assert get_error(await account.client.post("/auth/signout")) == (401, "account_deleted")
+
+
+async def test_a_token_without_a_user_id_is_told_of_the_deletion(client, account, settings):
+    key = jwt.Key.from_secret(settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+    session_id = jwt.decode(account.token, key, [JWT_ALGORITHM])["sid"]
+    token = jwt.encode({"sid": session_id}, key, JWT_ALGORITHM)
+    await delete_account(account)
+
+    response = await client.get("/sync", headers={"Authorization": f"Bearer {token}"})
+
+    assert get_error(response) == (401, "account_deleted")
+
+
+async def test_an_account_that_a_backup_lacks_is_not_reported_as_deleted(account, session_factory):
+    async with session_factory.begin() as session:
+        await session.execute(delete(User))
+
+    assert get_error(await account.client.post("/auth/signout")) == (401, "unauthorized")
 
 
 async def test_frees_the_address(client, account):

@@ -33,6 +33,30 @@ async def test_a_device_pulls_the_confirmation(client, unconfirmed, token):
     assert (await unconfirmed.pull_rows("users", cursor))[unconfirmed.id]["emailConfirmed"]
 
 
+async def test_the_accounts_session_needs_no_password(unconfirmed, token):
+    assert (await confirm_email(unconfirmed.client, token, password=None)).status_code == 204
+
+
+@pytest.mark.parametrize("password", [None, "wrong"])
+async def test_the_link_alone_confirms_nothing(client, unconfirmed, token, password):
+    response = await confirm_email(client, token, password)
+
+    assert get_error(response) == (403, "wrong_password")
+    assert not (await unconfirmed.pull_row("users", unconfirmed.id))["emailConfirmed"]
+
+
+async def test_another_accounts_session_needs_the_password(account, token):
+    response = await confirm_email(account.client, token, password=None)
+
+    assert get_error(response) == (403, "wrong_password")
+
+
+async def test_a_wrong_password_does_not_spend_the_token(client, token):
+    await confirm_email(client, token, "wrong")
+
+    assert (await confirm_email(client, token)).status_code == 204
+
+
 async def test_a_token_works_once_even_concurrently(client, token):
     responses = await asyncio.gather(*(confirm_email(client, token) for _ in range(3)))
 

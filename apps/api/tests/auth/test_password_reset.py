@@ -2,6 +2,7 @@ import asyncio
 from unittest.mock import patch
 
 import pytest
+from httpx import ASGITransport, AsyncClient
 
 from tests.support.auth import (
     NEW_PASSWORD,
@@ -29,6 +30,16 @@ async def test_the_email_links_to_the_reset_screen(token, mailer, settings):
 async def test_an_unknown_address_gets_the_same_response_and_no_email(client, mailer):
     assert (await request_password_reset(client, "nobody@example.com")).status_code == 204
     assert mailer.sent == []
+
+
+async def test_lifts_the_lockout_of_another_device(app, client, token):
+    transport = ASGITransport(app, client=("192.0.2.7", 1024))
+    locked_client = AsyncClient(transport=transport, base_url="http://api")
+    await asyncio.gather(*(sign_in(locked_client, password="wrong") for _ in range(10)))
+
+    await reset_password(client, token)
+
+    assert (await sign_in(locked_client, password=NEW_PASSWORD)).status_code == 200
 
 
 async def test_replaces_the_password(client, token):

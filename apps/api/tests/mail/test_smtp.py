@@ -3,8 +3,10 @@ from unittest.mock import patch
 import pytest
 from pydantic import SecretStr
 
+from daybranch.mail.queue import send_due_mails
 from daybranch.mail.smtp import SmtpMailer
 from tests.support.auth import EMAIL, confirm_email, sign_up
+from tests.support.clock import get_time_after
 from tests.support.smtp import Inbox, get_port, run_smtp_server
 from tests.support.teams import create_team, send_invitation
 
@@ -103,3 +105,16 @@ async def test_ehlo_names_the_public_host(client, inbox):
     await sign_up(client)
 
     assert inbox.ehlo_hostname == "daybranch.example.com"
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_recipients"),
+    [("421 Try again later", [EMAIL]), ("450 Greylisted", [EMAIL]), ("550 No such user", [])],
+)
+async def test_retries_only_a_temporary_rejection(app, client, inbox, reply, expected_recipients):
+    with patch.object(inbox, "recipient_reply", reply):
+        await sign_up(client)
+
+    await send_due_mails(app.state.session_factory, app.state.mailer, get_time_after(seconds=10))
+
+    assert inbox.recipients == expected_recipients

@@ -47,6 +47,10 @@ def test_an_invitation_without_an_account_opens_sign_up_with_the_address():
     assert_mail_contains(mail, f"{PUBLIC_URL}/sign-up?email=sam%40example.com")
 
 
+def test_an_email_shows_the_logo_from_the_public_address():
+    assert f'<img src="{PUBLIC_URL}/icons/icon-192.png"' in build_invitation().html
+
+
 def test_a_change_notice_names_the_new_address(locale):
     user = User(email=RECIPIENT, locale=locale)
 

@@ -19,8 +19,8 @@ async def sign_in(client, email=EMAIL, password=PASSWORD):
     return await client.post("/auth/signin", json={"email": email, "password": password})
 
 
-async def confirm_email(client, token):
-    return await client.post("/auth/confirm", json={"token": token})
+async def confirm_email(client, token, password=PASSWORD):
+    return await client.post("/auth/confirm", json={"token": token, "password": password})
 
 
 async def request_password_reset(client, email=EMAIL):

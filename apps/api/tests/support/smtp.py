@@ -13,9 +13,14 @@ class Inbox:
         self.recipients = []
         self.logins = []
         self.ehlo_hostname = None
+        self.recipient_reply = "250 OK"
         self.reply = "250 OK"
         self.reply_lock = asyncio.Lock()
         """While a test has acquired this lock, the reply to DATA is delayed."""
+
+    async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802
+        envelope.rcpt_tos.append(address)
+        return self.recipient_reply
 
     async def handle_DATA(self, _server, session, envelope):  # noqa: N802
         self.ehlo_hostname = session.host_name

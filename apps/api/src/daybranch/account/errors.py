@@ -8,4 +8,4 @@ class WrongPasswordError(ForbiddenError):
     code = ErrorCode.WRONG_PASSWORD
 
     def __init__(self) -> None:
-        super().__init__("currentPassword is not the account's password")
+        super().__init__("the request does not contain the account's password")

@@ -1,19 +1,21 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.account.errors import WrongPasswordError
 from daybranch.auth.email_tokens import get_token_user, revoke_email_tokens
 from daybranch.auth.passwords import hash_password, verify_password_attempt
 from daybranch.auth.revocation import revoke_auth_sessions, revoke_other_auth_sessions
-from daybranch.auth.service import consume_email_token, create_confirmation_mail, flush_new_email
+from daybranch.auth.schemas import ConfirmEmailRequest
+from daybranch.auth.service import consume_email_token, flush_new_email, queue_confirmation_mail
 from daybranch.calendars.feed_service import revoke_feed
 from daybranch.changes.cascades import mark_matching_rows
 from daybranch.changes.write_context import begin_write
-from daybranch.mail.mailer import OutgoingMail
+from daybranch.mail.queue import queue_mail
 from daybranch.mail.templates import build_email_changed_mail, build_password_changed_mail
+from daybranch.models.account_deletion import AccountDeletion
 from daybranch.models.applied_change import AppliedChange
 from daybranch.models.auth_session import AuthSession
 from daybranch.models.comment import Comment
@@ -33,6 +35,18 @@ async def check_current_password(
         raise WrongPasswordError
 
 
+async def confirm_email(
+    session: AsyncSession, request: ConfirmEmailRequest, *, caller_id: UUID | None, now: datetime
+) -> None:
+    """Requires the account's session or password, as a third party may have signed up."""
+    user = await get_token_user(session, request.token, TokenPurpose.CONFIRM_EMAIL, now=now)
+    if user.id != caller_id:
+        if request.password is None:
+            raise WrongPasswordError
+        await check_current_password(session, user, request.password, now=now)
+    await consume_email_token(session, request.token, TokenPurpose.CONFIRM_EMAIL, now=now)
+
+
 async def change_password(
     session: AsyncSession,
     auth_session: AuthSession,
@@ -40,8 +54,8 @@ async def change_password(
     *,
     public_url: str,
     now: datetime,
-) -> OutgoingMail | None:
-    """Sets the password and revokes the other sessions. Returns the e-mail to send, if any."""
+) -> None:
+    """Sets the password, revokes the other sessions and queues a notice."""
     previous_hash = auth_session.user.password_hash
     new_hash = await hash_password(new_password)
     async with begin_write(session, auth_session.user_id, now=now) as write:
@@ -56,22 +70,22 @@ async def change_password(
         await consume_mail_quota(session, user.id, now=now)
     except RateLimitedError:
         # Otherwise a stolen session could block the change by exhausting the mail quota.
-        return None
-    return build_password_changed_mail(user, public_url=public_url)
+        return
+    queue_mail(session, user.id, build_password_changed_mail(user, public_url=public_url), now=now)
 
 
 async def change_email(
     session: AsyncSession, user_id: UUID, new_email: str, *, public_url: str, now: datetime
-) -> list[OutgoingMail]:
-    """Replaces the address with the unconfirmed `new_email`. Returns the e-mails to send."""
-    mails: list[OutgoingMail] = []
+) -> None:
+    """Replaces the address with the unconfirmed `new_email`, and queues e-mails to both."""
     async with begin_write(session, user_id, now=now) as write:
         user = write.user
         if user.email == new_email:
-            return mails
+            return
         # An unconfirmed `user.email` may belong to a third party, who must not see `new_email`.
         if user.email_confirmed:
-            mails.append(build_email_changed_mail(user, new_email=new_email, public_url=public_url))
+            notice = build_email_changed_mail(user, new_email=new_email, public_url=public_url)
+            queue_mail(session, user.id, notice, now=now)
         user.email = new_email
         user.email_confirmed = False
         await flush_new_email(session)
@@ -79,9 +93,7 @@ async def change_email(
             await revoke_email_tokens(session, user.id, purpose)
         await attach_invitations(write)
 
-    if mail := await create_confirmation_mail(session, new_email, public_url=public_url, now=now):
-        mails.append(mail)
-    return mails
+    await queue_confirmation_mail(session, new_email, public_url=public_url, now=now)
 
 
 async def delete_account(session: AsyncSession, user_id: UUID, *, now: datetime) -> None:
@@ -93,6 +105,8 @@ async def delete_account(session: AsyncSession, user_id: UUID, *, now: datetime)
         await leave_all_teams(write)
         await mark_matching_rows(write, Comment, Comment.author_id == user_id)
         await mark_matching_rows(write, Message, Message.actor_id == user_id)
+        session_ids = await session.scalars(select(AuthSession.id).filter_by(user_id=user_id))
+        session.add_all(AccountDeletion(account_key=key) for key in (user_id, *session_ids))
         await revoke_auth_sessions(session, AuthSession.user_id == user_id)
         await session.delete(write.user)
 

@@ -7,6 +7,8 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.auth.errors import InvalidTokenError
+from daybranch.mail.queue import queue_mail
+from daybranch.mail.templates import build_confirmation_mail, build_password_reset_mail
 from daybranch.models.email_token import EmailToken, TokenPurpose
 from daybranch.models.user import User
 
@@ -16,22 +18,26 @@ LIFETIMES_BY_PURPOSE = {
     TokenPurpose.CONFIRM_EMAIL: timedelta(days=7),
     TokenPurpose.RESET_PASSWORD: timedelta(hours=1),
 }
+MAIL_BUILDERS_BY_PURPOSE = {
+    TokenPurpose.CONFIRM_EMAIL: build_confirmation_mail,
+    TokenPurpose.RESET_PASSWORD: build_password_reset_mail,
+}
 
 
-def create_email_token(
-    session: AsyncSession, user_id: UUID, purpose: TokenPurpose, *, now: datetime
-) -> str:
-    """Returns a new token. Earlier ones stay valid, because e-mails can arrive out of order."""
+def queue_token_mail(
+    session: AsyncSession, user: User, purpose: TokenPurpose, *, public_url: str, now: datetime
+) -> None:
+    """E-mails a new token. Earlier ones stay valid, because e-mails can arrive out of order."""
     token = secrets.token_urlsafe(TOKEN_ENTROPY_BYTES)
-    session.add(
-        EmailToken(
-            token_hash=hash_token(token),
-            user_id=user_id,
-            purpose=purpose,
-            expires_at=now + LIFETIMES_BY_PURPOSE[purpose],
-        )
+    stored_token = EmailToken(
+        token_hash=hash_token(token),
+        user_id=user.id,
+        purpose=purpose,
+        expires_at=now + LIFETIMES_BY_PURPOSE[purpose],
     )
-    return token
+    session.add(stored_token)
+    mail = MAIL_BUILDERS_BY_PURPOSE[purpose](user, token=token, public_url=public_url)
+    queue_mail(session, user.id, mail, now=now, link_token=stored_token)
 
 
 async def get_token_user(

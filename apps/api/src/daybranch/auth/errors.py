@@ -25,3 +25,12 @@ class InvalidTokenError(ApiError):
 
     def __init__(self) -> None:
         super().__init__("token is unknown, expired or already used")
+
+
+class AccountDeletedError(UnauthorizedError):
+    """Makes the app erase the account's data. An unknown account gets `UnauthorizedError`."""
+
+    code = ErrorCode.ACCOUNT_DELETED
+
+    def __init__(self) -> None:
+        super().__init__("the account of the bearer token was deleted")

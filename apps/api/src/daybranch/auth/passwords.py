@@ -43,15 +43,17 @@ async def verify_password_attempt(
     Commits `session`, so that the hash uses no connection and a failure stays counted
     when the request is rolled back.
     """
-    await check_rate_limit(session, FAILED_PASSWORD_LIMIT, rate_limit_key, now=now)
+    # A new password starts a new count, so a reset lifts the lockout for every client address.
+    counter_key = f"{rate_limit_key} {password_hash}"
+    await check_rate_limit(session, FAILED_PASSWORD_LIMIT, counter_key, now=now)
     await session.commit()
 
     is_match = await verify_password(password, password_hash)
     if is_match:
         # Concurrent attempts all pass the first check, so a match past the limit fails here.
-        await check_rate_limit(session, FAILED_PASSWORD_LIMIT, rate_limit_key, now=now)
+        await check_rate_limit(session, FAILED_PASSWORD_LIMIT, counter_key, now=now)
     else:
-        await record_attempt(session, FAILED_PASSWORD_LIMIT, rate_limit_key, now=now)
+        await record_attempt(session, FAILED_PASSWORD_LIMIT, counter_key, now=now)
     await session.commit()
     return is_match
 

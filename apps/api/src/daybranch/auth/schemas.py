@@ -48,6 +48,8 @@ class SignInRequest(ApiModel):
 
 class ConfirmEmailRequest(ApiModel):
     token: LinkToken
+    password: PasswordAttempt | None = None
+    """Required unless the request has a bearer token of the account that `token` belongs to."""
 
 
 class ForgotPasswordRequest(ApiModel):

@@ -4,14 +4,12 @@ from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.auth.email_tokens import create_email_token, get_token_user, revoke_email_tokens
+from daybranch.auth.email_tokens import get_token_user, queue_token_mail, revoke_email_tokens
 from daybranch.auth.errors import EmailTakenError, InvalidCredentialsError
 from daybranch.auth.passwords import hash_password, verify_password_attempt
 from daybranch.auth.revocation import revoke_auth_sessions
 from daybranch.auth.schemas import SignUpRequest
 from daybranch.changes.write_context import begin_write
-from daybranch.mail.mailer import OutgoingMail
-from daybranch.mail.templates import build_confirmation_mail, build_password_reset_mail
 from daybranch.models.auth_session import AuthSession
 from daybranch.models.email_token import TokenPurpose
 from daybranch.models.user import User
@@ -71,34 +69,24 @@ async def sign_out(session: AsyncSession, auth_session: AuthSession) -> None:
     await revoke_auth_sessions(session, AuthSession.id == auth_session.id)
 
 
-async def create_confirmation_mail(
+async def queue_confirmation_mail(
     session: AsyncSession, email: str, *, public_url: str, now: datetime
-) -> OutgoingMail | None:
-    """Returns an e-mail with a new link, or `None` if no unconfirmed account has `email`."""
-    user = await _lock_user(session, email=email, email_confirmed=False)
-    if user is None:
-        return None
-    await consume_mail_quota(session, user.id, now=now)
-    token = create_email_token(session, user.id, TokenPurpose.CONFIRM_EMAIL, now=now)
-    return build_confirmation_mail(user, token=token, public_url=public_url)
+) -> None:
+    """Queues an e-mail with a new link, if an unconfirmed account has `email`."""
+    if user := await _lock_user(session, email=email, email_confirmed=False):
+        await consume_mail_quota(session, user.id, now=now)
+        queue_token_mail(session, user, TokenPurpose.CONFIRM_EMAIL, public_url=public_url, now=now)
 
 
-async def create_password_reset_mail(
+async def queue_password_reset_mail(
     session: AsyncSession, email: str, *, client_address: str, public_url: str, now: datetime
-) -> OutgoingMail | None:
-    """Returns an e-mail with a new link, or None if `email` has no account."""
+) -> None:
+    """Queues an e-mail with a new link, if `email` has an account."""
     # The request is unauthenticated, so it does not count against the user's mail quota.
     await record_attempt(session, MAIL_LIMIT, client_address, now=now)
     await record_attempt(session, MAIL_LIMIT, email, now=now)
-    user = await _lock_user(session, email=email)
-    if user is None:
-        return None
-    token = create_email_token(session, user.id, TokenPurpose.RESET_PASSWORD, now=now)
-    return build_password_reset_mail(user, token=token, public_url=public_url)
-
-
-async def confirm_email(session: AsyncSession, token: str, *, now: datetime) -> None:
-    await consume_email_token(session, token, TokenPurpose.CONFIRM_EMAIL, now=now)
+    if user := await _lock_user(session, email=email):
+        queue_token_mail(session, user, TokenPurpose.RESET_PASSWORD, public_url=public_url, now=now)
 
 
 async def flush_new_email(session: AsyncSession) -> None:

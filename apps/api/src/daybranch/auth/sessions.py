@@ -8,7 +8,9 @@ from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from daybranch.auth.errors import AccountDeletedError
 from daybranch.core.errors import UnauthorizedError
+from daybranch.models.account_deletion import AccountDeletion
 from daybranch.models.auth_session import AuthSession
 
 JWT_ALGORITHM = "HS256"
@@ -56,10 +58,13 @@ async def authenticate_token(
     session: AsyncSession, token: str, *, secret_key: str, now: datetime
 ) -> Identity:
     """Returns the user id and the session id for `token`, and extends `expires_at`."""
-    auth_session_id = decode_token(token, secret_key).auth_session_id
+    claims = decode_token(token, secret_key)
+    auth_session_id = claims.auth_session_id
     result = await session.execute(_USER_ID_AND_EXPIRY, {"auth_session_id": auth_session_id})
     row = result.first()
     if row is None or row.expires_at <= now:
+        if await session.get(AccountDeletion, claims.account_key):
+            raise AccountDeletedError
         raise UnauthorizedError("the session was revoked or has expired")
 
     new_expiry = now + IDLE_TIMEOUT

@@ -17,6 +17,7 @@ class ErrorCode(StrEnum):
     INVALID_CREDENTIALS = auto()
     INVALID_TOKEN = auto()
     WRONG_PASSWORD = auto()
+    ACCOUNT_DELETED = auto()
     EMAIL_TAKEN = auto()
     EMAIL_NOT_CONFIRMED = auto()
 

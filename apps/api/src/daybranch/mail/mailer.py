@@ -1,10 +1,6 @@
 from dataclasses import dataclass
 from typing import Protocol
 
-import structlog
-
-logger = structlog.get_logger()
-
 
 @dataclass(frozen=True)
 class OutgoingMail:
@@ -14,16 +10,10 @@ class OutgoingMail:
     html: str
 
 
+class RecipientRejectedError(Exception):
+    """The mail server rejected the recipient permanently, so a retry would fail too."""
+
+
 class Mailer(Protocol):
     async def send(self, mail: OutgoingMail) -> None:
         """Delivers `mail`, or raises."""
-
-
-async def try_send_mail(mailer: Mailer, mail: OutgoingMail) -> bool:
-    """Returns whether `mail` was delivered. A failure is logged and never raised."""
-    try:
-        await mailer.send(mail)
-    except Exception as error:
-        logger.exception("mail_delivery_failed", subject=mail.subject, exc_info=error)
-        return False
-    return True

@@ -5,9 +5,10 @@ from urllib.parse import urlsplit
 import aiosmtplib
 
 from daybranch.core.settings import Settings
-from daybranch.mail.mailer import OutgoingMail
+from daybranch.mail.mailer import OutgoingMail, RecipientRejectedError
 
 SMTP_TIMEOUT_SECONDS = 20
+MIN_PERMANENT_FAILURE_CODE = 500
 
 
 class SmtpMailer:
@@ -16,6 +17,14 @@ class SmtpMailer:
         self._public_host = urlsplit(settings.public_url).hostname
 
     async def send(self, mail: OutgoingMail) -> None:
+        try:
+            await self._submit_mail(mail)
+        except aiosmtplib.SMTPRecipientsRefused as error:
+            if error.recipients[0].code >= MIN_PERMANENT_FAILURE_CODE:
+                raise RecipientRejectedError from error
+            raise
+
+    async def _submit_mail(self, mail: OutgoingMail) -> None:
         settings = self._settings
         await aiosmtplib.send(
             self._build_message(mail),

@@ -9,6 +9,9 @@ from daybranch.mail.translations import MailText, Translation, get_translation
 from daybranch.models.message import Message, MessageKind
 from daybranch.models.user import User
 
+# The web version serves it.
+LOGO_PATH = "/icons/icon-192.png"
+
 _layouts = Environment(
     loader=PackageLoader("daybranch.mail", "layouts"),
     autoescape=select_autoescape(["html.jinja"]),
@@ -26,27 +29,27 @@ class _ListItem:
 
 def build_confirmation_mail(user: User, *, token: str, public_url: str) -> OutgoingMail:
     translation = get_translation(user.locale)
-    action_url = f"{public_url}/confirm?token={token}"
-    return _render_mail(user.email, translation, translation.confirmation, action_url)
+    path = f"/confirm?token={token}"
+    return _render_mail(user.email, translation, translation.confirmation, public_url, path)
 
 
 def build_password_reset_mail(user: User, *, token: str, public_url: str) -> OutgoingMail:
     translation = get_translation(user.locale)
-    action_url = f"{public_url}/reset-password?token={token}"
-    return _render_mail(user.email, translation, translation.password_reset, action_url)
+    path = f"/reset-password?token={token}"
+    return _render_mail(user.email, translation, translation.password_reset, public_url, path)
 
 
 def build_password_changed_mail(user: User, *, public_url: str) -> OutgoingMail:
     translation = get_translation(user.locale)
-    action_url = f"{public_url}/forgot-password"
-    return _render_mail(user.email, translation, translation.password_changed, action_url)
+    path = "/forgot-password"
+    return _render_mail(user.email, translation, translation.password_changed, public_url, path)
 
 
 def build_email_changed_mail(user: User, *, new_email: str, public_url: str) -> OutgoingMail:
     """Builds the notice to `user.email`, which is about to be replaced by `new_email`."""
     translation = get_translation(user.locale)
     return _render_mail(
-        user.email, translation, translation.email_changed, public_url, new_email=new_email
+        user.email, translation, translation.email_changed, public_url, "", new_email=new_email
     )
 
 
@@ -65,7 +68,8 @@ def build_invitation_mail(
         recipient,
         translation,
         translation.invitation,
-        public_url + path,
+        public_url,
+        path,
         inviter_name=inviter_name,
         team_name=team_name,
     )
@@ -89,15 +93,18 @@ def build_unread_messages_mail(
         )
         for message in messages
     ]
-    action_url = f"{public_url}/messages"
-    return _render_mail(recipient, translation, translation.unread_messages, action_url, items)
+    path = "/messages"
+    return _render_mail(
+        recipient, translation, translation.unread_messages, public_url, path, items
+    )
 
 
 def _render_mail(
     recipient: str,
     translation: Translation,
     text: MailText,
-    action_url: str,
+    public_url: str,
+    action_path: str,
     items: Sequence[_ListItem] = (),
     **body_values: str,
 ) -> OutgoingMail:
@@ -106,7 +113,8 @@ def _render_mail(
         "text": text,
         "body": text.body.format(**body_values),
         "items": items,
-        "action_url": action_url,
+        "action_url": public_url + action_path,
+        "logo_url": public_url + LOGO_PATH,
     }
     return OutgoingMail(
         recipient=recipient,

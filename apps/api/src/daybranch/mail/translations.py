@@ -30,8 +30,7 @@ ENGLISH = Translation(
     link_hint="If the button doesn't work, open this link:",
     confirmation=MailText(
         subject="Confirm your e-mail for Daybranch",
-        body="Confirm that this address is yours. Then you can work with colleagues and "
-        "start your free month of Premium.",
+        body="Confirm that this address is yours. Then you can work with colleagues.",
         action_label="Confirm my e-mail",
         footer="The link works once, for 7 days. If you don't use Daybranch, "
         "you can ignore this e-mail.",
@@ -81,8 +80,7 @@ GERMAN = Translation(
     link_hint="Falls die Schaltfläche nicht funktioniert, öffne diesen Link:",
     confirmation=MailText(
         subject="Bestätige deine E-Mail-Adresse für Daybranch",
-        body="Bestätige, dass diese Adresse dir gehört. Danach kannst du im Team arbeiten und "
-        "deinen kostenlosen Premium-Monat starten.",
+        body="Bestätige, dass diese Adresse dir gehört. Danach kannst du im Team arbeiten.",
         action_label="E-Mail-Adresse bestätigen",
         footer="Der Link gilt 7 Tage und funktioniert nur einmal. Wenn du Daybranch nicht "
         "nutzt, kannst du diese E-Mail ignorieren.",
@@ -132,8 +130,7 @@ SPANISH = Translation(
     link_hint="Si el botón no funciona, abre este enlace:",
     confirmation=MailText(
         subject="Confirma tu correo para Daybranch",
-        body="Confirma que esta dirección es tuya. Así podrás trabajar en equipo y "
-        "empezar tu mes gratis de Premium.",
+        body="Confirma que esta dirección es tuya. Así podrás trabajar en equipo.",
         action_label="Confirmar mi correo",
         footer="El enlace sirve una sola vez y caduca en 7 días. Si no usas Daybranch, "
         "puedes ignorar este correo.",

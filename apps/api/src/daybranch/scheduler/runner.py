@@ -57,7 +57,7 @@ def run_scheduler(jobs: Sequence[ScheduledJob], context: JobContext) -> Iterator
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for index, job in enumerate(jobs):
         # A running job uses two connections, so starting all at once would exhaust the pool.
-        first_run_delay = FIRST_RUN_DELAY * (1 + index / len(jobs))
+        first_run_delay = min(FIRST_RUN_DELAY, job.interval) * (1 + index / len(jobs))
         scheduler.add_job(
             run_job,
             "interval",

@@ -1,5 +1,6 @@
 from contextlib import asynccontextmanager
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
@@ -57,6 +58,23 @@ async def get_current_user(auth_session: CurrentAuthSession) -> User:
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
 """The caller, loaded without a lock."""
+
+
+async def find_caller_id(
+    credentials: Annotated[
+        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+    ],
+    session: DatabaseSession,
+    settings: AppSettings,
+    now: RequestTime,
+) -> UUID | None:
+    if credentials is None:
+        return None
+    return (await authenticate_request(credentials, session, settings, now)).user_id
+
+
+OptionalCallerId = Annotated[UUID | None, Depends(find_caller_id)]
+"""`None` without a bearer token. An invalid one still fails the request."""
 
 
 async def get_client_address(request: Request) -> str:

@@ -1,25 +1,15 @@
-from dataclasses import dataclass
-from typing import Annotated
-
 from fastapi import BackgroundTasks, Depends, Request
 
-from daybranch.mail.mailer import Mailer, OutgoingMail, try_send_mail
+from daybranch.api.dependencies.common import RequestTime
+from daybranch.mail.queue import send_due_mails
 
 
-@dataclass(frozen=True)
-class BackgroundMailQueue:
-    mailer: Mailer
-    background_tasks: BackgroundTasks
-
-    def add(self, mail: OutgoingMail) -> None:
-        """Sends `mail` after the commit and the response. A failed request sends nothing."""
-        self.background_tasks.add_task(try_send_mail, self.mailer, mail)
+async def schedule_mail_delivery(
+    request: Request, background_tasks: BackgroundTasks, now: RequestTime
+) -> None:
+    state = request.app.state
+    background_tasks.add_task(send_due_mails, state.session_factory, state.mailer, now)
 
 
-async def get_mail_queue(
-    request: Request, background_tasks: BackgroundTasks
-) -> BackgroundMailQueue:
-    return BackgroundMailQueue(request.app.state.mailer, background_tasks)
-
-
-MailQueue = Annotated[BackgroundMailQueue, Depends(get_mail_queue)]
+MAIL_DELIVERY = Depends(schedule_mail_delivery)
+"""Sends the e-mails that a route queued after its response, without waiting for the job."""

@@ -11,47 +11,41 @@ from daybranch.account.schemas import (
 from daybranch.api.dependencies.auth import CurrentAuthSession, CurrentUser
 from daybranch.api.dependencies.common import AppSettings, DatabaseSession, RequestTime
 from daybranch.api.dependencies.files import schedule_storage_cleanup
-from daybranch.api.dependencies.mail import MailQueue
+from daybranch.api.dependencies.mail import MAIL_DELIVERY
 from daybranch.auth.revocation import revoke_other_auth_sessions
 from daybranch.schemas.users import UserRead, build_user_row
 
 router = APIRouter(prefix="/account", tags=["account"])
 
 
-@router.post("/password", status_code=HTTPStatus.NO_CONTENT)
+@router.post("/password", status_code=HTTPStatus.NO_CONTENT, dependencies=[MAIL_DELIVERY])
 async def change_password(
     body: ChangePasswordRequest,
     auth_session: CurrentAuthSession,
     session: DatabaseSession,
     settings: AppSettings,
-    mail_queue: MailQueue,
     now: RequestTime,
 ) -> None:
     """Sets the password and signs out every other device."""
     await service.check_current_password(session, auth_session.user, body.current_password, now=now)
-    notice = await service.change_password(
+    await service.change_password(
         session, auth_session, body.new_password, public_url=settings.public_url, now=now
     )
-    if notice is not None:
-        mail_queue.add(notice)
 
 
-@router.post("/email")
+@router.post("/email", dependencies=[MAIL_DELIVERY])
 async def change_email(
     body: ChangeEmailRequest,
     user: CurrentUser,
     session: DatabaseSession,
     settings: AppSettings,
-    mail_queue: MailQueue,
     now: RequestTime,
 ) -> UserRead:
     """Changes the address at once and sends a confirmation link to it."""
     await service.check_current_password(session, user, body.current_password, now=now)
-    mails = await service.change_email(
+    await service.change_email(
         session, user.id, body.new_email, public_url=settings.public_url, now=now
     )
-    for mail in mails:
-        mail_queue.add(mail)
     return build_user_row(user, now=now)
 
 

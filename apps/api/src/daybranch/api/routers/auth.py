@@ -5,9 +5,14 @@ from fastapi import APIRouter
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.account import service as account_service
-from daybranch.api.dependencies.auth import ClientAddress, CurrentAuthSession, CurrentUser
+from daybranch.api.dependencies.auth import (
+    ClientAddress,
+    CurrentAuthSession,
+    CurrentUser,
+    OptionalCallerId,
+)
 from daybranch.api.dependencies.common import AppSettings, DatabaseSession, RequestTime
-from daybranch.api.dependencies.mail import MailQueue
+from daybranch.api.dependencies.mail import MAIL_DELIVERY
 from daybranch.auth import service
 from daybranch.auth.schemas import (
     AuthResponse,
@@ -22,23 +27,25 @@ from daybranch.core.settings import Settings
 from daybranch.models.user import User
 from daybranch.schemas.users import build_user_row
 
+# In OpenAPI, an empty security requirement allows a request without credentials.
+OPTIONAL_SECURITY: dict[str, object] = {"security": [{}]}
+
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
-@router.post("/signup")
+@router.post("/signup", dependencies=[MAIL_DELIVERY])
 async def sign_up(
     body: SignUpRequest,
     client_address: ClientAddress,
     session: DatabaseSession,
     settings: AppSettings,
-    mail_queue: MailQueue,
     now: RequestTime,
 ) -> AuthResponse:
     """Creates an account, signs it in and sends the confirmation e-mail."""
     user = await service.sign_up(
         session, body, client_address=client_address, rate_limit=settings.signup_rate_limit, now=now
     )
-    await send_confirmation(user, session, settings, mail_queue, now)
+    await send_confirmation(user, session, settings, now)
     return _start_auth_session(session, user, settings, now)
 
 
@@ -62,44 +69,44 @@ async def sign_out(auth_session: CurrentAuthSession, session: DatabaseSession) -
     await service.sign_out(session, auth_session)
 
 
-@router.post("/confirm", status_code=HTTPStatus.NO_CONTENT)
+@router.post("/confirm", status_code=HTTPStatus.NO_CONTENT, openapi_extra=OPTIONAL_SECURITY)
 async def confirm_email(
-    body: ConfirmEmailRequest, session: DatabaseSession, now: RequestTime
+    body: ConfirmEmailRequest,
+    caller_id: OptionalCallerId,
+    session: DatabaseSession,
+    now: RequestTime,
 ) -> None:
-    await service.confirm_email(session, body.token, now=now)
+    """Takes a bearer token of the account that the link belongs to, or else its `password`."""
+    await account_service.confirm_email(session, body, caller_id=caller_id, now=now)
 
 
-@router.post("/resend-confirmation", status_code=HTTPStatus.NO_CONTENT)
+@router.post(
+    "/resend-confirmation", status_code=HTTPStatus.NO_CONTENT, dependencies=[MAIL_DELIVERY]
+)
 async def send_confirmation(
     user: CurrentUser,
     session: DatabaseSession,
     settings: AppSettings,
-    mail_queue: MailQueue,
     now: RequestTime,
 ) -> None:
     """Sends a new confirmation link, unless the address is already confirmed."""
-    mail = await service.create_confirmation_mail(
+    await service.queue_confirmation_mail(
         session, user.email, public_url=settings.public_url, now=now
     )
-    if mail is not None:
-        mail_queue.add(mail)
 
 
-@router.post("/forgot-password", status_code=HTTPStatus.NO_CONTENT)
+@router.post("/forgot-password", status_code=HTTPStatus.NO_CONTENT, dependencies=[MAIL_DELIVERY])
 async def request_password_reset(
     body: ForgotPasswordRequest,
     client_address: ClientAddress,
     session: DatabaseSession,
     settings: AppSettings,
-    mail_queue: MailQueue,
     now: RequestTime,
 ) -> None:
     """Sends a reset link. The response is the same whether or not the account exists."""
-    mail = await service.create_password_reset_mail(
+    await service.queue_password_reset_mail(
         session, body.email, client_address=client_address, public_url=settings.public_url, now=now
     )
-    if mail is not None:
-        mail_queue.add(mail)
 
 
 @router.post("/reset-password")

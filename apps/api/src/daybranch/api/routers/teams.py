@@ -7,8 +7,9 @@ from fastapi import APIRouter, Depends
 
 from daybranch.api.dependencies.auth import CurrentUser
 from daybranch.api.dependencies.common import AppSettings, DatabaseSession, RequestTime
-from daybranch.api.dependencies.mail import MailQueue
+from daybranch.api.dependencies.mail import MAIL_DELIVERY
 from daybranch.changes.write_context import WriteContext, begin_write
+from daybranch.mail.queue import queue_mail
 from daybranch.mail.templates import build_invitation_mail
 from daybranch.rate_limits.service import consume_mail_quota
 from daybranch.schemas.teams import TeamMemberRead, TeamRead
@@ -45,14 +46,13 @@ async def delete_team(team_id: UUID, write: CallerWriteContext) -> None:
     await service.delete_team(write, await service.get_team_access(write, team_id))
 
 
-@router.post("/{team_id}/invitations")
+@router.post("/{team_id}/invitations", dependencies=[MAIL_DELIVERY])
 async def invite_member(
     team_id: UUID,
     body: InvitationRequest,
     user: CurrentUser,
     session: DatabaseSession,
     settings: AppSettings,
-    mail_queue: MailQueue,
     now: RequestTime,
 ) -> TeamMemberRead:
     """Invites an address. Inviting it again sends the e-mail again."""
@@ -61,16 +61,15 @@ async def invite_member(
         invitation = await service.invite_member(write, access, body.email)
         await consume_mail_quota(session, user.id, now=now)
         locale = await service.get_invitation_locale(write, invitation)
-    mail_queue.add(
-        build_invitation_mail(
-            recipient=body.email,
-            has_account=invitation.user_id is not None,
-            locale=locale,
-            inviter_name=user.display_name,
-            team_name=access.team.name,
-            public_url=settings.public_url,
-        )
+    mail = build_invitation_mail(
+        recipient=body.email,
+        has_account=invitation.user_id is not None,
+        locale=locale,
+        inviter_name=user.display_name,
+        team_name=access.team.name,
+        public_url=settings.public_url,
     )
+    queue_mail(session, user.id, mail, now=now)
     return TeamMemberRead.model_validate(invitation)
 
 
