@@ -58,6 +58,7 @@ test.describe("signed out", () => {
     await user.confirmEmail();
     await page.goto(await waitForMailLink(user.email, "/confirm"));
 
+    await page.getByRole("textbox", { name: "Password" }).fill(user.password);
     await page.getByRole("button", { name: "Confirm e-mail" }).tap();
     await expect(page.getByRole("heading", { name: "This link no longer works" })).toBeVisible();
 

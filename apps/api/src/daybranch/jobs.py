@@ -10,7 +10,7 @@ from daybranch.sync.applied_changes import purge_applied_changes
 from daybranch.sync.purge import purge_deleted_rows
 
 SCHEDULED_JOBS = [
-    ScheduledJob(send_queued_mails, timedelta(seconds=10)),
+    ScheduledJob(send_queued_mails, timedelta(seconds=10), is_exclusive=False),
     ScheduledJob(delete_due_objects, timedelta(minutes=1)),
     ScheduledJob(delete_expired_auth_rows, timedelta(hours=1)),
     ScheduledJob(expire_tiers, timedelta(minutes=1)),

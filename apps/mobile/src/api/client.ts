@@ -44,8 +44,9 @@ async function fetchCompleteResponse(
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const response = await server.fetch(request, { signal: controller.signal });
+    const { status, headers } = response;
     // The constructor throws for a 204 with any body other than `null`.
-    return new Response((await response.text()) || null, { status: response.status });
+    return new Response((await response.text()) || null, { status, headers });
   } catch (cause) {
     throw new ConnectionError(`${request.method} ${request.url} got no response`, { cause });
   } finally {
@@ -59,7 +60,7 @@ type ApiResult<Data> = { data?: Data; error?: unknown; response: Response };
 export async function unwrapResponse<Data>(request: Promise<ApiResult<Data>>): Promise<Data> {
   const { data, error, response } = await request;
   if (!response.ok) {
-    throw createResponseError(response.status, error);
+    throw createResponseError(response.status, error, response.headers);
   }
   return data as Data;
 }

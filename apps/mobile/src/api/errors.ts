@@ -17,11 +17,14 @@ export class ApiError extends HttpError {
   readonly code: ErrorBody["code"];
   /** Values from the user's input that belong with the message, such as a table's headings. */
   readonly foundValues: string[];
+  /** The `Retry-After` header of a rate-limited request. */
+  readonly retryAfterSeconds: number | null;
 
-  constructor(status: number, body: ErrorBody) {
+  constructor(status: number, body: ErrorBody, headers?: Headers) {
     super(status, `${body.code}: ${body.detail}`);
     this.code = body.code;
     this.foundValues = body.foundValues ?? [];
+    this.retryAfterSeconds = Number(headers?.get("Retry-After")) || null;
   }
 }
 
@@ -37,9 +40,13 @@ function isErrorBody(body: unknown): body is ErrorBody {
 }
 
 /** Returns the error for a response whose `status` is not 2xx. `body` is its parsed content. */
-export function createResponseError(status: number, body: unknown): HttpError | ConnectionError {
+export function createResponseError(
+  status: number,
+  body: unknown,
+  headers?: Headers,
+): HttpError | ConnectionError {
   if (isErrorBody(body)) {
-    return new ApiError(status, body);
+    return new ApiError(status, body, headers);
   }
   return isGatewayStatus(status)
     ? new ConnectionError(`HTTP ${status} from a proxy`)

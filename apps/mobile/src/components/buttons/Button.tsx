@@ -15,6 +15,8 @@ import {
   useTheme,
 } from "@/theme";
 
+import { useDoubleTapGuard } from "./use-double-tap-guard";
+
 export type LabeledAction = { label: string; onPress: () => void };
 
 type ButtonVariant = "primary" | "tinted" | "surface" | "plain" | "destructive";
@@ -43,10 +45,12 @@ export function Button({
   isLoading = false,
   disabled,
   style,
+  onPress,
   ...touchableProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const handlePress = useDoubleTapGuard(label, onPress);
   const color = colors[LABEL_COLORS[variant]];
   return (
     <Touchable
@@ -54,6 +58,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       style={[styles.button, styles[size], styles[variant], style]}
+      onPress={handlePress}
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}

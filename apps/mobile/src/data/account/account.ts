@@ -54,6 +54,8 @@ export type Account = {
   /** Stops syncing and keeps the stored data. */
   close: () => void;
   removeStoredData: () => Promise<void>;
+  /** Like `removeStoredData`, but keeps the queues and drafts if anything has not synced. */
+  removeSyncedData: () => Promise<void>;
 };
 
 type AccountOptions = {
@@ -112,6 +114,23 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     onUnauthorized,
   });
 
+  function hasUnsyncedData(): boolean {
+    return store.queue.length + changeQueue.unreadableCount + uploadQueue.uploads.length > 0;
+  }
+
+  async function removeServerData(): Promise<void> {
+    await cache.removeRows();
+    await downloads.removeAllVersions();
+    await device.fileStorage.removeTemporaryFiles();
+  }
+
+  async function removeStoredData(): Promise<void> {
+    await removeServerData();
+    const keys = await listKeys(keyValueStorage, getUserKeyPrefix(userId));
+    await Promise.all(keys.map((key) => keyValueStorage.removeItem(key)));
+    await uploadStorage.removeAllContent();
+  }
+
   return {
     session,
     api,
@@ -135,13 +154,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
       uploader.stop();
       realtime.disconnect();
     },
-    removeStoredData: async () => {
-      await cache.removeRows();
-      const keys = await listKeys(keyValueStorage, getUserKeyPrefix(userId));
-      await Promise.all(keys.map((key) => keyValueStorage.removeItem(key)));
-      await uploadStorage.removeAllContent();
-      await downloads.removeAllVersions();
-      await device.fileStorage.removeTemporaryFiles();
-    },
+    removeStoredData,
+    removeSyncedData: () => (hasUnsyncedData() ? removeServerData() : removeStoredData()),
   };
 }

@@ -7,13 +7,20 @@ export const SESSION_KEY = "daybranch:session";
 
 export type AuthSession = { token: string; userId: string };
 
-export async function readAuthSession(storage: KeyValueStorage): Promise<AuthSession | null> {
-  const value = parseJson(await storage.getItem(SESSION_KEY));
+export async function readAuthSession(
+  storage: KeyValueStorage,
+  key = SESSION_KEY,
+): Promise<AuthSession | null> {
+  const value = parseJson(await storage.getItem(key));
   return isPlainObject(value) ? { token: value.token, userId: value.userId } : null;
 }
 
-export function writeAuthSession(storage: KeyValueStorage, session: AuthSession): Promise<void> {
-  return storage.setItem(SESSION_KEY, JSON.stringify(session));
+export function writeAuthSession(
+  storage: KeyValueStorage,
+  session: AuthSession,
+  key = SESSION_KEY,
+): Promise<void> {
+  return storage.setItem(key, JSON.stringify(session));
 }
 
 /** Removes the stored session unless another browser tab has replaced `token` with a newer one. */

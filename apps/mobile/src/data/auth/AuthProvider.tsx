@@ -2,6 +2,7 @@ import { noop } from "es-toolkit";
 import { type ReactNode, useEffect, useState } from "react";
 
 import { device } from "@/data/account/device";
+import { subscribeToConnectivity } from "@/platform/connectivity";
 import { useServices } from "@/services/provider";
 
 import { AuthStore } from "./auth-store";
@@ -16,7 +17,15 @@ export function AuthProvider({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     const pendingStore = AuthStore.open(server, device);
     pendingStore.then(setAuthStore, setError);
-    return (): void => void pendingStore.then((store) => store.close(), noop);
+    const unsubscribeFromConnectivity = subscribeToConnectivity((isConnected) => {
+      if (isConnected) {
+        void pendingStore.then((store) => store.sessionRevoker.revokeStoredSessions(), noop);
+      }
+    });
+    return (): void => {
+      unsubscribeFromConnectivity();
+      void pendingStore.then((store) => store.close(), noop);
+    };
   }, [server]);
 
   if (error) {

@@ -1,6 +1,7 @@
+import { SESSION_KEY } from "@/data/account/auth-session";
 import { createRow } from "@/domain/changes/changes";
 import { buildUser } from "@/test/builders";
-import { MemoryServer } from "@/test/memory-server";
+import { createErrorResponse, MemoryServer } from "@/test/memory-server";
 import { createTestDevice } from "@/test/test-account";
 
 import { AuthStore } from "./auth-store";
@@ -30,7 +31,10 @@ async function setUpUnsyncedChange(failureStatus: number) {
 test("a 401 ends the session and remembers its address", async () => {
   const { authStore } = await setUpUnsyncedChange(401);
 
-  expect(authStore.state.getState()).toEqual({ account: null, expiredEmail: "user@example.com" });
+  expect(authStore.state.getState()).toMatchObject({
+    account: null,
+    expiredEmail: "user@example.com",
+  });
 });
 
 test("changes queued before a 401 sync after the next sign-in", async () => {
@@ -103,4 +107,102 @@ test("a session that another tab started opens here too", async () => {
   await authStore.reloadSession();
 
   expect(authStore.state.getState().account?.session.token).toBe("token");
+});
+
+describe("after an offline sign-out", () => {
+  async function signOutOffline() {
+    const { device, server, authStore } = await setUpUnsyncedChange(503);
+    server.isReachable = false;
+    await authStore.signOut();
+    server.isReachable = true;
+    const revokeToken = jest.fn();
+    server.setRoute("POST /auth/signout", revokeToken);
+    return { device, server, authStore, revokeToken };
+  }
+
+  test("a retry revokes the token and then removes it", async () => {
+    const { device, revokeToken } = await signOutOffline();
+
+    await jest.runAllTimersAsync();
+
+    expect(revokeToken).toHaveBeenCalledTimes(1);
+    expect(device.keyValueStorage.values.size).toBe(0);
+  });
+
+  test("a restart revokes the token", async () => {
+    const { device, server, authStore, revokeToken } = await signOutOffline();
+    authStore.close();
+
+    await AuthStore.open(server.connection, device);
+    await jest.runAllTimersAsync();
+
+    expect(revokeToken).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("when the server rejects the token", () => {
+  async function rejectToken(code: "unauthorized" | "account_deleted", signOutStatus = 401) {
+    const { device, server, authStore } = await setUpUnsyncedChange(503);
+    server.setRoute("POST /sync", () => createErrorResponse(401, code));
+    server.setRoute("POST /auth/signout", () => createErrorResponse(signOutStatus, code));
+    await authStore.state.getState().account!.engine.requestSync();
+    await jest.advanceTimersByTimeAsync(0);
+    return { device, server, authStore };
+  }
+
+  test("a recorded deletion erases the data", async () => {
+    const { device } = await rejectToken("account_deleted");
+
+    expect([...device.keyValueStorage.values, ...device.cacheStorage.values]).toEqual([]);
+  });
+
+  test("an unknown account keeps its cache and queue", async () => {
+    const { device } = await rejectToken("unauthorized");
+
+    expect(device.cacheStorage.values.size).toBeGreaterThan(0);
+    expect([...device.keyValueStorage.values.values()].join()).toContain("Unsynced");
+  });
+
+  test("a deletion that is reported only after a restart erases the data", async () => {
+    const { device, server, authStore } = await rejectToken("unauthorized", 503);
+    authStore.close();
+    server.setRoute("POST /auth/signout", () => createErrorResponse(401, "account_deleted"));
+
+    await AuthStore.open(server.connection, device);
+    await jest.runAllTimersAsync();
+
+    expect([...device.keyValueStorage.values, ...device.cacheStorage.values]).toEqual([]);
+  });
+});
+
+describe("when another user's reset link replaces the session", () => {
+  const OTHER_USER_RESPONSE = { token: "other-token", user: buildUser({ id: "user-2" }) };
+
+  test("the first user's token is revoked", async () => {
+    const { server, authStore } = await setUpUnsyncedChange(503);
+
+    await authStore.startSession(OTHER_USER_RESPONSE);
+
+    expect(server.listRequests("POST /auth/signout")).toHaveLength(1);
+  });
+
+  test("the first user's data is synced and then removed", async () => {
+    const { device, server, authStore } = await setUpUnsyncedChange(503);
+
+    await authStore.startSession(OTHER_USER_RESPONSE);
+
+    expect(server.listRows("tasks")).toMatchObject([{ title: "Unsynced" }]);
+    expect([...device.keyValueStorage.values.keys()]).toEqual([SESSION_KEY]);
+    expect(device.cacheStorage.values.size).toBe(0);
+  });
+
+  test("only a change that cannot sync stays on the device", async () => {
+    const { device, server, authStore } = await setUpUnsyncedChange(503);
+    server.getRejectionReason = () => "open_task_limit";
+
+    await authStore.startSession(OTHER_USER_RESPONSE);
+
+    expect([...device.keyValueStorage.values.values()].join()).toContain("Unsynced");
+    expect(device.cacheStorage.values.size).toBe(0);
+  });
 });

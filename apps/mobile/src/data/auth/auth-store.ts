@@ -1,4 +1,5 @@
 import { Mutex } from "async-mutex";
+import { noop } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import { type ApiClient, createApiClient, type ServerConnection } from "@/api/client";
@@ -11,29 +12,44 @@ import {
 } from "@/data/account/auth-session";
 import type { Schemas } from "@/domain/tables/rows";
 
+import { SessionRevoker } from "./session-revoker";
+
 export type AuthState = {
   account: Account | null;
   /** The e-mail address whose session got a 401. Its queue is still on the device. */
   expiredEmail: string | null;
+  /** True from the deletion of the last account until the user has seen the notice. */
+  isAccountDeleted: boolean;
 };
+
+const SIGNED_OUT_STATE: AuthState = { account: null, expiredEmail: null, isAccountDeleted: false };
 
 /** Opens and closes the `Account` of the signed-in user. */
 export class AuthStore {
-  readonly state = createStore<AuthState>(() => ({ account: null, expiredEmail: null }));
+  readonly state = createStore<AuthState>(() => SIGNED_OUT_STATE);
   readonly anonymousApi: ApiClient;
+  readonly sessionRevoker: SessionRevoker;
   private readonly reloadMutex = new Mutex();
+  /** May still be saving its cache, which only its own `removeStoredData` waits for. */
+  private expiredAccount: Account | null = null;
 
   private constructor(
     private readonly server: ServerConnection,
     private readonly device: Device,
   ) {
     this.anonymousApi = createApiClient(server);
+    this.sessionRevoker = new SessionRevoker({
+      server,
+      storage: device.keyValueStorage,
+      onAccountDeleted: (session): Promise<void> => this.handleReportedDeletion(session),
+    });
   }
 
   /** Restores the stored session, if there is one. */
   static async open(server: ServerConnection, device: Device): Promise<AuthStore> {
     const store = new AuthStore(server, device);
     await store.reloadSession();
+    void store.sessionRevoker.revokeStoredSessions();
     return store;
   }
 
@@ -42,7 +58,7 @@ export class AuthStore {
     return this.reloadMutex.runExclusive(async () => {
       const session = await readAuthSession(this.device.keyValueStorage);
       if (!session) {
-        this.close();
+        this.state.getState().account?.close();
         this.state.setState({ account: null });
       } else if (session.token !== this.state.getState().account?.session.token) {
         await this.openSession(session);
@@ -51,6 +67,10 @@ export class AuthStore {
   }
 
   async startSession({ token, user }: Schemas["AuthResponse"]): Promise<void> {
+    const { account } = this.state.getState();
+    if (account && account.session.userId !== user.id) {
+      await this.signOutReplacedUser(account);
+    }
     const session = { token, userId: user.id };
     // With the storage full, the session lasts until the app ends, so that the queue can still sync.
     await Promise.allSettled([writeAuthSession(this.device.keyValueStorage, session)]);
@@ -61,38 +81,72 @@ export class AuthStore {
   async signOut(): Promise<void> {
     const { account } = this.state.getState();
     if (account) {
-      await this.closeAccount(account, null);
+      await this.endSession(account);
       await account.removeStoredData();
-      await Promise.allSettled([account.api.POST("/auth/signout")]);
+      await this.sessionRevoker.revokeSession(account.session);
     }
+  }
+
+  /** Removes the data of an `account` that the server has deleted. */
+  async removeDeletedAccount(account: Account): Promise<void> {
+    account.close();
+    const { account: currentAccount } = this.state.getState();
+    if (currentAccount === null || currentAccount === account) {
+      this.state.setState({ ...SIGNED_OUT_STATE, isAccountDeleted: true });
+    }
+    await account.removeStoredData();
+    await removeAuthSession(this.device.keyValueStorage, account.session.token);
+  }
+
+  dismissDeletionNotice(): void {
+    this.state.setState({ isAccountDeleted: false });
   }
 
   close(): void {
     this.state.getState().account?.close();
+    this.sessionRevoker.stop();
   }
 
   private async openSession(session: AuthSession): Promise<void> {
-    this.close();
-    const account = await openAccount({
-      session,
-      server: this.server,
-      device: this.device,
-      onUnauthorized: () => void this.expireSession(session),
-    });
-    this.state.setState({ account, expiredEmail: null });
+    this.state.getState().account?.close();
+    const account = await this.loadAccount(session, () => void this.expireSession(session));
+    this.expiredAccount = null;
+    this.state.setState({ ...SIGNED_OUT_STATE, account });
   }
 
+  private loadAccount(session: AuthSession, onUnauthorized = noop): Promise<Account> {
+    return openAccount({ session, server: this.server, device: this.device, onUnauthorized });
+  }
+
+  /** Keeps the data: after a server restore, this device may have the only copy. */
   private async expireSession(session: AuthSession): Promise<void> {
     const { account } = this.state.getState();
     if (account?.session === session) {
       const user = account.store.state.getState().tables.users.get(session.userId);
-      await this.closeAccount(account, user?.email ?? null);
+      this.expiredAccount = account;
+      await this.endSession(account, user?.email);
+      await this.sessionRevoker.revokeSession(session);
     }
   }
 
-  private async closeAccount(account: Account, expiredEmail: string | null): Promise<void> {
+  /** The user was not asked, so changes that cannot sync now stay for their next sign-in. */
+  private async signOutReplacedUser(account: Account): Promise<void> {
+    await account.engine.requestSync();
+    await this.endSession(account);
+    await account.removeSyncedData();
+    await this.sessionRevoker.revokeSession(account.session);
+  }
+
+  private async handleReportedDeletion(session: AuthSession): Promise<void> {
+    const { expiredAccount } = this;
+    const isLoaded = expiredAccount?.session.userId === session.userId;
+    await this.removeDeletedAccount(isLoaded ? expiredAccount : await this.loadAccount(session));
+  }
+
+  private async endSession(account: Account, expiredEmail: string | null = null): Promise<void> {
     account.close();
     this.state.setState({ account: null, expiredEmail });
+    await this.sessionRevoker.storeSession(account.session);
     await removeAuthSession(this.device.keyValueStorage, account.session.token);
   }
 }

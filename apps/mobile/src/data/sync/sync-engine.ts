@@ -35,6 +35,8 @@ export class SyncEngine {
     serverRestoreCount: 0,
     hasCacheSaveFailed: false,
   }));
+  /** The error of the last cycle, or null if it succeeded. */
+  lastError: unknown = null;
   /** Changes that the server accepted and that no finished pull has covered yet. */
   private readonly acceptedIds = new Set<string>();
   private activeRun: Promise<void> | null = null;
@@ -80,12 +82,14 @@ export class SyncEngine {
     while (this.isCycleRequested && !this.isStopped) {
       this.isCycleRequested = false;
       this.hasGoneOfflineInCycle = false;
+      this.lastError = null;
       try {
         await this.pushChanges().catch(ignoreRestoreError);
         await this.pullRows();
         this.retryTimer.cancelRetry();
         this.state.setState({ failure: this.hasGoneOfflineInCycle ? "unreachable" : null });
       } catch (error) {
+        this.lastError = error;
         if (!this.isStopped) {
           logUnexpectedError(error);
           this.state.setState({ failure: classifyError(error) });

@@ -3,7 +3,12 @@ import type { Task } from "@/domain/tables/rows";
 import { buildActionContext, buildTables, USER_ID } from "@/test/builders";
 import { buildOutline } from "@/test/task-outline";
 
-import { checkOpenTaskLimit, countOpenTasks, OpenTaskLimitError } from "./open-task-limit";
+import {
+  checkOpenTaskLimit,
+  countOpenTasks,
+  isUndoBlocked,
+  OpenTaskLimitError,
+} from "./open-task-limit";
 
 const DELETED = { deletedAt: "2027-01-11T09:00:00.000Z" };
 const CREATE = createRow("tasks", "New", { title: "New" });
@@ -43,4 +48,13 @@ test("countOpenTasks counts subtasks, but not done, trashed or other users' task
   });
 
   expect(countOpenTasks(tasks, USER_ID)).toBe(2);
+});
+
+test.each([
+  [["A", "B"], false],
+  [["A", "B", "C"], true],
+])("with the open tasks %j and a limit of 2, a blocked Undo is %s", (titles, expected) => {
+  const context = buildActionContext({ tasks: buildOutline(titles), user: { openTaskLimit: 2 } });
+
+  expect(isUndoBlocked(context, [updateRow("tasks", "A", { status: "done" })], 0)).toBe(expected);
 });

@@ -27,18 +27,39 @@ export function checkOpenTaskLimit(
   changes: RowChange[],
   rejectedCount: number,
 ): void {
-  const { id: userId, openTaskLimit } = context.user;
+  const counts = getLimitCounts(context, changes, rejectedCount);
+  if (counts && counts.after > Math.max(counts.before, counts.limit)) {
+    const isCreate = changes.some(({ table, kind }) => table === "tasks" && kind === "create");
+    throw new OpenTaskLimitError(counts.before, counts.limit, isCreate);
+  }
+}
+
+/** Returns whether `checkOpenTaskLimit` would reject the inverse of `changes`. */
+export function isUndoBlocked(
+  context: ActionContext,
+  changes: RowChange[],
+  rejectedCount: number,
+): boolean {
+  const counts = getLimitCounts(context, changes, rejectedCount);
+  return counts !== null && counts.before > Math.max(counts.after, counts.limit);
+}
+
+/** Returns the open-task counts before and after `changes`, or null if no limit applies to them. */
+function getLimitCounts(
+  context: ActionContext,
+  changes: RowChange[],
+  rejectedCount: number,
+): { before: number; after: number; limit: number } | null {
+  const { id: userId, openTaskLimit: limit } = context.user;
   const taskChanges = changes.filter((change) => change.table === "tasks");
-  if (openTaskLimit === null || taskChanges.length === 0) {
-    return;
+  if (limit === null || taskChanges.length === 0) {
+    return null;
   }
-  const countBefore = countOpenTasks(context.tables.tasks, userId) - rejectedCount;
-  const countAfter =
-    countOpenTasks(applyChanges(context, taskChanges).tasks, userId) - rejectedCount;
-  if (countAfter > Math.max(countBefore, openTaskLimit)) {
-    const isCreate = taskChanges.some((change) => change.kind === "create");
-    throw new OpenTaskLimitError(countBefore, openTaskLimit, isCreate);
-  }
+  return {
+    before: countOpenTasks(context.tables.tasks, userId) - rejectedCount,
+    after: countOpenTasks(applyChanges(context, taskChanges).tasks, userId) - rejectedCount,
+    limit,
+  };
 }
 
 /** Counts the tasks that count toward the open-task limit, which excludes those owned by others. */

@@ -12,20 +12,24 @@ import { useDescribeError } from "@/features/errors/use-describe-error";
 import { type MessageKey, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
+import { isTrialAvailable } from "./trial";
+
 type ConfirmEmailCardProps = {
   /** The message that explains what confirmation enables. It receives the parameter `email`. */
   messageKey?: MessageKey;
 };
 
 /** Renders nothing once the address is confirmed. */
-export function ConfirmEmailCard({
-  messageKey = "auth.confirm.cardMessage",
-}: ConfirmEmailCardProps): ReactElement | null {
+export function ConfirmEmailCard({ messageKey }: ConfirmEmailCardProps): ReactElement | null {
   const translate = useTranslate();
   const describeError = useDescribeError();
   const { showToast } = useToast();
   const api = useApiClient();
-  const { email, emailConfirmed } = useCurrentUser();
+  const user = useCurrentUser();
+  const { email, emailConfirmed } = user;
+  const defaultKey = isTrialAvailable(user)
+    ? "auth.confirm.cardTrialMessage"
+    : "auth.confirm.cardMessage";
 
   const resend = useMutation({
     mutationFn: () => unwrapResponse(api.POST("/auth/resend-confirmation")),
@@ -40,7 +44,7 @@ export function ConfirmEmailCard({
     <NoticeCard
       icon="mail-unread-outline"
       title={translate("auth.confirm.title")}
-      message={translate(messageKey, { email })}
+      message={translate(messageKey ?? defaultKey, { email })}
     >
       <Button
         variant="plain"

@@ -4,14 +4,18 @@ import { useAccount } from "@/data/account/account-context";
 import { StorageWriteError } from "@/data/storage/record-store";
 import type { Action, RowChange } from "@/domain/changes/changes";
 import { invertChanges } from "@/domain/changes/undo";
-import { checkOpenTaskLimit, OpenTaskLimitError } from "@/domain/tasks/open-task-limit";
+import {
+  checkOpenTaskLimit,
+  isUndoBlocked,
+  OpenTaskLimitError,
+} from "@/domain/tasks/open-task-limit";
 import { useTranslate } from "@/i18n";
 
 import { countRejectedOpenTasks } from "./open-task-count";
 import { showTaskLimitPrompt } from "./task-limit-prompt";
 
 export type RunActionOptions = {
-  /** Shows a toast with this text and an Undo button. */
+  /** Shows a toast with this text, and Undo unless the open-task limit would reject it. */
   undoMessage?: string | ((changes: RowChange[]) => string);
   /** Replaces the automatic inverse of the changes. */
   undoAction?: Action;
@@ -24,7 +28,7 @@ type RunAction = (action: Action, options?: RunActionOptions) => Promise<RowChan
 
 /** Returns the one function through which screens change data. */
 export function useRunAction(): RunAction {
-  const { commitAction, store } = useAccount();
+  const { commitAction, store, session } = useAccount();
   const { showToast } = useToast();
   const translate = useTranslate();
 
@@ -40,20 +44,25 @@ export function useRunAction(): RunAction {
     return null;
   }
 
+  function countRejectedTasks(): number {
+    return countRejectedOpenTasks(store.state.getState(), session.userId);
+  }
+
   function commitWithinLimit(action: Action): Promise<RowChange[] | null> {
     return commitAction((context) => {
       const changes = action(context);
-      const rejectedCount = countRejectedOpenTasks(store.state.getState(), context.user.id);
-      checkOpenTaskLimit(context, changes, rejectedCount);
+      checkOpenTaskLimit(context, changes, countRejectedTasks());
       return changes;
     }).catch(reportFailure);
   }
 
   return async (action, { undoMessage, undoAction, getToastPressHandler } = {}) => {
     let inverseChanges: RowChange[] = [];
+    let canUndo = false;
     const changes = await commitWithinLimit((context) => {
       const actionChanges = action(context);
       inverseChanges = invertChanges(context.tables, actionChanges);
+      canUndo = !!undoMessage && !isUndoBlocked(context, actionChanges, countRejectedTasks());
       return actionChanges;
     });
 
@@ -65,7 +74,7 @@ export function useRunAction(): RunAction {
       showToast({
         message: typeof undoMessage === "string" ? undoMessage : undoMessage(changes),
         onPress: getToastPressHandler?.(changes),
-        actions: [{ label: translate("common.undo"), onPress: undoChanges }],
+        actions: canUndo ? [{ label: translate("common.undo"), onPress: undoChanges }] : [],
       });
     }
     return changes;

@@ -4,7 +4,7 @@ import { androidLauncher } from "@/test/android-launcher";
 import { setAppState } from "@/test/app-state";
 import { buildTask, type TestData, TODAY } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
-import { MemoryServer } from "@/test/memory-server";
+import { createErrorResponse, MemoryServer } from "@/test/memory-server";
 import { notificationCenter } from "@/test/notification-center";
 import { launchRelease, startProcess } from "@/test/phone-process";
 import { runDelayedWork } from "@/test/render-app";
@@ -146,4 +146,14 @@ test("the first timer asks for notifications, and then appears as one", async ()
   await runDelayedWork();
 
   expect(notificationCenter.listPresented()).toMatchObject([{ title: "Timer" }]);
+});
+
+test("a background run that learns of the account's deletion empties the widgets", async () => {
+  const otherTask = buildTask({ title: "Pay the rent", dueDate: TODAY });
+  const server = await restartInBackground({ tasks: [task, otherTask] });
+  server.setRoute("POST /sync", () => createErrorResponse(401, "account_deleted"));
+
+  await sendWidgetEvents(getCirclePress());
+
+  expect(androidLauncher.listTexts("Today")).not.toContain("Pay the rent");
 });

@@ -1,6 +1,7 @@
 import type { Account } from "@/data/account/account";
 import { readAuthSession } from "@/data/account/auth-session";
 import { device } from "@/data/account/device";
+import { hasErrorCode } from "@/features/errors/error-code";
 import {
   applyNotificationButton,
   completeOccurrence,
@@ -39,6 +40,11 @@ export function runBackgroundSync(services: Services, edit?: Edit): Promise<void
     }
 
     await account.engine.requestSync();
+    if (hasErrorCode(account.engine.lastError, "account_deleted")) {
+      // The session stays, so that the next launch reports the deletion.
+      await account.removeStoredData();
+      return clearDisplays(services);
+    }
     if (await hasCurrentData(account)) {
       await updateDisplays(account, services);
       // The system suspends the app before the engine's delayed save would run.

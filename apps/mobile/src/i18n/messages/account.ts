@@ -8,6 +8,7 @@ export const account = defineMessages({
       title: "Change e-mail",
       label: "New e-mail",
       message: "You sign in with the new address right away. We'll send it a link to confirm it.",
+      unchanged: "That's already your e-mail.",
       done: "Your e-mail is now %{email}",
     },
     password: {
@@ -40,6 +41,7 @@ export const account = defineMessages({
       label: "Neue E-Mail",
       message:
         "Du meldest dich ab sofort mit der neuen Adresse an. Wir senden einen Link zur Bestätigung dorthin.",
+      unchanged: "Das ist schon deine E-Mail.",
       done: "Deine E-Mail ist jetzt %{email}",
     },
     password: {
@@ -73,6 +75,7 @@ export const account = defineMessages({
       label: "Nuevo correo",
       message:
         "Iniciarás sesión con la nueva dirección desde ahora. Le enviaremos un enlace para confirmarla.",
+      unchanged: "Ese ya es tu correo.",
       done: "Tu correo ahora es %{email}",
     },
     password: {

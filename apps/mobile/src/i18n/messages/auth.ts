@@ -14,6 +14,10 @@ export const auth = defineMessages({
     passwordTooShort: "Use at least %{length} characters.",
     passwordTooLong: "Use at most %{length} characters.",
     tryAgain: "Try again",
+    rateLimited: {
+      one: "Too many attempts. Try again in 1 minute.",
+      other: "Too many attempts. Try again in %{count} minutes.",
+    },
     backToSignIn: "Back to sign in",
     openApp: "Open Daybranch",
     invalidLinkTitle: "This link no longer works",
@@ -49,15 +53,31 @@ export const auth = defineMessages({
     },
     confirm: {
       title: "Confirm your e-mail",
-      message: "This lets you join teams and start your free month of Premium.",
+      message: "This shows that the address is yours, and lets you join teams.",
+      signedOut: {
+        message: "Enter your Daybranch password to show that this account is yours.",
+        hint: "Forgot it, or didn't sign up yourself? Resetting the password also confirms your e-mail, and signs everyone else out.",
+      },
+      otherAccount: {
+        message:
+          "This link isn't for the account you're signed in to. Enter the password of the account it belongs to.",
+        hint: "Don't know it? Sign out, then open this link again to reset it.",
+      },
+      reset: "Reset the password",
       submit: "Confirm e-mail",
       doneTitle: "E-mail confirmed",
-      doneMessage: "You're all set. Your free month is waiting under More, in Plan.",
+      doneMessage: "You're all set.",
+      doneTrialMessage: "You're all set. Your free month is waiting under More, in Plan.",
       invalidMessage:
         "It has expired or was already used. If you still need one, send it again from More.",
-      cardMessage: "Open the link we sent to %{email} to get your free month.",
+      cardMessage: "Open the link we sent to %{email}.",
+      cardTrialMessage: "Open the link we sent to %{email} to get your free month.",
       resend: "Send it again",
       resent: "Sent to %{email}",
+    },
+    deleted: {
+      title: "Account deleted",
+      message: "Your account and its data were deleted. Nothing of it remains on this device.",
     },
     signOut: {
       action: "Sign out",
@@ -82,6 +102,10 @@ export const auth = defineMessages({
     passwordTooShort: "Verwende mindestens %{length} Zeichen.",
     passwordTooLong: "Verwende höchstens %{length} Zeichen.",
     tryAgain: "Erneut versuchen",
+    rateLimited: {
+      one: "Zu viele Versuche. Versuche es in 1 Minute erneut.",
+      other: "Zu viele Versuche. Versuche es in %{count} Minuten erneut.",
+    },
     backToSignIn: "Zurück zur Anmeldung",
     openApp: "Daybranch öffnen",
     invalidLinkTitle: "Dieser Link gilt nicht mehr",
@@ -118,16 +142,32 @@ export const auth = defineMessages({
     },
     confirm: {
       title: "E-Mail bestätigen",
-      message: "Damit kannst du Teams beitreten und deinen Gratismonat Premium starten.",
+      message: "Damit zeigst du, dass die Adresse dir gehört, und kannst Teams beitreten.",
+      signedOut: {
+        message: "Gib dein Daybranch-Passwort ein, um zu zeigen, dass das Konto dir gehört.",
+        hint: "Vergessen oder nicht selbst registriert? Ein neues Passwort bestätigt auch deine E-Mail und meldet alle anderen ab.",
+      },
+      otherAccount: {
+        message:
+          "Dieser Link gehört zu einem anderen als dem angemeldeten Konto. Gib dessen Passwort ein.",
+        hint: "Du kennst es nicht? Melde dich ab und öffne den Link erneut, um es zurückzusetzen.",
+      },
+      reset: "Passwort zurücksetzen",
       submit: "E-Mail bestätigen",
       doneTitle: "E-Mail bestätigt",
-      doneMessage: "Alles bereit. Dein Gratismonat wartet unter Mehr im Bereich Tarif.",
+      doneMessage: "Alles bereit.",
+      doneTrialMessage: "Alles bereit. Dein Gratismonat wartet unter Mehr im Bereich Tarif.",
       invalidMessage:
         "Er ist abgelaufen oder wurde schon verwendet. Falls nötig, sende ihn unter Mehr erneut.",
-      cardMessage:
+      cardMessage: "Öffne den Link, den wir an %{email} geschickt haben.",
+      cardTrialMessage:
         "Öffne den Link, den wir an %{email} geschickt haben, um deinen Gratismonat zu bekommen.",
       resend: "Erneut senden",
       resent: "An %{email} gesendet",
+    },
+    deleted: {
+      title: "Konto gelöscht",
+      message: "Dein Konto und seine Daten wurden gelöscht. Auf diesem Gerät bleibt nichts davon.",
     },
     signOut: {
       action: "Abmelden",
@@ -152,6 +192,10 @@ export const auth = defineMessages({
     passwordTooShort: "Usa al menos %{length} caracteres.",
     passwordTooLong: "Usa como máximo %{length} caracteres.",
     tryAgain: "Intentar de nuevo",
+    rateLimited: {
+      one: "Demasiados intentos. Inténtalo de nuevo en 1 minuto.",
+      other: "Demasiados intentos. Inténtalo de nuevo en %{count} minutos.",
+    },
     backToSignIn: "Volver a iniciar sesión",
     openApp: "Abrir Daybranch",
     invalidLinkTitle: "Este enlace ya no funciona",
@@ -188,14 +232,30 @@ export const auth = defineMessages({
     },
     confirm: {
       title: "Confirma tu correo",
-      message: "Así podrás unirte a equipos y empezar tu mes gratis de Premium.",
+      message: "Así demuestras que la dirección es tuya y podrás unirte a equipos.",
+      signedOut: {
+        message: "Escribe tu contraseña de Daybranch para demostrar que la cuenta es tuya.",
+        hint: "¿La olvidaste o no creaste tú la cuenta? Al restablecerla también confirmas tu correo y se cierran las demás sesiones.",
+      },
+      otherAccount: {
+        message:
+          "Este enlace no es de la cuenta con la que iniciaste sesión. Escribe la contraseña de la cuenta a la que pertenece.",
+        hint: "¿No la sabes? Cierra sesión y abre de nuevo el enlace para restablecerla.",
+      },
+      reset: "Restablecer la contraseña",
       submit: "Confirmar correo",
       doneTitle: "Correo confirmado",
-      doneMessage: "Todo listo. Tu mes gratis te espera en Más, dentro de Plan.",
+      doneMessage: "Todo listo.",
+      doneTrialMessage: "Todo listo. Tu mes gratis te espera en Más, dentro de Plan.",
       invalidMessage: "Caducó o ya se usó. Si aún lo necesitas, envíalo de nuevo desde Más.",
-      cardMessage: "Abre el enlace que enviamos a %{email} para obtener tu mes gratis.",
+      cardMessage: "Abre el enlace que enviamos a %{email}.",
+      cardTrialMessage: "Abre el enlace que enviamos a %{email} para obtener tu mes gratis.",
       resend: "Enviar de nuevo",
       resent: "Enviado a %{email}",
+    },
+    deleted: {
+      title: "Cuenta eliminada",
+      message: "Tu cuenta y sus datos se eliminaron. No queda nada de ella en este dispositivo.",
     },
     signOut: {
       action: "Cerrar sesión",

@@ -11,12 +11,11 @@ import { useSyncControls } from "@/data/hooks/sync";
 import type { Schemas } from "@/domain/tables/rows";
 import { EmailField } from "@/features/account/EmailField";
 import { PasswordField } from "@/features/account/PasswordField";
+import { useFieldErrors } from "@/features/account/use-field-errors";
 import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useCloseForm } from "@/features/forms/use-close-form";
 import { useDraftUntilClose } from "@/features/forms/use-draft-until-close";
 import { useTranslate } from "@/i18n";
-
-import { useFieldErrors } from "./use-field-errors";
 
 export function ChangeEmailScreen(): ReactElement {
   const translate = useTranslate();
@@ -27,7 +26,7 @@ export function ChangeEmailScreen(): ReactElement {
     // An unconfirmed address is prefilled, because it usually contains only a typo.
     defaultValues: { newEmail: user.emailConfirmed ? "" : user.email, currentPassword: "" },
   });
-  const { control, handleSubmit, setFocus } = form;
+  const { control, handleSubmit, setError, setFocus } = form;
   useDraftUntilClose(form, "email", "currentPassword");
   const closeForm = useCloseForm(useFormState({ control }).isDirty);
 
@@ -37,12 +36,20 @@ export function ChangeEmailScreen(): ReactElement {
     onSuccess: syncNow,
   });
   const { passwordError, emailError, formError } = useFieldErrors(error);
-  const submitForm = handleSubmit(({ newEmail, currentPassword }) =>
+  const submitForm = handleSubmit(({ newEmail, currentPassword }) => {
+    if (newEmail.trim().toLowerCase() === user.email) {
+      setError(
+        "newEmail",
+        { message: translate("account.email.unchanged") },
+        { shouldFocus: true },
+      );
+      return;
+    }
     mutate(
       { newEmail: newEmail.trim(), currentPassword },
       { onSuccess: ({ email }) => closeForm(translate("account.email.done", { email })) },
-    ),
-  );
+    );
+  });
 
   return (
     <FormScreen

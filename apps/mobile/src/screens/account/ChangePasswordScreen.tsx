@@ -8,11 +8,10 @@ import { Text } from "@/components/primitives/Text";
 import { useApiClient } from "@/data/auth/hooks";
 import type { Schemas } from "@/domain/tables/rows";
 import { PasswordField } from "@/features/account/PasswordField";
+import { useFieldErrors } from "@/features/account/use-field-errors";
 import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useCloseForm } from "@/features/forms/use-close-form";
 import { useTranslate } from "@/i18n";
-
-import { useFieldErrors } from "./use-field-errors";
 
 export function ChangePasswordScreen(): ReactElement {
   const translate = useTranslate();

@@ -8,11 +8,11 @@ import { NoticeCard } from "@/components/feedback/NoticeCard";
 import { FormScreen } from "@/components/layout/FormScreen";
 import { useCurrentUser } from "@/data/hooks/rows";
 import { PasswordField } from "@/features/account/PasswordField";
+import { useFieldErrors } from "@/features/account/use-field-errors";
 import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useTranslate } from "@/i18n";
 
 import { useDeleteAccount } from "./use-delete-account";
-import { useFieldErrors } from "./use-field-errors";
 
 export function DeleteAccountScreen(): ReactElement {
   const translate = useTranslate();

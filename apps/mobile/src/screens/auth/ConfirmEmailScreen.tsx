@@ -2,28 +2,41 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
 import { unwrapResponse } from "@/api/client";
-import { useApiClient } from "@/data/auth/hooks";
+import { useApiClient, useAuthSession, useOptionalUser } from "@/data/auth/hooks";
+import { isTrialAvailable } from "@/features/account/trial";
 import { hasErrorCode } from "@/features/errors/error-code";
 import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useTranslate } from "@/i18n";
 
 import { AuthLayout } from "./AuthLayout";
+import { ConfirmPasswordForm } from "./ConfirmPasswordForm";
 import { OpenAppButton } from "./OpenAppButton";
 
 /** Mail scanners open links, so the single-use `token` is submitted by a button and not on load. */
 export function ConfirmEmailScreen({ token }: { token: string }): ReactElement {
   const translate = useTranslate();
   const api = useApiClient();
-  const { mutate, isPending, isSuccess, error } = useMutation({
-    mutationFn: () => unwrapResponse(api.POST("/auth/confirm", { body: { token } })),
+  const session = useAuthSession();
+  const user = useOptionalUser();
+  const {
+    mutate,
+    isPending,
+    isSuccess,
+    error,
+    variables: password,
+  } = useMutation({
+    mutationFn: (password: string | null) =>
+      unwrapResponse(api.POST("/auth/confirm", { body: { token, password } })),
   });
 
   if (isSuccess) {
+    // With a `password`, the confirmed account is not that of `user`.
+    const hasTrial = !password && user && isTrialAvailable(user);
     return (
       <AuthLayout
         icon="checkmark"
         title={translate("auth.confirm.doneTitle")}
-        message={translate("auth.confirm.doneMessage")}
+        message={translate(hasTrial ? "auth.confirm.doneTrialMessage" : "auth.confirm.doneMessage")}
         footer={<OpenAppButton />}
       />
     );
@@ -39,6 +52,15 @@ export function ConfirmEmailScreen({ token }: { token: string }): ReactElement {
       />
     );
   }
+  if (!session || password || hasErrorCode(error, "wrong_password")) {
+    return (
+      <ConfirmPasswordForm
+        isPending={isPending}
+        error={password ? error : null}
+        onSubmit={mutate}
+      />
+    );
+  }
   return (
     <AuthLayout
       title={translate("auth.confirm.title")}
@@ -48,7 +70,7 @@ export function ConfirmEmailScreen({ token }: { token: string }): ReactElement {
           label={translate("auth.confirm.submit")}
           isPending={isPending}
           error={error}
-          onPress={() => mutate()}
+          onPress={() => mutate(null)}
         />
       }
     />

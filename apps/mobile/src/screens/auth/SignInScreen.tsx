@@ -12,10 +12,15 @@ import { hasErrorCode } from "@/features/errors/error-code";
 import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useTranslate } from "@/i18n";
 
+import { AccountDeletedNotice } from "./AccountDeletedNotice";
 import { AuthLayout } from "./AuthLayout";
 import { AuthSwitchLink } from "./AuthSwitchLink";
 
 export function SignInScreen(): ReactElement {
+  return useAuthState().isAccountDeleted ? <AccountDeletedNotice /> : <SignInForm />;
+}
+
+function SignInForm(): ReactElement {
   const translate = useTranslate();
   const api = useApiClient();
   const { startSession } = useAuthControls();

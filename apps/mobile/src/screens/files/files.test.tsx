@@ -5,6 +5,7 @@ import { launchImageLibraryAsync, requestCameraPermissionsAsync } from "expo-ima
 import { shareAsync } from "expo-sharing";
 import { Linking } from "react-native";
 
+import { DOUBLE_TAP_INTERVAL_MS } from "@/components/buttons/use-double-tap-guard";
 import { buildFile, buildFileVersion, buildTask } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
 import { mockDownloads, mockUploadResponse } from "@/test/file-transfers";
@@ -86,6 +87,7 @@ test("a version that was opened once opens again without a connection", async ()
   await screen.findByText(/On this device/);
   mockDownloads(() => Promise.reject(new Error("Network request failed")));
   jest.mocked(shareAsync).mockClear();
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 
   await pressButton("Open");
   await advanceTime(0);

@@ -1,10 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { buildTasks, buildUser, type TestData } from "@/test/builders";
+import { buildTask, buildTasks, buildUser, type TestData } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
 import { MemoryServer } from "@/test/memory-server";
 import { buildPlan } from "@/test/plans";
-import { renderApp } from "@/test/render-app";
+import { advanceTime, renderApp } from "@/test/render-app";
 
 const TRIAL_BUTTON = { name: "Start your free month" };
 
@@ -50,6 +50,28 @@ test("starting the trial shows the days left", async () => {
   await user.press(screen.getByRole("button", TRIAL_BUTTON));
 
   expect(await screen.findByText("30 days left, until 11 Feb")).toBeOnTheScreen();
+});
+
+test("a double tap sends one request, even if it has ended before the second tap", async () => {
+  const { pressButton, server } = await renderPlan();
+
+  await pressButton(TRIAL_BUTTON.name);
+  await advanceTime(0);
+  await pressButton(TRIAL_BUTTON.name);
+  await advanceTime(0);
+
+  expect(server.listRequests("POST /billing/trial")).toHaveLength(1);
+});
+
+test("a completion above the open-task limit offers no Undo", async () => {
+  const tasks = [buildTask({ title: "Invoice" }), buildTask()];
+  const { user } = await renderApp({ route: "/tasks", tasks, user: { openTaskLimit: 1 } });
+
+  await user.press(await screen.findByRole("checkbox", { name: "Complete Invoice" }));
+  await advanceTime(0);
+
+  expect(screen.getByText(/^Done|^Completed/)).toBeOnTheScreen();
+  expect(screen.queryByText("Undo")).not.toBeOnTheScreen();
 });
 
 test("a failed upgrade shows an error and keeps the tier", async () => {
