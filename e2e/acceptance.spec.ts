@@ -3,7 +3,7 @@ import { saveEntryTimes } from "./pages/diary";
 import { createFile, downloadVersion, pickFile } from "./pages/files";
 import { addTask, closeQuickAdd, getQuickAddInput, submitQuickAdd } from "./pages/quick-add";
 import { dragTaskToHour, getBlock } from "./pages/schedule";
-import { getTaskTitles, getTitleIndent } from "./pages/tasks";
+import { getTaskTitles, getTitleIndent, openTaskAttribute } from "./pages/tasks";
 import { createTeammate, expect, test, waitForMailLink } from "./support/fixtures";
 import {
   listNotifications,
@@ -84,7 +84,10 @@ test("progress and completion each write a diary entry", async ({ page, user }) 
   const [taskId] = await user.pushRows("tasks", [{ title: "Draft", percentDone: 40 }]);
   await page.goto(`/task/${taskId}`);
 
+  await page.getByRole("button", { name: "40%" }).click();
   await page.getByRole("slider", { name: "Percent done" }).fill("60");
+  await page.keyboard.press("Escape");
+  await expect(page.getByRole("slider", { includeHidden: true })).toHaveCount(0);
   await page.getByRole("checkbox", { name: "Complete Draft" }).click();
   await expect(page.getByText("100%")).toBeVisible();
   await page.goto("/diary");
@@ -121,7 +124,7 @@ test(
     await expect(jonasPage.getByText("Ana Novak invited you to Studio North")).toBeVisible();
 
     await page.goto(`/task/${taskId}`);
-    await page.getByRole("button", { name: "Assign" }).tap();
+    await openTaskAttribute(page, "Assign");
     await page.getByRole("button", { name: "Jonas Berg" }).tap();
 
     await expect(jonasPage.getByText("Ana Novak assigned you Budget")).toBeVisible();

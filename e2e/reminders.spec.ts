@@ -1,3 +1,4 @@
+import { openTaskAttribute } from "./pages/tasks";
 import { expect, test } from "./support/fixtures";
 import {
   listNotifications,
@@ -18,7 +19,7 @@ test(
     ]);
     await page.clock.install();
     await openWithNotifications(page, `/task/${taskId}`);
-    await page.getByRole("button", { name: "Remind" }).tap();
+    await openTaskAttribute(page, "Remind");
     await page.getByRole("button", { name: "30 min before" }).tap();
     await expect.poll(() => user.pullRows("tasks")).toMatchObject([{ reminderMinutesBefore: 30 }]);
 

@@ -1,9 +1,10 @@
 import type { Page } from "@playwright/test";
 
+import { openTaskAttribute } from "./pages/tasks";
 import { expect, test } from "./support/fixtures";
 
 async function chooseRepeat(page: Page, description: string) {
-  await page.getByRole("button", { name: "Repeat" }).click();
+  await openTaskAttribute(page, "Repeat");
   await page.getByRole("button", { name: description, exact: true }).click();
 }
 

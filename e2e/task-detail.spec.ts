@@ -1,4 +1,3 @@
-import { closeQuickAdd, submitQuickAdd } from "./pages/quick-add";
 import { expect, test } from "./support/fixtures";
 
 test("two browsers edit different fields of one task and both edits survive", async ({
@@ -36,6 +35,8 @@ test("notes survive a reload in the middle of typing", async ({ page, user }) =>
 test("one drag of the slider writes one diary entry", async ({ page, user }) => {
   const [taskId] = await user.pushRows("tasks", [{ title: "Draft", percentDone: 40 }]);
   await page.goto(`/task/${taskId}`);
+  await page.getByRole("button", { name: "40%" }).click();
+  await page.getByRole("slider").hover();
   const { x, y, width, height } = (await page.getByRole("slider").boundingBox())!;
 
   await page.mouse.move(x + 0.4 * width, y + height / 2);
@@ -53,8 +54,8 @@ test("a pasted outline becomes nested subtasks", async ({ page, user }) => {
   await page.goto(`/task/${taskId}`);
   await page.getByRole("button", { name: "Add subtask" }).click();
 
-  await submitQuickAdd(page, "- Pack\n  - Tent\n  - Stove\n- Book");
-  await closeQuickAdd(page);
+  await page.getByLabel("New subtask").fill("- Pack\n  - Tent\n  - Stove\n- Book");
+  await page.keyboard.press("Enter");
   await page.getByRole("button", { name: /^Pack/ }).click();
 
   await expect(page.getByRole("button", { name: /^(Tent|Stove|Book)/ })).toHaveText([

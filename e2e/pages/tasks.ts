@@ -36,3 +36,9 @@ export async function swipeTask(page: Page, title: string, offsetX: number) {
   await touch.moveTo({ x: start.x + offsetX, y: start.y });
   await touch.release();
 }
+
+/** Opens the picker of an attribute that the task in Task detail does not have yet. */
+export async function openTaskAttribute(page: Page, name: string) {
+  await page.getByRole("button", { name: "Add details" }).click();
+  await page.getByRole("button", { name, exact: true }).click();
+}

@@ -1,4 +1,4 @@
-import { parseMarkdown } from "./markdown";
+import { hasFormatting, parseMarkdown } from "./markdown";
 
 function listRuns(text: string) {
   return parseMarkdown(text).flatMap((block) => block.runs);
@@ -56,4 +56,12 @@ test.each([
 
 test.each([">", "- ", "1. ", "*a "])("shows thousands of %j as typed", (marker) => {
   expect(getVisibleText(marker.repeat(5000))).toBe(marker.repeat(5000));
+});
+
+test.each([
+  ["one\n\ntwo", false],
+  ["- one", true],
+  ["see example.com", true],
+])("%j has formatting: %s", (text, expected) => {
+  expect(hasFormatting(text)).toBe(expected);
 });

@@ -33,6 +33,21 @@ export function parseMarkdown(text: string): MarkdownBlock[] {
   return listBlocks(Lexer.lex(text.trimEnd()), TOP_LEVEL);
 }
 
+/** Returns whether `text` renders as more than plain paragraphs. */
+export function hasFormatting(text: string): boolean {
+  return parseMarkdown(text).some(
+    ({ kind, listDepth, isQuoted, runs }) =>
+      (kind !== "paragraph" && kind !== "space") ||
+      listDepth > 0 ||
+      isQuoted ||
+      runs.some(isStyled),
+  );
+}
+
+function isStyled({ strong, em, del, codespan, href }: TextRun): boolean {
+  return Boolean(strong ?? em ?? del ?? codespan ?? href);
+}
+
 function listBlocks(tokens: Token[], position: BlockPosition): MarkdownBlock[] {
   return (tokens as MarkedToken[]).flatMap((token): MarkdownBlock | MarkdownBlock[] => {
     switch (token.type) {

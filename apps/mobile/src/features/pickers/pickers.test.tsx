@@ -2,11 +2,12 @@ import { screen } from "@testing-library/react-native";
 
 import { buildContact, buildTask } from "@/test/builders";
 import { renderApp } from "@/test/render-app";
+import { openTaskAttribute } from "@/test/task-detail";
 
 test("Enter creates the typed contact when nothing matches", async () => {
   const task = buildTask();
   const { user } = await renderApp({ route: `/task/${task.id}`, tasks: [task] });
-  await user.press(screen.getByLabelText("Contact"));
+  await openTaskAttribute(user, "Contact");
 
   await user.type(screen.getByRole("searchbox"), "Tom", { submitEditing: true });
 

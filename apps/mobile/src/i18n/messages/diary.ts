@@ -45,7 +45,6 @@ export const diary = defineMessages({
       title: "Timer",
       start: "Start timer",
       stop: "Stop timer",
-      stopAfter: "Stop · %{elapsed}",
       running: "Timer running: %{title}",
       chooseTask: "What are you working on?",
       continue: "Continue %{title}",
@@ -53,7 +52,6 @@ export const diary = defineMessages({
     },
     taskTime: {
       title: "Time",
-      logged: "Time · %{duration} logged",
       ofEstimate: "Time · %{duration} of %{estimate}",
     },
     form: {
@@ -118,7 +116,6 @@ export const diary = defineMessages({
       title: "Timer",
       start: "Timer starten",
       stop: "Timer stoppen",
-      stopAfter: "Stopp · %{elapsed}",
       running: "Timer läuft: %{title}",
       chooseTask: "Woran arbeitest du?",
       continue: "%{title} fortsetzen",
@@ -126,7 +123,6 @@ export const diary = defineMessages({
     },
     taskTime: {
       title: "Zeit",
-      logged: "Zeit · %{duration} erfasst",
       ofEstimate: "Zeit · %{duration} von %{estimate}",
     },
     form: {
@@ -191,7 +187,6 @@ export const diary = defineMessages({
       title: "Cronómetro",
       start: "Iniciar cronómetro",
       stop: "Parar cronómetro",
-      stopAfter: "Parar · %{elapsed}",
       running: "Cronómetro en marcha: %{title}",
       chooseTask: "¿En qué estás trabajando?",
       continue: "Continuar %{title}",
@@ -199,7 +194,6 @@ export const diary = defineMessages({
     },
     taskTime: {
       title: "Tiempo",
-      logged: "Tiempo registrado · %{duration}",
       ofEstimate: "Tiempo · %{duration} de %{estimate}",
     },
     form: {

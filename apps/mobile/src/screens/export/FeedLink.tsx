@@ -8,7 +8,7 @@ import { useOpenUrl } from "@/components/links/use-open-url";
 import { Text } from "@/components/primitives/Text";
 import { useToast } from "@/components/toasts/use-toast";
 import { useTranslate } from "@/i18n";
-import { canShareLink, shareLink } from "@/platform/share-link";
+import { canShareMessage, shareMessage } from "@/platform/share-message";
 import { createThemedStyles, radius, spacing } from "@/theme";
 
 /** The feed's URL, with the actions that add it to a calendar app. */
@@ -24,7 +24,7 @@ export function FeedLink({ url }: { url: string }): ReactElement {
   }
 
   function shareUrl(): void {
-    shareLink(url).catch(() => showToast({ message: translate("errors.unknown") }));
+    shareMessage(url).catch(() => showToast({ message: translate("errors.unknown") }));
   }
 
   function openCalendarApp(): void {
@@ -43,7 +43,7 @@ export function FeedLink({ url }: { url: string }): ReactElement {
           label={translate("transfer.feed.copy")}
           onPress={() => void copyUrl()}
         />
-        {canShareLink() && (
+        {canShareMessage() && (
           <IconButton
             icon="share-outline"
             color="primary"

@@ -5,6 +5,7 @@ import { buildTask, USER_ID } from "@/test/builders";
 import { buildTaskMessage, receiveMessage } from "@/test/messages";
 import { notificationCenter } from "@/test/notification-center";
 import { renderApp, runDelayedWork } from "@/test/render-app";
+import { openTaskAttribute } from "@/test/task-detail";
 import { TEAM_ROWS, TEAMMATE_ID } from "@/test/team";
 
 const task = buildTask({ title: "Estimate the budget" });
@@ -38,7 +39,7 @@ test("the owner assigns a task and gets the accepted message", async () => {
     tasks: [task],
     ...TEAM_ROWS,
   });
-  await user.press(screen.getByLabelText("Assign"));
+  await openTaskAttribute(user, "Assign");
   await user.press(screen.getByText("Jonas Berg"));
   await runDelayedWork();
   expect(server.getRow("tasks", task.id)?.assigneeId).toBe(TEAMMATE_ID);

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 
 import { DatePickerSheet } from "@/components/dates/DatePickerSheet";
-import { MenuSheet } from "@/components/overlays/MenuSheet";
+import { Sheet } from "@/components/overlays/Sheet";
+import { SheetForm } from "@/components/overlays/SheetForm";
 import type { SheetGroup } from "@/components/overlays/use-sheet-group";
 import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser } from "@/data/hooks/rows";
@@ -22,12 +23,11 @@ import { MoveTaskSheet } from "@/features/tasks/MoveTaskSheet";
 import { useTranslate } from "@/i18n";
 import type { TimeRange } from "@/lib/time";
 
+import { TaskProgress } from "./TaskProgress";
 import { useEditTask } from "./use-edit-task";
 import type { TaskAttribute } from "./use-task-chips";
 
-export type AttributeSheet = Exclude<TaskAttribute, "someday"> | "parent" | "more";
-
-type TaskAttributeSheetsProps = SheetGroup<AttributeSheet> & {
+type TaskAttributeSheetsProps = Pick<SheetGroup<TaskAttribute>, "getSheetProps"> & {
   task: Task;
   block: TimeRange | null;
 };
@@ -35,7 +35,6 @@ type TaskAttributeSheetsProps = SheetGroup<AttributeSheet> & {
 export function TaskAttributeSheets({
   task,
   block,
-  openSheet,
   getSheetProps,
 }: TaskAttributeSheetsProps): ReactElement {
   const translate = useTranslate();
@@ -92,33 +91,11 @@ export function TaskAttributeSheets({
         defaultDate={occurrenceDate}
         onSelect={editTask}
       />
-      <MenuSheet
-        {...getSheetProps("more")}
-        title={translate("taskDetail.add.more")}
-        items={[
-          {
-            label: translate("taskDetail.add.parent"),
-            icon: "git-branch-outline",
-            onPress: () => openSheet("parent"),
-          },
-          {
-            label: translate("taskDetail.add.estimate"),
-            icon: "hourglass-outline",
-            onPress: () => openSheet("estimate"),
-          },
-          {
-            label: translate("taskDetail.add.deferDate"),
-            icon: "moon-outline",
-            onPress: () => openSheet("deferDate"),
-          },
-          {
-            label: translate("taskDetail.add.someday"),
-            icon: "archive-outline",
-            isSelected: task.isSomeday,
-            onPress: () => editTask({ isSomeday: !task.isSomeday }),
-          },
-        ]}
-      />
+      <Sheet {...getSheetProps("progress")} title={translate("taskDetail.percentDone")}>
+        <SheetForm>
+          <TaskProgress task={task} />
+        </SheetForm>
+      </Sheet>
       <MoveTaskSheet {...getSheetProps("parent")} task={task} />
       <DatePickerSheet
         {...getSheetProps("deferDate")}

@@ -1,94 +1,89 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
-import { Chip } from "@/components/buttons/Chip";
+import { Chip, type ChipProps } from "@/components/buttons/Chip";
 import { ChipRow } from "@/components/buttons/ChipRow";
 import { useSheetGroup } from "@/components/overlays/use-sheet-group";
 import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
 import { getTaskBlockRange } from "@/domain/schedule/items";
 import type { Task } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
-import { useIsNarrowWindow } from "@/theme/window-size";
+import { spacing } from "@/theme";
 
-import { type AttributeSheet, TaskAttributeSheets } from "./TaskAttributeSheets";
+import { AddAttributeSheet } from "./AddAttributeSheet";
+import { TaskAttributeSheets } from "./TaskAttributeSheets";
+import { useEditTask } from "./use-edit-task";
 import { useResolveConflict } from "./use-resolve-conflict";
-import {
-  MAIN_ATTRIBUTES,
-  PLANNING_ATTRIBUTES,
-  type TaskAttribute,
-  useTaskChips,
-} from "./use-task-chips";
+import { TASK_ATTRIBUTES, type TaskAttribute, useTaskChips } from "./use-task-chips";
 
-const OWNER_ATTRIBUTES = [...MAIN_ATTRIBUTES, ...PLANNING_ATTRIBUTES];
-/** The other attributes are visible only to the owner. */
-const ASSIGNEE_ATTRIBUTES: TaskAttribute[] = ["schedule", "dueDate", "priority", "estimate"];
+/** An assignee's schedule is a personal block, so the task row is unchanged. */
+const ASSIGNEE_EDITABLE_ATTRIBUTES: TaskAttribute[] = ["schedule", "progress"];
+/** The attributes in neither list are visible only to the owner. */
+const ASSIGNEE_READ_ONLY_ATTRIBUTES: TaskAttribute[] = ["dueDate", "priority", "estimate"];
 
-/** A chip for each attribute that is set, followed by one for each that can be added. */
+/** A chip for each attribute that is set, and one that offers the others. */
 export function TaskAttributes({ task, isOwner }: { task: Task; isOwner: boolean }): ReactElement {
   const translate = useTranslate();
   const userId = useCurrentUser().id;
   const block = useTableSelector(({ events }) => getTaskBlockRange(task, events, userId));
   const chips = useTaskChips(task, block);
+  const editTask = useEditTask(task.id);
   const resolveConflict = useResolveConflict(task);
-  const sheets = useSheetGroup<AttributeSheet>();
-  const isNarrowWindow = useIsNarrowWindow();
+  const { hasOpened, openSheet, getSheetProps } = useSheetGroup<TaskAttribute | "add">();
+  const isDone = task.status === "done";
 
-  /** An assignee's schedule is a personal block, so the task row is unchanged. */
   function isEditable(attribute: TaskAttribute): boolean {
-    return isOwner || attribute === "schedule";
+    return isOwner || ASSIGNEE_EDITABLE_ATTRIBUTES.includes(attribute);
   }
 
   async function editAttribute(attribute: TaskAttribute): Promise<void> {
-    if (await resolveConflict(attribute)) {
-      sheets.openSheet(attribute === "someday" ? "more" : attribute);
+    if (attribute === "someday") {
+      await editTask({ isSomeday: !task.isSomeday });
+    } else if (await resolveConflict(attribute)) {
+      openSheet(attribute);
     }
   }
 
-  const canAdd = task.status !== "done";
-  const unsetAttributes = MAIN_ATTRIBUTES.filter(
-    (attribute) => canAdd && isEditable(attribute) && !chips[attribute],
-  );
+  function getChipHandlers(attribute: TaskAttribute): Pick<ChipProps, "onPress" | "onRemove"> {
+    if (!isEditable(attribute) || (attribute === "progress" && isDone)) {
+      return {};
+    }
+    const handleEdit = (): void => void editAttribute(attribute);
+    return attribute === "someday" ? { onRemove: handleEdit } : { onPress: handleEdit };
+  }
 
-  const placeholderChips = (
-    <>
-      {unsetAttributes.map((attribute) => (
-        <Chip
-          key={attribute}
-          icon="add"
-          isPlaceholder
-          label={translate(`taskDetail.add.${attribute}`)}
-          onPress={() => editAttribute(attribute)}
-        />
-      ))}
-      {canAdd && isOwner && (
-        <Chip
-          icon="ellipsis-horizontal"
-          isPlaceholder
-          isLabelHidden
-          label={translate("taskDetail.add.more")}
-          onPress={() => sheets.openSheet("more")}
-        />
-      )}
-    </>
+  const visibleAttributes = TASK_ATTRIBUTES.filter(
+    (attribute) => isEditable(attribute) || ASSIGNEE_READ_ONLY_ATTRIBUTES.includes(attribute),
+  );
+  const unsetAttributes = TASK_ATTRIBUTES.filter(
+    (attribute) => isEditable(attribute) && !chips[attribute],
   );
 
   return (
     <>
-      <ChipRow isWrapping>
-        {(isOwner ? OWNER_ATTRIBUTES : ASSIGNEE_ATTRIBUTES).map((attribute) => {
+      <ChipRow isWrapping style={styles.chips}>
+        {visibleAttributes.map((attribute) => {
           const chip = chips[attribute];
-          if (!chip) {
-            return null;
-          }
-          if (!isEditable(attribute)) {
-            return <Chip key={attribute} {...chip} />;
-          }
-          return <Chip key={attribute} {...chip} onPress={() => editAttribute(attribute)} />;
+          return chip && <Chip key={attribute} {...chip} {...getChipHandlers(attribute)} />;
         })}
-        {!isNarrowWindow && placeholderChips}
+        {!isDone && unsetAttributes.length > 0 && (
+          <Chip
+            icon="add"
+            isSuggested
+            label={translate("common.add")}
+            aria-label={translate("taskDetail.addDetails")}
+            onPress={() => openSheet("add")}
+          />
+        )}
       </ChipRow>
-      {/* In a narrow window they would wrap onto four rows, so they scroll in one. */}
-      {isNarrowWindow && <ChipRow>{placeholderChips}</ChipRow>}
-      {sheets.hasOpened && <TaskAttributeSheets task={task} block={block} {...sheets} />}
+      <AddAttributeSheet
+        {...getSheetProps("add")}
+        attributes={unsetAttributes}
+        onSelect={editAttribute}
+      />
+      {hasOpened && <TaskAttributeSheets task={task} block={block} getSheetProps={getSheetProps} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ chips: { paddingVertical: spacing.xs } });

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { Linking } from "react-native";
+import { Linking, Share } from "react-native";
 
 import type { Task } from "@/domain/tables/rows";
 import { buildTask } from "@/test/builders";
 import { advanceTime, renderApp, runDelayedWork } from "@/test/render-app";
+import { openTaskAttribute } from "@/test/task-detail";
 
 const TASK_ID = "task-1";
 
@@ -19,7 +20,7 @@ async function renderDetail(fields: Partial<Task> = {}, otherTasks: Task[] = [])
 test("sends only the field that was edited", async () => {
   const { user, server } = await renderDetail();
 
-  await user.press(screen.getByLabelText("Priority"));
+  await openTaskAttribute(user, "Priority");
   await user.press(screen.getByText("Urgent"));
   await runDelayedWork();
 
@@ -56,7 +57,8 @@ test("restores the title when it is left blank", async () => {
 });
 
 test("writes one diary entry for one slider gesture", async () => {
-  const { server } = await renderDetail({ percentDone: 40 });
+  const { user, server } = await renderDetail({ percentDone: 40 });
+  await user.press(screen.getByLabelText("40%"));
   const slider = screen.getByTestId("native-slider");
 
   fireEvent(slider, "valueChange", 50);
@@ -137,4 +139,51 @@ test("a double tap completes one occurrence of a repeating task", async () => {
   await advanceTime(0);
 
   expect(server.getRow("tasks", task.id)?.dueDate).toBe("2027-01-13");
+});
+
+test("Return adds a subtask and leaves the input ready for the next", async () => {
+  const { user, server } = await renderDetail();
+  await user.press(screen.getByText("Add subtask"));
+
+  for (const text of ["Outline", "Proofread tomorrow"]) {
+    fireEvent.changeText(screen.getByLabelText("New subtask"), text);
+    fireEvent(screen.getByLabelText("New subtask"), "submitEditing");
+    await runDelayedWork();
+  }
+
+  expect(server.listRows("tasks").filter(({ parentId }) => parentId === TASK_ID)).toMatchObject([
+    { title: "Outline" },
+    { title: "Proofread", dueDate: "2027-01-13" },
+  ]);
+});
+
+test("folds the done subtasks", async () => {
+  const { user } = await renderDetail({}, [
+    buildTask({ title: "Outline", parentId: TASK_ID, status: "done" }),
+  ]);
+  expect(screen.queryByText("Outline")).not.toBeOnTheScreen();
+
+  await user.press(screen.getByText("1 done"));
+
+  expect(screen.getByText("Outline")).toBeOnTheScreen();
+});
+
+test("opens the copy that Duplicate makes for the chosen date", async () => {
+  const { user } = await renderDetail({ dueDate: "2027-01-29" });
+
+  await user.press(screen.getByLabelText("More actions"));
+  await user.press(screen.getByText("Duplicate"));
+  await user.press(screen.getByText("Tomorrow"));
+
+  expect(await screen.findByText("Due Wed 13 Jan")).toBeOnTheScreen();
+});
+
+test("shares the task as text", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  const { user } = await renderDetail({ dueDate: "2027-01-15" });
+
+  await user.press(screen.getByLabelText("More actions"));
+  await user.press(screen.getByText("Share as text"));
+
+  expect(share).toHaveBeenCalledWith({ message: "Draft (Due Fri 15 Jan)" });
 });

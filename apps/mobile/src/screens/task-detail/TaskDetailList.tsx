@@ -1,7 +1,11 @@
+import { partition } from "es-toolkit";
 import { type ReactElement, useRef, useState } from "react";
-import { FlatList, RefreshControl, StyleSheet } from "react-native";
+import { type FlatList, RefreshControl, StyleSheet, View } from "react-native";
 
 import { FieldScrollView } from "@/components/keyboard/keyboard-layout";
+import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
+import { useHeldValue } from "@/components/lists/row-hold";
+import { RowSeparator } from "@/components/lists/RowSeparator";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { useCurrentUser, useTable, useTableSelector } from "@/data/hooks/rows";
 import { usePullToRefresh } from "@/data/hooks/sync";
@@ -14,18 +18,21 @@ import { CommentListItem } from "@/features/comments/CommentListItem";
 import { TaskTimeSection } from "@/features/diary/TaskTimeSection";
 import { TaskFilesSection } from "@/features/files/TaskFilesSection";
 import { useMarkMessagesRead } from "@/features/messages/use-mark-messages-read";
-import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
+import { AddSubtaskRow } from "./AddSubtaskRow";
+import { DoneSubtasksRow } from "./DoneSubtasksRow";
 import { SubtaskListItem } from "./SubtaskListItem";
-import { SubtasksHeader } from "./SubtasksHeader";
 import { TaskFieldsSection } from "./TaskFieldsSection";
 
 type DetailItem =
-  | { kind: "subtask"; id: string; subtask: Task }
-  | { kind: "sections"; id: "sections" }
+  | { kind: "subtask" | "addSubtask" | "doneSubtasks" | "sections"; id: string }
   | { kind: "comment"; id: string; comment: TaskComment };
+
+function buildSubtaskItem({ id }: Task): DetailItem {
+  return { kind: "subtask", id };
+}
 
 type TaskDetailListProps = { task: Task; onClose: () => void };
 
@@ -36,31 +43,51 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
   const pullToRefresh = usePullToRefresh();
   const comments = listTaskComments(useTable("comments"), task.id);
   const subtasks = useTableSelector(({ tasks }) => listVisibleSubtasks(tasks, userId, task.id));
-  const [isAddingSubtask, setIsAddingSubtask] = useState(false);
+  const [doneSubtasks, openSubtasks] = partition(
+    useHeldValue(subtasks),
+    ({ status }) => status === "done",
+  );
+  const [isDoneExpanded, setIsDoneExpanded] = useState(false);
   const listRef = useRef<FlatList<DetailItem>>(null);
   const shouldRevealEndRef = useRef(false);
   useMarkMessagesRead(task.id);
 
   const items: DetailItem[] = [
-    ...subtasks.map((subtask): DetailItem => ({ kind: "subtask", id: subtask.id, subtask })),
+    ...openSubtasks.map(buildSubtaskItem),
+    { kind: "addSubtask", id: "addSubtask" },
+    { kind: "doneSubtasks", id: "doneSubtasks" },
+    ...(isDoneExpanded ? doneSubtasks.map(buildSubtaskItem) : []),
     { kind: "sections", id: "sections" },
     ...comments.map((comment): DetailItem => ({ kind: "comment", id: comment.id, comment })),
   ];
 
-  function renderItem({ item }: { item: DetailItem }): ReactElement {
-    if (item.kind === "subtask") {
-      return <SubtaskListItem subtask={item.subtask} />;
+  function renderItem({ item }: { item: DetailItem }): ReactElement | null {
+    switch (item.kind) {
+      case "subtask":
+        return <SubtaskListItem taskId={item.id} />;
+      case "addSubtask":
+        return isTaskOwner(task, userId) ? <AddSubtaskRow parentId={task.id} /> : null;
+      case "doneSubtasks":
+        return doneSubtasks.length === 0 ? null : (
+          <DoneSubtasksRow
+            count={doneSubtasks.length}
+            isExpanded={isDoneExpanded}
+            onToggle={() => setIsDoneExpanded(!isDoneExpanded)}
+          />
+        );
+      case "comment":
+        return <CommentListItem comment={item.comment} />;
+      case "sections":
+        return (
+          <>
+            <TaskFilesSection task={task} />
+            <TaskTimeSection taskId={task.id} />
+            {comments.length > 0 && (
+              <SectionHeader title={translate("taskDetail.comments.title")} />
+            )}
+          </>
+        );
     }
-    if (item.kind === "comment") {
-      return <CommentListItem comment={item.comment} />;
-    }
-    return (
-      <>
-        <TaskFilesSection task={task} />
-        <TaskTimeSection taskId={task.id} />
-        {comments.length > 0 && <SectionHeader title={translate("taskDetail.comments.title")} />}
-      </>
-    );
   }
 
   function revealSentComment(_: number, contentHeight: number): void {
@@ -72,7 +99,7 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
 
   return (
     <>
-      <FlatList
+      <ScreenFlatList
         ref={listRef}
         data={items}
         windowSize={5}
@@ -80,13 +107,10 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
         renderScrollComponent={(props) => <FieldScrollView {...props} />}
         refreshControl={<RefreshControl {...pullToRefresh} />}
         ListHeaderComponent={
-          <>
+          <View>
             <TaskFieldsSection task={task} onClose={onClose} />
-            <SubtasksHeader
-              subtasks={subtasks}
-              onAdd={isTaskOwner(task, userId) ? () => setIsAddingSubtask(true) : undefined}
-            />
-          </>
+            <RowSeparator />
+          </View>
         }
         onContentSizeChange={revealSentComment}
         keyboardShouldPersistTaps="handled"
@@ -100,11 +124,6 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
         onSend={() => {
           shouldRevealEndRef.current = true;
         }}
-      />
-      <QuickAddSheet
-        isOpen={isAddingSubtask}
-        onClose={() => setIsAddingSubtask(false)}
-        defaults={{ parentId: task.id }}
       />
     </>
   );

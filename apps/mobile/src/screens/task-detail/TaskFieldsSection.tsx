@@ -13,7 +13,6 @@ import { spacing } from "@/theme";
 import { TaskAncestors } from "./TaskAncestors";
 import { TaskAttributes } from "./TaskAttributes";
 import { TaskNotes } from "./TaskNotes";
-import { TaskProgress } from "./TaskProgress";
 import { TaskTitle } from "./TaskTitle";
 
 type TaskFieldsSectionProps = { task: Task; onClose: () => void };
@@ -33,9 +32,6 @@ export function TaskFieldsSection({ task, onClose }: TaskFieldsSectionProps): Re
         <TaskNotes task={task} isEditable={isOwner} />
       </View>
       <NotesConflicts table="tasks" row={task} />
-      <View style={styles.fields}>
-        <TaskProgress task={task} />
-      </View>
       <TaskAttributes task={task} isOwner={isOwner} />
       <TaskSeriesSection task={task} />
     </>

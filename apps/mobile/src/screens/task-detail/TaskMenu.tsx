@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { DatePickerSheet } from "@/components/dates/DatePickerSheet";
 import { MenuButton } from "@/components/overlays/MenuButton";
 import type { MenuItem } from "@/components/overlays/MenuSheet";
 import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
@@ -7,11 +8,15 @@ import { canDecline } from "@/domain/assignment/actions";
 import { canReportProgress, isTaskOwner } from "@/domain/tasks/permissions";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { useAssignmentActions } from "@/features/assignment/use-assignment-actions";
+import { TaskTimerButton } from "@/features/diary/TaskTimerButton";
 import { AttachFileButton } from "@/features/files/AttachFileButton";
 import { openNewTaskEntry } from "@/features/navigation/open-entry";
 import { MoveTaskSheet } from "@/features/tasks/MoveTaskSheet";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
+
+import { useDuplicateTask } from "./use-duplicate-task";
+import { useShareTask } from "./use-share-task";
 
 type TaskMenuProps = {
   taskId: string;
@@ -25,6 +30,8 @@ export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | nul
   const task = useTableSelector(({ tasks }) => findActiveTask(tasks, taskId));
   const { completeTasks, reopenTasks, deleteTasks } = useTaskActions();
   const { declineTask } = useAssignmentActions();
+  const { startDuplication, datePickerProps } = useDuplicateTask(taskId);
+  const shareTask = useShareTask(taskId);
   const [isMoving, setIsMoving] = useState(false);
   if (!task || !canReportProgress(task, userId)) {
     return null;
@@ -53,9 +60,15 @@ export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | nul
       icon: "time-outline",
       onPress: () => openNewTaskEntry(taskId),
     },
+    { label: translate("taskDetail.share"), icon: "share-outline", onPress: shareTask },
   ];
   if (isTaskOwner(task, userId)) {
     items.push(
+      {
+        label: translate("taskDetail.duplicate.action"),
+        icon: "copy-outline",
+        onPress: startDuplication,
+      },
       {
         label: translate("taskDetail.move"),
         icon: "git-branch-outline",
@@ -80,9 +93,11 @@ export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | nul
 
   return (
     <>
+      <TaskTimerButton task={task} />
       {isTaskOwner(task, userId) && <AttachFileButton taskId={taskId} />}
       <MenuButton title={task.title} items={items} />
       <MoveTaskSheet isOpen={isMoving} onClose={() => setIsMoving(false)} task={task} />
+      <DatePickerSheet {...datePickerProps} />
     </>
   );
 }

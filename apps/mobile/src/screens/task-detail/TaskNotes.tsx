@@ -1,20 +1,20 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { IconButton } from "@/components/buttons/IconButton";
 import { GrowingTextInput } from "@/components/inputs/GrowingTextInput";
-import { LinkedText } from "@/components/links/LinkedText";
+import { MarkdownText } from "@/components/links/MarkdownText";
 import { MAX_NOTES_LENGTH } from "@/domain/tables/field-limits";
 import type { Task } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
-import { findLinks } from "@/lib/links";
-import { createThemedStyles, spacing, typography } from "@/theme";
+import { hasFormatting } from "@/lib/markdown";
+import { createThemedStyles, sizes, spacing, typography } from "@/theme";
 
 import { LengthLimitNotice } from "./LengthLimitNotice";
 import { useAutosavedText } from "./use-autosaved-text";
 import { useSaveNotes } from "./use-edit-task";
 
-/** A link inside an input cannot be tapped, so notes with links are text until they are edited. */
+/** An input shows neither formatting nor links, so such notes are text until they are edited. */
 export function TaskNotes({
   task,
   isEditable,
@@ -30,20 +30,27 @@ export function TaskNotes({
 
   if (!isEditable) {
     return task.notes === "" ? null : (
-      <LinkedText text={task.notes} selectable style={styles.notes} />
+      <View style={styles.formattedNotes}>
+        <MarkdownText text={task.notes} selectable />
+      </View>
     );
   }
 
-  if (!isEditing && findLinks(input.value).length > 0) {
+  if (!isEditing && hasFormatting(input.value)) {
     return (
       <View style={styles.row}>
-        <LinkedText
-          text={input.value}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
           onPress={() => setIsEditing(true)}
-          style={[styles.notes, styles.linkedNotes]}
-        />
+          style={styles.formattedNotes}
+        >
+          <MarkdownText text={input.value} />
+        </Pressable>
         <IconButton
           icon="create-outline"
+          size={sizes.iconMedium}
+          style={styles.editButton}
           color="textSecondary"
           label={translate("taskDetail.editNotes")}
           onPress={() => setIsEditing(true)}
@@ -76,6 +83,7 @@ export function TaskNotes({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: "row", alignItems: "flex-start", marginRight: -spacing.md },
-  notes: { ...typography.body, color: colors.textSecondary, paddingVertical: spacing.xs },
-  linkedNotes: { flex: 1 },
+  notes: { ...typography.body, color: colors.textPrimary, paddingVertical: spacing.xs },
+  formattedNotes: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  editButton: { marginVertical: -spacing.sm },
 }));

@@ -1,37 +1,34 @@
-import { upperFirst } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 import { Keyboard, View } from "react-native";
 
 import { GrowingTextInput } from "@/components/inputs/GrowingTextInput";
-import { Badge } from "@/components/primitives/Badge";
 import { Text } from "@/components/primitives/Text";
+import { useTableSelector } from "@/data/hooks/rows";
 import { MAX_TASK_TITLE_LENGTH } from "@/domain/tables/field-limits";
 import type { Task } from "@/domain/tables/rows";
+import { getSubtaskCounts, getTaskTree } from "@/domain/tasks/task-tree";
 import { TaskCheckbox } from "@/features/tasks/TaskCheckbox";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
-import { type ColorName, createThemedStyles, sizes, spacing, typography } from "@/theme";
+import { createThemedStyles, sizes, spacing, typography } from "@/theme";
 
 import { LengthLimitNotice } from "./LengthLimitNotice";
+import { TaskSummary } from "./TaskSummary";
 import { useAutosavedText } from "./use-autosaved-text";
 import { useEditTask } from "./use-edit-task";
 
-const STATUS_COLORS: Record<Task["status"], ColorName> = {
-  open: "primary",
-  assigned: "warning",
-  accepted: "info",
-  declined: "error",
-  done: "primary",
-};
-
 /** A longer title uses a smaller font, so that the fields below it stay visible. */
 const MAX_LARGE_TITLE_LENGTH = 60;
+const CHECKBOX_SIZE = 26;
 
 export function TaskTitle({ task, isEditable }: { task: Task; isEditable: boolean }): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
   const editTask = useEditTask(task.id);
   const { toggleTask } = useTaskActions();
+  const subtaskCounts = useTableSelector(({ tasks }) =>
+    getSubtaskCounts(getTaskTree(tasks), task.id),
+  );
   const [isFocused, setIsFocused] = useState(false);
   const input = useAutosavedText(task.title, async (text) => {
     const title = text.replace(/\s*\n\s*/g, " ").trim();
@@ -44,7 +41,12 @@ export function TaskTitle({ task, isEditable }: { task: Task; isEditable: boolea
 
   return (
     <View style={styles.row}>
-      <TaskCheckbox task={task} onPress={() => toggleTask(task)} />
+      <TaskCheckbox
+        task={task}
+        size={CHECKBOX_SIZE}
+        progress={subtaskCounts.doneCount / Math.max(subtaskCounts.totalCount, 1)}
+        onPress={() => toggleTask(task)}
+      />
       <View style={styles.field}>
         {isEditable ? (
           <GrowingTextInput
@@ -68,12 +70,7 @@ export function TaskTitle({ task, isEditable }: { task: Task; isEditable: boolea
         {isFocused && input.value.length >= MAX_TASK_TITLE_LENGTH && (
           <LengthLimitNotice maxLength={MAX_TASK_TITLE_LENGTH} />
         )}
-      </View>
-      <View style={styles.status}>
-        <Badge
-          label={upperFirst(translate(`tasks.status.${task.status}`))}
-          color={STATUS_COLORS[task.status]}
-        />
+        <TaskSummary task={task} subtaskCounts={subtaskCounts} />
       </View>
     </View>
   );
@@ -84,15 +81,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: "row",
     alignItems: "flex-start",
-    marginLeft: (sizes.checkbox - sizes.touchTarget) / 2,
+    marginLeft: (CHECKBOX_SIZE - sizes.touchTarget) / 2,
+    gap: spacing.xxs,
+    paddingBottom: spacing.sm,
   },
   field: { flex: 1 },
-  title: { ...typography.title, paddingVertical: spacing.sm },
+  title: { ...typography.title, paddingTop: spacing.sm, paddingBottom: spacing.xxs },
   longTitle: {
     ...typography.headline,
     letterSpacing: 0,
-    paddingVertical: (sizes.touchTarget - typography.headline.lineHeight) / 2,
+    paddingTop: (sizes.touchTarget - typography.headline.lineHeight) / 2,
   },
   doneTitle: { color: colors.textSecondary },
-  status: { minHeight: sizes.touchTarget, justifyContent: "center", marginLeft: spacing.sm },
 }));

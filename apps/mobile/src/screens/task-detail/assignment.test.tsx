@@ -4,6 +4,7 @@ import type { Task } from "@/domain/tables/rows";
 import { buildTask, USER_ID } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
 import { renderApp, runDelayedWork } from "@/test/render-app";
+import { openTaskAttribute } from "@/test/task-detail";
 import { TEAM_ROWS, TEAMMATE_ID } from "@/test/team";
 
 const TASK_ID = "task-1";
@@ -21,7 +22,7 @@ test("assigns the open subtasks too when the owner agrees", async () => {
   const { pressDialogButton } = spyOnDialogs();
   const { user, server } = await renderTeamTask({}, [buildTask({ parentId: TASK_ID })]);
 
-  await user.press(screen.getByLabelText("Assign"));
+  await openTaskAttribute(user, "Assign");
   await user.press(screen.getByText("Jonas Berg"));
   await pressDialogButton("Task and subtasks");
   await runDelayedWork();
@@ -36,7 +37,7 @@ test("explains that a repeating task cannot be assigned", async () => {
   const { getDialog } = spyOnDialogs();
   const { user } = await renderTeamTask({ recurrenceRule: "FREQ=DAILY" });
 
-  await user.press(screen.getByLabelText("Assign"));
+  await openTaskAttribute(user, "Assign");
 
   expect(getDialog().title).toBe("A task can't both repeat and be assigned");
 });
@@ -53,7 +54,8 @@ test("shows the assignee who assigned the task, and no way to edit it", async ()
   await renderTeamTask({ ...ASSIGNED_TO_USER, priority: 1 });
 
   expect(screen.getByText("Jonas Berg assigned this to you")).toBeOnTheScreen();
-  expect(screen.queryByLabelText(/^(Title|Notes|Urgent|Add subtask)$/)).not.toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^(Title|Notes|Urgent)$/)).not.toBeOnTheScreen();
+  expect(screen.queryByText("Add subtask")).not.toBeOnTheScreen();
 });
 
 test("accepts a task while offline", async () => {

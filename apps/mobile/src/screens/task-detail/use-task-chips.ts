@@ -7,8 +7,8 @@ import { useTeammateName } from "@/features/team/use-teammates";
 import { useFormatters, useTranslate } from "@/i18n";
 import { getDateInZone, type TimeRange } from "@/lib/time";
 
-/** Each is offered by a chip of its own while it is unset. */
-export const MAIN_ATTRIBUTES = [
+/** In display order. */
+export const TASK_ATTRIBUTES = [
   "schedule",
   "dueDate",
   "priority",
@@ -17,11 +17,14 @@ export const MAIN_ATTRIBUTES = [
   "assignee",
   "recurrence",
   "reminder",
+  "estimate",
+  "progress",
+  "deferDate",
+  "someday",
+  "parent",
 ] as const;
-/** While unset, these are listed only in the "More" menu. */
-export const PLANNING_ATTRIBUTES = ["deferDate", "someday", "estimate"] as const;
 
-export type TaskAttribute = (typeof MAIN_ATTRIBUTES | typeof PLANNING_ATTRIBUTES)[number];
+export type TaskAttribute = (typeof TASK_ATTRIBUTES)[number];
 
 /** Returns the chip of each attribute of `task`; undefined for one that is unset. */
 export function useTaskChips(
@@ -54,7 +57,7 @@ export function useTaskChips(
 
   // A reminder before the start has no effect while the task has no block.
   const reminder = task.reminderAt || task.scheduledStart ? describeReminder(task) : null;
-  const { dueDate, deferUntilDate } = task;
+  const { dueDate, deferUntilDate, percentDone } = task;
 
   return {
     ...getAttributeChips(task),
@@ -62,6 +65,9 @@ export function useTaskChips(
     dueDate: dueDate ? getDueDateChip(dueDate) : undefined,
     assignee: task.assigneeId ? { label: assigneeName, icon: "people-outline" } : undefined,
     reminder: reminder ? { label: reminder, icon: "notifications-outline" } : undefined,
+    progress: percentDone > 0 ? { label: `${percentDone}%`, icon: "pie-chart-outline" } : undefined,
+    // The path above the title shows the parent.
+    parent: undefined,
     deferDate: deferUntilDate
       ? {
           label: translate("tasks.metadata.deferred", { date: formatDate(deferUntilDate, today) }),

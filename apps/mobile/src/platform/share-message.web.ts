@@ -1,10 +1,10 @@
-export function canShareLink(): boolean {
+export function canShareMessage(): boolean {
   return "share" in navigator;
 }
 
-export async function shareLink(url: string): Promise<void> {
+export async function shareMessage(message: string): Promise<void> {
   try {
-    await navigator.share({ url });
+    await navigator.share({ text: message });
   } catch (error) {
     const isDismissal = error instanceof DOMException && error.name === "AbortError";
     if (!isDismissal) {
