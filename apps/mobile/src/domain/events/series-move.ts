@@ -4,8 +4,7 @@ import { isEqual } from "es-toolkit";
 
 import { getEventTimeZone } from "@/domain/recurrence/event-occurrences";
 import { isMeasuredInDays } from "@/domain/recurrence/pattern";
-import { getFirstOccurrenceDate } from "@/domain/recurrence/repeat-choices";
-import { buildRule, parseRepeatOptions, replaceRuleEnd } from "@/domain/recurrence/repeat-options";
+import { replaceRuleEnd } from "@/domain/recurrence/repeat-options";
 import { parseRule } from "@/domain/recurrence/rule";
 import { listOccurrenceDates } from "@/domain/recurrence/series";
 import { type DateShift, shiftSeries } from "@/domain/recurrence/shift-rule";
@@ -20,6 +19,7 @@ import {
   serializeTimeRange,
 } from "@/lib/time";
 
+import { getPartShift } from "./series-part-shift";
 import {
   getDateSeries,
   getPartEnd,
@@ -44,21 +44,6 @@ function getWallClockTimes(event: CalendarEvent): { timeOfDayMs: number; duratio
     // In a repeated hour, the wall-clock end can precede the start.
     durationMs: endMs > startMs ? endMs - startMs : Date.parse(event.end) - Date.parse(event.start),
   };
-}
-
-/** Returns the move of the first date that the pattern of `part` selects from the moved one on. */
-function getPartShift(part: SeriesPart, { before, after }: OccurrenceMove): DateShift {
-  const movedDate = getStartDate(before);
-  const options = parseRepeatOptions(
-    part.recurrenceRule,
-    getStartDate(part),
-    getEventTimeZone(part),
-  );
-  const fromDate =
-    options && part.id !== before.id
-      ? getFirstOccurrenceDate(buildRule({ ...options, end: { kind: "never" } }), movedDate)
-      : movedDate;
-  return { fromDate, toDate: addDays(fromDate, countDaysBetween(movedDate, getStartDate(after))) };
 }
 
 /** Returns the date of the last occurrence, if `part` is monthly or yearly and has an end date. */
@@ -102,8 +87,8 @@ function movePart(
   part: SeriesPart,
   singles: CalendarEvent[],
   move: OccurrenceMove,
+  shift: DateShift,
 ): CalendarEvent[] {
-  const shift = getPartShift(part, move);
   const { rule, shiftDate, movedDays } = shiftSeries(
     part.recurrenceRule,
     shift,
@@ -149,13 +134,18 @@ function moveListedDates(singles: CalendarEvent[], move: OccurrenceMove): Calend
 export function moveSeriesRows(rows: CalendarEvent[], move: OccurrenceMove): CalendarEvent[] {
   const parts = rows.filter(isSeriesPart);
   const singles = rows.filter((row) => !isSeriesPart(row));
+  const { before, after } = move;
+  const shift = { fromDate: getStartDate(before), toDate: getStartDate(after) };
+  const movedPart = parts.find((part) =>
+    isSeriesPart(before) ? part.id === before.id : hasTimesOfPart(before, part),
+  );
   const movedRows =
     parts.length === 0
       ? moveListedDates(singles, move)
       : parts.flatMap((part) => {
           const partSingles = singles.filter((single) => hasTimesOfPart(single, part));
-          return movePart(part, partSingles, move);
+          return movePart(part, partSingles, move, getPartShift(part, movedPart, shift));
         });
-  const movedRowsById = new Map([move.after, ...movedRows].map((row) => [row.id, row]));
+  const movedRowsById = new Map([after, ...movedRows].map((row) => [row.id, row]));
   return rows.map((row) => movedRowsById.get(row.id) ?? row);
 }

@@ -1,6 +1,6 @@
 // Applies a new pattern or a new end to the parts of a series. A row that a function omits from its
 // result has no occurrence left.
-import { isEqual } from "es-toolkit";
+import { difference, isEqual, uniq } from "es-toolkit";
 
 import { getEventTimeZone } from "@/domain/recurrence/event-occurrences";
 import { getFirstMatchingDate } from "@/domain/recurrence/repeat-choices";
@@ -10,19 +10,31 @@ import {
   type RepeatEnd,
   replaceRuleEnd,
 } from "@/domain/recurrence/repeat-options";
-import { createDateSeries, findNextOccurrenceStart } from "@/domain/recurrence/series";
+import {
+  createDateSeries,
+  findNextOccurrenceStart,
+  listOccurrenceDates,
+} from "@/domain/recurrence/series";
 import { shiftRule } from "@/domain/recurrence/shift-rule";
 import type { CalendarEvent } from "@/domain/tables/rows";
-import { addDays, type CalendarDate, getUtcDate, getUtcMidnightMs } from "@/lib/time";
+import {
+  addDays,
+  type CalendarDate,
+  formatInstant,
+  getUtcDate,
+  getUtcMidnightMs,
+} from "@/lib/time";
 
 import { getOccurrenceTimes, getStartMsOnDate } from "./series-edits";
 import type { OccurrenceMove } from "./series-move";
 import {
   countDatesThrough,
+  getDateSeries,
   getPartEnd,
   getSeriesEnd,
   getStartDate,
   isSeriesPart,
+  listExcludedDates,
   listPeriods,
   type SeriesPart,
 } from "./series-rows";
@@ -60,6 +72,20 @@ function replaceSeriesPattern(parts: SeriesPart[], rule: string): SeriesPart[] {
       recurrenceRule: replaceRuleEnd(pattern, lastDate ? { kind: "date", date: lastDate } : NO_END),
     };
   });
+}
+
+function hasDate(part: SeriesPart, date: CalendarDate): boolean {
+  return listOccurrenceDates(getDateSeries(part), date, addDays(date, 1)).length > 0;
+}
+
+/** Excludes each date that `part` has gained over `rows`, if a single occurrence is already on it. */
+function excludeOccupiedDates(part: SeriesPart, rows: CalendarEvent[]): SeriesPart {
+  const previousParts = rows.filter(isSeriesPart);
+  const singleDates = rows.filter((row) => !isSeriesPart(row)).map(getStartDate);
+  const starts = difference(uniq(singleDates), listExcludedDates(part))
+    .filter((date) => hasDate(part, date) && !previousParts.some((each) => hasDate(each, date)))
+    .map((date) => formatInstant(getStartMsOnDate(part, date)));
+  return { ...part, excludedOccurrenceStarts: [...part.excludedOccurrenceStarts, ...starts] };
 }
 
 /** Ends `parts` at `end`, whose count starts at the first of them. */
@@ -110,7 +136,9 @@ export function applyRuleChange(
 ): CalendarEvent[] {
   const parts = rows.filter(isSeriesPart);
   const singles = rows.filter((row) => !isSeriesPart(row));
-  const patternParts = pattern ? replaceSeriesPattern(parts, pattern) : parts;
+  const patternParts = pattern
+    ? replaceSeriesPattern(parts, pattern).map((part) => excludeOccupiedDates(part, rows))
+    : parts;
   const nextParts = replaceSeriesEnd(patternParts, end ?? getSeriesEnd(parts));
   if (!end) {
     return [...nextParts, ...singles];

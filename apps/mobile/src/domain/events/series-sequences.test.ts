@@ -11,6 +11,7 @@ import {
   addDays,
   addMonths,
   addWeeks,
+  countDaysBetween,
   getDayRange,
   getInstantMs,
   MINUTES_PER_HOUR,
@@ -23,7 +24,15 @@ import { deleteEvent, editEvent } from "./actions";
 import { getSeriesRule, listSeriesRows } from "./series-rows";
 import type { EventScope } from "./series-scope";
 
-type Occurrence = { date: string; hour: number; minutes: number; title: string; location: string };
+/** `seriesDate` is the date before any step. */
+type Occurrence = {
+  seriesDate: string;
+  date: string;
+  hour: number;
+  minutes: number;
+  title: string;
+  location: string;
+};
 type Step = { kind: string; scope: EventScope; index: number; value: number; isUndone: boolean };
 
 const TIME_ZONE = "Europe/Berlin";
@@ -109,9 +118,14 @@ function applyStepToList(occurrences: Occurrence[], step: Step): Occurrence[] {
   }
   return occurrences.map((occurrence) => {
     const keepsOwnTime = isTimeEdit && occurrence.minutes === OWN_MINUTES && occurrence !== target;
-    return scopeOccurrences.includes(occurrence) && !keepsOwnTime
-      ? editOccurrence(occurrence, step)
-      : occurrence;
+    if (!scopeOccurrences.includes(occurrence) || keepsOwnTime) {
+      return occurrence;
+    }
+    const takesTargetDay = step.kind === "shiftDay" && target.minutes !== OWN_MINUTES;
+    const date = takesTargetDay
+      ? addDays(occurrence.seriesDate, countDaysBetween(target.seriesDate, target.date))
+      : occurrence.date;
+    return editOccurrence({ ...occurrence, date }, step);
   });
 }
 
@@ -165,7 +179,11 @@ test.each(SERIES)(
 
     const property = fc.property(fc.array(randomStep, { minLength: 1, maxLength: 10 }), (steps) => {
       const details = { hour: 9, minutes: 60, title: "Standup", location: "" };
-      let expected = range(OCCURRENCE_COUNT).map((index) => ({ ...details, date: getDate(index) }));
+      let expected = range(OCCURRENCE_COUNT).map((index) => ({
+        ...details,
+        seriesDate: getDate(index),
+        date: getDate(index),
+      }));
       const event = buildEvent({
         ...getTimes(expected[0]),
         title: "Standup",

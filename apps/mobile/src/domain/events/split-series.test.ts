@@ -122,6 +122,40 @@ test("a moved occurrence gives all events its new time, but not its day", () => 
   expect(listTexts(context)).toEqual(["01-12T15 A", "01-20T15 A", "01-26T15 A"]);
 });
 
+test("a new pattern adds no second event on the day of a moved occurrence", () => {
+  const context = buildSeries(
+    `${TUESDAYS};COUNT=3`,
+    buildEdit("01-19", "this", buildTimes("01-21T09")),
+    buildEdit("01-21", "all", { recurrenceRule: "FREQ=WEEKLY;BYDAY=TH;COUNT=3" }),
+  );
+
+  expect(listTexts(context)).toEqual(["01-14T09 A", "01-21T09 A", "01-28T09 A"]);
+});
+
+describe("moving all events to Thursday", () => {
+  test.each(["01-25", "01-28", "01-30"])("includes those that were moved to %s", (day) => {
+    const context = buildSeries(
+      `${TUESDAYS};COUNT=4`,
+      buildEdit("01-26", "following", buildTimes(`${day}T09`)),
+      buildEdit("01-12", "all", buildTimes("01-14T09")),
+    );
+
+    expect(listTexts(context)).toEqual(["01-14T09 A", "01-21T09 A", "01-28T09 A", "02-04T09 A"]);
+  });
+
+  test("leaves a later monthly pattern on its day", () => {
+    const context = buildSeries(
+      `${TUESDAYS};UNTIL=20270228`,
+      buildEdit("01-26", "following", {
+        recurrenceRule: "FREQ=MONTHLY;BYMONTHDAY=26;UNTIL=20270228",
+      }),
+      buildEdit("01-12", "all", buildTimes("01-14T09")),
+    );
+
+    expect(listTexts(context)).toEqual(["01-14T09 A", "01-21T09 A", "01-26T09 A", "02-26T09 A"]);
+  });
+});
+
 test("a new time applies to all imported dates of a series without a rule", () => {
   const events = ["01-12T09", "01-21T09"].map((start) =>
     buildEvent({ ...buildTimes(start), title: "A", seriesId: "series" }),
