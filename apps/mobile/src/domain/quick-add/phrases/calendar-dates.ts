@@ -154,6 +154,21 @@ function isMonth(number: number | undefined): boolean {
   return number !== undefined && number >= 1 && number <= MONTHS_PER_YEAR;
 }
 
+/** Whether a time that starts something is next: "15 Uhr" or "um 3", unlike "bis 10 Uhr" or "2h". */
+function isAtStartTime(scanner: Scanner): boolean {
+  const { rangeEnd, hourArticles, timePrepositions, hourSymbols } = scanner.words;
+  if (scanner.isAt(rangeEnd) && !scanner.isAt(hourArticles, scanner.index + 1)) {
+    return false;
+  }
+  const time = scanner.peek(() => {
+    const hasPreposition = scanner.skip(timePrepositions);
+    const typed = readTimeOfDay(scanner);
+    const isClear = typed?.notation !== "number" && !scanner.isAfter(hourSymbols);
+    return hasPreposition || isClear ? typed : undefined;
+  });
+  return time !== undefined;
+}
+
 /** Reads "1/20", "20/1/27" or "20.1.", in the order of the locale. */
 function readYearLastDate(scanner: Scanner): PartialDate | undefined {
   const startIndex = scanner.index;
@@ -165,7 +180,11 @@ function readYearLastDate(scanner: Scanner): PartialDate | undefined {
   const hasFinalDot = !yearDigits && scanner.skipAttached(scanner.words.ordinalSuffixes);
   // "20.1" is usually a decimal, a version or a time.
   const hasDateForm =
-    hasFinalDot || second.startsWith("0") || isAfterDayPreposition(scanner, startIndex);
+    hasFinalDot ||
+    second.startsWith("0") ||
+    isAfterDayPreposition(scanner, startIndex) ||
+    (second.length === 1 && scanner.isAfter(scanner.words.weekdays, startIndex)) ||
+    isAtStartTime(scanner);
   const isDecimal = separator === "." && !yearDigits && (scanner.isMonthFirst || !hasDateForm);
   const isMonthFirst = scanner.isMonthFirst && isMonth(Number(first));
   const [month, dayOfMonth] = (isMonthFirst ? [first, second] : [second, first]).map(Number);

@@ -1,8 +1,9 @@
 import type { Reader, Scanner } from "@/domain/quick-add/scanner/scanner";
 
+import { INVALID_DAY, readDayNumber } from "./calendar-dates";
 import { readDayRange } from "./day-ranges";
 import { readDay } from "./days";
-import { isAfterNumberLabel } from "./numbers";
+import { isAfterNumberLabel, readDigits } from "./numbers";
 import { addPeriod } from "./periods";
 import { readDelay, readMonth, readRelativePeriod } from "./relative-days";
 import type { Confidence, Day, Reading } from "./types";
@@ -134,6 +135,20 @@ export function readStartMonthPhrase(scanner: Scanner): Reading | undefined {
   return month && month.date >= scanner.today
     ? { parts: { day: { date: month.date } }, confidence: "introduced" }
     : undefined;
+}
+
+/** Reads "in March", "Friday's" or "KW 5", but not the start of "check in March 3". */
+export function readUnresolvedDayPhrase(scanner: Scanner): Reading | undefined {
+  const { unresolvedDays, numberLabels, months } = scanner.words;
+  if (!scanner.skip(unresolvedDays)) {
+    return undefined;
+  }
+  if (scanner.isAfter(numberLabels)) {
+    readDigits(scanner);
+  }
+  return scanner.isAfter(months) && scanner.peek(readDayNumber)
+    ? undefined
+    : { parts: { day: INVALID_DAY }, confidence: "invalid" };
 }
 
 export function readSomedayPhrase(scanner: Scanner): Reading | undefined {

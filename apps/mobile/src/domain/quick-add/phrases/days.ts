@@ -9,7 +9,13 @@ import {
   getWeekday,
 } from "@/lib/time";
 
-import { INVALID_DAY, readDateWithMonth, readMarkedDayNumber, resolveDate } from "./calendar-dates";
+import {
+  INVALID_DAY,
+  readDateWithMonth,
+  readDayNumber,
+  readMarkedDayNumber,
+  resolveDate,
+} from "./calendar-dates";
 import { readPosition } from "./numbers";
 import { addPeriod, getUpcomingWeekday, getWeekdayInWeek, PERIODS, readPeriod } from "./periods";
 import {
@@ -24,6 +30,7 @@ import {
   readWeekend,
   readWorkingDayDelay,
 } from "./relative-days";
+import { readTimeOfDay } from "./time-ranges";
 import type { Day, RelativePeriod } from "./types";
 
 /** Returns the day in `period` that has the weekday or the number of `date`. */
@@ -50,12 +57,20 @@ function readDate(scanner: Scanner): Day | undefined {
   return date && resolveDate(date, scanner.today);
 }
 
+/** Reads the rest of "Fri 22". The number of "Fri 10" is an hour instead. */
+function readUnmarkedDate(scanner: Scanner): Day | undefined {
+  const date = scanner.peek(readTimeOfDay) ? undefined : readDayNumber(scanner);
+  return date && scanner.isAtWordEnd() && !scanner.isAtContentWord()
+    ? resolveDate(date, scanner.today)
+    : undefined;
+}
+
 /** Reads "Friday, Jan 15" or "Friday the 15th". The day is invalid if the two disagree. */
 function readWeekdayWithDate(scanner: Scanner): Day | undefined {
   const weekday = readWeekday(scanner);
   scanner.skipSymbol(",");
   const hasParenthesis = scanner.skipSymbol("(");
-  const day = weekday && readDate(scanner);
+  const day = weekday && (scanner.read(readDate) ?? readUnmarkedDate(scanner));
   if (!day || (hasParenthesis && !scanner.skipSymbol(")"))) {
     return undefined;
   }

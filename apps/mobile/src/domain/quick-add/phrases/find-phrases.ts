@@ -6,6 +6,7 @@ import {
   readPurposeDayPhrase,
   readSomedayPhrase,
   readStartMonthPhrase,
+  readUnresolvedDayPhrase,
 } from "./day-phrases";
 import { readDurationPhrase } from "./durations";
 import { readDailyDayPartPhrase, readHabitPhrase } from "./habit-phrases";
@@ -44,6 +45,8 @@ const AFTER_DAY_READERS = [readDayPartAfterDay, readDurationPhrase, readTimeAfte
 const AFTER_TIME_READERS = [readDayAfterTime].map(requireWordEnd);
 /** In "pack for tomorrow every night", the day is not where the repeat starts. */
 const ONE_TIME_READERS = [readPurposeDayPhrase].map(requireWordEnd);
+/** After a repeat, "in March" is its period. */
+const BEFORE_REPEAT_READERS = [readUnresolvedDayPhrase].map(requireWordEnd);
 const END_TIME_READERS = [readEndTimePhrase].map(requireWordEnd);
 const REPEAT_READERS = [readRepeatPhrase, readHabitPhrase, readDailyDayPartPhrase].map(
   requireWordEnd,
@@ -99,7 +102,11 @@ function scanLine(scanner: Scanner, readers: Reader<Reading>[]): Phrase[] {
     const startIndex = scanner.index;
     const reading =
       scanner.canStartPhrase() &&
-      scanner.readLongest([...listContinuationReaders(scanner, phrases), ...readers]);
+      scanner.readLongest([
+        ...listContinuationReaders(scanner, phrases),
+        ...readers,
+        ...(phrases.some(({ parts }) => parts.repeat) ? [] : BEFORE_REPEAT_READERS),
+      ]);
     if (reading) {
       phrases.push({ ...reading, startIndex, endIndex: scanner.index });
     } else {

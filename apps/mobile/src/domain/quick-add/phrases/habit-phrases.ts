@@ -28,21 +28,23 @@ function hasHabitualForm(scanner: Scanner, startIndex: number): boolean {
 
 /** Whether the range from `startIndex` means every week: "Mon-Fri", "Mon-Thu 9am", "de lunes a jueves". */
 function isHabitualRange(scanner: Scanner, weekdays: number[], startIndex: number): boolean {
+  const hasHabitualStart = scanner.isAfter(scanner.words.habitualRangeStart, startIndex);
+  const isChange =
+    !hasHabitualStart &&
+    scanner.isAfter(scanner.words.rangeStart, startIndex) &&
+    scanner.includes(scanner.words.changeVerbs);
   if (
     weekdays.length < MIN_HABITUAL_RANGE_LENGTH ||
     !scanner.isAt(scanner.words.weekdays, startIndex) ||
     scanner.includes(scanner.words.relativeWeeks) ||
-    scanner.includes(scanner.words.absences)
+    scanner.includes(scanner.words.absences) ||
+    isChange
   ) {
     return false;
   }
   const isWorkweek = weekdays[0] === MONDAY && weekdays.length >= WORKING_WEEKDAYS.length;
   const time = scanner.peek(readTimeAfterDay) ?? scanner.peek(readIntroducedTimePhrase);
-  return (
-    time !== undefined ||
-    isWorkweek ||
-    scanner.isAfter(scanner.words.habitualRangeStart, startIndex)
-  );
+  return time !== undefined || isWorkweek || hasHabitualStart;
 }
 
 /** Reads weekdays that repeat by their form alone, without a word such as "every". */

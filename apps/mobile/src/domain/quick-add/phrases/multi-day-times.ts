@@ -1,4 +1,5 @@
 import type { Scanner } from "@/domain/quick-add/scanner/scanner";
+import { countDaysBetween } from "@/lib/time";
 
 import { readClockTime } from "./clock-times";
 import { readDay } from "./days";
@@ -29,8 +30,9 @@ export function readMultiDayTimePhrase(scanner: Scanner): Reading | undefined {
   const lastDate = getDateFrom(last.day, date);
   const isValid =
     date >= scanner.today && lastDate > date && !scanner.includes(scanner.words.changeVerbs);
+  const time = { start: first.time, end: last.time, dayCount: countDaysBetween(date, lastDate) };
   return {
-    parts: { day: { date, lastDate }, time: { start: first.time, end: last.time } },
+    parts: { day: { date, lastDate }, time },
     confidence: isValid ? "certain" : "invalid",
   };
 }

@@ -74,6 +74,10 @@ export function readTimePhrase(scanner: Scanner): Reading | undefined {
     return undefined;
   }
   const parts = { time: typed.time };
+  // In "reschedule 3pm meeting", the time describes the object.
+  if (scanner.isAfter(scanner.words.changeVerbs, startIndex) && scanner.isAtContentWord()) {
+    return undefined;
+  }
   if (typed.notation === "marked") {
     return { parts, confidence: "certain" };
   }

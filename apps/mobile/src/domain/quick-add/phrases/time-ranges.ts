@@ -1,7 +1,8 @@
 import type { Scanner } from "@/domain/quick-add/scanner/scanner";
 import { MINUTES_PER_HOUR } from "@/lib/time";
 
-import { type Notation, readClockTime, type TypedTime } from "./clock-times";
+import { isPlainHour, type Notation, readClockTime, type TypedTime } from "./clock-times";
+import { isAfterNumberLabel } from "./numbers";
 import type { TimeOfDay } from "./types";
 
 type TypedTimeOfDay = { time: TimeOfDay & { start: TypedTime }; notation: Notation };
@@ -26,19 +27,37 @@ export function readEndTime(scanner: Scanner): TypedTime | undefined {
   return end.notation === "number" && hasDateForm ? undefined : end;
 }
 
+/** Whether the number at `startIndex` belongs to the title: "room 4 - 2pm", "bus 12 a las 3". */
+function isNumberBeforeTime(scanner: Scanner, startIndex: number): boolean {
+  const { rangeStart, hourArticles, between, dash, weakNumberLabels } = scanner.words;
+  const isIntroduced = [rangeStart, hourArticles, between].some((words) =>
+    scanner.isAfter(words, startIndex),
+  );
+  if (isIntroduced || scanner.isAttached()) {
+    return false;
+  }
+  return scanner.isAt(dash)
+    ? scanner.isAfter(weakNumberLabels, startIndex) || isAfterNumberLabel(scanner, startIndex)
+    : scanner.isAt(hourArticles, scanner.index + 1);
+}
+
 /** Reads "3pm", "3-5pm" or "3pm EST". `rangeEnd` joins the two times of a range. */
 export function readTimeOfDay(
   scanner: Scanner,
   rangeEnd = scanner.words.rangeEnd,
 ): TypedTimeOfDay | undefined {
   const { hourArticles, dash, timeZones } = scanner.words;
+  const startIndex = scanner.index;
   const startHasArticle = scanner.isAfter(hourArticles);
   const start = readClockTime(scanner);
   if (!start) {
     return undefined;
   }
   const end = scanner.read(() => {
-    if (!scanner.skip(rangeEnd)) {
+    if (
+      (isPlainHour(start) && isNumberBeforeTime(scanner, startIndex)) ||
+      !scanner.skip(rangeEnd)
+    ) {
       return undefined;
     }
     // A number in another form than the start is a count: "3pm - 2 tickets", "a las 5 a 3 clientes".

@@ -24,7 +24,13 @@ export type ClockTime = {
   is24Hour?: boolean;
 };
 
-export type TimeOfDay = { start: ClockTime; end?: ClockTime; timeZone?: string };
+export type TimeOfDay = {
+  start: ClockTime;
+  end?: ClockTime;
+  /** The days from `start` to `end`, if each was typed with its own day. */
+  dayCount?: number;
+  timeZone?: string;
+};
 
 /** The days that a repeat selects within each of its periods. */
 export type RepeatDays = {

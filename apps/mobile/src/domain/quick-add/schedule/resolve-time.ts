@@ -50,6 +50,18 @@ function findStatedMinute(time: ClockTime, contextHour?: number): number | undef
   return time.is24Hour ? time.minute : undefined;
 }
 
+function getDefaultMinute(time: ClockTime): number {
+  return getNextMinute(time.minute, DEFAULT_EARLIEST_HOUR * MINUTES_PER_HOUR);
+}
+
+/** Times on different days say nothing about each other's half of the day. */
+function resolveMultiDayTime(start: ClockTime, end: ClockTime, dayCount: number): ResolvedTime {
+  return {
+    startMinute: findStatedMinute(start) ?? getDefaultMinute(start),
+    endMinute: (findStatedMinute(end) ?? getDefaultMinute(end)) + dayCount * MINUTES_PER_DAY,
+  };
+}
+
 /** Returns the start that the end of a range implies: 11:00 for "11-1pm", 06:00 for "6-14". */
 function findStartFromEnd(start: ClockTime, end: ClockTime): number | undefined {
   const endMinute = end.earliestHour === undefined ? undefined : findStatedMinute(end);
@@ -77,14 +89,16 @@ export function resolveTime(
     return dayPart && { startMinute: DAY_PART_HOURS[dayPart] * MINUTES_PER_HOUR };
   }
   const { start, end = endTime } = time;
+  if (end && time.dayCount) {
+    return resolveMultiDayTime(start, end, time.dayCount);
+  }
   const contextHour = dayPart
     ? DAY_PART_EARLIEST_HOURS[dayPart]
     : activity && ACTIVITY_EARLIEST_HOURS[activity];
   const statedMinute =
     findStatedMinute(start, end?.earliestHour === undefined ? contextHour : undefined) ??
     (end && findStartFromEnd(start, end));
-  const minute =
-    statedMinute ?? getNextMinute(start.minute, DEFAULT_EARLIEST_HOUR * MINUTES_PER_HOUR);
+  const minute = statedMinute ?? getDefaultMinute(start);
   // "Tonight at 1am" is after the midnight that ends today.
   const startMinute =
     dayPart === "night" ? getNextMinute(minute, MINUTES_PER_HALF_DAY, MINUTES_PER_DAY) : minute;

@@ -10,10 +10,11 @@ import { findPlanningObject, isBeforeNoun, trimGroup } from "./surrounding-words
 const NO_DATE_SORT_KEY = "9999";
 const MAX_ABBREVIATION_LENGTH = 3;
 
-/** Whether `phrase` is the "Sat" of "Sat football 10am". */
-function isLeadingWeekdayAbbreviation(scanner: Scanner, { parts, endIndex }: Phrase): boolean {
+/** Whether `phrase` is the "Sat" of "Sat football 10am", or the "2/3" of "2/3 dentist 3pm". */
+function isLeadingShortDay(scanner: Scanner, { parts, endIndex }: Phrase): boolean {
   const length = scanner.tokens[0]?.text.length ?? 0;
-  return parts.day?.cycle === "week" && endIndex === 1 && length <= MAX_ABBREVIATION_LENGTH;
+  const isWeekdayOrDate = parts.day?.cycle === "week" || parts.day?.cycle === "year";
+  return isWeekdayOrDate && endIndex === 1 && length <= MAX_ABBREVIATION_LENGTH;
 }
 
 /**
@@ -62,9 +63,7 @@ export function selectPhrases(scanner: Scanner, candidates: readonly Phrase[]): 
 
   // A time needs a day, so a doubtful day is then more probable than today.
   if (mergeParts(phrases).time && !hasDate(mergeParts(phrases))) {
-    const abbreviation = candidates.filter((phrase) =>
-      isLeadingWeekdayAbbreviation(scanner, phrase),
-    );
+    const abbreviation = candidates.filter((phrase) => isLeadingShortDay(scanner, phrase));
     const doubtfulDays = doubtfulGroups.filter((group) => hasDate(mergeParts(group)));
     phrases = takeCompatibleGroups([abbreviation, ...doubtfulDays], phrases);
   }

@@ -53,6 +53,7 @@ test.each([
   ["Oma [Sonntag] zum Essen einladen", "2027-01-17"],
   ["[Morgen] so viel wie möglich packen", "2027-01-14"],
   ["Miete [am Ersten] zahlen", "2027-02-01"],
+  ["Zahnarzt [Fr 22.1]", "2027-01-22"],
 ])("reads the day of %p", (sentence, schedule) => {
   expect(parseSentence("de-DE", sentence)).toEqual({
     title: removeBracketedWords(sentence),
@@ -113,6 +114,9 @@ test.each([
   ["[Freitag Abend] im Kino treffen", "2027-01-15 19:00-20:00"],
   ["Treffen [morgen um 10] Jan", "2027-01-14 10:00-11:00"],
   ["[Morgen 10 Uhr] Wochen-Planung", "2027-01-14 10:00-11:00"],
+  ["Blutabnahme [3.2 8.10 Uhr]", "2027-02-03 08:10-09:10"],
+  ["Zahnarzt [am 22 um 15 Uhr]", "2027-01-22 15:00-16:00"],
+  ["Wäsche [in ner halben Stunde]", "2027-01-13 10:30-11:30"],
 ])("reads the time of %p", (sentence, schedule) => {
   expect(parseSentence("de-DE", sentence)).toEqual({
     title: removeBracketedWords(sentence),
@@ -323,6 +327,8 @@ test.each([
   "Seite 12 bis 15 korrigieren",
   "Kapitel 3.1 bis 3.4 lesen",
   "Am ersten Bericht arbeiten",
+  "Zahnarzt KW 5 15 Uhr",
+  "Brunch Ostermontag 11 Uhr",
 ])("leaves %p whole", (title) => {
   expect(parseSentence("de-DE", title)).toEqual({ title, schedule: "" });
 });

@@ -136,6 +136,10 @@ test.each([
   ["Leave [at 4pm] to 5th Avenue", "2027-01-13 16:00-17:00"],
   ["Pack bag for tomorrow [tonight]", "2027-01-13 20:00-21:00"],
   ["Work on the first slide [at 3pm]", "2027-01-13 15:00-16:00"],
+  ["Dentist [Fri 22 at 3pm]", "2027-01-22 15:00-16:00"],
+  ["[2/3] dentist [3pm]", "2027-02-03 15:00-16:00"],
+  ["Meeting room 4 [- 2pm]", "2027-01-13 14:00-15:00"],
+  ["Check in [March 3 at 2pm]", "2027-03-03 14:00-15:00"],
 ])("reads the time of %p", (sentence, schedule) => {
   expect(parseSentence("en-US", sentence)).toEqual({
     title: removeBracketedWords(sentence),
@@ -454,6 +458,11 @@ test.each([
   "Review the last quarterly report",
   "Send 2nd monthly payment",
   "Enjoy every second",
+  "Dentist in March at 3pm",
+  "Brunch on Mother's Day at 11am",
+  "Prep for tomorrow's 9am meeting",
+  "Reschedule 3pm meeting",
+  "Move dentist from Monday to Friday",
 ])("leaves %p whole", (title) => {
   expect(parseSentence("en-US", title)).toEqual({ title, schedule: "" });
 });

@@ -55,6 +55,7 @@ export const ENGLISH: Vocabulary = {
   numberLabels: `page[s], p, pp, chapter[s], ch, verse[s], version, v, size[s], score, part[s],
     step[s], section[s], exercises, problems, questions, slides, lines, ages, aged, scale, ratio,
     episode[s], no, number[s], psalm, grades`,
+  weakNumberLabels: "room, floor, level, gate, platform, sprint, phase",
 
   and: "and, &, +",
   or: "or",
@@ -79,7 +80,8 @@ export const ENGLISH: Vocabulary = {
   relativeDays: {
     [-1]: "yesterday, last night",
     0: "today, tdy, 2day",
-    1: "tomorrow, tommorow, tommorrow, tomorow, tomoz, tomo, tmrw, tmr, tmw, tmro, 2moro, 2morrow",
+    1: `tomorrow, tommorow, tommorrow, tomorow, tomorrw, tomrrow, tomoz, tomo, tmrw, tmr, tmw, tmro,
+      2moro, 2morrow`,
     2: "[the] day after (tomorrow|tmrw|tmr)",
   },
   relativeWeeks: {
@@ -104,11 +106,11 @@ export const ENGLISH: Vocabulary = {
   weekdays: {
     0: "sunday, sun[.]",
     1: "monday, mon[.]",
-    2: "tuesday, tue[s][.]",
-    3: "wednesday, wensday, wed[s][.]",
-    4: "thursday, thu[r|rs][.]",
-    5: "friday, fri[.]",
-    6: "saturday, sat[.]",
+    2: "tuesday, teusday, tue[s][.]",
+    3: "wednesday, wensday, wednsday, wendesday, wed[s][.]",
+    4: "thursday, thrusday, thurday, thu[r|rs][.]",
+    5: "friday, firday, fri[.]",
+    6: "saturday, saterday, sat[.]",
   },
   modifiersBeforeWeekday: {
     last: "last, this past",
@@ -119,7 +121,7 @@ export const ENGLISH: Vocabulary = {
   modifiersAfterWeekday: { afterNext: "after next" },
   months: {
     1: "january, jan[.]",
-    2: "february, feb[.]",
+    2: "february, febuary, feb[.]",
     3: "march, mar[.]",
     4: "april, apr[.]",
     5: "may",
@@ -139,6 +141,10 @@ export const ENGLISH: Vocabulary = {
     "12-26": "(on|by) boxing day",
     "12-31": "(on|by) new year[']s eve",
   },
+  unresolvedDays: `in (january|february|march|april|may|june|july|august),
+    in (septem|octo|novem|decem)ber, tomorrow's, (mon|tues|wednes|thurs|fri|satur|sun)day's,
+    (mother|father)[']s day, good friday, on easter [sunday|monday], easter (sunday|monday),
+    on (thanksgiving|halloween), (labor|memorial) day`,
   periods: {
     day: "day[s], d",
     week: "week[s], wk[s]",
@@ -270,9 +276,9 @@ export const ENGLISH: Vocabulary = {
     "6,0": "[at|on the] weekends",
   },
 
-  names: `(black|good|casual|freaky|man|girl|tgi) friday[s], (cyber|easter|blue|manic) monday,
+  names: `(black|casual|freaky|man|girl|tgi) friday[s], (cyber|blue|manic) monday,
     (shrove|pancake|fat|super|giving|taco|ruby) tuesday, (ash|sheffield) wednesday,
-    wednesday addams, (maundy|throwback) thursday, (easter|palm|mothering|remembrance) sunday,
+    wednesday addams, (maundy|throwback) thursday, (palm|mothering|remembrance) sunday,
     super bowl sunday, small business saturday, saturday night (live|fever), friday night lights,
     (monday|thursday|sunday) night football, sunday (times|telegraph|school|roast|best),
     (usa|psychology) today, (today|tonight) (show|programme), the mail on sunday, tomorrow never dies, 24/7, 24 hour fitness,

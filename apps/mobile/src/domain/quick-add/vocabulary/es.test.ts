@@ -111,6 +111,8 @@ test.each([
   ["Ir [el sábado por la tarde] de compras", "2027-01-16 15:00-16:00"],
   ["Comida [el domingo a las 2]", "2027-01-17 14:00-15:00"],
   ["Entregar el primer capítulo [a las 5]", "2027-01-13 17:00-18:00"],
+  ["Reunión sala 4 [a las 14h]", "2027-01-13 14:00-15:00"],
+  ["Mesa para 4 [a las 21:00]", "2027-01-13 21:00-22:00"],
 ])("reads the time of %p", (sentence, schedule) => {
   expect(parseSentence("es-ES", sentence)).toEqual({
     title: removeBracketedWords(sentence),
@@ -294,6 +296,7 @@ test.each([
   "Pagar los 20 que debo",
   "Leer los últimos",
   "Pagar facturas 12 y 15",
+  "Dentista en marzo a las 5",
 ])("leaves %p whole", (title) => {
   expect(parseSentence("es-ES", title)).toEqual({ title, schedule: "" });
 });

@@ -40,6 +40,7 @@ export const SPANISH: Vocabulary = {
   numberLabels: `página[s], pág[s], p, capítulo[s], cap, versión, v, talla, parte, paso[s], tema[s],
     apartado[s], ejercicios, problemas, preguntas, diapositivas, líneas, escala, episodio[s],
     número[s], aula`,
+  weakNumberLabels: "sala, piso, planta, puerta, sprint, fase",
 
   and: "y [el|los], &, +",
   or: "o",
@@ -64,7 +65,7 @@ export const SPANISH: Vocabulary = {
     [-2]: "anteayer",
     [-1]: "ayer, anoche",
     0: "hoy",
-    1: "mañana, mñn, mñna",
+    1: "mañana, mañna, mñana, mñn, mñna",
     2: "pasado (mañana|mñn)",
   },
   relativeWeeks: {
@@ -119,6 +120,8 @@ export const SPANISH: Vocabulary = {
     "12-25": "el día de navidad",
     "12-31": "en nochevieja",
   },
+  unresolvedDays: `en (enero|febrero|marzo|abril|mayo|junio|julio|agosto),
+    en (septiem|octu|noviem|diciem)bre, en semana santa, día (de la madre|del padre)`,
   periods: {
     day: "día[s]",
     week: "semana[s], sem[.]",
@@ -211,7 +214,7 @@ export const SPANISH: Vocabulary = {
   oncePer: "(una|1) vez (al|a la|por|cada)",
   frequencies: {
     day: "diariamente, a diario, todos los días de la semana",
-    twoDays: "[un] día sí y (otro|día|uno) no, día por medio, [en] días alternos",
+    twoDays: "[un] día sí [y] (otro|día|uno) no, día por medio, [en] días alternos",
     week: "semanalmente",
     fortnight: "quincenalmente",
     month: "mensualmente",

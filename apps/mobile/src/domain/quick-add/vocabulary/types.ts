@@ -1,8 +1,9 @@
 import type { COMMON_WORDS } from "./common";
 
 /**
- * Phrases separated by commas, in which `(a|b)` is a choice and `[a|b]` an optional choice. They
- * match in any case, without accents, and with "ae", "oe" and "ue" for the umlauts.
+ * Phrases separated by commas, in which `(a|b)` is a choice and `[a|b]` an optional choice.
+ * Choices do not nest. They match in any case, without accents, and with "ae", "oe" and "ue" for the
+ * umlauts.
  */
 export type WordList = string;
 
@@ -29,6 +30,8 @@ type NumberWords = {
   rankedNouns: WordList;
   /** Words that make the number after them a label, as in "pages 10-12". */
   numberLabels: WordList;
+  /** Like `numberLabels`, but only for a plain number: "room 4 - 2pm", unlike "room 14:30". */
+  weakNumberLabels: WordList;
 };
 
 type JoiningWords = {
@@ -72,6 +75,8 @@ type DayWords = {
   months: WordTable;
   /** By `MM-DD`. */
   holidays: WordTable<string>;
+  /** Refer to a day without giving the item a date, so a time next to them is not today's. */
+  unresolvedDays: WordList;
   periods: WordTable<PeriodName>;
   workingDay: WordList;
   /** Precede a period or a month. */
