@@ -73,13 +73,23 @@ function isAfterDayPreposition(scanner: Scanner, index: number): boolean {
   );
 }
 
+/** Whether the number after a weekday starts a time: "lunes 8 a 10", "viernes 5 y media". */
+function isAtHourAfterWeekday(scanner: Scanner): boolean {
+  const typed = scanner.isAfter(scanner.words.weekdays) && scanner.peek(readTimeOfDay);
+  if (!typed) {
+    return false;
+  }
+  const { start, end } = typed.time;
+  return start.notation === "clock" || (end !== undefined && typed.notation === "number");
+}
+
 /** Like `readDayNumber`, but only if its form shows that it is a day: "the 20th", "el 20". */
 export function readMarkedDayNumber(scanner: Scanner): PartialDate | undefined {
   const { dayArticles, cardinalDayMarkers, ordinals, ordinalSuffixes, of } = scanner.words;
   const articleIndex = scanner.index;
   scanner.skip(dayArticles);
   const startIndex = scanner.index;
-  const date = readDayNumber(scanner);
+  const date = !isAtHourAfterWeekday(scanner) && readDayNumber(scanner);
   // "Sam's 21st" is a birthday.
   if (
     !date ||

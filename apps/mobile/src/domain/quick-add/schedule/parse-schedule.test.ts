@@ -193,3 +193,10 @@ test("skips a month that lacks the typed day", () => {
 
   expect(parseTask("Call on the 31st", { nowMs }).dueDate).toBe("2027-03-31");
 });
+
+test("a block with a day for each time ends on the second day", () => {
+  expect(parseTask("Retreat Friday 6pm to Sunday 2pm")).toMatchObject({
+    scheduledStart: "2027-01-15T17:00:00.000Z",
+    scheduledEnd: "2027-01-17T13:00:00.000Z",
+  });
+});

@@ -65,6 +65,8 @@ test.each([
   ["🎂 Mia [Feb 3]", "2027-02-03"],
   ["Pay Sam 12.50 [tomorrow]", "2027-01-14"],
   ["Release 2.10 [Friday]", "2027-01-15"],
+  ["Bob 1-1 [Monday]", "2027-01-18"],
+  ["[Thursday] 1 on 1 with Kim", "2027-01-14"],
 ])("reads the day of %p", (sentence, schedule) => {
   expect(parseSentence("en-US", sentence)).toEqual({
     title: removeBracketedWords(sentence),

@@ -113,6 +113,7 @@ test.each([
   ["Entregar el primer capítulo [a las 5]", "2027-01-13 17:00-18:00"],
   ["Reunión sala 4 [a las 14h]", "2027-01-13 14:00-15:00"],
   ["Mesa para 4 [a las 21:00]", "2027-01-13 21:00-22:00"],
+  ["Gym [viernes 5 y media]", "2027-01-15 17:30-18:30"],
 ])("reads the time of %p", (sentence, schedule) => {
   expect(parseSentence("es-ES", sentence)).toEqual({
     title: removeBracketedWords(sentence),
@@ -143,6 +144,7 @@ test.each([
   ["Reunión [a las 10] con Ana [hasta las 12]", "2027-01-13 10:00-12:00"],
   ["Vacaciones [de lunes a viernes]", "2027-01-18 to 2027-01-22"],
   ["Clase [mañana de 10 a 11 y media]", "2027-01-14 10:00-11:30"],
+  ["Gym [lunes 8 a 10]", "2027-01-18 08:00-10:00"],
 ])("reads the range of %p", (sentence, schedule) => {
   expect(parseSentence("es-ES", sentence)).toEqual({
     title: removeBracketedWords(sentence),
