@@ -26,6 +26,10 @@ export async function expectAccessibleDialog(page: Page, openDialog: () => Promi
 async function expectNoViolations(page: Page, selector: string, description: string) {
   // axe measures no contrast under a sheet that is still closing.
   await expect(page.locator(CLOSING_DIALOG_SELECTOR)).toHaveCount(0);
+  // Text that is fading in has less contrast.
+  await page.waitForFunction(() =>
+    document.getAnimations().every(({ playState }) => playState !== "running"),
+  );
   const allRules = await createAxeBuilder(page, selector);
   expect.soft(await listViolations(allRules), description).toEqual([]);
 

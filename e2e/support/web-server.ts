@@ -7,9 +7,13 @@ import sirv from "sirv";
 
 export const WEB_BUILD_DIRECTORY = path.resolve(__dirname, "../../apps/mobile/dist");
 
-/** Serves the web build on `port` and proxies `/api` to `apiUrl`, as a deployment does. */
-export async function startWebServer(port: number, apiUrl: string) {
-  const serveFile = sirv(WEB_BUILD_DIRECTORY, { single: true, dev: true });
+/** Serves `buildDirectory` on `port` and proxies `/api` to `apiUrl`, as a deployment does. */
+export async function startWebServer(
+  port: number,
+  apiUrl: string,
+  buildDirectory = WEB_BUILD_DIRECTORY,
+) {
+  const serveFile = sirv(buildDirectory, { single: true, dev: true });
   const proxy = httpProxy.createProxyServer({ target: apiUrl });
   proxy.on("error", (_error, request) => request.socket.destroy());
 

@@ -11,6 +11,7 @@ import { setUpTests } from "react-native-reanimated";
 
 import { closeLinkRequest } from "@/features/link-requests/link-request";
 import { fileStorage } from "@/platform/storage/file-storage";
+import * as motionModule from "@/theme/use-motion";
 
 import { androidLauncher } from "./android-launcher";
 import { resetAppState } from "./app-state";
@@ -101,6 +102,8 @@ const DEFAULT_DIMENSIONS = { window: Dimensions.get("window"), screen: Dimension
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW_MS });
   jest.mocked(View.prototype.measure).mockReset();
+  // Tests run under Reduce Motion, so that a list shows a change at once.
+  jest.spyOn(motionModule, "useMotion").mockReturnValue(motionModule.NO_MOTION);
   Dimensions.set(DEFAULT_DIMENSIONS);
   setKeyboardHeight(0);
   mockDownloads();

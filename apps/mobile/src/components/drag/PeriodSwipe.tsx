@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -10,11 +10,14 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import type { CalendarDate } from "@/lib/time";
 import { motion } from "@/theme";
 
 import { installDragGuards } from "./pointer-input";
 
 type PeriodSwipeProps = {
+  /** The first day of the displayed period. */
+  startDate: CalendarDate;
   /** `periodCount` is 1 for the next period and -1 for the previous one. */
   onSwipe: (periodCount: number) => void;
   children: ReactNode;
@@ -29,17 +32,20 @@ const MAX_OFFSET = 96;
 const MAX_FADE = 0.7;
 const SETTLE_TIMING = { duration: motion.enterMs, easing: Easing.out(Easing.cubic) };
 
-/** Follows a horizontal swipe, then slides the new period in from the opposite side. */
-export function PeriodSwipe({ onSwipe, children }: PeriodSwipeProps): ReactElement {
+/** Follows a horizontal swipe. A later period slides in from the right, an earlier from the left. */
+export function PeriodSwipe({ startDate, onSwipe, children }: PeriodSwipeProps): ReactElement {
   const offsetX = useSharedValue(0);
   const isSwiping = useSharedValue(false);
   useEffect(() => installDragGuards(() => isSwiping.get()), [isSwiping]);
 
-  const commitSwipe = (periodCount: number): void => {
-    onSwipe(periodCount);
-    offsetX.set(periodCount * MAX_OFFSET);
-    offsetX.set(withTiming(0, SETTLE_TIMING));
-  };
+  const previousDateRef = useRef(startDate);
+  useLayoutEffect(() => {
+    if (startDate !== previousDateRef.current) {
+      offsetX.set(startDate > previousDateRef.current ? MAX_OFFSET : -MAX_OFFSET);
+      offsetX.set(withTiming(0, SETTLE_TIMING));
+      previousDateRef.current = startDate;
+    }
+  }, [startDate, offsetX]);
 
   const swipe = Gesture.Pan()
     .withTestId("period-swipe")
@@ -55,7 +61,7 @@ export function PeriodSwipe({ onSwipe, children }: PeriodSwipeProps): ReactEleme
       isSwiping.set(false);
       const distance = translationX + velocityX * PROJECTION_SECONDS;
       if (isReleased && Math.abs(distance) >= COMMIT_DISTANCE) {
-        scheduleOnRN(commitSwipe, -Math.sign(distance));
+        scheduleOnRN(onSwipe, -Math.sign(distance));
       } else {
         offsetX.set(withTiming(0, SETTLE_TIMING));
       }

@@ -9,6 +9,8 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { RemovableRow } from "@/components/lists/RemovableRow";
+import { holdRow } from "@/components/lists/row-hold";
 import { Icon, type IconName } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import {
@@ -26,6 +28,7 @@ export type SwipeAction = { label: string; icon: IconName; color: ColorName; onP
 type SwipeActionsProps = {
   rowId: string;
   leadingAction: SwipeAction;
+  /** Removes the row from its list. */
   trailingAction?: SwipeAction;
   isEnabled: boolean;
   style?: StyleProp<ViewStyle>;
@@ -60,8 +63,8 @@ export function SwipeActions({
     if (translationX >= TRIGGER_DISTANCE) {
       leadingAction.onPress();
     }
-    if (translationX <= -TRIGGER_DISTANCE) {
-      trailingAction?.onPress();
+    if (translationX <= -TRIGGER_DISTANCE && trailingAction && holdRow(rowId, "remove")) {
+      trailingAction.onPress();
     }
   };
 
@@ -96,7 +99,7 @@ export function SwipeActions({
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View testID="task-cell" style={[styles.content, style, slideStyle]}>
-          {children}
+          <RemovableRow rowId={rowId}>{children}</RemovableRow>
         </Animated.View>
       </GestureDetector>
     </>

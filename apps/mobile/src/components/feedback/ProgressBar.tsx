@@ -1,8 +1,11 @@
 import { clamp } from "es-toolkit";
 import type { ReactElement } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
+import Animated from "react-native-reanimated";
 
 import { createThemedStyles, radius, resolveColor, type ThemeColor, useTheme } from "@/theme";
+import { buildTransition } from "@/theme/animations";
+import { useMotion } from "@/theme/use-motion";
 
 type ProgressBarProps = {
   /** From 0 to 1. NaN, as from 0 of 0, counts as 0. */
@@ -23,6 +26,7 @@ export function ProgressBar({
 }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const backgroundColor = resolveColor(useTheme().colors, color);
+  const transition = buildTransition(["width"], useMotion().enterMs);
   const percent = Math.round(clamp(progress || 0, 0, 1) * 100);
   return (
     <View
@@ -34,7 +38,7 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={[styles.track, style]}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor }]} />
+      <Animated.View style={[styles.fill, transition, { width: `${percent}%`, backgroundColor }]} />
     </View>
   );
 }

@@ -1,24 +1,34 @@
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 
 import { useAnnouncement } from "@/components/feedback/use-announcement";
 import { Icon } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
-import { createThemedStyles, motion, radius, sizes, spacing } from "@/theme";
+import { createThemedStyles, radius, sizes, spacing } from "@/theme";
+import { buildEnterAnimation, buildExitAnimation } from "@/theme/animations";
+import { useMotion } from "@/theme/use-motion";
 
 import type { ToastOptions } from "./use-toast";
 
-type ToastProps = ToastOptions & { onHide: () => void };
+type ToastProps = ToastOptions & { isHidden: boolean; onHide: () => void };
 
-export function Toast({ message, actions = [], onPress, onHide }: ToastProps): ReactElement {
+const HIDDEN_STYLE = { opacity: 0, transform: [{ translateY: spacing.sm }] };
+
+export function Toast({
+  message,
+  actions = [],
+  onPress,
+  isHidden,
+  onHide,
+}: ToastProps): ReactElement {
   const styles = useStyles();
-  const offset = useSharedValue<number>(spacing.md);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-
+  const { enterMs, exitMs } = useMotion();
+  const animation = isHidden
+    ? buildExitAnimation(HIDDEN_STYLE, exitMs)
+    : buildEnterAnimation(HIDDEN_STYLE, enterMs);
   useAnnouncement(message);
-  useEffect(() => offset.set(withTiming(0, { duration: motion.enterMs })), [offset]);
 
   function hideAndRunAction(action: () => void): void {
     onHide();
@@ -32,7 +42,10 @@ export function Toast({ message, actions = [], onPress, onHide }: ToastProps): R
   );
 
   return (
-    <Animated.View style={[styles.toast, slideStyle]}>
+    <Animated.View
+      aria-hidden={isHidden}
+      style={[styles.toast, isHidden && styles.hidden, animation]}
+    >
       {onPress ? (
         <Touchable
           onPress={() => hideAndRunAction(onPress)}
@@ -76,6 +89,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.textPrimary,
   },
+  hidden: { pointerEvents: "none" },
   segment: {
     flexShrink: 1,
     minWidth: sizes.touchTarget,

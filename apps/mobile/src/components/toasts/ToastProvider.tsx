@@ -10,30 +10,36 @@ import { Keyboard, StyleSheet, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useOverlayLayout } from "@/components/overlays/overlay-layout";
-import { sizes, spacing } from "@/theme";
+import { motion, sizes, spacing } from "@/theme";
 
 import { Toast } from "./Toast";
 import { TOAST_DURATION_MS, ToastContext, type ToastOptions } from "./use-toast";
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [toast, setToast] = useState<(ToastOptions & { isHidden: boolean }) | null>(null);
   const [controls] = useState({
     // As a transition, a toast does not delay the frame that shows the change it reports.
-    showToast: (options: ToastOptions) => startTransition(() => setToast(options)),
+    showToast: (options: ToastOptions) =>
+      startTransition(() => setToast({ ...options, isHidden: false })),
   });
 
   useEffect(() => {
     if (!toast) {
       return;
     }
-    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    // A hidden toast stays mounted until it has faded out.
+    const timeoutId = toast.isHidden
+      ? setTimeout(() => setToast((current) => (current === toast ? null : current)), motion.exitMs)
+      : setTimeout(() => setToast({ ...toast, isHidden: true }), TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
   return (
     <ToastContext value={controls}>
       {children}
-      <ToastRegion>{toast && <Toast {...toast} onHide={() => setToast(null)} />}</ToastRegion>
+      <ToastRegion>
+        {toast && <Toast {...toast} onHide={() => setToast({ ...toast, isHidden: true })} />}
+      </ToastRegion>
     </ToastContext>
   );
 }

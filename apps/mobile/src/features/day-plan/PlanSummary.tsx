@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View, type ViewStyle } from "react-native";
+import Animated from "react-native-reanimated";
 
 import { Icon, type IconName } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
@@ -9,6 +10,8 @@ import { useDaySchedule } from "@/features/schedule/use-schedule";
 import { useFormatters, useTranslate } from "@/i18n";
 import { type CalendarDate, getOverlapMinutes, type TimeRange } from "@/lib/time";
 import { createThemedStyles, radius, sizes, spacing } from "@/theme";
+import { buildTransition } from "@/theme/animations";
+import { useMotion } from "@/theme/use-motion";
 
 function getSegmentBounds(segment: TimeRange, { startMs, endMs }: TimeRange): ViewStyle {
   const msPerPercent = (endMs - startMs) / 100;
@@ -23,6 +26,7 @@ export function PlanSummary({ plan, today }: { plan: DayPlan; today: CalendarDat
   const translate = useTranslate();
   const { formatDuration, formatMinuteOfDay, formatTime } = useFormatters();
   const styles = useStyles();
+  const transition = buildTransition(["left", "right"], useMotion().enterMs);
   const user = useCurrentUser();
   const runningTask = useRow("tasks", plan.date === today ? user.timerTaskId : null);
   const { allDayItems } = useDaySchedule(plan.date);
@@ -55,9 +59,9 @@ export function PlanSummary({ plan, today }: { plan: DayPlan; today: CalendarDat
           <View key={item.key} style={[styles.segment, getSegmentBounds(item, range)]} />
         ))}
         {blocks.filter(isInRange).map((block) => (
-          <View
+          <Animated.View
             key={block.key}
-            style={[styles.segment, styles.proposed, getSegmentBounds(block, range)]}
+            style={[styles.segment, styles.proposed, transition, getSegmentBounds(block, range)]}
           />
         ))}
       </View>

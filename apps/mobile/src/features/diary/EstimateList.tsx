@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AnimatedRows } from "@/components/lists/AnimatedRows";
 import { RemovableRow } from "@/components/lists/RemovableRow";
 import { useHeldValue } from "@/components/lists/row-hold";
 import { Text } from "@/components/primitives/Text";
@@ -23,11 +24,15 @@ export function EstimateList({
   const hiddenCount = entries.length - MAX_VISIBLE_CARDS;
   return (
     <View style={styles.list}>
-      {entries.slice(0, MAX_VISIBLE_CARDS).map((entry) => (
-        <RemovableRow key={entry.id} rowId={entry.id}>
-          <EstimateCard entry={entry} />
-        </RemovableRow>
-      ))}
+      <AnimatedRows
+        rows={entries.slice(0, MAX_VISIBLE_CARDS)}
+        getKey={(entry) => entry.id}
+        renderRow={(entry) => (
+          <RemovableRow rowId={entry.id}>
+            <EstimateCard entry={entry} />
+          </RemovableRow>
+        )}
+      />
       {hiddenCount > 0 && (
         <Text variant="label" color="textSecondary" align="center">
           {translate("estimates.more", { count: hiddenCount })}

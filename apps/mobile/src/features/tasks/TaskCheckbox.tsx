@@ -2,11 +2,12 @@ import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { ProgressPie } from "@/components/feedback/ProgressPie";
-import { Icon } from "@/components/primitives/Icon";
 import { Touchable } from "@/components/primitives/Touchable";
 import type { Task } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
 import { applyOpacity, getPriorityColor, radius, sizes, useTheme } from "@/theme";
+
+import { CheckMark } from "./CheckMark";
 
 export type TaskCheckboxProps = {
   task: Pick<Task, "title" | "priority" | "status">;
@@ -37,16 +38,16 @@ export function TaskCheckbox({
   const { colors } = useTheme();
   const isDone = task.status === "done";
   const color = isDone ? colors.primary : getPriorityColor(colors, task.priority);
-  const backgroundColor = isDone ? color : applyOpacity(color, FILL_OPACITY);
+  const backgroundColor = applyOpacity(color, FILL_OPACITY);
 
   const circle = (
     <View
       style={[styles.circle, { width: size, height: size, borderColor: color, backgroundColor }]}
     >
-      {isDone && <Icon name="checkmark" size={size - 3 * BORDER_WIDTH} color="onPrimary" />}
       {!isDone && progress > 0 && (
         <ProgressPie progress={progress} size={size - 4 * BORDER_WIDTH} color={color} />
       )}
+      <CheckMark isChecked={isDone} size={size} />
     </View>
   );
   if (!onPress) {

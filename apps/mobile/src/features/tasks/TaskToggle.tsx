@@ -9,16 +9,17 @@ import { useTaskActions } from "./use-task-actions";
 type TaskToggleProps = Omit<TaskCheckboxProps, "task" | "onPress"> & { task: Task };
 
 /**
- * The checkbox that completes or reopens `task`. It is checked from the tap until the hold ends,
+ * The checkbox that completes or reopens `task`. It shows the result from the tap until the hold ends,
  * which covers the save, and the moment in which a repeating task is already open again.
  */
 export function TaskToggle({ task, ...checkboxProps }: TaskToggleProps): ReactElement {
   const { toggleTask } = useTaskActions();
-  const isCompleting = useHeldAction(task.id) === "complete";
+  const heldAction = useHeldAction(task.id);
+  const isDone = heldAction === "complete" || (heldAction !== "reopen" && task.status === "done");
   return (
     <TaskCheckbox
       {...checkboxProps}
-      task={isCompleting ? { ...task, status: "done" } : task}
+      task={{ ...task, status: isDone ? "done" : "open" }}
       onPress={() => toggleTask(task)}
     />
   );

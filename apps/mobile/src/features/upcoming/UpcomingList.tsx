@@ -15,6 +15,7 @@ import { useEdgeAutoScroll } from "@/components/drag/use-edge-auto-scroll";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { useHeldValue } from "@/components/lists/row-hold";
 import { useCellRemeasure } from "@/components/lists/use-cell-remeasure";
+import { useRowTransition } from "@/components/lists/use-row-transition";
 import { usePullToRefresh } from "@/data/hooks/sync";
 import { getDragOptions, listUpcomingRows, type UpcomingRow } from "@/domain/planning/upcoming";
 import type { DaySchedule } from "@/domain/schedule/schedule";
@@ -90,15 +91,20 @@ export function UpcomingList({
     );
   }
 
+  const transitionProps = useRowTransition({
+    rows,
+    getKey: (row) => row.key,
+    renderItem: renderRow,
+  });
+
   return (
     <View ref={viewportRef} collapsable={false} style={styles.viewport}>
       <Animated.FlatList
         {...LONG_LIST_PROPS}
         {...pullToRefresh}
+        {...transitionProps}
         ref={listRef}
         testID="upcoming-list"
-        data={rows}
-        renderItem={renderRow}
         windowSize={isDragging ? DRAG_WINDOW_SIZE : LONG_LIST_PROPS.windowSize}
         ListHeaderComponent={header}
         onScroll={handleScroll}

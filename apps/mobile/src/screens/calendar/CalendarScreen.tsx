@@ -139,7 +139,7 @@ export function CalendarScreen(): ReactElement {
         {hasTimeline && isTrayOpen && (
           <UnscheduledTray selectedDate={date} today={today} matchesTask={matcher.matchesTask} />
         )}
-        <PeriodSwipe onSwipe={movePeriod}>
+        <PeriodSwipe startDate={startDate} onSwipe={movePeriod}>
           <RetainedView>
             {hasTimeline && (
               <MultiDayView

@@ -1,6 +1,7 @@
 import { isEqual } from "es-toolkit";
 import type { ReactElement } from "react";
 
+import { AnimatedRows } from "@/components/lists/AnimatedRows";
 import { useHeldValue } from "@/components/lists/row-hold";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { useNowMs } from "@/data/hooks/clock";
@@ -40,9 +41,11 @@ export function HoursSection({ date }: { date: CalendarDate }): ReactElement | n
         action={estimates.length > 0 ? confirmAllAction : undefined}
       />
       {estimates.length > 0 && <EstimateList entries={estimates} />}
-      {unloggedItems.slice(0, MAX_VISIBLE_ITEMS).map((item) => (
-        <UnloggedItemRow key={item.key} item={item} />
-      ))}
+      <AnimatedRows
+        rows={unloggedItems.slice(0, MAX_VISIBLE_ITEMS)}
+        getKey={(item) => item.key}
+        renderRow={(item) => <UnloggedItemRow item={item} />}
+      />
     </>
   );
 }

@@ -1,9 +1,10 @@
 import { xor } from "es-toolkit";
 import { useScrollToTop } from "expo-router";
 import { type ReactElement, useRef, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { type FlatList, StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { AnimatedList } from "@/components/lists/AnimatedList";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { usePullToRefresh } from "@/data/hooks/sync";
@@ -54,7 +55,7 @@ export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {
   );
 
   return (
-    <FlatList
+    <AnimatedList
       {...pullToRefresh}
       ref={listRef}
       data={visibleLines}
@@ -80,6 +81,7 @@ export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: sizes.floatingButtonClearance },
+  // In a browser, `touchAction` passes horizontal touches through to `PeriodSwipe`.
+  content: { touchAction: "pan-y", flexGrow: 1, paddingBottom: sizes.floatingButtonClearance },
   emptyAboveSuggestions: { flexGrow: 0 },
 });

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { IconButton } from "@/components/buttons/IconButton";
 import { DatePickerSheet } from "@/components/dates/DatePickerSheet";
 import { DaySelector } from "@/components/dates/DaySelector";
+import { PeriodSwipe } from "@/components/drag/PeriodSwipe";
 import { TabScreen } from "@/components/layout/TabScreen";
 import { useSheetGroup } from "@/components/overlays/use-sheet-group";
 import { useToday } from "@/data/hooks/clock";
@@ -15,7 +16,7 @@ import { openNewEntry } from "@/features/navigation/open-entry";
 import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
 import { useSelectedDate } from "@/features/schedule/use-selected-date";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
-import { getWeekStart } from "@/lib/time";
+import { addDays, getWeekStart } from "@/lib/time";
 import { useStableValue } from "@/lib/use-stable-value";
 import { createThemedStyles, sizes } from "@/theme";
 
@@ -69,7 +70,9 @@ export function DiaryScreen(): ReactElement {
           onSelect={selectDate}
         />
       </View>
-      <DiaryDayList key={date} date={date} />
+      <PeriodSwipe startDate={date} onSwipe={(dayCount) => selectDate(addDays(date, dayCount))}>
+        <DiaryDayList key={date} date={date} />
+      </PeriodSwipe>
       <DatePickerSheet
         {...getSheetProps("date")}
         title={translate("common.chooseDate")}

@@ -1,11 +1,13 @@
 import { useScrollToTop } from "expo-router";
 import type { ReactElement, RefObject } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { type FlatList, StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
 import ReorderableList from "react-native-reorderable-list";
 
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { useHeldValue } from "@/components/lists/row-hold";
 import { useCellRemeasure } from "@/components/lists/use-cell-remeasure";
+import { useRowTransition } from "@/components/lists/use-row-transition";
 import { usePullToRefresh } from "@/data/hooks/sync";
 import type { TaskListRow, TaskView } from "@/domain/task-list/list-rows";
 import { motion, sizes } from "@/theme";
@@ -57,19 +59,25 @@ export function TaskList(props: TaskListProps): ReactElement {
     remeasureCells?.();
   }
 
+  const transitionProps = useRowTransition({
+    rows: displayedRows,
+    getKey: getTaskId,
+    renderItem: renderRow,
+    // During a drag and its drop, `ReorderableList` moves the rows.
+    isEnabled: preview === null,
+  });
   const listProps = {
     ...LONG_LIST_PROPS,
     ...pullToRefresh,
+    ...transitionProps,
     testID: "task-list",
-    data: displayedRows,
-    renderItem: renderRow,
     ListEmptyComponent: emptyState,
     contentContainerStyle: [styles.content, { minHeight: minContentHeight }],
     onContentSizeChange: handleContentSizeChange,
   };
 
   if (view === "flat") {
-    return <FlatList ref={ref} {...listProps} keyExtractor={(row) => row.taskId} />;
+    return <Animated.FlatList ref={ref} {...listProps} keyExtractor={getTaskId} />;
   }
   return (
     <ReorderableList
@@ -81,6 +89,10 @@ export function TaskList(props: TaskListProps): ReactElement {
       animationDuration={motion.exitMs}
     />
   );
+}
+
+function getTaskId(row: TaskListRow): string {
+  return row.taskId;
 }
 
 const styles = StyleSheet.create({

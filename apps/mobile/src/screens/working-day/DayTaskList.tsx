@@ -1,9 +1,10 @@
 import { xor } from "es-toolkit";
 import { useScrollToTop } from "expo-router";
 import { type ReactElement, useRef, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { type FlatList, StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { AnimatedList } from "@/components/lists/AnimatedList";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { releaseRows, useHeldValue } from "@/components/lists/row-hold";
 import { useCellRemeasure } from "@/components/lists/use-cell-remeasure";
@@ -101,7 +102,7 @@ export function DayTaskList({
 
   return (
     <>
-      <FlatList
+      <AnimatedList
         {...pullToRefresh}
         ref={listRef}
         testID="day-task-list"

@@ -104,7 +104,7 @@ export function WorkingDayScreen(): ReactElement {
         />
         <DayProgressLine progress={progress} plannedMinutes={plannedMinutes} />
         <DayNoticeBar key={date} notice={notice} onReplan={() => setIsPlanOpen(true)} />
-        <PeriodSwipe onSwipe={(dayCount) => selectDate(addDays(date, dayCount))}>
+        <PeriodSwipe startDate={date} onSwipe={(dayCount) => selectDate(addDays(date, dayCount))}>
           <DayColumns
             layout={layout}
             onLayoutChange={setLayout}
