@@ -1,14 +1,13 @@
-import type { ReactElement, Ref } from "react";
-import { FlatList, type FlatListProps } from "react-native";
+import type { ReactElement } from "react";
+
+import { AnimatedList, type AnimatedListProps } from "@/components/lists/AnimatedList";
 
 import { useHeaderHairline } from "./use-header-hairline";
 
-type ScreenFlatListProps<Item> = Omit<FlatListProps<Item>, "style" | "onScroll"> & {
-  ref?: Ref<FlatList<Item>>;
-};
+type ScreenFlatListProps<Item> = Omit<AnimatedListProps<Item>, "style" | "onScroll">;
 
 /** The list that scrolls under a screen's header. */
 export function ScreenFlatList<Item>(props: ScreenFlatListProps<Item>): ReactElement {
   const hairlineProps = useHeaderHairline();
-  return <FlatList {...props} {...hairlineProps} />;
+  return <AnimatedList {...props} {...hairlineProps} />;
 }

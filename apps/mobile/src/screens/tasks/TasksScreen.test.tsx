@@ -53,7 +53,7 @@ describe("completing a task", () => {
     const { user, server, getPathname } = await renderTasks(["A"]);
 
     await user.press(screen.getByLabelText("Complete A"));
-    await user.press(await screen.findByText("Done · 1 h logged"));
+    await user.press(await screen.findByText("Done · ≈ 1 h logged"));
 
     expect(getPathname()).toBe(`/diary-entry/${server.listRows("diaryEntries")[0]?.id}`);
   });
