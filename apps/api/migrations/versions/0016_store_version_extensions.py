@@ -27,17 +27,24 @@ SELECT_VERSIONS = """
     WINDOW same_file AS (PARTITION BY file_id)
 """
 
-# Moves each version to the end of its viewers' sync indexes, so that devices pull it again.
-REPUBLISH_VERSIONS = """
+APPLY_CURRENT_EXTENSIONS = """
+    UPDATE files
+    SET name = left(regexp_replace(name, :pattern, '', 'i'), 255 - length(extension)) || extension
+    FROM file_versions
+    WHERE file_id = files.id AND version = current_version AND extension IS NOT NULL
+"""
+
+# Moves each row to the end of its viewers' sync indexes, so that devices pull it again.
+REPUBLISH_ROWS = """
     WITH start_times AS (
         SELECT user_id, greatest(max(changed_at), now()) AS start FROM sync_index GROUP BY user_id
     ), entries AS (
-        SELECT user_id, row_id, row_number() OVER (PARTITION BY user_id) AS position
-        FROM sync_index WHERE table_name = 'fileVersions'
+        SELECT user_id, table_name, row_id, row_number() OVER (PARTITION BY user_id) AS position
+        FROM sync_index WHERE table_name IN ('files', 'fileVersions')
     )
     UPDATE sync_index SET changed_at = start + position * interval '1 microsecond'
     FROM entries JOIN start_times USING (user_id)
-    WHERE table_name = 'fileVersions'
+    WHERE sync_index.table_name = entries.table_name
         AND sync_index.row_id = entries.row_id AND sync_index.user_id = entries.user_id
 """
 
@@ -50,7 +57,10 @@ def upgrade() -> None:
             sa.text("UPDATE file_versions SET extension = :extension WHERE id = :id"),
             [{"id": row["id"], "extension": _derive_extension(row)} for row in versions],
         )
-        op.execute(REPUBLISH_VERSIONS)
+        connection.execute(
+            sa.text(APPLY_CURRENT_EXTENSIONS), {"pattern": EXTENSION_PATTERN.pattern}
+        )
+        op.execute(REPUBLISH_ROWS)
         # A table with pending foreign key checks cannot be altered by a later revision.
         op.execute("SET CONSTRAINTS ALL IMMEDIATE")
 

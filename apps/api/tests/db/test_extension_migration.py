@@ -37,4 +37,4 @@ async def test_derives_each_extension_from_the_name_or_the_mime_type():
 
         extensions_by_name = dict(await connection.fetch(SELECT_EXTENSIONS))
         await connection.close()
-    assert extensions_by_name == {"Offer.docx": [".docx", ".pdf"], "Hours.csv": [".csv"]}
+    assert extensions_by_name == {"Offer.pdf": [".docx", ".pdf"], "Hours.csv": [".csv"]}
