@@ -1,3 +1,4 @@
+from tests.support.assignments import decline_task, leave_team, take_task_back
 from unittest.mock import patch
 
 import pytest
@@ -63,3 +64,14 @@ async def test_failed_delivery_is_retried(mailer, run_job):
         await run_job(minutes=10)
 
     assert len(await run_job(minutes=41)) == 1
+
+
+@pytest.mark.parametrize("end_assignment", [take_task_back, decline_task, leave_team])
+async def test_nothing_is_sent_after_the_assignment_ends(
+    account, teammate, task_id, run_job, end_assignment
+):
+    await account.create("comments", taskId=task_id)
+
+    await end_assignment(account, teammate, task_id)
+
+    assert await run_job(minutes=10) == []

@@ -3,13 +3,14 @@ from itertools import product
 import pytest
 
 from daybranch.schemas.sync import TableName
-from tests.support.changes import build_delete, build_update
-from tests.support.files import create_file
+from tests.support.changes import END, START, build_delete, build_update
+from tests.support.files import create_file, download_version, upload_version
 from tests.support.subscriptions import create_subscription
 from tests.support.teams import create_team, get_member_id
 
-ROLES = ["owner", "assignee", "former_assignee", "teammate", "stranger"]
+ROLES = ["owner", "assignee", "former_assignee", "teammate", "former_teammate", "stranger"]
 OWNER = {"owner"}
+ASSIGNEE = {"assignee"}
 TASK_VIEWERS = {"owner", "assignee"}
 TEAM = {"owner", "assignee", "former_assignee", "teammate"}
 NOBODY = set()
@@ -21,6 +22,8 @@ PERMITTED_ROLES = {
     "events": {"read": OWNER, "edit": OWNER, "delete": OWNER},
     "contacts": {"read": OWNER, "edit": OWNER, "delete": OWNER},
     "diaryEntries": {"read": OWNER, "edit": OWNER, "delete": OWNER},
+    "sharedTimeEntries": {"read": OWNER, "edit": NOBODY, "delete": NOBODY},
+    "taskReminders": {"read": ASSIGNEE, "edit": ASSIGNEE, "delete": ASSIGNEE},
     "comments": {"read": TASK_VIEWERS, "edit": OWNER, "delete": OWNER},
     "messages": {"read": OWNER, "edit": OWNER, "delete": NOBODY},
     "files": {"read": TASK_VIEWERS, "edit": OWNER, "delete": OWNER},
@@ -30,6 +33,13 @@ PERMITTED_ROLES = {
     "teamMembers": {"read": TEAM, "edit": NOBODY, "delete": NOBODY},
     "calendarSubscriptions": {"read": OWNER, "edit": OWNER, "delete": NOBODY},
 }
+DELIVERY_ROLES = {
+    "diaryEntries": {"read": ASSIGNEE, "edit": ASSIGNEE, "delete": ASSIGNEE},
+    "comments": {"read": TASK_VIEWERS, "edit": ASSIGNEE, "delete": ASSIGNEE},
+    "files": {"read": TASK_VIEWERS, "edit": ASSIGNEE, "delete": ASSIGNEE},
+    "fileVersions": {"read": TASK_VIEWERS, "edit": NOBODY, "delete": NOBODY},
+    "fileLinks": {"read": TASK_VIEWERS, "edit": ASSIGNEE, "delete": ASSIGNEE},
+}
 EDITED_FIELDS = {
     "users": {"theme": "dark"},
     "tasks": {"title": "Edited"},
@@ -37,6 +47,8 @@ EDITED_FIELDS = {
     "events": {"title": "Edited"},
     "contacts": {"name": "Edited"},
     "diaryEntries": {"note": "Edited"},
+    "sharedTimeEntries": {"isEstimated": True},
+    "taskReminders": {"reminderAt": END},
     "comments": {"body": "Edited"},
     "messages": {"read": True},
     "files": {"name": "edited.txt"},
@@ -55,9 +67,10 @@ async def accounts(create_account):
 
 @pytest.fixture
 async def row_ids(accounts, calendar_server):
-    """One row of the owner in each table, all attached to a task that has changed assignee."""
+    """One row in each table, all attached to a task that has changed assignee."""
     owner = accounts["owner"]
-    team_id = await create_team(owner, *(accounts[role] for role in TEAM - OWNER))
+    assignee, former_teammate = accounts["assignee"], accounts["former_teammate"]
+    team_id = await create_team(owner, former_teammate, *(accounts[role] for role in TEAM - OWNER))
     context_id = await owner.create("contexts")
     contact_id = await owner.create("contacts")
     file_id = await create_file(owner)
@@ -65,8 +78,10 @@ async def row_ids(accounts, calendar_server):
         "tasks",
         contextId=context_id,
         contactId=contact_id,
-        assigneeId=accounts["former_assignee"].id,
+        assigneeId=former_teammate.id,
     )
+    (await former_teammate.client.post(f"/teams/{team_id}/leave")).raise_for_status()
+    await owner.update("tasks", task_id, assigneeId=accounts["former_assignee"].id)
     row_ids = {
         "users": owner.id,
         "tasks": task_id,
@@ -83,8 +98,25 @@ async def row_ids(accounts, calendar_server):
         "teamMembers": await get_member_id(owner, team_id),
         "calendarSubscriptions": await create_subscription(owner, calendar_server.url),
     }
-    await owner.update("tasks", task_id, assigneeId=accounts["assignee"].id)
-    return row_ids
+    await owner.update("tasks", task_id, assigneeId=assignee.id)
+    return row_ids | {
+        "sharedTimeEntries": await assignee.create("diaryEntries", taskId=task_id),
+        "taskReminders": await assignee.create("taskReminders", taskId=task_id, reminderAt=START),
+    }
+
+
+@pytest.fixture
+async def delivery_ids(accounts, row_ids):
+    """The rows with which the assignee hands in a file."""
+    assignee, task_id = accounts["assignee"], row_ids["tasks"]
+    version = (await upload_version(assignee)).json()
+    return {
+        "diaryEntries": row_ids["sharedTimeEntries"],
+        "comments": await assignee.create("comments", taskId=task_id, fileIds=[version["fileId"]]),
+        "files": version["fileId"],
+        "fileVersions": version["id"],
+        "fileLinks": await assignee.create("fileLinks", fileId=version["fileId"], taskId=task_id),
+    }
 
 
 async def attempt_operation(account, operation, table, row_id):
@@ -98,8 +130,7 @@ async def attempt_operation(account, operation, table, row_id):
     return rejections[0]["reason"] if rejections else "permitted"
 
 
-def get_expected_result(role, operation, table):
-    permitted_roles = PERMITTED_ROLES[table]
+def get_expected_result(role, operation, permitted_roles):
     if role in permitted_roles[operation]:
         return "permitted"
     # An operation that no role may use is rejected before the row is looked up.
@@ -108,17 +139,45 @@ def get_expected_result(role, operation, table):
     return "not_found"
 
 
-@pytest.mark.parametrize("table", TableName)
-async def test_each_role_has_exactly_its_access(accounts, row_ids, table):
-    # The owner's delete runs last, because it changes the row's visibility to the other roles.
-    attempts = list(product(["read", "edit", "delete"], reversed(ROLES)))
+async def assert_access(accounts, table, row_id, permitted_roles):
+    # The permitted delete runs last, because it changes the row's visibility to the other roles.
+    roles = sorted(ROLES, key=lambda role: role in permitted_roles["delete"])
+    attempts = list(product(["read", "edit", "delete"], roles))
 
     results = {
-        (operation, role): await attempt_operation(accounts[role], operation, table, row_ids[table])
+        (operation, role): await attempt_operation(accounts[role], operation, table, row_id)
         for operation, role in attempts
     }
 
     assert results == {
-        (operation, role): get_expected_result(role, operation, table)
+        (operation, role): get_expected_result(role, operation, permitted_roles)
         for operation, role in attempts
     }
+
+
+@pytest.mark.parametrize("table", TableName)
+async def test_each_role_has_exactly_its_access(accounts, row_ids, table):
+    await assert_access(accounts, table, row_ids[table], PERMITTED_ROLES[table])
+
+
+@pytest.mark.parametrize("table", DELIVERY_ROLES)
+async def test_each_role_has_exactly_its_access_to_a_delivery(accounts, delivery_ids, table):
+    await assert_access(accounts, table, delivery_ids[table], DELIVERY_ROLES[table])
+
+
+@pytest.mark.parametrize(
+    ("send_request", "expected_statuses"),
+    [
+        (download_version, {"owner": 200, "assignee": 200}),
+        (upload_version, {"owner": 403, "assignee": 200}),
+    ],
+)
+async def test_each_role_has_exactly_its_access_to_a_delivered_file(
+    accounts, delivery_ids, send_request, expected_statuses
+):
+    statuses = {
+        role: (await send_request(account, delivery_ids["files"])).status_code
+        for role, account in accounts.items()
+    }
+
+    assert statuses == dict.fromkeys(ROLES, 404) | expected_statuses

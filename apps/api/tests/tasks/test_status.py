@@ -68,3 +68,12 @@ async def test_reopened_assignment_returns_to_accepted(account, teammate):
     await account.update("tasks", task_id, completedAt=None, percentDone=0)
 
     assert await pull_progress(account, task_id) == ("accepted", 0)
+
+
+async def test_reopened_assignment_that_was_never_accepted_returns_to_assigned(account, teammate):
+    task_id = await account.create("tasks", assigneeId=teammate.id)
+    await account.apply(build_completion(task_id))
+
+    await account.update("tasks", task_id, status="accepted", completedAt=None, percentDone=0)
+
+    assert await pull_progress(account, task_id) == ("assigned", 0)

@@ -1,6 +1,10 @@
 import pytest
 
-from tests.support.changes import START, build_completion, build_create
+from tests.support.changes import START, build_completion, build_create, build_reopening
+from tests.support.assignments import delete_assignee_account, leave_team
+from tests.support.teams import get_member_id
+from daybranch.tasks import messages
+from datetime import timedelta
 from tests.support.teams import list_message_types, list_messages
 
 
@@ -60,12 +64,67 @@ async def test_nobody_is_messaged_about_their_own_action(account, task_id):
     assert await list_messages(account, task_id) == []
 
 
-async def test_reopening_is_not_reported_as_an_acceptance(account, teammate, task_id):
+async def test_undo_withdraws_the_message_of_a_completion(account, teammate, task_id):
     await teammate.apply(build_completion(task_id))
 
     await teammate.update("tasks", task_id, completedAt=None)
 
+    assert await list_message_types(account, task_id) == []
+
+
+@pytest.mark.parametrize("first_push_size", [0, 1, 2])
+async def test_complete_undo_complete_sends_one_message(
+    account, teammate, task_id, first_push_size
+):
+    changes = [build_completion(task_id), build_reopening(task_id), build_completion(task_id)]
+
+    await teammate.apply(*changes[:first_push_size])
+    await teammate.apply(*changes[first_push_size:])
+
     assert await list_message_types(account, task_id) == ["task_done"]
+
+
+async def test_owner_who_read_of_a_completion_is_told_of_a_later_reopening(
+    account, teammate, task_id, monkeypatch
+):
+    monkeypatch.setattr(messages, "UNDO_WINDOW", timedelta(0))
+    await teammate.apply(build_completion(task_id))
+    [message] = await list_messages(account, task_id)
+    await account.update("messages", message["id"], read=True)
+
+    await teammate.apply(build_reopening(task_id))
+
+    assert await list_message_types(account, task_id) == ["task_done", "task_reopened"]
+
+
+async def test_assignee_is_told_when_the_owner_completes(account, teammate, task_id):
+    await account.apply(build_completion(task_id))
+
+    assert await list_message_types(teammate, task_id) == ["task_assigned", "task_done"]
+
+
+async def test_each_round_of_changes_is_reported(account, teammate, task_id):
+    await teammate.apply(build_completion(task_id))
+    await account.apply(build_reopening(task_id))
+    await teammate.apply(build_completion(task_id))
+
+    assert await list_message_types(teammate, task_id) == ["task_assigned", "task_reopened"]
+    assert await list_message_types(account, task_id) == ["task_done", "task_done"]
+
+
+@pytest.mark.parametrize("end_membership", [leave_team, delete_assignee_account])
+async def test_owner_is_told_that_a_task_has_returned(account, teammate, task_id, end_membership):
+    await end_membership(account, teammate, task_id)
+
+    assert await list_message_types(account, task_id) == ["task_returned"]
+
+
+async def test_removed_member_is_told_that_an_assignment_ended(account, teammate, team_id, task_id):
+    member_id = await get_member_id(teammate, team_id)
+
+    await account.client.delete(f"/teams/{team_id}/members/{member_id}")
+
+    assert await list_message_types(teammate, task_id) == ["task_assigned", "assignment_ended"]
 
 
 async def test_reassignment_after_a_decline_is_a_new_assignment(account, teammate, task_id):
@@ -97,6 +156,16 @@ async def test_comment_message_contains_an_excerpt(account, teammate, task_id):
     [message] = await list_messages(account, task_id)
 
     assert (message["kind"], message["text"]) == ("comment", "x" * 199 + "…")
+
+
+async def test_edit_marks_a_comment_and_updates_its_message(account, teammate, task_id):
+    comment_id = await teammate.create("comments", taskId=task_id, body="By Monday")
+
+    await teammate.update("comments", comment_id, body="By Friday")
+
+    [message] = await list_messages(account, task_id)
+    assert (message["commentId"], message["text"]) == (comment_id, "By Friday")
+    assert (await account.pull_row("comments", comment_id))["editedAt"] is not None
 
 
 async def test_deleting_a_comment_clears_its_excerpt(account, teammate, task_id):

@@ -23,6 +23,7 @@ from sqlalchemy import (
     Uuid,
     any_,
     bindparam,
+    case,
     cast,
     func,
     select,
@@ -35,6 +36,7 @@ from daybranch.changes.fields import UNIX_EPOCH
 from daybranch.changes.tables import SYNCED_TABLES, SyncedTable
 from daybranch.core.units import MEGABYTE
 from daybranch.db.batches import BATCH_SIZE
+from daybranch.models.base import SyncedModel
 from daybranch.models.database_epoch import DatabaseEpoch
 from daybranch.models.sync_index_entry import SyncIndexEntry
 from daybranch.schemas.sync import PullMetadata, RemovedRow, TableName
@@ -168,12 +170,20 @@ def _build_row_filter(table: SyncedTable) -> ColumnElement[bool]:
 
 @cache
 def _select_json_rows(table: SyncedTable) -> Select[bytes]:
-    columns = table.model.__table__.columns
     fields = [
-        _format_column(columns[name]).label(to_camel(name)) for name in table.row_type.model_fields
+        _select_field(table.model, name).label(to_camel(name))
+        for name in table.row_type.model_fields
     ]
     rows = select(*fields).where(_build_row_filter(table)).subquery()
     return select(func.convert_to(cast(func.row_to_json(rows.table_valued()), Text), "UTF8"))
+
+
+def _select_field(model: type[SyncedModel], name: str) -> ColumnElement[Any]:
+    columns = model.__table__.columns
+    value = _format_column(columns[name])
+    if name not in model.private_fields:
+        return value
+    return case((columns.owner_id == _VIEWER_ID, value), else_=model.private_fields[name])
 
 
 def _format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:

@@ -13,7 +13,9 @@ from daybranch.models.file import File
 from daybranch.models.file_link import FileLink
 from daybranch.models.file_version import FileVersion
 from daybranch.models.message import Message
+from daybranch.models.shared_time_entry import SharedTimeEntry
 from daybranch.models.task import Task
+from daybranch.models.task_reminder import TaskReminder
 from daybranch.models.team import Team
 from daybranch.models.team_member import TeamMember
 from daybranch.models.user import User
@@ -21,12 +23,13 @@ from daybranch.schemas.calendar_subscriptions import CalendarSubscriptionRead
 from daybranch.schemas.comments import CommentRead
 from daybranch.schemas.contacts import ContactRead
 from daybranch.schemas.contexts import ContextRead
-from daybranch.schemas.diary import DiaryEntryRead
+from daybranch.schemas.diary import DiaryEntryRead, SharedTimeEntryRead
 from daybranch.schemas.events import EventRead
 from daybranch.schemas.files import FileLinkRead, FileRead, FileVersionRead
 from daybranch.schemas.messages import MessageRead
 from daybranch.schemas.rows import SyncedRow
 from daybranch.schemas.sync import TableName
+from daybranch.schemas.task_reminders import TaskReminderRead
 from daybranch.schemas.tasks import TaskRead
 from daybranch.schemas.teams import TeamMemberRead, TeamRead
 from daybranch.schemas.users import UserRead, build_user_row
@@ -52,6 +55,8 @@ SYNCED_TABLES = (
     SyncedTable(TableName.CALENDAR_SUBSCRIPTIONS, CalendarSubscription, CalendarSubscriptionRead),
     SyncedTable(TableName.EVENTS, Event, EventRead),
     SyncedTable(TableName.DIARY_ENTRIES, DiaryEntry, DiaryEntryRead),
+    SyncedTable(TableName.SHARED_TIME_ENTRIES, SharedTimeEntry, SharedTimeEntryRead),
+    SyncedTable(TableName.TASK_REMINDERS, TaskReminder, TaskReminderRead),
     SyncedTable(TableName.COMMENTS, Comment, CommentRead),
     SyncedTable(TableName.FILES, File, FileRead),
     SyncedTable(TableName.FILE_VERSIONS, FileVersion, FileVersionRead),

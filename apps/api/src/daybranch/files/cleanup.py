@@ -11,6 +11,7 @@ import structlog
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from daybranch.models.file_version import FileVersion
 from daybranch.models.storage_deletion import StorageDeletion
 from daybranch.scheduler.runner import JobContext
 from daybranch.storage.file_storage import FileStorage
@@ -37,9 +38,10 @@ async def claim_storage_path(session: AsyncSession, storage_path: str) -> None:
 async def delete_unclaimed_object(
     session: AsyncSession, storage: FileStorage, storage_path: str
 ) -> None:
-    """Deletes the object unless a version has claimed it. The scheduled job retries a failure."""
+    """Deletes the object unless a version references it. The scheduled job retries a failure."""
     try:
-        if await _remove_deletion(session, storage_path):
+        is_due = await _remove_deletion(session, storage_path)
+        if is_due and not await _is_referenced(session, storage_path):
             await storage.delete(storage_path)
         await session.commit()
     except Exception as error:
@@ -58,3 +60,8 @@ async def _remove_deletion(session: AsyncSession, storage_path: str) -> bool:
     """Returns whether the row existed. Its lock serializes a concurrent claim and deletion."""
     statement = delete(StorageDeletion).filter_by(storage_path=storage_path)
     return await session.scalar(statement.returning(StorageDeletion.storage_path)) is not None
+
+
+async def _is_referenced(session: AsyncSession, storage_path: str) -> bool:
+    statement = select(FileVersion.id).filter_by(storage_path=storage_path).limit(1)
+    return await session.scalar(statement) is not None

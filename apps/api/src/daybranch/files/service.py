@@ -12,7 +12,7 @@ from daybranch.models.file_version import FileVersion
 
 
 async def get_visible_file(session: AsyncSession, user_id: UUID, file_id: UUID) -> File:
-    """Returns a file that the user owns, or that is linked to a task assigned to them."""
+    """Returns a file that the user owns, or that is linked to a task that they can see."""
     file = await session.scalar(
         select(File).where(
             File.id == file_id,

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.changes.row_cache import RowCache
 from daybranch.changes.write_context import WriteContext, run_write
-from daybranch.core.errors import ForbiddenError, NotFoundError
+from daybranch.core.errors import NotFoundError
 from daybranch.files.cleanup import (
     claim_storage_path,
     delete_unclaimed_object,
@@ -115,10 +115,8 @@ async def _link_task(write: WriteContext, file: File, task_id: UUID) -> None:
         raise NotFoundError("task", task_id)
     task = lookup.visible_row
     if task is None:
-        # The task was purged while the upload was queued. The file is stored without a link.
+        # The task was purged or taken back while the upload was queued. The file gets no link.
         return
-    if task.owner_id != write.user.id:
-        raise ForbiddenError(f"only the owner of task {task_id} can attach a file to it")
 
     existing_link = select(FileLink.id).where(
         FileLink.file_id == file.id,

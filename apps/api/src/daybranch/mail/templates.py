@@ -63,13 +63,13 @@ def build_invitation_mail(
     public_url: str,
 ) -> OutgoingMail:
     translation = get_translation(locale)
-    path = "/team" if has_account else f"/sign-up?{urlencode({'email': recipient})}"
+    path = "/team" if has_account else "/sign-up"
     return _render_mail(
         recipient,
         translation,
         translation.invitation,
         public_url,
-        path,
+        f"{path}?{urlencode({'email': recipient})}",
         inviter_name=inviter_name,
         team_name=team_name,
     )

@@ -20,6 +20,8 @@ class SyncedModel(Base):
     __abstract__ = True
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+    private_fields: ClassVar[Fields] = {}
+    """The fields that only the user in `owner_id` pulls, with the values that others get."""
 
     @classmethod
     def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:

@@ -1,7 +1,8 @@
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
-from sqlalchemy.orm import Mapped
+from sqlalchemy import ARRAY, ColumnElement, Uuid
+from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.db.base import build_reference_column
 from daybranch.db.filters import build_exists_filter
@@ -17,6 +18,9 @@ class Comment(SoftDeletableModel):
     author_name: Mapped[str]
     """Stored, because a reader may no longer share a team with the author."""
     body: Mapped[str]
+    file_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
+    """The attachments, which may not be uploaded yet. Only a `FileLink` gives access to one."""
+    edited_at: Mapped[datetime | None]
 
     @classmethod
     def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:

@@ -34,6 +34,8 @@ class DiaryEntry(NotesModel):
     end: Mapped[datetime]
     is_estimated: Mapped[bool] = mapped_column(default=False)
     """Whether the duration is a guess that the user has neither confirmed nor corrected."""
+    is_shareable: Mapped[bool] = mapped_column(default=True, server_default="false")
+    """False for an entry that release 1.0.0 stored, when all logged time was private."""
     timer_started_at: Mapped[datetime | None]
     """The start of the timer run that the entry logs. Unlike `start`, it is never edited."""
     note: Mapped[str] = mapped_column(default="")

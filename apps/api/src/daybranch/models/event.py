@@ -38,6 +38,10 @@ class Event(NotesModel):
     """Makes the event a read-only copy from that subscription's calendar."""
     is_free: Mapped[bool] = mapped_column(default=False, server_default="false")
     """Whether the subscription's calendar marks the event as blocking no time."""
+    is_deleted_with_task: Mapped[bool] = mapped_column(default=False, server_default="false")
+    """Whether restoring the task restores this block."""
+    rule_before_task_deletion: Mapped[str | None]
+    """The `recurrence_rule` to which a repeating block returns when its task is restored."""
     location: Mapped[str] = mapped_column(default="")
     notes: Mapped[str] = mapped_column(default="")
     recurrence_rule: Mapped[str | None]

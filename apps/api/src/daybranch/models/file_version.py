@@ -21,7 +21,8 @@ class FileVersion(SyncedModel):
     version: Mapped[int]
     upload_id: Mapped[UUID | None]
     """The client's idempotency key: a repeated upload adds no version."""
-    storage_path: Mapped[str]
+    storage_path: Mapped[str] = mapped_column(index=True)
+    """A version and its copies share one stored object."""
     size_bytes: Mapped[int] = mapped_column(BigInteger)
     mime_type: Mapped[str]
     extension: Mapped[str | None]

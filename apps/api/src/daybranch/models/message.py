@@ -23,12 +23,21 @@ class MessageTopic(StrEnum):
     """What a message of kind `other` reports."""
 
     TEAM_INVITATION = auto()
+    INVITATION_DECLINED = auto()
+    TEAM_TRANSFERRED = auto()
+    TASK_REOPENED = auto()
+    TASK_RETURNED = auto()
+    ASSIGNMENT_ENDED = auto()
     TASK_UNASSIGNED = auto()
     TASK_DELETED = auto()
     TASK_DUE_CHANGED = auto()
+    MEMBER_LEFT = auto()
     MEMBER_REMOVED = auto()
     PLAN_EXPIRING = auto()
     PLAN_EXPIRED = auto()
+
+
+MessageType = MessageKind | MessageTopic
 
 
 class Message(WritableModel):
@@ -39,6 +48,7 @@ class Message(WritableModel):
     topic: Mapped[MessageTopic | None]
     ref_id: Mapped[UUID | None] = mapped_column(index=True)
     """The task or team that the message is about."""
+    comment_id: Mapped[UUID | None]
     actor_id: Mapped[UUID | None] = build_reference_column("users", on_delete="SET NULL")
     actor_name: Mapped[str] = mapped_column(default="")
     subject: Mapped[str] = mapped_column(default="")

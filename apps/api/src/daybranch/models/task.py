@@ -1,6 +1,6 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
-from typing import Any
+from typing import Any, ClassVar
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ColumnElement, Index
@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.db.base import build_reference_column
-from daybranch.models.base import NotesModel, ViewerId
+from daybranch.models.base import Fields, NotesModel, ViewerId
 
 LOWEST_PRIORITY = 4
 
@@ -40,6 +40,14 @@ class Task(NotesModel):
             postgresql_where="completed_at IS NULL AND deleted_at IS NULL",
         ),
     )
+    private_fields: ClassVar[Fields] = {
+        "scheduled_start": None,
+        "scheduled_end": None,
+        "reminder_at": None,
+        "reminder_minutes_before": None,
+        "defer_until_date": None,
+        "is_someday": False,
+    }
 
     assignee_id: Mapped[UUID | None] = build_reference_column("users", on_delete="SET NULL")
     parent_id: Mapped[UUID | None] = build_reference_column("tasks", on_delete="SET NULL")
@@ -57,6 +65,11 @@ class Task(NotesModel):
     sort_order: Mapped[int] = mapped_column(BigInteger, default=0)
     completed_at: Mapped[datetime | None]
     """Set exactly when `status` is done."""
+    is_completed_by_assignee: Mapped[bool] = mapped_column(default=False, server_default="false")
+    declined_at: Mapped[datetime | None]
+    """The time of the latest decline. A comment that was sent with it is its reason."""
+    was_unanswered: Mapped[bool] = mapped_column(default=False, server_default="false")
+    """Whether the owner completed the task before its assignee had accepted it."""
     recurrence_rule: Mapped[str | None]
     repeat_from: Mapped[RepeatFrom] = mapped_column(default=RepeatFrom.DATE)
     repeat_anchor: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))

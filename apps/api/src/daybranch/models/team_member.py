@@ -32,6 +32,7 @@ class TeamMember(SyncedModel):
     invited_email: Mapped[str] = mapped_column(index=True)
     display_name: Mapped[str] = mapped_column(default="")
     """A copy of the user's name, because users pull only their own row. Empty until they join."""
+    inviter_id: Mapped[UUID | None] = build_reference_column("users", on_delete="SET NULL")
     invited_at: Mapped[datetime]
     joined_at: Mapped[datetime | None]
 

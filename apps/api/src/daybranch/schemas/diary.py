@@ -5,7 +5,7 @@ from pydantic import Field, StrictBool, StrictInt
 
 from daybranch.models.diary_entry import DiarySource
 from daybranch.schemas.base import Instant, Notes
-from daybranch.schemas.rows import NotesPayload, NotesRow, Percent
+from daybranch.schemas.rows import NotesPayload, NotesRow, Percent, SyncedRow
 
 
 class DiaryEntryRead(NotesRow):
@@ -37,3 +37,15 @@ class DiaryEntryPayload(NotesPayload, total=False):
     source: DiarySource
     progress_from: Percent | None
     progress_to: Percent | None
+
+
+class SharedTimeEntryRead(SyncedRow):
+    task_id: UUID | None
+    person_id: UUID
+    person_name: str
+    start: Instant
+    end: Instant
+    is_estimated: bool
+    task_title: str | None
+    context_id: UUID | None
+    contact_id: UUID | None

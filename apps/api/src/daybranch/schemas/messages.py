@@ -12,6 +12,7 @@ class MessageRead(WritableRow):
     kind: MessageKind
     topic: MessageTopic | None
     ref_id: UUID | None
+    comment_id: UUID | None
     actor_id: UUID | None
     actor_name: str
     subject: str

@@ -12,7 +12,7 @@ from daybranch.schemas.calendar_subscriptions import (
 from daybranch.schemas.comments import CommentPayload, CommentRead
 from daybranch.schemas.contacts import ContactPayload, ContactRead
 from daybranch.schemas.contexts import ContextPayload, ContextRead
-from daybranch.schemas.diary import DiaryEntryPayload, DiaryEntryRead
+from daybranch.schemas.diary import DiaryEntryPayload, DiaryEntryRead, SharedTimeEntryRead
 from daybranch.schemas.events import EventPayload, EventRead
 from daybranch.schemas.files import (
     FileLinkPayload,
@@ -22,6 +22,7 @@ from daybranch.schemas.files import (
     FileVersionRead,
 )
 from daybranch.schemas.messages import MessagePayload, MessageRead
+from daybranch.schemas.task_reminders import TaskReminderPayload, TaskReminderRead
 from daybranch.schemas.tasks import TaskPayload, TaskRead
 from daybranch.schemas.teams import TeamMemberRead, TeamRead
 from daybranch.schemas.users import UserPayload, UserRead
@@ -36,6 +37,8 @@ class TableName(StrEnum):
     EVENTS = "events"
     CONTACTS = "contacts"
     DIARY_ENTRIES = "diaryEntries"
+    SHARED_TIME_ENTRIES = "sharedTimeEntries"
+    TASK_REMINDERS = "taskReminders"
     COMMENTS = "comments"
     MESSAGES = "messages"
     FILES = "files"
@@ -74,6 +77,7 @@ class Change(ApiModel):
         | EventPayload
         | ContactPayload
         | DiaryEntryPayload
+        | TaskReminderPayload
         | CommentPayload
         | MessagePayload
         | FilePayload
@@ -135,6 +139,8 @@ class PulledRows(ApiModel):
     events: list[EventRead]
     contacts: list[ContactRead]
     diary_entries: list[DiaryEntryRead]
+    shared_time_entries: list[SharedTimeEntryRead]
+    task_reminders: list[TaskReminderRead]
     comments: list[CommentRead]
     messages: list[MessageRead]
     files: list[FileRead]

@@ -63,6 +63,9 @@ class TaskRead(NotesRow):
     status: TaskStatus
     sort_order: int
     completed_at: Instant | None
+    is_completed_by_assignee: bool
+    declined_at: Instant | None
+    was_unanswered: bool
     created_at: Instant
     deletion_stored_at: Instant | None
     recurrence_rule: str | None

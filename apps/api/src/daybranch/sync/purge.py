@@ -10,11 +10,13 @@ from daybranch.changes.job_writes import write_for_each_user
 from daybranch.changes.tables import SYNCED_TABLES
 from daybranch.changes.write_context import WriteContext
 from daybranch.db.engine import SessionFactory
+from daybranch.diary.shared_time import detach_shared_time
 from daybranch.models.base import OwnedModel, SoftDeletableModel
 from daybranch.models.comment import Comment
 from daybranch.models.event import Event
 from daybranch.models.file_link import FileLink
 from daybranch.models.task import Task
+from daybranch.models.task_reminder import TaskReminder
 from daybranch.models.user import User
 from daybranch.scheduler.runner import JobContext
 
@@ -60,9 +62,11 @@ async def _purge_rows_of_user(write: WriteContext, cutoff: datetime) -> None:
     task_ids = select(Task.id).where(Task.owner_id == write.user.id).correlate(None)
     expired_task_ids = task_ids.where(_build_expiry_filter(Task, cutoff))
 
+    await detach_shared_time(write, expired_task_ids)
     # The foreign keys clear these references; the rows only need to be published.
     await mark_matching_rows(write, Task, Task.parent_id.in_(expired_task_ids))
     await mark_matching_rows(write, Event, Event.task_id.in_(expired_task_ids))
+    await mark_matching_rows(write, TaskReminder, TaskReminder.task_id.in_(expired_task_ids))
     await mark_matching_rows(write, User, User.timer_task_id.in_(expired_task_ids))
 
     for child in TASK_CHILD_MODELS:

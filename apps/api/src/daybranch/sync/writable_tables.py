@@ -10,6 +10,7 @@ from daybranch.sync.rules.diary import DiaryEntryRules
 from daybranch.sync.rules.events import EventRules
 from daybranch.sync.rules.files import FileLinkRules, FileRules
 from daybranch.sync.rules.messages import MessageRules
+from daybranch.sync.rules.task_reminders import TaskReminderRules
 from daybranch.sync.rules.tasks import TaskRules
 from daybranch.sync.rules.users import UserRules
 
@@ -20,6 +21,7 @@ RULES_BY_TABLE: dict[TableName, type[TableRules[Any]]] = {
     TableName.EVENTS: EventRules,
     TableName.CONTACTS: ContactRules,
     TableName.DIARY_ENTRIES: DiaryEntryRules,
+    TableName.TASK_REMINDERS: TaskReminderRules,
     TableName.COMMENTS: CommentRules,
     TableName.MESSAGES: MessageRules,
     TableName.FILES: FileRules,

@@ -6,8 +6,10 @@ from sqlalchemy import select
 from daybranch.changes.teammates import select_teammate_ids
 from daybranch.changes.write_context import WriteContext
 from daybranch.db.filters import build_id_filter
+from daybranch.models.message import MessageTopic
 from daybranch.models.task import Task, TaskStatus
 from daybranch.tasks.dependents import AccessChange, update_dependents
+from daybranch.tasks.messages import Notice, TaskMessageQueue
 
 
 async def unassign_former_teammates(write: WriteContext, user_ids: Collection[UUID]) -> None:
@@ -21,9 +23,17 @@ async def unassign_former_teammates(write: WriteContext, user_ids: Collection[UU
         Task.assignee_id.not_in(select_teammate_ids(Task.owner_id)),
     )
     changes = {}
+    messages = TaskMessageQueue()
     for task in await write.session.scalars(statement):
+        is_open = task.completed_at is None and task.deleted_at is None
+        if is_open and task.active_assignee_id is not None:
+            messages.add_notice(task, Notice(task.owner_id, MessageTopic.TASK_RETURNED))
+            messages.add_notice(
+                task, Notice(task.active_assignee_id, MessageTopic.ASSIGNMENT_ENDED)
+            )
         write.update_row(task, {"assignee_id": None})
         if task.status != TaskStatus.DONE:
             write.update_row(task, {"status": TaskStatus.OPEN})
         changes[task.id] = AccessChange(task, task.title, write.now)
+    await messages.send_messages(write)
     await update_dependents(write, changes)

@@ -24,6 +24,8 @@ from daybranch.models.event import Event
 from daybranch.models.file_link import FileLink
 from daybranch.models.message import Message
 from daybranch.models.task import Task
+from daybranch.tasks.blocks import build_ending_fields, build_restoring_fields
+from daybranch.tasks.delivered_files import copy_delivered_files
 
 
 class AccessChange(NamedTuple):
@@ -45,8 +47,9 @@ async def update_dependents(write: WriteContext, changes: AccessChanges) -> None
 async def _update_batch(write: WriteContext, changes: AccessChanges) -> None:
     await _update_diary_entries(write, changes)
     await _update_file_links(write, changes)
-    await _unlink_time_blocks(write, changes)
-    await _clear_comment_excerpts(write, changes)
+    await copy_delivered_files(write, changes)
+    await _update_time_blocks(write, changes)
+    await _update_messages(write, changes)
     await mark_matching_rows(write, Comment, build_id_filter(Comment.task_id, changes))
 
 
@@ -62,7 +65,7 @@ async def _update_diary_entries(write: WriteContext, changes: AccessChanges) -> 
     references = await load_task_references(write.session, linked_task_ids)
     for entry, task_id in entries:
         task, title, updated_at = changes[task_id]
-        is_available = task.deleted_at is None and _is_visible_to(task, entry.owner_id)
+        is_available = _is_available_to(task, entry.owner_id)
         if is_available and entry.task_id is None:
             write_fields(entry, build_linked_fields(entry, task.id), updated_at)
         elif not is_available and entry.task_id is not None:
@@ -87,28 +90,42 @@ async def _update_file_links(write: WriteContext, changes: AccessChanges) -> Non
     await mark_files_changed(write, {link.file_id for link in links})
 
 
-async def _unlink_time_blocks(write: WriteContext, changes: AccessChanges) -> None:
-    """Clears `task_id` on the events of a former assignee."""
+async def _update_time_blocks(write: WriteContext, changes: AccessChanges) -> None:
     statement = (
         select(Event, Task)
         .join(Task, Task.id == Event.task_id)
         .where(build_id_filter(Event.task_id, changes))
     )
-    for event, task in await write.session.execute(statement):
-        if not _is_visible_to(task, event.owner_id):
-            write_fields(event, {"task_id": None}, changes[task.id].updated_at)
+    for block, task in await write.session.execute(statement):
+        _, title, updated_at = changes[task.id]
+        if _is_available_to(task, block.owner_id):
+            fields = build_restoring_fields(block)
+        else:
+            # Another user learns of an offline change only now, and may have used the block.
+            ended_at = updated_at if block.owner_id == write.user.id else write.now
+            fields = build_ending_fields(block, ended_at) | {"title": title}
+        if not _is_visible_to(task, block.owner_id):
+            fields["task_id"] = None
+        if fields:
+            write_fields(block, fields, updated_at)
 
 
-async def _clear_comment_excerpts(write: WriteContext, changes: AccessChanges) -> None:
-    """Removes the owner's comments from the messages of a former assignee."""
+async def _update_messages(write: WriteContext, changes: AccessChanges) -> None:
+    """Cancels the e-mails about a lost task. A former assignee also loses the owner's comments."""
     statement = (
         select(Message, Task)
-        .join(Task, (Task.id == Message.ref_id) & (Task.owner_id == Message.actor_id))
-        .where(build_id_filter(Task.id, changes), Message.text != "")
+        .join(Task, Task.id == Message.ref_id)
+        .where(build_id_filter(Task.id, changes))
     )
     for message, task in await write.session.execute(statement):
-        if not _is_visible_to(task, message.recipient_id):
+        if message.email_due_at and not _is_available_to(task, message.recipient_id):
+            message.email_due_at = None
+        if message.text and not _is_visible_to(task, message.recipient_id):
             message.text = ""
+
+
+def _is_available_to(task: Task, user_id: UUID) -> bool:
+    return task.deleted_at is None and _is_visible_to(task, user_id)
 
 
 def _is_visible_to(task: Task, user_id: UUID) -> bool:

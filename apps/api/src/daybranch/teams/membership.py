@@ -8,7 +8,7 @@ from sqlalchemy import select
 from daybranch.changes.cascades import mark_matching_rows
 from daybranch.changes.write_context import WriteContext
 from daybranch.messages.service import send_message
-from daybranch.models.message import MessageTopic
+from daybranch.models.message import MessageTopic, MessageType
 from daybranch.models.team import Team
 from daybranch.models.team_member import MemberStatus, TeamMember, TeamRole
 from daybranch.models.user import User
@@ -27,15 +27,30 @@ async def mark_team_changed(write: WriteContext, team_id: UUID) -> None:
     await mark_matching_rows(write, TeamMember, TeamMember.team_id == team_id)
 
 
+def send_to_active_members(
+    write: WriteContext, team: Team, members: Sequence[TeamMember], kind_or_topic: MessageType
+) -> None:
+    for member in members:
+        if member.user_id is not None and member.status == MemberStatus.ACTIVE:
+            send_message(
+                write,
+                member.user_id,
+                kind_or_topic,
+                actor=write.user,
+                ref_id=team.id,
+                subject=team.name,
+            )
+
+
 async def link_invitation(
-    write: WriteContext, team: Team, invitation: TeamMember, *, invitee_id: UUID, inviter: User
+    write: WriteContext, team: Team, invitation: TeamMember, *, invitee_id: UUID
 ) -> None:
     invitation.user_id = invitee_id
     send_message(
         write,
         invitee_id,
         MessageTopic.TEAM_INVITATION,
-        actor=inviter,
+        actor=await write.session.get_one(User, invitation.inviter_id or team.owner_id),
         ref_id=team.id,
         subject=team.name,
     )
@@ -46,6 +61,20 @@ async def set_team_owner(write: WriteContext, team: Team, new_owner_id: UUID) ->
     team.owner_id = new_owner_id
     for member in await list_members(write, team.id):
         member.role = TeamRole.OWNER if member.user_id == new_owner_id else TeamRole.MEMBER
+        if member.role == TeamRole.OWNER:
+            send_to_active_members(write, team, [member], MessageTopic.TEAM_TRANSFERRED)
+
+
+async def end_own_membership(write: WriteContext, team: Team, membership: TeamMember) -> None:
+    """Leaves `team` or declines its invitation, and tells the members or the inviter."""
+    members = await list_members(write, team.id)
+    if membership.status == MemberStatus.ACTIVE:
+        send_to_active_members(write, team, members, MessageTopic.MEMBER_LEFT)
+    else:
+        inviter_id = membership.inviter_id or team.owner_id
+        inviters = [member for member in members if member.user_id == inviter_id]
+        send_to_active_members(write, team, inviters, MessageTopic.INVITATION_DECLINED)
+    await end_memberships(write, team, [membership])
 
 
 async def end_memberships(write: WriteContext, team: Team, members: Sequence[TeamMember]) -> None:
@@ -91,7 +120,7 @@ async def leave_all_teams(write: WriteContext) -> None:
             continue
         if membership.role == TeamRole.OWNER:
             await set_team_owner(write, team, successor_ids[0])
-        await end_memberships(write, team, [membership])
+        await end_own_membership(write, team, membership)
     await write.session.flush()
 
 
@@ -109,5 +138,4 @@ async def _link_pending_invitations(write: WriteContext) -> None:
             await session.delete(invitation)
         else:
             team = await session.get_one(Team, invitation.team_id)
-            owner = await session.get_one(User, team.owner_id)
-            await link_invitation(write, team, invitation, invitee_id=write.user.id, inviter=owner)
+            await link_invitation(write, team, invitation, invitee_id=write.user.id)

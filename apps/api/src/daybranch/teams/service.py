@@ -6,7 +6,6 @@ from sqlalchemy import select
 
 from daybranch.changes.write_context import WriteContext
 from daybranch.core.errors import EmailNotConfirmedError, ForbiddenError, NotFoundError
-from daybranch.messages.service import send_message
 from daybranch.models.message import MessageKind, MessageTopic
 from daybranch.models.team import Team
 from daybranch.models.team_member import MemberStatus, TeamMember, TeamRole
@@ -19,9 +18,11 @@ from daybranch.teams.errors import (
 from daybranch.teams.membership import (
     delete_team_and_members,
     end_memberships,
+    end_own_membership,
     link_invitation,
     list_members,
     mark_team_changed,
+    send_to_active_members,
     set_team_owner,
 )
 
@@ -90,15 +91,14 @@ async def invite_member(write: WriteContext, access: TeamAccess, email: str) -> 
         write.session.add(invitation)
     elif invitation.status == MemberStatus.ACTIVE:
         raise AlreadyTeamMemberError(access.team.id)
+    invitation.inviter_id = write.user.id
     invitation.invited_at = write.now
 
     invitee_id = await write.session.scalar(
         select(User.id).filter_by(email=email, email_confirmed=True)
     )
     if invitee_id is not None and invitation.user_id is None:
-        await link_invitation(
-            write, access.team, invitation, invitee_id=invitee_id, inviter=write.user
-        )
+        await link_invitation(write, access.team, invitation, invitee_id=invitee_id)
     return invitation
 
 
@@ -111,23 +111,27 @@ async def join_team(write: WriteContext, access: TeamAccess) -> None:
     if access.caller.status == MemberStatus.ACTIVE:
         return
     _activate_member(write, access.caller)
-    _send_to_active_members(write, access.team, access.members, MessageKind.MEMBER_JOINED)
+    send_to_active_members(write, access.team, access.members, MessageKind.MEMBER_JOINED)
     await mark_team_changed(write, access.team.id)
 
 
 async def decline_invitation(write: WriteContext, access: TeamAccess) -> None:
     if access.caller.status == MemberStatus.ACTIVE:
         raise AlreadyTeamMemberError(access.team.id)
-    await end_memberships(write, access.team, [access.caller])
+    await end_own_membership(write, access.team, access.caller)
 
 
 async def leave_team(write: WriteContext, access: TeamAccess) -> None:
-    await _remove_non_owner(write, access.team, access.caller)
+    _require_non_owner(access.team, access.caller)
+    await end_own_membership(write, access.team, access.caller)
 
 
 async def remove_member(write: WriteContext, access: TeamAccess, member_id: UUID) -> None:
     access.require_owner()
-    await _remove_non_owner(write, access.team, access.get_member(member_id))
+    member = access.get_member(member_id)
+    _require_non_owner(access.team, member)
+    send_to_active_members(write, access.team, [member], MessageTopic.MEMBER_REMOVED)
+    await end_memberships(write, access.team, [member])
 
 
 async def transfer_ownership(write: WriteContext, access: TeamAccess, member_id: UUID) -> None:
@@ -140,7 +144,7 @@ async def transfer_ownership(write: WriteContext, access: TeamAccess, member_id:
 
 async def delete_team(write: WriteContext, access: TeamAccess) -> None:
     access.require_owner()
-    _send_to_active_members(write, access.team, access.members, MessageTopic.MEMBER_REMOVED)
+    send_to_active_members(write, access.team, access.members, MessageTopic.MEMBER_REMOVED)
     await delete_team_and_members(write, access.team)
 
 
@@ -150,26 +154,6 @@ def _activate_member(write: WriteContext, member: TeamMember) -> None:
     member.joined_at = write.now
 
 
-async def _remove_non_owner(write: WriteContext, team: Team, member: TeamMember) -> None:
+def _require_non_owner(team: Team, member: TeamMember) -> None:
     if member.role == TeamRole.OWNER:
         raise OwnerCannotLeaveError(team.id)
-    _send_to_active_members(write, team, [member], MessageTopic.MEMBER_REMOVED)
-    await end_memberships(write, team, [member])
-
-
-def _send_to_active_members(
-    write: WriteContext,
-    team: Team,
-    members: Sequence[TeamMember],
-    kind_or_topic: MessageKind | MessageTopic,
-) -> None:
-    for member in members:
-        if member.user_id is not None and member.status == MemberStatus.ACTIVE:
-            send_message(
-                write,
-                member.user_id,
-                kind_or_topic,
-                actor=write.user,
-                ref_id=team.id,
-                subject=team.name,
-            )

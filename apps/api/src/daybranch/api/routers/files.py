@@ -48,7 +48,7 @@ async def download_file_version(
     session: DatabaseSession,
     storage: AppFileStorage,
 ) -> StreamingResponse:
-    """Sends the bytes to the file's owner or to the assignee of a linked task."""
+    """Sends the bytes to the file's owner, or to the owner or assignee of a linked task."""
     file = await service.get_visible_file(session, user.id, file_id)
     version = await service.get_version(session, file, version_number)
     headers = {

@@ -1,7 +1,8 @@
 from pydantic import TypeAdapter
 
 from daybranch.changes.edit import Edit
-from daybranch.messages.service import clear_excerpts, send_message
+from daybranch.changes.rejections import InvalidFieldError
+from daybranch.messages.service import replace_excerpts, send_message
 from daybranch.models.base import Fields
 from daybranch.models.comment import Comment
 from daybranch.models.message import MessageKind
@@ -24,10 +25,16 @@ class CommentRules(TableRules[Comment]):
 
     async def validate_edit(self, edit: Edit[Comment]) -> None:
         await self.get_immutable_reference(edit, "task_id", Task)
+        if not edit.get_value("body") and not edit.get_value("file_ids"):
+            raise InvalidFieldError("body")
+        if not edit.is_new and edit.is_changing("body"):
+            edit.fields["edited_at"] = edit.updated_at
 
     async def apply_edit(self, edit: Edit[Comment]) -> None:
         if edit.is_deleting:
-            await clear_excerpts(self.write, ref_id=edit.row.task_id, text=edit.row.body)
+            await replace_excerpts(self.write, edit.row, None)
+        elif "edited_at" in edit.fields:
+            await replace_excerpts(self.write, edit.row, edit.fields["body"])
         await super().apply_edit(edit)
         if not edit.is_new:
             return
@@ -41,5 +48,5 @@ class CommentRules(TableRules[Comment]):
                     actor=self.user,
                     ref_id=task.id,
                     subject=task.title,
-                    text=edit.row.body,
+                    comment=edit.row,
                 )

@@ -3,6 +3,7 @@ from pydantic import TypeAdapter
 from daybranch.changes.edit import Edit
 from daybranch.changes.rejections import InvalidFieldError
 from daybranch.diary.recordings import RECORDING_FIELDS, TIME_FIELDS, can_end_earlier
+from daybranch.diary.shared_time import share_changed_entries
 from daybranch.diary.task_fields import build_task_fields
 from daybranch.diary.timer import Timer, get_run_entry_id
 from daybranch.models.base import Fields
@@ -43,6 +44,9 @@ class DiaryEntryRules(OwnedTableRules[DiaryEntry]):
             self.user.timer_stop_logged_at = edit.updated_at
             if self.user.timer_started_at == edit.payload["start"]:
                 Timer(self.write, self.rows).clear_current_run(edit.updated_at)
+
+    async def finish_batch(self) -> None:
+        await share_changed_entries(self.write)
 
     def _is_timer_stop(self, edit: Edit[DiaryEntry]) -> bool:
         if not _is_recording(edit):

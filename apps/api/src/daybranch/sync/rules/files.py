@@ -61,7 +61,7 @@ class FileLinkRules(TableRules[FileLink]):
     async def validate_edit(self, edit: Edit[FileLink]) -> None:
         file = await self.get_immutable_reference(edit, "file_id", File)
         task = await self.get_immutable_reference(edit, "task_id", Task)
-        if file.owner_id != self.user.id or task.owner_id != self.user.id:
+        if file.owner_id != self.user.id:
             raise ChangeRejectedError(RejectionReason.FORBIDDEN)
 
         if "deleted_at" in edit.fields:

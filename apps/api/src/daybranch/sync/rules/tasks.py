@@ -67,7 +67,7 @@ class TaskRules(TreeRules[Task]):
             edit.ensure_value("contact_role", None)
         await self._validate_assignee(edit)
         await self._validate_recurrence(edit)
-        normalize_status(edit)
+        normalize_status(edit, self.user.id)
         if _get_open_count_delta(edit) > 0:
             await self._check_open_task_limit(edit.row.owner_id)
 
@@ -85,8 +85,8 @@ class TaskRules(TreeRules[Task]):
             await self._delete_descendants(task, edit.updated_at)
 
     async def finish_batch(self) -> None:
+        await self._messages.send_messages(self.write)
         await update_dependents(self.write, self._access_changes)
-        self._messages.send_messages(self.write)
 
     async def _validate_assignee(self, edit: Edit[Task]) -> None:
         if not edit.is_changing("assignee_id") or edit.fields["assignee_id"] is None:

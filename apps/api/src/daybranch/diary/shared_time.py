@@ -1,0 +1,96 @@
+"""Copies the time that an assignee logs to the owner of the task."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Select, func, literal, select
+from sqlalchemy.orm import aliased
+
+from daybranch.changes.fields import MILLISECOND, was_written_after
+from daybranch.changes.teammates import load_teammate_ids
+from daybranch.changes.write_context import WriteContext
+from daybranch.db.filters import build_id_filter
+from daybranch.diary.task_links import load_task_references
+from daybranch.models.diary_entry import DiaryEntry
+from daybranch.models.shared_time_entry import SharedTimeEntry
+from daybranch.models.task import Task
+
+
+async def share_changed_entries(write: WriteContext) -> None:
+    """Updates the shared rows of the entries of `write.user` that `write` has changed."""
+    await write.session.flush()
+    entry_ids = write.changed_ids.get(DiaryEntry)
+    if not entry_ids:
+        return
+    user_id = write.user.id
+    results = (await write.session.execute(_select_entries(user_id, entry_ids))).all()
+    teammate_ids = await load_teammate_ids(write.session, user_id) if results else set()
+
+    def was_assigned(task: Task | None, entry: DiaryEntry) -> bool:
+        return (
+            task is not None
+            and task.owner_id in teammate_ids
+            and _was_assignee_at(task, user_id, entry.updated_at)
+        )
+
+    for entry, task, shared_entry, shared_task in results:
+        if shared_entry is not None and not was_assigned(shared_task, entry):
+            # The owner keeps the hours as they were when the assignment ended.
+            continue
+        if was_assigned(task, entry) and entry.deleted_at is None and entry.end > entry.start:
+            _copy_entry(write, entry, task, shared_entry or SharedTimeEntry(id=entry.id))
+        elif shared_entry is not None:
+            await write.session.delete(shared_entry)
+
+
+async def detach_shared_time(write: WriteContext, task_ids: Select[UUID]) -> None:
+    """Stores what the shared time of `task_ids` counts under, before those tasks are purged."""
+    statement = select(SharedTimeEntry, Task).join(Task).where(Task.id.in_(task_ids))
+    results = (await write.session.execute(statement)).all()
+    references = await load_task_references(write.session, {task.id for _, task in results})
+    for shared_entry, task in results:
+        shared_entry.task_id = None
+        shared_entry.task_title = task.title
+        shared_entry.context_id = references[task.id].get("context_id")
+        shared_entry.contact_id = references[task.id].get("contact_id")
+
+
+def _select_entries(
+    user_id: UUID, entry_ids: set[UUID]
+) -> Select[DiaryEntry, Task, SharedTimeEntry, Task]:
+    """Selects the entries that are shared or refer to another user's task. The joins are outer."""
+    shared_task = aliased(Task)
+    return (
+        select(DiaryEntry, Task, SharedTimeEntry, shared_task)
+        .select_from(DiaryEntry)
+        .outerjoin(Task, Task.id == func.coalesce(DiaryEntry.task_id, DiaryEntry.unlinked_task_id))
+        .outerjoin(SharedTimeEntry, SharedTimeEntry.id == DiaryEntry.id)
+        .outerjoin(shared_task, shared_task.id == SharedTimeEntry.task_id)
+        .where(
+            build_id_filter(DiaryEntry.id, entry_ids),
+            DiaryEntry.build_visibility_check(literal(user_id)),
+            DiaryEntry.is_shareable,
+            func.coalesce(SharedTimeEntry.person_id == user_id, Task.owner_id != user_id),
+        )
+    )
+
+
+def _was_assignee_at(task: Task, user_id: UUID, instant: datetime) -> bool:
+    """Also true for an offline change that precedes the end of the assignment but arrives later."""
+    if task.active_assignee_id == user_id:
+        return True
+    ending_field = "status" if task.assignee_id == user_id else "assignee_id"
+    return was_written_after(task, ending_field, instant - MILLISECOND)
+
+
+def _copy_entry(
+    write: WriteContext, entry: DiaryEntry, task: Task, shared_entry: SharedTimeEntry
+) -> None:
+    shared_entry.owner_id = task.owner_id
+    shared_entry.task_id = task.id
+    shared_entry.person_id = write.user.id
+    shared_entry.person_name = write.user.display_name
+    shared_entry.start = entry.start
+    shared_entry.end = entry.end
+    shared_entry.is_estimated = entry.is_estimated
+    write.session.add(shared_entry)

@@ -1,0 +1,39 @@
+"""What becomes of a personal time block when its owner loses or regains the task."""
+
+from dataclasses import replace
+from datetime import datetime
+
+from daybranch.events.series.schedule import ONE_DAY, Schedule
+from daybranch.models.base import Fields
+from daybranch.models.event import SCHEDULE_FIELDS, Event
+
+
+def build_ending_fields(block: Event, ended_at: datetime) -> Fields:
+    """Returns the fields that remove the occurrences of `block` that start after `ended_at`."""
+    if block.deleted_at is not None:
+        return {}
+    if block.start > ended_at:
+        return {"deleted_at": ended_at, "is_deleted_with_task": True}
+    if block.recurrence_rule is None:
+        return {}
+
+    schedule = Schedule.from_fields({name: getattr(block, name) for name in SCHEDULE_FIELDS})
+    local_end = ended_at.astimezone(schedule.zone)
+    has_started_today = block.start.astimezone(schedule.zone).time() <= local_end.time()
+    last_date = local_end.date() if has_started_today else local_end.date() - ONE_DAY
+    if schedule.find_next_date(last_date + ONE_DAY) is None:
+        return {}
+    ended_schedule = replace(schedule, count=None, until=last_date)
+    return {
+        "recurrence_rule": ended_schedule.to_fields()["recurrence_rule"],
+        "rule_before_task_deletion": block.recurrence_rule,
+    }
+
+
+def build_restoring_fields(block: Event) -> Fields:
+    """Returns the fields that revert those of `build_ending_fields`."""
+    if block.is_deleted_with_task:
+        return {"deleted_at": None, "is_deleted_with_task": False}
+    if rule := block.rule_before_task_deletion:
+        return {"recurrence_rule": rule, "rule_before_task_deletion": None}
+    return {}
