@@ -1,3 +1,4 @@
+from dev.sample_data.delivery import add_delivery
 from uuid import uuid4
 
 from sqlalchemy import select
@@ -51,6 +52,7 @@ async def seed_database(settings: Settings, *, replace: bool = False) -> None:
             storage = FileStorage(settings.file_storage_url)
             for upload, uploaded_at in build_uploads(calendar, tasks):
                 await upload_version(session, storage, users.ana.id, upload, now=uploaded_at)
+            await add_delivery(session, storage, calendar, users, tasks["Logo concepts"])
     finally:
         await engine.dispose()
 

@@ -45,6 +45,7 @@ def build_messages(
         build_message(-1, "08:55", ana, jonas, budget, MessageKind.TASK_ASSIGNED),
         build_message(-1, "08:57", ana, jonas, budget, text="Please include a year of hosting."),
         build_message(-1, "09:12", jonas, ana, budget, MessageKind.TASK_ACCEPTED),
+        build_message(-1, "10:55", jonas, ana, "Logo concepts", MessageKind.TASK_DONE),
         build_message(-1, "17:30", lina, ana, "Collect requirements", MessageKind.TASK_DONE),
         build_message(0, "10:40", ana, jonas, "Check the hosting quote", MessageKind.TASK_ASSIGNED),
         build_message(

@@ -43,6 +43,7 @@ class TaskBuilder:
             "Collect requirements",
             proposal,
             assignee_id=self.users.lina.id,
+            is_completed_by_assignee=True,
             **self._get_completion_fields(-1, "17:30"),
         )
         self._add_task(
@@ -67,6 +68,15 @@ class TaskBuilder:
             due=1,
             assignee_id=self.users.jonas.id,
             status=TaskStatus.ASSIGNED,
+            estimated_minutes=90,
+        )
+        self._add_task(
+            "Logo concepts",
+            project,
+            assignee_id=self.users.jonas.id,
+            estimated_minutes=480,
+            is_completed_by_assignee=True,
+            **self._get_completion_fields(-1, "10:55"),
         )
 
     def _add_studio_tasks(self) -> None:
@@ -103,6 +113,7 @@ class TaskBuilder:
             due=7,
             assignee_id=self.users.lina.id,
             status=TaskStatus.DECLINED,
+            declined_at=self.calendar.get_instant(-3, "13:20"),
         )
         self._add_task(
             "Tax return", context="Work", due=2, **self._get_block_fields(2, "14:00", "16:00")

@@ -12,6 +12,7 @@ REQUIRED_FIELDS = {
     "events": {"title": "Standup", "start": START, "end": END},
     "contacts": {"name": "Marta"},
     "diaryEntries": {"start": START, "end": END},
+    "taskReminders": {"reminderAt": START},
     "comments": {"body": "On it"},
     "fileLinks": {},
 }

@@ -3,7 +3,7 @@ from itertools import product
 import pytest
 
 from daybranch.schemas.sync import TableName
-from tests.support.changes import END, START, build_delete, build_update
+from tests.support.changes import END, build_delete, build_update
 from tests.support.files import create_file, download_version, upload_version
 from tests.support.subscriptions import create_subscription
 from tests.support.teams import create_team, get_member_id
@@ -101,7 +101,7 @@ async def row_ids(accounts, calendar_server):
     await owner.update("tasks", task_id, assigneeId=assignee.id)
     return row_ids | {
         "sharedTimeEntries": await assignee.create("diaryEntries", taskId=task_id),
-        "taskReminders": await assignee.create("taskReminders", taskId=task_id, reminderAt=START),
+        "taskReminders": await assignee.create("taskReminders", taskId=task_id),
     }
 
 

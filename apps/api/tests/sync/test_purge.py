@@ -101,9 +101,11 @@ async def test_deleted_comment_of_a_live_task_is_removed(account, run_purge):
     assert await account.pull_rows("comments") == {}
 
 
-async def test_time_block_outlives_its_purged_task(account, run_purge):
+async def test_past_time_block_outlives_its_purged_task(account, run_purge):
     task_id = await account.create("tasks")
-    event_id = await account.create("events", taskId=task_id)
+    event_id = await account.create(
+        "events", taskId=task_id, start=build_instant(hours=-2), end=build_instant(hours=-1)
+    )
     await account.delete("tasks", task_id)
     cursor = await account.pull_cursor()
 

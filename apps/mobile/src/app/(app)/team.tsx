@@ -4,6 +4,6 @@ import type { ReactElement } from "react";
 import { TeamScreen } from "@/screens/team/TeamScreen";
 
 export default function TeamRoute(): ReactElement {
-  const { teamId } = useLocalSearchParams<{ teamId?: string }>();
-  return <TeamScreen teamId={teamId} />;
+  const { teamId, email } = useLocalSearchParams<{ teamId?: string; email?: string }>();
+  return <TeamScreen teamId={teamId} invitedEmail={email} />;
 }

@@ -3,13 +3,15 @@ import { View } from "react-native";
 
 import { Button, type LabeledAction } from "@/components/buttons/Button";
 import { Text } from "@/components/primitives/Text";
-import { createThemedStyles, radius, spacing } from "@/theme";
+import { createThemedStyles, radius, sizes, spacing } from "@/theme";
 
 type DecisionCardProps = {
   leading: ReactElement;
   title: string;
   message: string;
   actions?: { primary: LabeledAction; secondary: LabeledAction };
+  /** For a state that needs no answer. */
+  isOutlined?: boolean;
   children?: ReactNode;
 };
 
@@ -19,11 +21,12 @@ export function DecisionCard({
   title,
   message,
   actions,
+  isOutlined,
   children,
 }: DecisionCardProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isOutlined && styles.outlined]}>
       <View style={styles.header}>
         {leading}
         <View style={styles.texts}>
@@ -53,6 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.controlBackground,
   },
+  outlined: { borderWidth: sizes.hairline, borderColor: colors.separator, backgroundColor: colors.surface },
   header: { flexDirection: "row", gap: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },

@@ -6,10 +6,10 @@ import type { ThemeColor } from "@/theme";
 
 import { type MenuItem, MenuSheet } from "./MenuSheet";
 
-type MenuButtonProps = { title: string; items: readonly MenuItem[]; color?: ThemeColor };
+type MenuButtonProps = { title: string; items: readonly MenuItem[]; color?: ThemeColor; label?: string };
 
 /** The "More actions" button, with the menu that it opens. */
-export function MenuButton({ title, items, color }: MenuButtonProps): ReactElement {
+export function MenuButton({ title, items, color, label }: MenuButtonProps): ReactElement {
   const translate = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -17,7 +17,7 @@ export function MenuButton({ title, items, color }: MenuButtonProps): ReactEleme
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        label={translate("common.moreActions")}
+        label={label ?? translate("common.moreActions")}
         color={color}
         onPress={() => setIsOpen(true)}
       />

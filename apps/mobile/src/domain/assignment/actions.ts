@@ -1,3 +1,4 @@
+import { reopenTasks } from "@/domain/tasks/progress";
 import { type ActionContext, type RowChange, updateRow } from "@/domain/changes/changes";
 import { addComment } from "@/domain/comments/comments";
 import type { RowMap, Task } from "@/domain/tables/rows";
@@ -6,7 +7,11 @@ import { findActiveTask, getTaskTree } from "@/domain/tasks/task-tree";
 import { findTeammate } from "@/domain/team/teammates";
 import { listDescendants, listSubtree } from "@/domain/tree/tree";
 
-type SubtaskOptions = { includeSubtasks: boolean };
+export type SubtaskOptions = {
+  includeSubtasks: boolean;
+  /** Also takes the subtasks that another teammate has. */
+  includeDelegated?: boolean;
+};
 
 /** False for a repeating task: completing it changes its dates, which an assignee may not edit. */
 function isAssignable(task: Task): boolean {
@@ -15,6 +20,11 @@ function isAssignable(task: Task): boolean {
 
 export function canAccept(task: Task, userId: string): boolean {
   return task.assigneeId === userId && task.status === "assigned";
+}
+
+/** Returns whether a teammate has `task` and has neither completed nor declined it. */
+export function isDelegated(task: Task): boolean {
+  return task.assigneeId !== null && task.status !== "done" && task.status !== "declined";
 }
 
 /** An assignee can decline a task after accepting it. */
@@ -47,7 +57,7 @@ export function assignTask(
   { tables, user }: ActionContext,
   taskId: string,
   assigneeId: string,
-  { includeSubtasks }: SubtaskOptions,
+  { includeSubtasks, includeDelegated = false }: SubtaskOptions,
 ): RowChange[] {
   const task = findActiveTask(tables.tasks, taskId);
   if (!task || !isTaskOwner(task, user.id) || !needsAssignment(task, assigneeId)) {
@@ -58,7 +68,8 @@ export function assignTask(
   }
 
   const subtasks = includeSubtasks ? listSubtasksToAssign(tables.tasks, task, assigneeId) : [];
-  return [task, ...subtasks].map(({ id }) =>
+  const takenSubtasks = subtasks.filter((subtask) => includeDelegated || !isDelegated(subtask));
+  return [task, ...takenSubtasks].map(({ id }) =>
     updateRow("tasks", id, { assigneeId, status: "assigned" }),
   );
 }
@@ -98,4 +109,9 @@ export function declineTask(context: ActionContext, taskId: string, comment = ""
   return statusChanges.length > 0
     ? [...addComment(context, taskId, comment), ...statusChanges]
     : [];
+}
+
+/** Reopens a completed assignment, with a `comment` that says what to change. */
+export function requestChanges(context: ActionContext, taskId: string, comment: string): RowChange[] {
+  return [...reopenTasks(context, [taskId]), ...addComment(context, taskId, comment)];
 }

@@ -1,4 +1,8 @@
-import { orderBy, partition, sortBy } from "es-toolkit";
+import { getTaskTree } from "@/domain/tasks/task-tree";
+import { listAncestors } from "@/domain/tree/tree";
+import type { CalendarDate } from "@/lib/time";
+import { isDelegated } from "./actions";
+import { orderBy, partition, sortBy, sumBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
 import { listTaskComments } from "@/domain/comments/comments";
@@ -39,6 +43,18 @@ export const listAssignedTasks = weakMapMemoize((tasks: RowMap<Task>, userId: st
   ];
 });
 
+/** Returns the open tasks that others assigned to `userId`: unanswered first, then by due date. */
+export const listReceivedTasks = weakMapMemoize((tasks: RowMap<Task>, userId: string): Task[] => {
+  const candidates = getAssignedSubset(tasks).rows.filter(
+    (task) => task.assigneeId === userId && isDelegated(task),
+  );
+  return sortBy(selectVisibleTasks(tasks, userId, candidates), [
+    (task): boolean => task.status === "accepted",
+    (task): boolean => task.dueDate === null,
+    "dueDate",
+  ]);
+});
+
 export function filterAssignedTasks(
   tasks: readonly Task[],
   { assigneeIds, status }: AssignedTaskFilter,
@@ -50,20 +66,38 @@ export function filterAssignedTasks(
   );
 }
 
-/** A declined task has no active assignee, so it is excluded. */
-export function countOpenAssignments(tasks: readonly Task[], assigneeId: string | null): number {
-  return tasks.filter(
-    (task) =>
-      task.assigneeId === assigneeId && task.status !== "done" && task.status !== "declined",
-  ).length;
+/**
+ * Counts the open tasks that `userId` assigned to `assigneeId`, and sums the estimates of those that
+ * are due by `lastDate`. The estimate of a task covers its subtasks.
+ */
+export function getWorkload(
+  tasks: RowMap<Task>,
+  userId: string,
+  assigneeId: string | null,
+  lastDate: CalendarDate,
+): { taskCount: number; minutes: number } {
+  const openTasks = listAssignedTasks(tasks, userId).filter(
+    (task) => task.assigneeId === assigneeId && isDelegated(task),
+  );
+  const dueTasks = new Set(
+    openTasks.filter(({ dueDate, estimatedMinutes }) => estimatedMinutes && dueDate && dueDate <= lastDate),
+  );
+  const minutes = sumBy(Array.from(dueTasks), ({ id, estimatedMinutes }) =>
+    listAncestors(getTaskTree(tasks), id).some((ancestor) => dueTasks.has(ancestor))
+      ? 0
+      : (estimatedMinutes ?? 0),
+  );
+  return { taskCount: openTasks.length, minutes };
 }
 
-/** The decline reason is the assignee's last comment, because declining revokes access. */
+/** Returns the comment that was sent with the decline, and so has its time. */
 export function findDeclineReason(comments: RowMap<TaskComment>, task: Task): string | undefined {
   if (task.status !== "declined") {
     return undefined;
   }
+  // A decline that release 1.0.0 stored has no `declinedAt`.
+  const declinedAt = task.declinedAt ?? task.updatedAt;
   return listTaskComments(comments, task.id).findLast(
-    (comment) => comment.authorId === task.assigneeId,
+    (comment) => comment.authorId === task.assigneeId && comment.createdAt >= declinedAt,
   )?.body;
 }

@@ -7,6 +7,7 @@ type Payloads = {
   events: Schemas["EventPayload"];
   contacts: Schemas["ContactPayload"];
   diaryEntries: Schemas["DiaryEntryPayload"];
+  taskReminders: Schemas["TaskReminderPayload"];
   comments: Schemas["CommentPayload"];
   messages: Schemas["MessagePayload"];
   files: Schemas["FilePayload"];
@@ -21,6 +22,7 @@ export type RequiredFields = {
   events: { title: string; start: string; end: string };
   contacts: { name: string };
   diaryEntries: { start: string; end: string };
+  taskReminders: { taskId: string; reminderAt: string };
   comments: { taskId: string; body: string };
   fileLinks: { fileId: string; taskId: string };
 };

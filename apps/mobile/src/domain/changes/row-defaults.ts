@@ -18,6 +18,7 @@ export function getRowDefaults(author: ChangeAuthor, createdAt: string): RowDefa
     events: { ...ROW_DEFAULTS.events, ownerId },
     contacts: { ...ROW_DEFAULTS.contacts, ownerId },
     diaryEntries: { ...ROW_DEFAULTS.diaryEntries, ownerId },
+    taskReminders: { ...ROW_DEFAULTS.taskReminders, ownerId },
     comments: {
       ...ROW_DEFAULTS.comments,
       authorId: author.id,

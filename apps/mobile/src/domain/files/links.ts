@@ -39,3 +39,8 @@ function listLinks({ fileLinks }: Tables, { fileId, taskId }: LinkedIds): FileLi
   const links = listIndexedRows(indexLinksByTask(fileLinks), taskId);
   return links.filter((link) => link.fileId === fileId);
 }
+
+/** Also true after the link has been deleted, until it is purged. */
+export function wasLinked({ fileLinks }: Tables, { fileId, taskId }: LinkedIds): boolean {
+  return fileLinks.values().some((link) => link.fileId === fileId && link.taskId === taskId);
+}

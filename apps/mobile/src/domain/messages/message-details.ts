@@ -1,3 +1,5 @@
+import { createRowIndex, listIndexedRows } from "@/domain/tables/row-index";
+import { listTaskComments } from "@/domain/comments/comments";
 import { canAccept } from "@/domain/assignment/actions";
 import type { Message, Tables, Task, Team } from "@/domain/tables/rows";
 import { findVisibleTask } from "@/domain/tasks/visible-tasks";
@@ -15,9 +17,35 @@ type MessageDetails = {
   unansweredTeam?: Team;
 };
 
+const indexMessagesByTarget = createRowIndex<Message>((message) => message.refId);
+
+/** Returns whether a later message of the same type is about the same task or team. */
+function isSuperseded({ messages }: Tables, message: Message): boolean {
+  return listIndexedRows(indexMessagesByTarget(messages), message.refId ?? "").some(
+    (other) => other.createdAt > message.createdAt && getMessageType(other) === getMessageType(message),
+  );
+}
+
+/** Returns the comment that `message` reports. One that release 1.0.0 sent has no `commentId`. */
+export function findMessageCommentId({ comments }: Tables, message: Message): string | undefined {
+  const { kind, refId, commentId, actorId, createdAt } = message;
+  if (kind !== "comment" || refId === null) {
+    return undefined;
+  }
+  return (
+    commentId ??
+    listTaskComments(comments, refId).findLast(
+      (comment) => comment.authorId === actorId && comment.createdAt <= createdAt,
+    )?.id
+  );
+}
+
 export function getMessageDetails(tables: Tables, message: Message): MessageDetails {
   const { refId, recipientId } = message;
   const type = getMessageType(message);
+  if (isSuperseded(tables, message)) {
+    return {};
+  }
   if (type === "team_invitation") {
     const teams = listTeams(tables.teams, tables.teamMembers, recipientId, "invited");
     return { unansweredTeam: teams.find((team) => team.id === refId) };

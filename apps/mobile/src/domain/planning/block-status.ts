@@ -1,3 +1,4 @@
+import { isSomedayFor } from "@/domain/tasks/permissions";
 import { partition, sortBy } from "es-toolkit";
 
 import { listEntriesInRange } from "@/domain/diary/entries";
@@ -46,7 +47,7 @@ export function isTaskRunning(task: Task, user: User): boolean {
 /** Returns whether a plan may give `task` a time. */
 export function isPlannable({ tables, user }: PlanningInput, task: Task): boolean {
   return (
-    !task.isSomeday && !isWaiting(task, tables.contacts, user.id) && !isTaskRunning(task, user)
+    !isSomedayFor(task, user.id) && !isWaiting(task, tables.contacts, user.id) && !isTaskRunning(task, user)
   );
 }
 

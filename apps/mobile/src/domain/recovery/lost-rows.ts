@@ -22,6 +22,7 @@ const RECOVERED_TABLES = [
   "tasks",
   "events",
   "diaryEntries",
+  "taskReminders",
   "comments",
   "files",
   "fileLinks",
@@ -100,6 +101,9 @@ function buildChange(
 function unlinkLostTask(comparison: Comparison, row: Row): RowFields {
   if ("timerTaskId" in row && findLostAssignedTask(comparison, row.timerTaskId)) {
     return { ...row, timerTaskId: null };
+  }
+  if ("taskId" in row && !("start" in row) && "reminderAt" in row) {
+    return findLostAssignedTask(comparison, row.taskId) ? { ...row, taskId: null } : row;
   }
   const task = "start" in row && findLostAssignedTask(comparison, row.taskId);
   return task ? { ...row, taskId: null, taskTitle: task.title } : row;

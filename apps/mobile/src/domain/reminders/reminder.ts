@@ -15,7 +15,11 @@ export type ReminderSubject = {
   occurrence: string;
 };
 
-export type TimedReminder = ReminderSubject & { triggerAtMs: number };
+export type TimedReminder = ReminderSubject & {
+  triggerAtMs: number;
+  /** The start of the personal block from which a task's reminder comes. */
+  blockStartMs?: number;
+};
 
 /** Completing a repeating task always changes this value. */
 export function getTaskOccurrence(task: Task): string {

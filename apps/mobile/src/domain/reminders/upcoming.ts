@@ -1,8 +1,9 @@
+import { isTaskOwner } from "@/domain/tasks/permissions";
 import { partition } from "es-toolkit";
 
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
 import { createPeriodIndex, END_OF_TIME } from "@/domain/tables/period-index";
-import type { CalendarEvent, Task, User } from "@/domain/tables/rows";
+import type { CalendarEvent, Task, TaskReminder } from "@/domain/tables/rows";
 import { formatInstant, MS_PER_DAY, MS_PER_MINUTE } from "@/lib/time";
 
 import { getReminderOriginMs } from "./event-reminder";
@@ -31,6 +32,11 @@ const listTasksWithReminder = createPeriodIndex<Task>((task) => {
   return start !== null && hasReminder(task) ? { start, end: start } : null;
 });
 
+const listAssigneeReminders = createPeriodIndex<TaskReminder>(({ reminderAt }) => ({
+  start: reminderAt,
+  end: reminderAt,
+}));
+
 const listEventsWithReminder = createPeriodIndex<CalendarEvent>((event) => {
   const start = event.reminderAt ?? event.start;
   const end = event.recurrenceRule === null ? start : END_OF_TIME;
@@ -51,7 +57,7 @@ export function listUpcomingReminders(
   }
 
   const period = { start: formatInstant(nowMs - MAX_ORIGIN_DELAY_MS), end: END_OF_TIME };
-  const tasks = listTasksWithReminder(tables.tasks, period);
+  const tasks = listTasksWithReminder(tables.tasks, period).filter((task) => isTaskOwner(task, user.id));
   const events = listEventsWithReminder(tables.events, period);
   const [series, singleEvents] = partition(
     events,
@@ -60,7 +66,10 @@ export function listUpcomingReminders(
   const candidates = [
     ...snoozedReminders,
     ...tasks.flatMap((task) => getTaskReminder(task) ?? []),
-    ...singleEvents.map((event) => getEventReminder(event, "", user)),
+    ...listAssigneeReminders(tables.taskReminders, period).flatMap(
+      (reminder) => getAssigneeReminder(reminder) ?? [],
+    ),
+    ...singleEvents.map((event) => getEventReminder(context, event, "")),
     ...listSeriesReminders(context, series),
   ]
     .filter(({ triggerAtMs }) => triggerAtMs > nowMs)
@@ -68,7 +77,10 @@ export function listUpcomingReminders(
 
   const reminders: TimedReminder[] = [];
   for (const candidate of candidates) {
-    if (findPendingRow(context, candidate)) {
+    const isDuplicate = reminders.some(
+      ({ rowId, triggerAtMs }) => rowId === candidate.rowId && triggerAtMs === candidate.triggerAtMs,
+    );
+    if (!isDuplicate && findPendingRow(context, candidate)) {
       reminders.push(candidate);
     }
     if (reminders.length === MAX_REMINDER_COUNT) {
@@ -103,10 +115,30 @@ function getTaskReminder(task: Task): TimedReminder | null {
   return { category: "task", rowId: task.id, occurrence: getTaskOccurrence(task), triggerAtMs };
 }
 
-function getEventReminder(event: CalendarEvent, occurrence: string, user: User): TimedReminder {
+function getAssigneeReminder({ taskId, reminderAt }: TaskReminder): TimedReminder | null {
+  const triggerAtMs = Date.parse(reminderAt);
+  return taskId === null ? null : { category: "task", rowId: taskId, occurrence: "", triggerAtMs };
+}
+
+/** The reminder of a personal block is about its task, so that it opens the task and has Done. */
+function getEventReminder(
+  { tables, user }: ReminderContext,
+  event: CalendarEvent,
+  occurrence: string,
+): TimedReminder {
   const startMs = getReminderOriginMs(Date.parse(occurrence || event.start), event.allDay, user);
   const triggerAtMs = event.reminderAt ? Date.parse(event.reminderAt) : startMs - getLeadMs(event);
-  return { category: "event", rowId: event.id, occurrence, triggerAtMs };
+  const task = event.taskId === null ? undefined : tables.tasks.get(event.taskId);
+  if (!task) {
+    return { category: "event", rowId: event.id, occurrence, triggerAtMs };
+  }
+  return {
+    category: "task",
+    rowId: task.id,
+    occurrence: getTaskOccurrence(task),
+    triggerAtMs,
+    blockStartMs: startMs,
+  };
 }
 
 function listSeriesReminders(context: ReminderContext, series: CalendarEvent[]): TimedReminder[] {
@@ -124,15 +156,16 @@ function listSeriesReminders(context: ReminderContext, series: CalendarEvent[]):
 
 /** Returns the reminders of the repeating `event` that fall between now and `endMs`. */
 function listOccurrenceReminders(
-  { user, nowMs }: ReminderContext,
+  context: ReminderContext,
   event: CalendarEvent,
   endMs: number,
 ): TimedReminder[] {
+  const { nowMs } = context;
   // The working day starts within this margin of an all-day event's UTC dates.
   const marginMs = event.allDay ? MS_PER_DAY : 0;
   const leadMs = getLeadMs(event);
   const range = { startMs: nowMs + leadMs - marginMs, endMs: endMs + leadMs + marginMs };
   return expandEventOccurrences(event, range)
-    .map(({ startMs }) => getEventReminder(event, formatInstant(startMs), user))
+    .map(({ startMs }) => getEventReminder(context, event, formatInstant(startMs)))
     .filter(({ triggerAtMs }) => triggerAtMs > nowMs && triggerAtMs < endMs);
 }

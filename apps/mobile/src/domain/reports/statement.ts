@@ -1,4 +1,4 @@
-import { partition, sortBy, sumBy } from "es-toolkit";
+import { groupBy, partition, sortBy, sumBy } from "es-toolkit";
 
 import { findOverlappingEntryIds } from "@/domain/diary/day";
 import { MINUTES_PER_HOUR } from "@/lib/time";
@@ -55,6 +55,12 @@ export function buildStatement(
     minutes: sumBy(lines, (line) => line.minutes),
     amount: sumBy(lines, (line) => line.amount),
     excludedIntervals,
-    overlappingEntryIds: findOverlappingEntryIds(intervals),
+    overlappingEntryIds: findOverlapsByPerson(intervals),
   };
+}
+
+/** Two people can work at the same time. */
+function findOverlapsByPerson(intervals: LoggedInterval[]): Set<string> {
+  const groups = Object.values(groupBy(intervals, ({ teammate }) => teammate?.id ?? ""));
+  return new Set(groups.flatMap((group) => Array.from(findOverlappingEntryIds(group))));
 }

@@ -102,13 +102,16 @@ export const getTaskTotals = weakMapMemoize(
   },
 );
 
-/** Returns the time per top-level context, longest first. */
+/**
+ * Returns the time per top-level context, longest first. A `group` that is a string is the id of the
+ * teammate who assigned the work.
+ */
 export const getContextTotals = weakMapMemoize(
-  (period: LoggedPeriod, contexts: RowMap<Context>): Total<Context>[] => {
+  (period: LoggedPeriod, contexts: RowMap<Context>): Total<Context | string>[] => {
     const [linked, unlinked] = partition(period.intervals, ({ contextId }) => contextId !== null);
-    return sortByMinutes([
+    return sortByMinutes<Context | string>([
       ...sumByTree(linked, getContextTree(contexts), "contextId"),
-      ...sumByGroup<Context>(unlinked, () => null),
+      ...sumByGroup(unlinked, (interval) => interval.assignerId),
     ]);
   },
 );
@@ -116,6 +119,11 @@ export const getContextTotals = weakMapMemoize(
 /** Returns the time per contact id, longest first. */
 export const getContactTotals = weakMapMemoize((period: LoggedPeriod): Total<string>[] =>
   sumByGroup(period.intervals, (interval) => interval.contactId),
+);
+
+/** Returns the time per teammate id, longest first. The user's own has no `group`. */
+export const getPersonTotals = weakMapMemoize((period: LoggedPeriod): Total<string>[] =>
+  sumByGroup(period.intervals, ({ teammate }) => teammate?.id ?? null),
 );
 
 export const getRatingTotals = weakMapMemoize((period: LoggedPeriod): Total<number>[] =>

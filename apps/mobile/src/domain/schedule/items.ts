@@ -9,7 +9,7 @@ import { createPeriodIndex, END_OF_TIME } from "@/domain/tables/period-index";
 import { createRowIndex, createRowSubset, listIndexedRows } from "@/domain/tables/row-index";
 import type { CalendarEvent, RowMap, Task } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
-import { findVisibleTask, selectVisibleTasks } from "@/domain/tasks/visible-tasks";
+import { findVisibleTask, getHiddenSinceMs, selectVisibleTasks } from "@/domain/tasks/visible-tasks";
 import {
   type CalendarDate,
   getDateInZone,
@@ -95,9 +95,13 @@ function listEventItems(
   userId: string,
   { startMs, endMs, isAllDay }: TimeRange & { isAllDay: boolean },
 ): ScheduleItem[] {
-  return listOccurrenceItems(events, startMs, endMs, isAllDay).map((item) => {
-    const task = item.event?.taskId && findVisibleTask(tasks, userId, item.event.taskId);
-    return task ? { ...item, task, title: task.title } : item;
+  return listOccurrenceItems(events, startMs, endMs, isAllDay).flatMap((item) => {
+    const task = item.event?.taskId ? tasks.get(item.event.taskId) : undefined;
+    if (task && findVisibleTask(tasks, userId, task.id)) {
+      return { ...item, task, title: task.title };
+    }
+    // The server removes these blocks, but only once it has the deletion or the decline.
+    return task && item.startMs > getHiddenSinceMs(tasks, task) ? [] : item;
   });
 }
 
@@ -155,7 +159,7 @@ export function findMainBlock(
     return createTaskBlock(task, ownRange);
   }
   const event = getLatestPersonalBlocks(events).get(task.id);
-  return event ? { ...createEventItem(event, parseTimeRange(event.start, event.end)), task } : null;
+  return event ? { ...createEventItem(event, parseTimeRange(event.start, event.end)), task, title: task.title } : null;
 }
 
 /** Returns the times of the block that `findMainBlock` returns. */

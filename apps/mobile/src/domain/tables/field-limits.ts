@@ -4,6 +4,7 @@ import { FIELD_LIMITS } from "@/api/field-limits.generated";
 export const MAX_TASK_TITLE_LENGTH = FIELD_LIMITS.TaskPayload.title.maxLength;
 export const MAX_NOTES_LENGTH = FIELD_LIMITS.TaskPayload.notes.maxLength;
 export const MAX_COMMENT_LENGTH = FIELD_LIMITS.CommentPayload.body.maxLength;
+export const MAX_ATTACHMENT_COUNT = FIELD_LIMITS.CommentPayload.fileIds.maxItems;
 export const MAX_CONTEXT_NAME_LENGTH = FIELD_LIMITS.ContextPayload.name.maxLength;
 export const MAX_EVENT_TITLE_LENGTH = FIELD_LIMITS.EventPayload.title.maxLength;
 export const MAX_LOCATION_LENGTH = FIELD_LIMITS.EventPayload.location.maxLength;

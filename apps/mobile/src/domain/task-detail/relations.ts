@@ -4,7 +4,7 @@ import { getTaskBlockRange } from "@/domain/schedule/items";
 import { type Context, findActiveRow, type Tables, type Task } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { getSubtaskCounts, getTaskTree, type SubtaskCounts } from "@/domain/tasks/task-tree";
-import { findTeammate } from "@/domain/team/teammates";
+import { findTeammate, getTeammateLabel, listTeammates } from "@/domain/team/teammates";
 import { findParent } from "@/domain/tree/tree";
 
 /** The values of related rows that a task's list item displays. Flat, for shallow comparison. */
@@ -25,6 +25,7 @@ export function getTaskRelations(tables: Tables, task: Task, userId: string): Ta
   const tree = getTaskTree(tables.tasks);
   const parent = findParent(tree, task.id);
   const teammateId = isTaskOwner(task, userId) ? task.assigneeId : task.ownerId;
+  const teammate = findTeammate(tables.teamMembers, userId, teammateId);
   return {
     ...getSubtaskCounts(tree, task.id),
     blockStartMs: getTaskBlockRange(task, tables.events, userId)?.startMs,
@@ -32,7 +33,7 @@ export function getTaskRelations(tables: Tables, task: Task, userId: string): Ta
     context: findActiveRow(tables.contexts, task.contextId),
     hasParentContext: parent?.contextId === task.contextId,
     contactName: findActiveRow(tables.contacts, task.contactId)?.name,
-    teammateName: findTeammate(tables.teamMembers, userId, teammateId)?.name,
+    teammateName: teammate && getTeammateLabel(teammate, listTeammates(tables.teamMembers, userId)),
     fileCount: listTaskFiles(tables, task.id).length,
     commentCount: countTaskComments(tables.comments, task.id),
   };

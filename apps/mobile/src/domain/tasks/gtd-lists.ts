@@ -11,7 +11,7 @@ import { isInSubtree } from "@/domain/tree/tree";
 import { collectAncestors } from "@/domain/tree/tree-ancestors";
 import type { CalendarDate } from "@/lib/time";
 
-import { isAssignedToOther, isTaskOwner } from "./permissions";
+import { isAssignedToOther, isSomedayFor, isTaskOwner } from "./permissions";
 import { getTaskTree, type TaskNode } from "./task-tree";
 import { listVisibleOpenNodes } from "./visible-tasks";
 
@@ -89,7 +89,7 @@ export const listGtdTasks = weakMapMemoize(
       case "waiting":
         return listOpenTasks(({ row }) => isWaiting(row, contacts, userId));
       case "someday":
-        return listOpenTasks(({ row }) => row.isSomeday);
+        return listOpenTasks(({ row }) => isSomedayFor(row, userId));
     }
   },
 );

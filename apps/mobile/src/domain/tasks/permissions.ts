@@ -23,3 +23,8 @@ export function isAssignedToOther(task: Task, userId: string): boolean {
 export function isOwnTaskId({ tables, user }: ActionContext, taskId: string): boolean {
   return tables.tasks.get(taskId)?.ownerId === user.id;
 }
+
+/** Someday is the owner's own planning, and has no effect on an assignee. */
+export function isSomedayFor(task: Task, userId: string): boolean {
+  return task.isSomeday && isTaskOwner(task, userId);
+}

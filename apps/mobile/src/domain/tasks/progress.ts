@@ -90,7 +90,8 @@ function resetProgress(task: Task): RowChange {
   if (task.status !== "done") {
     return updateRow("tasks", task.id, { percentDone: 0 });
   }
-  const status = task.assigneeId === null ? "open" : "accepted";
+  const assignmentStatus = task.wasUnanswered ? "assigned" : "accepted";
+  const status = task.assigneeId === null ? "open" : assignmentStatus;
   return updateRow("tasks", task.id, { status, percentDone: 0, completedAt: null });
 }
 

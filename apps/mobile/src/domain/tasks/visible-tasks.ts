@@ -65,3 +65,16 @@ export function findVisibleTask(
   const task = findActiveTask(tasks, taskId);
   return task && isVisible(task, userId) ? task : undefined;
 }
+
+/** Returns when the stored, but no longer visible `task` was declined or went to Trash. */
+export function getHiddenSinceMs(tasks: RowMap<Task>, task: Task): number {
+  // A subtask has no `deletedAt` until the cascade is pulled. A Set's `forEach` visits added values.
+  const path = new Set([task]);
+  path.forEach(({ deletedAt, parentId }) => {
+    const parent = deletedAt === null && parentId !== null && tasks.get(parentId);
+    if (parent) {
+      path.add(parent);
+    }
+  });
+  return Date.parse(Array.from(path).at(-1)?.deletedAt ?? task.updatedAt);
+}

@@ -37,3 +37,17 @@ export function findTeammate(
 ): Teammate | undefined {
   return listTeammates(teamMembers, userId).find((teammate) => teammate.userId === teammateId);
 }
+
+/** Returns the first name in `name`, or all of it if one of `otherNames` has the same first name. */
+export function getShortName(name: string, otherNames: readonly string[]): string {
+  const getFirstName = (fullName: string): string => fullName.split(" ")[0] ?? fullName;
+  const firstName = getFirstName(name);
+  const isShared = otherNames.some((other) => other !== name && getFirstName(other) === firstName);
+  return isShared ? name : firstName;
+}
+
+/** Returns the shortest text that tells `teammate` from the other `teammates`. */
+export function getTeammateLabel(teammate: Teammate, teammates: readonly Teammate[]): string {
+  const otherNames = teammates.filter((other) => other !== teammate).map(({ name }) => name);
+  return otherNames.includes(teammate.name) ? teammate.email : getShortName(teammate.name, otherNames);
+}

@@ -38,7 +38,7 @@ export function AssignedNotice({
     <DecisionCard
       leading={<Avatar name={ownerName} size={sizes.chip} />}
       title={translate("assignment.assignedBy", { name: ownerName })}
-      message={translate("assignment.readOnly")}
+      message={translate("assignment.assigneeHint", { name: ownerName })}
       actions={task.status === "assigned" ? answers : undefined}
     />
   );

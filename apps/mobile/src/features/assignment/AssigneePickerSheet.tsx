@@ -1,3 +1,5 @@
+import { useDescribeWorkload } from "@/features/team/use-describe-workload";
+import { getTeammateLabel, type Teammate } from "@/domain/team/teammates";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
@@ -24,6 +26,13 @@ export function AssigneePickerSheet({
   const translate = useTranslate();
   const teammates = useTeammates();
   const { assignTask, unassignTask } = useAssignmentActions();
+  const describeWorkload = useDescribeWorkload();
+
+  function describeTeammate(teammate: Teammate): string {
+    const workload = describeWorkload(teammate.userId);
+    const needsEmail = getTeammateLabel(teammate, teammates) === teammate.email;
+    return needsEmail ? `${teammate.email} · ${workload}` : workload;
+  }
 
   function closeAndRunAction(action: () => unknown): void {
     onClose();
@@ -37,7 +46,7 @@ export function AssigneePickerSheet({
           key={teammate.userId}
           hasSeparator={index < teammates.length - 1 || task.assigneeId !== null}
           title={teammate.name}
-          subtitle={teammate.email}
+          subtitle={describeTeammate(teammate)}
           leading={<Avatar name={teammate.name} size={sizes.chip} />}
           isSelected={teammate.userId === task.assigneeId && task.status !== "declined"}
           onPress={() => closeAndRunAction(() => assignTask(task.id, teammate))}

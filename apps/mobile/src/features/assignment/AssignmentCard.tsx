@@ -5,6 +5,7 @@ import type { Task } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 
 import { AssignedNotice } from "./AssignedNotice";
+import { DeliveredCard } from "./DeliveredCard";
 import { DeclinedNotice } from "./DeclinedNotice";
 
 type AssignmentCardProps = { task: Task; onDeclined: () => void };
@@ -13,6 +14,9 @@ type AssignmentCardProps = { task: Task; onDeclined: () => void };
 export function AssignmentCard({ task, onDeclined }: AssignmentCardProps): ReactElement | null {
   if (!isTaskOwner(task, useCurrentUser().id)) {
     return <AssignedNotice task={task} onDeclined={onDeclined} />;
+  }
+  if (task.status === "done" && task.assigneeId !== null) {
+    return <DeliveredCard task={task} />;
   }
   return task.status === "declined" ? <DeclinedNotice task={task} /> : null;
 }

@@ -1,3 +1,5 @@
+import { useDrafts } from "@/features/forms/use-drafts";
+import { compact } from "es-toolkit";
 import { useDialog } from "@/components/dialogs/use-dialog";
 import { useToast } from "@/components/toasts/use-toast";
 import { useGetTables } from "@/data/hooks/rows";
@@ -5,7 +7,10 @@ import {
   acceptTask,
   assignTask,
   declineTask,
+  isDelegated,
   listSubtasksToAssign,
+  requestChanges,
+  type SubtaskOptions,
   unassignTask,
 } from "@/domain/assignment/actions";
 import type { Action } from "@/domain/changes/changes";
@@ -21,6 +26,7 @@ type AssignmentActions = {
   unassignTask: (taskId: string) => Promise<boolean>;
   acceptTask: (taskId: string) => Promise<boolean>;
   declineTask: (taskId: string) => Promise<boolean>;
+  requestChanges: (taskId: string) => Promise<boolean>;
 };
 
 /** These actions offer no Undo, because each one messages a teammate. */
@@ -28,6 +34,7 @@ export function useAssignmentActions(): AssignmentActions {
   const translate = useTranslate();
   const dialog = useDialog();
   const promptForText = usePrompt();
+  const drafts = useDrafts();
   const { showToast } = useToast();
   const getTables = useGetTables();
   const runAction = useRunAction();
@@ -44,23 +51,35 @@ export function useAssignmentActions(): AssignmentActions {
   async function promptForSubtasks(
     taskId: string,
     assigneeId: string | null,
-  ): Promise<{ includeSubtasks: boolean } | null> {
+  ): Promise<SubtaskOptions | null> {
     const { tasks } = getTables();
     const task = tasks.get(taskId);
-    const count = task ? listSubtasksToAssign(tasks, task, assigneeId).length : 0;
-    if (count === 0) {
+    const subtasks = task ? listSubtasksToAssign(tasks, task, assigneeId) : [];
+    const delegatedCount = assigneeId ? subtasks.filter(isDelegated).length : 0;
+    if (subtasks.length === 0) {
       return { includeSubtasks: false };
     }
 
-    const choice = await dialog.choose({
+    const hasDelegated = delegatedCount > 0;
+    return dialog.choose<SubtaskOptions>({
       title: translate(assigneeId ? "assignment.assignSubtasks" : "assignment.takeBackSubtasks"),
-      message: translate("assignment.openSubtasks", { count }),
-      options: [
-        { value: "withSubtasks", label: translate("assignment.withSubtasks") },
-        { value: "withoutSubtasks", label: translate("assignment.withoutSubtasks") },
-      ],
+      message: compact([
+        translate("assignment.openSubtasks", { count: subtasks.length }),
+        hasDelegated && translate("assignment.delegatedSubtasks", { count: delegatedCount }),
+      ]).join(" "),
+      options: compact([
+        delegatedCount < subtasks.length && {
+          value: { includeSubtasks: true },
+          label: translate(hasDelegated ? "assignment.withFreeSubtasks" : "assignment.withSubtasks"),
+        },
+        { value: { includeSubtasks: false }, label: translate("assignment.withoutSubtasks") },
+        hasDelegated && {
+          value: { includeSubtasks: true, includeDelegated: true },
+          label: translate("assignment.withAllSubtasks"),
+          isDestructive: true,
+        },
+      ]),
     });
-    return choice ? { includeSubtasks: choice === "withSubtasks" } : null;
   }
 
   return {
@@ -104,6 +123,26 @@ export function useAssignmentActions(): AssignmentActions {
         (context) => declineTask(context, taskId, reason),
         translate("assignment.toast.declined"),
       );
+    },
+    requestChanges: async (taskId) => {
+      const comment = await promptForText(`changes/${taskId}`, {
+        title: translate("assignment.askForChanges"),
+        label: translate("assignment.changesLabel"),
+        confirmLabel: translate("assignment.reopenAndSend"),
+        maxLength: MAX_COMMENT_LENGTH,
+      });
+      if (comment === null) {
+        return false;
+      }
+      const isSaved = await runActionWithToast(
+        (context) => requestChanges(context, taskId, comment),
+        translate("assignment.toast.changesRequested"),
+      );
+      if (!isSaved) {
+        // The limit of open tasks can refuse the reopening.
+        drafts.setDraft(`changes/${taskId}`, { text: comment });
+      }
+      return isSaved;
     },
   };
 }

@@ -1,3 +1,10 @@
+import { Chip } from "@/components/buttons/Chip";
+import { linkFile } from "@/domain/files/links";
+import { AttachmentSourceSheet } from "@/features/files/AttachmentSourceSheet";
+import { useUploadActions } from "@/features/files/use-upload-actions";
+import { useSheetValue } from "@/components/overlays/use-sheet-value";
+import { revealComment } from "./comment-reveal";
+import { useDraftAttachments } from "./use-draft-attachments";
 import { omit } from "es-toolkit";
 import { type ReactElement, useRef } from "react";
 import { View } from "react-native";
@@ -7,28 +14,26 @@ import { ErrorMessage } from "@/components/feedback/ErrorMessage";
 import { GrowingTextInput } from "@/components/inputs/GrowingTextInput";
 import { useDevicePreference } from "@/data/hooks/use-device-preference";
 import { addComment } from "@/domain/comments/comments";
-import { MAX_COMMENT_LENGTH } from "@/domain/tables/field-limits";
+import { MAX_ATTACHMENT_COUNT, MAX_COMMENT_LENGTH } from "@/domain/tables/field-limits";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useFormatters, useTranslate } from "@/i18n";
 import { createThemedStyles, sizes, spacing, typography } from "@/theme";
 
 const MAX_INPUT_HEIGHT = 6 * typography.row.lineHeight;
 
-/** An unsent comment is persisted on the device and restored when the task is reopened. */
-export function CommentInput({
-  taskId,
-  onSend,
-}: {
-  taskId: string;
-  onSend: () => void;
-}): ReactElement {
+/** The text of an unsent comment is persisted on the device and restored when the task is reopened. */
+export function CommentInput({ taskId }: { taskId: string }): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
   const { formatNumber } = useFormatters();
   const runAction = useRunAction();
   const [drafts, setDrafts] = useDevicePreference<Record<string, string>>("commentDrafts", {});
   const isSendingRef = useRef(false);
+  const { queueUpload } = useUploadActions();
+  const { attachments, addPickedFile, addStoredFile, removeAttachments } = useDraftAttachments();
+  const sourceSheet = useSheetValue<true>();
 
+  const fileIds = attachments.map(({ fileId }) => fileId);
   const text = drafts[taskId] ?? "";
   const { length } = text.trim();
   const isTooLong = length > MAX_COMMENT_LENGTH;
@@ -37,14 +42,30 @@ export function CommentInput({
     setDrafts(nextText === "" ? omit(drafts, [taskId]) : { ...drafts, [taskId]: nextText });
   }
 
+  async function queueAttachments(): Promise<void> {
+    for (const { fileId, content } of attachments) {
+      if (content) {
+        await queueUpload(content, { fileId, taskId });
+      }
+    }
+  }
+
   async function sendComment(): Promise<void> {
     if (isSendingRef.current) {
       return;
     }
     isSendingRef.current = true;
-    onSend();
-    if (await runAction((context) => addComment(context, taskId, text))) {
+    const changes = await runAction((context) => [
+      ...addComment(context, taskId, text, fileIds),
+      ...attachments.flatMap(({ fileId, content }) =>
+        content ? [] : linkFile(context, { fileId, taskId }),
+      ),
+    ]);
+    if (changes) {
       setText("");
+      removeAttachments(fileIds);
+      revealComment(changes[0]?.rowId);
+      await queueAttachments();
     }
     isSendingRef.current = false;
   }
@@ -59,7 +80,22 @@ export function CommentInput({
           })}
         />
       )}
+      {attachments.length > 0 && (
+        <View style={styles.attachments}>
+          {attachments.map(({ fileId, name }) => (
+            <Chip key={fileId} icon="attach" label={name} onRemove={() => removeAttachments([fileId])} />
+          ))}
+        </View>
+      )}
       <View style={styles.row}>
+        <IconButton
+          icon="attach"
+          color="textSecondary"
+          label={translate("comments.attach")}
+          disabled={attachments.length >= MAX_ATTACHMENT_COUNT}
+          onPress={() => sourceSheet.openSheet(true)}
+          style={styles.attachButton}
+        />
         <View style={styles.field}>
           <GrowingTextInput
             label={translate("taskDetail.comments.placeholder")}
@@ -74,10 +110,18 @@ export function CommentInput({
           icon="arrow-up"
           variant="filled"
           label={translate("taskDetail.comments.send")}
-          disabled={length === 0 || isTooLong}
+          disabled={(length === 0 && attachments.length === 0) || isTooLong}
           onPress={sendComment}
         />
       </View>
+      {sourceSheet.value && (
+        <AttachmentSourceSheet
+          {...sourceSheet.sheetProps}
+          attachedFileIds={fileIds}
+          onSelectPicked={addPickedFile}
+          onSelectStored={addStoredFile}
+        />
+      )}
     </View>
   );
 }
@@ -91,6 +135,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.separator,
   },
   row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
+  attachments: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  attachButton: { marginLeft: -spacing.md, marginRight: -spacing.xs },
   field: {
     flex: 1,
     borderWidth: sizes.hairline,

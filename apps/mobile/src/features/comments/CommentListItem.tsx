@@ -1,7 +1,9 @@
+import { CommentAttachments } from "./CommentAttachments";
+import { CommentMenu } from "./CommentMenu";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { LinkedText } from "@/components/links/LinkedText";
+import { MarkdownText } from "@/components/links/MarkdownText";
 import { Avatar } from "@/components/primitives/Avatar";
 import { Icon } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
@@ -23,13 +25,16 @@ export const CommentListItem = memo(function CommentListItem({
   const isOwn = comment.authorId === useCurrentUser().id;
   const isRejected = useRejection("comments", comment.id) !== undefined;
   const isPending = useHasPendingChange("comments", comment.id) && !isRejected;
+  const isDeleted = comment.deletedAt !== null;
+  const time = formatTimeAgo(Date.parse(comment.createdAt), nowMs);
+  const status = comment.editedAt && !isDeleted ? `${time} · ${translate("comments.edited")}` : time;
 
   return (
     <>
       <View style={styles.comment}>
         <Avatar name={comment.authorName} size={sizes.chip} color={isOwn ? "primary" : undefined} />
         <View style={styles.content}>
-          <View style={styles.header}>
+          <View style={[styles.header, isOwn && styles.headerBesideMenu]}>
             <Text weight="semibold" numberOfLines={1} style={styles.author}>
               {isOwn ? translate("taskDetail.comments.you") : comment.authorName}
             </Text>
@@ -37,15 +42,20 @@ export const CommentListItem = memo(function CommentListItem({
             <Text variant="label" color="textSecondary">
               {isPending
                 ? translate("taskDetail.comments.pending")
-                : formatTimeAgo(Date.parse(comment.createdAt), nowMs)}
+                : status}
             </Text>
           </View>
-          <LinkedText
-            text={comment.body}
-            selectable
-            color={isPending ? "textSecondary" : "textPrimary"}
-          />
+          {isDeleted && <Text color="textSecondary">{translate("comments.deleted")}</Text>}
+          {!isDeleted && comment.body !== "" && (
+            <MarkdownText text={comment.body} selectable color={isPending ? "textSecondary" : "textPrimary"} />
+          )}
+          {!isDeleted && comment.fileIds.length > 0 && <CommentAttachments comment={comment} />}
         </View>
+        {isOwn && !isDeleted && (
+          <View style={styles.menu}>
+            <CommentMenu comment={comment} />
+          </View>
+        )}
       </View>
       <RejectionNotice table="comments" rowId={comment.id} />
     </>
@@ -60,6 +70,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   content: { flex: 1 },
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.xs },
+  headerBesideMenu: { paddingRight: sizes.touchTarget - spacing.sm },
+  menu: { position: "absolute", top: -spacing.xs, right: spacing.xs },
   author: { flexShrink: 1, marginRight: spacing.xxs },
 });

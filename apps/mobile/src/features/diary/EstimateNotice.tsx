@@ -1,6 +1,6 @@
 import { sortBy } from "es-toolkit";
 import type { ReactElement } from "react";
-import { type StyleProp, type ViewStyle } from "react-native";
+import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import { Icon } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
@@ -33,18 +33,29 @@ export function EstimateNotice({
     return null;
   }
 
+  // Only the teammate who logged an estimate can correct it.
+  const ownEstimates = period.intervals.filter(({ isEstimated, teammate }) => isEstimated && !teammate);
+
   function checkEstimates(): void {
-    const intervals = period.intervals.filter((interval) => interval.isEstimated);
-    openEstimateSheet(sortBy(intervals, ["startMs"]).map((interval) => interval.entryId));
+    openEstimateSheet(sortBy(ownEstimates, ["startMs"]).map((interval) => interval.entryId));
   }
 
   const duration = formatLoggedDuration(period.estimatedMinutes, true);
-  return (
-    <Touchable onPress={checkEstimates} style={[styles.notice, style]}>
+  const message = (
+    <>
       <Icon name="help-circle-outline" size={sizes.iconMedium} color="warning" />
       <Text variant="label" style={styles.message}>
         {translate(`estimates.notice.${effect}`, { duration })}
+        {ownEstimates.length === 0 && `. ${translate("estimates.confirmedByAssignee")}`}
       </Text>
+    </>
+  );
+  if (ownEstimates.length === 0) {
+    return <View style={[styles.notice, style]}>{message}</View>;
+  }
+  return (
+    <Touchable onPress={checkEstimates} style={[styles.notice, style]}>
+      {message}
       <Text variant="label" weight="semibold" color="warning">
         {translate("estimates.check")}
       </Text>

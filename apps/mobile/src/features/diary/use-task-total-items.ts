@@ -1,7 +1,8 @@
+import { getWorkerNamesByTask } from "@/domain/reports/workers";
 import { xor } from "es-toolkit";
 import { useState } from "react";
 
-import { useTable } from "@/data/hooks/rows";
+import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import type { LoggedPeriod } from "@/domain/reports/logged-time";
 import type { ReportFilter } from "@/domain/reports/report-filter";
 import { flattenTotals, getTaskTotals, type Total } from "@/domain/reports/totals";
@@ -27,6 +28,7 @@ export function useTaskTotalItems(period: LoggedPeriod, filter?: ReportFilter): 
   const contexts = useTable("contexts");
   const [toggledIds, setToggledIds] = useState<string[]>([]);
   const findContextSource = getSourceFinder(tasks, "contextId", contexts);
+  const namesByTask = getWorkerNamesByTask(period.intervals, useCurrentUser().displayName);
   const isDetailed = filter !== undefined;
   const defaultColor = findActiveRow(contexts, filter?.rowId)?.color ?? "primary";
 
@@ -48,7 +50,9 @@ export function useTaskTotalItems(period: LoggedPeriod, filter?: ReportFilter): 
     }
 
     const color = findActiveRow(contexts, findContextSource(group)?.contextId)?.color ?? "primary";
-    const item = { key: group.id, label: group.title, time: total, color, depth };
+    const names = total.subtotals.length === 0 ? namesByTask.get(group.id) : undefined;
+    const label = names ? `${group.title} · ${names.join(", ")}` : group.title;
+    const item = { key: group.id, label, time: total, color, depth };
     if (total.subtotals.length === 0) {
       return { ...item, onPress: () => openTask(group.id) };
     }

@@ -1,3 +1,4 @@
+import { findTeammate } from "@/domain/team/teammates";
 import { useAccount } from "@/data/account/account-context";
 import { useCurrentUser } from "@/data/hooks/rows";
 import { getRejectionReason, type RejectedChange } from "@/data/queue/pending-change";
@@ -8,12 +9,18 @@ export function useDescribeRejection(): (change: RejectedChange) => string {
   const translate = useTranslate();
   const { store } = useAccount();
   const { formatBytes, formatNumber } = useFormatters();
-  const { openTaskLimit: limit, rowLimit, textLimitBytes } = useCurrentUser();
+  const { id: userId, openTaskLimit: limit, rowLimit, textLimitBytes } = useCurrentUser();
 
   return function describeRejection(change) {
     const reasonCode = getRejectionReason(store.queue, change);
     if (reasonCode === "database_restored") {
       return translate("restore.rowNotice");
+    }
+    const { tasks, teamMembers } = store.state.getState().tables;
+    const owner = findTeammate(teamMembers, userId, tasks.get(change.rowId)?.ownerId);
+    if (reasonCode === "open_task_limit" && owner) {
+      const reason = translate("assignment.ownerAtLimit", { name: owner.name });
+      return translate("sync.notSaved", { reason });
     }
     const reason =
       reasonCode === "open_task_limit" && limit !== null

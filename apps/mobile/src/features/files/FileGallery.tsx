@@ -23,13 +23,15 @@ type FileGalleryProps = {
   files: readonly StoredFile[];
   /** Returns the items after "File details" in the menu that a long press opens. */
   getMenuItems?: (fileId: string) => MenuItem[];
+  /** Adds the version number to the name of a file that has several. */
+  showVersions?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 const TILE_WIDTH = 104;
 
 /** Thumbnails of `files`. An image opens in the viewer, and any other file in File detail. */
-export function FileGallery({ files, getMenuItems, style }: FileGalleryProps): ReactElement {
+export function FileGallery({ files, getMenuItems, showVersions, style }: FileGalleryProps): ReactElement {
   const translate = useTranslate();
   const fileVersions = useTable("fileVersions");
   const menu = useSheetValue<StoredFile>();
@@ -60,6 +62,7 @@ export function FileGallery({ files, getMenuItems, style }: FileGalleryProps): R
         <FileTile
           key={file.id}
           file={file}
+          showVersion={showVersions && file.currentVersion > 1}
           onPress={() => openFile(file.id)}
           onOpenMenu={() => menu.openSheet(file)}
         />
@@ -88,9 +91,10 @@ export function FileGallery({ files, getMenuItems, style }: FileGalleryProps): R
   );
 }
 
-type FileTileProps = { file: StoredFile; onPress: () => void; onOpenMenu: () => void };
+type FileTileProps = { file: StoredFile; showVersion?: boolean; onPress: () => void; onOpenMenu: () => void };
 
-function FileTile({ file, onPress, onOpenMenu }: FileTileProps): ReactElement {
+function FileTile({ file, showVersion, onPress, onOpenMenu }: FileTileProps): ReactElement {
+  const translate = useTranslate();
   const version = useCurrentVersion(file.id);
   const rejectedChange = useRejection("files", file.id);
   return (
@@ -102,7 +106,7 @@ function FileTile({ file, onPress, onOpenMenu }: FileTileProps): ReactElement {
     >
       <FileThumbnail version={version} />
       <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
-        {file.name}
+        {showVersion ? translate("comments.versionedName", { name: file.name, version: file.currentVersion }) : file.name}
       </Text>
       {rejectedChange && <RejectionReason change={rejectedChange} />}
     </Touchable>

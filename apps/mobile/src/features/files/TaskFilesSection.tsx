@@ -1,3 +1,4 @@
+import { listAttachmentIds } from "@/domain/comments/comments";
 import type { ReactElement } from "react";
 
 import { SectionHeader } from "@/components/lists/SectionHeader";
@@ -15,12 +16,18 @@ import { FileGallery } from "./FileGallery";
 import { UploadList } from "./UploadList";
 import { useUnlinkFile } from "./use-unlink-file";
 
-/** The files attached to `task`. An assignee can only open them. */
+/** The files of `task` that no comment shows. An assignee can only open them. */
 export function TaskFilesSection({ task }: { task: Task }): ReactElement | null {
   const translate = useTranslate();
-  const isOwner = isTaskOwner(task, useCurrentUser().id);
-  const files = useTableSelector((tables) => listTaskFiles(tables, task.id));
-  const uploads = usePendingUploads().filter((upload) => upload.taskId === task.id);
+  const userId = useCurrentUser().id;
+  const isOwner = isTaskOwner(task, userId);
+  const attachmentIds = useTableSelector(({ comments }) => listAttachmentIds(comments, task.id));
+  const files = useTableSelector((tables) =>
+    listTaskFiles(tables, task.id).filter(({ id }) => !attachmentIds.includes(id)),
+  );
+  const uploads = usePendingUploads().filter(
+    ({ taskId, fileId }) => taskId === task.id && !attachmentIds.includes(fileId),
+  );
   const sheet = useSheetValue<string>();
   const unlinkFile = useUnlinkFile();
   if (!isOwner && files.length === 0) {
@@ -28,6 +35,9 @@ export function TaskFilesSection({ task }: { task: Task }): ReactElement | null 
   }
 
   function getMenuItems(fileId: string): MenuItem[] {
+    if (files.find(({ id }) => id === fileId)?.ownerId !== userId) {
+      return [];
+    }
     const label = translate("files.removeFromTask");
     return [{ label, icon: "close", onPress: () => unlinkFile({ fileId, taskId: task.id }) }];
   }
@@ -39,7 +49,7 @@ export function TaskFilesSection({ task }: { task: Task }): ReactElement | null 
   return (
     <>
       <SectionHeader title={translate("files.title")} action={isOwner ? attachAction : undefined} />
-      <FileGallery files={files} getMenuItems={isOwner ? getMenuItems : undefined} />
+      <FileGallery files={files} getMenuItems={getMenuItems} />
       <UploadList uploads={uploads} />
       {sheet.value && <AttachFileSheet {...sheet.sheetProps} taskId={sheet.value} />}
     </>

@@ -17,7 +17,13 @@ import { createId } from "@/platform/ids";
 
 import { useDescribeUploadFailure } from "./use-describe-upload-failure";
 
+/** A picked file, with the id of the file that it creates or adds a version to. */
+export type PreparedUpload = { content: LocalFile; fileId: string };
+
 type UploadActions = {
+  /** The checks and the prompt of `uploadFile`. Resolves to null if the upload is refused. */
+  prepareUpload: (pickedFile: LocalFile) => Promise<PreparedUpload | null>;
+  queueUpload: (pickedFile: LocalFile, target: UploadTarget) => Promise<void>;
   /** On a name conflict, prompts whether to add a version or to keep both files. */
   uploadFile: (pickedFile: LocalFile, taskId?: string) => Promise<void>;
   /** Requires confirmation if the names differ. */
@@ -74,14 +80,14 @@ export function useUploadActions(): UploadActions {
     ];
   }
 
-  async function uploadFile(pickedFile: LocalFile, taskId: string | null = null): Promise<void> {
+  async function prepareUpload(pickedFile: LocalFile): Promise<PreparedUpload | null> {
     if (!checkLimits(pickedFile)) {
-      return;
+      return null;
     }
     const ownFiles = listOwnFiles();
     const existingFile = ownFiles.find(({ name }) => isSameFileName(name, pickedFile.name));
     if (!existingFile) {
-      return queueUpload(pickedFile, { fileId: createId(), taskId });
+      return { content: pickedFile, fileId: createId() };
     }
 
     const choice = await dialog.choose({
@@ -92,12 +98,18 @@ export function useUploadActions(): UploadActions {
         { value: "version", label: translate("files.newVersion") },
       ],
     });
-    if (choice === "version") {
-      await queueUpload(pickedFile, { fileId: existingFile.id, taskId });
-    } else if (choice === "copy") {
+    if (choice === "copy") {
       const existingNames = ownFiles.map((file) => file.name);
       const name = createUniqueFileName(pickedFile.name, existingNames);
-      await queueUpload({ ...pickedFile, name }, { fileId: createId(), taskId });
+      return { content: { ...pickedFile, name }, fileId: createId() };
+    }
+    return choice && { content: pickedFile, fileId: existingFile.id };
+  }
+
+  async function uploadFile(pickedFile: LocalFile, taskId: string | null = null): Promise<void> {
+    const upload = await prepareUpload(pickedFile);
+    if (upload) {
+      await queueUpload(upload.content, { fileId: upload.fileId, taskId });
     }
   }
 
@@ -120,5 +132,5 @@ export function useUploadActions(): UploadActions {
     }
   }
 
-  return { uploadFile, uploadVersion };
+  return { prepareUpload, queueUpload, uploadFile, uploadVersion };
 }

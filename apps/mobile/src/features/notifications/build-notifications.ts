@@ -1,3 +1,4 @@
+import { getOwnTaskRange } from "@/domain/schedule/items";
 import { compact } from "es-toolkit";
 
 import type { ActionContext } from "@/domain/changes/changes";
@@ -46,9 +47,11 @@ export function buildReminderNotifications(
   const translate = createTranslator(user.locale);
   const { formatRelativeDate, formatRelativeDateTime } = createFormatters(user);
 
-  function describeTask({ scheduledStart, dueDate }: Task, today: CalendarDate): string {
-    if (scheduledStart) {
-      return formatRelativeDateTime(Date.parse(scheduledStart), today);
+  function describeTask(task: Task, today: CalendarDate, blockStartMs?: number): string {
+    const { dueDate } = task;
+    const startMs = blockStartMs ?? getOwnTaskRange(task, user.id)?.startMs;
+    if (startMs !== undefined) {
+      return formatRelativeDateTime(startMs, today);
     }
     return dueDate
       ? translate("reminders.due", { date: formatRelativeDate(dueDate, today) })
@@ -63,7 +66,7 @@ export function buildReminderNotifications(
     return compact([time, event.location]).join(" · ");
   }
 
-  return reminders.flatMap((reminder) => {
+  return reminders.flatMap(({ blockStartMs, ...reminder }) => {
     const { rowId, occurrence, triggerAtMs } = reminder;
     const row = tables.tasks.get(rowId) ?? tables.events.get(rowId);
     if (!row) {
@@ -71,7 +74,7 @@ export function buildReminderNotifications(
     }
     // "Today" and "Tomorrow" must be true on the day that the notification appears.
     const today = getDateInZone(triggerAtMs, user.timeZone);
-    const body = "allDay" in row ? describeEvent(row, occurrence, today) : describeTask(row, today);
+    const body = "allDay" in row ? describeEvent(row, occurrence, today) : describeTask(row, today, blockStartMs);
     const needsApp = listRemainingSubtasks(context, [rowId]).length > 0;
     return { ...reminder, id: `${rowId}-${triggerAtMs}`, title: row.title, body, needsApp };
   });

@@ -9,7 +9,7 @@ import type { ReminderSubject } from "@/domain/reminders/reminder";
 import { SNOOZE_MINUTES } from "@/domain/reminders/upcoming";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useTimerActions } from "@/features/diary/use-timer-actions";
-import { getMessageHref } from "@/features/messages/message-href";
+import { useOpenMessage } from "@/features/messages/use-open-message";
 import { useOpenTask } from "@/features/navigation/use-open-task";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
@@ -27,6 +27,7 @@ export function useNotificationResponses(): void {
   const getTables = useGetTables();
   const runAction = useRunAction();
   const openTask = useOpenTask();
+  const openMessageTarget = useOpenMessage();
   const { completeTasks } = useTaskActions();
   const { stopTimer } = useTimerActions();
 
@@ -36,7 +37,9 @@ export function useNotificationResponses(): void {
       await account.engine.requestSync();
     }
     const message = getTables().messages.get(messageId);
-    router.navigate((message && getMessageHref(message)) ?? "/messages");
+    if (!message || !openMessageTarget(message)) {
+      router.navigate("/messages");
+    }
     await runAction((context) => markMessageRead(context, messageId));
   }
 

@@ -1,3 +1,4 @@
+import { useReportedPeriod } from "@/features/diary/use-reported-period";
 import { sum } from "es-toolkit";
 import type { ReactElement, ReactNode } from "react";
 
@@ -17,7 +18,8 @@ type PeriodReportProps = Pick<TotalListOptions, "onOpenReport"> & {
 
 /** The chart and the totals of all time in `period`, below `header`. */
 export function PeriodReport({ period, header, onOpenReport }: PeriodReportProps): ReactElement {
-  const { logged, planned } = usePeriodTime(period.startDate, period.dayCount);
+  const logged = useReportedPeriod(period);
+  const { planned } = usePeriodTime(period.startDate, period.dayCount);
   const plannedMinutes = sum(planned.minutesByDay);
 
   return (

@@ -43,11 +43,15 @@ export function TotalList({
   const translate = useTranslate();
   const pullToRefresh = usePullToRefresh();
   const today = useToday();
-  const [grouping, setGrouping] = useState<Grouping>("task");
+  const [chosenGrouping, setGrouping] = useState<Grouping>("task");
+  const isContactReport = options.filter?.field === "contactId";
+  const hasSharedTime = logged.intervals.some((interval) => interval.teammate !== null);
+  const groupings = GROUPINGS.filter(
+    (value) => (value !== "contact" || !isContactReport) && (value !== "person" || hasSharedTime),
+  );
+  const grouping = groupings.includes(chosenGrouping) ? chosenGrouping : "task";
   const items = useGroupedTotalItems(logged, grouping, options);
   const rows = useDeferredRows(items, INITIAL_ROW_COUNT, `${period.startDate}/${period.dayCount}`);
-  const isContactReport = options.filter?.field === "contactId";
-  const groupings = GROUPINGS.filter((value) => !(isContactReport && value === "contact"));
 
   const listHeader = (
     <>

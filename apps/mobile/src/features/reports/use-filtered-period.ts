@@ -1,13 +1,10 @@
-import { getLoggedPeriod, type LoggedPeriod } from "@/domain/reports/logged-time";
+import { useTable } from "@/data/hooks/rows";
+import type { LoggedPeriod } from "@/domain/reports/logged-time";
 import { filterLoggedPeriod, type ReportFilter } from "@/domain/reports/report-filter";
 import type { ReportPeriod } from "@/domain/reports/report-period";
-import { useTimeTables } from "@/features/diary/use-time-tables";
-import { useLocaleSettings } from "@/i18n";
+import { useReportedPeriod } from "@/features/diary/use-reported-period";
 
 /** Returns the time that was logged in `period` for the context or contact in `filter`. */
 export function useFilteredPeriod(period: ReportPeriod, filter: ReportFilter): LoggedPeriod {
-  const tables = useTimeTables();
-  const { timeZone } = useLocaleSettings();
-  const logged = getLoggedPeriod(tables, period.startDate, period.dayCount, timeZone);
-  return filterLoggedPeriod(logged, tables.contexts, filter);
+  return filterLoggedPeriod(useReportedPeriod(period), useTable("contexts"), filter);
 }

@@ -1,10 +1,12 @@
-import { useTable } from "@/data/hooks/rows";
+import { useTeammates } from "@/features/team/use-teammates";
+import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import type { LoggedPeriod } from "@/domain/reports/logged-time";
 import type { ReportFilter } from "@/domain/reports/report-filter";
 import {
   flattenTotals,
   getContactTotals,
   getContextTotals,
+  getPersonTotals,
   getRatingTotals,
 } from "@/domain/reports/totals";
 import { findActiveRow } from "@/domain/tables/rows";
@@ -13,7 +15,7 @@ import type { TotalBarItem } from "@/features/diary/TotalBar";
 import { useTaskTotalItems } from "@/features/diary/use-task-total-items";
 import { useTranslate } from "@/i18n";
 
-export const GROUPINGS = ["task", "context", "contact", "rating"] as const;
+export const GROUPINGS = ["task", "context", "contact", "person", "rating"] as const;
 export type Grouping = (typeof GROUPINGS)[number];
 
 export type TotalListOptions = {
@@ -34,6 +36,15 @@ export function useGroupedTotalItems(
   const taskItems = useTaskTotalItems(period, filter);
   const contexts = useTable("contexts");
   const contacts = useTable("contacts");
+  const { displayName } = useCurrentUser();
+  const teammates = useTeammates();
+
+  function getTeammateName(userId: string): string {
+    const teammate =
+      teammates.find((candidate) => candidate.userId === userId) ??
+      period.intervals.find((interval) => interval.teammate?.id === userId)?.teammate;
+    return teammate?.name ?? translate("tasks.metadata.formerTeammate");
+  }
 
   function getPressHandler(field: ReportFilter["field"], rowId?: string): TotalBarItem["onPress"] {
     const isSameTime = !filter || (filter.field === field && filter.rowId !== rowId);
@@ -45,17 +56,22 @@ export function useGroupedTotalItems(
   function listContextItems(): TotalBarItem[] {
     const totals = flattenTotals(getContextTotals(period, contexts), () => true);
     // The report of a context omits that context's ancestors.
-    const rootDepth = totals.find(({ group }) => group && group.id === filter?.rowId)?.depth ?? 0;
+    const rootDepth = totals.find(({ group }) => group === contexts.get(filter?.rowId ?? ""))?.depth ?? 0;
     return totals
       .filter(({ depth }) => depth >= rootDepth)
-      .map((total) => ({
-        key: total.group?.id ?? UNGROUPED_KEY,
-        label: total.group?.name ?? translate("reports.noContext"),
-        color: total.group?.color ?? "outline",
-        depth: total.depth - rootDepth,
-        time: total,
-        onPress: getPressHandler("contextId", total.group?.id),
-      }));
+      .map(({ group, ...time }) => {
+        if (typeof group === "string") {
+          return { key: group, label: getTeammateName(group), color: "violet", time };
+        }
+        return {
+          key: group?.id ?? UNGROUPED_KEY,
+          label: group?.name ?? translate("reports.noContext"),
+          color: group?.color ?? "outline",
+          depth: time.depth - rootDepth,
+          time,
+          onPress: getPressHandler("contextId", group?.id),
+        };
+      });
   }
 
   switch (grouping) {
@@ -74,6 +90,13 @@ export function useGroupedTotalItems(
           onPress: getPressHandler("contactId", contact?.id),
         };
       });
+    case "person":
+      return getPersonTotals(period).map((total) => ({
+        key: total.group ?? UNGROUPED_KEY,
+        label: total.group ? getTeammateName(total.group) : translate("team.you", { name: displayName }),
+        color: total.group ? "violet" : "primary",
+        time: total,
+      }));
     case "rating":
       return getRatingTotals(period).map((total) => {
         const appearance = findRatingAppearance(total.group);

@@ -150,11 +150,12 @@ function describeDueDate(input: MetadataInput): MetadataItem | null {
 
 function describeDeferral({
   task,
+  user,
   today,
   translate,
   formatters,
 }: MetadataInput): MetadataItem | null {
-  if (task.status === "done") {
+  if (task.status === "done" || !isTaskOwner(task, user.id)) {
     return null;
   }
   if (task.isSomeday) {
@@ -207,7 +208,7 @@ function describeAssignment({
   if (task.assigneeId === null) {
     return null;
   }
-  const name = relations.teammateName?.split(" ")[0] ?? translate("tasks.metadata.formerTeammate");
+  const name = relations.teammateName ?? translate("tasks.metadata.formerTeammate");
   if (!isTaskOwner(task, user.id)) {
     const text = translate("tasks.metadata.assigner", { name });
     return { icon: "people-outline", text, color: task.status === "assigned" ? "info" : undefined };

@@ -18,6 +18,7 @@ export const estimates = defineMessages({
       block: "%{duration} of the plan",
       keep: "Keep the unlogged %{duration}",
     },
+confirmedByAssignee: "Only the person who logged it can confirm it.",
     notice: {
       included: "%{duration} is estimated",
       notBilled: "%{duration} is estimated, and not billed",
@@ -50,6 +51,7 @@ export const estimates = defineMessages({
       block: "%{duration} laut Plan",
       keep: "Nicht erfasste %{duration} behalten",
     },
+confirmedByAssignee: "Bestätigen kann das nur, wer die Zeit erfasst hat.",
     notice: {
       included: "%{duration} geschätzt",
       notBilled: "%{duration} geschätzt und nicht berechnet",
@@ -82,6 +84,7 @@ export const estimates = defineMessages({
       block: "%{duration} de lo planificado",
       keep: "Mantener %{duration} sin registrar",
     },
+confirmedByAssignee: "Solo quien la registró puede confirmarla.",
     notice: {
       included: "%{duration} es una estimación",
       notBilled: "%{duration} es una estimación y no se cobra",

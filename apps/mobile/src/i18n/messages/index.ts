@@ -4,6 +4,7 @@ import { auth } from "./auth";
 import { calendar } from "./calendar";
 import { calendars } from "./calendars";
 import { closeDay } from "./close-day";
+import { comments } from "./comments";
 import { common } from "./common";
 import { contacts } from "./contacts";
 import { contexts } from "./contexts";
@@ -61,6 +62,7 @@ export const messagesByArea = {
   calendars,
   eventSheet,
   closeDay,
+  comments,
   common,
   contacts,
   contexts,

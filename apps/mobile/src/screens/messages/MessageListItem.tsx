@@ -11,12 +11,11 @@ import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
 import { useTableSelector } from "@/data/hooks/rows";
 import { getMessageDetails } from "@/domain/messages/message-details";
-import { getMessageTarget, markMessageRead } from "@/domain/messages/messages";
+import { markMessageRead } from "@/domain/messages/messages";
 import type { Message } from "@/domain/tables/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { getHeadline, listHeadlineParts } from "@/features/messages/describe-message";
-import { getMessageHref } from "@/features/messages/message-href";
-import { useOpenTask } from "@/features/navigation/use-open-task";
+import { useOpenMessage } from "@/features/messages/use-open-message";
 import { DueDateLine } from "@/features/team/DueDateLine";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
@@ -33,7 +32,7 @@ export const MessageListItem = memo(function MessageListItem({
   const translate = useTranslate();
   const { formatTime } = useFormatters();
   const runAction = useRunAction();
-  const openTask = useOpenTask();
+  const openTarget = useOpenMessage();
   const {
     dueDate = null,
     unansweredTask,
@@ -47,12 +46,7 @@ export const MessageListItem = memo(function MessageListItem({
   }
 
   function openMessage(): void {
-    const href = getMessageHref(message);
-    if (getMessageTarget(message) === "task" && message.refId) {
-      openTask(message.refId);
-    } else if (href) {
-      router.navigate(href);
-    }
+    openTarget(message);
     markRead();
   }
   const nameWeight = message.read ? "medium" : "bold";

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { useToday } from "@/data/hooks/clock";
 import type { ReportFilter } from "@/domain/reports/report-filter";
-import { usePeriodTime } from "@/features/diary/use-period-time";
+import { useReportedPeriod } from "@/features/diary/use-reported-period";
 import { PeriodReport } from "@/features/reports/PeriodReport";
 import {
   getReportParams,
@@ -36,7 +36,7 @@ export function ReportsScreen({ params }: { params: ReportParams }): ReactElemen
 
 function FullReport({ period, controls, onOpenReport }: ReportViewProps): ReactElement {
   const translate = useTranslate();
-  const { logged } = usePeriodTime(period.startDate, period.dayCount);
+  const logged = useReportedPeriod(period);
   return (
     <StackScreen
       title={translate("reports.title")}

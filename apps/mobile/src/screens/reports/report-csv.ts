@@ -41,6 +41,8 @@ export function buildReportCsv(
     getContextPath(contexts, context),
   );
 
+  const hasSharedTime = period.intervals.some((interval) => interval.teammate !== null);
+
   function buildRow(interval: LoggedInterval): (string | number)[] {
     const taskTitle = interval.taskTitle ?? "";
     const context = findActiveRow(contexts, interval.contextId);
@@ -54,12 +56,16 @@ export function buildReportCsv(
       context ? formatContextPath(context) : "",
       findActiveRow(contacts, interval.contactId)?.name ?? "",
       rating ? translate(rating.labelKey) : "",
-      translate(`diary.source.${interval.source}`),
+      interval.source ? translate(`diary.source.${interval.source}`) : "",
       interval.note,
       interval.isEstimated ? interval.minutes : 0,
+      ...(hasSharedTime ? [interval.teammate?.name ?? ""] : []),
     ];
   }
 
   const header = COLUMN_KEYS.map((key) => translate(key));
+  if (hasSharedTime) {
+    header.push(translate("reports.csv.teammate"));
+  }
   return formatCsv([header, ...sortBy(period.intervals, ["startMs"]).map(buildRow)]);
 }

@@ -17,9 +17,16 @@ export function RedirectAfterSignIn(): null {
 
   const isAccountRoute = segments[0] === "(app)";
   const href = { pathname: `/${segments.join("/")}`, params } as Href;
-  const destinationRef = useRef<Destination | null>(
-    isAccountRoute && !isSignedIn ? { href } : null,
-  );
+  const destinationRef = useRef(getInitialDestination());
+
+  function getInitialDestination(): Destination | null {
+    if (!isSignedIn) {
+      return isAccountRoute ? { href } : null;
+    }
+    // An invitation to an address without an account links to Sign up. Team explains it instead.
+    const isInvitation = segments.at(-1) === "sign-up" && params.email !== undefined;
+    return isInvitation ? { href: { pathname: "/team", params } } : null;
+  }
 
   const saveDestination = useEffectEvent(() => {
     destinationRef.current = isAccountRoute && userId ? { href, userId } : null;

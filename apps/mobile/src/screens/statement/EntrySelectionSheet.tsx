@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/buttons/IconButton";
@@ -35,11 +36,11 @@ export function EntrySelectionSheet({
   }
 
   function renderInterval({ item: interval }: { item: LoggedInterval }): ReactElement {
-    const { entryId } = interval;
+    const { entryId, teammate } = interval;
     const isIncluded = excludedIntervals.every((excluded) => excluded.entryId !== entryId);
     const title = getIntervalTitle(interval) ?? translate("diary.untitledEntry");
     const date = formatDate(getDateInZone(interval.startMs, timeZone));
-    const times = `${date} · ${formatTimeRange(interval)}`;
+    const times = compact([teammate?.name, date, formatTimeRange(interval)]).join(" · ");
     return (
       <ListRow
         title={title}
@@ -59,7 +60,7 @@ export function EntrySelectionSheet({
         })}
         icon={isIncluded ? "checkbox" : "square-outline"}
         iconColor={isIncluded ? "primary" : "outline"}
-        trailing={
+        trailing={!teammate &&
           <IconButton
             icon="create-outline"
             color="textSecondary"

@@ -9,6 +9,7 @@ import type { DocumentRow, StatementDocument } from "./statement-document";
 
 /** The width of an average character, as a share of the font size. */
 const CHARACTER_WIDTH = 0.64;
+const MAX_PERSON_LINE_LENGTH = 9;
 
 /** The statement on one long page, which is white in both themes. */
 export function StatementPreview({ statement }: { statement: StatementDocument }): ReactElement {
@@ -23,6 +24,7 @@ export function StatementPreview({ statement }: { statement: StatementDocument }
   };
   const widths = {
     date: getColumnWidth((row) => row.date),
+    person: getColumnWidth((row) => row.person?.slice(0, MAX_PERSON_LINE_LENGTH)),
     figures: total.figures.map((_, index) => getColumnWidth((row) => row.figures[index])),
   };
 
@@ -82,7 +84,7 @@ function Address({ lines, align }: { lines: string[]; align: "left" | "right" })
 
 type PreviewRowProps = {
   row: DocumentRow;
-  widths: { date: number; figures: number[] };
+  widths: { date: number; person: number; figures: number[] };
   kind: keyof typeof TEXT_PROPS;
 };
 
@@ -106,6 +108,11 @@ function PreviewRow({ row, widths, kind }: PreviewRowProps): ReactElement {
           <PaperText {...textProps}>{row.work}</PaperText>
           {row.note !== "" && <PaperText color={lightColors.textSecondary}>{row.note}</PaperText>}
         </View>
+        {row.person ? (
+          <PaperText {...textProps} style={{ width: widths.person }}>
+            {row.person}
+          </PaperText>
+        ) : null}
         {row.figures.map((figure, index) => (
           <PaperText
             key={index}

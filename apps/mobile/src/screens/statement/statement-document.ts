@@ -1,3 +1,4 @@
+import { createWorkerNameGetter } from "@/domain/reports/workers";
 import { compact } from "es-toolkit";
 
 import { getIntervalTitle, type LoggedInterval } from "@/domain/reports/logged-time";
@@ -9,7 +10,10 @@ import type { MoneyFormatters } from "@/lib/money";
 import { getDateInZone, MINUTES_PER_HOUR } from "@/lib/time";
 
 /** `figures` holds the hours, and the amount if there is a rate. */
-export type DocumentRow = { date: string; work: string; note: string; figures: string[] };
+export type DocumentRow = {
+ date: string; work: string; note: string;
+  /** Null in every row of a statement without the time of a teammate. */
+  person: string | null; figures: string[] };
 
 /** All the text of a statement. The preview and the PDF both render it, so they cannot differ. */
 export type StatementDocument = {
@@ -54,6 +58,9 @@ export function buildStatementDocument(
   const { hourlyRate } = statement;
   const hasRate = hourlyRate !== null;
   const title = translate("statement.documentTitle");
+  const intervals = statement.lines.map((line) => line.interval);
+  const hasPeople = intervals.some((interval) => interval.teammate !== null);
+  const getWorkerName = createWorkerNameGetter(intervals, user.displayName);
   const listFigures = ({ minutes, amount }: { minutes: number; amount: number }): string[] =>
     compact([formatHours(minutes), hasRate && formatAmount(amount)]);
 
@@ -68,6 +75,7 @@ export function buildStatementDocument(
       date: translate("statement.columns.date"),
       work: translate("statement.columns.work"),
       note: "",
+      person: hasPeople ? translate("statement.columns.person") : null,
       figures: compact([
         translate("statement.columns.hours"),
         hasRate && translate("statement.columns.amount"),
@@ -77,6 +85,7 @@ export function buildStatementDocument(
       date: formatShortDate(getDateInZone(line.interval.startMs, user.timeZone), lastDate),
       work: getIntervalTitle(line.interval) ?? translate("diary.untitledEntry"),
       note: hasNotes ? getRemainingNote(line.interval) : "",
+      person: hasPeople ? getWorkerName(line.interval) : null,
       figures: listFigures(line),
     })),
     total: {
@@ -85,6 +94,7 @@ export function buildStatementDocument(
         ? translate("statement.totalAtRate", { rate: formatAmount(hourlyRate) })
         : translate("statement.total"),
       note: "",
+      person: hasPeople ? "" : null,
       figures: listFigures(statement),
     },
   };

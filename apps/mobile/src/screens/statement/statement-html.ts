@@ -31,6 +31,7 @@ const STYLE_SHEET = `
   thead tr, tbody tr { border-bottom: 0.5pt solid ${lightColors.separator}; }
   .date { padding-left: 0; text-align: left; }
   .work { width: 100%; text-align: left; white-space: pre-wrap; overflow-wrap: anywhere; }
+  .person { text-align: left; }
   .work p { font-size: 9pt; color: ${lightColors.textSecondary}; }
   tr.total { break-before: avoid; border-top: 1.5pt solid; border-bottom: none; font-weight: 600; }
 `;
@@ -39,10 +40,11 @@ function renderLines(lines: string[]): string {
   return lines.map((line) => `<p>${escape(line)}</p>`).join("");
 }
 
-function renderCells(tag: "th" | "td", { date, work, note, figures }: DocumentRow): string {
+function renderCells(tag: "th" | "td", { date, work, note, person, figures }: DocumentRow): string {
   return [
     `<${tag} class="date">${escape(date)}</${tag}>`,
     `<${tag} class="work">${escape(work)}${note && renderLines([note])}</${tag}>`,
+    person === null ? "" : `<${tag} class="person">${escape(person)}</${tag}>`,
     ...figures.map((figure) => `<${tag}>${escape(figure)}</${tag}>`),
   ].join("");
 }

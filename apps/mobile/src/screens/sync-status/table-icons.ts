@@ -9,6 +9,7 @@ export const TABLE_ICONS: Record<RowChange["table"] | MissingItem["table"], Icon
   events: "calendar-outline",
   contacts: "person-outline",
   diaryEntries: "time-outline",
+  taskReminders: "notifications-outline",
   comments: "chatbubble-outline",
   messages: "mail-outline",
   files: "document-outline",

@@ -24,7 +24,12 @@ import { useFormatters, useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 import { type ColorName, spacing } from "@/theme";
 
-type AssignedTaskItemProps = { task: Task; today: CalendarDate };
+type AssignedTaskItemProps = {
+  task: Task;
+  /** The other side of the assignment. */
+  teammateId: string | null;
+  today: CalendarDate;
+};
 
 const COLORS_BY_STATUS: Record<AssignmentStatus, ColorName> = {
   declined: "error",
@@ -36,19 +41,20 @@ const PROGRESS_BAR_WIDTH = 72;
 
 export const AssignedTaskItem = memo(function AssignedTaskItem({
   task,
+  teammateId,
   today,
 }: AssignedTaskItemProps): ReactElement {
   const translate = useTranslate();
   const { formatRelativeDateTime } = useFormatters();
   const openTask = useOpenTask();
   const isPaneTask = useIsPaneTask(task.id);
-  const assigneeName = useTeammateName(task.assigneeId);
+  const teammateName = useTeammateName(teammateId);
   const declineReason = useTableSelector((tables) => findDeclineReason(tables.comments, task));
   const rejectedChange = useRejection("tasks", task.id);
 
   const rowProps = {
     title: task.title,
-    leading: <Avatar name={assigneeName} />,
+    leading: <Avatar name={teammateName} />,
     isMarked: isPaneTask,
     onPress: (): void => openTask(task.id),
   };
@@ -73,7 +79,7 @@ export const AssignedTaskItem = memo(function AssignedTaskItem({
   return (
     <ListRow
       {...rowProps}
-      aria-label={compact([task.title, assigneeName, statusLabel, outcome ?? progressLabel]).join(
+      aria-label={compact([task.title, teammateName, statusLabel, outcome ?? progressLabel]).join(
         ", ",
       )}
       subtitle={

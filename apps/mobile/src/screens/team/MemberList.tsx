@@ -8,8 +8,8 @@ import { Avatar } from "@/components/primitives/Avatar";
 import { IconCircle } from "@/components/primitives/IconCircle";
 import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser } from "@/data/hooks/rows";
-import { countOpenAssignments } from "@/domain/assignment/assigned-tasks";
-import type { Task, Team, TeamMember } from "@/domain/tables/rows";
+import { useDescribeWorkload } from "@/features/team/use-describe-workload";
+import type { Team, TeamMember } from "@/domain/tables/rows";
 import { getMemberName } from "@/domain/team/teams";
 import { useTeamActions } from "@/features/team/use-team-actions";
 import { useTranslate } from "@/i18n";
@@ -20,17 +20,16 @@ import { MemberMenu } from "./MemberMenu";
 type MemberListProps = {
   team: Team;
   members: TeamMember[];
-  assignedTasks: Task[];
   onShowTasks: (member: TeamMember) => void;
 };
 
 export function MemberList({
   team,
   members,
-  assignedTasks,
   onShowTasks,
 }: MemberListProps): ReactElement {
   const translate = useTranslate();
+  const describeWorkload = useDescribeWorkload();
   const menu = useSheetValue<TeamMember>();
 
   return (
@@ -43,7 +42,7 @@ export function MemberList({
           <MemberRow
             key={member.id}
             member={member}
-            openTaskCount={countOpenAssignments(assignedTasks, member.userId)}
+            workload={describeWorkload(member.userId)}
             onPress={() => menu.openSheet(member)}
           />
         ),
@@ -64,9 +63,9 @@ type RowProps = { member: TeamMember; onPress: () => void };
 
 function MemberRow({
   member,
-  openTaskCount,
+  workload,
   onPress,
-}: RowProps & { openTaskCount: number }): ReactElement {
+}: RowProps & { workload: string }): ReactElement {
   const translate = useTranslate();
   const isCurrentUser = useCurrentUser().id === member.userId;
   const name = getMemberName(member);
@@ -81,7 +80,6 @@ function MemberRow({
       />
     );
   }
-  const workload = translate("team.openTasks", { count: openTaskCount });
   return (
     <ListRow
       title={name}

@@ -1,3 +1,5 @@
+import { NoticeCard } from "@/components/feedback/NoticeCard";
+import { useCurrentUser } from "@/data/hooks/rows";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -20,9 +22,11 @@ type SelectProps = { onSelect: (team: Team) => void };
 /** The header of the member list: notices, pending invitations and the team selector. */
 export function TeamHeader({
   selectedTeam,
+  invitedEmail,
   onSelect,
-}: SelectProps & { selectedTeam?: Team }): ReactElement {
+}: SelectProps & { selectedTeam?: Team; invitedEmail?: string }): ReactElement {
   const translate = useTranslate();
+  const { email } = useCurrentUser();
   const teams = useTeams("active");
   const invitingTeams = useTeams("invited");
   const hasTeammates = useTeammates().length > 0;
@@ -32,6 +36,13 @@ export function TeamHeader({
       <View style={styles.notices}>
         <ConnectionNotice message={translate("team.offline")} />
         <ConfirmEmailCard messageKey="team.unconfirmed" />
+        {invitedEmail && invitedEmail !== email ? (
+          <NoticeCard
+            icon="mail-outline"
+            title={translate("team.otherAddressTitle")}
+            message={translate("team.otherAddressMessage", { invitedEmail, email })}
+          />
+        ) : null}
       </View>
       {hasTeammates && <NotificationOffer />}
       {invitingTeams.map((team) => (

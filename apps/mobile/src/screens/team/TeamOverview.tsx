@@ -17,17 +17,18 @@ import { spacing } from "@/theme";
 import { AssignedTaskFilters, NO_FILTER } from "./AssignedTaskFilters";
 import { AssignedTaskItem } from "./AssignedTaskItem";
 import { MemberList } from "./MemberList";
+import { ReceivedTaskList } from "./ReceivedTaskList";
 
 type TeamOverviewProps = { team: Team; header: ReactElement; onInvite: () => void };
 
-/** The members of `team`, and the tasks that the user assigned to them. */
+/** The members of `team`, and the tasks that they and the user assigned to each other. */
 export function TeamOverview({ team, header, onInvite }: TeamOverviewProps): ReactElement {
   const userId = useCurrentUser().id;
   const today = useToday();
   const pullToRefresh = usePullToRefresh();
   const members = listMembers(useTable("teamMembers"), team.id);
   const assignedTasks = listAssignedTasks(useTable("tasks"), userId);
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [chosenFilter, setFilter] = useState(NO_FILTER);
   const listRef = useRef<FlatList<Task>>(null);
   const [tasksOffset, setTasksOffset] = useState(0);
   useMarkMessagesRead(team.id);
@@ -36,6 +37,9 @@ export function TeamOverview({ team, header, onInvite }: TeamOverviewProps): Rea
     (member) => member.status === "active" && member.userId !== userId,
   );
   const teammateIds = teammates.map((member) => member.userId);
+  const filter = teammateIds.includes(chosenFilter.assigneeId)
+    ? chosenFilter
+    : { ...chosenFilter, assigneeId: null };
   const teamTasks = filterAssignedTasks(assignedTasks, { assigneeIds: teammateIds, status: null });
   const visibleTasks = filterAssignedTasks(teamTasks, {
     assigneeIds: filter.assigneeId ? [filter.assigneeId] : teammateIds,
@@ -53,7 +57,7 @@ export function TeamOverview({ team, header, onInvite }: TeamOverviewProps): Rea
       ref={listRef}
       data={visibleTasks}
       keyExtractor={(task) => task.id}
-      renderItem={({ item }) => <AssignedTaskItem task={item} today={today} />}
+      renderItem={({ item }) => <AssignedTaskItem task={item} teammateId={item.assigneeId} today={today} />}
       ListHeaderComponent={
         <>
           <View onLayout={(event) => setTasksOffset(event.nativeEvent.layout.height)}>
@@ -61,9 +65,9 @@ export function TeamOverview({ team, header, onInvite }: TeamOverviewProps): Rea
             <MemberList
               team={team}
               members={members}
-              assignedTasks={teamTasks}
               onShowTasks={showMemberTasks}
             />
+            <ReceivedTaskList ownerIds={teammateIds} today={today} />
           </View>
           {teamTasks.length > 0 && (
             <AssignedTaskFilters teammates={teammates} filter={filter} onChange={setFilter} />

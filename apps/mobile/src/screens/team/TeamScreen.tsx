@@ -18,12 +18,18 @@ import { TeamMenu } from "./TeamMenu";
 import { TeamNameSheet } from "./TeamNameSheet";
 import { TeamOverview } from "./TeamOverview";
 
+type TeamScreenProps = {
+  teamId?: string;
+  /** The address in the invitation link that opened the screen. */
+  invitedEmail?: string;
+};
+
 function selectTeam(team: Team): void {
   router.setParams({ teamId: team.id });
 }
 
 /** Shows the team `teamId`, or else the first of the user's teams. */
-export function TeamScreen({ teamId }: { teamId?: string }): ReactElement {
+export function TeamScreen({ teamId, invitedEmail }: TeamScreenProps): ReactElement {
   const translate = useTranslate();
   const pullToRefresh = usePullToRefresh();
   const { createTeam } = useTeamRequests();
@@ -31,7 +37,7 @@ export function TeamScreen({ teamId }: { teamId?: string }): ReactElement {
   const { openSheet, getSheetProps } = useSheetGroup<"create" | "invite">();
 
   const team = teams.find(({ id }) => id === teamId) ?? teams[0];
-  const header = <TeamHeader selectedTeam={team} onSelect={selectTeam} />;
+  const header = <TeamHeader selectedTeam={team} invitedEmail={invitedEmail} onSelect={selectTeam} />;
   const openCreateSheet = (): void => openSheet("create");
   const openInviteSheet = (): void => openSheet("invite");
 
