@@ -1,4 +1,3 @@
-from dev.sample_data.delivery import add_delivery
 from uuid import uuid4
 
 from sqlalchemy import select
@@ -19,6 +18,7 @@ from daybranch.storage.file_storage import FileStorage
 from daybranch.teams.membership import mark_team_changed
 from dev.sample_data.calendar import SampleCalendar
 from dev.sample_data.contexts import build_contexts
+from dev.sample_data.delivery import add_delivery
 from dev.sample_data.diary import build_diary_entries
 from dev.sample_data.events import build_events
 from dev.sample_data.files import build_uploads

@@ -79,6 +79,13 @@ export const buildDiaryEntry = createBuilder<"diaryEntries">({
   ...TIMESTAMPS,
   ...MORNING_HOUR,
 });
+export const buildSharedTimeEntry = createBuilder<"sharedTimeEntries">({
+  ...ROW_DEFAULTS.sharedTimeEntries,
+  ...MORNING_HOUR,
+  personId: "user-2",
+  personName: "Jonas Berg",
+  isEstimated: false,
+});
 export const buildComment = createBuilder<"comments">({
   ...CREATE_DEFAULTS.comments,
   ...TIMESTAMPS,

@@ -1,9 +1,9 @@
-from tests.support.assignments import decline_task, leave_team, take_task_back
 from unittest.mock import patch
 
 import pytest
 
 from daybranch.messages.jobs import email_unread_messages
+from tests.support.assignments import decline_task, leave_team, take_task_back
 from tests.support.clock import get_time_after
 from tests.support.teams import list_messages
 

@@ -3,6 +3,7 @@ import pytest
 from tests.support.assignments import decline_task, leave_team, take_task_back
 from tests.support.changes import END, START, build_instant
 from tests.support.clock import get_time_after
+from tests.support.exports import read_export
 
 
 @pytest.fixture
@@ -11,7 +12,10 @@ async def task_id(account, teammate):
 
 
 async def create_block(account, task_id, *, days, **fields):
-    times = {"start": build_instant(days=days, seconds=-1), "end": build_instant(days=days, hours=1)}
+    times = {
+        "start": build_instant(days=days, seconds=-1),
+        "end": build_instant(days=days, hours=1),
+    }
     return await account.create("events", taskId=task_id, **times, **fields)
 
 
@@ -30,6 +34,22 @@ async def test_only_future_blocks_of_the_assignee_go(account, teammate, task_id,
 
     assert await list_live_event_ids(teammate) == [past_block_id]
     assert await list_live_event_ids(account) == [owner_block_id]
+
+
+async def test_future_block_that_arrives_after_the_end_goes(account, teammate, task_id):
+    await take_task_back(account, teammate, task_id)
+
+    await create_block(teammate, task_id, days=1)
+
+    assert await list_live_event_ids(teammate) == []
+
+
+async def test_exported_block_has_the_current_title_of_its_task(account, teammate, task_id):
+    await create_block(teammate, task_id, days=1)
+
+    await account.update("tasks", task_id, title="Renamed")
+
+    assert b"SUMMARY:Renamed" in (await read_export(teammate))["calendar.ics"]
 
 
 async def test_future_block_goes_with_a_deleted_task(account, task_id):

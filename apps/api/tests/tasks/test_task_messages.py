@@ -1,11 +1,11 @@
+from datetime import timedelta
+
 import pytest
 
-from tests.support.changes import START, build_completion, build_create, build_reopening
-from tests.support.assignments import delete_assignee_account, leave_team
-from tests.support.teams import get_member_id
 from daybranch.tasks import messages
-from datetime import timedelta
-from tests.support.teams import list_message_types, list_messages
+from tests.support.assignments import delete_assignee_account, leave_team
+from tests.support.changes import START, build_completion, build_create, build_reopening
+from tests.support.teams import get_member_id, list_message_types, list_messages
 
 
 @pytest.fixture

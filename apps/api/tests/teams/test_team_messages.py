@@ -1,4 +1,4 @@
-from tests.support.auth import confirm_email, change_email, get_link_token
+from tests.support.auth import change_email, confirm_email, get_link_token
 from tests.support.teams import get_member_id, list_message_types, list_messages, send_invitation
 
 

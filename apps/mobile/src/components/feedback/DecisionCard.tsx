@@ -56,7 +56,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.controlBackground,
   },
-  outlined: { borderWidth: sizes.hairline, borderColor: colors.separator, backgroundColor: colors.surface },
+  outlined: {
+    borderWidth: sizes.hairline,
+    borderColor: colors.separator,
+    backgroundColor: colors.surface,
+  },
   header: { flexDirection: "row", gap: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },

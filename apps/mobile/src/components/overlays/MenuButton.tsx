@@ -6,7 +6,12 @@ import type { ThemeColor } from "@/theme";
 
 import { type MenuItem, MenuSheet } from "./MenuSheet";
 
-type MenuButtonProps = { title: string; items: readonly MenuItem[]; color?: ThemeColor; label?: string };
+type MenuButtonProps = {
+  title: string;
+  items: readonly MenuItem[];
+  color?: ThemeColor;
+  label?: string;
+};
 
 /** The "More actions" button, with the menu that it opens. */
 export function MenuButton({ title, items, color, label }: MenuButtonProps): ReactElement {

@@ -2,7 +2,7 @@ import type { RowChange } from "@/domain/changes/changes";
 import type { Task } from "@/domain/tables/rows";
 import { buildActionContext, buildTask, buildTeamMember, USER_ID } from "@/test/builders";
 
-import { acceptTask, assignTask, declineTask, unassignTask } from "./actions";
+import { acceptTask, assignTask, declineTask, requestChanges, unassignTask } from "./actions";
 
 const TEAMMATE_ID = "user-2";
 const ONLY_PARENT = { includeSubtasks: false };
@@ -97,5 +97,31 @@ test("queues the comment of a decline before the status", () => {
 test("declines without a comment when the text is blank", () => {
   expect(listRowIds(declineTask(buildTeamContext(ASSIGNED_TO_USER), "parent", " "))).toEqual([
     "parent",
+  ]);
+});
+
+test.each([
+  [false, ["parent", "child-1"]],
+  [true, ["parent", "child-0", "child-1"]],
+])("takes another teammate's subtask only with includeDelegated (%s)", (includeDelegated, ids) => {
+  const context = buildTeamContext({}, { assigneeId: "user-3", status: "accepted" }, {});
+
+  const changes = assignTask(context, "parent", TEAMMATE_ID, {
+    ...WITH_SUBTASKS,
+    includeDelegated,
+  });
+
+  expect(listRowIds(changes)).toEqual(ids);
+});
+
+test.each([
+  [false, "accepted"],
+  [true, "assigned"],
+])("asking for changes with wasUnanswered %s reopens the task as %s", (wasUnanswered, status) => {
+  const context = buildTeamContext({ assigneeId: TEAMMATE_ID, status: "done", wasUnanswered });
+
+  expect(requestChanges(context, "parent", "Darker")).toMatchObject([
+    { table: "tasks", fields: { status, completedAt: null } },
+    { table: "comments", fields: { body: "Darker" } },
   ]);
 });

@@ -1,8 +1,8 @@
-import { reopenTasks } from "@/domain/tasks/progress";
 import { type ActionContext, type RowChange, updateRow } from "@/domain/changes/changes";
 import { addComment } from "@/domain/comments/comments";
 import type { RowMap, Task } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
+import { reopenTasks } from "@/domain/tasks/progress";
 import { findActiveTask, getTaskTree } from "@/domain/tasks/task-tree";
 import { findTeammate } from "@/domain/team/teammates";
 import { listDescendants, listSubtree } from "@/domain/tree/tree";
@@ -112,6 +112,10 @@ export function declineTask(context: ActionContext, taskId: string, comment = ""
 }
 
 /** Reopens a completed assignment, with a `comment` that says what to change. */
-export function requestChanges(context: ActionContext, taskId: string, comment: string): RowChange[] {
+export function requestChanges(
+  context: ActionContext,
+  taskId: string,
+  comment: string,
+): RowChange[] {
   return [...reopenTasks(context, [taskId]), ...addComment(context, taskId, comment)];
 }

@@ -1,7 +1,3 @@
-import { getTaskTree } from "@/domain/tasks/task-tree";
-import { listAncestors } from "@/domain/tree/tree";
-import type { CalendarDate } from "@/lib/time";
-import { isDelegated } from "./actions";
 import { orderBy, partition, sortBy, sumBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
@@ -9,7 +5,12 @@ import { listTaskComments } from "@/domain/comments/comments";
 import { createRowSubset } from "@/domain/tables/row-index";
 import type { RowMap, Task, TaskComment } from "@/domain/tables/rows";
 import { isAssignedToOther, isTaskOwner } from "@/domain/tasks/permissions";
+import { getTaskTree } from "@/domain/tasks/task-tree";
 import { selectVisibleTasks } from "@/domain/tasks/visible-tasks";
+import { listAncestors } from "@/domain/tree/tree";
+import type { CalendarDate } from "@/lib/time";
+
+import { isDelegated } from "./actions";
 
 /** Sorted by urgency for the task's owner. */
 const ASSIGNMENT_STATUSES = ["declined", "assigned", "accepted", "done"] as const;
@@ -80,7 +81,9 @@ export function getWorkload(
     (task) => task.assigneeId === assigneeId && isDelegated(task),
   );
   const dueTasks = new Set(
-    openTasks.filter(({ dueDate, estimatedMinutes }) => estimatedMinutes && dueDate && dueDate <= lastDate),
+    openTasks.filter(
+      ({ dueDate, estimatedMinutes }) => estimatedMinutes && dueDate && dueDate <= lastDate,
+    ),
   );
   const minutes = sumBy(Array.from(dueTasks), ({ id, estimatedMinutes }) =>
     listAncestors(getTaskTree(tasks), id).some((ancestor) => dueTasks.has(ancestor))

@@ -1,6 +1,6 @@
-import { createRowIndex, listIndexedRows } from "@/domain/tables/row-index";
-import { listTaskComments } from "@/domain/comments/comments";
 import { canAccept } from "@/domain/assignment/actions";
+import { listTaskComments } from "@/domain/comments/comments";
+import { createRowIndex, listIndexedRows } from "@/domain/tables/row-index";
 import type { Message, Tables, Task, Team } from "@/domain/tables/rows";
 import { findVisibleTask } from "@/domain/tasks/visible-tasks";
 import { listTeams } from "@/domain/team/teams";
@@ -22,7 +22,8 @@ const indexMessagesByTarget = createRowIndex<Message>((message) => message.refId
 /** Returns whether a later message of the same type is about the same task or team. */
 function isSuperseded({ messages }: Tables, message: Message): boolean {
   return listIndexedRows(indexMessagesByTarget(messages), message.refId ?? "").some(
-    (other) => other.createdAt > message.createdAt && getMessageType(other) === getMessageType(message),
+    (other) =>
+      other.createdAt > message.createdAt && getMessageType(other) === getMessageType(message),
   );
 }
 

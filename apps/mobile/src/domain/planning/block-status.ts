@@ -1,4 +1,3 @@
-import { isSomedayFor } from "@/domain/tasks/permissions";
 import { partition, sortBy } from "es-toolkit";
 
 import { listEntriesInRange } from "@/domain/diary/entries";
@@ -11,6 +10,7 @@ import {
 import { SLOT_MS } from "@/domain/schedule/slots";
 import type { Tables, Task, User } from "@/domain/tables/rows";
 import { isWaiting } from "@/domain/tasks/gtd-lists";
+import { isSomedayFor } from "@/domain/tasks/permissions";
 import { getTaskTree } from "@/domain/tasks/task-tree";
 import { findNode, isInSubtree } from "@/domain/tree/tree";
 import { type CalendarDate, getDayRange, getOverlapMinutes, type TimeRange } from "@/lib/time";
@@ -47,7 +47,9 @@ export function isTaskRunning(task: Task, user: User): boolean {
 /** Returns whether a plan may give `task` a time. */
 export function isPlannable({ tables, user }: PlanningInput, task: Task): boolean {
   return (
-    !isSomedayFor(task, user.id) && !isWaiting(task, tables.contacts, user.id) && !isTaskRunning(task, user)
+    !isSomedayFor(task, user.id) &&
+    !isWaiting(task, tables.contacts, user.id) &&
+    !isTaskRunning(task, user)
   );
 }
 

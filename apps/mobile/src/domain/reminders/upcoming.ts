@@ -1,9 +1,9 @@
-import { isTaskOwner } from "@/domain/tasks/permissions";
 import { partition } from "es-toolkit";
 
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
 import { createPeriodIndex, END_OF_TIME } from "@/domain/tables/period-index";
 import type { CalendarEvent, Task, TaskReminder } from "@/domain/tables/rows";
+import { isTaskOwner } from "@/domain/tasks/permissions";
 import { formatInstant, MS_PER_DAY, MS_PER_MINUTE } from "@/lib/time";
 
 import { getReminderOriginMs } from "./event-reminder";
@@ -57,7 +57,9 @@ export function listUpcomingReminders(
   }
 
   const period = { start: formatInstant(nowMs - MAX_ORIGIN_DELAY_MS), end: END_OF_TIME };
-  const tasks = listTasksWithReminder(tables.tasks, period).filter((task) => isTaskOwner(task, user.id));
+  const tasks = listTasksWithReminder(tables.tasks, period).filter((task) =>
+    isTaskOwner(task, user.id),
+  );
   const events = listEventsWithReminder(tables.events, period);
   const [series, singleEvents] = partition(
     events,
@@ -78,7 +80,8 @@ export function listUpcomingReminders(
   const reminders: TimedReminder[] = [];
   for (const candidate of candidates) {
     const isDuplicate = reminders.some(
-      ({ rowId, triggerAtMs }) => rowId === candidate.rowId && triggerAtMs === candidate.triggerAtMs,
+      ({ rowId, triggerAtMs }) =>
+        rowId === candidate.rowId && triggerAtMs === candidate.triggerAtMs,
     );
     if (!isDuplicate && findPendingRow(context, candidate)) {
       reminders.push(candidate);

@@ -1,11 +1,16 @@
 // Every total, report and statement is a sum over the intervals that this module lists.
-import { createPeriodIndex } from "@/domain/tables/period-index";
 import { sumBy, uniq } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
 import { getEntryRange, listPeriodEntries } from "@/domain/diary/entries";
+import { createPeriodIndex } from "@/domain/tables/period-index";
 import { createRowIndex, listIndexedRows } from "@/domain/tables/row-index";
-import { type DiaryEntry, findActiveRow, type SharedTimeEntry, type Tables } from "@/domain/tables/rows";
+import {
+  type DiaryEntry,
+  findActiveRow,
+  type SharedTimeEntry,
+  type Tables,
+} from "@/domain/tables/rows";
 import { getSourceFinder } from "@/domain/tasks/inheritance";
 import { getTaskTree } from "@/domain/tasks/task-tree";
 import { listSubtree } from "@/domain/tree/tree";
@@ -19,7 +24,10 @@ import {
 } from "@/lib/time";
 
 /** The tables that determine logged time. */
-export type TimeTables = Pick<Tables, "diaryEntries" | "sharedTimeEntries" | "tasks" | "contexts" | "contacts">;
+export type TimeTables = Pick<
+  Tables,
+  "diaryEntries" | "sharedTimeEntries" | "tasks" | "contexts" | "contacts"
+>;
 
 /** The whole minutes of one entry that lie inside a period, and what they count toward. */
 export type LoggedInterval = TimeRange &

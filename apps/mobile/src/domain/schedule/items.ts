@@ -9,7 +9,11 @@ import { createPeriodIndex, END_OF_TIME } from "@/domain/tables/period-index";
 import { createRowIndex, createRowSubset, listIndexedRows } from "@/domain/tables/row-index";
 import type { CalendarEvent, RowMap, Task } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
-import { findVisibleTask, getHiddenSinceMs, selectVisibleTasks } from "@/domain/tasks/visible-tasks";
+import {
+  findVisibleTask,
+  getHiddenSinceMs,
+  selectVisibleTasks,
+} from "@/domain/tasks/visible-tasks";
 import {
   type CalendarDate,
   getDateInZone,
@@ -159,7 +163,9 @@ export function findMainBlock(
     return createTaskBlock(task, ownRange);
   }
   const event = getLatestPersonalBlocks(events).get(task.id);
-  return event ? { ...createEventItem(event, parseTimeRange(event.start, event.end)), task, title: task.title } : null;
+  return event
+    ? { ...createEventItem(event, parseTimeRange(event.start, event.end)), task, title: task.title }
+    : null;
 }
 
 /** Returns the times of the block that `findMainBlock` returns. */

@@ -49,5 +49,7 @@ export function getShortName(name: string, otherNames: readonly string[]): strin
 /** Returns the shortest text that tells `teammate` from the other `teammates`. */
 export function getTeammateLabel(teammate: Teammate, teammates: readonly Teammate[]): string {
   const otherNames = teammates.filter((other) => other !== teammate).map(({ name }) => name);
-  return otherNames.includes(teammate.name) ? teammate.email : getShortName(teammate.name, otherNames);
+  return otherNames.includes(teammate.name)
+    ? teammate.email
+    : getShortName(teammate.name, otherNames);
 }

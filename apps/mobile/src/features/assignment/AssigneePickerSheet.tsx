@@ -1,5 +1,3 @@
-import { useDescribeWorkload } from "@/features/team/use-describe-workload";
-import { getTeammateLabel, type Teammate } from "@/domain/team/teammates";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
@@ -9,6 +7,8 @@ import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
 import { Avatar } from "@/components/primitives/Avatar";
 import { IconCircle } from "@/components/primitives/IconCircle";
 import type { Task } from "@/domain/tables/rows";
+import { getTeammateLabel, type Teammate } from "@/domain/team/teammates";
+import { useDescribeWorkload } from "@/features/team/use-describe-workload";
 import { useTeammates } from "@/features/team/use-teammates";
 import { useTranslate } from "@/i18n";
 import { sizes } from "@/theme";

@@ -5,8 +5,8 @@ import type { Task } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 
 import { AssignedNotice } from "./AssignedNotice";
-import { DeliveredCard } from "./DeliveredCard";
 import { DeclinedNotice } from "./DeclinedNotice";
+import { DeliveredCard } from "./DeliveredCard";
 
 type AssignmentCardProps = { task: Task; onDeclined: () => void };
 

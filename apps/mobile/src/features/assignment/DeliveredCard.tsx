@@ -26,7 +26,10 @@ export function DeliveredCard({ task }: { task: Task }): ReactElement {
     }
     const duration = formatLoggedDuration(logged.minutes, logged.estimatedMinutes > 0);
     return task.estimatedMinutes
-      ? translate("assignment.timeOfEstimate", { duration, estimate: formatDuration(task.estimatedMinutes) })
+      ? translate("assignment.timeOfEstimate", {
+          duration,
+          estimate: formatDuration(task.estimatedMinutes),
+        })
       : translate("assignment.timeLogged", { duration });
   }
 
@@ -34,7 +37,10 @@ export function DeliveredCard({ task }: { task: Task }): ReactElement {
     <DecisionCard
       isOutlined
       leading={<Avatar name={name} />}
-      title={translate(task.isCompletedByAssignee ? "assignment.completedBy" : "assignment.completedFor", { name })}
+      title={translate(
+        task.isCompletedByAssignee ? "assignment.completedBy" : "assignment.completedFor",
+        { name },
+      )}
       message={describeTime()}
     >
       <Button

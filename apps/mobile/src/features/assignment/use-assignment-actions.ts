@@ -1,5 +1,5 @@
-import { useDrafts } from "@/features/forms/use-drafts";
 import { compact } from "es-toolkit";
+
 import { useDialog } from "@/components/dialogs/use-dialog";
 import { useToast } from "@/components/toasts/use-toast";
 import { useGetTables } from "@/data/hooks/rows";
@@ -17,6 +17,7 @@ import type { Action } from "@/domain/changes/changes";
 import { MAX_COMMENT_LENGTH } from "@/domain/tables/field-limits";
 import type { Teammate } from "@/domain/team/teammates";
 import { useRunAction } from "@/features/actions/use-run-action";
+import { useDrafts } from "@/features/forms/use-drafts";
 import { usePrompt } from "@/features/forms/use-prompt";
 import { useTranslate } from "@/i18n";
 
@@ -70,7 +71,9 @@ export function useAssignmentActions(): AssignmentActions {
       options: compact([
         delegatedCount < subtasks.length && {
           value: { includeSubtasks: true },
-          label: translate(hasDelegated ? "assignment.withFreeSubtasks" : "assignment.withSubtasks"),
+          label: translate(
+            hasDelegated ? "assignment.withFreeSubtasks" : "assignment.withSubtasks",
+          ),
         },
         { value: { includeSubtasks: false }, label: translate("assignment.withoutSubtasks") },
         hasDelegated && {

@@ -1,28 +1,35 @@
-import { Chip } from "@/components/buttons/Chip";
-import { linkFile } from "@/domain/files/links";
-import { AttachmentSourceSheet } from "@/features/files/AttachmentSourceSheet";
-import { useUploadActions } from "@/features/files/use-upload-actions";
-import { useSheetValue } from "@/components/overlays/use-sheet-value";
-import { revealComment } from "./comment-reveal";
-import { useDraftAttachments } from "./use-draft-attachments";
 import { omit } from "es-toolkit";
 import { type ReactElement, useRef } from "react";
 import { View } from "react-native";
 
+import { Chip } from "@/components/buttons/Chip";
 import { IconButton } from "@/components/buttons/IconButton";
 import { ErrorMessage } from "@/components/feedback/ErrorMessage";
 import { GrowingTextInput } from "@/components/inputs/GrowingTextInput";
+import { useSheetValue } from "@/components/overlays/use-sheet-value";
 import { useDevicePreference } from "@/data/hooks/use-device-preference";
 import { addComment } from "@/domain/comments/comments";
+import { linkFile } from "@/domain/files/links";
 import { MAX_ATTACHMENT_COUNT, MAX_COMMENT_LENGTH } from "@/domain/tables/field-limits";
 import { useRunAction } from "@/features/actions/use-run-action";
+import { AttachmentSourceSheet } from "@/features/files/AttachmentSourceSheet";
+import { useUploadActions } from "@/features/files/use-upload-actions";
 import { useFormatters, useTranslate } from "@/i18n";
 import { createThemedStyles, sizes, spacing, typography } from "@/theme";
+
+import { revealComment } from "./comment-reveal";
+import { useDraftAttachments } from "./use-draft-attachments";
 
 const MAX_INPUT_HEIGHT = 6 * typography.row.lineHeight;
 
 /** The text of an unsent comment is persisted on the device and restored when the task is reopened. */
-export function CommentInput({ taskId }: { taskId: string }): ReactElement {
+export function CommentInput({
+  taskId,
+  onSend,
+}: {
+  taskId: string;
+  onSend: () => void;
+}): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
   const { formatNumber } = useFormatters();
@@ -55,6 +62,7 @@ export function CommentInput({ taskId }: { taskId: string }): ReactElement {
       return;
     }
     isSendingRef.current = true;
+    onSend();
     const changes = await runAction((context) => [
       ...addComment(context, taskId, text, fileIds),
       ...attachments.flatMap(({ fileId, content }) =>
@@ -83,7 +91,12 @@ export function CommentInput({ taskId }: { taskId: string }): ReactElement {
       {attachments.length > 0 && (
         <View style={styles.attachments}>
           {attachments.map(({ fileId, name }) => (
-            <Chip key={fileId} icon="attach" label={name} onRemove={() => removeAttachments([fileId])} />
+            <Chip
+              key={fileId}
+              icon="attach"
+              label={name}
+              onRemove={() => removeAttachments([fileId])}
+            />
           ))}
         </View>
       )}

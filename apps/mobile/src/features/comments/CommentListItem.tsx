@@ -1,5 +1,3 @@
-import { CommentAttachments } from "./CommentAttachments";
-import { CommentMenu } from "./CommentMenu";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -14,6 +12,9 @@ import { RejectionNotice } from "@/features/errors/RejectionNotice";
 import { useFormatters, useTranslate } from "@/i18n";
 import { sizes, spacing } from "@/theme";
 
+import { CommentAttachments } from "./CommentAttachments";
+import { CommentMenu } from "./CommentMenu";
+
 export const CommentListItem = memo(function CommentListItem({
   comment,
 }: {
@@ -27,7 +28,8 @@ export const CommentListItem = memo(function CommentListItem({
   const isPending = useHasPendingChange("comments", comment.id) && !isRejected;
   const isDeleted = comment.deletedAt !== null;
   const time = formatTimeAgo(Date.parse(comment.createdAt), nowMs);
-  const status = comment.editedAt && !isDeleted ? `${time} · ${translate("comments.edited")}` : time;
+  const status =
+    comment.editedAt && !isDeleted ? `${time} · ${translate("comments.edited")}` : time;
 
   return (
     <>
@@ -40,14 +42,16 @@ export const CommentListItem = memo(function CommentListItem({
             </Text>
             {isPending && <Icon name="time-outline" size={sizes.iconTiny} color="textSecondary" />}
             <Text variant="label" color="textSecondary">
-              {isPending
-                ? translate("taskDetail.comments.pending")
-                : status}
+              {isPending ? translate("taskDetail.comments.pending") : status}
             </Text>
           </View>
           {isDeleted && <Text color="textSecondary">{translate("comments.deleted")}</Text>}
           {!isDeleted && comment.body !== "" && (
-            <MarkdownText text={comment.body} selectable color={isPending ? "textSecondary" : "textPrimary"} />
+            <MarkdownText
+              text={comment.body}
+              selectable
+              color={isPending ? "textSecondary" : "textPrimary"}
+            />
           )}
           {!isDeleted && comment.fileIds.length > 0 && <CommentAttachments comment={comment} />}
         </View>

@@ -59,11 +59,24 @@ export function CommentMenu({ comment }: { comment: TaskComment }): ReactElement
         title={translate("comments.actions")}
         color="textSecondary"
         items={[
-          { label: translate("comments.edit"), icon: "create-outline", onPress: () => setIsEditing(true) },
-          { label: translate("comments.delete"), icon: "trash-outline", isDestructive: true, onPress: confirmAndDelete },
+          {
+            label: translate("comments.edit"),
+            icon: "create-outline",
+            onPress: () => setIsEditing(true),
+          },
+          {
+            label: translate("comments.delete"),
+            icon: "trash-outline",
+            isDestructive: true,
+            onPress: confirmAndDelete,
+          },
         ]}
       />
-      <Sheet isOpen={isEditing} onClose={() => setIsEditing(false)} title={translate("comments.edit")}>
+      <Sheet
+        isOpen={isEditing}
+        onClose={() => setIsEditing(false)}
+        title={translate("comments.edit")}
+      >
         <SheetForm>
           <TextField
             autoFocus

@@ -34,7 +34,9 @@ export function EstimateNotice({
   }
 
   // Only the teammate who logged an estimate can correct it.
-  const ownEstimates = period.intervals.filter(({ isEstimated, teammate }) => isEstimated && !teammate);
+  const ownEstimates = period.intervals.filter(
+    ({ isEstimated, teammate }) => isEstimated && !teammate,
+  );
 
   function checkEstimates(): void {
     openEstimateSheet(sortBy(ownEstimates, ["startMs"]).map((interval) => interval.entryId));

@@ -1,4 +1,3 @@
-import { getWorkerNamesByTask } from "@/domain/reports/workers";
 import { xor } from "es-toolkit";
 import { useState } from "react";
 
@@ -6,6 +5,7 @@ import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import type { LoggedPeriod } from "@/domain/reports/logged-time";
 import type { ReportFilter } from "@/domain/reports/report-filter";
 import { flattenTotals, getTaskTotals, type Total } from "@/domain/reports/totals";
+import { getWorkerNamesByTask } from "@/domain/reports/workers";
 import { findActiveRow, type Task } from "@/domain/tables/rows";
 import { getSourceFinder } from "@/domain/tasks/inheritance";
 import { useOpenTask } from "@/features/navigation/use-open-task";

@@ -1,7 +1,7 @@
-import { findTeammate } from "@/domain/team/teammates";
 import { useAccount } from "@/data/account/account-context";
 import { useCurrentUser } from "@/data/hooks/rows";
 import { getRejectionReason, type RejectedChange } from "@/data/queue/pending-change";
+import { findTeammate } from "@/domain/team/teammates";
 import { useFormatters, useTranslate } from "@/i18n";
 
 /** Returns a function that returns the user-facing text for a change that the server rejected. */

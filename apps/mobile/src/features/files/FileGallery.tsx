@@ -31,7 +31,12 @@ type FileGalleryProps = {
 const TILE_WIDTH = 104;
 
 /** Thumbnails of `files`. An image opens in the viewer, and any other file in File detail. */
-export function FileGallery({ files, getMenuItems, showVersions, style }: FileGalleryProps): ReactElement {
+export function FileGallery({
+  files,
+  getMenuItems,
+  showVersions,
+  style,
+}: FileGalleryProps): ReactElement {
   const translate = useTranslate();
   const fileVersions = useTable("fileVersions");
   const menu = useSheetValue<StoredFile>();
@@ -91,7 +96,12 @@ export function FileGallery({ files, getMenuItems, showVersions, style }: FileGa
   );
 }
 
-type FileTileProps = { file: StoredFile; showVersion?: boolean; onPress: () => void; onOpenMenu: () => void };
+type FileTileProps = {
+  file: StoredFile;
+  showVersion?: boolean;
+  onPress: () => void;
+  onOpenMenu: () => void;
+};
 
 function FileTile({ file, showVersion, onPress, onOpenMenu }: FileTileProps): ReactElement {
   const translate = useTranslate();
@@ -106,7 +116,9 @@ function FileTile({ file, showVersion, onPress, onOpenMenu }: FileTileProps): Re
     >
       <FileThumbnail version={version} />
       <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
-        {showVersion ? translate("comments.versionedName", { name: file.name, version: file.currentVersion }) : file.name}
+        {showVersion
+          ? translate("comments.versionedName", { name: file.name, version: file.currentVersion })
+          : file.name}
       </Text>
       {rejectedChange && <RejectionReason change={rejectedChange} />}
     </Touchable>

@@ -1,4 +1,3 @@
-import { listAttachmentIds } from "@/domain/comments/comments";
 import type { ReactElement } from "react";
 
 import { SectionHeader } from "@/components/lists/SectionHeader";
@@ -6,6 +5,7 @@ import type { MenuItem } from "@/components/overlays/MenuSheet";
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
 import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
 import { usePendingUploads } from "@/data/hooks/uploads";
+import { listAttachmentIds } from "@/domain/comments/comments";
 import { listTaskFiles } from "@/domain/files/links";
 import type { Task } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";

@@ -1,8 +1,8 @@
-import { getOwnTaskRange } from "@/domain/schedule/items";
 import { compact } from "es-toolkit";
 
 import type { ActionContext } from "@/domain/changes/changes";
 import type { TimedReminder } from "@/domain/reminders/reminder";
+import { getOwnTaskRange } from "@/domain/schedule/items";
 import type { CalendarEvent, Message, Task } from "@/domain/tables/rows";
 import { listRemainingSubtasks } from "@/domain/tasks/progress";
 import { getHeadline } from "@/features/messages/describe-message";
@@ -74,7 +74,10 @@ export function buildReminderNotifications(
     }
     // "Today" and "Tomorrow" must be true on the day that the notification appears.
     const today = getDateInZone(triggerAtMs, user.timeZone);
-    const body = "allDay" in row ? describeEvent(row, occurrence, today) : describeTask(row, today, blockStartMs);
+    const body =
+      "allDay" in row
+        ? describeEvent(row, occurrence, today)
+        : describeTask(row, today, blockStartMs);
     const needsApp = listRemainingSubtasks(context, [rowId]).length > 0;
     return { ...reminder, id: `${rowId}-${triggerAtMs}`, title: row.title, body, needsApp };
   });

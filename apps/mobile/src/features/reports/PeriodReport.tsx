@@ -1,4 +1,3 @@
-import { useReportedPeriod } from "@/features/diary/use-reported-period";
 import { sum } from "es-toolkit";
 import type { ReactElement, ReactNode } from "react";
 
@@ -6,6 +5,7 @@ import type { ReportPeriod } from "@/domain/reports/report-period";
 import { EstimateNotice } from "@/features/diary/EstimateNotice";
 import { LoggedTotal } from "@/features/diary/LoggedTotal";
 import { usePeriodTime } from "@/features/diary/use-period-time";
+import { useReportedPeriod } from "@/features/diary/use-reported-period";
 
 import { PeriodChart } from "./PeriodChart";
 import { TotalList } from "./TotalList";

@@ -1,4 +1,3 @@
-import { useTeammates } from "@/features/team/use-teammates";
 import { useCurrentUser, useTable } from "@/data/hooks/rows";
 import type { LoggedPeriod } from "@/domain/reports/logged-time";
 import type { ReportFilter } from "@/domain/reports/report-filter";
@@ -13,6 +12,7 @@ import { findActiveRow } from "@/domain/tables/rows";
 import { findRatingAppearance } from "@/features/diary/entry-appearance";
 import type { TotalBarItem } from "@/features/diary/TotalBar";
 import { useTaskTotalItems } from "@/features/diary/use-task-total-items";
+import { useTeammates } from "@/features/team/use-teammates";
 import { useTranslate } from "@/i18n";
 
 export const GROUPINGS = ["task", "context", "contact", "person", "rating"] as const;
@@ -56,7 +56,8 @@ export function useGroupedTotalItems(
   function listContextItems(): TotalBarItem[] {
     const totals = flattenTotals(getContextTotals(period, contexts), () => true);
     // The report of a context omits that context's ancestors.
-    const rootDepth = totals.find(({ group }) => group === contexts.get(filter?.rowId ?? ""))?.depth ?? 0;
+    const rootDepth =
+      totals.find(({ group }) => group === contexts.get(filter?.rowId ?? ""))?.depth ?? 0;
     return totals
       .filter(({ depth }) => depth >= rootDepth)
       .map(({ group, ...time }) => {
@@ -93,7 +94,9 @@ export function useGroupedTotalItems(
     case "person":
       return getPersonTotals(period).map((total) => ({
         key: total.group ?? UNGROUPED_KEY,
-        label: total.group ? getTeammateName(total.group) : translate("team.you", { name: displayName }),
+        label: total.group
+          ? getTeammateName(total.group)
+          : translate("team.you", { name: displayName }),
         color: total.group ? "violet" : "primary",
         time: total,
       }));

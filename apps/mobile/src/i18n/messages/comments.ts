@@ -10,7 +10,8 @@ export const comments = defineMessages({
     delete: "Delete comment",
     deleted: "Comment deleted",
     deleteTitle: "Delete this comment?",
-    deleteFiles: "Its files are removed from the task. Uploads that are still waiting are cancelled.",
+    deleteFiles:
+      "Its files are removed from the task. Uploads that are still waiting are cancelled.",
     versionedName: "%{name} · v%{version}",
     filesAwaited: { one: "1 file not uploaded yet", other: "%{count} files not uploaded yet" },
     filesRemoved: { one: "1 file removed", other: "%{count} files removed" },
@@ -24,9 +25,13 @@ export const comments = defineMessages({
     delete: "Kommentar löschen",
     deleted: "Kommentar gelöscht",
     deleteTitle: "Kommentar löschen?",
-    deleteFiles: "Seine Dateien werden von der Aufgabe entfernt. Wartende Uploads werden abgebrochen.",
+    deleteFiles:
+      "Seine Dateien werden von der Aufgabe entfernt. Wartende Uploads werden abgebrochen.",
     versionedName: "%{name} · v%{version}",
-    filesAwaited: { one: "1 Datei noch nicht hochgeladen", other: "%{count} Dateien noch nicht hochgeladen" },
+    filesAwaited: {
+      one: "1 Datei noch nicht hochgeladen",
+      other: "%{count} Dateien noch nicht hochgeladen",
+    },
     filesRemoved: { one: "1 Datei entfernt", other: "%{count} Dateien entfernt" },
   },
   es: {

@@ -1,5 +1,4 @@
 import { compact } from "es-toolkit";
-import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 

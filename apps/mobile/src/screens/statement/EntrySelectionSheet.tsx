@@ -60,13 +60,15 @@ export function EntrySelectionSheet({
         })}
         icon={isIncluded ? "checkbox" : "square-outline"}
         iconColor={isIncluded ? "primary" : "outline"}
-        trailing={!teammate &&
-          <IconButton
-            icon="create-outline"
-            color="textSecondary"
-            label={translate("statement.editEntry", { title, times })}
-            onPress={() => openEntryForm(entryId)}
-          />
+        trailing={
+          !teammate && (
+            <IconButton
+              icon="create-outline"
+              color="textSecondary"
+              label={translate("statement.editEntry", { title, times })}
+              onPress={() => openEntryForm(entryId)}
+            />
+          )
         }
         onPress={() => onToggleEntry(entryId)}
       />

@@ -1,9 +1,9 @@
-import { createWorkerNameGetter } from "@/domain/reports/workers";
 import { compact } from "es-toolkit";
 
 import { getIntervalTitle, type LoggedInterval } from "@/domain/reports/logged-time";
 import { getPeriodLastDate, type ReportPeriod } from "@/domain/reports/report-period";
 import type { Statement } from "@/domain/reports/statement";
+import { createWorkerNameGetter } from "@/domain/reports/workers";
 import type { User } from "@/domain/tables/rows";
 import { type Formatters, getLanguage, type Translate } from "@/i18n";
 import type { MoneyFormatters } from "@/lib/money";
@@ -11,9 +11,13 @@ import { getDateInZone, MINUTES_PER_HOUR } from "@/lib/time";
 
 /** `figures` holds the hours, and the amount if there is a rate. */
 export type DocumentRow = {
- date: string; work: string; note: string;
+  date: string;
+  work: string;
+  note: string;
   /** Null in every row of a statement without the time of a teammate. */
-  person: string | null; figures: string[] };
+  person: string | null;
+  figures: string[];
+};
 
 /** All the text of a statement. The preview and the PDF both render it, so they cannot differ. */
 export type StatementDocument = {

@@ -8,9 +8,9 @@ import { Avatar } from "@/components/primitives/Avatar";
 import { IconCircle } from "@/components/primitives/IconCircle";
 import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser } from "@/data/hooks/rows";
-import { useDescribeWorkload } from "@/features/team/use-describe-workload";
 import type { Team, TeamMember } from "@/domain/tables/rows";
 import { getMemberName } from "@/domain/team/teams";
+import { useDescribeWorkload } from "@/features/team/use-describe-workload";
 import { useTeamActions } from "@/features/team/use-team-actions";
 import { useTranslate } from "@/i18n";
 import { countDaysBetween, getDateInZone } from "@/lib/time";
@@ -23,11 +23,7 @@ type MemberListProps = {
   onShowTasks: (member: TeamMember) => void;
 };
 
-export function MemberList({
-  team,
-  members,
-  onShowTasks,
-}: MemberListProps): ReactElement {
+export function MemberList({ team, members, onShowTasks }: MemberListProps): ReactElement {
   const translate = useTranslate();
   const describeWorkload = useDescribeWorkload();
   const menu = useSheetValue<TeamMember>();
@@ -61,11 +57,7 @@ export function MemberList({
 
 type RowProps = { member: TeamMember; onPress: () => void };
 
-function MemberRow({
-  member,
-  workload,
-  onPress,
-}: RowProps & { workload: string }): ReactElement {
+function MemberRow({ member, workload, onPress }: RowProps & { workload: string }): ReactElement {
   const translate = useTranslate();
   const isCurrentUser = useCurrentUser().id === member.userId;
   const name = getMemberName(member);

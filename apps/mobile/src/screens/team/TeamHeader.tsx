@@ -1,12 +1,12 @@
-import { NoticeCard } from "@/components/feedback/NoticeCard";
-import { useCurrentUser } from "@/data/hooks/rows";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/buttons/Chip";
 import { ChipRow } from "@/components/buttons/ChipRow";
 import { DecisionCard } from "@/components/feedback/DecisionCard";
+import { NoticeCard } from "@/components/feedback/NoticeCard";
 import { IconCircle } from "@/components/primitives/IconCircle";
+import { useCurrentUser } from "@/data/hooks/rows";
 import type { Team } from "@/domain/tables/rows";
 import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
 import { NotificationOffer } from "@/features/notifications/NotificationOffer";

@@ -57,16 +57,14 @@ export function TeamOverview({ team, header, onInvite }: TeamOverviewProps): Rea
       ref={listRef}
       data={visibleTasks}
       keyExtractor={(task) => task.id}
-      renderItem={({ item }) => <AssignedTaskItem task={item} teammateId={item.assigneeId} today={today} />}
+      renderItem={({ item }) => (
+        <AssignedTaskItem task={item} teammateId={item.assigneeId} today={today} />
+      )}
       ListHeaderComponent={
         <>
           <View onLayout={(event) => setTasksOffset(event.nativeEvent.layout.height)}>
             {header}
-            <MemberList
-              team={team}
-              members={members}
-              onShowTasks={showMemberTasks}
-            />
+            <MemberList team={team} members={members} onShowTasks={showMemberTasks} />
             <ReceivedTaskList ownerIds={teammateIds} today={today} />
           </View>
           {teamTasks.length > 0 && (

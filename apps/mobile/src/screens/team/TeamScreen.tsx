@@ -37,7 +37,9 @@ export function TeamScreen({ teamId, invitedEmail }: TeamScreenProps): ReactElem
   const { openSheet, getSheetProps } = useSheetGroup<"create" | "invite">();
 
   const team = teams.find(({ id }) => id === teamId) ?? teams[0];
-  const header = <TeamHeader selectedTeam={team} invitedEmail={invitedEmail} onSelect={selectTeam} />;
+  const header = (
+    <TeamHeader selectedTeam={team} invitedEmail={invitedEmail} onSelect={selectTeam} />
+  );
   const openCreateSheet = (): void => openSheet("create");
   const openInviteSheet = (): void => openSheet("invite");
 

@@ -18,6 +18,7 @@ from daybranch.schemas.events import MAX_EXCLUDED_OCCURRENCES, EventPayload
 from daybranch.schemas.sync import RejectionReason
 from daybranch.sync.rules.base import OwnedTableRules
 from daybranch.sync.rules.recurrence import validate_recurrence
+from daybranch.tasks.blocks import build_ending_fields
 
 
 class EventRules(OwnedTableRules[Event]):
@@ -46,6 +47,9 @@ class EventRules(OwnedTableRules[Event]):
         series_start = start.astimezone(UTC).date() if edit.get_value("all_day") else start
         await validate_recurrence(self.write, edit, series_start)
         await self._resolve_references(edit)
+        if edit.is_new and edit.payload.get("task_id") and edit.fields["task_id"] is None:
+            # The block was created offline, for a task that has been deleted or taken back since.
+            edit.fields |= build_ending_fields(edit.row, self.write.now)
 
     async def apply_edit(self, edit: Edit[Event]) -> None:
         excluded_starts = exclusions.merge_excluded_starts(edit)

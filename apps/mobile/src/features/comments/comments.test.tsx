@@ -1,0 +1,52 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildComment, buildFile, buildFileLink, buildTask } from "@/test/builders";
+import { chooseInDialog } from "@/test/dialog";
+import { buildTaskMessage, receiveMessage } from "@/test/messages";
+import { renderApp } from "@/test/render-app";
+import { TEAM_ROWS, TEAMMATE_ID } from "@/test/team";
+
+const task = buildTask({ id: "task-1", assigneeId: TEAMMATE_ID, status: "accepted" });
+const taskData = { route: "/task/task-1", tasks: [task], ...TEAM_ROWS };
+
+test("an author edits their comment", async () => {
+  const { user } = await renderApp({ ...taskData, comments: [buildComment({ body: "By Monday" })] });
+
+  await user.press(screen.getByRole("button", { name: "Your comment" }));
+  await user.press(await screen.findByRole("button", { name: "Edit comment" }));
+  await user.paste(await screen.findByLabelText("Comment text"), "By Friday");
+  await user.press(screen.getByRole("button", { name: "Save" }));
+
+  expect(await screen.findByText("By Friday")).toBeOnTheScreen();
+});
+
+test("a deleted comment leaves a mark and takes its file off the task", async () => {
+  const { user } = await renderApp({
+    ...taskData,
+    comments: [buildComment({ fileIds: ["file-1"] })],
+    files: [buildFile({ id: "file-1" })],
+    fileLinks: [buildFileLink()],
+  });
+
+  await user.press(screen.getByRole("button", { name: "Your comment" }));
+  await user.press(await screen.findByRole("button", { name: "Delete comment" }));
+  await chooseInDialog("Delete");
+
+  expect(await screen.findByText("Comment deleted")).toBeOnTheScreen();
+  expect(screen.queryByText("Proposal.pdf")).not.toBeOnTheScreen();
+});
+
+test("a comment says that its file is still to arrive", async () => {
+  await renderApp({ ...taskData, comments: [buildComment({ authorId: TEAMMATE_ID, fileIds: ["file-1"] })] });
+
+  expect(screen.getByText("1 file not uploaded yet")).toBeOnTheScreen();
+});
+
+test("a message that arrives while its task is open is read", async () => {
+  const { server } = await renderApp(taskData);
+  const message = buildTaskMessage(task);
+
+  await receiveMessage(server, message);
+
+  expect(server.getRow("messages", message.id)).toMatchObject({ read: true });
+});
