@@ -8,18 +8,29 @@ import {
 } from "@/domain/changes/changes";
 import { hasReminder, type ReminderFields } from "@/domain/reminders/reminder-fields";
 import { createRowIndex, listIndexedRows } from "@/domain/tables/row-index";
-import type { Tables, TaskReminder } from "@/domain/tables/rows";
+import type { Tables, Task, TaskReminder } from "@/domain/tables/rows";
+import { isTaskOwner } from "@/domain/tasks/permissions";
 
 import { getLatestPersonalBlocks } from "./items";
 
 const indexRemindersByTask = createRowIndex<TaskReminder>((reminder) => reminder.taskId);
 
-export function getAssigneeReminder(tables: Tables, taskId: string): ReminderFields {
-  const row = listIndexedRows(indexRemindersByTask(tables.taskReminders), taskId).at(-1);
-  const block = getLatestPersonalBlocks(tables.events).get(taskId);
+/** Returns the reminder that `userId` has for `task`, and whether it has a block to precede. */
+export function getOwnReminder(
+  tables: Tables,
+  task: Task,
+  userId: string,
+): ReminderFields & { hasStart: boolean } {
+  if (isTaskOwner(task, userId)) {
+    const { reminderAt, reminderMinutesBefore, scheduledStart } = task;
+    return { reminderAt, reminderMinutesBefore, hasStart: scheduledStart !== null };
+  }
+  const row = listIndexedRows(indexRemindersByTask(tables.taskReminders), task.id).at(-1);
+  const block = getLatestPersonalBlocks(tables.events).get(task.id);
   return {
     reminderAt: (row ?? block)?.reminderAt ?? null,
     reminderMinutesBefore: row ? null : (block?.reminderMinutesBefore ?? null),
+    hasStart: block !== undefined,
   };
 }
 

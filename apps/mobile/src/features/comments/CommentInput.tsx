@@ -23,13 +23,7 @@ import { useDraftAttachments } from "./use-draft-attachments";
 const MAX_INPUT_HEIGHT = 6 * typography.row.lineHeight;
 
 /** The text of an unsent comment is persisted on the device and restored when the task is reopened. */
-export function CommentInput({
-  taskId,
-  onSend,
-}: {
-  taskId: string;
-  onSend: () => void;
-}): ReactElement {
+export function CommentInput({ taskId }: { taskId: string }): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
   const { formatNumber } = useFormatters();
@@ -62,7 +56,6 @@ export function CommentInput({
       return;
     }
     isSendingRef.current = true;
-    onSend();
     const changes = await runAction((context) => [
       ...addComment(context, taskId, text, fileIds),
       ...attachments.flatMap(({ fileId, content }) =>

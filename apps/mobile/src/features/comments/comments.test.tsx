@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildComment, buildFile, buildFileLink, buildTask } from "@/test/builders";
-import { chooseInDialog } from "@/test/dialog";
+import { spyOnDialogs } from "@/test/dialog";
 import { buildTaskMessage, receiveMessage } from "@/test/messages";
 import { renderApp } from "@/test/render-app";
 import { TEAM_ROWS, TEAMMATE_ID } from "@/test/team";
@@ -10,7 +10,10 @@ const task = buildTask({ id: "task-1", assigneeId: TEAMMATE_ID, status: "accepte
 const taskData = { route: "/task/task-1", tasks: [task], ...TEAM_ROWS };
 
 test("an author edits their comment", async () => {
-  const { user } = await renderApp({ ...taskData, comments: [buildComment({ body: "By Monday" })] });
+  const { user } = await renderApp({
+    ...taskData,
+    comments: [buildComment({ body: "By Monday" })],
+  });
 
   await user.press(screen.getByRole("button", { name: "Your comment" }));
   await user.press(await screen.findByRole("button", { name: "Edit comment" }));
@@ -21,6 +24,7 @@ test("an author edits their comment", async () => {
 });
 
 test("a deleted comment leaves a mark and takes its file off the task", async () => {
+  const { pressDialogButton } = spyOnDialogs();
   const { user } = await renderApp({
     ...taskData,
     comments: [buildComment({ fileIds: ["file-1"] })],
@@ -30,14 +34,17 @@ test("a deleted comment leaves a mark and takes its file off the task", async ()
 
   await user.press(screen.getByRole("button", { name: "Your comment" }));
   await user.press(await screen.findByRole("button", { name: "Delete comment" }));
-  await chooseInDialog("Delete");
+  await pressDialogButton("Delete");
 
   expect(await screen.findByText("Comment deleted")).toBeOnTheScreen();
   expect(screen.queryByText("Proposal.pdf")).not.toBeOnTheScreen();
 });
 
 test("a comment says that its file is still to arrive", async () => {
-  await renderApp({ ...taskData, comments: [buildComment({ authorId: TEAMMATE_ID, fileIds: ["file-1"] })] });
+  await renderApp({
+    ...taskData,
+    comments: [buildComment({ authorId: TEAMMATE_ID, fileIds: ["file-1"] })],
+  });
 
   expect(screen.getByText("1 file not uploaded yet")).toBeOnTheScreen();
 });

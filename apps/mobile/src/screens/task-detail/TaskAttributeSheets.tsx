@@ -5,10 +5,12 @@ import { Sheet } from "@/components/overlays/Sheet";
 import { SheetForm } from "@/components/overlays/SheetForm";
 import type { SheetGroup } from "@/components/overlays/use-sheet-group";
 import { useToday } from "@/data/hooks/clock";
-import { useCurrentUser } from "@/data/hooks/rows";
+import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
 import { getTaskOccurrenceDate } from "@/domain/recurrence/task-dates";
+import { getOwnReminder, setAssigneeReminder } from "@/domain/schedule/assignee-reminder";
 import type { Task } from "@/domain/tables/rows";
 import { setTaskRecurrence } from "@/domain/tasks/edit";
+import { isTaskOwner } from "@/domain/tasks/permissions";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { AssigneePickerSheet } from "@/features/assignment/AssigneePickerSheet";
 import { ContactPickerSheet } from "@/features/pickers/ContactPickerSheet";
@@ -42,7 +44,9 @@ export function TaskAttributeSheets({
   const editTask = useEditTask(task.id);
   const { setTaskRange } = useScheduleActions();
   const today = useToday();
-  const occurrenceDate = getTaskOccurrenceDate(task, useCurrentUser().timeZone);
+  const user = useCurrentUser();
+  const reminder = useTableSelector((tables) => getOwnReminder(tables, task, user.id));
+  const occurrenceDate = getTaskOccurrenceDate(task, user.timeZone);
 
   return (
     <>
@@ -86,10 +90,14 @@ export function TaskAttributeSheets({
       />
       <ReminderPickerSheet
         {...getSheetProps("reminder")}
-        reminder={task}
-        hasStart={task.scheduledStart !== null}
+        reminder={reminder}
+        hasStart={reminder.hasStart}
         defaultDate={occurrenceDate}
-        onSelect={editTask}
+        onSelect={(fields) =>
+          isTaskOwner(task, user.id)
+            ? editTask(fields)
+            : runAction((context) => setAssigneeReminder(context, task.id, fields))
+        }
       />
       <Sheet {...getSheetProps("progress")} title={translate("taskDetail.percentDone")}>
         <SheetForm>

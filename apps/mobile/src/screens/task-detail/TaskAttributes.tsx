@@ -16,8 +16,8 @@ import { useEditTask } from "./use-edit-task";
 import { useResolveConflict } from "./use-resolve-conflict";
 import { TASK_ATTRIBUTES, type TaskAttribute, useTaskChips } from "./use-task-chips";
 
-/** An assignee's schedule is a personal block, so the task row is unchanged. */
-const ASSIGNEE_EDITABLE_ATTRIBUTES: TaskAttribute[] = ["schedule", "progress"];
+/** An assignee's schedule and reminder are personal, so the task row is unchanged. */
+const ASSIGNEE_EDITABLE_ATTRIBUTES: TaskAttribute[] = ["schedule", "reminder", "progress"];
 /** The attributes in neither list are visible only to the owner. */
 const ASSIGNEE_READ_ONLY_ATTRIBUTES: TaskAttribute[] = ["dueDate", "priority", "estimate"];
 

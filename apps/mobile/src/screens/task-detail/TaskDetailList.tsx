@@ -9,10 +9,11 @@ import { RowSeparator } from "@/components/lists/RowSeparator";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { useCurrentUser, useTable, useTableSelector } from "@/data/hooks/rows";
 import { usePullToRefresh } from "@/data/hooks/sync";
-import { listTaskComments } from "@/domain/comments/comments";
+import { listThread } from "@/domain/comments/comments";
 import type { Task, TaskComment } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { listVisibleSubtasks } from "@/domain/tasks/visible-tasks";
+import { useCommentReveal } from "@/features/comments/comment-reveal";
 import { CommentInput } from "@/features/comments/CommentInput";
 import { CommentListItem } from "@/features/comments/CommentListItem";
 import { TaskTimeSection } from "@/features/diary/TaskTimeSection";
@@ -41,7 +42,7 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
   const translate = useTranslate();
   const userId = useCurrentUser().id;
   const pullToRefresh = usePullToRefresh();
-  const comments = listTaskComments(useTable("comments"), task.id);
+  const comments = listThread(useTable("comments"), task.id);
   const subtasks = useTableSelector(({ tasks }) => listVisibleSubtasks(tasks, userId, task.id));
   const [doneSubtasks, openSubtasks] = partition(
     useHeldValue(subtasks),
@@ -49,7 +50,6 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
   );
   const [isDoneExpanded, setIsDoneExpanded] = useState(false);
   const listRef = useRef<FlatList<DetailItem>>(null);
-  const shouldRevealEndRef = useRef(false);
   useMarkMessagesRead(task.id);
 
   const items: DetailItem[] = [
@@ -60,6 +60,7 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
     { kind: "sections", id: "sections" },
     ...comments.map((comment): DetailItem => ({ kind: "comment", id: comment.id, comment })),
   ];
+  const revealProps = useCommentReveal(listRef, items);
 
   function renderItem({ item }: { item: DetailItem }): ReactElement | null {
     switch (item.kind) {
@@ -90,13 +91,6 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
     }
   }
 
-  function revealSentComment(_: number, contentHeight: number): void {
-    if (shouldRevealEndRef.current) {
-      listRef.current?.scrollToOffset({ offset: contentHeight });
-    }
-    shouldRevealEndRef.current = false;
-  }
-
   return (
     <>
       <ScreenFlatList
@@ -112,19 +106,14 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
             <RowSeparator />
           </View>
         }
-        onContentSizeChange={revealSentComment}
+        {...revealProps}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         // On Android, clipping blurs an input in the header.
         removeClippedSubviews={false}
         contentContainerStyle={styles.content}
       />
-      <CommentInput
-        taskId={task.id}
-        onSend={() => {
-          shouldRevealEndRef.current = true;
-        }}
-      />
+      <CommentInput taskId={task.id} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useToday } from "@/data/hooks/clock";
-import { useCurrentUser } from "@/data/hooks/rows";
+import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
+import { getOwnReminder } from "@/domain/schedule/assignee-reminder";
 import type { Task } from "@/domain/tables/rows";
 import { type ChipAppearance, useAttributeChips } from "@/features/pickers/use-attribute-chips";
 import { useDescribeReminder } from "@/features/pickers/use-describe-reminder";
@@ -33,7 +34,8 @@ export function useTaskChips(
 ): Record<TaskAttribute, ChipAppearance | undefined> {
   const translate = useTranslate();
   const { formatDate, formatRelativeDate, formatTimeRange } = useFormatters();
-  const { timeZone } = useCurrentUser();
+  const { id: userId, timeZone } = useCurrentUser();
+  const ownReminder = useTableSelector((tables) => getOwnReminder(tables, task, userId));
   const today = useToday();
   const getAttributeChips = useAttributeChips();
   const describeReminder = useDescribeReminder();
@@ -56,7 +58,8 @@ export function useTaskChips(
   }
 
   // A reminder before the start has no effect while the task has no block.
-  const reminder = task.reminderAt || task.scheduledStart ? describeReminder(task) : null;
+  const reminder =
+    ownReminder.reminderAt || ownReminder.hasStart ? describeReminder(ownReminder) : null;
   const { dueDate, deferUntilDate, percentDone } = task;
 
   return {
