@@ -42,6 +42,21 @@ async def test_the_feed_shows_events_and_scheduled_tasks_without_a_session(accou
     assert await read_titles(client, account) == {"Concert", "Scheduled"}
 
 
+async def test_the_feed_of_an_assignee_omits_the_block_of_the_owner(account, teammate, client):
+    await account.create("tasks", assigneeId=teammate.id, **BLOCK)
+
+    assert await read_titles(client, teammate) == set()
+
+
+async def test_a_personal_block_has_the_current_title_of_its_task(account, teammate, client):
+    task_id = await account.create("tasks", assigneeId=teammate.id)
+    await teammate.create("events", taskId=task_id)
+
+    await account.update("tasks", task_id, title="Renamed")
+
+    assert await read_titles(client, teammate) == {"Renamed"}
+
+
 async def test_the_later_blocks_of_a_moved_task_repeat_from_its_anchor(account, client):
     await account.create(
         "tasks",

@@ -3,7 +3,6 @@ import pytest
 from tests.support.assignments import decline_task, leave_team, take_task_back
 from tests.support.changes import END, START, build_instant
 from tests.support.clock import get_time_after
-from tests.support.exports import read_export
 
 
 @pytest.fixture
@@ -42,14 +41,6 @@ async def test_future_block_that_arrives_after_the_end_goes(account, teammate, t
     await create_block(teammate, task_id, days=1)
 
     assert await list_live_event_ids(teammate) == []
-
-
-async def test_exported_block_has_the_current_title_of_its_task(account, teammate, task_id):
-    await create_block(teammate, task_id, days=1)
-
-    await account.update("tasks", task_id, title="Renamed")
-
-    assert b"SUMMARY:Renamed" in (await read_export(teammate))["calendar.ics"]
 
 
 async def test_future_block_goes_with_a_deleted_task(account, task_id):

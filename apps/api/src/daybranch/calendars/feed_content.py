@@ -9,7 +9,6 @@ from itertools import chain
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from daybranch.exports.block_titles import parse_events
 from daybranch.exports.rendering import render_batches
 from daybranch.exports.snapshot import JsonRows, Snapshot, parse_rows
 from daybranch.formats.ical.serialization import CalendarPart, join_calendar_parts
@@ -17,6 +16,7 @@ from daybranch.formats.ical.writer import render_feed_events, render_feed_tasks
 from daybranch.models.calendar_feed import CalendarFeed
 from daybranch.models.sync_index_entry import SyncIndexEntry
 from daybranch.rate_limits.service import RateLimit
+from daybranch.schemas.events import EventRead
 from daybranch.schemas.sync import TableName
 from daybranch.schemas.tasks import TaskRead
 
@@ -49,7 +49,10 @@ async def render_feed(
 
 
 def _render_events(snapshot: Snapshot, rows: JsonRows) -> CalendarPart:
-    events = parse_events(snapshot, rows)
+    events = parse_rows(EventRead, rows)
+    for event in events:
+        if event.task_id and (task := snapshot.find_live_row(TaskRead, event.task_id)):
+            event.title = task.title
     return render_feed_events(events, workday_start_minute=snapshot.user.workday_start_minute)
 
 

@@ -6,7 +6,6 @@ from itertools import chain
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from daybranch.exports.block_titles import parse_events
 from daybranch.exports.rendering import BatchRenderer, render_batches
 from daybranch.exports.snapshot import JsonRows, Snapshot, parse_rows
 from daybranch.formats import conventions
@@ -18,6 +17,7 @@ from daybranch.formats.vcard.writer import render_vcards
 from daybranch.schemas.contacts import ContactRead
 from daybranch.schemas.contexts import ContextRead
 from daybranch.schemas.diary import DiaryEntryRead
+from daybranch.schemas.events import EventRead
 from daybranch.schemas.sync import TableName
 from daybranch.schemas.tasks import TaskRead
 
@@ -70,7 +70,7 @@ def _render_diary_entries(snapshot: Snapshot, rows: JsonRows) -> CsvPart:
 
 
 def _render_events(snapshot: Snapshot, rows: JsonRows) -> CalendarPart:
-    events = parse_events(snapshot, rows)
+    events = parse_rows(EventRead, rows)
     return render_export_events(
         events,
         _build_paths(snapshot, (event.context_id for event in events)),
