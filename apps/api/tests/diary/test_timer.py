@@ -26,14 +26,14 @@ def get_entry_id(account, start):
     return str(get_run_entry_id(UUID(account.id), FIRST_MINUTE + timedelta(minutes=start)))
 
 
-def build_timer_update(account, start, minute, task_id=None):
+def build_timer_update(account, start, minute, task_id=None, **fields):
     started_at = None if start is None else format_minute(start)
-    fields = {"timerStartedAt": started_at, "timerTaskId": task_id}
+    fields |= {"timerStartedAt": started_at, "timerTaskId": task_id}
     return build_update("users", account.id, **fields, updatedAt=format_minute(minute))
 
 
-def build_start(account, minute, task_id=None):
-    return [build_timer_update(account, minute, minute, task_id)]
+def build_start(account, minute, task_id=None, **fields):
+    return [build_timer_update(account, minute, minute, task_id, **fields)]
 
 
 def build_entry_update(account, start, end, minute, **fields):
@@ -84,6 +84,26 @@ async def test_a_start_on_an_offline_device_logs_the_running_timer(account):
 
     assert await pull_runs(account) == [(0, 180), (180, None)]
     assert [entry["taskId"] for entry in await pull_entries(account)] == [task_id]
+
+
+async def test_a_replaced_run_copies_the_entry_that_it_continues(account):
+    context_id = await account.create("contexts")
+    source_id = await account.create("diaryEntries", note="Workshop", contextId=context_id)
+    await account.apply(*build_start(account, 0, timerSourceEntryId=source_id))
+
+    await account.apply(*build_start(account, 60))
+
+    entry = await account.pull_row("diaryEntries", get_entry_id(account, 0))
+    assert (entry["note"], entry["contextId"]) == ("Workshop", context_id)
+
+
+async def test_a_run_copies_nothing_from_the_entry_of_another_user(account, teammate):
+    source_id = await teammate.create("diaryEntries", note="Private")
+    await account.apply(*build_start(account, 0, timerSourceEntryId=source_id))
+
+    await account.apply(*build_start(account, 60))
+
+    assert [entry["note"] for entry in await pull_entries(account)] == [""]
 
 
 async def test_an_earlier_start_that_arrives_later_ends_at_the_running_timer(account):

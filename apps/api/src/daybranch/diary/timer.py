@@ -5,6 +5,7 @@ whichever is earlier.
 """
 
 from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
@@ -17,12 +18,22 @@ from daybranch.diary.task_fields import build_task_fields
 from daybranch.models.base import Fields
 from daybranch.models.diary_entry import DiaryEntry
 
+TIMER_FIELDS = ("timer_started_at", "timer_task_id", "timer_source_entry_id")
+"""The fields of the user that store the current `Run`."""
 MIN_DURATION = timedelta(minutes=1)
 """A shorter run that no device has logged was a double tap, or a start that was undone."""
 MAX_UNCONFIRMED_DURATION = timedelta(hours=12)
 """A longer run was probably forgotten. The app asks about it; the server logs it as estimated."""
+MAX_COPIED_NOTE_LENGTH = 200
+"""The text limit does not apply to a run that the server logs, so its note is truncated."""
 _USER_ID_BIT_COUNT = 80
 _TIME_BIT_COUNT = 48
+
+
+class Run(NamedTuple):
+    start: datetime
+    task_id: UUID | None
+    source_entry_id: UUID | None
 
 
 def get_run_entry_id(user_id: UUID, started_at: datetime) -> UUID:
@@ -39,27 +50,26 @@ class Timer:
         self._user = write.user
         self._rows = rows
 
-    async def start_run(
-        self, started_at: datetime, task_id: UUID | None, updated_at: datetime
-    ) -> bool:
+    async def start_run(self, run: Run, updated_at: datetime) -> bool:
         """Ends the preceding run. Returns whether this run is now the current one, or else logs it.
 
         A start that has an entry already is the Undo of a stop. It resumes that run, and discards
         a run that began before `updated_at`.
         """
-        is_resuming = await self._find_entry(started_at) is not None
+        is_resuming = await self._find_entry(get_run_entry_id(self._user.id, run.start)) is not None
         if not is_resuming:
-            await self.end_run_at(started_at)
-        next_start = await self.find_next_start(updated_at if is_resuming else started_at)
+            await self.end_run_at(run.start)
+        next_start = await self.find_next_start(updated_at if is_resuming else run.start)
         if next_start is not None:
-            await self._log_run(started_at, next_start, task_id)
+            await self._log_run(run, next_start)
         return next_start is None
 
     async def end_run_at(self, end: datetime) -> None:
         """Ends the run that was the current one at `end`, if there was one."""
         started_at = self._user.timer_started_at
         if started_at is not None and started_at < end:
-            await self._log_run(started_at, end, self._user.timer_task_id)
+            run = Run(started_at, self._user.timer_task_id, self._user.timer_source_entry_id)
+            await self._log_run(run, end)
             self.clear_current_run(min(end, self._write.now))
             return
         entry = await self._write.session.scalar(
@@ -83,20 +93,31 @@ class Timer:
         return min((start for start in starts if after < start <= self._write.now), default=None)
 
     def clear_current_run(self, updated_at: datetime) -> None:
-        write_fields(self._user, {"timer_task_id": None, "timer_started_at": None}, updated_at)
+        write_fields(self._user, dict.fromkeys(TIMER_FIELDS), updated_at)
 
-    async def _find_entry(self, started_at: datetime) -> DiaryEntry | None:
-        entry_id = get_run_entry_id(self._user.id, started_at)
+    async def _find_entry(self, entry_id: UUID) -> DiaryEntry | None:
         return (await self._rows.look_up_row(DiaryEntry, entry_id)).visible_row
 
-    async def _log_run(self, start: datetime, end: datetime, task_id: UUID | None) -> None:
+    async def _build_source_fields(self, run: Run) -> Fields:
+        """Returns the fields that the entry of `run` copies from the entry that it continues."""
+        source = await self._find_entry(run.source_entry_id) if run.source_entry_id else None
+        if source is None:
+            return {}
+        note = (
+            (source.task_title or source.note).strip().partition("\n")[0][:MAX_COPIED_NOTE_LENGTH]
+        )
+        return {"context_id": source.context_id, "contact_id": source.contact_id, "note": note}
+
+    async def _log_run(self, run: Run, end: datetime) -> None:
+        start = run.start
         entry_id = get_run_entry_id(self._user.id, start)
         lookup = await self._rows.look_up_row(DiaryEntry, entry_id)
         entry = lookup.visible_row
         if not lookup.exists:
             fields = {"id": entry_id, "owner_id": self._user.id, "updated_at": start}
             entry = DiaryEntry(**add_default_fields(DiaryEntry, fields), start=start, end=end)
-            task_fields = await build_task_fields(self._write, self._rows, entry, task_id)
+            write_fields(entry, await self._build_source_fields(run), start)
+            task_fields = await build_task_fields(self._write, self._rows, entry, run.task_id)
             write_fields(entry, task_fields | {"timer_started_at": start}, start)
             self._rows.add_row(entry)
         if entry is not None:

@@ -65,6 +65,8 @@ class User(WritableModel):
     timer_task_id: Mapped[UUID | None] = build_reference_column(
         "tasks", on_delete="SET NULL", use_alter=True
     )
+    timer_source_entry_id: Mapped[UUID | None]
+    """The entry that the current run continues. It may be purged, so this is no foreign key."""
     timer_started_at: Mapped[datetime | None]
     timer_stop_logged_at: Mapped[datetime | None]
     """The `updated_at` of a stop whose entry has arrived and whose change to this row has not."""

@@ -47,6 +47,7 @@ class UserRead(WritableRow):
     estimate_on_completion: bool
     currency: str | None
     timer_task_id: UUID | None
+    timer_source_entry_id: UUID | None
     timer_started_at: Instant | None
     open_task_limit: int | None
     storage_limit_bytes: int
@@ -74,6 +75,7 @@ class UserPayload(Payload, total=False):
     estimate_on_completion: StrictBool
     currency: CurrencyCode | None
     timer_task_id: UUID | None
+    timer_source_entry_id: UUID | None
     timer_started_at: Instant | None
 
 

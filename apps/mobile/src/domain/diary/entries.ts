@@ -64,6 +64,11 @@ export function getEntryTaskTitle(entry: DiaryEntry, tasks: RowMap<Task>): strin
   return task?.title ?? entry.taskTitle;
 }
 
+/** Returns the first line of `note`, which names work without a task; null if it is blank. */
+export function getNoteTitle(note: string): string | null {
+  return note.trim().split("\n", 1)[0] || null;
+}
+
 /** Returns the latest end among the entries of `day`, ignoring those after `maxEndMs`. */
 export function findLatestEndMs(
   entries: RowMap<DiaryEntry>,

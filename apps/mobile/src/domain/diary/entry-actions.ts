@@ -51,6 +51,12 @@ export function getNewEntryRange(
   return { startMs, endMs };
 }
 
+/** Returns the fields of another entry for the same work. A deleted task's title becomes its note. */
+export function getWorkFields(entry: DiaryEntry): Omit<EntryFields, "start" | "end" | "rating"> {
+  const { taskId, contextId, contactId } = entry;
+  return { taskId, contextId, contactId, note: entry.taskTitle ?? entry.note };
+}
+
 export function createEntry(context: ActionContext, fields: EntryFields): RowChange[] {
   return [createRow("diaryEntries", context.createId(), { ...fields, source: "manual" })];
 }

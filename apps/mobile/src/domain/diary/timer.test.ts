@@ -1,6 +1,6 @@
 import { invertChanges } from "@/domain/changes/undo";
 import { listActiveRows } from "@/domain/tables/rows";
-import { applyAction, buildActionContext } from "@/test/builders";
+import { applyAction, buildActionContext, buildDiaryEntry } from "@/test/builders";
 
 import { startTimer, stopForgottenTimer, stopTimer } from "./timer";
 
@@ -92,4 +92,26 @@ describe("a run of three days", () => {
       isEstimated: true,
     });
   });
+});
+
+test.each([
+  [{ note: "Workshop" }, "Workshop"],
+  [{ taskTitle: "Deleted task", note: "Private" }, "Deleted task"],
+])("a run that continues the entry %j is logged as %s for the same client", (fields, note) => {
+  const client = { contextId: "acme", contactId: "marta" };
+  const entry = buildDiaryEntry({ ...client, ...fields });
+  const context = buildActionContext({
+    user: { timerSourceEntryId: entry.id, timerStartedAt: RUNNING_TIMER.timerStartedAt },
+    diaryEntries: [entry],
+  });
+
+  expect(stopTimer(context)[0].fields).toMatchObject({ ...client, note });
+});
+
+test("the next run does not continue the entry of the previous one", () => {
+  const context = buildActionContext({ user: { ...RUNNING_TIMER, timerSourceEntryId: "entry-1" } });
+
+  const { user } = applyAction(context, (current) => startTimer(current, "task-2"));
+
+  expect(user.timerSourceEntryId).toBeNull();
 });

@@ -1,9 +1,13 @@
 import { clamp } from "es-toolkit";
 
 import { type ActionContext, createRow, type RowChange, updateRow } from "@/domain/changes/changes";
+import { findActiveRow } from "@/domain/tables/rows";
 import { formatInstant, getDateInZone, getInstantMs, MS_PER_HOUR } from "@/lib/time";
 
-import { type EntryTimes, getEntryMinutes, isImplausiblyLong } from "./entries";
+import { type EntryTimes, getEntryMinutes, getNoteTitle, isImplausiblyLong } from "./entries";
+import { type EntryFields, getWorkFields } from "./entry-actions";
+
+type TimerContext = Pick<ActionContext, "tables" | "user">;
 
 /** The first two groups of a UUID: 48 bits, enough for a timestamp in milliseconds. */
 const UUID_PREFIX_PATTERN = /^\w+-\w+/;
@@ -15,6 +19,22 @@ const UUID_PREFIX_PATTERN = /^\w+-\w+/;
 function getTimerEntryId(userId: string, timerStartedAt: string): string {
   const timeHex = Date.parse(timerStartedAt).toString(16).padStart(12, "0");
   return userId.replace(UUID_PREFIX_PATTERN, `${timeHex.slice(0, 8)}-${timeHex.slice(8)}`);
+}
+
+/** Returns the fields that the current run copies from the entry that it continues. */
+function getSourceFields({ tables, user }: TimerContext): Partial<EntryFields> {
+  const entry = user.timerSourceEntryId && tables.diaryEntries.get(user.timerSourceEntryId);
+  if (!entry) {
+    return {};
+  }
+  const { contextId, contactId, note } = getWorkFields(entry);
+  return { contextId, contactId, note: getNoteTitle(note) ?? "" };
+}
+
+/** Returns the title of the current run's task, or else of the entry that it continues. */
+export function findTimerTitle(context: TimerContext): string | null {
+  const task = findActiveRow(context.tables.tasks, context.user.timerTaskId);
+  return task?.title ?? (getSourceFields(context).note || null);
 }
 
 /** Returns the current run as it would be if it stopped now. */
@@ -29,13 +49,15 @@ export function findLongRun(context: ActionContext): EntryTimes | null {
 }
 
 /** Writes nothing for a run without a whole minute, or one that clock skew puts in the future. */
-function logRun({ user }: ActionContext, run: EntryTimes, isEstimated: boolean): RowChange[] {
+function logRun(context: ActionContext, run: EntryTimes, isEstimated: boolean): RowChange[] {
   if (getEntryMinutes(run) <= 0) {
     return [];
   }
+  const { user } = context;
   return [
     createRow("diaryEntries", getTimerEntryId(user.id, run.start), {
       ...run,
+      ...getSourceFields(context),
       taskId: user.timerTaskId,
       isEstimated,
       source: "manual",
@@ -46,18 +68,34 @@ function logRun({ user }: ActionContext, run: EntryTimes, isEstimated: boolean):
 }
 
 function clearTimer({ user }: ActionContext): RowChange {
-  return updateRow("users", user.id, { timerTaskId: null, timerStartedAt: null });
+  return updateRow("users", user.id, {
+    timerTaskId: null,
+    timerSourceEntryId: null,
+    timerStartedAt: null,
+  });
 }
 
-/** Starts the timer for `taskId`, or for no task. The run of another task is logged first. */
-export function startTimer(context: ActionContext, taskId: string | null): RowChange[] {
+/**
+ * Starts the timer for `taskId`, or for no task. Its entry will copy the title, context and contact
+ * of `sourceEntryId`. A run for other work is logged first.
+ */
+export function startTimer(
+  context: ActionContext,
+  taskId: string | null,
+  sourceEntryId: string | null = null,
+): RowChange[] {
+  const { user, nowMs } = context;
   const run = findRun(context);
-  if (run && context.user.timerTaskId === taskId) {
+  if (run && user.timerTaskId === taskId && user.timerSourceEntryId === sourceEntryId) {
     return [];
   }
-  const fields = { timerTaskId: taskId, timerStartedAt: formatInstant(context.nowMs) };
+  const fields = {
+    timerTaskId: taskId,
+    timerSourceEntryId: sourceEntryId,
+    timerStartedAt: formatInstant(nowMs),
+  };
   const entryChanges = run ? logRun(context, run, isImplausiblyLong(run)) : [];
-  return [...entryChanges, updateRow("users", context.user.id, fields)];
+  return [...entryChanges, updateRow("users", user.id, fields)];
 }
 
 /** Stops the timer and logs a manual entry. A long run is estimated unless `isConfirmed`. */

@@ -3,7 +3,7 @@ import { compact, isEqual, sumBy, uniqWith } from "es-toolkit";
 import { applyChanges } from "@/domain/changes/apply-changes";
 import type { ActionContext, RowChange } from "@/domain/changes/changes";
 import { getEntryRange, listEntriesInRange } from "@/domain/diary/entries";
-import { createEntry, deleteEntry, editEntry } from "@/domain/diary/entry-actions";
+import { createEntry, deleteEntry, editEntry, getWorkFields } from "@/domain/diary/entry-actions";
 import { listFreeRanges } from "@/domain/schedule/free-time";
 import { listTimedItems } from "@/domain/schedule/items";
 import { findTaskBlock } from "@/domain/schedule/planned-time";
@@ -108,8 +108,7 @@ function writeRanges(context: ActionContext, entry: DiaryEntry, ranges: TimeRang
       ? deleteEntry(entry.id)
       : editEntry(entry.id, { start: entry.end, end: entry.end });
   }
-  const { taskId, contextId, contactId, rating } = entry;
-  const fields = { taskId, contextId, contactId, rating, note: entry.taskTitle ?? entry.note };
+  const fields = { ...getWorkFields(entry), rating: entry.rating };
   return [
     ...editEntry(entry.id, serializeTimeRange(lastRange)),
     ...ranges

@@ -2,7 +2,7 @@
 import { sumBy, uniq } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
-import { getEntryRange, listPeriodEntries } from "@/domain/diary/entries";
+import { getEntryRange, getNoteTitle, listPeriodEntries } from "@/domain/diary/entries";
 import { createPeriodIndex } from "@/domain/tables/period-index";
 import { createRowIndex, listIndexedRows } from "@/domain/tables/row-index";
 import {
@@ -97,7 +97,7 @@ export function sumIntervals(intervals: readonly LoggedInterval[]): LoggedPeriod
 
 /** Returns the name of the work: its task, or else the first line of its note; null if neither. */
 export function getIntervalTitle({ taskTitle, note }: LoggedInterval): string | null {
-  return taskTitle ?? (note.trim().split("\n", 1)[0] || null);
+  return taskTitle ?? getNoteTitle(note);
 }
 
 /** Returns the time that the user logged in the `dayCount` days from `startDate`. */

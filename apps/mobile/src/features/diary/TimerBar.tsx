@@ -7,6 +7,7 @@ import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
 import { useNowMs } from "@/data/hooks/clock";
 import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
+import { findTimerTitle } from "@/domain/diary/timer";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { useOpenTask } from "@/features/navigation/use-open-task";
 import { useTranslate } from "@/i18n";
@@ -38,19 +39,19 @@ function RunningTimer({
   const openTask = useOpenTask();
   const { stopTimer } = useTimerActions();
   const task = useTableSelector((tables) => findActiveTask(tables.tasks, taskId));
+  const user = useCurrentUser();
+  const title = useTableSelector((tables) => findTimerTitle({ tables, user }));
 
   return (
     <View style={styles.bar}>
       <Touchable
-        aria-label={translate("diary.timer.running", {
-          title: task?.title ?? translate("diary.noTask"),
-        })}
+        aria-label={translate("diary.timer.running", { title: title ?? translate("diary.noTask") })}
         onPress={() => (task ? openTask(task.id) : router.navigate("/diary"))}
         style={styles.task}
       >
         <Icon name="stopwatch-outline" size={sizes.iconMedium} color="onPrimary" />
         <Text weight="semibold" color="onPrimary" numberOfLines={1} style={styles.title}>
-          {task?.title ?? translate("diary.timer.title")}
+          {title ?? translate("diary.timer.title")}
         </Text>
       </Touchable>
       <ElapsedTime startMs={startMs} />

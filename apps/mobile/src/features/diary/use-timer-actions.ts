@@ -2,6 +2,7 @@ import { useAccount } from "@/data/account/account-context";
 import type { RowChange } from "@/domain/changes/changes";
 import { findLoggedEntry } from "@/domain/diary/automatic-entries";
 import * as timer from "@/domain/diary/timer";
+import type { DiaryEntry } from "@/domain/tables/rows";
 import { type RunActionOptions, useRunAction } from "@/features/actions/use-run-action";
 import { getEntryOpener } from "@/features/navigation/open-entry";
 import { useSettleLongRun } from "@/features/tasks/use-settle-long-run";
@@ -11,6 +12,7 @@ import { playHaptic } from "@/platform/haptics";
 type TimerActions = {
   /** `options` apply unless a running timer is logged, which has its own confirmation. */
   startTimer: (taskId: string | null, options?: RunActionOptions) => Promise<void>;
+  continueEntry: (entry: DiaryEntry) => Promise<void>;
   stopTimer: () => Promise<void>;
 };
 
@@ -36,12 +38,16 @@ export function useTimerActions(): TimerActions {
     getToastPressHandler: getEntryOpener,
   };
 
-  async function startTimer(taskId: string | null, options?: RunActionOptions): Promise<void> {
+  async function startRun(
+    taskId: string | null,
+    sourceEntryId: string | null,
+    options?: RunActionOptions,
+  ): Promise<void> {
     if (await settleLongRun()) {
       const isRunning = store.getActionContext().user.timerStartedAt !== null;
       playHaptic("selection");
       await runAction(
-        (context) => timer.startTimer(context, taskId),
+        (context) => timer.startTimer(context, taskId, sourceEntryId),
         isRunning ? confirmation : options,
       );
     }
@@ -57,5 +63,9 @@ export function useTimerActions(): TimerActions {
     }
   }
 
-  return { startTimer, stopTimer };
+  return {
+    startTimer: (taskId, options) => startRun(taskId, null, options),
+    continueEntry: (entry) => startRun(entry.taskId, entry.id),
+    stopTimer,
+  };
 }

@@ -1,5 +1,5 @@
 import type { ActionContext } from "@/domain/changes/changes";
-import { findActiveTask } from "@/domain/tasks/task-tree";
+import { findTimerTitle } from "@/domain/diary/timer";
 import { createFormatters, createTranslator } from "@/i18n";
 import type { RunningTimer } from "@/platform/timer-display/types";
 
@@ -11,7 +11,7 @@ export function describeRunningTimer({ tables, user }: ActionContext): RunningTi
   const translate = createTranslator(user.locale);
   const time = createFormatters(user).formatTime(Date.parse(user.timerStartedAt));
   return {
-    title: findActiveTask(tables.tasks, user.timerTaskId)?.title ?? translate("diary.timer.title"),
+    title: findTimerTitle({ tables, user }) ?? translate("diary.timer.title"),
     caption: translate("widgets.timerSince", { time }),
     startedAt: user.timerStartedAt,
   };

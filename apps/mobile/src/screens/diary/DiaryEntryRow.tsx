@@ -11,7 +11,6 @@ import { Text } from "@/components/primitives/Text";
 import { useCurrentUser, useRejection, useTableSelector } from "@/data/hooks/rows";
 import { getEntryMinutes, getEntryRange, getEntryTaskTitle } from "@/domain/diary/entries";
 import type { DiaryEntry } from "@/domain/tables/rows";
-import { findActiveTask } from "@/domain/tasks/task-tree";
 import {
   describeAutomaticEntry,
   findRatingAppearance,
@@ -44,7 +43,6 @@ export const DiaryEntryRow = memo(function DiaryEntryRow({
   const { width, fontScale } = useWindowDimensions();
   const rejectedChange = useRejection("diaryEntries", entry.id);
   const taskTitle = useTableSelector((tables) => getEntryTaskTitle(entry, tables.tasks));
-  const taskId = useTableSelector((tables) => findActiveTask(tables.tasks, entry.taskId)?.id);
 
   const title = getEntryTitle(entry, taskTitle, translate);
   const range = getEntryRange(entry);
@@ -71,7 +69,7 @@ export const DiaryEntryRow = memo(function DiaryEntryRow({
     if (entry.isEstimated) {
       return <EstimateChip entry={entry} title={title} />;
     }
-    return taskId ? <ContinueButton taskId={taskId} title={title} /> : null;
+    return <ContinueButton entry={entry} title={title} />;
   }
 
   return (
@@ -117,17 +115,17 @@ function EstimateChip({ entry, title }: { entry: DiaryEntry; title: string }): R
   );
 }
 
-function ContinueButton({ taskId, title }: { taskId: string; title: string }): ReactElement {
+function ContinueButton({ entry, title }: { entry: DiaryEntry; title: string }): ReactElement {
   const translate = useTranslate();
-  const { startTimer } = useTimerActions();
-  const { timerTaskId } = useCurrentUser();
+  const { continueEntry } = useTimerActions();
+  const { timerSourceEntryId } = useCurrentUser();
   return (
     <IconButton
       icon="play-circle-outline"
       color="primary"
       label={translate("diary.timer.continue", { title })}
-      disabled={timerTaskId === taskId}
-      onPress={() => startTimer(taskId)}
+      disabled={timerSourceEntryId === entry.id}
+      onPress={() => continueEntry(entry)}
     />
   );
 }

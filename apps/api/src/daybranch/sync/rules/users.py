@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from daybranch.changes.edit import Edit
 from daybranch.changes.rejections import InvalidFieldError
-from daybranch.diary.timer import Timer
+from daybranch.diary.timer import TIMER_FIELDS, Run, Timer
 from daybranch.models.task import Task
 from daybranch.models.team_member import MemberStatus, TeamMember
 from daybranch.models.user import User
@@ -18,10 +18,9 @@ class UserRules(TableRules[User]):
     async def validate_edit(self, edit: Edit[User]) -> None:
         if edit.get_value("workday_end_minute") <= edit.get_value("workday_start_minute"):
             raise InvalidFieldError("workday_end_minute")
-        if _is_timer_action(edit) and (started_at := edit.payload["timer_started_at"]):
+        if _is_timer_action(edit) and edit.payload["timer_started_at"]:
             # Runs are ordered by their starts, not by `updated_at`.
-            task_id = edit.payload.get("timer_task_id")
-            edit.fields |= {"timer_started_at": started_at, "timer_task_id": task_id}
+            edit.fields |= {name: edit.payload.get(name) for name in TIMER_FIELDS}
         await self.resolve_reference(edit, "timer_task_id", Task, must_own=False)
 
     async def apply_edit(self, edit: Edit[User]) -> None:
@@ -41,7 +40,8 @@ class UserRules(TableRules[User]):
         started_at = edit.payload["timer_started_at"]
         if started_at is not None:
             task_id = edit.payload.get("timer_task_id")
-            is_current = await timer.start_run(started_at, task_id, edit.updated_at)
+            run = Run(started_at, task_id, edit.payload.get("timer_source_entry_id"))
+            is_current = await timer.start_run(run, edit.updated_at)
         elif edit.row.timer_stop_logged_at == edit.updated_at:
             # The entry named the stopped run and has ended it.
             is_current = False
@@ -50,8 +50,8 @@ class UserRules(TableRules[User]):
             is_current = "timer_started_at" in edit.fields
         edit.row.timer_stop_logged_at = None
         if not is_current:
-            edit.fields.pop("timer_task_id", None)
-            edit.fields.pop("timer_started_at", None)
+            for name in TIMER_FIELDS:
+                edit.fields.pop(name, None)
 
 
 def _is_timer_action(edit: Edit[User]) -> bool:
