@@ -50,9 +50,11 @@ async def seed_database(settings: Settings, *, replace: bool = False) -> None:
             users = build_users(calendar, await hash_password(SAMPLE_PASSWORD))
             tasks = await _add_rows(session, calendar, users)
             storage = FileStorage(settings.file_storage_url)
-            for upload, uploaded_at in build_uploads(calendar, tasks):
-                await upload_version(session, storage, users.ana.id, upload, now=uploaded_at)
+            # Read first, because an upload expires the session's rows.
+            ana_id, uploads = users.ana.id, build_uploads(calendar, tasks)
             await add_delivery(session, storage, calendar, users, tasks["Logo concepts"])
+            for upload, uploaded_at in uploads:
+                await upload_version(session, storage, ana_id, upload, now=uploaded_at)
     finally:
         await engine.dispose()
 
