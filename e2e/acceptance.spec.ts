@@ -22,7 +22,7 @@ test("a subtask is nested in Tree view and listed in Flat view", async ({ page }
   await page.goto("/tasks");
   await page.getByRole("button", { name: "Add task" }).click();
   await submitQuickAdd(page, "A");
-  await page.getByText("No parent").click();
+  await page.getByText("Subtask of…").click();
   await page.getByRole("dialog").last().getByText("A", { exact: true }).click();
   await submitQuickAdd(page, "A1");
   await closeQuickAdd(page);

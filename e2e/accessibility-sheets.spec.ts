@@ -41,13 +41,13 @@ test("the sheets of Task detail are accessible", async ({ page, user }) => {
   await openScreen(page, `/task/${taskId}`, "Relaunch");
   await expectAccessibleSheet(page, /^Due /);
   await expectAccessibleSheet(page, "For Marta Klein");
-  await expectAccessibleSheet(page, "Schedule");
-  await expectAccessibleSheet(page, "Priority");
-  await expectAccessibleSheet(page, "Context");
-  await expectAccessibleSheet(page, "Assign");
-  await expectAccessibleSheet(page, "Repeat", "Custom");
-  await expectAccessibleSheet(page, "Remind");
-  await expectAccessibleSheet(page, "More", "Estimate");
+  await expectAccessibleSheet(page, "Add details", "Schedule");
+  await expectAccessibleSheet(page, "Add details", "Priority");
+  await expectAccessibleSheet(page, "Add details", "Context");
+  await expectAccessibleSheet(page, "Add details", "Assign");
+  await expectAccessibleSheet(page, "Add details", "Repeat", "Custom");
+  await expectAccessibleSheet(page, "Add details", "Remind");
+  await expectAccessibleSheet(page, "Add details", "Estimate");
   await expectAccessibleSheet(page, "More actions", "Move to…");
 
   await openScreen(page, `/task/${assignedTaskId}`, "Approve the photos");

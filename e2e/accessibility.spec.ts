@@ -72,6 +72,7 @@ test("the lists and reports are accessible", async ({ page, user }) => {
     "/reports": "Relaunch",
     [`/reports?contactId=${contactId}`]: "Create statement",
     [`/statement?contactId=${contactId}`]: "Statement of hours",
+    "/tips": "Paste a whole list",
     "/trash": "Trash is empty",
     "/close-day": "Left over",
     "/review": "Inbox",
@@ -174,6 +175,8 @@ test.describe("signed out", () => {
       "/reset-password?token=unused": "Choose a new password",
       "/confirm?token=unused": "Confirm your e-mail",
     });
+    await page.goto("/");
+    await expectAccessible(page, "Get started");
     await page.goto("/sign-in");
     await page.getByRole("button", { name: "Sign in" }).tap();
     await expectAccessible(page, "Enter your password");

@@ -26,15 +26,16 @@ test.describe("signed out", () => {
   });
 
   test("sign-in reports a wrong password", async ({ page, user }) => {
-    await page.goto("/");
+    await page.goto("/sign-in");
 
     await submitSignIn(page, user.email, "not the password");
 
     await expect(page.getByRole("alert")).toHaveText("That e-mail and password don't match.");
   });
 
-  test("sign-in leads to Working Day", async ({ page, user }) => {
+  test("sign-in from the welcome screen leads to Working Day", async ({ page, user }) => {
     await page.goto("/");
+    await page.getByRole("button", { name: "Sign in" }).tap();
 
     await submitSignIn(page, user.email, user.password);
 

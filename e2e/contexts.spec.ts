@@ -8,7 +8,7 @@ test("tapping a context opens its tasks", async ({ page, user }) => {
 
   await page.getByRole("button", { name: "Work, 1 open task" }).tap();
 
-  await expect(page.getByRole("tab", { name: "Tasks", selected: true })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Work" })).toBeVisible();
   await expect(page.getByTestId("task-title").filter({ visible: true })).toHaveText([
     "Send the offer",
   ]);

@@ -1,10 +1,9 @@
 import type { Page } from "@playwright/test";
 
-import { openTaskAttribute } from "./pages/tasks";
 import { expect, test } from "./support/fixtures";
 
 async function chooseRepeat(page: Page, description: string) {
-  await openTaskAttribute(page, "Repeat");
+  await page.getByRole("button", { name: "Repeat" }).click();
   await page.getByRole("button", { name: description, exact: true }).click();
 }
 
@@ -14,6 +13,7 @@ test("a monthly task due on 31 January moves to 28 February, then to 31 March", 
 }) => {
   const [taskId] = await user.pushRows("tasks", [{ title: "Rent", dueDate: "2099-01-31" }]);
   await page.goto(`/task/${taskId}`);
+  await page.getByRole("button", { name: "Add details" }).click();
   await chooseRepeat(page, "Monthly on the last day");
 
   for (const dueDate of ["2099-02-28", "2099-03-31"]) {

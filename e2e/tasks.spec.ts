@@ -98,10 +98,10 @@ test("a task held at the bottom edge scrolls the list and drops far below", asyn
 
   const touch = await startTouch(page, { x, y });
   await touch.moveTo({ x, y: y + 20 });
-  await expect(page.getByText("Top level")).toBeVisible();
+  await expect(page.getByText("Not a subtask")).toBeVisible();
   await touch.moveTo({ x, y: list.y + list.height - 10 }, { stepMs: 10 });
   await expect(getTaskTitle(page, "Task 59")).toBeInViewport();
-  await expect(page.getByText("Top level")).toBeVisible();
+  await expect(page.getByText("Not a subtask")).toBeVisible();
   await touch.release();
 
   await expect(page.getByText("Task moved")).toBeVisible();

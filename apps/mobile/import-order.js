@@ -88,6 +88,7 @@ const DIRECTORY_ORDER = {
     "forms",
     "settings",
     "account",
+    "onboarding",
     "recurrence",
     "pickers",
     "filters",

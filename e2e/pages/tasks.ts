@@ -23,7 +23,7 @@ export async function dragTaskHandle(page: Page, title: string, targetTitle: str
   const start = await getCenter(page.getByRole("button", { name: `Move ${title}`, exact: true }));
   const touch = await startTouch(page, start);
   await touch.moveTo({ x: start.x, y: start.y + 20 });
-  await expect(page.getByText(/^(Top level|Under .+)$/)).toBeVisible();
+  await expect(page.getByText(/^(Not a subtask|Under .+)$/)).toBeVisible();
 
   const target = await getCenter(getTaskTitle(page, targetTitle));
   await touch.moveTo({ x: start.x + offsetX, y: target.y });

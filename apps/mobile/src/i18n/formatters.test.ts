@@ -14,7 +14,8 @@ function buildFormatters(overrides: Partial<LocaleSettings> = {}) {
 }
 
 test.each([
-  ["en-US", "Tuesday, 12 January"],
+  ["en-US", "Tuesday, January 12"],
+  ["en-GB", "Tuesday, 12 January"],
   ["de", "Dienstag, 12. Januar"],
   ["es", "martes, 12 de enero"],
 ])("formats a long date in %s", (locale, expected) => {
@@ -77,4 +78,13 @@ test.each([
   [10 * 1024 ** 3, "10\u00a0GB"],
 ])("formats %i bytes in German as %s", (byteCount, expected) => {
   expect(buildFormatters({ locale: "de" }).formatBytes(byteCount)).toBe(expected);
+});
+
+test.each([
+  ["2027-01-17", "Jan 11 – 17, 2027"],
+  ["2027-02-07", "Jan 11 – Feb 7, 2027"],
+])("puts the month first in a US date range that ends on %s", (endDate, expected) => {
+  expect(buildFormatters({ locale: "en-US" }).formatDateRange("2027-01-11", endDate)).toBe(
+    expected,
+  );
 });

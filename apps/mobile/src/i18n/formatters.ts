@@ -11,6 +11,7 @@ import {
   DAYS_PER_WEEK,
   getDateInZone,
   getMinuteOfDay,
+  getMonthStart,
   MINUTES_PER_HOUR,
   MS_PER_MINUTE,
   type TimeRange,
@@ -66,6 +67,18 @@ export type Formatters = {
 
 type PatternName = keyof typeof formats.en.patterns;
 
+const MONTH_FIRST_LOCALE = /^en-(US|CA|PH)\b/;
+const MONTH_FIRST_PATTERNS: Partial<Record<PatternName, string>> = {
+  short: "MMM D",
+  shortWithYear: "MMM D, YYYY",
+  medium: "ddd, MMM D",
+  mediumWithYear: "ddd, MMM D, YYYY",
+  long: "dddd, MMMM D",
+  longWithYear: "dddd, MMMM D, YYYY",
+  rangeStart: "MMM D",
+  rangeEnd: "D, YYYY",
+};
+
 const REFERENCE_SUNDAY = "2023-01-01";
 const BYTE_UNITS = ["B", "KB", "MB", "GB"];
 
@@ -75,9 +88,11 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
   // The first `Intl.NumberFormat` loads locale data, which the first screen does not need.
   const getNumberFormat = once(() => new Intl.NumberFormat(language));
 
+  const regionalPatterns = MONTH_FIRST_LOCALE.test(locale) ? MONTH_FIRST_PATTERNS : {};
+
   // Many rows share a date, so each date is formatted once per pattern.
   const getDateFormatter = memoize((patternName: PatternName) => {
-    const pattern = translate(`formats.patterns.${patternName}`);
+    const pattern = regionalPatterns[patternName] ?? translate(`formats.patterns.${patternName}`);
     return memoize((date: CalendarDate) => dayjs.utc(date).locale(language).format(pattern));
   });
 
@@ -155,11 +170,11 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
     if (startDate === endDate) {
       return endText;
     }
-    const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
-    const startText = isSameMonth
-      ? getDateFormatter("day")(startDate)
-      : formatDay("short", startDate, endDate);
-    return `${startText} – ${endText}`;
+    if (getMonthStart(startDate) === getMonthStart(endDate)) {
+      const startText = getDateFormatter("rangeStart")(startDate);
+      return `${startText} – ${getDateFormatter("rangeEnd")(endDate)}`;
+    }
+    return `${formatDay("short", startDate, endDate)} – ${endText}`;
   }
 
   function formatBytes(byteCount: number): string {

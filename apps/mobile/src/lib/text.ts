@@ -1,7 +1,13 @@
 import { deburr, memoize } from "es-toolkit";
 
+const SIGMA = "σ";
+const FINAL_SIGMA = "ς";
+
 // `deburr` is slow without a JIT, so it runs once for each distinct character outside ASCII.
-const foldCharacter = memoize((character: string) => deburr(character));
+const foldCharacter = memoize((character: string) =>
+  // `deburr` removes combining marks, but decomposes only Latin letters.
+  character === FINAL_SIGMA ? SIGMA : deburr(character.normalize("NFD")).normalize("NFC"),
+);
 
 /** Returns the form in which texts are compared when case and accents are to be ignored. */
 export function foldText(text: string): string {

@@ -29,3 +29,11 @@ test("an alias replaces a name that the engine rejects", () => {
 test("a fixed-offset zone is named by its real offset", () => {
   expect(getTimeZoneCity("Etc/GMT+5")).toBe("UTC-5");
 });
+
+test.each([
+  ["USA", "United States"],
+  ["U.S.", "United States"],
+  ["UK", "United Kingdom"],
+])("%s lists a zone of the %s first", (query, countryName) => {
+  expect(searchTimeZones(query, "en")[0]).toMatchObject({ countryName });
+});

@@ -1,5 +1,5 @@
 import rawTimeZones from "@vvo/tzdb/raw-time-zones.json";
-import { memoize, sortBy } from "es-toolkit";
+import { memoize, partition, sortBy } from "es-toolkit";
 
 import { COUNTRY_NAMES } from "./country-names.generated";
 import { foldText, includesEveryWord, splitQuery } from "./text";
@@ -11,9 +11,26 @@ export type TimeZoneEntry = {
   /** The canonical IANA name, followed by the other names of the same zone. */
   names: string[];
   searchText: string;
+  /** The lowercase code and informal names of the country. */
+  countryAliases: string[];
 };
 
-const UTC_ENTRY = { city: "UTC", countryName: "", names: ["UTC"], searchText: "utc gmt" };
+const UTC_ENTRY = {
+  city: "UTC",
+  countryName: "",
+  names: ["UTC"],
+  searchText: "utc gmt",
+  countryAliases: [],
+};
+
+/** Folded informal names in the app's languages, by country code. */
+const COUNTRY_ALIASES: Record<string, string[]> = {
+  AE: ["uae", "vae", "eau"],
+  CZ: ["czech republic"],
+  GB: ["uk", "great britain", "grossbritannien", "gran bretana", "england", "scotland", "wales"],
+  NL: ["holland", "holanda"],
+  US: ["usa", "america", "amerika", "eeuu", "ee uu"],
+};
 
 /** Returns "New York" for "America/New_York". */
 export function getTimeZoneCity(timeZone: string): string {
@@ -31,19 +48,28 @@ const listEntries = memoize((language: string): TimeZoneEntry[] => {
     const names = [name, ...group];
     const countryName = COUNTRY_NAMES[language]?.[zone.countryCode] ?? zone.countryName;
     const terms = [...names, ...mainCities, zone.countryName, alternativeName, abbreviation];
-    const searchText = foldText([...terms, countryName].join());
-    return { city: getTimeZoneCity(name), countryName, names, searchText };
+    const informalNames = COUNTRY_ALIASES[zone.countryCode] ?? [];
+    const searchText = foldText([...terms, countryName, ...informalNames].join());
+    const countryAliases = [zone.countryCode.toLowerCase(), ...informalNames];
+    return { city: getTimeZoneCity(name), countryName, names, searchText, countryAliases };
   });
   return sortBy([...entries, UTC_ENTRY], ["city"]);
 });
 
 /**
  * Matches `query` against each zone's IANA names, largest cities, country and common name. The
- * country is named in `language`, and matches in English too.
+ * country is named in `language`, and matches in English too. The zones of a country whose alias
+ * is the whole query come first.
  */
 export function searchTimeZones(query: string, language: string): TimeZoneEntry[] {
   const words = splitQuery(query);
-  return listEntries(language).filter(({ searchText }) => includesEveryWord(searchText, words));
+  const alias = words.join(" ").replaceAll(".", "");
+  const [countryEntries, otherEntries] = partition(listEntries(language), ({ countryAliases }) =>
+    countryAliases.includes(alias),
+  );
+  return countryEntries.concat(
+    otherEntries.filter(({ searchText }) => includesEveryWord(searchText, words)),
+  );
 }
 
 /**

@@ -44,6 +44,7 @@ export const sizes = {
 export const fontWeights = { regular: "400", medium: "500", semibold: "600", bold: "700" } as const;
 
 export const typography = {
+  display: { fontSize: 34, lineHeight: 40, fontWeight: fontWeights.bold, letterSpacing: -0.7 },
   largeTitle: { fontSize: 28, lineHeight: 34, fontWeight: fontWeights.bold, letterSpacing: -0.5 },
   title: { fontSize: 22, lineHeight: 28, fontWeight: fontWeights.bold, letterSpacing: -0.3 },
   headline: { fontSize: 17, lineHeight: 22, fontWeight: fontWeights.semibold },

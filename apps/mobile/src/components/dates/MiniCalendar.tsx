@@ -7,10 +7,12 @@ import { Text } from "@/components/primitives/Text";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import {
   addMonths,
+  addWeeks,
   type CalendarDate,
   DAYS_PER_WEEK,
   getMonthStart,
   getMonthWeeks,
+  getWeekStart,
   listDates,
 } from "@/lib/time";
 import { sizes, spacing } from "@/theme";
@@ -24,16 +26,29 @@ type MiniCalendarProps = {
   onSelect: (date: CalendarDate) => void;
   /** Any date of the shown month. If omitted, the month is internal state. */
   month?: CalendarDate;
-  onMonthChange?: (monthStart: CalendarDate) => void;
+  onMonthChange?: (month: CalendarDate) => void;
   highlightedDate?: CalendarDate | null;
   markedDates?: ReadonlySet<CalendarDate>;
   /** Always shows six weeks, so that the buttons do not move between months in a sheet. */
   hasFixedHeight?: boolean;
+  /** Shows only this many weeks, from the week of `month` on, and pages by week. */
+  visibleWeekCount?: number;
   /** The view that contains only the week rows, for locating a drop. */
   gridRef?: Ref<View>;
 };
 
 const MAX_WEEK_COUNT = 6;
+
+/** Returns the weeks that a calendar with these props shows. */
+export function getVisibleWeeks(
+  month: CalendarDate,
+  firstDayOfWeek: number,
+  visibleWeekCount?: number,
+): { startDate: CalendarDate; weekCount: number } {
+  return visibleWeekCount
+    ? { startDate: getWeekStart(month, firstDayOfWeek), weekCount: visibleWeekCount }
+    : getMonthWeeks(month, firstDayOfWeek);
+}
 
 export function MiniCalendar({
   selectedDate,
@@ -44,6 +59,7 @@ export function MiniCalendar({
   highlightedDate,
   markedDates,
   hasFixedHeight,
+  visibleWeekCount,
   gridRef,
 }: MiniCalendarProps): ReactElement {
   const translate = useTranslate();
@@ -51,15 +67,20 @@ export function MiniCalendar({
   const { firstDayOfWeek } = useLocaleSettings();
   const [uncontrolledMonth, setUncontrolledMonth] = useState(selectedDate ?? today);
 
-  const monthStart = getMonthStart(month ?? uncontrolledMonth);
-  const { startDate: gridStart, weekCount } = getMonthWeeks(monthStart, firstDayOfWeek);
+  const pageDate = month ?? uncontrolledMonth;
+  const monthStart = getMonthStart(pageDate);
+  const { startDate: gridStart, weekCount } = getVisibleWeeks(
+    pageDate,
+    firstDayOfWeek,
+    visibleWeekCount,
+  );
   const dayCount = (hasFixedHeight ? MAX_WEEK_COUNT : weekCount) * DAYS_PER_WEEK;
   const weeks = chunk(listDates(gridStart, dayCount), DAYS_PER_WEEK);
 
-  function shiftMonth(monthCount: number): void {
-    const nextMonth = addMonths(monthStart, monthCount);
-    setUncontrolledMonth(nextMonth);
-    onMonthChange?.(nextMonth);
+  function shiftPage(offset: number): void {
+    const nextDate = visibleWeekCount ? addWeeks(pageDate, offset) : addMonths(monthStart, offset);
+    setUncontrolledMonth(nextDate);
+    onMonthChange?.(nextDate);
   }
 
   return (
@@ -71,14 +92,14 @@ export function MiniCalendar({
         <IconButton
           icon="chevron-back"
           size={sizes.iconMedium}
-          label={translate("common.previousMonth")}
-          onPress={() => shiftMonth(-1)}
+          label={translate(visibleWeekCount ? "common.previousWeek" : "common.previousMonth")}
+          onPress={() => shiftPage(-1)}
         />
         <IconButton
           icon="chevron-forward"
           size={sizes.iconMedium}
-          label={translate("common.nextMonth")}
-          onPress={() => shiftMonth(1)}
+          label={translate(visibleWeekCount ? "common.nextWeek" : "common.nextMonth")}
+          onPress={() => shiftPage(1)}
         />
       </View>
       <View aria-hidden style={styles.row}>

@@ -5,6 +5,7 @@ import { FieldScrollView } from "@/components/keyboard/keyboard-layout";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { StackScreen, type StackScreenProps } from "./StackScreen";
+import { useHeaderHairline } from "./use-header-hairline";
 
 type FormScreenProps = StackScreenProps & {
   /** The form's buttons. They follow the fields, and stay above the keyboard when those scroll. */
@@ -21,6 +22,7 @@ export function FormScreen({
   ...screenProps
 }: FormScreenProps): ReactElement {
   const styles = useStyles();
+  const hairlineProps = useHeaderHairline();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -29,9 +31,10 @@ export function FormScreen({
     <StackScreen {...screenProps}>
       <View style={[styles.form, style]}>
         <FieldScrollView
+          {...hairlineProps}
           footerHeight={footerHeight}
           keyboardShouldPersistTaps="handled"
-          style={footer ? styles.fieldsAboveFooter : null}
+          style={[hairlineProps.style, footer ? styles.fieldsAboveFooter : null]}
           onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
           onContentSizeChange={(_, height) => setContentHeight(height)}
         >

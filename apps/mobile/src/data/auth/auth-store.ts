@@ -20,13 +20,17 @@ export type AuthState = {
   expiredEmail: string | null;
   /** True from the deletion of the last account until the user has seen the notice. */
   isAccountDeleted: boolean;
+  /** Whether any account has ever been open on this device. */
+  hasSignedIn: boolean;
 };
 
-const SIGNED_OUT_STATE: AuthState = { account: null, expiredEmail: null, isAccountDeleted: false };
+const HAS_SIGNED_IN_KEY = "daybranch:hasSignedIn";
+
+const SIGNED_OUT_STATE = { account: null, expiredEmail: null, isAccountDeleted: false };
 
 /** Opens and closes the `Account` of the signed-in user. */
 export class AuthStore {
-  readonly state = createStore<AuthState>(() => SIGNED_OUT_STATE);
+  readonly state = createStore<AuthState>(() => ({ ...SIGNED_OUT_STATE, hasSignedIn: false }));
   readonly anonymousApi: ApiClient;
   readonly sessionRevoker: SessionRevoker;
   private readonly reloadMutex = new Mutex();
@@ -48,6 +52,8 @@ export class AuthStore {
   /** Restores the stored session, if there is one. */
   static async open(server: ServerConnection, device: Device): Promise<AuthStore> {
     const store = new AuthStore(server, device);
+    const hasSignedIn = (await device.keyValueStorage.getItem(HAS_SIGNED_IN_KEY)) !== null;
+    store.state.setState({ hasSignedIn });
     await store.reloadSession();
     void store.sessionRevoker.revokeStoredSessions();
     return store;
@@ -111,7 +117,8 @@ export class AuthStore {
     this.state.getState().account?.close();
     const account = await this.loadAccount(session, () => void this.expireSession(session));
     this.expiredAccount = null;
-    this.state.setState({ ...SIGNED_OUT_STATE, account });
+    this.state.setState({ ...SIGNED_OUT_STATE, account, hasSignedIn: true });
+    this.device.keyValueStorage.setItem(HAS_SIGNED_IN_KEY, "true").catch(noop);
   }
 
   private loadAccount(session: AuthSession, onUnauthorized = noop): Promise<Account> {

@@ -25,7 +25,7 @@ test.each<[string, Partial<Task>, GtdList[]]>([
   ["is for someday", { isSomeday: true }, ["someday"]],
   ["is assigned to a teammate", { assigneeId: "teammate" }, ["waiting"]],
   ["is assigned to the user", { ownerId: "teammate", assigneeId: USER_ID }, ["nextActions"]],
-  ["is done by a contact", { contactId: "marta", contactRole: "by_them" }, ["inbox", "waiting"]],
+  ["is done by a contact", { contactId: "marta", contactRole: "by_them" }, ["waiting"]],
   ["is done", { status: "done", isSomeday: true }, []],
 ])("a task that %s is in the right lists", (_condition, fields, expectedLists) => {
   const tasks = buildOutline(["A"], { A: fields });

@@ -79,7 +79,10 @@ export const listGtdTasks = weakMapMemoize(
       openNodes.filter(isListed).map((node) => node.row);
     switch (list) {
       case "inbox":
-        return listOpenTasks(({ row, depth }) => depth === 0 && isUnprocessed(row, contexts));
+        return listOpenTasks(
+          ({ row, depth }) =>
+            depth === 0 && isUnprocessed(row, contexts) && !isWaiting(row, contacts, userId),
+        );
       case "nextActions": {
         const tasksWithOpenSubtask = collectAncestors(getTaskTree(tasks), openNodes);
         return listAvailableTasks(tasks, userId, today, retainedIds).filter(

@@ -47,7 +47,7 @@ test("tells a screen reader that the task was added", async () => {
 test("stays open with the chosen parent for the next task", async () => {
   const parent = buildTask({ title: "Trip" });
   const { user, server } = await renderQuickAdd({ tasks: [parent] });
-  await user.press(screen.getByText("No parent"));
+  await user.press(screen.getByText("Subtask of…"));
   await user.press(screen.getByText("Trip"));
 
   await submitQuickAdd(user, "Pack");

@@ -44,7 +44,7 @@ export function QuickAddToolbar({
         <View style={[styles.parent, isNarrowWindow && hasParent && styles.fullLine]}>
           <Chip
             icon="git-branch-outline"
-            label={parentTitle ?? translate("pickers.parent.none")}
+            label={parentTitle ?? translate("pickers.parent.title")}
             isLabelHidden={isNarrowWindow && !hasParent}
             hasMenu
             onPress={() => onOpenPicker("parent")}

@@ -22,6 +22,8 @@ export type MetadataOptions = {
   hasCountdown?: boolean;
   /** For a list of one contact's tasks. */
   isContactHidden?: boolean;
+  /** For a list of one context's tasks. */
+  isContextHidden?: boolean;
   /** For a narrow column: the parent and one item, preferably a warning, date or assignment. */
   isCompact?: boolean;
 };
@@ -177,9 +179,14 @@ function describeProgress({ task, translate }: MetadataInput): MetadataItem | nu
 }
 
 /** Omits the context that the task shares with a visible parent. */
-function describeContext({ relations, isNested, showParent }: MetadataInput): MetadataItem | null {
+function describeContext({
+  relations,
+  isNested,
+  showParent,
+  isContextHidden,
+}: MetadataInput): MetadataItem | null {
   const { context, hasParentContext } = relations;
-  if (!context || (hasParentContext && (isNested || showParent))) {
+  if (!context || isContextHidden || (hasParentContext && (isNested || showParent))) {
     return null;
   }
   return { dotColor: context.color, text: context.name };

@@ -3,9 +3,10 @@ import { defineMessages } from "./define-messages";
 export const formats = defineMessages({
   en: {
     patterns: {
-      day: "D",
       short: "D MMM",
       shortWithYear: "D MMM YYYY",
+      rangeStart: "D",
+      rangeEnd: "D MMM YYYY",
       medium: "ddd D MMM",
       mediumWithYear: "ddd D MMM YYYY",
       long: "dddd, D MMMM",
@@ -20,9 +21,10 @@ export const formats = defineMessages({
   },
   de: {
     patterns: {
-      day: "D.",
       short: "D. MMM",
       shortWithYear: "D. MMM YYYY",
+      rangeStart: "D.",
+      rangeEnd: "D. MMM YYYY",
       medium: "dd, D. MMM",
       mediumWithYear: "dd, D. MMM YYYY",
       long: "dddd, D. MMMM",
@@ -37,9 +39,10 @@ export const formats = defineMessages({
   },
   es: {
     patterns: {
-      day: "D",
       short: "D MMM",
       shortWithYear: "D MMM YYYY",
+      rangeStart: "D",
+      rangeEnd: "D MMM YYYY",
       medium: "ddd D MMM",
       mediumWithYear: "ddd D MMM YYYY",
       long: "dddd, D [de] MMMM",

@@ -25,6 +25,7 @@ import { messages } from "./messages";
 import { more } from "./more";
 import { notesConflicts } from "./notes-conflicts";
 import { notifications } from "./notifications";
+import { onboarding } from "./onboarding";
 import { pickers } from "./pickers";
 import { plan } from "./plan";
 import { planDay } from "./plan-day";
@@ -46,6 +47,7 @@ import { taskList } from "./task-list";
 import { taskMenu } from "./task-menu";
 import { tasks } from "./tasks";
 import { team } from "./team";
+import { tips } from "./tips";
 import { transfer } from "./transfer";
 import { trash } from "./trash";
 import { upcoming } from "./upcoming";
@@ -82,6 +84,7 @@ export const messagesByArea = {
   more,
   notesConflicts,
   notifications,
+  onboarding,
   pickers,
   plan,
   planDay,
@@ -103,6 +106,7 @@ export const messagesByArea = {
   taskMenu,
   tasks,
   team,
+  tips,
   transfer,
   trash,
   upcoming,

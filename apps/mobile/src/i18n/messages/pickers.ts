@@ -5,7 +5,7 @@ export const pickers = defineMessages({
     search: "Search or create",
     create: "Create “%{name}”",
     task: { none: "No task", empty: "No open tasks. Type a title to create one." },
-    parent: { title: "Parent task", none: "No parent" },
+    parent: { title: "Subtask of…", none: "Not a subtask" },
     context: {
       title: "Context",
       none: "No context",
@@ -44,7 +44,7 @@ export const pickers = defineMessages({
       none: "Keine Aufgabe",
       empty: "Keine offenen Aufgaben. Gib einen Titel ein, um eine zu erstellen.",
     },
-    parent: { title: "Übergeordnete Aufgabe", none: "Oberste Ebene" },
+    parent: { title: "Teil von …", none: "Keine Unteraufgabe" },
     context: {
       title: "Kontext",
       none: "Kein Kontext",
@@ -80,7 +80,7 @@ export const pickers = defineMessages({
     search: "Buscar o crear",
     create: "Crear «%{name}»",
     task: { none: "Sin tarea", empty: "No hay tareas abiertas. Escribe un título para crear una." },
-    parent: { title: "Tarea principal", none: "Nivel superior" },
+    parent: { title: "Subtarea de…", none: "No es subtarea" },
     context: {
       title: "Contexto",
       none: "Sin contexto",

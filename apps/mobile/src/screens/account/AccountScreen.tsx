@@ -1,9 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { unwrapResponse } from "@/api/client";
 import { useDialog } from "@/components/dialogs/use-dialog";
+import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { LinkRow } from "@/components/lists/LinkRow";
 import { ListRow } from "@/components/lists/ListRow";
@@ -20,7 +21,7 @@ export function AccountScreen(): ReactElement {
   const { email, emailConfirmed } = useCurrentUser();
   return (
     <StackScreen title={translate("account.title")}>
-      <ScrollView>
+      <ScreenScrollView>
         {!emailConfirmed && (
           <View style={styles.card}>
             <ConfirmEmailCard />
@@ -45,7 +46,7 @@ export function AccountScreen(): ReactElement {
           icon="trash-outline"
           title={translate("account.delete.title")}
         />
-      </ScrollView>
+      </ScreenScrollView>
     </StackScreen>
   );
 }

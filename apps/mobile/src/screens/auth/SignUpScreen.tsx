@@ -14,6 +14,7 @@ import { PasswordField } from "@/features/account/PasswordField";
 import { PrivacyPolicyLink } from "@/features/account/PrivacyPolicyLink";
 import { hasErrorCode } from "@/features/errors/error-code";
 import { SubmitButton } from "@/features/errors/SubmitButton";
+import { useShowSetupCard } from "@/features/onboarding/setup-preference";
 import { getDeviceLocaleSettings, useTranslate } from "@/i18n";
 
 import { AuthLayout } from "./AuthLayout";
@@ -22,6 +23,7 @@ import { AuthSwitchLink } from "./AuthSwitchLink";
 export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactElement {
   const translate = useTranslate();
   const { showToast } = useToast();
+  const showSetupCard = useShowSetupCard();
   const api = useApiClient();
   const { startSession } = useAuthControls();
   const { control, handleSubmit, setFocus } = useForm({
@@ -31,7 +33,10 @@ export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactE
   const { mutate, isPending, error } = useMutation({
     mutationFn: async (body: Schemas["SignUpRequest"]) =>
       startSession(await unwrapResponse(api.POST("/auth/signup", { body }))),
-    onSuccess: () => showToast({ message: translate("auth.signUp.confirmHint") }),
+    onSuccess: () => {
+      showSetupCard();
+      showToast({ message: translate("auth.signUp.confirmHint") });
+    },
   });
   const submitForm = handleSubmit(({ displayName, ...credentials }) =>
     mutate({

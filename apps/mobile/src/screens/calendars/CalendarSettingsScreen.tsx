@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { ScrollView } from "react-native";
 
+import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { ListRow } from "@/components/lists/ListRow";
 import { SwitchRow } from "@/components/lists/SwitchRow";
@@ -27,14 +27,14 @@ export function CalendarSettingsScreen({ calendarId }: { calendarId: string }): 
   return (
     <StackScreen title={calendar.name}>
       <RejectionNotice table="calendarSubscriptions" rowId={calendar.id} />
-      <ScrollView>
+      <ScreenScrollView>
         <SettingRows calendar={calendar} />
         {isPhoneRow(calendar) ? (
           <SectionNote text={translate("calendars.phone.note")} />
         ) : (
           <SubscriptionSection subscription={calendar} />
         )}
-      </ScrollView>
+      </ScreenScrollView>
     </StackScreen>
   );
 }

@@ -1,9 +1,10 @@
 import { partition } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { RefreshControl, ScrollView, StyleSheet } from "react-native";
+import { RefreshControl, StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { LinkRow } from "@/components/lists/LinkRow";
 import { SectionHeader } from "@/components/lists/SectionHeader";
@@ -37,7 +38,7 @@ export function CalendarsScreen(): ReactElement {
           action={{ label: translate("calendars.add"), onPress: () => router.navigate(ADD_PATH) }}
         />
       ) : (
-        <ScrollView
+        <ScreenScrollView
           refreshControl={<RefreshControl {...pullToRefresh} />}
           contentContainerStyle={styles.content}
         >
@@ -54,7 +55,7 @@ export function CalendarsScreen(): ReactElement {
           />
           <SectionNote text={translate("calendars.subscriptionsNote")} />
           {phoneCalendars && <PhoneCalendarSection store={phoneCalendars} calendars={phoneRows} />}
-        </ScrollView>
+        </ScreenScrollView>
       )}
     </StackScreen>
   );

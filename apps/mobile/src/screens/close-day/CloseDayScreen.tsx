@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
-import { FlatList } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
+import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { ListRow } from "@/components/lists/ListRow";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
@@ -70,7 +70,7 @@ export function CloseDayScreen(): ReactElement {
 
   return (
     <StackScreen title={translate("closeDay.title")}>
-      <FlatList
+      <ScreenFlatList
         {...LONG_LIST_PROPS}
         {...pullToRefresh}
         data={listedIds}

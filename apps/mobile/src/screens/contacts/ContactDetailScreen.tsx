@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
 import { SegmentedSwitch } from "@/components/inputs/SegmentedSwitch";
+import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { Text } from "@/components/primitives/Text";
@@ -53,7 +54,7 @@ export function ContactDetailScreen({ contactId }: { contactId: string }): React
         />
       }
     >
-      <FlatList
+      <ScreenFlatList
         {...LONG_LIST_PROPS}
         {...pullToRefresh}
         data={tasksByRole[role].filter((task) => isOpen(task) || recentlyCompletedIds.has(task.id))}

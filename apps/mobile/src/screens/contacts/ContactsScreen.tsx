@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { type ReactElement, useDeferredValue, useState } from "react";
-import { SectionList } from "react-native";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { NoSearchResults } from "@/components/feedback/NoSearchResults";
 import { SearchField } from "@/components/inputs/SearchField";
 import { FloatingButton } from "@/components/layout/FloatingButton";
+import { ScreenSectionList } from "@/components/layout/ScreenSectionList";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { SectionHeader } from "@/components/lists/SectionHeader";
@@ -52,7 +52,7 @@ function ContactList(): ReactElement {
   return (
     <>
       <SearchField placeholder={translate("contacts.search")} value={text} onChangeText={setText} />
-      <SectionList
+      <ScreenSectionList
         {...LONG_LIST_PROPS}
         {...pullToRefresh}
         stickySectionHeadersEnabled

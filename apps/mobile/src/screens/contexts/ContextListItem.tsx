@@ -48,7 +48,7 @@ export const ContextListItem = memo(function ContextListItem({
           />
         </>
       }
-      onPress={() => router.dismissTo({ pathname: "/tasks", params: { contextId: id } })}
+      onPress={() => router.navigate(`/context/${id}`)}
       onLongPress={() => onOpenMenu(id)}
       style={{ paddingLeft: spacing.screen + Math.min(depth, MAX_INDENT_LEVELS) * INDENT_WIDTH }}
     />

@@ -24,9 +24,15 @@ type ContextMenuProps = {
   contextId: string | null;
   onClose: () => void;
   onOpenForm: (target: ContextFormTarget) => void;
+  onDeleted?: () => void;
 };
 
-export function ContextMenu({ contextId, onClose, onOpenForm }: ContextMenuProps): ReactElement {
+export function ContextMenu({
+  contextId,
+  onClose,
+  onOpenForm,
+  onDeleted,
+}: ContextMenuProps): ReactElement {
   const translate = useTranslate();
   const dialog = useDialog();
   const runAction = useRunAction();
@@ -50,8 +56,8 @@ export function ContextMenu({ contextId, onClose, onOpenForm }: ContextMenuProps
       confirmLabel: translate("common.delete"),
       isDestructive: true,
     });
-    if (isConfirmed) {
-      await runAction(() => deleteContext(row.id));
+    if (isConfirmed && (await runAction(() => deleteContext(row.id)))) {
+      onDeleted?.();
     }
   }
 

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { FloatingButton } from "@/components/layout/FloatingButton";
+import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { useTable } from "@/data/hooks/rows";
@@ -29,7 +30,7 @@ export function ContextsScreen(): ReactElement {
 
   return (
     <StackScreen title={translate("contexts.title")}>
-      <FlatList
+      <ScreenFlatList
         {...LONG_LIST_PROPS}
         {...pullToRefresh}
         data={getContextTree(contexts).nodes}

@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildContext, buildTask } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
+import { submitQuickAdd } from "@/test/quick-add";
 import { renderApp } from "@/test/render-app";
 import { closeSheet } from "@/test/sheet";
 
@@ -82,4 +83,28 @@ test("keeps the children of a deleted context", async () => {
   await pressDialogButton("Delete");
 
   await waitFor(() => expect(listVisibleNames().sort()).toEqual(["Clients", "Home"]));
+});
+
+describe("the screen of a context", () => {
+  const data = {
+    route: `/context/${work.id}`,
+    contexts: [work, clients],
+    tasks: [buildTask({ title: "Offer", contextId: clients.id }), buildTask({ title: "Milk" })],
+  };
+
+  test("lists the tasks of the contexts inside it, and no others", async () => {
+    await renderApp(data);
+
+    expect(screen.getByTestId("task-title")).toHaveTextContent("Offer");
+  });
+
+  test("counts a task that is added on it", async () => {
+    const { user } = await renderApp(data);
+
+    await user.press(screen.getByLabelText("Add task"));
+    await submitQuickAdd(user, "Invoice");
+    await closeSheet(user);
+
+    expect(screen.getByText("2 open")).toBeOnTheScreen();
+  });
 });

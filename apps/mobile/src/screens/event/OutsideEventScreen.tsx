@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
-import { ScrollView } from "react-native";
 
+import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { useNowMs } from "@/data/hooks/clock";
 import { getOccurrenceItem } from "@/domain/schedule/items";
@@ -20,9 +20,9 @@ export function OutsideEventScreen({
   const item = getOccurrenceItem(event, requestedStartMs ?? openedAtMs);
   return (
     <StackScreen documentTitle={event.title}>
-      <ScrollView>
+      <ScreenScrollView>
         <EventDetails item={item} onAddTask={() => setIsAddingTask(true)} />
-      </ScrollView>
+      </ScreenScrollView>
       <EventTaskSheet item={item} isOpen={isAddingTask} onClose={() => setIsAddingTask(false)} />
     </StackScreen>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { ConnectionNotice } from "@/features/sync/ConnectionNotice";
 import { useTranslate } from "@/i18n";
@@ -13,11 +14,11 @@ export function ExportScreen(): ReactElement {
   const translate = useTranslate();
   return (
     <StackScreen title={translate("transfer.export.title")}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView contentContainerStyle={styles.content}>
         <ConnectionNotice message={translate("transfer.export.offline")} />
         <ExportCard />
         <CalendarFeedCard />
-      </ScrollView>
+      </ScreenScrollView>
     </StackScreen>
   );
 }

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { ConnectionError } from "@/api/errors";
+import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { useToast } from "@/components/toasts/use-toast";
@@ -68,7 +69,7 @@ function FileDetail({ file, isOwner }: { file: StoredFile; isOwner: boolean }): 
   }
 
   return (
-    <FlatList
+    <ScreenFlatList
       {...pullToRefresh}
       data={versions}
       renderItem={({ item }) => (

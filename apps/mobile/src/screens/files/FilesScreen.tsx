@@ -1,10 +1,11 @@
 import { type ReactElement, useDeferredValue, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { NoSearchResults } from "@/components/feedback/NoSearchResults";
 import { SearchField } from "@/components/inputs/SearchField";
 import { FloatingButton } from "@/components/layout/FloatingButton";
+import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { useTable } from "@/data/hooks/rows";
@@ -61,7 +62,7 @@ function FileList({ files }: { files: StoredFile[] }): ReactElement {
   return (
     <>
       <SearchField placeholder={translate("files.search")} value={text} onChangeText={setText} />
-      <FlatList
+      <ScreenFlatList
         {...LONG_LIST_PROPS}
         {...pullToRefresh}
         keyboardDismissMode="on-drag"

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
+import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { IconCircle } from "@/components/primitives/IconCircle";
 import { Text } from "@/components/primitives/Text";
 import { useFormatters, useTranslate } from "@/i18n";
@@ -28,7 +29,7 @@ export function FileImportLayout({
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView contentContainerStyle={styles.content}>
         <View style={styles.header}>
           <IconCircle icon="document-text-outline" size={sizes.row} />
           <View style={styles.headerTexts}>
@@ -41,7 +42,7 @@ export function FileImportLayout({
           </View>
         </View>
         {children}
-      </ScrollView>
+      </ScreenScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
     </>
   );

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
+import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { ListRow } from "@/components/lists/ListRow";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { Card } from "@/components/primitives/Card";
@@ -19,7 +20,7 @@ export function ImportIntro({ onChooseFile }: { onChooseFile: () => void }): Rea
   const [openSourceKey, setOpenSourceKey] = useState<ImportSourceKey | null>(null);
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScreenScrollView contentContainerStyle={styles.content}>
       <View style={styles.header}>
         <ConnectionNotice message={translate("imports.offline")} />
         <Card isTinted>
@@ -60,7 +61,7 @@ export function ImportIntro({ onChooseFile }: { onChooseFile: () => void }): Rea
           onChooseFile();
         }}
       />
-    </ScrollView>
+    </ScreenScrollView>
   );
 }
 

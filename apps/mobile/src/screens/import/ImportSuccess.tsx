@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
 import { useAnnouncement } from "@/components/feedback/use-announcement";
+import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { Card } from "@/components/primitives/Card";
 import { IconCircle } from "@/components/primitives/IconCircle";
 import { Text } from "@/components/primitives/Text";
@@ -31,7 +32,7 @@ export function ImportSuccess({ changes, onImportAnother }: ImportSuccessProps):
   useAnnouncement(translate("imports.complete"));
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScreenScrollView contentContainerStyle={styles.content}>
       <View style={styles.summary}>
         <IconCircle icon="checkmark" size={ICON_CIRCLE_SIZE} />
         <Text role="heading" aria-level={2} variant="title" align="center">
@@ -52,7 +53,7 @@ export function ImportSuccess({ changes, onImportAnother }: ImportSuccessProps):
         label={translate("imports.importAnother")}
         onPress={onImportAnother}
       />
-    </ScrollView>
+    </ScreenScrollView>
   );
 }
 

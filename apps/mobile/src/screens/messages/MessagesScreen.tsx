@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { SectionList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { ScreenSectionList } from "@/components/layout/ScreenSectionList";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { SectionHeader } from "@/components/lists/SectionHeader";
@@ -50,7 +51,7 @@ export function MessagesScreen(): ReactElement {
         )
       }
     >
-      <SectionList
+      <ScreenSectionList
         {...LONG_LIST_PROPS}
         sections={days.map(({ date, messages }) => ({ key: date, date, data: messages }))}
         keyExtractor={(message) => message.id}

@@ -17,6 +17,7 @@ export function AccountSection(): ReactElement {
       <SectionHeader title={translate("more.sections.account")} />
       <LinkRow href="/plan" icon="sparkles-outline" title={translate("more.rows.plan")} />
       <LinkRow href="/settings" icon="settings-outline" title={translate("more.rows.settings")} />
+      <LinkRow href="/tips" icon="bulb-outline" title={translate("tips.title")} />
       <LinkRow href="/trash" icon="trash-outline" title={translate("more.rows.trash")} />
       <LinkRow
         href="/sync-status"

@@ -1,7 +1,8 @@
 import { useScrollToTop } from "expo-router";
 import { type ReactElement, useRef } from "react";
-import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { RefreshControl, type ScrollView, StyleSheet, View } from "react-native";
 
+import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { TabScreen } from "@/components/layout/TabScreen";
 import { useNowMs } from "@/data/hooks/clock";
 import { usePullToRefresh, useSyncStatus } from "@/data/hooks/sync";
@@ -23,7 +24,7 @@ export function MoreScreen(): ReactElement {
   useScrollToTop(scrollRef);
   return (
     <TabScreen title={translate("more.tabs.more")} subtitle={syncSummary}>
-      <ScrollView
+      <ScreenScrollView
         ref={scrollRef}
         refreshControl={<RefreshControl {...pullToRefresh} />}
         contentContainerStyle={styles.content}
@@ -35,7 +36,7 @@ export function MoreScreen(): ReactElement {
         <OrganizeSection />
         <CollaborationSection />
         <AccountSection />
-      </ScrollView>
+      </ScreenScrollView>
     </TabScreen>
   );
 }

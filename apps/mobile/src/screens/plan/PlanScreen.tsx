@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Skeleton } from "@/components/feedback/Skeleton";
+import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { usePlan } from "@/data/hooks/use-plan";
 import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
@@ -29,12 +30,12 @@ function PlanCards(): ReactElement {
     return error ? <RequestErrorView error={error} onRetry={() => refetch()} /> : <Skeleton />;
   }
   return (
-    <ScrollView contentContainerStyle={styles.cards}>
+    <ScreenScrollView contentContainerStyle={styles.cards}>
       <CurrentPlanCard plan={plan} />
       {(plan.tier !== "premium" || plan.premiumUntil !== null) && <PremiumCard plan={plan} />}
       {plan.trialEligibility === "email_not_confirmed" && <ConfirmEmailCard />}
       {plan.tier !== "free" && <DowngradeCard plan={plan} />}
-    </ScrollView>
+    </ScreenScrollView>
   );
 }
 

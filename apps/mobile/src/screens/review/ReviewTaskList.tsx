@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { RemovableRow } from "@/components/lists/RemovableRow";
 import { useHeldValue } from "@/components/lists/row-hold";
@@ -74,7 +75,7 @@ export function ReviewTaskList({
 
   return (
     <>
-      <FlatList
+      <ScreenFlatList
         {...LONG_LIST_PROPS}
         {...pullToRefresh}
         data={tasks}

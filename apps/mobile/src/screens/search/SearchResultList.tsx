@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
-import { SectionList } from "react-native";
 
 import { NoSearchResults } from "@/components/feedback/NoSearchResults";
+import { ScreenSectionList } from "@/components/layout/ScreenSectionList";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { useNowMs } from "@/data/hooks/clock";
@@ -48,7 +48,7 @@ export function SearchResultList({ query }: { query: string }): ReactElement {
     return <NoSearchResults query={query} message={translate("search.noResultsMessage")} />;
   }
   return (
-    <SectionList
+    <ScreenSectionList
       stickySectionHeadersEnabled
       // Android otherwise toggles clipping when the sticky headers change, which crashes.
       removeClippedSubviews={false}

@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import { type ComponentType, memo, type ReactElement } from "react";
 
 import { Avatar } from "@/components/primitives/Avatar";
-import { useAccount } from "@/data/account/account-context";
 import { useToday } from "@/data/hooks/clock";
 import { useRow } from "@/data/hooks/rows";
+import { getOccurrenceItem } from "@/domain/schedule/items";
 import { findExcerpt } from "@/domain/search/highlight";
 import type { SearchedTableName } from "@/domain/search/search";
 import { FileIcon } from "@/features/files/FileIcon";
@@ -15,7 +15,7 @@ import { useOpenTask } from "@/features/navigation/use-open-task";
 import { TaskCheckbox } from "@/features/tasks/TaskCheckbox";
 import { TaskMetadata } from "@/features/tasks/TaskMetadata";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
-import { getDateInZone } from "@/lib/time";
+import { getDateInZone, getDayRange } from "@/lib/time";
 
 import { SearchResultRow } from "./SearchResultRow";
 
@@ -88,19 +88,21 @@ function FileResult({ rowId, query }: ResultProps): ReactElement | null {
 
 function EventResult({ rowId, query }: ResultProps): ReactElement | null {
   const formatStartDate = useFormatStartDate();
-  const { store } = useAccount();
+  const today = useToday();
+  const { timeZone } = useLocaleSettings();
   const event = useRow("events", rowId);
   if (!event) {
     return null;
   }
+  const fromMs = getDayRange(today, event.allDay ? "UTC" : timeZone).startMs;
   return (
     <SearchResultRow
       query={query}
       icon={event.recurrenceRule ? "repeat-outline" : "calendar-outline"}
       title={event.title}
       details={[event.location, event.notes]}
-      value={formatStartDate(event)}
-      onPress={() => openEventSheet(rowId, store.getNowMs())}
+      value={formatStartDate(getOccurrenceItem(event, fromMs).startMs, event.allDay)}
+      onPress={() => openEventSheet(rowId, fromMs)}
     />
   );
 }
@@ -117,16 +119,16 @@ function DiaryEntryResult({ rowId, query }: ResultProps): ReactElement | null {
       icon="time-outline"
       title={findExcerpt(entry.note, query) ?? entry.taskTitle ?? ""}
       details={[]}
-      value={formatStartDate(entry)}
+      value={formatStartDate(Date.parse(entry.start))}
       onPress={() => router.navigate(`/diary-entry/${rowId}`)}
     />
   );
 }
 
-function useFormatStartDate(): (row: { start: string; allDay?: boolean }) => string {
+function useFormatStartDate(): (startMs: number, allDay?: boolean) => string {
   const { formatRelativeDate } = useFormatters();
   const { timeZone } = useLocaleSettings();
   const today = useToday();
-  return ({ start, allDay }) =>
-    formatRelativeDate(getDateInZone(Date.parse(start), allDay ? "UTC" : timeZone), today);
+  return (startMs, allDay) =>
+    formatRelativeDate(getDateInZone(startMs, allDay ? "UTC" : timeZone), today);
 }

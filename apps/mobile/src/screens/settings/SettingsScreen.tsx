@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { LinkRow } from "@/components/lists/LinkRow";
 import { ListRow } from "@/components/lists/ListRow";
@@ -25,7 +26,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <StackScreen title={translate("more.rows.settings")}>
       <RejectionNotice table="users" rowId={user.id} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView contentContainerStyle={styles.content}>
         <NameRow />
         <LinkRow
           href="/settings/account"
@@ -48,7 +49,7 @@ export function SettingsScreen(): ReactElement {
         <LinkRow href="/sync-status" icon="sync-outline" title={translate("sync.title")} />
         <SignOutRow />
         <PrivacyPolicyLink />
-      </ScrollView>
+      </ScreenScrollView>
     </StackScreen>
   );
 }

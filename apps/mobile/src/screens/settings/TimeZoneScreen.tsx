@@ -1,8 +1,8 @@
 import { memo, type ReactElement, useDeferredValue, useState } from "react";
-import { FlatList } from "react-native";
 
 import { NoSearchResults } from "@/components/feedback/NoSearchResults";
 import { SearchField } from "@/components/inputs/SearchField";
+import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { ListRow } from "@/components/lists/ListRow";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
@@ -32,7 +32,7 @@ export function TimeZoneScreen(): ReactElement {
         value={text}
         onChangeText={setText}
       />
-      <FlatList
+      <ScreenFlatList
         {...LONG_LIST_PROPS}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

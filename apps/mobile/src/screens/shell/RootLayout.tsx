@@ -1,7 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
-import { Stack } from "expo-router";
+import { Stack, usePathname } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactElement, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -9,7 +9,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "@/components/keyboard/keyboard-layout";
 import { OverlayProvider } from "@/components/layout/OverlayProvider";
 import { AuthProvider } from "@/data/auth/AuthProvider";
-import { useAuthSession } from "@/data/auth/hooks";
+import { useAuthSession, useAuthState } from "@/data/auth/hooks";
 import { createQueryClient } from "@/data/cache/query-client";
 import { useSignedOutDisplays } from "@/features/background/use-signed-out-displays";
 import { WebShell } from "@/screens/web-shell/WebShell";
@@ -43,6 +43,10 @@ export function RootLayout(): ReactElement {
 
 function RootStack(): ReactElement {
   const isSignedIn = useAuthSession() !== null;
+  const { hasSignedIn } = useAuthState();
+  const [launchPathname] = useState(usePathname());
+  // A link to any other screen comes from an account, so it leads directly to Sign in.
+  const hasWelcome = !hasSignedIn && ["/", "/welcome"].includes(launchPathname);
   useSignedOutDisplays();
   useEffect(() => {
     hideSplashScreen();
@@ -52,6 +56,9 @@ function RootStack(): ReactElement {
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="(app)" />
+      </Stack.Protected>
+      <Stack.Protected guard={hasWelcome}>
+        <Stack.Screen name="(auth)/welcome" />
       </Stack.Protected>
       <Stack.Protected guard={!isSignedIn}>
         <Stack.Screen name="(auth)/sign-in" />

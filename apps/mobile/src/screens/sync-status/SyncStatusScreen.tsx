@@ -1,8 +1,9 @@
 import { partition } from "es-toolkit";
 import type { ReactElement } from "react";
-import { SectionList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { LabeledAction } from "@/components/buttons/Button";
+import { ScreenSectionList } from "@/components/layout/ScreenSectionList";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { ListRow } from "@/components/lists/ListRow";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
@@ -36,7 +37,7 @@ export function SyncStatusScreen(): ReactElement {
   const pullToRefresh = usePullToRefresh();
   return (
     <StackScreen title={translate("sync.title")}>
-      <SectionList
+      <ScreenSectionList
         {...LONG_LIST_PROPS}
         {...pullToRefresh}
         sections={sections}

@@ -8,15 +8,20 @@ import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useTeammates } from "@/features/team/use-teammates";
 import { spacing } from "@/theme";
 
+type SubtaskListItemProps = {
+  taskId: string;
+  /** The task whose detail is shown. A subtask of any other task names its parent. */
+  rootId: string;
+};
+
 const AVATAR_SIZE = 28;
 
 export const SubtaskListItem = memo(function SubtaskListItem({
   taskId,
-}: {
-  taskId: string;
-}): ReactElement {
-  const assigneeId = useRow("tasks", taskId)?.assigneeId;
-  const assignee = useTeammates().find((teammate) => teammate.userId === assigneeId);
+  rootId,
+}: SubtaskListItemProps): ReactElement {
+  const task = useRow("tasks", taskId);
+  const assignee = useTeammates().find((teammate) => teammate.userId === task?.assigneeId);
   const avatar = assignee && (
     <View style={styles.avatar}>
       <Avatar name={assignee.name} size={AVATAR_SIZE} />
@@ -24,7 +29,12 @@ export const SubtaskListItem = memo(function SubtaskListItem({
   );
   return (
     <RemovableRow rowId={taskId}>
-      <TaskListItem taskId={taskId} isNested trailing={avatar} />
+      <TaskListItem
+        taskId={taskId}
+        isNested
+        showParent={task?.parentId !== rootId}
+        trailing={avatar}
+      />
     </RemovableRow>
   );
 });

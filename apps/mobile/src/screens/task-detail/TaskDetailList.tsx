@@ -11,8 +11,8 @@ import { useCurrentUser, useTable, useTableSelector } from "@/data/hooks/rows";
 import { usePullToRefresh } from "@/data/hooks/sync";
 import { listThread } from "@/domain/comments/comments";
 import type { Task, TaskComment } from "@/domain/tables/rows";
+import { listChecklistTasks } from "@/domain/task-detail/checklist";
 import { isTaskOwner } from "@/domain/tasks/permissions";
-import { listVisibleSubtasks } from "@/domain/tasks/visible-tasks";
 import { useCommentReveal } from "@/features/comments/comment-reveal";
 import { CommentInput } from "@/features/comments/CommentInput";
 import { CommentListItem } from "@/features/comments/CommentListItem";
@@ -43,7 +43,7 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
   const userId = useCurrentUser().id;
   const pullToRefresh = usePullToRefresh();
   const comments = listThread(useTable("comments"), task.id);
-  const subtasks = useTableSelector(({ tasks }) => listVisibleSubtasks(tasks, userId, task.id));
+  const subtasks = useTableSelector(({ tasks }) => listChecklistTasks(tasks, userId, task.id));
   const [doneSubtasks, openSubtasks] = partition(
     useHeldValue(subtasks),
     ({ status }) => status === "done",
@@ -65,7 +65,7 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
   function renderItem({ item }: { item: DetailItem }): ReactElement | null {
     switch (item.kind) {
       case "subtask":
-        return <SubtaskListItem taskId={item.id} />;
+        return <SubtaskListItem taskId={item.id} rootId={task.id} />;
       case "addSubtask":
         return isTaskOwner(task, userId) ? <AddSubtaskRow parentId={task.id} /> : null;
       case "doneSubtasks":

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
-import { MiniCalendar } from "@/components/dates/MiniCalendar";
+import { getVisibleWeeks, MiniCalendar } from "@/components/dates/MiniCalendar";
 import type { GridCell } from "@/components/drag/grid-geometry";
 import { useDropGrid } from "@/components/drag/use-drop-grid";
 import { DockedPanel } from "@/components/overlays/DockedPanel";
@@ -12,8 +13,12 @@ import { useRunAction } from "@/features/actions/use-run-action";
 import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
 import { useSchedule } from "@/features/schedule/use-schedule";
 import { useFormatters, useTranslate } from "@/i18n";
-import { addDays, type CalendarDate, DAYS_PER_WEEK, getMonthWeeks } from "@/lib/time";
+import { addDays, type CalendarDate, DAYS_PER_WEEK } from "@/lib/time";
 import { createThemedStyles, sizes, spacing } from "@/theme";
+
+/** In a shorter window, a whole month would leave room for fewer than three tasks. */
+const MIN_MONTH_WINDOW_HEIGHT = 760;
+const SHORT_WINDOW_WEEK_COUNT = 2;
 
 /** The lower half of the split layout. A task dropped on a day is scheduled there. */
 export function CalendarPanel(): ReactElement {
@@ -26,7 +31,9 @@ export function CalendarPanel(): ReactElement {
   const [month, setMonth] = useState(today);
   const [tappedDate, setTappedDate] = useState<CalendarDate | null>(null);
 
-  const { startDate, weekCount } = getMonthWeeks(month, user.firstDayOfWeek);
+  const isShortWindow = useWindowDimensions().height < MIN_MONTH_WINDOW_HEIGHT;
+  const visibleWeekCount = isShortWindow ? SHORT_WINDOW_WEEK_COUNT : undefined;
+  const { startDate, weekCount } = getVisibleWeeks(month, user.firstDayOfWeek, visibleWeekCount);
   const days = useSchedule(startDate, weekCount * DAYS_PER_WEEK);
   const busyDates = new Set(days.filter((day) => day.blocks.length > 0).map((day) => day.date));
 
@@ -53,6 +60,7 @@ export function CalendarPanel(): ReactElement {
         today={today}
         selectedDate={today}
         month={month}
+        visibleWeekCount={visibleWeekCount}
         onMonthChange={setMonth}
         markedDates={busyDates}
         highlightedDate={hover ? getCellDate(hover.cell) : tappedDate}

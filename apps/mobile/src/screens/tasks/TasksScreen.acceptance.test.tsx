@@ -21,7 +21,7 @@ test("a subtask is nested in Tree view and listed in Flat view", async () => {
   const { user } = await renderApp({ route: "/tasks" });
   await user.press(screen.getByLabelText("Add task"));
   await submitQuickAdd(user, "A");
-  await user.press(screen.getByText("No parent"));
+  await user.press(screen.getByText("Subtask of…"));
   await user.press(await screen.findByText("A"));
   await submitQuickAdd(user, "A1");
   await closeSheet(user);

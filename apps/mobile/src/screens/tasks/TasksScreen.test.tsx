@@ -151,12 +151,20 @@ describe("a task that the server's limit rejects", () => {
 
 describe("a context filter", () => {
   const data = {
-    contexts: [buildContext({ id: "work" })],
+    contexts: [buildContext({ id: "work", name: "Office" })],
     tasks: buildOutline(["At work", "Elsewhere"], { "At work": { contextId: "work" } }),
   };
 
+  async function renderFilteredTasks() {
+    const app = await renderApp({ route: "/tasks", ...data });
+    await app.user.press(screen.getByLabelText("Context"));
+    await app.user.press(screen.getByText("Office"));
+    await closeSheet(app.user);
+    return app;
+  }
+
   test("survives a restart", async () => {
-    const { server, unmount } = await renderApp({ route: "/tasks?contextId=work", ...data });
+    const { server, unmount } = await renderFilteredTasks();
 
     unmount();
     await renderApp({ route: "/tasks", server });
@@ -165,7 +173,7 @@ describe("a context filter", () => {
   });
 
   test("keeps a task added under it visible", async () => {
-    const { user } = await renderApp({ route: "/tasks?contextId=work", ...data });
+    const { user } = await renderFilteredTasks();
 
     await user.press(screen.getByLabelText("Add task"));
     await submitQuickAdd(user, "New");

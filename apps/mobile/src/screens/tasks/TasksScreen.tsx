@@ -27,7 +27,6 @@ import { TaskFilterBar } from "./TaskFilterBar";
 import { TaskList } from "./TaskList";
 import { TasksEmptyState } from "./TasksEmptyState";
 import { UpcomingTab } from "./UpcomingTab";
-import { useContextParameter } from "./use-context-parameter";
 import { useMoveTasks } from "./use-move-tasks";
 import { useSelection } from "./use-selection";
 import { useTaskListRows } from "./use-task-list-rows";
@@ -45,7 +44,6 @@ export function TasksScreen(): ReactElement {
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
   const [moveMenuTaskId, setMoveMenuTaskId] = useState<string | null>(null);
   const listRef = useRef<FlatList<TaskListRow>>(null);
-  useContextParameter(settings);
 
   const { tab, options, updateOptions, filter } = settings;
   const isUpcoming = tab === "upcoming";

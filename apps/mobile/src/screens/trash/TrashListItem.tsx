@@ -2,7 +2,8 @@ import { memo, type ReactElement } from "react";
 
 import { Button } from "@/components/buttons/Button";
 import { ListRow } from "@/components/lists/ListRow";
-import { useHasPendingChange, useRejection } from "@/data/hooks/rows";
+import { Text } from "@/components/primitives/Text";
+import { useHasPendingChange, useRejection, useRow } from "@/data/hooks/rows";
 import { countDaysUntilPurge, TRASH_RETENTION_DAYS, type TrashEntry } from "@/domain/tasks/trash";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { RetryButton } from "@/features/errors/RetryButton";
@@ -20,6 +21,7 @@ export const TrashListItem = memo(function TrashListItem({
 }: TrashListItemProps): ReactElement {
   const translate = useTranslate();
   const rejectedChange = useRejection("tasks", task.id);
+  const parentTitle = useRow("tasks", task.parentId)?.title;
   // Retention starts when the server stores the deletion.
   const remainingDayCount = useHasPendingChange("tasks", task.id)
     ? TRASH_RETENTION_DAYS
@@ -52,7 +54,14 @@ export const TrashListItem = memo(function TrashListItem({
         rejectedChange ? (
           <RejectionReason change={rejectedChange} />
         ) : (
-          <MetadataLine items={items} />
+          <>
+            {parentTitle !== undefined && (
+              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                {translate("tasks.metadata.parent", { title: parentTitle })}
+              </Text>
+            )}
+            <MetadataLine items={items} />
+          </>
         )
       }
       trailing={rejectedChange ? <RetryButton change={rejectedChange} /> : restoreButton}

@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { RemovableRow } from "@/components/lists/RemovableRow";
@@ -28,7 +29,7 @@ export function TrashScreen(): ReactElement {
 
   return (
     <StackScreen title={translate("trash.title")}>
-      <FlatList
+      <ScreenFlatList
         {...LONG_LIST_PROPS}
         data={entries}
         keyExtractor={(entry) => entry.task.id}

@@ -45,3 +45,11 @@ test("a subtask returns to its parent after an undone restore", async () => {
 
   expect(server.getRow("tasks", "Step")).toMatchObject({ parentId: "Project", deletedAt: null });
 });
+
+test("a deleted subtask names its project", async () => {
+  const tasks = buildOutline(["Trip", "  Pack"], { Pack: { deletedAt: formatInstant(NOW_MS) } });
+
+  await renderApp({ route: "/trash", tasks });
+
+  expect(screen.getByText("Subtask of Trip")).toBeOnTheScreen();
+});

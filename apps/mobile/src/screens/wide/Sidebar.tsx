@@ -1,4 +1,4 @@
-import { useSegments } from "expo-router";
+import { usePathname, useSegments } from "expo-router";
 import type { ReactElement } from "react";
 import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,7 +10,6 @@ import { Logo } from "@/components/primitives/Logo";
 import { Text } from "@/components/primitives/Text";
 import { useTable } from "@/data/hooks/rows";
 import { getContextTree } from "@/domain/contexts/context-tree";
-import { useItemFilter } from "@/features/filters/use-item-filter";
 import { useUnreadCount } from "@/features/messages/use-unread-count";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, sizes, spacing } from "@/theme";
@@ -33,17 +32,9 @@ export function Sidebar({ width }: { width: number }): ReactElement {
   const segments: string[] = useSegments();
   const contextNodes = getContextTree(useTable("contexts")).nodes;
   const unreadCount = useUnreadCount();
-  const [filter, setFilter] = useItemFilter("tasks");
+  const pathname = usePathname();
 
   const activeHref = findActiveDestination(segments)?.href;
-  const filteredContextId = filter.contextIds.length === 1 ? filter.contextIds[0] : undefined;
-  const activeContextId = activeHref === "/tasks" ? filteredContextId : undefined;
-
-  function clearContextFilter(): void {
-    if (filteredContextId) {
-      setFilter({ ...filter, contextIds: [] });
-    }
-  }
 
   function renderDestination({ href, isTab, icon, labelKey }: Destination): ReactElement {
     return (
@@ -53,9 +44,8 @@ export function Sidebar({ width }: { width: number }): ReactElement {
         isTab={isTab}
         icon={icon}
         label={translate(labelKey)}
-        isActive={href === activeHref && !activeContextId}
+        isActive={href === activeHref}
         trailing={href === "/messages" && <CountBadge count={unreadCount} />}
-        onPress={href === "/tasks" ? clearContextFilter : undefined}
       />
     );
   }
@@ -75,12 +65,12 @@ export function Sidebar({ width }: { width: number }): ReactElement {
         keyExtractor={({ row }) => row.id}
         renderItem={({ item: { row, depth } }) => (
           <SidebarLink
-            href={{ pathname: "/tasks", params: { contextId: row.id } }}
-            isTab
+            href={`/context/${row.id}`}
+            isTab={false}
             leading={<Dot color={row.color} />}
             label={row.name}
             depth={depth}
-            isActive={row.id === activeContextId}
+            isActive={pathname === `/context/${row.id}`}
           />
         )}
         ListHeaderComponent={

@@ -10,6 +10,7 @@ import { TabScreen } from "@/components/layout/TabScreen";
 import { useToday } from "@/data/hooks/clock";
 import { useDevicePreference } from "@/data/hooks/use-device-preference";
 import { PlanDaySheet } from "@/features/day-plan/PlanDaySheet";
+import { SetupCard } from "@/features/onboarding/SetupCard";
 import { useFormatDayName } from "@/features/planning/use-format-day-name";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
 import { useSelectedDate } from "@/features/schedule/use-selected-date";
@@ -103,6 +104,7 @@ export function WorkingDayScreen(): ReactElement {
           onSelect={selectDate}
         />
         <DayProgressLine progress={progress} plannedMinutes={plannedMinutes} />
+        <SetupCard />
         <DayNoticeBar key={date} notice={notice} onReplan={() => setIsPlanOpen(true)} />
         <PeriodSwipe startDate={date} onSwipe={(dayCount) => selectDate(addDays(date, dayCount))}>
           <DayColumns
