@@ -41,6 +41,7 @@ export function buildUser(overrides: Partial<User> = {}): User {
     maxFileBytes: 50 * 1024 ** 2,
     rowLimit: 200_000,
     textLimitBytes: 50 * 1024 ** 2,
+    maxExportBytes: 250 * 1024 ** 2,
     updatedAt: CREATED_AT,
     ...overrides,
   };

@@ -16,7 +16,7 @@ from daybranch.auth.sessions import decode_token
 from daybranch.core.error_codes import ErrorCode
 from daybranch.core.errors import UnauthorizedError
 from daybranch.core.units import KILOBYTE, MEGABYTE
-from daybranch.schemas.limits import MAX_FILE_BYTES, MAX_IMPORT_BYTES
+from daybranch.schemas.limits import MAX_FILE_BYTES, PREMIUM_LIMITS, Limits
 
 MULTIPART_OVERHEAD_BYTES = 64 * KILOBYTE
 
@@ -29,13 +29,18 @@ class BodyLimit:
     """The allowance for multipart framing. The route checks the exact file size."""
 
 
+def build_import_limit(limits: Limits) -> BodyLimit:
+    return BodyLimit(limits.max_export_bytes, ErrorCode.IMPORT_TOO_LARGE, MULTIPART_OVERHEAD_BYTES)
+
+
 DEFAULT_LIMIT = BodyLimit(64 * KILOBYTE)
 LIMITS_BY_PATH_PATTERN = {
     r"/sync$": BodyLimit(10 * MEGABYTE),
     r"/files/[^/]+/versions$": BodyLimit(
         MAX_FILE_BYTES, ErrorCode.FILE_TOO_LARGE, MULTIPART_OVERHEAD_BYTES
     ),
-    r"/imports$": BodyLimit(MAX_IMPORT_BYTES, ErrorCode.IMPORT_TOO_LARGE, MULTIPART_OVERHEAD_BYTES),
+    # `ImportRoute` lowers this to the limit of the caller's plan.
+    r"/imports$": build_import_limit(PREMIUM_LIMITS),
 }
 
 
@@ -61,23 +66,13 @@ class BodyLimitMiddleware:
 
         limit = _find_limit(scope["path"])
         headers = Headers(scope=scope)
-        max_body_bytes = limit.max_bytes + limit.overhead_bytes
-        declared_bytes = int(headers.get("content-length", "0"))
-        received_bytes = 0
 
-        async def receive_within_limit() -> Message:
-            nonlocal received_bytes
-            if declared_bytes > max_body_bytes:
-                raise BodyTooLargeError(limit)
+        async def receive_if_signed() -> Message:
             if limit is not DEFAULT_LIMIT:
                 self._check_token_signature(headers)
-            message = await receive()
-            received_bytes += len(message.get("body", b""))
-            if received_bytes > max_body_bytes:
-                raise BodyTooLargeError(limit)
-            return message
+            return await receive()
 
-        await self.app(scope, receive_within_limit, send)
+        await self.app(scope, limit_body(receive_if_signed, headers, limit), send)
 
     def _check_token_signature(self, headers: Headers) -> None:
         """Rejects an unsigned token before the body is spooled to disk."""
@@ -86,6 +81,25 @@ class BodyLimitMiddleware:
             decode_token(token, self._secret_key)
         except UnauthorizedError as error:
             raise HTTPException(error.status, error.detail, error.headers) from error
+
+
+def limit_body(receive: Receive, headers: Headers, limit: BodyLimit) -> Receive:
+    """Returns a `receive` that raises `BodyTooLargeError` for a body over `limit`."""
+    max_body_bytes = limit.max_bytes + limit.overhead_bytes
+    declared_bytes = int(headers.get("content-length", "0"))
+    received_bytes = 0
+
+    async def receive_within_limit() -> Message:
+        nonlocal received_bytes
+        if declared_bytes > max_body_bytes:
+            raise BodyTooLargeError(limit)
+        message = await receive()
+        received_bytes += len(message.get("body", b""))
+        if received_bytes > max_body_bytes:
+            raise BodyTooLargeError(limit)
+        return message
+
+    return receive_within_limit
 
 
 def _find_limit(path: str) -> BodyLimit:

@@ -7,10 +7,9 @@ from pydantic import TypeAdapter, model_validator
 
 from daybranch.files.uploads import Upload
 from daybranch.schemas.base import ApiModel
-from daybranch.schemas.files import FileName
+from daybranch.schemas.files import MIME_TYPE_PATTERN, FileName
 
 DEFAULT_MIME_TYPE = "application/octet-stream"
-MIME_TYPE_PATTERN = re.compile(r"[a-z0-9][a-z0-9!#$&^_.+-]{0,126}/[a-z0-9][a-z0-9!#$&^_.+-]{0,126}")
 
 _file_name_adapter: TypeAdapter[str] = TypeAdapter(FileName)
 

@@ -51,6 +51,8 @@ class ErrorCode(StrEnum):
     IMPORT_TOO_LARGE = auto()
     IMPORT_TOO_MANY_ITEMS = auto()
     IMPORT_TIMEOUT = auto()
+    IMPORT_PARTIAL_EXPORT = auto()
+    RESTORE_RUNNING = auto()
 
     CALENDAR_LIMIT = auto()
     CALENDAR_ADDRESS_INVALID = auto()

@@ -21,10 +21,12 @@ RESERVATION_TIMEOUT = timedelta(hours=1)
 logger = structlog.get_logger()
 
 
-async def reserve_storage_path(session: AsyncSession, *, now: datetime) -> str:
-    """Commits a new path. Unless it is claimed, it is deleted after `RESERVATION_TIMEOUT`."""
+async def reserve_storage_path(
+    session: AsyncSession, *, now: datetime, duration: timedelta = RESERVATION_TIMEOUT
+) -> str:
+    """Commits a new path. Unless it is claimed, it is deleted after `duration`."""
     storage_path = uuid4().hex
-    session.add(StorageDeletion(storage_path=storage_path, due_at=now + RESERVATION_TIMEOUT))
+    session.add(StorageDeletion(storage_path=storage_path, due_at=now + duration))
     await session.commit()
     return storage_path
 

@@ -30,6 +30,10 @@ class UnsupportedFormatError(ImportFileError):
     code = ErrorCode.IMPORT_UNRECOGNIZED
 
 
+class PartialExportError(ImportFileError):
+    code = ErrorCode.IMPORT_PARTIAL_EXPORT
+
+
 class SpreadsheetFormatError(ImportFileError):
     code = ErrorCode.IMPORT_SPREADSHEET
 

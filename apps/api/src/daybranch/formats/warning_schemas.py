@@ -9,6 +9,13 @@ class ImportWarningCode(StrEnum):
 
     SEVERAL_PEOPLE = auto()
     EVENT_REMOVED = auto()
+    NEWER_EXPORT = auto()
+    ROW_INVALID = auto()
+    FILE_MISSING = auto()
+    FOREIGN_ROW = auto()
+    SUBSCRIPTION_SKIPPED = auto()
+    ASSIGNMENT_REMOVED = auto()
+    CURRENCY_DIFFERS = auto()
     FILE_SKIPPED = auto()
     ITEM_UNREADABLE = auto()
     ITEM_UNSUPPORTED = auto()
@@ -31,6 +38,7 @@ class ImportWarningCode(StrEnum):
     DATE_INFERRED = auto()
     CONTACT_MERGED = auto()
     UPDATED = auto()
+    TASK_IN_TRASH = auto()
     DUPLICATE = auto()
 
 

@@ -6,14 +6,14 @@ from dataclasses import dataclass
 from typing import NamedTuple, TypeVarTuple
 from uuid import UUID, uuid5
 
-from sqlalchemy import Row, Select, func, select
+from sqlalchemy import ColumnElement, Row, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.changes.tables import TABLES_BY_MODEL
 from daybranch.db.filters import build_exists_filter, build_id_filter
 from daybranch.formats.batch import ImportBatch
 from daybranch.imports.row_ids import Link, RowIds
-from daybranch.models.base import Fields, OwnedModel
+from daybranch.models.base import Fields, OwnedModel, SyncedModel
 from daybranch.models.contact import Contact
 from daybranch.models.context import Context
 from daybranch.models.diary_entry import DiaryEntry
@@ -56,7 +56,8 @@ async def load_account_state(
     async def load_row_ids(model: type[OwnedModel], *, is_needed: bool) -> RowIds:
         ids = RowIds(uuid5(key_namespace, TABLES_BY_MODEL[model].name))
         if is_needed:
-            await _fill_row_ids(session, user_id, model, ids)
+            is_live = (model.owner_id == user_id) & model.deleted_at.is_(None)
+            await fill_row_ids(session, user_id, model, ids, is_live)
         return ids
 
     contexts = await session.scalars(select(Context).filter_by(owner_id=user_id, deleted_at=None))
@@ -84,7 +85,7 @@ async def load_account_state(
 
 
 async def load_stored_rows(
-    session: AsyncSession, model: type[OwnedModel], row_ids: Iterable[UUID]
+    session: AsyncSession, model: type[SyncedModel], row_ids: Iterable[UUID]
 ) -> dict[UUID, Fields]:
     """Returns every column of each row, by id."""
     unique_ids = list(set(row_ids))
@@ -105,7 +106,7 @@ async def load_series_row_ids(
     return set(await session.scalars(statement.where(build_id_filter(Event.series_id, series_ids))))
 
 
-async def _stream_results(
+async def stream_results(
     session: AsyncSession, statement: Select[*Columns]
 ) -> AsyncIterator[Row[*Columns]]:
     result = await session.stream(statement.execution_options(yield_per=_LOAD_CHUNK_SIZE))
@@ -114,38 +115,38 @@ async def _stream_results(
             yield row
 
 
-async def _fill_row_ids(
-    session: AsyncSession, user_id: UUID, model: type[OwnedModel], ids: RowIds
+async def fill_row_ids(
+    session: AsyncSession,
+    user_id: UUID,
+    model: type[SyncedModel],
+    ids: RowIds,
+    live_filter: ColumnElement[bool],
 ) -> None:
-    live_rows = select(model.id).filter_by(owner_id=user_id, deleted_at=None)
-    ids.live_ids = {row_id async for (row_id,) in _stream_results(session, live_rows)}
+    """`live_filter` selects the rows of `user_id` that an item can be matched to."""
+    live_rows = select(model.id).where(live_filter)
+    ids.live_ids = {row_id async for (row_id,) in stream_results(session, live_rows)}
 
     in_table = {"user_id": user_id, "table_name": TABLES_BY_MODEL[model].name}
-    is_live = build_exists_filter(
-        model,
-        model.id == SyncIndexEntry.row_id,
-        model.owner_id == user_id,
-        model.deleted_at.is_(None),
-    )
+    is_live = build_exists_filter(model, model.id == SyncIndexEntry.row_id, live_filter)
     other_rows = select(SyncIndexEntry.row_id).filter_by(**in_table).where(~is_live)
-    ids.reserved_ids = {row_id async for (row_id,) in _stream_results(session, other_rows)}
+    ids.reserved_ids = {row_id async for (row_id,) in stream_results(session, other_rows)}
 
     links = select(ImportLink.key_hash, ImportLink.row_id, ImportLink.linked_at)
-    async for key_hash, row_id, linked_at in _stream_results(session, links.filter_by(**in_table)):
+    async for key_hash, row_id, linked_at in stream_results(session, links.filter_by(**in_table)):
         if row_id in ids.live_ids:
             ids.links[key_hash] = Link(row_id, linked_at)
 
 
 async def _load_parent_ids(session: AsyncSession, user_id: UUID) -> dict[UUID, UUID | None]:
     tasks = select(Task.id, Task.parent_id).filter_by(owner_id=user_id, deleted_at=None)
-    subtasks = _stream_results(session, tasks.where(Task.parent_id.is_not(None)))
+    subtasks = stream_results(session, tasks.where(Task.parent_id.is_not(None)))
     return {task_id: parent_id async for task_id, parent_id in subtasks}
 
 
 async def _load_context_ids(session: AsyncSession, user_id: UUID) -> dict[str, set[UUID | None]]:
     tasks = select(Task.title, Task.context_id).filter_by(owner_id=user_id, deleted_at=None)
     context_ids_by_title = defaultdict(set)
-    async for title, context_id in _stream_results(session, tasks):
+    async for title, context_id in stream_results(session, tasks):
         context_ids_by_title[title].add(context_id)
     return context_ids_by_title
 
@@ -160,5 +161,5 @@ async def _load_contact_outlines(
     )
     return {
         contact_id: ContactOutline(name, phones, emails)
-        async for contact_id, name, phones, emails in _stream_results(session, contacts)
+        async for contact_id, name, phones, emails in stream_results(session, contacts)
     }

@@ -1,21 +1,19 @@
-"""Reads the ZIP files that Google, Todoist and Daybranch export."""
+"""Reads the ZIP files that other apps export, and workbooks."""
 
-import zlib
 from collections.abc import Iterator
 from contextlib import contextmanager
 from io import BytesIO
 from pathlib import PurePosixPath
-from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, ZipInfo
+from zipfile import ZipFile, ZipInfo
 
 from daybranch.formats.batch import ImportBatch
-from daybranch.formats.conventions import DATA_FILE_NAME, IMPORTABLE_FILE_NAMES
-from daybranch.formats.errors import MalformedFileError, SpreadsheetFormatError
+from daybranch.formats.errors import SpreadsheetFormatError
 from daybranch.formats.limits import check_item_count
 from daybranch.formats.todo_txt import has_todo_txt_name
 from daybranch.formats.warning_log import WarningLog
 from daybranch.formats.warning_schemas import ImportWarningCode
+from daybranch.formats.zip_files import ZIP_SIGNATURE, is_readable_member, translate_zip_errors
 
-_ZIP_SIGNATURE = b"PK\x03\x04"
 _UTF8_NAME_FLAG = 0x800
 _IMPORTABLE_SUFFIXES = {".csv", ".tsv", ".xlsx", ".ics", ".vcf", ".json"}
 # Excel, OpenDocument and Numbers files are ZIP archives too.
@@ -24,7 +22,7 @@ _OTHER_SPREADSHEET_MEMBERS = {"xl/workbook.bin", "content.xml", "Index/Document.
 
 
 def is_archive(content: bytes) -> bool:
-    return content.startswith(_ZIP_SIGNATURE)
+    return content.startswith(ZIP_SIGNATURE)
 
 
 def is_workbook(content: bytes) -> bool:
@@ -38,7 +36,7 @@ def decompress_archive(content: bytes, batch: ImportBatch) -> bytes:
     """Returns an uncompressed copy of `content`, which a library cannot inflate past the limit."""
     output = BytesIO()
     with _open_archive(content) as archive, ZipFile(output, "w") as copy:
-        members = [member for member in archive.infolist() if _is_readable(member)]
+        members = [member for member in archive.infolist() if is_readable_member(member)]
         for name, member_content in dict(_read_members(archive, members, batch)).items():
             copy.writestr(ZipInfo(name), member_content)
     return output.getvalue()
@@ -58,19 +56,10 @@ def _read_members(
     return [(_decode_name(member), _read_member(archive, member)) for member in members]
 
 
-def _is_readable(member: ZipInfo) -> bool:
-    # `zipfile` does not bound the output of the other compression methods.
-    return member.compress_type in {ZIP_STORED, ZIP_DEFLATED}
-
-
 @contextmanager
 def _open_archive(content: bytes) -> Iterator[ZipFile]:
-    try:
-        with ZipFile(BytesIO(content)) as archive:
-            yield archive
-    # `zipfile` raises `RuntimeError` for an encrypted member.
-    except (BadZipFile, EOFError, RuntimeError, ValueError, zlib.error) as error:
-        raise MalformedFileError(f"the ZIP archive cannot be read: {error}") from error
+    with translate_zip_errors(), ZipFile(BytesIO(content)) as archive:
+        yield archive
 
 
 def _decode_name(member: ZipInfo) -> str:
@@ -89,8 +78,6 @@ def _select_members(archive: ZipFile, warnings: WarningLog) -> list[ZipInfo]:
     names = set(archive.namelist())
     if names & _OTHER_SPREADSHEET_MEMBERS:
         raise SpreadsheetFormatError("the workbook is not in the .xlsx format")
-    # A Daybranch export also contains the user's uploads, which may be CSV files themselves.
-    is_own_export = names >= {DATA_FILE_NAME, *IMPORTABLE_FILE_NAMES}
 
     members = []
     for member in archive.infolist():
@@ -98,10 +85,8 @@ def _select_members(archive: ZipFile, warnings: WarningLog) -> list[ZipInfo]:
         if member.is_dir() or path.name.startswith("."):
             continue
         if (
-            (path.suffix.lower() in _IMPORTABLE_SUFFIXES or has_todo_txt_name(path.name))
-            and _is_readable(member)
-            and (not is_own_export or member.filename in IMPORTABLE_FILE_NAMES)
-        ):
+            path.suffix.lower() in _IMPORTABLE_SUFFIXES or has_todo_txt_name(path.name)
+        ) and is_readable_member(member):
             members.append(member)
         else:
             warnings.add(ImportWarningCode.FILE_SKIPPED, _decode_name(member))

@@ -22,7 +22,7 @@ class ContextPlan:
     def __init__(self, contexts: Sequence[Context]) -> None:
         self.rows: list[Fields] = []
         self._contexts = {
-            (context.parent_id, _normalize_name(context.name)): _KnownContext(
+            (context.parent_id, normalize_context_name(context.name)): _KnownContext(
                 context.id, context.color
             )
             for context in contexts
@@ -49,7 +49,7 @@ class ContextPlan:
     def _resolve_path(self, path: ContextPath) -> UUID | None:
         context: _KnownContext | None = None
         for name in path:
-            key = (context.id if context else None, _normalize_name(name))
+            key = (context.id if context else None, normalize_context_name(name))
             if key not in self._contexts:
                 self._contexts[key] = self._add_row(name, parent=context)
             context = self._contexts[key]
@@ -70,5 +70,5 @@ class ContextPlan:
         return context
 
 
-def _normalize_name(name: str) -> str:
+def normalize_context_name(name: str) -> str:
     return unicodedata.normalize("NFKC", name).casefold()

@@ -1,5 +1,7 @@
+from http import HTTPStatus
+
 from daybranch.core.error_codes import ErrorCode
-from daybranch.core.errors import ForbiddenError
+from daybranch.core.errors import ApiError, ForbiddenError
 from daybranch.formats.errors import ImportFileError
 
 
@@ -9,3 +11,8 @@ class ImportTimeoutError(ImportFileError):
 
 class OpenTaskLimitError(ForbiddenError):
     code = ErrorCode.OPEN_TASK_LIMIT
+
+
+class RestoreRunningError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = ErrorCode.RESTORE_RUNNING

@@ -12,8 +12,8 @@ from daybranch.changes.write_context import WriteContext
 from daybranch.db.batches import iterate_batches
 from daybranch.db.filters import build_exists_filter, build_id_filter
 from daybranch.imports.plan import ImportPlan
-from daybranch.imports.table_plan import TablePlan
-from daybranch.models.base import Fields, OwnedModel
+from daybranch.imports.row_ids import RowIds
+from daybranch.models.base import Fields, OwnedModel, SyncedModel
 from daybranch.models.context import Context
 from daybranch.models.import_link import ImportLink
 
@@ -27,9 +27,7 @@ async def write_plan(write: WriteContext, plan: ImportPlan) -> None:
             is_removed = build_id_filter(table.model.id, table.removed_ids)
             deletion = {"deleted_at": write.now}
             await update_matching_rows(write, table.model, is_removed, deletion, write.now)
-        if table.ids.new_links:
-            await _delete_purged_links(write, table.model)
-            await _store_links(write, table)
+        await store_links(write, table.model, table.ids)
 
 
 async def insert_rows(write: WriteContext, model: type[OwnedModel], rows: list[Fields]) -> None:
@@ -58,7 +56,7 @@ async def update_rows(
         write.mark_changed(model, (fields["id"] for fields in chunk))
 
 
-async def _delete_purged_links(write: WriteContext, model: type[OwnedModel]) -> None:
+async def _delete_purged_links(write: WriteContext, model: type[SyncedModel]) -> None:
     await write.session.execute(
         delete(ImportLink)
         .filter_by(user_id=write.user.id, table_name=TABLES_BY_MODEL[model].name)
@@ -66,11 +64,14 @@ async def _delete_purged_links(write: WriteContext, model: type[OwnedModel]) -> 
     )
 
 
-async def _store_links(write: WriteContext, table: TablePlan) -> None:
-    links = table.ids.new_links
+async def store_links(write: WriteContext, model: type[SyncedModel], ids: RowIds) -> None:
+    links = ids.new_links
+    if not links:
+        return
+    await _delete_purged_links(write, model)
     values = select(
         literal(write.user.id),
-        literal(TABLES_BY_MODEL[table.model].name.value),
+        literal(TABLES_BY_MODEL[model].name.value),
         func.unnest(literal(list(links.keys()), ARRAY(Uuid))),
         func.unnest(literal(list(links.values()), ARRAY(Uuid))),
         literal(write.now, ImportLink.linked_at.type),

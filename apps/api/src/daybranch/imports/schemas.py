@@ -1,6 +1,9 @@
 from enum import StrEnum, auto
+from uuid import UUID
 
+from daybranch.core.error_codes import ErrorCode
 from daybranch.formats.warning_schemas import ImportWarningGroup
+from daybranch.models.restore import RestoreStatus
 from daybranch.schemas.base import ApiModel
 
 
@@ -19,20 +22,43 @@ class ImportFormat(StrEnum):
     TIME_ENTRIES = auto()
     CONTACT_CSV = auto()
     ARCHIVE = auto()
+    DAYBRANCH = auto()
 
 
 class ImportCounts(ApiModel):
-    tasks: int
-    events: int
-    contacts: int
-    diary_entries: int
-    contexts: int
+    tasks: int = 0
+    events: int = 0
+    contacts: int = 0
+    diary_entries: int = 0
+    contexts: int = 0
+    comments: int = 0
+    files: int = 0
+    settings: int = 0
+
+    @property
+    def total(self) -> int:
+        return sum(count for _, count in self)
 
 
 class OpenTaskLimitNotice(ApiModel):
     limit: int
     current_count: int
     imported_count: int
+
+
+class StorageLimitName(StrEnum):
+    """The value is the field of the user row that holds the limit."""
+
+    FILES = "storageLimitBytes"
+    ROWS = "rowLimit"
+    TEXT = "textLimitBytes"
+
+
+class StorageLimitNotice(ApiModel):
+    name: StorageLimitName
+    limit: int
+    total: int
+    """The account's usage after the import."""
 
 
 class ImportResult(ApiModel):
@@ -48,3 +74,16 @@ class ImportResult(ApiModel):
     warnings: list[ImportWarningGroup]
     exceeded_open_task_limit: OpenTaskLimitNotice | None
     """Set in a dry run if the import would exceed the open task limit."""
+    exceeded_storage_limits: list[StorageLimitNotice]
+    """Filled in the dry run of a Daybranch export."""
+    restore_id: UUID | None = None
+    """Set in the dry run of a Daybranch export that would change something."""
+
+
+class RestoreRead(ApiModel):
+    status: RestoreStatus
+    completed_count: int
+    total_count: int
+    """Bytes while files are copied, and rows while those are written. 0 if it is unknown."""
+    result: ImportResult | None
+    error_code: ErrorCode | None

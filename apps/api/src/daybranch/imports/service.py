@@ -1,4 +1,7 @@
+import asyncio
 from datetime import datetime
+from os import SEEK_END
+from typing import BinaryIO
 from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -6,19 +9,56 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from daybranch.changes.write_context import WriteContext, run_write
 from daybranch.core.worker_process import TIMEOUT_SECONDS, run_in_worker_process
 from daybranch.formats.batch import ImportBatch, ParseOptions
+from daybranch.formats.export_archive import open_export_archive
 from daybranch.formats.limits import check_byte_count
-from daybranch.imports.errors import ImportTimeoutError, OpenTaskLimitError
+from daybranch.imports.account_limits import check_account_limits, find_exceeded_task_limit
+from daybranch.imports.errors import ImportTimeoutError
 from daybranch.imports.plan import ImportPlan, plan_import
 from daybranch.imports.plan_writer import write_plan
-from daybranch.imports.schemas import ImportCounts, ImportFormat, ImportResult, OpenTaskLimitNotice
+from daybranch.imports.restore.background import discard_restores, store_export
+from daybranch.imports.restore.progress import Progress
+from daybranch.imports.restore.service import preview_restore, restore_export
+from daybranch.imports.schemas import ImportCounts, ImportFormat, ImportResult
 from daybranch.imports.task_plan import count_opened_tasks
 from daybranch.imports.upload import parse_upload
 from daybranch.models.user import User
-from daybranch.schemas.limits import get_limits
-from daybranch.tasks.service import count_open_tasks
+from daybranch.storage.file_storage import FileStorage
 
 
 async def import_file(
+    session: AsyncSession,
+    storage: FileStorage,
+    user: User,
+    file: BinaryIO,
+    file_name: str,
+    *,
+    is_dry_run: bool,
+    now: datetime,
+) -> ImportResult:
+    """Adds and updates the items of `file` atomically. With `is_dry_run`, changes none."""
+    archive = await asyncio.to_thread(open_export_archive, file)
+    if archive is None:
+        content = await asyncio.to_thread(_read_content, file)
+        return await _import_items(
+            session, user, content, file_name, is_dry_run=is_dry_run, now=now
+        )
+
+    await discard_restores(session, storage, user.id, now=now)
+    if not is_dry_run:
+        return await restore_export(session, storage, user, archive, Progress(), now=now)
+    result = await preview_restore(session, user, archive, now=now)
+    if result.counts.total or result.updated_counts.total:
+        result.restore_id = await store_export(session, storage, user.id, file, now=now)
+    return result
+
+
+def _read_content(file: BinaryIO) -> bytes:
+    check_byte_count(file.seek(0, SEEK_END))
+    file.seek(0)
+    return file.read()
+
+
+async def _import_items(
     session: AsyncSession,
     user: User,
     content: bytes,
@@ -27,8 +67,6 @@ async def import_file(
     is_dry_run: bool,
     now: datetime,
 ) -> ImportResult:
-    """Adds and updates the items of `content` atomically. With `is_dry_run`, writes nothing."""
-    check_byte_count(len(content))
     # Releases the connection during parsing.
     await session.commit()
     import_format, batch = await _parse_file(content, file_name, user, now=now)
@@ -38,11 +76,7 @@ async def import_file(
 
     async def write_items(write: WriteContext) -> ImportResult:
         plan, result = await _plan_import(session, write.user, import_format, batch, now=now)
-        if notice := result.exceeded_open_task_limit:
-            raise OpenTaskLimitError(
-                f"{notice.imported_count} imported and {notice.current_count} existing open tasks "
-                f"exceed the limit of {notice.limit}"
-            )
+        check_account_limits(result)
         await write_plan(write, plan)
         return result
 
@@ -91,26 +125,13 @@ async def _plan_import(
             events=len(plan.events.changes),
             contacts=len(plan.contacts.changes),
             diary_entries=len(plan.diary_entries.changes),
-            contexts=0,
         ),
         removed_event_count=len(plan.events.removed_ids),
         duplicate_count=sum(table.unchanged_count for table in plan.tables),
         warnings=plan.warnings.to_list(),
-        exceeded_open_task_limit=await _find_exceeded_limit(session, user, plan, now=now),
+        exceeded_open_task_limit=await find_exceeded_task_limit(
+            session, user, count_opened_tasks(plan.tasks), now=now
+        ),
+        exceeded_storage_limits=[],
     )
     return plan, result
-
-
-async def _find_exceeded_limit(
-    session: AsyncSession, user: User, plan: ImportPlan, *, now: datetime
-) -> OpenTaskLimitNotice | None:
-    limit = get_limits(user, now=now).open_task_limit
-    imported_count = count_opened_tasks(plan.tasks)
-    if limit is None or imported_count <= 0:
-        return None
-    current_count = await count_open_tasks(session, user.id)
-    if current_count + imported_count <= limit:
-        return None
-    return OpenTaskLimitNotice(
-        limit=limit, current_count=current_count, imported_count=imported_count
-    )

@@ -14,6 +14,7 @@ from daybranch.formats.decoding import decode_file, normalize_text
 from daybranch.formats.errors import (
     EmptyFileError,
     ImportFileError,
+    PartialExportError,
     SpreadsheetFormatError,
     TitleColumnMissingError,
     UndecodableTextError,
@@ -37,6 +38,7 @@ from daybranch.imports.archive import (
 from daybranch.imports.field_limits import apply_field_limits
 from daybranch.imports.schemas import ImportFormat
 from daybranch.imports.table_sources import LAYOUTS, parse_table
+from daybranch.schemas.sync import TableName
 
 _FIRST_COMPONENT = re.compile(
     r"^[ \t]*(BEGIN:(VCALENDAR|VCARD))[ \t]*$", re.MULTILINE | re.IGNORECASE
@@ -81,8 +83,8 @@ def _parse_parts(
     for name, part in named_parts:
         try:
             formats.append(parse_part(part, name, batch))
-        except UndecodableTextError:
-            # A `FILE_SKIPPED` warning would not tell the user to save the file as UTF-8.
+        except (UndecodableTextError, PartialExportError):
+            # A `FILE_SKIPPED` warning would not tell the user how to get an importable file.
             raise
         except ImportFileError as error:
             errors.append(error)
@@ -136,6 +138,8 @@ def _parse_json(text: str, batch: ImportBatch) -> ImportFormat:
     if is_trello_board(document):
         parse_trello_board(document, batch)
         return ImportFormat.TRELLO
+    if document.keys() >= {TableName.USERS, TableName.DIARY_ENTRIES}:
+        raise PartialExportError("the file is the data.json of an export; import the whole ZIP")
     raise UnsupportedFormatError("the JSON file is neither from Google Tasks nor a Trello board")
 
 

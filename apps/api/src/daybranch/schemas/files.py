@@ -1,3 +1,4 @@
+import re
 from typing import Annotated
 from uuid import UUID
 
@@ -7,6 +8,7 @@ from daybranch.schemas.base import STORABLE_TEXT, Instant
 from daybranch.schemas.rows import OwnedRow, SoftDeletablePayload, SoftDeletableRow, SyncedRow
 
 MAX_FILE_NAME_LENGTH = 255
+MIME_TYPE_PATTERN = re.compile(r"[a-z0-9][a-z0-9!#$&^_.+-]{0,126}/[a-z0-9][a-z0-9!#$&^_.+-]{0,126}")
 
 FileName = Annotated[
     str,

@@ -15,6 +15,8 @@ class Limits:
     """For files. `row_limit` and `text_limit_bytes` are for rows."""
     row_limit: int
     text_limit_bytes: int
+    max_export_bytes: int
+    """The largest export that can be imported: the files, and the rows in several formats."""
     max_file_bytes: int = MAX_FILE_BYTES
 
 
@@ -23,12 +25,14 @@ FREE_LIMITS = Limits(
     storage_limit_bytes=100 * MEGABYTE,
     row_limit=200_000,
     text_limit_bytes=50 * MEGABYTE,
+    max_export_bytes=250 * MEGABYTE,
 )
 PREMIUM_LIMITS = Limits(
     open_task_limit=None,
     storage_limit_bytes=10 * GIGABYTE,
     row_limit=2_000_000,
     text_limit_bytes=GIGABYTE,
+    max_export_bytes=13 * GIGABYTE,
 )
 
 

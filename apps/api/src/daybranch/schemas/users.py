@@ -54,6 +54,7 @@ class UserRead(WritableRow):
     max_file_bytes: int
     row_limit: int
     text_limit_bytes: int
+    max_export_bytes: int
 
 
 class UserPayload(Payload, total=False):

@@ -38,6 +38,7 @@ export const errors = defineMessages({
       already_team_member: "This person is already in the team.",
       team_member_limit: "A team can have up to 100 members.",
       owner_cannot_leave: "Make someone else the owner before you leave.",
+      restore_running: "An earlier import is still running. Try again when it has finished.",
       import_empty: "There are no tasks, events, contacts or hours in it.",
       import_not_text:
         "It's neither readable text nor an Excel workbook. Export it from the other app again.",
@@ -54,6 +55,8 @@ export const errors = defineMessages({
         "It's a table of events or time totals. Export a calendar as .ics, and hours as a detailed report from Toggl or Clockify.",
       import_invalid_quote:
         "A row has a stray quotation mark. Fix it in a spreadsheet and save it as CSV again.",
+      import_partial_export:
+        "It's only a part of a Daybranch export. Choose the whole ZIP file. If that was unpacked, compress its folder again.",
       import_damaged: "It's incomplete or damaged. Export it from the other app again.",
       import_too_large: "An import can be up to 20 MB. Split it into smaller files.",
       import_too_many_items: "An import can hold up to 50,000 items. Split it into smaller files.",
@@ -102,6 +105,7 @@ export const errors = defineMessages({
       already_team_member: "Diese Person ist schon im Team.",
       team_member_limit: "Ein Team kann bis zu 100 Mitglieder haben.",
       owner_cannot_leave: "Übertrage das Team, bevor du es verlässt.",
+      restore_running: "Ein früherer Import läuft noch. Versuche es erneut, wenn er fertig ist.",
       import_empty: "Sie enthält keine Aufgaben, Termine, Kontakte oder Zeiten.",
       import_not_text:
         "Sie ist weder lesbarer Text noch eine Excel-Arbeitsmappe. Exportiere sie erneut aus der anderen App.",
@@ -119,6 +123,8 @@ export const errors = defineMessages({
         "Das ist eine Tabelle mit Terminen oder Zeitsummen. Exportiere Kalender als .ics und Zeiten als detaillierten Bericht aus Toggl oder Clockify.",
       import_invalid_quote:
         "In einer Zeile steht ein Anführungszeichen falsch. Korrigiere es und speichere die Datei erneut als CSV.",
+      import_partial_export:
+        "Sie ist nur ein Teil eines Daybranch-Exports. Wähle die ganze ZIP-Datei. Wurde sie entpackt, komprimiere den Ordner wieder.",
       import_damaged:
         "Sie ist unvollständig oder beschädigt. Exportiere sie erneut aus der anderen App.",
       import_too_large:
@@ -168,6 +174,7 @@ export const errors = defineMessages({
       already_team_member: "Esta persona ya está en el equipo.",
       team_member_limit: "Un equipo puede tener hasta 100 miembros.",
       owner_cannot_leave: "Transfiere el equipo antes de salir.",
+      restore_running: "Aún hay una importación en curso. Inténtalo de nuevo cuando termine.",
       import_empty: "No contiene tareas, eventos, contactos ni horas.",
       import_not_text:
         "No es texto legible ni un libro de Excel. Vuelve a exportarlo desde la otra app.",
@@ -185,6 +192,8 @@ export const errors = defineMessages({
         "Es una tabla de eventos o de totales de horas. Exporta el calendario como .ics y las horas como informe detallado de Toggl o Clockify.",
       import_invalid_quote:
         "Una fila tiene comillas sueltas. Corrígelas y vuelve a guardarlo como CSV.",
+      import_partial_export:
+        "Es solo una parte de una exportación de Daybranch. Elige el ZIP completo. Si se descomprimió, vuelve a comprimir la carpeta.",
       import_damaged: "Está incompleto o dañado. Vuelve a exportarlo desde la otra app.",
       import_too_large:
         "Una importación puede ocupar hasta 20 MB. Divídela en archivos más pequeños.",

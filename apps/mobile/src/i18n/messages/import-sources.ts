@@ -126,11 +126,11 @@ export const importSources = defineMessages({
     },
     daybranch: {
       name: "Daybranch",
-      summary: "An export from another account",
+      summary: "An export from another account or server",
       step1: "In the other account, open Settings and export everything.",
-      step2: "Choose the ZIP file here to add its tasks, events and contacts.",
-      step3:
-        "If it's over 20 MB, unpack it and import contacts.vcf, tasks.csv and calendar.ics, in that order.",
+      step2:
+        "Choose the ZIP file here. Everything you own comes along, including the diary, files and settings.",
+      step3: "Afterwards, invite your team and add your subscribed calendars again.",
     },
   },
   de: {
@@ -261,11 +261,11 @@ export const importSources = defineMessages({
     },
     daybranch: {
       name: "Daybranch",
-      summary: "Ein Export aus einem anderen Konto",
+      summary: "Ein Export von einem anderen Konto oder Server",
       step1: "Öffne im anderen Konto die Einstellungen und exportiere alles.",
-      step2: "Wähle die ZIP-Datei hier aus, um Aufgaben, Termine und Kontakte zu übernehmen.",
-      step3:
-        "Ist sie größer als 20 MB, entpacke sie und importiere nacheinander contacts.vcf, tasks.csv und calendar.ics.",
+      step2:
+        "Wähle die ZIP-Datei hier aus. Alles, was dir gehört, kommt mit, auch Tagebuch, Dateien und Einstellungen.",
+      step3: "Lade danach dein Team ein und abonniere deine Kalender erneut.",
     },
   },
   es: {
@@ -395,11 +395,11 @@ export const importSources = defineMessages({
     },
     daybranch: {
       name: "Daybranch",
-      summary: "Una exportación de otra cuenta",
+      summary: "Una exportación de otra cuenta o servidor",
       step1: "En la otra cuenta, abre Ajustes y expórtalo todo.",
-      step2: "Elige el archivo ZIP aquí para añadir sus tareas, eventos y contactos.",
-      step3:
-        "Si supera los 20 MB, descomprímelo e importa contacts.vcf, tasks.csv y calendar.ics, en ese orden.",
+      step2:
+        "Elige el archivo ZIP aquí. Se copia todo lo tuyo, incluidos el diario, los archivos y los ajustes.",
+      step3: "Después, invita a tu equipo y vuelve a añadir los calendarios suscritos.",
     },
   },
 });

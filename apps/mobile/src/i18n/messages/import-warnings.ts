@@ -12,6 +12,43 @@ export const importWarnings = defineMessages({
       explanation:
         "The file cancels or replaces these events from an earlier import. Events that you've edited stay.",
     },
+    newer_export: {
+      title: "Made by a newer Daybranch",
+      explanation:
+        "This server leaves out details that it doesn't know yet. To keep them, have it updated before you import.",
+    },
+    row_invalid: {
+      title: "Damaged items left out",
+      explanation:
+        "Each of these has a value that Daybranch can't store. Check them in the other account and export again.",
+    },
+    file_missing: {
+      title: "Missing files left out",
+      explanation: "The ZIP file doesn't contain these files or versions.",
+    },
+    foreign_row: {
+      title: "Other people's items left out",
+      explanation:
+        "Your teammates' tasks, comments, files and hours stay with them. The time you logged on their tasks comes along.",
+    },
+    subscription_skipped: {
+      title: "Subscribed calendars left out",
+      explanation:
+        "An export never holds their private addresses. Add them again under Calendars in Settings.",
+    },
+    assignment_removed: {
+      title: "Tasks no longer assigned",
+      explanation: "These come back to you. Assign them again once your team is here.",
+    },
+    currency_differs: {
+      title: "Rates in another currency",
+      explanation:
+        "This account keeps its own currency, and the hourly rates aren't converted. Check them after the import.",
+    },
+    task_in_trash: {
+      title: "Tasks already in Trash",
+      explanation: "These aren't added again. You can restore them from Trash.",
+    },
     file_skipped: {
       title: "Files or sheets left out",
       explanation: "These can't be read as tasks, events, contacts or hours.",
@@ -121,6 +158,44 @@ export const importWarnings = defineMessages({
       title: "Entfernte Termine",
       explanation:
         "Die Datei sagt diese früher importierten Termine ab oder ersetzt sie. Von dir bearbeitete Termine bleiben.",
+    },
+    newer_export: {
+      title: "Von einem neueren Daybranch erstellt",
+      explanation:
+        "Dieser Server lässt Angaben aus, die er noch nicht kennt. Um sie zu behalten, lass ihn vor dem Import aktualisieren.",
+    },
+    row_invalid: {
+      title: "Beschädigte Einträge ausgelassen",
+      explanation:
+        "Jeder davon hat einen Wert, den Daybranch nicht speichern kann. Prüfe sie im anderen Konto und exportiere erneut.",
+    },
+    file_missing: {
+      title: "Fehlende Dateien ausgelassen",
+      explanation: "Diese Dateien oder Versionen fehlen in der ZIP-Datei.",
+    },
+    foreign_row: {
+      title: "Einträge anderer ausgelassen",
+      explanation:
+        "Aufgaben, Kommentare, Dateien und Zeiten deiner Teammitglieder bleiben bei ihnen. Deine Zeiten zu ihren Aufgaben kommen mit.",
+    },
+    subscription_skipped: {
+      title: "Abonnierte Kalender ausgelassen",
+      explanation:
+        "Ein Export enthält ihre privaten Adressen nie. Füge sie in den Einstellungen unter Kalender erneut hinzu.",
+    },
+    assignment_removed: {
+      title: "Aufgaben nicht mehr zugewiesen",
+      explanation: "Sie liegen wieder bei dir. Weise sie erneut zu, sobald dein Team hier ist.",
+    },
+    currency_differs: {
+      title: "Stundensätze in anderer Währung",
+      explanation:
+        "Dieses Konto behält seine Währung, und die Stundensätze werden nicht umgerechnet. Prüfe sie nach dem Import.",
+    },
+    task_in_trash: {
+      title: "Aufgaben schon im Papierkorb",
+      explanation:
+        "Sie werden nicht erneut angelegt. Du kannst sie aus dem Papierkorb wiederherstellen.",
     },
     file_skipped: {
       title: "Dateien oder Blätter ausgelassen",
@@ -232,6 +307,43 @@ export const importWarnings = defineMessages({
       title: "Eventos eliminados",
       explanation:
         "El archivo cancela o sustituye estos eventos de una importación anterior. Los que hayas editado se conservan.",
+    },
+    newer_export: {
+      title: "Creado con un Daybranch más reciente",
+      explanation:
+        "Este servidor omite los datos que aún no conoce. Para conservarlos, pide que lo actualicen antes de importar.",
+    },
+    row_invalid: {
+      title: "Elementos dañados omitidos",
+      explanation:
+        "Cada uno tiene un valor que Daybranch no puede guardar. Revísalos en la otra cuenta y vuelve a exportar.",
+    },
+    file_missing: {
+      title: "Archivos ausentes omitidos",
+      explanation: "El ZIP no contiene estos archivos o versiones.",
+    },
+    foreign_row: {
+      title: "Elementos de otras personas omitidos",
+      explanation:
+        "Las tareas, comentarios, archivos y horas de tu equipo no se copian. El tiempo que registraste en sus tareas, sí.",
+    },
+    subscription_skipped: {
+      title: "Calendarios suscritos omitidos",
+      explanation:
+        "Una exportación nunca incluye sus direcciones privadas. Vuelve a añadirlos en Ajustes, en Calendarios.",
+    },
+    assignment_removed: {
+      title: "Tareas que quedan sin asignar",
+      explanation: "Vuelven a ti. Asígnalas de nuevo cuando tu equipo esté aquí.",
+    },
+    currency_differs: {
+      title: "Tarifas en otra moneda",
+      explanation:
+        "Esta cuenta conserva su moneda y las tarifas no se convierten. Revísalas después de importar.",
+    },
+    task_in_trash: {
+      title: "Tareas que ya están en la papelera",
+      explanation: "No se añaden de nuevo. Puedes restaurarlas desde la papelera.",
     },
     file_skipped: {
       title: "Archivos u hojas omitidos",

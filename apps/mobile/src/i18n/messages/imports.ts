@@ -34,6 +34,7 @@ export const imports = defineMessages({
       time_entries: "Time report",
       contact_csv: "Contact list",
       task_csv: "Task list",
+      daybranch: "Daybranch export",
       archive: "ZIP archive",
     },
     ready: "Ready to import",
@@ -49,6 +50,9 @@ export const imports = defineMessages({
       contacts: { one: "%{number} contact", other: "%{number} contacts" },
       diaryEntries: { one: "%{number} time entry", other: "%{number} time entries" },
       contexts: { one: "%{number} context", other: "%{number} contexts" },
+      comments: { one: "%{number} comment", other: "%{number} comments" },
+      files: { one: "%{number} file", other: "%{number} files" },
+      settings: { one: "%{number} setting", other: "%{number} settings" },
     },
     duplicates: {
       one: "%{number} item is already here and stays as it is.",
@@ -60,12 +64,37 @@ export const imports = defineMessages({
         "You'd have %{total} open tasks, and the free plan holds %{limit}. Premium has no limit.",
       action: "See plans",
     },
+    storageLimits: {
+      storageLimitBytes: {
+        title: "Not enough space for files",
+        message: "You'd have %{total} of files, and your plan holds %{limit}.",
+      },
+      rowLimit: {
+        title: "Too many items for your plan",
+        message: "You'd have %{total} saved items, and your plan holds %{limit}.",
+      },
+      textLimitBytes: {
+        title: "Too much text for your plan",
+        message: "You'd have %{total} of text, and your plan holds %{limit}.",
+      },
+    },
+    exportTooLarge: {
+      title: "Too large for your plan",
+      message:
+        "On your plan, a Daybranch export can be up to %{limit}. Any other file can be up to 20 MB.",
+    },
     warningsHeading: "Good to know",
     line: "Line %{lineNumber}",
     readAs: "“%{value}” read as %{date}",
     moreItems: "And %{number} more",
     confirm: "Import",
     importing: "Importing…",
+    restoreSteps: {
+      reading: "Reading your export…",
+      copying_files: "Copying your files…",
+      writing_rows: "Adding your items…",
+    },
+    restoreContinues: "You can leave this screen. The import keeps running.",
     complete: "Import complete",
     show: {
       tasks: "Show tasks",
@@ -108,6 +137,7 @@ export const imports = defineMessages({
       time_entries: "Zeitbericht",
       contact_csv: "Kontaktliste",
       task_csv: "Aufgabenliste",
+      daybranch: "Daybranch-Export",
       archive: "ZIP-Archiv",
     },
     ready: "Bereit zum Import",
@@ -123,6 +153,9 @@ export const imports = defineMessages({
       contacts: { one: "%{number} Kontakt", other: "%{number} Kontakte" },
       diaryEntries: { one: "%{number} Zeiteintrag", other: "%{number} Zeiteinträge" },
       contexts: { one: "%{number} Kontext", other: "%{number} Kontexte" },
+      comments: { one: "%{number} Kommentar", other: "%{number} Kommentare" },
+      files: { one: "%{number} Datei", other: "%{number} Dateien" },
+      settings: { one: "%{number} Einstellung", other: "%{number} Einstellungen" },
     },
     duplicates: {
       one: "%{number} Eintrag ist schon vorhanden und bleibt unverändert.",
@@ -134,12 +167,37 @@ export const imports = defineMessages({
         "Du hättest %{total} offene Aufgaben, gratis sind %{limit} möglich. Premium hat kein Limit.",
       action: "Tarife ansehen",
     },
+    storageLimits: {
+      storageLimitBytes: {
+        title: "Zu wenig Platz für Dateien",
+        message: "Du hättest %{total} an Dateien, dein Tarif fasst %{limit}.",
+      },
+      rowLimit: {
+        title: "Zu viele Einträge für deinen Tarif",
+        message: "Du hättest %{total} gespeicherte Einträge, dein Tarif fasst %{limit}.",
+      },
+      textLimitBytes: {
+        title: "Zu viel Text für deinen Tarif",
+        message: "Du hättest %{total} an Text, dein Tarif fasst %{limit}.",
+      },
+    },
+    exportTooLarge: {
+      title: "Zu groß für deinen Tarif",
+      message:
+        "In deinem Tarif darf ein Daybranch-Export bis zu %{limit} groß sein, jede andere Datei bis zu 20 MB.",
+    },
     warningsHeading: "Gut zu wissen",
     line: "Zeile %{lineNumber}",
     readAs: "„%{value}“ gelesen als %{date}",
     moreItems: "Und %{number} mehr",
     confirm: "Importieren",
     importing: "Wird importiert …",
+    restoreSteps: {
+      reading: "Export wird gelesen …",
+      copying_files: "Dateien werden kopiert …",
+      writing_rows: "Einträge werden angelegt …",
+    },
+    restoreContinues: "Du kannst die Seite verlassen. Der Import läuft weiter.",
     complete: "Import abgeschlossen",
     show: {
       tasks: "Aufgaben anzeigen",
@@ -182,6 +240,7 @@ export const imports = defineMessages({
       time_entries: "Informe de horas",
       contact_csv: "Lista de contactos",
       task_csv: "Lista de tareas",
+      daybranch: "Exportación de Daybranch",
       archive: "Archivo ZIP",
     },
     ready: "Listo para importar",
@@ -197,6 +256,9 @@ export const imports = defineMessages({
       contacts: { one: "%{number} contacto", other: "%{number} contactos" },
       diaryEntries: { one: "%{number} registro de tiempo", other: "%{number} registros de tiempo" },
       contexts: { one: "%{number} contexto", other: "%{number} contextos" },
+      comments: { one: "%{number} comentario", other: "%{number} comentarios" },
+      files: { one: "%{number} archivo", other: "%{number} archivos" },
+      settings: { one: "%{number} ajuste", other: "%{number} ajustes" },
     },
     duplicates: {
       one: "%{number} elemento ya está aquí y no cambiará.",
@@ -208,12 +270,37 @@ export const imports = defineMessages({
         "Tendrías %{total} tareas abiertas y el plan gratuito admite %{limit}. Premium no tiene límite.",
       action: "Ver planes",
     },
+    storageLimits: {
+      storageLimitBytes: {
+        title: "No hay espacio para los archivos",
+        message: "Tendrías %{total} de archivos y tu plan admite %{limit}.",
+      },
+      rowLimit: {
+        title: "Demasiados elementos para tu plan",
+        message: "Tendrías %{total} elementos guardados y tu plan admite %{limit}.",
+      },
+      textLimitBytes: {
+        title: "Demasiado texto para tu plan",
+        message: "Tendrías %{total} de texto y tu plan admite %{limit}.",
+      },
+    },
+    exportTooLarge: {
+      title: "Demasiado grande para tu plan",
+      message:
+        "Con tu plan, una exportación de Daybranch puede ocupar hasta %{limit}, y cualquier otro archivo, 20 MB.",
+    },
     warningsHeading: "Ten en cuenta",
     line: "Línea %{lineNumber}",
     readAs: "«%{value}» leído como %{date}",
     moreItems: "Y %{number} más",
     confirm: "Importar",
     importing: "Importando…",
+    restoreSteps: {
+      reading: "Leyendo la exportación…",
+      copying_files: "Copiando tus archivos…",
+      writing_rows: "Añadiendo tus elementos…",
+    },
+    restoreContinues: "Puedes salir de esta pantalla. La importación continúa.",
     complete: "Importación completada",
     show: {
       tasks: "Ver tareas",

@@ -15,6 +15,9 @@ const ICONS = {
   contacts: "person-outline",
   diaryEntries: "time-outline",
   contexts: "folder-outline",
+  comments: "chatbubble-outline",
+  files: "document-outline",
+  settings: "settings-outline",
 } as const;
 const COLORS = { added: "primary", updated: "blue", removed: "rose" } as const;
 

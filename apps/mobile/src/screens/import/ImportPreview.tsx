@@ -9,6 +9,7 @@ import { useFormatters, useTranslate } from "@/i18n";
 
 import type { ImportChange } from "./import-changes";
 import { ImportChangeList } from "./ImportChangeList";
+import { LimitNotices } from "./LimitNotices";
 import type { ImportResult } from "./use-file-import";
 import { WarningList } from "./WarningList";
 
@@ -17,7 +18,7 @@ type ImportPreviewProps = { result: ImportResult; changes: ImportChange[] };
 export function ImportPreview({ result, changes }: ImportPreviewProps): ReactElement {
   const translate = useTranslate();
   const { formatNumber } = useFormatters();
-  const { duplicateCount, exceededOpenTaskLimit } = result;
+  const { duplicateCount } = result;
   const [[peopleWarning], warnings] = partition(
     result.warnings,
     ({ code }) => code === "several_people",
@@ -28,18 +29,7 @@ export function ImportPreview({ result, changes }: ImportPreviewProps): ReactEle
 
   return (
     <>
-      {exceededOpenTaskLimit && (
-        <NoticeCard
-          icon="sparkles-outline"
-          title={translate("imports.limit.title")}
-          message={translate("imports.limit.message", {
-            limit: exceededOpenTaskLimit.limit,
-            total: formatNumber(
-              exceededOpenTaskLimit.currentCount + exceededOpenTaskLimit.importedCount,
-            ),
-          })}
-        />
-      )}
+      <LimitNotices result={result} />
       {peopleWarning && (
         <NoticeCard
           icon="people-outline"

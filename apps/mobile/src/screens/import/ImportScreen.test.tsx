@@ -3,11 +3,21 @@ import { getDocumentAsync } from "expo-document-picker";
 
 import { buildUser } from "@/test/builders";
 import { mockPickedDocument, mockUploadResponse } from "@/test/file-transfers";
+import { MemoryServer } from "@/test/memory-server";
 import { renderApp } from "@/test/render-app";
 
 import type { ImportResult } from "./use-file-import";
 
-const NO_COUNTS = { tasks: 0, events: 0, contacts: 0, diaryEntries: 0, contexts: 0 };
+const NO_COUNTS = {
+  tasks: 0,
+  events: 0,
+  contacts: 0,
+  diaryEntries: 0,
+  contexts: 0,
+  comments: 0,
+  files: 0,
+  settings: 0,
+};
 const RESULT: ImportResult = {
   format: "todoist",
   counts: { ...NO_COUNTS, tasks: 12 },
@@ -16,6 +26,8 @@ const RESULT: ImportResult = {
   duplicateCount: 0,
   warnings: [],
   exceededOpenTaskLimit: null,
+  exceededStorageLimits: [],
+  restoreId: null,
 };
 const EXCEEDED_LIMIT = { limit: 30, currentCount: 25, importedCount: 12 };
 
@@ -25,8 +37,8 @@ function buildWarningItem(name: string) {
   return { name, value: null, resolvedDate: null, lineNumber: null };
 }
 
-async function chooseFile() {
-  const app = await renderApp({ route: "/import" });
+async function chooseFile(server = new MemoryServer()) {
+  const app = await renderApp({ route: "/import", server });
   await app.pressButton("Choose a file");
   return app;
 }
@@ -170,4 +182,78 @@ test("keeps the preview when the import itself fails", async () => {
 
   expect(await screen.findByText(/Can't connect/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Import" })).toBeEnabled();
+});
+
+describe("a Daybranch export", () => {
+  const MB = 1024 ** 2;
+  const PREVIEW = { ...RESULT, format: "daybranch", restoreId: "restore-1" };
+  const DONE = { status: "done", result: PREVIEW };
+
+  function createServer(startResponse: object, pollResponse: object = DONE) {
+    const server = new MemoryServer();
+    server.setRoute("POST /imports/restores/restore-1", () => startResponse);
+    server.setRoute("GET /imports/restores/restore-1", () => pollResponse);
+    return server;
+  }
+
+  beforeEach(() => mockPickedDocument("daybranch.zip", 120 * MB));
+
+  test("is uploaded once, and shows the server's progress until it is imported", async () => {
+    const upload = mockUploadResponse(PREVIEW);
+    const progress = { status: "writing_rows", completedCount: 250, totalCount: 1200 };
+    const { pressButton } = await chooseFile(createServer(progress));
+
+    await pressButton("Import");
+
+    expect(await screen.findByText("250 of 1,200")).toBeOnTheScreen();
+    expect(await screen.findByText("Import complete")).toBeOnTheScreen();
+    expect(upload).toHaveBeenCalledTimes(1);
+  });
+
+  test("names the cause when the server's import fails", async () => {
+    mockUploadResponse(PREVIEW);
+    const failure = { status: "failed", errorCode: "server_storage_full" };
+    const { pressButton } = await chooseFile(createServer({ status: "reading" }, failure));
+
+    await pressButton("Import");
+
+    expect(await screen.findByText(/run out of space/)).toBeOnTheScreen();
+  });
+
+  test("is uploaded again if the server no longer has it", async () => {
+    mockUploadResponse({ ...PREVIEW, restoreId: "expired" });
+    const server = createServer(DONE);
+    server.setRoute("POST /imports/restores/expired", () =>
+      Response.json({ code: "not_found", detail: "" }, { status: 404 }),
+    );
+    const { pressButton } = await chooseFile(server);
+    await screen.findByText("12 tasks");
+    mockUploadResponse(PREVIEW);
+
+    await pressButton("Import");
+
+    expect(await screen.findByText("Import complete")).toBeOnTheScreen();
+  });
+
+  test("offers Plan instead of the import when its files exceed the storage", async () => {
+    const notice = { name: "storageLimitBytes", limit: 100 * MB, total: 120 * MB };
+    mockUploadResponse({ ...PREVIEW, exceededStorageLimits: [notice] });
+
+    await chooseFile();
+
+    expect(await screen.findByText(/You'd have 120\sMB of files/)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Import" })).not.toBeOnTheScreen();
+  });
+
+  test("is not uploaded until an upgrade has raised the size limit", async () => {
+    mockPickedDocument("daybranch.zip", 300 * MB);
+    const upload = mockUploadResponse(PREVIEW);
+    const { server } = await chooseFile();
+    await screen.findByText("Too large for your plan");
+    expect(upload).not.toHaveBeenCalled();
+
+    await act(async () => server.putRow("users", buildUser({ maxExportBytes: 1024 * MB })));
+
+    expect(await screen.findByText("12 tasks")).toBeOnTheScreen();
+  });
 });

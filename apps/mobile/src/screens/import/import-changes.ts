@@ -1,6 +1,15 @@
 import type { ImportResult } from "./use-file-import";
 
-const ITEM_KINDS = ["tasks", "events", "contacts", "diaryEntries", "contexts"] as const;
+const ITEM_KINDS = [
+  "tasks",
+  "events",
+  "contacts",
+  "diaryEntries",
+  "contexts",
+  "comments",
+  "files",
+  "settings",
+] as const;
 
 export type ImportChange = {
   action: "added" | "updated" | "removed";
@@ -12,8 +21,12 @@ export type ImportChange = {
 export function listImportChanges(result: ImportResult): ImportChange[] {
   const { counts, updatedCounts, removedEventCount } = result;
   const changes: ImportChange[] = [
-    ...ITEM_KINDS.map((kind) => ({ action: "added" as const, kind, count: counts[kind] })),
-    ...ITEM_KINDS.map((kind) => ({ action: "updated" as const, kind, count: updatedCounts[kind] })),
+    ...ITEM_KINDS.map((kind) => ({ action: "added" as const, kind, count: counts[kind] ?? 0 })),
+    ...ITEM_KINDS.map((kind) => ({
+      action: "updated" as const,
+      kind,
+      count: updatedCounts[kind] ?? 0,
+    })),
     { action: "removed", kind: "events", count: removedEventCount },
   ];
   return changes.filter(({ count }) => count > 0);

@@ -7,31 +7,45 @@ import {
 import { useState } from "react";
 
 import { ApiError } from "@/api/errors";
+import { useApiClient } from "@/data/auth/hooks";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { useSyncControls } from "@/data/hooks/sync";
 import { useFileClient } from "@/data/hooks/use-file-client";
 import type { Schemas } from "@/domain/tables/rows";
 import type { LocalFile, TransferProgress } from "@/platform/files/types";
 
+import { type Restore, runRestore } from "./run-restore";
+
+/** Applies to every file other than a Daybranch export. */
 const MAX_IMPORT_BYTES = 20 * 1024 ** 2;
 
 export type ImportResult = Schemas["ImportResult"];
 
 type FileImport = {
+  /** Whether the file is a ZIP over the export limit of the user's plan. It is not uploaded. */
+  isTooLarge: boolean;
   preview: UseQueryResult<ImportResult>;
   commit: UseMutationResult<ImportResult, Error, void>;
   /** Null once the server has received the whole file. */
   uploadProgress: TransferProgress | null;
+  /** The server's progress while it imports a Daybranch export. */
+  restore: Restore | null;
 };
 
 /** Previews `file` at once, and imports it on `commit.mutate()`. */
 export function useFileImport(file: LocalFile): FileImport {
+  const api = useApiClient();
+  const { maxExportBytes } = useCurrentUser();
   const fileClient = useFileClient();
   const { syncNow } = useSyncControls();
   const [uploadProgress, setUploadProgress] = useState<TransferProgress | null>(null);
+  const [restore, setRestore] = useState<Restore | null>(null);
+  const isZip = /\.zip$/i.test(file.name) || file.mimeType.includes("zip");
+  const isTooLarge = isZip && file.sizeBytes > maxExportBytes;
 
   async function sendFile(isDryRun: boolean, signal?: AbortSignal): Promise<ImportResult> {
     // The server closes the connection to an oversized upload, which looks like a network error.
-    if (file.sizeBytes > MAX_IMPORT_BYTES) {
+    if (!isZip && file.sizeBytes > MAX_IMPORT_BYTES) {
       const detail = `sizeBytes ${file.sizeBytes} exceeds ${MAX_IMPORT_BYTES}`;
       throw new ApiError(413, { code: "import_too_large", detail });
     }
@@ -44,15 +58,34 @@ export function useFileImport(file: LocalFile): FileImport {
     });
   }
 
+  async function commitImport(restoreId?: string | null): Promise<ImportResult> {
+    if (!restoreId) {
+      return sendFile(false);
+    }
+    await syncNow();
+    try {
+      return await runRestore(api, restoreId, setRestore);
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === "not_found")) {
+        throw error;
+      }
+    }
+    // The server keeps a previewed export for an hour.
+    const result = await sendFile(true);
+    return result.restoreId ? runRestore(api, result.restoreId, setRestore) : result;
+  }
+
   const preview = useQuery({
     queryKey: ["importPreview", file.uri],
     queryFn: ({ signal }) => sendFile(true, signal),
+    enabled: !isTooLarge,
     staleTime: Infinity,
     gcTime: 0,
   });
   const commit = useMutation({
-    mutationFn: () => sendFile(false),
+    mutationFn: () => commitImport(preview.data?.restoreId),
+    onMutate: () => setRestore(null),
     onSuccess: syncNow,
   });
-  return { preview, commit, uploadProgress };
+  return { isTooLarge, preview, commit, uploadProgress, restore };
 }
