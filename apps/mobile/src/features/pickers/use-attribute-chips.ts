@@ -2,6 +2,7 @@ import type { ComponentProps } from "react";
 
 import type { Chip } from "@/components/buttons/Chip";
 import { useTable } from "@/data/hooks/rows";
+import { getUniqueContextName } from "@/domain/contexts/context-names";
 import { DEFAULT_PRIORITY } from "@/domain/tables/priority";
 import { findActiveRow, type Task } from "@/domain/tables/rows";
 import { useDescribeRecurrence } from "@/features/recurrence/use-describe-recurrence";
@@ -51,7 +52,10 @@ export function useAttributeChips(): (fields: Partial<Task>) => AttributeChips {
               icon: "flag",
               iconColor: getPriorityColor(colors, priority),
             },
-      context: context && { label: context.name, dotColor: getContextColor(colors, context.color) },
+      context: context && {
+        label: getUniqueContextName(contexts, context),
+        dotColor: getContextColor(colors, context.color),
+      },
       contact: contact && {
         label: contactRole
           ? translate(`tasks.metadata.${contactRole}`, { name: contact.name })

@@ -1,6 +1,6 @@
 import { sumBy } from "es-toolkit";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { Chip } from "@/components/buttons/Chip";
 import { ChipRow } from "@/components/buttons/ChipRow";
@@ -59,36 +59,38 @@ export function StatementControls({
   }
 
   return (
-    <View>
-      <ChipRow>
-        <Chip
-          label={
-            hourlyRate === null
-              ? translate("statement.hoursOnly")
-              : translate("rates.perHour", { amount: formatShortAmount(hourlyRate) })
-          }
-          onPress={() => openSheet("rate")}
-        />
-        <Chip
-          label={describeRounding(format.roundingMinutes)}
-          onPress={() => openSheet("rounding")}
-        />
-        <Chip
-          label={translate(format.hasNotes ? "statement.withNotes" : "statement.withoutNotes")}
-          onPress={() => onFormatChange({ ...format, hasNotes: !format.hasNotes })}
-        />
-      </ChipRow>
-      <EstimateNotice period={logged} effect="leftOut" style={styles.notice} />
-      <StatementWarnings statement={statement} />
-      {intervals.length > 0 && (
-        <SectionHeader
-          title={translate("statement.excluded", {
-            count: excludedIntervals.length,
-            duration: formatDuration(excludedMinutes),
-          })}
-          action={{ label: translate("statement.choose"), onPress: () => openSheet("entries") }}
-        />
-      )}
+    <>
+      <ScrollView style={styles.controls}>
+        <ChipRow>
+          <Chip
+            label={
+              hourlyRate === null
+                ? translate("statement.hoursOnly")
+                : translate("rates.perHour", { amount: formatShortAmount(hourlyRate) })
+            }
+            onPress={() => openSheet("rate")}
+          />
+          <Chip
+            label={describeRounding(format.roundingMinutes)}
+            onPress={() => openSheet("rounding")}
+          />
+          <Chip
+            label={translate(format.hasNotes ? "statement.withNotes" : "statement.withoutNotes")}
+            onPress={() => onFormatChange({ ...format, hasNotes: !format.hasNotes })}
+          />
+        </ChipRow>
+        <EstimateNotice period={logged} effect="leftOut" style={styles.notice} />
+        <StatementWarnings statement={statement} />
+        {intervals.length > 0 && (
+          <SectionHeader
+            title={translate("statement.excluded", {
+              count: excludedIntervals.length,
+              duration: formatDuration(excludedMinutes),
+            })}
+            action={{ label: translate("statement.choose"), onPress: () => openSheet("entries") }}
+          />
+        )}
+      </ScrollView>
       <RateSheet {...getSheetProps("rate")} filter={filter} />
       <MenuSheet
         {...getSheetProps("rounding")}
@@ -105,10 +107,12 @@ export function StatementControls({
         statement={statement}
         onToggleEntry={onToggleEntry}
       />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  // With large text, the notices would otherwise leave no space for the preview.
+  controls: { flexGrow: 0, flexShrink: 0, maxHeight: "45%" },
   notice: { marginTop: spacing.xs },
 });
