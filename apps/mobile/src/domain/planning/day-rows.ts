@@ -1,5 +1,6 @@
 import { isEqual } from "es-toolkit";
 
+import type { ScheduleItem } from "@/domain/schedule/items";
 import {
   WORKING_DAY_SECTIONS,
   type WorkingDaySection,
@@ -27,8 +28,10 @@ export type ProjectRow = {
   previewTitles: string[];
 };
 
+type FutureOccurrenceRow = { kind: "futureOccurrence"; key: string; item: ScheduleItem };
+
 /** The key of a "task" row is its task's id. */
-export type DayRow = SectionRow | ProjectRow | { kind: "task"; key: string };
+export type DayRow = SectionRow | ProjectRow | FutureOccurrenceRow | { kind: "task"; key: string };
 
 export type DayListState = {
   collapsedSections: readonly WorkingDaySection[];
@@ -70,11 +73,24 @@ function listProjectRows(project: Task, group: Task[], isFolded: boolean): DayRo
   return isFolded ? [projectRow] : [projectRow, ...subtasks.map(createTaskRow)];
 }
 
-/** Returns the flat list of Working Day: each section that has tasks, under its heading. */
+function listFutureRows(
+  futureItems: readonly ScheduleItem[],
+  section: WorkingDaySection,
+): DayRow[] {
+  return futureItems
+    .filter(({ isAllDay }) => section === (isAllDay ? "due" : "scheduled"))
+    .map((item) => ({ kind: "futureOccurrence", key: item.key, item }));
+}
+
+/**
+ * Returns the flat list of Working Day: each section that has tasks, under its heading.
+ * `futureItems` are future occurrences of repeating tasks, which follow the tasks of their section.
+ */
 export function listDayRows(
   tasks: RowMap<Task>,
   sections: WorkingDaySections,
   { collapsedSections, foldedProjectIds }: DayListState,
+  futureItems: readonly ScheduleItem[] = [],
 ): DayRow[] {
   const listTaskRows = (section: WorkingDaySection): DayRow[] =>
     section === "anytime"
@@ -83,18 +99,16 @@ export function listDayRows(
         )
       : sections[section].map(createTaskRow);
 
-  return WORKING_DAY_SECTIONS.filter((section) => sections[section].length > 0).flatMap(
-    (section) => {
-      const isCollapsed = collapsedSections.includes(section);
-      const heading: DayRow = {
-        kind: "section",
-        key: section,
-        taskCount: sections[section].length,
-        isCollapsed,
-      };
-      return isCollapsed ? [heading] : [heading, ...listTaskRows(section)];
-    },
-  );
+  return WORKING_DAY_SECTIONS.flatMap((section) => {
+    const futureRows = listFutureRows(futureItems, section);
+    const taskCount = sections[section].length + futureRows.length;
+    if (taskCount === 0) {
+      return [];
+    }
+    const isCollapsed = collapsedSections.includes(section);
+    const heading: DayRow = { kind: "section", key: section, taskCount, isCollapsed };
+    return isCollapsed ? [heading] : [heading, ...listTaskRows(section), ...futureRows];
+  });
 }
 
 export function areDayRowsEqual(first: DayRow[], second: DayRow[]): boolean {

@@ -18,7 +18,11 @@ import {
   type DayRow,
   listDayRows,
 } from "@/domain/planning/day-rows";
+import { listDayItems } from "@/domain/schedule/schedule";
 import type { WorkingDaySections } from "@/domain/schedule/working-day";
+import { AgendaItem } from "@/features/schedule/AgendaItem";
+import { useOpenItem } from "@/features/schedule/navigation";
+import { useDaySchedule } from "@/features/schedule/use-schedule";
 import { RescheduleSheet } from "@/features/task-menu/RescheduleSheet";
 import { useTranslate } from "@/i18n";
 import { sizes, spacing } from "@/theme";
@@ -55,7 +59,11 @@ export function DayTaskList({
   const [listState, setListState] = useDevicePreference("workingDay.list", DEFAULT_LIST_STATE);
   const [isRescheduleOpen, setIsRescheduleOpen] = useState(false);
   const tasks = useTable("tasks");
-  const rows = useHeldValue(listDayRows(tasks, sections, listState), areDayRowsEqual);
+  const openItem = useOpenItem();
+  const day = useDaySchedule(listDate);
+  // The timeline beside a compact list shows them.
+  const futureItems = isCompact ? [] : listDayItems(day).filter((item) => item.isFutureOccurrence);
+  const rows = useHeldValue(listDayRows(tasks, sections, listState, futureItems), areDayRowsEqual);
   const overdueIds = sections.overdue.filter(({ status }) => status !== "done").map(({ id }) => id);
 
   function updateListState(changes: Partial<DayListState>): void {
@@ -68,6 +76,8 @@ export function DayTaskList({
     switch (row.kind) {
       case "task":
         return <DayTaskItem {...listProps} taskId={row.key} block={blocksByTaskId[row.key]} />;
+      case "futureOccurrence":
+        return <AgendaItem item={row.item} date={listDate} onOpen={openItem} />;
       case "project":
         return (
           <DayProjectItem

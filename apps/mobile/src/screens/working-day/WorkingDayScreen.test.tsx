@@ -139,3 +139,14 @@ test("the full-width list survives a restart", async () => {
   expect(screen.getByLabelText("Show list and timeline")).toBeOnTheScreen();
   expect(screen.queryByTestId("timeline")).not.toBeOnTheScreen();
 });
+
+test("the full-width list shows a future occurrence of a repeating task", async () => {
+  const { user, pressButton } = await renderApp({
+    tasks: [{ ...task, dueDate: TODAY, recurrenceRule: "FREQ=DAILY" }],
+  });
+  await pressButton("Show only the list");
+
+  await user.press(screen.getByLabelText("Thursday, 14 January"));
+
+  expect(screen.getByLabelText(/^Report, .*Upcoming repeat/)).toBeOnTheScreen();
+});
