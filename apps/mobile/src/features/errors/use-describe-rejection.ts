@@ -1,6 +1,10 @@
 import { useAccount } from "@/data/account/account-context";
 import { useCurrentUser } from "@/data/hooks/rows";
-import { getRejectionReason, type RejectedChange } from "@/data/queue/pending-change";
+import {
+  getRejectionReason,
+  type RejectedChange,
+  STORAGE_LIMIT_REASONS,
+} from "@/data/queue/pending-change";
 import { findTeammate } from "@/domain/team/teammates";
 import { useFormatters, useTranslate } from "@/i18n";
 
@@ -21,6 +25,10 @@ export function useDescribeRejection(): (change: RejectedChange) => string {
     if (reasonCode === "open_task_limit" && owner) {
       const reason = translate("assignment.ownerAtLimit", { name: owner.name });
       return translate("sync.notSaved", { reason });
+    }
+    // A cache of release 1.0.0 lacks the storage limits until the next pull.
+    if (STORAGE_LIMIT_REASONS.includes(reasonCode) && !rowLimit) {
+      return translate("sync.notSaved", { reason: translate("sync.storageFull") });
     }
     const reason =
       reasonCode === "open_task_limit" && limit !== null

@@ -16,6 +16,7 @@ export const sync = defineMessages({
       blocked: "an earlier change wasn't saved",
     },
     openTasksAlready: "%{limit} open tasks already",
+    storageFull: "you've reached your plan's storage limit",
     rejectedCount: {
       one: "1 change wasn't saved",
       other: "%{count} changes weren't saved",
@@ -93,6 +94,7 @@ export const sync = defineMessages({
       blocked: "eine frühere Änderung wurde nicht gespeichert",
     },
     openTasksAlready: "schon %{limit} offene Aufgaben",
+    storageFull: "das Speicherlimit deines Tarifs ist erreicht",
     rejectedCount: {
       one: "1 Änderung nicht gespeichert",
       other: "%{count} Änderungen nicht gespeichert",
@@ -170,6 +172,7 @@ export const sync = defineMessages({
       blocked: "un cambio anterior no se guardó",
     },
     openTasksAlready: "ya hay %{limit} tareas abiertas",
+    storageFull: "has llegado al límite de almacenamiento de tu plan",
     rejectedCount: {
       one: "1 cambio no se guardó",
       other: "%{count} cambios no se guardaron",

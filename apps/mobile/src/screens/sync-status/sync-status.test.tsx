@@ -5,9 +5,9 @@ import { buildTask } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
 import { renderApp } from "@/test/render-app";
 
-async function openRejectedChange() {
-  const app = await renderApp({ route: "/contexts" });
-  app.server.getRejectionReason = () => "invalid";
+async function openRejectedChange(reason = "invalid", data = {}) {
+  const app = await renderApp({ route: "/contexts", ...data });
+  app.server.getRejectionReason = () => reason;
   await app.user.press(await screen.findByText("Add a context"));
   await app.user.paste(screen.getByLabelText("Name"), "Garden");
   await app.user.press(screen.getByText("Create"));
@@ -42,6 +42,14 @@ test("a storage limit that rejects Retry is named, with a link to Plan", async (
   await pressButton("Plan");
 
   expect(getPathname()).toBe("/plan");
+});
+
+test("a storage limit that an upgraded cache lacks is named without a number", async () => {
+  await openRejectedChange("text_limit", {
+    user: { rowLimit: undefined, textLimitBytes: undefined },
+  });
+
+  expect(screen.getByText("Not saved: you've reached your plan's storage limit")).toBeOnTheScreen();
 });
 
 test("Discard removes the rejected change after a confirmation", async () => {
