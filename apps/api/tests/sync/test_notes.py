@@ -1,32 +1,14 @@
-from dataclasses import dataclass
-
 import pytest
 
 from daybranch.schemas.rows import MAX_CONFLICTING_NOTES
 from daybranch.sync.notes import hash_notes
-from tests.support.account import Account
-from tests.support.changes import build_instant
-
-NOTES_FIELDS = {"tasks": "notes", "events": "notes", "contacts": "notes", "diaryEntries": "note"}
+from tests.support.auth import sign_in
+from tests.support.notes import NOTES_FIELDS, create_notes_row
 
 
-@dataclass
-class NotesRow:
-    account: Account
-    table: str
-    id: str
-
-    async def edit(self, text, *, base, minute):
-        """Writes `text` as an edit of `base` that was made in `minute` of the past hour."""
-        fields = {NOTES_FIELDS[self.table]: text, "updatedAt": build_instant(minutes=minute - 60)}
-        await self.update(**fields, baseNotesHash=None if base is None else hash_notes(base))
-
-    async def update(self, **fields):
-        await self.account.update(self.table, self.id, **fields)
-
-    async def pull_texts(self):
-        row = await self.account.pull_row(self.table, self.id)
-        return row[NOTES_FIELDS[self.table]], row["conflictingNotes"]
+async def switch_session(account):
+    token = (await sign_in(account.client)).json()["token"]
+    account.client.headers["Authorization"] = f"Bearer {token}"
 
 
 @pytest.fixture
@@ -36,7 +18,7 @@ def table():
 
 @pytest.fixture
 async def row(account, table):
-    return NotesRow(account, table, await account.create(table, updatedAt=build_instant(days=-1)))
+    return await create_notes_row(account, table)
 
 
 @pytest.fixture
@@ -117,11 +99,37 @@ async def test_sent_texts_are_added_to_the_stored_ones(conflicted_row):
     assert await conflicted_row.pull_texts() == ("Laptop", ["Phone", "Tablet"])
 
 
-async def test_edits_without_a_base_do_not_conflict_in_order(row):
+async def test_edits_of_one_session_without_a_base_do_not_conflict(row):
     await row.edit("Phone", base=None, minute=1)
     await row.edit("Laptop", base=None, minute=2)
 
     assert await row.pull_texts() == ("Laptop", [])
+
+
+@pytest.mark.parametrize("table", NOTES_FIELDS)
+async def test_winner_without_a_base_keeps_the_text_of_another_session(row):
+    await row.edit("Laptop", base=None, minute=1)
+    await switch_session(row.account)
+
+    await row.edit("Phne", base=None, minute=2)
+    await row.edit("Phone", base=None, minute=3)
+
+    assert await row.pull_texts() == ("Phone", ["Laptop"])
+
+
+async def test_winner_without_a_base_may_continue_the_text_of_another_session(row):
+    await row.edit("Call", base="", minute=1)
+    await switch_session(row.account)
+
+    await row.edit("Call Marta", base=None, minute=2)
+
+    assert await row.pull_texts() == ("Call Marta", [])
+
+
+async def test_assignee_does_not_receive_conflicting_texts(conflicted_row, teammate):
+    await conflicted_row.update(assigneeId=teammate.id)
+
+    assert (await teammate.pull_row("tasks", conflicted_row.id))["conflictingNotes"] == []
 
 
 async def test_last_losing_save_without_a_base_is_kept(row):

@@ -4,6 +4,7 @@ import path from "node:path";
 
 import { ROW_DEFAULTS } from "@/api/row-defaults.generated";
 import { TABLE_NAMES } from "@/data/cache/server-rows";
+import { hashNotes } from "@/domain/changes/notes";
 import { buildTeam } from "@/test/builders";
 import { MemoryServer } from "@/test/memory-server";
 import { createTestDevice, getVisibleTasks, openTestAccount } from "@/test/test-account";
@@ -110,6 +111,36 @@ describe.each(["version-2.json", "version-2-with-checkpoint.json"])("upgraded %s
 
     const { store } = await restartOffline(device);
     expect(store.cache.position.cursor).toBe(account.store.cache.position.cursor);
+  });
+});
+
+describe("a notes edit that release 1.0.0 queued", () => {
+  const changeKey = "daybranch:user-1:change:id-0000014";
+
+  async function openWithNotesEdit(device = createTestDevice()) {
+    await openSample("version-2.json", device);
+    const change = JSON.parse(await device.keyValueStorage.getItem(changeKey));
+    await device.keyValueStorage.setItem(
+      changeKey,
+      JSON.stringify({ ...change, fields: { notes: "Offline" } }),
+    );
+    return restartOffline(device);
+  }
+
+  test("is based on the cached text", async () => {
+    const { store } = await openWithNotesEdit();
+
+    expect(store.queue[1].fields).toEqual({ notes: "Offline", baseNotesHash: hashNotes("") });
+  });
+
+  test("keeps that base when the cached text is gone", async () => {
+    const device = createTestDevice();
+    await openWithNotesEdit(device);
+    device.cacheStorage.values.clear();
+
+    const { store } = await restartOffline(device);
+
+    expect(store.queue[1].fields.baseNotesHash).toBe(hashNotes(""));
   });
 });
 

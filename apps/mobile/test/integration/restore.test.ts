@@ -64,7 +64,7 @@ async function addLostWork(owner: ApiUser, teammate: ApiUser, phone: SimulatedDe
     { title: "Assigned", parentId: projectId, assigneeId: teammate.id },
     { title: "Trashed subtask", parentId: trashedId },
     { id: ids.editedId, notes: "Newer notes" },
-    { id: ids.movedId, parentId: projectId },
+    { id: ids.movedId, parentId: projectId, notes: "Lost notes" },
   ]);
   await teammate.pushRows("tasks", [{ id: assignedId, status: "accepted", percentDone: 40 }]);
   await teammate.pushRows("comments", [{ taskId: assignedId, body: "Started" }]);
@@ -105,6 +105,9 @@ async function runScenario() {
   await restoreBackup();
   await owner.pushRows("tasks", [{ id: ids.editedId, title: "Renamed after the restore" }]);
   expectedContent.tasks[ids.editedId].title = "Renamed after the restore";
+  await owner.pushRows("tasks", [{ id: ids.movedId, notes: "Typed after the restore" }]);
+  expectedContent.tasks[ids.movedId].notes = "Typed after the restore";
+  expectedContent.tasks[ids.movedId].conflictingNotes = ["Lost notes"];
 
   await sendBack(phone);
   await sendBack(teammatePhone);
@@ -120,7 +123,7 @@ beforeAll(async () => {
   result = await runScenario();
 });
 
-test("every row returns whole, with the queued edit and the edit made after the restore", () => {
+test("every row returns whole, with the queued edit and the edits made after the restore", () => {
   expect(result.content).toEqual(result.expectedContent);
 });
 

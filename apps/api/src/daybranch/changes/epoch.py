@@ -32,7 +32,11 @@ class DatabaseRestoredError(ApiError):
     code = ErrorCode.DATABASE_RESTORED
 
 
-async def check_epoch(session: AsyncSession, expected_epoch: UUID) -> None:
-    epoch = await session.scalar(select(CURRENT_EPOCH))
-    if epoch != expected_epoch:
+async def load_epoch(session: AsyncSession) -> UUID:
+    epoch: UUID = (await session.scalars(select(CURRENT_EPOCH))).one()
+    return epoch
+
+
+def check_epoch(epoch: UUID, expected_epoch: UUID | None) -> None:
+    if expected_epoch not in (None, epoch):
         raise DatabaseRestoredError(f"databaseEpoch is {epoch}, not {expected_epoch}")

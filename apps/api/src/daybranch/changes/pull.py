@@ -26,6 +26,7 @@ from sqlalchemy import (
     case,
     cast,
     func,
+    literal,
     select,
     true,
 )
@@ -183,7 +184,8 @@ def _select_field(model: type[SyncedModel], name: str) -> ColumnElement[Any]:
     value = _format_column(columns[name])
     if name not in model.private_fields:
         return value
-    return case((columns.owner_id == _VIEWER_ID, value), else_=model.private_fields[name])
+    public_value = literal(model.private_fields[name], value.type)
+    return case((columns.owner_id == _VIEWER_ID, value), else_=public_value)
 
 
 def _format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:

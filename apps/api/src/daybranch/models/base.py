@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, false
+from sqlalchemy import BigInteger, ColumnElement, SQLColumnExpression, false
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -82,3 +82,9 @@ class NotesModel(OwnedModel):
 
     notes_field: ClassVar[str] = "notes"
     conflicting_notes: Mapped[list[str]] = mapped_column(default=list, server_default="{}")
+    notes_session_id: Mapped[UUID | None]
+    """The session that last changed the notes."""
+    notes_epoch: Mapped[UUID | None]
+    """The database epoch of the last edit of the notes. A recovery change is not an edit."""
+    epoch_start_notes_hash: Mapped[int | None] = mapped_column(BigInteger)
+    """The text before the first edit in `notes_epoch`. After a restore, it is the backup's."""

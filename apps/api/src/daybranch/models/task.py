@@ -47,6 +47,7 @@ class Task(NotesModel):
         "reminder_minutes_before": None,
         "defer_until_date": None,
         "is_someday": False,
+        "conflicting_notes": [],
     }
 
     assignee_id: Mapped[UUID | None] = build_reference_column("users", on_delete="SET NULL")

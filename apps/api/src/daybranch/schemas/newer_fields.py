@@ -3,6 +3,7 @@ from uuid import UUID
 from pydantic import Field
 
 from daybranch.schemas.base import ApiModel, Instant
+from daybranch.schemas.rows import NotesHash
 from daybranch.schemas.sync import TableName
 
 MAX_ROWS_PER_REQUEST = 400
@@ -12,6 +13,7 @@ class RowVersion(ApiModel):
     table: TableName
     row_id: UUID
     updated_at: Instant
+    notes_hash: NotesHash | None = None
 
 
 class NewerFieldsRequest(ApiModel):

@@ -16,7 +16,12 @@ from daybranch.changes.write_context import WriteContext, run_write
 from daybranch.models.base import NotesModel, SoftDeletableModel, WritableModel
 from daybranch.schemas.sync import RejectedChange, RejectionReason, TableName, UnvalidatedChange
 from daybranch.sync.applied_changes import delete_change_ids, record_change_ids
-from daybranch.sync.notes import NOTES_HASH_FIELDS, merge_conflicting_notes
+from daybranch.sync.notes import (
+    NOTES_HASH_FIELDS,
+    PushOrigin,
+    merge_conflicting_notes,
+    record_notes_origin,
+)
 from daybranch.sync.parsing import ParsedChange, parse_change
 from daybranch.sync.recovery import add_recovered_fields
 from daybranch.sync.rules.base import RowPayload, TableRules
@@ -27,18 +32,25 @@ ParseResult = ParsedChange | RejectedChange
 
 
 async def apply_changes(
-    session: AsyncSession, user_id: UUID, changes: Sequence[UnvalidatedChange], *, now: datetime
+    session: AsyncSession,
+    user_id: UUID,
+    changes: Sequence[UnvalidatedChange],
+    origin: PushOrigin,
+    *,
+    now: datetime,
 ) -> list[RejectedChange]:
     """Applies `changes` in order and returns those that were rejected."""
-    return await run_write(session, user_id, lambda write: _apply_batch(write, changes), now=now)
+    return await run_write(
+        session, user_id, lambda write: _apply_batch(write, changes, origin), now=now
+    )
 
 
 async def _apply_batch(
-    write: WriteContext, changes: Sequence[UnvalidatedChange]
+    write: WriteContext, changes: Sequence[UnvalidatedChange], origin: PushOrigin
 ) -> list[RejectedChange]:
     results = [_try_parse_change(change, write.now) for change in changes]
     parsed_changes = [result for result in results if isinstance(result, ParsedChange)]
-    batch = Batch(write, StorageLimits(write, parsed_changes))
+    batch = Batch(write, origin, StorageLimits(write, parsed_changes))
     await batch.load_state(parsed_changes)
     for change, result in zip(changes, results, strict=True):
         await batch.process_change(change, result)
@@ -60,9 +72,12 @@ def _build_rejection(change: UnvalidatedChange, error: ChangeRejectedError) -> R
 
 
 class Batch:
-    def __init__(self, write: WriteContext, storage_limits: StorageLimits) -> None:
+    def __init__(
+        self, write: WriteContext, origin: PushOrigin, storage_limits: StorageLimits
+    ) -> None:
         self.rejected_changes: list[RejectedChange] = []
         self._write = write
+        self._origin = origin
         self._storage_limits = storage_limits
         self._rows = RowCache(write)
         self._rules = {table: rules(write, self._rows) for table, rules in RULES_BY_TABLE.items()}
@@ -120,7 +135,8 @@ class Batch:
         if change.recovery:
             add_recovered_fields(edit, change.recovery)
         if isinstance(edit.row, NotesModel):
-            merge_conflicting_notes(edit)
+            merge_conflicting_notes(edit, self._origin)
+            record_notes_origin(edit, self._origin)
         await self._storage_limits.check_edit(edit)
         await rules.apply_edit(edit)
         self._unapplied_ids.remove(change.id)

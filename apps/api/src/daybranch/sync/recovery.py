@@ -10,15 +10,17 @@ from sqlalchemy import literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.changes.edit import Edit
+from daybranch.changes.epoch import load_epoch
 from daybranch.changes.fields import record_timestamps, select_winning_fields, was_written_after
 from daybranch.changes.tables import TABLES_BY_MODEL
 from daybranch.db.filters import build_id_filter
 from daybranch.events.series.inheritance import INHERITED_PREFIX
-from daybranch.models.base import WritableModel
+from daybranch.models.base import NotesModel, WritableModel
 from daybranch.models.diary_entry import DiaryEntry
 from daybranch.models.event import SCHEDULE_FIELDS, Event
 from daybranch.schemas.newer_fields import RowVersion
 from daybranch.schemas.sync import Recovery
+from daybranch.sync.notes import is_lost_text
 from daybranch.sync.writable_tables import RULES_BY_TABLE
 
 
@@ -36,19 +38,24 @@ async def load_newer_fields(
     session: AsyncSession, user_id: UUID, versions: Sequence[RowVersion]
 ) -> dict[UUID, list[str]]:
     """Returns, by row id, the JSON names of the fields written after the version's `updated_at`."""
+    epoch = await load_epoch(session)
     fields_by_row_id = {}
     for table, rules in RULES_BY_TABLE.items():
-        times = {
-            version.row_id: version.updated_at for version in versions if version.table == table
-        }
-        if not times:
+        versions_by_id = {version.row_id: version for version in versions if version.table == table}
+        if not versions_by_id:
             continue
         model = rules.model
         statement = select(model).where(
-            build_id_filter(model.id, times), model.build_visibility_check(literal(user_id))
+            build_id_filter(model.id, versions_by_id),
+            model.build_visibility_check(literal(user_id)),
         )
         for row in await session.scalars(statement):
-            fields_by_row_id[row.id] = sorted(map(to_camel, _find_newer_fields(row, times[row.id])))
+            version = versions_by_id[row.id]
+            names = _find_newer_fields(row, version.updated_at)
+            if isinstance(row, NotesModel) and is_lost_text(row, version.notes_hash, epoch):
+                # A push keeps the text even though it loses.
+                names -= {row.notes_field, "conflicting_notes"}
+            fields_by_row_id[row.id] = sorted(map(to_camel, names))
     return fields_by_row_id
 
 

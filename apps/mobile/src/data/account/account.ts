@@ -54,7 +54,7 @@ export type Account = {
   /** Stops syncing and keeps the stored data. */
   close: () => void;
   removeStoredData: () => Promise<void>;
-  /** Like `removeStoredData`, but keeps the queues and drafts if anything has not synced. */
+  /** Like `removeStoredData`, but keeps whatever has not synced or a restored server lacks. */
   removeSyncedData: () => Promise<void>;
 };
 
@@ -85,6 +85,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     PreferenceStore.open(keyValueStorage, userId),
     UploadQueue.open(uploadStorage, device.createId),
   ]);
+  await changeQueue.upgradeChanges(cache.tables);
   const store = new LocalStore(changeQueue, cache, {
     userId,
     createId: device.createId,
@@ -131,6 +132,12 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     await uploadStorage.removeAllContent();
   }
 
+  async function removeSyncedData(): Promise<void> {
+    if (!store.isRecovering) {
+      await (hasUnsyncedData() ? removeServerData() : removeStoredData());
+    }
+  }
+
   return {
     session,
     api,
@@ -155,6 +162,6 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
       realtime.disconnect();
     },
     removeStoredData,
-    removeSyncedData: () => (hasUnsyncedData() ? removeServerData() : removeStoredData()),
+    removeSyncedData,
   };
 }

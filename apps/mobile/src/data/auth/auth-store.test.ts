@@ -196,6 +196,17 @@ describe("when another user's reset link replaces the session", () => {
     expect(device.cacheStorage.values.size).toBe(0);
   });
 
+  test("a row that a restored server lacks is offered after the next sign-in", async () => {
+    const { server, authStore } = await setUpUnsyncedChange(503);
+    await authStore.state.getState().account!.engine.requestSync();
+    server.restoreBackup({});
+
+    await authStore.startSession(OTHER_USER_RESPONSE);
+
+    const { store } = await signIn(authStore);
+    expect(store.queue).toMatchObject([{ rowId: "a", rejection: { reason: "database_restored" } }]);
+  });
+
   test("only a change that cannot sync stays on the device", async () => {
     const { device, server, authStore } = await setUpUnsyncedChange(503);
     server.getRejectionReason = () => "open_task_limit";

@@ -3,6 +3,8 @@ import { difference, isPlainObject, noop, partition, sortBy } from "es-toolkit";
 
 import { RecordStore } from "@/data/storage/record-store";
 import { getQueueKeyPrefix } from "@/data/storage/storage-keys";
+import { addNotesBases } from "@/domain/changes/notes";
+import type { Tables } from "@/domain/tables/rows";
 import type { KeyValueStorage } from "@/platform/storage/types";
 
 import {
@@ -82,6 +84,13 @@ export class ChangeQueue {
       const changes = sortBy([...keptChanges, ...addedChanges], ["sequence"]);
       this.setChanges(changes, [...addedChanges, ...resolvedChanges]);
     });
+  }
+
+  /** Gives the notes edits that release 1.0.0 queued a base. Must run before a pull replaces it. */
+  upgradeChanges(cachedTables: Tables): Promise<void> {
+    return this.replaceChanges(() =>
+      difference(addNotesBases(cachedTables, this.changes), this.changes),
+    );
   }
 
   markRejected(rejectionsById: ReadonlyMap<string, Rejection>): Promise<void> {

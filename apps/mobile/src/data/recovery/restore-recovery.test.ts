@@ -141,6 +141,14 @@ test("the offer ends when another device sends the row back", async () => {
   expect(account.store.state.getState().queue).toEqual([]);
 });
 
+test("a conflicting text that only the server has causes no offer", async () => {
+  const { account, restoreBackup } = await setUpAccount();
+
+  await restoreBackup({ tasks: [{ ...LOST_TASK, conflictingNotes: ["Sent by the laptop"] }] });
+
+  expect(listOffers(account)).toEqual([]);
+});
+
 test("a row that was purged before the backup is not offered", async () => {
   const { server, account } = await setUpAccount();
   server.restoreBackup({});

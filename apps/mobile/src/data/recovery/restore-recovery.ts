@@ -7,6 +7,7 @@ import { isOffered } from "@/data/queue/pending-change";
 import type { PreferenceStore } from "@/data/storage/preference-store";
 import type { LocalStore } from "@/data/store/local-store";
 import type { UploadQueue } from "@/data/uploads/upload-queue";
+import { findNotesHash } from "@/domain/changes/notes";
 import { getVersionName } from "@/domain/files/names";
 import {
   type Comparison,
@@ -94,7 +95,12 @@ export class RestoreRecovery {
     // A later edit of one field does not show whether the server has the device's other fields.
     const editedRows = changes
       .filter((change) => (getServerRow(change)?.updatedAt ?? "") > change.updatedAt)
-      .map(({ table, rowId, updatedAt }) => ({ table, rowId, updatedAt }));
+      .map(({ table, rowId, updatedAt, fields }) => ({
+        table,
+        rowId,
+        updatedAt,
+        notesHash: findNotesHash(fields),
+      }));
     const newerFieldsByRowId: Record<string, string[]> = {};
     for (const rows of chunk(editedRows, FIELD_LIMITS.NewerFieldsRequest.rows.maxItems)) {
       const response = await unwrapResponse(api.POST("/sync/newer-fields", { body: { rows } }));

@@ -56,6 +56,11 @@ export class LocalStore {
     return this.cache.lastSyncedAtMs !== null;
   }
 
+  /** True while the saved cache may be the only copy of rows that a restored server has lost. */
+  get isRecovering(): boolean {
+    return this.cache.formerTables !== null || this.queue.some(({ recovery }) => recovery);
+  }
+
   /** Returns the device's time, corrected by its offset from the server's. */
   getNowMs(): number {
     return this.options.getDeviceTimeMs() + this.cache.position.clockOffsetMs;
@@ -105,8 +110,7 @@ export class LocalStore {
 
   /** Saves the cache, then removes the changes that it includes. Returns false if that failed. */
   async saveCache(): Promise<boolean> {
-    // Until a restored server's lost rows are sent back or discarded, the saved cache is their copy.
-    if (this.cache.formerTables || this.queue.some(({ recovery }) => recovery)) {
+    if (this.isRecovering) {
       return true;
     }
     const confirmedIds = this.changeQueue.listConfirmedIds();

@@ -29,13 +29,22 @@ function findNotes(fields: Record<string, unknown> = {}): string | undefined {
   return typeof text === "string" ? text : undefined;
 }
 
-export function withNotesBase(change: RowChange, baseText: string | undefined): RowChange {
+export function findNotesHash(fields: Record<string, unknown>): number | undefined {
+  const text = findNotes(fields);
+  return text === undefined ? undefined : hashNotes(text);
+}
+
+/** Returns `change` itself unless it is an edit of notes that has no base yet. */
+export function withNotesBase<Change extends RowChange>(
+  change: Change,
+  baseText: string | undefined,
+): Change {
   const { kind, fields } = change;
-  if (kind !== "update" || baseText === undefined || findNotes(fields) === undefined) {
+  const isNotesEdit = kind === "update" && findNotes(fields) !== undefined;
+  if (!isNotesEdit || baseText === undefined || fields.baseNotesHash !== undefined) {
     return change;
   }
-  const baseNotesHash = fields.baseNotesHash ?? hashNotes(baseText);
-  return { ...change, fields: { ...fields, baseNotesHash } };
+  return { ...change, fields: { ...fields, baseNotesHash: hashNotes(baseText) } };
 }
 
 /** Sets the base of each notes edit. An input needs this, since a pull may change its row. */
@@ -44,7 +53,10 @@ export function setNotesBase(changes: RowChange[], baseText: string): RowChange[
 }
 
 /** Gives each notes edit without a base the text that its row has before it. */
-export function addNotesBases(tables: Tables, changes: RowChange[]): RowChange[] {
+export function addNotesBases<Change extends RowChange>(
+  tables: Tables,
+  changes: readonly Change[],
+): Change[] {
   const textsByRowId = new Map<string, string | undefined>();
   return changes.map((change) => {
     const { table, rowId, fields } = change;

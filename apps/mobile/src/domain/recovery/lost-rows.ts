@@ -1,5 +1,5 @@
 // After a server restore, a device compares its `formerTables` with the restored `serverTables`.
-import { isEqual, omit, pick, pickBy, sortBy } from "es-toolkit";
+import { isEqual, isSubset, omit, pick, pickBy, sortBy } from "es-toolkit";
 
 import { WRITABLE_FIELDS } from "@/api/row-defaults.generated";
 import type { RowChange } from "@/domain/changes/changes";
@@ -69,9 +69,16 @@ export function omitStoredFields<Change extends RecoveryChange>(
 ): Change {
   const fields = pickBy(
     change.fields,
-    (value, name) => !isEqual(value, serverRow[name]) && !newerFields.includes(name),
+    (value, name) => !hasValue(serverRow, name, value) && !newerFields.includes(name),
   );
   return { ...change, fields };
+}
+
+function hasValue(serverRow: RowFields, name: string, value: unknown): boolean {
+  // A change adds to `conflictingNotes` instead of replacing them.
+  return name === "conflictingNotes"
+    ? isSubset((serverRow[name] ?? []) as string[], value as string[])
+    : isEqual(value, serverRow[name]);
 }
 
 function buildChange(

@@ -5,11 +5,12 @@ from fastapi import APIRouter, Query, Response
 from daybranch.api.dependencies.auth import CurrentIdentity
 from daybranch.api.dependencies.common import DatabaseSession, RequestTime
 from daybranch.api.sync_route import SyncRoute
-from daybranch.changes.epoch import check_epoch
+from daybranch.changes.epoch import check_epoch, load_epoch
 from daybranch.changes.pull import load_pull_page
 from daybranch.schemas.base import Instant
 from daybranch.schemas.newer_fields import NewerFieldsRequest, NewerFieldsResponse
 from daybranch.schemas.sync import PullResponse, PushRequest, PushResponse
+from daybranch.sync.notes import PushOrigin
 from daybranch.sync.push import apply_changes
 from daybranch.sync.recovery import load_newer_fields
 
@@ -33,9 +34,9 @@ async def push_changes(
     body: PushRequest, identity: CurrentIdentity, session: DatabaseSession, now: RequestTime
 ) -> PushResponse:
     """Applies the changes in order. Every change that is not listed as rejected is stored."""
-    if body.database_epoch is not None:
-        await check_epoch(session, body.database_epoch)
-    rejected_changes = await apply_changes(session, identity.user_id, body.changes, now=now)
+    origin = PushOrigin(identity.auth_session_id, await load_epoch(session))
+    check_epoch(origin.database_epoch, body.database_epoch)
+    rejected_changes = await apply_changes(session, identity.user_id, body.changes, origin, now=now)
     return PushResponse(rejected_changes=rejected_changes)
 
 
@@ -43,6 +44,6 @@ async def push_changes(
 async def list_newer_fields(
     body: NewerFieldsRequest, identity: CurrentIdentity, session: DatabaseSession
 ) -> NewerFieldsResponse:
-    """Lists the fields of each row that a change with its `updatedAt` would not overwrite."""
+    """Lists the fields of each row for which a change with its `updatedAt` would store nothing."""
     fields_by_row_id = await load_newer_fields(session, identity.user_id, body.rows)
     return NewerFieldsResponse(fields_by_row_id=fields_by_row_id)
