@@ -96,6 +96,8 @@ const TEXT_PROPS = {
 
 function PreviewRow({ row, widths, kind }: PreviewRowProps): ReactElement {
   const textProps = TEXT_PROPS[kind];
+  const { width, fontScale } = useWindowDimensions();
+  const hasPersonColumn = width / fontScale >= sizes.regularLayoutMinWidth;
   return (
     <View style={styles.paper}>
       <View accessible style={[styles.row, styles[kind]]}>
@@ -106,9 +108,12 @@ function PreviewRow({ row, widths, kind }: PreviewRowProps): ReactElement {
         )}
         <View style={styles.work}>
           <PaperText {...textProps}>{row.work}</PaperText>
+          {row.person && !hasPersonColumn ? (
+            <PaperText color={lightColors.textSecondary}>{row.person}</PaperText>
+          ) : null}
           {row.note !== "" && <PaperText color={lightColors.textSecondary}>{row.note}</PaperText>}
         </View>
-        {row.person ? (
+        {row.person && hasPersonColumn ? (
           <PaperText {...textProps} style={{ width: widths.person }}>
             {row.person}
           </PaperText>
