@@ -39,6 +39,7 @@ export function EventHeader({ item }: { item: EventItem }): ReactElement {
   const { translate } = localization;
   const today = useToday();
   const { event } = item;
+  const task = useRow("tasks", event.taskId);
   const context = useRow("contexts", event.contextId);
   const { accentColor, calendarName } = useGetItemAppearance()(item);
   const details = [
@@ -53,7 +54,7 @@ export function EventHeader({ item }: { item: EventItem }): ReactElement {
       <View style={[styles.accent, { backgroundColor: accentColor }]} />
       <View style={styles.texts}>
         <Text selectable role="heading" aria-level={2} variant="title">
-          {event.title}
+          {(task ?? event).title}
         </Text>
         <Text variant="label" color="textSecondary">
           {compact(details).join(" · ")}

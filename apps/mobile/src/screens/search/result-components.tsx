@@ -91,6 +91,7 @@ function EventResult({ rowId, query }: ResultProps): ReactElement | null {
   const today = useToday();
   const { timeZone } = useLocaleSettings();
   const event = useRow("events", rowId);
+  const task = useRow("tasks", event?.taskId);
   if (!event) {
     return null;
   }
@@ -99,7 +100,7 @@ function EventResult({ rowId, query }: ResultProps): ReactElement | null {
     <SearchResultRow
       query={query}
       icon={event.recurrenceRule ? "repeat-outline" : "calendar-outline"}
-      title={event.title}
+      title={(task ?? event).title}
       details={[event.location, event.notes]}
       value={formatStartDate(getOccurrenceItem(event, fromMs).startMs, event.allDay)}
       onPress={() => openEventSheet(rowId, fromMs)}

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import type { Task } from "@/domain/tables/rows";
 import { buildTask, buildTeam, buildTeamMember, USER_ID } from "@/test/builders";
@@ -34,6 +34,17 @@ test("filters the assigned tasks by person", async () => {
 
   expect(screen.getByText("Brochure")).toBeOnTheScreen();
   expect(screen.queryByText("Budget")).not.toBeOnTheScreen();
+});
+
+test("drops the filter of a person who has left", async () => {
+  const { user, server } = await renderApp({ route: "/team", ...ASSIGNED_ROWS });
+  await user.press(screen.getByText("Lina Okafor"));
+  await user.press(screen.getByText("Show assigned tasks"));
+  await runDelayedWork();
+
+  act(() => server.removeRow("teamMembers", lina.id));
+
+  expect(await screen.findByText("Budget")).toBeOnTheScreen();
 });
 
 async function openAssignSheet(tasks: Task[]) {
