@@ -6,26 +6,32 @@ import { useTableSelector } from "@/data/hooks/rows";
 import { listUnreadMessages, markMessageRead } from "@/domain/messages/messages";
 import { useRunAction } from "@/features/actions/use-run-action";
 
-/** Marks the messages about the task or team `rowId` read for as long as its screen is in view. */
+/**
+ * Marks the messages about the task or team `rowId` read when its screen opens, and again when a
+ * comment arrives while that screen is in view.
+ */
 export function useMarkMessagesRead(rowId: string): void {
   const runAction = useRunAction();
   const isFocused = useIsFocused();
-  const messageIds = useTableSelector(({ messages }) =>
-    listUnreadMessages(messages).flatMap(({ id, refId }) => (refId === rowId ? id : [])),
+  const messages = useTableSelector((tables) =>
+    listUnreadMessages(tables.messages).filter(({ refId }) => refId === rowId),
   );
+  const latestCommentMessageId = messages.findLast(({ kind }) => kind === "comment")?.id;
 
   const markMessagesRead = useEffectEvent(() => {
-    if (AppState.currentState !== "background") {
-      void runAction((context) => messageIds.flatMap((id) => markMessageRead(context, id)));
+    if (messages.length > 0 && AppState.currentState !== "background") {
+      void runAction((context) => messages.flatMap(({ id }) => markMessageRead(context, id)));
     }
   });
 
+  useEffect(() => markMessagesRead(), [rowId]);
+
   useEffect(() => {
-    if (!isFocused || messageIds.length === 0) {
+    if (!isFocused || latestCommentMessageId === undefined) {
       return;
     }
     markMessagesRead();
     const subscription = AppState.addEventListener("change", () => markMessagesRead());
     return (): void => subscription.remove();
-  }, [isFocused, messageIds]);
+  }, [isFocused, latestCommentMessageId]);
 }
