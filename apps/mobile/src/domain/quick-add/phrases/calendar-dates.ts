@@ -80,7 +80,7 @@ function isAtHourAfterWeekday(scanner: Scanner): boolean {
     return false;
   }
   const { start, end } = typed.time;
-  return start.notation === "clock" || (end !== undefined && typed.notation === "number");
+  return start.notation !== "number" || (end !== undefined && typed.notation === "number");
 }
 
 /** Like `readDayNumber`, but only if its form shows that it is a day: "the 20th", "el 20". */
@@ -151,7 +151,10 @@ function readDayThenMonth(scanner: Scanner): PartialDate | undefined {
 function readMonthThenDay(scanner: Scanner): PartialDate | undefined {
   const month = scanner.readNumericKey(scanner.words.months);
   const date = month && scanner.words.allowsMonthNameFirst && readDayNumber(scanner);
-  return date ? { ...date, month, year: scanner.read(readYear) } : undefined;
+  // In "Dr. Mayo 21 de enero", the day belongs to the second month.
+  const monthIndex = scanner.index + (scanner.isAt(scanner.words.of) ? 1 : 0);
+  const hasLaterMonth = !scanner.isMonthFirst && scanner.isAt(scanner.words.months, monthIndex);
+  return date && !hasLaterMonth ? { ...date, month, year: scanner.read(readYear) } : undefined;
 }
 
 /** Reads "2027-01-20". */
@@ -188,12 +191,13 @@ function readYearLastDate(scanner: Scanner): PartialDate | undefined {
   }
   const [, first, separator, second = "", yearDigits] = match;
   const hasFinalDot = !yearDigits && scanner.skipAttached(scanner.words.ordinalSuffixes);
+  const isAtDayPosition = startIndex === 0 || scanner.isAfter(scanner.words.weekdays, startIndex);
   // "20.1" is usually a decimal, a version or a time.
   const hasDateForm =
     hasFinalDot ||
     second.startsWith("0") ||
     isAfterDayPreposition(scanner, startIndex) ||
-    (second.length === 1 && scanner.isAfter(scanner.words.weekdays, startIndex)) ||
+    (second.length === 1 && isAtDayPosition) ||
     isAtStartTime(scanner);
   const isDecimal = separator === "." && !yearDigits && (scanner.isMonthFirst || !hasDateForm);
   const isMonthFirst = scanner.isMonthFirst && isMonth(Number(first));

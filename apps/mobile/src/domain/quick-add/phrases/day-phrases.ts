@@ -9,6 +9,7 @@ import { readDelay, readMonth, readRelativePeriod } from "./relative-days";
 import type { Confidence, Day, Reading } from "./types";
 
 const FRACTION = /^(1\/[2348]|2\/3|3\/[48]|[57]\/8)$/;
+const DECIMAL = /^\d\d?\.\d$/;
 
 /** Rates the day from `startIndex` to the scanner's index, which has no preposition. */
 function getDayConfidence(scanner: Scanner, day: Day, startIndex: number): Confidence {
@@ -16,7 +17,12 @@ function getDayConfidence(scanner: Scanner, day: Day, startIndex: number): Confi
   if (scanner.isAt(relativeDays, startIndex) || scanner.isAt(delayPrepositions, startIndex)) {
     return "certain";
   }
-  const isFraction = FRACTION.test(scanner.tokens[startIndex]?.text ?? "");
+  const firstText = scanner.tokens[startIndex]?.text ?? "";
+  // "22.1 Zahnarzt 15:00" starts with a day, but "5.1 speakers" does not.
+  if (scanner.index === 1 && DECIMAL.test(firstText)) {
+    return "needsTime";
+  }
+  const isFraction = FRACTION.test(firstText);
   return isFraction || day.cycle === "month" || scanner.hasReadAmbiguousPhrase(startIndex)
     ? "ambiguous"
     : "likely";

@@ -63,6 +63,7 @@ test.each([
 
 test.each([
   ["[Morgen] Anna anrufen [um 15 Uhr]", "2027-01-14 15:00-16:00"],
+  ["[22.1] Zahnarzt [15:00]", "2027-01-22 15:00-16:00"],
   ["Taxi [morgen 5:30 Uhr]", "2027-01-14 05:30-06:30"],
   ["Arzt [morgen früh um 8]", "2027-01-14 08:00-09:00"],
   ["Kaffee [um halb drei]", "2027-01-13 14:30-15:30"],
@@ -269,6 +270,7 @@ test.each([
 });
 
 test.each([
+  "3.2 Kapitel lesen",
   "Fr. Mustermann anrufen",
   "Rechnung vom 5.1. bezahlen",
   "Geschenk zum 30. Geburtstag kaufen",

@@ -114,6 +114,8 @@ test.each([
   ["Reunión sala 4 [a las 14h]", "2027-01-13 14:00-15:00"],
   ["Mesa para 4 [a las 21:00]", "2027-01-13 21:00-22:00"],
   ["Gym [viernes 5 y media]", "2027-01-15 17:30-18:30"],
+  ["Trivial [lunes 8 de la tarde]", "2027-01-18 20:00-21:00"],
+  ["Llamar al Dr. Mayo [21 enero a las 11]", "2027-01-21 11:00-12:00"],
 ])("reads the time of %p", (sentence, schedule) => {
   expect(parseSentence("es-ES", sentence)).toEqual({
     title: removeBracketedWords(sentence),
