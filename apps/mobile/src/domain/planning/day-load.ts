@@ -3,7 +3,7 @@ import { sumBy } from "es-toolkit";
 import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
 import type { DaySchedule } from "@/domain/schedule/schedule";
 import { createBlockEndLookup } from "@/domain/schedule/working-day";
-import { formatInstant, getOverlapMinutes, MS_PER_MINUTE } from "@/lib/time";
+import { formatInstant, getDayRange, getOverlapMinutes, MS_PER_MINUTE } from "@/lib/time";
 
 import { isPlannable } from "./block-status";
 import {
@@ -21,13 +21,14 @@ export type DayLoad = {
 };
 
 /**
- * Sums the events and blocks inside the working hours of `day`, and the time that a plan would
- * reserve for each task that is due then and has no coming block.
+ * Sums the events and blocks inside the working hours of `day`, or all those of a day off, and the
+ * time that a plan would reserve for each task that is due then and has no coming block.
  */
 export function getDayLoad(input: PlanningInput, { date, allDayItems }: DaySchedule): DayLoad {
   const { tables, user, nowMs } = input;
   const now = formatInstant(nowMs);
-  const hours = getRemainingWorkingHours(input, date);
+  const isDayOff = !isWorkingDay(user, date);
+  const hours = isDayOff ? getDayRange(date, user.timeZone) : getRemainingWorkingHours(input, date);
   const getLastBlockEnd = createBlockEndLookup(tables.events, user.id);
 
   function getUnscheduledMinutes({ task, isFutureOccurrence }: ScheduleItem): number {
@@ -44,8 +45,6 @@ export function getDayLoad(input: PlanningInput, { date, allDayItems }: DaySched
   );
   return {
     bookedMinutes: timedMinutes + sumBy(openItems, getUnscheduledMinutes),
-    capacityMinutes: isWorkingDay(user, date)
-      ? (hours.endMs - hours.startMs) / MS_PER_MINUTE
-      : null,
+    capacityMinutes: isDayOff ? null : (hours.endMs - hours.startMs) / MS_PER_MINUTE,
   };
 }

@@ -1,9 +1,12 @@
 import { partition } from "es-toolkit";
 
 import { isTaskBlock, type ScheduleItem } from "@/domain/schedule/items";
-import type { DaySchedule } from "@/domain/schedule/schedule";
-import type { Task } from "@/domain/tables/rows";
-import type { CalendarDate } from "@/lib/time";
+import { type DaySchedule, listDayItems } from "@/domain/schedule/schedule";
+import { createBlockEndLookup } from "@/domain/schedule/working-day";
+import type { Tables, Task, User } from "@/domain/tables/rows";
+import { isSomedayFor } from "@/domain/tasks/permissions";
+import { listVisibleOpenNodes } from "@/domain/tasks/visible-tasks";
+import { type CalendarDate, formatInstant, getDayRange } from "@/lib/time";
 
 import type { DayMoveOptions } from "./move-to-day";
 
@@ -25,16 +28,22 @@ function isStoredTask(item: ScheduleItem): item is ScheduleItem & { task: Task }
   return item.task !== null && !item.isFutureOccurrence;
 }
 
+function isTaskListed(task: Task, userId: string, retainedIds?: ReadonlySet<string>): boolean {
+  const isOpen = task.status !== "done" || retainedIds?.has(task.id) === true;
+  return isOpen && !isSomedayFor(task, userId);
+}
+
 /**
  * Returns each day's heading, events, blocks and due tasks. Of the done tasks, it lists only those
  * of `retainedIds`.
  */
 export function listUpcomingRows(
   days: readonly DaySchedule[],
+  userId: string,
   retainedIds?: ReadonlySet<string>,
 ): UpcomingRow[] {
   const isListed = ({ task }: ScheduleItem): boolean =>
-    !task || (!task.isSomeday && (task.status !== "done" || retainedIds?.has(task.id) === true));
+    !task || isTaskListed(task, userId, retainedIds);
 
   return days.flatMap(({ date, allDayItems, blocks }) => {
     const [dueItems, allDayEvents] = partition(allDayItems, (item): boolean => item.task !== null);
@@ -54,9 +63,26 @@ export function listUpcomingRows(
   });
 }
 
-export function countUpcomingTasks(days: readonly DaySchedule[]): number {
-  return new Set(listUpcomingRows(days).flatMap((row) => (row.kind === "task" ? row.task : [])))
-    .size;
+/** Returns the tasks that have a row in Upcoming: those with a due date or a block after `today`. */
+export function listUpcomingTasks(
+  { tasks, events }: Pick<Tables, "tasks" | "events">,
+  user: User,
+  today: CalendarDate,
+): Task[] {
+  const todayEnd = formatInstant(getDayRange(today, user.timeZone).endMs);
+  const getLastBlockEnd = createBlockEndLookup(events, user.id);
+  return listVisibleOpenNodes(tasks, user.id, undefined)
+    .map(({ row }) => row)
+    .filter(
+      (task) => (task.dueDate ?? today) > today || (getLastBlockEnd(task) ?? todayEnd) > todayEnd,
+    )
+    .filter((task) => isTaskListed(task, user.id));
+}
+
+/** Counts the open tasks of `day`, future occurrences included. */
+export function countDayTasks(day: DaySchedule, userId: string): number {
+  const tasks = listDayItems(day).flatMap(({ task }) => task ?? []);
+  return new Set(tasks.filter((task) => isTaskListed(task, userId))).size;
 }
 
 /** A drag moves what puts `row` under its day: its block, its due date, or both. */

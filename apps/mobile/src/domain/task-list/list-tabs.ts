@@ -1,41 +1,31 @@
 import { getFilterMatcher, isFilterActive, type ItemFilter } from "@/domain/filters/filters";
-import { countUpcomingTasks } from "@/domain/planning/upcoming";
-import { filterSchedule, getSchedule } from "@/domain/schedule/schedule";
-import type { Tables, User } from "@/domain/tables/rows";
+import { listUpcomingTasks } from "@/domain/planning/upcoming";
+import type { Tables, Task, User } from "@/domain/tables/rows";
 import { type GtdList, listGtdTasks } from "@/domain/tasks/gtd-lists";
-import { addDays, type CalendarDate, DAYS_PER_WEEK } from "@/lib/time";
+import type { CalendarDate } from "@/lib/time";
 
 export const LIST_TABS = ["all", "inbox", "upcoming", "nextActions", "waiting", "someday"] as const;
 export type ListTab = (typeof LIST_TABS)[number];
 
-/** Counts the tasks that match `filter` in each tab but All. Upcoming counts the next seven days. */
+/** Counts the tasks that match `filter` in each tab but All. */
 export function countTasksByTab(
-  { tasks, events, contexts, contacts }: Pick<Tables, "tasks" | "events" | "contexts" | "contacts">,
-  { id: userId, timeZone }: User,
+  tables: Pick<Tables, "tasks" | "events" | "contexts" | "contacts">,
+  user: User,
   today: CalendarDate,
   filter: ItemFilter,
 ): Partial<Record<ListTab, number>> {
+  const { tasks, contexts, contacts } = tables;
   const matcher = getFilterMatcher(filter, tasks, contexts, contacts);
-  const week = getSchedule(
-    tasks,
-    events,
-    userId,
-    timeZone,
-    addDays(today, 1),
-    DAYS_PER_WEEK,
-    today,
-  );
-
-  function countTasks(list: GtdList): number {
-    const listedTasks = listGtdTasks(tasks, contexts, contacts, userId, today, list);
-    return (isFilterActive(filter) ? listedTasks.filter(matcher.matchesTask) : listedTasks).length;
-  }
+  const countMatches = (listedTasks: readonly Task[]): number =>
+    (isFilterActive(filter) ? listedTasks.filter(matcher.matchesTask) : listedTasks).length;
+  const countGtdTasks = (list: GtdList): number =>
+    countMatches(listGtdTasks(tasks, contexts, contacts, user.id, today, list));
 
   return {
-    inbox: countTasks("inbox"),
-    upcoming: countUpcomingTasks(filterSchedule(week, matcher)),
-    nextActions: countTasks("nextActions"),
-    waiting: countTasks("waiting"),
-    someday: countTasks("someday"),
+    inbox: countGtdTasks("inbox"),
+    upcoming: countMatches(listUpcomingTasks(tables, user, today)),
+    nextActions: countGtdTasks("nextActions"),
+    waiting: countGtdTasks("waiting"),
+    someday: countGtdTasks("someday"),
   };
 }

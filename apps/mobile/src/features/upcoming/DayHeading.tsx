@@ -39,18 +39,22 @@ function LoadMeter({ bookedMinutes, capacityMinutes }: DayLoad): ReactElement {
   const { formatDuration } = useFormatters();
   const describeFreeTime = useDescribeFreeTime();
   const isOverbooked = capacityMinutes !== null && bookedMinutes > capacityMinutes;
-  const text =
-    capacityMinutes === null || isOverbooked || bookedMinutes === 0
-      ? describeFreeTime({ bookedMinutes, capacityMinutes })
-      : translate("upcoming.load", {
-          booked: formatDuration(bookedMinutes),
-          capacity: formatDuration(capacityMinutes),
-        });
+
+  function describeLoad(): string {
+    if (isOverbooked || bookedMinutes === 0) {
+      return describeFreeTime({ bookedMinutes, capacityMinutes });
+    }
+    const booked = formatDuration(bookedMinutes);
+    return capacityMinutes === null
+      ? translate("upcoming.dayOffLoad", { booked })
+      : translate("upcoming.load", { booked, capacity: formatDuration(capacityMinutes) });
+  }
+
   return (
     <View style={styles.meter}>
       {isOverbooked && <Icon name="warning-outline" size={sizes.iconTiny} color="error" />}
       <Text variant="caption" color={isOverbooked ? "error" : "textSecondary"}>
-        {text}
+        {describeLoad()}
       </Text>
       {capacityMinutes !== null && (
         <ProgressBar

@@ -16,6 +16,7 @@ import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { useHeldValue } from "@/components/lists/row-hold";
 import { useCellRemeasure } from "@/components/lists/use-cell-remeasure";
 import { useRowTransition } from "@/components/lists/use-row-transition";
+import { useCurrentUser } from "@/data/hooks/rows";
 import { usePullToRefresh } from "@/data/hooks/sync";
 import { getDragOptions, listUpcomingRows, type UpcomingRow } from "@/domain/planning/upcoming";
 import type { DaySchedule } from "@/domain/schedule/schedule";
@@ -49,7 +50,8 @@ export function UpcomingList({
   const { moveTasks } = useDayMoves();
   const isDragging = useIsDragging();
   const retainedIds = useRecentlyCompletedIds();
-  const rows = useHeldValue(listUpcomingRows(days, retainedIds), isEqual);
+  const { id: userId } = useCurrentUser();
+  const rows = useHeldValue(listUpcomingRows(days, userId, retainedIds), isEqual);
   const listRef = useAnimatedRef<FlatList<UpcomingRow>>();
   const remeasureCells = useCellRemeasure(listRef, rows);
   useScrollToTop(listRef);

@@ -7,6 +7,7 @@ export const upcoming = defineMessages({
     free: "%{duration} free",
     over: "%{duration} over",
     dayOff: "Day off",
+    dayOffLoad: "Day off · %{booked} planned",
   },
   de: {
     load: "%{booked} von %{capacity}",
@@ -14,6 +15,7 @@ export const upcoming = defineMessages({
     free: "%{duration} frei",
     over: "%{duration} zu viel",
     dayOff: "Freier Tag",
+    dayOffLoad: "Frei · %{booked} geplant",
   },
   es: {
     load: "%{booked} de %{capacity}",
@@ -21,5 +23,6 @@ export const upcoming = defineMessages({
     free: "%{duration} libres",
     over: "%{duration} de más",
     dayOff: "Día libre",
+    dayOffLoad: "Día libre · %{booked} en agenda",
   },
 });

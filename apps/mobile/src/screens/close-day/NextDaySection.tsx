@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Text } from "@/components/primitives/Text";
-import { countUpcomingTasks } from "@/domain/planning/upcoming";
+import { useCurrentUser } from "@/data/hooks/rows";
+import { countDayTasks } from "@/domain/planning/upcoming";
 import { listDayItems } from "@/domain/schedule/schedule";
 import { useDaySchedule } from "@/features/schedule/use-schedule";
 import { DayEvents } from "@/features/upcoming/DayEvents";
@@ -19,7 +20,7 @@ export function NextDaySection({ date, today }: NextDaySectionProps): ReactEleme
   const translate = useTranslate();
   const day = useDaySchedule(date);
   const events = listDayItems(day).filter((item) => !item.task);
-  const taskCount = countUpcomingTasks([day]);
+  const taskCount = countDayTasks(day, useCurrentUser().id);
   const counts = compact([
     events.length > 0 && translate("closeDay.eventCount", { count: events.length }),
     taskCount > 0 && translate("closeDay.taskCount", { count: taskCount }),
