@@ -40,6 +40,9 @@ export function LayoutHandle({ layout, dividerOffset, onChange }: LayoutHandlePr
           style={[styles.tab, layout === "list" && styles.rightTab]}
         >
           <Icon name={icon} size={sizes.iconTiny} color="textPrimary" style={styles.icon} />
+          {layout === "list" && (
+            <Icon name="time-outline" size={sizes.iconMedium} color="textPrimary" />
+          )}
         </Touchable>
       ))}
     </View>
@@ -62,10 +65,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: PILL_WIDTH,
     backgroundColor: colors.separator,
   },
-  listPill: { right: 0, borderTopLeftRadius: radius.block, borderBottomLeftRadius: radius.block },
+  // As wide as its touch target, which would otherwise take the taps on a row's visible button.
+  listPill: {
+    width: sizes.touchTarget,
+    borderTopLeftRadius: radius.block,
+    borderBottomLeftRadius: radius.block,
+  },
   splitPill: { borderRadius: radius.full },
   timelinePill: { borderTopRightRadius: radius.block, borderBottomRightRadius: radius.block },
   tab: { width: sizes.touchTarget, height: sizes.touchTarget, justifyContent: "center" },
-  rightTab: { alignItems: "flex-end" },
+  rightTab: { flexDirection: "row", alignItems: "center", paddingRight: spacing.xs },
   icon: { width: PILL_WIDTH, textAlign: "center" },
 }));
