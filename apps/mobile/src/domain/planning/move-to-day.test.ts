@@ -123,6 +123,16 @@ describe("a block", () => {
     expect(task).toMatchObject(buildBlock("09:00", "10:30", TOMORROW));
   });
 
+  test("keeps its time when a task that moves with it needs a block", () => {
+    const otherTask = buildTask({ dueDate: FRIDAY });
+    const moveBoth: Action = (context) =>
+      moveTasksToDay(context, [otherTask.id, TASK_ID], TOMORROW);
+
+    const { task } = runOnTask(moveBoth, buildBlock("09:00", "10:00"), { tasks: [otherTask] });
+
+    expect(task).toMatchObject(buildBlock("09:00", "10:00", TOMORROW));
+  });
+
   test("takes the task's other block of today along", () => {
     const events = [{ ...buildMeeting("16:00", "17:00"), taskId: TASK_ID }];
 
@@ -147,6 +157,14 @@ describe("a later due date", () => {
       dueDate: TOMORROW,
       scheduledStart: null,
     });
+  });
+
+  test("takes along a block that would lie after it", () => {
+    const dragTask: Action = (context) =>
+      moveTasksToDay(context, [TASK_ID], TOMORROW, { blocks: [], movesDeadline: true });
+    const fields = { dueDate: FRIDAY, ...buildBlock("14:00", "15:00", "2027-01-14") };
+
+    expect(runOnTask(dragTask, fields).task).toMatchObject(buildBlock("14:00", "15:00", TOMORROW));
   });
 });
 

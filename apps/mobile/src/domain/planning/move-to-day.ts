@@ -38,7 +38,7 @@ export type PlacedBlock = BlockRequest & TimeRange;
 export type DayMoveOptions = {
   /** The blocks that move. By default, a task's blocks of today, or else its main block. */
   blocks?: readonly TaskBlock[];
-  /** Moves a later due date too, which otherwise stays as a deadline. */
+  /** Moves a later due date, which otherwise stays as a deadline, and a block that would miss it. */
   movesDeadline?: boolean;
 };
 
@@ -92,22 +92,31 @@ function placeBlocks(
   const bounds = getSearchBounds(input, date);
   let freeRanges = listFreeTime(input, date, requests);
 
-  function findRange({ block, durationMs }: BlockRequest): TimeRange {
-    const sameTime = block && moveRangeToDate(block, date, input.user.timeZone);
-    const preferredRange =
-      sameTime && sameTime.startMs >= input.nowMs
-        ? sameTime
-        : { startMs: bounds.startMs, endMs: bounds.startMs + durationMs };
-    return isRangeFree(freeRanges, preferredRange)
-      ? preferredRange
-      : (findFreeRange(freeRanges, bounds, durationMs) ?? preferredRange);
+  function findSameTime({ block }: BlockRequest): TimeRange | null {
+    const range = block && moveRangeToDate(block, date, input.user.timeZone);
+    return range && range.startMs >= input.nowMs ? range : null;
   }
 
-  return requests.map((request) => {
-    const range = findRange(request);
+  function findOtherTime(request: BlockRequest): TimeRange {
+    const firstRange = { startMs: bounds.startMs, endMs: bounds.startMs + request.durationMs };
+    return (
+      findFreeRange(freeRanges, bounds, request.durationMs) ?? findSameTime(request) ?? firstRange
+    );
+  }
+
+  function reserveRange(request: BlockRequest, range: TimeRange): PlacedBlock {
     freeRanges = subtractRange(freeRanges, range);
     return { ...request, ...range };
+  }
+
+  // These are reserved first, so that no other request takes their time.
+  const sameTimeBlocks = requests.map((request) => {
+    const range = findSameTime(request);
+    return range && isRangeFree(freeRanges, range) ? reserveRange(request, range) : null;
   });
+  return requests.map(
+    (request, index) => sameTimeBlocks[index] ?? reserveRange(request, findOtherTime(request)),
+  );
 }
 
 /** Writes `placedBlocks`, which are blocks of `task`, and the fields that list it on `date`. */
@@ -151,6 +160,7 @@ export function moveTasksToDay(
 ): RowChange[] {
   const { tables, user } = context;
   const selectedBlocks = options.blocks ?? listTodayBlocks(context);
+  const dayEndMs = getDayRange(date, user.timeZone).endMs;
 
   function listRequests(task: Task): BlockRequest[] {
     const blocks = selectedBlocks.filter((block) => block.task.id === task.id);
@@ -158,7 +168,9 @@ export function moveTasksToDay(
       return blocks.map((block) => createBlockRequest(task, block));
     }
     const mainBlock = findMainBlock(task, tables.events, user.id);
-    const movesMainBlock = mainBlock !== null && !options.blocks;
+    const movesMainBlock =
+      mainBlock !== null &&
+      (!options.blocks || (options.movesDeadline && mainBlock.startMs >= dayEndMs));
     const keepsDeadline = task.dueDate !== null && task.dueDate > date && !options.movesDeadline;
     const needsBlock = isTaskOwner(task, user.id) ? keepsDeadline : task.dueDate !== date;
     return movesMainBlock || needsBlock ? [createBlockRequest(task, mainBlock)] : [];
