@@ -53,19 +53,27 @@ export function isPlannable({ tables, user }: PlanningInput, task: Task): boolea
   );
 }
 
-/** Returns whether `item` is an open task's block that has ended with no time logged since it began. */
-function hasSlipped({ tables, user, nowMs }: PlanningInput, item: ScheduleItem): boolean {
-  if (item.endMs > nowMs || !isTaskBlock(item) || isItemDone(item)) {
-    return false;
-  }
-  const workedTaskIds = listEntriesInRange(tables.diaryEntries, {
-    startMs: item.startMs,
-    endMs: nowMs,
-  })
+/** Returns whether `task` has a running timer, or an entry with a duration since `startMs`. */
+export function hasTimeSince(
+  { tables, user, nowMs }: PlanningInput,
+  task: Task,
+  startMs: number,
+): boolean {
+  const workedTaskIds = listEntriesInRange(tables.diaryEntries, { startMs, endMs: nowMs })
     .filter((entry) => entry.end > entry.start)
     .map((entry) => entry.taskId)
     .concat(user.timerTaskId);
-  return !workedTaskIds.some((taskId) => isTaskOrSubtask(tables, item.task, taskId));
+  return workedTaskIds.some((taskId) => isTaskOrSubtask(tables, task, taskId));
+}
+
+/** Returns whether `item` is an open task's block that has ended with no time logged since it began. */
+function hasSlipped(input: PlanningInput, item: ScheduleItem): boolean {
+  return (
+    item.endMs <= input.nowMs &&
+    isTaskBlock(item) &&
+    !isItemDone(item) &&
+    !hasTimeSince(input, item.task, item.startMs)
+  );
 }
 
 /** A block is current from one slot before its start. */

@@ -12,6 +12,7 @@ test.each([
   ["a block that has ended", { nowMs: Date.parse(getInstant("15:00")) }, "slipped"],
   ["an event on a block", { events: [buildMeeting("14:30", "16:00")] }, "displaced"],
   ["the end of the working hours", { nowMs: EVENING_MS }, "hoursEnded"],
+  ["the evening of a day off", { nowMs: EVENING_MS, user: { workingDays: [1] } }, "dayOffEnding"],
 ])("announces the right notice for %s", (_, options, expectedKind) => {
   const context = buildActionContext({ tasks, ...options });
 

@@ -2,11 +2,11 @@ import type { DayProgress } from "@/domain/schedule/day-progress";
 import { type CalendarDate, getDateInZone } from "@/lib/time";
 
 import { classifyDayItems } from "./block-status";
-import { getWorkingHours, type PlanningInput } from "./working-hours";
+import { getWorkingHours, isWorkingDay, type PlanningInput } from "./working-hours";
 
 export type DayNotice =
   | { kind: "slipped" | "displaced"; blockCount: number }
-  | { kind: "hoursEnded" }
+  | { kind: "hoursEnded" | "dayOffEnding" }
   | { kind: "finished"; doneCount: number; canClose: boolean };
 
 /** Returns what Working Day announces for `date`. `closedDate` is the last day that was closed. */
@@ -23,7 +23,8 @@ export function getDayNotice(
     return { kind: "finished", doneCount, canClose };
   }
   if (nowMs >= getWorkingHours(user, date).endMs) {
-    return canClose && totalCount > 0 ? { kind: "hoursEnded" } : null;
+    const kind = isWorkingDay(user, date) ? "hoursEnded" : "dayOffEnding";
+    return canClose && totalCount > 0 ? { kind } : null;
   }
 
   const { slipped, displaced } = classifyDayItems(input, date);

@@ -224,3 +224,11 @@ describe("applyDayPlan", () => {
     ]);
   });
 });
+
+test("the plan of Monday, made on Friday evening, leaves a daily task its weekend", () => {
+  const tasks = [buildTask({ dueDate: FRIDAY, recurrenceRule: "FREQ=DAILY" })];
+
+  const plan = buildPlan({ tasks, nowMs: Date.parse(getInstant("18:30", FRIDAY)) }, "2027-01-18");
+
+  expect(plan.blocks).toEqual([]);
+});

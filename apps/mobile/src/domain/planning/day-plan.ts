@@ -22,7 +22,7 @@ import {
   type PlanCandidate,
   type PlanReason,
 } from "./plan-candidates";
-import { getFollowUpDate, getRemainingWorkingHours, type PlanningInput } from "./working-hours";
+import { getRemainingWorkingHours, getTaskFollowUpDate, type PlanningInput } from "./working-hours";
 
 /** What the user changed in the preview, by candidate key. */
 export type PlanChoices = {
@@ -82,11 +82,13 @@ export function planDay(
   { skippedKeys, durationsByKey, moveDatesByKey }: PlanChoices = NO_PLAN_CHOICES,
 ): DayPlan {
   const range = getRemainingWorkingHours(input, date);
-  const followUpDate = getFollowUpDate(input.user, date);
   const dayItems = classifyDayItems(input, date);
   const isIncluded = ({ key }: PlanCandidate): boolean => !skippedKeys.includes(key);
   const addMoveDate = (candidate: PlanCandidate, movesByDefault: boolean): UnplannedTask => {
-    const { [candidate.key]: moveDate = movesByDefault ? followUpDate : null } = moveDatesByKey;
+    const defaultDate = movesByDefault
+      ? getTaskFollowUpDate(input.user, candidate.task, date)
+      : null;
+    const { [candidate.key]: moveDate = defaultDate } = moveDatesByKey;
     return { ...candidate, moveDate };
   };
 

@@ -1,3 +1,4 @@
+import { findNextOccurrence } from "@/domain/recurrence/task-occurrences";
 import { findMainBlock, type TaskBlock } from "@/domain/schedule/items";
 import { createBlockEndLookup, getOpenSections } from "@/domain/schedule/working-day";
 import type { Task } from "@/domain/tables/rows";
@@ -56,13 +57,16 @@ export function listCandidates(
     dueDate !== null &&
     dueDate < date &&
     (dueDate > today || (dueDate === today && !hasWorkdayEnded));
+  // Moving a repeating task to `date` would drop its occurrences before `date`.
+  const repeatsBeforePlan = (task: Task): boolean =>
+    (findNextOccurrence(task, today, user.timeZone)?.date ?? date) < date;
 
   const urgentCandidates = [
     listBlockCandidates("slipped", slipped),
     listBlockCandidates("displaced", [...displaced, ...overlapping]),
     listTaskCandidates(
       "overdue",
-      overdue.filter((task) => !isDueBeforePlan(task)),
+      overdue.filter((task) => !isDueBeforePlan(task) && !repeatsBeforePlan(task)),
     ),
     listTaskCandidates("due", due),
   ]

@@ -1,3 +1,4 @@
+import { findNextOccurrence } from "@/domain/recurrence/task-occurrences";
 import { listBusyItems } from "@/domain/schedule/future-items";
 import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
 import { DEFAULT_BLOCK_MS, roundUpToSlot, SLOT_MS } from "@/domain/schedule/slots";
@@ -35,6 +36,15 @@ function getFirstWorkingDay(user: User, startDate: CalendarDate): CalendarDate {
 export function getFollowUpDate(user: User, date: CalendarDate): CalendarDate {
   const nextDate = addDays(date, 1);
   return isWorkingDay(user, date) ? getFirstWorkingDay(user, nextDate) : nextDate;
+}
+
+/** Like `getFollowUpDate`, but it skips no day off on which `task` is due or repeats. */
+export function getTaskFollowUpDate(user: User, task: Task, date: CalendarDate): CalendarDate {
+  const followUpDate = getFollowUpDate(user, date);
+  const ownDates = [task.dueDate, findNextOccurrence(task, date, user.timeZone)?.date];
+  return (
+    ownDates.find((ownDate) => ownDate && ownDate > date && ownDate < followUpDate) ?? followUpDate
+  );
 }
 
 /** Returns the first working day of the week after that of `today`. */

@@ -11,10 +11,13 @@ import {
   countChangedTasks,
   type DayPlan,
   NO_PLAN_CHOICES,
+  type PlanChoices,
   planDay,
 } from "@/domain/planning/day-plan";
+import { listPostponedTaskIds } from "@/domain/planning/postponements";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { usePlanningInput } from "@/features/planning/use-planning-input";
+import { usePostponements } from "@/features/planning/use-postponements";
 import { useFormatters, useTranslate } from "@/i18n";
 import { addDays, type CalendarDate } from "@/lib/time";
 import { playHaptic } from "@/platform/haptics";
@@ -57,7 +60,12 @@ function PlanContent({
   const insets = useSafeAreaInsets();
   const runAction = useRunAction();
   const input = usePlanningInput();
-  const [choices, setChoices] = useState(NO_PLAN_CHOICES);
+  const { getPostponements } = usePostponements();
+  // A postponed task is due soon, so the plan would otherwise bring it back.
+  const [choices, setChoices] = useState<PlanChoices>(() => ({
+    ...NO_PLAN_CHOICES,
+    skippedKeys: listPostponedTaskIds(input.tables.tasks, getPostponements(), date),
+  }));
   // Applying the plan changes the computed one, so the closing sheet renders this snapshot.
   const [appliedPlan, setAppliedPlan] = useState<DayPlan | null>(null);
   const plan = appliedPlan ?? planDay(input, date, choices);

@@ -7,10 +7,13 @@ import {
   type PlacedBlock,
   writeDayMove,
 } from "@/domain/planning/move-to-day";
+import { addPostponements } from "@/domain/planning/postponements";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { type CalendarDate, getDateInZone } from "@/lib/time";
 import { playHaptic } from "@/platform/haptics";
+
+import { usePostponements } from "./use-postponements";
 
 type DayMoves = {
   moveTasks: (
@@ -18,6 +21,7 @@ type DayMoves = {
     date: CalendarDate,
     options?: DayMoveOptions,
   ) => Promise<void>;
+  moveTaskGroups: (taskIdsByDate: Record<CalendarDate, string[]>) => Promise<void>;
   /** Moves a task to the day of `placed`, with that block. */
   moveTaskToTime: (placed: PlacedBlock) => Promise<void>;
 };
@@ -30,8 +34,9 @@ export function useDayMoves(): DayMoves {
   const { showToast } = useToast();
   const translate = useTranslate();
   const runAction = useRunAction();
+  const { getPostponements, setPostponements } = usePostponements();
 
-  async function runMove(action: Action, date: CalendarDate, count: number): Promise<void> {
+  async function runMove(action: Action, dates: CalendarDate[], count: number): Promise<void> {
     const today = getDateInZone(store.getNowMs(), timeZone);
 
     function describeMove(changes: RowChange[]): string {
@@ -41,7 +46,7 @@ export function useDayMoves(): DayMoves {
       const when =
         count === 1 && typeof start === "string"
           ? formatRelativeDateTime(Date.parse(start), today)
-          : formatRelativeDate(date, today);
+          : dates.map((date) => formatRelativeDate(date, today)).join(", ");
       return translate("taskMenu.moved", { count, when });
     }
 
@@ -49,15 +54,26 @@ export function useDayMoves(): DayMoves {
     const changes = await runAction(action, { undoMessage: describeMove });
     if (changes?.length === 0) {
       showToast({ message: translate("taskMenu.alreadyOnDay") });
+    } else if (changes) {
+      setPostponements(addPostponements(getPostponements(), changes, today));
     }
   }
 
   return {
     moveTasks: (taskIds, date, options) =>
-      runMove((context) => moveTasksToDay(context, taskIds, date, options), date, taskIds.length),
+      runMove((context) => moveTasksToDay(context, taskIds, date, options), [date], taskIds.length),
+    moveTaskGroups: (taskIdsByDate) =>
+      runMove(
+        (context) =>
+          Object.entries(taskIdsByDate).flatMap(([date, taskIds]) =>
+            moveTasksToDay(context, taskIds, date),
+          ),
+        Object.keys(taskIdsByDate).sort(),
+        Object.values(taskIdsByDate).flat().length,
+      ),
     moveTaskToTime: (placed) => {
       const date = getDateInZone(placed.startMs, timeZone);
-      return runMove((context) => writeDayMove(context, placed.task, date, [placed]), date, 1);
+      return runMove((context) => writeDayMove(context, placed.task, date, [placed]), [date], 1);
     },
   };
 }

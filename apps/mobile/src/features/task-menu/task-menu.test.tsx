@@ -27,6 +27,15 @@ test("a swipe to the left on Working Day moves a task to tomorrow", async () => 
   expect(server.getRow("tasks", task.id)?.dueDate).toBe(TOMORROW);
 });
 
+test("a plan leaves out a task that was postponed", async () => {
+  const { pressButton } = await renderApp({ tasks: [task] });
+  await swipeRow(task.id, -80);
+
+  await pressButton("Plan day");
+
+  expect(screen.getByLabelText("Include Report")).toBeOnTheScreen();
+});
+
 test("one Undo reverts the rescheduling of every overdue task", async () => {
   const { server, pressButton } = await renderApp({ tasks: buildTasks(2, { dueDate: YESTERDAY }) });
   await pressButton("Reschedule");

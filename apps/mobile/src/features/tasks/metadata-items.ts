@@ -1,5 +1,6 @@
 import { compact } from "es-toolkit";
 
+import type { BlockStatus } from "@/domain/planning/block-status";
 import type { Task, User } from "@/domain/tables/rows";
 import type { TaskRelations } from "@/domain/task-detail/relations";
 import { isTaskOwner } from "@/domain/tasks/permissions";
@@ -17,7 +18,7 @@ export type MetadataOptions = {
   /** The day of a day's list. It is omitted, and a subtask shows fewer items before its parent. */
   listDate?: CalendarDate;
   /** The block that the row stands for. The default is the task's main block. */
-  block?: { startMs: number; isSlipped?: boolean };
+  block?: { startMs: number; status?: BlockStatus };
   /** Adds the days that are left until the due date. */
   hasCountdown?: boolean;
   /** For a list of one contact's tasks. */
@@ -112,7 +113,7 @@ function describeSchedule(input: MetadataInput): MetadataItem | null {
     date === listDate
       ? formatters.formatTime(startMs)
       : formatters.formatRelativeDateTime(startMs, today);
-  if (block?.isSlipped) {
+  if (block?.status === "slipped") {
     return {
       icon: "time-outline",
       text: `${text} · ${translate("schedule.slipped")}`,

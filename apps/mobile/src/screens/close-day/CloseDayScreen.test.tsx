@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildDiaryEntry, buildTasks, TODAY } from "@/test/builders";
-import { getInstant, TOMORROW } from "@/test/planning";
+import { buildDiaryEntry, buildTask, buildTasks, TODAY } from "@/test/builders";
+import { FRIDAY, getInstant, TOMORROW } from "@/test/planning";
 import { renderApp } from "@/test/render-app";
 
 const evening = {
@@ -15,6 +15,24 @@ test("one tap moves what is left to tomorrow", async () => {
   await pressButton("All to tomorrow");
 
   expect(server.listRows("tasks")).toMatchObject([{ dueDate: TOMORROW }, { dueDate: TOMORROW }]);
+});
+
+test("on Friday, one tap moves each task that is left to its own day", async () => {
+  const { server, pressButton } = await renderApp({
+    route: "/close-day",
+    nowMs: Date.parse(getInstant("18:30", FRIDAY)),
+    tasks: [
+      buildTask({ dueDate: FRIDAY }),
+      buildTask({ dueDate: FRIDAY, recurrenceRule: "FREQ=DAILY" }),
+    ],
+  });
+
+  await pressButton("Move all");
+
+  expect(server.listRows("tasks").map(({ dueDate }) => dueDate)).toEqual([
+    "2027-01-18",
+    "2027-01-16",
+  ]);
 });
 
 test("one tap confirms the day's estimates", async () => {

@@ -10,15 +10,18 @@ import { SectionHeader } from "@/components/lists/SectionHeader";
 import { DockedPanel } from "@/components/overlays/DockedPanel";
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
 import { useToday } from "@/data/hooks/clock";
-import { useCurrentUser } from "@/data/hooks/rows";
 import { usePullToRefresh } from "@/data/hooks/sync";
+import { partitionOpenTasks } from "@/domain/planning/close-day";
 import { getFollowUpDate } from "@/domain/planning/working-hours";
 import { listOpenDayTasks } from "@/domain/schedule/working-day";
 import { PlanDaySheet } from "@/features/day-plan/PlanDaySheet";
 import { useClosedDate } from "@/features/day-plan/use-closed-date";
-import { useDayMoves } from "@/features/planning/use-day-moves";
 import { useDayTasks } from "@/features/planning/use-day-tasks";
+import { usePlanningInput } from "@/features/planning/use-planning-input";
+import { useRowBlocks } from "@/features/planning/use-row-blocks";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
+import { useDaySchedule } from "@/features/schedule/use-schedule";
+import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useFormatters, useTranslate } from "@/i18n";
 import { addDays, type CalendarDate, getWeekday } from "@/lib/time";
 import { navigateBack } from "@/platform/navigation";
@@ -26,6 +29,7 @@ import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { DaySummaryCard } from "./DaySummaryCard";
 import { HoursSection } from "./HoursSection";
+import { LeftoverHeader } from "./LeftoverHeader";
 import { LeftoverTaskItem } from "./LeftoverTaskItem";
 import { NextDaySection } from "./NextDaySection";
 
@@ -34,23 +38,22 @@ export function CloseDayScreen(): ReactElement {
   const { formatWeekday } = useFormatters();
   const styles = useStyles();
   const pullToRefresh = usePullToRefresh();
-  const { moveTasks } = useDayMoves();
+  const input = usePlanningInput();
   const today = useToday();
   const { sections, progress } = useDayTasks(today, today);
+  const blocksByTaskId = useRowBlocks(input, useDaySchedule(today));
   const [, setClosedDate] = useClosedDate();
   const planSheet = useSheetValue<CalendarDate>();
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
 
-  const leftoverIds = listOpenDayTasks(sections).map((task) => task.id);
-  const listedIds = useHeldValue(leftoverIds);
-  const nextDate = getFollowUpDate(useCurrentUser(), today);
+  const openTasks = listOpenDayTasks(sections);
+  const { leftoverTasks, laterTasks } = partitionOpenTasks(input, today, openTasks, blocksByTaskId);
+  const leftoverIds = useHeldValue(leftoverTasks.map((task) => task.id));
+  const laterIds = useHeldValue(laterTasks.map((task) => task.id));
+  const nextDate = getFollowUpDate(input.user, today);
   const planDate = planSheet.value ?? nextDate;
   const isTomorrow = nextDate === addDays(today, 1);
   const day = formatWeekday(getWeekday(nextDate));
-  const moveAllAction = {
-    label: translate(isTomorrow ? "closeDay.moveAll" : "closeDay.moveAllToDay", { day }),
-    onPress: (): void => void moveTasks(leftoverIds, nextDate),
-  };
 
   function closeDay(): void {
     setClosedDate(today);
@@ -61,10 +64,22 @@ export function CloseDayScreen(): ReactElement {
     <>
       <DaySummaryCard date={today} progress={progress} />
       <HoursSection date={today} />
-      <SectionHeader
-        title={translate("closeDay.leftOver")}
-        action={leftoverIds.length > 0 ? moveAllAction : undefined}
-      />
+      <LeftoverHeader tasks={leftoverTasks} today={today} />
+    </>
+  );
+  const footer = (
+    <>
+      {laterIds.length > 0 && <SectionHeader title={translate("closeDay.stillToCome")} />}
+      {laterIds.map((taskId) => (
+        <TaskListItem
+          key={taskId}
+          taskId={taskId}
+          listDate={today}
+          block={blocksByTaskId[taskId]}
+          showParent
+        />
+      ))}
+      <NextDaySection date={nextDate} today={today} />
     </>
   );
 
@@ -73,10 +88,10 @@ export function CloseDayScreen(): ReactElement {
       <ScreenFlatList
         {...LONG_LIST_PROPS}
         {...pullToRefresh}
-        data={listedIds}
+        data={leftoverIds}
         keyExtractor={(taskId) => taskId}
         renderItem={({ item }) => (
-          <LeftoverTaskItem taskId={item} today={today} nextDate={nextDate} />
+          <LeftoverTaskItem taskId={item} today={today} block={blocksByTaskId[item]} />
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={
@@ -86,7 +101,7 @@ export function CloseDayScreen(): ReactElement {
             title={translate("closeDay.nothingLeft")}
           />
         }
-        ListFooterComponent={<NextDaySection date={nextDate} today={today} />}
+        ListFooterComponent={footer}
         contentContainerStyle={styles.content}
       />
       <DockedPanel style={styles.footer}>

@@ -6,7 +6,9 @@ import { holdRow } from "@/components/lists/row-hold";
 import { Icon } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
-import { useRow } from "@/data/hooks/rows";
+import { useCurrentUser, useRow } from "@/data/hooks/rows";
+import type { RowBlock } from "@/domain/planning/block-status";
+import { getTaskFollowUpDate } from "@/domain/planning/working-hours";
 import { useDayMoves } from "@/features/planning/use-day-moves";
 import { useFormatDayName } from "@/features/planning/use-format-day-name";
 import { openTaskMenu } from "@/features/tasks/task-menu-request";
@@ -15,19 +17,26 @@ import { useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 import { createThemedStyles, radius, sizes, spacing } from "@/theme";
 
-type LeftoverTaskItemProps = { taskId: string; today: CalendarDate; nextDate: CalendarDate };
+type LeftoverTaskItemProps = { taskId: string; today: CalendarDate; block: RowBlock | undefined };
 
-/** An open task of the day. Its button moves it to `nextDate`, and the arrow opens its menu. */
+/** An open task of the day. Its button postpones it, and the arrow opens its menu. */
 export const LeftoverTaskItem = memo(function LeftoverTaskItem({
   taskId,
   today,
-  nextDate,
-}: LeftoverTaskItemProps): ReactElement {
+  block,
+}: LeftoverTaskItemProps): ReactElement | null {
   const translate = useTranslate();
   const formatDayName = useFormatDayName();
   const styles = useStyles();
   const { moveTasks } = useDayMoves();
-  const title = useRow("tasks", taskId)?.title ?? "";
+  const user = useCurrentUser();
+  const task = useRow("tasks", taskId);
+  if (!task) {
+    return null;
+  }
+
+  const { title } = task;
+  const nextDate = getTaskFollowUpDate(user, task, today);
   const day = formatDayName(nextDate, today);
 
   function moveTask(): void {
@@ -60,7 +69,7 @@ export const LeftoverTaskItem = memo(function LeftoverTaskItem({
   );
   return (
     <RemovableRow rowId={taskId}>
-      <TaskListItem taskId={taskId} listDate={today} showParent trailing={buttons} />
+      <TaskListItem taskId={taskId} listDate={today} block={block} showParent trailing={buttons} />
     </RemovableRow>
   );
 });

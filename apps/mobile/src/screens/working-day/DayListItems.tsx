@@ -35,7 +35,7 @@ export const DayTaskItem = memo(function DayTaskItem({
     <DayTaskRow
       {...listProps}
       task={task}
-      block={block && { startMs: block.startMs, isSlipped: block.status === "slipped" }}
+      block={block}
       hasCountdown={!block && !isCompact}
       trailing={
         hasTimerButton ? (

@@ -38,11 +38,12 @@ export function DayNoticeBar({
         />
       );
     case "hoursEnded":
+    case "dayOffEnding":
       return (
         <NoticeBar
           tone="primary"
           icon="moon-outline"
-          title={translate("workingDay.notices.hoursEnded")}
+          title={translate(`workingDay.notices.${notice.kind}`)}
           action={closeAction}
         />
       );

@@ -1,12 +1,13 @@
-import { isEqual, sumBy } from "es-toolkit";
+import { sumBy } from "es-toolkit";
 
-import { getRowBlocks, type RowBlock } from "@/domain/planning/block-status";
+import type { RowBlock } from "@/domain/planning/block-status";
 import { type DayNotice, getDayNotice } from "@/domain/planning/day-notice";
 import { type DaySchedule, listDayItems } from "@/domain/schedule/schedule";
 import type { Task } from "@/domain/tables/rows";
 import { useClosedDate } from "@/features/day-plan/use-closed-date";
 import { type DayTasks, useDayTasks } from "@/features/planning/use-day-tasks";
 import { usePlanningInput } from "@/features/planning/use-planning-input";
+import { useRowBlocks } from "@/features/planning/use-row-blocks";
 import { useDaySchedule, useSchedule } from "@/features/schedule/use-schedule";
 import {
   type CalendarDate,
@@ -38,10 +39,9 @@ export function useWorkingDay(date: CalendarDate, today: CalendarDate): WorkingD
 
   const { overdue, due, dueSoon, anytime } = sections;
   const dayRange = getDayRange(date, timeZone);
-  const timedItems = day.blocks.map((block) => block.item);
   const daysWithItems = week.filter((weekDay) => listDayItems(weekDay).length > 0);
   const markedDates = useStableValue(new Set(daysWithItems.map((weekDay) => weekDay.date)));
-  const blocksByTaskId = useStableValue(getRowBlocks(input, timedItems), isEqual);
+  const blocksByTaskId = useRowBlocks(input, day);
   return {
     day,
     sections,
@@ -50,7 +50,7 @@ export function useWorkingDay(date: CalendarDate, today: CalendarDate): WorkingD
     unscheduledTasks: [...overdue, ...due, ...dueSoon, ...anytime].filter(
       (task) => task.status !== "done",
     ),
-    plannedMinutes: sumBy(timedItems, (item) => getOverlapMinutes(item, dayRange)),
+    plannedMinutes: sumBy(day.blocks, ({ item }) => getOverlapMinutes(item, dayRange)),
     notice: getDayNotice(input, date, progress, closedDate),
     markedDates,
   };
