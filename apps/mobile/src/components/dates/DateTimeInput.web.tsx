@@ -3,21 +3,38 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/primitives/Text";
 import { useLocaleSettings } from "@/i18n";
-import { convertFromWallClockMs, convertToWallClockMs, formatInstant } from "@/lib/time";
+import { convertFromWallClockMs, convertToWallClockMs, formatInstant, getDateInZone, getInstantMs, getMinuteOfDay } from "@/lib/time";
 import { radius, sizes, spacing, typography, useTheme } from "@/theme";
 
 import type { DateTimeInputProps } from "./DateTimeInput";
+import { TimeTextInput } from "./TimeTextInput";
 import { useDateTimeText } from "./use-date-time-text";
 
 // A year passes through 0002, 0020 and 0202 while it is typed; the bounds make those invalid.
 const DATE_BOUNDS = { min: "1900-01-01", max: "2999-12-31" };
 
+/** With a mouse, a time is typed as text: a browser's time input ignores the user's time format. */
+export function DateTimeInput(props: DateTimeInputProps): ReactElement {
+  const { mode, label, valueMs, onChange } = props;
+  const { timeZone } = useLocaleSettings();
+  if (mode === "date" || !matchMedia("(pointer: fine)").matches) {
+    return <PickerInput {...props} />;
+  }
+  const date = getDateInZone(valueMs, timeZone);
+  return (
+    <TimeTextInput
+      label={label}
+      minuteOfDay={getMinuteOfDay(valueMs, timeZone)}
+      onChange={(minuteOfDay) => onChange(getInstantMs(date, minuteOfDay, timeZone))}
+    />
+  );
+}
+
 /**
  * A browser formats its input in its own locale. The input is therefore visible only while it is
  * typed in; otherwise it is a transparent overlay on the value in the user's locale.
  */
-export function DateTimeInput({
-  mode,
+function PickerInput({  mode,
   label,
   valueMs,
   onChange,
@@ -39,15 +56,6 @@ export function DateTimeInput({
     onChange(convertFromWallClockMs(Date.parse(`${nextParts.date}T${nextParts.time}Z`), timeZone));
   }
 
-  function handleClick(input: HTMLInputElement): void {
-    // Desktop Firefox and Safari have no time picker, so with a mouse the time is typed.
-    if (mode === "time" && matchMedia("(pointer: fine)").matches) {
-      setIsTyping(true);
-    } else {
-      input.showPicker();
-    }
-  }
-
   return (
     <View style={[styles.field, { backgroundColor: colors.controlBackground }]}>
       {!isTyping && (
@@ -62,7 +70,7 @@ export function DateTimeInput({
         {...(mode === "date" && DATE_BOUNDS)}
         value={incompleteText ?? parts[mode]}
         onChange={(event) => handleChange(event.target)}
-        onClick={(event) => handleClick(event.currentTarget)}
+        onClick={(event) => event.currentTarget.showPicker()}
         onKeyUp={() => setIsTyping(true)}
         onBlur={() => {
           setIsTyping(false);

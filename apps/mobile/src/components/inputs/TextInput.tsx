@@ -4,16 +4,18 @@ import type {
   TextInputProps as NativeTextInputProps,
 } from "react-native";
 
+import { useDoubleTapGuard } from "@/components/buttons/use-double-tap-guard";
 import { createThemedStyles, typography, useTheme } from "@/theme";
 
 import { SheetAwareInput } from "./SheetAwareInput";
 
 export type TextInputProps = NativeTextInputProps & { ref?: Ref<NativeTextInput> };
 
-/** A themed input without a border, for screens and sheets. */
-export function TextInput({ style, ...inputProps }: TextInputProps): ReactElement {
+/** A themed input without a border, for screens and sheets. A double Enter submits `value` once. */
+export function TextInput({ style, onSubmitEditing, ...inputProps }: TextInputProps): ReactElement {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
+  const handleSubmit = useDoubleTapGuard(inputProps.value ?? "", onSubmitEditing);
   return (
     <SheetAwareInput
       placeholderTextColor={colors.textSecondary}
@@ -21,6 +23,7 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactElemen
       selectionHandleColor={colors.primary}
       keyboardAppearance={isDark ? "dark" : "light"}
       {...inputProps}
+      onSubmitEditing={onSubmitEditing && handleSubmit}
       style={[styles.input, style]}
     />
   );

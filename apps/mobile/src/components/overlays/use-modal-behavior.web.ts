@@ -1,21 +1,30 @@
 import { useEffect, useLayoutEffect, useState } from "react";
 
+import { subscribeToHistoryTraversal } from "@/platform/browser/history-traversal";
+
 import type { ModalBehaviorOptions } from "./use-modal-behavior";
 
 const TABBABLE_SELECTOR = 'input, textarea, a[href], [tabindex="0"]';
 
-/** Closes the topmost modal on Escape, keeps Tab inside it, and returns the focus afterwards. */
+/** For each modal layer: the element that opened it, then the openers of the modals that led to it. */
+const triggersByLayer = new WeakMap<Element, HTMLElement[]>();
+
+/** Closes the topmost modal on Escape or Back, keeps Tab inside it, and returns the focus afterwards. */
 export function useModalBehavior({ layerRef, isTopmost, onClose }: ModalBehaviorOptions): void {
-  const [triggerElement] = useState(() => document.activeElement);
+  const [triggers] = useState(listTriggers);
+
+  useEffect(() => () => restoreFocus(triggers), [triggers]);
 
   useEffect(
-    () => () => {
-      const isFocusLost = document.activeElement === document.body;
-      if (isFocusLost && triggerElement instanceof HTMLElement) {
-        triggerElement.focus({ preventScroll: true });
-      }
-    },
-    [triggerElement],
+    () =>
+      subscribeToHistoryTraversal((event) => {
+        // If the screen is left regardless, every modal closes.
+        if ((isTopmost && !event.defaultPrevented) || !event.cancelable) {
+          event.preventDefault();
+          onClose();
+        }
+      }),
+    [isTopmost, onClose],
   );
 
   useLayoutEffect(() => {
@@ -23,9 +32,10 @@ export function useModalBehavior({ layerRef, isTopmost, onClose }: ModalBehavior
     if (!(layer instanceof HTMLElement)) {
       return;
     }
+    triggersByLayer.set(layer, triggers);
     layer.addEventListener("scroll", resetClippedScroll, { capture: true });
     return () => layer.removeEventListener("scroll", resetClippedScroll, { capture: true });
-  }, [layerRef]);
+  }, [layerRef, triggers]);
 
   useEffect(() => {
     const layer: unknown = layerRef.current;
@@ -49,6 +59,24 @@ export function useModalBehavior({ layerRef, isTopmost, onClose }: ModalBehavior
     document.addEventListener("keydown", handleKeyDown, { capture: true });
     return () => document.removeEventListener("keydown", handleKeyDown, { capture: true });
   }, [layerRef, isTopmost, onClose]);
+}
+
+function listTriggers(): HTMLElement[] {
+  const { activeElement } = document;
+  if (!(activeElement instanceof HTMLElement)) {
+    return [];
+  }
+  const parentLayer = activeElement.closest('[role="dialog"]');
+  return [activeElement, ...((parentLayer && triggersByLayer.get(parentLayer)) ?? [])];
+}
+
+/** If no element has the focus, focuses the first of `triggers` that is still focusable. */
+function restoreFocus(triggers: HTMLElement[]): void {
+  for (const trigger of triggers) {
+    if (document.activeElement === document.body) {
+      trigger.focus({ preventScroll: true });
+    }
+  }
 }
 
 /** A browser scrolls a sheet's clipping container to reveal an input that is still sliding in. */

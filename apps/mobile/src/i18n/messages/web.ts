@@ -7,6 +7,7 @@ export const web = defineMessages({
     closeTaskPane: "Close task details",
     updateReady: "A new version of Daybranch is ready",
     reload: "Reload",
+    invalidTime: "“%{text}” is not a time. It stays at %{time}.",
   },
   de: {
     sidebar: "Seitenleiste",
@@ -14,6 +15,7 @@ export const web = defineMessages({
     closeTaskPane: "Aufgabendetails schließen",
     updateReady: "Eine neue Version von Daybranch ist bereit",
     reload: "Neu laden",
+    invalidTime: "„%{text}“ ist keine Uhrzeit. Es bleibt bei %{time}.",
   },
   es: {
     sidebar: "Barra lateral",
@@ -21,5 +23,6 @@ export const web = defineMessages({
     closeTaskPane: "Cerrar los detalles de la tarea",
     updateReady: "Hay una nueva versión de Daybranch",
     reload: "Recargar",
+    invalidTime: "«%{text}» no es una hora. Se mantiene %{time}",
   },
 });

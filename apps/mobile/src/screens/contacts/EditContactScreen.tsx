@@ -39,8 +39,9 @@ export function EditContactScreen({ contactId }: { contactId: string }): ReactEl
       isRowDeleted={contact?.deletedAt !== null}
       onSave={async (draft) => (await runAction(() => editContact(original, draft))) !== null}
       onDelete={() => confirmDelete(original)}
+      // A deletion also closes the contact's own screen, from which this one was opened.
       onClose={(outcome) =>
-        outcome === "deleted" ? router.dismissTo("/contacts") : navigateBack()
+        outcome === "deleted" ? router.dismiss(2) : navigateBack()
       }
     />
   );

@@ -18,6 +18,7 @@ import { useSelectedDate } from "@/features/schedule/use-selected-date";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { addDays, getWeekStart } from "@/lib/time";
 import { useStableValue } from "@/lib/use-stable-value";
+import { useShortcut } from "@/platform/browser/use-shortcut";
 import { createThemedStyles, sizes } from "@/theme";
 
 import { DiaryDayList } from "./DiaryDayList";
@@ -36,6 +37,7 @@ export function DiaryScreen(): ReactElement {
     getDatesWithEntries(entries, getWeekStart(date, firstDayOfWeek), timeZone),
   );
   const { openSheet, getSheetProps } = useSheetGroup<"date" | "timer">();
+  useShortcut("newItem", () => openNewEntry(date));
 
   return (
     <TabScreen

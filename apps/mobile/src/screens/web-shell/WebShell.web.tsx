@@ -5,6 +5,7 @@ import { installOfflineCache } from "@/platform/browser/app-updates";
 import { type Browser, BrowserContext } from "@/platform/browser/browser-context";
 import { setDocumentTitle } from "@/platform/browser/document-metadata";
 import { getShortcutLabel, subscribeToShortcut } from "@/platform/browser/shortcuts";
+import { installSpaceKey } from "@/platform/browser/space-key";
 import { useServices } from "@/services/provider";
 
 import { AppLinkBanner } from "./AppLinkBanner";
@@ -20,6 +21,7 @@ export function WebShell({ children }: { children: ReactNode }): ReactNode {
     () => (serviceWorkerUrl ? installOfflineCache(serviceWorkerUrl) : undefined),
     [serviceWorkerUrl],
   );
+  useEffect(() => installSpaceKey(), []);
   useOtherTabs();
   useUpdateNotice();
   useDocumentMetadata();

@@ -1,14 +1,16 @@
-import { type Href, Link, router } from "expo-router";
+import { Link, router } from "expo-router";
 import type { ReactElement } from "react";
 import type { GestureResponderEvent } from "react-native";
 
-import { dismissToTab } from "@/platform/tab-navigation";
+import { useDismissToTab } from "@/platform/tab-navigation";
 
+import type { LinkTarget } from "./destinations";
 import { SidebarRow, type SidebarRowProps } from "./SidebarRow";
 
-type SidebarLinkProps = SidebarRowProps & { href: Href; isTab: boolean };
+export function SidebarLink(props: SidebarRowProps & LinkTarget): ReactElement {
+  const { href, isTab, onPress, ...rowProps } = props;
+  const dismissToTab = useDismissToTab();
 
-export function SidebarLink({ href, isTab, onPress, ...rowProps }: SidebarLinkProps): ReactElement {
   function handlePress(event: GestureResponderEvent): void {
     onPress?.(event);
     // From a stack screen, the link itself would push a second set of tabs.

@@ -2,12 +2,13 @@ import type { Href } from "expo-router";
 
 import type { IconName } from "@/components/primitives/Icon";
 import type { MessageKey } from "@/i18n";
+import type { TabHref } from "@/platform/tab-navigation";
 
-export type Destination = {
-  href: Extract<Href, string>;
+export type LinkTarget = { isTab: true; href: TabHref } | { isTab: false; href: Extract<Href, string> };
+
+export type Destination = LinkTarget & {
   labelKey: MessageKey;
   icon: IconName;
-  isTab: boolean;
   /** The first path segment of each screen on which the destination is marked as active. */
   segments: string[];
 };

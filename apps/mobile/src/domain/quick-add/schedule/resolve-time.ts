@@ -1,7 +1,7 @@
 import { DAY_PART_EARLIEST_HOURS } from "@/domain/quick-add/phrases/clock-times";
 import type { ClockTime, ScheduleParts } from "@/domain/quick-add/phrases/types";
 import type { DayPart } from "@/domain/quick-add/vocabulary/types";
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from "@/lib/time";
+import { DEFAULT_EARLIEST_HOUR, MINUTES_PER_DAY, MINUTES_PER_HOUR } from "@/lib/time";
 
 /** The half of the day that the title implies, as "dinner" does. */
 export type Activity = "morning" | "evening";
@@ -16,8 +16,6 @@ export type ResolvedTime = {
 
 export const MINUTES_PER_HALF_DAY = MINUTES_PER_DAY / 2;
 
-/** With no other sign, 7 to 11 are in the morning and 12 to 6 in the afternoon. */
-const DEFAULT_EARLIEST_HOUR = 7;
 const ACTIVITY_EARLIEST_HOURS: Record<Activity, number> = { morning: 3, evening: 11 };
 const DAY_PART_HOURS: Record<DayPart, number> = {
   dawn: 6,
