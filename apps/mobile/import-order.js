@@ -115,7 +115,7 @@ const DIRECTORY_ORDER = {
     "background",
     "link-requests",
   ],
-  "src/screens": ["task-detail", "wide", "web-shell", "shell"],
+  "src/screens": ["task-detail", "tasks", "wide", "web-shell", "shell"],
 };
 
 /** The lower layers that a layer must not import either. */

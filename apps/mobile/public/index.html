@@ -28,9 +28,19 @@
         display: flex;
       }
       /* Without specificity, so that a component's own outline applies. */
-      :where(:focus-visible) {
+      :where(:focus-visible, [data-task-id]:has([data-row-button]:focus-visible)) {
         outline: 2px solid light-dark(#245c43, #7cc9a0);
         outline-offset: -2px;
+      }
+      /* A task row shows the focus of its main button, and stops clear of the floating button. */
+      [data-row-button]:focus-visible {
+        outline: none;
+      }
+      [data-task-id] {
+        scroll-margin-block: 88px;
+      }
+      [data-task-id]:has([data-row-button]:focus-visible) {
+        border-radius: 10px;
       }
       :where(div) {
         scrollbar-width: thin;

@@ -2,7 +2,13 @@
 // `history ?? routes` grows, goes back when it shrinks, and replaces the entry when `key` changes.
 // `router.dismissTo` would therefore remove the dismissed screens from the browser history.
 import { useNavigationContainerRef } from "expo-router";
-import { CommonActions, type NavigationState, type ParamListBase, type TabNavigationState, TabRouter } from "expo-router/react-navigation";
+import {
+  CommonActions,
+  type NavigationState,
+  type ParamListBase,
+  type TabNavigationState,
+  TabRouter,
+} from "expo-router/react-navigation";
 
 import { createId } from "./ids";
 import type { TabHref } from "./tab-navigation";
@@ -60,5 +66,7 @@ function selectTab(tabs: NavigationState, href: TabHref): NavigationState {
   const routeName = href === "/" ? "index" : href.slice(1);
   const route = tabs.routes.find(({ name }) => name === routeName);
   const tabRouter = TabRouter({ backBehavior: TAB_BACK_BEHAVIOR });
-  return route ? tabRouter.getStateForRouteFocus(tabs as TabNavigationState<ParamListBase>, route.key) : tabs;
+  return route
+    ? tabRouter.getStateForRouteFocus(tabs as TabNavigationState<ParamListBase>, route.key)
+    : tabs;
 }

@@ -9,7 +9,10 @@ type PressHandler<Event> = (event: Event) => void;
  * `disabled` cannot do this: it applies a render later, and a fast request ends between two taps.
  * A button whose `label` has changed is another action, and accepts the press.
  */
-export function useDoubleTapGuard<Event>(label: string, onPress?: PressHandler<Event> | null): PressHandler<Event> {
+export function useDoubleTapGuard<Event>(
+  label: string,
+  onPress?: PressHandler<Event> | null,
+): PressHandler<Event> {
   const blockedLabelsRef = useRef(new Set<string>());
 
   return function handlePress(event) {

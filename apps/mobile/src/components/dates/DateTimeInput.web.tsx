@@ -3,7 +3,14 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/primitives/Text";
 import { useLocaleSettings } from "@/i18n";
-import { convertFromWallClockMs, convertToWallClockMs, formatInstant, getDateInZone, getInstantMs, getMinuteOfDay } from "@/lib/time";
+import {
+  convertFromWallClockMs,
+  convertToWallClockMs,
+  formatInstant,
+  getDateInZone,
+  getInstantMs,
+  getMinuteOfDay,
+} from "@/lib/time";
 import { radius, sizes, spacing, typography, useTheme } from "@/theme";
 
 import type { DateTimeInputProps } from "./DateTimeInput";
@@ -34,11 +41,7 @@ export function DateTimeInput(props: DateTimeInputProps): ReactElement {
  * A browser formats its input in its own locale. The input is therefore visible only while it is
  * typed in; otherwise it is a transparent overlay on the value in the user's locale.
  */
-function PickerInput({  mode,
-  label,
-  valueMs,
-  onChange,
-}: DateTimeInputProps): ReactElement {
+function PickerInput({ mode, label, valueMs, onChange }: DateTimeInputProps): ReactElement {
   const { colors, isDark } = useTheme();
   const { timeZone } = useLocaleSettings();
   const valueText = useDateTimeText(mode, valueMs);

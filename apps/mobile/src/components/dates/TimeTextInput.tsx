@@ -46,7 +46,11 @@ export function TimeTextInput({ label, minuteOfDay, onChange }: TimeTextInputPro
       onFocus={() => setDraftText(valueText)}
       onChangeText={setDraftText}
       onBlur={commitDraft}
-      style={[styles.input, draftText !== null && styles.focused, { width: INPUT_WIDTHS[timeFormat] }]}
+      style={[
+        styles.input,
+        draftText !== null && styles.focused,
+        { width: INPUT_WIDTHS[timeFormat] },
+      ]}
     />
   );
 }

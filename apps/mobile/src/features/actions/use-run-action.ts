@@ -74,7 +74,9 @@ export function useRunAction(): RunAction {
       showToast({
         message: typeof undoMessage === "string" ? undoMessage : undoMessage(changes),
         onPress: getToastPressHandler?.(changes),
-        actions: canUndo ? [{ label: translate("common.undo"), onPress: undoChanges }] : [],
+        actions: canUndo
+          ? [{ label: translate("common.undo"), onPress: undoChanges, isUndo: true }]
+          : [],
       });
     }
     return changes;

@@ -9,7 +9,6 @@ import { findMainBlock } from "@/domain/schedule/items";
 import type { Task } from "@/domain/tables/rows";
 import { getTaskRelations } from "@/domain/task-detail/relations";
 import { isTaskOwner } from "@/domain/tasks/permissions";
-import { useTimerActions } from "@/features/diary/use-timer-actions";
 import { useDayMoves } from "@/features/planning/use-day-moves";
 import { usePlanningInput } from "@/features/planning/use-planning-input";
 import { useRetryMenuItem } from "@/features/schedule/use-retry-menu-item";
@@ -22,6 +21,7 @@ import { DayChoices } from "./DayChoices";
 import { PriorityRow } from "./PriorityRow";
 import { TaskMenuHeader } from "./TaskMenuHeader";
 import type { TaskMenuPicker } from "./TaskMenuPickers";
+import { useTaskCommands } from "./use-task-commands";
 
 type TaskMenuContentProps = {
   task: Task;
@@ -37,7 +37,7 @@ export function TaskMenuContent({
   const translate = useTranslate();
   const { formatDuration, formatTime } = useFormatters();
   const { moveTasks, moveTaskToTime } = useDayMoves();
-  const { startTimer, stopTimer } = useTimerActions();
+  const { toggleTimer } = useTaskCommands();
   const { removeItem } = useScheduleActions();
   const { deleteTasks } = useTaskActions();
   const input = usePlanningInput();
@@ -79,11 +79,7 @@ export function TaskMenuContent({
         <MenuRow
           icon={isRunning ? "stop-outline" : "play-outline"}
           label={translate(isRunning ? "taskMenu.stopTimer" : "taskMenu.startTimer")}
-          onPress={() =>
-            isRunning
-              ? stopTimer()
-              : startTimer(task.id, { undoMessage: translate("taskMenu.timerStarted") })
-          }
+          onPress={() => toggleTimer(task)}
         />
       )}
       {isOwner && isOpen && (

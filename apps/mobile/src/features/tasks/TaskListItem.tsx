@@ -19,6 +19,7 @@ import type { MetadataOptions } from "./metadata-items";
 import { openTaskMenu, type TaskMenuRequest } from "./task-menu-request";
 import { TaskMetadata } from "./TaskMetadata";
 import { TaskToggle } from "./TaskToggle";
+import { useDesktopRow } from "./use-desktop-row";
 
 type TaskListItemProps = MetadataOptions & {
   taskId: string;
@@ -67,12 +68,14 @@ export const TaskListItem = memo(function TaskListItem({
   const { doneCount, totalCount } = useTableSelector(({ tasks }) =>
     getSubtaskCounts(getTaskTree(tasks), taskId),
   );
+  const menuRequest = { taskId, ...menuOptions };
+  const { rowProps, buttonProps, hoverActions } = useDesktopRow(menuRequest, !onPress);
   if (!task) {
     return null;
   }
 
   const isDone = task.status === "done";
-  const openMenu = (): void => openTaskMenu({ taskId, ...menuOptions });
+  const openMenu = (): void => openTaskMenu(menuRequest);
   const actions = [
     ...accessibilityActions,
     { label: translate("common.moreActions"), onPress: openMenu },
@@ -91,6 +94,7 @@ export const TaskListItem = memo(function TaskListItem({
 
   return (
     <HoverableView
+      {...rowProps}
       {...getContextMenuProps(openMenu)}
       style={[styles.row, isCompact && styles.compactRow, isPaneTask && styles.marked]}
       hoverStyle={!isPaneTask && styles.hovered}
@@ -107,6 +111,7 @@ export const TaskListItem = memo(function TaskListItem({
           />
         )}
         <Touchable
+          {...buttonProps}
           isSelected={isPaneTask || undefined}
           onPress={onPress ?? (() => openTask(taskId))}
           onLongPress={isDraggable ? undefined : openMenu}
@@ -132,6 +137,7 @@ export const TaskListItem = memo(function TaskListItem({
           </Text>
           {caption ?? details}
         </Touchable>
+        {hoverActions}
         {rejectedChange && (
           <View style={isCompact ? styles.retryBelow : styles.retryBeside}>
             <RetryButton change={rejectedChange} />

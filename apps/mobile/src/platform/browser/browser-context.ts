@@ -1,15 +1,15 @@
 import { createContext } from "react";
 
-import type { ShortcutName } from "./shortcut-keys";
+import type { ShortcutListener, ShortcutName } from "./shortcut-keys";
 
 /** The browser functions that screens use. */
 export type Browser = {
   /** Sets the title of the tab and of the history entry. */
   setDocumentTitle: (screenTitle: string) => void;
   /** Calls `listener` unless the user is typing or a modal is open. Returns the unsubscribe. */
-  subscribeToShortcut: (name: ShortcutName, listener: () => void) => () => void;
-  /** Returns the key to show beside a command, or `undefined` on a device without a keyboard. */
-  getShortcutLabel: (name: ShortcutName) => string | undefined;
+  subscribeToShortcut: (name: ShortcutName, listener: ShortcutListener) => () => void;
+  hasKeyboard: () => boolean;
+  hasAppleKeys: () => boolean;
 };
 
 /** Provided by `WebShell`; null on Android and iOS. */

@@ -1,16 +1,33 @@
-import { SHORTCUT_KEYS, type ShortcutName } from "./shortcut-keys";
+import { compact } from "es-toolkit";
+
+import { SHORTCUT_KEYS, type ShortcutListener, type ShortcutName } from "./shortcut-keys";
 
 const TEXT_FIELD_SELECTOR = 'textarea, input:not([type="checkbox"], [type="range"])';
 
-export function subscribeToShortcut(name: ShortcutName, listener: () => void): () => void {
+/** The shortcuts that repeat while their key is held. */
+const REPEATING_SHORTCUTS: ShortcutName[] = [
+  "previousRow",
+  "nextRow",
+  "selectPrevious",
+  "selectNext",
+];
+
+export function subscribeToShortcut(name: ShortcutName, listener: ShortcutListener): () => void {
   const controller = new AbortController();
   const { signal } = controller;
 
   function handleKeyDown(event: KeyboardEvent): void {
-    if (isShortcutAllowed(event) && event.key.toLowerCase() === SHORTCUT_KEYS[name]) {
-      // The key would otherwise be typed into the field that `listener` focuses.
+    if (!isShortcutAllowed(event) || (event.repeat && !REPEATING_SHORTCUTS.includes(name))) {
+      return;
+    }
+    const combination = getCombination(event);
+    if (
+      SHORTCUT_KEYS[name].includes(combination) &&
+      !hasModal() &&
+      listener(combination) !== false
+    ) {
+      // The key would otherwise scroll, or be typed into the field that `listener` focuses.
       event.preventDefault();
-      listener();
     }
   }
 
@@ -23,28 +40,42 @@ export function subscribeToShortcut(name: ShortcutName, listener: () => void): (
   return () => controller.abort();
 }
 
-export function getShortcutLabel(name: ShortcutName): string | undefined {
-  const isDesktop = window.matchMedia("(any-hover: hover)").matches;
-  return isDesktop ? SHORTCUT_KEYS[name].toUpperCase() : undefined;
+/** A browser does not report a keyboard, so a pointer that can hover stands for one. */
+export function hasKeyboard(): boolean {
+  return window.matchMedia("(any-hover: hover)").matches;
 }
 
-/** Shift is allowed, because some keyboard layouts need it for a slash. */
-function isShortcutAllowed(event: KeyboardEvent): boolean {
-  if (event.defaultPrevented || event.repeat || isTextField(event.target)) {
+export function hasAppleKeys(): boolean {
+  return /Mac|iPad/.test(navigator.userAgent);
+}
+
+function getCombination({ key, ctrlKey, metaKey, altKey, shiftKey }: KeyboardEvent): string {
+  const hasMod = ctrlKey || metaKey;
+  // Some keyboard layouts need Shift for a slash or a digit.
+  const hasShift = shiftKey && (hasMod || key.length > 1);
+  return compact([hasMod && "mod", altKey && "alt", hasShift && "shift", key.toLowerCase()]).join(
+    "+",
+  );
+}
+
+function isShortcutAllowed({ defaultPrevented, key, target }: KeyboardEvent): boolean {
+  if (defaultPrevented || isTextField(target)) {
     return false;
   }
-  if (event.ctrlKey || event.metaKey || event.altKey) {
-    return false;
-  }
-  return document.querySelector('[aria-modal="true"]') === null;
+  const isSlider = target instanceof HTMLInputElement && target.type === "range";
+  return !(isSlider && key.startsWith("Arrow"));
+}
+
+function hasModal(): boolean {
+  return document.querySelector('[aria-modal="true"]') !== null;
 }
 
 function blurTextFieldOnEscape({ key, isComposing, target }: KeyboardEvent): void {
-  if (key === "Escape" && !isComposing && isTextField(target)) {
+  if (key === "Escape" && !isComposing && target instanceof HTMLElement && isTextField(target)) {
     target.blur();
   }
 }
 
-function isTextField(target: EventTarget | null): target is HTMLElement {
+function isTextField(target: EventTarget | null): boolean {
   return target instanceof HTMLElement && target.matches(TEXT_FIELD_SELECTOR);
 }

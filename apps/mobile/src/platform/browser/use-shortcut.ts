@@ -2,18 +2,21 @@ import { useIsFocused } from "expo-router";
 import { use, useEffect, useEffectEvent } from "react";
 
 import { BrowserContext } from "./browser-context";
-import type { ShortcutName } from "./shortcut-keys";
+import type { ShortcutListener, ShortcutName } from "./shortcut-keys";
 
 /**
  * Calls `onPress` on the key of `name` while the enclosing screen is focused. Shortcuts need a
  * browser, because React Native reports hardware keys only inside a text input.
  */
-export function useShortcut(name: ShortcutName, onPress: () => void): void {
+export function useShortcut(name: ShortcutName, onPress: ShortcutListener): void {
   const browser = use(BrowserContext);
   const isFocused = useIsFocused();
   const handlePress = useEffectEvent(onPress);
   useEffect(
-    () => (isFocused ? browser?.subscribeToShortcut(name, () => handlePress()) : undefined),
+    () =>
+      isFocused
+        ? browser?.subscribeToShortcut(name, (combination) => handlePress(combination))
+        : undefined,
     [browser, isFocused, name],
   );
 }

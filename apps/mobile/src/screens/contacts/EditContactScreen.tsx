@@ -40,9 +40,7 @@ export function EditContactScreen({ contactId }: { contactId: string }): ReactEl
       onSave={async (draft) => (await runAction(() => editContact(original, draft))) !== null}
       onDelete={() => confirmDelete(original)}
       // A deletion also closes the contact's own screen, from which this one was opened.
-      onClose={(outcome) =>
-        outcome === "deleted" ? router.dismiss(2) : navigateBack()
-      }
+      onClose={(outcome) => (outcome === "deleted" ? router.dismiss(2) : navigateBack())}
     />
   );
 }

@@ -60,7 +60,7 @@ export function useWeeklyReview(): WeeklyReview {
     addKeptGroup(group);
     showToast({
       message: translate("review.results.keep", { count: group.taskIds.length }),
-      actions: [{ label: translate("common.undo"), onPress: undoKeep }],
+      actions: [{ label: translate("common.undo"), onPress: undoKeep, isUndo: true }],
     });
   }
 

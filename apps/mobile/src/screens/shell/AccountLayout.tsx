@@ -18,6 +18,7 @@ import { QuickAddProvider } from "@/features/quick-add/QuickAddProvider";
 import { TimeZoneOffer } from "@/features/settings/TimeZoneOffer";
 import { SyncStatusBanner } from "@/features/sync/SyncStatusBanner";
 import { TaskMenuHost } from "@/features/task-menu/TaskMenuHost";
+import { DesktopShortcuts } from "@/screens/web-shell/DesktopShortcuts";
 import { WideLayout } from "@/screens/wide/WideLayout";
 
 import { FirstSyncScreen } from "./FirstSyncScreen";
@@ -64,6 +65,7 @@ function AccountStack(): ReactElement {
           </Stack>
         </WideLayout>
         <GlobalShortcuts />
+        <DesktopShortcuts />
       </QuickAddProvider>
       <LinkRequestSheets />
       <TaskMenuHost />

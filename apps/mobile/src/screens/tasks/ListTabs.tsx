@@ -1,15 +1,14 @@
-import { pick } from "es-toolkit";
-import { type ReactElement, useDeferredValue, useEffect, useEffectEvent, useRef } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useRef } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
-import { useToday } from "@/data/hooks/clock";
-import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
 import type { ItemFilter } from "@/domain/filters/filters";
-import { countTasksByTab, LIST_TABS, type ListTab } from "@/domain/task-list/list-tabs";
+import { LIST_TABS, type ListTab } from "@/domain/task-list/list-tabs";
 import { useFormatters, useTranslate } from "@/i18n";
 import { createThemedStyles, radius, sizes, spacing } from "@/theme";
+
+import { useTabCounts } from "./use-tab-counts";
 
 type ListTabsProps = { selectedTab: ListTab; filter: ItemFilter; onSelect: (tab: ListTab) => void };
 
@@ -73,17 +72,6 @@ export function ListTabs({ selectedTab, filter, onSelect }: ListTabsProps): Reac
       </View>
     </ScrollView>
   );
-}
-
-/** The counts read every list, so they follow in a deferred render and never delay the rows. */
-function useTabCounts(filter: ItemFilter): Partial<Record<ListTab, number>> {
-  const user = useCurrentUser();
-  const today = useToday();
-  const currentTables = useTableSelector((tables) =>
-    pick(tables, ["tasks", "events", "contexts", "contacts"]),
-  );
-  const tables = useDeferredValue(currentTables, null);
-  return tables ? countTasksByTab(tables, user, today, filter) : {};
 }
 
 const TAB_PADDING = spacing.sm;

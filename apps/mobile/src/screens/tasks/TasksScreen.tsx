@@ -27,6 +27,7 @@ import { TaskFilterBar } from "./TaskFilterBar";
 import { TaskList } from "./TaskList";
 import { TasksEmptyState } from "./TasksEmptyState";
 import { UpcomingTab } from "./UpcomingTab";
+import { useListShortcuts } from "./use-list-shortcuts";
 import { useMoveTasks } from "./use-move-tasks";
 import { useSelection } from "./use-selection";
 import { useTaskListRows } from "./use-task-list-rows";
@@ -39,12 +40,14 @@ export function TasksScreen(): ReactElement {
   const rows = useTaskListRows(settings);
   const moveTasks = useMoveTasks(settings);
   const openCountText = useOpenCountText();
-  const { selectedIds, setSelectedIds, toggleSelected } = useSelection(rows);
+  const selection = useSelection(rows);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
   const [moveMenuTaskId, setMoveMenuTaskId] = useState<string | null>(null);
   const listRef = useRef<FlatList<TaskListRow>>(null);
+  useListShortcuts({ rows, settings, selection, onMove: moveTasks });
 
+  const { selectedIds, setSelectedIds, toggleSelected } = selection;
   const { tab, options, updateOptions, filter } = settings;
   const isUpcoming = tab === "upcoming";
   const hasCalendar = isCalendarOpen && !isUpcoming;

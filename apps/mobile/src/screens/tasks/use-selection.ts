@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import type { TaskListRow } from "@/domain/task-list/list-rows";
 
-type Selection = {
+export type Selection = {
   /** The selected tasks that are among the rows; null outside selection mode. */
   selectedIds: ReadonlySet<string> | null;
   /** Starts selection mode, or ends it with null. */

@@ -22,6 +22,7 @@ import {
 } from "./destinations";
 import { SidebarCommands } from "./SidebarCommands";
 import { SidebarLink } from "./SidebarLink";
+import { SidebarLists } from "./SidebarLists";
 
 const LOGO_SIZE = 28;
 
@@ -36,12 +37,15 @@ export function Sidebar({ width }: { width: number }): ReactElement {
 
   const activeHref = findActiveDestination(segments)?.href;
 
-  function renderDestination({ href, isTab, icon, labelKey }: Destination): ReactElement {
+  function renderDestination(destination: Destination): ReactElement {
+    const { href, icon, labelKey } = destination;
+    if (href === "/tasks") {
+      return <SidebarLists key={href} destination={destination} isActive={href === activeHref} />;
+    }
     return (
       <SidebarLink
         key={href}
-        href={href}
-        isTab={isTab}
+        target={destination}
         icon={icon}
         label={translate(labelKey)}
         isActive={href === activeHref}
@@ -65,8 +69,7 @@ export function Sidebar({ width }: { width: number }): ReactElement {
         keyExtractor={({ row }) => row.id}
         renderItem={({ item: { row, depth } }) => (
           <SidebarLink
-            href={`/context/${row.id}`}
-            isTab={false}
+            target={{ href: `/context/${row.id}`, isTab: false }}
             leading={<Dot color={row.color} />}
             label={row.name}
             depth={depth}

@@ -2,11 +2,11 @@ import { router, usePathname } from "expo-router";
 import { type ReactElement, use } from "react";
 import { View } from "react-native";
 
-import { Text } from "@/components/primitives/Text";
+import { KeyCaps } from "@/components/keyboard/KeyCaps";
+import { openShortcutSheet } from "@/features/navigation/shortcut-sheet";
 import { useOpenQuickAdd } from "@/features/quick-add/QuickAddProvider";
 import { useTranslate } from "@/i18n";
 import { BrowserContext } from "@/platform/browser/browser-context";
-import type { ShortcutName } from "@/platform/browser/shortcut-keys";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { SidebarRow } from "./SidebarRow";
@@ -16,35 +16,31 @@ export function SidebarCommands(): ReactElement {
   const styles = useStyles();
   const openQuickAdd = useOpenQuickAdd();
   const pathname = usePathname();
+  const hasKeyboard = use(BrowserContext)?.hasKeyboard();
   return (
     <View style={styles.commands}>
       <SidebarRow
         icon="add-circle-outline"
         label={translate("quickAdd.title")}
-        trailing={<ShortcutHint name="quickAdd" />}
+        trailing={hasKeyboard && <KeyCaps names={["quickAdd"]} />}
         onPress={openQuickAdd}
       />
       <SidebarRow
         icon="search-outline"
         label={translate("common.search")}
-        trailing={<ShortcutHint name="search" />}
+        trailing={hasKeyboard && <KeyCaps names={["search"]} />}
         isActive={pathname === "/search"}
         onPress={() => router.navigate("/search")}
       />
+      {hasKeyboard && (
+        <SidebarRow
+          icon="help-circle-outline"
+          label={translate("web.shortcuts.shortTitle")}
+          trailing={<KeyCaps names={["help"]} />}
+          onPress={openShortcutSheet}
+        />
+      )}
     </View>
-  );
-}
-
-function ShortcutHint({ name }: { name: ShortcutName }): ReactElement | null {
-  const styles = useStyles();
-  const label = use(BrowserContext)?.getShortcutLabel(name);
-  if (!label) {
-    return null;
-  }
-  return (
-    <Text variant="caption" color="textSecondary" align="center" style={styles.key}>
-      {label}
-    </Text>
   );
 }
 
@@ -53,12 +49,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: spacing.sm,
     borderTopWidth: sizes.hairline,
     borderTopColor: colors.separator,
-  },
-  key: {
-    minWidth: sizes.icon,
-    borderWidth: sizes.hairline,
-    borderColor: colors.separator,
-    borderRadius: spacing.xs,
-    backgroundColor: colors.background,
   },
 }));

@@ -7,21 +7,22 @@ import { useDismissToTab } from "@/platform/tab-navigation";
 import type { LinkTarget } from "./destinations";
 import { SidebarRow, type SidebarRowProps } from "./SidebarRow";
 
-export function SidebarLink(props: SidebarRowProps & LinkTarget): ReactElement {
-  const { href, isTab, onPress, ...rowProps } = props;
+type SidebarLinkProps = SidebarRowProps & { target: LinkTarget };
+
+export function SidebarLink({ target, onPress, ...rowProps }: SidebarLinkProps): ReactElement {
   const dismissToTab = useDismissToTab();
 
   function handlePress(event: GestureResponderEvent): void {
     onPress?.(event);
     // From a stack screen, the link itself would push a second set of tabs.
-    if (isTab && router.canDismiss()) {
+    if (target.isTab && router.canDismiss()) {
       event.preventDefault();
-      dismissToTab(href);
+      dismissToTab(target.href);
     }
   }
 
   return (
-    <Link asChild href={href}>
+    <Link asChild href={target.href}>
       <SidebarRow {...rowProps} onPress={handlePress} />
     </Link>
   );

@@ -17,7 +17,7 @@ export type SidebarRowProps = Omit<TouchableProps, "children" | "style"> & {
   isActive?: boolean;
 };
 
-const MOUSE_ROW_HEIGHT = 36;
+const MOUSE_ROW_HEIGHT = 32;
 const MAX_INDENTED_DEPTH = 4;
 
 export function SidebarRow({

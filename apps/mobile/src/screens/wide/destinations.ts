@@ -4,7 +4,8 @@ import type { IconName } from "@/components/primitives/Icon";
 import type { MessageKey } from "@/i18n";
 import type { TabHref } from "@/platform/tab-navigation";
 
-export type LinkTarget = { isTab: true; href: TabHref } | { isTab: false; href: Extract<Href, string> };
+export type LinkTarget =
+  { isTab: true; href: TabHref } | { isTab: false; href: Extract<Href, string> };
 
 export type Destination = LinkTarget & {
   labelKey: MessageKey;
@@ -40,7 +41,14 @@ export const PRIMARY_DESTINATIONS: Destination[] = [
     labelKey: "more.tabs.diary",
     icon: "time-outline",
     isTab: true,
-    segments: ["diary", "diary-entry", "reports"],
+    segments: ["diary", "diary-entry"],
+  },
+  {
+    href: "/reports",
+    labelKey: "reports.title",
+    icon: "stats-chart-outline",
+    isTab: false,
+    segments: ["reports", "statement"],
   },
 ];
 
@@ -88,6 +96,7 @@ export const SECONDARY_DESTINATIONS: Destination[] = [
       "sync-status",
       "import",
       "export",
+      "tips",
     ],
   },
 ];

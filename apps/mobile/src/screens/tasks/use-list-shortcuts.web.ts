@@ -1,0 +1,83 @@
+import { useIsFocused } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+
+import { releaseRows } from "@/components/lists/row-hold";
+import { type MoveStep, resolveMoveStep } from "@/domain/task-list/drop-target";
+import type { TaskListRow } from "@/domain/task-list/list-rows";
+import { extendSelection } from "@/domain/task-list/selection-range";
+import { useTaskShortcuts } from "@/features/task-menu/use-task-shortcuts";
+import {
+  focusAdjacentRow,
+  getFocusedTaskId,
+  subscribeToSelectionClick,
+} from "@/platform/browser/row-focus";
+import { useShortcut } from "@/platform/browser/use-shortcut";
+
+import type { ListShortcutOptions } from "./use-list-shortcuts";
+
+export function useListShortcuts({ rows, settings, selection, onMove }: ListShortcutOptions): void {
+  const { selectedIds, setSelectedIds, toggleSelected } = selection;
+  // Upcoming does not display `rows`.
+  const isEnabled = useIsFocused() && settings.tab !== "upcoming";
+
+  /** Returns whether one of `rows` has the focus. */
+  function runOnFocusedRow(action: (row: TaskListRow) => void): boolean {
+    const focusedId = isEnabled ? getFocusedTaskId() : undefined;
+    const row = rows.find(({ taskId }) => taskId === focusedId);
+    if (row) {
+      action(row);
+    }
+    return row !== undefined;
+  }
+
+  function selectRange(fromId: string, toId: string): void {
+    const rowIds = rows.map(({ taskId }) => taskId);
+    setSelectedIds(extendSelection(rowIds, Array.from(selectedIds ?? []), fromId, toId));
+  }
+
+  function selectAdjacentRow(offset: 1 | -1): boolean {
+    return runOnFocusedRow(({ taskId }) =>
+      selectRange(taskId, focusAdjacentRow(offset)?.dataset.taskId ?? taskId),
+    );
+  }
+
+  function toggleRowInState(expectedState: TaskListRow["childState"]): boolean {
+    return runOnFocusedRow(({ taskId, childState }) => {
+      if (childState === expectedState) {
+        settings.toggleCollapsed(taskId);
+      }
+    });
+  }
+
+  function moveRow(step: MoveStep): boolean {
+    return runOnFocusedRow(({ taskId, isOwn }) => {
+      const position = resolveMoveStep(rows, taskId, step);
+      if (position && isOwn && settings.options.view === "tree" && !selectedIds) {
+        releaseRows();
+        void onMove([taskId], position);
+      }
+    });
+  }
+
+  useShortcut("select", () => runOnFocusedRow(({ taskId }) => toggleSelected(taskId)));
+  useShortcut("selectPrevious", () => selectAdjacentRow(-1));
+  useShortcut("selectNext", () => selectAdjacentRow(1));
+  useShortcut("collapse", () => toggleRowInState("expanded"));
+  useShortcut("expand", () => toggleRowInState("collapsed"));
+  useShortcut("outdent", () => moveRow("outdent"));
+  useShortcut("indent", () => moveRow("indent"));
+  useShortcut("moveUp", () => moveRow("up"));
+  useShortcut("moveDown", () => moveRow("down"));
+  useTaskShortcuts(
+    () => selectedIds && { taskIds: Array.from(selectedIds) },
+    () => setSelectedIds(null),
+  );
+
+  const handleClick = useEffectEvent((taskId: string, rangeStartId: string | undefined) =>
+    rangeStartId ? selectRange(rangeStartId, taskId) : toggleSelected(taskId),
+  );
+  useEffect(
+    () => (isEnabled ? subscribeToSelectionClick((...ids) => handleClick(...ids)) : undefined),
+    [isEnabled],
+  );
+}
