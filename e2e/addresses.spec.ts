@@ -69,7 +69,7 @@ test.describe("on a desktop", () => {
     await expect(page).toHaveTitle("Diary · Daybranch");
   });
 
-  test("Back stays in the app after a tab was opened from a stack screen", async ({ page }) => {
+  test("Back returns from a tab to the stack screen before it", async ({ page }) => {
     await page.goto("/");
     await getSidebarLink(page, "Contacts").click();
     await expect(page).toHaveURL("/contacts");
@@ -78,6 +78,21 @@ test.describe("on a desktop", () => {
 
     await page.goBack();
 
-    await expect(page).toHaveTitle("Working Day · Daybranch");
+    await expect(page).toHaveTitle("Contacts · Daybranch");
+  });
+
+  test("Back closes a sheet and stays on its screen", async ({ page }) => {
+    await page.goto("/");
+    await getSidebarLink(page, "Contacts").click();
+    await page.getByRole("button", { name: "New task" }).click();
+    await expect(page.getByRole("dialog")).toBeVisible();
+    // `page.goBack` would wait for the navigation that the sheet cancels.
+    const session = await page.context().newCDPSession(page);
+    const { entries, currentIndex } = await session.send("Page.getNavigationHistory");
+
+    await session.send("Page.navigateToHistoryEntry", { entryId: entries[currentIndex - 1].id });
+
+    await expect(page.getByRole("dialog")).toBeHidden();
+    await expect(page).toHaveURL("/contacts");
   });
 });

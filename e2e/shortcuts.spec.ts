@@ -89,3 +89,19 @@ test("a control of a tab in the background cannot take the keyboard focus", asyn
 
   await expect(page.getByLabel("Plan day")).not.toBeFocused();
 });
+
+test.describe("in a US English browser", () => {
+  test.use({ locale: "en-US" });
+
+  test("a time is typed in the user's 24-hour format", async ({ page, user }) => {
+    await user.pushRows("users", [{ id: user.id, timeFormat: "24h" }]);
+    await page.goto("/diary-entry/new");
+    const input = page.getByLabel("Start time", { exact: true });
+    await input.clear();
+
+    await input.pressSequentially("2015");
+    await input.press("Tab");
+
+    await expect(input).toHaveValue("20:15");
+  });
+});

@@ -28,7 +28,7 @@
         display: flex;
       }
       /* Without specificity, so that a component's own outline applies. */
-      :where(:focus-visible, [data-task-id]:has([data-row-button]:focus-visible)) {
+      :where(:focus-visible) {
         outline: 2px solid light-dark(#245c43, #7cc9a0);
         outline-offset: -2px;
       }
@@ -39,8 +39,13 @@
       [data-task-id] {
         scroll-margin-block: 88px;
       }
-      [data-task-id]:has([data-row-button]:focus-visible) {
+      [data-task-id]:has([data-row-button]:focus-visible)::after {
+        content: "";
+        position: absolute;
+        inset: 0;
+        border: 2px solid light-dark(#245c43, #7cc9a0);
         border-radius: 10px;
+        pointer-events: none;
       }
       :where(div) {
         scrollbar-width: thin;

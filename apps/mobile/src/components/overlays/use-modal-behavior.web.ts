@@ -13,7 +13,8 @@ const triggersByLayer = new WeakMap<Element, HTMLElement[]>();
 export function useModalBehavior({ layerRef, isTopmost, onClose }: ModalBehaviorOptions): void {
   const [triggers] = useState(listTriggers);
 
-  useEffect(() => () => restoreFocus(triggers), [triggers]);
+  // A dialog unmounts without an exit animation, one render before the screen stops being inert.
+  useEffect(() => () => void requestAnimationFrame(() => restoreFocus(triggers)), [triggers]);
 
   useEffect(
     () =>

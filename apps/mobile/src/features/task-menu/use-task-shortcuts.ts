@@ -8,11 +8,13 @@ import { useShortcut } from "@/platform/browser/use-shortcut";
 
 import { useTaskCommands } from "./use-task-commands";
 
+type TaskAction = (taskIds: string[]) => Promise<unknown>;
+
 export type ShortcutTarget = { taskIds: string[]; block?: TaskBlock };
 
 /**
  * Binds the keys that edit the tasks of `getTarget()`. Each key skips the tasks whose menu lacks its
- * action. `onFinish` runs when the tasks are completed or deleted.
+ * action. `onFinish` runs after a key that can remove the tasks from their list.
  */
 export function useTaskShortcuts(
   getTarget: () => ShortcutTarget | null,
@@ -30,27 +32,26 @@ export function useTaskShortcuts(
     );
   }
 
-  useShortcut("complete", () => {
-    const tasks = listTasks();
-    const openTasks = tasks.filter(isOpen);
-    if (openTasks.length > 0) {
+  function finishTasks(tasks: Task[], action: TaskAction): boolean {
+    const didRun = runOnTasks(tasks, action);
+    if (didRun) {
       onFinish();
     }
+    return didRun;
+  }
+
+  function toggleTasks(tasks: Task[]): Promise<boolean> {
     if (tasks.length === 1 && tasks[0]) {
       return toggleTask(tasks[0]);
     }
-    return runOnTasks(openTasks, completeTasks) || runOnTasks(tasks, reopenTasks);
-  });
-  useShortcut("delete", () =>
-    runOnTasks(listTasks().filter(isOwn), (taskIds) => {
-      onFinish();
-      return deleteTasks(taskIds);
-    }),
-  );
+    const taskIds = tasks.map(({ id }) => id);
+    return tasks.some(isOpen) ? completeTasks(taskIds) : reopenTasks(taskIds);
+  }
+
+  useShortcut("complete", () => finishTasks(listTasks(), () => toggleTasks(listTasks())));
+  useShortcut("delete", () => finishTasks(listTasks().filter(isOwn), deleteTasks));
   useShortcut("tomorrow", () =>
-    runOnTasks(listTasks().filter(isOpen), (taskIds) =>
-      moveToTomorrow(taskIds, getTarget()?.block),
-    ),
+    finishTasks(listTasks().filter(isOpen), (ids) => moveToTomorrow(ids, getTarget()?.block)),
   );
   useShortcut("priority", (digit) =>
     runOnTasks(listTasks().filter(isOpen).filter(isOwn), (taskIds) =>
@@ -64,7 +65,7 @@ export function useTaskShortcuts(
 }
 
 /** Returns false, without calling `action`, if `tasks` is empty. */
-function runOnTasks(tasks: Task[], action: (taskIds: string[]) => Promise<unknown>): boolean {
+function runOnTasks(tasks: Task[], action: TaskAction): boolean {
   if (tasks.length > 0) {
     void action(tasks.map(({ id }) => id));
   }

@@ -11,7 +11,6 @@ import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser } from "@/data/hooks/rows";
 import { getFilterDefaults } from "@/domain/filters/filters";
 import type { TaskListRow } from "@/domain/task-list/list-rows";
-import type { ListTab } from "@/domain/task-list/list-tabs";
 import { useOpenTaskCount } from "@/features/actions/open-task-count";
 import { QuickAddSheet } from "@/features/quick-add/QuickAddSheet";
 import { useTranslate } from "@/i18n";
@@ -40,7 +39,7 @@ export function TasksScreen(): ReactElement {
   const rows = useTaskListRows(settings);
   const moveTasks = useMoveTasks(settings);
   const openCountText = useOpenCountText();
-  const selection = useSelection(rows);
+  const selection = useSelection(rows, settings.tab);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
   const [moveMenuTaskId, setMoveMenuTaskId] = useState<string | null>(null);
@@ -55,11 +54,6 @@ export function TasksScreen(): ReactElement {
   // list.
   const listKey = JSON.stringify([options, filter]);
   const endSelection = (): void => setSelectedIds(null);
-
-  function selectTab(nextTab: ListTab): void {
-    endSelection();
-    settings.selectTab(nextTab);
-  }
 
   /** A new task is prepended, open and not waiting, so the list settings change to include it. */
   function openQuickAdd(): void {
@@ -102,7 +96,7 @@ export function TasksScreen(): ReactElement {
         }
         actions={actions}
       >
-        <ListTabs selectedTab={tab} filter={filter} onSelect={selectTab} />
+        <ListTabs selectedTab={tab} filter={filter} onSelect={settings.selectTab} />
         <TaskFilterBar
           settings={settings}
           trailing={

@@ -2,6 +2,7 @@ import { intersection, xor } from "es-toolkit";
 import { useState } from "react";
 
 import type { TaskListRow } from "@/domain/task-list/list-rows";
+import type { ListTab } from "@/domain/task-list/list-tabs";
 
 export type Selection = {
   /** The selected tasks that are among the rows; null outside selection mode. */
@@ -11,8 +12,14 @@ export type Selection = {
   toggleSelected: (taskId: string) => void;
 };
 
-export function useSelection(rows: TaskListRow[]): Selection {
+/** The selection ends when `tab` changes. */
+export function useSelection(rows: TaskListRow[], tab: ListTab): Selection {
   const [storedIds, setSelectedIds] = useState<string[] | null>(null);
+  const [selectionTab, setSelectionTab] = useState(tab);
+  if (tab !== selectionTab) {
+    setSelectionTab(tab);
+    setSelectedIds(null);
+  }
   return {
     selectedIds:
       storedIds &&

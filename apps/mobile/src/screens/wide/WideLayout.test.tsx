@@ -52,3 +52,11 @@ test("a large phone in landscape keeps the tab bar", async () => {
 
   expect(screen.getByRole("tab", { name: "Tasks" })).toBeOnTheScreen();
 });
+
+test("the sidebar opens one of the task lists", async () => {
+  const { user } = await renderApp({ route: "/diary" });
+
+  await user.press(screen.getByRole("link", { name: "Someday" }));
+
+  expect(screen.getByRole("tab", { name: "Someday", selected: true })).toBeOnTheScreen();
+});
