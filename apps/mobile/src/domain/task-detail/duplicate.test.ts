@@ -56,6 +56,17 @@ test("an undated task shifts by the date of its latest subtask", () => {
   expect(copies).toMatchObject([{ dueDate: null }, { dueDate: "2027-02-01" }]);
 });
 
+test("omits a block that would lie in the past", () => {
+  const block = {
+    scheduledStart: "2027-01-04T09:00:00.000Z",
+    scheduledEnd: "2027-01-04T10:00:00.000Z",
+  };
+
+  const [copy] = duplicateTrip({ Trip: { dueDate: "2027-01-15", ...block } }, "2027-01-16");
+
+  expect(copy).toMatchObject({ dueDate: "2027-01-16", scheduledStart: null });
+});
+
 test("a weekly copy repeats on its new weekday", () => {
   const fields = { dueDate: "2027-01-15", recurrenceRule: "FREQ=WEEKLY;BYDAY=FR" };
 

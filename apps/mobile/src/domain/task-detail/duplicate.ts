@@ -57,20 +57,30 @@ export function duplicateTask(
   return taskChanges.concat(linkChanges);
 }
 
-function copyFields({ tables, user }: ActionContext, task: Task, dayCount: number): NewTaskInput {
+function copyFields(
+  { tables, user, nowMs }: ActionContext,
+  task: Task,
+  dayCount: number,
+): NewTaskInput {
   const dates = getSeriesDates(task);
+  const contact = findActiveRow(tables.contacts, task.contactId);
   const fields: NewTaskInput = {
     ...pick(task, ["title", "notes", "priority", "isSomeday", "estimatedMinutes"]),
     ...pick(task, ["recurrenceRule", "repeatFrom", "timeZone", "reminderMinutesBefore"]),
     ...shiftTaskDates(dates, dayCount, user.timeZone),
-    ...(findActiveRow(tables.contacts, task.contactId) && pick(task, ["contactId", "contactRole"])),
-    contextId: findActiveRow(tables.contexts, task.contextId)?.id,
+    contextId: findActiveRow(tables.contexts, task.contextId)?.id ?? null,
+    contactId: contact?.id ?? null,
+    contactRole: contact ? task.contactRole : null,
     assigneeId: null,
   };
   const fromDate = getTaskOccurrenceDate(dates, user.timeZone);
   if (task.recurrenceRule && fromDate) {
     const shift = { fromDate, toDate: addDays(fromDate, dayCount) };
     fields.recurrenceRule = shiftRule(task.recurrenceRule, shift, user.timeZone);
+  } else if (fields.scheduledEnd && Date.parse(fields.scheduledEnd) < nowMs) {
+    // A past block would show as work that was planned and missed.
+    fields.scheduledStart = null;
+    fields.scheduledEnd = null;
   }
   return fields;
 }

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from "react-native";
 import { Chip } from "@/components/buttons/Chip";
 import { ChipRow } from "@/components/buttons/ChipRow";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { useHeaderHairline } from "@/components/layout/use-header-hairline";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { useDeferredRows } from "@/components/lists/use-deferred-rows";
 import { useToday } from "@/data/hooks/clock";
@@ -40,6 +41,7 @@ export function TotalList({
   footer,
   ...options
 }: TotalListProps): ReactElement {
+  const hairlineProps = useHeaderHairline();
   const translate = useTranslate();
   const pullToRefresh = usePullToRefresh();
   const today = useToday();
@@ -73,6 +75,7 @@ export function TotalList({
 
   return (
     <FlatList
+      {...hairlineProps}
       {...pullToRefresh}
       data={rows}
       // A bar has no state, so another period reuses its views.

@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import { type ReactElement, useRef, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { type FlatList, StyleSheet, View } from "react-native";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser, useTable } from "@/data/hooks/rows";
@@ -52,7 +53,7 @@ export function TeamOverview({ team, header, onInvite }: TeamOverviewProps): Rea
   }
 
   return (
-    <FlatList
+    <ScreenFlatList
       {...LONG_LIST_PROPS}
       ref={listRef}
       data={visibleTasks}

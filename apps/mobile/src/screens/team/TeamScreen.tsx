@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { RefreshControl, ScrollView, StyleSheet } from "react-native";
+import { RefreshControl, StyleSheet } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { useSheetGroup } from "@/components/overlays/use-sheet-group";
 import { usePullToRefresh } from "@/data/hooks/sync";
@@ -64,7 +65,7 @@ export function TeamScreen({ teamId, invitedEmail }: TeamScreenProps): ReactElem
       {team ? (
         <TeamOverview key={team.id} team={team} header={header} onInvite={openInviteSheet} />
       ) : (
-        <ScrollView
+        <ScreenScrollView
           refreshControl={<RefreshControl {...pullToRefresh} />}
           contentContainerStyle={styles.content}
         >
@@ -75,7 +76,7 @@ export function TeamScreen({ teamId, invitedEmail }: TeamScreenProps): ReactElem
             message={translate("team.emptyMessage")}
             action={{ label: translate("team.create"), onPress: openCreateSheet }}
           />
-        </ScrollView>
+        </ScreenScrollView>
       )}
       <TeamNameSheet
         {...getSheetProps("create")}
