@@ -1,5 +1,6 @@
 import asyncio
 import gzip
+import logging
 
 import pytest
 from aiohttp import web
@@ -8,12 +9,13 @@ from daybranch.schemas.limits import MAX_IMPORT_BYTES
 from daybranch.subscriptions import fetcher
 from tests.support.changes import build_instant
 from tests.support.clock import set_clock_offset
-from tests.support.import_files import build_calendar
+from tests.support.import_files import build_calendar, build_event
 from tests.support.responses import get_error
 from tests.support.subscriptions import (
     ADDRESSES_BY_HOST,
     SECRET,
     build_meeting,
+    create_subscription,
     post_subscription,
     refresh_subscription,
 )
@@ -54,6 +56,34 @@ async def test_a_bad_response_keeps_the_events(
     calendar_server.set_response(**response)
 
     await assert_refresh_fails(account, subscription_id, error_code)
+
+
+@pytest.mark.parametrize("failure", ["unauthorized", "login page", "redirect loop"])
+async def test_a_failure_logs_no_address(
+    account, calendar_server, subscription_id, caplog, failure
+):
+    caplog.set_level(logging.DEBUG)
+    caplog.set_level(logging.DEBUG, "daybranch")
+    response, _ = FAILURES[failure]
+    calendar_server.set_response(**response)
+
+    await refresh_subscription(account, subscription_id)
+    await post_subscription(account, calendar_server.url)
+
+    assert "request_finished" in caplog.text
+    assert SECRET not in caplog.text
+
+
+@pytest.mark.parametrize("lines", [(), ("RDATE:20270119T130000Z",)], ids=["single", "series"])
+async def test_an_event_with_an_unreadable_start_keeps_its_rows(account, calendar_server, lines):
+    calendar_server.set_events(build_meeting(*lines, uid="review"))
+    subscription_id = await create_subscription(account, calendar_server.url)
+    events = await account.pull_rows("events")
+    calendar_server.set_events(build_event("DTSTART:Invalid date", *lines, uid="review"))
+
+    await refresh_subscription(account, subscription_id)
+
+    assert await account.pull_rows("events") == events
 
 
 async def test_a_timeout_keeps_the_events(account, calendar_server, subscription_id, monkeypatch):

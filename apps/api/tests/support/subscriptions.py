@@ -67,7 +67,7 @@ async def run_calendar_server(address=ALLOWED_ADDRESS, *, port=0, ssl_context=No
     calendar_server = CalendarServer()
     calendar_server.set_events(build_meeting())
     server = RawTestServer(calendar_server.handle_request, host=address, port=port)
-    await server.start_server(ssl=ssl_context)
+    await server.start_server(ssl=ssl_context, access_log=None)
     calendar_server.port = server.port
     try:
         yield calendar_server

@@ -46,6 +46,8 @@ class ImportBatch:
     diary_entries: list[ParsedDiaryEntry] = field(default_factory=list)
     covered_event_keys: set[str] = field(default_factory=set)
     """The events and series that the file states in full. Their rows outside `events` are gone."""
+    unreadable_event_keys: set[str] = field(default_factory=set)
+    """The events and series of which the file has a component without a valid start."""
     detached_overrides: dict[str, list[date]] = field(default_factory=dict)
     """The RECURRENCE-IDs of each UID whose series is not in the file."""
     warnings: WarningLog = field(default_factory=WarningLog)

@@ -4,7 +4,7 @@ import hashlib
 import re
 
 from daybranch.core.worker_process import TIMEOUT_SECONDS, run_in_worker_process
-from daybranch.formats.batch import ParseOptions
+from daybranch.formats.batch import ImportBatch, ParseOptions
 from daybranch.formats.errors import (
     EmptyFileError,
     ImportFileError,
@@ -12,7 +12,6 @@ from daybranch.formats.errors import (
     TooManyItemsError,
     UndecodableTextError,
 )
-from daybranch.formats.items import ParsedEvent
 from daybranch.imports.upload import parse_upload
 from daybranch.subscriptions import errors
 
@@ -34,14 +33,14 @@ def build_options_key(options: ParseOptions) -> str:
     return f"{options.time_zone.key} {options.language} {options.now:%Y-%m}"
 
 
-async def parse_events(content: bytes, options: ParseOptions) -> list[ParsedEvent]:
+async def parse_calendar(content: bytes, options: ParseOptions) -> ImportBatch:
     """Raises `CalendarError` unless `content` is a complete iCalendar file."""
     if not _CALENDAR_START.match(content):
         raise errors.UnrecognizedContentError("the response does not start with BEGIN:VCALENDAR")
     try:
         _, batch = await run_in_worker_process(parse_upload, content, "calendar.ics", options)
     except EmptyFileError:
-        return []
+        return ImportBatch(options)
     except UndecodableTextError as error:
         raise errors.CalendarEncodingError("the calendar is not encoded in UTF-8") from error
     except ImportFileError as error:
@@ -50,4 +49,4 @@ async def parse_events(content: bytes, options: ParseOptions) -> list[ParsedEven
         raise errors.CalendarTooLargeError(error.detail) from error
     except TimeoutError as error:
         raise errors.CalendarTimeoutError(f"parsing took over {TIMEOUT_SECONDS} s") from error
-    return batch.events
+    return batch

@@ -1,7 +1,6 @@
 """Makes the event rows of a subscription equal to its calendar, writing only the differences."""
 
 import asyncio
-from collections.abc import Sequence
 from dataclasses import dataclass, field
 from operator import itemgetter
 from uuid import UUID, uuid5
@@ -11,6 +10,7 @@ from sqlalchemy import select
 from daybranch.changes.cascades import purge_matching_rows
 from daybranch.changes.write_context import WriteContext
 from daybranch.db.filters import build_id_filter
+from daybranch.formats.batch import ImportBatch
 from daybranch.formats.items import ParsedEvent
 from daybranch.imports.account_state import load_stored_rows
 from daybranch.imports.plan_writer import insert_rows, update_rows
@@ -43,15 +43,13 @@ class _EventDiff:
     removed_ids: set[UUID] = field(default_factory=set)
 
 
-async def write_events(
-    write: WriteContext, subscription_id: UUID, events: Sequence[ParsedEvent]
-) -> None:
-    """Raises `RowQuotaError` if the account has no space for `events`."""
+async def write_events(write: WriteContext, subscription_id: UUID, batch: ImportBatch) -> None:
+    """Raises `RowQuotaError` if the account has no space for the events of `batch`."""
     stored_ids = select(Event.id).filter_by(subscription_id=subscription_id)
     stored_rows = await load_stored_rows(
         write.session, Event, await write.session.scalars(stored_ids)
     )
-    diff = await asyncio.to_thread(_compare_events, subscription_id, events, stored_rows)
+    diff = await asyncio.to_thread(_compare_events, subscription_id, batch, stored_rows)
 
     await update_rows(write, Event, diff.changes, stored_rows)
     if diff.new_rows:
@@ -66,10 +64,17 @@ async def write_events(
 
 
 def _compare_events(
-    subscription_id: UUID, events: Sequence[ParsedEvent], stored_rows: dict[UUID, Fields]
+    subscription_id: UUID, batch: ImportBatch, stored_rows: dict[UUID, Fields]
 ) -> _EventDiff:
-    events_by_id = {uuid5(subscription_id, event.key): event for event in events}
-    diff = _EventDiff(removed_ids=stored_rows.keys() - events_by_id.keys())
+    events_by_id = {uuid5(subscription_id, event.key): event for event in batch.events}
+    unreadable_ids = {uuid5(subscription_id, key) for key in batch.unreadable_event_keys}
+    diff = _EventDiff(
+        removed_ids={
+            row_id
+            for row_id in stored_rows.keys() - events_by_id.keys()
+            if unreadable_ids.isdisjoint((row_id, stored_rows[row_id]["series_id"]))
+        }
+    )
     # Some generators give every event a new UID in each response.
     unmatched_rows = {
         _get_content_key(stored_rows[row_id]): stored_rows[row_id] for row_id in diff.removed_ids

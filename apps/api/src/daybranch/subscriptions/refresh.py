@@ -21,7 +21,7 @@ from daybranch.models.calendar_source import CalendarSource
 from daybranch.models.calendar_subscription import CalendarSubscription
 from daybranch.models.user import User
 from daybranch.scheduler.runner import JobContext
-from daybranch.subscriptions.content import build_options_key, hash_content, parse_events
+from daybranch.subscriptions.content import build_options_key, hash_content, parse_calendar
 from daybranch.subscriptions.errors import CalendarError
 from daybranch.subscriptions.event_rows import write_events
 from daybranch.subscriptions.fetcher import CalendarFetcher
@@ -94,7 +94,7 @@ class CalendarRefresher:
             # A refresh that started later has already stored newer content.
             if stored_source.last_success_at > now:
                 return
-            await write_events(write, subscription.id, events)
+            await write_events(write, subscription.id, batch)
             write.update_row(subscription, {"error_code": None, "last_success_at": now})
             stored_source.last_success_at = now
             stored_source.options_key = options_key
@@ -102,7 +102,7 @@ class CalendarRefresher:
             stored_source.content_hash = content_hash
 
         async with _account_locks.setdefault(user.id, asyncio.Lock()), _parse_semaphore:
-            events = await parse_events(download.content, options)
+            batch = await parse_calendar(download.content, options)
             async with self.session_factory.begin() as session:
                 await run_write(session, user.id, write_calendar, now=now)
 

@@ -40,7 +40,10 @@ def add_event_series(
     ]
     # A component that cannot be read does not say that its event is gone.
     is_readable = all(is_cancelled(item) or get_date_value(item, "DTSTART") for item in components)
-    if is_readable and (uid := get_text(components[0], "UID")):
+    uid = get_text(components[0], "UID")
+    if uid and not is_readable:
+        batch.unreadable_event_keys.add(uid)
+    elif uid:
         batch.covered_event_keys.update(_build_override_key(uid, item) for item in overrides)
         if masters:
             batch.covered_event_keys.add(uid)
