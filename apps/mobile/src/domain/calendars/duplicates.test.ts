@@ -44,3 +44,35 @@ test("a series on the phone is represented by its closest occurrence", () => {
 
   expect(omitDuplicateRows(events, NOW_MS)).toEqual([events[1]]);
 });
+
+test("two series of one calendar with the same title both stay", () => {
+  const events = ["ended", "current"].map((seriesId) =>
+    buildEvent({ subscriptionId: "work", seriesId, recurrenceRule: "FREQ=WEEKLY" }),
+  );
+
+  expect(omitDuplicateRows(events, NOW_MS)).toEqual(events);
+});
+
+test("a subscription's series hides its occurrences on the phone", () => {
+  const series = buildEvent({
+    subscriptionId: "work",
+    seriesId: "1",
+    recurrenceRule: "FREQ=DAILY",
+  });
+  const occurrence = { ...onPhone.event, seriesId: "phone-1", start: "2027-03-01T09:00:00.000Z" };
+
+  expect(omitDuplicateRows([occurrence, series], NOW_MS)).toEqual([series]);
+});
+
+test("an imported event hides its row in a subscription", () => {
+  expect(omitDuplicateRows([subscribed.event, own.event], NOW_MS)).toEqual([own.event]);
+});
+
+test("the user's own series does not hide an outside one with another start", () => {
+  const events = [
+    { ...own.event, seriesId: "1" },
+    { ...subscribed.event, seriesId: "2", start: "2027-03-01T09:00:00.000Z" },
+  ];
+
+  expect(omitDuplicateRows(events, NOW_MS)).toEqual(events);
+});
