@@ -82,3 +82,14 @@ test("the timeline ends with a notice instead of an old day", () => {
 
   expect(today).toMatchObject({ tasks: [], emptyMessage: "Open Daybranch to see your day" });
 });
+
+test("an outside event that is marked free does not occupy Next", () => {
+  const officeHours = buildEvent({
+    start: `${TODAY}T09:00:00.000Z`,
+    end: `${TODAY}T17:00:00.000Z`,
+    subscriptionId: "work",
+    isFree: true,
+  });
+
+  expect(getEntryAt(`${TODAY}T12:00`, { events: [officeHours, lunch] }).next.title).toBe("Lunch");
+});

@@ -4,7 +4,7 @@ import { compact, uniq } from "es-toolkit";
 import type { ActionContext } from "@/domain/changes/changes";
 import { getTaskOccurrence } from "@/domain/reminders/reminder";
 import { getDayProgress } from "@/domain/schedule/day-progress";
-import { isItemDone, listTimedItems, type ScheduleItem } from "@/domain/schedule/items";
+import { isItemBusy, isItemDone, listTimedItems, type ScheduleItem } from "@/domain/schedule/items";
 import { getOpenSections } from "@/domain/schedule/working-day";
 import type { Task } from "@/domain/tables/rows";
 import { listRemainingSubtasks } from "@/domain/tasks/progress";
@@ -80,7 +80,7 @@ function buildDayEntries(context: ActionContext, date: CalendarDate): WidgetEntr
     date,
   );
   const items = listTimedItems(tables.tasks, tables.events, user.id, day).filter(
-    (item) => !isItemDone(item),
+    (item) => isItemBusy(item) && !isItemDone(item),
   );
 
   const tasks = [sections.scheduled, sections.overdue, sections.due, sections.anytime]

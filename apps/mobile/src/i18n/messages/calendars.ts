@@ -140,7 +140,7 @@ export const calendars = defineMessages({
       },
       outlook: {
         name: "Outlook",
-        step1: "Öffne in Outlook im Web Einstellungen, Kalender, „Geteilte Kalender“.",
+        step1: "Öffne in Outlook im Web Einstellungen, Kalender, „Freigegebene Kalender“.",
         step2: "Veröffentliche deinen Kalender mit „Kann alle Details anzeigen“.",
         step3: "Kopiere den ICS-Link, nicht den HTML-Link.",
       },
