@@ -4,6 +4,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RemovableRow } from "@/components/lists/RemovableRow";
 import { holdRow } from "@/components/lists/row-hold";
 import { Icon } from "@/components/primitives/Icon";
+import { useRow } from "@/data/hooks/rows";
 import type { ScheduleItem } from "@/domain/schedule/items";
 import { useFormatters, useTranslate } from "@/i18n";
 import { MS_PER_MINUTE } from "@/lib/time";
@@ -18,6 +19,8 @@ export function UnloggedItemRow({ item }: { item: ScheduleItem }): ReactElement 
   const { formatDuration } = useFormatters();
   const logItems = useLogItems();
   const duration = formatDuration((item.endMs - item.startMs) / MS_PER_MINUTE);
+  const status = translate("diary.fill.notLogged", { duration });
+  const calendar = useRow("calendarSubscriptions", item.event?.subscriptionId);
   // The key of a task's own block is its id, which the task's row uses.
   const rowId = `unlogged/${item.key}`;
 
@@ -31,7 +34,7 @@ export function UnloggedItemRow({ item }: { item: ScheduleItem }): ReactElement 
     <RemovableRow rowId={rowId}>
       <ListRow
         title={item.title}
-        subtitle={translate("diary.fill.notLogged", { duration })}
+        subtitle={calendar ? `${status} · ${calendar.name}` : status}
         aria-label={translate("diary.fill.logItem", { title: item.title })}
         leading={<TimeColumn range={item} />}
         accessory={<Icon name="add-circle-outline" size={sizes.iconLarge} color="primary" />}

@@ -4,10 +4,12 @@ import { StyleSheet, View } from "react-native";
 
 import type { SheetVisibilityProps } from "@/components/overlays/Sheet";
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
+import { Dot } from "@/components/primitives/Dot";
 import { Icon } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
-import type { ScheduleItem } from "@/domain/schedule/items";
+import { isOutsideEvent } from "@/domain/calendars/outside-events";
+import { isItemBusy, type ScheduleItem } from "@/domain/schedule/items";
 import { DayAgendaSheet } from "@/features/schedule/DayAgendaSheet";
 import { useOpenItem } from "@/features/schedule/navigation";
 import { useGetItemAppearance } from "@/features/schedule/use-get-item-appearance";
@@ -71,7 +73,7 @@ function EventLine({ item }: { item: ScheduleItem }): ReactElement {
         {item.task ? (
           <Icon name="repeat-outline" size={sizes.iconSmall} color={accentColor} />
         ) : (
-          <View style={[styles.mark, { backgroundColor: accentColor }]} />
+          <EventMark color={accentColor} isDotted={isOutsideEvent(item.event)} />
         )}
       </View>
       {!isDueTask && (
@@ -79,9 +81,27 @@ function EventLine({ item }: { item: ScheduleItem }): ReactElement {
           {item.isAllDay ? translate("schedule.allDay") : formatTime(item.startMs)}
         </Text>
       )}
-      <Text variant="label" numberOfLines={1} style={styles.title}>
+      <Text
+        variant="label"
+        color={isItemBusy(item) ? "textPrimary" : "textSecondary"}
+        numberOfLines={1}
+        style={styles.title}
+      >
         {item.title}
       </Text>
+    </View>
+  );
+}
+
+function EventMark({ color, isDotted }: { color: string; isDotted: boolean }): ReactElement {
+  if (!isDotted) {
+    return <View style={[styles.mark, { backgroundColor: color }]} />;
+  }
+  return (
+    <View style={[styles.mark, styles.dots]}>
+      <Dot color={color} size={MARK_WIDTH} />
+      <Dot color={color} size={MARK_WIDTH} />
+      <Dot color={color} size={MARK_WIDTH} />
     </View>
   );
 }
@@ -100,6 +120,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   markColumn: { width: sizes.checkbox, alignItems: "center", marginRight: MARK_WIDTH },
   mark: { width: MARK_WIDTH, height: spacing.lg, borderRadius: radius.full },
+  dots: { justifyContent: "space-around" },
   title: { flex: 1 },
   hiddenCount: { marginLeft: sizes.checkbox + MARK_WIDTH + spacing.sm },
 });

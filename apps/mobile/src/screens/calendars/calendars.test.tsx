@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { setAppState } from "@/test/app-state";
-import { buildSubscription, buildTask } from "@/test/builders";
+import { buildEvent, buildSubscription, buildTask } from "@/test/builders";
 import { buildPhoneEvent, phoneCalendars } from "@/test/phone-calendars";
 import { buildBlock, getInstant } from "@/test/planning";
 import { renderApp, runDelayedWork } from "@/test/render-app";
@@ -35,6 +35,29 @@ describe("a subscription", () => {
 
     expect(screen.getByText("The calendar took too long to load.")).toBeOnTheScreen();
     expect(screen.getByText(/Last update: Today 08:15/)).toBeOnTheScreen();
+  });
+});
+
+describe("an outside event", () => {
+  const subscription = buildSubscription({ name: "Work calendar" });
+  const meeting = buildEvent({
+    subscriptionId: subscription.id,
+    start: getInstant("08:00"),
+    end: getInstant("09:00"),
+  });
+
+  test("that is marked free is not planned time on Working Day", async () => {
+    const freeEvent = { ...meeting, id: "free", end: getInstant("17:00"), isFree: true };
+
+    await renderApp({ calendarSubscriptions: [subscription], events: [meeting, freeEvent] });
+
+    expect(screen.getByText("1 h planned")).toBeOnTheScreen();
+  });
+
+  test("names its calendar in Fill the day", async () => {
+    await renderApp({ route: "/diary", calendarSubscriptions: [subscription], events: [meeting] });
+
+    expect(await screen.findByText("1 h · not logged yet · Work calendar")).toBeOnTheScreen();
   });
 });
 

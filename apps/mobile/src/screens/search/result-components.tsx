@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { type ComponentType, memo, type ReactElement } from "react";
 
 import { Avatar } from "@/components/primitives/Avatar";
+import { Text } from "@/components/primitives/Text";
 import { useToday } from "@/data/hooks/clock";
 import { useRow } from "@/data/hooks/rows";
 import { getOccurrenceItem } from "@/domain/schedule/items";
@@ -92,6 +93,7 @@ function EventResult({ rowId, query }: ResultProps): ReactElement | null {
   const { timeZone } = useLocaleSettings();
   const event = useRow("events", rowId);
   const task = useRow("tasks", event?.taskId);
+  const calendar = useRow("calendarSubscriptions", event?.subscriptionId);
   if (!event) {
     return null;
   }
@@ -102,6 +104,13 @@ function EventResult({ rowId, query }: ResultProps): ReactElement | null {
       icon={event.recurrenceRule ? "repeat-outline" : "calendar-outline"}
       title={(task ?? event).title}
       details={[event.location, event.notes]}
+      metadata={
+        calendar && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {calendar.name}
+          </Text>
+        )
+      }
       value={formatStartDate(getOccurrenceItem(event, fromMs).startMs, event.allDay)}
       onPress={() => openEventSheet(rowId, fromMs)}
     />

@@ -2,6 +2,7 @@ import { sumBy } from "es-toolkit";
 
 import type { RowBlock } from "@/domain/planning/block-status";
 import { type DayNotice, getDayNotice } from "@/domain/planning/day-notice";
+import { isItemBusy } from "@/domain/schedule/items";
 import { type DaySchedule, listDayItems } from "@/domain/schedule/schedule";
 import type { Task } from "@/domain/tables/rows";
 import { useClosedDate } from "@/features/day-plan/use-closed-date";
@@ -39,6 +40,7 @@ export function useWorkingDay(date: CalendarDate, today: CalendarDate): WorkingD
 
   const { overdue, due, dueSoon, anytime } = sections;
   const dayRange = getDayRange(date, timeZone);
+  const busyItems = day.blocks.map(({ item }) => item).filter(isItemBusy);
   const daysWithItems = week.filter((weekDay) => listDayItems(weekDay).length > 0);
   const markedDates = useStableValue(new Set(daysWithItems.map((weekDay) => weekDay.date)));
   const blocksByTaskId = useRowBlocks(input, day);
@@ -50,7 +52,7 @@ export function useWorkingDay(date: CalendarDate, today: CalendarDate): WorkingD
     unscheduledTasks: [...overdue, ...due, ...dueSoon, ...anytime].filter(
       (task) => task.status !== "done",
     ),
-    plannedMinutes: sumBy(day.blocks, ({ item }) => getOverlapMinutes(item, dayRange)),
+    plannedMinutes: sumBy(busyItems, (item) => getOverlapMinutes(item, dayRange)),
     notice: getDayNotice(input, date, progress, closedDate),
     markedDates,
   };
