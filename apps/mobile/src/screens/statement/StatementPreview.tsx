@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { useHeaderHairline } from "@/components/layout/use-header-hairline";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { Text, type TextProps } from "@/components/primitives/Text";
 import { lightColors, radius, sizes, spacing, typography, useTheme } from "@/theme";
@@ -13,6 +14,7 @@ const MAX_PERSON_LINE_LENGTH = 9;
 
 /** The statement on one long page, which is white in both themes. */
 export function StatementPreview({ statement }: { statement: StatementDocument }): ReactElement {
+  const hairlineProps = useHeaderHairline();
   const { fontScale } = useWindowDimensions();
   const { colors } = useTheme();
   const { headings, rows, total } = statement;
@@ -48,6 +50,7 @@ export function StatementPreview({ statement }: { statement: StatementDocument }
 
   return (
     <FlatList
+      {...hairlineProps}
       data={rows}
       keyExtractor={(_row, index) => String(index)}
       {...LONG_LIST_PROPS}
@@ -60,7 +63,7 @@ export function StatementPreview({ statement }: { statement: StatementDocument }
         </>
       }
       ListFooterComponentStyle={styles.footer}
-      style={{ backgroundColor: colors.controlBackground }}
+      style={[hairlineProps.style, { backgroundColor: colors.controlBackground }]}
       contentContainerStyle={styles.content}
     />
   );
