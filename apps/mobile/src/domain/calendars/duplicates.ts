@@ -1,3 +1,5 @@
+import { partition } from "es-toolkit";
+
 import type { CalendarEvent } from "@/domain/tables/rows";
 import type { TimeRange } from "@/lib/time";
 
@@ -15,10 +17,6 @@ function getSourceRank({ event }: Candidate): number {
 
 function getCalendarId({ event }: Candidate): string | null {
   return event?.subscriptionId ?? null;
-}
-
-function normalizeTitle(title: string): string {
-  return title.trim().toLowerCase();
 }
 
 /** Of the `items` that share a key, keeps those from the preferred calendar. */
@@ -48,39 +46,40 @@ export function omitDuplicateOccurrences<Item extends Occurrence>(items: Item[])
   }
   return omitDuplicates(
     items,
-    ({ startMs, endMs, title }) => `${startMs} ${endMs} ${normalizeTitle(title)}`,
+    ({ startMs, endMs, title }) => `${startMs} ${endMs} ${title.trim().toLowerCase()}`,
   );
 }
 
-/** Keeps the row with the rule of each outside series, or else its row closest to `nowMs`. */
+/** Keeps the row with the rule of each series, or else its row closest to `nowMs`. */
 function selectSeriesRows(events: CalendarEvent[], nowMs: number): CalendarEvent[] {
   const getDistanceMs = ({ recurrenceRule, start }: CalendarEvent): number =>
     recurrenceRule ? 0 : Math.abs(Date.parse(start) - nowMs);
-  const eventsByKey = new Map<string, CalendarEvent>();
+  const eventsBySeriesId = new Map<string | null, CalendarEvent>();
   for (const event of events) {
-    const key = isOutsideEvent(event) ? (event.seriesId ?? event.id) : event.id;
-    const other = eventsByKey.get(key);
+    const other = eventsBySeriesId.get(event.seriesId);
     if (!other || getDistanceMs(event) < getDistanceMs(other)) {
-      eventsByKey.set(key, event);
+      eventsBySeriesId.set(event.seriesId, event);
     }
   }
-  return [...eventsByKey.values()];
+  return [...eventsBySeriesId.values()];
 }
 
-/**
- * Keeps one row of each outside event or series, from one calendar. Two outside series are also
- * compared by title alone, because the phone has only the occurrences around today.
- */
+/** Keeps one row of each outside event or series, from one calendar. */
 export function omitDuplicateRows(events: CalendarEvent[], nowMs: number): CalendarEvent[] {
   if (!events.some(isOutsideEvent)) {
     return events;
   }
-  const candidates = selectSeriesRows(events, nowMs).map((event) => ({ event }));
-  const distinctCandidates = omitDuplicates(
-    candidates,
-    ({ event }) => `${event.start} ${normalizeTitle(event.title)}`,
+  const [seriesRows, otherRows] = partition(
+    events,
+    (event) => isOutsideEvent(event) && event.seriesId !== null,
   );
-  return omitDuplicates(distinctCandidates, ({ event }) =>
-    isOutsideEvent(event) && event.seriesId ? normalizeTitle(event.title) : event.id,
+  // Starts are not comparable, because the phone has only the occurrences around today.
+  const series = omitDuplicates(
+    selectSeriesRows(seriesRows, nowMs).map((event) => ({ event })),
+    ({ event }) => event.title,
+  );
+  return omitDuplicates(
+    [...otherRows.map((event) => ({ event })), ...series],
+    ({ event }) => `${event.start} ${event.title}`,
   ).map(({ event }) => event);
 }
