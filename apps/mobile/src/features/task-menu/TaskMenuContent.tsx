@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ListRow } from "@/components/lists/ListRow";
 import type { MenuItem } from "@/components/overlays/MenuSheet";
 import { useTableSelector } from "@/data/hooks/rows";
-import { isTaskRunning } from "@/domain/planning/block-status";
+import { getBlockStatus, isTaskRunning } from "@/domain/planning/block-status";
 import { createBlockRequest, placeLaterToday } from "@/domain/planning/move-to-day";
 import { findMainBlock } from "@/domain/schedule/items";
 import type { Task } from "@/domain/tables/rows";
@@ -11,6 +11,7 @@ import { getTaskRelations } from "@/domain/task-detail/relations";
 import { isTaskOwner } from "@/domain/tasks/permissions";
 import { useDayMoves } from "@/features/planning/use-day-moves";
 import { usePlanningInput } from "@/features/planning/use-planning-input";
+import { useLogItems } from "@/features/schedule/use-log-items";
 import { useRetryMenuItem } from "@/features/schedule/use-retry-menu-item";
 import { useScheduleActions } from "@/features/schedule/use-schedule-actions";
 import { runMenuAction, type TaskMenuRequest } from "@/features/tasks/task-menu-request";
@@ -39,6 +40,7 @@ export function TaskMenuContent({
   const { moveTasks, moveTaskToTime } = useDayMoves();
   const { toggleTimer } = useTaskCommands();
   const { removeItem } = useScheduleActions();
+  const logItems = useLogItems();
   const { deleteTasks } = useTaskActions();
   const input = usePlanningInput();
   const { tables, user } = input;
@@ -80,6 +82,13 @@ export function TaskMenuContent({
           icon={isRunning ? "stop-outline" : "play-outline"}
           label={translate(isRunning ? "taskMenu.stopTimer" : "taskMenu.startTimer")}
           onPress={() => toggleTimer(task)}
+        />
+      )}
+      {block && getBlockStatus(input, block) === "slipped" && (
+        <MenuRow
+          icon="checkmark-done-outline"
+          label={translate("taskMenu.logBlock")}
+          onPress={() => logItems([block])}
         />
       )}
       {isOwner && isOpen && (
