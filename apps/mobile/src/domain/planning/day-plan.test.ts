@@ -232,3 +232,9 @@ test("the plan of Monday, made on Friday evening, leaves a daily task its weeken
 
   expect(plan.blocks).toEqual([]);
 });
+
+test("the plan of tomorrow keeps the time of a daily block that slipped today", () => {
+  const tasks = [buildTask({ ...buildBlock("08:00", "08:30"), recurrenceRule: "FREQ=DAILY" })];
+
+  expect(buildPlan({ tasks }, TOMORROW).blocks).toEqual([]);
+});

@@ -34,7 +34,7 @@ export function createCandidate(
 export function listCandidates(
   input: PlanningInput,
   date: CalendarDate,
-  { slipped, displaced, overlapping }: DayItems,
+  { fixed, slipped, displaced, overlapping }: DayItems,
   durationsByKey: DurationsByKey,
 ): PlanCandidate[] {
   const { tables, user, nowMs } = input;
@@ -57,8 +57,9 @@ export function listCandidates(
     dueDate !== null &&
     dueDate < date &&
     (dueDate > today || (dueDate === today && !hasWorkdayEnded));
-  // Moving a repeating task to `date` would drop its occurrences before `date`.
-  const repeatsBeforePlan = (task: Task): boolean =>
+  // Moving a repeating task to `date` would drop its occurrences before `date`, and a block on it.
+  const dropsOccurrence = (task: Task): boolean =>
+    fixed.some((item) => item.task === task) ||
     (findNextOccurrence(task, today, user.timeZone)?.date ?? date) < date;
 
   const urgentCandidates = [
@@ -66,7 +67,7 @@ export function listCandidates(
     listBlockCandidates("displaced", [...displaced, ...overlapping]),
     listTaskCandidates(
       "overdue",
-      overdue.filter((task) => !isDueBeforePlan(task) && !repeatsBeforePlan(task)),
+      overdue.filter((task) => !isDueBeforePlan(task) && !dropsOccurrence(task)),
     ),
     listTaskCandidates("due", due),
   ]
