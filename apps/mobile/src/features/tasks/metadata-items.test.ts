@@ -17,6 +17,7 @@ import {
   TODAY,
   USER_ID,
 } from "@/test/builders";
+import { buildBlock, YESTERDAY } from "@/test/planning";
 
 import { buildMetadataItems, type MetadataOptions } from "./metadata-items";
 
@@ -54,6 +55,11 @@ test.each<[string, Partial<Task>, string[]]>([
     "a block after its due date",
     { ...BLOCK, dueDate: "2027-01-05" },
     ["Scheduled Today 10:30", "Overdue since 5 Jan"],
+  ],
+  [
+    "a missed block on its due date",
+    { ...buildBlock("10:30", "12:00", YESTERDAY), dueDate: YESTERDAY },
+    ["Scheduled Yesterday 10:30"],
   ],
   ["a contact", { contactId: "marta", contactRole: "for_them" }, ["For Marta"]],
   ["a context and contact that no longer exist", { contextId: "gone", contactId: "gone" }, []],

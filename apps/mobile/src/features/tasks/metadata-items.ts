@@ -130,9 +130,9 @@ function describeDueDate(input: MetadataInput): MetadataItem | null {
   if (!dueDate || dueDate === listDate) {
     return null;
   }
-  // An upcoming block on the due date replaces it, as does an earlier one outside a countdown.
+  // A block on the due date replaces it, as does an upcoming earlier one outside a countdown.
   const scheduledDate = getScheduledDate(input);
-  const earliestDate = hasCountdown && dueDate > today ? dueDate : today;
+  const earliestDate = hasCountdown || dueDate < today ? dueDate : today;
   if (scheduledDate && scheduledDate >= earliestDate && scheduledDate <= dueDate) {
     return null;
   }

@@ -143,6 +143,7 @@ export function DayTaskList({
 const styles = StyleSheet.create({
   // In a browser, `touchAction` passes horizontal touches through to `PeriodSwipe`.
   content: { flexGrow: 1, touchAction: "pan-y" },
-  aboveFloatingButton: { paddingBottom: sizes.floatingButtonClearance },
+  // The last row also scrolls above the tab of `LayoutHandle`.
+  aboveFloatingButton: { paddingBottom: sizes.floatingButtonClearance + sizes.touchTarget },
   emptyState: { paddingHorizontal: spacing.sm },
 });
