@@ -64,9 +64,8 @@ def _render_tasks(snapshot: Snapshot, rows: JsonRows) -> CsvPart:
 
 def _render_diary_entries(snapshot: Snapshot, rows: JsonRows) -> CsvPart:
     entries = parse_rows(DiaryEntryRead, rows)
-    task_ids = {entry.task_id for entry in entries}
-    tasks = [task for task_id in task_ids if (task := snapshot.find_live_row(TaskRead, task_id))]
-    return render_diary_csv(entries, tasks, ZoneInfo(snapshot.user.time_zone))
+    titles_by_id = snapshot.find_task_titles(entry.task_id for entry in entries)
+    return render_diary_csv(entries, titles_by_id, ZoneInfo(snapshot.user.time_zone))
 
 
 def _render_events(snapshot: Snapshot, rows: JsonRows) -> CalendarPart:

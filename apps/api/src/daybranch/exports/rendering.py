@@ -1,11 +1,13 @@
+import asyncio
 from collections.abc import Callable, Iterable, Iterator
 from contextlib import closing
+from itertools import islice
 from pathlib import Path
 from typing import TypeVar
 
 from anyio import from_thread
 
-from daybranch.core.worker_process import run_in_worker_process
+from daybranch.core.worker_process import MAX_PROCESS_COUNT, run_in_worker_process
 from daybranch.exports.snapshot import JsonRows, Snapshot
 
 Result = TypeVar("Result")
@@ -16,14 +18,21 @@ BatchRenderer = Callable[[Snapshot, JsonRows], Result]
 def render_batches(
     snapshot: Snapshot, batches: Iterable[JsonRows], render_batch: BatchRenderer[Result]
 ) -> Iterator[Result]:
-    """Renders each batch in a worker process, which serves other requests between two batches.
+    """Renders the batches in all worker processes, which serve other requests between two batches.
 
     The iterator blocks, and must run in the thread of a `StreamingResponse`.
     """
-    for rows in batches:
-        yield from_thread.run(
-            run_in_worker_process, _call_renderer, render_batch, snapshot.path, rows
+
+    async def render_group(group: list[JsonRows]) -> list[Result]:
+        calls = (
+            run_in_worker_process(_call_renderer, render_batch, snapshot.path, rows)
+            for rows in group
         )
+        return await asyncio.gather(*calls)
+
+    remaining_batches = iter(batches)
+    while group := list(islice(remaining_batches, MAX_PROCESS_COUNT)):
+        yield from from_thread.run(render_group, group)
 
 
 def _call_renderer(

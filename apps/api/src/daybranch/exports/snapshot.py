@@ -5,7 +5,7 @@ copy, that takes neither a PostgreSQL connection nor memory that grows with the 
 """
 
 import sqlite3
-from collections.abc import Collection, Iterator, Sequence
+from collections.abc import Collection, Iterable, Iterator, Sequence
 from contextlib import closing, contextmanager
 from datetime import datetime
 from functools import cached_property
@@ -14,6 +14,7 @@ from tempfile import TemporaryDirectory
 from typing import TypeVar
 from uuid import UUID
 
+import orjson
 from anyio import to_thread
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -55,6 +56,10 @@ _OWN_EVENTS = """
     SELECT json FROM live_rows
     WHERE table_name = 'events' AND json_extract(json, '$.subscriptionId') IS NULL
     ORDER BY start
+"""
+_TASK_TITLES = """
+    SELECT id, json_extract(json, '$.title') FROM live_tasks
+    WHERE id IN (SELECT value FROM json_each(?))
 """
 # In SQLite, the ORDER BY of a recursive query selects the next row to visit.
 _TASKS_DEPTH_FIRST = """
@@ -111,6 +116,11 @@ class Snapshot:
         query = "SELECT json FROM live_rows WHERE table_name = ? AND id = ?"
         result = self._database.execute(query, (_TABLE_NAMES[row_type], str(row_id)))
         return next(iter(parse_rows(row_type, [json for (json,) in result])), None)
+
+    def find_task_titles(self, task_ids: Iterable[UUID | None]) -> dict[UUID | None, str]:
+        """Returns the titles of the live tasks among `task_ids`, without parsing their rows."""
+        result = self._database.execute(_TASK_TITLES, [orjson.dumps(list(task_ids)).decode()])
+        return {UUID(task_id.decode()): title.decode() for task_id, title in result}
 
     def iterate_all_rows(self, table_name: TableName) -> Iterator[JsonRows]:
         return self._iterate_batches("SELECT json FROM all_rows WHERE table_name = ?", table_name)

@@ -54,9 +54,8 @@ def render_tasks_csv(tasks: Sequence[TaskRead], paths: ContextPaths, zone: ZoneI
 
 
 def render_diary_csv(
-    entries: Sequence[DiaryEntryRead], tasks: Sequence[TaskRead], zone: ZoneInfo
+    entries: Sequence[DiaryEntryRead], titles_by_id: Mapping[UUID | None, str], zone: ZoneInfo
 ) -> CsvPart:
-    titles_by_id: dict[UUID | None, str] = {task.id: task.title for task in tasks}
     columns: dict[str, Callable[[DiaryEntryRead], object]] = {
         "start": lambda entry: _format_wall_clock(entry.start, zone),
         "end": lambda entry: _format_wall_clock(entry.end, zone),
