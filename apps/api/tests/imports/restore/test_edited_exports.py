@@ -78,7 +78,6 @@ async def test_a_file_without_its_current_version_gets_the_previous_one(account,
     [
         ("tasks", "priority", 9),
         ("tasks", "notes", "\x00"),
-        ("tasks", "title", "\ud800"),
         ("tasks", "scheduledEnd", "2027-01-12T09:00:00Z"),
         ("events", "end", "2020-01-01T00:00:00Z"),
         ("events", "allDay", True),
@@ -96,6 +95,15 @@ async def test_an_invalid_row_is_left_out_with_its_field(account, target, table,
     [(code, _, invalid_field)] = list_result_warnings(result)
     assert (code, invalid_field) == ("row_invalid", field)
     assert get_changed_counts(result) == ({"contacts": 1}, {})
+
+
+async def test_a_row_with_a_lone_surrogate_is_left_out(account, target):
+    await account.create("tasks")
+    export = await build_export_with_fields(account, "tasks", title="Shed\ud800")
+
+    result = await import_file(target, export)
+
+    assert list_result_warnings(result) == [("row_invalid", "Shed", "data.json")]
 
 
 async def test_a_mime_type_cannot_add_a_header(account, target):

@@ -81,7 +81,7 @@ export const imports = defineMessages({
     exportTooLarge: {
       title: "Too large for your plan",
       message:
-        "On your plan, a Daybranch export can be up to %{limit}. Any other file can be up to 20 MB.",
+        "On your plan, a Daybranch export can be up to %{limit}. Any other file can be up to 20\u00a0MB.",
     },
     warningsHeading: "Good to know",
     line: "Line %{lineNumber}",
@@ -184,7 +184,7 @@ export const imports = defineMessages({
     exportTooLarge: {
       title: "Zu groß für deinen Tarif",
       message:
-        "In deinem Tarif darf ein Daybranch-Export bis zu %{limit} groß sein, jede andere Datei bis zu 20 MB.",
+        "In deinem Tarif darf ein Daybranch-Export bis zu %{limit} groß sein, jede andere Datei bis zu 20\u00a0MB.",
     },
     warningsHeading: "Gut zu wissen",
     line: "Zeile %{lineNumber}",
@@ -287,7 +287,7 @@ export const imports = defineMessages({
     exportTooLarge: {
       title: "Demasiado grande para tu plan",
       message:
-        "Con tu plan, una exportación de Daybranch puede ocupar hasta %{limit}, y cualquier otro archivo, 20 MB.",
+        "Con tu plan, una exportación de Daybranch puede ocupar hasta %{limit}, y cualquier otro archivo, 20\u00a0MB.",
     },
     warningsHeading: "Ten en cuenta",
     line: "Línea %{lineNumber}",

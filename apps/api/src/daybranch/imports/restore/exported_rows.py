@@ -1,4 +1,3 @@
-import json
 from collections.abc import Iterator
 from pathlib import Path
 from uuid import UUID
@@ -24,5 +23,4 @@ class ExportedRows:
     def iterate_rows(self, schema: RowSchema) -> Iterator[Fields]:
         """The iterator blocks."""
         with self.get_path(schema).open() as lines:
-            for line in lines:
-                yield schema.parse_row(json.loads(line))
+            yield from map(schema.parse_row, lines)

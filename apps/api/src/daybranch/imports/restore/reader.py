@@ -47,8 +47,8 @@ def read_export(archive: ExportArchive, directory: Path, limits: Limits) -> Expo
         for index, (table_name, row) in enumerate(archive.iterate_rows()):
             if index > _MAX_ROW_COUNT_FACTOR * limits.row_limit:
                 raise RowLimitError(f"{DATA_FILE_NAME} has more than {index} rows")
-            if validator.check_row(table_name, row):
-                files[table_name].write(f"{json.dumps(row)}\n")
+            if row_json := validator.validate_row(table_name, row):
+                files[table_name].write(f"{row_json}\n")
     return export
 
 
@@ -72,28 +72,29 @@ class _RowValidator:
         self._has_unknown_data = False
         self._rule_cpu_seconds = 0.0
 
-    def check_row(self, table_name: str, row: JsonRow) -> bool:
-        """Returns whether `row` can be restored, and warns about what is left out."""
+    def validate_row(self, table_name: str, row: JsonRow) -> str | None:
+        """Returns the JSON of `row` if it can be restored, and warns about what is left out."""
         if table_name in RESTORED_TABLES:
-            return self._check_restored_row(RESTORED_TABLES[TableName(table_name)], row)
+            return self._validate_restored_row(RESTORED_TABLES[TableName(table_name)], row)
         if table_name not in EXCLUDED_TABLES:
             self._report_unknown_data()
         elif code := EXCLUDED_TABLES[TableName(table_name)]:
             self._warnings.add(code, get_row_name(row))
-        return False
+        return None
 
-    def _check_restored_row(self, table: type[TableRestore], row: JsonRow) -> bool:
+    def _validate_restored_row(self, table: type[TableRestore], row: JsonRow) -> str | None:
         if not row.keys() <= table.schema.json_names:
             self._report_unknown_data()
         table.upgrade_row(row)
-        invalid_field = self._find_invalid_field(table, row)
+        row_json = json.dumps(row)
+        invalid_field = self._find_invalid_field(table, row_json)
         if invalid_field and not row.get("deletedAt"):
             self._warnings.add(ImportWarningCode.ROW_INVALID, get_row_name(row), invalid_field)
-        return invalid_field is None
+        return None if invalid_field else row_json
 
-    def _find_invalid_field(self, table: type[TableRestore], json_row: JsonRow) -> str | None:
+    def _find_invalid_field(self, table: type[TableRestore], row_json: str) -> str | None:
         try:
-            row = table.schema.parse_row(json_row)
+            row = table.schema.parse_row(row_json)
         except ValidationError as error:
             return _get_field(error)
         if name := table.find_inconsistent_field(row):
@@ -124,4 +125,4 @@ class _RowValidator:
 
 
 def _get_field(error: ValidationError) -> str:
-    return str(next(iter(error.errors()[0]["loc"]), "id"))
+    return str(next(iter(error.errors()[0]["loc"]), DATA_FILE_NAME))

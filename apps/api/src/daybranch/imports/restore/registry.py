@@ -31,7 +31,7 @@ EXCLUDED_TABLES: dict[TableName, ImportWarningCode | None] = {
     TableName.TEAM_MEMBERS: None,
     TableName.MESSAGES: None,
     # Both belong to assignments.
-    TableName.SHARED_TIME_ENTRIES: ImportWarningCode.FOREIGN_ROW,
+    TableName.SHARED_TIME_ENTRIES: ImportWarningCode.SHARED_TIME_SKIPPED,
     TableName.TASK_REMINDERS: None,
     # An export lacks the secret address. The events are left out with their subscription.
     TableName.CALENDAR_SUBSCRIPTIONS: ImportWarningCode.SUBSCRIPTION_SKIPPED,

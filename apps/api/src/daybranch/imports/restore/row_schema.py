@@ -7,7 +7,6 @@ from pydantic import create_model
 
 from daybranch.changes.fields import add_default_fields
 from daybranch.changes.tables import TABLES_BY_MODEL
-from daybranch.formats.export_archive import JsonRow
 from daybranch.models.base import Fields, SyncedModel
 from daybranch.schemas.base import ApiModel
 
@@ -35,9 +34,9 @@ class RowSchema:
         self._row_type = create_model(f"Exported{model.__name__}", __base__=ApiModel, **fields)
         self.json_names = {field.alias for field in self._row_type.model_fields.values()}
 
-    def parse_row(self, row: JsonRow) -> Fields:
+    def parse_row(self, row_json: str) -> Fields:
         """Raises `ValidationError`. Ignores a key that is not in `json_names`."""
-        return vars(self._row_type.model_validate(row))
+        return vars(self._row_type.model_validate_json(row_json))
 
 
 def _get_defaults(model: type[SyncedModel]) -> Mapping[str, object]:
