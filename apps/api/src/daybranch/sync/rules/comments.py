@@ -25,9 +25,13 @@ class CommentRules(TableRules[Comment]):
 
     async def validate_edit(self, edit: Edit[Comment]) -> None:
         await self.get_immutable_reference(edit, "task_id", Task)
-        if not edit.get_value("body") and not edit.get_value("file_ids"):
+        if edit.get_value("deleted_at"):
+            # Everyone who can see the task pulls a deleted row until it is purged.
+            edit.ensure_value("body", "")
+            edit.ensure_value("file_ids", [])
+        elif not edit.get_value("body") and not edit.get_value("file_ids"):
             raise InvalidFieldError("body")
-        if not edit.is_new and edit.is_changing("body"):
+        elif not edit.is_new and edit.is_changing("body"):
             edit.fields["edited_at"] = edit.updated_at
 
     async def apply_edit(self, edit: Edit[Comment]) -> None:
