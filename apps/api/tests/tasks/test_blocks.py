@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.assignments import decline_task, leave_team, take_task_back
-from tests.support.changes import END, START, build_instant
+from tests.support.changes import END, START, build_instant, build_update
 from tests.support.clock import get_time_after
 
 
@@ -41,6 +41,35 @@ async def test_future_block_that_arrives_after_the_end_goes(account, teammate, t
     await create_block(teammate, task_id, days=1)
 
     assert await list_live_event_ids(teammate) == []
+
+
+async def test_block_follows_a_rename_of_its_task(account, teammate, task_id):
+    block_id = await create_block(teammate, task_id, days=1)
+    cursor = await teammate.pull_cursor()
+
+    await account.update("tasks", task_id, title="Renamed")
+
+    assert (await teammate.pull_rows("events", cursor))[block_id]["title"] == "Renamed"
+
+
+async def test_block_that_arrives_after_a_rename_gets_the_new_title(account, teammate, task_id):
+    await account.update("tasks", task_id, title="Renamed")
+
+    block_id = await create_block(teammate, task_id, days=1, title="Logo")
+
+    assert (await teammate.pull_row("events", block_id))["title"] == "Renamed"
+
+
+async def test_former_assignee_gets_no_later_title(account, teammate, task_id):
+    await account.update("tasks", task_id, title="Logo")
+    block_id = await create_block(teammate, task_id, days=-1)
+
+    await account.apply(
+        build_update("tasks", task_id, assigneeId=None),
+        build_update("tasks", task_id, title="Redo the logo"),
+    )
+
+    assert (await teammate.pull_row("events", block_id))["title"] == "Logo"
 
 
 async def test_future_block_goes_with_a_deleted_task(account, task_id):

@@ -50,9 +50,6 @@ async def render_feed(
 
 def _render_events(snapshot: Snapshot, rows: JsonRows) -> CalendarPart:
     events = parse_rows(EventRead, rows)
-    for event in events:
-        if event.task_id and (task := snapshot.find_live_row(TaskRead, event.task_id)):
-            event.title = task.title
     return render_feed_events(events, workday_start_minute=snapshot.user.workday_start_minute)
 
 

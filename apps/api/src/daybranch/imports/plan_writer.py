@@ -16,6 +16,7 @@ from daybranch.imports.row_ids import RowIds
 from daybranch.models.base import Fields, OwnedModel, SyncedModel
 from daybranch.models.context import Context
 from daybranch.models.import_link import ImportLink
+from daybranch.tasks.blocks import update_block_titles
 
 
 async def write_plan(write: WriteContext, plan: ImportPlan) -> None:
@@ -28,6 +29,7 @@ async def write_plan(write: WriteContext, plan: ImportPlan) -> None:
             deletion = {"deleted_at": write.now}
             await update_matching_rows(write, table.model, is_removed, deletion, write.now)
         await store_links(write, table.model, table.ids)
+    await update_block_titles(write)
 
 
 async def insert_rows(write: WriteContext, model: type[OwnedModel], rows: list[Fields]) -> None:

@@ -1,11 +1,36 @@
-"""What becomes of a personal time block when its owner loses or regains the task."""
+"""Updates a personal time block when its task is renamed, lost or regained."""
 
 from dataclasses import replace
 from datetime import datetime
 
+from sqlalchemy import select
+
+from daybranch.changes.write_context import WriteContext
+from daybranch.db.filters import build_id_filter
 from daybranch.events.series.schedule import ONE_DAY, Schedule
 from daybranch.models.base import Fields
 from daybranch.models.event import SCHEDULE_FIELDS, Event
+from daybranch.models.task import Task
+
+
+async def update_block_titles(write: WriteContext) -> None:
+    """Copies a task's title to its blocks, if `write` has changed the task or the block."""
+    await write.session.flush()
+    task_ids, event_ids = (write.changed_ids.get(model, set()) for model in (Task, Event))
+    if not task_ids and not event_ids:
+        return
+    statement = (
+        select(Event, Task.title)
+        .join(Task, Task.id == Event.task_id)
+        .where(
+            build_id_filter(Event.task_id, task_ids) | build_id_filter(Event.id, event_ids),
+            Event.title != Task.title,
+            Task.build_visibility_check(Event.owner_id),
+        )
+    )
+    for block, title in await write.session.execute(statement):
+        # A derived value has no field timestamp: it is not an edit by the block's owner.
+        block.title = title
 
 
 def build_ending_fields(block: Event, ended_at: datetime) -> Fields:

@@ -51,18 +51,28 @@ export function EventForm({ event, initialDraft, ...handlers }: EventFormProps):
       isRowDeleted={Boolean(event?.deletedAt)}
     >
       {event && <RejectionNotice table="events" rowId={event.id} />}
-      <View style={styles.textFields}>
-        <FormTextField
-          control={control}
-          name="title"
-          rules={{ validate: (title) => title.trim() !== "" || translate("events.titleRequired") }}
-          label={translate("events.title")}
-          placeholder={translate("events.titlePlaceholder")}
-          maxLength={MAX_EVENT_TITLE_LENGTH}
-          autoFocus={!event}
-          enterKeyHint="done"
-        />
-      </View>
+      {/* A block has the title of its task. */}
+      {task ? (
+        <>
+          <SectionHeader title={translate("events.timeBlockFor")} />
+          <TaskListItem taskId={task.id} showParent />
+        </>
+      ) : (
+        <View style={styles.textFields}>
+          <FormTextField
+            control={control}
+            name="title"
+            rules={{
+              validate: (title) => title.trim() !== "" || translate("events.titleRequired"),
+            }}
+            label={translate("events.title")}
+            placeholder={translate("events.titlePlaceholder")}
+            maxLength={MAX_EVENT_TITLE_LENGTH}
+            autoFocus={!event}
+            enterKeyHint="done"
+          />
+        </View>
+      )}
       {!event && <EventTitleChips control={control} eventTitle={eventTitle} />}
       <EventTimeFields form={form} isNew={!event} />
       <EventAttributeChips form={form} />
@@ -87,12 +97,6 @@ export function EventForm({ event, initialDraft, ...handlers }: EventFormProps):
       </View>
       {event && <FormNotesConflicts form={form} name="notes" table="events" row={event} />}
       <EventLinks control={control} />
-      {task && (
-        <>
-          <SectionHeader title={translate("events.timeBlockFor")} />
-          <TaskListItem taskId={task.id} showParent />
-        </>
-      )}
       {contact && <MeetingBrief contact={contact} />}
     </RowFormScreen>
   );

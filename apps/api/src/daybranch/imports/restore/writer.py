@@ -16,6 +16,7 @@ from daybranch.imports.restore.plan import RestorePlan
 from daybranch.imports.restore.progress import Progress
 from daybranch.models.base import Fields, SyncedModel
 from daybranch.models.restore import RestoreStatus
+from daybranch.tasks.blocks import update_block_titles
 
 
 async def write_restore_plan(write: WriteContext, plan: RestorePlan, progress: Progress) -> None:
@@ -28,6 +29,7 @@ async def write_restore_plan(write: WriteContext, plan: RestorePlan, progress: P
         async for rows in _read_batches(table.iterate_written_rows(table.updated_keys), progress):
             await _replace_rows(write, table.model, rows)
         await store_links(write, table.model, table.ids)
+    await update_block_titles(write)
     for content in plan.state.new_versions.values():
         await claim_storage_path(write.session, content.storage_path)
     if plan.settings:

@@ -18,7 +18,7 @@ from daybranch.schemas.events import MAX_EXCLUDED_OCCURRENCES, EventPayload
 from daybranch.schemas.sync import RejectionReason
 from daybranch.sync.rules.base import OwnedTableRules
 from daybranch.sync.rules.recurrence import validate_recurrence
-from daybranch.tasks.blocks import build_ending_fields
+from daybranch.tasks.blocks import build_ending_fields, update_block_titles
 
 
 class EventRules(OwnedTableRules[Event]):
@@ -62,6 +62,9 @@ class EventRules(OwnedTableRules[Event]):
             edit.row.excluded_occurrence_starts = excluded_starts
         if edit.write_planned_rows:
             edit.write_planned_rows()
+
+    async def finish_batch(self) -> None:
+        await update_block_titles(self.write)
 
     async def _resolve_alias(self, edit: Edit[Event]) -> None:
         if edit.row.alias_of_id is None:
