@@ -4,11 +4,14 @@ from sqlalchemy import update
 from daybranch.models.diary_entry import DiaryEntry
 from daybranch.sync.purge import purge_rows_of_all_users
 from tests.support.assignments import ASSIGNMENT_ENDINGS, decline_task, take_task_back
-from tests.support.changes import END, START, build_create, build_instant, build_update
+from tests.support.changes import build_create, build_instant, build_update
 from tests.support.clock import get_time_after
 from tests.support.exports import read_export
 
-LATER_END = "2027-01-12T12:00:00.000Z"
+START = "2026-01-12T09:00:00.000Z"
+END = "2026-01-12T10:00:00.000Z"
+LATER_END = "2026-01-12T12:00:00.000Z"
+PAST_HOUR = {"start": START, "end": END}
 
 
 @pytest.fixture
@@ -18,7 +21,9 @@ async def task_id(account, teammate):
 
 @pytest.fixture
 async def entry_id(teammate, task_id):
-    return await teammate.create("diaryEntries", taskId=task_id, note="Tedious", rating=1)
+    return await teammate.create(
+        "diaryEntries", taskId=task_id, note="Tedious", rating=1, **PAST_HOUR
+    )
 
 
 async def list_shared_ends(account):
@@ -73,7 +78,7 @@ async def test_timer_run_that_the_server_logs_is_shared(account, teammate, task_
 
 
 async def test_entry_of_release_1_0_0_stays_private(account, teammate, task_id, session_factory):
-    entry_id = await teammate.create("diaryEntries")
+    entry_id = await teammate.create("diaryEntries", **PAST_HOUR)
     async with session_factory.begin() as session:
         await session.execute(update(DiaryEntry).values(is_shareable=False, task_id=task_id))
 
@@ -102,13 +107,43 @@ async def test_former_assignee_cannot_remove_the_hours(account, teammate, task_i
 async def test_time_logged_after_the_end_is_private(account, teammate, task_id, end_assignment):
     await end_assignment(account, teammate, task_id)
 
-    await teammate.create("diaryEntries", taskId=task_id)
+    await teammate.create(
+        "diaryEntries", taskId=task_id, start=build_instant(minutes=1), end=build_instant(hours=1)
+    )
 
     assert await list_shared_ends(account) == []
 
 
+async def test_timer_that_runs_past_the_end_is_shared_up_to_it(account, teammate, task_id):
+    started_at = build_instant(hours=-3)
+    await teammate.update("users", teammate.id, timerTaskId=task_id, timerStartedAt=started_at)
+    await take_task_back(account, teammate, task_id)
+
+    await teammate.update("users", teammate.id, timerTaskId=None, timerStartedAt=None)
+
+    task = await account.pull_row("tasks", task_id)
+    assert await list_shared_ends(account) == [task["updatedAt"]]
+
+
+async def test_former_assignee_can_confirm_an_estimate(account, teammate, task_id):
+    entry_id = await teammate.create("diaryEntries", taskId=task_id, isEstimated=True, **PAST_HOUR)
+    await take_task_back(account, teammate, task_id)
+
+    await teammate.update("diaryEntries", entry_id, isEstimated=False)
+
+    assert not (await account.pull_row("sharedTimeEntries", entry_id))["isEstimated"]
+
+
+async def test_recovery_of_an_unlinked_entry_keeps_the_hours(account, teammate, entry_id):
+    change = build_update("diaryEntries", entry_id, taskId=None)
+
+    await teammate.apply(change | {"recovery": {"taskTitle": "Logo"}})
+
+    assert await list_shared_ends(account) == [END]
+
+
 async def test_time_logged_offline_before_the_end_is_shared(account, teammate, task_id):
-    offline_entry = build_create("diaryEntries", taskId=task_id)
+    offline_entry = build_create("diaryEntries", taskId=task_id, **PAST_HOUR)
     await take_task_back(account, teammate, task_id)
 
     await teammate.apply(offline_entry)
@@ -118,7 +153,7 @@ async def test_time_logged_offline_before_the_end_is_shared(account, teammate, t
 
 async def test_time_pushed_together_with_a_decline_is_shared(account, teammate, task_id):
     await teammate.apply(
-        build_create("diaryEntries", taskId=task_id),
+        build_create("diaryEntries", taskId=task_id, **PAST_HOUR),
         build_update("tasks", task_id, status="declined"),
     )
 

@@ -1,12 +1,12 @@
 """Copies the time that an assignee logs to the owner of the task."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import Select, func, literal, select
 from sqlalchemy.orm import aliased
 
-from daybranch.changes.fields import MILLISECOND, was_written_after
+from daybranch.changes.fields import MILLISECOND, UNIX_EPOCH
 from daybranch.changes.teammates import load_teammate_ids
 from daybranch.changes.write_context import WriteContext
 from daybranch.db.filters import build_id_filter
@@ -14,6 +14,9 @@ from daybranch.diary.task_links import load_task_references
 from daybranch.models.diary_entry import DiaryEntry
 from daybranch.models.shared_time_entry import SharedTimeEntry
 from daybranch.models.task import Task
+
+_MIN_INSTANT = datetime.min.replace(tzinfo=UTC)
+_MAX_INSTANT = datetime.max.replace(tzinfo=UTC)
 
 
 async def share_changed_entries(write: WriteContext) -> None:
@@ -26,20 +29,19 @@ async def share_changed_entries(write: WriteContext) -> None:
     results = (await write.session.execute(_select_entries(user_id, entry_ids))).all()
     teammate_ids = await load_teammate_ids(write.session, user_id) if results else set()
 
-    def was_assigned(task: Task | None, entry: DiaryEntry) -> bool:
-        return (
-            task is not None
-            and task.owner_id in teammate_ids
-            and _was_assignee_at(task, user_id, entry.updated_at)
-        )
+    def get_sharing_end(task: Task | None) -> datetime:
+        if task is None or task.owner_id not in teammate_ids:
+            return _MIN_INSTANT
+        return _get_assignment_end(task, user_id)
 
     for entry, task, shared_entry, shared_task in results:
-        if shared_entry is not None and not was_assigned(shared_task, entry):
-            # The owner keeps the hours as they were when the assignment ended.
+        if shared_entry and _is_frozen(shared_entry, entry, get_sharing_end(shared_task)):
             continue
-        if was_assigned(task, entry) and entry.deleted_at is None and entry.end > entry.start:
-            _copy_entry(write, entry, task, shared_entry or SharedTimeEntry(id=entry.id))
-        elif shared_entry is not None:
+        # A timer or an offline device can log time across the end of the assignment.
+        end = min(entry.end, get_sharing_end(task))
+        if entry.deleted_at is None and end > entry.start:
+            _copy_entry(write, entry, task, shared_entry or SharedTimeEntry(id=entry.id), end)
+        elif shared_entry:
             await write.session.delete(shared_entry)
 
 
@@ -75,22 +77,32 @@ def _select_entries(
     )
 
 
-def _was_assignee_at(task: Task, user_id: UUID, instant: datetime) -> bool:
-    """Also true for an offline change that precedes the end of the assignment but arrives later."""
+def _get_assignment_end(task: Task, user_id: UUID) -> datetime:
     if task.active_assignee_id == user_id:
-        return True
+        return _MAX_INSTANT
     ending_field = "status" if task.assignee_id == user_id else "assignee_id"
-    return was_written_after(task, ending_field, instant - MILLISECOND)
+    return UNIX_EPOCH + task.field_timestamps.get(ending_field, 0) * MILLISECOND
+
+
+def _is_frozen(shared_entry: SharedTimeEntry, entry: DiaryEntry, sharing_end: datetime) -> bool:
+    """After `sharing_end`, only an estimate can change: its confirmation makes it billable."""
+    is_confirmation = (
+        shared_entry.is_estimated
+        and not entry.is_estimated
+        and entry.unlinked_task_id == shared_entry.task_id
+        and entry.start < sharing_end
+    )
+    return entry.updated_at > sharing_end and not is_confirmation
 
 
 def _copy_entry(
-    write: WriteContext, entry: DiaryEntry, task: Task, shared_entry: SharedTimeEntry
+    write: WriteContext, entry: DiaryEntry, task: Task, shared_entry: SharedTimeEntry, end: datetime
 ) -> None:
     shared_entry.owner_id = task.owner_id
     shared_entry.task_id = task.id
     shared_entry.person_id = write.user.id
     shared_entry.person_name = write.user.display_name
     shared_entry.start = entry.start
-    shared_entry.end = entry.end
+    shared_entry.end = end
     shared_entry.is_estimated = entry.is_estimated
     write.session.add(shared_entry)

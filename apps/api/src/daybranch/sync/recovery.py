@@ -28,6 +28,9 @@ def add_recovered_fields(edit: Edit[Any], recovery: Recovery) -> None:
     """Adds the values of `recovery`, which the server otherwise derives, to a validated `edit`."""
     if isinstance(edit.row, DiaryEntry) and recovery.task_title and "task_id" in edit.fields:
         edit.fields["task_title"] = None if edit.fields["task_id"] else recovery.task_title
+        if not edit.is_new and edit.payload["task_id"] is None:
+            # A device does not pull `unlinked_task_id`, without which shared time would be removed.
+            edit.fields["unlinked_task_id"] = edit.row.task_id or edit.row.unlinked_task_id
     if edit.is_new and recovery.created_at:
         edit.fields["created_at"] = recovery.created_at
         # Without these, each field would count as written at `created_at`.

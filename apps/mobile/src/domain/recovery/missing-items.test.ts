@@ -1,4 +1,11 @@
-import { buildFile, buildFileVersion, buildTables, USER_ID } from "@/test/builders";
+import {
+  buildFile,
+  buildFileVersion,
+  buildSharedTimeEntry,
+  buildTables,
+  buildTask,
+  USER_ID,
+} from "@/test/builders";
 
 import { isRecovered, listMissingItems } from "./missing-items";
 
@@ -18,3 +25,16 @@ test.each([
     expect(isRecovered(tables, item)).toBe(expected);
   },
 );
+
+test("names the lost hours of an assignee", () => {
+  const task = buildTask({ title: "Logo" });
+  const sharedTimeEntries = [buildSharedTimeEntry({ taskId: task.id })];
+  const formerTables = buildTables({ tasks: [task], sharedTimeEntries });
+
+  const items = listMissingItems(
+    { formerTables, serverTables: buildTables(), userId: USER_ID },
+    [],
+  );
+
+  expect(items).toMatchObject([{ table: "sharedTimeEntries", name: "Logo · Jonas Berg" }]);
+});

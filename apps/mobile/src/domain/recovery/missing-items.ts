@@ -1,3 +1,5 @@
+import { compact } from "es-toolkit";
+
 import { getRowName } from "@/domain/tables/row-name";
 import type { FileVersion, Row, TableName, Tables } from "@/domain/tables/rows";
 
@@ -5,7 +7,14 @@ import { type Comparison, isOwnRow } from "./lost-rows";
 
 /** A row that the restored server lacks and that this device cannot send back. */
 export type MissingItem = {
-  table: "tasks" | "comments" | "fileVersions" | "teams" | "teamMembers" | "calendarSubscriptions";
+  table:
+    | "tasks"
+    | "comments"
+    | "sharedTimeEntries"
+    | "fileVersions"
+    | "teams"
+    | "teamMembers"
+    | "calendarSubscriptions";
   id: string;
   name: string;
   fileVersion?: FileVersion;
@@ -42,6 +51,11 @@ export function listMissingItems(
       name: invitedEmail,
     })),
     ...teammateItems,
+    ...listLostRows(comparison, "sharedTimeEntries").map((entry): MissingItem => {
+      const task = comparison.formerTables.tasks.get(entry.taskId ?? "");
+      const name = compact([task?.title ?? entry.taskTitle, entry.personName]).join(" · ");
+      return { table: "sharedTimeEntries", id: entry.id, name };
+    }),
   ];
 }
 

@@ -30,11 +30,12 @@ export const restore = defineMessages({
     states: { create: "missing on the server", update: "newer here", delete: "deleted here" },
     missingSection: "Can't be sent back from here",
     missingHint:
-      "A teammate's tasks and comments return when they send them back. Add files and teams again, and check your password, e-mail address and plan.",
+      "A teammate's tasks, comments and hours return when they send them back. Add files and teams again, and check your password, e-mail address and plan.",
     dismiss: "Dismiss",
     kinds: {
       tasks: "Teammate's task",
       comments: "Teammate's comment",
+      sharedTimeEntries: "Teammate's logged time",
       fileVersions: "File, version %{version}",
       teams: "Team",
       teamMembers: "Team member",
@@ -71,11 +72,12 @@ export const restore = defineMessages({
     states: { create: "fehlt auf dem Server", update: "hier neuer", delete: "hier gelöscht" },
     missingSection: "Von hier nicht zurücksendbar",
     missingHint:
-      "Aufgaben und Kommentare anderer kehren zurück, sobald sie diese zurücksenden. Lege Dateien und Teams neu an und prüfe Passwort, E-Mail-Adresse und Tarif.",
+      "Aufgaben, Kommentare und Stunden anderer kehren zurück, sobald sie diese zurücksenden. Lege Dateien und Teams neu an und prüfe Passwort, E-Mail-Adresse und Tarif.",
     dismiss: "Ausblenden",
     kinds: {
       tasks: "Aufgabe aus dem Team",
       comments: "Kommentar aus dem Team",
+      sharedTimeEntries: "Erfasste Zeit aus dem Team",
       fileVersions: "Datei, Version %{version}",
       teams: "Team",
       teamMembers: "Teammitglied",
@@ -116,11 +118,12 @@ export const restore = defineMessages({
     },
     missingSection: "No se puede reenviar desde aquí",
     missingHint:
-      "Las tareas y los comentarios de otras personas vuelven cuando ellas los reenvían. Añade de nuevo los archivos y los equipos, y revisa tu contraseña, tu correo y tu plan.",
+      "Las tareas, los comentarios y las horas de otras personas vuelven cuando ellas los reenvían. Añade de nuevo los archivos y los equipos, y revisa tu contraseña, tu correo y tu plan.",
     dismiss: "Ocultar",
     kinds: {
       tasks: "Tarea del equipo",
       comments: "Comentario del equipo",
+      sharedTimeEntries: "Tiempo registrado del equipo",
       fileVersions: "Archivo, versión %{version}",
       teams: "Equipo",
       teamMembers: "Miembro del equipo",

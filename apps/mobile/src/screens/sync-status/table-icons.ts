@@ -9,6 +9,7 @@ export const TABLE_ICONS: Record<RowChange["table"] | MissingItem["table"], Icon
   events: "calendar-outline",
   contacts: "person-outline",
   diaryEntries: "time-outline",
+  sharedTimeEntries: "time-outline",
   taskReminders: "notifications-outline",
   comments: "chatbubble-outline",
   messages: "mail-outline",
