@@ -7,6 +7,7 @@ import type { LocalFile, TransferProgress } from "@/platform/files/types";
 type UploadControls = {
   /** Throws `StorageWriteError` if the device cannot store `file`. */
   addUpload: (file: LocalFile, target: UploadTarget) => Promise<void>;
+  submitDraft: (uploadId: string) => Promise<void>;
   retryUpload: (upload: PendingUpload) => Promise<void>;
   /** Also aborts the upload's transfer. */
   removeUpload: (uploadId: string) => Promise<void>;
@@ -14,6 +15,10 @@ type UploadControls = {
 
 export function usePendingUploads(): PendingUpload[] {
   return useStore(useAccount().uploadQueue.state, (state) => state.uploads);
+}
+
+export function useDraftUploads(): PendingUpload[] {
+  return useStore(useAccount().uploadQueue.state, (state) => state.drafts);
 }
 
 export function useUploadCounts(): { waitingUploadCount: number; failedUploadCount: number } {
@@ -34,6 +39,10 @@ export function useUploadControls(): UploadControls {
   return {
     addUpload: async (file, target) => {
       await uploadQueue.addUpload(file, target);
+      void engine.requestSync();
+    },
+    submitDraft: async (uploadId) => {
+      await uploadQueue.submitDraft(uploadId);
       void engine.requestSync();
     },
     retryUpload: async (upload) => {

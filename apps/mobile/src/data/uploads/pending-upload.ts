@@ -8,6 +8,8 @@ export type UploadTarget = {
   fileId: string;
   /** The task that the file is attached to once it is uploaded. */
   taskId: string | null;
+  /** Set while the file belongs to an unsent comment. A draft is stored but not sent. */
+  isDraft?: boolean;
 };
 
 /** A file that the server has not stored yet. */

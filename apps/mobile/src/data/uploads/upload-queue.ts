@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { isEqual } from "es-toolkit";
+import { isEqual, partition } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import type { LocalFile } from "@/platform/files/types";
@@ -7,9 +7,11 @@ import type { LocalFile } from "@/platform/files/types";
 import type { PendingUpload, UploadFailure, UploadTarget } from "./pending-upload";
 import type { UploadStorage } from "./upload-storage";
 
+type QueueState = { uploads: PendingUpload[]; drafts: PendingUpload[] };
+
 /** The pending uploads, oldest first. `state` contains only those that are in storage. */
 export class UploadQueue {
-  readonly state = createStore<{ uploads: PendingUpload[] }>(() => ({ uploads: [] }));
+  readonly state = createStore<QueueState>(() => ({ uploads: [], drafts: [] }));
   private readonly mutex = new Mutex();
 
   private constructor(
@@ -34,10 +36,16 @@ export class UploadQueue {
     initialState: Pick<PendingUpload, "id" | "failure"> = { id: this.createId(), failure: null },
   ): Promise<void> {
     return this.writeStorage(() => {
-      const sequence = (this.uploads.at(-1)?.sequence ?? 0) + 1;
-      const upload = { ...metadata, ...target, ...initialState, sequence };
+      const upload = { ...metadata, ...target, ...initialState, sequence: this.getNextSequence() };
       return this.storage.addUpload(upload, uri);
     });
+  }
+
+  /** Moves a draft to the end of `uploads`. */
+  submitDraft(uploadId: string): Promise<void> {
+    return this.writeStorage(() =>
+      this.storage.updateUpload(uploadId, { isDraft: false, sequence: this.getNextSequence() }),
+    );
   }
 
   markFailed(uploadId: string, failure: UploadFailure): Promise<void> {
@@ -66,14 +74,20 @@ export class UploadQueue {
     return this.mutex.runExclusive(() => this.publishUploads());
   }
 
+  private getNextSequence(): number {
+    const { uploads, drafts } = this.state.getState();
+    return Math.max(uploads.at(-1)?.sequence ?? 0, drafts.at(-1)?.sequence ?? 0) + 1;
+  }
+
   private writeStorage(write: () => Promise<void>): Promise<void> {
     return this.mutex.runExclusive(() => write().finally(() => this.publishUploads()));
   }
 
   private async publishUploads(): Promise<void> {
-    const uploads = await this.storage.listUploads();
-    if (!isEqual(uploads, this.uploads)) {
-      this.state.setState({ uploads });
+    const storedUploads = await this.storage.listUploads();
+    const [drafts, uploads] = partition(storedUploads, ({ isDraft }) => isDraft === true);
+    if (!isEqual({ uploads, drafts }, this.state.getState())) {
+      this.state.setState({ uploads, drafts });
     }
   }
 }

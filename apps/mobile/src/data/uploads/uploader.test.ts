@@ -51,6 +51,14 @@ test("an accepted upload leaves the queue with its content", async () => {
   expect(await account.uploadQueue.getContent(upload)).toBeNull();
 });
 
+test("a draft is not sent", async () => {
+  const { account, transport } = await setUpAccount();
+
+  await addUpload(account, { isDraft: true });
+
+  expect(transport.uploadRequests).toEqual([]);
+});
+
 test("an upload waits while the device is offline", async () => {
   const { account, server, transport } = await setUpAccount();
   server.isReachable = false;

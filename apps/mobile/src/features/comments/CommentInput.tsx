@@ -1,4 +1,4 @@
-import { omit } from "es-toolkit";
+import { uniq } from "es-toolkit";
 import { type ReactElement, useRef } from "react";
 import { View } from "react-native";
 
@@ -7,49 +7,35 @@ import { IconButton } from "@/components/buttons/IconButton";
 import { ErrorMessage } from "@/components/feedback/ErrorMessage";
 import { GrowingTextInput } from "@/components/inputs/GrowingTextInput";
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
-import { useDevicePreference } from "@/data/hooks/use-device-preference";
 import { addComment } from "@/domain/comments/comments";
 import { linkFile } from "@/domain/files/links";
 import { MAX_ATTACHMENT_COUNT, MAX_COMMENT_LENGTH } from "@/domain/tables/field-limits";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { AttachmentSourceSheet } from "@/features/files/AttachmentSourceSheet";
-import { useUploadActions } from "@/features/files/use-upload-actions";
 import { useFormatters, useTranslate } from "@/i18n";
 import { createThemedStyles, sizes, spacing, typography } from "@/theme";
 
 import { revealComment } from "./comment-reveal";
 import { useDraftAttachments } from "./use-draft-attachments";
+import { useRowDraft } from "./use-row-draft";
 
 const MAX_INPUT_HEIGHT = 6 * typography.row.lineHeight;
 
-/** The text of an unsent comment is persisted on the device and restored when the task is reopened. */
+/** An unsent comment is persisted on the device and restored when the task is reopened. */
 export function CommentInput({ taskId }: { taskId: string }): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
   const { formatNumber } = useFormatters();
   const runAction = useRunAction();
-  const [drafts, setDrafts] = useDevicePreference<Record<string, string>>("commentDrafts", {});
+  const [text = "", setText] = useRowDraft<string>("commentDrafts", taskId);
   const isSendingRef = useRef(false);
-  const { queueUpload } = useUploadActions();
-  const { attachments, addPickedFile, addStoredFile, removeAttachments } = useDraftAttachments();
+  const { attachments, addPickedFile, addStoredFile, removeAttachment, submitAttachments } =
+    useDraftAttachments(taskId);
   const sourceSheet = useSheetValue<true>();
 
-  const fileIds = attachments.map(({ fileId }) => fileId);
-  const text = drafts[taskId] ?? "";
+  const fileIds = uniq(attachments.map(({ fileId }) => fileId));
   const { length } = text.trim();
   const isTooLong = length > MAX_COMMENT_LENGTH;
-
-  function setText(nextText: string): void {
-    setDrafts(nextText === "" ? omit(drafts, [taskId]) : { ...drafts, [taskId]: nextText });
-  }
-
-  async function queueAttachments(): Promise<void> {
-    for (const { fileId, content } of attachments) {
-      if (content) {
-        await queueUpload(content, { fileId, taskId });
-      }
-    }
-  }
 
   async function sendComment(): Promise<void> {
     if (isSendingRef.current) {
@@ -58,15 +44,14 @@ export function CommentInput({ taskId }: { taskId: string }): ReactElement {
     isSendingRef.current = true;
     const changes = await runAction((context) => [
       ...addComment(context, taskId, text, fileIds),
-      ...attachments.flatMap(({ fileId, content }) =>
-        content ? [] : linkFile(context, { fileId, taskId }),
+      ...attachments.flatMap(({ fileId, uploadId }) =>
+        uploadId ? [] : linkFile(context, { fileId, taskId }),
       ),
     ]);
     if (changes) {
-      setText("");
-      removeAttachments(fileIds);
+      setText(undefined);
       revealComment(changes[0]?.rowId);
-      await queueAttachments();
+      await submitAttachments();
     }
     isSendingRef.current = false;
   }
@@ -83,12 +68,12 @@ export function CommentInput({ taskId }: { taskId: string }): ReactElement {
       )}
       {attachments.length > 0 && (
         <View style={styles.attachments}>
-          {attachments.map(({ fileId, name }) => (
+          {attachments.map((attachment) => (
             <Chip
-              key={fileId}
+              key={attachment.uploadId ?? attachment.fileId}
               icon="attach"
-              label={name}
-              onRemove={() => removeAttachments([fileId])}
+              label={attachment.name}
+              onRemove={() => removeAttachment(attachment)}
             />
           ))}
         </View>
@@ -107,7 +92,7 @@ export function CommentInput({ taskId }: { taskId: string }): ReactElement {
             label={translate("taskDetail.comments.placeholder")}
             placeholder={translate("taskDetail.comments.placeholder")}
             value={text}
-            onChangeText={setText}
+            onChangeText={(nextText) => setText(nextText || undefined)}
             maxHeight={MAX_INPUT_HEIGHT}
             style={styles.input}
           />

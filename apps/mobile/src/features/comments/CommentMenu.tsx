@@ -15,6 +15,8 @@ import type { TaskComment } from "@/domain/tables/rows";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useTranslate } from "@/i18n";
 
+import { useRowDraft } from "./use-row-draft";
+
 /** Lets the author of `comment` edit or delete it. */
 export function CommentMenu({ comment }: { comment: TaskComment }): ReactElement {
   const translate = useTranslate();
@@ -23,14 +25,13 @@ export function CommentMenu({ comment }: { comment: TaskComment }): ReactElement
   const getTables = useGetTables();
   const { uploadQueue } = useAccount();
   const [isEditing, setIsEditing] = useState(false);
-  // Outlasts the sheet, so that dismissing it by accident loses no text.
-  const [editedText, setEditedText] = useState<string | null>(null);
+  const [editedText, setEditedText] = useRowDraft<string>("commentEdits", comment.id);
   const text = editedText ?? comment.body;
 
   async function saveText(): Promise<void> {
     if (await runAction(() => editComment(comment, text))) {
       setIsEditing(false);
-      setEditedText(null);
+      setEditedText(undefined);
     }
   }
 

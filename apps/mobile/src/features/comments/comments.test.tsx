@@ -2,8 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import { buildComment, buildFile, buildFileLink, buildTask } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
+import { acceptUploads, pickFile } from "@/test/files";
 import { buildTaskMessage, receiveMessage } from "@/test/messages";
-import { renderApp } from "@/test/render-app";
+import { advanceTime, renderApp } from "@/test/render-app";
 import { TEAM_ROWS, TEAMMATE_ID } from "@/test/team";
 
 const task = buildTask({ id: "task-1", assigneeId: TEAMMATE_ID, status: "accepted" });
@@ -38,6 +39,23 @@ test("a deleted comment leaves a mark and takes its file off the task", async ()
 
   expect(await screen.findByText("Comment deleted")).toBeOnTheScreen();
   expect(screen.queryByText("Proposal.pdf")).not.toBeOnTheScreen();
+});
+
+test("the file of an unsent comment survives a restart and is sent with it", async () => {
+  const firstLaunch = await renderApp(taskData);
+  await pickFile(firstLaunch.user, "Add a file to the comment", { name: "Logo.pdf" });
+  firstLaunch.unmount();
+  const { pressButton, server } = await renderApp({
+    route: taskData.route,
+    server: firstLaunch.server,
+  });
+  acceptUploads(server);
+
+  await pressButton("Send comment");
+  await advanceTime(0);
+
+  const [comment] = server.listRows("comments");
+  expect(server.listRows("files")).toMatchObject([{ id: comment.fileIds[0], name: "Logo.pdf" }]);
 });
 
 test("a comment says that its file is still to arrive", async () => {

@@ -1,43 +1,56 @@
-import { useState } from "react";
+import { without } from "es-toolkit";
 
-import { useGetTables } from "@/data/hooks/rows";
+import { useToast } from "@/components/toasts/use-toast";
+import { useTable } from "@/data/hooks/rows";
+import { useDraftUploads, useUploadControls } from "@/data/hooks/uploads";
+import { findActiveRow } from "@/domain/tables/rows";
 import { useUploadActions } from "@/features/files/use-upload-actions";
+import { useTranslate } from "@/i18n";
 import type { LocalFile } from "@/platform/files/types";
 
-/** `content` is null for one of the user's stored files. */
-type DraftAttachment = { fileId: string; name: string; content: LocalFile | null };
+import { useRowDraft } from "./use-row-draft";
+
+/** `uploadId` is null for one of the user's stored files. */
+type DraftAttachment = { fileId: string; name: string; uploadId: string | null };
 
 type DraftAttachments = {
   attachments: DraftAttachment[];
   addPickedFile: (pickedFile: LocalFile) => Promise<void>;
   addStoredFile: (fileId: string) => void;
-  removeAttachments: (fileIds: string[]) => void;
+  removeAttachment: (attachment: DraftAttachment) => Promise<void>;
+  /** Starts the uploads and empties `attachments`. */
+  submitAttachments: () => Promise<void>;
 };
 
-/** The attachments of an unsent comment. Nothing is uploaded or shared until that is sent. */
-export function useDraftAttachments(): DraftAttachments {
-  const getTables = useGetTables();
-  const { prepareUpload } = useUploadActions();
-  const [attachments, setAttachments] = useState<DraftAttachment[]>([]);
-
-  function addAttachment(attachment: DraftAttachment): void {
-    setAttachments((current) => [
-      ...current.filter(({ fileId }) => fileId !== attachment.fileId),
-      attachment,
-    ]);
-  }
+/** The persisted attachments of the unsent comment on `taskId`, which nobody else can see yet. */
+export function useDraftAttachments(taskId: string): DraftAttachments {
+  const translate = useTranslate();
+  const { showToast } = useToast();
+  const files = useTable("files");
+  const { uploadFile } = useUploadActions();
+  const { submitDraft, removeUpload } = useUploadControls();
+  const uploads = useDraftUploads().filter((upload) => upload.taskId === taskId);
+  const [storedFileIds = [], setStoredFileIds] = useRowDraft<string[]>("commentFileDrafts", taskId);
+  const storedFiles = storedFileIds.flatMap((fileId) => findActiveRow(files, fileId) ?? []);
+  const showStorageError = (): void => showToast({ message: translate("errors.storage") });
 
   return {
-    attachments,
-    addPickedFile: async (pickedFile) => {
-      const upload = await prepareUpload(pickedFile);
-      if (upload) {
-        addAttachment({ ...upload, name: upload.content.name });
+    attachments: [
+      ...storedFiles.map(({ id, name }) => ({ fileId: id, name, uploadId: null })),
+      ...uploads.map(({ id, fileId, name }) => ({ fileId, name, uploadId: id })),
+    ],
+    addPickedFile: (pickedFile) => uploadFile(pickedFile, { taskId, isDraft: true }),
+    addStoredFile: (fileId) => setStoredFileIds([...storedFileIds, fileId]),
+    removeAttachment: async ({ fileId, uploadId }) => {
+      if (uploadId === null) {
+        setStoredFileIds(without(storedFileIds, fileId));
+      } else {
+        await removeUpload(uploadId).catch(showStorageError);
       }
     },
-    addStoredFile: (fileId) =>
-      addAttachment({ fileId, name: getTables().files.get(fileId)?.name ?? "", content: null }),
-    removeAttachments: (fileIds) =>
-      setAttachments((current) => current.filter(({ fileId }) => !fileIds.includes(fileId))),
+    submitAttachments: async () => {
+      setStoredFileIds(undefined);
+      await Promise.all(uploads.map(({ id }) => submitDraft(id))).catch(showStorageError);
+    },
   };
 }

@@ -19,7 +19,7 @@ export function AttachFileSheet({ taskId, ...sheetProps }: AttachFileSheetProps)
     <AttachmentSourceSheet
       {...sheetProps}
       attachedFileIds={fileIds}
-      onSelectPicked={(pickedFile) => uploadFile(pickedFile, taskId)}
+      onSelectPicked={(pickedFile) => uploadFile(pickedFile, { taskId })}
       onSelectStored={(fileId) => runAction((context) => linkFile(context, { fileId, taskId }))}
     />
   );

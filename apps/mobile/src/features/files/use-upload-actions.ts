@@ -17,15 +17,11 @@ import { createId } from "@/platform/ids";
 
 import { useDescribeUploadFailure } from "./use-describe-upload-failure";
 
-/** A picked file, with the id of the file that it creates or adds a version to. */
-export type PreparedUpload = { content: LocalFile; fileId: string };
+type UploadOptions = Omit<UploadTarget, "fileId">;
 
 type UploadActions = {
-  /** The checks and the prompt of `uploadFile`. Resolves to null if the upload is refused. */
-  prepareUpload: (pickedFile: LocalFile) => Promise<PreparedUpload | null>;
-  queueUpload: (pickedFile: LocalFile, target: UploadTarget) => Promise<void>;
   /** On a name conflict, prompts whether to add a version or to keep both files. */
-  uploadFile: (pickedFile: LocalFile, taskId?: string) => Promise<void>;
+  uploadFile: (pickedFile: LocalFile, options?: UploadOptions) => Promise<void>;
   /** Requires confirmation if the names differ. */
   uploadVersion: (pickedFile: LocalFile, file: StoredFile) => Promise<void>;
 };
@@ -80,14 +76,17 @@ export function useUploadActions(): UploadActions {
     ];
   }
 
-  async function prepareUpload(pickedFile: LocalFile): Promise<PreparedUpload | null> {
+  async function uploadFile(
+    pickedFile: LocalFile,
+    options: UploadOptions = { taskId: null },
+  ): Promise<void> {
     if (!checkLimits(pickedFile)) {
-      return null;
+      return;
     }
     const ownFiles = listOwnFiles();
     const existingFile = ownFiles.find(({ name }) => isSameFileName(name, pickedFile.name));
     if (!existingFile) {
-      return { content: pickedFile, fileId: createId() };
+      return queueUpload(pickedFile, { ...options, fileId: createId() });
     }
 
     const choice = await dialog.choose({
@@ -98,18 +97,12 @@ export function useUploadActions(): UploadActions {
         { value: "version", label: translate("files.newVersion") },
       ],
     });
-    if (choice === "copy") {
+    if (choice === "version") {
+      await queueUpload(pickedFile, { ...options, fileId: existingFile.id });
+    } else if (choice === "copy") {
       const existingNames = ownFiles.map((file) => file.name);
       const name = createUniqueFileName(pickedFile.name, existingNames);
-      return { content: { ...pickedFile, name }, fileId: createId() };
-    }
-    return choice && { content: pickedFile, fileId: existingFile.id };
-  }
-
-  async function uploadFile(pickedFile: LocalFile, taskId: string | null = null): Promise<void> {
-    const upload = await prepareUpload(pickedFile);
-    if (upload) {
-      await queueUpload(upload.content, { fileId: upload.fileId, taskId });
+      await queueUpload({ ...pickedFile, name }, { ...options, fileId: createId() });
     }
   }
 
@@ -132,5 +125,5 @@ export function useUploadActions(): UploadActions {
     }
   }
 
-  return { prepareUpload, queueUpload, uploadFile, uploadVersion };
+  return { uploadFile, uploadVersion };
 }

@@ -36,7 +36,7 @@ export function IncomingTaskSheet({
       actions: [{ label: translate("links.open"), onPress: () => openTask(taskId) }],
     });
     for (const file of files) {
-      await uploadFile(file, taskId);
+      await uploadFile(file, { taskId });
     }
   }
 
