@@ -14,11 +14,12 @@ export type ShortcutTarget = { taskIds: string[]; block?: TaskBlock };
 
 /**
  * Binds the keys that edit the tasks of `getTarget()`. Each key skips the tasks whose menu lacks its
- * action. `onFinish` runs after a key that can remove the tasks from their list.
+ * action. `onFinish` runs after a key that can remove the tasks from their list; its `result`
+ * resolves to false if the user cancels.
  */
 export function useTaskShortcuts(
   getTarget: () => ShortcutTarget | null,
-  onFinish: () => void,
+  onFinish: (result: Promise<unknown>) => void,
 ): void {
   const { store, session } = useAccount();
   const { completeTasks, reopenTasks, toggleTask, deleteTasks } = useTaskActions();
@@ -33,11 +34,7 @@ export function useTaskShortcuts(
   }
 
   function finishTasks(tasks: Task[], action: TaskAction): boolean {
-    const didRun = runOnTasks(tasks, action);
-    if (didRun) {
-      onFinish();
-    }
-    return didRun;
+    return runOnTasks(tasks, async (taskIds) => onFinish(action(taskIds)));
   }
 
   function toggleTasks(tasks: Task[]): Promise<boolean> {

@@ -59,6 +59,12 @@ export function useListShortcuts({ rows, settings, selection, onMove }: ListShor
     });
   }
 
+  async function endSelectionUnlessCanceled(result: Promise<unknown>): Promise<void> {
+    if ((await result) !== false) {
+      setSelectedIds(null);
+    }
+  }
+
   useShortcut("select", () => runOnFocusedRow(({ taskId }) => toggleSelected(taskId)));
   useShortcut("selectPrevious", () => selectAdjacentRow(-1));
   useShortcut("selectNext", () => selectAdjacentRow(1));
@@ -70,7 +76,7 @@ export function useListShortcuts({ rows, settings, selection, onMove }: ListShor
   useShortcut("moveDown", () => moveRow("down"));
   useTaskShortcuts(
     () => selectedIds && { taskIds: Array.from(selectedIds) },
-    () => setSelectedIds(null),
+    endSelectionUnlessCanceled,
   );
 
   const handleClick = useEffectEvent((taskId: string, rangeStartId: string | undefined) =>
