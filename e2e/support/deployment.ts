@@ -21,6 +21,7 @@ export async function startDeployment() {
   }
   return {
     url,
+    apiUrl: apiServer.url,
     settings: environment.settings,
     mailboxPath: environment.mailboxPath,
     stop: stopDeployment,
