@@ -9,8 +9,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { RemovableRow } from "@/components/lists/RemovableRow";
-import { holdRow } from "@/components/lists/row-hold";
+import { holdRow, useHeldAction } from "@/components/lists/row-hold";
 import { Icon, type IconName } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import {
@@ -18,6 +17,7 @@ import {
   createThemedStyles,
   MAX_COMPACT_FONT_SCALE,
   motion,
+  opacities,
   useTheme,
 } from "@/theme";
 
@@ -55,6 +55,7 @@ export function SwipeActions({
   const styles = useStyles();
   // Most rows are never swiped, so the panels mount on demand.
   const [hasSwiped, setHasSwiped] = useState(false);
+  const isRemoved = useHeldAction(rowId) === "remove";
   const offsetX = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
   const minOffsetX = trailingAction ? -PANEL_WIDTH : 0;
@@ -91,15 +92,19 @@ export function SwipeActions({
 
   return (
     <>
-      {hasSwiped && (
+      {hasSwiped && !isRemoved && (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.panels]}>
           <ActionPanel action={leadingAction} />
           {trailingAction && <ActionPanel action={trailingAction} />}
         </View>
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View testID="task-cell" style={[styles.content, style, slideStyle]}>
-          <RemovableRow rowId={rowId}>{children}</RemovableRow>
+        <Animated.View
+          testID="task-cell"
+          aria-hidden={isRemoved}
+          style={[styles.content, style, isRemoved && styles.removed, slideStyle]}
+        >
+          {children}
         </Animated.View>
       </GestureDetector>
     </>
@@ -126,6 +131,7 @@ function ActionPanel({ action }: { action: SwipeAction }): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { backgroundColor: colors.background },
+  removed: { opacity: opacities.dragged, pointerEvents: "none" },
   panels: { flexDirection: "row", justifyContent: "space-between" },
   panel: { width: PANEL_WIDTH, alignItems: "center", justifyContent: "center" },
 }));

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from "react";
+import { View } from "react-native";
 import Animated from "react-native-reanimated";
 
-import { Icon } from "@/components/primitives/Icon";
 import { createThemedStyles, radius } from "@/theme";
 import { buildEnterAnimation, buildExitAnimation } from "@/theme/animations";
 import { useMotion } from "@/theme/use-motion";
 
 type CheckMarkProps = { isChecked: boolean; size: number };
 
-const ICON_INSET = 3;
+const STROKE_WIDTH = 2;
 const EMPTY_STYLE = { opacity: 0, transform: [{ scale: 0.3 }] };
 
 /** The disc that fills a checkbox. It animates each change of `isChecked`, but not its mount. */
@@ -33,7 +33,7 @@ export function CheckMark({ isChecked, size }: CheckMarkProps): ReactElement | n
         hasChanged && buildAnimation(EMPTY_STYLE, exitMs),
       ]}
     >
-      <Icon name="checkmark" size={size - 2 * ICON_INSET} color="onPrimary" />
+      <View style={[styles.mark, { height: size / 2 }]} />
     </Animated.View>
   );
 }
@@ -45,5 +45,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: "center",
     borderRadius: radius.full,
     backgroundColor: colors.primary,
+  },
+  // Two rotated borders need no text layout in the frame after the tap, unlike an icon.
+  mark: {
+    aspectRatio: 0.55,
+    marginTop: -STROKE_WIDTH,
+    borderRightWidth: STROKE_WIDTH,
+    borderBottomWidth: STROKE_WIDTH,
+    borderColor: colors.onPrimary,
+    transform: [{ rotate: "45deg" }],
   },
 }));

@@ -52,6 +52,7 @@ export function WorkingDayScreen(): ReactElement {
     false,
   );
 
+  const openQuickAdd = (): void => setIsQuickAddOpen(true);
   const title = formatDayName(date, today);
   const renderList = (isCompact: boolean): ReactElement => (
     <>
@@ -64,7 +65,7 @@ export function WorkingDayScreen(): ReactElement {
         sections={sections}
         blocksByTaskId={blocksByTaskId}
         isAllDone={notice?.kind === "finished"}
-        onAddTask={() => setIsQuickAddOpen(true)}
+        onAddTask={openQuickAdd}
       />
       {!isHintDismissed && layout === "split" && unscheduledTasks.length > 0 && (
         <DragHint onDismiss={() => setIsHintDismissed(true)} />
@@ -115,10 +116,7 @@ export function WorkingDayScreen(): ReactElement {
           />
         </PeriodSwipe>
         <HiddenDuringDrag>
-          <FloatingButton
-            label={translate("workingDay.addTask")}
-            onPress={() => setIsQuickAddOpen(true)}
-          />
+          <FloatingButton label={translate("workingDay.addTask")} onPress={openQuickAdd} />
         </HiddenDuringDrag>
       </TabScreen>
       <DatePickerSheet
@@ -134,7 +132,7 @@ export function WorkingDayScreen(): ReactElement {
         date={date}
         today={today}
         onSelectDate={selectDate}
-        onAddTask={() => setIsQuickAddOpen(true)}
+        onAddTask={openQuickAdd}
       />
       <QuickAddSheet
         isOpen={isQuickAddOpen}
