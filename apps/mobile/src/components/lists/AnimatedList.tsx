@@ -1,6 +1,12 @@
-import type { ReactElement, Ref } from "react";
-import type { FlatList, FlatListProps, ListRenderItem } from "react-native";
-import Animated from "react-native-reanimated";
+import { pick } from "es-toolkit";
+import { type ComponentType, createContext, type ReactElement, type Ref, use } from "react";
+import {
+  type CellRendererProps,
+  FlatList,
+  type FlatListProps,
+  type ListRenderItem,
+} from "react-native";
+import Animated, { type LinearTransition } from "react-native-reanimated";
 
 import { useRowTransition } from "./use-row-transition";
 
@@ -10,18 +16,42 @@ export type AnimatedListProps<Row> = Omit<
 > & {
   data: readonly Row[];
   renderItem: ListRenderItem<Row>;
+  /** Replaces `FlatList`, such as with `SheetFlatList`. */
+  ListComponent?: ComponentType<FlatListProps<Row>>;
   ref?: Ref<FlatList<Row>>;
 };
+
+const CellLayoutContext = createContext<LinearTransition | undefined>(undefined);
 
 /** A `FlatList` whose rows fade in, fade out and move when `data` changes. */
 export function AnimatedList<Row>({
   data,
   renderItem,
   keyExtractor = getDefaultKey,
+  ListComponent = FlatList,
   ...listProps
 }: AnimatedListProps<Row>): ReactElement {
-  const transitionProps = useRowTransition({ rows: data, getKey: keyExtractor, renderItem });
-  return <Animated.FlatList {...listProps} {...transitionProps} keyExtractor={keyExtractor} />;
+  const { itemLayoutAnimation, ...rowProps } = useRowTransition({
+    rows: data,
+    getKey: keyExtractor,
+    renderItem,
+  });
+  return (
+    <CellLayoutContext value={itemLayoutAnimation}>
+      <ListComponent
+        {...listProps}
+        {...rowProps}
+        keyExtractor={keyExtractor}
+        CellRendererComponent={MovingCell}
+      />
+    </CellLayoutContext>
+  );
+}
+
+/** Unlike the cell of `Animated.FlatList`, it forwards `onFocusCapture`, which keeps a focused row mounted. */
+function MovingCell<Row>(props: CellRendererProps<Row>): ReactElement {
+  const viewProps = pick(props, ["style", "onLayout", "onFocusCapture", "children"]);
+  return <Animated.View {...viewProps} layout={use(CellLayoutContext)} />;
 }
 
 /** Returns the key that `FlatList` uses without a `keyExtractor`. */

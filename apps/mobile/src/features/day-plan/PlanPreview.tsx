@@ -2,6 +2,7 @@ import { sortBy, xor } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { AnimatedList } from "@/components/lists/AnimatedList";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { SheetFlatList } from "@/components/overlays/SheetFlatList";
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
@@ -105,7 +106,8 @@ export function PlanPreview({ plan, today, choices, onChange }: PlanPreviewProps
 
   return (
     <>
-      <SheetFlatList
+      <AnimatedList
+        ListComponent={SheetFlatList}
         data={[
           ...listTimelineRows(plan),
           ...listSectionRows(plan, "overflow"),

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { AnimatedList } from "@/components/lists/AnimatedList";
 import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
 import { SheetFlatList } from "@/components/overlays/SheetFlatList";
 import type { ItemFilter } from "@/domain/filters/filters";
@@ -43,7 +44,8 @@ export function DayAgendaSheet({
       title={formatLongDate(day.date)}
       action={{ label: translate("schedule.newEvent"), onPress: handleNewEvent }}
     >
-      <SheetFlatList
+      <AnimatedList
+        ListComponent={SheetFlatList}
         data={listDayItems(day)}
         renderItem={({ item }) => <AgendaItem item={item} date={day.date} onOpen={handleOpen} />}
         ListEmptyComponent={

@@ -1,9 +1,10 @@
 import { chunk } from "es-toolkit";
 import { type ReactElement, useState } from "react";
-import { FlatList, type LayoutChangeEvent, useWindowDimensions, View } from "react-native";
+import { type LayoutChangeEvent, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
 import { WeekdayLabel } from "@/components/dates/WeekdayLabel";
+import { AnimatedList } from "@/components/lists/AnimatedList";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { useDeferredRows } from "@/components/lists/use-deferred-rows";
@@ -63,7 +64,7 @@ export function MonthView({
   }
 
   return (
-    <FlatList
+    <AnimatedList
       {...pullToRefresh}
       testID="month-view"
       onLayout={handleLayout}

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from "react";
-import { FlatList, View } from "react-native";
+import { View } from "react-native";
 
+import { AnimatedList } from "@/components/lists/AnimatedList";
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
 import { Dot } from "@/components/primitives/Dot";
 import { Text } from "@/components/primitives/Text";
@@ -42,7 +43,7 @@ export function UnscheduledTray({
         {translate(tasks.length > 0 ? "calendar.trayHint" : "calendar.trayEmpty")}
       </Text>
       {tasks.length > 0 && (
-        <FlatList
+        <AnimatedList
           horizontal
           data={tasks}
           renderItem={({ item }) => <TrayCard task={item} today={today} onSchedule={openPicker} />}

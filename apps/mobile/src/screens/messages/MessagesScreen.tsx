@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
-import { ScreenSectionList } from "@/components/layout/ScreenSectionList";
+import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { SectionHeader } from "@/components/lists/SectionHeader";
@@ -51,13 +51,16 @@ export function MessagesScreen(): ReactElement {
         )
       }
     >
-      <ScreenSectionList
+      <ScreenFlatList
         {...LONG_LIST_PROPS}
-        sections={days.map(({ date, messages }) => ({ key: date, date, data: messages }))}
-        keyExtractor={(message) => message.id}
-        renderItem={({ item }) => <MessageListItem message={item} today={today} />}
-        renderSectionHeader={({ section }) => <SectionHeader title={formatDay(section.date)} />}
-        stickySectionHeadersEnabled={false}
+        data={days.flatMap(({ date, messages }) => [{ id: date, date }, ...messages])}
+        renderItem={({ item }) =>
+          "date" in item ? (
+            <SectionHeader title={formatDay(item.date)} />
+          ) : (
+            <MessageListItem message={item} today={today} />
+          )
+        }
         ListHeaderComponent={days.length > 0 ? NotificationOffer : null}
         ListEmptyComponent={
           <EmptyState

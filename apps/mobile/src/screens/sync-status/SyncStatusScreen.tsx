@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import type { LabeledAction } from "@/components/buttons/Button";
-import { ScreenSectionList } from "@/components/layout/ScreenSectionList";
+import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { ListRow } from "@/components/lists/ListRow";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
@@ -37,22 +37,13 @@ export function SyncStatusScreen(): ReactElement {
   const pullToRefresh = usePullToRefresh();
   return (
     <StackScreen title={translate("sync.title")}>
-      <ScreenSectionList
+      <ScreenFlatList
         {...LONG_LIST_PROPS}
         {...pullToRefresh}
-        sections={sections}
-        stickySectionHeadersEnabled={false}
-        renderSectionHeader={({ section: { title, action, hint } }) => (
-          <>
-            <SectionHeader title={title} action={action} />
-            {hint !== undefined && (
-              <Text variant="label" color="textSecondary" style={styles.hint}>
-                {hint}
-              </Text>
-            )}
-          </>
-        )}
-        renderItem={({ item }) => <SyncStatusItem item={item} />}
+        data={sections.flatMap((section) => [section, ...section.data])}
+        renderItem={({ item }) =>
+          "data" in item ? <SectionHeading section={item} /> : <SyncStatusItem item={item} />
+        }
         ListHeaderComponent={
           <>
             <SyncHeadline />
@@ -94,6 +85,19 @@ function useSections(): Section[] {
     },
   ];
   return sections.filter(({ data }) => data.length > 0);
+}
+
+function SectionHeading({ section: { title, action, hint } }: { section: Section }): ReactElement {
+  return (
+    <>
+      <SectionHeader title={title} action={action} />
+      {hint !== undefined && (
+        <Text variant="label" color="textSecondary" style={styles.hint}>
+          {hint}
+        </Text>
+      )}
+    </>
+  );
 }
 
 function SyncStatusItem({ item }: { item: Item }): ReactElement {

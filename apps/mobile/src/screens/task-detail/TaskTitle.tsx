@@ -7,8 +7,7 @@ import { useTableSelector } from "@/data/hooks/rows";
 import { MAX_TASK_TITLE_LENGTH } from "@/domain/tables/field-limits";
 import type { Task } from "@/domain/tables/rows";
 import { getSubtaskCounts, getTaskTree } from "@/domain/tasks/task-tree";
-import { TaskCheckbox } from "@/features/tasks/TaskCheckbox";
-import { useTaskActions } from "@/features/tasks/use-task-actions";
+import { TaskToggle } from "@/features/tasks/TaskToggle";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, sizes, spacing, typography } from "@/theme";
 
@@ -25,7 +24,6 @@ export function TaskTitle({ task, isEditable }: { task: Task; isEditable: boolea
   const styles = useStyles();
   const translate = useTranslate();
   const editTask = useEditTask(task.id);
-  const { toggleTask } = useTaskActions();
   const subtaskCounts = useTableSelector(({ tasks }) =>
     getSubtaskCounts(getTaskTree(tasks), task.id),
   );
@@ -41,11 +39,10 @@ export function TaskTitle({ task, isEditable }: { task: Task; isEditable: boolea
 
   return (
     <View style={styles.row}>
-      <TaskCheckbox
+      <TaskToggle
         task={task}
         size={CHECKBOX_SIZE}
         progress={subtaskCounts.doneCount / Math.max(subtaskCounts.totalCount, 1)}
-        onPress={() => toggleTask(task)}
       />
       <View style={styles.field}>
         {isEditable ? (
