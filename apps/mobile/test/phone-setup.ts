@@ -86,6 +86,8 @@ jest.mock("expo-background-task", () => ({
   registerTaskAsync: jest.fn(),
   unregisterTaskAsync: jest.fn(),
 }));
+// The test renderer paints nothing, and under fake timers this wait would not end by itself.
+jest.mock("@/platform/next-frame", () => ({ waitForNextFrame: async () => {} }));
 // The router's testing library installs this mock, under which lists crash and sheets never open.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
 // Metro bundles the sheet's source. The worklets of its CommonJS build capture whole modules.

@@ -1,3 +1,4 @@
+import type { Dispatch, SetStateAction } from "react";
 import { useStore } from "zustand";
 
 import { useAccount } from "@/data/account/account-context";
@@ -6,9 +7,16 @@ import { useAccount } from "@/data/account/account-context";
 export function useDevicePreference<Value>(
   key: string,
   defaultValue: Value,
-): [Value, (value: Value) => void] {
+): [Value, Dispatch<SetStateAction<Value>>] {
   const { preferences } = useAccount();
-  const storedValue = useStore(preferences.state, (values) => values[key] as Value | undefined);
-  const setValue = (value: Value): void => void preferences.setValue(key, value);
-  return [storedValue === undefined ? defaultValue : storedValue, setValue];
+  const storedValue = useStore(preferences.state, (values) => values[key]);
+  const applyDefault = (value: unknown): Value =>
+    value === undefined ? defaultValue : (value as Value);
+
+  function setValue(action: SetStateAction<Value>): void {
+    const currentValue = applyDefault(preferences.state.getState()[key]);
+    void preferences.setValue(key, action instanceof Function ? action(currentValue) : action);
+  }
+
+  return [applyDefault(storedValue), setValue];
 }

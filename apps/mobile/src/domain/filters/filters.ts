@@ -52,7 +52,8 @@ export const getFilterMatcher = weakMapMemoize(
     contexts: RowMap<Context>,
     contacts: RowMap<Contact>,
   ): FilterMatcher => {
-    const includedContexts = listSubtrees(getContextTree(contexts), contextIds);
+    const includedContexts =
+      contextIds.length > 0 ? listSubtrees(getContextTree(contexts), contextIds) : [];
     const includedIds = new Set<string | null | undefined>(includedContexts.map(({ id }) => id));
     const findContextSource = getSourceFinder(tasks, "contextId", contexts);
     const findContactSource = getSourceFinder(tasks, "contactId", contacts);

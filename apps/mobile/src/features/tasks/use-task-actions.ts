@@ -15,7 +15,7 @@ import { getEntryOpener } from "@/features/navigation/open-entry";
 import { useFormatters, useTranslate } from "@/i18n";
 import { getDateInZone } from "@/lib/time";
 import { playHaptic } from "@/platform/haptics";
-import { yieldToPaint } from "@/platform/yield-to-paint";
+import { waitForNextFrame } from "@/platform/next-frame";
 
 import { findRecentCompletion, recordCompletion } from "./recently-completed";
 import { useSettleLongRun } from "./use-settle-long-run";
@@ -162,7 +162,7 @@ export function useTaskActions(): TaskActions {
     if (!holdRow(task.id, isDone ? "reopen" : "complete")) {
       return false;
     }
-    await yieldToPaint();
+    await waitForNextFrame();
     const isSaved = await (isDone ? uncheckTask(task) : completeTasks([task.id]));
     if (!isSaved) {
       releaseRows();

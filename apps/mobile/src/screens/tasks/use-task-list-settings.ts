@@ -48,6 +48,7 @@ export function useTaskListSettings(): TaskListSettings {
     setFilter,
     collapsedIds,
     setCollapsedIds,
-    toggleCollapsed: (taskId) => setCollapsedIds(xor(collapsedIds, [taskId])),
+    // Every row receives this function, so it must not change with `collapsedIds`.
+    toggleCollapsed: (taskId) => setCollapsedIds((taskIds) => xor(taskIds, [taskId])),
   };
 }
