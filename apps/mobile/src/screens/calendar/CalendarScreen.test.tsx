@@ -35,6 +35,15 @@ async function showMonth() {
 
 beforeEach(mockTimelineLayout);
 
+test("a press on the selected tab returns to today", async () => {
+  const { user } = await renderApp({ route });
+  await swipeToNextPeriod();
+
+  await user.press(screen.getByRole("tab", { name: "Calendar" }));
+
+  expect(await screen.findByText("11 – 17 Jan 2027")).toBeOnTheScreen();
+});
+
 test("three days start today, and a swipe shows the next three", async () => {
   await renderApp({ route });
 

@@ -1,5 +1,5 @@
-import { router } from "expo-router";
-import { type ReactElement, useState } from "react";
+import { router, useScrollToTop } from "expo-router";
+import { type ReactElement, useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { Chip } from "@/components/buttons/Chip";
@@ -81,6 +81,11 @@ export function CalendarScreen(): ReactElement {
     selectDate(today);
     setTodayJumpCount(todayJumpCount + 1);
   }
+
+  // A calendar has no top, so a press on its selected tab returns to today.
+  const tabPressRef = useRef<{ scrollToTop: () => void }>(null);
+  useImperativeHandle(tabPressRef, () => ({ scrollToTop: jumpToToday }));
+  useScrollToTop(tabPressRef);
 
   return (
     <DragProvider>
