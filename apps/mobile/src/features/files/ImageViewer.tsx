@@ -133,8 +133,6 @@ function FullImage({ file, version }: StoredImage): ReactElement {
       source={{ uri: preview.data }}
       contentFit="contain"
       cachePolicy="none"
-      // Zooming needs the full resolution.
-      allowDownscaling={false}
       onError={() => setIsUndecodable(true)}
       style={styles.image}
     />
@@ -151,7 +149,17 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
   },
   fill: { flex: 1 },
-  // A browser would start its own drag of the image.
-  image: { flex: 1, pointerEvents: "none" },
+  // The image is decoded at its layout size, which is doubled to keep detail for zooming. At full
+  // resolution, a 50-megapixel photo exceeds the 100 MB that Android can draw, and crashes the app.
+  image: {
+    position: "absolute",
+    top: "-50%",
+    left: "-50%",
+    width: "200%",
+    height: "200%",
+    transform: [{ scale: 0.5 }],
+    // A browser would start its own drag of the image.
+    pointerEvents: "none",
+  },
   failure: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.md },
 });
