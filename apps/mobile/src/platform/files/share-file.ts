@@ -38,9 +38,14 @@ export async function openCopy(uri: string, fileName: string, mimeType: string):
 }
 
 /** Writes `text` to the cache, where the receiving app can read it later, and shares that file. */
-export async function shareText(text: string, fileName: string, mimeType: string): Promise<void> {
+export async function shareText(
+  text: string,
+  fileName: string,
+  mimeType: string,
+  encoding: "utf8" | "base64" = "utf8",
+): Promise<void> {
   const file = getNamedFile(createCacheDirectory(), fileName);
   file.create();
-  file.write(text);
+  file.write(text, { encoding });
   await shareFile(file.uri, fileName, mimeType);
 }

@@ -1,8 +1,9 @@
+import { attempt } from "es-toolkit";
 import { File } from "expo-file-system";
 import { getLocales } from "expo-localization";
 import { printToFileAsync } from "expo-print";
 
-import { shareCopy } from "./share-file";
+import { shareText } from "./share-file";
 
 /** `margin` is in points, and must equal the `@page` margin of the HTML. */
 type PdfOptions = { fileName: string; margin: number };
@@ -17,12 +18,15 @@ const LETTER_REGIONS = new Set<string | null>(["US", "CA", "MX", "CL", "CO", "PH
 /** Renders `html` on the paper of the device's region and opens the share sheet for the PDF. */
 export async function sharePdf(html: string, { fileName, margin }: PdfOptions): Promise<void> {
   const [{ regionCode }] = getLocales();
-  const { uri } = await printToFileAsync({
+  const { uri, base64 = "" } = await printToFileAsync({
     html,
+    // In Expo Go on Android, expo-file-system can neither read nor delete the file at `uri`.
+    base64: true,
     ...(LETTER_REGIONS.has(regionCode) ? LETTER_POINTS : A4_POINTS),
     // iOS reads this option, and Android the `@page` rule.
     margins: { top: margin, right: margin, bottom: margin, left: margin },
   });
   // The library's file is outside the directory that sign-out clears.
-  await shareCopy(uri, fileName, "application/pdf").finally(() => new File(uri).delete());
+  attempt(() => new File(uri).delete());
+  await shareText(base64, fileName, "application/pdf", "base64");
 }

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { router } from "expo-router";
 import { shareAsync } from "expo-sharing";
@@ -34,12 +34,11 @@ test("the preview says how much time it leaves out", async () => {
 });
 
 test("shares a PDF that is named after the client and the period", async () => {
-  // Like expo-print, this writes a file with a meaningless name to the cache directory.
-  jest.mocked(printToFileAsync).mockImplementationOnce(async ({ html }) => {
-    const file = new File(Paths.cache, "8f3a.pdf");
-    file.write(html);
-    return { uri: file.uri, numberOfPages: 1 };
-  });
+  // As in Expo Go on Android, the file at `uri` is not accessible.
+  jest.mocked(printToFileAsync).mockImplementationOnce(async ({ html, base64 }) => ({
+    uri: "file:///host/cache/Print/8f3a.pdf",
+    base64: base64 ? Buffer.from(html).toString("base64") : undefined,
+  }));
   const { user } = await renderApp({ route: `/statement?contextId=${acme.id}`, ...data });
 
   await user.press(screen.getByLabelText("Share PDF"));
