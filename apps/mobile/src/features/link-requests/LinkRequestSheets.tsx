@@ -1,4 +1,4 @@
-import { usePathname } from "expo-router";
+import { usePathname, useSegments } from "expo-router";
 import { type ReactElement, useState } from "react";
 
 import { useTimerActions } from "@/features/diary/use-timer-actions";
@@ -15,18 +15,27 @@ export function LinkRequestSheets(): ReactElement | null {
   return requestCount > 0 ? <RequestedSheet key={requestCount} /> : null;
 }
 
+/** Whether Plan is displayed, unless it is the screen over which the request arrived. */
+function useHasOpenedPlan(): boolean {
+  const isOnPlan = usePathname() === "/plan";
+  // False while the link's own route is displayed.
+  const isAccountRoute = useSegments()[0] === "(app)";
+  const [hasShownOtherScreen, setHasShownOtherScreen] = useState(false);
+  if (isAccountRoute && !isOnPlan && !hasShownOtherScreen) {
+    setHasShownOtherScreen(true);
+  }
+  return isOnPlan && hasShownOtherScreen;
+}
+
 function RequestedSheet(): ReactElement | null {
   const translate = useTranslate();
-  const pathname = usePathname();
   const { startTimer } = useTimerActions();
   const openRequest = useLinkRequest((state) => state.request);
   // It stays set, so that the sheet can animate out.
   const [request] = useState(openRequest);
   // The limit prompt leads to Plan, which the sheet must not cover. It returns afterwards.
-  const sheetProps = {
-    isOpen: openRequest !== null && pathname !== "/plan",
-    onClose: closeLinkRequest,
-  };
+  const hasOpenedPlan = useHasOpenedPlan();
+  const sheetProps = { isOpen: openRequest !== null && !hasOpenedPlan, onClose: closeLinkRequest };
 
   switch (request?.sheet) {
     case "quickAdd":

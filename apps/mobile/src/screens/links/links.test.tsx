@@ -66,6 +66,15 @@ test("a share at the task limit returns after Plan", async () => {
   expect(await screen.findByText("Shared to Daybranch")).toBeOnTheScreen();
 });
 
+test("a share opens when the app was left on Plan", async () => {
+  await launchRelease({ route: "/plan" });
+  shareSheet.addText("Call Marta");
+
+  await openLink("/share");
+
+  expect(screen.getByText("Shared to Daybranch")).toBeOnTheScreen();
+});
+
 test("an empty share says so", async () => {
   await launchRelease({ route: "/share" });
 
