@@ -39,6 +39,7 @@ const ANDROID_WIDGETS: AndroidWidget[] = [
   },
 ];
 
+/** `locales/Localizable.xcstrings` translates each `displayName` and `description`. */
 const IOS_WIDGETS = [
   {
     name: "Today",

@@ -5,7 +5,10 @@ const { default: plist } = require("@expo/plist");
 const { IOSConfig, withXcodeProject } = require("expo/config-plugins");
 
 const SHARE_TARGET_NAME = "expo-sharing-extension";
+const WIDGET_TARGET_NAME = "ExpoWidgetsTarget";
 const PRIVACY_MANIFEST_NAME = "PrivacyInfo.xcprivacy";
+/** Relative to the `ios` directory. */
+const STRING_CATALOG_PATH = "../locales/Localizable.xcstrings";
 
 /** The share sheet would otherwise show SHARE_TARGET_NAME. */
 function setShareDisplayName({ name, modRequest }) {
@@ -23,11 +26,14 @@ function ensureResourcesPhase(project, targetId) {
   );
 }
 
-/** Both extensions call UserDefaults, for which Apple requires a manifest in the same bundle. */
-function addPrivacyManifest(project, targetId) {
-  const [fileRef] = Object.entries(project.pbxFileReferenceSection()).find(([, file]) =>
-    file.path?.includes(PRIVACY_MANIFEST_NAME),
-  );
+function findFileReferenceId(project, filePath) {
+  const references = project.pbxFileReferenceSection();
+  return Object.keys(references).find((id) => references[id].path?.includes(filePath));
+}
+
+/** Bundles a file that `project` already references with the target `targetId`. */
+function addResource(project, targetId, filePath) {
+  const fileRef = findFileReferenceId(project, filePath);
   const buildFiles = project.pbxBuildFileSection();
   const phase = ensureResourcesPhase(project, targetId);
   if (phase.files.some(({ value }) => buildFiles[value].fileRef === fileRef)) {
@@ -35,7 +41,27 @@ function addPrivacyManifest(project, targetId) {
   }
   const buildFileId = project.generateUuid();
   buildFiles[buildFileId] = { isa: "PBXBuildFile", fileRef };
-  phase.files.push({ value: buildFileId, comment: `${PRIVACY_MANIFEST_NAME} in Resources` });
+  phase.files.push({ value: buildFileId, comment: `${path.basename(filePath)} in Resources` });
+}
+
+/** The widget gallery looks up names and descriptions in the extension's own bundle. */
+function addStringCatalog(project) {
+  if (findFileReferenceId(project, STRING_CATALOG_PATH)) {
+    return;
+  }
+  const fileRef = project.generateUuid();
+  project.pbxFileReferenceSection()[fileRef] = {
+    isa: "PBXFileReference",
+    lastKnownFileType: "text.json.xcstrings",
+    path: `"${STRING_CATALOG_PATH}"`,
+    sourceTree: "SOURCE_ROOT",
+  };
+  const { mainGroup } = project.getFirstProject().firstProject;
+  project
+    .getPBXGroupByKey(mainGroup)
+    .children.push({ value: fileRef, comment: path.basename(STRING_CATALOG_PATH) });
+  const [targetId] = IOSConfig.Target.findNativeTargetByName(project, WIDGET_TARGET_NAME);
+  addResource(project, targetId, STRING_CATALOG_PATH);
 }
 
 /** Completes the iOS extension targets that expo-sharing and expo-widgets generate. */
@@ -43,9 +69,11 @@ module.exports = function withExtensionMetadata(config) {
   return withXcodeProject(config, (modConfig) => {
     const { getNativeTargets, isTargetOfType, TargetType } = IOSConfig.Target;
     setShareDisplayName(modConfig);
+    addStringCatalog(modConfig.modResults);
     for (const [targetId, target] of getNativeTargets(modConfig.modResults)) {
       if (isTargetOfType(target, TargetType.EXTENSION)) {
-        addPrivacyManifest(modConfig.modResults, targetId);
+        // Both call UserDefaults, for which Apple requires a manifest in the same bundle.
+        addResource(modConfig.modResults, targetId, PRIVACY_MANIFEST_NAME);
       }
     }
     return modConfig;

@@ -116,6 +116,27 @@ test("offers both widgets and the Live Activity", () => {
   assert.equal(appInfo.NSSupportsLiveActivities, true);
 });
 
+test("bundles the string catalog with the widgets", () => {
+  assert.ok(
+    listPhaseFiles("ExpoWidgetsTarget", "PBXResourcesBuildPhase").includes("Localizable.xcstrings"),
+  );
+});
+
+for (const widgetName of ["Today", "Next"]) {
+  test(`translates the name and description of the ${widgetName} widget`, () => {
+    const { strings } = JSON.parse(readText("locales/Localizable.xcstrings"));
+    const source = readText(`ios/ExpoWidgetsTarget/${widgetName}.swift`);
+
+    const [, ...texts] = /configurationDisplayName\("(.+)"\)\s+\.description\("(.+)"\)/.exec(
+      source,
+    );
+
+    for (const text of texts) {
+      assert.deepEqual(Object.keys(strings[text].localizations), ["en", "de", "es"]);
+    }
+  });
+}
+
 test("appears in the share sheet as Daybranch", () => {
   assert.equal(shareInfo.CFBundleDisplayName, "Daybranch");
 });
