@@ -4,6 +4,7 @@ import { registerRootComponent } from "expo";
 
 import { defineBackgroundTasks } from "@/features/background/background-sync";
 import { getApiUrl } from "@/platform/api-url";
+import { backgroundTask } from "@/platform/background-task";
 import { readShare } from "@/platform/incoming-share/read-share";
 import { registerButtonTask } from "@/platform/notifications/button-task";
 import { exactAlarms } from "@/platform/notifications/exact-alarms";
@@ -20,6 +21,7 @@ const services: Services = {
   createBillingService,
   push: createPushService(exactAlarms),
   readShare,
+  backgroundTask,
   registerButtonTask,
   widgets: createWidgetHost(),
   timerDisplay: createTimerDisplay(),

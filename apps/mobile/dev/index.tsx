@@ -1,6 +1,5 @@
 import "@expo/metro-runtime";
 
-import { defineBackgroundTasks } from "@/features/background/background-sync";
 import { Root } from "@/root";
 import { createPushService } from "@/services/push";
 import { createServerConnection } from "@/services/server-connection";
@@ -43,5 +42,4 @@ const services: Services = {
   timerDisplay: fakes.displays,
 };
 
-defineBackgroundTasks(services);
 registerRootComponent(() => <Root services={services} />);

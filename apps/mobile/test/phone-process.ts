@@ -1,4 +1,5 @@
 import { defineBackgroundTasks } from "@/features/background/background-sync";
+import { backgroundTask } from "@/platform/background-task";
 import { readShare } from "@/platform/incoming-share/read-share";
 import { registerButtonTask } from "@/platform/notifications/button-task";
 import { exactAlarms } from "@/platform/notifications/exact-alarms";
@@ -15,6 +16,7 @@ export function startProcess(server: MemoryServer) {
     server: server.connection,
     push: createPushService(exactAlarms),
     readShare,
+    backgroundTask,
     registerButtonTask,
     widgets: createWidgetHost(),
     timerDisplay: createTimerDisplay(),

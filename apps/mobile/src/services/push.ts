@@ -1,4 +1,3 @@
-import { startBackgroundTask, stopBackgroundTask } from "@/platform/notifications/background-task";
 import { notifier } from "@/platform/notifications/notifier";
 import type {
   ExactAlarms,
@@ -17,9 +16,9 @@ export type PushService = Omit<
   exactAlarms?: ExactAlarms;
   /** Makes `notifications` the only ones that are scheduled for the future. */
   replaceSchedule: (notifications: ScheduledNotification[]) => Promise<void>;
-  /** Asks for permission if it is undetermined. Once it is granted, the background sync starts. */
+  /** Asks for permission if it is undetermined. */
   register: () => Promise<PermissionStatus>;
-  /** Stops the background sync, and removes every scheduled and shown notification. */
+  /** Removes every scheduled and shown notification. */
   unregister: () => Promise<void>;
   /** Calls `handler` with each notification that the user presses. Returns an unsubscribe function. */
   onReceive: (handler: ResponseHandler) => () => void;
@@ -41,17 +40,8 @@ export function createPushService(exactAlarms?: ExactAlarms): PushService {
       });
       wereAlarmsExact = areAlarmsExact;
     },
-    register: async () => {
-      const permission = await requestPermission();
-      if (permission === "granted") {
-        await startBackgroundTask();
-      }
-      return permission;
-    },
-    unregister: async () => {
-      await clearNotifications();
-      await stopBackgroundTask();
-    },
+    register: requestPermission,
+    unregister: clearNotifications,
     onReceive: subscribeToResponses,
   };
 }

@@ -1,4 +1,5 @@
 import type { ApiClient, ServerConnection } from "@/api/client";
+import type { BackgroundTask } from "@/platform/background-task";
 import type { ShareReader } from "@/platform/incoming-share/types";
 import type { ButtonHandler } from "@/platform/notifications/responses";
 import type { TimerDisplay } from "@/platform/timer-display/types";
@@ -14,6 +15,7 @@ export type Services = {
   createBillingService: (api: ApiClient) => BillingService;
   push: PushService;
   readShare: ShareReader;
+  backgroundTask?: BackgroundTask;
   /** Makes the buttons of notifications work without opening the app. */
   registerButtonTask?: (handler: ButtonHandler) => void;
   widgets?: WidgetHost;

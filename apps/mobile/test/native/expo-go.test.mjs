@@ -9,8 +9,8 @@ import { buildSync } from "esbuild";
 import { APP_DIRECTORY, MODULES_DIRECTORY } from "./prebuild.mjs";
 
 const SDK_MODULES = createRequire(import.meta.url)("expo/bundledNativeModules.json");
-/** The SDK lists these, but Expo Go does not contain them. */
-const BUILD_ONLY_NAMES = ["expo-widgets"];
+/** The SDK lists these, but they do not work in Expo Go. */
+const BUILD_ONLY_NAMES = ["expo-background-task", "expo-widgets"];
 
 /** Returns the packages that `entryPath` and the routes import on `platform`. */
 function listImportedPackages(entryPath, platform) {
@@ -42,8 +42,8 @@ function isMissingInExpoGo(name) {
 }
 
 for (const [platform, expectedInRelease] of [
-  ["android", ["react-native-android-widget", "react-native-permissions"]],
-  ["ios", ["expo-widgets"]],
+  ["android", ["expo-background-task", "react-native-android-widget", "react-native-permissions"]],
+  ["ios", ["expo-background-task", "expo-widgets"]],
 ]) {
   test(`on ${platform}, only the release imports native code that Expo Go lacks`, () => {
     assert.deepEqual(listImportedPackages("dev/index.tsx", platform).filter(isMissingInExpoGo), []);

@@ -19,6 +19,7 @@ export function DisplayUpdater(): null {
   const { permission } = useNotificationPermission();
 
   useEffect(() => shareAppAccount(account), [account]);
+  useEffect(() => void services.backgroundTask?.scheduleRuns(), [services]);
   useEffect(() => {
     const requestUpdate = debounce(() => {
       // A sign-out precedes the unmount that cancels this call.

@@ -25,9 +25,7 @@ export function shareAppAccount(account: Account): () => void {
 async function openStoredAccount(server: ServerConnection): Promise<Account | null> {
   const session = await readAuthSession(device.keyValueStorage);
   // An expired session is handled at the next app launch, which opens Sign in.
-  const account = session && (await openAccount({ session, server, device, onUnauthorized: noop }));
-  await account?.phoneCalendars?.readChosenCalendars();
-  return account;
+  return session && openAccount({ session, server, device, onUnauthorized: noop });
 }
 
 /** Runs `operation` with the signed-in user's account, or with null if nobody is signed in. */

@@ -6,7 +6,6 @@ import {
   applyNotificationButton,
   completeOccurrence,
 } from "@/features/notifications/button-actions";
-import { defineBackgroundTask } from "@/platform/notifications/background-task";
 import type { Services } from "@/services/types";
 
 import { runWithAccount } from "./background-account";
@@ -16,7 +15,7 @@ type Edit = (account: Account) => Promise<void>;
 
 /** Must run when the entry module loads, because a background launch renders no component. */
 export function defineBackgroundTasks(services: Services): void {
-  defineBackgroundTask(() => runBackgroundSync(services));
+  services.backgroundTask?.registerHandler(() => runBackgroundSync(services));
   services.registerButtonTask?.((response) =>
     runBackgroundSync(services, (account) => applyNotificationButton(account, response)),
   );
@@ -34,6 +33,7 @@ export function runBackgroundSync(services: Services, edit?: Edit): Promise<void
     if (!account) {
       return clearDisplays(services);
     }
+    await account.phoneCalendars?.readChosenCalendars();
     if (await hasCurrentData(account)) {
       await edit?.(account);
       await updateDisplays(account, services);

@@ -24,11 +24,15 @@ export function updateDisplays(account: Account, services: Services): Promise<vo
 }
 
 /** Removes the user's data from every display, and stops the background sync. */
-export function clearDisplays({ push, widgets, timerDisplay }: Services): Promise<void> {
+export function clearDisplays(services: Services): Promise<void> {
   return displayMutex.runExclusive(async () => {
     const translate = createTranslator(getDeviceLocaleSettings().locale);
-    await widgets?.showTimeline([buildNoticeEntry(translate, "signedOut")]);
-    await timerDisplay?.showTimer(null);
-    await push.unregister();
+    // They run concurrently, so that one rejection leaves no data in the other displays.
+    await Promise.all([
+      services.widgets?.showTimeline([buildNoticeEntry(translate, "signedOut")]),
+      services.timerDisplay?.showTimer(null),
+      services.push.unregister(),
+      services.backgroundTask?.cancelRuns(),
+    ]);
   });
 }
