@@ -61,8 +61,7 @@ test("a task with an open subtask is completed only in the app", () => {
 test.each([
   ["11:20", { heading: "Next · 11:30", title: "Draft the proposal", footer: "Then 13:00 Lunch" }],
   ["11:30", { heading: "Now · until 12:30", title: "Draft the proposal" }],
-  ["12:30", { heading: "Next · 13:00", title: "Lunch", footer: "" }],
-  ["14:00", { heading: "Next", title: "Nothing else today" }],
+  ["12:30", { heading: "Next · 13:00", title: "Lunch", footer: "Then Draft the proposal" }],
 ])("Next follows the schedule at %s", (time, expected) => {
   const { next } = getEntryAt(`${TODAY}T${time}`, { tasks: [proposal], events: [lunch] });
 
@@ -75,6 +74,28 @@ test("Next offers a task without a time once the schedule has ended", () => {
   const { next } = getEntryAt(`${TODAY}T14:00`, { tasks: [task], events: [lunch] });
 
   expect(next).toMatchObject({ title: "Call the printer", url: `daybranch://task/${task.id}` });
+});
+
+test("Next offers an open task whose block has ended", () => {
+  const { next } = getEntryAt(`${TODAY}T14:00`, { tasks: [proposal] });
+
+  expect(next).toMatchObject({ heading: "Next", title: "Draft the proposal" });
+});
+
+test("Next says so when nothing remains", () => {
+  expect(getEntryAt(`${TODAY}T14:00`, { events: [lunch] }).next.title).toBe("Nothing else today");
+});
+
+test("Today shows the next of a task's blocks", () => {
+  const endedBlock = buildEvent({
+    taskId: proposal.id,
+    start: `${TODAY}T07:00:00.000Z`,
+    end: `${TODAY}T08:00:00.000Z`,
+  });
+
+  const { today } = getEntryAt(`${TODAY}T11:20`, { tasks: [proposal], events: [endedBlock] });
+
+  expect(today.tasks).toMatchObject([{ time: "11:30" }]);
 });
 
 test("the timeline ends with a notice instead of an old day", () => {

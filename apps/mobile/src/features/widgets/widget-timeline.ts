@@ -2,6 +2,7 @@
 import { compact, uniq } from "es-toolkit";
 
 import type { ActionContext } from "@/domain/changes/changes";
+import { getRowBlocks, type RowBlock } from "@/domain/planning/block-status";
 import { getTaskOccurrence } from "@/domain/reminders/reminder";
 import { getDayProgress } from "@/domain/schedule/day-progress";
 import { isItemBusy, isItemDone, listTimedItems, type ScheduleItem } from "@/domain/schedule/items";
@@ -82,11 +83,12 @@ function buildDayEntries(context: ActionContext, date: CalendarDate): WidgetEntr
   const items = listTimedItems(tables.tasks, tables.events, user.id, day).filter(
     (item) => isItemBusy(item) && !isItemDone(item),
   );
+  const blocksByTaskId = getRowBlocks(context, items);
 
   const tasks = [sections.scheduled, sections.overdue, sections.due, sections.anytime]
     .flatMap((section) => section.slice(0, MAX_TASK_COUNT))
     .slice(0, MAX_TASK_COUNT)
-    .map((task) => buildTask(context, task, items));
+    .map((task) => buildTask(context, task, blocksByTaskId[task.id]));
   const today = {
     ...buildEmptyToday(
       translate,
@@ -107,8 +109,7 @@ function buildDayEntries(context: ActionContext, date: CalendarDate): WidgetEntr
     }));
 }
 
-function buildTask(context: ActionContext, task: Task, items: ScheduleItem[]): WidgetTask {
-  const block = items.find((item) => item.task?.id === task.id);
+function buildTask(context: ActionContext, task: Task, block: RowBlock | undefined): WidgetTask {
   return {
     rowId: task.id,
     occurrence: getTaskOccurrence(task),
@@ -121,7 +122,7 @@ function buildTask(context: ActionContext, task: Task, items: ScheduleItem[]): W
   };
 }
 
-/** Shows the first two of the `items` that have not ended and the `tasks` that have no time. */
+/** Shows the first two of the `items` that have not ended and the `tasks` that have no such item. */
 function buildNext(
   { user, nowMs }: ActionContext,
   items: ScheduleItem[],
@@ -130,22 +131,20 @@ function buildNext(
   const translate = createTranslator(user.locale);
   const { formatTime } = createFormatters(user);
 
-  const timedCandidates = items
-    .filter(({ endMs }) => endMs > nowMs)
-    .slice(0, 2)
-    .map((item) => ({
-      title: item.title,
-      time: formatTime(item.startMs),
-      url: getItemUrl(item),
-      heading:
-        item.startMs <= nowMs
-          ? translate("widgets.nowUntil", { time: formatTime(item.endMs) })
-          : translate("widgets.nextAt", { time: formatTime(item.startMs) }),
-    }));
+  const remainingItems = items.filter(({ endMs }) => endMs > nowMs);
+  const timedCandidates = remainingItems.slice(0, 2).map((item) => ({
+    title: item.title,
+    time: formatTime(item.startMs),
+    url: getItemUrl(item),
+    heading:
+      item.startMs <= nowMs
+        ? translate("widgets.nowUntil", { time: formatTime(item.endMs) })
+        : translate("widgets.nextAt", { time: formatTime(item.startMs) }),
+  }));
   const heading = translate("widgets.next");
   const untimedCandidates = tasks
-    .filter(({ time }) => time === "")
-    .map((task) => ({ ...task, heading }));
+    .filter(({ rowId }) => !remainingItems.some(({ task }) => task?.id === rowId))
+    .map((task) => ({ ...task, time: "", heading }));
 
   const [first, second] = [...timedCandidates, ...untimedCandidates];
   if (!first) {
