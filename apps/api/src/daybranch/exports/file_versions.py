@@ -12,7 +12,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from daybranch.exports.schemas import MissingFile
 from daybranch.files.names import replace_extension
 from daybranch.models.file import File
+from daybranch.models.file_link import FileLink
 from daybranch.models.file_version import FileVersion
+from daybranch.models.task import Task
 from daybranch.storage.file_storage import FileStorage
 
 # Letters, combining marks and numbers.
@@ -30,10 +32,17 @@ class ExportedVersion(NamedTuple):
 
 
 async def load_exported_versions(session: AsyncSession, user_id: UUID) -> list[ExportedVersion]:
+    """Loads the versions of the user's files, and of those delivered on the user's tasks."""
+    own_ids = select(File.id).filter_by(owner_id=user_id)
+    attached_ids = (
+        select(FileLink.file_id)
+        .join(Task, Task.id == FileLink.task_id)
+        .where(Task.owner_id == user_id, FileLink.deleted_at.is_(None))
+    )
     versions = await session.execute(
         select(File.name, FileVersion)
         .join_from(File, FileVersion)
-        .where(File.owner_id == user_id, File.deleted_at.is_(None))
+        .where(File.id.in_(own_ids.union(attached_ids)), File.deleted_at.is_(None))
         .order_by(File.id, FileVersion.version)
     )
     return [_build_exported_version(file_name, version) for file_name, version in versions]

@@ -13,7 +13,6 @@ class ImportWarningCode(StrEnum):
     ROW_INVALID = auto()
     FILE_MISSING = auto()
     FOREIGN_ROW = auto()
-    SHARED_TIME_SKIPPED = auto()
     SUBSCRIPTION_SKIPPED = auto()
     ASSIGNMENT_REMOVED = auto()
     CURRENCY_DIFFERS = auto()

@@ -30,3 +30,7 @@ class SharedTimeEntry(SyncedModel):
     @classmethod
     def build_visibility_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
         return cls.owner_id == user_id
+
+    @classmethod
+    def build_usage_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
+        return cls.owner_id == user_id

@@ -31,11 +31,6 @@ export const importWarnings = defineMessages({
       explanation:
         "Your teammates' tasks, comments and files stay with them. The time you logged on their tasks comes along.",
     },
-    shared_time_skipped: {
-      title: "Teammates' hours left out",
-      explanation:
-        "Reports and statements in this account won't include the time that these people logged on your tasks.",
-    },
     subscription_skipped: {
       title: "Subscribed calendars left out",
       explanation:
@@ -182,11 +177,6 @@ export const importWarnings = defineMessages({
       title: "Einträge anderer ausgelassen",
       explanation:
         "Aufgaben, Kommentare und Dateien deiner Teammitglieder bleiben bei ihnen. Deine Zeiten zu ihren Aufgaben kommen mit.",
-    },
-    shared_time_skipped: {
-      title: "Zeiten deines Teams ausgelassen",
-      explanation:
-        "In den Berichten dieses Kontos fehlt die Zeit, die diese Personen für deine Aufgaben erfasst haben.",
     },
     subscription_skipped: {
       title: "Abonnierte Kalender ausgelassen",
@@ -336,11 +326,6 @@ export const importWarnings = defineMessages({
       title: "Elementos de otras personas omitidos",
       explanation:
         "Las tareas, comentarios y archivos de tu equipo no se copian. El tiempo que registraste en sus tareas, sí.",
-    },
-    shared_time_skipped: {
-      title: "Horas de tu equipo omitidas",
-      explanation:
-        "Los informes de esta cuenta no incluirán el tiempo que estas personas registraron en tus tareas.",
     },
     subscription_skipped: {
       title: "Calendarios suscritos omitidos",

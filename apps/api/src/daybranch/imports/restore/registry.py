@@ -8,6 +8,7 @@ from daybranch.imports.restore.tables.contexts import ContextRestore
 from daybranch.imports.restore.tables.diary import DiaryEntryRestore
 from daybranch.imports.restore.tables.events import EventRestore
 from daybranch.imports.restore.tables.files import FileLinkRestore, FileRestore, FileVersionRestore
+from daybranch.imports.restore.tables.shared_time import SharedTimeEntryRestore
 from daybranch.imports.restore.tables.tasks import TaskRestore
 from daybranch.schemas.sync import TableName
 
@@ -17,6 +18,7 @@ RESTORED_TABLES: dict[TableName, type[TableRestore]] = {
     TableName.TASKS: TaskRestore,
     TableName.EVENTS: EventRestore,
     TableName.DIARY_ENTRIES: DiaryEntryRestore,
+    TableName.SHARED_TIME_ENTRIES: SharedTimeEntryRestore,
     TableName.FILES: FileRestore,
     TableName.FILE_VERSIONS: FileVersionRestore,
     TableName.FILE_LINKS: FileLinkRestore,
@@ -30,8 +32,7 @@ EXCLUDED_TABLES: dict[TableName, ImportWarningCode | None] = {
     TableName.TEAMS: None,
     TableName.TEAM_MEMBERS: None,
     TableName.MESSAGES: None,
-    # Both belong to assignments.
-    TableName.SHARED_TIME_ENTRIES: ImportWarningCode.SHARED_TIME_SKIPPED,
+    # They refer to the tasks of other people.
     TableName.TASK_REMINDERS: None,
     # An export lacks the secret address. The events are left out with their subscription.
     TableName.CALENDAR_SUBSCRIPTIONS: ImportWarningCode.SUBSCRIPTION_SKIPPED,

@@ -47,3 +47,7 @@ class RestoreState:
     new_versions: dict[VersionKey, VersionContent] = field(default_factory=dict)
     opened_task_count: int = 0
     """The amount by which the number of open tasks grows."""
+
+    @property
+    def is_same_account(self) -> bool:
+        return self.export.user_id == self.user_id

@@ -69,20 +69,23 @@ class TableRestore:
             async for row_id, updated_at in stream_results(session, unedited_rows):
                 self._unedited_times[row_id] = updated_at
 
+    def iterate_rows(self) -> Iterator[Fields]:
+        return self.state.export.iterate_rows(self.schema)
+
     def plan_rows(self) -> None:
         """Gives each restored row its id in the account, and decides whether it is written."""
         # The exporting account may have been restored from this one.
         source_ids = RowIds(uuid5(self.state.export.user_id, self.schema.table.name))
         for row_id in self.ids.live_ids:
             self.matched_ids[str(source_ids.hash_key(str(row_id)))] = row_id
-        for row in self.state.export.iterate_rows(self.schema):
+        for row in self.iterate_rows():
             if self.owner_field and row[self.owner_field] != self.state.export.user_id:
                 self.skip_foreign_row(row)
             elif self._has_required_targets(row):
                 self.plan_row(row)
 
     def skip_foreign_row(self, row: Fields) -> None:
-        if not row.get("deleted_at") and self.state.export.user_id != self.state.user_id:
+        if not row.get("deleted_at") and not self.state.is_same_account:
             self.state.warnings.add(ImportWarningCode.FOREIGN_ROW, get_row_name(row))
 
     def plan_row(self, row: Fields) -> None:
@@ -119,7 +122,7 @@ class TableRestore:
 
     def iterate_written_rows(self, keys: set[str]) -> Iterator[Fields]:
         """Yields the columns to write for `keys`, once every table has been planned."""
-        rows = self.state.export.iterate_rows(self.schema) if keys else ()
+        rows = self.iterate_rows() if keys else ()
         return (self.build_fields(row) for row in rows if str(row["id"]) in keys)
 
     def build_fields(self, row: Fields) -> Fields:
@@ -165,7 +168,7 @@ class TableRestore:
             if key in ids.assigned_ids:
                 return ids.assigned_ids[key]
         # Rows that shared the id of a deleted row, such as a `series_id`, still share one.
-        return exported_id if state.export.user_id == state.user_id else self.ids.hash_key(key)
+        return exported_id if state.is_same_account else self.ids.hash_key(key)
 
 
 def get_row_name(row: JsonRow) -> str:

@@ -1,3 +1,4 @@
+from collections.abc import Iterator
 from functools import cached_property
 from typing import Annotated
 from uuid import UUID
@@ -64,6 +65,12 @@ class FileRestore(TableRestore):
         files = select(File.id, File.current_version).filter_by(owner_id=self.state.user_id)
         async for file_id, version in stream_results(session, files):
             self._stored_versions[file_id] = version
+
+    def iterate_rows(self) -> Iterator[Fields]:
+        """Another account also gets the files that assignees delivered, which have content."""
+        for row in super().iterate_rows():
+            is_copied = row["id"] in self._latest_versions and not self.state.is_same_account
+            yield row | {"owner_id": self.state.export.user_id} if is_copied else row
 
     def should_add(self, row: Fields) -> bool:
         if row["deleted_at"]:
