@@ -95,6 +95,20 @@ async def test_owner_keeps_the_hours(account, teammate, task_id, end_assignment)
     assert await list_shared_ends(account) == [END]
 
 
+async def test_entry_of_a_former_assignee_names_the_owner(account, teammate, task_id, entry_id):
+    await take_task_back(account, teammate, task_id)
+
+    assert (await teammate.pull_row("diaryEntries", entry_id))["assignerId"] == account.id
+
+
+async def test_entry_that_arrives_after_the_end_names_the_owner(account, teammate, task_id):
+    await take_task_back(account, teammate, task_id)
+
+    entry_id = await teammate.create("diaryEntries", taskId=task_id)
+
+    assert (await teammate.pull_row("diaryEntries", entry_id))["assignerId"] == account.id
+
+
 async def test_former_assignee_cannot_remove_the_hours(account, teammate, task_id, entry_id):
     await take_task_back(account, teammate, task_id)
 

@@ -5,6 +5,7 @@ from sqlalchemy import select
 from daybranch.changes.row_cache import RowCache
 from daybranch.changes.write_context import WriteContext
 from daybranch.diary.task_links import (
+    References,
     build_detached_fields,
     build_linked_fields,
     build_unlinked_fields,
@@ -24,14 +25,19 @@ async def build_task_fields(
         return build_detached_fields()
     lookup = await rows.look_up_row(Task, task_id)
     task = lookup.visible_row
-    if task is None:
-        title = await _load_last_known_title(write, task_id)
-        return build_unlinked_fields(entry, task_id if lookup.exists else None, title, {})
-    if task.deleted_at is None:
+    if task is not None and task.deleted_at is None:
         return build_linked_fields(entry, task_id)
-    own_task_ids = [task_id] if task.owner_id == entry.owner_id else []
-    references = await load_task_references(write.session, own_task_ids)
-    return build_unlinked_fields(entry, task_id, task.title, references.get(task_id, {}))
+    title = task.title if task else await _load_last_known_title(write, task_id)
+    if not lookup.exists:
+        return build_unlinked_fields(entry, None, title, {})
+    return build_unlinked_fields(entry, task_id, title, await _load_references(write, task_id))
+
+
+async def _load_references(write: WriteContext, task_id: UUID) -> References:
+    task = await write.session.get_one(Task, task_id)
+    if task.owner_id != write.user.id:
+        return {"assigner_id": task.owner_id}
+    return (await load_task_references(write.session, [task_id]))[task_id]
 
 
 async def _load_last_known_title(write: WriteContext, task_id: UUID) -> str | None:

@@ -12,7 +12,7 @@ from daybranch.models.diary_entry import DiaryEntry
 from daybranch.models.task import Task
 
 References = Mapping[str, UUID]
-"""The `context_id` and `contact_id` that a task counts under. One that it lacks is absent."""
+"""What a task counts under: any `context_id` and `contact_id`, or for an assignee `assigner_id`."""
 
 
 def build_linked_fields(entry: DiaryEntry, task_id: UUID) -> Fields:
@@ -22,7 +22,13 @@ def build_linked_fields(entry: DiaryEntry, task_id: UUID) -> Fields:
 
 def build_detached_fields() -> Fields:
     """Returns the fields of an entry without a task. A copied context or contact stays its own."""
-    return {"task_id": None, "task_title": None, "unlinked_task_id": None, "copied_field_names": []}
+    return {
+        "task_id": None,
+        "task_title": None,
+        "assigner_id": None,
+        "unlinked_task_id": None,
+        "copied_field_names": [],
+    }
 
 
 def build_unlinked_fields(

@@ -23,6 +23,8 @@ class DiaryEntry(NotesModel):
     task_id: Mapped[UUID | None] = build_reference_column("tasks", on_delete="SET NULL")
     task_title: Mapped[str | None]
     """The title that the task had when it was deleted or the entry's owner lost access to it."""
+    assigner_id: Mapped[UUID | None]
+    """The owner of that task, if it was another user's."""
     unlinked_task_id: Mapped[UUID | None] = build_reference_column("tasks", on_delete="SET NULL")
     """The task to link again if it is restored or access to it returns."""
     context_id: Mapped[UUID | None] = build_reference_column("contexts", on_delete="SET NULL")

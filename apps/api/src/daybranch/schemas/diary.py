@@ -11,6 +11,7 @@ from daybranch.schemas.rows import NotesPayload, NotesRow, Percent, SyncedRow
 class DiaryEntryRead(NotesRow):
     task_id: UUID | None
     task_title: str | None
+    assigner_id: UUID | None
     context_id: UUID | None
     contact_id: UUID | None
     start: Instant

@@ -70,7 +70,8 @@ async def _update_diary_entries(write: WriteContext, changes: AccessChanges) -> 
             write_fields(entry, build_linked_fields(entry, task.id), updated_at)
         elif not is_available and entry.task_id is not None:
             # The owner's contexts and contacts are not visible to an assignee.
-            task_references = references[task.id] if task.owner_id == entry.owner_id else {}
+            is_owner = task.owner_id == entry.owner_id
+            task_references = references[task.id] if is_owner else {"assigner_id": task.owner_id}
             fields = build_unlinked_fields(entry, task.id, title, task_references)
             write_fields(entry, fields, updated_at)
 

@@ -10,6 +10,7 @@ import {
   findActiveRow,
   type SharedTimeEntry,
   type Tables,
+  type Task,
 } from "@/domain/tables/rows";
 import { getSourceFinder } from "@/domain/tasks/inheritance";
 import { getTaskTree } from "@/domain/tasks/task-tree";
@@ -54,6 +55,13 @@ export type LoggedPeriod = LoggedTime & { intervals: readonly LoggedInterval[] }
 
 const ALL_TIME: TimeRange = { startMs: -Infinity, endMs: Infinity };
 
+function getAssignerId(entry: DiaryEntry, task: Task | undefined): string | null {
+  if (!task) {
+    return entry.assignerId;
+  }
+  return task.ownerId === entry.ownerId ? null : task.ownerId;
+}
+
 function listIntervals(
   { tasks, contexts, contacts }: TimeTables,
   entries: readonly (DiaryEntry | SharedTimeEntry)[],
@@ -81,7 +89,7 @@ function listIntervals(
       rating: isShared ? null : entry.rating,
       source: isShared ? null : entry.source,
       teammate: isShared ? { id: entry.personId, name: entry.personName } : null,
-      assignerId: !isShared && task && task.ownerId !== entry.ownerId ? task.ownerId : null,
+      assignerId: isShared ? null : getAssignerId(entry, task),
     };
   });
   return intervals.filter((interval) => interval.minutes > 0);

@@ -78,3 +78,10 @@ test("an assignee's report files the time under the task's owner", () => {
 
   expect(totals).toMatchObject([{ group: TEAMMATE_ID, minutes: 60 }]);
 });
+
+test("the time stays under the task's owner after the assignment has ended", () => {
+  const diaryEntries = [buildDiaryEntry({ taskTitle: "Logo", assignerId: TEAMMATE_ID })];
+  const assigneePeriod = getReportedPeriod(buildTables({ diaryEntries }), TODAY, 1, "UTC");
+
+  expect(getContextTotals(assigneePeriod, tables.contexts)).toMatchObject([{ group: TEAMMATE_ID }]);
+});
