@@ -1,7 +1,7 @@
 import asyncio
 import os
 from importlib import import_module
-from pkgutil import iter_modules
+from pkgutil import walk_packages
 
 from alembic import context
 from sqlalchemy import Connection
@@ -13,8 +13,8 @@ from daybranch.db.engine import create_database_engine
 
 def import_models() -> None:
     """Registers every table in `Base.metadata`."""
-    for module in iter_modules(models.__path__):
-        import_module(f"{models.__name__}.{module.name}")
+    for module in walk_packages(models.__path__, f"{models.__name__}."):
+        import_module(module.name)
 
 
 def run_migrations(connection: Connection) -> None:

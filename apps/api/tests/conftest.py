@@ -16,7 +16,7 @@ from daybranch.core.clock import get_current_time
 from daybranch.core.settings import Settings
 from daybranch.db.base import Base
 from daybranch.main import create_app
-from daybranch.models.database_epoch import DatabaseEpoch
+from daybranch.models.unsynced.database_epoch import DatabaseEpoch
 from daybranch.models.user import User
 from dev.databases import create_temporary_database, execute_maintenance_statement
 from dev.server import LOG_RENDERER

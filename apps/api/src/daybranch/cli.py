@@ -16,7 +16,7 @@ from daybranch.changes.write_context import begin_write
 from daybranch.core.clock import get_current_time
 from daybranch.core.settings import DatabaseSettings
 from daybranch.db.engine import create_database_engine, create_session_factory
-from daybranch.models.database_epoch import DatabaseEpoch
+from daybranch.models.unsynced.database_epoch import DatabaseEpoch
 from daybranch.models.user import Tier, User
 
 MAX_GRANT_DAYS = 36_500

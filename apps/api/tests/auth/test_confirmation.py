@@ -3,7 +3,7 @@ import asyncio
 import pytest
 from sqlalchemy import select
 
-from daybranch.models.email_token import EmailToken
+from daybranch.models.unsynced.email_token import EmailToken
 from tests.support.auth import confirm_email, get_link_token
 from tests.support.clock import set_clock_offset
 from tests.support.responses import get_error, list_status_codes

@@ -3,9 +3,9 @@ import pytest
 from sqlalchemy import func, select
 
 from daybranch.auth.jobs import delete_expired_auth_rows
-from daybranch.models.auth_session import AuthSession
-from daybranch.models.email_token import EmailToken
-from daybranch.models.rate_limit_counter import RateLimitCounter
+from daybranch.models.unsynced.auth_session import AuthSession
+from daybranch.models.unsynced.email_token import EmailToken
+from daybranch.models.unsynced.rate_limit_counter import RateLimitCounter
 from tests.support.auth import is_token_accepted, sign_in, sign_up
 from tests.support.clock import get_time_after, set_clock_offset
 from tests.support.responses import get_error

@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from daybranch.changes.epoch import CURRENT_EPOCH
 from daybranch.db.engine import create_database_engine
-from daybranch.models.database_epoch import DatabaseEpoch
+from daybranch.models.unsynced.database_epoch import DatabaseEpoch
 from dev.databases import create_temporary_database, migrate_database
 from tests.db.test_migrations import ROWS_AT_0004
 from tests.support.changes import build_create

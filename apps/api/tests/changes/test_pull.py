@@ -10,8 +10,8 @@ from daybranch.changes import pull
 from daybranch.changes.pull import PAGE_TEXT_BYTES
 from daybranch.changes.write_context import begin_write
 from daybranch.core.clock import get_current_time
-from daybranch.models.sync_index_entry import SyncIndexEntry
 from daybranch.models.task import Task
+from daybranch.models.unsynced.sync_index_entry import SyncIndexEntry
 from daybranch.schemas.sync import PullResponse, TableName
 from tests.support.changes import END, START, build_create, build_instant
 from tests.support.responses import get_error

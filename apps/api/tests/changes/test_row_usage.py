@@ -1,6 +1,6 @@
 from sqlalchemy import select
 
-from daybranch.models.row_usage import RowUsage
+from daybranch.models.unsynced.row_usage import RowUsage
 from daybranch.sync.purge import purge_rows_of_all_users
 from tests.support.clock import get_time_after
 from tests.support.files import upload_version

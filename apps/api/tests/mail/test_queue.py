@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import func, select
 
 from daybranch.messages.jobs import send_queued_mails
-from daybranch.models.queued_mail import QueuedMail
+from daybranch.models.unsynced.queued_mail import QueuedMail
 from tests.support.auth import (
     EMAIL,
     NEW_EMAIL,

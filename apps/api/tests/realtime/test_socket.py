@@ -7,7 +7,7 @@ import pytest
 from sqlalchemy import delete, text
 
 from daybranch.api.routers import realtime
-from daybranch.models.auth_session import AuthSession
+from daybranch.models.unsynced.auth_session import AuthSession
 from daybranch.realtime.listener import APPLICATION_NAME
 from tests.support.auth import NEW_PASSWORD, PASSWORD, sign_in
 from tests.support.changes import build_create

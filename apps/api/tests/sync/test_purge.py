@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import func, select
 
-from daybranch.models.applied_change import AppliedChange
+from daybranch.models.unsynced.applied_change import AppliedChange
 from daybranch.sync.applied_changes import purge_applied_changes
 from daybranch.sync.purge import purge_deleted_rows
 from tests.support.changes import build_create, build_instant, list_reasons

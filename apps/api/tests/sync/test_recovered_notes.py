@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import update
 
-from daybranch.models.database_epoch import DatabaseEpoch
+from daybranch.models.unsynced.database_epoch import DatabaseEpoch
 from daybranch.sync.notes import hash_notes
 from tests.support.changes import build_instant, build_update
 from tests.support.notes import create_notes_row

@@ -15,12 +15,12 @@ from daybranch.changes.cascades import mark_matching_rows
 from daybranch.changes.write_context import begin_write
 from daybranch.mail.queue import queue_mail
 from daybranch.mail.templates import build_email_changed_mail, build_password_changed_mail
-from daybranch.models.account_deletion import AccountDeletion
-from daybranch.models.applied_change import AppliedChange
-from daybranch.models.auth_session import AuthSession
 from daybranch.models.comment import Comment
-from daybranch.models.email_token import TokenPurpose
 from daybranch.models.message import Message
+from daybranch.models.unsynced.account_deletion import AccountDeletion
+from daybranch.models.unsynced.applied_change import AppliedChange
+from daybranch.models.unsynced.auth_session import AuthSession
+from daybranch.models.unsynced.email_token import TokenPurpose
 from daybranch.models.user import User
 from daybranch.rate_limits.service import RateLimitedError, consume_mail_quota
 from daybranch.teams.membership import attach_invitations, leave_all_teams

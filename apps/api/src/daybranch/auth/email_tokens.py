@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from daybranch.auth.errors import InvalidTokenError
 from daybranch.mail.queue import queue_mail
 from daybranch.mail.templates import build_confirmation_mail, build_password_reset_mail
-from daybranch.models.email_token import EmailToken, TokenPurpose
+from daybranch.models.unsynced.email_token import EmailToken, TokenPurpose
 from daybranch.models.user import User
 
 TOKEN_ENTROPY_BYTES = 32

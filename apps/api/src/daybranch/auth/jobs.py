@@ -2,9 +2,9 @@ from datetime import datetime
 
 from sqlalchemy import delete
 
-from daybranch.models.auth_session import AuthSession
-from daybranch.models.email_token import EmailToken
-from daybranch.models.rate_limit_counter import RateLimitCounter
+from daybranch.models.unsynced.auth_session import AuthSession
+from daybranch.models.unsynced.email_token import EmailToken
+from daybranch.models.unsynced.rate_limit_counter import RateLimitCounter
 from daybranch.scheduler.runner import JobContext
 
 

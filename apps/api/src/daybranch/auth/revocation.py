@@ -2,7 +2,7 @@ from sqlalchemy import ColumnElement, delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.changes.socket_events import EventType, build_notify_call
-from daybranch.models.auth_session import AuthSession
+from daybranch.models.unsynced.auth_session import AuthSession
 
 
 async def revoke_auth_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:

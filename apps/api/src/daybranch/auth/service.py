@@ -10,8 +10,8 @@ from daybranch.auth.passwords import hash_password, verify_password_attempt
 from daybranch.auth.revocation import revoke_auth_sessions
 from daybranch.auth.schemas import SignUpRequest
 from daybranch.changes.write_context import begin_write
-from daybranch.models.auth_session import AuthSession
-from daybranch.models.email_token import TokenPurpose
+from daybranch.models.unsynced.auth_session import AuthSession
+from daybranch.models.unsynced.email_token import TokenPurpose
 from daybranch.models.user import User
 from daybranch.rate_limits.service import (
     MAIL_LIMIT,

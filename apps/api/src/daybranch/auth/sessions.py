@@ -10,8 +10,8 @@ from sqlalchemy.orm import joinedload
 
 from daybranch.auth.errors import AccountDeletedError
 from daybranch.core.errors import UnauthorizedError
-from daybranch.models.account_deletion import AccountDeletion
-from daybranch.models.auth_session import AuthSession
+from daybranch.models.unsynced.account_deletion import AccountDeletion
+from daybranch.models.unsynced.auth_session import AuthSession
 
 JWT_ALGORITHM = "HS256"
 IDLE_TIMEOUT = timedelta(days=90)

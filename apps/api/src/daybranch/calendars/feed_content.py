@@ -13,8 +13,8 @@ from daybranch.exports.rendering import render_batches
 from daybranch.exports.snapshot import JsonRows, Snapshot, parse_rows
 from daybranch.formats.ical.serialization import CalendarPart, join_calendar_parts
 from daybranch.formats.ical.writer import render_feed_events, render_feed_tasks
-from daybranch.models.calendar_feed import CalendarFeed
-from daybranch.models.sync_index_entry import SyncIndexEntry
+from daybranch.models.unsynced.calendar_feed import CalendarFeed
+from daybranch.models.unsynced.sync_index_entry import SyncIndexEntry
 from daybranch.rate_limits.service import RateLimit
 from daybranch.schemas.events import EventRead
 from daybranch.schemas.sync import TableName

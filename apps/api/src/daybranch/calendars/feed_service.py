@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.calendars.errors import FeedNotFoundError
 from daybranch.calendars.feed_tokens import decode_token, encode_token
-from daybranch.models.calendar_feed import CalendarFeed
+from daybranch.models.unsynced.calendar_feed import CalendarFeed
 
 
 async def find_token(session: AsyncSession, user_id: UUID, *, secret_key: str) -> str | None:

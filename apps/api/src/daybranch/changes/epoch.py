@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.core.error_codes import ErrorCode
 from daybranch.core.errors import ApiError
-from daybranch.models.database_epoch import DatabaseEpoch
+from daybranch.models.unsynced.database_epoch import DatabaseEpoch
 
 # `pg_restore` creates the table again, so its copy differs in at least one of these identifiers.
 _CURRENT_FINGERPRINT = literal_column(

@@ -38,8 +38,8 @@ from daybranch.changes.tables import SYNCED_TABLES, SyncedTable
 from daybranch.core.units import MEGABYTE
 from daybranch.db.batches import BATCH_SIZE
 from daybranch.models.base import SyncedModel
-from daybranch.models.database_epoch import DatabaseEpoch
-from daybranch.models.sync_index_entry import SyncIndexEntry
+from daybranch.models.unsynced.database_epoch import DatabaseEpoch
+from daybranch.models.unsynced.sync_index_entry import SyncIndexEntry
 from daybranch.schemas.sync import PullMetadata, RemovedRow, TableName
 
 PAGE_SIZE = 4000

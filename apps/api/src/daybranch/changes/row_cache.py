@@ -9,7 +9,7 @@ from sqlalchemy import ARRAY, Executable, Uuid, any_, bindparam, select
 from daybranch.changes.tables import TABLES_BY_MODEL
 from daybranch.changes.write_context import WriteContext
 from daybranch.models.base import SyncedModel
-from daybranch.models.sync_index_entry import SyncIndexEntry
+from daybranch.models.unsynced.sync_index_entry import SyncIndexEntry
 
 ModelT = TypeVar("ModelT", bound=SyncedModel)
 

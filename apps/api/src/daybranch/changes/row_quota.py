@@ -11,7 +11,7 @@ from daybranch.changes.fields import get_text_columns
 from daybranch.core.error_codes import ErrorCode
 from daybranch.core.errors import ApiError
 from daybranch.models.base import Fields, SyncedModel
-from daybranch.models.row_usage import RowUsage, UsageCategory
+from daybranch.models.unsynced.row_usage import RowUsage, UsageCategory
 from daybranch.models.user import User
 from daybranch.schemas.limits import get_limits
 

@@ -32,8 +32,8 @@ from daybranch.changes.fields import get_text_columns
 from daybranch.changes.socket_events import EventType, build_notify_call
 from daybranch.changes.tables import SYNCED_TABLES, SyncedTable
 from daybranch.models.base import SoftDeletableModel, SyncedModel, ViewerId
-from daybranch.models.row_usage import UsageCategory
-from daybranch.models.sync_index_entry import SyncIndexEntry
+from daybranch.models.unsynced.row_usage import UsageCategory
+from daybranch.models.unsynced.sync_index_entry import SyncIndexEntry
 from daybranch.models.user import User
 
 _ROW_IDS = bindparam("row_ids", type_=ARRAY(Uuid))

@@ -12,7 +12,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.models.file_version import FileVersion
-from daybranch.models.storage_deletion import StorageDeletion
+from daybranch.models.unsynced.storage_deletion import StorageDeletion
 from daybranch.scheduler.runner import JobContext
 from daybranch.storage.file_storage import FileStorage
 

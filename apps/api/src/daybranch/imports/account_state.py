@@ -18,9 +18,9 @@ from daybranch.models.contact import Contact
 from daybranch.models.context import Context
 from daybranch.models.diary_entry import DiaryEntry
 from daybranch.models.event import Event
-from daybranch.models.import_link import ImportLink
-from daybranch.models.sync_index_entry import SyncIndexEntry
 from daybranch.models.task import Task
+from daybranch.models.unsynced.import_link import ImportLink
+from daybranch.models.unsynced.sync_index_entry import SyncIndexEntry
 
 # Loading yields to the event loop after each chunk.
 _LOAD_CHUNK_SIZE = 1000

@@ -15,7 +15,7 @@ from daybranch.imports.plan import ImportPlan
 from daybranch.imports.row_ids import RowIds
 from daybranch.models.base import Fields, OwnedModel, SyncedModel
 from daybranch.models.context import Context
-from daybranch.models.import_link import ImportLink
+from daybranch.models.unsynced.import_link import ImportLink
 from daybranch.tasks.blocks import update_block_titles
 
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from daybranch.core.error_codes import ErrorCode
 from daybranch.formats.warning_schemas import ImportWarningGroup
-from daybranch.models.restore import RestoreStatus
+from daybranch.models.unsynced.restore import RestoreStatus
 from daybranch.schemas.base import ApiModel
 
 

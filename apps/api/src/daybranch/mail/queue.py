@@ -11,8 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from daybranch.core.clock import get_current_time
 from daybranch.db.engine import SessionFactory
 from daybranch.mail.mailer import Mailer, OutgoingMail, RecipientRejectedError
-from daybranch.models.email_token import EmailToken
-from daybranch.models.queued_mail import QueuedMail
+from daybranch.models.unsynced.email_token import EmailToken
+from daybranch.models.unsynced.queued_mail import QueuedMail
 
 # By attempt. The last one repeats.
 RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (10, 30, 60, 120, 300, 900)]

@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from daybranch.core.error_codes import ErrorCode
 from daybranch.core.errors import ApiError
-from daybranch.models.rate_limit_counter import RateLimitCounter
+from daybranch.models.unsynced.rate_limit_counter import RateLimitCounter
 
 
 @dataclass(frozen=True)

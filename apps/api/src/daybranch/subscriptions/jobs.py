@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlalchemy import update
 
 from daybranch.core.errors import NotFoundError, UnauthorizedError
-from daybranch.models.calendar_source import CalendarSource
 from daybranch.models.calendar_subscription import CalendarSubscription
+from daybranch.models.unsynced.calendar_source import CalendarSource
 from daybranch.scheduler.runner import JobContext
 from daybranch.subscriptions.refresh import create_refresher
 from daybranch.subscriptions.service import MAX_SUBSCRIPTIONS, REFRESH_INTERVAL

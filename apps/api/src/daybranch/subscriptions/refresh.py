@@ -17,8 +17,8 @@ from daybranch.core.errors import NotFoundError
 from daybranch.core.worker_process import MAX_PROCESS_COUNT
 from daybranch.db.engine import SessionFactory
 from daybranch.imports.service import build_parse_options
-from daybranch.models.calendar_source import CalendarSource
 from daybranch.models.calendar_subscription import CalendarSubscription
+from daybranch.models.unsynced.calendar_source import CalendarSource
 from daybranch.models.user import User
 from daybranch.scheduler.runner import JobContext
 from daybranch.subscriptions.content import build_options_key, hash_content, parse_calendar

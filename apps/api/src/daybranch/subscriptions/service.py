@@ -7,10 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from daybranch.changes.cascades import purge_matching_rows
 from daybranch.changes.write_context import WriteContext, run_write
 from daybranch.core.errors import EmailNotConfirmedError
-from daybranch.models.calendar_source import CalendarSource
 from daybranch.models.calendar_subscription import CalendarSubscription
 from daybranch.models.context import Context
 from daybranch.models.event import Event
+from daybranch.models.unsynced.calendar_source import CalendarSource
 from daybranch.models.user import User
 from daybranch.rate_limits.service import RateLimit, record_attempt
 from daybranch.schemas.calendar_subscriptions import CalendarSubscriptionRead

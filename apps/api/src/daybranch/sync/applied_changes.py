@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from daybranch.changes.write_context import WriteContext
 from daybranch.db.filters import build_id_filter
-from daybranch.models.applied_change import AppliedChange
+from daybranch.models.unsynced.applied_change import AppliedChange
 from daybranch.scheduler.runner import JobContext
 
 # A change that is retried after `RETENTION` still loses the merge to every newer edit.

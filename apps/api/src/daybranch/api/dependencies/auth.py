@@ -12,7 +12,7 @@ from daybranch.api.dependencies.common import (
     open_session,
 )
 from daybranch.auth.sessions import Identity, authenticate_token, load_auth_session
-from daybranch.models.auth_session import AuthSession
+from daybranch.models.unsynced.auth_session import AuthSession
 from daybranch.models.user import User
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]

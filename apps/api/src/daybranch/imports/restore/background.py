@@ -26,7 +26,7 @@ from daybranch.imports.restore.progress import Progress
 from daybranch.imports.restore.service import restore_export
 from daybranch.imports.schemas import ImportResult
 from daybranch.models.base import Fields
-from daybranch.models.restore import Restore, RestoreStatus
+from daybranch.models.unsynced.restore import Restore, RestoreStatus
 from daybranch.models.user import User
 from daybranch.scheduler.runner import JobContext
 from daybranch.storage.errors import is_disk_full_error

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from daybranch.models.restore import RestoreStatus
+from daybranch.models.unsynced.restore import RestoreStatus
 
 
 @dataclass

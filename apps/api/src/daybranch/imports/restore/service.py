@@ -20,7 +20,7 @@ from daybranch.imports.restore.reader import read_export
 from daybranch.imports.restore.state import VersionContent
 from daybranch.imports.restore.writer import write_restore_plan
 from daybranch.imports.schemas import ImportResult
-from daybranch.models.restore import RestoreStatus
+from daybranch.models.unsynced.restore import RestoreStatus
 from daybranch.models.user import User
 from daybranch.schemas.limits import MAX_FILE_BYTES, get_limits
 from daybranch.schemas.sync import TableName

@@ -15,7 +15,7 @@ from daybranch.imports.plan_writer import store_links
 from daybranch.imports.restore.plan import RestorePlan
 from daybranch.imports.restore.progress import Progress
 from daybranch.models.base import Fields, SyncedModel
-from daybranch.models.restore import RestoreStatus
+from daybranch.models.unsynced.restore import RestoreStatus
 from daybranch.tasks.blocks import update_block_titles
 
 

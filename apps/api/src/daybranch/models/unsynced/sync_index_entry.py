@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.db.base import Base
-from daybranch.models.row_usage import UsageCategory
+from daybranch.models.unsynced.row_usage import UsageCategory
 
 
 class SyncIndexEntry(Base):

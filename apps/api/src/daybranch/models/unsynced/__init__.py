@@ -1,0 +1,1 @@
+"""The tables that devices never pull."""
