@@ -13,7 +13,7 @@ class Edit(Generic[ModelT]):
     """A change that has been merged with its row but not yet written to it."""
 
     row: ModelT
-    """The row before the change. A new row already holds `payload` and its defaults."""
+    """The row before the change. A new row already contains `payload` and its defaults."""
     is_new: bool
     updated_at: datetime
     payload: Fields

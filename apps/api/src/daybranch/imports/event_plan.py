@@ -95,7 +95,7 @@ def _remove_other_rows(kept_ids: set[UUID], plan: TablePlan) -> None:
 
 
 def _exclude_from_splits(row: Fields, starts: list[datetime], plan: TablePlan) -> None:
-    """After an edit of "This and following", other rows hold the later occurrences of `row`."""
+    """After an edit of "This and following", other rows store the later occurrences of `row`."""
     for split_id in row["split_ids"]:
         if split_row := plan.stored_rows.get(split_id):
             _add_exclusions(split_row, starts, plan)

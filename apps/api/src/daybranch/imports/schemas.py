@@ -47,7 +47,7 @@ class OpenTaskLimitNotice(ApiModel):
 
 
 class StorageLimitName(StrEnum):
-    """The value is the field of the user row that holds the limit."""
+    """The value is the field of the user row that stores the limit."""
 
     FILES = "storageLimitBytes"
     ROWS = "rowLimit"

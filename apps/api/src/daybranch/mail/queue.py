@@ -18,7 +18,7 @@ from daybranch.models.unsynced.queued_mail import QueuedMail
 RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (10, 30, 60, 120, 300, 900)]
 RETRY_PERIOD = timedelta(days=3)
 ATTEMPT_TIMEOUT = timedelta(seconds=60)
-# After this time, another process takes over the e-mail of one that ended during an attempt.
+# After this time, another process retries an e-mail whose sending process has exited.
 LEASE_DURATION = ATTEMPT_TIMEOUT + timedelta(seconds=30)
 
 logger = structlog.get_logger()

@@ -31,7 +31,7 @@ class DiaryEntry(NotesModel):
     """Null if the entry counts under its task's context. `contact_id` works the same way."""
     contact_id: Mapped[UUID | None] = build_reference_column("contacts", on_delete="SET NULL")
     copied_field_names: Mapped[list[str]] = mapped_column(default=list)
-    """Those of `context_id` and `contact_id` that hold a value of the deleted task."""
+    """Those of `context_id` and `contact_id` that were copied from the deleted task."""
     start: Mapped[datetime]
     end: Mapped[datetime]
     is_estimated: Mapped[bool] = mapped_column(default=False)

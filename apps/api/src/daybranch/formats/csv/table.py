@@ -131,7 +131,7 @@ def _iterate_headers(records: Sequence[Record], layouts: Sequence[CsvLayout]) ->
 
 
 def _ends_with_totals(records: Sequence[Record]) -> bool:
-    """Returns whether the last record is labelled as a total and holds the sum of a column."""
+    """Returns whether the last record is labelled as a total and contains a column's sum."""
     if len(records) < 3 or normalize_keyword(records[-1].values[0]) not in _TOTAL_LABELS:
         return False
     for *texts, last_text in zip(*(record.values for record in records), strict=False):

@@ -42,7 +42,7 @@ def split_time_of_day(text: str) -> tuple[str, time | None]:
 
 @lru_cache(maxsize=4096)
 def parse_time_of_day(text: str) -> time | None:
-    """Parses a cell that holds only a wall-clock time, or a spreadsheet's fraction of a day."""
+    """Parses a cell that contains only a wall-clock time, or a spreadsheet's fraction of a day."""
     if (fraction := parse_number(text)) is not None and 0 <= fraction < 1:
         return time(*divmod(round(fraction * MINUTES_PER_DAY) % MINUTES_PER_DAY, 60))
     date_text, time_of_day = split_time_of_day(f"at {text}")

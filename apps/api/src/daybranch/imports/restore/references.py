@@ -1,4 +1,4 @@
-"""Finds the fields of a table that hold the id of another row."""
+"""Finds the fields of a table that reference another row."""
 
 from collections.abc import Iterator
 from functools import cache

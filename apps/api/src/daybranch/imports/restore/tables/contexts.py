@@ -45,7 +45,7 @@ class ContextRestore(TreeRestore):
         return super().build_fields(row)
 
     def _match_by_path(self) -> None:
-        # Each pair holds the id of one context in the export and in the account.
+        # Each pair contains the id of one context in the export and in the account.
         id_pairs: list[tuple[UUID | None, UUID | None]] = [(None, None)]
         new_rows_by_parent: defaultdict[UUID | None, list[Fields]] = defaultdict(list)
         for row in self.state.export.iterate_rows(self.schema):
