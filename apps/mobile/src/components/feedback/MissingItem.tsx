@@ -6,17 +6,15 @@ import { navigateBack } from "@/platform/navigation";
 
 import { EmptyState } from "./EmptyState";
 
-type MissingItemProps = { title?: string; message?: string; action?: LabeledAction };
-
 /** The content of a detail screen whose item no longer exists. */
-export function MissingItem({ title, message, action }: MissingItemProps): ReactElement {
+export function MissingItem({ action }: { action?: LabeledAction }): ReactElement {
   const translate = useTranslate();
   return (
     <EmptyState
       icon="help-circle-outline"
       iconColor="textSecondary"
-      title={title ?? translate("common.missingTitle")}
-      message={message ?? translate("common.missingMessage")}
+      title={translate("common.missingTitle")}
+      message={translate("common.missingMessage")}
       action={action ?? { label: translate("common.goBack"), onPress: navigateBack }}
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import { View } from "react-native";
 
 import { IconButton } from "@/components/buttons/IconButton";
 import { Icon } from "@/components/primitives/Icon";
@@ -13,14 +13,13 @@ type SearchFieldProps = Omit<TextInputProps, "style"> & {
   onChangeText: (text: string) => void;
   /** Also the accessible name. */
   placeholder: string;
-  style?: StyleProp<ViewStyle>;
 };
 
-export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField(inputProps: SearchFieldProps): ReactElement {
   const translate = useTranslate();
   const styles = useStyles();
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       <Icon name="search-outline" size={sizes.iconMedium} />
       <TextInput
         role="searchbox"

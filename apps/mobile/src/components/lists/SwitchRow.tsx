@@ -7,7 +7,7 @@ import { ListRow, type ListRowProps } from "./ListRow";
 
 type SwitchRowProps = Pick<
   ListRowProps,
-  "subtitle" | "icon" | "iconColor" | "hasSeparator" | "disabled" | "style" | "onPress"
+  "subtitle" | "icon" | "iconColor" | "hasSeparator" | "style" | "onPress"
 > & {
   title: string;
   value: boolean;
@@ -22,7 +22,6 @@ export function SwitchRow({
   title,
   value,
   onValueChange,
-  disabled,
   ...rowProps
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
@@ -47,7 +46,6 @@ export function SwitchRow({
           accessibilityLabel={title}
           value={pendingValue ?? value}
           onValueChange={changeValue}
-          disabled={disabled}
           trackColor={{ false: colors.outline, true: colors.primary }}
           style={styles.switch}
           {...THUMB_COLORS}

@@ -3,7 +3,6 @@ import { createContext, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 
 import type { ApiClient } from "@/api/client";
-import type { AuthSession } from "@/data/account/auth-session";
 import type { User } from "@/domain/tables/rows";
 import { useRequiredContext } from "@/lib/use-required-context";
 
@@ -19,17 +18,8 @@ export function useAuthState(): AuthState {
   return useStore(useAuthStore().state);
 }
 
-/** Returns null without a session. */
-export function useAuthSession(): AuthSession | null {
-  return useAuthState().account?.session ?? null;
-}
-
-export function useAuthControls(): Pick<AuthStore, "startSession" | "signOut"> {
-  const authStore = useAuthStore();
-  return {
-    startSession: (response) => authStore.startSession(response),
-    signOut: () => authStore.signOut(),
-  };
+export function useIsSignedIn(): boolean {
+  return useAuthState().account !== null;
 }
 
 /** Returns a client that sends the session's token, if there is a session. */

@@ -1,7 +1,7 @@
 import { compact } from "es-toolkit";
 
 import { useDialog } from "@/components/dialogs/use-dialog";
-import { useAuthControls } from "@/data/auth/hooks";
+import { useAuthStore } from "@/data/auth/hooks";
 import { useSyncStatus } from "@/data/hooks/sync";
 import { usePendingUploads } from "@/data/hooks/uploads";
 import { useTranslate } from "@/i18n";
@@ -10,7 +10,7 @@ import { useTranslate } from "@/i18n";
 export function useSignOut(): () => Promise<void> {
   const translate = useTranslate();
   const dialog = useDialog();
-  const { signOut } = useAuthControls();
+  const authStore = useAuthStore();
   const pendingCount = useSyncStatus("pendingCount");
   const rejectedCount = useSyncStatus("rejectedCount");
   const unreadableChangeCount = useSyncStatus("unreadableChangeCount");
@@ -29,7 +29,7 @@ export function useSignOut(): () => Promise<void> {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await signOut();
+      await authStore.signOut();
     }
   };
 }

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { useAuthSession } from "@/data/auth/hooks";
+import { useIsSignedIn } from "@/data/auth/hooks";
 import { useServices } from "@/services/provider";
 
 import { clearDisplays } from "./system-displays";
@@ -8,7 +8,7 @@ import { clearDisplays } from "./system-displays";
 /** Empties the displays at sign-out, and gives the widgets their first content after installation. */
 export function useSignedOutDisplays(): void {
   const services = useServices();
-  const isSignedIn = useAuthSession() !== null;
+  const isSignedIn = useIsSignedIn();
   useEffect(() => {
     if (!isSignedIn) {
       void clearDisplays(services);

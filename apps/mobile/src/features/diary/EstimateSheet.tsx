@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect } from "react";
-import { useShallow } from "zustand/react/shallow";
 
 import { Sheet } from "@/components/overlays/Sheet";
 import { useTableSelector } from "@/data/hooks/rows";
@@ -14,12 +13,10 @@ import { useConfirmAllAction } from "./use-confirm-all-action";
 export function EstimateSheet(): ReactElement {
   const translate = useTranslate();
   const { entryIds } = useEstimateSheet();
-  const entries = useTableSelector(
-    useShallow(({ diaryEntries }) =>
-      entryIds
-        .flatMap((entryId) => findActiveRow(diaryEntries, entryId) ?? [])
-        .filter((entry) => entry.isEstimated),
-    ),
+  const entries = useTableSelector(({ diaryEntries }) =>
+    entryIds
+      .flatMap((entryId) => findActiveRow(diaryEntries, entryId) ?? [])
+      .filter((entry) => entry.isEstimated),
   );
   const confirmAllAction = useConfirmAllAction(entries);
   const isOpen = entries.length > 0;

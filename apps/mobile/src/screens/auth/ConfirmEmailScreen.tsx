@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
 import { unwrapResponse } from "@/api/client";
-import { useApiClient, useAuthSession, useOptionalUser } from "@/data/auth/hooks";
+import { useApiClient, useIsSignedIn, useOptionalUser } from "@/data/auth/hooks";
 import { isTrialAvailable } from "@/features/account/trial";
 import { hasErrorCode } from "@/features/errors/error-code";
 import { SubmitButton } from "@/features/errors/SubmitButton";
@@ -16,7 +16,7 @@ import { OpenAppButton } from "./OpenAppButton";
 export function ConfirmEmailScreen({ token }: { token: string }): ReactElement {
   const translate = useTranslate();
   const api = useApiClient();
-  const session = useAuthSession();
+  const isSignedIn = useIsSignedIn();
   const user = useOptionalUser();
   const {
     mutate,
@@ -52,7 +52,7 @@ export function ConfirmEmailScreen({ token }: { token: string }): ReactElement {
       />
     );
   }
-  if (!session || password || hasErrorCode(error, "wrong_password")) {
+  if (!isSignedIn || password || hasErrorCode(error, "wrong_password")) {
     return (
       <ConfirmPasswordForm
         isPending={isPending}

@@ -4,7 +4,7 @@ import { useForm } from "react-hook-form";
 
 import { Button } from "@/components/buttons/Button";
 import { Text } from "@/components/primitives/Text";
-import { useAuthSession } from "@/data/auth/hooks";
+import { useIsSignedIn } from "@/data/auth/hooks";
 import { PasswordField } from "@/features/account/PasswordField";
 import { useFieldErrors } from "@/features/account/use-field-errors";
 import { SubmitButton } from "@/features/errors/SubmitButton";
@@ -25,7 +25,7 @@ export function ConfirmPasswordForm({
   onSubmit,
 }: ConfirmPasswordFormProps): ReactElement {
   const translate = useTranslate();
-  const hasOtherSession = useAuthSession() !== null;
+  const hasOtherSession = useIsSignedIn();
   const { control, handleSubmit } = useForm({ defaultValues: { password: "" } });
   const { passwordError, formError } = useFieldErrors(error);
   const submitForm = handleSubmit(({ password }) => onSubmit(password));

@@ -2,17 +2,17 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/buttons/Button";
-import { useAuthSession } from "@/data/auth/hooks";
+import { useIsSignedIn } from "@/data/auth/hooks";
 import { useTranslate } from "@/i18n";
 
 /** Leaves a screen that an e-mail link opened, with or without a session. */
 export function OpenAppButton(): ReactElement {
   const translate = useTranslate();
-  const session = useAuthSession();
+  const isSignedIn = useIsSignedIn();
   return (
     <Button
       label={translate("auth.openApp")}
-      onPress={() => router.dismissTo(session ? "/" : "/sign-in")}
+      onPress={() => router.dismissTo(isSignedIn ? "/" : "/sign-in")}
     />
   );
 }

@@ -5,7 +5,7 @@ import { useForm } from "react-hook-form";
 
 import { unwrapResponse } from "@/api/client";
 import { Button } from "@/components/buttons/Button";
-import { useApiClient, useAuthControls, useAuthSession } from "@/data/auth/hooks";
+import { useApiClient, useAuthStore, useIsSignedIn } from "@/data/auth/hooks";
 import { PasswordField } from "@/features/account/PasswordField";
 import { hasErrorCode } from "@/features/errors/error-code";
 import { SubmitButton } from "@/features/errors/SubmitButton";
@@ -17,14 +17,14 @@ import { OpenAppButton } from "./OpenAppButton";
 export function ResetPasswordScreen({ token }: { token: string }): ReactElement {
   const translate = useTranslate();
   const api = useApiClient();
-  const session = useAuthSession();
-  const { startSession } = useAuthControls();
+  const isSignedIn = useIsSignedIn();
+  const authStore = useAuthStore();
   const { control, handleSubmit } = useForm({ defaultValues: { password: "" } });
 
   const { mutate, isPending, isSuccess, error } = useMutation({
     mutationFn: async (password: string) => {
       const request = api.POST("/auth/reset-password", { body: { token, password } });
-      await startSession(await unwrapResponse(request));
+      await authStore.startSession(await unwrapResponse(request));
     },
   });
   const submitForm = handleSubmit(({ password }) => mutate(password));
@@ -40,7 +40,7 @@ export function ResetPasswordScreen({ token }: { token: string }): ReactElement 
         title={translate("auth.invalidLinkTitle")}
         message={translate("auth.reset.invalidMessage")}
         footer={
-          session ? (
+          isSignedIn ? (
             <OpenAppButton />
           ) : (
             <Button

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
 import { unwrapResponse } from "@/api/client";
-import { useApiClient, useAuthControls, useAuthState } from "@/data/auth/hooks";
+import { useApiClient, useAuthState, useAuthStore } from "@/data/auth/hooks";
 import type { Schemas } from "@/domain/tables/rows";
 import { EmailField } from "@/features/account/EmailField";
 import { PasswordField } from "@/features/account/PasswordField";
@@ -23,7 +23,7 @@ export function SignInScreen(): ReactElement {
 function SignInForm(): ReactElement {
   const translate = useTranslate();
   const api = useApiClient();
-  const { startSession } = useAuthControls();
+  const authStore = useAuthStore();
   const { expiredEmail } = useAuthState();
   const { control, handleSubmit, getValues, setFocus } = useForm({
     defaultValues: { email: expiredEmail ?? "", password: "" },
@@ -31,7 +31,7 @@ function SignInForm(): ReactElement {
 
   const { mutate, isPending, error } = useMutation({
     mutationFn: async (body: Schemas["SignInRequest"]) =>
-      startSession(await unwrapResponse(api.POST("/auth/signin", { body }))),
+      authStore.startSession(await unwrapResponse(api.POST("/auth/signin", { body }))),
   });
   const submitForm = handleSubmit((values) => mutate(values));
   const isMismatch = hasErrorCode(error, "invalid_credentials");

@@ -6,7 +6,7 @@ import { useForm } from "react-hook-form";
 import { unwrapResponse } from "@/api/client";
 import { FormTextField } from "@/components/inputs/FormTextField";
 import { useToast } from "@/components/toasts/use-toast";
-import { useApiClient, useAuthControls } from "@/data/auth/hooks";
+import { useApiClient, useAuthStore } from "@/data/auth/hooks";
 import { MAX_DISPLAY_NAME_LENGTH } from "@/domain/tables/field-limits";
 import type { Schemas } from "@/domain/tables/rows";
 import { EmailField } from "@/features/account/EmailField";
@@ -25,14 +25,14 @@ export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactE
   const { showToast } = useToast();
   const showSetupCard = useShowSetupCard();
   const api = useApiClient();
-  const { startSession } = useAuthControls();
+  const authStore = useAuthStore();
   const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { displayName: "", email: initialEmail, password: "" },
   });
 
   const { mutate, isPending, error } = useMutation({
     mutationFn: async (body: Schemas["SignUpRequest"]) =>
-      startSession(await unwrapResponse(api.POST("/auth/signup", { body }))),
+      authStore.startSession(await unwrapResponse(api.POST("/auth/signup", { body }))),
     onSuccess: () => {
       showSetupCard();
       showToast({ message: translate("auth.signUp.confirmHint") });

@@ -1,4 +1,4 @@
-import { type ApiClient, unwrapResponse } from "@/api/client";
+import { unwrapResponse } from "@/api/client";
 import type { Account } from "@/data/account/account";
 import type { Schemas } from "@/domain/tables/rows";
 
@@ -10,10 +10,7 @@ export type Omissions = {
   unsavedChangeCount: number;
 };
 
-export async function findOmissions(
-  api: ApiClient,
-  { store, uploadQueue }: Account,
-): Promise<Omissions> {
+export async function findOmissions({ api, store, uploadQueue }: Account): Promise<Omissions> {
   return {
     // A failed check must not prevent the export, whose archive lists the same files.
     missingFiles: await unwrapResponse(api.GET("/export/missing-files")).catch(() => null),

@@ -1,10 +1,8 @@
 import { useState } from "react";
 
 import { useAccount } from "@/data/account/account-context";
-import { useApiClient } from "@/data/auth/hooks";
 import { useToday } from "@/data/hooks/clock";
 import { useSyncControls } from "@/data/hooks/sync";
-import { useFileClient } from "@/data/hooks/use-file-client";
 import { type Download, useDownload } from "@/features/files/use-download";
 import { shareFile } from "@/platform/files/share-file";
 
@@ -19,11 +17,9 @@ type AccountExport = Pick<Download, "isRunning" | "progress" | "error"> & {
 
 /** Downloads the account's archive and passes it to the share sheet. */
 export function useExport(): AccountExport {
-  const api = useApiClient();
   const account = useAccount();
   const [omissions, setOmissions] = useState<Omissions | null>(null);
   const { syncNow } = useSyncControls();
-  const fileClient = useFileClient();
   const fileName = `daybranch-${useToday()}.zip`;
   const { startDownload, cancelDownload, ...downloadState } = useDownload();
 
@@ -33,8 +29,8 @@ export function useExport(): AccountExport {
       getUri: async (controls) => {
         // The server builds the archive, so the queued changes are pushed first.
         await syncNow();
-        const currentOmissions = await findOmissions(api, account);
-        const uri = await fileClient.download("/export", fileName, controls);
+        const currentOmissions = await findOmissions(account);
+        const uri = await account.fileClient.download("/export", fileName, controls);
         setOmissions(currentOmissions);
         return uri;
       },

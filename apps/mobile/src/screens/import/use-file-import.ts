@@ -7,10 +7,9 @@ import {
 import { useState } from "react";
 
 import { ApiError } from "@/api/errors";
-import { useApiClient } from "@/data/auth/hooks";
+import { useAccount } from "@/data/account/account-context";
 import { useCurrentUser } from "@/data/hooks/rows";
 import { useSyncControls } from "@/data/hooks/sync";
-import { useFileClient } from "@/data/hooks/use-file-client";
 import type { Schemas } from "@/domain/tables/rows";
 import type { LocalFile, TransferProgress } from "@/platform/files/types";
 
@@ -34,9 +33,8 @@ type FileImport = {
 
 /** Previews `file` at once, and imports it on `commit.mutate()`. */
 export function useFileImport(file: LocalFile): FileImport {
-  const api = useApiClient();
+  const { api, fileClient } = useAccount();
   const { maxExportBytes } = useCurrentUser();
-  const fileClient = useFileClient();
   const { syncNow } = useSyncControls();
   const [uploadProgress, setUploadProgress] = useState<TransferProgress | null>(null);
   const [restore, setRestore] = useState<Restore | null>(null);

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { useToast } from "@/components/toasts/use-toast";
-import { useAuthSession } from "@/data/auth/hooks";
+import { useIsSignedIn } from "@/data/auth/hooks";
 import { type LinkRequest, openLinkRequest } from "@/features/link-requests/link-request";
 import { useTranslate } from "@/i18n";
 import { useTheme } from "@/theme";
@@ -16,7 +16,7 @@ export function LinkScreen({ readRequest }: LinkScreenProps): ReactElement {
   const { colors } = useTheme();
   const { showToast } = useToast();
   const navigation = useNavigation();
-  const isSignedIn = useAuthSession() !== null;
+  const isSignedIn = useIsSignedIn();
 
   function leaveScreen(): void {
     if (router.canGoBack()) {

@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { StackScreen } from "@/components/layout/StackScreen";
-import { useAuthSession } from "@/data/auth/hooks";
+import { useIsSignedIn } from "@/data/auth/hooks";
 import { useTranslate } from "@/i18n";
 
 export function NotFoundScreen(): ReactElement {
   const translate = useTranslate();
-  const homePath = useAuthSession() ? "/" : "/sign-in";
+  const homePath = useIsSignedIn() ? "/" : "/sign-in";
   return (
     <StackScreen hasHeader={false}>
       <EmptyState

@@ -1,7 +1,7 @@
 import { type Href, router, useGlobalSearchParams, useSegments } from "expo-router";
 import { useDeferredValue, useEffect, useEffectEvent, useRef } from "react";
 
-import { useAuthSession, useAuthStore, useOptionalUser } from "@/data/auth/hooks";
+import { useAuthStore, useIsSignedIn, useOptionalUser } from "@/data/auth/hooks";
 
 /** Without `userId`, the screen opens for any user. */
 type Destination = { href: Href; userId?: string };
@@ -9,7 +9,7 @@ type Destination = { href: Href; userId?: string };
 /** After Sign in, opens the screen of the link that started the app, or of the expired session. */
 export function RedirectAfterSignIn(): null {
   const authStore = useAuthStore();
-  const isSignedIn = useAuthSession() !== null;
+  const isSignedIn = useIsSignedIn();
   // Deferred like AccountStack, so that it is set in the commit that mounts the account's screens.
   const userId = useDeferredValue(useOptionalUser()?.id);
   const segments: string[] = useSegments();

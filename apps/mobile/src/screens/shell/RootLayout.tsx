@@ -9,7 +9,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "@/components/keyboard/keyboard-layout";
 import { OverlayProvider } from "@/components/layout/OverlayProvider";
 import { AuthProvider } from "@/data/auth/AuthProvider";
-import { useAuthSession, useAuthState } from "@/data/auth/hooks";
+import { useAuthState, useIsSignedIn } from "@/data/auth/hooks";
 import { createQueryClient } from "@/data/cache/query-client";
 import { useSignedOutDisplays } from "@/features/background/use-signed-out-displays";
 import { WebShell } from "@/screens/web-shell/WebShell";
@@ -42,7 +42,7 @@ export function RootLayout(): ReactElement {
 }
 
 function RootStack(): ReactElement {
-  const isSignedIn = useAuthSession() !== null;
+  const isSignedIn = useIsSignedIn();
   const { hasSignedIn } = useAuthState();
   const [launchPathname] = useState(usePathname());
   // A link to any other screen comes from an account, so it leads directly to Sign in.

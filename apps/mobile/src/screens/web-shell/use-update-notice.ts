@@ -2,7 +2,7 @@ import { reloadAppAsync } from "expo";
 import { useEffect } from "react";
 
 import { useToast } from "@/components/toasts/use-toast";
-import { useAuthSession } from "@/data/auth/hooks";
+import { useIsSignedIn } from "@/data/auth/hooks";
 import { useTranslate } from "@/i18n";
 import { subscribeToUpdates } from "@/platform/browser/app-updates";
 
@@ -10,7 +10,7 @@ import { subscribeToUpdates } from "@/platform/browser/app-updates";
 export function useUpdateNotice(): void {
   const translate = useTranslate();
   const { showToast } = useToast();
-  const isSignedIn = useAuthSession() !== null;
+  const isSignedIn = useIsSignedIn();
   useEffect(() => {
     if (!isSignedIn) {
       return;
