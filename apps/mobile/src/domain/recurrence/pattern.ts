@@ -3,11 +3,10 @@
 import { memoize } from "es-toolkit";
 import { Frequency, type Options, RRule } from "rrule";
 
-import { DAYS_PER_WEEK, MS_PER_DAY, type TimeRange } from "@/lib/time";
+import { DAYS_PER_WEEK, MONTHS_PER_YEAR, MS_PER_DAY, type TimeRange } from "@/lib/time";
 
 import type { ParsedRule } from "./rule";
 
-const MONTHS_PER_YEAR = 12;
 const MS_PER_WEEK = DAYS_PER_WEEK * MS_PER_DAY;
 const REFERENCE_SUNDAY_MS = Date.UTC(2000, 0, 2);
 

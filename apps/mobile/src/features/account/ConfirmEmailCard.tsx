@@ -8,7 +8,7 @@ import { NoticeCard } from "@/components/feedback/NoticeCard";
 import { useToast } from "@/components/toasts/use-toast";
 import { useApiClient } from "@/data/auth/hooks";
 import { useCurrentUser } from "@/data/hooks/rows";
-import { useDescribeError } from "@/features/errors/use-describe-error";
+import { useShowErrorToast } from "@/features/errors/use-show-error-toast";
 import { type MessageKey, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
@@ -22,7 +22,7 @@ type ConfirmEmailCardProps = {
 /** Renders nothing once the address is confirmed. */
 export function ConfirmEmailCard({ messageKey }: ConfirmEmailCardProps): ReactElement | null {
   const translate = useTranslate();
-  const describeError = useDescribeError();
+  const showErrorToast = useShowErrorToast();
   const { showToast } = useToast();
   const api = useApiClient();
   const user = useCurrentUser();
@@ -34,7 +34,7 @@ export function ConfirmEmailCard({ messageKey }: ConfirmEmailCardProps): ReactEl
   const resend = useMutation({
     mutationFn: () => unwrapResponse(api.POST("/auth/resend-confirmation")),
     onSuccess: () => showToast({ message: translate("auth.confirm.resent", { email }) }),
-    onError: (error) => showToast({ message: describeError(error) }),
+    onError: showErrorToast,
   });
 
   if (emailConfirmed) {

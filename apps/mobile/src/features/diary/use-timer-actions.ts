@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_INTERVAL_MS } from "@/components/buttons/use-double-tap-guard";
 import { useAccount } from "@/data/account/account-context";
 import type { RowChange } from "@/domain/changes/changes";
 import { findLoggedEntry } from "@/domain/diary/automatic-entries";
@@ -15,9 +16,6 @@ type TimerActions = {
   continueEntry: (entry: DiaryEntry) => Promise<void>;
   stopTimer: () => Promise<void>;
 };
-
-/** Stop takes the place of Start, so the second tap of a double tap lands on it. */
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export function useTimerActions(): TimerActions {
   const translate = useTranslate();
@@ -56,6 +54,7 @@ export function useTimerActions(): TimerActions {
   async function stopTimer(): Promise<void> {
     const { user, nowMs } = store.getActionContext();
     const elapsedMs = nowMs - Date.parse(user.timerStartedAt ?? "");
+    // Stop replaces Start, so it receives the second tap of a double tap.
     const isDoubleTap = elapsedMs >= 0 && elapsedMs < DOUBLE_TAP_INTERVAL_MS;
     if (!isDoubleTap && (await settleLongRun())) {
       playHaptic("complete");

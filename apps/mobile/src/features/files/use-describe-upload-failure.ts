@@ -1,10 +1,12 @@
 import { useCurrentUser } from "@/data/hooks/rows";
 import type { UploadFailure } from "@/data/uploads/pending-upload";
+import { useDescribeErrorCode } from "@/features/errors/use-describe-error";
 import { useFormatters, useTranslate } from "@/i18n";
 
 /** Returns a function that formats the reason for a failed upload, including any limit. */
 export function useDescribeUploadFailure(): (failure: UploadFailure) => string {
   const translate = useTranslate();
+  const describeErrorCode = useDescribeErrorCode();
   const { formatBytes } = useFormatters();
   const { maxFileBytes, storageLimitBytes } = useCurrentUser();
 
@@ -22,7 +24,7 @@ export function useDescribeUploadFailure(): (failure: UploadFailure) => string {
       case "database_restored":
         return translate("restore.uploadNotice");
       default:
-        return translate(`errors.codes.${failure}`, { defaultValue: translate("errors.unknown") });
+        return describeErrorCode(failure);
     }
   };
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
 import { Chip } from "@/components/buttons/Chip";
-import { useConfirmDiscard } from "@/components/dialogs/use-confirm-discard";
+import { useGuardedClose } from "@/components/dialogs/use-guarded-close";
 import { FormTextField } from "@/components/inputs/FormTextField";
 import { MenuSheet } from "@/components/overlays/MenuSheet";
 import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
@@ -33,16 +33,10 @@ type RateSheetProps = SheetVisibilityProps & { filter: ReportFilter | null };
 /** Edits the hourly rate and the monthly budget of the context or contact in `filter`. */
 export function RateSheet({ isOpen, onClose, filter }: RateSheetProps): ReactElement {
   const translate = useTranslate();
-  const confirmDiscard = useConfirmDiscard();
   const row = useTableSelector((tables) => (filter ? findFilterRow(tables, filter) : undefined));
   const name = useTableSelector((tables) => (filter ? getFilterName(tables, filter) : ""));
   const [isDirty, setIsDirty] = useState(false);
-
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
+  const requestClose = useGuardedClose(isDirty, onClose);
 
   return (
     <Sheet

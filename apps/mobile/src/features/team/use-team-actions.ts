@@ -5,7 +5,7 @@ import { useToast } from "@/components/toasts/use-toast";
 import { useTeamRequests } from "@/data/hooks/use-team-requests";
 import type { Team, TeamMember } from "@/domain/tables/rows";
 import { getMemberName } from "@/domain/team/teams";
-import { useDescribeError } from "@/features/errors/use-describe-error";
+import { useShowErrorToast } from "@/features/errors/use-show-error-toast";
 import { useTranslate } from "@/i18n";
 
 type DirectAction = "join" | "decline" | "resend";
@@ -27,7 +27,7 @@ type TeamActions = {
 
 export function useTeamActions(): TeamActions {
   const translate = useTranslate();
-  const describeError = useDescribeError();
+  const showErrorToast = useShowErrorToast();
   const dialog = useDialog();
   const { showToast } = useToast();
   const requests = useTeamRequests();
@@ -44,7 +44,7 @@ export function useTeamActions(): TeamActions {
     try {
       await mutateAsync(sendRequest);
     } catch (error) {
-      showToast({ message: describeError(error) });
+      showErrorToast(error);
       return false;
     }
     showToast({ message: translate(`team.${action}.success`, { name }) });

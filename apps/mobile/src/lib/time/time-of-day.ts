@@ -1,7 +1,6 @@
-import { MINUTES_PER_HOUR } from "./units";
+import { HOURS_PER_HALF_DAY, MINUTES_PER_HOUR } from "./units";
 
 const TIME_PATTERN = /^(\d\d?)[:.,h ]?([0-5]\d)?\s*(?:([ap])\.?\s*(?:m\.?)?|h|uhr)?$/;
-const HOURS_PER_HALF_DAY = 12;
 
 /** With no other sign, 7 to 11 are in the morning and 12 to 6 in the afternoon. */
 export const DEFAULT_EARLIEST_HOUR = 7;

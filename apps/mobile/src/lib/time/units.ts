@@ -4,4 +4,6 @@ export const MINUTES_PER_HOUR = 60;
 export const MS_PER_HOUR = MINUTES_PER_HOUR * MS_PER_MINUTE;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
+export const HOURS_PER_HALF_DAY = 12;
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;

@@ -12,7 +12,7 @@ import { useToast } from "@/components/toasts/use-toast";
 import { useApiClient } from "@/data/auth/hooks";
 import { useCurrentUser } from "@/data/hooks/rows";
 import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
-import { useDescribeError } from "@/features/errors/use-describe-error";
+import { useShowErrorToast } from "@/features/errors/use-show-error-toast";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
@@ -53,14 +53,14 @@ export function AccountScreen(): ReactElement {
 
 function SignOutOthersRow(): ReactElement {
   const translate = useTranslate();
-  const describeError = useDescribeError();
+  const showErrorToast = useShowErrorToast();
   const dialog = useDialog();
   const { showToast } = useToast();
   const api = useApiClient();
   const { mutate, isPending } = useMutation({
     mutationFn: () => unwrapResponse(api.POST("/account/signout-others")),
     onSuccess: () => showToast({ message: translate("account.otherDevices.done") }),
-    onError: (error) => showToast({ message: describeError(error) }),
+    onError: showErrorToast,
   });
 
   async function confirmSignOut(): Promise<void> {

@@ -2,12 +2,11 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useForm, useFormState } from "react-hook-form";
 
-import { unwrapResponse } from "@/api/client";
 import { FormScreen } from "@/components/layout/FormScreen";
 import { Text } from "@/components/primitives/Text";
 import { useApiClient } from "@/data/auth/hooks";
 import { useCurrentUser } from "@/data/hooks/rows";
-import { useSyncControls } from "@/data/hooks/sync";
+import { useSendRequestAndSync } from "@/data/hooks/use-send-request-and-sync";
 import type { Schemas } from "@/domain/tables/rows";
 import { EmailField } from "@/features/account/EmailField";
 import { PasswordField } from "@/features/account/PasswordField";
@@ -20,7 +19,7 @@ import { useTranslate } from "@/i18n";
 export function ChangeEmailScreen(): ReactElement {
   const translate = useTranslate();
   const api = useApiClient();
-  const { syncNow } = useSyncControls();
+  const sendRequestAndSync = useSendRequestAndSync();
   const user = useCurrentUser();
   const form = useForm({
     // An unconfirmed address is prefilled, because it usually contains only a typo.
@@ -32,8 +31,7 @@ export function ChangeEmailScreen(): ReactElement {
 
   const { mutate, isPending, error } = useMutation({
     mutationFn: (body: Schemas["ChangeEmailRequest"]) =>
-      unwrapResponse(api.POST("/account/email", { body })),
-    onSuccess: syncNow,
+      sendRequestAndSync(api.POST("/account/email", { body })),
   });
   const { passwordError, emailError, formError } = useFieldErrors(error);
   const submitForm = handleSubmit(({ newEmail, currentPassword }) => {

@@ -12,7 +12,7 @@ import type { Schemas } from "@/domain/tables/rows";
 import { EmailField } from "@/features/account/EmailField";
 import { PasswordField } from "@/features/account/PasswordField";
 import { PrivacyPolicyLink } from "@/features/account/PrivacyPolicyLink";
-import { hasErrorCode } from "@/features/errors/error-code";
+import { useFieldErrors } from "@/features/account/use-field-errors";
 import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useShowSetupCard } from "@/features/onboarding/setup-preference";
 import { getDeviceLocaleSettings, useTranslate } from "@/i18n";
@@ -45,7 +45,7 @@ export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactE
       displayName: displayName.trim() || null,
     }),
   );
-  const isEmailTaken = hasErrorCode(error, "email_taken");
+  const { emailError, formError } = useFieldErrors(error);
 
   return (
     <AuthLayout
@@ -56,7 +56,7 @@ export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactE
           <SubmitButton
             label={translate("auth.signUp.submit")}
             isPending={isPending}
-            error={isEmailTaken ? null : error}
+            error={formError}
             onPress={submitForm}
           />
           <AuthSwitchLink
@@ -83,7 +83,7 @@ export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactE
       <EmailField
         control={control}
         name="email"
-        error={isEmailTaken ? translate("errors.codes.email_taken") : undefined}
+        error={emailError}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus("password")}

@@ -11,7 +11,8 @@ import { useToast } from "@/components/toasts/use-toast";
 import { useNowMs } from "@/data/hooks/clock";
 import { useSubscriptionRequests } from "@/data/hooks/use-subscription-requests";
 import type { OutsideCalendar } from "@/domain/tables/rows";
-import { useDescribeError, useDescribeErrorCode } from "@/features/errors/use-describe-error";
+import { useDescribeErrorCode } from "@/features/errors/use-describe-error";
+import { useShowErrorToast } from "@/features/errors/use-show-error-toast";
 import { useFormatters, useTranslate } from "@/i18n";
 import { navigateBack } from "@/platform/navigation";
 import { spacing, useTheme } from "@/theme";
@@ -21,7 +22,7 @@ type SubscriptionProps = { subscription: OutsideCalendar };
 /** The state of a subscription's refreshes, and the actions that need a connection. */
 export function SubscriptionSection({ subscription }: SubscriptionProps): ReactElement {
   const translate = useTranslate();
-  const describeError = useDescribeError();
+  const showErrorToast = useShowErrorToast();
   const describeErrorCode = useDescribeErrorCode();
   const dialog = useDialog();
   const { colors } = useTheme();
@@ -29,10 +30,9 @@ export function SubscriptionSection({ subscription }: SubscriptionProps): ReactE
   const { refreshSubscription, removeSubscription } = useSubscriptionRequests();
   const { id, name, host } = subscription;
 
-  const onError = (error: Error): void => showToast({ message: describeError(error) });
   const refresh = useMutation({
     mutationFn: refreshSubscription,
-    onError,
+    onError: showErrorToast,
     onSuccess: ({ errorCode }) =>
       showToast({
         message: errorCode ? describeErrorCode(errorCode) : translate("calendars.upToDate"),
@@ -40,7 +40,7 @@ export function SubscriptionSection({ subscription }: SubscriptionProps): ReactE
   });
   const removal = useMutation({
     mutationFn: removeSubscription,
-    onError,
+    onError: showErrorToast,
     onSuccess: () => showToast({ message: translate("calendars.removed", { name }) }),
   });
 

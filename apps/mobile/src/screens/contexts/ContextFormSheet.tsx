@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import { Controller, useForm, useFormState } from "react-hook-form";
 
 import { Button } from "@/components/buttons/Button";
-import { useConfirmDiscard } from "@/components/dialogs/use-confirm-discard";
+import { useGuardedClose } from "@/components/dialogs/use-guarded-close";
 import { FormTextField } from "@/components/inputs/FormTextField";
 import { Sheet } from "@/components/overlays/Sheet";
 import { SheetForm } from "@/components/overlays/SheetForm";
@@ -35,14 +35,8 @@ type ContextFormProps = {
 
 export function ContextFormSheet({ target, onClose }: ContextFormSheetProps): ReactElement {
   const translate = useTranslate();
-  const confirmDiscard = useConfirmDiscard();
   const [isDirty, setIsDirty] = useState(false);
-
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
+  const requestClose = useGuardedClose(isDirty, onClose);
 
   return (
     <Sheet isOpen={target !== null} onClose={requestClose} title={getFormTitle(target, translate)}>

@@ -1,33 +1,29 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { unwrapResponse } from "@/api/client";
 import { useDialog } from "@/components/dialogs/use-dialog";
-import { useToast } from "@/components/toasts/use-toast";
 import { useApiClient } from "@/data/auth/hooks";
-import { useSyncControls } from "@/data/hooks/sync";
+import { useSendRequestAndSync } from "@/data/hooks/use-send-request-and-sync";
 import type { FileVersion } from "@/domain/tables/rows";
-import { useDescribeError } from "@/features/errors/use-describe-error";
+import { useShowErrorToast } from "@/features/errors/use-show-error-toast";
 import { useFormatters, useTranslate } from "@/i18n";
 
 /** Returns a function that deletes an old version after a confirmation. It needs a connection. */
 export function useDeleteVersion(): (version: FileVersion) => Promise<void> {
   const translate = useTranslate();
   const { formatBytes } = useFormatters();
-  const describeError = useDescribeError();
+  const showErrorToast = useShowErrorToast();
   const dialog = useDialog();
-  const { showToast } = useToast();
   const api = useApiClient();
-  const { syncNow } = useSyncControls();
+  const sendRequestAndSync = useSendRequestAndSync();
 
   const { mutate } = useMutation({
     mutationFn: ({ fileId, version }: FileVersion) =>
-      unwrapResponse(
+      sendRequestAndSync(
         api.DELETE("/files/{file_id}/versions/{version_number}", {
           params: { path: { file_id: fileId, version_number: version } },
         }),
       ),
-    onSuccess: syncNow,
-    onError: (error) => showToast({ message: describeError(error) }),
+    onError: showErrorToast,
   });
 
   return async function confirmDeleteVersion(version) {

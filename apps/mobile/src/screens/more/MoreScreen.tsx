@@ -6,8 +6,8 @@ import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { TabScreen } from "@/components/layout/TabScreen";
 import { useNowMs } from "@/data/hooks/clock";
 import { usePullToRefresh, useSyncStatus } from "@/data/hooks/sync";
-import { useUploadCounts } from "@/data/hooks/uploads";
 import { ConfirmEmailCard } from "@/features/account/ConfirmEmailCard";
+import { usePendingSummary } from "@/features/sync/use-pending-summary";
 import { useFormatters, useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
@@ -45,16 +45,10 @@ function useSyncSummary(): string {
   const translate = useTranslate();
   const { formatTimeAgo } = useFormatters();
   const nowMs = useNowMs();
-  const pendingCount = useSyncStatus("pendingCount");
+  const pendingSummary = usePendingSummary();
   const lastSyncedAtMs = useSyncStatus("lastSyncedAtMs");
-  const { waitingUploadCount } = useUploadCounts();
-  if (pendingCount > 0) {
-    return translate("sync.pendingCount", { count: pendingCount });
-  }
-  if (waitingUploadCount > 0) {
-    return translate("uploads.waitingCount", { count: waitingUploadCount });
-  }
-  return translate("sync.syncedAgo", { time: formatTimeAgo(lastSyncedAtMs ?? nowMs, nowMs) });
+  const time = formatTimeAgo(lastSyncedAtMs ?? nowMs, nowMs);
+  return pendingSummary ?? translate("sync.syncedAgo", { time });
 }
 
 const styles = StyleSheet.create({

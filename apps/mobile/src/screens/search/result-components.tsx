@@ -11,6 +11,7 @@ import type { SearchedTableName } from "@/domain/search/search";
 import { FileIcon } from "@/features/files/FileIcon";
 import { useCurrentVersion } from "@/features/files/use-current-version";
 import { openEventSheet } from "@/features/navigation/event-sheet";
+import { openEntry } from "@/features/navigation/open-entry";
 import { useIsPaneTask } from "@/features/navigation/task-pane";
 import { useOpenTask } from "@/features/navigation/use-open-task";
 import { TaskCheckbox } from "@/features/tasks/TaskCheckbox";
@@ -130,7 +131,7 @@ function DiaryEntryResult({ rowId, query }: ResultProps): ReactElement | null {
       title={findExcerpt(entry.note, query) ?? entry.taskTitle ?? ""}
       details={[]}
       value={formatStartDate(Date.parse(entry.start))}
-      onPress={() => router.navigate(`/diary-entry/${rowId}`)}
+      onPress={() => openEntry(rowId)}
     />
   );
 }

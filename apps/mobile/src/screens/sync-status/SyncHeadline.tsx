@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { useSyncStatus } from "@/data/hooks/sync";
-import { useUploadCounts } from "@/data/hooks/uploads";
+import { usePendingSummary } from "@/features/sync/use-pending-summary";
 import { useSyncProblem } from "@/features/sync/use-sync-problem";
 import { useTranslate } from "@/i18n";
 
@@ -10,8 +10,7 @@ export function SyncHeadline(): ReactElement {
   const translate = useTranslate();
   const problem = useSyncProblem();
   const isOnline = useSyncStatus("isOnline");
-  const pendingCount = useSyncStatus("pendingCount");
-  const { waitingUploadCount } = useUploadCounts();
+  const pendingSummary = usePendingSummary();
   if (problem) {
     const { icon, color, title, message } = problem;
     return <EmptyState icon={icon} iconColor={color} title={title} message={message} />;
@@ -26,15 +25,11 @@ export function SyncHeadline(): ReactElement {
       />
     );
   }
-  if (pendingCount + waitingUploadCount > 0) {
+  if (pendingSummary) {
     return (
       <EmptyState
         icon="cloud-upload-outline"
-        title={
-          pendingCount > 0
-            ? translate("sync.pendingCount", { count: pendingCount })
-            : translate("uploads.waitingCount", { count: waitingUploadCount })
-        }
+        title={pendingSummary}
         message={translate("sync.pendingDetail")}
       />
     );

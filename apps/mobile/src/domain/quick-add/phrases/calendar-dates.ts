@@ -2,7 +2,7 @@ import { range } from "es-toolkit";
 
 import type { Scanner } from "@/domain/quick-add/scanner/scanner";
 import { LONGEST_MONTH_DAYS } from "@/domain/recurrence/repeat-options";
-import { type CalendarDate, getUtcDate } from "@/lib/time";
+import { type CalendarDate, getUtcDate, MONTHS_PER_YEAR } from "@/lib/time";
 
 import {
   hasReadRank,
@@ -13,7 +13,6 @@ import {
   readDigits,
   readOrdinal,
 } from "./numbers";
-import { MONTHS_PER_YEAR } from "./periods";
 import { readTimeOfDay } from "./time-ranges";
 import type { Day } from "./types";
 

@@ -1,6 +1,6 @@
 import type { Scanner } from "@/domain/quick-add/scanner/scanner";
 import type { DayPart } from "@/domain/quick-add/vocabulary/types";
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from "@/lib/time";
+import { HOURS_PER_HALF_DAY, MINUTES_PER_DAY, MINUTES_PER_HOUR } from "@/lib/time";
 
 import { isAtClockSuffix, isAtUnit, readCardinal } from "./numbers";
 import type { ClockTime } from "./types";
@@ -28,7 +28,6 @@ const DIGITS = /^(\d\d?)(?:([:.]?)([0-5]\d)(?::00)?)?$/;
 /** No date, and no decimal either in a language that writes those with a comma. */
 const DOTTED_QUARTER_HOUR = /\.(00|15|30|45)$/;
 const MINUTE_DIGITS = /^[0-5]\d$/;
-const HOURS_PER_HALF_DAY = 12;
 export const QUARTER_HOUR_MINUTES = 15;
 
 function readNamedTime(scanner: Scanner): TypedTime | undefined {

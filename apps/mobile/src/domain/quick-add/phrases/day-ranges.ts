@@ -1,5 +1,5 @@
 import type { Scanner } from "@/domain/quick-add/scanner/scanner";
-import { addDays, addMonths } from "@/lib/time";
+import { addDays, addMonths, MONTHS_PER_YEAR } from "@/lib/time";
 
 import {
   INVALID_DAY,
@@ -9,7 +9,7 @@ import {
   resolveDate,
 } from "./calendar-dates";
 import { readDay } from "./days";
-import { getDateFrom, MONTHS_PER_YEAR } from "./periods";
+import { getDateFrom } from "./periods";
 import type { Day } from "./types";
 
 /** "and" joins only consecutive days, as in "Saturday and Sunday". */

@@ -8,12 +8,11 @@ import {
   DAYS_PER_WEEK,
   getWeekStart,
   MONDAY,
+  MONTHS_PER_YEAR,
 } from "@/lib/time";
 
 import { readCardinal } from "./numbers";
 import type { Day, Period } from "./types";
-
-export const MONTHS_PER_YEAR = 12;
 
 export const PERIODS: Record<PeriodName, Period> = {
   day: { unit: "day", count: 1 },

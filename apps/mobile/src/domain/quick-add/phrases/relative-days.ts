@@ -8,6 +8,7 @@ import {
   type CalendarDate,
   getMonthStart,
   getWeekday,
+  MONTHS_PER_YEAR,
 } from "@/lib/time";
 
 import { readYear, resolveDate } from "./calendar-dates";
@@ -15,7 +16,6 @@ import {
   addPeriod,
   getUpcomingWeekday,
   getWeekdayInWeek,
-  MONTHS_PER_YEAR,
   PERIODS,
   readCount,
   readPeriod,

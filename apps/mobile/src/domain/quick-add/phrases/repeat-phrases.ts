@@ -6,11 +6,11 @@ import {
   LONGEST_MONTH_DAYS,
   WORKING_WEEKDAYS,
 } from "@/domain/recurrence/repeat-options";
-import { DAYS_PER_WEEK } from "@/lib/time";
+import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from "@/lib/time";
 
 import { readOfTheMonth } from "./days";
 import { readCardinal, readOrdinal } from "./numbers";
-import { MONTHS_PER_YEAR, PERIODS, readPeriodName } from "./periods";
+import { PERIODS, readPeriodName } from "./periods";
 import {
   readDayOfYear,
   readDaysOfMonth,

@@ -1,9 +1,4 @@
-import {
-  addPeriod,
-  getDateFrom,
-  getUpcomingWeekday,
-  MONTHS_PER_YEAR,
-} from "@/domain/quick-add/phrases/periods";
+import { addPeriod, getDateFrom, getUpcomingWeekday } from "@/domain/quick-add/phrases/periods";
 import type { PeriodUnit, RepeatLimit, RepeatPattern } from "@/domain/quick-add/phrases/types";
 import { getFirstOccurrenceDate } from "@/domain/recurrence/repeat-choices";
 import {
@@ -18,7 +13,7 @@ import {
   WEEKDAY_CODES,
 } from "@/domain/recurrence/repeat-options";
 import type { RepeatFrequency } from "@/domain/recurrence/rule";
-import { addDays, addMonths, type CalendarDate, getMonthStart } from "@/lib/time";
+import { addDays, addMonths, type CalendarDate, getMonthStart, MONTHS_PER_YEAR } from "@/lib/time";
 
 const FREQUENCIES: Record<PeriodUnit, RepeatFrequency> = {
   day: "daily",
