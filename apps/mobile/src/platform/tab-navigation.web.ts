@@ -53,7 +53,7 @@ export function useDismissToTab(): (href: TabHref) => void {
   };
 }
 
-/** Returns the state of the stack whose first route holds the tabs. */
+/** Returns the state of the stack whose first route contains the tabs. */
 function findTabStack(state: NavigationState): NavigationState | undefined {
   if (state.routes[0]?.name === "(tabs)") {
     return state;

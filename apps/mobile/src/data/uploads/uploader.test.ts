@@ -34,7 +34,7 @@ async function addUpload(account: Account, target: Partial<UploadTarget> = {}) {
   return upload;
 }
 
-function buildRefusal(status: number, code: string) {
+function buildErrorResponse(status: number, code: string) {
   return { status, body: JSON.stringify({ code, detail: code }) };
 }
 
@@ -83,7 +83,7 @@ test("an interrupted upload resumes after a restart with the same uploadId", asy
 
 test.each([
   ["a proxy's error page", { status: 502, body: "<html>" }],
-  ["a server error", buildRefusal(500, "internal_error")],
+  ["a server error", buildErrorResponse(500, "internal_error")],
 ])("an upload is retried after %s", async (_, response) => {
   const { account, transport } = await setUpAccount();
   transport.answerUpload = async () => response;
@@ -120,7 +120,7 @@ test.each([
   [507, "server_storage_full"],
 ])("an upload refused with %d %s keeps its reason and is not sent again", async (status, code) => {
   const { account, server, device, transport } = await setUpAccount();
-  transport.answerUpload = async () => buildRefusal(status, code);
+  transport.answerUpload = async () => buildErrorResponse(status, code);
   await addUpload(account);
   account.close();
 
@@ -134,7 +134,7 @@ test.each([
 test("retrying a version of a deleted file uploads it as a new file", async () => {
   const { account, transport } = await setUpAccount();
   transport.answerUpload = async ({ url }) =>
-    url.includes("file-1") ? buildRefusal(404, "not_found") : ACCEPTED;
+    url.includes("file-1") ? buildErrorResponse(404, "not_found") : ACCEPTED;
   await addUpload(account, { fileId: "file-1" });
 
   await account.uploadQueue.clearFailure(account.uploadQueue.uploads[0]!);

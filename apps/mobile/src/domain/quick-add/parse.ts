@@ -27,7 +27,7 @@ export const EMPTY_LINE: ParsedLine = {
 };
 
 const PRIORITY = /(?<!\S)p([1-4])(?![^\s,])/gi;
-/** Links, e-mail addresses and unknown tags, which hold no dates. "@3pm" is a time. */
+/** Links, e-mail addresses and unknown tags, which contain no dates. "@3pm" is a time. */
 const LITERAL_WORD = /(?<!\S)(?!@\d)\S*(?:[#@]|:\/\/|www\.)[^\s|]+/g;
 const QUOTATION = /(?<!\S)["“„«][^"“”„«»]+["“”»]/g;
 const TASK_ONLY_KINDS: MatchKind[] = ["priority", "someday"];

@@ -32,7 +32,7 @@ export type MatchKind = ScheduleMatch["kind"] | "context" | "contact" | "priorit
 /** Words of the input that stand for fields. */
 export type QuickAddMatch = TextSpan & { kind: MatchKind };
 
-/** A match that sets its `fields` whatever else the line holds. */
+/** A match that sets its `fields` whatever else the line contains. */
 export type TagMatch = QuickAddMatch & { fields: QuickAddFields };
 
 export type ParsedLine = {

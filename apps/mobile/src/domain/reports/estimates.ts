@@ -21,7 +21,7 @@ import {
 type EstimateContext = { tables: Pick<Tables, "diaryEntries" | "tasks" | "events">; user: User };
 
 /**
- * One way to settle an estimated entry: as the task's `block`, with the task's estimated `length`,
+ * One way to resolve an estimated entry: as the task's `block`, with the task's estimated `length`,
  * as the time `sinceLastEntry` that has a duration, to `keep` it, or with `none` of its time.
  */
 export type Correction = {

@@ -35,7 +35,7 @@ test("the Live Activity counts from the timer's start", async () => {
   ]);
 });
 
-test("a new process takes over the Live Activity of the last one", async () => {
+test("a new process reuses the Live Activity of the previous one", async () => {
   await createTimerDisplay()!.showTimer(timer);
 
   await createTimerDisplay()!.showTimer({ ...timer, title: "Logo" });

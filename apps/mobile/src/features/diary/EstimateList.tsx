@@ -11,7 +11,7 @@ import { spacing } from "@/theme";
 
 import { EstimateCard } from "./EstimateCard";
 
-/** The cards are not virtualized, so their number is limited. Settling one reveals the next. */
+/** The cards are not virtualized, so their number is limited. Resolving one reveals the next. */
 const MAX_VISIBLE_CARDS = 10;
 
 export function EstimateList({

@@ -21,7 +21,7 @@ import { useDescribeUploadFailure } from "./use-describe-upload-failure";
 export function UploadCard({ upload }: { upload: PendingUpload }): ReactElement {
   const translate = useTranslate();
   const { formatBytes } = useFormatters();
-  const confirmDiscard = useConfirmDiscard(upload);
+  const confirmDiscard = useConfirmDiscardUpload(upload);
   const progress = useUploadProgress(upload.id);
   const { name, sizeBytes, failure } = upload;
 
@@ -67,7 +67,7 @@ type FailedUploadCardProps = { upload: PendingUpload; failure: UploadFailure };
 function FailedUploadCard({ upload, failure }: FailedUploadCardProps): ReactElement {
   const translate = useTranslate();
   const describeFailure = useDescribeUploadFailure();
-  const confirmDiscard = useConfirmDiscard(upload);
+  const confirmDiscard = useConfirmDiscardUpload(upload);
   const { showToast } = useToast();
   const { retryUpload } = useUploadControls();
 
@@ -107,7 +107,7 @@ function FailedUploadCard({ upload, failure }: FailedUploadCardProps): ReactElem
   );
 }
 
-function useConfirmDiscard(upload: PendingUpload): () => Promise<void> {
+function useConfirmDiscardUpload(upload: PendingUpload): () => Promise<void> {
   const translate = useTranslate();
   const dialog = useDialog();
   const { removeUpload } = useUploadControls();

@@ -31,7 +31,7 @@ function isReminderChange({ fields }: RowChange): boolean {
   return isNotNil(fields.reminderAt ?? fields.reminderMinutesBefore);
 }
 
-function hasReminder(context: ReminderContext): boolean {
+function hasUpcomingReminder(context: ReminderContext): boolean {
   return listUpcomingReminders(context).length > 0;
 }
 
@@ -43,7 +43,7 @@ export function usePermissionPrompts(): void {
 
   usePromptOnce("hasPromptedForReminders", {
     isMissing: permission === "undetermined",
-    isNeeded: hasReminder,
+    isNeeded: hasUpcomingReminder,
     title: translate("reminders.permissionTitle"),
     message: translate("reminders.permissionMessage"),
     confirmLabel: translate("notifications.turnOn"),
@@ -52,7 +52,7 @@ export function usePermissionPrompts(): void {
   usePromptOnce("hasPromptedForTimer", {
     // Only Android shows the timer as a notification.
     isMissing: permission === "undetermined" && Platform.OS === "android",
-    isNeeded: (context) => context.user.timerStartedAt !== null && !hasReminder(context),
+    isNeeded: (context) => context.user.timerStartedAt !== null && !hasUpcomingReminder(context),
     title: translate("widgets.timerPromptTitle"),
     message: translate("widgets.timerPromptMessage"),
     confirmLabel: translate("notifications.turnOn"),
@@ -60,7 +60,7 @@ export function usePermissionPrompts(): void {
   });
   usePromptOnce("hasPromptedForExactAlarms", {
     isMissing: permission === "granted" && exactAlarms?.isAllowed === false,
-    isNeeded: hasReminder,
+    isNeeded: hasUpcomingReminder,
     title: translate("reminders.exact.promptTitle"),
     message: translate("reminders.exact.promptMessage"),
     confirmLabel: translate("notifications.openSettings"),

@@ -1,4 +1,4 @@
-// Moves the DOM focus between task rows. No React state holds it, so a key press renders nothing.
+// Moves the DOM focus between task rows. It is not React state, so a key press renders nothing.
 
 const ROW_SELECTOR = "[data-task-id]";
 const ROW_BUTTON_SELECTOR = "[data-row-button]";
@@ -37,7 +37,7 @@ export function focusAdjacentRow(offset: 1 | -1): HTMLElement | null {
   return isNear ? focusRow(adjacentRow) : null;
 }
 
-/** Call it before `row` unmounts, so that a neighbour takes over the keyboard focus. */
+/** Call it before `row` unmounts, so that the keyboard focus moves to an adjacent row. */
 export function preserveRowFocus(row: HTMLElement): void {
   if (!row.contains(document.activeElement) || !row.querySelector(":focus-visible")) {
     return;

@@ -4,7 +4,7 @@ import { SHORTCUT_KEYS, type ShortcutListener, type ShortcutName } from "./short
 
 const TEXT_FIELD_SELECTOR = 'textarea, input:not([type="checkbox"], [type="range"])';
 
-/** The shortcuts that repeat while their key is held. */
+/** The shortcuts that also fire on key auto-repeat. */
 const REPEATING_SHORTCUTS: ShortcutName[] = [
   "previousRow",
   "nextRow",

@@ -11,7 +11,7 @@ export async function convertHeicToJpeg(file: LocalFile): Promise<LocalFile> {
   const context = ImageManipulator.manipulate(file.uri);
   const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  // Each holds the decoded bitmap until it is garbage collected.
+  // Each retains the decoded bitmap until it is garbage collected.
   context.release();
   image.release();
   const name = `${file.name.replace(/\.hei[cf]$/i, "")}.jpg`;

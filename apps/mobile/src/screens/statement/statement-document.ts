@@ -9,7 +9,7 @@ import { type Formatters, getLanguage, type Translate } from "@/i18n";
 import type { MoneyFormatters } from "@/lib/money";
 import { getDateInZone, MINUTES_PER_HOUR } from "@/lib/time";
 
-/** `figures` holds the hours, and the amount if there is a rate. */
+/** `figures` contains the hours, and the amount if there is a rate. */
 export type DocumentRow = {
   date: string;
   work: string;
