@@ -7,6 +7,7 @@ from zipfile import ZipFile
 import pytest
 
 from tests.support.files import download_version
+from tests.support.import_files import build_archive
 from tests.support.imports import import_file, pull_live_rows
 from tests.support.restores import get_changed_counts
 
@@ -52,10 +53,28 @@ async def test_a_file_has_all_its_versions(target):
     assert contents == [b"First", b"Second"]
 
 
-async def test_the_duration_of_a_completion_is_an_estimate(target):
-    entries = await pull_live_rows(target, "diaryEntries")
+@pytest.mark.parametrize(
+    ("fields", "is_estimated"),
+    [
+        ({}, True),
+        ({"updatedAt": "2027-01-12T10:00:08.000Z"}, False),
+        ({"start": "2027-01-12T10:00:00.000Z"}, False),
+        ({"source": "manual"}, False),
+    ],
+)
+async def test_only_the_duration_of_an_unedited_completion_is_an_estimate(
+    account, fields, is_estimated
+):
+    with ZipFile(EXPORT_PATH) as archive:
+        members = {name: archive.read(name) for name in archive.namelist()}
+    data = json.loads(members["data.json"])
+    [completion] = [row for row in data["diaryEntries"] if row["source"] == "auto_complete"]
+    data["diaryEntries"] = [completion | {"updatedAt": completion["end"]} | fields]
 
-    assert [entry["note"] for entry in entries if entry["isEstimated"]] == ["Completion"]
+    await import_file(account, build_archive(members | {"data.json": json.dumps(data)}))
+
+    [entry] = await pull_live_rows(account, "diaryEntries")
+    assert entry["isEstimated"] == is_estimated
 
 
 async def test_the_rows_of_a_series_share_a_series_id(target):

@@ -16,9 +16,12 @@ class DiaryEntryRestore(TableRestore):
 
     @staticmethod
     def upgrade_row(row: JsonRow) -> None:
-        # An export of 1.0.0 does not tell whether the user corrected a completion's duration.
+        # An export of 1.0.0 does not tell which fields were edited, so any write after the
+        # completion, which is stamped with its `end`, may have been a correction of the times.
         is_completion = row.get("source") == DiarySource.AUTO_COMPLETE
-        row.setdefault("isEstimated", is_completion and row.get("start") != row.get("end"))
+        is_unedited = row.get("updatedAt") == row.get("end")
+        has_duration = row.get("start") != row.get("end")
+        row.setdefault("isEstimated", is_completion and is_unedited and has_duration)
 
     @staticmethod
     def find_inconsistent_field(row: Fields) -> str | None:
