@@ -24,15 +24,21 @@ def test_reads_the_priority_and_the_dates():
 
 
 def test_the_first_project_is_the_context_and_other_labels_are_notes():
-    task = parse_line("Sand @home the door +Shed")
+    task = parse_line("@home Sand the door +Shed")
 
     assert (task.title, task.context_path, task.notes) == ("Sand the door", ("Shed",), "Tags: home")
+
+
+def test_a_label_inside_the_sentence_stays_in_the_title():
+    assert parse_line("Ask @Ida about +Shed paint @phone").title == "Ask @Ida about +Shed paint"
 
 
 @pytest.mark.parametrize(
     ("line", "expected_time"),
     [
         ("x 2027-01-05 2027-01-02 Sand pri:B", parse_instant("2027-01-05T00:00+01:00")),
+        ("x (B) 2027-01-05 2027-01-02 Sand", parse_instant("2027-01-05T00:00+01:00")),
+        ("x 2027-01-05 (B) 2027-01-02 Sand", parse_instant("2027-01-05T00:00+01:00")),
         ("x (B) Sand", NOW),
     ],
 )

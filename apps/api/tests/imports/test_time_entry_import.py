@@ -26,7 +26,18 @@ async def test_an_overlapping_report_adds_only_its_new_entries(account):
     assert (result["counts"]["diaryEntries"], result["duplicateCount"]) == (1, 1)
 
 
-@pytest.mark.parametrize("edit", [("Kick-off", "Workshop"), ("09:00", "08:45"), ("Acme", "Bolt")])
+async def test_another_clients_entry_with_the_same_start_is_new(account):
+    await import_file(account, REPORT)
+    header, _ = REPORT.split("\n")
+
+    result = await import_file(account, f"{header}\nSam,Bolt,Logo,Sketch,2027-01-04,09:00,12:00")
+
+    assert (result["counts"]["diaryEntries"], result["updatedCounts"]["diaryEntries"]) == (1, 0)
+
+
+@pytest.mark.parametrize(
+    "edit", [("Kick-off", "Workshop"), ("09:00", "08:45"), ("10:30", "11:00"), ("Acme", "Bolt")]
+)
 async def test_a_corrected_entry_is_updated(account, edit):
     await import_file(account, REPORT)
 

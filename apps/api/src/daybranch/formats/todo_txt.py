@@ -11,9 +11,10 @@ from daybranch.formats.values import convert_to_instant
 from daybranch.models.task import LOWEST_PRIORITY, RepeatFrom
 
 _DATE = r"\d{4}-\d\d-\d\d"
+# Programs write the priority of a completed task before or after its completion date.
 _LINE = re.compile(
-    rf"(?P<done>x (?:(?P<completed>{_DATE}) )?)?(?:\((?P<priority>[A-Z])\) )?"
-    rf"(?:(?P<created>{_DATE}) )?(?P<text>.*)"
+    rf"(?P<done>x (?:\((?P<done_priority>[A-Z])\) )?(?:(?P<completed>{_DATE}) )?)?"
+    rf"(?:\((?P<priority>[A-Z])\) )?(?:(?P<created>{_DATE}) )?(?P<text>.*)"
 )
 _TAG = re.compile(r"(?:^| )(due|t|rec|pri|id|p):([^\s:]+)(?= |$)")
 # A phone number such as +4930123 is not a project.
@@ -59,13 +60,14 @@ def _read_task(
     line: re.Match[str], tags: dict[str, str], dates: DateReader, batch: ImportBatch
 ) -> ParsedTask:
     text = line["text"]
-    title = _CONTEXT.sub("", _PROJECT.sub("", _TAG.sub("", text))).strip() or text
+    title = _strip_labels(_TAG.sub("", text)) or text
+    priority = line["done_priority"] or line["priority"] or tags.get("pri", "")
     labels = [*_PROJECT.findall(text), *_CONTEXT.findall(text)]
     task = ParsedTask(
         key=build_key("todo.txt", title, line["created"] or "", tags.get("due", ""), *labels[:1]),
         title=title,
         context_path=tuple(labels[:1]),
-        priority=_PRIORITIES.get(line["priority"] or tags.get("pri", ""), LOWEST_PRIORITY),
+        priority=_PRIORITIES.get(priority, LOWEST_PRIORITY),
     )
     batch.add_detail(task, "Tags", ", ".join(labels[1:]))
     start, due = (dates.read(tags.get(name, ""), task) for name in ("t", "due"))
@@ -76,6 +78,17 @@ def _read_task(
     elif "rec" in tags:
         _read_recurrence(tags["rec"], task, batch)
     return task
+
+
+def _strip_labels(text: str) -> str:
+    """Removes the labels at both ends. One in between is a word, as in `Call @Ida today`."""
+    words = text.split()
+    indexes = [
+        index
+        for index, word in enumerate(words)
+        if not (_PROJECT.match(word) or _CONTEXT.match(word))
+    ]
+    return " ".join(words[indexes[0] : indexes[-1] + 1]) if indexes else ""
 
 
 def _read_recurrence(text: str, task: ParsedTask, batch: ImportBatch) -> None:

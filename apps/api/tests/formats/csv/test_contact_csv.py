@@ -32,6 +32,18 @@ def test_reads_a_contact(source):
     assert (contact.notes, list_warnings(batch)) == ("Phone (cell): +49 30 1234567", [])
 
 
+@pytest.mark.parametrize(
+    "content",
+    [
+        "Name;Vorname;Telefon\nBerg;Ida;030 111",
+        "Name,Surname,Phone\nIda,Berg,030 111",
+        "Full Name,First Name,Phone\nIda Berg,Ida,030 111",
+    ],
+)
+def test_a_name_column_beside_one_part_of_the_name_gives_the_whole_name(content):
+    assert parse_file(content).contacts[0].title == "Ida Berg"
+
+
 def test_a_cell_may_hold_several_values():
     [contact] = parse_file("First Name,Phone 1 - Value\nIda,030 111 ::: 030 222").contacts
 

@@ -70,8 +70,10 @@ def test_a_project_on_hold_is_for_someday():
 
 
 @pytest.mark.parametrize("status", ["done", "dropped"])
-def test_a_finished_project_is_done(status):
-    assert parse_rows(f"1,Project,Pond,{status},,,,,,,0,,").tasks[0].completed_at == NOW
+def test_a_finished_project_is_done_with_its_remaining_actions(status):
+    batch = parse_rows(PROJECT.replace("active", status), ACTION)
+
+    assert [task.completed_at for task in batch.tasks] == [NOW, NOW]
 
 
 def test_the_headings_of_a_perspective_are_not_tasks():

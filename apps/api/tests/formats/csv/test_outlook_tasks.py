@@ -25,6 +25,12 @@ def test_the_first_category_is_the_context():
     assert (task.context_path, task.notes) == (("Work",), "Tags: Phone")
 
 
+def test_the_file_name_is_the_context_of_a_task_without_a_category():
+    batch = parse_file(f"{HEADER}\nMilk,,False,,,0.000,,Not Started", file_name="Groceries.CSV")
+
+    assert batch.tasks[0].context_path == ("Groceries",)
+
+
 def test_reads_the_reminder_in_the_time_zone_of_the_user():
     assert parse_rows(DEFERRED).tasks[0].reminder_at == parse_instant("2027-12-15T09:00+01:00")
 

@@ -81,9 +81,28 @@ def test_a_row_without_a_start_or_a_length_is_reported(times):
     assert ("item_unreadable", "Call") in list_warnings(batch)
 
 
-def test_a_summary_report_is_rejected():
+@pytest.mark.parametrize(
+    "content",
+    [
+        "Project,Client,Task,Time (h),Time (decimal)\nWebsite,Acme,General,1:30,1.50",
+        "Project,Client,Title,Duration\nWebsite,Acme,Kick-off,01:30:00",
+        "Project,Task,Billable,Start Date,Duration (h)\nWebsite,General,Yes,01/14/2027,01:30:00",
+    ],
+)
+def test_a_report_without_start_times_is_rejected(content):
     with pytest.raises(NonTaskTableError):
-        parse_file("Project,Client,Task,Time (h),Time (decimal)\nWebsite,Acme,General,1:30,1.50")
+        parse_file(content)
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        "Task,Client,Duration\nSand,Acme,2 h",
+        "Task,Client,Duration,Due\nSand,Acme,01:30:00,2027-01-14",
+    ],
+)
+def test_a_task_list_with_clients_and_estimates_is_not_a_time_report(content):
+    assert len(parse_file(content).tasks) == 1
 
 
 def test_a_task_list_with_times_is_not_a_time_report():

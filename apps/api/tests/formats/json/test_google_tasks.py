@@ -58,6 +58,15 @@ def test_midnight_is_a_date_without_a_time(fields):
     assert (task.due_date, task.scheduled_start) == (date(2027, 3, 4), None)
 
 
+def test_a_scheduled_time_at_midnight_in_utc_is_on_its_local_day():
+    task = build_task(scheduled_time=[{"current": True, "start": "2027-03-05T00:00:00Z"}])
+
+    [task] = parse_file(build_takeout(task), time_zone="America/New_York").tasks
+
+    assert task.due_date == date(2027, 3, 4)
+    assert task.scheduled_start == parse_instant("2027-03-04T19:00-05:00")
+
+
 def test_a_time_schedules_the_task_with_a_reminder():
     [task] = parse_file(build_takeout(build_occurrence(11))).tasks
 

@@ -24,7 +24,8 @@ export const importSources = defineMessages({
         "Open classic Outlook on Windows with the account that you use in To Do. Each list is a folder under Tasks.",
       step2:
         "In the File menu, choose Open & Export, then Import/Export, and export a list as Comma Separated Values.",
-      step3: "Choose the file here. Categories become contexts.",
+      step3:
+        "Name the file after the list, and choose it here. A task's category, or else its list, becomes its context.",
     },
     googleTasks: {
       name: "Google Tasks",
@@ -156,7 +157,8 @@ export const importSources = defineMessages({
         "Öffne das klassische Outlook unter Windows mit deinem To-Do-Konto. Jede Liste ist ein Ordner unter Aufgaben.",
       step2:
         "Wähle unter Datei Öffnen und Exportieren, dann Importieren/Exportieren, und exportiere eine Liste als durch Trennzeichen getrennte Werte.",
-      step3: "Wähle die Datei hier aus. Kategorien werden zu Kontexten.",
+      step3:
+        "Benenne die Datei nach der Liste und wähle sie hier aus. Die Kategorie einer Aufgabe, sonst ihre Liste, wird ihr Kontext.",
     },
     googleTasks: {
       name: "Google Tasks",
@@ -292,7 +294,8 @@ export const importSources = defineMessages({
         "Abre el Outlook clásico en Windows con la cuenta que usas en To Do. Cada lista es una carpeta de Tareas.",
       step2:
         "En el menú Archivo, elige Abrir y exportar, luego Importar o exportar, y exporta una lista como valores separados por comas.",
-      step3: "Elige el archivo aquí. Las categorías pasan a ser contextos.",
+      step3:
+        "Ponle al archivo el nombre de la lista y elígelo aquí. La categoría de cada tarea, o si no su lista, será su contexto.",
     },
     googleTasks: {
       name: "Google Tasks",

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterator
+from itertools import permutations
 
 from daybranch.formats.batch import ImportBatch
 from daybranch.formats.contact_fields import build_contact
@@ -50,7 +51,7 @@ def _read_contact(row: CsvRow, batch: ImportBatch) -> ParsedContact:
     rounded_phones = list(filter(_SCIENTIFIC_NOTATION.fullmatch, phones))
     contact = build_contact(
         batch,
-        name=row["name"] or " ".join(filter(None, (row[column] for column in _NAME_COLUMNS))),
+        name=_read_name(row),
         organization=", ".join(filter(None, (row["organization"], row["department"]))),
         phones=[phone for phone in phones if phone not in rounded_phones],
         emails=list(emails),
@@ -65,6 +66,19 @@ def _read_contact(row: CsvRow, batch: ImportBatch) -> ParsedContact:
                 batch.add_detail(contact, label, value, qualifier=batch.translate_label(qualifier))
     _read_details(row, contact, batch)
     return contact
+
+
+def _read_name(row: CsvRow) -> str:
+    parts = dict(row.cells)
+    # Beside only one of the two columns, as in `Name;Vorname`, `name` is the other one.
+    for column, other_column in permutations(("first name", "last name")):
+        if other_column not in row.cells and _split_words(row[column]) - _split_words(row["name"]):
+            parts[other_column] = parts.pop("name", "")
+    return parts.get("name") or " ".join(filter(None, map(parts.get, _NAME_COLUMNS)))
+
+
+def _split_words(text: str) -> set[str]:
+    return set(re.findall(r"\w+", text.casefold()))
 
 
 def _iterate_values(row: CsvRow, columns: dict[str, str]) -> Iterator[tuple[str, str]]:

@@ -50,7 +50,7 @@ ALIASES_BY_COLUMN = {
     "name prefix": "title, anrede, tratamiento",
     "first name": "given name, vorname, nombre",
     "middle name": "additional name, weitere vornamen, segundo nombre",
-    "last name": "family name, nachname, apellidos",
+    "last name": "family name, surname, nachname, apellidos, apellido",
     "name suffix": "suffix, posnombre, sufijo",
     "nickname": "spitzname, sobrenombre",
     "organization": "organization name, organization 1 name, company, firma, organización, "

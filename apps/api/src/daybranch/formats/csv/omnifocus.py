@@ -1,5 +1,7 @@
 """Reads the CSV that OmniFocus exports. A project becomes a task, with its actions as subtasks."""
 
+from datetime import datetime
+
 from daybranch.formats.batch import ImportBatch
 from daybranch.formats.csv import task_csv
 from daybranch.formats.csv.dates import DateReader
@@ -55,9 +57,13 @@ def parse_omnifocus_table(table: Table, batch: ImportBatch) -> None:
     dates = DateReader.from_rows(rows, ("available from", "deadline", "completed at"), batch)
     former_keys = task_csv.build_keys_by_line(table, batch.options)
     tree = iterate_task_tree(rows, lambda row: _read_task(row, dates, batch), "omnifocus", batch)
+    completion_times: dict[str | None, datetime | None] = {}
     for row, task in tree:
         task.former_key = former_keys.get(row.line_number)
+        # The remaining actions of a done or dropped project have no status of their own.
+        task.completed_at = task.completed_at or completion_times.get(task.parent_key)
         batch.add_item(task)
+        completion_times[task.key] = task.completed_at
 
 
 def _fill_parent_ids(rows: list[CsvRow]) -> None:

@@ -2,7 +2,7 @@
 
 import re
 
-from daybranch.formats.batch import ImportBatch, build_key
+from daybranch.formats.batch import ImportBatch, build_normalized_key
 from daybranch.formats.csv import task_csv
 from daybranch.formats.csv.dates import DateReader
 from daybranch.formats.csv.table import CsvLayout, CsvRow, Table
@@ -57,19 +57,26 @@ def parse_outlook_table(table: Table, batch: ImportBatch) -> None:
         row.cells.update({name: "" for name in _DATE_COLUMNS if _NO_DATE.fullmatch(row[name])})
     dates = DateReader.from_rows(rows, _DATE_COLUMNS, batch)
     former_keys = task_csv.build_keys_by_line(table, batch.options)
-    tree = iterate_task_tree(rows, lambda row: _read_task(row, dates, batch), "outlook", batch)
+    tree = iterate_task_tree(
+        rows, lambda row: _read_task(row, table.name, dates, batch), table.name, batch
+    )
     for row, task in tree:
-        # Each finished occurrence of a repeating task is a row with the same title.
-        task.key, task.fallback_key = build_key(task.key, str(task.due_date)), task.key
+        task.key, task.fallback_key = _build_content_key(task), task.key
         task.former_key = former_keys.get(row.line_number)
         batch.add_item(task)
 
 
-def _read_task(row: CsvRow, dates: DateReader, batch: ImportBatch) -> ParsedTask:
+def _build_content_key(task: ParsedTask) -> str:
+    """A title recurs in other lists, and in each finished occurrence of a repeating task."""
+    state = "done" if task.completed_at else "open"
+    return build_normalized_key("outlook", task.title, str(task.due_date), task.notes, state)
+
+
+def _read_task(row: CsvRow, list_name: str, dates: DateReader, batch: ImportBatch) -> ParsedTask:
     task = task_csv.read_task(row, dates, batch)
     task.estimated_minutes = task.estimated_minutes or None
     first_category, *other_categories = _CATEGORY_SEPARATOR.split(row["categories"])
-    task.context_path = (first_category,)
+    task.context_path = (first_category or list_name,)
     batch.add_detail(task, "Tags", ", ".join(other_categories))
     _read_state(row, task, batch)
 

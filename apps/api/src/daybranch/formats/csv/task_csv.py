@@ -11,6 +11,7 @@ from daybranch.formats.csv.dates import DateReader, has_year
 from daybranch.formats.csv.repeat_state import read_repeat_state
 from daybranch.formats.csv.table import CsvLayout, CsvRow, Table
 from daybranch.formats.csv.task_rows import add_unknown_cells, iterate_task_tree
+from daybranch.formats.csv.time_entries import is_time_report
 from daybranch.formats.errors import NonTaskTableError
 from daybranch.formats.items import ParsedTask
 from daybranch.formats.keywords import index_by_keyword, normalize_keyword
@@ -51,6 +52,9 @@ def parse_task_table(table: Table, batch: ImportBatch) -> None:
     for heading in table.header.record.values:
         if item_kind := _ITEM_KINDS_BY_HEADING.get(normalize_keyword(heading)):
             raise NonTaskTableError(f"the column {heading!r} indicates a table of {item_kind}")
+    has_due_dates = "due date" in LAYOUT.map_columns(table.header.record.values).values()
+    if not has_due_dates and is_time_report(table):
+        raise NonTaskTableError("the table is a time report that lacks the start of each entry")
     _add_tasks(table, batch)
 
 

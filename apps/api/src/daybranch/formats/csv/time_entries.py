@@ -47,6 +47,15 @@ _MAX_HOURS = 1000
 _EMPTY_VALUE = "-"
 
 
+def is_time_report(table: Table) -> bool:
+    """Returns whether `table`, which may lack start times, lists tracked durations for clients."""
+    columns = set(LAYOUT.map_columns(table.header.record.values).values())
+    if "duration" not in columns or columns.isdisjoint(("client", "billable")):
+        return False
+    # Unlike an estimate in a task list, a tracked duration has seconds.
+    return all(row["duration"].count(":") == 2 for row in table.read_rows(LAYOUT))
+
+
 def parse_time_entry_table(table: Table, batch: ImportBatch) -> None:
     rows = table.read_rows(LAYOUT)
     for row in rows:
@@ -102,9 +111,10 @@ def _read_entry(row: CsvRow, dates: DateReader, batch: ImportBatch) -> ParsedDia
 
     context_path = (row["client"], row["project"])
     person = _get_person(row)
+    # Entries from a timesheet can share a start, and a spreadsheet may drop the seconds.
+    times = (instant.isoformat(timespec="minutes") for instant in (start, end))
     entry = ParsedDiaryEntry(
-        # Without seconds, because a spreadsheet may drop them.
-        key=build_normalized_key("time", person, start.isoformat(timespec="minutes")),
+        key=build_normalized_key("time", person, *times),
         fallback_key=build_normalized_key(
             "time", person, str(local_start.date()), *context_path, title
         ),

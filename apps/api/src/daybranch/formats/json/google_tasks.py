@@ -88,9 +88,9 @@ def _read_task(item: _Task, list_name: str, dates: DateReader, batch: ImportBatc
         notes=item.notes,
         context_path=(list_name,),
     )
-    starts = (entry.start for entry in item.scheduled_time if entry.current)
-    # A date without a time is midnight: in UTC in older exports, and local in newer ones.
-    due = drop_midnight(dates.read(next(starts, item.due), task))
+    start = next((entry.start for entry in item.scheduled_time if entry.current), "")
+    # A date without a time is midnight: local in `scheduled_time`, and in UTC in `due`.
+    due = dates.read(start, task) if start else drop_midnight(dates.read(item.due, task))
     if isinstance(due, datetime):
         due = drop_midnight(convert_to_instant(due, zone).astimezone(zone))
     set_task_dates(task, None, due, zone)
