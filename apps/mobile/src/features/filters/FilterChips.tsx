@@ -16,7 +16,7 @@ type FilterChipsProps = { filter: ItemFilter; onChange: (filter: ItemFilter) => 
 /** The context and contact chips of Tasks and Calendar, for use inside a `ChipRow`. */
 export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElement {
   const translate = useTranslate();
-  const { openSheet, getSheetProps } = useSheetGroup<"context" | "contact">();
+  const { openSheet, getSheetProps, hasOpened } = useSheetGroup<"context" | "contact">();
   const [firstContextId, ...otherContextIds] = filter.contextIds;
   const context = useRow("contexts", firstContextId);
   const contact = useRow("contacts", filter.contactId);
@@ -54,17 +54,21 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
           onChange={(contactRole) => onChange({ ...filter, contactRole })}
         />
       )}
-      <ContextFilterSheet
-        {...getSheetProps("context")}
-        selectedIds={filter.contextIds}
-        onChange={setContextIds}
-      />
-      <ContactPickerSheet
-        {...getSheetProps("contact")}
-        isFilter
-        selectedId={filter.contactId}
-        onSelect={({ contactId }) => setContactId(contactId)}
-      />
+      {hasOpened && (
+        <ContextFilterSheet
+          {...getSheetProps("context")}
+          selectedIds={filter.contextIds}
+          onChange={setContextIds}
+        />
+      )}
+      {hasOpened && (
+        <ContactPickerSheet
+          {...getSheetProps("contact")}
+          isFilter
+          selectedId={filter.contactId}
+          onSelect={({ contactId }) => setContactId(contactId)}
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 
 import { type MenuItem, MenuSheet } from "@/components/overlays/MenuSheet";
+import type { SheetVisibilityProps } from "@/components/overlays/Sheet";
 import type { IconName } from "@/components/primitives/Icon";
 import { useRow } from "@/data/hooks/rows";
 import { MOVE_STEPS, type MoveStep, resolveMoveStep } from "@/domain/task-list/drop-target";
@@ -10,12 +11,10 @@ import { useTranslate } from "@/i18n";
 import { ParentPickerSheet } from "./ParentPickerSheet";
 import type { MoveHandler } from "./use-move-tasks";
 
-type MoveMenuProps = {
-  /** Null while the menu is closed. */
-  taskId: string | null;
+type MoveMenuProps = SheetVisibilityProps & {
+  taskId: string;
   rows: TaskListRow[];
   onMove: MoveHandler;
-  onClose: () => void;
 };
 
 const STEP_ICONS: Record<MoveStep, IconName> = {
@@ -26,9 +25,9 @@ const STEP_ICONS: Record<MoveStep, IconName> = {
 };
 
 /** The tap alternative to dragging a task by its handle. */
-export function MoveMenu({ taskId, rows, onMove, onClose }: MoveMenuProps): ReactElement {
+export function MoveMenu({ taskId, rows, onMove, isOpen, onClose }: MoveMenuProps): ReactElement {
   const translate = useTranslate();
-  const task = useRow("tasks", taskId);
+  const task = useRow("tasks", isOpen ? taskId : null);
   const [pickerTaskIds, setPickerTaskIds] = useState<string[]>([]);
 
   function buildItems(id: string): MenuItem[] {

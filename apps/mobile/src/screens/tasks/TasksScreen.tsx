@@ -7,6 +7,7 @@ import { DragProvider } from "@/components/drag/DragProvider";
 import { HiddenDuringDrag } from "@/components/drag/HiddenDuringDrag";
 import { FloatingButton } from "@/components/layout/FloatingButton";
 import { TabScreen } from "@/components/layout/TabScreen";
+import { useSheetValue } from "@/components/overlays/use-sheet-value";
 import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser } from "@/data/hooks/rows";
 import { getFilterDefaults } from "@/domain/filters/filters";
@@ -42,7 +43,7 @@ export function TasksScreen(): ReactElement {
   const selection = useSelection(rows, settings.tab);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
-  const [moveMenuTaskId, setMoveMenuTaskId] = useState<string | null>(null);
+  const moveMenu = useSheetValue<string>();
   const listRef = useRef<FlatList<TaskListRow>>(null);
   useListShortcuts({ rows, settings, selection, onMove: moveTasks });
 
@@ -118,7 +119,7 @@ export function TasksScreen(): ReactElement {
               onMove={moveTasks}
               onToggleCollapsed={settings.toggleCollapsed}
               onToggleSelected={toggleSelected}
-              onOpenMoveMenu={setMoveMenuTaskId}
+              onOpenMoveMenu={moveMenu.openSheet}
             />
           )}
         </View>
@@ -131,12 +132,14 @@ export function TasksScreen(): ReactElement {
             <FloatingButton label={translate("taskList.addTask")} onPress={openQuickAdd} />
           </HiddenDuringDrag>
         )}
-        <MoveMenu
-          taskId={moveMenuTaskId}
-          rows={rows}
-          onMove={moveTasks}
-          onClose={() => setMoveMenuTaskId(null)}
-        />
+        {moveMenu.value !== null && (
+          <MoveMenu
+            {...moveMenu.sheetProps}
+            taskId={moveMenu.value}
+            rows={rows}
+            onMove={moveTasks}
+          />
+        )}
         <QuickAddSheet
           isOpen={isQuickAddOpen}
           onClose={() => setIsQuickAddOpen(false)}
