@@ -31,6 +31,10 @@ export class ApiError extends HttpError {
 /** The API did not answer: a network failure, a timeout, or a proxy's 502, 503 or 504. */
 export class ConnectionError extends Error {}
 
+export function hasErrorCode(error: unknown, code: ApiError["code"]): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
 export function isGatewayStatus(status: number): boolean {
   return status >= 502 && status <= 504;
 }

@@ -8,7 +8,7 @@ import type { WidgetHost } from "@/platform/widgets/types";
 import type { BillingService } from "./billing";
 import type { PushService } from "./push";
 
-/** What an entry point hands to the app. Development and tests pass stand-ins here. */
+/** The dependencies that an entry point injects. Development and tests pass stand-ins here. */
 export type Services = {
   server: ServerConnection;
   /** `api` carries the signed-in user's token. */

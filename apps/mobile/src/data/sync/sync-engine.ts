@@ -2,7 +2,7 @@ import { clamp, debounce, differenceBy } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import { type ApiClient, unwrapResponse } from "@/api/client";
-import { ApiError } from "@/api/errors";
+import { hasErrorCode } from "@/api/errors";
 import { countRowUpdates } from "@/data/cache/server-rows";
 import type { Rejection } from "@/data/queue/pending-change";
 import type { LocalStore } from "@/data/store/local-store";
@@ -209,7 +209,7 @@ export class SyncEngine {
 
 /** The pull that follows a refused push detects the restore. */
 function ignoreRestoreError(error: unknown): void {
-  if (!(error instanceof ApiError && error.code === "database_restored")) {
+  if (!hasErrorCode(error, "database_restored")) {
     throw error;
   }
 }

@@ -1,5 +1,4 @@
-import type { ApiError } from "@/api/errors";
-import { hasErrorCode } from "@/features/errors/error-code";
+import { type ApiError, hasErrorCode } from "@/api/errors";
 import { useDescribeError } from "@/features/errors/use-describe-error";
 
 type FieldErrors = {

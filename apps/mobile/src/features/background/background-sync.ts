@@ -1,7 +1,7 @@
+import { hasErrorCode } from "@/api/errors";
 import type { Account } from "@/data/account/account";
 import { readAuthSession } from "@/data/account/auth-session";
 import { device } from "@/data/account/device";
-import { hasErrorCode } from "@/features/errors/error-code";
 import {
   applyNotificationButton,
   completeOccurrence,

@@ -2,9 +2,9 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
 import { unwrapResponse } from "@/api/client";
+import { hasErrorCode } from "@/api/errors";
 import { useApiClient, useIsSignedIn, useOptionalUser } from "@/data/auth/hooks";
 import { isTrialAvailable } from "@/features/account/trial";
-import { hasErrorCode } from "@/features/errors/error-code";
 import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useTranslate } from "@/i18n";
 

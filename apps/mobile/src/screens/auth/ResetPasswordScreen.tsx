@@ -4,10 +4,10 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
 import { unwrapResponse } from "@/api/client";
+import { hasErrorCode } from "@/api/errors";
 import { Button } from "@/components/buttons/Button";
 import { useApiClient, useAuthStore, useIsSignedIn } from "@/data/auth/hooks";
 import { PasswordField } from "@/features/account/PasswordField";
-import { hasErrorCode } from "@/features/errors/error-code";
 import { SubmitButton } from "@/features/errors/SubmitButton";
 import { useTranslate } from "@/i18n";
 

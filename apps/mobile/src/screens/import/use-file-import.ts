@@ -6,7 +6,7 @@ import {
 } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { ApiError } from "@/api/errors";
+import { ApiError, hasErrorCode } from "@/api/errors";
 import { useAccount } from "@/data/account/account-context";
 import { useCurrentUser } from "@/data/hooks/rows";
 import { useSyncControls } from "@/data/hooks/sync";
@@ -64,7 +64,7 @@ export function useFileImport(file: LocalFile): FileImport {
     try {
       return await runRestore(api, restoreId, setRestore);
     } catch (error) {
-      if (!(error instanceof ApiError && error.code === "not_found")) {
+      if (!hasErrorCode(error, "not_found")) {
         throw error;
       }
     }
