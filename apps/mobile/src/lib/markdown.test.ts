@@ -48,6 +48,9 @@ test.each([
   "<b>Tom & Jerry</b>",
   "first line\nsecond line",
   "5~10 or 20~30",
+  "60*40*30 cm",
+  ">50% of the budget",
+  "[example.com](https://example.org)",
   "[https://bank.example](https://other.example)",
   "![chart](https://example.com/chart.png)",
 ])("shows %j as typed", (text) => {

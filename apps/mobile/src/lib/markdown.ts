@@ -20,7 +20,9 @@ export type MarkdownBlock = {
 type BlockPosition = Pick<MarkdownBlock, "listDepth" | "isQuoted">;
 
 const TOP_LEVEL: BlockPosition = { listDepth: 0, isQuoted: false };
-const ADDRESS_PREFIX = /^(https?:\/\/|www\.)/i;
+/** ">50%" is a comparison, not a quote. */
+const COMPARISON_PREFIX = /^\s*>[\d=]/;
+const ALPHANUMERIC_SUFFIX = /[\p{L}\d]$/u;
 /** The lexer recurses for each nested marker, and takes quadratic time for unclosed ones. */
 const MAX_MARKUP_CHARACTER_COUNT = 1000;
 const MARKUP_CHARACTER = /[*_~[>]|[-+.)] (?=[-+\d])/g;
@@ -63,15 +65,21 @@ function listBlocks(tokens: Token[], position: BlockPosition): MarkdownBlock[] {
       case "space":
         return { ...position, kind: "space", runs: [] };
       case "blockquote":
-        return listBlocks(token.tokens, { ...position, isQuoted: true });
+        return COMPARISON_PREFIX.test(token.raw)
+          ? buildPlainBlock(token.raw, position)
+          : listBlocks(token.tokens, { ...position, isQuoted: true });
       case "list":
         return listItemBlocks(token, { ...position, listDepth: position.listDepth + 1 });
       case "checkbox":
         return [];
       default:
-        return { ...position, kind: "paragraph", runs: listPlainRuns(token.raw.trimEnd()) };
+        return buildPlainBlock(token.raw, position);
     }
   });
+}
+
+function buildPlainBlock(text: string, position: BlockPosition): MarkdownBlock {
+  return { ...position, kind: "paragraph", runs: listPlainRuns(text.trimEnd()) };
 }
 
 function listItemBlocks(list: Tokens.List, position: BlockPosition): MarkdownBlock[] {
@@ -91,11 +99,15 @@ function getMarker(list: Tokens.List, item: Tokens.ListItem): MarkdownBlock["mar
 }
 
 function listRuns(tokens: Token[], style: RunStyle = {}): TextRun[] {
-  return (tokens as MarkedToken[]).flatMap((token): TextRun | TextRun[] => {
+  return (tokens as MarkedToken[]).flatMap((token, index): TextRun | TextRun[] => {
     switch (token.type) {
       case "strong":
+        return listRuns(token.tokens, { ...style, strong: true });
       case "em":
-        return listRuns(token.tokens, { ...style, [token.type]: true });
+        // Inside a word, as in "60*40*30", an asterisk is part of the text.
+        return ALPHANUMERIC_SUFFIX.test(tokens[index - 1]?.raw ?? "")
+          ? listPlainRuns(token.raw, style)
+          : listRuns(token.tokens, { ...style, em: true });
       case "del":
         // A single tilde usually means "about".
         return token.raw.startsWith("~~")
@@ -119,7 +131,7 @@ function listRuns(tokens: Token[], style: RunStyle = {}): TextRun[] {
 
 /** A label that reads as an address must not hide a different `href`. */
 function isSafeLink({ href, text }: Tokens.Link): boolean {
-  return isAllowedUrl(href) && text !== "" && !ADDRESS_PREFIX.test(text);
+  return isAllowedUrl(href) && text !== "" && findLinks(text).length === 0;
 }
 
 /** Turns the bare web and e-mail addresses of `text` into links. */
