@@ -12,6 +12,7 @@ import {
   getDateInZone,
   getMinuteOfDay,
   getMonthStart,
+  isMonthFirstLocale,
   MINUTES_PER_HOUR,
   MS_PER_MINUTE,
   type TimeRange,
@@ -67,7 +68,6 @@ export type Formatters = {
 
 type PatternName = keyof typeof formats.en.patterns;
 
-const MONTH_FIRST_LOCALE = /^en-(US|CA|PH)\b/;
 const MONTH_FIRST_PATTERNS: Partial<Record<PatternName, string>> = {
   short: "MMM D",
   shortWithYear: "MMM D, YYYY",
@@ -88,7 +88,7 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
   // The first `Intl.NumberFormat` loads locale data, which the first screen does not need.
   const getNumberFormat = once(() => new Intl.NumberFormat(language));
 
-  const regionalPatterns = MONTH_FIRST_LOCALE.test(locale) ? MONTH_FIRST_PATTERNS : {};
+  const regionalPatterns = isMonthFirstLocale(locale) ? MONTH_FIRST_PATTERNS : {};
 
   // Many rows share a date, so each date is formatted once per pattern.
   const getDateFormatter = memoize((patternName: PatternName) => {

@@ -1,4 +1,5 @@
 export * from "./calendar-date";
+export * from "./date-order";
 export * from "./instant";
 export * from "./move-range";
 export * from "./time-of-day";

@@ -1,7 +1,7 @@
-import { getVocabulary, isMonthFirstLocale } from "@/domain/quick-add/vocabulary";
+import { getVocabulary } from "@/domain/quick-add/vocabulary";
 import type { Vocabulary, WordTable } from "@/domain/quick-add/vocabulary/types";
 import { getSpanText } from "@/lib/text-span";
-import { type CalendarDate, getDateInZone } from "@/lib/time";
+import { type CalendarDate, getDateInZone, isMonthFirstLocale } from "@/lib/time";
 
 import { matchWords, type WordMatches, type Words } from "./lexicon";
 import { type Token, tokenize } from "./tokens";
