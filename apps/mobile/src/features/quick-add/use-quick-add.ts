@@ -54,7 +54,7 @@ export function useQuickAdd(defaults: QuickAddFields, prefill?: QuickAddPrefill)
     ? { ...EMPTY_DRAFT, text: prefill.text }
     : restoreDraft(storedDraft, serializedDefaults);
   // The draft is one form field, because its text, dismissals and picked values change together.
-  const { control, handleSubmit } = useForm({ defaultValues: { draft: initialDraft } });
+  const { control, handleSubmit, getValues } = useForm({ defaultValues: { draft: initialDraft } });
   const draft = useWatch({ control, name: "draft" });
   const isSubmittingRef = useRef(false);
 
@@ -92,7 +92,10 @@ export function useQuickAdd(defaults: QuickAddFields, prefill?: QuickAddPrefill)
     if (!changes) {
       return false;
     }
-    setDraft(getNextDraft(draft));
+    // Text that was appended during the save starts the next draft.
+    const currentText = getValues("draft").text;
+    const appendedText = currentText.startsWith(text) ? currentText.slice(text.length) : "";
+    setDraft({ ...getNextDraft(draft), text: appendedText.trimStart() });
     prefill?.onAdded(changes.filter(({ kind }) => kind === "create").map(({ rowId }) => rowId));
     return true;
   }

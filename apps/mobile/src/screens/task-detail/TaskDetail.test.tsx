@@ -157,6 +157,18 @@ test("Return adds a subtask and leaves the input ready for the next", async () =
   ]);
 });
 
+test("keeps the letters that are typed while a subtask is being saved", async () => {
+  const { user } = await renderDetail();
+  await user.press(screen.getByText("Add subtask"));
+  fireEvent.changeText(screen.getByLabelText("New subtask"), "Outline");
+
+  fireEvent(screen.getByLabelText("New subtask"), "submitEditing");
+  fireEvent.changeText(screen.getByLabelText("New subtask"), "OutlinePro");
+  await runDelayedWork();
+
+  expect(screen.getByLabelText("New subtask")).toHaveTextContent("Pro");
+});
+
 test("folds the done subtasks", async () => {
   const { user } = await renderDetail({}, [
     buildTask({ title: "Outline", parentId: TASK_ID, status: "done" }),
