@@ -111,6 +111,39 @@ test.describe("with a mouse", () => {
     await expect(getBlock(page, "Report, 11:00 – 12:00")).toBeVisible();
   });
 
+  test("the middle of a block's lower edge resizes it", async ({ page, user }) => {
+    await user.pushRows("tasks", [{ title: "Report" }]);
+    await page.goto("/");
+    const slot = await scrollToHour(page, "10:00");
+    await dragMouse(page, await getCenter(page.getByText("Report", { exact: true })), slot);
+    const { x, y } = await getCenter(getBlock(page, "Report, 10:00 – 11:00"));
+    const edgeY = y + HOUR_HEIGHT / 2 - 4;
+
+    await dragMouse(page, { x, y: edgeY }, { x, y: edgeY + HOUR_HEIGHT });
+
+    await expect(getBlock(page, "Report, 10:00 – 12:00")).toBeVisible();
+  });
+
+  test("an all-day bar moves to the day on which it is dropped", async ({ page, user }) => {
+    const todayMs = new Date().setUTCHours(0, 0, 0, 0);
+    const getDayStart = (dayOffset: number) =>
+      new Date(todayMs + dayOffset * 86_400_000).toISOString();
+    await user.pushRows("events", [
+      { title: "Fair", allDay: true, start: getDayStart(1), end: getDayStart(2) },
+    ]);
+    await page.goto("/calendar");
+    await page.getByText("3 days", { exact: true }).click();
+    const bar = page.getByRole("button", { name: /^Fair/ });
+    await bar.hover();
+    const { x, y } = await getCenter(bar);
+    const { width } = (await bar.boundingBox())!;
+
+    await dragMouse(page, { x, y }, { x: x - width, y });
+
+    await expect.poll(() => user.pullRows("events")).toMatchObject([{ start: getDayStart(0) }]);
+    await expect(bar).toBeVisible();
+  });
+
   test("a swipe to the next week does not press the slot under it", async ({ page, user }) => {
     await user.pushRows("tasks", [{ title: "Report" }]);
     await page.goto("/calendar");

@@ -60,3 +60,14 @@ test("the sidebar opens one of the task lists", async () => {
 
   expect(screen.getByRole("tab", { name: "Someday", selected: true })).toBeOnTheScreen();
 });
+
+test.each([
+  ["Previous week", "4 – 10 Jan 2027"],
+  ["Next week", "18 – 24 Jan 2027"],
+])("Calendar's %s button shows %s", async (label, expectedRange) => {
+  const { user } = await renderApp({ route: "/calendar" });
+
+  await user.press(screen.getByLabelText(label));
+
+  expect(screen.getByText(expectedRange)).toBeOnTheScreen();
+});
