@@ -39,6 +39,7 @@ export const diary = defineMessages({
       title: "Fill the day",
       logItem: "Log %{title}",
       logAll: "Log all",
+      uncertainTitle: "Did you work on these?",
       notLogged: "%{duration} · not logged yet",
     },
     timer: {
@@ -110,6 +111,7 @@ export const diary = defineMessages({
       title: "Tag auffüllen",
       logItem: "%{title} erfassen",
       logAll: "Alle erfassen",
+      uncertainTitle: "Hast du daran gearbeitet?",
       notLogged: "%{duration} · noch nicht erfasst",
     },
     timer: {
@@ -181,6 +183,7 @@ export const diary = defineMessages({
       title: "Completar el día",
       logItem: "Registrar %{title}",
       logAll: "Registrar todo",
+      uncertainTitle: "¿Trabajaste en esto?",
       notLogged: "%{duration} · sin registrar",
     },
     timer: {

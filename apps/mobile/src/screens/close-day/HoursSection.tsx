@@ -1,22 +1,17 @@
 import { isEqual } from "es-toolkit";
 import type { ReactElement } from "react";
 
-import { AnimatedRows } from "@/components/lists/AnimatedRows";
 import { useHeldValue } from "@/components/lists/row-hold";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { getDiaryDay } from "@/domain/diary/day";
-import { isTimeToConfirm } from "@/domain/planning/close-day";
-import { listUnloggedItems } from "@/domain/schedule/planned-time";
+import { partitionUnloggedItems } from "@/domain/planning/unlogged-items";
 import { EstimateList } from "@/features/diary/EstimateList";
 import { useConfirmAllAction } from "@/features/diary/use-confirm-all-action";
 import { usePeriodTime } from "@/features/diary/use-period-time";
 import { usePlanningInput } from "@/features/planning/use-planning-input";
-import { UnloggedItemRow } from "@/features/schedule/UnloggedItemRow";
+import { UnloggedItemRows } from "@/features/schedule/UnloggedItemRows";
 import { useLocaleSettings, useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
-
-/** These rows are not virtualized, so their number is limited. Logging one reveals the next. */
-const MAX_VISIBLE_ITEMS = 20;
 
 /** The day's estimated entries, and its events and completed blocks without an entry. */
 export function HoursSection({ date }: { date: CalendarDate }): ReactElement | null {
@@ -29,9 +24,7 @@ export function HoursSection({ date }: { date: CalendarDate }): ReactElement | n
     entries.filter((entry) => entry.isEstimated && entry.end > entry.start),
   );
   const unloggedItems = useHeldValue(
-    listUnloggedItems(planned.items, entries, input.nowMs).filter((item) =>
-      isTimeToConfirm(input, item),
-    ),
+    partitionUnloggedItems(input, planned.items, entries).spentItems,
     isEqual,
   );
   const confirmAllAction = useConfirmAllAction(estimates);
@@ -46,11 +39,7 @@ export function HoursSection({ date }: { date: CalendarDate }): ReactElement | n
         action={estimates.length > 0 ? confirmAllAction : undefined}
       />
       {estimates.length > 0 && <EstimateList entries={estimates} />}
-      <AnimatedRows
-        rows={unloggedItems.slice(0, MAX_VISIBLE_ITEMS)}
-        getKey={(item) => item.key}
-        renderRow={(item) => <UnloggedItemRow item={item} />}
-      />
+      <UnloggedItemRows items={unloggedItems} />
     </>
   );
 }

@@ -27,6 +27,8 @@ export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {
   const translate = useTranslate();
   const pullToRefresh = usePullToRefresh();
   const { lines, overlappingEntryIds, unloggedItems } = useDiaryDay(date);
+  const hasUnloggedItems =
+    unloggedItems.spentItems.length + unloggedItems.uncertainItems.length > 0;
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
   const visibleLines = lines.flatMap((line): DayLine[] =>
     "entries" in line && expandedIds.includes(line.id) ? [line, ...line.entries] : [line],
@@ -69,12 +71,10 @@ export function DiaryDayList({ date }: { date: CalendarDate }): ReactElement {
           title={translate("diary.emptyTitle")}
           message={translate("diary.emptyMessage")}
           action={{ label: translate("diary.logTime"), onPress: () => openNewEntry(date) }}
-          style={unloggedItems.length > 0 && styles.emptyAboveSuggestions}
+          style={hasUnloggedItems && styles.emptyAboveSuggestions}
         />
       }
-      ListFooterComponent={
-        unloggedItems.length > 0 ? <UnloggedItemList items={unloggedItems} /> : null
-      }
+      ListFooterComponent={<UnloggedItemList {...unloggedItems} />}
       contentContainerStyle={styles.content}
     />
   );

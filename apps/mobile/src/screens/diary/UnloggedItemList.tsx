@@ -1,32 +1,32 @@
 import type { ReactElement } from "react";
 
 import { SectionHeader } from "@/components/lists/SectionHeader";
-import type { ScheduleItem } from "@/domain/schedule/items";
-import { UnloggedItemRow } from "@/features/schedule/UnloggedItemRow";
+import type { UnloggedItems } from "@/domain/planning/unlogged-items";
+import { MAX_UNLOGGED_ROW_COUNT, UnloggedItemRows } from "@/features/schedule/UnloggedItemRows";
 import { useLogItems } from "@/features/schedule/use-log-items";
 import { useTranslate } from "@/i18n";
 
-/** These rows are not virtualized, so their number is limited. Logging one reveals the next. */
-const MAX_VISIBLE_ITEMS = 20;
-
-/** Offers past blocks and events as entries. */
-export function UnloggedItemList({ items }: { items: readonly ScheduleItem[] }): ReactElement {
+/** Offers past blocks and events as entries. "Log all" covers only `spentItems`. */
+export function UnloggedItemList({ spentItems, uncertainItems }: UnloggedItems): ReactElement {
   const translate = useTranslate();
   const logItems = useLogItems();
-  const visibleItems = items.slice(0, MAX_VISIBLE_ITEMS);
   const logAllAction = {
     label: translate("diary.fill.logAll"),
-    onPress: (): void => logItems(visibleItems),
+    onPress: (): void => logItems(spentItems.slice(0, MAX_UNLOGGED_ROW_COUNT)),
   };
   return (
     <>
-      <SectionHeader
-        title={translate("diary.fill.title")}
-        action={items.length > 1 ? logAllAction : undefined}
-      />
-      {visibleItems.map((item) => (
-        <UnloggedItemRow key={item.key} item={item} />
-      ))}
+      {spentItems.length > 0 && (
+        <SectionHeader
+          title={translate("diary.fill.title")}
+          action={spentItems.length > 1 ? logAllAction : undefined}
+        />
+      )}
+      <UnloggedItemRows items={spentItems} />
+      {uncertainItems.length > 0 && (
+        <SectionHeader title={translate("diary.fill.uncertainTitle")} />
+      )}
+      <UnloggedItemRows items={uncertainItems} />
     </>
   );
 }

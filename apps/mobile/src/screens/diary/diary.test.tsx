@@ -56,9 +56,43 @@ test("Fill the day turns a past event into an entry with one tap", async () => {
   });
 
   await user.press(screen.getByLabelText("Log Stand-up"));
+  await runDelayedWork();
 
   expect(await screen.findByText("of 1 h planned")).toBeOnTheScreen();
   expect(screen.queryByText("Fill the day")).not.toBeOnTheScreen();
+});
+
+describe("with a slipped block", () => {
+  const data = {
+    route: "/diary",
+    events: [buildEvent({ title: "Stand-up" }), buildEvent({ title: "Call" })],
+    tasks: [
+      buildTask({
+        id: "draft",
+        title: "Draft",
+        scheduledStart: `${TODAY}T06:00:00.000Z`,
+        scheduledEnd: `${TODAY}T07:00:00.000Z`,
+      }),
+    ],
+  };
+
+  test("Log all logs only the events", async () => {
+    const { user, server } = await renderApp(data);
+
+    await user.press(screen.getByText("Log all"));
+    await runDelayedWork();
+
+    expect(server.listRows("diaryEntries")).toMatchObject([{ taskId: null }, { taskId: null }]);
+  });
+
+  test("a tap on the block logs it", async () => {
+    const { user, server } = await renderApp(data);
+
+    await user.press(screen.getByLabelText("Log Draft"));
+    await runDelayedWork();
+
+    expect(server.listRows("diaryEntries")).toMatchObject([{ taskId: "draft" }]);
+  });
 });
 
 test("a timer started on another device counts the seconds", async () => {
@@ -74,7 +108,7 @@ test("the confirmation of a completion leads to the corrections of its estimate"
   const { user, server } = await renderApp({ route: `/task/${task.id}`, tasks: [task] });
 
   await user.press(screen.getByRole("checkbox", { name: "Complete Draft" }));
-  await user.press(await screen.findByText("Done · ≈ 1 h logged"));
+  await user.press(await screen.findByRole("button", { name: /^Done · ≈ 1 h logged/ }));
   await user.press(await screen.findByLabelText("15 min, as estimated"));
   await runDelayedWork();
 
