@@ -26,7 +26,7 @@ def plan_contacts(contacts: Sequence[ParsedContact], plan: TablePlan) -> None:
                 _merge_into_stored_row(contact, row, plan, is_known=is_known)
                 merged_ids.add(row["id"])
         elif row_id := new_contacts.find_id(contact):
-            plan.new_rows[row_id] |= _merge_fields(contact, plan.new_rows[row_id])
+            plan.new_rows[row_id] |= merge_contact_fields(contact, plan.new_rows[row_id])
             plan.link_item(contact, row_id)
             plan.warnings.add(ImportWarningCode.CONTACT_MERGED, contact.title)
         else:
@@ -39,7 +39,7 @@ def _merge_into_stored_row(
 ) -> None:
     """If `contact` `is_known` from an earlier import, the fields edited since then stay."""
     row = stored_row | plan.changes.get(stored_row["id"], {})
-    fields = _merge_fields(contact, row)
+    fields = merge_contact_fields(contact, row)
     if not is_known:
         plan.update_row(contact, row, fields, ImportWarningCode.CONTACT_MERGED)
         return
@@ -49,7 +49,7 @@ def _merge_into_stored_row(
     plan.update_row(contact, row, omit_fields(fields, edited_names))
 
 
-def _merge_fields(contact: ParsedContact, row: Fields) -> Fields:
+def merge_contact_fields(contact: ParsedContact, row: Fields) -> Fields:
     """Returns the values of `row`, with those of `contact` that it lacks."""
     known_lines = {"", *row["notes"].split("\n")}
     new_lines = [line for line in contact.notes.split("\n") if line not in known_lines]

@@ -140,6 +140,27 @@ async def test_a_merged_context_is_recognized_after_a_rename(account, target):
     assert get_changed_counts(await copy_account(account, target)) == ({}, {})
 
 
+async def test_a_contact_with_the_same_name_and_phone_is_merged(account, target):
+    fields = {"name": "Ida", "phones": ["030 1234567"]}
+    await account.create("contacts", **fields, emails=["ida@example.com"], hourlyRate=9000)
+    await target.create("contacts", **fields)
+
+    await copy_account(account, target)
+
+    [contact] = await pull_live_rows(target, "contacts")
+    assert (contact["emails"], contact["hourlyRate"]) == (["ida@example.com"], 9000)
+
+
+async def test_a_task_refers_to_the_contact_that_its_own_was_merged_into(account, target):
+    fields = {"name": "Ida", "emails": ["ida@example.com"]}
+    await account.create("tasks", contactId=await account.create("contacts", **fields))
+    contact_id = await target.create("contacts", **fields)
+
+    await copy_account(account, target)
+
+    assert [task["contactId"] for task in await pull_live_rows(target, "tasks")] == [contact_id]
+
+
 async def test_a_chosen_currency_stays_with_a_warning(account, target):
     await account.update("users", account.id, currency="EUR")
     await target.update("users", target.id, currency="USD")

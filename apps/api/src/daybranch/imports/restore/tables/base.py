@@ -40,6 +40,7 @@ class TableRestore:
         self.updated_keys: set[str] = set()
         self.unchanged_count = 0
         self.new_text_bytes = 0
+        self._gained_fields: dict[str, Fields] = {}
         self._unedited_times: dict[UUID, datetime] = {}
         self._references = list_references(self.schema.table)
         state.ids_by_table[self.model.__tablename__] = self.ids
@@ -88,11 +89,33 @@ class TableRestore:
         if not row.get("deleted_at") and not self.state.is_same_account:
             self.state.warnings.add(ImportWarningCode.FOREIGN_ROW, get_row_name(row))
 
+    def merge_row(self, row: Fields, stored_row: Fields, merged_fields: Fields) -> None:
+        """Makes `stored_row` the match of `row`, and updates it in place.
+
+        It gets `merged_fields`, and the value of `row` for each null that the user has not set.
+        """
+        key = str(row["id"])
+        self.matched_ids[key] = stored_row["id"]
+        self.ids.link_key(key, stored_row["id"])
+        unedited_names = row.keys() - stored_row["field_timestamps"].keys()
+        missing_fields = {name: row[name] for name in unedited_names if stored_row[name] is None}
+        self._gained_fields[key] = {
+            name: value
+            for name, value in (missing_fields | merged_fields).items()
+            if value != stored_row[name]
+        }
+        stored_row |= self._gained_fields[key]
+
+    def find_stored_id(self, key: str) -> UUID | None:
+        return self.ids.find_stored_id(key) or self.matched_ids.get(key)
+
     def plan_row(self, row: Fields) -> None:
         key = str(row["id"])
-        if row_id := self.ids.find_stored_id(key) or self.matched_ids.get(key):
+        if row_id := self.find_stored_id(key):
             self.ids.assigned_ids[key] = row_id
-            if self.should_update(row, row_id):
+            if self._gained_fields.get(key):
+                self.updated_keys.add(key)
+            elif self.should_update(row, row_id):
                 self.updated_keys.add(key)
                 self.plan_write(row, row_id)
             elif not row.get("deleted_at"):
@@ -122,8 +145,13 @@ class TableRestore:
 
     def iterate_written_rows(self, keys: set[str]) -> Iterator[Fields]:
         """Yields the columns to write for `keys`, once every table has been planned."""
-        rows = self.iterate_rows() if keys else ()
-        return (self.build_fields(row) for row in rows if str(row["id"]) in keys)
+        for row in self.iterate_rows() if keys else ():
+            if (key := str(row["id"])) not in keys:
+                continue
+            if fields := self._gained_fields.get(key):
+                yield fields | {"id": self.find_id(row["id"]), "updated_at": self.state.now}
+            else:
+                yield self.build_fields(row)
 
     def build_fields(self, row: Fields) -> Fields:
         fields = row | {"id": self.find_id(row["id"])}
@@ -167,8 +195,9 @@ class TableRestore:
         for ids in state.ids_by_table.values():
             if key in ids.assigned_ids:
                 return ids.assigned_ids[key]
-        # Rows that shared the id of a deleted row, such as a `series_id`, still share one.
-        return exported_id if state.is_same_account else self.ids.hash_key(key)
+        # Rows that shared the id of a deleted row, such as a `series_id`, still share one. Only an
+        # id that the account has had is kept, because any other may be that of another user's row.
+        return exported_id if exported_id in self.ids.reserved_ids else self.ids.hash_key(key)
 
 
 def get_row_name(row: JsonRow) -> str:
