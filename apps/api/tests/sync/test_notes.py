@@ -1,8 +1,10 @@
 import pytest
 
+from daybranch.schemas.base import MAX_NOTES_LENGTH
 from daybranch.schemas.rows import MAX_CONFLICTING_NOTES
 from daybranch.sync.notes import hash_notes
 from tests.support.auth import sign_in
+from tests.support.changes import build_update, list_invalid_fields
 from tests.support.notes import NOTES_FIELDS, create_notes_row
 
 
@@ -147,3 +149,23 @@ async def test_number_of_kept_texts_is_bounded(row):
     _, conflicting_notes = await row.pull_texts()
 
     assert len(conflicting_notes) == MAX_CONFLICTING_NOTES
+
+
+async def test_texts_past_the_limit_are_joined(row):
+    texts = [f"Device {minute}" for minute in range(MAX_CONFLICTING_NOTES + 3)]
+    for minute, text in enumerate(texts):
+        await row.edit(text, base="", minute=minute)
+
+    notes, conflicting_notes = await row.pull_texts()
+
+    assert "\n\n".join([*conflicting_notes, notes]) == "\n\n".join(texts)
+
+
+async def test_edit_is_rejected_if_the_kept_texts_are_too_long_to_join(row):
+    await row.edit("Laptop", base="", minute=1)
+    long_texts = [str(index) * MAX_NOTES_LENGTH for index in range(MAX_CONFLICTING_NOTES)]
+    await row.update(conflictingNotes=long_texts)
+
+    change = build_update("tasks", row.id, notes="Phone", baseNotesHash=hash_notes(""))
+
+    assert list_invalid_fields(await row.account.push(change)) == ["notes"]

@@ -1,12 +1,15 @@
 """Keeps the text that loses a merge of concurrent notes edits in `conflicting_notes`."""
 
 from dataclasses import dataclass
+from heapq import nsmallest
 from typing import Any
 from uuid import UUID
 from zlib import crc32
 
 from daybranch.changes.edit import Edit
+from daybranch.changes.rejections import InvalidFieldError
 from daybranch.models.base import NotesModel
+from daybranch.schemas.base import MAX_NOTES_LENGTH
 from daybranch.schemas.rows import MAX_CONFLICTING_NOTES
 
 NOTES_HASH_FIELDS = ("base_notes_hash", "dismissed_notes_hash")
@@ -34,7 +37,12 @@ def merge_conflicting_notes(edit: Edit[Any], origin: PushOrigin) -> None:
         _get_losing_text(edit, origin),
     ]
     kept_texts = [text for text in dict.fromkeys(texts) if not _contains_lines(notes, text)]
-    edit.ensure_value("conflicting_notes", kept_texts[-MAX_CONFLICTING_NOTES:])
+    while len(kept_texts) > MAX_CONFLICTING_NOTES:
+        # The latest text keeps its hash, so that the next save of its device supersedes it.
+        kept_texts = [*_join_shortest_texts(kept_texts[:-1]), kept_texts[-1]]
+    if any(len(text) > MAX_NOTES_LENGTH for text in kept_texts):
+        raise InvalidFieldError(edit.row.notes_field)
+    edit.ensure_value("conflicting_notes", kept_texts)
 
 
 def record_notes_origin(edit: Edit[Any], origin: PushOrigin) -> None:
@@ -86,6 +94,15 @@ def _is_based_on(text: str, edit: Edit[Any]) -> bool:
         return bool(base_hash == hash_notes(text))
     # Release 1.0.0 sends no base, and saves after each pause in typing.
     return str(edit.payload.get(edit.row.notes_field, "")).startswith(text)
+
+
+def _join_shortest_texts(texts: list[str]) -> list[str]:
+    """Returns `texts` with its two shortest joined in their order, at the index of the first."""
+    indexes = nsmallest(2, range(len(texts)), key=lambda index: len(texts[index]))
+    joined_texts = texts.copy()
+    later_text = joined_texts.pop(max(indexes))
+    joined_texts[min(indexes)] += f"\n\n{later_text}"
+    return joined_texts
 
 
 def _contains_lines(notes: str, text: str) -> bool:
