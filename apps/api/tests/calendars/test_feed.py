@@ -1,6 +1,6 @@
 import asyncio
 from dataclasses import replace
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 from icalendar import Calendar
@@ -11,6 +11,10 @@ from tests.support.changes import build_anchor
 from tests.support.responses import get_error, list_status_codes
 
 BLOCK = {"scheduledStart": "2027-03-01T09:00:00Z", "scheduledEnd": "2027-03-01T10:00:00Z"}
+
+
+def build_block(day):
+    return {"scheduledStart": f"{day}T14:00:00Z", "scheduledEnd": f"{day}T15:00:00Z"}
 
 
 async def create_feed(account):
@@ -70,8 +74,45 @@ async def test_the_later_blocks_of_a_moved_task_repeat_from_its_anchor(account, 
 
     anchor_start = datetime.fromisoformat(BLOCK["scheduledStart"])
     assert block.start == datetime.fromisoformat("2027-03-02T14:00:00Z")
-    assert (later_blocks.start, later_blocks.exdates) == (anchor_start, [anchor_start])
+    assert later_blocks.start == anchor_start
     assert later_blocks["RRULE"].to_ical() == b"FREQ=WEEKLY"
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_days"),
+    [
+        (BLOCK, [1]),
+        (build_block("2027-02-27"), [1]),
+        (build_block("2027-03-03"), [1, 2, 3]),
+        ({"dueDate": "2027-03-02"}, [1, 2]),
+    ],
+)
+async def test_the_later_blocks_exclude_the_days_through_the_current_occurrence(
+    account, client, fields, expected_days
+):
+    anchor = build_anchor(**BLOCK)
+    await account.create("tasks", recurrenceRule="FREQ=DAILY", repeatAnchor=anchor, **fields)
+
+    later_blocks = (await read_feed(client, account)).events[-1]
+
+    assert later_blocks.exdates == [datetime(2027, 3, day, 9, tzinfo=UTC) for day in expected_days]
+
+
+async def test_a_task_that_is_postponed_by_years_has_one_block(account, client):
+    anchor = build_anchor(**BLOCK)
+    block = build_block("2030-03-01")
+    await account.create("tasks", recurrenceRule="FREQ=DAILY", repeatAnchor=anchor, **block)
+
+    assert len((await read_feed(client, account)).events) == 1
+
+
+async def test_a_task_without_a_zone_repeats_in_the_zone_of_its_user(account, client):
+    await account.update("users", account.id, timeZone="America/New_York")
+    await account.create("tasks", recurrenceRule="FREQ=DAILY", **BLOCK)
+
+    _, later_blocks = (await read_feed(client, account)).events
+
+    assert later_blocks["DTSTART"].params["TZID"] == "America/New_York"
 
 
 @pytest.mark.parametrize(

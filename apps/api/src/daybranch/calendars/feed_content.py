@@ -53,5 +53,5 @@ def _render_events(snapshot: Snapshot, rows: JsonRows) -> CalendarPart:
     return render_feed_events(events, workday_start_minute=snapshot.user.workday_start_minute)
 
 
-def _render_tasks(_snapshot: Snapshot, rows: JsonRows) -> CalendarPart:
-    return render_feed_tasks(parse_rows(TaskRead, rows))
+def _render_tasks(snapshot: Snapshot, rows: JsonRows) -> CalendarPart:
+    return render_feed_tasks(parse_rows(TaskRead, rows), user_time_zone=snapshot.user.time_zone)

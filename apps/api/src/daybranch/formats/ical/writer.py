@@ -17,6 +17,9 @@ from daybranch.models.task import RepeatFrom
 from daybranch.schemas.events import EventRead
 from daybranch.schemas.tasks import TaskRead
 
+MAX_POSTPONED_DAYS = 366
+"""Bounds the EXDATE count of a task. One that is postponed further has no later blocks."""
+
 
 def render_export_events(
     events: Sequence[EventRead], paths: ContextPaths, *, workday_start_minute: int
@@ -42,9 +45,12 @@ def render_feed_events(events: Sequence[EventRead], *, workday_start_minute: int
     return render_calendar_part([_build_event(event, workday_start_minute) for event in events])
 
 
-def render_feed_tasks(tasks: Sequence[TaskRead]) -> CalendarPart:
+def render_feed_tasks(tasks: Sequence[TaskRead], *, user_time_zone: str) -> CalendarPart:
     """Renders each block as an event, because Google and Apple Calendar ignore to-dos in a feed."""
-    return render_calendar_part([block for task in tasks for block in _build_blocks(task)])
+    blocks = []
+    for task in tasks:
+        blocks += _build_blocks(task, ZoneInfo(task.time_zone or user_time_zone))
+    return render_calendar_part(blocks)
 
 
 def _build_component(row: EventRead | TaskRead) -> Event:
@@ -57,7 +63,7 @@ def _build_component(row: EventRead | TaskRead) -> Event:
     return component
 
 
-def _build_blocks(task: TaskRead) -> list[Event]:
+def _build_blocks(task: TaskRead, zone: tzinfo) -> list[Event]:
     """Returns the block of `task`, and the later blocks of its series as one repeating event."""
     blocks = []
     if task.scheduled_start:
@@ -65,21 +71,21 @@ def _build_blocks(task: TaskRead) -> list[Event]:
         block.add("DTSTART", task.scheduled_start)
         block.add("DTEND", task.scheduled_end)
         blocks.append(block)
-    if later_blocks := _build_later_blocks(task):
+    if later_blocks := _build_later_blocks(task, zone):
         blocks.append(later_blocks)
     return blocks
 
 
-def _build_later_blocks(task: TaskRead) -> Event | None:
+def _build_later_blocks(task: TaskRead, zone: tzinfo) -> Event | None:
     """Returns `None` unless the rule of `task` alone determines the dates of its later blocks."""
     dates = task.repeat_anchor or task
     if not (task.recurrence_rule and dates.scheduled_start and dates.scheduled_end):
         return None
     if task.completed_at or task.is_someday or task.repeat_from == RepeatFrom.COMPLETION:
         return None
-    zone = ZoneInfo(task.time_zone) if task.time_zone else UTC
     start = dates.scheduled_start.astimezone(zone)
-    if dates.due_date not in {None, start.date()}:
+    postponed_days = _count_postponed_days(task, start)
+    if dates.due_date not in {None, start.date()} or postponed_days > MAX_POSTPONED_DAYS:
         return None
 
     component = _build_component(task)
@@ -87,8 +93,17 @@ def _build_later_blocks(task: TaskRead) -> Event | None:
     component.add("DTSTART", start)
     component.add("DTEND", dates.scheduled_end.astimezone(zone))
     component.add("RRULE", vRecur.from_ical(convert_until_to_instant(task.recurrence_rule, zone)))
-    component.add("EXDATE", start)
+    # The series continues after the current occurrence. An EXDATE that matches none has no effect.
+    for day_index in range(postponed_days + 1):
+        component.add("EXDATE", start + timedelta(days=day_index))
     return component
+
+
+def _count_postponed_days(task: TaskRead, series_start: datetime) -> int:
+    """Returns the days from `series_start` to the later of the block and due date, at least 0."""
+    series_date = series_start.date()
+    block_date = (task.scheduled_start or series_start).astimezone(series_start.tzinfo).date()
+    return (max(series_date, block_date, task.due_date or series_date) - series_date).days
 
 
 def _build_event(event: EventRead, workday_start_minute: int) -> Event:
