@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.assignments import decline_task, leave_team, take_task_back
-from tests.support.changes import END, START, build_instant, build_update
+from tests.support.changes import END, START, build_anchor, build_instant, build_update
 from tests.support.clock import get_time_after
 
 
@@ -115,3 +115,13 @@ async def test_assignee_does_not_pull_the_planning_of_the_owner(account, teammat
     defaults = dict.fromkeys(planning) | {"isSomeday": False}
     assert planning.items() <= (await account.pull_row("tasks", task_id)).items()
     assert defaults.items() <= (await teammate.pull_row("tasks", task_id)).items()
+
+
+async def test_assignee_does_not_pull_the_blocks_of_a_former_repeat(account, teammate, task_id):
+    anchor = build_anchor(scheduledStart=START, scheduledEnd=END)
+    occurrence = {"date": "2027-02-01", "isDone": True, "block": {"start": START, "end": END}}
+    await account.update("tasks", task_id, repeatAnchor=anchor, recentOccurrences=[occurrence])
+
+    task = await teammate.pull_row("tasks", task_id)
+
+    assert (task["repeatAnchor"], task["recentOccurrences"]) == (None, [])

@@ -47,6 +47,8 @@ class Task(NotesModel):
         "reminder_minutes_before": None,
         "defer_until_date": None,
         "is_someday": False,
+        "repeat_anchor": None,
+        "recent_occurrences": [],
         "conflicting_notes": [],
     }
 
