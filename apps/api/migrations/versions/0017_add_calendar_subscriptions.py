@@ -55,6 +55,7 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
+    op.execute("DELETE FROM sync_index WHERE table_name = 'calendarSubscriptions'")
     op.execute("DELETE FROM events WHERE subscription_id IS NOT NULL")
     op.drop_column("events", "is_free")
     op.drop_column("events", "subscription_id")

@@ -65,6 +65,17 @@ async def test_migrations_can_be_reverted_and_applied_again():
         await migrate_database(database_url)
 
 
+async def test_downgrade_removes_the_index_entries_of_subscriptions(upgraded_database_url):
+    connection = await asyncpg.connect(upgraded_database_url)
+    await connection.execute("UPDATE sync_index SET table_name = 'calendarSubscriptions'")
+
+    await asyncio.to_thread(command.downgrade, build_alembic_config(upgraded_database_url), "0008")
+
+    entry_count = await connection.fetchval("SELECT count(*) FROM sync_index")
+    await connection.close()
+    assert entry_count == 0
+
+
 async def test_upgrade_keeps_the_rows_of_a_populated_database(upgraded_account):
     rows = (await upgraded_account.pull())["rows"]
 
