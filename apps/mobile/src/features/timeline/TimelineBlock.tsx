@@ -78,7 +78,7 @@ export const TimelineBlock = memo(function TimelineBlock({
 
   const isNarrow = width < NARROW_BLOCK_WIDTH;
   const isShort = height < SHORT_BLOCK_HEIGHT;
-  const percentDone = isDone ? 0 : item.task?.percentDone;
+  const percentDone = isDone || item.isFutureOccurrence ? 0 : item.task?.percentDone;
   const regularParts =
     width < MIN_FULL_DETAIL_WIDTH
       ? [calendarName ?? timeText]

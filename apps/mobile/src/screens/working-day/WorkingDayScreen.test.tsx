@@ -140,6 +140,21 @@ test("the full-width list survives a restart", async () => {
   expect(screen.queryByTestId("timeline")).not.toBeOnTheScreen();
 });
 
+test("a future block does not show the progress of the current occurrence", async () => {
+  const repeatingTask = buildTask({
+    recurrenceRule: "FREQ=DAILY",
+    scheduledStart: `${TODAY}T15:00:00.000Z`,
+    scheduledEnd: `${TODAY}T16:00:00.000Z`,
+    percentDone: 40,
+  });
+  const { user } = await renderApp({ tasks: [repeatingTask] });
+  expect(screen.getByText("15:00 – 16:00 · 40%")).toBeOnTheScreen();
+
+  await user.press(screen.getByLabelText("Thursday, 14 January"));
+
+  expect(screen.getByText("15:00 – 16:00")).toBeOnTheScreen();
+});
+
 test("the full-width list shows a future occurrence of a repeating task", async () => {
   const { user, pressButton } = await renderApp({
     tasks: [{ ...task, dueDate: TODAY, recurrenceRule: "FREQ=DAILY" }],
