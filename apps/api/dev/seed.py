@@ -12,6 +12,7 @@ from daybranch.core.settings import Settings
 from daybranch.db.engine import create_database_engine, create_session_factory
 from daybranch.files.uploads import upload_version
 from daybranch.models.task import Task
+from daybranch.models.task_reminder import TaskReminder
 from daybranch.models.team import Team
 from daybranch.models.user import User
 from daybranch.storage.file_storage import FileStorage
@@ -68,6 +69,11 @@ async def _add_rows(
     contacts = build_contacts(users.ana)
     tasks = TaskBuilder(calendar, users, contexts, contacts).build_tasks()
     messages = build_messages(calendar, users, team, tasks)
+    reminder = TaskReminder(
+        owner_id=users.ana.id,
+        task_id=tasks["Approve the photo budget"].id,
+        reminder_at=calendar.get_instant(2, "09:00"),
+    )
 
     # Inserts the team first, because `begin_write` publishes only to existing teammates.
     session.add_all([*users, team, *build_team_members(calendar, users, team)])
@@ -77,6 +83,6 @@ async def _add_rows(
         session.add_all([*contexts.values(), *contacts.values(), *tasks.values()])
         session.add_all(build_events(calendar, users.ana, contexts, contacts))
         session.add_all(build_diary_entries(calendar, users.ana, tasks))
-        session.add_all([*messages, *build_comments(messages)])
+        session.add_all([*messages, *build_comments(messages), reminder])
     await session.commit()
     return tasks

@@ -1,6 +1,7 @@
 """Imports a newer export of tasks that were imported before."""
 
 from datetime import timedelta
+from io import BytesIO
 
 import pytest
 
@@ -173,14 +174,15 @@ async def test_a_reopened_task_counts_toward_the_free_limit(account):
         "TYPE,CONTENT,DATE\ntask,Sand,every day at 9am",
     ],
 )
-async def test_the_same_file_changes_nothing_on_a_later_day(account, session_factory, content):
+async def test_the_same_file_changes_nothing_on_a_later_day(app, account, session_factory, content):
     await import_file(account, content)
+    storage, file = app.state.file_storage, BytesIO(content.encode())
 
     async with session_factory() as session:
         user = await session.get_one(User, account.id)
         later = get_current_time() + timedelta(days=3)
         result = await service.import_file(
-            session, user, content.encode(), "upload", is_dry_run=True, now=later
+            session, storage, user, file, "upload", is_dry_run=True, now=later
         )
 
     assert (result.updated_counts.tasks, result.duplicate_count) == (0, 1)
