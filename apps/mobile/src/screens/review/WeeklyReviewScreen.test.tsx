@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import {
+  buildContact,
   buildContext,
   buildDiaryEntry,
   buildTask,
@@ -18,6 +19,51 @@ async function openReview(data: TestData) {
   }
   return { server, pressControl };
 }
+
+test.each([
+  ["Inbox", "Someday", "Idea", { isSomeday: true }],
+  ["Overdue", "Anytime", "Invoice", { dueDate: null }],
+  ["Projects", "Someday", "Garden", { isSomeday: true }],
+  ["Waiting", "Do it myself", "Quote", { contactRole: "for_them" }],
+  ["Someday", "Activate", "Italian", { isSomeday: false }],
+])("the step %s saves the decision %p", async (step, decision, title, expectedFields) => {
+  const dueDate = "2099-01-01";
+  const { server, pressControl } = await openReview({
+    contacts: [buildContact({ id: "marta" })],
+    tasks: [
+      buildTask({ title: "Idea" }),
+      buildTask({ title: "Invoice", dueDate: "2027-01-05" }),
+      buildTask({ title: "Garden", id: "garden", dueDate }),
+      buildTask({ parentId: "garden", status: "done", completedAt: `${TODAY}T09:00:00.000Z` }),
+      buildTask({ title: "Quote", contactId: "marta", contactRole: "by_them", dueDate }),
+      buildTask({ title: "Italian", isSomeday: true }),
+    ],
+  });
+  await pressControl("tab", new RegExp(`^${step}`));
+
+  await pressControl("button", `${decision}: ${title}`);
+
+  expect(server.listRows("tasks").find((task) => task.title === title)).toMatchObject(
+    expectedFields,
+  );
+});
+
+test("Next leads through every step to the coming week", async () => {
+  const { pressControl } = await openReview({});
+
+  for (const step of [
+    "Overdue",
+    "Projects",
+    "Waiting",
+    "Someday",
+    "Your week",
+    "The coming week",
+  ]) {
+    await pressControl("button", `Next: ${step}`);
+  }
+
+  expect(screen.getByRole("heading", { name: "The coming week" })).toBeOnTheScreen();
+});
 
 test("one decision moves every overdue task", async () => {
   const { server, pressControl } = await openReview({
