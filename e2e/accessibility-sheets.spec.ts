@@ -1,6 +1,8 @@
+import { readFile } from "node:fs/promises";
+
 import type { Page } from "@playwright/test";
 
-import { createFile } from "./pages/files";
+import { chooseFile, createFile, getFileRow, IMAGE_PATH } from "./pages/files";
 import { openPath } from "./pages/navigation";
 import { submitQuickAdd } from "./pages/quick-add";
 import { dragBlockBy, getBlock, scrollToHour } from "./pages/schedule";
@@ -42,13 +44,20 @@ test("the sheets of Task detail are accessible", async ({ page, user }) => {
   await expectAccessibleSheet(page, /^Due /);
   await expectAccessibleSheet(page, "For Marta Klein");
   await expectAccessibleSheet(page, "Add details", "Schedule");
-  await expectAccessibleSheet(page, "Add details", "Priority");
-  await expectAccessibleSheet(page, "Add details", "Context");
-  await expectAccessibleSheet(page, "Add details", "Assign");
-  await expectAccessibleSheet(page, "Add details", "Repeat", "Custom");
-  await expectAccessibleSheet(page, "Add details", "Remind");
-  await expectAccessibleSheet(page, "Add details", "Estimate");
+  for (const buttonNames of [
+    ["Priority"],
+    ["Context"],
+    ["Assign"],
+    ["Repeat", "Custom"],
+    ["Remind"],
+    ["Estimate"],
+  ]) {
+    await page.getByRole("button", { name: "Add details" }).tap();
+    await expect(page.getByRole("dialog")).toHaveAttribute("aria-modal", "true");
+    await expectAccessibleSheet(page, ...buttonNames);
+  }
   await expectAccessibleSheet(page, "More actions", "Move to…");
+  await expectAccessibleSheet(page, "Your comment", "Edit comment");
 
   await openScreen(page, `/task/${assignedTaskId}`, "Approve the photos");
   await expectAccessibleSheet(page, "Decline");
@@ -60,6 +69,7 @@ test("the sheets of Working Day are accessible", async ({ page, user }) => {
 
   await expectAccessibleSheet(page, "Add task");
   await expectAccessibleSheet(page, "Plan day");
+  await expectAccessibleSheet(page, "Reschedule");
 
   const blockEnd = await scrollToHour(page, "16:00");
   await expectAccessibleDialog(page, () => page.touchscreen.tap(blockEnd.x, blockEnd.y + 40));
@@ -68,6 +78,32 @@ test("the sheets of Working Day are accessible", async ({ page, user }) => {
     dragBlockBy(page, getBlock(page, "Block 5"), { x: 0, y: 0 }),
   );
 });
+
+test("the sheets of an event are accessible", async ({ page, user }) => {
+  const [start, end] = [13, 14].map((hour) => NOON_ZONE.getInstant(hour));
+  await user.pushRows("events", [{ title: "Kick-off", location: "Room 4", start, end }]);
+  await openScreen(page, "/", "Working Day");
+
+  await expectAccessibleSheet(page, /^Kick-off/, "Add a task");
+  await expectAccessibleDialog(page, () =>
+    dragBlockBy(page, getBlock(page, "Kick-off"), { x: 0, y: 0 }),
+  );
+});
+
+test("the sheets of a statement are accessible", async ({ page, user }) => {
+  const { contactId } = await createSampleData(user);
+  await openScreen(page, `/statement?contactId=${contactId}`, "Statement");
+
+  await expectAccessibleSheet(page, "Hours only");
+  await expectAccessibleSheet(page, "Choose");
+  await expectAccessibleSheet(page, /is estimated, and left out/);
+});
+
+for (const path of ["/add?title=Trains&url=https://example.com", "/timer"]) {
+  test(`the sheet that ${path} opens is accessible`, async ({ page }) => {
+    await expectAccessibleDialog(page, () => openPath(page, path));
+  });
+}
 
 test("the sheets of Tasks and Calendar are accessible", async ({ page, user }) => {
   await user.pushRows("tasks", Array(30).fill({ title: "Task", dueDate: NOON_ZONE.today }));
@@ -105,6 +141,7 @@ test("the sheets of Settings and Import are accessible", async ({ page }) => {
   await expectAccessibleSheet(page, /^Name/);
   await expectAccessibleSheet(page, /^Language/);
   await expectAccessibleSheet(page, /^Working hours/);
+  await expectAccessibleSheet(page, /^Working days/);
 
   await openScreen(page, "/import", "Import");
   await expectAccessibleSheet(page, /^Todoist/);
@@ -119,4 +156,17 @@ test("the sheets for files are accessible", async ({ page, user }) => {
 
   await openScreen(page, `/task/${taskId}`, "Relaunch");
   await expectAccessibleSheet(page, "Attach a file", "From your Daybranch files");
+});
+
+test("the image viewer is accessible", async ({ page, user }) => {
+  const buffer = await readFile(IMAGE_PATH);
+  const [taskId] = await user.pushRows("tasks", [{ title: "Relaunch" }]);
+  await openScreen(page, `/task/${taskId}`, "Relaunch");
+  for (const name of ["Front.png", "Rear.png"]) {
+    await page.getByRole("button", { name: "Attach a file" }).tap();
+    await chooseFile(page, { name, mimeType: "image/png", buffer });
+    await expect(getFileRow(page, name).locator("img")).toBeVisible();
+  }
+
+  await expectAccessibleDialog(page, () => getFileRow(page, "Front.png").tap());
 });

@@ -8,6 +8,7 @@ import { expectAccessible, expectAccessibleDialog } from "./support/axe";
 import { DESKTOP_OPTIONS } from "./support/browser";
 import { test } from "./support/fixtures";
 import { createSampleData } from "./support/sample-data";
+import { NOON_ZONE } from "./support/time-zone";
 
 // axe would measure the contrast of text that is still fading in.
 test.use({ contextOptions: { reducedMotion: "reduce" } });
@@ -23,6 +24,8 @@ async function expectAccessibleScreens(page: Page, textsByPath: Record<string, s
 
 test("the tabs are accessible", async ({ page, user }) => {
   await createSampleData(user);
+  const [scheduledStart, scheduledEnd] = [10, 11].map((hour) => NOON_ZONE.getInstant(24 + hour));
+  await user.pushRows("tasks", [{ title: "Book the train", scheduledStart, scheduledEnd }]);
 
   await expectAccessibleScreens(page, {
     "/": "Send the invoice",
@@ -33,6 +36,9 @@ test("the tabs are accessible", async ({ page, user }) => {
   });
   await page.getByRole("button", { name: "Month", exact: true }).tap();
   await expectAccessible(page, /^Due$/);
+  await page.getByRole("tab", { name: "Tasks" }).tap();
+  await page.getByRole("tab", { name: "Upcoming" }).tap();
+  await expectAccessible(page, "Book the train");
 });
 
 test("the mini-calendar and the selection on Tasks are accessible", async ({ page, user }) => {
@@ -49,11 +55,13 @@ test("the mini-calendar and the selection on Tasks are accessible", async ({ pag
 });
 
 test("the detail screens are accessible", async ({ page, user }) => {
-  const { taskId, assignedTaskId, contactId, eventId, entryId } = await createSampleData(user);
+  const { taskId, assignedTaskId, contextId, contactId, eventId, entryId } =
+    await createSampleData(user);
 
   await expectAccessibleScreens(page, {
     [`/task/${taskId}`]: "The quote is in",
     [`/task/${assignedTaskId}`]: "Approve the photos",
+    [`/context/${contextId}`]: "Block 0",
     [`/contact/${contactId}`]: "Relaunch",
     [`/contact/${contactId}/edit`]: "Organization",
     [`/event/${eventId}`]: "Location",
@@ -91,6 +99,21 @@ test("the file screens are accessible", async ({ page }) => {
 
   await expectAccessible(page, "Version history");
   await expectAccessibleScreens(page, { "/files": "Proposal.pdf" });
+});
+
+test("the screens of a subscribed calendar are accessible", async ({
+  page,
+  user,
+  subscriptionId,
+}) => {
+  const [event] = await user.pullRows("events");
+
+  await expectAccessibleScreens(page, {
+    "/settings/calendars": "Work calendar",
+    [`/settings/calendars/${subscriptionId}`]: "Show its events",
+    [`/event/${event.id}`]: "Room 4",
+    "/settings/calendars/new": "Calendar address",
+  });
 });
 
 test("the account screens are accessible", async ({ page }) => {
@@ -193,5 +216,12 @@ test.describe("on a desktop", () => {
     await getTaskButton(page, "Relaunch").click();
 
     await expectAccessible(page, "The quote is in");
+  });
+
+  test("the list of keyboard shortcuts is accessible", async ({ page }) => {
+    await page.goto("/");
+    await page.getByText("Nothing planned").waitFor();
+
+    await expectAccessibleDialog(page, () => page.keyboard.press("?"));
   });
 });

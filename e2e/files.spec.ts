@@ -1,9 +1,12 @@
-import path from "node:path";
-
-import { chooseFile, createFile, downloadVersion, getFileRow, pickFile } from "./pages/files";
+import {
+  chooseFile,
+  createFile,
+  downloadVersion,
+  getFileRow,
+  IMAGE_PATH,
+  pickFile,
+} from "./pages/files";
 import { createTeammate, expect, test } from "./support/fixtures";
-
-const IMAGE_PATH = path.resolve(__dirname, "../apps/mobile/assets/favicon.png");
 
 test("a Cyrillic name and the bytes survive an upload and a download", async ({ page }) => {
   await createFile(page, "отчёт.pdf", "итоги года");
@@ -42,6 +45,9 @@ test("a downloaded version opens offline after a reload", async ({ page, user, o
 test("deleting an old version keeps the current one", async ({ page, user }) => {
   await createFile(page, "F.pdf", "first draft");
   await pickFile(page, "New version", "F.pdf", "second draft");
+  // The new version pushes the old one down, and the end of the upload moves both up.
+  await expect(page.getByText("Version 2", { exact: true })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Cancel/ })).toHaveCount(0);
 
   await page.getByRole("button", { name: /^Version 1/ }).tap();
   await page.getByRole("button", { name: "Delete this version" }).tap();

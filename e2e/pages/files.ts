@@ -1,6 +1,9 @@
 import { readFile } from "node:fs/promises";
+import path from "node:path";
 
 import type { FileChooser, Page } from "@playwright/test";
+
+export const IMAGE_PATH = path.resolve(__dirname, "../../apps/mobile/assets/favicon.png");
 
 /** Taps "Choose a file" and selects `file` in the browser's file chooser. */
 export async function chooseFile(page: Page, file: Parameters<FileChooser["setFiles"]>[0]) {

@@ -48,6 +48,7 @@ export async function createApiEnvironment(publicUrl = "http://127.0.0.1") {
     FILE_STORAGE_URL: path.join(directory, "files"),
     SELF_SERVICE_UPGRADE: "true",
     SIGNUP_RATE_LIMIT: "100000/hour",
+    SUBSCRIPTION_ALLOWED_NETWORKS: "127.0.0.1",
   };
 
   async function removeEnvironment() {

@@ -54,9 +54,12 @@ async function createAxeBuilder(page: Page, selector: string) {
 }
 
 async function listViolations(builder: AxeBuilder) {
-  const { passes, violations, url } = await builder.analyze();
+  const { incomplete, passes, violations, url } = await builder.analyze();
   const ruleIds = [...passes, ...violations].map(({ id }) => id);
-  expect.soft(ruleIds, `axe measured no contrast on ${url}`).toContain("color-contrast");
+  const reasons = incomplete.flatMap(({ nodes }) => nodes.map(({ any }) => any[0]?.message));
+  expect
+    .soft(ruleIds, `axe measured no contrast on ${url}: ${reasons}`)
+    .toContain("color-contrast");
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));

@@ -1,6 +1,7 @@
 import { test as base, type BrowserContext, expect, type Page } from "@playwright/test";
 
 import { ApiUser } from "./api-user";
+import { createSubscription } from "./calendar-subscription";
 import { waitForLink } from "./mail-server";
 import { buildSignedInState } from "./sign-in";
 import { createTeam } from "./teams";
@@ -10,6 +11,8 @@ type Fixtures = {
   /** Whether `page` starts signed in as `user`. */
   isSignedIn: boolean;
   user: ApiUser;
+  /** A calendar subscription of `user`. */
+  subscriptionId: string;
   /** Opens another browser in which the given user is signed in. */
   openDevice: (user: ApiUser, path?: string) => Promise<Page>;
 };
@@ -19,6 +22,11 @@ export const test = base.extend<Fixtures>({
   baseURL: ({}, provide) => provide(process.env.E2E_BASE_URL),
   timezoneId: NOON_ZONE.timeZone,
   user: async ({ timezoneId }, provide) => provide(await createUser({ timeZone: timezoneId })),
+  subscriptionId: async ({ user }, provide) => {
+    const subscription = await createSubscription(user);
+    await provide(subscription.id);
+    await subscription.remove();
+  },
   storageState: ({ baseURL, isSignedIn, user }, provide) =>
     provide(isSignedIn ? buildSignedInState(baseURL, user) : undefined),
   page: async ({ page }, provide) => {
@@ -47,10 +55,13 @@ export const test = base.extend<Fixtures>({
 
 export { expect };
 
-export function createUser(profile: object = {}) {
+/** Creates a user who works on all seven days, so that no test depends on the weekday. */
+export async function createUser(profile: object = {}) {
   const apiUrl = `${process.env.E2E_BASE_URL}/api`;
   const address = { apiUrl, mailboxPath: process.env.E2E_MAILBOX_PATH };
-  return ApiUser.signUp(address, { timeZone: NOON_ZONE.timeZone, ...profile });
+  const user = await ApiUser.signUp(address, { timeZone: NOON_ZONE.timeZone, ...profile });
+  await user.pushRows("users", [{ id: user.id, workingDays: [0, 1, 2, 3, 4, 5, 6] }]);
+  return user;
 }
 
 /** Creates Jonas Berg as a member of a new team that `owner` owns. */

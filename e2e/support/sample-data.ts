@@ -41,5 +41,5 @@ export async function createSampleData(user: ApiUser) {
     { ...range, note: "Mail", rating: 1 },
     { ...range, taskId, source: "auto_complete", isEstimated: true },
   ]);
-  return { taskId, assignedTaskId, contactId, eventId, entryId };
+  return { taskId, assignedTaskId, contextId: contextIds[0], contactId, eventId, entryId };
 }

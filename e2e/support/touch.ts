@@ -4,7 +4,10 @@ export type Point = { x: number; y: number };
 
 const MOVE_STEP_COUNT = 12;
 
+/** Waits until the element has stopped moving, as Playwright's own actions do. */
 export async function getCenter(locator: Locator): Promise<Point> {
+  const element = await locator.elementHandle();
+  await element.waitForElementState("stable");
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
