@@ -1,4 +1,7 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
+import { clamp } from "es-toolkit";
 
 import { getLaunchOptions, PHONE_OPTIONS } from "./e2e/support/browser";
 
@@ -6,7 +9,8 @@ export default defineConfig({
   testDir: "e2e",
   globalSetup: "./e2e/support/global-setup.ts",
   fullyParallel: true,
-  workers: 2,
+  // All workers share one API process.
+  workers: clamp(availableParallelism(), 2, 4),
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 30_000 },

@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const expoPreset = require("jest-expo/jest-preset");
 
 const MODULE_NAME_MAPPER = {
@@ -47,8 +49,8 @@ function createPhoneProject(platform, testPattern) {
 module.exports = {
   // The first screen test of a run also compiles the whole app.
   testTimeout: 180_000,
-  // Each further process would compile and load the same modules again.
-  maxWorkers: 1,
+  // The iOS suite takes about half of the time, so a third process would not shorten the run.
+  maxWorkers: availableParallelism() > 2 ? 2 : 1,
   filter: "<rootDir>/test/suites/filter.js",
   projects: [
     createNodeProject("unit", "<rootDir>/{src,dev}/**/*.test.ts"),
