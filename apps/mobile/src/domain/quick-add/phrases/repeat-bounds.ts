@@ -14,8 +14,9 @@ function readMonthEnd(scanner: Scanner): Day | undefined {
 
 /** Reads "until Friday" or "through June". */
 function readLastDay(scanner: Scanner): RepeatLimit | undefined {
+  const { endPrepositions, repeatEndPrepositions } = scanner.words;
   const day =
-    scanner.skip(scanner.words.endPrepositions) &&
+    (scanner.skip(endPrepositions) || scanner.skip(repeatEndPrepositions)) &&
     scanner.readLongest<Day>([readDay, readRelativePeriod, readMonthEnd]);
   return day ? { day } : undefined;
 }

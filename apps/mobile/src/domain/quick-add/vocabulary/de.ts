@@ -66,6 +66,7 @@ export const GERMAN: Vocabulary = {
   weakDayPrepositions: "für",
   startPrepositions: "ab, beginnend [am|ab|mit]",
   endPrepositions: "bis [zum|zur|einschließlich], endet am",
+  repeatEndPrepositions: "",
   monthPrepositions: "im",
   dayArticles: "den, dem, der",
   cardinalDayMarkers: "am",

@@ -1,6 +1,7 @@
 import { parseSentence, removeBracketedWords } from "@/test/quick-add-sentences";
 
 test.each([
+  ["Talk it through [tomorrow]", "2027-01-14"],
   ["Pay [on the 25th]", "2027-01-25"],
   ["Send report [by EOD]", "2027-01-13"],
   ["Demo [next week Friday]", "2027-01-22"],

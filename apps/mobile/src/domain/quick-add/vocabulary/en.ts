@@ -70,7 +70,8 @@ export const ENGLISH: Vocabulary = {
   weakDayPrepositions: "for",
   startPrepositions:
     "(starting|beginning|commencing) [on|from|in], as (of|from), effective, w/c, week commencing",
-  endPrepositions: "[up] until, till, til, through, thru, (ending|ends) [on]",
+  endPrepositions: "[up] until, till, til, (ending|ends) [on]",
+  repeatEndPrepositions: "through, thru",
   monthPrepositions: "in, of, during, throughout",
   dayArticles: "the",
   cardinalDayMarkers: "",

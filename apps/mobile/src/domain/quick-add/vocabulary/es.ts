@@ -55,6 +55,7 @@ export const SPANISH: Vocabulary = {
   weakDayPrepositions: "",
   startPrepositions: "a partir (de|del), (empezando|comenzando) [el|en], desde [el]",
   endPrepositions: "hasta [el]",
+  repeatEndPrepositions: "",
   monthPrepositions: "de, en, durante",
   dayArticles: "el, [el] día, días, [el] próximo [día], este",
   cardinalDayMarkers: `el, del, al, todos los, día[s], lun[es], mar[tes], mié[rcoles], jue[ves], vie[rnes],

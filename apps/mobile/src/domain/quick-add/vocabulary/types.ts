@@ -51,6 +51,8 @@ type DayWords = {
   weakDayPrepositions: WordList;
   startPrepositions: WordList;
   endPrepositions: WordList;
+  /** These end only a repeat. Elsewhere they belong to a verb: "talk it through tomorrow". */
+  repeatEndPrepositions: WordList;
   monthPrepositions: WordList;
   /** May precede the number of a day. */
   dayArticles: WordList;
