@@ -40,6 +40,11 @@ class WriteContext:
         """Publishes rows that the ORM does not flush, such as those whose visibility changed."""
         self.changed_ids[model].update(row_ids)
 
+    def add_row(self, row: WritableModel) -> None:
+        """Adds `row` to the session, with `now` as its creation time."""
+        row.created_at = row.updated_at = self.now
+        self.session.add(row)
+
     def update_row(self, row: WritableModel, fields: Fields) -> None:
         """Sets `fields` with the timestamp `now`, so that they win over earlier offline edits."""
         write_fields(row, fields, self.now)

@@ -9,15 +9,8 @@ from daybranch.models.file_version import FileVersion
 
 async def copy_file(write: WriteContext, file: File, owner_id: UUID) -> UUID:
     """Gives `owner_id` a copy of `file` with all its versions, even past their storage quota."""
-    copy = File(
-        id=uuid4(),
-        owner_id=owner_id,
-        name=file.name,
-        current_version=file.current_version,
-        created_at=write.now,
-        updated_at=write.now,
-    )
-    write.session.add(copy)
+    copy = File(id=uuid4(), owner_id=owner_id, name=file.name, current_version=file.current_version)
+    write.add_row(copy)
     versions = await write.session.execute(select(FileVersion.__table__).filter_by(file_id=file.id))
     write.session.add_all(
         FileVersion(**version._asdict() | {"id": uuid4(), "file_id": copy.id})

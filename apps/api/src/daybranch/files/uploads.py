@@ -101,11 +101,9 @@ async def _get_or_create_file(write: WriteContext, upload: Upload) -> File:
         owner_id=write.user.id,
         name=upload.name,
         current_version=0,
-        created_at=write.now,
-        updated_at=write.now,
         field_timestamps={},
     )
-    write.session.add(file)
+    write.add_row(file)
     return file
 
 
@@ -124,14 +122,12 @@ async def _link_task(write: WriteContext, file: File, task_id: UUID) -> None:
         FileLink.deleted_at.is_(None) | FileLink.is_deleted_with_task,
     )
     if await write.session.scalar(existing_link) is None:
-        write.session.add(
+        write.add_row(
             FileLink(
                 file_id=file.id,
                 task_id=task_id,
                 deleted_at=task.deleted_at,
                 is_deleted_with_task=task.deleted_at is not None,
-                created_at=write.now,
-                updated_at=write.now,
             )
         )
         await mark_files_changed(write, [file.id])

@@ -92,7 +92,7 @@ class _LimitedReader:
 
 
 def _iterate_json_rows(stream: IO[str]) -> Iterator[tuple[str, JsonRow]]:
-    """Parses `{"table": [row, ...], ...}` while holding at most a few rows in memory."""
+    """Parses `{"table": [row, ...], ...}` with at most a few rows in memory."""
     decoder = json.JSONDecoder()
     text, index, table_name = "", 0, ""
     while True:

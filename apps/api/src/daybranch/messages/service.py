@@ -28,7 +28,7 @@ def send_message(
     if actor is not None and actor.id == recipient_id:
         return
     is_topic = isinstance(kind_or_topic, MessageTopic)
-    write.session.add(
+    write.add_row(
         Message(
             recipient_id=recipient_id,
             kind=MessageKind.OTHER if is_topic else kind_or_topic,
@@ -40,8 +40,6 @@ def send_message(
             comment_id=comment.id if comment else None,
             text=truncate_text(comment.body, MAX_EXCERPT_LENGTH) if comment else "",
             email_due_at=write.now + EMAIL_DELAY if kind_or_topic in EMAILED_KINDS else None,
-            created_at=write.now,
-            updated_at=write.now,
         )
     )
 

@@ -7,9 +7,10 @@ from sqlalchemy import select
 
 from daybranch.changes.write_context import WriteContext
 from daybranch.db.filters import build_id_filter
-from daybranch.events.series.schedule import ONE_DAY, Schedule
+from daybranch.events.series.rows import read_schedule
+from daybranch.events.series.schedule import ONE_DAY
 from daybranch.models.base import Fields
-from daybranch.models.event import SCHEDULE_FIELDS, Event
+from daybranch.models.event import Event
 from daybranch.models.task import Task
 
 
@@ -42,7 +43,7 @@ def build_ending_fields(block: Event, ended_at: datetime) -> Fields:
     if block.recurrence_rule is None:
         return {}
 
-    schedule = Schedule.from_fields({name: getattr(block, name) for name in SCHEDULE_FIELDS})
+    schedule = read_schedule(block)
     local_end = ended_at.astimezone(schedule.zone)
     has_started_today = block.start.astimezone(schedule.zone).time() <= local_end.time()
     last_date = local_end.date() if has_started_today else local_end.date() - ONE_DAY

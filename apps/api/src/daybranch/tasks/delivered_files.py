@@ -32,14 +32,12 @@ async def copy_delivered_files(write: WriteContext, task_ids: Collection[UUID]) 
 
 
 async def _replace_link(write: WriteContext, link: FileLink, copy_id: UUID) -> None:
-    write.session.add(
+    write.add_row(
         FileLink(
             file_id=copy_id,
             task_id=link.task_id,
             deleted_at=link.deleted_at,
             is_deleted_with_task=link.is_deleted_with_task,
-            created_at=write.now,
-            updated_at=write.now,
         )
     )
     write.update_row(link, {"deleted_at": write.now, "is_deleted_with_task": False})

@@ -65,9 +65,9 @@ def test_exclusions_move_with_the_days():
 
 
 def test_end_is_translated_from_a_moved_schedule():
-    endless_schedule = build_schedule("FREQ=WEEKLY;BYDAY=TU")
+    unbounded_schedule = build_schedule("FREQ=WEEKLY;BYDAY=TU")
 
-    assert endless_schedule.replace_end(WEDNESDAYS).until == date(2027, 2, 2)
+    assert unbounded_schedule.replace_end(WEDNESDAYS).until == date(2027, 2, 2)
 
 
 def test_split_divides_the_count():
