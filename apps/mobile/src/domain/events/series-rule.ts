@@ -10,20 +10,10 @@ import {
   type RepeatEnd,
   replaceRuleEnd,
 } from "@/domain/recurrence/repeat-options";
-import {
-  createDateSeries,
-  findNextOccurrenceStart,
-  listOccurrenceDates,
-} from "@/domain/recurrence/series";
+import { createDateSeries, findNextDate, listOccurrenceDates } from "@/domain/recurrence/series";
 import { shiftRule } from "@/domain/recurrence/shift-rule";
 import type { CalendarEvent } from "@/domain/tables/rows";
-import {
-  addDays,
-  type CalendarDate,
-  formatInstant,
-  getUtcDate,
-  getUtcMidnightMs,
-} from "@/lib/time";
+import { addDays, type CalendarDate, formatInstant } from "@/lib/time";
 
 import { getOccurrenceTimes, getStartMsOnDate } from "./series-edits";
 import type { OccurrenceMove } from "./series-move";
@@ -62,13 +52,13 @@ function replaceSeriesPattern(parts: SeriesPart[], rule: string): SeriesPart[] {
   return periods.flatMap(({ part, lastDate }, index) => {
     const previousDate = periods[index - 1]?.lastDate;
     const fromDate = previousDate ? addDays(previousDate, 1) : firstDate;
-    const startMs = findNextOccurrenceStart(series, getUtcMidnightMs(fromDate));
-    if (startMs === undefined || (lastDate && getUtcDate(startMs) > lastDate)) {
+    const startDate = findNextDate(series, fromDate);
+    if (!startDate || (lastDate && startDate > lastDate)) {
       return [];
     }
     return {
       ...part,
-      ...getOccurrenceTimes(part, getStartMsOnDate(part, getUtcDate(startMs))),
+      ...getOccurrenceTimes(part, getStartMsOnDate(part, startDate)),
       recurrenceRule: replaceRuleEnd(pattern, lastDate ? { kind: "date", date: lastDate } : NO_END),
     };
   });

@@ -8,8 +8,6 @@ import {
   DAYS_PER_WEEK,
   getDayRange,
   getMonthStart,
-  getUtcDate,
-  getUtcMidnightMs,
   getWeekday,
   MS_PER_DAY,
 } from "@/lib/time";
@@ -27,7 +25,7 @@ import {
   WORKING_WEEKDAYS,
 } from "./repeat-options";
 import { parseRule, type RepeatFrequency } from "./rule";
-import { createDateSeries, findNextOccurrenceStart } from "./series";
+import { createDateSeries, findNextDate, findNextOccurrenceStart } from "./series";
 
 const DEFAULT_COUNT = 10;
 const DEFAULT_MONTHS_PER_INTERVAL: Record<RepeatFrequency, number> = {
@@ -88,9 +86,7 @@ export function findRepeatDate(
   startDate: CalendarDate,
   timeZone: string,
 ): CalendarDate | undefined {
-  const series = createDateSeries(rule, startDate, timeZone);
-  const nextMs = findNextOccurrenceStart(series, getUtcMidnightMs(addDays(startDate, 1)));
-  return nextMs === undefined ? undefined : getUtcDate(nextMs);
+  return findNextDate(createDateSeries(rule, startDate, timeZone), addDays(startDate, 1));
 }
 
 /** Returns the fewest days between the first occurrences of `rule`; Infinity if it has only one. */

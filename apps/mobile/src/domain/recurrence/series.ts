@@ -78,6 +78,12 @@ export function createDateSeries(rule: string, startDate: CalendarDate, timeZone
   return { rule, wallClockStartMs: getUtcMidnightMs(startDate), timeZone };
 }
 
+/** Returns the date of the first occurrence from `fromDate` on; undefined if there is none. */
+export function findNextDate(series: Series, fromDate: CalendarDate): CalendarDate | undefined {
+  const startMs = findNextOccurrenceStart(series, getUtcMidnightMs(fromDate));
+  return startMs === undefined ? undefined : getUtcDate(startMs);
+}
+
 /** Returns the dates of the occurrences from `startDate` to before `endDate`. */
 export function listOccurrenceDates(
   series: Series,

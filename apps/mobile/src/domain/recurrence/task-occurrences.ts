@@ -2,20 +2,13 @@ import { clamp } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
 import type { Task } from "@/domain/tables/rows";
-import {
-  addDays,
-  type CalendarDate,
-  countDaysBetween,
-  getUtcDate,
-  getUtcMidnightMs,
-  getWeekStart,
-} from "@/lib/time";
+import { addDays, type CalendarDate, countDaysBetween, getUtcDate, getWeekStart } from "@/lib/time";
 
 import { buildRule, getDefaultRepeatOptions, parseRepeatOptions } from "./repeat-options";
 import { listWeeklyDays } from "./rule";
 import {
   createDateSeries,
-  findNextOccurrenceStart,
+  findNextDate,
   listOccurrenceDates,
   resolveTimeZone,
   type Series,
@@ -34,7 +27,7 @@ type NextOccurrence = { series: Series; date: CalendarDate; dates: TaskDates };
 const MAX_DAYS_TO_NEAREST_WEEKDAY = 3;
 
 function getLatestDate(...dates: CalendarDate[]): CalendarDate {
-  return getUtcDate(Math.max(...dates.map(getUtcMidnightMs)));
+  return dates.reduce((latest, date) => (date > latest ? date : latest));
 }
 
 /** Starts the series on `completionDate`. A weekly rule keeps the weekdays that it names. */
@@ -71,12 +64,11 @@ export const findNextOccurrence = weakMapMemoize(
         : createDateSeries(task.recurrenceRule, seriesDate, timeZone);
 
     const lastDate = getLatestDate(getUtcDate(series.wallClockStartMs), completionDate, seriesDate);
-    const nextMs = findNextOccurrenceStart(series, getUtcMidnightMs(addDays(lastDate, 1)));
-    if (nextMs === undefined) {
+    const date = findNextDate(series, addDays(lastDate, 1));
+    if (!date) {
       return null;
     }
 
-    const date = getUtcDate(nextMs);
     const advanceDates = (maxLeadDays: number): TaskDates =>
       mapTaskDates(seriesDates, timeZone, (eachDate) =>
         addDays(date, -clamp(countDaysBetween(eachDate, seriesDate), 0, maxLeadDays)),

@@ -8,14 +8,19 @@ import {
   addDays,
   type CalendarDate,
   getDateInZone,
+  getDayRange,
   getUtcDate,
-  getUtcMidnightMs,
-  MS_PER_DAY,
   parseTimeRange,
   type TimeRange,
 } from "@/lib/time";
 
-import { compareItems, isItemBusy, listTimedItems, type ScheduleItem } from "./items";
+import {
+  compareItems,
+  isItemBusy,
+  type ItemRange,
+  listTimedItems,
+  type ScheduleItem,
+} from "./items";
 
 type Viewer = { userId: string; timeZone: string; today: CalendarDate };
 
@@ -56,47 +61,26 @@ const listTaskItems = weakMapMemoize(
         );
       }
       if (dates.dueDate) {
-        const startMs = getUtcMidnightMs(dates.dueDate);
-        items.push(createItem(task, { startMs, endMs: startMs + MS_PER_DAY }, true));
+        items.push(createItem(task, getDayRange(dates.dueDate, "UTC"), true));
       }
     }
     return items;
   },
 );
 
-function listFutureItems(
+/** Returns the later occurrences of repeating tasks: their blocks, or their all-day due dates. */
+export function listFutureItems(
   tasks: RowMap<Task>,
   { userId, timeZone, today }: Viewer,
-  range: TimeRange,
-  isAllDay: boolean,
+  range: ItemRange,
 ): ScheduleItem[] {
   const startDate = addDays(getUtcDate(range.startMs), -MARGIN_DAYS);
   const endDate = addDays(getUtcDate(range.endMs), MARGIN_DAYS);
   return selectVisibleTasks(tasks, userId, getRepeatingTaskSubset(tasks).rows)
     .flatMap((task) => listTaskItems(task, today, timeZone, startDate, endDate))
-    .filter((item) => item.isAllDay === isAllDay)
+    .filter((item) => item.isAllDay === range.isAllDay)
     .filter((item) => item.endMs > range.startMs && item.startMs < range.endMs)
     .sort(compareItems);
-}
-
-/** Returns the blocks in `range` that repeating tasks will have after their current occurrence. */
-export function listFutureTimedItems(
-  tasks: RowMap<Task>,
-  viewer: Viewer,
-  range: TimeRange,
-): ScheduleItem[] {
-  return listFutureItems(tasks, viewer, range, false);
-}
-
-/** Returns the due dates, in `dayCount` days from `startDate`, of those later occurrences. */
-export function listFutureAllDayItems(
-  tasks: RowMap<Task>,
-  viewer: Viewer,
-  startDate: CalendarDate,
-  dayCount: number,
-): ScheduleItem[] {
-  const startMs = getUtcMidnightMs(startDate);
-  return listFutureItems(tasks, viewer, { startMs, endMs: startMs + dayCount * MS_PER_DAY }, true);
 }
 
 /** Returns every timed item that occupies time in `range`, stored or future, in start order. */
@@ -108,6 +92,6 @@ export function listBusyItems(
   const viewer = { userId, timeZone, today: getDateInZone(nowMs, timeZone) };
   return listTimedItems(tables.tasks, tables.events, userId, range)
     .filter(isItemBusy)
-    .concat(listFutureTimedItems(tables.tasks, viewer, range))
+    .concat(listFutureItems(tables.tasks, viewer, { ...range, isAllDay: false }))
     .sort(compareItems);
 }

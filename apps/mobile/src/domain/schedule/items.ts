@@ -17,6 +17,7 @@ import {
 import {
   type CalendarDate,
   getDateInZone,
+  getDayRange,
   getUtcMidnightMs,
   listDates,
   MS_PER_DAY,
@@ -42,6 +43,9 @@ export type ScheduleItem = ItemRows &
 export type TaskBlock = ScheduleItem & { task: Task };
 
 export type EventItem = ScheduleItem & { event: CalendarEvent };
+
+/** Selects the timed items of a range, or the all-day items of a range of UTC days. */
+export type ItemRange = TimeRange & { isAllDay: boolean };
 
 export function compareItems(first: ScheduleItem, second: ScheduleItem): number {
   return (
@@ -97,7 +101,7 @@ function listEventItems(
   tasks: RowMap<Task>,
   events: RowMap<CalendarEvent>,
   userId: string,
-  { startMs, endMs, isAllDay }: TimeRange & { isAllDay: boolean },
+  { startMs, endMs, isAllDay }: ItemRange,
 ): ScheduleItem[] {
   return listOccurrenceItems(events, startMs, endMs, isAllDay).flatMap((item) => {
     const task = item.event?.taskId ? tasks.get(item.event.taskId) : undefined;
@@ -186,8 +190,7 @@ export function listAllDayItems(
   startDate: CalendarDate,
   dayCount: number,
 ): ScheduleItem[] {
-  const rangeStartMs = getUtcMidnightMs(startDate);
-  const range = { startMs: rangeStartMs, endMs: rangeStartMs + dayCount * MS_PER_DAY };
+  const range = getDayRange(startDate, "UTC", dayCount);
   const eventItems = listEventItems(tasks, events, userId, { ...range, isAllDay: true });
   const items = omitDuplicateOccurrences(eventItems).sort(compareItems);
   const tasksByDueDate = indexTasksByDueDate(tasks);

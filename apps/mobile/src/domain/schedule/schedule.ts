@@ -5,7 +5,7 @@ import type { CalendarEvent, RowMap, Task } from "@/domain/tables/rows";
 import { type CalendarDate, getDayRange, listDates } from "@/lib/time";
 
 import { type ScheduleBlock, splitRangeByDay } from "./blocks";
-import { listFutureAllDayItems, listFutureTimedItems } from "./future-items";
+import { listFutureItems } from "./future-items";
 import {
   compareItems,
   isItemDone,
@@ -43,7 +43,7 @@ export const getSchedule = weakMapMemoize(
     const range = getDayRange(startDate, timeZone, dayCount);
     const viewer = { userId, timeZone, today };
     const timedItems = listTimedItems(tasks, events, userId, range)
-      .concat(listFutureTimedItems(tasks, viewer, range))
+      .concat(listFutureItems(tasks, viewer, { ...range, isAllDay: false }))
       .sort(compareItems);
     for (const item of timedItems) {
       for (const segment of splitRangeByDay(item, timeZone, startDate, dayCount)) {
@@ -53,9 +53,10 @@ export const getSchedule = weakMapMemoize(
     }
 
     const tasksWithBlockByDay = days.map((day) => new Set(day.blocks.map(({ item }) => item.task)));
+    const utcRange = getDayRange(startDate, "UTC", dayCount);
     const allDayItems = [
       ...listAllDayItems(tasks, events, userId, startDate, dayCount),
-      ...listFutureAllDayItems(tasks, viewer, startDate, dayCount),
+      ...listFutureItems(tasks, viewer, { ...utcRange, isAllDay: true }),
     ];
     allDayItems.sort((first, second) => Number(isItemDone(first)) - Number(isItemDone(second)));
     for (const item of allDayItems) {
