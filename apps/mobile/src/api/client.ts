@@ -27,6 +27,10 @@ export function createApiClient(server: ServerConnection, auth?: Authentication)
       if (response.status === 401) {
         auth?.onUnauthorized();
       }
+      if (response.ok && response.headers.get("Content-Type")?.startsWith("text/html")) {
+        // The API sends no HTML, so this is a captive portal or a proxy's maintenance page.
+        throw new ConnectionError(`${request.method} ${request.url} got an HTML page`);
+      }
       return response;
     },
   });
@@ -56,7 +60,7 @@ async function fetchCompleteResponse(
 
 type ApiResult<Data> = { data?: Data; error?: unknown; response: Response };
 
-/** Returns the body of a 2xx response. Throws `ApiError` or `ConnectionError` otherwise. */
+/** Returns the body of a 2xx response. Throws `HttpError` or `ConnectionError` otherwise. */
 export async function unwrapResponse<Data>(request: Promise<ApiResult<Data>>): Promise<Data> {
   const { data, error, response } = await request;
   if (!response.ok) {

@@ -28,7 +28,7 @@ export class ApiError extends HttpError {
   }
 }
 
-/** The API did not answer: a network failure, a timeout, or a proxy's 502, 503 or 504. */
+/** The API did not answer: a network failure, a timeout, a captive portal, or HTTP 502 to 504. */
 export class ConnectionError extends Error {}
 
 export function hasErrorCode(error: unknown, code: ApiError["code"]): boolean {

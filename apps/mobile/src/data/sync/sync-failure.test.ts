@@ -65,6 +65,16 @@ test.each([
   expect(engine.state.getState().failure).toBe(expectedFailure);
 });
 
+test("a captive portal's page counts as unreachable", async () => {
+  const { server, engine } = await setUpEngine();
+  const headers = { "Content-Type": "text/html; charset=utf-8" };
+  server.setRoute("GET /sync", () => new Response("<h1>Wi-Fi login</h1>", { headers }));
+
+  await engine.requestSync();
+
+  expect(engine.state.getState().failure).toBe("unreachable");
+});
+
 test("an exception in the app is an unexpected failure", async () => {
   const { engine, throwInNextPull } = await setUpEngine();
   throwInNextPull(new TypeError("rows is undefined"));

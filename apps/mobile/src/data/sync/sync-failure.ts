@@ -1,7 +1,7 @@
 import { ConnectionError, HttpError, isGatewayStatus } from "@/api/errors";
 
 /**
- * - `unreachable`: no network, a timeout, or HTTP 502 to 504.
+ * - `unreachable`: no network, a timeout, a captive portal, or HTTP 502 to 504.
  * - `server`: any other error status.
  * - `unexpected`: any other exception, which indicates a bug.
  */
