@@ -25,7 +25,7 @@ import {
 import {
   createBlockRequest,
   moveTasksToDay,
-  placeLaterToday,
+  findTimeLaterToday,
   scheduleTaskOnDate,
 } from "./move-to-day";
 
@@ -188,8 +188,8 @@ describe("later today", () => {
     const context = buildTaskContext(fields, options);
     const task = context.tables.tasks.get(TASK_ID)!;
     const block = findMainBlock(task, context.tables.events, USER_ID);
-    const placed = placeLaterToday(context, createBlockRequest(task, block));
-    return placed && formatRange(placed);
+    const timedBlock = findTimeLaterToday(context, createBlockRequest(task, block));
+    return timedBlock && formatRange(timedBlock);
   }
 
   test("is the next free time for a slipped block", () => {

@@ -33,7 +33,7 @@ import {
 /** A block that needs a time: an existing one, or a new one for `task` if `block` is null. */
 export type BlockRequest = { task: Task; block: TaskBlock | null; durationMs: number };
 
-export type PlacedBlock = BlockRequest & TimeRange;
+export type TimedBlock = BlockRequest & TimeRange;
 
 export type DayMoveOptions = {
   /** The blocks that move. By default, a task's blocks of today, or else its main block. */
@@ -50,11 +50,13 @@ export function createBlockRequest(task: Task, block: TaskBlock | null): BlockRe
   };
 }
 
-export function writeBlock(context: ActionContext, placed: PlacedBlock): RowChange[] {
-  if (!placed.block) {
-    return scheduleTask(context, placed.task.id, placed);
+export function writeBlock(context: ActionContext, timedBlock: TimedBlock): RowChange[] {
+  if (!timedBlock.block) {
+    return scheduleTask(context, timedBlock.task.id, timedBlock);
   }
-  return isSameRange(placed.block, placed) ? [] : moveItem(context, placed.block, placed);
+  return isSameRange(timedBlock.block, timedBlock)
+    ? []
+    : moveItem(context, timedBlock.block, timedBlock);
 }
 
 /** Returns `date` from the start of the working hours, or today from the next slot, to midnight. */
@@ -84,11 +86,11 @@ function listFreeTime(
  * Gives each request a time on `date`: its block's time of day if that is free and not past, or else
  * the first free time. On a full day it overlaps other items.
  */
-function placeBlocks(
+function assignBlockTimes(
   input: PlanningInput,
   date: CalendarDate,
   requests: readonly BlockRequest[],
-): PlacedBlock[] {
+): TimedBlock[] {
   const bounds = getSearchBounds(input, date);
   let freeRanges = listFreeTime(input, date, requests);
 
@@ -104,7 +106,7 @@ function placeBlocks(
     );
   }
 
-  function reserveRange(request: BlockRequest, range: TimeRange): PlacedBlock {
+  function reserveRange(request: BlockRequest, range: TimeRange): TimedBlock {
     freeRanges = subtractRange(freeRanges, range);
     return { ...request, ...range };
   }
@@ -119,18 +121,18 @@ function placeBlocks(
   );
 }
 
-/** Writes `placedBlocks`, which are blocks of `task`, and the fields that list it on `date`. */
+/** Writes `timedBlocks`, which are blocks of `task`, and the fields that list it on `date`. */
 export function writeDayMove(
   context: ActionContext,
   task: Task,
   date: CalendarDate,
-  placedBlocks: readonly PlacedBlock[],
+  timedBlocks: readonly TimedBlock[],
   { movesDeadline = false }: DayMoveOptions = {},
 ): RowChange[] {
   const { dueDate, deferUntilDate } = task;
-  const becomesDue = dueDate === null ? placedBlocks.length === 0 : dueDate < date || movesDeadline;
+  const becomesDue = dueDate === null ? timedBlocks.length === 0 : dueDate < date || movesDeadline;
   const changes = [
-    ...placedBlocks.flatMap((placed) => writeBlock(context, placed)),
+    ...timedBlocks.flatMap((timedBlock) => writeBlock(context, timedBlock)),
     ...editTask(context, task.id, {
       isSomeday: false,
       ...(becomesDue && { dueDate: date }),
@@ -179,15 +181,15 @@ export function moveTasksToDay(
   const tasks = taskIds
     .flatMap((taskId) => findActiveTask(tables.tasks, taskId) ?? [])
     .filter((task) => task.status !== "done");
-  const placedBlocks = placeBlocks(context, date, tasks.flatMap(listRequests));
-  const placedByTaskId = groupBy(placedBlocks, ({ task }) => task.id);
+  const timedBlocks = assignBlockTimes(context, date, tasks.flatMap(listRequests));
+  const blocksByTaskId = groupBy(timedBlocks, ({ task }) => task.id);
   return tasks.flatMap((task) =>
-    writeDayMove(context, task, date, placedByTaskId[task.id] ?? [], options),
+    writeDayMove(context, task, date, blocksByTaskId[task.id] ?? [], options),
   );
 }
 
 /** Returns the next free time today, after the request's block if that is today; null if none. */
-export function placeLaterToday(input: PlanningInput, request: BlockRequest): PlacedBlock | null {
+export function findTimeLaterToday(input: PlanningInput, request: BlockRequest): TimedBlock | null {
   const today = getDateInZone(input.nowMs, input.user.timeZone);
   const { startMs, endMs } = getSearchBounds(input, today);
   const blockEndMs = request.block && request.block.startMs < endMs ? request.block.endMs : 0;
@@ -211,5 +213,7 @@ export function scheduleTaskOnDate(
   const request = block
     ? createBlockRequest(task, block)
     : { task, block, durationMs: DEFAULT_BLOCK_MS };
-  return placeBlocks(context, date, [request]).flatMap((placed) => writeBlock(context, placed));
+  return assignBlockTimes(context, date, [request]).flatMap((timedBlock) =>
+    writeBlock(context, timedBlock),
+  );
 }

@@ -4,7 +4,7 @@ import type { Action, RowChange } from "@/domain/changes/changes";
 import {
   type DayMoveOptions,
   moveTasksToDay,
-  type PlacedBlock,
+  type TimedBlock,
   writeDayMove,
 } from "@/domain/planning/move-to-day";
 import { addPostponements } from "@/domain/planning/postponements";
@@ -22,8 +22,8 @@ type DayMoves = {
     options?: DayMoveOptions,
   ) => Promise<void>;
   moveTaskGroups: (taskIdsByDate: Record<CalendarDate, string[]>) => Promise<void>;
-  /** Moves a task to the day of `placed`, with that block. */
-  moveTaskToTime: (placed: PlacedBlock) => Promise<void>;
+  /** Moves a task to the day of `timedBlock`, with that block. */
+  moveTaskToTime: (timedBlock: TimedBlock) => Promise<void>;
 };
 
 /** Returns the moves to a day, each with one Undo. It subscribes to no rows. */
@@ -71,9 +71,13 @@ export function useDayMoves(): DayMoves {
         Object.keys(taskIdsByDate).sort(),
         Object.values(taskIdsByDate).flat().length,
       ),
-    moveTaskToTime: (placed) => {
-      const date = getDateInZone(placed.startMs, timeZone);
-      return runMove((context) => writeDayMove(context, placed.task, date, [placed]), [date], 1);
+    moveTaskToTime: (timedBlock) => {
+      const date = getDateInZone(timedBlock.startMs, timeZone);
+      return runMove(
+        (context) => writeDayMove(context, timedBlock.task, date, [timedBlock]),
+        [date],
+        1,
+      );
     },
   };
 }

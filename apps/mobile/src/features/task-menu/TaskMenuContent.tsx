@@ -4,7 +4,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import type { MenuItem } from "@/components/overlays/MenuSheet";
 import { useTableSelector } from "@/data/hooks/rows";
 import { getBlockStatus, isTaskRunning } from "@/domain/planning/block-status";
-import { createBlockRequest, placeLaterToday } from "@/domain/planning/move-to-day";
+import { createBlockRequest, findTimeLaterToday } from "@/domain/planning/move-to-day";
 import { findMainBlock } from "@/domain/schedule/items";
 import type { Task } from "@/domain/tables/rows";
 import { getTaskRelations } from "@/domain/task-detail/relations";
@@ -53,7 +53,7 @@ export function TaskMenuContent({
   const isOpen = task.status !== "done";
   const isOwner = isTaskOwner(task, user.id);
   const isRunning = isTaskRunning(task, user);
-  const laterBlock = placeLaterToday(input, createBlockRequest(task, block));
+  const laterBlock = findTimeLaterToday(input, createBlockRequest(task, block));
 
   return (
     <>
