@@ -74,5 +74,27 @@ def test_a_phone_that_a_spreadsheet_has_rounded_is_reported():
     assert (batch.contacts[0].phones, list_warnings(batch)) == ([], [("invalid_value", "Ida")])
 
 
+@pytest.mark.parametrize(
+    ("heading", "serial_number", "expected_date"),
+    [
+        ("Birthday", "30741", "1984-02-29"),
+        ("Birthday", "18264", "1950-01-01"),
+        ("Anniversary", "43831", "2020-01-01"),
+    ],
+)
+def test_a_serial_number_in_a_date_column_is_a_date(heading, serial_number, expected_date):
+    batch = parse_file(f"First Name,Middle Name,{heading}\nIda,,{serial_number}")
+
+    assert batch.contacts[0].notes == f"{heading}: {expected_date}"
+    assert list_warnings(batch) == [("date_inferred", "Ida")]
+
+
+@pytest.mark.parametrize("birthday", ["1984", "--02-29", "29.2.1984"])
+def test_any_other_birthday_is_unchanged(birthday):
+    [contact] = parse_file(f"First Name,Middle Name,Birthday\nIda,,{birthday}").contacts
+
+    assert contact.notes == f"Birthday: {birthday}"
+
+
 def test_a_task_list_that_names_people_is_not_a_contact_list():
     assert parse_file("Task,Name,Email\nSand,Ida,ida@example.com").tasks[0].title == "Sand"

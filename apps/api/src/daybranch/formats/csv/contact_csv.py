@@ -8,6 +8,7 @@ from daybranch.formats.batch import ImportBatch
 from daybranch.formats.contact_fields import build_contact
 from daybranch.formats.conventions import unescape_formula
 from daybranch.formats.csv import contact_csv_vocabulary as vocabulary
+from daybranch.formats.csv.dates import parse_serial_number
 from daybranch.formats.csv.table import CsvLayout, CsvRow, Table
 from daybranch.formats.items import ParsedContact
 from daybranch.formats.keywords import normalize_keyword
@@ -36,6 +37,8 @@ _VALUE_SEPARATOR = ":::"
 # Google marks its own groups, and the label of a primary value, with this prefix.
 _SYSTEM_PREFIX = "* "
 _ZERO_DATE = re.compile(r"0+\D0+\D0+")
+# Five digits cover the dates from May 1927 on. A value with four digits is a year.
+_SERIAL_DATE = re.compile(r"[1-7]\d{4}")
 _SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 
 
@@ -95,8 +98,8 @@ def _iterate_values(row: CsvRow, columns: dict[str, str]) -> Iterator[tuple[str,
 def _read_details(row: CsvRow, contact: ParsedContact, batch: ImportBatch) -> None:
     for label, columns in vocabulary.DETAIL_COLUMNS_BY_LABEL.items():
         for value, qualifier in _iterate_values(row, columns):
-            if not _ZERO_DATE.fullmatch(value):
-                batch.add_detail(contact, label, value, qualifier=batch.translate_label(qualifier))
+            text = _read_date(value, contact, batch) if label in vocabulary.DATE_LABELS else value
+            batch.add_detail(contact, label, text, qualifier=batch.translate_label(qualifier))
     for qualifier in ("home", "work"):
         parts = (row[f"{qualifier} {part}"] for part in vocabulary.ADDRESS_PARTS)
         address = ", ".join(filter(None, parts)).replace("\n", ", ") or row[f"{qualifier} address"]
@@ -110,6 +113,15 @@ def _read_details(row: CsvRow, contact: ParsedContact, batch: ImportBatch) -> No
             batch.add_detail(contact, heading or "Other", value)
     if row["photo"]:
         batch.warnings.add(ImportWarningCode.ATTACHMENT_SKIPPED, contact.title)
+
+
+def _read_date(text: str, contact: ParsedContact, batch: ImportBatch) -> str:
+    """Converts a serial number to an ISO date, and Outlook's `0/0/00` to an empty string."""
+    if _SERIAL_DATE.fullmatch(text):
+        value = parse_serial_number(text)
+        batch.warnings.add(ImportWarningCode.DATE_INFERRED, contact.title, text, value)
+        return value.isoformat()
+    return "" if _ZERO_DATE.fullmatch(text) else text
 
 
 def _is_redundant(heading: str, row: CsvRow) -> bool:

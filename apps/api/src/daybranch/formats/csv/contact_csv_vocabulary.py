@@ -35,6 +35,7 @@ DETAIL_COLUMNS_BY_LABEL = {
     "Date": _number_columns("event"),
     "Other": _number_columns("custom field"),
 }
+DATE_LABELS = {"Birthday", "Anniversary", "Date"}
 QUALIFIERS = {"Mobile": "cell", "Home": "home", "Work": "work", "Other": "", "SMTP": ""}
 ADDRESS_PARTS = ("street", "city", "state", "postal code", "country")
 

@@ -94,7 +94,7 @@ class DateReader:
         with suppress(ValueError):
             return datetime.fromisoformat(text), None
         if _SERIAL_NUMBER.fullmatch(text):
-            return _parse_serial_number(text), ImportWarningCode.DATE_INFERRED
+            return parse_serial_number(text), ImportWarningCode.DATE_INFERRED
 
         date_text, time_of_day = split_time_of_day(text)
         value, warning_code = self._parse_date(date_text.strip() or "today", language)
@@ -139,7 +139,8 @@ def _match_day_and_month(text: str) -> re.Match[str] | None:
     return _YEAR_LAST_DATE.match(text) or _YEARLESS_DATE.match(text)
 
 
-def _parse_serial_number(text: str) -> date:
+def parse_serial_number(text: str) -> date:
+    """Converts a spreadsheet's day count to a date, or to a datetime if it has a fraction."""
     offset = timedelta(days=float(text.replace(",", ".")))
     value = _SPREADSHEET_EPOCH + timedelta(minutes=round(offset / timedelta(minutes=1)))
     return value.date() if text.isdigit() else value
