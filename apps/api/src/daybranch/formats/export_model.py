@@ -2,14 +2,17 @@
 
 from typing import Annotated
 
-from pydantic import BaseModel, BeforeValidator, model_validator
+from pydantic import AfterValidator, BaseModel, BeforeValidator, model_validator
 
 from daybranch.formats.decoding import normalize_text
+from daybranch.formats.keywords import normalize_keyword
 
 # Escapes such as \u0000 survive the normalization of the file's text.
 Text = Annotated[
     str, BeforeValidator(lambda value: normalize_text(str(value)).strip() if value else "")
 ]
+Keyword = Annotated[Text, AfterValidator(normalize_keyword)]
+"""An enumerated value, normalized for comparison: `commentCard` becomes `commentcard`."""
 
 
 class ExportModel(BaseModel):

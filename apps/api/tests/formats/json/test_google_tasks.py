@@ -39,6 +39,14 @@ def test_reads_the_archive_as_takeout_delivers_it():
     assert (task.title, task.notes, task.context_path) == ("Sand", "Twice", ("Shed",))
 
 
+def test_the_status_is_case_insensitive():
+    task = build_task(status="COMPLETED", completed="2027-01-05T10:00:00Z")
+
+    [parsed_task] = parse_file(build_takeout(task)).tasks
+
+    assert parsed_task.completed_at == parse_instant("2027-01-05T10:00Z")
+
+
 def test_a_subtask_may_precede_its_parent():
     content = build_takeout(build_task(id="door", title="Door", parent="task"), build_task())
 

@@ -77,6 +77,14 @@ def test_checklist_items_are_subtasks():
     assert [task.title for task in batch.tasks if task.completed_at] == ["Door"]
 
 
+def test_the_state_of_a_checklist_item_is_case_insensitive():
+    checklist = build_checklist("Checklist", Door="COMPLETE", Roof="INCOMPLETE")
+
+    batch = parse_board(build_card(), checklists=[checklist])
+
+    assert [task.title for task in batch.tasks if task.completed_at] == ["Door"]
+
+
 def test_each_of_several_checklists_is_a_subtask():
     checklists = [build_checklist("Inside", Door="complete"), build_checklist("Outside")]
 

@@ -6,7 +6,7 @@ from typing import Any
 
 from daybranch.formats.batch import ImportBatch, build_key
 from daybranch.formats.csv.dates import DateReader
-from daybranch.formats.export_model import ExportModel, Text
+from daybranch.formats.export_model import ExportModel, Keyword, Text
 from daybranch.formats.items import ParsedTask
 from daybranch.formats.json.document import validate_document
 from daybranch.formats.json.google_recurrence import Recurrence, build_series_task
@@ -28,7 +28,7 @@ class _Task(ExportModel):
     parent: Text = ""
     title: Text = ""
     notes: Text = ""
-    status: Text = ""
+    status: Keyword = ""
     due: Text = ""
     scheduled_time: tuple[_ScheduledTime, ...] = ()
     completed: Text = ""

@@ -10,7 +10,7 @@ from pydantic.alias_generators import to_camel
 from daybranch.formats.batch import ImportBatch, build_key
 from daybranch.formats.csv.dates import DateReader
 from daybranch.formats.csv.task_csv_vocabulary import DONE_STATUSES
-from daybranch.formats.export_model import ExportModel, Text
+from daybranch.formats.export_model import ExportModel, Keyword, Text
 from daybranch.formats.items import ParsedTask
 from daybranch.formats.json.document import validate_document
 from daybranch.formats.keywords import normalize_keyword
@@ -57,7 +57,7 @@ class _Card(_Entity):
 
 
 class _CheckItem(_Entity):
-    state: Text = ""
+    state: Keyword = ""
     due: Text = ""
 
 
@@ -72,7 +72,7 @@ class _ActionData(ExportModel):
 
 
 class _Action(ExportModel):
-    type: Text = ""
+    type: Keyword = ""
     data: _ActionData | None = None
 
 
@@ -108,7 +108,7 @@ class _BoardReader:
             self._checklists_by_card[checklist.id_card].append(checklist)
         self._comments_by_card: dict[str, list[str]] = defaultdict(list)
         for action in reversed(board.actions):
-            if action.type == "commentCard" and action.data and action.data.card:
+            if action.type == "commentcard" and action.data and action.data.card:
                 self._comments_by_card[action.data.card.id].append(action.data.text)
 
     def add_cards(self) -> None:
