@@ -2,6 +2,7 @@ import {
   type ReactElement,
   type ReactNode,
   startTransition,
+  use,
   useEffect,
   useState,
   useSyncExternalStore,
@@ -17,10 +18,16 @@ import { TOAST_DURATION_MS, ToastContext, type ToastOptions } from "./use-toast"
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<(ToastOptions & { isHidden: boolean }) | null>(null);
+  // Providers can be nested, and their toasts have the same position.
+  const parentControls = use(ToastContext);
   const [controls] = useState({
     // As a transition, a toast does not delay the frame that shows the change it reports.
     showToast: (options: ToastOptions) =>
-      startTransition(() => setToast({ ...options, isHidden: false })),
+      startTransition(() => {
+        parentControls?.removeToast();
+        setToast({ ...options, isHidden: false });
+      }),
+    removeToast: () => setToast(null),
   });
 
   useEffect(() => {

@@ -19,6 +19,7 @@ export type ToastOptions = {
 type ToastControls = {
   /** Replaces the current toast. */
   showToast: (options: ToastOptions) => void;
+  removeToast: () => void;
 };
 
 export const ToastContext = createContext<ToastControls | null>(null);

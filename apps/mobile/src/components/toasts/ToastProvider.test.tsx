@@ -1,0 +1,30 @@
+import { render, screen, userEvent } from "@testing-library/react-native";
+import { Button } from "react-native";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+
+import { ToastProvider } from "./ToastProvider";
+import { useToast } from "./use-toast";
+
+function ToastButton({ message }: { message: string }) {
+  const { showToast } = useToast();
+  return <Button title={`Show ${message}`} onPress={() => showToast({ message })} />;
+}
+
+test("a toast of a nested provider replaces the toast of its parent", async () => {
+  render(
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <ToastProvider>
+        <ToastButton message="parent" />
+        <ToastProvider>
+          <ToastButton message="nested" />
+        </ToastProvider>
+      </ToastProvider>
+    </SafeAreaInsetsContext>,
+  );
+
+  await userEvent.press(screen.getByText("Show parent"));
+  await userEvent.press(screen.getByText("Show nested"));
+
+  expect(screen.getByText("nested")).toBeOnTheScreen();
+  expect(screen.queryByText("parent")).toBeNull();
+});
