@@ -23,7 +23,7 @@ export function TaskTimeSection({ taskId }: { taskId: string }): ReactElement | 
     return null;
   }
 
-  const duration = formatLoggedDuration(logged.minutes, logged.estimatedMinutes === logged.minutes);
+  const duration = formatLoggedDuration(logged.minutes, logged.estimatedMinutes > 0);
   const title =
     targetMinutes > 0
       ? translate("diary.taskTime.ofEstimate", {

@@ -30,8 +30,8 @@ export function TotalBar({
 }): ReactElement {
   const { formatLoggedDuration } = useFormatters();
   const { label, time, color, depth = 0, isExpanded, onPress } = item;
-  const isEstimated = time.estimatedMinutes === time.minutes;
-  const duration = formatLoggedDuration(time.minutes, isEstimated);
+  const isFullyEstimated = time.estimatedMinutes === time.minutes;
+  const duration = formatLoggedDuration(time.minutes, time.estimatedMinutes > 0);
   const style = [
     styles.bar,
     { paddingLeft: spacing.screen + Math.min(depth, MAX_INDENT_LEVELS) * spacing.lg },
@@ -51,7 +51,7 @@ export function TotalBar({
       <ProgressBar
         progress={time.minutes / totalMinutes}
         label={label}
-        color={isEstimated ? "outline" : color}
+        color={isFullyEstimated ? "outline" : color}
       />
     </>
   );

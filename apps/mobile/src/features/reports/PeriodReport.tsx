@@ -32,7 +32,7 @@ export function PeriodReport({ period, header, onOpenReport }: PeriodReportProps
           {header}
           {(logged.minutes > 0 || plannedMinutes > 0) && (
             <>
-              <LoggedTotal loggedMinutes={logged.minutes} plannedMinutes={plannedMinutes} />
+              <LoggedTotal logged={logged} plannedMinutes={plannedMinutes} />
               <EstimateNotice period={logged} />
               <PeriodChart
                 period={period}

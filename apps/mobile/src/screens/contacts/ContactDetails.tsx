@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { LinkRow } from "@/components/lists/LinkRow";
 import { ListRow } from "@/components/lists/ListRow";
 import type { Contact } from "@/domain/tables/rows";
-import { useContactLoggedMinutes } from "@/features/diary/use-contact-logged-minutes";
+import { useContactLoggedTime } from "@/features/diary/use-contact-logged-time";
 import { NotesConflicts } from "@/features/sync/NotesConflicts";
 import { useFormatters, useTranslate } from "@/i18n";
 
@@ -13,8 +13,8 @@ import { useOpenContactDetail } from "./use-open-contact-detail";
 export function ContactDetails({ contact }: { contact: Contact }): ReactElement {
   const translate = useTranslate();
   const openContactDetail = useOpenContactDetail();
-  const { formatDuration } = useFormatters();
-  const loggedMinutes = useContactLoggedMinutes(contact.id);
+  const { formatLoggedDuration } = useFormatters();
+  const logged = useContactLoggedTime(contact.id);
   const notes = contact.notes.trim();
   return (
     <>
@@ -35,8 +35,10 @@ export function ContactDetails({ contact }: { contact: Contact }): ReactElement 
         href={{ pathname: "/reports", params: { contactId: contact.id } }}
         icon="time-outline"
         title={
-          loggedMinutes > 0
-            ? translate("contacts.loggedThisMonth", { duration: formatDuration(loggedMinutes) })
+          logged
+            ? translate("contacts.loggedThisMonth", {
+                duration: formatLoggedDuration(logged.minutes, logged.estimatedMinutes > 0),
+              })
             : translate("rates.hours")
         }
       />

@@ -26,7 +26,7 @@ export function DaySummary({ date }: { date: CalendarDate }): ReactElement {
 
   return (
     <>
-      <LoggedTotal loggedMinutes={logged.minutes} plannedMinutes={sum(planned.minutesByDay)} />
+      <LoggedTotal logged={logged} plannedMinutes={sum(planned.minutesByDay)} />
       <EstimateNotice period={logged} style={styles.notice} />
       {visibleItems.map((item) => (
         <TotalBar key={item.key} item={item} totalMinutes={logged.minutes} />

@@ -15,7 +15,7 @@ export function TaskSummary({ task, subtaskCounts }: TaskSummaryProps): ReactEle
   const translate = useTranslate();
   const { formatLoggedDuration } = useFormatters();
   const { minutes, estimatedMinutes } = getTaskLoggedTime(useTimeTables(), task.id);
-  const duration = formatLoggedDuration(minutes, estimatedMinutes === minutes);
+  const duration = formatLoggedDuration(minutes, estimatedMinutes > 0);
   return (
     <Text variant="label" color="textSecondary">
       {compact([
