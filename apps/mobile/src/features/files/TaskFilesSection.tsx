@@ -30,7 +30,7 @@ export function TaskFilesSection({ task }: { task: Task }): ReactElement | null 
   );
   const sheet = useSheetValue<string>();
   const unlinkFile = useUnlinkFile();
-  if (!isOwner && files.length === 0) {
+  if (files.length === 0 && uploads.length === 0) {
     return null;
   }
 

@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
 import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { ListRow } from "@/components/lists/ListRow";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { useHeldValue } from "@/components/lists/row-hold";
 import { SectionHeader } from "@/components/lists/SectionHeader";
-import { DockedPanel } from "@/components/overlays/DockedPanel";
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
 import { useToday } from "@/data/hooks/clock";
 import { usePullToRefresh } from "@/data/hooks/sync";
@@ -25,7 +26,7 @@ import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useFormatters, useTranslate } from "@/i18n";
 import { addDays, type CalendarDate, getWeekday } from "@/lib/time";
 import { navigateBack } from "@/platform/navigation";
-import { createThemedStyles, sizes, spacing } from "@/theme";
+import { sizes } from "@/theme";
 
 import { DaySummaryCard } from "./DaySummaryCard";
 import { HoursSection } from "./HoursSection";
@@ -36,7 +37,6 @@ import { NextDaySection } from "./NextDaySection";
 export function CloseDayScreen(): ReactElement {
   const translate = useTranslate();
   const { formatWeekday } = useFormatters();
-  const styles = useStyles();
   const pullToRefresh = usePullToRefresh();
   const input = usePlanningInput();
   const today = useToday();
@@ -104,7 +104,7 @@ export function CloseDayScreen(): ReactElement {
         ListFooterComponent={footer}
         contentContainerStyle={styles.content}
       />
-      <DockedPanel style={styles.footer}>
+      <ScreenFooter style={styles.footer}>
         <Button
           variant="tinted"
           label={translate("common.done")}
@@ -116,7 +116,7 @@ export function CloseDayScreen(): ReactElement {
           onPress={() => planSheet.openSheet(nextDate)}
           style={styles.button}
         />
-      </DockedPanel>
+      </ScreenFooter>
       <PlanDaySheet
         {...planSheet.sheetProps}
         date={planDate}
@@ -133,16 +133,9 @@ export function CloseDayScreen(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   // The padding lets the last row scroll above the Undo toast.
   content: { paddingBottom: sizes.floatingButtonClearance },
-  footer: {
-    flexDirection: "row",
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.screen,
-    borderTopWidth: sizes.hairline,
-    borderColor: colors.separator,
-  },
+  footer: { flexDirection: "row" },
   button: { flexGrow: 1, flexShrink: 1 },
-}));
+});

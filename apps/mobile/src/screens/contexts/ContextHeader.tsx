@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
     paddingHorizontal: spacing.screen,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.lg,
   },
   texts: { flex: 1 },
 });

@@ -202,7 +202,7 @@ test("a stored file can be attached on Task detail", async () => {
     ...PROPOSAL_ROWS,
   });
 
-  await pressButton("Attach");
+  await pressButton("Attach a file");
   await user.press(await screen.findByText("From your Daybranch files"));
   await user.press(await screen.findByText("Proposal.pdf"));
   await advanceTime(0);

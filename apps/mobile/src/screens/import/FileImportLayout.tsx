@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
 import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { IconCircle } from "@/components/primitives/IconCircle";
 import { Text } from "@/components/primitives/Text";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { LocalFile } from "@/platform/files/types";
-import { createThemedStyles, sizes, spacing } from "@/theme";
+import { sizes, spacing } from "@/theme";
 
 import type { ImportResult } from "./use-file-import";
 
@@ -23,7 +24,6 @@ export function FileImportLayout({
   footer,
   children,
 }: FileImportLayoutProps): ReactElement {
-  const styles = useStyles();
   const translate = useTranslate();
   const size = useFormatters().formatBytes(file.sizeBytes);
 
@@ -43,20 +43,13 @@ export function FileImportLayout({
         </View>
         {children}
       </ScreenScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.screen, paddingTop: spacing.sm },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   headerTexts: { flex: 1, gap: spacing.xxs },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.md,
-    borderTopWidth: sizes.hairline,
-    borderTopColor: colors.separator,
-  },
-}));
+});

@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
 import { IconButton } from "@/components/buttons/IconButton";
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
 import { StackScreen } from "@/components/layout/StackScreen";
-import { DockedPanel } from "@/components/overlays/DockedPanel";
 import { Text } from "@/components/primitives/Text";
 import { useTableSelector } from "@/data/hooks/rows";
 import { findHourlyRate } from "@/domain/reports/rates";
@@ -40,7 +40,7 @@ export function FilteredReport({
   onOpenReport,
 }: ReportViewProps & { filter: ReportFilter }): ReactElement {
   const translate = useTranslate();
-  const { formatDuration } = useFormatters();
+  const { formatLoggedDuration } = useFormatters();
   const { formatAmount } = useMoneyFormatters();
   const logged = useFilteredPeriod(period, filter);
   const row = useTableSelector((tables) => findFilterRow(tables, filter));
@@ -69,7 +69,9 @@ export function FilteredReport({
       {controls}
       {hasLoggedTime && (
         <View accessible style={styles.total}>
-          <Text variant="largeTitle">{formatDuration(logged.minutes)}</Text>
+          <Text variant="largeTitle">
+            {formatLoggedDuration(logged.minutes, logged.estimatedMinutes > 0)}
+          </Text>
           {hourlyRate !== null && (
             <Text weight="semibold" isTabular>
               {formatAmount(buildStatement(logged, { hourlyRate }).amount)}
@@ -100,7 +102,7 @@ export function FilteredReport({
         footer={hasLoggedTime ? <PeriodChart period={period} logged={logged} /> : null}
       />
       {hasLoggedTime && (
-        <DockedPanel style={styles.footer}>
+        <ScreenFooter>
           <Button
             icon="document-text-outline"
             label={translate("statement.create")}
@@ -108,7 +110,7 @@ export function FilteredReport({
               router.navigate({ pathname: "/statement", params: getReportParams(period, filter) })
             }
           />
-        </DockedPanel>
+        </ScreenFooter>
       )}
       <RateSheet
         isOpen={isRateSheetOpen}
@@ -129,5 +131,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.screen,
   },
-  footer: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
 });

@@ -39,6 +39,7 @@ function FullReport({ period, controls, onOpenReport }: ReportViewProps): ReactE
   const logged = useReportedPeriod(period);
   return (
     <StackScreen
+      isInSidebar
       title={translate("reports.title")}
       actions={<ShareReportButton period={period} logged={logged} />}
     >

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/buttons/Button";
 import { DragProvider } from "@/components/drag/DragProvider";
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
 import { StackScreen } from "@/components/layout/StackScreen";
-import { DockedPanel } from "@/components/overlays/DockedPanel";
 import { useToday } from "@/data/hooks/clock";
 import { getPeriodLastDate, getReviewPeriod } from "@/domain/reports/report-period";
 import { PeriodReport } from "@/features/reports/PeriodReport";
@@ -12,7 +12,6 @@ import { UpcomingList } from "@/features/upcoming/UpcomingList";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { addDays, DAYS_PER_WEEK } from "@/lib/time";
 import { navigateBack } from "@/platform/navigation";
-import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { REVIEW_STEPS, type ReviewStep } from "./review-steps";
 import { ReviewTaskList } from "./ReviewTaskList";
@@ -22,7 +21,6 @@ import { useWeeklyReview } from "./use-weekly-review";
 
 export function WeeklyReviewScreen(): ReactElement {
   const translate = useTranslate();
-  const styles = useStyles();
   const { tasksByList, decideTasks } = useWeeklyReview();
   const [step, setStep] = useState<ReviewStep>("inbox");
   const nextStep = REVIEW_STEPS[REVIEW_STEPS.indexOf(step) + 1];
@@ -40,7 +38,7 @@ export function WeeklyReviewScreen(): ReactElement {
           onDecide={(taskIds, decision) => decideTasks(step, taskIds, decision)}
         />
       )}
-      <DockedPanel style={styles.footer}>
+      <ScreenFooter>
         {nextStep ? (
           <Button
             label={translate("review.next", { step: translate(`review.steps.${nextStep}`) })}
@@ -49,7 +47,7 @@ export function WeeklyReviewScreen(): ReactElement {
         ) : (
           <Button label={translate("review.finish")} onPress={navigateBack} />
         )}
-      </DockedPanel>
+      </ScreenFooter>
     </StackScreen>
   );
 }
@@ -75,12 +73,3 @@ function ComingWeek(): ReactElement {
     </DragProvider>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  footer: {
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.screen,
-    borderTopWidth: sizes.hairline,
-    borderColor: colors.separator,
-  },
-}));

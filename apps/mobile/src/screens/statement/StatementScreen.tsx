@@ -1,11 +1,10 @@
 import { compact, xor } from "es-toolkit";
 import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
 import { StackScreen } from "@/components/layout/StackScreen";
-import { DockedPanel } from "@/components/overlays/DockedPanel";
 import { useToast } from "@/components/toasts/use-toast";
 import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
@@ -25,7 +24,6 @@ import { useFilteredPeriod } from "@/features/reports/use-filtered-period";
 import { useMoneyFormatters } from "@/features/reports/use-money-formatters";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { PDF_ACTION, sharePdf } from "@/platform/files/share-pdf";
-import { spacing } from "@/theme";
 
 import { buildStatementDocument, type StatementDocument } from "./statement-document";
 import { PAGE_MARGIN, renderStatementHtml } from "./statement-html";
@@ -114,17 +112,13 @@ function SharePanel({ statement }: { statement: StatementDocument }): ReactEleme
   }
 
   return (
-    <DockedPanel style={styles.footer}>
+    <ScreenFooter>
       <Button
         icon={`${PDF_ACTION}-outline`}
         label={translate(`statement.${PDF_ACTION}`)}
         isLoading={isSharing}
         onPress={shareStatement}
       />
-    </DockedPanel>
+    </ScreenFooter>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
-});

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { type LayoutChangeEvent, View } from "react-native";
 
 import { useIsDragging } from "@/components/drag/drag-context";
-import { createThemedStyles, shadows, sizes } from "@/theme";
+import { createThemedStyles, shadows, sizes, spacing } from "@/theme";
 import { isWideWindow } from "@/theme/window-size";
 
 import { type DayLayout, LayoutHandle } from "./LayoutHandle";
@@ -44,7 +44,7 @@ export function DayColumns({
         </View>
       )}
       {(layout !== "list" || isDragging) && (
-        <View style={layout === "list" ? styles.overlay : styles.fill}>{timeline}</View>
+        <View style={styles[TIMELINE_STYLE_NAMES[layout]]}>{timeline}</View>
       )}
       {!isDragging && (
         <LayoutHandle layout={layout} dividerOffset={LIST_WIDTH} onChange={onLayoutChange} />
@@ -54,6 +54,11 @@ export function DayColumns({
 }
 
 const LIST_WIDTH = "47%";
+const TIMELINE_STYLE_NAMES = {
+  list: "overlay",
+  split: "narrowTimeline",
+  timeline: "fullTimeline",
+} as const;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   columns: {
@@ -68,6 +73,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRightWidth: sizes.hairline,
     borderColor: colors.separator,
   },
+  // The padding keeps the hour labels clear of LayoutHandle.
+  narrowTimeline: { flex: 1, paddingLeft: spacing.xs },
+  fullTimeline: { flex: 1, paddingLeft: spacing.md },
   overlay: {
     position: "absolute",
     top: 0,

@@ -49,15 +49,14 @@ export function LayoutHandle({ layout, dividerOffset, onChange }: LayoutHandlePr
   );
 }
 
-const PILL_WIDTH = sizes.iconSmall;
+const PILL_WIDTH = sizes.iconTiny;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   handle: { position: "absolute", bottom: sizes.floatingButtonClearance },
   list: { right: 0 },
-  // The touch targets extend over the hour labels, where they cover no other control.
-  split: { marginLeft: -PILL_WIDTH / 2 },
-  // Partly off screen, so that the hour labels stay readable.
-  timeline: { left: -spacing.xs - sizes.hairline },
+  // The pill ends before the hour labels. Only the touch targets extend over them.
+  split: { marginLeft: -spacing.sm },
+  timeline: { left: 0 },
   pill: {
     position: "absolute",
     top: 0,
