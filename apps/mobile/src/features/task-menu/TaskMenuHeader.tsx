@@ -10,6 +10,7 @@ import type { Task } from "@/domain/tables/rows";
 import { useOpenTask } from "@/features/navigation/use-open-task";
 import { runMenuAction } from "@/features/tasks/task-menu-request";
 import { TaskCheckbox } from "@/features/tasks/TaskCheckbox";
+import { useSubtaskProgress } from "@/features/tasks/use-subtask-progress";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useFormatters, useTranslate } from "@/i18n";
 import type { TimeRange } from "@/lib/time";
@@ -20,6 +21,7 @@ type TaskMenuHeaderProps = { task: Task; block: TimeRange | null; onSelect?: () 
 /** The task's checkbox, and its title and dates, which open it. */
 export function TaskMenuHeader({ task, block, onSelect }: TaskMenuHeaderProps): ReactElement {
   const translate = useTranslate();
+  const progress = useSubtaskProgress(task.id);
   const { formatRelativeDate, formatRelativeDateTime, formatTime } = useFormatters();
   const { toggleTask } = useTaskActions();
   const openTask = useOpenTask();
@@ -32,7 +34,11 @@ export function TaskMenuHeader({ task, block, onSelect }: TaskMenuHeaderProps): 
 
   return (
     <View style={styles.header}>
-      <TaskCheckbox task={task} onPress={() => runMenuAction(() => toggleTask(task))} />
+      <TaskCheckbox
+        task={task}
+        progress={progress}
+        onPress={() => runMenuAction(() => toggleTask(task))}
+      />
       <Touchable onPress={() => runMenuAction(() => openTask(task.id))} style={styles.texts}>
         <Text variant="headline" numberOfLines={2}>
           {task.title}

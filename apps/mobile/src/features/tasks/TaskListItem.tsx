@@ -5,8 +5,7 @@ import { getContextMenuProps } from "@/components/primitives/context-menu";
 import { HoverableView } from "@/components/primitives/HoverableView";
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
-import { useRejection, useRow, useTableSelector } from "@/data/hooks/rows";
-import { getSubtaskCounts, getTaskTree } from "@/domain/tasks/task-tree";
+import { useRejection, useRow } from "@/data/hooks/rows";
 import { RejectionReason } from "@/features/errors/RejectionReason";
 import { RetryButton } from "@/features/errors/RetryButton";
 import { useIsPaneTask } from "@/features/navigation/task-pane";
@@ -20,6 +19,7 @@ import { openTaskMenu, type TaskMenuRequest } from "./task-menu-request";
 import { TaskMetadata } from "./TaskMetadata";
 import { TaskToggle } from "./TaskToggle";
 import { useDesktopRow } from "./use-desktop-row";
+import { useSubtaskProgress } from "./use-subtask-progress";
 
 type TaskListItemProps = MetadataOptions & {
   taskId: string;
@@ -65,9 +65,7 @@ export const TaskListItem = memo(function TaskListItem({
   const openTask = useOpenTask();
   const isPaneTask = useIsPaneTask(taskId);
   const translate = useTranslate();
-  const { doneCount, totalCount } = useTableSelector(({ tasks }) =>
-    getSubtaskCounts(getTaskTree(tasks), taskId),
-  );
+  const progress = useSubtaskProgress(taskId);
   const menuRequest = { taskId, ...menuOptions };
   const { rowProps, buttonProps, hoverActions } = useDesktopRow(menuRequest, !onPress);
   if (!task) {
@@ -106,7 +104,7 @@ export const TaskListItem = memo(function TaskListItem({
         ) : (
           <TaskToggle
             task={task}
-            progress={totalCount > 0 ? doneCount / totalCount : 0}
+            progress={progress}
             style={[styles.leading, isCompact && styles.compactLeading]}
           />
         )}

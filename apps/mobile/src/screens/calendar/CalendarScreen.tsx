@@ -23,6 +23,7 @@ import { useItemFilter } from "@/features/filters/use-item-filter";
 import { useOpenNewEventOnDate } from "@/features/schedule/navigation";
 import { useSchedule } from "@/features/schedule/use-schedule";
 import { useSelectedDate } from "@/features/schedule/use-selected-date";
+import { GUTTER_WIDTH } from "@/features/time-grid/timeline-metrics";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { addDays } from "@/lib/time";
 import { createThemedStyles, radius, sizes, spacing } from "@/theme";
@@ -114,7 +115,6 @@ export function CalendarScreen(): ReactElement {
               <FilterChips filter={filter} onChange={setFilter} />
               {hasTimeline && (
                 <Chip
-                  icon="file-tray-outline"
                   label={translate("calendar.unscheduled")}
                   isSelected={isTrayOpen}
                   onPress={() => setIsTrayOpen(!isTrayOpen)}
@@ -201,7 +201,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // It lies over the hours, beside the floating button, so that it takes none of their height.
   hint: {
     position: "absolute",
-    left: spacing.screen,
+    left: GUTTER_WIDTH + spacing.xs,
     right: sizes.floatingButtonClearance,
     bottom: spacing.screen,
     maxWidth: sizes.maxFormWidth,

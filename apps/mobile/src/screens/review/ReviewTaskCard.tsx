@@ -15,6 +15,7 @@ import { RejectionReason } from "@/features/errors/RejectionReason";
 import { useOpenTask } from "@/features/navigation/use-open-task";
 import { TaskMetadata } from "@/features/tasks/TaskMetadata";
 import { TaskToggle } from "@/features/tasks/TaskToggle";
+import { useSubtaskProgress } from "@/features/tasks/use-subtask-progress";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, MAX_COMPACT_FONT_SCALE, sizes, spacing } from "@/theme";
@@ -37,6 +38,7 @@ export const ReviewTaskCard = memo(function ReviewTaskCard({
   onAddSubtask,
 }: ReviewTaskCardProps): ReactElement {
   const translate = useTranslate();
+  const progress = useSubtaskProgress(task.id);
   const styles = useStyles();
   const openTask = useOpenTask();
   const { deleteTasks } = useTaskActions();
@@ -52,7 +54,7 @@ export const ReviewTaskCard = memo(function ReviewTaskCard({
   return (
     <Card style={styles.card}>
       <View style={styles.task}>
-        <TaskToggle task={task} />
+        <TaskToggle task={task} progress={progress} />
         <Touchable onPress={() => openTask(task.id)} style={styles.texts}>
           <Text variant="row" numberOfLines={3}>
             {task.title}

@@ -16,6 +16,7 @@ import { useIsPaneTask } from "@/features/navigation/task-pane";
 import { useOpenTask } from "@/features/navigation/use-open-task";
 import { TaskCheckbox } from "@/features/tasks/TaskCheckbox";
 import { TaskMetadata } from "@/features/tasks/TaskMetadata";
+import { useSubtaskProgress } from "@/features/tasks/use-subtask-progress";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { getDateInZone, getDayRange } from "@/lib/time";
 
@@ -35,6 +36,7 @@ function TaskResult({ rowId, query }: ResultProps): ReactElement | null {
   const translate = useTranslate();
   const openTask = useOpenTask();
   const isPaneTask = useIsPaneTask(rowId);
+  const progress = useSubtaskProgress(rowId);
   const task = useRow("tasks", rowId);
   if (!task) {
     return null;
@@ -42,7 +44,7 @@ function TaskResult({ rowId, query }: ResultProps): ReactElement | null {
   return (
     <SearchResultRow
       query={query}
-      leading={<TaskCheckbox task={task} />}
+      leading={<TaskCheckbox task={task} progress={progress} />}
       title={task.title}
       details={[task.notes]}
       metadata={<TaskMetadata showParent task={task} />}
