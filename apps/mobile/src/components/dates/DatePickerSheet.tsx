@@ -5,6 +5,7 @@ import { ChipRow } from "@/components/buttons/ChipRow";
 import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
 import { useLocaleSettings, useTranslate } from "@/i18n";
 import { addDays, type CalendarDate, getNextWeekStart } from "@/lib/time";
+import { useIsNarrowWindow } from "@/theme/window-size";
 
 import { MiniCalendar } from "./MiniCalendar";
 
@@ -29,6 +30,7 @@ export function DatePickerSheet({
 }: DatePickerSheetProps): ReactElement {
   const translate = useTranslate();
   const { firstDayOfWeek } = useLocaleSettings();
+  const isNarrowWindow = useIsNarrowWindow();
   const nextWeekStart = getNextWeekStart(today, firstDayOfWeek);
   const shortcuts = [
     { icon: "sunny-outline", label: translate("common.today"), date: today },
@@ -61,7 +63,7 @@ export function DatePickerSheet({
         {shortcuts.map(({ icon, label, date }) => (
           <Chip
             key={label}
-            icon={icon}
+            icon={isNarrowWindow ? undefined : icon}
             label={label}
             isSelected={date === selectedDate}
             onPress={() => selectDate(date)}

@@ -173,7 +173,7 @@ export const calendars = defineMessages({
     added: "Te has suscrito a %{name}",
     confirmEmail: "Para suscribirte a un calendario, abre el enlace que enviamos a %{email}.",
     address: "Dirección del calendario",
-    addressPlaceholder: "Pégala aquí. Seguirá siendo privada.",
+    addressPlaceholder: "Pégala aquí. Será privada.",
     addressRequired: "Pega la dirección del calendario.",
     name: "Nombre",
     namePlaceholder: "Calendario del trabajo",

@@ -82,7 +82,7 @@ export const estimates = defineMessages({
     },
     partialChoice: {
       block: "%{duration} de lo planificado",
-      keep: "Mantener %{duration} sin registrar",
+      keep: "Mantener solo %{duration}",
     },
     confirmedByAssignee: "Solo quien la registró puede confirmarla.",
     notice: {

@@ -10,12 +10,14 @@ import { useFormatters, useTranslate } from "@/i18n";
 
 type TaskSummaryProps = { task: Task; subtaskCounts: SubtaskCounts };
 
+const NO_BREAK_SPACE = "\u00A0";
+
 /** "Open · 2 of 5 done · 10 h 55 min logged" */
 export function TaskSummary({ task, subtaskCounts }: TaskSummaryProps): ReactElement {
   const translate = useTranslate();
   const { formatLoggedDuration } = useFormatters();
   const { minutes, estimatedMinutes } = getTaskLoggedTime(useTimeTables(), task.id);
-  const duration = formatLoggedDuration(minutes, estimatedMinutes > 0);
+  const duration = formatLoggedDuration(minutes, estimatedMinutes > 0).replaceAll(" ", NO_BREAK_SPACE);
   return (
     <Text variant="label" color="textSecondary">
       {compact([

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard, useWindowDimensions, View } from "react-native";
 
 import { GrowingTextInput } from "@/components/inputs/GrowingTextInput";
 import { Text } from "@/components/primitives/Text";
@@ -8,6 +8,7 @@ import { MAX_TASK_TITLE_LENGTH } from "@/domain/tables/field-limits";
 import type { Task } from "@/domain/tables/rows";
 import { getSubtaskCounts, getTaskTree } from "@/domain/tasks/task-tree";
 import { TaskToggle } from "@/features/tasks/TaskToggle";
+import { useSubtaskProgress } from "@/features/tasks/use-subtask-progress";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, sizes, spacing, typography } from "@/theme";
 
@@ -23,6 +24,8 @@ const CHECKBOX_SIZE = 26;
 export function TaskTitle({ task, isEditable }: { task: Task; isEditable: boolean }): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
+  const { fontScale } = useWindowDimensions();
+  const progress = useSubtaskProgress(task.id);
   const editTask = useEditTask(task.id);
   const subtaskCounts = useTableSelector(({ tasks }) =>
     getSubtaskCounts(getTaskTree(tasks), task.id),
@@ -36,13 +39,16 @@ export function TaskTitle({ task, isEditable }: { task: Task; isEditable: boolea
   const isDone = task.status === "done";
   const isLong = input.value.length > MAX_LARGE_TITLE_LENGTH;
   const titleStyle = [styles.title, isLong && styles.longTitle, isDone && styles.doneTitle];
+  // Keeps the checkbox centered on the title's first line when the text is enlarged.
+  const { lineHeight } = isLong ? typography.headline : typography.title;
+  const checkboxOffset = (lineHeight * (fontScale - 1)) / 2;
 
   return (
     <View style={styles.row}>
       <TaskToggle
         task={task}
         size={CHECKBOX_SIZE}
-        progress={subtaskCounts.doneCount / Math.max(subtaskCounts.totalCount, 1)}
+        progress={progress} style={{ marginTop: checkboxOffset }}
       />
       <View style={styles.field}>
         {isEditable ? (
