@@ -64,6 +64,12 @@ test.each([
   expect(buildFormatters().formatDateRange(startDate, endDate)).toBe(expected);
 });
 
+test("omits the year of today from a range within one month", () => {
+  const { formatDateRange } = buildFormatters();
+
+  expect(formatDateRange("2027-01-11", "2027-01-17", "2027-01-12")).toBe("11 – 17 Jan");
+});
+
 test.each([
   [0, "0 min"],
   [59.6, "1 h"],

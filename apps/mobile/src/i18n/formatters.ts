@@ -76,7 +76,8 @@ const MONTH_FIRST_PATTERNS: Partial<Record<PatternName, string>> = {
   long: "dddd, MMMM D",
   longWithYear: "dddd, MMMM D, YYYY",
   rangeStart: "MMM D",
-  rangeEnd: "D, YYYY",
+  rangeEnd: "D",
+  rangeEndWithYear: "D, YYYY",
 };
 
 const REFERENCE_SUNDAY = "2023-01-01";
@@ -164,15 +165,14 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
     endDate: CalendarDate,
     today?: CalendarDate,
   ): string {
-    const endText = today
-      ? formatDay("short", endDate, today)
-      : getDateFormatter("shortWithYear")(endDate);
+    const hasYear = !today || !isSameYear(endDate, today);
+    const endText = getDateFormatter(hasYear ? "shortWithYear" : "short")(endDate);
     if (startDate === endDate) {
       return endText;
     }
     if (getMonthStart(startDate) === getMonthStart(endDate)) {
       const startText = getDateFormatter("rangeStart")(startDate);
-      return `${startText} – ${getDateFormatter("rangeEnd")(endDate)}`;
+      return `${startText} – ${getDateFormatter(hasYear ? "rangeEndWithYear" : "rangeEnd")(endDate)}`;
     }
     return `${formatDay("short", startDate, endDate)} – ${endText}`;
   }

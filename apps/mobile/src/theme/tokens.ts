@@ -58,6 +58,9 @@ export const typography = {
 /** The largest font scale of text in a container that cannot grow, such as a calendar cell. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 
+/** A longer title uses the `headline` size, so that the fields below it stay visible. */
+export const MAX_LARGE_TITLE_LENGTH = 60;
+
 /** Rows of a tree that are nested deeper are indented no further. */
 export const MAX_INDENT_LEVELS = 5;
 

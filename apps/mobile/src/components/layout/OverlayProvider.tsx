@@ -24,6 +24,8 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
               {...inertProps}
               collapsable={false}
               importantForAccessibility={hasModal ? "no-hide-descendants" : "auto"}
+              // A browser would end the long press that opened a modal with a click inside it.
+              onTouchEnd={hasModal ? (event) => event.preventDefault() : undefined}
               style={styles.fill}
             >
               {children}

@@ -12,7 +12,7 @@ import { openEventForm } from "@/features/navigation/event-sheet";
 import { useGetItemAppearance } from "@/features/schedule/use-get-item-appearance";
 import { type Localization, useLocalization } from "@/i18n";
 import { type CalendarDate, countDaysBetween } from "@/lib/time";
-import { radius, spacing } from "@/theme";
+import { MAX_LARGE_TITLE_LENGTH, radius, spacing } from "@/theme";
 
 function formatOccurrenceTime(
   item: EventItem,
@@ -49,12 +49,14 @@ export function EventHeader({ item }: { item: EventItem }): ReactElement {
     event.isFree && translate("eventSheet.free"),
   ];
 
+  const { title } = task ?? event;
+  const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? "headline" : "title";
   return (
     <View style={styles.header}>
       <View style={[styles.accent, { backgroundColor: accentColor }]} />
       <View style={styles.texts}>
-        <Text selectable role="heading" aria-level={2} variant="title">
-          {(task ?? event).title}
+        <Text selectable role="heading" aria-level={2} variant={titleVariant}>
+          {title}
         </Text>
         <Text variant="label" color="textSecondary">
           {compact(details).join(" · ")}

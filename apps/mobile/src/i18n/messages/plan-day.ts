@@ -89,7 +89,7 @@ export const planDay = defineMessages({
       dueToday: "vence hoy",
     },
     allDay: "Todo el día: %{titles}",
-    running: "Temporizador en marcha: %{title}",
+    running: "Cronómetro en marcha: %{title}",
     keep: "Dejar igual",
     unschedule: "Sin hora",
     chooseDay: "%{title}: %{choice}. Elegir otro día",

@@ -40,8 +40,8 @@ export const taskMenu = defineMessages({
     noTimeLeft: "Sin tiempo hoy",
     pick: "Elegir",
     pickDetail: "una fecha",
-    startTimer: "Iniciar temporizador",
-    stopTimer: "Detener temporizador",
+    startTimer: "Iniciar cronómetro",
+    stopTimer: "Detener cronómetro",
     logBlock: "Registrar el bloque como trabajado",
     estimate: "Estimación",
     estimateChanged: "Estimación cambiada",
@@ -50,6 +50,6 @@ export const taskMenu = defineMessages({
     rescheduleTitle: { one: "Reprogramar 1 tarea", other: "Reprogramar %{count} tareas" },
     moved: { one: "Movida · %{when}", other: "%{count} tareas movidas · %{when}" },
     alreadyOnDay: "Ya está en ese día",
-    timerStarted: "Temporizador iniciado",
+    timerStarted: "Cronómetro iniciado",
   },
 });

@@ -17,7 +17,10 @@ export function TaskSummary({ task, subtaskCounts }: TaskSummaryProps): ReactEle
   const translate = useTranslate();
   const { formatLoggedDuration } = useFormatters();
   const { minutes, estimatedMinutes } = getTaskLoggedTime(useTimeTables(), task.id);
-  const duration = formatLoggedDuration(minutes, estimatedMinutes > 0).replaceAll(" ", NO_BREAK_SPACE);
+  const duration = formatLoggedDuration(minutes, estimatedMinutes > 0).replaceAll(
+    " ",
+    NO_BREAK_SPACE,
+  );
   return (
     <Text variant="label" color="textSecondary">
       {compact([

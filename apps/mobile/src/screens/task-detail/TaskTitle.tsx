@@ -10,15 +10,13 @@ import { getSubtaskCounts, getTaskTree } from "@/domain/tasks/task-tree";
 import { TaskToggle } from "@/features/tasks/TaskToggle";
 import { useSubtaskProgress } from "@/features/tasks/use-subtask-progress";
 import { useTranslate } from "@/i18n";
-import { createThemedStyles, sizes, spacing, typography } from "@/theme";
+import { createThemedStyles, MAX_LARGE_TITLE_LENGTH, sizes, spacing, typography } from "@/theme";
 
 import { LengthLimitNotice } from "./LengthLimitNotice";
 import { TaskSummary } from "./TaskSummary";
 import { useAutosavedText } from "./use-autosaved-text";
 import { useEditTask } from "./use-edit-task";
 
-/** A longer title uses a smaller font, so that the fields below it stay visible. */
-const MAX_LARGE_TITLE_LENGTH = 60;
 const CHECKBOX_SIZE = 26;
 
 export function TaskTitle({ task, isEditable }: { task: Task; isEditable: boolean }): ReactElement {
@@ -48,7 +46,8 @@ export function TaskTitle({ task, isEditable }: { task: Task; isEditable: boolea
       <TaskToggle
         task={task}
         size={CHECKBOX_SIZE}
-        progress={progress} style={{ marginTop: checkboxOffset }}
+        progress={progress}
+        style={{ marginTop: checkboxOffset }}
       />
       <View style={styles.field}>
         {isEditable ? (
