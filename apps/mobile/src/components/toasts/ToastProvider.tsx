@@ -34,10 +34,13 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     if (!toast) {
       return;
     }
+    // A newer toast can be pending in a transition, and must not be overwritten.
+    const replaceToast = (nextToast: typeof toast | null): void =>
+      setToast((current) => (current === toast ? nextToast : current));
     // A hidden toast stays mounted until it has faded out.
     const timeoutId = toast.isHidden
-      ? setTimeout(() => setToast((current) => (current === toast ? null : current)), motion.exitMs)
-      : setTimeout(() => setToast({ ...toast, isHidden: true }), TOAST_DURATION_MS);
+      ? setTimeout(() => replaceToast(null), motion.exitMs)
+      : setTimeout(() => replaceToast({ ...toast, isHidden: true }), TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
