@@ -1,5 +1,5 @@
-import { calendarErrors } from "./calendar-errors";
 import { defineMessages } from "./define-messages";
+import { calendarErrors } from "./schedule/calendar-errors";
 
 export const errors = defineMessages({
   en: {

@@ -1,0 +1,40 @@
+import { defineMessages } from "@/i18n/messages/define-messages";
+
+export const eventSheet = defineMessages({
+  en: {
+    join: "Join",
+    addTask: "Add a task",
+    logTime: "Log time",
+    logged: "Logged",
+    openInMaps: "Open %{place} in Maps",
+    showMore: "Show more",
+    repeats: "Repeats",
+    free: "Marked as free",
+    taskOrigin: "From “%{title}”, %{date}",
+    tasksAdded: { one: "Task added", other: "%{count} tasks added" },
+  },
+  de: {
+    join: "Teilnehmen",
+    addTask: "Neue Aufgabe",
+    logTime: "Zeit erfassen",
+    logged: "Erfasst",
+    openInMaps: "%{place} in Karten öffnen",
+    showMore: "Mehr anzeigen",
+    repeats: "Serientermin",
+    free: "Als frei markiert",
+    taskOrigin: "Aus „%{title}“, %{date}",
+    tasksAdded: { one: "Aufgabe hinzugefügt", other: "%{count} Aufgaben hinzugefügt" },
+  },
+  es: {
+    join: "Unirse",
+    addTask: "Añadir tarea",
+    logTime: "Registrar tiempo",
+    logged: "Registrado",
+    openInMaps: "Abrir %{place} en Mapas",
+    showMore: "Mostrar más",
+    repeats: "Se repite",
+    free: "Marcado como libre",
+    taskOrigin: "De «%{title}», %{date}",
+    tasksAdded: { one: "Tarea añadida", other: "%{count} tareas añadidas" },
+  },
+});

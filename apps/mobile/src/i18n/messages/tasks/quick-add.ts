@@ -1,0 +1,103 @@
+import { defineMessages } from "@/i18n/messages/define-messages";
+
+export const quickAdd = defineMessages({
+  en: {
+    title: "New task",
+    task: {
+      name: "Task",
+      input: "Task title",
+      placeholder: "e.g. Dentist Friday 3pm",
+      submit: { one: "Save task", other: "Save %{count} tasks" },
+      count: { one: "1 task", other: "%{count} tasks, one for each line" },
+      added: { one: "Added “%{title}”", other: "Added %{count} tasks" },
+    },
+    event: {
+      name: "Event",
+      input: "Event title",
+      placeholder: "e.g. Lunch Friday 12:30-1:30",
+      submit: { one: "Save event", other: "Save %{count} events" },
+      count: { one: "1 event", other: "%{count} events, one for each line" },
+      added: {
+        one: "Added “%{title}” to your calendar",
+        other: "Added %{count} events to your calendar",
+      },
+      date: "Date",
+    },
+    allDay: "%{days}, all day",
+    offerEvent: "Make it an event, %{days}",
+    assignTo: "Assign to %{name}",
+    assignedTo: "Assigned to %{name}",
+    create: { context: "New context “%{name}”", contact: "New contact “%{name}”" },
+    savedTitle: "Saves as “%{title}”",
+    titleMissing: "Add a title, or remove a chip to use its words as the title.",
+    titleTooLong: "A title can have up to %{max} characters. This one has %{length}.",
+    repeatAssigned: "A repeating task can’t be assigned. Remove the repeat or the teammate.",
+  },
+  de: {
+    title: "Neue Aufgabe",
+    task: {
+      name: "Aufgabe",
+      input: "Titel der Aufgabe",
+      placeholder: "z. B. Zahnarzt Freitag 15 Uhr",
+      submit: { one: "Aufgabe speichern", other: "%{count} Aufgaben speichern" },
+      count: { one: "1 Aufgabe", other: "%{count} Aufgaben, eine pro Zeile" },
+      added: { one: "Hinzugefügt: „%{title}“", other: "%{count} Aufgaben hinzugefügt" },
+    },
+    event: {
+      name: "Termin",
+      input: "Titel des Termins",
+      placeholder: "z. B. Workshop Freitag 9-12 Uhr",
+      submit: { one: "Termin speichern", other: "%{count} Termine speichern" },
+      count: { one: "1 Termin", other: "%{count} Termine, einer pro Zeile" },
+      added: {
+        one: "Im Kalender eingetragen: „%{title}“",
+        other: "%{count} Termine im Kalender eingetragen",
+      },
+      date: "Datum",
+    },
+    allDay: "%{days}, ganztägig",
+    offerEvent: "Als Termin: %{days}",
+    assignTo: "%{name} zuweisen",
+    assignedTo: "%{name} zugewiesen",
+    create: { context: "Neuer Kontext „%{name}“", contact: "Neuer Kontakt „%{name}“" },
+    savedTitle: "Wird gespeichert als „%{title}“",
+    titleMissing:
+      "Gib einen Titel ein oder entferne eine Angabe, um ihre Wörter als Titel zu nutzen.",
+    titleTooLong: "Ein Titel darf höchstens %{max} Zeichen haben. Dieser hat %{length}.",
+    repeatAssigned:
+      "Eine wiederkehrende Aufgabe lässt sich nicht zuweisen. Entferne die Wiederholung oder die Person.",
+  },
+  es: {
+    title: "Nueva tarea",
+    task: {
+      name: "Tarea",
+      input: "Título de la tarea",
+      placeholder: "p. ej. Dentista el viernes 15:00",
+      submit: { one: "Guardar tarea", other: "Guardar %{count} tareas" },
+      count: { one: "1 tarea", other: "%{count} tareas, una por línea" },
+      added: { one: "Añadida: «%{title}»", other: "%{count} tareas añadidas" },
+    },
+    event: {
+      name: "Evento",
+      input: "Título del evento",
+      placeholder: "p. ej. Taller el viernes de 10 a 12",
+      submit: { one: "Guardar evento", other: "Guardar %{count} eventos" },
+      count: { one: "1 evento", other: "%{count} eventos, uno por línea" },
+      added: {
+        one: "Añadido al calendario: «%{title}»",
+        other: "%{count} eventos añadidos al calendario",
+      },
+      date: "Fecha",
+    },
+    allDay: "%{days}, todo el día",
+    offerEvent: "Como evento: %{days}",
+    assignTo: "Asignar a %{name}",
+    assignedTo: "Asignada a %{name}",
+    create: { context: "Nuevo contexto «%{name}»", contact: "Nuevo contacto «%{name}»" },
+    savedTitle: "Se guarda como «%{title}»",
+    titleMissing: "Escribe un título o quita una etiqueta para usar sus palabras como título.",
+    titleTooLong: "Un título puede tener hasta %{max} caracteres. Este tiene %{length}.",
+    repeatAssigned:
+      "Una tarea que se repite no se puede asignar. Quita la repetición o a la persona.",
+  },
+});
