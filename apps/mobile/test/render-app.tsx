@@ -3,7 +3,7 @@ import { act, screen, userEvent } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import type { ReactNode } from "react";
 
-import { releaseRows } from "@/components/lists/row-hold";
+import { unfreezeRows } from "@/components/lists/list-freeze";
 import { writeAuthSession } from "@/data/account/auth-session";
 import { device } from "@/data/account/device";
 import { createBillingService } from "@/services/billing";
@@ -48,8 +48,8 @@ export async function renderApp(options: RenderAppOptions = {}) {
   };
 
   jest.useFakeTimers({ now: nowMs });
-  // The timer that would end a hold of the previous test was discarded.
-  releaseRows();
+  // The timer that would end a freeze of the previous test was discarded.
+  unfreezeRows();
   if (isSignedIn) {
     await writeAuthSession(device.keyValueStorage, { token: TEST_TOKEN, userId: USER_ID });
   }

@@ -9,7 +9,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { holdRow, useHeldAction } from "@/components/lists/row-hold";
+import { freezeRow, useFrozenAction } from "@/components/lists/list-freeze";
 import { Icon, type IconName } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import {
@@ -55,7 +55,7 @@ export function SwipeActions({
   const styles = useStyles();
   // Most rows are never swiped, so the panels mount on demand.
   const [hasSwiped, setHasSwiped] = useState(false);
-  const isRemoved = useHeldAction(rowId) === "remove";
+  const isRemoved = useFrozenAction(rowId) === "remove";
   const offsetX = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
   const minOffsetX = trailingAction ? -PANEL_WIDTH : 0;
@@ -64,7 +64,7 @@ export function SwipeActions({
     if (translationX >= TRIGGER_DISTANCE) {
       leadingAction.onPress();
     }
-    if (translationX <= -TRIGGER_DISTANCE && trailingAction && holdRow(rowId, "remove")) {
+    if (translationX <= -TRIGGER_DISTANCE && trailingAction && freezeRow(rowId, "remove")) {
       trailingAction.onPress();
     }
   };

@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { opacities } from "@/theme";
 
-import { useHeldAction } from "./row-hold";
+import { useFrozenAction } from "./list-freeze";
 
 type RemovableRowProps = { rowId: string; children: ReactNode };
 
-/** Dims a removed row and ignores its taps while a hold keeps it in its list. */
+/** Dims a removed row and ignores its taps while a freeze keeps it in its list. */
 export function RemovableRow({ rowId, children }: RemovableRowProps): ReactElement {
-  const isRemoved = useHeldAction(rowId) === "remove";
+  const isRemoved = useFrozenAction(rowId) === "remove";
   return (
     <View aria-hidden={isRemoved} style={isRemoved && styles.removed}>
       {children}

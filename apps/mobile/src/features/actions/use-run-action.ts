@@ -1,4 +1,4 @@
-import { releaseRows } from "@/components/lists/row-hold";
+import { unfreezeRows } from "@/components/lists/list-freeze";
 import { useToast } from "@/components/toasts/use-toast";
 import { useAccount } from "@/data/account/account-context";
 import { StorageWriteError } from "@/data/storage/record-store";
@@ -68,7 +68,7 @@ export function useRunAction(): RunAction {
 
     if (changes?.length && undoMessage) {
       const undoChanges = (): void => {
-        releaseRows();
+        unfreezeRows();
         void commitWithinLimit(undoAction ?? (() => inverseChanges));
       };
       showToast({

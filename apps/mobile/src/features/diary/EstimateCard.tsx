@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/buttons/Chip";
 import { ChipRow } from "@/components/buttons/ChipRow";
-import { holdRow } from "@/components/lists/row-hold";
+import { freezeRow } from "@/components/lists/list-freeze";
 import { Card } from "@/components/primitives/Card";
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
@@ -41,7 +41,7 @@ export function EstimateCard({ entry }: { entry: DiaryEntry }): ReactElement {
   }
 
   function applyCorrection({ kind, minutes }: Correction): void {
-    if (!holdRow(entry.id, "remove")) {
+    if (!freezeRow(entry.id, "remove")) {
       return;
     }
     playHaptic("selection");

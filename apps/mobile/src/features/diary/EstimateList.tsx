@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AnimatedRows } from "@/components/lists/AnimatedRows";
+import { useFrozenValue } from "@/components/lists/list-freeze";
 import { RemovableRow } from "@/components/lists/RemovableRow";
-import { useHeldValue } from "@/components/lists/row-hold";
 import { Text } from "@/components/primitives/Text";
 import type { DiaryEntry } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
@@ -20,7 +20,7 @@ export function EstimateList({
   entries: readonly DiaryEntry[];
 }): ReactElement {
   const translate = useTranslate();
-  const entries = useHeldValue(currentEntries);
+  const entries = useFrozenValue(currentEntries);
   const hiddenCount = entries.length - MAX_VISIBLE_CARDS;
   return (
     <View style={styles.list}>

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
+import { freezeRow } from "@/components/lists/list-freeze";
 import { ListRow } from "@/components/lists/ListRow";
 import { RemovableRow } from "@/components/lists/RemovableRow";
-import { holdRow } from "@/components/lists/row-hold";
 import { Icon } from "@/components/primitives/Icon";
 import { useRow } from "@/data/hooks/rows";
 import type { ScheduleItem } from "@/domain/schedule/items";
@@ -25,7 +25,7 @@ export function UnloggedItemRow({ item }: { item: ScheduleItem }): ReactElement 
   const rowId = `unlogged/${item.key}`;
 
   function logItem(): void {
-    if (holdRow(rowId, "remove")) {
+    if (freezeRow(rowId, "remove")) {
       logItems([item]);
     }
   }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { useHeldAction } from "@/components/lists/row-hold";
+import { useFrozenAction } from "@/components/lists/list-freeze";
 import type { Task } from "@/domain/tables/rows";
 
 import { TaskCheckbox, type TaskCheckboxProps } from "./TaskCheckbox";
@@ -9,13 +9,14 @@ import { useTaskActions } from "./use-task-actions";
 type TaskToggleProps = Omit<TaskCheckboxProps, "task" | "onPress"> & { task: Task };
 
 /**
- * The checkbox that completes or reopens `task`. It shows the result from the tap until the hold ends,
- * which covers the save, and the moment in which a repeating task is already open again.
+ * The checkbox that completes or reopens `task`. It shows the result from the tap until the freeze
+ * ends, which covers the save, and the moment in which a repeating task is already open again.
  */
 export function TaskToggle({ task, ...checkboxProps }: TaskToggleProps): ReactElement {
   const { toggleTask } = useTaskActions();
-  const heldAction = useHeldAction(task.id);
-  const isDone = heldAction === "complete" || (heldAction !== "reopen" && task.status === "done");
+  const frozenAction = useFrozenAction(task.id);
+  const isDone =
+    frozenAction === "complete" || (frozenAction !== "reopen" && task.status === "done");
   return (
     <TaskCheckbox
       {...checkboxProps}

@@ -1,7 +1,7 @@
 import { compact } from "es-toolkit";
 
 import { useDialog } from "@/components/dialogs/use-dialog";
-import { holdRow, releaseRows } from "@/components/lists/row-hold";
+import { freezeRow, unfreezeRows } from "@/components/lists/list-freeze";
 import { useAccount } from "@/data/account/account-context";
 import type { RowChange } from "@/domain/changes/changes";
 import { invertChanges } from "@/domain/changes/undo";
@@ -159,13 +159,13 @@ export function useTaskActions(): TaskActions {
   async function toggleTask(task: Task): Promise<boolean> {
     const isDone = task.status === "done";
     // A repeating task is open again at once, so a double tap would complete two occurrences.
-    if (!holdRow(task.id, isDone ? "reopen" : "complete")) {
+    if (!freezeRow(task.id, isDone ? "reopen" : "complete")) {
       return false;
     }
     await waitForNextFrame();
     const isSaved = await (isDone ? uncheckTask(task) : completeTasks([task.id]));
     if (!isSaved) {
-      releaseRows();
+      unfreezeRows();
     }
     return isSaved;
   }

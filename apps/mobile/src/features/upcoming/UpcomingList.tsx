@@ -12,8 +12,8 @@ import { type DragItem, useIsDragging } from "@/components/drag/drag-context";
 import { DropZone } from "@/components/drag/DropZone";
 import { useDropList } from "@/components/drag/use-drop-list";
 import { useEdgeAutoScroll } from "@/components/drag/use-edge-auto-scroll";
+import { useFrozenValue } from "@/components/lists/list-freeze";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
-import { useHeldValue } from "@/components/lists/row-hold";
 import { useCellRemeasure } from "@/components/lists/use-cell-remeasure";
 import { useRowTransition } from "@/components/lists/use-row-transition";
 import { useCurrentUser } from "@/data/hooks/rows";
@@ -51,7 +51,7 @@ export function UpcomingList({
   const isDragging = useIsDragging();
   const retainedIds = useRecentlyCompletedIds();
   const { id: userId } = useCurrentUser();
-  const rows = useHeldValue(listUpcomingRows(days, userId, retainedIds), isEqual);
+  const rows = useFrozenValue(listUpcomingRows(days, userId, retainedIds), isEqual);
   const listRef = useAnimatedRef<FlatList<UpcomingRow>>();
   const remeasureCells = useCellRemeasure(listRef, rows);
   useScrollToTop(listRef);

@@ -16,7 +16,7 @@ export const UpcomingTask = memo(function UpcomingTask({
   row: UpcomingTaskRow;
   today: CalendarDate;
 }): ReactElement {
-  // During a hold, `row` has the task as it was before.
+  // During a freeze, `row` has the task as it was before.
   const task = useRow("tasks", row.task.id) ?? row.task;
   const block = isTaskBlock(row.item) ? row.item : undefined;
   return (

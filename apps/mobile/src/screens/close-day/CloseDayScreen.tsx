@@ -5,9 +5,9 @@ import { Button } from "@/components/buttons/Button";
 import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
 import { ScreenFooter } from "@/components/layout/ScreenFooter";
 import { StackScreen } from "@/components/layout/StackScreen";
+import { useFrozenValue } from "@/components/lists/list-freeze";
 import { ListRow } from "@/components/lists/ListRow";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
-import { useHeldValue } from "@/components/lists/row-hold";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
 import { useToday } from "@/data/hooks/clock";
@@ -48,8 +48,8 @@ export function CloseDayScreen(): ReactElement {
 
   const openTasks = listOpenDayTasks(sections);
   const { leftoverTasks, laterTasks } = partitionOpenTasks(input, today, openTasks, blocksByTaskId);
-  const leftoverIds = useHeldValue(leftoverTasks.map((task) => task.id));
-  const laterIds = useHeldValue(laterTasks.map((task) => task.id));
+  const leftoverIds = useFrozenValue(leftoverTasks.map((task) => task.id));
+  const laterIds = useFrozenValue(laterTasks.map((task) => task.id));
   const nextDate = getFollowUpDate(input.user, today);
   const planDate = planSheet.value ?? nextDate;
   const isTomorrow = nextDate === addDays(today, 1);

@@ -1,7 +1,7 @@
 import { isEqual } from "es-toolkit";
 import type { ReactElement } from "react";
 
-import { useHeldValue } from "@/components/lists/row-hold";
+import { useFrozenValue } from "@/components/lists/list-freeze";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { getDiaryDay } from "@/domain/diary/day";
 import { partitionUnloggedItems } from "@/domain/planning/unlogged-items";
@@ -20,10 +20,10 @@ export function HoursSection({ date }: { date: CalendarDate }): ReactElement | n
   const input = usePlanningInput();
   const { entries } = getDiaryDay(input.tables.diaryEntries, date, timeZone);
   const { planned } = usePeriodTime(date, 1);
-  const estimates = useHeldValue(
+  const estimates = useFrozenValue(
     entries.filter((entry) => entry.isEstimated && entry.end > entry.start),
   );
-  const unloggedItems = useHeldValue(
+  const unloggedItems = useFrozenValue(
     partitionUnloggedItems(input, planned.items, entries).spentItems,
     isEqual,
   );

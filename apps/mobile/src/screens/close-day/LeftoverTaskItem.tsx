@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
+import { freezeRow } from "@/components/lists/list-freeze";
 import { RemovableRow } from "@/components/lists/RemovableRow";
-import { holdRow } from "@/components/lists/row-hold";
 import { Icon } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
@@ -40,7 +40,7 @@ export const LeftoverTaskItem = memo(function LeftoverTaskItem({
   const day = formatDayName(nextDate, today);
 
   function moveTask(): void {
-    if (holdRow(taskId, "remove")) {
+    if (freezeRow(taskId, "remove")) {
       void moveTasks([taskId], nextDate);
     }
   }

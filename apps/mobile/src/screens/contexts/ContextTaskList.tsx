@@ -4,8 +4,8 @@ import { StyleSheet } from "react-native";
 import { SwipeActions } from "@/components/drag/SwipeActions";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
+import { useFrozenValue } from "@/components/lists/list-freeze";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
-import { useHeldValue } from "@/components/lists/row-hold";
 import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser, useRow, useTable } from "@/data/hooks/rows";
 import { usePullToRefresh } from "@/data/hooks/sync";
@@ -65,7 +65,7 @@ function useContextRows(contextId: string): TaskListRow[] {
     { tasks, contexts, contacts },
     { ...DEFAULT_LIST_OPTIONS, userId, today, filter, collapsedIds: [], recentlyCompletedIds },
   );
-  return useHeldValue(rows, areRowsEqual);
+  return useFrozenValue(rows, areRowsEqual);
 }
 
 const ContextTaskItem = memo(function ContextTaskItem({

@@ -1,6 +1,6 @@
 import { isEqual } from "es-toolkit";
 
-import { useHeldValue } from "@/components/lists/row-hold";
+import { useFrozenValue } from "@/components/lists/list-freeze";
 import { getDiaryDay } from "@/domain/diary/day";
 import { type DayLine, listDayLines } from "@/domain/diary/day-lines";
 import { partitionUnloggedItems, type UnloggedItems } from "@/domain/planning/unlogged-items";
@@ -22,5 +22,5 @@ export function useDiaryDay(date: CalendarDate): DiaryDayRows {
   const { planned } = usePeriodTime(date, 1);
   const unloggedItems = partitionUnloggedItems(input, planned.items, day.entries);
   const lines = listDayLines(day.entries, input.tables.tasks);
-  return useHeldValue({ ...day, lines, unloggedItems }, isEqual);
+  return useFrozenValue({ ...day, lines, unloggedItems }, isEqual);
 }

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/buttons/IconButton";
-import { holdRow } from "@/components/lists/row-hold";
+import { freezeRow } from "@/components/lists/list-freeze";
 import { Card } from "@/components/primitives/Card";
 import { Icon, type IconName } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
@@ -46,7 +46,7 @@ export const ReviewTaskCard = memo(function ReviewTaskCard({
   const rejectedChange = useRejection("tasks", task.id);
 
   function removeCard(action: () => unknown): void {
-    if (holdRow(task.id, "remove")) {
+    if (freezeRow(task.id, "remove")) {
       action();
     }
   }

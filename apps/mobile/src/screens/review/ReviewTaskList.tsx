@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
+import { useFrozenValue } from "@/components/lists/list-freeze";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { RemovableRow } from "@/components/lists/RemovableRow";
-import { useHeldValue } from "@/components/lists/row-hold";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { MenuSheet } from "@/components/overlays/MenuSheet";
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
@@ -43,7 +43,7 @@ export function ReviewTaskList({
   const pullToRefresh = usePullToRefresh();
   const { value: pickerTaskId, openSheet: openPicker, sheetProps } = useSheetValue<string>();
   const nextActionSheet = useSheetValue<string>();
-  const tasks = useHeldValue(currentTasks);
+  const tasks = useFrozenValue(currentTasks);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const decideAllAction = {

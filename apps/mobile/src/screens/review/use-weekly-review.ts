@@ -1,7 +1,7 @@
 import { pick } from "es-toolkit";
 import { useState } from "react";
 
-import { releaseRows } from "@/components/lists/row-hold";
+import { unfreezeRows } from "@/components/lists/list-freeze";
 import { useToast } from "@/components/toasts/use-toast";
 import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
@@ -54,7 +54,7 @@ export function useWeeklyReview(): WeeklyReview {
 
   function keepTasks(group: KeptGroup): void {
     const undoKeep = (): void => {
-      releaseRows();
+      unfreezeRows();
       setKeptGroups((groups) => groups.filter((other) => other !== group));
     };
     addKeptGroup(group);

@@ -5,7 +5,7 @@ import { Chip } from "@/components/buttons/Chip";
 import { ChipRow } from "@/components/buttons/ChipRow";
 import { IconButton } from "@/components/buttons/IconButton";
 import { GrowingTextInput } from "@/components/inputs/GrowingTextInput";
-import { releaseRows } from "@/components/lists/row-hold";
+import { unfreezeRows } from "@/components/lists/list-freeze";
 import { RowSeparator } from "@/components/lists/RowSeparator";
 import { Icon } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
@@ -76,7 +76,7 @@ function SubtaskInput({ parentId, initialText, onClose }: SubtaskInputProps): Re
   }
 
   function addSubtasks(): void {
-    releaseRows();
+    unfreezeRows();
     void submitDraft();
     inputRef.current?.focus();
   }

@@ -4,7 +4,7 @@ import { type FlatList, RefreshControl, StyleSheet, View } from "react-native";
 
 import { FieldScrollView } from "@/components/keyboard/keyboard-layout";
 import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
-import { useHeldValue } from "@/components/lists/row-hold";
+import { useFrozenValue } from "@/components/lists/list-freeze";
 import { RowSeparator } from "@/components/lists/RowSeparator";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { useCurrentUser, useTable, useTableSelector } from "@/data/hooks/rows";
@@ -45,7 +45,7 @@ export function TaskDetailList({ task, onClose }: TaskDetailListProps): ReactEle
   const comments = listThread(useTable("comments"), task.id);
   const subtasks = useTableSelector(({ tasks }) => listChecklistTasks(tasks, userId, task.id));
   const [doneSubtasks, openSubtasks] = partition(
-    useHeldValue(subtasks),
+    useFrozenValue(subtasks),
     ({ status }) => status === "done",
   );
   const [isDoneExpanded, setIsDoneExpanded] = useState(false);

@@ -4,8 +4,8 @@ import { type FlatList, StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import ReorderableList from "react-native-reorderable-list";
 
+import { useFrozenValue } from "@/components/lists/list-freeze";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
-import { useHeldValue } from "@/components/lists/row-hold";
 import { useCellRemeasure } from "@/components/lists/use-cell-remeasure";
 import { useRowTransition } from "@/components/lists/use-row-transition";
 import { usePullToRefresh } from "@/data/hooks/sync";
@@ -33,9 +33,9 @@ const CELL_ANIMATIONS = { opacity: 1, transform: [] };
 export function TaskList(props: TaskListProps): ReactElement {
   const { ref, rows, view, selectedIds, isCalendarOpen, emptyState, onMove, ...handlers } = props;
   const pullToRefresh = usePullToRefresh();
-  const heldRows = useHeldValue(rows, Object.is);
+  const frozenRows = useFrozenValue(rows, Object.is);
   const { displayedRows, preview, minContentHeight, setContentHeight, panGesture, dragProps } =
-    useTreeDrag(heldRows, onMove);
+    useTreeDrag(frozenRows, onMove);
   const remeasureCells = useCellRemeasure(ref, displayedRows);
   useScrollToTop(ref);
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
-import { releaseRows } from "@/components/lists/row-hold";
+import { unfreezeRows } from "@/components/lists/list-freeze";
 import { type MoveStep, resolveMoveStep } from "@/domain/task-list/drop-target";
 import type { TaskListRow } from "@/domain/task-list/list-rows";
 import { extendSelection } from "@/domain/task-list/selection-range";
@@ -53,7 +53,7 @@ export function useListShortcuts({ rows, settings, selection, onMove }: ListShor
     return runOnFocusedRow(({ taskId, isOwn }) => {
       const position = resolveMoveStep(rows, taskId, step);
       if (position && isOwn && settings.options.view === "tree" && !selectedIds) {
-        releaseRows();
+        unfreezeRows();
         void onMove([taskId], position);
       }
     });

@@ -5,9 +5,9 @@ import { StyleSheet } from "react-native";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
 import { StackScreen } from "@/components/layout/StackScreen";
+import { useFrozenValue } from "@/components/lists/list-freeze";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { RemovableRow } from "@/components/lists/RemovableRow";
-import { useHeldValue } from "@/components/lists/row-hold";
 import { Text } from "@/components/primitives/Text";
 import { useNowMs } from "@/data/hooks/clock";
 import { useCurrentUser, useTable } from "@/data/hooks/rows";
@@ -23,7 +23,10 @@ export function TrashScreen(): ReactElement {
   const translate = useTranslate();
   const nowMs = useNowMs();
   const pullToRefresh = usePullToRefresh();
-  const entries = useHeldValue(listTrashEntries(useTable("tasks"), useCurrentUser().id), Object.is);
+  const entries = useFrozenValue(
+    listTrashEntries(useTable("tasks"), useCurrentUser().id),
+    Object.is,
+  );
   const restoreTask = useRestoreTask();
   const retentionText = translate("trash.retention", { days: TRASH_RETENTION_DAYS });
 

@@ -1,4 +1,4 @@
-import { holdRow, releaseRows } from "@/components/lists/row-hold";
+import { freezeRow, unfreezeRows } from "@/components/lists/list-freeze";
 import { useGetTables } from "@/data/hooks/rows";
 import { useDevicePreference } from "@/data/hooks/use-device-preference";
 import {
@@ -23,7 +23,7 @@ export function useRestoreTask(): (taskId: string) => Promise<void> {
   );
 
   return async (taskId) => {
-    if (!holdRow(taskId, "remove")) {
+    if (!freezeRow(taskId, "remove")) {
       return;
     }
     setFormerParentIds(updateFormerParentIds(getTables().tasks, formerParentIds, taskId));
@@ -35,7 +35,7 @@ export function useRestoreTask(): (taskId: string) => Promise<void> {
       },
     );
     if (!changes) {
-      releaseRows();
+      unfreezeRows();
     }
   };
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { LabeledAction } from "@/components/buttons/Button";
-import { useHeldValue } from "@/components/lists/row-hold";
+import { useFrozenValue } from "@/components/lists/list-freeze";
 import { Icon, type IconName } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
@@ -20,7 +20,7 @@ export function DayNoticeBar({
 }: DayNoticeBarProps): ReactElement | null {
   const translate = useTranslate();
   // The bar is above the list, so showing or hiding it moves every row.
-  const notice = useHeldValue(currentNotice);
+  const notice = useFrozenValue(currentNotice);
   const closeAction = {
     label: translate("closeDay.title"),
     onPress: (): void => router.navigate("/close-day"),

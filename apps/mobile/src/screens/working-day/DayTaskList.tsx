@@ -5,8 +5,8 @@ import { type FlatList, StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { AnimatedList } from "@/components/lists/AnimatedList";
+import { unfreezeRows, useFrozenValue } from "@/components/lists/list-freeze";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
-import { releaseRows, useHeldValue } from "@/components/lists/row-hold";
 import { useCellRemeasure } from "@/components/lists/use-cell-remeasure";
 import { useTable } from "@/data/hooks/rows";
 import { usePullToRefresh } from "@/data/hooks/sync";
@@ -63,11 +63,14 @@ export function DayTaskList({
   const day = useDaySchedule(listDate);
   // The timeline beside a compact list shows them.
   const futureItems = isCompact ? [] : listDayItems(day).filter((item) => item.isFutureOccurrence);
-  const rows = useHeldValue(listDayRows(tasks, sections, listState, futureItems), areDayRowsEqual);
+  const rows = useFrozenValue(
+    listDayRows(tasks, sections, listState, futureItems),
+    areDayRowsEqual,
+  );
   const overdueIds = sections.overdue.filter(({ status }) => status !== "done").map(({ id }) => id);
 
   function updateListState(changes: Partial<DayListState>): void {
-    releaseRows();
+    unfreezeRows();
     setListState({ ...listState, ...changes });
   }
 
