@@ -1,4 +1,4 @@
-import { maxBy } from "es-toolkit";
+import { compact, maxBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
 import { createPeriodIndex } from "@/domain/tables/period-index";
@@ -67,6 +67,11 @@ export function getEntryTaskTitle(entry: DiaryEntry, tasks: RowMap<Task>): strin
 /** Returns the first line of `note`, which names work without a task; null if it is blank. */
 export function getNoteTitle(note: string): string | null {
   return note.trim().split("\n", 1)[0] || null;
+}
+
+/** Returns the lines of `note` after the one that `getNoteTitle` returns, without blank ones. */
+export function listNoteDetails(note: string): string[] {
+  return compact(note.split("\n").map((line) => line.trim())).slice(1);
 }
 
 /** Returns the latest end among the entries of `day`, ignoring those after `maxEndMs`. */

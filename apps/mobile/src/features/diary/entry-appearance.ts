@@ -1,4 +1,5 @@
 import type { IconName } from "@/components/primitives/Icon";
+import { getNoteTitle } from "@/domain/diary/entries";
 import type { DiaryEntry } from "@/domain/tables/rows";
 import type { MessageKey, Translate } from "@/i18n";
 import type { ColorName } from "@/theme";
@@ -36,5 +37,5 @@ export function getEntryTitle(
   taskTitle: string | null,
   translate: Translate,
 ): string {
-  return entry.note || taskTitle || translate("diary.untitledEntry");
+  return getNoteTitle(entry.note) || taskTitle || translate("diary.untitledEntry");
 }

@@ -9,8 +9,14 @@ import { Badge } from "@/components/primitives/Badge";
 import { IconCircle } from "@/components/primitives/IconCircle";
 import { Text } from "@/components/primitives/Text";
 import { useCurrentUser, useRejection, useTableSelector } from "@/data/hooks/rows";
-import { getEntryMinutes, getEntryRange, getEntryTaskTitle } from "@/domain/diary/entries";
-import type { DiaryEntry } from "@/domain/tables/rows";
+import { getContextPath } from "@/domain/contexts/context-names";
+import {
+  getEntryMinutes,
+  getEntryRange,
+  getEntryTaskTitle,
+  listNoteDetails,
+} from "@/domain/diary/entries";
+import { type DiaryEntry, findActiveRow } from "@/domain/tables/rows";
 import {
   describeAutomaticEntry,
   findRatingAppearance,
@@ -43,6 +49,10 @@ export const DiaryEntryRow = memo(function DiaryEntryRow({
   const { width, fontScale } = useWindowDimensions();
   const rejectedChange = useRejection("diaryEntries", entry.id);
   const taskTitle = useTableSelector((tables) => getEntryTaskTitle(entry, tables.tasks));
+  const contextPath = useTableSelector(({ contexts }) => {
+    const context = findActiveRow(contexts, entry.contextId);
+    return context && getContextPath(contexts, context);
+  });
 
   const title = getEntryTitle(entry, taskTitle, translate);
   const range = getEntryRange(entry);
@@ -53,8 +63,13 @@ export const DiaryEntryRow = memo(function DiaryEntryRow({
     describeAutomaticEntry(entry, translate),
     spansDays && translate("diary.minutesOnDay", { duration: formatDuration(minutesOnDay) }),
     entry.note && taskTitle,
+    contextPath,
   ]);
-  const captions = compact([details.join(" · "), spansDays && formatDateTimeRange(range)]);
+  const captions = compact([
+    details.join(" · "),
+    listNoteDetails(entry.note).join(" · "),
+    spansDays && formatDateTimeRange(range),
+  ]);
   const rating = findRatingAppearance(entry.rating);
   const ratingBadge = rating && <Badge label={translate(rating.labelKey)} color={rating.color} />;
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_SIDE_BADGE || rejectedChange !== undefined;

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildDiaryEntry, buildEvent, buildTask, TODAY } from "@/test/builders";
+import { buildContext, buildDiaryEntry, buildEvent, buildTask, TODAY } from "@/test/builders";
 import { pickDateTime } from "@/test/date-time-field";
 import { spyOnDialogs } from "@/test/dialog";
 import { renderApp, runDelayedWork } from "@/test/render-app";
@@ -15,6 +15,28 @@ test("an overlapping entry is saved and shown with a warning", async () => {
   await user.press(screen.getByRole("button", { name: "Save" }));
 
   expect(await screen.findByText("Overlaps another entry")).toBeOnTheScreen();
+});
+
+test("a note's first line is the entry's title, and its other lines are one caption", async () => {
+  const diaryEntries = [buildDiaryEntry({ note: "Kick-off\n\nTask: General\nPerson: Sam" })];
+
+  await renderApp({ route: "/diary", diaryEntries });
+
+  expect(screen.getByText("Kick-off")).toBeOnTheScreen();
+  expect(screen.getByText("Task: General · Person: Sam")).toBeOnTheScreen();
+});
+
+test("an entry shows the path of its own context", async () => {
+  const client = buildContext({ name: "Acme" });
+  const project = buildContext({ name: "Website", parentId: client.id });
+
+  await renderApp({
+    route: "/diary",
+    contexts: [client, project],
+    diaryEntries: [buildDiaryEntry({ contextId: project.id })],
+  });
+
+  expect(screen.getByText("Acme / Website")).toBeOnTheScreen();
 });
 
 test("one tap gives a completion entry the times of its task's block", async () => {
