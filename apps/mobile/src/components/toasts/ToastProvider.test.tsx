@@ -1,9 +1,11 @@
-import { render, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
 import { Button } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
 import { ToastProvider } from "./ToastProvider";
-import { useToast } from "./use-toast";
+import { TOAST_DURATION_MS, useToast } from "./use-toast";
+
+const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 function ToastButton({ message }: { message: string }) {
   const { showToast } = useToast();
@@ -12,7 +14,7 @@ function ToastButton({ message }: { message: string }) {
 
 test("a toast of a nested provider replaces the toast of its parent", async () => {
   render(
-    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+    <SafeAreaInsetsContext value={INSETS}>
       <ToastProvider>
         <ToastButton message="parent" />
         <ToastProvider>
@@ -27,4 +29,23 @@ test("a toast of a nested provider replaces the toast of its parent", async () =
 
   expect(screen.getByText("nested")).toBeOnTheScreen();
   expect(screen.queryByText("parent")).toBeNull();
+});
+
+test("a toast appears if the previous one expires before its render", () => {
+  render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <ToastProvider>
+        <ToastButton message="first" />
+        <ToastButton message="second" />
+      </ToastProvider>
+    </SafeAreaInsetsContext>,
+  );
+  fireEvent.press(screen.getByText("Show first"));
+
+  act(() => {
+    fireEvent.press(screen.getByText("Show second"));
+    jest.advanceTimersByTime(TOAST_DURATION_MS);
+  });
+
+  expect(screen.getByText("second")).toBeOnTheScreen();
 });
