@@ -136,3 +136,15 @@ test("an expanded parent at the end of a long list moves up by one row", async (
 
   await expect(getTaskTitles(page)).toContainText(["T17", "T19", "E", "T18"]);
 });
+
+test("the menu of a long press stays open when the touch ends", async ({ page, user }) => {
+  await user.pushRows("tasks", buildTasks(["A"]));
+  await page.goto("/tasks");
+  const touch = await startTouch(page, await getCenter(getTaskTitle(page, "A")));
+  await expect(page.getByRole("dialog")).toBeVisible();
+
+  await touch.release();
+  await page.getByRole("button", { name: "Delete", exact: true }).tap();
+
+  await expect(getTaskTitles(page)).toHaveCount(0);
+});

@@ -133,9 +133,10 @@ test("says so when the task no longer exists", async () => {
 test("a double tap completes one occurrence of a repeating task", async () => {
   const task = buildTask({ dueDate: "2027-01-12", recurrenceRule: "FREQ=DAILY", timeZone: "UTC" });
   const { user, server } = await renderApp({ route: `/task/${task.id}`, tasks: [task] });
+  const checkbox = screen.getByRole("checkbox", { name: "Complete Task" });
 
-  await user.press(screen.getByRole("checkbox", { name: "Complete Task" }));
-  await user.press(screen.getByRole("checkbox", { name: "Complete Task" }));
+  await user.press(checkbox);
+  await user.press(checkbox);
   await advanceTime(0);
 
   expect(server.getRow("tasks", task.id)?.dueDate).toBe("2027-01-13");
