@@ -19,6 +19,8 @@ export type RunActionOptions = {
   undoMessage?: string | ((changes: RowChange[]) => string);
   /** Replaces the automatic inverse of the changes. */
   undoAction?: Action;
+  /** Runs when Undo is pressed, with the changes that it reverts. */
+  onUndo?: (changes: RowChange[]) => void;
   /** Returns what a press on the toast's text does, if anything. */
   getToastPressHandler?: (changes: RowChange[]) => (() => void) | undefined;
 };
@@ -56,7 +58,7 @@ export function useRunAction(): RunAction {
     }).catch(reportFailure);
   }
 
-  return async (action, { undoMessage, undoAction, getToastPressHandler } = {}) => {
+  return async (action, { undoMessage, undoAction, onUndo, getToastPressHandler } = {}) => {
     let inverseChanges: RowChange[] = [];
     let canUndo = false;
     const changes = await commitWithinLimit((context) => {
@@ -69,6 +71,7 @@ export function useRunAction(): RunAction {
     if (changes?.length && undoMessage) {
       const undoChanges = (): void => {
         unfreezeRows();
+        onUndo?.(changes);
         void commitWithinLimit(undoAction ?? (() => inverseChanges));
       };
       showToast({

@@ -1,5 +1,7 @@
-import { useRouter } from "expo-router";
+import { useNavigationContainerRef, useRouter } from "expo-router";
+import { findFocusedRoute } from "expo-router/react-navigation";
 
+import { navigateBack } from "@/platform/navigation";
 import { isWideWindow } from "@/theme/window-size";
 
 import { openTaskPane } from "./task-pane";
@@ -12,6 +14,20 @@ export function useOpenTask(): (taskId: string) => void {
       openTaskPane(taskId);
     } else {
       router.navigate({ pathname: "/task/[id]", params: { id: taskId } });
+    }
+  };
+}
+
+/** Returns a function that goes back to `previousTaskId` if the detail of `taskId` is still open. */
+export function useLeaveTask(): (taskId: string, previousTaskId: string) => void {
+  const navigation = useNavigationContainerRef();
+  return (taskId, previousTaskId) => {
+    const route = findFocusedRoute(navigation.getRootState());
+    const params: { id?: string; task?: string } = route?.params ?? {};
+    if (params.task === taskId) {
+      openTaskPane(previousTaskId);
+    } else if (params.id === taskId) {
+      navigateBack();
     }
   };
 }

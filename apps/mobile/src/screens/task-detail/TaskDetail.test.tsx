@@ -191,6 +191,36 @@ test("opens the copy that Duplicate makes for the chosen date", async () => {
   expect(await screen.findByText("Due Wed 13 Jan")).toBeOnTheScreen();
 });
 
+describe("undoing Duplicate", () => {
+  async function renderCopy() {
+    const app = await renderDetail();
+    await app.user.press(screen.getByLabelText("More actions"));
+    await app.user.press(screen.getByText("Duplicate"));
+    await screen.findByText("Undo");
+    return app;
+  }
+
+  test("returns to the original task", async () => {
+    const { user } = await renderCopy();
+
+    await user.press(screen.getByText("Undo"));
+    await runDelayedWork();
+
+    expect(screen.getByDisplayValue("Draft")).toBeOnTheScreen();
+    expect(screen.queryByText("This task is in Trash")).not.toBeOnTheScreen();
+  });
+
+  test("does not navigate once the copy is closed", async () => {
+    const { user } = await renderCopy();
+    act(() => router.back());
+
+    await user.press(screen.getByText("Undo"));
+    await runDelayedWork();
+
+    expect(screen.getByDisplayValue("Draft")).toBeOnTheScreen();
+  });
+});
+
 test("shares the task as text", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
   const { user } = await renderDetail({ dueDate: "2027-01-15" });

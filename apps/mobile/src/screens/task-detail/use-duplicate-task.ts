@@ -6,7 +6,7 @@ import { useAccount } from "@/data/account/account-context";
 import { useToday } from "@/data/hooks/clock";
 import { duplicateTask, findReferenceDate } from "@/domain/task-detail/duplicate";
 import { useRunAction } from "@/features/actions/use-run-action";
-import { useOpenTask } from "@/features/navigation/use-open-task";
+import { useLeaveTask, useOpenTask } from "@/features/navigation/use-open-task";
 import { useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
 
@@ -20,6 +20,7 @@ export function useDuplicateTask(taskId: string): Duplication {
   const translate = useTranslate();
   const runAction = useRunAction();
   const openTask = useOpenTask();
+  const leaveTask = useLeaveTask();
   const today = useToday();
   const { store } = useAccount();
   const datePicker = useSheetValue<CalendarDate>();
@@ -27,6 +28,7 @@ export function useDuplicateTask(taskId: string): Duplication {
   async function createCopy(newDate: CalendarDate | null): Promise<void> {
     const changes = await runAction((context) => duplicateTask(context, taskId, newDate), {
       undoMessage: translate("taskDetail.duplicate.done"),
+      onUndo: ([copy]) => copy && leaveTask(copy.rowId, taskId),
     });
     if (changes?.[0]) {
       openTask(changes[0].rowId);
