@@ -9,15 +9,21 @@ import { useReportedPeriod } from "@/features/diary/use-reported-period";
 
 import { PeriodChart } from "./PeriodChart";
 import { TotalList } from "./TotalList";
-import type { TotalListOptions } from "./use-grouped-total-items";
+import type { Grouping, TotalListOptions } from "./use-grouped-total-items";
 
 type PeriodReportProps = Pick<TotalListOptions, "onOpenReport"> & {
   period: ReportPeriod;
   header: ReactNode;
+  initialGrouping?: Grouping;
 };
 
 /** The chart and the totals of all time in `period`, below `header`. */
-export function PeriodReport({ period, header, onOpenReport }: PeriodReportProps): ReactElement {
+export function PeriodReport({
+  period,
+  header,
+  initialGrouping,
+  onOpenReport,
+}: PeriodReportProps): ReactElement {
   const logged = useReportedPeriod(period);
   const { planned } = usePeriodTime(period.startDate, period.dayCount);
   const plannedMinutes = sum(planned.minutesByDay);
@@ -26,6 +32,7 @@ export function PeriodReport({ period, header, onOpenReport }: PeriodReportProps
     <TotalList
       period={period}
       logged={logged}
+      initialGrouping={initialGrouping}
       onOpenReport={onOpenReport}
       header={
         <>

@@ -28,6 +28,7 @@ type TotalListProps = TotalListOptions & {
   logged: LoggedPeriod;
   header: ReactNode;
   footer?: ReactElement | null;
+  initialGrouping?: Grouping;
 };
 
 /** The approximate number of rows that are visible below the header. */
@@ -39,13 +40,14 @@ export function TotalList({
   logged,
   header,
   footer,
+  initialGrouping = "task",
   ...options
 }: TotalListProps): ReactElement {
   const hairlineProps = useHeaderHairline();
   const translate = useTranslate();
   const pullToRefresh = usePullToRefresh();
   const today = useToday();
-  const [chosenGrouping, setGrouping] = useState<Grouping>("task");
+  const [chosenGrouping, setGrouping] = useState(initialGrouping);
   const isContactReport = options.filter?.field === "contactId";
   const hasSharedTime = logged.intervals.some((interval) => interval.teammate !== null);
   const groupings = GROUPINGS.filter(

@@ -16,6 +16,7 @@ export type ReportParams = {
   period?: string;
   date?: string;
   lastDate?: string;
+  grouping?: string;
 };
 
 export function getReportParams(period: ReportPeriod, filter: ReportFilter): ReportParams {

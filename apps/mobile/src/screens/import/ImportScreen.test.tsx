@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 
-import { buildUser } from "@/test/builders";
+import { buildContext, buildDiaryEntry, buildUser } from "@/test/builders";
 import { mockPickedDocument, mockUploadResponse } from "@/test/file-transfers";
 import { MemoryServer } from "@/test/memory-server";
 import { renderApp } from "@/test/render-app";
@@ -62,6 +62,26 @@ test("imports the previewed file", async () => {
 
   expect(await screen.findByText("Import complete")).toBeOnTheScreen();
   expect(upload.mock.lastCall![0]).toBe("http://localhost/api/imports?dryRun=false");
+});
+
+test("shows imported hours in their month, by context", async () => {
+  const context = buildContext({ name: "Acme" });
+  const importedEntry = buildDiaryEntry({
+    contextId: context.id,
+    start: "2026-11-03T09:00:00.000Z",
+    end: "2026-11-03T11:00:00.000Z",
+    updatedAt: "2027-01-12T10:00:00.000Z",
+  });
+  const diaryEntries = [buildDiaryEntry({ updatedAt: "2027-01-12T09:00:00.000Z" }), importedEntry];
+  mockUploadResponse({ ...RESULT, counts: { ...NO_COUNTS, diaryEntries: 1 } });
+  const { pressButton } = await renderApp({ route: "/import", contexts: [context], diaryEntries });
+  await pressButton("Choose a file");
+  await pressButton("Import");
+
+  await pressButton("Show reports");
+
+  expect(await screen.findByText("November 2026")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Acme, 2 h")).toBeOnTheScreen();
 });
 
 test("changes nothing when the picker is cancelled", async () => {

@@ -8,11 +8,13 @@ import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 import { Card } from "@/components/primitives/Card";
 import { IconCircle } from "@/components/primitives/IconCircle";
 import { Text } from "@/components/primitives/Text";
+import { useAccount } from "@/data/account/account-context";
 import { useTranslate } from "@/i18n";
 import { spacing } from "@/theme";
 
 import type { ImportChange } from "./import-changes";
 import { ImportChangeList } from "./ImportChangeList";
+import { getImportedReportParams } from "./imported-report";
 
 type ImportSuccessProps = { changes: ImportChange[]; onImportAnother: () => void };
 
@@ -26,10 +28,18 @@ const DESTINATIONS = [
 
 export function ImportSuccess({ changes, onImportAnother }: ImportSuccessProps): ReactElement {
   const translate = useTranslate();
+  const { store } = useAccount();
   const destination = DESTINATIONS.find(({ kind }) =>
     changes.some((change) => change.kind === kind),
   );
   useAnnouncement(translate("imports.complete"));
+
+  function openDestination({ kind, route }: (typeof DESTINATIONS)[number]): void {
+    const count = changes.find((change) => change.kind === kind)?.count ?? 0;
+    const params =
+      kind === "diaryEntries" ? getImportedReportParams(store.getActionContext(), count) : {};
+    router.dismissTo({ pathname: route, params });
+  }
 
   return (
     <ScreenScrollView contentContainerStyle={styles.content}>
@@ -45,7 +55,7 @@ export function ImportSuccess({ changes, onImportAnother }: ImportSuccessProps):
       {destination && (
         <Button
           label={translate(`imports.show.${destination.kind}`)}
-          onPress={() => router.dismissTo(destination.route)}
+          onPress={() => openDestination(destination)}
         />
       )}
       <Button

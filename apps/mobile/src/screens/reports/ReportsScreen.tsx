@@ -12,6 +12,7 @@ import {
   parseReportPeriod,
   type ReportParams,
 } from "@/features/reports/report-params";
+import { type Grouping, GROUPINGS } from "@/features/reports/use-grouped-total-items";
 import { useLocaleSettings, useTranslate } from "@/i18n";
 
 import { FilteredReport, type ReportViewProps } from "./FilteredReport";
@@ -24,6 +25,7 @@ export function ReportsScreen({ params }: { params: ReportParams }): ReactElemen
   const today = useToday();
   const [period, setPeriod] = useState(() => parseReportPeriod(params, today, firstDayOfWeek));
   const filter = parseReportFilter(params);
+  const initialGrouping = GROUPINGS.find((grouping) => grouping === params.grouping);
 
   const viewProps = {
     period,
@@ -31,10 +33,21 @@ export function ReportsScreen({ params }: { params: ReportParams }): ReactElemen
     onOpenReport: (nextFilter: ReportFilter): void =>
       router.push({ pathname: "/reports", params: getReportParams(period, nextFilter) }),
   };
-  return filter ? <FilteredReport {...viewProps} filter={filter} /> : <FullReport {...viewProps} />;
+  return filter ? (
+    <FilteredReport {...viewProps} filter={filter} />
+  ) : (
+    <FullReport {...viewProps} initialGrouping={initialGrouping} />
+  );
 }
 
-function FullReport({ period, controls, onOpenReport }: ReportViewProps): ReactElement {
+type FullReportProps = ReportViewProps & { initialGrouping?: Grouping };
+
+function FullReport({
+  period,
+  controls,
+  initialGrouping,
+  onOpenReport,
+}: FullReportProps): ReactElement {
   const translate = useTranslate();
   const logged = useReportedPeriod(period);
   return (
@@ -43,7 +56,12 @@ function FullReport({ period, controls, onOpenReport }: ReportViewProps): ReactE
       title={translate("reports.title")}
       actions={<ShareReportButton period={period} logged={logged} />}
     >
-      <PeriodReport period={period} header={controls} onOpenReport={onOpenReport} />
+      <PeriodReport
+        period={period}
+        header={controls}
+        initialGrouping={initialGrouping}
+        onOpenReport={onOpenReport}
+      />
     </StackScreen>
   );
 }
