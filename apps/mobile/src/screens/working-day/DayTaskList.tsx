@@ -146,7 +146,6 @@ export function DayTaskList({
 const styles = StyleSheet.create({
   // In a browser, `touchAction` passes horizontal touches through to `PeriodSwipe`.
   content: { flexGrow: 1, touchAction: "pan-y" },
-  // The last row also scrolls above the tab of `LayoutHandle`.
-  aboveFloatingButton: { paddingBottom: sizes.floatingButtonClearance + sizes.touchTarget },
+  aboveFloatingButton: { paddingBottom: sizes.floatingButtonClearance },
   emptyState: { paddingHorizontal: spacing.sm },
 });

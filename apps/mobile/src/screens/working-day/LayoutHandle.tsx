@@ -37,7 +37,7 @@ export function LayoutHandle({ layout, dividerOffset, onChange }: LayoutHandlePr
           key={target}
           aria-label={translate(`workingDay.layouts.${target}`)}
           onPress={() => onChange(target)}
-          style={[styles.tab, layout === "list" && styles.rightTab]}
+          style={[styles.tab, layout === "list" && styles.listTab]}
         >
           <Icon name={icon} size={sizes.iconTiny} color="textPrimary" style={styles.icon} />
           {layout === "list" && (
@@ -53,7 +53,11 @@ const PILL_WIDTH = sizes.iconTiny;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   handle: { position: "absolute", bottom: sizes.floatingButtonClearance },
-  list: { right: 0 },
+  // Beside the floating button, clear of the rows' trailing buttons.
+  list: {
+    right: spacing.screen + sizes.floatingButton + spacing.md,
+    bottom: spacing.screen + (sizes.floatingButton - sizes.touchTarget) / 2,
+  },
   // The pill ends before the hour labels. Only the touch targets extend over them.
   split: { marginLeft: -spacing.sm },
   timeline: { left: 0 },
@@ -64,15 +68,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: PILL_WIDTH,
     backgroundColor: colors.separator,
   },
-  // As wide as its touch target, which would otherwise take the taps on a row's visible button.
-  listPill: {
-    width: sizes.touchTarget,
-    borderTopLeftRadius: radius.block,
-    borderBottomLeftRadius: radius.block,
-  },
+  listPill: { width: sizes.touchTarget, borderRadius: radius.full },
   splitPill: { borderRadius: radius.full },
   timelinePill: { borderTopRightRadius: radius.block, borderBottomRightRadius: radius.block },
   tab: { width: sizes.touchTarget, height: sizes.touchTarget, justifyContent: "center" },
-  rightTab: { flexDirection: "row", alignItems: "center", paddingRight: spacing.xs },
+  listTab: { flexDirection: "row", alignItems: "center", paddingRight: spacing.xs },
   icon: { width: PILL_WIDTH, textAlign: "center" },
 }));
