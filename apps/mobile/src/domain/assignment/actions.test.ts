@@ -1,5 +1,7 @@
+import { applyChanges } from "@/domain/changes/apply-changes";
 import type { RowChange } from "@/domain/changes/changes";
 import type { Task } from "@/domain/tables/rows";
+import { completeTasks, reopenTasks } from "@/domain/tasks/progress";
 import { buildActionContext, buildTask, buildTeamMember, USER_ID } from "@/test/builders";
 
 import { acceptTask, assignTask, declineTask, requestChanges, unassignTask } from "./actions";
@@ -124,4 +126,14 @@ test.each([
     { table: "tasks", fields: { status, completedAt: null } },
     { table: "comments", fields: { body: "Darker" } },
   ]);
+});
+
+test.each([
+  ["its owner", { assigneeId: TEAMMATE_ID, status: "assigned" }, "assigned"],
+  ["its assignee", ASSIGNED_TO_USER, "accepted"],
+])("reopens an unanswered task that %s completed offline", (_author, fields, status) => {
+  const context = buildTeamContext(fields);
+  const tables = applyChanges(context, completeTasks(context, ["parent"]));
+
+  expect(reopenTasks({ ...context, tables }, ["parent"])).toMatchObject([{ fields: { status } }]);
 });

@@ -38,6 +38,11 @@ export function applyChangeToRow(
       (text) => hashNotes(text) !== dismissedNotesHash,
     );
   }
+  if ("status" in values && "wasUnanswered" in row && "wasUnanswered" in nextRow) {
+    // The server derives this field, but reopening reads it before the completion has synced.
+    const isUnanswered = row.status === "assigned" || row.wasUnanswered;
+    nextRow.wasUnanswered = isUnanswered && nextRow.status === "done" && row.ownerId === author.id;
+  }
   return nextRow;
 }
 
