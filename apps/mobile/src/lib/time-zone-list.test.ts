@@ -1,4 +1,9 @@
-import { findSupportedName, getTimeZoneCity, searchTimeZones } from "./time-zone-list";
+import {
+  findSupportedName,
+  getTimeZoneCity,
+  isSameTimeZone,
+  searchTimeZones,
+} from "./time-zone-list";
 
 test.each([
   ["munich", "Berlin"],
@@ -36,4 +41,11 @@ test.each([
   ["UK", "United Kingdom"],
 ])("%s lists a zone of the %s first", (query, countryName) => {
   expect(searchTimeZones(query, "en")[0]).toMatchObject({ countryName });
+});
+
+test.each([
+  ["Etc/UTC", true],
+  ["Europe/London", false],
+])("%s is the same zone as UTC: %s", (timeZone, expected) => {
+  expect(isSameTimeZone(timeZone, "UTC")).toBe(expected);
 });

@@ -42,6 +42,11 @@ export function getTimeZoneCity(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
 }
 
+/** Treats names that differ only in their prefix, such as "Etc/UTC" and "UTC", as one zone. */
+export function isSameTimeZone(first: string, second: string): boolean {
+  return getTimeZoneCity(first) === getTimeZoneCity(second);
+}
+
 const listEntries = memoize((language: string): TimeZoneEntry[] => {
   const entries = rawTimeZones.map((zone) => {
     const { name, group, mainCities, alternativeName, abbreviation } = zone;

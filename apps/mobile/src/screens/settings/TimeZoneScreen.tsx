@@ -15,6 +15,7 @@ import { getMinuteOfDay } from "@/lib/time";
 import {
   findSupportedName,
   getTimeZoneCity,
+  isSameTimeZone,
   searchTimeZones,
   type TimeZoneEntry,
 } from "@/lib/time-zone-list";
@@ -57,7 +58,7 @@ function SuggestedZones(): ReactElement {
   const deviceZone = getDeviceLocaleSettings().timeZone;
   return (
     <>
-      {accountZone !== deviceZone && (
+      {!isSameTimeZone(accountZone, deviceZone) && (
         <ZoneRow timeZone={accountZone} subtitle={translate("settings.timeZone.current")} />
       )}
       <ZoneRow timeZone={deviceZone} subtitle={translate("settings.timeZone.device")} />
@@ -80,7 +81,7 @@ function ZoneRow({ timeZone, title, subtitle }: ZoneRowProps): ReactElement {
   const { formatMinuteOfDay } = useFormatters();
   const updateUser = useUpdateUser();
   const nowMs = useNowMs();
-  const isSelected = useCurrentUser().timeZone === timeZone;
+  const isSelected = isSameTimeZone(useCurrentUser().timeZone, timeZone);
 
   async function selectZone(): Promise<void> {
     if (await updateUser({ timeZone })) {
