@@ -41,6 +41,15 @@ test.each([
   expect(buildFormatters().formatRelativeDate(date, TODAY)).toBe(expected);
 });
 
+test.each([
+  ["en-GB", "2027-01-12", "today"],
+  ["de", "2027-01-13", "morgen"],
+  ["es", "2027-01-11", "ayer"],
+  ["en-GB", "2027-01-18", "Mon"],
+])("in %s, formats %s inside a phrase as %s", (locale, date, expected) => {
+  expect(buildFormatters({ locale }).formatInlineDate(date, TODAY)).toBe(expected);
+});
+
 test("formats an instant in the user's time zone", () => {
   const { formatRelativeDateTime } = buildFormatters({ timeZone: "Asia/Tokyo" });
 

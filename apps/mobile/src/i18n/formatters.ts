@@ -43,9 +43,11 @@ export type Formatters = {
   formatLongDate: (date: CalendarDate, today?: CalendarDate) => string;
   /** "Yesterday", "Today", "Tomorrow", "Fri" within the next week, otherwise "29 Jan" */
   formatRelativeDate: (date: CalendarDate, today: CalendarDate) => string;
+  /** `formatRelativeDate` for the middle of a phrase: "today", "Fri", "29 Jan" */
+  formatInlineDate: (date: CalendarDate, today: CalendarDate) => string;
   /** "Today 10:30" */
   formatRelativeDateTime: (instantMs: number, today: CalendarDate) => string;
-  /** "just now", "5 min ago", and from an hour on "Today 10:30" */
+  /** "just now", "5 min ago", and from an hour on "today 10:30" */
   formatTimeAgo: (instantMs: number, nowMs: number) => string;
   /** "11 – 17 Jan 2027"; `endDate` is inclusive. With `today`, its year is omitted. */
   formatDateRange: (startDate: CalendarDate, endDate: CalendarDate, today?: CalendarDate) => string;
@@ -144,6 +146,11 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
     return adjacentDayNames.get(dayOffset) ?? formatDay("short", date, today);
   }
 
+  function formatInlineDate(date: CalendarDate, today: CalendarDate): string {
+    const dayName = adjacentDayNames.get(countDaysBetween(today, date));
+    return dayName?.toLowerCase() ?? formatRelativeDate(date, today);
+  }
+
   function formatRelativeDateTime(instantMs: number, today: CalendarDate): string {
     const date = getDateInZone(instantMs, timeZone);
     return `${formatRelativeDate(date, today)} ${formatTime(instantMs)}`;
@@ -157,7 +164,8 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
     if (minutes < MINUTES_PER_HOUR) {
       return translate("formats.minutesAgo", { minutes });
     }
-    return formatRelativeDateTime(instantMs, getDateInZone(nowMs, timeZone));
+    const date = getDateInZone(instantMs, timeZone);
+    return `${formatInlineDate(date, getDateInZone(nowMs, timeZone))} ${formatTime(instantMs)}`;
   }
 
   function formatDateRange(
@@ -194,6 +202,7 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
     formatDate: (date, today) => formatDay("medium", date, today),
     formatLongDate: (date, today) => formatDay("long", date, today),
     formatRelativeDate,
+    formatInlineDate,
     formatRelativeDateTime,
     formatTimeAgo,
     formatDateRange,

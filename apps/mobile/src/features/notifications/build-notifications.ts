@@ -45,7 +45,7 @@ export function buildReminderNotifications(
 ): ScheduledNotification[] {
   const { tables, user } = context;
   const translate = createTranslator(user.locale);
-  const { formatRelativeDate, formatRelativeDateTime } = createFormatters(user);
+  const { formatInlineDate, formatRelativeDate, formatRelativeDateTime } = createFormatters(user);
 
   function describeTask(task: Task, today: CalendarDate, blockStartMs?: number): string {
     const { dueDate } = task;
@@ -54,7 +54,7 @@ export function buildReminderNotifications(
       return formatRelativeDateTime(startMs, today);
     }
     return dueDate
-      ? translate("reminders.due", { date: formatRelativeDate(dueDate, today) })
+      ? translate("reminders.due", { date: formatInlineDate(dueDate, today) })
       : translate("pickers.reminder.title");
   }
 

@@ -85,7 +85,7 @@ test("Snooze repeats the reminder ten minutes later", async () => {
   await pressButton("snooze");
 
   expect(notificationCenter.listScheduled()).toEqual([
-    { title: "Call the printer", body: "Due: Today", triggerAt: `${TODAY}T15:10:00.000Z` },
+    { title: "Call the printer", body: "Due: today", triggerAt: `${TODAY}T15:10:00.000Z` },
   ]);
 });
 

@@ -22,14 +22,14 @@ type TaskMenuHeaderProps = { task: Task; block: TimeRange | null; onSelect?: () 
 export function TaskMenuHeader({ task, block, onSelect }: TaskMenuHeaderProps): ReactElement {
   const translate = useTranslate();
   const progress = useSubtaskProgress(task.id);
-  const { formatRelativeDate, formatRelativeDateTime, formatTime } = useFormatters();
+  const { formatInlineDate, formatRelativeDateTime, formatTime } = useFormatters();
   const { toggleTask } = useTaskActions();
   const openTask = useOpenTask();
   const today = useToday();
   const dates = compact([
     block && `${formatRelativeDateTime(block.startMs, today)} – ${formatTime(block.endMs)}`,
     task.dueDate &&
-      translate("tasks.metadata.due", { date: formatRelativeDate(task.dueDate, today) }),
+      translate("tasks.metadata.due", { date: formatInlineDate(task.dueDate, today) }),
   ]);
 
   return (

@@ -40,7 +40,7 @@ export function useTaskActions(): TaskActions {
   const dialog = useDialog();
   const settleLongRun = useSettleLongRun();
   const translate = useTranslate();
-  const { formatLoggedDuration, formatRelativeDate } = useFormatters();
+  const { formatLoggedDuration, formatInlineDate } = useFormatters();
 
   /** Resolves to null if the user cancels. */
   async function promptForSubtasks(taskIds: readonly string[]): Promise<boolean | null> {
@@ -65,7 +65,7 @@ export function useTaskActions(): TaskActions {
     if (!nextDate) {
       return null;
     }
-    const date = formatRelativeDate(nextDate, getDateInZone(nowMs, user.timeZone));
+    const date = formatInlineDate(nextDate, getDateInZone(nowMs, user.timeZone));
     return translate("tasks.toast.nextOccurrence", { date });
   }
 

@@ -34,7 +34,7 @@ describe("a subscription", () => {
     });
 
     expect(screen.getByText("The calendar took too long to load.")).toBeOnTheScreen();
-    expect(screen.getByText(/Last update: Today 08:15/)).toBeOnTheScreen();
+    expect(screen.getByText(/Last update: today 08:15/)).toBeOnTheScreen();
   });
 });
 
