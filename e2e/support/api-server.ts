@@ -66,7 +66,8 @@ export async function startApiServer(settings: Settings, requestedPort?: number)
   const uvicornArgs = ["daybranch.main:create_app", "--factory", "--log-level", "warning"];
   const child = spawn(requirePythonPath(), ["-m", "uvicorn", ...uvicornArgs, "--port", `${port}`], {
     cwd: API_DIRECTORY,
-    env: { ...process.env, ...settings },
+    // A client whose event loop is blocked past the default 5 s would reuse a closed connection.
+    env: { ...process.env, ...settings, UVICORN_TIMEOUT_KEEP_ALIVE: "600" },
     stdio: ["ignore", "ignore", "inherit"],
   });
   const exited = once(child, "exit");
