@@ -61,7 +61,7 @@ test("Escape outside a field returns to the previous screen", async ({ page }) =
 test("Escape closes the task pane and not the screen beside it", async ({ page, user }) => {
   const [taskId] = await user.pushRows("tasks", [{ title: "Report" }]);
   await page.goto(`/contacts?task=${taskId}`);
-  await getTaskPane(page).getByRole("heading", { name: "Files" }).click();
+  await getTaskPane(page).getByText("Open", { exact: true }).click();
 
   await page.keyboard.press("Escape");
 

@@ -24,7 +24,7 @@ export type AuthState = {
   hasSignedIn: boolean;
 };
 
-const HAS_SIGNED_IN_KEY = "daybranch:hasSignedIn";
+export const HAS_SIGNED_IN_KEY = "daybranch:hasSignedIn";
 
 const SIGNED_OUT_STATE = { account: null, expiredEmail: null, isAccountDeleted: false };
 
