@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import type { Page } from "@playwright/test";
 
-import { chooseFile, createFile, getFileRow, IMAGE_PATH } from "./pages/files";
+import { chooseFile, createFile, getFileRow, IMAGE_PATH, waitForUploads } from "./pages/files";
 import { openPath } from "./pages/navigation";
 import { submitQuickAdd } from "./pages/quick-add";
 import { dragBlockBy, getBlock, scrollToHour } from "./pages/schedule";
@@ -167,6 +167,7 @@ test("the image viewer is accessible", async ({ page, user }) => {
     await chooseFile(page, { name, mimeType: "image/png", buffer });
     await expect(getFileRow(page, name).locator("img")).toBeVisible();
   }
+  await waitForUploads(page);
 
   await expectAccessibleDialog(page, () => getFileRow(page, "Front.png").tap());
 });

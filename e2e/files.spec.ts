@@ -5,6 +5,7 @@ import {
   getFileRow,
   IMAGE_PATH,
   pickFile,
+  waitForUploads,
 } from "./pages/files";
 import { createTeammate, expect, test } from "./support/fixtures";
 
@@ -47,7 +48,7 @@ test("deleting an old version keeps the current one", async ({ page, user }) => 
   await pickFile(page, "New version", "F.pdf", "second draft");
   // The new version pushes the old one down, and the end of the upload moves both up.
   await expect(page.getByText("Version 2", { exact: true })).toBeVisible();
-  await expect(page.getByRole("button", { name: /^Cancel/ })).toHaveCount(0);
+  await waitForUploads(page);
 
   await page.getByRole("button", { name: /^Version 1/ }).tap();
   await page.getByRole("button", { name: "Delete this version" }).tap();

@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 
-import type { FileChooser, Page } from "@playwright/test";
+import { expect, type FileChooser, type Page } from "@playwright/test";
 
 export const IMAGE_PATH = path.resolve(__dirname, "../../apps/mobile/assets/favicon.png");
 
@@ -22,10 +22,17 @@ export function getFileRow(page: Page, name: string) {
   return page.getByRole("button").filter({ hasText: name });
 }
 
+/** Waits until no upload is displayed. The rows below an upload move up when it ends. */
+export async function waitForUploads(page: Page) {
+  await expect(page.getByRole("button", { name: /^Cancel/ })).toHaveCount(0);
+}
+
 /** Uploads a file from Files and opens its detail. */
 export async function createFile(page: Page, name: string, text: string) {
   await page.goto("/files");
   await pickFile(page, "Upload a file", name, text);
+  await expect(getFileRow(page, name)).toBeVisible();
+  await waitForUploads(page);
   await getFileRow(page, name).tap();
 }
 
