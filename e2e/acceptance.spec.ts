@@ -1,6 +1,6 @@
 // The core flows on the web. The *.acceptance.test.tsx screen tests cover them for the phones.
 import { saveEntryTimes } from "./pages/diary";
-import { createFile, downloadVersion, pickFile } from "./pages/files";
+import { createFile, downloadVersion, pickFile, waitForUploads } from "./pages/files";
 import { addTask, closeQuickAdd, getQuickAddInput, submitQuickAdd } from "./pages/quick-add";
 import { dragTaskToHour, getBlock } from "./pages/schedule";
 import { getTaskTitles, getTitleIndent, openTaskAttribute } from "./pages/tasks";
@@ -148,6 +148,7 @@ test("a new version joins the history and version 1 still downloads", async ({ p
 
   await expect(page.getByText("Version 2", { exact: true })).toBeVisible();
   await expect(page.getByText("Version 1", { exact: true })).toBeVisible();
+  await waitForUploads(page);
   expect(await downloadVersion(page, 1)).toEqual({ name: "F.pdf", text: "first draft" });
 });
 

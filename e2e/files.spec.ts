@@ -73,6 +73,8 @@ test("an uploaded image is previewed from a blob", async ({ page }) => {
   await page.goto("/files");
   await page.getByRole("button", { name: "Upload a file" }).tap();
   await chooseFile(page, IMAGE_PATH);
+  await expect(getFileRow(page, "favicon.png")).toBeVisible();
+  await waitForUploads(page);
 
   await getFileRow(page, "favicon.png").tap();
 
