@@ -84,6 +84,12 @@ export const findNextOccurrence = weakMapMemoize(
   },
 );
 
+/** Returns the later of the due date and the block's date of `task`; null if it has neither. */
+function getLastTaskDate(task: Task, userTimeZone: string): CalendarDate | null {
+  const blockDate = getTaskOccurrenceDate({ ...task, dueDate: null }, userTimeZone);
+  return blockDate ? getLatestDate(blockDate, task.dueDate ?? blockDate) : task.dueDate;
+}
+
 /**
  * Returns the occurrences after the current one of `task` that are due or start from `startDate`
  * to before `endDate`. It assumes that each is completed on its date, and an overdue one `today`.
@@ -95,8 +101,35 @@ export function listFutureOccurrences(
   startDate: CalendarDate,
   endDate: CalendarDate,
 ): TaskDates[] {
-  const blockDate = getTaskOccurrenceDate({ ...task, dueDate: null }, userTimeZone);
-  const completionDate = getLatestDate(today, blockDate ?? today, task.dueDate ?? today);
+  const completionDate = getLatestDate(today, getLastTaskDate(task, userTimeZone) ?? today);
+  return listOccurrencesAfter(task, completionDate, userTimeZone, startDate, endDate);
+}
+
+/**
+ * Like `listFutureOccurrences`, but returns the occurrences whose dates are fixed however late the
+ * current one is completed. A Someday task and one that counts from completion have none.
+ */
+export const listFixedOccurrences = weakMapMemoize(
+  (
+    task: Task,
+    userTimeZone: string,
+    startDate: CalendarDate,
+    endDate: CalendarDate,
+  ): TaskDates[] => {
+    const lastDate = getLastTaskDate(task, userTimeZone);
+    return lastDate === null || task.isSomeday || task.repeatFrom === "completion"
+      ? []
+      : listOccurrencesAfter(task, lastDate, userTimeZone, startDate, endDate);
+  },
+);
+
+function listOccurrencesAfter(
+  task: Task,
+  completionDate: CalendarDate,
+  userTimeZone: string,
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): TaskDates[] {
   const next = findNextOccurrence(task, completionDate, userTimeZone);
   if (!next) {
     return [];

@@ -1,9 +1,11 @@
 import type { ActionContext } from "@/domain/changes/changes";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
-import { getSeriesDates } from "@/domain/recurrence/task-dates";
+import { getSeriesDates, type TaskDates } from "@/domain/recurrence/task-dates";
+import { listFixedOccurrences } from "@/domain/recurrence/task-occurrences";
 import { type CalendarEvent, findActiveRow, type Task } from "@/domain/tables/rows";
 import { canReportProgress } from "@/domain/tasks/permissions";
 import { findActiveTask } from "@/domain/tasks/task-tree";
+import { addDays, getUtcDate } from "@/lib/time";
 
 export type ReminderContext = Omit<ActionContext, "createId">;
 
@@ -21,10 +23,33 @@ export type TimedReminder = ReminderSubject & {
   blockStartMs?: number;
 };
 
+/** Returns the `occurrence` of a `ReminderSubject` for the series' `dates`. */
+export function getOccurrenceKey({ dueDate, scheduledStart }: TaskDates): string {
+  return dueDate ?? scheduledStart ?? "";
+}
+
 /** Completing a repeating task always changes this value. */
 export function getTaskOccurrence(task: Task): string {
-  const { dueDate, scheduledStart } = getSeriesDates(task);
-  return task.recurrenceRule ? (dueDate ?? scheduledStart ?? "") : "";
+  return task.recurrenceRule ? getOccurrenceKey(getSeriesDates(task)) : "";
+}
+
+/** Returns the dates of `occurrence`, if it is the current one of `task` or a later one. */
+export function findOccurrenceDates(
+  task: Task,
+  occurrence: string,
+  userTimeZone: string,
+): TaskDates | undefined {
+  if (occurrence === getTaskOccurrence(task)) {
+    return task;
+  }
+  if (occurrence === "") {
+    return undefined;
+  }
+  // The local date of a block's start is within one day of `utcDate`.
+  const utcDate = getUtcDate(Date.parse(occurrence));
+  return listFixedOccurrences(task, userTimeZone, addDays(utcDate, -1), addDays(utcDate, 2)).find(
+    (dates) => getOccurrenceKey(dates) === occurrence,
+  );
 }
 
 /** Returns the row of `subject`, unless that occurrence is done, deleted or inaccessible. */
@@ -35,7 +60,7 @@ export function findPendingRow(
   const { category, rowId, occurrence } = subject;
   if (category === "task") {
     const task = findOpenTask(context, rowId);
-    return task && getTaskOccurrence(task) === occurrence ? task : undefined;
+    return task && findOccurrenceDates(task, occurrence, context.user.timeZone) ? task : undefined;
   }
   const event = findOpenEvent(context, rowId);
   return event && (occurrence === "" || hasOccurrence(event, occurrence)) ? event : undefined;
@@ -50,7 +75,7 @@ export function findOpenEvent(
   return event?.taskId && !findOpenTask(context, event.taskId) ? undefined : event;
 }
 
-function findOpenTask({ tables, user }: ReminderContext, taskId: string): Task | undefined {
+export function findOpenTask({ tables, user }: ReminderContext, taskId: string): Task | undefined {
   const task = findActiveTask(tables.tasks, taskId);
   return task && task.status !== "done" && canReportProgress(task, user.id) ? task : undefined;
 }

@@ -12,7 +12,7 @@ import {
   USER_ID,
 } from "@/test/builders";
 
-import { getTaskOccurrence, type TimedReminder } from "./reminder";
+import { findPendingRow, getTaskOccurrence, type TimedReminder } from "./reminder";
 import { addSnooze, listUpcomingReminders, MAX_REMINDER_COUNT } from "./upcoming";
 
 const AFTERNOON = `${TODAY}T15:00:00.000Z`;
@@ -44,15 +44,15 @@ describe("a task's reminder", () => {
   });
 
   test("moves to the next occurrence when a repeating task is completed before it", () => {
-    expect(listTimes(completeTask(buildActionContext({ tasks: [dailyTask] })))).toEqual([
+    expect(listTimes(completeTask(buildActionContext({ tasks: [dailyTask] })))[0]).toBe(
       "2027-01-13T15:00",
-    ]);
+    );
   });
 
   test("skips the missed days of a daily task that is completed three days late", () => {
     const context = buildActionContext({ tasks: [dailyTask], nowMs: NOW_MS + 3 * MS_PER_DAY });
 
-    expect(listTimes(completeTask(context))).toEqual(["2027-01-16T15:00"]);
+    expect(listTimes(completeTask(context))[0]).toBe("2027-01-16T15:00");
   });
 
   test.each([
@@ -73,6 +73,59 @@ describe("a task's reminder", () => {
     expect(
       listTimes(buildActionContext({ tasks: [task], user: { notifyReminders: false } })),
     ).toEqual([]);
+  });
+});
+
+describe("a later occurrence of a repeating task", () => {
+  const overdueTask = {
+    ...dailyTask,
+    dueDate: "2027-01-10",
+    reminderAt: "2027-01-10T15:00:00.000Z",
+  };
+  const todaySubject = { ...taskSubject, occurrence: TODAY };
+
+  test("has a reminder while an earlier one is open", () => {
+    const tasks = [{ ...overdueTask, recurrenceRule: "FREQ=DAILY;COUNT=4" }];
+
+    expect(listTimes(buildActionContext({ tasks }))).toEqual([
+      `${TODAY}T15:00`,
+      "2027-01-13T15:00",
+    ]);
+  });
+
+  test("has a reminder before its block", () => {
+    const blockTask = buildTask({
+      scheduledStart: "2027-01-11T15:00:00.000Z",
+      scheduledEnd: "2027-01-11T16:00:00.000Z",
+      reminderMinutesBefore: 10,
+      recurrenceRule: "FREQ=DAILY;COUNT=2",
+    });
+
+    expect(listTimes(buildActionContext({ tasks: [blockTask] }))).toEqual([`${TODAY}T14:50`]);
+  });
+
+  test("keeps its reminder's days before the due date", () => {
+    const tasks = [{ ...dailyTask, dueDate: "2027-01-19", recurrenceRule: "FREQ=MONTHLY;COUNT=2" }];
+
+    expect(listTimes(buildActionContext({ tasks }))).toEqual([
+      `${TODAY}T15:00`,
+      "2027-02-12T15:00",
+    ]);
+  });
+
+  test.each([
+    ["counts from completion", { repeatFrom: "completion" }],
+    ["is in Someday", { isSomeday: true }],
+    ["is in Trash", { deletedAt: AFTERNOON }],
+  ] as const)("has no reminder when the task %s", (_, fields) => {
+    expect(listTimes(buildActionContext({ tasks: [{ ...overdueTask, ...fields }] }))).toEqual([]);
+  });
+
+  test("is pending until the task is completed on its day", () => {
+    const context = buildActionContext({ tasks: [overdueTask] });
+
+    expect(findPendingRow(context, todaySubject)).toBeDefined();
+    expect(findPendingRow(completeTask(context), todaySubject)).toBeUndefined();
   });
 });
 
@@ -167,7 +220,7 @@ describe("a snooze", () => {
 
     const context = completeTask(buildActionContext({ tasks: [movedTask] }));
 
-    expect(listTimes(context, addSnooze([], subject, NOW_MS))).toEqual(["2027-01-13T15:00"]);
+    expect(listTimes(context, addSnooze([], subject, NOW_MS))[0]).toBe("2027-01-13T15:00");
   });
 
   test("replaces an earlier snooze of the same task", () => {

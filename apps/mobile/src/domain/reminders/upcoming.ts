@@ -1,15 +1,20 @@
 import { partition } from "es-toolkit";
 
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
+import { getSeriesDates, type TaskDates } from "@/domain/recurrence/task-dates";
+import { listFixedOccurrences } from "@/domain/recurrence/task-occurrences";
 import { createPeriodIndex, END_OF_TIME } from "@/domain/tables/period-index";
+import { createRowSubset } from "@/domain/tables/row-index";
 import type { CalendarEvent, Task, TaskReminder } from "@/domain/tables/rows";
 import { isTaskOwner } from "@/domain/tasks/permissions";
-import { formatInstant, MS_PER_DAY, MS_PER_MINUTE } from "@/lib/time";
+import { addDays, formatInstant, getUtcDate, MS_PER_DAY, MS_PER_MINUTE } from "@/lib/time";
 
 import { getReminderOriginMs } from "./event-reminder";
 import {
   findOpenEvent,
+  findOpenTask,
   findPendingRow,
+  getOccurrenceKey,
   getTaskOccurrence,
   type ReminderContext,
   type ReminderSubject,
@@ -32,6 +37,10 @@ const listTasksWithReminder = createPeriodIndex<Task>((task) => {
   return start !== null && hasReminder(task) ? { start, end: start } : null;
 });
 
+const getRepeatingTasksWithReminder = createRowSubset<Task>(
+  (task) => task.recurrenceRule !== null && task.status !== "done" && hasReminder(task),
+);
+
 const listAssigneeReminders = createPeriodIndex<TaskReminder>(({ reminderAt }) => ({
   start: reminderAt,
   end: reminderAt,
@@ -43,10 +52,7 @@ const listEventsWithReminder = createPeriodIndex<CalendarEvent>((event) => {
   return hasReminder(event) ? { start, end } : null;
 });
 
-/**
- * Returns the next reminders, soonest first. A repeating task has one, for its current occurrence,
- * and a repeating event has one for each occurrence.
- */
+/** Returns the next reminders, soonest first. A repeating row has one for each occurrence. */
 export function listUpcomingReminders(
   context: ReminderContext,
   snoozedReminders: readonly TimedReminder[] = [],
@@ -67,7 +73,7 @@ export function listUpcomingReminders(
   );
   const candidates = [
     ...snoozedReminders,
-    ...tasks.flatMap((task) => getTaskReminder(task) ?? []),
+    ...tasks.flatMap((task) => getTaskReminder(task, task, getTaskOccurrence(task)) ?? []),
     ...listAssigneeReminders(tables.taskReminders, period).flatMap(
       (reminder) => getAssigneeReminder(reminder) ?? [],
     ),
@@ -109,13 +115,13 @@ function getLeadMs(row: Task | CalendarEvent): number {
 }
 
 /** A reminder before the start has no effect while the task has no block. */
-function getTaskReminder(task: Task): TimedReminder | null {
-  const instant = task.reminderAt ?? task.scheduledStart;
+function getTaskReminder(task: Task, dates: TaskDates, occurrence: string): TimedReminder | null {
+  const instant = dates.reminderAt ?? dates.scheduledStart;
   if (instant === null) {
     return null;
   }
-  const triggerAtMs = Date.parse(instant) - (task.reminderAt ? 0 : getLeadMs(task));
-  return { category: "task", rowId: task.id, occurrence: getTaskOccurrence(task), triggerAtMs };
+  const triggerAtMs = Date.parse(instant) - (dates.reminderAt ? 0 : getLeadMs(task));
+  return { category: "task", rowId: task.id, occurrence, triggerAtMs };
 }
 
 function getAssigneeReminder({ taskId, reminderAt }: TaskReminder): TimedReminder | null {
@@ -144,12 +150,19 @@ function getEventReminder(
   };
 }
 
+/** Returns the reminders of the repeating events `series`, and of the later occurrences of tasks. */
 function listSeriesReminders(context: ReminderContext, series: CalendarEvent[]): TimedReminder[] {
-  const openSeries = series.filter((event) => findOpenEvent(context, event.id));
+  const events = series.filter((event) => findOpenEvent(context, event.id));
+  const tasks = getRepeatingTasksWithReminder(context.tables.tasks).rows.filter(
+    (task) => isTaskOwner(task, context.user.id) && findOpenTask(context, task.id),
+  );
   let reminders: TimedReminder[] = [];
   for (const dayCount of EXPANSION_DAY_COUNTS) {
     const endMs = context.nowMs + dayCount * MS_PER_DAY;
-    reminders = openSeries.flatMap((event) => listOccurrenceReminders(context, event, endMs));
+    reminders = [
+      ...events.flatMap((event) => listEventSeriesReminders(context, event, endMs)),
+      ...tasks.flatMap((task) => listTaskSeriesReminders(context, task, endMs)),
+    ];
     if (reminders.length >= MAX_REMINDER_COUNT) {
       break;
     }
@@ -157,8 +170,30 @@ function listSeriesReminders(context: ReminderContext, series: CalendarEvent[]):
   return reminders;
 }
 
+/** Returns the reminders of the later occurrences of `task` that fall between now and `endMs`. */
+function listTaskSeriesReminders(
+  { user, nowMs }: ReminderContext,
+  task: Task,
+  endMs: number,
+): TimedReminder[] {
+  const startDate = addDays(getUtcDate(nowMs), -1);
+  const endDate = addDays(getUtcDate(endMs + getReminderLeadMs(task)), 2);
+  return listFixedOccurrences(task, user.timeZone, startDate, endDate)
+    .flatMap((dates) => getTaskReminder(task, dates, getOccurrenceKey(dates)) ?? [])
+    .filter(({ triggerAtMs }) => triggerAtMs > nowMs && triggerAtMs < endMs);
+}
+
+/** Returns how long before each occurrence of the repeating `task` its reminder comes. */
+function getReminderLeadMs(task: Task): number {
+  const { reminderAt } = getSeriesDates(task);
+  const occurrence = getTaskOccurrence(task);
+  return reminderAt && occurrence
+    ? Math.max(0, Date.parse(occurrence) - Date.parse(reminderAt))
+    : getLeadMs(task);
+}
+
 /** Returns the reminders of the repeating `event` that fall between now and `endMs`. */
-function listOccurrenceReminders(
+function listEventSeriesReminders(
   context: ReminderContext,
   event: CalendarEvent,
   endMs: number,

@@ -1,7 +1,7 @@
 import { compact } from "es-toolkit";
 
 import type { ActionContext } from "@/domain/changes/changes";
-import type { TimedReminder } from "@/domain/reminders/reminder";
+import { findOccurrenceDates, type TimedReminder } from "@/domain/reminders/reminder";
 import { getOwnTaskRange } from "@/domain/schedule/items";
 import type { CalendarEvent, Message, Task } from "@/domain/tables/rows";
 import { listRemainingSubtasks } from "@/domain/tasks/progress";
@@ -47,9 +47,15 @@ export function buildReminderNotifications(
   const translate = createTranslator(user.locale);
   const { formatInlineDate, formatRelativeDate, formatRelativeDateTime } = createFormatters(user);
 
-  function describeTask(task: Task, today: CalendarDate, blockStartMs?: number): string {
-    const { dueDate } = task;
-    const startMs = blockStartMs ?? getOwnTaskRange(task, user.id)?.startMs;
+  function describeTask(
+    task: Task,
+    occurrence: string,
+    today: CalendarDate,
+    blockStartMs?: number,
+  ): string {
+    const datedTask = { ...task, ...findOccurrenceDates(task, occurrence, user.timeZone) };
+    const { dueDate } = datedTask;
+    const startMs = blockStartMs ?? getOwnTaskRange(datedTask, user.id)?.startMs;
     if (startMs !== undefined) {
       return formatRelativeDateTime(startMs, today);
     }
@@ -77,7 +83,7 @@ export function buildReminderNotifications(
     const body =
       "allDay" in row
         ? describeEvent(row, occurrence, today)
-        : describeTask(row, today, blockStartMs);
+        : describeTask(row, occurrence, today, blockStartMs);
     const needsApp = listRemainingSubtasks(context, [rowId]).length > 0;
     return { ...reminder, id: `${rowId}-${triggerAtMs}`, title: row.title, body, needsApp };
   });

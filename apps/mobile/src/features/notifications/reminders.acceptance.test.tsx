@@ -78,6 +78,21 @@ test("a second Done does not complete a repeating task's next occurrence", async
   expect(screen.getByText("That reminder no longer applies")).toBeOnTheScreen();
 });
 
+test("a later occurrence's reminder names its own due date", async () => {
+  const overdueTask = {
+    ...task,
+    dueDate: "2027-01-11",
+    reminderAt: "2027-01-11T15:00:00.000Z",
+    recurrenceRule: "FREQ=DAILY;COUNT=2",
+  };
+
+  await renderWithReminders({ tasks: [overdueTask] });
+
+  expect(notificationCenter.listScheduled()).toEqual([
+    { title: "Call the printer", body: "Due: today", triggerAt: REMINDER_AT },
+  ]);
+});
+
 test("Snooze repeats the reminder ten minutes later", async () => {
   await renderWithReminders({ tasks: [task] });
   deliverReminder();
