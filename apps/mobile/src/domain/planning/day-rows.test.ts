@@ -24,10 +24,28 @@ test("a project's undated subtasks stand under one row", () => {
   ]);
 });
 
-test("a project with a date still heads its undated subtasks", () => {
+test("a project that is due much later still heads its undated subtasks", () => {
   const tasks = buildOutline(GROCERIES, { Groceries: { dueDate: "2027-06-01" } });
 
   expect(listKeys(tasks)).toContain("project/Groceries");
+});
+
+test("a project that is due today is listed once, with its undated subtasks", () => {
+  const tasks = buildOutline(GROCERIES, { Groceries: { dueDate: TODAY } });
+
+  expect(listKeys(tasks)).toEqual(["due", "project/Groceries", "Milk", "Bread"]);
+});
+
+test("an undated task follows its nearest ancestor that has a date on the list", () => {
+  const tasks = buildOutline(["Trip", "  Pack", "    Chargers"], { Pack: { dueDate: TODAY } });
+
+  expect(listKeys(tasks)).toEqual(["due", "Pack", "Chargers", "anytime", "Trip"]);
+});
+
+test("the subtasks of a daily task that is next due tomorrow are not listed", () => {
+  const nextOccurrence = { dueDate: "2027-01-13", recurrenceRule: "FREQ=DAILY" };
+
+  expect(listKeys(buildOutline(GROCERIES, { Groceries: nextOccurrence }))).toEqual([]);
 });
 
 test("a folded project is one row", () => {

@@ -17,7 +17,7 @@ export type SectionRow = {
   isCollapsed: boolean;
 };
 
-/** Heads the undated subtasks of the top-level task `taskId`, which may itself have a date. */
+/** Heads the undated subtasks of the task `taskId`, in the section of that task's own date. */
 export type ProjectRow = {
   kind: "project";
   key: string;
@@ -45,23 +45,32 @@ function createTaskRow(task: Task): DayRow {
   return { kind: "task", key: task.id };
 }
 
-function groupByProject(tasks: RowMap<Task>, listedTasks: Task[]): Map<Task, Task[]> {
-  const findProject = createAncestorFinder(getTaskTree(tasks), ({ depth }) => depth === 0);
-  const tasksByProject = new Map<Task, Task[]>();
-  for (const task of listedTasks) {
+/**
+ * Groups `undatedTasks` under their nearest ancestor that is in `datedTasks` or repeats, or else
+ * under their top-level task. A group does not contain its key.
+ */
+function groupByProject(
+  tasks: RowMap<Task>,
+  undatedTasks: Task[],
+  datedTasks: ReadonlySet<Task>,
+): Map<Task, Task[]> {
+  const findProject = createAncestorFinder(
+    getTaskTree(tasks),
+    ({ depth, row }) => depth === 0 || datedTasks.has(row) || row.recurrenceRule !== null,
+  );
+  const subtasksByProject = new Map<Task, Task[]>();
+  for (const task of undatedTasks) {
     const project = task.parentId === null ? task : (findProject(task.id) ?? task);
-    const group = tasksByProject.get(project) ?? [];
-    group.push(task);
-    tasksByProject.set(project, group);
+    const subtasks = subtasksByProject.get(project) ?? [];
+    if (task !== project) {
+      subtasks.push(task);
+    }
+    subtasksByProject.set(project, subtasks);
   }
-  return tasksByProject;
+  return subtasksByProject;
 }
 
-function listProjectRows(project: Task, group: Task[], isFolded: boolean): DayRow[] {
-  const subtasks = group[0] === project ? group.slice(1) : group;
-  if (subtasks.length < MIN_GROUP_SIZE) {
-    return group.map(createTaskRow);
-  }
+function listProjectRows(project: Task, subtasks: Task[], isFolded: boolean): DayRow[] {
   const projectRow: DayRow = {
     kind: "project",
     key: `project/${project.id}`,
@@ -92,22 +101,34 @@ export function listDayRows(
   { collapsedSections, foldedProjectIds }: DayListState,
   futureItems: readonly ScheduleItem[] = [],
 ): DayRow[] {
-  const listTaskRows = (section: WorkingDaySection): DayRow[] =>
-    section === "anytime"
-      ? Array.from(groupByProject(tasks, sections.anytime)).flatMap(([project, group]) =>
-          listProjectRows(project, group, foldedProjectIds.includes(project.id)),
-        )
-      : sections[section].map(createTaskRow);
+  const { overdue, due, scheduled, dueSoon, anytime } = sections;
+  const datedTasks = new Set([...overdue, ...due, ...scheduled, ...dueSoon]);
+  const listedTasks = new Set([...datedTasks, ...anytime]);
+  const subtasksByProject = groupByProject(tasks, anytime, datedTasks);
+  // The subtasks of a repeating task are the steps of its occurrence, so they are listed with it.
+  const anytimeProjects = [...subtasksByProject.keys()].filter(
+    (project) =>
+      !datedTasks.has(project) && (project.recurrenceRule === null || listedTasks.has(project)),
+  );
+
+  const getSubtasks = (project: Task): Task[] => subtasksByProject.get(project) ?? [];
+  const listGroupTasks = (project: Task): Task[] =>
+    listedTasks.has(project) ? [project, ...getSubtasks(project)] : getSubtasks(project);
+  const listGroupRows = (project: Task): DayRow[] =>
+    getSubtasks(project).length < MIN_GROUP_SIZE
+      ? listGroupTasks(project).map(createTaskRow)
+      : listProjectRows(project, getSubtasks(project), foldedProjectIds.includes(project.id));
 
   return WORKING_DAY_SECTIONS.flatMap((section) => {
+    const projects = section === "anytime" ? anytimeProjects : sections[section];
     const futureRows = listFutureRows(futureItems, section);
-    const taskCount = sections[section].length + futureRows.length;
+    const taskCount = projects.flatMap(listGroupTasks).length + futureRows.length;
     if (taskCount === 0) {
       return [];
     }
     const isCollapsed = collapsedSections.includes(section);
     const heading: DayRow = { kind: "section", key: section, taskCount, isCollapsed };
-    return isCollapsed ? [heading] : [heading, ...listTaskRows(section), ...futureRows];
+    return isCollapsed ? [heading] : [heading, ...projects.flatMap(listGroupRows), ...futureRows];
   });
 }
 

@@ -17,6 +17,15 @@ export type DayListProps = { listDate: CalendarDate; today: CalendarDate; isComp
 
 type DayTaskItemProps = DayListProps & { taskId: string; block: RowBlock | undefined };
 
+function hasTimerButton(
+  block: RowBlock | undefined,
+  { listDate, today, isCompact }: DayListProps,
+): boolean {
+  return (
+    block?.status === "current" || (block?.status === "slipped" && listDate === today && !isCompact)
+  );
+}
+
 export const DayTaskItem = memo(function DayTaskItem({
   taskId,
   block,
@@ -27,10 +36,7 @@ export const DayTaskItem = memo(function DayTaskItem({
     return null;
   }
 
-  const { listDate, today, isCompact } = listProps;
-  const hasTimerButton =
-    block?.status === "current" ||
-    (block?.status === "slipped" && listDate === today && !isCompact);
+  const { isCompact } = listProps;
   return (
     <DayTaskRow
       {...listProps}
@@ -38,7 +44,7 @@ export const DayTaskItem = memo(function DayTaskItem({
       block={block}
       hasCountdown={!block && !isCompact}
       trailing={
-        hasTimerButton ? (
+        hasTimerButton(block, listProps) ? (
           <BlockTimerButton task={task} style={isCompact ? styles.compactButton : styles.button} />
         ) : (
           !isCompact && <DurationLabel task={task} block={block} />
@@ -48,11 +54,16 @@ export const DayTaskItem = memo(function DayTaskItem({
   );
 });
 
-type DayProjectItemProps = DayListProps & { row: ProjectRow; onToggle: (taskId: string) => void };
+type DayProjectItemProps = DayListProps & {
+  row: ProjectRow;
+  block: RowBlock | undefined;
+  onToggle: (taskId: string) => void;
+};
 
 /** Heads a project's undated subtasks, and names the first of them while they are folded. */
 export function DayProjectItem({
   row,
+  block,
   onToggle,
   ...listProps
 }: DayProjectItemProps): ReactElement | null {
@@ -63,6 +74,8 @@ export function DayProjectItem({
     return null;
   }
 
+  const { isCompact } = listProps;
+  const buttonStyle = isCompact ? styles.compactButton : styles.button;
   const count = subtaskCount - previewTitles.length;
   const suffix = count > 0 ? ` ${translate("tasks.andMore", { count })}` : "";
   const preview = (
@@ -74,19 +87,24 @@ export function DayProjectItem({
     <DayTaskRow
       {...listProps}
       task={task}
+      block={block}
+      hasCountdown={!block && !isCompact}
       isEmphasized
       caption={isFolded ? preview : undefined}
       trailing={
-        <IconButton
-          icon={isFolded ? "chevron-forward" : "chevron-down"}
-          label={translate(isFolded ? "taskList.expand" : "taskList.collapse", {
-            title: task.title,
-          })}
-          color="textSecondary"
-          size={sizes.iconMedium}
-          onPress={() => onToggle(taskId)}
-          style={listProps.isCompact ? styles.compactButton : styles.button}
-        />
+        <>
+          {hasTimerButton(block, listProps) && <BlockTimerButton task={task} style={buttonStyle} />}
+          <IconButton
+            icon={isFolded ? "chevron-forward" : "chevron-down"}
+            label={translate(isFolded ? "taskList.expand" : "taskList.collapse", {
+              title: task.title,
+            })}
+            color="textSecondary"
+            size={sizes.iconMedium}
+            onPress={() => onToggle(taskId)}
+            style={buttonStyle}
+          />
+        </>
       }
     />
   );

@@ -86,6 +86,7 @@ export function DayTaskList({
           <DayProjectItem
             {...listProps}
             row={row}
+            block={blocksByTaskId[row.taskId]}
             onToggle={(taskId) =>
               updateListState({ foldedProjectIds: xor(listState.foldedProjectIds, [taskId]) })
             }
