@@ -6,9 +6,10 @@ import * as motionModule from "@/theme/use-motion";
 
 import { AnimatedList } from "./AnimatedList";
 
-function List({ titles }) {
+function List({ titles, ...listProps }) {
   return (
     <AnimatedList
+      {...listProps}
       data={titles}
       keyExtractor={String}
       renderItem={({ item }) => <Text>{item}</Text>}
@@ -46,6 +47,14 @@ describe("with motion", () => {
     changeRows(["A", "B"], ["B", "C"]);
 
     expect(listMountedTitles()).toEqual(["A", "B"]);
+  });
+
+  test("replaces the rows at once when contentKey changes", () => {
+    render(<List titles={["A", "B"]} contentKey="" />);
+
+    screen.rerender(<List titles={["B"]} contentKey="b" />);
+
+    expect(listMountedTitles()).toEqual(["B"]);
   });
 
   test("hides a removed row from screen readers at once", () => {

@@ -5,6 +5,7 @@ import {
   FlatList,
   type FlatListProps,
   type ListRenderItem,
+  StyleSheet,
 } from "react-native";
 import Animated, { type LinearTransition } from "react-native-reanimated";
 
@@ -12,10 +13,14 @@ import { useRowTransition } from "./use-row-transition";
 
 export type AnimatedListProps<Row> = Omit<
   FlatListProps<Row>,
-  "data" | "renderItem" | "CellRendererComponent"
+  "data" | "renderItem" | "CellRendererComponent" | "ListFooterComponent" | "stickyHeaderIndices"
 > & {
   data: readonly Row[];
   renderItem: ListRenderItem<Row>;
+  /** Identifies what is listed, such as a search text. When it changes, the rows change at once. */
+  contentKey?: string;
+  isStickyRow?: (row: Row) => boolean;
+  ListFooterComponent?: ReactElement | null;
   /** Replaces `FlatList`, such as with `SheetFlatList`. */
   ListComponent?: ComponentType<FlatListProps<Row>>;
   ref?: Ref<FlatList<Row>>;
@@ -28,6 +33,9 @@ export function AnimatedList<Row>({
   data,
   renderItem,
   keyExtractor = getDefaultKey,
+  contentKey,
+  isStickyRow,
+  ListFooterComponent: footer,
   ListComponent = FlatList,
   ...listProps
 }: AnimatedListProps<Row>): ReactElement {
@@ -35,7 +43,12 @@ export function AnimatedList<Row>({
     rows: data,
     getKey: keyExtractor,
     renderItem,
+    contentKey,
   });
+  const firstRowIndex = listProps.ListHeaderComponent ? 1 : 0;
+  const stickyIndexes =
+    isStickyRow &&
+    rowProps.data.flatMap((row, index) => (isStickyRow(row) ? firstRowIndex + index : []));
   return (
     <CellLayoutContext value={itemLayoutAnimation}>
       <ListComponent
@@ -43,6 +56,11 @@ export function AnimatedList<Row>({
         {...rowProps}
         keyExtractor={keyExtractor}
         CellRendererComponent={MovingCell}
+        stickyHeaderIndices={stickyIndexes}
+        ListFooterComponent={
+          footer && <Animated.View layout={itemLayoutAnimation}>{footer}</Animated.View>
+        }
+        ListFooterComponentStyle={styles.footerWrapper}
       />
     </CellLayoutContext>
   );
@@ -59,3 +77,8 @@ function getDefaultKey(row: unknown, index: number): string {
   const { key, id } = row as { key?: string; id?: string };
   return key ?? id ?? String(index);
 }
+
+const styles = StyleSheet.create({
+  // A phone animates a view's position within its parent, so the wrapper must have no box of its own.
+  footerWrapper: { display: "contents" },
+});

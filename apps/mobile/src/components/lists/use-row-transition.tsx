@@ -21,6 +21,8 @@ type RowTransitionOptions<Row, Info> = {
   renderItem: (info: Info) => ReactElement | null;
   /** A change is animated only if this is true both before and after it. */
   isEnabled?: boolean;
+  /** Identifies what is listed, such as a search text. When it changes, the rows change at once. */
+  contentKey?: string;
 };
 
 /** Props of `Animated.FlatList` and of `ReorderableList`. */
@@ -39,15 +41,17 @@ export function useRowTransition<Row, Info extends { item: Row; index: number }>
   getKey,
   renderItem,
   isEnabled = true,
+  contentKey,
 }: RowTransitionOptions<Row, Info>): RowTransitionProps<Row, Info> {
   const { enterMs, exitMs } = useMotion();
-  const [previous, setPrevious] = useState({ rows, isEnabled });
+  const [previous, setPrevious] = useState({ rows, isEnabled, contentKey });
   const [transition, setTransition] = useState<Transition<Row> | null>(null);
   const phase = transition?.phase;
 
-  if (previous.rows !== rows || previous.isEnabled !== isEnabled) {
-    setPrevious({ rows, isEnabled });
-    if (enterMs === 0 || !isEnabled || !previous.isEnabled) {
+  const isNewContent = previous.contentKey !== contentKey;
+  if (previous.rows !== rows || previous.isEnabled !== isEnabled || isNewContent) {
+    setPrevious({ rows, isEnabled, contentKey });
+    if (enterMs === 0 || !isEnabled || !previous.isEnabled || isNewContent) {
       setTransition(null);
     } else if (phase !== "leave" && !haveSameKeys(previous.rows, rows, getKey)) {
       setTransition({ phase: "leave", oldRows: previous.rows });

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { NoSearchResults } from "@/components/feedback/NoSearchResults";
 import { SearchField } from "@/components/inputs/SearchField";
+import { AnimatedList } from "@/components/lists/AnimatedList";
 import { createSelectHandler, type PickerSheetProps } from "@/components/overlays/picker-sheet";
 import { Sheet } from "@/components/overlays/Sheet";
 import { SheetFlatList } from "@/components/overlays/SheetFlatList";
@@ -34,7 +35,9 @@ function FileOptions(props: FilePickerSheetProps): ReactElement {
   return (
     <>
       <SearchField placeholder={translate("files.search")} value={query} onChangeText={setQuery} />
-      <SheetFlatList
+      <AnimatedList
+        ListComponent={SheetFlatList}
+        contentKey={query}
         data={filterFiles(props.files, query)}
         renderItem={({ item }: { item: StoredFile }) => (
           <FileListItem file={item} onSelect={selectAndClose} />

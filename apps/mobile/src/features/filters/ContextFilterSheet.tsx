@@ -3,6 +3,8 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { AnimatedList } from "@/components/lists/AnimatedList";
+import { AnimatedRows } from "@/components/lists/AnimatedRows";
 import { ListRow } from "@/components/lists/ListRow";
 import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
 import { SheetFlatList } from "@/components/overlays/SheetFlatList";
@@ -41,7 +43,6 @@ export function ContextFilterSheet({
     const ancestor = listAncestors(tree, row.id).find(({ id }) => selectedIds.includes(id));
     return (
       <ListRow
-        key={row.id}
         title={row.name}
         hasSeparator={row !== tree.nodes.at(-1)?.row}
         leading={<Dot color={row.color} />}
@@ -63,13 +64,14 @@ export function ContextFilterSheet({
       action={{ label: translate("common.done"), onPress: onClose }}
     >
       {isVirtualized ? (
-        <SheetFlatList<TreeNode<Context>>
+        <AnimatedList
+          ListComponent={SheetFlatList}
           data={tree.nodes}
           keyExtractor={(node) => node.row.id}
           renderItem={({ item }) => renderContext(item)}
         />
       ) : (
-        tree.nodes.map(renderContext)
+        <AnimatedRows rows={tree.nodes} getKey={(node) => node.row.id} renderRow={renderContext} />
       )}
       {tree.nodes.length === 0 && (
         <EmptyState

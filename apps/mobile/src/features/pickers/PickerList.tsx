@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { SearchField } from "@/components/inputs/SearchField";
+import { AnimatedList } from "@/components/lists/AnimatedList";
 import { ListRow } from "@/components/lists/ListRow";
 import { SheetFlatList } from "@/components/overlays/SheetFlatList";
 import { Icon } from "@/components/primitives/Icon";
@@ -88,7 +89,9 @@ export function PickerList<Item>({
         enterKeyHint="go"
         onSubmitEditing={createIfNoMatch}
       />
-      <SheetFlatList
+      <AnimatedList
+        ListComponent={SheetFlatList}
+        contentKey={name}
         data={items}
         keyExtractor={(item: Item) => getOption(item).id}
         renderItem={({ item }: { item: Item }) => {

@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Chip } from "@/components/buttons/Chip";
 import { ChipRow } from "@/components/buttons/ChipRow";
 import { EmptyState } from "@/components/feedback/EmptyState";
-import { useHeaderHairline } from "@/components/layout/use-header-hairline";
+import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { useDeferredRows } from "@/components/lists/use-deferred-rows";
 import { useToday } from "@/data/hooks/clock";
@@ -43,7 +43,6 @@ export function TotalList({
   initialGrouping = "task",
   ...options
 }: TotalListProps): ReactElement {
-  const hairlineProps = useHeaderHairline();
   const translate = useTranslate();
   const pullToRefresh = usePullToRefresh();
   const today = useToday();
@@ -55,7 +54,8 @@ export function TotalList({
   );
   const grouping = groupings.includes(chosenGrouping) ? chosenGrouping : "task";
   const items = useGroupedTotalItems(logged, grouping, options);
-  const rows = useDeferredRows(items, INITIAL_ROW_COUNT, `${period.startDate}/${period.dayCount}`);
+  const periodKey = `${period.startDate}/${period.dayCount}`;
+  const rows = useDeferredRows(items, INITIAL_ROW_COUNT, periodKey);
 
   const listHeader = (
     <>
@@ -76,12 +76,10 @@ export function TotalList({
   );
 
   return (
-    <FlatList
-      {...hairlineProps}
+    <ScreenFlatList
       {...pullToRefresh}
       data={rows}
-      // A bar has no state, so another period reuses its views.
-      keyExtractor={(_item, index) => String(index)}
+      contentKey={JSON.stringify([periodKey, grouping, rows.length < items.length])}
       {...LONG_LIST_PROPS}
       initialNumToRender={INITIAL_ROW_COUNT}
       renderItem={({ item }) => <TotalBar item={item} totalMinutes={logged.minutes} />}

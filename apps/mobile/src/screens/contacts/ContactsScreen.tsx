@@ -55,16 +55,12 @@ function ContactList(): ReactElement {
       <ScreenSectionList
         {...LONG_LIST_PROPS}
         {...pullToRefresh}
-        stickySectionHeadersEnabled
-        // Android otherwise toggles clipping when the sticky headers change, which crashes.
-        removeClippedSubviews={false}
+        contentKey={query}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         sections={getContactSections(contacts, query)}
-        renderSectionHeader={({ section }) => (
-          <SectionHeader title={section.key} style={styles.header} />
-        )}
-        renderItem={({ item }) => <ContactListItem contact={item} />}
+        renderHeader={(section) => <SectionHeader title={section.key} style={styles.header} />}
+        renderRow={(contact) => <ContactListItem contact={contact} />}
         ListEmptyComponent={
           <NoSearchResults
             query={query}

@@ -67,6 +67,7 @@ function FileList({ files }: { files: StoredFile[] }): ReactElement {
         {...pullToRefresh}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        contentKey={query}
         data={filterFiles(files, query)}
         renderItem={({ item }) => <FileListItem file={item} />}
         ListHeaderComponent={

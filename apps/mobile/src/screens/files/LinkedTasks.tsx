@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AnimatedRows } from "@/components/lists/AnimatedRows";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { Text } from "@/components/primitives/Text";
 import { useRow, useTableSelector } from "@/data/hooks/rows";
@@ -33,9 +34,11 @@ export function LinkedTasks({ fileId, isOwner }: LinkedTasksProps): ReactElement
         title={translate("files.linkedTasks")}
         action={isOwner ? linkAction : undefined}
       />
-      {taskIds.map((taskId) => (
-        <LinkedTask key={taskId} fileId={fileId} taskId={taskId} isOwner={isOwner} />
-      ))}
+      <AnimatedRows
+        rows={taskIds}
+        getKey={(taskId) => taskId}
+        renderRow={(taskId) => <LinkedTask fileId={fileId} taskId={taskId} isOwner={isOwner} />}
+      />
       {taskIds.length === 0 && (
         <Text color="textSecondary" style={styles.hint}>
           {translate("files.noLinkedTasks")}

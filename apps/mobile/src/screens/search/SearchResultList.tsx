@@ -49,17 +49,15 @@ export function SearchResultList({ query }: { query: string }): ReactElement {
   }
   return (
     <ScreenSectionList
-      stickySectionHeadersEnabled
-      // Android otherwise toggles clipping when the sticky headers change, which crashes.
-      removeClippedSubviews={false}
+      contentKey={query}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       sections={sections}
-      renderSectionHeader={({ section }) => (
+      renderHeader={(section) => (
         <SectionHeader title={section.title} action={section.action} style={styles.header} />
       )}
       {...LONG_LIST_PROPS}
-      renderItem={({ item, section }) => <section.Result rowId={item.id} query={query} />}
+      renderRow={({ id }, { Result }) => <Result rowId={id} query={query} />}
     />
   );
 }

@@ -37,6 +37,7 @@ export function TimeZoneScreen(): ReactElement {
         {...LONG_LIST_PROPS}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        contentKey={query}
         data={searchTimeZones(query, language)}
         keyExtractor={(entry) => entry.names.join()}
         renderItem={({ item }) => <EntryRow entry={item} />}

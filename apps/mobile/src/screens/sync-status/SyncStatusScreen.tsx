@@ -53,7 +53,7 @@ export function SyncStatusScreen(): ReactElement {
             <UploadList uploads={uploads} />
           </>
         }
-        ListFooterComponent={SyncSummary}
+        ListFooterComponent={<SyncSummary />}
       />
     </StackScreen>
   );

@@ -1,8 +1,9 @@
 import { usePathname, useSegments } from "expo-router";
 import type { ReactElement } from "react";
-import { FlatList, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { AnimatedList } from "@/components/lists/AnimatedList";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { CountBadge } from "@/components/primitives/CountBadge";
 import { Dot } from "@/components/primitives/Dot";
@@ -64,7 +65,7 @@ export function Sidebar({ width }: { width: number }): ReactElement {
         <Logo size={LOGO_SIZE} />
         <Text variant="headline">Daybranch</Text>
       </View>
-      <FlatList
+      <AnimatedList
         data={contextNodes}
         keyExtractor={({ row }) => row.id}
         renderItem={({ item: { row, depth } }) => (

@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { LabeledAction } from "@/components/buttons/Button";
+import { AnimatedHeight } from "@/components/layout/AnimatedHeight";
+import { AnimatedRows } from "@/components/lists/AnimatedRows";
 import { useFrozenValue } from "@/components/lists/list-freeze";
 import { Icon, type IconName } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
@@ -14,19 +16,28 @@ import { applyOpacity, createThemedStyles, radius, sizes, spacing, TINT_OPACITY 
 type DayNoticeBarProps = { notice: DayNotice | null; onReplan: () => void };
 
 /** Offers Re-plan or Close the day, or marks the day as finished. */
-export function DayNoticeBar({
-  notice: currentNotice,
-  onReplan,
-}: DayNoticeBarProps): ReactElement | null {
-  const translate = useTranslate();
+export function DayNoticeBar({ notice: currentNotice, onReplan }: DayNoticeBarProps): ReactElement {
   // The bar is above the list, so showing or hiding it moves every row.
   const notice = useFrozenValue(currentNotice);
+  return (
+    <AnimatedHeight>
+      <AnimatedRows
+        rows={notice ? [notice] : []}
+        getKey={({ kind }) => kind}
+        renderRow={(row) => <Notice notice={row} onReplan={onReplan} />}
+      />
+    </AnimatedHeight>
+  );
+}
+
+function Notice({ notice, onReplan }: DayNoticeBarProps & { notice: DayNotice }): ReactElement {
+  const translate = useTranslate();
   const closeAction = {
     label: translate("closeDay.title"),
     onPress: (): void => router.navigate("/close-day"),
   };
 
-  switch (notice?.kind) {
+  switch (notice.kind) {
     case "slipped":
     case "displaced":
       return (
@@ -57,8 +68,6 @@ export function DayNoticeBar({
           action={notice.canClose ? closeAction : undefined}
         />
       );
-    case undefined:
-      return null;
   }
 }
 

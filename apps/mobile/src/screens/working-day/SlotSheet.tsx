@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { AnimatedList } from "@/components/lists/AnimatedList";
 import { ListRow } from "@/components/lists/ListRow";
 import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
 import { SheetFlatList } from "@/components/overlays/SheetFlatList";
@@ -37,7 +38,8 @@ export function SlotSheet({ range, tasks, isOpen, onClose }: SlotSheetProps): Re
       title={translate("workingDay.slotTitle", { time: formatTimeRange(range) })}
       action={{ label: translate("schedule.newEvent"), onPress: handleNewEvent }}
     >
-      <SheetFlatList
+      <AnimatedList
+        ListComponent={SheetFlatList}
         data={tasks}
         renderItem={({ item: task }) => (
           <ListRow
