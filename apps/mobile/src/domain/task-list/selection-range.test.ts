@@ -13,3 +13,7 @@ test("shrinks the selection when its end moves back", () => {
 test("selects only the new end if the previous end is not among the rows", () => {
   expect(extendSelection(ROW_IDS, [], "x", "c")).toEqual(["c"]);
 });
+
+test("uses the nearest row of a task that is listed twice", () => {
+  expect(extendSelection([...ROW_IDS, "a"], [], "d", "a")).toEqual(["d", "a"]);
+});

@@ -5,11 +5,13 @@ import { type SwipeAction, SwipeActions } from "@/components/drag/SwipeActions";
 import type { DayMoveOptions } from "@/domain/planning/move-to-day";
 import type { Task } from "@/domain/tables/rows";
 import { DraggableTask } from "@/features/tasks/DraggableTask";
+import { SelectionCheckbox } from "@/features/tasks/SelectionCheckbox";
 import { openTaskMenu } from "@/features/tasks/task-menu-request";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useGetToggleAction } from "@/features/tasks/use-get-toggle-action";
 import { useFormatters } from "@/i18n";
 import { addDays, type CalendarDate } from "@/lib/time";
+import { useTheme } from "@/theme";
 
 import { useDayMoves } from "./use-day-moves";
 
@@ -19,6 +21,8 @@ type DayTaskRowProps = Omit<ComponentProps<typeof TaskListItem>, "taskId"> & {
   today: CalendarDate;
   dragId?: string;
   moveOptions?: DayMoveOptions;
+  /** Set in selection mode, in which a press selects the row and its gestures are off. */
+  selection?: { isSelected: boolean; onPress: () => void };
 };
 
 /**
@@ -30,8 +34,10 @@ export function DayTaskRow({
   today,
   dragId,
   moveOptions,
+  selection,
   ...itemProps
 }: DayTaskRowProps): ReactElement {
+  const { colors } = useTheme();
   const { formatRelativeDate } = useFormatters();
   const getToggleAction = useGetToggleAction();
   const { moveTasks } = useDayMoves();
@@ -52,16 +58,22 @@ export function DayTaskRow({
         rowId={task.id}
         leadingAction={toggleAction}
         trailingAction={task.status === "done" ? undefined : postponeAction}
-        isEnabled
+        isEnabled={!selection}
+        style={selection?.isSelected && { backgroundColor: colors.primaryTint }}
       >
         <DraggableTask
           task={task}
           dragId={dragId}
+          isEnabled={!selection}
           onReleaseInPlace={() => openTaskMenu({ taskId: task.id, ...menuOptions })}
         >
           <TaskListItem
             showParent
             {...itemProps}
+            {...(selection && {
+              onPress: selection.onPress,
+              leading: <SelectionCheckbox label={task.title} {...selection} />,
+            })}
             taskId={task.id}
             isDraggable
             menuOptions={menuOptions}

@@ -33,6 +33,10 @@ type UpcomingListProps = {
   days: readonly DaySchedule[];
   today: CalendarDate;
   header?: ReactElement;
+  /** Set in selection mode. */
+  selectedIds?: ReadonlySet<string> | null;
+  /** Without it, the tasks cannot be selected. */
+  onToggleSelected?: (taskId: string) => void;
   onEndReached?: () => void;
 };
 
@@ -44,6 +48,8 @@ export function UpcomingList({
   days,
   today,
   header,
+  selectedIds,
+  onToggleSelected,
   onEndReached,
 }: UpcomingListProps): ReactElement {
   const pullToRefresh = usePullToRefresh();
@@ -88,7 +94,14 @@ export function UpcomingList({
       <DropZone zoneId={row.date} isHovered={row.date === hoveredZoneId} onMeasure={addZone}>
         {row.kind === "day" && <DayHeading date={row.date} today={today} />}
         {row.kind === "events" && <DayEvents items={row.items} date={row.date} />}
-        {row.kind === "task" && <UpcomingTask row={row} today={today} />}
+        {row.kind === "task" && (
+          <UpcomingTask
+            row={row}
+            today={today}
+            isSelected={selectedIds?.has(row.task.id)}
+            onToggleSelected={onToggleSelected}
+          />
+        )}
       </DropZone>
     );
   }

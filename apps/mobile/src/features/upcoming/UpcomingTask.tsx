@@ -8,17 +8,25 @@ import { DayTaskRow } from "@/features/planning/DayTaskRow";
 import { DurationLabel } from "@/features/tasks/DurationLabel";
 import type { CalendarDate } from "@/lib/time";
 
+type UpcomingTaskProps = {
+  row: UpcomingTaskRow;
+  today: CalendarDate;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  onToggleSelected: ((taskId: string) => void) | undefined;
+};
+
 /** Compared by value, because any edit rebuilds the schedule. */
 export const UpcomingTask = memo(function UpcomingTask({
   row,
   today,
-}: {
-  row: UpcomingTaskRow;
-  today: CalendarDate;
-}): ReactElement {
+  isSelected,
+  onToggleSelected,
+}: UpcomingTaskProps): ReactElement {
   // During a freeze, `row` has the task as it was before.
   const task = useRow("tasks", row.task.id) ?? row.task;
   const block = isTaskBlock(row.item) ? row.item : undefined;
+  const toggleSelected = onToggleSelected && ((): void => onToggleSelected(task.id));
   return (
     <DayTaskRow
       task={task}
@@ -26,7 +34,12 @@ export const UpcomingTask = memo(function UpcomingTask({
       today={today}
       block={block}
       dragId={row.key}
-      menuOptions={{ block }}
+      menuOptions={{ block, onSelect: toggleSelected }}
+      selection={
+        toggleSelected && isSelected !== undefined
+          ? { isSelected, onPress: toggleSelected }
+          : undefined
+      }
       moveOptions={getDragOptions(row)}
       trailing={<DurationLabel task={task} block={block} />}
     />

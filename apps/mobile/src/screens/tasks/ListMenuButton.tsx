@@ -23,15 +23,14 @@ export function ListMenuButton({ settings, onStartSelection }: ListMenuButtonPro
     settings.setCollapsedIds(parents.map((node) => node.row.id));
   }
 
-  const hasRows = settings.tab !== "upcoming";
-  const isTree = hasRows && settings.options.view === "tree";
+  const isTree = settings.tab !== "upcoming" && settings.options.view === "tree";
   const items = compact<MenuItem | false>([
     isNarrowWindow && {
       label: translate("common.search"),
       icon: "search-outline",
       onPress: () => router.navigate("/search"),
     },
-    hasRows && {
+    {
       label: translate("taskList.selection.start"),
       icon: "checkbox-outline",
       onPress: onStartSelection,

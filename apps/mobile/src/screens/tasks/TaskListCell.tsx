@@ -8,6 +8,7 @@ import { useRow } from "@/data/hooks/rows";
 import type { DropTarget } from "@/domain/task-list/drop-target";
 import type { TaskListRow, TaskView } from "@/domain/task-list/list-rows";
 import { DraggableTask } from "@/features/tasks/DraggableTask";
+import { SelectionCheckbox } from "@/features/tasks/SelectionCheckbox";
 import { openTaskMenu } from "@/features/tasks/task-menu-request";
 import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useGetToggleAction } from "@/features/tasks/use-get-toggle-action";
@@ -17,7 +18,6 @@ import { createThemedStyles, MAX_INDENT_LEVELS, shadows, sizes, spacing } from "
 
 import { DragHandle } from "./DragHandle";
 import { DropCaption } from "./DropCaption";
-import { SelectionCheckbox } from "./SelectionCheckbox";
 
 export type CellHandlers = {
   onToggleCollapsed: (taskId: string) => void;

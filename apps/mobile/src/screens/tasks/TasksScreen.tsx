@@ -40,16 +40,18 @@ export function TasksScreen(): ReactElement {
   const rows = useTaskListRows(settings);
   const moveTasks = useMoveTasks(settings);
   const openCountText = useOpenCountText();
-  const selection = useSelection(rows, settings.tab);
+  const isUpcoming = settings.tab === "upcoming";
+  const [upcomingIds, setUpcomingIds] = useState<string[]>([]);
+  const listedIds = isUpcoming ? upcomingIds : rows.map(({ taskId }) => taskId);
+  const selection = useSelection(listedIds, settings.tab);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
   const moveMenu = useSheetValue<string>();
   const listRef = useRef<FlatList<TaskListRow>>(null);
-  useListShortcuts({ rows, settings, selection, onMove: moveTasks });
+  useListShortcuts({ rows, listedIds, settings, selection, onMove: moveTasks });
 
   const { selectedIds, setSelectedIds, toggleSelected } = selection;
   const { tab, options, updateOptions, filter } = settings;
-  const isUpcoming = tab === "upcoming";
   const hasCalendar = isCalendarOpen && !isUpcoming;
   // A new list starts at the top and mounts one viewport of rows, not all rows of the previous
   // list.
@@ -66,13 +68,19 @@ export function TasksScreen(): ReactElement {
     setIsQuickAddOpen(true);
   }
 
+  function selectAll(): void {
+    setSelectedIds(
+      isUpcoming ? upcomingIds : rows.filter((row) => row.isMatch).map((row) => row.taskId),
+    );
+  }
+
   const actions = selectedIds ? (
     <>
       <Button
         variant="plain"
         size="small"
         label={translate("taskList.selection.selectAll")}
-        onPress={() => setSelectedIds(rows.filter((row) => row.isMatch).map((row) => row.taskId))}
+        onPress={selectAll}
       />
       <IconButton icon="close" label={translate("taskList.selection.end")} onPress={endSelection} />
     </>
@@ -106,7 +114,12 @@ export function TasksScreen(): ReactElement {
         />
         <View style={styles.list}>
           {isUpcoming ? (
-            <UpcomingTab filter={filter} />
+            <UpcomingTab
+              filter={filter}
+              selectedIds={selectedIds}
+              onToggleSelected={toggleSelected}
+              onTaskIdsChange={setUpcomingIds}
+            />
           ) : (
             <TaskList
               key={listKey}

@@ -15,14 +15,29 @@ import { useShortcut } from "@/platform/browser/use-shortcut";
 
 import type { ListShortcutOptions } from "./use-list-shortcuts";
 
-export function useListShortcuts({ rows, settings, selection, onMove }: ListShortcutOptions): void {
+export function useListShortcuts({
+  rows,
+  listedIds,
+  settings,
+  selection,
+  onMove,
+}: ListShortcutOptions): void {
   const { selectedIds, setSelectedIds, toggleSelected } = selection;
-  // Upcoming does not display `rows`.
-  const isEnabled = useIsFocused() && settings.tab !== "upcoming";
+  const isFocused = useIsFocused();
+
+  /** Returns whether one of `listedIds` has the focus. */
+  function runOnFocusedTask(action: (taskId: string) => void): boolean {
+    const focusedId = getFocusedTaskId();
+    const isListed = focusedId !== undefined && listedIds.includes(focusedId);
+    if (isListed) {
+      action(focusedId);
+    }
+    return isListed;
+  }
 
   /** Returns whether one of `rows` has the focus. */
   function runOnFocusedRow(action: (row: TaskListRow) => void): boolean {
-    const focusedId = isEnabled ? getFocusedTaskId() : undefined;
+    const focusedId = getFocusedTaskId();
     const row = rows.find(({ taskId }) => taskId === focusedId);
     if (row) {
       action(row);
@@ -31,12 +46,11 @@ export function useListShortcuts({ rows, settings, selection, onMove }: ListShor
   }
 
   function selectRange(fromId: string, toId: string): void {
-    const rowIds = rows.map(({ taskId }) => taskId);
-    setSelectedIds(extendSelection(rowIds, Array.from(selectedIds ?? []), fromId, toId));
+    setSelectedIds(extendSelection(listedIds, Array.from(selectedIds ?? []), fromId, toId));
   }
 
   function selectAdjacentRow(offset: 1 | -1): boolean {
-    return runOnFocusedRow(({ taskId }) =>
+    return runOnFocusedTask((taskId) =>
       selectRange(taskId, focusAdjacentRow(offset)?.dataset.taskId ?? taskId),
     );
   }
@@ -65,7 +79,7 @@ export function useListShortcuts({ rows, settings, selection, onMove }: ListShor
     }
   }
 
-  useShortcut("select", () => runOnFocusedRow(({ taskId }) => toggleSelected(taskId)));
+  useShortcut("select", () => runOnFocusedTask(toggleSelected));
   useShortcut("selectPrevious", () => selectAdjacentRow(-1));
   useShortcut("selectNext", () => selectAdjacentRow(1));
   useShortcut("collapse", () => toggleRowInState("expanded"));
@@ -83,7 +97,7 @@ export function useListShortcuts({ rows, settings, selection, onMove }: ListShor
     rangeStartId ? selectRange(rangeStartId, taskId) : toggleSelected(taskId),
   );
   useEffect(
-    () => (isEnabled ? subscribeToSelectionClick((...ids) => handleClick(...ids)) : undefined),
-    [isEnabled],
+    () => (isFocused ? subscribeToSelectionClick((...ids) => handleClick(...ids)) : undefined),
+    [isFocused],
   );
 }

@@ -1,11 +1,10 @@
 import { intersection, xor } from "es-toolkit";
 import { useState } from "react";
 
-import type { TaskListRow } from "@/domain/task-list/list-rows";
 import type { ListTab } from "@/domain/task-list/list-tabs";
 
 export type Selection = {
-  /** The selected tasks that are among the rows; null outside selection mode. */
+  /** The selected tasks that are among `listedIds`; null outside selection mode. */
   selectedIds: ReadonlySet<string> | null;
   /** Starts selection mode, or ends it with null. */
   setSelectedIds: (taskIds: string[] | null) => void;
@@ -13,7 +12,7 @@ export type Selection = {
 };
 
 /** The selection ends when `tab` changes. */
-export function useSelection(rows: TaskListRow[], tab: ListTab): Selection {
+export function useSelection(listedIds: string[], tab: ListTab): Selection {
   const [storedIds, setSelectedIds] = useState<string[] | null>(null);
   const [selectionTab, setSelectionTab] = useState(tab);
   if (tab !== selectionTab) {
@@ -21,14 +20,7 @@ export function useSelection(rows: TaskListRow[], tab: ListTab): Selection {
     setSelectedIds(null);
   }
   return {
-    selectedIds:
-      storedIds &&
-      new Set(
-        intersection(
-          rows.map((row) => row.taskId),
-          storedIds,
-        ),
-      ),
+    selectedIds: storedIds && new Set(intersection(listedIds, storedIds)),
     setSelectedIds,
     toggleSelected: (taskId) => setSelectedIds((taskIds) => xor(taskIds ?? [], [taskId])),
   };
