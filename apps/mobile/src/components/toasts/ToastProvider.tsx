@@ -3,6 +3,7 @@ import {
   type ReactNode,
   startTransition,
   use,
+  useCallback,
   useEffect,
   useState,
   useSyncExternalStore,
@@ -16,8 +17,10 @@ import { motion, sizes, spacing } from "@/theme";
 import { Toast } from "./Toast";
 import { TOAST_DURATION_MS, ToastContext, type ToastOptions } from "./use-toast";
 
+type ToastState = ToastOptions & { isHidden: boolean };
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [toast, setToast] = useState<(ToastOptions & { isHidden: boolean }) | null>(null);
+  const [toast, setToast] = useState<ToastState | null>(null);
   // Providers can be nested, and their toasts have the same position.
   const parentControls = use(ToastContext);
   const [controls] = useState({
@@ -30,25 +33,29 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     removeToast: () => setToast(null),
   });
 
+  // A newer toast can be pending in a transition, and must not be overwritten.
+  const replaceToast = useCallback(
+    (nextToast: ToastState | null) =>
+      setToast((current) => (current === toast ? nextToast : current)),
+    [toast],
+  );
+
   useEffect(() => {
     if (!toast) {
       return;
     }
-    // A newer toast can be pending in a transition, and must not be overwritten.
-    const replaceToast = (nextToast: typeof toast | null): void =>
-      setToast((current) => (current === toast ? nextToast : current));
     // A hidden toast stays mounted until it has faded out.
     const timeoutId = toast.isHidden
       ? setTimeout(() => replaceToast(null), motion.exitMs)
       : setTimeout(() => replaceToast({ ...toast, isHidden: true }), TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [toast]);
+  }, [toast, replaceToast]);
 
   return (
     <ToastContext value={controls}>
       {children}
       <ToastRegion>
-        {toast && <Toast {...toast} onHide={() => setToast({ ...toast, isHidden: true })} />}
+        {toast && <Toast {...toast} onHide={() => replaceToast({ ...toast, isHidden: true })} />}
       </ToastRegion>
     </ToastContext>
   );
