@@ -1,4 +1,4 @@
-import { type ReactElement, use, useEffect } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
 
@@ -6,7 +6,6 @@ import { useAnnouncement } from "@/components/feedback/use-announcement";
 import { Icon } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
-import { BrowserContext } from "@/platform/browser/browser-context";
 import { createThemedStyles, radius, sizes, spacing } from "@/theme";
 import { buildEnterAnimation, buildExitAnimation } from "@/theme/animations";
 import { useMotion } from "@/theme/use-motion";
@@ -35,14 +34,6 @@ export function Toast({
     onHide();
     action();
   }
-
-  const browser = use(BrowserContext);
-  const undoAction = isHidden ? undefined : actions.find(({ isUndo }) => isUndo);
-  useEffect(
-    () =>
-      undoAction &&
-      browser?.subscribeToShortcut("undo", () => hideAndRunAction(undoAction.onPress)),
-  );
 
   const text = (
     <Text color="background" numberOfLines={3} style={styles.text}>

@@ -5,13 +5,10 @@ import { useRequiredContext } from "@/lib/use-required-context";
 
 export const TOAST_DURATION_MS = 6000;
 
-/** In a browser, Ctrl+Z presses the action that has `isUndo`. */
-type ToastAction = LabeledAction & { isUndo?: boolean };
-
 export type ToastOptions = {
   message: string;
   /** At most two. Pressing one hides the toast. */
-  actions?: readonly ToastAction[];
+  actions?: readonly LabeledAction[];
   /** Makes the message itself a button. */
   onPress?: () => void;
 };

@@ -6,6 +6,7 @@ import { buildOutline } from "@/test/task-outline";
 import {
   checkOpenTaskLimit,
   countOpenTasks,
+  getLimitCounts,
   isUndoBlocked,
   OpenTaskLimitError,
 } from "./open-task-limit";
@@ -14,7 +15,8 @@ const DELETED = { deletedAt: "2027-01-11T09:00:00.000Z" };
 const CREATE = createRow("tasks", "New", { title: "New" });
 
 function checkLimitOfTwo(tasks: Task[], change: RowChange) {
-  checkOpenTaskLimit(buildActionContext({ tasks, user: { openTaskLimit: 2 } }), [change], 0);
+  const context = buildActionContext({ tasks, user: { openTaskLimit: 2 } });
+  checkOpenTaskLimit(getLimitCounts(context, [change], 0));
 }
 
 test("allows the task that reaches the limit", () => {
@@ -55,6 +57,7 @@ test.each([
   [["A", "B", "C"], true],
 ])("with the open tasks %j and a limit of 2, a blocked Undo is %s", (titles, expected) => {
   const context = buildActionContext({ tasks: buildOutline(titles), user: { openTaskLimit: 2 } });
+  const counts = getLimitCounts(context, [updateRow("tasks", "A", { status: "done" })], 0);
 
-  expect(isUndoBlocked(context, [updateRow("tasks", "A", { status: "done" })], 0)).toBe(expected);
+  expect(isUndoBlocked(counts)).toBe(expected);
 });

@@ -11,45 +11,35 @@ export class OpenTaskLimitError extends Error {
   constructor(
     readonly openTaskCount: number,
     readonly limit: number,
-    /** True if the rejected changes create a task, false if they reopen or restore one. */
-    readonly isCreate: boolean,
   ) {
     super(`The changes would raise openTaskCount ${openTaskCount} past limit ${limit}`);
   }
 }
 
-/**
- * Throws if `changes` raise the open-task count past the limit. Lowering it is always allowed.
- * `rejectedCount` is the number of open tasks in `context` that the server does not count.
- */
-export function checkOpenTaskLimit(
-  context: ActionContext,
-  changes: RowChange[],
-  rejectedCount: number,
-): void {
-  const counts = getLimitCounts(context, changes, rejectedCount);
+/** The open-task counts before and after some changes. */
+export type LimitCounts = { before: number; after: number; limit: number };
+
+/** Throws if the count rises past the limit. Lowering it is always allowed. */
+export function checkOpenTaskLimit(counts: LimitCounts | null): void {
   if (counts && counts.after > Math.max(counts.before, counts.limit)) {
-    const isCreate = changes.some(({ table, kind }) => table === "tasks" && kind === "create");
-    throw new OpenTaskLimitError(counts.before, counts.limit, isCreate);
+    throw new OpenTaskLimitError(counts.before, counts.limit);
   }
 }
 
-/** Returns whether `checkOpenTaskLimit` would reject the inverse of `changes`. */
-export function isUndoBlocked(
-  context: ActionContext,
-  changes: RowChange[],
-  rejectedCount: number,
-): boolean {
-  const counts = getLimitCounts(context, changes, rejectedCount);
+/** Returns whether `checkOpenTaskLimit` would reject the inverse of the counted changes. */
+export function isUndoBlocked(counts: LimitCounts | null): boolean {
   return counts !== null && counts.before > Math.max(counts.after, counts.limit);
 }
 
-/** Returns the open-task counts before and after `changes`, or null if no limit applies to them. */
-function getLimitCounts(
+/**
+ * Returns null if no limit applies to `changes`. `rejectedCount` is the number of open tasks in
+ * `context` that the server does not count.
+ */
+export function getLimitCounts(
   context: ActionContext,
   changes: RowChange[],
   rejectedCount: number,
-): { before: number; after: number; limit: number } | null {
+): LimitCounts | null {
   const { id: userId, openTaskLimit: limit } = context.user;
   const taskChanges = changes.filter((change) => change.table === "tasks");
   if (limit === null || taskChanges.length === 0) {

@@ -15,7 +15,7 @@ const ICON_CIRCLE_SIZE = 60;
 
 export function TaskLimitSheet(): ReactElement | null {
   const translate = useTranslate();
-  const { isOpen, error } = useTaskLimitPrompt();
+  const { isOpen, error, keepsInput } = useTaskLimitPrompt();
   useEffect(() => closeTaskLimitPrompt, []);
 
   if (!error) {
@@ -37,7 +37,7 @@ export function TaskLimitSheet(): ReactElement | null {
         </Text>
         <Text color="textSecondary" align="center">
           {translate("shell.limitMessage", { limit: error.limit })}
-          {error.isCreate && ` ${translate("shell.limitInputKept")}`}
+          {keepsInput && ` ${translate("shell.limitInputKept")}`}
         </Text>
       </View>
       <View style={styles.buttons}>

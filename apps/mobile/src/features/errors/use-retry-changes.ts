@@ -27,16 +27,15 @@ export function useRetryChanges(): (changeIds: string[]) => Promise<void> {
     const { openTaskLimit, tier } = getUserRow(state.tables, session.userId);
     const retriedIds = new Set(changeIds);
     const rejectedChanges = state.queue.filter(isRejected).filter(({ id }) => retriedIds.has(id));
-    const taskLimitChange = rejectedChanges.find(
+    const isOverTaskLimit = rejectedChanges.some(
       ({ rejection }) => rejection.reason === "open_task_limit",
     );
     const storageLimitChange = rejectedChanges.find(({ rejection }) =>
       STORAGE_LIMIT_REASONS.includes(rejection.reason),
     );
-    if (taskLimitChange && openTaskLimit !== null) {
+    if (isOverTaskLimit && openTaskLimit !== null) {
       const openTaskCount = getOpenTaskCount(state, session.userId);
-      const isCreate = taskLimitChange.kind === "create";
-      showTaskLimitPrompt(new OpenTaskLimitError(openTaskCount, openTaskLimit, isCreate));
+      showTaskLimitPrompt(new OpenTaskLimitError(openTaskCount, openTaskLimit));
     } else if (storageLimitChange && tier === "free") {
       showToast({
         message: describeRejection(storageLimitChange),

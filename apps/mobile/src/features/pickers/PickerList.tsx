@@ -65,7 +65,7 @@ export function PickerList<Item>({
   async function createAndSelect(createRow: CreateItem): Promise<void> {
     // Clearing the query removes the Create row, so a second tap cannot create a duplicate.
     setQuery("");
-    const changes = await runAction((context) => createRow(context, name));
+    const changes = await runAction((context) => createRow(context, name), { keepsInput: true });
     if (changes?.[0]) {
       onSelect(changes[0].rowId);
     } else {

@@ -83,10 +83,12 @@ export function useQuickAdd(defaults: QuickAddFields, prefill?: QuickAddPrefill)
       return false;
     }
     isSubmittingRef.current = true;
-    const changes = await runAction((context) =>
-      itemType === "event"
-        ? createParsedEvents(context, lines, baseFields)
-        : createParsedTasks(context, lines, baseFields, prefill?.notes),
+    const changes = await runAction(
+      (context) =>
+        itemType === "event"
+          ? createParsedEvents(context, lines, baseFields)
+          : createParsedTasks(context, lines, baseFields, prefill?.notes),
+      { keepsInput: true },
     );
     isSubmittingRef.current = false;
     if (!changes) {

@@ -1,7 +1,6 @@
 import { pick } from "es-toolkit";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
-import { unfreezeRows } from "@/components/lists/list-freeze";
 import { useToast } from "@/components/toasts/use-toast";
 import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
@@ -13,6 +12,12 @@ import {
   type ReviewList,
 } from "@/domain/review/weekly-review";
 import type { Task } from "@/domain/tables/rows";
+import {
+  addUndoStep,
+  removeUndoSteps,
+  runUndoStep,
+  type UndoStep,
+} from "@/features/actions/undo-history";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useTranslate } from "@/i18n";
 import { playHaptic } from "@/platform/haptics";
@@ -40,6 +45,9 @@ export function useWeeklyReview(): WeeklyReview {
     pick(allTables, ["tasks", "events", "contexts", "contacts"]),
   );
   const [keptGroups, setKeptGroups] = useState<KeptGroup[]>([]);
+  // Keep changes only `keptGroups`, so it cannot be undone after the review has closed.
+  const keepStepsRef = useRef<UndoStep[]>([]);
+  useEffect(() => () => removeUndoSteps(keepStepsRef.current), []);
 
   function listUndecidedTasks(list: ReviewList): Task[] {
     const keptIds = new Set(
@@ -53,14 +61,19 @@ export function useWeeklyReview(): WeeklyReview {
   }
 
   function keepTasks(group: KeptGroup): void {
-    const undoKeep = (): void => {
-      unfreezeRows();
-      setKeptGroups((groups) => groups.filter((other) => other !== group));
+    const step: UndoStep = {
+      message: translate("review.results.keep", { count: group.taskIds.length }),
+      undo: async () => {
+        setKeptGroups((groups) => groups.filter((other) => other !== group));
+        return true;
+      },
     };
     addKeptGroup(group);
+    addUndoStep(step);
+    keepStepsRef.current = [...keepStepsRef.current, step];
     showToast({
-      message: translate("review.results.keep", { count: group.taskIds.length }),
-      actions: [{ label: translate("common.undo"), onPress: undoKeep, isUndo: true }],
+      message: step.message,
+      actions: [{ label: translate("common.undo"), onPress: () => runUndoStep(step) }],
     });
   }
 
