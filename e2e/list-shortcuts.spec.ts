@@ -23,10 +23,13 @@ test("E completes one task after another", async ({ page }) => {
   await expect(getTaskTitles(page)).toHaveText(["Gamma"]);
 });
 
-test("Ctrl+Z restores a deleted task", async ({ page }) => {
+test("Ctrl+Z restores one deleted task after another", async ({ page }) => {
   await page.keyboard.press("Delete");
   await expect(getTaskTitles(page)).toHaveText(["Beta", "Gamma"]);
+  await page.keyboard.press("Delete");
+  await expect(getTaskTitles(page)).toHaveText(["Gamma"]);
 
+  await page.keyboard.press("Control+z");
   await page.keyboard.press("Control+z");
 
   await expect(getTaskTitles(page)).toHaveText(TITLES);
@@ -52,6 +55,19 @@ test("Shift-click selects from the focused row", async ({ page }) => {
   await getTaskButton(page, "Gamma").click({ modifiers: ["Shift"] });
 
   await expect(page.getByText("3 selected")).toBeVisible();
+});
+
+test("X selects a task in Upcoming", async ({ page }) => {
+  await page.keyboard.press("t");
+  await page.getByRole("link", { name: /^Upcoming/ }).click();
+  await page
+    .getByTestId("upcoming-list")
+    .getByRole("button", { name: /^Alpha/ })
+    .focus();
+
+  await page.keyboard.press("x");
+
+  await expect(page.getByText("1 selected")).toBeVisible();
 });
 
 test("a hover button acts on the row under the mouse", async ({ page }) => {
