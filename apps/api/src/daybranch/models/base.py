@@ -61,7 +61,9 @@ class SoftDeletableModel(WritableModel):
     """When the server stored `deleted_at`, which an offline device can send weeks late."""
 
 
-class OwnedModel(SoftDeletableModel):
+class OwnerScopedModel(SyncedModel):
+    """A row that the user in `owner_id` sees, and that counts toward that user's limits."""
+
     __abstract__ = True
 
     owner_id: Mapped[UUID] = build_reference_column("users", on_delete="CASCADE")
@@ -73,6 +75,10 @@ class OwnedModel(SoftDeletableModel):
     @classmethod
     def build_usage_filter(cls, user_id: ViewerId) -> ColumnElement[bool]:
         return cls.owner_id == user_id
+
+
+class OwnedModel(OwnerScopedModel, SoftDeletableModel):
+    __abstract__ = True
 
 
 class NotesModel(OwnedModel):
