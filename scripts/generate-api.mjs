@@ -23,9 +23,10 @@ function readGeneratedFiles() {
 const previousContent = readGeneratedFiles();
 execFileSync(requirePythonPath(), ["-m", "daybranch.openapi"], { cwd: API_DIRECTORY });
 const types = await openapiTS(SCHEMA_URL, { defaultNonNullable: false });
-const { schemas } = JSON.parse(readFileSync(SCHEMA_URL, "utf8")).components;
+const document = JSON.parse(readFileSync(SCHEMA_URL, "utf8"));
+const { schemas } = document.components;
 writeFileSync(TYPES_URL, COMMENT_HEADER + astToString(types));
-writeFileSync(LIMITS_URL, renderFieldLimits(schemas));
+writeFileSync(LIMITS_URL, renderFieldLimits(schemas, document["x-constants"]));
 writeFileSync(DEFAULTS_URL, renderRowDefaults(schemas));
 
 if (process.argv.includes("--check") && readGeneratedFiles() !== previousContent) {

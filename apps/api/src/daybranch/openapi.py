@@ -2,6 +2,7 @@
 
 import json
 from collections.abc import Iterable
+from datetime import timedelta
 from pathlib import Path
 from typing import Any
 
@@ -9,15 +10,18 @@ from pydantic_core import to_jsonable_python
 from sqlalchemy.sql.elements import KeyedColumnElement
 
 from daybranch.changes.tables import SYNCED_TABLES
+from daybranch.diary.timer import MAX_UNCONFIRMED_DURATION
 from daybranch.main import create_base_app
 
 OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
+APP_CONSTANTS = {"MAX_UNCONFIRMED_MINUTES": MAX_UNCONFIRMED_DURATION // timedelta(minutes=1)}
+"""The limits that the app applies too, but that belong to no field of a schema."""
 
 
 def render_openapi_document() -> str:
     document = create_base_app().openapi()
     _add_row_defaults(document["components"]["schemas"])
-    return json.dumps(document, indent=2) + "\n"
+    return json.dumps(document | {"x-constants": APP_CONSTANTS}, indent=2) + "\n"
 
 
 def _add_row_defaults(schemas: dict[str, Any]) -> None:

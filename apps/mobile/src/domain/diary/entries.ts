@@ -1,6 +1,7 @@
 import { compact, maxBy } from "es-toolkit";
 import { weakMapMemoize } from "reselect";
 
+import { SERVER_CONSTANTS } from "@/api/field-limits.generated";
 import { createPeriodIndex } from "@/domain/tables/period-index";
 import type { DiaryEntry, RowMap, Task } from "@/domain/tables/rows";
 import {
@@ -8,16 +9,12 @@ import {
   floorToMinute,
   formatInstant,
   getDayRange,
-  MINUTES_PER_HOUR,
   MS_PER_MINUTE,
   serializeTimeRange,
   type TimeRange,
 } from "@/lib/time";
 
 export type EntryTimes = Pick<DiaryEntry, "start" | "end">;
-
-/** A longer entry is probably a forgotten timer or a wrong date. The server has the same limit. */
-const MAX_PLAUSIBLE_MINUTES = 12 * MINUTES_PER_HOUR;
 
 /** Returns the start and the end as they are shown, without seconds. */
 export function getEntryRange({ start, end }: EntryTimes): TimeRange {
@@ -29,8 +26,9 @@ export function getEntryMinutes(times: EntryTimes): number {
   return (endMs - startMs) / MS_PER_MINUTE;
 }
 
+/** Such an entry is probably a forgotten timer or a wrong date. */
 export function isImplausiblyLong(times: EntryTimes): boolean {
-  return getEntryMinutes(times) > MAX_PLAUSIBLE_MINUTES;
+  return getEntryMinutes(times) > SERVER_CONSTANTS.MAX_UNCONFIRMED_MINUTES;
 }
 
 const listEntriesInPeriod = createPeriodIndex<DiaryEntry>((entry) => entry);
