@@ -191,6 +191,17 @@ test("opens the copy that Duplicate makes for the chosen date", async () => {
   expect(await screen.findByText("Due Wed 13 Jan")).toBeOnTheScreen();
 });
 
+test("the limit sheet of a refused Duplicate mentions no typed text", async () => {
+  const tasks = [buildTask({ id: "draft" })];
+  const { user } = await renderApp({ route: "/task/draft", tasks, user: { openTaskLimit: 1 } });
+
+  await user.press(screen.getByLabelText("More actions"));
+  await user.press(screen.getByText("Duplicate"));
+
+  expect(await screen.findByText("You have 1 open task")).toBeOnTheScreen();
+  expect(screen.queryByText(/We kept what you typed/)).not.toBeOnTheScreen();
+});
+
 describe("undoing Duplicate", () => {
   async function renderCopy() {
     const app = await renderDetail();
