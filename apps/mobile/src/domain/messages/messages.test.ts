@@ -1,7 +1,13 @@
 import type { Message } from "@/domain/tables/rows";
 import { buildMessage, buildTables, buildUser } from "@/test/builders";
+import { buildOutline } from "@/test/task-outline";
 
-import { getMessageType, groupMessagesByDay, isNotificationEnabled } from "./messages";
+import {
+  getMessageType,
+  groupMessagesByDay,
+  isChecklistProgress,
+  isNotificationEnabled,
+} from "./messages";
 
 test("groups messages by the day in the reader's time zone, newest first", () => {
   const [evening, afterMidnight, morning] = [
@@ -35,3 +41,22 @@ test.each([
   expect(isNotificationEnabled(message, buildUser())).toBe(true);
   expect(isNotificationEnabled(message, buildUser({ [setting]: false }))).toBe(false);
 });
+
+test.each([
+  ["the same assignee", "alex", true],
+  ["no assignee", null, false],
+])(
+  "decides whether a done subtask is checklist progress when its parent has %s",
+  (_, assigneeId, expected) => {
+    const { tasks } = buildTables({
+      tasks: buildOutline(["Groceries", "  Milk"], {
+        Groceries: { assigneeId },
+        Milk: { assigneeId: "alex" },
+      }),
+    });
+
+    expect(isChecklistProgress(buildMessage({ kind: "task_done", refId: "Milk" }), tasks)).toBe(
+      expected,
+    );
+  },
+);

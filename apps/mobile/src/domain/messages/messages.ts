@@ -3,7 +3,7 @@ import { weakMapMemoize } from "reselect";
 
 import { type ActionContext, type RowChange, updateRow } from "@/domain/changes/changes";
 import { createRowSubset } from "@/domain/tables/row-index";
-import type { Message, RowMap, User } from "@/domain/tables/rows";
+import type { Message, RowMap, Task, User } from "@/domain/tables/rows";
 import { type CalendarDate, formatInstant, getDateInZone, getDayRange } from "@/lib/time";
 
 /** A message's kind, or its topic where the kind is "other". */
@@ -53,6 +53,13 @@ export function getMessageTarget(message: Message): MessageTraits["target"] {
 export function isNotificationEnabled(message: Message, user: User): boolean {
   const { setting } = TRAITS_BY_TYPE[getMessageType(message)];
   return setting === null || user[setting];
+}
+
+/** Whether `message` reports a done subtask whose parent has the same assignee, as in a checklist. */
+export function isChecklistProgress({ kind, refId }: Message, tasks: RowMap<Task>): boolean {
+  const task = kind === "task_done" ? tasks.get(refId ?? "") : undefined;
+  const parent = tasks.get(task?.parentId ?? "");
+  return Boolean(task?.assigneeId) && parent?.assigneeId === task?.assigneeId;
 }
 
 const getUnreadSubset = createRowSubset<Message>((message) => !message.read);

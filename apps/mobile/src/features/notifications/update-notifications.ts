@@ -4,7 +4,7 @@ import type { Account } from "@/data/account/account";
 import { device } from "@/data/account/device";
 import { claimNewMessages, initializeSeenMessages } from "@/data/account/seen-messages";
 import type { ActionContext } from "@/domain/changes/changes";
-import { isNotificationEnabled } from "@/domain/messages/messages";
+import { isChecklistProgress, isNotificationEnabled } from "@/domain/messages/messages";
 import {
   findPendingRow,
   type ReminderContext,
@@ -51,7 +51,10 @@ export async function updateNotifications(account: Account, push: PushService): 
   const context = getReminderContext(account);
   const translate = createTranslator(context.user.locale);
   for (const message of newMessages) {
-    if (isNotificationEnabled(message, context.user)) {
+    if (
+      isNotificationEnabled(message, context.user) &&
+      !isChecklistProgress(message, context.tables.tasks)
+    ) {
       await push.showNotification(buildMessageNotification(message, translate));
     }
   }
