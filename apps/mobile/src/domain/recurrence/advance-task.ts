@@ -1,11 +1,11 @@
 import type { ActionContext, Fields } from "@/domain/changes/changes";
 import type { Task } from "@/domain/tables/rows";
-import { getDateInZone, getUtcMidnightMs } from "@/lib/time";
+import { addDays, type CalendarDate, getDateInZone, getUtcMidnightMs } from "@/lib/time";
 
 import { replaceRuleEnd } from "./repeat-options";
 import { parseRule } from "./rule";
 import { countOccurrencesBefore } from "./series";
-import { addCompletedOccurrence } from "./task-history";
+import { addCompletedOccurrence, addSkippedOccurrences } from "./task-history";
 import { findNextOccurrence } from "./task-occurrences";
 
 /**
@@ -17,13 +17,40 @@ export function advanceRepeatingTask(
   task: Task,
   { user, nowMs }: ActionContext,
 ): Fields<"tasks"> | null {
-  const rule = task.recurrenceRule;
-  if (!rule) {
+  if (!task.recurrenceRule) {
     return null;
   }
   const today = getDateInZone(nowMs, user.timeZone);
-  const next = findNextOccurrence(task, today, user.timeZone);
-  if (!next) {
+  const fields = getNextOccurrenceFields(task, today, user.timeZone);
+  return (
+    fields && { ...fields, recentOccurrences: addCompletedOccurrence(task, today, user.timeZone) }
+  );
+}
+
+/**
+ * Like `advanceRepeatingTask`, but the occurrence counts as missed, and an overdue task stops at
+ * today's occurrence if its series has one.
+ */
+export function skipRepeatingTask(
+  task: Task,
+  { user, nowMs }: Pick<ActionContext, "user" | "nowMs">,
+): Fields<"tasks"> | null {
+  const today = getDateInZone(nowMs, user.timeZone);
+  const lastDate = task.repeatFrom === "completion" ? today : addDays(today, -1);
+  const fields = getNextOccurrenceFields(task, lastDate, user.timeZone);
+  return (
+    fields && { ...fields, recentOccurrences: addSkippedOccurrences(task, lastDate, user.timeZone) }
+  );
+}
+
+function getNextOccurrenceFields(
+  task: Task,
+  lastDate: CalendarDate,
+  userTimeZone: string,
+): Fields<"tasks"> | null {
+  const rule = task.recurrenceRule;
+  const next = findNextOccurrence(task, lastDate, userTimeZone);
+  if (!rule || !next) {
     return null;
   }
 
@@ -33,7 +60,6 @@ export function advanceRepeatingTask(
     ...(deferUntilDate !== task.deferUntilDate && { deferUntilDate }),
     ...(reminderAt !== task.reminderAt && { reminderAt }),
     repeatAnchor: null,
-    recentOccurrences: addCompletedOccurrence(task, today, user.timeZone),
     percentDone: 0,
   };
   const count = parseRule(rule)?.count;

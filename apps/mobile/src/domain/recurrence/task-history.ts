@@ -52,6 +52,19 @@ export function addCompletedOccurrence(
   return listOccurrencesAfterCompletion(task, today, userTimeZone).slice(-MAX_RECENT_OCCURRENCES);
 }
 
+/** Returns the `recentOccurrences` that `task` has once it is skipped up to `lastDate`. */
+export function addSkippedOccurrences(
+  task: Task,
+  lastDate: CalendarDate,
+  userTimeZone: string,
+): PastOccurrence[] {
+  const skipped = listPendingDates(task, lastDate, userTimeZone).map((date) => ({
+    date,
+    isDone: false,
+  }));
+  return task.recentOccurrences.concat(skipped).slice(-MAX_RECENT_OCCURRENCES);
+}
+
 /** Returns the last occurrences of the open `task` that were done or missed, oldest first. */
 export function listRecentOccurrences(
   task: Task,

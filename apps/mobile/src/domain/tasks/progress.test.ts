@@ -1,10 +1,16 @@
 import type { Action } from "@/domain/changes/changes";
 import type { Task } from "@/domain/tables/rows";
 import { formatInstant } from "@/lib/time";
-import { applyAction, buildActionContext, USER_ID } from "@/test/builders";
+import { applyAction, buildActionContext, TODAY, USER_ID } from "@/test/builders";
 import { buildOutline } from "@/test/task-outline";
 
-import { completeTasks, listRemainingSubtasks, reopenTasks, setPercentDone } from "./progress";
+import {
+  completeTasks,
+  listRemainingSubtasks,
+  reopenTasks,
+  setPercentDone,
+  skipOccurrence,
+} from "./progress";
 
 const DONE = { status: "done", percentDone: 100, completedAt: "2027-01-11T09:00:00.000Z" } as const;
 const DAILY = { recurrenceRule: "FREQ=DAILY", timeZone: "UTC", dueDate: "2030-01-15" };
@@ -13,6 +19,40 @@ const ASSIGNED_TO_USER = { ownerId: "teammate", assigneeId: USER_ID };
 function getTablesAfter(tasks: Task[], action: Action) {
   return applyAction(buildActionContext({ tasks }), action).tables;
 }
+
+describe("skipOccurrence", () => {
+  function getTablesAfterSkip(fields: Partial<Task>) {
+    const tasks = buildOutline(["A", "  A1"], { A: { ...DAILY, ...fields }, A1: DONE });
+    return getTablesAfter(tasks, (context) => skipOccurrence(context, "A"));
+  }
+
+  test("moves the task on and records the occurrence as missed", () => {
+    expect(getTablesAfterSkip({ dueDate: TODAY }).tasks.get("A")).toMatchObject({
+      dueDate: "2027-01-13",
+      recentOccurrences: [{ date: TODAY, isDone: false }],
+    });
+  });
+
+  test("stops at today's occurrence when the task is overdue", () => {
+    expect(getTablesAfterSkip({ dueDate: "2027-01-09" }).tasks.get("A")?.dueDate).toBe(TODAY);
+  });
+
+  test("counts from today when the task counts from completion", () => {
+    const fields = { dueDate: "2027-01-09", repeatFrom: "completion" } as const;
+
+    expect(getTablesAfterSkip(fields).tasks.get("A")?.dueDate).toBe("2027-01-13");
+  });
+
+  test("resets the subtasks", () => {
+    expect(getTablesAfterSkip({}).tasks.get("A1")?.status).toBe("open");
+  });
+
+  test("changes nothing on the last occurrence", () => {
+    const tasks = buildOutline(["A"], { A: { ...DAILY, recurrenceRule: "FREQ=DAILY;COUNT=1" } });
+
+    expect(skipOccurrence(buildActionContext({ tasks }), "A")).toEqual([]);
+  });
+});
 
 describe("completeTasks", () => {
   test("marks the task done at 100% and logs it", () => {

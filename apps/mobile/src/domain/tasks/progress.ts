@@ -2,12 +2,12 @@ import { uniq } from "es-toolkit";
 
 import { type ActionContext, type RowChange, updateRow } from "@/domain/changes/changes";
 import { logCompletion, logProgress } from "@/domain/diary/automatic-entries";
-import { advanceRepeatingTask } from "@/domain/recurrence/advance-task";
+import { advanceRepeatingTask, skipRepeatingTask } from "@/domain/recurrence/advance-task";
 import type { Task } from "@/domain/tables/rows";
 import { listSubtrees } from "@/domain/tree/tree";
 import { formatInstant } from "@/lib/time";
 
-import { canReportProgress } from "./permissions";
+import { canReportProgress, isTaskOwner } from "./permissions";
 import { findActiveTask, getTaskTree } from "./task-tree";
 
 /**
@@ -41,7 +41,7 @@ export function completeTasks(
   });
   const advancedIds = advanceChanges.map((change) => change.rowId);
   for (const task of listSubtrees(getTaskTree(context.tables.tasks), advancedIds)) {
-    if (task.status === "done" || task.percentDone > 0) {
+    if (hasProgress(task)) {
       changesByTaskId.set(task.id, resetProgress(task));
     } else {
       changesByTaskId.delete(task.id);
@@ -53,6 +53,31 @@ export function completeTasks(
     ...changesByTaskId.values(),
     ...logCompletion(context, getTaskTree(context.tables.tasks), completedTasks),
   ];
+}
+
+/** Whether `task` is an open repeating task of the user that has a further occurrence. */
+export function canSkipOccurrence(
+  context: Pick<ActionContext, "user" | "nowMs">,
+  task: Task,
+): boolean {
+  return (
+    task.status !== "done" &&
+    isTaskOwner(task, context.user.id) &&
+    skipRepeatingTask(task, context) !== null
+  );
+}
+
+/** Moves a repeating task to its next occurrence and resets its subtasks, with no diary entry. */
+export function skipOccurrence(context: ActionContext, taskId: string): RowChange[] {
+  const [task] = listOpenTasks(context, [taskId]);
+  const fields = task && skipRepeatingTask(task, context);
+  if (!fields) {
+    return [];
+  }
+  const startedSubtasks = listSubtrees(getTaskTree(context.tables.tasks), [taskId]).filter(
+    (subtask) => subtask !== task && hasProgress(subtask),
+  );
+  return [updateRow("tasks", taskId, fields), ...startedSubtasks.map(resetProgress)];
 }
 
 /** Returns the subtasks that would stay open under a done task if `taskIds` were completed. */
@@ -84,6 +109,10 @@ export function setPercentDone(
     return [];
   }
   return [updateRow("tasks", taskId, { percentDone }), ...logProgress(context, task, percentDone)];
+}
+
+function hasProgress(task: Task): boolean {
+  return task.status === "done" || task.percentDone > 0;
 }
 
 function resetProgress(task: Task): RowChange {

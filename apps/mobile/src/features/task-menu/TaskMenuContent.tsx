@@ -9,6 +9,7 @@ import { findMainBlock } from "@/domain/schedule/items";
 import type { Task } from "@/domain/tables/rows";
 import { getTaskRelations } from "@/domain/task-detail/relations";
 import { isTaskOwner } from "@/domain/tasks/permissions";
+import { canSkipOccurrence } from "@/domain/tasks/progress";
 import { useDayMoves } from "@/features/planning/use-day-moves";
 import { usePlanningInput } from "@/features/planning/use-planning-input";
 import { useLogItems } from "@/features/schedule/use-log-items";
@@ -41,7 +42,7 @@ export function TaskMenuContent({
   const { toggleTimer } = useTaskCommands();
   const { removeItem } = useScheduleActions();
   const logItems = useLogItems();
-  const { deleteTasks } = useTaskActions();
+  const { deleteTasks, skipOccurrence } = useTaskActions();
   const input = usePlanningInput();
   const { tables, user } = input;
   const { parentTitle, teammateName } = useTableSelector((allTables) =>
@@ -77,6 +78,13 @@ export function TaskMenuContent({
         />
       )}
       {retryItem && <MenuRow {...retryItem} />}
+      {canSkipOccurrence(input, task) && (
+        <MenuRow
+          icon="play-skip-forward-outline"
+          label={translate("tasks.skip")}
+          onPress={() => skipOccurrence(task.id)}
+        />
+      )}
       {isOpen && (
         <MenuRow
           icon={isRunning ? "stop-outline" : "play-outline"}

@@ -35,6 +35,16 @@ test("the menu logs a slipped block that was worked without the timer", async ()
   ]);
 });
 
+test("the menu skips an occurrence of a repeating task", async () => {
+  const tasks = [{ ...task, recurrenceRule: "FREQ=DAILY" }];
+  const { pressButton } = await renderApp({ tasks });
+
+  rightClickTask();
+  await pressButton("Skip this time");
+
+  expect(screen.getByText("Skipped · Next: tomorrow")).toBeOnTheScreen();
+});
+
 test("a swipe to the left on Working Day moves a task to tomorrow", async () => {
   const { server } = await renderApp({ tasks: [task] });
 

@@ -27,6 +27,7 @@ type TaskActions = {
   /** Prompts first if there are open subtasks. */
   completeTasks: (taskIds: readonly string[]) => Promise<boolean>;
   reopenTasks: (taskIds: readonly string[]) => Promise<boolean>;
+  skipOccurrence: (taskId: string) => Promise<boolean>;
   toggleTask: (task: Task) => Promise<boolean>;
   /** Prompts first if a done task has open subtasks, which a list of done tasks hides. */
   deleteTasks: (taskIds: readonly string[]) => Promise<boolean>;
@@ -114,6 +115,14 @@ export function useTaskActions(): TaskActions {
     return savedChanges !== null;
   }
 
+  async function skipOccurrence(taskId: string): Promise<boolean> {
+    const savedChanges = await runAction((context) => progress.skipOccurrence(context, taskId), {
+      undoMessage: () =>
+        compact([translate("tasks.toast.skipped"), describeNextOccurrence(taskId)]).join(" · "),
+    });
+    return savedChanges !== null;
+  }
+
   async function confirmDeletion(taskIds: readonly string[]): Promise<boolean> {
     const subtasks = trash.listOpenSubtasksOfDoneTasks(
       store.getActionContext().tables.tasks,
@@ -181,7 +190,7 @@ export function useTaskActions(): TaskActions {
     return (await runAction(() => completion.inverseChanges, { undoMessage })) !== null;
   }
 
-  return { completeTasks, reopenTasks, toggleTask, deleteTasks, setPercentDone };
+  return { completeTasks, reopenTasks, skipOccurrence, toggleTask, deleteTasks, setPercentDone };
 }
 
 function listDoneTaskIds(changes: RowChange[]): string[] {

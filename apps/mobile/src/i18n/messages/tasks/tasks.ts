@@ -3,6 +3,7 @@ import { defineMessages } from "@/i18n/messages/define-messages";
 export const tasks = defineMessages({
   en: {
     complete: "Complete",
+    skip: "Skip this time",
     reopen: "Reopen",
     completeTask: "Complete %{title}",
     reopenTask: "Reopen %{title}",
@@ -39,6 +40,7 @@ export const tasks = defineMessages({
     toast: {
       completed: { one: "Done", other: "%{count} done" },
       logged: "%{duration} logged",
+      skipped: "Skipped",
       nextOccurrence: "Next: %{date}",
       subtasksChanged: {
         one: "Also changed on 1 subtask",
@@ -55,6 +57,7 @@ export const tasks = defineMessages({
   },
   de: {
     complete: "Erledigen",
+    skip: "Diesmal auslassen",
     reopen: "Öffnen",
     completeTask: "%{title} erledigen",
     reopenTask: "%{title} wieder öffnen",
@@ -94,6 +97,7 @@ export const tasks = defineMessages({
     toast: {
       completed: { one: "Erledigt", other: "%{count} erledigt" },
       logged: "%{duration} erfasst",
+      skipped: "Ausgelassen",
       nextOccurrence: "Nächstes Mal: %{date}",
       subtasksChanged: {
         one: "Auch bei 1 Unteraufgabe geändert",
@@ -113,6 +117,7 @@ export const tasks = defineMessages({
   },
   es: {
     complete: "Completar",
+    skip: "Omitir esta vez",
     reopen: "Reabrir",
     completeTask: "Completar %{title}",
     reopenTask: "Reabrir %{title}",
@@ -149,6 +154,7 @@ export const tasks = defineMessages({
     toast: {
       completed: { one: "Hecha", other: "%{count} hechas" },
       logged: "%{duration} en el diario",
+      skipped: "Omitida",
       nextOccurrence: "Próxima: %{date}",
       subtasksChanged: {
         one: "Cambiado también en 1 subtarea",
