@@ -24,6 +24,20 @@ test("sends an unchanged contact together with its changed role", () => {
   expect(listSentFields(task, edit)).toEqual([edit]);
 });
 
+test("moves a reminder on the due date to the new due date", () => {
+  const task = buildTask({ dueDate: "2027-01-13", reminderAt: "2027-01-13T07:45:00.000Z" });
+
+  expect(listSentFields(task, { dueDate: "2027-01-14" })).toMatchObject([
+    { reminderAt: "2027-01-14T07:45:00.000Z" },
+  ]);
+});
+
+test("keeps a reminder on another day than the due date", () => {
+  const task = buildTask({ dueDate: "2027-01-15", reminderAt: "2027-01-13T07:45:00.000Z" });
+
+  expect(listSentFields(task, { dueDate: "2027-01-22" })).toEqual([{ dueDate: "2027-01-22" }]);
+});
+
 test("does not edit a task that another user owns", () => {
   expect(listSentFields(buildTask({ ownerId: "user-2" }), { priority: 1 })).toEqual([]);
 });

@@ -4,7 +4,7 @@ import { type ActionContext, type RowChange, updateRow } from "@/domain/changes/
 import { getFirstOccurrenceDate } from "@/domain/recurrence/repeat-choices";
 import { getTaskOccurrenceDate } from "@/domain/recurrence/task-dates";
 import type { Tables, Task } from "@/domain/tables/rows";
-import { getDateInZone } from "@/lib/time";
+import { formatInstant, getDateInZone, moveInstantToDate } from "@/lib/time";
 
 import { listFollowers } from "./inheritance";
 import { isTaskOwner } from "./permissions";
@@ -61,7 +61,21 @@ export function editTask(
   if (Object.keys(changedFields).length === 0) {
     return [];
   }
-  return [updateRow("tasks", taskId, changedFields), ...editFollowers(tables, task, changedFields)];
+  const fields = { ...moveReminder(task, changedFields, user.timeZone), ...changedFields };
+  return [updateRow("tasks", taskId, fields), ...editFollowers(tables, task, fields)];
+}
+
+/** Moves a reminder that is set on the due date of `task` to the new `dueDate`. */
+function moveReminder(task: Task, { dueDate }: TaskEdit, timeZone: string): TaskEdit {
+  if (!dueDate || task.reminderAt === null) {
+    return {};
+  }
+  const reminderMs = Date.parse(task.reminderAt);
+  if (getDateInZone(reminderMs, timeZone) !== task.dueDate) {
+    return {};
+  }
+  const reminderAt = formatInstant(moveInstantToDate(reminderMs, dueDate, timeZone));
+  return { reminderAt, reminderMinutesBefore: null };
 }
 
 /** Gives the new context or contact of `task` to the descendants that shared its old one. */
