@@ -27,6 +27,7 @@ import type { TimeRange } from "@/lib/time";
 
 import { TaskProgress } from "./TaskProgress";
 import { useEditTask } from "./use-edit-task";
+import { useSetDueDate } from "./use-set-due-date";
 import type { TaskAttribute } from "./use-task-chips";
 
 type TaskAttributeSheetsProps = Pick<SheetGroup<TaskAttribute>, "getSheetProps"> & {
@@ -42,6 +43,7 @@ export function TaskAttributeSheets({
   const translate = useTranslate();
   const runAction = useRunAction();
   const editTask = useEditTask(task.id);
+  const setDueDate = useSetDueDate(task);
   const { setTaskRange } = useScheduleActions();
   const today = useToday();
   const user = useCurrentUser();
@@ -61,7 +63,7 @@ export function TaskAttributeSheets({
         title={translate("pickers.dueDate.title")}
         selectedDate={task.dueDate}
         today={today}
-        onSelect={(dueDate) => editTask({ dueDate })}
+        onSelect={setDueDate}
         onClear={() => editTask({ dueDate: null })}
       />
       <PriorityPickerSheet

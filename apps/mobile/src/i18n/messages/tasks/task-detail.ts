@@ -18,6 +18,13 @@ export const taskDetail = defineMessages({
     logged: "%{duration} logged",
     share: "Share as text",
     copied: "Task copied as text",
+    subtaskDates: {
+      title: "Move the subtasks too?",
+      message: {
+        one: "1 open subtask has a date. It can move by the same number of days.",
+        other: "%{count} open subtasks have dates. They can move by the same number of days.",
+      },
+    },
     duplicate: {
       action: "Duplicate",
       dateTitle: "When is the copy due?",
@@ -70,6 +77,14 @@ export const taskDetail = defineMessages({
     logged: "%{duration} erfasst",
     share: "Als Text teilen",
     copied: "Aufgabe als Text kopiert",
+    subtaskDates: {
+      title: "Auch die Unteraufgaben verschieben?",
+      message: {
+        one: "1 offene Unteraufgabe hat ein Datum. Sie lässt sich um ebenso viele Tage verschieben.",
+        other:
+          "%{count} offene Unteraufgaben haben ein Datum. Sie lassen sich um ebenso viele Tage verschieben.",
+      },
+    },
     duplicate: {
       action: "Duplizieren",
       dateTitle: "Wann ist die Kopie fällig?",
@@ -122,6 +137,13 @@ export const taskDetail = defineMessages({
     logged: "registrado: %{duration}",
     share: "Compartir como texto",
     copied: "Tarea copiada como texto",
+    subtaskDates: {
+      title: "¿Mover también las subtareas?",
+      message: {
+        one: "1 subtarea abierta tiene fecha. Puede moverse el mismo número de días.",
+        other: "%{count} subtareas abiertas tienen fecha. Pueden moverse el mismo número de días.",
+      },
+    },
     duplicate: {
       action: "Duplicar",
       dateTitle: "¿Cuándo vence la copia?",
