@@ -35,11 +35,22 @@ export async function createSampleData(user: ApiUser) {
   const [assignedTaskId] = await teammate.pushRows("tasks", [
     { title: "Approve the photos", assigneeId: user.id },
   ]);
+  const [deliveredTaskId] = await user.pushRows("tasks", [
+    { title: "Draw the logo", assigneeId: teammate.id, status: "done", completedAt: range.end },
+  ]);
   const [eventId] = await user.pushRows("events", [{ ...range, title: "Kick-off", contactId }]);
   const [entryId] = await user.pushRows("diaryEntries", [
     { ...range, taskId, note: "Read the brief", rating: 3 },
     { ...range, note: "Mail", rating: 1 },
     { ...range, taskId, source: "auto_complete", isEstimated: true },
   ]);
-  return { taskId, assignedTaskId, contextId: contextIds[0], contactId, eventId, entryId };
+  return {
+    taskId,
+    assignedTaskId,
+    deliveredTaskId,
+    contextId: contextIds[0],
+    contactId,
+    eventId,
+    entryId,
+  };
 }
