@@ -80,9 +80,9 @@ test("omits the year of today from a range within one month", () => {
 });
 
 test.each([
-  [0, "0 min"],
-  [59.6, "1 h"],
-  [255, "4 h 15 min"],
+  [0, "0\u00a0min"],
+  [59.6, "1\u00a0h"],
+  [255, "4\u00a0h\u00a015\u00a0min"],
 ])("formats %d minutes as %s", (minutes, expected) => {
   expect(buildFormatters().formatDuration(minutes)).toBe(expected);
 });
@@ -102,4 +102,11 @@ test.each([
   expect(buildFormatters({ locale: "en-US" }).formatDateRange("2027-01-11", endDate)).toBe(
     expected,
   );
+});
+
+test.each([
+  ["en", "60%"],
+  ["de", "60\u00a0%"],
+])("formats a percentage in %s as %s", (locale, expected) => {
+  expect(buildFormatters({ locale }).formatPercent(60)).toBe(expected);
 });

@@ -4,6 +4,7 @@ import "dayjs/locale/es";
 import utc from "dayjs/plugin/utc";
 import { memoize, once, round, upperFirst } from "es-toolkit";
 
+import { preventLineBreaks } from "@/lib/text";
 import {
   addDays,
   type CalendarDate,
@@ -66,6 +67,8 @@ export type Formatters = {
   /** "1.2 MB", in powers of 1024 */
   formatBytes: (byteCount: number) => string;
   formatNumber: (value: number) => string;
+  /** "60%", or "60 %" in German and Spanish */
+  formatPercent: (percent: number) => string;
 };
 
 type PatternName = keyof typeof formats.en.patterns;
@@ -189,7 +192,7 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
     const exponent = Math.floor(Math.log2(Math.max(byteCount, 1)) / 10);
     const unitIndex = Math.min(exponent, BYTE_UNITS.length - 1);
     const amount = round(byteCount / 1024 ** unitIndex, 1);
-    return `${getNumberFormat().format(amount)}\u00a0${BYTE_UNITS[unitIndex]}`;
+    return preventLineBreaks(`${getNumberFormat().format(amount)} ${BYTE_UNITS[unitIndex]}`);
   }
 
   return {
@@ -213,9 +216,10 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
       getDateFormatter("shortWeekday")(addDays(REFERENCE_SUNDAY, weekday)),
     formatDuration,
     formatLoggedDuration: (minutes, isEstimated) =>
-      isEstimated ? `≈ ${formatDuration(minutes)}` : formatDuration(minutes),
+      isEstimated ? preventLineBreaks(`≈ ${formatDuration(minutes)}`) : formatDuration(minutes),
     formatBytes,
     formatNumber: (value) => getNumberFormat().format(value),
+    formatPercent: (percent) => translate("formats.percent", { percent }),
   };
 }
 
@@ -225,9 +229,9 @@ function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(roundedMinutes / MINUTES_PER_HOUR);
   const minutes = roundedMinutes % MINUTES_PER_HOUR;
   if (hours === 0) {
-    return `${minutes} min`;
+    return preventLineBreaks(`${minutes} min`);
   }
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  return preventLineBreaks(minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`);
 }
 
 function isSameYear(firstDate: CalendarDate, secondDate: CalendarDate): boolean {

@@ -36,3 +36,8 @@ export function createNameMatcher(query: string): (name: string) => boolean {
   }
   return (name) => includesEveryWord(foldText(name), words);
 }
+
+/** Returns `text` with no-break spaces, so that it wraps to the next line as a whole. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(" ", "\u00a0");
+}

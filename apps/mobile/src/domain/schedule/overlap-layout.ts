@@ -1,3 +1,5 @@
+import { windowed } from "es-toolkit";
+
 type Interval = { start: number; end: number };
 
 type LaneAssignment<Value> = {
@@ -7,6 +9,8 @@ type LaneAssignment<Value> = {
   laneSpan: number;
   /** The number of lanes in the value's group of transitively overlapping values. */
   laneCount: number;
+  /** The smallest distance between two starts in the group. It is infinite for a single value. */
+  minStartGap: number;
 };
 
 type Entry<Value> = Interval & { value: Value };
@@ -35,6 +39,9 @@ function assignGroupLanes<Value>(group: Entry<Value>[]): LaneAssignment<Value>[]
     return { ...entry, laneIndex };
   });
 
+  const starts = group.map(({ start }) => start);
+  const minStartGap = Math.min(...windowed(starts, 2).map(([first = 0, next = 0]) => next - first));
+
   return assignedEntries.map(({ value, start, end, laneIndex }) => {
     let laneSpan = 1;
     while (
@@ -42,7 +49,7 @@ function assignGroupLanes<Value>(group: Entry<Value>[]): LaneAssignment<Value>[]
     ) {
       laneSpan += 1;
     }
-    return { value, laneIndex, laneSpan, laneCount: lanes.length };
+    return { value, laneIndex, laneSpan, laneCount: lanes.length, minStartGap };
   });
 }
 

@@ -171,12 +171,12 @@ function describeDeferral({
   return { icon: "hourglass-outline", text: translate("tasks.metadata.deferred", { date }) };
 }
 
-function describeProgress({ task, translate }: MetadataInput): MetadataItem | null {
+function describeProgress({ task, translate, formatters }: MetadataInput): MetadataItem | null {
   if (task.percentDone === 0 || task.status === "done") {
     return null;
   }
   const label = translate("tasks.metadata.percentDone", { percent: task.percentDone });
-  return { icon: "pie-chart-outline", text: `${task.percentDone}%`, label };
+  return { icon: "pie-chart-outline", text: formatters.formatPercent(task.percentDone), label };
 }
 
 /** Omits the context that the task shares with a visible parent. */

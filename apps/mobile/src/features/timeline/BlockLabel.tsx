@@ -21,10 +21,8 @@ type BlockLabelProps = {
   fontScale: number;
 };
 
-/** Below this width an ellipsis would leave one letter of a word. */
-const MIN_ELLIPSIS_WIDTH = 44;
-/** Below this width a line fits three letters, and further lines of fragments would say nothing. */
-const MIN_MULTILINE_WIDTH = 30;
+/** Below this width an ellipsis would leave one letter of a word, so one line is clipped instead. */
+const MIN_ELLIPSIS_WIDTH = 34;
 /** Below this width not even one letter fits. */
 const MIN_TITLE_WIDTH = 12;
 /** The margins, the top padding and the resize grip. */
@@ -87,7 +85,8 @@ function TitleAndDetail({
 /** Renders each line separately, so that a long word is truncated instead of wrapped. */
 function NarrowTitle({ title, appearance, width, height, fontScale }: BlockLabelProps): ReactNode {
   const lineHeight = typography.micro.lineHeight * fontScale;
-  const lineCount = width < MIN_MULTILINE_WIDTH ? 1 : Math.max(1, countLines(height, lineHeight));
+  const hasEllipsis = width >= MIN_ELLIPSIS_WIDTH * fontScale;
+  const lineCount = hasEllipsis ? Math.max(1, countLines(height, lineHeight)) : 1;
   const lines = wrapWords(title, (width - BLOCK_PADDING) / (LETTER_WIDTH * fontScale));
 
   return lines.slice(0, lineCount).map((line, index) => (
@@ -96,7 +95,7 @@ function NarrowTitle({ title, appearance, width, height, fontScale }: BlockLabel
       color={appearance.textColor}
       height={lineHeight}
       fontScale={fontScale}
-      numberOfLines={width < MIN_ELLIPSIS_WIDTH ? undefined : 1}
+      numberOfLines={hasEllipsis ? 1 : undefined}
       style={getTitleStyle(appearance)}
     >
       {line}

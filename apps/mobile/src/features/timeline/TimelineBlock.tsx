@@ -53,7 +53,7 @@ const MIN_STICKY_HEIGHT = MAX_HOURS_ABOVE_CURRENT_TIME * sizes.hour;
 
 /** Compared by value, because an edit to one block rebuilds the layout of all. */
 export const TimelineBlock = memo(function TimelineBlock({
-  layout: { block, date, x, y, width, height, isResizable, hasSpaceForControls },
+  layout: { block, date, x, y, width, height, isStacked, isResizable, hasSpaceForControls },
   appearance,
   status,
   areaWidth,
@@ -70,6 +70,7 @@ export const TimelineBlock = memo(function TimelineBlock({
   const styles = useStyles();
   const isPaneTask = useIsPaneTask(item.task?.id);
   const localization = useLocalization();
+  const { translate, formatters } = localization;
   const isSlipped = status === "slipped";
   const { timeText, accessibleName } = describeItem(
     { item, date, isRejected, isSlipped, calendarName },
@@ -82,9 +83,9 @@ export const TimelineBlock = memo(function TimelineBlock({
   const regularParts =
     width < MIN_FULL_DETAIL_WIDTH
       ? [calendarName ?? timeText]
-      : [timeText, calendarName, percentDone && `${percentDone}%`];
+      : [timeText, calendarName, percentDone && formatters.formatPercent(percentDone)];
   const detailParts = isSlipped
-    ? [localization.formatters.formatTime(item.startMs), localization.translate("schedule.slipped")]
+    ? [formatters.formatTime(item.startMs), translate("schedule.slipped")]
     : regularParts;
   const hasControls = hasSpaceForControls && isTaskBlock(item);
   const hasTimerButton = hasControls && status === "current";
@@ -119,6 +120,7 @@ export const TimelineBlock = memo(function TimelineBlock({
           isNarrow && styles.narrow,
           isNarrow && edgeStyle && styles.narrowAfterEdge,
           isShort && styles.short,
+          isStacked && styles.stacked,
           hasControls && styles.afterCheckbox,
           hasTimerButton && styles.beforeTimerButton,
           appearance.isOutlined && [styles.outlined, { borderColor: textColor }],
@@ -172,6 +174,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   narrowAfterEdge: { paddingLeft: EDGE_WIDTH + spacing.xxs },
   short: { justifyContent: "center", paddingTop: 0, borderRadius: radius.block / 2 },
+  stacked: { boxShadow: `0 0 0 ${sizes.hairline}px ${colors.background}` },
   afterCheckbox: { paddingLeft: CONTROL_WIDTH },
   beforeTimerButton: { paddingRight: CONTROL_WIDTH },
   outlined: { borderWidth: sizes.hairline, borderStyle: "dashed" },

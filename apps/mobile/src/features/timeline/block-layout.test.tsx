@@ -69,3 +69,21 @@ test("an outside event can be neither moved nor resized", () => {
 
   expect(listDragTargets(layouts)).toEqual([]);
 });
+
+test.each([
+  ["are stacked in a narrow day", NARROW, 30, [50, 46]],
+  ["divide a narrow day if they start close together", NARROW, 15, [25, 25]],
+  ["divide a wide day", WIDE, 30, [100, 100]],
+])("overlapping blocks %s", (_name, areaWidth, startMinute, expectedWidths) => {
+  const blocks = [first, buildBlock("next", startMinute, 120)];
+
+  const layouts = layOutBlocks([{ date: TODAY, allDayItems: [], blocks }], areaWidth);
+
+  expect(layouts.map(({ width }) => width)).toEqual(expectedWidths);
+});
+
+test("a drag on a stack moves the upper block, also over the end of the lower one", () => {
+  const target = findTarget([first, buildBlock("next", 30, 120)], NARROW, { x: 25, y: END_Y - 4 });
+
+  expect(target?.item).toEqual({ kind: "block", id: "next" });
+});

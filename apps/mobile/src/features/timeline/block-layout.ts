@@ -19,6 +19,8 @@ import { sizes, spacing } from "@/theme";
 export type BlockLayout = Frame & {
   block: ScheduleBlock;
   date: CalendarDate;
+  /** Whether the block is drawn over an earlier one. */
+  isStacked: boolean;
   isResizable: boolean;
   hasSpaceForControls: boolean;
 };
@@ -28,28 +30,50 @@ export const HANDLE_SIZE = sizes.touchTarget;
 const EDGE_REACH = spacing.sm + spacing.xxs;
 /** Beside other days, a narrower block leaves its whole width to the title. */
 const MIN_MULTI_DAY_CONTROLS_WIDTH = 132;
+/** The minutes of a block that the next one in a stack must leave visible, for its title. */
+const MIN_STACK_START_GAP = 30;
+const STACK_INDENT = spacing.xs;
 
-/** Lays out the blocks of `days` in `areaWidth`. Overlapping blocks divide their day's width. */
+/**
+ * Lays out the blocks of `days` in `areaWidth`, in drawing order. Overlapping blocks divide their
+ * day's width. If that would make them narrower than a touch target, and their starts are far
+ * enough apart, each is drawn over the previous one instead.
+ */
 export function layOutBlocks(days: readonly DaySchedule[], areaWidth: number): BlockLayout[] {
   const dayWidth = areaWidth / days.length;
   const minControlsWidth = days.length === 1 ? NARROW_BLOCK_WIDTH : MIN_MULTI_DAY_CONTROLS_WIDTH;
   return days.flatMap(({ date, blocks }, dayIndex) =>
     assignLanes(blocks, getRenderedInterval).map(
-      ({ value: block, laneIndex, laneSpan, laneCount }) => {
+      ({ value: block, laneIndex, laneSpan, laneCount, minStartGap }) => {
         const { top: y, height } = getVerticalBounds(block);
-        const x = dayWidth * (dayIndex + laneIndex / laneCount);
-        const width = (dayWidth * laneSpan) / laneCount;
+        const laneWidth = dayWidth / laneCount;
+        const isInStack = laneWidth < sizes.touchTarget && minStartGap >= MIN_STACK_START_GAP;
+        const offset = laneIndex * (isInStack ? STACK_INDENT : laneWidth);
+        const x = dayWidth * dayIndex + offset;
+        const width = isInStack ? dayWidth - offset : laneWidth * laneSpan;
+        const isStacked = isInStack && blocks.some((other) => isCovering(block, other));
+        const isEndCovered = isInStack && blocks.some((other) => isCoveringEnd(other, block));
         const hasSpaceForHandle = width >= NARROW_BLOCK_WIDTH || height >= SHORT_BLOCK_HEIGHT;
         const isResizable =
           hasSpaceForHandle &&
+          !isEndCovered &&
           !block.continuesOnNextDay &&
           !isItemDone(block.item) &&
           isItemEditable(block.item);
         const hasSpaceForControls = width >= minControlsWidth;
-        return { block, date, x, y, width, height, isResizable, hasSpaceForControls };
+        return { block, date, x, y, width, height, isStacked, isResizable, hasSpaceForControls };
       },
     ),
   );
+}
+
+/** Returns whether `upper` starts during `lower`, and so is drawn over it in a stack. */
+function isCovering(upper: ScheduleBlock, lower: ScheduleBlock): boolean {
+  return upper.startMinute > lower.startMinute && upper.startMinute < lower.endMinute;
+}
+
+function isCoveringEnd(upper: ScheduleBlock, lower: ScheduleBlock): boolean {
+  return isCovering(upper, lower) && upper.endMinute >= lower.endMinute;
 }
 
 type RankedTarget = DragTarget & { rank: number };
@@ -106,5 +130,6 @@ function listBlockTargets(layout: BlockLayout): RankedTarget[] {
 /** Returns where each block can be moved or resized, in order of precedence. */
 export function listDragTargets(layouts: BlockLayout[]): DragTarget[] {
   const movableLayouts = layouts.filter(({ block }) => isItemEditable(block.item));
-  return sortBy(movableLayouts.flatMap(listBlockTargets), ["rank"]);
+  // Within a rank, the block that is drawn last takes precedence.
+  return sortBy(movableLayouts.reverse().flatMap(listBlockTargets), ["rank"]);
 }

@@ -17,7 +17,7 @@ test("a screen reader steps through each day's logged and planned time", async (
   fireEvent(chart, "accessibilityAction", increment);
   fireEvent(chart, "accessibilityAction", increment);
 
-  expect(chart).toHaveAccessibilityValue({ text: "Tue 12 Jan: 1 h logged, 2 h planned" });
+  expect(chart).toHaveAccessibilityValue({ text: "Tue 12 Jan: 1\u00a0h logged, 2\u00a0h planned" });
 });
 
 test("a task's total expands into those of its subtasks", async () => {

@@ -5,7 +5,7 @@ import { Slider } from "@/components/inputs/Slider";
 import { Text } from "@/components/primitives/Text";
 import type { Task } from "@/domain/tables/rows";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
-import { useTranslate } from "@/i18n";
+import { useFormatters, useTranslate } from "@/i18n";
 import { playHaptic } from "@/platform/haptics";
 import { sizes, spacing } from "@/theme";
 
@@ -14,6 +14,7 @@ const PERCENT_STEP = 10;
 /** Saves on release, so that one gesture writes one diary entry. */
 export function TaskProgress({ task }: { task: Task }): ReactElement {
   const translate = useTranslate();
+  const { formatPercent } = useFormatters();
   const { setPercentDone } = useTaskActions();
   const [draggedPercent, setDraggedPercent] = useState<number | null>(null);
   const percent = draggedPercent ?? task.percentDone;
@@ -45,7 +46,7 @@ export function TaskProgress({ task }: { task: Task }): ReactElement {
         />
       </View>
       <Text weight="semibold" align="right" isTabular style={styles.percent}>
-        {`${percent}%`}
+        {formatPercent(percent)}
       </Text>
     </View>
   );

@@ -33,7 +33,7 @@ export function useTaskChips(
   block: TimeRange | null,
 ): Record<TaskAttribute, ChipAppearance | undefined> {
   const translate = useTranslate();
-  const { formatDate, formatRelativeDate, formatTimeRange } = useFormatters();
+  const { formatDate, formatPercent, formatRelativeDate, formatTimeRange } = useFormatters();
   const { id: userId, timeZone } = useCurrentUser();
   const ownReminder = useTableSelector((tables) => getOwnReminder(tables, task, userId));
   const today = useToday();
@@ -68,7 +68,10 @@ export function useTaskChips(
     dueDate: dueDate ? getDueDateChip(dueDate) : undefined,
     assignee: task.assigneeId ? { label: assigneeName, icon: "people-outline" } : undefined,
     reminder: reminder ? { label: reminder, icon: "notifications-outline" } : undefined,
-    progress: percentDone > 0 ? { label: `${percentDone}%`, icon: "pie-chart-outline" } : undefined,
+    progress:
+      percentDone > 0
+        ? { label: formatPercent(percentDone), icon: "pie-chart-outline" }
+        : undefined,
     // The path above the title shows the parent.
     parent: undefined,
     deferDate: deferUntilDate

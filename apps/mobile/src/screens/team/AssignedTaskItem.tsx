@@ -45,7 +45,7 @@ export const AssignedTaskItem = memo(function AssignedTaskItem({
   today,
 }: AssignedTaskItemProps): ReactElement {
   const translate = useTranslate();
-  const { formatRelativeDateTime } = useFormatters();
+  const { formatPercent, formatRelativeDateTime } = useFormatters();
   const openTask = useOpenTask();
   const isPaneTask = useIsPaneTask(task.id);
   const teammateName = useTeammateName(teammateId);
@@ -93,7 +93,7 @@ export const AssignedTaskItem = memo(function AssignedTaskItem({
                   color="blue"
                   style={styles.bar}
                 />
-                <MetadataLine items={[{ text: `${task.percentDone}%` }]} />
+                <MetadataLine items={[{ text: formatPercent(task.percentDone) }]} />
               </View>
             )}
             <DueDateLine dueDate={task.dueDate} today={today} />
