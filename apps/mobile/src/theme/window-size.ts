@@ -24,9 +24,10 @@ function subscribeToDimensions(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
+/** Returns whether the window is narrow for its text size, which the user may have enlarged. */
 export function useIsNarrowWindow(): boolean {
-  return useSyncExternalStore(
-    subscribeToDimensions,
-    () => Dimensions.get("window").width < sizes.regularLayoutMinWidth,
-  );
+  return useSyncExternalStore(subscribeToDimensions, () => {
+    const { width, fontScale } = Dimensions.get("window");
+    return width / Math.max(fontScale, 1) < sizes.regularLayoutMinWidth;
+  });
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 
 import { Dot } from "@/components/primitives/Dot";
 import { Icon, type IconName } from "@/components/primitives/Icon";
@@ -105,7 +105,7 @@ export function Chip({
 const PILL_INSET = (sizes.touchTarget - sizes.chip) / 2;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  chip: { flexDirection: "row", flexShrink: 1, maxWidth: MAX_WIDTH },
+  chip: { flexDirection: "row", flexShrink: 1, maxWidth: MAX_WIDTH * PixelRatio.getFontScale() },
   // The pill is drawn behind the buttons, which are taller so that they meet the touch target size.
   pill: {
     position: "absolute",

@@ -32,7 +32,9 @@ export function SegmentedSwitch<Value>({
               variant="label"
               weight={isSelected ? "semibold" : "medium"}
               color={isSelected ? "textPrimary" : "textSecondary"}
+              align="center"
               numberOfLines={1}
+              style={styles.label}
             >
               {option.label}
             </Text>
@@ -57,11 +59,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
-    minWidth: sizes.minSegmentWidth,
+    // The segments are equally wide, unless a label needs more.
+    minWidth: "auto",
     height: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.control,
   },
+  label: { minWidth: sizes.minSegmentWidth - 2 * spacing.xs },
   slider: {
     position: "absolute",
     left: spacing.xxs,

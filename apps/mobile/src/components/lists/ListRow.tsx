@@ -74,7 +74,7 @@ export function ListRow({
         {typeof subtitle === "string" ? <Subtitle text={subtitle} /> : subtitle}
       </View>
       {value !== undefined && (
-        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
+        <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
       )}

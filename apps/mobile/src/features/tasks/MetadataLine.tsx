@@ -35,7 +35,10 @@ export function MetadataLine({ items, isWrapping }: MetadataLineProps): ReactEle
           key={index}
           style={[
             styles.item,
-            index === lastIndex && text.length > MIN_TRUNCATED_LENGTH && styles.truncatedItem,
+            isSingleLine &&
+              index === lastIndex &&
+              text.length > MIN_TRUNCATED_LENGTH &&
+              styles.truncatedItem,
           ]}
         >
           {icon && <Icon name={icon} size={sizes.iconTiny} color={color} />}

@@ -5,6 +5,7 @@ import { useHeaderHairline } from "@/components/layout/use-header-hairline";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { Text, type TextProps } from "@/components/primitives/Text";
 import { lightColors, radius, sizes, spacing, typography, useTheme } from "@/theme";
+import { useIsNarrowWindow } from "@/theme/window-size";
 
 import type { DocumentRow, StatementDocument } from "./statement-document";
 
@@ -99,8 +100,7 @@ const TEXT_PROPS = {
 
 function PreviewRow({ row, widths, kind }: PreviewRowProps): ReactElement {
   const textProps = TEXT_PROPS[kind];
-  const { width, fontScale } = useWindowDimensions();
-  const hasPersonColumn = width / fontScale >= sizes.regularLayoutMinWidth;
+  const hasPersonColumn = !useIsNarrowWindow();
   return (
     <View style={styles.paper}>
       <View accessible style={[styles.row, styles[kind]]}>

@@ -10,7 +10,8 @@ import { createThemedStyles, lightColors, radius, shadows, sizes, spacing } from
 const HOURS = [9, 10, 11, 12];
 const EVENT_HOUR = 9;
 const DROP_HOUR = 11;
-const HOUR_HEIGHT = 56;
+const MIN_HOUR_HEIGHT = 44;
+const MAX_HOUR_HEIGHT = 56;
 const GUTTER_WIDTH = 52;
 
 /** A decorative timeline with a task that is being dragged onto a free hour. */
@@ -65,8 +66,20 @@ function Label(props: TextProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { gap: 0, paddingTop: spacing.xl, paddingBottom: 0, paddingLeft: 0 },
-  hour: { flexDirection: "row", height: HOUR_HEIGHT },
+  card: {
+    flexGrow: 1,
+    maxHeight: spacing.xl + HOURS.length * MAX_HOUR_HEIGHT,
+    gap: 0,
+    paddingTop: spacing.xl,
+    paddingBottom: 0,
+    paddingLeft: 0,
+  },
+  hour: {
+    flexDirection: "row",
+    flexGrow: 1,
+    flexBasis: MIN_HOUR_HEIGHT,
+    minHeight: MIN_HOUR_HEIGHT,
+  },
   time: { width: GUTTER_WIDTH, marginTop: -spacing.sm, textAlign: "center" },
   slot: { flex: 1, borderTopWidth: sizes.hairline, borderTopColor: colors.separator },
   block: {
@@ -87,7 +100,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   task: {
     position: "absolute",
     right: spacing.xl,
-    bottom: HOUR_HEIGHT - spacing.lg,
+    bottom: "14%",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

@@ -8,6 +8,7 @@ import { Logo } from "@/components/primitives/Logo";
 import { Text } from "@/components/primitives/Text";
 import { useTranslate } from "@/i18n";
 import { sizes, spacing } from "@/theme";
+import { useIsNarrowWindow } from "@/theme/window-size";
 
 import { WelcomeDrawing } from "./WelcomeDrawing";
 
@@ -15,13 +16,14 @@ const MAX_COLUMN_HEIGHT = 880;
 
 export function WelcomeScreen(): ReactElement {
   const translate = useTranslate();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <StackScreen hasHeader={false} documentTitle={translate("onboarding.welcome.name")}>
       <View style={styles.column}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Logo />
           <View style={styles.texts}>
-            <Text role="heading" variant="display">
+            <Text role="heading" variant={isNarrowWindow ? "largeTitle" : "display"}>
               {translate("onboarding.welcome.title")}
             </Text>
             <Text variant="row" color="textSecondary">

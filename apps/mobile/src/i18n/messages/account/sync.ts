@@ -158,7 +158,7 @@ export const sync = defineMessages({
     },
   },
   es: {
-    offline: "Sin conexión: los cambios se sincronizarán",
+    offline: "Sin conexión: se sincronizará luego",
     notSaved: "No se guardó: %{reason}",
     reasons: {
       invalid: "un valor no es válido",
@@ -192,7 +192,7 @@ export const sync = defineMessages({
     offlineTitle: "Estás sin conexión",
     failures: {
       server: {
-        banner: "Fallo del servidor: los cambios se sincronizarán",
+        banner: "Fallo del servidor: se sincronizará luego",
         title: "El servidor tiene un problema",
         detail:
           "Tu conexión funciona. Tus cambios están a salvo en este dispositivo y Daybranch sigue intentándolo.",

@@ -50,7 +50,7 @@ export const workingDay = defineMessages({
     addTask: "Aufgabe hinzufügen",
     emptyTitle: "Nichts geplant – Aufgabe anlegen",
     emptyMessage: "Halte sie dann und zieh sie auf eine Uhrzeit.",
-    emptyAction: "Neue Aufgabe",
+    emptyAction: "Anlegen",
     allDoneTitle: "Alles erledigt",
     dragHint: "Halte eine Aufgabe und zieh sie auf eine Uhrzeit.",
     dismissHint: "Alles klar",
@@ -66,8 +66,8 @@ export const workingDay = defineMessages({
     notices: {
       slipped: { one: "1 Block verpasst", other: "%{count} Blöcke verpasst" },
       displaced: {
-        one: "Ein Termin liegt auf 1 Block",
-        other: "Termine liegen auf %{count} Blöcken",
+        one: "1 Block kollidiert",
+        other: "%{count} Blöcke kollidieren",
       },
       hoursEnded: "Feierabend",
       dayOffEnding: "Der Tag klingt aus",
