@@ -1,5 +1,5 @@
 import { useState } from "react";
-import type { ScrollViewProps } from "react-native";
+import { Platform, type ScrollViewProps } from "react-native";
 
 import { createThemedStyles, sizes } from "@/theme";
 
@@ -20,6 +20,11 @@ export function useHeaderHairline(): Pick<
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  edge: { borderTopWidth: sizes.hairline, borderTopColor: "transparent" },
+  edge: {
+    borderTopWidth: sizes.hairline,
+    borderTopColor: "transparent",
+    // react-native-web repeats the style on a `refreshControl`. The margin joins the two borders.
+    marginTop: Platform.OS === "web" ? -sizes.hairline : 0,
+  },
   scrolled: { borderTopColor: colors.separator },
 }));

@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
   },
-  title: { flex: 1, paddingHorizontal: spacing.sm },
+  title: { flex: 1, padding: spacing.sm },
 });

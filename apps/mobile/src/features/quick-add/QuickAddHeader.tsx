@@ -41,7 +41,7 @@ export function QuickAddHeader({
 }
 
 const styles = StyleSheet.create({
-  caption: { marginHorizontal: spacing.screen },
+  caption: { marginTop: spacing.sm, marginHorizontal: spacing.screen },
   // Two segments of the minimum width would truncate "Aufgabe".
   switch: { width: 3 * sizes.minSegmentWidth, marginHorizontal: spacing.screen },
 });

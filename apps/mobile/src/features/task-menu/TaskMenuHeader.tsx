@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
     alignItems: "center",
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.sm,
     paddingLeft: spacing.xs + spacing.xxs,
     paddingRight: spacing.sm,
   },

@@ -23,7 +23,7 @@ export function TeamMenu({ team, onCreate }: TeamMenuProps): ReactElement {
   const ownerItems: MenuItem[] = [
     {
       label: translate("team.rename"),
-      icon: "pencil-outline",
+      icon: "create-outline",
       onPress: () => setIsRenaming(true),
     },
     createItem,
