@@ -157,7 +157,7 @@ test("a timer that ran for three days is logged only after a question", async ()
   await user.press(screen.getByLabelText("Stop timer"));
   await runDelayedWork();
   expect(server.listRows("diaryEntries")).toEqual([]);
-  await pressDialogButton("Log 72 h");
+  await pressDialogButton("Log 72\u00a0h");
   await runDelayedWork();
 
   expect(server.listRows("diaryEntries")).toMatchObject([
