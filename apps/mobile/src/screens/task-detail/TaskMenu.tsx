@@ -3,9 +3,11 @@ import { type ReactElement, useState } from "react";
 import { DatePickerSheet } from "@/components/dates/DatePickerSheet";
 import { MenuButton } from "@/components/overlays/MenuButton";
 import type { MenuItem } from "@/components/overlays/MenuSheet";
+import { useNowMs } from "@/data/hooks/clock";
 import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
 import { canDecline } from "@/domain/assignment/actions";
 import { canReportProgress, isTaskOwner } from "@/domain/tasks/permissions";
+import { canSkipOccurrence } from "@/domain/tasks/progress";
 import { findActiveTask } from "@/domain/tasks/task-tree";
 import { useAssignmentActions } from "@/features/assignment/use-assignment-actions";
 import { TaskTimerButton } from "@/features/diary/TaskTimerButton";
@@ -26,9 +28,11 @@ type TaskMenuProps = {
 
 export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | null {
   const translate = useTranslate();
-  const userId = useCurrentUser().id;
+  const user = useCurrentUser();
+  const userId = user.id;
+  const nowMs = useNowMs();
   const task = useTableSelector(({ tasks }) => findActiveTask(tasks, taskId));
-  const { completeTasks, reopenTasks, deleteTasks } = useTaskActions();
+  const { completeTasks, reopenTasks, skipOccurrence, deleteTasks } = useTaskActions();
   const { declineTask } = useAssignmentActions();
   const { startDuplication, datePickerProps } = useDuplicateTask(taskId);
   const shareTask = useShareTask(taskId);
@@ -62,6 +66,9 @@ export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | nul
     },
     { label: translate("taskDetail.share"), icon: "share-outline", onPress: shareTask },
   ];
+  if (canSkipOccurrence({ user, nowMs }, task)) {
+    items.push({ label: translate("tasks.skip"), icon: "play-skip-forward-outline", onPress: () => skipOccurrence(taskId) });
+  }
   if (isTaskOwner(task, userId)) {
     items.push(
       {
