@@ -93,7 +93,8 @@ export function DayProjectItem({
       caption={isFolded ? preview : undefined}
       trailing={
         <>
-          {hasTimerButton(block, listProps) && <BlockTimerButton task={task} style={buttonStyle} />}
+          {/* A compact row has room for one button, and the timeline beside it has the timer. */}
+{!isCompact && hasTimerButton(block, listProps) && <BlockTimerButton task={task} style={buttonStyle} />}
           <IconButton
             icon={isFolded ? "chevron-forward" : "chevron-down"}
             label={translate(isFolded ? "taskList.expand" : "taskList.collapse", {
