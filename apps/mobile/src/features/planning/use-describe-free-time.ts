@@ -7,7 +7,9 @@ export function useDescribeFreeTime(): (load: DayLoad) => string {
   const { formatDuration } = useFormatters();
   return ({ bookedMinutes, capacityMinutes }) => {
     if (capacityMinutes === null) {
-      return bookedMinutes === 0 ? translate("upcoming.dayOff") : translate("workingDay.planned", { duration: formatDuration(bookedMinutes) });
+      return bookedMinutes === 0
+        ? translate("upcoming.dayOff")
+        : translate("workingDay.planned", { duration: formatDuration(bookedMinutes) });
     }
     const duration = formatDuration(Math.abs(capacityMinutes - bookedMinutes));
     return translate(bookedMinutes > capacityMinutes ? "upcoming.over" : "upcoming.free", {

@@ -67,7 +67,11 @@ export function TaskMenu({ taskId, onClose }: TaskMenuProps): ReactElement | nul
     { label: translate("taskDetail.share"), icon: "share-outline", onPress: shareTask },
   ];
   if (canSkipOccurrence({ user, nowMs }, task)) {
-    items.push({ label: translate("tasks.skip"), icon: "play-skip-forward-outline", onPress: () => skipOccurrence(taskId) });
+    items.push({
+      label: translate("tasks.skip"),
+      icon: "play-skip-forward-outline",
+      onPress: () => skipOccurrence(taskId),
+    });
   }
   if (isTaskOwner(task, userId)) {
     items.push(

@@ -94,7 +94,9 @@ export function DayProjectItem({
       trailing={
         <>
           {/* A compact row has room for one button, and the timeline beside it has the timer. */}
-{!isCompact && hasTimerButton(block, listProps) && <BlockTimerButton task={task} style={buttonStyle} />}
+          {!isCompact && hasTimerButton(block, listProps) && (
+            <BlockTimerButton task={task} style={buttonStyle} />
+          )}
           <IconButton
             icon={isFolded ? "chevron-forward" : "chevron-down"}
             label={translate(isFolded ? "taskList.expand" : "taskList.collapse", {
