@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { getQuickAddInput, submitQuickAdd } from "./pages/quick-add";
+import { getTaskButton } from "./pages/tasks";
 import { getPaneTitle, getTaskPane } from "./pages/wide";
 import { DESKTOP_OPTIONS } from "./support/browser";
 import { expect, test } from "./support/fixtures";
@@ -104,4 +105,42 @@ test.describe("in a US English browser", () => {
 
     await expect(input).toHaveValue("20:15");
   });
+});
+
+/** Sends `key` directly after the commit that adds `selector`, which precedes the passive effects. */
+function pressKeyOnMount(page: Page, selector: string, key: string) {
+  return page.addInitScript(
+    ([mountedSelector, pressedKey]) => {
+      const observer = new MutationObserver(() => {
+        if (document.querySelector(mountedSelector)) {
+          observer.disconnect();
+          window.hasPressedKey = true;
+          document.body.dispatchEvent(
+            new KeyboardEvent("keydown", { key: pressedKey, bubbles: true }),
+          );
+        }
+      });
+      observer.observe(document, { subtree: true, childList: true });
+    },
+    [selector, key],
+  );
+}
+
+test("a list takes keys from its first frame", async ({ page, user }) => {
+  await user.pushRows("tasks", [{ title: "Alpha" }]);
+  await pressKeyOnMount(page, "[data-task-id]", "ArrowDown");
+
+  await page.goto("/tasks");
+
+  await expect(getTaskButton(page, "Alpha")).toBeFocused();
+});
+
+test("a sheet takes Escape from its first frame", async ({ page }) => {
+  await pressKeyOnMount(page, '[role="dialog"]', "Escape");
+  await page.goto("/tasks");
+
+  await page.getByRole("button", { name: "Status: Open" }).press("Enter");
+
+  await page.waitForFunction(() => window.hasPressedKey);
+  await expect(page.getByRole("dialog")).toHaveCount(0);
 });

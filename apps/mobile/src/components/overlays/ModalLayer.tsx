@@ -1,4 +1,12 @@
-import { type ReactElement, type ReactNode, use, useEffect, useId, useRef } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+} from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
@@ -28,7 +36,8 @@ export function ModalLayer({ isOpen, label, onClose, children }: ModalLayerProps
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useModalBehavior({ layerRef, isTopmost, onClose });
-  useEffect(
+  // The layer takes Escape and Back only once it is registered, so that must precede its first paint.
+  useLayoutEffect(
     () => (isOpen ? registerModal({ modalId, hostId }) : undefined),
     [isOpen, modalId, hostId],
   );

@@ -16,7 +16,7 @@ export function useModalBehavior({ layerRef, isTopmost, onClose }: ModalBehavior
   // A dialog unmounts without an exit animation, one render before the screen stops being inert.
   useEffect(() => () => void requestAnimationFrame(() => restoreFocus(triggers)), [triggers]);
 
-  useEffect(
+  useLayoutEffect(
     () =>
       subscribeToHistoryTraversal((event) => {
         // If the screen is left regardless, every modal closes.
@@ -38,7 +38,7 @@ export function useModalBehavior({ layerRef, isTopmost, onClose }: ModalBehavior
     return () => layer.removeEventListener("scroll", resetClippedScroll, { capture: true });
   }, [layerRef, triggers]);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const layer: unknown = layerRef.current;
     if (!isTopmost || !(layer instanceof HTMLElement)) {
       return;

@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { use, useEffect, useEffectEvent } from "react";
+import { use, useEffectEvent, useLayoutEffect } from "react";
 
 import { BrowserContext } from "./browser-context";
 import type { ShortcutListener, ShortcutName } from "./shortcut-keys";
@@ -12,7 +12,8 @@ export function useShortcut(name: ShortcutName, onPress: ShortcutListener): void
   const browser = use(BrowserContext);
   const isFocused = useIsFocused();
   const handlePress = useEffectEvent(onPress);
-  useEffect(
+  // A passive effect would lose the keys that are pressed between the first paint and that effect.
+  useLayoutEffect(
     () =>
       isFocused
         ? browser?.subscribeToShortcut(name, (combination) => handlePress(combination))

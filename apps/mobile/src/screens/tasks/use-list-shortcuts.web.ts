@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { useEffect, useEffectEvent } from "react";
+import { useEffectEvent, useLayoutEffect } from "react";
 
 import { unfreezeRows } from "@/components/lists/list-freeze";
 import { type MoveStep, resolveMoveStep } from "@/domain/task-list/drop-target";
@@ -96,7 +96,7 @@ export function useListShortcuts({
   const handleClick = useEffectEvent((taskId: string, rangeStartId: string | undefined) =>
     rangeStartId ? selectRange(rangeStartId, taskId) : toggleSelected(taskId),
   );
-  useEffect(
+  useLayoutEffect(
     () => (isFocused ? subscribeToSelectionClick((...ids) => handleClick(...ids)) : undefined),
     [isFocused],
   );
