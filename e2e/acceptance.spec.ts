@@ -2,7 +2,7 @@
 import { saveEntryTimes } from "./pages/diary";
 import { createFile, downloadVersion, pickFile, waitForUploads } from "./pages/files";
 import { addTask, closeQuickAdd, getQuickAddInput, submitQuickAdd } from "./pages/quick-add";
-import { dragTaskToHour, getBlock } from "./pages/schedule";
+import { dragTaskToHour, getBlock, getDayTaskTitle } from "./pages/schedule";
 import { getTaskTitles, getTitleIndent, openTaskAttribute } from "./pages/tasks";
 import { createTeammate, expect, test, waitForMailLink } from "./support/fixtures";
 import {
@@ -89,7 +89,7 @@ test("progress and completion each write a diary entry", async ({ page, user }) 
   await page.keyboard.press("Escape");
   await expect(page.getByRole("slider", { includeHidden: true })).toHaveCount(0);
   await page.getByRole("checkbox", { name: "Complete Draft" }).click();
-  await expect(page.getByText("100%")).toBeVisible();
+  await expect(page.getByText("100%").filter({ visible: true })).toBeVisible();
   await page.goto("/diary");
 
   await expect(page.getByText("40% → 60%")).toHaveCount(1);
@@ -165,12 +165,12 @@ test("a task added offline reaches the web version after reconnecting", async ({
   await addTask(page, "Buy stamps");
 
   await expect(page.getByText("Offline — changes will sync")).toBeVisible();
-  await expect(page.getByText("Buy stamps")).toBeVisible();
-  await expect(otherPage.getByText("Buy stamps")).toBeHidden();
+  await expect(getDayTaskTitle(page, "Buy stamps")).toBeVisible();
+  await expect(getDayTaskTitle(otherPage, "Buy stamps")).toBeHidden();
 
   await page.context().setOffline(false);
 
-  await expect(otherPage.getByText("Buy stamps")).toBeVisible();
+  await expect(getDayTaskTitle(otherPage, "Buy stamps")).toBeVisible();
   await expect(page.getByText("Offline — changes will sync")).toBeHidden();
 });
 

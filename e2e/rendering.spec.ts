@@ -36,6 +36,11 @@ function recordRenders(page: Page) {
   });
 }
 
+/** Tasks mounts in the background of any other tab, which would count as renders of the input. */
+function waitForTasksTab(page: Page, rowCount: number) {
+  return expect(getTaskTitles(page)).toHaveCount(rowCount);
+}
+
 for (const path of ["/", "/tasks"]) {
   test(`completing a task on ${path} renders only its row and its ancestors`, async ({
     page,
@@ -48,7 +53,7 @@ for (const path of ["/", "/tasks"]) {
     ]);
     await recordRenders(page);
     await page.goto(path);
-    await expect(page.getByText("Sibling")).toBeVisible();
+    await waitForTasksTab(page, 4);
     await waitForIdle(page);
     await page.evaluate(() => window.renderedTaskIds.clear());
 
@@ -65,6 +70,7 @@ test("a drag within one time slot does not render on each move", async ({ page, 
   await user.pushRows("tasks", [{ title: "Report" }]);
   await recordRenders(page);
   await page.goto("/");
+  await waitForTasksTab(page, 1);
   const { x, y } = await scrollToHour(page, "10:00");
   const touch = await pickUpTask(page, "Report");
   await touch.moveTo({ x, y });

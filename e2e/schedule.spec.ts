@@ -5,6 +5,7 @@ import {
   dragBlockBy,
   dragTaskToHour,
   getBlock,
+  getDayTaskTitle,
   getHourLabel,
   getTimeline,
   HOUR_HEIGHT,
@@ -103,7 +104,7 @@ test.describe("with a mouse", () => {
     await user.pushRows("tasks", [{ title: "Report" }]);
     await page.goto("/");
     const slot = await scrollToHour(page, "10:00");
-    await dragMouse(page, await getCenter(page.getByText("Report", { exact: true })), slot);
+    await dragMouse(page, await getCenter(getDayTaskTitle(page, "Report")), slot);
     const { x, y } = await getCenter(getBlock(page, "Report, 10:00 – 11:00"));
 
     await dragMouse(page, { x, y }, { x, y: y + HOUR_HEIGHT });
@@ -115,7 +116,7 @@ test.describe("with a mouse", () => {
     await user.pushRows("tasks", [{ title: "Report" }]);
     await page.goto("/");
     const slot = await scrollToHour(page, "10:00");
-    await dragMouse(page, await getCenter(page.getByText("Report", { exact: true })), slot);
+    await dragMouse(page, await getCenter(getDayTaskTitle(page, "Report")), slot);
     const { x, y } = await getCenter(getBlock(page, "Report, 10:00 – 11:00"));
     const edgeY = y + HOUR_HEIGHT / 2 - 4;
 

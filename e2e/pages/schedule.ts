@@ -4,6 +4,10 @@ import { getCenter, type Point, startTouch } from "../support/touch";
 
 export const HOUR_HEIGHT = 64;
 
+export function getDayTaskTitle(page: Page, title: string) {
+  return page.getByTestId("day-task-list").getByText(title, { exact: true });
+}
+
 export function getTimeline(page: Page) {
   return page.getByRole("region", { name: "Schedule" });
 }
@@ -28,7 +32,7 @@ export async function scrollToHour(page: Page, hour: string): Promise<Point> {
 }
 
 export async function pickUpTask(page: Page, title: string) {
-  const row = page.getByTestId("day-task-list").getByText(title, { exact: true });
+  const row = getDayTaskTitle(page, title);
   const touch = await startTouch(page, await getCenter(row));
   await expect(page.getByTestId("floating-card")).toBeVisible();
   return touch;

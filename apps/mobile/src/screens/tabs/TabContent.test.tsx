@@ -1,7 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
 
 import * as listRows from "@/domain/task-list/list-rows";
+import * as idle from "@/platform/idle";
 import { renderApp, runDelayedWork } from "@/test/render-app";
 import { buildOutline } from "@/test/task-outline";
 
@@ -28,6 +29,16 @@ test("a tab does not list an edit while another one is selected", async () => {
 
   const listedStatuses = listTaskRows.mock.calls.map(([{ tasks }]) => tasks.get("A")?.status);
   expect(listedStatuses).not.toContain("done");
+});
+
+test("Tasks mounts in idle time, before its first selection", async () => {
+  const runWhenIdle = jest.spyOn(idle, "runWhenIdle");
+  await renderApp({ route: "/more", tasks: buildOutline(["A"]) });
+  expect(screen.queryByText("A", { includeHiddenElements: true })).toBeNull();
+
+  await act(async () => runWhenIdle.mock.calls.forEach(([callback]) => callback()));
+
+  expect(screen.getByText("A", { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test.each([
