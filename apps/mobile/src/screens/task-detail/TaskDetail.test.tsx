@@ -4,6 +4,7 @@ import { Linking, Share } from "react-native";
 
 import type { Task } from "@/domain/tables/rows";
 import { buildTask } from "@/test/builders";
+import { spyOnDialogs } from "@/test/dialog";
 import { advanceTime, renderApp, runDelayedWork } from "@/test/render-app";
 import { openTaskAttribute } from "@/test/task-detail";
 
@@ -179,6 +180,19 @@ test("folds the done subtasks", async () => {
   await user.press(screen.getByText("1 done"));
 
   expect(screen.getByText("Outline")).toBeOnTheScreen();
+});
+
+test("moves a dated subtask with the due date when the user agrees", async () => {
+  const { pressDialogButton } = spyOnDialogs();
+  const subtask = buildTask({ parentId: TASK_ID, dueDate: "2027-01-14" });
+  const { user, server } = await renderDetail({ dueDate: "2027-01-15" }, [subtask]);
+
+  await user.press(screen.getByText("Due Fri 15 Jan"));
+  await user.press(screen.getByText("Next week"));
+  await pressDialogButton("Task and subtasks");
+  await runDelayedWork();
+
+  expect(server.getRow("tasks", subtask.id)?.dueDate).toBe("2027-01-17");
 });
 
 test("opens the copy that Duplicate makes for the chosen date", async () => {
