@@ -93,6 +93,15 @@ test("assigns a task to the picked teammate", () => {
   expect(task).toMatchObject({ assigneeId: "jonas", status: "assigned" });
 });
 
+test.each([
+  ["Pick up Mia today 5pm", "Pick up Mia 5pm"],
+  ["Pick up Mia tomorrow at 5", "Pick up Mia at 5"],
+  ["Pick up Mia Friday from 9 to 10", "Pick up Mia from 9 to 10"],
+  ["Pick up Mia tomorrow", "Pick up Mia"],
+])("keeps the time of %j in the title of an assigned task", (text, expectedTitle) => {
+  expect(addTasks(text, { assigneeId: "jonas" }, { teamMembers })[0]?.title).toBe(expectedTitle);
+});
+
 test("does not assign a task to someone who has left the team", () => {
   expect(addTasks("Review", { assigneeId: "jonas" })[0]?.assigneeId).toBeNull();
 });

@@ -2,6 +2,7 @@ import { type ActionContext, createRow, type RowChange } from "@/domain/changes/
 import { createContext } from "@/domain/contexts/actions";
 import { createEvent } from "@/domain/events/actions";
 import { getDraftFields, getDraftReminder } from "@/domain/events/draft";
+import { MAX_TASK_TITLE_LENGTH } from "@/domain/tables/field-limits";
 import { createTasks, type NewTaskInput } from "@/domain/tasks/create";
 import { findTeammate } from "@/domain/team/teammates";
 
@@ -26,18 +27,25 @@ export function createParsedTasks(
   const assigneeId = findTeammate(tables.teamMembers, user.id, baseFields.assigneeId)?.userId;
   let outermostIndentation = Infinity;
 
-  const inputs = lines.map(({ title, indentation, fields }, index): NewTaskInput => {
+  const inputs = lines.map((line, index): NewTaskInput => {
+    const { indentation, fields } = line;
     outermostIndentation = Math.min(outermostIndentation, indentation);
     const lineBaseFields =
       indentation === outermostIndentation ? { ...baseFields, assigneeId } : {};
     return {
       ...resolveFields(lineBaseFields, fields, user),
-      title,
+      title: assigneeId ? getTitleWithTime(line) : line.title,
       notes: index === 0 ? notes : undefined,
       depth: indentation,
     };
   });
   return createTasks(context, inputs, parentId);
+}
+
+/** An assignee never sees the owner's block, so the title has to name its time. */
+function getTitleWithTime({ title, timeText }: ParsedLine): string {
+  const titleWithTime = timeText ? `${title} ${timeText}` : title;
+  return titleWithTime.length <= MAX_TASK_TITLE_LENGTH ? titleWithTime : title;
 }
 
 export function createParsedEvents(

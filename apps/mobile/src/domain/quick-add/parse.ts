@@ -94,7 +94,11 @@ function parseLine({ text, offset, indentation }: OutlineLine, options: ParseOpt
     [...names, ...priorities].filter((tag) => !isExcluded(tag)).reverse(),
     (tag) => tag.kind,
   );
-  const { schedule, matches: scheduleMatches } = parseSchedule(maskSpans(plainText, priorities), {
+  const {
+    schedule,
+    matches: scheduleMatches,
+    timeText,
+  } = parseSchedule(maskSpans(plainText, priorities), {
     ...options,
     isExcluded,
   });
@@ -102,6 +106,7 @@ function parseLine({ text, offset, indentation }: OutlineLine, options: ParseOpt
   const matches = sortBy<QuickAddMatch>([...tags, ...scheduleMatches], ["start"]);
   return {
     title: getTitle(text, matches, options.locale),
+    timeText,
     indentation,
     matches: matches.map(({ kind, start, end }) => ({
       kind,

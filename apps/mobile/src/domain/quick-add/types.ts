@@ -37,6 +37,8 @@ export type TagMatch = QuickAddMatch & { fields: QuickAddFields };
 
 export type ParsedLine = {
   title: string;
+  /** The words that gave the time of day, which `title` omits. */
+  timeText?: string;
   indentation: number;
   /** In text order, with offsets into the whole input. */
   matches: QuickAddMatch[];

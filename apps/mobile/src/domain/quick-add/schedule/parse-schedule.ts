@@ -3,7 +3,7 @@ import { sortBy } from "es-toolkit";
 import { findPhrases, findPhrasesOfRepeat } from "@/domain/quick-add/phrases/find-phrases";
 import type { Phrase, ScheduleParts } from "@/domain/quick-add/phrases/types";
 import { Scanner } from "@/domain/quick-add/scanner/scanner";
-import type { TextSpan } from "@/lib/text-span";
+import { getSpanText, type TextSpan } from "@/lib/text-span";
 
 import { mergeParts } from "./phrase-groups";
 import { resolveSchedule } from "./resolve-schedule";
@@ -45,6 +45,12 @@ function listMatches(scanner: Scanner, phrases: Phrase[], schedule: Schedule): S
   return matches;
 }
 
+/** Returns the words of the phrase that has a time and no day, such as "at 5pm". */
+function findTimeText(scanner: Scanner, phrases: Phrase[]): string | undefined {
+  const phrase = phrases.find(({ parts }) => parts.time && !parts.day);
+  return phrase && getSpanText(scanner.text, getPhraseSpan(scanner, phrase));
+}
+
 /** Finds the "dinner" of "team dinner at 7", but not of "buy dinner plates at 9". */
 function findActivity(scanner: Scanner, phrases: Phrase[]): Activity | undefined {
   for (const index of scanner.tokens.keys()) {
@@ -64,7 +70,7 @@ function findActivity(scanner: Scanner, phrases: Phrase[]): Activity | undefined
 export function parseSchedule(
   text: string,
   options: ScheduleOptions,
-): { schedule: Schedule; matches: ScheduleMatch[] } {
+): { schedule: Schedule; matches: ScheduleMatch[]; timeText?: string } {
   const scanner = new Scanner(text, options);
 
   function selectAllowedPhrases(candidates: Phrase[]): Phrase[] {
@@ -87,6 +93,10 @@ export function parseSchedule(
     phrases.length > 0 &&
     resolveSchedule(mergeParts(phrases), findActivity(scanner, phrases), options);
   return schedule
-    ? { schedule, matches: listMatches(scanner, phrases, schedule) }
+    ? {
+        schedule,
+        matches: listMatches(scanner, phrases, schedule),
+        timeText: findTimeText(scanner, phrases),
+      }
     : { schedule: {}, matches: [] };
 }
