@@ -3,7 +3,6 @@
 import { weakMapMemoize } from "reselect";
 
 import { memoizeIncrementally } from "@/domain/tables/memoize-incrementally";
-import { createRowIndex, listIndexedRows } from "@/domain/tables/row-index";
 import type { CalendarEvent, OutsideCalendar, RowMap, Tables } from "@/domain/tables/rows";
 
 /** Rows that exist only in memory, on the phone that has read them. */
@@ -12,8 +11,6 @@ export type PhoneRows = { calendars: readonly OutsideCalendar[]; events: readonl
 export const NO_PHONE_ROWS: PhoneRows = { calendars: [], events: [] };
 
 const MAX_UPDATE_COUNT = 500;
-
-const indexEventsByCalendar = createRowIndex<CalendarEvent>((event) => event.subscriptionId);
 
 /** A copy keeps its identity across merges, so that the indexes of `events` need no rebuild. */
 const copiesByEvent = new WeakMap<CalendarEvent, CalendarEvent>();
@@ -33,17 +30,18 @@ function copyWithContext(event: CalendarEvent, contextId: string): CalendarEvent
 
 function applyCalendarSettings(
   events: RowMap<CalendarEvent>,
-  calendars: readonly OutsideCalendar[],
+  calendars: RowMap<OutsideCalendar>,
 ): RowMap<CalendarEvent> {
-  const listEvents = (calendarId: string): readonly CalendarEvent[] =>
-    listIndexedRows(indexEventsByCalendar(events), calendarId);
-  const copies = calendars.flatMap(({ id, isHidden, contextId }) =>
-    contextId && !isHidden ? listEvents(id).map((event) => copyWithContext(event, contextId)) : [],
+  const calendarsById = new Map<string | null, OutsideCalendar>(
+    calendars.values().map((calendar) => [calendar.id, calendar]),
   );
-  const hiddenIds = calendars.flatMap(({ id, isHidden }) =>
-    isHidden ? listEvents(id).map((event) => event.id) : [],
-  );
-  return events.withRows(copies, hiddenIds);
+  return events.mapRows((event) => {
+    const calendar = calendarsById.get(event.subscriptionId);
+    if (calendar?.isHidden) {
+      return undefined;
+    }
+    return calendar?.contextId ? copyWithContext(event, calendar.contextId) : event;
+  });
 }
 
 const mergeCalendars = weakMapMemoize((subscriptions: RowMap<OutsideCalendar>, phone: PhoneRows) =>
@@ -52,7 +50,7 @@ const mergeCalendars = weakMapMemoize((subscriptions: RowMap<OutsideCalendar>, p
 
 const getEventMerger = weakMapMemoize((calendars: RowMap<OutsideCalendar>, phone: PhoneRows) =>
   memoizeIncrementally<CalendarEvent, RowMap<CalendarEvent>>({
-    build: (events) => applyCalendarSettings(events.withRows(phone.events), calendars.values()),
+    build: (events) => applyCalendarSettings(events.withRows(phone.events), calendars),
     update: (result, { previous, row }) =>
       isOutsideEvent(row ?? null)
         ? null

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from "reselect";
+
 import { findNextOccurrence } from "@/domain/recurrence/task-occurrences";
 import { listBusyItems } from "@/domain/schedule/future-items";
 import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
@@ -33,10 +35,10 @@ function getFirstWorkingDay(user: User, startDate: CalendarDate): CalendarDate {
 }
 
 /** Returns the day that takes what is left of `date`. After a working day, it skips days off. */
-export function getFollowUpDate(user: User, date: CalendarDate): CalendarDate {
+export const getFollowUpDate = weakMapMemoize((user: User, date: CalendarDate): CalendarDate => {
   const nextDate = addDays(date, 1);
   return isWorkingDay(user, date) ? getFirstWorkingDay(user, nextDate) : nextDate;
-}
+});
 
 /** Like `getFollowUpDate`, but it skips no day off on which `task` is due or repeats. */
 export function getTaskFollowUpDate(user: User, task: Task, date: CalendarDate): CalendarDate {

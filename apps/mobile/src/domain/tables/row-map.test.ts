@@ -18,6 +18,14 @@ test("finds every row of a table with several pages", () => {
   expect(rows.map((row) => table.get(row.id))).toEqual(rows);
 });
 
+test("mapRows replaces and removes rows", () => {
+  const table = RowMap.from([buildRow("A"), buildRow("B")]);
+
+  const nextTable = table.mapRows(({ id }) => (id === "A" ? undefined : buildRow(id, "new")));
+
+  expect([nextTable.size, nextTable.values()]).toEqual([1, [buildRow("B", "new")]]);
+});
+
 describe("withRows", () => {
   test("replaces, adds and removes rows", () => {
     const table = RowMap.from([buildRow("A"), buildRow("B")]);

@@ -95,6 +95,19 @@ export class RowMap<Value extends IdentifiedRow> {
     return new RowMap(rowIndexesById, pages, size);
   }
 
+  /** Returns a version with `mapRow` of each row. It must keep the id, or remove the row with `undefined`. */
+  mapRows(mapRow: (row: Value) => Value | undefined): RowMap<Value> {
+    let { size } = this;
+    const pages = this.pages.map((page) =>
+      page.map((row) => {
+        const nextRow = row && mapRow(row);
+        size -= row && !nextRow ? 1 : 0;
+        return nextRow;
+      }),
+    );
+    return new RowMap(this.rowIndexesById, pages, size);
+  }
+
   /** Returns the rows that are not the same object in `other`, another version of this table. */
   listChanges(other: RowMap<Value>): RowDifference<Value>[] {
     if (other.rowIndexesById !== this.rowIndexesById) {

@@ -31,11 +31,10 @@ export function buildWidgetTimeline(context: ActionContext): WidgetEntry[] {
   const { user, nowMs } = context;
   const today = getDateInZone(nowMs, user.timeZone);
   const { endMs } = getDayRange(today, user.timeZone, TIMELINE_DAY_COUNT);
-  const entries = [
+  return [
     ...listDates(today, TIMELINE_DAY_COUNT).flatMap((date) => buildDayEntries(context, date)),
     { ...buildNoticeEntry(createTranslator(user.locale), "outdated"), startMs: endMs },
   ];
-  return entries.slice(entries.findIndex(({ startMs }) => startMs > nowMs) - 1);
 }
 
 /** Returns an entry that shows a notice and none of the user's data. */
@@ -99,9 +98,12 @@ function buildDayEntries(context: ActionContext, date: CalendarDate): WidgetEntr
   };
 
   const itemTimesMs = items.flatMap(({ startMs, endMs }) => [startMs, endMs]);
-  return uniq([day.startMs, ...itemTimesMs])
+  const changeTimesMs = uniq([day.startMs, ...itemTimesMs])
     .filter((timeMs) => timeMs >= day.startMs && timeMs < day.endMs)
-    .sort((first, second) => first - second)
+    .sort((first, second) => first - second);
+  // An entry is omitted if the next one has started already.
+  return changeTimesMs
+    .filter((_, index) => (changeTimesMs[index + 1] ?? Infinity) > context.nowMs)
     .map((startMs) => ({
       startMs,
       today,

@@ -1,7 +1,7 @@
 import dayjs, { type Dayjs } from "dayjs";
 import utc from "dayjs/plugin/utc";
 
-import { MS_PER_DAY } from "./units";
+import { DAYS_PER_WEEK, MS_PER_DAY } from "./units";
 
 dayjs.extend(utc);
 
@@ -29,7 +29,7 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
 }
 
 export function addWeeks(date: CalendarDate, weekCount: number): CalendarDate {
-  return formatCalendarDate(dayjs.utc(date).add(weekCount, "week"));
+  return addDays(date, weekCount * DAYS_PER_WEEK);
 }
 
 /** Adds `monthCount` months, clamping the day to the length of the resulting month. */
@@ -48,9 +48,8 @@ export function getWeekday(date: CalendarDate): number {
 }
 
 export function getWeekStart(date: CalendarDate, firstDayOfWeek: number): CalendarDate {
-  const day = dayjs.utc(date);
-  const weekStart = day.day(firstDayOfWeek);
-  return formatCalendarDate(weekStart.isAfter(day) ? weekStart.subtract(1, "week") : weekStart);
+  const dayIndex = (getWeekday(date) - firstDayOfWeek + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return addDays(date, -dayIndex);
 }
 
 export function getNextWeekStart(date: CalendarDate, firstDayOfWeek: number): CalendarDate {
@@ -62,10 +61,7 @@ export function getMonthStart(date: CalendarDate): CalendarDate {
 }
 
 export function listDates(startDate: CalendarDate, dayCount: number): CalendarDate[] {
-  const startDay = dayjs.utc(startDate);
-  return Array.from({ length: dayCount }, (_, index) =>
-    formatCalendarDate(startDay.add(index, "day")),
-  );
+  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
 }
 
 /** Returns the whole weeks that cover the month of `date`. */

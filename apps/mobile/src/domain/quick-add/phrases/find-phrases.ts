@@ -71,6 +71,15 @@ const DAY_AND_TIME_READERS = [
   readSomedayPhrase,
 ].map(requireWordEnd);
 
+/** Combines `readers` into one whose results the second scan of a line reuses. */
+function combineCached(readers: Reader<Reading>[]): Reader<Reading> {
+  const readLongest: Reader<Reading> = (scanner) => scanner.readLongest(readers);
+  return (scanner) => scanner.readCached(readLongest);
+}
+
+const readAnyRepeat = combineCached(REPEAT_READERS);
+const readAnyDayOrTime = combineCached(DAY_AND_TIME_READERS);
+
 /** Whether only a comma, if anything, stands between `phrase` and the token at `index`. */
 export function isAdjacent(scanner: Scanner, phrase: Phrase, index: number): boolean {
   return scanner.tokens.slice(phrase.endIndex, index).every((token) => token.text === ",");
@@ -118,7 +127,7 @@ function scanLine(scanner: Scanner, readers: Reader<Reading>[]): Phrase[] {
 
 /** Returns every phrase of the line that could be about its schedule, in order. */
 export function findPhrases(scanner: Scanner): Phrase[] {
-  return scanLine(scanner, [...REPEAT_READERS, ...DAY_AND_TIME_READERS, ...ONE_TIME_READERS]);
+  return scanLine(scanner, [readAnyRepeat, readAnyDayOrTime, ...ONE_TIME_READERS]);
 }
 
 /** Returns the period of a repeat that leaves its days open, such as "every 2 weeks". */
@@ -137,8 +146,8 @@ export function findPhrasesOfRepeat(scanner: Scanner, firstPhrases: readonly Phr
   const daysReaders = period ? [requireWordEnd(() => readRepeatDaysPhrase(scanner, period))] : [];
   return scanLine(scanner, [
     ...daysReaders,
-    ...REPEAT_READERS,
+readAnyRepeat,
     ...REPEAT_BOUND_READERS,
-    ...DAY_AND_TIME_READERS,
+readAnyDayOrTime,
   ]);
 }

@@ -9,7 +9,7 @@ import { type Token, tokenize } from "./tokens";
 /** Reads a value at the scanner's index. If it returns undefined, the index is unspecified. */
 export type Reader<Value> = (scanner: Scanner) => Value | undefined;
 
-type ReaderResult = { startIndex: number; endIndex: number; value: unknown };
+type ReaderResult = { endIndex: number; value: unknown };
 type ScannerOptions = { locale: string; timeZone: string; nowMs: number };
 
 const LETTER = /^\p{L}/u;
@@ -28,7 +28,7 @@ export class Scanner {
   readonly nowMs: number;
   readonly today: CalendarDate;
   private readonly matches: WordMatches;
-  private readonly lastResults = new Map<Reader<unknown>, ReaderResult>();
+  private readonly resultsByReader = new Map<Reader<unknown>, ReaderResult[]>();
 
   constructor(text: string, { locale, timeZone, nowMs }: ScannerOptions) {
     this.text = text;
@@ -49,13 +49,15 @@ export class Scanner {
     return value;
   }
 
-  /** Like `read`, but reuses the result if `reader` last ran at the same index. */
+  /** Like `read`, but reuses the result if `reader` has run at the same index. */
   readCached<Value>(reader: Reader<Value>): Value | undefined {
     const startIndex = this.index;
-    let result = this.lastResults.get(reader);
-    if (result?.startIndex !== startIndex) {
-      result = { startIndex, value: this.read(reader), endIndex: this.index };
-      this.lastResults.set(reader, result);
+    const resultsByIndex = this.resultsByReader.get(reader) ?? [];
+    let result = resultsByIndex[startIndex];
+    if (!result) {
+      this.resultsByReader.set(reader, resultsByIndex);
+      result = { value: this.read(reader), endIndex: this.index };
+      resultsByIndex[startIndex] = result;
     }
     this.index = result.endIndex;
     return result.value as Value | undefined;
