@@ -146,8 +146,8 @@ export function findPhrasesOfRepeat(scanner: Scanner, firstPhrases: readonly Phr
   const daysReaders = period ? [requireWordEnd(() => readRepeatDaysPhrase(scanner, period))] : [];
   return scanLine(scanner, [
     ...daysReaders,
-readAnyRepeat,
+    readAnyRepeat,
     ...REPEAT_BOUND_READERS,
-readAnyDayOrTime,
+    readAnyDayOrTime,
   ]);
 }
