@@ -110,3 +110,14 @@ test.each([
 ])("formats a percentage in %s as %s", (locale, expected) => {
   expect(buildFormatters({ locale }).formatPercent(60)).toBe(expected);
 });
+
+test.each([
+  ["en-GB", "7 Jan 13:20"],
+  ["en-US", "Jan 7, 13:20"],
+])("separates a date from its time in %s as %s", (locale, expected) => {
+  const formatters = buildFormatters({ locale, timeZone: "UTC" });
+
+  expect(formatters.formatRelativeDateTime(Date.parse("2027-01-07T13:20Z"), "2027-01-12")).toBe(
+    expected,
+  );
+});

@@ -137,8 +137,9 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
   function formatDateTimeRange({ startMs, endMs }: TimeRange): string {
     const startDate = getDateInZone(startMs, timeZone);
     const endDate = getDateInZone(endMs, timeZone);
-    const start = `${formatDay("medium", startDate, endDate)} ${formatTime(startMs)}`;
-    return `${start} – ${formatDay("medium", endDate, startDate)} ${formatTime(endMs)}`;
+    const start = joinDateAndTime(formatDay("medium", startDate, endDate), formatTime(startMs));
+    const end = joinDateAndTime(formatDay("medium", endDate, startDate), formatTime(endMs));
+    return `${start} – ${end}`;
   }
 
   function formatRelativeDate(date: CalendarDate, today: CalendarDate): string {
@@ -156,7 +157,7 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
 
   function formatRelativeDateTime(instantMs: number, today: CalendarDate): string {
     const date = getDateInZone(instantMs, timeZone);
-    return `${formatRelativeDate(date, today)} ${formatTime(instantMs)}`;
+    return joinDateAndTime(formatRelativeDate(date, today), formatTime(instantMs));
   }
 
   function formatTimeAgo(instantMs: number, nowMs: number): string {
@@ -168,7 +169,8 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
       return translate("formats.minutesAgo", { minutes });
     }
     const date = getDateInZone(instantMs, timeZone);
-    return `${formatInlineDate(date, getDateInZone(nowMs, timeZone))} ${formatTime(instantMs)}`;
+    const today = getDateInZone(nowMs, timeZone);
+    return joinDateAndTime(formatInlineDate(date, today), formatTime(instantMs));
   }
 
   function formatDateRange(
@@ -221,6 +223,11 @@ export function createFormatters({ locale, timeZone, timeFormat }: LocaleSetting
     formatNumber: (value) => getNumberFormat().format(value),
     formatPercent: (percent) => translate("formats.percent", { percent }),
   };
+}
+
+/** "Today 10:30", or with a comma between two numbers: "Jan 7, 1:20 PM" */
+export function joinDateAndTime(dateText: string, timeText: string): string {
+  return /\d$/.test(dateText) ? `${dateText}, ${timeText}` : `${dateText} ${timeText}`;
 }
 
 /** "h" and "min" are unit symbols, the same in every supported language. */

@@ -10,7 +10,7 @@ import { isOutsideEvent } from "@/domain/calendars/outside-events";
 import { type EventItem, getItemDates } from "@/domain/schedule/items";
 import { openEventForm } from "@/features/navigation/event-sheet";
 import { useGetItemAppearance } from "@/features/schedule/use-get-item-appearance";
-import { type Localization, useLocalization } from "@/i18n";
+import { joinDateAndTime, type Localization, useLocalization } from "@/i18n";
 import { type CalendarDate, countDaysBetween } from "@/lib/time";
 import { MAX_LARGE_TITLE_LENGTH, radius, spacing } from "@/theme";
 
@@ -31,7 +31,7 @@ function formatOccurrenceTime(
       : formatters.formatDate(startDate, today);
   return item.isAllDay
     ? `${dateText} · ${translate("schedule.allDay")}`
-    : `${dateText} ${formatters.formatTimeRange(item)}`;
+    : joinDateAndTime(dateText, formatters.formatTimeRange(item));
 }
 
 export function EventHeader({ item }: { item: EventItem }): ReactElement {

@@ -1,7 +1,7 @@
 import { compact } from "es-toolkit";
 
 import { isItemDone, type ScheduleItem } from "@/domain/schedule/items";
-import type { Localization } from "@/i18n";
+import { joinDateAndTime, type Localization } from "@/i18n";
 import { type CalendarDate, getDateInZone, MS_PER_DAY } from "@/lib/time";
 
 type ItemOnDate = {
@@ -30,7 +30,9 @@ function formatItemTime(item: ScheduleItem, localization: Localization): string 
     return formatTimeRange(item);
   }
   return [item.startMs, item.endMs]
-    .map((timeMs) => `${formatShortDate(getDateInZone(timeMs, timeZone))} ${formatTime(timeMs)}`)
+    .map((timeMs) =>
+      joinDateAndTime(formatShortDate(getDateInZone(timeMs, timeZone)), formatTime(timeMs)),
+    )
     .join(" – ");
 }
 

@@ -46,6 +46,8 @@ type TimelineBlockProps = {
 
 /** Below this width nothing fits after the time range. */
 const MIN_FULL_DETAIL_WIDTH = 176;
+/** The average character width of a time range in the `micro` font. */
+const TIME_CHARACTER_WIDTH = 5.9;
 /** Below this width the grip is too small to render. The handle works without it. */
 const MIN_GRIP_WIDTH = 30;
 /** A block of this height can be in progress while its top is above the initial viewport. */
@@ -80,15 +82,20 @@ export const TimelineBlock = memo(function TimelineBlock({
   const isNarrow = width < NARROW_BLOCK_WIDTH;
   const isShort = height < SHORT_BLOCK_HEIGHT;
   const percentDone = isDone || item.isFutureOccurrence ? 0 : item.task?.percentDone;
-  const regularParts =
-    width < MIN_FULL_DETAIL_WIDTH
-      ? [calendarName ?? timeText]
-      : [timeText, calendarName, percentDone && formatters.formatPercent(percentDone)];
-  const detailParts = isSlipped
-    ? [formatters.formatTime(item.startMs), translate("schedule.slipped")]
-    : regularParts;
   const hasControls = hasSpaceForControls && isTaskBlock(item);
   const hasTimerButton = hasControls && status === "current";
+  const labelWidth =
+    width -
+    (hasControls ? CONTROL_WIDTH : spacing.sm) -
+    (hasTimerButton ? CONTROL_WIDTH : spacing.xs);
+  const startText = formatters.formatTime(item.startMs);
+  const hasSpaceForRange = timeText.length * TIME_CHARACTER_WIDTH * fontScale <= labelWidth;
+  const shortTimeText = hasSpaceForRange || block.continuesFromPreviousDay ? timeText : startText;
+  const regularParts =
+    width < MIN_FULL_DETAIL_WIDTH
+      ? [calendarName ?? shortTimeText]
+      : [timeText, calendarName, percentDone && formatters.formatPercent(percentDone)];
+  const detailParts = isSlipped ? [startText, translate("schedule.slipped")] : regularParts;
   // Percentages stay correct while `areaWidth` is an estimate.
   const bounds = { ...getHorizontalBounds(x, areaWidth, width), top: y };
   const label = (

@@ -6,7 +6,7 @@ import { useAccount } from "@/data/account/account-context";
 import { useToday } from "@/data/hooks/clock";
 import type { Task } from "@/domain/tables/rows";
 import { formatTaskText } from "@/domain/task-detail/task-text";
-import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
+import { joinDateAndTime, useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { getDateInZone } from "@/lib/time";
 import { canShareMessage, shareMessage } from "@/platform/share-message";
 
@@ -20,7 +20,10 @@ export function useShareTask(taskId: string): () => void {
   const today = useToday();
 
   function formatStart(startMs: number): string {
-    return `${formatDate(getDateInZone(startMs, timeZone), today)} ${formatTime(startMs)}`;
+    return joinDateAndTime(
+      formatDate(getDateInZone(startMs, timeZone), today),
+      formatTime(startMs),
+    );
   }
 
   function describeDates({ scheduledStart, dueDate }: Task): string {

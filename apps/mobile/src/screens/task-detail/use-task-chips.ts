@@ -5,7 +5,7 @@ import type { Task } from "@/domain/tables/rows";
 import { type ChipAppearance, useAttributeChips } from "@/features/pickers/use-attribute-chips";
 import { useDescribeReminder } from "@/features/pickers/use-describe-reminder";
 import { useTeammateName } from "@/features/team/use-teammates";
-import { useFormatters, useTranslate } from "@/i18n";
+import { joinDateAndTime, useFormatters, useTranslate } from "@/i18n";
 import { getDateInZone, type TimeRange } from "@/lib/time";
 
 /** In display order. */
@@ -43,7 +43,11 @@ export function useTaskChips(
 
   function getScheduleChip(range: TimeRange): ChipAppearance {
     const day = formatRelativeDate(getDateInZone(range.startMs, timeZone), today);
-    return { label: `${day} ${formatTimeRange(range)}`, icon: "time-outline", isSelected: true };
+    return {
+      label: joinDateAndTime(day, formatTimeRange(range)),
+      icon: "time-outline",
+      isSelected: true,
+    };
   }
 
   function getDueDateChip(dueDate: string): ChipAppearance {
