@@ -8,7 +8,7 @@ import { AnimatedRows } from "@/components/lists/AnimatedRows";
 import { ListRow } from "@/components/lists/ListRow";
 import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
 import { SheetFlatList } from "@/components/overlays/SheetFlatList";
-import { Dot } from "@/components/primitives/Dot";
+import { Icon } from "@/components/primitives/Icon";
 import { useTable } from "@/data/hooks/rows";
 import { getContextTree } from "@/domain/contexts/context-tree";
 import type { Context } from "@/domain/tables/rows";
@@ -45,7 +45,7 @@ export function ContextFilterSheet({
       <ListRow
         title={row.name}
         hasSeparator={row !== tree.nodes.at(-1)?.row}
-        leading={<Dot color={row.color} />}
+        leading={<Icon name="folder" color={row.color} />}
         value={ancestor && translate("filters.includedIn", { name: ancestor.name })}
         isSelected={selectedIds.includes(row.id)}
         onPress={() => onChange(xor(selectedIds, [row.id]))}

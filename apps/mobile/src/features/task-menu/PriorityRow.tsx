@@ -38,5 +38,9 @@ export function PriorityRow({ task }: { task: Task }): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: { borderRadius: radius.control },
-  selected: { backgroundColor: colors.controlBackground },
+  selected: {
+    borderWidth: sizes.hairline,
+    borderColor: colors.outline,
+    backgroundColor: colors.controlBackground,
+  },
 }));

@@ -75,7 +75,7 @@ export const LeftoverTaskItem = memo(function LeftoverTaskItem({
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  buttons: { flexDirection: "row", alignItems: "center" },
+  buttons: { flexDirection: "row", alignItems: "center", marginLeft: spacing.sm },
   // The pill is drawn behind the buttons, whose touch targets are larger than it.
   pill: {
     position: "absolute",
