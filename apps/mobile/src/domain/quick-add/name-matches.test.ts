@@ -7,6 +7,8 @@ const tables = buildTables({
   contexts: [
     buildContext({ id: "side", name: "Side" }),
     buildContext({ id: "projects", name: "Side projects" }),
+    buildContext({ id: "side-web", name: "Web", parentId: "side" }),
+    buildContext({ id: "projects-web", name: "Web", parentId: "projects" }),
     buildContext({ name: "Old", deletedAt: "2027-01-01T00:00:00.000Z" }),
   ],
   contacts: [
@@ -29,6 +31,14 @@ test.each([
     "#SideProjects",
     { contextId: "projects" },
   ],
+  ["a path", "Plan #Side/Web now", "#Side/Web", { contextId: "side-web" }],
+  [
+    "a path with spaces",
+    "#Side projects / web",
+    "#Side projects / web",
+    { contextId: "projects-web" },
+  ],
+  ["a name before a slash", "Plan #Side / ask Sam", "#Side", { contextId: "side" }],
   ["a name before punctuation", "Plan #Side, soon", "#Side", { contextId: "side" }],
   ["a name with accents", "Ask @José Núñez about it", "@José Núñez", { contactId: "jose" }],
   ["a name typed without its accents", "Ask @jose nunez", "@jose nunez", { contactId: "jose" }],

@@ -8,6 +8,7 @@ import { findSpans, getSpanText, type TextSpan } from "@/lib/text-span";
 import type { ParseOptions, TagMatch } from "./types";
 
 type NamedRow = { id: string; name: string; parentId?: string | null; deletedAt: string | null };
+type ResolvedName = { id: string; length: number };
 type IndexedName = { row: NamedRow; key: string; words: string[] };
 
 export type NameOptions = Pick<ParseOptions, "contexts" | "contacts" | "preferredRowIds">;
@@ -16,6 +17,7 @@ export type NameOptions = Pick<ParseOptions, "contexts" | "contacts" | "preferre
 const MARKED_TEXT = /(?<!\S)[#@]\S(?:(?!\s[#@]).){0,119}/g;
 /** A hyphen or an underscore inside a word does not end it, so "#Home-office" is not "#Home". */
 const WORD_OR_SYMBOL = /[\p{L}\p{M}\d]+(?:[-_][\p{L}\p{M}\d]+)*|\S/gu;
+const PATH_SEPARATOR = /^ ?[/›] ?/;
 
 /** Word separators are left out, so "#SideProjects" and "#side-projects" name "Side projects". */
 export function getNameKey(name: string): string {
@@ -50,12 +52,30 @@ function selectRow(
   ])[0];
 }
 
+/** Extends `parent`, which starts `text`, over each child that follows, as in "Acme/Website". */
+function resolvePath(text: string, rows: RowMap<NamedRow>, parent: ResolvedName): ResolvedName {
+  const separator = PATH_SEPARATOR.exec(text.slice(parent.length))?.[0];
+  if (!separator) {
+    return parent;
+  }
+  const start = parent.length + separator.length;
+  const childText = text.slice(start);
+  for (const { end } of findSpans(childText, WORD_OR_SYMBOL).reverse()) {
+    const namesakes = getNameIndex(rows).rowsByKey.get(getNameKey(childText.slice(0, end)));
+    const child = namesakes?.find((row) => row.parentId === parent.id);
+    if (child) {
+      return resolvePath(text, rows, { id: child.id, length: start + end });
+    }
+  }
+  return parent;
+}
+
 /** Resolves the longest name that starts `text`, or else a first word that only one name has. */
 function resolveName(
   text: string,
   rows: RowMap<NamedRow>,
   preferredRowIds: readonly string[] = [],
-): { id: string; length: number } | null {
+): ResolvedName | null {
   const { names, rowsByKey } = getNameIndex(rows);
   const lengths = findSpans(text, WORD_OR_SYMBOL).map((span) => span.end);
   for (const length of [...lengths].reverse()) {
@@ -76,10 +96,12 @@ function matchName(text: string, span: TextSpan, options: NameOptions): TagMatch
   const markedText = getSpanText(text, span);
   const isContext = markedText.startsWith("#");
   const rows = isContext ? options.contexts : options.contacts;
-  const name = resolveName(markedText.slice(1), rows, options.preferredRowIds);
-  if (!name) {
+  const typedText = markedText.slice(1);
+  const firstName = resolveName(typedText, rows, options.preferredRowIds);
+  if (!firstName) {
     return [];
   }
+  const name = resolvePath(typedText, rows, firstName);
   const nameSpan = { start: span.start, end: span.start + 1 + name.length };
   return isContext
     ? [{ ...nameSpan, kind: "context", fields: { contextId: name.id } }]

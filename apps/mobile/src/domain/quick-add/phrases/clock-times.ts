@@ -109,12 +109,18 @@ export function isPlainHour({ notation, minute, is24Hour }: TypedTime): boolean 
   return notation === "number" && minute % MINUTES_PER_HOUR === 0 && !is24Hour;
 }
 
-/** Returns the largest plain number that is an hour here: "at 20" and "a la 15" are no times. */
+/**
+ * Returns the largest plain number that is an hour here: "at 20" and "a la 15" are no times. English
+ * that puts the day first also uses the 24-hour clock in a range, such as "9-17".
+ */
 function getMaxPlainHour(scanner: Scanner): number {
-  if (scanner.isAfter(scanner.words.singularHourArticles)) {
+  const { singularHourArticles, clockStyle, dash } = scanner.words;
+  if (scanner.isAfter(singularHourArticles)) {
     return 1;
   }
-  return scanner.words.clockStyle === "12h" ? HOURS_PER_HALF_DAY : 2 * HOURS_PER_HALF_DAY;
+  const isInRange = scanner.isAfter(dash) || scanner.isAt(dash, scanner.index + 1);
+  const allows24Hours = clockStyle !== "12h" || (isInRange && !scanner.isMonthFirst);
+  return allows24Hours ? 2 * HOURS_PER_HALF_DAY : HOURS_PER_HALF_DAY;
 }
 
 /** Reads one time of day, without its preposition. */

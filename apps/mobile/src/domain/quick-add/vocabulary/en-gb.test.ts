@@ -38,6 +38,9 @@ test.each([
   ["Recycling [alternate Thursdays]", "2027-01-14 FREQ=WEEKLY;INTERVAL=2;BYDAY=TH"],
   ["Renew Radio Times [next Monday]", "2027-01-18"],
   ["Dentist [10.30 tomorrow]", "2027-01-14 10:30-11:30"],
+  ["Workshop [Thursday 9-17]", "2027-01-14 09:00-17:00"],
+  ["Design review [tomorrow 14-15:30]", "2027-01-14 14:00-15:30"],
+  ["Trade fair [15-17 February]", "2027-02-15 to 2027-02-17"],
 ])("reads the schedule of %p", (sentence, schedule) => {
   expect(parseSentence("en-GB", sentence)).toEqual({
     title: removeBracketedWords(sentence),
@@ -52,6 +55,8 @@ test.each([
   "Buy Daily Mail",
   "Buy the Mail on Sunday",
   "Watch News at Ten",
+  "Proofread pages 14-16",
+  "Hire 15-20 chairs",
 ])("leaves %p whole", (title) => {
   expect(parseSentence("en-GB", title)).toEqual({ title, schedule: "" });
 });
