@@ -1,4 +1,4 @@
-import { hasFormatting, parseMarkdown } from "./markdown";
+import { hasFormatting, parseMarkdown, stripMarkdown } from "./markdown";
 
 function listRuns(text: string) {
   return parseMarkdown(text).flatMap((block) => block.runs);
@@ -67,4 +67,10 @@ test.each([
   ["see example.com", true],
 ])("%j has formatting: %s", (text, expected) => {
   expect(hasFormatting(text)).toBe(expected);
+});
+
+test("stripMarkdown keeps only the words", () => {
+  expect(stripMarkdown("At **16 px**:\n\n- [the brief](https://example.com)")).toBe(
+    "At 16 px:\nthe brief",
+  );
 });

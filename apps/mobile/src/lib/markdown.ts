@@ -46,6 +46,14 @@ export function hasFormatting(text: string): boolean {
   );
 }
 
+/** Returns `text` without its markup, one line for each block. */
+export function stripMarkdown(text: string): string {
+  return parseMarkdown(text)
+    .map(({ runs }) => runs.map((run) => run.text).join(""))
+    .filter((line) => line !== "")
+    .join("\n");
+}
+
 function isStyled({ strong, em, del, codespan, href }: TextRun): boolean {
   return Boolean(strong ?? em ?? del ?? codespan ?? href);
 }

@@ -17,6 +17,7 @@ import { getHeadline, listHeadlineParts } from "@/features/messages/describe-mes
 import { useOpenMessage } from "@/features/messages/use-open-message";
 import { DueDateLine } from "@/features/team/DueDateLine";
 import { useFormatters, useTranslate } from "@/i18n";
+import { stripMarkdown } from "@/lib/markdown";
 import type { CalendarDate } from "@/lib/time";
 import { spacing, typography } from "@/theme";
 
@@ -38,6 +39,7 @@ export const MessageListItem = memo(function MessageListItem({
     unansweredTeam,
   } = useTableSelector((tables) => getMessageDetails(tables, message));
   const time = formatTime(Date.parse(message.createdAt));
+  const excerpt = stripMarkdown(message.text);
   const unreadLabel = !message.read && translate("messages.unread");
 
   function markRead(): void {
@@ -53,12 +55,9 @@ export const MessageListItem = memo(function MessageListItem({
   return (
     <View>
       <Touchable
-        aria-label={compact([
-          unreadLabel,
-          getHeadline(message, translate),
-          message.text,
-          time,
-        ]).join(", ")}
+        aria-label={compact([unreadLabel, getHeadline(message, translate), excerpt, time]).join(
+          ", ",
+        )}
         feedback="highlight"
         onPress={openMessage}
         style={[styles.row, (unansweredTask ?? unansweredTeam) && styles.rowAboveButtons]}
@@ -76,9 +75,9 @@ export const MessageListItem = memo(function MessageListItem({
               </Text>
             ))}
           </Text>
-          {message.text !== "" && (
+          {excerpt !== "" && (
             <Text variant="label" color="textSecondary" numberOfLines={3}>
-              {message.text}
+              {excerpt}
             </Text>
           )}
           <DueDateLine dueDate={dueDate} today={today} />
