@@ -23,6 +23,7 @@ import {
 } from "@/test/planning";
 
 import {
+  causesOverlap,
   createBlockRequest,
   moveTasksToDay,
   findTimeLaterToday,
@@ -250,4 +251,15 @@ describe("scheduleTaskOnDate", () => {
       scheduledEnd: "2027-04-01T10:30:00.000Z",
     });
   });
+});
+
+test.each([
+  ["with a free hour", "23:00", false],
+  ["with no free hour", "23:30", true],
+])("causesOverlap for a move to a day %s", (_, meetingEnd, expected) => {
+  const context = buildTaskContext(buildBlock("10:00", "11:00"), {
+    events: [buildMeeting("08:00", meetingEnd, TOMORROW)],
+  });
+
+  expect(causesOverlap(context, moveTasksToDay(context, [TASK_ID], TOMORROW))).toBe(expected);
 });

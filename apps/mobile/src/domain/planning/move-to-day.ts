@@ -1,5 +1,6 @@
 import { groupBy, partition } from "es-toolkit";
 
+import { applyChanges } from "@/domain/changes/apply-changes";
 import { type ActionContext, type RowChange, updateRow } from "@/domain/changes/changes";
 import { moveItem, scheduleTask } from "@/domain/schedule/actions";
 import {
@@ -18,6 +19,7 @@ import {
   type CalendarDate,
   getDateInZone,
   getDayRange,
+  getOverlapMinutes,
   isSameRange,
   moveRangeToDate,
   type TimeRange,
@@ -186,6 +188,27 @@ export function moveTasksToDay(
   return tasks.flatMap((task) =>
     writeDayMove(context, task, date, blocksByTaskId[task.id] ?? [], options),
   );
+}
+
+/** Returns the times that `changes` give to blocks. */
+export function listWrittenRanges(changes: readonly RowChange[]): TimeRange[] {
+  return changes.flatMap(({ fields }) => {
+    const start = fields.scheduledStart ?? fields.start;
+    const end = fields.scheduledEnd ?? fields.end;
+    return typeof start === "string" && typeof end === "string"
+      ? { startMs: Date.parse(start), endMs: Date.parse(end) }
+      : [];
+  });
+}
+
+/** Returns whether `changes` put a block on another item, as a move to a full day does. */
+export function causesOverlap(context: ActionContext, changes: RowChange[]): boolean {
+  const input = { ...context, tables: applyChanges(context, changes) };
+  return listWrittenRanges(changes).some((range) => {
+    const items = listOccupyingItems(input, range);
+    // One of them is the block itself.
+    return items.filter((item) => getOverlapMinutes(item, range) > 0).length > 1;
+  });
 }
 
 /** Returns the next free time today, after the request's block if that is today; null if none. */

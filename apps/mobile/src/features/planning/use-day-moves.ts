@@ -1,8 +1,10 @@
 import { useToast } from "@/components/toasts/use-toast";
 import { useAccount } from "@/data/account/account-context";
-import type { Action, RowChange } from "@/domain/changes/changes";
+import type { Action, ActionContext, RowChange } from "@/domain/changes/changes";
 import {
+  causesOverlap,
   type DayMoveOptions,
+  listWrittenRanges,
   moveTasksToDay,
   type TimedBlock,
   writeDayMove,
@@ -38,20 +40,28 @@ export function useDayMoves(): DayMoves {
 
   async function runMove(action: Action, dates: CalendarDate[], count: number): Promise<void> {
     const today = getDateInZone(store.getNowMs(), timeZone);
+    let hasOverlap = false;
+
+    function buildChanges(context: ActionContext): RowChange[] {
+      const changes = action(context);
+      hasOverlap = causesOverlap(context, changes);
+      return changes;
+    }
 
     function describeMove(changes: RowChange[]): string {
-      const start = changes
-        .map(({ fields }) => fields.scheduledStart ?? fields.start)
-        .find(Boolean);
+      const [range] = listWrittenRanges(changes);
       const when =
-        count === 1 && typeof start === "string"
-          ? formatRelativeDateTime(Date.parse(start), today)
+        count === 1 && range
+          ? formatRelativeDateTime(range.startMs, today)
           : dates.map((date) => formatRelativeDate(date, today)).join(", ");
-      return translate("taskMenu.moved", { count, when });
+      return translate(hasOverlap ? "taskMenu.movedWithOverlap" : "taskMenu.moved", {
+        count,
+        when,
+      });
     }
 
     playHaptic("drop");
-    const changes = await runAction(action, { undoMessage: describeMove });
+    const changes = await runAction(buildChanges, { undoMessage: describeMove });
     if (changes?.length === 0) {
       showToast({ message: translate("taskMenu.alreadyOnDay") });
     } else if (changes) {

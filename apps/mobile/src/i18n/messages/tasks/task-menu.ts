@@ -15,6 +15,10 @@ export const taskMenu = defineMessages({
     assign: "Assign",
     rescheduleTitle: { one: "Reschedule 1 task", other: "Reschedule %{count} tasks" },
     moved: { one: "Moved · %{when}", other: "%{count} tasks moved · %{when}" },
+    movedWithOverlap: {
+      one: "Moved · %{when} · No free time, so it overlaps",
+      other: "%{count} tasks moved · %{when} · Not all fit, so some overlap",
+    },
     alreadyOnDay: "Already on that day",
     timerStarted: "Timer started",
   },
@@ -32,6 +36,10 @@ export const taskMenu = defineMessages({
     assign: "Zuweisen",
     rescheduleTitle: { one: "1 Aufgabe verschieben", other: "%{count} Aufgaben verschieben" },
     moved: { one: "Verschoben · %{when}", other: "%{count} Aufgaben verschoben · %{when}" },
+    movedWithOverlap: {
+      one: "Verschoben · %{when} · Keine freie Zeit, daher mit Überschneidung",
+      other: "%{count} Aufgaben verschoben · %{when} · Nicht alle passen, daher mit Überschneidung",
+    },
     alreadyOnDay: "Steht schon an diesem Tag",
     timerStarted: "Timer gestartet",
   },
@@ -49,6 +57,10 @@ export const taskMenu = defineMessages({
     assign: "Asignar",
     rescheduleTitle: { one: "Reprogramar 1 tarea", other: "Reprogramar %{count} tareas" },
     moved: { one: "Movida · %{when}", other: "%{count} tareas movidas · %{when}" },
+    movedWithOverlap: {
+      one: "Movida · %{when} · No hay hueco, así que se solapa",
+      other: "%{count} tareas movidas · %{when} · No caben todas, así que hay solapes",
+    },
     alreadyOnDay: "Ya está en ese día",
     timerStarted: "Cronómetro iniciado",
   },
