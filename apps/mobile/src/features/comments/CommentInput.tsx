@@ -109,6 +109,7 @@ export function CommentInput({ taskId }: { taskId: string }): ReactElement {
         <AttachmentSourceSheet
           {...sourceSheet.sheetProps}
           attachedFileIds={fileIds}
+          maxCount={MAX_ATTACHMENT_COUNT - attachments.length}
           onSelectPicked={addPickedFile}
           onSelectStored={addStoredFile}
         />

@@ -1,4 +1,6 @@
 import { screen } from "@testing-library/react-native";
+import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
 
 import { buildComment, buildFile, buildFileLink, buildTask } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
@@ -39,6 +41,22 @@ test("a deleted comment leaves a mark and takes its file off the task", async ()
 
   expect(await screen.findByText("Comment deleted")).toBeOnTheScreen();
   expect(screen.queryByText("Proposal.pdf")).not.toBeOnTheScreen();
+});
+
+test("a comment takes the first 10 of 11 files that are picked together", async () => {
+  const assets = Array.from({ length: 11 }, (_, index) => {
+    const file = new File(Paths.cache, `Draft ${index + 1}.pdf`);
+    file.create({ overwrite: true });
+    return { uri: file.uri, name: `Draft ${index + 1}.pdf`, size: 1024 };
+  });
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+  const { pressButton } = await renderApp(taskData);
+
+  await pressButton("Add a file to the comment");
+  await pressButton("Choose a file");
+
+  expect(await screen.findByText("Draft 10.pdf")).toBeOnTheScreen();
+  expect(screen.queryByText("Draft 11.pdf")).not.toBeOnTheScreen();
 });
 
 test("the file of an unsent comment survives a restart and is sent with it", async () => {

@@ -12,7 +12,8 @@ import { FileSourceSheet } from "./FileSourceSheet";
 
 type AttachmentSourceSheetProps = SheetVisibilityProps & {
   attachedFileIds: readonly string[];
-  onSelectPicked: (pickedFile: LocalFile) => void;
+  maxCount?: number;
+  onSelectPicked: (pickedFile: LocalFile) => Promise<void>;
   onSelectStored: (fileId: string) => void;
 };
 

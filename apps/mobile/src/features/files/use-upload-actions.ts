@@ -9,8 +9,9 @@ import { useUploadControls } from "@/data/hooks/uploads";
 import { hasFailed, type PendingUpload, type UploadTarget } from "@/data/uploads/pending-upload";
 import { getStorageUsedBytes } from "@/domain/files/file-list";
 import { findExceededLimit } from "@/domain/files/limits";
+import { listLinkedTaskIds } from "@/domain/files/links";
 import { createUniqueFileName, isSameFileName } from "@/domain/files/names";
-import { listActiveRows, type StoredFile } from "@/domain/tables/rows";
+import { findActiveRow, listActiveRows, type StoredFile } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
 import type { LocalFile } from "@/platform/files/types";
 import { createId } from "@/platform/ids";
@@ -76,6 +77,16 @@ export function useUploadActions(): UploadActions {
     ];
   }
 
+  /** A namesake on another task may be another client's file, which a new version would replace. */
+  function describeNameConflict(fileId: string, taskId: string | null): string {
+    const tables = getTables();
+    const otherTaskId = listLinkedTaskIds(tables, fileId).find((id) => id !== taskId);
+    const otherTask = findActiveRow(tables.tasks, otherTaskId);
+    return otherTask
+      ? translate("uploads.nameTaken.attachedMessage", { task: otherTask.title })
+      : translate("uploads.nameTaken.message");
+  }
+
   async function uploadFile(
     pickedFile: LocalFile,
     options: UploadOptions = { taskId: null },
@@ -91,7 +102,7 @@ export function useUploadActions(): UploadActions {
 
     const choice = await dialog.choose({
       title: translate("uploads.nameTaken.title", { name: existingFile.name }),
-      message: translate("uploads.nameTaken.message"),
+      message: describeNameConflict(existingFile.id, options.taskId),
       options: [
         { value: "copy", label: translate("uploads.nameTaken.keepBoth") },
         { value: "version", label: translate("files.newVersion") },

@@ -8,6 +8,10 @@ export const uploads = defineMessages({
       photo: "Photo library",
       stored: "From your Daybranch files",
     },
+    tooMany: {
+      one: "Only the first file was added.",
+      other: "Only the first %{count} files were added.",
+    },
     pickerFailed: "Couldn't read that file. Try another one.",
     sending: "Uploading %{name}",
     waiting: "Waiting to upload · %{size}",
@@ -39,6 +43,8 @@ export const uploads = defineMessages({
     nameTaken: {
       title: "“%{name}” already exists",
       message: "A new version keeps the earlier ones in the file's history.",
+      attachedMessage:
+        "It's attached to “%{task}”. A new version shows there too, and everyone who sees the file can open its earlier versions.",
       keepBoth: "Keep both",
     },
     nameDiffers: {
@@ -54,6 +60,10 @@ export const uploads = defineMessages({
       document: "Datei auswählen",
       photo: "Fotomediathek",
       stored: "Aus deinen Daybranch-Dateien",
+    },
+    tooMany: {
+      one: "Nur die erste Datei wurde hinzugefügt.",
+      other: "Nur die ersten %{count} Dateien wurden hinzugefügt.",
     },
     pickerFailed: "Die Datei ließ sich nicht lesen. Versuche eine andere.",
     sending: "%{name} wird hochgeladen",
@@ -88,6 +98,8 @@ export const uploads = defineMessages({
     nameTaken: {
       title: "„%{name}“ gibt es schon",
       message: "Bei einer neuen Version bleiben die früheren im Verlauf.",
+      attachedMessage:
+        "Die Datei hängt an „%{task}“. Eine neue Version erscheint auch dort, und wer die Datei sieht, kann die früheren Versionen öffnen.",
       keepBoth: "Beide behalten",
     },
     nameDiffers: {
@@ -103,6 +115,10 @@ export const uploads = defineMessages({
       document: "Elegir un archivo",
       photo: "Fototeca",
       stored: "De tus archivos de Daybranch",
+    },
+    tooMany: {
+      one: "Solo se añadió el primer archivo.",
+      other: "Solo se añadieron los primeros %{count} archivos.",
     },
     pickerFailed: "No se pudo leer ese archivo. Prueba con otro.",
     sending: "Subiendo %{name}",
@@ -137,6 +153,8 @@ export const uploads = defineMessages({
     nameTaken: {
       title: "«%{name}» ya existe",
       message: "Con una nueva versión, las anteriores se conservan en el historial.",
+      attachedMessage:
+        "Está adjunto a «%{task}». Una nueva versión también aparece allí, y quien vea el archivo puede abrir las versiones anteriores.",
       keepBoth: "Conservar ambos",
     },
     nameDiffers: {

@@ -1,7 +1,7 @@
 import { mockDownloads, mockPickedDocument, mockUploadResponse } from "@/test/file-transfers";
 
 import { downloadFile, uploadFile } from "./http-transfer";
-import { pickDocument } from "./pick-document";
+import { pickDocuments } from "./pick-document";
 
 const TARGET = { url: "http://localhost/api/file", headers: {} };
 
@@ -12,7 +12,7 @@ test.each([
   mockPickedDocument(pickedName);
   const upload = mockUploadResponse({});
 
-  await uploadFile({ ...TARGET, file: (await pickDocument())! });
+  await uploadFile({ ...TARGET, file: (await pickDocuments())[0] });
 
   expect(upload.mock.contexts[0].name).toBe(expectedName);
 });

@@ -9,8 +9,8 @@ import {
 import { PermissionDeniedError } from "@/platform/permission-error";
 import { fileStorage } from "@/platform/storage/file-storage";
 
-import { pickDocument } from "./pick-document";
-import { pickPhoto, takePhoto } from "./pick-photo";
+import { pickDocuments } from "./pick-document";
+import { pickPhotos, takePhoto } from "./pick-photo";
 
 function buildResult(fileName: string, mimeType: string) {
   return {
@@ -22,7 +22,7 @@ function buildResult(fileName: string, mimeType: string) {
 test("a HEIC photo becomes a JPEG", async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue(buildResult("IMG_1.HEIC", "image/heic"));
 
-  expect(await pickPhoto()).toMatchObject({
+  expect((await pickPhotos())[0]).toMatchObject({
     name: "IMG_1.jpg",
     mimeType: "image/jpeg",
     sizeBytes: 4,
@@ -32,7 +32,7 @@ test("a HEIC photo becomes a JPEG", async () => {
 test("a screenshot keeps its format", async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue(buildResult("IMG_2.png", "image/png"));
 
-  expect(await pickPhoto()).toMatchObject({ uri: "file:///cache/photo", name: "IMG_2.png" });
+  expect((await pickPhotos())[0]).toMatchObject({ uri: "file:///cache/photo", name: "IMG_2.png" });
 });
 
 test("a new photo gets a name in place of the camera's random one", async () => {
@@ -58,7 +58,7 @@ test("queueing a picked document leaves the user's original in place", async () 
     assets: [{ uri: (copyToCacheDirectory ? pickerCopy : original).uri, name: "Offer.pdf" }],
   }));
 
-  await fileStorage.storeFile("downloads/queued", (await pickDocument())!.uri);
+  await fileStorage.storeFile("downloads/queued", (await pickDocuments())[0].uri);
 
   expect(original.exists).toBe(true);
 });

@@ -81,6 +81,7 @@ export function FileHeader({
         isOpen={isPicking}
         onClose={() => setIsPicking(false)}
         title={translate("files.newVersion")}
+        maxCount={1}
         onSelect={(pickedFile) => uploadVersion(pickedFile, file)}
       />
     </View>

@@ -6,7 +6,7 @@ import { shareAsync } from "expo-sharing";
 import { Linking } from "react-native";
 
 import { DOUBLE_TAP_INTERVAL_MS } from "@/components/buttons/use-double-tap-guard";
-import { buildFile, buildFileVersion, buildTask } from "@/test/builders";
+import { buildFile, buildFileLink, buildFileVersion, buildTask } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
 import { mockDownloads, mockUploadResponse } from "@/test/file-transfers";
 import { acceptUploads, pickFile, PROPOSAL_ROWS } from "@/test/files";
@@ -164,6 +164,20 @@ test.each([
   await pressDialogButton(choice);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("the question about an existing name names the task that has the file", async () => {
+  const { getDialog } = spyOnDialogs();
+  const { user } = await renderApp({
+    route: "/files",
+    ...PROPOSAL_ROWS,
+    tasks: [buildTask({ id: "task-1", title: "Pitch to Acme" })],
+    fileLinks: [buildFileLink()],
+  });
+
+  await pickFile(user, "Upload a file", { name: "Proposal.pdf" });
+
+  expect(getDialog().message).toContain("attached to “Pitch to Acme”");
 });
 
 test("a rejected upload shows its reason until a retry succeeds", async () => {

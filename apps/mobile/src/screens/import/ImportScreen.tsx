@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { StackScreen } from "@/components/layout/StackScreen";
 import { useToast } from "@/components/toasts/use-toast";
 import { useTranslate } from "@/i18n";
-import { pickDocument } from "@/platform/files/pick-document";
+import { pickDocuments } from "@/platform/files/pick-document";
 import type { LocalFile } from "@/platform/files/types";
 
 import { FileImportView } from "./FileImportView";
@@ -15,8 +15,8 @@ export function ImportScreen(): ReactElement {
   const [file, setFile] = useState<LocalFile | null>(null);
 
   function chooseFile(): void {
-    pickDocument().then(
-      (pickedFile) => setFile((currentFile) => pickedFile ?? currentFile),
+    pickDocuments().then(
+      ([pickedFile]) => setFile((currentFile) => pickedFile ?? currentFile),
       () => showToast({ message: translate("imports.pickerFailed") }),
     );
   }
