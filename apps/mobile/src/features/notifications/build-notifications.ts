@@ -7,6 +7,7 @@ import type { CalendarEvent, Message, Task } from "@/domain/tables/rows";
 import { listRemainingSubtasks } from "@/domain/tasks/progress";
 import { getHeadline } from "@/features/messages/describe-message";
 import { createFormatters, createTranslator, type Translate } from "@/i18n";
+import { stripMarkdown } from "@/lib/markdown";
 import { type CalendarDate, getDateInZone, getUtcDate } from "@/lib/time";
 import type {
   LocalNotification,
@@ -34,7 +35,7 @@ export function buildMessageNotification(
   // A notification title is truncated to one line, so a headline without details is used as the
   // body.
   const content = message.text
-    ? { title: headline, body: message.text }
+    ? { title: headline, body: stripMarkdown(message.text) }
     : { title: message.subject || translate("more.rows.plan"), body: headline };
   return { ...content, id: message.id, category: "message", rowId: message.id, occurrence: "" };
 }
