@@ -21,6 +21,7 @@ CHOICES = {
     "assigneeId": [None],
     "seriesId": [None],
     "splitIds": [[]],
+    "statementExcludedEntryIds": [[]],
     "status": ["open"],
 }
 # These are instructions to the sync engine.

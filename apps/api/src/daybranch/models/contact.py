@@ -1,9 +1,10 @@
 from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.models.base import NotesModel
+from daybranch.models.client import ClientMixin
 
 
-class Contact(NotesModel):
+class Contact(ClientMixin, NotesModel):
     __tablename__ = "contacts"
 
     name: Mapped[str]
@@ -11,6 +12,3 @@ class Contact(NotesModel):
     emails: Mapped[list[str]] = mapped_column(default=list)
     organization: Mapped[str | None]
     notes: Mapped[str] = mapped_column(default="")
-    hourly_rate: Mapped[int | None]
-    """In minor units of the owner's currency."""
-    monthly_budget_minutes: Mapped[int | None]

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.db.base import build_reference_column
 from daybranch.models.base import OwnedModel
+from daybranch.models.client import ClientMixin
 
 
 class ContextColor(StrEnum):
@@ -17,13 +18,10 @@ class ContextColor(StrEnum):
     TEAL = auto()
 
 
-class Context(OwnedModel):
+class Context(ClientMixin, OwnedModel):
     __tablename__ = "contexts"
 
     parent_id: Mapped[UUID | None] = build_reference_column("contexts", on_delete="SET NULL")
     name: Mapped[str]
     color: Mapped[ContextColor] = mapped_column(default=ContextColor.GREEN)
     sort_order: Mapped[int] = mapped_column(BigInteger, default=0)
-    hourly_rate: Mapped[int | None]
-    """In minor units of the owner's currency. Null inherits the parent's rate."""
-    monthly_budget_minutes: Mapped[int | None]

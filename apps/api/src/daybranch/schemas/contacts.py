@@ -3,7 +3,8 @@ from typing import Annotated
 from pydantic import Field, StringConstraints
 
 from daybranch.schemas.base import STORABLE_TEXT, Notes
-from daybranch.schemas.rows import DurationMinutes, HourlyRate, NotesPayload, NotesRow
+from daybranch.schemas.clients import ClientPayload, ClientRead
+from daybranch.schemas.rows import NotesPayload, NotesRow
 
 MAX_CONTACT_NAME_LENGTH = 120
 MAX_CONTACT_DETAIL_LENGTH = 320
@@ -22,21 +23,17 @@ ContactDetail = Annotated[
 ContactDetails = Annotated[list[ContactDetail], Field(max_length=MAX_CONTACT_DETAIL_COUNT)]
 
 
-class ContactRead(NotesRow):
+class ContactRead(ClientRead, NotesRow):
     name: str
     phones: list[str]
     emails: list[str]
     organization: str | None
     notes: str
-    hourly_rate: int | None
-    monthly_budget_minutes: int | None
 
 
-class ContactPayload(NotesPayload, total=False):
+class ContactPayload(ClientPayload, NotesPayload, total=False):
     name: ContactName
     phones: ContactDetails
     emails: ContactDetails
     organization: ContactDetail | None
     notes: Notes
-    hourly_rate: HourlyRate | None
-    monthly_budget_minutes: DurationMinutes | None

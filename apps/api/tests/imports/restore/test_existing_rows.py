@@ -17,6 +17,17 @@ async def test_a_newer_export_updates_an_unedited_row(account, target):
     assert list(await pull_tasks_by_title(target)) == ["Final"]
 
 
+async def test_a_statement_leaves_out_the_copy_of_an_excluded_entry(account, target):
+    entry_id = await account.create("diaryEntries")
+    await account.create("contexts", statementExcludedEntryIds=[str(entry_id)])
+
+    await copy_account(account, target)
+
+    [context] = await pull_live_rows(target, "contexts")
+    [entry] = await pull_live_rows(target, "diaryEntries")
+    assert context["statementExcludedEntryIds"] == [entry["id"]]
+
+
 async def test_a_newer_export_leaves_an_edited_row(account, target):
     task_id = await account.create("tasks", title="Draft")
     await copy_account(account, target)

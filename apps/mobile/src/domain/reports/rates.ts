@@ -14,7 +14,7 @@ import {
 import { listAncestors } from "@/domain/tree/tree";
 import { getDefaultCurrency, keepFaceValue } from "@/lib/money";
 
-import { findFilterRow, type ReportFilter } from "./report-filter";
+import { findFilterRow, type ReportFilter, updateFilterRow } from "./report-filter";
 import type { Statement } from "./statement";
 
 export type RateFields = Pick<Context, "hourlyRate" | "monthlyBudgetMinutes">;
@@ -61,12 +61,8 @@ export function listContextsWithOtherRate(
     .filter((context) => (findEffectiveRate(contexts, context) ?? hourlyRate) !== hourlyRate);
 }
 
-export function setRateFields(
-  { field, rowId }: ReportFilter,
-  fields: Partial<RateFields>,
-): RowChange[] {
-  const table = field === "contextId" ? "contexts" : "contacts";
-  return Object.keys(fields).length > 0 ? [updateRow(table, rowId, fields)] : [];
+export function setRateFields(filter: ReportFilter, fields: Partial<RateFields>): RowChange[] {
+  return Object.keys(fields).length > 0 ? [updateFilterRow(filter, fields)] : [];
 }
 
 /** Sets the currency of all rates. Each keeps its face value; nothing is converted. */

@@ -1,5 +1,6 @@
 import { weakMapMemoize } from "reselect";
 
+import { type RowChange, updateRow } from "@/domain/changes/changes";
 import { getUniqueContextName } from "@/domain/contexts/context-names";
 import { getContextTree } from "@/domain/contexts/context-tree";
 import {
@@ -17,11 +18,28 @@ import { type LoggedPeriod, sumIntervals } from "./logged-time";
 /** Limits a report to one contact, or to one context and the contexts inside it. */
 export type ReportFilter = { field: InheritedField; rowId: string };
 
+/** The billing fields that contexts and contacts share. */
+export type ClientFields = Pick<
+  Context,
+  | "hourlyRate"
+  | "monthlyBudgetMinutes"
+  | "statementRoundingMinutes"
+  | "statementHasNotes"
+  | "statementExcludedEntryIds"
+>;
+
 export function findFilterRow(
   { contexts, contacts }: Pick<Tables, "contexts" | "contacts">,
   { field, rowId }: ReportFilter,
 ): Context | Contact | undefined {
   return field === "contextId" ? findActiveRow(contexts, rowId) : findActiveRow(contacts, rowId);
+}
+
+export function updateFilterRow(
+  { field, rowId }: ReportFilter,
+  fields: Partial<ClientFields>,
+): RowChange {
+  return updateRow(field === "contextId" ? "contexts" : "contacts", rowId, fields);
 }
 
 /** Returns the name that titles the report of `filter`; empty if its row is deleted. */

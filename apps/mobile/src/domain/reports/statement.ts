@@ -1,9 +1,12 @@
-import { groupBy, partition, sortBy, sumBy } from "es-toolkit";
+import { groupBy, partition, sortBy, sumBy, xor } from "es-toolkit";
 
+import type { ActionContext, RowChange } from "@/domain/changes/changes";
 import { findOverlappingEntryIds } from "@/domain/diary/day";
+import { MAX_EXCLUDED_ENTRY_COUNT } from "@/domain/tables/field-limits";
 import { MINUTES_PER_HOUR } from "@/lib/time";
 
 import type { LoggedInterval, LoggedPeriod } from "./logged-time";
+import { findFilterRow, type ReportFilter, updateFilterRow } from "./report-filter";
 
 /** Each line is rounded up to a multiple of one of these. 1 leaves it as it is. */
 export const ROUNDING_STEPS_MINUTES = [1, 6, 15, 30];
@@ -57,6 +60,24 @@ export function buildStatement(
     excludedIntervals,
     overlappingEntryIds: findOverlapsByPerson(intervals),
   };
+}
+
+/** Leaves `entryId` out of the statements of `filter`, or includes it again. */
+export function toggleStatementEntry(
+  { tables }: ActionContext,
+  filter: ReportFilter,
+  entryId: string,
+): RowChange[] {
+  const client = findFilterRow(tables, filter);
+  if (!client) {
+    return [];
+  }
+  const entryIds = xor(client.statementExcludedEntryIds, [entryId]);
+  return [
+    updateFilterRow(filter, {
+      statementExcludedEntryIds: entryIds.slice(-MAX_EXCLUDED_ENTRY_COUNT),
+    }),
+  ];
 }
 
 /** Two people can work at the same time. */

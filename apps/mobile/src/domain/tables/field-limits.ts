@@ -18,5 +18,7 @@ export const MAX_DISPLAY_NAME_LENGTH = FIELD_LIMITS.UserPayload.displayName.maxL
 export const MIN_PASSWORD_LENGTH = FIELD_LIMITS.SignUpRequest.password.minLength;
 export const MAX_PASSWORD_LENGTH = FIELD_LIMITS.SignUpRequest.password.maxLength;
 export const MAX_HOURLY_RATE = FIELD_LIMITS.ContextPayload.hourlyRate.maximum;
+export const MAX_EXCLUDED_ENTRY_COUNT =
+  FIELD_LIMITS.ContextPayload.statementExcludedEntryIds.maxItems;
 export const MAX_CALENDAR_NAME_LENGTH = FIELD_LIMITS.SubscriptionRequest.name.maxLength;
 export const MAX_CALENDAR_URL_LENGTH = FIELD_LIMITS.SubscriptionRequest.url.maxLength;

@@ -8,12 +8,18 @@ import { SectionHeader } from "@/components/lists/SectionHeader";
 import { MenuSheet } from "@/components/overlays/MenuSheet";
 import { useSheetGroup } from "@/components/overlays/use-sheet-group";
 import type { LoggedPeriod } from "@/domain/reports/logged-time";
-import type { ReportFilter } from "@/domain/reports/report-filter";
+import {
+  type ClientFields,
+  type ReportFilter,
+  updateFilterRow,
+} from "@/domain/reports/report-filter";
 import {
   listBillableIntervals,
   ROUNDING_STEPS_MINUTES,
   type Statement,
+  toggleStatementEntry,
 } from "@/domain/reports/statement";
+import { useRunAction } from "@/features/actions/use-run-action";
 import { EstimateNotice } from "@/features/diary/EstimateNotice";
 import { RateSheet } from "@/features/reports/RateSheet";
 import { useMoneyFormatters } from "@/features/reports/use-money-formatters";
@@ -23,34 +29,33 @@ import { spacing } from "@/theme";
 import { EntrySelectionSheet } from "./EntrySelectionSheet";
 import { StatementWarnings } from "./StatementWarnings";
 
-/** How a statement presents its entries. The device remembers it for each context and contact. */
-export type StatementFormat = { roundingMinutes: number; hasNotes: boolean };
-
 type StatementControlsProps = {
   filter: ReportFilter;
+  client: ClientFields;
   logged: LoggedPeriod;
   statement: Statement;
-  format: StatementFormat;
-  onFormatChange: (format: StatementFormat) => void;
-  onToggleEntry: (entryId: string) => void;
 };
 
 /** The options of a statement, and the time that it leaves out. */
 export function StatementControls({
   filter,
+  client,
   logged,
   statement,
-  format,
-  onFormatChange,
-  onToggleEntry,
 }: StatementControlsProps): ReactElement {
   const translate = useTranslate();
   const { formatDuration } = useFormatters();
   const { formatShortAmount } = useMoneyFormatters();
   const { openSheet, getSheetProps } = useSheetGroup<"rate" | "rounding" | "entries">();
+  const runAction = useRunAction();
+  const { statementRoundingMinutes, statementHasNotes } = client;
   const { hourlyRate, excludedIntervals } = statement;
   const intervals = listBillableIntervals(logged);
   const excludedMinutes = sumBy(excludedIntervals, (interval) => interval.minutes);
+
+  function updateClient(fields: Partial<ClientFields>): void {
+    void runAction(() => [updateFilterRow(filter, fields)]);
+  }
 
   function describeRounding(minutes: number): string {
     return minutes === 1
@@ -71,12 +76,12 @@ export function StatementControls({
             onPress={() => openSheet("rate")}
           />
           <Chip
-            label={describeRounding(format.roundingMinutes)}
+            label={describeRounding(statementRoundingMinutes)}
             onPress={() => openSheet("rounding")}
           />
           <Chip
-            label={translate(format.hasNotes ? "statement.withNotes" : "statement.withoutNotes")}
-            onPress={() => onFormatChange({ ...format, hasNotes: !format.hasNotes })}
+            label={translate(statementHasNotes ? "statement.withNotes" : "statement.withoutNotes")}
+            onPress={() => updateClient({ statementHasNotes: !statementHasNotes })}
           />
         </ChipRow>
         <EstimateNotice period={logged} effect="leftOut" style={styles.notice} />
@@ -97,15 +102,17 @@ export function StatementControls({
         title={translate("statement.roundingTitle")}
         items={ROUNDING_STEPS_MINUTES.map((roundingMinutes) => ({
           label: describeRounding(roundingMinutes),
-          isSelected: roundingMinutes === format.roundingMinutes,
-          onPress: () => onFormatChange({ ...format, roundingMinutes }),
+          isSelected: roundingMinutes === statementRoundingMinutes,
+          onPress: () => updateClient({ statementRoundingMinutes: roundingMinutes }),
         }))}
       />
       <EntrySelectionSheet
         {...getSheetProps("entries")}
         intervals={intervals}
         statement={statement}
-        onToggleEntry={onToggleEntry}
+        onToggleEntry={(entryId) =>
+          runAction((context) => toggleStatementEntry(context, filter, entryId))
+        }
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { compact, xor } from "es-toolkit";
+import { compact } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/buttons/Button";
@@ -8,7 +8,6 @@ import { StackScreen } from "@/components/layout/StackScreen";
 import { useToast } from "@/components/toasts/use-toast";
 import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser, useTableSelector } from "@/data/hooks/rows";
-import { useDevicePreference } from "@/data/hooks/use-device-preference";
 import { findHourlyRate } from "@/domain/reports/rates";
 import { findFilterRow, getFilterName, type ReportFilter } from "@/domain/reports/report-filter";
 import type { ReportPeriod } from "@/domain/reports/report-period";
@@ -27,10 +26,8 @@ import { PDF_ACTION, sharePdf } from "@/platform/files/share-pdf";
 
 import { buildStatementDocument, type StatementDocument } from "./statement-document";
 import { PAGE_MARGIN, renderStatementHtml } from "./statement-html";
-import { StatementControls, type StatementFormat } from "./StatementControls";
+import { StatementControls } from "./StatementControls";
 import { StatementPreview } from "./StatementPreview";
-
-const DEFAULT_FORMAT: StatementFormat = { roundingMinutes: 1, hasNotes: false };
 
 export function StatementScreen({ params }: { params: ReportParams }): ReactElement {
   const period = parseReportPeriod(params, useToday(), useLocaleSettings().firstDayOfWeek);
@@ -56,31 +53,22 @@ function ClientStatement({ period, filter, client }: ClientStatementProps): Reac
   const logged = useFilteredPeriod(period, filter);
   const name = useTableSelector((tables) => getFilterName(tables, filter));
   const hourlyRate = useTableSelector((tables) => findHourlyRate(tables, filter));
-  const [format, setFormat] = useDevicePreference(`statementFormat:${client.id}`, DEFAULT_FORMAT);
-  const [excludedEntryIds, setExcludedEntryIds] = useDevicePreference<string[]>(
-    `statementExclusions:${client.id}`,
-    [],
-  );
 
-  const { roundingMinutes, hasNotes } = format;
-  const statement = buildStatement(logged, { hourlyRate, roundingMinutes, excludedEntryIds });
+  const statement = buildStatement(logged, {
+    hourlyRate,
+    roundingMinutes: client.statementRoundingMinutes,
+    excludedEntryIds: client.statementExcludedEntryIds,
+  });
   const recipient = compact(["organization" in client && client.organization, name]);
   const statementDocument = buildStatementDocument(
-    { statement, hasNotes, period, recipient, user },
+    { statement, hasNotes: client.statementHasNotes, period, recipient, user },
     translate,
     formatters,
   );
 
   return (
     <StackScreen title={translate("statement.title")}>
-      <StatementControls
-        filter={filter}
-        logged={logged}
-        statement={statement}
-        format={format}
-        onFormatChange={setFormat}
-        onToggleEntry={(entryId) => setExcludedEntryIds(xor(excludedEntryIds, [entryId]))}
-      />
+      <StatementControls filter={filter} client={client} logged={logged} statement={statement} />
       {statement.lines.length > 0 ? (
         <>
           <StatementPreview statement={statementDocument} />
