@@ -1,4 +1,4 @@
-import { delay, partition } from "es-toolkit";
+import { delay, partition, uniqBy } from "es-toolkit";
 
 import { MS_PER_MINUTE } from "@/lib/time";
 
@@ -100,7 +100,9 @@ function runSchedule(): void {
     ({ triggerAtMs }) => triggerAtMs <= nowMs,
   );
   schedule = upcomingNotifications;
-  dueNotifications.forEach((notification) => void showNotification(notification));
+  // After the computer has slept, several occurrences of one row are due. Only the last is shown.
+  const latestNotifications = uniqBy(dueNotifications.reverse(), ({ rowId }) => rowId).reverse();
+  latestNotifications.forEach((notification) => void showNotification(notification));
   if (upcomingNotifications.length > 0) {
     const delaysMs = upcomingNotifications.map(({ triggerAtMs }) => triggerAtMs - nowMs);
     scheduleTimer = setTimeout(runSchedule, Math.min(MAX_TIMER_DELAY_MS, ...delaysMs));
