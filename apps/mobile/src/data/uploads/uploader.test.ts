@@ -188,6 +188,18 @@ describe("an upload for a task that the server rejected", () => {
   });
 });
 
+test("an upload waits for its comment that the server rejected", async () => {
+  const { account, server, transport } = await setUpAccount();
+  server.getRejectionReason = () => "not_found";
+  await account.commitAction(() => [
+    createRow("comments", "comment-1", { taskId: "task-1", body: "Done", fileIds: ["file-1"] }),
+  ]);
+
+  await addUpload(account, { taskId: "task-1" });
+
+  expect(transport.uploadRequests).toEqual([]);
+});
+
 test("an upload that cannot be stored throws and leaves no file", async () => {
   const { account, device } = await setUpAccount();
   device.keyValueStorage.remainingWriteCount = 0;

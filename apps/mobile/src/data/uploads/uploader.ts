@@ -8,6 +8,7 @@ import { RetryTimer } from "@/data/sync/retry-timer";
 import type { SyncEngine } from "@/data/sync/sync-engine";
 import { logUnexpectedError } from "@/data/sync/sync-failure";
 import type { FileClient } from "@/data/transfers/file-client";
+import type { RowChange } from "@/domain/changes/changes";
 import type { FileVersion } from "@/domain/tables/rows";
 import { MS_PER_MINUTE } from "@/lib/time";
 import type { LocalFile, TransferProgress } from "@/platform/files/types";
@@ -34,6 +35,15 @@ type UploaderOptions = {
   fileClient: FileClient;
   downloads: DownloadStore;
 };
+
+/**
+ * Returns whether `change` creates the task or the comment of `upload`. A file that is sent while
+ * the server rejects either gets no link, and a later retry of `change` would not add one.
+ */
+function isPrerequisite({ kind, rowId, fields }: RowChange, upload: PendingUpload): boolean {
+  const hasFile = Array.isArray(fields.fileIds) && fields.fileIds.includes(upload.fileId);
+  return kind === "create" && (rowId === upload.taskId || hasFile);
+}
 
 /**
  * Sends the queued uploads, one at a time, after each successful sync: by then the server has the
@@ -112,13 +122,11 @@ export class Uploader {
       return undefined;
     }
     const waitingUploads = queue.uploads.filter((upload) => !hasFailed(upload));
-    const fileIdsAwaitingTask = waitingUploads
-      .filter(({ taskId }) =>
-        store.queue.some(({ kind, rowId }) => kind === "create" && rowId === taskId),
-      )
+    const blockedFileIds = waitingUploads
+      .filter((upload) => store.queue.some((change) => isPrerequisite(change, upload)))
       .map(({ fileId }) => fileId);
     return waitingUploads.find(
-      ({ fileId }) => !skippedFileIds.has(fileId) && !fileIdsAwaitingTask.includes(fileId),
+      ({ fileId }) => !skippedFileIds.has(fileId) && !blockedFileIds.includes(fileId),
     );
   }
 

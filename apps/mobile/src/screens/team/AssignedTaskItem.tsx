@@ -21,6 +21,7 @@ import { MetadataLine } from "@/features/tasks/MetadataLine";
 import { DueDateLine } from "@/features/team/DueDateLine";
 import { useTeammateName } from "@/features/team/use-teammates";
 import { useFormatters, useTranslate } from "@/i18n";
+import { stripMarkdown } from "@/lib/markdown";
 import type { CalendarDate } from "@/lib/time";
 import { type ColorName, spacing } from "@/theme";
 
@@ -72,7 +73,7 @@ export const AssignedTaskItem = memo(function AssignedTaskItem({
   const statusLabel = translate(`team.statuses.${status}`);
   const outcome = task.completedAt
     ? formatRelativeDateTime(Date.parse(task.completedAt), today)
-    : declineReason && translate("team.tasks.quote", { text: declineReason });
+    : declineReason && translate("team.tasks.quote", { text: stripMarkdown(declineReason) });
   const progressLabel =
     task.percentDone > 0 && translate("tasks.metadata.percentDone", { percent: task.percentDone });
 
