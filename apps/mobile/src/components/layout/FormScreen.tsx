@@ -2,10 +2,10 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import { FieldScrollView } from "@/components/keyboard/keyboard-layout";
+import { useHeaderHairline } from "@/components/lists/use-header-hairline";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import { StackScreen, type StackScreenProps } from "./StackScreen";
-import { useHeaderHairline } from "./use-header-hairline";
 
 type FormScreenProps = StackScreenProps & {
   /** The form's buttons. They follow the fields, and stay above the keyboard when those scroll. */

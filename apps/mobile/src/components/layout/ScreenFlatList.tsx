@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 
 import { AnimatedList, type AnimatedListProps } from "@/components/lists/AnimatedList";
-
-import { useHeaderHairline } from "./use-header-hairline";
+import { useHeaderHairline } from "@/components/lists/use-header-hairline";
 
 type ScreenFlatListProps<Item> = Omit<AnimatedListProps<Item>, "style" | "onScroll">;
 

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from "react";
 import { ScrollView, type ScrollViewProps } from "react-native";
 
-import { useHeaderHairline } from "./use-header-hairline";
+import { useHeaderHairline } from "@/components/lists/use-header-hairline";
 
 type ScreenScrollViewProps = Omit<ScrollViewProps, "style" | "onScroll"> & {
   ref?: Ref<ScrollView>;

@@ -2,7 +2,7 @@ import { sortBy, xor } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { ScreenFlatList } from "@/components/layout/ScreenFlatList";
+import { AnimatedList } from "@/components/lists/AnimatedList";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { SheetFlatList } from "@/components/overlays/SheetFlatList";
 import { useSheetValue } from "@/components/overlays/use-sheet-value";
@@ -106,7 +106,7 @@ export function PlanPreview({ plan, today, choices, onChange }: PlanPreviewProps
 
   return (
     <>
-      <ScreenFlatList
+      <AnimatedList
         ListComponent={SheetFlatList}
         data={[
           ...listTimelineRows(plan),

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { useHeaderHairline } from "@/components/layout/use-header-hairline";
 import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { useHeaderHairline } from "@/components/lists/use-header-hairline";
 import { Text, type TextProps } from "@/components/primitives/Text";
 import { lightColors, radius, sizes, spacing, typography, useTheme } from "@/theme";
 import { useIsNarrowWindow } from "@/theme/window-size";

@@ -99,8 +99,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   task: {
     position: "absolute",
-    right: spacing.xl,
-    bottom: "14%",
+    right: spacing.lg,
+    bottom: "12%",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
