@@ -40,6 +40,17 @@ DELIVERY_ROLES = {
     "fileVersions": {"read": TASK_VIEWERS, "edit": NOBODY, "delete": NOBODY},
     "fileLinks": {"read": TASK_VIEWERS, "edit": ASSIGNEE, "delete": ASSIGNEE},
 }
+DELETION_ORDER = [
+    "fileLinks",
+    "comments",
+    "taskReminders",
+    "diaryEntries",
+    "events",
+    "files",
+    "tasks",
+    "contacts",
+    "contexts",
+]
 EDITED_FIELDS = {
     "users": {"theme": "dark"},
     "tasks": {"title": "Edited"},
@@ -119,17 +130,6 @@ async def delivery_ids(accounts, row_ids):
     }
 
 
-async def attempt_operation(account, operation, table, row_id):
-    """Returns `permitted` or the rejection reason."""
-    if operation == "read":
-        return "permitted" if row_id in await account.pull_rows(table) else "not_found"
-    if operation == "edit":
-        rejections = await account.push(build_update(table, row_id, **EDITED_FIELDS[table]))
-    else:
-        rejections = await account.push(build_delete(table, row_id))
-    return rejections[0]["reason"] if rejections else "permitted"
-
-
 def get_expected_result(role, operation, permitted_roles):
     if role in permitted_roles[operation]:
         return "permitted"
@@ -139,30 +139,72 @@ def get_expected_result(role, operation, permitted_roles):
     return "not_found"
 
 
-async def assert_access(accounts, table, row_id, permitted_roles):
-    # The permitted delete runs last, because it changes the row's visibility to the other roles.
-    roles = sorted(ROLES, key=lambda role: role in permitted_roles["delete"])
-    attempts = list(product(["read", "edit", "delete"], roles))
-
-    results = {
-        (operation, role): await attempt_operation(accounts[role], operation, table, row_id)
-        for operation, role in attempts
-    }
-
-    assert results == {
-        (operation, role): get_expected_result(role, operation, permitted_roles)
-        for operation, role in attempts
+def build_expected_results(operation, roles_by_table):
+    return {
+        (table, role): get_expected_result(role, operation, permitted_roles)
+        for table, permitted_roles in roles_by_table.items()
+        for role in ROLES
     }
 
 
-@pytest.mark.parametrize("table", TableName)
-async def test_each_role_has_exactly_its_access(accounts, row_ids, table):
-    await assert_access(accounts, table, row_ids[table], PERMITTED_ROLES[table])
+async def attempt_reads(accounts, row_ids):
+    """Returns `permitted` or `not_found` for each table of `row_ids` and each role."""
+    results = {}
+    for role, account in accounts.items():
+        rows = (await account.pull())["rows"]
+        for table, row_id in row_ids.items():
+            is_visible = any(row["id"] == row_id for row in rows[table])
+            results[table, role] = "permitted" if is_visible else "not_found"
+    return results
 
 
-@pytest.mark.parametrize("table", DELIVERY_ROLES)
-async def test_each_role_has_exactly_its_access_to_a_delivery(accounts, delivery_ids, table):
-    await assert_access(accounts, table, delivery_ids[table], DELIVERY_ROLES[table])
+async def attempt_change(account, change):
+    """Returns `permitted` or the rejection reason."""
+    rejections = await account.push(change)
+    return rejections[0]["reason"] if rejections else "permitted"
+
+
+async def attempt_edits(accounts, row_ids):
+    return {
+        (table, role): await attempt_change(
+            accounts[role], build_update(table, row_ids[table], **EDITED_FIELDS[table])
+        )
+        for table, role in product(row_ids, ROLES)
+    }
+
+
+async def attempt_deletes(accounts, row_ids, roles_by_table):
+    # A permitted delete changes other results, so those run last, and a row before its parent.
+    permitted_attempts = [
+        (table, role)
+        for table in DELETION_ORDER
+        if table in row_ids
+        for role in roles_by_table[table]["delete"]
+    ]
+    other_attempts = [pair for pair in product(row_ids, ROLES) if pair not in permitted_attempts]
+    return {
+        (table, role): await attempt_change(accounts[role], build_delete(table, row_ids[table]))
+        for table, role in other_attempts + permitted_attempts
+    }
+
+
+async def assert_access(accounts, row_ids, roles_by_table):
+    assert await attempt_reads(accounts, row_ids) == build_expected_results("read", roles_by_table)
+    assert await attempt_edits(accounts, row_ids) == build_expected_results("edit", roles_by_table)
+    delete_results = await attempt_deletes(accounts, row_ids, roles_by_table)
+    assert delete_results == build_expected_results("delete", roles_by_table)
+
+
+def test_every_table_has_permitted_roles():
+    assert PERMITTED_ROLES.keys() == set(TableName)
+
+
+async def test_each_role_has_exactly_its_access(accounts, row_ids):
+    await assert_access(accounts, row_ids, PERMITTED_ROLES)
+
+
+async def test_each_role_has_exactly_its_access_to_a_delivery(accounts, delivery_ids):
+    await assert_access(accounts, delivery_ids, DELIVERY_ROLES)
 
 
 @pytest.mark.parametrize(
