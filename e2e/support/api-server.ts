@@ -11,6 +11,9 @@ import getPort from "get-port";
 import { startMailServer } from "./mail-server";
 import { API_DIRECTORY, requirePythonPath } from "../../scripts/python.cjs";
 
+// Each test signs up users, and a production password hash takes about 0.1 s of CPU time.
+const APP_FACTORY = "tests.support.fast_hashing_app:create_app";
+
 type Settings = Record<string, string>;
 
 async function createDatabase() {
@@ -63,7 +66,7 @@ export async function createApiEnvironment(publicUrl = "http://127.0.0.1") {
 export async function startApiServer(settings: Settings, requestedPort?: number) {
   const port = requestedPort ?? (await getPort({ host: "127.0.0.1" }));
   const url = `http://127.0.0.1:${port}`;
-  const uvicornArgs = ["daybranch.main:create_app", "--factory", "--log-level", "warning"];
+  const uvicornArgs = [APP_FACTORY, "--factory", "--log-level", "warning"];
   const child = spawn(requirePythonPath(), ["-m", "uvicorn", ...uvicornArgs, "--port", `${port}`], {
     cwd: API_DIRECTORY,
     // A client whose event loop is blocked past the default 5 s would reuse a closed connection.
