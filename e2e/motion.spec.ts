@@ -4,6 +4,8 @@ import { waitForIdle } from "./benchmark/timing";
 import { getTaskTitles } from "./pages/tasks";
 import { expect, test } from "./support/fixtures";
 
+test.use({ reducedMotion: "no-preference" });
+
 /** Returns a function that lists the text of each element that has started an animation since. */
 async function recordAnimations(page: Page) {
   const texts = await page.evaluateHandle(() => {
@@ -38,7 +40,7 @@ test("collapsing a task moves the row below it in an animation", async ({ page }
 });
 
 test.describe("under Reduce Motion", () => {
-  test.use({ contextOptions: { reducedMotion: "reduce" } });
+  test.use({ reducedMotion: "reduce" });
 
   test("collapsing a task animates nothing", async ({ page }) => {
     const listAnimatedTexts = await recordAnimations(page);
