@@ -97,6 +97,9 @@ jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNode
 
 NativeModules.AndroidWidget = androidLauncher.nativeModule;
 setUpTests();
+// React keeps this clock when a test installs fake timers. It records a stack trace for the first
+// 10,000 elements of each second, which is slow, so the clock stands still.
+performance.now = () => 0;
 
 const DEFAULT_DIMENSIONS = { window: Dimensions.get("window"), screen: Dimensions.get("screen") };
 

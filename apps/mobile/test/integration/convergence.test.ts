@@ -10,7 +10,7 @@ import { listActiveRows } from "@/domain/tables/rows";
 import * as invariants from "./invariants";
 import { runStep, stepsArbitrary, TASK_POOL_SIZE } from "./random-steps";
 import { type AppliedChange, SimulatedDevice } from "./simulated-device";
-import { setUpServer } from "./test-server";
+import { address } from "./test-server";
 import {
   listExpectedCompletions,
   listExpectedRuns,
@@ -25,7 +25,6 @@ const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 10);
 const PAST_DATE = "2026-03-04";
 
-const address = setUpServer();
 let devices: SimulatedDevice[] = [];
 
 afterEach(() => devices.forEach((device) => device.account.close()));

@@ -5,12 +5,11 @@ import { completeTasks } from "@/domain/tasks/progress";
 import { parseTimeRange } from "@/lib/time";
 
 import { SimulatedDevice } from "./simulated-device";
-import { setUpServer } from "./test-server";
+import { address } from "./test-server";
 import { ApiUser } from "../../../../e2e/support/api-user";
 
 const SUNDAY_MORNING = parseTimeRange("2099-01-11T10:00Z", "2099-01-11T11:00Z");
 
-const address = setUpServer();
 let devices: SimulatedDevice[];
 
 afterEach(() => devices.forEach((device) => device.account.close()));

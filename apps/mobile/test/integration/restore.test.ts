@@ -7,17 +7,16 @@ import { editEvent } from "@/domain/events/actions";
 import { completeTasks } from "@/domain/tasks/progress";
 
 import { SimulatedDevice } from "./simulated-device";
-import { setUpServer } from "./test-server";
+import { address, createBackup } from "./test-server";
 import { ApiUser } from "../../../../e2e/support/api-user";
 import { createTeam } from "../../../../e2e/support/teams";
 
 const TABLES = ["users", "contexts", "contacts", "tasks", "events", "diaryEntries", "comments"];
 const TIMES = { start: "2027-01-12T09:00:00.000Z", end: "2027-01-12T10:00:00.000Z" };
 
-const server = setUpServer();
 
 async function openDevice(user: ApiUser) {
-  const device = new SimulatedDevice({ apiUrl: server.apiUrl, user, appliedChanges: new Map() });
+  const device = new SimulatedDevice({ apiUrl: address.apiUrl, user, appliedChanges: new Map() });
   await device.restartApp();
   await device.runCycle();
   return device;
@@ -88,12 +87,12 @@ async function addLostWork(owner: ApiUser, teammate: ApiUser, phone: SimulatedDe
 }
 
 async function runScenario() {
-  const [owner, teammate] = await Promise.all([ApiUser.signUp(server), ApiUser.signUp(server)]);
+  const [owner, teammate] = await Promise.all([ApiUser.signUp(address), ApiUser.signUp(address)]);
   await createTeam(owner, teammate);
   const ids = await addBackedUpRows(owner);
   const staleTablet = await openDevice(owner);
   await owner.pushRows("tasks", [{ id: ids.editedId, priority: 1 }]);
-  const restoreBackup = server.createBackup();
+  const restoreBackup = createBackup();
 
   const phone = await openDevice(owner);
   const projectId = await addLostWork(owner, teammate, phone, ids);

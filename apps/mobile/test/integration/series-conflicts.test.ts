@@ -20,7 +20,7 @@ import {
 } from "@/lib/time";
 
 import { SimulatedDevice } from "./simulated-device";
-import { setUpServer } from "./test-server";
+import { address } from "./test-server";
 import { ApiUser } from "../../../../e2e/support/api-user";
 
 const TIME_ZONE = "Europe/Berlin";
@@ -145,7 +145,6 @@ function pairOperations(
   return Object.fromEntries(pairs.map((pair) => [JSON.stringify(pair), pair]));
 }
 
-const address = setUpServer();
 let user: ApiUser;
 let devices: SimulatedDevice[];
 

@@ -19,7 +19,7 @@ import {
 } from "@/lib/time";
 
 import { SimulatedDevice } from "./simulated-device";
-import { setUpServer } from "./test-server";
+import { address } from "./test-server";
 import { ApiUser } from "../../../../e2e/support/api-user";
 
 const SERIES_COUNT = Number(process.env.SERIES_COUNT ?? 30);
@@ -69,7 +69,6 @@ const ALL_EDITS = [
   }),
 ];
 
-const address = setUpServer();
 let devices: SimulatedDevice[];
 
 afterEach(() => devices.forEach((device) => device.account.close()));

@@ -1,3 +1,3 @@
 import { includeTestFiles } from "./include-test-files";
 
-includeTestFiles(/\.(acceptance|android)\.test\.tsx$/);
+includeTestFiles(["src", "dev"], /\.(acceptance|android)\.test\.tsx$/);

@@ -10,12 +10,17 @@ function listFiles(directory: string) {
 }
 
 /**
- * Adds the tests of every file that matches `pattern` to the calling suite. Jest reloads React Native
- * and the app for each file that it runs, which takes longer than most files' tests.
+ * Adds the tests of every file in `directories` whose path matches `pattern` to the calling suite.
+ * Jest reloads the modules for each file that it runs, which takes longer than most files' tests.
  */
-export function includeTestFiles(pattern: RegExp) {
-  const filePaths = ["src", "dev"].flatMap(listFiles).sort();
+export function includeTestFiles(directories: string[], pattern: RegExp) {
+  const filePaths = directories.flatMap(listFiles).sort();
   describe.each(filePaths.filter((filePath) => pattern.test(filePath)))("%s", (filePath) => {
     jest.requireActual(path.join(APP_DIRECTORY, filePath));
+
+    afterAll(() => {
+      jest.restoreAllMocks();
+      jest.useRealTimers();
+    });
   });
 }

@@ -1,3 +1,3 @@
 import { includeTestFiles } from "./include-test-files";
 
-includeTestFiles(/(?<!\.android)\.test\.tsx$/);
+includeTestFiles(["src", "dev"], /\.test\.ts$/);

@@ -1,0 +1,3 @@
+import { includeTestFiles } from "./include-test-files";
+
+includeTestFiles(["test/integration"], /\.test\.ts$/);

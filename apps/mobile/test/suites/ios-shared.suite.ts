@@ -1,0 +1,3 @@
+import { includeTestFiles } from "./include-test-files";
+
+includeTestFiles(["src", "dev"], /^(?!src.screens.).*(?<!\.android)\.test\.tsx$/);
