@@ -1,11 +1,11 @@
 import { availableParallelism } from "node:os";
 
-import { defineConfig } from "@playwright/test";
+import { defineConfig, type LaunchOptions } from "@playwright/test";
 import { clamp } from "es-toolkit";
 
 import { getLaunchOptions, PHONE_OPTIONS } from "./e2e/support/browser";
 
-function getTestLaunchOptions(preferredCommand?: string) {
+function getTestLaunchOptions(preferredCommand?: string): LaunchOptions {
   const { executablePath, args } = getLaunchOptions(preferredCommand);
   // A test's page closes before optimized code has repaid the time to compile it.
   return { executablePath, args: [...args, "--js-flags=--no-turbofan"] };

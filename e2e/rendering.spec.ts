@@ -6,6 +6,8 @@ import { pickUpTask, scrollToHour } from "./pages/schedule";
 import { getTaskTitles } from "./pages/tasks";
 import { expect, test } from "./support/fixtures";
 
+test.use({ reducedMotion: "no-preference" });
+
 /** Counts React's commits, and collects the task id of each component that renders in them. */
 function recordRenders(page: Page) {
   return page.addInitScript(() => {

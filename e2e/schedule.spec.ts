@@ -15,6 +15,8 @@ import {
 import { expect, test } from "./support/fixtures";
 import { getCenter, type Point, startTouch } from "./support/touch";
 
+test.use({ reducedMotion: "no-preference" });
+
 test.describe("with a block from 10:00 to 11:00", () => {
   test.beforeEach(async ({ page, user }) => {
     await user.pushRows("tasks", [{ title: "Report" }]);

@@ -14,7 +14,6 @@ import { createTeam } from "../../../../e2e/support/teams";
 const TABLES = ["users", "contexts", "contacts", "tasks", "events", "diaryEntries", "comments"];
 const TIMES = { start: "2027-01-12T09:00:00.000Z", end: "2027-01-12T10:00:00.000Z" };
 
-
 async function openDevice(user: ApiUser) {
   const device = new SimulatedDevice({ apiUrl: address.apiUrl, user, appliedChanges: new Map() });
   await device.restartApp();
