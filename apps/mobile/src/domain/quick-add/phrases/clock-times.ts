@@ -118,7 +118,11 @@ function getMaxPlainHour(scanner: Scanner): number {
   if (scanner.isAfter(singularHourArticles)) {
     return 1;
   }
-  const isInRange = scanner.isAfter(dash) || scanner.isAt(dash, scanner.index + 1);
+  const nextIndex = scanner.index + 1;
+  // A dash between spaces also starts a remark, as in "at 5 - 20 guests".
+  const isInRange =
+    (scanner.isAfter(dash) && scanner.isAttached()) ||
+    (scanner.isAt(dash, nextIndex) && scanner.isAttached(nextIndex));
   const allows24Hours = clockStyle !== "12h" || (isInRange && !scanner.isMonthFirst);
   return allows24Hours ? 2 * HOURS_PER_HALF_DAY : HOURS_PER_HALF_DAY;
 }

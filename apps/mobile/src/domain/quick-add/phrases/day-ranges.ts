@@ -1,5 +1,5 @@
 import type { Scanner } from "@/domain/quick-add/scanner/scanner";
-import { addDays, addMonths, MONTHS_PER_YEAR } from "@/lib/time";
+import { addDays, addMonths, type CalendarDate, getWeekday, MONTHS_PER_YEAR } from "@/lib/time";
 
 import {
   INVALID_DAY,
@@ -36,22 +36,60 @@ function readPartialDate(scanner: Scanner): PartialDate | undefined {
   return readDateWithMonth(scanner) ?? readDayNumber(scanner);
 }
 
-/** Reads two dates that share a month or a year: "Feb 12-15", "12 to 15 February 2028". */
+/** Reads the "Mon," of "Mon, 15 February". */
+function readLeadingWeekday(scanner: Scanner): number | undefined {
+  const weekday = scanner.readNumericKey(scanner.words.weekdays);
+  scanner.skipSymbol(",");
+  return weekday;
+}
+
+/** Reads the "-Wed" of "Mon-Wed 15-17 February". */
+function readEndWeekday(scanner: Scanner): number | undefined {
+  return scanner.skip(scanner.words.rangeEnd) ? readLeadingWeekday(scanner) : undefined;
+}
+
+function matchesWeekday(date: CalendarDate, weekday: number | undefined): boolean {
+  return weekday === undefined || getWeekday(date) === weekday;
+}
+
+/**
+ * Reads two dates that share a month or a year: "Feb 12-15", "Mon 15 to Wed 17 February 2027". The
+ * range is invalid if a weekday disagrees with its date, so that the weekday is not read alone.
+ */
 function readDateRange(scanner: Scanner): Day | undefined {
   const startIndex = scanner.index;
+  const firstWeekday = scanner.read(readLeadingWeekday);
+  const endWeekday = firstWeekday === undefined ? undefined : scanner.read(readEndWeekday);
   const first = readPartialDate(scanner);
   const join = first && readRangeJoin(scanner, startIndex);
+  const lastWeekday = endWeekday ?? scanner.read(readLeadingWeekday);
   const last = join && readPartialDate(scanner);
   if (!last || !scanner.isAtWordEnd() || !(first.month ?? last.month)) {
     return undefined;
   }
+  const range = resolveDateRange(first, last, join, scanner.today);
+  if (!range) {
+    return firstWeekday === undefined || first.month ? undefined : INVALID_DAY;
+  }
+  const { date, lastDate = date } = range;
+  return matchesWeekday(date, firstWeekday) && matchesWeekday(lastDate, lastWeekday)
+    ? range
+    : INVALID_DAY;
+}
+
+function resolveDateRange(
+  first: PartialDate,
+  last: PartialDate,
+  join: RangeJoin,
+  today: CalendarDate,
+): Day | undefined {
   const sharesMonth = (first.month ?? last.month) === (last.month ?? first.month);
   if (sharesMonth && !first.year && last.dayOfMonth <= first.dayOfMonth) {
     return undefined;
   }
   const lastDate = resolveDate(
     { month: first.month, ...last, year: last.year ?? first.year },
-    scanner.today,
+    today,
   ).date;
   const yearBefore = addDays(addMonths(lastDate, -MONTHS_PER_YEAR), 1);
   const { date } = resolveDate({ month: last.month, ...first }, yearBefore);

@@ -146,8 +146,8 @@ export class Scanner {
     return entry?.words.length === this.index - startIndex;
   }
 
-  isAttached(): boolean {
-    return this.tokens[this.index - 1]?.end === this.tokens[this.index]?.start;
+  isAttached(index = this.index): boolean {
+    return this.tokens[index - 1]?.end === this.tokens[index]?.start;
   }
 
   /** Whether the token is a noun, a verb or another word that a date before it could describe. */

@@ -143,6 +143,7 @@ test.each([
   ["Zahnarzt [ab 14 Uhr bis 16 Uhr]", "2027-01-13 14:00-16:00"],
   ["Urlaub [von Freitag bis Sonntag]", "2027-01-15 to 2027-01-17"],
   ["Urlaub [12.02.–15.02.2027]", "2027-02-12 to 2027-02-15"],
+  ["Messe [Montag, 15. bis 17. Februar]", "2027-02-15 to 2027-02-17"],
   ["Urlaub [12-15 Februar]", "2027-02-12 to 2027-02-15"],
   ["Urlaub [nächste Woche Mo-Fr]", "2027-01-18 to 2027-01-22"],
   ["Meeting [um 14 Uhr] mit Anna [bis 16 Uhr]", "2027-01-13 14:00-16:00"],

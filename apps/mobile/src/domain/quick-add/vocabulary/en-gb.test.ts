@@ -41,6 +41,12 @@ test.each([
   ["Workshop [Thursday 9-17]", "2027-01-14 09:00-17:00"],
   ["Design review [tomorrow 14-15:30]", "2027-01-14 14:00-15:30"],
   ["Trade fair [15-17 February]", "2027-02-15 to 2027-02-17"],
+  ["Trade fair [Mon 15-17 February]", "2027-02-15 to 2027-02-17"],
+  ["Trade fair [Mon 15 - Wed 17 February]", "2027-02-15 to 2027-02-17"],
+  ["Trade fair [Mon-Wed 15-17 February]", "2027-02-15 to 2027-02-17"],
+  ["Ski trip [3-15 March]", "2027-03-03 to 2027-03-15"],
+  ["Club for age 14-18 [on Friday]", "2027-01-15"],
+  ["Party [at 5] - 20 guests", "2027-01-13 17:00-18:00"],
 ])("reads the schedule of %p", (sentence, schedule) => {
   expect(parseSentence("en-GB", sentence)).toEqual({
     title: removeBracketedWords(sentence),
@@ -57,6 +63,8 @@ test.each([
   "Watch News at Ten",
   "Proofread pages 14-16",
   "Hire 15-20 chairs",
+  "Find a camp for kids aged 14-18",
+  "Trade fair Tue 15-17 February",
 ])("leaves %p whole", (title) => {
   expect(parseSentence("en-GB", title)).toEqual({ title, schedule: "" });
 });

@@ -53,7 +53,7 @@ export const ENGLISH: Vocabulary = {
   rankedNouns: `floor, grade, birthday, anniversary, edition, draft, round, place, attempt, party, class, half,
     avenue, ave, street`,
   numberLabels: `page[s], p, pp, chapter[s], ch, verse[s], version, v, size[s], score, part[s],
-    step[s], section[s], exercises, problems, questions, slides, lines, ages, aged, scale, ratio,
+    step[s], section[s], exercises, problems, questions, slides, lines, age[s], aged, scale, ratio,
     episode[s], no, number[s], psalm, grades`,
   weakNumberLabels: "room, floor, level, gate, platform, sprint, phase",
 

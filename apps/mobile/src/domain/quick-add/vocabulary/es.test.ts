@@ -142,6 +142,7 @@ test.each([
   ["Viaje [de viernes a domingo]", "2027-01-15 to 2027-01-17"],
   ["Viaje [del 12/2 al 15/2]", "2027-02-12 to 2027-02-15"],
   ["Viaje [desde el 12 hasta el 15 de febrero]", "2027-02-12 to 2027-02-15"],
+  ["Feria [del lunes 15 al miércoles 17 de febrero]", "2027-02-15 to 2027-02-17"],
   ["Viaje [del viernes 12 al lunes 15 de febrero]", "2027-02-12 to 2027-02-15"],
   ["Reunión [a las 10] con Ana [hasta las 12]", "2027-01-13 10:00-12:00"],
   ["Vacaciones [de lunes a viernes]", "2027-01-18 to 2027-01-22"],
