@@ -69,6 +69,10 @@ test.each([
   expect(hasFormatting(text)).toBe(expected);
 });
 
+test("stripMarkdown keeps the number that starts a line, which can be a date", () => {
+  expect(stripMarkdown("15. Januar passt")).toBe("15. Januar passt");
+});
+
 test("stripMarkdown keeps only the words", () => {
   expect(stripMarkdown("At **16 px**:\n\n- [the brief](https://example.com)")).toBe(
     "At 16 px:\nthe brief",

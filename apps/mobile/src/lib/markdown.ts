@@ -46,10 +46,13 @@ export function hasFormatting(text: string): boolean {
   );
 }
 
-/** Returns `text` without its markup, one line for each block. */
+/** Returns `text` without its markup, one line for each block. A list item keeps its number. */
 export function stripMarkdown(text: string): string {
   return parseMarkdown(text)
-    .map(({ runs }) => runs.map((run) => run.text).join(""))
+    .map(({ marker, runs }) => {
+      const line = runs.map((run) => run.text).join("");
+      return typeof marker === "number" ? `${marker}. ${line}` : line;
+    })
     .filter((line) => line !== "")
     .join("\n");
 }
