@@ -42,10 +42,15 @@ test("an undated task follows its nearest ancestor that has a date on the list",
   expect(listKeys(tasks)).toEqual(["due", "Pack", "Chargers", "anytime", "Trip"]);
 });
 
-test("the subtasks of a daily task that is next due tomorrow are not listed", () => {
+test("the subtasks of a daily task that is next due tomorrow stay in Anytime", () => {
   const nextOccurrence = { dueDate: "2027-01-13", recurrenceRule: "FREQ=DAILY" };
 
-  expect(listKeys(buildOutline(GROCERIES, { Groceries: nextOccurrence }))).toEqual([]);
+  expect(listKeys(buildOutline(GROCERIES, { Groceries: nextOccurrence }))).toEqual([
+    "anytime",
+    "project/Groceries",
+    "Milk",
+    "Bread",
+  ]);
 });
 
 test("a folded project is one row", () => {

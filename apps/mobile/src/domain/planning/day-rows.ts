@@ -46,8 +46,8 @@ function createTaskRow(task: Task): DayRow {
 }
 
 /**
- * Groups `undatedTasks` under their nearest ancestor that is in `datedTasks` or repeats, or else
- * under their top-level task. A group does not contain its key.
+ * Groups `undatedTasks` under their nearest ancestor that is in `datedTasks`, or else under their
+ * top-level task. A group does not contain its key.
  */
 function groupByProject(
   tasks: RowMap<Task>,
@@ -56,7 +56,7 @@ function groupByProject(
 ): Map<Task, Task[]> {
   const findProject = createAncestorFinder(
     getTaskTree(tasks),
-    ({ depth, row }) => depth === 0 || datedTasks.has(row) || row.recurrenceRule !== null,
+    ({ depth, row }) => depth === 0 || datedTasks.has(row),
   );
   const subtasksByProject = new Map<Task, Task[]>();
   for (const task of undatedTasks) {
@@ -105,10 +105,8 @@ export function listDayRows(
   const datedTasks = new Set([...overdue, ...due, ...scheduled, ...dueSoon]);
   const listedTasks = new Set([...datedTasks, ...anytime]);
   const subtasksByProject = groupByProject(tasks, anytime, datedTasks);
-  // The subtasks of a repeating task are the steps of its occurrence, so they are listed with it.
   const anytimeProjects = [...subtasksByProject.keys()].filter(
-    (project) =>
-      !datedTasks.has(project) && (project.recurrenceRule === null || listedTasks.has(project)),
+    (project) => !datedTasks.has(project),
   );
 
   const getSubtasks = (project: Task): Task[] => subtasksByProject.get(project) ?? [];
