@@ -11,19 +11,24 @@ import { findNextOccurrence } from "./task-occurrences";
 /**
  * Returns the fields that move `task` to its next occurrence; null if it does not repeat or its
  * series has ended. The values are absolute, so two devices that complete the same occurrence
- * write the same dates.
+ * write the same dates. The occurrences up to today, or up to a later `occurrenceDate`, are passed.
  */
 export function advanceRepeatingTask(
   task: Task,
   { user, nowMs }: ActionContext,
+  occurrenceDate?: CalendarDate,
 ): Fields<"tasks"> | null {
   if (!task.recurrenceRule) {
     return null;
   }
   const today = getDateInZone(nowMs, user.timeZone);
-  const fields = getNextOccurrenceFields(task, today, user.timeZone);
+  const lastDate = occurrenceDate && occurrenceDate > today ? occurrenceDate : today;
+  const fields = getNextOccurrenceFields(task, lastDate, user.timeZone);
   return (
-    fields && { ...fields, recentOccurrences: addCompletedOccurrence(task, today, user.timeZone) }
+    fields && {
+      ...fields,
+      recentOccurrences: addCompletedOccurrence(task, lastDate, user.timeZone),
+    }
   );
 }
 

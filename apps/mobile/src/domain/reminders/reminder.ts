@@ -1,11 +1,16 @@
 import type { ActionContext } from "@/domain/changes/changes";
 import { expandEventOccurrences } from "@/domain/recurrence/event-occurrences";
-import { getSeriesDates, type TaskDates } from "@/domain/recurrence/task-dates";
+import { resolveTimeZone } from "@/domain/recurrence/series";
+import {
+  getSeriesDates,
+  getTaskOccurrenceDate,
+  type TaskDates,
+} from "@/domain/recurrence/task-dates";
 import { listFixedOccurrences } from "@/domain/recurrence/task-occurrences";
 import { type CalendarEvent, findActiveRow, type Task } from "@/domain/tables/rows";
 import { canReportProgress } from "@/domain/tasks/permissions";
 import { findActiveTask } from "@/domain/tasks/task-tree";
-import { addDays, getUtcDate } from "@/lib/time";
+import { addDays, type CalendarDate, getUtcDate } from "@/lib/time";
 
 export type ReminderContext = Omit<ActionContext, "createId">;
 
@@ -50,6 +55,20 @@ export function findOccurrenceDates(
   return listFixedOccurrences(task, userTimeZone, addDays(utcDate, -1), addDays(utcDate, 2)).find(
     (dates) => getOccurrenceKey(dates) === occurrence,
   );
+}
+
+/** Returns the date of a task's `occurrence`, if that is a later one than the current. */
+export function findLaterOccurrenceDate(
+  { tables, user }: ReminderContext,
+  { rowId, occurrence }: Omit<ReminderSubject, "category">,
+): CalendarDate | undefined {
+  const task = tables.tasks.get(rowId);
+  if (!task || occurrence === getTaskOccurrence(task)) {
+    return undefined;
+  }
+  const dates = findOccurrenceDates(task, occurrence, user.timeZone);
+  const timeZone = resolveTimeZone(task.timeZone, user.timeZone);
+  return (dates && getTaskOccurrenceDate(dates, timeZone)) ?? undefined;
 }
 
 /** Returns the row of `subject`, unless that occurrence is done, deleted or inaccessible. */

@@ -5,10 +5,16 @@ import { logCompletion, logProgress } from "@/domain/diary/automatic-entries";
 import { advanceRepeatingTask, skipRepeatingTask } from "@/domain/recurrence/advance-task";
 import type { Task } from "@/domain/tables/rows";
 import { listSubtrees } from "@/domain/tree/tree";
-import { formatInstant } from "@/lib/time";
+import { type CalendarDate, formatInstant } from "@/lib/time";
 
 import { canReportProgress, isTaskOwner } from "./permissions";
 import { findActiveTask, getTaskTree } from "./task-tree";
+
+type CompletionOptions = {
+  includeSubtasks?: boolean;
+  /** The date of the occurrence to complete, if that is a later one than the current. */
+  occurrenceDate?: CalendarDate;
+};
 
 /**
  * Completes the open tasks among `taskIds` and writes their diary entries. A repeating task
@@ -18,7 +24,7 @@ import { findActiveTask, getTaskTree } from "./task-tree";
 export function completeTasks(
   context: ActionContext,
   taskIds: readonly string[],
-  { includeSubtasks = false } = {},
+  { includeSubtasks = false, occurrenceDate }: CompletionOptions = {},
 ): RowChange[] {
   const tasks = listOpenTasks(context, taskIds);
   const subtasks = includeSubtasks ? listRemainingSubtasks(context, taskIds) : [];
@@ -36,7 +42,7 @@ export function completeTasks(
     );
   }
   const advanceChanges = tasks.flatMap((task) => {
-    const nextOccurrence = advanceRepeatingTask(task, context);
+    const nextOccurrence = advanceRepeatingTask(task, context, occurrenceDate);
     return nextOccurrence ? updateRow("tasks", task.id, nextOccurrence) : [];
   });
   const advancedIds = advanceChanges.map((change) => change.rowId);

@@ -2,7 +2,11 @@
 // so that a second press does not complete the next occurrence or stop another run.
 import type { Account } from "@/data/account/account";
 import { stopTimer } from "@/domain/diary/timer";
-import { findPendingRow, type ReminderSubject } from "@/domain/reminders/reminder";
+import {
+  findLaterOccurrenceDate,
+  findPendingRow,
+  type ReminderSubject,
+} from "@/domain/reminders/reminder";
 import { completeTasks } from "@/domain/tasks/progress";
 import type { NotificationResponse } from "@/platform/notifications/types";
 
@@ -14,7 +18,9 @@ export async function completeOccurrence(
 ): Promise<void> {
   await commitAction((context) =>
     findPendingRow(context, { category: "task", rowId, occurrence })
-      ? completeTasks(context, [rowId])
+      ? completeTasks(context, [rowId], {
+          occurrenceDate: findLaterOccurrenceDate(context, { rowId, occurrence }),
+        })
       : [],
   );
 }

@@ -93,6 +93,21 @@ test("a later occurrence's reminder names its own due date", async () => {
   ]);
 });
 
+test("Done on the day before a later occurrence completes that occurrence", async () => {
+  const overdueTask = {
+    ...task,
+    dueDate: "2027-01-06",
+    reminderAt: "2027-01-05T15:00:00.000Z",
+    recurrenceRule: "FREQ=WEEKLY",
+  };
+  const { server } = await renderWithReminders({ tasks: [overdueTask] });
+  deliverReminder();
+
+  await pressButton("done");
+
+  expect(server.getRow("tasks", task.id)?.dueDate).toBe("2027-01-20");
+});
+
 test("Snooze repeats the reminder ten minutes later", async () => {
   await renderWithReminders({ tasks: [task] });
   deliverReminder();

@@ -5,7 +5,7 @@ import { useToast } from "@/components/toasts/use-toast";
 import { useAccount } from "@/data/account/account-context";
 import { useGetTables } from "@/data/hooks/rows";
 import { markMessageRead } from "@/domain/messages/messages";
-import type { ReminderSubject } from "@/domain/reminders/reminder";
+import { findLaterOccurrenceDate, type ReminderSubject } from "@/domain/reminders/reminder";
 import { SNOOZE_MINUTES } from "@/domain/reminders/upcoming";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { useTimerActions } from "@/features/diary/use-timer-actions";
@@ -56,7 +56,8 @@ export function useNotificationResponses(): void {
     if (action === "open") {
       openSubject(subject);
     } else if (action === "done") {
-      void completeTasks([subject.rowId]);
+      const occurrenceDate = findLaterOccurrenceDate(getReminderContext(account), subject);
+      void completeTasks([subject.rowId], occurrenceDate);
     } else {
       void snoozeReminder(account, subject);
       showToast({ message: translate("reminders.snoozed", { minutes: SNOOZE_MINUTES }) });

@@ -13,7 +13,7 @@ import * as trash from "@/domain/tasks/trash";
 import { useRunAction } from "@/features/actions/use-run-action";
 import { getEntryOpener } from "@/features/navigation/open-entry";
 import { useFormatters, useTranslate } from "@/i18n";
-import { getDateInZone } from "@/lib/time";
+import { type CalendarDate, getDateInZone } from "@/lib/time";
 import { playHaptic } from "@/platform/haptics";
 import { waitForNextFrame } from "@/platform/next-frame";
 
@@ -25,7 +25,7 @@ const MAX_NAMED_SUBTASK_COUNT = 6;
 /** Each action resolves to whether it was saved. */
 type TaskActions = {
   /** Prompts first if there are open subtasks. */
-  completeTasks: (taskIds: readonly string[]) => Promise<boolean>;
+  completeTasks: (taskIds: readonly string[], occurrenceDate?: CalendarDate) => Promise<boolean>;
   reopenTasks: (taskIds: readonly string[]) => Promise<boolean>;
   skipOccurrence: (taskId: string) => Promise<boolean>;
   toggleTask: (task: Task) => Promise<boolean>;
@@ -83,7 +83,10 @@ export function useTaskActions(): TaskActions {
     ]).join(" · ");
   }
 
-  async function completeTasks(taskIds: readonly string[]): Promise<boolean> {
+  async function completeTasks(
+    taskIds: readonly string[],
+    occurrenceDate?: CalendarDate,
+  ): Promise<boolean> {
     const includeSubtasks = await promptForSubtasks(taskIds);
     const isTimed = taskIds.includes(store.getActionContext().user.timerTaskId ?? "");
     if (includeSubtasks === null || (isTimed && !(await settleLongRun()))) {
@@ -93,7 +96,10 @@ export function useTaskActions(): TaskActions {
     playHaptic("complete");
     const savedChanges = await runAction(
       (context) => {
-        const changes = progress.completeTasks(context, taskIds, { includeSubtasks });
+        const changes = progress.completeTasks(context, taskIds, {
+          includeSubtasks,
+          occurrenceDate,
+        });
         // Marks the rows before saving, so that they are not removed from their list for one frame.
         recordCompletion({
           selectedIds: taskIds,
