@@ -23,7 +23,7 @@ test("a timer started from a task is stopped on another device", async ({
   await expect(stopButton).toBeHidden();
   await otherDevice.context().setOffline(false);
 
-  await expect(page.getByText(/Open · 1[01]\smin logged/)).toBeVisible();
+  await expect(page.getByText(/Open · 1[01]\smin\slogged/)).toBeVisible();
   expect(await user.pullRows("diaryEntries")).toMatchObject([{ taskId, source: "manual" }]);
 });
 
