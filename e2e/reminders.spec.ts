@@ -32,3 +32,28 @@ test(
     await expect.poll(() => user.pullRows("tasks")).toMatchObject([{ status: "done" }]);
   },
 );
+
+test(
+  "a browser that wakes after two reminders of a repeating task shows one",
+  { tag: "@notifications" },
+  async ({ page, user }) => {
+    const buildBlock = (startHours: number) => ({
+      scheduledStart: new Date(Date.now() + startHours * MS_PER_HOUR).toISOString(),
+      scheduledEnd: new Date(Date.now() + (startHours + 1) * MS_PER_HOUR).toISOString(),
+      reminderMinutesBefore: 0,
+    });
+    await user.pushRows("tasks", [
+      { title: "Stretch", ...buildBlock(1), recurrenceRule: "FREQ=DAILY" },
+      { title: "Call Marta", ...buildBlock(26) },
+    ]);
+    await page.clock.install();
+    await openWithNotifications(page, "/tasks");
+    await expect(page.getByText("Stretch")).toBeVisible();
+    await page.clock.runFor("00:02");
+
+    await page.clock.fastForward("27:00:00");
+
+    const listTitles = async () => (await listNotifications(page)).map(({ title }) => title).sort();
+    await expect.poll(listTitles).toEqual(["Call Marta", "Stretch"]);
+  },
+);

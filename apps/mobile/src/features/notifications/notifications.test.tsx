@@ -23,6 +23,16 @@ test("shows a new comment as a notification", async () => {
   ]);
 });
 
+test("shows no notification for a done item of an assigned list", async () => {
+  const list = buildTask({ assigneeId: "jonas" });
+  const item = buildTask({ assigneeId: "jonas", parentId: list.id, status: "done" });
+  const { server } = await renderApp({ route: "/more", tasks: [list, item] });
+
+  await receiveMessage(server, buildTaskMessage(item, { kind: "task_done" }));
+
+  expect(notificationCenter.deliveredRequests).toEqual([]);
+});
+
 test("notifies of nothing after a first sync", async () => {
   await renderApp({ route: "/more", messages: [comment] });
 
