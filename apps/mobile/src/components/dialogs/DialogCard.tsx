@@ -1,9 +1,9 @@
-import { Portal } from "@gorhom/portal";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Button, type LabeledAction } from "@/components/buttons/Button";
 import { ModalLayer } from "@/components/overlays/ModalLayer";
+import { Portal } from "@/components/overlays/Portal";
 import { Text } from "@/components/primitives/Text";
 import { useTranslate } from "@/i18n";
 import { createThemedStyles, radius, shadows, spacing } from "@/theme";

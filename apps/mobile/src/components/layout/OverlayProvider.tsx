@@ -1,9 +1,9 @@
-import { PortalHost, PortalProvider } from "@gorhom/portal";
 import { type ReactElement, type ReactNode, useId } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DialogProvider } from "@/components/dialogs/DialogProvider";
 import { ModalHostContext, useOverlayLayout } from "@/components/overlays/overlay-layout";
+import { PortalHost, PortalProvider } from "@/components/overlays/Portal";
 import { ToastProvider } from "@/components/toasts/ToastProvider";
 
 /** Hosts sheets, dialogs and the toast. Their content can read only the contexts above it. */
@@ -15,7 +15,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   // react-native-web forwards `inert` to the browser; React Native's types omit it.
   const inertProps = { inert: hasModal };
   return (
-    <PortalProvider shouldAddRootHost={false}>
+    <PortalProvider>
       <ToastProvider>
         <DialogProvider>
           {/* On iOS a modal hides its native siblings from VoiceOver; the toast must not be one. */}
@@ -31,7 +31,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
               {children}
             </View>
             <ModalHostContext value={hostId}>
-              <PortalHost name="root" />
+              <PortalHost />
             </ModalHostContext>
           </View>
         </DialogProvider>

@@ -1,4 +1,3 @@
-import { Portal } from "@gorhom/portal";
 import { type ReactElement, useEffect, useId, useState } from "react";
 import { Keyboard } from "react-native";
 
@@ -7,6 +6,7 @@ import { isWideWindow } from "@/theme/window-size";
 
 import { FloatingPanel } from "./FloatingPanel";
 import { ModalLayer } from "./ModalLayer";
+import { Portal } from "./Portal";
 import { SheetContent, type SheetContentProps } from "./SheetContent";
 import { SheetPanel } from "./SheetPanel";
 

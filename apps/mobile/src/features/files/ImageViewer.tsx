@@ -1,4 +1,3 @@
-import { Portal } from "@gorhom/portal";
 import { Image } from "expo-image";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useState } from "react";
@@ -9,6 +8,7 @@ import { Button } from "@/components/buttons/Button";
 import { IconButton } from "@/components/buttons/IconButton";
 import { ZoomArea } from "@/components/drag/ZoomArea";
 import { ModalLayer } from "@/components/overlays/ModalLayer";
+import { Portal } from "@/components/overlays/Portal";
 import { Text } from "@/components/primitives/Text";
 import type { FileVersion, StoredFile } from "@/domain/tables/rows";
 import { useTranslate } from "@/i18n";
