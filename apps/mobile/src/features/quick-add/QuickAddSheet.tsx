@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
-import { type ReactElement, useRef, useState } from "react";
-import { StyleSheet, type TextInput } from "react-native";
+import { type ReactElement, useDeferredValue, useRef, useState } from "react";
+import { StyleSheet, type TextInput, View } from "react-native";
 
 import { GrowingTextInput } from "@/components/inputs/GrowingTextInput";
 import { Sheet, type SheetVisibilityProps } from "@/components/overlays/Sheet";
@@ -16,7 +16,7 @@ import { resolveFields } from "@/domain/quick-add/resolve-fields";
 import type { ParsedLine, QuickAddFields } from "@/domain/quick-add/types";
 import { useTranslate } from "@/i18n";
 import { playHaptic } from "@/platform/haptics";
-import { fontWeights, spacing, typography } from "@/theme";
+import { fontWeights, sizes, spacing, typography } from "@/theme";
 
 import type { QuickAddPrefill } from "./prefill";
 import { QuickAddChips } from "./QuickAddChips";
@@ -62,6 +62,8 @@ function QuickAddForm({ defaults = {}, prefill }: QuickAddFormProps): ReactEleme
   const picker = useSheetValue<QuickAddPicker>();
   const [addedLines, setAddedLines] = useState<ParsedLine[]>([]);
   const inputRef = useRef<TextInput>(null);
+  // The controls slide into view last, so the sheet and the keyboard start to rise without them.
+  const hasControls = useDeferredValue(true, false);
 
   const { itemType } = draft;
   const singleLine = lines.length === 1 ? lines[0] : undefined;
@@ -116,28 +118,36 @@ function QuickAddForm({ defaults = {}, prefill }: QuickAddFormProps): ReactEleme
         error={error}
         addedLines={addedLines}
       />
-      <QuickAddSuggestions
-        draft={draft}
-        line={prefill ? undefined : singleLine}
-        onChangeDraft={changeDraftAndFocus}
-      />
-      <QuickAddChips
-        draft={draft}
-        lines={lines}
-        baseFields={baseFields}
-        onChangeDraft={changeDraftAndFocus}
-        onOpenPicker={picker.openSheet}
-      >
-        {prefill?.chips}
-      </QuickAddChips>
-      <QuickAddToolbar
-        itemType={itemType}
-        fields={fields}
-        lineCount={lines.length}
-        canSubmit={isValid}
-        onOpenPicker={picker.openSheet}
-        onSubmit={addLines}
-      />
+      {draft.text !== "" && (
+        <QuickAddSuggestions
+          draft={draft}
+          line={prefill ? undefined : singleLine}
+          onChangeDraft={changeDraftAndFocus}
+        />
+      )}
+      <View style={styles.controls}>
+        {hasControls && (
+          <>
+            <QuickAddChips
+              draft={draft}
+              lines={lines}
+              baseFields={baseFields}
+              onChangeDraft={changeDraftAndFocus}
+              onOpenPicker={picker.openSheet}
+            >
+              {prefill?.chips}
+            </QuickAddChips>
+            <QuickAddToolbar
+              itemType={itemType}
+              fields={fields}
+              lineCount={lines.length}
+              canSubmit={isValid}
+              onOpenPicker={picker.openSheet}
+              onSubmit={addLines}
+            />
+          </>
+        )}
+      </View>
       {picker.value && (
         <QuickAddPickers
           activePicker={picker.sheetProps.isOpen ? picker.value : null}
@@ -154,6 +164,8 @@ function QuickAddForm({ defaults = {}, prefill }: QuickAddFormProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  // One line of chips and the toolbar, so that their mount does not resize the sheet.
+  controls: { minHeight: 2 * sizes.touchTarget + spacing.md + sizes.hairline },
   input: {
     ...typography.headline,
     fontWeight: fontWeights.regular,
