@@ -1,6 +1,6 @@
-import { router, useScrollToTop } from "expo-router";
+import { useScrollToTop } from "expo-router";
 import { type ReactElement, useImperativeHandle, useRef, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/buttons/Chip";
 import { ChipRow } from "@/components/buttons/ChipRow";
@@ -12,7 +12,6 @@ import { SegmentedSwitch } from "@/components/inputs/SegmentedSwitch";
 import { FloatingButton } from "@/components/layout/FloatingButton";
 import { TabScreen } from "@/components/layout/TabScreen";
 import { EdgeFade } from "@/components/primitives/EdgeFade";
-import { Text } from "@/components/primitives/Text";
 import { useToday } from "@/data/hooks/clock";
 import { useTable, useTableSelector } from "@/data/hooks/rows";
 import { useDevicePreference } from "@/data/hooks/use-device-preference";
@@ -23,14 +22,14 @@ import { useItemFilter } from "@/features/filters/use-item-filter";
 import { useOpenNewEventOnDate } from "@/features/schedule/navigation";
 import { useSchedule } from "@/features/schedule/use-schedule";
 import { useSelectedDate } from "@/features/schedule/use-selected-date";
-import { GUTTER_WIDTH } from "@/features/time-grid/timeline-metrics";
 import { useFormatters, useLocaleSettings, useTranslate } from "@/i18n";
 import { addDays } from "@/lib/time";
-import { createThemedStyles, radius, sizes, spacing } from "@/theme";
+import { spacing } from "@/theme";
 import { useIsNarrowWindow } from "@/theme/window-size";
 
 import { addPeriods, CALENDAR_VIEWS, type CalendarView, getPeriod } from "./calendar-period";
 import { CalendarFailureChip } from "./CalendarFailureChip";
+import { EmptyCalendarHint } from "./EmptyCalendarHint";
 import { MonthView } from "./MonthView";
 import { MultiDayView } from "./MultiDayView";
 import { PeriodButtons } from "./PeriodButtons";
@@ -45,7 +44,6 @@ export function CalendarScreen(): ReactElement {
   const translate = useTranslate();
   const { formatDateRange, formatMonth } = useFormatters();
   const { firstDayOfWeek } = useLocaleSettings();
-  const styles = useStyles();
   const today = useToday();
   const [date, selectDate] = useSelectedDate(today);
   const [view, setView] = useDevicePreference<CalendarView>("calendar.view", "week");
@@ -120,22 +118,6 @@ export function CalendarScreen(): ReactElement {
                   onPress={() => setIsTrayOpen(!isTrayOpen)}
                 />
               )}
-              {!hasEvents && (
-                <>
-                  <Chip
-                    icon="add"
-                    label={translate("calendars.add")}
-                    isPlaceholder
-                    onPress={() => router.navigate("/settings/calendars")}
-                  />
-                  <Chip
-                    icon="download-outline"
-                    label={translate("imports.title")}
-                    isPlaceholder
-                    onPress={() => router.navigate("/import")}
-                  />
-                </>
-              )}
             </ChipRow>
             <EdgeFade />
           </View>
@@ -169,13 +151,7 @@ export function CalendarScreen(): ReactElement {
             )}
           </RetainedView>
         </PeriodSwipe>
-        {isHintVisible && (
-          <View style={styles.hint}>
-            <Text variant="label" color="textSecondary">
-              {translate("calendar.emptyWeekHint")}
-            </Text>
-          </View>
-        )}
+        {isHintVisible && <EmptyCalendarHint />}
         <HiddenDuringDrag>
           <FloatingButton
             label={translate("schedule.newEvent")}
@@ -194,20 +170,8 @@ export function CalendarScreen(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   viewSwitch: { marginLeft: spacing.xs, marginRight: spacing.sm },
   toolbar: { flexDirection: "row", alignItems: "center", paddingRight: spacing.xs + spacing.xxs },
   chips: { flex: 1 },
-  // It lies over the hours, beside the floating button, so that it takes none of their height.
-  hint: {
-    position: "absolute",
-    left: GUTTER_WIDTH + spacing.xs,
-    right: sizes.floatingButtonClearance,
-    bottom: spacing.screen,
-    maxWidth: sizes.maxFormWidth,
-    padding: spacing.sm + spacing.xxs,
-    borderRadius: radius.control,
-    backgroundColor: colors.controlBackground,
-    pointerEvents: "none",
-  },
-}));
+});
