@@ -51,8 +51,14 @@ export function compareItems(first: ScheduleItem, second: ScheduleItem): number 
   return (
     first.startMs - second.startMs ||
     second.endMs - first.endMs ||
-    (first.key < second.key ? -1 : 1)
+    compareCodeUnits(first.title, second.title) ||
+    compareCodeUnits(first.key, second.key)
   );
+}
+
+/** `localeCompare` is a native call on Hermes, and all items of a day can have the same range. */
+function compareCodeUnits(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
 }
 
 const listEventsInPeriod = createPeriodIndex<CalendarEvent>((event) =>

@@ -219,3 +219,15 @@ test("a month cell prefers events to open tasks, and those to done tasks", () =>
 
   expect(items.map((item) => item.title)).toEqual(["Event", "Open", "Done"]);
 });
+
+test("orders items with the same range by title", () => {
+  const allDayEvent = buildAllDayEvent(TODAY, "2027-01-13");
+  const events = [
+    { ...allDayEvent, id: "1", title: "Market" },
+    { ...allDayEvent, id: "2", title: "Birthday" },
+  ];
+
+  const [day] = buildSchedule({ events });
+
+  expect(day.allDayItems.map(({ title }) => title)).toEqual(["Birthday", "Market"]);
+});
