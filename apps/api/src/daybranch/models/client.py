@@ -3,6 +3,14 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid
 from sqlalchemy.orm import Mapped, mapped_column
 
+from daybranch.models.base import Fields
+
+DEFAULT_STATEMENT_OPTIONS: Fields = {
+    "statement_rounding_minutes": 1,
+    "statement_has_notes": False,
+    "statement_excluded_entry_ids": [],
+}
+
 
 class ClientMixin:
     """The terms on which the hours of a context or contact are billed."""

@@ -142,6 +142,25 @@ async def test_a_context_with_the_same_path_gains_the_values_that_it_lacks(accou
     assert (context["hourlyRate"], context["monthlyBudgetMinutes"]) == (9000, 120)
 
 
+async def test_a_merged_context_gains_the_statement_options(account, target):
+    entry_id = await account.create("diaryEntries")
+    await account.create(
+        "contexts",
+        name="Work",
+        statementRoundingMinutes=15,
+        statementHasNotes=True,
+        statementExcludedEntryIds=[str(entry_id)],
+    )
+    await target.create("contexts", name="Work")
+
+    await copy_account(account, target)
+
+    [context] = await pull_live_rows(target, "contexts")
+    [entry] = await pull_live_rows(target, "diaryEntries")
+    assert (context["statementRoundingMinutes"], context["statementHasNotes"]) == (15, True)
+    assert context["statementExcludedEntryIds"] == [entry["id"]]
+
+
 async def test_a_merged_context_is_recognized_after_a_rename(account, target):
     await account.create("contexts", name="Work")
     context_id = await target.create("contexts", name="Work")

@@ -29,6 +29,8 @@ class TableRestore:
     schema: ClassVar[RowSchema]
     owner_field: ClassVar[str | None] = "owner_id"
     """`None` if a row belongs to the owner of the rows that it refers to."""
+    unset_values: ClassVar[Fields] = {}
+    """By field, the value that a merge treats like null."""
 
     def __init__(self, state: RestoreState) -> None:
         self.state = state
@@ -98,7 +100,11 @@ class TableRestore:
         self.matched_ids[key] = stored_row["id"]
         self.ids.link_key(key, stored_row["id"])
         unedited_names = row.keys() - stored_row["field_timestamps"].keys()
-        missing_fields = {name: row[name] for name in unedited_names if stored_row[name] is None}
+        missing_fields = {
+            name: row[name]
+            for name in unedited_names
+            if stored_row[name] == self.unset_values.get(name)
+        }
         self._gained_fields[key] = {
             name: value
             for name, value in (missing_fields | merged_fields).items()
@@ -149,18 +155,15 @@ class TableRestore:
             if (key := str(row["id"])) not in keys:
                 continue
             if fields := self._gained_fields.get(key):
-                yield fields | {"id": self.find_id(row["id"]), "updated_at": self.state.now}
+                yield self._map_references(fields) | {
+                    "id": self.find_id(row["id"]),
+                    "updated_at": self.state.now,
+                }
             else:
                 yield self.build_fields(row)
 
     def build_fields(self, row: Fields) -> Fields:
-        fields = row | {"id": self.find_id(row["id"])}
-        for reference in self._references:
-            value = row[reference.field_name]
-            if isinstance(value, list):
-                fields[reference.field_name] = [self._map_id(reference, item) for item in value]
-            elif value:
-                fields[reference.field_name] = self._map_id(reference, value)
+        fields = self._map_references(row) | {"id": self.find_id(row["id"])}
         # A time in the future would win against every edit, and keep a row from being purged.
         if "updated_at" in row:
             fields["updated_at"] = min(row["updated_at"], self.state.now)
@@ -182,6 +185,17 @@ class TableRestore:
             for reference in self._references
             if reference.is_required and row[reference.field_name]
         )
+
+    def _map_references(self, exported_fields: Fields) -> Fields:
+        """Returns a copy of `exported_fields` whose references have the ids of the account."""
+        fields = dict(exported_fields)
+        for reference in self._references:
+            value = fields.get(reference.field_name)
+            if isinstance(value, list):
+                fields[reference.field_name] = [self._map_id(reference, item) for item in value]
+            elif value:
+                fields[reference.field_name] = self._map_id(reference, value)
+        return fields
 
     def _map_id(self, reference: Reference, exported_id: UUID) -> UUID | None:
         """Returns `None` for a foreign key whose target is not restored."""

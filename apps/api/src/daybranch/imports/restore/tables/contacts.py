@@ -10,6 +10,7 @@ from daybranch.imports.restore.row_schema import RowSchema
 from daybranch.imports.restore.state import RestoreState
 from daybranch.imports.restore.tables.base import TableRestore
 from daybranch.models.base import Fields
+from daybranch.models.client import DEFAULT_STATEMENT_OPTIONS
 from daybranch.models.contact import Contact
 from daybranch.schemas.contacts import ContactPayload
 
@@ -18,6 +19,7 @@ class ContactRestore(TableRestore):
     """Merges a contact into a stored one with the same name and a common phone or e-mail."""
 
     schema = RowSchema(Contact, ContactPayload)
+    unset_values = DEFAULT_STATEMENT_OPTIONS
 
     def __init__(self, state: RestoreState) -> None:
         super().__init__(state)

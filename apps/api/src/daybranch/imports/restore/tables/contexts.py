@@ -9,6 +9,7 @@ from daybranch.imports.restore.row_schema import RowSchema
 from daybranch.imports.restore.state import RestoreState
 from daybranch.imports.restore.tables.trees import TreeRestore
 from daybranch.models.base import Fields
+from daybranch.models.client import DEFAULT_STATEMENT_OPTIONS
 from daybranch.models.context import Context
 from daybranch.schemas.contexts import ContextPayload
 
@@ -17,6 +18,7 @@ class ContextRestore(TreeRestore):
     """Merges a context into one with the same path, which gains the values that it lacks."""
 
     schema = RowSchema(Context, ContextPayload)
+    unset_values = DEFAULT_STATEMENT_OPTIONS
 
     def __init__(self, state: RestoreState) -> None:
         super().__init__(state)
