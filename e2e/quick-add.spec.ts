@@ -30,3 +30,13 @@ test("quick add reads a repeat, a time, a context, a contact and a priority", as
       },
     ]);
 });
+
+test("quick add's input has the focus after a picker closes", async ({ page }) => {
+  await page.goto("/tasks");
+  await page.getByRole("button", { name: "Add task" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Priority" }).click();
+
+  await page.getByText("High", { exact: true }).click();
+
+  await expect(getQuickAddInput(page)).toBeFocused();
+});

@@ -38,15 +38,19 @@ export function useModalBehavior({ layerRef, isTopmost, onClose }: ModalBehavior
     return () => layer.removeEventListener("scroll", resetClippedScroll, { capture: true });
   }, [layerRef, triggers]);
 
+  // Independent of `onClose`, or a closing modal would take back the focus that `onClose` moved.
+  useLayoutEffect(() => {
+    const layer: unknown = layerRef.current;
+    if (isTopmost && layer instanceof HTMLElement && !layer.contains(document.activeElement)) {
+      layer.focus({ preventScroll: true });
+    }
+  }, [layerRef, isTopmost]);
+
   useLayoutEffect(() => {
     const layer: unknown = layerRef.current;
     if (!isTopmost || !(layer instanceof HTMLElement)) {
       return;
     }
-    if (!layer.contains(document.activeElement)) {
-      layer.focus({ preventScroll: true });
-    }
-
     const handleKeyDown = (event: KeyboardEvent): void => {
       if (event.key === "Tab") {
         wrapFocus(layer, event);
