@@ -5,8 +5,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from daybranch.models.base import Fields
 
+DEFAULT_ROUNDING_MINUTES = 1
 DEFAULT_STATEMENT_OPTIONS: Fields = {
-    "statement_rounding_minutes": 1,
+    "statement_rounding_minutes": DEFAULT_ROUNDING_MINUTES,
     "statement_has_notes": False,
     "statement_excluded_entry_ids": [],
 }
@@ -18,7 +19,9 @@ class ClientMixin:
     hourly_rate: Mapped[int | None]
     """In minor units of the owner's currency. For a context, null inherits the parent's rate."""
     monthly_budget_minutes: Mapped[int | None]
-    statement_rounding_minutes: Mapped[int] = mapped_column(default=1, server_default="1")
+    statement_rounding_minutes: Mapped[int] = mapped_column(
+        default=DEFAULT_ROUNDING_MINUTES, server_default=str(DEFAULT_ROUNDING_MINUTES)
+    )
     """Each line of a statement is rounded up to a multiple of this."""
     statement_has_notes: Mapped[bool] = mapped_column(default=False, server_default="false")
     statement_excluded_entry_ids: Mapped[list[UUID]] = mapped_column(
