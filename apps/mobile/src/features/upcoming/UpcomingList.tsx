@@ -1,6 +1,6 @@
 import { isEqual } from "es-toolkit";
 import { useScrollToTop } from "expo-router";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { type FlatList, StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedRef,
@@ -23,6 +23,7 @@ import type { DaySchedule } from "@/domain/schedule/schedule";
 import { useDayMoves } from "@/features/planning/use-day-moves";
 import { useRecentlyCompletedIds } from "@/features/tasks/recently-completed";
 import type { CalendarDate } from "@/lib/time";
+import { useStableValue } from "@/lib/use-stable-value";
 import { sizes } from "@/theme";
 
 import { DayEvents } from "./DayEvents";
@@ -37,6 +38,8 @@ type UpcomingListProps = {
   selectedIds?: ReadonlySet<string> | null;
   /** Without it, the tasks cannot be selected. */
   onToggleSelected?: (taskId: string) => void;
+  /** Receives the task of each row, in order. A task can have several rows. */
+  onTaskIdsChange?: (taskIds: string[]) => void;
   onEndReached?: () => void;
 };
 
@@ -50,6 +53,7 @@ export function UpcomingList({
   header,
   selectedIds,
   onToggleSelected,
+  onTaskIdsChange,
   onEndReached,
 }: UpcomingListProps): ReactElement {
   const pullToRefresh = usePullToRefresh();
@@ -57,7 +61,12 @@ export function UpcomingList({
   const isDragging = useIsDragging();
   const retainedIds = useRecentlyCompletedIds();
   const { id: userId } = useCurrentUser();
-  const rows = useFrozenValue(listUpcomingRows(days, userId, retainedIds), isEqual);
+  const currentRows = listUpcomingRows(days, userId, retainedIds);
+  const rows = useFrozenValue(currentRows, isEqual);
+  const taskIds = useStableValue(
+    currentRows.flatMap((row) => (row.kind === "task" ? row.task.id : [])),
+  );
+  useEffect(() => onTaskIdsChange?.(taskIds), [taskIds, onTaskIdsChange]);
   const listRef = useAnimatedRef<FlatList<UpcomingRow>>();
   const remeasureCells = useCellRemeasure(listRef, rows);
   useScrollToTop(listRef);
