@@ -2,11 +2,11 @@ import { compact } from "es-toolkit";
 import { memo, type ReactElement } from "react";
 import type { PanGesture } from "react-native-gesture-handler";
 
-import { IconButton } from "@/components/buttons/IconButton";
 import { type SwipeAction, SwipeActions } from "@/components/drag/SwipeActions";
 import { useRow } from "@/data/hooks/rows";
 import type { DropTarget } from "@/domain/task-list/drop-target";
 import type { TaskListRow, TaskView } from "@/domain/task-list/list-rows";
+import { CollapseButton } from "@/features/tasks/CollapseButton";
 import { DraggableTask } from "@/features/tasks/DraggableTask";
 import { SelectionCheckbox } from "@/features/tasks/SelectionCheckbox";
 import { openTaskMenu } from "@/features/tasks/task-menu-request";
@@ -14,7 +14,7 @@ import { TaskListItem } from "@/features/tasks/TaskListItem";
 import { useGetToggleAction } from "@/features/tasks/use-get-toggle-action";
 import { useTaskActions } from "@/features/tasks/use-task-actions";
 import { useTranslate } from "@/i18n";
-import { createThemedStyles, MAX_INDENT_LEVELS, shadows, sizes, spacing } from "@/theme";
+import { createThemedStyles, MAX_INDENT_LEVELS, shadows, spacing } from "@/theme";
 
 import { DragHandle } from "./DragHandle";
 import { DropCaption } from "./DropCaption";
@@ -69,13 +69,9 @@ export const TaskListCell = memo(function TaskListCell(
   const controls = (childState !== "none" || hasHandle) && (
     <>
       {childState !== "none" && (
-        <IconButton
-          icon={isCollapsed ? "chevron-forward" : "chevron-down"}
-          label={translate(isCollapsed ? "taskList.expand" : "taskList.collapse", {
-            title: task.title,
-          })}
-          color="textSecondary"
-          size={sizes.iconMedium}
+        <CollapseButton
+          title={task.title}
+          isCollapsed={isCollapsed}
           onPress={() => onToggleCollapsed(taskId)}
           style={styles.collapseButton}
         />

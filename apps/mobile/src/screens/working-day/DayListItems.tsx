@@ -1,17 +1,17 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { IconButton } from "@/components/buttons/IconButton";
 import { Text } from "@/components/primitives/Text";
 import { useRow } from "@/data/hooks/rows";
 import type { RowBlock } from "@/domain/planning/block-status";
 import type { ProjectRow } from "@/domain/planning/day-rows";
 import { BlockTimerButton } from "@/features/planning/BlockTimerButton";
 import { DayTaskRow } from "@/features/planning/DayTaskRow";
+import { CollapseButton } from "@/features/tasks/CollapseButton";
 import { DurationLabel } from "@/features/tasks/DurationLabel";
 import { useTranslate } from "@/i18n";
 import type { CalendarDate } from "@/lib/time";
-import { sizes, spacing } from "@/theme";
+import { spacing } from "@/theme";
 
 export type DayListProps = { listDate: CalendarDate; today: CalendarDate; isCompact: boolean };
 
@@ -97,13 +97,9 @@ export function DayProjectItem({
           {!isCompact && hasTimerButton(block, listProps) && (
             <BlockTimerButton task={task} style={buttonStyle} />
           )}
-          <IconButton
-            icon={isFolded ? "chevron-forward" : "chevron-down"}
-            label={translate(isFolded ? "taskList.expand" : "taskList.collapse", {
-              title: task.title,
-            })}
-            color="textSecondary"
-            size={sizes.iconMedium}
+          <CollapseButton
+            title={task.title}
+            isCollapsed={isFolded}
             onPress={() => onToggle(taskId)}
             style={buttonStyle}
           />
