@@ -9,7 +9,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { freezeRow, useFrozenAction } from "@/components/lists/list-freeze";
+import { freezeRow, useIsRemoved } from "@/components/lists/list-freeze";
 import { Icon, type IconName } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import {
@@ -55,7 +55,7 @@ export function SwipeActions({
   const styles = useStyles();
   // Most rows are never swiped, so the panels mount on demand.
   const [hasSwiped, setHasSwiped] = useState(false);
-  const isRemoved = useFrozenAction(rowId) === "remove";
+  const isRemoved = useIsRemoved(rowId);
   const offsetX = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
   const minOffsetX = trailingAction ? -PANEL_WIDTH : 0;

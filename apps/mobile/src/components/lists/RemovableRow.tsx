@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { opacities } from "@/theme";
 
-import { useFrozenAction } from "./list-freeze";
+import { useIsRemoved } from "./list-freeze";
 
 type RemovableRowProps = { rowId: string; children: ReactNode };
 
 /** Dims a removed row and ignores its taps while a freeze keeps it in its list. */
 export function RemovableRow({ rowId, children }: RemovableRowProps): ReactElement {
-  const isRemoved = useFrozenAction(rowId) === "remove";
+  const isRemoved = useIsRemoved(rowId);
   return (
     <View aria-hidden={isRemoved} style={isRemoved && styles.removed}>
       {children}

@@ -1,10 +1,10 @@
 // Freezes every list while the user taps through it. An action on a row calls `freezeRow`, and a
 // list passes its rows through `useFrozenValue`. The rows then leave together after the last tap.
+import { useState } from "react";
 import { createStore } from "zustand";
 import { shallow } from "zustand/shallow";
 
 import { usePausableStore } from "@/lib/pausable-store";
-import { useStableValue } from "@/lib/use-stable-value";
 
 /** The time after the last tap. It is longer than the pause between taps on consecutive rows. */
 export const FREEZE_DURATION_MS = 900;
@@ -36,11 +36,22 @@ export function useFrozenAction(rowId: string): RowAction | undefined {
   return usePausableStore(freezeStore, ({ actions }) => actions?.[rowId]);
 }
 
-/** Like `useStableValue`, but during a freeze it returns the value from before the freeze. */
+export function useIsRemoved(rowId: string): boolean {
+  return usePausableStore(freezeStore, ({ actions }) => actions?.[rowId] === "remove");
+}
+
+/** Returns the previous result while `value` equals it, and throughout a freeze. */
 export function useFrozenValue<Value>(
   value: Value,
   isEqual: (first: Value, second: Value) => boolean = shallow,
 ): Value {
-  const isFrozen = usePausableStore(freezeStore, ({ actions }) => actions !== null);
-  return useStableValue(value, (first, second) => isFrozen || isEqual(first, second));
+  const [shownValue, setShownValue] = useState(value);
+  const hasChanged = !isEqual(value, shownValue);
+  // With `hasChanged` in the selector, the start of a freeze re-renders no list.
+  const isHeld = usePausableStore(freezeStore, ({ actions }) => hasChanged && actions !== null);
+  if (!hasChanged || isHeld) {
+    return shownValue;
+  }
+  setShownValue(value);
+  return value;
 }
