@@ -2,7 +2,7 @@ import { range } from "es-toolkit";
 
 import type { Scanner } from "@/domain/quick-add/scanner/scanner";
 import { LONGEST_MONTH_DAYS } from "@/domain/recurrence/repeat-options";
-import { type CalendarDate, getUtcDate, MONTHS_PER_YEAR } from "@/lib/time";
+import { addDays, type CalendarDate, getUtcDate, getWeekday, MONTHS_PER_YEAR } from "@/lib/time";
 
 import {
   hasReadRank,
@@ -50,6 +50,17 @@ export function resolveDate({ dayOfMonth, month, year }: PartialDate, fromDate: 
     }
   }
   return INVALID_DAY;
+}
+
+/**
+ * Returns the date of `day` if it falls on `weekday`. Without a month, as in "Mon 15th", the date can
+ * also be the following one with that number.
+ */
+export function findDateOnWeekday(day: Day, weekday: number): CalendarDate | undefined {
+  const dayOfMonth = Number(day.date.slice(8));
+  const laterDays =
+    day.cycle === "month" ? [resolveDate({ dayOfMonth }, addDays(day.date, 1))] : [];
+  return [day, ...laterDays].find(({ date }) => getWeekday(date) === weekday)?.date;
 }
 
 export function isDayOfMonth(number: number | undefined): number is number {

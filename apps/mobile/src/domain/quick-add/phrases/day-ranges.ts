@@ -2,10 +2,12 @@ import type { Scanner } from "@/domain/quick-add/scanner/scanner";
 import { addDays, addMonths, type CalendarDate, getWeekday, MONTHS_PER_YEAR } from "@/lib/time";
 
 import {
+  findDateOnWeekday,
   INVALID_DAY,
   type PartialDate,
   readDateWithMonth,
   readDayNumber,
+  readMarkedDayNumber,
   resolveDate,
 } from "./calendar-dates";
 import { readDay } from "./days";
@@ -48,6 +50,14 @@ function readEndWeekday(scanner: Scanner): number | undefined {
   return scanner.skip(scanner.words.rangeEnd) ? readLeadingWeekday(scanner) : undefined;
 }
 
+/** Reads the weekdays, if any, that precede the first date of a range. */
+function readRangeWeekdays(scanner: Scanner): { firstWeekday?: number; endWeekday?: number } {
+  const firstWeekday = scanner.read(readLeadingWeekday);
+  return firstWeekday === undefined
+    ? {}
+    : { firstWeekday, endWeekday: scanner.read(readEndWeekday) };
+}
+
 function matchesWeekday(date: CalendarDate, weekday: number | undefined): boolean {
   return weekday === undefined || getWeekday(date) === weekday;
 }
@@ -58,8 +68,7 @@ function matchesWeekday(date: CalendarDate, weekday: number | undefined): boolea
  */
 function readDateRange(scanner: Scanner): Day | undefined {
   const startIndex = scanner.index;
-  const firstWeekday = scanner.read(readLeadingWeekday);
-  const endWeekday = firstWeekday === undefined ? undefined : scanner.read(readEndWeekday);
+  const { firstWeekday, endWeekday } = readRangeWeekdays(scanner);
   const first = readPartialDate(scanner);
   const join = first && readRangeJoin(scanner, startIndex);
   const lastWeekday = endWeekday ?? scanner.read(readLeadingWeekday);
@@ -96,6 +105,37 @@ function resolveDateRange(
   return validateRange({ date, lastDate }, join);
 }
 
+/**
+ * Reads two days of an unnamed month: "18-20th", "Mon-Wed 18-20th", "lunes 15 al 17". The range is
+ * invalid if a weekday disagrees with its date.
+ */
+function readDayNumberRange(scanner: Scanner): Day | undefined {
+  const { rangeStart, rangeEnd, dot, ordinalSuffixes } = scanner.words;
+  const isIntroduced = scanner.isAfter(rangeStart);
+  const { firstWeekday, endWeekday } = readRangeWeekdays(scanner);
+  const first = readDayNumber(scanner);
+  const isFirstOrdinal = scanner.isAfter(ordinalSuffixes);
+  // In "invoice 12 - 25th", the first number belongs to the title.
+  const isFirstDay = isIntroduced || firstWeekday !== undefined || scanner.isAttached();
+  if (!first || !isFirstDay || !scanner.skip(rangeEnd)) {
+    return undefined;
+  }
+  const lastWeekday = endWeekday ?? scanner.read(readLeadingWeekday);
+  const last = readMarkedDayNumber(scanner);
+  // The dot of "Montag 15-17." may end the sentence, so the numbers may be hours.
+  const isAmbiguous = scanner.isAfter(dot) && !isFirstOrdinal;
+  if (!last || isAmbiguous || !scanner.isAtWordEnd() || last.dayOfMonth <= first.dayOfMonth) {
+    return undefined;
+  }
+  const day = resolveDate(first, scanner.today);
+  if (firstWeekday === undefined) {
+    return { ...day, lastDate: resolveDate(last, day.date).date };
+  }
+  const date = findDateOnWeekday(day, firstWeekday);
+  const lastDate = date && resolveDate(last, date).date;
+  return lastDate && matchesWeekday(lastDate, lastWeekday) ? { date, lastDate } : INVALID_DAY;
+}
+
 /** Reads two whole days: "Monday to Wednesday", "tomorrow until Jan 20". */
 function readDayPair(scanner: Scanner): Day | undefined {
   const startIndex = scanner.index;
@@ -113,5 +153,7 @@ function readDayPair(scanner: Scanner): Day | undefined {
 export function readDayRange(scanner: Scanner): Day | undefined {
   const { rangeEnd, and, slash } = scanner.words;
   const hasJoin = scanner.includes(rangeEnd) || scanner.includes(and) || scanner.includes(slash);
-  return hasJoin ? scanner.readLongest([readDateRange, readDayPair]) : undefined;
+  return hasJoin
+    ? scanner.readLongest([readDateRange, readDayPair, readDayNumberRange])
+    : undefined;
 }

@@ -10,6 +10,7 @@ import {
 } from "@/lib/time";
 
 import {
+  findDateOnWeekday,
   INVALID_DAY,
   readDateWithMonth,
   readDayNumber,
@@ -80,7 +81,10 @@ function readWeekdayWithDate(scanner: Scanner): Day | undefined {
   // The number can still be an hour, as in "lunes 10", or a rank, as in "Friday 2nd interview".
   const isOtherNumber =
     !scanner.isAfter(scanner.words.ordinalSuffixes) || scanner.isAtContentWord();
-  return day.cycle === "month" && isOtherNumber ? undefined : INVALID_DAY;
+  if (day.cycle === "month" && isOtherNumber) {
+    return undefined;
+  }
+  return { date: findDateOnWeekday(day, getWeekday(weekday.date)) ?? INVALID_DAY.date };
 }
 
 /** Reads the rest of "tomorrow, Thursday", which names `date` again. */

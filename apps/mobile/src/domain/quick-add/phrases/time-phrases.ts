@@ -2,15 +2,15 @@ import type { Scanner } from "@/domain/quick-add/scanner/scanner";
 import { getMinuteOfDay, getUtcDate, MINUTES_PER_HOUR, MS_PER_MINUTE } from "@/lib/time";
 
 import { isPlainHour, QUARTER_HOUR_MINUTES } from "./clock-times";
+import { isCountRange } from "./count-ranges";
 import { readDayPhrase, readIntroducedDayPhrase } from "./day-phrases";
 import { readDuration } from "./durations";
 import { isAfterNumberLabel } from "./numbers";
 import { readEndTime, readTimeOfDay } from "./time-ranges";
-import type { Reading, TimeOfDay } from "./types";
+import type { Reading } from "./types";
 
 /** People plan in steps of five minutes, so "3:16" alone is more likely a verse or a score. */
 const PLANNING_STEP_MINUTES = 5;
-const EARLIEST_SHIFT_MINUTE = 6 * MINUTES_PER_HOUR;
 const FIRST_TWO_DIGIT_MINUTE = 10 * MINUTES_PER_HOUR;
 
 /** Whether the number before the scanner's index is part of a date or an address. */
@@ -91,22 +91,16 @@ export function readTimePhrase(scanner: Scanner): Reading | undefined {
     : { parts, confidence: "likely" };
 }
 
-/** Where the 24-hour clock is usual, "2-3" without a preposition is a quantity. */
-function isSmallNumberRange(scanner: Scanner, { start, end }: TimeOfDay): boolean {
-  return (
-    scanner.words.clockStyle === "24h" && end !== undefined && start.minute < EARLIEST_SHIFT_MINUTE
-  );
-}
-
 /** Reads what is a time only after a day: the rest of "Monday 9-5" or "tomorrow 10.30". */
 export function readTimeAfterDay(scanner: Scanner): Reading | undefined {
+  const startIndex = scanner.index;
   const hasRangeStart = scanner.skip(scanner.words.rangeStart);
   const isWord = scanner.isAt(scanner.words.numbers);
   const typed = scanner.readCached(readTimeOfDay);
   if (
     !typed ||
     isAtMonthOrStreet(scanner) ||
-    (hasRangeStart ? !typed.time.end : isSmallNumberRange(scanner, typed.time))
+    (hasRangeStart ? !typed.time.end : isCountRange(scanner, typed, startIndex))
   ) {
     return undefined;
   }
@@ -121,20 +115,20 @@ export function readTimeAfterDay(scanner: Scanner): Reading | undefined {
 /** Reads what is a time only before a day: the start of "9-5 Monday" or "10.30 tomorrow". */
 export function readTimeBeforeDay(scanner: Scanner): Reading | undefined {
   const startIndex = scanner.index;
-  const time = scanner.readCached(readTimeOfDay)?.time;
-  if (!time || isSmallNumberRange(scanner, time)) {
+  const typed = scanner.readCached(readTimeOfDay);
+  if (!typed) {
     return undefined;
   }
+  const { time } = typed;
   const isAmount =
     isPlainHour(time.start) ||
     scanner.isMonthFirst ||
     time.start.minute % QUARTER_HOUR_MINUTES !== 0;
-  if (!time.end && isAmount) {
+  if (time.end ? isCountRange(scanner, typed, startIndex) : isAmount) {
     return undefined;
   }
   // After a plural, as in "tickets 3-5", the numbers count something.
-  const isLabel =
-    isAfterNumberLabel(scanner, startIndex) || scanner.tokens[startIndex - 1]?.text.endsWith("s");
+  const isLabel = isAfterNumberLabel(scanner, startIndex) || scanner.isAtPluralWord(startIndex - 1);
   const day = scanner.peek(readIntroducedDayPhrase) ?? scanner.peek(readDayPhrase);
   return day && !isLabel ? { parts: { time }, confidence: "likely" } : undefined;
 }

@@ -5,7 +5,10 @@ import { isPlainHour, type Notation, readClockTime, type TypedTime } from "./clo
 import { isAfterNumberLabel } from "./numbers";
 import type { TimeOfDay } from "./types";
 
-type TypedTimeOfDay = { time: TimeOfDay & { start: TypedTime }; notation: Notation };
+export type TypedTimeOfDay = {
+  time: TimeOfDay & { start: TypedTime; end?: TypedTime };
+  notation: Notation;
+};
 
 const NOTATIONS_BY_CLARITY: Notation[] = ["marked", "clock", "number"];
 

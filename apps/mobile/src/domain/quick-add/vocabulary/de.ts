@@ -6,6 +6,7 @@ export const GERMAN: Vocabulary = {
   isVerbFinal: true,
   clockStyle: "24h",
   allowsMonthNameFirst: false,
+  pluralEnding: /(?<![siu]|kur)s$/i,
   compoundPrefix:
     /^((mon|diens|donners|frei|sams|sonn)tag|mittwoch|morgen|heute?)s?(?=(fr(u|ue)h|morgen|(vor|nach)?mittag|abend|nacht)s?$)/,
 
@@ -45,7 +46,10 @@ export const GERMAN: Vocabulary = {
   ordinalSuffixes: "., ten",
   one: "ein[e|em|en|er|es], ne[m|n|r]",
   countedNouns: `%, €, $, ", prozent, euro, eur, cent, franken, zoll, grad, kg, kilo, g, gramm, liter,
-    l, km, meter, cm, mm, stück, personen, seiten, schritte, punkte`,
+    l, km, meter, cm, mm, stück, personen, leute, gäste, teilnehmer, seiten, schritte, punkte`,
+  countVerbs: `einladen, erwarten, bestellen, kaufen, besorgen, mitbringen, drucken, ausdrucken, backen,
+    einpacken, verschicken`,
+  countPrepositions: "für",
   rankedNouns: `stock, etage, og, klasse, geburtstag, hochzeitstag, jubiläum, advent, kapitel,
     auflage, entwurf, platz, versuch, teil, semester, spieltag, weihnachtstag, weihnachtsfeiertag`,
   numberLabels: `seite[n], s, kapitel, kap, vers, version, v, größe, teil, schritt, abschnitt,

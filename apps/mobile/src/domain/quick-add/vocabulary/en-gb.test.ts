@@ -44,6 +44,16 @@ test.each([
   ["Trade fair [Mon 15-17 February]", "2027-02-15 to 2027-02-17"],
   ["Trade fair [Mon 15 - Wed 17 February]", "2027-02-15 to 2027-02-17"],
   ["Trade fair [Mon-Wed 15-17 February]", "2027-02-15 to 2027-02-17"],
+  ["Trade fair [Mon 15-17th]", "2027-02-15 to 2027-02-17"],
+  ["Trade fair [Mon 15th]", "2027-02-15"],
+  ["Course [Mon-Wed 18-20th]", "2027-01-18 to 2027-01-20"],
+  ["Away [18-20th]", "2027-01-18 to 2027-01-20"],
+  ["Workshop [tomorrow 15-17]", "2027-01-14 15:00-17:00"],
+  ["Workshop [15-17 tomorrow]", "2027-01-14 15:00-17:00"],
+  ["[Tomorrow 15-17] tennis", "2027-01-14 15:00-17:00"],
+  ["[Tomorrow 15-17] buy shoes", "2027-01-14 15:00-17:00"],
+  ["Invite 15-20 [tomorrow]", "2027-01-14"],
+  ["[Tomorrow] 2-3 loads of laundry", "2027-01-14"],
   ["Ski trip [3-15 March]", "2027-03-03 to 2027-03-15"],
   ["Club for age 14-18 [on Friday]", "2027-01-15"],
   ["Party [at 5] - 20 guests", "2027-01-13 17:00-18:00"],
@@ -65,6 +75,8 @@ test.each([
   "Hire 15-20 chairs",
   "Find a camp for kids aged 14-18",
   "Trade fair Tue 15-17 February",
+  "Trade fair Tue 15-17th",
+  "Paint the stairs 3-4th floor",
 ])("leaves %p whole", (title) => {
   expect(parseSentence("en-GB", title)).toEqual({ title, schedule: "" });
 });

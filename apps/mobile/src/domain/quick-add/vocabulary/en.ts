@@ -6,6 +6,7 @@ export const ENGLISH: Vocabulary = {
   isVerbFinal: false,
   clockStyle: "12h",
   allowsMonthNameFirst: true,
+  pluralEnding: /(?<![siu']|ic|math|pilate)s$/i,
 
   numbers: {
     1: "one",
@@ -49,7 +50,10 @@ export const ENGLISH: Vocabulary = {
   ordinalSuffixes: "st, nd, rd, th",
   one: "a, an",
   countedNouns: `%, $, £, €, ", percent, dollars, pounds, euros, inch[es], cup[s], tsp, tbsp, lb[s],
-    oz, kg, g, km, k, mile[s], mph, degrees, gallon[s], pint[s], people, guests, pages, steps, items`,
+    oz, kg, g, km, k, mile[s], mph, degrees, gallon[s], pint[s], people, guests, children, pages, steps, items`,
+  countVerbs: `(invite|expect|order|buy|bring|need|print|hire|get|make|bake|feed|pack|send),
+    inviting, expecting, ordering`,
+  countPrepositions: "for",
   rankedNouns: `floor, grade, birthday, anniversary, edition, draft, round, place, attempt, party, class, half,
     avenue, ave, street`,
   numberLabels: `page[s], p, pp, chapter[s], ch, verse[s], version, v, size[s], score, part[s],

@@ -147,6 +147,8 @@ test.each([
   ["Reunión [a las 10] con Ana [hasta las 12]", "2027-01-13 10:00-12:00"],
   ["Vacaciones [de lunes a viernes]", "2027-01-18 to 2027-01-22"],
   ["Clase [mañana de 10 a 11 y media]", "2027-01-14 10:00-11:30"],
+  ["Reservar mesa para 6-8 [el sábado]", "2027-01-16"],
+  ["Feria [del lunes 15 al 17]", "2027-02-15 to 2027-02-17"],
   ["Gym [lunes 8 a 10]", "2027-01-18 08:00-10:00"],
 ])("reads the range of %p", (sentence, schedule) => {
   expect(parseSentence("es-ES", sentence)).toEqual({
