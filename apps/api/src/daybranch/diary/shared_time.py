@@ -1,12 +1,14 @@
 """Copies the time that an assignee logs to the owner of the task."""
 
+from collections.abc import Mapping
 from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import Select, func, literal, select
 from sqlalchemy.orm import aliased
 
-from daybranch.changes.fields import MILLISECOND, UNIX_EPOCH
+from daybranch.changes.fields import was_written_after
+from daybranch.changes.sync_index import load_access_end_times
 from daybranch.changes.teammates import load_teammate_ids
 from daybranch.changes.write_context import WriteContext
 from daybranch.db.filters import build_id_filter
@@ -17,6 +19,7 @@ from daybranch.models.task import Task
 
 _MIN_INSTANT = datetime.min.replace(tzinfo=UTC)
 _MAX_INSTANT = datetime.max.replace(tzinfo=UTC)
+_SHARED_FIELDS = ("task_id", "start", "end", "is_estimated", "deleted_at")
 
 
 async def share_changed_entries(write: WriteContext) -> None:
@@ -27,12 +30,19 @@ async def share_changed_entries(write: WriteContext) -> None:
         return
     user_id = write.user.id
     results = (await write.session.execute(_select_entries(user_id, entry_ids))).all()
-    teammate_ids = await load_teammate_ids(write.session, user_id) if results else set()
+    if not results:
+        return
+    teammate_ids = await load_teammate_ids(write.session, user_id)
+    tasks = {
+        task for _, entry_task, _, shared_task in results for task in (entry_task, shared_task)
+    }
+    lost_task_ids = {task.id for task in tasks if task and task.active_assignee_id != user_id}
+    access_end_times = await load_access_end_times(write.session, user_id, Task, lost_task_ids)
 
     def get_sharing_end(task: Task | None) -> datetime:
         if task is None or task.owner_id not in teammate_ids:
             return _MIN_INSTANT
-        return _get_assignment_end(task, user_id)
+        return _get_assignment_end(task, user_id, access_end_times)
 
     for entry, task, shared_entry, shared_task in results:
         if shared_entry and _is_frozen(shared_entry, entry, get_sharing_end(shared_task)):
@@ -77,22 +87,31 @@ def _select_entries(
     )
 
 
-def _get_assignment_end(task: Task, user_id: UUID) -> datetime:
+def _get_assignment_end(
+    task: Task, user_id: UUID, access_end_times: Mapping[UUID, datetime]
+) -> datetime:
+    """An owner's offline change ends it only on arrival: until then, `user_id` had the task."""
     if task.active_assignee_id == user_id:
         return _MAX_INSTANT
-    ending_field = "status" if task.assignee_id == user_id else "assignee_id"
-    return UNIX_EPOCH + task.field_timestamps.get(ending_field, 0) * MILLISECOND
+    if task.assignee_id == user_id and task.declined_at:
+        return task.declined_at
+    return access_end_times.get(task.id, _MIN_INSTANT)
 
 
 def _is_frozen(shared_entry: SharedTimeEntry, entry: DiaryEntry, sharing_end: datetime) -> bool:
-    """After `sharing_end`, only an estimate can change: its confirmation makes it billable."""
-    is_confirmation = (
-        shared_entry.is_estimated
-        and not entry.is_estimated
+    """After `sharing_end`, a change can only confirm an estimate or add time before that end."""
+    if not any(was_written_after(entry, name, sharing_end) for name in _SHARED_FIELDS):
+        return False
+    is_confirmed_work = (
+        not entry.is_estimated
         and entry.unlinked_task_id == shared_entry.task_id
         and entry.start < sharing_end
     )
-    return entry.updated_at > sharing_end and not is_confirmation
+    if not is_confirmed_work:
+        return True
+    duration = min(entry.end, sharing_end) - entry.start
+    is_longer = entry.deleted_at is None and duration > shared_entry.end - shared_entry.start
+    return not (shared_entry.is_estimated or is_longer)
 
 
 def _copy_entry(
