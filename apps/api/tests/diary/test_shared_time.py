@@ -3,7 +3,7 @@ from sqlalchemy import update
 
 from daybranch.models.diary_entry import DiaryEntry
 from daybranch.sync.purge import purge_rows_of_all_users
-from tests.support.assignments import ASSIGNMENT_ENDINGS, decline_task, take_task_back
+from tests.support.assignments import ASSIGNMENT_ENDINGS, decline_task, leave_team, take_task_back
 from tests.support.changes import build_create, build_instant, build_update, list_reasons
 from tests.support.clock import get_time_after, set_clock_offset
 from tests.support.exports import read_export
@@ -227,6 +227,82 @@ async def test_time_after_an_offline_decline_is_private(account, teammate):
     )
 
     assert await list_shared_ends(account) == []
+
+
+async def test_time_after_an_offline_decline_stays_private_after_a_take_back(account, teammate):
+    task_id = await account.create(
+        "tasks", assigneeId=teammate.id, updatedAt=build_instant(hours=-4)
+    )
+    await teammate.update("tasks", task_id, status="declined", updatedAt=build_instant(hours=-3))
+    entry_id = await teammate.create(
+        "diaryEntries", taskId=task_id, start=build_instant(hours=-2), end=build_instant(hours=-1)
+    )
+    await take_task_back(account, teammate, task_id)
+
+    await teammate.update("diaryEntries", entry_id, note="Private")
+
+    assert await list_shared_ends(account) == []
+
+
+async def test_second_assignment_is_shared_up_to_its_own_end(account, teammate):
+    task_id = await account.create(
+        "tasks", assigneeId=teammate.id, updatedAt=build_instant(hours=-4)
+    )
+    await teammate.update("tasks", task_id, status="declined", updatedAt=build_instant(hours=-3))
+    await account.update("tasks", task_id, assigneeId=teammate.id)
+    await take_task_back(account, teammate, task_id)
+    end = build_instant(hours=-1)
+
+    await teammate.create("diaryEntries", taskId=task_id, start=build_instant(hours=-2), end=end)
+
+    assert await list_shared_ends(account) == [end]
+
+
+async def test_time_from_before_leaving_the_team_is_shared_after_joining_another(
+    account, teammate, task_id
+):
+    offline_entry = build_create("diaryEntries", taskId=task_id, **PAST_HOUR)
+    await leave_team(account, teammate, task_id)
+    await create_team(account, teammate)
+
+    await teammate.apply(offline_entry)
+
+    assert await list_shared_ends(account) == [END]
+
+
+async def test_former_assignee_cannot_remove_an_estimate_by_confirming_it(
+    account, teammate, task_id
+):
+    entry_id = await teammate.create("diaryEntries", taskId=task_id, isEstimated=True, **PAST_HOUR)
+    await take_task_back(account, teammate, task_id)
+
+    await teammate.update("diaryEntries", entry_id, isEstimated=False, deletedAt=build_instant())
+
+    assert await list_shared_ends(account) == [END]
+
+
+async def test_timer_on_a_lost_task_reveals_no_later_title_and_no_context(
+    account, teammate, task_id
+):
+    await take_task_back(account, teammate, task_id)
+    context_id = await account.create("contexts", name="Secret client")
+    await account.update("tasks", task_id, title="Secret plan", contextId=context_id)
+    started_at = build_instant(hours=-1)
+    await teammate.update("users", teammate.id, timerTaskId=task_id, timerStartedAt=started_at)
+
+    await teammate.update("users", teammate.id, timerTaskId=None, timerStartedAt=None)
+
+    [entry] = (await teammate.pull_rows("diaryEntries")).values()
+    assert (entry["taskTitle"], entry["contextId"]) == ("Logo", None)
+    assert b"Secret" not in b"".join((await read_export(teammate)).values())
+
+
+async def test_timer_cannot_name_a_task_of_another_assignee(task_id, next_assignee):
+    rejections = await next_assignee.push(
+        build_update("users", next_assignee.id, timerTaskId=task_id, timerStartedAt=build_instant())
+    )
+
+    assert list_reasons(rejections) == ["not_found"]
 
 
 @pytest.mark.parametrize("end_assignment", [take_task_back, decline_task])

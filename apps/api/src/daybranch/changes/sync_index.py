@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Mapping, Set
-from datetime import datetime
 from functools import cache
 from itertools import chain
 from uuid import UUID
@@ -31,7 +30,7 @@ from sqlalchemy.sql.selectable import CTE
 
 from daybranch.changes.fields import get_text_columns
 from daybranch.changes.socket_events import EventType, build_notify_call
-from daybranch.changes.tables import SYNCED_TABLES, TABLES_BY_MODEL, SyncedTable
+from daybranch.changes.tables import SYNCED_TABLES, SyncedTable
 from daybranch.models.base import SoftDeletableModel, SyncedModel, ViewerId
 from daybranch.models.unsynced.row_usage import UsageCategory
 from daybranch.models.unsynced.sync_index_entry import SyncIndexEntry
@@ -75,29 +74,6 @@ async def publish_changes(
 
     if unlocked_ids := set(chain(*viewer_ids_by_event_type.values())) - locked_user_ids:
         raise UnlockedViewersError(unlocked_ids)
-
-
-async def load_access_end_times(
-    session: AsyncSession, user_id: UUID, model: type[SyncedModel], row_ids: Collection[UUID]
-) -> dict[UUID, datetime]:
-    """Returns, by row id, when the server published that `user_id` can no longer see the row.
-
-    Later changes leave that entry as it is, unless the row still counts toward the user's limits.
-    """
-    if not row_ids:
-        return {}
-    # Filtering by user in SQL would let the planner scan all entries of that user.
-    statement = select(
-        SyncIndexEntry.row_id,
-        SyncIndexEntry.user_id,
-        func.date_trunc("milliseconds", SyncIndexEntry.changed_at),
-    ).where(
-        SyncIndexEntry.row_id == any_(_ROW_IDS),
-        SyncIndexEntry.table_name == TABLES_BY_MODEL[model].name.value,
-        ~SyncIndexEntry.is_visible,
-    )
-    entries = await session.execute(statement, {"row_ids": list(row_ids)})
-    return {row_id: end_time for row_id, viewer_id, end_time in entries if viewer_id == user_id}
 
 
 @cache

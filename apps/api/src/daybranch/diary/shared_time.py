@@ -1,14 +1,12 @@
 """Copies the time that an assignee logs to the owner of the task."""
 
-from collections.abc import Mapping
 from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import Select, func, literal, select
 from sqlalchemy.orm import aliased
 
-from daybranch.changes.fields import was_written_after
-from daybranch.changes.sync_index import load_access_end_times
+from daybranch.changes.fields import MILLISECOND, UNIX_EPOCH, was_written_after
 from daybranch.changes.teammates import load_teammate_ids
 from daybranch.changes.write_context import WriteContext
 from daybranch.db.filters import build_id_filter
@@ -33,16 +31,11 @@ async def share_changed_entries(write: WriteContext) -> None:
     if not results:
         return
     teammate_ids = await load_teammate_ids(write.session, user_id)
-    tasks = {
-        task for _, entry_task, _, shared_task in results for task in (entry_task, shared_task)
-    }
-    lost_task_ids = {task.id for task in tasks if task and task.active_assignee_id != user_id}
-    access_end_times = await load_access_end_times(write.session, user_id, Task, lost_task_ids)
 
     def get_sharing_end(task: Task | None) -> datetime:
         if task is None or task.owner_id not in teammate_ids:
             return _MIN_INSTANT
-        return _get_assignment_end(task, user_id, access_end_times)
+        return _get_assignment_end(task, user_id)
 
     for entry, task, shared_entry, shared_task in results:
         if shared_entry and _is_frozen(shared_entry, entry, get_sharing_end(shared_task)):
@@ -87,15 +80,11 @@ def _select_entries(
     )
 
 
-def _get_assignment_end(
-    task: Task, user_id: UUID, access_end_times: Mapping[UUID, datetime]
-) -> datetime:
-    """An owner's offline change ends it only on arrival: until then, `user_id` had the task."""
+def _get_assignment_end(task: Task, user_id: UUID) -> datetime:
     if task.active_assignee_id == user_id:
         return _MAX_INSTANT
-    if task.assignee_id == user_id and task.declined_at:
-        return task.declined_at
-    return access_end_times.get(task.id, _MIN_INSTANT)
+    end_ms = task.assignment_end_times.get(str(user_id))
+    return _MIN_INSTANT if end_ms is None else UNIX_EPOCH + end_ms * MILLISECOND
 
 
 def _is_frozen(shared_entry: SharedTimeEntry, entry: DiaryEntry, sharing_end: datetime) -> bool:
@@ -104,13 +93,14 @@ def _is_frozen(shared_entry: SharedTimeEntry, entry: DiaryEntry, sharing_end: da
         return False
     is_confirmed_work = (
         not entry.is_estimated
+        and entry.deleted_at is None
         and entry.unlinked_task_id == shared_entry.task_id
         and entry.start < sharing_end
     )
     if not is_confirmed_work:
         return True
     duration = min(entry.end, sharing_end) - entry.start
-    is_longer = entry.deleted_at is None and duration > shared_entry.end - shared_entry.start
+    is_longer = duration > shared_entry.end - shared_entry.start
     return not (shared_entry.is_estimated or is_longer)
 
 

@@ -71,6 +71,10 @@ class Task(NotesModel):
     is_completed_by_assignee: Mapped[bool] = mapped_column(default=False, server_default="false")
     declined_at: Mapped[datetime | None]
     """The time of the latest decline. A comment that was sent with it is its reason."""
+    assignment_end_times: Mapped[dict[str, int]] = mapped_column(
+        JSONB, default=dict, server_default="{}"
+    )
+    """By user id, the Unix time in ms at which that user's latest assignment ended."""
     was_unanswered: Mapped[bool] = mapped_column(default=False, server_default="false")
     """Whether the owner completed the task before its assignee had accepted it."""
     recurrence_rule: Mapped[str | None]

@@ -72,17 +72,28 @@ class TableRules(Generic[ModelT]):
     async def finish_batch(self) -> None:
         """Runs once after the last change, for effects that are batched or need the final state."""
 
-    async def resolve_reference(
-        self, edit: Edit[ModelT], field_name: str, model: type[OwnedModel], *, must_own: bool = True
+    async def check_reference(
+        self, edit: Edit[ModelT], field_name: str, model: type[OwnedModel]
     ) -> None:
-        """Checks an optional reference, and clears it if its target is deleted or not visible."""
+        """Rejects an optional reference to a never visible row, and clears one to a purged row."""
         target_id = edit.fields.get(field_name)
         if target_id is None:
             return
         lookup = await self.rows.look_up_row(model, target_id)
-        target = lookup.visible_row
         if not lookup.was_visible:
             raise ChangeRejectedError(RejectionReason.NOT_FOUND, field_name)
+        if not lookup.exists:
+            edit.fields[field_name] = None
+
+    async def resolve_reference(
+        self, edit: Edit[ModelT], field_name: str, model: type[OwnedModel], *, must_own: bool = True
+    ) -> None:
+        """Like `check_reference`, but also clears it if its target is deleted or not visible."""
+        await self.check_reference(edit, field_name, model)
+        target_id = edit.fields.get(field_name)
+        if target_id is None:
+            return
+        target = (await self.rows.look_up_row(model, target_id)).visible_row
         # A recovered subtask returns to Trash under the parent that it was deleted with.
         is_recovered_deletion = edit.is_recovery and edit.payload.get("deleted_at")
         if target is None or (target.deleted_at is not None and not is_recovered_deletion):

@@ -69,7 +69,7 @@ class DiaryEntryRules(OwnedTableRules[DiaryEntry]):
         chosen_names = [name for name in ("context_id", "contact_id") if edit.fields.get(name)]
         if "task_id" in edit.fields:
             task_id = edit.fields["task_id"]
-            await self.resolve_reference(edit, "task_id", Task, must_own=False)
+            await self.check_reference(edit, "task_id", Task)
             task_fields = await build_task_fields(self.write, self.rows, edit.row, task_id)
             edit.fields |= task_fields | {name: edit.fields[name] for name in chosen_names}
         copied_names = edit.get_value("copied_field_names")

@@ -21,6 +21,7 @@ from daybranch.schemas.tasks import TaskPayload
 from daybranch.sync.rules.base import RowPayload
 from daybranch.sync.rules.recurrence import validate_recurrence
 from daybranch.sync.rules.trees import TreeRules
+from daybranch.tasks.assignments import record_assignment_end
 from daybranch.tasks.dependents import AccessChange, update_dependents
 from daybranch.tasks.messages import TaskMessageQueue, TaskSnapshot, create_snapshot
 from daybranch.tasks.service import count_open_tasks
@@ -141,6 +142,11 @@ class TaskRules(TreeRules[Task]):
             or after.active_assignee_id != before.active_assignee_id
         ):
             self._access_changes[task.id] = AccessChange(task, task.title, updated_at)
+        assignee_id = before.active_assignee_id
+        if assignee_id is not None and assignee_id != after.active_assignee_id:
+            # The assignee has the task until an offline change by its owner arrives.
+            ended_at = updated_at if assignee_id == self.user.id else self.write.now
+            record_assignment_end(task, assignee_id, ended_at)
 
 
 def _validate_schedule(edit: Edit[Task]) -> None:

@@ -21,7 +21,8 @@ class UserRules(TableRules[User]):
         if _is_timer_action(edit) and edit.payload["timer_started_at"]:
             # Runs are ordered by their starts, not by `updated_at`.
             edit.fields |= {name: edit.payload.get(name) for name in TIMER_FIELDS}
-        await self._resolve_timer_task(edit)
+        # The entry of the run counts under its task even if that is deleted or inaccessible.
+        await self.check_reference(edit, "timer_task_id", Task)
 
     async def apply_edit(self, edit: Edit[User]) -> None:
         if edit.is_changing("display_name"):
@@ -33,13 +34,6 @@ class UserRules(TableRules[User]):
         if _is_timer_action(edit):
             await self._merge_timer(edit)
         await super().apply_edit(edit)
-
-    async def _resolve_timer_task(self, edit: Edit[User]) -> None:
-        """Keeps a deleted or inaccessible task, because the entry of the run counts under it."""
-        task_id = edit.fields.get("timer_task_id")
-        await self.resolve_reference(edit, "timer_task_id", Task, must_own=False)
-        if task_id and (await self.rows.look_up_row(Task, task_id)).exists:
-            edit.fields["timer_task_id"] = task_id
 
     async def _merge_timer(self, edit: Edit[User]) -> None:
         """Logs the runs that `edit` ends, and drops its timer fields if another run is current."""
