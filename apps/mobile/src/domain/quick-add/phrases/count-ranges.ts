@@ -2,29 +2,27 @@ import type { Scanner } from "@/domain/quick-add/scanner/scanner";
 import { MINUTES_PER_HOUR } from "@/lib/time";
 
 import { isPlainHour } from "./clock-times";
-import { readDayPhrase } from "./day-phrases";
 import type { TypedTimeOfDay } from "./time-ranges";
 
 const EARLIEST_SHIFT_MINUTE = 6 * MINUTES_PER_HOUR;
 
-/** Whether the next word is what the numbers before it count: "kids", "Brötchen kaufen". */
+/** Whether the numbers count the next word, as in "4-5 kids" but not in "4-5 kids swim lesson". */
 function isAtCountedObject(scanner: Scanner): boolean {
-  const { countVerbs, activities, isVerbFinal } = scanner.words;
-  if (!scanner.isAtContentWord() || scanner.isAt(activities) || scanner.peek(readDayPhrase)) {
-    return false;
-  }
-  return isVerbFinal
-    ? scanner.includes(countVerbs) && !scanner.isAt(countVerbs)
-    : scanner.isAtPluralWord() && !scanner.isAtCapitalizedWord();
+  const { countedObjects, of } = scanner.words;
+  const endIndex = scanner.peek(() => (scanner.skip(countedObjects) ? scanner.index : undefined));
+  return (
+    endIndex !== undefined && (scanner.isAt(of, endIndex) || !scanner.isAtContentWord(endIndex))
+  );
 }
 
 /**
  * Whether `typed`, which has no preposition and was read from `startIndex`, is a quantity, as in
- * "invite 15-20" or "2-3 loads".
+ * "invite 15-20" or "2-3 loads". Only listed words show that: an arbitrary plural is more often the
+ * title, as in "Saturday 10-12 errands".
  */
 export function isCountRange(scanner: Scanner, typed: TypedTimeOfDay, startIndex: number): boolean {
   const { start, end } = typed.time;
-  const { clockStyle, countVerbs, countPrepositions } = scanner.words;
+  const { clockStyle, countMarkers } = scanner.words;
   if (!end) {
     return false;
   }
@@ -33,10 +31,5 @@ export function isCountRange(scanner: Scanner, typed: TypedTimeOfDay, startIndex
     return true;
   }
   const hasCountForm = isPlainHour(start) && isPlainHour(end) && start.minute < end.minute;
-  return (
-    hasCountForm &&
-    (scanner.isAfter(countVerbs, startIndex) ||
-      scanner.isAfter(countPrepositions, startIndex) ||
-      isAtCountedObject(scanner))
-  );
+  return hasCountForm && (scanner.isAfter(countMarkers, startIndex) || isAtCountedObject(scanner));
 }

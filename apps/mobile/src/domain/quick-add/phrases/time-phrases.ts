@@ -12,6 +12,8 @@ import type { Reading } from "./types";
 /** People plan in steps of five minutes, so "3:16" alone is more likely a verse or a score. */
 const PLANNING_STEP_MINUTES = 5;
 const FIRST_TWO_DIGIT_MINUTE = 10 * MINUTES_PER_HOUR;
+/** Matches "tickets", but not "class", "tennis" or "bus". */
+const PLURAL_ENDING = /[^siu]s$/;
 
 /** Whether the number before the scanner's index is part of a date or an address. */
 function isAtMonthOrStreet(scanner: Scanner): boolean {
@@ -128,7 +130,8 @@ export function readTimeBeforeDay(scanner: Scanner): Reading | undefined {
     return undefined;
   }
   // After a plural, as in "tickets 3-5", the numbers count something.
-  const isLabel = isAfterNumberLabel(scanner, startIndex) || scanner.isAtPluralWord(startIndex - 1);
+  const isAfterPlural = PLURAL_ENDING.test(scanner.tokens[startIndex - 1]?.text ?? "");
+  const isLabel = isAfterPlural || isAfterNumberLabel(scanner, startIndex);
   const day = scanner.peek(readIntroducedDayPhrase) ?? scanner.peek(readDayPhrase);
   return day && !isLabel ? { parts: { time }, confidence: "likely" } : undefined;
 }

@@ -50,14 +50,7 @@ function listEntries(source: Words): Entry[] {
 
 /** Returns every entry of `vocabulary` by its first word, the shortest first. */
 const getLexicon = memoize((vocabulary: Vocabulary) => {
-  const {
-    isVerbFinal,
-    clockStyle,
-    allowsMonthNameFirst,
-    pluralEnding,
-    compoundPrefix,
-    ...sources
-  } = vocabulary;
+  const { isVerbFinal, clockStyle, allowsMonthNameFirst, compoundPrefix, ...sources } = vocabulary;
   const entries = uniq(Object.values<Words>(sources))
     .flatMap(listEntries)
     .sort((first, second) => first.words.length - second.words.length);

@@ -163,11 +163,6 @@ export class Scanner {
     return token !== undefined && index > 0 && CAPITALIZED.test(getSpanText(this.text, token));
   }
 
-  isAtPluralWord(index = this.index): boolean {
-    const token = this.tokens[index];
-    return token !== undefined && this.words.pluralEnding.test(getSpanText(this.text, token));
-  }
-
   /** Whether the token starts a word and is a number or in the vocabulary. */
   canStartPhrase(): boolean {
     const token = this.tokens[this.index];

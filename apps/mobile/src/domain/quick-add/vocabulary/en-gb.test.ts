@@ -52,6 +52,14 @@ test.each([
   ["Workshop [15-17 tomorrow]", "2027-01-14 15:00-17:00"],
   ["[Tomorrow 15-17] tennis", "2027-01-14 15:00-17:00"],
   ["[Tomorrow 15-17] buy shoes", "2027-01-14 15:00-17:00"],
+  ["[Saturday 10-12] errands", "2027-01-16 10:00-12:00"],
+  ["[Monday 9-17] meetings", "2027-01-18 09:00-17:00"],
+  ["[Thursday 4-5] kids swim lesson", "2027-01-14 16:00-17:00"],
+  ["[Tomorrow at 3] children pickup", "2027-01-14 15:00-16:00"],
+  ["Van hire [9-5 Saturday]", "2027-01-16 09:00-17:00"],
+  ["Yoga class [5-6 tomorrow]", "2027-01-14 17:00-18:00"],
+  ["[Tuesday] 3-4th period", "2027-01-19"],
+  ["[Saturday] 15-20 kids", "2027-01-16"],
   ["Invite 15-20 [tomorrow]", "2027-01-14"],
   ["[Tomorrow] 2-3 loads of laundry", "2027-01-14"],
   ["Ski trip [3-15 March]", "2027-03-03 to 2027-03-15"],
@@ -77,6 +85,7 @@ test.each([
   "Trade fair Tue 15-17 February",
   "Trade fair Tue 15-17th",
   "Paint the stairs 3-4th floor",
+  "Essay on 18-19th century art",
 ])("leaves %p whole", (title) => {
   expect(parseSentence("en-GB", title)).toEqual({ title, schedule: "" });
 });

@@ -6,7 +6,6 @@ export const SPANISH: Vocabulary = {
   isVerbFinal: false,
   clockStyle: "mixed",
   allowsMonthNameFirst: true,
-  pluralEnding: /(?<!pilat|ingl|franc)[aeo]s$/i,
 
   numbers: {
     1: "uno, una",
@@ -37,8 +36,8 @@ export const SPANISH: Vocabulary = {
   one: "un, una",
   countedNouns: `%, €, $, ", por ciento, euros, pesos, dólares, [de] pulgada[s], grados, kg, kilo[s],
     g, gramos, litro[s], km, metros, cm, personas, invitados, páginas, pasos`,
-  countVerbs: "invitar [a], pedir, encargar, comprar, traer, imprimir, enviar, somos, seremos",
-  countPrepositions: "para",
+  countMarkers: "invitar [a], somos, seremos, (mesa|cocinar) para",
+  countedObjects: "niños, adultos, bolsas, cajas, botellas, copias",
   rankedNouns: "piso, planta, curso, aniversario, cumpleaños",
   numberLabels: `página[s], pág[s], p, capítulo[s], cap, versión, v, talla, parte, paso[s], tema[s],
     apartado[s], ejercicios, problemas, preguntas, diapositivas, líneas, escala, episodio[s],

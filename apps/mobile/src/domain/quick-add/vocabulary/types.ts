@@ -26,10 +26,10 @@ type NumberWords = {
   one: WordList;
   /** Words that make the number before them a quantity instead of a day or an hour. */
   countedNouns: WordList;
-  /** Verbs whose object is a quantity, so a range of plain numbers is no time: "invite 15-20". */
-  countVerbs: WordList;
-  /** Like `countVerbs`, but only right before the range: "mesa para 6-8". */
-  countPrepositions: WordList;
+  /** Words that make the range of plain numbers after them a quantity: "invite 15-20". */
+  countMarkers: WordList;
+  /** Like `countedNouns`, but only after a range, and unless another noun or verb follows: "15-20 kids". */
+  countedObjects: WordList;
   /** Words that make the ordinal before them a rank, as in "3rd floor". */
   rankedNouns: WordList;
   /** Words that make the number after them a label, as in "pages 10-12". */
@@ -192,8 +192,6 @@ type Grammar = {
   clockStyle: "12h" | "mixed" | "24h";
   /** Whether a month's name can precede the day, as in "March 3". */
   allowsMonthNameFirst: boolean;
-  /** Matches a word, as typed, that is probably a plural. */
-  pluralEnding: RegExp;
   /** Matches the first part of a folded compound word, such as "dienstagabend". */
   compoundPrefix?: RegExp;
 };
