@@ -1,8 +1,14 @@
 import { invertChanges } from "@/domain/changes/undo";
 import { listActiveRows } from "@/domain/tables/rows";
-import { applyAction, buildActionContext, buildDiaryEntry } from "@/test/builders";
+import {
+  applyAction,
+  buildActionContext,
+  buildDiaryEntry,
+  buildMessage,
+  buildTask,
+} from "@/test/builders";
 
-import { startTimer, stopForgottenTimer, stopTimer } from "./timer";
+import { findTimerTitle, startTimer, stopForgottenTimer, stopTimer } from "./timer";
 
 const NOW = "2027-01-12T11:20:00.000Z";
 const RUNNING_TIMER = { timerTaskId: "task-1", timerStartedAt: "2027-01-12T11:00:00.000Z" };
@@ -11,6 +17,21 @@ test("starting stores the task and the time on the user", () => {
   const { user } = applyAction(buildActionContext(), (context) => startTimer(context, "task-1"));
 
   expect(user).toMatchObject({ timerTaskId: "task-1", timerStartedAt: NOW });
+});
+
+test("a timer keeps the title of a deleted task", () => {
+  const tasks = [buildTask({ id: "task-1", title: "Logo", deletedAt: NOW })];
+
+  expect(findTimerTitle(buildActionContext({ user: RUNNING_TIMER, tasks }))).toBe("Logo");
+});
+
+test("a timer on a task that was taken back has the title of its latest message", () => {
+  const messages = [
+    buildMessage({ refId: "task-1", subject: "Logo", createdAt: NOW }),
+    buildMessage({ refId: "task-1", subject: "Draft", createdAt: "2027-01-11T09:00:00.000Z" }),
+  ];
+
+  expect(findTimerTitle(buildActionContext({ user: RUNNING_TIMER, messages }))).toBe("Logo");
 });
 
 test("stopping writes a manual entry and clears the timer", () => {

@@ -1,7 +1,8 @@
-import { clamp } from "es-toolkit";
+import { clamp, maxBy } from "es-toolkit";
 
 import { type ActionContext, createRow, type RowChange, updateRow } from "@/domain/changes/changes";
-import { findActiveRow } from "@/domain/tables/rows";
+import { createRowIndex, listIndexedRows } from "@/domain/tables/row-index";
+import type { Message, Tables } from "@/domain/tables/rows";
 import { formatInstant, getDateInZone, getInstantMs, MS_PER_HOUR } from "@/lib/time";
 
 import { type EntryTimes, getEntryMinutes, getNoteTitle, isImplausiblyLong } from "./entries";
@@ -31,10 +32,23 @@ function getSourceFields({ tables, user }: TimerContext): Partial<EntryFields> {
   return { contextId, contactId, note: getNoteTitle(note) ?? "" };
 }
 
+const indexMessagesByTarget = createRowIndex<Message>((message) => message.refId);
+
+/** A task that the user has lost keeps the title of its latest message, as its entries do. */
+function findTaskTitle({ tasks, messages }: Tables, taskId: string): string | undefined {
+  const task = tasks.get(taskId);
+  if (task) {
+    return task.title;
+  }
+  const taskMessages = listIndexedRows(indexMessagesByTarget(messages), taskId);
+  return maxBy(taskMessages, (message) => Date.parse(message.createdAt))?.subject;
+}
+
 /** Returns the title of the current run's task, or else of the entry that it continues. */
 export function findTimerTitle(context: TimerContext): string | null {
-  const task = findActiveRow(context.tables.tasks, context.user.timerTaskId);
-  return task?.title ?? (getSourceFields(context).note || null);
+  const { tables, user } = context;
+  const taskTitle = user.timerTaskId && findTaskTitle(tables, user.timerTaskId);
+  return taskTitle || getSourceFields(context).note || null;
 }
 
 /** Returns the current run as it would be if it stopped now. */
