@@ -28,7 +28,7 @@ type NumberWords = {
   countedNouns: WordList;
   /** Words that make the range of plain numbers after them a quantity: "invite 15-20". */
   countMarkers: WordList;
-  /** Like `countedNouns`, but only after a range, and unless another noun or verb follows: "15-20 kids". */
+  /** Nouns that a range before them counts, unless a noun or a verb follows: "15-20 kids". */
   countedObjects: WordList;
   /** Words that make the ordinal before them a rank, as in "3rd floor". */
   rankedNouns: WordList;
