@@ -1,4 +1,6 @@
 import { submitSignIn } from "./pages/auth";
+import { getDayTaskTitle } from "./pages/schedule";
+import { getTaskTitle } from "./pages/tasks";
 import { getSidebarLink } from "./pages/wide";
 import { DESKTOP_OPTIONS } from "./support/browser";
 import { expect, test } from "./support/fixtures";
@@ -67,6 +69,20 @@ test.describe("on a desktop", () => {
     await page.goBack();
 
     await expect(page).toHaveTitle("Diary · Daybranch");
+  });
+
+  test("Back after a reload keeps the tasks that were just pulled", async ({ page, user }) => {
+    await page.goto("/");
+    await getSidebarLink(page, "Tasks").click();
+    await expect(page).toHaveURL("/tasks");
+    await page.reload();
+    await user.pushRows("tasks", [{ title: "Report" }]);
+    await expect(getTaskTitle(page, "Report")).toBeVisible();
+    await page.route("**/api/sync*", (route) => route.abort());
+
+    await page.goBack();
+
+    await expect(getDayTaskTitle(page, "Report")).toBeVisible();
   });
 
   test("Back returns from a tab to the stack screen before it", async ({ page }) => {

@@ -2,6 +2,7 @@ import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactElement } from "react";
 
+import { AuthLoaderProvider } from "@/data/auth/AuthProvider";
 import { ServicesContext } from "@/services/provider";
 import type { Services } from "@/services/types";
 
@@ -13,7 +14,9 @@ const routes = require.context("./app");
 export function Root({ services }: { services: Services }): ReactElement {
   return (
     <ServicesContext value={services}>
-      <ExpoRoot context={routes} />
+      <AuthLoaderProvider>
+        <ExpoRoot context={routes} />
+      </AuthLoaderProvider>
     </ServicesContext>
   );
 }

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { unfreezeRows } from "@/components/lists/list-freeze";
 import { writeAuthSession } from "@/data/account/auth-session";
 import { device } from "@/data/account/device";
+import { AuthLoaderProvider } from "@/data/auth/AuthProvider";
 import { createBillingService } from "@/services/billing";
 import { ServicesContext } from "@/services/provider";
 import { createPushService } from "@/services/push";
@@ -56,7 +57,9 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const { unmount, getPathname } = renderRouter("./src/app", {
     initialUrl: route,
     wrapper: ({ children }: { children: ReactNode }) => (
-      <ServicesContext value={services}>{children}</ServicesContext>
+      <ServicesContext value={services}>
+        <AuthLoaderProvider>{children}</AuthLoaderProvider>
+      </ServicesContext>
     ),
   });
   await advanceTime(0);

@@ -1,32 +1,43 @@
 import { noop } from "es-toolkit";
-import { type ReactNode, useEffect, useState } from "react";
+import { createContext, type ReactElement, type ReactNode, useEffect, useState } from "react";
 
 import { device } from "@/data/account/device";
+import { useRequiredContext } from "@/lib/use-required-context";
 import { subscribeToConnectivity } from "@/platform/connectivity";
 import { useServices } from "@/services/provider";
 
-import { AuthStore } from "./auth-store";
+import type { AuthStore } from "./auth-store";
+import { AuthStoreLoader } from "./auth-store-loader";
 import { AuthStoreContext } from "./hooks";
+
+const LoaderContext = createContext<AuthStoreLoader | null>(null);
+
+/**
+ * Keeps the account open while `AuthProvider` remounts, so it must be above the router. The router
+ * remounts its root layout after a render error, and for a history entry that it has no state for.
+ */
+export function AuthLoaderProvider({ children }: { children: ReactNode }): ReactElement {
+  const { server } = useServices();
+  const [loader] = useState(() => new AuthStoreLoader(server, device));
+  useEffect(() => (): void => loader.closeStore(), [loader]);
+  return <LoaderContext value={loader}>{children}</LoaderContext>;
+}
 
 /** Renders `children` once the stored session and its data are open. */
 export function AuthProvider({ children }: { children: ReactNode }): ReactNode {
-  const { server } = useServices();
+  const loader = useRequiredContext(LoaderContext, "AuthLoaderProvider");
   const [authStore, setAuthStore] = useState<AuthStore | null>(null);
   const [error, setError] = useState<Error | null>(null);
 
   useEffect(() => {
-    const pendingStore = AuthStore.open(server, device);
+    const pendingStore = loader.loadStore();
     pendingStore.then(setAuthStore, setError);
-    const unsubscribeFromConnectivity = subscribeToConnectivity((isConnected) => {
+    return subscribeToConnectivity((isConnected) => {
       if (isConnected) {
         void pendingStore.then((store) => store.sessionRevoker.revokeStoredSessions(), noop);
       }
     });
-    return (): void => {
-      unsubscribeFromConnectivity();
-      void pendingStore.then((store) => store.close(), noop);
-    };
-  }, [server]);
+  }, [loader]);
 
   if (error) {
     throw error;

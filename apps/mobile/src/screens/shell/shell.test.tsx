@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { device } from "@/data/account/device";
 import { MemoryServer } from "@/test/memory-server";
 import { renderApp } from "@/test/render-app";
 
@@ -42,4 +43,14 @@ test("an unknown address says so", async () => {
   await renderApp({ route: "/no-such-screen" });
 
   expect(screen.getByText("There's nothing at this address")).toBeOnTheScreen();
+});
+
+test("Retry on the crash screen opens the session that could not be read", async () => {
+  jest.spyOn(console, "error").mockImplementation();
+  jest.spyOn(device.keyValueStorage, "getItem").mockRejectedValueOnce(new Error("storage is busy"));
+  const { pressButton } = await renderApp({ route: "/more" });
+
+  await pressButton("Retry");
+
+  expect(await screen.findByRole("tab", { name: "More" })).toBeOnTheScreen();
 });

@@ -1,0 +1,30 @@
+import { noop } from "es-toolkit";
+
+import type { ServerConnection } from "@/api/client";
+import type { Device } from "@/data/account/account";
+
+import { AuthStore } from "./auth-store";
+
+/** Opens one `AuthStore` on demand, and keeps it open between the calls of `loadStore`. */
+export class AuthStoreLoader {
+  private pendingStore: Promise<AuthStore> | null = null;
+
+  constructor(
+    private readonly server: ServerConnection,
+    private readonly device: Device,
+  ) {}
+
+  /** After a rejection, the next call tries again. */
+  loadStore(): Promise<AuthStore> {
+    this.pendingStore ??= AuthStore.open(this.server, this.device).catch((error: unknown) => {
+      this.pendingStore = null;
+      throw error;
+    });
+    return this.pendingStore;
+  }
+
+  closeStore(): void {
+    void this.pendingStore?.then((store) => store.close(), noop);
+    this.pendingStore = null;
+  }
+}
