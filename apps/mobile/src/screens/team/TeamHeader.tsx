@@ -19,12 +19,19 @@ import { sizes, spacing } from "@/theme";
 
 type SelectProps = { onSelect: (team: Team) => void };
 
+type TeamHeaderProps = SelectProps & {
+  selectedTeam?: Team;
+  invitedEmail?: string;
+  isInvitationClosed: boolean;
+};
+
 /** The header of the member list: notices, pending invitations and the team selector. */
 export function TeamHeader({
   selectedTeam,
   invitedEmail,
+  isInvitationClosed,
   onSelect,
-}: SelectProps & { selectedTeam?: Team; invitedEmail?: string }): ReactElement {
+}: TeamHeaderProps): ReactElement {
   const translate = useTranslate();
   const { email } = useCurrentUser();
   const teams = useTeams("active");
@@ -43,6 +50,13 @@ export function TeamHeader({
             message={translate("team.otherAddressMessage", { invitedEmail, email })}
           />
         ) : null}
+        {isInvitationClosed && (
+          <NoticeCard
+            icon="mail-open-outline"
+            title={translate("team.closedInvitationTitle")}
+            message={translate("team.closedInvitationMessage")}
+          />
+        )}
       </View>
       {hasTeammates && <NotificationOffer />}
       {invitingTeams.map((team) => (

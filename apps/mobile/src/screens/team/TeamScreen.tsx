@@ -18,6 +18,7 @@ import { TeamHeader } from "./TeamHeader";
 import { TeamMenu } from "./TeamMenu";
 import { TeamNameSheet } from "./TeamNameSheet";
 import { TeamOverview } from "./TeamOverview";
+import { useIsInvitationClosed } from "./use-is-invitation-closed";
 
 type TeamScreenProps = {
   teamId?: string;
@@ -35,11 +36,17 @@ export function TeamScreen({ teamId, invitedEmail }: TeamScreenProps): ReactElem
   const pullToRefresh = usePullToRefresh();
   const { createTeam } = useTeamRequests();
   const teams = useTeams("active");
+  const isInvitationClosed = useIsInvitationClosed(invitedEmail);
   const { openSheet, getSheetProps } = useSheetGroup<"create" | "invite">();
 
   const team = teams.find(({ id }) => id === teamId) ?? teams[0];
   const header = (
-    <TeamHeader selectedTeam={team} invitedEmail={invitedEmail} onSelect={selectTeam} />
+    <TeamHeader
+      selectedTeam={team}
+      invitedEmail={invitedEmail}
+      isInvitationClosed={isInvitationClosed}
+      onSelect={selectTeam}
+    />
   );
   const openCreateSheet = (): void => openSheet("create");
   const openInviteSheet = (): void => openSheet("invite");

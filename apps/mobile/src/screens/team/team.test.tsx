@@ -1,9 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { CACHE_SAVE_DELAY_MS } from "@/data/sync/sync-engine";
 import type { Task } from "@/domain/tables/rows";
 import { buildTask, buildTeam, buildTeamMember, USER_ID } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
-import { renderApp, runDelayedWork } from "@/test/render-app";
+import { MemoryServer } from "@/test/memory-server";
+import { advanceTime, renderApp, runDelayedWork } from "@/test/render-app";
 import { OWN_MEMBERSHIP, TEAM, TEAM_ROWS, TEAMMATE_ID, TEAMMATE_MEMBERSHIP } from "@/test/team";
 
 const lina = buildTeamMember({ userId: "user-3", displayName: "Lina Okafor" });
@@ -144,4 +146,46 @@ test("offers a member to leave the team, and not to delete it", async () => {
 
   expect(screen.getByText("Leave team")).toBeOnTheScreen();
   expect(screen.queryByText("Delete team")).not.toBeOnTheScreen();
+});
+
+describe("an invitation link", () => {
+  const route = "/team?email=user@example.com";
+  const CLOSED_TITLE = "This invitation is no longer open";
+  const invitation = buildTeamMember({ userId: USER_ID, status: "invited" });
+
+  test("says so if its invitation is gone", async () => {
+    await renderApp({ route });
+
+    expect(await screen.findByText(CLOSED_TITLE)).toBeOnTheScreen();
+  });
+
+  test("has no notice after its invitation is accepted", async () => {
+    const { server, pressButton } = await renderApp({
+      route,
+      teams: [TEAM],
+      teamMembers: [invitation],
+    });
+    server.setRoute(`POST /teams/${TEAM.id}/join`, () => {
+      server.putRow("teamMembers", { ...invitation, status: "active" });
+      return TEAM;
+    });
+
+    await pressButton("Accept");
+
+    expect(await screen.findByText("Members")).toBeOnTheScreen();
+    expect(screen.queryByText(CLOSED_TITLE)).not.toBeOnTheScreen();
+  });
+
+  test("has no notice while the server is unreachable", async () => {
+    const server = new MemoryServer();
+    const { unmount } = await renderApp({ server });
+    await advanceTime(CACHE_SAVE_DELAY_MS);
+    unmount();
+    server.isReachable = false;
+
+    await renderApp({ route, server });
+
+    expect(screen.getByText("Get things done together")).toBeOnTheScreen();
+    expect(screen.queryByText(CLOSED_TITLE)).not.toBeOnTheScreen();
+  });
 });

@@ -24,6 +24,9 @@ export const team = defineMessages({
       other: "%{count} open tasks from you",
     },
     dueThisWeek: "%{duration} this week",
+    closedInvitationTitle: "This invitation is no longer open",
+    closedInvitationMessage:
+      "It was already answered or revoked. If you aren't in the team, ask for a new one.",
     otherAddressTitle: "This invitation is for another address",
     otherAddressMessage:
       "It was sent to %{invitedEmail}, and you are signed in as %{email}. Sign out and open the link again, or ask for an invitation to your own address.",
@@ -125,6 +128,9 @@ export const team = defineMessages({
       other: "%{count} offene Aufgaben von dir",
     },
     dueThisWeek: "%{duration} diese Woche",
+    closedInvitationTitle: "Die Einladung gilt nicht mehr",
+    closedInvitationMessage:
+      "Sie wurde schon beantwortet oder zurückgezogen. Falls du nicht im Team bist, bitte um eine neue.",
     otherAddressTitle: "Die Einladung gilt für eine andere Adresse",
     otherAddressMessage:
       "Sie ging an %{invitedEmail}, du bist aber als %{email} angemeldet. Melde dich ab und öffne den Link erneut, oder bitte um eine Einladung an deine Adresse.",
@@ -231,6 +237,8 @@ export const team = defineMessages({
       other: "%{count} tareas tuyas pendientes",
     },
     dueThisWeek: "%{duration} esta semana",
+    closedInvitationTitle: "Esta invitación ya no está vigente",
+    closedInvitationMessage: "Ya se respondió o se retiró. Si no estás en el equipo, pide otra.",
     otherAddressTitle: "Esta invitación es para otra dirección",
     otherAddressMessage:
       "Se envió a %{invitedEmail} y has iniciado sesión como %{email}. Cierra la sesión y vuelve a abrir el enlace, o pide una invitación para tu dirección.",
