@@ -1,11 +1,12 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
 import { IconButton } from "@/components/buttons/IconButton";
 import { useDialog } from "@/components/dialogs/use-dialog";
+import { ProgressBar } from "@/components/feedback/ProgressBar";
 import { Card } from "@/components/primitives/Card";
-import { Icon } from "@/components/primitives/Icon";
+import { Icon, type IconName } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
 import { useToast } from "@/components/toasts/use-toast";
 import { useUploadControls, useUploadProgress } from "@/data/hooks/uploads";
@@ -14,7 +15,6 @@ import { useFormatters, useTranslate } from "@/i18n";
 import { sizes, spacing } from "@/theme";
 
 import { OpenUploadButton } from "./OpenUploadButton";
-import { TransferProgressCard } from "./TransferProgressCard";
 import { useDescribeUploadFailure } from "./use-describe-upload-failure";
 
 /** An upload in any of its states: waiting, being sent, or failed. */
@@ -28,28 +28,11 @@ export function UploadCard({ upload }: { upload: PendingUpload }): ReactElement 
   if (failure) {
     return <FailedUploadCard upload={upload} failure={failure} />;
   }
-  if (progress) {
-    return (
-      <TransferProgressCard
-        title={translate("uploads.sending", { name })}
-        progress={progress}
-        onCancel={confirmDiscard}
-      />
-    );
-  }
+  const size = formatBytes(sizeBytes);
+  const sentBytes = progress?.transferredBytes ?? 0;
   return (
-    <Card style={styles.waitingCard}>
-      <Icon name="time-outline" />
-      <View style={styles.texts}>
-        <Text weight="semibold" numberOfLines={2}>
-          {name}
-        </Text>
-        <Text variant="label" color="textSecondary">
-          {translate("uploads.waiting", { size: formatBytes(sizeBytes) })}
-        </Text>
-      </View>
-      <View style={styles.iconButtons}>
-        <OpenUploadButton upload={upload} />
+    <Card style={styles.card}>
+      <UploadHeader upload={upload} icon={progress ? "cloud-upload-outline" : "time-outline"}>
         <IconButton
           icon="close"
           size={sizes.iconMedium}
@@ -57,8 +40,40 @@ export function UploadCard({ upload }: { upload: PendingUpload }): ReactElement 
           label={translate("uploads.cancel", { name })}
           onPress={confirmDiscard}
         />
-      </View>
+      </UploadHeader>
+      <Text variant="label" color="textSecondary" isTabular>
+        {progress
+          ? translate("uploads.sending", { sentSize: formatBytes(sentBytes), size })
+          : translate("uploads.waiting", { size })}
+      </Text>
+      {progress && <ProgressBar label={name} progress={sentBytes / sizeBytes} />}
     </Card>
+  );
+}
+
+type UploadHeaderProps = {
+  upload: PendingUpload;
+  icon: IconName;
+  /** Icon buttons that follow Open. */
+  children?: ReactNode;
+};
+
+function UploadHeader({ upload, icon, children }: UploadHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <Icon
+        name={icon}
+        size={sizes.iconMedium}
+        color={upload.failure ? "error" : "textSecondary"}
+      />
+      <Text weight="semibold" numberOfLines={2} style={styles.name}>
+        {upload.name}
+      </Text>
+      <View style={styles.iconButtons}>
+        <OpenUploadButton upload={upload} />
+        {children}
+      </View>
+    </View>
   );
 }
 
@@ -76,32 +91,26 @@ function FailedUploadCard({ upload, failure }: FailedUploadCardProps): ReactElem
   }
 
   return (
-    <Card style={styles.failedCard}>
-      <Icon name="alert-circle" color="error" />
-      <View style={styles.texts}>
-        <Text weight="semibold" numberOfLines={2}>
-          {upload.name}
-        </Text>
-        <Text role="alert" variant="label" color="error">
-          {translate("uploads.failed", { reason: describeFailure(failure) })}
-        </Text>
-        <View style={styles.actions}>
-          <Button
-            size="small"
-            variant="tinted"
-            label={translate("common.retry")}
-            onPress={handleRetry}
-          />
-          <Button
-            size="small"
-            variant="plain"
-            label={translate("common.discard")}
-            onPress={confirmDiscard}
-          />
-        </View>
-      </View>
-      <View style={styles.iconButtons}>
-        <OpenUploadButton upload={upload} />
+    <Card style={styles.card}>
+      <UploadHeader upload={upload} icon="alert-circle" />
+      <Text role="alert" variant="label" color="error">
+        {translate("uploads.failed", { reason: describeFailure(failure) })}
+      </Text>
+      <View style={styles.actions}>
+        <Button
+          size="small"
+          variant="tinted"
+          label={translate("common.retry")}
+          style={styles.button}
+          onPress={handleRetry}
+        />
+        <Button
+          size="small"
+          variant="plain"
+          label={translate("common.discard")}
+          style={styles.button}
+          onPress={confirmDiscard}
+        />
       </View>
     </Card>
   );
@@ -126,9 +135,10 @@ function useConfirmDiscardUpload(upload: PendingUpload): () => Promise<void> {
 }
 
 const styles = StyleSheet.create({
-  waitingCard: { flexDirection: "row", alignItems: "center" },
-  failedCard: { flexDirection: "row" },
-  texts: { flex: 1 },
-  iconButtons: { flexDirection: "row", margin: -spacing.md, marginLeft: 0 },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: spacing.sm },
+  card: { gap: spacing.sm },
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  name: { flex: 1 },
+  iconButtons: { flexDirection: "row", margin: -spacing.md, marginLeft: -spacing.sm },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  button: { flexGrow: 1 },
 });

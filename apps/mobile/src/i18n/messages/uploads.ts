@@ -13,7 +13,7 @@ export const uploads = defineMessages({
       other: "Only the first %{count} files were added.",
     },
     pickerFailed: "Couldn't read that file. Try another one.",
-    sending: "Uploading %{name}",
+    sending: "Uploading · %{sentSize} of %{size}",
     waiting: "Waiting to upload · %{size}",
     waitingCount: {
       one: "1 file waiting to upload",
@@ -66,7 +66,7 @@ export const uploads = defineMessages({
       other: "Nur die ersten %{count} Dateien wurden hinzugefügt.",
     },
     pickerFailed: "Die Datei ließ sich nicht lesen. Versuche eine andere.",
-    sending: "%{name} wird hochgeladen",
+    sending: "Lädt hoch · %{sentSize} von %{size}",
     waiting: "Wartet auf Upload · %{size}",
     waitingCount: {
       one: "1 Datei wartet auf den Upload",
@@ -121,7 +121,7 @@ export const uploads = defineMessages({
       other: "Solo se añadieron los primeros %{count} archivos.",
     },
     pickerFailed: "No se pudo leer ese archivo. Prueba con otro.",
-    sending: "Subiendo %{name}",
+    sending: "Subiendo · %{sentSize} de %{size}",
     waiting: "Pendiente de subir · %{size}",
     waitingCount: {
       one: "1 archivo pendiente de subir",

@@ -119,6 +119,18 @@ test("cancelling a waiting upload asks first", async () => {
   expect(screen.getByText("Plan.pdf")).toBeOnTheScreen();
 });
 
+test("a running upload shows how much of it is sent", async () => {
+  jest.spyOn(File.prototype, "upload").mockImplementation((_url, options) => {
+    options?.onProgress?.({ bytesSent: 1024, totalBytes: 4096 });
+    return new Promise(() => {});
+  });
+  const { user } = await renderApp({ route: "/files" });
+
+  await pickFile(user, "Upload a file", { name: "Plan.pdf", sizeBytes: 4096 });
+
+  expect(await screen.findByText("Uploading · 1 KB of 4 KB")).toBeOnTheScreen();
+});
+
 test("a version is shared with its own extension", async () => {
   const fileVersions = [buildFileVersion({ extension: ".docx" })];
   const { pressButton } = await renderApp({
