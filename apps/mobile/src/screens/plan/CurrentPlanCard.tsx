@@ -25,16 +25,16 @@ export function CurrentPlanCard({ plan }: { plan: Plan }): ReactElement {
 
   return (
     <Card>
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <Text role="heading" variant="title">
+      <View>
+        <View style={styles.header}>
+          <Text role="heading" variant="title" style={styles.title}>
             {translate(`more.tiers.${plan.tier}`)}
           </Text>
-          <Text variant="label" color="textSecondary">
-            {validity}
-          </Text>
+          <Badge label={translate("plan.yourPlan")} />
         </View>
-        <Badge label={translate("plan.yourPlan")} />
+        <Text variant="label" color="textSecondary">
+          {validity}
+        </Text>
       </View>
       <UsageMeter
         label={translate("plan.openTasks")}
@@ -70,5 +70,5 @@ function useValidityText({ tier, trialEndsAt, premiumUntil }: Plan): string {
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
-  titles: { flex: 1 },
+  title: { flex: 1 },
 });

@@ -113,7 +113,7 @@ export const taskDetail = defineMessages({
     },
     comments: {
       title: "Kommentare",
-      placeholder: "Kommentar schreiben",
+      placeholder: "Kommentieren",
       send: "Kommentar senden",
       you: "Du",
       pending: "Wird noch gesendet",
