@@ -3,35 +3,37 @@ import { View } from "react-native";
 
 import { Text } from "@/components/primitives/Text";
 import type { DaySegment } from "@/domain/schedule/blocks";
-import {
-  applyOpacity,
-  createThemedStyles,
-  MAX_COMPACT_FONT_SCALE,
-  radius,
-  sizes,
-  spacing,
-} from "@/theme";
+import { useFormatters } from "@/i18n";
+import type { TimeRange } from "@/lib/time";
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, radius, sizes, spacing } from "@/theme";
 
+import { useCompactFontScale } from "./LineBox";
 import { getHorizontalBounds, getVerticalBounds, SLOT_HEIGHT } from "./timeline-metrics";
 
 type DropPreviewProps = {
   segment: DaySegment;
   dayCount: number;
-  timeText: string;
+  range: TimeRange;
+  /** Omitted for a task from a list, whose floating card shows the title. */
+  title?: string;
   isNarrow: boolean;
 };
-
-const FILL_OPACITY = 0.92;
 
 /** The outline of a dragged item at its drop position. */
 export function DropPreview({
   segment,
   dayCount,
-  timeText,
+  range,
+  title,
   isNarrow,
 }: DropPreviewProps): ReactElement {
   const styles = useStyles();
+  const { formatTime, formatTimeRange } = useFormatters();
+  // Enlarged, a time would break across lines. `GutterTime` shows it at the enlarged size.
+  const maxFontScale = isNarrow ? 1 : MAX_COMPACT_FONT_SCALE;
   const bounds = getVerticalBounds(segment);
+  const fontScale = Math.min(useCompactFontScale(), maxFontScale);
+  const hasSpaceForTitle = bounds.height >= sizes.hour * fontScale;
   return (
     <View
       testID="drop-preview"
@@ -47,10 +49,22 @@ export function DropPreview({
         variant={isNarrow || bounds.height <= SLOT_HEIGHT ? "micro" : "label"}
         weight="semibold"
         color="primary"
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
       >
-        {timeText}
+        {isNarrow
+          ? `${formatTime(range.startMs)}\n${formatTime(range.endMs)}`
+          : formatTimeRange(range)}
       </Text>
+      {hasSpaceForTitle && title !== undefined && (
+        <Text
+          variant="micro"
+          color="primary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale}
+        >
+          {title}
+        </Text>
+      )}
     </View>
   );
 }
@@ -67,7 +81,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: sizes.hairline,
     borderStyle: "dashed",
     borderColor: colors.primary,
-    backgroundColor: applyOpacity(colors.primaryTint, FILL_OPACITY),
+    backgroundColor: colors.primaryTint,
     pointerEvents: "none",
   },
   narrow: { paddingHorizontal: spacing.xxs },

@@ -29,7 +29,7 @@ import {
   SLOT_HEIGHT,
   TOP_PADDING,
 } from "@/features/time-grid/timeline-metrics";
-import { useFormatters, useTranslate } from "@/i18n";
+import { useTranslate } from "@/i18n";
 import {
   addDays,
   type CalendarDate,
@@ -63,7 +63,6 @@ export function Timeline({
   onTaskDrop,
 }: TimelineProps): ReactElement {
   const translate = useTranslate();
-  const { formatTimeRange } = useFormatters();
   const { id: userId, timeZone, workdayStartMinute } = useCurrentUser();
   const getTables = useGetTables();
   const { setTaskRange, setItemRange } = useScheduleActions();
@@ -140,7 +139,8 @@ export function Timeline({
     scrollY,
     onDrop: handleDrop,
   });
-  const previewRange = hover && resolveGridDrop(hover)?.range;
+  const preview = hover && resolveGridDrop(hover);
+  const previewRange = preview?.range;
   useEdgeAutoScroll({
     isActive: Boolean(previewRange),
     scrollRef,
@@ -186,7 +186,8 @@ export function Timeline({
                   key={segment.dayIndex}
                   segment={segment}
                   dayCount={dayCount}
-                  timeText={formatTimeRange(previewRange)}
+                  range={previewRange}
+                  title={preview.item?.title}
                   isNarrow={areaWidth / dayCount < NARROW_BLOCK_WIDTH}
                 />
               ))}
