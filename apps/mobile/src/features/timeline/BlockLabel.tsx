@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
 
 import { Text } from "@/components/primitives/Text";
 import { getTitleStyle, type ItemAppearance } from "@/features/schedule/item-appearance";
 import { LineBox } from "@/features/time-grid/LineBox";
 import {
+  BLOCK_MARGIN,
   BLOCK_PADDING,
   NARROW_BLOCK_WIDTH,
   SHORT_BLOCK_HEIGHT,
@@ -32,11 +34,23 @@ const LETTER_WIDTH = 7;
 
 /** Shows as much of the title and the detail line as fits in a block of `width` by `height`. */
 export function BlockLabel(props: BlockLabelProps): ReactNode {
-  const { width } = props;
+  const { width, height } = props;
   if (width >= NARROW_BLOCK_WIDTH) {
     return <TitleAndDetail {...props} />;
   }
-  return width >= MIN_TITLE_WIDTH && <NarrowTitle {...props} />;
+  if (width < MIN_TITLE_WIDTH) {
+    return null;
+  }
+  return hasVerticalTitle(width, height) ? (
+    <VerticalTitle {...props} />
+  ) : (
+    <NarrowTitle {...props} />
+  );
+}
+
+/** Returns whether a block is too narrow for a word, and has more room along its height. */
+export function hasVerticalTitle(width: number, height: number): boolean {
+  return width < MIN_ELLIPSIS_WIDTH && height > width;
 }
 
 function countLines(blockHeight: number, lineHeight: number): number {
@@ -101,4 +115,38 @@ function NarrowTitle({ title, appearance, width, height, fontScale }: BlockLabel
       {line}
     </LineBox>
   ));
+}
+
+/** Renders one line from top to bottom. It is centered in a block without horizontal padding. */
+function VerticalTitle({
+  title,
+  appearance,
+  width,
+  height,
+  fontScale,
+}: BlockLabelProps): ReactElement {
+  const lineHeight = width - 2 * BLOCK_MARGIN;
+  const lineLength = height - 2 * BLOCK_MARGIN - BLOCK_PADDING;
+  const maxFontScale = Math.max(1, lineHeight / typography.micro.lineHeight);
+  const hasEllipsis = lineLength >= MIN_ELLIPSIS_WIDTH * fontScale;
+
+  return (
+    <View
+      style={{
+        width: lineLength,
+        transformOrigin: "top left",
+        transform: [{ translateX: lineHeight }, { rotate: "90deg" }],
+      }}
+    >
+      <LineBox
+        color={appearance.textColor}
+        height={lineHeight}
+        fontScale={Math.min(fontScale, maxFontScale)}
+        numberOfLines={hasEllipsis ? 1 : undefined}
+        style={getTitleStyle(appearance)}
+      >
+        {title}
+      </LineBox>
+    </View>
+  );
 }

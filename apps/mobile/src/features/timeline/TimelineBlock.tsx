@@ -26,7 +26,7 @@ import { createThemedStyles, opacities, radius, sizes, spacing } from "@/theme";
 import type { BlockLayout } from "./block-layout";
 import { BlockControls, CONTROL_WIDTH } from "./BlockControls";
 import { BlockEdge } from "./BlockEdge";
-import { BlockLabel } from "./BlockLabel";
+import { BlockLabel, hasVerticalTitle } from "./BlockLabel";
 import { ResizeGrip } from "./ResizeGrip";
 import { StickyLabel } from "./StickyLabel";
 
@@ -127,6 +127,7 @@ export const TimelineBlock = memo(function TimelineBlock({
           isNarrow && styles.narrow,
           isNarrow && edgeStyle && styles.narrowAfterEdge,
           isShort && styles.short,
+          hasVerticalTitle(width, height) && styles.verticalTitle,
           isStacked && styles.stacked,
           hasControls && styles.afterCheckbox,
           hasTimerButton && styles.beforeTimerButton,
@@ -181,6 +182,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   narrowAfterEdge: { paddingLeft: EDGE_WIDTH + spacing.xxs },
   short: { justifyContent: "center", paddingTop: 0, borderRadius: radius.block / 2 },
+  verticalTitle: { justifyContent: "flex-start", paddingTop: BLOCK_PADDING, paddingLeft: 0 },
   stacked: { boxShadow: `0 0 0 ${sizes.hairline}px ${colors.background}` },
   afterCheckbox: { paddingLeft: CONTROL_WIDTH },
   beforeTimerButton: { paddingRight: CONTROL_WIDTH },

@@ -58,7 +58,7 @@ export function TimelineBlocks({
   const { setItemRange } = useScheduleActions();
   const { value: menuItem, openSheet: openEventMenu, sheetProps } = useSheetValue<EventItem>();
 
-  const layouts = layOutBlocks(days, areaWidth);
+  const layouts = layOutBlocks(days, areaWidth, fontScale);
   const statuses = useTableSelector((tables) =>
     layouts.map(({ block }) => getBlockStatus({ tables, user, nowMs }, block.item)),
   );

@@ -87,3 +87,16 @@ test("a drag on a stack moves the upper block, also over the end of the lower on
 
   expect(target?.item).toEqual({ kind: "block", id: "next" });
 });
+
+test.each([
+  [1, true],
+  [1.3, false],
+])("at a font scale of %f, hasSpaceForControls at a width of 110 is %s", (fontScale, expected) => {
+  const [layout] = layOutBlocks(
+    [{ date: TODAY, allDayItems: [], blocks: [first] }],
+    110,
+    fontScale,
+  );
+
+  expect(layout?.hasSpaceForControls).toBe(expected);
+});

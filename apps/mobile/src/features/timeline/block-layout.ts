@@ -39,7 +39,11 @@ const STACK_INDENT = spacing.xs;
  * day's width. If that would make them narrower than a touch target, and their starts are far
  * enough apart, each is drawn over the previous one instead.
  */
-export function layOutBlocks(days: readonly DaySchedule[], areaWidth: number): BlockLayout[] {
+export function layOutBlocks(
+  days: readonly DaySchedule[],
+  areaWidth: number,
+  fontScale = 1,
+): BlockLayout[] {
   const dayWidth = areaWidth / days.length;
   const minControlsWidth = days.length === 1 ? NARROW_BLOCK_WIDTH : MIN_MULTI_DAY_CONTROLS_WIDTH;
   return days.flatMap(({ date, blocks }, dayIndex) =>
@@ -60,7 +64,7 @@ export function layOutBlocks(days: readonly DaySchedule[], areaWidth: number): B
           !block.continuesOnNextDay &&
           !isItemDone(block.item) &&
           isItemEditable(block.item);
-        const hasSpaceForControls = width >= minControlsWidth;
+        const hasSpaceForControls = width >= minControlsWidth * fontScale;
         return { block, date, x, y, width, height, isStacked, isResizable, hasSpaceForControls };
       },
     ),
