@@ -78,6 +78,16 @@ test("a hover button acts on the row under the mouse", async ({ page }) => {
   await expect(getTaskButton(page, "Beta")).toContainText("Tomorrow");
 });
 
+test("a row hides its hover buttons while it is dragged", async ({ page }) => {
+  await page.getByRole("button", { name: "Move Beta" }).hover();
+  await expect(page.getByTitle("Move to tomorrow (T)")).toBeVisible();
+
+  await page.mouse.down();
+  await page.getByRole("button", { name: "Move Beta" }).hover({ position: { x: 20, y: 45 } });
+
+  await expect(page.getByTitle("Move to tomorrow (T)")).toBeHidden();
+});
+
 test("the focus returns to the row from a picker that its menu opened", async ({ page }) => {
   await page.keyboard.press(".");
   await page.getByRole("button", { name: "Estimate" }).press("Enter");

@@ -29,11 +29,9 @@ export function useDesktopRow(request: TaskMenuRequest, hasActions: boolean): De
       ref: rowRef,
       dataSet: { taskId: request.taskId },
       // Unlike `pointerenter`, this does not fire for the rows that scroll past a resting mouse.
-      onPointerMove: ({ nativeEvent }: PointerEvent) => {
-        if (nativeEvent.pointerType === "mouse" && nativeEvent.buttons === 0) {
-          setIsHovered(true);
-        }
-      },
+      // A drag ends the hover, because a row that its drop reorders gets no `mouseleave`.
+      onPointerMove: ({ nativeEvent }: PointerEvent) =>
+        setIsHovered(nativeEvent.pointerType === "mouse" && nativeEvent.buttons === 0),
       onMouseLeave: () => setIsHovered(false),
     } as ViewProps,
     buttonProps: BUTTON_PROPS,

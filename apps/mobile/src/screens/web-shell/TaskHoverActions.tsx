@@ -67,10 +67,12 @@ function HoverButton({ shortcut, ...buttonProps }: HoverButtonProps): ReactEleme
   const getKeyLabels = useGetKeyLabels();
   const keyText = getKeyLabels(SHORTCUT_KEYS[shortcut][0]).join("+");
   return (
-    // The button unmounts when the mouse leaves, so it must not take the focus.
+    // The button unmounts when the mouse leaves, so it must not take the focus. It would
+    // also unmount if a move during a click reached the row, which takes that for a drag.
     <div
       title={`${buttonProps.label} (${keyText})`}
       onMouseDown={(event) => event.preventDefault()}
+      onPointerMove={(event) => event.stopPropagation()}
     >
       <IconButton
         {...buttonProps}
