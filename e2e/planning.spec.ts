@@ -1,3 +1,5 @@
+import { range } from "es-toolkit";
+
 import { getBlock, getHourLabel, pickUpTask } from "./pages/schedule";
 import { expect, test } from "./support/fixtures";
 import { getZoneAtHour, NOON_ZONE } from "./support/time-zone";
@@ -86,4 +88,30 @@ test("a drag in Upcoming moves a task to another day", async ({ page, user }) =>
   await touch.release();
 
   await expect(page.getByText("Moved · Tomorrow 10:00")).toBeVisible();
+});
+
+test("a drag in Upcoming continues 12 screenfuls from its row", async ({ page, user }) => {
+  await user.purchasePremium();
+  const dueDate = NOON_ZONE.getInstant(60).slice(0, 10);
+  await user.pushRows(
+    "tasks",
+    range(180).map((index) => ({ title: `Task ${index}`, sortOrder: index, dueDate })),
+  );
+  await page.goto("/tasks");
+  await page.getByRole("tab", { name: "Upcoming" }).tap();
+  const list = page.getByTestId("upcoming-list");
+  // A list never unmounts its first ten rows.
+  const row = list.getByText("Task 10", { exact: true });
+  await row.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await startTouch(page, await getCenter(row));
+  await expect(page.getByTestId("floating-card")).toBeVisible();
+
+  // An auto-scroll over this distance would take 20 s.
+  for (const index of range(15, 170, 5)) {
+    await list
+      .getByText(`Task ${index}`, { exact: true })
+      .evaluate((element) => element.scrollIntoView(false));
+  }
+
+  await expect(page.getByTestId("floating-card")).toBeVisible();
 });

@@ -6,6 +6,9 @@ import { getCenter, startTouch } from "./support/touch";
 
 test.use({ reducedMotion: "no-preference" });
 
+/** Longer than the delay between two steps of an auto-scroll. */
+const AUTO_SCROLL_STOP_MS = 300;
+
 function buildTasks(titles: string[]) {
   return titles.map((title, index) => ({ title, sortOrder: index * 1024 }));
 }
@@ -85,6 +88,33 @@ test("Undo of a swipe to the left restores the subtasks that the server deleted"
 
   await expect.poll(countDeletedTasks).toBe(0);
   await expect(getTaskTitles(page)).toHaveText(["A", "A1"]);
+});
+
+test("an auto-scroll that has reached the last mounted row resumes with the next ones", async ({
+  page,
+  user,
+}) => {
+  await user.pushRows("tasks", buildTasks(range(20).map((index) => `T${index}`)));
+  await page.goto("/tasks");
+  await expect(getTaskTitles(page)).toHaveCount(20);
+  const list = page.getByTestId("task-list");
+  const { y, height } = await list.boundingBox();
+  // A phone scrolls on its UI thread, so it can outrun the rendering. A browser needs this limit.
+  const heightLimit = await page.addStyleTag({
+    content: `[data-testid=task-list] > * { min-height: 0 !important; max-height: ${height + 100}px }`,
+  });
+  const start = await getCenter(page.getByRole("button", { name: "Move T0", exact: true }));
+  const touch = await startTouch(page, start);
+  await touch.moveTo({ x: start.x, y: start.y + 20 });
+  await expect(page.getByText("Not a subtask")).toBeVisible();
+  await touch.moveTo({ x: start.x, y: y + height - 60 });
+  await touch.moveTo({ x: start.x, y: y + height - 4 });
+  await expect.poll(() => list.evaluate((element) => element.scrollTop)).toBe(100);
+  await page.waitForTimeout(AUTO_SCROLL_STOP_MS);
+
+  await heightLimit.evaluate((element: Element) => element.remove());
+
+  await expect(getTaskTitle(page, "T19")).toBeInViewport();
 });
 
 test("a task held at the bottom edge scrolls the list and drops far below", async ({

@@ -21,20 +21,24 @@ export function DragProvider({ children }: { children: ReactNode }): ReactElemen
   const startRef = useRef<{ item: DragItem; origin: Point }>(null);
   const pointer = useSharedValue<Point | null>(null);
   const containerFrame = useSharedValue<Frame | null>(null);
-  const [activeDrag, setActiveDrag] = useState<{ card: ReactNode } | null>(null);
+  const [isDragging, setIsDragging] = useState(false);
+  const [floatingContent, setFloatingContent] = useState<ReactNode>(null);
 
   const [controller] = useState<DragController>(() => ({
     pointer,
+    setIsDragging,
     startDrag(item, origin, card) {
       measureFrame(containerRef.current, (frame) => containerFrame.set(frame));
       startRef.current = { item, origin };
-      setActiveDrag({ card });
+      setIsDragging(true);
+      setFloatingContent(card);
       listenersRef.current.forEach((listener) => listener.onDragStart(item, origin));
     },
     endDrag(dropPoint) {
       pointer.set(null);
       startRef.current = null;
-      setActiveDrag(null);
+      setIsDragging(false);
+      setFloatingContent(null);
       listenersRef.current.forEach((listener) => listener.onDragEnd?.(dropPoint));
     },
     addListener(listener) {
@@ -50,12 +54,12 @@ export function DragProvider({ children }: { children: ReactNode }): ReactElemen
 
   return (
     <DragContext value={controller}>
-      <IsDraggingContext value={activeDrag !== null}>
+      <IsDraggingContext value={isDragging}>
         <View ref={containerRef} collapsable={false} style={styles.container}>
           {children}
-          {activeDrag?.card ? (
+          {floatingContent ? (
             <FloatingCard pointer={pointer} containerFrame={containerFrame}>
-              {activeDrag.card}
+              {floatingContent}
             </FloatingCard>
           ) : null}
         </View>

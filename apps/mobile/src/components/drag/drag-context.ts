@@ -20,6 +20,8 @@ export type DragController = {
   pointer: SharedValue<Point | null>;
   startDrag: (item: DragItem, origin: Point, card: ReactNode) => void;
   endDrag: (dropPoint: Point | null) => void;
+  /** Sets `useIsDragging` for a drag that a list runs by itself, without a drop target. */
+  setIsDragging: (isDragging: boolean) => void;
   /** Reports a drag in progress at once. Returns the function that removes `listener`. */
   addListener: (listener: DragListener) => () => void;
 };

@@ -17,7 +17,7 @@ import { measureFrame } from "./measure-frame";
 /** The frame of a row, with `y` as it is when the list is scrolled to its top. */
 type Zone = Frame & { zoneId: string };
 
-type ListMeasurement = { item: DragItem; frame: Frame; origin: Point };
+type ListMeasurement = { item: DragItem; frame: Frame; origin: Point; startScrollY: number };
 
 type DropListOptions = {
   scrollY: SharedValue<number>;
@@ -30,6 +30,8 @@ type DropList = {
   /** For each `DropZone` of the list. */
   addZone: (zoneId: string, frame: Frame) => void;
   hoveredZoneId: string | null;
+  /** How far the list has scrolled during the drag, in screenfuls and rounded up. */
+  scrolledScreenCount: number;
   /** Null while nothing is dragged. */
   measurement: SharedValue<ListMeasurement | null>;
 };
@@ -54,6 +56,7 @@ export function useDropList({ scrollY, onDrop }: DropListOptions): DropList {
   const zones = useSharedValue<Zone[]>([]);
   const measurement = useSharedValue<ListMeasurement | null>(null);
   const [hoveredZoneId, setHoveredZoneId] = useState<string | null>(null);
+  const [scrolledScreenCount, setScrolledScreenCount] = useState(0);
 
   function addZone(zoneId: string, frame: Frame): void {
     const zone = { ...frame, y: frame.y + scrollY.get(), zoneId };
@@ -80,10 +83,12 @@ export function useDropList({ scrollY, onDrop }: DropListOptions): DropList {
     () =>
       addListener({
         onDragStart: (item, origin) =>
-          measureFrame(viewportRef.current, (frame) => measurement.set({ item, frame, origin })),
+          measureFrame(viewportRef.current, (frame) =>
+            measurement.set({ item, frame, origin, startScrollY: scrollY.get() }),
+          ),
         onDragEnd: (dropPoint) => handleDragEnd(dropPoint),
       }),
-    [addListener, measurement],
+    [addListener, measurement, scrollY],
   );
 
   useAnimatedReaction(
@@ -99,5 +104,17 @@ export function useDropList({ scrollY, onDrop }: DropListOptions): DropList {
     },
   );
 
-  return { viewportRef, addZone, hoveredZoneId, measurement };
+  useAnimatedReaction(
+    () => {
+      const list = measurement.get();
+      return list ? Math.ceil(Math.abs(scrollY.get() - list.startScrollY) / list.frame.height) : 0;
+    },
+    (screenCount, previousScreenCount) => {
+      if (screenCount !== previousScreenCount) {
+        scheduleOnRN(setScrolledScreenCount, screenCount);
+      }
+    },
+  );
+
+  return { viewportRef, addZone, hoveredZoneId, scrolledScreenCount, measurement };
 }

@@ -13,7 +13,7 @@ import { DropZone } from "@/components/drag/DropZone";
 import { useDropList } from "@/components/drag/use-drop-list";
 import { useEdgeAutoScroll } from "@/components/drag/use-edge-auto-scroll";
 import { useFrozenValue } from "@/components/lists/list-freeze";
-import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { getDragWindowSize, LONG_LIST_PROPS } from "@/components/lists/long-list";
 import { useCellRemeasure } from "@/components/lists/use-cell-remeasure";
 import { useRowTransition } from "@/components/lists/use-row-transition";
 import { useCurrentUser } from "@/data/hooks/rows";
@@ -42,9 +42,6 @@ type UpcomingListProps = {
   onTaskIdsChange?: (taskIds: string[]) => void;
   onEndReached?: () => void;
 };
-
-/** A drag ends if its row unmounts, so the row must stay in the window while the list scrolls. */
-const DRAG_WINDOW_SIZE = 21;
 
 /** The events, tasks and load of `days`. A task drags to another day. It needs a `DragProvider`. */
 export function UpcomingList({
@@ -86,7 +83,7 @@ export function UpcomingList({
     remeasureCells?.();
   }
 
-  const { viewportRef, addZone, hoveredZoneId, measurement } = useDropList({
+  const { viewportRef, addZone, hoveredZoneId, scrolledScreenCount, measurement } = useDropList({
     scrollY,
     onDrop: handleDrop,
   });
@@ -129,7 +126,8 @@ export function UpcomingList({
         {...transitionProps}
         ref={listRef}
         testID="upcoming-list"
-        windowSize={isDragging ? DRAG_WINDOW_SIZE : LONG_LIST_PROPS.windowSize}
+        // A drag ends if its row unmounts.
+        windowSize={getDragWindowSize(scrolledScreenCount)}
         ListHeaderComponent={header}
         onScroll={handleScroll}
         onEndReached={onEndReached}

@@ -14,6 +14,7 @@ import { motion, sizes } from "@/theme";
 
 import { type CellHandlers, TaskListCell } from "./TaskListCell";
 import type { MoveHandler } from "./use-move-tasks";
+import { useResumeAutoScroll } from "./use-resume-auto-scroll";
 import { useTreeDrag } from "./use-tree-drag";
 
 type TaskListProps = CellHandlers & {
@@ -37,6 +38,7 @@ export function TaskList(props: TaskListProps): ReactElement {
   const { displayedRows, preview, minContentHeight, setContentHeight, panGesture, dragProps } =
     useTreeDrag(frozenRows, onMove);
   const remeasureCells = useCellRemeasure(ref, displayedRows);
+  const { handleScroll, resumeAutoScroll } = useResumeAutoScroll(ref);
   useScrollToTop(ref);
 
   function renderRow({ item }: { item: TaskListRow }): ReactElement {
@@ -57,6 +59,9 @@ export function TaskList(props: TaskListProps): ReactElement {
   function handleContentSizeChange(_width: number, height: number): void {
     setContentHeight(height);
     remeasureCells?.();
+    if (preview) {
+      resumeAutoScroll();
+    }
   }
 
   const transitionProps = useRowTransition({
@@ -84,6 +89,7 @@ export function TaskList(props: TaskListProps): ReactElement {
       ref={ref}
       {...listProps}
       {...dragProps}
+      onScroll={handleScroll}
       panGesture={panGesture}
       cellAnimations={CELL_ANIMATIONS}
       animationDuration={motion.exitMs}
@@ -96,5 +102,6 @@ function getTaskId(row: TaskListRow): string {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: sizes.floatingButtonClearance },
+  // In a browser, a row dragged past the end would extend the scroll range without limit.
+  content: { flexGrow: 1, overflow: "hidden", paddingBottom: sizes.floatingButtonClearance },
 });

@@ -4,7 +4,8 @@ import { useSharedValue } from "react-native-reanimated";
 import type { ReorderableListProps } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { LONG_LIST_PROPS } from "@/components/lists/long-list";
+import { useDragController } from "@/components/drag/drag-context";
+import { getDragWindowSize } from "@/components/lists/long-list";
 import { collapseRow, type DropTarget, resolveDropTarget } from "@/domain/task-list/drop-target";
 import type { TaskListRow } from "@/domain/task-list/list-rows";
 import { playHaptic } from "@/platform/haptics";
@@ -69,6 +70,13 @@ export function useTreeDrag(rows: TaskListRow[], onMove: MoveHandler): TreeDrag 
   useEffect(() => {
     latestRowsRef.current = rows;
   }, [rows]);
+
+  const { setIsDragging } = useDragController();
+  const hasDrag = drag !== null;
+  useEffect(() => {
+    setIsDragging(hasDrag);
+    return (): void => setIsDragging(false);
+  }, [hasDrag, setIsDragging]);
 
   function startDrag(index: number): void {
     const row = latestRowsRef.current[index];
@@ -150,7 +158,7 @@ export function useTreeDrag(rows: TaskListRow[], onMove: MoveHandler): TreeDrag 
   const draggedRowCount = drag ? Math.abs(drag.toIndex - drag.fromIndex) : 0;
   const dragProps: DragProps = {
     // The dragged cell keeps its old index, which must stay in the window while the list scrolls.
-    windowSize: LONG_LIST_PROPS.windowSize + 2 * Math.floor(draggedRowCount / MIN_ROWS_PER_SCREEN),
+    windowSize: getDragWindowSize(Math.floor(draggedRowCount / MIN_ROWS_PER_SCREEN)),
     keyExtractor: (row) => `${row.taskId}:${remountCount}`,
     onDragStart: ({ index }) => {
       "worklet";
