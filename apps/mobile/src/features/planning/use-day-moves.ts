@@ -6,6 +6,7 @@ import {
   type DayMoveOptions,
   listWrittenRanges,
   moveTasksToDay,
+  scheduleTaskOnDate,
   type TimedBlock,
   writeDayMove,
 } from "@/domain/planning/move-to-day";
@@ -26,6 +27,8 @@ type DayMoves = {
   moveTaskGroups: (taskIdsByDate: Record<CalendarDate, string[]>) => Promise<void>;
   /** Moves a task to the day of `timedBlock`, with that block. */
   moveTaskToTime: (timedBlock: TimedBlock) => Promise<void>;
+  /** Gives a task a block on `date`, and keeps its due date. */
+  scheduleTask: (taskId: string, date: CalendarDate) => Promise<void>;
 };
 
 /** Returns the moves to a day, each with one Undo. It subscribes to no rows. */
@@ -89,5 +92,7 @@ export function useDayMoves(): DayMoves {
         1,
       );
     },
+    scheduleTask: (taskId, date) =>
+      runMove((context) => scheduleTaskOnDate(context, taskId, date), [date], 1),
   };
 }

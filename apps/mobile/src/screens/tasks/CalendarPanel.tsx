@@ -8,9 +8,8 @@ import { DockedPanel } from "@/components/overlays/DockedPanel";
 import { Text } from "@/components/primitives/Text";
 import { useToday } from "@/data/hooks/clock";
 import { useCurrentUser } from "@/data/hooks/rows";
-import { scheduleTaskOnDate } from "@/domain/planning/move-to-day";
-import { useRunAction } from "@/features/actions/use-run-action";
 import { TaskPickerSheet } from "@/features/pickers/TaskPickerSheet";
+import { useDayMoves } from "@/features/planning/use-day-moves";
 import { useSchedule } from "@/features/schedule/use-schedule";
 import { useFormatters, useTranslate } from "@/i18n";
 import { addDays, type CalendarDate, DAYS_PER_WEEK } from "@/lib/time";
@@ -25,7 +24,7 @@ export function CalendarPanel(): ReactElement {
   const styles = useStyles();
   const translate = useTranslate();
   const { formatDate } = useFormatters();
-  const runAction = useRunAction();
+  const { scheduleTask } = useDayMoves();
   const user = useCurrentUser();
   const today = useToday();
   const [month, setMonth] = useState(today);
@@ -39,12 +38,6 @@ export function CalendarPanel(): ReactElement {
 
   function getCellDate({ rowIndex, columnIndex }: GridCell): CalendarDate {
     return addDays(startDate, rowIndex * DAYS_PER_WEEK + columnIndex);
-  }
-
-  async function scheduleTask(taskId: string, date: CalendarDate): Promise<void> {
-    await runAction((context) => scheduleTaskOnDate(context, taskId, date), {
-      undoMessage: translate("taskList.calendar.scheduled", { date: formatDate(date, today) }),
-    });
   }
 
   const { gridRef, hover } = useDropGrid({

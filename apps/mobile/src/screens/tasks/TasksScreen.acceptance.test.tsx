@@ -1,12 +1,17 @@
 import { screen } from "@testing-library/react-native";
-import { View } from "react-native";
 
 import { buildContext, buildTask, buildTasks } from "@/test/builders";
 import { submitQuickAdd } from "@/test/quick-add";
 import { renderApp } from "@/test/render-app";
 import { selectSegment } from "@/test/segmented-switch";
 import { closeSheet } from "@/test/sheet";
-import { dragTaskHandle, flickTaskHandle, listTaskTitles } from "@/test/task-list";
+import {
+  dragTaskHandle,
+  flickTaskHandle,
+  JANUARY_14_POINT,
+  listTaskTitles,
+  mockMiniCalendarLayout,
+} from "@/test/task-list";
 import { buildOutline } from "@/test/task-outline";
 import { dragTask } from "@/test/timeline";
 
@@ -99,14 +104,11 @@ test("dragging a task to the right makes it a subtask of the row above", async (
 });
 
 test("a task dropped on a mini-calendar day is scheduled there", async () => {
-  // Five weeks from Monday, 28 December, in cells of 50 points.
-  jest
-    .spyOn(View.prototype, "measure")
-    .mockImplementation((callback) => callback(0, 0, 350, 250, 0, 500));
+  mockMiniCalendarLayout();
   const { user, server } = await renderApp({ route: "/tasks", tasks: buildOutline(["A"]) });
   await user.press(screen.getByLabelText("Show calendar"));
 
-  await dragTask("A", { x: 175, y: 625 });
+  await dragTask("A", JANUARY_14_POINT);
 
   expect(server.getRow("tasks", "A")?.scheduledStart).toBe("2027-01-14T09:00:00.000Z");
 });

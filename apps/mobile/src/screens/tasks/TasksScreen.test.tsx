@@ -1,13 +1,19 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { TOAST_DURATION_MS } from "@/components/toasts/use-toast";
-import { buildContext, buildTask, USER_ID } from "@/test/builders";
+import { buildContext, buildEvent, buildTask, USER_ID } from "@/test/builders";
 import { spyOnDialogs } from "@/test/dialog";
 import { submitQuickAdd } from "@/test/quick-add";
 import { advanceTime, renderApp } from "@/test/render-app";
 import { closeSheet } from "@/test/sheet";
-import { listTaskTitles } from "@/test/task-list";
+import {
+  JANUARY_14_POINT,
+  liftTaskHandle,
+  listTaskTitles,
+  mockMiniCalendarLayout,
+} from "@/test/task-list";
 import { buildChain, buildOutline } from "@/test/task-outline";
+import { dragTask } from "@/test/timeline";
 
 function renderTasks(...outline: Parameters<typeof buildOutline>) {
   return renderApp({ route: "/tasks", tasks: buildOutline(...outline) });
@@ -191,6 +197,27 @@ test("a tapped calendar day offers only tasks", async () => {
 
   expect(await screen.findByRole("searchbox")).toBeOnTheScreen();
   expect(screen.queryByText("No task")).not.toBeOnTheScreen();
+});
+
+test("a task scheduled on a full calendar day reports the overlap", async () => {
+  const events = [
+    buildEvent({ start: "2027-01-14T00:00:00.000Z", end: "2027-01-15T00:00:00.000Z" }),
+  ];
+  mockMiniCalendarLayout();
+  const { user } = await renderApp({ route: "/tasks", tasks: buildOutline(["A"]), events });
+  await user.press(screen.getByLabelText("Show calendar"));
+
+  await dragTask("A", JANUARY_14_POINT);
+
+  expect(screen.getByText(/No free time, so it overlaps$/)).toBeOnTheScreen();
+});
+
+test("the Add task button does not cover a row that is dragged by its handle", async () => {
+  await renderTasks(["A", "B"]);
+
+  await liftTaskHandle("A");
+
+  expect(screen.queryByLabelText("Add task")).not.toBeOnTheScreen();
 });
 
 test("a tab shows its GTD list", async () => {

@@ -28,7 +28,6 @@ export const taskList = defineMessages({
       hide: "Hide calendar",
       hint: "Hold a task and drag it onto a day, or tap a day.",
       scheduleOn: "Schedule on %{date}",
-      scheduled: "Scheduled for %{date}",
     },
     move: {
       handle: "Move %{title}",
@@ -100,7 +99,6 @@ export const taskList = defineMessages({
       hide: "Kalender ausblenden",
       hint: "Zieh eine Aufgabe auf einen Tag oder tippe ihn an.",
       scheduleOn: "Für %{date} einplanen",
-      scheduled: "Geplant für %{date}",
     },
     move: {
       handle: "%{title} verschieben",
@@ -178,7 +176,6 @@ export const taskList = defineMessages({
       hide: "Ocultar el calendario",
       hint: "Arrastra una tarea hasta un día o toca un día.",
       scheduleOn: "Programar para el %{date}",
-      scheduled: "Programada: %{date}",
     },
     move: {
       handle: "Mover %{title}",
