@@ -78,7 +78,8 @@ test("a hover button acts on the row under the mouse", async ({ page }) => {
   await expect(getTaskButton(page, "Beta")).toContainText("Tomorrow");
 });
 
-test("a row hides its hover buttons while it is dragged", async ({ page }) => {
+test("a drag ends a row's hover", async ({ page }) => {
+  const row = page.getByTestId("task-list").locator("[data-task-id]", { hasText: "Beta" });
   await page.getByRole("button", { name: "Move Beta" }).hover();
   await expect(page.getByTitle("Move to tomorrow (T)")).toBeVisible();
 
@@ -86,6 +87,7 @@ test("a row hides its hover buttons while it is dragged", async ({ page }) => {
   await page.getByRole("button", { name: "Move Beta" }).hover({ position: { x: 20, y: 45 } });
 
   await expect(page.getByTitle("Move to tomorrow (T)")).toBeHidden();
+  await expect(row).toHaveCSS("background-color", "rgba(0, 0, 0, 0)");
 });
 
 test("the focus returns to the row from a picker that its menu opened", async ({ page }) => {

@@ -2,7 +2,6 @@ import { memo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { getContextMenuProps } from "@/components/primitives/context-menu";
-import { HoverableView } from "@/components/primitives/HoverableView";
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
 import { useRejection, useRow } from "@/data/hooks/rows";
@@ -67,7 +66,7 @@ export const TaskListItem = memo(function TaskListItem({
   const translate = useTranslate();
   const progress = useSubtaskProgress(taskId);
   const menuRequest = { taskId, ...menuOptions };
-  const { rowProps, buttonProps, hoverActions } = useDesktopRow(menuRequest, !onPress);
+  const { rowProps, buttonProps, isHovered, hoverActions } = useDesktopRow(menuRequest, !onPress);
   if (!task) {
     return null;
   }
@@ -91,11 +90,15 @@ export const TaskListItem = memo(function TaskListItem({
   );
 
   return (
-    <HoverableView
+    <View
       {...rowProps}
       {...getContextMenuProps(openMenu)}
-      style={[styles.row, isCompact && styles.compactRow, isPaneTask && styles.marked]}
-      hoverStyle={!isPaneTask && styles.hovered}
+      style={[
+        styles.row,
+        isCompact && styles.compactRow,
+        isHovered && styles.hovered,
+        isPaneTask && styles.marked,
+      ]}
     >
       {depth > 0 && <IndentGuides depth={depth} />}
       <View style={[styles.content, rejectedChange && isCompact && styles.wrapping]}>
@@ -143,7 +146,7 @@ export const TaskListItem = memo(function TaskListItem({
         )}
         {trailing}
       </View>
-    </HoverableView>
+    </View>
   );
 });
 

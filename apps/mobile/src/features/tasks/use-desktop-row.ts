@@ -6,6 +6,7 @@ import type { TaskMenuRequest } from "./task-menu-request";
 export type DesktopRow = {
   rowProps?: ViewProps;
   buttonProps?: ViewProps;
+  isHovered?: boolean;
   hoverActions?: ReactNode;
 };
 

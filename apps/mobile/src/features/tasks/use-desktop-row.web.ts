@@ -35,6 +35,7 @@ export function useDesktopRow(request: TaskMenuRequest, hasActions: boolean): De
       onMouseLeave: () => setIsHovered(false),
     } as ViewProps,
     buttonProps: BUTTON_PROPS,
+    isHovered,
     hoverActions: hasActions && isHovered && renderHoverActions(request),
   };
 }
