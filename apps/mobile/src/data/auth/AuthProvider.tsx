@@ -14,7 +14,7 @@ const LoaderContext = createContext<AuthStoreLoader | null>(null);
 
 /**
  * Keeps the account open while `AuthProvider` remounts, so it must be above the router. The router
- * remounts its root layout after a render error, and for a history entry that it has no state for.
+ * remounts its root layout for a history entry that it has no state for.
  */
 export function AuthLoaderProvider({ children }: { children: ReactNode }): ReactElement {
   const { server } = useServices();
@@ -23,9 +23,13 @@ export function AuthLoaderProvider({ children }: { children: ReactNode }): React
   return <LoaderContext value={loader}>{children}</LoaderContext>;
 }
 
+export function useAuthStoreLoader(): AuthStoreLoader {
+  return useRequiredContext(LoaderContext, "AuthLoaderProvider");
+}
+
 /** Renders `children` once the stored session and its data are open. */
 export function AuthProvider({ children }: { children: ReactNode }): ReactNode {
-  const loader = useRequiredContext(LoaderContext, "AuthLoaderProvider");
+  const loader = useAuthStoreLoader();
   const [authStore, setAuthStore] = useState<AuthStore | null>(null);
   const [error, setError] = useState<Error | null>(null);
 

@@ -5,7 +5,7 @@ import type { Device } from "@/data/account/account";
 
 import { AuthStore } from "./auth-store";
 
-/** Opens one `AuthStore` on demand, and keeps it open between the calls of `loadStore`. */
+/** Opens one `AuthStore` on demand, and keeps it open until `closeStore`. */
 export class AuthStoreLoader {
   private pendingStore: Promise<AuthStore> | null = null;
 
@@ -14,12 +14,8 @@ export class AuthStoreLoader {
     private readonly device: Device,
   ) {}
 
-  /** After a rejection, the next call tries again. */
   loadStore(): Promise<AuthStore> {
-    this.pendingStore ??= AuthStore.open(this.server, this.device).catch((error: unknown) => {
-      this.pendingStore = null;
-      throw error;
-    });
+    this.pendingStore ??= AuthStore.open(this.server, this.device);
     return this.pendingStore;
   }
 

@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
+import { SESSION_KEY } from "@/data/account/auth-session";
 import { device } from "@/data/account/device";
+import { RealtimeConnection } from "@/data/realtime/realtime-connection";
 import { MemoryServer } from "@/test/memory-server";
 import { renderApp } from "@/test/render-app";
 
@@ -53,4 +55,17 @@ test("Retry on the crash screen opens the session that could not be read", async
   await pressButton("Retry");
 
   expect(await screen.findByRole("tab", { name: "More" })).toBeOnTheScreen();
+});
+
+test("Retry on the crash screen does not return to a session that has ended", async () => {
+  jest.spyOn(console, "error").mockImplementation();
+  jest.spyOn(RealtimeConnection.prototype, "connect").mockImplementationOnce(() => {
+    throw new Error("connect failed");
+  });
+  const { pressButton } = await renderApp({ route: "/more" });
+  await device.keyValueStorage.removeItem(SESSION_KEY);
+
+  await pressButton("Retry");
+
+  expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
 });
