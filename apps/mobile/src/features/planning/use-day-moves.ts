@@ -41,7 +41,12 @@ export function useDayMoves(): DayMoves {
   const runAction = useRunAction();
   const { getPostponements, setPostponements } = usePostponements();
 
-  async function runMove(action: Action, dates: CalendarDate[], count: number): Promise<void> {
+  async function runMove(
+    action: Action,
+    dates: CalendarDate[],
+    count: number,
+    messageName: "moved" | "scheduled" = "moved",
+  ): Promise<void> {
     const today = getDateInZone(store.getNowMs(), timeZone);
     let hasOverlap = false;
 
@@ -57,10 +62,13 @@ export function useDayMoves(): DayMoves {
         count === 1 && range
           ? formatRelativeDateTime(range.startMs, today)
           : dates.map((date) => formatRelativeDate(date, today)).join(", ");
-      return translate(hasOverlap ? "taskMenu.movedWithOverlap" : "taskMenu.moved", {
-        count,
-        when,
-      });
+      return translate(
+        hasOverlap ? `taskMenu.${messageName}WithOverlap` : `taskMenu.${messageName}`,
+        {
+          count,
+          when,
+        },
+      );
     }
 
     playHaptic("drop");
@@ -93,6 +101,6 @@ export function useDayMoves(): DayMoves {
       );
     },
     scheduleTask: (taskId, date) =>
-      runMove((context) => scheduleTaskOnDate(context, taskId, date), [date], 1),
+      runMove((context) => scheduleTaskOnDate(context, taskId, date), [date], 1, "scheduled"),
   };
 }

@@ -209,7 +209,7 @@ test("a task scheduled on a full calendar day reports the overlap", async () => 
 
   await dragTask("A", JANUARY_14_POINT);
 
-  expect(screen.getByText(/No free time, so it overlaps$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Scheduled · .+ · No free time, so it overlaps$/)).toBeOnTheScreen();
 });
 
 test("the Add task button does not cover a row that is dragged by its handle", async () => {
