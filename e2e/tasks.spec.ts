@@ -117,6 +117,22 @@ test("an auto-scroll that has reached the last mounted row resumes with the next
   await expect(getTaskTitle(page, "T19")).toBeInViewport();
 });
 
+test("a slow drag to the bottom edge starts the auto-scroll", async ({ page, user }) => {
+  await user.pushRows("tasks", buildTasks(range(20).map((index) => `T${index}`)));
+  await page.goto("/tasks");
+  const list = page.getByTestId("task-list");
+  const { x, y } = await getCenter(page.getByRole("button", { name: "Move T0", exact: true }));
+  const listBox = await list.boundingBox();
+  const touch = await startTouch(page, { x, y });
+  await touch.moveTo({ x, y: y + 20 });
+  await expect(page.getByText("Not a subtask")).toBeVisible();
+
+  await touch.moveTo({ x, y: listBox.y + listBox.height - 50 }, { stepMs: 100 });
+  await touch.moveTo({ x, y: listBox.y + listBox.height - 4 }, { stepMs: 100 });
+
+  await expect.poll(() => list.evaluate((element) => element.scrollTop)).toBeGreaterThan(0);
+});
+
 test("a task held at the bottom edge scrolls the list and drops far below", async ({
   page,
   user,
