@@ -54,6 +54,7 @@ test("an invitee joins through the e-mailed link", async ({ page, user, openDevi
   await jonasPage.getByRole("button", { name: "Accept" }).tap();
 
   await expect(jonasPage.getByText("Jonas Berg (you)")).toBeVisible();
+  await expect(jonasPage).toHaveURL(`/team?teamId=${team.id}`);
   await expect(page.getByRole("button", { name: "Jonas Berg" })).toBeVisible();
 });
 

@@ -4,15 +4,27 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/primitives/Card";
 import { Icon, type IconName } from "@/components/primitives/Icon";
 import { Text } from "@/components/primitives/Text";
-import { spacing } from "@/theme";
+import { spacing, type ThemeColor } from "@/theme";
 
-type NoticeCardProps = { icon: IconName; title: string; message: string; children?: ReactNode };
+type NoticeCardProps = {
+  icon: IconName;
+  iconColor?: ThemeColor;
+  title: string;
+  message: string;
+  children?: ReactNode;
+};
 
 /** Explains a condition that blocks a screen's main action. */
-export function NoticeCard({ icon, title, message, children }: NoticeCardProps): ReactElement {
+export function NoticeCard({
+  icon,
+  iconColor = "warning",
+  title,
+  message,
+  children,
+}: NoticeCardProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <Icon name={icon} color="warning" />
+      <Icon name={icon} color={iconColor} />
       <View style={styles.texts}>
         <Text variant="row" weight="semibold">
           {title}

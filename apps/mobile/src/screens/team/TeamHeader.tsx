@@ -17,6 +17,8 @@ import { useTeams } from "@/features/team/use-teams";
 import { useTranslate } from "@/i18n";
 import { sizes, spacing } from "@/theme";
 
+import { ClosedInvitationNotice } from "./ClosedInvitationNotice";
+
 type SelectProps = { onSelect: (team: Team) => void };
 
 type TeamHeaderProps = SelectProps & {
@@ -50,13 +52,7 @@ export function TeamHeader({
             message={translate("team.otherAddressMessage", { invitedEmail, email })}
           />
         ) : null}
-        {isInvitationClosed && (
-          <NoticeCard
-            icon="mail-open-outline"
-            title={translate("team.closedInvitationTitle")}
-            message={translate("team.closedInvitationMessage")}
-          />
-        )}
+        {isInvitationClosed && invitingTeams.length === 0 && <ClosedInvitationNotice />}
       </View>
       {hasTeammates && <NotificationOffer />}
       {invitingTeams.map((team) => (

@@ -27,7 +27,8 @@ type TeamScreenProps = {
 };
 
 function selectTeam(team: Team): void {
-  router.setParams({ teamId: team.id });
+  // With `email` left in the address, a reload would open the invitation link again.
+  router.setParams({ teamId: team.id, email: undefined });
 }
 
 /** Shows the team `teamId`, or else the first of the user's teams. */

@@ -159,6 +159,28 @@ describe("an invitation link", () => {
     expect(await screen.findByText(CLOSED_TITLE)).toBeOnTheScreen();
   });
 
+  test("names the team that the user has already joined", async () => {
+    await renderApp({
+      route,
+      teams: [{ ...TEAM, ownerId: TEAMMATE_ID }],
+      teamMembers: [{ ...invitation, status: "active" }],
+    });
+
+    expect(await screen.findByText("You're already in Studio North")).toBeOnTheScreen();
+  });
+
+  test("loses its notice when a new invitation arrives", async () => {
+    const { server, setOnline } = await renderApp({ route });
+    await screen.findByText(CLOSED_TITLE);
+
+    server.putRow("teams", TEAM);
+    server.putRow("teamMembers", invitation);
+    await setOnline(true);
+
+    expect(await screen.findByText("Accept")).toBeOnTheScreen();
+    expect(screen.queryByText(CLOSED_TITLE)).not.toBeOnTheScreen();
+  });
+
   test("has no notice after its invitation is accepted", async () => {
     const { server, pressButton } = await renderApp({
       route,

@@ -26,5 +26,5 @@ export function useIsInvitationClosed(invitedEmail: string | undefined): boolean
     }
   }, [engine, store, session, invitedEmail]);
 
-  return isClosed;
+  return isClosed && invitedEmail !== undefined;
 }

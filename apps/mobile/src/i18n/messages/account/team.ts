@@ -27,6 +27,8 @@ export const team = defineMessages({
     closedInvitationTitle: "This invitation is no longer open",
     closedInvitationMessage:
       "It was already answered or revoked. If you aren't in the team, ask for a new one.",
+    alreadyJoinedTitle: "You're already in %{names}",
+    alreadyJoinedMessage: "If the link was for another team, ask for a new invitation.",
     otherAddressTitle: "This invitation is for another address",
     otherAddressMessage:
       "It was sent to %{invitedEmail}, and you are signed in as %{email}. Sign out and open the link again, or ask for an invitation to your own address.",
@@ -131,6 +133,8 @@ export const team = defineMessages({
     closedInvitationTitle: "Die Einladung gilt nicht mehr",
     closedInvitationMessage:
       "Sie wurde schon beantwortet oder zurückgezogen. Falls du nicht im Team bist, bitte um eine neue.",
+    alreadyJoinedTitle: "Du bist schon bei %{names}",
+    alreadyJoinedMessage: "Falls der Link für ein anderes Team war, bitte um eine neue Einladung.",
     otherAddressTitle: "Die Einladung gilt für eine andere Adresse",
     otherAddressMessage:
       "Sie ging an %{invitedEmail}, du bist aber als %{email} angemeldet. Melde dich ab und öffne den Link erneut, oder bitte um eine Einladung an deine Adresse.",
@@ -239,6 +243,8 @@ export const team = defineMessages({
     dueThisWeek: "%{duration} esta semana",
     closedInvitationTitle: "Esta invitación ya no está vigente",
     closedInvitationMessage: "Ya se respondió o se retiró. Si no estás en el equipo, pide otra.",
+    alreadyJoinedTitle: "Ya estás en %{names}",
+    alreadyJoinedMessage: "Si el enlace era de otro equipo, pide una nueva invitación.",
     otherAddressTitle: "Esta invitación es para otra dirección",
     otherAddressMessage:
       "Se envió a %{invitedEmail} y has iniciado sesión como %{email}. Cierra la sesión y vuelve a abrir el enlace, o pide una invitación para tu dirección.",
