@@ -62,13 +62,8 @@ export function useDayMoves(): DayMoves {
         count === 1 && range
           ? formatRelativeDateTime(range.startMs, today)
           : dates.map((date) => formatRelativeDate(date, today)).join(", ");
-      return translate(
-        hasOverlap ? `taskMenu.${messageName}WithOverlap` : `taskMenu.${messageName}`,
-        {
-          count,
-          when,
-        },
-      );
+      const suffix = hasOverlap ? "WithOverlap" : "";
+      return translate(`taskMenu.${messageName}${suffix}`, { count, when });
     }
 
     playHaptic("drop");
