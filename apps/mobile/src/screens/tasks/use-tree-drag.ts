@@ -10,7 +10,6 @@ import { collapseRow, type DropTarget, resolveDropTarget } from "@/domain/task-l
 import type { TaskListRow } from "@/domain/task-list/list-rows";
 import { playHaptic } from "@/platform/haptics";
 
-import { correctDragDirection } from "./correct-drag-direction";
 import type { MoveHandler } from "./use-move-tasks";
 
 /**
@@ -132,8 +131,8 @@ export function useTreeDrag(rows: TaskListRow[], onMove: MoveHandler): TreeDrag 
   // The pan is inactive until a handle starts a drag, so it never conflicts with a swipe, a scroll
   // or pull-to-refresh. The list replaces its begin, update and end handlers. It is stored in state
   // because every row receives it, and a new instance would re-render them all.
-  const [panGesture] = useState(() => {
-    const gesture = Gesture.Pan()
+  const [panGesture] = useState(() =>
+    Gesture.Pan()
       .withTestId("task-list-pan")
       .manualActivation(true)
       .onTouchesDown(({ allTouches }) => startX.set(allTouches[0]?.absoluteX ?? 0))
@@ -153,9 +152,8 @@ export function useTreeDrag(rows: TaskListRow[], onMove: MoveHandler): TreeDrag 
         }
         depthOffset.set(nextOffset);
         scheduleOnRN(updateDrag, { depthOffset: nextOffset });
-      });
-    return correctDragDirection(gesture);
-  });
+      }),
+  );
 
   const draggedRowCount = drag ? Math.abs(drag.toIndex - drag.fromIndex) : 0;
   const dragProps: DragProps = {
