@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useId } from "react";
+import { type ReactElement, type ReactNode, useId } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DialogProvider } from "@/components/dialogs/DialogProvider";
@@ -12,10 +12,8 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   const hasModal = useOverlayLayout(({ modals }) =>
     modals.some((modal) => modal.hostId === hostId),
   );
-  // Making a screen inert restyles all its views, so it follows the modal's first frame.
-  const isInert = useDeferredValue(hasModal) && hasModal;
   // react-native-web forwards `inert` to the browser; React Native's types omit it.
-  const inertProps = { inert: isInert };
+  const inertProps = { inert: hasModal };
   return (
     <PortalProvider>
       <ToastProvider>
@@ -25,7 +23,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
             <View
               {...inertProps}
               collapsable={false}
-              importantForAccessibility={isInert ? "no-hide-descendants" : "auto"}
+              importantForAccessibility={hasModal ? "no-hide-descendants" : "auto"}
               // A browser would end the long press that opened a modal with a click inside it.
               onTouchEnd={hasModal ? (event) => event.preventDefault() : undefined}
               style={styles.fill}
