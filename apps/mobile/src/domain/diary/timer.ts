@@ -1,8 +1,8 @@
 import { clamp, maxBy } from "es-toolkit";
 
 import { type ActionContext, createRow, type RowChange, updateRow } from "@/domain/changes/changes";
-import { createRowIndex, listIndexedRows } from "@/domain/tables/row-index";
-import type { Message, Tables } from "@/domain/tables/rows";
+import type { Tables } from "@/domain/tables/rows";
+import { listTargetMessages } from "@/domain/tables/target-messages";
 import { formatInstant, getDateInZone, getInstantMs, MS_PER_HOUR } from "@/lib/time";
 
 import { type EntryTimes, getEntryMinutes, getNoteTitle, isImplausiblyLong } from "./entries";
@@ -32,15 +32,13 @@ function getSourceFields({ tables, user }: TimerContext): Partial<EntryFields> {
   return { contextId, contactId, note: getNoteTitle(note) ?? "" };
 }
 
-const indexMessagesByTarget = createRowIndex<Message>((message) => message.refId);
-
 /** A task that the user has lost keeps the title of its latest message, as its entries do. */
 function findTaskTitle({ tasks, messages }: Tables, taskId: string): string | undefined {
   const task = tasks.get(taskId);
   if (task) {
     return task.title;
   }
-  const taskMessages = listIndexedRows(indexMessagesByTarget(messages), taskId);
+  const taskMessages = listTargetMessages(messages, taskId);
   return maxBy(taskMessages, (message) => Date.parse(message.createdAt))?.subject;
 }
 

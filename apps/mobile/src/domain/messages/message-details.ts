@@ -1,7 +1,7 @@
 import { canAccept } from "@/domain/assignment/actions";
 import { listTaskComments } from "@/domain/comments/comments";
-import { createRowIndex, listIndexedRows } from "@/domain/tables/row-index";
 import type { Message, Tables, Task, Team } from "@/domain/tables/rows";
+import { listTargetMessages } from "@/domain/tables/target-messages";
 import { findVisibleTask } from "@/domain/tasks/visible-tasks";
 import { listTeams } from "@/domain/team/teams";
 import type { CalendarDate } from "@/lib/time";
@@ -17,11 +17,9 @@ type MessageDetails = {
   unansweredTeam?: Team;
 };
 
-const indexMessagesByTarget = createRowIndex<Message>((message) => message.refId);
-
 /** Returns whether a later message of the same type is about the same task or team. */
 function isSuperseded({ messages }: Tables, message: Message): boolean {
-  return listIndexedRows(indexMessagesByTarget(messages), message.refId ?? "").some(
+  return listTargetMessages(messages, message.refId ?? "").some(
     (other) =>
       other.createdAt > message.createdAt && getMessageType(other) === getMessageType(message),
   );
