@@ -10,7 +10,7 @@ import { PermissionDeniedError } from "@/platform/permission-error";
 import { convertHeicToJpeg } from "./heic-conversion";
 import { JPEG_QUALITY, type LocalFile } from "./types";
 
-/** Converts one photo at a time, because each conversion holds a decoded bitmap. */
+/** Converts one photo at a time, because each conversion allocates a decoded bitmap. */
 async function readPhotos({ assets }: ImagePickerResult): Promise<LocalFile[]> {
   const photos: LocalFile[] = [];
   for (const asset of assets ?? []) {
