@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Text } from "@/components/primitives/Text";
 import { Touchable } from "@/components/primitives/Touchable";
 import { useFormatters } from "@/i18n";
-import type { CalendarDate } from "@/lib/time";
+import { type CalendarDate, getDayOfMonth } from "@/lib/time";
 import {
   type ColorName,
   createThemedStyles,
@@ -63,7 +63,7 @@ export const DayCell = memo(function DayCell({
             color={getDayNumberColor(state)}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
-            {Number(date.slice(-2))}
+            {getDayOfMonth(date)}
           </Text>
         </View>
         {isMarked && <View style={styles.mark} />}

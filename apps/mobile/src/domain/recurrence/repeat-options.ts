@@ -1,6 +1,13 @@
 import { sortBy } from "es-toolkit";
 
-import { type CalendarDate, DAYS_PER_WEEK, getUtcDate, getWeekday, MONDAY } from "@/lib/time";
+import {
+  type CalendarDate,
+  DAYS_PER_WEEK,
+  getDayOfMonth,
+  getUtcDate,
+  getWeekday,
+  MONDAY,
+} from "@/lib/time";
 
 import { getUntilWallClockMs, type ParsedRule, parseRule, type RepeatFrequency } from "./rule";
 
@@ -34,7 +41,7 @@ export const WEEKDAY_CODES = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
 
 /** Describes `date` by its day of the month ("the 12th") or its weekday ("the second Tuesday"). */
 export function getMonthDay(date: CalendarDate, kind: MonthDay["kind"]): MonthDay {
-  const dayOfMonth = Number(date.slice(8));
+  const dayOfMonth = getDayOfMonth(date);
   if (kind === "date") {
     return { kind, dayOfMonth };
   }

@@ -47,6 +47,10 @@ export function getWeekday(date: CalendarDate): number {
   return new Date(getUtcMidnightMs(date)).getUTCDay();
 }
 
+export function getDayOfMonth(date: CalendarDate): number {
+  return Number(date.slice(-2));
+}
+
 export function getWeekStart(date: CalendarDate, firstDayOfWeek: number): CalendarDate {
   const dayIndex = (getWeekday(date) - firstDayOfWeek + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return addDays(date, -dayIndex);

@@ -10,7 +10,7 @@ import { ItemBars } from "@/features/schedule/ItemBars";
 import { ItemDot } from "@/features/schedule/ItemDot";
 import { LineBox, useCompactFontScale } from "@/features/time-grid/LineBox";
 import { useFormatters, useTranslate } from "@/i18n";
-import { type CalendarDate, getMonthStart } from "@/lib/time";
+import { type CalendarDate, getDayOfMonth, getMonthStart } from "@/lib/time";
 import { createThemedStyles, sizes, spacing, useTheme } from "@/theme";
 
 import { BAR_METRICS, BARS_TOP, DAY_NUMBER_SIZE, getWeekRowHeight } from "./month-layout";
@@ -116,7 +116,7 @@ const MonthDayCell = memo(function MonthDayCell({
         fontScale={fontScale}
         style={[styles.number, isToday && styles.today, isSelected && styles.selected]}
       >
-        {Number(date.slice(-2))}
+        {getDayOfMonth(date)}
       </LineBox>
       {children}
     </Touchable>

@@ -2,7 +2,14 @@ import { range } from "es-toolkit";
 
 import type { Scanner } from "@/domain/quick-add/scanner/scanner";
 import { LONGEST_MONTH_DAYS } from "@/domain/recurrence/repeat-options";
-import { addDays, type CalendarDate, getUtcDate, getWeekday, MONTHS_PER_YEAR } from "@/lib/time";
+import {
+  addDays,
+  type CalendarDate,
+  getDayOfMonth,
+  getUtcDate,
+  getWeekday,
+  MONTHS_PER_YEAR,
+} from "@/lib/time";
 
 import {
   hasReadRank,
@@ -57,7 +64,7 @@ export function resolveDate({ dayOfMonth, month, year }: PartialDate, fromDate: 
  * also be the following one with that number.
  */
 export function findDateOnWeekday(day: Day, weekday: number): CalendarDate | undefined {
-  const dayOfMonth = Number(day.date.slice(8));
+  const dayOfMonth = getDayOfMonth(day.date);
   const laterDays =
     day.cycle === "month" ? [resolveDate({ dayOfMonth }, addDays(day.date, 1))] : [];
   return [day, ...laterDays].find(({ date }) => getWeekday(date) === weekday)?.date;

@@ -5,6 +5,7 @@ import {
   addMonths,
   type CalendarDate,
   DAYS_PER_WEEK,
+  getDayOfMonth,
   getMonthStart,
   getWeekday,
 } from "@/lib/time";
@@ -38,7 +39,7 @@ import type { Day, RelativePeriod } from "./types";
 export function moveDateIntoPeriod(date: CalendarDate, period: RelativePeriod): CalendarDate {
   return period.unit === "week"
     ? getWeekdayInWeek(period.date, getWeekday(date))
-    : resolveDate({ dayOfMonth: Number(date.slice(8)) }, getMonthStart(period.date)).date;
+    : resolveDate({ dayOfMonth: getDayOfMonth(date) }, getMonthStart(period.date)).date;
 }
 
 /** Reads "of the month". */
